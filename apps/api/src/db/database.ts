@@ -1,9 +1,10 @@
-import { fileURLToPath } from "node:url";
 import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { PgDatabase } from "drizzle-orm/pg-core";
-import pg from "pg";
+import type pg from "pg";
 import type { Logger } from "pino";
+import { openEmbeddedPools } from "./embedded/embedded-pools";
+import { migrateToCurrentFormat } from "./migrate";
+import { openPostgresPools } from "./pools";
 
 /** The database itself, or one transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
@@ -24,10 +25,20 @@ export interface Database {
 
 /** Opens the database and brings it to the current format. */
 export async function openDatabase(location: DatabaseLocation, log: Logger): Promise<Database> {
-  if (location.kind !== "postgres") throw new Error("Set DATABASE_URL.");
-  const pool = new pg.Pool({ connectionString: location.url });
-  pool.on("error", (error) => log.warn({ err: error }, "database connection lost"));
-  const db = drizzle(pool, { casing: "snake_case" });
-  await migrate(db, { migrationsFolder: fileURLToPath(new URL("../../migrations", import.meta.url)) });
-  return { db, urgentDb: db, pool, close: () => pool.end() };
+  const { pool, urgentPool, close } =
+    location.kind === "postgres"
+      ? openPostgresPools(location.url, log)
+      : await openEmbeddedPools(location.kind === "embedded" ? location.dataDir : null, log);
+  try {
+    await migrateToCurrentFormat(pool);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return {
+    db: drizzle(pool, { casing: "snake_case" }),
+    urgentDb: drizzle(urgentPool, { casing: "snake_case" }),
+    pool,
+    close,
+  };
 }

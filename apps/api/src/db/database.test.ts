@@ -1,0 +1,108 @@
+import { afterAll, beforeAll, describe, expect, test } from "bun:test";
+import { mkdtempSync, renameSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { sql } from "drizzle-orm";
+import pino from "pino";
+import { openDatabase } from "./database";
+
+const log = pino({ level: "silent" });
+
+describe("the in-memory database", () => {
+  let database: Awaited<ReturnType<typeof openDatabase>>;
+  beforeAll(async () => {
+    database = await openDatabase({ kind: "memory" }, log);
+    await database.pool.query("create table scratch (id serial primary key, note text unique)");
+  }, 60_000);
+  afterAll(() => database.close());
+
+  const notes = async (prefix: string) =>
+    (await database.pool.query("select note from scratch where note ^@ $1 order by id", [prefix])).rows.map(
+      (row) => row.note,
+    );
+  const add = (note: string) => sql`insert into scratch (note) values (${note})`;
+
+  test("a failed transaction undoes its own writes and nobody else's", async () => {
+    const failing = database.db.transaction(async (tx) => {
+      await tx.execute(add("undo: mine"));
+      await tx.execute(add("undo: mine"));
+    });
+    const outcomes = await Promise.allSettled([failing, database.db.execute(add("undo: theirs"))]);
+    expect(outcomes.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
+    expect(await notes("undo")).toEqual(["undo: theirs"]);
+  });
+
+  test("urgent work goes ahead of waiting requests, in its own order", async () => {
+    const busy = await database.pool.connect();
+    const work = [
+      database.db.execute(add("turn: chat")).execute(),
+      database.urgentDb.transaction((tx) => tx.execute(add("turn: first alert"))),
+      database.urgentDb.execute(add("turn: second alert")).execute(),
+    ];
+    busy.release();
+    await Promise.all(work);
+    expect(await notes("turn")).toEqual(["turn: first alert", "turn: second alert", "turn: chat"]);
+  });
+
+  test("prepared statements outlive a refused statement and a new connection", async () => {
+    const divide = (by: number) =>
+      database.pool.query({ name: "divide", text: "select 6 / $1::int as result", values: [by] });
+    await expect(divide(0)).rejects.toThrow("division by zero");
+    expect((await divide(2)).rows).toEqual([{ result: 3 }]);
+    (await database.pool.connect()).release(true);
+    expect((await divide(3)).rows).toEqual([{ result: 2 }]);
+  });
+
+  test("a long query leaves the event loop free", async () => {
+    let turns = 0;
+    const timer = setInterval(() => turns++, 1);
+    await database.pool.query("select count(*) from generate_series(1, 1000000)");
+    clearInterval(timer);
+    expect(turns).toBeGreaterThan(1);
+  });
+
+  test("dead rows are vacuumed without being asked", async () => {
+    await database.db.execute(add("churn"));
+    for (let write = 0; write < 2100; write++) {
+      await database.pool.query("update scratch set note = note where note = 'churn'");
+    }
+    const { rows } = await database.pool.query(
+      "select vacuum_count::int from pg_stat_user_tables where relname = 'scratch'",
+    );
+    expect(rows[0].vacuum_count).toBeGreaterThan(0);
+  }, 60_000);
+});
+
+describe("the embedded database", () => {
+  const dataDir = mkdtempSync(join(tmpdir(), "watch-database-"));
+  const open = () => openDatabase({ kind: "embedded", dataDir }, log);
+  afterAll(() => rmSync(dataDir, { recursive: true }));
+
+  test("a second opener is refused until the first has closed", async () => {
+    const first = await open();
+    await expect(open()).rejects.toThrow("Another Neighbourhood Watch process");
+    await first.close();
+    await (await open()).close();
+  }, 60_000);
+
+  test("it starts again after a fatal error, with every committed row", async () => {
+    const database = await open();
+    await database.pool.query("create table kept as select 1 as id");
+    await database.pool.query("select pg_switch_wal()");
+    const writeAheadLog = join(dataDir, "database", "pg_wal");
+    renameSync(writeAheadLog, `${writeAheadLog}.away`);
+    await expect(database.pool.query("insert into kept values (2)")).rejects.toThrow("database stopped");
+    renameSync(`${writeAheadLog}.away`, writeAheadLog);
+    expect((await database.pool.query("select id from kept")).rows).toEqual([{ id: 1 }]);
+    await database.close();
+  }, 60_000);
+
+  test("one from a newer version is refused", async () => {
+    const database = await open();
+    await database.pool.query(
+      "insert into drizzle.__drizzle_migrations (hash, created_at) values ('future', 9000000000000)",
+    );
+    await database.close();
+    await expect(open()).rejects.toThrow("newer version");
+  }, 60_000);
+});

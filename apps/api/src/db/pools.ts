@@ -1,0 +1,67 @@
+import pg from "pg";
+import type { Logger } from "pino";
+
+export interface Pools {
+  pool: pg.Pool;
+  urgentPool: pg.Pool;
+  close: () => Promise<void>;
+}
+
+const SHARED_CONNECTIONS = 10;
+const URGENT_CONNECTIONS = 3;
+/** Past this wait for a connection, a request fails instead of hanging. */
+const CONNECTION_WAIT_MS = 30_000;
+
+/** A pool that outlives any loss of its connections. */
+export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_WAIT_MS, idleTimeoutMillis: 0, ...config });
+  // pg attaches the whole client, password included, to the error.
+  const report = (error: Error): void => log.warn({ reason: error.message }, "database connection lost");
+  pool.on("error", report);
+  pool.on("connect", (client) => {
+    client.on("error", (error) => {
+      // Drizzle never returns a client whose BEGIN failed, nor the Socket.IO adapter its listener.
+      if (!lent.has(client)) return;
+      report(error);
+      client.release(error);
+    });
+  });
+
+  const lent = new WeakSet<pg.PoolClient>();
+  pool.on("acquire", (client) => {
+    lent.add(client);
+    // pg assigns `release` just after this event, and throws if it is called twice.
+    Object.defineProperty(client, "release", {
+      configurable: true,
+      set(release: (error?: Error | boolean) => void) {
+        let released = false;
+        const releaseOnce = (error?: Error | boolean): void => {
+          if (released) return;
+          released = true;
+          lent.delete(client);
+          release(isRefusedStatement(error) ? undefined : error);
+        };
+        Object.defineProperty(client, "release", { configurable: true, writable: true, value: releaseOnce });
+      },
+    });
+  });
+  return pool;
+}
+
+/** pg would discard a healthy connection, and its prepared statements, after any such error. */
+function isRefusedStatement(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.severity === "ERROR";
+}
+
+export function openPostgresPools(url: string, log: Logger): Pools {
+  const config = { connectionString: url, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+  const pool = createPool({ ...config, max: SHARED_CONNECTIONS }, log);
+  const urgentPool = createPool({ ...config, max: URGENT_CONNECTIONS }, log);
+  return {
+    pool,
+    urgentPool,
+    close: async () => {
+      await Promise.all([pool.end(), urgentPool.end()]);
+    },
+  };
+}

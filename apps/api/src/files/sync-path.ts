@@ -1,0 +1,22 @@
+import { closeSync, fsyncSync, openSync, renameSync, statSync } from "node:fs";
+import { dirname } from "node:path";
+
+/** Makes a file, or a folder's list of names, survive a power cut. */
+export function syncPath(path: string): void {
+  const isFolder = statSync(path).isDirectory();
+  // Windows cannot sync a folder.
+  if (isFolder && process.platform === "win32") return;
+  const descriptor = openSync(path, isFolder ? "r" : "r+");
+  try {
+    fsyncSync(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+/** Gives a finished draft its real name, so that the name never stands for half a file. */
+export function publishDraft(draft: string, path: string): void {
+  syncPath(draft);
+  renameSync(draft, path);
+  syncPath(dirname(path));
+}
