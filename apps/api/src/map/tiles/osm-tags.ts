@@ -1,0 +1,35 @@
+import type { RoadKind } from "@watch/shared/contracts/map-page";
+import type { Tags } from "./osm-elements";
+
+const ROAD_KINDS: [RoadKind, RegExp][] = [
+  ["major", /^(motorway|trunk|primary|secondary|tertiary)(_link)?$/],
+  ["street", /^(residential|unclassified|living_street|pedestrian|road)$/],
+  ["service", /^(service|track|busway)$/],
+  ["path", /^(footway|path|cycleway|steps|bridleway)$/],
+];
+const GREEN = /^(park|garden|playground|pitch|forest|wood|grass|meadow|cemetery|allotments|recreation_ground)$/;
+const PLACES = /^(city|town|village|hamlet|suburb|quarter|neighbourhood)$/;
+
+export function roadKind({ highway = "", railway, tunnel, footway }: Tags): RoadKind | undefined {
+  if (railway === "rail") return tunnel === "yes" ? undefined : "rail";
+  if (footway === "sidewalk" || footway === "crossing") return undefined;
+  return ROAD_KINDS.find(([, pattern]) => pattern.test(highway))?.[0];
+}
+
+export function areaLayer(tags: Tags): "buildings" | "water" | "green" | undefined {
+  if (tags.building && tags.building !== "no") return "buildings";
+  if (tags.natural === "water" || tags.waterway === "riverbank") return "water";
+  return [tags.leisure, tags.landuse, tags.natural].some((use = "") => GREEN.test(use)) ? "green" : undefined;
+}
+
+export function isWaterline({ waterway = "", natural }: Tags): boolean {
+  return natural === "coastline" || /^(river|stream|canal)$/.test(waterway);
+}
+
+export function isPlace({ place = "" }: Tags): boolean {
+  return PLACES.test(place);
+}
+
+export function houseLabel(tags: Tags): string | undefined {
+  return tags["addr:housenumber"] ?? tags["addr:housename"];
+}

@@ -1,0 +1,41 @@
+/** What the app and the map page say to each other, and the layers of the street tiles that the page draws. */
+
+export type MapPoint = { lat: number; lng: number };
+
+export type MapPin = MapPoint & {
+  id: string;
+  /** Read out by screen readers, and always shown as plain text. */
+  label: string;
+  kind: "report" | "alert";
+  muted?: boolean;
+};
+
+export type AccuracyCircle = MapPoint & { radiusM: number };
+
+export type MapScene = {
+  dark: boolean;
+  /** The page reopens the tiles whenever `key` changes. */
+  streets: { state: "ready"; key: string } | { state: "looking" | "none" };
+  pins: MapPin[];
+  pinsPressable: boolean;
+  accuracy: AccuracyCircle | null;
+  picking: boolean;
+  picked: MapPoint | null;
+};
+
+export type MessageToMap =
+  | { type: "scene"; scene: MapScene }
+  | { type: "bytes"; requestId: number; base64: string | null }
+  | { type: "pick-centre" };
+
+export type MessageFromMap =
+  | { type: "ready" }
+  | { type: "read"; requestId: number; offset: number; length: number }
+  | { type: "pin-pressed"; id: string }
+  | { type: "picked"; point: MapPoint };
+
+export const STREET_ZOOMS = { min: 10, max: 15 } as const;
+
+export type StreetLayer = "green" | "water" | "waterways" | "buildings" | "roads" | "addresses" | "places";
+
+export type RoadKind = "major" | "street" | "service" | "path" | "rail";
