@@ -1,7 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
 import { replaceStreetFile, streetFilePath } from "./street-file";
 import { cutTiles } from "./tiles/cut-tiles";
-import { ExtractError } from "./tiles/extract-error";
+import { OperatorError } from "../cli/operator-error";
 import { packArchive } from "./tiles/pmtiles-archive";
 import { CUT_SMALLER, readExtract } from "./tiles/read-extract";
 import type { Bounds } from "./tiles/street-plan";
@@ -34,17 +34,27 @@ function inTenths(step: string, onProgress: StreetMapImport["onProgress"]): (fra
 
 async function loadExtract(path: string): Promise<Buffer> {
   const found = await stat(path).catch(() => null);
-  if (!found?.isFile()) throw new ExtractError(`There is no file at ${path}. Give the path of an .osm.pbf file.`);
+  if (!found?.isFile())
+    throw new OperatorError(`There is no file at ${path}. Give the path of an .osm.pbf file.`);
   if (found.size > LARGEST_EXTRACT_MB * 1e6) {
     const size = Math.ceil(found.size / 1e6);
-    throw new ExtractError(`The extract is ${size} MB, and the limit is ${LARGEST_EXTRACT_MB} MB. ${CUT_SMALLER}`);
+    throw new OperatorError(
+      `The extract is ${size} MB, and the limit is ${LARGEST_EXTRACT_MB} MB. ${CUT_SMALLER}`,
+    );
   }
   return readFile(path);
 }
 
-/** Makes the street tiles from an OpenStreetMap extract. On an `ExtractError` the present map stays. */
-export async function importStreetMap({ extractPath, dataDir, onProgress }: StreetMapImport): Promise<ImportedStreetMap> {
-  const { plan, bounds } = readExtract(await loadExtract(extractPath), inTenths("Reading the extract", onProgress));
+/** Makes the street tiles from an OpenStreetMap extract. On an `OperatorError` the present map stays. */
+export async function importStreetMap({
+  extractPath,
+  dataDir,
+  onProgress,
+}: StreetMapImport): Promise<ImportedStreetMap> {
+  const { plan, bounds } = readExtract(
+    await loadExtract(extractPath),
+    inTenths("Reading the extract", onProgress),
+  );
   const tiles = cutTiles(plan, bounds, inTenths("Making tiles", onProgress));
   const archive = packArchive(tiles, bounds, "© OpenStreetMap contributors");
   await replaceStreetFile(dataDir, archive);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { publishDraft } from "../files/sync-path";
 
 export function streetFilePath(dataDir: string): string {
   return join(dataDir, "map", "streets.pmtiles");
@@ -12,8 +13,8 @@ export async function replaceStreetFile(dataDir: string, archive: Buffer): Promi
   const draft = `${path}.${randomUUID()}.part`;
   await mkdir(dirname(path), { recursive: true });
   try {
-    await writeFile(draft, archive, { flush: true });
-    await rename(draft, path);
+    await writeFile(draft, archive);
+    publishDraft(draft, path);
   } finally {
     await rm(draft, { force: true });
   }

@@ -7,7 +7,8 @@ const ROAD_KINDS: [RoadKind, RegExp][] = [
   ["service", /^(service|track|busway)$/],
   ["path", /^(footway|path|cycleway|steps|bridleway)$/],
 ];
-const GREEN = /^(park|garden|playground|pitch|forest|wood|grass|meadow|cemetery|allotments|recreation_ground)$/;
+const GREEN =
+  /^(park|garden|playground|pitch|forest|wood|grass|meadow|cemetery|allotments|recreation_ground)$/;
 const PLACES = /^(city|town|village|hamlet|suburb|quarter|neighbourhood)$/;
 
 export function roadKind({ highway = "", railway, tunnel, footway }: Tags): RoadKind | undefined {

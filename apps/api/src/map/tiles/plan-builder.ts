@@ -13,7 +13,9 @@ function isDrawable([lng = NaN, lat = NaN]: Position): boolean {
 
 function holesOf(outer: Position[], inners: Position[][]): Position[][] {
   const { west, south, east, north } = boundsOf(outer);
-  return inners.filter(([[lng = 0, lat = 0] = []]) => lng >= west && lng <= east && lat >= south && lat <= north);
+  return inners.filter(
+    ([[lng = 0, lat = 0] = []]) => lng >= west && lng <= east && lat >= south && lat <= north,
+  );
 }
 
 /** Collects an extract's elements, in any order, and turns those that a street map shows into a plan. */
@@ -22,6 +24,8 @@ export class PlanBuilder {
   private readonly positions = new Map<number, Position>();
   private readonly nodeIdsByWay = new Map<number, number[]>();
   private readonly roads = new Map<string, { kind: RoadKind; name?: string; lines: number[][] }>();
+  private readonly addressNodes: { position: Position; tags: Tags }[] = [];
+  private readonly addressesShown = new Set<string>();
   private readonly waterlines: number[][] = [];
   private readonly areas: { tags: Tags; ways: { id: number; inner: boolean }[] }[] = [];
 
@@ -48,16 +52,19 @@ export class PlanBuilder {
       if (!outers[0]) continue;
       const coordinates = outers.map((outer) => [outer, ...holesOf(outer, inners)]);
       if (layer) addToPlan(this.plan, layer, { type: "MultiPolygon", coordinates });
-      this.addLabel("addresses", centreOf(boundsOf(outers[0])), houseLabel(tags));
+      this.addAddress(centreOf(boundsOf(outers[0])), tags);
     }
+    for (const { position, tags } of this.addressNodes) this.addAddress(position, tags);
     return this.plan;
   }
 
   private addNode(id: number, position: Position, tags: Tags): void {
     if (!isDrawable(position)) return;
     this.positions.set(id, position);
-    this.addLabel("addresses", position, houseLabel(tags));
-    if (isPlace(tags)) this.addLabel("places", position, tags.name);
+    if (houseLabel(tags)) this.addressNodes.push({ position, tags });
+    if (isPlace(tags) && tags.name) {
+      addToPlan(this.plan, "places", { type: "Point", coordinates: position }, { name: tags.name });
+    }
   }
 
   private addWay(id: number, nodeIds: number[], tags: Tags): void {
@@ -77,8 +84,14 @@ export class PlanBuilder {
     if (areaLayer(tags) ?? houseLabel(tags)) this.areas.push({ tags, ways });
   }
 
-  private addLabel(layer: "addresses" | "places", coordinates: Position, name: string | undefined): void {
-    if (name) addToPlan(this.plan, layer, { type: "Point", coordinates }, { name });
+  /** Every shop in a building repeats its address, which is shown once. */
+  private addAddress(coordinates: Position, tags: Tags): void {
+    const name = houseLabel(tags);
+    const vicinity = coordinates.map((degrees) => degrees.toFixed(2));
+    const key = JSON.stringify([name, tags["addr:street"] ?? coordinates, vicinity]);
+    if (!name || this.addressesShown.has(key)) return;
+    this.addressesShown.add(key);
+    addToPlan(this.plan, "addresses", { type: "Point", coordinates }, { name });
   }
 
   /** A clipped extract lacks some nodes. Lines break there, since bridging the gap would invent a street. */
@@ -97,7 +110,9 @@ export class PlanBuilder {
 
   private rings(ways: { id: number }[]): Position[][] {
     const lines = ways.map(({ id }) => this.nodeIdsByWay.get(id)).filter((line) => line !== undefined);
-    const whole = joinLines(lines).filter((line) => isRing(line) && line.every((id) => this.positions.has(id)));
+    const whole = joinLines(lines).filter(
+      (line) => isRing(line) && line.every((id) => this.positions.has(id)),
+    );
     return this.knownStretches(whole);
   }
 }

@@ -38,7 +38,8 @@ function header(sections: Buffer[], tileCount: number, bounds: Bounds): Buffer {
   }
   // Addressed tiles, entries and contents are equal, since no tile is stored for two places.
   for (let count = 0; count < 3; count++) at = bytes.writeBigUInt64LE(BigInt(tileCount), at);
-  for (const flag of [CLUSTERED, Compression.Gzip, Compression.Gzip, TileType.Mvt]) at = bytes.writeUInt8(flag, at);
+  for (const flag of [CLUSTERED, Compression.Gzip, Compression.Gzip, TileType.Mvt])
+    at = bytes.writeUInt8(flag, at);
   for (const zoom of [STREET_ZOOMS.min, STREET_ZOOMS.max]) at = bytes.writeUInt8(zoom, at);
   for (const degrees of [bounds.west, bounds.south, bounds.east, bounds.north]) {
     at = bytes.writeInt32LE(Math.round(degrees * DEGREE_UNITS), at);
@@ -51,7 +52,9 @@ function header(sections: Buffer[], tileCount: number, bounds: Bounds): Buffer {
 export function packArchive(tiles: Tile[], bounds: Bounds, attribution: string): Buffer {
   const entries = laidEndToEnd(tiles.toSorted((a, b) => a.id - b.id));
   const leaves = entries.flatMap(({ id }, at) =>
-    at % TILES_PER_LEAF === 0 ? [{ id, bytes: directory(entries.slice(at, at + TILES_PER_LEAF), "tiles") }] : [],
+    at % TILES_PER_LEAF === 0
+      ? [{ id, bytes: directory(entries.slice(at, at + TILES_PER_LEAF), "tiles") }]
+      : [],
   );
   const sections = [
     directory(laidEndToEnd(leaves), "leaves"),

@@ -1,4 +1,4 @@
-import { ExtractError } from "./extract-error";
+import { OperatorError } from "../../cli/operator-error";
 import { readBlocks, readHeader } from "./osm-blocks";
 import { elementsOf, NANODEGREES } from "./osm-elements";
 import { PlanBuilder } from "./plan-builder";
@@ -8,7 +8,8 @@ const MOST_ELEMENTS = 8_000_000;
 const WIDEST_AREA_KM = 150;
 const KM_PER_DEGREE = 111;
 
-export const CUT_SMALLER = "Cut out your own area with: osmium extract -b WEST,SOUTH,EAST,NORTH YOUR-FILE -o area.osm.pbf";
+export const CUT_SMALLER =
+  "Cut out your own area with: osmium extract -b WEST,SOUTH,EAST,NORTH YOUR-FILE -o area.osm.pbf";
 
 function kilometresAcross({ west, south, east, north }: Bounds): number {
   return KM_PER_DEGREE * Math.max(north - south, (east - west) * Math.cos((south * Math.PI) / 180));
@@ -24,7 +25,9 @@ export function readExtract(
   for (const { block, end } of readBlocks(file, firstBlock)) {
     for (const element of elementsOf(block)) {
       if (++elements > MOST_ELEMENTS) {
-        throw new ExtractError(`The extract holds over ${MOST_ELEMENTS / 1e6} million objects. ${CUT_SMALLER}`);
+        throw new OperatorError(
+          `The extract holds over ${MOST_ELEMENTS / 1e6} million objects. ${CUT_SMALLER}`,
+        );
       }
       builder.add(element);
     }
@@ -33,7 +36,9 @@ export function readExtract(
   const plan = builder.finish();
 
   // Roads run on past the edge of an extract, where the streets beside them are missing.
-  const roads = boundsOf(plan.roads.flatMap(({ geometry }) => (geometry.type === "LineString" ? geometry.coordinates : [])));
+  const roads = boundsOf(
+    plan.roads.flatMap(({ geometry }) => (geometry.type === "LineString" ? geometry.coordinates : [])),
+  );
   const { box } = header;
   const bounds = box
     ? {
@@ -44,10 +49,10 @@ export function readExtract(
       }
     : roads;
   if (bounds.west > bounds.east || bounds.south > bounds.north) {
-    throw new ExtractError("The extract has no streets. Check its area, and that the download finished.");
+    throw new OperatorError("The extract has no streets. Check its area, and that the download finished.");
   }
   if (kilometresAcross(bounds) > WIDEST_AREA_KM) {
-    throw new ExtractError(`The extract is over ${WIDEST_AREA_KM} km across. ${CUT_SMALLER}`);
+    throw new OperatorError(`The extract is over ${WIDEST_AREA_KM} km across. ${CUT_SMALLER}`);
   }
   return { plan, bounds };
 }

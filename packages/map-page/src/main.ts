@@ -1,0 +1,19 @@
+import * as L from "leaflet";
+import leafletStyles from "leaflet/dist/leaflet.css";
+import { listenToApp, tellApp } from "./bridge";
+import { MapView } from "./map-view";
+import pageStyles from "./page.css";
+import { receiveBytes } from "./tile-source";
+
+L.DomUtil.create("style", "", document.head).textContent = leafletStyles + pageStyles;
+const container = L.DomUtil.create("div", "map", document.body);
+container.setAttribute("role", "group");
+container.setAttribute("aria-label", "Map. Arrow keys move it.");
+const view = new MapView(container);
+
+listenToApp((message) => {
+  if (message.type === "scene") view.show(message.scene);
+  else if (message.type === "bytes") receiveBytes(message.requestId, message.base64);
+  else view.pickCentre();
+});
+tellApp({ type: "ready" });

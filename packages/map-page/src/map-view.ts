@@ -1,0 +1,98 @@
+import type { MapScene } from "@watch/shared/contracts/map-page";
+import * as L from "leaflet";
+import { frameScene, pointsOf } from "./camera";
+import { drawMarkers, tellPicked } from "./markers";
+import { addOverlays, type Overlays } from "./overlays";
+import { loadStreets, type Streets } from "./streets";
+import { addWorldOutline, CLOSEST_WORLD_ZOOM } from "./world";
+
+const WORLD_CREDIT = "Natural Earth";
+
+export class MapView {
+  private readonly map: L.Map;
+  private readonly markers: L.LayerGroup;
+  private readonly overlays: Overlays;
+  private scene: MapScene | undefined;
+  private streets: Streets | null = null;
+  private streetsWanted = "";
+  private streetsSettled = false;
+  private movedByHand = false;
+
+  constructor(container: HTMLElement) {
+    this.map = L.map(container, {
+      attributionControl: false,
+      zoomControl: false,
+      minZoom: 1,
+      maxZoom: 19,
+      center: [0, 0],
+      zoom: 1,
+    });
+    L.control.zoom({ position: "topright" }).addTo(this.map);
+    addWorldOutline(this.map);
+    this.markers = L.layerGroup().addTo(this.map);
+    this.overlays = addOverlays(this.map);
+
+    for (const type of ["pointerdown", "wheel", "keydown", "click"]) {
+      container.addEventListener(type, () => (this.movedByHand = true), { capture: true, passive: true });
+    }
+    this.map.on("click", ({ latlng }) => this.scene?.picking && tellPicked(latlng));
+    this.map.on("moveend", () => this.describeView());
+    this.map.on("resize", () => this.frame(false));
+  }
+
+  show(scene: MapScene): void {
+    const before = this.scene ? pointsOf(this.scene) : [];
+    this.scene = scene;
+    document.body.classList.toggle("dark", scene.dark);
+    document.body.classList.toggle("picking", scene.picking);
+    drawMarkers(this.markers, scene);
+
+    const [only, ...others] = pointsOf(scene);
+    const movedOutOfSight =
+      only !== undefined &&
+      others.length === 0 &&
+      !before.some((point) => L.latLng(point).equals(only)) &&
+      !this.map.getBounds().contains(only);
+    void this.updateStreets(scene);
+    this.frame(movedOutOfSight);
+  }
+
+  pickCentre(): void {
+    this.movedByHand = true;
+    tellPicked(this.map.getCenter());
+  }
+
+  private async updateStreets(scene: MapScene): Promise<void> {
+    const wanted = JSON.stringify([scene.streets, scene.dark]);
+    if (wanted === this.streetsWanted) return;
+    this.streetsWanted = wanted;
+    const streets = await loadStreets(scene);
+    if (wanted !== this.streetsWanted) return;
+
+    const firstStreets = streets !== null && this.streets === null;
+    this.streets?.layer.remove();
+    this.streets = streets;
+    this.streetsSettled = scene.streets.state !== "looking";
+    this.frame(firstStreets);
+    streets?.layer.addTo(this.map);
+  }
+
+  private frame(evenIfMovedByHand: boolean): void {
+    if (!this.scene) return;
+    if (evenIfMovedByHand || !this.movedByHand) frameScene(this.map, this.scene, this.streets?.bounds);
+    this.describeView();
+  }
+
+  private describeView(): void {
+    if (!this.scene) return;
+    const [only, ...others] = pointsOf(this.scene);
+    const subject =
+      only && others.length === 0 && this.map.getBounds().contains(only) ? only : this.map.getCenter().wrap();
+    const covered = this.streets?.bounds.contains(subject) ?? false;
+    const worldShown = this.map.getZoom() <= CLOSEST_WORLD_ZOOM;
+
+    document.body.classList.toggle("world", worldShown && this.streetsSettled);
+    this.overlays.showNoStreetsAt(covered || !this.streetsSettled ? null : subject);
+    this.overlays.credit(worldShown ? WORLD_CREDIT : (this.streets?.attribution ?? ""));
+  }
+}
