@@ -1,0 +1,84 @@
+import chardet from "chardet";
+import iconv from "iconv-lite";
+import Papa from "papaparse";
+import { tooLarge, unreadable } from "./unreadable";
+
+const SEPARATORS = ["\t", ";", ",", "|"];
+const MOST_LINES = 100_000;
+const SAMPLE_LINES = 200;
+const SAMPLE_LINE_LENGTH = 2000;
+
+/** The rows of a CSV file, of pasted cells, or of a list of recipients (one row for each). */
+export function readTextRows(bytes: Uint8Array): string[][] {
+  const text = decode(bytes).replaceAll(/\r+\n?/g, "\n");
+  if (text.includes("\0")) throw notAList();
+  if (text.split("\n", MOST_LINES).length === MOST_LINES) throw tooLarge();
+  const sample = text
+    .trimStart()
+    .split("\n", SAMPLE_LINES)
+    .map((line) => line.slice(0, SAMPLE_LINE_LENGTH))
+    .filter((line) => line.trim() !== "");
+  const isRecipientList = sample.filter(holdsOnlyRecipients).length * 2 > sample.length;
+  return isRecipientList ? splitRecipients(text) : splitCells(text, likeliestSeparator(sample));
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return iconv.decode(bytes, chardet.detect(bytes) ?? "utf8");
+  } catch {
+    throw notAList();
+  }
+}
+
+function notAList(): Error {
+  return unreadable("This file is not a list that can be read. Save it as .xlsx or CSV, or paste its cells.");
+}
+
+function holdsOnlyRecipients(line: string): boolean {
+  if (/[\t|]/.test(line)) return false;
+  if (/^("[^"]*" *|[^<>;,"]*|[^<>;,"\d]*, [^<>;,"\d]*)<[^<>]*>\s*($|[;,]\s*$|[;,].*@)/.test(line))
+    return true;
+  const entries = line.split(/[;,]/).filter((entry) => entry.trim() !== "");
+  const addresses = entries.filter((entry) => entry.includes("@"));
+  return entries[0] === addresses[0] && addresses.length * 2 > entries.length;
+}
+
+function splitRecipients(text: string): string[][] {
+  return text.split("\n").flatMap((line) => {
+    const entries: string[] = [];
+    let surname = "";
+    for (const [, entry = "", separator] of line.matchAll(/((?:"[^"]{0,200}"|[^;,])+)([;,]?)/g)) {
+      if (separator === "," && !/[@<]|\.\p{L}{2}/u.test(entry) && surname === "") {
+        surname = `${entry},`;
+        continue;
+      }
+      const isFirstHalfOfName = entry.includes("<");
+      entries.push(...(isFirstHalfOfName || !surname ? [surname + entry] : [surname.slice(0, -1), entry]));
+      surname = "";
+    }
+    if (surname) entries.push(surname.slice(0, -1));
+    const filled = entries.filter((entry) => entry.trim() !== "");
+    return filled.length > 0 ? filled.map((entry) => [entry]) : [[]];
+  });
+}
+
+/** Papa Parse's own guess is misled by title rows and by the comma in "Lind, Per". */
+function likeliestSeparator(sample: string[]): string {
+  const linesSplitBy = (delimiter: string): number =>
+    sample.filter((line) => line.replaceAll(/"[^"]*"/g, "").includes(delimiter)).length;
+  const most = Math.max(...SEPARATORS.map(linesSplitBy));
+  return SEPARATORS.find((separator) => linesSplitBy(separator) >= most * 0.75) ?? "\t";
+}
+
+function splitCells(text: string, delimiter: string): string[][] {
+  // A space between the separator and an opening quote would make the quotes part of the text.
+  const tight = text.replaceAll(new RegExp(`(^|[${delimiter}]) {1,20}"`, "gm"), '$1"');
+  const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: "\n" });
+  const [error] = errors;
+  if (error) {
+    throw unreadable(
+      `Row ${(error.row ?? 0) + 1} has a quotation mark (") out of place, so the rows after it cannot be told apart. Remove it and try again.`,
+    );
+  }
+  return data;
+}

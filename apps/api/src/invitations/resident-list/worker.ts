@@ -1,0 +1,19 @@
+import { parentPort, workerData } from "node:worker_threads";
+import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
+import { readResidentList, type ReadList } from "./read-list";
+import { UnreadableList } from "./unreadable";
+
+export type ReadingTask = { bytes: Uint8Array; corrections: ListCorrections };
+export type ReadingOutcome = { list: ReadList } | Pick<UnreadableList, "code" | "message">;
+
+async function read({ bytes, corrections }: ReadingTask): Promise<ReadingOutcome> {
+  try {
+    return { list: await readResidentList(bytes, corrections) };
+  } catch (error) {
+    if (error instanceof UnreadableList) return { code: error.code, message: error.message };
+    throw error;
+  }
+}
+
+// oxlint-disable-next-line unicorn/require-post-message-target-origin
+parentPort?.postMessage(await read(workerData));

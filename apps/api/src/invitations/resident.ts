@@ -1,0 +1,19 @@
+import { RESIDENT_LIST_LIMITS, type Resident } from "@watch/shared/contracts/resident-lists";
+
+/** Other coordinators see the name and the roster shows the address, so neither may hold an e-mail address. */
+export function tidyResident({ name, address }: Partial<Resident>): Resident {
+  return {
+    name: tidy(name, RESIDENT_LIST_LIMITS.nameLength),
+    address: tidy(address, RESIDENT_LIST_LIMITS.addressLength),
+  };
+}
+
+function tidy(text: string | null | undefined, length: number): string | null {
+  const words = (text ?? "").split(/[\s\p{Cc}]+/u).filter((word) => word !== "" && !word.includes("@"));
+  return words.join(" ").slice(0, length).toWellFormed().trim() || null;
+}
+
+/** What makes two rows the same person: the e-mail address or, without one, the name and the address. */
+export function residentKey({ email, name, address }: Resident & { email: string | null }): string {
+  return email ?? `${name ?? ""}\n${address ?? ""}`.toLowerCase();
+}
