@@ -1,0 +1,56 @@
+import type { ExpoConfig } from "expo/config";
+
+const applicationId = process.env.APP_ID ?? "org.neighbourhoodwatch.app";
+
+const config: ExpoConfig = {
+  name: "Neighbourhood Watch",
+  slug: "neighbourhood-watch",
+  version: "0.1.0",
+  scheme: "neighbourhoodwatch",
+  userInterfaceStyle: "automatic",
+  updates: { enabled: false },
+  ios: { bundleIdentifier: applicationId, supportsTablet: true },
+  android: {
+    package: applicationId,
+    // A backup would copy the cached alerts and addresses to a third party.
+    allowBackup: false,
+    permissions: ["android.permission.VIBRATE"],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single", lang: "en-GB" },
+  experiments: { baseUrl: "/app" },
+  plugins: [
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Your position goes with the alerts and reports that you send, so that neighbours can find the place.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Choose photos for a report or for your profile.",
+        cameraPermission: "Take photos for a report or for your profile.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    "expo-notifications",
+    "@react-native-community/datetimepicker",
+  ],
+};
+
+export default config;

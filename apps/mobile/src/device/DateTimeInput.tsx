@@ -1,0 +1,67 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import type { Scheme } from "@watch/shared/design/colours";
+import { format } from "date-fns/format";
+import type { ReactNode } from "react";
+import { Platform, Pressable, StyleSheet, Text, type TextStyle, View, type ViewStyle } from "react-native";
+
+export type DateTimeInputProps = {
+  label: string;
+  value: Date;
+  onChange: (value: Date) => void;
+  mode: "date" | "datetime";
+  scheme: Scheme;
+  boxStyle: ViewStyle;
+  textStyle: TextStyle;
+};
+
+const androidParts = {
+  date: [{ part: "date", pattern: "EEE d MMM yyyy" }],
+  datetime: [
+    { part: "date", pattern: "EEE d MMM yyyy" },
+    { part: "time", pattern: "HH:mm" },
+  ],
+} as const;
+
+/** The system's own picker: inline on iOS, and one dialog each for the day and the time on Android. */
+export function DateTimeInput(props: DateTimeInputProps): ReactNode {
+  const { label, value, onChange, mode, scheme, boxStyle, textStyle } = props;
+  const onValueChange = (_event: unknown, chosen: Date): void => onChange(chosen);
+
+  if (Platform.OS === "ios") {
+    return (
+      <View style={[boxStyle, styles.inline]}>
+        <DateTimePicker
+          accessibilityLabel={label}
+          display="compact"
+          mode={mode}
+          onValueChange={onValueChange}
+          themeVariant={scheme}
+          value={value}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.parts}>
+      {androidParts[mode].map(({ part, pattern }) => (
+        <Pressable
+          aria-label={`${label}, ${part}: ${format(value, pattern)}`}
+          key={part}
+          onPress={() => DateTimePickerAndroid.open({ mode: part, value, is24Hour: true, onValueChange })}
+          role="button"
+          style={({ pressed }) => [boxStyle, styles.part, pressed && styles.pressed]}
+        >
+          <Text style={textStyle}>{format(value, pattern)}</Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { alignItems: "flex-start", justifyContent: "center" },
+  parts: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  part: { flexGrow: 1, justifyContent: "center" },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+
+export type KeyboardFrameProps = {
+  children: ReactNode;
+  /** The room that the content keeps for the home bar, which the keyboard covers. */
+  bottomInset: number;
+};
+
+export type KeyboardScrollProps = KeyboardFrameProps & {
+  contentStyle: StyleProp<ViewStyle>;
+  footer: ReactNode;
+};
+
+const ROOM_UNDER_FIELD = 40;
+
+export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
+  return <KeyboardProvider>{children}</KeyboardProvider>;
+}
+
+/** Shrinks to the room above the keyboard. */
+export function KeyboardFrame({ children, bottomInset }: KeyboardFrameProps): ReactNode {
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.fill}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Scrolls the focused field clear of the keyboard, and of the footer that rides on it. */
+export function KeyboardScroll({
+  children,
+  contentStyle,
+  footer,
+  bottomInset,
+}: KeyboardScrollProps): ReactNode {
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + ROOM_UNDER_FIELD}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

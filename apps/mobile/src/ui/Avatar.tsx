@@ -1,0 +1,62 @@
+import { Image, type ImageSource } from "expo-image";
+import { createContext, type ReactNode, useContext } from "react";
+import { StyleSheet, View } from "react-native";
+import { radius } from "../theme/scales";
+import { useColours } from "../theme/theme";
+import { type Glyph, Icon } from "./Icon";
+import { Text } from "./Text";
+
+/** Turns a photo's address, as the server gives it, into something that an image can load. */
+export const PhotoSourceContext = createContext((url: string): ImageSource => ({ uri: url }));
+
+type AvatarProps = {
+  name: string;
+  photoUrl?: string | null;
+  /** Drawn in place of the initials. */
+  icon?: Glyph;
+  size?: number;
+  shape?: "square" | "round";
+  blue?: boolean;
+};
+
+function initials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map(([first = ""]) => first.toUpperCase()).join("");
+}
+
+/** Decoration only: put the name beside it. */
+export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue }: AvatarProps): ReactNode {
+  const colours = useColours();
+  const sourceOf = useContext(PhotoSourceContext);
+  const tone = blue ? "onFill" : "body";
+  const box = {
+    width: size,
+    height: size,
+    borderRadius: shape === "round" ? radius.round : radius.field,
+    backgroundColor: blue ? colours.blueFill : colours.avatarFill,
+  };
+
+  return (
+    <View aria-hidden style={[styles.avatar, box]}>
+      {icon ? (
+        <Icon glyph={icon} size={Math.round(size * 0.55)} tone={tone} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          style={{ fontSize: Math.max(12, size * 0.38) }}
+          tone={tone}
+          variant="label"
+        >
+          {initials(name)}
+        </Text>
+      )}
+      {photoUrl ? (
+        <Image accessibilityLabel="" source={sourceOf(photoUrl)} style={StyleSheet.absoluteFill} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+});

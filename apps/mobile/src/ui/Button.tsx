@@ -1,0 +1,131 @@
+import type { ColourName } from "@watch/shared/design/colours";
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { radius, space, target } from "../theme/scales";
+import { useColours } from "../theme/theme";
+import { type Glyph, Icon } from "./Icon";
+import { Text, type Tone, toneColours } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Look = { fill?: ColourName; edge?: ColourName; tone: Tone };
+
+const looks = {
+  blue: { fill: "blueFill", tone: "onFill" },
+  grey: { fill: "tile", tone: "strong" },
+  outline: { edge: "fieldEdge", tone: "strong" },
+  /** For Remove, Archive and Delete. */
+  danger: { edge: "dangerText", tone: "danger" },
+  green: { fill: "greenFill", tone: "onFill" },
+  /** For an emergency and nothing else. */
+  emergency: { fill: "emergencyFill", tone: "onFill" },
+} satisfies Record<string, Look>;
+
+const disabledLook: Look = { fill: "tile", tone: "muted" };
+
+export type ButtonKind = keyof typeof looks;
+
+type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  kind?: ButtonKind;
+  /** `large` is for the emergency flow. `small` hugs its label, inside a row. */
+  size?: "small" | "normal" | "large";
+  icon?: Glyph;
+  /** Shows a spinner and ignores further presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shares a `Row` with its neighbours. */
+  grow?: boolean;
+  /** For a screen reader, when the label alone is ambiguous. It should contain the label. */
+  spokenLabel?: string;
+};
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, kind = "blue", size = "normal", icon, busy, disabled, grow, spokenLabel } = props;
+  const colours = useColours();
+  const { fill, edge, tone }: Look = disabled ? disabledLook : looks[kind];
+
+  return (
+    <Touchable
+      aria-busy={busy}
+      aria-label={spokenLabel ?? label}
+      disabled={disabled}
+      onPress={busy ? () => {} : onPress}
+      role="button"
+      style={[
+        styles.button,
+        styles[size],
+        grow && styles.grow,
+        fill && { backgroundColor: colours[fill] },
+        edge && { borderColor: colours[edge] },
+      ]}
+    >
+      {busy ? (
+        <View aria-hidden>
+          <ActivityIndicator color={colours[toneColours[tone]]} />
+        </View>
+      ) : (
+        icon && <Icon glyph={icon} size={size === "large" ? 24 : 20} tone={tone} />
+      )}
+      <Text centred tone={tone} variant={size === "large" ? "large" : "action"}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type IconButtonProps = { label: string; icon: Glyph; onPress: () => void; tone?: Tone; disabled?: boolean };
+
+/** The label is spoken, not shown. */
+export function IconButton({ label, icon, onPress, tone = "blue", disabled }: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      feedback="fill"
+      onPress={onPress}
+      role="button"
+      style={styles.icon}
+    >
+      <Icon glyph={icon} size={24} tone={disabled ? "muted" : tone} />
+    </Touchable>
+  );
+}
+
+type LinkProps = {
+  label: string;
+  onPress: () => void;
+  tone?: "blue" | "muted" | "danger";
+  centred?: boolean;
+};
+
+/** A quiet action: words with no box. */
+export function Link({ label, onPress, tone = "blue", centred }: LinkProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} role="button" style={[styles.link, centred && styles.centredLink]}>
+      <Text centred={centred} tone={tone} weight="medium">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    maxWidth: "100%",
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  small: { paddingVertical: space.sm, paddingHorizontal: space.md },
+  normal: { paddingVertical: space.md, paddingHorizontal: space.lg },
+  large: { minHeight: target.emergency, paddingVertical: space.md, paddingHorizontal: space.lg },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  icon: { alignItems: "center", justifyContent: "center", borderRadius: radius.round },
+  link: { alignSelf: "flex-start", justifyContent: "center", maxWidth: "100%" },
+  centredLink: { alignSelf: "center", paddingHorizontal: space.md },
+});

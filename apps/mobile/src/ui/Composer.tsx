@@ -1,0 +1,97 @@
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { type ReactNode, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { radius, space, target } from "../theme/scales";
+import { themedStyles } from "../theme/theme";
+import { failureWords } from "./failure-words";
+import { Icon } from "./Icon";
+import { NoticeBox } from "./NoticeBox";
+import { ThemedInput } from "./TextField";
+import { Touchable } from "./Touchable";
+
+type ComposerProps = {
+  /** Shows as the placeholder: "Message", "Comment". */
+  label: string;
+  sendLabel?: string;
+  maxLength: number;
+  /** If this throws, the text comes back into the field with the reason. */
+  onSend: (text: string) => unknown;
+};
+
+// A browser's text area does not grow by itself unless told to.
+const growsOnWeb: object = Platform.OS === "web" ? { fieldSizing: "content" } : {};
+
+/** The footer of a `FixedScreen` with messages in it. */
+export function Composer({ label, sendLabel = "Send", maxLength, onSend }: ComposerProps): ReactNode {
+  const styles = useStyles();
+  const [draft, setDraft] = useState("");
+  const [failure, setFailure] = useState<string>();
+  const text = draft.trim();
+  const excess = text.length - maxLength;
+  const ready = text !== "" && excess <= 0;
+  const problem =
+    excess > 0 ? `This is too long. Take out ${excess} characters, or send it in parts.` : failure;
+
+  async function send(): Promise<void> {
+    setDraft("");
+    setFailure(undefined);
+    try {
+      await onSend(text);
+    } catch (error) {
+      setDraft((since) => `${text} ${since}`.trim());
+      setFailure(failureWords(error));
+    }
+  }
+
+  return (
+    <View style={styles.composer}>
+      {problem ? <NoticeBox kind="danger" message={problem} /> : null}
+      <View style={styles.line}>
+        <ThemedInput
+          aria-label={label}
+          multiline
+          onChangeText={setDraft}
+          placeholder={label}
+          style={[styles.capsule, growsOnWeb]}
+          value={draft}
+        />
+        <Touchable
+          aria-label={sendLabel}
+          disabled={!ready}
+          onPress={() => void send()}
+          role="button"
+          style={[styles.send, ready && styles.ready]}
+        >
+          <Icon glyph={ArrowUp} size={22} tone={ready ? "onFill" : "muted"} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  composer: {
+    gap: space.sm,
+    padding: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.line,
+  },
+  line: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
+  capsule: {
+    flex: 1,
+    minHeight: target.normal,
+    maxHeight: 160,
+    paddingTop: 14,
+    paddingBottom: 14,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.capsule,
+    backgroundColor: colours.tile,
+  },
+  send: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    backgroundColor: colours.tile,
+  },
+  ready: { backgroundColor: colours.blueFill },
+}));

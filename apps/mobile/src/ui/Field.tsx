@@ -1,0 +1,47 @@
+import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
+import { announce } from "../device/announce";
+import { radius, space, target, typeScale } from "../theme/scales";
+import { themedStyles } from "../theme/theme";
+import { Text } from "./Text";
+
+export type FieldWords = { label: string; hint?: string; error?: string };
+
+/** A label above any control, with its hint and its error beneath. */
+export function Field({ label, hint, error, children }: FieldWords & { children: ReactNode }): ReactNode {
+  useEffect(() => {
+    if (error) announce(error);
+  }, [error]);
+
+  return (
+    <View style={useFieldStyles().field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <Text tone="danger" variant="secondary" weight="medium">
+          {error}
+        </Text>
+      ) : null}
+      {hint ? (
+        <Text tone="muted" variant="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export const useFieldStyles = themedStyles((colours) => ({
+  field: { gap: 6 },
+  box: {
+    minHeight: target.normal,
+    paddingVertical: 10,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colours.fieldEdge,
+    backgroundColor: colours.card,
+  },
+  invalid: { borderColor: colours.dangerText },
+  text: { fontSize: typeScale.body.fontSize, color: colours.textStrong },
+}));

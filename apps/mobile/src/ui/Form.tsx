@@ -1,0 +1,99 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { type Control, type FieldValues, type Path, type PathValue, useController } from "react-hook-form";
+import { Button } from "./Button";
+import { useConfirm } from "./confirm";
+import { NoticeBox } from "./NoticeBox";
+import { Screen, type ScreenLayoutProps } from "./Screen";
+import { TextField, type TextFieldProps } from "./TextField";
+import type { ContractForm } from "./use-form";
+
+type Binding<Input extends FieldValues, Output, Name> = {
+  form: { control: Control<Input, unknown, Output> };
+  name: Name;
+};
+
+export function FormTextField<Input extends FieldValues, Output>(
+  props: Binding<Input, Output, Path<Input>> & Omit<TextFieldProps, "value" | "onChangeText" | "error">,
+): ReactNode {
+  const { form, name, ...rest } = props;
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      error={fieldState.error?.message}
+      onBlur={onBlur}
+      onChangeText={onChange}
+      ref={ref}
+      value={value ?? ""}
+      {...rest}
+    />
+  );
+}
+
+type Bound<Value> = { value: Value; onChange: (value: Value) => void; error: string | undefined };
+
+/** Binds any other control: `<FormValue form={form} name="type">{(bound) => <ChoiceChips {...bound} … />}</FormValue>`. */
+export function FormValue<Input extends FieldValues, Output, Name extends Path<Input>>(
+  props: Binding<Input, Output, Name> & { children: (bound: Bound<PathValue<Input, Name>>) => ReactNode },
+): ReactNode {
+  const { field, fieldState } = useController({ control: props.form.control, name: props.name });
+  return props.children({ value: field.value, onChange: field.onChange, error: fieldState.error?.message });
+}
+
+/** Asks before the screen closes with unsaved work in it, unless `mayLeave` says that it is being saved. */
+export function useLeaveGuard(unsaved: boolean, mayLeave: () => boolean = () => false): void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+
+  usePreventRemove(unsaved, ({ data }) => {
+    if (mayLeave()) return navigation.dispatch(data.action);
+    void confirm({
+      title: "Leave without saving?",
+      message: "What you have entered here will be lost.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      destructive: true,
+    }).then((leave) => leave && navigation.dispatch(data.action));
+  });
+}
+
+type SubmitProps<Input extends FieldValues, Output> = { form: ContractForm<Input, Output>; label: string };
+
+/** The form's main button, with the reason above it when saving failed. */
+export function SubmitButton<Input extends FieldValues, Output>({
+  form,
+  label,
+}: SubmitProps<Input, Output>): ReactNode {
+  return (
+    <>
+      {form.failure ? <NoticeBox kind="danger" message={form.failure} /> : null}
+      <Button busy={form.busy} label={label} onPress={form.submit} />
+    </>
+  );
+}
+
+type FormScreenProps<Input extends FieldValues, Output> = ScreenLayoutProps & {
+  form: ContractForm<Input, Output>;
+  submitLabel: string;
+};
+
+/** A whole screen for one form: the button stays above the keyboard, and leaving with changes asks first. */
+export function FormScreen<Input extends FieldValues, Output>(
+  props: FormScreenProps<Input, Output>,
+): ReactNode {
+  const { form, submitLabel, footer, ...screen } = props;
+  useLeaveGuard(form.formState.isDirty, form.isSaving);
+  return (
+    <Screen
+      footer={
+        <>
+          <SubmitButton form={form} label={submitLabel} />
+          {footer}
+        </>
+      }
+      margin="form"
+      {...screen}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useColours } from "../theme/theme";
+import { type Tone, toneColours } from "./Text";
+
+/** Import each one by itself: `import Phone from "lucide-react-native/icons/phone"`. */
+export type Glyph = LucideIcon;
+
+type IconProps = { glyph: Glyph; size?: number; tone?: Tone };
+
+/** Decoration only: the words beside it carry the meaning. */
+export function Icon({ glyph: Drawing, size = 20, tone = "body" }: IconProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <Drawing color={useColours()[toneColours[tone]]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space, target } from "../theme/scales";
+import { CountBadge } from "./Badge";
+import { type Glyph, Icon } from "./Icon";
+import { Text, type Tone } from "./Text";
+import { Touchable } from "./Touchable";
+
+export type RowContentProps = {
+  title: string;
+  subtitle?: string;
+  /** Cuts the subtitle short, for a preview. */
+  subtitleLines?: number;
+  icon?: Glyph;
+  /** In place of the icon: an avatar, say. */
+  leading?: ReactNode;
+  /** Small words at the right of the title: a time, say. */
+  detail?: string;
+  /** Above zero, the title turns bold and a badge shows the count. */
+  unread?: number;
+  tone?: Tone;
+  /** Under the subtitle: chips, say. */
+  children?: ReactNode;
+};
+
+export function RowContent(props: RowContentProps): ReactNode {
+  const { title, subtitle, subtitleLines, icon, leading, detail, unread = 0, tone, children } = props;
+  return (
+    <>
+      {leading ?? (icon && <Icon glyph={icon} tone={tone} />)}
+      <View style={rowStyles.words}>
+        <View style={rowStyles.titleLine}>
+          <Text tone={tone ?? "strong"} weight={unread > 0 ? "bold" : undefined}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text style={rowStyles.detail} tone="muted" variant="caption">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {subtitle ? (
+          <Text numberOfLines={subtitleLines} tone="muted" variant="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      <CountBadge count={unread} />
+    </>
+  );
+}
+
+type ListRowProps = RowContentProps & {
+  onPress?: () => void;
+  chevron?: boolean;
+  /** At the right, inside the row's own target: a chip, say. */
+  trailing?: ReactNode;
+  /** At the right, as a target of its own: a button. */
+  action?: ReactNode;
+};
+
+export function ListRow({ onPress, chevron, trailing, action, ...content }: ListRowProps): ReactNode {
+  const inside = (
+    <>
+      <RowContent {...content} />
+      {trailing}
+      {chevron && <Icon glyph={ChevronRight} size={18} tone="muted" />}
+    </>
+  );
+  const style = [rowStyles.row, Boolean(action) && rowStyles.beforeAction];
+  const row = onPress ? (
+    <Touchable feedback="fill" onPress={onPress} role="button" style={style}>
+      {inside}
+    </Touchable>
+  ) : (
+    <View style={style}>{inside}</View>
+  );
+
+  if (!action) return row;
+  return (
+    <View style={rowStyles.withAction}>
+      {row}
+      {action}
+    </View>
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: target.normal + 4,
+    paddingVertical: 10,
+    paddingHorizontal: space.lg,
+  },
+  words: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: space.sm },
+  detail: { flexShrink: 0, maxWidth: "45%" },
+  withAction: { flexDirection: "row", alignItems: "center", paddingRight: space.sm },
+  beforeAction: { flex: 1, paddingRight: space.sm },
+});

@@ -1,0 +1,92 @@
+import { format } from "date-fns/format";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../theme/scales";
+import { Avatar } from "./Avatar";
+import { IconButton } from "./Button";
+import { continuesRun, dayWords, type Said, startsDay } from "./message-rules";
+import { Divider, Row, Stack } from "./Stack";
+import { Text } from "./Text";
+
+const AVATAR = 36;
+
+type MessageRowProps = Said & {
+  authorName: string;
+  photoUrl?: string | null;
+  text: string;
+  /** The message above, which decides whether this one starts a day or continues a run. */
+  previous?: Said;
+  /** Under the text: "Sending…", or a failure with its retry. */
+  status?: ReactNode;
+  /** Adds a button for the message's actions. */
+  onOptions?: () => void;
+};
+
+/** One line of a chat, a comment thread or an alert's replies. */
+export function MessageRow(props: MessageRowProps): ReactNode {
+  const { authorName, photoUrl, text, createdAt, previous, status, onOptions } = props;
+  const continued = continuesRun(props, previous);
+
+  return (
+    <View>
+      {startsDay(props, previous) && <LabelledDivider label={dayWords(createdAt)} />}
+      <View style={[styles.row, continued && styles.continued]}>
+        {!continued && <Avatar name={authorName} photoUrl={photoUrl} size={AVATAR} />}
+        <View style={styles.words}>
+          {!continued && (
+            <Row style={styles.byline}>
+              <Text tone="strong" variant="message" weight="bold">
+                {authorName}
+              </Text>
+              <Text style={styles.time} tone="muted" variant="caption">
+                {format(createdAt, "HH:mm")}
+              </Text>
+            </Row>
+          )}
+          <Text selectable variant="message">
+            {text}
+          </Text>
+          {status}
+        </View>
+        {onOptions && (
+          <View style={styles.options}>
+            <IconButton
+              icon={Ellipsis}
+              label={`Options for the message from ${authorName}`}
+              onPress={onOptions}
+              tone="muted"
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A word between two hairlines: a day in a chat, or "or" between two choices. */
+export function LabelledDivider({ label }: { label: string }): ReactNode {
+  return (
+    <Row gap="md" style={styles.divider}>
+      <Stack grow>
+        <Divider />
+      </Stack>
+      <Text tone="muted" variant="caption" weight="medium">
+        {label}
+      </Text>
+      <Stack grow>
+        <Divider />
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: 10, paddingVertical: space.sm, paddingHorizontal: space.lg },
+  continued: { paddingVertical: 2, paddingLeft: space.lg + AVATAR + 10 },
+  words: { flex: 1, justifyContent: "center" },
+  byline: { alignItems: "baseline" },
+  time: { flexShrink: 0 },
+  options: { marginVertical: -6, marginRight: -space.md },
+  divider: { marginVertical: space.md, marginHorizontal: space.lg },
+});

@@ -1,0 +1,96 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { EmptyState, type EmptyStateProps, LoadingState, PendingState, type QueryProgress } from "./States";
+
+/** The part of react-query's infinite result that a list needs. */
+export type PagedQuery<Item> = QueryProgress & {
+  data: { pages: { items: Item[] }[] } | undefined;
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+};
+
+type PagedListProps<Item, Shown> = Pick<FlashListProps<Shown>, "getItemType" | "extraData"> & {
+  query: PagedQuery<Item>;
+  /** Turns the loaded items into the rows: to add pending ones or day dividers, say. */
+  arrange?: (items: Item[]) => Shown[];
+  keyOf: (item: Shown) => string;
+  /** `previous` is the row drawn above this one. */
+  renderItem: (item: Shown, previous: Shown | undefined) => ReactElement | null;
+  empty: EmptyStateProps;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** For a chat: pages come newest first, the newest row is at the bottom, and older ones load at the top. */
+  fromBottom?: boolean;
+};
+
+/** The one list: pages, loading, failure, emptiness and pull-to-refresh. Put it in a `FixedScreen`. */
+export function PagedList<Item, Shown = Item>(props: PagedListProps<Item, Shown>): ReactNode {
+  const { query, arrange, keyOf, renderItem, empty, header, footer, fromBottom, ...list } = props;
+  const [refreshing, setRefreshing] = useState(false);
+
+  const rows = useMemo(() => {
+    const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+    // Without `arrange`, Shown is Item.
+    const arranged = arrange ? arrange(items) : (items as unknown as Shown[]);
+    return fromBottom ? [...arranged].reverse() : arranged;
+  }, [query.data, arrange, fromBottom]);
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await query.refetch();
+    setRefreshing(false);
+  }
+
+  const more = query.isFetchNextPageError ? (
+    <PendingState query={{ ...query, refetch: query.fetchNextPage }} />
+  ) : (
+    query.isFetchingNextPage && <LoadingState label="Loading more" />
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      keyboardShouldPersistTaps="handled"
+      keyExtractor={keyOf}
+      ListEmptyComponent={query.data ? <EmptyState {...empty} /> : <PendingState query={query} />}
+      ListFooterComponent={
+        <>
+          {!fromBottom && more}
+          {footer}
+        </>
+      }
+      ListHeaderComponent={
+        <>
+          {header}
+          {fromBottom && more}
+        </>
+      }
+      renderItem={({ item, index }) => renderItem(item, rows[index - 1])}
+      tabIndex={0}
+      {...(fromBottom
+        ? {
+            maintainVisibleContentPosition: {
+              startRenderingFromBottom: true,
+              autoscrollToBottomThreshold: 0.2,
+            },
+            onStartReached: loadMore,
+          }
+        : {
+            // Holding the position would hide a new first row above the top edge.
+            maintainVisibleContentPosition: { disabled: true },
+            onEndReached: loadMore,
+            onRefresh: () => void refresh(),
+            refreshing: refreshing && !query.isPaused,
+          })}
+      {...list}
+    />
+  );
+}

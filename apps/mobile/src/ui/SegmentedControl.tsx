@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { radius, space } from "../theme/scales";
+import { themedStyles } from "../theme/theme";
+import { CountBadge } from "./Badge";
+import type { Choice } from "./ChoiceChips";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type SegmentedControlProps<Value extends string> = {
+  /** Spoken, not shown. */
+  label: string;
+  segments: readonly (Choice<Value> & { count?: number })[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactNode {
+  const { label, segments, value, onChange } = props;
+  const styles = useStyles();
+  return (
+    <View aria-label={label} role="tablist" style={styles.track}>
+      {segments.map((segment) => {
+        const active = segment.value === value;
+        const tone = active ? "onFill" : "body";
+        return (
+          <Touchable
+            aria-selected={active}
+            key={segment.value}
+            onPress={() => onChange(segment.value)}
+            role="tab"
+            style={[styles.segment, active && styles.active]}
+          >
+            {segment.icon && <Icon glyph={segment.icon} size={14} tone={tone} />}
+            <Text tone={tone} variant="label">
+              {segment.label}
+            </Text>
+            {!active && <CountBadge count={segment.count ?? 0} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: 3,
+    borderRadius: radius.button,
+    backgroundColor: colours.tile,
+  },
+  segment: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    paddingHorizontal: 6,
+    borderRadius: radius.field,
+  },
+  active: { backgroundColor: colours.blueFill },
+}));

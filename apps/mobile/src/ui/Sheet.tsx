@@ -1,0 +1,151 @@
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import {
+  Animated,
+  PanResponder,
+  Platform,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardFrame } from "../device/keyboard";
+import { columnWidth, radius, space } from "../theme/scales";
+import { themedStyles } from "../theme/theme";
+import { IconButton } from "./Button";
+import type { Glyph } from "./Icon";
+import { ListRow } from "./ListRow";
+import { Overlay } from "./Overlay";
+import { Divider, Row, Stack } from "./Stack";
+import { Text } from "./Text";
+
+const DISMISS_DRAG = 120;
+const useNativeDriver = Platform.OS !== "web";
+
+export type SheetAction = {
+  label: string;
+  onPress: () => void;
+  icon?: Glyph;
+  hint?: string;
+  /** Goes last, in red, after a divider. */
+  destructive?: boolean;
+};
+
+type SheetProps = {
+  title: string;
+  subtitle?: string;
+  /** Leave it out to show the sheet for as long as it is mounted. */
+  open?: boolean;
+  onClose: () => void;
+  /** Rows under the children. Choosing one closes the sheet. */
+  actions?: SheetAction[];
+  children?: ReactNode;
+};
+
+export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
+  if (!open) return null;
+  return (
+    <Overlay label={sheet.title} onDismiss={sheet.onClose}>
+      <SheetPanel {...sheet} />
+    </Overlay>
+  );
+}
+
+function SheetPanel({ title, subtitle, onClose, actions = [], children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [offset] = useState(() => new Animated.Value(height / 2));
+
+  useEffect(() => Animated.timing(offset, { toValue: 0, duration: 300, useNativeDriver }).start(), [offset]);
+
+  const drag = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_event, { dy }) => dy > space.sm,
+        onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderRelease: (_event, { dy }) => {
+          if (dy > DISMISS_DRAG) onClose();
+          Animated.timing(offset, { toValue: 0, duration: 250, useNativeDriver }).start();
+        },
+      }),
+    [offset, onClose],
+  );
+
+  const rowFor = ({ label, icon, hint, destructive, onPress }: SheetAction): ReactNode => (
+    <ListRow
+      icon={icon}
+      key={label}
+      onPress={() => {
+        onClose();
+        onPress();
+      }}
+      subtitle={hint}
+      title={label}
+      tone={destructive ? "danger" : undefined}
+    />
+  );
+  const ordinary = actions.filter((action) => !action.destructive);
+  const destructive = actions.filter((action) => action.destructive);
+
+  return (
+    <View style={styles.scrim}>
+      <KeyboardFrame bottomInset={bottom}>
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[styles.outside, { minHeight: top + space.xxl }]}
+          tabIndex={-1}
+        />
+        <Animated.View style={[styles.panel, { paddingBottom: bottom, transform: [{ translateY: offset }] }]}>
+          <View {...drag.panHandlers}>
+            <View style={styles.handle} />
+            <Row style={styles.heading}>
+              <Stack gap="none" grow>
+                <Text variant="subheading">{title}</Text>
+                {subtitle ? (
+                  <Text tone="muted" variant="secondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Stack>
+              <IconButton icon={X} label="Close" onPress={onClose} tone="muted" />
+            </Row>
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children ? <Stack style={styles.children}>{children}</Stack> : null}
+            {ordinary.map(rowFor)}
+            {ordinary.length > 0 && destructive.length > 0 && <Divider />}
+            {destructive.map(rowFor)}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardFrame>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  outside: { flexGrow: 1 },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: columnWidth.normal,
+    alignSelf: "center",
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colours.page,
+  },
+  handle: {
+    width: 36,
+    height: 5,
+    marginTop: space.sm,
+    alignSelf: "center",
+    borderRadius: 3,
+    backgroundColor: colours.line,
+  },
+  heading: { paddingLeft: space.lg, paddingRight: space.xs },
+  content: { paddingBottom: space.sm },
+  children: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+}));

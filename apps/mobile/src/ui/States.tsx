@@ -1,0 +1,81 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { space } from "../theme/scales";
+import { useColours } from "../theme/theme";
+import { Button } from "./Button";
+import { failureWords } from "./failure-words";
+import { type Glyph, Icon } from "./Icon";
+import { Stack } from "./Stack";
+import { Text } from "./Text";
+
+export type EmptyStateProps = {
+  title: string;
+  /** What to do next. */
+  hint: string;
+  icon?: Glyph;
+  action?: { label: string; onPress: () => void; icon?: Glyph };
+};
+
+export function EmptyState({ title, hint, icon, action }: EmptyStateProps): ReactNode {
+  return (
+    <Stack centred style={styles.state}>
+      {icon && <Icon glyph={icon} size={32} tone="muted" />}
+      <Text centred variant="action">
+        {title}
+      </Text>
+      <Text centred tone="muted" variant="message">
+        {hint}
+      </Text>
+      {action && <Button icon={Plus} {...action} />}
+    </Stack>
+  );
+}
+
+export function LoadingState({ label = "Loading" }: { label?: string }): ReactNode {
+  return (
+    <Stack centred style={styles.state}>
+      <ActivityIndicator aria-label={label} color={useColours().blueText} size="large" />
+    </Stack>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+  return (
+    <Stack centred role="alert" style={styles.state}>
+      <Icon glyph={CloudOff} size={32} tone="muted" />
+      <Text centred variant="message">
+        {failureWords(error)}
+      </Text>
+      <Button kind="outline" label="Try again" onPress={() => void onRetry()} />
+    </Stack>
+  );
+}
+
+export type QueryProgress = { error: unknown; isPaused: boolean; refetch: () => unknown };
+
+/** What to show while a query has no data: its failure, the lack of a connection, or a spinner. */
+export function PendingState({ query }: { query: QueryProgress }): ReactNode {
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.isPaused) {
+    return (
+      <EmptyState hint="This will load when you are back online." icon={CloudOff} title="Not loaded yet" />
+    );
+  }
+  return <LoadingState />;
+}
+
+type LoadedProps<Data> = {
+  query: QueryProgress & { data: Data | undefined };
+  children: (data: Data) => ReactNode;
+};
+
+/** Renders a query's data once there is any, cached or fresh. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  return query.data === undefined ? <PendingState query={query} /> : children(query.data);
+}
+
+const styles = StyleSheet.create({
+  state: { paddingVertical: space.huge, paddingHorizontal: space.xxl },
+});

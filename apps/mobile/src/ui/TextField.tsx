@@ -1,0 +1,86 @@
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { space, target } from "../theme/scales";
+import { useColours, useScheme } from "../theme/theme";
+import { IconButton } from "./Button";
+import { Field, type FieldWords, useFieldStyles } from "./Field";
+import { Icon } from "./Icon";
+
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** The bare input under every field, in the theme's colours. */
+export function ThemedInput({ style, ...rest }: InputProps): ReactNode {
+  return (
+    <TextInput
+      keyboardAppearance={useScheme()}
+      placeholderTextColor={useColours().textMuted}
+      style={[useFieldStyles().text, style]}
+      {...rest}
+    />
+  );
+}
+
+export type TextFieldProps = FieldWords &
+  Omit<InputProps, "style"> & {
+    /** Large, spaced characters, for a code that is copied from a mail or from paper. */
+    code?: boolean;
+  };
+
+export function TextField({ label, hint, error, code, ...input }: TextFieldProps): ReactNode {
+  const field = useFieldStyles();
+  return (
+    <Field error={error} hint={hint} label={label}>
+      <ThemedInput
+        accessibilityHint={error ?? hint}
+        aria-invalid={Boolean(error)}
+        aria-label={label}
+        style={[
+          field.box,
+          Boolean(error) && field.invalid,
+          input.multiline && styles.multiline,
+          code && styles.code,
+        ]}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
+
+/** The label shows as the placeholder. */
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+  return (
+    <View style={styles.search}>
+      <ThemedInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={onChangeText}
+        placeholder={label}
+        style={[useFieldStyles().box, styles.searchInput]}
+        value={value}
+      />
+      <View style={styles.lens}>
+        <Icon glyph={Search} size={18} tone="muted" />
+      </View>
+      {value !== "" && (
+        <View style={styles.clear}>
+          <IconButton icon={X} label="Clear the search" onPress={() => onChangeText("")} tone="muted" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 112, textAlignVertical: "top" },
+  code: { fontSize: 24, fontWeight: "600", letterSpacing: 4, textAlign: "center" },
+  search: { justifyContent: "center" },
+  searchInput: { paddingLeft: 40, paddingRight: target.normal },
+  lens: { position: "absolute", left: space.md, pointerEvents: "none" },
+  clear: { position: "absolute", right: 0 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { radius, space } from "../theme/scales";
+import { useColours } from "../theme/theme";
+import { CountBadge } from "./Badge";
+import { type Glyph, Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type TileProps = { label: string; icon: Glyph; onPress: () => void; caption?: string; unread?: number };
+
+export function Tile({ label, icon, onPress, caption, unread = 0 }: TileProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} role="button" style={[styles.tile, { backgroundColor: useColours().tile }]}>
+      <Icon glyph={icon} size={22} tone="strong" />
+      <Text tone="strong" variant="label">
+        {label}
+      </Text>
+      {caption ? (
+        <Text tone="muted" variant="caption">
+          {caption}
+        </Text>
+      ) : null}
+      <View style={styles.badge}>
+        <CountBadge count={unread} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Tiles side by side, wrapping on a narrow phone or with large text. */
+export function Tiles({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.tiles}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: { flexGrow: 1, gap: 6, paddingVertical: space.md, paddingHorizontal: 10, borderRadius: radius.card },
+  badge: { position: "absolute", top: space.sm, right: space.sm },
+});

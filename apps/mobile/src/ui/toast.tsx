@@ -1,0 +1,74 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { announce } from "../device/announce";
+import { radius, space } from "../theme/scales";
+import { themedStyles } from "../theme/theme";
+import { failureWords } from "./failure-words";
+import { Icon } from "./Icon";
+import { Row } from "./Stack";
+import { Text } from "./Text";
+
+/** Clears the tab bar or a pinned footer. The top belongs to the Emergency button. */
+const ABOVE_BOTTOM_BAR = 88;
+
+function show(type: "success" | "error", words: string, visibilityTime: number): void {
+  Toast.show({ type, text1: words, visibilityTime });
+  announce(words);
+}
+
+/** Says in passing that something worked. */
+export function toast(words: string): void {
+  show("success", words, 4000);
+}
+
+/** Says that an action with no form of its own failed: `onError: toastFailure`. */
+export function toastFailure(error: unknown): void {
+  show("error", typeof error === "string" ? error : failureWords(error), 8000);
+}
+
+function ToastBar({ text1, type, isVisible }: ToastConfigParams<unknown>): ReactNode {
+  const styles = useStyles();
+  const failed = type === "error";
+  const tone = failed ? "danger" : "onBand";
+  if (!isVisible) return null;
+  return (
+    <Row style={[styles.bar, failed && styles.failed]}>
+      <Icon glyph={failed ? CircleAlert : CircleCheck} tone={tone} />
+      <Text tone={tone} variant="message">
+        {text1}
+      </Text>
+    </Row>
+  );
+}
+
+const bar = (params: ToastConfigParams<unknown>): ReactNode => <ToastBar {...params} />;
+const config: ToastConfig = { success: bar, error: bar };
+
+/** Touches pass through a toast, so it never blocks a button. */
+export function ToastHost(): ReactNode {
+  const bottomOffset = useSafeAreaInsets().bottom + ABOVE_BOTTOM_BAR;
+  return (
+    <View pointerEvents="none" style={[StyleSheet.absoluteFill, useStyles().host]}>
+      <Toast bottomOffset={bottomOffset} config={config} position="bottom" swipeable={false} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  host: { overflow: "hidden" },
+  bar: {
+    maxWidth: "90%",
+    pointerEvents: "none",
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.fieldEdge,
+    backgroundColor: colours.band,
+  },
+  failed: { borderColor: colours.dangerText, backgroundColor: colours.dangerFill },
+}));

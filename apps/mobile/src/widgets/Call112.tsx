@@ -1,0 +1,61 @@
+import Phone from "lucide-react-native/icons/phone";
+import { type ReactNode, useState } from "react";
+import { Platform } from "react-native";
+import { announce } from "../device/announce";
+import { dial112 } from "../device/dialler";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { NoticeBox } from "../ui/NoticeBox";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
+
+type Call112Props = {
+  /** In a practice or a drill the dialler is never opened. */
+  practice?: boolean;
+  /** Told of the press. That is not a call: only a person can say that 112 was called. */
+  onPress?: () => void;
+};
+
+/** Opens the dialler. It needs no account, group or network. */
+export function Call112({ practice = false, onPress }: Call112Props): ReactNode {
+  const [outcome, setOutcome] = useState<"practised" | "unsure">();
+
+  async function call(): Promise<void> {
+    onPress?.();
+    if (practice) return setOutcome("practised");
+    const opened = await dial112();
+    // A browser reports success even on a computer that cannot dial.
+    if (!opened || Platform.OS === "web") setOutcome("unsure");
+    if (!opened) announce("The dialler did not open. Dial 1 1 2 on any phone.");
+  }
+
+  return (
+    <Stack gap="sm">
+      <Button
+        icon={Phone}
+        kind="emergency"
+        label={practice ? "Call 112 (practice)" : "Call 112"}
+        onPress={() => void call()}
+        size="large"
+      />
+      {outcome === "practised" && (
+        <NoticeBox
+          announced
+          message="This is practice, so nothing was dialled. In a real emergency this opens your phone's dialler."
+        />
+      )}
+      {outcome === "unsure" && (
+        <Card kind="danger">
+          <Stack centred gap="none">
+            <Text maxFontSizeMultiplier={1.3} tone="danger" variant="digits">
+              112
+            </Text>
+            <Text centred tone="danger" variant="action">
+              If no call started, dial it on any phone.
+            </Text>
+          </Stack>
+        </Card>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,88 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackNavigationOptions, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+
+export type GroupSection = "feed" | "chat" | "members" | "admin";
+
+export type TabParams = {
+  Home: undefined;
+  Groups: undefined;
+  Map: undefined;
+  Calendar: undefined;
+  Chats: undefined;
+};
+
+/** Every screen and what it takes. A feature opens another's screen by name and never imports it. */
+export type RouteParams = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Settings: undefined;
+  EditProfile: undefined;
+  HomeAddress: undefined;
+  DeleteAccount: undefined;
+
+  Emergency: { practice?: boolean; drillGroupId?: string } | undefined;
+  MyAlert: { alertId: string };
+  Alert: { alertId: string };
+  Drills: { groupId: string };
+
+  Notices: undefined;
+  NotificationSettings: undefined;
+  AlertReach: undefined;
+
+  CreateGroup: undefined;
+  Join: { code?: string } | undefined;
+  Group: { groupId: string; section?: GroupSection };
+  EditGroup: { groupId: string };
+  Roster: { groupId: string };
+  AdminLog: { groupId: string };
+
+  Invite: { groupId: string };
+  ImportResidents: { groupId: string };
+  Invitations: { groupId: string };
+
+  NewReport: { groupId?: string } | undefined;
+  Report: { reportId: string };
+  MyAlarm: { noticeId?: string } | undefined;
+
+  EventForm: { eventId?: string; day?: string } | undefined;
+  Checklists: undefined;
+  Checklist: { checklistId: string };
+
+  NewChat: undefined;
+  Conversation: { conversationId: string } | { userIds: string[] };
+};
+
+export type RouteName = keyof RouteParams;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+/**
+ * What a feature's `screens.ts` exports. A native modal would cover an incoming alert on iOS,
+ * so `presentation` is not on offer.
+ */
+export type FeatureScreens = {
+  stack?: {
+    [Name in RouteName]?: {
+      component: ComponentType<ScreenProps<Name>>;
+      options: Omit<NativeStackNavigationOptions, "presentation"> & { title: string };
+    };
+  };
+  tabs?: {
+    [Name in keyof TabParams]?: {
+      component: ComponentType;
+      /** A hook that gives the count on the tab's icon. */
+      useBadge?: () => number;
+    };
+  };
+  /** Mounted once beside the navigator while someone is signed in: listeners and takeovers. */
+  appWide?: ComponentType[];
+  /** Shown at the top of Home, with or without groups. */
+  homeTop?: ComponentType[];
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}
