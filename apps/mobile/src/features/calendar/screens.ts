@@ -1,0 +1,3 @@
+import type { FeatureScreens } from "../../widgets/routes";
+
+export const screens: FeatureScreens = {};
