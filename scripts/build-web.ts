@@ -1,0 +1,52 @@
+// Builds the web app, unless the last build was made from the same sources.
+import { execSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { offlineExpo } from "./expo-settings";
+
+const OUTPUT = "apps/mobile/dist/web";
+const STAMP = "apps/mobile/dist/web-sources.sha256";
+const SOURCES = ["apps/mobile", "packages/client-core", "packages/shared"];
+const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|tests)$|\.test\.tsx?$/;
+
+function filesUnder(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? filesUnder(join(folder, entry.name)) : join(folder, entry.name),
+    );
+}
+
+function fingerprintSources(): string {
+  const hash = createHash("sha256");
+  for (const file of ["package-lock.json", ...SOURCES.flatMap(filesUnder).toSorted()]) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest("hex");
+}
+
+function precompress(file: string): void {
+  const text = readFileSync(file);
+  writeFileSync(`${file}.gz`, gzipSync(text, { level: 9 }));
+  writeFileSync(`${file}.br`, brotliCompressSync(text, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+}
+
+const isBuilt =
+  existsSync(join(OUTPUT, "index.html")) &&
+  existsSync(STAMP) &&
+  readFileSync(STAMP, "utf8") === fingerprintSources();
+
+if (!isBuilt) {
+  console.log("Building the web app. This takes about a minute…");
+  rmSync(STAMP, { force: true });
+  execSync("npm run build:web -w @watch/mobile", {
+    stdio: ["ignore", "inherit", "inherit"],
+    env: { ...process.env, ...offlineExpo },
+  });
+  filesUnder(OUTPUT)
+    .filter((file) => /\.(js|css)$/.test(file))
+    .forEach(precompress);
+  writeFileSync(STAMP, fingerprintSources());
+}

@@ -1,0 +1,39 @@
+// `npm test` runs every suite; `npm test -- api unit` only those whose names hold one of the words.
+import { availableParallelism } from "node:os";
+import { findPostgres, PostgresCluster } from "@watch/test-utils/postgres-cluster";
+import { runSuites, type Suite } from "./suites";
+
+const BUN_TEST = "bun test --timeout 60000 --only-failures";
+const API_TESTS = `${BUN_TEST} ./apps/api-e2e/tests`;
+
+const postgres = findPostgres() ? await PostgresCluster.create() : null;
+if (!postgres)
+  console.log("PostgreSQL is not installed, so the API is tested on the embedded database only.");
+
+// The slowest come first.
+const suites: Suite[] = [
+  {
+    name: "browser",
+    command: [
+      ...(Bun.which("chromium") ? [] : ["playwright install chromium"]),
+      "bun scripts/build-web.ts",
+      "playwright test --config apps/mobile-e2e --reporter list",
+    ].join(" && "),
+  },
+  { name: "phone app", command: "npm test -w @watch/mobile" },
+  { name: "api on the embedded database", command: API_TESTS },
+  ...(postgres
+    ? [{ name: "api on postgres", command: API_TESTS, env: { TEST_DATABASE_URL: postgres.url } }]
+    : []),
+  { name: "unit", command: `${BUN_TEST} ./packages ./apps/api` },
+];
+
+const words = process.argv.slice(2);
+try {
+  await runSuites(
+    suites.filter(({ name }) => words.length === 0 || words.some((word) => name.includes(word))),
+    Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  );
+} finally {
+  await postgres?.remove();
+}
