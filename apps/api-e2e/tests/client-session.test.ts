@@ -1,0 +1,92 @@
+import { afterEach, expect, test } from "bun:test";
+import { answerQuery } from "@watch/client-core/queries/answers";
+import { startSession } from "@watch/client-core/session/session";
+import { authApi } from "@watch/shared/contracts/auth";
+import { groupApi } from "@watch/shared/contracts/groups";
+import { meApi } from "@watch/shared/contracts/people";
+import { eventually } from "@watch/test-utils/eventually";
+import { fakeDevice } from "@watch/test-utils/fake-device";
+import { ok, visitor } from "@watch/test-utils/http";
+import { codeIn } from "@watch/test-utils/mailbox";
+import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
+import { serverForSuite } from "./suite";
+
+const server = await serverForSuite({ durable: true });
+const started = [];
+afterEach(() => started.splice(0).forEach((session) => session.stop()));
+
+async function openApp(device) {
+  const session = startSession(device, server.url);
+  started.push(session);
+  await eventually(() => !session.state.getState().restoring);
+  return session;
+}
+
+async function signInThrough(session, email) {
+  await session.openApi(authApi.request, { body: { email } });
+  await session.signIn(email, codeIn(await server.mailbox.next(email)));
+}
+
+const accountOf = (session) => session.state.getState().account;
+const connected = (session) => eventually(() => accountOf(session).live.status.getState() === "connected");
+
+test("a sign-in outlives the app", async () => {
+  const device = fakeDevice();
+  const first = await openApp(device);
+  await signInThrough(first, newEmail());
+  expect(first.state.getState().hasProfile).toBe(false);
+  first.stop();
+  expect(accountOf(await openApp(device)).userId).toBe(accountOf(first).userId);
+});
+
+test("secure storage that throws, as on a locked iPhone, signs nobody out", async () => {
+  const anna = await signUp(server, "Anna");
+  const device = fakeDevice(anna);
+  const { getItem } = device.vault;
+  let failures = 2;
+  device.vault.getItem = (key) => (failures-- > 0 ? Promise.reject(new Error("locked")) : getItem(key));
+  expect(accountOf(await openApp(device)).userId).toBe(anna.id);
+});
+
+test("an expired token and a server restart are survived by requests and the socket alike", async () => {
+  const anna = await signUp(server, "Anna");
+  const session = await openApp(fakeDevice(anna));
+  await connected(session);
+  await server.skip(3_600_000);
+  await server.restart(async () => {
+    expect(await accountOf(session).api(meApi.read, {}).catch(String)).toContain("No connection");
+  });
+  await connected(session);
+  expect((await accountOf(session).api(meApi.read, {})).id).toBe(anna.id);
+});
+
+test("a session that the server has ended returns to sign-in by itself", async () => {
+  const anna = await signUp(server, "Anna");
+  const session = await openApp(fakeDevice(anna));
+  await connected(session);
+  await ok(visitor(server).post("/auth/sign-out", { refreshToken: anna.refreshToken }));
+  expect(await eventually(() => accountOf(session) === null)).toBe(true);
+});
+
+test("signing out offline leaves nothing on the phone, and the server hears of it later", async () => {
+  const anna = await signUp(server, "Anna");
+  await groupOf([anna], { name: "Annas Private Lane" });
+  const device = fakeDevice(anna);
+  const session = await openApp(device);
+  const stored = () => [...device.storage.entries.values()].join();
+  await connected(session);
+  await accountOf(session).queryClient.fetchQuery(answerQuery(accountOf(session), groupApi.list, {}));
+  await eventually(() => stored().includes("Annas Private Lane"));
+
+  await server.restart(() => session.signOut());
+  expect(stored()).toBe("");
+  await signInThrough(session, newEmail());
+  await eventually(async () => (await anna.get("/me")).status === 401);
+  expect(stored()).not.toContain("Annas Private Lane");
+});
+
+test("the server can be changed only while signed out", async () => {
+  const session = await openApp(fakeDevice(await signUp(server, "Anna")));
+  expect(await session.chooseServer("https://other.example").catch(String)).toContain("Sign out");
+  expect(session.state.getState().serverUrl).toBe(server.url);
+});

@@ -1,0 +1,221 @@
+CREATE SEQUENCE "public"."timeline" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "alert_closures" (
+	"alert_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"closed_by" uuid,
+	"reason" text NOT NULL,
+	"closed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alert_closures_alert_id_group_id_pk" PRIMARY KEY("alert_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_mails" (
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sent" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "alert_mails_alert_id_user_id_pk" PRIMARY KEY("alert_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_replies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"mark" bigint NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alert_responses" (
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seen" boolean NOT NULL,
+	"answer" text,
+	"called_112" boolean NOT NULL,
+	"responded_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alert_responses_alert_id_user_id_pk" PRIMARY KEY("alert_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"mark" bigint NOT NULL,
+	"sender_id" uuid,
+	"kind" text NOT NULL,
+	"drill" boolean NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" double precision,
+	"located_at" timestamp (3) with time zone,
+	"home_address" text,
+	"away_from_home" boolean NOT NULL,
+	"cannot_talk" boolean NOT NULL,
+	"sender_call" text,
+	"note" text NOT NULL,
+	"outcome" text,
+	"raised_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reopened_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"blurred" boolean NOT NULL,
+	"revision" integer NOT NULL,
+	"member_count" integer NOT NULL,
+	"delivered_count" integer NOT NULL,
+	"seen_count" integer NOT NULL,
+	"coming_count" integer NOT NULL,
+	"called_112_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "withdrawn_alerts" (
+	"sender_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	CONSTRAINT "withdrawn_alerts_sender_id_alert_id_pk" PRIMARY KEY("sender_id","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_fingerprint" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_refreshTokenFingerprint_unique" UNIQUE("refresh_token_fingerprint")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email_fingerprint" text NOT NULL,
+	"code_fingerprint" text NOT NULL,
+	"wrong_tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid,
+	CONSTRAINT "conversations_groupId_unique" UNIQUE("group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_entries" (
+	"item_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"mark" bigint NOT NULL,
+	"audience_mark" bigint,
+	CONSTRAINT "feed_entries_item_id_group_id_pk" PRIMARY KEY("item_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"type" text NOT NULL,
+	"rules" text DEFAULT '' NOT NULL,
+	"emergency_instructions" text DEFAULT '' NOT NULL,
+	"invite_code" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"pinned_notice" text,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "groups_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"joined_mark" bigint NOT NULL,
+	"feed_read_mark" bigint NOT NULL,
+	"chat_read_mark" bigint NOT NULL,
+	"notify_reports" boolean DEFAULT true NOT NULL,
+	"notify_alarms" boolean DEFAULT true NOT NULL,
+	"notify_chat" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"mark" bigint NOT NULL,
+	"recipient_ids" uuid[] NOT NULL,
+	"group_ids" uuid[] NOT NULL,
+	"topic" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"path" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"author_id" uuid,
+	"rings" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"job" text NOT NULL,
+	"lane" text NOT NULL,
+	"rank" smallint NOT NULL,
+	"payload" jsonb NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"give_up_at" timestamp (3) with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"area_label" text,
+	"photo_url" text,
+	"home" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"rate" text NOT NULL,
+	"holder" text NOT NULL,
+	"spent" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rate_windows_rate_holder_pk" PRIMARY KEY("rate","holder")
+);
+--> statement-breakpoint
+ALTER TABLE "alert_closures" ADD CONSTRAINT "alert_closures_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_closures" ADD CONSTRAINT "alert_closures_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_closures" ADD CONSTRAINT "alert_closures_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_mails" ADD CONSTRAINT "alert_mails_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_mails" ADD CONSTRAINT "alert_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_replies" ADD CONSTRAINT "alert_replies_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_replies" ADD CONSTRAINT "alert_replies_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_responses" ADD CONSTRAINT "alert_responses_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_responses" ADD CONSTRAINT "alert_responses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "withdrawn_alerts" ADD CONSTRAINT "withdrawn_alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alert_mails_user_id_index" ON "alert_mails" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_replies_alert_id_mark_index" ON "alert_replies" USING btree ("alert_id","mark");--> statement-breakpoint
+CREATE INDEX "alert_replies_author_id_index" ON "alert_replies" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "alert_responses_user_id_index" ON "alert_responses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_helpers" ON "alert_responses" USING btree ("alert_id") WHERE called_112 or answer in ('coming', 'watching');--> statement-breakpoint
+CREATE INDEX "alerts_sender_id_mark_index" ON "alerts" USING btree ("sender_id","mark");--> statement-breakpoint
+CREATE INDEX "alerts_active" ON "alerts" USING btree ("expires_at") WHERE outcome is null;--> statement-breakpoint
+CREATE INDEX "alerts_to_blur" ON "alerts" USING btree ("resolved_at") WHERE not blurred;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_email_fingerprint_index" ON "sign_in_codes" USING btree ("email_fingerprint");--> statement-breakpoint
+CREATE INDEX "feed_entries_group_id_mark_index" ON "feed_entries" USING btree ("group_id","mark");--> statement-breakpoint
+CREATE INDEX "feed_entries_group_id_type_mark_index" ON "feed_entries" USING btree ("group_id","type","mark");--> statement-breakpoint
+CREATE INDEX "groups_created_by_index" ON "groups" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_joined_mark_index" ON "memberships" USING btree ("user_id","joined_mark");--> statement-breakpoint
+CREATE INDEX "notices_recipient_ids_index" ON "notices" USING gin ("recipient_ids");--> statement-breakpoint
+CREATE INDEX "notices_author_id_index" ON "notices" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "outbox_lane_rank_id_index" ON "outbox" USING btree ("lane","rank","id");

@@ -1,0 +1,113 @@
+import { randomBytes } from "node:crypto";
+import type { TokenPair } from "@watch/shared/contracts/auth";
+import { addMinutes, addYears } from "date-fns";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { jwtVerify, SignJWT } from "jose";
+import { inBatches } from "../db/batches";
+import type { Db } from "../db/database";
+import { theRow } from "../db/rows";
+import { signedOut } from "../errors";
+import { perRuntime, type Runtime } from "../runtime";
+import type { Secrets } from "../secrets";
+import type { Work } from "../work";
+import { sessions } from "./tables";
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+const accessTokenMinutes = 15;
+// An emergency may be the first time in a long while that someone opens the app.
+const idleSessionYears = 3;
+
+const callerColumns = { userId: sessions.userId, sessionId: sessions.id };
+
+export function signAccessToken(secrets: Secrets, now: Date, { userId, sessionId }: Caller): Promise<string> {
+  return new SignJWT({ sid: sessionId })
+    .setProtectedHeader({ alg: "HS256" })
+    .setSubject(userId)
+    .setExpirationTime(addMinutes(now, accessTokenMinutes))
+    .sign(secrets.accessTokenKey);
+}
+
+export async function openSession(
+  { db, now, runtime: { secrets } }: Work,
+  userId: string,
+): Promise<TokenPair> {
+  const refreshToken = randomBytes(32).toString("base64url");
+  const caller = await db
+    .insert(sessions)
+    .values({
+      userId,
+      refreshTokenFingerprint: secrets.fingerprint(refreshToken),
+      expiresAt: addYears(now, idleSessionYears),
+    })
+    .returning(callerColumns)
+    .then(theRow);
+  return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
+}
+
+/** The refresh token stays the same, so a lost reply or two racing refreshes cannot sign anyone out. */
+export async function refreshSession(runtime: Runtime, refreshToken: string): Promise<TokenPair> {
+  const { urgentDb, secrets, clock } = runtime;
+  const now = clock.now();
+  const [caller] = await urgentDb
+    .update(sessions)
+    .set({ expiresAt: addYears(now, idleSessionYears) })
+    .where(
+      and(
+        eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)),
+        gt(sessions.expiresAt, now),
+      ),
+    )
+    .returning(callerColumns);
+  if (!caller) throw signedOut();
+  return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
+}
+
+export async function endSession({ db, secrets, broadcaster }: Runtime, refreshToken: string): Promise<void> {
+  const [ended] = await db
+    .delete(sessions)
+    .where(eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)))
+    .returning(callerColumns);
+  if (ended) broadcaster.disconnect(ended.userId, ended.sessionId);
+}
+
+/** Batched, because 2,000 phones reconnect in the same second. */
+function sessionFinder(db: Db): (sessionId: string) => Promise<Caller> {
+  const query = db
+    .select(callerColumns)
+    .from(sessions)
+    .where(sql`${sessions.id} = any(${sql.placeholder("ids")})`)
+    .prepare("find_sessions");
+  return inBatches<string, Caller>(async (ids) => {
+    const found = new Map((await query.execute({ ids })).map((caller) => [caller.sessionId, caller]));
+    return ids.map((id) => found.get(id) ?? signedOut());
+  });
+}
+
+const findersOf = perRuntime(({ db, urgentDb }) => ({
+  ordinary: sessionFinder(db),
+  urgent: sessionFinder(urgentDb),
+}));
+
+/** The one check of an access token, for HTTP and sockets alike. */
+export async function identify(
+  runtime: Runtime,
+  token: unknown,
+  { urgent }: { urgent?: boolean } = {},
+): Promise<Caller> {
+  if (typeof token !== "string") throw signedOut();
+  const { payload } = await jwtVerify<{ sid: string }>(token, runtime.secrets.accessTokenKey, {
+    algorithms: ["HS256"],
+    currentDate: runtime.clock.now(),
+  }).catch(() => {
+    throw signedOut();
+  });
+  return findersOf(runtime)[urgent ? "urgent" : "ordinary"](payload.sid);
+}
+
+export async function forgetExpiredSessions({ db, clock }: Runtime): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
+}

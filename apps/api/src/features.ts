@@ -1,0 +1,52 @@
+import { authRoutes } from "./auth/routes";
+import { forgetExpiredSessions } from "./auth/sessions";
+import { forgetExpiredCodes, mailSignInCode } from "./auth/sign-in";
+import { groupRoutes } from "./groups/routes";
+import { healthRoutes } from "./health/routes";
+import type { Route } from "./http/route";
+import { deliverGroupNotice, deliverPersonalNotice } from "./notices/notify";
+import type { Chore } from "./outbox/chores";
+import type { Job } from "./outbox/jobs";
+import { peopleRoutes } from "./people/routes";
+import type { SocketCommand } from "./realtime/sockets";
+import { forgetSpentWindows } from "./throttle/throttle";
+
+// Everything that the features add to the server.
+
+export const routes: Route[] = [
+  // Accounts
+  ...healthRoutes,
+  ...authRoutes,
+  ...peopleRoutes,
+  // Groups
+  ...groupRoutes,
+  // Invitations
+  // Alerts
+  // Notices
+  // Reports, photos and alarms
+  // Chat
+  // Calendar, checklists and map
+];
+
+export const socketCommands: SocketCommand[] = [];
+
+export const jobs: Job[] = [
+  // Accounts
+  mailSignInCode,
+  // Invitations
+  // Alerts
+  // Notices
+  deliverGroupNotice,
+  deliverPersonalNotice,
+];
+
+export const chores: Chore[] = [
+  // Accounts
+  forgetExpiredCodes,
+  forgetExpiredSessions,
+  forgetSpentWindows,
+  // Invitations
+  // Alerts
+  // Notices
+  // Photos
+];

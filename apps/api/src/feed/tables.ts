@@ -1,0 +1,24 @@
+import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { mark } from "../db/columns";
+import { groups } from "../groups/tables";
+
+/** Which groups a report, an alert or an alarm notice is in. */
+export const feedEntries = pgTable(
+  "feed_entries",
+  {
+    itemId: uuid().notNull(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: "cascade" }),
+    type: text().$type<"report" | "alert" | "alarm">().notNull(),
+    /** The item's place in feeds: the same in each of its groups. */
+    mark: mark().notNull(),
+    /** For alerts: only those who joined before this mark may see it. */
+    audienceMark: mark(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.itemId, table.groupId] }),
+    index().on(table.groupId, table.mark),
+    index().on(table.groupId, table.type, table.mark),
+  ],
+);

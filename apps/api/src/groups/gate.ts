@@ -1,0 +1,81 @@
+import { type GroupAction, type GroupObstacle, groupObstacle } from "@watch/shared/rules/group-access";
+import { and, eq } from "drizzle-orm";
+import { amongIds } from "../db/columns";
+import type { Db } from "../db/database";
+import { theRow } from "../db/rows";
+import { missing, notAllowed, type Refusal } from "../errors";
+import type { Work } from "../work";
+import { type GroupRow, groups, type MembershipRow, memberships } from "./tables";
+
+/** A group and one person's place in it. */
+export interface Seat {
+  group: GroupRow;
+  membership: MembershipRow;
+}
+
+const obstacleWords: Record<GroupObstacle, string> = {
+  not_member: "You are not a member of this group.",
+  not_coordinator: "Only a coordinator of this group can do that.",
+  archived: "This group is archived, so nothing can be added or changed.",
+};
+
+export function groupRefusal(obstacle: GroupObstacle): Refusal {
+  return notAllowed(obstacle, obstacleWords[obstacle]);
+}
+
+async function checkSeats(db: Db, userId: string, groupIds: string[], action: GroupAction): Promise<Seat[]> {
+  const rows = await db
+    .select({ group: groups, membership: memberships })
+    .from(groups)
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, userId)))
+    .where(amongIds(groups.id, groupIds));
+  if (rows.length < new Set(groupIds).size) throw missing("group");
+  return rows.map(({ group, membership }) => {
+    if (!membership) throw groupRefusal("not_member");
+    const obstacle = groupObstacle({ role: membership.role, archived: group.archived }, action);
+    if (obstacle) throw groupRefusal(obstacle);
+    return { group, membership };
+  });
+}
+
+/** Posts share the lock; whatever changes a group or its members takes it alone. In id order, against deadlock. */
+export async function lockGroups(
+  { db }: Work,
+  groupIds: string[],
+  purpose: "post" | "change",
+): Promise<void> {
+  await db
+    .select({ id: groups.id })
+    .from(groups)
+    .where(amongIds(groups.id, groupIds))
+    .orderBy(groups.id)
+    .for(purpose === "post" ? "share" : "no key update");
+}
+
+/**
+ * The gate for every write to groups: locks them, then applies the rule. The membership is read in a
+ * second statement, since the first one's snapshot dates from before it waited for the lock.
+ */
+export async function enterGroups(
+  work: Work,
+  userId: string,
+  groupIds: string[],
+  action: GroupAction,
+): Promise<Seat[]> {
+  await lockGroups(work, groupIds, action === "post" ? "post" : "change");
+  return checkSeats(work.db, userId, groupIds, action);
+}
+
+export function enterGroup(work: Work, userId: string, groupId: string, action: GroupAction): Promise<Seat> {
+  return enterGroups(work, userId, [groupId], action).then(theRow);
+}
+
+/** The same rule for reads, without a lock. */
+export function viewGroup(
+  db: Db,
+  userId: string,
+  groupId: string,
+  action: "read" | "readAdmin",
+): Promise<Seat> {
+  return checkSeats(db, userId, [groupId], action).then(theRow);
+}

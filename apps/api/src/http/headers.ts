@@ -1,0 +1,27 @@
+import { serverTimeHeader } from "@watch/shared/contracts/server";
+import type { MiddlewareHandler } from "hono";
+import { secureHeaders } from "hono/secure-headers";
+import type { Clock } from "../runtime";
+
+/** Lets a page load and ask for things from this server only. */
+export const securityHeaders = secureHeaders({
+  strictTransportSecurity: "max-age=15552000",
+  contentSecurityPolicy: {
+    defaultSrc: ["'self'"],
+    // Scalar's page starts itself with an inline script. The app's pages never need one.
+    scriptSrc: ["'self'", (http) => (http.req.path === "/docs" ? "'unsafe-inline'" : "")],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", "data:", "blob:"],
+    connectSrc: ["'self'", "data:", "blob:"],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'self'"],
+  },
+});
+
+export function serverTime(clock: Clock): MiddlewareHandler {
+  return async (http, next) => {
+    await next();
+    http.res.headers.set(serverTimeHeader, clock.now().toISOString());
+  };
+}

@@ -1,0 +1,34 @@
+import type { RouteConfig } from "@hono/zod-openapi";
+import type { Endpoint } from "@watch/shared/contracts/endpoint";
+import { id } from "@watch/shared/contracts/fields";
+import { problem } from "@watch/shared/contracts/problem";
+import { z } from "zod";
+
+const bytes = { schema: { type: "string", format: "binary" } } as const;
+const methods = { GET: "get", POST: "post", PUT: "put", PATCH: "patch", DELETE: "delete" } as const;
+const pathParameter = /:(\w+)/g;
+const namedProblem = problem.meta({ id: "Problem" });
+
+function success({ answer, download, status }: Endpoint): RouteConfig["responses"] {
+  if (download) return { 200: { description: "The file", content: { [download]: bytes } } };
+  if (!answer) return { 204: { description: "Done" } };
+  return { [status ?? 200]: { description: "Done", content: { "application/json": { schema: answer } } } };
+}
+
+export function documentEndpoint(endpoint: Endpoint): RouteConfig {
+  const { method, path, summary, open, query, body, upload } = endpoint;
+  const params = Object.fromEntries([...path.matchAll(pathParameter)].map(([, name]) => [name, id]));
+  const content = upload ? { [upload.mediaType]: bytes } : body && { "application/json": { schema: body } };
+  return {
+    method: methods[method],
+    path: path.replace(pathParameter, "{$1}"),
+    summary,
+    tags: path.split("/").slice(1, 2),
+    security: open ? [] : [{ accessToken: [] }],
+    request: { params: z.object(params), query, body: content && { content } },
+    responses: {
+      ...success(endpoint),
+      default: { description: "Refused", content: { "application/json": { schema: namedProblem } } },
+    },
+  };
+}

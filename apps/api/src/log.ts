@@ -1,0 +1,22 @@
+import { type DestinationStream, type Logger, pino } from "pino";
+
+const addressOrCoordinate = /[^\s<>"']+@[^\s<>"']+|-?\d+\.\d{3,}/g;
+
+/** Drizzle's errors quote the query's values and SMTP's quote the recipient, so only the root cause is kept. */
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  if (error.cause instanceof Error) return describeError(error.cause);
+  return {
+    type: error.name,
+    code: "code" in error ? error.code : undefined,
+    message: error.message.replace(addressOrCoordinate, "[hidden]"),
+    stack: error.stack?.split("\n").filter((frame) => /^\s+at /.test(frame)),
+  };
+}
+
+export function createLog(destination?: DestinationStream): Logger {
+  return pino(
+    { base: undefined, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: describeError } },
+    destination,
+  );
+}

@@ -1,0 +1,58 @@
+import { createTransport } from "nodemailer";
+import { GiveUp } from "../outbox/jobs";
+
+/** Plain text only, so that nothing a user wrote can become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** `sent` means that the mail server took it. Call this from a job, which retries when it throws. */
+  send(mail: Mail): Promise<"sent" | "printed">;
+  close(): void;
+}
+
+export const mailConnections = 5;
+
+/** A 5xx about this recipient or message is final. A failed login or a refused sender can be mended. */
+function isFinal(error: unknown): boolean {
+  if (!(error instanceof Error && "responseCode" in error && "command" in error)) return false;
+  return Number(error.responseCode) >= 500 && ["RCPT TO", "DATA"].includes(String(error.command));
+}
+
+export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
+  const transport = createTransport({
+    url,
+    pool: true,
+    maxConnections: mailConnections,
+    connectionTimeout: 15_000,
+    greetingTimeout: 15_000,
+    socketTimeout: 30_000,
+  });
+  return {
+    send: async ({ to, subject, text }) => {
+      try {
+        const headers = { "Auto-Submitted": "auto-generated" };
+        await transport.sendMail({ from, to: { name: "", address: to }, subject, text, headers });
+        return "sent";
+      } catch (error) {
+        throw isFinal(error) ? new GiveUp("The mail server refused it for good.", { cause: error }) : error;
+      }
+    },
+    close: () => transport.close(),
+  };
+}
+
+export function terminalMailer(): Mailer {
+  return {
+    send: ({ to, subject, text }) => {
+      process.stdout.write(
+        `\n--- Mail, not sent (no SMTP_URL) ---\nTo: ${to}\nSubject: ${subject}\n\n${text}\n---\n`,
+      );
+      return Promise.resolve("printed");
+    },
+    close: () => {},
+  };
+}

@@ -1,0 +1,58 @@
+import type { NoticeContent } from "@watch/shared/contracts/notices";
+import { and, eq } from "drizzle-orm";
+import { uuidArray } from "../db/columns";
+import { nextMark } from "../db/timeline";
+import type { Runtime } from "../runtime";
+import { notices, pushTokens } from "./tables";
+
+export interface PushToken {
+  token: string;
+  sessionId: string;
+}
+
+export interface PushPayload extends NoticeContent {
+  /** Delivering the same id twice has no second effect. */
+  id: string;
+  /** The groups through which it reaches people. Empty for a personal notice. */
+  groupIds: string[];
+}
+
+/** Called from outbox jobs only, so that a crash loses nothing. */
+export interface PushGateway {
+  register(token: PushToken): Promise<void>;
+  unregister(token: PushToken): Promise<void>;
+  deliver(userIds: string[], payload: PushPayload): Promise<void>;
+}
+
+/** Needs no vendor: it keeps the in-app notice list, and tells the apps that are connected. */
+export function localPushGateway({
+  db,
+  clock,
+  log,
+  broadcaster,
+}: Pick<Runtime, "db" | "clock" | "log" | "broadcaster">): PushGateway {
+  return {
+    register: async ({ token, sessionId }) => {
+      await db
+        .insert(pushTokens)
+        .values({ token, sessionId })
+        .onConflictDoUpdate({ target: pushTokens.token, set: { sessionId } });
+    },
+    unregister: async ({ token, sessionId }) => {
+      await db
+        .delete(pushTokens)
+        .where(and(eq(pushTokens.token, token), eq(pushTokens.sessionId, sessionId)));
+    },
+    deliver: async (userIds, { groupIds, ...notice }) => {
+      if (userIds.length === 0) return;
+      const createdAt = clock.now();
+      await db
+        .insert(notices)
+        .values({ ...notice, groupIds, recipientIds: uuidArray(userIds), mark: nextMark, createdAt })
+        .onConflictDoNothing();
+      broadcaster.send(userIds, "notice:new", { ...notice, createdAt: createdAt.toISOString() });
+      // Not the words: people write addresses in them.
+      log.info({ topic: notice.topic, path: notice.path, recipients: userIds.length }, "push");
+    },
+  };
+}

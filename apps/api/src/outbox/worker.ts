@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { mailConnections } from "../mail/mailer";
+import type { Runtime } from "../runtime";
+import { carryOut, type Claim, claimDue, leaseMs, renewLeases } from "./claims";
+import type { Job, Lane } from "./jobs";
+
+export interface OutboxWorker {
+  wake(): void;
+  /** Resolves once nothing is running and nothing is due. */
+  drain(): Promise<void>;
+  /** A job that outlasts the grace is left to its lease, and runs again after the next start. */
+  stop(graceMs: number): Promise<void>;
+}
+
+const pollMs = 500;
+
+function startLane(runtime: Runtime, jobs: Job[], lane: Lane, width: number): OutboxWorker {
+  const running = new Map<number, Promise<void>>();
+  let claiming: Promise<void> | undefined;
+  let woken = false;
+  let stopped = false;
+
+  const report = (error: unknown): void => runtime.log.error({ err: error, lane }, "outbox failed");
+
+  function begin(claim: Claim): void {
+    const job = jobs.find(({ name }) => name === claim.job);
+    // A newer server that shares the database queued it, and will claim it when the lease ends.
+    if (!job) return;
+    const finished = carryOut(runtime, job, claim)
+      .catch(report)
+      .finally(() => {
+        running.delete(claim.id);
+        wake();
+      });
+    running.set(claim.id, finished);
+  }
+
+  function wake(): void {
+    woken = true;
+    if (stopped || claiming || running.size >= width) return;
+    woken = false;
+    claiming = claimDue(runtime, lane, width - running.size, [...running.keys()])
+      .then((claims) => claims.forEach(begin), report)
+      .finally(() => {
+        claiming = undefined;
+        if (woken) wake();
+      });
+  }
+
+  async function idle(): Promise<void> {
+    const pending = [...running.values(), ...(claiming ? [claiming] : [])];
+    if (pending.length === 0) return;
+    await Promise.all(pending);
+    return idle();
+  }
+
+  const poll = setInterval(wake, pollMs);
+  const heartbeat = setInterval(
+    () => void renewLeases(runtime, [...running.keys()]).catch(report),
+    leaseMs / 3,
+  );
+  wake();
+
+  return {
+    wake,
+    drain: () => {
+      wake();
+      return idle();
+    },
+    stop: async (graceMs) => {
+      stopped = true;
+      clearInterval(poll);
+      clearInterval(heartbeat);
+      await Promise.race([idle(), sleep(graceMs, undefined, { ref: false })]);
+    },
+  };
+}
+
+export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
+  // One at a time, so that notices keep their order.
+  const local = startLane(runtime, jobs, "local", 1);
+  const mail = startLane(runtime, jobs, "mail", mailConnections);
+  return {
+    wake: () => {
+      local.wake();
+      mail.wake();
+    },
+    drain: async () => {
+      await local.drain();
+      await mail.drain();
+    },
+    stop: async (graceMs) => {
+      await Promise.all([local.stop(graceMs), mail.stop(graceMs)]);
+    },
+  };
+}

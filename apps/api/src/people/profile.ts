@@ -1,0 +1,38 @@
+import type { Me, ProfileChange } from "@watch/shared/contracts/people";
+import { eq } from "drizzle-orm";
+import { theRow } from "../db/rows";
+import { signedOut } from "../errors";
+import type { Runtime } from "../runtime";
+import { tellStale, transact, type Work } from "../work";
+import { type UserRow, users } from "./tables";
+
+export function presentMe(user: UserRow): Me {
+  return { ...user, displayName: user.displayName || null, createdAt: user.createdAt.toISOString() };
+}
+
+/** Makes one person's writes take turns, and keeps their account from being deleted meanwhile. Lock before any group. */
+export async function lockUser({ db }: Work, userId: string): Promise<UserRow> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId)).for("no key update");
+  if (!user) throw signedOut();
+  return user;
+}
+
+export async function readMe({ db }: Runtime, userId: string): Promise<Me> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw signedOut();
+  return presentMe(user);
+}
+
+export function changeProfile(runtime: Runtime, userId: string, change: ProfileChange): Promise<Me> {
+  return transact(runtime, async (work) => {
+    const { displayName, areaLabel, home } = { ...(await lockUser(work, userId)), ...change };
+    const user = await work.db
+      .update(users)
+      .set({ displayName, areaLabel: areaLabel || null, home })
+      .where(eq(users.id, userId))
+      .returning()
+      .then(theRow);
+    tellStale(work, [userId], "/me");
+    return presentMe(user);
+  });
+}

@@ -1,0 +1,39 @@
+import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
+import type { Db } from "./db/database";
+import type { Runtime } from "./runtime";
+
+/** One transaction. Query only through its `db`: the embedded database has no second connection. */
+export interface Work {
+  db: Db;
+  now: Date;
+  runtime: Omit<Runtime, "db" | "urgentDb">;
+  afterCommit(effect: () => void): void;
+}
+
+export async function transact<Result>(
+  runtime: Runtime,
+  task: (work: Work) => Promise<Result>,
+  { urgent = false }: { urgent?: boolean } = {},
+): Promise<Result> {
+  const effects: (() => void)[] = [];
+  const result = await (urgent ? runtime.urgentDb : runtime.db).transaction((db) =>
+    task({ db, now: runtime.clock.now(), runtime, afterCommit: (effect) => effects.push(effect) }),
+  );
+  for (const effect of effects) effect();
+  return result;
+}
+
+/** Sends an event to each of these people's devices, once the work is committed. */
+export function tell<Name extends LiveEventName>(
+  work: Work,
+  userIds: string[],
+  name: Name,
+  payload: LiveEvents[Name],
+): void {
+  work.afterCommit(() => work.runtime.broadcaster.send(userIds, name, payload));
+}
+
+/** Tells these people's apps to fetch the paths again. */
+export function tellStale(work: Work, userIds: string[], ...paths: string[]): void {
+  tell(work, userIds, "stale", { paths });
+}

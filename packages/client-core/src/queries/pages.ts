@@ -1,0 +1,59 @@
+import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
+import type { Page } from "@watch/shared/contracts/page";
+import type { z } from "zod";
+import type { RawInput } from "../http/api";
+import { isFinalRefusal } from "../http/failures";
+import type { Account } from "../session/account";
+import { useAccount } from "../session/hooks";
+import { type AnswerOptions, keyOf } from "./answers";
+
+type ListEndpoint = Endpoint & { answer: z.ZodType<Page<unknown>> };
+type PageOf<E extends ListEndpoint> = z.output<E["answer"]>;
+export type Pages<E extends ListEndpoint> = InfiniteData<PageOf<E>>;
+
+function pagesKey<E extends ListEndpoint>(endpoint: E, input: InputOf<E>): unknown[] {
+  return [...keyOf(endpoint, input), "pages"];
+}
+
+/** A list that loads further pages as it is scrolled. */
+export function usePages<E extends ListEndpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  { enabled, stored }: AnswerOptions = {},
+): UseInfiniteQueryResult<Pages<E>> {
+  const { api, queryClient } = useAccount();
+  const { params, query } = input as RawInput;
+  const result = useInfiniteQuery(
+    {
+      queryKey: pagesKey(endpoint, input),
+      queryFn: ({ pageParam, signal }) => {
+        const pageInput = { params, query: { ...query, cursor: pageParam ?? undefined } } as InputOf<E>;
+        return api(endpoint, pageInput, { signal }) as Promise<PageOf<E>>;
+      },
+      initialPageParam: null as string | null,
+      getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+      enabled,
+      meta: { stored },
+    },
+    queryClient,
+  ) as UseInfiniteQueryResult<Pages<E>>;
+  return isFinalRefusal(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
+}
+
+/** Changes the loaded pages of a list in place. A list that was never loaded is left alone. */
+export function writePages<E extends ListEndpoint>(
+  account: Account,
+  endpoint: E,
+  input: InputOf<E>,
+  update: (items: PageOf<E>["items"], pageIndex: number) => PageOf<E>["items"],
+): void {
+  account.queryClient.setQueryData<Pages<E>>(
+    pagesKey(endpoint, input),
+    (cached) =>
+      cached && {
+        ...cached,
+        pages: cached.pages.map((page, index) => ({ ...page, items: update(page.items, index) })),
+      },
+  );
+}

@@ -1,0 +1,16 @@
+import { followConnection } from "../live/connection";
+import { forgetLostGroups } from "../queries/groups";
+import type { Account } from "./account";
+
+/** What runs for as long as someone is signed in. Each starts once the stored cache is back. */
+export const accountParts: ((account: Account) => unknown)[] = [
+  followConnection,
+  // Groups
+  forgetLostGroups,
+  // The sender's emergency
+  // Neighbours' alerts
+  // Notices
+  // The write queue and feeds
+  // Chat
+  // Calendar, checklists and map
+];

@@ -1,0 +1,144 @@
+import { authApi } from "@watch/shared/contracts/auth";
+import { meApi } from "@watch/shared/contracts/people";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { type Api, createTransport } from "../http/api";
+import { restoreCache } from "../queries/cache";
+import { watchAnswer, writeAnswer } from "../queries/answers";
+import { type Account, accountKeyPrefix, openAccount, storagePrefix } from "./account";
+import { accountParts } from "./account-parts";
+import type { Device } from "./device";
+import { type Credentials, openVault, type VaultContents } from "./vault";
+
+export interface SessionState {
+  /** True until the vault has been read. */
+  restoring: boolean;
+  serverUrl: string;
+  account: Account | null;
+  hasProfile: boolean;
+}
+
+export interface Session {
+  state: StoreApi<SessionState>;
+  /** For the endpoints that need no token. */
+  openApi: Api;
+  /** Only while signed out. */
+  chooseServer(serverUrl: string): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  signOut(): Promise<void>;
+  /** Call when the app comes to the front or the network returns. */
+  wake(): void;
+  /** Stops sockets and timers without signing out, as the app being killed would. */
+  stop(): void;
+}
+
+const chosenServerKey = "server";
+
+export function startSession(device: Device, builtInServerUrl: string): Session {
+  const vault = openVault(device.vault);
+  const state = createStore<SessionState>(() => ({
+    restoring: true,
+    serverUrl: builtInServerUrl,
+    account: null,
+    hasProfile: false,
+  }));
+  let kept: VaultContents = { credentials: null, toRevoke: [] };
+
+  function keep(change: Partial<VaultContents>): Promise<void> {
+    kept = { ...kept, ...change };
+    return vault.write(kept);
+  }
+
+  async function eraseStorageExcept(credentials: Credentials | null): Promise<void> {
+    const isKept = (key: string): boolean =>
+      credentials !== null && key.startsWith(storagePrefix(credentials));
+    const keys = (await device.storage.getAllKeys()).filter(
+      (key) => key.startsWith(accountKeyPrefix) && !isKept(key),
+    );
+    await Promise.all(keys.map((key) => device.storage.removeItem(key)));
+  }
+
+  function revokeEndedSessions(): void {
+    for (const ended of kept.toRevoke) {
+      createTransport(ended.serverUrl)
+        .call(authApi.signOut, { body: ended })
+        .then(() => keep({ toRevoke: kept.toRevoke.filter((other) => other !== ended) }))
+        // It stays in the vault for the next wake.
+        .catch(() => {});
+    }
+  }
+
+  async function enter(credentials: Credentials): Promise<Account> {
+    const isCurrent = (): boolean => kept.credentials?.refreshToken === credentials.refreshToken;
+    const amend = (change: Partial<Credentials>): void => {
+      if (kept.credentials && isCurrent()) void keep({ credentials: { ...kept.credentials, ...change } });
+    };
+    const account = openAccount(device, credentials, {
+      renewed: amend,
+      revoked: () => void (isCurrent() && signOut()),
+    });
+    await restoreCache(account);
+    watchAnswer(account, meApi.read, {}, ({ displayName }) => {
+      if (displayName === null || kept.credentials?.hasProfile) return;
+      amend({ hasProfile: true });
+      state.setState({ hasProfile: true });
+    });
+    for (const start of accountParts) start(account);
+    state.setState({
+      restoring: false,
+      account,
+      serverUrl: account.serverUrl,
+      hasProfile: credentials.hasProfile,
+    });
+    return account;
+  }
+
+  async function signOut(): Promise<void> {
+    if (!kept.credentials) return;
+    const { serverUrl, refreshToken } = kept.credentials;
+    state.getState().account?.close();
+    state.setState({ account: null, hasProfile: false });
+    await keep({ credentials: null, toRevoke: [...kept.toRevoke, { serverUrl, refreshToken }] });
+    revokeEndedSessions();
+    await eraseStorageExcept(null);
+  }
+
+  const restored = (async (): Promise<void> => {
+    kept = await vault.read();
+    revokeEndedSessions();
+    if (kept.credentials) {
+      await enter(kept.credentials);
+    } else {
+      const chosen = await device.storage.getItem(chosenServerKey).catch(() => null);
+      state.setState({ restoring: false, serverUrl: chosen ?? builtInServerUrl });
+    }
+  })();
+
+  const openApi: Api = (...call) => createTransport(state.getState().serverUrl).call(...call);
+
+  return {
+    state,
+    openApi,
+    signOut,
+    async chooseServer(serverUrl) {
+      await restored;
+      if (kept.credentials) throw new Error("Sign out before changing the server.");
+      await device.storage.setItem(chosenServerKey, serverUrl);
+      state.setState({ serverUrl });
+    },
+    async signIn(email, code) {
+      await restored;
+      const { serverUrl } = state.getState();
+      const { user, ...tokens } = await openApi(authApi.verify, { body: { email, code } });
+      const credentials = { ...tokens, serverUrl, userId: user.id, hasProfile: user.displayName !== null };
+      await eraseStorageExcept(credentials);
+      void keep({ credentials });
+      revokeEndedSessions();
+      writeAnswer(await enter(credentials), meApi.read, {}, () => user);
+    },
+    wake() {
+      revokeEndedSessions();
+      state.getState().account?.wake();
+    },
+    stop: () => state.getState().account?.close(),
+  };
+}

@@ -1,0 +1,261 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { distinctIds, id, instant, latitude, line, longitude, paragraph, targetGroupIds } from "./fields";
+import { pageOf, pageQuery } from "./page";
+
+export const alertKind = z.enum(["crime", "scared", "injury", "fire"]);
+export type AlertKind = z.output<typeof alertKind>;
+
+export const chosenOutcome = z.enum(["safe", "help_arrived", "mistake"]);
+/** `unconfirmed`: it ended by itself, and nobody said that the sender is safe. */
+export const alertOutcome = z.enum([...chosenOutcome.options, "unconfirmed"]);
+export type AlertOutcome = z.output<typeof alertOutcome>;
+
+/** What the sender has said about 112. The app never knows by itself. */
+export const senderCall = z.enum(["called", "please_call"]);
+export type SenderCall = z.output<typeof senderCall>;
+
+export const helpAnswer = z.enum(["coming", "watching", "cannot_help"]);
+export type HelpAnswer = z.output<typeof helpAnswer>;
+
+export const responseStatus = z.enum(["delivered", "seen", ...helpAnswer.options, "called_112"]);
+export type ResponseStatus = z.output<typeof responseStatus>;
+
+/** One neighbour's response so far. */
+export const alertResponse = z.object({
+  delivered: z.boolean(),
+  seen: z.boolean(),
+  answer: helpAnswer.nullable(),
+  called112: z.boolean(),
+});
+export type AlertResponse = z.output<typeof alertResponse>;
+
+const responder = alertResponse.extend({ userId: id, displayName: z.string() });
+export type Responder = z.output<typeof responder>;
+
+/** The same for everyone who may see it, so it holds group ids and never group names. */
+export const alert = z.object({
+  id,
+  senderId: id.nullable(),
+  senderName: z.string(),
+  groupIds: z.array(id),
+  kind: alertKind,
+  drill: z.boolean(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  locatedAt: instant.nullable(),
+  /** The sender's saved home; null when they have none or are away from it. */
+  homeAddress: z.string().nullable(),
+  awayFromHome: z.boolean(),
+  cannotTalk: z.boolean(),
+  senderCall: senderCall.nullable(),
+  note: z.string(),
+  status: z.enum(["active", "resolved"]),
+  outcome: alertOutcome.nullable(),
+  /** When Send was pressed. On a bad signal this is well before `createdAt`. */
+  raisedAt: instant,
+  createdAt: instant,
+  /** When everyone was told a second time. Responses start afresh from then. */
+  reopenedAt: instant.nullable(),
+  resolvedAt: instant.nullable(),
+  /** Grows with every change: of two copies, keep the higher. */
+  revision: z.number(),
+  /** People, each counted once, never the sender. */
+  reach: z.object({ members: z.number(), delivered: z.number(), seen: z.number(), coming: z.number() }),
+  called112Count: z.number(),
+  /** The first who called 112, are coming or are watching, in that order. */
+  helpers: z.array(responder),
+});
+export type Alert = z.output<typeof alert>;
+
+const closure = z.object({ groupId: id, byName: z.string(), reason: z.string(), closedAt: instant });
+export type AlertClosure = z.output<typeof closure>;
+
+/** An alert with what is particular to the person asking. */
+export const alertView = alert.extend({
+  myResponse: alertResponse,
+  /** Coordinators' closures: all of them for the sender, those of their own groups for a neighbour. */
+  closures: z.array(closure),
+  /** Closed in every group through which it reached this neighbour. This is no all-clear. */
+  closedForMe: z.boolean(),
+});
+export type AlertView = z.output<typeof alertView>;
+
+const addressedAlert = alertView.extend({
+  /** Groups that were asked for but not alerted, being archived or no longer the sender's. */
+  skippedGroupIds: z.array(id),
+});
+export type AddressedAlert = z.output<typeof addressedAlert>;
+
+// Ages rather than times, so that a wrong clock on the phone does not matter.
+const ageSeconds = z.number().min(0).max(86_400);
+
+const alertDetails = z
+  .object({
+    lat: latitude.nullable(),
+    lng: longitude.nullable(),
+    accuracyM: z.number().min(0).max(40_000_000).nullable(),
+    fixAgeSeconds: ageSeconds,
+    note: paragraph(0, sizes.alertNote),
+    awayFromHome: z.boolean(),
+    cannotTalk: z.boolean(),
+    senderCall: senderCall.nullable(),
+  })
+  .partial();
+
+function hasWholePosition({ lat, lng }: z.output<typeof alertDetails>): boolean {
+  return typeof lat === typeof lng || (typeof lat !== "number" && typeof lng !== "number");
+}
+const halfPosition = { path: ["lng"], error: "Give both lat and lng, or neither." };
+
+export const newAlert = alertDetails
+  .extend({
+    id: id.optional(),
+    kind: alertKind,
+    groupIds: distinctIds(0, sizes.groupsPerPerson, "Choose at least one group."),
+    /** Alerts every group of the sender's, for a phone that could not load the list. */
+    allGroups: z.boolean().optional(),
+    raisedSecondsAgo: ageSeconds.optional(),
+  })
+  .refine(hasWholePosition, halfPosition)
+  .refine(({ groupIds, allGroups }) => allGroups === true || groupIds.length > 0, {
+    path: ["groupIds"],
+    error: "Choose at least one group.",
+  });
+export type NewAlert = z.output<typeof newAlert>;
+
+export const alertChange = alertDetails
+  .extend({ kind: alertKind.optional(), groupIds: targetGroupIds.optional() })
+  .refine(hasWholePosition, halfPosition);
+export type AlertChange = z.output<typeof alertChange>;
+
+export const alertReply = z.object({
+  id,
+  alertId: id,
+  authorId: id.nullable(),
+  authorName: z.string(),
+  text: z.string(),
+  createdAt: instant,
+});
+export type AlertReply = z.output<typeof alertReply>;
+
+export const newAlertReply = z.object({ id: id.optional(), text: paragraph(1, sizes.alertReply) });
+export type NewAlertReply = z.output<typeof newAlertReply>;
+
+export const newClosure = z.object({ groupId: id, reason: line(1, sizes.alertNote) });
+export type NewClosure = z.output<typeof newClosure>;
+
+export const newDrill = z.object({ id: id.optional(), kind: alertKind });
+export type NewDrill = z.output<typeof newDrill>;
+
+export const alertListQuery = pageQuery.extend({ status: alert.shape.status.optional() });
+export type AlertListQuery = z.output<typeof alertListQuery>;
+
+export const alertApi = {
+  send: endpoint({
+    method: "POST",
+    path: "/alerts",
+    summary: "Alert your groups",
+    urgent: true,
+    status: 201,
+    body: newAlert,
+    answer: addressedAlert,
+  }),
+  list: endpoint({
+    method: "GET",
+    path: "/alerts",
+    summary: "List the alerts that you sent or were sent, newest first",
+    query: alertListQuery,
+    answer: pageOf(alertView),
+  }),
+  read: endpoint({ method: "GET", path: "/alerts/:id", summary: "Read an alert", answer: alertView }),
+  change: endpoint({
+    method: "PATCH",
+    path: "/alerts/:id",
+    summary: "Update your alert; groups can be added but not taken away",
+    urgent: true,
+    body: alertChange,
+    answer: addressedAlert,
+  }),
+  resolve: endpoint({
+    method: "POST",
+    path: "/alerts/:id/resolve",
+    summary: "End your alert and give the all-clear",
+    urgent: true,
+    body: z.object({ outcome: chosenOutcome.default("safe") }),
+    answer: alertView,
+  }),
+  reopen: endpoint({
+    method: "POST",
+    path: "/alerts/:id/reopen",
+    summary: "Tell everyone again, once",
+    urgent: true,
+    answer: alertView,
+  }),
+  withdraw: endpoint({
+    method: "POST",
+    path: "/alerts/:id/withdraw",
+    summary: "Cancel an alert that may not have arrived: it ends as a mistake, or is refused when it comes",
+    answer: z.object({ hadArrived: z.boolean() }),
+  }),
+  respond: endpoint({
+    method: "POST",
+    path: "/alerts/:id/responses",
+    summary: "Confirm or answer an alert",
+    body: z.object({ status: responseStatus }),
+    answer: alertResponse,
+  }),
+  takeBack: endpoint({
+    method: "DELETE",
+    path: "/alerts/:id/responses",
+    summary: "Take back one answer, or all of them",
+    query: z.object({ status: responseStatus.exclude(["delivered", "seen"]).optional() }),
+    answer: alertResponse,
+  }),
+  responders: endpoint({
+    method: "GET",
+    path: "/alerts/:id/responses",
+    summary: "Who got it and who answered: for the sender, and for a drill's coordinators",
+    query: pageQuery,
+    answer: pageOf(responder),
+  }),
+  replies: endpoint({
+    method: "GET",
+    path: "/alerts/:id/replies",
+    summary: "Read an alert's thread, newest first",
+    query: pageQuery,
+    answer: pageOf(alertReply),
+  }),
+  reply: endpoint({
+    method: "POST",
+    path: "/alerts/:id/replies",
+    summary: "Reply to an active alert",
+    status: 201,
+    body: newAlertReply,
+    answer: alertReply,
+  }),
+  close: endpoint({
+    method: "POST",
+    path: "/alerts/:id/closures",
+    summary: "Close an alert for a group that you coordinate",
+    body: newClosure,
+    answer: alertView,
+  }),
+  drills: endpoint({
+    method: "GET",
+    path: "/groups/:id/drills",
+    summary: "List a group's drills, newest first",
+    query: pageQuery,
+    answer: pageOf(alertView),
+  }),
+  holdDrill: endpoint({
+    method: "POST",
+    path: "/groups/:id/drills",
+    summary: "Hold a drill",
+    status: 201,
+    body: newDrill,
+    answer: alertView,
+  }),
+};

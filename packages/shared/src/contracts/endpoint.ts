@@ -1,0 +1,52 @@
+import type { z } from "zod";
+
+/** One HTTP call. The server's route, the app's request and the OpenAPI document all come from it. */
+export interface Endpoint {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  /** Each `:name` stands for a UUID. */
+  path: string;
+  summary: string;
+  /** Needs no token. */
+  open?: true;
+  /** Served without waiting behind other requests. */
+  urgent?: true;
+  /** Defaults to 200, or to 204 when there is no answer. */
+  status?: 201;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** A body that is not JSON. */
+  upload?: { mediaType: string; maxBytes: number };
+  answer?: z.ZodType;
+  /** The media type of an answer that is not JSON. */
+  download?: string;
+}
+
+export function endpoint<const E extends Endpoint>(declaration: E): E {
+  return declaration;
+}
+
+type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never;
+
+export type ParamsOf<E extends Endpoint> = Record<ParamNames<E["path"]>, string>;
+
+export type AnswerOf<E extends Endpoint> = E extends { answer: z.ZodType }
+  ? z.output<E["answer"]>
+  : E extends { download: string }
+    ? ArrayBuffer
+    : void;
+
+/** What a caller supplies. */
+export type InputOf<E extends Endpoint> = ([ParamNames<E["path"]>] extends [never]
+  ? unknown
+  : { params: ParamsOf<E> }) &
+  (E extends { query: z.ZodObject } ? { query?: z.input<E["query"]> } : unknown) &
+  (E extends { body: z.ZodType } ? { body: z.input<E["body"]> } : unknown) &
+  (E extends { upload: object } ? { body: FormData | ArrayBuffer | Blob | string } : unknown);
+
+export function fillPath(path: string, params: Record<string, string> = {}): string {
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ""));
+}

@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+
+export const id = z.guid("That is not a valid id.").toLowerCase();
+
+export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });
+
+export const emailAddress = z
+  .string("Enter your e-mail address.")
+  .trim()
+  .toLowerCase()
+  .max(sizes.emailAddress, "That address is too long.")
+  .regex(z.regexes.html5Email, { error: "Enter an address like name@example.org.", abort: true })
+  .regex(/@.+\..{2,}$/, "Enter an address like name@example.org.");
+
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+// Control characters, direction overrides and half characters: unstorable, or they disguise a text.
+// oxlint-disable-next-line no-control-regex
+const unprintable = /[\u0000-\u0008\u000b-\u001f\u007f\u202a-\u202e\ud800-\udfff]/gu;
+
+function bounded(schema: z.ZodString, min: number, max: number): z.ZodString {
+  return schema
+    .trim()
+    .min(min, min > 1 ? `Write at least ${min} characters.` : "Fill this in.")
+    .max(max, `Keep it to ${max} characters or fewer.`);
+}
+
+const printable = z.string("Fill this in.").overwrite((value) => value.replace(unprintable, "").normalize());
+
+/** A person's text, which may have several lines. */
+export function paragraph(min: number, max: number): z.ZodString {
+  return bounded(printable, min, max);
+}
+
+/** A person's text on one line, such as a name. */
+export function line(min: number, max: number): z.ZodString {
+  return bounded(
+    printable.overwrite((value) => value.replace(/\s+/g, " ")),
+    min,
+    max,
+  );
+}
+
+export function distinctIds(min: number, max: number, tooFew: string): z.ZodArray<typeof id> {
+  return z
+    .array(id, tooFew)
+    .min(min, tooFew)
+    .max(max, `Choose ${max} at most.`)
+    .overwrite((ids) => [...new Set(ids)]);
+}
+
+export const targetGroupIds = distinctIds(1, sizes.groupsPerPerson, "Choose at least one group.");

@@ -1,0 +1,20 @@
+import type { Alert, AlertReply, AlertResponse } from "./alerts";
+import type { Notice } from "./notices";
+import type { Problem } from "./problem";
+
+/** What the server sends over Socket.IO. */
+export interface LiveEvents {
+  /** Answers that have changed, by path. A path that ends in `/*` includes everything below it. */
+  stale: { paths: string[] };
+  "notice:new": Notice;
+
+  "alert:new": Alert;
+  "alert:update": Alert;
+  "alert:reply": AlertReply;
+  /** To a neighbour's own devices, so that answering on one quiets the others. */
+  "alert:responded": { id: string; myResponse: AlertResponse };
+}
+export type LiveEventName = keyof LiveEvents;
+
+/** The acknowledgement of an event that a client sent. */
+export type Acknowledgement<Result> = ({ ok: true } & Result) | ({ ok: false; status: number } & Problem);

@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { endpoint } from "./endpoint";
+
+/** Every answer carries the server's clock in this header, because a phone's clock may be wrong. */
+export const serverTimeHeader = "server-time";
+
+export const serverFacts = z.object({
+  demo: z.boolean(),
+  /** `terminal`: there is no mail server, so mail is only printed where the server runs. */
+  mail: z.enum(["smtp", "terminal"]),
+  database: z.enum(["memory", "embedded", "postgres"]),
+  publicUrl: z.string(),
+});
+export type ServerFacts = z.output<typeof serverFacts>;
+
+export const serverApi = {
+  about: endpoint({
+    method: "GET",
+    path: "/about",
+    summary: "How this server is set up",
+    open: true,
+    answer: serverFacts,
+  }),
+  health: endpoint({
+    method: "GET",
+    path: "/health",
+    summary: "Whether the server can do its job",
+    open: true,
+    urgent: true,
+    answer: z.object({ status: z.literal("ok") }),
+  }),
+};

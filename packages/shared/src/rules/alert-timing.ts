@@ -1,0 +1,12 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+
+export const alertTiming = {
+  betweenAlertsMs: 2 * millisecondsInMinute,
+  retryForMs: 5 * millisecondsInMinute,
+  mailUndeliveredAfterMs: 5000,
+  mailUnseenAfterMs: 30_000,
+  warnUnseenAfterMs: millisecondsInMinute,
+  endsByItselfAfterMs: 12 * millisecondsInHour,
+  drillEndsAfterMs: millisecondsInHour,
+  blurAfterEndMs: millisecondsInDay,
+} as const;

@@ -1,0 +1,38 @@
+import type { Alert, AlertKind, AlertOutcome } from "../contracts/alerts";
+
+export const kindNames: Record<AlertKind, string> = {
+  crime: "Crime in progress",
+  scared: "Feeling scared",
+  injury: "Injury",
+  fire: "Fire",
+};
+
+/** The sender may be hiding, so their phone must make no sound. */
+export function needsSilence(kind: AlertKind): boolean {
+  return kind === "crime" || kind === "scared";
+}
+
+export function alertHeadline({
+  drill,
+  kind,
+  senderName,
+}: Pick<Alert, "drill" | "kind" | "senderName">): string {
+  return drill
+    ? `Drill, not a real emergency: ${kindNames[kind]}`
+    : `${kindNames[kind]}: ${senderName} needs help`;
+}
+
+const endings: Record<AlertOutcome, (name: string) => string> = {
+  safe: (name) => `All clear: ${name} is safe`,
+  help_arrived: (name) => `All clear: help has reached ${name}`,
+  mistake: (name) => `All clear: ${name} sent it by mistake`,
+  unconfirmed: (name) => `Ended, nobody confirmed that ${name} is safe`,
+};
+
+export function endingHeadline({
+  drill,
+  outcome,
+  senderName,
+}: Pick<Alert, "drill" | "outcome" | "senderName">): string {
+  return drill ? "The drill is over" : endings[outcome ?? "unconfirmed"](senderName);
+}

@@ -1,0 +1,34 @@
+import type { GroupRole } from "../contracts/groups";
+
+/** Who may do what in a group, and whether it still works once the group is archived. */
+const policy = {
+  read: { coordinatorsOnly: false, whileArchived: true },
+  post: { coordinatorsOnly: false, whileArchived: false },
+  editOwnMembership: { coordinatorsOnly: false, whileArchived: false },
+  leave: { coordinatorsOnly: false, whileArchived: true },
+  readAdmin: { coordinatorsOnly: true, whileArchived: true },
+  administer: { coordinatorsOnly: true, whileArchived: false },
+  handOver: { coordinatorsOnly: true, whileArchived: true },
+  unarchive: { coordinatorsOnly: true, whileArchived: true },
+  closeAlert: { coordinatorsOnly: true, whileArchived: true },
+} as const;
+
+export type GroupAction = keyof typeof policy;
+export type GroupObstacle = "not_member" | "not_coordinator" | "archived";
+
+export interface Standing {
+  /** Null for someone who is not a member. */
+  role: GroupRole | null;
+  archived: boolean;
+}
+
+export function groupObstacle({ role, archived }: Standing, action: GroupAction): GroupObstacle | null {
+  if (role === null) return "not_member";
+  if (policy[action].coordinatorsOnly && role !== "coordinator") return "not_coordinator";
+  if (archived && !policy[action].whileArchived) return "archived";
+  return null;
+}
+
+export function mayDo(standing: Standing, action: GroupAction): boolean {
+  return groupObstacle(standing, action) === null;
+}

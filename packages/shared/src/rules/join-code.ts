@@ -1,0 +1,16 @@
+/** No 0/O, 1/I/L, 2/Z, 5/S, 8/B or U/V: a code is read off paper, and over the phone. */
+export const joinCodeAlphabet = "ACDEFGHJKMNPQRTWXY34679";
+export const joinCodeLength = 8;
+
+/** The code in what a person typed or pasted: any case, with spaces or dashes, or a whole link. */
+export function readJoinCode(typed: string): string {
+  const fromLink = /join\/([\w-]+)/i.exec(typed)?.[1];
+  return (fromLink ?? typed)
+    .normalize("NFKC")
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, "");
+}
+
+export function joinLink(publicUrl: string, code: string): string {
+  return `${publicUrl}/join/${code}`;
+}

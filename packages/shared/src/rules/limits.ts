@@ -1,0 +1,50 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+
+const megabyte = 1024 * 1024;
+
+/** Every size limit. Texts are counted in characters. docs/limits.md repeats this page for people. */
+export const sizes = {
+  jsonBodyBytes: megabyte,
+  socketMessageBytes: 64 * 1024,
+  pageItems: 200,
+  emailAddress: 254,
+  displayName: 60,
+  areaLabel: 80,
+  street: 120,
+  homeDetail: 20,
+
+  groupNameMin: 3,
+  groupName: 60,
+  groupDescription: 1000,
+  groupRules: 4000,
+  emergencyInstructions: 1000,
+  groupsPerPerson: 100,
+  membersPerGroup: 10_000,
+
+  alertNote: 500,
+  alertReply: 280,
+  alertHelpersNamed: 20,
+} as const;
+
+export interface Rate {
+  most: number;
+  perMs: number;
+}
+
+/** Every rate limit. None of them applies to a person's first alert. */
+export const rates = {
+  signInCodesPerAddress: { most: 10, perMs: 15 * millisecondsInMinute },
+  // A hall full of residents shares one network address.
+  signInCodesPerNetwork: { most: 5000, perMs: millisecondsInHour },
+  wrongSignInCodesPerAddress: { most: 50, perMs: millisecondsInDay },
+
+  newGroupsPerPerson: { most: 50, perMs: millisecondsInDay },
+  wrongJoinCodesPerPerson: { most: 20, perMs: 15 * millisecondsInMinute },
+
+  alertChangesPerAlert: { most: 120, perMs: millisecondsInMinute },
+  alertRepliesPerPerson: { most: 30, perMs: millisecondsInMinute },
+  alertWithdrawalsPerPerson: { most: 100, perMs: millisecondsInDay },
+  drillsPerGroup: { most: 5, perMs: millisecondsInDay },
+} as const satisfies Record<string, Rate>;
+
+export const wrongTriesPerSignIn = 10;

@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+import { signAccessToken } from "@watch/api/auth/sessions";
+import { sessions } from "@watch/api/auth/tables";
+import { takeMark } from "@watch/api/db/timeline";
+import { groups, memberships } from "@watch/api/groups/tables";
+import { users } from "@watch/api/people/tables";
+import type { Runtime } from "@watch/api/runtime";
+import { addYears } from "date-fns";
+import { eq, sql } from "drizzle-orm";
+import type { Identity } from "./people";
+
+const rowsPerInsert = 1000;
+
+/** Writes signed-in members straight into the database, for tests and benchmarks that need thousands. */
+export async function seedMembers(
+  runtime: Pick<Runtime, "db" | "secrets" | "clock">,
+  groupId: string,
+  count: number,
+  nameOf: (index: number) => string = (index) => `Resident ${index + 1}`,
+): Promise<Identity[]> {
+  const { db, secrets } = runtime;
+  const now = runtime.clock.now();
+  const mark = await takeMark(db);
+  const marks = { joinedMark: mark, feedReadMark: mark, chatReadMark: mark };
+  const crowd = Array.from({ length: count }, (_, index) => {
+    const id = randomUUID();
+    return {
+      id,
+      sessionId: randomUUID(),
+      name: nameOf(index),
+      email: `${id}@example.org`,
+      refreshToken: randomUUID(),
+    };
+  });
+
+  for (let start = 0; start < count; start += rowsPerInsert) {
+    const some = crowd.slice(start, start + rowsPerInsert);
+    await db
+      .insert(users)
+      .values(some.map(({ id, email, name }) => ({ id, email, displayName: name, createdAt: now })));
+    await db.insert(sessions).values(
+      some.map(({ id, sessionId, refreshToken }) => ({
+        id: sessionId,
+        userId: id,
+        refreshTokenFingerprint: secrets.fingerprint(refreshToken),
+        expiresAt: addYears(now, 1),
+      })),
+    );
+    await db
+      .insert(memberships)
+      .values(
+        some.map(({ id }) => ({ groupId, userId: id, role: "member" as const, joinedAt: now, ...marks })),
+      );
+  }
+  await db
+    .update(groups)
+    .set({ memberCount: sql`${groups.memberCount} + ${count}` })
+    .where(eq(groups.id, groupId));
+
+  return Promise.all(
+    crowd.map(async ({ sessionId, ...person }) => ({
+      ...person,
+      accessToken: await signAccessToken(secrets, now, { userId: person.id, sessionId }),
+    })),
+  );
+}

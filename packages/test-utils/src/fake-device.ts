@@ -1,0 +1,31 @@
+import { randomUUID } from "node:crypto";
+import type { Device } from "@watch/client-core/session/device";
+import type { Person } from "./people";
+
+export type MemoryStore = Device["storage"] & { entries: Map<string, string> };
+
+export function memoryStore(): MemoryStore {
+  const entries = new Map<string, string>();
+  return {
+    entries,
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+    getAllKeys: async () => [...entries.keys()],
+  };
+}
+
+/** What the app keeps in its vault, under the key `session`, for someone who is signed in. */
+export function storedSession({ id, serverUrl, accessToken, refreshToken }: Person): string {
+  return JSON.stringify({
+    credentials: { serverUrl, userId: id, accessToken, refreshToken, hasProfile: true },
+    toRevoke: [],
+  });
+}
+
+/** A phone's storage, in memory. Start a second session on the same one to restart the app. */
+export function fakeDevice(signedInAs?: Person): Device & { storage: MemoryStore; vault: MemoryStore } {
+  const vault = memoryStore();
+  if (signedInAs) vault.entries.set("session", storedSession(signedInAs));
+  return { storage: memoryStore(), vault, newId: randomUUID };
+}

@@ -1,0 +1,63 @@
+import { readSettings } from "@watch/api/env";
+import { createLog } from "@watch/api/log";
+import type { Runtime } from "@watch/api/runtime";
+import { startServer } from "@watch/api/server";
+import { openMailbox } from "./mailbox";
+import { makeScratch } from "./scratch";
+import type { TestServer, TestServerOptions } from "./test-server";
+
+export interface InProcessServer extends TestServer {
+  /** For seeding in bulk and for looking at what is stored. Behaviour is tested through HTTP and sockets. */
+  readonly runtime: Runtime;
+  logLines: string[];
+}
+
+/** For tests that run under Bun. */
+export async function startTestServer({ durable, env }: TestServerOptions = {}): Promise<InProcessServer> {
+  const [mailbox, scratch] = await Promise.all([openMailbox(), makeScratch()]);
+  const settings = readSettings({
+    PORT: "0",
+    DATA_DIR: scratch.dataDir,
+    DATABASE_URL: scratch.databaseUrl,
+    SMTP_URL: mailbox.url,
+    ...env,
+  });
+  if (settings.database.kind === "embedded" && !durable) settings.database = { kind: "memory" };
+
+  let skippedMs = 0;
+  const logLines: string[] = [];
+  const parts = {
+    clock: { now: () => new Date(Date.now() + skippedMs) },
+    log: createLog({
+      write: (line) => {
+        logLines.push(line);
+        if (line.includes('"level":50')) process.stderr.write(line);
+      },
+    }),
+  };
+  let running = await startServer(settings, parts);
+  const port = Number(new URL(running.url).port);
+
+  return {
+    url: running.url,
+    mailbox,
+    logLines,
+    get runtime() {
+      return running.runtime;
+    },
+    catchUp: () => running.catchUp(),
+    skip: (ms) => {
+      skippedMs += ms;
+      return running.catchUp();
+    },
+    restart: async (whileDown) => {
+      await running.stop();
+      await whileDown?.();
+      running = await startServer({ ...settings, port }, parts);
+    },
+    stop: async () => {
+      await running.stop();
+      await Promise.all([mailbox.close(), scratch.remove()]);
+    },
+  };
+}

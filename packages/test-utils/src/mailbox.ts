@@ -1,0 +1,69 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+import { eventually } from "./eventually";
+
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** A real SMTP server on loopback. */
+export interface Mailbox {
+  url: string;
+  /** Everything that it has accepted, in order. */
+  all: ReceivedMail[];
+  to(address: string): ReceivedMail[];
+  /** Waits for the first mail to this address that `next` has not returned before. */
+  next(address: string): Promise<ReceivedMail>;
+  /** Runs before each recipient is accepted. Return an SMTP code to refuse, or take a while to be slow. */
+  gate: (address: string) => number | undefined | Promise<number | undefined>;
+  close(): Promise<void>;
+}
+
+export async function openMailbox(port: number = 0): Promise<Mailbox> {
+  const all: ReceivedMail[] = [];
+  const taken = new Set<ReceivedMail>();
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 50,
+    onRcptTo: async ({ address }, _session, done) => {
+      const responseCode = await mailbox.gate(address);
+      done(responseCode ? Object.assign(new Error(`No mail for ${address}`), { responseCode }) : undefined);
+    },
+    onData: async (stream, { envelope }, done) => {
+      const { subject = "", text = "" } = await simpleParser(stream);
+      for (const { address } of envelope.rcptTo) all.push({ to: address, subject, text });
+      done();
+    },
+  });
+  // A server that a test kills resets its connections.
+  smtp.on("error", () => {});
+  smtp.listen(port, "127.0.0.1");
+  await once(smtp.server, "listening");
+
+  const mailbox: Mailbox = {
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    all,
+    gate: () => undefined,
+    to: (address) => all.filter(({ to }) => to === address),
+    next: (address) =>
+      eventually(() => {
+        const mail = mailbox.to(address).find((candidate) => !taken.has(candidate));
+        if (mail) taken.add(mail);
+        return mail;
+      }),
+    close: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+  return mailbox;
+}
+
+export function codeIn({ text }: ReceivedMail): string {
+  const code = /\b\d{6}\b/.exec(text)?.[0];
+  if (!code) throw new Error(`No sign-in code in: ${text}`);
+  return code;
+}

@@ -1,0 +1,21 @@
+// The child of `spawnTestServer`: the real server, with its clock in the parent's hands.
+import { readSettings } from "@watch/api/env";
+import { createLog } from "@watch/api/log";
+import { startServer } from "@watch/api/server";
+
+let skippedMs = Number(process.env.TEST_SKIPPED_MS);
+const settings = readSettings(process.env);
+if (settings.database.kind === "embedded" && !process.env.TEST_DURABLE)
+  settings.database = { kind: "memory" };
+
+const log = createLog(process.stderr);
+log.level = "error";
+const server = await startServer(settings, { log, clock: { now: () => new Date(Date.now() + skippedMs) } });
+
+process.on("message", async (message: { skippedMs: number }) => {
+  skippedMs = message.skippedMs;
+  await server.catchUp();
+  process.send?.({});
+});
+process.on("disconnect", () => process.exit());
+process.send?.({ url: server.url });
