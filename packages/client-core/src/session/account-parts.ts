@@ -1,5 +1,6 @@
 import { followConnection } from "../live/connection";
 import { forgetLostGroups } from "../queries/groups";
+import { runWriteQueue } from "../write-queue/write-kinds";
 import type { Account } from "./account";
 
 /** What runs for as long as someone is signed in. Each starts once the stored cache is back. */
@@ -11,6 +12,7 @@ export const accountParts: ((account: Account) => unknown)[] = [
   // Neighbours' alerts
   // Notices
   // The write queue and feeds
+  runWriteQueue,
   // Chat
   // Calendar, checklists and map
 ];

@@ -1,0 +1,13 @@
+import type { Account } from "../session/account";
+import { sendQueuedWrites } from "./sender";
+import type { WriteKind } from "./write-kind";
+
+/** Everything that can be written without a connection. */
+const writeKinds: WriteKind[] = [
+  // Reports
+  // Calendar and checklists
+];
+
+export function runWriteQueue(account: Account): void {
+  sendQueuedWrites(account, writeKinds);
+}
