@@ -6,7 +6,7 @@ import { packArchive } from "./tiles/pmtiles-archive";
 import { CUT_SMALLER, readExtract } from "./tiles/read-extract";
 import type { Bounds } from "./tiles/street-plan";
 
-export const LARGEST_EXTRACT_MB = 50;
+export const LARGEST_EXTRACT_MB = 25;
 
 export type StreetMapImport = {
   extractPath: string;

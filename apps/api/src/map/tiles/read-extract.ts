@@ -4,7 +4,7 @@ import { elementsOf, NANODEGREES } from "./osm-elements";
 import { PlanBuilder } from "./plan-builder";
 import { type Bounds, boundsOf, type StreetPlan } from "./street-plan";
 
-const MOST_ELEMENTS = 8_000_000;
+const MOST_ELEMENTS = 3_000_000;
 const WIDEST_AREA_KM = 150;
 const KM_PER_DEGREE = 111;
 
