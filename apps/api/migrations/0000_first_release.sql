@@ -86,10 +86,48 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_people" (
+	"checklist_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "checklist_people_checklist_id_user_id_pk" PRIMARY KEY("checklist_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "checklists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"mark" bigint NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"group_id" uuid,
 	CONSTRAINT "conversations_groupId_unique" UNIQUE("group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "event_groups" (
+	"event_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"audience_mark" bigint,
+	CONSTRAINT "event_groups_event_id_group_id_pk" PRIMARY KEY("event_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "event_people" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "event_people_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"note" text
 );
 --> statement-breakpoint
 CREATE TABLE "feed_entries" (
@@ -193,7 +231,15 @@ ALTER TABLE "alert_responses" ADD CONSTRAINT "alert_responses_user_id_users_id_f
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "withdrawn_alerts" ADD CONSTRAINT "withdrawn_alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_people" ADD CONSTRAINT "checklist_people_checklist_id_checklists_id_fk" FOREIGN KEY ("checklist_id") REFERENCES "public"."checklists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_people" ADD CONSTRAINT "checklist_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklists" ADD CONSTRAINT "checklists_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_groups" ADD CONSTRAINT "event_groups_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_groups" ADD CONSTRAINT "event_groups_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_people" ADD CONSTRAINT "event_people_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_people" ADD CONSTRAINT "event_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +257,11 @@ CREATE INDEX "alerts_to_blur" ON "alerts" USING btree ("resolved_at") WHERE not 
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_fingerprint_index" ON "sign_in_codes" USING btree ("email_fingerprint");--> statement-breakpoint
+CREATE INDEX "checklist_people_user_id_index" ON "checklist_people" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "checklists_owner_id_index" ON "checklists" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "event_groups_group_id_index" ON "event_groups" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "event_people_user_id_index" ON "event_people" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_owner_id_index" ON "events" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_group_id_mark_index" ON "feed_entries" USING btree ("group_id","mark");--> statement-breakpoint
 CREATE INDEX "feed_entries_group_id_type_mark_index" ON "feed_entries" USING btree ("group_id","type","mark");--> statement-breakpoint
 CREATE INDEX "groups_created_by_index" ON "groups" USING btree ("created_by");--> statement-breakpoint

@@ -1,9 +1,12 @@
 import { authRoutes } from "./auth/routes";
 import { forgetExpiredSessions } from "./auth/sessions";
 import { forgetExpiredCodes, mailSignInCode } from "./auth/sign-in";
+import { checklistRoutes } from "./checklists/routes";
+import { eventRoutes } from "./events/routes";
 import { groupRoutes } from "./groups/routes";
 import { healthRoutes } from "./health/routes";
 import type { Route } from "./http/route";
+import { mapRoutes } from "./map/routes";
 import { deliverGroupNotice, deliverPersonalNotice } from "./notices/notify";
 import type { Chore } from "./outbox/chores";
 import type { Job } from "./outbox/jobs";
@@ -26,6 +29,9 @@ export const routes: Route[] = [
   // Reports, photos and alarms
   // Chat
   // Calendar, checklists and map
+  ...eventRoutes,
+  ...checklistRoutes,
+  ...mapRoutes,
 ];
 
 export const socketCommands: SocketCommand[] = [];

@@ -21,6 +21,14 @@ export const sizes = {
   groupsPerPerson: 100,
   membersPerGroup: 10_000,
 
+  eventTitle: 100,
+  eventNote: 2000,
+  checklistTitle: 100,
+  checklistItemText: 200,
+  itemsPerChecklist: 200,
+  peopleSharedWith: 200,
+  streetRangeBytes: 4 * megabyte,
+
   alertNote: 500,
   alertReply: 280,
   alertHelpersNamed: 20,
@@ -40,6 +48,9 @@ export const rates = {
 
   newGroupsPerPerson: { most: 50, perMs: millisecondsInDay },
   wrongJoinCodesPerPerson: { most: 20, perMs: 15 * millisecondsInMinute },
+
+  eventChangesPerPerson: { most: 1000, perMs: millisecondsInDay },
+  newChecklistsPerPerson: { most: 500, perMs: millisecondsInDay },
 
   alertChangesPerAlert: { most: 120, perMs: millisecondsInMinute },
   alertRepliesPerPerson: { most: 30, perMs: millisecondsInMinute },

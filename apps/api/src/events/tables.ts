@@ -1,0 +1,50 @@
+import type { EventType } from "@watch/shared/contracts/events";
+import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { mark, moment } from "../db/columns";
+import { groups } from "../groups/tables";
+import { users } from "../people/tables";
+
+export const events = pgTable(
+  "events",
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    title: text().notNull(),
+    type: text().$type<EventType>().notNull(),
+    startsAt: moment().notNull(),
+    endsAt: moment().notNull(),
+    note: text(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
+export type EventRow = typeof events.$inferSelect;
+
+export const eventGroups = pgTable(
+  "event_groups",
+  {
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: "cascade" }),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: "cascade" }),
+    /** For an away event: only those who joined before this mark may see it. */
+    audienceMark: mark(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.groupId] }), index().on(table.groupId)],
+);
+
+export const eventPeople = pgTable(
+  "event_people",
+  {
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
+);

@@ -1,0 +1,13 @@
+import { mapApi } from "@watch/shared/contracts/map";
+import { type Route, route } from "../http/route";
+import { describeStreets, readStreetRange } from "./served-streets";
+
+export const mapRoutes: Route[] = [
+  route(mapApi.streets, ({ runtime }) => describeStreets(runtime)),
+  route(mapApi.streetRange, async ({ runtime, query, http }) =>
+    http.body(await readStreetRange(runtime, query), 200, {
+      "content-type": mapApi.streetRange.download,
+      "cache-control": "private, max-age=31536000, immutable",
+    }),
+  ),
+];

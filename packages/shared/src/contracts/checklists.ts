@@ -1,0 +1,102 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { id, instant, line } from "./fields";
+import { pageOf, pageQuery } from "./page";
+import { namedPerson, sharedWithIds } from "./sharing";
+
+export const checklistItem = z.object({
+  id,
+  checklistId: id,
+  text: z.string(),
+  done: z.boolean(),
+  position: z.int(),
+});
+export type ChecklistItem = z.output<typeof checklistItem>;
+
+export const checklist = z.object({
+  id,
+  ownerId: id,
+  ownerName: z.string(),
+  title: z.string(),
+  sharedUserIds: z.array(id),
+  sharedPeople: z.array(namedPerson),
+  /** In order. Positions count from 0, with no gaps. */
+  items: z.array(checklistItem),
+  updatedAt: instant,
+});
+export type Checklist = z.output<typeof checklist>;
+
+const title = line(1, sizes.checklistTitle);
+export const itemText = line(1, sizes.checklistItemText);
+
+export const newItem = z.object({ id: id.optional(), text: itemText, done: z.boolean().default(false) });
+export type NewItem = z.output<typeof newItem>;
+
+export const checklistIsFull = `A checklist holds ${sizes.itemsPerChecklist} items at most.`;
+
+export const newChecklist = z.object({
+  id: id.optional(),
+  title,
+  items: z.array(newItem).max(sizes.itemsPerChecklist, checklistIsFull).default([]),
+  sharedUserIds: sharedWithIds.default([]),
+});
+export type NewChecklist = z.output<typeof newChecklist>;
+
+export const checklistChange = z.object({ title, sharedUserIds: sharedWithIds }).partial();
+export type ChecklistChange = z.output<typeof checklistChange>;
+
+/** A position past the end means last. */
+export const itemChange = z
+  .object({ text: itemText, done: z.boolean(), position: z.int().nonnegative() })
+  .partial();
+export type ItemChange = z.output<typeof itemChange>;
+
+// Items change one at a time, never as a whole list, so that two people's changes both survive.
+export const checklistApi = {
+  list: endpoint({
+    method: "GET",
+    path: "/checklists",
+    summary: "List your checklists and those shared with you, newest first",
+    query: pageQuery,
+    answer: pageOf(checklist),
+  }),
+  create: endpoint({
+    method: "POST",
+    path: "/checklists",
+    summary: "Create a checklist",
+    status: 201,
+    body: newChecklist,
+    answer: checklist,
+  }),
+  read: endpoint({ method: "GET", path: "/checklists/:id", summary: "Read a checklist", answer: checklist }),
+  change: endpoint({
+    method: "PATCH",
+    path: "/checklists/:id",
+    summary: "Rename or share your checklist",
+    body: checklistChange,
+    answer: checklist,
+  }),
+  erase: endpoint({ method: "DELETE", path: "/checklists/:id", summary: "Delete your checklist" }),
+  addItem: endpoint({
+    method: "POST",
+    path: "/checklists/:id/items",
+    summary: "Add an item at the end",
+    status: 201,
+    body: newItem,
+    answer: checklist,
+  }),
+  changeItem: endpoint({
+    method: "PATCH",
+    path: "/checklists/:id/items/:itemId",
+    summary: "Tick, reword or move an item",
+    body: itemChange,
+    answer: checklist,
+  }),
+  eraseItem: endpoint({
+    method: "DELETE",
+    path: "/checklists/:id/items/:itemId",
+    summary: "Delete an item, if it is still there",
+    answer: checklist,
+  }),
+};

@@ -1,0 +1,86 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { distinctIds, id, instant, line, paragraph } from "./fields";
+import { pageOf, pageQuery } from "./page";
+import { namedPerson, sharedWithIds } from "./sharing";
+
+export const eventType = z.enum(
+  ["away", "cleaning_day", "workers_visiting", "meeting", "board_meeting", "other"],
+  "Choose a type.",
+);
+export type EventType = z.output<typeof eventType>;
+
+/** An event as one viewer sees it. Only its owner learns who else may see it. */
+export const calendarEvent = z.object({
+  id,
+  ownerId: id,
+  ownerName: z.string(),
+  title: z.string(),
+  type: eventType,
+  startsAt: instant,
+  endsAt: instant,
+  note: z.string().nullable(),
+  visibleGroupIds: z.array(id),
+  visibleUserIds: z.array(id),
+  visiblePeople: z.array(namedPerson),
+});
+export type CalendarEvent = z.output<typeof calendarEvent>;
+
+const eventTime = instant.refine((time) => time >= "2000" && time < "2200", "Check the year.");
+
+const eventFields = z.object({
+  title: line(1, sizes.eventTitle),
+  type: eventType,
+  startsAt: eventTime,
+  endsAt: eventTime,
+  note: paragraph(0, sizes.eventNote).nullable(),
+  visibleGroupIds: distinctIds(0, sizes.groupsPerPerson, "Give a list of groups."),
+  visibleUserIds: sharedWithIds,
+});
+
+export const newEvent = eventFields
+  .extend({
+    id: id.optional(),
+    note: eventFields.shape.note.default(null),
+    visibleGroupIds: eventFields.shape.visibleGroupIds.default([]),
+    visibleUserIds: sharedWithIds.default([]),
+  })
+  .refine(({ startsAt, endsAt }) => !(Date.parse(endsAt) <= Date.parse(startsAt)), {
+    path: ["endsAt"],
+    error: "The end must be after the start.",
+  });
+export type NewEvent = z.output<typeof newEvent>;
+
+export const eventChange = eventFields.partial();
+export type EventChange = z.output<typeof eventChange>;
+
+export const eventQuery = pageQuery.extend({ from: eventTime.optional(), to: eventTime.optional() });
+export type EventQuery = z.output<typeof eventQuery>;
+
+export const eventApi = {
+  list: endpoint({
+    method: "GET",
+    path: "/events",
+    summary: "List the events that you may see, earliest first, optionally those that overlap a period",
+    query: eventQuery,
+    answer: pageOf(calendarEvent),
+  }),
+  create: endpoint({
+    method: "POST",
+    path: "/events",
+    summary: "Create an event",
+    status: 201,
+    body: newEvent,
+    answer: calendarEvent,
+  }),
+  read: endpoint({ method: "GET", path: "/events/:id", summary: "Read an event", answer: calendarEvent }),
+  change: endpoint({
+    method: "PATCH",
+    path: "/events/:id",
+    summary: "Change your event",
+    body: eventChange,
+    answer: calendarEvent,
+  }),
+  erase: endpoint({ method: "DELETE", path: "/events/:id", summary: "Delete your event" }),
+};

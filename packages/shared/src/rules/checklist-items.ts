@@ -1,0 +1,29 @@
+import type { ItemChange } from "../contracts/checklists";
+
+// The server applies these to the stored list, and the app to show changes that are still pending.
+
+export type Item = { id: string; text: string; done: boolean };
+
+export function withItem(items: Item[], added: Item): Item[] {
+  return items.some(({ id }) => id === added.id) ? items : [...items, added];
+}
+
+export function withoutItem(items: Item[], itemId: string): Item[] {
+  return items.filter(({ id }) => id !== itemId);
+}
+
+export function withItemChanged(items: Item[], itemId: string, { text, done, position }: ItemChange): Item[] {
+  const from = items.findIndex(({ id }) => id === itemId);
+  const item = items[from];
+  if (!item) return items;
+  const changed = withoutItem(items, itemId);
+  changed.splice(position ?? from, 0, { id: itemId, text: text ?? item.text, done: done ?? item.done });
+  return changed;
+}
+
+export function numbered(
+  checklistId: string,
+  items: Item[],
+): (Item & { checklistId: string; position: number })[] {
+  return items.map((item, position) => ({ ...item, checklistId, position }));
+}
