@@ -8,7 +8,8 @@ import { offlineExpo } from "./expo-settings";
 
 const OUTPUT = "apps/mobile/dist/web";
 const STAMP = "apps/mobile/dist/web-sources.sha256";
-const SOURCES = ["apps/mobile", "packages/client-core", "packages/shared"];
+const SOURCES = ["apps/mobile", "packages/client-core", "packages/map-page", "packages/shared"];
+const BUILT_MAP_PAGE = join("apps", "mobile", "public", "_expo");
 const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|tests)$|\.test\.tsx?$/;
 
 function filesUnder(folder: string): string[] {
@@ -21,7 +22,8 @@ function filesUnder(folder: string): string[] {
 
 function fingerprintSources(): string {
   const hash = createHash("sha256");
-  for (const file of ["package-lock.json", ...SOURCES.flatMap(filesUnder).toSorted()]) {
+  const sources = SOURCES.flatMap(filesUnder).filter((file) => !file.startsWith(BUILT_MAP_PAGE));
+  for (const file of ["package-lock.json", ...sources.toSorted()]) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest("hex");

@@ -4,6 +4,8 @@ const path = require("node:path");
 const { buildSync } = require("esbuild");
 
 const DIST = path.join(__dirname, "dist");
+// The server lets browsers keep what is under _expo/static, so a map once seen opens offline.
+const WEB_FOLDER = "_expo/static/map";
 const PAGE_START =
   '<!doctype html><html lang="en"><head><meta charset="utf-8"><title>Map</title>' +
   '<meta name="viewport" content="width=device-width,initial-scale=1"></head><body>';
@@ -42,14 +44,14 @@ function writeForPhones(script, streetFile) {
  * @param {string} publicDir
  */
 function writeForWeb(script, publicDir) {
-  const folder = path.join(publicDir, "map-page");
+  const folder = path.join(publicDir, WEB_FOLDER);
   const name = `map-${createHash("md5").update(script).digest("hex")}.js`;
   fs.mkdirSync(folder, { recursive: true });
   for (const old of fs.readdirSync(folder)) if (old !== name) fs.rmSync(path.join(folder, old));
   fs.writeFileSync(path.join(folder, name), script);
   fs.writeFileSync(
     path.join(DIST, "for-web.js"),
-    `export const mapPageHtml = (base) => \`${PAGE_START}<script src="\${base}/map-page/${name}"></script>\`;\n`,
+    `export const mapPageHtml = (base) => \`${PAGE_START}<script src="\${base}/${WEB_FOLDER}/${name}"></script>\`;\n`,
   );
 }
 

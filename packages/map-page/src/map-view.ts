@@ -1,6 +1,7 @@
 import type { MapScene } from "@watch/shared/contracts/map-page";
 import * as L from "leaflet";
 import { frameScene, pointsOf } from "./camera";
+import { applyColours } from "./colours";
 import { drawMarkers, tellPicked } from "./markers";
 import { addOverlays, type Overlays } from "./overlays";
 import { loadStreets, type Streets } from "./streets";
@@ -43,7 +44,7 @@ export class MapView {
   show(scene: MapScene): void {
     const before = this.scene ? pointsOf(this.scene) : [];
     this.scene = scene;
-    document.body.classList.toggle("dark", scene.dark);
+    applyColours(scene.dark);
     document.body.classList.toggle("picking", scene.picking);
     drawMarkers(this.markers, scene);
 

@@ -1,21 +1,5 @@
 body {
-  --land: #eef0f2;
-  --sea: #b5d7ee;
-  --border: #8892a4;
-  --panel: #ffffff;
-  --text: #111827;
-  --report: #1264a3;
-  --alert: #b91c1c;
   margin: 0;
-}
-body.dark {
-  --land: #22262b;
-  --sea: #16344d;
-  --border: #5e6f8a;
-  --panel: #1a1d21;
-  --text: #e5e7eb;
-  --report: #136bae;
-  --alert: #dc2626;
 }
 
 .map {
@@ -60,7 +44,7 @@ body.dark {
   --sign: "!";
 }
 .pin.muted {
-  --fill: #626875;
+  --fill: var(--ended);
   --sign: "–";
 }
 .pin::before,
@@ -75,13 +59,13 @@ body.dark {
 .pin::before {
   content: "";
   background: var(--fill);
-  border: 2px solid #ffffff;
+  border: 2px solid var(--on-pin);
   border-radius: 50% 50% 0;
   transform: rotate(45deg);
 }
 .pin::after {
   content: var(--sign);
-  color: #ffffff;
+  color: var(--on-pin);
   font:
     700 18px/31px system-ui,
     sans-serif;

@@ -1,0 +1,95 @@
+import { useStreetTiles } from "@watch/client-core/map/street-tiles";
+import type { AccuracyCircle, MapPin, MapPoint, MapScene } from "@watch/shared/contracts/map-page";
+import { formatCoordinates } from "@watch/shared/rules/coordinates";
+import Crosshair from "lucide-react-native/icons/crosshair";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { MapFrame } from "../../device/MapFrame";
+import { streetShelf } from "../../device/street-shelf";
+import { radius } from "../../theme/scales";
+import { themedStyles, useScheme } from "../../theme/theme";
+import { Button } from "../../ui/Button";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { useMapPage } from "./use-map-page";
+
+type StreetMapProps = {
+  /** Spoken, not shown: "Map of where Anna is". */
+  label?: string;
+  /** The map frames them by itself, until someone moves it. */
+  pins?: MapPin[];
+  onPinPress?: (id: string) => void;
+  accuracy?: AccuracyCircle | null;
+  /** The pin that is being placed. */
+  picked?: MapPoint | null;
+  /** Turns on placement: by a tap, by dragging the pin, or with the button under the map. */
+  onPick?: (point: MapPoint) => void;
+  /** `fill` takes the room that is left, from edge to edge. */
+  height?: number | "fill";
+};
+
+export function StreetMap(props: StreetMapProps): ReactNode {
+  const {
+    label = "Map",
+    pins = [],
+    onPinPress,
+    accuracy = null,
+    picked = null,
+    onPick,
+    height = 260,
+  } = props;
+  const styles = useStyles();
+  const tiles = useStreetTiles(streetShelf);
+  const [failed, setFailed] = useState(false);
+
+  const scene: MapScene = {
+    dark: useScheme() === "dark",
+    streets: tiles
+      ? { state: "ready", key: `${tiles.from} ${tiles.version}` }
+      : { state: tiles === null ? "none" : "looking" },
+    pins,
+    pinsPressable: onPinPress !== undefined,
+    accuracy,
+    picking: onPick !== undefined,
+    picked,
+  };
+  const { frame, onMessage, pickCentre } = useMapPage(scene, tiles, { onPinPress, onPick });
+  const subject = picked ?? (pins.length === 1 ? pins[0] : undefined);
+
+  return (
+    <Stack gap="sm" grow={height === "fill"}>
+      <View style={height === "fill" ? styles.fill : [styles.framed, { minHeight: height }]}>
+        {failed ? (
+          <Stack centred padded style={styles.fill}>
+            <Text centred>The map could not be opened.</Text>
+            {subject && <Text selectable>{formatCoordinates(subject)}</Text>}
+            <Button kind="outline" label="Open the map again" onPress={() => setFailed(false)} />
+          </Stack>
+        ) : (
+          <MapFrame label={label} onFailure={() => setFailed(true)} onMessage={onMessage} ref={frame} />
+        )}
+      </View>
+      {onPick && !failed && (
+        <>
+          <Button icon={Crosshair} kind="outline" label="Put the pin at the centre" onPress={pickCentre} />
+          <Text aria-live="polite" tone="muted" variant="secondary">
+            {picked
+              ? `The pin is at ${formatCoordinates(picked)}. Tap the map to move it.`
+              : "Tap the place, or move the map until the cross is on it."}
+          </Text>
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1, backgroundColor: colours.tile },
+  framed: {
+    overflow: "hidden",
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.tile,
+  },
+}));

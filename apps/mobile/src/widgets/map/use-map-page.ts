@@ -1,0 +1,47 @@
+import type { StreetTiles } from "@watch/client-core/map/street-tiles";
+import type { MapPoint, MapScene, MessageFromMap, MessageToMap } from "@watch/shared/contracts/map-page";
+import { fromByteArray } from "base64-js";
+import { type RefObject, useEffect, useRef, useState } from "react";
+import type { MapFrameHandle } from "../../device/MapFrame";
+
+type Listeners = { onPinPress?: (id: string) => void; onPick?: (point: MapPoint) => void };
+
+type MapPage = {
+  frame: RefObject<MapFrameHandle | null>;
+  onMessage: (text: string) => void;
+  pickCentre: () => void;
+};
+
+/** Keeps the page showing the scene, and answers what it asks. */
+export function useMapPage(
+  scene: MapScene,
+  tiles: StreetTiles | null | undefined,
+  listeners: Listeners,
+): MapPage {
+  const frame = useRef<MapFrameHandle>(null);
+  const [pageLoads, setPageLoads] = useState(0);
+  const sceneMessage = JSON.stringify({ type: "scene", scene } satisfies MessageToMap);
+
+  useEffect(() => {
+    if (pageLoads > 0) frame.current?.post(sceneMessage);
+  }, [pageLoads, sceneMessage]);
+
+  function send(message: MessageToMap): void {
+    frame.current?.post(JSON.stringify(message));
+  }
+
+  async function sendBytes(requestId: number, offset: number, length: number): Promise<void> {
+    const bytes = await tiles?.read(offset, length).catch(() => undefined);
+    send({ type: "bytes", requestId, base64: bytes ? fromByteArray(bytes) : null });
+  }
+
+  function onMessage(text: string): void {
+    const message = JSON.parse(text) as MessageFromMap;
+    if (message.type === "ready") setPageLoads((loads) => loads + 1);
+    else if (message.type === "read") void sendBytes(message.requestId, message.offset, message.length);
+    else if (message.type === "pin-pressed") listeners.onPinPress?.(message.id);
+    else listeners.onPick?.(message.point);
+  }
+
+  return { frame, onMessage, pickCentre: () => send({ type: "pick-centre" }) };
+}
