@@ -1,3 +1,5 @@
+import { followAlerts } from "../alerts/follow";
+import { confirmDeliveries } from "../alerts/responses";
 import { followConnection } from "../live/connection";
 import { forgetLostGroups } from "../queries/groups";
 import { runWriteQueue } from "../write-queue/write-kinds";
@@ -10,6 +12,8 @@ export const accountParts: ((account: Account) => unknown)[] = [
   forgetLostGroups,
   // The sender's emergency
   // Neighbours' alerts
+  confirmDeliveries,
+  followAlerts,
   // Notices
   // The write queue and feeds
   runWriteQueue,
