@@ -7,6 +7,8 @@ import { groupRoutes } from "./groups/routes";
 import { healthRoutes } from "./health/routes";
 import type { Route } from "./http/route";
 import { mapRoutes } from "./map/routes";
+import { mailInvitation } from "./invitations/mail";
+import { invitationRoutes } from "./invitations/routes";
 import { deliverGroupNotice, deliverPersonalNotice } from "./notices/notify";
 import type { Chore } from "./outbox/chores";
 import type { Job } from "./outbox/jobs";
@@ -24,6 +26,7 @@ export const routes: Route[] = [
   // Groups
   ...groupRoutes,
   // Invitations
+  ...invitationRoutes,
   // Alerts
   // Notices
   // Reports, photos and alarms
@@ -40,6 +43,7 @@ export const jobs: Job[] = [
   // Accounts
   mailSignInCode,
   // Invitations
+  mailInvitation,
   // Alerts
   // Notices
   deliverGroupNotice,

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 import { joinCodeAlphabet, joinCodeLength } from "@watch/shared/rules/join-code";
 import { eq } from "drizzle-orm";
+import { resolvePersonalCode } from "../invitations/accepting";
 import type { Work } from "../work";
 import { groups } from "./tables";
 
@@ -14,12 +15,19 @@ export function randomJoinCode(): string {
 /** What a code lets its holder into. */
 export interface Admission {
   groupId: string;
-  /** For a personal invitation, which needs no approval. Call `accept` under the group's lock, on joining. */
+  /** For a personal invitation, which needs no approval. Call `accept` under the group's lock, before admitting. */
   invitation?: { addressLabel: string | null; accept(): Promise<void> };
 }
 
-/** Looks a code up without using it. */
-export async function resolveJoinCode({ db }: Work, code: string): Promise<Admission | undefined> {
-  const [admission] = await db.select({ groupId: groups.id }).from(groups).where(eq(groups.inviteCode, code));
-  return admission;
+/** Looks a code up without using it. Throws for a personal invitation that has ended. */
+export async function resolveJoinCode(
+  work: Work,
+  code: string,
+  userId: string,
+): Promise<Admission | undefined> {
+  const [admission] = await work.db
+    .select({ groupId: groups.id })
+    .from(groups)
+    .where(eq(groups.inviteCode, code));
+  return admission ?? resolvePersonalCode(work, code, userId);
 }

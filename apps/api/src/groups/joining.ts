@@ -17,7 +17,7 @@ export async function joinGroup(
   const seat = await transact(runtime, async (work) => {
     await lockUser(work, userId);
     await spend(work, "wrongJoinCodesPerPerson", userId);
-    const admission = await resolveJoinCode(work, code);
+    const admission = await resolveJoinCode(work, code, userId);
     // Returning, not throwing, so that the wrong guess is committed.
     if (!admission) return undefined;
     await refund(work, "wrongJoinCodesPerPerson", userId);

@@ -1,10 +1,11 @@
-import { RESIDENT_LIST_LIMITS, type Resident } from "@watch/shared/contracts/resident-lists";
+import type { Resident } from "@watch/shared/contracts/resident-lists";
+import { sizes } from "@watch/shared/rules/limits";
 
 /** Other coordinators see the name and the roster shows the address, so neither may hold an e-mail address. */
 export function tidyResident({ name, address }: Partial<Resident>): Resident {
   return {
-    name: tidy(name, RESIDENT_LIST_LIMITS.nameLength),
-    address: tidy(address, RESIDENT_LIST_LIMITS.addressLength),
+    name: tidy(name, sizes.inviteeName),
+    address: tidy(address, sizes.addressLabel),
   };
 }
 

@@ -14,3 +14,8 @@ export function readJoinCode(typed: string): string {
 export function joinLink(publicUrl: string, code: string): string {
   return `${publicUrl}/join/${code}`;
 }
+
+/** In two halves, as it is shown and printed. */
+export function spacedJoinCode(code: string): string {
+  return `${code.slice(0, joinCodeLength / 2)} ${code.slice(joinCodeLength / 2)}`;
+}

@@ -28,6 +28,11 @@ export const sizes = {
   itemsPerChecklist: 200,
   peopleSharedWith: 200,
   streetRangeBytes: 4 * megabyte,
+  residentListPeople: 2000,
+  residentListBytes: 2 * megabyte,
+  residentListColumns: 100,
+  inviteeName: 100,
+  addressLabel: 80,
 
   alertNote: 500,
   alertReply: 280,
@@ -51,11 +56,16 @@ export const rates = {
 
   eventChangesPerPerson: { most: 1000, perMs: millisecondsInDay },
   newChecklistsPerPerson: { most: 500, perMs: millisecondsInDay },
+  invitationsPerPerson: { most: 2500, perMs: millisecondsInDay },
+  resendsPerInvitation: { most: 3, perMs: millisecondsInDay },
+  listPreviewsPerPerson: { most: 100, perMs: 15 * millisecondsInMinute },
 
   alertChangesPerAlert: { most: 120, perMs: millisecondsInMinute },
   alertRepliesPerPerson: { most: 30, perMs: millisecondsInMinute },
   alertWithdrawalsPerPerson: { most: 100, perMs: millisecondsInDay },
   drillsPerGroup: { most: 5, perMs: millisecondsInDay },
 } as const satisfies Record<string, Rate>;
+
+export const invitationDays = 14;
 
 export const wrongTriesPerSignIn = 10;

@@ -1,4 +1,5 @@
 import type { ColumnRole } from "@watch/shared/contracts/resident-lists";
+import { searchKey } from "@watch/shared/rules/search";
 
 const words = (list: string): RegExp => new RegExp(`(^| )(${list.trim().split(/\s+/).join("|")})( |$)`);
 
@@ -54,11 +55,7 @@ const ROLE_WORDS: [ColumnRole, RegExp][] = [
 const TOTAL_WORDS = words("totals? totalt summa summe gesamt yhteensa totaal totale razem");
 
 function plain(text: string): string {
-  return text
-    .normalize("NFD")
-    .toLowerCase()
-    .replaceAll(/\p{M}/gu, "")
-    .replaceAll("ß", "ss")
+  return searchKey(text)
     .replaceAll(/\P{L}+/gu, " ")
     .trim();
 }

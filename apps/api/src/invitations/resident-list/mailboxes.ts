@@ -1,11 +1,10 @@
 import { domainToASCII } from "node:url";
+import { emailAddress } from "@watch/shared/contracts/fields";
 import addressparser from "nodemailer/lib/addressparser";
-import { z } from "zod";
 
 /** `email` is null when `written` is an attempt at an address that mail could not be sent to. */
 export type Mailbox = { email: string | null; written: string; name: string };
 
-const emailSchema = z.email().max(254);
 const LONGEST_CELL = 1000;
 const ATTEMPTED_ADDRESS = /@|[([]at[)\]]|\p{L}\.\p{L}{2,}$/iu;
 
@@ -46,6 +45,6 @@ function readBare(text: string): Mailbox[] {
 function mailbox(written: string, name: string): Mailbox {
   const bare = written.replace(/^["'([]+/, "").replace(/["')\].]+$/, "");
   const [, local, domain = ""] = /^([^@]+)@([\p{L}\d.-]+)$/u.exec(bare.toLowerCase()) ?? [];
-  const email = emailSchema.safeParse(`${local ?? ""}@${domainToASCII(domain)}`).data ?? null;
+  const email = emailAddress.safeParse(`${local ?? ""}@${domainToASCII(domain)}`).data ?? null;
   return { email, written, name };
 }

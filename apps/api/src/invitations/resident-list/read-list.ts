@@ -1,8 +1,5 @@
-import {
-  RESIDENT_LIST_LIMITS,
-  type ListCorrections,
-  type ResidentList,
-} from "@watch/shared/contracts/resident-lists";
+import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
+import { sizes } from "@watch/shared/rules/limits";
 import { columnValues, findLayout, guessRoles, holdsEmail, type Row } from "./layout";
 import { MOST_ROWS, readResidents, type Residents } from "./residents";
 import { readTextRows } from "./text";
@@ -16,7 +13,7 @@ export async function readResidentList(
   bytes: Uint8Array,
   corrections: ListCorrections = {},
 ): Promise<ReadList> {
-  if (bytes.length > RESIDENT_LIST_LIMITS.bytes) throw tooLarge();
+  if (bytes.length > sizes.residentListBytes) throw tooLarge();
   if (Buffer.from(bytes.subarray(0, 5)).toString() === "%PDF-") {
     throw unreadable(
       "A PDF cannot be read. Use the spreadsheet that it was made from, or paste the addresses.",
@@ -67,7 +64,7 @@ function filledRows(raw: string[][]): Row[] {
   raw.forEach((rawCells, index) => {
     const width = rawCells.findLastIndex(saysSomething) + 1;
     if (width === 0) return;
-    if (width > RESIDENT_LIST_LIMITS.columns || rows.length === MOST_ROWS) throw tooLarge();
+    if (width > sizes.residentListColumns || rows.length === MOST_ROWS) throw tooLarge();
     rows.push({ number: index + 1, cells: rawCells.slice(0, width).map(tidyCell) });
   });
   return rows;

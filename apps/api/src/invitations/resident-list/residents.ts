@@ -1,16 +1,12 @@
-import {
-  RESIDENT_LIST_LIMITS,
-  type ColumnRole,
-  type Resident,
-  type SkippedRow,
-} from "@watch/shared/contracts/resident-lists";
+import type { ColumnRole, Resident, SkippedRow } from "@watch/shared/contracts/resident-lists";
+import { sizes } from "@watch/shared/rules/limits";
 import { residentKey, tidyResident } from "../resident";
 import type { Row } from "./layout";
 import { readMailboxes, type Mailbox } from "./mailboxes";
 import { UnreadableList } from "./unreadable";
 
 /** Room for titles, repeats and slips, beside the most people that a list may hold. */
-export const MOST_ROWS = RESIDENT_LIST_LIMITS.people * 3;
+export const MOST_ROWS = sizes.residentListPeople * 3;
 
 export type ListedPerson = Resident & { email: string; row: number };
 export type Residents = { people: ListedPerson[]; skipped: SkippedRow[] };
@@ -22,7 +18,7 @@ export function readResidents(body: Row[], roles: ColumnRole[]): Residents {
 
   for (const { number: row, cells } of body) {
     for (const { mailbox, resident } of readRow(cells, roles)) {
-      const written = mailbox?.written.slice(0, 254) ?? null;
+      const written = mailbox?.written.slice(0, sizes.emailAddress) ?? null;
       if (mailbox && !mailbox.email) {
         result.skipped.push({ ...resident, row, reason: "malformed_email", email: written });
         continue;
@@ -35,7 +31,7 @@ export function readResidents(body: Row[], roles: ColumnRole[]): Residents {
       else result.skipped.push({ ...resident, row, reason: "no_email", email: null });
       if (!repeatOf && (email || resident.name || resident.address)) firstRowOf.set(key, row);
     }
-    if (firstRowOf.size > RESIDENT_LIST_LIMITS.people || result.skipped.length > MOST_ROWS) {
+    if (firstRowOf.size > sizes.residentListPeople || result.skipped.length > MOST_ROWS) {
       throw new UnreadableList(
         "list_too_large",
         "This list has more than 2,000 people. Split it, and bring in one part at a time.",

@@ -1,0 +1,42 @@
+import type { InvitationStatus } from "@watch/shared/contracts/invitations";
+import { invitationDays } from "@watch/shared/rules/limits";
+import { addHours } from "date-fns";
+import { and, eq, gt, notInArray, type SQL, sql } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { memberIdsOf } from "../groups/audience";
+import { memberships } from "../groups/tables";
+import { tellStale, type Work } from "../work";
+import { invitations } from "./tables";
+
+const isUndecided = notInArray(invitations.state, ["accepted", "revoked"]);
+
+export function expiryFrom(now: Date): Date {
+  return addHours(now, invitationDays * 24);
+}
+
+export function isOpen(now: Date): SQL {
+  return sql`(${isUndecided} and ${gt(invitations.expiresAt, now)})`;
+}
+
+/** Expiry is never stored: it follows from the clock. */
+export function statusAt(now: Date): SQL<InvitationStatus> {
+  return sql`case when ${isUndecided} and not ${isOpen(now)} then 'expired' else ${invitations.state} end`;
+}
+
+/** Invitations that could still be accepted. */
+export function countOpenInvitations(db: Db, groupId: string, now: Date): Promise<number> {
+  return db.$count(invitations, and(eq(invitations.groupId, groupId), isOpen(now)));
+}
+
+export async function tellInvitationsChanged(work: Work, groupId: string): Promise<void> {
+  const coordinatorIds = await memberIdsOf(work.db, [groupId], eq(memberships.role, "coordinator"));
+  tellStale(work, coordinatorIds, `/groups/${groupId}/*`);
+}
+
+/** For a removal. The rows go altogether, so that another coordinator can invite the same people. */
+export async function voidInvitationsFrom(work: Work, groupId: string, userId: string): Promise<void> {
+  const { rowCount } = await work.db
+    .delete(invitations)
+    .where(and(eq(invitations.groupId, groupId), eq(invitations.invitedBy, userId)));
+  if (rowCount) await tellInvitationsChanged(work, groupId);
+}

@@ -1,0 +1,139 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { emailAddress, id, instant, line } from "./fields";
+import { pageOf, pageQuery } from "./page";
+import { columnRole, residentList } from "./resident-lists";
+
+/** `sent`: the mail server took it. `unsent`: there was none, or the group was archived. `paper`: no e-mail address. */
+export const invitationStatus = z.enum([
+  "queued",
+  "sent",
+  "unsent",
+  "failed",
+  "paper",
+  "accepted",
+  "expired",
+  "revoked",
+]);
+export type InvitationStatus = z.output<typeof invitationStatus>;
+
+/** An accepted invitation is blank, so that nothing in it points to the member who used it. */
+export const invitation = z.object({
+  id,
+  groupId: id,
+  status: invitationStatus,
+  /** Only for the coordinator who entered it. */
+  email: z.string().nullable(),
+  byMail: z.boolean(),
+  name: z.string().nullable(),
+  address: z.string().nullable(),
+  /** Only while it can be used. */
+  code: z.string().nullable(),
+  expiresAt: instant,
+});
+export type Invitation = z.output<typeof invitation>;
+
+/** Without an e-mail address, the invitation is for printing. */
+export const invitee = z
+  .object({
+    email: emailAddress.nullish(),
+    name: line(0, sizes.inviteeName).nullish(),
+    address: line(0, sizes.addressLabel).nullish(),
+  })
+  .refine(({ email, name, address }) => email || name || address, {
+    error: "Give an e-mail address, a name or an address.",
+    path: ["email"],
+  });
+export type Invitee = z.output<typeof invitee>;
+
+export const newInvitations = z.object({
+  id: id.optional(),
+  people: z
+    .array(invitee)
+    .min(1, "Add at least one person.")
+    .max(sizes.residentListPeople, "Invite at most 2,000 people at a time."),
+});
+export type NewInvitations = z.output<typeof newInvitations>;
+
+export const invitationRound = z.object({
+  id,
+  queued: z.number(),
+  paper: z.number(),
+  /** Repeats, and people whom the group had invited before. */
+  skipped: z.number(),
+});
+export type InvitationRound = z.output<typeof invitationRound>;
+
+export const invitationCounts = z.record(invitationStatus, z.number());
+export type InvitationCounts = z.output<typeof invitationCounts>;
+
+export const invitationFilter = z.enum([...invitationStatus.options, "unaccepted"]);
+export type InvitationFilter = z.output<typeof invitationFilter>;
+
+export const invitationQuery = pageQuery.extend({
+  status: invitationFilter.optional(),
+  search: line(0, sizes.emailAddress).optional(),
+});
+export type InvitationQuery = z.output<typeof invitationQuery>;
+
+export const stalledStatus = invitationStatus.extract(["failed", "unsent", "expired"]);
+export type StalledStatus = z.output<typeof stalledStatus>;
+
+export const invitationApi = {
+  preview: endpoint({
+    method: "POST",
+    path: "/groups/:id/invites/preview",
+    summary: "Read a pasted list, a CSV file or an .xlsx file, without sending anything",
+    upload: { mediaType: "application/octet-stream", maxBytes: sizes.residentListBytes },
+    query: z.object({
+      columns: z
+        .string()
+        .transform((roles) => roles.split(","))
+        .pipe(z.array(columnRole))
+        .optional()
+        .describe(`What each column holds, separated by commas: ${columnRole.options.join(", ")}.`),
+      sheet: z.string().optional(),
+    }),
+    answer: residentList,
+  }),
+  create: endpoint({
+    method: "POST",
+    path: "/groups/:id/invites",
+    summary: "Invite people by e-mail or on paper",
+    status: 201,
+    body: newInvitations,
+    answer: invitationRound,
+  }),
+  list: endpoint({
+    method: "GET",
+    path: "/groups/:id/invites",
+    summary: "List a group's personal invitations",
+    query: invitationQuery,
+    answer: pageOf(invitation),
+  }),
+  counts: endpoint({
+    method: "GET",
+    path: "/groups/:id/invites/counts",
+    summary: "Count a group's invitations by status",
+    answer: invitationCounts,
+  }),
+  resend: endpoint({
+    method: "POST",
+    path: "/groups/:id/invites/:inviteId/resend",
+    summary: "Renew an invitation for 14 days, and mail it again",
+    answer: invitation,
+  }),
+  resendAll: endpoint({
+    method: "POST",
+    path: "/groups/:id/invites/resend",
+    summary: "Renew every invitation that has this status",
+    body: z.object({ status: stalledStatus }),
+    answer: z.object({ renewed: z.number() }),
+  }),
+  revoke: endpoint({
+    method: "DELETE",
+    path: "/groups/:id/invites/:inviteId",
+    summary: "Revoke an invitation",
+  }),
+};
