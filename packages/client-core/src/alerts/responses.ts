@@ -143,3 +143,10 @@ export function confirmDeliveries(account: Account): void {
     }
   });
 }
+
+/** Call it for a person's touch, and never because a screen is showing. */
+export function markSeen(account: Account, alertId: string): void {
+  const alert = knownAlert(account, alertId)?.view;
+  if (!alert || alert.senderId === account.userId || alert.myResponse.seen) return;
+  alertResponses(account).tell(alertId, { seen: true });
+}

@@ -1,0 +1,70 @@
+import { useAlertReplies, useReplyToAlert } from "@watch/client-core/queries/alerts";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { Alert } from "@watch/shared/contracts/alerts";
+import { sizes } from "@watch/shared/rules/limits";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../theme/scales";
+import { Link } from "../../ui/Button";
+import { Composer } from "../../ui/Composer";
+import { MessageRow } from "../../ui/MessageRow";
+import { Stack } from "../../ui/Stack";
+import { Loaded } from "../../ui/States";
+import { Text } from "../../ui/Text";
+
+/** An alert's replies, oldest first, and the field for another. It reaches the edges of a `Screen`. */
+export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
+  const account = useAccount();
+  const thread = useAlertReplies(alert.id);
+  const reply = useReplyToAlert();
+  const unconfirmed = useRef<{ id: string; text: string }>(undefined);
+  const active = alert.status === "active";
+
+  async function send(text: string): Promise<void> {
+    // The same words keep their id, so a second try cannot post them twice.
+    if (unconfirmed.current?.text !== text) unconfirmed.current = { id: account.newId(), text };
+    await reply.mutateAsync({ params: { id: alert.id }, body: unconfirmed.current });
+    unconfirmed.current = undefined;
+  }
+
+  return (
+    <Stack gap="sm" style={styles.thread}>
+      <Stack padded>
+        <Text variant="subheading">Replies</Text>
+        {thread.hasNextPage && (
+          <Link label="Show earlier replies" onPress={() => void thread.fetchNextPage()} />
+        )}
+      </Stack>
+      <Loaded query={thread}>
+        {({ pages }) => {
+          const replies = pages.flatMap(({ items }) => items).reverse();
+          return replies.length === 0 ? (
+            <Stack padded>
+              <Text tone="muted" variant="message">
+                {active ? "None yet. Everyone who was alerted can read what you write." : "Nobody replied."}
+              </Text>
+            </Stack>
+          ) : (
+            <View aria-label="Replies" role="log">
+              {replies.map((said, index) => (
+                <MessageRow key={said.id} {...said} previous={replies[index - 1]} />
+              ))}
+            </View>
+          );
+        }}
+      </Loaded>
+      {reply.isPending && (
+        <Stack padded>
+          <Text tone="muted" variant="secondary">
+            Sending “{reply.variables.body.text}”…
+          </Text>
+        </Stack>
+      )}
+      {active && (
+        <Composer label="Short reply" maxLength={sizes.alertReply} onSend={send} sendLabel="Send reply" />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ thread: { marginHorizontal: -space.lg } });

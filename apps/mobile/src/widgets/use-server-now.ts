@@ -1,0 +1,12 @@
+import { useAccount } from "@watch/client-core/session/hooks";
+import { useEffect, useReducer } from "react";
+
+/** The server's time, which renders its caller again as it passes. */
+export function useServerNow(everyMs: number = 15_000): Date {
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, everyMs);
+    return () => clearInterval(timer);
+  }, [everyMs]);
+  return useAccount().serverNow();
+}

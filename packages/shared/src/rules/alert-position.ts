@@ -1,0 +1,50 @@
+import type { Alert } from "../contracts/alerts";
+import type { MapPoint } from "../contracts/map-page";
+
+/** Beyond this a position cannot tell one house from the next few. */
+const approximateBeyondM = 100;
+const earthRadiusM = 6_371_000;
+
+export interface AlertPosition extends MapPoint {
+  accuracyM: number | null;
+  approximate: boolean;
+}
+
+/** Zero is a latitude like any other, so only null means unknown. */
+export function positionOf({
+  lat,
+  lng,
+  accuracyM,
+}: Pick<Alert, "lat" | "lng" | "accuracyM">): AlertPosition | null {
+  if (lat === null || lng === null) return null;
+  return { lat, lng, accuracyM, approximate: accuracyM === null || accuracyM >= approximateBeyondM };
+}
+
+export function metresBetween(a: MapPoint, b: MapPoint): number {
+  const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+  const haversine = (degrees: number): number => Math.sin(radians(degrees) / 2) ** 2;
+  const arc =
+    haversine(b.lat - a.lat) + Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lng - a.lng);
+  return 2 * earthRadiusM * Math.asin(Math.min(1, Math.sqrt(arc)));
+}
+
+/** Two significant figures: a phone knows no more. */
+export function lengthWords(metres: number): string {
+  const rounded = Math.max(1, Math.round(Number(metres.toPrecision(2))));
+  return rounded < 1000 ? `${rounded} m` : `${rounded / 1000} km`;
+}
+
+export function accuracyWords(position: AlertPosition | null): string {
+  if (!position) return "Location unknown";
+  if (position.accuracyM === null) return "Approximate position";
+  return `${position.approximate ? "Approximate position" : "Position"}, within ${lengthWords(position.accuracyM)}`;
+}
+
+/** A figure is given only where it says more than the two phones' errors do. */
+export function distanceWords(theirs: AlertPosition, mine: MapPoint & { accuracyM: number | null }): string {
+  const metres = metresBetween(theirs, mine);
+  const errorM = (theirs.accuracyM ?? approximateBeyondM) + (mine.accuracyM ?? approximateBeyondM);
+  return metres > errorM
+    ? `About ${lengthWords(metres)} from you`
+    : `Within ${lengthWords(metres + errorM)} of you`;
+}
