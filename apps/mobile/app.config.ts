@@ -1,17 +1,24 @@
 import type { ExpoConfig } from "expo/config";
 
 const applicationId = process.env.APP_ID ?? "org.neighbourhoodwatch.app";
+const night = "#111827";
 
 const config: ExpoConfig = {
   name: "Neighbourhood Watch",
   slug: "neighbourhood-watch",
   version: "0.1.0",
   scheme: "neighbourhoodwatch",
+  icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   updates: { enabled: false },
   ios: { bundleIdentifier: applicationId, supportsTablet: true },
   android: {
     package: applicationId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-foreground.png",
+      monochromeImage: "./assets/icon-monochrome.png",
+      backgroundColor: night,
+    },
     // A backup would copy the cached alerts and addresses to a third party.
     allowBackup: false,
     permissions: ["android.permission.VIBRATE"],
@@ -22,7 +29,7 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
-  web: { output: "single", lang: "en-GB" },
+  web: { output: "single", lang: "en-GB", favicon: "./assets/favicon.png" },
   experiments: { baseUrl: "/app" },
   plugins: [
     [
@@ -48,7 +55,8 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/notification.png" }],
+    ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: night }],
     "@react-native-community/datetimepicker",
   ],
 };

@@ -1,9 +1,9 @@
+import { failureMessage } from "@watch/client-core/http/failures";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { radius, space, target } from "../theme/scales";
 import { themedStyles } from "../theme/theme";
-import { failureWords } from "./failure-words";
 import { Icon } from "./Icon";
 import { NoticeBox } from "./NoticeBox";
 import { ThemedInput } from "./TextField";
@@ -39,7 +39,7 @@ export function Composer({ label, sendLabel = "Send", maxLength, onSend }: Compo
       await onSend(text);
     } catch (error) {
       setDraft((since) => `${text} ${since}`.trim());
-      setFailure(failureWords(error));
+      setFailure(failureMessage(error));
     }
   }
 

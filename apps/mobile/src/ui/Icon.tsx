@@ -1,11 +1,11 @@
-import type { LucideIcon } from "lucide-react-native";
+import type AnyIcon from "lucide-react-native/icons/circle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useColours } from "../theme/theme";
 import { type Tone, toneColours } from "./Text";
 
 /** Import each one by itself: `import Phone from "lucide-react-native/icons/phone"`. */
-export type Glyph = LucideIcon;
+export type Glyph = typeof AnyIcon;
 
 type IconProps = { glyph: Glyph; size?: number; tone?: Tone };
 

@@ -1,3 +1,4 @@
+import { failureMessage } from "@watch/client-core/http/failures";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
@@ -5,7 +6,6 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { space } from "../theme/scales";
 import { useColours } from "../theme/theme";
 import { Button } from "./Button";
-import { failureWords } from "./failure-words";
 import { type Glyph, Icon } from "./Icon";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
@@ -46,7 +46,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     <Stack centred role="alert" style={styles.state}>
       <Icon glyph={CloudOff} size={32} tone="muted" />
       <Text centred variant="message">
-        {failureWords(error)}
+        {failureMessage(error)}
       </Text>
       <Button kind="outline" label="Try again" onPress={() => void onRetry()} />
     </Stack>

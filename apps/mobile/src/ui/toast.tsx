@@ -1,3 +1,4 @@
+import { failureMessage } from "@watch/client-core/http/failures";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
@@ -7,7 +8,6 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 import { announce } from "../device/announce";
 import { radius, space } from "../theme/scales";
 import { themedStyles } from "../theme/theme";
-import { failureWords } from "./failure-words";
 import { Icon } from "./Icon";
 import { Row } from "./Stack";
 import { Text } from "./Text";
@@ -27,7 +27,7 @@ export function toast(words: string): void {
 
 /** Says that an action with no form of its own failed: `onError: toastFailure`. */
 export function toastFailure(error: unknown): void {
-  show("error", typeof error === "string" ? error : failureWords(error), 8000);
+  show("error", typeof error === "string" ? error : failureMessage(error), 8000);
 }
 
 function ToastBar({ text1, type, isVisible }: ToastConfigParams<unknown>): ReactNode {

@@ -1,3 +1,4 @@
+import { failureMessage, isRefused, Unreachable } from "@watch/client-core/http/failures";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import {
@@ -9,7 +10,6 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
-import { failureWords } from "./failure-words";
 
 export type ContractForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   /** Checks the fields and saves. A second call while saving does nothing. */
@@ -17,6 +17,8 @@ export type ContractForm<Input extends FieldValues, Output> = UseFormReturn<Inpu
   busy: boolean;
   /** Why the last save failed, when no field is to blame. */
   failure: string | undefined;
+  /** The last save got no answer, so the same again may work. */
+  unanswered: boolean;
   /** Reads the present moment, where `busy` waits for a render. */
   isSaving: () => boolean;
 };
@@ -27,11 +29,6 @@ type FormOptions<Input extends FieldValues, Output> = {
   /** Throw, or reject, to show the failure. Navigating away from in here asks no question. */
   onSubmit: (values: Output) => unknown;
 };
-
-function refusedFields(error: unknown): [string, string][] {
-  const fields = error instanceof Error && "fields" in error ? error.fields : undefined;
-  return Object.entries(fields ?? {}).map(([name, words]) => [name, String(words)]);
-}
 
 /** A form checked by one of the zod contracts. The server's own `fields` errors land beside their fields. */
 export function useContractForm<Input extends FieldValues, Output>(
@@ -44,10 +41,15 @@ export function useContractForm<Input extends FieldValues, Output>(
   const saving = useRef(false);
 
   function showFailure(error: unknown): void {
-    const shown = refusedFields(error).filter(([name]) => get(form.getValues(), name) !== undefined);
+    const refused = isRefused(error) ? error.problem.fields : undefined;
+    const shown = Object.entries(refused ?? {}).filter(([name]) => get(form.getValues(), name) !== undefined);
     for (const [name, message] of shown)
       form.setError(name as Path<Input>, { message }, { shouldFocus: true });
-    if (shown.length === 0) form.setError("root", { message: failureWords(error) });
+    if (shown.length > 0) return;
+    form.setError("root", {
+      type: error instanceof Unreachable ? "unreachable" : "refused",
+      message: failureMessage(error),
+    });
   }
 
   async function save(values: Output): Promise<void> {
@@ -72,6 +74,7 @@ export function useContractForm<Input extends FieldValues, Output>(
     submit,
     busy: form.formState.isSubmitting,
     failure: form.formState.errors.root?.message,
+    unanswered: form.formState.errors.root?.type === "unreachable",
     isSaving: () => saving.current,
   };
 }

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ComponentType } from "react";
+import type { ComponentType, ReactElement } from "react";
 
 export type GroupSection = "feed" | "chat" | "members" | "admin";
 
@@ -14,8 +14,6 @@ export type TabParams = {
 
 /** Every screen and what it takes. A feature opens another's screen by name and never imports it. */
 export type RouteParams = {
-  SignIn: undefined;
-  ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   EditProfile: undefined;
@@ -79,6 +77,10 @@ export type FeatureScreens = {
   appWide?: ComponentType[];
   /** Shown at the top of Home, with or without groups. */
   homeTop?: ComponentType[];
+  /** The list that fills Home once there are groups. It draws `header` above its rows. */
+  homeFeed?: ComponentType<{ header: ReactElement }>;
+  /** A hook that gives the count on Home's Notices tile. */
+  useUnreadNotices?: () => number;
 };
 
 declare global {

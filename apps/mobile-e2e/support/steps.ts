@@ -1,0 +1,82 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Locator, type Page } from "@playwright/test";
+import { codeIn } from "@watch/test-utils/mailbox";
+import type { TestServer } from "@watch/test-utils/test-server";
+
+export function button(within: Page | Locator, name: string | RegExp): Locator {
+  return within.getByRole("button", { name, exact: true });
+}
+
+export function field(within: Page | Locator, name: string | RegExp): Locator {
+  return within.getByRole("textbox", { name, exact: true });
+}
+
+/** Words on the screen in front. The screens behind it are still in the page. */
+export function words(within: Page | Locator, text: string | RegExp): Locator {
+  return within.getByText(text).filter({ visible: true });
+}
+
+/** Signs in as a person does, with the code from the real mail. Give a `name` for a new account. */
+export async function signInByMail(
+  page: Page,
+  server: TestServer,
+  email: string,
+  name?: string,
+): Promise<void> {
+  await field(page, "E-mail address").fill(email);
+  await button(page, "Send me a code").click();
+  let mail = await server.mailbox.next(email);
+  while (!mail.text.includes("sign-in code")) mail = await server.mailbox.next(email);
+  await field(page, "Six-digit code").fill(codeIn(mail));
+  await button(page, "Sign in").click();
+  if (name !== undefined) {
+    await field(page, "Your name").fill(name);
+    await button(page, "Continue").click();
+  }
+  const position = await page.evaluate(
+    async () => (await navigator.permissions.query({ name: "geolocation" })).state,
+  );
+  if (position === "prompt") await button(page, "Not now").click();
+}
+
+/** Starts noting what the page asks the phone to dial. */
+export async function watchDialler(page: Page): Promise<string[]> {
+  const dialled: string[] = [];
+  await page.exposeFunction("noteDialled", (url: string) => dialled.push(url));
+  await page.evaluate(`navigation.addEventListener("navigate", (event) => {
+    if (!event.destination.url.startsWith("tel:")) return;
+    event.preventDefault();
+    noteDialled(event.destination.url);
+  })`);
+  return dialled;
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"])
+    .setLegacyMode()
+    .analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
+
+/** With SCREENSHOTS set to a folder, saves the screen there at 390 wide in light and 320 wide in dark. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  const folder = process.env.SCREENSHOTS;
+  const viewport = page.viewportSize();
+  if (!folder || !viewport) return;
+
+  async function take(
+    suffix: string,
+    colorScheme: "light" | "dark",
+    size: { width: number; height: number },
+  ): Promise<void> {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(size);
+    // Only a picture depends on this wait: it lets a sheet finish sliding in.
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: `${folder}/${name}${suffix}.png` });
+  }
+
+  await take("-dark-320", "dark", { width: 320, height: 640 });
+  await take("", "light", viewport);
+}

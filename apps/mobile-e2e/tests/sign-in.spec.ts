@@ -1,0 +1,89 @@
+import { codeIn } from "@watch/test-utils/mailbox";
+import { newEmail } from "@watch/test-utils/people";
+import { button, expectAccessible, field, screenshot, watchDialler, words } from "../support/steps";
+import { expect, test } from "../support/test";
+
+test("1. After signing in with an e-mail code and entering a name, Home shows Create a group and Join with code", async ({
+  openApp,
+  server,
+}) => {
+  const email = newEmail();
+  const page = await openApp(null);
+  await field(page, "E-mail address").fill(` ${email.toUpperCase()} `);
+  await expectAccessible(page);
+  await screenshot(page, "sign-in");
+  await button(page, "Send me a code").click();
+
+  const code = codeIn(await server.mailbox.next(email));
+  await field(page, "Six-digit code").fill(code === "123456" ? "654321" : "123456");
+  await button(page, "Sign in").click();
+  await expect(words(page, /wrong|expired/i)).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "sign-in-code");
+
+  // The phone closes the app while its owner reads the mail.
+  await page.reload();
+  await field(page, "Six-digit code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await button(page, "Sign in").click();
+
+  await button(page, "Continue").click();
+  await expect(words(page, "Fill this in.")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "profile-setup");
+  await field(page, "Your name").fill("Åsa Lind");
+  await button(page, "Continue").click();
+
+  await expect(words(page, "your position goes with it")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "position");
+  await button(page, "Not now").click();
+
+  await expect(button(page, "Create a group")).toBeVisible();
+  await expect(button(page, "Join with code")).toBeVisible();
+  await expect(button(page, "Emergency")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "home-no-groups");
+});
+
+test("Call 112 works with no account and no network", async ({ openApp }) => {
+  const page = await openApp(null);
+  const dialled = await watchDialler(page);
+  await expect(button(page, "Call 112")).toBeVisible();
+  await page.context().setOffline(true);
+
+  await button(page, "Call 112").click();
+
+  await expect.poll(() => dialled).toEqual(["tel:112"]);
+  await expect(words(page, "dial it on any phone")).toBeVisible();
+});
+
+test("a request that hangs ends with a retry button, and a code can be sent again", async ({
+  openApp,
+  server,
+}) => {
+  const email = newEmail();
+  const page = await openApp(null);
+  // The browser times the request itself, so its 15 s are shortened here once they have been checked.
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body && this.timeout === 15_000) {
+        this.timeout = 200;
+        XMLHttpRequest.prototype.send = send;
+      }
+      send.call(this, body);
+    };
+  });
+  await page.route("**/auth/request", () => {}, { times: 1 });
+
+  await field(page, "E-mail address").fill(email);
+  await button(page, "Send me a code").click();
+  await expect(words(page, "No connection to the server")).toBeVisible();
+  await button(page, "Try again").click();
+  await server.mailbox.next(email);
+
+  await button(page, "Send a new code").click();
+  await field(page, "Six-digit code").fill(codeIn(await server.mailbox.next(email)));
+  await button(page, "Sign in").click();
+  await expect(field(page, "Your name")).toBeVisible();
+});

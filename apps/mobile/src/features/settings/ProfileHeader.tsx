@@ -1,0 +1,46 @@
+import { useMe } from "@watch/client-core/queries/me";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { radius, space } from "../../theme/scales";
+import { themedStyles } from "../../theme/theme";
+import { Avatar } from "../../ui/Avatar";
+import { Stack } from "../../ui/Stack";
+import { Loaded } from "../../ui/States";
+import { Text } from "../../ui/Text";
+
+const AVATAR = 88;
+
+export function ProfileHeader(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Loaded query={useMe()}>
+      {({ displayName, photoUrl, email }) => (
+        <View>
+          <View style={styles.banner} />
+          <Stack centred gap="xs" padded>
+            <View style={styles.ring}>
+              <Avatar name={displayName ?? ""} photoUrl={photoUrl} shape="round" size={AVATAR} />
+            </View>
+            <Text centred variant="title">
+              {displayName}
+            </Text>
+            <Text centred style={styles.email} tone="muted" variant="secondary">
+              {email}
+            </Text>
+          </Stack>
+        </View>
+      )}
+    </Loaded>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  banner: { height: 72, backgroundColor: colours.blueFill },
+  ring: {
+    marginTop: -AVATAR / 2 - space.xs,
+    padding: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colours.page,
+  },
+  email: { maxWidth: "100%" },
+}));

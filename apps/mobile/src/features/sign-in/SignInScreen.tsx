@@ -1,0 +1,85 @@
+import { useSession, useSessionState } from "@watch/client-core/session/hooks";
+import { authApi, codeRequest } from "@watch/shared/contracts/auth";
+import { type ReactNode, useState } from "react";
+import { serverCanChange } from "../../device/built-in-server";
+import { Link } from "../../ui/Button";
+import { FormTextField, SubmitButton } from "../../ui/Form";
+import { LabelledDivider } from "../../ui/MessageRow";
+import { Screen } from "../../ui/Screen";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { useContractForm } from "../../ui/use-form";
+import { AppMark } from "../../widgets/AppMark";
+import { Call112 } from "../../widgets/Call112";
+import { DemoMark } from "../../widgets/DemoMark";
+import { awaitCode, useAwaitedCode } from "./awaited-code";
+import { CodeStep } from "./CodeStep";
+import { ServerStep } from "./ServerStep";
+
+export function SignInScreen(): ReactNode {
+  return (
+    <Screen centred headerless margin="form">
+      <Stack centred gap="sm">
+        <AppMark size={64} />
+        <Text centred variant="display">
+          Neighbourhood Watch
+        </Text>
+        <DemoMark />
+      </Stack>
+      <Steps />
+      <Stack gap="none">
+        <LabelledDivider label="In an emergency, no account is needed" />
+        <Call112 />
+      </Stack>
+    </Screen>
+  );
+}
+
+function Steps(): ReactNode {
+  const { openApi } = useSession();
+  const { serverUrl } = useSessionState();
+  const awaited = useAwaitedCode(serverUrl);
+  const [changingServer, setChangingServer] = useState(false);
+
+  async function requestCode(email: string): Promise<void> {
+    awaitCode({ email, serverUrl, ...(await openApi(authApi.request, { body: { email } })) });
+  }
+
+  const form = useContractForm({
+    schema: codeRequest,
+    defaults: { email: "" },
+    onSubmit: ({ email }) => requestCode(email),
+  });
+
+  if (serverUrl === "" || changingServer) return <ServerStep onDone={() => setChangingServer(false)} />;
+  if (awaited) return <CodeStep awaited={awaited} onResend={() => requestCode(awaited.email)} />;
+
+  return (
+    <Stack gap="lg">
+      <Text centred tone="muted">
+        Sign in or sign up with a code that we e-mail you.
+      </Text>
+      <FormTextField
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="send"
+        form={form}
+        hint="Your neighbours never see it."
+        inputMode="email"
+        label="E-mail address"
+        name="email"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={form.unanswered ? "Try again" : "Send me a code"} />
+      {serverCanChange && (
+        <Link
+          centred
+          label={`Change server (${new URL(serverUrl).host})`}
+          onPress={() => setChangingServer(true)}
+          tone="muted"
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useLiveStatus } from "@watch/client-core/live/connection";
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { Animated, Platform, StyleSheet } from "react-native";
+import { announce } from "../device/announce";
+import { space } from "../theme/scales";
+import { useColours } from "../theme/theme";
+import { Text } from "../ui/Text";
+
+/** Whether the phone believes that it has a network. */
+export const OnlineContext = createContext(true);
+
+const troubles = {
+  offline: { words: "Offline. You may miss alerts.", fill: "dangerFill", tone: "danger" },
+  reconnecting: { words: "Reconnecting…", fill: "warningFill", tone: "onWarning" },
+} as const;
+
+export function ConnectionStrip(): ReactNode {
+  const online = use(OnlineContext);
+  const status = useLiveStatus();
+  if (!useIsFocused()) return null;
+  if (!online) return <Strip {...troubles.offline} />;
+  return status === "reconnecting" ? <Strip {...troubles.reconnecting} /> : null;
+}
+
+function Strip({ words, fill, tone }: (typeof troubles)[keyof typeof troubles]): ReactNode {
+  const [slide] = useState(() => new Animated.Value(-space.xxl));
+
+  useEffect(() => announce(words), [words]);
+  useEffect(() => {
+    Animated.timing(slide, { toValue: 0, duration: 250, useNativeDriver: Platform.OS !== "web" }).start();
+  }, [slide]);
+
+  return (
+    <Animated.View style={[styles.strip, { backgroundColor: useColours()[fill] }]}>
+      <Animated.View style={{ transform: [{ translateY: slide }] }}>
+        <Text centred tone={tone} variant="label">
+          {words}
+        </Text>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingVertical: 6, paddingHorizontal: space.lg, overflow: "hidden" },
+});

@@ -1,0 +1,82 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { Account } from "@watch/client-core/session/account";
+import { AccountContext, useSessionState } from "@watch/client-core/session/hooks";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { PositionStep } from "../features/profile/PositionStep";
+import { ProfileSetupScreen } from "../features/profile/ProfileSetupScreen";
+import { SignInScreen } from "../features/sign-in/SignInScreen";
+import { PhotoSourceContext } from "../ui/Avatar";
+import { OverlayHost } from "../ui/Overlay";
+import { Screen } from "../ui/Screen";
+import { LoadingState } from "../ui/States";
+import { Call112 } from "../widgets/Call112";
+import { LinkServerCheck } from "./LinkServerCheck";
+import { SignedInApp } from "./SignedInApp";
+
+/** Sign-in, then the profile, then the question about position, then the app. */
+export function Stages(): ReactNode {
+  const { restoring, account, hasProfile } = useSessionState();
+  const [settingUp, setSettingUp] = useState(false);
+  const finishSetUp = useCallback(() => setSettingUp(false), []);
+
+  if (restoring) return <Starting />;
+  if (!hasProfile && !settingUp) setSettingUp(true);
+
+  if (!account) {
+    return (
+      <OverlayHost>
+        <SignInScreen />
+        <LinkServerCheck />
+      </OverlayHost>
+    );
+  }
+
+  return (
+    <AccountScope account={account} key={account.userId}>
+      {settingUp ? (
+        <OverlayHost>
+          {hasProfile ? <PositionStep onDone={finishSetUp} /> : <ProfileSetupScreen />}
+        </OverlayHost>
+      ) : (
+        <SignedInApp>
+          <LinkServerCheck />
+        </SignedInApp>
+      )}
+    </AccountScope>
+  );
+}
+
+function AccountScope({ account, children }: { account: Account; children: ReactNode }): ReactNode {
+  const photoSource = useCallback(
+    (url: string) => ({
+      uri: account.serverUrl + url,
+      headers: { Authorization: `Bearer ${account.accessToken()}` },
+    }),
+    [account],
+  );
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={account.queryClient}>
+        <PhotoSourceContext value={photoSource}>{children}</PhotoSourceContext>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+/** Reading the keychain takes a moment. If it takes longer, 112 is still within reach. */
+function Starting(): ReactNode {
+  const [slow, setSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), 1000);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!slow) return null;
+  return (
+    <Screen centred headerless margin="form">
+      <LoadingState label="Opening the app" />
+      <Call112 />
+    </Screen>
+  );
+}

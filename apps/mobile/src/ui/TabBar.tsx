@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space } from "../theme/scales";
+import { themedStyles } from "../theme/theme";
+import { CountBadge } from "./Badge";
+import { type Glyph, Icon } from "./Icon";
+import { Column } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export function TabBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+      <Column aria-label="Main" role="tablist" style={styles.tabs}>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+type TabButtonProps = { label: string; icon: Glyph; active: boolean; unread: number; onPress: () => void };
+
+export function TabButton({ label, icon, active, unread, onPress }: TabButtonProps): ReactNode {
+  const styles = useStyles();
+  const tone = active ? "blue" : "muted";
+  return (
+    <Touchable aria-selected={active} onPress={onPress} role="tab" style={styles.tab}>
+      <Icon glyph={icon} size={24} tone={tone} />
+      <Text
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        tone={tone}
+        variant="caption"
+        weight={active ? "bold" : "medium"}
+      >
+        {label}
+      </Text>
+      <View style={styles.badge}>
+        <CountBadge count={unread} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: { backgroundColor: colours.page, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.line },
+  tabs: { flexDirection: "row" },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: space.sm, paddingBottom: 6 },
+  badge: { position: "absolute", top: 2, left: "55%" },
+}));

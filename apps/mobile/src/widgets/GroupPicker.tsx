@@ -1,0 +1,54 @@
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { mayDo } from "@watch/shared/rules/group-access";
+import type { ReactNode } from "react";
+import { RowCard } from "../ui/Card";
+import { Field, type FieldWords } from "../ui/Field";
+import { NoticeBox } from "../ui/NoticeBox";
+import { Loaded } from "../ui/States";
+import { CheckRow } from "../ui/ToggleRows";
+
+type GroupPickerProps = Partial<FieldWords> & {
+  value: readonly string[];
+  onChange: (groupIds: string[]) => void;
+  /** For the emergency flow. */
+  large?: boolean;
+};
+
+/** Ticks one or more of the groups that the person can post to. */
+export function GroupPicker({
+  value,
+  onChange,
+  large,
+  label = "Groups",
+  ...words
+}: GroupPickerProps): ReactNode {
+  return (
+    <Field label={label} {...words}>
+      <Loaded query={useMyGroups()}>
+        {({ items }) => {
+          const groups = items.filter((group) => mayDo(group, "post"));
+          if (groups.length === 0)
+            return <NoticeBox message="You are not in an active group. Create or join one first." />;
+          // A group that has since been left has no row to untick it with.
+          const ticked = value.filter((id) => groups.some((group) => group.id === id));
+          return (
+            <RowCard>
+              {groups.map(({ id, name, memberCount }) => (
+                <CheckRow
+                  checked={ticked.includes(id)}
+                  key={id}
+                  large={large}
+                  onChange={(checked) =>
+                    onChange(checked ? [...ticked, id] : ticked.filter((other) => other !== id))
+                  }
+                  subtitle={memberCount === 1 ? "Only you" : `${memberCount} members`}
+                  title={name}
+                />
+              ))}
+            </RowCard>
+          );
+        }}
+      </Loaded>
+    </Field>
+  );
+}

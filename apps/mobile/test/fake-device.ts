@@ -1,0 +1,95 @@
+// Stands in for the native side of each device library. The app's own modules are never faked.
+import { beforeEach, jest } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { phone as mockPhone, resetPhone } from "./phone";
+
+beforeEach(async () => {
+  resetPhone();
+  await AsyncStorage.clear();
+});
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("@react-native-community/datetimepicker/src/picker", () => ({ getOpenPicker: jest.fn() }));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual<object>("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(60),
+  };
+});
+
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual<object>("expo-haptics"),
+  impactAsync: async () => void (mockPhone.knocks += 1),
+}));
+
+jest.mock("expo-secure-store", () => {
+  function unlocked(key: string) {
+    if (!/^[\w.-]+$/.test(key)) throw new Error("Invalid key provided to SecureStore.");
+    if (mockPhone.keychainFailures === 0) return mockPhone.keychain;
+    mockPhone.keychainFailures -= 1;
+    throw new Error("User interaction is not allowed.");
+  }
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock",
+    getItemAsync: async (key: string) => unlocked(key).get(key) ?? null,
+    setItemAsync: jest.fn(async (key: string, value: string) => void unlocked(key).set(key, value)),
+    deleteItemAsync: async (key: string) => void unlocked(key).delete(key),
+  };
+});
+
+jest.mock("expo-linking", () => ({
+  canOpenURL: async () => false,
+  async openURL(url: string) {
+    if (mockPhone.opening === "throws") throw new Error("No app can open this.");
+    if (mockPhone.opening === "hangs") await new Promise(() => {});
+    mockPhone.opened.push(url);
+  },
+  getLinkingURL: () => mockPhone.launchLink,
+  clearInitialURL: () => void (mockPhone.launchLink = null),
+  addEventListener(_type: "url", listener: (event: { url: string }) => void) {
+    mockPhone.linkListeners.add(listener);
+    return { remove: () => mockPhone.linkListeners.delete(listener) };
+  },
+}));
+
+jest.mock("expo-location", () => {
+  function mustBeAllowed() {
+    if (mockPhone.locationPermission !== "granted")
+      throw new Error("Not authorised to use location services.");
+  }
+  return {
+    ...jest.requireActual<object>("expo-location"),
+    getForegroundPermissionsAsync: async () => ({ status: mockPhone.locationPermission }),
+    async requestForegroundPermissionsAsync() {
+      if (mockPhone.locationPermission === "undetermined")
+        mockPhone.locationPermission = mockPhone.locationAnswer;
+      return { status: mockPhone.locationPermission };
+    },
+    async getLastKnownPositionAsync() {
+      mustBeAllowed();
+      return mockPhone.position;
+    },
+    async watchPositionAsync(_options: object, watcher: () => void) {
+      mustBeAllowed();
+      mockPhone.positionWatchers.add(watcher);
+      return { remove: () => mockPhone.positionWatchers.delete(watcher) };
+    },
+  };
+});

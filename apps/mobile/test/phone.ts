@@ -1,0 +1,46 @@
+import type { LocationObject } from "expo-location";
+
+function newPhone() {
+  return {
+    keychain: new Map<string, string>(),
+    /** How many of the next keychain calls throw, as they do on a locked iPhone. */
+    keychainFailures: 0,
+    /** What the system does when asked to open an address. */
+    opening: "works" as "works" | "throws" | "hangs",
+    opened: [] as string[],
+    launchLink: null as string | null,
+    linkListeners: new Set<(event: { url: string }) => void>(),
+    locationPermission: "undetermined" as "undetermined" | "granted" | "denied",
+    /** What the person answers when the system asks. */
+    locationAnswer: "granted" as "granted" | "denied",
+    position: null as LocationObject | null,
+    positionWatchers: new Set<(position: LocationObject) => void>(),
+    knocks: 0,
+  };
+}
+
+/** The state of the fake device. Tests set it and read it; it is new for each test. */
+export const phone = newPhone();
+
+export function resetPhone(): void {
+  Object.assign(phone, newPhone());
+}
+
+export function moveTo(latitude: number, longitude: number, { accuracy = 10, ageMs = 0 } = {}): void {
+  const coords = {
+    latitude,
+    longitude,
+    accuracy,
+    altitude: null,
+    altitudeAccuracy: null,
+    heading: null,
+    speed: null,
+  };
+  const position = { coords, timestamp: Date.now() - ageMs };
+  phone.position = position;
+  for (const watcher of phone.positionWatchers) watcher(position);
+}
+
+export function openLink(url: string): void {
+  for (const listener of phone.linkListeners) listener({ url });
+}
