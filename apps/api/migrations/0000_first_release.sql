@@ -1,4 +1,13 @@
 CREATE SEQUENCE "public"."timeline" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "alarm_notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alert_closures" (
 	"alert_id" uuid NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -136,6 +145,8 @@ CREATE TABLE "feed_entries" (
 	"type" text NOT NULL,
 	"mark" bigint NOT NULL,
 	"audience_mark" bigint,
+	"author_id" uuid,
+	"alarm_notice_id" uuid,
 	CONSTRAINT "feed_entries_item_id_group_id_pk" PRIMARY KEY("item_id","group_id")
 );
 --> statement-breakpoint
@@ -230,6 +241,29 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "report_comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"report_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"mark" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"photo_urls" text[] NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_windows" (
 	"rate" text NOT NULL,
 	"holder" text NOT NULL,
@@ -238,6 +272,14 @@ CREATE TABLE "rate_windows" (
 	CONSTRAINT "rate_windows_rate_holder_pk" PRIMARY KEY("rate","holder")
 );
 --> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"report_id" uuid,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "alarm_notices" ADD CONSTRAINT "alarm_notices_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_closures" ADD CONSTRAINT "alert_closures_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_closures" ADD CONSTRAINT "alert_closures_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_closures" ADD CONSTRAINT "alert_closures_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +302,8 @@ ALTER TABLE "event_people" ADD CONSTRAINT "event_people_event_id_events_id_fk" F
 ALTER TABLE "event_people" ADD CONSTRAINT "event_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_alarm_notice_id_alarm_notices_id_fk" FOREIGN KEY ("alarm_notice_id") REFERENCES "public"."alarm_notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -267,6 +311,12 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOR
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_comments" ADD CONSTRAINT "report_comments_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_comments" ADD CONSTRAINT "report_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alarm_notices_owner_id_created_at_index" ON "alarm_notices" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "alert_mails_user_id_index" ON "alert_mails" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_replies_alert_id_mark_index" ON "alert_replies" USING btree ("alert_id","mark");--> statement-breakpoint
 CREATE INDEX "alert_replies_author_id_index" ON "alert_replies" USING btree ("author_id");--> statement-breakpoint
@@ -285,6 +335,8 @@ CREATE INDEX "event_people_user_id_index" ON "event_people" USING btree ("user_i
 CREATE INDEX "events_owner_id_index" ON "events" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_group_id_mark_index" ON "feed_entries" USING btree ("group_id","mark");--> statement-breakpoint
 CREATE INDEX "feed_entries_group_id_type_mark_index" ON "feed_entries" USING btree ("group_id","type","mark");--> statement-breakpoint
+CREATE INDEX "feed_entries_author_id_index" ON "feed_entries" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "feed_entries_alarm_notice_id_index" ON "feed_entries" USING btree ("alarm_notice_id");--> statement-breakpoint
 CREATE INDEX "groups_created_by_index" ON "groups" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_joined_mark_index" ON "memberships" USING btree ("user_id","joined_mark");--> statement-breakpoint
 CREATE INDEX "invitations_group_id_position_index" ON "invitations" USING btree ("group_id","position");--> statement-breakpoint
@@ -293,4 +345,10 @@ CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invit
 CREATE INDEX "notices_recipient_ids_index" ON "notices" USING gin ("recipient_ids");--> statement-breakpoint
 CREATE INDEX "notices_author_id_index" ON "notices" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "outbox_lane_rank_id_index" ON "outbox" USING btree ("lane","rank","id");
+CREATE INDEX "outbox_lane_rank_id_index" ON "outbox" USING btree ("lane","rank","id");--> statement-breakpoint
+CREATE INDEX "report_comments_report_id_mark_index" ON "report_comments" USING btree ("report_id","mark");--> statement-breakpoint
+CREATE INDEX "report_comments_author_id_index" ON "report_comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "uploads_owner_id_report_id_index" ON "uploads" USING btree ("owner_id","report_id");--> statement-breakpoint
+CREATE INDEX "uploads_report_id_index" ON "uploads" USING btree ("report_id");--> statement-breakpoint
+CREATE INDEX "uploads_expires_at_index" ON "uploads" USING btree ("expires_at");

@@ -1,8 +1,10 @@
+import { alarmRoutes } from "./alarm-notices/routes";
 import { authRoutes } from "./auth/routes";
 import { forgetExpiredSessions } from "./auth/sessions";
 import { forgetExpiredCodes, mailSignInCode } from "./auth/sign-in";
 import { checklistRoutes } from "./checklists/routes";
 import { eventRoutes } from "./events/routes";
+import { feedRoutes } from "./feed/routes";
 import { groupRoutes } from "./groups/routes";
 import { healthRoutes } from "./health/routes";
 import type { Route } from "./http/route";
@@ -14,7 +16,10 @@ import type { Chore } from "./outbox/chores";
 import type { Job } from "./outbox/jobs";
 import { peopleRoutes } from "./people/routes";
 import type { SocketCommand } from "./realtime/sockets";
+import { reportRoutes } from "./reports/routes";
 import { forgetSpentWindows } from "./throttle/throttle";
+import { clearUnusedPhotos } from "./uploads/attachments";
+import { uploadRoutes } from "./uploads/routes";
 
 // Everything that the features add to the server.
 
@@ -30,6 +35,10 @@ export const routes: Route[] = [
   // Alerts
   // Notices
   // Reports, photos and alarms
+  ...uploadRoutes,
+  ...reportRoutes,
+  ...alarmRoutes,
+  ...feedRoutes,
   // Chat
   // Calendar, checklists and map
   ...eventRoutes,
@@ -59,4 +68,5 @@ export const chores: Chore[] = [
   // Alerts
   // Notices
   // Photos
+  clearUnusedPhotos,
 ];

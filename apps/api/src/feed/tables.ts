@@ -1,6 +1,8 @@
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { alarmNotices } from "../alarm-notices/tables";
 import { mark } from "../db/columns";
 import { groups } from "../groups/tables";
+import { users } from "../people/tables";
 
 /** Which groups a report, an alert or an alarm notice is in. */
 export const feedEntries = pgTable(
@@ -15,10 +17,16 @@ export const feedEntries = pgTable(
     mark: mark().notNull(),
     /** For alerts: only those who joined before this mark may see it. */
     audienceMark: mark(),
+    /** So that a person's own posts are not counted as unread. */
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** Repeats `itemId` for an alarm notice, the one item whose row is erased with its owner's account. */
+    alarmNoticeId: uuid().references(() => alarmNotices.id, { onDelete: "cascade" }),
   },
   (table) => [
     primaryKey({ columns: [table.itemId, table.groupId] }),
     index().on(table.groupId, table.mark),
     index().on(table.groupId, table.type, table.mark),
+    index().on(table.authorId),
+    index().on(table.alarmNoticeId),
   ],
 );

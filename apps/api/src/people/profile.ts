@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 import { theRow } from "../db/rows";
 import { signedOut } from "../errors";
 import type { Runtime } from "../runtime";
+import { swapProfilePhoto } from "../uploads/attachments";
 import { tellStale, transact, type Work } from "../work";
 import { type UserRow, users } from "./tables";
 
@@ -25,10 +26,12 @@ export async function readMe({ db }: Runtime, userId: string): Promise<Me> {
 
 export function changeProfile(runtime: Runtime, userId: string, change: ProfileChange): Promise<Me> {
   return transact(runtime, async (work) => {
-    const { displayName, areaLabel, home } = { ...(await lockUser(work, userId)), ...change };
+    const before = await lockUser(work, userId);
+    const { displayName, areaLabel, photoUrl, home } = { ...before, ...change };
+    await swapProfilePhoto(work, before, photoUrl);
     const user = await work.db
       .update(users)
-      .set({ displayName, areaLabel: areaLabel || null, home })
+      .set({ displayName, areaLabel: areaLabel || null, photoUrl, home })
       .where(eq(users.id, userId))
       .returning()
       .then(theRow);

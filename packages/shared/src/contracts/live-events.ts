@@ -1,12 +1,18 @@
+import type { AlarmNotice } from "./alarm-notices";
 import type { Alert, AlertReply, AlertResponse } from "./alerts";
 import type { Notice } from "./notices";
 import type { Problem } from "./problem";
+import type { Report } from "./reports";
 
 /** What the server sends over Socket.IO. */
 export interface LiveEvents {
   /** Answers that have changed, by path. A path that ends in `/*` includes everything below it. */
   stale: { paths: string[] };
   "notice:new": Notice;
+
+  "report:new": Report;
+  /** For a new notice, and for each change of its status. */
+  "alarm:update": AlarmNotice;
 
   "alert:new": Alert;
   "alert:update": Alert;

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
 import { id, instant, line } from "./fields";
+import { photoUrl } from "./uploads";
 
 export const homeAddress = z.object({
   street: line(1, sizes.street),
@@ -28,6 +29,7 @@ export const profileChange = z
   .object({
     displayName: line(1, sizes.displayName),
     areaLabel: line(0, sizes.areaLabel).nullable(),
+    photoUrl: photoUrl.nullable(),
     home: homeAddress.nullable(),
   })
   .partial();

@@ -37,6 +37,15 @@ export const sizes = {
   alertNote: 500,
   alertReply: 280,
   alertHelpersNamed: 20,
+
+  reportDescriptionMin: 10,
+  reportDescription: 2000,
+  comment: 2000,
+  alarmNote: 500,
+  photosPerReport: 4,
+  photoLongEdge: 1600,
+  photoBytes: 20 * megabyte,
+  photoPixels: 64_000_000,
 } as const;
 
 export interface Rate {
@@ -64,6 +73,11 @@ export const rates = {
   alertRepliesPerPerson: { most: 30, perMs: millisecondsInMinute },
   alertWithdrawalsPerPerson: { most: 100, perMs: millisecondsInDay },
   drillsPerGroup: { most: 5, perMs: millisecondsInDay },
+
+  reportsPerPerson: { most: 300, perMs: millisecondsInDay },
+  commentsPerPerson: { most: 1000, perMs: millisecondsInDay },
+  alarmNoticesPerPerson: { most: 300, perMs: millisecondsInDay },
+  photosPerPerson: { most: 300, perMs: millisecondsInDay },
 } as const satisfies Record<string, Rate>;
 
 export const invitationDays = 14;

@@ -1,0 +1,60 @@
+import type { FeedItem } from "@watch/shared/contracts/feed";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { and, eq, lt, max, sql } from "drizzle-orm";
+import { loadAlarmNotices } from "../alarm-notices/alarm-notices";
+import { viewGroup } from "../groups/gate";
+import { memberships } from "../groups/tables";
+import { loadReports } from "../reports/present";
+import type { Runtime } from "../runtime";
+import { tellStale, transact } from "../work";
+import { type Entry, fillPage, pageEntries } from "./entries";
+import { feedEntries } from "./tables";
+
+/** One group's feed, or without a group, Home's. */
+export async function readFeed(
+  { db, clock }: Runtime,
+  userId: string,
+  query: PageQuery,
+  groupId?: string,
+): Promise<Page<FeedItem>> {
+  if (groupId) await viewGroup(db, userId, groupId, "read");
+  const page = await pageEntries(db, userId, query, groupId ? eq(memberships.groupId, groupId) : undefined);
+  const idsOf = (wanted: Entry["type"]): string[] =>
+    page.items.filter(({ type }) => type === wanted).map(({ id }) => id);
+  const [reports, alarms] = await Promise.all([
+    loadReports(db, idsOf("report")),
+    loadAlarmNotices(db, idsOf("alarm"), clock.now()),
+  ]);
+  return fillPage<FeedItem>(page, [
+    ...reports.map((report) => ({ ...report, type: "report" as const })),
+    ...alarms.map((alarm) => ({ ...alarm, type: "alarm" as const })),
+  ]);
+}
+
+/** Reading is no change to the group, so it works in an archived one. The mark never moves back. */
+export function markFeedRead(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  upToId?: string,
+): Promise<void> {
+  return transact(runtime, async (work) => {
+    await viewGroup(work.db, userId, groupId, "read");
+    const readUpTo = work.db
+      .select({ mark: max(feedEntries.mark) })
+      .from(feedEntries)
+      .where(and(eq(feedEntries.groupId, groupId), upToId ? eq(feedEntries.itemId, upToId) : undefined));
+    const moved = await work.db
+      .update(memberships)
+      .set({ feedReadMark: sql`${readUpTo}` })
+      .where(
+        and(
+          eq(memberships.groupId, groupId),
+          eq(memberships.userId, userId),
+          lt(memberships.feedReadMark, readUpTo),
+        ),
+      )
+      .returning({ groupId: memberships.groupId });
+    if (moved.length > 0) tellStale(work, [userId], "/groups", `/groups/${groupId}`);
+  });
+}

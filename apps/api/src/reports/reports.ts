@@ -1,0 +1,156 @@
+import { randomUUID } from "node:crypto";
+import type { Page } from "@watch/shared/contracts/page";
+import type { NewReport, Report, ReportListQuery, ReportStatus } from "@watch/shared/contracts/reports";
+import { actionToManage, categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
+import { and, eq, exists } from "drizzle-orm";
+import { amongIds } from "../db/columns";
+import type { Db } from "../db/database";
+import { theRow } from "../db/rows";
+import { idTaken, invalid, missing } from "../errors";
+import { groupsAllowing, viewItem } from "../feed/access";
+import { addToFeeds, fillPage, pageEntries, tellFeedsStale } from "../feed/entries";
+import { feedEntries } from "../feed/tables";
+import { memberIdsOf } from "../groups/audience";
+import { enterGroups, lockGroups } from "../groups/gate";
+import { notifyGroups } from "../notices/notify";
+import { lockUser } from "../people/profile";
+import type { Runtime } from "../runtime";
+import { spend } from "../throttle/throttle";
+import { attachPhotos, eraseReportPhotos } from "../uploads/attachments";
+import { tell, transact, type Work } from "../work";
+import { loadReports } from "./present";
+import { reportComments, reports } from "./tables";
+
+async function findReport(db: Db, id: string): Promise<Report> {
+  const [report] = await loadReports(db, [id]);
+  if (!report || report.groupIds.length === 0) throw missing("report");
+  return report;
+}
+
+/** Makes the writes to one report take turns, and locks its groups. */
+export async function lockReport(work: Work, id: string): Promise<Report> {
+  await work.db.select({ id: reports.id }).from(reports).where(eq(reports.id, id)).for("no key update");
+  const report = await findReport(work.db, id);
+  await lockGroups(work, report.groupIds, "post");
+  return report;
+}
+
+export async function readReport({ db }: Runtime, userId: string, id: string): Promise<Report> {
+  return viewItem(db, userId, await findReport(db, id));
+}
+
+export async function listReports(
+  { db }: Runtime,
+  userId: string,
+  { status, category, ...query }: ReportListQuery,
+): Promise<Page<Report>> {
+  const matching = db
+    .select({ id: reports.id })
+    .from(reports)
+    .where(
+      and(
+        eq(reports.id, feedEntries.itemId),
+        status && eq(reports.status, status),
+        category && eq(reports.category, category),
+      ),
+    );
+  const only = and(eq(feedEntries.type, "report"), (status ?? category) && exists(matching));
+  const page = await pageEntries(db, userId, query, only);
+  return fillPage(
+    page,
+    await loadReports(
+      db,
+      page.items.map(({ id }) => id),
+    ),
+  );
+}
+
+export function postReport(runtime: Runtime, userId: string, input: NewReport): Promise<Report> {
+  const { id = randomUUID(), groupIds, ...fields } = input;
+  const occurredAt = new Date(fields.occurredAt);
+  return transact(runtime, async (work) => {
+    const { db, now } = work;
+    const fault = occurredAtFault(occurredAt, now);
+    if (fault) throw invalid({ occurredAt: fault });
+    await lockUser(work, userId);
+    const [created] = await db
+      .insert(reports)
+      .values({ ...fields, id, authorId: userId, occurredAt, status: "open", createdAt: now, updatedAt: now })
+      .onConflictDoNothing()
+      .returning({ id: reports.id });
+    if (created) {
+      await enterGroups(work, userId, groupIds, "post");
+      await spend(work, "reportsPerPerson", userId);
+      await attachPhotos(work, userId, fields.photoUrls, id);
+      await addToFeeds(work, { itemId: id, type: "report", authorId: userId }, groupIds);
+    }
+    const report = await loadReports(db, [id]).then(theRow);
+    if (report.authorId !== userId) throw idTaken();
+    if (created) await announce(work, report);
+    return report;
+  });
+}
+
+async function announce(work: Work, report: Report): Promise<void> {
+  const { id, groupIds, category, authorId, authorName } = report;
+  tell(work, await memberIdsOf(work.db, groupIds), "report:new", report);
+  await notifyGroups(work, groupIds, {
+    topic: "report",
+    title: `New report: ${categoryWords[category]}`,
+    // Not the description, in which people write addresses.
+    body: `${authorName} has posted a report. Open it to see what happened and where.`,
+    path: `/reports/${id}`,
+    subjectId: id,
+    authorId,
+  });
+}
+
+function tellChanged(work: Work, { id, groupIds }: Report): Promise<void> {
+  return tellFeedsStale(work, groupIds, "/reports", `/reports/${id}`);
+}
+
+export function setReportStatus(
+  runtime: Runtime,
+  userId: string,
+  id: string,
+  status: ReportStatus,
+): Promise<Report> {
+  return transact(runtime, async (work) => {
+    const report = await lockReport(work, id);
+    await groupsAllowing(work.db, userId, report.groupIds, actionToManage(report, userId));
+    if (report.status === status) return report;
+    await work.db.update(reports).set({ status, updatedAt: work.now }).where(eq(reports.id, id));
+    await tellChanged(work, report);
+    return { ...report, status, updatedAt: work.now.toISOString() };
+  });
+}
+
+/** The author deletes it everywhere. A coordinator takes it out of their own groups only. */
+export function deleteReport(runtime: Runtime, userId: string, id: string): Promise<void> {
+  return transact(runtime, async (work) => {
+    const { db, now } = work;
+    const report = await lockReport(work, id);
+    const allowed = await groupsAllowing(db, userId, report.groupIds, actionToManage(report, userId));
+    const groupIds = report.authorId === userId ? report.groupIds : allowed;
+    await db
+      .delete(feedEntries)
+      .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
+    await tellChanged(work, report);
+    if (groupIds.length < report.groupIds.length) return;
+
+    await db.delete(reportComments).where(eq(reportComments.reportId, id));
+    await eraseReportPhotos(work, id);
+    await db
+      .update(reports)
+      .set({
+        category: "other",
+        description: "",
+        lat: 0,
+        lng: 0,
+        photoUrls: [],
+        occurredAt: now,
+        updatedAt: now,
+      })
+      .where(eq(reports.id, id));
+  });
+}

@@ -1,0 +1,68 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { id, instant, paragraph, targetGroupIds } from "./fields";
+import { pageOf, pageQuery } from "./page";
+
+export const alarmStatus = z.enum(["triggered", "false_alarm", "real_incident"], "Choose a status.");
+export type AlarmStatus = z.output<typeof alarmStatus>;
+
+export const alarmNotice = z.object({
+  id,
+  ownerId: id,
+  ownerName: z.string(),
+  ownerAreaLabel: z.string().nullable(),
+  groupIds: z.array(id),
+  status: alarmStatus,
+  /** Still triggered after 24 hours. */
+  unconfirmed: z.boolean(),
+  note: z.string().nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type AlarmNotice = z.output<typeof alarmNotice>;
+
+export const newAlarmNotice = z.object({
+  id: id.optional(),
+  groupIds: targetGroupIds,
+  status: alarmStatus.default("triggered"),
+  note: paragraph(0, sizes.alarmNote).nullish(),
+});
+export type NewAlarmNotice = z.output<typeof newAlarmNotice>;
+
+export const alarmApi = {
+  list: endpoint({
+    method: "GET",
+    path: "/alarm-notices",
+    summary: "List the alarm notices in your groups, newest first",
+    query: pageQuery,
+    answer: pageOf(alarmNotice),
+  }),
+  ongoing: endpoint({
+    method: "GET",
+    path: "/alarm-notices/ongoing",
+    summary: "Your own latest notice of the last 24 hours that is still triggered",
+    answer: z.object({ notice: alarmNotice.nullable() }),
+  }),
+  create: endpoint({
+    method: "POST",
+    path: "/alarm-notices",
+    summary: "Tell your groups that your alarm has gone off",
+    status: 201,
+    body: newAlarmNotice,
+    answer: alarmNotice,
+  }),
+  read: endpoint({
+    method: "GET",
+    path: "/alarm-notices/:id",
+    summary: "Read an alarm notice",
+    answer: alarmNotice,
+  }),
+  change: endpoint({
+    method: "PATCH",
+    path: "/alarm-notices/:id",
+    summary: "Say whether your alarm was false or real",
+    body: z.object({ status: alarmStatus }),
+    answer: alarmNotice,
+  }),
+};

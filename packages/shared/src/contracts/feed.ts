@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { alarmNotice } from "./alarm-notices";
+import { alertView } from "./alerts";
+import { endpoint } from "./endpoint";
+import { id } from "./fields";
+import { pageOf, pageQuery } from "./page";
+import { report } from "./reports";
+
+export const feedItem = z.discriminatedUnion("type", [
+  report.extend({ type: z.literal("report") }),
+  alertView.extend({ type: z.literal("alert") }),
+  alarmNotice.extend({ type: z.literal("alarm") }),
+]);
+export type FeedItem = z.output<typeof feedItem>;
+
+export const feedApi = {
+  home: endpoint({
+    method: "GET",
+    path: "/feed",
+    summary: "List the reports, alerts and alarm notices of all your groups, newest first",
+    query: pageQuery,
+    answer: pageOf(feedItem),
+  }),
+  group: endpoint({
+    method: "GET",
+    path: "/groups/:id/feed",
+    summary: "List a group's reports, alerts and alarm notices, newest first",
+    query: pageQuery,
+    answer: pageOf(feedItem),
+  }),
+  markRead: endpoint({
+    method: "POST",
+    path: "/groups/:id/feed/read",
+    summary: "Mark a group's feed as read, up to one item or altogether",
+    body: z.object({ upToId: id.optional() }),
+  }),
+};

@@ -1,0 +1,120 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { id, instant, latitude, longitude, paragraph, targetGroupIds } from "./fields";
+import { pageOf, pageQuery } from "./page";
+import { photoUrl } from "./uploads";
+
+export const reportCategory = z.enum(
+  ["suspicious_activity", "theft", "burglary", "vandalism", "natural_disaster", "other"],
+  "Choose a category.",
+);
+export type ReportCategory = z.output<typeof reportCategory>;
+
+export const reportStatus = z.enum(["open", "resolved"]);
+export type ReportStatus = z.output<typeof reportStatus>;
+
+export const report = z.object({
+  id,
+  authorId: id.nullable(),
+  authorName: z.string(),
+  authorPhotoUrl: z.string().nullable(),
+  groupIds: z.array(id),
+  category: reportCategory,
+  description: z.string(),
+  occurredAt: instant,
+  lat: z.number(),
+  lng: z.number(),
+  photoUrls: z.array(z.string()),
+  status: reportStatus,
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type Report = z.output<typeof report>;
+
+export const newReport = z.object({
+  id: id.optional(),
+  groupIds: targetGroupIds,
+  category: reportCategory,
+  description: paragraph(sizes.reportDescriptionMin, sizes.reportDescription),
+  occurredAt: instant,
+  lat: latitude,
+  lng: longitude,
+  photoUrls: z
+    .array(photoUrl)
+    .max(sizes.photosPerReport, `Add ${sizes.photosPerReport} photos at most.`)
+    .overwrite((urls) => [...new Set(urls)])
+    .default([]),
+});
+export type NewReport = z.output<typeof newReport>;
+
+export const reportListQuery = pageQuery.extend({
+  status: reportStatus.optional(),
+  category: reportCategory.optional(),
+});
+export type ReportListQuery = z.output<typeof reportListQuery>;
+
+export const reportComment = z.object({
+  id,
+  reportId: id,
+  authorId: id.nullable(),
+  authorName: z.string(),
+  authorPhotoUrl: z.string().nullable(),
+  text: z.string(),
+  createdAt: instant,
+});
+export type ReportComment = z.output<typeof reportComment>;
+
+export const newComment = z.object({ id: id.optional(), text: paragraph(1, sizes.comment) });
+export type NewComment = z.output<typeof newComment>;
+
+export const reportApi = {
+  list: endpoint({
+    method: "GET",
+    path: "/reports",
+    summary: "List the reports in your groups, newest first",
+    query: reportListQuery,
+    answer: pageOf(report),
+  }),
+  create: endpoint({
+    method: "POST",
+    path: "/reports",
+    summary: "Post a report to your groups",
+    status: 201,
+    body: newReport,
+    answer: report,
+  }),
+  read: endpoint({ method: "GET", path: "/reports/:id", summary: "Read a report", answer: report }),
+  change: endpoint({
+    method: "PATCH",
+    path: "/reports/:id",
+    summary: "Resolve or reopen a report, as its author or a coordinator",
+    body: z.object({ status: reportStatus }),
+    answer: report,
+  }),
+  remove: endpoint({
+    method: "DELETE",
+    path: "/reports/:id",
+    summary: "Delete your report, or take someone else's out of the groups that you coordinate",
+  }),
+  comments: endpoint({
+    method: "GET",
+    path: "/reports/:id/comments",
+    summary: "List a report's comments, oldest first",
+    query: pageQuery,
+    answer: pageOf(reportComment),
+  }),
+  comment: endpoint({
+    method: "POST",
+    path: "/reports/:id/comments",
+    summary: "Comment on a report",
+    status: 201,
+    body: newComment,
+    answer: reportComment,
+  }),
+  removeComment: endpoint({
+    method: "DELETE",
+    path: "/reports/:id/comments/:commentId",
+    summary: "Delete a comment, as its author or a coordinator",
+  }),
+};

@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+
+export const uploadApi = {
+  send: endpoint({
+    method: "POST",
+    path: "/uploads",
+    summary: "Upload a photo as the multipart field `file`, to attach to a report or a profile within a day",
+    status: 201,
+    upload: { mediaType: "multipart/form-data", maxBytes: sizes.photoBytes },
+    answer: z.object({ url: z.string() }),
+  }),
+  read: endpoint({
+    method: "GET",
+    path: "/uploads/:id",
+    summary: "Download a photo",
+    download: "image/jpeg",
+  }),
+};
+
+const notAnUpload = "Use the url that uploading the photo gave.";
+
+export const photoUrl = z
+  .string(notAnUpload)
+  .regex(/^\/uploads\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, notAnUpload);

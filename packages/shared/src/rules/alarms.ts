@@ -1,0 +1,26 @@
+import { differenceInHours } from "date-fns";
+import type { AlarmStatus } from "../contracts/alarm-notices";
+
+export const hoursUntilUnconfirmed = 24;
+
+export type ShownAlarmStatus = AlarmStatus | "unconfirmed";
+
+export const alarmWords: Record<ShownAlarmStatus, string> = {
+  triggered: "Triggered",
+  false_alarm: "False alarm",
+  real_incident: "Real incident",
+  unconfirmed: "Unconfirmed",
+};
+
+export function shownAlarmStatus(
+  { status, createdAt }: { status: AlarmStatus; createdAt: Date | string },
+  now: Date,
+): ShownAlarmStatus {
+  const isOverdue = differenceInHours(now, createdAt) >= hoursUntilUnconfirmed;
+  return status === "triggered" && isOverdue ? "unconfirmed" : status;
+}
+
+/** Nothing goes back to triggered, but an alarm that was called false may turn out to be real. */
+export function nextAlarmStatuses(current: AlarmStatus): AlarmStatus[] {
+  return (["false_alarm", "real_incident"] as const).filter((status) => status !== current);
+}

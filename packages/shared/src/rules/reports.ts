@@ -1,0 +1,26 @@
+import { millisecondsInHour } from "date-fns/constants";
+import type { ReportCategory } from "../contracts/reports";
+import type { GroupAction } from "./group-access";
+
+export const categoryWords: Record<ReportCategory, string> = {
+  suspicious_activity: "Suspicious activity",
+  theft: "Theft",
+  burglary: "Burglary",
+  vandalism: "Vandalism",
+  natural_disaster: "Natural disaster",
+  other: "Other",
+};
+
+/** What someone must be allowed to do, in one of a report's groups, to resolve or delete it or a comment on it. */
+export function actionToManage({ authorId }: { authorId: string | null }, userId: string): GroupAction {
+  return authorId === userId ? "post" : "administer";
+}
+
+const earliestYear = 2000;
+/** A report written offline has only the phone's clock to go by. */
+const clockSlackMs = millisecondsInHour;
+
+export function occurredAtFault(occurredAt: Date, now: Date): string | null {
+  if (occurredAt.getTime() > now.getTime() + clockSlackMs) return "Choose a time that has already passed.";
+  return occurredAt.getUTCFullYear() < earliestYear ? "That is too long ago. Check the year." : null;
+}
