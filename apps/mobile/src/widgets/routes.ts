@@ -20,7 +20,7 @@ export type RouteParams = {
   HomeAddress: undefined;
   DeleteAccount: undefined;
 
-  Emergency: { practice?: boolean; drillGroupId?: string } | undefined;
+  Emergency: { practice?: boolean } | undefined;
   MyAlert: { alertId: string };
   Alert: { alertId: string };
   Drills: { groupId: string };

@@ -1,5 +1,7 @@
 import { followAlerts } from "../alerts/follow";
 import { confirmDeliveries } from "../alerts/responses";
+import { senderOf } from "../emergency/account-sender";
+import { flowOf } from "../emergency/flow";
 import { followConnection } from "../live/connection";
 import { forgetLostGroups } from "../queries/groups";
 import { runWriteQueue } from "../write-queue/write-kinds";
@@ -11,6 +13,8 @@ export const accountParts: ((account: Account) => unknown)[] = [
   // Groups
   forgetLostGroups,
   // The sender's emergency
+  senderOf,
+  flowOf,
   // Neighbours' alerts
   confirmDeliveries,
   followAlerts,

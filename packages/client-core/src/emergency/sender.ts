@@ -1,0 +1,181 @@
+import { alertApi, type AlertKind } from "@watch/shared/contracts/alerts";
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { isCurrent, isWorthTelling } from "./fixes";
+import { dueFollowUps, keepFollowingUp } from "./follow-ups";
+import { asChange, type LanePorts, openLane, setProgress } from "./lane";
+import {
+  type Attempt,
+  type Details,
+  type NamedGroup,
+  resumed,
+  senderState,
+  type SenderState,
+  type Signals,
+  type TimedFix,
+} from "./state";
+import { keepStored } from "./stored";
+import { keepTrying } from "./tries";
+
+export type Raising = Partial<Signals> & { kind: AlertKind; groups: NamedGroup[] | null };
+
+export interface Sender {
+  state: StoreApi<SenderState>;
+  /** The best position that this phone has had of late. */
+  position: StoreApi<{ fix: TimedFix | null }>;
+  /** Resolves when an earlier run's state is back. Sending does not wait for it. */
+  restored: Promise<void>;
+  now(): number;
+  /** Does nothing while an alert is still being sent. */
+  send(raising: Raising): void;
+  /** After giving up or being refused: the same alert, with a new deadline. */
+  sendAgain(): void;
+  /** Stops trying. If a try arrived after all, the alert is ended as a mistake. */
+  cancel(): void;
+  /** Puts away an alert that was not sent, without calling it a mistake. */
+  dismiss(): void;
+  /** After "too soon": gives the first alert what the second would have said. Throws if that fails. */
+  updateFirstAlert(options: { reopen: boolean }): Promise<void>;
+  /** Kept, across restarts, until the server has it. */
+  tell(alertId: string, details: Omit<Details, "fix">): void;
+  locate(fix: Omit<TimedFix, "takenAt"> & { ageMs: number }): void;
+  /** A hint that trying now may help. `arrivedId` is an alert that the server has just spoken of. */
+  wake(arrivedId?: string): void;
+  stop(): void;
+}
+
+export function startSender(ports: LanePorts): Sender {
+  const lane = openLane(ports);
+  const { state, now, change } = lane;
+  const position = createStore<{ fix: TimedFix | null }>(() => ({ fix: null }));
+  const tries = keepTrying(lane);
+  const followUps = keepFollowingUp(lane, advance);
+  let stopTicking: (() => void) | undefined;
+  let stopped = false;
+
+  function advance(): void {
+    if (stopped) return;
+    tries.advance();
+    followUps.advance();
+    if (state.getState().attempt?.progress.phase === "sending" || dueFollowUps(lane).length > 0) {
+      stopTicking ??= lane.clock.everySecond(advance);
+    } else {
+      stopTicking?.();
+      stopTicking = undefined;
+    }
+  }
+
+  /** The untold details of every alert but an attempt that is being put away. */
+  function otherUntold(): SenderState["untold"] {
+    const { attempt, untold } = state.getState();
+    if (!attempt || attempt.progress.phase === "sent") return untold;
+    const { [attempt.id]: _dropped, ...others } = untold;
+    return others;
+  }
+
+  function begin({ id, kind, groups }: Pick<Attempt, "id" | "kind" | "groups">, details: Details): void {
+    const { fix } = position.getState();
+    change({
+      attempt: { id, kind, groups, raisedAt: now(), progress: { phase: "sending", struggling: false } },
+      untold: { ...otherUntold(), [id]: fix && isCurrent(fix, now()) ? { ...details, fix } : details },
+    });
+    advance();
+  }
+
+  function tell(alertId: string, details: Details): void {
+    const { untold } = state.getState();
+    change({ untold: { ...untold, [alertId]: { ...untold[alertId], ...details } } });
+    followUps.hasten();
+    advance();
+  }
+
+  const restored = keepStored(state, {
+    ...ports,
+    key: "emergency",
+    schema: senderState,
+    restore(stored, awayMs) {
+      const earlier = resumed(stored, awayMs, now());
+      const present = state.getState();
+      const isRecent = now() - (earlier.attempt?.raisedAt ?? 0) < alertTiming.endsByItselfAfterMs;
+      return {
+        now: earlier.now,
+        attempt: present.attempt ?? (isRecent ? earlier.attempt : null),
+        untold: { ...earlier.untold, ...present.untold },
+        toWithdraw: [...earlier.toWithdraw, ...present.toWithdraw],
+      };
+    },
+  }).then(advance);
+
+  return {
+    state,
+    position,
+    restored,
+    now,
+    tell,
+    send({ kind, groups, ...signals }) {
+      if (state.getState().attempt?.progress.phase === "sending") return;
+      begin({ id: lane.newId(), kind, groups }, signals);
+    },
+    sendAgain() {
+      const { attempt, untold } = state.getState();
+      if (attempt && !["sending", "sent"].includes(attempt.progress.phase))
+        begin(attempt, untold[attempt.id] ?? {});
+    },
+    cancel() {
+      const { attempt, toWithdraw } = state.getState();
+      if (attempt?.progress.phase !== "sending") return;
+      tries.abort();
+      change({ attempt: null, untold: otherUntold(), toWithdraw: [...toWithdraw, attempt.id] });
+      advance();
+    },
+    dismiss() {
+      const phase = state.getState().attempt?.progress.phase;
+      if (phase !== "sending" && phase !== "sent") change({ attempt: null, untold: otherUntold() });
+    },
+    async updateFirstAlert({ reopen }) {
+      const { attempt, untold, toWithdraw } = state.getState();
+      if (attempt?.progress.phase !== "too_soon") return;
+      const params = { id: attempt.progress.firstAlertId };
+      // They may have cancelled the first one, and now they want it after all.
+      change({ toWithdraw: toWithdraw.filter((id) => id !== params.id) });
+      if (reopen) lane.remember(await lane.api(alertApi.reopen, { params }));
+      // A switch that was left off in the second flow does not take back what the first alert says.
+      const said = Object.entries(untold[attempt.id] ?? {}).filter(([, value]) => value);
+      const groupIds = attempt.groups?.map((group) => group.id);
+      const body = { ...asChange(lane, Object.fromEntries(said)), kind: attempt.kind, groupIds };
+      const { skippedGroupIds, ...alert } = await lane.api(alertApi.change, { params, body });
+      lane.remember(alert);
+      if (state.getState().attempt !== attempt) return;
+      change({
+        attempt: { ...attempt, id: alert.id, progress: { phase: "sent", skippedGroupIds } },
+        untold: otherUntold(),
+      });
+    },
+    locate({ ageMs, accuracyM, ...point }) {
+      // iOS gives a negative accuracy when it has none, which the server would refuse, and the alert with it.
+      const fix = {
+        ...point,
+        accuracyM: accuracyM !== null && accuracyM >= 0 ? accuracyM : null,
+        takenAt: now() - ageMs,
+      };
+      if (!isCurrent(fix, now()) || !isWorthTelling(position.getState().fix, fix)) return;
+      position.setState({ fix });
+      const { attempt } = state.getState();
+      if (attempt) tell(attempt.id, { fix });
+    },
+    wake(arrivedId) {
+      const { attempt } = state.getState();
+      if (arrivedId !== undefined && (arrivedId !== attempt?.id || attempt.progress.phase === "sent")) return;
+      if (arrivedId && attempt?.progress.phase === "gave_up")
+        setProgress(lane, arrivedId, { phase: "gave_up", checked: false });
+      tries.hasten();
+      followUps.hasten();
+      advance();
+    },
+    stop() {
+      stopped = true;
+      stopTicking?.();
+      tries.abort();
+    },
+  };
+}
