@@ -8,40 +8,111 @@ import { pageOf, pageQuery } from "./page";
 export const groupType = z.enum(["watch", "community", "homeowners", "renters", "other"], "Choose a type.");
 export type GroupType = z.output<typeof groupType>;
 
-export const groupRole = z.enum(["member", "coordinator"]);
+export const groupRole = z.enum(["member", "coordinator"], "Choose member or coordinator.");
 export type GroupRole = z.output<typeof groupRole>;
 
-/** A group as one of its members sees it. */
-export const group = z.object({
+/** A member's house, area, flat or unit. Only they and the group's coordinators see it. */
+export const addressLabel = line(0, sizes.placeLabel);
+
+const groupOutline = z.object({
   id,
   name: z.string(),
   description: z.string(),
   type: groupType,
   rules: z.string(),
-  emergencyInstructions: z.string(),
   archived: z.boolean(),
-  pinnedNotice: z.string().nullable(),
+  approvalRequired: z.boolean(),
   memberCount: z.number(),
+});
+
+/** A group as one of its members sees it. */
+export const group = groupOutline.extend({
+  emergencyInstructions: z.string(),
+  pinnedNotice: z.string().nullable(),
+  pin: z.object({ id, authorName: z.string(), pinnedAt: instant, read: z.boolean() }).nullable(),
   createdAt: instant,
   role: groupRole,
+  /** The caller's own. */
+  addressLabel: z.string().nullable(),
+  /** Other people's items since the caller last looked. Each count stops at 100. */
+  unread: z.object({ feed: z.number(), chat: z.number() }),
   /** For coordinators only. */
   inviteCode: z.string().optional(),
+  /** For coordinators only: requests to join that have no answer yet. */
+  waitingCount: z.number().optional(),
 });
 export type Group = z.output<typeof group>;
 
-export const newGroup = z.object({
-  id: id.optional(),
-  name: line(sizes.groupNameMin, sizes.groupName),
-  description: paragraph(0, sizes.groupDescription).default(""),
-  type: groupType,
+/** What the holder of a code sees before they are in. It names no member. */
+export const groupPreview = groupOutline.extend({
+  membership: z.enum(["none", "pending", "active"]),
+  /** The code is a personal invitation, which needs no approval. */
+  personal: z.boolean(),
 });
+export type GroupPreview = z.output<typeof groupPreview>;
+
+export const joinOutcome = z.discriminatedUnion("membership", [
+  group.extend({ membership: z.literal("active") }),
+  groupOutline.extend({ membership: z.literal("pending") }),
+]);
+export type JoinOutcome = z.output<typeof joinOutcome>;
+
+export const groupDetails = z.object({
+  name: line(sizes.groupNameMin, sizes.groupName),
+  description: paragraph(0, sizes.groupDescription),
+  type: groupType,
+  rules: paragraph(0, sizes.groupRules),
+  emergencyInstructions: paragraph(0, sizes.emergencyInstructions),
+  approvalRequired: z.boolean(),
+});
+
+/** Without `rules`, a group gets the starter rules of its type. */
+export const newGroup = groupDetails
+  .partial({ description: true, rules: true, emergencyInstructions: true, approvalRequired: true })
+  .extend({ id: id.optional() });
 export type NewGroup = z.output<typeof newGroup>;
+
+export const groupChange = groupDetails
+  .extend({
+    /** Null or empty takes the notice down. */
+    pinnedNotice: paragraph(0, sizes.pinnedNotice).nullable(),
+    archived: z.boolean(),
+    firstStepsHidden: z.boolean(),
+  })
+  .partial();
+export type GroupChange = z.output<typeof groupChange>;
 
 export const joinCode = z
   .string("Enter the code.")
-  .max(2000)
+  .max(2000, "That is too long to be a code or a link.")
   .overwrite(readJoinCode)
   .min(1, "Enter the code.");
+
+export const joining = z.object({ code: joinCode, addressLabel: addressLabel.optional() });
+export type Joining = z.output<typeof joining>;
+
+/** A request to join, as the person who made it sees it. */
+export const myJoinRequest = z.object({
+  groupId: id,
+  groupName: z.string(),
+  groupType,
+  addressLabel: z.string().nullable(),
+  requestedAt: instant,
+  declined: z.boolean(),
+});
+export type MyJoinRequest = z.output<typeof myJoinRequest>;
+
+export const member = z.object({
+  userId: id,
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  role: groupRole,
+  joinedAt: instant,
+});
+export type Member = z.output<typeof member>;
+
+export const memberQuery = pageQuery.extend({ search: line(0, sizes.memberSearch).default("") });
+export type MemberQuery = z.output<typeof memberQuery>;
 
 export const groupApi = {
   list: endpoint({
@@ -59,12 +130,62 @@ export const groupApi = {
     body: newGroup,
     answer: group,
   }),
+  preview: endpoint({
+    method: "GET",
+    path: "/groups/preview",
+    summary: "See which group a code or link leads to, without using it",
+    query: z.object({ code: joinCode }),
+    answer: groupPreview,
+  }),
   join: endpoint({
     method: "POST",
     path: "/groups/join",
-    summary: "Join a group with a code or link",
-    body: z.object({ code: joinCode }),
-    answer: group.extend({ membership: z.literal("active") }),
+    summary: "Join a group with a code or link, or ask to",
+    body: joining,
+    answer: joinOutcome,
+  }),
+  myRequests: endpoint({
+    method: "GET",
+    path: "/join-requests",
+    summary: "List your own requests to join",
+    query: pageQuery,
+    answer: pageOf(myJoinRequest),
+  }),
+  withdrawRequest: endpoint({
+    method: "DELETE",
+    path: "/join-requests/:groupId",
+    summary: "Withdraw your request to join, or clear one that was declined",
   }),
   read: endpoint({ method: "GET", path: "/groups/:id", summary: "Read a group", answer: group }),
+  change: endpoint({
+    method: "PATCH",
+    path: "/groups/:id",
+    summary: "Edit a group, pin a notice, archive or unarchive",
+    body: groupChange,
+    answer: group,
+  }),
+  erase: endpoint({
+    method: "DELETE",
+    path: "/groups/:id",
+    summary: "Delete a group in which you are alone",
+  }),
+  regenerateCode: endpoint({
+    method: "POST",
+    path: "/groups/:id/code",
+    summary: "Replace the group's code",
+    answer: z.object({ inviteCode: z.string() }),
+  }),
+  readPin: endpoint({
+    method: "PUT",
+    path: "/groups/:id/pins/:pinId/read",
+    summary: "Say that you have read the pinned notice",
+    answer: group,
+  }),
+  members: endpoint({
+    method: "GET",
+    path: "/groups/:id/members",
+    summary: "List or search the members: coordinators first, then by name",
+    query: memberQuery,
+    answer: pageOf(member),
+  }),
 };

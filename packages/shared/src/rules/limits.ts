@@ -18,8 +18,12 @@ export const sizes = {
   groupDescription: 1000,
   groupRules: 4000,
   emergencyInstructions: 1000,
+  pinnedNotice: 1000,
+  placeLabel: 160,
+  memberSearch: 100,
   groupsPerPerson: 100,
   membersPerGroup: 10_000,
+  unreadCounted: 100,
 
   eventTitle: 100,
   eventNote: 2000,
@@ -61,6 +65,8 @@ export const rates = {
   wrongSignInCodesPerAddress: { most: 50, perMs: millisecondsInDay },
 
   newGroupsPerPerson: { most: 50, perMs: millisecondsInDay },
+  joinsPerPerson: { most: 200, perMs: millisecondsInDay },
+  pinsPerGroup: { most: 60, perMs: millisecondsInHour },
   wrongJoinCodesPerPerson: { most: 20, perMs: 15 * millisecondsInMinute },
 
   eventChangesPerPerson: { most: 1000, perMs: millisecondsInDay },

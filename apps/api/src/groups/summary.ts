@@ -1,0 +1,46 @@
+import type { GroupSummary } from "@watch/shared/contracts/group-admin";
+import { and, eq } from "drizzle-orm";
+import { alerts } from "../alerts/tables";
+import type { Runtime } from "../runtime";
+import { isCoordinator } from "./audience";
+import { viewGroup } from "./gate";
+import { lastAlertIn } from "./last-alert";
+import { waitingFor } from "./requests";
+import { adminLog, joinRequests, memberships, removals } from "./tables";
+
+export async function summariseGroup(
+  { db }: Runtime,
+  userId: string,
+  groupId: string,
+): Promise<GroupSummary> {
+  const { group } = await viewGroup(db, userId, groupId, "readAdmin");
+  const inGroup = eq(memberships.groupId, groupId);
+  const [invited, waiting, removed, coordinators, pinReaders, pins, lastAlert, lastDrill] = await Promise.all(
+    [
+      0,
+      db.$count(joinRequests, waitingFor(groupId)),
+      db.$count(removals, eq(removals.groupId, groupId)),
+      db.$count(memberships, and(inGroup, isCoordinator)),
+      group.pinId ? db.$count(memberships, and(inGroup, eq(memberships.readPinId, group.pinId))) : 0,
+      db.$count(adminLog, and(eq(adminLog.groupId, groupId), eq(adminLog.action, "pinned"))),
+      lastAlertIn(db, groupId),
+      lastAlertIn(db, groupId, eq(alerts.drill, true)),
+    ],
+  );
+  return {
+    invited,
+    joined: group.memberCount,
+    waiting,
+    removed,
+    coordinators,
+    pinReaders,
+    lastAlert: lastAlert ? { sentAt: lastAlert.createdAt.toISOString(), drill: lastAlert.drill } : null,
+    firstSteps: {
+      hidden: group.firstStepsHidden,
+      invite: invited + waiting > 0 || group.memberCount > 1,
+      secondCoordinator: coordinators > 1,
+      welcome: pins > 0,
+      drill: lastDrill !== undefined,
+    },
+  };
+}

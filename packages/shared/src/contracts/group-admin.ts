@@ -1,0 +1,186 @@
+import { z } from "zod";
+import { endpoint } from "./endpoint";
+import { id, instant } from "./fields";
+import { addressLabel, groupRole, member, memberQuery } from "./groups";
+import { pageOf, pageQuery } from "./page";
+
+/** What became of the group's latest alert or drill. `untested`: there has been none, or it was not for them. */
+export const lastReach = z.enum(["app", "mail", "missed", "untested"]);
+export type LastReach = z.output<typeof lastReach>;
+
+export const rosterEntry = member.extend({ addressLabel: z.string().nullable(), lastReach });
+export type RosterEntry = z.output<typeof rosterEntry>;
+
+export const rosterOrder = z.enum(["name", "address", "newest"]);
+export type RosterOrder = z.output<typeof rosterOrder>;
+
+export const rosterQuery = memberQuery.extend({
+  order: rosterOrder.default("name"),
+  only: z.enum(["coordinators", "missed"]).optional(),
+});
+export type RosterQuery = z.output<typeof rosterQuery>;
+
+export const memberChange = z.object({ role: groupRole, addressLabel: addressLabel.nullable() }).partial();
+export type MemberChange = z.output<typeof memberChange>;
+
+export const removalOptions = z.object({
+  /** They may come back with the code. */
+  movedOut: z.stringbool().default(false),
+  regenerateCode: z.stringbool().default(false),
+});
+export type RemovalOptions = z.output<typeof removalOptions>;
+
+export const handOver = z.object({ userId: id, leave: z.boolean().default(false) });
+export type HandOver = z.output<typeof handOver>;
+
+/** Someone who has asked to join, or has been removed, and since when. */
+export const outsider = z.object({
+  userId: id,
+  displayName: z.string(),
+  addressLabel: z.string().nullable(),
+  since: instant,
+});
+export type Outsider = z.output<typeof outsider>;
+
+export const groupSummary = z.object({
+  /** Personal invitations that can still be used. */
+  invited: z.number(),
+  joined: z.number(),
+  waiting: z.number(),
+  removed: z.number(),
+  coordinators: z.number(),
+  /** Present members who have said that they read the pinned notice. Its author counts. */
+  pinReaders: z.number(),
+  lastAlert: z.object({ sentAt: instant, drill: z.boolean() }).nullable(),
+  firstSteps: z.object({
+    hidden: z.boolean(),
+    invite: z.boolean(),
+    secondCoordinator: z.boolean(),
+    welcome: z.boolean(),
+    drill: z.boolean(),
+  }),
+});
+export type GroupSummary = z.output<typeof groupSummary>;
+
+export const adminAction = z.enum([
+  "created",
+  "edited",
+  "approval_on",
+  "approval_off",
+  "code_regenerated",
+  "pinned",
+  "unpinned",
+  "archived",
+  "unarchived",
+  "exported",
+  "approved",
+  "declined",
+  "promoted",
+  "demoted",
+  "stepped_down",
+  "coordinator_left",
+  "appointed",
+  "relabelled",
+  "removed",
+  "moved_out",
+  "allowed_back",
+  "invited",
+  "invitation_resent",
+  "invitation_revoked",
+  "drill_held",
+  "alert_closed",
+]);
+export type AdminAction = z.output<typeof adminAction>;
+
+export const adminLogEntry = z.object({
+  id: z.string(),
+  action: adminAction,
+  actorName: z.string(),
+  /** Whom it was done to. It has a meaning only for an action that is done to someone. */
+  subjectName: z.string(),
+  count: z.number().nullable(),
+  createdAt: instant,
+});
+export type AdminLogEntry = z.output<typeof adminLogEntry>;
+
+const timeZone = z.string().refine((name) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en", { timeZone: name }));
+  } catch {
+    return false;
+  }
+}, "Give a time zone such as Europe/Stockholm.");
+
+export const groupAdminApi = {
+  summary: endpoint({
+    method: "GET",
+    path: "/groups/:id/summary",
+    summary: "Count who is invited, joined and waiting",
+    answer: groupSummary,
+  }),
+  roster: endpoint({
+    method: "GET",
+    path: "/groups/:id/roster",
+    summary: "List or search the members, with what coordinators may see",
+    query: rosterQuery,
+    answer: pageOf(rosterEntry),
+  }),
+  exportMembers: endpoint({
+    method: "GET",
+    path: "/groups/:id/members.csv",
+    summary: "Export the members' names and join dates",
+    query: z.object({ timeZone: timeZone.default("UTC") }),
+    download: "text/csv",
+  }),
+  changeMember: endpoint({
+    method: "PATCH",
+    path: "/groups/:id/members/:userId",
+    summary: "Change a member's role or address label",
+    body: memberChange,
+    answer: member.extend({ addressLabel: z.string().nullable() }),
+  }),
+  removeMember: endpoint({
+    method: "DELETE",
+    path: "/groups/:id/members/:userId",
+    summary: "Remove a member or, with your own id, leave",
+    query: removalOptions,
+  }),
+  handOver: endpoint({
+    method: "POST",
+    path: "/groups/:id/hand-over",
+    summary: "Make a member coordinator, and step down or leave",
+    body: handOver,
+  }),
+  requests: endpoint({
+    method: "GET",
+    path: "/groups/:id/requests",
+    summary: "List who is waiting to join, oldest first",
+    query: pageQuery,
+    answer: pageOf(outsider),
+  }),
+  answerRequest: endpoint({
+    method: "POST",
+    path: "/groups/:id/requests/:userId",
+    summary: "Approve or decline a request to join",
+    body: z.object({ approve: z.boolean() }),
+  }),
+  removed: endpoint({
+    method: "GET",
+    path: "/groups/:id/removed",
+    summary: "List who is barred from the group, latest first",
+    query: pageQuery,
+    answer: pageOf(outsider),
+  }),
+  allowBack: endpoint({
+    method: "DELETE",
+    path: "/groups/:id/removed/:userId",
+    summary: "Let a removed person join again",
+  }),
+  log: endpoint({
+    method: "GET",
+    path: "/groups/:id/log",
+    summary: "List what coordinators have done, latest first",
+    query: pageQuery,
+    answer: pageOf(adminLogEntry),
+  }),
+};
