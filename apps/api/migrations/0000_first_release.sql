@@ -150,6 +150,17 @@ CREATE TABLE "feed_entries" (
 	CONSTRAINT "feed_entries_item_id_group_id_pk" PRIMARY KEY("item_id","group_id")
 );
 --> statement-breakpoint
+CREATE TABLE "admin_log" (
+	"group_id" uuid NOT NULL,
+	"mark" bigint NOT NULL,
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"subject_id" uuid,
+	"count" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "admin_log_group_id_mark_pk" PRIMARY KEY("group_id","mark")
+);
+--> statement-breakpoint
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -159,17 +170,34 @@ CREATE TABLE "groups" (
 	"emergency_instructions" text DEFAULT '' NOT NULL,
 	"invite_code" text NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
+	"approval_required" boolean DEFAULT false NOT NULL,
+	"first_steps_hidden" boolean DEFAULT false NOT NULL,
 	"pinned_notice" text,
+	"pin_id" uuid,
+	"pinned_by" uuid,
+	"pinned_at" timestamp (3) with time zone,
 	"member_count" integer DEFAULT 0 NOT NULL,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "groups_inviteCode_unique" UNIQUE("invite_code")
 );
 --> statement-breakpoint
+CREATE TABLE "join_requests" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"address_label" text,
+	"mark" bigint NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"declined" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "join_requests_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"group_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
+	"address_label" text,
+	"read_pin_id" uuid,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"joined_mark" bigint NOT NULL,
 	"feed_read_mark" bigint NOT NULL,
@@ -178,6 +206,15 @@ CREATE TABLE "memberships" (
 	"notify_alarms" boolean DEFAULT true NOT NULL,
 	"notify_chat" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "removals" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"address_label" text,
+	"mark" bigint NOT NULL,
+	"removed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "removals_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
@@ -304,9 +341,17 @@ ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_alarm_notice_id_alarm_notices_id_fk" FOREIGN KEY ("alarm_notice_id") REFERENCES "public"."alarm_notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "admin_log" ADD CONSTRAINT "admin_log_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "admin_log" ADD CONSTRAINT "admin_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "admin_log" ADD CONSTRAINT "admin_log_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_pinned_by_users_id_fk" FOREIGN KEY ("pinned_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removals" ADD CONSTRAINT "removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -337,8 +382,14 @@ CREATE INDEX "feed_entries_group_id_mark_index" ON "feed_entries" USING btree ("
 CREATE INDEX "feed_entries_group_id_type_mark_index" ON "feed_entries" USING btree ("group_id","type","mark");--> statement-breakpoint
 CREATE INDEX "feed_entries_author_id_index" ON "feed_entries" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_alarm_notice_id_index" ON "feed_entries" USING btree ("alarm_notice_id");--> statement-breakpoint
+CREATE INDEX "admin_log_actor_id_index" ON "admin_log" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "admin_log_subject_id_index" ON "admin_log" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "groups_created_by_index" ON "groups" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "groups_pinned_by_index" ON "groups" USING btree ("pinned_by");--> statement-breakpoint
+CREATE INDEX "join_requests_user_id_index" ON "join_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_joined_mark_index" ON "memberships" USING btree ("user_id","joined_mark");--> statement-breakpoint
+CREATE INDEX "group_coordinators" ON "memberships" USING btree ("group_id") WHERE role = 'coordinator';--> statement-breakpoint
+CREATE INDEX "removals_user_id_index" ON "removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_group_id_position_index" ON "invitations" USING btree ("group_id","position");--> statement-breakpoint
 CREATE INDEX "invitations_round_id_index" ON "invitations" USING btree ("round_id");--> statement-breakpoint
 CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint

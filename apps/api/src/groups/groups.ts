@@ -3,7 +3,7 @@ import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { Group, GroupChange, NewGroup } from "@watch/shared/contracts/groups";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { and, eq } from "drizzle-orm";
-import { pickBy } from "es-toolkit";
+import { omit, pickBy } from "es-toolkit";
 import { conversations } from "../conversations/tables";
 import { idTaken } from "../errors";
 import { notifyGroups } from "../notices/notify";
@@ -49,12 +49,8 @@ export function createGroup(runtime: Runtime, userId: string, input: NewGroup): 
   });
 }
 
-function actionsIn({
-  archived,
-  approvalRequired,
-  firstStepsHidden: _,
-  ...details
-}: GroupChange): AdminAction[] {
+function actionsIn(change: GroupChange): AdminAction[] {
+  const { archived, approvalRequired, ...details } = omit(change, ["firstStepsHidden"]);
   const actions: AdminAction[] = [];
   if (Object.keys(details).length > 0) actions.push("edited");
   if (approvalRequired !== undefined) actions.push(approvalRequired ? "approval_on" : "approval_off");

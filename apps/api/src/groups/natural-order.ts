@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
-import { deburr } from "es-toolkit";
+import { searchKey } from "@watch/shared/rules/search";
 import { z } from "zod";
 import { mapPage, readCursor, toPage } from "../db/paging";
 
@@ -7,15 +7,11 @@ import { mapPage, readCursor, toPage } from "../db/paging";
 
 const collator = new Intl.Collator("en", { numeric: true });
 
-function fold(text: string): string {
-  return deburr(text).toLowerCase();
-}
-
 /** Every word of the search must be in the text, whatever the case and accents. */
 export function searchFor(search: string): (text: string) => boolean {
-  const words = fold(search).split(" ").filter(Boolean);
+  const words = searchKey(search).split(" ").filter(Boolean);
   return (text) => {
-    const folded = words.length > 0 ? fold(text) : "";
+    const folded = words.length > 0 ? searchKey(text) : "";
     return words.every((word) => folded.includes(word));
   };
 }
@@ -33,7 +29,7 @@ function compareKeys(a: SortKey, b: SortKey): number {
 
 /** Sorts as people do, with 2 before 10 and Å among the As. End each key with an id, so that none ties. */
 export function sortNaturally<Row>(rows: Row[], keyOf: (row: Row) => SortKey): { row: Row; key: SortKey }[] {
-  return rows.map((row) => ({ row, key: keyOf(row) })).sort((a, b) => compareKeys(a.key, b.key));
+  return rows.map((row) => ({ row, key: keyOf(row) })).toSorted((a, b) => compareKeys(a.key, b.key));
 }
 
 export function naturalPage<Row>(

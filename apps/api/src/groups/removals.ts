@@ -4,6 +4,7 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
 import { nextMark } from "../db/timeline";
+import { voidInvitationsFrom } from "../invitations/status";
 import { notifyPeople } from "../notices/notify";
 import { users } from "../people/tables";
 import type { Runtime } from "../runtime";
@@ -30,6 +31,7 @@ export function removeMember(
     const { group } = await enterGroup(work, actorId, groupId, "administer");
     const { addressLabel } = await findMember(work.db, groupId, userId);
     await release(work, [groupId], userId);
+    await voidInvitationsFrom(work, groupId, userId);
     if (!movedOut) {
       await work.db
         .insert(removals)

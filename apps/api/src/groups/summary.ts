@@ -1,6 +1,7 @@
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { alerts } from "../alerts/tables";
+import { countOpenInvitations } from "../invitations/status";
 import type { Runtime } from "../runtime";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
@@ -9,7 +10,7 @@ import { waitingFor } from "./requests";
 import { adminLog, joinRequests, memberships, removals } from "./tables";
 
 export async function summariseGroup(
-  { db }: Runtime,
+  { db, clock }: Runtime,
   userId: string,
   groupId: string,
 ): Promise<GroupSummary> {
@@ -17,11 +18,11 @@ export async function summariseGroup(
   const inGroup = eq(memberships.groupId, groupId);
   const [invited, waiting, removed, coordinators, pinReaders, pins, lastAlert, lastDrill] = await Promise.all(
     [
-      0,
+      countOpenInvitations(db, groupId, clock.now()),
       db.$count(joinRequests, waitingFor(groupId)),
       db.$count(removals, eq(removals.groupId, groupId)),
       db.$count(memberships, and(inGroup, isCoordinator)),
-      group.pinId ? db.$count(memberships, and(inGroup, eq(memberships.readPinId, group.pinId))) : 0,
+      db.$count(memberships, and(inGroup, sql`${memberships.readPinId} = ${group.pinId}`)),
       db.$count(adminLog, and(eq(adminLog.groupId, groupId), eq(adminLog.action, "pinned"))),
       lastAlertIn(db, groupId),
       lastAlertIn(db, groupId, eq(alerts.drill, true)),

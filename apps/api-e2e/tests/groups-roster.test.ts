@@ -1,0 +1,80 @@
+import { describe, expect, test } from "bun:test";
+import { seedMembers } from "@watch/test-utils/crowd";
+import { ok } from "@watch/test-utils/http";
+import { groupOf } from "@watch/test-utils/people";
+import { cast } from "./group-scenes";
+import { serverForSuite } from "./suite";
+
+const server = await serverForSuite();
+
+describe("at 2,000 members", async () => {
+  const [secretary, asa, anna2, anna10, soren] = await cast(
+    server,
+    "Zoe",
+    "Åsa Öberg",
+    "Anna",
+    "Anna",
+    "Søren",
+  );
+  const { id, inviteCode: code } = await groupOf([secretary, asa, soren]);
+  await ok(anna10.post("/groups/join", { code, addressLabel: "Flat 10" }));
+  await ok(anna2.post("/groups/join", { code, addressLabel: "flat 2" }));
+  await seedMembers(server.runtime, id, 1995);
+  const list = async (path) => (await ok(secretary.get(`/groups/${id}/${path}`))).items;
+  const names = async (path) => (await list(path)).map(({ displayName }) => displayName);
+
+  test("a search covers the whole group, whatever the case, accents and word order", async () => {
+    expect(await names("members?search=asa")).toEqual(["Åsa Öberg"]);
+    expect(await names(`members?search=${encodeURIComponent("OBERG a\u030Asa")}`)).toEqual(["Åsa Öberg"]);
+    expect(await names("members?search=soren")).toEqual(["Søren"]);
+    expect(await names("roster?search=1995")).toEqual(["Resident 1995"]);
+    expect(await names("roster?search=%25")).toEqual([]);
+  });
+
+  test("two members called Anna are told apart by their labels, with 2 before 10", async () => {
+    const both = [{ addressLabel: "flat 2" }, { addressLabel: "Flat 10" }];
+    expect(await list("roster?search=anna")).toMatchObject(both);
+    expect(await list("roster?order=address&limit=2")).toMatchObject(both);
+    expect(await list("roster?search=anna+flat+10")).toMatchObject([{ userId: anna10.id }]);
+  });
+
+  test("the pages hold everyone once: coordinators first, then in natural order", async () => {
+    const everyone: string[] = [];
+    for (let cursor = ""; ;) {
+      const page = await ok(asa.get(`/groups/${id}/members?limit=200${cursor}`));
+      everyone.push(...page.items.map(({ displayName }) => displayName));
+      if (page.nextCursor === null) break;
+      cursor = `&cursor=${page.nextCursor}`;
+    }
+    const residents = Array.from({ length: 1995 }, (_, index) => `Resident ${index + 1}`);
+    expect(everyone).toEqual(["Zoe", "Anna", "Anna", "Åsa Öberg", ...residents, "Søren"]);
+    expect((await asa.get(`/groups/${id}/members?cursor=nonsense`)).status).toBe(422);
+  });
+
+  test("the export holds everyone", async () => {
+    const csv = await ok(secretary.get(`/groups/${id}/members.csv`));
+    expect(csv.toString().split("\r\n")).toHaveLength(2001);
+  });
+});
+
+test("the export is names and dates only, and a name stays text in Excel", async () => {
+  const people = await cast(server, 'Åsa "A", Ö', "=1+1", "<b>Bo</b>", "Kim;=2+2");
+  const { id } = await groupOf(people);
+  const { body, headers } = await people[0].get(`/groups/${id}/members.csv`);
+  expect(headers["content-type"]).toBe("text/csv; charset=utf-8");
+  expect(
+    body
+      .toString()
+      .replaceAll(/\d{4}-\d\d-\d\d/g, "DAY")
+      .split("\r\n"),
+  ).toEqual(["\uFEFFName,Joined", "<b>Bo</b>,DAY", `"'=1+1",DAY`, '"Åsa ""A"", Ö",DAY', '"Kim;=2+2",DAY']);
+});
+
+test("join dates are exported in the coordinator's time zone", async () => {
+  const [anna] = await cast(server, "Anna");
+  const { id } = await groupOf([anna]);
+  const exportIn = (zone) => anna.get(`/groups/${id}/members.csv?timeZone=${zone}`);
+  // These two are 25 hours apart, so they never share a date.
+  expect(await ok(exportIn("Pacific/Kiritimati"))).not.toEqual(await ok(exportIn("Pacific/Pago_Pago")));
+  expect((await exportIn("Nowhere")).status).toBe(422);
+});
