@@ -1,3 +1,7 @@
+import { announceAlert, announceEnding } from "./alerts/announce";
+import { blurEndedAlerts, endExpiredAlerts } from "./alerts/ending";
+import { mailAlert, mailEnding, mailTheUnreached } from "./alerts/mails";
+import { alertRoutes } from "./alerts/routes";
 import { alarmRoutes } from "./alarm-notices/routes";
 import { authRoutes } from "./auth/routes";
 import { forgetExpiredSessions } from "./auth/sessions";
@@ -33,6 +37,7 @@ export const routes: Route[] = [
   // Invitations
   ...invitationRoutes,
   // Alerts
+  ...alertRoutes,
   // Notices
   // Reports, photos and alarms
   ...uploadRoutes,
@@ -54,6 +59,11 @@ export const jobs: Job[] = [
   // Invitations
   mailInvitation,
   // Alerts
+  announceAlert,
+  announceEnding,
+  mailTheUnreached,
+  mailAlert,
+  mailEnding,
   // Notices
   deliverGroupNotice,
   deliverPersonalNotice,
@@ -66,6 +76,8 @@ export const chores: Chore[] = [
   forgetSpentWindows,
   // Invitations
   // Alerts
+  endExpiredAlerts,
+  blurEndedAlerts,
   // Notices
   // Photos
   clearUnusedPhotos,

@@ -51,7 +51,7 @@ export async function request(
   const isJson = String(response.headers["content-type"]).startsWith("application/json");
   return {
     status: response.status,
-    headers: { ...response.headers } as Record<string, string>,
+    headers: Object.fromEntries(Object.entries(response.headers)) as Record<string, string>,
     body: isJson ? JSON.parse(bytes.toString()) : bytes,
   };
 }

@@ -31,14 +31,16 @@ export async function openMailbox(port: number = 0): Promise<Mailbox> {
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 50,
-    onRcptTo: async ({ address }, _session, done) => {
-      const responseCode = await mailbox.gate(address);
-      done(responseCode ? Object.assign(new Error(`No mail for ${address}`), { responseCode }) : undefined);
+    onRcptTo: ({ address }, _session, done) => {
+      void Promise.resolve(mailbox.gate(address)).then((responseCode) =>
+        done(responseCode ? Object.assign(new Error(`No mail for ${address}`), { responseCode }) : undefined),
+      );
     },
-    onData: async (stream, { envelope }, done) => {
-      const { subject = "", text = "" } = await simpleParser(stream);
-      for (const { address } of envelope.rcptTo) all.push({ to: address, subject, text });
-      done();
+    onData: (stream, { envelope }, done) => {
+      void simpleParser(stream).then(({ subject = "", text = "" }) => {
+        for (const { address } of envelope.rcptTo) all.push({ to: address, subject, text });
+        done();
+      }, done);
     },
   });
   // A server that a test kills resets its connections.

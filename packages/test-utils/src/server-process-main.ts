@@ -12,10 +12,9 @@ const log = createLog(process.stderr);
 log.level = "error";
 const server = await startServer(settings, { log, clock: { now: () => new Date(Date.now() + skippedMs) } });
 
-process.on("message", async (message: { skippedMs: number }) => {
+process.on("message", (message: { skippedMs: number }) => {
   skippedMs = message.skippedMs;
-  await server.catchUp();
-  process.send?.({});
+  void server.catchUp().then(() => process.send?.({}));
 });
 process.on("disconnect", () => process.exit());
 process.send?.({ url: server.url });

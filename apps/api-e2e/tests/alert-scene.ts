@@ -1,0 +1,12 @@
+import { ok } from "@watch/test-utils/http";
+import { groupOf, signUp } from "@watch/test-utils/people";
+
+/** Anna coordinates a group with Bo and Cai in it. */
+export async function street(server) {
+  const [anna, bo, cai] = await Promise.all(["Anna", "Bo", "Cai"].map((name) => signUp(server, name)));
+  return { anna, bo, cai, group: await groupOf([anna, bo, cai]) };
+}
+
+export function fire(sender, groups, fields = {}) {
+  return ok(sender.post("/alerts", { kind: "fire", groupIds: groups.map(({ id }) => id), ...fields }));
+}

@@ -1,0 +1,258 @@
+import { describe, expect, test } from "bun:test";
+import { randomUUID } from "node:crypto";
+import { ok } from "@watch/test-utils/http";
+import { groupOf, signUp } from "@watch/test-utils/people";
+import { listen } from "@watch/test-utils/sockets";
+import { fire, street } from "./alert-scene";
+import { serverForSuite } from "./suite";
+
+const server = await serverForSuite();
+const minutes = 60_000;
+const hours = 60 * minutes;
+const activeIds = async (person) => (await ok(person.get("/alerts?status=active"))).items.map(({ id }) => id);
+
+describe("sending", () => {
+  test("someone in two of its groups gets it once on each device, counted once, with no group's name", async () => {
+    const { anna, bo, cai, group } = await street(server);
+    const second = await groupOf([anna, bo], { name: "Secret Stair" });
+    const devices = [await listen(bo), await listen(bo), await listen(cai)];
+    const alert = await fire(anna, [group, second], { lat: 0, lng: 18.1, accuracyM: 12 });
+
+    expect(alert).toMatchObject({ senderId: anna.id, status: "active", lat: 0, lng: 18.1, resolvedAt: null });
+    expect(alert.reach).toEqual({ members: 2, delivered: 0, seen: 0, coming: 0 });
+    await ok(anna.post(`/alerts/${alert.id}/resolve`));
+    for (const device of devices) {
+      await device.waitFor("alert:update");
+      expect(device.received("alert:new").map(({ id }) => id)).toEqual([alert.id]);
+      expect(JSON.stringify(device.events)).not.toMatch(/Secret Stair|@example/);
+    }
+  });
+
+  test("without coordinates the position is null, and half a position is refused", async () => {
+    const { anna, group } = await street(server);
+    expect((await anna.post("/alerts", { kind: "fire", groupIds: [group.id], lat: 59.3 })).status).toBe(422);
+    expect(await fire(anna, [group])).toMatchObject({
+      lat: null,
+      lng: null,
+      accuracyM: null,
+      locatedAt: null,
+    });
+  });
+
+  test("retries, even side by side, are one alert and never 429; to anyone else the id is taken", async () => {
+    const { anna, bo, group } = await street(server);
+    const phone = await listen(bo);
+    const id = randomUUID();
+    const tries = await Promise.all([1, 2, 3].map(() => fire(anna, [group], { id })));
+    expect(tries.map((alert) => alert.id)).toEqual([id, id, id]);
+    expect((await bo.post("/alerts", { id, kind: "fire", groupIds: [group.id] })).status).toBe(409);
+    await phone.waitFor("notice:new");
+    expect(phone.received("alert:new")).toHaveLength(1);
+  });
+
+  test("a second alert within 2 minutes gets 429 with the wait and the first alert, even in a race", async () => {
+    const { anna, group } = await street(server);
+    const send = () => anna.post("/alerts", { kind: "crime", groupIds: [group.id] });
+    const [sent, refused] = (await Promise.all([send(), send()])).toSorted((a, b) => a.status - b.status);
+    expect([sent.status, refused.status]).toEqual([201, 429]);
+    expect(refused.body.alertId).toBe(sent.body.id);
+
+    await server.skip(minutes);
+    expect((await send()).body.retryAfter).toBeWithin(1, 61);
+    await server.skip(minutes);
+    expect((await send()).status).toBe(201);
+  });
+
+  test("groups that are archived or have removed the sender are skipped; with none left it is 403", async () => {
+    const { anna, bo, cai, group } = await street(server);
+    const [archived, removedFrom] = [await groupOf([anna, bo, cai]), await groupOf([anna, bo])];
+    await ok(anna.patch(`/groups/${archived.id}`, { archived: true }));
+    await ok(anna.delete(`/groups/${removedFrom.id}/members/${bo.id}`));
+
+    const alert = await fire(bo, [archived, group, removedFrom]);
+    expect(alert).toMatchObject({ groupIds: [group.id], skippedGroupIds: [archived.id, removedFrom.id] });
+    expect(
+      (await cai.post("/alerts", { kind: "fire", groupIds: [archived.id, removedFrom.id] })).status,
+    ).toBe(403);
+  });
+
+  test("a phone that does not know its groups can alert them all", async () => {
+    const { anna, group } = await street(server);
+    expect((await fire(anna, [], { allGroups: true })).groupIds).toEqual([group.id]);
+  });
+
+  test("one that arrives late says when it was raised", async () => {
+    const { anna, group } = await street(server);
+    const alert = await fire(anna, [group], { raisedSecondsAgo: 200 });
+    expect(Date.parse(alert.createdAt) - Date.parse(alert.raisedAt)).toBe(200_000);
+  });
+
+  test("a cancelled alert is refused when it comes, or ends as a mistake if it had come", async () => {
+    const { anna, bo, group } = await street(server);
+    const id = randomUUID();
+    expect(await ok(anna.post(`/alerts/${id}/withdraw`))).toEqual({ hadArrived: false });
+    expect((await anna.post("/alerts", { id, kind: "fire", groupIds: [group.id] })).status).toBe(409);
+
+    const arrived = await fire(anna, [group]);
+    expect((await bo.post(`/alerts/${arrived.id}/withdraw`)).status).toBe(403);
+    expect(await ok(anna.post(`/alerts/${arrived.id}/withdraw`))).toEqual({ hadArrived: true });
+    expect((await ok(bo.get(`/alerts/${arrived.id}`))).outcome).toBe("mistake");
+  });
+});
+
+describe("the audience", () => {
+  test("later joiners never see it, and removed members lose it", async () => {
+    const { anna, bo, cai, group } = await street(server);
+    const alert = await fire(anna, [group]);
+    const late = await signUp(server, "Late");
+    await ok(late.post("/groups/join", { code: group.inviteCode }));
+    await ok(anna.delete(`/groups/${group.id}/members/${cai.id}`));
+    const outsiders = [await listen(late), await listen(cai)];
+    const insider = await listen(bo);
+    await ok(anna.patch(`/alerts/${alert.id}`, { note: "Second floor" }));
+
+    await insider.waitFor("alert:update");
+    for (const person of [late, cai]) {
+      expect((await person.get(`/alerts/${alert.id}`)).status).toBe(403);
+      expect((await person.post(`/alerts/${alert.id}/responses`, { status: "seen" })).status).toBe(403);
+      expect((await ok(person.get("/alerts"))).items).toEqual([]);
+    }
+    for (const outsider of outsiders) expect(outsider.received("alert:update")).toEqual([]);
+  });
+
+  test("archiving the group or removing the sender does not cut off an active alert", async () => {
+    const { anna, bo, cai, group } = await street(server);
+    const alert = await fire(bo, [group]);
+    await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
+    await ok(anna.patch(`/groups/${group.id}`, { archived: true }));
+
+    await ok(cai.post(`/alerts/${alert.id}/responses`, { status: "coming" }));
+    await ok(cai.post(`/alerts/${alert.id}/replies`, { text: "Two minutes" }));
+    expect((await ok(bo.patch(`/alerts/${alert.id}`, { kind: "injury" }))).reach.coming).toBe(1);
+    await ok(bo.post(`/alerts/${alert.id}/resolve`, { outcome: "help_arrived" }));
+    expect(await ok(cai.get(`/alerts/${alert.id}`))).toMatchObject({
+      kind: "injury",
+      outcome: "help_arrived",
+    });
+  });
+
+  test("adding a group alerts only those who had not been told", async () => {
+    const { anna, bo, group } = await street(server);
+    const dee = await signUp(server, "Dee");
+    const second = await groupOf([anna, bo, dee]);
+    const [toBo, toDee] = [await listen(bo), await listen(dee)];
+    const alert = await fire(anna, [group]);
+    const widened = await ok(anna.patch(`/alerts/${alert.id}`, { groupIds: [second.id] }));
+
+    expect(widened).toMatchObject({ groupIds: [group.id, second.id], reach: { members: 3 } });
+    await toDee.waitFor("notice:new", ({ rings }) => rings);
+    await toBo.waitFor("alert:update");
+    expect([toBo, toDee].map((phone) => phone.received("alert:new").length)).toEqual([1, 1]);
+    expect(toBo.received("notice:new").filter(({ rings }) => rings)).toHaveLength(1);
+  });
+
+  test("only the sender changes or resolves it, coordinator or not", async () => {
+    const { anna, bo, group } = await street(server);
+    const { id } = await fire(bo, [group]);
+    expect((await anna.patch(`/alerts/${id}`, { kind: "crime" })).status).toBe(403);
+    expect((await anna.post(`/alerts/${id}/resolve`)).status).toBe(403);
+    expect((await anna.post(`/alerts/${id}/reopen`)).status).toBe(403);
+  });
+});
+
+describe("the home address", () => {
+  test("goes with the alert unless they are away, and a day after the end is erased, with the position rounded", async () => {
+    const { anna, bo, group } = await street(server);
+    await ok(anna.patch("/me", { home: { street: "Mill Road 4", stair: "B", floor: "7", flat: "1702" } }));
+    const { id } = await fire(anna, [group], { lat: 59.312345, lng: 18.067891, accuracyM: 8 });
+    const seenByBo = () => ok(bo.get(`/alerts/${id}`));
+    expect((await seenByBo()).homeAddress).toBe("Mill Road 4, stair B, floor 7, flat 1702");
+
+    await ok(anna.patch(`/alerts/${id}`, { awayFromHome: true }));
+    expect(await seenByBo()).toMatchObject({ homeAddress: null, lat: 59.312345 });
+    await ok(anna.patch(`/alerts/${id}`, { awayFromHome: false }));
+    await ok(anna.post(`/alerts/${id}/resolve`));
+    await server.skip(23 * hours);
+    expect((await seenByBo()).homeAddress).toContain("Mill Road");
+    await server.skip(hours);
+    expect(await seenByBo()).toMatchObject({ homeAddress: null, lat: 59.312, lng: 18.068, accuracyM: 100 });
+    expect(server.logLines.join()).not.toMatch(/59\.31|Mill Road/);
+  });
+});
+
+describe("ending", () => {
+  test("after 12 hours it ends as unconfirmed, which is no all-clear", async () => {
+    const { anna, bo, group } = await street(server);
+    const phone = await listen(bo);
+    const { id } = await fire(anna, [group]);
+    await server.skip(12 * hours - minutes);
+    expect(await activeIds(bo)).toEqual([id]);
+    await server.skip(minutes);
+    expect(await activeIds(bo)).toEqual([]);
+    expect(await phone.waitFor("alert:update")).toMatchObject({ status: "resolved", outcome: "unconfirmed" });
+    const notice = await phone.waitFor("notice:new", ({ topic, rings }) => topic === "alert" && !rings);
+    expect(notice.title).toBe("Ended, nobody confirmed that Anna is safe");
+  });
+
+  test("it can be reopened once, which tells everyone again and counts afresh", async () => {
+    const { anna, bo, group } = await street(server);
+    const { id } = await fire(anna, [group]);
+    await ok(bo.post(`/alerts/${id}/responses`, { status: "coming" }));
+    await ok(anna.post(`/alerts/${id}/resolve`));
+    const phone = await listen(bo);
+
+    const reopened = await ok(anna.post(`/alerts/${id}/reopen`));
+    expect(reopened).toMatchObject({
+      status: "active",
+      helpers: [],
+      reach: { members: 2, seen: 0, coming: 0 },
+    });
+    expect((await phone.waitFor("alert:new")).reopenedAt).toBe(reopened.reopenedAt);
+    expect((await ok(anna.post(`/alerts/${id}/reopen`))).revision).toBe(reopened.revision);
+    await ok(anna.post(`/alerts/${id}/resolve`));
+    expect((await anna.post(`/alerts/${id}/reopen`)).status).toBe(409);
+  });
+
+  test("a coordinator closes it for their own group only, by name; a member cannot", async () => {
+    const { anna, bo, cai, group } = await street(server);
+    const dee = await signUp(server, "Dee");
+    const other = await groupOf([dee, bo]);
+    const { id } = await fire(bo, [group, other]);
+    const close = (person, groupId) =>
+      person.post(`/alerts/${id}/closures`, { groupId, reason: "The brigade is here" });
+    expect([(await close(cai, group.id)).status, (await close(anna, other.id)).status]).toEqual([403, 403]);
+    await ok(close(anna, group.id));
+
+    const closures = [{ byName: "Anna", reason: "The brigade is here" }];
+    expect(await ok(cai.get(`/alerts/${id}`))).toMatchObject({
+      status: "active",
+      closedForMe: true,
+      closures,
+    });
+    expect(await ok(bo.get(`/alerts/${id}`))).toMatchObject({
+      status: "active",
+      closedForMe: false,
+      closures,
+    });
+    expect(await ok(dee.get(`/alerts/${id}`))).toMatchObject({ closedForMe: false, closures: [] });
+  });
+});
+
+describe("drills", () => {
+  test("a drill shows coordinators who got it and who answered, and never blocks a real alert", async () => {
+    const { anna, bo, group } = await street(server);
+    await ok(anna.patch("/me", { home: { street: "Mill Road 4" } }));
+    expect((await bo.post(`/groups/${group.id}/drills`, { kind: "fire" })).status).toBe(403);
+    const drill = await ok(anna.post(`/groups/${group.id}/drills`, { kind: "fire" }));
+    expect(drill).toMatchObject({ drill: true, homeAddress: null });
+    await ok(bo.post(`/alerts/${drill.id}/responses`, { status: "watching" }));
+
+    expect((await ok(anna.get(`/alerts/${drill.id}/responses`))).items).toMatchObject([
+      { displayName: "Bo", delivered: true, answer: "watching" },
+      { displayName: "Cai", delivered: false, answer: null },
+    ]);
+    expect((await bo.get(`/alerts/${drill.id}/responses`)).status).toBe(403);
+    expect((await fire(anna, [group])).drill).toBe(false);
+    expect((await ok(anna.get(`/groups/${group.id}/drills`))).items.map(({ id }) => id)).toEqual([drill.id]);
+  });
+});

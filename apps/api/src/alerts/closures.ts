@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+import type { AlertView, NewClosure } from "@watch/shared/contracts/alerts";
+import { shownName } from "@watch/shared/rules/names";
+import { eq } from "drizzle-orm";
+import { invalid } from "../errors";
+import { feedEntries } from "../feed/tables";
+import { enterGroup } from "../groups/gate";
+import { deliverPersonalNotice } from "../notices/notify";
+import { enqueue } from "../outbox/jobs";
+import { lockUser } from "../people/profile";
+import type { Runtime } from "../runtime";
+import { tellStale, transact } from "../work";
+import { audienceOf, withSender } from "./audience";
+import { alertEnded, lockAlert, revise } from "./own-alert";
+import { viewAlert } from "./present";
+import { alertClosures } from "./tables";
+import { noticeAbout } from "./words";
+
+/** Takes an alert off one group's screens. It stays active for its sender and for other groups. */
+export function closeAlertForGroup(
+  runtime: Runtime,
+  userId: string,
+  alertId: string,
+  { groupId, reason }: NewClosure,
+): Promise<AlertView> {
+  return transact(runtime, async (work) => {
+    const coordinator = await lockUser(work, userId);
+    await enterGroup(work, userId, groupId, "closeAlert");
+    await lockAlert(work, alertId);
+    const alert = await viewAlert(work.db, userId, alertId);
+    if (!alert.groupIds.includes(groupId))
+      throw invalid({ groupId: "This alert was not sent to that group." });
+    if (alert.closures.some((closure) => closure.groupId === groupId)) return alert;
+    if (alert.outcome) throw alertEnded();
+
+    await work.db
+      .insert(alertClosures)
+      .values({ alertId, groupId, reason, closedBy: userId, closedAt: work.now });
+    await revise(work, alertId, {});
+
+    const userIds = await audienceOf(work.db, alert, { through: eq(feedEntries.groupId, groupId) });
+    const paths = ["/alerts", `/alerts/${alertId}`, "/feed", `/groups/${groupId}/feed`];
+    tellStale(work, withSender(alert, userIds), ...paths);
+    const notice = noticeAbout(alert, {
+      title: `${shownName(coordinator.displayName)} closed ${alert.senderName}'s alert for your group`,
+      body: "This is not an all-clear. Open it to read why.",
+    });
+    const payload = { ...notice, id: randomUUID(), groupIds: [groupId] };
+    await enqueue(work, deliverPersonalNotice, [{ payload, userIds: userIds.filter((id) => id !== userId) }]);
+    return viewAlert(work.db, userId, alertId);
+  });
+}

@@ -1,0 +1,49 @@
+import type { AlertListQuery, AlertView } from "@watch/shared/contracts/alerts";
+import type { Page } from "@watch/shared/contracts/page";
+import { and, desc, eq, inArray, lt, not, type SQL } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import type { Db } from "../db/database";
+import { markCursor, readCursor, toPage } from "../db/paging";
+import { feedEntries } from "../feed/tables";
+import { entryReachesMember } from "../feed/visibility";
+import { memberships } from "../groups/tables";
+import type { Runtime } from "../runtime";
+import { isActive, visibleTo } from "./audience";
+import { viewAlert, viewAlerts } from "./present";
+import { alerts } from "./tables";
+
+export async function pageOfAlerts(
+  db: Db,
+  userId: string,
+  { cursor, limit }: AlertListQuery,
+  only: SQL | undefined,
+): Promise<Page<AlertView>> {
+  const before = readCursor(markCursor, cursor);
+  const rows = await db
+    .select({ id: alerts.id, mark: alerts.mark })
+    .from(alerts)
+    .where(and(only, before === undefined ? undefined : lt(alerts.mark, before)))
+    .orderBy(desc(alerts.mark))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, ({ mark }) => mark);
+  const alertIds = items.map(({ id }) => id);
+  return { items: await viewAlerts(db, userId, alertIds), nextCursor };
+}
+
+export function listAlerts({ db }: Runtime, userId: string, query: AlertListQuery): Promise<Page<AlertView>> {
+  // Few alerts are active at once, so start from those. For the others, start from the person's groups.
+  if (query.status === "active") return pageOfAlerts(db, userId, query, and(isActive, visibleTo(db, userId)));
+  const theirs = unionAll(
+    db.select({ id: alerts.id }).from(alerts).where(eq(alerts.senderId, userId)),
+    db
+      .select({ id: feedEntries.itemId })
+      .from(memberships)
+      .innerJoin(feedEntries, entryReachesMember)
+      .where(and(eq(memberships.userId, userId), eq(feedEntries.type, "alert"))),
+  );
+  return pageOfAlerts(db, userId, query, and(inArray(alerts.id, theirs), query.status && not(isActive)));
+}
+
+export function readAlert({ db }: Runtime, userId: string, alertId: string): Promise<AlertView> {
+  return viewAlert(db, userId, alertId);
+}

@@ -1,0 +1,92 @@
+import type { AlertChange, AlertKind, AlertView } from "@watch/shared/contracts/alerts";
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { spokenAddress } from "@watch/shared/rules/names";
+import { addMilliseconds, subSeconds } from "date-fns";
+import { takeMark } from "../db/timeline";
+import { idTaken } from "../errors";
+import { feedEntries } from "../feed/tables";
+import { memberIdsOf } from "../groups/audience";
+import type { UserRow } from "../people/tables";
+import { tell, type Work } from "../work";
+import { queueAnnouncement } from "./announce";
+import { presentAlert, presentResponse } from "./present";
+import { type AlertRow, alerts } from "./tables";
+
+type Position = Pick<AlertRow, "lat" | "lng" | "accuracyM" | "locatedAt">;
+
+export function positionOf({ lat, lng, accuracyM, fixAgeSeconds = 0 }: AlertChange, now: Date): Position {
+  return typeof lat === "number" && typeof lng === "number"
+    ? { lat, lng, accuracyM: accuracyM ?? null, locatedAt: subSeconds(now, fixAgeSeconds) }
+    : { lat: null, lng: null, accuracyM: null, locatedAt: null };
+}
+
+export interface Raising extends AlertChange {
+  id: string;
+  kind: AlertKind;
+  drill: boolean;
+  /** Locked, and open to the sender. */
+  groupIds: string[];
+  raisedSecondsAgo?: number;
+}
+
+/** Stores an alert or a drill, and tells its audience once that is committed. */
+export async function raiseAlert(work: Work, sender: UserRow, input: Raising): Promise<AlertView> {
+  const { db, now } = work;
+  const { id, drill, groupIds } = input;
+  const mark = await takeMark(db);
+  const audience = (await memberIdsOf(db, groupIds)).filter((userId) => userId !== sender.id);
+  const row: AlertRow = {
+    ...positionOf(input, now),
+    id,
+    mark,
+    drill,
+    senderId: sender.id,
+    kind: input.kind,
+    homeAddress: sender.home && !drill ? spokenAddress(sender.home) : null,
+    awayFromHome: input.awayFromHome ?? false,
+    cannotTalk: input.cannotTalk ?? false,
+    senderCall: input.senderCall ?? null,
+    note: input.note ?? "",
+    outcome: null,
+    raisedAt: subSeconds(now, input.raisedSecondsAgo ?? 0),
+    createdAt: now,
+    reopenedAt: null,
+    expiresAt: addMilliseconds(now, drill ? alertTiming.drillEndsAfterMs : alertTiming.endsByItselfAfterMs),
+    resolvedAt: null,
+    blurred: false,
+    revision: 1,
+    memberCount: audience.length,
+    deliveredCount: 0,
+    seenCount: 0,
+    comingCount: 0,
+    called112Count: 0,
+  };
+
+  const alert = presentAlert({ row, senderName: sender.displayName, groupIds, helpers: [] });
+  tell(work, [...audience, sender.id], "alert:new", alert);
+
+  const { rowCount } = await db.insert(alerts).values(row).onConflictDoNothing();
+  if (!rowCount) throw idTaken();
+  await addToGroups(work, row, groupIds, mark);
+  await queueAnnouncement(work, row, mark);
+  return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
+}
+
+export async function addToGroups(
+  { db }: Work,
+  row: AlertRow,
+  groupIds: string[],
+  audienceMark: number,
+): Promise<void> {
+  await db
+    .insert(feedEntries)
+    .values(
+      groupIds.map((groupId) => ({
+        itemId: row.id,
+        type: "alert" as const,
+        groupId,
+        mark: row.mark,
+        audienceMark,
+      })),
+    );
+}

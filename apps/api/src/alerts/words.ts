@@ -1,0 +1,30 @@
+import type { Alert } from "@watch/shared/contracts/alerts";
+import type { NoticeContent } from "@watch/shared/contracts/notices";
+import { alertHeadline, endingHeadline } from "@watch/shared/rules/alert-words";
+
+type Words = Pick<NoticeContent, "title" | "body">;
+
+function adviceFor({ drill, outcome }: Alert): string {
+  if (drill)
+    return outcome
+      ? "Thank you for taking part."
+      : "Nobody needs help. Do not call 112. Open it and answer, for practice.";
+  if (!outcome) return "Call 112 if anyone may be in danger. Open the alert to see where, and to answer.";
+  return outcome === "unconfirmed"
+    ? "This is not an all-clear. If you are worried about them, call 112."
+    : "The alert has ended, and no more help is needed.";
+}
+
+/** What leaves the app about an alert, by mail or as a notice: never a position, an address or the note. */
+export function noticeAbout(alert: Alert, words?: Words): NoticeContent {
+  return {
+    topic: "alert",
+    title: alert.outcome ? endingHeadline(alert) : alertHeadline(alert),
+    body: adviceFor(alert),
+    path: `/alerts/${alert.id}`,
+    subjectId: alert.id,
+    authorId: alert.senderId,
+    rings: !alert.outcome && !words,
+    ...words,
+  };
+}
