@@ -30,6 +30,13 @@ async function association() {
   return { secretary, group, path, list, preview, inviteOne };
 }
 
+async function secondCoordinator(secretary, group) {
+  const chair = await signUp(server, "Chair");
+  await ok(join(group.inviteCode, chair));
+  await ok(secretary.patch(`/groups/${group.id}/members/${chair.id}`, { role: "coordinator" }));
+  return chair;
+}
+
 const join = async (code, person?) =>
   (person ?? (await signUp(server, "Newcomer"))).post("/groups/join", { code });
 const linkIn = ({ text }) => /\S+\/join\/\w{8}/.exec(text)[0];
@@ -167,6 +174,73 @@ describe("a personal invitation", () => {
   });
 });
 
+describe("in a group's life, a personal invitation", () => {
+  test("survives a preview and a new group code, needs no approval, and labels the roster", async () => {
+    const { secretary, group, inviteOne } = await association();
+    const { code } = await inviteOne();
+    await ok(secretary.patch(`/groups/${group.id}`, { approvalRequired: true }));
+    await ok(secretary.post(`/groups/${group.id}/code`));
+    const asa = await signUp(server, "Åsa");
+    expect(await ok(asa.get(`/groups/preview?code=${code}`))).toMatchObject({ personal: true });
+    expect((await ok(join(code, asa))).membership).toBe("active");
+    const { items } = await ok(secretary.get(`/groups/${group.id}/roster`));
+    expect(items.find(({ userId }) => userId === asa.id).addressLabel).toBe("0101");
+  });
+
+  test("never lifts a removal, and is not used up by the attempt", async () => {
+    const { secretary, group, inviteOne } = await association();
+    const barred = await signUp(server, "Barred");
+    await ok(join(group.inviteCode, barred));
+    await ok(secretary.delete(`/groups/${group.id}/members/${barred.id}`));
+    const { code } = await inviteOne({ email: barred.email });
+    expect((await join(code, barred)).status).toBe(403);
+    expect((await join(code)).status).toBe(200);
+  });
+
+  test("cannot bring back someone who used it and left", async () => {
+    const { group, inviteOne } = await association();
+    const { code } = await inviteOne();
+    const asa = await signUp(server, "Åsa");
+    await ok(join(code, asa));
+    await ok(asa.delete(`/groups/${group.id}/members/${asa.id}`));
+    expect((await join(code, asa)).status).toBe(404);
+  });
+
+  test.each(["is removed", "deletes her account"])(
+    "is void once its sender %s, and can be made anew",
+    async (how) => {
+      const { secretary, group, path, inviteOne } = await association();
+      const chair = await secondCoordinator(secretary, group);
+      const { code, email } = await inviteOne();
+      await ok(
+        how === "is removed"
+          ? chair.delete(`/groups/${group.id}/members/${secretary.id}`)
+          : secretary.delete("/me"),
+      );
+      expect((await join(code)).status).toBe(404);
+      expect((await ok(chair.post(path, { people: [{ email }] }))).queued).toBe(1);
+    },
+  );
+
+  test("is not mailed, made or accepted while the group is archived", async () => {
+    const { secretary, group, path, list, preview, inviteOne } = await association();
+    const email = newEmail();
+    server.mailbox.gate = (address) => (address === email ? 450 : undefined);
+    const { id, code } = await inviteOne({ email });
+    await ok(secretary.patch(`/groups/${group.id}`, { archived: true }));
+    await server.skip(3_600_000);
+    expect(await list()).toMatchObject([{ status: "unsent" }]);
+    const replies = await Promise.all([
+      join(code),
+      preview(email),
+      secretary.post(path, { people: [{ email }] }),
+      secretary.post(`${path}/${id}/resend`),
+      secretary.delete(`${path}/${id}`),
+    ]);
+    expect(replies.map(({ status }) => status)).toEqual(Array(5).fill(403));
+  });
+});
+
 describe("inviting", () => {
   test("is for coordinators of that group only", async () => {
     const { group, path, inviteOne } = await association();
@@ -228,6 +302,24 @@ describe("inviting", () => {
 });
 
 describe("privacy", () => {
+  test("another coordinator can neither see nor search for an address, and the log names nobody", async () => {
+    const { secretary, group, path, list, inviteOne } = await association();
+    const chair = await secondCoordinator(secretary, group);
+    const { id, email } = await inviteOne();
+    expect(await list("", chair)).toMatchObject([{ name: "Åsa Öberg", email: null }]);
+    expect(await list(`search=${email}`, chair)).toEqual([]);
+    expect((await ok(chair.post(`${path}/${id}/resend`))).email).toBeNull();
+    await ok(chair.delete(`${path}/${id}`));
+
+    const { items } = await ok(chair.get(`/groups/${group.id}/log`));
+    expect(items.slice(0, 3).map(({ action }) => action)).toEqual([
+      "invitation_revoked",
+      "invitation_resent",
+      "invited",
+    ]);
+    expect(JSON.stringify(items)).not.toMatch(/@|Åsa/);
+  });
+
   test("an accepted invitation forgets its person, in answers and in the database", async () => {
     const { list, inviteOne } = await association();
     const { id, code, email } = await inviteOne();

@@ -15,7 +15,7 @@ export function randomJoinCode(): string {
 /** What a code lets its holder into. */
 export interface Admission {
   groupId: string;
-  /** For a personal invitation, which needs no approval. Call `accept` under the group's lock, before admitting. */
+  /** For a personal invitation, which needs no approval. Look it up under the group's lock to `accept` it. */
   invitation?: { addressLabel: string | null; accept(): Promise<void> };
 }
 

@@ -3,7 +3,7 @@ import { Refusal } from "../errors";
 import type { Admission } from "../groups/codes";
 import { memberships } from "../groups/tables";
 import type { Work } from "../work";
-import { isOpen, statusAt, tellInvitationsChanged } from "./status";
+import { statusAt } from "./status";
 import { invitations } from "./tables";
 
 const endings = {
@@ -20,56 +20,27 @@ function ended(status: keyof typeof endings): Refusal {
   });
 }
 
-/** Throws for an invitation that has ended, except to a member, for whom any of the group's codes just opens it. */
+/** Throws for an invitation that has ended, except to a member, for whom it just opens the group. */
 export async function resolvePersonalCode(
-  work: Work,
+  { db, now }: Work,
   code: string,
   userId: string,
 ): Promise<Admission | undefined> {
-  const found = await lookUp(work, code, userId);
-  if (!found) return undefined;
-  return {
-    groupId: found.groupId,
-    invitation: {
-      addressLabel: found.role ? null : found.address,
-      accept: () => accept(work, code, userId),
-    },
-  };
-}
-
-interface Found {
-  groupId: string;
-  address: string | null;
-  role: string | null;
-}
-
-async function lookUp({ db, now }: Work, code: string, userId: string): Promise<Found | undefined> {
   const [found] = await db
-    .select({
-      groupId: invitations.groupId,
-      address: invitations.address,
-      status: statusAt(now),
-      role: memberships.role,
-    })
+    .select({ row: invitations, status: statusAt(now), role: memberships.role })
     .from(invitations)
     .leftJoin(memberships, and(eq(memberships.groupId, invitations.groupId), eq(memberships.userId, userId)))
     .where(eq(invitations.code, code));
-  if (!found || found.role) return found;
-  const { status } = found;
+  if (!found) return undefined;
+  const { row, status, role } = found;
+  if (role) return { groupId: row.groupId };
   if (status === "accepted" || status === "expired" || status === "revoked") throw ended(status);
-  return found;
-}
 
-async function accept(work: Work, code: string, userId: string): Promise<void> {
-  // Looked up again, since it may have been used or withdrawn while we waited for the group's lock.
-  const found = await lookUp(work, code, userId);
-  if (!found) throw ended("revoked");
-  // A coordinator who tries out a link must not use it up.
-  if (found.role) return;
-  const { rowCount } = await work.db
-    .update(invitations)
-    .set({ state: "accepted", invitedBy: null, email: null, name: null, address: null, searchText: null })
-    .where(and(eq(invitations.code, code), isOpen(work.now)));
-  if (!rowCount) throw ended("revoked");
-  await tellInvitationsChanged(work, found.groupId);
+  async function accept(): Promise<void> {
+    await db
+      .update(invitations)
+      .set({ state: "accepted", invitedBy: null, email: null, name: null, address: null, searchText: null })
+      .where(eq(invitations.id, row.id));
+  }
+  return { groupId: row.groupId, invitation: { addressLabel: row.address, accept } };
 }

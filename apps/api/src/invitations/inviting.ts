@@ -6,6 +6,7 @@ import { searchKey } from "@watch/shared/rules/search";
 import { eq, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { idTaken, Refusal } from "../errors";
+import { logAdminAction } from "../groups/admin-log";
 import { randomJoinCode } from "../groups/codes";
 import { enterGroup } from "../groups/gate";
 import { lockUser } from "../people/profile";
@@ -15,7 +16,7 @@ import { spend } from "../throttle/throttle";
 import { transact, type Work } from "../work";
 import { queueMail } from "./mail";
 import { residentKey, tidyResident } from "./resident";
-import { expiryFrom, tellInvitationsChanged } from "./status";
+import { expiryFrom } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
 type Person = Resident & { email: string | null };
@@ -97,7 +98,7 @@ export function invite(
       made = await madeInRound(work.db, id);
       await spendInvitations(work, userId, made.length);
       await queueMail(work, made);
-      await tellInvitationsChanged(work, groupId);
+      if (made.length > 0) await logAdminAction(work, groupId, userId, "invited", { count: made.length });
     }
     const queued = made.filter(({ mailings }) => mailings > 0).length;
     return { id, queued, paper: made.length - queued, skipped: Math.max(0, people.length - made.length) };

@@ -3,6 +3,7 @@ import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { theRow } from "../db/rows";
 import { clash, missing } from "../errors";
+import { logAdminAction } from "../groups/admin-log";
 import { randomJoinCode } from "../groups/codes";
 import { enterGroup } from "../groups/gate";
 import { lockUser } from "../people/profile";
@@ -12,7 +13,7 @@ import { transact, type Work } from "../work";
 import { spendInvitations } from "./inviting";
 import { presentInvitation } from "./listing";
 import { queueMail } from "./mail";
-import { expiryFrom, isOpen, statusAt, tellInvitationsChanged } from "./status";
+import { expiryFrom, isOpen, statusAt } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
 async function unaccepted(
@@ -47,7 +48,8 @@ async function renew(work: Work, userId: string, groupId: string, ids: string[])
     .where(sql`${invitations.id} = fresh.id`)
     .returning(getTableColumns(invitations));
   await queueMail(work, rows);
-  await tellInvitationsChanged(work, groupId);
+  if (rows.length > 0)
+    await logAdminAction(work, groupId, userId, "invitation_resent", { count: rows.length });
   return rows;
 }
 
@@ -101,6 +103,6 @@ export function revokeInvitation(
     const { status } = await unaccepted(work, groupId, id);
     if (status === "revoked") return;
     await work.db.update(invitations).set({ state: "revoked" }).where(eq(invitations.id, id));
-    await tellInvitationsChanged(work, groupId);
+    await logAdminAction(work, groupId, userId, "invitation_revoked");
   });
 }

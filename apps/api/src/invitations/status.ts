@@ -3,9 +3,7 @@ import { invitationDays } from "@watch/shared/rules/limits";
 import { addHours } from "date-fns";
 import { and, eq, gt, notInArray, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
-import { memberIdsOf } from "../groups/audience";
-import { memberships } from "../groups/tables";
-import { tellStale, type Work } from "../work";
+import type { Work } from "../work";
 import { invitations } from "./tables";
 
 const isUndecided = notInArray(invitations.state, ["accepted", "revoked"]);
@@ -28,15 +26,9 @@ export function countOpenInvitations(db: Db, groupId: string, now: Date): Promis
   return db.$count(invitations, and(eq(invitations.groupId, groupId), isOpen(now)));
 }
 
-export async function tellInvitationsChanged(work: Work, groupId: string): Promise<void> {
-  const coordinatorIds = await memberIdsOf(work.db, [groupId], eq(memberships.role, "coordinator"));
-  tellStale(work, coordinatorIds, `/groups/${groupId}/*`);
-}
-
 /** For a removal. The rows go altogether, so that another coordinator can invite the same people. */
 export async function voidInvitationsFrom(work: Work, groupId: string, userId: string): Promise<void> {
-  const { rowCount } = await work.db
+  await work.db
     .delete(invitations)
     .where(and(eq(invitations.groupId, groupId), eq(invitations.invitedBy, userId)));
-  if (rowCount) await tellInvitationsChanged(work, groupId);
 }

@@ -162,6 +162,12 @@ test.each([
   expect(await peopleIn(input)).toEqual([["Åsa Öberg", "asa@example.org", "Storgatan 2"]]);
 });
 
+test("a lone accent survives in a list that is mostly prose", async () => {
+  const notes = "renting from the owner and is interested in the committee of the association";
+  const [[name]] = await peopleIn(`Name,Email,Notes\nRené Smith,rene@example.org,${notes}`);
+  expect(name).toBe("René Smith");
+});
+
 test("a header is found among many columns that we have no word for", async () => {
   const list = await read("Lgh,Namn,E-post,Q1,Q2,Q3,Q4\n0101,Bo Ek,bo@example.org,a,b,c,d");
   expect([peopleOf(list), list.skipped]).toEqual([[["Bo Ek", "bo@example.org", "0101"]], []]);

@@ -24,7 +24,10 @@ export function readTextRows(bytes: Uint8Array): string[][] {
 
 function decode(bytes: Uint8Array): string {
   try {
-    return iconv.decode(bytes, chardet.detect(bytes) ?? "utf8");
+    const matches = chardet.analyse(bytes);
+    // Valid UTF-8 with only one or two accents scores 80, and plain prose in Latin-1 can score more.
+    const match = matches.find(({ name, confidence }) => name === "UTF-8" && confidence >= 80) ?? matches[0];
+    return iconv.decode(bytes, match?.name ?? "utf8");
   } catch {
     throw notAList();
   }
