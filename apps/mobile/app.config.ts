@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 
 const applicationId = process.env.APP_ID ?? "org.neighbourhoodwatch.app";
 const night = "#111827";
@@ -61,4 +62,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications asks for Apple's push service, which we do not use and a free Apple account cannot sign.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults["aps-environment"];
+  return mod;
+});

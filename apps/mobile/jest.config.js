@@ -22,4 +22,10 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  // The query cache keeps timers that last for days.
+  forceExit: true,
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

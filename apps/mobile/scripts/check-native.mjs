@@ -71,6 +71,7 @@ function checkIos() {
   assert.match(info, /<string>neighbourhoodwatch<\/string>/);
   assert.match(info, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.doesNotMatch(info, /UIBackgroundModes/);
+  assert.doesNotMatch(read(scratch, "ios", project, `${project}.entitlements`), /aps-environment/);
 }
 
 rmSync(scratch, { recursive: true, force: true });

@@ -45,7 +45,7 @@ const documentTitle = {
 
 const screenOptions: NativeStackNavigationOptions = {
   headerTitleAlign: "center",
-  headerTitleStyle: typeScale.subheading,
+  headerTitleStyle: { ...typeScale.subheading, ...(inBrowser && { fontFamily: "System" }) },
   headerBackButtonDisplayMode: "minimal",
   // The web's stock back button is too small for a thumb.
   ...(inBrowser && { headerLeft: ({ canGoBack }) => canGoBack && <BackButton /> }),

@@ -23,8 +23,12 @@ const homeParts = {
   useUnreadNotices: features.find((feature) => feature.useUnreadNotices)?.useUnreadNotices,
 };
 
+function Home(): ReactNode {
+  return <HomeScreen {...homeParts} />;
+}
+
 const tabScreens: NonNullable<FeatureScreens["tabs"]> = Object.assign(
-  { Home: { component: (): ReactNode => <HomeScreen {...homeParts} /> } },
+  { Home: { component: Home } },
   ...features.map((feature) => feature.tabs),
 );
 

@@ -72,9 +72,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
 function LayerView({ layer, onTop }: { layer: Layer; onTop: boolean }): ReactNode {
   const view = useRef<View>(null);
-  const { onDismiss } = layer;
+  const { onDismiss, parked } = layer;
 
-  useEffect(() => (onTop && view.current ? takeFocus(view.current) : undefined), [onTop]);
+  useEffect(() => (!parked && view.current ? takeFocus(view.current) : undefined), [parked]);
   useEffect(() => (onTop ? captureBackPress(() => onDismiss?.()) : undefined), [onTop, onDismiss]);
 
   return (
@@ -85,7 +85,7 @@ function LayerView({ layer, onTop }: { layer: Layer; onTop: boolean }): ReactNod
       onAccessibilityEscape={onDismiss}
       ref={view}
       role="dialog"
-      style={[styles.layer, layer.parked && styles.parked]}
+      style={[styles.layer, parked && styles.parked]}
       tabIndex={-1}
       {...outOfReach(!onTop)}
     >

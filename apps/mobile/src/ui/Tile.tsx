@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, space } from "../theme/scales";
 import { useColours } from "../theme/theme";
 import { CountBadge } from "./Badge";
@@ -7,11 +7,19 @@ import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const FOUR_ACROSS_WIDTH = 375;
+
 type TileProps = { label: string; icon: Glyph; onPress: () => void; caption?: string; unread?: number };
 
 export function Tile({ label, icon, onPress, caption, unread = 0 }: TileProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < FOUR_ACROSS_WIDTH;
   return (
-    <Touchable onPress={onPress} role="button" style={[styles.tile, { backgroundColor: useColours().tile }]}>
+    <Touchable
+      onPress={onPress}
+      role="button"
+      style={[styles.tile, cramped && styles.twoAcross, { backgroundColor: useColours().tile }]}
+    >
       <Icon glyph={icon} size={22} tone="strong" />
       <Text tone="strong" variant="label">
         {label}
@@ -36,5 +44,6 @@ export function Tiles({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: { flexGrow: 1, gap: 6, paddingVertical: space.md, paddingHorizontal: 10, borderRadius: radius.card },
+  twoAcross: { flexBasis: "45%" },
   badge: { position: "absolute", top: space.sm, right: space.sm },
 });

@@ -26,7 +26,7 @@ export function Call112({ practice = false, onPress }: Call112Props): ReactNode 
     const opened = await dial112();
     // A browser reports success even on a computer that cannot dial.
     if (!opened || Platform.OS === "web") setOutcome("unsure");
-    if (!opened) announce("The dialler did not open. Dial 1 1 2 on any phone.");
+    if (!opened) announce("If no call started, dial 1 1 2 on any phone.");
   }
 
   return (

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Link } from "../../ui/Button";
 import { FormTextField, SubmitButton } from "../../ui/Form";
 import { NoticeBox } from "../../ui/NoticeBox";
-import { Stack } from "../../ui/Stack";
+import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { toast, toastFailure } from "../../ui/toast";
 import { useContractForm } from "../../ui/use-form";
@@ -73,14 +73,14 @@ export function CodeStep({
         textContentType="oneTimeCode"
       />
       <SubmitButton form={form} label={form.unanswered ? "Try again" : "Sign in"} />
-      <Stack gap="none">
+      <Row style={{ justifyContent: "space-around" }} wrap>
         <Link
           centred
           label={resending ? "Asking for a new code…" : "Send a new code"}
           onPress={() => void resend()}
         />
         <Link centred label="Back" onPress={() => awaitCode(null)} />
-      </Stack>
+      </Row>
     </Stack>
   );
 }

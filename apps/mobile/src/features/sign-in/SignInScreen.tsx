@@ -57,7 +57,7 @@ function Steps(): ReactNode {
   return (
     <Stack gap="lg">
       <Text centred tone="muted">
-        Sign in or sign up with a code that we e-mail you.
+        Sign in or sign up with an e-mailed code.
       </Text>
       <FormTextField
         autoCapitalize="none"

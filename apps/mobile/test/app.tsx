@@ -1,0 +1,48 @@
+import { afterAll, beforeAll } from "@jest/globals";
+import { configure, render, screen, userEvent } from "@testing-library/react-native";
+import { codeIn } from "@watch/test-utils/mailbox";
+import type { Person } from "@watch/test-utils/people";
+import { spawnTestServer } from "@watch/test-utils/server-process";
+import type { TestServer } from "@watch/test-utils/test-server";
+import { App } from "../src/shell/App";
+import { phone } from "./phone";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Starts the real server for this file's tests, and builds the app for it. */
+export function serverForThisFile(): () => TestServer {
+  let server: TestServer;
+  beforeAll(async () => {
+    // A real server answers when it likes, so React cannot expect each update inside act().
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+    server = await spawnTestServer();
+    process.env.EXPO_PUBLIC_SERVER_URL = server.url;
+  });
+  afterAll(() => server.stop());
+  return () => server;
+}
+
+/** Starts the whole app, as the person if one is given, else with whatever the phone has stored. */
+export function launchApp(person?: Person): void {
+  if (person) {
+    const { serverUrl, id, accessToken, refreshToken } = person;
+    const credentials = { serverUrl, userId: id, accessToken, refreshToken, hasProfile: true };
+    phone.keychain.set("session", JSON.stringify({ credentials, toRevoke: [] }));
+  }
+  render(<App />);
+}
+
+export async function press(name: string | RegExp, role = "button"): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function enter(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function signInByMail(server: TestServer, email: string): Promise<void> {
+  await enter("E-mail address", email);
+  await press("Send me a code");
+  await enter("Six-digit code", codeIn(await server.mailbox.next(email)));
+  await press("Sign in");
+}

@@ -1,0 +1,82 @@
+import { expect, test } from "@jest/globals";
+import { act, screen } from "@testing-library/react-native";
+import { newEmail, signUp } from "@watch/test-utils/people";
+import { enter, launchApp, press, serverForThisFile, signInByMail } from "./app";
+import { openLink, phone } from "./phone";
+
+const server = serverForThisFile();
+
+test("a new resident signs in, is asked for position with the reason, and is still signed in after a restart", async () => {
+  launchApp();
+  await signInByMail(server(), newEmail());
+  await enter("Your name", "Åsa");
+  await press("Continue");
+  await screen.findByText(/your position goes with it/);
+  expect(phone.locationPermission).toBe("undetermined");
+  await press("Allow location");
+  await screen.findByRole("button", { name: "Create a group" });
+  expect(phone.locationPermission).toBe("granted");
+
+  screen.unmount();
+  phone.keychainFailures = 1;
+  launchApp();
+
+  expect(await screen.findByRole("button", { name: "Join with code" })).toBeOnTheScreen();
+});
+
+test("when the dialler fails, 112 stays on the screen in digits", async () => {
+  phone.opening = "throws";
+  launchApp();
+  await press("Call 112");
+  expect(await screen.findByText("112")).toBeOnTheScreen();
+  expect(screen.getByText(/dial it on any phone/)).toBeOnTheScreen();
+});
+
+test("a link that names another server changes nothing until the person agrees", async () => {
+  const { host } = new URL(server().url);
+  const link = `neighbourhoodwatch://settings?server=${encodeURIComponent(server().url)}`;
+  process.env.EXPO_PUBLIC_SERVER_URL = "";
+  phone.launchLink = link;
+  launchApp();
+  process.env.EXPO_PUBLIC_SERVER_URL = server().url;
+
+  await screen.findByText(`Use the server ${host}?`);
+  await press("Cancel");
+  expect(await screen.findByLabelText("Server address")).toHaveDisplayValue("");
+
+  act(() => openLink(link));
+  await screen.findByText(`Use the server ${host}?`);
+  await press("Use this server");
+  await signInByMail(server(), newEmail());
+  await enter("Your name", "Bo");
+  await press("Continue");
+  await press("Not now");
+
+  expect(await screen.findByText(`Signed in to ${host}`)).toBeOnTheScreen();
+});
+
+test("the server can be typed on the sign-in screen", async () => {
+  launchApp();
+  await press(/^Change server/);
+  await enter("Server address", "two words");
+  await press("Use this server");
+  await screen.findByText("Enter an address like watch.example.org.");
+
+  await enter("Server address", ` ${server().url}/app/ `);
+  await press("Use this server");
+
+  expect(
+    await screen.findByRole("button", { name: `Change server (${new URL(server().url).host})` }),
+  ).toBeOnTheScreen();
+});
+
+test("no link changes the server while someone is signed in", async () => {
+  launchApp(await signUp(server(), "Anna"));
+  await screen.findByRole("button", { name: "Create a group" });
+
+  act(() => openLink("neighbourhoodwatch://settings?server=https://watch.invalid"));
+
+  await screen.findByText(/This invitation is for another server, watch.invalid/);
+  await press("Settings");
+  expect(await screen.findByText(`Signed in to ${new URL(server().url).host}`)).toBeOnTheScreen();
+});
