@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { PhotoStore } from "@watch/client-core/photos/photo-store";
 import type { Device } from "@watch/client-core/session/device";
 import type { Person } from "./people";
 
@@ -15,6 +16,18 @@ export function memoryStore(): MemoryStore {
   };
 }
 
+/** Takes a picked photo by its `data:` or `blob:` address. */
+function memoryPhotos(): PhotoStore {
+  const kept = new Map<string, Blob>();
+  return {
+    keep: async (name, uri) => void kept.set(name, await (await fetch(uri)).blob()),
+    uriOf: async (name) => (kept.has(name) ? name : null),
+    formPart: async (name) => kept.get(name) ?? null,
+    remove: async (name) => void kept.delete(name),
+    names: async () => [...kept.keys()],
+  };
+}
+
 /** What the app keeps in its vault, under the key `session`, for someone who is signed in. */
 export function storedSession({ id, serverUrl, accessToken, refreshToken }: Person): string {
   return JSON.stringify({
@@ -27,5 +40,5 @@ export function storedSession({ id, serverUrl, accessToken, refreshToken }: Pers
 export function fakeDevice(signedInAs?: Person): Device & { storage: MemoryStore; vault: MemoryStore } {
   const vault = memoryStore();
   if (signedInAs) vault.entries.set("session", storedSession(signedInAs));
-  return { storage: memoryStore(), vault, newId: randomUUID };
+  return { storage: memoryStore(), vault, photos: memoryPhotos(), newId: randomUUID };
 }

@@ -9,6 +9,7 @@ import { watchAppState } from "../device/app-state";
 import { builtInServerUrl } from "../device/built-in-server";
 import { watchConnectivity } from "../device/connectivity";
 import { KeyboardRoot } from "../device/keyboard";
+import { photoStore } from "../device/photo-store";
 import { randomId } from "../device/random-id";
 import { secureStorage } from "../device/secure-storage";
 import { storage } from "../device/storage";
@@ -40,7 +41,7 @@ function useWakeUps(session: Session): boolean {
 
 export function App(): ReactNode {
   const [session] = useState(() =>
-    startSession({ storage, vault: secureStorage, newId: randomId }, builtInServerUrl()),
+    startSession({ storage, vault: secureStorage, photos: photoStore, newId: randomId }, builtInServerUrl()),
   );
   const online = useWakeUps(session);
   const themeChoice = useThemeChoice((state) => state.choice);

@@ -5,11 +5,12 @@ import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { PositionStep } from "../features/profile/PositionStep";
 import { ProfileSetupScreen } from "../features/profile/ProfileSetupScreen";
 import { SignInScreen } from "../features/sign-in/SignInScreen";
-import { PhotoSourceContext } from "../ui/Avatar";
+import { AvatarPhotoContext } from "../ui/Avatar";
 import { OverlayHost } from "../ui/Overlay";
 import { Screen } from "../ui/Screen";
 import { LoadingState } from "../ui/States";
 import { Call112 } from "../widgets/Call112";
+import { drawServerPhoto } from "../widgets/photo/ServerPhoto";
 import { LinkServerCheck } from "./LinkServerCheck";
 import { SignedInApp } from "./SignedInApp";
 
@@ -47,17 +48,10 @@ export function Stages(): ReactNode {
 }
 
 function AccountScope({ account, children }: { account: Account; children: ReactNode }): ReactNode {
-  const photoSource = useCallback(
-    (url: string) => ({
-      uri: account.serverUrl + url,
-      headers: { Authorization: `Bearer ${account.accessToken()}` },
-    }),
-    [account],
-  );
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>
-        <PhotoSourceContext value={photoSource}>{children}</PhotoSourceContext>
+        <AvatarPhotoContext value={drawServerPhoto}>{children}</AvatarPhotoContext>
       </QueryClientProvider>
     </AccountContext>
   );

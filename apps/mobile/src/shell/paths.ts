@@ -32,7 +32,7 @@ export const paths = {
 
     NewReport: "reports/new",
     Report: "reports/:reportId",
-    MyAlarm: "my-alarm/:noticeId?",
+    MyAlarm: "alarm-notices/:noticeId?",
 
     EventForm: "event/:eventId?",
     Checklists: "checklists",

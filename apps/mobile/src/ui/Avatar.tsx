@@ -1,4 +1,3 @@
-import { Image, type ImageSource } from "expo-image";
 import { createContext, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius } from "../theme/scales";
@@ -6,8 +5,8 @@ import { useColours } from "../theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** Turns a photo's address, as the server gives it, into something that an image can load. */
-export const PhotoSourceContext = createContext((url: string): ImageSource => ({ uri: url }));
+/** What draws a photo from its address on the server, which takes a signed-in account. */
+export const AvatarPhotoContext = createContext<(url: string) => ReactNode>(() => null);
 
 type AvatarProps = {
   name: string;
@@ -27,7 +26,7 @@ function initials(name: string): string {
 /** Decoration only: put the name beside it. */
 export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue }: AvatarProps): ReactNode {
   const colours = useColours();
-  const sourceOf = useContext(PhotoSourceContext);
+  const drawPhoto = useContext(AvatarPhotoContext);
   const tone = blue ? "onFill" : "body";
   const box = {
     width: size,
@@ -50,9 +49,7 @@ export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue
           {initials(name)}
         </Text>
       )}
-      {photoUrl ? (
-        <Image accessibilityLabel="" source={sourceOf(photoUrl)} style={StyleSheet.absoluteFill} />
-      ) : null}
+      {photoUrl ? drawPhoto(photoUrl) : null}
     </View>
   );
 }

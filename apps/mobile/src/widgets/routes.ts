@@ -40,7 +40,8 @@ export type RouteParams = {
   ImportResidents: { groupId: string };
   Invitations: { groupId: string };
 
-  NewReport: { groupId?: string } | undefined;
+  /** `refusedId` is a queued write to correct. */
+  NewReport: { groupId?: string; refusedId?: string } | undefined;
   Report: { reportId: string };
   MyAlarm: { noticeId?: string } | undefined;
 

@@ -3,6 +3,7 @@ import { confirmDeliveries } from "../alerts/responses";
 import { senderOf } from "../emergency/account-sender";
 import { flowOf } from "../emergency/flow";
 import { followConnection } from "../live/connection";
+import { followFeeds } from "../live/feeds";
 import { forgetLostGroups } from "../queries/groups";
 import { runWriteQueue } from "../write-queue/write-kinds";
 import type { Account } from "./account";
@@ -21,6 +22,7 @@ export const accountParts: ((account: Account) => unknown)[] = [
   // Notices
   // The write queue and feeds
   runWriteQueue,
+  followFeeds,
   // Chat
   // Calendar, checklists and map
 ];

@@ -4,6 +4,7 @@ import { type Api, createTransport } from "../http/api";
 import { authorisedApi, keepTokens } from "../http/authorised-api";
 import type { Realtime } from "../live/realtime";
 import { openSocket } from "../live/socket";
+import type { PhotoStore } from "../photos/photo-store";
 import { createQueryClient } from "../queries/cache";
 import type { Device, KeyValueStore } from "./device";
 import type { Credentials } from "./vault";
@@ -20,6 +21,7 @@ export interface Account {
   queryClient: QueryClient;
   /** This account's own keys. They are erased on signing out. */
   storage: KeyValueStore;
+  photos: PhotoStore;
   live: Realtime;
   /** A hint that trying again may help: the socket connected, the network is back, or the app came to the front. */
   wake(): void;
@@ -61,6 +63,7 @@ export function openAccount(
       setItem: (key, value) => (closed ? Promise.resolve() : device.storage.setItem(prefix + key, value)),
       removeItem: (key) => device.storage.removeItem(prefix + key),
     },
+    photos: device.photos,
     live: (device.openRealtime ?? openSocket)(serverUrl, tokens),
     wake: () => wakeListeners.forEach((listener) => listener()),
     onWake: (listener) => void wakeListeners.add(listener),

@@ -1,4 +1,5 @@
 import type { OpenRealtime } from "../live/realtime";
+import type { PhotoStore } from "../photos/photo-store";
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -11,6 +12,7 @@ export interface Device {
   storage: KeyValueStore & { getAllKeys(): Promise<readonly string[]> };
   /** For tokens. It may throw for a while, as the keychain of a locked iPhone does. */
   vault: KeyValueStore;
+  photos: PhotoStore;
   newId(): string;
   /** Socket.IO, unless a test brings the in-process emitter. */
   openRealtime?: OpenRealtime;

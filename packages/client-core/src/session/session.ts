@@ -2,6 +2,7 @@ import { authApi } from "@watch/shared/contracts/auth";
 import { meApi } from "@watch/shared/contracts/people";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Api, createTransport } from "../http/api";
+import { erasePhotosExcept } from "../photos/photo-store";
 import { restoreCache } from "../queries/cache";
 import { watchAnswer, writeAnswer } from "../queries/answers";
 import { type Account, accountKeyPrefix, openAccount, storagePrefix } from "./account";
@@ -55,6 +56,8 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
       (key) => key.startsWith(accountKeyPrefix) && !isKept(key),
     );
     await Promise.all(keys.map((key) => device.storage.removeItem(key)));
+    // A browser that refuses to store photos holds none, and must still sign in and out.
+    await erasePhotosExcept(device.photos, credentials?.userId).catch(() => {});
   }
 
   function revokeEndedSessions(): void {

@@ -1,3 +1,6 @@
 import type { FeatureScreens } from "../../widgets/routes";
+import { MyAlarmScreen } from "./MyAlarmScreen";
 
-export const screens: FeatureScreens = {};
+export const screens: FeatureScreens = {
+  stack: { MyAlarm: { component: MyAlarmScreen, options: { title: "Alarm notice" } } },
+};

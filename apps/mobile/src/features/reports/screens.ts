@@ -1,3 +1,13 @@
 import type { FeatureScreens } from "../../widgets/routes";
+import { HomeFeed, StrandedReports } from "./HomeFeed";
+import { NewReportScreen } from "./NewReportScreen";
+import { ReportScreen } from "./ReportScreen";
 
-export const screens: FeatureScreens = {};
+export const screens: FeatureScreens = {
+  stack: {
+    NewReport: { component: NewReportScreen, options: { title: "New report" } },
+    Report: { component: ReportScreen, options: { title: "Report" } },
+  },
+  homeTop: [StrandedReports],
+  homeFeed: HomeFeed,
+};

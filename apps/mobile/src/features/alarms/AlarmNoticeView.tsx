@@ -1,0 +1,83 @@
+import { useAlarmNotice, useSetAlarmStatus } from "@watch/client-core/queries/alarm-notices";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlarmNotice } from "@watch/shared/contracts/alarm-notices";
+import { ageWords } from "@watch/shared/rules/age-words";
+import {
+  alarmWords,
+  nextAlarmStatuses,
+  type ShownAlarmStatus,
+  shownAlarmStatus,
+} from "@watch/shared/rules/alarms";
+import type { ComponentProps, ReactNode } from "react";
+import { Button, Link } from "../../ui/Button";
+import { NoticeBox } from "../../ui/NoticeBox";
+import { Screen } from "../../ui/Screen";
+import { Stack } from "../../ui/Stack";
+import { PendingState } from "../../ui/States";
+import { Text } from "../../ui/Text";
+import { toastFailure } from "../../ui/toast";
+import { Call112 } from "../../widgets/Call112";
+import { alarmTitle } from "../../widgets/feed/AlarmRow";
+import { useGroupNames } from "../../widgets/feed/use-group-names";
+import { useServerNow } from "../../widgets/use-server-now";
+
+const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof NoticeBox>, "kind" | "message">> = {
+  triggered: { kind: "warning", message: "The alarm has gone off. It is not known yet whether it is real." },
+  false_alarm: { kind: "success", message: "There is nothing that neighbours need to do." },
+  real_incident: {
+    kind: "danger",
+    message: "This is real. Keep your distance, and call 112 if anyone is in danger.",
+  },
+  unconfirmed: {
+    kind: "info",
+    message: "A day has passed with no word on whether the alarm was false or real.",
+  },
+};
+
+export function AlarmNoticeView({ id, onStartNew }: { id: string; onStartNew: () => void }): ReactNode {
+  const { userId } = useAccount();
+  const query = useAlarmNotice(id);
+  const now = useServerNow();
+  const notice = query.data;
+  const groupNames = useGroupNames(notice?.groupIds ?? []);
+  if (!notice) return <PendingState query={query} />;
+  const status = shownAlarmStatus(notice, now);
+
+  return (
+    <Screen margin="form">
+      <Stack gap="xs">
+        <Text variant="heading">{alarmTitle(notice, userId)}</Text>
+        {notice.ownerAreaLabel ? <Text>{notice.ownerAreaLabel}</Text> : null}
+        <Text tone="muted" variant="secondary">
+          Posted {ageWords(notice.createdAt, now)}
+          {groupNames && ` to ${groupNames}`}
+          {notice.updatedAt !== notice.createdAt && `. Updated ${ageWords(notice.updatedAt, now)}`}
+        </Text>
+      </Stack>
+      <NoticeBox announced title={alarmWords[status]} {...standings[status]} />
+      {notice.note ? <Text selectable>{notice.note}</Text> : null}
+      {status === "real_incident" && <Call112 />}
+      {notice.ownerId === userId && <OwnerActions notice={notice} onStartNew={onStartNew} />}
+    </Screen>
+  );
+}
+
+function OwnerActions({ notice, onStartNew }: { notice: AlarmNotice; onStartNew: () => void }): ReactNode {
+  const change = useSetAlarmStatus();
+  return (
+    <Stack>
+      {nextAlarmStatuses(notice.status).map((status) => (
+        <Button
+          busy={change.isPending && change.variables.body.status === status}
+          key={status}
+          kind="outline"
+          label={`Mark as ${alarmWords[status].toLowerCase()}`}
+          onPress={() =>
+            change.mutate({ params: { id: notice.id }, body: { status } }, { onError: toastFailure })
+          }
+        />
+      ))}
+      <Link centred label="Send a new notice" onPress={onStartNew} />
+    </Stack>
+  );
+}

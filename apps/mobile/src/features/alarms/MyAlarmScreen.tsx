@@ -1,0 +1,97 @@
+import { useOngoingAlarm, usePostAlarmNotice } from "@watch/client-core/queries/alarm-notices";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { alarmStatus, newAlarmNotice } from "@watch/shared/contracts/alarm-notices";
+import { alarmWords } from "@watch/shared/rules/alarms";
+import { type ReactNode, useEffect, useState } from "react";
+import { ChoiceChips } from "../../ui/ChoiceChips";
+import { FormScreen, FormTextField, FormValue } from "../../ui/Form";
+import { Loaded } from "../../ui/States";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { toast } from "../../ui/toast";
+import { useContractForm } from "../../ui/use-form";
+import { useStartingGroups } from "../../widgets/feed/use-starting-groups";
+import { GroupPicker } from "../../widgets/GroupPicker";
+import type { ScreenProps } from "../../widgets/routes";
+import { AlarmNoticeView } from "./AlarmNoticeView";
+
+const statuses = alarmStatus.options.map((value) => ({ value, label: alarmWords[value] }));
+
+/** Without a notice it is the form, unless the person's alarm is still triggered: a later tap updates that notice. */
+export function MyAlarmScreen({ route, navigation }: ScreenProps<"MyAlarm">): ReactNode {
+  const ongoingId = useOngoingAlarm().data?.notice?.id;
+  const startingGroups = useStartingGroups();
+  const [wantsNew, setWantsNew] = useState(false);
+  const noticeId = route.params?.noticeId ?? (wantsNew ? undefined : ongoingId);
+
+  // It stays on screen once it is no longer triggered.
+  useEffect(() => {
+    if (noticeId) navigation.setParams({ noticeId });
+  }, [navigation, noticeId]);
+
+  function startNew(): void {
+    setWantsNew(true);
+    navigation.setParams({ noticeId: undefined });
+  }
+
+  if (noticeId) return <AlarmNoticeView id={noticeId} onStartNew={startNew} />;
+  return (
+    <Loaded query={startingGroups}>
+      {(groupIds) => (
+        <AlarmForm groupIds={groupIds} onPosted={(id) => navigation.setParams({ noticeId: id })} />
+      )}
+    </Loaded>
+  );
+}
+
+function AlarmForm({
+  groupIds,
+  onPosted,
+}: {
+  groupIds: string[];
+  onPosted: (id: string) => void;
+}): ReactNode {
+  const account = useAccount();
+  const post = usePostAlarmNotice();
+  const [id] = useState(() => account.newId());
+  const form = useContractForm({
+    schema: newAlarmNotice,
+    defaults: { id, status: "triggered", note: "", groupIds },
+    onSubmit: async (body) => {
+      await post.mutateAsync({ body });
+      toast("Your notice is posted.");
+      onPosted(id);
+    },
+  });
+
+  return (
+    <FormScreen form={form} submitLabel="Tell my groups">
+      <Stack gap="xs">
+        <Text variant="heading">My alarm has triggered</Text>
+        <Text tone="muted" variant="message">
+          A notice wakes nobody. If there is a fire or a break-in, call 112 first.
+        </Text>
+      </Stack>
+      <FormValue form={form} name="status">
+        {(bound) => (
+          <ChoiceChips
+            choices={statuses}
+            hint="If you do not know yet, leave it at Triggered and update it later."
+            label="Status"
+            {...bound}
+          />
+        )}
+      </FormValue>
+      <FormValue form={form} name="groupIds">
+        {(bound) => <GroupPicker label="Tell" {...bound} />}
+      </FormValue>
+      <FormTextField
+        form={form}
+        hint="For example, which door, or what neighbours can do."
+        label="Note (optional)"
+        multiline
+        name="note"
+      />
+    </FormScreen>
+  );
+}

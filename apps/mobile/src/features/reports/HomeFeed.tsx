@@ -1,0 +1,26 @@
+import { useHomeFeed } from "@watch/client-core/queries/feed";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { reportWrite } from "@watch/client-core/reports/queued-reports";
+import { useQueuedWrites } from "@watch/client-core/write-queue/queue";
+import type { ReactElement, ReactNode } from "react";
+import { RowCard } from "../../ui/Card";
+import { FeedList } from "../../widgets/feed/FeedList";
+import { UnsentReportRow } from "../../widgets/feed/UnsentReportRow";
+
+export function HomeFeed({ header }: { header: ReactElement }): ReactNode {
+  return <FeedList header={header} mayPost query={useHomeFeed()} />;
+}
+
+/** Someone who has lost their last group has no feed, and must still find what they wrote. */
+export function StrandedReports(): ReactNode {
+  const unsentReports = useQueuedWrites(reportWrite);
+  const hasFeed = Boolean(useMyGroups().data?.items.length);
+  if (hasFeed || unsentReports.length === 0) return null;
+  return (
+    <RowCard label="Unsent reports">
+      {unsentReports.map((unsent) => (
+        <UnsentReportRow key={unsent.id} unsent={unsent} />
+      ))}
+    </RowCard>
+  );
+}

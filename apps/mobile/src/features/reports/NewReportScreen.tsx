@@ -1,0 +1,139 @@
+import { useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { openKeptPhotos } from "@watch/client-core/photos/kept-photos";
+import type { LocalPhoto } from "@watch/client-core/photos/photo-store";
+import { queueReport, reportWrite, type UnsentReport } from "@watch/client-core/reports/queued-reports";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { useQueuedWrites } from "@watch/client-core/write-queue/queue";
+import type { MapPoint } from "@watch/shared/contracts/map-page";
+import { newReport, reportCategory } from "@watch/shared/contracts/reports";
+import { categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
+import { type ReactNode, useState } from "react";
+import { z } from "zod";
+import { ChoiceChips } from "../../ui/ChoiceChips";
+import { DateTimeField } from "../../ui/DateTimeField";
+import { FormScreen, FormTextField, FormValue } from "../../ui/Form";
+import { NoticeBox } from "../../ui/NoticeBox";
+import { Loaded, PendingState } from "../../ui/States";
+import { Text } from "../../ui/Text";
+import { useContractForm } from "../../ui/use-form";
+import { categoryIcons } from "../../widgets/feed/category-icons";
+import { useStartingGroups } from "../../widgets/feed/use-starting-groups";
+import { GroupPicker } from "../../widgets/GroupPicker";
+import type { ScreenProps } from "../../widgets/routes";
+import { PhotosField } from "./PhotosField";
+import { PlaceField } from "./PlaceField";
+
+const categories = reportCategory.options.map((value) => ({
+  value,
+  label: categoryWords[value],
+  icon: categoryIcons[value],
+}));
+
+const fields = newReport.pick({ category: true, description: true, groupIds: true }).extend({
+  place: z.custom<MapPoint>(Boolean, "Use your position, or put a pin on the map."),
+  photos: z.array(z.custom<LocalPhoto>()),
+});
+
+const fieldNames = {
+  category: "category",
+  description: "description",
+  occurredAt: "time",
+  place: "place",
+  groupIds: "groups",
+};
+
+export function NewReportScreen({ route: { params } }: ScreenProps<"NewReport">): ReactNode {
+  const account = useAccount();
+  const queued = useQueuedWrites(reportWrite).find(({ id }) => id === params?.refusedId);
+  // The form keeps what it opened with, although sending takes the report out of the queue.
+  const [refused, setRefused] = useState(queued);
+  if (queued && !refused) setRefused(queued);
+
+  const photoIds = refused?.payload.photoIds ?? [];
+  const keptPhotos = useQuery({
+    queryKey: ["kept photos", photoIds],
+    queryFn: () => openKeptPhotos(account, photoIds),
+    initialData: photoIds.length === 0 ? [] : undefined,
+    gcTime: 0,
+    meta: { stored: false },
+  });
+  const wanted = refused?.payload.groupIds ?? (params?.groupId ? [params.groupId] : undefined);
+  const startingGroups = useStartingGroups(wanted);
+  const groupIds = startingGroups.data;
+  if (!groupIds) return <PendingState query={startingGroups} />;
+
+  return (
+    <Loaded query={keptPhotos}>
+      {(photos) => <ReportForm groupIds={groupIds} key={refused?.id} photos={photos} refused={refused} />}
+    </Loaded>
+  );
+}
+
+type ReportFormProps = { groupIds: string[]; photos: LocalPhoto[]; refused: UnsentReport | undefined };
+
+function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const [addingPhotos, setAddingPhotos] = useState(false);
+  const draft = refused?.payload;
+  const form = useContractForm({
+    schema: fields.extend({
+      occurredAt: newReport.shape.occurredAt.superRefine((time, context) => {
+        const fault = occurredAtFault(new Date(time), account.serverNow());
+        if (fault) context.addIssue(fault);
+      }),
+    }),
+    defaults: {
+      category: draft?.category,
+      description: draft?.description ?? "",
+      occurredAt: draft?.occurredAt ?? account.serverNow().toISOString(),
+      place: draft && { lat: draft.lat, lng: draft.lng },
+      photos,
+      groupIds,
+    },
+    onSubmit: async ({ place, photos: chosen, ...words }) => {
+      await queueReport(account, { ...words, ...place }, chosen, refused);
+      navigation.goBack();
+    },
+  });
+
+  // The form is long, and the field at fault may be out of sight.
+  const faulty = Object.entries(fieldNames).flatMap(([name, words]) =>
+    name in form.formState.errors ? words : [],
+  );
+  const failure = faulty.length > 0 ? `Not posted yet. Check the ${faulty.join(", ")}.` : form.failure;
+
+  return (
+    <FormScreen form={{ ...form, failure, busy: form.busy || addingPhotos }} submitLabel="Post report">
+      {refused?.refusal ? (
+        <NoticeBox kind="danger" message={refused.refusal} title="This report was not sent" />
+      ) : null}
+      <Text tone="muted" variant="secondary">
+        A report wakes nobody. If someone is in danger or a crime is going on, call 112.
+      </Text>
+      <FormValue form={form} name="category">
+        {(bound) => <ChoiceChips choices={categories} label="Category" {...bound} />}
+      </FormValue>
+      <FormTextField
+        form={form}
+        hint="Say what you saw or heard. Describe what people did, and leave out guesses about who they are."
+        label="What happened?"
+        multiline
+        name="description"
+      />
+      <FormValue form={form} name="occurredAt">
+        {(bound) => <DateTimeField label="When did it happen?" {...bound} />}
+      </FormValue>
+      <FormValue form={form} name="place">
+        {(bound) => <PlaceField {...bound} />}
+      </FormValue>
+      <FormValue form={form} name="photos">
+        {(bound) => <PhotosField onBusy={setAddingPhotos} {...bound} />}
+      </FormValue>
+      <FormValue form={form} name="groupIds">
+        {(bound) => <GroupPicker label="Post to" {...bound} />}
+      </FormValue>
+    </FormScreen>
+  );
+}

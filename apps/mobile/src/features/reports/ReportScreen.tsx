@@ -1,0 +1,100 @@
+import { useAddComment, useComments, useDeleteComment, useReport } from "@watch/client-core/queries/reports";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { Report, ReportComment } from "@watch/shared/contracts/reports";
+import { sizes } from "@watch/shared/rules/limits";
+import { actionToManage } from "@watch/shared/rules/reports";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useRef, useState } from "react";
+import { Composer } from "../../ui/Composer";
+import { MessageRow } from "../../ui/MessageRow";
+import { PagedList } from "../../ui/PagedList";
+import { FixedScreen } from "../../ui/Screen";
+import { Sheet } from "../../ui/Sheet";
+import { Loaded } from "../../ui/States";
+import { Text } from "../../ui/Text";
+import { toast, toastFailure } from "../../ui/toast";
+import type { ScreenProps } from "../../widgets/routes";
+import { ReportDetails } from "./ReportDetails";
+import { useGroupsAllowing } from "./use-groups-allowing";
+
+export function ReportScreen({ route }: ScreenProps<"Report">): ReactNode {
+  return (
+    <Loaded query={useReport(route.params.reportId)}>
+      {(report) => <ReportThread key={report.id} report={report} />}
+    </Loaded>
+  );
+}
+
+function ReportThread({ report }: { report: Report }): ReactNode {
+  const account = useAccount();
+  const comments = useComments(report.id);
+  const addition = useAddComment();
+  const removal = useDeleteComment();
+  const groupsAllowing = useGroupsAllowing(report);
+  const [chosen, setChosen] = useState<ReportComment>();
+  const unanswered = useRef<{ id: string; text: string }>(undefined);
+  const mayComment = groupsAllowing("post").length > 0;
+
+  async function comment(text: string): Promise<void> {
+    // The same words keep their id, so a second try cannot post them twice.
+    if (unanswered.current?.text !== text) unanswered.current = { id: account.newId(), text };
+    await addition.mutateAsync({ params: { id: report.id }, body: unanswered.current });
+    unanswered.current = undefined;
+    // The end of the thread is usually below the edge of the screen.
+    toast("Your comment is posted.");
+  }
+
+  const mayDelete = (said: ReportComment): boolean =>
+    groupsAllowing(actionToManage(said, account.userId)).length > 0;
+
+  return (
+    <FixedScreen
+      footer={
+        mayComment && (
+          <Composer label="Comment" maxLength={sizes.comment} onSend={comment} sendLabel="Send comment" />
+        )
+      }
+    >
+      <PagedList
+        empty={{
+          title: "No comments",
+          hint: mayComment
+            ? "Did you see or hear anything? Write it below."
+            : "The group is archived, so none can be added.",
+        }}
+        header={<ReportDetails report={report} />}
+        keyOf={({ id }: ReportComment) => id}
+        query={comments}
+        renderItem={(said, previous) => (
+          <MessageRow
+            {...said}
+            onOptions={mayDelete(said) ? () => setChosen(said) : undefined}
+            photoUrl={said.authorPhotoUrl}
+            previous={previous}
+          />
+        )}
+      />
+      {chosen && (
+        <Sheet
+          actions={[
+            {
+              label: "Delete comment",
+              hint: "For everyone. This cannot be undone.",
+              icon: Trash,
+              destructive: true,
+              onPress: () =>
+                removal.mutate(
+                  { params: { id: report.id, commentId: chosen.id } },
+                  { onError: toastFailure },
+                ),
+            },
+          ]}
+          onClose={() => setChosen(undefined)}
+          title={`Comment by ${chosen.authorName}`}
+        >
+          <Text numberOfLines={4}>{chosen.text}</Text>
+        </Sheet>
+      )}
+    </FixedScreen>
+  );
+}

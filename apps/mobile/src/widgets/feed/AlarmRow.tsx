@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlarmNotice } from "@watch/shared/contracts/alarm-notices";
+import { ageWords } from "@watch/shared/rules/age-words";
+import { alarmWords, type ShownAlarmStatus, shownAlarmStatus } from "@watch/shared/rules/alarms";
+import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
+import type { ReactNode } from "react";
+import { Avatar } from "../../ui/Avatar";
+import { Chip, type ChipKind } from "../../ui/Badge";
+import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
+import { useGroupNames } from "./use-group-names";
+
+const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
+  triggered: "warning",
+  false_alarm: "green",
+  real_incident: "danger",
+  unconfirmed: "muted",
+};
+
+export function alarmTitle({ ownerId, ownerName }: AlarmNotice, userId: string): string {
+  return ownerId === userId ? "Your alarm" : `${ownerName}’s alarm`;
+}
+
+export function AlarmRow({
+  notice,
+  now,
+  withGroups,
+}: {
+  notice: AlarmNotice;
+  now: Date;
+  withGroups: boolean;
+}): ReactNode {
+  const navigation = useNavigation();
+  const groupNames = useGroupNames(withGroups ? notice.groupIds : []);
+  const whereabouts = [notice.ownerAreaLabel, groupNames].filter(Boolean).join(" · ");
+  const status = shownAlarmStatus(notice, now);
+  return (
+    <ListRow
+      detail={ageWords(notice.createdAt, now)}
+      leading={<Avatar icon={AlarmSmoke} name="Alarm" />}
+      onPress={() => navigation.navigate("MyAlarm", { noticeId: notice.id })}
+      title={alarmTitle(notice, useAccount().userId)}
+    >
+      {notice.note ? (
+        <Text numberOfLines={2} variant="secondary">
+          {notice.note}
+        </Text>
+      ) : null}
+      {whereabouts ? (
+        <Text numberOfLines={1} tone="muted" variant="caption">
+          {whereabouts}
+        </Text>
+      ) : null}
+      <Chip kind={chipKinds[status]} label={alarmWords[status]} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import type { FeedQuery } from "@watch/client-core/queries/feed";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { reportWrite, type UnsentReport } from "@watch/client-core/reports/queued-reports";
+import { useQueuedWrites } from "@watch/client-core/write-queue/queue";
+import type { FeedItem } from "@watch/shared/contracts/feed";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import { type ReactElement, type ReactNode, useCallback } from "react";
+import { PagedList } from "../../ui/PagedList";
+import { AlertRow } from "../alert/AlertRow";
+import { useServerNow } from "../use-server-now";
+import { AlarmRow } from "./AlarmRow";
+import { ReportRow } from "./ReportRow";
+import { UnsentReportRow } from "./UnsentReportRow";
+
+type FeedRow = FeedItem | { type: "unsent"; id: string; unsent: UnsentReport };
+
+type FeedListProps = { query: FeedQuery; groupId?: string; mayPost: boolean; header?: ReactElement };
+
+/** A feed, under the reports that are still on this phone. Without a `groupId` it is Home's. */
+export function FeedList({ query, groupId, mayPost, header }: FeedListProps): ReactNode {
+  const navigation = useNavigation();
+  const now = useServerNow();
+  const unsentReports = useQueuedWrites(reportWrite);
+  const groupCount = useMyGroups().data?.items.length ?? 0;
+  const withGroups = groupId === undefined && groupCount > 1;
+
+  const arrange = useCallback(
+    (items: FeedItem[]): FeedRow[] => {
+      const posted = new Set(items.map(({ id }) => id));
+      const waiting = unsentReports
+        .filter(({ payload }) => !posted.has(payload.id) && (!groupId || payload.groupIds.includes(groupId)))
+        .map((unsent) => ({ type: "unsent" as const, id: unsent.id, unsent }));
+      return [...waiting.reverse(), ...items];
+    },
+    [unsentReports, groupId],
+  );
+
+  function renderRow(row: FeedRow): ReactElement {
+    // Lists reuse their rows, and an open sheet must not pass to another report.
+    if (row.type === "unsent") return <UnsentReportRow key={row.id} unsent={row.unsent} />;
+    if (row.type === "report") return <ReportRow now={now} report={row} withGroups={withGroups} />;
+    if (row.type === "alarm") return <AlarmRow notice={row} now={now} withGroups={withGroups} />;
+    return <AlertRow alert={row} />;
+  }
+
+  return (
+    <PagedList
+      arrange={arrange}
+      empty={{
+        icon: Newspaper,
+        title: "Nothing has been reported",
+        hint: "Reports, alerts and alarm notices from your neighbours appear here.",
+        action: mayPost
+          ? { label: "Write a report", onPress: () => navigation.navigate("NewReport", { groupId }) }
+          : undefined,
+      }}
+      getItemType={({ type }) => type}
+      header={header}
+      keyOf={({ id }) => id}
+      query={query}
+      renderItem={renderRow}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { reportWrite, type UnsentReport } from "@watch/client-core/reports/queued-reports";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { discardWrite } from "@watch/client-core/write-queue/queue";
+import { categoryWords } from "@watch/shared/rules/reports";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useState } from "react";
+import { Avatar } from "../../ui/Avatar";
+import { Chip } from "../../ui/Badge";
+import { useConfirm } from "../../ui/confirm";
+import { ListRow } from "../../ui/ListRow";
+import { Sheet } from "../../ui/Sheet";
+import { Row } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { toastFailure } from "../../ui/toast";
+import { categoryIcons } from "./category-icons";
+import { PhotoCountChip } from "./ReportRow";
+
+/** A report that is still on this phone: waiting for a connection, or refused. */
+export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [open, setOpen] = useState(false);
+  const { payload, refusal } = unsent;
+  const title = categoryWords[payload.category];
+  const standing = refusal ?? "It is saved here, and is sent when there is a connection.";
+
+  async function discard(): Promise<void> {
+    const sure = await confirm({
+      title: "Discard this report?",
+      message: "Its text and photos are deleted from this device.",
+      confirmLabel: "Discard report",
+      destructive: true,
+    });
+    if (sure) await discardWrite(account, reportWrite, unsent).catch(toastFailure);
+  }
+
+  const correct = {
+    label: "Edit and send again",
+    icon: Pencil,
+    onPress: () => navigation.navigate("NewReport", { refusedId: unsent.id }),
+  };
+
+  return (
+    <>
+      <ListRow
+        leading={<Avatar icon={categoryIcons[payload.category]} name={title} />}
+        onPress={() => setOpen(true)}
+        title={title}
+      >
+        <Text numberOfLines={2} variant="secondary">
+          {payload.description}
+        </Text>
+        <Text tone={refusal ? "danger" : "muted"} variant="caption">
+          {standing}
+        </Text>
+        <Row wrap>
+          {refusal ? (
+            <Chip icon={CircleAlert} kind="danger" label="Not sent" />
+          ) : (
+            <Chip icon={Clock} kind="pinned" label="Pending" />
+          )}
+          <PhotoCountChip count={payload.photoIds.length} />
+        </Row>
+      </ListRow>
+      <Sheet
+        actions={[
+          ...(refusal ? [correct] : []),
+          { label: "Discard", icon: Trash, destructive: true, onPress: () => void discard() },
+        ]}
+        onClose={() => setOpen(false)}
+        open={open}
+        subtitle={standing}
+        title={title}
+      >
+        <Text selectable>{payload.description}</Text>
+      </Sheet>
+    </>
+  );
+}

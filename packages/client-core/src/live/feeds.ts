@@ -1,0 +1,26 @@
+import type { Alert } from "@watch/shared/contracts/alerts";
+import { showAlarmNotice } from "../queries/alarm-notices";
+import { findInFeeds, placeInFeeds } from "../queries/feed";
+import { showReport } from "../queries/reports";
+import type { Account } from "../session/account";
+
+/** An event is the same for everyone, so it says nothing of what this person has done about the alert. */
+const unanswered = {
+  myResponse: { delivered: false, seen: false, answer: null, called112: false },
+  closures: [],
+  closedForMe: false,
+};
+
+export function followFeeds(account: Account): void {
+  function showAlert(alert: Alert): void {
+    const listed = findInFeeds(account, "alert", alert.id);
+    // A row follows its own alert's progress. The feeds need only what lasts.
+    if (listed?.status === alert.status && listed.groupIds.length === alert.groupIds.length) return;
+    placeInFeeds(account, { ...unanswered, ...listed, ...alert, type: "alert" });
+  }
+
+  account.live.on("report:new", (report) => showReport(account, report));
+  account.live.on("alarm:update", (notice) => showAlarmNotice(account, notice));
+  account.live.on("alert:new", showAlert);
+  account.live.on("alert:update", showAlert);
+}

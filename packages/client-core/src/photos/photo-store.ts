@@ -1,0 +1,25 @@
+/** A photo that was just picked. Its `uri` is in a cache, which the phone may empty at any time. */
+export interface LocalPhoto {
+  id: string;
+  uri: string;
+}
+
+/** Where photos wait for a connection: too large for the key-value storage, and too precious for a cache. */
+export interface PhotoStore {
+  keep(name: string, uri: string): Promise<void>;
+  /** Something that an image can show, or null if it is gone. */
+  uriOf(name: string): Promise<string | null>;
+  /** Something that `FormData` can send, or null if it is gone. */
+  formPart(name: string): Promise<Blob | null>;
+  remove(name: string): Promise<void>;
+  names(): Promise<string[]>;
+}
+
+export function photoName(userId: string, photoId: string): string {
+  return `${userId}.${photoId}.jpg`;
+}
+
+export async function erasePhotosExcept(store: PhotoStore, userId: string | undefined): Promise<void> {
+  const names = (await store.names()).filter((name) => name.split(".")[0] !== userId);
+  await Promise.all(names.map((name) => store.remove(name)));
+}
