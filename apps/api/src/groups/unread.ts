@@ -14,7 +14,8 @@ function countUpToBadge(rows: SQL): SQL<number> {
 /** Columns for a query over `memberships`. */
 export const unreadCounts = {
   feed: countUpToBadge(
-    sql`${feedEntries} where ${entryReachesMember} and ${feedEntries.mark} > ${memberships.feedReadMark}`,
+    sql`${feedEntries} where ${entryReachesMember} and ${feedEntries.mark} > ${memberships.feedReadMark}
+      and ${feedEntries.authorId} is distinct from ${memberships.userId}`,
   ),
   chat: sql`0`.mapWith(Number),
 };

@@ -33,7 +33,7 @@ export type RouteParams = {
   Join: { code?: string } | undefined;
   Group: { groupId: string; section?: GroupSection };
   EditGroup: { groupId: string };
-  Roster: { groupId: string };
+  Roster: { groupId: string; list?: "members" | "waiting" | "removed" };
   AdminLog: { groupId: string };
 
   Invite: { groupId: string };

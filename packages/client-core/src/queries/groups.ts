@@ -1,9 +1,12 @@
-import type { UseQueryResult } from "@tanstack/react-query";
-import { type Group, groupApi } from "@watch/shared/contracts/groups";
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import { type Group, groupApi, type GroupPreview, type MyJoinRequest } from "@watch/shared/contracts/groups";
 import type { Page } from "@watch/shared/contracts/page";
 import { sizes } from "@watch/shared/rules/limits";
+import { isFinalRefusal } from "../http/failures";
 import type { Account } from "../session/account";
-import { readAnswer, useAnswer, watchAnswer } from "./answers";
+import { readAnswer, refetchPaths, useAnswer, watchAnswer, writeAnswer } from "./answers";
+import { type Change, useChange } from "./changes";
+import { type Pages, usePages } from "./pages";
 
 const allMyGroups = { query: { limit: sizes.groupsPerPerson } };
 
@@ -26,4 +29,73 @@ export function forgetLostGroups(account: Account): void {
     if (hasLostOne)
       void account.queryClient.resetQueries({ predicate: ({ queryKey }) => !spared.includes(queryKey[0]) });
   });
+}
+
+/** Until its own answer has come, the copy in the list stands in, so a group opens at once and with no signal. */
+export function useGroup(id: string): UseQueryResult<Group> {
+  const result = useAnswer(groupApi.read, { params: { id } });
+  const listed = useMyGroups().data?.items.find((group) => group.id === id);
+  return result.data || isFinalRefusal(result.error)
+    ? result
+    : ({ ...result, data: listed } as typeof result);
+}
+
+export function useMembers(
+  id: string,
+  search: string,
+): UseInfiniteQueryResult<Pages<typeof groupApi.members>> {
+  return usePages(groupApi.members, { params: { id }, query: { search } }, { stored: search === "" });
+}
+
+export function useGroupPreview(code: string): UseQueryResult<GroupPreview> {
+  return useAnswer(groupApi.preview, { query: { code } }, { enabled: code !== "", stored: false });
+}
+
+export function useMyJoinRequests(): UseQueryResult<Page<MyJoinRequest>> {
+  return useAnswer(groupApi.myRequests, allMyGroups);
+}
+
+/** For after any write to a group. The socket says the same, but it may be down. */
+export function refetchGroup(
+  account: Account,
+  _answer: unknown,
+  { params }: { params: { id: string } },
+): Promise<void> {
+  return refetchPaths(account, groupApi.list.path, `/groups/${params.id}/*`);
+}
+
+function showGroup(account: Account, group: Group): Promise<void> {
+  const input = { params: { id: group.id } };
+  writeAnswer(account, groupApi.read, input, () => group);
+  return refetchGroup(account, group, input);
+}
+
+export function useCreateGroup(): Change<typeof groupApi.create> {
+  return useChange(groupApi.create, showGroup);
+}
+
+export function useJoinGroup(): Change<typeof groupApi.join> {
+  return useChange(groupApi.join, (account, outcome) => {
+    if (outcome.membership === "active")
+      writeAnswer(account, groupApi.read, { params: { id: outcome.id } }, () => outcome);
+    return refetchPaths(account, "/*");
+  });
+}
+
+export function useWithdrawRequest(): Change<typeof groupApi.withdrawRequest> {
+  return useChange(groupApi.withdrawRequest, (account) =>
+    refetchPaths(account, groupApi.myRequests.path, groupApi.preview.path),
+  );
+}
+
+export function useChangeGroup(): Change<typeof groupApi.change> {
+  return useChange(groupApi.change, showGroup);
+}
+
+export function useDeleteGroup(): Change<typeof groupApi.erase> {
+  return useChange(groupApi.erase, refetchGroup);
+}
+
+export function useMarkPinRead(): Change<typeof groupApi.readPin> {
+  return useChange(groupApi.readPin, showGroup);
 }

@@ -11,6 +11,15 @@ export function readJoinCode(typed: string): string {
     .replace(/[^A-Z0-9]/g, "");
 }
 
+/** Why this cannot be a code, in words that help to correct it. */
+export function joinCodeFault(code: string): string | undefined {
+  const stray = code.split("").find((character) => !joinCodeAlphabet.includes(character));
+  if (code.length !== joinCodeLength) {
+    return `A code has ${joinCodeLength} letters and digits. You have entered ${code.length}.`;
+  }
+  return stray && `A code never has “${stray}” in it. Look at that character again.`;
+}
+
 export function joinLink(publicUrl: string, code: string): string {
   return `${publicUrl}/join/${code}`;
 }
