@@ -3,7 +3,7 @@ import type { PgDatabase } from "drizzle-orm/pg-core";
 import type pg from "pg";
 import type { Logger } from "pino";
 import { openEmbeddedPools } from "./embedded/embedded-pools";
-import { migrateToCurrentFormat } from "./migrate";
+import { migrateToCurrentFormat, withMigrationLock } from "./migrate";
 import { openPostgresPools } from "./pools";
 
 /** The database itself, or one transaction on it. */
@@ -30,7 +30,7 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
       ? openPostgresPools(location.url, log)
       : await openEmbeddedPools(location.kind === "embedded" ? location.dataDir : null, log);
   try {
-    await migrateToCurrentFormat(pool);
+    await withMigrationLock(pool, migrateToCurrentFormat);
   } catch (error) {
     await close();
     throw error;

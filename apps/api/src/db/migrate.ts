@@ -1,22 +1,16 @@
-import { fileURLToPath } from "node:url";
-import { readMigrationFiles } from "drizzle-orm/migrator";
+import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type pg from "pg";
 import { OperatorError } from "../cli/operator-error";
+import { MIGRATIONS_FOLDER } from "../paths";
 
-const migrationsFolder = fileURLToPath(new URL("../../migrations", import.meta.url));
 const MIGRATION_LOCK = 112_112;
+const config = { migrationsFolder: MIGRATIONS_FOLDER };
 
-/** A format is named by the time of its last migration. */
-export function currentFormat(): number {
-  return Math.max(0, ...readMigrationFiles({ migrationsFolder }).map((migration) => migration.folderMillis));
-}
-
-async function storedFormat(client: pg.ClientBase): Promise<number> {
-  const journal = await client.query(
-    "select 1 where to_regclass('drizzle.__drizzle_migrations') is not null",
-  );
+/** A format is named by the time of its last migration. An empty database has format 0. */
+export async function storedFormat(client: pg.ClientBase): Promise<number> {
+  const journal = await client.query("select 1 where to_regclass('drizzle.__drizzle_migrations') is not null");
   if (journal.rowCount === 0) return 0;
   const { rows } = await client.query<{ format: string | null }>(
     "select max(created_at) as format from drizzle.__drizzle_migrations",
@@ -24,19 +18,45 @@ async function storedFormat(client: pg.ClientBase): Promise<number> {
   return Number(rows[0]?.format);
 }
 
-export async function migrateToCurrentFormat(pool: pg.Pool): Promise<void> {
+export function refuseNewerFormat(format: number, subject: "database" | "backup"): void {
+  if (format <= Math.max(0, ...readMigrationFiles(config).map(({ folderMillis }) => folderMillis))) return;
+  throw new OperatorError(
+    `This ${subject} was written by a newer version of Neighbourhood Watch. Nothing has been changed. Install that version or a later one.`,
+  );
+}
+
+/** Servers that start together take turns. The lock lasts until the connection closes. */
+export async function withMigrationLock(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<void>,
+): Promise<void> {
   const client = await pool.connect();
   try {
-    // Servers that start together take turns.
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    if ((await storedFormat(client)) > currentFormat()) {
-      throw new OperatorError(
-        "This database was written by a newer version of Neighbourhood Watch, and has not been changed. Install that version or a later one.",
-      );
-    }
-    await migrate(drizzle(client), { migrationsFolder });
+    await work(client);
   } finally {
-    // Closing the connection gives up the lock, whatever happened.
     client.release(true);
+  }
+}
+
+export async function migrateToCurrentFormat(client: pg.PoolClient): Promise<void> {
+  refuseNewerFormat(await storedFormat(client), "database");
+  await migrate(drizzle(client), config);
+}
+
+/** Replaces every table with the empty ones of an earlier or the current format, in the caller's transaction. */
+export async function resetToFormat(client: pg.ClientBase, format: number): Promise<void> {
+  const isIncluded = ({ folderMillis }: MigrationMeta): boolean => folderMillis <= format;
+  await client.query(`
+    drop schema if exists public, drizzle cascade;
+    create schema public;
+    create schema drizzle;
+    create table drizzle.__drizzle_migrations (id serial primary key, hash text not null, created_at bigint)`);
+  for (const { sql, hash, folderMillis } of readMigrationFiles(config).filter(isIncluded)) {
+    await client.query(sql.join("\n"));
+    await client.query("insert into drizzle.__drizzle_migrations (hash, created_at) values ($1, $2)", [
+      hash,
+      folderMillis,
+    ]);
   }
 }

@@ -7,6 +7,8 @@ export interface Pools {
   close: () => Promise<void>;
 }
 
+/** How our connections are told from others in PostgreSQL's list of sessions. */
+export const APPLICATION_NAME = "neighbourhood-watch";
 const SHARED_CONNECTIONS = 10;
 const URGENT_CONNECTIONS = 3;
 /** Past this wait for a connection, a request fails instead of hanging. */
@@ -54,7 +56,7 @@ function isRefusedStatement(error: unknown): boolean {
 }
 
 export function openPostgresPools(url: string, log: Logger): Pools {
-  const config = { connectionString: url, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+  const config = { connectionString: url, application_name: APPLICATION_NAME, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
   const pool = createPool({ ...config, max: SHARED_CONNECTIONS }, log);
   const urgentPool = createPool({ ...config, max: URGENT_CONNECTIONS }, log);
   return {

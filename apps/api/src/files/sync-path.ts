@@ -1,5 +1,5 @@
-import { closeSync, fsyncSync, openSync, renameSync, statSync } from "node:fs";
-import { dirname } from "node:path";
+import { closeSync, fsyncSync, openSync, readdirSync, renameSync, statSync } from "node:fs";
+import { dirname, join } from "node:path";
 
 /** Makes a file, or a folder's list of names, survive a power cut. */
 export function syncPath(path: string): void {
@@ -19,4 +19,8 @@ export function publishDraft(draft: string, path: string): void {
   syncPath(draft);
   renameSync(draft, path);
   syncPath(dirname(path));
+}
+
+export function syncContents(folder: string): void {
+  for (const entry of readdirSync(folder, { recursive: true, encoding: "utf8" })) syncPath(join(folder, entry));
 }

@@ -1,0 +1,71 @@
+import { existsSync } from "node:fs";
+import { copyFile, mkdtemp, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import type { Logger } from "pino";
+import { create as createArchive } from "tar";
+import { OperatorError } from "../cli/operator-error";
+import { databaseFolder, openEmbeddedPools } from "../db/embedded/embedded-pools";
+import { snapshotFolder } from "../db/embedded/snapshot";
+import { openPostgresPools, type Pools } from "../db/pools";
+import { copyLiveFolder } from "../files/copy-live-folder";
+import { publishDraft } from "../files/sync-path";
+import { dumpTables } from "./dump-tables";
+import { MANIFEST, PHOTOS, type Progress, SECRETS, TABLES } from "./manifest";
+
+export interface BackupJob {
+  dataDir: string;
+  /** With none, the embedded database in `dataDir`. */
+  databaseUrl: string | undefined;
+  file: string;
+  progress: Progress;
+  log: Logger;
+}
+
+export const WORK_FOLDER_PREFIX = ".unfinished-";
+
+/** A folder for the owner only, removed whatever happens. */
+export async function inWorkFolder<T>(parent: string, work: (folder: string) => Promise<T>): Promise<T> {
+  const folder = await mkdtemp(join(parent, WORK_FOLDER_PREFIX));
+  try {
+    return await work(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+async function openSource({ dataDir, databaseUrl, progress, log }: BackupJob, work: string): Promise<Pools> {
+  if (databaseUrl) return openPostgresPools(databaseUrl, log);
+  progress("Copying the database");
+  await snapshotFolder(databaseFolder(dataDir), databaseFolder(work));
+  return openEmbeddedPools(work, log);
+}
+
+/** Safe while the server runs, and never holds it up. */
+export async function createBackup(job: BackupJob, { withPhotos }: { withPhotos: boolean }): Promise<void> {
+  const { dataDir, databaseUrl, file, progress } = job;
+  if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
+  if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
+  if (!existsSync(databaseUrl ? join(dataDir, SECRETS) : databaseFolder(dataDir))) {
+    throw new OperatorError(
+      `There is nothing to back up in ${dataDir}. Run this with the same DATA_DIR and DATABASE_URL as the server.`,
+    );
+  }
+
+  await inWorkFolder(dirname(file), async (work) => {
+    const source = await openSource(job, work);
+    const manifest = await dumpTables(source.pool, work, progress).finally(source.close);
+    await writeFile(join(work, MANIFEST), JSON.stringify(manifest));
+    await copyFile(join(dataDir, SECRETS), join(work, SECRETS));
+    if (withPhotos) {
+      progress("Copying photos");
+      await copyLiveFolder(join(dataDir, PHOTOS), join(work, PHOTOS));
+    }
+
+    progress("Writing the backup");
+    const draft = join(work, "backup.tar");
+    // The manifest comes last, so a file that was cut short has none.
+    const parts = [TABLES, ...(withPhotos ? [PHOTOS] : []), SECRETS, MANIFEST];
+    await createArchive({ file: draft, cwd: work, mode: 0o600, strict: true }, parts);
+    publishDraft(draft, file);
+  });
+}

@@ -1,0 +1,51 @@
+import { readFile } from "node:fs/promises";
+import { gunzipSync } from "node:zlib";
+import pg from "pg";
+import { resetToFormat } from "../db/migrate";
+import { listTables } from "./dump-tables";
+import { batchFile, type Manifest, type Progress } from "./manifest";
+
+const FOREIGN_KEYS = `
+  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+    format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
+  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
+
+const STORED_COLUMNS = `
+  select string_agg(quote_ident(attname), ', ') as list from pg_attribute
+  where attrelid = $1::regclass and attnum > 0 and not attisdropped and attgenerated = ''`;
+
+async function insertStatement(client: pg.ClientBase, name: string): Promise<string> {
+  const table = `public.${pg.escapeIdentifier(name)}`;
+  const columns = (await client.query<{ list: string }>(STORED_COLUMNS, [table])).rows[0]?.list;
+  return `insert into ${table} (${columns}) overriding system value
+    select ${columns} from json_populate_recordset(null::${table}, $1)`;
+}
+
+/** Replaces all that the database holds with an unpacked backup, in the caller's transaction. */
+export async function loadTables(
+  client: pg.ClientBase,
+  manifest: Manifest,
+  folder: string,
+  progress: Progress,
+): Promise<void> {
+  await resetToFormat(client, manifest.format);
+  const ours = await listTables(client);
+  // Without them, tables load in any order. Adding them back checks every row.
+  const { rows: foreignKeys } = await client.query<{ drop: string; add: string }>(FOREIGN_KEYS);
+  for (const { drop } of foreignKeys) await client.query(drop);
+
+  for (const { name, batches } of manifest.tables) {
+    progress(ours.includes(name) ? `Restoring ${name}` : `Leaving out ${name}, which is not ours`);
+    if (!ours.includes(name)) continue;
+    const insert = await insertStatement(client, name);
+    for (let batch = 0; batch < batches; batch++) {
+      await client.query(insert, [gunzipSync(await readFile(batchFile(folder, name, batch))).toString()]);
+    }
+  }
+
+  for (const { add } of foreignKeys) await client.query(add);
+  for (const { name, value } of manifest.sequences) {
+    await client.query("select setval(to_regclass(quote_ident($1)), $2)", [name, value]);
+  }
+  await client.query("analyze");
+}

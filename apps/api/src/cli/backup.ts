@@ -1,0 +1,23 @@
+import { statSync } from "node:fs";
+import { type BackupJob, createBackup } from "../backups/create-backup";
+import { restoreBackup } from "../backups/restore-backup";
+import type { Settings } from "../env";
+import { createLog } from "../log";
+
+function jobFor({ dataDir, database }: Settings, file: string): BackupJob {
+  const databaseUrl = database.kind === "postgres" ? database.url : undefined;
+  return { dataDir, databaseUrl, file, progress: (step) => console.log(`${step}…`), log: createLog() };
+}
+
+export async function backup(settings: Settings, file: string): Promise<void> {
+  await createBackup(jobFor(settings, file), { withPhotos: true });
+  console.log(`Saved ${file} (${(statSync(file).size / 1e6).toFixed(1)} MB).`);
+  console.log("It holds residents' personal data and the server's secrets. Keep it safe, on another machine.");
+}
+
+export async function restore(settings: Settings, file: string, options: { replace: boolean }): Promise<void> {
+  const madeAt = await restoreBackup(jobFor(settings, file), options);
+  console.log(`Restored the backup of ${madeAt.toUTCString()}. No mail or alert will be sent again.
+Everything done since then is undone. Removals of members, deletions of accounts and sign-outs
+from after that time must be done again: please tell the coordinators.`);
+}

@@ -1,0 +1,20 @@
+import { existsSync } from "node:fs";
+import { startDailyBackups } from "../backups/daily-backups";
+import { databaseFolder } from "../db/embedded/embedded-pools";
+import type { Settings } from "../env";
+import { startServer } from "../server";
+import { runUntilStopped } from "./run-until-stopped";
+
+export async function serve(settings: Settings): Promise<void> {
+  const isEmbedded = settings.database.kind === "embedded";
+  if (isEmbedded && !existsSync(databaseFolder(settings.dataDir))) {
+    console.log(`Setting up a new database in ${settings.dataDir}…`);
+  }
+  const server = await startServer(settings);
+  const stopBackups = isEmbedded ? startDailyBackups(settings.dataDir, server.runtime.log) : undefined;
+  runUntilStopped(server, stopBackups);
+
+  const publicly = settings.publicUrl ? ` (public address: ${settings.publicUrl})` : "";
+  console.log(`Neighbourhood Watch is running at ${server.url}${publicly}`);
+  if (!settings.smtp) console.log("SMTP_URL is not set, so mail and sign-in codes are printed here, not sent.");
+}

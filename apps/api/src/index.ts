@@ -1,0 +1,68 @@
+import { resolve } from "node:path";
+import { Command } from "commander";
+import manifest from "../../../package.json";
+import { explainFailure } from "./cli/explain-failure";
+import { settingsFromEnvironment as settings } from "./cli/settings";
+
+// Everything that the program writes is for its owner only.
+process.umask(0o077);
+
+// Each command loads its own code, so the server carries none of the others'.
+const program = new Command("neighbourhood-watch")
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError()
+  .addHelpText(
+    "after",
+    `
+Settings come from the environment, or from .env in the current folder:
+  PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, TRUST_PROXY`,
+  );
+
+program
+  .command("serve")
+  .description("run the server and the web app")
+  .action(async () => (await import("./cli/serve")).serve(settings()));
+
+program
+  .command("backup")
+  .description("save the database, photos and secrets to one file, also while the server runs")
+  .argument("[file]", "a new file", `watch-backup-${new Date().toISOString().slice(0, 10)}.tar`)
+  .action(async (file: string) => (await import("./cli/backup")).backup(settings(), resolve(file)));
+
+program
+  .command("restore")
+  .description("load a backup, with the server stopped; with DATABASE_URL set, into PostgreSQL")
+  .argument("<file>", "a backup")
+  .option("--replace", "replace the data that is there now", false)
+  .action(async (file: string, options: { replace: boolean }) =>
+    (await import("./cli/backup")).restore(settings(), resolve(file), options),
+  );
+
+program
+  .command("import-map")
+  .description("make the street map from an OpenStreetMap extract, also while the server runs")
+  .argument("<file>", "an .osm.pbf file of your area")
+  .action(async (file: string) => (await import("./cli/import-map")).importMap(settings(), resolve(file)));
+
+program
+  .command("test-mail")
+  .description("send one mail through SMTP_URL, and say what the mail server answered")
+  .argument("<address>", "where to send it")
+  .action(async (address: string) => (await import("./cli/test-mail")).sendTestMail(settings(), address));
+
+program
+  .command("appoint-coordinator")
+  .description("make a member a coordinator, for a group whose only one is gone")
+  .argument("<address>", "the member's e-mail address")
+  .argument("[group]", "the group's name or id, if they are in several")
+  .action(async (address: string, group: string | undefined) =>
+    (await import("./cli/appoint-coordinator")).appoint(settings(), address, group),
+  );
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(explainFailure(error));
+  process.exit(1);
+}
