@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 import { stripVTControlCharacters } from "node:util";
 import { offlineExpo } from "./expo-settings";
 
@@ -9,6 +10,8 @@ export interface Suite {
   command: string;
   env?: Record<string, string>;
 }
+
+const HUNG_AFTER_MS = 20 * 60_000;
 
 interface Tally {
   passed: number;
@@ -36,9 +39,9 @@ async function runSuite({ name, command, env }: Suite, live: boolean): Promise<T
       if (live) process.stdout.write(text);
     });
   }
-  const [exitCode] = await once(child, "close");
+  const [exitCode] = await Promise.race([once(child, "close"), sleep(HUNG_AFTER_MS, ["hung"], { ref: false })]);
   const passed = countIn(output, "pass");
-  // A suite that crashed, or ran nothing, has failed whatever it counted.
+  // A suite that crashed, hung or ran nothing, has failed whatever it counted.
   const failed = Math.max(countIn(output, "fail"), exitCode === 0 && passed > 0 ? 0 : 1);
   if (failed > 0 && !live) console.log(output);
   const seconds = Math.round((Date.now() - startedAt) / 1000);

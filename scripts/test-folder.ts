@@ -4,3 +4,5 @@ import { runSuites } from "./suites";
 const [folder, ...options] = process.argv.slice(2);
 const command = `bun test --timeout 600000 ./${folder} ${options.map((option) => JSON.stringify(option)).join(" ")}`;
 await runSuites([{ name: String(folder), command }], 1);
+// Ends any suite that hung.
+process.exit();

@@ -37,3 +37,5 @@ try {
 } finally {
   await postgres?.remove();
 }
+// Ends any suite that hung.
+process.exit();

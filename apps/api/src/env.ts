@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 import { z } from "zod";
+import { OperatorError } from "./cli/operator-error";
 import type { DatabaseLocation } from "./db/database";
 
 export interface Settings {
@@ -48,15 +49,13 @@ const environment = z
     error: "is required when PUBLIC_URL is https, or nobody could get a sign-in code",
   });
 
-export class BadSetting extends Error {}
-
 export function readSettings(variables: Record<string, string | undefined>): Settings {
   const filledIn = Object.entries(variables)
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
   const parsed = environment.safeParse(Object.fromEntries(filledIn));
   if (!parsed.success) {
-    throw new BadSetting(
+    throw new OperatorError(
       parsed.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"),
     );
   }

@@ -1,4 +1,4 @@
-import { type DestinationStream, type Logger, pino } from "pino";
+import { destination as destinationFor, type DestinationStream, type Logger, pino } from "pino";
 
 const addressOrCoordinate = /[^\s<>"']+@[^\s<>"']+|-?\d+\.\d{3,}/g;
 
@@ -14,7 +14,12 @@ function describeError(error: unknown): object {
   };
 }
 
-export function createLog(destination?: DestinationStream): Logger {
+/** A log that cannot be written, as on a full disk, loses lines and stops nothing. */
+function standardOutput(): DestinationStream {
+  return destinationFor({ sync: true, maxLength: 1024 * 1024 }).on("error", () => {});
+}
+
+export function createLog(destination: DestinationStream = standardOutput()): Logger {
   return pino(
     { base: undefined, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: describeError } },
     destination,

@@ -11,7 +11,7 @@ export interface Clock {
 }
 
 /** Everything that a service may use. It is passed in, so that several servers can run in one process. */
-export interface Runtime extends Pick<Database, "db" | "urgentDb"> {
+export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull"> {
   settings: Settings;
   /** The address in links, mails and QR codes, without a trailing slash. */
   publicUrl: string;

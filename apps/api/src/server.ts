@@ -13,6 +13,7 @@ import { localPushGateway } from "./notices/push-gateway";
 import { startChores } from "./outbox/chores";
 import { startOutbox } from "./outbox/worker";
 import { socketBroadcaster } from "./realtime/broadcaster";
+import { joinPeers, type Peers } from "./realtime/peers";
 import { acceptSockets, createSocketServer } from "./realtime/sockets";
 import type { Clock, Runtime } from "./runtime";
 import { loadSecrets } from "./secrets";
@@ -38,20 +39,27 @@ export async function startServer(
   const secrets = await loadSecrets(settings.dataDir);
   const database = await openDatabase(settings.database, log);
 
-  const http = createServer().listen(settings.port, settings.host);
-  await once(http, "listening").catch(async (error: unknown) => {
-    await database.close();
+  const http = createServer();
+  const io = createSocketServer();
+  let peers: Peers | undefined;
+  try {
+    if (settings.database.kind === "postgres")
+      peers = await joinPeers(io, settings.database.url, secrets, log);
+    await once(http.listen(settings.port, settings.host), "listening");
+  } catch (error) {
+    await io.close();
+    await Promise.all([peers?.close(), database.close()]);
     throw error;
-  });
+  }
   const url = urlOf(http.address() as AddressInfo);
 
-  const io = createSocketServer();
-  const broadcaster = socketBroadcaster(io);
+  const broadcaster = peers?.broadcaster ?? socketBroadcaster(io);
   const runtime: Runtime = {
     settings,
     publicUrl: settings.publicUrl ?? url,
     db: database.db,
     urgentDb: database.urgentDb,
+    diskWasFull: database.diskWasFull,
     clock,
     log,
     secrets,
@@ -80,7 +88,7 @@ export async function startServer(
       await Promise.all([io.close(), housekeeping.stop(), outbox.stop(shutdownGraceMs)]);
       clearTimeout(impatience);
       runtime.mailer.close();
-      await database.close();
+      await Promise.all([peers?.close(), database.close()]);
     },
   };
 }

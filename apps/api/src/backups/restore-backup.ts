@@ -17,7 +17,8 @@ import { loadTables } from "./load-tables";
 import { MANIFEST, type Manifest, manifestSchema, PHOTOS, SECRETS } from "./manifest";
 import { silenceRestoredWork } from "./silence";
 
-const HOLDS_DATA = "already holds data, and nothing has been changed. To replace it with the backup, add --replace.";
+const HOLDS_DATA =
+  "already holds data, and nothing has been changed. To replace it with the backup, add --replace.";
 
 async function unpack(file: string, work: string): Promise<Manifest> {
   if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
@@ -39,13 +40,14 @@ async function unpack(file: string, work: string): Promise<Manifest> {
 async function refuseBusyPostgres(client: pg.ClientBase, replace: boolean): Promise<void> {
   const servers = await client.query(
     `select 1 from pg_stat_activity
-     where datname = current_database() and application_name = $1 and pid <> pg_backend_pid()`,
+     where datname = current_database() and application_name ^@ $1 and pid <> pg_backend_pid()`,
     [APPLICATION_NAME],
   );
   if (servers.rowCount) {
     throw new OperatorError("A server is using this database. Stop every server first, then restore.");
   }
-  if (!replace && (await listTables(client)).length > 0) throw new OperatorError(`The database ${HOLDS_DATA}`);
+  if (!replace && (await listTables(client)).length > 0)
+    throw new OperatorError(`The database ${HOLDS_DATA}`);
 }
 
 /** Keeps what a restore replaces for a week, beside the daily backups. */
@@ -70,7 +72,9 @@ export async function restoreBackup(job: BackupJob, { replace }: { replace: bool
     refuseNewerFormat(manifest.format, "backup");
 
     // The embedded database is built afresh, since the one in place may be the reason for the restore.
-    const target: Pools = databaseUrl ? openPostgresPools(databaseUrl, log) : await openEmbeddedPools(work, log);
+    const target: Pools = databaseUrl
+      ? openPostgresPools(databaseUrl, log)
+      : await openEmbeddedPools(work, log);
     await withMigrationLock(target.pool, async (client) => {
       if (databaseUrl) await refuseBusyPostgres(client, replace);
       await client.query("begin");

@@ -12,10 +12,16 @@ function jobFor({ dataDir, database }: Settings, file: string): BackupJob {
 export async function backup(settings: Settings, file: string): Promise<void> {
   await createBackup(jobFor(settings, file), { withPhotos: true });
   console.log(`Saved ${file} (${(statSync(file).size / 1e6).toFixed(1)} MB).`);
-  console.log("It holds residents' personal data and the server's secrets. Keep it safe, on another machine.");
+  console.log(
+    "It holds residents' personal data and the server's secrets. Keep it safe, on another machine.",
+  );
 }
 
-export async function restore(settings: Settings, file: string, options: { replace: boolean }): Promise<void> {
+export async function restore(
+  settings: Settings,
+  file: string,
+  options: { replace: boolean },
+): Promise<void> {
   const madeAt = await restoreBackup(jobFor(settings, file), options);
   console.log(`Restored the backup of ${madeAt.toUTCString()}. No mail or alert will be sent again.
 Everything done since then is undone. Removals of members, deletions of accounts and sign-outs

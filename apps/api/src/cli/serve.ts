@@ -16,5 +16,6 @@ export async function serve(settings: Settings): Promise<void> {
 
   const publicly = settings.publicUrl ? ` (public address: ${settings.publicUrl})` : "";
   console.log(`Neighbourhood Watch is running at ${server.url}${publicly}`);
-  if (!settings.smtp) console.log("SMTP_URL is not set, so mail and sign-in codes are printed here, not sent.");
+  if (!settings.smtp)
+    console.log("SMTP_URL is not set, so mail and sign-in codes are printed here, not sent.");
 }

@@ -11,7 +11,8 @@ export async function sendTestMail({ smtp }: Settings, address: string): Promise
   console.log(`Sending from ${smtp.from} through ${new URL(smtp.url).host}…`);
   const mailer = smtpMailer(smtp);
   try {
-    const text = "Your Neighbourhood Watch server can send mail. Sign-in codes and alerts will come this way.";
+    const text =
+      "Your Neighbourhood Watch server can send mail. Sign-in codes and alerts will come this way.";
     await mailer.send({ to, subject: "Test mail from Neighbourhood Watch", text });
   } catch (error) {
     const { message } = ((error as Error).cause ?? error) as Error;

@@ -4,7 +4,7 @@ import type pg from "pg";
 import type { Logger } from "pino";
 import { openEmbeddedPools } from "./embedded/embedded-pools";
 import { migrateToCurrentFormat, withMigrationLock } from "./migrate";
-import { openPostgresPools } from "./pools";
+import { onWireMessage, openPostgresPools } from "./pools";
 
 /** The database itself, or one transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
@@ -20,8 +20,13 @@ export interface Database {
   urgentDb: Db;
   /** For libraries that bring their own SQL. */
   pool: pg.Pool;
+  /** Whether a write has just failed for lack of space. */
+  diskWasFull(): boolean;
   close(): Promise<void>;
 }
+
+const DISK_FULL = "53100";
+const DISK_FULL_MEMORY_MS = 10_000;
 
 /** Opens the database and brings it to the current format. */
 export async function openDatabase(location: DatabaseLocation, log: Logger): Promise<Database> {
@@ -29,6 +34,12 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
     location.kind === "postgres"
       ? openPostgresPools(location.url, log)
       : await openEmbeddedPools(location.kind === "embedded" ? location.dataDir : null, log);
+  let fullAt = -Infinity;
+  for (const each of [pool, urgentPool]) {
+    onWireMessage(each, "errorMessage", ({ code }) => {
+      if (code === DISK_FULL) fullAt = performance.now();
+    });
+  }
   try {
     await withMigrationLock(pool, migrateToCurrentFormat);
   } catch (error) {
@@ -39,6 +50,7 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
     db: drizzle(pool, { casing: "snake_case" }),
     urgentDb: drizzle(urgentPool, { casing: "snake_case" }),
     pool,
+    diskWasFull: () => performance.now() - fullAt < DISK_FULL_MEMORY_MS,
     close,
   };
 }

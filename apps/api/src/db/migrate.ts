@@ -2,15 +2,17 @@ import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type pg from "pg";
+import { bundledFiles } from "../bundled-files";
 import { OperatorError } from "../cli/operator-error";
-import { MIGRATIONS_FOLDER } from "../paths";
 
 const MIGRATION_LOCK = 112_112;
-const config = { migrationsFolder: MIGRATIONS_FOLDER };
+const config = { migrationsFolder: bundledFiles.migrations };
 
 /** A format is named by the time of its last migration. An empty database has format 0. */
 export async function storedFormat(client: pg.ClientBase): Promise<number> {
-  const journal = await client.query("select 1 where to_regclass('drizzle.__drizzle_migrations') is not null");
+  const journal = await client.query(
+    "select 1 where to_regclass('drizzle.__drizzle_migrations') is not null",
+  );
   if (journal.rowCount === 0) return 0;
   const { rows } = await client.query<{ format: string | null }>(
     "select max(created_at) as format from drizzle.__drizzle_migrations",

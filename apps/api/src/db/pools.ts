@@ -55,10 +55,24 @@ function isRefusedStatement(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.severity === "ERROR";
 }
 
+export function createPostgresPool(url: string, config: pg.PoolConfig, log: Logger): pg.Pool {
+  return createPool(
+    {
+      connectionString: url,
+      application_name: APPLICATION_NAME,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      // A server that freezes or loses power must not keep its locks from the others.
+      idle_in_transaction_session_timeout: 60_000,
+      ...config,
+    },
+    log,
+  );
+}
+
 export function openPostgresPools(url: string, log: Logger): Pools {
-  const config = { connectionString: url, application_name: APPLICATION_NAME, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
-  const pool = createPool({ ...config, max: SHARED_CONNECTIONS }, log);
-  const urgentPool = createPool({ ...config, max: URGENT_CONNECTIONS }, log);
+  const pool = createPostgresPool(url, { max: SHARED_CONNECTIONS }, log);
+  const urgentPool = createPostgresPool(url, { max: URGENT_CONNECTIONS }, log);
   return {
     pool,
     urgentPool,
@@ -66,4 +80,22 @@ export function openPostgresPools(url: string, log: Logger): Pools {
       await Promise.all([pool.end(), urgentPool.end()]);
     },
   };
+}
+
+interface WireMessage {
+  /** The command that completed. */
+  text?: string;
+  /** The error's SQLSTATE. */
+  code?: string;
+}
+
+/** For what `pg` has no event of its own: messages of one kind, as they come off the wire. */
+export function onWireMessage(
+  pool: pg.Pool,
+  kind: "commandComplete" | "errorMessage",
+  listener: (message: WireMessage, client: pg.PoolClient) => void,
+): void {
+  pool.on("connect", (client) => {
+    (client as unknown as pg.Client).connection.on(kind, (message: WireMessage) => listener(message, client));
+  });
 }

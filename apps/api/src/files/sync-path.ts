@@ -22,5 +22,6 @@ export function publishDraft(draft: string, path: string): void {
 }
 
 export function syncContents(folder: string): void {
-  for (const entry of readdirSync(folder, { recursive: true, encoding: "utf8" })) syncPath(join(folder, entry));
+  for (const entry of readdirSync(folder, { recursive: true, encoding: "utf8" }))
+    syncPath(join(folder, entry));
 }

@@ -11,6 +11,8 @@ export interface Mail {
 export interface Mailer {
   /** `sent` means that the mail server took it. Call this from a job, which retries when it throws. */
   send(mail: Mail): Promise<"sent" | "printed">;
+  /** Whether the last mail failed through the mail server's fault, and not its recipient's. */
+  isFailing(): boolean;
   close(): void;
 }
 
@@ -31,16 +33,20 @@ export function smtpMailer({ url, from }: { url: string; from: string }): Mailer
     greetingTimeout: 15_000,
     socketTimeout: 30_000,
   });
+  let failing = false;
   return {
     send: async ({ to, subject, text }) => {
       try {
         const headers = { "Auto-Submitted": "auto-generated" };
         await transport.sendMail({ from, to: { name: "", address: to }, subject, text, headers });
+        failing = false;
         return "sent";
       } catch (error) {
+        failing = !isFinal(error);
         throw isFinal(error) ? new GiveUp("The mail server refused it for good.", { cause: error }) : error;
       }
     },
+    isFailing: () => failing,
     close: () => transport.close(),
   };
 }
@@ -53,6 +59,7 @@ export function terminalMailer(): Mailer {
       );
       return Promise.resolve("printed");
     },
+    isFailing: () => false,
     close: () => {},
   };
 }

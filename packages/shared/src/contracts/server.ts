@@ -13,6 +13,13 @@ export const serverFacts = z.object({
 });
 export type ServerFacts = z.output<typeof serverFacts>;
 
+/** A server that cannot store an alert answers 503 instead. */
+export const health = z.object({
+  status: z.enum(["ok", "degraded"]),
+  mail: z.enum(["ok", "failing", "terminal"]),
+});
+export type Health = z.output<typeof health>;
+
 export const serverApi = {
   about: endpoint({
     method: "GET",
@@ -27,6 +34,6 @@ export const serverApi = {
     summary: "Whether the server can do its job",
     open: true,
     urgent: true,
-    answer: z.object({ status: z.literal("ok") }),
+    answer: health,
   }),
 };

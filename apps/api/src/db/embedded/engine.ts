@@ -1,9 +1,12 @@
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { Worker } from "node:worker_threads";
+import { bundledFiles, emptyDatabaseCache } from "../../bundled-files";
 import { OperatorError } from "../../cli/operator-error";
-import { DATABASE_WORKER, EMPTY_DATABASE_CACHE } from "../../paths";
 import type { WorkerRequest, WorkerTask } from "./worker";
+
+/** After a failed start, requests fail at once for this long instead of each trying again. */
+const RETRY_AFTER_MS = 2000;
 
 /** One life of the worker thread. */
 export class EngineThread {
@@ -13,7 +16,7 @@ export class EngineThread {
   readonly ended: Promise<Error | null>;
 
   constructor(task: WorkerTask) {
-    this.#worker = new Worker(DATABASE_WORKER, { workerData: task });
+    this.#worker = new Worker(bundledFiles.databaseWorker, { workerData: task });
     this.#worker.on("message", (reply: Uint8Array) => this.#waiting.shift()?.(reply));
     this.ended = new Promise((resolve) => {
       const stopped = (reason: string): Error =>
@@ -42,12 +45,12 @@ export class Engine {
 
   /** With no folder, the database lives in memory. */
   constructor(folder: string | null) {
-    this.#task = { action: "serve", inMemory: folder === null, path: folder ?? EMPTY_DATABASE_CACHE };
+    this.#task = { action: "serve", inMemory: folder === null, path: folder ?? emptyDatabaseCache };
   }
 
   running(): Promise<EngineThread> {
     this.#thread ??= this.#start().catch((error: unknown) => {
-      this.#thread = null;
+      setTimeout(() => (this.#thread = null), RETRY_AFTER_MS).unref();
       throw error;
     });
     return this.#thread;

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
+import { bundledFiles } from "../../bundled-files";
 import type { ReadList } from "./read-list";
 import { tooLarge, UnreadableList } from "./unreadable";
 import type { ReadingOutcome, ReadingTask } from "./worker";
@@ -23,7 +24,7 @@ export function createListReader(): ListReader {
 }
 
 async function readOnThread(task: ReadingTask): Promise<ReadList> {
-  const worker = new Worker(new URL("./worker.ts", import.meta.url), { workerData: task });
+  const worker = new Worker(bundledFiles.residentListWorker, { workerData: task });
   const signal = AbortSignal.timeout(DEADLINE_MS);
   try {
     const outcome: ReadingOutcome = (await once(worker, "message", { signal }))[0];
