@@ -39,7 +39,10 @@ async function runSuite({ name, command, env }: Suite, live: boolean): Promise<T
       if (live) process.stdout.write(text);
     });
   }
-  const [exitCode] = await Promise.race([once(child, "close"), sleep(HUNG_AFTER_MS, ["hung"], { ref: false })]);
+  const [exitCode] = await Promise.race([
+    once(child, "close"),
+    sleep(HUNG_AFTER_MS, ["hung"], { ref: false }),
+  ]);
   const passed = countIn(output, "pass");
   // A suite that crashed, hung or ran nothing, has failed whatever it counted.
   const failed = Math.max(countIn(output, "fail"), exitCode === 0 && passed > 0 ? 0 : 1);

@@ -53,8 +53,11 @@ export async function createBackup(job: BackupJob, { withPhotos }: { withPhotos:
 
   await inWorkFolder(dirname(file), async (work) => {
     const source = await openSource(job, work);
-    const manifest = await dumpTables(source.pool, work, progress).finally(source.close);
-    await writeFile(join(work, MANIFEST), JSON.stringify(manifest));
+    try {
+      await writeFile(join(work, MANIFEST), JSON.stringify(await dumpTables(source.pool, work, progress)));
+    } finally {
+      await source.close();
+    }
     await copyFile(join(dataDir, SECRETS), join(work, SECRETS));
     if (withPhotos) {
       progress("Copying photos");

@@ -75,13 +75,17 @@ export async function restoreBackup(job: BackupJob, { replace }: { replace: bool
     const target: Pools = databaseUrl
       ? openPostgresPools(databaseUrl, log)
       : await openEmbeddedPools(work, log);
-    await withMigrationLock(target.pool, async (client) => {
-      if (databaseUrl) await refuseBusyPostgres(client, replace);
-      await client.query("begin");
-      await loadTables(client, manifest, work, progress);
-      await silenceRestoredWork(client);
-      await client.query("commit");
-    }).finally(target.close);
+    try {
+      await withMigrationLock(target.pool, async (client) => {
+        if (databaseUrl) await refuseBusyPostgres(client, replace);
+        await client.query("begin");
+        await loadTables(client, manifest, work, progress);
+        await silenceRestoredWork(client);
+        await client.query("commit");
+      });
+    } finally {
+      await target.close();
+    }
 
     if (existsSync(join(work, PHOTOS))) {
       progress("Restoring photos");
