@@ -62,7 +62,7 @@ export async function listMembers(
 const filters = {
   everyone: () => true,
   coordinators: ({ role }: RosterEntry) => role === "coordinator",
-  missed: ({ lastReach }: RosterEntry) => lastReach === "missed",
+  missed: ({ lastReach }: RosterEntry) => lastReach === "missed" || lastReach === "mail",
 };
 
 export async function listRoster(

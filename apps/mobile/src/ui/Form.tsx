@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { type Control, type FieldValues, type Path, type PathValue, useController } from "react-hook-form";
 import { Button } from "./Button";
-import { useConfirm } from "./confirm";
+import { type Question, useConfirm } from "./confirm";
 import { NoticeBox } from "./NoticeBox";
 import { Screen, type ScreenLayoutProps } from "./Screen";
 import { TextField, type TextFieldProps } from "./TextField";
@@ -41,6 +41,14 @@ export function FormValue<Input extends FieldValues, Output, Name extends Path<I
   return props.children({ value: field.value, onChange: field.onChange, error: fieldState.error?.message });
 }
 
+export const discardQuestion: Question = {
+  title: "Leave without saving?",
+  message: "What you have entered here will be lost.",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep editing",
+  destructive: true,
+};
+
 /** Asks before the screen closes with unsaved work in it, unless `mayLeave` says that it is being saved. */
 export function useLeaveGuard(unsaved: boolean, mayLeave: () => boolean = () => false): void {
   const navigation = useNavigation();
@@ -48,13 +56,7 @@ export function useLeaveGuard(unsaved: boolean, mayLeave: () => boolean = () => 
 
   usePreventRemove(unsaved, ({ data }) => {
     if (mayLeave()) return navigation.dispatch(data.action);
-    void confirm({
-      title: "Leave without saving?",
-      message: "What you have entered here will be lost.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      destructive: true,
-    }).then((leave) => leave && navigation.dispatch(data.action));
+    void confirm(discardQuestion).then((leave) => leave && navigation.dispatch(data.action));
   });
 }
 

@@ -26,9 +26,11 @@ export type TextFieldProps = FieldWords &
   Omit<InputProps, "style"> & {
     /** Large, spaced characters, for a code that is copied from a mail or from paper. */
     code?: boolean;
+    /** Room for a text of several paragraphs. */
+    tall?: boolean;
   };
 
-export function TextField({ label, hint, error, code, ...input }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, code, tall, ...input }: TextFieldProps): ReactNode {
   const field = useFieldStyles();
   return (
     <Field error={error} hint={hint} label={label}>
@@ -40,6 +42,7 @@ export function TextField({ label, hint, error, code, ...input }: TextFieldProps
           field.box,
           Boolean(error) && field.invalid,
           input.multiline && styles.multiline,
+          tall && styles.tall,
           code && styles.code,
         ]}
         {...input}
@@ -78,6 +81,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 112, textAlignVertical: "top" },
+  tall: { minHeight: 240 },
   code: { fontSize: 24, fontWeight: "600", letterSpacing: 4, textAlign: "center" },
   search: { justifyContent: "center" },
   searchInput: { paddingLeft: 40, paddingRight: target.normal },

@@ -31,13 +31,13 @@ export function forgetLostGroups(account: Account): void {
   });
 }
 
-/** Until its own answer has come, the copy in the list stands in, so a group opens at once and with no signal. */
+/** The list's copy stands in while it is the newer, so a group opens at once, and its unread counts follow the list's. */
 export function useGroup(id: string): UseQueryResult<Group> {
-  const result = useAnswer(groupApi.read, { params: { id } });
-  const listed = useMyGroups().data?.items.find((group) => group.id === id);
-  return result.data || isFinalRefusal(result.error)
-    ? result
-    : ({ ...result, data: listed } as typeof result);
+  const own = useAnswer(groupApi.read, { params: { id } });
+  const list = useMyGroups();
+  const listed = list.data?.items.find((group) => group.id === id);
+  const standsIn = listed && list.dataUpdatedAt > own.dataUpdatedAt && !isFinalRefusal(own.error);
+  return standsIn ? ({ ...own, data: listed } as typeof own) : own;
 }
 
 export function useMembers(

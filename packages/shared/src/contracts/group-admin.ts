@@ -16,6 +16,7 @@ export type RosterOrder = z.output<typeof rosterOrder>;
 
 export const rosterQuery = memberQuery.extend({
   order: rosterOrder.default("name"),
+  /** `missed`: the last alert did not reach their app. */
   only: z.enum(["coordinators", "missed"]).optional(),
 });
 export type RosterQuery = z.output<typeof rosterQuery>;

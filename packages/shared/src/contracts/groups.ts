@@ -65,6 +65,7 @@ export const groupDetails = z.object({
   emergencyInstructions: paragraph(0, sizes.emergencyInstructions),
   approvalRequired: z.boolean(),
 });
+export type GroupDetails = z.output<typeof groupDetails>;
 
 /** Without `rules`, a group gets the starter rules of its type. */
 export const newGroup = groupDetails

@@ -1,0 +1,37 @@
+import type { Group, GroupType } from "@watch/shared/contracts/groups";
+import { groupTypeWords } from "@watch/shared/rules/group-types";
+import Building2 from "lucide-react-native/icons/building-2";
+import Eye from "lucide-react-native/icons/eye";
+import House from "lucide-react-native/icons/house";
+import Trees from "lucide-react-native/icons/trees";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import type { Glyph } from "../../ui/Icon";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { countOf, dotted } from "../../widgets/groups/words";
+
+export const typeIcons: Record<GroupType, Glyph> = {
+  watch: Eye,
+  community: Trees,
+  homeowners: House,
+  renters: Building2,
+  other: Users,
+};
+
+export function typeAndSize({ type, memberCount }: Pick<Group, "type" | "memberCount">): string {
+  return dotted(groupTypeWords[type].name, countOf(memberCount, "member"));
+}
+
+/** One of the group's own texts under its heading, or nothing if it is empty. */
+export function GroupText({ heading, text }: { heading: string; text: string }): ReactNode {
+  if (text === "") return null;
+  return (
+    <Stack gap="xs">
+      <Text role="heading" tone="muted" variant="capitals">
+        {heading}
+      </Text>
+      <Text selectable>{text}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import { useChangeGroup } from "@watch/client-core/queries/groups";
+import type { GroupSummary } from "@watch/shared/contracts/group-admin";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactNode } from "react";
+import { Link } from "../../../ui/Button";
+import { RowCard } from "../../../ui/Card";
+import { Icon } from "../../../ui/Icon";
+import { ListRow } from "../../../ui/ListRow";
+import { Row, Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { toastFailure } from "../../../ui/toast";
+import type { GroupPartProps } from "../sheets";
+
+export function FirstSteps({
+  group,
+  openSheet,
+  progress,
+}: GroupPartProps & { progress: GroupSummary["firstSteps"] }): ReactNode {
+  const navigation = useNavigation();
+  const change = useChangeGroup();
+  const groupId = group.id;
+  const steps = [
+    {
+      title: "Invite your neighbours",
+      why: "With a poster, a link or your resident list.",
+      done: progress.invite,
+      onPress: () => navigation.navigate("Invite", { groupId }),
+    },
+    {
+      title: "Name a second coordinator",
+      why: "So that the group never depends on one person.",
+      done: progress.secondCoordinator,
+      onPress: () => openSheet("promote"),
+    },
+    {
+      title: "Pin a welcome",
+      why: "The first thing that a new member reads.",
+      done: progress.welcome,
+      onPress: () => openSheet("editPin"),
+    },
+    {
+      title: "Hold a drill",
+      why: "Find out whom an alert reaches, before it matters.",
+      done: progress.drill,
+      onPress: () => navigation.navigate("Drills", { groupId }),
+    },
+  ];
+  const doneCount = steps.filter(({ done }) => done).length;
+  if (progress.hidden || doneCount === steps.length) return null;
+
+  const hide = (): void =>
+    change.mutate({ params: { id: groupId }, body: { firstStepsHidden: true } }, { onError: toastFailure });
+
+  return (
+    <Stack gap="xs">
+      <Row>
+        <Stack gap="none" grow>
+          <Text variant="subheading">First steps</Text>
+          <Text tone="muted" variant="secondary">
+            {doneCount} of {steps.length} done
+          </Text>
+        </Stack>
+        <Link label="Hide" onPress={hide} tone="muted" />
+      </Row>
+      <RowCard>
+        {steps.map(({ title, why, done, onPress }) => (
+          <ListRow
+            chevron={!done}
+            detail={done ? "Done" : undefined}
+            key={title}
+            leading={<Icon glyph={done ? CircleCheck : Circle} size={22} tone={done ? "green" : "blue"} />}
+            onPress={done ? undefined : onPress}
+            subtitle={done ? undefined : why}
+            title={title}
+            tone={done ? "muted" : undefined}
+          />
+        ))}
+      </RowCard>
+    </Stack>
+  );
+}

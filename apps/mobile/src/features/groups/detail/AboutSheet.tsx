@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { mayDo } from "@watch/shared/rules/group-access";
+import { groupTypeWords } from "@watch/shared/rules/group-types";
+import Bell from "lucide-react-native/icons/bell";
+import LogOut from "lucide-react-native/icons/log-out";
+import MapPin from "lucide-react-native/icons/map-pin";
+import type { ReactNode } from "react";
+import { Sheet, type SheetAction } from "../../../ui/Sheet";
+import { Text } from "../../../ui/Text";
+import { GroupText, typeAndSize } from "../GroupIdentity";
+import type { GroupPartProps } from "../sheets";
+
+export function AboutSheet({ group, openSheet }: GroupPartProps): ReactNode {
+  const navigation = useNavigation();
+  const settings: SheetAction[] = [
+    {
+      label: `Your ${groupTypeWords[group.type].place.toLowerCase()}`,
+      hint: group.addressLabel ?? "Not given. Only coordinators see it.",
+      icon: MapPin,
+      onPress: () => openSheet("address"),
+    },
+    { label: "Notifications", icon: Bell, onPress: () => navigation.navigate("NotificationSettings") },
+  ];
+
+  return (
+    <Sheet
+      actions={[
+        ...(mayDo(group, "editOwnMembership") ? settings : []),
+        { label: "Leave group", icon: LogOut, destructive: true, onPress: () => openSheet("leave") },
+      ]}
+      onClose={() => openSheet(null)}
+      subtitle={typeAndSize(group)}
+      title={group.name}
+    >
+      {group.description ? <Text selectable>{group.description}</Text> : null}
+      <GroupText heading="In an emergency" text={group.emergencyInstructions} />
+      <GroupText heading="Rules" text={group.rules} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import { isFinalRefusal } from "@watch/client-core/http/failures";
+import { useGroup } from "@watch/client-core/queries/groups";
+import type { Group } from "@watch/shared/contracts/groups";
+import Archive from "lucide-react-native/icons/archive";
+import Info from "lucide-react-native/icons/info";
+import Users from "lucide-react-native/icons/users";
+import { type ReactNode, useLayoutEffect, useState } from "react";
+import { space } from "../../../theme/scales";
+import { IconButton } from "../../../ui/Button";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { FixedScreen, Screen } from "../../../ui/Screen";
+import { SegmentedControl } from "../../../ui/SegmentedControl";
+import { Column, Stack } from "../../../ui/Stack";
+import { EmptyState, PendingState } from "../../../ui/States";
+import { GroupFeed } from "../../../widgets/feed/GroupFeed";
+import type { GroupSection, ScreenProps } from "../../../widgets/routes";
+import { AdminSection } from "../admin/AdminSection";
+import type { GroupSheet } from "../sheets";
+import { GroupSheets } from "./GroupSheets";
+import { MembersSection } from "./MembersSection";
+import { PinnedBanner } from "./PinnedNotice";
+
+export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactNode {
+  const { groupId, section } = route.params;
+  const query = useGroup(groupId);
+  const name = query.data?.name ?? "Group";
+
+  useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
+
+  if (query.data) return <GroupDetail group={query.data} key={groupId} wanted={section} />;
+  return (
+    <Screen centred>
+      {isFinalRefusal(query.error) ? (
+        <EmptyState
+          action={{
+            label: "See your groups",
+            icon: Users,
+            onPress: () => navigation.popTo("Tabs", { screen: "Groups" }),
+          }}
+          hint="You may have left or been removed, or the group may have been deleted. Your alerts do not reach it."
+          title="You are not in this group"
+        />
+      ) : (
+        <PendingState query={query} />
+      )}
+    </Screen>
+  );
+}
+
+function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | undefined }): ReactNode {
+  const navigation = useNavigation<ScreenProps<"Group">["navigation"]>();
+  const [sheet, openSheet] = useState<GroupSheet | null>(null);
+  // Someone alone in a group has nothing to read yet, and people to invite.
+  const [opening] = useState<GroupSection>(group.memberCount === 1 ? "admin" : "feed");
+
+  const segments: { value: GroupSection; label: string; count?: number }[] = [
+    { value: "feed", label: "Feed", count: group.unread.feed },
+    { value: "chat", label: "Chat", count: group.unread.chat },
+    { value: "members", label: "Members" },
+  ];
+  if (group.role === "coordinator")
+    segments.push({ value: "admin", label: "Admin", count: group.waitingCount });
+  const section = segments.find(({ value }) => value === (wanted ?? opening))?.value ?? "feed";
+
+  useLayoutEffect(() => {
+    const about = <IconButton icon={Info} label="About this group" onPress={() => openSheet("about")} />;
+    navigation.setOptions({ headerRight: () => about });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation]);
+
+  return (
+    <Stack gap="none" grow>
+      <Column>
+        <Stack gap="sm" padded style={{ paddingTop: space.sm, paddingBottom: space.xs }}>
+          {group.archived && (
+            <NoticeBox
+              icon={Archive}
+              kind="warning"
+              message="Archived: read-only, and it carries no alerts."
+            />
+          )}
+          <PinnedBanner brief={section !== "feed"} group={group} onOpen={() => openSheet("pin")} />
+          <SegmentedControl
+            label="Parts of the group"
+            onChange={(next) => navigation.setParams({ section: next })}
+            segments={segments}
+            value={section}
+          />
+        </Stack>
+      </Column>
+      {section === "feed" && (
+        <FixedScreen>
+          <GroupFeed groupId={group.id} />
+        </FixedScreen>
+      )}
+      {section === "members" && <MembersSection group={group} openSheet={openSheet} />}
+      {section === "admin" && <AdminSection group={group} openSheet={openSheet} />}
+      <GroupSheets group={group} openSheet={openSheet} sheet={sheet} />
+    </Stack>
+  );
+}

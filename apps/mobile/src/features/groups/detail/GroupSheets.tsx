@@ -1,0 +1,33 @@
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { ReactNode } from "react";
+import { AddressSheet } from "../../../widgets/groups/AddressSheet";
+import { SuccessorSheet } from "../leaving/SuccessorSheet";
+import { LeaveSheet } from "../leaving/LeaveSheet";
+import type { GroupPartProps, GroupSheet } from "../sheets";
+import { AboutSheet } from "./AboutSheet";
+import { PinEditor, PinSheet } from "./PinnedNotice";
+
+export function GroupSheets({
+  group,
+  sheet,
+  openSheet,
+}: GroupPartProps & { sheet: GroupSheet | null }): ReactNode {
+  const { userId } = useAccount();
+  const common = { group, onClose: (): void => openSheet(null) };
+  const sheets: Record<GroupSheet, ReactNode> = {
+    about: <AboutSheet group={group} openSheet={openSheet} />,
+    address: (
+      <AddressSheet
+        member={{ userId, addressLabel: group.addressLabel }}
+        title="Where you live"
+        {...common}
+      />
+    ),
+    pin: <PinSheet group={group} openSheet={openSheet} />,
+    editPin: <PinEditor {...common} />,
+    promote: <SuccessorSheet purpose="promote" {...common} />,
+    handOver: <SuccessorSheet purpose="handOver" {...common} />,
+    leave: <LeaveSheet {...common} />,
+  };
+  return sheet && sheets[sheet];
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMembers } from "@watch/client-core/queries/groups";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { mayDo } from "@watch/shared/rules/group-access";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import type { ReactNode } from "react";
+import { space } from "../../../theme/scales";
+import { Button, Link } from "../../../ui/Button";
+import { Icon } from "../../../ui/Icon";
+import { PagedList } from "../../../ui/PagedList";
+import { FixedScreen } from "../../../ui/Screen";
+import { Row, Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { SearchField } from "../../../ui/TextField";
+import { useSearch } from "../../../ui/use-search";
+import { MemberRow, RoleChip } from "../../../widgets/groups/MemberRow";
+import { countOf, nobodyFound } from "../../../widgets/groups/words";
+import type { GroupPartProps } from "../sheets";
+
+export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode {
+  const navigation = useNavigation();
+  const myId = useAccount().userId;
+  const search = useSearch();
+  const members = useMembers(group.id, search.words);
+
+  return (
+    <FixedScreen>
+      <Stack gap="none" padded style={{ paddingTop: space.sm }}>
+        <SearchField label="Search members" {...search.field} />
+        <Row style={{ justifyContent: "space-between" }}>
+          <Text tone="muted" variant="secondary">
+            {countOf(group.memberCount, "member")}
+          </Text>
+          <Link label="Leave group" onPress={() => openSheet("leave")} tone="muted" />
+        </Row>
+      </Stack>
+      <PagedList
+        empty={nobodyFound}
+        footer={
+          mayDo(group, "administer") && search.words === "" ? (
+            <Stack style={{ padding: space.lg }}>
+              <Button
+                icon={UserPlus}
+                kind="grey"
+                label="Invite people"
+                onPress={() => navigation.navigate("Invite", { groupId: group.id })}
+              />
+            </Stack>
+          ) : undefined
+        }
+        keyOf={({ userId }) => userId}
+        query={members}
+        renderItem={(member) => (
+          <MemberRow
+            member={member}
+            {...(member.userId !== myId && {
+              onPress: () => navigation.navigate("Conversation", { userIds: [member.userId] }),
+              trailing: <Icon glyph={MessageCircle} tone="muted" />,
+            })}
+          >
+            <RoleChip role={member.role} />
+          </MemberRow>
+        )}
+      />
+    </FixedScreen>
+  );
+}

@@ -1,0 +1,138 @@
+import { useGroupSummary } from "@watch/client-core/queries/group-admin";
+import { useChangeGroup, useMarkPinRead } from "@watch/client-core/queries/groups";
+import { paragraph } from "@watch/shared/contracts/fields";
+import type { Group } from "@watch/shared/contracts/groups";
+import { mayDo } from "@watch/shared/rules/group-access";
+import { sizes } from "@watch/shared/rules/limits";
+import Check from "lucide-react-native/icons/check";
+import Pencil from "lucide-react-native/icons/pencil";
+import Pin from "lucide-react-native/icons/pin";
+import PinOff from "lucide-react-native/icons/pin-off";
+import type { ReactNode } from "react";
+import { radius, space } from "../../../theme/scales";
+import { themedStyles } from "../../../theme/theme";
+import { Button } from "../../../ui/Button";
+import { Icon } from "../../../ui/Icon";
+import { Sheet, type SheetAction } from "../../../ui/Sheet";
+import { Row, Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { toast, toastFailure } from "../../../ui/toast";
+import { Touchable } from "../../../ui/Touchable";
+import { TextSheet } from "../../../widgets/groups/TextSheet";
+import { dateWords, dotted } from "../../../widgets/groups/words";
+import type { GroupPartProps, GroupSheetProps } from "../sheets";
+
+function byline({ authorName, pinnedAt }: NonNullable<Group["pin"]>): string {
+  return dotted(authorName, dateWords(pinnedAt));
+}
+
+type PinnedBannerProps = { group: Group; brief: boolean; onOpen: () => void };
+
+/** A notice counts as read once it is opened or acknowledged, not when it merely passes the screen. */
+export function PinnedBanner({ group, brief, onOpen }: PinnedBannerProps): ReactNode {
+  const styles = useStyles();
+  const reading = useMarkPinRead();
+  const { id, pin, pinnedNotice } = group;
+  if (!pin) return null;
+  const isNew = !pin.read && mayDo(group, "post");
+  const params = { id, pinId: pin.id };
+
+  function open(): void {
+    if (isNew) reading.mutate({ params });
+    onOpen();
+  }
+
+  return (
+    <Stack gap="none" style={styles.banner}>
+      <Touchable onPress={open} role="button" style={styles.words}>
+        <Row gap="xs">
+          <Icon glyph={Pin} size={14} tone="pinned" />
+          <Text numberOfLines={1} tone="pinned" variant="label">
+            {dotted(isNew ? "New notice" : "Pinned", byline(pin))}
+          </Text>
+        </Row>
+        <Text numberOfLines={brief ? 1 : isNew ? 4 : 2} tone="strong" variant="message">
+          {pinnedNotice}
+        </Text>
+      </Touchable>
+      {isNew && !brief && (
+        <Row style={styles.acknowledge}>
+          <Button
+            busy={reading.isPending}
+            icon={Check}
+            kind="outline"
+            label="I have read it"
+            onPress={() => reading.mutate({ params }, { onError: toastFailure })}
+            size="small"
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+export function readersWords({ pinReaders, joined }: { pinReaders: number; joined: number }): string {
+  return `Read by ${pinReaders} of ${joined}`;
+}
+
+function Readers({ groupId }: { groupId: string }): ReactNode {
+  const { data } = useGroupSummary(groupId);
+  return (
+    <Text tone="muted" variant="secondary">
+      {data && readersWords(data)}
+    </Text>
+  );
+}
+
+export function PinSheet({ group, openSheet }: GroupPartProps): ReactNode {
+  const change = useChangeGroup();
+  if (!group.pin) return null;
+
+  const unpin = (): void =>
+    void change
+      .mutateAsync({ params: { id: group.id }, body: { pinnedNotice: null } })
+      .then(() => toast("Notice taken down"), toastFailure);
+  const actions: SheetAction[] = [
+    { label: "Change the notice", icon: Pencil, onPress: () => openSheet("editPin") },
+    { label: "Take it down", icon: PinOff, destructive: true, onPress: unpin },
+  ];
+
+  return (
+    <Sheet
+      actions={mayDo(group, "administer") ? actions : []}
+      onClose={() => openSheet(null)}
+      subtitle={byline(group.pin)}
+      title="Pinned notice"
+    >
+      <Text selectable tone="strong">
+        {group.pinnedNotice}
+      </Text>
+      {mayDo(group, "readAdmin") && <Readers groupId={group.id} />}
+    </Sheet>
+  );
+}
+
+export function PinEditor({ group, onClose }: GroupSheetProps): ReactNode {
+  const change = useChangeGroup();
+  return (
+    <TextSheet
+      field={{
+        label: "Notice",
+        hint: "It stays at the top of the group, and every member is notified.",
+        multiline: true,
+      }}
+      initial={group.pinnedNotice ?? ""}
+      onClose={onClose}
+      onSave={(pinnedNotice) => change.mutateAsync({ params: { id: group.id }, body: { pinnedNotice } })}
+      schema={paragraph(1, sizes.pinnedNotice)}
+      submitLabel="Pin and notify"
+      title={group.pin ? "Change the notice" : "Pin a notice"}
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  banner: { borderRadius: radius.card, backgroundColor: colours.pinnedFill },
+  words: { gap: 2, paddingVertical: space.sm, paddingHorizontal: space.md },
+  acknowledge: { paddingHorizontal: space.md, paddingBottom: space.md },
+}));

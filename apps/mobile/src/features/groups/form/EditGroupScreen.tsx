@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useChangeGroup, useGroup } from "@watch/client-core/queries/groups";
+import { type Group, groupDetails } from "@watch/shared/contracts/groups";
+import { type ReactNode, useState } from "react";
+import { FormScreen, FormTextField } from "../../../ui/Form";
+import { Loaded } from "../../../ui/States";
+import { toast } from "../../../ui/toast";
+import { useContractForm } from "../../../ui/use-form";
+import type { ScreenProps } from "../../../widgets/routes";
+import { GroupFields } from "./GroupFields";
+
+export function EditGroupScreen({ route }: ScreenProps<"EditGroup">): ReactNode {
+  return <Loaded query={useGroup(route.params.groupId)}>{(group) => <EditForm group={group} />}</Loaded>;
+}
+
+function EditForm({ group }: { group: Group }): ReactNode {
+  const navigation = useNavigation();
+  const change = useChangeGroup();
+  const [before] = useState<Record<string, unknown>>(group);
+  const form = useContractForm({
+    schema: groupDetails,
+    defaults: group,
+    onSubmit: async (details) => {
+      // Only what was edited here, so that another coordinator's change is not undone.
+      const body = Object.fromEntries(
+        Object.entries(details).filter(([name, value]) => value !== before[name]),
+      );
+      await change.mutateAsync({ params: { id: group.id }, body });
+      toast("Changes saved");
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} submitLabel="Save changes">
+      <GroupFields form={form}>
+        <FormTextField
+          form={form}
+          hint="Shown with every alert in this group: where the defibrillator is, where to gather in a fire."
+          label="Emergency instructions (optional)"
+          multiline
+          name="emergencyInstructions"
+        />
+      </GroupFields>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { useJoinGroup } from "@watch/client-core/queries/groups";
+import { addressLabel, type GroupPreview } from "@watch/shared/contracts/groups";
+import { groupTypeWords } from "@watch/shared/rules/group-types";
+import type { ReactNode } from "react";
+import { z } from "zod";
+import { Avatar } from "../../../ui/Avatar";
+import { Button, Link } from "../../../ui/Button";
+import { Card } from "../../../ui/Card";
+import { FormTextField, SubmitButton } from "../../../ui/Form";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { Screen } from "../../../ui/Screen";
+import { Row, Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { toast } from "../../../ui/toast";
+import { useContractForm } from "../../../ui/use-form";
+import type { ScreenProps } from "../../../widgets/routes";
+import { GroupText, typeAndSize, typeIcons } from "../GroupIdentity";
+import { RequestBox } from "./MyRequests";
+
+type JoinPreviewProps = { code: string; preview: GroupPreview; onCancel: () => void };
+
+export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): ReactNode {
+  const { id, name, type, description, rules, membership, archived, personal } = preview;
+  const navigation = useNavigation<ScreenProps<"Join">["navigation"]>();
+  const join = useJoinGroup();
+  const mustAsk = preview.approvalRequired && !personal;
+  const isWaiting = membership === "pending" && mustAsk;
+  const mayJoin = membership !== "active" && !isWaiting && !archived;
+  const place = groupTypeWords[type].place.toLowerCase();
+  const open = (): void => navigation.replace("Group", { groupId: id });
+
+  const form = useContractForm({
+    schema: z.object({
+      addressLabel: mustAsk
+        ? addressLabel.min(1, `Give your ${place}, so that the coordinator knows who you are.`)
+        : addressLabel,
+    }),
+    defaults: { addressLabel: "" },
+    onSubmit: async (fields) => {
+      const outcome = await join.mutateAsync({ body: { code, ...fields } });
+      if (outcome.membership === "pending") return navigation.popTo("Tabs", { screen: "Groups" });
+      toast(`You have joined ${name}`);
+      open();
+    },
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          {mayJoin && <SubmitButton form={form} label={mustAsk ? "Ask to join" : "Join this group"} />}
+          {membership === "active" && <Button label="Open the group" onPress={open} />}
+          <Link centred label="Use another code" onPress={onCancel} />
+        </>
+      }
+    >
+      <Card>
+        <Row gap="md">
+          <Avatar blue icon={typeIcons[type]} name={name} size={48} />
+          <Stack gap="none" grow>
+            <Text variant="heading">{name}</Text>
+            <Text tone="muted" variant="secondary">
+              {typeAndSize(preview)}
+            </Text>
+          </Stack>
+        </Row>
+        {description ? <Text>{description}</Text> : null}
+      </Card>
+      {membership === "active" && <NoticeBox kind="success" message="You are a member of this group." />}
+      {archived && (
+        <NoticeBox
+          kind="warning"
+          message="This group is archived. It takes no new members and carries no alerts."
+        />
+      )}
+      {isWaiting && <RequestBox declined={false} groupId={id} groupName={name} />}
+      {mayJoin && !personal && (
+        <FormTextField
+          form={form}
+          hint={`${mustAsk ? "A coordinator approves each new member. " : ""}Only coordinators see this.`}
+          label={mustAsk ? `Your ${place}` : `Your ${place} (optional)`}
+          name="addressLabel"
+          onSubmitEditing={form.submit}
+          placeholder={`For example: ${groupTypeWords[type].placeExample}`}
+        />
+      )}
+      <GroupText heading="Rules" text={rules} />
+      {mayJoin && (
+        <Text tone="muted" variant="secondary">
+          Members will see your name and photo, but never your e-mail address.
+        </Text>
+      )}
+    </Screen>
+  );
+}

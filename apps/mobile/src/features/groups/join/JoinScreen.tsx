@@ -1,0 +1,98 @@
+import { failureMessage } from "@watch/client-core/http/failures";
+import { useGroupPreview } from "@watch/client-core/queries/groups";
+import { joinCodeFault, readJoinCode, spacedJoinCode } from "@watch/shared/rules/join-code";
+import { type ReactNode, useState } from "react";
+import { Button } from "../../../ui/Button";
+import { LabelledDivider } from "../../../ui/MessageRow";
+import { Screen } from "../../../ui/Screen";
+import { Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { TextField } from "../../../ui/TextField";
+import type { ScreenProps } from "../../../widgets/routes";
+import { JoinPreview } from "./JoinPreview";
+
+/** The code lives in the route, so a link and a typed code take the same path, and a reload loses neither. */
+export function JoinScreen({ navigation, route }: ScreenProps<"Join">): ReactNode {
+  const code = readJoinCode(route.params?.code ?? "");
+  const preview = useGroupPreview(code);
+
+  if (preview.data) {
+    return (
+      <JoinPreview
+        code={code}
+        key={code}
+        onCancel={() => navigation.setParams({ code: undefined })}
+        preview={preview.data}
+      />
+    );
+  }
+  return (
+    <CodeEntry
+      busy={preview.isFetching}
+      code={code}
+      failure={preview.error ? failureMessage(preview.error) : undefined}
+      key={code}
+      onCode={(entered) =>
+        entered === code ? void preview.refetch() : navigation.setParams({ code: entered })
+      }
+      onCreate={() => navigation.replace("CreateGroup")}
+    />
+  );
+}
+
+type CodeEntryProps = {
+  /** The code that was last looked up, which `failure` is about. */
+  code: string;
+  failure: string | undefined;
+  busy: boolean;
+  onCode: (code: string) => void;
+  onCreate: () => void;
+};
+
+function CodeEntry({ code, failure, busy, onCode, onCreate }: CodeEntryProps): ReactNode {
+  const [typed, setTyped] = useState(code && spacedJoinCode(code));
+  const [fault, setFault] = useState<string>();
+  const entered = readJoinCode(typed);
+
+  function type(text: string): void {
+    // A pasted link would not fit the field, so it shrinks to its code.
+    const inLink = text.includes("/") && !joinCodeFault(readJoinCode(text));
+    setTyped(inLink ? spacedJoinCode(readJoinCode(text)) : text);
+    setFault(undefined);
+  }
+
+  function submit(): void {
+    const found = joinCodeFault(entered);
+    setFault(found);
+    if (!found) onCode(entered);
+  }
+
+  return (
+    <Screen margin="form">
+      <Stack gap="sm">
+        <Text centred variant="title">
+          Enter your code
+        </Text>
+        <Text centred tone="muted">
+          It has 8 letters and digits, and is on your invitation. You can also paste a link.
+        </Text>
+      </Stack>
+      <TextField
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={code === ""}
+        code
+        enterKeyHint="go"
+        error={fault ?? (entered === code ? failure : undefined)}
+        label="Code or link"
+        onChangeText={type}
+        onSubmitEditing={submit}
+        value={typed}
+      />
+      <Button busy={busy} label="Find the group" onPress={submit} />
+      <LabelledDivider label="or" />
+      <Button kind="outline" label="Create a group" onPress={onCreate} />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { failureMessage } from "@watch/client-core/http/failures";
+import { useGroupSummary, useRemoveMember } from "@watch/client-core/queries/group-admin";
+import { useDeleteGroup } from "@watch/client-core/queries/groups";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { ReactNode } from "react";
+import { Button } from "../../../ui/Button";
+import { useConfirm } from "../../../ui/confirm";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { Sheet } from "../../../ui/Sheet";
+import { PendingState } from "../../../ui/States";
+import { Text } from "../../../ui/Text";
+import { toastFailure } from "../../../ui/toast";
+import type { GroupSheetProps } from "../sheets";
+import { SuccessorSheet } from "./SuccessorSheet";
+import { useExit } from "./use-exit";
+
+export function LeaveSheet(props: GroupSheetProps): ReactNode {
+  if (props.group.role === "member") return <PlainLeave {...props} />;
+  return props.group.memberCount === 1 ? <AloneLeave {...props} /> : <CoordinatorLeave {...props} />;
+}
+
+function CoordinatorLeave(props: GroupSheetProps): ReactNode {
+  const summary = useGroupSummary(props.group.id);
+  if (!summary.data) {
+    return (
+      <Sheet onClose={props.onClose} title="Leave group">
+        <PendingState query={summary} />
+      </Sheet>
+    );
+  }
+  return summary.data.coordinators > 1 ? (
+    <PlainLeave {...props} />
+  ) : (
+    <SuccessorSheet purpose="leave" {...props} />
+  );
+}
+
+function PlainLeave({ group, onClose }: GroupSheetProps): ReactNode {
+  const { userId } = useAccount();
+  const leaving = useRemoveMember();
+  const exit = useExit();
+  const leave = (): void =>
+    void leaving.mutateAsync({ params: { id: group.id, userId } }).then(
+      () => exit(`You have left ${group.name}`),
+      () => {},
+    );
+
+  return (
+    <Sheet onClose={onClose} title={`Leave ${group.name}?`}>
+      <Text>
+        Your alerts will no longer reach its members, and theirs will not reach you. To come back, you will
+        need the group's code.
+      </Text>
+      {leaving.error && <NoticeBox kind="danger" message={failureMessage(leaving.error)} />}
+      <Button busy={leaving.isPending} kind="danger" label="Leave" onPress={leave} />
+      <Button kind="grey" label="Stay" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+function AloneLeave({ group, onClose }: GroupSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const deletion = useDeleteGroup();
+  const exit = useExit();
+
+  function invite(): void {
+    onClose();
+    navigation.navigate("Invite", { groupId: group.id });
+  }
+
+  async function erase(): Promise<void> {
+    const sure = await confirm({
+      title: `Delete ${group.name}?`,
+      message:
+        "Its feed and chat go with it, and its code and invitations stop working. This cannot be undone.",
+      confirmLabel: "Delete for good",
+      destructive: true,
+      mustType: "delete",
+    });
+    if (!sure) return;
+    await deletion.mutateAsync({ params: { id: group.id } });
+    exit(`${group.name} has been deleted`);
+  }
+
+  return (
+    <Sheet onClose={onClose} title="Promote another member first">
+      <Text>
+        A group must have a coordinator, and you are its only member.{" "}
+        {group.archived ? "Unarchive it, invite" : "Invite"} someone and promote them, or delete the group
+        instead.
+      </Text>
+      {!group.archived && <Button label="Invite people" onPress={invite} />}
+      <Button
+        busy={deletion.isPending}
+        kind="danger"
+        label="Delete group"
+        onPress={() => void erase().catch(toastFailure)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,105 @@
+import { failureMessage } from "@watch/client-core/http/failures";
+import { useChangeMember, useHandOver, useRoster } from "@watch/client-core/queries/group-admin";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { RosterEntry } from "@watch/shared/contracts/group-admin";
+import { type ReactNode, useState } from "react";
+import { RowCard } from "../../../ui/Card";
+import { useConfirm } from "../../../ui/confirm";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { Sheet } from "../../../ui/Sheet";
+import { EmptyState, LoadingState, PendingState } from "../../../ui/States";
+import { Text } from "../../../ui/Text";
+import { SearchField } from "../../../ui/TextField";
+import { toast } from "../../../ui/toast";
+import { useSearch } from "../../../ui/use-search";
+import { MemberRow, RoleChip } from "../../../widgets/groups/MemberRow";
+import { memberParticulars, nobodyFound, promotionWarning } from "../../../widgets/groups/words";
+import type { GroupSheetProps } from "../sheets";
+import { useExit } from "./use-exit";
+
+const purposes = {
+  promote: {
+    title: "Name a second coordinator",
+    reason: "Then the group carries on when you are away.",
+    confirmLabel: "Make coordinator",
+  },
+  handOver: {
+    title: "Hand over the group",
+    reason: "Choose who takes over. You stay on as a member.",
+    confirmLabel: "Hand over",
+  },
+  leave: {
+    title: "Promote another member first",
+    reason: "You are the only coordinator, and a group must have one. Choose who takes over when you leave.",
+    confirmLabel: "Promote and leave",
+  },
+};
+
+const nobodyElse = { title: "Nobody else has joined yet", hint: "Invite people first, then come back here." };
+const SHOWN = 8;
+
+type SuccessorSheetProps = GroupSheetProps & { purpose: keyof typeof purposes };
+
+/** Picks the member who becomes a coordinator. */
+export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps): ReactNode {
+  const { title, reason, confirmLabel } = purposes[purpose];
+  const myId = useAccount().userId;
+  const confirm = useConfirm();
+  const exit = useExit();
+  const search = useSearch();
+  const roster = useRoster(group.id, { search: search.words, limit: SHOWN });
+  const promotion = useChangeMember();
+  const handOver = useHandOver();
+  const [failure, setFailure] = useState<string>();
+  const candidates = roster.data?.pages[0]?.items.filter(({ userId }) => userId !== myId);
+
+  async function choose(member: RosterEntry): Promise<void> {
+    const { userId, displayName } = member;
+    const question = {
+      title: `Make ${displayName} a coordinator?`,
+      message: promotionWarning(member),
+      confirmLabel,
+    };
+    if (!(await confirm(question))) return;
+    await (purpose === "promote"
+      ? promotion.mutateAsync({ params: { id: group.id, userId }, body: { role: "coordinator" } })
+      : handOver.mutateAsync({ params: { id: group.id }, body: { userId, leave: purpose === "leave" } }));
+    onClose();
+    if (purpose === "leave") exit(`You have left ${group.name}. ${displayName} is its coordinator.`);
+    else toast(`${displayName} is now a coordinator`);
+  }
+
+  return (
+    <Sheet onClose={onClose} title={title}>
+      <Text>{reason}</Text>
+      {failure ? <NoticeBox kind="danger" message={failure} /> : null}
+      {group.memberCount > SHOWN && <SearchField label="Search by name or address" {...search.field} />}
+      {promotion.isPending || handOver.isPending ? (
+        <LoadingState label="Saving" />
+      ) : candidates?.length ? (
+        <RowCard>
+          {candidates.map((member) => (
+            <MemberRow
+              chevron
+              key={member.userId}
+              member={member}
+              onPress={() => void choose(member).catch((error: unknown) => setFailure(failureMessage(error)))}
+              subtitle={memberParticulars(member)}
+            >
+              <RoleChip role={member.role} />
+            </MemberRow>
+          ))}
+        </RowCard>
+      ) : candidates ? (
+        <EmptyState {...(search.words ? nobodyFound : nobodyElse)} />
+      ) : (
+        <PendingState query={roster} />
+      )}
+      {roster.hasNextPage && (
+        <Text tone="muted" variant="secondary">
+          There are more. Search to find them.
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useChangeMember } from "@watch/client-core/queries/group-admin";
+import { addressLabel, type Group } from "@watch/shared/contracts/groups";
+import { groupTypeWords } from "@watch/shared/rules/group-types";
+import type { ReactNode } from "react";
+import { TextSheet } from "./TextSheet";
+
+type AddressSheetProps = {
+  group: Group;
+  member: { userId: string; addressLabel: string | null };
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+};
+
+export function AddressSheet({ group, member, ...sheet }: AddressSheetProps): ReactNode {
+  const change = useChangeMember();
+  const { place, placeExample } = groupTypeWords[group.type];
+  return (
+    <TextSheet
+      field={{
+        label: place,
+        hint: `For example: ${placeExample}. Other members do not see it, only coordinators.`,
+      }}
+      initial={member.addressLabel ?? ""}
+      onSave={(text) =>
+        change.mutateAsync({ params: { id: group.id, userId: member.userId }, body: { addressLabel: text } })
+      }
+      schema={addressLabel}
+      submitLabel="Save"
+      {...sheet}
+    />
+  );
+}

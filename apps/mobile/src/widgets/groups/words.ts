@@ -1,0 +1,25 @@
+import type { RosterEntry } from "@watch/shared/contracts/group-admin";
+import { format } from "date-fns/format";
+
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
+}
+
+export function dateWords(instant: string): string {
+  return format(instant, "d MMM yyyy");
+}
+
+export function dotted(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** What tells two members with the same name apart. */
+export function memberParticulars({ addressLabel, joinedAt }: RosterEntry): string {
+  return dotted(addressLabel, `Joined ${dateWords(joinedAt)}`);
+}
+
+export function promotionWarning(member: RosterEntry): string {
+  return `${memberParticulars(member)}\n\nA coordinator sees members' addresses, and can invite, promote and remove people.`;
+}
+
+export const nobodyFound = { title: "Nobody found", hint: "Check the spelling, or try part of the name." };
