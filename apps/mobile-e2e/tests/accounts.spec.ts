@@ -83,7 +83,7 @@ test("a link opened while signed out opens after sign-in and set-up, even if the
   await expect(button(page, "Create a group")).toBeVisible();
 });
 
-test("the profile, home address and theme are saved, and leaving a changed form asks first", async ({
+test("the profile with its photo, the home address and theme are saved, and leaving a changed form asks first", async ({
   openApp,
   server,
 }) => {
@@ -93,6 +93,10 @@ test("the profile, home address and theme are saved, and leaving a changed form 
 
   await button(page, "Edit profile").click();
   await field(page, "Your name").fill("Anna-Karin Lindqvist von Hohenzollern");
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Add a photo").click();
+  await (await chooser).setFiles(`${import.meta.dirname}/../../mobile/assets/icon.png`);
+  await expect(button(page, "Change photo")).toBeVisible();
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await page.goBack();
@@ -101,6 +105,8 @@ test("the profile, home address and theme are saved, and leaving a changed form 
   await screenshot(page, "edit-profile");
   await button(page, "Save").click();
   await expect(page.getByRole("heading", { name: "Anna-Karin Lindqvist von Hohenzollern" })).toBeVisible();
+
+  expect((await anna.get((await ok(anna.get("/me"))).photoUrl)).status).toBe(200);
 
   await button(page, /^Home address/).click();
   await field(page, "Street address").fill("Björkvägen 4");

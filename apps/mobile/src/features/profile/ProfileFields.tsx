@@ -1,24 +1,38 @@
 import { useChangeProfile } from "@watch/client-core/queries/me";
+import { useAccount } from "@watch/client-core/session/hooks";
 import { type Me, profileChange } from "@watch/shared/contracts/people";
 import type { ReactNode } from "react";
-import type { z } from "zod";
-import { FormTextField } from "../../ui/Form";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import { FormTextField, FormValue } from "../../ui/Form";
 import { type ContractForm, useContractForm } from "../../ui/use-form";
+import { type ProfilePhoto, ProfilePhotoField, profilePhotoUrl } from "../../widgets/photo/ProfilePhotoField";
 
-const profile = profileChange.pick({ displayName: true, areaLabel: true });
+const profile = profileChange
+  .pick({ displayName: true, areaLabel: true })
+  .extend({ photo: z.custom<ProfilePhoto>() });
 
 type ProfileForm = ContractForm<z.input<typeof profile>, z.output<typeof profile>>;
 
 export function useProfileForm(me?: Me, onSaved?: () => void): ProfileForm {
+  const account = useAccount();
   const change = useChangeProfile();
   return useContractForm({
     schema: profile,
-    defaults: { displayName: me?.displayName ?? "", areaLabel: me?.areaLabel ?? "" },
-    onSubmit: (body) => change.mutateAsync({ body }).then(onSaved),
+    defaults: {
+      displayName: me?.displayName ?? "",
+      areaLabel: me?.areaLabel ?? "",
+      photo: me?.photoUrl ?? null,
+    },
+    async onSubmit({ photo, ...words }) {
+      await change.mutateAsync({ body: { ...words, photoUrl: await profilePhotoUrl(account, photo) } });
+      onSaved?.();
+    },
   });
 }
 
 export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
+  const name = useWatch({ control: form.control, name: "displayName" }) ?? "";
   return (
     <>
       <FormTextField
@@ -40,6 +54,9 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
         name="areaLabel"
         onSubmitEditing={form.submit}
       />
+      <FormValue form={form} name="photo">
+        {(bound) => <ProfilePhotoField name={name} {...bound} />}
+      </FormValue>
     </>
   );
 }

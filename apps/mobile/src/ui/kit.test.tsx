@@ -1,0 +1,120 @@
+import { expect, jest, test } from "@jest/globals";
+import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { Refused, Unreachable } from "@watch/client-core/http/failures";
+import { useState } from "react";
+import { BackHandler } from "react-native";
+import { z } from "zod";
+import { Button } from "./Button";
+import { Composer } from "./Composer";
+import { FormTextField, SubmitButton } from "./Form";
+import { continuesRun } from "./message-rules";
+import { Overlay, OverlayHost } from "./Overlay";
+import { Sheet } from "./Sheet";
+import { TextField } from "./TextField";
+import { useContractForm } from "./use-form";
+
+const button = (name) => screen.queryByRole("button", { name });
+
+function Draft() {
+  const [text, setText] = useState("");
+  return <TextField label="Note" onChangeText={setText} value={text} />;
+}
+
+function Scene({ alert = false, sheet = true, onClose = () => {} }) {
+  return (
+    <OverlayHost>
+      <Button label="Behind" onPress={() => {}} />
+      {alert && (
+        <Overlay label="Alert" urgent>
+          <Button label="I'm coming" onPress={() => {}} />
+        </Overlay>
+      )}
+      <Sheet onClose={onClose} open={sheet} title="Pin a notice">
+        <Draft />
+      </Sheet>
+    </OverlayHost>
+  );
+}
+
+test("an alert covers an open sheet, whose draft is still there afterwards", async () => {
+  render(<Scene />);
+  await userEvent.paste(screen.getByLabelText("Note"), "Cleaning day");
+  expect(button("Behind")).toBeNull();
+
+  screen.rerender(<Scene alert />);
+  expect(button("I'm coming")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Note")).toBeNull();
+
+  screen.rerender(<Scene />);
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Cleaning day");
+});
+
+test("a sheet that opens later stays under the alert", () => {
+  render(<Scene alert sheet={false} />);
+  screen.rerender(<Scene alert />);
+  expect(button("I'm coming")).toBeOnTheScreen();
+  expect(button("Close")).toBeNull();
+});
+
+test("the back button closes a sheet and goes no further", () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const onClose = jest.fn();
+  render(<Scene onClose={onClose} />);
+  expect(listen.mock.lastCall[1]()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+function NameForm({ onSubmit }) {
+  const form = useContractForm({
+    schema: z.object({ name: z.string() }),
+    defaults: { name: "Elm" },
+    onSubmit,
+  });
+  return (
+    <>
+      <FormTextField form={form} label="Name" name="name" />
+      <SubmitButton form={form} label="Save" />
+    </>
+  );
+}
+
+test("the server's complaint about a field lands on that field, and any other failure by the button", async () => {
+  const refusal = new Refused(422, {
+    code: "invalid",
+    message: "Check the form.",
+    fields: { name: "Too plain." },
+  });
+  render(
+    <NameForm onSubmit={jest.fn().mockRejectedValueOnce(refusal).mockRejectedValueOnce(new Unreachable())} />,
+  );
+
+  await userEvent.press(button("Save"));
+  expect(await screen.findByHintText("Too plain.")).toHaveDisplayValue("Elm");
+
+  await userEvent.press(button("Save"));
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+});
+
+test("a form that is pressed twice saves once", async () => {
+  let finish;
+  const onSubmit = jest.fn(() => new Promise((resolve) => (finish = resolve)));
+  render(<NameForm onSubmit={onSubmit} />);
+  await userEvent.press(button("Save"));
+  await userEvent.press(button("Save"));
+  await act(async () => finish());
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});
+
+test("a message that could not be sent comes back into the composer", async () => {
+  render(<Composer label="Message" maxLength={20} onSend={() => Promise.reject(new Unreachable())} />);
+  await userEvent.paste(screen.getByLabelText("Message"), "On my way");
+  await userEvent.press(button("Send"));
+  await screen.findByText(/No connection/);
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("On my way");
+});
+
+test("two former members are never shown as one person", () => {
+  const createdAt = "2027-03-01T12:00:00Z";
+  expect(continuesRun({ authorId: "a", createdAt }, { authorId: "a", createdAt })).toBe(true);
+  expect(continuesRun({ authorId: null, createdAt }, { authorId: null, createdAt })).toBe(false);
+});
