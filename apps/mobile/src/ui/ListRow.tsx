@@ -55,13 +55,15 @@ export function RowContent(props: RowContentProps): ReactNode {
 type ListRowProps = RowContentProps & {
   onPress?: () => void;
   chevron?: boolean;
+  /** For the emergency flow. */
+  large?: boolean;
   /** At the right, inside the row's own target: a chip, say. */
   trailing?: ReactNode;
   /** At the right, as a target of its own: a button. */
   action?: ReactNode;
 };
 
-export function ListRow({ onPress, chevron, trailing, action, ...content }: ListRowProps): ReactNode {
+export function ListRow({ onPress, chevron, large, trailing, action, ...content }: ListRowProps): ReactNode {
   const inside = (
     <>
       <RowContent {...content} />
@@ -69,7 +71,11 @@ export function ListRow({ onPress, chevron, trailing, action, ...content }: List
       {chevron && <Icon glyph={ChevronRight} size={18} tone="muted" />}
     </>
   );
-  const style = [rowStyles.row, Boolean(action) && rowStyles.beforeAction];
+  const style = [
+    rowStyles.row,
+    large && { minHeight: target.emergency },
+    Boolean(action) && rowStyles.beforeAction,
+  ];
   const row = onPress ? (
     <Touchable feedback="fill" onPress={onPress} role="button" style={style}>
       {inside}

@@ -21,7 +21,8 @@ export type RouteParams = {
   DeleteAccount: undefined;
 
   Emergency: { practice?: boolean } | undefined;
-  MyAlert: { alertId: string };
+  /** `justSent`: it opens by itself, not under a finger. */
+  MyAlert: { alertId: string; justSent?: boolean };
   Alert: { alertId: string };
   Drills: { groupId: string };
 

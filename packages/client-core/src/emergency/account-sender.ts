@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import { knownAlert } from "../alerts/book";
 import { rememberAlert } from "../queries/alerts";
 import { type Account, perAccount } from "../session/account";
 import { useAccount } from "../session/hooks";
@@ -13,6 +14,7 @@ export const senderOf: (account: Account) => Sender = perAccount((account) => {
     clock: phoneClock,
     newId: account.newId,
     remember: (alert) => rememberAlert(account, alert),
+    hasEnded: (id) => knownAlert(account, id)?.view.status === "resolved",
   });
   account.onWake(() => sender.wake());
   account.live.on("alert:new", ({ id }) => sender.wake(id));

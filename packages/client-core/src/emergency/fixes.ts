@@ -3,6 +3,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import type { TimedFix } from "./state";
 
 const currentForMs = 2 * millisecondsInMinute;
+const refreshAfterMs = millisecondsInMinute;
 /** Every update goes to every neighbour, so the jitter of a phone lying still is not passed on. */
 const noticeableM = 20;
 const unknownAccuracyM = 5000;
@@ -19,6 +20,7 @@ export function isWorthTelling(told: TimedFix | null, next: TimedFix): boolean {
   const nextAccuracyM = next.accuracyM ?? unknownAccuracyM;
   const isSharper = nextAccuracyM < toldAccuracyM * 0.7;
   const hasMoved = metresBetween(told, next) > Math.max(noticeableM, nextAccuracyM);
-  const isRefresh = !isCurrent(told, next.takenAt) && nextAccuracyM <= toldAccuracyM + noticeableM;
+  const isRefresh =
+    next.takenAt - told.takenAt >= refreshAfterMs && nextAccuracyM <= toldAccuracyM + noticeableM;
   return isSharper || hasMoved || isRefresh;
 }

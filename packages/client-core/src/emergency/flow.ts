@@ -11,7 +11,7 @@ import { keepStored } from "./stored";
 const resumeWithinMs = millisecondsInHour;
 
 const draft = z.object({
-  step: z.enum(["call", "groups", "result"]),
+  step: z.enum(["call", "groups", "result", "cancelled"]),
   kind: alertKind,
   /** Kept as the exceptions, so that a group which loads late is ticked too. */
   untickedGroupIds: z.array(z.string()),

@@ -13,6 +13,7 @@ export interface LanePorts {
   newId: () => string;
   /** Hears each copy of the alert that the server answers with. */
   remember: (alert: AlertView) => void;
+  hasEnded: (alertId: string) => boolean;
 }
 
 /** The emergency's own way to the server. It shares nothing with the write queue or the query cache. */

@@ -51,6 +51,7 @@ export function startSender(ports: LanePorts): Sender {
   const tries = keepTrying(lane);
   const followUps = keepFollowingUp(lane, advance);
   let stopTicking: (() => void) | undefined;
+  let toldFix: TimedFix | null = null;
   let stopped = false;
 
   function advance(): void {
@@ -75,9 +76,10 @@ export function startSender(ports: LanePorts): Sender {
 
   function begin({ id, kind, groups }: Pick<Attempt, "id" | "kind" | "groups">, details: Details): void {
     const { fix } = position.getState();
+    toldFix = fix && isCurrent(fix, now()) ? fix : null;
     change({
       attempt: { id, kind, groups, raisedAt: now(), progress: { phase: "sending", struggling: false } },
-      untold: { ...otherUntold(), [id]: fix && isCurrent(fix, now()) ? { ...details, fix } : details },
+      untold: { ...otherUntold(), [id]: toldFix ? { ...details, fix: toldFix } : details },
     });
     advance();
   }
@@ -158,10 +160,13 @@ export function startSender(ports: LanePorts): Sender {
         accuracyM: accuracyM !== null && accuracyM >= 0 ? accuracyM : null,
         takenAt: now() - ageMs,
       };
-      if (!isCurrent(fix, now()) || !isWorthTelling(position.getState().fix, fix)) return;
-      position.setState({ fix });
+      if (!isCurrent(fix, now())) return;
+      const { fix: shown } = position.getState();
+      if (!shown || !isCurrent(shown, now()) || isWorthTelling(shown, fix)) position.setState({ fix });
       const { attempt } = state.getState();
-      if (attempt) tell(attempt.id, { fix });
+      if (!attempt || ports.hasEnded(attempt.id) || !isWorthTelling(toldFix, fix)) return;
+      toldFix = fix;
+      tell(attempt.id, { fix });
     },
     wake(arrivedId) {
       const { attempt } = state.getState();

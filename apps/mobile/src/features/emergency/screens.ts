@@ -1,3 +1,21 @@
 import type { FeatureScreens } from "../../widgets/routes";
+import { EmergencyScreen } from "./flow/EmergencyScreen";
+import { HomeCards } from "./HomeCards";
+import { MyAlertScreen } from "./my-alert/MyAlertScreen";
+import { Locator } from "./parts/locating";
+import { ResumeFlow } from "./ResumeFlow";
 
-export const screens: FeatureScreens = {};
+// These screens draw their own bar, with larger targets, and appear at once.
+const options = { headerShown: false, animation: "none" } as const;
+
+export const screens: FeatureScreens = {
+  stack: {
+    Emergency: {
+      component: EmergencyScreen,
+      options: { ...options, title: "Emergency", gestureEnabled: false },
+    },
+    MyAlert: { component: MyAlertScreen, options: { ...options, title: "Your alert" } },
+  },
+  appWide: [ResumeFlow, Locator],
+  homeTop: [HomeCards],
+};

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAttempt } from "@watch/client-core/emergency/account-sender";
+import { flowOf, newDraft } from "@watch/client-core/emergency/flow";
+import { alertVerdict, attemptVerdict, type Verdict } from "@watch/client-core/emergency/verdicts";
+import { useActiveAlerts } from "@watch/client-core/queries/alerts";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { Alert, AlertKind } from "@watch/shared/contracts/alerts";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { Card } from "../../ui/Card";
+import { Icon } from "../../ui/Icon";
+import { Row, Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { kindIcons } from "../../widgets/alert/kind-icons";
+import { useServerNow } from "../../widgets/use-server-now";
+
+/** Their own alerts head Home: those that are active, and one that has not got through. */
+export function HomeCards(): ReactNode {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const active = useActiveAlerts().filter(({ senderId, drill }) => senderId === account.userId && !drill);
+
+  function openAttempt(kind: AlertKind): void {
+    flowOf(account).place.setState({ draft: { ...newDraft(kind), step: "result" } });
+    navigation.navigate("Emergency");
+  }
+
+  return (
+    <>
+      {attempt && attempt.progress.phase !== "sent" && !active.some(({ id }) => id === attempt.id) && (
+        <OwnAlertCard
+          kind={attempt.kind}
+          label="Your alert"
+          onPress={() => openAttempt(attempt.kind)}
+          verdict={attemptVerdict(attempt.progress)}
+        />
+      )}
+      {active.map((alert) => (
+        <ActiveCard alert={alert} key={alert.id} />
+      ))}
+    </>
+  );
+}
+
+function ActiveCard({ alert }: { alert: Alert }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <OwnAlertCard
+      kind={alert.kind}
+      label="Your active alert"
+      onPress={() => navigation.navigate("MyAlert", { alertId: alert.id })}
+      verdict={alertVerdict(alert, useServerNow(1000))}
+    />
+  );
+}
+
+type OwnAlertCardProps = { label: string; kind: AlertKind; verdict: Verdict; onPress: () => void };
+
+function OwnAlertCard({ label, kind, verdict, onPress }: OwnAlertCardProps): ReactNode {
+  return (
+    <Card kind="danger" onPress={onPress}>
+      <Row gap="md">
+        <Icon glyph={kindIcons[kind]} size={28} tone="danger" />
+        <Stack gap="xs" grow>
+          <Text tone="danger" variant="label">
+            {label}: {kindNames[kind]}
+          </Text>
+          <Text variant="large">{verdict.title}</Text>
+          <Text variant="secondary">{verdict.message}</Text>
+        </Stack>
+        <Icon glyph={ChevronRight} tone="danger" />
+      </Row>
+    </Card>
+  );
+}

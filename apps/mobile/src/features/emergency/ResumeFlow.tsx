@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { senderOf } from "@watch/client-core/emergency/account-sender";
+import { flowOf } from "@watch/client-core/emergency/flow";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { type ReactNode, useEffect } from "react";
+
+/** Puts them back where they were when the app was killed, unless a link has opened something else. */
+export function ResumeFlow(): ReactNode {
+  const account = useAccount();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    const flow = flowOf(account);
+    const sender = senderOf(account);
+    void Promise.all([flow.restored, sender.restored]).then(() => {
+      if (navigation.canGoBack()) return;
+      const { draft, dialledFromAlertId } = flow.place.getState();
+      if (draft || sender.state.getState().attempt?.progress.phase === "sending")
+        navigation.navigate("Emergency");
+      else if (dialledFromAlertId) navigation.navigate("MyAlert", { alertId: dialledFromAlertId });
+    });
+  }, [account, navigation]);
+
+  return null;
+}

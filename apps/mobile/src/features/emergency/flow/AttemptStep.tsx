@@ -1,0 +1,76 @@
+import { useSender, useUntold } from "@watch/client-core/emergency/account-sender";
+import { newDraft } from "@watch/client-core/emergency/flow";
+import type { Attempt } from "@watch/client-core/emergency/state";
+import { attemptVerdict } from "@watch/client-core/emergency/verdicts";
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { Button } from "../../../ui/Button";
+import { Frame, type FrameBasics } from "../parts/Frame";
+import { ReadAloud } from "../parts/ReadAloud";
+import { SignalRows } from "../parts/SignalRows";
+import { VerdictCard } from "../parts/VerdictCard";
+import type { StepProps } from "./CallStep";
+import { Countdown } from "./Countdown";
+import { TooSoon } from "./TooSoon";
+
+type AttemptStepProps = FrameBasics & { attempt: Attempt; onCancel: () => void };
+
+/** From Send until the server has the alert, or it is clear that it will not. */
+export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): ReactNode {
+  const { id, kind, raisedAt, progress } = attempt;
+  const sender = useSender();
+  const signals = { ...newDraft(kind).signals, ...useUntold(id) };
+  const { phase } = progress;
+
+  function dismiss(): void {
+    onBack();
+    sender.dismiss();
+  }
+
+  const footer =
+    phase === "sending" ? (
+      <Button kind="outline" label="Cancel" onPress={onCancel} size="large" />
+    ) : (
+      (phase === "gave_up" || phase === "refused") && (
+        <Button label="Try again" onPress={sender.sendAgain} size="large" />
+      )
+    );
+
+  return (
+    <Frame arrangement={phase} footer={footer} onBack={onBack} title={kindNames[kind]}>
+      {progress.phase === "too_soon" ? (
+        <TooSoon kind={kind} progress={progress} />
+      ) : (
+        progress.phase !== "sent" && (
+          <VerdictCard verdict={attemptVerdict(progress)}>
+            {progress.phase === "sending" && progress.struggling && (
+              <Countdown label="Trying for another" until={raisedAt + alertTiming.retryForMs} />
+            )}
+          </VerdictCard>
+        )
+      )}
+      <ReadAloud awayFromHome={signals.awayFromHome} />
+      {phase === "sending" && <SignalRows onChange={(change) => sender.tell(id, change)} signals={signals} />}
+      {phase === "gave_up" && <Button kind="outline" label="Dismiss" onPress={dismiss} size="large" />}
+    </Frame>
+  );
+}
+
+export function CancelledStep({ draft, onDraft, onBack }: StepProps): ReactNode {
+  const unsettled = useStore(useSender().state, ({ toWithdraw }) => toWithdraw.length > 0);
+  const message = unsettled
+    ? "The app has stopped trying. If the alert did get through, it will be ended as a mistake once you have a connection."
+    : "The alert is not active. Anyone who got it is told that it was a mistake.";
+  return (
+    <Frame
+      footer={<Button kind="outline" label="Done" onPress={onBack} size="large" />}
+      onBack={onBack}
+      title={kindNames[draft.kind]}
+    >
+      <VerdictCard verdict={{ mood: "over", title: "Cancelled", message }} />
+      <Button label="I still need help" onPress={() => onDraft({ ...draft, step: "groups" })} size="large" />
+    </Frame>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Draft } from "@watch/client-core/emergency/flow";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { Button } from "../../../ui/Button";
+import { Text } from "../../../ui/Text";
+import { Frame, type FrameBasics } from "../parts/Frame";
+import { ReadAloud } from "../parts/ReadAloud";
+import { SignalRows } from "../parts/SignalRows";
+
+export type StepProps = FrameBasics & { draft: Draft; onDraft: (draft: Draft) => void };
+
+export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
+  const { kind, signals } = draft;
+  return (
+    <Frame
+      {...frame}
+      footer={
+        <Button
+          icon={Users}
+          label="Alert my groups"
+          onPress={() => onDraft({ ...draft, step: "groups" })}
+          size="large"
+        />
+      }
+      // Stored afresh, so that the time for coming back is counted from the call.
+      onCall={() => onDraft({ ...draft })}
+      title={kindNames[kind]}
+    >
+      <Text>
+        <Text tone="strong" weight="bold">
+          Call first, if you can.
+        </Text>{" "}
+        This app does not contact the emergency services.
+      </Text>
+      <ReadAloud awayFromHome={signals.awayFromHome} />
+      <SignalRows
+        onChange={(change) => onDraft({ ...draft, signals: { ...signals, ...change } })}
+        signals={signals}
+      />
+    </Frame>
+  );
+}

@@ -1,0 +1,113 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useAttempt, useSender } from "@watch/client-core/emergency/account-sender";
+import { type Draft, flowOf, newDraft } from "@watch/client-core/emergency/flow";
+import type { NamedGroup } from "@watch/client-core/emergency/state";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from "react";
+import { useStore } from "zustand";
+import { captureBackPress } from "../../../device/back-press";
+import type { ScreenProps } from "../../../widgets/routes";
+import type { FrameBasics } from "../parts/Frame";
+import { askForPosition, useLocating, useLocatingState } from "../parts/locating";
+import { useInView } from "../parts/use-in-view";
+import { AttemptStep, CancelledStep } from "./AttemptStep";
+import { CallStep } from "./CallStep";
+import { GroupsStep } from "./GroupsStep";
+import { KindStep } from "./KindStep";
+import { PracticeEnd } from "./PracticeEnd";
+
+type Props = ScreenProps<"Emergency">;
+
+export function EmergencyScreen(props: Props): ReactNode {
+  return props.route.params?.practice ? <Practice {...props} /> : <RealFlow {...props} />;
+}
+
+function RealFlow({ navigation }: Props): ReactNode {
+  const { place } = flowOf(useAccount());
+  const sender = useSender();
+  const attempt = useAttempt();
+  const draft = useStore(place, (state) => state.draft);
+  const setDraft = (next: Draft | null): void => place.setState({ draft: next });
+  const isSending = attempt?.progress.phase === "sending";
+  const showsResult = isSending || draft?.step === "result";
+  useInView(true);
+
+  // An alert that is still being tried is the only thing to show, however they came here.
+  useLayoutEffect(() => {
+    if (isSending && draft?.step !== "result")
+      place.setState({ draft: { ...newDraft(attempt.kind), step: "result" } });
+  }, [isSending, draft, attempt, place]);
+
+  const sentId = showsResult && attempt?.progress.phase === "sent" ? attempt.id : undefined;
+  useLayoutEffect(() => {
+    if (sentId) navigation.replace("MyAlert", { alertId: sentId, justSent: true });
+  }, [sentId, navigation]);
+
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () => {
+        const hasReadResult = place.getState().draft?.step === "result";
+        // One that gave up may have arrived after all, so it stays on Home until they put it away.
+        if (hasReadResult && sender.state.getState().attempt?.progress.phase !== "gave_up") sender.dismiss();
+        place.setState({ draft: null });
+      }),
+    [navigation, place, sender],
+  );
+
+  function send(chosen: Draft, groups: NamedGroup[] | null): void {
+    sender.send({ kind: chosen.kind, groups, ...chosen.signals });
+    setDraft({ ...chosen, step: "result" });
+    if (useLocatingState.getState().permission === "undecided") askForPosition();
+  }
+
+  if (showsResult && attempt) {
+    const cancel = (): void => {
+      sender.cancel();
+      setDraft({ ...newDraft(attempt.kind), step: "cancelled" });
+    };
+    return <AttemptStep attempt={attempt} onBack={navigation.goBack} onCancel={cancel} />;
+  }
+  if (draft?.step === "cancelled")
+    return <CancelledStep draft={draft} onBack={navigation.goBack} onDraft={setDraft} />;
+  return <Steps draft={draft} onBack={navigation.goBack} onDraft={setDraft} onSend={send} />;
+}
+
+/** The same steps, on a draft of its own that is neither stored nor given to the sender. */
+function Practice({ navigation }: Props): ReactNode {
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const frame = {
+    onBack: navigation.goBack,
+    onLeavePractice: () => navigation.setParams({ practice: false }),
+  };
+  useLocating(true);
+
+  if (draft?.step === "result")
+    return <PracticeEnd {...frame} kind={draft.kind} onAgain={() => setDraft(null)} />;
+  return (
+    <Steps
+      {...frame}
+      draft={draft}
+      onDraft={setDraft}
+      onSend={(chosen) => setDraft({ ...chosen, step: "result" })}
+    />
+  );
+}
+
+type StepsProps = FrameBasics & {
+  draft: Draft | null;
+  onDraft: (draft: Draft | null) => void;
+  onSend: (draft: Draft, groups: NamedGroup[] | null) => void;
+};
+
+function Steps({ draft, onDraft, onSend, onBack: leave, onLeavePractice }: StepsProps): ReactNode {
+  const onBack = useCallback(() => {
+    if (!draft) leave();
+    else onDraft(draft.step === "call" ? null : { ...draft, step: "call" });
+  }, [draft, leave, onDraft]);
+  useFocusEffect(useCallback(() => captureBackPress(onBack), [onBack]));
+  const frame = { onBack, onLeavePractice };
+
+  if (!draft) return <KindStep {...frame} onChoose={(kind) => onDraft(newDraft(kind))} />;
+  if (draft.step === "call") return <CallStep {...frame} draft={draft} onDraft={onDraft} />;
+  return <GroupsStep {...frame} draft={draft} onDraft={onDraft} onSend={(groups) => onSend(draft, groups)} />;
+}

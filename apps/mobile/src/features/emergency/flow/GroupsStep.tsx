@@ -1,0 +1,94 @@
+import type { NamedGroup } from "@watch/client-core/emergency/state";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useMe } from "@watch/client-core/queries/me";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import { mayDo } from "@watch/shared/rules/group-access";
+import Send from "lucide-react-native/icons/send";
+import type { ReactNode } from "react";
+import { Button } from "../../../ui/Button";
+import { RowCard } from "../../../ui/Card";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { Text } from "../../../ui/Text";
+import { CheckRow } from "../../../ui/ToggleRows";
+import { Frame } from "../parts/Frame";
+import { othersIn } from "../parts/others-in";
+import { ReadAloud } from "../parts/ReadAloud";
+import { VerdictCard } from "../parts/VerdictCard";
+import type { StepProps } from "./CallStep";
+
+type GroupsStepProps = StepProps & { onSend: (groups: NamedGroup[] | null) => void };
+
+const nobody = "Nobody else would be told";
+
+export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps): ReactNode {
+  const { kind, signals, untickedGroupIds } = draft;
+  const groups = useMyGroups().data?.items.filter((group) => mayDo(group, "post"));
+  const sharesHome = Boolean(useMe().data?.home) && !signals.awayFromHome;
+  const ticked = groups?.filter(({ id }) => !untickedGroupIds.includes(id));
+
+  function tick(id: string, checked: boolean): void {
+    const others = untickedGroupIds.filter((other) => other !== id);
+    onDraft({ ...draft, untickedGroupIds: checked ? others : [...others, id] });
+  }
+
+  if (groups?.length === 0) {
+    return (
+      <Frame {...frame} arrangement="no groups" title={kindNames[kind]}>
+        <VerdictCard
+          verdict={{ mood: "bad", title: nobody, message: "You are not in any active group. Call 112." }}
+        />
+        <ReadAloud awayFromHome={signals.awayFromHome} />
+      </Frame>
+    );
+  }
+
+  return (
+    <Frame
+      {...frame}
+      footer={
+        <Button
+          disabled={ticked?.length === 0}
+          icon={Send}
+          label="Send"
+          onPress={() => onSend(ticked?.map(({ id, name }) => ({ id, name })) ?? null)}
+          size="large"
+        />
+      }
+      title={kindNames[kind]}
+    >
+      {groups ? (
+        <RowCard label="Who to alert">
+          {groups.map((group) => (
+            <CheckRow
+              checked={!untickedGroupIds.includes(group.id)}
+              key={group.id}
+              large
+              onChange={(checked) => tick(group.id, checked)}
+              subtitle={othersIn(group)}
+              title={group.name}
+            />
+          ))}
+        </RowCard>
+      ) : (
+        <NoticeBox
+          message="The list has not loaded, so Send alerts every group that you are in."
+          title="All your groups"
+        />
+      )}
+      {ticked?.every(({ memberCount }) => memberCount === 1) ? (
+        <NoticeBox
+          kind="danger"
+          message={
+            ticked.length === 0 ? "Tick at least one group." : "You are the only member so far. Call 112."
+          }
+          title={nobody}
+        />
+      ) : (
+        <Text tone="muted" variant="message">
+          They will see your name{sharesHome && ", your home address"} and, if it is known, your position.
+        </Text>
+      )}
+      <ReadAloud awayFromHome={signals.awayFromHome} />
+    </Frame>
+  );
+}

@@ -1,0 +1,85 @@
+import { useMutation } from "@tanstack/react-query";
+import { useSender } from "@watch/client-core/emergency/account-sender";
+import type { Progress } from "@watch/client-core/emergency/state";
+import { attemptVerdict } from "@watch/client-core/emergency/verdicts";
+import { failureMessage } from "@watch/client-core/http/failures";
+import { useAlert } from "@watch/client-core/queries/alerts";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlertKind } from "@watch/shared/contracts/alerts";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import type { ReactNode } from "react";
+import { Button } from "../../../ui/Button";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { useSteadyNow } from "../parts/use-steady-now";
+import { VerdictCard } from "../parts/VerdictCard";
+import { Countdown } from "./Countdown";
+
+type TooSoonProps = { kind: AlertKind; progress: Extract<Progress, { phase: "too_soon" }> };
+
+/** A second alert has to wait, but the first can say the same thing at once. */
+export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
+  const sender = useSender();
+  const first = useAlert(progress.firstAlertId).data;
+  const update = useMutation({ mutationFn: sender.updateFirstAlert }, useAccount().queryClient);
+  const mayResend = useSteadyNow() >= progress.waitUntil;
+  const isActive = first?.status === "active";
+
+  function offer(label: string, reopen: boolean, explanation: string): ReactNode {
+    return (
+      <Stack gap="xs">
+        <Button
+          busy={update.isPending && update.variables.reopen === reopen}
+          kind={reopen && isActive ? "outline" : "blue"}
+          label={label}
+          onPress={() => update.mutate({ reopen })}
+          size="large"
+        />
+        <Text centred tone="muted" variant="secondary">
+          {explanation}
+        </Text>
+      </Stack>
+    );
+  }
+
+  if (mayResend) {
+    return (
+      <>
+        <VerdictCard
+          verdict={{
+            mood: "bad",
+            title: "This alert has not been sent",
+            message: "The wait is over. You can send it now.",
+          }}
+        />
+        <Button label="Send it now" onPress={sender.sendAgain} size="large" />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <VerdictCard verdict={attemptVerdict(progress)}>
+        <Countdown label="You can send it in" until={progress.waitUntil} />
+      </VerdictCard>
+      {update.error && (
+        <NoticeBox kind="danger" message={failureMessage(update.error)} title="That did not get through" />
+      )}
+      {isActive &&
+        offer(
+          "Update my first alert",
+          false,
+          first.kind === kind
+            ? "It is still active."
+            : `It is still active, and will say “${kindNames[kind]}”.`,
+        )}
+      {first?.reopenedAt === null &&
+        offer(
+          isActive ? "Tell everyone again" : "Reopen my first alert",
+          true,
+          "Alerts everyone again. You can do this once.",
+        )}
+    </>
+  );
+}

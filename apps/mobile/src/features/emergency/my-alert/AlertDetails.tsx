@@ -1,0 +1,118 @@
+import { useSender, useUntold } from "@watch/client-core/emergency/account-sender";
+import { useAddGroup } from "@watch/client-core/emergency/changes";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { type Alert, alertKind } from "@watch/shared/contracts/alerts";
+import type { Group } from "@watch/shared/contracts/groups";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import { mayDo } from "@watch/shared/rules/group-access";
+import PenLine from "lucide-react-native/icons/pen-line";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { announce } from "../../../device/announce";
+import { space } from "../../../theme/scales";
+import { RowCard } from "../../../ui/Card";
+import { ListRow } from "../../../ui/ListRow";
+import { kindIcons } from "../../../widgets/alert/kind-icons";
+import { PositionLine } from "../../../widgets/alert/PositionLine";
+import { ChoiceSheet } from "./ChoiceSheet";
+import { NoteSheet } from "./NoteSheet";
+
+const kinds = alertKind.options.map((value) => ({ value, label: kindNames[value], icon: kindIcons[value] }));
+
+/** The alert as the server has it, and the ways to change it. */
+export function AlertDetails({ alert }: { alert: Alert }): ReactNode {
+  const { tell } = useSender();
+  const untold = useUntold(alert.id);
+  const groups = useMyGroups().data?.items ?? [];
+  const [open, setOpen] = useState<"note" | "kind" | "group">();
+  const close = (): void => setOpen(undefined);
+  const alerted = groups.filter(({ id }) => alert.groupIds.includes(id));
+  const others = groups.filter((group) => mayDo(group, "post") && !alerted.includes(group));
+  const note = untold.note ?? alert.note;
+
+  return (
+    <>
+      <RowCard label="What your neighbours see">
+        <View style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
+          <PositionLine alert={alert} />
+        </View>
+        <ListRow
+          chevron
+          icon={PenLine}
+          large
+          onPress={() => setOpen("note")}
+          subtitle={note === alert.note ? note : `Not told yet. Still trying: ${note}`}
+          title={note ? "Change the note" : "Add a note"}
+        />
+        <ListRow
+          chevron
+          icon={kindIcons[alert.kind]}
+          large
+          onPress={() => setOpen("kind")}
+          subtitle={
+            untold.kind && untold.kind !== alert.kind
+              ? `Not told yet. Still trying: ${kindNames[untold.kind]}`
+              : kindNames[alert.kind]
+          }
+          title="Correct the kind"
+        />
+        {others.length > 0 && (
+          <ListRow
+            chevron
+            icon={UserPlus}
+            large
+            onPress={() => setOpen("group")}
+            subtitle={
+              alerted.length > 0 ? `So far: ${alerted.map(({ name }) => name).join(", ")}` : undefined
+            }
+            title="Add a group"
+          />
+        )}
+      </RowCard>
+      {open === "note" && (
+        <NoteSheet note={note} onClose={close} onSave={(text) => tell(alert.id, { note: text })} />
+      )}
+      {open === "kind" && (
+        <ChoiceSheet
+          choices={kinds}
+          onChoose={(kind) => {
+            tell(alert.id, { kind });
+            close();
+          }}
+          onClose={close}
+          subtitle="Your neighbours' advice changes with it."
+          title="What is wrong?"
+        />
+      )}
+      {open === "group" && <GroupSheet alertId={alert.id} groups={others} onClose={close} />}
+    </>
+  );
+}
+
+function GroupSheet({
+  alertId,
+  groups,
+  onClose,
+}: {
+  alertId: string;
+  groups: Group[];
+  onClose: () => void;
+}): ReactNode {
+  const add = useAddGroup();
+  function added(): void {
+    announce("That group has been alerted.");
+    onClose();
+  }
+  return (
+    <ChoiceSheet
+      busyWith={add.isPending ? add.variables.groupId : undefined}
+      choices={groups.map(({ id, name }) => ({ value: id, label: name }))}
+      failure={{ title: "That group is not known to have been alerted", error: add.error }}
+      onChoose={(groupId) => add.mutate({ alertId, groupId }, { onSuccess: added })}
+      onClose={onClose}
+      subtitle="It is alerted at once."
+      title="Add a group"
+    />
+  );
+}

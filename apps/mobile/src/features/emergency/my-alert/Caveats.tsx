@@ -1,0 +1,49 @@
+import { useAttempt } from "@watch/client-core/emergency/account-sender";
+import { useLiveStatus } from "@watch/client-core/live/connection";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { ReactNode } from "react";
+import { NoticeBox } from "../../../ui/NoticeBox";
+
+/** Whatever makes the numbers less than they seem. */
+export function Caveats({ alert }: { alert: AlertView }): ReactNode {
+  const attempt = useAttempt();
+  const myGroups = useMyGroups().data?.items ?? [];
+  const isCutOff = useLiveStatus() === "reconnecting";
+  const skippedIds =
+    attempt?.id === alert.id && attempt.progress.phase === "sent" ? attempt.progress.skippedGroupIds : [];
+  const nameOf = (groupId: string): string =>
+    [...myGroups, ...(attempt?.groups ?? [])].find(({ id }) => id === groupId)?.name ?? "One of your groups";
+
+  return (
+    <>
+      {isCutOff && (
+        <NoticeBox
+          announced
+          kind="warning"
+          message="Your alert is out, but new answers cannot reach you. This may be out of date."
+          title="Connection lost"
+        />
+      )}
+      {skippedIds
+        .filter((id) => !alert.groupIds.includes(id))
+        .map((id) => (
+          <NoticeBox
+            key={id}
+            kind="danger"
+            message="It has been archived, or you are no longer a member."
+            title={`${nameOf(id)} was not alerted`}
+          />
+        ))}
+      {alert.closures.map(({ groupId, byName, reason }) => (
+        <NoticeBox
+          announced
+          key={groupId}
+          kind="warning"
+          message={`“${reason}” Your alert is still active, but do not count on that group.`}
+          title={`${byName} closed it for ${nameOf(groupId)}`}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { failureMessage } from "@watch/client-core/http/failures";
+import type { ReactNode } from "react";
+import { Button } from "../../../ui/Button";
+import type { Glyph } from "../../../ui/Icon";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { Sheet } from "../../../ui/Sheet";
+import { Stack } from "../../../ui/Stack";
+import { TapGuard } from "../parts/TapGuard";
+
+type ChoiceSheetProps<Value> = {
+  title: string;
+  subtitle: string;
+  choices: { value: Value; label: string; icon?: Glyph }[];
+  onChoose: (value: Value) => void;
+  onClose: () => void;
+  /** The choice that is on its way to the server. */
+  busyWith?: Value;
+  failure?: { title: string; error: Error | null };
+};
+
+/** A sheet whose targets are as large as the flow's, and which a double tap cannot answer. */
+export function ChoiceSheet<Value extends string>(props: ChoiceSheetProps<Value>): ReactNode {
+  const { choices, onChoose, busyWith, failure, ...sheet } = props;
+  return (
+    <Sheet {...sheet}>
+      <Stack gap="sm">
+        {failure?.error && (
+          <NoticeBox kind="danger" message={failureMessage(failure.error)} title={failure.title} />
+        )}
+        {choices.map(({ value, label, icon }) => (
+          <Button
+            busy={value === busyWith}
+            disabled={busyWith !== undefined && value !== busyWith}
+            icon={icon}
+            key={value}
+            kind="grey"
+            label={label}
+            onPress={() => onChoose(value)}
+            size="large"
+          />
+        ))}
+        <Button kind="outline" label="Not now" onPress={sheet.onClose} size="large" />
+        <TapGuard />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { useSender, useUntold } from "@watch/client-core/emergency/account-sender";
+import { flowOf } from "@watch/client-core/emergency/flow";
+import { alertVerdict } from "@watch/client-core/emergency/verdicts";
+import { useAlert } from "@watch/client-core/queries/alerts";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import { type ReactNode, useEffect } from "react";
+import { Button } from "../../../ui/Button";
+import { PendingState } from "../../../ui/States";
+import { Text } from "../../../ui/Text";
+import { timesOf } from "../../../widgets/alert/alert-standing";
+import { ReplyThread } from "../../../widgets/alert/ReplyThread";
+import type { ScreenProps } from "../../../widgets/routes";
+import { useServerNow } from "../../../widgets/use-server-now";
+import { Frame } from "../parts/Frame";
+import { ReadAloud } from "../parts/ReadAloud";
+import { SignalRows } from "../parts/SignalRows";
+import { useInView } from "../parts/use-in-view";
+import { VerdictCard } from "../parts/VerdictCard";
+import { AlertDetails } from "./AlertDetails";
+import { Caveats } from "./Caveats";
+import { Reopen, Resolve } from "./ending";
+import { Helpers, ReachCounts } from "./Reach";
+
+export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): ReactNode {
+  const { alertId, justSent } = route.params;
+  const account = useAccount();
+  const { place } = flowOf(account);
+  const query = useAlert(alertId);
+  const alert = query.data;
+  const isOthers = alert !== undefined && (alert.senderId !== account.userId || alert.drill);
+  useInView(alert?.status !== "resolved");
+
+  useEffect(() => {
+    if (isOthers) navigation.replace("Alert", { alertId });
+  }, [isOthers, alertId, navigation]);
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => place.setState({ dialledFromAlertId: null })),
+    [navigation, place],
+  );
+
+  return (
+    <Frame
+      arrangement={alert?.status}
+      cameByItself={justSent}
+      footer={
+        alert?.status === "active" ? (
+          <Resolve alertId={alertId} />
+        ) : (
+          alert && <Button label="Done" onPress={navigation.goBack} size="large" />
+        )
+      }
+      onBack={navigation.goBack}
+      onCall={() => place.setState({ dialledFromAlertId: alertId })}
+      title={alert ? kindNames[alert.kind] : "Your alert"}
+    >
+      {!alert || isOthers ? (
+        <PendingState query={query} />
+      ) : (
+        <>
+          {alert.status === "active" ? <ActiveAlert alert={alert} /> : <EndedAlert alert={alert} />}
+          <ReplyThread alert={alert} />
+        </>
+      )}
+    </Frame>
+  );
+}
+
+function Standing({ alert }: { alert: AlertView }): ReactNode {
+  const now = useServerNow(1000);
+  return (
+    <VerdictCard verdict={alertVerdict(alert, now)}>
+      <ReachCounts reach={alert.reach} />
+      <Text tone="muted" variant="secondary">
+        {timesOf(alert, now)}. This app does not contact the emergency services.
+      </Text>
+    </VerdictCard>
+  );
+}
+
+function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
+  const { tell } = useSender();
+  const untold = useUntold(alert.id);
+  return (
+    <>
+      <Standing alert={alert} />
+      <Caveats alert={alert} />
+      <Helpers alert={alert} />
+      <ReadAloud awayFromHome={untold.awayFromHome ?? alert.awayFromHome} />
+      <SignalRows live onChange={(change) => tell(alert.id, change)} signals={alert} untold={untold} />
+      <AlertDetails alert={alert} />
+    </>
+  );
+}
+
+function EndedAlert({ alert }: { alert: AlertView }): ReactNode {
+  return (
+    <>
+      <Standing alert={alert} />
+      <Reopen alert={alert} />
+    </>
+  );
+}

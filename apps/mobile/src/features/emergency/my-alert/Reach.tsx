@@ -1,0 +1,74 @@
+import type { Alert, Responder } from "@watch/shared/contracts/alerts";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { announce } from "../../../device/announce";
+import { space } from "../../../theme/scales";
+import { Avatar } from "../../../ui/Avatar";
+import { RowCard } from "../../../ui/Card";
+import { ListRow } from "../../../ui/ListRow";
+import { Divider, Row } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+
+/** Three different things, each nearer to a person than the last. */
+export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert, "reach">): ReactNode {
+  const counts = [
+    [members, members === 1 ? "member alerted" : "members alerted"],
+    [delivered, delivered === 1 ? "phone has it" : "phones have it"],
+    [seen, seen === 1 ? "has seen it" : "have seen it"],
+  ] as const;
+
+  return (
+    <View style={styles.counts}>
+      <Divider />
+      <Row style={styles.row} wrap>
+        {counts.map(([count, words]) => (
+          <Text key={words} style={styles.count} variant="secondary">
+            <Text role="none" style={styles.figure} variant="display">
+              {count}
+            </Text>
+            {"\n"}
+            {words}
+          </Text>
+        ))}
+      </Row>
+      <Divider />
+    </View>
+  );
+}
+
+function deedsOf({ answer, called112 }: Responder): string {
+  const deeds = [
+    answer === "coming" && "Coming",
+    answer === "watching" && "Watching",
+    called112 && "Has called 112",
+  ];
+  return deeds.filter(Boolean).join(" · ");
+}
+
+export function Helpers({ alert: { helpers, called112Count } }: { alert: Alert }): ReactNode {
+  const callers = helpers.flatMap(({ called112, displayName }) => (called112 ? displayName : [])).join(", ");
+  useEffect(() => {
+    if (callers) announce(`Has called 112: ${callers}`);
+  }, [callers]);
+
+  if (helpers.length === 0) return null;
+  return (
+    <RowCard label={called112Count > 0 ? "Answers" : "Answers: no neighbour has said they called 112"}>
+      {helpers.map((helper) => (
+        <ListRow
+          key={helper.userId}
+          leading={<Avatar name={helper.displayName} />}
+          subtitle={deedsOf(helper)}
+          title={helper.displayName}
+        />
+      ))}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { gap: space.md, marginVertical: space.xs },
+  row: { alignItems: "flex-start", justifyContent: "space-between" },
+  count: { flexGrow: 1 },
+  figure: { lineHeight: 36, fontVariant: ["tabular-nums"] },
+});

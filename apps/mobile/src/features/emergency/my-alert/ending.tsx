@@ -1,0 +1,64 @@
+import { useReopenAlert, useResolveAlert } from "@watch/client-core/emergency/changes";
+import { failureMessage } from "@watch/client-core/http/failures";
+import type { Alert } from "@watch/shared/contracts/alerts";
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import Ambulance from "lucide-react-native/icons/ambulance";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { type ReactNode, useState } from "react";
+import { Button } from "../../../ui/Button";
+import { NoticeBox } from "../../../ui/NoticeBox";
+import { Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { useServerNow } from "../../../widgets/use-server-now";
+import { ChoiceSheet } from "./ChoiceSheet";
+
+const outcomes = [
+  { value: "safe" as const, label: "I am safe", icon: CircleCheck },
+  { value: "help_arrived" as const, label: "Help has arrived", icon: Ambulance },
+  { value: "mistake" as const, label: "Sent by mistake", icon: Undo2 },
+];
+
+export function Resolve({ alertId }: { alertId: string }): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const resolve = useResolveAlert();
+  return (
+    <>
+      <Button kind="outline" label="Mark as resolved" onPress={() => setAsking(true)} size="large" />
+      {asking && (
+        <ChoiceSheet
+          busyWith={resolve.isPending ? resolve.variables.body.outcome : undefined}
+          choices={outcomes}
+          failure={{ title: "Your neighbours may still think that you need help", error: resolve.error }}
+          onChoose={(outcome) => resolve.mutate({ params: { id: alertId }, body: { outcome } })}
+          onClose={() => setAsking(false)}
+          subtitle="Everyone who was alerted gets the all-clear."
+          title="How did it end?"
+        />
+      )}
+    </>
+  );
+}
+
+export function Reopen({ alert }: { alert: Alert }): ReactNode {
+  const reopen = useReopenAlert();
+  const ageMs = useServerNow().getTime() - Date.parse(alert.createdAt);
+  if (alert.reopenedAt || ageMs >= alertTiming.endsByItselfAfterMs) return null;
+  return (
+    <Stack gap="xs">
+      {reopen.error && (
+        <NoticeBox kind="danger" message={failureMessage(reopen.error)} title="Not reopened – call 112" />
+      )}
+      <Button
+        busy={reopen.isPending}
+        kind="danger"
+        label="I still need help"
+        onPress={() => reopen.mutate({ params: { id: alert.id } })}
+        size="large"
+      />
+      <Text centred tone="muted" variant="secondary">
+        Reopens this alert and tells everyone again.
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,72 @@
+import { useSender } from "@watch/client-core/emergency/account-sender";
+import { isCurrent } from "@watch/client-core/emergency/fixes";
+import { useMe } from "@watch/client-core/queries/me";
+import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
+import { formatCoordinates } from "@watch/shared/rules/coordinates";
+import { spokenAddress } from "@watch/shared/rules/names";
+import House from "lucide-react-native/icons/house";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { space } from "../../../theme/scales";
+import { Button } from "../../../ui/Button";
+import { RowCard } from "../../../ui/Card";
+import { type Glyph, Icon } from "../../../ui/Icon";
+import { Row, Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+import { askForPosition, useLocatingState } from "./locating";
+import { useSteadyNow } from "./use-steady-now";
+
+/** What the emergency services ask first, in type that can be read with shaking hands. */
+export function ReadAloud({ awayFromHome }: { awayFromHome: boolean }): ReactNode {
+  const home = useMe().data?.home;
+  return (
+    <RowCard label="Read this out to 112">
+      {home && !awayFromHome && <Fact caption="Your home address" icon={House} words={spokenAddress(home)} />}
+      <Coordinates />
+    </RowCard>
+  );
+}
+
+function Coordinates(): ReactNode {
+  const { fix } = useStore(useSender().position);
+  const { permission, failed } = useLocatingState();
+  const now = useSteadyNow();
+
+  if (fix && isCurrent(fix, now))
+    return <Fact caption={accuracyWords(positionOf(fix))} icon={MapPin} words={formatCoordinates(fix)} />;
+  const looking = permission === undefined || (permission === "granted" && !failed);
+  return (
+    <Fact
+      caption="Tell them the street, or what you can see."
+      icon={MapPinOff}
+      words={looking ? "Finding your position…" : "Location unknown"}
+    >
+      {permission === "undecided" && (
+        <Button kind="outline" label="Use my position" onPress={askForPosition} size="large" />
+      )}
+    </Fact>
+  );
+}
+
+type FactProps = { icon: Glyph; words: string; caption: string; children?: ReactNode };
+
+function Fact({ icon, words, caption, children }: FactProps): ReactNode {
+  return (
+    <Stack style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
+      <Row gap="md">
+        <Icon glyph={icon} size={28} tone="muted" />
+        <Stack gap="none" grow>
+          <Text selectable variant="large">
+            {words}
+          </Text>
+          <Text tone="muted" variant="secondary">
+            {caption}
+          </Text>
+        </Stack>
+      </Row>
+      {children}
+    </Stack>
+  );
+}

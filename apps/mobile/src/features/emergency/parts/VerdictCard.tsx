@@ -1,0 +1,41 @@
+import type { Verdict } from "@watch/client-core/emergency/verdicts";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleStop from "lucide-react-native/icons/circle-stop";
+import Footprints from "lucide-react-native/icons/footprints";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { type ReactNode, useEffect } from "react";
+import { announce } from "../../../device/announce";
+import { Card } from "../../../ui/Card";
+import { Icon } from "../../../ui/Icon";
+import { Row, Stack } from "../../../ui/Stack";
+import { Text } from "../../../ui/Text";
+
+const looks = {
+  waiting: { card: "plain", tone: "strong", glyph: Hourglass },
+  bad: { card: "danger", tone: "danger", glyph: CircleAlert },
+  good: { card: "plain", tone: "green", glyph: Footprints },
+  over: { card: "plain", tone: "strong", glyph: CircleStop },
+} as const;
+
+/** Where things stand. A screen reader says it each time that it changes. */
+export function VerdictCard({ verdict, children }: { verdict: Verdict; children?: ReactNode }): ReactNode {
+  const { mood, title, message } = verdict;
+  const { card, tone, glyph } = looks[mood];
+
+  useEffect(() => announce(`${title}. ${message}`), [title, message]);
+
+  return (
+    <Card kind={card}>
+      <Stack gap="xs">
+        <Row gap="md">
+          <Icon glyph={glyph} size={26} tone={tone} />
+          <Text tone={tone} variant="heading">
+            {title}
+          </Text>
+        </Row>
+        <Text>{message}</Text>
+      </Stack>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useAttempt, useSender } from "@watch/client-core/emergency/account-sender";
+import { useOwnFlowOpen } from "@watch/client-core/emergency/presence";
+import { useActiveAlerts } from "@watch/client-core/queries/alerts";
+import { useEffect } from "react";
+import { create } from "zustand";
+import { watchAppState } from "../../../device/app-state";
+import {
+  lastKnownFix,
+  type LocationPermission,
+  locationPermission,
+  requestLocationPermission,
+  watchFixes,
+} from "../../../device/location";
+
+/** A browser reports a phone that lies still only once, and a watch that has failed stays failed. */
+const lookAgainMs = 50_000;
+
+export const useLocatingState = create<{ permission?: LocationPermission; failed: boolean }>(() => ({
+  failed: false,
+}));
+
+/** Shows the system's question. Nothing waits for the answer. */
+export function askForPosition(): void {
+  void requestLocationPermission().then((permission) => useLocatingState.setState({ permission }));
+}
+
+/** Hands the sender each fix for as long as it is wanted. It never shows a dialog. */
+export function useLocating(wanted: boolean): void {
+  const { locate } = useSender();
+  const granted = useLocatingState((state) => state.permission === "granted");
+
+  useEffect(() => {
+    if (!wanted) return;
+    const read = (): void =>
+      void locationPermission().then((permission) => useLocatingState.setState({ permission }));
+    read();
+    return watchAppState(read);
+  }, [wanted]);
+
+  useEffect(() => {
+    if (!wanted || !granted) return;
+    let stopWatching: (() => void) | undefined;
+    function look(): void {
+      stopWatching?.();
+      stopWatching = watchFixes(locate, () => useLocatingState.setState({ failed: true }));
+    }
+    useLocatingState.setState({ failed: false });
+    void lastKnownFix().then((fix) => fix && locate(fix));
+    look();
+    const timer = setInterval(look, lookAgainMs);
+    return () => {
+      clearInterval(timer);
+      stopWatching?.();
+    };
+  }, [wanted, granted, locate]);
+}
+
+/** Follows the position from the moment the flow opens until an alert raised on this phone ends. */
+export function Locator(): null {
+  const attempt = useAttempt();
+  const isActive = useActiveAlerts().some(({ id }) => id === attempt?.id);
+  useLocating(useOwnFlowOpen() || isActive || attempt?.progress.phase === "sending");
+  return null;
+}

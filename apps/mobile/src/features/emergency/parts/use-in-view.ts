@@ -1,0 +1,15 @@
+import { useIsFocused } from "@react-navigation/native";
+import { flowOf } from "@watch/client-core/emergency/flow";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { useLayoutEffect } from "react";
+
+/** While this screen is in front, a neighbour's alert does not cover it. */
+export function useInView(isOwnEmergency: boolean): void {
+  const { inView } = flowOf(useAccount());
+  const counts = useIsFocused() && isOwnEmergency;
+  useLayoutEffect(() => {
+    if (!counts) return;
+    inView.setState((count) => count + 1);
+    return () => inView.setState((count) => count - 1);
+  }, [counts, inView]);
+}

@@ -1,0 +1,92 @@
+import type { Alert, AlertOutcome, Responder } from "@watch/shared/contracts/alerts";
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import type { Progress } from "./state";
+
+/** Where things stand, in the words that the sender reads and hears. Only `good` may look like good news. */
+export interface Verdict {
+  mood: "waiting" | "bad" | "good" | "over";
+  title: string;
+  message: string;
+}
+
+const noConnection = "No connection – call 112";
+
+export function people(count: number): string {
+  return count === 1 ? "1 person" : `${count} people`;
+}
+
+export function attemptVerdict(progress: Exclude<Progress, { phase: "sent" }>): Verdict {
+  switch (progress.phase) {
+    case "sending":
+      return progress.struggling
+        ? {
+            mood: "bad",
+            title: noConnection,
+            message: "Your alert is not known to have got through. Keep the app open and it keeps trying.",
+          }
+        : { mood: "waiting", title: "Sending your alert…", message: "Nobody has been told yet." };
+    case "gave_up":
+      return {
+        mood: "bad",
+        title: noConnection,
+        message:
+          "The app has stopped trying. Nobody is known to have been told, and it will not be sent by itself.",
+      };
+    case "too_soon":
+      return {
+        mood: "bad",
+        title: "Please wait before sending another alert",
+        message: "This one was not sent, because it came within 2 minutes of your last.",
+      };
+    case "refused":
+      return { mood: "bad", title: "Not sent – call 112", message: progress.reason };
+  }
+}
+
+const endings: Record<AlertOutcome, string> = {
+  safe: "You said that you are safe.",
+  help_arrived: "You said that help has arrived.",
+  mistake: "You said that it was sent by mistake.",
+  unconfirmed: "It ended by itself, and nobody confirmed that you are safe.",
+};
+
+function names(helpers: Responder[], count: number): string {
+  const [first, second] = helpers;
+  if (first && count === 1) return first.displayName;
+  return first && second && count === 2 ? `${first.displayName} and ${second.displayName}` : people(count);
+}
+
+/** `now` is the server's time. */
+export function alertVerdict(alert: Alert, now: Date): Verdict {
+  const { reach, helpers, outcome } = alert;
+  if (outcome) return { mood: "over", title: "Your alert has ended", message: endings[outcome] };
+  if (reach.members === 0) {
+    return {
+      mood: "bad",
+      title: "Nobody was told – call 112",
+      message: "There is nobody else in the groups that you alerted.",
+    };
+  }
+  const seenBy = `${people(reach.seen)} ${reach.seen === 1 ? "has" : "have"} seen your alert`;
+  if (reach.coming > 0) {
+    const who = names(
+      helpers.filter(({ answer }) => answer === "coming"),
+      reach.coming,
+    );
+    return {
+      mood: "good",
+      title: `${who} ${reach.coming === 1 ? "is" : "are"} coming`,
+      message: `${seenBy}.`,
+    };
+  }
+  if (reach.seen > 0)
+    return { mood: "waiting", title: seenBy, message: "Nobody has said that they are coming." };
+  const waitedMs = now.getTime() - Date.parse(alert.reopenedAt ?? alert.createdAt);
+  return waitedMs < alertTiming.warnUnseenAfterMs
+    ? { mood: "waiting", title: "Alert sent", message: "Nobody has seen it yet." }
+    : {
+        mood: "bad",
+        title: "Nobody has seen it – call 112",
+        message: "Your alert was sent, but do not wait for your neighbours.",
+      };
+}
