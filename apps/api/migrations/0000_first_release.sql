@@ -110,10 +110,31 @@ CREATE TABLE "checklists" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "chat_lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"mark" bigint NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_participants" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"read_mark" bigint DEFAULT 0 NOT NULL,
+	"started" boolean NOT NULL,
+	CONSTRAINT "chat_participants_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"group_id" uuid,
-	CONSTRAINT "conversations_groupId_unique" UNIQUE("group_id")
+	"participant_key" text,
+	"last_mark" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "conversations_groupId_unique" UNIQUE("group_id"),
+	CONSTRAINT "conversations_participantKey_unique" UNIQUE("participant_key")
 );
 --> statement-breakpoint
 CREATE TABLE "event_groups" (
@@ -236,6 +257,11 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_groupId_fingerprint_unique" UNIQUE("group_id","fingerprint")
 );
 --> statement-breakpoint
+CREATE TABLE "notice_readers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"read_mark" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"mark" bigint NOT NULL,
@@ -249,6 +275,16 @@ CREATE TABLE "notices" (
 	"author_id" uuid,
 	"rings" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ntfy_topics" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"sealed_topic" text NOT NULL,
+	"since_mark" bigint NOT NULL,
+	"heard_at" timestamp (3) with time zone,
+	CONSTRAINT "ntfy_topics_fingerprint_unique" UNIQUE("fingerprint")
 );
 --> statement-breakpoint
 CREATE TABLE "push_tokens" (
@@ -338,6 +374,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "checklist_people" ADD CONSTRAINT "checklist_people_checklist_id_checklists_id_fk" FOREIGN KEY ("checklist_id") REFERENCES "public"."checklists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_people" ADD CONSTRAINT "checklist_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklists" ADD CONSTRAINT "checklists_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_lines" ADD CONSTRAINT "chat_lines_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_lines" ADD CONSTRAINT "chat_lines_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_participants" ADD CONSTRAINT "chat_participants_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_participants" ADD CONSTRAINT "chat_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_groups" ADD CONSTRAINT "event_groups_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_groups" ADD CONSTRAINT "event_groups_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -360,7 +400,10 @@ ALTER TABLE "removals" ADD CONSTRAINT "removals_group_id_groups_id_fk" FOREIGN K
 ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_readers" ADD CONSTRAINT "notice_readers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ntfy_topics" ADD CONSTRAINT "ntfy_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ntfy_topics" ADD CONSTRAINT "ntfy_topics_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_comments" ADD CONSTRAINT "report_comments_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_comments" ADD CONSTRAINT "report_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -381,6 +424,9 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "sign_in_codes_email_fingerprint_index" ON "sign_in_codes" USING btree ("email_fingerprint");--> statement-breakpoint
 CREATE INDEX "checklist_people_user_id_index" ON "checklist_people" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "checklists_owner_id_index" ON "checklists" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "chat_lines_conversation_id_mark_index" ON "chat_lines" USING btree ("conversation_id","mark");--> statement-breakpoint
+CREATE INDEX "chat_lines_author_id_index" ON "chat_lines" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "chat_participants_user_id_index" ON "chat_participants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "event_groups_group_id_index" ON "event_groups" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "event_people_user_id_index" ON "event_people" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_owner_id_index" ON "events" USING btree ("owner_id");--> statement-breakpoint
@@ -401,6 +447,9 @@ CREATE INDEX "invitations_round_id_index" ON "invitations" USING btree ("round_i
 CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "notices_recipient_ids_index" ON "notices" USING gin ("recipient_ids");--> statement-breakpoint
 CREATE INDEX "notices_author_id_index" ON "notices" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "notices_subject_id_index" ON "notices" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "notices_topic_created_at_index" ON "notices" USING btree ("topic","created_at");--> statement-breakpoint
+CREATE INDEX "ntfy_topics_session_id_index" ON "ntfy_topics" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "outbox_lane_rank_id_index" ON "outbox" USING btree ("lane","rank","id");--> statement-breakpoint
 CREATE INDEX "report_comments_report_id_mark_index" ON "report_comments" USING btree ("report_id","mark");--> statement-breakpoint

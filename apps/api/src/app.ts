@@ -8,6 +8,7 @@ import { securityHeaders, serverTime } from "./http/headers";
 import { mountRoute } from "./http/mount";
 import type { HttpEnv } from "./http/route";
 import { mountWebApp } from "./http/web-app";
+import { mountNtfy } from "./notices/ntfy/routes";
 import type { Runtime } from "./runtime";
 
 function refuse(http: Context, { status, problem }: Refusal): Response {
@@ -24,6 +25,7 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
   for (const route of routes.toSorted((a, b) => paramCount(a.endpoint.path) - paramCount(b.endpoint.path))) {
     mountRoute(app, runtime, route);
   }
+  mountNtfy(app, runtime);
   mountApiDocs(app);
   mountWebApp(app);
 

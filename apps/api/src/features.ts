@@ -16,6 +16,10 @@ import { mapRoutes } from "./map/routes";
 import { mailInvitation } from "./invitations/mail";
 import { invitationRoutes } from "./invitations/routes";
 import { deliverGroupNotice, deliverPersonalNotice } from "./notices/notify";
+import { forgetOldNotices } from "./notices/notice-list";
+import { noticeRoutes } from "./notices/routes";
+import { mailTestAlert } from "./notices/test-alert";
+import { chatRoutes, sendLineCommand } from "./conversations/routes";
 import type { Chore } from "./outbox/chores";
 import type { Job } from "./outbox/jobs";
 import { peopleRoutes } from "./people/routes";
@@ -39,19 +43,21 @@ export const routes: Route[] = [
   // Alerts
   ...alertRoutes,
   // Notices
+  ...noticeRoutes,
   // Reports, photos and alarms
   ...uploadRoutes,
   ...reportRoutes,
   ...alarmRoutes,
   ...feedRoutes,
   // Chat
+  ...chatRoutes,
   // Calendar, checklists and map
   ...eventRoutes,
   ...checklistRoutes,
   ...mapRoutes,
 ];
 
-export const socketCommands: SocketCommand[] = [];
+export const socketCommands: SocketCommand[] = [sendLineCommand];
 
 export const jobs: Job[] = [
   // Accounts
@@ -67,6 +73,7 @@ export const jobs: Job[] = [
   // Notices
   deliverGroupNotice,
   deliverPersonalNotice,
+  mailTestAlert,
 ];
 
 export const chores: Chore[] = [
@@ -79,6 +86,7 @@ export const chores: Chore[] = [
   endExpiredAlerts,
   blurEndedAlerts,
   // Notices
+  forgetOldNotices,
   // Photos
   clearUnusedPhotos,
 ];

@@ -78,15 +78,14 @@ export async function addToGroups(
   groupIds: string[],
   audienceMark: number,
 ): Promise<void> {
-  await db
-    .insert(feedEntries)
-    .values(
-      groupIds.map((groupId) => ({
-        itemId: row.id,
-        type: "alert" as const,
-        groupId,
-        mark: row.mark,
-        audienceMark,
-      })),
-    );
+  await db.insert(feedEntries).values(
+    groupIds.map((groupId) => ({
+      itemId: row.id,
+      type: "alert" as const,
+      groupId,
+      mark: row.mark,
+      authorId: row.senderId,
+      audienceMark,
+    })),
+  );
 }

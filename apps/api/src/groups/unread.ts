@@ -1,5 +1,6 @@
 import { sizes } from "@watch/shared/rules/limits";
-import { type SQL, sql } from "drizzle-orm";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { chatLines } from "../conversations/tables";
 import { feedEntries } from "../feed/tables";
 import { entryReachesMember } from "../feed/visibility";
 import { memberships } from "./tables";
@@ -11,11 +12,19 @@ function countUpToBadge(rows: SQL): SQL<number> {
   );
 }
 
+/** Sending a line moves the sender's own read mark, so their own are never counted. */
+export function unreadLines(conversationId: SQLWrapper, readMark: SQLWrapper): SQL<number> {
+  return countUpToBadge(
+    sql`${chatLines} where ${chatLines.conversationId} = ${conversationId} and ${chatLines.mark} > ${readMark}
+      and not ${chatLines.deleted}`,
+  );
+}
+
 /** Columns for a query over `memberships`. */
 export const unreadCounts = {
   feed: countUpToBadge(
     sql`${feedEntries} where ${entryReachesMember} and ${feedEntries.mark} > ${memberships.feedReadMark}
       and ${feedEntries.authorId} is distinct from ${memberships.userId}`,
   ),
-  chat: sql`0`.mapWith(Number),
+  chat: unreadLines(memberships.groupId, memberships.chatReadMark),
 };

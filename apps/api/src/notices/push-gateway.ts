@@ -46,6 +46,12 @@ export function localPushGateway({
     deliver: async (userIds, { groupIds, ...notice }) => {
       if (userIds.length === 0) return;
       const createdAt = clock.now();
+      // A chat has one line in the list, however much is said.
+      if (notice.topic === "chat") {
+        await db
+          .delete(notices)
+          .where(and(eq(notices.subjectId, notice.subjectId), eq(notices.topic, "chat")));
+      }
       await db
         .insert(notices)
         .values({ ...notice, groupIds, recipientIds: uuidArray(userIds), mark: nextMark, createdAt })

@@ -34,5 +34,36 @@ export const notices = pgTable(
     rings: boolean().notNull(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().using("gin", table.recipientIds), index().on(table.authorId)],
+  (table) => [
+    index().using("gin", table.recipientIds),
+    index().on(table.authorId),
+    index().on(table.subjectId),
+    index().on(table.topic, table.createdAt),
+  ],
+);
+
+export const noticeReaders = pgTable("notice_readers", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: "cascade" }),
+  readMark: mark().notNull(),
+});
+
+/** It ends with its session, so that a phone which changes hands stops ringing for its last owner. */
+export const ntfyTopics = pgTable(
+  "ntfy_topics",
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: "cascade" }),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+    fingerprint: text().notNull().unique(),
+    sealedTopic: text().notNull(),
+    /** Nothing older is replayed. */
+    sinceMark: mark().notNull(),
+    heardAt: moment(),
+  },
+  (table) => [index().on(table.sessionId)],
 );

@@ -1,5 +1,6 @@
 import type { AlarmNotice } from "./alarm-notices";
 import type { Alert, AlertReply, AlertResponse } from "./alerts";
+import type { ChatLine } from "./chat";
 import type { Notice } from "./notices";
 import type { Problem } from "./problem";
 import type { Report } from "./reports";
@@ -9,6 +10,7 @@ export interface LiveEvents {
   /** Answers that have changed, by path. A path that ends in `/*` includes everything below it. */
   stale: { paths: string[] };
   "notice:new": Notice;
+  "message:new": ChatLine;
 
   "report:new": Report;
   /** For a new notice, and for each change of its status. */

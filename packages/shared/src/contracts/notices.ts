@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { endpoint } from "./endpoint";
 import { id, instant } from "./fields";
+import { pageOf, pageQuery } from "./page";
 
 /** `report`, `alarm` and `chat` follow each group's toggles. Nothing mutes `alert` or `group`. */
 export const noticeTopic = z.enum(["alert", "report", "alarm", "chat", "group"]);
@@ -23,3 +25,84 @@ export type NoticeContent = z.output<typeof noticeContent>;
 
 export const notice = noticeContent.extend({ id, createdAt: instant });
 export type Notice = z.output<typeof notice>;
+
+export const groupToggles = z.object({
+  notifyReports: z.boolean(),
+  notifyAlarms: z.boolean(),
+  notifyChat: z.boolean(),
+});
+export type GroupToggles = z.output<typeof groupToggles>;
+
+const togglesOfGroup = groupToggles.extend({ groupId: id });
+export type TogglesOfGroup = z.output<typeof togglesOfGroup>;
+
+/** A secret: whoever has it can read this person's alerts. It ends with the session that made it. */
+export const ntfySubscription = z.object({
+  topic: z.string(),
+  /** The topic's address on our server. */
+  url: z.string(),
+  /** Opens the ntfy app and subscribes. */
+  subscribeUrl: z.string(),
+  /** When an ntfy client was last known to be listening; null if none ever was. */
+  heardAt: instant.nullable(),
+});
+export type NtfySubscription = z.output<typeof ntfySubscription>;
+
+const pushToken = z.object({ token: z.string().regex(/^[\w-]{16,200}$/, "Use the app's installation id.") });
+
+export const noticeApi = {
+  list: endpoint({
+    method: "GET",
+    path: "/notices",
+    summary: "List your notices of the last 30 days, newest first",
+    query: pageQuery,
+    answer: pageOf(notice.extend({ read: z.boolean() })),
+  }),
+  markRead: endpoint({ method: "POST", path: "/notices/read", summary: "Mark all your notices as read" }),
+  registerToken: endpoint({
+    method: "PUT",
+    path: "/me/push-token",
+    summary: "Register this installation for notifications",
+    body: pushToken,
+  }),
+  unregisterToken: endpoint({
+    method: "DELETE",
+    path: "/me/push-token",
+    summary: "Unregister this installation; signing out does so too",
+    query: pushToken,
+  }),
+  toggles: endpoint({
+    method: "GET",
+    path: "/me/notifications",
+    summary: "Read your notification toggles for each group",
+    answer: pageOf(togglesOfGroup),
+  }),
+  setToggles: endpoint({
+    method: "PATCH",
+    path: "/groups/:id/notifications",
+    summary: "Change your notification toggles for a group; alerts have none",
+    body: groupToggles.partial(),
+    answer: togglesOfGroup,
+  }),
+  ntfy: endpoint({
+    method: "GET",
+    path: "/me/ntfy",
+    summary: "Read your ntfy topic",
+    answer: z.object({ subscription: ntfySubscription.nullable() }),
+  }),
+  enableNtfy: endpoint({
+    method: "PUT",
+    path: "/me/ntfy",
+    summary: "Get an ntfy topic, or keep the one that you have",
+    answer: z.object({ subscription: ntfySubscription }),
+  }),
+  revokeNtfy: endpoint({ method: "DELETE", path: "/me/ntfy", summary: "Revoke your ntfy topic" }),
+  testAlert: endpoint({
+    method: "POST",
+    path: "/me/test-alert",
+    summary: "Send yourself a test by notice, ntfy and e-mail",
+    /** The delay gives time to lock the phone first. */
+    body: z.object({ inSeconds: z.number().min(0).max(120).default(0) }),
+    answer: z.object({ mail: z.enum(["queued", "no_mail_server"]) }),
+  }),
+};

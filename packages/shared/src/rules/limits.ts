@@ -41,6 +41,9 @@ export const sizes = {
   alertNote: 500,
   alertReply: 280,
   alertHelpersNamed: 20,
+  ntfyStreamsPerTopic: 10,
+  chatMessage: 4000,
+  peoplePerChat: 50,
 
   reportDescriptionMin: 10,
   reportDescription: 2000,
@@ -79,6 +82,9 @@ export const rates = {
   alertRepliesPerPerson: { most: 30, perMs: millisecondsInMinute },
   alertWithdrawalsPerPerson: { most: 100, perMs: millisecondsInDay },
   drillsPerGroup: { most: 5, perMs: millisecondsInDay },
+  testAlertsPerPerson: { most: 10, perMs: millisecondsInHour },
+  chatMessagesPerPerson: { most: 300, perMs: millisecondsInMinute },
+  newChatsPerPerson: { most: 300, perMs: millisecondsInDay },
 
   reportsPerPerson: { most: 300, perMs: millisecondsInDay },
   commentsPerPerson: { most: 1000, perMs: millisecondsInDay },

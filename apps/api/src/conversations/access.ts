@@ -1,0 +1,56 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { missing, notAllowed } from "../errors";
+import { memberIdsOf } from "../groups/audience";
+import { viewGroup } from "../groups/gate";
+import { memberships } from "../groups/tables";
+import { chatParticipants, conversations } from "./tables";
+
+export interface Chat {
+  id: string;
+  groupId: string | null;
+}
+
+export function isParticipant(conversationId: string, userId: string): ReturnType<typeof and> {
+  return and(eq(chatParticipants.conversationId, conversationId), eq(chatParticipants.userId, userId));
+}
+
+/** The chat, if this person may read it. */
+export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
+  const [chat] = await db
+    .select({ id: conversations.id, groupId: conversations.groupId, participantId: chatParticipants.userId })
+    .from(conversations)
+    .leftJoin(chatParticipants, isParticipant(conversationId, userId))
+    .where(eq(conversations.id, conversationId));
+  if (!chat) throw missing("chat");
+  if (chat.groupId) await viewGroup(db, userId, chat.groupId, "read");
+  else if (!chat.participantId) throw notAllowed("not_participant", "You are not in this chat.");
+  return chat;
+}
+
+export async function readersOf(db: Db, { id, groupId }: Chat): Promise<string[]> {
+  if (groupId) return memberIdsOf(db, [groupId]);
+  const rows = await db.select().from(chatParticipants).where(eq(chatParticipants.conversationId, id));
+  return rows.map(({ userId }) => userId);
+}
+
+/** Never backwards, and never past the last line. */
+export async function moveReadMark(
+  db: Db,
+  userId: string,
+  { id, groupId }: Chat,
+  position: number,
+): Promise<void> {
+  const upTo = sql`least(${position}, (select last_mark from ${conversations} where id = ${id}))`;
+  if (groupId) {
+    await db
+      .update(memberships)
+      .set({ chatReadMark: sql`greatest(${memberships.chatReadMark}, ${upTo})` })
+      .where(and(eq(memberships.groupId, groupId), eq(memberships.userId, userId)));
+  } else {
+    await db
+      .update(chatParticipants)
+      .set({ readMark: sql`greatest(${chatParticipants.readMark}, ${upTo})` })
+      .where(isParticipant(id, userId));
+  }
+}

@@ -1,0 +1,161 @@
+import { randomUUID } from "node:crypto";
+import type { Conversation, NewConversation } from "@watch/shared/contracts/chat";
+import { id as uuid } from "@watch/shared/contracts/fields";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { shownName } from "@watch/shared/rules/names";
+import { and, desc, eq, gt, or, type SQL, sql } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import { z } from "zod";
+import { amongIds } from "../db/columns";
+import type { Db } from "../db/database";
+import { markCursor, readCursor, toPage } from "../db/paging";
+import { theRow } from "../db/rows";
+import { idTaken, invalid, missing } from "../errors";
+import { requireNeighbours } from "../groups/sharing";
+import { groups, memberships } from "../groups/tables";
+import { unreadLines } from "../groups/unread";
+import { lockUser } from "../people/profile";
+import { users } from "../people/tables";
+import type { Runtime } from "../runtime";
+import { spend } from "../throttle/throttle";
+import { tellStale, transact } from "../work";
+import { viewChat } from "./access";
+import { findLines } from "./lines";
+import { chatLines, chatParticipants, conversations } from "./tables";
+
+const latestFirst = z.tuple([markCursor, uuid]);
+
+interface Participant {
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+}
+
+async function findChats(
+  db: Db,
+  userId: string,
+  only: SQL | undefined,
+  limit: number,
+): Promise<Page<Conversation>> {
+  const mine = unionAll(
+    db
+      .select({
+        chatId: memberships.groupId,
+        readMark: memberships.chatReadMark,
+        listed: sql<boolean>`true`.as("listed"),
+      })
+      .from(memberships)
+      .where(eq(memberships.userId, userId)),
+    db
+      .select({
+        chatId: chatParticipants.conversationId,
+        readMark: chatParticipants.readMark,
+        listed: chatParticipants.started,
+      })
+      .from(chatParticipants)
+      .where(eq(chatParticipants.userId, userId)),
+  ).as("mine");
+  const rows = await db
+    .select({
+      chat: conversations,
+      groupName: groups.name,
+      unreadCount: unreadLines(conversations.id, mine.readMark),
+      lastLineId: sql<string | null>`(select id from ${chatLines}
+        where conversation_id = ${conversations.id} and not deleted order by mark desc limit 1)`,
+      participants: sql<Participant[]>`to_json(array(
+        select json_build_object('userId', id, 'displayName', display_name, 'photoUrl', photo_url)
+        from ${chatParticipants} join ${users} on id = user_id
+        where conversation_id = ${conversations.id} order by display_name))`,
+    })
+    .from(mine)
+    .innerJoin(conversations, eq(conversations.id, mine.chatId))
+    .leftJoin(groups, eq(groups.id, conversations.groupId))
+    .where(and(or(sql`${mine.listed}`, gt(conversations.lastMark, 0)), only))
+    .orderBy(desc(conversations.lastMark), desc(conversations.id))
+    .limit(limit + 1);
+
+  const { items, nextCursor } = toPage(rows, limit, ({ chat }) => [chat.lastMark, chat.id]);
+  const lastLineIds = items.flatMap(({ lastLineId }) => lastLineId ?? []);
+  const lastLines = await findLines(db, amongIds(chatLines.id, lastLineIds), limit);
+  return {
+    nextCursor,
+    items: items.map(({ chat, groupName, unreadCount, participants }) => {
+      const others = participants.filter((participant) => participant.userId !== userId);
+      return {
+        id: chat.id,
+        kind: chat.groupId ? "group" : "direct",
+        groupId: chat.groupId,
+        participantIds: participants.map((participant) => participant.userId),
+        title:
+          groupName ??
+          (others.map(({ displayName }) => shownName(displayName)).join(", ") || shownName(null)),
+        photoUrl: others.length === 1 ? theRow(others).photoUrl : null,
+        lastLine: lastLines.find(({ conversationId }) => conversationId === chat.id) ?? null,
+        unreadCount,
+      };
+    }),
+  };
+}
+
+export function listChats(
+  { db }: Runtime,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Conversation>> {
+  const after = readCursor(latestFirst, cursor);
+  const onPage = after && sql`(${conversations.lastMark}, ${conversations.id}) < (${after[0]}, ${after[1]})`;
+  return findChats(db, userId, onPage, limit);
+}
+
+export async function readChat(
+  { db }: Pick<Runtime, "db">,
+  userId: string,
+  conversationId: string,
+): Promise<Conversation> {
+  await viewChat(db, userId, conversationId);
+  const [chat] = (await findChats(db, userId, eq(conversations.id, conversationId), 1)).items;
+  if (!chat) throw missing("chat");
+  return chat;
+}
+
+export function openDirectChat(
+  runtime: Runtime,
+  userId: string,
+  input: NewConversation,
+): Promise<Conversation> {
+  const otherIds = input.userIds.filter((otherId) => otherId !== userId);
+  if (otherIds.length === 0) throw invalid({ userIds: "Choose someone other than yourself." });
+  const everyone = [userId, ...otherIds].toSorted();
+  const participantKey = runtime.secrets.fingerprint(everyone.join());
+
+  return transact(runtime, async (work) => {
+    const { db } = work;
+    await lockUser(work, userId);
+    await requireNeighbours(db, userId, otherIds);
+    const { rowCount } = await db
+      .insert(conversations)
+      .values({ id: input.id ?? randomUUID(), participantKey })
+      .onConflictDoNothing();
+    const [chat] = await db
+      .select()
+      .from(conversations)
+      .where(eq(conversations.participantKey, participantKey));
+    if (!chat) throw idTaken();
+    if (rowCount) await spend(work, "newChatsPerPerson", userId);
+    await db
+      .insert(chatParticipants)
+      .values(
+        everyone.map((personId) => ({
+          conversationId: chat.id,
+          userId: personId,
+          started: personId === userId,
+        })),
+      )
+      .onConflictDoUpdate({
+        target: [chatParticipants.conversationId, chatParticipants.userId],
+        set: { started: sql`${chatParticipants.started} or excluded.started` },
+      });
+    tellStale(work, [userId], "/conversations");
+    return readChat(work, userId, chat.id);
+  });
+}

@@ -1,0 +1,26 @@
+import type { Hono } from "hono";
+import type { HttpEnv } from "../../http/route";
+import type { Runtime } from "../../runtime";
+import { authoriseTopics, subscribe } from "./subscribe";
+import { topicPrefix } from "./topics";
+
+const topicsPath = `/:topics{${topicPrefix}[^/]+}`;
+
+/** The subscribing half of ntfy's API. Its shapes are ntfy's own, and the secret topic is the only credential. */
+export function mountNtfy(app: Hono<HttpEnv>, runtime: Runtime): void {
+  app.get(`${topicsPath}/auth`, async (http) => {
+    await authoriseTopics(runtime, http.req.param("topics") ?? "");
+    return http.json({ success: true });
+  });
+  app.get(`${topicsPath}/json`, async (http) => {
+    const topics = await authoriseTopics(runtime, http.req.param("topics") ?? "");
+    const { since, poll = "" } = http.req.query();
+    return http.body(subscribe(runtime, topics, { since, poll: ["1", "yes", "true"].includes(poll) }), 200, {
+      "content-type": "application/x-ndjson; charset=utf-8",
+      "transfer-encoding": "chunked",
+      "cache-control": "no-store",
+      // Or nginx holds the lines back.
+      "x-accel-buffering": "no",
+    });
+  });
+}

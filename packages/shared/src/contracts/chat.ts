@@ -1,0 +1,85 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { distinctIds, id, instant, paragraph } from "./fields";
+import { pageOf, pageQuery } from "./page";
+
+/** One message. */
+export const chatLine = z.object({
+  id,
+  conversationId: id,
+  /** A later line in the same conversation has a higher position. */
+  position: z.number(),
+  authorId: id.nullable(),
+  authorName: z.string(),
+  photoUrl: z.string().nullable(),
+  text: z.string(),
+  createdAt: instant,
+});
+export type ChatLine = z.output<typeof chatLine>;
+
+export const conversation = z.object({
+  id,
+  kind: z.enum(["group", "direct"]),
+  groupId: id.nullable(),
+  /** Of a direct chat. A group's are its members. */
+  participantIds: z.array(id),
+  /** The group's name, or the other people's. */
+  title: z.string(),
+  /** The other person's, in a chat between two. */
+  photoUrl: z.string().nullable(),
+  lastLine: chatLine.nullable(),
+  unreadCount: z.number(),
+});
+export type Conversation = z.output<typeof conversation>;
+
+export const newConversation = z.object({
+  id: id.optional(),
+  userIds: distinctIds(1, sizes.peoplePerChat, "Choose at least one person."),
+});
+export type NewConversation = z.output<typeof newConversation>;
+
+/** The socket event that sends a line. It is acknowledged with the line once that is stored. */
+export const sendLineEvent = "message:send";
+export const newChatLine = z.object({
+  id: id.optional(),
+  conversationId: id,
+  text: paragraph(1, sizes.chatMessage),
+});
+export type NewChatLine = z.output<typeof newChatLine>;
+
+export const chatApi = {
+  list: endpoint({
+    method: "GET",
+    path: "/conversations",
+    summary: "List your group and direct chats, the latest first",
+    query: pageQuery,
+    answer: pageOf(conversation),
+  }),
+  open: endpoint({
+    method: "POST",
+    path: "/conversations",
+    summary: "Start a direct chat with people from your groups, or find the one that you have with them",
+    body: newConversation,
+    answer: conversation,
+  }),
+  read: endpoint({ method: "GET", path: "/conversations/:id", summary: "Read a chat", answer: conversation }),
+  lines: endpoint({
+    method: "GET",
+    path: "/conversations/:id/messages",
+    summary: "List a chat's messages, newest first",
+    query: pageQuery,
+    answer: pageOf(chatLine),
+  }),
+  markRead: endpoint({
+    method: "POST",
+    path: "/conversations/:id/read",
+    summary: "Mark a chat as read up to a message's position",
+    body: z.object({ position: z.int().nonnegative() }),
+  }),
+  removeLine: endpoint({
+    method: "DELETE",
+    path: "/conversations/:id/messages/:messageId",
+    summary: "Delete your own message, or any in a group that you coordinate",
+  }),
+};
