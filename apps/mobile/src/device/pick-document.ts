@@ -1,0 +1,10 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { takeBytes } from "./document-bytes";
+
+export type PickedDocument = { name: string; size: number; read: () => Promise<ArrayBuffer> };
+
+/** Offers every file, since phones disagree about a CSV's type. Null when the person chooses none. */
+export async function pickDocument(): Promise<PickedDocument | null> {
+  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  return asset ? { name: asset.name, size: asset.size ?? 0, read: () => takeBytes(asset) } : null;
+}

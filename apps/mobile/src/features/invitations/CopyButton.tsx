@@ -1,0 +1,38 @@
+import Check from "lucide-react-native/icons/check";
+import Copy from "lucide-react-native/icons/copy";
+import { type ReactNode, useEffect, useState } from "react";
+import { announce } from "../../device/announce";
+import { copyText } from "../../device/clipboard";
+import { Button, type ButtonKind } from "../../ui/Button";
+import { toastFailure } from "../../ui/toast";
+
+const tickMs = 2000;
+
+export function CopyButton({
+  label,
+  text,
+  kind,
+}: {
+  label: string;
+  text: string;
+  kind: ButtonKind;
+}): ReactNode {
+  const [copied, setCopied] = useState(false);
+
+  useEffect(() => {
+    if (!copied) return undefined;
+    announce("Copied");
+    const timer = setTimeout(() => setCopied(false), tickMs);
+    return () => clearTimeout(timer);
+  }, [copied]);
+
+  async function copy(): Promise<void> {
+    if (await copyText(text)) setCopied(true);
+    else toastFailure("That could not be copied. Select the text and copy it by hand.");
+  }
+
+  const look = copied
+    ? ({ label: "Copied", icon: Check, kind: "green" } as const)
+    : { label, icon: Copy, kind };
+  return <Button grow onPress={() => void copy()} {...look} />;
+}

@@ -1,0 +1,50 @@
+import { emailAddress } from "@watch/shared/contracts/fields";
+import type { SkippedRow } from "@watch/shared/contracts/resident-lists";
+import Printer from "lucide-react-native/icons/printer";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import type { ReactNode } from "react";
+import { z } from "zod";
+import { FormTextField, SubmitButton } from "../../ui/Form";
+import { Sheet } from "../../ui/Sheet";
+import { useContractForm } from "../../ui/use-form";
+import { isAddressable } from "./list-choices";
+import { personWords } from "./words";
+
+type Props = {
+  row: SkippedRow;
+  corrected: string | null | undefined;
+  /** An address, null for paper, or undefined to leave the person out. */
+  onChoose: (email: string | null | undefined) => void;
+  onClose: () => void;
+};
+
+const schema = z.object({ email: emailAddress });
+
+export function CorrectionSheet({ row, corrected, onChoose, onClose }: Props): ReactNode {
+  const form = useContractForm({
+    schema,
+    defaults: { email: corrected ?? row.email ?? "" },
+    onSubmit: ({ email }) => onChoose(email),
+  });
+  const onPaper = { label: "Invite on paper instead", icon: Printer, onPress: () => onChoose(null) };
+  const leaveOut = { label: "Leave out", icon: UserMinus, onPress: () => onChoose(undefined) };
+  return (
+    <Sheet
+      actions={isAddressable(row) ? [onPaper, leaveOut] : [leaveOut]}
+      onClose={onClose}
+      subtitle={`Row ${row.row}`}
+      title={personWords(row).title}
+    >
+      <FormTextField
+        autoCapitalize="none"
+        autoCorrect={false}
+        form={form}
+        inputMode="email"
+        label="E-mail address"
+        name="email"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label="Use this address" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { useGroup } from "@watch/client-core/queries/groups";
+import type { Group } from "@watch/shared/contracts/groups";
+import { type GroupAction, groupObstacle } from "@watch/shared/rules/group-access";
+import type { ReactNode } from "react";
+import { Screen } from "../../ui/Screen";
+import { EmptyState, PendingState } from "../../ui/States";
+
+type Props = { groupId: string; action: GroupAction; children: (group: Group) => ReactNode };
+
+/** These screens have addresses of their own, so anyone may arrive at them. */
+export function ForCoordinator({ groupId, action, children }: Props): ReactNode {
+  const query = useGroup(groupId);
+  const obstacle = query.data && groupObstacle(query.data, action);
+  if (query.data && !obstacle) return children(query.data);
+  return (
+    <Screen>
+      {!obstacle && <PendingState query={query} />}
+      {obstacle === "archived" && (
+        <EmptyState hint="Unarchive it to invite people." title="This group is archived" />
+      )}
+      {obstacle === "not_coordinator" && (
+        <EmptyState
+          hint="Ask one of them to invite your neighbour."
+          title="Only coordinators can invite people"
+        />
+      )}
+    </Screen>
+  );
+}

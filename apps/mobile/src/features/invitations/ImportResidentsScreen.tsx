@@ -1,0 +1,116 @@
+import { failureMessage } from "@watch/client-core/http/failures";
+import { type ListReading, useListPreview } from "@watch/client-core/queries/invitations";
+import type { ResidentList } from "@watch/shared/contracts/resident-lists";
+import { sizes } from "@watch/shared/rules/limits";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import { type ReactNode, useRef, useState } from "react";
+import { pickDocument } from "../../device/pick-document";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { useLeaveGuard } from "../../ui/Form";
+import { NoticeBox } from "../../ui/NoticeBox";
+import { Screen } from "../../ui/Screen";
+import { Text } from "../../ui/Text";
+import { TextField } from "../../ui/TextField";
+import { toastFailure } from "../../ui/toast";
+import type { ScreenProps } from "../../widgets/routes";
+import { ForCoordinator } from "./ForCoordinator";
+import { ListPreview } from "./ListPreview";
+import { NoMailWarning } from "./ServerWarnings";
+
+type Read = { source: string; reading: ListReading; list: ResidentList };
+type Fault = { of: "file" | "text"; message: string };
+
+export function ImportResidentsScreen({ route, navigation }: ScreenProps<"ImportResidents">): ReactNode {
+  const { groupId } = route.params;
+  const preview = useListPreview(groupId);
+  const [text, setText] = useState("");
+  const [read, setRead] = useState<Read>();
+  const [fault, setFault] = useState<Fault>();
+  const invited = useRef(false);
+  useLeaveGuard(text !== "" || read !== undefined, () => invited.current);
+
+  async function check(source: string, reading: ListReading): Promise<void> {
+    setFault(undefined);
+    setRead({ source, reading, list: await preview.mutateAsync(reading) });
+  }
+
+  async function chooseFile(): Promise<void> {
+    const file = await pickDocument();
+    if (!file) return;
+    if (file.size <= sizes.residentListBytes) return check(file.name, { content: await file.read() });
+    setFault({ of: "file", message: "That file is over 2 MB. Copy its cells and paste them below instead." });
+  }
+
+  function showFault(of: Fault["of"]): (error: unknown) => void {
+    return (error) => setFault({ of, message: failureMessage(error) });
+  }
+
+  const isReadingText = typeof preview.variables?.content === "string";
+  const sourceStep = (
+    <Screen
+      footer={
+        <Button
+          busy={preview.isPending && isReadingText}
+          disabled={text.trim() === ""}
+          label="Check the list"
+          onPress={() => void check("your list", { content: text }).catch(showFault("text"))}
+        />
+      }
+    >
+      <NoMailWarning />
+      <Card>
+        <Text variant="subheading">Use the list that you already have</Text>
+        <Text tone="muted" variant="secondary">
+          An Excel (.xlsx) or CSV file with up to 2,000 people. There is no need to tidy it first, and nothing
+          is sent until you have checked it.
+        </Text>
+        <Button
+          busy={preview.isPending && !isReadingText}
+          icon={FileSpreadsheet}
+          label="Choose a file"
+          onPress={() => void chooseFile().catch(showFault("file"))}
+        />
+        {fault?.of === "file" && <NoticeBox kind="danger" message={fault.message} />}
+      </Card>
+      <TextField
+        autoCapitalize="none"
+        autoCorrect={false}
+        error={fault?.of === "text" ? fault.message : undefined}
+        hint="E-mail addresses, the recipients of a mail, or cells copied from a spreadsheet."
+        label="Or type or paste"
+        multiline
+        numberOfLines={8}
+        onChangeText={setText}
+        placeholder="anna@example.org, bo@example.org"
+        value={text}
+      />
+    </Screen>
+  );
+
+  return (
+    <ForCoordinator action="administer" groupId={groupId}>
+      {() =>
+        read ? (
+          <ListPreview
+            groupId={groupId}
+            key={read.list.sheet}
+            list={read.list}
+            onCorrect={(corrections) =>
+              void check(read.source, { content: read.reading.content, ...corrections }).catch(toastFailure)
+            }
+            onInvited={() => {
+              invited.current = true;
+              navigation.replace("Invitations", { groupId });
+            }}
+            onStartAgain={() => setRead(undefined)}
+            rereading={preview.isPending}
+            source={read.source}
+          />
+        ) : (
+          sourceStep
+        )
+      }
+    </ForCoordinator>
+  );
+}

@@ -1,0 +1,145 @@
+import { useNavigation } from "@react-navigation/native";
+import { useInvitationCounts, useRegenerateCode } from "@watch/client-core/queries/invitations";
+import { useServerFacts } from "@watch/client-core/queries/server";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { Group } from "@watch/shared/contracts/groups";
+import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import MailCheck from "lucide-react-native/icons/mail-check";
+import Printer from "lucide-react-native/icons/printer";
+import QrCode from "lucide-react-native/icons/qr-code";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { SvgXml } from "react-native-svg";
+import { Link } from "../../ui/Button";
+import { Card, RowCard } from "../../ui/Card";
+import { useConfirm } from "../../ui/confirm";
+import { ListRow } from "../../ui/ListRow";
+import { Screen } from "../../ui/Screen";
+import { Sheet } from "../../ui/Sheet";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { toast, toastFailure } from "../../ui/toast";
+import type { ScreenProps } from "../../widgets/routes";
+import { CodeBox } from "./CodeBox";
+import { ForCoordinator } from "./ForCoordinator";
+import { qrCodeSvg } from "./qr-code";
+import { LocalLinkWarning } from "./ServerWarnings";
+import { usePrinting } from "./use-printing";
+import { invitedTotal } from "./words";
+
+const qrSize = 280;
+
+export function InviteScreen({ route }: ScreenProps<"Invite">): ReactNode {
+  return (
+    <ForCoordinator action="administer" groupId={route.params.groupId}>
+      {(group) => (
+        <Screen>
+          <LocalLinkWarning />
+          <GroupCode code={group.inviteCode ?? ""} group={group} />
+          <PersonalInvitations groupId={group.id} />
+          <NewCodeLink groupId={group.id} />
+        </Screen>
+      )}
+    </ForCoordinator>
+  );
+}
+
+function GroupCode({ group, code }: { group: Group; code: string }): ReactNode {
+  const { serverUrl } = useAccount();
+  const publicUrl = useServerFacts()?.publicUrl ?? serverUrl;
+  const { print } = usePrinting(group);
+  const [showsQr, setShowsQr] = useState(false);
+  return (
+    <>
+      <Card>
+        <Text variant="subheading">The code for {group.name}</Text>
+        <Text tone="muted" variant="secondary">
+          {group.approvalRequired ? "Anyone who has it can ask to join." : "Anyone who has it can join."} Only
+          coordinators see it here.
+        </Text>
+        <CodeBox code={code} groupName={group.name} publicUrl={publicUrl} />
+      </Card>
+      <RowCard>
+        <ListRow
+          icon={QrCode}
+          onPress={() => setShowsQr(true)}
+          subtitle="For a neighbour to scan from your screen"
+          title="Show the QR code"
+        />
+        <ListRow
+          icon={Printer}
+          onPress={() => print(() => Promise.resolve([{ code }]))}
+          subtitle="A4 in large type, for a noticeboard or letterboxes"
+          title="Print an invitation"
+        />
+      </RowCard>
+      <Sheet
+        onClose={() => setShowsQr(false)}
+        open={showsQr}
+        subtitle="Point a phone’s camera at the square."
+        title={`Join ${group.name}`}
+      >
+        <Stack centred>
+          <View aria-label="QR code of the invitation link" role="img">
+            <SvgXml height={qrSize} width={qrSize} xml={qrCodeSvg(joinLink(publicUrl, code))} />
+          </View>
+          <Text variant="large">{spacedJoinCode(code)}</Text>
+        </Stack>
+      </Sheet>
+    </>
+  );
+}
+
+function PersonalInvitations({ groupId }: { groupId: string }): ReactNode {
+  const navigation = useNavigation();
+  const counts = useInvitationCounts(groupId).data;
+  return (
+    <RowCard label="Personal invitations">
+      <ListRow
+        chevron
+        icon={FileSpreadsheet}
+        onPress={() => navigation.navigate("ImportResidents", { groupId })}
+        subtitle="Type e-mail addresses, or use your spreadsheet"
+        title="Invite from a list"
+      />
+      <ListRow
+        chevron
+        icon={MailCheck}
+        onPress={() => navigation.navigate("Invitations", { groupId })}
+        subtitle={
+          counts &&
+          (invitedTotal(counts) > 0 ? `${counts.accepted} of ${invitedTotal(counts)} accepted` : "None yet")
+        }
+        title="Invitations"
+      />
+    </RowCard>
+  );
+}
+
+function NewCodeLink({ groupId }: { groupId: string }): ReactNode {
+  const confirm = useConfirm();
+  const regenerate = useRegenerateCode();
+
+  async function replace(): Promise<void> {
+    const agreed = await confirm({
+      title: "Replace the group’s code?",
+      message:
+        "Posters, links and QR codes with the old code stop working at once. Members stay, and personal invitations still work.",
+      confirmLabel: "Replace the code",
+      destructive: true,
+    });
+    if (!agreed) return;
+    await regenerate.mutateAsync({ params: { id: groupId } });
+    toast("The group has a new code. Remember to replace your posters.");
+  }
+
+  return (
+    <Link
+      centred
+      label="Replace the group’s code"
+      onPress={() => void replace().catch(toastFailure)}
+      tone="muted"
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { failureMessage } from "@watch/client-core/http/failures";
+import { useInvite } from "@watch/client-core/queries/invitations";
+import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
+import { type ReactNode, useMemo, useState } from "react";
+import { randomId } from "../../device/random-id";
+import { Button, Link } from "../../ui/Button";
+import { NoticeBox } from "../../ui/NoticeBox";
+import { Screen } from "../../ui/Screen";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { chosenInvitees, noChoices, skippedFor } from "./list-choices";
+import { ListColumns } from "./ListColumns";
+import { ListOutcomes } from "./ListOutcomes";
+import { LocalLinkWarning, NoMailWarning } from "./ServerWarnings";
+import { counted } from "./words";
+
+type Props = {
+  groupId: string;
+  source: string;
+  list: ResidentList;
+  rereading: boolean;
+  onCorrect: (corrections: ListCorrections) => void;
+  onStartAgain: () => void;
+  onInvited: () => void;
+};
+
+function account(list: ResidentList): string {
+  const parts: [number, string][] = [
+    [list.people.length, "to invite by e-mail"],
+    [skippedFor(list, "no_email").length, "without e-mail"],
+    [skippedFor(list, "malformed_email").length, "to correct"],
+    [skippedFor(list, "already_invited").length, "invited before"],
+    [skippedFor(list, "repeat").length, "repeated"],
+    [list.headings.length, list.headings.length === 1 ? "heading" : "headings"],
+  ];
+  return parts.flatMap(([count, words]) => (count > 0 ? counted(count, words, words) : [])).join(", ");
+}
+
+export function ListPreview({
+  groupId,
+  source,
+  list,
+  rereading,
+  onCorrect,
+  onStartAgain,
+  onInvited,
+}: Props): ReactNode {
+  const invite = useInvite();
+  const [choices, setChoices] = useState(noChoices);
+  // A second try keeps the id. A changed list must not, or the server would answer with the first result.
+  const body = useMemo(() => ({ id: randomId(), people: chosenInvitees(list, choices) }), [list, choices]);
+  const total = body.people.length;
+  const onPaper = body.people.filter(({ email }) => !email).length;
+
+  return (
+    <Screen
+      footer={
+        <>
+          {invite.error && <NoticeBox kind="danger" message={failureMessage(invite.error)} />}
+          <Button
+            busy={invite.isPending || rereading}
+            disabled={total === 0}
+            label={total === 0 ? "Nobody new to invite" : `Invite ${counted(total, "person", "people")}`}
+            onPress={() => invite.mutate({ params: { id: groupId }, body }, { onSuccess: onInvited })}
+          />
+          {onPaper > 0 && (
+            <Text centred tone="muted" variant="caption">
+              {total - onPaper} by e-mail now, and {onPaper} for you to print next
+            </Text>
+          )}
+        </>
+      }
+      wide
+    >
+      <Stack gap="xs">
+        <Text variant="heading">
+          {counted(list.rowCount, "row")} in {source}
+        </Text>
+        <Text>{account(list)}. Nothing has been sent yet.</Text>
+        <Link label="Use another list" onPress={onStartAgain} />
+      </Stack>
+      <NoMailWarning />
+      <LocalLinkWarning />
+      <ListColumns list={list} onCorrect={onCorrect} />
+      <ListOutcomes choices={choices} list={list} onChange={setChoices} />
+    </Screen>
+  );
+}

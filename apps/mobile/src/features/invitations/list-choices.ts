@@ -1,0 +1,35 @@
+import type { Invitee } from "@watch/shared/contracts/invitations";
+import type { ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
+
+/** What the coordinator has changed in the preview, by `keyOf`. A correction of null means paper. */
+export type Choices = {
+  leftOut: Record<string, boolean>;
+  corrected: Record<string, string | null | undefined>;
+};
+
+export const noChoices: Choices = { leftOut: {}, corrected: {} };
+
+/** It stays the same when the columns are read differently. */
+export function keyOf({ email, row }: { email: string | null; row?: number }): string {
+  return `${row ?? ""} ${email ?? ""}`;
+}
+
+export function skippedFor(list: ResidentList, reason: SkippedRow["reason"]): SkippedRow[] {
+  return list.skipped.filter((row) => row.reason === reason);
+}
+
+/** A sheet of paper needs something that says whose letterbox it goes in. */
+export function isAddressable({ name, address }: SkippedRow): boolean {
+  return name !== null || address !== null;
+}
+
+export function chosenInvitees(list: ResidentList, { leftOut, corrected }: Choices): Invitee[] {
+  const paper = skippedFor(list, "no_email").filter(isAddressable);
+  const mended = skippedFor(list, "malformed_email").flatMap((row) => {
+    const email = corrected[keyOf(row)];
+    return email === undefined ? [] : [{ ...row, email }];
+  });
+  return [...[...list.people, ...paper].filter((person) => !leftOut[keyOf(person)]), ...mended].map(
+    ({ email, name, address }) => ({ email, name, address }),
+  );
+}

@@ -1,0 +1,73 @@
+import type { Invitation } from "@watch/shared/contracts/invitations";
+import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
+import { format } from "date-fns";
+import escapeHtml from "escape-html";
+import { qrCodeSvg } from "./qr-code";
+
+export type Letterhead = { groupName: string; inviter: string; publicUrl: string };
+
+/** A personal invitation has an end. The group's own, for a noticeboard, has only its code. */
+export type PrintedCode = { code: string } & Partial<Pick<Invitation, "name" | "address" | "expiresAt">>;
+
+// Nothing is under 15 points, and nothing depends on colour or on backgrounds being printed.
+const style = `
+  @page { size: A4; margin: 0 }
+  * { box-sizing: border-box; margin: 0 }
+  body { font: 18pt/1.3 system-ui, Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere }
+  section { padding: 14mm 18mm 0 }
+  section + section { break-before: page; page-break-before: always }
+  .to { padding-bottom: 3mm; margin-bottom: 5mm; border-bottom: 1pt solid; font-weight: 700 }
+  h1 { margin-bottom: 3mm; font-size: 32pt; line-height: 1.1 }
+  .long h1 { font-size: 22pt }
+  .long .to { font-size: 15pt }
+  ol { margin-top: 6mm; padding: 0; list-style: none }
+  li { display: flex; gap: 5mm; margin-bottom: 5mm }
+  .number { flex: none; width: 13mm; height: 13mm; border: 2pt solid; border-radius: 50%; font-size: 22pt; font-weight: 700; line-height: 11.5mm; text-align: center }
+  h2 { margin-top: 1.5mm; font-size: 22pt }
+  .ways { display: flex; align-items: center; gap: 4mm; margin: 1mm 0 0 -3mm }
+  svg { flex: none; width: 56mm; height: 56mm }
+  .typed { font-weight: 700 }
+  .code { font: 700 22pt/1.2 Menlo, Consolas, "DejaVu Sans Mono", monospace; white-space: nowrap }
+  footer { padding-top: 3mm; border-top: 1pt solid; font-size: 15pt }
+`;
+
+function step(number: number, title: string, body: string): string {
+  return `<li><div class="number">${number}</div><div><h2>${title}</h2>${body}</div></li>`;
+}
+
+function page(
+  { groupName, inviter, publicUrl }: Letterhead,
+  { code, name, address, expiresAt }: PrintedCode,
+): string {
+  const to = [name, address].filter(Boolean).join(" · ");
+  const link = joinLink(publicUrl, code);
+  const typed = escapeHtml(link.replace(/^https?:\/\//, "")).replace("/join/", "<wbr>/join/<wbr>");
+  const validity = expiresAt
+    ? `This invitation is for one person. Use it before ${format(expiresAt, "d MMMM yyyy")}.<br>`
+    : "";
+  return `<section class="${groupName.length > 36 || to.length > 50 ? "long" : ""}">
+    ${to && `<p class="to">For ${escapeHtml(to)}</p>`}
+    <h1>Join ${escapeHtml(groupName)}</h1>
+    <p>Hear from your neighbours, and alert them if you need help. There is nothing to install.</p>
+    <ol>
+      ${step(
+        1,
+        "Open the invitation",
+        `<p>Point your phone’s camera at this square, and tap the link that appears.</p>
+        <div class="ways">${qrCodeSvg(link)}<div>
+          <p>Or type this into the address bar of a web browser:</p><p class="typed">${typed}</p>
+        </div></div>`,
+      )}
+      ${step(2, "Type your e-mail address", "<p>You get an e-mail with six digits. Go back to the page and type them in. Other members never see your e-mail address.</p>")}
+      ${step(3, "Type your name, then tap Join", "")}
+    </ol>
+    <footer><p>Already use the app? Join with the code <span class="code">${escapeHtml(spacedJoinCode(code))}</span></p>${validity}No e-mail address, or stuck? Ask ${escapeHtml(inviter)}.<br><b>In an emergency, always call 112 first.</b></footer>
+  </section>`;
+}
+
+/** One A4 page for each code, in large type. */
+export function printedInvitations(letterhead: Letterhead, codes: PrintedCode[]): string {
+  return `<!doctype html><html lang="en-GB"><meta charset="utf-8">
+    <title>Invitation to ${escapeHtml(letterhead.groupName)}</title><style>${style}</style>
+    <body>${codes.map((code) => page(letterhead, code)).join("")}</body></html>`;
+}

@@ -1,0 +1,86 @@
+import { useResendInvitation, useRevokeInvitation } from "@watch/client-core/queries/invitations";
+import { useServerFacts } from "@watch/client-core/queries/server";
+import type { Group } from "@watch/shared/contracts/groups";
+import type { Invitation } from "@watch/shared/contracts/invitations";
+import { format } from "date-fns";
+import Ban from "lucide-react-native/icons/ban";
+import Printer from "lucide-react-native/icons/printer";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { type ReactNode, useState } from "react";
+import { useConfirm } from "../../ui/confirm";
+import { Sheet, type SheetAction } from "../../ui/Sheet";
+import { Text } from "../../ui/Text";
+import { toast, toastFailure } from "../../ui/toast";
+import { CodeBox } from "./CodeBox";
+import { usePrinting } from "./use-printing";
+import { personWords, statusLooks } from "./words";
+
+/** One invitation and what can be done with it. A hook, because its questions outlive the sheet. */
+export function useInvitationSheet(group: Group): {
+  sheet: ReactNode;
+  open: (invitation: Invitation) => void;
+} {
+  const [shown, setShown] = useState<Invitation>();
+  const publicUrl = useServerFacts()?.publicUrl;
+  const confirm = useConfirm();
+  const { print } = usePrinting(group);
+  const resending = useResendInvitation();
+  const revoking = useRevokeInvitation();
+  if (!shown) return { sheet: null, open: setShown };
+
+  const { id, status, code, byMail, expiresAt } = shown;
+  const params = { id: group.id, inviteId: id };
+  const { title, subtitle } = personWords(shown, "This person");
+
+  async function resend(): Promise<void> {
+    await resending.mutateAsync({ params });
+    toast(
+      byMail
+        ? "Queued to be sent again"
+        : `Renewed for 14 days${code ? "" : ". Print it again: its code is new."}`,
+    );
+  }
+
+  async function revoke(): Promise<void> {
+    const agreed = await confirm({
+      title: "Revoke this invitation?",
+      message: `${title} can no longer join with it, and is skipped if you use the same list again.`,
+      confirmLabel: "Revoke",
+      destructive: true,
+    });
+    if (!agreed) return;
+    await revoking.mutateAsync({ params });
+    toast("Invitation revoked");
+  }
+
+  const actions: SheetAction[] = [];
+  if (code)
+    actions.push({ label: "Print", icon: Printer, onPress: () => print(() => Promise.resolve([shown])) });
+  if (status !== "queued") {
+    actions.push({
+      label: byMail ? "Send again" : "Renew",
+      hint: "Good for another 14 days",
+      icon: RotateCw,
+      onPress: () => void resend().catch(toastFailure),
+    });
+  }
+  if (status !== "revoked") {
+    actions.push({
+      label: "Revoke",
+      icon: Ban,
+      destructive: true,
+      onPress: () => void revoke().catch(toastFailure),
+    });
+  }
+
+  const sheet = (
+    <Sheet actions={actions} onClose={() => setShown(undefined)} subtitle={subtitle} title={title}>
+      <Text variant="message">
+        {statusLooks[status].meaning}
+        {code && ` It works once, until ${format(expiresAt, "d MMMM 'at' HH:mm")}.`}
+      </Text>
+      {code && publicUrl ? <CodeBox code={code} groupName={group.name} publicUrl={publicUrl} /> : null}
+    </Sheet>
+  );
+  return { sheet, open: setShown };
+}

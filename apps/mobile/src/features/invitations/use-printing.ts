@@ -1,0 +1,32 @@
+import { useMutation } from "@tanstack/react-query";
+import { answerQuery } from "@watch/client-core/queries/answers";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { Group } from "@watch/shared/contracts/groups";
+import { meApi } from "@watch/shared/contracts/people";
+import { serverApi } from "@watch/shared/contracts/server";
+import { shownName } from "@watch/shared/rules/names";
+import { printPage } from "../../device/print";
+import { toastFailure } from "../../ui/toast";
+import { type PrintedCode, printedInvitations } from "./printed-invitations";
+
+type Source = () => Promise<(Omit<PrintedCode, "code"> & { code?: string | null })[]>;
+
+export function usePrinting(group: Group): { print: (source: Source) => void; busy: boolean } {
+  const account = useAccount();
+  const { queryClient } = account;
+
+  async function print(source: Source): Promise<void> {
+    const [items, me, { publicUrl }] = await Promise.all([
+      source(),
+      queryClient.ensureQueryData(answerQuery(account, meApi.read, {})),
+      queryClient.fetchQuery(answerQuery(account, serverApi.about, {})),
+    ]);
+    const codes = items.flatMap(({ code, ...rest }) => (code ? [{ ...rest, code }] : []));
+    if (codes.length === 0) return toastFailure("There is nothing left to print.");
+    const letterhead = { groupName: group.name, inviter: shownName(me.displayName), publicUrl };
+    await printPage(printedInvitations(letterhead, codes));
+  }
+
+  const { mutate, isPending } = useMutation({ mutationFn: print, onError: toastFailure }, queryClient);
+  return { print: mutate, busy: isPending };
+}

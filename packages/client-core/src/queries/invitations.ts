@@ -1,0 +1,103 @@
+import {
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import {
+  type Invitation,
+  invitationApi,
+  type InvitationCounts,
+  type InvitationFilter,
+} from "@watch/shared/contracts/invitations";
+import { groupApi } from "@watch/shared/contracts/groups";
+import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
+import { sizes } from "@watch/shared/rules/limits";
+import type { Account } from "../session/account";
+import { useAccount } from "../session/hooks";
+import { answerQuery } from "./answers";
+import { type Change, useChange } from "./changes";
+import { refetchGroup } from "./groups";
+import { type Pages, usePages } from "./pages";
+
+const progressMs = 1500;
+const uploadTimeoutMs = 60_000;
+
+/** Asks again and again while mail is going out: a socket event for each of 2,000 mails would be far more. */
+export function useInvitationCounts(id: string): UseQueryResult<InvitationCounts> {
+  const account = useAccount();
+  return useQuery(
+    {
+      ...answerQuery(account, invitationApi.counts, { params: { id } }),
+      staleTime: 0,
+      refetchInterval: ({ state }) => (state.data?.queued && !state.error ? progressMs : false),
+    },
+    account.queryClient,
+  );
+}
+
+export function useInvitations(
+  id: string,
+  status: InvitationFilter,
+  search: string,
+): UseInfiniteQueryResult<Pages<typeof invitationApi.list>> {
+  return usePages(invitationApi.list, { params: { id }, query: { status, search } }, { stored: false });
+}
+
+/** Every page, for printing. */
+export async function fetchInvitations(
+  { api }: Account,
+  id: string,
+  status: InvitationFilter,
+): Promise<Invitation[]> {
+  const all: Invitation[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api(invitationApi.list, {
+      params: { id },
+      query: { status, cursor, limit: sizes.pageItems },
+    });
+    all.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return all;
+}
+
+export type ListReading = ListCorrections & { content: ArrayBuffer | string };
+
+export function useListPreview(id: string): UseMutationResult<ResidentList, Error, ListReading> {
+  const { api, queryClient } = useAccount();
+  return useMutation(
+    {
+      gcTime: 0,
+      mutationFn: ({ content, columns, sheet }) =>
+        api(
+          invitationApi.preview,
+          { params: { id }, query: { columns: columns?.join(), sheet }, body: content },
+          { timeoutMs: uploadTimeoutMs },
+        ),
+    },
+    queryClient,
+  );
+}
+
+export function useRegenerateCode(): Change<typeof groupApi.regenerateCode> {
+  return useChange(groupApi.regenerateCode, refetchGroup);
+}
+
+export function useInvite(): Change<typeof invitationApi.create> {
+  return useChange(invitationApi.create, refetchGroup);
+}
+
+export function useResendInvitation(): Change<typeof invitationApi.resend> {
+  return useChange(invitationApi.resend, refetchGroup);
+}
+
+export function useResendAllInvitations(): Change<typeof invitationApi.resendAll> {
+  return useChange(invitationApi.resendAll, refetchGroup);
+}
+
+export function useRevokeInvitation(): Change<typeof invitationApi.revoke> {
+  return useChange(invitationApi.revoke, refetchGroup);
+}
