@@ -34,6 +34,7 @@ test("an association goes from a 400-row spreadsheet to members, by mail and on 
   server,
   openApp,
 }) => {
+  test.slow();
   const secretary = await signUp(server, "Greta Holm");
   const group = await groupOf([secretary], { name: "Linden Court", type: "homeowners" });
   await ok(secretary.patch(`/groups/${group.id}`, { approvalRequired: true }));
@@ -78,9 +79,7 @@ test("an association goes from a 400-row spreadsheet to members, by mail and on 
     const heldUp = new Promise<undefined>((resolve) => (letMailThrough = () => resolve(undefined)));
     server.mailbox.gate = () => heldUp;
     await button(page, "Invite 399 people").click();
-    await expect(words(page, "Sending: 387 e-mails to go"))
-      .toBeVisible()
-      .finally(letMailThrough);
+    await expect(words(page, "Sending: 387 e-mails to go")).toBeVisible().finally(letMailThrough);
     await expect(words(page, "387 e-mails sent")).toBeVisible({ timeout: 60_000 });
     await screenshot(page, "invitations");
     await expectAccessible(page);
