@@ -56,7 +56,7 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
-    ["expo-notifications", { icon: "./assets/notification.png" }],
+    ["expo-notifications", { icon: "./assets/notification.png", sounds: ["./assets/emergency.wav"] }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: night }],
     "@react-native-community/datetimepicker",
   ],

@@ -19,6 +19,7 @@ export const paths = {
     MyAlert: "my-alerts/:alertId",
     Alert: "alerts/:alertId",
     Drills: "groups/:groupId/drills",
+    DrillResults: "drills/:alertId",
 
     CreateGroup: "groups/new",
     Join: "join/:code?",

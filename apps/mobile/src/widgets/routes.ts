@@ -25,6 +25,7 @@ export type RouteParams = {
   MyAlert: { alertId: string; justSent?: boolean };
   Alert: { alertId: string };
   Drills: { groupId: string };
+  DrillResults: { alertId: string };
 
   Notices: undefined;
   NotificationSettings: undefined;

@@ -106,10 +106,9 @@ export function followAlerts(account: Account): void {
   });
   live.on("alert:reply", (reply) => keepReply(account, reply));
   live.on("stale", ({ paths }) => {
-    for (const { id } of activeAlerts(alertBook(account).known.getState())) {
-      const isStale = paths.includes(`/alerts/${id}`) || paths.includes(`/alerts/${id}/*`);
-      if (isStale) refreshAlert(account, id).catch(() => {});
-    }
+    // A change in their groups may be a removal, which takes that group's alerts away.
+    const hasAlerts = activeAlerts(alertBook(account).known.getState()).length > 0;
+    if (hasAlerts && paths.includes("/groups")) void refetchPaths(account, alertApi.list.path);
   });
   watchActiveAlerts(account);
   void storeActiveAlerts(account);

@@ -1,7 +1,9 @@
 import { alertApi, type AlertResponse, type HelpAnswer } from "@watch/shared/contracts/alerts";
+import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isFinalRefusal } from "../http/failures";
 import { type Account, perAccount } from "../session/account";
+import { useAccount } from "../session/hooks";
 import { activeAlerts, alertBook, keepResponse, knownAlert, refreshAlert } from "./book";
 
 /** What a neighbour has said that the server has not yet confirmed. Null and false take an answer back. */
@@ -16,6 +18,8 @@ export interface Telling {
   untold: Untold;
   /** The `reopenedAt` that this was said about. Responses start afresh when an alert is reopened. */
   round: string | null;
+  /** Someone has touched the alert on this phone. */
+  touched: boolean;
   /** The last try got no answer. */
   struggling: boolean;
   /** Why the server turned the last answer down. */
@@ -24,6 +28,7 @@ export interface Telling {
 
 export interface Responses {
   tellings: StoreApi<Record<string, Telling>>;
+  tellingOf(alertId: string): Telling;
   tell(alertId: string, said: Untold): void;
 }
 
@@ -64,7 +69,9 @@ export const alertResponses: (account: Account) => Responses = perAccount((accou
   function tellingOf(id: string): Telling {
     const round = knownAlert(account, id)?.view.reopenedAt ?? null;
     const telling = tellings.getState()[id];
-    return telling?.round === round ? telling : { untold: {}, round, struggling: false, refusal: null };
+    return telling?.round === round
+      ? telling
+      : { untold: {}, round, touched: false, struggling: false, refusal: null };
   }
 
   function amend(id: string, change: Partial<Telling>): void {
@@ -122,8 +129,10 @@ export const alertResponses: (account: Account) => Responses = perAccount((accou
 
   return {
     tellings,
+    tellingOf,
     tell(id, said) {
-      amend(id, { untold: { ...tellingOf(id).untold, ...said }, refusal: null });
+      const { untold, touched } = tellingOf(id);
+      amend(id, { untold: { ...untold, ...said }, touched: touched || !said.delivered, refusal: null });
       if (sending.has(id)) pauses.get(id)?.();
       else void sendAll(id);
     },
@@ -144,9 +153,17 @@ export function confirmDeliveries(account: Account): void {
   });
 }
 
+/** What they have said about an alert that the server has yet to confirm. */
+export function useTelling(alertId: string): Telling {
+  const responses = alertResponses(useAccount());
+  useStore(responses.tellings, (all) => all[alertId]);
+  return responses.tellingOf(alertId);
+}
+
 /** Call it for a person's touch, and never because a screen is showing. */
 export function markSeen(account: Account, alertId: string): void {
   const alert = knownAlert(account, alertId)?.view;
   if (!alert || alert.senderId === account.userId || alert.myResponse.seen) return;
-  alertResponses(account).tell(alertId, { seen: true });
+  const responses = alertResponses(account);
+  if (!responses.tellingOf(alertId).touched) responses.tell(alertId, { seen: true });
 }

@@ -1,3 +1,16 @@
 import type { FeatureScreens } from "../../widgets/routes";
+import { AlertScreen } from "./AlertScreen";
+import { AlertTakeover } from "./AlertTakeover";
+import { DrillResultsScreen } from "./DrillResultsScreen";
+import { DrillsScreen } from "./DrillsScreen";
+import { NeighboursAlerts } from "./NeighboursAlerts";
 
-export const screens: FeatureScreens = {};
+export const screens: FeatureScreens = {
+  stack: {
+    Alert: { component: AlertScreen, options: { title: "Alert" } },
+    Drills: { component: DrillsScreen, options: { title: "Drills" } },
+    DrillResults: { component: DrillResultsScreen, options: { title: "Drill" } },
+  },
+  appWide: [AlertTakeover],
+  homeTop: [NeighboursAlerts],
+};

@@ -9,6 +9,7 @@ export function useOpenAlert(): (alert: Pick<Alert, "id" | "senderId" | "drill">
   const account = useAccount();
   return ({ id, senderId, drill }) => {
     markSeen(account, id);
-    navigation.navigate(senderId === account.userId && !drill ? "MyAlert" : "Alert", { alertId: id });
+    const mine = drill ? "DrillResults" : "MyAlert";
+    navigation.navigate(senderId === account.userId ? mine : "Alert", { alertId: id });
   };
 }

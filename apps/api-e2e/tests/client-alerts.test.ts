@@ -1,0 +1,218 @@
+import { afterEach, expect, test } from "bun:test";
+import { activeAlerts, alertBook, knownAlert, refreshAlert } from "@watch/client-core/alerts/book";
+import { alertResponses } from "@watch/client-core/alerts/responses";
+import { takeoverOf } from "@watch/client-core/alerts/takeover";
+import { Unreachable } from "@watch/client-core/http/failures";
+import { openSocket } from "@watch/client-core/live/socket";
+import { startSession } from "@watch/client-core/session/session";
+import { alertApi } from "@watch/shared/contracts/alerts";
+import { eventually } from "@watch/test-utils/eventually";
+import { fakeDevice } from "@watch/test-utils/fake-device";
+import { ok } from "@watch/test-utils/http";
+import { groupOf, signUp } from "@watch/test-utils/people";
+import { serverForSuite } from "./suite";
+
+const server = await serverForSuite({ durable: true });
+const started = [];
+afterEach(() => started.splice(0).forEach((session) => session.stop()));
+
+/** The app on a network that a test can disturb: events can be held back, and calls wrapped. */
+async function openApp(device) {
+  const network = { holding: false, held: [] };
+  const openRealtime = (...args) => {
+    const live = openSocket(...args);
+    const on = (name, listener) =>
+      live.on(name, (event) =>
+        network.holding ? network.held.push({ name, arrive: () => listener(event) }) : listener(event),
+      );
+    return { ...live, on };
+  };
+  const session = startSession({ ...device, openRealtime }, server.url);
+  started.push(session);
+  const account = await eventually(() => session.state.getState().account ?? false);
+  const takeover = takeoverOf(account);
+  const rang = new Set(takeover.state.getState().ringing ? [takeover.state.getState().ringing.id] : []);
+  takeover.state.subscribe(({ ringing }) => ringing && rang.add(ringing.id));
+  const { api } = account;
+  const settled = () =>
+    eventually(
+      () => account.live.status.getState() === "connected" && account.queryClient.isFetching() === 0,
+    );
+  await settled();
+  return {
+    session,
+    account,
+    network,
+    takeover,
+    rang,
+    settled,
+    copyOf: ({ id }) => knownAlert(account, id)?.view,
+    stack: () => takeover.state.getState().stack.map(({ id }) => id),
+    ringing: () => takeover.state.getState().ringing?.id,
+    wrapCalls: (wrapper) =>
+      (account.api = (endpoint, input, options) => wrapper(endpoint, () => api(endpoint, input, options))),
+  };
+}
+
+async function street() {
+  const [anna, bo, cleo] = await Promise.all(["Anna", "Bo", "Cleo"].map((name) => signUp(server, name)));
+  const group = await groupOf([cleo, anna, bo]);
+  const raise = (sender = anna) => ok(sender.post("/alerts", { kind: "fire", groupIds: [group.id] }));
+  const reach = async ({ id }) => (await ok(anna.get(`/alerts/${id}`))).reach;
+  const device = fakeDevice(bo);
+  return { anna, bo, cleo, group, raise, reach, device, app: await openApp(device) };
+}
+
+test("an alert rings straight from its event, and its delivery is confirmed once requests get through", async () => {
+  const { app, raise, reach } = await street();
+  let failing = true;
+  app.wrapCalls((_, call) => (failing ? Promise.reject(new Unreachable()) : call()));
+  const alert = await raise();
+  await eventually(() => app.ringing() === alert.id);
+  expect((await reach(alert)).delivered).toBe(0);
+  failing = false;
+  await eventually(async () => expect(await reach(alert)).toMatchObject({ delivered: 1, seen: 0 }) ?? true);
+});
+
+test("a slow answer never brings back an alert that has ended meanwhile", async () => {
+  const { app, anna, raise } = await street();
+  const alert = await raise();
+  await eventually(() => app.copyOf(alert));
+  app.wrapCalls(async (endpoint, call) => {
+    const answer = await call();
+    if (endpoint !== alertApi.read) return answer;
+    await ok(anna.post(`/alerts/${alert.id}/resolve`, {}));
+    await eventually(() => app.copyOf(alert).status === "resolved");
+    return answer;
+  });
+  await refreshAlert(app.account, alert.id);
+  expect(app.copyOf(alert).status).toBe("resolved");
+  expect(app.ringing()).toBeUndefined();
+});
+
+test.each(["in order", "reversed"])(
+  "an alert and its ending that arrive hours late, %s, are one quiet, ended item",
+  async (order) => {
+    const { app, anna, raise } = await street();
+    app.network.holding = true;
+    const alert = await raise();
+    await server.skip(15 * 60_000);
+    await ok(anna.post(`/alerts/${alert.id}/resolve`, {}));
+    await eventually(() => app.network.held.some(({ name }) => name === "alert:update"));
+    await server.skip(4.5 * 3_600_000);
+    app.account.wake();
+    await app.account.api(alertApi.list, {});
+    await app.settled();
+
+    const events = app.network.held.filter(({ name }) => name.startsWith("alert:"));
+    for (const { arrive } of order === "reversed" ? events.toReversed() : events) arrive();
+    expect(app.copyOf(alert)).toMatchObject({
+      status: "resolved",
+      raisedAt: alert.raisedAt,
+      resolvedAt: expect.any(String),
+    });
+    expect([...app.rang, ...app.stack()]).toEqual([]);
+  },
+);
+
+test("an alert sent while the token had expired and the server was restarting is fetched and shown once", async () => {
+  const { app, raise, reach } = await street();
+  await server.skip(3_600_000);
+  app.network.holding = true;
+  let alert;
+  app.wrapCalls(async (_, call) => {
+    await eventually(() => alert);
+    return call();
+  });
+  await server.restart();
+  alert = await raise();
+  await eventually(() => app.ringing() === alert.id);
+  app.network.held.forEach(({ arrive }) => arrive());
+  await eventually(async () => (await reach(alert)).delivered === 1);
+  expect(app.stack()).toEqual([alert.id]);
+});
+
+test("an alert that ended while the app was closed does not ring when it opens", async () => {
+  const { app, anna, raise, device } = await street();
+  const alert = await raise();
+  await eventually(() => [...device.storage.entries.values()].join().includes(alert.id));
+  app.session.stop();
+  await ok(anna.post(`/alerts/${alert.id}/resolve`, {}));
+  const reopened = await openApp(device);
+  await eventually(() => reopened.copyOf(alert)?.status === "resolved");
+  expect([...reopened.rang]).toEqual([]);
+});
+
+test("an active alert can still be read after a restart with no connection", async () => {
+  const { app, raise, device } = await street();
+  const alert = await raise();
+  await eventually(() => app.copyOf(alert));
+  app.session.stop();
+  await server.restart(async () => {
+    const session = startSession(device, server.url);
+    started.push(session);
+    const { known } = alertBook(await eventually(() => session.state.getState().account ?? false));
+    expect((await eventually(() => activeAlerts(known.getState())[0])).id).toBe(alert.id);
+  });
+});
+
+test("an answer whose confirmation was lost can still be taken back", async () => {
+  const { app, raise, reach } = await street();
+  const alert = await raise();
+  await eventually(() => app.copyOf(alert)?.myResponse.delivered);
+  app.network.holding = true;
+  let losing = true;
+  app.wrapCalls((_, call) => call().then((answer) => (losing ? Promise.reject(new Unreachable()) : answer)));
+  const responses = alertResponses(app.account);
+  responses.tell(alert.id, { answer: "coming" });
+  await eventually(() => responses.tellingOf(alert.id).struggling);
+  expect([(await reach(alert)).coming, app.copyOf(alert).myResponse.answer]).toEqual([1, null]);
+
+  responses.tell(alert.id, { answer: null });
+  losing = false;
+  await eventually(async () => (await reach(alert)).coming === 0);
+});
+
+test("a reopened alert rings again, and is confirmed again", async () => {
+  const { app, anna, raise, reach } = await street();
+  const alert = await raise();
+  await eventually(() => app.ringing());
+  app.takeover.close(alert.id);
+  await eventually(async () => (await reach(alert)).seen === 1);
+  await ok(anna.post(`/alerts/${alert.id}/resolve`, { outcome: "mistake" }));
+  await eventually(() => app.copyOf(alert).status === "resolved");
+  expect(app.stack()).toEqual([]);
+
+  await ok(anna.post(`/alerts/${alert.id}/reopen`));
+  await eventually(() => app.ringing() === alert.id);
+  await eventually(async () => expect(await reach(alert)).toMatchObject({ delivered: 1, seen: 0 }) ?? true);
+});
+
+test("a touch silences the phone, but only the alert in front counts as seen", async () => {
+  const { app, cleo, raise, reach } = await street();
+  const [first, second] = [await raise(), await raise(cleo)];
+  await eventually(() => app.stack().length === 2);
+  expect(app.stack()).toEqual([second.id, first.id]);
+  app.takeover.touch(second.id);
+  expect(app.ringing()).toBeUndefined();
+  await eventually(() => app.copyOf(second).myResponse.seen);
+  expect((await reach(first)).seen).toBe(0);
+});
+
+test("an all-clear never covers an alert that is still active", async () => {
+  const { app, cleo, raise } = await street();
+  const [active, ending] = [await raise(), await raise(cleo)];
+  await ok(cleo.post(`/alerts/${ending.id}/resolve`, {}));
+  await eventually(() => app.copyOf(ending)?.status === "resolved");
+  expect(app.stack()).toEqual([active.id, ending.id]);
+});
+
+test("a removed member loses the alert, on screen and in storage", async () => {
+  const { app, bo, cleo, group, raise, device } = await street();
+  const alert = await raise();
+  await eventually(() => app.ringing());
+  await ok(cleo.delete(`/groups/${group.id}/members/${bo.id}`));
+  await eventually(() => app.copyOf(alert) === undefined);
+  expect([app.stack(), app.ringing()]).toEqual([[], undefined]);
+  await eventually(() => ![...device.storage.entries.values()].join().includes(alert.id));
+});

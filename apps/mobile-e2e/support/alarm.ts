@@ -1,0 +1,25 @@
+import { expect, type Page } from "@playwright/test";
+
+/** Pass it as `before`: notes every sound that the page starts. */
+export function listenForSounds(page: Page): Promise<unknown> {
+  return page.addInitScript(`{
+    window.sounds = [];
+    const { play, pause } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () { sounds.push(this); return play.call(this); };
+    HTMLMediaElement.prototype.pause = function () { this.stopped = true; pause.call(this); };
+  }`);
+}
+
+export function soundsEverPlayed(page: Page): Promise<number> {
+  return page.evaluate("sounds.length");
+}
+
+export async function expectSounding(page: Page, ...names: ("emergency" | "drill")[]): Promise<void> {
+  await expect
+    .poll(() =>
+      page.evaluate(
+        `sounds.filter((sound) => !sound.stopped).map(({ src }) => src.split("/").pop().split(".")[0])`,
+      ),
+    )
+    .toEqual(names);
+}

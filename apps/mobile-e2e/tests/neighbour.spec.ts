@@ -1,0 +1,255 @@
+import { ok } from "@watch/test-utils/http";
+import { groupOf, signUp } from "@watch/test-utils/people";
+import { expectSounding, listenForSounds, soundsEverPlayed } from "../support/alarm";
+import { button, expectAccessible, field, screenshot, watchDialler, words } from "../support/steps";
+import { expect, test } from "../support/test";
+
+const here = { lat: 59.3326, lng: 18.0649, accuracyM: 12 };
+const listening = { before: listenForSounds };
+
+async function street(server) {
+  const [anna, bo, cleo] = await Promise.all(
+    ["Anna Berg", "Bo Ek", "Cleo Lind"].map((name) => signUp(server, name)),
+  );
+  const group = await groupOf([cleo, anna, bo]);
+  await ok(anna.patch("/me", { home: { street: "Birch Lane 4", stair: "B", floor: "7", flat: "1702" } }));
+  const raise = (sender, kind, fields = {}) =>
+    ok(sender.post("/alerts", { kind, groupIds: [group.id], ...fields }));
+  return { anna, bo, cleo, group, raise };
+}
+
+async function atHome(openApp, person, options = {}) {
+  const page = await openApp(person, { ...listening, ...options });
+  await expect(button(page, "New report")).toBeVisible();
+  return page;
+}
+
+const answer = (page, name) => page.getByRole("checkbox", { name });
+const heading = (page, name) => page.getByRole("heading", { name, exact: true });
+const reachOf = async (sender, { id }) => (await ok(sender.get(`/alerts/${id}`))).reach;
+
+test("an alert takes over and rings, is seen only by a touch, and ends in an all-clear", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, cleo, group, raise } = await street(server);
+  await ok(
+    cleo.patch(`/groups/${group.id}`, { emergencyInstructions: "The defibrillator is in the laundry room." }),
+  );
+  const nearby = {
+    geolocation: { latitude: 59.3336, longitude: 18.0649, accuracy: 10 },
+    permissions: ["geolocation"],
+  };
+  const [bos, cleos] = await Promise.all([atHome(openApp, bo, nearby), atHome(openApp, cleo)]);
+  const alert = await raise(anna, "injury", here);
+
+  await expect(heading(bos, "Injury: Anna Berg needs help")).toBeVisible();
+  for (const fact of [
+    /Birch Lane 4.*1702/,
+    "About 110 m from you",
+    "Position, within 12 m",
+    "Nobody has said that they called 112",
+    "laundry room",
+  ]) {
+    await expect(words(bos, fact)).toBeVisible();
+  }
+  await expectSounding(bos, "emergency");
+  expect(await bos.evaluate("fetch(sounds[0].src).then((reply) => reply.text())")).toMatch(/^RIFF/);
+  await expect.poll(() => reachOf(anna, alert)).toEqual({ members: 2, delivered: 2, seen: 0, coming: 0 });
+  await expect(bos.getByRole("checkbox").first()).toHaveAccessibleName("I'm coming");
+  await screenshot(bos, "takeover");
+  await expectAccessible(bos);
+
+  await answer(bos, "I'm coming").tap();
+  await expect(answer(bos, "I'm coming")).toBeChecked();
+  await expectSounding(bos);
+  expect(await reachOf(anna, alert)).toMatchObject({ seen: 1, coming: 1 });
+
+  const dialled = await watchDialler(cleos);
+  await button(cleos, "Call 112").tap();
+  await expect.poll(() => dialled).toEqual(["tel:112"]);
+  await expect(words(cleos, "Nobody has said that they called 112")).toBeVisible();
+  await answer(cleos, "I called 112").tap();
+  await expect(words(bos, "Cleo Lind says they have called 112")).toBeVisible();
+  await screenshot(bos, "takeover-answered");
+
+  await field(bos, "Short reply").fill("On the stairs <b>now</b>");
+  await button(bos, "Send reply").tap();
+  await expect(cleos.getByRole("log")).toContainText("On the stairs <b>now</b>");
+  await screenshot(bos, "takeover-replies");
+
+  await button(bos, "Close").tap();
+  await expect(button(bos, /^Injury: Anna Berg needs help.*You: Coming/)).toBeVisible();
+  await screenshot(bos, "home-with-alert");
+  await ok(anna.post(`/alerts/${alert.id}/resolve`, { outcome: "help_arrived" }));
+  for (const page of [bos, cleos])
+    await expect(heading(page, "All clear: help has reached Anna Berg")).toBeVisible();
+  expect(await soundsEverPlayed(bos)).toBe(1);
+  await screenshot(bos, "all-clear");
+  await expectAccessible(bos);
+});
+
+test("an answer shows as told only once it is, and can be taken back", async ({ server, openApp }) => {
+  const { anna, bo, raise } = await street(server);
+  const page = await atHome(openApp, bo);
+  const alert = await raise(anna, "crime", {
+    ...here,
+    accuracyM: 2000,
+    cannotTalk: true,
+    senderCall: "please_call",
+  });
+  for (const fact of [
+    "Approximate position, within 2 km",
+    "Anna Berg can't talk",
+    "asks you to call 112",
+    "confront nobody",
+  ]) {
+    await expect(words(page, fact)).toBeVisible();
+  }
+  await expect(page.getByRole("checkbox").first()).toHaveAccessibleName("I called 112");
+  await screenshot(page, "takeover-crime");
+
+  await page.route("**/responses", (route) => route.abort());
+  await answer(page, "I'm watching").dblclick();
+  await expect(words(page, "Anna Berg may not have your latest answer")).toBeVisible();
+  await expect(answer(page, "I'm watching")).not.toBeChecked();
+  await screenshot(page, "takeover-untold");
+  await page.unroute("**/responses");
+  await expect(answer(page, "I'm watching")).toBeChecked();
+
+  await expect(async () => {
+    await answer(page, "I'm watching").tap();
+    await expect(answer(page, "I'm watching")).not.toBeChecked({ timeout: 3000 });
+  }).toPass();
+  await expect.poll(async () => (await ok(anna.get(`/alerts/${alert.id}`))).helpers).toEqual([]);
+});
+
+test("alerts stack above a dialog, drafts survive, and another device is quieted", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, cleo, raise } = await street(server);
+  const laptop = await atHome(openApp, bo);
+  const phone = await openApp(bo, { ...listening, path: "/settings/profile" });
+  await field(phone, "Your name").fill("Bo Half-typed");
+  await button(phone, "Back").tap();
+  await expect(button(phone, "Keep editing")).toBeVisible();
+
+  await raise(anna, "fire");
+  await expect(words(phone, "Location unknown")).toBeVisible();
+  await expectSounding(laptop, "emergency");
+  await button(phone, "Silence").tap();
+  await expectSounding(laptop);
+  await expect(laptop.getByRole("dialog")).toHaveCount(0);
+  await field(phone, "Short reply").fill("I can see sm");
+
+  await raise(cleo, "scared");
+  await expect(heading(phone, "Feeling scared: Cleo Lind needs help")).toBeVisible();
+  await expectSounding(phone, "emergency");
+  await screenshot(phone, "takeover-stacked");
+  await button(phone, "1 more alert. Fire: Anna Berg needs help").tap();
+  await expect(field(phone, "Short reply")).toHaveValue("I can see sm");
+  await button(phone, "Close").tap();
+  await expect(heading(phone, "Feeling scared: Cleo Lind needs help")).toBeVisible();
+  await button(phone, "Close").tap();
+  await button(phone, "Keep editing").tap();
+  await expect(field(phone, "Your name")).toHaveValue("Bo Half-typed");
+});
+
+test("someone who may be hiding is shown a neighbour's alert without a sound", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, raise } = await street(server);
+  await raise(bo, "crime");
+  await raise(anna, "fire");
+  const page = await openApp(bo, listening);
+  await expect(heading(page, "Fire: Anna Berg needs help")).toBeVisible();
+  await button(page, "Close").tap();
+  expect(await soundsEverPlayed(page)).toBe(0);
+});
+
+test("a coordinator's closing and an ending by itself are never good news", async ({ server, openApp }) => {
+  const { anna, bo, cleo, raise } = await street(server);
+  const alert = await raise(anna, "scared", here);
+  const opening = { ...listening, path: `/alerts/${alert.id}` };
+  const [bos, cleos] = await Promise.all([openApp(bo, opening), openApp(cleo, opening)]);
+  await expect(heading(bos, "Feeling scared: Anna Berg needs help")).toBeVisible();
+  await expectSounding(bos, "emergency");
+  await expect(button(bos, /^Close this alert/)).toHaveCount(0);
+  await screenshot(bos, "alert-screen");
+
+  await button(cleos, "Close this alert for Birch Lane Watch").tap();
+  await field(cleos, "Reason").fill("The police are with her");
+  await screenshot(cleos, "closing");
+  await expectAccessible(cleos);
+  await button(cleos, "Close it for the group").tap();
+  await expect(words(bos, /Cleo Lind closed it for Birch Lane Watch/)).toBeVisible();
+  await expect(words(bos, /not an all-clear: Anna Berg has not ended/)).toBeVisible();
+  await expectSounding(bos);
+  await screenshot(bos, "closed");
+
+  await server.skip(12 * 3_600_000 + 60_000);
+  await expect(heading(bos, "Ended, nobody confirmed that Anna Berg is safe")).toBeVisible();
+  await expect(button(bos, "Call 112")).toBeVisible();
+  await screenshot(bos, "unconfirmed");
+  await expectAccessible(bos);
+});
+
+test("a drill is marked, never dials, gives way to a real alert, and shows who answered", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, cleo, group, raise } = await street(server);
+  const [bos, cleos] = await Promise.all([
+    atHome(openApp, bo),
+    openApp(cleo, { path: `/groups/${group.id}/drills` }),
+  ]);
+  await expect(words(cleos, "No drills yet")).toBeVisible();
+  await expectAccessible(cleos);
+  await button(cleos, "Hold a drill").tap();
+  await screenshot(cleos, "drill-new");
+  await button(cleos, "Start the drill now").tap();
+
+  await expect(heading(bos, "Drill, not a real emergency: Fire")).toBeVisible();
+  await expectSounding(bos, "drill");
+  await screenshot(bos, "drill");
+  await expectAccessible(bos);
+  const dialled = await watchDialler(bos);
+  await button(bos, "Call 112 (practice)").tap();
+  await expect(words(bos, "nothing was dialled")).toBeVisible();
+  await answer(bos, "I would call 112").tap();
+  expect(dialled).toEqual([]);
+
+  for (const result of ["Reached 1 of 2 members. Seen by 1.", "Would call 112", "Did not reach the phone"]) {
+    await expect(words(cleos, result).last()).toBeVisible();
+  }
+  await screenshot(cleos, "drill-results");
+  await expectAccessible(cleos);
+  await button(cleos, "End the drill").tap();
+  await expect(heading(bos, "The drill is over")).toBeVisible();
+  await button(cleos, "Back").tap();
+  await screenshot(cleos, "drills");
+
+  await raise(anna, "fire");
+  await expect(heading(bos, "Fire: Anna Berg needs help")).toBeVisible();
+  const drill = await ok(cleo.post(`/groups/${group.id}/drills`, { kind: "injury" }));
+  await expect.poll(async () => (await reachOf(cleo, drill)).delivered).toBe(1);
+  await expect(heading(bos, "Fire: Anna Berg needs help")).toBeVisible();
+  await expectSounding(bos, "emergency");
+});
+
+test("a phone whose clock is 13 hours fast shows the alert as active and just now", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, raise } = await street(server);
+  const serverNow = Date.parse((await anna.get("/me")).headers["server-time"]);
+  const page = await atHome(openApp, bo, {
+    before: (tab) => tab.clock.install({ time: serverNow + 13 * 3_600_000 }),
+  });
+  await raise(anna, "fire", { lat: 0, lng: 18, accuracyM: 5 });
+  const takeover = page.getByRole("dialog", { name: "Fire: Anna Berg needs help" });
+  await expect(words(takeover, /^Raised just now/)).toBeVisible();
+  await expect(words(takeover, "0.00000, 18.00000 · measured just now")).toBeVisible();
+});

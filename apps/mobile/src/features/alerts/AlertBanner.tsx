@@ -1,0 +1,78 @@
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { ColourName } from "@watch/shared/design/colours";
+import { ageWords } from "@watch/shared/rules/age-words";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../theme/scales";
+import { useColours } from "../../theme/theme";
+import { type Glyph, Icon } from "../../ui/Icon";
+import { Row, Stack } from "../../ui/Stack";
+import { Text, type Tone } from "../../ui/Text";
+import {
+  headlineOf,
+  momentWords,
+  type Standing,
+  standingOf,
+  timesOf,
+} from "../../widgets/alert/alert-standing";
+import { kindIcons } from "../../widgets/alert/kind-icons";
+import { useServerNow } from "../../widgets/use-server-now";
+
+export const standingLooks: Record<Standing, { fill: ColourName; tone: Tone; icon?: Glyph }> = {
+  emergency: { fill: "emergencyFill", tone: "onFill" },
+  drill: { fill: "blueFill", tone: "onFill", icon: GraduationCap },
+  drillOver: { fill: "blueFill", tone: "onFill", icon: GraduationCap },
+  clear: { fill: "greenFill", tone: "onFill", icon: CircleCheck },
+  closed: { fill: "warningFill", tone: "onWarning", icon: TriangleAlert },
+  unconfirmed: { fill: "warningFill", tone: "onWarning", icon: TriangleAlert },
+};
+
+/** Headings are large already. At full scale one word would be wider than a small phone. */
+const HEADING_SCALE = 1.4;
+
+function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; when: string } {
+  const { kind, senderName, raisedAt, reopenedAt } = alert;
+  const raised = `Raised ${ageWords(raisedAt, now)}, at ${momentWords(raisedAt, now)}`;
+  const when = reopenedAt ? `Alerted again ${ageWords(reopenedAt, now)}. ${raised}` : raised;
+  switch (standingOf(alert)) {
+    case "emergency":
+      return { big: kindNames[kind], main: `${senderName} needs help`, when };
+    case "drill":
+      return { big: "Drill", main: "Not a real emergency", when: `${senderName} is holding it. ${when}` };
+    default:
+      return { main: headlineOf(alert), when: timesOf(alert, now) };
+  }
+}
+
+/** What has happened and to whom, in the colour of how things stand. */
+export function AlertBanner({ alert }: { alert: AlertView }): ReactNode {
+  const { fill, tone, icon = kindIcons[alert.kind] } = standingLooks[standingOf(alert)];
+  const { big, main, when } = wordsOf(alert, useServerNow());
+
+  return (
+    <Stack gap="xs" style={[styles.banner, { backgroundColor: useColours()[fill] }]}>
+      <View accessible aria-label={headlineOf(alert)} role="heading">
+        <Stack aria-hidden gap="xs">
+          <Row gap="md">
+            <Icon glyph={icon} size={40} tone={tone} />
+            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant={big ? "display" : "title"}>
+              {big ?? main}
+            </Text>
+          </Row>
+          {big ? (
+            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant="title">
+              {main}
+            </Text>
+          ) : null}
+        </Stack>
+      </View>
+      <Text tone={tone}>{when}</Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { padding: space.lg } });

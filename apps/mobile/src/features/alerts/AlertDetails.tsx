@@ -1,0 +1,116 @@
+import { takeoverOf } from "@watch/client-core/alerts/takeover";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import { neighbourAdvice } from "@watch/shared/rules/alert-advice";
+import { positionOf } from "@watch/shared/rules/alert-position";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "../../theme/scales";
+import { Avatar } from "../../ui/Avatar";
+import { RowCard } from "../../ui/Card";
+import { ListRow } from "../../ui/ListRow";
+import { NoticeBox } from "../../ui/NoticeBox";
+import { Screen } from "../../ui/Screen";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { momentWords, standingOf } from "../../widgets/alert/alert-standing";
+import { ReplyThread } from "../../widgets/alert/ReplyThread";
+import { Call112 } from "../../widgets/Call112";
+import { StreetMap } from "../../widgets/map/StreetMap";
+import { AlertBanner } from "./AlertBanner";
+import { AlertFacts } from "./AlertFacts";
+import { AnswerButtons } from "./AnswerButtons";
+import { CoordinatorClosing } from "./CoordinatorClosing";
+import { responseWords } from "./responder-words";
+
+function AlertMap({ alert }: { alert: AlertView }): ReactNode {
+  const position = positionOf(alert);
+  if (!position) return null;
+  const { lat, lng, accuracyM } = position;
+  return (
+    <StreetMap
+      accuracy={accuracyM === null ? null : { lat, lng, radiusM: accuracyM }}
+      height={220}
+      label={`Map of where ${alert.senderName}'s phone was`}
+      pins={[
+        { id: alert.id, lat, lng, kind: "alert", label: alert.senderName, muted: alert.status !== "active" },
+      ]}
+    />
+  );
+}
+
+function Helpers({ alert: { helpers, drill } }: { alert: AlertView }): ReactNode {
+  if (helpers.length === 0) return null;
+  return (
+    <RowCard label="Who has answered">
+      {helpers.map((helper) => (
+        <ListRow
+          key={helper.userId}
+          leading={<Avatar name={helper.displayName} />}
+          subtitle={responseWords(helper, drill)}
+          title={helper.displayName}
+        />
+      ))}
+    </RowCard>
+  );
+}
+
+/** An alert as a neighbour sees it, most urgent first. A touch anywhere on it counts as having seen it. */
+export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
+  const account = useAccount();
+  const groups = useMyGroups().data?.items.filter(({ id }) => alert.groupIds.includes(id)) ?? [];
+  const standing = standingOf(alert);
+  const needsAnswer = standing === "emergency" || standing === "drill";
+  const { lead, more } = neighbourAdvice[alert.kind];
+  const touch = (): void => takeoverOf(account).touch(alert.id);
+
+  return (
+    <Stack gap="none" grow onPointerDown={touch} onTouchStart={touch}>
+      <Screen margin="none">
+        <AlertBanner alert={alert} />
+        <Stack gap="lg" padded style={styles.body}>
+          {standing === "unconfirmed" && (
+            <Text tone="strong">
+              This is not an all-clear. If you think that {alert.senderName} may still need help, call 112.
+            </Text>
+          )}
+          {alert.closures.map(({ groupId, byName, reason, closedAt }) => (
+            <NoticeBox
+              key={groupId}
+              message={`“${reason}”${alert.status === "active" ? `\nThis is not an all-clear: ${alert.senderName} has not ended the alert.` : ""}`}
+              title={`${byName} closed it for ${groups.find(({ id }) => id === groupId)?.name ?? "your group"} at ${momentWords(closedAt, account.serverNow())}`}
+            />
+          ))}
+          <AlertFacts alert={alert} />
+          {needsAnswer && <NoticeBox icon={ShieldAlert} kind="pinned" title={lead} />}
+          {standing !== "clear" && standing !== "drillOver" && (
+            <Call112 onPress={touch} practice={alert.drill} />
+          )}
+          {needsAnswer && (
+            <>
+              <AnswerButtons alert={alert} />
+              <NoticeBox message={more} title="What to do" />
+              {groups.map(({ id, name, emergencyInstructions }) =>
+                emergencyInstructions ? (
+                  <NoticeBox key={id} message={emergencyInstructions} title={`Instructions from ${name}`} />
+                ) : null,
+              )}
+            </>
+          )}
+          <AlertMap alert={alert} />
+          <Helpers alert={alert} />
+          <ReplyThread alert={alert} />
+          {standing === "emergency" && <CoordinatorClosing alert={alert} groups={groups} />}
+          <Text tone="muted" variant="secondary">
+            {groups.length > 0 && `Sent to ${groups.map(({ name }) => name).join(", ")}. `}
+            This app does not contact the emergency services.
+          </Text>
+        </Stack>
+      </Screen>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ body: { paddingVertical: space.lg } });

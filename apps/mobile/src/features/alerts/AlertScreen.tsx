@@ -1,0 +1,57 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { takeoverOf, useTakeover } from "@watch/client-core/alerts/takeover";
+import { isFinalRefusal } from "@watch/client-core/http/failures";
+import { useAlert } from "@watch/client-core/queries/alerts";
+import { useAccount } from "@watch/client-core/session/hooks";
+import VolumeOff from "lucide-react-native/icons/volume-off";
+import { type ReactNode, useCallback, useLayoutEffect } from "react";
+import { IconButton } from "../../ui/Button";
+import { Screen } from "../../ui/Screen";
+import { EmptyState, PendingState } from "../../ui/States";
+import { Call112 } from "../../widgets/Call112";
+import type { ScreenProps } from "../../widgets/routes";
+import { AlertDetails } from "./AlertDetails";
+
+function silenceButton(onPress: () => void): () => ReactNode {
+  return () => <IconButton icon={VolumeOff} label="Silence" onPress={onPress} />;
+}
+
+export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactNode {
+  const { alertId } = route.params;
+  const account = useAccount();
+  const takeover = takeoverOf(account);
+  const query = useAlert(alertId);
+  const alert = query.data;
+  const isMine = alert?.senderId === account.userId;
+  const isDrill = alert?.drill === true;
+  const rings = useTakeover().ringing?.id === alertId;
+
+  useFocusEffect(useCallback(() => takeover.showElsewhere(alertId), [takeover, alertId]));
+
+  useLayoutEffect(() => {
+    if (isMine) navigation.replace(isDrill ? "DrillResults" : "MyAlert", { alertId });
+  }, [navigation, alertId, isMine, isDrill]);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: isDrill ? "Drill" : "Alert",
+      headerRight: rings ? silenceButton(() => takeover.touch(alertId)) : undefined,
+    });
+  }, [navigation, takeover, alertId, isDrill, rings]);
+
+  if (isMine) return null;
+  if (alert) return <AlertDetails alert={alert} key={alertId} />;
+  return (
+    <Screen>
+      {isFinalRefusal(query.error) ? (
+        <EmptyState
+          hint="An alert is shown only to those who were in the group when it was sent, and still are."
+          title="This alert is not available to you"
+        />
+      ) : (
+        <PendingState query={query} />
+      )}
+      <Call112 />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { roundOf, takeoverOf, useTakeover } from "@watch/client-core/alerts/takeover";
+import { useMayBeHiding, useOwnFlowOpen } from "@watch/client-core/emergency/presence";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { View } from "react-native";
+import { soundAlarm } from "../../device/alarm";
+import { announce } from "../../device/announce";
+import { themedStyles } from "../../theme/theme";
+import { Overlay } from "../../ui/Overlay";
+import { Screen } from "../../ui/Screen";
+import { Text } from "../../ui/Text";
+import { headlineOf } from "../../widgets/alert/alert-standing";
+import { Call112 } from "../../widgets/Call112";
+import { AlertDetails } from "./AlertDetails";
+import { TakeoverBar } from "./TakeoverBar";
+
+/** A phone in an empty flat should not ring all night. The alert stays on its screen. */
+const RING_FOR_MS = 5 * 60_000;
+/** A finger that was on its way to something else must not answer, dial or close. */
+const SETTLE_MS = 600;
+
+function useRinging(alert: AlertView | undefined): void {
+  const round = alert && roundOf(alert);
+  const sound = alert?.drill ? "drill" : "emergency";
+  useEffect(() => {
+    if (!round) return undefined;
+    let stop: (() => void) | undefined = soundAlarm(sound);
+    const finish = (): void => {
+      clearTimeout(timer);
+      stop?.();
+      stop = undefined;
+    };
+    const timer = setTimeout(finish, RING_FOR_MS);
+    return finish;
+  }, [round, sound]);
+}
+
+type CoverProps = { front: AlertView; stack: AlertView[]; ringing: boolean };
+
+function Cover({ front, stack, ringing }: CoverProps): ReactNode {
+  const styles = useStyles();
+  const [settledOn, setSettledOn] = useState<string>();
+  const spoken = [headlineOf(front), front.status === "active" && front.homeAddress]
+    .filter(Boolean)
+    .join(". ");
+
+  useEffect(() => announce(spoken), [spoken]);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledOn(front.id), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [front.id]);
+
+  return (
+    <View style={styles.cover}>
+      <View pointerEvents={settledOn === front.id ? "auto" : "none"} style={styles.fill}>
+        <TakeoverBar behind={stack.slice(1)} front={front} ringing={ringing} />
+        {/* Those behind stay mounted, so that a half-written reply survives. */}
+        {stack.map((alert) => (
+          <View key={alert.id} style={alert === front ? styles.fill : styles.behind}>
+            <ErrorBoundary
+              fallback={
+                <Screen>
+                  <Text variant="title">{headlineOf(alert)}</Text>
+                  <Call112 practice={alert.drill} />
+                </Screen>
+              }
+            >
+              <AlertDetails alert={alert} />
+            </ErrorBoundary>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Covers the app with a neighbour's alert and rings, unless this person is in trouble themselves. */
+export function AlertTakeover(): ReactNode {
+  const takeover = takeoverOf(useAccount());
+  const { stack, ringing } = useTakeover();
+  const ownFlowOpen = useOwnFlowOpen();
+  const silent = useMayBeHiding() || ownFlowOpen;
+  const [front] = stack;
+  const frontId = front?.id;
+  const close = useCallback(() => frontId && takeover.close(frontId), [takeover, frontId]);
+  useRinging(silent ? undefined : ringing);
+
+  if (!front || ownFlowOpen) return null;
+  return (
+    <Overlay label={headlineOf(front)} onDismiss={close} urgent>
+      <Cover front={front} ringing={ringing !== undefined && !silent} stack={stack} />
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  cover: { flex: 1, backgroundColor: colours.page },
+  fill: { flex: 1 },
+  behind: { display: "none" },
+}));

@@ -1,0 +1,83 @@
+import { useAlert, useEndDrill, useResponders } from "@watch/client-core/queries/alerts";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "../../theme/scales";
+import { Avatar } from "../../ui/Avatar";
+import { Chip } from "../../ui/Badge";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { ListRow } from "../../ui/ListRow";
+import { PagedList } from "../../ui/PagedList";
+import { FixedScreen } from "../../ui/Screen";
+import { Stack } from "../../ui/Stack";
+import { Loaded } from "../../ui/States";
+import { Text } from "../../ui/Text";
+import { toastFailure } from "../../ui/toast";
+import { timesOf } from "../../widgets/alert/alert-standing";
+import type { ScreenProps } from "../../widgets/routes";
+import { useServerNow } from "../../widgets/use-server-now";
+import { reachWords, responseWords } from "./responder-words";
+
+function DrillSummary({ drill }: { drill: AlertView }): ReactNode {
+  const end = useEndDrill();
+  const now = useServerNow();
+  const active = drill.status === "active";
+  const mayEnd = drill.senderId === useAccount().userId && active;
+
+  return (
+    <Stack padded style={styles.summary}>
+      <Card kind="selected">
+        <Text variant="heading">{active ? "Drill in progress" : "The drill is over"}</Text>
+        <Text>{timesOf(drill, now)}</Text>
+        <Text aria-live="polite" variant="action">
+          {reachWords(drill.reach)}
+        </Text>
+      </Card>
+      {mayEnd && (
+        <Button
+          busy={end.isPending}
+          label="End the drill"
+          onPress={() => end.mutate({ params: { id: drill.id }, body: {} }, { onError: toastFailure })}
+        />
+      )}
+      {drill.reach.delivered < drill.reach.members && (
+        <Text tone="muted" variant="secondary">
+          Ask those whom it did not reach to open “Will alerts reach me?” in Settings.
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** Who got a drill and who answered, for the group's coordinators. */
+function DrillResults({ drill }: { drill: AlertView }): ReactNode {
+  return (
+    <FixedScreen wide>
+      <PagedList
+        empty={{ title: "Nobody to reach", hint: "Invite your neighbours, then hold another drill." }}
+        header={<DrillSummary drill={drill} />}
+        extraData={drill.status}
+        keyOf={({ userId }) => userId}
+        query={useResponders(drill.id)}
+        renderItem={(responder) => (
+          <ListRow
+            leading={<Avatar name={responder.displayName} />}
+            subtitle={responseWords(responder, true)}
+            title={responder.displayName}
+            trailing={
+              !responder.seen && drill.status === "resolved" && <Chip kind="warning" label="Missed" />
+            }
+          />
+        )}
+      />
+    </FixedScreen>
+  );
+}
+
+export function DrillResultsScreen({ route }: ScreenProps<"DrillResults">): ReactNode {
+  return <Loaded query={useAlert(route.params.alertId)}>{(drill) => <DrillResults drill={drill} />}</Loaded>;
+}
+
+const styles = StyleSheet.create({ summary: { paddingVertical: space.lg } });

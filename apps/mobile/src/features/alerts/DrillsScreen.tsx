@@ -1,0 +1,112 @@
+import { useDrills, useFreshest, useHoldDrill } from "@watch/client-core/queries/alerts";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { alertKind, type AlertView, newDrill } from "@watch/shared/contracts/alerts";
+import type { Group } from "@watch/shared/contracts/groups";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import { mayDo } from "@watch/shared/rules/group-access";
+import { format } from "date-fns/format";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "../../theme/scales";
+import { Avatar } from "../../ui/Avatar";
+import { Chip } from "../../ui/Badge";
+import { Button } from "../../ui/Button";
+import { ChoiceChips } from "../../ui/ChoiceChips";
+import { FormValue, SubmitButton } from "../../ui/Form";
+import { ListRow } from "../../ui/ListRow";
+import { dayWords } from "../../ui/message-rules";
+import { PagedList } from "../../ui/PagedList";
+import { FixedScreen } from "../../ui/Screen";
+import { Sheet } from "../../ui/Sheet";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { useContractForm } from "../../ui/use-form";
+import { kindIcons } from "../../widgets/alert/kind-icons";
+import type { ScreenProps } from "../../widgets/routes";
+import { reachWords } from "./responder-words";
+
+const kinds = alertKind.options.map((value) => ({ value, label: kindNames[value], icon: kindIcons[value] }));
+
+function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: string) => void }): ReactNode {
+  const hold = useHoldDrill();
+  const [id] = useState(useAccount().newId);
+  const form = useContractForm({
+    schema: newDrill,
+    defaults: { id, kind: "fire" },
+    onSubmit: async (body) => onHeld((await hold.mutateAsync({ params: { id: group.id }, body })).id),
+  });
+
+  return (
+    <>
+      <Text>
+        Everyone else in {group.name} gets it at once, with a sound, marked as a drill. Choose a time when
+        people are awake. It ends by itself after an hour.
+      </Text>
+      <FormValue form={form} name="kind">
+        {(bound) => <ChoiceChips {...bound} choices={kinds} label="The pretend emergency" />}
+      </FormValue>
+      <SubmitButton form={form} label="Start the drill now" />
+    </>
+  );
+}
+
+function DrillRow({ listed, onPress }: { listed: AlertView; onPress: () => void }): ReactNode {
+  const { kind, createdAt, reach, status } = useFreshest(listed);
+  return (
+    <ListRow
+      chevron
+      leading={<Avatar icon={kindIcons[kind]} name={kindNames[kind]} />}
+      onPress={onPress}
+      subtitle={reachWords(reach)}
+      title={`${kindNames[kind]}: ${dayWords(createdAt)}, ${format(createdAt, "HH:mm")}`}
+    >
+      {status === "active" && <Chip kind="blue" label="In progress" />}
+    </ListRow>
+  );
+}
+
+export function DrillsScreen({ navigation, route }: ScreenProps<"Drills">): ReactNode {
+  const { groupId } = route.params;
+  const group = useMyGroups().data?.items.find(({ id }) => id === groupId);
+  const [choosing, setChoosing] = useState(false);
+
+  function open(alertId: string): void {
+    setChoosing(false);
+    navigation.navigate("DrillResults", { alertId });
+  }
+
+  return (
+    <FixedScreen wide>
+      <PagedList
+        empty={{
+          icon: GraduationCap,
+          title: "No drills yet",
+          hint: "Hold one once your neighbours have joined.",
+        }}
+        header={
+          <Stack padded style={styles.header}>
+            <Text>
+              A drill shows whose phones an alert really reaches, and who answers. It never calls 112, and a
+              real alert always comes first.
+            </Text>
+            {group && mayDo(group, "administer") && (
+              <Button icon={GraduationCap} label="Hold a drill" onPress={() => setChoosing(true)} />
+            )}
+          </Stack>
+        }
+        keyOf={({ id }) => id}
+        query={useDrills(groupId)}
+        renderItem={(drill) => <DrillRow listed={drill} onPress={() => open(drill.id)} />}
+      />
+      {group && (
+        <Sheet onClose={() => setChoosing(false)} open={choosing} title="Hold a drill">
+          <NewDrillForm group={group} onHeld={open} />
+        </Sheet>
+      )}
+    </FixedScreen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingVertical: space.lg } });

@@ -1,0 +1,81 @@
+import { takeoverOf } from "@watch/client-core/alerts/takeover";
+import { useAccount } from "@watch/client-core/session/hooks";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import { StatusBar } from "expo-status-bar";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import VolumeOff from "lucide-react-native/icons/volume-off";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space } from "../../theme/scales";
+import { useColours } from "../../theme/theme";
+import { type Glyph, Icon } from "../../ui/Icon";
+import { Column, Row } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { headlineOf } from "../../widgets/alert/alert-standing";
+
+/** The bar never scrolls, so it must leave room for the alert itself. */
+const BAR_SCALE = 1.3;
+
+type BarButtonProps = { label: string; icon: Glyph; onPress: () => void; wide?: boolean };
+
+function BarButton({ label, icon, onPress, wide }: BarButtonProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} role="button" style={[styles.button, wide && styles.wide]}>
+      <Icon glyph={icon} tone="onBand" />
+      <Text maxFontSizeMultiplier={BAR_SCALE} numberOfLines={2} tone="onBand" variant="action">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type TakeoverBarProps = { front: AlertView; behind: AlertView[]; ringing: boolean };
+
+/** The way out of a takeover, and to the alerts behind it. */
+export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): ReactNode {
+  const takeover = takeoverOf(useAccount());
+  const { top, left, right } = useSafeAreaInsets();
+  const { band } = useColours();
+  // Taking the last one each time goes round them all.
+  const next = behind.filter(({ status, closedForMe }) => status === "active" && !closedForMe).at(-1);
+  const others = behind.length === 1 ? "1 more alert" : `${behind.length} more alerts`;
+
+  return (
+    <View style={{ backgroundColor: band, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <StatusBar style="light" />
+      <Column>
+        <Row gap="none" style={styles.line}>
+          {ringing ? (
+            <BarButton icon={VolumeOff} label="Silence" onPress={() => takeover.touch(front.id)} />
+          ) : (
+            <Text maxFontSizeMultiplier={BAR_SCALE} style={styles.title} tone="onBand" variant="action">
+              {front.drill ? "Drill" : "Alert"}
+            </Text>
+          )}
+          <BarButton icon={X} label="Close" onPress={() => takeover.close(front.id)} />
+        </Row>
+        {next && (
+          <BarButton
+            icon={ChevronRight}
+            label={`${others}. ${headlineOf(next)}`}
+            onPress={() => {
+              takeover.touch(front.id);
+              takeover.bringToFront(next.id);
+            }}
+            wide
+          />
+        )}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { justifyContent: "space-between" },
+  title: { paddingHorizontal: space.lg },
+  button: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
+  wide: { flexDirection: "row-reverse", justifyContent: "space-between", paddingBottom: space.xs },
+});

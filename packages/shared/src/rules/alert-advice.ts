@@ -1,0 +1,21 @@
+import type { AlertKind } from "../contracts/alerts";
+
+/** For the neighbour. The first sentence must do by itself, since it may be all that they read. */
+export const neighbourAdvice: Record<AlertKind, { lead: string; more: string }> = {
+  crime: {
+    lead: "Keep your distance and confront nobody.",
+    more: "Watch from a safe place, and tell 112 what you see.",
+  },
+  scared: {
+    lead: "Stay where you are safe.",
+    more: "Look and listen, and write a reply. Don't go alone. If anyone seems to be in danger, call 112.",
+  },
+  injury: {
+    lead: "Go and help if it is safe.",
+    more: "It may be sudden illness. Call 112 and do as they tell you.",
+  },
+  fire: {
+    lead: "Never go into smoke.",
+    more: "If it is in your home, get out and shut the door. If the stairs are smoky, stay in your flat with the door shut and call 112.",
+  },
+};
