@@ -10,7 +10,10 @@ const located = { geolocation: { latitude: 59.3293, longitude: 18.0686 }, permis
 const description = "The shed behind number 12 was broken into, and two bicycles are gone.";
 
 async function neighbours(server) {
-  const [anna, bo] = await Promise.all([signUp(server, "Anna Lindqvist"), signUp(server, "Bo Featherstonehaugh-Bergström")]);
+  const [anna, bo] = await Promise.all([
+    signUp(server, "Anna Lindqvist"),
+    signUp(server, "Bo Featherstonehaugh-Bergström"),
+  ]);
   return { anna, bo, group: await groupOf([anna, bo]) };
 }
 
@@ -26,10 +29,15 @@ async function pinMyPosition(page) {
 
 async function addPhotos(page, buffers) {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Add photos").click()]);
-  await chooser.setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer })));
+  await chooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer })),
+  );
 }
 
-test("3. a burglary report with two photos notifies the group and appears on the map", async ({ server, openApp }) => {
+test("3. a burglary report with two photos notifies the group and appears on the map", async ({
+  server,
+  openApp,
+}) => {
   const { anna, bo } = await neighbours(server);
   const annasPhone = await listen(anna);
   const [annas, bos] = await Promise.all([openApp(anna), openApp(bo, located)]);
@@ -38,7 +46,7 @@ test("3. a burglary report with two photos notifies the group and appears on the
 
   await button(bos, "New report").click();
   await button(bos, "Post report").click();
-  await expect(words(bos, "Check the category, description, place.")).toBeVisible();
+  await expect(words(bos, "Check the category, description and place.")).toBeVisible();
   await screenshot(bos, "new-report-errors");
   await describeBurglary(bos);
   await pinMyPosition(bos);
@@ -51,11 +59,17 @@ test("3. a burglary report with two photos notifies the group and appears on the
   await annasPhone.waitFor("notice:new", ({ title }) => title === "New report: Burglary");
   await expect(button(annas, /Burglary.*2 photos/)).toBeVisible();
   await annas.getByRole("tab", { name: /Map/ }).click();
-  await annas.frameLocator("iframe").getByRole("button", { name: /Burglary/ }).click();
+  await annas
+    .frameLocator("iframe")
+    .getByRole("button", { name: /Burglary/ })
+    .click();
   await expect(words(annas, description).last()).toBeVisible();
 });
 
-test("a report is read, commented on, resolved and deleted, and its author sees each step live", async ({ server, openApp }) => {
+test("a report is read, commented on, resolved and deleted, and its author sees each step live", async ({
+  server,
+  openApp,
+}) => {
   const { anna, bo, group } = await neighbours(server);
   const photoUrls = [await uploadedPhoto(bo), await uploadedPhoto(bo)];
   const { id } = await reportBy(bo, [group], { description, photoUrls });
@@ -81,7 +95,10 @@ test("a report is read, commented on, resolved and deleted, and its author sees 
   await expect(words(bos, "has been deleted")).toBeVisible();
 });
 
-test("7. an alarm marked false is updated in every target group, and cannot go back to triggered", async ({ server, openApp }) => {
+test("7. an alarm marked false is updated in every target group, and cannot go back to triggered", async ({
+  server,
+  openApp,
+}) => {
   const { anna, bo } = await neighbours(server);
   const cleo = await signUp(server, "Cleo");
   await groupOf([cleo, bo], { name: "Elm Court Homeowners" });
@@ -106,9 +123,15 @@ test("7. an alarm marked false is updated in every target group, and cannot go b
   await expectAccessible(bos);
 });
 
-test("11. a report made in airplane mode is pending, outlasts a restart, and posts once with its photos", async ({ server, openApp }) => {
+test("11. a report made in airplane mode is pending, outlasts a restart, and posts once with its photos", async ({
+  server,
+  openApp,
+}) => {
   const { anna, bo, group } = await neighbours(server);
-  await reportBy(anna, [group], { category: "vandalism", description: "The bus shelter’s glass is broken again." });
+  await reportBy(anna, [group], {
+    category: "vandalism",
+    description: "The bus shelter’s glass is broken again.",
+  });
   await ok(anna.post("/alarm-notices", { groupIds: [group.id], note: "The garage." }));
   const page = await openApp(bo, located);
   await expect(button(page, /Vandalism/)).toBeVisible();
@@ -137,14 +160,19 @@ test("11. a report made in airplane mode is pending, outlasts a restart, and pos
   await expect(button(page, /Burglary/)).toHaveText([/Bo Featherstonehaugh/], { timeout: 60_000 });
   const { items } = await ok(anna.get("/reports?category=burglary"));
   expect(items).toHaveLength(1);
-  const photos = await Promise.all(items[0].photoUrls.map(async (url) => sharp(await ok(anna.get(url))).metadata()));
+  const photos = await Promise.all(
+    items[0].photoUrls.map(async (url) => sharp(await ok(anna.get(url))).metadata()),
+  );
   expect(photos.map(({ width, height, exif }) => [width, height, exif])).toEqual([
     [1200, 1600, undefined],
     [800, 600, undefined],
   ]);
 });
 
-test("a refused report keeps its words, pin and photo, and can be sent to another group", async ({ server, openApp }) => {
+test("a refused report keeps its words, pin and photo, and can be sent to another group", async ({
+  server,
+  openApp,
+}) => {
   const { anna, bo, group } = await neighbours(server);
   const other = await groupOf([anna, bo], { name: "Elm Court Homeowners" });
   const page = await openApp(bo, { path: `/reports/new?groupId=${group.id}` });

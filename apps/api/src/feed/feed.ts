@@ -2,6 +2,7 @@ import type { FeedItem } from "@watch/shared/contracts/feed";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, lt, max, sql } from "drizzle-orm";
 import { loadAlarmNotices } from "../alarm-notices/alarm-notices";
+import { viewAlerts } from "../alerts/present";
 import { viewGroup } from "../groups/gate";
 import { memberships } from "../groups/tables";
 import { loadReports } from "../reports/present";
@@ -21,12 +22,14 @@ export async function readFeed(
   const page = await pageEntries(db, userId, query, groupId ? eq(memberships.groupId, groupId) : undefined);
   const idsOf = (wanted: Entry["type"]): string[] =>
     page.items.filter(({ type }) => type === wanted).map(({ id }) => id);
-  const [reports, alarms] = await Promise.all([
+  const [reports, alerts, alarms] = await Promise.all([
     loadReports(db, idsOf("report")),
+    viewAlerts(db, userId, idsOf("alert")),
     loadAlarmNotices(db, idsOf("alarm"), clock.now()),
   ]);
   return fillPage<FeedItem>(page, [
     ...reports.map((report) => ({ ...report, type: "report" as const })),
+    ...alerts.map((alert) => ({ ...alert, type: "alert" as const })),
     ...alarms.map((alarm) => ({ ...alarm, type: "alarm" as const })),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
 import { showAlarmNotice } from "../queries/alarm-notices";
-import { findInFeeds, placeInFeeds } from "../queries/feed";
+import { countAsUnread, findInFeeds, placeInFeeds } from "../queries/feed";
 import { showReport } from "../queries/reports";
 import type { Account } from "../session/account";
 
@@ -19,8 +19,21 @@ export function followFeeds(account: Account): void {
     placeInFeeds(account, { ...unanswered, ...listed, ...alert, type: "alert" });
   }
 
-  account.live.on("report:new", (report) => showReport(account, report));
-  account.live.on("alarm:update", (notice) => showAlarmNotice(account, notice));
-  account.live.on("alert:new", showAlert);
+  function count(authorId: string | null, groupIds: string[]): void {
+    if (authorId !== account.userId) countAsUnread(account, groupIds);
+  }
+
+  account.live.on("report:new", (report) => {
+    count(report.authorId, report.groupIds);
+    showReport(account, report);
+  });
+  account.live.on("alarm:update", (notice) => {
+    if (notice.updatedAt === notice.createdAt) count(notice.ownerId, notice.groupIds);
+    showAlarmNotice(account, notice);
+  });
+  account.live.on("alert:new", (alert) => {
+    if (alert.reopenedAt === null) count(alert.senderId, alert.groupIds);
+    showAlert(alert);
+  });
   account.live.on("alert:update", showAlert);
 }

@@ -28,7 +28,7 @@ export async function uploadKeptPhoto({ api, photos, userId }: Account, id: stri
     throw new Refused(422, { code: "photo_gone", message });
   }
   const body = new FormData();
-  body.append("file", file);
+  body.append("file", file, "photo.jpg");
   return (await api(uploadApi.send, { body }, { timeoutMs: uploadTimeoutMs })).url;
 }
 

@@ -1,6 +1,7 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { fillPath } from "@watch/shared/contracts/endpoint";
 import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
+import { type Group, groupApi } from "@watch/shared/contracts/groups";
 import type { Page } from "@watch/shared/contracts/page";
 import type { Account } from "../session/account";
 import { atPaths, refetchPaths } from "./answers";
@@ -57,6 +58,22 @@ export function placeInFeeds(account: Account, item: FeedItem): void {
     // An answer that is on its way may be from before this item, and would replace it.
     if (state.fetchStatus !== "idle" || !state.data) void refetchPaths(account, String(queryKey[0]));
   }
+}
+
+/** Adds one to the unread count of these groups' feeds, again with no request. */
+export function countAsUnread(account: Account, groupIds: string[]): void {
+  const { queryClient } = account;
+  const myGroups = atPaths(groupApi.list.path);
+  const counted = (group: Group): Group =>
+    groupIds.includes(group.id)
+      ? { ...group, unread: { ...group.unread, feed: group.unread.feed + 1 } }
+      : group;
+  if (queryClient.isFetching(myGroups) > 0) void refetchPaths(account, groupApi.list.path);
+  else
+    queryClient.setQueriesData<Page<Group>>(
+      myGroups,
+      (page) => page && { ...page, items: page.items.map(counted) },
+    );
 }
 
 /** The copy that a loaded feed holds, so that a detail screen opens at once, and offline. */

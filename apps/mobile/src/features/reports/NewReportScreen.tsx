@@ -102,7 +102,10 @@ function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
   const faulty = Object.entries(fieldNames).flatMap(([name, words]) =>
     name in form.formState.errors ? words : [],
   );
-  const failure = faulty.length > 0 ? `Not posted yet. Check the ${faulty.join(", ")}.` : form.failure;
+  const failure =
+    faulty.length > 0
+      ? `Not posted yet. Check the ${faulty.join(", ").replace(/, (?=\w+$)/, " and ")}.`
+      : form.failure;
 
   return (
     <FormScreen form={{ ...form, failure, busy: form.busy || addingPhotos }} submitLabel="Post report">
