@@ -119,13 +119,14 @@ test("an alert sent while the token had expired and the server was restarting is
   const { app, raise, reach } = await street();
   await server.skip(3_600_000);
   app.network.holding = true;
-  let alert;
+  const sent = Promise.withResolvers();
   app.wrapCalls(async (_, call) => {
-    await eventually(() => alert);
+    await sent.promise;
     return call();
   });
   await server.restart();
-  alert = await raise();
+  const alert = await raise();
+  sent.resolve();
   await eventually(() => app.ringing() === alert.id);
   app.network.held.forEach(({ arrive }) => arrive());
   await eventually(async () => (await reach(alert)).delivered === 1);

@@ -1,32 +1,22 @@
+import type { Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
-import { groupOf, signUp } from "@watch/test-utils/people";
+import type { Person } from "@watch/test-utils/people";
 import { expectSounding, listenForSounds, soundsEverPlayed } from "../support/alarm";
 import { button, expectAccessible, field, screenshot, watchDialler, words } from "../support/steps";
+import { heading, street } from "../support/street";
 import { expect, test } from "../support/test";
 
 const here = { lat: 59.3326, lng: 18.0649, accuracyM: 12 };
 const listening = { before: listenForSounds };
 
-async function street(server) {
-  const [anna, bo, cleo] = await Promise.all(
-    ["Anna Berg", "Bo Ek", "Cleo Lind"].map((name) => signUp(server, name)),
-  );
-  const group = await groupOf([cleo, anna, bo]);
-  await ok(anna.patch("/me", { home: { street: "Birch Lane 4", stair: "B", floor: "7", flat: "1702" } }));
-  const raise = (sender, kind, fields = {}) =>
-    ok(sender.post("/alerts", { kind, groupIds: [group.id], ...fields }));
-  return { anna, bo, cleo, group, raise };
-}
-
-async function atHome(openApp, person, options = {}) {
-  const page = await openApp(person, { ...listening, ...options });
+async function atHome(page: Page): Promise<Page> {
   await expect(button(page, "New report")).toBeVisible();
   return page;
 }
 
-const answer = (page, name) => page.getByRole("checkbox", { name });
-const heading = (page, name) => page.getByRole("heading", { name, exact: true });
-const reachOf = async (sender, { id }) => (await ok(sender.get(`/alerts/${id}`))).reach;
+const answer = (page: Page, name: string) => page.getByRole("checkbox", { name });
+const reachOf = async (sender: Person, { id }: { id: string }) =>
+  (await ok(sender.get(`/alerts/${id}`))).reach;
 
 test("an alert takes over and rings, is seen only by a touch, and ends in an all-clear", async ({
   server,
@@ -40,7 +30,10 @@ test("an alert takes over and rings, is seen only by a touch, and ends in an all
     geolocation: { latitude: 59.3336, longitude: 18.0649, accuracy: 10 },
     permissions: ["geolocation"],
   };
-  const [bos, cleos] = await Promise.all([atHome(openApp, bo, nearby), atHome(openApp, cleo)]);
+  const [bos, cleos] = await Promise.all([
+    openApp(bo, { ...listening, ...nearby }).then(atHome),
+    openApp(cleo, listening).then(atHome),
+  ]);
   const alert = await raise(anna, "injury", here);
 
   await expect(heading(bos, "Injury: Anna Berg needs help")).toBeVisible();
@@ -91,7 +84,7 @@ test("an alert takes over and rings, is seen only by a touch, and ends in an all
 
 test("an answer shows as told only once it is, and can be taken back", async ({ server, openApp }) => {
   const { anna, bo, raise } = await street(server);
-  const page = await atHome(openApp, bo);
+  const page = await openApp(bo, listening).then(atHome);
   const alert = await raise(anna, "crime", {
     ...here,
     accuracyM: 2000,
@@ -129,7 +122,7 @@ test("alerts stack above a dialog, drafts survive, and another device is quieted
   openApp,
 }) => {
   const { anna, bo, cleo, raise } = await street(server);
-  const laptop = await atHome(openApp, bo);
+  const laptop = await openApp(bo, listening).then(atHome);
   const phone = await openApp(bo, { ...listening, path: "/settings/profile" });
   await field(phone, "Your name").fill("Bo Half-typed");
   await button(phone, "Back").tap();
@@ -202,7 +195,7 @@ test("a drill is marked, never dials, gives way to a real alert, and shows who a
 }) => {
   const { anna, bo, cleo, group, raise } = await street(server);
   const [bos, cleos] = await Promise.all([
-    atHome(openApp, bo),
+    openApp(bo, listening).then(atHome),
     openApp(cleo, { path: `/groups/${group.id}/drills` }),
   ]);
   await expect(words(cleos, "No drills yet")).toBeVisible();
@@ -244,10 +237,11 @@ test("a phone whose clock is 13 hours fast shows the alert as active and just no
   openApp,
 }) => {
   const { anna, bo, raise } = await street(server);
-  const serverNow = Date.parse((await anna.get("/me")).headers["server-time"]);
-  const page = await atHome(openApp, bo, {
+  const serverNow = Date.parse(String((await anna.get("/me")).headers["server-time"]));
+  const page = await openApp(bo, {
     before: (tab) => tab.clock.install({ time: serverNow + 13 * 3_600_000 }),
   });
+  await atHome(page);
   await raise(anna, "fire", { lat: 0, lng: 18, accuracyM: 5 });
   const takeover = page.getByRole("dialog", { name: "Fire: Anna Berg needs help" });
   await expect(words(takeover, /^Raised just now/)).toBeVisible();

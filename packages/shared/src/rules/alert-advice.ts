@@ -7,8 +7,8 @@ export const neighbourAdvice: Record<AlertKind, { lead: string; more: string }> 
     more: "Watch from a safe place, and tell 112 what you see.",
   },
   scared: {
-    lead: "Stay where you are safe.",
-    more: "Look and listen, and write a reply. Don't go alone. If anyone seems to be in danger, call 112.",
+    lead: "Look and listen from a safe place.",
+    more: "Answer, so they know that someone is there. Don't go alone. If anyone seems to be in danger, call 112.",
   },
   injury: {
     lead: "Go and help if it is safe.",

@@ -68,7 +68,8 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
 
   return (
     <Stack gap="none" grow onPointerDown={touch} onTouchStart={touch}>
-      <Screen margin="none">
+      {/* The key brings someone who is reading the replies back to the top when it ends. */}
+      <Screen key={standing} margin="none">
         <AlertBanner alert={alert} />
         <Stack gap="lg" padded style={styles.body}>
           {standing === "unconfirmed" && (

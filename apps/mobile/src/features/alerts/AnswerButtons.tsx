@@ -9,6 +9,7 @@ import Eye from "lucide-react-native/icons/eye";
 import Footprints from "lucide-react-native/icons/footprints";
 import PhoneCall from "lucide-react-native/icons/phone-call";
 import { type ReactNode, useRef } from "react";
+import { useWindowDimensions } from "react-native";
 import { radius, space, target } from "../../theme/scales";
 import { themedStyles } from "../../theme/theme";
 import { type Glyph, Icon } from "../../ui/Icon";
@@ -32,6 +33,7 @@ const forDanger: Answer[] = ["called_112", "watching", "coming", "cannot_help"];
 
 /** A shaky finger's second tap must not take the answer back. */
 const DOUBLE_TAP_MS = 600;
+const TWO_COLUMNS_FROM = 300;
 
 function holds(response: Untold | AlertResponse, answer: Answer): boolean {
   return answer === "called_112" ? response.called112 === true : response.answer === answer;
@@ -43,6 +45,8 @@ export function AnswerButtons({ alert }: { alert: AlertView }): ReactNode {
   const account = useAccount();
   const { untold, struggling, refusal } = useTelling(alert.id);
   const lastPress = useRef<{ answer: Answer; at: number }>(undefined);
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < TWO_COLUMNS_FROM;
   const meant = { ...alert.myResponse, ...untold };
   const order = alert.kind === "injury" ? forInjury : forDanger;
   const waiting = "answer" in untold || "called112" in untold;
@@ -80,7 +84,12 @@ export function AnswerButtons({ alert }: { alert: AlertView }): ReactNode {
               key={answer}
               onPress={() => press(answer)}
               role="checkbox"
-              style={[styles.answer, changing && styles.changing, filled && styles.told]}
+              style={[
+                styles.answer,
+                narrow && styles.fullWidth,
+                changing && styles.changing,
+                filled && styles.told,
+              ]}
             >
               <Icon glyph={changing ? Clock : filled ? Check : answers[answer].icon} size={22} tone={tone} />
               <Text centred tone={tone} variant="large">
@@ -115,8 +124,8 @@ const useStyles = themedStyles((colours) => ({
   grid: { alignItems: "stretch" },
   answer: {
     flexGrow: 1,
-    minWidth: "45%",
-    maxWidth: "100%",
+    flexBasis: "45%",
+    userSelect: "none",
     minHeight: target.emergency,
     alignItems: "center",
     justifyContent: "center",
@@ -127,6 +136,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.fieldEdge,
     backgroundColor: colours.tile,
   },
+  fullWidth: { flexBasis: "100%" },
   changing: { borderStyle: "dashed", borderColor: colours.blueText, backgroundColor: colours.selected },
   told: { borderColor: colours.greenFill, backgroundColor: colours.greenFill },
 }));

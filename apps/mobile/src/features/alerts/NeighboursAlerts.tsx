@@ -7,10 +7,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { radius, space } from "../../theme/scales";
 import { useColours } from "../../theme/theme";
+import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
-import { Stack } from "../../ui/Stack";
+import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
 import { headlineOf, standingOf } from "../../widgets/alert/alert-standing";
 import { kindIcons } from "../../widgets/alert/kind-icons";
 import { useOpenAlert } from "../../widgets/alert/use-open-alert";
@@ -24,24 +24,25 @@ function AlertCard({ alert }: { alert: AlertView }): ReactNode {
   const { myResponse, raisedAt, drill } = alert;
   const answered = myResponse.answer !== null || myResponse.called112;
 
+  // Tinted, since a solid red card would pass for the Emergency button just above it.
   return (
-    <Touchable
-      onPress={() => open(alert)}
-      role="button"
-      style={[styles.card, { backgroundColor: useColours()[fill] }]}
-    >
-      <Icon glyph={icon} size={28} tone={tone} />
-      <Stack gap="none" grow>
-        <Text tone={tone} variant="large">
-          {headlineOf(alert)}
-        </Text>
-        <Text tone={tone} variant="message">
-          Raised {ageWords(raisedAt, useServerNow())}
-          {answered && `. You: ${responseWords(myResponse, drill)}`}
-        </Text>
-      </Stack>
-      <Icon glyph={ChevronRight} tone={tone} />
-    </Touchable>
+    <Card kind={drill ? "selected" : "danger"} onPress={() => open(alert)}>
+      <Row gap="md">
+        <Stack centred style={[styles.badge, { backgroundColor: useColours()[fill] }]}>
+          <Icon glyph={icon} size={26} tone={tone} />
+        </Stack>
+        <Stack gap="none" grow>
+          <Text tone={drill ? "strong" : "danger"} variant="large">
+            {headlineOf(alert)}
+          </Text>
+          <Text variant="message">
+            Raised {ageWords(raisedAt, useServerNow())}
+            {answered && `. You: ${responseWords(myResponse, drill)}`}
+          </Text>
+        </Stack>
+        <Icon glyph={ChevronRight} />
+      </Row>
+    </Card>
   );
 }
 
@@ -54,12 +55,4 @@ export function NeighboursAlerts(): ReactNode {
     .map((alert) => <AlertCard alert={alert} key={alert.id} />);
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radius.card,
-  },
-});
+const styles = StyleSheet.create({ badge: { padding: space.sm, borderRadius: radius.field } });

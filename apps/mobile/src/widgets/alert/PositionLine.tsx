@@ -20,7 +20,7 @@ export function PositionLine({
   const position = positionOf(alert);
   return (
     <Row gap="md">
-      <Icon glyph={position ? MapPin : MapPinOff} size={24} />
+      <Icon glyph={position ? MapPin : MapPinOff} size={24} tone="strong" />
       <Stack gap="none" grow>
         <Text tone="strong">{accuracyWords(position)}</Text>
         {position && (
