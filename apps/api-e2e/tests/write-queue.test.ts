@@ -73,7 +73,7 @@ test("a write whose answer is lost is not posted twice, nor its photo uploaded t
   const calls = [];
   interfere(account, async (path, _, send) => {
     const answer = await send();
-    if (path !== "/health") calls.push(path);
+    if (path === "/uploads" || path === "/reports") calls.push(path);
     if (calls.length === 2 && path === "/reports") throw new Unreachable();
     return answer;
   });
