@@ -96,3 +96,46 @@ jest.mock("expo-location", () => {
     },
   };
 });
+
+jest.mock("expo-audio", () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer() {
+    const player = {
+      play: () => void mockPhone.playing.add(player),
+      pause: () => void mockPhone.playing.delete(player),
+      release() {},
+    };
+    return player;
+  },
+}));
+
+jest.mock("expo-notifications", () => {
+  const permission = async () => ({
+    status: mockPhone.notificationPermission,
+    granted: mockPhone.notificationPermission === "granted",
+    canAskAgain: mockPhone.notificationPermission !== "denied",
+  });
+  return {
+    ...jest.requireActual<object>("expo-notifications/build/NotificationChannelManager.types"),
+    PermissionStatus: require("expo").PermissionStatus,
+    setNotificationHandler() {},
+    getPermissionsAsync: permission,
+    requestPermissionsAsync() {
+      if (mockPhone.notificationPermission === "undetermined") mockPhone.notificationPermission = "granted";
+      return permission();
+    },
+    setNotificationChannelAsync: async (id: string, channel: never) =>
+      void mockPhone.channels.set(id, channel),
+    getNotificationChannelAsync: async (id: string) => mockPhone.channels.get(id) ?? null,
+    scheduleNotificationAsync: async (request: { identifier: string }) =>
+      void mockPhone.tray.set(request.identifier, request as never),
+    dismissNotificationAsync: async (id: string) => void mockPhone.tray.delete(id),
+    dismissAllNotificationsAsync: async () => mockPhone.tray.clear(),
+    getLastNotificationResponse: () => mockPhone.lastTap,
+    clearLastNotificationResponse: () => void (mockPhone.lastTap = null),
+    addNotificationResponseReceivedListener(listener: () => void) {
+      mockPhone.tapListeners.add(listener);
+      return { remove: () => mockPhone.tapListeners.delete(listener) };
+    },
+  };
+});

@@ -1,4 +1,5 @@
 import type { LocationObject } from "expo-location";
+import type { NotificationChannelInput, NotificationRequestInput } from "expo-notifications";
 
 function newPhone() {
   return {
@@ -16,6 +17,14 @@ function newPhone() {
     position: null as LocationObject | null,
     positionWatchers: new Set<(position: LocationObject) => void>(),
     knocks: 0,
+    /** The audio players that are making a sound. */
+    playing: new Set<object>(),
+    notificationPermission: "undetermined" as "undetermined" | "granted" | "denied",
+    channels: new Map<string, NotificationChannelInput>(),
+    /** The notifications in the tray, by identifier. */
+    tray: new Map<string, NotificationRequestInput>(),
+    lastTap: null as object | null,
+    tapListeners: new Set<(response: object) => void>(),
   };
 }
 
@@ -43,4 +52,10 @@ export function moveTo(latitude: number, longitude: number, { accuracy = 10, age
 
 export function openLink(url: string): void {
   for (const listener of phone.linkListeners) listener({ url });
+}
+
+export function tapNotification(request: NotificationRequestInput): void {
+  const response = { notification: { request } };
+  phone.lastTap = response;
+  for (const listener of phone.tapListeners) listener(response);
 }
