@@ -74,6 +74,16 @@ test("a report's photo is served to those who may see the report, and erased wit
   expect(existsSync(fileOf(url))).toBe(false);
 });
 
+test("deleting a group erases the photos of reports that were in no other", async () => {
+  const [anna] = await people("Anna");
+  const [deleted, other] = [await groupOf([anna]), await groupOf([anna])];
+  const urls = [await uploadedPhoto(anna), await uploadedPhoto(anna)];
+  await reportBy(anna, [deleted], { photoUrls: [urls[0]] });
+  await reportBy(anna, [deleted, other], { photoUrls: [urls[1]] });
+  await ok(anna.delete(`/groups/${deleted.id}`));
+  expect(urls.map((url) => existsSync(fileOf(url)))).toEqual([false, true]);
+});
+
 test("a profile photo is served to people who share a group, and erased when replaced", async () => {
   const [anna, bo, eve] = await people("Anna", "Bo", "Eve");
   await groupOf([anna, bo]);

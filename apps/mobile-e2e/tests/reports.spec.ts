@@ -169,6 +169,31 @@ test("11. a report made in airplane mode is pending, outlasts a restart, and pos
   ]);
 });
 
+test("a group's feed counts what is new, shows alerts too, pages, and is read by opening it", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, group } = await neighbours(server);
+  for (let number = 1; number <= 32; number++)
+    await reportBy(anna, [group], { description: `Broken lamp number ${number}.` });
+  const alert = await ok(bo.post("/alerts", { kind: "injury", groupIds: [group.id] }));
+  await ok(bo.post(`/alerts/${alert.id}/resolve`, { outcome: "safe" }));
+  const page = await openApp(anna, { path: "/groups" });
+  await expect(button(page, /Birch Lane.*1 unread/)).toBeVisible();
+  await ok(bo.post("/alarm-notices", { groupIds: [group.id], note: "The garage." }));
+  await button(page, /Birch Lane.*2 unread/).click();
+
+  await expect(button(page, /Ended/)).toBeVisible();
+  await expect.poll(async () => (await ok(anna.get(`/groups/${group.id}`))).unread.feed).toBe(0);
+  await expectAccessible(page);
+  await screenshot(page, "group-feed");
+  await button(page, /alarm.*Triggered/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(words(page, "Broken lamp number 1.")).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
 test("a refused report keeps its words, pin and photo, and can be sent to another group", async ({
   server,
   openApp,

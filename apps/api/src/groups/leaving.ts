@@ -2,6 +2,7 @@ import { and, eq, ne } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import { clash } from "../errors";
 import { notifyPeople } from "../notices/notify";
+import { eraseReportsOnlyIn } from "../reports/erasure";
 import type { Runtime } from "../runtime";
 import { tellStale, transact, type Work } from "../work";
 import { logAdminAction } from "./admin-log";
@@ -28,6 +29,7 @@ export function leaveGroup(runtime: Runtime, userId: string, groupId: string): P
 
 async function erase(work: Work, group: GroupRow, lastMemberId: string): Promise<void> {
   const requests = await work.db.delete(joinRequests).where(waitingFor(group.id)).returning();
+  await eraseReportsOnlyIn(work, group.id);
   await work.db.delete(groups).where(eq(groups.id, group.id));
   tellStale(work, [lastMemberId], "/groups");
   if (requests.length === 0) return;

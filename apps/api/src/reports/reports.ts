@@ -16,10 +16,11 @@ import { notifyGroups } from "../notices/notify";
 import { lockUser } from "../people/profile";
 import type { Runtime } from "../runtime";
 import { spend } from "../throttle/throttle";
-import { attachPhotos, eraseReportPhotos } from "../uploads/attachments";
+import { attachPhotos } from "../uploads/attachments";
 import { tell, transact, type Work } from "../work";
+import { eraseReports } from "./erasure";
 import { loadReports } from "./present";
-import { reportComments, reports } from "./tables";
+import { reports } from "./tables";
 
 async function findReport(db: Db, id: string): Promise<Report> {
   const [report] = await loadReports(db, [id]);
@@ -128,7 +129,7 @@ export function setReportStatus(
 /** The author deletes it everywhere. A coordinator takes it out of their own groups only. */
 export function deleteReport(runtime: Runtime, userId: string, id: string): Promise<void> {
   return transact(runtime, async (work) => {
-    const { db, now } = work;
+    const { db } = work;
     const report = await lockReport(work, id);
     const allowed = await groupsAllowing(db, userId, report.groupIds, actionToManage(report, userId));
     const groupIds = report.authorId === userId ? report.groupIds : allowed;
@@ -136,21 +137,6 @@ export function deleteReport(runtime: Runtime, userId: string, id: string): Prom
       .delete(feedEntries)
       .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
     await tellChanged(work, report);
-    if (groupIds.length < report.groupIds.length) return;
-
-    await db.delete(reportComments).where(eq(reportComments.reportId, id));
-    await eraseReportPhotos(work, id);
-    await db
-      .update(reports)
-      .set({
-        category: "other",
-        description: "",
-        lat: 0,
-        lng: 0,
-        photoUrls: [],
-        occurredAt: now,
-        updatedAt: now,
-      })
-      .where(eq(reports.id, id));
+    if (groupIds.length === report.groupIds.length) await eraseReports(work, [id]);
   });
 }

@@ -36,8 +36,8 @@ async function erasePhotos(work: Work, which: SQL | undefined): Promise<void> {
   work.afterCommit(() => removePhotoFiles(work.runtime.settings, erased));
 }
 
-export function eraseReportPhotos(work: Work, reportId: string): Promise<void> {
-  return erasePhotos(work, eq(uploads.reportId, reportId));
+export function eraseReportPhotos(work: Work, reportIds: string[]): Promise<void> {
+  return erasePhotos(work, amongIds(uploads.reportId, reportIds));
 }
 
 /** Erases a person's profile photo and whatever they never attached. Call it before deleting their row. */

@@ -50,8 +50,3 @@ export function useQueuedWrites<Payload>(kind: WriteKind<Payload>): QueuedWrite<
   const writes = useStore(storedWrites(useAccount()).state);
   return useMemo(() => ofKind(writes, kind), [writes, kind]);
 }
-
-/** How many writes would be lost by signing out. */
-export function useUnsentCount(): number {
-  return useStore(storedWrites(useAccount()).state, (writes) => writes.length);
-}

@@ -1,0 +1,43 @@
+import { and, eq, ne, notExists } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { amongIds } from "../db/columns";
+import { feedEntries } from "../feed/tables";
+import { eraseReportPhotos } from "../uploads/attachments";
+import type { Work } from "../work";
+import { reportComments, reports } from "./tables";
+
+/** For reports that are in no group any more. Only their ids are kept. */
+export async function eraseReports(work: Work, ids: string[]): Promise<void> {
+  const { db, now } = work;
+  await db.delete(reportComments).where(amongIds(reportComments.reportId, ids));
+  await eraseReportPhotos(work, ids);
+  await db
+    .update(reports)
+    .set({
+      category: "other",
+      description: "",
+      lat: 0,
+      lng: 0,
+      photoUrls: [],
+      occurredAt: now,
+      updatedAt: now,
+    })
+    .where(amongIds(reports.id, ids));
+}
+
+/** Call before deleting a group, since nobody could see or delete these afterwards. */
+export async function eraseReportsOnlyIn(work: Work, groupId: string): Promise<void> {
+  const others = alias(feedEntries, "others");
+  const elsewhere = work.db
+    .select({ groupId: others.groupId })
+    .from(others)
+    .where(and(eq(others.itemId, feedEntries.itemId), ne(others.groupId, groupId)));
+  const stranded = await work.db
+    .select({ id: feedEntries.itemId })
+    .from(feedEntries)
+    .where(and(eq(feedEntries.groupId, groupId), eq(feedEntries.type, "report"), notExists(elsewhere)));
+  await eraseReports(
+    work,
+    stranded.map(({ id }) => id),
+  );
+}
