@@ -1,5 +1,5 @@
 import { afterAll, beforeAll } from "@jest/globals";
-import { configure, render, screen, userEvent } from "@testing-library/react-native";
+import { configure, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { codeIn } from "@watch/test-utils/mailbox";
 import type { Person } from "@watch/test-utils/people";
 import { spawnTestServer } from "@watch/test-utils/server-process";
@@ -32,8 +32,16 @@ export function launchApp(person?: Person): void {
   render(<App />);
 }
 
+/** Waits until a touch would get through, as it does not in the first moment of a takeover. */
 export async function press(name: string | RegExp, role = "button"): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  const target = await waitFor(() => {
+    const found = screen.getByRole(role, { name });
+    for (let view: typeof found | null = found; view; view = view.parent) {
+      if (view.props.pointerEvents === "none") throw new Error(`${String(name)} takes no touches.`);
+    }
+    return found;
+  });
+  await userEvent.press(target);
 }
 
 export async function enter(label: string, text: string): Promise<void> {
