@@ -16,7 +16,7 @@ const endings = {
 function ended(status: keyof typeof endings): Refusal {
   return new Refusal(404, {
     code: `invitation_${status}`,
-    message: `${endings[status]} The group's coordinator can give you a new code.`,
+    message: `${endings[status]} Ask the group's coordinator if you need a new one.`,
   });
 }
 

@@ -8,31 +8,32 @@ const ROLE_WORDS: [ColumnRole, RegExp][] = [
   [
     "email",
     words(
-      `e.?mail\\S* mail\\S* e.?post\\S* mejl\\S* sahkoposti\\S* s.?posti correo courriel mel posta.elettronica netfang`,
+      `e.?mail\\S* mails? mailad\\S* e.?post\\S* mejl\\S* sahkoposti\\S* s.?posti correo courriel mel posta.elettronica netfang`,
     ),
   ],
   [
     "ignore",
     words(`
       \\S*phone\\S* tel tlf tfn telef\\S* mobil\\S* movil handy portable puh puhelin\\S* cell
-      post.?code postal zip postn\\S* postinumero postitoimipaikka postort plz cp city town ort stad by ville ciudad country land
-      id personn\\S* member.(no|number) medlemsn\\S* date datum moved since born inflytt\\S* fee rent avgift hyra share andel paid
+      post.?code postal.code zip postn\\S* postinumero postitoimipaikka postort plz cp city town ort stad by ville ciudad country land
+      ^id$ personn\\S* member.(no|number) medlemsn\\S* date datum moved since born inflytt\\S* fee rent avgift hyra share andel paid
       size area yta kvm rooms parking garage storage notes? comments? remarks? anteckning\\S* kommentar\\S* status type role`),
   ],
   [
     "name",
     words(
-      `full.name (first|for|vor).{0,6}(and|och|und|og).\\S+ nombre.(y.apellidos?|completo) nom.et.prenom imie.i.nazwisko`,
+      `full.name (first|for|vor).{0,6}(and|och|und|og).\\S+ nombre.(y.apellidos?|completo) nom.et.prenom imie.i.nazwisko
+      (owner|tenant|resident|holder)s?(.s)?(.name)?$ \\S*(innehavare|agare|eigentumer)$`,
     ),
   ],
   [
     "first_name",
-    words(`first.?name first given forename fornamn fornavn etunimi vorname voornaam prenom imie eesnimi`),
+    words(`first.?names? first$ given forename fornamn fornavn etunimi vorname voornaam prenom imie eesnimi`),
   ],
   [
     "last_name",
     words(
-      `last.?name last surname family efternamn etternavn efternavn sukunimi nachname familienname achternaam apellidos? cognome apelido nazwisko perekonnanimi`,
+      `last.?names? last$ surnames? family.name efternamn etternavn efternavn sukunimi nachname familienname achternaam apellidos? cognome apelido nazwisko perekonnanimi`,
     ),
   ],
   [

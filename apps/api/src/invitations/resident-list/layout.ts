@@ -84,7 +84,9 @@ export function guessRoles({ header, body }: Layout, width: number): ColumnRole[
     const named = roleOfHeader(header[column] ?? "");
     const emailShare = share(values, (value) => value.includes("@"));
     if (named !== "ignore" && emailShare >= (named ? 0.5 : 0.3)) return "email";
-    return named;
+    // "Contact number" and "Owner ID" sound like people, but hold none.
+    const holdsNoNames = named?.endsWith("name") && share(values, (value) => !/\p{L}/u.test(value)) > 0.6;
+    return holdsNoNames ? "ignore" : named;
   });
   const unclaimed = (test: (value: string) => boolean): number[] =>
     columns.flatMap((values, column) => (!roles[column] && share(values, test) >= 0.6 ? [column] : []));

@@ -1,5 +1,6 @@
 import { domainToASCII } from "node:url";
 import { emailAddress } from "@watch/shared/contracts/fields";
+import { searchKey } from "@watch/shared/rules/search";
 import addressparser from "nodemailer/lib/addressparser";
 
 /** `email` is null when `written` is an attempt at an address that mail could not be sent to. */
@@ -37,8 +38,9 @@ function readBare(text: string): Mailbox[] {
   const addresses = words.filter((word) => word.includes("@"));
   if (addresses.length !== 1) return addresses.map((address) => mailbox(address, ""));
   const name = words.filter((word) => !word.includes("@") && /\p{L}/u.test(word)).join(" ");
-  // In "per lind@example.org" the space is a slip, and "lind@example.org" may be a stranger.
-  if (/^\p{Ll}[^\s:]* [^\s(]*@/u.test(text)) return [{ email: null, written: text, name: "" }];
+  // In "Per Lind@example.org" the space is a slip, and "lind@example.org" may be a stranger.
+  const [, loneWord, local = ""] = /^(\p{L}+)\.? ([^\s(]*)@/u.exec(searchKey(text)) ?? [];
+  if (loneWord && !local.includes(loneWord)) return [{ email: null, written: text, name: "" }];
   return [mailbox(addresses[0] ?? "", name.replace(/^\((.*)\)$|:$/, "$1"))];
 }
 

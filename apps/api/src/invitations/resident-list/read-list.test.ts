@@ -119,6 +119,7 @@ test.each([
   "per.example.org",
   "per lind@example.org",
   "per. lind@example.org",
+  "Per Lind@example.org",
   "per@example,org",
   "per@@example.org",
   "per(at)example.org",
@@ -160,6 +161,14 @@ test.each([
   "Åsa,Öberg,+46 70 123 45 67,Storgatan 2,asa@example.org",
 ])("split names and addresses are joined: %j", async (input) => {
   expect(await peopleIn(input)).toEqual([["Åsa Öberg", "asa@example.org", "Storgatan 2"]]);
+});
+
+test.each([
+  "Unit owner,Contact number,Unit ID,Last contacted,Email\nBo Ek,0701234567,7,May,bo@example.org",
+  "Owner ID,Owner name,Mailing address,Email\n1234,Bo Ek,7,bo@example.org",
+  "Lägenhetsinnehavare;Lägenhetsnummer;Mejladress\nBo Ek;7;bo@example.org",
+])("a header is not misread for one of its words: %j", async (input) => {
+  expect(await peopleIn(input)).toEqual([["Bo Ek", "bo@example.org", "7"]]);
 });
 
 test("a lone accent survives in a list that is mostly prose", async () => {

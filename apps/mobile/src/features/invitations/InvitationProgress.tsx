@@ -18,9 +18,10 @@ import { ProgressBar } from "../../ui/ProgressBar";
 import { Row } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { toast, toastFailure } from "../../ui/toast";
+import { countOf } from "../../widgets/groups/words";
 import { NoMailWarning } from "./ServerWarnings";
 import { usePrinting } from "./use-printing";
-import { counted, invitedTotal, statusLooks } from "./words";
+import { invitedTotal, statusLooks } from "./words";
 
 type Props = { group: Group; counts: InvitationCounts };
 
@@ -30,7 +31,7 @@ export function InvitationProgress({ group, counts }: Props): ReactNode {
   const progress =
     queued > 0
       ? {
-          title: `Sending: ${counted(queued, "e-mail")} to go`,
+          title: `Sending: ${countOf(queued, "e-mail")} to go`,
           note: "You can close the app. Sending carries on by itself.",
           done: sent + failed + unsent,
           total: sent + failed + unsent + queued,
@@ -48,7 +49,7 @@ export function InvitationProgress({ group, counts }: Props): ReactNode {
         <Text variant="subheading">{progress.title}</Text>
         <ProgressBar done={progress.done} label={progress.title} total={progress.total} />
         <Text tone="muted" variant="secondary">
-          {sent > 0 && `${counted(sent, "e-mail")} sent. `}
+          {sent > 0 && `${countOf(sent, "e-mail")} sent. `}
           {progress.note}
         </Text>
         {mayDo(group, "administer") && <NextSteps counts={counts} group={group} />}
@@ -77,13 +78,13 @@ function NextSteps({ group, counts }: Props): ReactNode {
 
   async function resend(status: StalledStatus): Promise<void> {
     const agreed = await confirm({
-      title: `Send ${counted(counts[status], "invitation")} again?`,
+      title: `Send ${countOf(counts[status], "invitation")} again?`,
       message: `Each gets another 14 days.${status === "expired" ? " They get new codes, so any on paper must be printed again." : ""}`,
       confirmLabel: "Send again",
     });
     if (!agreed) return;
     const { renewed } = await resendAll.mutateAsync({ params: { id: group.id }, body: { status } });
-    toast(`${counted(renewed, "invitation")} renewed`);
+    toast(`${countOf(renewed, "invitation")} renewed`);
   }
 
   if (unreached.length + stalled.length === 0) return null;

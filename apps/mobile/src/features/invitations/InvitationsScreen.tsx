@@ -8,7 +8,7 @@ import {
 } from "@watch/shared/contracts/invitations";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Mail from "lucide-react-native/icons/mail";
-import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../theme/scales";
 import { Chip } from "../../ui/Badge";
@@ -19,6 +19,7 @@ import { FixedScreen } from "../../ui/Screen";
 import { Row, Stack } from "../../ui/Stack";
 import type { EmptyStateProps } from "../../ui/States";
 import { SearchField } from "../../ui/TextField";
+import { useSearch } from "../../ui/use-search";
 import type { ScreenProps } from "../../widgets/routes";
 import { ForCoordinator } from "./ForCoordinator";
 import { InvitationProgress } from "./InvitationProgress";
@@ -39,11 +40,11 @@ export function InvitationsScreen({ route }: ScreenProps<"Invitations">): ReactN
 function InvitationList({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
   const [chosenFilter, setFilter] = useState<InvitationFilter>("unaccepted");
-  const [search, setSearch] = useState("");
+  const search = useSearch();
   const counts = useInvitationCounts(group.id).data;
   const statuses = listedStatuses.filter((status) => counts?.[status]);
   const filter = statuses.find((status) => status === chosenFilter) ?? "unaccepted";
-  const invitations = useInvitations(group.id, filter, useDeferredValue(search));
+  const invitations = useInvitations(group.id, filter, search.words);
   const { sheet, open } = useInvitationSheet(group);
   const mayInvite = mayDo(group, "administer");
 
@@ -53,7 +54,7 @@ function InvitationList({ group }: { group: Group }): ReactNode {
     if (counts) void refetch();
   }, [refetch, counts]);
 
-  const empty: EmptyStateProps = search
+  const empty: EmptyStateProps = search.words
     ? {
         title: "Nobody matches",
         hint: "Try another spelling. Whoever has accepted is in the roster instead.",
@@ -73,9 +74,7 @@ function InvitationList({ group }: { group: Group }): ReactNode {
   const header = (
     <Stack padded style={styles.header}>
       {counts && invitedTotal(counts) > 0 && <InvitationProgress counts={counts} group={group} />}
-      {statuses.length > 0 && (
-        <SearchField label="Search the invitations" onChangeText={setSearch} value={search} />
-      )}
+      {statuses.length > 0 && <SearchField label="Search the invitations" {...search.field} />}
       {statuses.length > 1 && (
         <Row wrap>
           {statuses.map((status) => (

@@ -5,7 +5,8 @@ import { RowCard } from "../../ui/Card";
 import { ChoiceChips } from "../../ui/ChoiceChips";
 import { ListRow } from "../../ui/ListRow";
 import { Sheet } from "../../ui/Sheet";
-import { counted, roleLabels } from "./words";
+import { countOf } from "../../widgets/groups/words";
+import { roleLabels } from "./words";
 
 type Props = { list: ResidentList; onCorrect: (corrections: ListCorrections) => void };
 
@@ -51,7 +52,7 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
           {shown.length < filled.length && (
             <ListRow
               onPress={() => setShowsAll(true)}
-              title={`Show ${counted(filled.length - shown.length, "unused column")}`}
+              title={`Show ${countOf(filled.length - shown.length, "unused column")}`}
               tone="blue"
             />
           )}

@@ -56,7 +56,7 @@ export function ListOutcomes({ list, choices, onChange }: Props): ReactNode {
 
   function skipped(row: SkippedRow, index: number): ReactNode {
     const detail =
-      row.repeatOf && row.repeatOf !== row.row ? `Row ${row.row}, as row ${row.repeatOf}` : `Row ${row.row}`;
+      row.repeatOf && row.repeatOf !== row.row ? `Row ${row.row} repeats ${row.repeatOf}` : `Row ${row.row}`;
     return <ListRow detail={detail} key={index} {...personWords(row)} />;
   }
 

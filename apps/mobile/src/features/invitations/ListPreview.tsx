@@ -1,5 +1,6 @@
 import { failureMessage } from "@watch/client-core/http/failures";
 import { useInvite } from "@watch/client-core/queries/invitations";
+import type { InvitationRound } from "@watch/shared/contracts/invitations";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
 import { type ReactNode, useMemo, useState } from "react";
 import { randomId } from "../../device/random-id";
@@ -8,11 +9,12 @@ import { NoticeBox } from "../../ui/NoticeBox";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { toast } from "../../ui/toast";
+import { countOf } from "../../widgets/groups/words";
 import { chosenInvitees, noChoices, skippedFor } from "./list-choices";
 import { ListColumns } from "./ListColumns";
 import { ListOutcomes } from "./ListOutcomes";
 import { LocalLinkWarning, NoMailWarning } from "./ServerWarnings";
-import { counted } from "./words";
 
 type Props = {
   groupId: string;
@@ -33,7 +35,7 @@ function account(list: ResidentList): string {
     [skippedFor(list, "repeat").length, "repeated"],
     [list.headings.length, list.headings.length === 1 ? "heading" : "headings"],
   ];
-  return parts.flatMap(([count, words]) => (count > 0 ? counted(count, words, words) : [])).join(", ");
+  return parts.flatMap(([count, words]) => (count > 0 ? countOf(count, words, words) : [])).join(", ");
 }
 
 export function ListPreview({
@@ -52,6 +54,11 @@ export function ListPreview({
   const total = body.people.length;
   const onPaper = body.people.filter(({ email }) => !email).length;
 
+  function finish({ skipped }: InvitationRound): void {
+    if (skipped > 0) toast(`${countOf(skipped, "person was", "people were")} skipped, as invited before.`);
+    onInvited();
+  }
+
   return (
     <Screen
       footer={
@@ -60,8 +67,8 @@ export function ListPreview({
           <Button
             busy={invite.isPending || rereading}
             disabled={total === 0}
-            label={total === 0 ? "Nobody new to invite" : `Invite ${counted(total, "person", "people")}`}
-            onPress={() => invite.mutate({ params: { id: groupId }, body }, { onSuccess: onInvited })}
+            label={total === 0 ? "Nobody new to invite" : `Invite ${countOf(total, "person", "people")}`}
+            onPress={() => invite.mutate({ params: { id: groupId }, body }, { onSuccess: finish })}
           />
           {onPaper > 0 && (
             <Text centred tone="muted" variant="caption">
@@ -74,7 +81,7 @@ export function ListPreview({
     >
       <Stack gap="xs">
         <Text variant="heading">
-          {counted(list.rowCount, "row")} in {source}
+          {countOf(list.rowCount, "row")} in {source}
         </Text>
         <Text>{account(list)}. Nothing has been sent yet.</Text>
         <Link label="Use another list" onPress={onStartAgain} />

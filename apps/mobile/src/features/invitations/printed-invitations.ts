@@ -18,6 +18,7 @@ const style = `
   section + section { break-before: page; page-break-before: always }
   .to { padding-bottom: 3mm; margin-bottom: 5mm; border-bottom: 1pt solid; font-weight: 700 }
   h1 { margin-bottom: 3mm; font-size: 32pt; line-height: 1.1 }
+  .long { font-size: 16pt }
   .long h1 { font-size: 22pt }
   .long .to { font-size: 15pt }
   ol { margin-top: 6mm; padding: 0; list-style: none }
@@ -45,10 +46,10 @@ function page(
   const validity = expiresAt
     ? `This invitation is for one person. Use it before ${format(expiresAt, "d MMMM yyyy")}.<br>`
     : "";
-  return `<section class="${groupName.length > 36 || to.length > 50 ? "long" : ""}">
+  return `<section class="${groupName.length > 30 || to.length > 38 ? "long" : ""}">
     ${to && `<p class="to">For ${escapeHtml(to)}</p>`}
     <h1>Join ${escapeHtml(groupName)}</h1>
-    <p>Hear from your neighbours, and alert them if you need help. There is nothing to install.</p>
+    <p>Hear from your neighbours, and alert them if you need help. Other members never see your e-mail address.</p>
     <ol>
       ${step(
         1,
@@ -58,8 +59,8 @@ function page(
           <p>Or type this into the address bar of a web browser:</p><p class="typed">${typed}</p>
         </div></div>`,
       )}
-      ${step(2, "Type your e-mail address", "<p>You get an e-mail with six digits. Go back to the page and type them in. Other members never see your e-mail address.</p>")}
-      ${step(3, "Type your name, then tap Join", "")}
+      ${step(2, "Type your e-mail address", "<p>Tap <b>Send me a code</b>. You get an e-mail with six digits. Go back to the page and type them in.</p>")}
+      ${step(3, "Type your name", "<p>Follow the screens, and tap <b>Join this group</b>.</p>")}
     </ol>
     <footer><p>Already use the app? Join with the code <span class="code">${escapeHtml(spacedJoinCode(code))}</span></p>${validity}No e-mail address, or stuck? Ask ${escapeHtml(inviter)}.<br><b>In an emergency, always call 112 first.</b></footer>
   </section>`;

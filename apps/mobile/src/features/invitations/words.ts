@@ -38,10 +38,6 @@ export const roleLabels: Record<ColumnRole, string> = {
   ignore: "Not used",
 };
 
-export function counted(count: number, one: string, many: string = `${one}s`): string {
-  return `${count.toLocaleString("en-GB")} ${count === 1 ? one : many}`;
-}
-
 export function invitedTotal(counts: InvitationCounts): number {
   return Object.values(counts).reduce((sum, count) => sum + count, 0) - counts.revoked;
 }

@@ -1,8 +1,8 @@
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import { format } from "date-fns/format";
 
-export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
+export function countOf(count: number, noun: string, plural: string = `${noun}s`): string {
+  return `${count.toLocaleString("en")} ${count === 1 ? noun : plural}`;
 }
 
 export function dateWords(instant: string): string {
