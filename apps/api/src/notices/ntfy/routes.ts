@@ -9,11 +9,11 @@ const topicsPath = `/:topics{${topicPrefix}[^/]+}`;
 /** The subscribing half of ntfy's API. Its shapes are ntfy's own, and the secret topic is the only credential. */
 export function mountNtfy(app: Hono<HttpEnv>, runtime: Runtime): void {
   app.get(`${topicsPath}/auth`, async (http) => {
-    await authoriseTopics(runtime, http.req.param("topics") ?? "");
+    await authoriseTopics(runtime, http.req.param("topics"));
     return http.json({ success: true });
   });
   app.get(`${topicsPath}/json`, async (http) => {
-    const topics = await authoriseTopics(runtime, http.req.param("topics") ?? "");
+    const topics = await authoriseTopics(runtime, http.req.param("topics"));
     const { since, poll = "" } = http.req.query();
     return http.body(subscribe(runtime, topics, { since, poll: ["1", "yes", "true"].includes(poll) }), 200, {
       "content-type": "application/x-ndjson; charset=utf-8",
