@@ -8,7 +8,7 @@ import { readAnswer, refetchPaths, useAnswer, watchAnswer, writeAnswer } from ".
 import { type Change, useChange } from "./changes";
 import { type Pages, usePages } from "./pages";
 
-const allMyGroups = { query: { limit: sizes.groupsPerPerson } };
+export const allMyGroups = { query: { limit: sizes.groupsPerPerson } };
 
 /** While `data` is undefined the groups are unknown, which is not the same as having none. */
 export function useMyGroups(): UseQueryResult<Page<Group>> {

@@ -1,5 +1,6 @@
 import { followAlerts } from "../alerts/follow";
 import { confirmDeliveries } from "../alerts/responses";
+import { followChats } from "../chat/incoming";
 import { senderOf } from "../emergency/account-sender";
 import { flowOf } from "../emergency/flow";
 import { followConnection } from "../live/connection";
@@ -24,5 +25,6 @@ export const accountParts: ((account: Account) => unknown)[] = [
   runWriteQueue,
   followFeeds,
   // Chat
+  followChats,
   // Calendar, checklists and map
 ];

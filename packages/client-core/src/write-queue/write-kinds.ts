@@ -1,3 +1,4 @@
+import { lineWrite } from "../chat/outgoing";
 import { reportWrite } from "../reports/queued-reports";
 import type { Account } from "../session/account";
 import { sendQueuedWrites } from "./sender";
@@ -5,6 +6,7 @@ import type { WriteKind } from "./write-kind";
 
 /** Everything that can be written without a connection. */
 const writeKinds: WriteKind[] = [
+  lineWrite,
   // Reports
   reportWrite,
   // Calendar and checklists

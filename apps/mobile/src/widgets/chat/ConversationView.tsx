@@ -1,0 +1,87 @@
+import { lineWrite, type OutgoingLine } from "@watch/client-core/chat/outgoing";
+import { useChatLines } from "@watch/client-core/queries/chats";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { queueWrite, useQueuedWrites } from "@watch/client-core/write-queue/queue";
+import type { QueuedWrite } from "@watch/client-core/write-queue/write-kind";
+import type { ChatLine } from "@watch/shared/contracts/chat";
+import { mayDo } from "@watch/shared/rules/group-access";
+import { sizes } from "@watch/shared/rules/limits";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { type ReactNode, useCallback, useState } from "react";
+import { Composer } from "../../ui/Composer";
+import { MessageRow } from "../../ui/MessageRow";
+import { PagedList } from "../../ui/PagedList";
+import { Stack } from "../../ui/Stack";
+import { LineSheet } from "./LineSheet";
+import { UnsentLine } from "./UnsentLine";
+import { useReadingMarksRead } from "./use-reading-marks-read";
+
+type Shown = ChatLine | (QueuedWrite<OutgoingLine> & { authorId: string; createdAt: string });
+
+/** A group's chat or a direct one, with its composer. Put it in a `FixedScreen`. */
+export function ConversationView({ conversationId }: { conversationId: string }): ReactNode {
+  const account = useAccount();
+  const lines = useChatLines(conversationId);
+  const queued = useQueuedWrites(lineWrite);
+  const group = useMyGroups().data?.items.find(({ id }) => id === conversationId);
+  const [chosen, setChosen] = useState<ChatLine>();
+  useReadingMarksRead(conversationId, lines.data?.pages[0]?.items[0]);
+
+  const withUnsent = useCallback(
+    (stored: ChatLine[]): Shown[] => {
+      const unsent = queued
+        .filter(
+          ({ payload }) =>
+            payload.conversationId === conversationId && !stored.some(({ id }) => id === payload.id),
+        )
+        .map((write) => ({ ...write, authorId: account.userId, createdAt: write.queuedAt }));
+      return [...unsent.reverse(), ...stored];
+    },
+    [queued, conversationId, account.userId],
+  );
+
+  const mayPost = !group || mayDo(group, "post");
+  const mayRemove = ({ authorId }: ChatLine): boolean =>
+    authorId === account.userId ? mayPost : group !== undefined && mayDo(group, "administer");
+
+  return (
+    <Stack gap="none" grow>
+      <Stack gap="none" grow>
+        <PagedList
+          arrange={withUnsent}
+          empty={{
+            icon: MessageCircle,
+            title: "No messages yet",
+            hint: mayPost
+              ? "Write the first one below. Chat is not for emergencies: it may not be read in time."
+              : "Nothing was written before the group was archived.",
+          }}
+          extraData={group}
+          fromBottom
+          keyOf={(row) => ("payload" in row ? row.payload.id : row.id)}
+          query={lines}
+          renderItem={(row, previous) =>
+            "payload" in row ? (
+              <UnsentLine previous={previous} write={row} />
+            ) : (
+              <MessageRow
+                {...row}
+                onOptions={mayRemove(row) ? () => setChosen(row) : undefined}
+                previous={previous}
+              />
+            )
+          }
+        />
+      </Stack>
+      {mayPost && (
+        <Composer
+          label="Message"
+          maxLength={sizes.chatMessage}
+          onSend={(text) => queueWrite(account, lineWrite, { id: account.newId(), conversationId, text })}
+        />
+      )}
+      <LineSheet line={chosen} onClose={() => setChosen(undefined)} />
+    </Stack>
+  );
+}
