@@ -4,6 +4,7 @@ import { shownName } from "@watch/shared/rules/names";
 import { eq } from "drizzle-orm";
 import { invalid } from "../errors";
 import { feedEntries } from "../feed/tables";
+import { logAdminAction } from "../groups/admin-log";
 import { enterGroup } from "../groups/gate";
 import { deliverPersonalNotice } from "../notices/notify";
 import { enqueue } from "../outbox/jobs";
@@ -37,6 +38,7 @@ export function closeAlertForGroup(
       .insert(alertClosures)
       .values({ alertId, groupId, reason, closedBy: userId, closedAt: work.now });
     await revise(work, alertId, {});
+    await logAdminAction(work, groupId, userId, "alert_closed");
 
     const userIds = await audienceOf(work.db, alert, { through: eq(feedEntries.groupId, groupId) });
     const paths = ["/alerts", `/alerts/${alertId}`, "/feed", `/groups/${groupId}/feed`];

@@ -4,6 +4,7 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, inArray } from "drizzle-orm";
 import { idTaken } from "../errors";
 import { feedEntries } from "../feed/tables";
+import { logAdminAction } from "../groups/admin-log";
 import { enterGroup, viewGroup } from "../groups/gate";
 import { lockUser } from "../people/profile";
 import type { Runtime } from "../runtime";
@@ -31,6 +32,7 @@ export function holdDrill(
     if (repeat?.senderId === userId) return viewAlert(work.db, userId, id);
     if (repeat) throw idTaken();
     await spend(work, "drillsPerGroup", groupId);
+    await logAdminAction(work, groupId, userId, "drill_held");
     return raiseAlert(work, coordinator, { id, kind, groupIds: [groupId], drill: true });
   });
 }
