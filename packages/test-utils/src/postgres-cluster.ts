@@ -32,26 +32,29 @@ export class PostgresCluster {
   readonly url: string;
   readonly #folder: string;
   readonly #port: number;
+  readonly #durable: boolean;
   #server: ChildProcess | null = null;
 
-  private constructor(folder: string, port: number) {
+  private constructor(folder: string, port: number, durable: boolean) {
+    this.#durable = durable;
     this.#folder = folder;
     this.#port = port;
     this.url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   }
 
-  static async create(): Promise<PostgresCluster> {
+  /** Only a benchmark needs commits to reach the disk. */
+  static async create({ durable = false }: { durable?: boolean } = {}): Promise<PostgresCluster> {
     const folder = mkdtempSync(join(tmpdir(), "watch-postgres-"));
     chmodSync(folder, 0o1777);
     const options = ["-U", "postgres", "--auth=trust", "--encoding=UTF8", "--no-locale", "--no-sync"];
     execFileSync(...commandFor("initdb", ...options, "data"), { cwd: folder });
-    const cluster = new PostgresCluster(folder, await freePort());
+    const cluster = new PostgresCluster(folder, await freePort(), durable);
     await cluster.start();
     return cluster;
   }
 
   async start(): Promise<void> {
-    const settings = ["--listen_addresses=127.0.0.1", "--unix_socket_directories=", "--fsync=off"];
+    const settings = ["--listen_addresses=127.0.0.1", "--unix_socket_directories=", `--fsync=${this.#durable}`];
     const server = spawn(
       ...commandFor("postgres", "-D", "data", `--port=${this.#port}`, "--max_connections=200", ...settings),
       { cwd: this.#folder, stdio: ["ignore", "ignore", "pipe"] },
