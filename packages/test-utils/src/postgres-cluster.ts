@@ -54,7 +54,11 @@ export class PostgresCluster {
   }
 
   async start(): Promise<void> {
-    const settings = ["--listen_addresses=127.0.0.1", "--unix_socket_directories=", `--fsync=${this.#durable}`];
+    const settings = [
+      "--listen_addresses=127.0.0.1",
+      "--unix_socket_directories=",
+      `--fsync=${this.#durable}`,
+    ];
     const server = spawn(
       ...commandFor("postgres", "-D", "data", `--port=${this.#port}`, "--max_connections=200", ...settings),
       { cwd: this.#folder, stdio: ["ignore", "ignore", "pipe"] },
