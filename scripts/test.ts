@@ -15,7 +15,9 @@ const suites: Suite[] = [
   {
     name: "browser",
     command: [
-      ...(Bun.which("chromium") ? [] : ["playwright install chromium"]),
+      ...(["chromium", "chromium-browser", "google-chrome"].some((name) => Bun.which(name))
+        ? []
+        : ["playwright install chromium"]),
       "bun scripts/build-web.ts",
       "playwright test --config apps/mobile-e2e --reporter list",
     ].join(" && "),
@@ -25,6 +27,7 @@ const suites: Suite[] = [
   ...(postgres
     ? [{ name: "api on postgres", command: API_TESTS, env: { TEST_DATABASE_URL: postgres.url } }]
     : []),
+  { name: "operations", command: `${BUN_TEST} ./apps/api-e2e/operations` },
   { name: "unit", command: `${BUN_TEST} ./packages ./apps/api` },
 ];
 

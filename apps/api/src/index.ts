@@ -22,7 +22,10 @@ Settings come from the environment, or from .env in the current folder:
 program
   .command("serve")
   .description("run the server and the web app")
-  .action(async () => (await import("./cli/serve")).serve(settings()));
+  .action(async () => {
+    const { serve } = await import("./cli/serve");
+    await serve(settings());
+  });
 
 program
   .command("backup")
@@ -53,10 +56,10 @@ program
 
 program
   .command("appoint-coordinator")
-  .description("make a member a coordinator, for a group whose only one is gone")
-  .argument("<address>", "the member's e-mail address")
-  .argument("[group]", "the group's name or id, if they are in several")
-  .action(async (address: string, group: string | undefined) =>
+  .description("make someone a coordinator, for a group whose only one is gone")
+  .argument("<address>", "the e-mail address that they sign in with")
+  .argument("<group>", "the group's name or id")
+  .action(async (address: string, group: string) =>
     (await import("./cli/appoint-coordinator")).appoint(settings(), address, group),
   );
 

@@ -3,7 +3,6 @@ import { once } from "node:events";
 import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
-import pg from "pg";
 import { freePort } from "./free-port";
 
 const DEBIAN_VERSIONS = "/usr/lib/postgresql";
@@ -79,23 +78,6 @@ export class PostgresCluster {
     const server = this.#server;
     this.#server = null;
     if (server?.kill(how === "crash" ? "SIGQUIT" : "SIGINT")) await once(server, "exit");
-  }
-
-  async query(statement: string): Promise<pg.QueryResult> {
-    const client = new pg.Client(this.url);
-    await client.connect();
-    try {
-      return await client.query(statement);
-    } finally {
-      await client.end();
-    }
-  }
-
-  /** Returns the address of a new, empty database. */
-  async createDatabase(): Promise<string> {
-    const name = `watch_${crypto.randomUUID().slice(0, 8)}`;
-    await this.query(`create database ${name}`);
-    return new URL(name, this.url).href;
   }
 
   async remove(): Promise<void> {

@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import { copyFile, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Logger } from "pino";
@@ -67,7 +67,11 @@ export async function createBackup(job: BackupJob, { withPhotos }: { withPhotos:
     progress("Writing the backup");
     const draft = join(work, "backup.tar");
     // The manifest comes last, so a file that was cut short has none.
-    const parts = [TABLES, ...(withPhotos ? [PHOTOS] : []), SECRETS, MANIFEST];
+    const folders = withPhotos ? [TABLES, PHOTOS] : [TABLES];
+    const files = folders.flatMap((folder) =>
+      readdirSync(join(work, folder)).map((name) => `${folder}/${name}`),
+    );
+    const parts = [...files, SECRETS, MANIFEST];
     await createArchive({ file: draft, cwd: work, mode: 0o600, strict: true }, parts);
     publishDraft(draft, file);
   });

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { gunzipSync } from "node:zlib";
 import pg from "pg";
-import { resetToFormat } from "../db/migrate";
+import { dropEverything, migrateUpTo } from "../db/migrate";
 import { listTables } from "./dump-tables";
 import { batchFile, type Manifest, type Progress } from "./manifest";
 
@@ -28,7 +28,8 @@ export async function loadTables(
   folder: string,
   progress: Progress,
 ): Promise<void> {
-  await resetToFormat(client, manifest.format);
+  await dropEverything(client);
+  await migrateUpTo(client, manifest.format);
   const ours = await listTables(client);
   // Without them, tables load in any order. Adding them back checks every row.
   const { rows: foreignKeys } = await client.query<{ drop: string; add: string }>(FOREIGN_KEYS);
@@ -47,5 +48,6 @@ export async function loadTables(
   for (const { name, value } of manifest.sequences) {
     await client.query("select setval(to_regclass(quote_ident($1)), $2)", [name, value]);
   }
+  await migrateUpTo(client, Infinity);
   await client.query("analyze");
 }

@@ -1,6 +1,26 @@
-import type pg from "pg";
+import { subMinutes } from "date-fns";
+import { eq, sql } from "drizzle-orm";
+import { isActive } from "../alerts/audience";
+import { alertMails, alerts } from "../alerts/tables";
+import type { Db } from "../db/database";
+import { invitations } from "../invitations/tables";
+import { outbox } from "../outbox/tables";
+import { socketAttachments } from "../realtime/tables";
 
-/** Whatever was waiting to go out when the backup was made has gone since, or is stale. */
-export async function silenceRestoredWork(client: pg.ClientBase): Promise<void> {
-  await client.query("truncate outbox, socket_io_attachments");
+/** A backup this fresh is a move to another machine or database, and its alerts may still be going on. */
+const FRESH_MINUTES = 15;
+
+/** Whatever was about to go out when the backup was made has gone since, or is stale. */
+export async function silenceRestoredWork(db: Db, madeAt: Date): Promise<void> {
+  for (const table of [outbox, socketAttachments]) await db.delete(table);
+  // Nobody knows whether these went. A coordinator can send them again.
+  await db.update(invitations).set({ state: "unsent" }).where(eq(invitations.state, "queued"));
+  if (madeAt > subMinutes(new Date(), FRESH_MINUTES)) return;
+
+  // Left active, an emergency that is long over would ring again.
+  await db
+    .update(alerts)
+    .set({ outcome: "unconfirmed", resolvedAt: madeAt, revision: sql`${alerts.revision} + 1` })
+    .where(isActive);
+  await db.delete(alertMails);
 }

@@ -1,43 +1,54 @@
-import { and, eq } from "drizzle-orm";
-import { openDatabase } from "../db/database";
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { SECRETS } from "../backups/manifest";
+import type { Db } from "../db/database";
 import { DataFolderInUse } from "../db/embedded/folder-lock";
 import type { Settings } from "../env";
-import { groups, memberships } from "../groups/tables";
-import { createLog } from "../log";
-import { users } from "../people/tables";
+import { appointCoordinator } from "../groups/roles";
+import { groups } from "../groups/tables";
+import { type RunningServer, startServer } from "../server";
 import { OperatorError } from "./operator-error";
 
-export async function appoint(settings: Settings, address: string, group: string | undefined): Promise<void> {
-  const { db, close } = await openDatabase(settings.database, createLog()).catch((error: unknown) => {
+async function findGroupId(db: Db, nameOrId: string): Promise<string> {
+  const all = await db
+    .select({ id: groups.id, name: groups.name, members: groups.memberCount })
+    .from(groups)
+    .orderBy(groups.name);
+  const wanted = nameOrId.trim().normalize().toLowerCase();
+  const matches = all.filter(({ id, name }) => id === wanted || name.normalize().toLowerCase() === wanted);
+  if (matches[0] && matches.length === 1) return matches[0].id;
+  const [heading, choices] =
+    matches.length > 1
+      ? ["Several groups have that name. Give the id of one:", matches]
+      : ["No group has that name or id. The groups are:", all];
+  const lines = choices.map(({ id, name, members }) => `  ${id}  ${name} (members: ${members})`);
+  throw new OperatorError([heading, ...lines].join("\n"));
+}
+
+/** Joins in as a server that takes no requests and does no jobs, so the change follows the usual rules. */
+async function startSilentServer(settings: Settings): Promise<RunningServer> {
+  if (!existsSync(join(settings.dataDir, SECRETS))) {
+    throw new OperatorError(
+      `There is no data in ${settings.dataDir}. Run this with the server's own settings.`,
+    );
+  }
+  try {
+    return await startServer({ ...settings, host: "127.0.0.1", port: 0 }, { doesJobs: false });
+  } catch (error) {
     if (!(error instanceof DataFolderInUse)) throw error;
     throw new OperatorError(
       "The server is running, and the embedded database takes one program at a time. Stop the server, run this again, then start it.",
     );
-  });
+  }
+}
+
+export async function appoint(settings: Settings, address: string, group: string): Promise<void> {
+  const server = await startSilentServer(settings);
   try {
-    const theirs = await db
-      .select({ id: groups.id, name: groups.name, userId: users.id, person: users.displayName })
-      .from(users)
-      .innerJoin(memberships, eq(memberships.userId, users.id))
-      .innerJoin(groups, eq(groups.id, memberships.groupId))
-      .where(eq(users.email, address.trim().toLowerCase()));
-    if (theirs.length === 0) {
-      throw new OperatorError(`Nobody with the address ${address} is a member of any group.`);
-    }
-    const wanted = group?.trim().toLowerCase();
-    const [seat, ...others] = theirs.filter(
-      ({ id, name }) => !wanted || [id, name.toLowerCase()].includes(wanted),
-    );
-    if (!seat || others.length > 0) {
-      const list = theirs.map(({ id, name }) => `  ${id}  ${name}`).join("\n");
-      throw new OperatorError(`Add the name or id of one of their groups:\n${list}`);
-    }
-    await db
-      .update(memberships)
-      .set({ role: "coordinator" })
-      .where(and(eq(memberships.groupId, seat.id), eq(memberships.userId, seat.userId)));
-    console.log(`${seat.person} is now a coordinator of ${seat.name}.`);
+    const { runtime } = server;
+    const appointed = await appointCoordinator(runtime, await findGroupId(runtime.db, group), address);
+    console.log(`${appointed.displayName} is now a coordinator of ${appointed.groupName}.`);
   } finally {
-    await close();
+    await server.stop();
   }
 }

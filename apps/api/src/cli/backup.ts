@@ -22,8 +22,10 @@ export async function restore(
   file: string,
   options: { replace: boolean },
 ): Promise<void> {
-  const madeAt = await restoreBackup(jobFor(settings, file), options);
+  const { madeAt, missingPhotos } = await restoreBackup(jobFor(settings, file), options);
   console.log(`Restored the backup of ${madeAt.toUTCString()}. No mail or alert will be sent again.
 Everything done since then is undone. Removals of members, deletions of accounts and sign-outs
 from after that time must be done again: please tell the coordinators.`);
+  if (missingPhotos > 0)
+    console.log(`Photos that are neither in this backup nor in DATA_DIR: ${missingPhotos}.`);
 }

@@ -5,7 +5,8 @@ import type { Settings } from "../env";
 import { startServer } from "../server";
 import { runUntilStopped } from "./run-until-stopped";
 
-export async function serve(settings: Settings): Promise<void> {
+/** Returns the address that it listens on. */
+export async function serve(settings: Settings): Promise<string> {
   const isEmbedded = settings.database.kind === "embedded";
   if (isEmbedded && !existsSync(databaseFolder(settings.dataDir))) {
     console.log(`Setting up a new database in ${settings.dataDir}…`);
@@ -18,4 +19,5 @@ export async function serve(settings: Settings): Promise<void> {
   console.log(`Neighbourhood Watch is running at ${server.url}${publicly}`);
   if (!settings.smtp)
     console.log("SMTP_URL is not set, so mail and sign-in codes are printed here, not sent.");
+  return server.url;
 }

@@ -28,6 +28,10 @@ export interface Database {
 const DISK_FULL = "53100";
 const DISK_FULL_MEMORY_MS = 10_000;
 
+export function queriesOn(connections: pg.Pool | pg.PoolClient): Db {
+  return drizzle(connections, { casing: "snake_case" });
+}
+
 /** Opens the database and brings it to the current format. */
 export async function openDatabase(location: DatabaseLocation, log: Logger): Promise<Database> {
   const { pool, urgentPool, close } =
@@ -47,8 +51,8 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
     throw error;
   }
   return {
-    db: drizzle(pool, { casing: "snake_case" }),
-    urgentDb: drizzle(urgentPool, { casing: "snake_case" }),
+    db: queriesOn(pool),
+    urgentDb: queriesOn(urgentPool),
     pool,
     diskWasFull: () => performance.now() - fullAt < DISK_FULL_MEMORY_MS,
     close,

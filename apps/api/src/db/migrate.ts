@@ -1,6 +1,4 @@
-import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator";
-import { drizzle } from "drizzle-orm/node-postgres";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { readMigrationFiles } from "drizzle-orm/migrator";
 import type pg from "pg";
 import { bundledFiles } from "../bundled-files";
 import { OperatorError } from "../cli/operator-error";
@@ -28,37 +26,47 @@ export function refuseNewerFormat(format: number, subject: "database" | "backup"
 }
 
 /** Servers that start together take turns. The lock lasts until the connection closes. */
-export async function withMigrationLock(
+export async function withMigrationLock<Result>(
   pool: pg.Pool,
-  work: (client: pg.PoolClient) => Promise<void>,
-): Promise<void> {
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
   const client = await pool.connect();
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    await work(client);
+    return await work(client);
   } finally {
     client.release(true);
   }
 }
 
-export async function migrateToCurrentFormat(client: pg.PoolClient): Promise<void> {
+export async function migrateToCurrentFormat(client: pg.ClientBase): Promise<void> {
   refuseNewerFormat(await storedFormat(client), "database");
-  await migrate(drizzle(client), config);
+  await client.query("begin");
+  await migrateUpTo(client, Infinity);
+  await client.query("commit");
 }
 
-/** Replaces every table with the empty ones of an earlier or the current format, in the caller's transaction. */
-export async function resetToFormat(client: pg.ClientBase, format: number): Promise<void> {
-  const isIncluded = ({ folderMillis }: MigrationMeta): boolean => folderMillis <= format;
-  await client.query(`
-    drop schema if exists public, drizzle cascade;
-    create schema public;
-    create schema drizzle;
-    create table drizzle.__drizzle_migrations (id serial primary key, hash text not null, created_at bigint)`);
-  for (const { sql, hash, folderMillis } of readMigrationFiles(config).filter(isIncluded)) {
+/**
+ * Runs in the caller's transaction and keeps Drizzle's journal. Drizzle's own migrator cannot stop
+ * part of the way, as restoring an older backup must.
+ */
+export async function migrateUpTo(client: pg.ClientBase, format: number): Promise<void> {
+  const stored = await storedFormat(client);
+  if (stored === 0) {
+    await client.query(`
+      create schema if not exists drizzle;
+      create table if not exists drizzle.__drizzle_migrations (id serial primary key, hash text not null, created_at bigint)`);
+  }
+  for (const { sql, hash, folderMillis } of readMigrationFiles(config)) {
+    if (folderMillis <= stored || folderMillis > format) continue;
     await client.query(sql.join("\n"));
     await client.query("insert into drizzle.__drizzle_migrations (hash, created_at) values ($1, $2)", [
       hash,
       folderMillis,
     ]);
   }
+}
+
+export async function dropEverything(client: pg.ClientBase): Promise<void> {
+  await client.query("drop schema if exists public, drizzle cascade; create schema public");
 }

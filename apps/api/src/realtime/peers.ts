@@ -109,10 +109,12 @@ export async function joinPeers(
         relay({ call: "disconnect", with: { userId, sessionId } });
       },
     },
-    close: () => {
+    close: async () => {
+      // Takes its turn after the events that are still waiting to be published.
+      await pool.query("select 1").catch(() => {});
       clearTimeout(recovery);
       listener?.release(true);
-      return pool.end();
+      await pool.end();
     },
   };
 }

@@ -20,7 +20,9 @@ export class EngineThread {
     this.#worker.on("message", (reply: Uint8Array) => this.#waiting.shift()?.(reply));
     this.ended = new Promise((resolve) => {
       const stopped = (reason: string): Error =>
-        new OperatorError(`The embedded database stopped (${reason}). Check that its disk has free space.`);
+        new OperatorError(
+          `The embedded database stopped (${reason}). Check that its disk has free space. If it has, and this goes on, restore a backup.`,
+        );
       this.#worker.on("error", (cause) => resolve(stopped(cause.message)));
       this.#worker.on("exit", (code) => resolve(code === 0 ? null : stopped("fatal error")));
     });

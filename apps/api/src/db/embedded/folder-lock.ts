@@ -1,3 +1,5 @@
+// oxlint-disable-next-line typescript/triple-slash-reference -- the package ships no types
+/// <reference path="./fs-native-extensions.d.ts" />
 import { closeSync, mkdirSync, openSync } from "node:fs";
 import { join } from "node:path";
 import { OperatorError } from "../../cli/operator-error";
