@@ -7,8 +7,8 @@ import { phoneClock } from "./clock";
 import { signals } from "./state";
 import { keepStored } from "./stored";
 
-/** Longer than a call to 112. Later than this, the app opens as it always does. */
-const resumeWithinMs = millisecondsInHour;
+/** Longer than a call to 112. A flow that is left alone for this long is over. */
+export const abandonedAfterMs = millisecondsInHour;
 
 const draft = z.object({
   step: z.enum(["call", "groups", "result", "cancelled"]),
@@ -51,7 +51,8 @@ export const flowOf: (account: Account) => Flow = perAccount(({ storage }) => {
     clock: phoneClock,
     key: "emergency-flow",
     schema: place,
-    restore: (stored, awayMs) => (Math.abs(awayMs) < resumeWithinMs && !store.getState().draft ? stored : {}),
+    restore: (stored, awayMs) =>
+      Math.abs(awayMs) < abandonedAfterMs && !store.getState().draft ? stored : {},
   });
   return { place: store, restored, inView: createStore(() => 0) };
 });

@@ -6,6 +6,7 @@ import type { Account } from "../session/account";
 import { useAccount } from "../session/hooks";
 import { senderOf } from "./account-sender";
 import { flowOf } from "./flow";
+import { recentAttempt } from "./state";
 
 /** Their own real emergency is on screen, and nothing may cover it. Practice does not count. */
 export function useOwnFlowOpen(): boolean {
@@ -14,7 +15,9 @@ export function useOwnFlowOpen(): boolean {
 
 /** They have chosen, are sending or have sent a crime or scared alert, so this phone must make no sound. */
 export function mayBeHiding(account: Account): boolean {
-  const { attempt, untold } = senderOf(account).state.getState();
+  const { state, now } = senderOf(account);
+  const { untold } = state.getState();
+  const attempt = recentAttempt(state.getState(), now());
   const ownAlerts = activeAlerts(alertBook(account).known.getState()).filter(
     ({ senderId, drill }) => senderId === account.userId && !drill,
   );

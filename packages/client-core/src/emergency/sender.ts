@@ -1,5 +1,5 @@
 import { alertApi, type AlertKind } from "@watch/shared/contracts/alerts";
-import { alertTiming } from "@watch/shared/rules/alert-timing";
+
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isCurrent, isWorthTelling } from "./fixes";
 import { dueFollowUps, keepFollowingUp } from "./follow-ups";
@@ -8,6 +8,7 @@ import {
   type Attempt,
   type Details,
   type NamedGroup,
+  recentAttempt,
   resumed,
   senderState,
   type SenderState,
@@ -48,7 +49,7 @@ export function startSender(ports: LanePorts): Sender {
   const lane = openLane(ports);
   const { state, now, change } = lane;
   const position = createStore<{ fix: TimedFix | null }>(() => ({ fix: null }));
-  const tries = keepTrying(lane);
+  const tries = keepTrying(lane, advance);
   const followUps = keepFollowingUp(lane, advance);
   let stopTicking: (() => void) | undefined;
   let toldFix: TimedFix | null = null;
@@ -98,10 +99,10 @@ export function startSender(ports: LanePorts): Sender {
     restore(stored, awayMs) {
       const earlier = resumed(stored, awayMs, now());
       const present = state.getState();
-      const isRecent = now() - (earlier.attempt?.raisedAt ?? 0) < alertTiming.endsByItselfAfterMs;
+
       return {
         now: earlier.now,
-        attempt: present.attempt ?? (isRecent ? earlier.attempt : null),
+        attempt: present.attempt ?? recentAttempt(earlier, now()),
         untold: { ...earlier.untold, ...present.untold },
         toWithdraw: [...earlier.toWithdraw, ...present.toWithdraw],
       };
@@ -125,7 +126,7 @@ export function startSender(ports: LanePorts): Sender {
     },
     cancel() {
       const { attempt, toWithdraw } = state.getState();
-      if (attempt?.progress.phase !== "sending") return;
+      if (!attempt) return;
       tries.abort();
       change({ attempt: null, untold: otherUntold(), toWithdraw: [...toWithdraw, attempt.id] });
       advance();

@@ -61,6 +61,11 @@ export const senderState = z.object({
 });
 export type SenderState = z.output<typeof senderState>;
 
+/** An attempt counts for as long as an alert would have. */
+export function recentAttempt({ attempt }: SenderState, now: number): Attempt | null {
+  return attempt && now - attempt.raisedAt < alertTiming.endsByItselfAfterMs ? attempt : null;
+}
+
 /** Moves an earlier run's state onto this run's time. */
 export function resumed(stored: SenderState, awayMs: number, now: number): SenderState {
   // With the clock set back, the deadline may have passed for all that we know.

@@ -29,7 +29,7 @@ function afterFailure(error: unknown, now: number): Progress {
 }
 
 /** Tries to get the alert to the server, until the deadline and never after it. */
-export function keepTrying(lane: Lane): Tries {
+export function keepTrying(lane: Lane, onArrived: () => void): Tries {
   let underWay = new AbortController();
   let nextTryAt = 0;
 
@@ -54,6 +54,7 @@ export function keepTrying(lane: Lane): Tries {
       if (signal.aborted) return;
       abort();
       markArrived(lane, alert, skippedGroupIds);
+      onArrived();
     } catch (error) {
       if (signal.aborted) return;
       const progress = afterFailure(error, lane.now());

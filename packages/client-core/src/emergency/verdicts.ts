@@ -11,7 +11,7 @@ export interface Verdict {
 
 const noConnection = "No connection – call 112";
 
-export function people(count: number): string {
+function people(count: number): string {
   return count === 1 ? "1 person" : `${count} people`;
 }
 
@@ -22,7 +22,7 @@ export function attemptVerdict(progress: Exclude<Progress, { phase: "sent" }>): 
         ? {
             mood: "bad",
             title: noConnection,
-            message: "Your alert is not known to have got through. Keep the app open and it keeps trying.",
+            message: "Your alert may not have reached anyone. Keep the app open, and it keeps trying.",
           }
         : { mood: "waiting", title: "Sending your alert…", message: "Nobody has been told yet." };
     case "gave_up":
@@ -86,7 +86,7 @@ export function alertVerdict(alert: Alert, now: Date): Verdict {
     ? { mood: "waiting", title: "Alert sent", message: "Nobody has seen it yet." }
     : {
         mood: "bad",
-        title: "Nobody has seen it – call 112",
-        message: "Your alert was sent, but do not wait for your neighbours.",
+        title: "Nobody has seen your alert",
+        message: "Call 112. Do not wait for your neighbours.",
       };
 }

@@ -13,7 +13,9 @@ export function ResumeFlow(): ReactNode {
     const flow = flowOf(account);
     const sender = senderOf(account);
     void Promise.all([flow.restored, sender.restored]).then(() => {
-      if (navigation.canGoBack()) return;
+      if (flow.inView.getState() > 0) return;
+      // A draft that nobody is looking at would keep the phone silent, and open the next emergency halfway.
+      if (navigation.canGoBack()) return flow.place.setState({ draft: null, dialledFromAlertId: null });
       const { draft, dialledFromAlertId } = flow.place.getState();
       if (draft || sender.state.getState().attempt?.progress.phase === "sending")
         navigation.navigate("Emergency");

@@ -1,7 +1,7 @@
 import type { Draft } from "@watch/client-core/emergency/flow";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import Users from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Button } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
 import { Frame, type FrameBasics } from "../parts/Frame";
@@ -12,6 +12,14 @@ export type StepProps = FrameBasics & { draft: Draft; onDraft: (draft: Draft) =>
 
 export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
   const { kind, signals } = draft;
+  const [dialled, setDialled] = useState(false);
+
+  function noteCall(): void {
+    setDialled(true);
+    // Stored afresh, so that the time for coming back is counted from the call.
+    onDraft({ ...draft });
+  }
+
   return (
     <Frame
       {...frame}
@@ -23,16 +31,17 @@ export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
           size="large"
         />
       }
-      // Stored afresh, so that the time for coming back is counted from the call.
-      onCall={() => onDraft({ ...draft })}
+      onCall={noteCall}
       title={kindNames[kind]}
     >
-      <Text>
-        <Text tone="strong" weight="bold">
-          Call first, if you can.
-        </Text>{" "}
-        This app does not contact the emergency services.
-      </Text>
+      {!dialled && (
+        <Text>
+          <Text tone="strong" weight="bold">
+            Call first, if you can.
+          </Text>{" "}
+          This app does not contact the emergency services.
+        </Text>
+      )}
       <ReadAloud awayFromHome={signals.awayFromHome} />
       <SignalRows
         onChange={(change) => onDraft({ ...draft, signals: { ...signals, ...change } })}

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useAttempt, useSender } from "@watch/client-core/emergency/account-sender";
-import { type Draft, flowOf, newDraft } from "@watch/client-core/emergency/flow";
+import { abandonedAfterMs, type Draft, flowOf, newDraft } from "@watch/client-core/emergency/flow";
 import type { NamedGroup } from "@watch/client-core/emergency/state";
 import { useAccount } from "@watch/client-core/session/hooks";
 import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from "react";
@@ -53,6 +53,15 @@ function RealFlow({ navigation }: Props): ReactNode {
       }),
     [navigation, place, sender],
   );
+
+  // An open flow keeps neighbours' alerts away, so a forgotten one closes itself.
+  useEffect(() => {
+    const touchedAt = sender.now();
+    const timer = setInterval(() => {
+      if (sender.now() - touchedAt >= abandonedAfterMs && navigation.isFocused()) navigation.goBack();
+    }, 1000);
+    return () => clearInterval(timer);
+  }, [draft, attempt, sender, navigation]);
 
   function send(chosen: Draft, groups: NamedGroup[] | null): void {
     sender.send({ kind: chosen.kind, groups, ...chosen.signals });

@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { Button } from "../../../ui/Button";
 import { RowCard } from "../../../ui/Card";
 import { NoticeBox } from "../../../ui/NoticeBox";
+import { Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 import { CheckRow } from "../../../ui/ToggleRows";
 import { Frame } from "../parts/Frame";
@@ -23,7 +24,7 @@ const nobody = "Nobody else would be told";
 export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps): ReactNode {
   const { kind, signals, untickedGroupIds } = draft;
   const groups = useMyGroups().data?.items.filter((group) => mayDo(group, "post"));
-  const sharesHome = Boolean(useMe().data?.home) && !signals.awayFromHome;
+  const sharesHome = useMe().data?.home !== null && !signals.awayFromHome;
   const ticked = groups?.filter(({ id }) => !untickedGroupIds.includes(id));
 
   function tick(id: string, checked: boolean): void {
@@ -56,8 +57,12 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
       }
       title={kindNames[kind]}
     >
+      <Stack gap="xs">
+        <Text variant="heading">Who should be alerted?</Text>
+        <Text>Nobody is told until you press Send.</Text>
+      </Stack>
       {groups ? (
-        <RowCard label="Who to alert">
+        <RowCard>
           {groups.map((group) => (
             <CheckRow
               checked={!untickedGroupIds.includes(group.id)}
@@ -85,7 +90,8 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
         />
       ) : (
         <Text tone="muted" variant="message">
-          They will see your name{sharesHome && ", your home address"} and, if it is known, your position.
+          They will see your name{sharesHome && ", your saved home address"} and, if it is known, your
+          position.
         </Text>
       )}
       <ReadAloud awayFromHome={signals.awayFromHome} />

@@ -78,7 +78,7 @@ export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
         offer(
           isActive ? "Tell everyone again" : "Reopen my first alert",
           true,
-          "Alerts everyone again. You can do this once.",
+          "Everyone is alerted afresh. This works once.",
         )}
     </>
   );

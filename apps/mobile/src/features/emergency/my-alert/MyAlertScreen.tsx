@@ -21,6 +21,7 @@ import { VerdictCard } from "../parts/VerdictCard";
 import { AlertDetails } from "./AlertDetails";
 import { Caveats } from "./Caveats";
 import { Reopen, Resolve } from "./ending";
+import { LatestReply } from "./LatestReply";
 import { Helpers, ReachCounts } from "./Reach";
 
 export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): ReactNode {
@@ -86,6 +87,7 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
     <>
       <Standing alert={alert} />
       <Caveats alert={alert} />
+      <LatestReply alertId={alert.id} />
       <Helpers alert={alert} />
       <ReadAloud awayFromHome={untold.awayFromHome ?? alert.awayFromHome} />
       <SignalRows live onChange={(change) => tell(alert.id, change)} signals={alert} untold={untold} />

@@ -1,6 +1,6 @@
 import type { Alert, Responder } from "@watch/shared/contracts/alerts";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { announce } from "../../../device/announce";
 import { space } from "../../../theme/scales";
 import { Avatar } from "../../../ui/Avatar";
@@ -9,8 +9,11 @@ import { ListRow } from "../../../ui/ListRow";
 import { Divider, Row } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 
+const narrowestCount = 72;
+
 /** Three different things, each nearer to a person than the last. */
 export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert, "reach">): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const counts = [
     [members, members === 1 ? "member alerted" : "members alerted"],
     [delivered, delivered === 1 ? "phone has it" : "phones have it"],
@@ -22,7 +25,11 @@ export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert,
       <Divider />
       <Row style={styles.row} wrap>
         {counts.map(([count, words]) => (
-          <Text key={words} style={styles.count} variant="secondary">
+          <Text
+            key={words}
+            style={[styles.count, { minWidth: narrowestCount * fontScale }]}
+            variant="secondary"
+          >
             <Text role="none" style={styles.figure} variant="display">
               {count}
             </Text>
@@ -45,7 +52,7 @@ function deedsOf({ answer, called112 }: Responder): string {
   return deeds.filter(Boolean).join(" · ");
 }
 
-export function Helpers({ alert: { helpers, called112Count } }: { alert: Alert }): ReactNode {
+export function Helpers({ alert: { helpers } }: { alert: Alert }): ReactNode {
   const callers = helpers.flatMap(({ called112, displayName }) => (called112 ? displayName : [])).join(", ");
   useEffect(() => {
     if (callers) announce(`Has called 112: ${callers}`);
@@ -53,7 +60,7 @@ export function Helpers({ alert: { helpers, called112Count } }: { alert: Alert }
 
   if (helpers.length === 0) return null;
   return (
-    <RowCard label={called112Count > 0 ? "Answers" : "Answers: no neighbour has said they called 112"}>
+    <RowCard label="Answers">
       {helpers.map((helper) => (
         <ListRow
           key={helper.userId}
@@ -69,6 +76,6 @@ export function Helpers({ alert: { helpers, called112Count } }: { alert: Alert }
 const styles = StyleSheet.create({
   counts: { gap: space.md, marginVertical: space.xs },
   row: { alignItems: "flex-start", justifyContent: "space-between" },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, flexBasis: 0 },
   figure: { lineHeight: 36, fontVariant: ["tabular-nums"] },
 });

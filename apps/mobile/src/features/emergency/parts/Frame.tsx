@@ -30,7 +30,7 @@ type FrameProps = FrameBasics & {
   /** Only the choice of kind comes before Call 112. */
   beforeCall?: boolean;
   onCall?: () => void;
-  /** When this changes, the buttons have moved, and are guarded again. Call 112 never moves. */
+  /** When this changes, the page starts again from its top, guarded. Call 112 never moves. */
   arrangement?: string;
   /** It appeared with no touch, so a finger on Call 112 is meant. */
   cameByItself?: boolean;
@@ -59,8 +59,8 @@ export function Frame(props: FrameProps): ReactNode {
             <Touchable aria-label="Back" feedback="fill" onPress={onBack} role="button" style={styles.back}>
               <Icon glyph={ChevronLeft} size={28} tone="blue" />
             </Touchable>
-            <View accessible ref={heading} style={styles.title} tabIndex={-1}>
-              <Text centred maxFontSizeMultiplier={1.5} variant="heading">
+            <View accessible ref={heading} style={[styles.title, roomy && styles.balanced]} tabIndex={-1}>
+              <Text centred={roomy} maxFontSizeMultiplier={1.5} variant="heading">
                 {title}
               </Text>
             </View>
@@ -68,12 +68,12 @@ export function Frame(props: FrameProps): ReactNode {
           {roomy && call && <View style={styles.call}>{call}</View>}
         </Column>
       </View>
-      <Stack gap="none" grow>
+      <Stack gap="none" grow key={arrangement}>
         <Screen footer={footer}>
           {!roomy && call}
           {children}
         </Screen>
-        <TapGuard key={arrangement} />
+        <TapGuard />
       </Stack>
       {!cameByItself && <TapGuard />}
     </View>
@@ -111,7 +111,8 @@ const useStyles = themedStyles((colours) => ({
     justifyContent: "center",
     borderRadius: radius.round,
   },
-  title: { flex: 1, paddingRight: target.emergency - space.lg, outlineWidth: 0 },
+  title: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
+  balanced: { paddingRight: target.emergency - space.lg },
   call: { paddingHorizontal: space.lg, paddingBottom: space.md },
   practice: {
     minHeight: target.emergency,

@@ -1,6 +1,7 @@
 import { useSender } from "@watch/client-core/emergency/account-sender";
 import { isCurrent } from "@watch/client-core/emergency/fixes";
 import { useMe } from "@watch/client-core/queries/me";
+import type { HomeAddress } from "@watch/shared/contracts/people";
 import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
 import { formatCoordinates } from "@watch/shared/rules/coordinates";
 import { spokenAddress } from "@watch/shared/rules/names";
@@ -18,12 +19,16 @@ import { Text } from "../../../ui/Text";
 import { askForPosition, useLocatingState } from "./locating";
 import { useSteadyNow } from "./use-steady-now";
 
+function onTwoLines(home: HomeAddress): string {
+  return [home.street, spokenAddress({ ...home, street: "" })].filter(Boolean).join("\n");
+}
+
 /** What the emergency services ask first, in type that can be read with shaking hands. */
 export function ReadAloud({ awayFromHome }: { awayFromHome: boolean }): ReactNode {
   const home = useMe().data?.home;
   return (
     <RowCard label="Read this out to 112">
-      {home && !awayFromHome && <Fact caption="Your home address" icon={House} words={spokenAddress(home)} />}
+      {home && !awayFromHome && <Fact caption="Your home address" icon={House} words={onTwoLines(home)} />}
       <Coordinates />
     </RowCard>
   );

@@ -1,0 +1,252 @@
+import { expect, test } from "bun:test";
+import { seedMembers } from "@watch/test-utils/crowd";
+import { memoryStore } from "@watch/test-utils/fake-device";
+import { ok } from "@watch/test-utils/http";
+import { asPerson, groupOf } from "@watch/test-utils/people";
+import fc from "fast-check";
+import { fire, street } from "./alert-scene";
+import { serverForSuite } from "./suite";
+import { networks, troubledPhone } from "./troubled-phone";
+
+const server = await serverForSuite();
+const [second, minute, hour] = [1000, 60_000, 3_600_000];
+const here = { lat: 59.33, lng: 18.06, accuracyM: 10, ageMs: 0 };
+const alertsOf = async (person) => (await ok(person.get("/alerts"))).items;
+
+/** Anna has pressed Send on the given network. */
+async function pressedSend(network, before = (_phone) => {}) {
+  const scene = await street(server);
+  const phone = troubledPhone(scene.anna);
+  phone.network = network;
+  before(phone);
+  phone.sender.send({ kind: "fire", groups: [scene.group] });
+  await phone.settle();
+  return { ...scene, phone, id: phone.tries[0].id };
+}
+
+test("a failed try says so at once, and a hanging one within 5 s, while the tries go on", async () => {
+  expect((await pressedSend("requests lost")).phone.progress()).toEqual({
+    phase: "sending",
+    struggling: true,
+  });
+
+  const { phone, bo } = await pressedSend("hanging");
+  expect(phone.progress()).toEqual({ phase: "sending", struggling: false });
+  await phone.wait(4 * second);
+  expect(phone.progress()).toEqual({ phase: "sending", struggling: true });
+  phone.network = "up";
+  await phone.wait(second);
+  expect(phone.progress().phase).toBe("sent");
+  expect(await alertsOf(bo)).toHaveLength(1);
+});
+
+test("when a reply is lost, the retry finds the same alert, and what was said meanwhile follows it", async () => {
+  const { phone, bo, id } = await pressedSend("replies lost");
+  phone.sender.tell(id, { cannotTalk: true });
+  phone.sender.locate(here);
+  await phone.reconnect();
+  expect(phone.progress().phase).toBe("sent");
+  expect(await alertsOf(bo)).toMatchObject([{ id, cannotTalk: true, lat: here.lat }]);
+  expect(phone.sender.state.getState().untold).toEqual({});
+});
+
+test("an alert that gets through late, after a restart, carries the ages of its raising and of its position", async () => {
+  const { phone, bo } = await pressedSend("requests lost", ({ sender }) =>
+    sender.locate({ ...here, ageMs: 30 * second }),
+  );
+  await phone.wait(minute);
+  await phone.restart({ awayMs: 2 * minute });
+  await phone.reconnect();
+  const [{ createdAt, raisedAt, locatedAt }] = await alertsOf(bo);
+  expect(Date.parse(createdAt) - Date.parse(raisedAt)).toBe(3 * minute);
+  expect(Date.parse(createdAt) - Date.parse(locatedAt)).toBe(3.5 * minute);
+});
+
+test.each([
+  ["cancelled", (phone) => phone.sender.cancel()],
+  ["5 minutes old", (phone) => phone.wait(5 * minute)],
+  ["found with the clock set back", (phone) => phone.restart({ awayMs: hour, clockSetByMs: -2 * hour })],
+])("an unsent alert that is %s does not leave when the network returns 3 h later", async (_name, end) => {
+  const { phone, bo } = await pressedSend("requests lost");
+  await end(phone);
+  await phone.restart({ awayMs: 3 * hour });
+  await phone.reconnect();
+  expect(phone.tries).toHaveLength(1);
+  expect(await alertsOf(bo)).toEqual([]);
+});
+
+test("a cancelled alert that had arrived ends as a mistake, across a restart", async () => {
+  const { phone, bo } = await pressedSend("replies lost");
+  phone.network = "requests lost";
+  phone.sender.cancel();
+  await phone.restart({ awayMs: 3 * hour });
+  await phone.reconnect();
+  expect(await alertsOf(bo)).toMatchObject([{ outcome: "mistake" }]);
+});
+
+test("an alert that turns out to have arrived after the phone gave up is live, not a mistake", async () => {
+  const { phone, bo } = await pressedSend("replies lost");
+  phone.network = "requests lost";
+  await phone.wait(5 * minute);
+  expect(phone.progress().phase).toBe("gave_up");
+  await phone.restart({ awayMs: hour });
+  await phone.reconnect();
+  expect(phone.progress().phase).toBe("sent");
+  expect(await alertsOf(bo)).toMatchObject([{ status: "active" }]);
+});
+
+test("a fix from 3 h ago is not used; a later or better one updates the alert, and a worse one does not", async () => {
+  const { phone, bo } = await pressedSend("up", ({ sender }) => sender.locate({ ...here, ageMs: 3 * hour }));
+  const after = async (fix) => {
+    phone.sender.locate({ ...here, ...fix });
+    await phone.settle();
+    return alertsOf(bo);
+  };
+  expect(phone.sender.position.getState().fix).toBeNull();
+  expect(await alertsOf(bo)).toMatchObject([{ lat: null, lng: null }]);
+  expect(await after({ lat: 0, accuracyM: -1 })).toMatchObject([{ lat: 0, accuracyM: null }]);
+  expect(await after({ lat: 0, accuracyM: 2000 })).toMatchObject([{ lat: 0, accuracyM: 2000 }]);
+  expect(await after({ lat: 0.001 })).toMatchObject([{ lat: 0.001, accuracyM: 10 }]);
+  expect(await after({ lat: 0.002, accuracyM: 900 })).toMatchObject([{ lat: 0.001, accuracyM: 10 }]);
+  expect(await after({ lat: 0.002 })).toMatchObject([{ lat: 0.002 }]);
+});
+
+test("what is said on a bad signal counts as untold until the server has it, across a restart", async () => {
+  const { phone, bo, id } = await pressedSend("up");
+  phone.network = "requests lost";
+  phone.sender.tell(id, { senderCall: "called", note: "Back door" });
+  await phone.restart();
+  expect(phone.sender.state.getState().untold).toEqual({ [id]: { senderCall: "called", note: "Back door" } });
+  await phone.reconnect();
+  expect(await alertsOf(bo)).toMatchObject([{ senderCall: "called", note: "Back door" }]);
+  expect(phone.sender.state.getState().untold).toEqual({});
+});
+
+test.each([
+  ["never answers", () => new Promise(() => {})],
+  ["throws", () => Promise.reject(new Error("Disk full"))],
+])(
+  "storage that %s holds no alert back, and with no list of groups all are alerted",
+  async (_name, broken) => {
+    const { anna, bo, group } = await street(server);
+    const phone = troubledPhone(anna, { ...memoryStore(), getItem: broken, setItem: broken });
+    phone.sender.send({ kind: "injury", groups: null });
+    await phone.settle();
+    expect(await alertsOf(bo)).toMatchObject([{ kind: "injury", groupIds: [group.id] }]);
+  },
+);
+
+test("an alert that came too soon never leaves by itself, but can update the first", async () => {
+  const { anna, bo, group } = await street(server);
+  const first = await fire(anna, [group], { cannotTalk: true });
+  const phone = troubledPhone(anna);
+  phone.sender.send({ kind: "crime", groups: [group], cannotTalk: false, senderCall: "please_call" });
+  await phone.wait(3 * minute);
+  expect(phone.progress()).toMatchObject({ phase: "too_soon", firstAlertId: first.id });
+  expect(phone.tries).toHaveLength(1);
+
+  await phone.sender.updateFirstAlert({ reopen: false });
+  expect(await alertsOf(bo)).toMatchObject([
+    { id: first.id, kind: "crime", cannotTalk: true, senderCall: "please_call" },
+  ]);
+});
+
+test("with no group left the alert is refused in the server's words, and not tried again", async () => {
+  const { anna, bo, group } = await street(server);
+  await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
+  const phone = troubledPhone(bo);
+  phone.sender.send({ kind: "fire", groups: [group] });
+  await phone.wait(minute);
+  expect(phone.progress()).toMatchObject({
+    phase: "refused",
+    reason: expect.stringContaining("Nobody was told"),
+  });
+  expect(phone.tries).toHaveLength(1);
+});
+
+const span = fc.constantFrom(second, 3 * second, 20 * second, 2 * minute, 299 * second, 3 * hour);
+const event = (name, value = fc.constant(null), weight = 1) => ({
+  weight,
+  arbitrary: fc.tuple(fc.constant(name), value),
+});
+const events = fc.array(
+  fc.oneof(
+    event("wait", span, 5),
+    event("sleep", span),
+    event("network", fc.constantFrom(...networks), 3),
+    event(
+      "clock",
+      fc.tuple(span, fc.constantFrom(1, -1, -1)).map(([ms, sign]) => ms * sign),
+      2,
+    ),
+    // A clock that is set back by less than the app was away leaves no trace on a phone.
+    event(
+      "restart",
+      fc
+        .tuple(span, fc.boolean())
+        .map(([awayMs, back]) => ({ awayMs, clockSetByMs: back ? -awayMs - hour : 0 })),
+      2,
+    ),
+    event("release"),
+    event("wake", undefined, 2),
+    event("tell", fc.boolean(), 2),
+    event("cancel"),
+  ),
+  { minLength: 3, maxLength: 16 },
+);
+
+test("whatever is lost, restarted or reset: at most one alert, never sent unless stored, nothing after the deadline", async () => {
+  const endings = new Set();
+const { group } = await street(server);
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...networks.slice(1)), events, async (network, happenings) => {
+      const anna = asPerson(server, (await seedMembers(server.runtime, group.id, 1))[0]);
+      const phone = troubledPhone(anna);
+      phone.network = network;
+      phone.sender.send({ kind: "crime", groups: [await groupOf([anna])] });
+      const { id } = phone.tries[0];
+      let triesWhenCancelled;
+      let cannotTalk = false;
+
+      const act = {
+        ...phone,
+        network: (next) => (phone.network = next),
+        clock: phone.setClockBy,
+        wake: () => phone.sender.wake(),
+        tell(value) {
+          if (triesWhenCancelled === undefined) phone.sender.tell(id, { cannotTalk: (cannotTalk = value) });
+        },
+        cancel() {
+          if (phone.progress()?.phase !== "sending") return;
+          phone.sender.cancel();
+          triesWhenCancelled = phone.tries.length;
+        },
+      };
+      for (const [name, value] of happenings) {
+        await act[name](value);
+        await phone.settle();
+        if (phone.progress()?.phase === "sent") expect(await alertsOf(anna)).toMatchObject([{ id }]);
+      }
+      await phone.reconnect();
+
+      const stored = await alertsOf(anna);
+      expect(phone.tries.filter((sent) => sent.id !== id || sent.leftAt >= 5 * minute)).toEqual([]);
+      if (triesWhenCancelled === undefined) {
+        expect(stored).toMatchObject(
+          phone.progress().phase === "sent" ? [{ id, status: "active", cannotTalk }] : [],
+        );
+      } else {
+        expect(phone.tries).toHaveLength(triesWhenCancelled);
+        expect(stored).toMatchObject(stored.length === 0 ? [] : [{ id, outcome: "mistake" }]);
+      }
+      endings.add(`${phone.progress()?.phase ?? "cancelled"} with ${stored.length}`);
+    }),
+    { seed: 112, numRuns: 120 },
+  );
+  expect([...endings].toSorted((a, b) => a.localeCompare(b))).toEqual([
+    "cancelled with 0",
+    "cancelled with 1",
+    "gave_up with 0",
+    "sent with 1",
+  ]);
+});

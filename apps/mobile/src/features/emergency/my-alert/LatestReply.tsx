@@ -1,0 +1,15 @@
+import { useAlertReplies } from "@watch/client-core/queries/alerts";
+import { useAccount } from "@watch/client-core/session/hooks";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactNode } from "react";
+import { NoticeBox } from "../../../ui/NoticeBox";
+
+/** The thread is far down the page, and "Which door?" cannot wait to be scrolled to. It goes once they have replied. */
+export function LatestReply({ alertId }: { alertId: string }): ReactNode {
+  const { userId } = useAccount();
+  const latest = useAlertReplies(alertId).data?.pages[0]?.items[0];
+  if (!latest || latest.authorId === userId) return null;
+  return (
+    <NoticeBox announced icon={MessageCircle} message={latest.text} title={`${latest.authorName} writes`} />
+  );
+}

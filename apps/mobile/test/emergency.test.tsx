@@ -1,0 +1,70 @@
+import { expect, test } from "@jest/globals";
+import { act, screen } from "@testing-library/react-native";
+import { eventually } from "@watch/test-utils/eventually";
+import { ok } from "@watch/test-utils/http";
+import { groupOf, signUp } from "@watch/test-utils/people";
+import { launchApp, press, serverForThisFile } from "./app";
+import { moveTo, phone } from "./phone";
+
+const server = serverForThisFile();
+
+async function annaAndBo() {
+  const [anna, bo] = await Promise.all([signUp(server(), "Anna"), signUp(server(), "Bo")]);
+  await groupOf([anna, bo]);
+  return { anna, bo, alerts: async () => (await ok(bo.get("/alerts"))).items };
+}
+
+test("killed during the call, the app comes back to the flow; the alert is sent, followed and resolved", async () => {
+  const { anna, bo, alerts } = await annaAndBo();
+  phone.locationPermission = "granted";
+  moveTo(59.1, 18.1, { ageMs: 3 * 3_600_000 });
+  launchApp(anna);
+  await press("Emergency");
+  expect(phone.knocks).toBe(1);
+  await press(/^Fire/);
+  await press("Call 112");
+  expect(phone.opened).toEqual(["tel:112"]);
+
+  screen.unmount();
+  launchApp();
+  await press("Alert my groups");
+  expect(screen.queryByText(/59\.1/)).toBeNull();
+  await press("Send");
+  await screen.findByText("Alert sent");
+  const [alert] = await alerts();
+  expect(alert).toMatchObject({ kind: "fire", lat: null, senderCall: null });
+
+  act(() => moveTo(59.33, 18.06));
+  await eventually(async () => (await alerts())[0].lat === 59.33);
+  await ok(bo.post(`/alerts/${alert.id}/responses`, { status: "coming" }));
+  await screen.findByText("Bo is coming");
+
+  await press("Call 112");
+  screen.unmount();
+  launchApp();
+  await press("Mark as resolved");
+  await press("I am safe");
+  await screen.findByText("Your alert has ended");
+  expect(await alerts()).toMatchObject([{ outcome: "safe" }]);
+  await eventually(() => phone.positionWatchers.size === 0);
+});
+
+test.each(["throws", "hangs"] as const)(
+  "when the dialler %s, 112 is shown in digits and the groups can still be alerted",
+  async (opening) => {
+    const { anna, alerts } = await annaAndBo();
+    phone.opening = opening;
+    launchApp(anna);
+    await press("Emergency");
+    await press(/^Injury/);
+    await press("Call 112");
+    await screen.findByText(/dial it on any phone/);
+    await press("Alert my groups");
+    expect(phone.locationPermission).toBe("undetermined");
+    await press("Send");
+    await screen.findByText("Alert sent");
+    expect(await alerts()).toMatchObject([{ senderCall: null, called112Count: 0 }]);
+    // Position is asked for only now, when the question can hold nothing up.
+    expect(phone.locationPermission).toBe("granted");
+  },
+);
