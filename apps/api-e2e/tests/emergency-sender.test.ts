@@ -197,7 +197,7 @@ const events = fc.array(
 
 test("whatever is lost, restarted or reset: at most one alert, never sent unless stored, nothing after the deadline", async () => {
   const endings = new Set();
-const { group } = await street(server);
+  const { group } = await street(server);
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...networks.slice(1)), events, async (network, happenings) => {
       const anna = asPerson(server, (await seedMembers(server.runtime, group.id, 1))[0]);

@@ -1,10 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 import { button } from "./steps";
 
-export function heading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("heading", { name, exact: true });
-}
-
 export function checkbox(page: Page, name: string): Locator {
   return page.getByRole("checkbox", { name });
 }

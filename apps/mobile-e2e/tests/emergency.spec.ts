@@ -1,25 +1,15 @@
 import type { Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, type Person, signUp } from "@watch/test-utils/people";
-import type { TestServer } from "@watch/test-utils/test-server";
-import { checkbox, chooseKind, heading, sendAlert } from "../support/emergency";
+import { checkbox, chooseKind, sendAlert } from "../support/emergency";
 import { button, expectAccessible, field, screenshot, watchDialler, words } from "../support/steps";
+import { heading, street } from "../support/street";
 import { expect, test } from "../support/test";
 
 const inStockholm = {
   geolocation: { latitude: 59.33258, longitude: 18.0649, accuracy: 12 },
   permissions: ["geolocation"],
 };
-
-async function street(server: TestServer) {
-  const [anna, bo, cia] = await Promise.all([
-    signUp(server, "Anna Lind"),
-    signUp(server, "Bo Ek"),
-    signUp(server, "Cia Holm"),
-  ]);
-  await ok(anna.patch("/me", { home: { street: "Björkvägen 12", stair: "B", floor: "7", flat: "1702" } }));
-  return { anna, bo, cia, group: await groupOf([anna, bo, cia]) };
-}
 
 const alertsOf = async (person: Person) => (await ok(person.get("/alerts"))).items;
 
@@ -60,7 +50,7 @@ test("4. Call 112 is shown before the group alert option, and the flow is where 
     "Call 112",
     "Alert my groups",
   ]);
-  await expect(words(page, "Björkvägen 12 stair B, floor 7, flat 1702")).toBeVisible();
+  await expect(words(page, "Birch Lane 4 stair B, floor 7, flat 1702")).toBeVisible();
   await expect(words(page, "59.33258, 18.06490")).toBeVisible();
   await inspect(page, "call");
 
@@ -88,8 +78,8 @@ test("the confirmation follows who has it, who has seen it and who is coming, an
   server,
   openApp,
 }) => {
-  const { anna, bo, cia } = await street(server);
-  const dan = await signUp(server, "Dan Berg");
+  const { anna, bo, cleo } = await street(server);
+  const dan = await signUp(server, "Dan Holm");
   await groupOf([dan, anna], { name: "Björken Homeowners' Association, stairs A to F" });
   const page = await openApp(anna, inStockholm);
   await chooseKind(page, "Injury");
@@ -111,7 +101,7 @@ test("the confirmation follows who has it, who has seen it and who is coming, an
   await expect(heading(page, "Nobody has seen your alert")).toBeVisible();
   await inspect(page, "unseen");
 
-  await answer(cia, "called_112");
+  await answer(cleo, "called_112");
   await expect(heading(page, "1 person has seen your alert")).toBeVisible();
   await answer(bo, "coming");
   await expect(announced(page, "Bo Ek is coming")).toBeAttached();
@@ -269,7 +259,7 @@ test("with no groups, or nobody else in them, the flow says that nobody else wou
   server,
   openApp,
 }) => {
-  const anna = await signUp(server, "Anna Lind");
+  const anna = await signUp(server, "Anna Berg");
   // What a browser's 200% zoom leaves of a 390 by 844 phone.
   const page = await openApp(anna, { viewport: { width: 195, height: 422 } });
   await button(page, "Emergency").click();
@@ -359,9 +349,9 @@ test("the sender is told by name which group was not alerted, and which has clos
   server,
   openApp,
 }) => {
-  const { anna, bo, cia } = await street(server);
+  const { anna, bo, cleo } = await street(server);
   const allotments = await groupOf([bo, anna], { name: "The Allotments" });
-  const stair = await groupOf([cia, anna], { name: "Stair B" });
+  const stair = await groupOf([cleo, anna], { name: "Stair B" });
   const page = await openApp(anna);
   await page.route(
     "/alerts",
@@ -377,8 +367,8 @@ test("the sender is told by name which group was not alerted, and which has clos
   await button(page, "Send").click();
   await expect(words(page, "The Allotments was not alerted")).toBeVisible();
 
-  const [{ id }] = await alertsOf(cia);
-  await ok(cia.post(`/alerts/${id}/closures`, { groupId: stair.id, reason: "The fire brigade is here" }));
-  await expect(words(page, "Cia Holm closed it for Stair B")).toBeVisible();
+  const [{ id }] = await alertsOf(cleo);
+  await ok(cleo.post(`/alerts/${id}/closures`, { groupId: stair.id, reason: "The fire brigade is here" }));
+  await expect(words(page, "Cleo Lind closed it for Stair B")).toBeVisible();
   await inspect(page, "caveats");
 });
