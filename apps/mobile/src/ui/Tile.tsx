@@ -36,6 +36,30 @@ export function Tile({ label, icon, onPress, caption, unread = 0 }: TileProps): 
   );
 }
 
+type CountTileProps = {
+  count: number;
+  label: string;
+  onPress: () => void;
+  /** It calls for an answer. */ pressing?: boolean;
+};
+
+export function CountTile({ count, label, onPress, pressing }: CountTileProps): ReactNode {
+  const { tile, pinnedFill } = useColours();
+  return (
+    <Touchable
+      aria-label={`${count} ${label}`}
+      onPress={onPress}
+      role="button"
+      style={[styles.tile, styles.count, { backgroundColor: pressing ? pinnedFill : tile }]}
+    >
+      <Text role="none" tone={pressing ? "pinned" : "strong"} variant="title">
+        {count}
+      </Text>
+      <Text variant="secondary">{label}</Text>
+    </Touchable>
+  );
+}
+
 /** Tiles side by side, wrapping on a narrow phone or with large text. */
 export function Tiles({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.tiles}>{children}</View>;
@@ -45,5 +69,6 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: { flexGrow: 1, gap: 6, paddingVertical: space.md, paddingHorizontal: 10, borderRadius: radius.card },
   twoAcross: { flexBasis: "45%" },
+  count: { minWidth: "30%", gap: 0, alignItems: "center" },
   badge: { position: "absolute", top: space.sm, right: space.sm },
 });

@@ -10,6 +10,7 @@ import { mayDo } from "@watch/shared/rules/group-access";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import UserX from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { space } from "../../theme/scales";
 import { Button } from "../../ui/Button";
 import { useConfirm } from "../../ui/confirm";
@@ -20,6 +21,27 @@ import { MemberRow } from "../../widgets/groups/MemberRow";
 import { dateWords, dotted } from "../../widgets/groups/words";
 
 type PersonProps = { group: Group; person: Outsider };
+
+/** The buttons stand beside the name where there is room, and under it where there is not. */
+function OutsiderRow({
+  group,
+  person,
+  particulars,
+  children,
+}: PersonProps & { particulars: string; children: ReactNode }): ReactNode {
+  return (
+    <Row gap="none" style={styles.row} wrap>
+      <View style={styles.person}>
+        <MemberRow member={person} subtitle={particulars} />
+      </View>
+      {mayDo(group, "administer") && (
+        <Row style={styles.buttons} wrap>
+          {children}
+        </Row>
+      )}
+    </Row>
+  );
+}
 
 export function WaitingList({ group }: { group: Group }): ReactNode {
   const hint = group.approvalRequired
@@ -55,27 +77,23 @@ function Request({ group, person }: PersonProps): ReactNode {
   }
 
   return (
-    <MemberRow member={person} subtitle={particulars}>
-      {mayDo(group, "administer") && (
-        <Row style={{ paddingTop: space.xs }} wrap>
-          <Button
-            busy={sending === true}
-            label="Approve"
-            onPress={() => void decide(true).catch(toastFailure)}
-            size="small"
-            spokenLabel={`Approve ${displayName}`}
-          />
-          <Button
-            busy={sending === false}
-            kind="outline"
-            label="Decline"
-            onPress={() => void decide(false).catch(toastFailure)}
-            size="small"
-            spokenLabel={`Decline ${displayName}`}
-          />
-        </Row>
-      )}
-    </MemberRow>
+    <OutsiderRow group={group} particulars={particulars} person={person}>
+      <Button
+        busy={sending === true}
+        label="Approve"
+        onPress={() => void decide(true).catch(toastFailure)}
+        size="small"
+        spokenLabel={`Approve ${displayName}`}
+      />
+      <Button
+        busy={sending === false}
+        kind="outline"
+        label="Decline"
+        onPress={() => void decide(false).catch(toastFailure)}
+        size="small"
+        spokenLabel={`Decline ${displayName}`}
+      />
+    </OutsiderRow>
   );
 }
 
@@ -112,19 +130,21 @@ function Removed({ group, person }: PersonProps): ReactNode {
   }
 
   return (
-    <MemberRow member={person} subtitle={particulars}>
-      {mayDo(group, "administer") && (
-        <Row style={{ paddingTop: space.xs }}>
-          <Button
-            busy={allowing.isPending}
-            kind="outline"
-            label="Allow back"
-            onPress={() => void allow().catch(toastFailure)}
-            size="small"
-            spokenLabel={`Allow back ${displayName}`}
-          />
-        </Row>
-      )}
-    </MemberRow>
+    <OutsiderRow group={group} particulars={particulars} person={person}>
+      <Button
+        busy={allowing.isPending}
+        kind="outline"
+        label="Allow back"
+        onPress={() => void allow().catch(toastFailure)}
+        size="small"
+        spokenLabel={`Allow back ${displayName}`}
+      />
+    </OutsiderRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.sm },
+  person: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  buttons: { flexShrink: 1, paddingLeft: 64, paddingRight: space.lg },
+});

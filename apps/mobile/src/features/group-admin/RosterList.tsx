@@ -12,6 +12,7 @@ import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { SearchField } from "../../ui/TextField";
 import { useSearch } from "../../ui/use-search";
+import { useFreshGroup } from "../../widgets/groups/use-fresh-group";
 import { dotted, nobodyFound } from "../../widgets/groups/words";
 import { type Chosen, MemberSheets } from "./MemberSheets";
 import { RosterRow, TableHead } from "./RosterRow";
@@ -35,6 +36,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const [chosen, choose] = useState<Chosen | null>(null);
   const only = filter === "everyone" ? undefined : filter;
   const roster = useRoster(group.id, { search: search.words, order, only });
+  useFreshGroup(group.id);
   const counts = useGroupSummary(group.id).data;
   const orders = [
     { value: "name", label: "Name" },

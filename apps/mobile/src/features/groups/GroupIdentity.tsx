@@ -7,7 +7,7 @@ import Trees from "lucide-react-native/icons/trees";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import type { Glyph } from "../../ui/Icon";
-import { Stack } from "../../ui/Stack";
+import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { countOf, dotted } from "../../widgets/groups/words";
 
@@ -23,15 +23,32 @@ export function typeAndSize({ type, memberCount }: Pick<Group, "type" | "memberC
   return dotted(groupTypeWords[type].name, countOf(memberCount, "member"));
 }
 
+/** A numbered line hangs from its number. */
+function Line({ line }: { line: string }): ReactNode {
+  const [, number, words = line] = /^(\d{1,2}[.)]) +(.+)/.exec(line) ?? [];
+  return (
+    <Row style={{ alignItems: "flex-start" }}>
+      {number ? (
+        <Text style={{ flexShrink: 0 }} tone="muted">
+          {number}
+        </Text>
+      ) : null}
+      <Text selectable>{words}</Text>
+    </Row>
+  );
+}
+
 /** One of the group's own texts under its heading, or nothing if it is empty. */
 export function GroupText({ heading, text }: { heading: string; text: string }): ReactNode {
   if (text === "") return null;
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Text role="heading" tone="muted" variant="capitals">
         {heading}
       </Text>
-      <Text selectable>{text}</Text>
+      {text.split(/\n+/).map((line, index) => (
+        <Line key={index} line={line} />
+      ))}
     </Stack>
   );
 }

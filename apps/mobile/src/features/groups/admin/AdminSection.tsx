@@ -10,9 +10,7 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Download from "lucide-react-native/icons/download";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
-import Hourglass from "lucide-react-native/icons/hourglass";
 import LogOut from "lucide-react-native/icons/log-out";
-import Mail from "lucide-react-native/icons/mail";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Pencil from "lucide-react-native/icons/pencil";
 import Pin from "lucide-react-native/icons/pin";
@@ -26,8 +24,9 @@ import { type Question, useConfirm } from "../../../ui/confirm";
 import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
 import { Loaded } from "../../../ui/States";
-import { Tile, Tiles } from "../../../ui/Tile";
+import { CountTile, Tiles } from "../../../ui/Tile";
 import { toast, toastFailure } from "../../../ui/toast";
+import { useFreshGroup } from "../../../widgets/groups/use-fresh-group";
 import { readersWords } from "../detail/PinnedNotice";
 import type { GroupPartProps } from "../sheets";
 import { FirstSteps } from "./FirstSteps";
@@ -35,6 +34,7 @@ import { FirstSteps } from "./FirstSteps";
 export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
   const summary = useGroupSummary(group.id);
+  useFreshGroup(group.id);
   const isOpen = mayDo(group, "administer");
   const to = (screen: "Invite" | "ImportResidents" | "Drills" | "EditGroup" | "AdminLog") => (): void =>
     navigation.navigate(screen, { groupId: group.id });
@@ -52,7 +52,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                   chevron
                   icon={UserPlus}
                   onPress={to("Invite")}
-                  subtitle="The code, a link, a poster or e-mail"
+                  subtitle="By code, link, poster or mail"
                   title="Invite people"
                 />
               )}
@@ -135,21 +135,21 @@ function Counts({ groupId, counts }: { groupId: string; counts: GroupSummary }):
   const navigation = useNavigation();
   return (
     <Tiles>
-      <Tile
-        icon={Mail}
-        label={`${counts.invited} invited`}
+      <CountTile
+        count={counts.invited}
+        label="invited"
         onPress={() => navigation.navigate("Invitations", { groupId })}
       />
-      <Tile
-        icon={Users}
-        label={`${counts.joined} joined`}
+      <CountTile
+        count={counts.joined}
+        label="joined"
         onPress={() => navigation.navigate("Roster", { groupId, list: "members" })}
       />
-      <Tile
-        icon={Hourglass}
-        label={`${counts.waiting} waiting`}
+      <CountTile
+        count={counts.waiting}
+        label="waiting"
         onPress={() => navigation.navigate("Roster", { groupId, list: "waiting" })}
-        unread={counts.waiting}
+        pressing={counts.waiting > 0}
       />
     </Tiles>
   );

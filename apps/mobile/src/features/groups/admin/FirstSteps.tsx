@@ -30,7 +30,7 @@ export function FirstSteps({
     },
     {
       title: "Name a second coordinator",
-      why: "So that the group never depends on one person.",
+      why: "For when you are away.",
       done: progress.secondCoordinator,
       onPress: () => openSheet("promote"),
     },
@@ -42,7 +42,7 @@ export function FirstSteps({
     },
     {
       title: "Hold a drill",
-      why: "Find out whom an alert reaches, before it matters.",
+      why: "See whom an alert would reach.",
       done: progress.drill,
       onPress: () => navigation.navigate("Drills", { groupId }),
     },

@@ -6,6 +6,7 @@ import Archive from "lucide-react-native/icons/archive";
 import Info from "lucide-react-native/icons/info";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useLayoutEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { space } from "../../../theme/scales";
 import { IconButton } from "../../../ui/Button";
 import { NoticeBox } from "../../../ui/NoticeBox";
@@ -13,6 +14,7 @@ import { FixedScreen, Screen } from "../../../ui/Screen";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
 import { Column, Stack } from "../../../ui/Stack";
 import { EmptyState, PendingState } from "../../../ui/States";
+import { ConversationView } from "../../../widgets/chat/ConversationView";
 import { GroupFeed } from "../../../widgets/feed/GroupFeed";
 import type { GroupSection, ScreenProps } from "../../../widgets/routes";
 import { AdminSection } from "../admin/AdminSection";
@@ -20,6 +22,9 @@ import type { GroupSheet } from "../sheets";
 import { GroupSheets } from "./GroupSheets";
 import { MembersSection } from "./MembersSection";
 import { PinnedBanner } from "./PinnedNotice";
+
+/** Below this, the pinned notice keeps to one line, since it does not scroll away. */
+const ROOMY_HEIGHT = 560;
 
 export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactNode {
   const { groupId, section } = route.params;
@@ -50,6 +55,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactN
 
 function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | undefined }): ReactNode {
   const navigation = useNavigation<ScreenProps<"Group">["navigation"]>();
+  const { height, fontScale } = useWindowDimensions();
   const [sheet, openSheet] = useState<GroupSheet | null>(null);
   // Someone alone in a group has nothing to read yet, and people to invite.
   const [opening] = useState<GroupSection>(group.memberCount === 1 ? "admin" : "feed");
@@ -80,7 +86,11 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
               message="Archived: read-only, and it carries no alerts."
             />
           )}
-          <PinnedBanner brief={section !== "feed"} group={group} onOpen={() => openSheet("pin")} />
+          <PinnedBanner
+            brief={section !== "feed" || height / fontScale < ROOMY_HEIGHT}
+            group={group}
+            onOpen={() => openSheet("pin")}
+          />
           <SegmentedControl
             label="Parts of the group"
             onChange={(next) => navigation.setParams({ section: next })}
@@ -92,6 +102,11 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
       {section === "feed" && (
         <FixedScreen>
           <GroupFeed groupId={group.id} />
+        </FixedScreen>
+      )}
+      {section === "chat" && (
+        <FixedScreen>
+          <ConversationView conversationId={group.id} />
         </FixedScreen>
       )}
       {section === "members" && <MembersSection group={group} openSheet={openSheet} />}

@@ -10,11 +10,12 @@ import { Button, Link } from "../../../ui/Button";
 import { Icon } from "../../../ui/Icon";
 import { PagedList } from "../../../ui/PagedList";
 import { FixedScreen } from "../../../ui/Screen";
-import { Row, Stack } from "../../../ui/Stack";
+import { Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 import { SearchField } from "../../../ui/TextField";
 import { useSearch } from "../../../ui/use-search";
 import { MemberRow, RoleChip } from "../../../widgets/groups/MemberRow";
+import { useFreshGroup } from "../../../widgets/groups/use-fresh-group";
 import { countOf, nobodyFound } from "../../../widgets/groups/words";
 import type { GroupPartProps } from "../sheets";
 
@@ -23,29 +24,30 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
   const myId = useAccount().userId;
   const search = useSearch();
   const members = useMembers(group.id, search.words);
+  useFreshGroup(group.id);
 
   return (
     <FixedScreen>
-      <Stack gap="none" padded style={{ paddingTop: space.sm }}>
+      <Stack gap="sm" padded style={{ paddingVertical: space.sm }}>
         <SearchField label="Search members" {...search.field} />
-        <Row style={{ justifyContent: "space-between" }}>
-          <Text tone="muted" variant="secondary">
-            {countOf(group.memberCount, "member")}
-          </Text>
-          <Link label="Leave group" onPress={() => openSheet("leave")} tone="muted" />
-        </Row>
+        <Text tone="muted" variant="secondary">
+          {countOf(group.memberCount, "member")}. {group.memberCount > 1 && "Tap a name to write to them."}
+        </Text>
       </Stack>
       <PagedList
         empty={nobodyFound}
         footer={
-          mayDo(group, "administer") && search.words === "" ? (
-            <Stack style={{ padding: space.lg }}>
-              <Button
-                icon={UserPlus}
-                kind="grey"
-                label="Invite people"
-                onPress={() => navigation.navigate("Invite", { groupId: group.id })}
-              />
+          search.words === "" ? (
+            <Stack gap="sm" style={{ padding: space.lg }}>
+              {mayDo(group, "administer") && (
+                <Button
+                  icon={UserPlus}
+                  kind="grey"
+                  label="Invite people"
+                  onPress={() => navigation.navigate("Invite", { groupId: group.id })}
+                />
+              )}
+              <Link centred label="Leave group" onPress={() => openSheet("leave")} tone="danger" />
             </Stack>
           ) : undefined
         }

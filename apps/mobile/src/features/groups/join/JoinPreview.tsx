@@ -88,7 +88,7 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
       <GroupText heading="Rules" text={rules} />
       {mayJoin && (
         <Text tone="muted" variant="secondary">
-          Members will see your name and photo, but never your e-mail address.
+          Members see your name and photo. Your e-mail address stays private.
         </Text>
       )}
     </Screen>
