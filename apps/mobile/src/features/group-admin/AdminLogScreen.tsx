@@ -50,7 +50,7 @@ export function AdminLogScreen({ route }: ScreenProps<"AdminLog">): ReactNode {
     <FixedScreen>
       <PagedList
         empty={{ title: "Nothing yet", hint: "What coordinators do in Admin is listed here." }}
-        keyOf={({ id }) => id}
+        keyOf={({ id }: AdminLogEntry) => id}
         query={useAdminLog(route.params.groupId)}
         renderItem={(entry, previous) => (
           <>

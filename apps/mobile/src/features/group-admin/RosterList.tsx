@@ -1,5 +1,5 @@
 import { useGroupSummary, useRoster } from "@watch/client-core/queries/group-admin";
-import type { RosterOrder } from "@watch/shared/contracts/group-admin";
+import type { RosterEntry, RosterOrder } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { type ReactNode, useState } from "react";
@@ -67,7 +67,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
             ? { title: "Nobody found", hint: "To see the rest, choose Everyone under Sort and filter." }
             : nobodyFound
         }
-        keyOf={({ userId }) => userId}
+        keyOf={({ userId }: RosterEntry) => userId}
         query={roster}
         renderItem={(entry) => (
           <RosterRow asTable={asTable} entry={entry} onPress={() => choose({ entry, step: "menu" })} />

@@ -20,7 +20,7 @@ export const typeIcons: Record<GroupType, Glyph> = {
 };
 
 export function typeAndSize({ type, memberCount }: Pick<Group, "type" | "memberCount">): string {
-  return dotted(groupTypeWords[type].name, countOf(memberCount, "member"));
+  return dotted(groupTypeWords[type].name, countOf(memberCount, "member").replace(" ", "\u00a0"));
 }
 
 /** A numbered line hangs from its number. */

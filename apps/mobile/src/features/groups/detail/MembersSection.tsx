@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMembers } from "@watch/client-core/queries/groups";
 import { useAccount } from "@watch/client-core/session/hooks";
+import type { Member } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -51,7 +52,7 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
             </Stack>
           ) : undefined
         }
-        keyOf={({ userId }) => userId}
+        keyOf={({ userId }: Member) => userId}
         query={members}
         renderItem={(member) => (
           <MemberRow
