@@ -14,6 +14,7 @@ import { FixedScreen, Screen } from "../../../ui/Screen";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
 import { Column, Stack } from "../../../ui/Stack";
 import { EmptyState, PendingState } from "../../../ui/States";
+import { ConversationView } from "../../../widgets/chat/ConversationView";
 import { GroupFeed } from "../../../widgets/feed/GroupFeed";
 import type { GroupSection, ScreenProps } from "../../../widgets/routes";
 import { AdminSection } from "../admin/AdminSection";
@@ -101,6 +102,11 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
       {section === "feed" && (
         <FixedScreen>
           <GroupFeed groupId={group.id} />
+        </FixedScreen>
+      )}
+      {section === "chat" && (
+        <FixedScreen>
+          <ConversationView conversationId={group.id} />
         </FixedScreen>
       )}
       {section === "members" && <MembersSection group={group} openSheet={openSheet} />}
