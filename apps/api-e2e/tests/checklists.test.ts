@@ -109,3 +109,13 @@ test("checklists come newest first, in pages", async () => {
   const second = await ok(anna.get(`/checklists?limit=1&cursor=${first.nextCursor}`));
   expect([...first.items, ...second.items]).toEqual([newer.list, older.list]);
 });
+
+test("someone who no longer shares a group with the owner loses the checklist", async () => {
+  const dag = await signUp(server, "Dag");
+  const group = await groupOf([anna, dag]);
+  const { path } = await create({ sharedUserIds: [dag.id] });
+  await ok(anna.delete(`/groups/${group.id}/members/${dag.id}`));
+
+  expect((await dag.get(path)).status).toBe(404);
+  expect((await ok(anna.get(path))).sharedUserIds).toEqual([]);
+});

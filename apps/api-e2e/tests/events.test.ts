@@ -150,3 +150,24 @@ test("events come earliest first, in pages, and a period finds those that overla
   expect(await titles(anna, "?from=2031-05-01T00:00:00Z&to=2031-06-01T00:00:00Z")).toEqual(["Long"]);
   expect((await anna.get("/events?cursor=nonsense")).status).toBe(422);
 });
+
+test("a removed member loses the group's events at once, and the group loses theirs", async () => {
+  const { anna, bo, cleo, group } = await street();
+  await create(anna, { visibleGroupIds: [group.id] });
+  await create(anna, { type: "away", visibleUserIds: [bo.id] });
+  const bosEvent = await create(bo, { title: "Bo's party", visibleGroupIds: [group.id] });
+  await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
+
+  expect(await titles(bo)).toEqual(["Bo's party"]);
+  expect(await sees(cleo, bosEvent)).toBe(false);
+});
+
+test("an archived group takes no new events, but an owner can still take one down", async () => {
+  const { anna, bo, group } = await street();
+  const event = await create(bo, { type: "away", visibleGroupIds: [group.id] });
+  await ok(anna.patch(`/groups/${group.id}`, { archived: true }));
+
+  expect((await bo.post("/events", { ...meeting, visibleGroupIds: [group.id] })).status).toBe(403);
+  expect(await sees(anna, event)).toBe(true);
+  await ok(bo.delete(`/events/${event.id}`));
+});

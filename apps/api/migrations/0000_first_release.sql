@@ -417,6 +417,7 @@ CREATE INDEX "alert_replies_author_id_index" ON "alert_replies" USING btree ("au
 CREATE INDEX "alert_responses_user_id_index" ON "alert_responses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_helpers" ON "alert_responses" USING btree ("alert_id") WHERE called_112 or answer in ('coming', 'watching');--> statement-breakpoint
 CREATE INDEX "alerts_sender_id_mark_index" ON "alerts" USING btree ("sender_id","mark");--> statement-breakpoint
+CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "alerts_active" ON "alerts" USING btree ("expires_at") WHERE outcome is null;--> statement-breakpoint
 CREATE INDEX "alerts_to_blur" ON "alerts" USING btree ("resolved_at") WHERE not blurred;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -455,6 +456,7 @@ CREATE INDEX "outbox_lane_rank_id_index" ON "outbox" USING btree ("lane","rank",
 CREATE INDEX "report_comments_report_id_mark_index" ON "report_comments" USING btree ("report_id","mark");--> statement-breakpoint
 CREATE INDEX "report_comments_author_id_index" ON "report_comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_report_id_index" ON "uploads" USING btree ("owner_id","report_id");--> statement-breakpoint
 CREATE INDEX "uploads_report_id_index" ON "uploads" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "uploads_expires_at_index" ON "uploads" USING btree ("expires_at");

@@ -41,7 +41,7 @@ export function closeAlertForGroup(
     await logAdminAction(work, groupId, userId, "alert_closed");
 
     const userIds = await audienceOf(work.db, alert, { through: eq(feedEntries.groupId, groupId) });
-    const paths = ["/alerts", `/alerts/${alertId}`, "/feed", `/groups/${groupId}/feed`];
+    const paths = ["/alerts", `/alerts/${alertId}`, "/feed", "/map/pins", `/groups/${groupId}/feed`];
     tellStale(work, withSender(alert, userIds), ...paths);
     const notice = noticeAbout(alert, {
       title: `${shownName(coordinator.displayName)} closed ${alert.senderName}'s alert for your group`,

@@ -50,6 +50,7 @@ export const alerts = pgTable(
   },
   (table) => [
     index().on(table.senderId, table.mark),
+    index().on(table.createdAt),
     index("alerts_active")
       .on(table.expiresAt)
       .where(sql`outcome is null`),

@@ -72,5 +72,13 @@ export function fillPage<Item extends { id: string; groupIds: string[] }>(
 
 export async function tellFeedsStale(work: Work, groupIds: string[], ...otherPaths: string[]): Promise<void> {
   const feeds = groupIds.map((id) => `/groups/${id}/feed`);
-  tellStale(work, await memberIdsOf(work.db, groupIds), "/feed", "/groups", ...feeds, ...otherPaths);
+  tellStale(
+    work,
+    await memberIdsOf(work.db, groupIds),
+    "/feed",
+    "/groups",
+    "/map/pins",
+    ...feeds,
+    ...otherPaths,
+  );
 }

@@ -22,7 +22,7 @@ export const reports = pgTable(
     createdAt: moment().notNull(),
     updatedAt: moment().notNull(),
   },
-  (table) => [index().on(table.authorId)],
+  (table) => [index().on(table.authorId), index().on(table.createdAt)],
 );
 
 export const reportComments = pgTable(

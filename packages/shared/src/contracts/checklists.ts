@@ -27,7 +27,7 @@ export const checklist = z.object({
 });
 export type Checklist = z.output<typeof checklist>;
 
-const title = line(1, sizes.checklistTitle);
+export const checklistTitle = line(1, sizes.checklistTitle);
 export const itemText = line(1, sizes.checklistItemText);
 
 export const newItem = z.object({ id: id.optional(), text: itemText, done: z.boolean().default(false) });
@@ -37,13 +37,13 @@ export const checklistIsFull = `A checklist holds ${sizes.itemsPerChecklist} ite
 
 export const newChecklist = z.object({
   id: id.optional(),
-  title,
+  title: checklistTitle,
   items: z.array(newItem).max(sizes.itemsPerChecklist, checklistIsFull).default([]),
   sharedUserIds: sharedWithIds.default([]),
 });
 export type NewChecklist = z.output<typeof newChecklist>;
 
-export const checklistChange = z.object({ title, sharedUserIds: sharedWithIds }).partial();
+export const checklistChange = z.object({ title: checklistTitle, sharedUserIds: sharedWithIds }).partial();
 export type ChecklistChange = z.output<typeof checklistChange>;
 
 /** A position past the end means last. */

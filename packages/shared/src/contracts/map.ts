@@ -1,6 +1,25 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
+import { alertKind } from "./alerts";
 import { endpoint } from "./endpoint";
+import { id, instant } from "./fields";
+import { pageOf, pageQuery } from "./page";
+import { reportCategory } from "./reports";
+
+const place = z.object({ id, lat: z.number(), lng: z.number(), createdAt: instant });
+
+export const pinnedThing = z.discriminatedUnion("type", [
+  place.extend({ type: z.literal("report"), category: reportCategory, excerpt: z.string() }),
+  place.extend({
+    type: z.literal("alert"),
+    kind: alertKind,
+    senderId: id.nullable(),
+    senderName: z.string(),
+    /** `closed`: still active, but closed by a coordinator in each of the caller's groups. */
+    status: z.enum(["active", "closed", "resolved"]),
+  }),
+]);
+export type PinnedThing = z.output<typeof pinnedThing>;
 
 export const streetMapInfo = z.object({
   /** Null until the operator has imported a street map. */
@@ -16,6 +35,13 @@ export const streetRange = z.object({
 export type StreetRange = z.output<typeof streetRange>;
 
 export const mapApi = {
+  pins: endpoint({
+    method: "GET",
+    path: "/map/pins",
+    summary: "List the open reports and the located alerts of the last 30 days, newest first",
+    query: pageQuery,
+    answer: pageOf(pinnedThing),
+  }),
   streets: endpoint({
     method: "GET",
     path: "/map/streets",
