@@ -6,6 +6,7 @@ import { flowOf } from "../emergency/flow";
 import { followConnection } from "../live/connection";
 import { followFeeds } from "../live/feeds";
 import { forgetLostGroups } from "../queries/groups";
+import { followPins } from "../queries/map";
 import { runWriteQueue } from "../write-queue/write-kinds";
 import type { Account } from "./account";
 
@@ -27,4 +28,5 @@ export const accountParts: ((account: Account) => unknown)[] = [
   // Chat
   followChats,
   // Calendar, checklists and map
+  followPins,
 ];

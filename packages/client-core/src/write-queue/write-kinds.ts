@@ -1,4 +1,6 @@
 import { lineWrite } from "../chat/outgoing";
+import { eventWrites } from "../calendar/event-writes";
+import { checklistWrites } from "../checklists/checklist-writes";
 import { reportWrite } from "../reports/queued-reports";
 import type { Account } from "../session/account";
 import { sendQueuedWrites } from "./sender";
@@ -10,6 +12,8 @@ const writeKinds: WriteKind[] = [
   // Reports
   reportWrite,
   // Calendar and checklists
+  eventWrites,
+  checklistWrites,
 ];
 
 export function runWriteQueue(account: Account): void {

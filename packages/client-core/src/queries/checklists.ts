@@ -1,0 +1,31 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { type Checklist, checklistApi } from "@watch/shared/contracts/checklists";
+import { useMemo } from "react";
+import {
+  type ChecklistStep,
+  checklistWrites,
+  type ShownChecklist,
+  withChecklistWrites,
+} from "../checklists/checklist-writes";
+import type { Account } from "../session/account";
+import { useAccount } from "../session/hooks";
+import { queueWrite, useQueuedWrites } from "../write-queue/queue";
+import { useWholeList } from "./whole-lists";
+
+/** `lists` holds pending ones even while `query` has no answer. */
+export function useChecklists(): { query: UseQueryResult; lists: ShownChecklist[] } {
+  const { api } = useAccount();
+  const query = useWholeList(checklistApi.list.path, "all", (page, signal) =>
+    api(checklistApi.list, { query: page }, { signal }),
+  );
+  const writes = useQueuedWrites(checklistWrites);
+  return { query, lists: useMemo(() => withChecklistWrites(query.data ?? [], writes), [query.data, writes]) };
+}
+
+export function queueChecklistStep(
+  account: Account,
+  { id, title }: Checklist,
+  step: ChecklistStep,
+): Promise<void> {
+  return queueWrite(account, checklistWrites, { checklistId: id, title, step });
+}
