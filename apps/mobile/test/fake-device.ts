@@ -23,7 +23,19 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));
+jest.mock("react-native-webview", () => {
+  const { createElement, useImperativeHandle } = require("react");
+  return {
+    WebView({ ref, ...props }: { ref: unknown }) {
+      useImperativeHandle(ref, () => ({ postMessage: (text: string) => mockPhone.toWebView.push(text) }));
+      return createElement(require("react-native").View, props);
+    },
+  };
+});
+// Metro builds the page, and only a real WebView could run it.
+jest.mock("@watch/map-page/for-phones", () => ({ mapPageHtml: "", bundledStreetsAsset: null }), {
+  virtual: true,
+});
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });

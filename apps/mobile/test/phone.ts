@@ -17,6 +17,8 @@ function newPhone() {
     position: null as LocationObject | null,
     positionWatchers: new Set<(position: LocationObject) => void>(),
     knocks: 0,
+    /** What the app has posted to WebViews. */
+    toWebView: [] as string[],
     /** The audio players that are making a sound. */
     playing: new Set<object>(),
     notificationPermission: "undetermined" as "undetermined" | "granted" | "denied",

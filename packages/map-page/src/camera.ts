@@ -28,9 +28,13 @@ export function frameScene(map: L.Map, scene: MapScene, streets: L.LatLngBounds 
       animate: false,
     });
   } else if (streets) {
-    map.setView(streets.getCenter(), Math.min(AREA_ZOOM, map.getBoundsZoom(streets, true)), {
-      animate: false,
-    });
+    map.setView(
+      streets.getCenter(),
+      Math.min(AREA_ZOOM, map.getBoundsZoom(streets, true) + (scene.picking ? 2 : 0)),
+      {
+        animate: false,
+      },
+    );
   } else {
     map.setView([45, 10], 2, { animate: false });
   }

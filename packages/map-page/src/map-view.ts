@@ -1,4 +1,4 @@
-import type { MapScene } from "@watch/shared/contracts/map-page";
+import type { MapPoint, MapScene } from "@watch/shared/contracts/map-page";
 import * as L from "leaflet";
 import { frameScene, pointsOf } from "./camera";
 import { applyColours } from "./colours";
@@ -8,6 +8,10 @@ import { loadStreets, type Streets } from "./streets";
 import { addWorldOutline, CLOSEST_WORLD_ZOOM } from "./world";
 
 const WORLD_CREDIT = "Natural Earth";
+
+function placesKey(points: MapPoint[]): string {
+  return points.map(({ lat, lng }) => [lat, lng]).join();
+}
 
 export class MapView {
   private readonly map: L.Map;
@@ -48,12 +52,9 @@ export class MapView {
     document.body.classList.toggle("picking", scene.picking);
     drawMarkers(this.markers, scene);
 
-    const [only, ...others] = pointsOf(scene);
-    const movedOutOfSight =
-      only !== undefined &&
-      others.length === 0 &&
-      !before.some((point) => L.latLng(point).equals(only)) &&
-      !this.map.getBounds().contains(only);
+    const points = pointsOf(scene);
+    const haveChanged = points.length > 0 && placesKey(points) !== placesKey(before);
+    const movedOutOfSight = haveChanged && !points.some((point) => this.map.getBounds().contains(point));
     void this.updateStreets(scene);
     this.frame(movedOutOfSight);
   }
@@ -79,8 +80,10 @@ export class MapView {
   }
 
   private frame(evenIfMovedByHand: boolean): void {
-    if (!this.scene) return;
-    if (evenIfMovedByHand || !this.movedByHand) frameScene(this.map, this.scene, this.streets?.bounds);
+    if (evenIfMovedByHand) this.movedByHand = false;
+    // A map on a hidden screen has no size. It is framed when it gets one.
+    if (!this.scene || this.map.getSize().x === 0) return;
+    if (!this.movedByHand) frameScene(this.map, this.scene, this.streets?.bounds);
     this.describeView();
   }
 

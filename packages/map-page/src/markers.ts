@@ -25,7 +25,9 @@ function addPin(layer: L.LayerGroup, { id, label, kind, muted, lat, lng }: MapPi
     // An active alert is never hidden behind a report, nor a report behind an ended alert.
     zIndexOffset: muted ? 0 : kind === "alert" ? 2000 : 1000,
   });
-  marker.on("click keypress", () => tellApp({ type: "pin-pressed", id })).addTo(layer);
+  const press = (): void => tellApp({ type: "pin-pressed", id });
+  marker.on("keypress", ({ originalEvent }) => ["Enter", " "].includes(originalEvent.key) && press());
+  marker.on("click", press).addTo(layer);
   marker.getElement()?.setAttribute("role", pressable ? "button" : "img");
   marker.getElement()?.setAttribute("aria-label", label);
 }

@@ -1,3 +1,4 @@
 import type { FeatureScreens } from "../../widgets/routes";
+import { MapScreen } from "./MapScreen";
 
-export const screens: FeatureScreens = {};
+export const screens: FeatureScreens = { tabs: { Map: { component: MapScreen } } };

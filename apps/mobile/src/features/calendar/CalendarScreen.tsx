@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useEvents } from "@watch/client-core/queries/events";
+import { fallsOn } from "@watch/shared/rules/calendar-days";
+import { format } from "date-fns/format";
+import { startOfDay } from "date-fns/startOfDay";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "../../theme/scales";
+import { Button } from "../../ui/Button";
+import { FixedScreen } from "../../ui/Screen";
+import { SegmentedControl } from "../../ui/SegmentedControl";
+import { Divider, Row } from "../../ui/Stack";
+import { EmptyState, PendingState } from "../../ui/States";
+import { Text } from "../../ui/Text";
+import { useServerNow } from "../../widgets/use-server-now";
+import { EventRow } from "./EventRow";
+import { EventSheet } from "./EventSheet";
+import { MonthGrid } from "./MonthGrid";
+
+const views = [
+  { value: "month", label: "Month" },
+  { value: "list", label: "List" },
+] as const;
+
+export function CalendarScreen(): ReactNode {
+  const navigation = useNavigation();
+  const today = startOfDay(useServerNow());
+  const [view, setView] = useState<"month" | "list">("month");
+  const [chosenDay, setChosenDay] = useState<Date>();
+  const [openId, setOpenId] = useState<string>();
+  const day = view === "month" ? (chosenDay ?? today) : today;
+  const { query, events } = useEvents(day);
+
+  // A refused event needs attention, whichever day it is on.
+  const rows = events.filter(
+    (event) =>
+      event.refusal !== undefined ||
+      (view === "month" ? fallsOn(event, day) : new Date(event.endsAt) > today),
+  );
+  const newEvent = {
+    label: "New event",
+    onPress: () => navigation.navigate("EventForm", { day: format(day, "yyyy-MM-dd") }),
+  };
+
+  return (
+    <FixedScreen>
+      <FlashList
+        data={rows}
+        keyExtractor={({ id }) => id}
+        ListFooterComponent={
+          query.data === undefined ? (
+            <PendingState query={query} />
+          ) : rows.length === 0 ? (
+            <EmptyState
+              hint="Add a meeting, a cleaning day or time away, and choose who can see it."
+              title={view === "month" ? "Nothing on this day" : "Nothing is coming up"}
+            />
+          ) : null
+        }
+        ListHeaderComponent={
+          <>
+            <Row padded style={styles.bar} wrap>
+              <SegmentedControl label="View" onChange={setView} segments={views} value={view} />
+              <Button
+                grow
+                icon={ListChecks}
+                kind="outline"
+                label="Checklists"
+                onPress={() => navigation.navigate("Checklists")}
+                size="small"
+              />
+            </Row>
+            {view === "month" && (
+              <MonthGrid chosen={day} events={events} onChoose={setChosenDay} today={today} />
+            )}
+            <Divider />
+            <Row padded style={styles.bar}>
+              <Row grow>
+                <Text variant="subheading">{view === "month" ? format(day, "EEE d MMMM") : "Coming up"}</Text>
+              </Row>
+              <Button icon={Plus} size="small" {...newEvent} />
+            </Row>
+          </>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <EventRow event={item} onPress={() => setOpenId(item.id)} />}
+      />
+      <EventSheet event={events.find(({ id }) => id === openId)} onClose={() => setOpenId(undefined)} />
+    </FixedScreen>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingVertical: space.sm } });

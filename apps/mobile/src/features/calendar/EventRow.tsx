@@ -1,0 +1,27 @@
+import type { ShownEvent } from "@watch/client-core/calendar/event-writes";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { periodInWords } from "@watch/shared/rules/calendar-days";
+import type { ReactNode } from "react";
+import { Chip } from "../../ui/Badge";
+import { ListRow } from "../../ui/ListRow";
+import { Row } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { eventTypes } from "./event-types";
+
+export function EventRow({ event, onPress }: { event: ShownEvent; onPress: () => void }): ReactNode {
+  const { label, icon } = eventTypes[event.type];
+  const isMine = event.ownerId === useAccount().userId;
+  return (
+    <ListRow chevron icon={icon} onPress={onPress} subtitle={periodInWords(event)} title={event.title}>
+      <Row wrap>
+        <Text tone="muted" variant="secondary">
+          {label} · {isMine ? "You" : event.ownerName}
+        </Text>
+        {event.pending && (
+          <Chip kind="pinned" label={event.pending === "erase" ? "Deletion pending" : "Pending"} />
+        )}
+        {event.refusal !== undefined && <Chip kind="danger" label="Not saved" />}
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  discardRefusedEvent,
+  queueEventWrite,
+  type ShownEvent,
+} from "@watch/client-core/calendar/event-writes";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { periodInWords } from "@watch/shared/rules/calendar-days";
+import { format } from "date-fns/format";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import Undo from "lucide-react-native/icons/undo-2";
+import type { ReactNode } from "react";
+import { useConfirm } from "../../ui/confirm";
+import { NoticeBox } from "../../ui/NoticeBox";
+import { Sheet, type SheetAction } from "../../ui/Sheet";
+import { Stack } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { toastFailure } from "../../ui/toast";
+import { eventTypes } from "./event-types";
+
+function Audience({ event }: { event: ShownEvent }): ReactNode {
+  const groups = useMyGroups().data?.items;
+  const names = [
+    ...event.visibleGroupIds.map((id) => groups?.find((group) => group.id === id)?.name ?? "a group"),
+    ...event.visiblePeople.map(({ displayName }) => displayName),
+  ];
+  return (
+    <Text tone="muted" variant="secondary">
+      {names.length > 0 ? `Shared with ${names.join(", ")}` : "Only you can see this event."}
+    </Text>
+  );
+}
+
+/** Stays mounted with no event, since the question about deleting outlives the sheet. */
+export function EventSheet({
+  event,
+  onClose,
+}: {
+  event: ShownEvent | undefined;
+  onClose: () => void;
+}): ReactNode {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const confirm = useConfirm();
+  if (!event) return null;
+  const isMine = event.ownerId === account.userId;
+
+  async function erase(target: ShownEvent): Promise<void> {
+    const message = "It goes from your calendar, and from those of everyone who could see it.";
+    if (
+      await confirm({
+        title: `Delete “${target.title}”?`,
+        message,
+        confirmLabel: "Delete event",
+        destructive: true,
+      })
+    ) {
+      await queueEventWrite(account, "erase", target).catch(toastFailure);
+    }
+  }
+
+  const actions: SheetAction[] = [
+    {
+      label: "Edit",
+      icon: Pencil,
+      onPress: () =>
+        navigation.navigate("EventForm", { eventId: event.id, day: format(event.startsAt, "yyyy-MM-dd") }),
+    },
+    event.refusal === undefined
+      ? { label: "Delete", icon: Trash, destructive: true, onPress: () => void erase(event) }
+      : {
+          label: "Discard what was not saved",
+          icon: Undo,
+          destructive: true,
+          onPress: () => void discardRefusedEvent(account, event.id).catch(toastFailure),
+        },
+  ];
+
+  return (
+    <Sheet
+      actions={isMine && event.pending !== "erase" ? actions : []}
+      onClose={onClose}
+      subtitle={`${eventTypes[event.type].label} · ${isMine ? "You" : event.ownerName}`}
+      title={event.title}
+    >
+      <Stack>
+        {event.refusal !== undefined && <NoticeBox kind="danger" message={event.refusal} title="Not saved" />}
+        {event.pending && (
+          <NoticeBox message="Others will see this change once you are back online." title="Pending" />
+        )}
+        <Text weight="medium">{periodInWords(event)}</Text>
+        {event.note ? (
+          <Text selectable variant="message">
+            {event.note}
+          </Text>
+        ) : null}
+        {isMine && <Audience event={event} />}
+      </Stack>
+    </Sheet>
+  );
+}

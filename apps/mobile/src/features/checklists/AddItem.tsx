@@ -1,0 +1,46 @@
+import { failureMessage } from "@watch/client-core/http/failures";
+import { checklistIsFull, itemText } from "@watch/shared/contracts/checklists";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../../ui/Button";
+import { useLeaveGuard } from "../../ui/Form";
+import { Row, Stack } from "../../ui/Stack";
+import { TextField } from "../../ui/TextField";
+
+type AddItemProps = { isFull: boolean; onAdd: (text: string) => Promise<void> };
+
+/** The field empties at once and keeps the keyboard, so that a whole list can be typed in one go. */
+export function AddItem({ isFull, onAdd }: AddItemProps): ReactNode {
+  const [typed, setTyped] = useState("");
+  const [error, setError] = useState<string>();
+  useLeaveGuard(typed.trim() !== "");
+
+  function add(): void {
+    const parsed = itemText.safeParse(typed);
+    setError(isFull ? checklistIsFull : parsed.error?.issues[0]?.message);
+    if (isFull || !parsed.success) return;
+    setTyped("");
+    onAdd(parsed.data).catch((failure: unknown) => {
+      setTyped(parsed.data);
+      setError(failureMessage(failure));
+    });
+  }
+
+  return (
+    <Row style={styles.bottom}>
+      <Stack grow>
+        <TextField
+          blurOnSubmit={false}
+          error={error}
+          label="New item"
+          onChangeText={setTyped}
+          onSubmitEditing={add}
+          value={typed}
+        />
+      </Stack>
+      <Button label="Add" onPress={add} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ bottom: { alignItems: "flex-end" } });

@@ -1,0 +1,80 @@
+import type { ChecklistStep } from "@watch/client-core/checklists/checklist-writes";
+import { queueChecklistStep, useChecklists } from "@watch/client-core/queries/checklists";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { sizes } from "@watch/shared/rules/limits";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "../../theme/scales";
+import { Chip } from "../../ui/Badge";
+import { Screen } from "../../ui/Screen";
+import { Row, Stack } from "../../ui/Stack";
+import { EmptyState, Loaded } from "../../ui/States";
+import { Text } from "../../ui/Text";
+import type { ScreenProps } from "../../widgets/routes";
+import { AddItem } from "./AddItem";
+import { progressWords, sharingWords } from "./checklist-words";
+import { Items } from "./Items";
+import { OwnerMenu } from "./OwnerMenu";
+import { RefusedSteps } from "./RefusedSteps";
+
+export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">): ReactNode {
+  const { checklistId } = route.params;
+  const account = useAccount();
+  const { query, lists } = useChecklists();
+  const list = lists.find(({ id }) => id === checklistId);
+
+  if (!list) {
+    return (
+      <Screen>
+        <RefusedSteps checklistId={checklistId} />
+        <Loaded query={query}>
+          {() => (
+            <EmptyState
+              hint="It has been deleted, or is no longer shared with you."
+              title="This checklist is gone"
+            />
+          )}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  const take = (step: ChecklistStep): Promise<void> => queueChecklistStep(account, list, step);
+  const add = (text: string): Promise<void> =>
+    take({ action: "addItem", item: { id: account.newId(), text, done: false } });
+
+  return (
+    <Screen
+      footer={<AddItem isFull={list.items.length >= sizes.itemsPerChecklist} onAdd={add} />}
+      margin="none"
+    >
+      <Stack gap="xs" padded style={styles.head}>
+        <Row gap="none">
+          <Row grow>
+            <Text variant="heading">{list.title}</Text>
+          </Row>
+          {list.ownerId === account.userId && (
+            <OwnerMenu list={list} onErased={navigation.goBack} take={take} />
+          )}
+        </Row>
+        <Text tone="muted" variant="secondary">
+          {sharingWords(list, account.userId)}
+        </Text>
+        <Row>
+          <Text tone="muted" variant="secondary">
+            {progressWords(list)}
+          </Text>
+          {list.pending && <Chip kind="pinned" label="Pending" />}
+        </Row>
+        <RefusedSteps checklistId={checklistId} />
+      </Stack>
+      <Items list={list} take={take} />
+      {list.items.length === 0 && (
+        <EmptyState hint="Type the first one below, and press Add." icon={ListChecks} title="No items yet" />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ head: { paddingVertical: space.md } });

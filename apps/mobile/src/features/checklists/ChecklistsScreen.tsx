@@ -1,0 +1,81 @@
+import { queueChecklistStep, useChecklists } from "@watch/client-core/queries/checklists";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { type Checklist, checklistTitle } from "@watch/shared/contracts/checklists";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
+import { Chip } from "../../ui/Badge";
+import { Button } from "../../ui/Button";
+import { RowCard } from "../../ui/Card";
+import { ListRow } from "../../ui/ListRow";
+import { Screen } from "../../ui/Screen";
+import { EmptyState, Loaded } from "../../ui/States";
+import type { ScreenProps } from "../../widgets/routes";
+import { progressWords, sharingWords } from "./checklist-words";
+import { RefusedSteps } from "./RefusedSteps";
+import { WordsSheet } from "./WordsSheet";
+
+export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): ReactNode {
+  const account = useAccount();
+  const { query, lists } = useChecklists();
+  const [naming, setNaming] = useState(false);
+
+  async function create(title: string): Promise<void> {
+    const list: Checklist = {
+      id: account.newId(),
+      title,
+      ownerId: account.userId,
+      ownerName: "",
+      items: [],
+      sharedUserIds: [],
+      sharedPeople: [],
+      updatedAt: account.serverNow().toISOString(),
+    };
+    await queueChecklistStep(account, list, { action: "create", list });
+    navigation.navigate("Checklist", { checklistId: list.id });
+  }
+
+  return (
+    <Screen footer={<Button icon={Plus} label="New checklist" onPress={() => setNaming(true)} />}>
+      <RefusedSteps />
+      {lists.length > 0 && (
+        <RowCard>
+          {lists.map((list) => (
+            <ListRow
+              chevron
+              icon={ListChecks}
+              key={list.id}
+              onPress={() => navigation.navigate("Checklist", { checklistId: list.id })}
+              subtitle={`${progressWords(list)} · ${sharingWords(list, account.userId)}`}
+              subtitleLines={2}
+              title={list.title}
+            >
+              {list.pending && <Chip kind="pinned" label="Pending" />}
+            </ListRow>
+          ))}
+        </RowCard>
+      )}
+      <Loaded query={query}>
+        {() =>
+          lists.length === 0 && (
+            <EmptyState
+              hint="Make one for locking up before a trip, or share one for cleaning day."
+              icon={ListChecks}
+              title="No checklists yet"
+            />
+          )
+        }
+      </Loaded>
+      {naming && (
+        <WordsSheet
+          label="Title"
+          onClose={() => setNaming(false)}
+          onSave={create}
+          rule={checklistTitle}
+          submitLabel="Create"
+          title="New checklist"
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ChecklistStep, ShownChecklist } from "@watch/client-core/checklists/checklist-writes";
+import { type ChecklistItem, itemText } from "@watch/shared/contracts/checklists";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useState } from "react";
+import { announce } from "../../device/announce";
+import { IconButton } from "../../ui/Button";
+import { Sheet } from "../../ui/Sheet";
+import { Stack } from "../../ui/Stack";
+import { toastFailure } from "../../ui/toast";
+import { CheckRow } from "../../ui/ToggleRows";
+import { DraggableRows } from "./DraggableRows";
+import { WordsSheet } from "./WordsSheet";
+
+type ItemsProps = { list: ShownChecklist; take: (step: ChecklistStep) => Promise<void> };
+
+export function Items({ list, take }: ItemsProps): ReactNode {
+  const [menuId, setMenuId] = useState<string>();
+  const [rewording, setRewording] = useState<ChecklistItem>();
+  const chosen = list.items.find(({ id }) => id === menuId);
+  const act = (step: ChecklistStep): void => void take(step).catch(toastFailure);
+
+  function move(item: ChecklistItem, position: number): void {
+    act({ action: "changeItem", item, change: { position } });
+    announce(`${item.text} is now number ${position + 1} of ${list.items.length}.`);
+  }
+
+  function moves(item: ChecklistItem): { label: string; icon: typeof ArrowUp; onPress: () => void }[] {
+    return [
+      { label: "Move up", icon: ArrowUp, position: item.position - 1 },
+      { label: "Move down", icon: ArrowDown, position: item.position + 1 },
+    ]
+      .filter(({ position }) => position in list.items)
+      .map(({ position, ...action }) => ({ ...action, onPress: () => move(item, position) }));
+  }
+
+  return (
+    <>
+      <DraggableRows
+        items={list.items}
+        onMove={move}
+        renderItem={(item) => (
+          <>
+            <Stack grow>
+              <CheckRow
+                checked={item.done}
+                detail={list.pendingItemIds?.includes(item.id) ? "Pending" : undefined}
+                onChange={(done) => act({ action: "changeItem", item, change: { done } })}
+                title={item.text}
+                tone={item.done ? "muted" : undefined}
+              />
+            </Stack>
+            <IconButton
+              icon={Ellipsis}
+              label={`Move, edit or delete ${item.text}`}
+              onPress={() => setMenuId(item.id)}
+              tone="muted"
+            />
+          </>
+        )}
+      />
+      {chosen && (
+        <Sheet
+          actions={[
+            ...moves(chosen),
+            { label: "Edit", icon: Pencil, onPress: () => setRewording(chosen) },
+            {
+              label: "Delete",
+              icon: Trash,
+              destructive: true,
+              onPress: () => act({ action: "eraseItem", item: chosen }),
+            },
+          ]}
+          onClose={() => setMenuId(undefined)}
+          title={chosen.text}
+        />
+      )}
+      {rewording && (
+        <WordsSheet
+          initial={rewording.text}
+          label="Item"
+          onClose={() => setRewording(undefined)}
+          onSave={(text) => take({ action: "changeItem", item: rewording, change: { text } })}
+          rule={itemText}
+          title="Edit item"
+        />
+      )}
+    </>
+  );
+}

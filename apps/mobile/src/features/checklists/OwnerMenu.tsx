@@ -1,0 +1,68 @@
+import type { ChecklistStep } from "@watch/client-core/checklists/checklist-writes";
+import { type Checklist, checklistTitle } from "@watch/shared/contracts/checklists";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { type ReactNode, useState } from "react";
+import { IconButton } from "../../ui/Button";
+import { useConfirm } from "../../ui/confirm";
+import { Sheet } from "../../ui/Sheet";
+import { toastFailure } from "../../ui/toast";
+import { SharedPeopleSheet } from "../../widgets/SharedPeopleField";
+import { WordsSheet } from "./WordsSheet";
+
+type OwnerMenuProps = { list: Checklist; take: (step: ChecklistStep) => Promise<void>; onErased: () => void };
+
+export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
+  const confirm = useConfirm();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const [editing, setEditing] = useState<"title" | "people">();
+
+  async function erase(): Promise<void> {
+    const message = "Its items go too, also for anyone it is shared with.";
+    if (
+      await confirm({
+        title: `Delete “${list.title}”?`,
+        message,
+        confirmLabel: "Delete checklist",
+        destructive: true,
+      })
+    ) {
+      await take({ action: "erase" }).then(onErased, toastFailure);
+    }
+  }
+
+  return (
+    <>
+      <IconButton icon={UserPlus} label="Share this checklist" onPress={() => setEditing("people")} />
+      <IconButton icon={Ellipsis} label="Rename or delete this checklist" onPress={() => setMenuOpen(true)} />
+      <Sheet
+        actions={[
+          { label: "Rename", icon: Pencil, onPress: () => setEditing("title") },
+          { label: "Delete", icon: Trash, destructive: true, onPress: () => void erase() },
+        ]}
+        onClose={() => setMenuOpen(false)}
+        open={menuOpen}
+        title={list.title}
+      />
+      {editing === "title" && (
+        <WordsSheet
+          initial={list.title}
+          label="Title"
+          onClose={() => setEditing(undefined)}
+          onSave={(title) => take({ action: "rename", title })}
+          rule={checklistTitle}
+          title="Rename checklist"
+        />
+      )}
+      {editing === "people" && (
+        <SharedPeopleSheet
+          onChange={(people) => void take({ action: "share", people }).catch(toastFailure)}
+          onClose={() => setEditing(undefined)}
+          value={list.sharedPeople}
+        />
+      )}
+    </>
+  );
+}

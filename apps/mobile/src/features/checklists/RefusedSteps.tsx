@@ -1,0 +1,46 @@
+import { checklistWrites } from "@watch/client-core/checklists/checklist-writes";
+import { useAccount } from "@watch/client-core/session/hooks";
+import { discardWrite, resendWrite, useQueuedWrites } from "@watch/client-core/write-queue/queue";
+import type { ReactNode } from "react";
+import { Button } from "../../ui/Button";
+import { NoticeBox } from "../../ui/NoticeBox";
+import { Row } from "../../ui/Stack";
+import { Text } from "../../ui/Text";
+import { toastFailure } from "../../ui/toast";
+import { stepWords } from "./checklist-words";
+
+/** The changes that the server turned down, for one checklist or for all. */
+export function RefusedSteps({ checklistId }: { checklistId?: string }): ReactNode {
+  const account = useAccount();
+  return useQueuedWrites(checklistWrites)
+    .filter(
+      ({ refusal, payload }) =>
+        refusal !== null && (checklistId ?? payload.checklistId) === payload.checklistId,
+    )
+    .map((write) => (
+      <NoticeBox
+        key={write.id}
+        kind="danger"
+        message={write.refusal ?? ""}
+        title={`Not saved in “${write.payload.title}”`}
+      >
+        <Text selectable variant="message">
+          {stepWords(write.payload.step)}
+        </Text>
+        <Row wrap>
+          <Button
+            kind="outline"
+            label="Try again"
+            onPress={() => void resendWrite(account, write, write.payload).catch(toastFailure)}
+            size="small"
+          />
+          <Button
+            kind="danger"
+            label="Discard"
+            onPress={() => void discardWrite(account, checklistWrites, write).catch(toastFailure)}
+            size="small"
+          />
+        </Row>
+      </NoticeBox>
+    ));
+}

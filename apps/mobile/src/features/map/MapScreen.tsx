@@ -1,0 +1,132 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { usePinnedThings } from "@watch/client-core/queries/map";
+import type { PinnedThing } from "@watch/shared/contracts/map";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "../../theme/scales";
+import { Button } from "../../ui/Button";
+import { ChoiceChips } from "../../ui/ChoiceChips";
+import { ListRow } from "../../ui/ListRow";
+import { FixedScreen } from "../../ui/Screen";
+import { SegmentedControl } from "../../ui/SegmentedControl";
+import { Sheet } from "../../ui/Sheet";
+import { Row } from "../../ui/Stack";
+import { EmptyState, type EmptyStateProps, Loaded } from "../../ui/States";
+import { kindIcons } from "../../widgets/alert/kind-icons";
+import { useOpenAlert } from "../../widgets/alert/use-open-alert";
+import { categoryIcons } from "../../widgets/feed/category-icons";
+import { StreetMap } from "../../widgets/map/StreetMap";
+import { type Filter, filters, filterWords, isMuted, passes, pinOf, timeOf, titleOf } from "./pin-words";
+
+const views = [
+  { value: "map", label: "Map" },
+  { value: "list", label: "List" },
+] as const;
+
+function ThingRow({ thing, onPress }: { thing: PinnedThing; onPress: () => void }): ReactNode {
+  const isReport = thing.type === "report";
+  return (
+    <ListRow
+      chevron
+      icon={isReport ? categoryIcons[thing.category] : kindIcons[thing.kind]}
+      onPress={onPress}
+      subtitle={isReport ? `${timeOf(thing)}. ${thing.excerpt}` : timeOf(thing)}
+      subtitleLines={2}
+      title={titleOf(thing)}
+      tone={isReport ? undefined : isMuted(thing) ? "muted" : "danger"}
+    />
+  );
+}
+
+/** The list holds the same as the map, for a screen reader and for pins that lie on top of each other. */
+export function MapScreen(): ReactNode {
+  const navigation = useNavigation();
+  const openAlert = useOpenAlert();
+  const query = usePinnedThings();
+  const [view, setView] = useState<"map" | "list">("map");
+  const [filter, setFilter] = useState<Filter>("all");
+  const [choosing, setChoosing] = useState(false);
+  const things = query.data?.filter((thing) => passes(filter, thing)) ?? [];
+
+  function open(id: string): void {
+    const thing = things.find((other) => other.id === id);
+    if (thing?.type === "alert") openAlert({ ...thing, drill: false });
+    else navigation.navigate("Report", { reportId: id });
+  }
+
+  const empty = {
+    title: filter === "all" ? "Nothing on the map" : "Nothing of this kind",
+    hint: "Open reports and alerts from the last 30 days show here.",
+    action: { label: "New report", onPress: () => navigation.navigate("NewReport") },
+  } satisfies EmptyStateProps;
+
+  return (
+    <FixedScreen wide>
+      <Row padded style={styles.bar}>
+        <SegmentedControl label="View" onChange={setView} segments={views} value={view} />
+        <Button
+          grow
+          icon={ListFilter}
+          kind="outline"
+          label={filterWords[filter]}
+          onPress={() => setChoosing(true)}
+          size="small"
+          spokenLabel={`Filter: ${filterWords[filter]}`}
+        />
+      </Row>
+      {view === "map" ? (
+        <>
+          <StreetMap
+            height="fill"
+            label="Map of reports and alerts"
+            onPinPress={open}
+            pins={things.map(pinOf)}
+          />
+          {query.data && things.length === 0 && (
+            <ListRow
+              action={<Button {...empty.action} size="small" />}
+              subtitle={empty.hint}
+              title={empty.title}
+            />
+          )}
+          {query.isError && (
+            <ListRow
+              action={
+                <Button kind="outline" label="Try again" onPress={() => void query.refetch()} size="small" />
+              }
+              title={query.data ? "The pins may be out of date." : "The pins could not be loaded."}
+            />
+          )}
+        </>
+      ) : (
+        <Loaded query={query}>
+          {() => (
+            <FlashList
+              data={things}
+              keyExtractor={({ id }) => id}
+              ListEmptyComponent={<EmptyState icon={MapPin} {...empty} />}
+              maintainVisibleContentPosition={{ disabled: true }}
+              renderItem={({ item }) => <ThingRow onPress={() => open(item.id)} thing={item} />}
+            />
+          )}
+        </Loaded>
+      )}
+      <Sheet onClose={() => setChoosing(false)} open={choosing} title="Filter the map">
+        <ChoiceChips
+          choices={filters.map((value) => ({ value, label: filterWords[value] }))}
+          label="Show"
+          onChange={(chosen) => {
+            setFilter(chosen);
+            setChoosing(false);
+          }}
+          value={filter}
+        />
+      </Sheet>
+    </FixedScreen>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingVertical: space.sm } });

@@ -1,0 +1,39 @@
+import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { type ReactNode, useState } from "react";
+import { Button } from "../ui/Button";
+import { Field } from "../ui/Field";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
+import { PeoplePicker } from "./PeoplePicker";
+
+type Chosen = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };
+
+/** Nothing is shared until Done is pressed, so a stray tap tells nobody anything. */
+export function SharedPeopleSheet({ value, onChange, onClose }: Chosen & { onClose: () => void }): ReactNode {
+  const [people, setPeople] = useState(value);
+  return (
+    <Sheet onClose={onClose} title="Share with">
+      <Button
+        label="Done"
+        onPress={() => {
+          onChange(people);
+          onClose();
+        }}
+      />
+      <PeoplePicker onChange={setPeople} value={people} />
+    </Sheet>
+  );
+}
+
+/** The people whom something is shared with, as a field of a form. */
+export function SharedPeopleField({ value, onChange, error }: Chosen & { error?: string }): ReactNode {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Field error={error} label="Selected members">
+      {value.length > 0 && <Text>{value.map(({ displayName }) => displayName).join(", ")}</Text>}
+      <Button icon={UserPlus} kind="outline" label="Choose members" onPress={() => setChoosing(true)} />
+      {choosing && <SharedPeopleSheet onChange={onChange} onClose={() => setChoosing(false)} value={value} />}
+    </Field>
+  );
+}
