@@ -1,8 +1,11 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
+import { checklists } from "@watch/api/checklists/tables";
+import { events } from "@watch/api/events/tables";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
+import { eq } from "drizzle-orm";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
@@ -170,4 +173,17 @@ test("an archived group takes no new events, but an owner can still take one dow
   expect((await bo.post("/events", { ...meeting, visibleGroupIds: [group.id] })).status).toBe(403);
   expect(await sees(anna, event)).toBe(true);
   await ok(bo.delete(`/events/${event.id}`));
+});
+
+test("deleting an account erases its events and checklists", async () => {
+  const { anna, bo, group } = await street();
+  await create(bo, { visibleGroupIds: [group.id], visibleUserIds: [anna.id] });
+  await ok(bo.post("/checklists", { title: "Keys", sharedUserIds: [anna.id] }));
+  const annasEvent = await create(anna, { visibleUserIds: [bo.id] });
+  await ok(bo.delete("/me"));
+
+  const { db } = server.runtime;
+  expect(await db.$count(events, eq(events.ownerId, bo.id))).toBe(0);
+  expect(await db.$count(checklists, eq(checklists.ownerId, bo.id))).toBe(0);
+  expect((await ok(anna.get("/events"))).items).toMatchObject([{ id: annasEvent.id, visibleUserIds: [] }]);
 });
