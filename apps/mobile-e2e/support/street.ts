@@ -17,6 +17,6 @@ export async function street(server: TestServer) {
   return { anna, bo, cleo, group, raise };
 }
 
-export function heading(page: Page, name: string): Locator {
+export function heading(page: Page, name: string | RegExp): Locator {
   return page.getByRole("heading", { name, exact: true });
 }

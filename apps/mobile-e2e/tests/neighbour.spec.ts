@@ -247,3 +247,42 @@ test("a phone whose clock is 13 hours fast shows the alert as active and just no
   await expect(words(takeover, /^Raised just now/)).toBeVisible();
   await expect(words(takeover, "0.00000, 18.00000 · measured just now")).toBeVisible();
 });
+
+test("an alert waits behind their own emergency, and not behind practice", async ({ server, openApp }) => {
+  const { anna, bo, cleo, raise } = await street(server);
+  const [bos, cleos] = await Promise.all([
+    openApp(bo, { ...listening, path: "/emergency" }),
+    openApp(cleo, { path: "/emergency?practice=true" }),
+  ]);
+  await expect(button(bos, /^Injury/)).toBeVisible();
+  const alert = await raise(anna, "fire");
+  await expect(heading(cleos, "Fire: Anna Berg needs help")).toBeVisible();
+  await expect.poll(async () => (await reachOf(anna, alert)).delivered).toBe(2);
+  await expect(bos.getByRole("dialog")).toHaveCount(0);
+  expect(await soundsEverPlayed(bos)).toBe(0);
+
+  await button(bos, /^(Close|Cancel|Back)/).tap();
+  await expect(heading(bos, "Fire: Anna Berg needs help")).toBeVisible();
+  await expectSounding(bos, "emergency");
+});
+
+test("a long name at 200% leaves every answer within reach, and the sender's link opens their own view", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, raise } = await street(server);
+  await ok(anna.patch("/me", { displayName: "Anna-Karolina Wolfeschlegelsteinhausenbergerdorff" }));
+  const alert = await raise(anna, "crime", here);
+  const page = await openApp(bo, { viewport: { width: 195, height: 422 } });
+  await expect(heading(page, /^Crime in progress/)).toBeVisible();
+  await screenshot(page, "takeover-zoomed");
+  for (const target of [button(page, "Close"), button(page, "Call 112"), answer(page, "I can't help")]) {
+    await target.scrollIntoViewIfNeeded();
+    await expect(target).toBeInViewport({ ratio: 0.98 });
+  }
+  await screenshot(page, "takeover-zoomed-answers");
+
+  await expect(await openApp(anna, { path: `/alerts/${alert.id}` })).toHaveURL(
+    new RegExp(`/my-alerts/${alert.id}$`),
+  );
+});

@@ -1,3 +1,4 @@
+import Bell from "lucide-react-native/icons/bell";
 import { failureMessage } from "@watch/client-core/http/failures";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -15,7 +16,7 @@ import { Text } from "./Text";
 /** Clears the tab bar or a pinned footer. The top belongs to the Emergency button. */
 const ABOVE_BOTTOM_BAR = 88;
 
-function show(type: "success" | "error", words: string, visibilityTime: number): void {
+function show(type: "success" | "news" | "error", words: string, visibilityTime: number): void {
   Toast.show({ type, text1: words, visibilityTime });
   announce(words);
 }
@@ -23,6 +24,11 @@ function show(type: "success" | "error", words: string, visibilityTime: number):
 /** Says in passing that something worked. */
 export function toast(words: string): void {
   show("success", words, 4000);
+}
+
+/** Passes on something that has happened elsewhere, which may not be good news. */
+export function toastNews(words: string): void {
+  show("news", words, 8000);
 }
 
 /** Says that an action with no form of its own failed: `onError: toastFailure`. */
@@ -37,7 +43,7 @@ function ToastBar({ text1, type, isVisible }: ToastConfigParams<unknown>): React
   if (!isVisible) return null;
   return (
     <Row style={[styles.bar, failed && styles.failed]}>
-      <Icon glyph={failed ? CircleAlert : CircleCheck} tone={tone} />
+      <Icon glyph={failed ? CircleAlert : type === "news" ? Bell : CircleCheck} tone={tone} />
       <Text tone={tone} variant="message">
         {text1}
       </Text>
@@ -46,7 +52,7 @@ function ToastBar({ text1, type, isVisible }: ToastConfigParams<unknown>): React
 }
 
 const bar = (params: ToastConfigParams<unknown>): ReactNode => <ToastBar {...params} />;
-const config: ToastConfig = { success: bar, error: bar };
+const config: ToastConfig = { success: bar, news: bar, error: bar };
 
 /** Touches pass through a toast, so it never blocks a button. */
 export function ToastHost(): ReactNode {

@@ -5,6 +5,7 @@ import { senderOf } from "../emergency/account-sender";
 import { flowOf } from "../emergency/flow";
 import { followConnection } from "../live/connection";
 import { followFeeds } from "../live/feeds";
+import { followNotices } from "../notices/follow";
 import { forgetLostGroups } from "../queries/groups";
 import { followPins } from "../queries/map";
 import { runWriteQueue } from "../write-queue/write-kinds";
@@ -22,6 +23,7 @@ export const accountParts: ((account: Account) => unknown)[] = [
   confirmDeliveries,
   followAlerts,
   // Notices
+  followNotices,
   // The write queue and feeds
   runWriteQueue,
   followFeeds,

@@ -5,13 +5,13 @@ import type { AlertView } from "@watch/shared/contracts/alerts";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
-import { soundAlarm } from "../../device/alarm";
 import { announce } from "../../device/announce";
 import { themedStyles } from "../../theme/theme";
 import { Overlay } from "../../ui/Overlay";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { headlineOf } from "../../widgets/alert/alert-standing";
+import { useAlarm } from "../../widgets/alert/use-alarm";
 import { Call112 } from "../../widgets/Call112";
 import { AlertDetails } from "./AlertDetails";
 import { TakeoverBar } from "./TakeoverBar";
@@ -20,22 +20,6 @@ import { TakeoverBar } from "./TakeoverBar";
 const RING_FOR_MS = 5 * 60_000;
 /** A finger that was on its way to something else must not answer, dial or close. */
 const SETTLE_MS = 600;
-
-function useRinging(alert: AlertView | undefined): void {
-  const round = alert && roundOf(alert);
-  const sound = alert?.drill ? "drill" : "emergency";
-  useEffect(() => {
-    if (!round) return undefined;
-    let stop: (() => void) | undefined = soundAlarm(sound);
-    const finish = (): void => {
-      clearTimeout(timer);
-      stop?.();
-      stop = undefined;
-    };
-    const timer = setTimeout(finish, RING_FOR_MS);
-    return finish;
-  }, [round, sound]);
-}
 
 type CoverProps = { front: AlertView; stack: AlertView[]; ringing: boolean };
 
@@ -85,7 +69,11 @@ export function AlertTakeover(): ReactNode {
   const [front] = stack;
   const frontId = front?.id;
   const close = useCallback(() => frontId && takeover.close(frontId), [takeover, frontId]);
-  useRinging(silent ? undefined : ringing);
+  useAlarm(
+    ringing && !silent ? roundOf(ringing) : undefined,
+    ringing?.drill ? "drill" : "emergency",
+    RING_FOR_MS,
+  );
 
   if (!front || ownFlowOpen) return null;
   return (

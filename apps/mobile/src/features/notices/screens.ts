@@ -1,3 +1,18 @@
+import { useUnreadNotices } from "@watch/client-core/queries/notices";
 import type { FeatureScreens } from "../../widgets/routes";
+import { AlertReachScreen } from "./AlertReachScreen";
+import { LocalNotifications } from "./LocalNotifications";
+import { NoticesScreen } from "./NoticesScreen";
+import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+import { ReachPrompt } from "./ReachPrompt";
 
-export const screens: FeatureScreens = {};
+export const screens: FeatureScreens = {
+  stack: {
+    Notices: { component: NoticesScreen, options: { title: "Notices" } },
+    NotificationSettings: { component: NotificationSettingsScreen, options: { title: "Notifications" } },
+    AlertReach: { component: AlertReachScreen, options: { title: "Will alerts reach me?" } },
+  },
+  appWide: [LocalNotifications],
+  homeTop: [ReachPrompt],
+  useUnreadNotices,
+};

@@ -19,6 +19,7 @@ import { NoticeBox } from "../../ui/NoticeBox";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { NotificationBanner } from "../../widgets/NotificationBanner";
 import type { ScreenProps } from "../../widgets/routes";
 import { LocationRow } from "./LocationRow";
 import { ProfileHeader } from "./ProfileHeader";
@@ -53,6 +54,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
     <Screen margin="none">
       <ProfileHeader />
       <Stack gap="xxl" style={{ padding: space.xl }}>
+        <NotificationBanner />
         <RowCard label="You">
           <ListRow
             chevron

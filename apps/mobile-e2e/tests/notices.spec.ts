@@ -1,0 +1,113 @@
+import type { Page } from "@playwright/test";
+import { ok, visitor } from "@watch/test-utils/http";
+import { expectSounding, listenForSounds } from "../support/alarm";
+import { button, expectAccessible, screenshot, words } from "../support/steps";
+import { heading, street } from "../support/street";
+import { expect, test } from "../support/test";
+
+/** A headless browser has no tray, so this one keeps its notifications in a list. */
+const withTray = (permission: string) => (page: Page) =>
+  page.addInitScript(`
+    window.tray = [];
+    window.Notification = class {
+      static permission = "${permission}";
+      static async requestPermission() { return (Notification.permission = "granted"); }
+      constructor(title) { this.title = title; tray.push(this); }
+      close() {}
+    };`);
+
+const trayOf = (page: Page) => page.evaluate("tray.map(({ title }) => title)");
+
+test("a notification follows the group's toggles, opens its screen, and is listed", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, group, raise } = await street(server);
+  const page = await openApp(bo, { before: withTray("default") });
+  await expect(button(page, "Find out")).toBeVisible();
+  await screenshot(page, "home-prompt");
+  await button(page, "Find out").tap();
+  await button(page, "Allow notifications").tap();
+  await expect(words(page, /You get a notification while this tab stays open/)).toBeVisible();
+  await expect(words(page, /An alert fills the screen/)).toBeVisible();
+  await button(page, "Back").tap();
+  await expect(button(page, "Find out")).toHaveCount(0);
+
+  await button(page, "Settings").tap();
+  await button(page, "Notifications").tap();
+  await page.getByRole("switch", { name: "Alarms" }).tap();
+  await expect
+    .poll(async () => (await ok(bo.get("/me/notifications"))).items)
+    .toMatchObject([{ notifyAlarms: false, notifyReports: true }]);
+  await screenshot(page, "notification-settings");
+  await expectAccessible(page);
+
+  const groupIds = [group.id];
+  await ok(anna.post("/alarm-notices", { status: "triggered", groupIds }));
+  const description = "The cellar door has been forced open.";
+  const report = await ok(
+    anna.post("/reports", {
+      category: "burglary",
+      description,
+      occurredAt: group.createdAt,
+      lat: 59.33,
+      lng: 18.06,
+      groupIds,
+    }),
+  );
+  await expect.poll(() => trayOf(page)).toEqual([expect.stringMatching(/burglary/i)]);
+  await page.evaluate("tray[0].onclick()");
+  await expect(page).toHaveURL(new RegExp(`/reports/${report.id}$`));
+
+  const alert = await raise(anna, "fire");
+  await button(page, "Close").tap();
+  await server.catchUp();
+  await ok(anna.post(`/alerts/${alert.id}/resolve`, {}));
+  await expect(words(page, "All clear: Anna Berg is safe")).toBeVisible();
+
+  await page.goto("/app/");
+  await button(page, /^Notices.*2 unread/).tap();
+  await expect(button(page, /needs help/)).toHaveCount(0);
+  await screenshot(page, "notices");
+  await expectAccessible(page);
+  await button(page, /^All clear: Anna Berg is safe/).tap();
+  await expect(heading(page, "All clear: Anna Berg is safe")).toBeVisible();
+  await button(page, "Back").tap();
+  await button(page, "Back").tap();
+  await expect(button(page, "Notices")).toBeVisible();
+});
+
+test("Will alerts reach me? sets up ntfy, sends a test by every way, and revokes the topic", async ({
+  server,
+  openApp,
+}) => {
+  const { bo } = await street(server);
+  const page = await openApp(bo, {
+    path: "/settings/alert-reach",
+    before: listenForSounds,
+    userAgent: "Mozilla/5.0 (Linux; Android 15)",
+  });
+  await expect(words(page, /Without the ntfy app, a closed phone gets only e-mail/)).toBeVisible();
+  await screenshot(page, "reach");
+  await button(page, "Set up ntfy").tap();
+  await expect(words(page, "No ntfy app has connected yet")).toBeVisible();
+  const { topic } = (await ok(bo.get("/me/ntfy"))).subscription;
+  await expect(words(page, topic)).toBeVisible();
+  await button(page, "Turn off ntfy").scrollIntoViewIfNeeded();
+  await screenshot(page, "reach-ntfy");
+
+  await button(page, "Send me a test alert").tap();
+  await expectSounding(page, "emergency");
+  await expect(words(page, /The test reached this app/)).toBeVisible();
+  expect((await server.mailbox.next(bo.email)).subject).toContain("Test alert");
+  const poll = () => visitor(server).get(`/${topic}/json?poll=1`);
+  expect(String((await poll()).body)).toContain("Test alert");
+  await expect(words(page, /The ntfy app is listening/)).toBeVisible();
+  await screenshot(page, "reach-tested");
+  await expectAccessible(page);
+
+  await button(page, "Turn off ntfy").tap();
+  await button(page, "Turn it off").tap();
+  await expect(button(page, "Set up ntfy")).toBeVisible();
+  expect((await poll()).status).toBe(403);
+});

@@ -1,0 +1,29 @@
+import { noticeApi } from "@watch/shared/contracts/notices";
+import { atPaths, refetchPaths } from "../queries/answers";
+import { writePages } from "../queries/pages";
+import type { Account } from "../session/account";
+
+const tokenKey = "installation-id";
+
+/** With no push vendor, the token is an id of our own. It belongs to one account, and goes when they sign out. */
+async function registerInstallation(account: Account): Promise<void> {
+  const token = (await account.storage.getItem(tokenKey)) ?? account.newId();
+  await account.storage.setItem(tokenKey, token);
+  await account.api(noticeApi.registerToken, { body: { token } });
+}
+
+export function followNotices(account: Account): void {
+  const { path } = noticeApi.list;
+  account.live.on("notice:new", (notice) => {
+    writePages(account, noticeApi.list, {}, (items, pageIndex) => {
+      const others = items.filter(({ id }) => id !== notice.id);
+      return pageIndex === 0 ? [{ ...notice, read: false }, ...others] : others;
+    });
+    if (account.queryClient.isFetching(atPaths(path)) > 0) void refetchPaths(account, path);
+  });
+
+  let registration: Promise<void> | undefined;
+  account.onWake(() => {
+    registration ??= registerInstallation(account).catch(() => (registration = undefined));
+  });
+}
