@@ -24,7 +24,7 @@ async function describeBurglary(page) {
 
 async function pinMyPosition(page) {
   await button(page, "Use my position").click();
-  await expect(words(page, /The pin is at 59\.32930/)).toBeVisible();
+  await expect(words(page, /59\.32930, 18\.06860/)).toBeVisible();
 }
 
 async function addPhotos(page, buffers) {
