@@ -3,6 +3,7 @@ import type { Database } from "./db/database";
 import type { Settings } from "./env";
 import type { Mailer } from "./mail/mailer";
 import type { PushGateway } from "./notices/push-gateway";
+import type { Lane } from "./outbox/jobs";
 import type { Broadcaster } from "./realtime/broadcaster";
 import type { Secrets } from "./secrets";
 
@@ -21,7 +22,7 @@ export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull
   mailer: Mailer;
   push: PushGateway;
   broadcaster: Broadcaster;
-  wakeOutbox(): void;
+  wakeOutbox(lane: Lane): void;
 }
 
 /** Makes one of something for each running server, on first use: a batch, a cache, a prepared query. */

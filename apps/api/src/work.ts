@@ -1,5 +1,5 @@
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
-import type { Db } from "./db/database";
+import { type Db, inTransaction } from "./db/database";
 import type { Runtime } from "./runtime";
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
@@ -16,7 +16,7 @@ export async function transact<Result>(
   { urgent = false }: { urgent?: boolean } = {},
 ): Promise<Result> {
   const effects: (() => void)[] = [];
-  const result = await (urgent ? runtime.urgentDb : runtime.db).transaction((db) =>
+  const result = await inTransaction(urgent ? runtime.urgentDb : runtime.db, (db) =>
     task({ db, now: runtime.clock.now(), runtime, afterCommit: (effect) => effects.push(effect) }),
   );
   for (const effect of effects) effect();

@@ -12,7 +12,7 @@ import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockOwnAlert, revise } from "./own-alert";
 import { loadAlert, viewAlert } from "./present";
 import { addToGroups, positionOf } from "./raise";
-import { addressed, openGroupsAmong } from "./send";
+import { addressed, enterOpenGroups } from "./send";
 import { alertClosures, alertMails, alertResponses, type AlertRow } from "./tables";
 
 /** Returns the people whom the added groups reach for the first time. */
@@ -37,7 +37,7 @@ export function changeAlert(
   return transact(
     runtime,
     async (work) => {
-      const openGroupIds = groupIds.length > 0 ? await openGroupsAmong(work, userId, groupIds) : [];
+      const { groupIds: openGroupIds } = await enterOpenGroups(work, userId, alertId, groupIds);
       const row = await lockOwnAlert(work, userId, alertId);
       if (row.outcome) throw alertEnded();
       await spend(work, "alertChangesPerAlert", alertId);

@@ -2,10 +2,14 @@ import type { AlertChange, AlertKind, AlertView } from "@watch/shared/contracts/
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { spokenAddress } from "@watch/shared/rules/names";
 import { addMilliseconds, subSeconds } from "date-fns";
-import { takeMark } from "../db/timeline";
+import { sql } from "drizzle-orm";
+import { amongIds, idList, uuidArray } from "../db/columns";
+import { prepared, slot, slotsOf } from "../db/prepared";
+import { theRow } from "../db/rows";
+import { nextMark } from "../db/timeline";
 import { idTaken } from "../errors";
 import { feedEntries } from "../feed/tables";
-import { memberIdsOf } from "../groups/audience";
+import { memberships } from "../groups/tables";
 import type { UserRow } from "../people/tables";
 import { tell, type Work } from "../work";
 import { queueAnnouncement } from "./announce";
@@ -29,12 +33,35 @@ export interface Raising extends AlertChange {
   raisedSecondsAgo?: number;
 }
 
+const markAndMembers = prepared("mark and members", (db) =>
+  db
+    .select({ mark: sql`${nextMark}`.mapWith(Number), memberIds: idList(memberships.userId) })
+    .from(memberships)
+    .where(amongIds(memberships.groupId, slot("groupIds"))),
+);
+
+const insertAlert = prepared("insert alert", (db) =>
+  db.insert(alerts).values(slotsOf(alerts)).onConflictDoNothing(),
+);
+
+const insertEntries = prepared("insert alert entries", (db) =>
+  db.insert(feedEntries).values({
+    itemId: slot("id"),
+    type: "alert",
+    // One row for each group.
+    groupId: sql`unnest(${uuidArray(slot("groupIds"))})`,
+    authorId: slot("senderId"),
+    mark: slot("mark"),
+    audienceMark: slot("audienceMark"),
+  }),
+);
+
 /** Stores an alert or a drill, and tells its audience once that is committed. */
 export async function raiseAlert(work: Work, sender: UserRow, input: Raising): Promise<AlertView> {
   const { db, now } = work;
   const { id, drill, groupIds } = input;
-  const mark = await takeMark(db);
-  const audience = (await memberIdsOf(db, groupIds)).filter((userId) => userId !== sender.id);
+  const { mark, memberIds } = theRow(await markAndMembers(db).execute({ groupIds }));
+  const audience = memberIds.filter((userId) => userId !== sender.id);
   const row: AlertRow = {
     ...positionOf(input, now),
     id,
@@ -65,7 +92,7 @@ export async function raiseAlert(work: Work, sender: UserRow, input: Raising): P
   const alert = presentAlert({ row, senderName: sender.displayName, groupIds, helpers: [] });
   tell(work, [...audience, sender.id], "alert:new", alert);
 
-  const { rowCount } = await db.insert(alerts).values(row).onConflictDoNothing();
+  const { rowCount } = await insertAlert(db).execute(row);
   if (!rowCount) throw idTaken();
   await addToGroups(work, row, groupIds, mark);
   await queueAnnouncement(work, row, mark);
@@ -78,14 +105,5 @@ export async function addToGroups(
   groupIds: string[],
   audienceMark: number,
 ): Promise<void> {
-  await db.insert(feedEntries).values(
-    groupIds.map((groupId) => ({
-      itemId: row.id,
-      type: "alert" as const,
-      groupId,
-      mark: row.mark,
-      authorId: row.senderId,
-      audienceMark,
-    })),
-  );
+  await insertEntries(db).execute({ ...row, groupIds, audienceMark });
 }

@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { AddressedAlert, AlertView, NewAlert } from "@watch/shared/contracts/alerts";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
-import { mayDo } from "@watch/shared/rules/group-access";
-import { subMilliseconds } from "date-fns";
-import { and, eq, gt, not, or } from "drizzle-orm";
+import { mayDo, type Standing } from "@watch/shared/rules/group-access";
+import { differenceInMilliseconds } from "date-fns";
+import { eq, sql } from "drizzle-orm";
+import { oneRow, prepared, slot } from "../db/prepared";
+import { theRow } from "../db/rows";
+import { feedEntries } from "../feed/tables";
 import { amongIds } from "../db/columns";
 import { clash, idTaken, notAllowed, tooSoon } from "../errors";
 import { lockGroups } from "../groups/gate";
@@ -15,19 +18,36 @@ import { viewAlert } from "./present";
 import { raiseAlert } from "./raise";
 import { alerts, withdrawnAlerts } from "./tables";
 
+/** All that decides whether an alert may go, in one statement. */
+const findCircumstances = prepared("alert circumstances", (db) => {
+  const [userId, alertId] = [slot("userId"), slot("alertId")];
+  return db
+    .select({
+      standings: sql<(Standing & { id: string })[]>`to_json(array(
+        select json_build_object('id', id, 'archived', archived, 'role', role)
+        from ${memberships} join ${groups} on id = group_id
+        where user_id = ${userId} and ${amongIds(sql`group_id`, slot("groupIds"))} order by id))`,
+      isRepeat: sql<boolean>`exists (select from ${alerts} where id = ${alertId} and sender_id = ${userId})`,
+      isIdInFeeds: sql<boolean>`exists (select from ${feedEntries} where item_id = ${alertId})`,
+      isWithdrawn: sql<boolean>`exists (
+        select from ${withdrawnAlerts} where sender_id = ${userId} and alert_id = ${alertId})`,
+      latest: sql<{ id: string; createdAt: string } | null>`(
+        select json_build_object('id', id, 'createdAt', created_at) from ${alerts}
+        where sender_id = ${userId} and not drill order by mark desc limit 1)`,
+    })
+    .from(oneRow);
+});
+
 /** Unlike other posts, an alert goes to whichever of its groups can still take it. */
-export async function openGroupsAmong(work: Work, userId: string, groupIds: string[]): Promise<string[]> {
+export async function enterOpenGroups(work: Work, userId: string, alertId: string, groupIds: string[]) {
   await lockGroups(work, groupIds, "post");
-  const standings = await work.db
-    .select({ id: groups.id, archived: groups.archived, role: memberships.role })
-    .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)))
-    .orderBy(groups.id);
-  return standings.filter((standing) => mayDo(standing, "post")).map(({ id }) => id);
+  const { standings, ...facts } = theRow(
+    await findCircumstances(work.db).execute({ userId, alertId, groupIds }),
+  );
+  return { ...facts, groupIds: standings.filter((standing) => mayDo(standing, "post")).map(({ id }) => id) };
 }
 
-export function noGroupLeft(): Error {
+function noGroupLeft(): Error {
   return notAllowed(
     "no_group_left",
     "Nobody was told: those groups are archived, or you are no longer in them. Call 112.",
@@ -52,40 +72,27 @@ export function sendAlert(runtime: Runtime, userId: string, input: NewAlert): Pr
     runtime,
     async (work) => {
       const sender = await lockUser(work, userId);
-      const waitStart = subMilliseconds(work.now, alertTiming.betweenAlertsMs);
-      const earlier = await work.db
-        .select({ id: alerts.id, senderId: alerts.senderId, createdAt: alerts.createdAt })
-        .from(alerts)
-        .where(
-          or(
-            eq(alerts.id, id),
-            and(eq(alerts.senderId, userId), not(alerts.drill), gt(alerts.createdAt, waitStart)),
-          ),
-        );
-
-      const repeat = earlier.find((alert) => alert.id === id);
-      if (repeat?.senderId === userId) return addressed(await viewAlert(work.db, userId, id), input.groupIds);
-      if (repeat) throw idTaken();
-      if (
-        await work.db.$count(
-          withdrawnAlerts,
-          and(eq(withdrawnAlerts.senderId, userId), eq(withdrawnAlerts.alertId, id)),
-        )
-      ) {
-        throw clash("alert_withdrawn", "You cancelled this alert, so it was not sent.");
-      }
-
       const askedFor = input.allGroups ? await everyGroupOf(work, userId) : input.groupIds;
-      const groupIds = await openGroupsAmong(work, userId, askedFor);
-      if (groupIds.length === 0) throw noGroupLeft();
+      const { groupIds, isRepeat, isIdInFeeds, isWithdrawn, latest } = await enterOpenGroups(
+        work,
+        userId,
+        id,
+        askedFor,
+      );
 
-      const [recent] = earlier;
-      if (recent) {
+      if (isRepeat) return addressed(await viewAlert(work.db, userId, id), input.groupIds);
+      if (isIdInFeeds) throw idTaken();
+      if (isWithdrawn) throw clash("alert_withdrawn", "You cancelled this alert, so it was not sent.");
+      if (groupIds.length === 0) throw noGroupLeft();
+      const waitMs = latest
+        ? alertTiming.betweenAlertsMs - differenceInMilliseconds(work.now, latest.createdAt)
+        : 0;
+      if (waitMs > 0) {
         throw tooSoon(
           "alert_too_soon",
           "You sent an alert less than 2 minutes ago. Update that one, or wait before sending another. Call 112 if you need help now.",
-          recent.createdAt.getTime() - waitStart.getTime(),
-          { alertId: recent.id },
+          waitMs,
+          { alertId: latest?.id },
         );
       }
       return addressed(

@@ -1,8 +1,10 @@
 import { randomBytes } from "node:crypto";
 import type { TokenPair } from "@watch/shared/contracts/auth";
 import { addMinutes, addYears } from "date-fns";
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { and, eq, gt, lte } from "drizzle-orm";
 import { jwtVerify, SignJWT } from "jose";
+import { amongIds } from "../db/columns";
+import { prepared, slot } from "../db/prepared";
 import { inBatches } from "../db/batches";
 import type { Db } from "../db/database";
 import { theRow } from "../db/rows";
@@ -74,15 +76,18 @@ export async function endSession({ db, secrets, broadcaster }: Runtime, refreshT
   if (ended) broadcaster.disconnect(ended.userId, ended.sessionId);
 }
 
-/** Batched, because 2,000 phones reconnect in the same second. */
-function sessionFinder(db: Db): (sessionId: string) => Promise<Caller> {
-  const query = db
+const findSessions = prepared("find sessions", (db) =>
+  db
     .select(callerColumns)
     .from(sessions)
-    .where(sql`${sessions.id} = any(${sql.placeholder("ids")})`)
-    .prepare("find_sessions");
+    .where(amongIds(sessions.id, slot("ids"))),
+);
+
+/** Batched, because 2,000 phones reconnect in the same second. */
+function sessionFinder(db: Db): (sessionId: string) => Promise<Caller> {
   return inBatches<string, Caller>(async (ids) => {
-    const found = new Map((await query.execute({ ids })).map((caller) => [caller.sessionId, caller]));
+    const callers = await findSessions(db).execute({ ids });
+    const found = new Map(callers.map((caller) => [caller.sessionId, caller]));
     return ids.map((id) => found.get(id) ?? signedOut());
   });
 }

@@ -108,7 +108,7 @@ export function listChats(
 }
 
 export async function readChat(
-  { db }: Pick<Runtime, "db">,
+  { db }: { db: Db },
   userId: string,
   conversationId: string,
 ): Promise<Conversation> {

@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { bigint, timestamp } from "drizzle-orm/pg-core";
 
 /** A point in time. It has no default, because times come from the server's clock and not the database's. */
@@ -11,12 +11,14 @@ export function mark() {
   return bigint({ mode: "number" });
 }
 
-export function uuidArray(ids: readonly string[]): SQL {
-  return sql`${`{${ids.join()}}`}::uuid[]`;
+type Ids = readonly string[] | SQL;
+
+export function uuidArray(ids: Ids): SQL {
+  return sql`${ids instanceof SQL ? ids : `{${ids.join()}}`}::uuid[]`;
 }
 
 /** Like `inArray`, with one parameter however many ids there are. */
-export function amongIds(column: SQLWrapper, ids: readonly string[]): SQL {
+export function amongIds(column: SQLWrapper, ids: Ids): SQL {
   return sql`${column} = any(${uuidArray(ids)})`;
 }
 

@@ -14,10 +14,12 @@ export type DatabaseLocation =
   | { kind: "embedded"; dataDir: string }
   | { kind: "postgres"; url: string };
 
+export type PooledDb = Db & { $client: pg.Pool };
+
 export interface Database {
-  db: Db;
+  db: PooledDb;
   /** The same data, reached without waiting behind other requests. For alerts. */
-  urgentDb: Db;
+  urgentDb: PooledDb;
   /** For libraries that bring their own SQL. */
   pool: pg.Pool;
   /** Whether a write has just failed for lack of space. */
@@ -28,8 +30,10 @@ export interface Database {
 const DISK_FULL = "53100";
 const DISK_FULL_MEMORY_MS = 10_000;
 
-export function queriesOn(connections: pg.Pool | pg.PoolClient): Db {
-  return drizzle(connections, { casing: "snake_case" });
+export function queriesOn<Client extends pg.Pool | pg.PoolClient>(
+  connections: Client,
+): Db & { $client: Client } {
+  return drizzle(connections, { casing: "snake_case" }) as Db & { $client: Client };
 }
 
 /** Opens the database and brings it to the current format. */
@@ -57,4 +61,21 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
     diskWasFull: () => performance.now() - fullAt < DISK_FULL_MEMORY_MS,
     close,
   };
+}
+
+const connectionDbs = new WeakMap<pg.PoolClient, Db>();
+
+/** Unlike Drizzle's own, it gives the task the same `Db` for the same connection, which keeps its prepared queries. */
+export async function inTransaction<Result>(
+  pooled: PooledDb,
+  task: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const connection = await pooled.$client.connect();
+  const db = connectionDbs.get(connection) ?? queriesOn(connection);
+  connectionDbs.set(connection, db);
+  try {
+    return await db.transaction(() => task(db));
+  } finally {
+    connection.release();
+  }
 }

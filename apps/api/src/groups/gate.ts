@@ -1,5 +1,6 @@
 import { type GroupAction, type GroupObstacle, groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
+import { prepared, slot } from "../db/prepared";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { theRow } from "../db/rows";
@@ -23,12 +24,16 @@ export function groupRefusal(obstacle: GroupObstacle): Refusal {
   return notAllowed(obstacle, obstacleWords[obstacle]);
 }
 
-async function checkSeats(db: Db, userId: string, groupIds: string[], action: GroupAction): Promise<Seat[]> {
-  const rows = await db
+const findSeats = prepared("find seats", (db) =>
+  db
     .select({ group: groups, membership: memberships })
     .from(groups)
-    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, userId)))
-    .where(amongIds(groups.id, groupIds));
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, slot("userId"))))
+    .where(amongIds(groups.id, slot("groupIds"))),
+);
+
+async function checkSeats(db: Db, userId: string, groupIds: string[], action: GroupAction): Promise<Seat[]> {
+  const rows = await findSeats(db).execute({ userId, groupIds });
   if (rows.length < new Set(groupIds).size) throw missing("group");
   return rows.map(({ group, membership }) => {
     if (!membership) throw groupRefusal("not_member");
@@ -38,18 +43,26 @@ async function checkSeats(db: Db, userId: string, groupIds: string[], action: Gr
   });
 }
 
+function groupLock(strength: "share" | "no key update") {
+  return prepared(`lock groups for ${strength}`, (db) =>
+    db
+      .select({ id: groups.id })
+      .from(groups)
+      .where(amongIds(groups.id, slot("groupIds")))
+      .orderBy(groups.id)
+      .for(strength),
+  );
+}
+
+const groupLocks = { post: groupLock("share"), change: groupLock("no key update") };
+
 /** Posts share the lock; whatever changes a group or its members takes it alone. In id order, against deadlock. */
 export async function lockGroups(
   { db }: Work,
   groupIds: string[],
   purpose: "post" | "change",
 ): Promise<void> {
-  await db
-    .select({ id: groups.id })
-    .from(groups)
-    .where(amongIds(groups.id, groupIds))
-    .orderBy(groups.id)
-    .for(purpose === "post" ? "share" : "no key update");
+  await groupLocks[purpose](db).execute({ groupIds });
 }
 
 /**

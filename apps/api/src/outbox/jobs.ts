@@ -1,5 +1,6 @@
 import { addMilliseconds } from "date-fns";
 import { sql } from "drizzle-orm";
+import { prepared, slot } from "../db/prepared";
 import type { Runtime } from "../runtime";
 import type { Work } from "../work";
 import { outbox } from "./tables";
@@ -25,6 +26,18 @@ export interface Job<Payload = unknown> {
 /** Thrown by a job when trying again cannot help. */
 export class GiveUp extends Error {}
 
+const insertJobs = prepared("insert jobs", (db) =>
+  db.insert(outbox).values({
+    job: slot("job"),
+    lane: slot("lane"),
+    rank: slot("rank"),
+    dueAt: slot("dueAt"),
+    giveUpAt: slot("giveUpAt"),
+    // One row for each payload.
+    payload: sql`jsonb_array_elements(${slot("payloads")})`,
+  }),
+);
+
 /** Queues the job once for each payload, as part of the work's transaction. */
 export async function enqueue<Payload>(
   work: Work,
@@ -33,9 +46,13 @@ export async function enqueue<Payload>(
   { dueAt = work.now, priority = job.priority }: { dueAt?: Date; priority?: Priority } = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
-  await work.db.execute(sql`
-    insert into ${outbox} (job, lane, rank, due_at, give_up_at, payload)
-    select ${job.name}, ${job.lane}, ${priorities.indexOf(priority)}, ${dueAt},
-      ${addMilliseconds(dueAt, job.giveUpAfterMs)}, jsonb_array_elements(${JSON.stringify(payloads)})`);
-  work.afterCommit(() => work.runtime.wakeOutbox());
+  await insertJobs(work.db).execute({
+    job: job.name,
+    lane: job.lane,
+    rank: priorities.indexOf(priority),
+    dueAt,
+    giveUpAt: addMilliseconds(dueAt, job.giveUpAfterMs),
+    payloads: JSON.stringify(payloads),
+  });
+  work.afterCommit(() => work.runtime.wakeOutbox(job.lane));
 }

@@ -5,7 +5,7 @@ import { carryOut, type Claim, claimDue, leaseMs, renewLeases } from "./claims";
 import type { Job, Lane } from "./jobs";
 
 export interface OutboxWorker {
-  wake(): void;
+  wake(lane: Lane): void;
   /** Resolves once nothing is running and nothing is due. */
   drain(): Promise<void>;
   /** A job that outlasts the grace is left to its lease, and runs again after the next start. */
@@ -81,10 +81,7 @@ export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
   const local = startLane(runtime, jobs, "local", 1);
   const mail = startLane(runtime, jobs, "mail", mailConnections);
   return {
-    wake: () => {
-      local.wake();
-      mail.wake();
-    },
+    wake: (lane) => ({ local, mail })[lane].wake(lane),
     drain: async () => {
       await local.drain();
       await mail.drain();

@@ -1,5 +1,6 @@
 import type { Me, ProfileChange } from "@watch/shared/contracts/people";
 import { eq } from "drizzle-orm";
+import { prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
 import { signedOut } from "../errors";
 import type { Runtime } from "../runtime";
@@ -11,9 +12,17 @@ export function presentMe(user: UserRow): Me {
   return { ...user, displayName: user.displayName || null, createdAt: user.createdAt.toISOString() };
 }
 
+const userLock = prepared("lock user", (db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, slot("userId")))
+    .for("no key update"),
+);
+
 /** Makes one person's writes take turns, and keeps their account from being deleted meanwhile. Lock before any group. */
 export async function lockUser({ db }: Work, userId: string): Promise<UserRow> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId)).for("no key update");
+  const [user] = await userLock(db).execute({ userId });
   if (!user) throw signedOut();
   return user;
 }
