@@ -1,7 +1,7 @@
 import { newEmail } from "@watch/test-utils/people";
 import { expectSounding, listenForSounds, soundsEverPlayed } from "../support/alarm";
 import { checkbox, chooseKind, sendAlert } from "../support/emergency";
-import { button, field, signInByMail, words } from "../support/steps";
+import { button, field, screenshot, signInByMail, words } from "../support/steps";
 import { heading, street } from "../support/street";
 import { expect, test } from "../support/test";
 
@@ -41,9 +41,9 @@ test("two people sign in by mail and share a group; one alerts it, sees the othe
 
   await expect(heading(bos, "Injury: Anna Berg needs help")).toBeVisible();
   await expect(words(bos, "Position, within 12 m")).toBeVisible();
-  await expect(words(annas, /^1\s+member alerted/)).toBeVisible();
-  await expect(words(annas, /^1\s+phone has it/)).toBeVisible();
-  await expect(words(annas, /^0\s+have seen it/)).toBeVisible();
+  await expect(words(annas, "1 member alerted")).toBeVisible();
+  await expect(words(annas, "1 phone has it")).toBeVisible();
+  await expect(words(annas, "0 people have seen it")).toBeVisible();
   await checkbox(bos, "I'm coming").click();
   await expect(heading(annas, "Bo Ek is coming")).toBeVisible();
 
@@ -73,7 +73,7 @@ test("6. With location permission denied, recipients see location unknown", asyn
     await expect(heading(page, "Fire: Anna Berg needs help")).toBeVisible();
     await expect(words(page.getByRole("dialog"), "Location unknown")).toBeVisible();
   }
-  await expect(words(annas, /^2\s+phones have it/)).toBeVisible();
+  await expect(words(annas, "2 phones have it")).toBeVisible();
 });
 
 test("while someone hides, their neighbours hear that they can't talk, and no other alert covers their screen or rings", async ({
@@ -89,6 +89,9 @@ test("while someone hides, their neighbours hear that they can't talk, and no ot
   await checkbox(annas, "Can't talk").click();
   await expect(checkbox(annas, "Can't talk")).toContainText("Shown with your alert");
   await expect(bos.getByText("Anna Berg can't talk")).toBeAttached();
+
+  await expect(button(annas, /Fire: Cleo Lind needs help/)).toBeVisible();
+  await screenshot(annas, "others-too");
 
   await button(annas, "Back").click();
   await expect(heading(annas, "Fire: Cleo Lind needs help")).toBeVisible();

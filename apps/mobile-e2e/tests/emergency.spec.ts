@@ -22,7 +22,7 @@ async function inspect(page: Page, name: string) {
       .filter((target) => target.getBoundingClientRect().height < 64)
       .map((target) => target.ariaLabel ?? target.textContent),
   );
-  expect(small.filter((label) => !["Close", "Send reply"].includes(String(label)))).toEqual([]);
+  expect(small.filter((label) => !["Close", "Send reply"].includes(label))).toEqual([]);
   await screenshot(page, name);
 }
 
@@ -88,14 +88,14 @@ test("the confirmation follows who has it, who has seen it and who is coming, an
   await button(page, "Send").click();
 
   await expect(announced(page, "Alert sent. Nobody has seen it yet.")).toBeAttached();
-  await expect(words(page, /^2\s+members alerted/)).toBeVisible();
+  await expect(words(page, "2 members alerted")).toBeVisible();
   await expect(words(page, "does not contact the emergency services")).toBeVisible();
   await inspect(page, "sent");
   const [{ id }] = await alertsOf(bo);
   const answer = (person: Person, status: string) => ok(person.post(`/alerts/${id}/responses`, { status }));
 
   await answer(bo, "delivered");
-  await expect(words(page, /^1\s+phone has it/)).toBeVisible();
+  await expect(words(page, "1 phone has it")).toBeVisible();
   await server.skip(61_000);
   await page.reload();
   await expect(heading(page, "Nobody has seen your alert")).toBeVisible();
@@ -196,7 +196,7 @@ test("offline, it says so at once, tries across a restart, stops after 5 minutes
   await button(page, /^Your alert/).click();
   await button(page, "Try again").click();
   await expect(heading(page, "Alert sent")).toBeVisible();
-  await expect(words(page, /^2\s+members alerted/)).toBeVisible();
+  await expect(words(page, "2 members alerted")).toBeVisible();
 
   await page.route(
     (url) => url.pathname.startsWith("/alerts"),

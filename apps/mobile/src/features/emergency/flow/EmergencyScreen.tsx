@@ -56,12 +56,17 @@ function RealFlow({ navigation }: Props): ReactNode {
 
   // An open flow keeps neighbours' alerts away, so a forgotten one closes itself.
   useEffect(() => {
-    const touchedAt = sender.now();
+    let touchedAt = sender.now();
+    const unsubscribe = place.subscribe(() => (touchedAt = sender.now()));
     const timer = setInterval(() => {
+      if (sender.state.getState().attempt?.progress.phase === "sending") touchedAt = sender.now();
       if (sender.now() - touchedAt >= abandonedAfterMs && navigation.isFocused()) navigation.goBack();
     }, 1000);
-    return () => clearInterval(timer);
-  }, [draft, attempt, sender, navigation]);
+    return () => {
+      unsubscribe();
+      clearInterval(timer);
+    };
+  }, [place, sender, navigation]);
 
   function send(chosen: Draft, groups: NamedGroup[] | null): void {
     sender.send({ kind: chosen.kind, groups, ...chosen.signals });

@@ -40,7 +40,7 @@ export function Caveats({ alert }: { alert: AlertView }): ReactNode {
           announced
           key={groupId}
           kind="warning"
-          message={`“${reason}” Your alert is still active, but do not count on that group.`}
+          message={`Your alert is still active, but do not count on that group. The reason given: “${reason}”`}
           title={`${byName} closed it for ${nameOf(groupId)}`}
         />
       ))}

@@ -1,15 +1,17 @@
 import { useSender, useUntold } from "@watch/client-core/emergency/account-sender";
 import { flowOf } from "@watch/client-core/emergency/flow";
 import { alertVerdict } from "@watch/client-core/emergency/verdicts";
-import { useAlert } from "@watch/client-core/queries/alerts";
+import { useActiveAlerts, useAlert } from "@watch/client-core/queries/alerts";
 import { useAccount } from "@watch/client-core/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { type ReactNode, useEffect } from "react";
 import { Button } from "../../../ui/Button";
+import { RowCard } from "../../../ui/Card";
 import { PendingState } from "../../../ui/States";
 import { Text } from "../../../ui/Text";
 import { timesOf } from "../../../widgets/alert/alert-standing";
+import { AlertRow } from "../../../widgets/alert/AlertRow";
 import { ReplyThread } from "../../../widgets/alert/ReplyThread";
 import type { ScreenProps } from "../../../widgets/routes";
 import { useServerNow } from "../../../widgets/use-server-now";
@@ -89,10 +91,25 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
       <Caveats alert={alert} />
       <LatestReply alertId={alert.id} />
       <Helpers alert={alert} />
+      <NeighboursInTrouble />
       <ReadAloud awayFromHome={untold.awayFromHome ?? alert.awayFromHome} />
       <SignalRows live onChange={(change) => tell(alert.id, change)} signals={alert} untold={untold} />
       <AlertDetails alert={alert} />
     </>
+  );
+}
+
+/** Nothing covers this screen or rings while it is open, so a fire next door has to be shown on it. */
+function NeighboursInTrouble(): ReactNode {
+  const { userId } = useAccount();
+  const alerts = useActiveAlerts().filter(({ senderId, drill }) => senderId !== userId && !drill);
+  if (alerts.length === 0) return null;
+  return (
+    <RowCard label="Others need help too">
+      {alerts.map((alert) => (
+        <AlertRow alert={alert} key={alert.id} />
+      ))}
+    </RowCard>
   );
 }
 

@@ -9,15 +9,15 @@ import { ListRow } from "../../../ui/ListRow";
 import { Divider, Row } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 
-const narrowestCount = 72;
+const narrowestCount = 76;
 
 /** Three different things, each nearer to a person than the last. */
 export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert, "reach">): ReactNode {
   const { fontScale } = useWindowDimensions();
   const counts = [
-    [members, members === 1 ? "member alerted" : "members alerted"],
-    [delivered, delivered === 1 ? "phone has it" : "phones have it"],
-    [seen, seen === 1 ? "has seen it" : "have seen it"],
+    [members, members === 1 ? "member\nalerted" : "members\nalerted"],
+    [delivered, delivered === 1 ? "phone\nhas it" : "phones\nhave it"],
+    [seen, seen === 1 ? "person\nhas seen it" : "people\nhave seen it"],
   ] as const;
 
   return (
