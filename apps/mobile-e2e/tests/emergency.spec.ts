@@ -206,6 +206,13 @@ test("offline, it says so at once, tries across a restart, stops after 5 minutes
   await expect(checkbox(page, "Please call 112 for me")).toContainText("Not told yet");
   await page.unrouteAll();
   await expect(checkbox(page, "Please call 112 for me")).toContainText("Shown with your alert");
+
+  await page.context().setOffline(true);
+  await button(page, "Mark as resolved").click();
+  await button(page, "I am safe").click();
+  await expect(words(page, "Your neighbours may still think that you need help")).toBeVisible();
+  await button(page, "Not now").click();
+  await expect(words(page, "new answers cannot reach you")).toBeVisible();
 });
 
 test("an alert leaves though the phone says it is offline, its position never comes and its clock is 13 h fast", async ({
