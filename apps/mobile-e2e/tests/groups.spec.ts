@@ -117,6 +117,26 @@ test("a watch started from a poster", async ({ server, openApp }) => {
   await expect(words(annas, "3 of 4 done")).toBeVisible();
   await expect(words(annas, "Read by 2 of 2")).toBeVisible();
   await expect(tab(gretas, "Admin")).toBeVisible();
+
+  await tab(gretas, "Chat").click();
+  await field(gretas, "Message").fill("Hello, neighbours");
+  await tab(gretas, "Members").click();
+  await tab(gretas, "Chat").click();
+  await button(gretas, "Send").click();
+  await expect(tab(annas, "Chat")).toHaveAccessibleName(/1 unread/);
+  await inspect(gretas, "group-chat");
+  await tab(annas, "Chat").click();
+  await expect(words(annas, "Hello, neighbours")).toBeVisible();
+  await tab(annas, "Members").click();
+  await expect(tab(annas, "Chat")).toHaveAccessibleName("Chat");
+  await field(gretas, "Message").fill("Anyone there?");
+  await button(gretas, "Send").click();
+  await expect(tab(annas, "Chat")).toHaveAccessibleName(/1 unread/);
+  await tab(annas, "Chat").click();
+  await expect(words(annas, "Anyone there?")).toBeInViewport();
+  await tab(annas, "Members").click();
+  await button(annas, /^Greta Holm/).click();
+  await expect(words(annas, "No messages yet")).toBeVisible();
 });
 
 test("a community with approval", async ({ server, openApp }) => {

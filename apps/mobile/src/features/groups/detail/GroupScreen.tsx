@@ -5,7 +5,7 @@ import type { Group } from "@watch/shared/contracts/groups";
 import Archive from "lucide-react-native/icons/archive";
 import Info from "lucide-react-native/icons/info";
 import Users from "lucide-react-native/icons/users";
-import { type ReactNode, useLayoutEffect, useState } from "react";
+import { Activity, type ReactNode, useLayoutEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { space } from "../../../theme/scales";
 import { IconButton } from "../../../ui/Button";
@@ -104,11 +104,12 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
           <GroupFeed groupId={group.id} />
         </FixedScreen>
       )}
-      {section === "chat" && (
+      {/* Hidden and not removed, so that a half-written message survives a look at another section. */}
+      <Activity mode={section === "chat" ? "visible" : "hidden"}>
         <FixedScreen>
           <ConversationView conversationId={group.id} />
         </FixedScreen>
-      )}
+      </Activity>
       {section === "members" && <MembersSection group={group} openSheet={openSheet} />}
       {section === "admin" && <AdminSection group={group} openSheet={openSheet} />}
       <GroupSheets group={group} openSheet={openSheet} sheet={sheet} />
