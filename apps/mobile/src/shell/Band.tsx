@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useMe } from "@watch/client-core/queries/me";
 import { StatusBar } from "expo-status-bar";
 import Siren from "lucide-react-native/icons/siren";
-import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -49,7 +48,7 @@ export function Band({ title }: { title?: string }): ReactNode {
           >
             <Avatar
               blue
-              icon={me ? undefined : User}
+
               name={me?.displayName ?? ""}
               photoUrl={me?.photoUrl}
               shape="round"

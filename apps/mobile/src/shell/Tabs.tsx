@@ -1,11 +1,12 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { NavigationState } from "@react-navigation/native";
+import { type NavigationState, useIsFocused } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import House from "lucide-react-native/icons/house";
 import MapIcon from "lucide-react-native/icons/map";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement, ReactNode } from "react";
+import { Platform } from "react-native";
 import { HomeScreen } from "../features/home/HomeScreen";
 import { Stack } from "../ui/Stack";
 import { TabBar, TabButton } from "../ui/TabBar";
@@ -79,15 +80,26 @@ function underBand({ state, children }: { state: NavigationState; children: Reac
   );
 }
 
-function fenced({ children }: { children: ReactNode }): ReactElement {
-  return <Fence>{children}</Fence>;
+// In a browser the other tabs only lie behind the open one, where the keyboard would still reach them.
+const behind: object = Platform.OS === "web" ? { visibility: "hidden" } : {};
+
+function TabPage({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Stack gap="none" grow style={!useIsFocused() && behind}>
+      <Fence>{children}</Fence>
+    </Stack>
+  );
+}
+
+function tabPage({ children }: { children: ReactNode }): ReactElement {
+  return <TabPage>{children}</TabPage>;
 }
 
 export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       layout={underBand}
-      screenLayout={fenced}
+      screenLayout={tabPage}
       screenOptions={{ headerShown: false }}
       tabBar={tabBar}
     >

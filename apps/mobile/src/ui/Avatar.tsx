@@ -1,3 +1,4 @@
+import User from "lucide-react-native/icons/user";
 import { createContext, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius } from "../theme/scales";
@@ -37,8 +38,8 @@ export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue
 
   return (
     <View aria-hidden style={[styles.avatar, box]}>
-      {icon ? (
-        <Icon glyph={icon} size={Math.round(size * 0.55)} tone={tone} />
+      {icon || name.trim() === "" ? (
+        <Icon glyph={icon ?? User} size={Math.round(size * 0.55)} tone={tone} />
       ) : (
         <Text
           allowFontScaling={false}

@@ -102,11 +102,13 @@ type LinkProps = {
 /** A quiet action: words with no box. */
 export function Link({ label, onPress, tone = "blue", centred }: LinkProps): ReactNode {
   return (
-    <Touchable onPress={onPress} role="button" style={[styles.link, centred && styles.centredLink]}>
-      <Text centred={centred} tone={tone} weight="medium">
-        {label}
-      </Text>
-    </Touchable>
+    <View style={[styles.linkLine, centred && styles.centredLine]}>
+      <Touchable onPress={onPress} role="button" style={[styles.link, centred && styles.centredLink]}>
+        <Text centred={centred} tone={tone} weight="medium">
+          {label}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
@@ -126,6 +128,8 @@ const styles = StyleSheet.create({
   large: { minHeight: target.emergency, paddingVertical: space.md, paddingHorizontal: space.lg },
   grow: { flexGrow: 1, flexShrink: 1 },
   icon: { alignItems: "center", justifyContent: "center", borderRadius: radius.round },
-  link: { alignSelf: "flex-start", justifyContent: "center", maxWidth: "100%" },
-  centredLink: { alignSelf: "center", paddingHorizontal: space.md },
+  linkLine: { flexDirection: "row", maxWidth: "100%" },
+  centredLine: { justifyContent: "center" },
+  link: { flexShrink: 1, justifyContent: "center" },
+  centredLink: { paddingHorizontal: space.md },
 });

@@ -49,6 +49,7 @@ export function TabButton({ label, icon, active, unread, onPress }: TabButtonPro
 const useStyles = themedStyles((colours) => ({
   bar: { backgroundColor: colours.page, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.line },
   tabs: { flexDirection: "row" },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: space.sm, paddingBottom: 6 },
+  // All five must fit, even in a browser that is zoomed in.
+  tab: { flex: 1, minWidth: 0, alignItems: "center", gap: 2, paddingTop: space.sm, paddingBottom: 6 },
   badge: { position: "absolute", top: 2, left: "55%" },
 }));

@@ -68,7 +68,7 @@ export function Tiles({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: { flexGrow: 1, gap: 6, paddingVertical: space.md, paddingHorizontal: 10, borderRadius: radius.card },
-  twoAcross: { flexBasis: "45%" },
+  twoAcross: { minWidth: "45%" },
   count: { minWidth: "30%", gap: 0, alignItems: "center" },
   badge: { position: "absolute", top: space.sm, right: space.sm },
 });
