@@ -276,7 +276,8 @@ test("a long name at 200% leaves every answer within reach, and the sender's lin
   const page = await openApp(bo, { viewport: { width: 195, height: 422 } });
   await expect(heading(page, /^Crime in progress/)).toBeVisible();
   await screenshot(page, "takeover-zoomed");
-  for (const target of [button(page, "Close"), button(page, "Call 112"), answer(page, "I can't help")]) {
+  await expect(button(page, "Close")).toBeInViewport({ ratio: 1 });
+  for (const target of [button(page, "Call 112"), answer(page, "I can't help")]) {
     await target.scrollIntoViewIfNeeded();
     await expect(target).toBeInViewport({ ratio: 0.98 });
   }
@@ -285,4 +286,32 @@ test("a long name at 200% leaves every answer within reach, and the sender's lin
   await expect(await openApp(anna, { path: `/alerts/${alert.id}` })).toHaveURL(
     new RegExp(`/my-alerts/${alert.id}$`),
   );
+});
+
+test("a finger that lands as the alert appears neither dials nor counts as seeing it", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, raise } = await street(server);
+  const page = await openApp(bo, {
+    before: async (tab) => [await listenForSounds(tab), await tab.clock.install()],
+  }).then(atHome);
+  const dialled = await watchDialler(page);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  const alert = await raise(anna, "fire");
+  await button(page, "Call 112").tap({ force: true });
+  await page.clock.resume();
+  await expect.poll(() => reachOf(anna, alert)).toMatchObject({ delivered: 1, seen: 0 });
+  await expectSounding(page, "emergency");
+  expect(dialled).toEqual([]);
+});
+
+test("a drill leads straight to the real emergency flow", async ({ server, openApp }) => {
+  const { bo, cleo, group } = await street(server);
+  await ok(cleo.post(`/groups/${group.id}/drills`, { kind: "crime" }));
+  const page = await openApp(bo, listening);
+  await button(page, "I have a real emergency").tap();
+  await button(page, /^Fire/).tap();
+  await expect(button(page, "Call 112")).toBeVisible();
+  await expectSounding(page);
 });

@@ -46,10 +46,8 @@ test("an alert sounds and vibrates with the ringer off, until it is answered", a
   expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
   expect(vibrate).toHaveBeenCalledWith(expect.any(Array), true);
 
-  await eventually(async () => {
-    await press("Silence");
-    return stopVibrating.mock.calls.length > 0;
-  });
+  await press("Silence");
+  await eventually(() => stopVibrating.mock.calls.length > 0);
   await eventually(() => phone.playing.size === 0);
 });
 

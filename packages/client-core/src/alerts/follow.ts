@@ -4,6 +4,7 @@ import { sizes } from "@watch/shared/rules/limits";
 import { z } from "zod";
 import { isFinalRefusal } from "../http/failures";
 import { refetchPaths } from "../queries/answers";
+import { startEmpty } from "../queries/pages";
 import type { Account } from "../session/account";
 import {
   activeAlerts,
@@ -21,6 +22,7 @@ const storageKey = "active-alerts";
 /** An event older than this has waited somewhere, and the all-clear may be right behind it. */
 const lateEventMs = 60_000;
 const retryAfterMs = 3000;
+const firstRevision = 1;
 
 async function refreshActiveAlerts(account: Account): Promise<null> {
   const { known, tick } = alertBook(account);
@@ -70,6 +72,9 @@ function hear(account: Account, alert: Alert, isNew: boolean): void {
   const heard = withEvent(knownAlert(account, alert.id), alert, alertBook(account).tick());
   const ageMs = account.serverNow().getTime() - Date.parse(alert.reopenedAt ?? alert.createdAt);
   const current = heard.current || (isNew && ageMs < lateEventMs);
+  // Every phone in the group would otherwise ask for the same empty thread in the same second.
+  const isUntouched = current && isNew && heard.view.revision === firstRevision;
+  if (isUntouched) startEmpty(account, alertApi.replies, { params: { id: alert.id } });
   keepAlert(account, { ...heard, current });
 
   const mayBeIncomplete = !current || heard.view.closures.length > 0;

@@ -41,6 +41,14 @@ export function usePages<E extends ListEndpoint>(
   return isFinalRefusal(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
 }
 
+/** For a list that is known to be empty, which then needs no first request. */
+export function startEmpty<E extends ListEndpoint>(account: Account, endpoint: E, input: InputOf<E>): void {
+  account.queryClient.setQueryData(
+    pagesKey(endpoint, input),
+    (cached) => cached ?? { pages: [{ items: [], nextCursor: null }], pageParams: [null] },
+  );
+}
+
 /** Changes the loaded pages of a list in place. A list that was never loaded is left alone. */
 export function writePages<E extends ListEndpoint>(
   account: Account,

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { takeoverOf } from "@watch/client-core/alerts/takeover";
 import { useMyGroups } from "@watch/client-core/queries/groups";
 import { useAccount } from "@watch/client-core/session/hooks";
@@ -9,6 +10,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../theme/scales";
 import { Avatar } from "../../ui/Avatar";
+import { Button } from "../../ui/Button";
 import { RowCard } from "../../ui/Card";
 import { ListRow } from "../../ui/ListRow";
 import { NoticeBox } from "../../ui/NoticeBox";
@@ -37,6 +39,22 @@ function AlertMap({ alert }: { alert: AlertView }): ReactNode {
       pins={[
         { id: alert.id, lat, lng, kind: "alert", label: alert.senderName, muted: alert.status !== "active" },
       ]}
+    />
+  );
+}
+
+/** A drill covers the Emergency button, so it must offer one of its own. */
+function RealEmergency({ drillId }: { drillId: string }): ReactNode {
+  const takeover = takeoverOf(useAccount());
+  const navigation = useNavigation();
+  return (
+    <Button
+      kind="danger"
+      label="I have a real emergency"
+      onPress={() => {
+        takeover.close(drillId);
+        navigation.navigate("Emergency");
+      }}
     />
   );
 }
@@ -84,6 +102,7 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               title={`${byName} closed it for ${groups.find(({ id }) => id === groupId)?.name ?? "your group"} at ${momentWords(closedAt, account.serverNow())}`}
             />
           ))}
+          {standing === "drill" && <RealEmergency drillId={alert.id} />}
           <AlertFacts alert={alert} />
           {needsAnswer && <NoticeBox icon={ShieldAlert} kind="pinned" title={lead} />}
           {standing !== "clear" && standing !== "drillOver" && (

@@ -7,7 +7,9 @@ import VolumeOff from "lucide-react-native/icons/volume-off";
 import { type ReactNode, useCallback, useLayoutEffect } from "react";
 import { IconButton } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
+import { Stack } from "../../ui/Stack";
 import { EmptyState, PendingState } from "../../ui/States";
+import { TapGuard } from "../../ui/TapGuard";
 import { Call112 } from "../../widgets/Call112";
 import type { ScreenProps } from "../../widgets/routes";
 import { AlertDetails } from "./AlertDetails";
@@ -40,7 +42,14 @@ export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactN
   }, [navigation, takeover, alertId, isDrill, rings]);
 
   if (isMine) return null;
-  if (alert) return <AlertDetails alert={alert} key={alertId} />;
+  if (alert) {
+    return (
+      <Stack gap="none" grow key={alertId}>
+        <AlertDetails alert={alert} />
+        <TapGuard />
+      </Stack>
+    );
+  }
   return (
     <Screen>
       {isFinalRefusal(query.error) ? (

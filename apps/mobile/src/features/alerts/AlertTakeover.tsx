@@ -2,13 +2,14 @@ import { roundOf, takeoverOf, useTakeover } from "@watch/client-core/alerts/take
 import { useMayBeHiding, useOwnFlowOpen } from "@watch/client-core/emergency/presence";
 import { useAccount } from "@watch/client-core/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
-import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 import { announce } from "../../device/announce";
 import { themedStyles } from "../../theme/theme";
 import { Overlay } from "../../ui/Overlay";
 import { Screen } from "../../ui/Screen";
+import { TapGuard } from "../../ui/TapGuard";
 import { Text } from "../../ui/Text";
 import { headlineOf } from "../../widgets/alert/alert-standing";
 import { useAlarm } from "../../widgets/alert/use-alarm";
@@ -18,44 +19,37 @@ import { TakeoverBar } from "./TakeoverBar";
 
 /** A phone in an empty flat should not ring all night. The alert stays on its screen. */
 const RING_FOR_MS = 5 * 60_000;
-/** A finger that was on its way to something else must not answer, dial or close. */
-const SETTLE_MS = 600;
 
 type CoverProps = { front: AlertView; stack: AlertView[]; ringing: boolean };
 
 function Cover({ front, stack, ringing }: CoverProps): ReactNode {
   const styles = useStyles();
-  const [settledOn, setSettledOn] = useState<string>();
   const spoken = [headlineOf(front), front.status === "active" && front.homeAddress]
     .filter(Boolean)
     .join(". ");
 
   useEffect(() => announce(spoken), [spoken]);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledOn(front.id), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [front.id]);
 
   return (
     <View style={styles.cover}>
-      <View pointerEvents={settledOn === front.id ? "auto" : "none"} style={styles.fill}>
-        <TakeoverBar behind={stack.slice(1)} front={front} ringing={ringing} />
-        {/* Those behind stay mounted, so that a half-written reply survives. */}
-        {stack.map((alert) => (
-          <View key={alert.id} style={alert === front ? styles.fill : styles.behind}>
-            <ErrorBoundary
-              fallback={
-                <Screen>
-                  <Text variant="title">{headlineOf(alert)}</Text>
-                  <Call112 practice={alert.drill} />
-                </Screen>
-              }
-            >
-              <AlertDetails alert={alert} />
-            </ErrorBoundary>
-          </View>
-        ))}
-      </View>
+      <TakeoverBar behind={stack.slice(1)} front={front} ringing={ringing} />
+      {/* Those behind stay mounted, so that a half-written reply survives. */}
+      {stack.map((alert) => (
+        <View key={alert.id} style={alert === front ? styles.fill : styles.behind}>
+          <ErrorBoundary
+            fallback={
+              <Screen>
+                <Text variant="title">{headlineOf(alert)}</Text>
+                <Call112 practice={alert.drill} />
+              </Screen>
+            }
+          >
+            <AlertDetails alert={alert} />
+          </ErrorBoundary>
+        </View>
+      ))}
+      {/* A finger that was on its way to something else must not answer, dial or close. */}
+      <TapGuard key={front.id} />
     </View>
   );
 }

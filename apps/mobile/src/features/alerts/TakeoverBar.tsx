@@ -6,7 +6,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "../../theme/scales";
 import { useColours } from "../../theme/theme";
@@ -18,13 +18,15 @@ import { headlineOf } from "../../widgets/alert/alert-standing";
 
 /** The bar never scrolls, so it must leave room for the alert itself. */
 const BAR_SCALE = 1.3;
+const ICONS_FROM_WIDTH = 260;
 
 type BarButtonProps = { label: string; icon: Glyph; onPress: () => void; wide?: boolean };
 
 function BarButton({ label, icon, onPress, wide }: BarButtonProps): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <Touchable onPress={onPress} role="button" style={[styles.button, wide && styles.wide]}>
-      <Icon glyph={icon} tone="onBand" />
+      {width >= ICONS_FROM_WIDTH && <Icon glyph={icon} tone="onBand" />}
       <Text maxFontSizeMultiplier={BAR_SCALE} numberOfLines={2} tone="onBand" variant="action">
         {label}
       </Text>

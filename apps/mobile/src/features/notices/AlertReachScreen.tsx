@@ -71,7 +71,7 @@ export function AlertReachScreen(): ReactNode {
           <VerdictRow verdict={whileClosed(facts)} when="While the app is closed or asleep" />
           <VerdictRow verdict={byMail(facts, email)} when="By e-mail" />
         </RowCard>
-        <NotificationBanner />
+        {facts.permission !== "unavailable" && <NotificationBanner />}
         {facts.system === "ios" && facts.hasMailServer && (
           <Stack>
             <Text variant="subheading">Make the e-mail ring</Text>

@@ -42,18 +42,6 @@ export function TestAlert(): ReactNode {
     <Stack>
       <Text variant="subheading">Try it</Text>
       <Text>A test goes to you alone, by every way above. It is loud.</Text>
-      <Button
-        busy={send.isPending && !delayed}
-        icon={BellRing}
-        label="Send me a test alert"
-        onPress={() => sendIn(0)}
-      />
-      <Button
-        busy={send.isPending && delayed}
-        kind="outline"
-        label="Send it in a minute"
-        onPress={() => sendIn(TIME_TO_LOCK_SECONDS)}
-      />
       {send.error && <NoticeBox kind="danger" message={failureMessage(send.error)} />}
       {arrivedAt ? (
         <NoticeBox
@@ -71,6 +59,18 @@ export function TestAlert(): ReactNode {
           />
         )
       )}
+      <Button
+        busy={send.isPending && !delayed}
+        icon={BellRing}
+        label="Send me a test alert"
+        onPress={() => sendIn(0)}
+      />
+      <Button
+        busy={send.isPending && delayed}
+        kind="outline"
+        label="Send it in a minute"
+        onPress={() => sendIn(TIME_TO_LOCK_SECONDS)}
+      />
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import type { Glyph } from "../../../ui/Icon";
 import { NoticeBox } from "../../../ui/NoticeBox";
 import { Sheet } from "../../../ui/Sheet";
 import { Stack } from "../../../ui/Stack";
-import { TapGuard } from "../parts/TapGuard";
+import { TapGuard } from "../../../ui/TapGuard";
 
 type ChoiceSheetProps<Value> = {
   title: string;

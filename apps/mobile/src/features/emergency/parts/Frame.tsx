@@ -11,7 +11,7 @@ import { Column, Row, Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { Call112 } from "../../../widgets/Call112";
-import { TapGuard } from "./TapGuard";
+import { TapGuard } from "../../../ui/TapGuard";
 
 /** With less height than this, counted at normal text size, whatever stays in view would leave no room to read. */
 const roomyHeight = 520;
