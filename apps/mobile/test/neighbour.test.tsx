@@ -120,6 +120,7 @@ test("a tap on an alert's notification counts as seeing it, unless it was for an
   const tap = (data) =>
     act(() => phone.tapListeners.forEach((listener) => listener(tapOn({ content: { data } }))));
 
+  await screen.findByRole("button", { name: "Silence" });
   tap({ ...request.content.data, userId: anna.id });
   expect(screen.getByRole("button", { name: "Silence" })).toBeOnTheScreen();
   tap(request.content.data);
