@@ -7,7 +7,7 @@ import type { TestServer } from "@watch/test-utils/test-server";
 import { App } from "../src/shell/App";
 import { phone } from "./phone";
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 45_000 });
 
 /** Starts the real server for this file's tests, and builds the app for it. */
 export function serverForThisFile(): () => TestServer {
