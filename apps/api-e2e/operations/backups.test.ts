@@ -54,7 +54,7 @@ function rowsIn(file) {
         (row) => name + JSON.stringify(row),
       ),
     )
-    .toSorted();
+    .toSorted((a, b) => a.localeCompare(b));
 }
 
 test("a backup is made while the server runs, for its owner only, and never over another file", async () => {
