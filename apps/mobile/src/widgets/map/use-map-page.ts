@@ -40,7 +40,8 @@ export function useMapPage(
     if (message.type === "ready") setPageLoads((loads) => loads + 1);
     else if (message.type === "read") void sendBytes(message.requestId, message.offset, message.length);
     else if (message.type === "pin-pressed") listeners.onPinPress?.(message.id);
-    else listeners.onPick?.(message.point);
+    // Anything else in a browser may post messages too, such as an extension.
+    else if ("point" in message) listeners.onPick?.(message.point);
   }
 
   return { frame, onMessage, pickCentre: () => send({ type: "pick-centre" }) };
