@@ -52,18 +52,24 @@ async function runSuite({ name, command, env }: Suite, live: boolean): Promise<T
   return { passed, failed };
 }
 
-/** Runs the suites in order, `lanes` at a time, and sets the exit code. */
-export async function runSuites(suites: Suite[], lanes: number): Promise<void> {
-  const waiting = [...suites];
+/** Runs the suites in order, `lanes` at a time, and sets the exit code. With words, only those named by one. */
+export async function runSuites(
+  suites: Suite[],
+  { lanes, words }: { lanes: number; words: string[] },
+): Promise<void> {
+  const waiting = suites.filter(
+    ({ name }) => words.length === 0 || words.some((word) => name.includes(word)),
+  );
+  const live = waiting.length === 1;
   const total: Tally = { passed: 0, failed: 0 };
   const lane = async (): Promise<void> => {
     for (let suite = waiting.shift(); suite; suite = waiting.shift()) {
-      const { passed, failed } = await runSuite(suite, lanes === 1);
+      const { passed, failed } = await runSuite(suite, live);
       total.passed += passed;
       total.failed += failed;
     }
   };
   await Promise.all(Array.from({ length: lanes }, lane));
   console.log(`${total.passed} passed, ${total.failed} failed`);
-  process.exitCode = total.failed > 0 ? 1 : 0;
+  process.exitCode = total.failed > 0 || total.passed === 0 ? 1 : 0;
 }

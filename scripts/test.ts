@@ -31,12 +31,9 @@ const suites: Suite[] = [
   { name: "unit", command: `${BUN_TEST} ./packages ./apps/api` },
 ];
 
-const words = process.argv.slice(2);
 try {
-  await runSuites(
-    suites.filter(({ name }) => words.length === 0 || words.some((word) => name.includes(word))),
-    Math.max(2, Math.floor(availableParallelism() * 0.75)),
-  );
+  const lanes = Math.max(2, Math.floor(availableParallelism() * 0.75));
+  await runSuites(suites, { lanes, words: process.argv.slice(2) });
 } finally {
   await postgres?.remove();
 }

@@ -1,20 +1,14 @@
 import { expect, test } from "bun:test";
-import { readdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { openDatabase } from "@watch/api/db/database";
+import { usedBytes } from "@watch/api/files/disk-space";
 import { createLog } from "@watch/api/log";
 import { loadSecrets } from "@watch/api/secrets";
 import { operatorsMachine } from "../operations/setting";
 
 const { install } = await operatorsMachine({ withPostgres: false, timeoutMs: 900_000 });
 
-function databaseBytes({ env }) {
-  const folder = join(env.DATA_DIR, "database");
-  return readdirSync(folder, { recursive: true }).reduce(
-    (sum, path) => sum + statSync(join(folder, path)).size,
-    0,
-  );
-}
+const databaseBytes = ({ env }) => usedBytes(join(env.DATA_DIR, "database"));
 
 /** A server's daily bread: jobs that come and go, counters that change, and rows that stay. */
 const smallWrites = [
@@ -39,13 +33,13 @@ test("after 100,000 small writes the folder is under twice a fresh restore, and 
     for (const statement of smallWrites) await pool.query(statement, [String(round)]);
     if (round === 10_000) backingUp = used.run(["backup", "live.tar"]);
   }
-  const usedBytes = databaseBytes(used);
+  const bytesInUse = await databaseBytes(used);
   await close();
 
   expect((await used.run(["backup", "final.tar"])).status).toBe(0);
   expect((await fresh.run(["restore", join(used.folder, "final.tar")])).status).toBe(0);
-  console.log(`${usedBytes} bytes in use, ${databaseBytes(fresh)} bytes restored`);
-  expect(usedBytes).toBeLessThan(2 * databaseBytes(fresh));
+  console.log(`${bytesInUse} bytes in use, ${await databaseBytes(fresh)} bytes restored`);
+  expect(bytesInUse).toBeLessThan(2 * (await databaseBytes(fresh)));
 
   expect((await backingUp).status).toBe(0);
   expect((await fresh.run(["restore", join(used.folder, "live.tar"), "--replace"])).status).toBe(0);

@@ -108,3 +108,11 @@ test.skipIf(!postgres)("a database from a newer version is refused untouched", a
   expect(await newer.run(["serve"])).toEqual({ status: 1, output: expect.stringContaining("newer version") });
   expect((await ask("select from pg_tables where schemaname = 'public'")).rowCount).toBe(0);
 });
+
+test.skipIf(!postgres)("a database that cannot hold every name is refused", async () => {
+  await administer(postgres.url, "create database latin encoding 'LATIN1' template template0");
+  expect(await watch.run(["serve"], { DATABASE_URL: new URL("latin", postgres.url).href })).toEqual({
+    status: 1,
+    output: expect.stringContaining("must name a UTF8 database"),
+  });
+});

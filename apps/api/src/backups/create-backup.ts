@@ -8,6 +8,7 @@ import { databaseFolder, openEmbeddedPools } from "../db/embedded/embedded-pools
 import { snapshotFolder } from "../db/embedded/snapshot";
 import { openPostgresPools, type Pools } from "../db/pools";
 import { copyLiveFolder } from "../files/copy-live-folder";
+import { freeBytes, usedBytes } from "../files/disk-space";
 import { publishDraft } from "../files/sync-path";
 import { dumpTables } from "./dump-tables";
 import { MANIFEST, PHOTOS, type Progress, SECRETS, TABLES } from "./manifest";
@@ -35,6 +36,11 @@ export async function inWorkFolder<T>(parent: string, work: (folder: string) => 
 
 async function openSource({ dataDir, databaseUrl, progress, log }: BackupJob, work: string): Promise<Pools> {
   if (databaseUrl) return openPostgresPools(databaseUrl, log);
+  // Filling the disk would stop the server from storing alerts.
+  const needed = 2 * (await usedBytes(databaseFolder(dataDir)));
+  if ((await freeBytes(work)) < needed) {
+    throw new OperatorError(`A backup needs ${Math.ceil(needed / 1e6)} MB free in ${dirname(work)}.`);
+  }
   progress("Copying the database");
   await snapshotFolder(databaseFolder(dataDir), databaseFolder(work));
   return openEmbeddedPools(work, log);

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from "bun:test";
-import { mkdtempSync, renameSync, rmSync } from "node:fs";
+import { mkdtempSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
@@ -104,5 +104,7 @@ describe("the embedded database", () => {
     );
     await database.close();
     await expect(open()).rejects.toThrow("newer version");
+    writeFileSync(join(dataDir, "database", "PG_VERSION"), "99\n");
+    await expect(open()).rejects.toThrow("another version");
   }, 60_000);
 });

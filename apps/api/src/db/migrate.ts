@@ -39,7 +39,19 @@ export async function withMigrationLock<Result>(
   }
 }
 
+/** Either would start well, and then fail on somebody's query or name. */
+async function refuseUnfitPostgres(client: pg.ClientBase): Promise<void> {
+  const fit = await client.query(
+    "select 1 where current_setting('server_version_num')::int >= 150000 and current_setting('server_encoding') = 'UTF8'",
+  );
+  if (fit.rowCount) return;
+  throw new OperatorError(
+    "DATABASE_URL must name a UTF8 database on PostgreSQL 15 or later. Make one with: createdb --encoding UTF8 --template template0",
+  );
+}
+
 export async function migrateToCurrentFormat(client: pg.ClientBase): Promise<void> {
+  await refuseUnfitPostgres(client);
   refuseNewerFormat(await storedFormat(client), "database");
   await client.query("begin");
   await migrateUpTo(client, Infinity);

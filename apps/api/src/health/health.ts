@@ -1,8 +1,8 @@
-import { statfs } from "node:fs/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Health, ServerFacts } from "@watch/shared/contracts/server";
 import { sql } from "drizzle-orm";
 import { Refusal } from "../errors";
+import { freeBytes } from "../files/disk-space";
 import type { Runtime } from "../runtime";
 
 /** The database takes disk space 16 MB at a time. */
@@ -21,8 +21,7 @@ async function databaseTakesWrites({ urgentDb }: Runtime): Promise<boolean> {
 
 /** A failing mail server only degrades it: alerts still reach open apps, and the mail waits. */
 export async function checkHealth(runtime: Runtime): Promise<Health> {
-  const { bavail, bsize } = await statfs(runtime.settings.dataDir);
-  if (bavail * bsize < leastFreeBytes || runtime.diskWasFull()) {
+  if ((await freeBytes(runtime.settings.dataDir)) < leastFreeBytes || runtime.diskWasFull()) {
     throw new Refusal(503, { code: "disk_full", message: "The server's disk is full." });
   }
   if (!(await databaseTakesWrites(runtime))) {

@@ -1,12 +1,20 @@
 import { once } from "node:events";
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { Worker } from "node:worker_threads";
-import { bundledFiles, emptyDatabaseCache } from "../../bundled-files";
+import { bundledFiles, embeddedVersion, emptyDatabaseCache } from "../../bundled-files";
 import { OperatorError } from "../../cli/operator-error";
 import type { WorkerRequest, WorkerTask } from "./worker";
 
 /** After a failed start, requests fail at once for this long instead of each trying again. */
 const RETRY_AFTER_MS = 2000;
+
+function refuseOtherVersion(folder: string): void {
+  if (readFileSync(join(folder, "PG_VERSION"), "utf8").trim() === embeddedVersion) return;
+  throw new OperatorError(
+    `${folder} belongs to another version of Neighbourhood Watch, and has not been changed. Use that version, or make a backup with it and restore that here.`,
+  );
+}
 
 /** One life of the worker thread. */
 export class EngineThread {
@@ -70,6 +78,7 @@ export class Engine {
       const failure = await new EngineThread({ ...this.#task, action: "create" }).ended;
       if (failure) throw failure;
     }
+    if (!this.#task.inMemory) refuseOtherVersion(this.#task.path);
     const thread = new EngineThread(this.#task);
     await thread.ready();
     void thread.ended.then(() => (this.#thread = null));
