@@ -19,6 +19,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A service worker would hide requests from `page.route`.
+    serviceWorkers: "block",
     locale: "en-GB",
     timezoneId: "Europe/Stockholm",
     screenshot: "only-on-failure",

@@ -1,4 +1,5 @@
 import { groupOf, signUp } from "@watch/test-utils/people";
+import { chooseKind } from "../support/emergency";
 import { button, expectAccessible, screenshot } from "../support/steps";
 import { expect, test } from "../support/test";
 
@@ -23,4 +24,21 @@ test("every tab has its own address and the Emergency button, and the tabs behin
 
   await page.reload();
   await expect(page.getByRole("tab", { name: "Chats", selected: true })).toBeVisible();
+});
+
+test("the web app opens again with no connection, with what it had loaded and the way to 112", async ({
+  openApp,
+  server,
+}) => {
+  const anna = await signUp(server, "Anna");
+  await groupOf([anna], { name: "Birch Lane Watch" });
+  const page = await openApp(anna, { path: "/groups", serviceWorkers: "allow" });
+  await page.evaluate("navigator.serviceWorker.ready.then(() => true)");
+  await expect.poll(() => page.evaluate("JSON.stringify(localStorage)")).toContain("Birch Lane Watch");
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(button(page, /^Birch Lane Watch/)).toBeVisible();
+  await chooseKind(page, "Fire");
+  await expect(button(page, "Call 112")).toBeVisible();
 });

@@ -1,0 +1,2 @@
+/** An installed app already starts with no connection. */
+export function prepareOfflineStart(): void {}
