@@ -1,5 +1,5 @@
 import { type Colours, palettes, type Scheme } from "@watch/shared/design/colours";
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { storage } from "../device/storage";
@@ -17,8 +17,16 @@ export function chooseTheme(choice: ThemeChoice): void {
   useThemeChoice.setState({ choice });
 }
 
+function readSystemScheme(): Scheme {
+  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
+}
+
+// One listener for the whole app: react-native-web's `useColorScheme` misses a change that comes mid-render.
+const useSystemScheme = create(readSystemScheme);
+Appearance.addChangeListener(() => useSystemScheme.setState(readSystemScheme(), true));
+
 export function useScheme(): Scheme {
-  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const system = useSystemScheme();
   const choice = useThemeChoice((state) => state.choice);
   return choice === "system" ? system : choice;
 }

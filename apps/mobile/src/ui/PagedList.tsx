@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { EmptyState, type EmptyStateProps, LoadingState, PendingState, type QueryProgress } from "./States";
 
 /** The part of react-query's infinite result that a list needs. */
-export type PagedQuery<Item> = QueryProgress & {
-  data: { pages: { items: Item[] }[] } | undefined;
+type PagedQuery = QueryProgress & {
+  data: { pages: { items: unknown[] }[] } | undefined;
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
@@ -12,13 +12,19 @@ export type PagedQuery<Item> = QueryProgress & {
   fetchNextPage: () => unknown;
 };
 
-type PagedListProps<Item, Shown> = Pick<FlashListProps<Shown>, "getItemType" | "extraData"> & {
-  query: PagedQuery<Item>;
+// Looked up, since inferring it through react-query's union of states sometimes gives `unknown`.
+type ItemOf<Query extends PagedQuery> = NonNullable<Query["data"]>["pages"][number]["items"][number];
+
+type PagedListProps<Query extends PagedQuery, Shown> = Pick<
+  FlashListProps<Shown>,
+  "getItemType" | "extraData"
+> & {
+  query: Query;
   /** Turns the loaded items into the rows: to add pending ones or day dividers, say. */
-  arrange?: (items: Item[]) => Shown[];
-  keyOf: (item: Shown) => string;
+  arrange?: (items: ItemOf<Query>[]) => Shown[];
+  keyOf: (item: NoInfer<Shown>) => string;
   /** `previous` is the row drawn above this one. */
-  renderItem: (item: Shown, previous: Shown | undefined) => ReactElement | null;
+  renderItem: (item: NoInfer<Shown>, previous: NoInfer<Shown> | undefined) => ReactElement | null;
   empty: EmptyStateProps;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
@@ -28,14 +34,16 @@ type PagedListProps<Item, Shown> = Pick<FlashListProps<Shown>, "getItemType" | "
 };
 
 /** The one list: pages, loading, failure, emptiness and pull-to-refresh. Put it in a `FixedScreen`. */
-export function PagedList<Item, Shown = Item>(props: PagedListProps<Item, Shown>): ReactNode {
+export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
+  props: PagedListProps<Query, Shown>,
+): ReactNode {
   const { query, arrange, keyOf, renderItem, empty, header, footer, fromBottom, ...list } = props;
   const [refreshing, setRefreshing] = useState(false);
 
   const rows = useMemo(() => {
     const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-    // Without `arrange`, Shown is Item.
-    const arranged = arrange ? arrange(items) : (items as unknown as Shown[]);
+    // Without `arrange`, the rows are the items.
+    const arranged = arrange ? arrange(items) : (items as Shown[]);
     return fromBottom ? [...arranged].reverse() : arranged;
   }, [query.data, arrange, fromBottom]);
 

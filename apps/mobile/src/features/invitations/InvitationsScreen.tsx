@@ -1,11 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useInvitationCounts, useInvitations } from "@watch/client-core/queries/invitations";
 import type { Group } from "@watch/shared/contracts/groups";
-import {
-  type Invitation,
-  type InvitationFilter,
-  invitationStatus,
-} from "@watch/shared/contracts/invitations";
+import { type InvitationFilter, invitationStatus } from "@watch/shared/contracts/invitations";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Mail from "lucide-react-native/icons/mail";
 import { type ReactNode, useEffect, useState } from "react";
@@ -92,7 +88,7 @@ function InvitationList({ group }: { group: Group }): ReactNode {
 
   return (
     <FixedScreen wide>
-      <PagedList<Invitation>
+      <PagedList
         empty={empty}
         header={header}
         keyOf={({ id }) => id}
