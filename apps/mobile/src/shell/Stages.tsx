@@ -12,12 +12,14 @@ import { LoadingState } from "../ui/States";
 import { Call112 } from "../widgets/Call112";
 import { drawServerPhoto } from "../widgets/photo/ServerPhoto";
 import { LinkServerCheck } from "./LinkServerCheck";
+import { usePendingLink } from "./pending-link";
 import { SignedInApp } from "./SignedInApp";
 
 /** Sign-in, then the profile, then the question about position, then the app. */
 export function Stages(): ReactNode {
   const { restoring, account, hasProfile } = useSessionState();
   const [settingUp, setSettingUp] = useState(false);
+  const invited = usePendingLink(({ link }) => link?.path.startsWith("/app/join/"));
   const finishSetUp = useCallback(() => setSettingUp(false), []);
 
   if (restoring) return <Starting />;
@@ -26,7 +28,7 @@ export function Stages(): ReactNode {
   if (!account) {
     return (
       <OverlayHost>
-        <SignInScreen />
+        <SignInScreen invited={invited} />
         <LinkServerCheck />
       </OverlayHost>
     );

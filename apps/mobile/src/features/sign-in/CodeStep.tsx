@@ -1,5 +1,6 @@
 import { useSession } from "@watch/client-core/session/hooks";
 import { codeEntry } from "@watch/shared/contracts/auth";
+import { demo as sample } from "@watch/shared/rules/demo";
 import { type ReactNode, useState } from "react";
 import { Link } from "../../ui/Button";
 import { FormTextField, SubmitButton } from "../../ui/Form";
@@ -18,7 +19,12 @@ const sixDigits = codeEntry.refine(({ code }) => code.length === 6, {
 
 function WhereTheCodeIs({ email, demo, mail }: AwaitedCode): ReactNode {
   if (demo)
-    return <NoticeBox announced message="This is a demo, so nothing was e-mailed. The code is 123456." />;
+    return (
+      <NoticeBox
+        announced
+        message={`This is a demo, so nothing was e-mailed. The code is ${sample.signInCode}.`}
+      />
+    );
   if (mail === "terminal") {
     return (
       <NoticeBox

@@ -1,10 +1,14 @@
+import { useServerFacts } from "@watch/client-core/queries/server";
 import { useSession, useSessionState } from "@watch/client-core/session/hooks";
 import { authApi, codeRequest } from "@watch/shared/contracts/auth";
+import { demo } from "@watch/shared/rules/demo";
+import MailOpen from "lucide-react-native/icons/mail-open";
 import { type ReactNode, useState } from "react";
 import { serverCanChange } from "../../device/built-in-server";
 import { Link } from "../../ui/Button";
 import { FormTextField, SubmitButton } from "../../ui/Form";
 import { LabelledDivider } from "../../ui/MessageRow";
+import { NoticeBox } from "../../ui/NoticeBox";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
@@ -16,7 +20,8 @@ import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
 
-export function SignInScreen(): ReactNode {
+/** `invited`: a link to join a group is waiting behind the sign-in. */
+export function SignInScreen({ invited = false }: { invited?: boolean }): ReactNode {
   return (
     <Screen centred headerless margin="form">
       <Stack centred gap="sm">
@@ -26,7 +31,7 @@ export function SignInScreen(): ReactNode {
         </Text>
         <DemoMark />
       </Stack>
-      <Steps />
+      <Steps invited={invited} />
       <Stack gap="none">
         <LabelledDivider label="In an emergency, no account is needed" />
         <Call112 />
@@ -35,7 +40,33 @@ export function SignInScreen(): ReactNode {
   );
 }
 
-function Steps(): ReactNode {
+function Welcome({ invited }: { invited: boolean }): ReactNode {
+  const isDemo = useServerFacts()?.demo;
+  if (invited) {
+    return (
+      <NoticeBox
+        icon={MailOpen}
+        message="First give your e-mail address, and we send you a code to sign in with. Then you can join the group."
+        title="Your invitation is waiting"
+      />
+    );
+  }
+  if (isDemo) {
+    return (
+      <NoticeBox
+        message={`Sign in as ${demo.coordinatorEmail} with the code ${demo.signInCode}, or use any other address and join her street with ${demo.joinCode}.`}
+        title="Try the sample neighbourhood"
+      />
+    );
+  }
+  return (
+    <Text centred tone="muted">
+      Sign in or sign up with an e-mailed code.
+    </Text>
+  );
+}
+
+function Steps({ invited }: { invited: boolean }): ReactNode {
   const { openApi } = useSession();
   const { serverUrl } = useSessionState();
   const awaited = useAwaitedCode(serverUrl);
@@ -56,9 +87,7 @@ function Steps(): ReactNode {
 
   return (
     <Stack gap="lg">
-      <Text centred tone="muted">
-        Sign in or sign up with an e-mailed code.
-      </Text>
+      <Welcome invited={invited} />
       <FormTextField
         autoCapitalize="none"
         autoComplete="email"
