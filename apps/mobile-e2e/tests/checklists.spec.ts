@@ -86,8 +86,14 @@ test("changes made offline join a neighbour's, and one that is refused is explai
   await button(bos, "Discard").click();
   await expect(words(bos, "Tick “Bin bags”")).toBeHidden();
 
+  await annas.goto("/app/checklists");
+  await button(annas, /^Cleaning day/).click();
+  await annas.context().setOffline(true);
   await button(annas, "Rename or delete this checklist").click();
   await button(annas, "Delete").click();
   await button(annas, "Delete checklist").click();
+  await expect(words(annas, "Deletion pending")).toBeVisible();
+  await annas.context().setOffline(false);
+  await expect(words(annas, "No checklists yet")).toBeVisible();
   await expect(words(bos, "This checklist is gone")).toBeVisible();
 });

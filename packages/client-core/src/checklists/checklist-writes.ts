@@ -24,7 +24,12 @@ export type ChecklistStep =
 /** The title is kept to explain a refusal once the checklist itself is gone. */
 export type ChecklistWrite = { checklistId: string; title: string; step: ChecklistStep };
 
-export type ShownChecklist = Checklist & { pending?: boolean; pendingItemIds?: string[] };
+export type ShownChecklist = Checklist & {
+  pending?: boolean;
+  pendingItemIds?: string[];
+  /** A deletion that is pending stays on show, since others can still see the list. */
+  erasing?: boolean;
+};
 
 function idsOf(people: NamedPerson[]): string[] {
   return people.map(({ userId }) => userId);
@@ -70,7 +75,7 @@ function afterStep(list: ShownChecklist | undefined, step: ChecklistStep): Shown
     case "share":
       return { ...list, sharedPeople: step.people, sharedUserIds: idsOf(step.people) };
     case "erase":
-      return null;
+      return { ...list, erasing: true };
     case "addItem":
       return withItems(list, step.item, withItem(list.items, step.item));
     case "changeItem":

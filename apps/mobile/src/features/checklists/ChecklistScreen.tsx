@@ -22,7 +22,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
   const { checklistId } = route.params;
   const account = useAccount();
   const { query, lists } = useChecklists();
-  const list = lists.find(({ id }) => id === checklistId);
+  const list = lists.find(({ id, erasing }) => id === checklistId && !erasing);
 
   if (!list) {
     return (

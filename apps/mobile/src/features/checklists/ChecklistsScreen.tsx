@@ -42,15 +42,17 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): Rea
         <RowCard>
           {lists.map((list) => (
             <ListRow
-              chevron
+              chevron={!list.erasing}
               icon={ListChecks}
               key={list.id}
-              onPress={() => navigation.navigate("Checklist", { checklistId: list.id })}
+              onPress={
+                list.erasing ? undefined : () => navigation.navigate("Checklist", { checklistId: list.id })
+              }
               subtitle={`${progressWords(list)} · ${sharingWords(list, account.userId)}`}
               subtitleLines={2}
               title={list.title}
             >
-              {list.pending && <Chip kind="pinned" label="Pending" />}
+              {list.pending && <Chip kind="pinned" label={list.erasing ? "Deletion pending" : "Pending"} />}
             </ListRow>
           ))}
         </RowCard>
