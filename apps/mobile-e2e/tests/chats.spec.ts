@@ -23,7 +23,7 @@ test("two neighbours chat directly, with an unread count and no contact details"
   await button(annas, "Start chat").click();
   await write(annas, "Could you take in my post?");
 
-  const row = button(bos, /Anna Lind: Could you take in my post/);
+  const row = button(bos, /^Anna Lind [\d:]+ Could you take in my post/);
   await expect(row.getByLabel("1 unread")).toBeVisible();
   await expectAccessible(bos);
   await screenshot(bos, "chats");

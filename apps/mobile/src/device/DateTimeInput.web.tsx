@@ -34,7 +34,7 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
           background: "none",
           color: String(textStyle.color),
           colorScheme: scheme,
-          fontFamily: "system-ui, sans-serif",
+          fontFamily: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
           fontSize: textStyle.fontSize,
         }}
         type={inputs[mode].type}

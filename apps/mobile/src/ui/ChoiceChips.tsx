@@ -1,12 +1,15 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { radius, space } from "../theme/scales";
 import { themedStyles } from "../theme/theme";
 import { Field, type FieldWords } from "./Field";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** Below this, each chip is as wide as its words need. */
+const EQUAL_HALVES_WIDTH = 320;
 
 export type Choice<Value extends string> = { value: Value; label: string; icon?: Glyph };
 
@@ -54,11 +57,13 @@ type ChoiceChipsProps<Value extends string> = FieldWords & {
 export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>): ReactNode {
   const { choices, value, onChange, ...words } = props;
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const half = [styles.half, width / fontScale >= EQUAL_HALVES_WIDTH && styles.equal];
   return (
     <Field {...words}>
       <View aria-label={words.label} role="radiogroup" style={styles.group}>
         {choices.map((choice) => (
-          <View key={choice.value} style={choices.length === 3 ? styles.third : styles.half}>
+          <View key={choice.value} style={choices.length === 3 ? styles.third : half}>
             <ChoiceChip
               icon={choice.icon}
               label={choice.label}
@@ -76,14 +81,16 @@ export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>
 const useStyles = themedStyles((colours) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   half: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  equal: { flexBasis: "45%" },
   third: { flexGrow: 1, minWidth: "30%", maxWidth: "100%" },
   chip: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
     paddingVertical: space.sm,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colours.fieldEdge,

@@ -28,10 +28,14 @@ export function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, subtitleLines, icon, leading, detail, unread = 0, tone, children } = props;
   return (
     <>
-      {leading ?? (icon && <Icon glyph={icon} tone={tone} />)}
+      {leading ? (
+        <View style={Boolean(children) && rowStyles.besideTitle}>{leading}</View>
+      ) : (
+        icon && <Icon glyph={icon} tone={tone} />
+      )}
       <View style={rowStyles.words}>
         <View style={rowStyles.titleLine}>
-          <Text tone={tone ?? "strong"} weight={unread > 0 ? "bold" : undefined}>
+          <Text tone={tone ?? "strong"} weight={unread > 0 ? "bold" : leading ? "medium" : undefined}>
             {title}
           </Text>
           {detail ? (
@@ -102,6 +106,7 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: space.lg,
   },
+  besideTitle: { alignSelf: "flex-start", marginTop: 2 },
   words: { flex: 1, gap: 2 },
   titleLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: space.sm },
   detail: { flexShrink: 0, maxWidth: "45%" },

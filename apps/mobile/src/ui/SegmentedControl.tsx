@@ -58,7 +58,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: space.sm,
     borderRadius: radius.field,
   },
   active: { backgroundColor: colours.blueFill },

@@ -1,4 +1,5 @@
-import { failureMessage } from "@watch/client-core/http/failures";
+import { failureMessage, isFinalRefusal } from "@watch/client-core/http/failures";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
@@ -42,13 +43,14 @@ export function LoadingState({ label = "Loading" }: { label?: string }): ReactNo
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+  const isFinal = isFinalRefusal(error);
   return (
     <Stack centred role="alert" style={styles.state}>
-      <Icon glyph={CloudOff} size={32} tone="muted" />
+      <Icon glyph={isFinal ? CircleAlert : CloudOff} size={32} tone="muted" />
       <Text centred variant="message">
         {failureMessage(error)}
       </Text>
-      <Button kind="outline" label="Try again" onPress={() => void onRetry()} />
+      {!isFinal && <Button kind="outline" label="Try again" onPress={() => void onRetry()} />}
     </Stack>
   );
 }

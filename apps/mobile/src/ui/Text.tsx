@@ -40,7 +40,8 @@ export function Text({ variant = "body", tone, weight, centred, style, ...rest }
       role={headings.has(variant) ? "heading" : undefined}
       style={[
         typeScale[variant],
-        { color: colour, flexShrink: 1 },
+        // Without the minimum width, a browser lets one long word push out of its row.
+        { color: colour, flexShrink: 1, minWidth: 0 },
         weight && { fontWeight: weights[weight] },
         centred && { textAlign: "center" },
         style,

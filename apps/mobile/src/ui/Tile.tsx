@@ -18,7 +18,11 @@ export function Tile({ label, icon, onPress, caption, unread = 0 }: TileProps): 
     <Touchable
       onPress={onPress}
       role="button"
-      style={[styles.tile, cramped && styles.twoAcross, { backgroundColor: useColours().tile }]}
+      style={[
+        styles.tile,
+        cramped && [styles.twoAcross, { flexBasis: 130 * fontScale }],
+        { backgroundColor: useColours().tile },
+      ]}
     >
       <Icon glyph={icon} size={22} tone="strong" />
       <Text tone="strong" variant="label">
@@ -29,7 +33,7 @@ export function Tile({ label, icon, onPress, caption, unread = 0 }: TileProps): 
           {caption}
         </Text>
       ) : null}
-      <View style={styles.badge}>
+      <View style={!cramped && styles.badge}>
         <CountBadge count={unread} />
       </View>
     </Touchable>
@@ -68,7 +72,7 @@ export function Tiles({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: { flexGrow: 1, gap: 6, paddingVertical: space.md, paddingHorizontal: 10, borderRadius: radius.card },
-  twoAcross: { minWidth: "45%" },
+  twoAcross: { flexDirection: "row", alignItems: "center", gap: space.sm },
   count: { minWidth: "30%", gap: 0, alignItems: "center" },
   badge: { position: "absolute", top: space.sm, right: space.sm },
 });

@@ -1,78 +1,76 @@
-import { useMembers, useMyGroups } from "@watch/client-core/queries/groups";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useNeighbours } from "@watch/client-core/queries/neighbours";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
-import { type ReactNode, useState } from "react";
-import { Link } from "../ui/Button";
+import type { ReactNode } from "react";
 import { RowCard } from "../ui/Card";
 import { NoticeBox } from "../ui/NoticeBox";
 import { Stack } from "../ui/Stack";
-import { Loaded } from "../ui/States";
+import { Loaded, PendingState } from "../ui/States";
 import { Text } from "../ui/Text";
 import { SearchField } from "../ui/TextField";
 import { CheckRow } from "../ui/ToggleRows";
+import { useSearch } from "../ui/use-search";
 
 type PeoplePickerProps = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };
 
-function PersonRow({ person, value, onChange }: PeoplePickerProps & { person: NamedPerson }): ReactNode {
-  const { userId, displayName } = person;
-  const others = value.filter((other) => other.userId !== userId);
+/** Ticks people from the groups that the person is in. */
+export function PeoplePicker(picker: PeoplePickerProps): ReactNode {
   return (
-    <CheckRow
-      checked={others.length < value.length}
-      onChange={(checked) => onChange(checked ? [...others, { userId, displayName }] : others)}
-      title={displayName}
-    />
-  );
-}
-
-function GroupMembers({
-  group,
-  search,
-  ...picker
-}: PeoplePickerProps & { group: Group; search: string }): ReactNode {
-  const { userId } = useAccount();
-  const query = useMembers(group.id, search);
-  return (
-    <Loaded query={query}>
-      {({ pages }) => {
-        const people = pages.flatMap(({ items }) => items).filter((person) => person.userId !== userId);
-        if (people.length === 0)
-          return (
-            <Text tone="muted">
-              Nobody {search ? "by that name" : "else"} in {group.name}.
-            </Text>
-          );
-        return (
-          <>
-            <RowCard label={group.name}>
-              {people.map((person) => (
-                <PersonRow key={person.userId} person={person} {...picker} />
-              ))}
-            </RowCard>
-            {query.hasNextPage && <Link label="Show more" onPress={() => void query.fetchNextPage()} />}
-          </>
-        );
-      }}
+    <Loaded query={useMyGroups()}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <NoticeBox message="You can choose people from your groups. Create or join one first." />
+        ) : (
+          <Neighbours groups={items} {...picker} />
+        )
+      }
     </Loaded>
   );
 }
 
-/** Ticks people from the groups that the person is in. */
-export function PeoplePicker(picker: PeoplePickerProps): ReactNode {
-  const [search, setSearch] = useState("");
+function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: Group[] }): ReactNode {
+  const search = useSearch();
+  const { people, hasMore, unanswered } = useNeighbours(groups, search.words);
+  // Whoever is ticked stays in view, whatever the search, so that they can be unticked.
+  const chosenElsewhere = value.filter((chosen) => !people.some(({ userId }) => userId === chosen.userId));
+
+  function row({ userId, displayName }: NamedPerson, subtitle?: string): ReactNode {
+    const others = value.filter((other) => other.userId !== userId);
+    return (
+      <CheckRow
+        checked={others.length < value.length}
+        key={userId}
+        onChange={(checked) => onChange(checked ? [...others, { userId, displayName }] : others)}
+        subtitle={subtitle}
+        subtitleLines={1}
+        title={displayName}
+      />
+    );
+  }
+
   return (
     <Stack>
-      <SearchField label="Search by name" onChangeText={setSearch} value={search} />
-      <Loaded query={useMyGroups()}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <NoticeBox message="You can choose people from your groups. Create or join one first." />
-          ) : (
-            items.map((group) => <GroupMembers group={group} key={group.id} search={search} {...picker} />)
-          )
-        }
-      </Loaded>
+      <SearchField label="Search by name" {...search.field} />
+      {hasMore && (
+        <Text tone="muted" variant="secondary">
+          Not everyone is shown. Type a name to find the others.
+        </Text>
+      )}
+      {chosenElsewhere.length + people.length > 0 && (
+        <RowCard>
+          {chosenElsewhere.map((person) => row(person))}
+          {people.map((person) => row(person, groups.length > 1 ? person.groupNames.join(", ") : undefined))}
+        </RowCard>
+      )}
+      {unanswered && <PendingState query={unanswered} />}
+      {!unanswered && people.length === 0 && (
+        <Text tone="muted">
+          {search.words
+            ? "Nobody in your groups has that name. Try a part of it."
+            : "Nobody else is in your groups yet. Invite your neighbours first."}
+        </Text>
+      )}
     </Stack>
   );
 }

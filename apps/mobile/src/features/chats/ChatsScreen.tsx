@@ -18,11 +18,18 @@ function latestFirst(chats: Conversation[]): Conversation[] {
   return [...chats].sort((a, b) => (b.lastLine?.position ?? 0) - (a.lastLine?.position ?? 0));
 }
 
+/** Names the author, unless the row's title already does. */
+function preview({ kind, title, lastLine }: Conversation, userId: string): string {
+  if (!lastLine) return "No messages yet";
+  const { authorId, authorName, text } = lastLine;
+  if (authorId === userId) return `You: ${text}`;
+  return kind === "direct" && authorName === title ? text : `${authorName}: ${text}`;
+}
+
 function ChatRow({ chat }: { chat: Conversation }): ReactNode {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { id, kind, title, photoUrl, lastLine, unreadCount } = chat;
-  const author = lastLine?.authorId === userId ? "You" : lastLine?.authorName;
   return (
     <ListRow
       detail={
@@ -32,7 +39,7 @@ function ChatRow({ chat }: { chat: Conversation }): ReactNode {
         <Avatar icon={kind === "group" ? Users : undefined} name={title} photoUrl={photoUrl} size={40} />
       }
       onPress={() => navigation.navigate("Conversation", { conversationId: id })}
-      subtitle={lastLine ? `${author}: ${lastLine.text}` : "No messages yet"}
+      subtitle={preview(chat, userId)}
       subtitleLines={1}
       title={title}
       unread={unreadCount}

@@ -52,7 +52,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                   chevron
                   icon={UserPlus}
                   onPress={to("Invite")}
-                  subtitle="By code, link, poster or mail"
+                  subtitle="By code, link, QR code or poster"
                   title="Invite people"
                 />
               )}
@@ -61,8 +61,8 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                   chevron
                   icon={FileSpreadsheet}
                   onPress={to("ImportResidents")}
-                  subtitle="From Excel or a CSV file"
-                  title="Import a resident list"
+                  subtitle="Your residents in Excel or a CSV file"
+                  title="Invite from a list"
                 />
               )}
               <ListRow

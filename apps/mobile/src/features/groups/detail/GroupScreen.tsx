@@ -79,6 +79,12 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
     <Stack gap="none" grow>
       <Column>
         <Stack gap="sm" padded style={{ paddingTop: space.sm, paddingBottom: space.xs }}>
+          <SegmentedControl
+            label="Parts of the group"
+            onChange={(next) => navigation.setParams({ section: next })}
+            segments={segments}
+            value={section}
+          />
           {group.archived && (
             <NoticeBox
               icon={Archive}
@@ -90,12 +96,6 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
             brief={section !== "feed" || height / fontScale < ROOMY_HEIGHT}
             group={group}
             onOpen={() => openSheet("pin")}
-          />
-          <SegmentedControl
-            label="Parts of the group"
-            onChange={(next) => navigation.setParams({ section: next })}
-            segments={segments}
-            value={section}
           />
         </Stack>
       </Column>

@@ -1,0 +1,40 @@
+import { useQueries } from "@tanstack/react-query";
+import { type Group, groupApi } from "@watch/shared/contracts/groups";
+import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { useAccount } from "../session/hooks";
+import { answerQuery } from "./answers";
+
+export type Neighbour = NamedPerson & { groupNames: string[] };
+
+type Neighbours = {
+  people: Neighbour[];
+  /** A group has more matches than were fetched, so the search must be narrowed to find them. */
+  hasMore: boolean;
+  /** The request of a group that has not answered yet. */
+  unanswered: { error: unknown; isPaused: boolean; refetch: () => unknown } | undefined;
+};
+
+/** The other people in these groups, by name, and each of them once. */
+export function useNeighbours(groups: Group[], search: string): Neighbours {
+  const account = useAccount();
+  const queries = groups.map(({ id }) => ({
+    ...answerQuery(account, groupApi.members, { params: { id }, query: { search } }),
+    meta: { stored: search === "" },
+  }));
+  const results = useQueries({ queries }, account.queryClient);
+
+  const people = new Map<string, Neighbour>();
+  for (const [index, group] of groups.entries()) {
+    for (const { userId, displayName } of results[index]?.data?.items ?? []) {
+      const groupNames = [...(people.get(userId)?.groupNames ?? []), group.name];
+      people.set(userId, { userId, displayName, groupNames });
+    }
+  }
+  people.delete(account.userId);
+
+  return {
+    people: [...people.values()].sort((a, b) => a.displayName.localeCompare(b.displayName)),
+    hasMore: results.some(({ data }) => data?.nextCursor),
+    unanswered: results.find(({ data }) => !data),
+  };
+}
