@@ -6,6 +6,7 @@ import { listen } from "@watch/test-utils/sockets";
 import { sql } from "drizzle-orm";
 import { fire, street } from "./alert-scene";
 import { serverForSuite } from "./suite";
+import { reportBy } from "@watch/test-utils/reports";
 
 const server = await serverForSuite();
 
@@ -83,4 +84,45 @@ test("the last coordinator must hand over first", async () => {
   await ok(anna.patch(`/groups/${group.id}/members/${bo.id}`, { role: "coordinator" }));
   await ok(anna.delete("/me"));
   expect((await ok(bo.get(`/groups/${group.id}`))).memberCount).toBe(2);
+});
+
+test("a notice that is still waiting when its author goes is dropped, and their name with it", async () => {
+  const { anna, group } = await street(server);
+  const yolanda = await signUp(server, "Yolanda");
+  await ok(yolanda.post("/groups/join", { code: group.inviteCode }));
+  await ok(yolanda.post("/me/test-alert", { inSeconds: 60 }));
+  const { id } = await fire(anna, [group]);
+  await ok(anna.patch(`/groups/${group.id}/members/${yolanda.id}`, { role: "coordinator" }));
+  await ok(yolanda.post(`/alerts/${id}/closures`, { groupId: group.id, reason: "The fire is out" }));
+  await ok(yolanda.delete("/me"));
+  await server.skip(60_000);
+  expect(await everythingStored()).not.toContain("Yolanda");
+  expect(server.logLines.join()).not.toContain("job failed");
+});
+
+// A true race in the run on PostgreSQL.
+test("a deletion that races every kind of write, theirs and their neighbours', fails none of them", async () => {
+  const { anna, bo, group } = await street(server);
+  const groupIds = [group.id];
+  const alert = await fire(anna, [group]);
+  for (let round = 0; round < 8; round++) {
+    const zed = await signUp(server, "Zed");
+    await ok(zed.post("/groups/join", { code: group.inviteCode }));
+    const report = await reportBy(zed, [group]);
+    const list = await ok(bo.post("/checklists", { title: "Locks", sharedUserIds: [zed.id] }));
+    const theirAlert = await fire(zed, [group]);
+    const writes = [
+      () => anna.post(`/reports/${report.id}/comments`, { text: "I saw it" }),
+      () => bo.patch(`/checklists/${list.id}`, { sharedUserIds: [zed.id, anna.id] }),
+      () => zed.post(`/alerts/${alert.id}/responses`, { status: "seen" }),
+      () => anna.patch(`/reports/${report.id}`, { status: "resolved" }),
+      () => bo.post(`/alerts/${theirAlert.id}/responses`, { status: "coming" }),
+      () => anna.post("/conversations", { userIds: [zed.id] }),
+      () => zed.post("/alarm-notices", { groupIds }),
+      () => zed.post("/notices/read"),
+    ].toSpliced(round, 0, () => zed.delete("/me"));
+    const replies = await Promise.all(writes.map((write) => write()));
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(replies[round].status).toBe(204);
+  }
 });

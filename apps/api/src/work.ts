@@ -1,4 +1,5 @@
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
+import { lostARace } from "./db/conflicts";
 import { type Db, inTransaction } from "./db/database";
 import type { Runtime } from "./runtime";
 
@@ -10,17 +11,36 @@ export interface Work {
   afterCommit(effect: () => void): void;
 }
 
+const mostTries = 3;
+
+/** The task runs again if it loses a race, so whatever it does outside the database belongs in `afterCommit`. */
 export async function transact<Result>(
   runtime: Runtime,
   task: (work: Work) => Promise<Result>,
   { urgent = false }: { urgent?: boolean } = {},
 ): Promise<Result> {
-  const effects: (() => void)[] = [];
-  const result = await inTransaction(urgent ? runtime.urgentDb : runtime.db, (db) =>
-    task({ db, now: runtime.clock.now(), runtime, afterCommit: (effect) => effects.push(effect) }),
-  );
-  for (const effect of effects) effect();
-  return result;
+  for (let tries = 1; ; tries++) {
+    const effects: (() => void)[] = [];
+    try {
+      const result = await inTransaction(urgent ? runtime.urgentDb : runtime.db, (db) =>
+        task({ db, now: runtime.clock.now(), runtime, afterCommit: (effect) => effects.push(effect) }),
+      );
+      for (const effect of effects) runEffect(runtime, effect);
+      return result;
+    } catch (error) {
+      if (tries === mostTries || !lostARace(error)) throw error;
+      runtime.log.warn({ err: error }, "starting a transaction again");
+    }
+  }
+}
+
+/** The work is stored by now, so a failure must neither say otherwise nor stop the other effects. */
+function runEffect({ log }: Runtime, effect: () => void): void {
+  try {
+    effect();
+  } catch (error) {
+    log.error({ err: error }, "a step after a commit failed");
+  }
 }
 
 /** Sends an event to each of these people's devices, once the work is committed. */

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import type { AlertView, NewClosure } from "@watch/shared/contracts/alerts";
-import { shownName } from "@watch/shared/rules/names";
 import { eq } from "drizzle-orm";
 import { invalid } from "../errors";
 import { feedEntries } from "../feed/tables";
@@ -25,7 +24,7 @@ export function closeAlertForGroup(
   { groupId, reason }: NewClosure,
 ): Promise<AlertView> {
   return transact(runtime, async (work) => {
-    const coordinator = await lockUser(work, userId);
+    await lockUser(work, userId);
     await enterGroup(work, userId, groupId, "closeAlert");
     await lockAlert(work, alertId);
     const alert = await viewAlert(work.db, userId, alertId);
@@ -44,7 +43,8 @@ export function closeAlertForGroup(
     const paths = ["/alerts", `/alerts/${alertId}`, "/feed", "/map/pins", `/groups/${groupId}/feed`];
     tellStale(work, withSender(alert, userIds), ...paths);
     const notice = noticeAbout(alert, {
-      title: `${shownName(coordinator.displayName)} closed ${alert.senderName}'s alert for your group`,
+      // A notice is erased with one account only, so it names one person.
+      title: `A coordinator closed ${alert.senderName}'s alert for your group`,
       body: "This is not an all-clear. Open it to read why.",
     });
     const payload = { ...notice, id: randomUUID(), groupIds: [groupId] };

@@ -1,6 +1,7 @@
 import type { NoticeContent } from "@watch/shared/contracts/notices";
 import { and, eq } from "drizzle-orm";
 import { uuidArray } from "../db/columns";
+import { refersToDeletedRow } from "../db/conflicts";
 import { nextMark } from "../db/timeline";
 import type { Runtime } from "../runtime";
 import { notices, pushTokens } from "./tables";
@@ -52,10 +53,16 @@ export function localPushGateway({
           .delete(notices)
           .where(and(eq(notices.subjectId, notice.subjectId), eq(notices.topic, "chat")));
       }
-      await db
-        .insert(notices)
-        .values({ ...notice, groupIds, recipientIds: uuidArray(userIds), mark: nextMark, createdAt })
-        .onConflictDoNothing();
+      try {
+        await db
+          .insert(notices)
+          .values({ ...notice, groupIds, recipientIds: uuidArray(userIds), mark: nextMark, createdAt })
+          .onConflictDoNothing();
+      } catch (error) {
+        // Its author has deleted their account since it was queued, and their name goes with it.
+        if (refersToDeletedRow(error)) return;
+        throw error;
+      }
       broadcaster.send(userIds, "notice:new", { ...notice, createdAt: createdAt.toISOString() });
       // Not the words: people write addresses in them.
       log.info({ topic: notice.topic, path: notice.path, recipients: userIds.length }, "push");

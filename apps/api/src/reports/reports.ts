@@ -28,12 +28,11 @@ async function findReport(db: Db, id: string): Promise<Report> {
   return report;
 }
 
-/** Makes the writes to one report take turns, and locks its groups. */
+/** Makes the writes to one report take turns. Its groups, which can only become fewer, are locked first. */
 export async function lockReport(work: Work, id: string): Promise<Report> {
+  await lockGroups(work, (await findReport(work.db, id)).groupIds, "post");
   await work.db.select({ id: reports.id }).from(reports).where(eq(reports.id, id)).for("no key update");
-  const report = await findReport(work.db, id);
-  await lockGroups(work, report.groupIds, "post");
-  return report;
+  return findReport(work.db, id);
 }
 
 export async function readReport({ db }: Runtime, userId: string, id: string): Promise<Report> {
