@@ -23,12 +23,16 @@ export interface Mailbox {
   close(): Promise<void>;
 }
 
-export async function openMailbox(port: number = 0): Promise<Mailbox> {
+export async function openMailbox(
+  port: number = 0,
+  { offersTls = false }: { offersTls?: boolean } = {},
+): Promise<Mailbox> {
   const all: ReceivedMail[] = [];
   const taken = new Set<ReceivedMail>();
   const smtp = new SMTPServer({
     authOptional: true,
-    disabledCommands: ["STARTTLS"],
+    // Its certificate is one that nobody trusts.
+    disabledCommands: offersTls ? [] : ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 50,
     onRcptTo: ({ address }, _session, done) => {

@@ -18,15 +18,33 @@ export interface Mailer {
 
 export const mailConnections = 5;
 
-/** A 5xx about this recipient or message is final. A failed login or a refused sender can be mended. */
+/** Mail servers also answer 5xx for a missing login, a refusal to relay and a sender's spent allowance. */
+const mendable = /^530|relay|sending (limit|quota)|rate limit/i;
+
+/** A 5xx about this recipient or message is final. What is about us, such as a failed login, can be mended. */
 function isFinal(error: unknown): boolean {
-  if (!(error instanceof Error && "responseCode" in error && "command" in error)) return false;
-  return Number(error.responseCode) >= 500 && ["RCPT TO", "DATA"].includes(String(error.command));
+  if (!(error instanceof Error && "response" in error && "command" in error)) return false;
+  const response = String(error.response);
+  return (
+    response.startsWith("5") &&
+    !mendable.test(response) &&
+    ["RCPT TO", "DATA"].includes(String(error.command))
+  );
+}
+
+/**
+ * A mail server on this machine usually offers STARTTLS with a certificate of its own making, which nodemailer
+ * would refuse. To one elsewhere that offers none, it would send the password in the clear.
+ */
+function encryptionFor({ hostname, username, searchParams }: URL): object {
+  if (/^(localhost|127(\.\d+){3}|\[::1])$/i.test(hostname)) return { tls: { rejectUnauthorized: false } };
+  return username && !searchParams.has("requireTLS") ? { requireTLS: true } : {};
 }
 
 export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const transport = createTransport({
     url,
+    ...encryptionFor(new URL(url)),
     pool: true,
     maxConnections: mailConnections,
     connectionTimeout: 15_000,

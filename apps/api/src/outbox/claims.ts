@@ -12,12 +12,24 @@ function leaseEnd({ clock }: Runtime): Date {
   return addMilliseconds(clock.now(), leaseMs);
 }
 
-export function claimDue(runtime: Runtime, lane: Lane, most: number, runningIds: number[]): Promise<Claim[]> {
+const lastUrgentRank = priorities.indexOf("alert");
+
+export function claimDue(
+  runtime: Runtime,
+  lane: Lane,
+  { most, urgentOnly }: { most: number; urgentOnly: boolean },
+  runningIds: number[],
+): Promise<Claim[]> {
   const due = runtime.db
     .select({ id: outbox.id })
     .from(outbox)
     .where(
-      and(eq(outbox.lane, lane), lte(outbox.dueAt, runtime.clock.now()), notInArray(outbox.id, runningIds)),
+      and(
+        eq(outbox.lane, lane),
+        lte(outbox.dueAt, runtime.clock.now()),
+        notInArray(outbox.id, runningIds),
+        urgentOnly ? lte(outbox.rank, lastUrgentRank) : undefined,
+      ),
     )
     .orderBy(outbox.rank, outbox.id)
     .limit(most)
@@ -39,7 +51,7 @@ export async function renewLeases(runtime: Runtime, runningIds: number[]): Promi
 
 /** Someone is waiting for a code or an alert, so those never back off for long. */
 function retryDelayMs({ rank, attempts }: Claim): number {
-  const longestMs = rank <= priorities.indexOf("alert") ? 10_000 : 10 * 60_000;
+  const longestMs = rank <= lastUrgentRank ? 10_000 : 10 * 60_000;
   return Math.min(1000 * 2 ** (attempts - 1), longestMs);
 }
 

@@ -14,7 +14,14 @@ export interface OutboxWorker {
 
 const pollMs = 500;
 
-function startLane(runtime: Runtime, jobs: Job[], lane: Lane, width: number): OutboxWorker {
+/** Of a lane's `width` workers, the last `reserved` take only sign-in codes and alerts. */
+function startLane(
+  runtime: Runtime,
+  jobs: Job[],
+  lane: Lane,
+  width: number,
+  reserved: number = 0,
+): OutboxWorker {
   const running = new Map<number, Promise<void>>();
   let claiming: Promise<void> | undefined;
   let woken = false;
@@ -39,8 +46,14 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane, width: number): Ou
     woken = true;
     if (stopped || claiming || running.size >= width) return;
     woken = false;
-    claiming = claimDue(runtime, lane, width - running.size, [...running.keys()])
-      .then((claims) => claims.forEach(begin), report)
+    const urgentOnly = running.size >= width - reserved;
+    const most = width - running.size - (urgentOnly ? 0 : reserved);
+    claiming = claimDue(runtime, lane, { most, urgentOnly }, [...running.keys()])
+      .then((claims) => {
+        claims.forEach(begin);
+        // More may be due, for the reserved workers.
+        if (claims.length === most) woken = true;
+      }, report)
       .finally(() => {
         claiming = undefined;
         if (woken) wake();
@@ -79,7 +92,8 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane, width: number): Ou
 export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
   // One at a time, so that notices keep their order.
   const local = startLane(runtime, jobs, "local", 1);
-  const mail = startLane(runtime, jobs, "mail", mailConnections);
+  // Invitations that a mail server dawdles over must not take every connection.
+  const mail = startLane(runtime, jobs, "mail", mailConnections, 2);
   return {
     wake: (lane) => ({ local, mail })[lane].wake(lane),
     drain: async () => {

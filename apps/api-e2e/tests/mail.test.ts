@@ -1,0 +1,53 @@
+import { afterEach, expect, test } from "bun:test";
+import { smtpMailer } from "@watch/api/mail/mailer";
+import { GiveUp } from "@watch/api/outbox/jobs";
+import { eventually } from "@watch/test-utils/eventually";
+import { ok } from "@watch/test-utils/http";
+import { openMailbox } from "@watch/test-utils/mailbox";
+import { newEmail, signUp } from "@watch/test-utils/people";
+import { fire, street } from "./alert-scene";
+import { serverForSuite } from "./suite";
+
+const server = await serverForSuite();
+const { mailbox } = server;
+afterEach(() => {
+  mailbox.gate = () => undefined;
+});
+
+function sendThrough({ url }) {
+  const mailer = smtpMailer({ url, from: "watch@example.org" });
+  return mailer
+    .send({ to: newEmail(), subject: "Hello", text: "Hello" })
+    .catch((error) => (error instanceof GiveUp ? "given up" : "to be tried again"))
+    .finally(() => mailer.close());
+}
+
+test("invitations that hang at the mail server hold up neither a sign-in code nor alert mail", async () => {
+  const { anna, bo, group } = await street(server);
+  const people = Array.from({ length: 20 }, () => ({ email: `invited-${newEmail()}` }));
+  const { promise: answer, resolve: wakeUp } = Promise.withResolvers();
+  let hanging = 0;
+  mailbox.gate = (address) => (address.startsWith("invited-") ? (hanging++, answer) : undefined);
+  await ok(anna.post(`/groups/${group.id}/invites`, { people }));
+  await eventually(() => hanging >= 3);
+
+  await signUp(server, "Dee");
+  const { id } = await fire(anna, [group]);
+  const skipped = server.skip(5000);
+  await eventually(() => mailbox.to(bo.email).some(({ text }) => text.includes(id)));
+  wakeUp();
+  await skipped;
+  expect(people.map(({ email }) => mailbox.to(email).length)).toEqual(people.map(() => 1));
+});
+
+test("only a refusal of the recipient is final: a missing login can be mended", async () => {
+  mailbox.gate = () => 550;
+  expect(await sendThrough(mailbox)).toBe("given up");
+  mailbox.gate = () => 530;
+  expect(await sendThrough(mailbox)).toBe("to be tried again");
+});
+
+test("a mail server on this machine may have a certificate of its own making", async () => {
+  const local = await openMailbox(0, { offersTls: true });
+  expect(await sendThrough(local).finally(() => local.close())).toBe("sent");
+});
