@@ -13,7 +13,9 @@ const optIn = async (person) => (await ok(person.put("/me/ntfy"))).subscription;
 
 function linesOf(input) {
   const lines = [];
-  createInterface({ input }).on("line", (line) => lines.push(JSON.parse(line)));
+  createInterface({ input })
+    .on("line", (line) => lines.push(JSON.parse(line)))
+    .on("error", () => {});
   return lines;
 }
 
@@ -51,7 +53,7 @@ test.skipIf(!Bun.which("ntfy"))(
   },
 );
 
-test("a stream opens, is kept alive, and ends once its topic is revoked", async () => {
+test("a stream opens, is kept alive, and breaks off, as the ntfy app needs, once its topic is revoked", async () => {
   const { anna, bo, group } = await street(server);
   const { url, topic } = await optIn(bo);
   const response = await new Promise((resolve) =>
@@ -65,7 +67,8 @@ test("a stream opens, is kept alive, and ends once its topic is revoked", async 
   await ok(bo.delete("/me/ntfy"));
   await fire(anna, [group]);
   await server.skip(46_000);
-  await eventually(() => response.readableEnded);
+  await eventually(() => response.destroyed);
+  expect(response.complete).toBe(false);
   expect(lines.filter(({ event }) => event === "message")).toEqual([]);
   expect((await anyone.get(`/${topic}/auth`)).status).toBe(403);
 });

@@ -15,7 +15,12 @@ export function mountNtfy(app: Hono<HttpEnv>, runtime: Runtime): void {
   app.get(`${topicsPath}/json`, async (http) => {
     const topics = await authoriseTopics(runtime, http.req.param("topics"));
     const { since, poll = "" } = http.req.query();
-    return http.body(subscribe(runtime, topics, { since, poll: ["1", "yes", "true"].includes(poll) }), 200, {
+    const lines = subscribe(runtime, topics, {
+      since,
+      poll: ["1", "yes", "true"].includes(poll),
+      cutOff: () => void http.env.outgoing.destroy(),
+    });
+    return http.body(lines, 200, {
       "content-type": "application/x-ndjson; charset=utf-8",
       "transfer-encoding": "chunked",
       "cache-control": "no-store",

@@ -24,7 +24,7 @@ export async function authoriseTopics(
 export function subscribe(
   runtime: Runtime,
   topics: Map<string, string>,
-  { since, poll }: { since: string | undefined; poll: boolean },
+  { since, poll, cutOff }: { since: string | undefined; poll: boolean; cutOff: () => void },
 ): ReadableStream<Uint8Array> {
   const openedAt = getUnixTime(runtime.clock.now());
   const replays = poll || (since !== undefined && since !== "none");
@@ -62,7 +62,8 @@ export function subscribe(
           if (message.time >= openedAt && message.id !== since) sendOnce(fingerprint, message);
         },
         end: () => {
-          if (!ended) body.close();
+          // The ntfy app reconnects only after an error. It takes a stream that ends cleanly for one that is open.
+          if (!ended) cutOff();
           stop();
         },
       };
@@ -76,7 +77,7 @@ export function subscribe(
           ? await messagesFor(runtime, stream.fingerprints, sinceCondition(runtime, since ?? "all"))
           : [];
         for (const { fingerprint, message } of missed) sendOnce(fingerprint, message);
-        if (poll) stream.end();
+        if (poll && !ended) body.close();
       } catch (error) {
         // The client connects again and asks for the same replay.
         runtime.log.warn({ err: error }, "ntfy replay failed");
