@@ -194,6 +194,17 @@ describe("ending", () => {
     expect(notice.title).toBe("Ended, nobody confirmed that Anna is safe");
   });
 
+  test("once ended, it cannot be reopened in a group that is archived or has removed its sender", async () => {
+    const { anna, bo, cai, group } = await street(server);
+    const [bos, cais] = [await fire(bo, [group]), await fire(cai, [group])];
+    await ok(bo.post(`/alerts/${bos.id}/resolve`));
+    await ok(cai.post(`/alerts/${cais.id}/resolve`));
+    await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
+    expect((await bo.post(`/alerts/${bos.id}/reopen`)).body.code).toBe("cannot_reopen");
+    await ok(anna.patch(`/groups/${group.id}`, { archived: true }));
+    expect((await cai.post(`/alerts/${cais.id}/reopen`)).body.code).toBe("cannot_reopen");
+  });
+
   test("it can be reopened once, which tells everyone again and counts afresh", async () => {
     const { anna, bo, group } = await street(server);
     const { id } = await fire(anna, [group]);

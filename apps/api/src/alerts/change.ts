@@ -85,10 +85,15 @@ export function reopenAlert(runtime: Runtime, userId: string, alertId: string): 
   return transact(
     runtime,
     async (work) => {
+      const { groupIds } = await viewAlert(work.db, userId, alertId);
+      const open = await enterOpenGroups(work, userId, alertId, groupIds);
       const row = await lockOwnAlert(work, userId, alertId);
       // A repeat, after a lost reply.
       if (row.reopenedAt && !row.outcome) return viewAlert(work.db, userId, alertId);
-      if (row.reopenedAt || row.drill || row.expiresAt <= work.now) {
+      // Only an alert that is still active outlasts an archiving, or its sender's removal.
+      const isShutOut =
+        row.outcome !== null && (groupIds.length === 0 || open.groupIds.length < groupIds.length);
+      if (row.reopenedAt || row.drill || row.expiresAt <= work.now || isShutOut) {
         throw clash(
           "cannot_reopen",
           "This alert cannot be reopened. Send a new one, and call 112 if you need help now.",
