@@ -113,6 +113,11 @@ export async function identify(
   return findersOf(runtime)[urgent ? "urgent" : "ordinary"](payload.sid);
 }
 
+/** Throws if the session has ended since its token was checked. */
+export function confirmSession(runtime: Runtime, { sessionId }: Caller): Promise<Caller> {
+  return findersOf(runtime).ordinary(sessionId);
+}
+
 export async function forgetExpiredSessions({ db, clock }: Runtime): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }

@@ -39,7 +39,8 @@ export function createGroup(runtime: Runtime, userId: string, input: NewGroup): 
       .returning();
     if (created) {
       await spend(work, "newGroupsPerPerson", userId);
-      await work.db.insert(conversations).values({ id, groupId: id });
+      const chat = await work.db.insert(conversations).values({ id, groupId: id }).onConflictDoNothing();
+      if (!chat.rowCount) throw idTaken();
       await admit(work, created, userId, { role: "coordinator" });
       await logAdminAction(work, id, userId, "created");
     } else if ((await work.db.$count(groups, and(eq(groups.id, id), eq(groups.createdBy, userId)))) === 0) {

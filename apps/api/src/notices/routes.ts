@@ -14,7 +14,7 @@ export const noticeRoutes: Route[] = [
   route(noticeApi.unregisterToken, ({ runtime, sessionId, query }) =>
     runtime.push.unregister({ ...query, sessionId }),
   ),
-  route(noticeApi.toggles, ({ runtime, userId }) => listToggles(runtime, userId)),
+  route(noticeApi.toggles, ({ runtime, userId, query }) => listToggles(runtime, userId, query)),
   route(noticeApi.setToggles, ({ runtime, userId, params, body }) =>
     setToggles(runtime, userId, params.id, body),
   ),

@@ -1,18 +1,26 @@
 import type { GroupToggles, TogglesOfGroup } from "@watch/shared/contracts/notices";
-import type { Page } from "@watch/shared/contracts/page";
-import { and, eq } from "drizzle-orm";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { and, eq, gt } from "drizzle-orm";
+import { markCursor, readCursor, toPage } from "../db/paging";
 import { enterGroup } from "../groups/gate";
 import { memberships } from "../groups/tables";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
 
-export async function listToggles({ db }: Runtime, userId: string): Promise<Page<TogglesOfGroup>> {
-  const items = await db
+export async function listToggles(
+  { db }: Runtime,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<TogglesOfGroup>> {
+  const rows = await db
     .select()
     .from(memberships)
-    .where(eq(memberships.userId, userId))
-    .orderBy(memberships.joinedMark);
-  return { items, nextCursor: null };
+    .where(
+      and(eq(memberships.userId, userId), gt(memberships.joinedMark, readCursor(markCursor, cursor) ?? 0)),
+    )
+    .orderBy(memberships.joinedMark)
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ joinedMark }) => joinedMark);
 }
 
 export function setToggles(

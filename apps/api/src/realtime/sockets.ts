@@ -1,7 +1,7 @@
 import type { Acknowledgement } from "@watch/shared/contracts/live-events";
 import { sizes } from "@watch/shared/rules/limits";
 import { type DefaultEventsMap, Server } from "socket.io";
-import { type Caller, identify } from "../auth/sessions";
+import { type Caller, confirmSession, identify } from "../auth/sessions";
 import { Refusal, unavailable } from "../errors";
 import type { Runtime } from "../runtime";
 
@@ -37,6 +37,10 @@ export function acceptSockets(io: SocketServer, runtime: Runtime, commands: Sock
     }
   }
 
+  function isStillSignedIn(caller: Caller): Promise<boolean> {
+    return confirmSession(runtime, caller).then(Boolean, () => false);
+  }
+
   io.use((socket, next) => {
     identify(runtime, socket.handshake.auth.token).then(
       (caller) => {
@@ -53,9 +57,17 @@ export function acceptSockets(io: SocketServer, runtime: Runtime, commands: Sock
   io.on("connection", (socket) => {
     // The only room. Recipients come from the database on each send, so there is nobody to evict.
     void socket.join(socket.data.userId);
+    // A sign-out between the handshake's check and the join found no socket to close.
+    let turn = isStillSignedIn(socket.data).then((isSignedIn) => {
+      if (!isSignedIn) socket.disconnect(true);
+    });
+
     for (const command of commands) {
       socket.on(command.name, (input: unknown, acknowledge: unknown) => {
-        void obey(command, socket.data, input).then((result) => {
+        // In turn, so that lines keep their order and one socket holds one connection to the database.
+        turn = turn.then(async () => {
+          if (socket.disconnected && !(await isStillSignedIn(socket.data))) return;
+          const result = await obey(command, socket.data, input);
           if (typeof acknowledge === "function") acknowledge(result);
         });
       });

@@ -5,6 +5,7 @@ import { useAccount } from "../session/hooks";
 import { answerQuery, writeAnswer } from "./answers";
 import { type Change, useChange } from "./changes";
 import { type Pages, usePages, writePages } from "./pages";
+import { allMyGroups } from "./groups";
 
 export type ListedNotice = AnswerOf<typeof noticeApi.list>["items"][number];
 
@@ -37,12 +38,15 @@ export function useMarkNoticesRead(): Change<typeof noticeApi.markRead> {
 /** Asked for on every visit, since they may have joined a group a moment ago. */
 export function useToggles(): UseQueryResult<AnswerOf<typeof noticeApi.toggles>> {
   const account = useAccount();
-  return useQuery({ ...answerQuery(account, noticeApi.toggles, {}), staleTime: 0 }, account.queryClient);
+  return useQuery(
+    { ...answerQuery(account, noticeApi.toggles, allMyGroups), staleTime: 0 },
+    account.queryClient,
+  );
 }
 
 export function useSetToggles(): Change<typeof noticeApi.setToggles> {
   return useChange(noticeApi.setToggles, (account, toggles) =>
-    writeAnswer(account, noticeApi.toggles, {}, (page) => {
+    writeAnswer(account, noticeApi.toggles, allMyGroups, (page) => {
       const others = page?.items.filter(({ groupId }) => groupId !== toggles.groupId) ?? [];
       return page && { ...page, items: [...others, toggles] };
     }),

@@ -30,6 +30,7 @@ export const group = groupOutline.extend({
   emergencyInstructions: z.string(),
   pinnedNotice: z.string().nullable(),
   pin: z.object({ id, authorName: z.string(), pinnedAt: instant, read: z.boolean() }).nullable(),
+  createdBy: id.nullable(),
   createdAt: instant,
   role: groupRole,
   /** The caller's own. */

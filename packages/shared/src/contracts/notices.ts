@@ -75,6 +75,7 @@ export const noticeApi = {
     method: "GET",
     path: "/me/notifications",
     summary: "Read your notification toggles for each group",
+    query: pageQuery,
     answer: pageOf(togglesOfGroup),
   }),
   setToggles: endpoint({
