@@ -66,6 +66,21 @@ test("a mail that was on its way when the alert ended is still followed by the a
   expect(subjectsTo(bo)).toEqual([needsHelp, "All clear: Anna sent it by mistake"]);
 });
 
+test("no all-clear is pushed or mailed while the same person has another active alert", async () => {
+  const { anna, bo, group } = await street(server);
+  const first = await fire(anna, [group]);
+  await server.skip(2 * 60_000);
+  await fire(anna, [group]);
+  await ok(anna.post(`/alerts/${first.id}/withdraw`));
+  await server.catchUp();
+  const stillInTrouble = "Anna still has another active alert";
+  expect(subjectsTo(bo)).toEqual([needsHelp, stillInTrouble]);
+  expect(mailbox.to(bo.email).at(-1).text).toContain("This is not an all-clear");
+  const titles = (await ok(bo.get("/notices"))).items.map(({ title }) => title);
+  expect(titles).toContain(stillInTrouble);
+  expect(titles.join()).not.toContain("All clear");
+});
+
 test("an alert that runs out while the server is down ends as unconfirmed when it is back", async () => {
   const { anna, bo, group } = await street(server);
   const { id } = await fire(anna, [group]);

@@ -181,6 +181,25 @@ describe("the home address", () => {
 });
 
 describe("ending", () => {
+  test("an all-clear stops being one while its sender has a new alert, and only until that ends", async () => {
+    const { anna, bo, group } = await street(server);
+    const phone = await listen(bo);
+    const first = await fire(anna, [group]);
+    await ok(anna.post(`/alerts/${first.id}/resolve`));
+    await server.skip(2 * minutes);
+    const second = await fire(anna, [group]);
+    const doubted = await phone.waitFor("alert:update", ({ anotherIsActive }) => anotherIsActive);
+    expect(doubted).toMatchObject({ id: first.id, outcome: "safe" });
+
+    await ok(anna.post(`/alerts/${second.id}/resolve`));
+    expect(
+      await phone.waitFor(
+        "alert:update",
+        ({ id, revision }) => id === first.id && revision > doubted.revision,
+      ),
+    ).toMatchObject({ anotherIsActive: false });
+  });
+
   test("after 12 hours it ends as unconfirmed, which is no all-clear", async () => {
     const { anna, bo, group } = await street(server);
     const phone = await listen(bo);

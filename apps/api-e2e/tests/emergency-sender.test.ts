@@ -84,6 +84,46 @@ test("a cancelled alert that had arrived ends as a mistake, across a restart", a
   expect(await alertsOf(bo)).toMatchObject([{ outcome: "mistake" }]);
 });
 
+/** Her first alert arrived unnoticed. She cancelled it with no signal, and has pressed Send again. */
+async function cancelledAndSentAgain() {
+  const scene = await pressedSend("replies lost");
+  const { phone, group } = scene;
+  phone.network = "requests lost";
+  phone.sender.cancel();
+  phone.sender.send({ kind: "crime", groups: [group] });
+  await phone.settle();
+  return scene;
+}
+
+test("a cancelled alert is not called a mistake while a second one has to wait, nor when that is put away", async () => {
+  const { phone, bo, id } = await cancelledAndSentAgain();
+  await phone.reconnect();
+  expect(phone.progress()).toMatchObject({ phase: "too_soon", firstAlertId: id });
+  phone.sender.dismiss();
+  await phone.reconnect();
+  expect(await alertsOf(bo)).toMatchObject([{ id, status: "active" }]);
+});
+
+test("a cancelled alert is withdrawn only once the second is out, and is then no all-clear", async () => {
+  const { phone, bo, id } = await cancelledAndSentAgain();
+  await server.skip(2 * minute);
+  await phone.reconnect();
+  expect(await alertsOf(bo)).toMatchObject([
+    { kind: "crime", status: "active" },
+    { id, outcome: "mistake", anotherIsActive: true },
+  ]);
+});
+
+test("a cancelling that arrives hours late does not end an alert that they have since told everyone again", async () => {
+  const { phone, anna, bo, id } = await pressedSend("replies lost");
+  phone.network = "requests lost";
+  phone.sender.cancel();
+  await ok(anna.post(`/alerts/${id}/reopen`));
+  await phone.restart({ awayMs: 3 * hour });
+  await phone.reconnect();
+  expect(await alertsOf(bo)).toMatchObject([{ status: "active" }]);
+});
+
 test("an alert that turns out to have arrived after the phone gave up is live, not a mistake", async () => {
   const { phone, bo } = await pressedSend("replies lost");
   phone.network = "requests lost";

@@ -1,12 +1,15 @@
 import { randomUUID } from "node:crypto";
+import type { Alert } from "@watch/shared/contracts/alerts";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds } from "date-fns";
+import { and, eq, ne, sql } from "drizzle-orm";
 import { enqueue, type Job, type Priority } from "../outbox/jobs";
-import { transact, type Work } from "../work";
-import { audienceOf, stillOpen } from "./audience";
+import type { Runtime } from "../runtime";
+import { tell, transact, type Work } from "../work";
+import { audienceOf, stillOpen, withSender } from "./audience";
 import { mailTheUnreached, queueEndingMails } from "./mails";
-import { loadAlert } from "./present";
-import type { AlertRow } from "./tables";
+import { endedCloseTo, loadAlert } from "./present";
+import { type AlertRow, alerts } from "./tables";
 import { noticeAbout } from "./words";
 
 const delivery = {
@@ -14,6 +17,30 @@ const delivery = {
   priority: "alert",
   giveUpAfterMs: alertTiming.endsByItselfAfterMs,
 } as const;
+
+/** When an alert starts or ends, its sender's recent endings stop being good news, or become so again. */
+async function retellOtherEndings(
+  runtime: Runtime,
+  { id, senderId, drill, createdAt }: Alert,
+): Promise<void> {
+  if (drill || !senderId) return;
+  await transact(runtime, async (work) => {
+    const others = await work.db
+      .update(alerts)
+      .set({ revision: sql`${alerts.revision} + 1` })
+      .where(
+        and(eq(alerts.senderId, senderId), ne(alerts.id, id), endedCloseTo(sql`${createdAt}::timestamptz`)),
+      )
+      .returning();
+    for (const row of others)
+      tell(
+        work,
+        withSender(row, await audienceOf(work.db, row)),
+        "alert:update",
+        await loadAlert(work.db, row.id),
+      );
+  });
+}
 
 /** The part of sending that must outlive a crash: the push, and the e-mail to whoever does not confirm. */
 export const announceAlert: Job<{ alertId: string; noticeId: string; wave?: number; toldAt: string }> = {
@@ -25,6 +52,7 @@ export const announceAlert: Job<{ alertId: string; noticeId: string; wave?: numb
     if (alert.outcome) return;
     const audience = await audienceOf(db, alert, { wave, through: stillOpen(db) });
     await push.deliver(audience, { ...noticeAbout(alert), id: noticeId, groupIds: alert.groupIds });
+    await retellOtherEndings(runtime, alert);
 
     const after = (delayMs: number): { dueAt: Date; priority: Priority } => ({
       dueAt: addMilliseconds(toldAt, delayMs),
@@ -50,7 +78,8 @@ export const announceAlert: Job<{ alertId: string; noticeId: string; wave?: numb
 export const announceEnding: Job<{ alertId: string; noticeId: string }> = {
   ...delivery,
   name: "alert ending",
-  async run({ db, push }, { alertId, noticeId }) {
+  async run(runtime, { alertId, noticeId }) {
+    const { db, push } = runtime;
     const alert = await loadAlert(db, alertId);
     // Reopened meanwhile: an all-clear would now be false.
     if (!alert.outcome) return;
@@ -59,6 +88,7 @@ export const announceEnding: Job<{ alertId: string; noticeId: string }> = {
       id: noticeId,
       groupIds: alert.groupIds,
     });
+    await retellOtherEndings(runtime, alert);
   },
 };
 

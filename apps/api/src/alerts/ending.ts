@@ -51,7 +51,9 @@ export function withdrawAlert(
     await lockUser(work, userId);
     const hadArrived = (await lockAlert(work, alertId)) !== undefined;
     if (hadArrived) {
-      await endAlert(work, await lockOwnAlert(work, userId, alertId), "mistake");
+      const row = await lockOwnAlert(work, userId, alertId);
+      // The cancelling may be hours old. If they have told everyone again from another device, they mean it.
+      if (!row.reopenedAt) await endAlert(work, row, "mistake");
     } else {
       await spend(work, "alertWithdrawalsPerPerson", userId);
       await work.db.insert(withdrawnAlerts).values({ senderId: userId, alertId }).onConflictDoNothing();

@@ -27,10 +27,17 @@ interface AlertParts {
   row: AlertRow;
   senderName: string | null;
   groupIds: string[];
+  anotherIsActive?: boolean;
   helpers: Omit<Responder, "delivered">[];
 }
 
-export function presentAlert({ row, senderName, groupIds, helpers }: AlertParts): Alert {
+export function presentAlert({
+  row,
+  senderName,
+  groupIds,
+  anotherIsActive = false,
+  helpers,
+}: AlertParts): Alert {
   return {
     id: row.id,
     senderId: row.senderId,
@@ -49,6 +56,7 @@ export function presentAlert({ row, senderName, groupIds, helpers }: AlertParts)
     note: row.note,
     status: row.outcome ? "resolved" : "active",
     outcome: row.outcome,
+    anotherIsActive,
     raisedAt: row.raisedAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
     reopenedAt: row.reopenedAt?.toISOString() ?? null,
@@ -69,12 +77,21 @@ export function presentAlert({ row, senderName, groupIds, helpers }: AlertParts)
   };
 }
 
+/** Real alerts that ended after this moment, or so shortly before it that they could be taken for the same trouble. */
+export function endedCloseTo(moment: SQL): SQL {
+  return sql`not ${alerts.drill} and ${alerts.resolvedAt} > ${moment} - interval '12 hours'`;
+}
+
 const partColumns = {
   row: alerts,
   senderName: users.displayName,
   groupIds: sql<string[]>`array(
     select ${feedEntries.groupId} from ${feedEntries} where ${entriesOf(alerts.id)}
     order by ${feedEntries.audienceMark}, ${feedEntries.groupId})::text[]`,
+  anotherIsActive: sql<boolean>`${alerts.outcome} is not null and exists (
+    select from ${alerts} other
+    where other.sender_id = ${alerts.senderId} and other.outcome is null and not other.drill
+      and ${endedCloseTo(sql`other.created_at`)})`,
   helpers: sql<AlertParts["helpers"]>`to_json(array(
     select json_build_object('userId', helper.id, 'displayName', helper.display_name,
       'seen', true, 'answer', help.answer, 'called112', help.called_112)

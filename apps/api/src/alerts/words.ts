@@ -1,18 +1,19 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
 import type { NoticeContent } from "@watch/shared/contracts/notices";
-import { alertHeadline, endingHeadline } from "@watch/shared/rules/alert-words";
+import { alertHeadline, endingHeadline, isAllClear } from "@watch/shared/rules/alert-words";
 
 type Words = Pick<NoticeContent, "title" | "body">;
 
-function adviceFor({ drill, outcome }: Alert): string {
+function adviceFor(alert: Alert): string {
+  const { drill, outcome } = alert;
   if (drill)
     return outcome
       ? "Thank you for taking part."
       : "Nobody needs help. Do not call 112. Open it and answer, for practice.";
   if (!outcome) return "Call 112 if anyone may be in danger. Open the alert to see where, and to answer.";
-  return outcome === "unconfirmed"
-    ? "This is not an all-clear. If you are worried about them, call 112."
-    : "The alert has ended, and no more help is needed.";
+  return isAllClear(alert)
+    ? "The alert has ended, and no more help is needed."
+    : "This is not an all-clear. If you are worried about them, call 112.";
 }
 
 /** What leaves the app about an alert, by mail or as a notice: never a position, an address or the note. */

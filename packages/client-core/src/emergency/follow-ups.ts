@@ -57,8 +57,10 @@ function update(lane: Lane, id: string, details: Details): FollowUp {
 export function dueFollowUps(lane: Lane): FollowUp[] {
   const { attempt, untold, toWithdraw } = lane.state.getState();
   const isUnchecked = attempt?.progress.phase === "gave_up" && !attempt.progress.checked;
+  // They have pressed Send again since cancelling, so "a mistake" must not be the last that neighbours hear.
+  const mayWithdraw = !attempt || attempt.progress.phase === "sent";
   return [
-    ...toWithdraw.map((id) => withdrawal(lane, id)),
+    ...(mayWithdraw ? toWithdraw : []).map((id) => withdrawal(lane, id)),
     ...(isUnchecked ? [findingOut(lane, attempt)] : []),
     ...Object.entries(untold)
       .filter(([id]) => id !== attempt?.id || attempt.progress.phase === "sent")

@@ -33,7 +33,7 @@ export interface Sender {
   sendAgain(): void;
   /** Stops trying. If a try arrived after all, the alert is ended as a mistake. */
   cancel(): void;
-  /** Puts away an alert that was not sent, without calling it a mistake. */
+  /** Puts away an alert that was not sent, without calling it, or one cancelled before it, a mistake. */
   dismiss(): void;
   /** After "too soon": gives the first alert what the second would have said. Throws if that fails. */
   updateFirstAlert(options: { reopen: boolean }): Promise<void>;
@@ -133,7 +133,8 @@ export function startSender(ports: LanePorts): Sender {
     },
     dismiss() {
       const phase = state.getState().attempt?.progress.phase;
-      if (phase !== "sending" && phase !== "sent") change({ attempt: null, untold: otherUntold() });
+      if (phase && phase !== "sending" && phase !== "sent")
+        change({ attempt: null, untold: otherUntold(), toWithdraw: [] });
     },
     async updateFirstAlert({ reopen }) {
       const { attempt, untold, toWithdraw } = state.getState();

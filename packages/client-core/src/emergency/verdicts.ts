@@ -59,6 +59,13 @@ function names(helpers: Responder[], count: number): string {
 /** `now` is the server's time. */
 export function alertVerdict(alert: Alert, now: Date): Verdict {
   const { reach, helpers, outcome } = alert;
+  if (alert.anotherIsActive) {
+    return {
+      mood: "over",
+      title: "This alert has ended",
+      message: "Your other alert is still active, so nobody gets the all-clear yet. You find it on Home.",
+    };
+  }
   if (outcome) return { mood: "over", title: "Your alert has ended", message: endings[outcome] };
   if (reach.members === 0) {
     return {

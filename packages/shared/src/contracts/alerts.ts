@@ -54,6 +54,8 @@ export const alert = z.object({
   note: z.string(),
   status: z.enum(["active", "resolved"]),
   outcome: alertOutcome.nullable(),
+  /** It has ended, but its sender has another alert that has not. Whatever the outcome, that is no all-clear. */
+  anotherIsActive: z.boolean(),
   /** When Send was pressed. On a bad signal this is well before `createdAt`. */
   raisedAt: instant,
   createdAt: instant,

@@ -29,10 +29,14 @@ const endings: Record<AlertOutcome, (name: string) => string> = {
   unconfirmed: (name) => `Ended, nobody confirmed that ${name} is safe`,
 };
 
-export function endingHeadline({
-  drill,
-  outcome,
-  senderName,
-}: Pick<Alert, "drill" | "outcome" | "senderName">): string {
-  return drill ? "The drill is over" : endings[outcome ?? "unconfirmed"](senderName);
+type Ending = Pick<Alert, "drill" | "outcome" | "senderName" | "anotherIsActive">;
+
+export function isAllClear({ outcome, anotherIsActive }: Ending): boolean {
+  return outcome !== null && outcome !== "unconfirmed" && !anotherIsActive;
+}
+
+export function endingHeadline({ drill, outcome, senderName, anotherIsActive }: Ending): string {
+  if (drill) return "The drill is over";
+  if (anotherIsActive) return `${senderName} still has another active alert`;
+  return endings[outcome ?? "unconfirmed"](senderName);
 }

@@ -1,5 +1,5 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
-import { alertHeadline, endingHeadline, kindNames } from "@watch/shared/rules/alert-words";
+import { alertHeadline, endingHeadline, isAllClear, kindNames } from "@watch/shared/rules/alert-words";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { dayWords } from "../../ui/message-rules";
@@ -7,10 +7,11 @@ import { dayWords } from "../../ui/message-rules";
 /** Only `clear` is good news. */
 export type Standing = "emergency" | "drill" | "closed" | "clear" | "unconfirmed" | "drillOver";
 
-export function standingOf({ status, drill, outcome, closedForMe }: AlertView): Standing {
+export function standingOf(alert: AlertView): Standing {
+  const { status, drill, closedForMe } = alert;
   if (status === "active") return closedForMe ? "closed" : drill ? "drill" : "emergency";
   if (drill) return "drillOver";
-  return outcome === "unconfirmed" ? "unconfirmed" : "clear";
+  return isAllClear(alert) ? "clear" : "unconfirmed";
 }
 
 export function headlineOf(alert: AlertView): string {
