@@ -187,3 +187,13 @@ test("deleting an account erases its events and checklists", async () => {
   expect(await db.$count(checklists, eq(checklists.ownerId, bo.id))).toBe(0);
   expect((await ok(anna.get("/events"))).items).toMatchObject([{ id: annasEvent.id, visibleUserIds: [] }]);
 });
+
+test("a group finds a moved event in its new month only", async () => {
+  const { anna, bo, group } = await street();
+  const event = await create(anna, { visibleGroupIds: [group.id] });
+  await ok(
+    anna.patch(`/events/${event.id}`, { startsAt: "2031-05-10T18:00:00Z", endsAt: "2031-05-10T20:00:00Z" }),
+  );
+  expect(await titles(bo, "?to=2031-05-01T00:00:00Z")).toEqual([]);
+  expect(await titles(bo, "?from=2031-05-01T00:00:00Z")).toEqual([meeting.title]);
+});

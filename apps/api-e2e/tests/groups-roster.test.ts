@@ -78,3 +78,29 @@ test("join dates are exported in the coordinator's time zone", async () => {
   expect(await ok(exportIn("Pacific/Kiritimati"))).not.toEqual(await ok(exportIn("Pacific/Pago_Pago")));
   expect((await exportIn("Nowhere")).status).toBe(422);
 });
+
+test("a new name or label is sorted and found at once, in every group", async () => {
+  const [anna, bo] = await cast(server, "Anna", "Bo");
+  const [street, house] = [await groupOf([anna, bo]), await groupOf([anna, bo])];
+  await ok(bo.patch("/me", { displayName: "Åke" }));
+  await ok(anna.patch(`/groups/${house.id}/members/${anna.id}`, { addressLabel: "Övre 2" }));
+  const found = async ({ id }, query) =>
+    (await ok(anna.get(`/groups/${id}/roster?${query}`))).items.map(({ displayName }) => displayName);
+  for (const group of [street, house]) {
+    expect(await found(group, "order=name")).toEqual(["Åke", "Anna"]);
+    expect(await found(group, "search=ake")).toEqual(["Åke"]);
+    expect(await found(group, "search=bo")).toEqual([]);
+  }
+  expect(await found(house, "order=address")).toEqual(["Anna", "Åke"]);
+  expect(await found(house, "search=ovre")).toEqual(["Anna"]);
+});
+
+test.each(["name", "address", "newest"])("pages of the roster by %s hold everyone once", async (order) => {
+  const [anna] = await cast(server, "Anna");
+  const { id } = await groupOf([anna]);
+  await seedMembers(server.runtime, id, 4, () => "Same name");
+  const read = (query) => ok(anna.get(`/groups/${id}/roster?order=${order}&${query}`));
+  const first = await read("limit=2");
+  const rest = await read(`cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest.items]).toEqual((await read("limit=5")).items);
+});

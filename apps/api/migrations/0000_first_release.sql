@@ -141,6 +141,8 @@ CREATE TABLE "event_groups" (
 	"event_id" uuid NOT NULL,
 	"group_id" uuid NOT NULL,
 	"audience_mark" bigint,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "event_groups_event_id_group_id_pk" PRIMARY KEY("event_id","group_id")
 );
 --> statement-breakpoint
@@ -165,6 +167,7 @@ CREATE TABLE "feed_entries" (
 	"group_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"mark" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	"audience_mark" bigint,
 	"author_id" uuid,
 	"alarm_notice_id" uuid,
@@ -218,6 +221,10 @@ CREATE TABLE "memberships" (
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"address_label" text,
+	"name_order" text collate "C" NOT NULL,
+	"name_search" text NOT NULL,
+	"address_order" text collate "C" NOT NULL,
+	"address_search" text NOT NULL,
 	"read_pin_id" uuid,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"joined_mark" bigint NOT NULL,
@@ -425,14 +432,15 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "sign_in_codes_email_fingerprint_index" ON "sign_in_codes" USING btree ("email_fingerprint");--> statement-breakpoint
 CREATE INDEX "checklist_people_user_id_index" ON "checklist_people" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "checklists_owner_id_index" ON "checklists" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "chat_lines_conversation_id_mark_index" ON "chat_lines" USING btree ("conversation_id","mark");--> statement-breakpoint
+CREATE INDEX "chat_lines_conversation_id_deleted_mark_index" ON "chat_lines" USING btree ("conversation_id","deleted","mark");--> statement-breakpoint
 CREATE INDEX "chat_lines_author_id_index" ON "chat_lines" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "chat_participants_user_id_index" ON "chat_participants" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "event_groups_group_id_index" ON "event_groups" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "group_calendar" ON "event_groups" USING btree ("group_id","ends_at","starts_at","event_id");--> statement-breakpoint
 CREATE INDEX "event_people_user_id_index" ON "event_people" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_owner_id_index" ON "events" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_group_id_mark_index" ON "feed_entries" USING btree ("group_id","mark");--> statement-breakpoint
 CREATE INDEX "feed_entries_group_id_type_mark_index" ON "feed_entries" USING btree ("group_id","type","mark");--> statement-breakpoint
+CREATE INDEX "feed_entries_group_id_created_at_index" ON "feed_entries" USING btree ("group_id","created_at");--> statement-breakpoint
 CREATE INDEX "feed_entries_author_id_index" ON "feed_entries" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_alarm_notice_id_index" ON "feed_entries" USING btree ("alarm_notice_id");--> statement-breakpoint
 CREATE INDEX "admin_log_actor_id_index" ON "admin_log" USING btree ("actor_id");--> statement-breakpoint
@@ -441,7 +449,10 @@ CREATE INDEX "groups_created_by_index" ON "groups" USING btree ("created_by");--
 CREATE INDEX "groups_pinned_by_index" ON "groups" USING btree ("pinned_by");--> statement-breakpoint
 CREATE INDEX "join_requests_user_id_index" ON "join_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_joined_mark_index" ON "memberships" USING btree ("user_id","joined_mark");--> statement-breakpoint
-CREATE INDEX "group_coordinators" ON "memberships" USING btree ("group_id") WHERE role = 'coordinator';--> statement-breakpoint
+CREATE INDEX "members_by_role" ON "memberships" USING btree ("group_id","role","name_order","user_id");--> statement-breakpoint
+CREATE INDEX "members_by_name" ON "memberships" USING btree ("group_id","name_order","address_order","user_id");--> statement-breakpoint
+CREATE INDEX "members_by_address" ON "memberships" USING btree ("group_id","address_order","name_order","user_id");--> statement-breakpoint
+CREATE INDEX "members_by_joining" ON "memberships" USING btree ("group_id","joined_mark","user_id");--> statement-breakpoint
 CREATE INDEX "removals_user_id_index" ON "removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_group_id_position_index" ON "invitations" USING btree ("group_id","position");--> statement-breakpoint
 CREATE INDEX "invitations_round_id_index" ON "invitations" USING btree ("round_id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { signAccessToken } from "@watch/api/auth/sessions";
 import { sessions } from "@watch/api/auth/tables";
 import { takeMark } from "@watch/api/db/timeline";
+import { labelWithKeys, nameKeys } from "@watch/api/groups/roster-keys";
 import { groups, memberships } from "@watch/api/groups/tables";
 import { users } from "@watch/api/people/tables";
 import type { Runtime } from "@watch/api/runtime";
@@ -49,7 +50,15 @@ export async function seedMembers(
     await db
       .insert(memberships)
       .values(
-        some.map(({ id }) => ({ groupId, userId: id, role: "member" as const, joinedAt: now, ...marks })),
+        some.map(({ id, name }) => ({
+          groupId,
+          userId: id,
+          role: "member" as const,
+          joinedAt: now,
+          ...marks,
+          ...nameKeys(name),
+          ...labelWithKeys(null),
+        })),
       );
   }
   await db

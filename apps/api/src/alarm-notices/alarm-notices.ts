@@ -14,7 +14,7 @@ import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { clash, idTaken, missing, notAllowed } from "../errors";
 import { groupsAllowing, viewItem } from "../feed/access";
-import { addToFeeds, fillPage, groupIdsOfItem, pageEntries } from "../feed/entries";
+import { addToFeeds, entryPager, fillPage, groupIdsOfItem } from "../feed/entries";
 import { feedEntries } from "../feed/tables";
 import { memberIdsOf } from "../groups/audience";
 import { enterGroups, lockGroups } from "../groups/gate";
@@ -70,12 +70,14 @@ export async function readAlarmNotice(
   return viewItem(db, userId, await findNotice(db, id, clock.now()));
 }
 
+const pageNotices = entryPager("alarm notices", eq(feedEntries.type, "alarm"));
+
 export async function listAlarmNotices(
   { db, clock }: Runtime,
   userId: string,
   query: PageQuery,
 ): Promise<Page<AlarmNotice>> {
-  const page = await pageEntries(db, userId, query, eq(feedEntries.type, "alarm"));
+  const page = await pageNotices(db, userId, query);
   const ids = page.items.map(({ id }) => id);
   return fillPage(page, await loadAlarmNotices(db, ids, clock.now()));
 }

@@ -53,6 +53,7 @@ const insertEntries = prepared("insert alert entries", (db) =>
     authorId: slot("senderId"),
     mark: slot("mark"),
     audienceMark: slot("audienceMark"),
+    createdAt: slot("createdAt"),
   }),
 );
 

@@ -1,5 +1,6 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "../db/database";
+import { prepared, slot } from "../db/prepared";
 import { missing, notAllowed } from "../errors";
 import { memberIdsOf } from "../groups/audience";
 import { viewGroup } from "../groups/gate";
@@ -11,17 +12,21 @@ export interface Chat {
   groupId: string | null;
 }
 
-export function isParticipant(conversationId: string, userId: string): ReturnType<typeof and> {
+function isParticipant(conversationId: string | SQLWrapper, userId: string | SQLWrapper): SQL | undefined {
   return and(eq(chatParticipants.conversationId, conversationId), eq(chatParticipants.userId, userId));
 }
 
-/** The chat, if this person may read it. */
-export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
-  const [chat] = await db
+const findChat = prepared("find chat", (db) =>
+  db
     .select({ id: conversations.id, groupId: conversations.groupId, participantId: chatParticipants.userId })
     .from(conversations)
-    .leftJoin(chatParticipants, isParticipant(conversationId, userId))
-    .where(eq(conversations.id, conversationId));
+    .leftJoin(chatParticipants, isParticipant(conversations.id, slot("userId")))
+    .where(eq(conversations.id, slot("conversationId"))),
+);
+
+/** The chat, if this person may read it. */
+export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
+  const [chat] = await findChat(db).execute({ userId, conversationId });
   if (!chat) throw missing("chat");
   if (chat.groupId) await viewGroup(db, userId, chat.groupId, "read");
   else if (!chat.participantId) throw notAllowed("not_participant", "You are not in this chat.");

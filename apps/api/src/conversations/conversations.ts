@@ -6,9 +6,9 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, gt, or, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { z } from "zod";
-import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
-import { markCursor, readCursor, toPage } from "../db/paging";
+import { firstRows, markCursor, nilId, readCursor, toPage } from "../db/paging";
+import { prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
 import { idTaken, invalid, missing } from "../errors";
 import { requireNeighbours } from "../groups/sharing";
@@ -20,7 +20,7 @@ import type { Runtime } from "../runtime";
 import { spend } from "../throttle/throttle";
 import { tellStale, transact } from "../work";
 import { viewChat } from "./access";
-import { findLines } from "./lines";
+import { loadLines } from "./lines";
 import { chatLines, chatParticipants, conversations } from "./tables";
 
 const latestFirst = z.tuple([markCursor, uuid]);
@@ -31,12 +31,8 @@ interface Participant {
   photoUrl: string | null;
 }
 
-async function findChats(
-  db: Db,
-  userId: string,
-  only: SQL | undefined,
-  limit: number,
-): Promise<Page<Conversation>> {
+function selectChats(db: Db, only: SQL) {
+  const userId = slot("userId");
   const mine = unionAll(
     db
       .select({
@@ -55,13 +51,13 @@ async function findChats(
       .from(chatParticipants)
       .where(eq(chatParticipants.userId, userId)),
   ).as("mine");
-  const rows = await db
+  return db
     .select({
       chat: conversations,
       groupName: groups.name,
       unreadCount: unreadLines(conversations.id, mine.readMark),
       lastLineId: sql<string | null>`(select id from ${chatLines}
-        where conversation_id = ${conversations.id} and not deleted order by mark desc limit 1)`,
+        where conversation_id = ${conversations.id} and not deleted order by mark desc limit ${firstRows(1)})`,
       participants: sql<Participant[]>`to_json(array(
         select json_build_object('userId', id, 'displayName', display_name, 'photoUrl', photo_url)
         from ${chatParticipants} join ${users} on id = user_id
@@ -70,41 +66,51 @@ async function findChats(
     .from(mine)
     .innerJoin(conversations, eq(conversations.id, mine.chatId))
     .leftJoin(groups, eq(groups.id, conversations.groupId))
-    .where(and(or(sql`${mine.listed}`, gt(conversations.lastMark, 0)), only))
-    .orderBy(desc(conversations.lastMark), desc(conversations.id))
-    .limit(limit + 1);
-
-  const { items, nextCursor } = toPage(rows, limit, ({ chat }) => [chat.lastMark, chat.id]);
-  const lastLineIds = items.flatMap(({ lastLineId }) => lastLineId ?? []);
-  const lastLines = await findLines(db, amongIds(chatLines.id, lastLineIds), limit);
-  return {
-    nextCursor,
-    items: items.map(({ chat, groupName, unreadCount, participants }) => {
-      const others = participants.filter((participant) => participant.userId !== userId);
-      return {
-        id: chat.id,
-        kind: chat.groupId ? "group" : "direct",
-        groupId: chat.groupId,
-        participantIds: participants.map((participant) => participant.userId),
-        title:
-          groupName ??
-          (others.map(({ displayName }) => shownName(displayName)).join(", ") || shownName(null)),
-        photoUrl: others.length === 1 ? theRow(others).photoUrl : null,
-        lastLine: lastLines.find(({ conversationId }) => conversationId === chat.id) ?? null,
-        unreadCount,
-      };
-    }),
-  };
+    .where(and(or(sql`${mine.listed}`, gt(conversations.lastMark, 0)), only));
 }
 
-export function listChats(
+const chatsBefore = prepared("page of chats", (db) =>
+  selectChats(db, sql`(${conversations.lastMark}, ${conversations.id}) < (${slot("mark")}, ${slot("id")})`)
+    .orderBy(desc(conversations.lastMark), desc(conversations.id))
+    .limit(sql.placeholder("rows")),
+);
+
+const oneChat = prepared("one chat", (db) => selectChats(db, eq(conversations.id, slot("conversationId"))));
+
+async function presentChats(
+  db: Db,
+  userId: string,
+  rows: Awaited<ReturnType<typeof selectChats>>,
+): Promise<Conversation[]> {
+  const lastLines = await loadLines(
+    db,
+    rows.flatMap(({ lastLineId }) => lastLineId ?? []),
+  );
+  return rows.map(({ chat, groupName, unreadCount, participants }) => {
+    const others = participants.filter((participant) => participant.userId !== userId);
+    return {
+      id: chat.id,
+      kind: chat.groupId ? "group" : "direct",
+      groupId: chat.groupId,
+      participantIds: participants.map((participant) => participant.userId),
+      title:
+        groupName ?? (others.map(({ displayName }) => shownName(displayName)).join(", ") || shownName(null)),
+      photoUrl: others.length === 1 ? theRow(others).photoUrl : null,
+      lastLine: lastLines.find(({ conversationId }) => conversationId === chat.id) ?? null,
+      unreadCount,
+    };
+  });
+}
+
+export async function listChats(
   { db }: Runtime,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const after = readCursor(latestFirst, cursor);
-  const onPage = after && sql`(${conversations.lastMark}, ${conversations.id}) < (${after[0]}, ${after[1]})`;
-  return findChats(db, userId, onPage, limit);
+  const [mark, id] = readCursor(latestFirst, cursor) ?? [Number.MAX_SAFE_INTEGER, nilId];
+  const rows = await chatsBefore(db).execute({ userId, mark, id, rows: limit + 1 });
+  const page = toPage(rows, limit, ({ chat }) => [chat.lastMark, chat.id]);
+  return { ...page, items: await presentChats(db, userId, page.items) };
 }
 
 export async function readChat(
@@ -113,7 +119,7 @@ export async function readChat(
   conversationId: string,
 ): Promise<Conversation> {
   await viewChat(db, userId, conversationId);
-  const [chat] = (await findChats(db, userId, eq(conversations.id, conversationId), 1)).items;
+  const [chat] = await presentChats(db, userId, await oneChat(db).execute({ userId, conversationId }));
   if (!chat) throw missing("chat");
   return chat;
 }

@@ -1,12 +1,14 @@
 import type { ChatLine } from "@watch/shared/contracts/chat";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, lt, not, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, lt, not, type SQL, sql } from "drizzle-orm";
+import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
-import { markCursor, readCursor, toPage } from "../db/paging";
+import { firstRows, mapPage, markBefore, toPage } from "../db/paging";
+import { prepared, slot } from "../db/prepared";
 import { missing, notAllowed } from "../errors";
 import { enterGroup } from "../groups/gate";
-import { users } from "../people/tables";
+import { personBy } from "../people/person";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
 import { moveReadMark, readersOf, viewChat } from "./access";
@@ -14,30 +16,47 @@ import { chatLines } from "./tables";
 
 export function presentLine(
   line: typeof chatLines.$inferSelect,
-  author: { displayName: string; photoUrl: string | null } | null,
+  author: { displayName: string | null; photoUrl: string | null },
 ): ChatLine {
   return {
     id: line.id,
     conversationId: line.conversationId,
     position: line.mark,
     authorId: line.authorId,
-    authorName: shownName(author?.displayName ?? null),
-    photoUrl: author?.photoUrl ?? null,
+    authorName: shownName(author.displayName),
+    photoUrl: author.photoUrl,
     text: line.text,
     createdAt: line.createdAt.toISOString(),
   };
 }
 
-/** Newest first. */
-export async function findLines(db: Db, only: SQL | undefined, most: number): Promise<ChatLine[]> {
-  const rows = await db
-    .select({ line: chatLines, author: { displayName: users.displayName, photoUrl: users.photoUrl } })
+function selectLines(db: Db, which: SQL | undefined) {
+  const author = personBy(db, chatLines.authorId);
+  return db
+    .select({ ...getTableColumns(chatLines), displayName: author.displayName, photoUrl: author.photoUrl })
     .from(chatLines)
-    .leftJoin(users, eq(users.id, chatLines.authorId))
-    .where(only)
+    .leftJoinLateral(author, sql`true`)
+    .where(which);
+}
+
+const linesById = prepared("lines by id", (db) => selectLines(db, amongIds(chatLines.id, slot("ids"))));
+
+const linesBefore = prepared("page of lines", (db) =>
+  selectLines(
+    db,
+    and(
+      eq(chatLines.conversationId, slot("conversationId")),
+      not(chatLines.deleted),
+      lt(chatLines.mark, slot("before")),
+    ),
+  )
     .orderBy(desc(chatLines.mark))
-    .limit(most);
-  return rows.map(({ line, author }) => presentLine(line, author));
+    .limit(firstRows(slot("rows"))),
+);
+
+/** In no particular order. The caller has checked who may see them. */
+export async function loadLines(db: Db, ids: string[]): Promise<ChatLine[]> {
+  return (await linesById(db).execute({ ids })).map((row) => presentLine(row, row));
 }
 
 export async function listLines(
@@ -47,13 +66,11 @@ export async function listLines(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ChatLine>> {
   await viewChat(db, userId, conversationId);
-  const before = readCursor(markCursor, cursor);
-  const onPage = and(
-    eq(chatLines.conversationId, conversationId),
-    not(chatLines.deleted),
-    before === undefined ? undefined : lt(chatLines.mark, before),
+  const rows = await linesBefore(db).execute({ conversationId, before: markBefore(cursor), rows: limit + 1 });
+  return mapPage(
+    toPage(rows, limit, ({ mark }) => mark),
+    (row) => presentLine(row, row),
   );
-  return toPage(await findLines(db, onPage, limit + 1), limit, ({ position }) => position);
 }
 
 export function markChatRead(

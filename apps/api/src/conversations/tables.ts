@@ -45,5 +45,5 @@ export const chatLines = pgTable(
     deleted: boolean().notNull().default(false),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.conversationId, table.mark), index().on(table.authorId)],
+  (table) => [index().on(table.conversationId, table.deleted, table.mark), index().on(table.authorId)],
 );

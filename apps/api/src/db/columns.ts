@@ -1,5 +1,5 @@
 import { SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { bigint, timestamp } from "drizzle-orm/pg-core";
+import { bigint, customType, timestamp } from "drizzle-orm/pg-core";
 
 /** A point in time. It has no default, because times come from the server's clock and not the database's. */
 export function moment() {
@@ -10,6 +10,9 @@ export function moment() {
 export function mark() {
   return bigint({ mode: "number" });
 }
+
+/** Text that is compared byte by byte, whatever the database's language. */
+export const bytewiseText = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
 
 type Ids = readonly string[] | SQL;
 

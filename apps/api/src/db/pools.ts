@@ -14,6 +14,9 @@ const URGENT_CONNECTIONS = 3;
 /** Past this wait for a connection, a request fails instead of hanging. */
 const CONNECTION_WAIT_MS = 30_000;
 
+/** Every query here is short and reads indexes that are in memory. Compiling one, or starting workers, takes far longer. */
+const PLANNER_SETTINGS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1";
+
 /** A pool that outlives any loss of its connections. */
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_WAIT_MS, idleTimeoutMillis: 0, ...config });
@@ -60,6 +63,7 @@ export function createPostgresPool(url: string, config: pg.PoolConfig, log: Logg
     {
       connectionString: url,
       application_name: APPLICATION_NAME,
+      options: PLANNER_SETTINGS,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
       // A server that freezes or loses power must not keep its locks from the others.

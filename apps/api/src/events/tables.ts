@@ -32,8 +32,14 @@ export const eventGroups = pgTable(
       .references(() => groups.id, { onDelete: "cascade" }),
     /** For an away event: only those who joined before this mark may see it. */
     audienceMark: mark(),
+    // The event's own, so that a group's month is found in an index.
+    startsAt: moment().notNull(),
+    endsAt: moment().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.eventId, table.groupId] }), index().on(table.groupId)],
+  (table) => [
+    primaryKey({ columns: [table.eventId, table.groupId] }),
+    index("group_calendar").on(table.groupId, table.endsAt, table.startsAt, table.eventId),
+  ],
 );
 
 export const eventPeople = pgTable(

@@ -36,10 +36,11 @@ async function share(work: Work, ownerId: string, eventId: string, event: NewEve
   const ofEvent = eq(eventGroups.eventId, eventId);
   await db.delete(eventGroups).where(and(ofEvent, not(amongIds(eventGroups.groupId, visibleGroupIds))));
   if (visibleGroupIds.length === 0) return;
+  const { startsAt, endsAt } = columnsOf(event);
   await db
     .insert(eventGroups)
-    .values(visibleGroupIds.map((groupId) => ({ eventId, groupId })))
-    .onConflictDoNothing();
+    .values(visibleGroupIds.map((groupId) => ({ eventId, groupId, startsAt, endsAt })))
+    .onConflictDoUpdate({ target: [eventGroups.eventId, eventGroups.groupId], set: { startsAt, endsAt } });
   // An away event advertises an empty house. A group keeps its first mark, so an edit reaches no newcomer.
   const isAway = event.type === "away";
   await db

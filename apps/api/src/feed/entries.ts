@@ -2,7 +2,8 @@ import type { FeedItem } from "@watch/shared/contracts/feed";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, desc, eq, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "../db/database";
-import { markCursor, readCursor, toPage } from "../db/paging";
+import { firstRows, markBefore, toPage } from "../db/paging";
+import { prepared, slot } from "../db/prepared";
 import { takeMark } from "../db/timeline";
 import { idTaken } from "../errors";
 import { memberIdsOf } from "../groups/audience";
@@ -18,14 +19,16 @@ export interface Entry {
 
 /** Puts a new report or alarm notice at the top of these groups' feeds. Call with the groups entered. */
 export async function addToFeeds(
-  { db }: Work,
-  item: Omit<typeof feedEntries.$inferInsert, "groupId" | "mark">,
+  { db, now }: Work,
+  item: Omit<typeof feedEntries.$inferInsert, "groupId" | "mark" | "createdAt">,
   groupIds: string[],
 ): Promise<void> {
   // Sharing an id with an item of another type would open that item to these groups.
   if ((await db.$count(feedEntries, eq(feedEntries.itemId, item.itemId))) > 0) throw idTaken();
   const mark = await takeMark(db);
-  await db.insert(feedEntries).values(groupIds.map((groupId) => ({ ...item, groupId, mark })));
+  await db
+    .insert(feedEntries)
+    .values(groupIds.map((groupId) => ({ ...item, groupId, mark, createdAt: now })));
 }
 
 export function groupIdsOfItem(type: Entry["type"], itemId: SQLWrapper): SQL<string[]> {
@@ -33,32 +36,38 @@ export function groupIdsOfItem(type: Entry["type"], itemId: SQLWrapper): SQL<str
     where ${feedEntries.itemId} = ${itemId} and ${feedEntries.type} = ${type} order by 1)`;
 }
 
+/** The entries that a membership may see, below the mark in the slot `before`. */
+export const entriesOnOffer = and(entryReachesMember, lt(feedEntries.mark, slot("before")));
+
+export const entryColumns = { id: feedEntries.itemId, type: feedEntries.type, mark: feedEntries.mark };
+
+type EntryPager = (db: Db, userId: string, query: PageQuery, slots?: object) => Promise<Page<Entry>>;
+
 /**
- * What a person may see, newest first and each thing once. It takes one page from the index of each
+ * Pages what a person may see, newest first and each thing once. It takes one page from the index of each
  * of their groups and merges those, so the length of the feeds does not matter.
  */
-export async function pageEntries(
-  db: Db,
-  userId: string,
-  { cursor, limit }: PageQuery,
-  only?: SQL,
-): Promise<Page<Entry>> {
-  const before = readCursor(markCursor, cursor);
-  const newest = db
-    .select({ id: feedEntries.itemId, type: feedEntries.type, mark: feedEntries.mark })
-    .from(feedEntries)
-    .where(and(entryReachesMember, before === undefined ? undefined : lt(feedEntries.mark, before), only))
-    .orderBy(desc(feedEntries.mark))
-    .limit(limit + 1)
-    .as("newest");
-  const rows = await db
-    .selectDistinct({ id: newest.id, type: newest.type, mark: newest.mark })
-    .from(memberships)
-    .crossJoinLateral(newest)
-    .where(eq(memberships.userId, userId))
-    .orderBy(desc(newest.mark))
-    .limit(limit + 1);
-  return toPage(rows, limit, ({ mark }) => mark);
+export function entryPager(name: string, only?: SQL): EntryPager {
+  const entries = prepared(`page of ${name}`, (db) => {
+    const newest = db
+      .select(entryColumns)
+      .from(feedEntries)
+      .where(and(entriesOnOffer, only))
+      .orderBy(desc(feedEntries.mark))
+      .limit(firstRows(slot("rows")))
+      .as("newest");
+    return db
+      .selectDistinctOn([newest.mark], { id: newest.id, type: newest.type, mark: newest.mark })
+      .from(memberships)
+      .crossJoinLateral(newest)
+      .where(eq(memberships.userId, slot("userId")))
+      .orderBy(desc(newest.mark))
+      .limit(firstRows(slot("rows")));
+  });
+  return async (db, userId, { cursor, limit }, slots) => {
+    const rows = await entries(db).execute({ ...slots, userId, before: markBefore(cursor), rows: limit + 1 });
+    return toPage(rows, limit, ({ mark }) => mark);
+  };
 }
 
 /** Puts each item in its entry's place. One that was deleted in between is left out. */

@@ -3,13 +3,17 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, lt, max, sql } from "drizzle-orm";
 import { loadAlarmNotices } from "../alarm-notices/alarm-notices";
 import { viewAlerts } from "../alerts/present";
+import { slot } from "../db/prepared";
 import { viewGroup } from "../groups/gate";
 import { memberships } from "../groups/tables";
 import { loadReports } from "../reports/present";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
-import { type Entry, fillPage, pageEntries } from "./entries";
+import { type Entry, entryPager, fillPage } from "./entries";
 import { feedEntries } from "./tables";
+
+const pageHome = entryPager("Home's feed");
+const pageGroup = entryPager("a group's feed", eq(memberships.groupId, slot("groupId")));
 
 /** One group's feed, or without a group, Home's. */
 export async function readFeed(
@@ -19,7 +23,7 @@ export async function readFeed(
   groupId?: string,
 ): Promise<Page<FeedItem>> {
   if (groupId) await viewGroup(db, userId, groupId, "read");
-  const page = await pageEntries(db, userId, query, groupId ? eq(memberships.groupId, groupId) : undefined);
+  const page = await (groupId ? pageGroup : pageHome)(db, userId, query, { groupId });
   const idsOf = (wanted: Entry["type"]): string[] =>
     page.items.filter(({ type }) => type === wanted).map(({ id }) => id);
   const [reports, alerts, alarms] = await Promise.all([

@@ -1,6 +1,6 @@
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { alarmNotices } from "../alarm-notices/tables";
-import { mark } from "../db/columns";
+import { mark, moment } from "../db/columns";
 import { groups } from "../groups/tables";
 import { users } from "../people/tables";
 
@@ -15,6 +15,8 @@ export const feedEntries = pgTable(
     type: text().$type<"report" | "alert" | "alarm">().notNull(),
     /** The item's place in feeds: the same in each of its groups. */
     mark: mark().notNull(),
+    /** The item's own, so that the map finds a group's last month in an index. */
+    createdAt: moment().notNull(),
     /** For alerts: only those who joined before this mark may see it. */
     audienceMark: mark(),
     /** So that a person's own posts are not counted as unread. */
@@ -26,6 +28,7 @@ export const feedEntries = pgTable(
     primaryKey({ columns: [table.itemId, table.groupId] }),
     index().on(table.groupId, table.mark),
     index().on(table.groupId, table.type, table.mark),
+    index().on(table.groupId, table.createdAt),
     index().on(table.authorId),
     index().on(table.alarmNoticeId),
   ],

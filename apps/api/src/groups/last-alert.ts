@@ -30,7 +30,7 @@ export function reachOf(alert: LastAlert | undefined): SQL<LastReach> {
   if (!alert) return sql`'untested'`;
   return sql`case
     when ${memberships.userId} = ${alert.senderId} or ${memberships.joinedMark} >= ${alert.audienceMark} then 'untested'
-    when ${memberships.userId} in (select user_id from ${alertResponses} where alert_id = ${alert.id}) then 'app'
-    when ${memberships.userId} in (select user_id from ${alertMails} where alert_id = ${alert.id} and sent) then 'mail'
+    when exists (select from ${alertResponses} where alert_id = ${alert.id} and user_id = ${memberships.userId}) then 'app'
+    when exists (select from ${alertMails} where alert_id = ${alert.id} and user_id = ${memberships.userId} and sent) then 'mail'
     else 'missed' end`;
 }

@@ -3,10 +3,13 @@ import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, ne, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
+import { theRow } from "../db/rows";
 import { takeMark } from "../db/timeline";
 import { clash, Refusal } from "../errors";
+import { users } from "../people/tables";
 import { tellStale, type Work } from "../work";
 import { isCoordinator, refreshCoordinators } from "./audience";
+import { labelWithKeys, nameKeys } from "./roster-keys";
 import { type GroupRow, groups, joinRequests, type MembershipRow, memberships, removals } from "./tables";
 
 // The steps that every way in and out shares. Call them with the group locked for a change.
@@ -49,11 +52,13 @@ export async function admit(
     );
   }
   const mark = await takeMark(db);
+  const { displayName } = await db.select().from(users).where(eq(users.id, userId)).then(theRow);
   await db.insert(memberships).values({
     groupId: group.id,
     userId,
     role,
-    addressLabel: addressLabel || null,
+    ...nameKeys(displayName),
+    ...labelWithKeys(addressLabel),
     joinedAt: work.now,
     joinedMark: mark,
     feedReadMark: mark,

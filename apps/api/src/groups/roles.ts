@@ -15,6 +15,7 @@ import { aboutGroup, refreshCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { leave } from "./leaving";
 import { admit, findMember, keepACoordinator, membershipOf, rowFor } from "./membership";
+import { labelWithKeys } from "./roster-keys";
 import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
 
 const roleNews: Record<GroupRole, string> = {
@@ -62,7 +63,7 @@ export function changeMember(
     const addressLabel = typed || null;
     await setRole(work, group, actorId, subject, role);
     if (addressLabel !== subject.addressLabel) {
-      await work.db.update(memberships).set({ addressLabel }).where(membershipOf(groupId, userId));
+      await work.db.update(memberships).set(labelWithKeys(addressLabel)).where(membershipOf(groupId, userId));
       tellStale(work, [userId], "/groups", `/groups/${groupId}`);
       await (isSelf
         ? refreshCoordinators(work, groupId)

@@ -1,50 +1,81 @@
+import { id } from "@watch/shared/contracts/fields";
 import type { LastReach, RosterEntry, RosterOrder, RosterQuery } from "@watch/shared/contracts/group-admin";
 import type { Member, MemberQuery } from "@watch/shared/contracts/groups";
-import type { Page } from "@watch/shared/contracts/page";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
-import { eq, type SQL, sql } from "drizzle-orm";
+import { searchKey } from "@watch/shared/rules/search";
+import { and, desc, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import Papa from "papaparse";
+import { z } from "zod";
 import type { Db } from "../db/database";
-import { theRow } from "../db/rows";
+import { firstRows, mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { personBy } from "../people/person";
 import { users } from "../people/tables";
 import type { Runtime } from "../runtime";
 import { transact } from "../work";
 import { logAdminAction } from "./admin-log";
+import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
 import { lastAlertIn, reachOf } from "./last-alert";
-import { naturalPage, searchFor, type SortKey, sortNaturally } from "./natural-order";
 import { memberships } from "./tables";
 
-/** The whole group as one JSON value, which is several times quicker to read than 2,000 rows. */
-async function everyoneIn(
-  db: Db,
-  groupId: string,
-  lastReach: SQL<LastReach> = reachOf(undefined),
-): Promise<RosterEntry[]> {
-  const { entries } = await db
-    .select({
-      entries: sql<RosterEntry[] | null>`json_agg(json_build_object(
-        'userId', ${users.id}, 'displayName', ${users.displayName}, 'photoUrl', ${users.photoUrl},
-        'role', ${memberships.role}, 'addressLabel', ${memberships.addressLabel}, 'lastReach', ${lastReach},
-        'joinedAt', to_char(${memberships.joinedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')))`,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(memberships.groupId, groupId))
-    .then(theRow);
-  return (entries ?? []).map((entry) => ({ ...entry, displayName: shownName(entry.displayName) }));
+/** The columns of one of the indexes of `memberships`, and a cursor that holds their values. */
+interface Order {
+  columns: PgColumn[];
+  cursor: z.ZodType<unknown[]>;
+  backwards?: true;
 }
 
-const orders: Record<RosterOrder, (entry: RosterEntry) => SortKey> = {
-  name: ({ displayName, addressLabel, userId }) => [displayName, addressLabel ?? "", userId],
-  address: (entry) => [
-    entry.addressLabel ? "0" : "1",
-    entry.addressLabel ?? "",
-    entry.displayName,
-    entry.userId,
-  ],
-  newest: ({ joinedAt, userId }) => [String(Number.MAX_SAFE_INTEGER - Date.parse(joinedAt)), userId],
+const { userId: memberId, role, addressLabel, joinedAt, joinedMark } = memberships;
+const { nameOrder, nameSearch, addressOrder, addressSearch } = memberships;
+
+const storable = z.string().refine((key) => !key.includes("\0"));
+const textsThenId = z.tuple([storable, storable, id]);
+
+const coordinatorsFirst: Order = { columns: [role, nameOrder, memberId], cursor: textsThenId };
+const orders: Record<RosterOrder, Order> = {
+  name: { columns: [nameOrder, addressOrder, memberId], cursor: textsThenId },
+  address: { columns: [addressOrder, nameOrder, memberId], cursor: textsThenId },
+  newest: { columns: [joinedMark, memberId], cursor: z.tuple([markCursor, id]), backwards: true },
 };
+
+/** Every word of the search must be in the text, whatever the case and accents. */
+function holdsWords(searchKeys: SQLWrapper, search: string): SQL | undefined {
+  const words = searchKey(search).split(" ").filter(Boolean);
+  return and(...words.map((word) => sql`strpos(${searchKeys}, ${word}) > 0`));
+}
+
+async function pageMembers(
+  db: Db,
+  which: SQL | undefined,
+  { columns, cursor, backwards }: Order,
+  query: PageQuery,
+  lastReach: SQL<LastReach> = reachOf(undefined),
+): Promise<Page<RosterEntry>> {
+  const after = readCursor(cursor, query.cursor);
+  const person = personBy(db, memberId);
+  const rows = await db
+    .select({
+      userId: memberId,
+      displayName: person.displayName,
+      photoUrl: person.photoUrl,
+      role,
+      addressLabel,
+      joinedAt,
+      lastReach,
+      key: sql<unknown[]>`json_build_array${columns}`,
+    })
+    .from(memberships)
+    .crossJoinLateral(person)
+    .where(and(which, after && (backwards ? sql`${columns} < ${after}` : sql`${columns} > ${after}`)))
+    .orderBy(...(backwards ? columns.map(desc) : columns))
+    .limit(firstRows(query.limit + 1));
+  return mapPage(
+    toPage(rows, query.limit, ({ key }) => key),
+    (row) => ({ ...row, displayName: shownName(row.displayName), joinedAt: row.joinedAt.toISOString() }),
+  );
+}
 
 /** Neither the search nor the cursor may touch the address labels, which members do not see. */
 export async function listMembers(
@@ -54,16 +85,9 @@ export async function listMembers(
   query: MemberQuery,
 ): Promise<Page<Member>> {
   await viewGroup(db, userId, groupId, "read");
-  const matches = searchFor(query.search);
-  const found = (await everyoneIn(db, groupId)).filter(({ displayName }) => matches(displayName));
-  return naturalPage(found, (member) => [member.role, member.displayName, member.userId], query);
+  const which = and(eq(memberships.groupId, groupId), holdsWords(nameSearch, query.search));
+  return pageMembers(db, which, coordinatorsFirst, query);
 }
-
-const filters = {
-  everyone: () => true,
-  coordinators: ({ role }: RosterEntry) => role === "coordinator",
-  missed: ({ lastReach }: RosterEntry) => lastReach === "missed" || lastReach === "mail",
-};
 
 export async function listRoster(
   { db }: Runtime,
@@ -72,11 +96,14 @@ export async function listRoster(
   query: RosterQuery,
 ): Promise<Page<RosterEntry>> {
   await viewGroup(db, userId, groupId, "readAdmin");
-  const matches = searchFor(query.search);
-  const found = (await everyoneIn(db, groupId, reachOf(await lastAlertIn(db, groupId))))
-    .filter(filters[query.only ?? "everyone"])
-    .filter(({ displayName, addressLabel }) => matches(`${displayName} ${addressLabel ?? ""}`));
-  return naturalPage(found, orders[query.order], query);
+  const lastReach = reachOf(await lastAlertIn(db, groupId));
+  const filters = { coordinators: isCoordinator, missed: sql`${lastReach} in ('missed', 'mail')` };
+  const which = and(
+    eq(memberships.groupId, groupId),
+    query.only && filters[query.only],
+    holdsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
+  );
+  return pageMembers(db, which, orders[query.order], query, lastReach);
 }
 
 export async function exportMembers(
@@ -88,14 +115,16 @@ export async function exportMembers(
   const everyone = await transact(runtime, async (work) => {
     await viewGroup(work.db, userId, groupId, "readAdmin");
     await logAdminAction(work, groupId, userId, "exported");
-    return everyoneIn(work.db, groupId);
+    return work.db
+      .select({ displayName: users.displayName, joinedAt })
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberId))
+      .where(eq(memberships.groupId, groupId))
+      .orderBy(...orders.name.columns);
   });
   // Swedish dates are year-month-day, which Excel reads in every language.
   const day = new Intl.DateTimeFormat("sv-SE", { timeZone });
-  const data = sortNaturally(everyone, orders.name).map(({ row }) => [
-    row.displayName,
-    day.format(new Date(row.joinedAt)),
-  ]);
+  const data = everyone.map((member) => [shownName(member.displayName), day.format(member.joinedAt)]);
   const csv = Papa.unparse(
     { fields: ["Name", "Joined"], data },
     // Where Excel splits on semicolons, what follows one in an unquoted name would be a cell of its own.

@@ -1,8 +1,7 @@
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { GroupRole, GroupType } from "@watch/shared/contracts/groups";
-import { sql } from "drizzle-orm";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { mark, moment } from "../db/columns";
+import { bytewiseText, mark, moment } from "../db/columns";
 import { users } from "../people/tables";
 
 export const groups = pgTable(
@@ -51,6 +50,11 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: text().$type<GroupRole>().notNull(),
     addressLabel: text(),
+    // From `roster-keys.ts`.
+    nameOrder: bytewiseText().notNull(),
+    nameSearch: text().notNull(),
+    addressOrder: bytewiseText().notNull(),
+    addressSearch: text().notNull(),
     readPinId: uuid(),
     joinedAt: moment().notNull(),
     joinedMark: mark().notNull(),
@@ -63,9 +67,10 @@ export const memberships = pgTable(
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
     index().on(table.userId, table.joinedMark),
-    index("group_coordinators")
-      .on(table.groupId)
-      .where(sql`role = 'coordinator'`),
+    index("members_by_role").on(table.groupId, table.role, table.nameOrder, table.userId),
+    index("members_by_name").on(table.groupId, table.nameOrder, table.addressOrder, table.userId),
+    index("members_by_address").on(table.groupId, table.addressOrder, table.nameOrder, table.userId),
+    index("members_by_joining").on(table.groupId, table.joinedMark, table.userId),
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;

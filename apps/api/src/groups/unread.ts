@@ -1,15 +1,15 @@
 import { sizes } from "@watch/shared/rules/limits";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { chatLines } from "../conversations/tables";
+import { firstRows } from "../db/paging";
 import { feedEntries } from "../feed/tables";
 import { entryReachesMember } from "../feed/visibility";
 import { memberships } from "./tables";
 
 /** Stops counting where the badge does, so a year away costs no more than a day. */
 function countUpToBadge(rows: SQL): SQL<number> {
-  return sql`(select count(*) from (select 1 from ${rows} limit ${sizes.unreadCounted}) as unread)`.mapWith(
-    Number,
-  );
+  return sql`(select count(*) from (
+    select from ${rows} order by mark limit ${firstRows(sizes.unreadCounted)}) as unread)`.mapWith(Number);
 }
 
 /** Sending a line moves the sender's own read mark, so their own are never counted. */

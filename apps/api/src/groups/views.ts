@@ -3,9 +3,10 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
-import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { firstRows, mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { prepared, slot } from "../db/prepared";
 import { missing } from "../errors";
-import { users } from "../people/tables";
+import { personBy } from "../people/person";
 import type { Runtime } from "../runtime";
 import { isCoordinator } from "./audience";
 import { groupRefusal, type Seat } from "./gate";
@@ -23,22 +24,29 @@ const waitingCount = sql`(select count(*) from ${joinRequests}
   Number,
 );
 
-function selectSeats(db: Db, userId: string, which: SQL, limit: number): Promise<SeatView[]> {
+function selectSeats(db: Db, which: SQL) {
+  const pinner = personBy(db, groups.pinnedBy);
   return db
     .select({
       group: groups,
       membership: memberships,
-      pinAuthor: users.displayName,
+      pinAuthor: pinner.displayName,
       unread: unreadCounts,
       waitingCount,
     })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .leftJoin(users, eq(users.id, groups.pinnedBy))
-    .where(and(eq(memberships.userId, userId), which))
-    .orderBy(memberships.joinedMark)
-    .limit(limit);
+    .leftJoinLateral(pinner, sql`true`)
+    .where(and(eq(memberships.userId, slot("userId")), which));
 }
+
+const seatsAfter = prepared("page of groups", (db) =>
+  selectSeats(db, gt(memberships.joinedMark, slot("after")))
+    .orderBy(memberships.joinedMark)
+    .limit(firstRows(slot("rows"))),
+);
+
+const seatIn = prepared("one group", (db) => selectSeats(db, eq(memberships.groupId, slot("groupId"))));
 
 function presentGroup({ group, membership, pinAuthor, ...counts }: SeatView): Group {
   const { inviteCode, pinId, pinnedAt, ...shared } = group;
@@ -67,8 +75,8 @@ export async function listGroups(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Group>> {
-  const later = gt(memberships.joinedMark, readCursor(markCursor, cursor) ?? 0);
-  const seats = await selectSeats(db, userId, later, limit + 1);
+  const after = readCursor(markCursor, cursor) ?? 0;
+  const seats = await seatsAfter(db).execute({ userId, after, rows: limit + 1 });
   return mapPage(
     toPage(seats, limit, (seat) => seat.membership.joinedMark),
     presentGroup,
@@ -76,7 +84,7 @@ export async function listGroups(
 }
 
 export async function readGroup({ db }: { db: Db }, userId: string, groupId: string): Promise<Group> {
-  const [seat] = await selectSeats(db, userId, eq(memberships.groupId, groupId), 1);
+  const [seat] = await seatIn(db).execute({ userId, groupId });
   if (seat) return presentGroup(seat);
   throw (await db.$count(groups, eq(groups.id, groupId))) > 0 ? groupRefusal("not_member") : missing("group");
 }

@@ -4,6 +4,7 @@ import { id } from "@watch/shared/contracts/fields";
 import { sizes } from "@watch/shared/rules/limits";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
+import { z } from "zod";
 import { identify } from "../auth/sessions";
 import { missing, tooLarge, unreadable, validate } from "../errors";
 import type { Runtime } from "../runtime";
@@ -43,6 +44,8 @@ export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: R
   app.openAPIRegistry.registerPath(documentEndpoint(endpoint));
   if (endpoint.body ?? endpoint.upload) app.on(endpoint.method, endpoint.path, limitBody(endpoint));
 
+  const answer = endpoint.answer && z.compile(endpoint.answer);
+
   app.on(endpoint.method, endpoint.path, async (http) => {
     const token = http.req.header("authorization")?.replace(/^Bearer +/i, "");
     const caller = endpoint.open ? undefined : await identify(runtime, token, endpoint);
@@ -55,8 +58,8 @@ export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: R
       body: endpoint.body && validate(endpoint.body, await readJson(http)),
     });
     if (reply instanceof Response) return reply;
-    if (!endpoint.answer) return http.body(null, 204);
+    if (!answer) return http.body(null, 204);
     // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-    return http.json(endpoint.answer.parse(reply), endpoint.status ?? 200, { "cache-control": "no-store" });
+    return http.json(answer.parse(reply), endpoint.status ?? 200, { "cache-control": "no-store" });
   });
 }

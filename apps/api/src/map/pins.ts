@@ -2,22 +2,46 @@ import type { PinnedThing } from "@watch/shared/contracts/map";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { positionOf } from "@watch/shared/rules/alert-position";
 import { millisecondsInDay } from "date-fns/constants";
-import { and, eq, gt, isNotNull, not, sql } from "drizzle-orm";
+import { and, desc, eq, gt, sql } from "drizzle-orm";
 import { viewAlerts } from "../alerts/present";
 import { alerts } from "../alerts/tables";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
-import { pageEntries } from "../feed/entries";
+import { firstRows, markBefore, toPage } from "../db/paging";
+import { prepared, slot } from "../db/prepared";
+import { entriesOnOffer, entryColumns } from "../feed/entries";
 import { feedEntries } from "../feed/tables";
+import { memberships } from "../groups/tables";
 import { reports } from "../reports/tables";
 import type { Runtime } from "../runtime";
 
 const shownForMs = 30 * millisecondsInDay;
 const excerptLength = 120;
 
-async function reportPins(db: Db, ids: string[]): Promise<PinnedThing[]> {
+/** A month of the person's feed is sorted from its index, and only then are things looked up, until the page is full. */
+const pinnedEntries = prepared("page of pins", (db) => {
+  const recent = db
+    .selectDistinctOn([feedEntries.mark], entryColumns)
+    .from(memberships)
+    .innerJoin(feedEntries, entriesOnOffer)
+    .where(and(eq(memberships.userId, slot("userId")), gt(feedEntries.createdAt, slot("since"))))
+    .orderBy(desc(feedEntries.mark))
+    .as("recent");
+  return db
+    .select()
+    .from(recent)
+    .where(
+      sql`case ${recent.type}
+        when 'report' then (select status = 'open' from ${reports} where id = ${recent.id})
+        when 'alert' then (select lat is not null and not drill from ${alerts} where id = ${recent.id}) end`,
+    )
+    .orderBy(desc(recent.mark))
+    .limit(firstRows(slot("rows")));
+});
+
+const pinnedReports = prepared("pinned reports", (db) => {
   const { id, lat, lng, category, createdAt, description } = reports;
-  const rows = await db
+  return db
     .select({
       id,
       lat,
@@ -27,7 +51,11 @@ async function reportPins(db: Db, ids: string[]): Promise<PinnedThing[]> {
       excerpt: sql<string>`left(${description}, ${excerptLength})`,
     })
     .from(reports)
-    .where(amongIds(id, ids));
+    .where(amongIds(id, slot("ids")));
+});
+
+async function reportPins(db: Db, ids: string[]): Promise<PinnedThing[]> {
+  const rows = await pinnedReports(db).execute({ ids });
   return rows.map((row) => ({ ...row, type: "report", createdAt: row.createdAt.toISOString() }));
 }
 
@@ -43,19 +71,16 @@ async function alertPins(db: Db, userId: string, ids: string[]): Promise<PinnedT
 export async function listPins(
   { db, clock }: Runtime,
   userId: string,
-  query: PageQuery,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<PinnedThing>> {
   const since = new Date(clock.now().getTime() - shownForMs);
-  const page = await pageEntries(
-    db,
+  const rows = await pinnedEntries(db).execute({
     userId,
-    query,
-    sql`(${feedEntries.type}, ${feedEntries.itemId}) in (
-      select 'report', id from ${reports} where ${and(gt(reports.createdAt, since), eq(reports.status, "open"))}
-      union all
-      select 'alert', id from ${alerts} where ${and(gt(alerts.createdAt, since), isNotNull(alerts.lat), not(alerts.drill))}
-    )`,
-  );
+    since,
+    before: markBefore(cursor),
+    rows: limit + 1,
+  });
+  const page = toPage(rows, limit, ({ mark }) => mark);
   const idsOf = (type: PinnedThing["type"]): string[] =>
     page.items.filter((entry) => entry.type === type).map(({ id }) => id);
   const pins = [...(await reportPins(db, idsOf("report"))), ...(await alertPins(db, userId, idsOf("alert")))];

@@ -3,6 +3,8 @@ import { eq } from "drizzle-orm";
 import { prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
 import { signedOut } from "../errors";
+import { nameKeys } from "../groups/roster-keys";
+import { memberships } from "../groups/tables";
 import type { Runtime } from "../runtime";
 import { swapProfilePhoto } from "../uploads/attachments";
 import { tellStale, transact, type Work } from "../work";
@@ -44,6 +46,9 @@ export function changeProfile(runtime: Runtime, userId: string, change: ProfileC
       .where(eq(users.id, userId))
       .returning()
       .then(theRow);
+    if (user.displayName !== before.displayName) {
+      await work.db.update(memberships).set(nameKeys(user.displayName)).where(eq(memberships.userId, userId));
+    }
     tellStale(work, [userId], "/me");
     return presentMe(user);
   });

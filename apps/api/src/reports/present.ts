@@ -1,25 +1,31 @@
 import type { Report } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
-import { eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
+import { prepared, slot } from "../db/prepared";
 import { groupIdsOfItem } from "../feed/entries";
-import { users } from "../people/tables";
+import { personBy } from "../people/person";
 import { reports } from "./tables";
+
+const reportsById = prepared("reports by id", (db) => {
+  const author = personBy(db, reports.authorId);
+  return db
+    .select({
+      report: reports,
+      name: author.displayName,
+      authorPhotoUrl: author.photoUrl,
+      groupIds: groupIdsOfItem("report", reports.id),
+    })
+    .from(reports)
+    .leftJoinLateral(author, sql`true`)
+    .where(amongIds(reports.id, slot("ids")));
+});
 
 /** In no particular order. The caller has checked who may see them. */
 export async function loadReports(db: Db, ids: string[]): Promise<Report[]> {
   if (ids.length === 0) return [];
-  const rows = await db
-    .select({
-      report: reports,
-      name: users.displayName,
-      authorPhotoUrl: users.photoUrl,
-      groupIds: groupIdsOfItem("report", reports.id),
-    })
-    .from(reports)
-    .leftJoin(users, eq(users.id, reports.authorId))
-    .where(amongIds(reports.id, ids));
+  const rows = await reportsById(db).execute({ ids });
   return rows.map(({ report, name, ...rest }) => ({
     ...report,
     ...rest,

@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@watch/shared/contracts/page";
 import type { NewReport, Report, ReportListQuery, ReportStatus } from "@watch/shared/contracts/reports";
 import { actionToManage, categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
-import { and, eq, exists } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
+import { slot } from "../db/prepared";
 import { theRow } from "../db/rows";
 import { idTaken, invalid, missing } from "../errors";
 import { groupsAllowing, viewItem } from "../feed/access";
-import { addToFeeds, fillPage, pageEntries, tellFeedsStale } from "../feed/entries";
+import { addToFeeds, entryPager, fillPage, tellFeedsStale } from "../feed/entries";
 import { feedEntries } from "../feed/tables";
 import { memberIdsOf } from "../groups/audience";
 import { enterGroups, lockGroups } from "../groups/gate";
@@ -39,23 +40,19 @@ export async function readReport({ db }: Runtime, userId: string, id: string): P
   return viewItem(db, userId, await findReport(db, id));
 }
 
+const pageReports = entryPager(
+  "reports",
+  sql`${feedEntries.type} = 'report' and (
+    select status = coalesce(${slot("status")}, status) and category = coalesce(${slot("category")}, category)
+    from ${reports} where id = ${feedEntries.itemId})`,
+);
+
 export async function listReports(
   { db }: Runtime,
   userId: string,
   { status, category, ...query }: ReportListQuery,
 ): Promise<Page<Report>> {
-  const matching = db
-    .select({ id: reports.id })
-    .from(reports)
-    .where(
-      and(
-        eq(reports.id, feedEntries.itemId),
-        status && eq(reports.status, status),
-        category && eq(reports.category, category),
-      ),
-    );
-  const only = and(eq(feedEntries.type, "report"), (status ?? category) && exists(matching));
-  const page = await pageEntries(db, userId, query, only);
+  const page = await pageReports(db, userId, query, { status, category });
   return fillPage(
     page,
     await loadReports(

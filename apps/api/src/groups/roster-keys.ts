@@ -1,0 +1,28 @@
+import { shownName } from "@watch/shared/rules/names";
+import { searchKey } from "@watch/shared/rules/search";
+import type { MembershipRow } from "./tables";
+
+// Made here and stored, since in SQL the result would depend on each database's collation and extensions.
+// A change to these keys, or to `searchKey`, needs a migration of the stored ones.
+
+/** Compared byte by byte, it sorts as people do: Å among the As, and 2 before 10, as each number starts with its length. */
+function orderKey(text: string): string {
+  return searchKey(text)
+    .normalize()
+    .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, "0") + digits);
+}
+
+/** To be written to each of a person's memberships whenever their name is. */
+export function nameKeys(displayName: string): Pick<MembershipRow, "nameOrder" | "nameSearch"> {
+  const name = shownName(displayName);
+  return { nameOrder: orderKey(name), nameSearch: searchKey(name) };
+}
+
+/** A label with its keys. Those who have none come last. */
+export function labelWithKeys(
+  label: string | null | undefined,
+): Pick<MembershipRow, "addressLabel" | "addressOrder" | "addressSearch"> {
+  return label
+    ? { addressLabel: label, addressOrder: `0${orderKey(label)}`, addressSearch: searchKey(label) }
+    : { addressLabel: null, addressOrder: "1", addressSearch: "" };
+}
