@@ -1,4 +1,10 @@
-import { hashKey, type QueryFilters, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  hashKey,
+  type QueryFilters,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { type AnswerOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
 import type { RawInput } from "../http/api";
 import { isFinalRefusal } from "../http/failures";
@@ -63,13 +69,24 @@ export function readAnswer<E extends Endpoint>(
   return account.queryClient.getQueryData<AnswerOf<E>>(keyOf(endpoint, input));
 }
 
+/** `setQueryData`, except that an answer which was due to be fetched again, as after a gap, still is. */
+export function amendCached<Data>(
+  { queryClient }: Account,
+  queryKey: QueryKey,
+  update: (cached: Data | undefined) => Data | undefined,
+): void {
+  const wasInvalidated = queryClient.getQueryState(queryKey)?.isInvalidated;
+  queryClient.setQueryData<Data>(queryKey, update);
+  if (wasInvalidated) void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
+}
+
 export function writeAnswer<E extends Endpoint>(
   account: Account,
   endpoint: E,
   input: InputOf<E>,
   update: (cached: AnswerOf<E> | undefined) => AnswerOf<E> | undefined,
 ): void {
-  account.queryClient.setQueryData<AnswerOf<E>>(keyOf(endpoint, input), update);
+  amendCached(account, keyOf(endpoint, input), update);
 }
 
 /** Calls the listener with each new copy of an answer, until the account closes. It fetches nothing. */

@@ -4,8 +4,9 @@ import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
 import { type Group, groupApi } from "@watch/shared/contracts/groups";
 import type { Page } from "@watch/shared/contracts/page";
 import type { Account } from "../session/account";
-import { atPaths, refetchPaths } from "./answers";
+import { amendCached, atPaths, refetchPaths, writeAnswer } from "./answers";
 import { type Change, useChange } from "./changes";
+import { allMyGroups } from "./groups";
 import { usePages } from "./pages";
 
 type Feed = InfiniteData<Page<FeedItem>>;
@@ -52,9 +53,7 @@ function withItem(feed: Feed, item: FeedItem): Feed {
 export function placeInFeeds(account: Account, item: FeedItem): void {
   const feeds = account.queryClient.getQueryCache().findAll(atPaths(...feedPaths(item.groupIds)));
   for (const { queryKey, state } of feeds) {
-    // Keeping `updatedAt` stops a feed that was due for a refetch from passing as fresh.
-    const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
-    account.queryClient.setQueryData<Feed>(queryKey, (feed) => feed && withItem(feed, item), { updatedAt });
+    amendCached<Feed>(account, queryKey, (feed) => feed && withItem(feed, item));
     // An answer that is on its way may be from before this item, and would replace it.
     if (state.fetchStatus !== "idle" || !state.data) void refetchPaths(account, String(queryKey[0]));
   }
@@ -70,8 +69,10 @@ export function countAsUnread(account: Account, groupIds: string[]): void {
       : group;
   if (queryClient.isFetching(myGroups) > 0) void refetchPaths(account, groupApi.list.path);
   else
-    queryClient.setQueriesData<Page<Group>>(
-      myGroups,
+    writeAnswer(
+      account,
+      groupApi.list,
+      allMyGroups,
       (page) => page && { ...page, items: page.items.map(counted) },
     );
 }

@@ -6,7 +6,7 @@ import type { RawInput } from "../http/api";
 import { isFinalRefusal } from "../http/failures";
 import type { Account } from "../session/account";
 import { useAccount } from "../session/hooks";
-import { type AnswerOptions, keyOf } from "./answers";
+import { amendCached, type AnswerOptions, keyOf } from "./answers";
 
 type ListEndpoint = Endpoint & { answer: z.ZodType<Page<unknown>> };
 type PageOf<E extends ListEndpoint> = z.output<E["answer"]>;
@@ -56,7 +56,8 @@ export function writePages<E extends ListEndpoint>(
   input: InputOf<E>,
   update: (items: PageOf<E>["items"], pageIndex: number) => PageOf<E>["items"],
 ): void {
-  account.queryClient.setQueryData<Pages<E>>(
+  amendCached<Pages<E>>(
+    account,
     pagesKey(endpoint, input),
     (cached) =>
       cached && {
