@@ -1,5 +1,5 @@
 import { afterEach, expect, test } from "bun:test";
-import { answerQuery } from "@watch/client-core/queries/answers";
+import { answerQuery, atPaths } from "@watch/client-core/queries/answers";
 import { startSession } from "@watch/client-core/session/session";
 import { authApi } from "@watch/shared/contracts/auth";
 import { groupApi } from "@watch/shared/contracts/groups";
@@ -10,6 +10,9 @@ import { ok, visitor } from "@watch/test-utils/http";
 import { codeIn } from "@watch/test-utils/mailbox";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
 import { serverForSuite } from "./suite";
+import { startEmpty } from "@watch/client-core/queries/pages";
+import { chatApi } from "@watch/shared/contracts/chat";
+import { listen } from "@watch/test-utils/sockets";
 
 const server = await serverForSuite({ durable: true });
 const started = [];
@@ -89,4 +92,45 @@ test("the server can be changed only while signed out", async () => {
   const session = await openApp(fakeDevice(await signUp(server, "Anna")));
   expect(await session.chooseServer("https://other.example").catch(String)).toContain("Sign out");
   expect(session.state.getState().serverUrl).toBe(server.url);
+});
+
+test("a tab that was left open neither keeps a signed-out person nor signs the next one out", async () => {
+  const device = fakeDevice(await signUp(server, "Anna"));
+  const [front, forgotten, asleep] = [await openApp(device), await openApp(device), await openApp(device)];
+  const stale = accountOf(asleep);
+  stale.live.close();
+  await server.restart(async () => {
+    await front.signOut();
+    forgotten.wake();
+    await eventually(() => accountOf(forgotten) === null);
+  });
+  await signInThrough(front, newEmail());
+  await accountOf(front).storage.setItem("draft", "Mine");
+
+  await eventually(() =>
+    stale
+      .api(meApi.read, {})
+      .then(Boolean, Boolean)
+      .then(() => accountOf(asleep) === null),
+  );
+  await eventually(() => JSON.parse(device.vault.entries.get("session")).toRevoke.length === 0);
+  const restarted = accountOf(await openApp(device));
+  expect(restarted.userId).toBe(accountOf(front).userId);
+  expect(await restarted.storage.getItem("draft")).toBe("Mine");
+});
+
+test("a line that was missed is still fetched, though a later one arrives before its chat is opened", async () => {
+  const [anna, bo] = await Promise.all([signUp(server, "Anna"), signUp(server, "Bo")]);
+  const { id } = await groupOf([anna, bo]);
+  const session = await openApp(fakeDevice(anna));
+  const account = accountOf(session);
+  await connected(session);
+  startEmpty(account, chatApi.lines, { params: { id } });
+  const chat = account.queryClient.getQueryCache().find(atPaths(`/conversations/${id}/messages`));
+  session.wake();
+  await eventually(() => chat.isStaleByTime(Infinity));
+
+  await (await listen(bo)).socket.emitWithAck("message:send", { conversationId: id, text: "The later line" });
+  await eventually(() => JSON.stringify(chat.state.data).includes("The later line"));
+  expect(chat.isStaleByTime(Infinity)).toBe(true);
 });

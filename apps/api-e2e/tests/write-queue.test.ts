@@ -151,3 +151,18 @@ test("signing out erases what was waiting, photos included", async () => {
   expect([await device.photos.names(), await device.storage.getAllKeys()]).toEqual([[], []]);
   expect(await posted(await signUp(server, "Anna", anna.email))).toEqual([]);
 });
+
+test("a report whose photo was uploading is not posted after its author has signed out", async () => {
+  const { anna, device, group, session, account } = await scene();
+  const { promise: outcome, resolve } = Promise.withResolvers();
+  // The server hears of the sign-out only later.
+  device.vault.setItem = () => new Promise(() => {});
+  interfere(account, (path, _, send) => {
+    if (path === "/uploads") return send().finally(() => void session.signOut());
+    if (path === "/reports") return send().finally(resolve);
+    return send();
+  });
+  await write(account, group, "Written before signing out", [await pickedPhoto()]);
+  await outcome;
+  expect(await posted(anna)).toEqual([]);
+});

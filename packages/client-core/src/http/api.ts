@@ -30,6 +30,8 @@ export interface Transport {
   ): Promise<AnswerOf<E>>;
   /** The server's time, as well as its last answer lets us know it. The phone's own clock may be hours off. */
   serverNow(): Date;
+  /** Breaks off what is on its way, and sends nothing more. */
+  close(): void;
 }
 
 const defaultTimeoutMs = 15_000;
@@ -53,10 +55,13 @@ function readAnswer(
 }
 
 export function createTransport(serverUrl: string): Transport {
-  const client = axios.create({ baseURL: serverUrl, validateStatus: () => true });
+  // A token, because each request has a signal of its own and Hermes cannot combine two.
+  const closing = axios.CancelToken.source();
+  const client = axios.create({ baseURL: serverUrl, validateStatus: () => true, cancelToken: closing.token });
   let clockOffsetMs = 0;
   return {
     serverNow: () => new Date(Date.now() + clockOffsetMs),
+    close: () => closing.cancel(),
     async call(endpoint, input, { accessToken, signal, timeoutMs = defaultTimeoutMs } = {}) {
       const { params, query, body } = input as RawInput;
       const response = await client
@@ -77,7 +82,8 @@ export function createTransport(serverUrl: string): Transport {
           throw new Unreachable();
         });
       const serverTime = Date.parse(String(response.headers[serverTimeHeader]));
-      if (serverTime) clockOffsetMs = serverTime - Date.now();
+      // A download may come from the HTTP cache, with the time at which it was first fetched.
+      if (serverTime && !endpoint.download) clockOffsetMs = serverTime - Date.now();
       return readAnswer(endpoint, response) as AnswerOf<typeof endpoint>;
     },
   };

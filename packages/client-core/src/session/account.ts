@@ -61,7 +61,7 @@ export function openAccount(
       getItem: (key) => device.storage.getItem(prefix + key),
       // A write that was under way must not bring anything back after signing out.
       setItem: (key, value) => (closed ? Promise.resolve() : device.storage.setItem(prefix + key, value)),
-      removeItem: (key) => device.storage.removeItem(prefix + key),
+      removeItem: (key) => (closed ? Promise.resolve() : device.storage.removeItem(prefix + key)),
     },
     photos: device.photos,
     live: (device.openRealtime ?? openSocket)(serverUrl, tokens),
@@ -69,6 +69,7 @@ export function openAccount(
     onWake: (listener) => void wakeListeners.add(listener),
     close: () => {
       closed = true;
+      transport.close();
       wakeListeners.clear();
       closeListeners.forEach((listener) => listener());
     },

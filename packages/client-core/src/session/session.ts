@@ -8,7 +8,7 @@ import { watchAnswer, writeAnswer } from "../queries/answers";
 import { type Account, accountKeyPrefix, openAccount, storagePrefix } from "./account";
 import { accountParts } from "./account-parts";
 import type { Device } from "./device";
-import { type Credentials, openVault, type VaultContents } from "./vault";
+import { type Credentials, openVault, withSessionEnded } from "./vault";
 
 export interface SessionState {
   /** True until the vault has been read. */
@@ -42,12 +42,8 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
     account: null,
     hasProfile: false,
   }));
-  let kept: VaultContents = { credentials: null, toRevoke: [] };
-
-  function keep(change: Partial<VaultContents>): Promise<void> {
-    kept = { ...kept, ...change };
-    return vault.write(kept);
-  }
+  /** Who is signed in here. In a browser, the vault may by now hold another tab's person. */
+  let current: Credentials | null = null;
 
   async function eraseStorageExcept(credentials: Credentials | null): Promise<void> {
     const isKept = (key: string): boolean =>
@@ -60,28 +56,31 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
     await erasePhotosExcept(device.photos, credentials?.userId).catch(() => {});
   }
 
-  function revokeEndedSessions(): void {
-    for (const ended of kept.toRevoke) {
+  async function finishSignOuts(): Promise<void> {
+    for (const ended of (await vault.read()).toRevoke) {
+      const isOther = ({ refreshToken }: typeof ended): boolean => refreshToken !== ended.refreshToken;
+      if (current && !isOther(current)) leave();
       createTransport(ended.serverUrl)
         .call(authApi.signOut, { body: ended })
-        .then(() => keep({ toRevoke: kept.toRevoke.filter((other) => other !== ended) }))
+        .then(() => vault.change(({ toRevoke }) => ({ toRevoke: toRevoke.filter(isOther) })))
         // It stays in the vault for the next wake.
         .catch(() => {});
     }
   }
 
   async function enter(credentials: Credentials): Promise<Account> {
-    const isCurrent = (): boolean => kept.credentials?.refreshToken === credentials.refreshToken;
-    const amend = (change: Partial<Credentials>): void => {
-      if (kept.credentials && isCurrent()) void keep({ credentials: { ...kept.credentials, ...change } });
-    };
+    current = credentials;
+    const amend = (change: Partial<Credentials>): void =>
+      void vault.change(({ credentials: stored }) =>
+        stored?.refreshToken === credentials.refreshToken ? { credentials: { ...stored, ...change } } : {},
+      );
     const account = openAccount(device, credentials, {
       renewed: amend,
-      revoked: () => void (isCurrent() && signOut()),
+      revoked: () => void (current === credentials && signOut()),
     });
     await restoreCache(account);
     watchAnswer(account, meApi.read, {}, ({ displayName }) => {
-      if (displayName === null || kept.credentials?.hasProfile) return;
+      if (displayName === null || state.getState().hasProfile) return;
       amend({ hasProfile: true });
       state.setState({ hasProfile: true });
     });
@@ -95,21 +94,28 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
     return account;
   }
 
-  async function signOut(): Promise<void> {
-    if (!kept.credentials) return;
-    const { serverUrl, refreshToken } = kept.credentials;
+  function leave(): void {
+    current = null;
     state.getState().account?.close();
     state.setState({ account: null, hasProfile: false });
-    await keep({ credentials: null, toRevoke: [...kept.toRevoke, { serverUrl, refreshToken }] });
-    revokeEndedSessions();
-    await eraseStorageExcept(null);
+  }
+
+  async function signOut(): Promise<void> {
+    const ending = current;
+    if (!ending) return;
+    leave();
+    const { credentials } = await vault.change((stored) => withSessionEnded(stored, ending));
+    void finishSignOuts();
+    await eraseStorageExcept(current ?? credentials);
   }
 
   const restored = (async (): Promise<void> => {
-    kept = await vault.read();
-    revokeEndedSessions();
-    if (kept.credentials) {
-      await enter(kept.credentials);
+    const { credentials, toRevoke } = await vault.read();
+    // The app may have been killed half-way through signing out.
+    if (toRevoke.length > 0) await eraseStorageExcept(credentials).catch(() => {});
+    void finishSignOuts();
+    if (credentials) {
+      await enter(credentials);
     } else {
       const chosen = await device.storage.getItem(chosenServerKey).catch(() => null);
       state.setState({ restoring: false, serverUrl: chosen ?? builtInServerUrl });
@@ -124,7 +130,7 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
     signOut,
     async chooseServer(serverUrl) {
       await restored;
-      if (kept.credentials) throw new Error("Sign out before changing the server.");
+      if (current) throw new Error("Sign out before changing the server.");
       await device.storage.setItem(chosenServerKey, serverUrl);
       state.setState({ serverUrl });
     },
@@ -134,12 +140,15 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
       const { user, ...tokens } = await openApi(authApi.verify, { body: { email, code } });
       const credentials = { ...tokens, serverUrl, userId: user.id, hasProfile: user.displayName !== null };
       await eraseStorageExcept(credentials);
-      void keep({ credentials });
-      revokeEndedSessions();
+      void vault.change((stored) => {
+        const other = stored.credentials;
+        return { ...(other && other.userId !== user.id && withSessionEnded(stored, other)), credentials };
+      });
+      void finishSignOuts();
       writeAnswer(await enter(credentials), meApi.read, {}, () => user);
     },
     wake() {
-      revokeEndedSessions();
+      void finishSignOuts();
       state.getState().account?.wake();
     },
     stop: () => state.getState().account?.close(),

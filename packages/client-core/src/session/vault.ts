@@ -14,7 +14,8 @@ export type VaultContents = z.output<typeof vaultContents>;
 
 export interface Vault {
   read(): Promise<VaultContents>;
-  write(contents: VaultContents): Promise<void>;
+  /** Starts from what is stored, which another tab of the browser may have changed. */
+  change(edit: (stored: VaultContents) => Partial<VaultContents>): Promise<VaultContents>;
 }
 
 const key = "session";
@@ -30,20 +31,41 @@ async function untilItWorks<Result>(attempt: () => Promise<Result>, delayMs: num
   }
 }
 
+function parse(stored: string | null): VaultContents {
+  try {
+    return vaultContents.parse(JSON.parse(stored ?? ""));
+  } catch {
+    return empty;
+  }
+}
+
 export function openVault(store: KeyValueStore): Vault {
-  let writes = Promise.resolve();
+  let lastChange = Promise.resolve(empty);
+
+  function change(edit: (stored: VaultContents) => Partial<VaultContents>): Promise<VaultContents> {
+    async function apply(): Promise<VaultContents> {
+      const before = parse(await store.getItem(key));
+      const after = { ...before, ...edit(before) };
+      if (JSON.stringify(after) !== JSON.stringify(before)) await store.setItem(key, JSON.stringify(after));
+      return after;
+    }
+    lastChange = lastChange.then(() => untilItWorks(apply));
+    return lastChange;
+  }
+
+  return { change, read: () => change(() => ({})) };
+}
+
+/** Takes the session out of the vault, unless another has replaced it, and notes that its server must be told. */
+export function withSessionEnded(
+  stored: VaultContents,
+  { serverUrl, refreshToken }: Credentials,
+): VaultContents {
   return {
-    async read() {
-      const stored = await untilItWorks(() => store.getItem(key));
-      try {
-        return vaultContents.parse(JSON.parse(stored ?? ""));
-      } catch {
-        return empty;
-      }
-    },
-    write(contents) {
-      writes = writes.then(() => untilItWorks(() => store.setItem(key, JSON.stringify(contents))));
-      return writes;
-    },
+    credentials: stored.credentials?.refreshToken === refreshToken ? null : stored.credentials,
+    toRevoke: [
+      ...stored.toRevoke.filter((other) => other.refreshToken !== refreshToken),
+      { serverUrl, refreshToken },
+    ],
   };
 }
