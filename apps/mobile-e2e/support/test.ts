@@ -8,6 +8,7 @@ import {
 import type { Person } from "@watch/test-utils/people";
 import { spawnTestServer } from "@watch/test-utils/server-process";
 import type { TestServer } from "@watch/test-utils/test-server";
+import { storedSession } from "./stored-session";
 
 export { expect };
 
@@ -18,18 +19,6 @@ type Fixtures = {
   /** Opens the app in a browser of its own, signed in as the person, or signed out with `null`. */
   openApp: (person: Person | null, options?: PhoneOptions) => Promise<Page>;
 };
-
-/** What the app would have in its storage after signing in. */
-function storedSession({
-  serverUrl,
-  id,
-  accessToken,
-  refreshToken,
-}: Person): BrowserContextOptions["storageState"] {
-  const credentials = { serverUrl, userId: id, accessToken, refreshToken, hasProfile: true };
-  const localStorage = [{ name: "secure/session", value: JSON.stringify({ credentials, toRevoke: [] }) }];
-  return { cookies: [], origins: [{ origin: serverUrl, localStorage }] };
-}
 
 /** Notes every uncaught error, crashed screen, blocked load, and request to another host. */
 function watchForFaults(context: BrowserContext, serverUrl: string, faults: string[]): void {

@@ -59,9 +59,10 @@ async function postOneOfEverything({ author, member, removed }, groupId) {
 }
 
 /** A group with one of everything in it, and one person of each standing. `author` is the member who posted it all. */
-export async function buildScene(server, archived) {
+export async function buildScene(server, archived, fillGroup = async (_groupId) => {}) {
   const coordinator = await signUp(server, `${secret} coordinator`);
   const group = await groupOf([coordinator], { emergencyInstructions: secret });
+  await fillGroup(group.id);
   const names = [
     `${secret} author`,
     `${secret} member`,
