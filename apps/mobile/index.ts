@@ -1,4 +1,8 @@
 import { registerRootComponent } from "expo";
+// Modules run on first use (metro.config.js). These set something up that must be there before then.
+import "./src/device/announce";
+import "./src/device/notifications";
+import "./src/features/sign-in/awaited-code";
 import { prepareOfflineStart } from "./src/device/offline-start";
 import { App } from "./src/shell/App";
 

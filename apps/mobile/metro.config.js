@@ -10,6 +10,10 @@ buildMapPage({
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("pmtiles");
+// A module runs when it is first used, not when it is imported, so starting pays only for what it shows.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 function isUnused(name, platform, importer) {
   // The gesture library loads Reanimated if it can. Nothing uses it on the web, where it would add a megabyte.
