@@ -27,7 +27,7 @@ import { Tabs } from "./Tabs";
 
 const Root = createNativeStackNavigator<RouteParams>();
 
-type StackScreen = [RouteName, { component: ComponentType; options: NativeStackNavigationOptions }];
+type StackScreen = [RouteName, { getComponent: () => ComponentType; options: NativeStackNavigationOptions }];
 
 // FeatureScreens has already matched each component to its route.
 const stackScreens = features.flatMap((feature) => Object.entries(feature.stack ?? {})) as StackScreen[];
@@ -118,8 +118,8 @@ export function SignedInApp({ children }: { children: ReactNode }): ReactNode {
       <OverlayHost>
         <Root.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
           <Root.Screen component={Tabs} name="Tabs" options={{ headerShown: false }} />
-          {stackScreens.map(([name, { component, options }]) => (
-            <Root.Screen component={component} key={name} name={name} options={options} />
+          {stackScreens.map(([name, screen]) => (
+            <Root.Screen key={name} name={name} {...screen} />
           ))}
         </Root.Navigator>
         {ready && (

@@ -5,7 +5,7 @@ import House from "lucide-react-native/icons/house";
 import MapIcon from "lucide-react-native/icons/map";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Users from "lucide-react-native/icons/users";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { Platform } from "react-native";
 import { HomeScreen } from "../features/home/HomeScreen";
 import { Stack } from "../ui/Stack";
@@ -24,12 +24,13 @@ const homeParts = {
   useUnreadNotices: features.find((feature) => feature.useUnreadNotices)?.useUnreadNotices,
 };
 
+/** It is drawn straight after the Emergency button, which then does not wait for the feed. */
 function Home(): ReactNode {
-  return <HomeScreen {...homeParts} />;
+  return useDeferredValue(true, false) && <HomeScreen {...homeParts} />;
 }
 
 const tabScreens: NonNullable<FeatureScreens["tabs"]> = Object.assign(
-  { Home: { component: Home } },
+  { Home: { getComponent: () => Home } },
   ...features.map((feature) => feature.tabs),
 );
 
@@ -103,8 +104,8 @@ export function Tabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={tabBar}
     >
-      {tabs.map(({ name, component }) => (
-        <Tab.Screen component={component} key={name} name={name} />
+      {tabs.map(({ name, getComponent }) => (
+        <Tab.Screen getComponent={getComponent} key={name} name={name} />
       ))}
     </Tab.Navigator>
   );

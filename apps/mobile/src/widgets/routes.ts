@@ -65,13 +65,14 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RoutePa
 export type FeatureScreens = {
   stack?: {
     [Name in RouteName]?: {
-      component: ComponentType<ScreenProps<Name>>;
+      /** A function, so that the screen's code is not run until it is opened. */
+      getComponent: () => ComponentType<ScreenProps<Name>>;
       options: Omit<NativeStackNavigationOptions, "presentation"> & { title: string };
     };
   };
   tabs?: {
     [Name in keyof TabParams]?: {
-      component: ComponentType;
+      getComponent: () => ComponentType;
       /** A hook that gives the count on the tab's icon. */
       useBadge?: () => number;
     };

@@ -1,5 +1,5 @@
 import { type NewReport, reportApi } from "@watch/shared/contracts/reports";
-import { differenceInHours } from "date-fns";
+import { differenceInHours } from "date-fns/differenceInHours";
 import { isFinalRefusal } from "../http/failures";
 import { dropKeptPhotos, keepPhotos, uploadKeptPhoto } from "../photos/kept-photos";
 import type { LocalPhoto } from "../photos/photo-store";

@@ -1,4 +1,4 @@
-import { differenceInHours } from "date-fns";
+import { differenceInHours } from "date-fns/differenceInHours";
 import type { AlarmStatus } from "../contracts/alarm-notices";
 
 export const hoursUntilUnconfirmed = 24;

@@ -2,5 +2,5 @@ import type { FeatureScreens } from "../../widgets/routes";
 import { MyAlarmScreen } from "./MyAlarmScreen";
 
 export const screens: FeatureScreens = {
-  stack: { MyAlarm: { component: MyAlarmScreen, options: { title: "Alarm notice" } } },
+  stack: { MyAlarm: { getComponent: () => MyAlarmScreen, options: { title: "Alarm notice" } } },
 };

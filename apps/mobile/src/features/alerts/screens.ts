@@ -7,9 +7,9 @@ import { NeighboursAlerts } from "./NeighboursAlerts";
 
 export const screens: FeatureScreens = {
   stack: {
-    Alert: { component: AlertScreen, options: { title: "Alert" } },
-    Drills: { component: DrillsScreen, options: { title: "Drills" } },
-    DrillResults: { component: DrillResultsScreen, options: { title: "Drill" } },
+    Alert: { getComponent: () => AlertScreen, options: { title: "Alert" } },
+    Drills: { getComponent: () => DrillsScreen, options: { title: "Drills" } },
+    DrillResults: { getComponent: () => DrillResultsScreen, options: { title: "Drill" } },
   },
   appWide: [AlertTakeover],
   homeTop: [NeighboursAlerts],

@@ -3,6 +3,6 @@ import { CalendarScreen } from "./CalendarScreen";
 import { EventFormScreen } from "./EventFormScreen";
 
 export const screens: FeatureScreens = {
-  tabs: { Calendar: { component: CalendarScreen } },
-  stack: { EventForm: { component: EventFormScreen, options: { title: "Event" } } },
+  tabs: { Calendar: { getComponent: () => CalendarScreen } },
+  stack: { EventForm: { getComponent: () => EventFormScreen, options: { title: "Event" } } },
 };

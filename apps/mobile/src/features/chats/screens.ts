@@ -5,9 +5,9 @@ import { ConversationScreen } from "./ConversationScreen";
 import { NewChatScreen } from "./NewChatScreen";
 
 export const screens: FeatureScreens = {
-  tabs: { Chats: { component: ChatsScreen, useBadge: useUnreadLineCount } },
+  tabs: { Chats: { getComponent: () => ChatsScreen, useBadge: useUnreadLineCount } },
   stack: {
-    NewChat: { component: NewChatScreen, options: { title: "New chat" } },
-    Conversation: { component: ConversationScreen, options: { title: "Chat" } },
+    NewChat: { getComponent: () => NewChatScreen, options: { title: "New chat" } },
+    Conversation: { getComponent: () => ConversationScreen, options: { title: "Chat" } },
   },
 };

@@ -4,7 +4,7 @@ import { ChecklistsScreen } from "./ChecklistsScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    Checklists: { component: ChecklistsScreen, options: { title: "Checklists" } },
-    Checklist: { component: ChecklistScreen, options: { title: "Checklist" } },
+    Checklists: { getComponent: () => ChecklistsScreen, options: { title: "Checklists" } },
+    Checklist: { getComponent: () => ChecklistScreen, options: { title: "Checklist" } },
   },
 };

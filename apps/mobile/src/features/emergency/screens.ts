@@ -11,10 +11,10 @@ const options = { headerShown: false, animation: "none" } as const;
 export const screens: FeatureScreens = {
   stack: {
     Emergency: {
-      component: EmergencyScreen,
+      getComponent: () => EmergencyScreen,
       options: { ...options, title: "Emergency", gestureEnabled: false },
     },
-    MyAlert: { component: MyAlertScreen, options: { ...options, title: "Your alert" } },
+    MyAlert: { getComponent: () => MyAlertScreen, options: { ...options, title: "Your alert" } },
   },
   appWide: [ResumeFlow, Locator],
   homeTop: [HomeCards],

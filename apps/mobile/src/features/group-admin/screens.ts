@@ -4,7 +4,7 @@ import { RosterScreen } from "./RosterScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    Roster: { component: RosterScreen, options: { title: "Roster" } },
-    AdminLog: { component: AdminLogScreen, options: { title: "Admin log" } },
+    Roster: { getComponent: () => RosterScreen, options: { title: "Roster" } },
+    AdminLog: { getComponent: () => AdminLogScreen, options: { title: "Admin log" } },
   },
 };

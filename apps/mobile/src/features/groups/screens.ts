@@ -7,12 +7,12 @@ import { JoinScreen } from "./join/JoinScreen";
 import { MyRequests } from "./join/MyRequests";
 
 export const screens: FeatureScreens = {
-  tabs: { Groups: { component: GroupsTab, useBadge: useGroupsBadge } },
+  tabs: { Groups: { getComponent: () => GroupsTab, useBadge: useGroupsBadge } },
   stack: {
-    CreateGroup: { component: CreateGroupScreen, options: { title: "Create a group" } },
-    Join: { component: JoinScreen, options: { title: "Join a group" } },
-    Group: { component: GroupScreen, options: { title: "Group" } },
-    EditGroup: { component: EditGroupScreen, options: { title: "Edit group" } },
+    CreateGroup: { getComponent: () => CreateGroupScreen, options: { title: "Create a group" } },
+    Join: { getComponent: () => JoinScreen, options: { title: "Join a group" } },
+    Group: { getComponent: () => GroupScreen, options: { title: "Group" } },
+    EditGroup: { getComponent: () => EditGroupScreen, options: { title: "Edit group" } },
   },
   homeTop: [MyRequests],
 };

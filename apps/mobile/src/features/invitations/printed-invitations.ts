@@ -1,6 +1,6 @@
 import type { Invitation } from "@watch/shared/contracts/invitations";
 import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import escapeHtml from "escape-html";
 import { qrCodeSvg } from "./qr-code";
 

@@ -5,8 +5,8 @@ import { InviteScreen } from "./InviteScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    Invite: { component: InviteScreen, options: { title: "Invite people" } },
-    ImportResidents: { component: ImportResidentsScreen, options: { title: "Invite from a list" } },
-    Invitations: { component: InvitationsScreen, options: { title: "Invitations" } },
+    Invite: { getComponent: () => InviteScreen, options: { title: "Invite people" } },
+    ImportResidents: { getComponent: () => ImportResidentsScreen, options: { title: "Invite from a list" } },
+    Invitations: { getComponent: () => InvitationsScreen, options: { title: "Invitations" } },
   },
 };

@@ -2,7 +2,7 @@ import { useResendInvitation, useRevokeInvitation } from "@watch/client-core/que
 import { useServerFacts } from "@watch/client-core/queries/server";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { Invitation } from "@watch/shared/contracts/invitations";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import Ban from "lucide-react-native/icons/ban";
 import Printer from "lucide-react-native/icons/printer";
 import RotateCw from "lucide-react-native/icons/rotate-cw";

@@ -8,9 +8,12 @@ import { ReachPrompt } from "./ReachPrompt";
 
 export const screens: FeatureScreens = {
   stack: {
-    Notices: { component: NoticesScreen, options: { title: "Notices" } },
-    NotificationSettings: { component: NotificationSettingsScreen, options: { title: "Notifications" } },
-    AlertReach: { component: AlertReachScreen, options: { title: "Will alerts reach me?" } },
+    Notices: { getComponent: () => NoticesScreen, options: { title: "Notices" } },
+    NotificationSettings: {
+      getComponent: () => NotificationSettingsScreen,
+      options: { title: "Notifications" },
+    },
+    AlertReach: { getComponent: () => AlertReachScreen, options: { title: "Will alerts reach me?" } },
   },
   appWide: [LocalNotifications],
   homeTop: [ReachPrompt],

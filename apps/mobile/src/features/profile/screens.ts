@@ -4,7 +4,7 @@ import { HomeAddressScreen } from "./HomeAddressScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    EditProfile: { component: EditProfileScreen, options: { title: "Edit profile" } },
-    HomeAddress: { component: HomeAddressScreen, options: { title: "Home address" } },
+    EditProfile: { getComponent: () => EditProfileScreen, options: { title: "Edit profile" } },
+    HomeAddress: { getComponent: () => HomeAddressScreen, options: { title: "Home address" } },
   },
 };

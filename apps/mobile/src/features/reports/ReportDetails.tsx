@@ -4,7 +4,7 @@ import { useAccount } from "@watch/client-core/session/hooks";
 import type { Report } from "@watch/shared/contracts/reports";
 import { ageWords } from "@watch/shared/rules/age-words";
 import { actionToManage, categoryWords } from "@watch/shared/rules/reports";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";

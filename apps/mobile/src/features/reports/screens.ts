@@ -5,8 +5,8 @@ import { ReportScreen } from "./ReportScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    NewReport: { component: NewReportScreen, options: { title: "New report" } },
-    Report: { component: ReportScreen, options: { title: "Report" } },
+    NewReport: { getComponent: () => NewReportScreen, options: { title: "New report" } },
+    Report: { getComponent: () => ReportScreen, options: { title: "Report" } },
   },
   homeTop: [StrandedReports],
   homeFeed: HomeFeed,

@@ -4,7 +4,7 @@ import { SettingsScreen } from "./SettingsScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    Settings: { component: SettingsScreen, options: { title: "Settings" } },
-    DeleteAccount: { component: DeleteAccountScreen, options: { title: "Delete account" } },
+    Settings: { getComponent: () => SettingsScreen, options: { title: "Settings" } },
+    DeleteAccount: { getComponent: () => DeleteAccountScreen, options: { title: "Delete account" } },
   },
 };
