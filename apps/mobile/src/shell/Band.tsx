@@ -13,6 +13,7 @@ import { Button } from "../ui/Button";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { useCramped } from "../ui/use-cramped";
 import { AppMark } from "../widgets/AppMark";
 import { DemoMark } from "../widgets/DemoMark";
 
@@ -21,6 +22,7 @@ export function Band({ title }: { title?: string }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
+  const cramped = useCramped();
   const me = useMe().data;
 
   function startEmergency(): void {
@@ -33,7 +35,7 @@ export function Band({ title }: { title?: string }): ReactNode {
       {useIsFocused() && <StatusBar style="light" />}
       <Column style={styles.content}>
         <Row>
-          <AppMark size={32} />
+          {!cramped && <AppMark size={32} />}
           <Row grow>
             <Text maxFontSizeMultiplier={1.3} numberOfLines={1} role="heading" tone="onBand" variant="large">
               {title}

@@ -6,6 +6,7 @@ import { CountBadge } from "./Badge";
 import { type Glyph, Icon } from "./Icon";
 import { Text, type Tone } from "./Text";
 import { Touchable } from "./Touchable";
+import { useCramped } from "./use-cramped";
 
 export type RowContentProps = {
   title: string;
@@ -26,6 +27,7 @@ export type RowContentProps = {
 
 export function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, subtitleLines, icon, leading, detail, unread = 0, tone, children } = props;
+  const cramped = useCramped();
   return (
     <>
       {leading ? (
@@ -34,12 +36,12 @@ export function RowContent(props: RowContentProps): ReactNode {
         icon && <Icon glyph={icon} tone={tone} />
       )}
       <View style={rowStyles.words}>
-        <View style={rowStyles.titleLine}>
+        <View style={[rowStyles.titleLine, cramped && rowStyles.wrapping]}>
           <Text tone={tone ?? "strong"} weight={unread > 0 ? "bold" : leading ? "medium" : undefined}>
             {title}
           </Text>
           {detail ? (
-            <Text style={rowStyles.detail} tone="muted" variant="caption">
+            <Text style={!cramped && rowStyles.detail} tone="muted" variant="caption">
               {detail}
             </Text>
           ) : null}
@@ -108,6 +110,7 @@ export const rowStyles = StyleSheet.create({
   },
   besideTitle: { alignSelf: "flex-start", marginTop: 2 },
   words: { flex: 1, gap: 2 },
+  wrapping: { flexWrap: "wrap", rowGap: 0 },
   titleLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: space.sm },
   detail: { flexShrink: 0, maxWidth: "45%" },
   withAction: { flexDirection: "row", alignItems: "center", paddingRight: space.sm },

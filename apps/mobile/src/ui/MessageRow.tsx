@@ -8,6 +8,7 @@ import { IconButton } from "./Button";
 import { continuesRun, dayWords, type Said, startsDay } from "./message-rules";
 import { Divider, Row, Stack } from "./Stack";
 import { Text } from "./Text";
+import { useCramped } from "./use-cramped";
 
 const AVATAR = 36;
 
@@ -27,12 +28,13 @@ type MessageRowProps = Said & {
 export function MessageRow(props: MessageRowProps): ReactNode {
   const { authorName, photoUrl, text, createdAt, previous, status, onOptions } = props;
   const continued = continuesRun(props, previous);
+  const cramped = useCramped();
 
   return (
     <View>
       {startsDay(props, previous) && <LabelledDivider label={dayWords(createdAt)} />}
-      <View style={[styles.row, continued && styles.continued]}>
-        {!continued && <Avatar name={authorName} photoUrl={photoUrl} size={AVATAR} />}
+      <View style={[styles.row, continued && styles.continued, continued && !cramped && styles.indented]}>
+        {!continued && !cramped && <Avatar name={authorName} photoUrl={photoUrl} size={AVATAR} />}
         <View style={styles.words}>
           {!continued && (
             <Row style={styles.byline}>
@@ -71,7 +73,7 @@ export function LabelledDivider({ label }: { label: string }): ReactNode {
       <Stack grow>
         <Divider />
       </Stack>
-      <Text tone="muted" variant="caption" weight="medium">
+      <Text centred tone="muted" variant="caption" weight="medium">
         {label}
       </Text>
       <Stack grow>
@@ -83,7 +85,8 @@ export function LabelledDivider({ label }: { label: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 10, paddingVertical: space.sm, paddingHorizontal: space.lg },
-  continued: { paddingVertical: 2, paddingLeft: space.lg + AVATAR + 10 },
+  continued: { paddingVertical: 2 },
+  indented: { paddingLeft: space.lg + AVATAR + 10 },
   words: { flex: 1, justifyContent: "center" },
   byline: { alignItems: "baseline" },
   time: { flexShrink: 0 },

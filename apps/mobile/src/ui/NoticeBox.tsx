@@ -12,6 +12,7 @@ import { useColours } from "../theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Row, Stack } from "./Stack";
 import { Text, type Tone } from "./Text";
+import { useCramped } from "./use-cramped";
 
 const looks = {
   danger: { fill: "dangerFill", edge: "dangerLine", accent: "danger", words: "danger", glyph: CircleAlert },
@@ -41,6 +42,7 @@ type NoticeBoxProps = {
 export function NoticeBox(props: NoticeBoxProps): ReactNode {
   const { kind = "info", title, message, icon, announced = kind === "danger", children } = props;
   const colours = useColours();
+  const cramped = useCramped();
   const { fill, edge, accent, words, glyph } = looks[kind];
 
   useEffect(() => {
@@ -50,7 +52,7 @@ export function NoticeBox(props: NoticeBoxProps): ReactNode {
   return (
     <Stack style={[styles.box, { backgroundColor: colours[fill], borderColor: colours[edge] }]}>
       <Row style={styles.top}>
-        <Icon glyph={icon ?? glyph} tone={accent} />
+        {!cramped && <Icon glyph={icon ?? glyph} tone={accent} />}
         <Stack gap="xs" grow>
           {title ? (
             <Text tone={accent} variant="action">

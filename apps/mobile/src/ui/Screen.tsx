@@ -6,6 +6,7 @@ import { KeyboardFrame, KeyboardScroll } from "../device/keyboard";
 import { space } from "../theme/scales";
 import { themedStyles } from "../theme/theme";
 import { Column } from "./Stack";
+import { useCramped } from "./use-cramped";
 
 type FrameProps = {
   children: ReactNode;
@@ -40,6 +41,7 @@ export function Screen(props: ScreenLayoutProps): ReactNode {
   const { children, footer, wide, headerless, margin = "list", centred } = props;
   const styles = useStyles();
   const { sides, bottom } = useEdges(headerless);
+  const side = Math.min(margins[margin], useCramped() ? space.md : Infinity);
 
   return (
     <View style={[styles.page, sides]}>
@@ -49,10 +51,7 @@ export function Screen(props: ScreenLayoutProps): ReactNode {
         footer={
           footer ? (
             <View style={[styles.footer, { paddingBottom: bottom }]}>
-              <Column
-                style={[styles.actions, { paddingHorizontal: margins[margin] || space.lg }]}
-                wide={wide}
-              >
+              <Column style={[styles.actions, { paddingHorizontal: side || space.lg }]} wide={wide}>
                 {footer}
               </Column>
             </View>
@@ -64,7 +63,7 @@ export function Screen(props: ScreenLayoutProps): ReactNode {
             styles.scroll,
             margin !== "none" && styles.spaced,
             centred && styles.centred,
-            { paddingHorizontal: margins[margin] },
+            { paddingHorizontal: side },
           ]}
           wide={wide}
         >

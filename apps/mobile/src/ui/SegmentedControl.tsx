@@ -14,13 +14,15 @@ type SegmentedControlProps<Value extends string> = {
   segments: readonly (Choice<Value> & { count?: number })[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Shares a `Row` with its neighbours. */
+  grow?: boolean;
 };
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactNode {
-  const { label, segments, value, onChange } = props;
+  const { label, segments, value, onChange, grow } = props;
   const styles = useStyles();
   return (
-    <View aria-label={label} role="tablist" style={styles.track}>
+    <View aria-label={label} role="tablist" style={[styles.track, grow && styles.grow]}>
       {segments.map((segment) => {
         const active = segment.value === value;
         const tone = active ? "onFill" : "body";
@@ -54,12 +56,15 @@ const useStyles = themedStyles((colours) => ({
   },
   segment: {
     flexGrow: 1,
+    // A little under the usual target, so that three fit side by side in a zoomed browser.
+    minWidth: 44,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.field,
   },
+  grow: { flexGrow: 1 },
   active: { backgroundColor: colours.blueFill },
 }));

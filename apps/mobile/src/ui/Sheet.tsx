@@ -55,7 +55,9 @@ export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
 function SheetPanel({ title, subtitle, onClose, actions = [], children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // At a laptop there is no thumb to be near, so it is a dialog in the middle.
+  const floats = width >= columnWidth.wide;
   const [offset] = useState(() => new Animated.Value(height / 2));
 
   useEffect(() => Animated.timing(offset, { toValue: 0, duration: 300, useNativeDriver }).start(), [offset]);
@@ -88,21 +90,30 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children }: SheetP
   );
   const ordinary = actions.filter((action) => !action.destructive);
   const destructive = actions.filter((action) => action.destructive);
+  const outside = (
+    <Pressable
+      aria-hidden
+      onPress={onClose}
+      style={[styles.outside, { minHeight: top + space.xxl }]}
+      tabIndex={-1}
+    />
+  );
 
   return (
     <View style={styles.scrim}>
       <KeyboardFrame bottomInset={bottom}>
-        <Pressable
-          aria-hidden
-          onPress={onClose}
-          style={[styles.outside, { minHeight: top + space.xxl }]}
-          tabIndex={-1}
-        />
-        <Animated.View style={[styles.panel, { paddingBottom: bottom, transform: [{ translateY: offset }] }]}>
+        {outside}
+        <Animated.View
+          style={[
+            styles.panel,
+            floats && styles.floating,
+            { paddingBottom: bottom, transform: [{ translateY: offset }] },
+          ]}
+        >
           <View {...drag.panHandlers}>
-            <View style={styles.handle} />
+            {!floats && <View style={styles.handle} />}
             <Row style={styles.heading}>
-              <Stack gap="none" grow>
+              <Stack gap="none" grow style={styles.titles}>
                 <Text variant="subheading">{title}</Text>
                 {subtitle ? (
                   <Text tone="muted" variant="secondary">
@@ -120,6 +131,7 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children }: SheetP
             {destructive.map(rowFor)}
           </ScrollView>
         </Animated.View>
+        {floats && outside}
       </KeyboardFrame>
     </View>
   );
@@ -137,6 +149,7 @@ const useStyles = themedStyles((colours) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colours.page,
   },
+  floating: { paddingTop: space.sm, borderRadius: radius.sheet, overflow: "hidden" },
   handle: {
     width: 36,
     height: 5,
@@ -146,6 +159,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.line,
   },
   heading: { paddingLeft: space.lg, paddingRight: space.xs },
+  titles: { paddingTop: space.sm, paddingBottom: space.xs },
   content: { paddingBottom: space.sm },
   children: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 }));

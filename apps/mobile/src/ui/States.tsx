@@ -79,5 +79,5 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  state: { paddingVertical: space.huge, paddingHorizontal: space.xxl },
+  state: { paddingVertical: space.huge, paddingHorizontal: space.lg },
 });

@@ -8,6 +8,7 @@ import { type Glyph, Icon } from "./Icon";
 import { Column } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useCramped } from "./use-cramped";
 
 export function TabBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -25,9 +26,15 @@ type TabButtonProps = { label: string; icon: Glyph; active: boolean; unread: num
 
 export function TabButton({ label, icon, active, unread, onPress }: TabButtonProps): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   const tone = active ? "blue" : "muted";
   return (
-    <Touchable aria-selected={active} onPress={onPress} role="tab" style={styles.tab}>
+    <Touchable
+      aria-selected={active}
+      onPress={onPress}
+      role="tab"
+      style={[styles.tab, !cramped && styles.equal]}
+    >
       <Icon glyph={icon} size={24} tone={tone} />
       <Text
         adjustsFontSizeToFit
@@ -50,6 +57,15 @@ const useStyles = themedStyles((colours) => ({
   bar: { backgroundColor: colours.page, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.line },
   tabs: { flexDirection: "row" },
   // All five must fit, even in a browser that is zoomed in.
-  tab: { flex: 1, minWidth: 0, alignItems: "center", gap: 2, paddingTop: space.sm, paddingBottom: 6 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: space.sm,
+    paddingBottom: 6,
+  },
+  equal: { flexBasis: 0 },
   badge: { position: "absolute", top: 2, left: "55%" },
 }));

@@ -40,8 +40,8 @@ export function Text({ variant = "body", tone, weight, centred, style, ...rest }
       role={headings.has(variant) ? "heading" : undefined}
       style={[
         typeScale[variant],
-        // Without the minimum width, a browser lets one long word push out of its row.
-        { color: colour, flexShrink: 1, minWidth: 0 },
+        // Without these bounds, a browser lets one long word push out of its box.
+        { color: colour, flexShrink: 1, minWidth: 0, maxWidth: "100%" },
         weight && { fontWeight: weights[weight] },
         centred && { textAlign: "center" },
         style,

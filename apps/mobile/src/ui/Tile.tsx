@@ -57,7 +57,7 @@ export function CountTile({ count, label, onPress, pressing }: CountTileProps): 
       style={[styles.tile, styles.count, { backgroundColor: pressing ? pinnedFill : tile }]}
     >
       <Text role="none" tone={pressing ? "pinned" : "strong"} variant="title">
-        {count}
+        {count.toLocaleString("en-GB")}
       </Text>
       <Text variant="secondary">{label}</Text>
     </Touchable>

@@ -63,7 +63,7 @@ export function CalendarScreen(): ReactNode {
         ListHeaderComponent={
           <>
             <Row padded style={styles.bar} wrap>
-              <SegmentedControl label="View" onChange={setView} segments={views} value={view} />
+              <SegmentedControl grow label="View" onChange={setView} segments={views} value={view} />
               <Button
                 grow
                 icon={ListChecks}
@@ -77,10 +77,8 @@ export function CalendarScreen(): ReactNode {
               <MonthGrid chosen={day} events={events} onChoose={setChosenDay} today={today} />
             )}
             <Divider />
-            <Row padded style={styles.bar}>
-              <Row grow>
-                <Text variant="subheading">{view === "month" ? format(day, "EEE d MMMM") : "Coming up"}</Text>
-              </Row>
+            <Row padded style={[styles.bar, styles.apart]} wrap>
+              <Text variant="subheading">{view === "month" ? format(day, "EEE d MMMM") : "Coming up"}</Text>
               <Button icon={Plus} size="small" {...newEvent} />
             </Row>
           </>
@@ -93,4 +91,7 @@ export function CalendarScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  bar: { paddingVertical: space.sm },
+  apart: { justifyContent: "space-between" },
+});

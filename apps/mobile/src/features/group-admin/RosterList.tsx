@@ -13,7 +13,7 @@ import { Text } from "../../ui/Text";
 import { SearchField } from "../../ui/TextField";
 import { useSearch } from "../../ui/use-search";
 import { useFreshGroup } from "../../widgets/groups/use-fresh-group";
-import { dotted, nobodyFound } from "../../widgets/groups/words";
+import { countOf, dotted, nobodyFound } from "../../widgets/groups/words";
 import { type Chosen, MemberSheets } from "./MemberSheets";
 import { RosterRow, TableHead } from "./RosterRow";
 
@@ -54,7 +54,11 @@ export function RosterList({ group }: { group: Group }): ReactNode {
               {only
                 ? `Showing: ${filters.find(({ value }) => value === only)?.label}`
                 : counts &&
-                  dotted(`${counts.joined} joined`, `${counts.invited} invited`, `${counts.waiting} waiting`)}
+                  dotted(
+                    ...(["joined", "invited", "waiting"] as const).map((state) =>
+                      countOf(counts[state], state, state),
+                    ),
+                  )}
             </Text>
           </Stack>
           <Link label="Sort and filter" onPress={() => setArranging(true)} />

@@ -81,14 +81,14 @@ export function GroupsTab(): ReactNode {
         <Button
           grow
           icon={KeyRound}
-          kind={all.length === 0 && !hasRequests ? "blue" : "grey"}
+          kind={all.length === 0 && !hasRequests ? "blue" : "outline"}
           label="Join with code"
           onPress={() => navigation.navigate("Join")}
         />
         <Button
           grow
           icon={Plus}
-          kind="grey"
+          kind="outline"
           label="Create a group"
           onPress={() => navigation.navigate("CreateGroup")}
         />

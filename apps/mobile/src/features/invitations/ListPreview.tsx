@@ -1,5 +1,6 @@
 import { failureMessage } from "@watch/client-core/http/failures";
 import { useInvite } from "@watch/client-core/queries/invitations";
+import { useServerFacts } from "@watch/client-core/queries/server";
 import type { InvitationRound } from "@watch/shared/contracts/invitations";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
 import { type ReactNode, useMemo, useState } from "react";
@@ -51,6 +52,7 @@ export function ListPreview({
   const [choices, setChoices] = useState(noChoices);
   // A second try keeps the id. A changed list must not, or the server would answer with the first result.
   const body = useMemo(() => ({ id: randomId(), people: chosenInvitees(list, choices) }), [list, choices]);
+  const canMail = useServerFacts()?.mail !== "terminal";
   const total = body.people.length;
   const onPaper = body.people.filter(({ email }) => !email).length;
 
@@ -70,7 +72,7 @@ export function ListPreview({
             label={total === 0 ? "Nobody new to invite" : `Invite ${countOf(total, "person", "people")}`}
             onPress={() => invite.mutate({ params: { id: groupId }, body }, { onSuccess: finish })}
           />
-          {onPaper > 0 && (
+          {onPaper > 0 && canMail && (
             <Text centred tone="muted" variant="caption">
               {total - onPaper} by e-mail now, and {onPaper} for you to print next
             </Text>

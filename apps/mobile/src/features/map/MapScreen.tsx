@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
+import { useMyGroups } from "@watch/client-core/queries/groups";
 import { usePinnedThings } from "@watch/client-core/queries/map";
 import type { PinnedThing } from "@watch/shared/contracts/map";
 import ListFilter from "lucide-react-native/icons/list-filter";
@@ -7,7 +8,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../theme/scales";
-import { Button } from "../../ui/Button";
+import { Button, IconButton } from "../../ui/Button";
 import { ChoiceChips } from "../../ui/ChoiceChips";
 import { ListRow } from "../../ui/ListRow";
 import { FixedScreen } from "../../ui/Screen";
@@ -15,6 +16,7 @@ import { SegmentedControl } from "../../ui/SegmentedControl";
 import { Sheet } from "../../ui/Sheet";
 import { Row } from "../../ui/Stack";
 import { EmptyState, type EmptyStateProps, Loaded } from "../../ui/States";
+import { useCramped } from "../../ui/use-cramped";
 import { kindIcons } from "../../widgets/alert/kind-icons";
 import { useOpenAlert } from "../../widgets/alert/use-open-alert";
 import { categoryIcons } from "../../widgets/feed/category-icons";
@@ -49,6 +51,8 @@ export function MapScreen(): ReactNode {
   const [view, setView] = useState<"map" | "list">("map");
   const [filter, setFilter] = useState<Filter>("all");
   const [choosing, setChoosing] = useState(false);
+  const cramped = useCramped();
+  const hasNoGroup = useMyGroups().data?.items.length === 0;
   const things = query.data?.filter((thing) => passes(filter, thing)) ?? [];
 
   function open(id: string): void {
@@ -60,22 +64,29 @@ export function MapScreen(): ReactNode {
   const empty = {
     title: filter === "all" ? "Nothing on the map" : "Nothing of this kind",
     hint: "Open reports and alerts from the last 30 days show here.",
-    action: { label: "New report", onPress: () => navigation.navigate("NewReport") },
+    action: hasNoGroup
+      ? { label: "Join a group", onPress: () => navigation.navigate("Join") }
+      : { label: "New report", onPress: () => navigation.navigate("NewReport") },
   } satisfies EmptyStateProps;
+  const filterButton = { icon: ListFilter, onPress: () => setChoosing(true) };
+  const spokenFilter = `Filter: ${filterWords[filter]}`;
 
   return (
     <FixedScreen wide>
       <Row padded style={styles.bar}>
-        <SegmentedControl label="View" onChange={setView} segments={views} value={view} />
-        <Button
-          grow
-          icon={ListFilter}
-          kind="outline"
-          label={filterWords[filter]}
-          onPress={() => setChoosing(true)}
-          size="small"
-          spokenLabel={`Filter: ${filterWords[filter]}`}
-        />
+        <SegmentedControl grow label="View" onChange={setView} segments={views} value={view} />
+        {cramped ? (
+          <IconButton {...filterButton} label={spokenFilter} />
+        ) : (
+          <Button
+            {...filterButton}
+            grow
+            kind="outline"
+            label={filterWords[filter]}
+            size="small"
+            spokenLabel={spokenFilter}
+          />
+        )}
       </Row>
       {view === "map" ? (
         <>

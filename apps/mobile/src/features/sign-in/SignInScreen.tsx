@@ -12,6 +12,7 @@ import { NoticeBox } from "../../ui/NoticeBox";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { useCramped } from "../../ui/use-cramped";
 import { useContractForm } from "../../ui/use-form";
 import { AppMark } from "../../widgets/AppMark";
 import { Call112 } from "../../widgets/Call112";
@@ -20,18 +21,18 @@ import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
 
-/** `invited`: a link to join a group is waiting behind the sign-in. */
-export function SignInScreen({ invited = false }: { invited?: boolean }): ReactNode {
+function Frame({ children }: { children: ReactNode }): ReactNode {
+  const cramped = useCramped();
   return (
     <Screen centred headerless margin="form">
       <Stack centred gap="sm">
-        <AppMark size={64} />
-        <Text centred variant="display">
+        {!cramped && <AppMark size={64} />}
+        <Text centred variant={cramped ? "subheading" : "display"}>
           Neighbourhood Watch
         </Text>
         <DemoMark />
       </Stack>
-      <Steps invited={invited} />
+      {children}
       <Stack gap="none">
         <LabelledDivider label="In an emergency, no account is needed" />
         <Call112 />
@@ -46,7 +47,7 @@ function Welcome({ invited }: { invited: boolean }): ReactNode {
     return (
       <NoticeBox
         icon={MailOpen}
-        message="First give your e-mail address, and we send you a code to sign in with. Then you can join the group."
+        message="Sign in first. We e-mail you a code."
         title="Your invitation is waiting"
       />
     );
@@ -66,7 +67,8 @@ function Welcome({ invited }: { invited: boolean }): ReactNode {
   );
 }
 
-function Steps({ invited }: { invited: boolean }): ReactNode {
+/** `invited`: a link to join a group is waiting behind the sign-in. Each step has its own key, to start at the top. */
+export function SignInScreen({ invited = false }: { invited?: boolean }): ReactNode {
   const { openApi } = useSession();
   const { serverUrl } = useSessionState();
   const awaited = useAwaitedCode(serverUrl);
@@ -82,11 +84,21 @@ function Steps({ invited }: { invited: boolean }): ReactNode {
     onSubmit: ({ email }) => requestCode(email),
   });
 
-  if (serverUrl === "" || changingServer) return <ServerStep onDone={() => setChangingServer(false)} />;
-  if (awaited) return <CodeStep awaited={awaited} onResend={() => requestCode(awaited.email)} />;
+  if (serverUrl === "" || changingServer)
+    return (
+      <Frame key="server">
+        <ServerStep onDone={() => setChangingServer(false)} />
+      </Frame>
+    );
+  if (awaited)
+    return (
+      <Frame key="code">
+        <CodeStep awaited={awaited} onResend={() => requestCode(awaited.email)} />
+      </Frame>
+    );
 
   return (
-    <Stack gap="lg">
+    <Frame key="address">
       <Welcome invited={invited} />
       <FormTextField
         autoCapitalize="none"
@@ -109,6 +121,6 @@ function Steps({ invited }: { invited: boolean }): ReactNode {
           tone="muted"
         />
       )}
-    </Stack>
+    </Frame>
   );
 }

@@ -1,4 +1,5 @@
 import { lineWrite, type OutgoingLine } from "@watch/client-core/chat/outgoing";
+import { isFinalRefusal } from "@watch/client-core/http/failures";
 import { useChatLines } from "@watch/client-core/queries/chats";
 import { useMyGroups } from "@watch/client-core/queries/groups";
 import { useAccount } from "@watch/client-core/session/hooks";
@@ -74,7 +75,7 @@ export function ConversationView({ conversationId }: { conversationId: string })
           }
         />
       </Stack>
-      {mayPost && (
+      {mayPost && !isFinalRefusal(lines.error) && (
         <Composer
           label="Message"
           maxLength={sizes.chatMessage}

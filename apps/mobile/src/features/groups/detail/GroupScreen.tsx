@@ -23,7 +23,7 @@ import { GroupSheets } from "./GroupSheets";
 import { MembersSection } from "./MembersSection";
 import { PinnedBanner } from "./PinnedNotice";
 
-/** Below this, the pinned notice keeps to one line, since it does not scroll away. */
+/** Below this, the pinned notice keeps to one line, and to the feed, since it does not scroll away. */
 const ROOMY_HEIGHT = 560;
 
 export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactNode {
@@ -56,6 +56,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactN
 function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | undefined }): ReactNode {
   const navigation = useNavigation<ScreenProps<"Group">["navigation"]>();
   const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
   const [sheet, openSheet] = useState<GroupSheet | null>(null);
   // Someone alone in a group has nothing to read yet, and people to invite.
   const [opening] = useState<GroupSection>(group.memberCount === 1 ? "admin" : "feed");
@@ -92,11 +93,13 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
               message="Archived: read-only, and it carries no alerts."
             />
           )}
-          <PinnedBanner
-            brief={section !== "feed" || height / fontScale < ROOMY_HEIGHT}
-            group={group}
-            onOpen={() => openSheet("pin")}
-          />
+          {(roomy || section === "feed") && (
+            <PinnedBanner
+              brief={!roomy || section !== "feed"}
+              group={group}
+              onOpen={() => openSheet("pin")}
+            />
+          )}
         </Stack>
       </Column>
       {section === "feed" && (

@@ -13,6 +13,7 @@ import { Screen } from "../../../ui/Screen";
 import { Row, Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 import { toast } from "../../../ui/toast";
+import { useCramped } from "../../../ui/use-cramped";
 import { useContractForm } from "../../../ui/use-form";
 import type { ScreenProps } from "../../../widgets/routes";
 import { GroupText, typeAndSize, typeIcons } from "../GroupIdentity";
@@ -24,6 +25,7 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
   const { id, name, type, description, rules, membership, archived, personal } = preview;
   const navigation = useNavigation<ScreenProps<"Join">["navigation"]>();
   const join = useJoinGroup();
+  const cramped = useCramped();
   const mustAsk = preview.approvalRequired && !personal;
   const isWaiting = membership === "pending" && mustAsk;
   const mayJoin = membership !== "active" && !isWaiting && !archived;
@@ -44,6 +46,7 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
       open();
     },
   });
+  const anotherCode = <Link centred label="Use another code" onPress={onCancel} />;
 
   return (
     <Screen
@@ -51,13 +54,13 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
         <>
           {mayJoin && <SubmitButton form={form} label={mustAsk ? "Ask to join" : "Join this group"} />}
           {membership === "active" && <Button label="Open the group" onPress={open} />}
-          <Link centred label="Use another code" onPress={onCancel} />
+          {!mayJoin && anotherCode}
         </>
       }
     >
       <Card>
         <Row gap="md">
-          <Avatar blue icon={typeIcons[type]} name={name} size={48} />
+          {!cramped && <Avatar blue icon={typeIcons[type]} name={name} size={48} />}
           <Stack gap="none" grow>
             <Text variant="heading">{name}</Text>
             <Text tone="muted" variant="secondary">
@@ -91,6 +94,7 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
           Members see your name and photo. Your e-mail address stays private.
         </Text>
       )}
+      {mayJoin && anotherCode}
     </Screen>
   );
 }
