@@ -1,6 +1,7 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
 import type { Context } from "hono";
 import { routePath } from "hono/route";
+import { refersToDeletedRow } from "./db/conflicts";
 import { missing, Refusal, unavailable } from "./errors";
 import { routes } from "./features";
 import { mountApiDocs } from "./http/api-docs";
@@ -32,6 +33,8 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
   app.notFound((http) => refuse(http, missing("page")));
   app.onError((error, http) => {
     if (error instanceof Refusal) return refuse(http, error);
+    // Deleted while this request was under way, such as the caller's own session.
+    if (refersToDeletedRow(error)) return refuse(http, missing("item"));
     // The route's pattern, since a real path or query may hold a code.
     runtime.log.error({ err: error, method: http.req.method, route: routePath(http) }, "request failed");
     return refuse(http, unavailable());
