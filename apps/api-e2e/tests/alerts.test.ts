@@ -1,5 +1,7 @@
 import { describe, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
+import { rateWindows } from "@watch/api/throttle/tables";
+import { rates } from "@watch/shared/rules/limits";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
@@ -285,4 +287,33 @@ describe("drills", () => {
     expect((await fire(anna, [group])).drill).toBe(false);
     expect((await ok(anna.get(`/groups/${group.id}/drills`))).items.map(({ id }) => id)).toEqual([drill.id]);
   });
+});
+
+test("with every rate limit spent, a first alert still goes, to groups and by mail", async () => {
+  const { anna, bo, group } = await street(server);
+  const { db, secrets, clock } = server.runtime;
+  const holders = [
+    anna.id,
+    bo.id,
+    group.id,
+    ...[anna.email, bo.email, "127.0.0.1"].map((text) => secrets.fingerprint(text)),
+  ];
+  const endsAt = new Date(clock.now().getTime() + 86_400_000);
+  await db.delete(rateWindows);
+  await db
+    .insert(rateWindows)
+    .values(
+      Object.entries(rates).flatMap(([rate, { most }]) =>
+        holders.map((holder) => ({ rate, holder, spent: most, endsAt })),
+      ),
+    );
+  expect((await anna.post("/alarm-notices", { groupIds: [group.id] })).status).toBe(429);
+
+  expect(await anna.refresh()).toBe(true);
+  const phone = await listen(bo);
+  const { id } = await fire(anna, [group]);
+  await phone.waitFor("alert:new");
+  await server.skip(5000);
+  expect(server.mailbox.to(bo.email).at(-1).text).toContain(id);
+  await db.delete(rateWindows);
 });

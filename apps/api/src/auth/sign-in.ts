@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import type { CodeEntry, SignedIn } from "@watch/shared/contracts/auth";
 import { demo } from "@watch/shared/rules/demo";
-import { wrongTriesPerSignIn } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/rules/limits";
 import { addMinutes, minutesToMilliseconds } from "date-fns";
 import { and, eq, gt, lte, sql } from "drizzle-orm";
 import { theRow } from "../db/rows";
@@ -85,7 +85,7 @@ async function redeemCode(work: Work, { email, code }: CodeEntry): Promise<boole
     ({ codeFingerprint }) => codeFingerprint === secrets.fingerprint(`${email} ${code}`),
   );
   if (isRight || live.length === 0) await refund(work, "wrongSignInCodesPerAddress", emailFingerprint);
-  if (isRight || live.some(({ wrongTries }) => wrongTries >= wrongTriesPerSignIn)) {
+  if (isRight || live.some(({ wrongTries }) => wrongTries >= sizes.wrongTriesPerSignIn)) {
     await work.db.delete(signInCodes).where(ofThisAddress);
   }
   return isRight;

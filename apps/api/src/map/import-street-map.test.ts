@@ -1,3 +1,4 @@
+import { sizes } from "@watch/shared/rules/limits";
 import { afterAll, expect, test } from "bun:test";
 import { mkdtempSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -7,7 +8,7 @@ import { osmExtract, SAMPLE_AREA } from "@watch/test-utils/osm-extract";
 import fc from "fast-check";
 import { PMTiles, tileIdToZxy } from "pmtiles";
 import { OperatorError } from "../cli/operator-error";
-import { importStreetMap, LARGEST_EXTRACT_MB } from "./import-street-map";
+import { importStreetMap } from "./import-street-map";
 import { streetFilePath } from "./street-file";
 import { cutTiles } from "./tiles/cut-tiles";
 import { packArchive } from "./tiles/pmtiles-archive";
@@ -111,12 +112,12 @@ test.each([
 test("a missing file, a folder and a file past the size limit are refused", async () => {
   const huge = join(scratch, "country.osm.pbf");
   writeFileSync(huge, sample);
-  truncateSync(huge, LARGEST_EXTRACT_MB * 1e6 + 1);
+  truncateSync(huge, sizes.mapExtractMegabytes * 1e6 + 1);
 
   const attempt = (extractPath) => importStreetMap({ extractPath, dataDir: scratch });
   await expect(attempt(join(scratch, "nothing"))).rejects.toThrow("There is no file at");
   await expect(attempt(scratch)).rejects.toThrow("There is no file at");
-  await expect(attempt(huge)).rejects.toThrow(`the limit is ${LARGEST_EXTRACT_MB} MB`);
+  await expect(attempt(huge)).rejects.toThrow(`the limit is ${sizes.mapExtractMegabytes} MB`);
 });
 
 test("a file cut off at any byte is refused", () => {

@@ -1,12 +1,11 @@
 import { readFile, stat } from "node:fs/promises";
+import { sizes } from "@watch/shared/rules/limits";
 import { replaceStreetFile, streetFilePath } from "./street-file";
 import { cutTiles } from "./tiles/cut-tiles";
 import { OperatorError } from "../cli/operator-error";
 import { packArchive } from "./tiles/pmtiles-archive";
 import { CUT_SMALLER, readExtract } from "./tiles/read-extract";
 import type { Bounds } from "./tiles/street-plan";
-
-export const LARGEST_EXTRACT_MB = 25;
 
 export type StreetMapImport = {
   extractPath: string;
@@ -36,10 +35,10 @@ async function loadExtract(path: string): Promise<Buffer> {
   const found = await stat(path).catch(() => null);
   if (!found?.isFile())
     throw new OperatorError(`There is no file at ${path}. Give the path of an .osm.pbf file.`);
-  if (found.size > LARGEST_EXTRACT_MB * 1e6) {
+  if (found.size > sizes.mapExtractMegabytes * 1e6) {
     const size = Math.ceil(found.size / 1e6);
     throw new OperatorError(
-      `The extract is ${size} MB, and the limit is ${LARGEST_EXTRACT_MB} MB. ${CUT_SMALLER}`,
+      `The extract is ${size} MB, and the limit is ${sizes.mapExtractMegabytes} MB. ${CUT_SMALLER}`,
     );
   }
   return readFile(path);

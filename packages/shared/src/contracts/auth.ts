@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
 import { emailAddress } from "./fields";
 import { me } from "./people";
@@ -9,7 +10,7 @@ export const codeRequest = z.object({ email: emailAddress });
 export const codeEntry = codeRequest.extend({
   code: z
     .string("Enter the six digits from the e-mail.")
-    .max(200)
+    .max(sizes.token)
     .overwrite((typed) => typed.normalize("NFKC").replace(/\D/g, "")),
 });
 export type CodeEntry = z.output<typeof codeEntry>;
@@ -20,7 +21,7 @@ export type TokenPair = z.output<typeof tokenPair>;
 export const signedIn = tokenPair.extend({ user: me });
 export type SignedIn = z.output<typeof signedIn>;
 
-const refreshTokenBody = z.object({ refreshToken: z.string().max(200) });
+const refreshTokenBody = z.object({ refreshToken: z.string().max(sizes.token) });
 
 export const authApi = {
   request: endpoint({

@@ -12,7 +12,7 @@ export const groupRole = z.enum(["member", "coordinator"], "Choose member or coo
 export type GroupRole = z.output<typeof groupRole>;
 
 /** A member's house, area, flat or unit. Only they and the group's coordinators see it. */
-export const addressLabel = line(0, sizes.placeLabel);
+export const addressLabel = line(0, sizes.addressLabel);
 
 const groupOutline = z.object({
   id,
@@ -86,7 +86,7 @@ export type GroupChange = z.output<typeof groupChange>;
 
 export const joinCode = z
   .string("Enter the code.")
-  .max(2000, "That is too long to be a code or a link.")
+  .max(sizes.joinLink, "That is too long to be a code or a link.")
   .overwrite(readJoinCode)
   .min(1, "Enter the code.");
 

@@ -28,7 +28,7 @@ export const streetMapInfo = z.object({
 export type StreetMapInfo = z.output<typeof streetMapInfo>;
 
 export const streetRange = z.object({
-  version: z.string().max(100),
+  version: z.string().max(sizes.token),
   offset: z.coerce.number<number>().int().nonnegative(),
   length: z.coerce.number<number>().int().min(1).max(sizes.streetRangeBytes),
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
 import { id, instant } from "./fields";
 import { pageOf, pageQuery } from "./page";
@@ -48,7 +49,12 @@ export const ntfySubscription = z.object({
 });
 export type NtfySubscription = z.output<typeof ntfySubscription>;
 
-const pushToken = z.object({ token: z.string().regex(/^[\w-]{16,200}$/, "Use the app's installation id.") });
+const pushToken = z.object({
+  token: z
+    .string()
+    .max(sizes.token)
+    .regex(/^[\w-]{16,}$/, "Use the app's installation id."),
+});
 
 export const noticeApi = {
   list: endpoint({
@@ -103,7 +109,7 @@ export const noticeApi = {
     path: "/me/test-alert",
     summary: "Send yourself a test by notice, ntfy and e-mail",
     /** The delay gives time to lock the phone first. */
-    body: z.object({ inSeconds: z.number().min(0).max(120).default(0) }),
+    body: z.object({ inSeconds: z.number().min(0).max(sizes.testAlertDelaySeconds).default(0) }),
     answer: z.object({ mail: z.enum(["queued", "no_mail_server"]) }),
   }),
 };

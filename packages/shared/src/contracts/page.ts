@@ -2,7 +2,7 @@ import { z } from "zod";
 import { sizes } from "../rules/limits";
 
 export const pageQuery = z.object({
-  cursor: z.string().min(1).max(1000).optional(),
+  cursor: z.string().min(1).max(sizes.cursor).optional(),
   limit: z.coerce.number<number>().int().min(1).max(sizes.pageItems).default(50),
 });
 export type PageQuery = z.output<typeof pageQuery>;

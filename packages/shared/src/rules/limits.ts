@@ -8,6 +8,10 @@ export const sizes = {
   socketMessageBytes: 64 * 1024,
   pageItems: 200,
   emailAddress: 254,
+  token: 200,
+  cursor: 1000,
+  joinLink: 2000,
+  wrongTriesPerSignIn: 10,
   displayName: 60,
   areaLabel: 80,
   street: 120,
@@ -19,7 +23,7 @@ export const sizes = {
   groupRules: 4000,
   emergencyInstructions: 1000,
   pinnedNotice: 1000,
-  placeLabel: 160,
+  addressLabel: 160,
   memberSearch: 100,
   groupsPerPerson: 100,
   membersPerGroup: 10_000,
@@ -35,12 +39,24 @@ export const sizes = {
   residentListPeople: 2000,
   residentListBytes: 2 * megabyte,
   residentListColumns: 100,
+  // Room for titles, repeats and slips, beside the most people that a list may hold.
+  residentListRows: 6000,
+  residentListLines: 100_000,
+  residentListCell: 1000,
+  residentListSeconds: 12,
+  workbookUnpackedBytes: 16 * megabyte,
+  workbookParts: 500,
+  workbookCells: 3_000_000,
   inviteeName: 100,
-  addressLabel: 80,
+
+  mapExtractMegabytes: 25,
+  mapExtractObjects: 3_000_000,
+  mapExtractKm: 150,
 
   alertNote: 500,
   alertReply: 280,
   alertHelpersNamed: 20,
+  testAlertDelaySeconds: 120,
   ntfyStreamsPerTopic: 10,
   chatMessage: 4000,
   peoplePerChat: 50,
@@ -93,5 +109,3 @@ export const rates = {
 } as const satisfies Record<string, Rate>;
 
 export const invitationDays = 14;
-
-export const wrongTriesPerSignIn = 10;

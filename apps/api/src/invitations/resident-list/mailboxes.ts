@@ -1,17 +1,17 @@
 import { domainToASCII } from "node:url";
 import { emailAddress } from "@watch/shared/contracts/fields";
+import { sizes } from "@watch/shared/rules/limits";
 import { searchKey } from "@watch/shared/rules/search";
 import addressparser from "nodemailer/lib/addressparser";
 
 /** `email` is null when `written` is an attempt at an address that mail could not be sent to. */
 export type Mailbox = { email: string | null; written: string; name: string };
 
-const LONGEST_CELL = 1000;
 const ATTEMPTED_ADDRESS = /@|[([]at[)\]]|\p{L}\.\p{L}{2,}$/iu;
 
 /** The addresses in one cell: none for "-" or "unknown", several for a couple who share the row. */
 export function readMailboxes(cell: string): Mailbox[] {
-  if (cell.length > LONGEST_CELL) return [{ email: null, written: cell, name: "" }];
+  if (cell.length > sizes.residentListCell) return [{ email: null, written: cell, name: "" }];
   if (!ATTEMPTED_ADDRESS.test(cell)) return [];
   const text = cell.replaceAll(/mailto:/gi, "");
   const found = text.includes("<") ? readBracketed(text) : readBare(text);

@@ -1,12 +1,11 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
+import { sizes } from "@watch/shared/rules/limits";
 import { bundledFiles } from "../../bundled-files";
 import type { ReadList } from "./read-list";
 import { tooLarge, UnreadableList } from "./unreadable";
 import type { ReadingOutcome, ReadingTask } from "./worker";
-
-const DEADLINE_MS = 12_000;
 
 export type ListReader = (bytes: Uint8Array, corrections: ListCorrections) => Promise<ReadList>;
 
@@ -25,7 +24,7 @@ export function createListReader(): ListReader {
 
 async function readOnThread(task: ReadingTask): Promise<ReadList> {
   const worker = new Worker(bundledFiles.residentListWorker, { workerData: task });
-  const signal = AbortSignal.timeout(DEADLINE_MS);
+  const signal = AbortSignal.timeout(sizes.residentListSeconds * 1000);
   try {
     const outcome: ReadingOutcome = (await once(worker, "message", { signal }))[0];
     if ("list" in outcome) return outcome.list;

@@ -1,7 +1,7 @@
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
 import { sizes } from "@watch/shared/rules/limits";
 import { columnValues, findLayout, guessRoles, holdsEmail, type Row } from "./layout";
-import { MOST_ROWS, readResidents, type Residents } from "./residents";
+import { readResidents, type Residents } from "./residents";
 import { readTextRows } from "./text";
 import { tooLarge, unreadable } from "./unreadable";
 import { isWorkbook, readSheets, type Sheet } from "./workbook";
@@ -64,7 +64,7 @@ function filledRows(raw: string[][]): Row[] {
   raw.forEach((rawCells, index) => {
     const width = rawCells.findLastIndex(saysSomething) + 1;
     if (width === 0) return;
-    if (width > sizes.residentListColumns || rows.length === MOST_ROWS) throw tooLarge();
+    if (width > sizes.residentListColumns || rows.length === sizes.residentListRows) throw tooLarge();
     rows.push({ number: index + 1, cells: rawCells.slice(0, width).map(tidyCell) });
   });
   return rows;

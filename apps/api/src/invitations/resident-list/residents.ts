@@ -5,9 +5,6 @@ import type { Row } from "./layout";
 import { readMailboxes, type Mailbox } from "./mailboxes";
 import { UnreadableList } from "./unreadable";
 
-/** Room for titles, repeats and slips, beside the most people that a list may hold. */
-export const MOST_ROWS = sizes.residentListPeople * 3;
-
 export type ListedPerson = Resident & { email: string; row: number };
 export type Residents = { people: ListedPerson[]; skipped: SkippedRow[] };
 
@@ -31,7 +28,7 @@ export function readResidents(body: Row[], roles: ColumnRole[]): Residents {
       else result.skipped.push({ ...resident, row, reason: "no_email", email: null });
       if (!repeatOf && (email || resident.name || resident.address)) firstRowOf.set(key, row);
     }
-    if (firstRowOf.size > sizes.residentListPeople || result.skipped.length > MOST_ROWS) {
+    if (firstRowOf.size > sizes.residentListPeople || result.skipped.length > sizes.residentListRows) {
       throw new UnreadableList(
         "list_too_large",
         "This list has more than 2,000 people. Split it, and bring in one part at a time.",

@@ -1,10 +1,10 @@
+import { sizes } from "@watch/shared/rules/limits";
 import chardet from "chardet";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { tooLarge, unreadable } from "./unreadable";
 
 const SEPARATORS = ["\t", ";", ",", "|"];
-const MOST_LINES = 100_000;
 const SAMPLE_LINES = 200;
 const SAMPLE_LINE_LENGTH = 2000;
 
@@ -12,7 +12,7 @@ const SAMPLE_LINE_LENGTH = 2000;
 export function readTextRows(bytes: Uint8Array): string[][] {
   const text = decode(bytes).replaceAll(/\r+\n?/g, "\n");
   if (text.includes("\0")) throw notAList();
-  if (text.split("\n", MOST_LINES).length === MOST_LINES) throw tooLarge();
+  if (text.split("\n", sizes.residentListLines).length === sizes.residentListLines) throw tooLarge();
   const sample = text
     .trimStart()
     .split("\n", SAMPLE_LINES)

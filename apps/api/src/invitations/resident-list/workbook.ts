@@ -1,12 +1,10 @@
+import { sizes } from "@watch/shared/rules/limits";
 import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { tooLarge, unreadable, UnreadableList } from "./unreadable";
 
 export type Sheet = { name: string | null; rows: string[][] };
 
-const MOST_UNPACKED_BYTES = 16 * 1024 * 1024;
-const MOST_PARTS = 500;
-const MOST_CELLS = 3_000_000;
 const LAST_EXCEL_ROW = 1_048_576;
 /** Deflate expands about a thousandfold at most, so one slice cannot overshoot the limit by much. */
 const SLICE_BYTES = 4096;
@@ -44,13 +42,13 @@ function unpack(bytes: Uint8Array): Map<string, string> {
   let unpacked = 0;
   const archive = new Unzip((file) => {
     if (!/^xl\/.*\.(xml|rels)$/.test(file.name)) return;
-    if (chunksByPath.size >= MOST_PARTS) throw tooLarge();
+    if (chunksByPath.size >= sizes.workbookParts) throw tooLarge();
     const chunks: Uint8Array[] = [];
     chunksByPath.set(file.name, chunks);
     file.ondata = (error, chunk): void => {
       if (error) throw error;
       unpacked += chunk.length;
-      if (unpacked > MOST_UNPACKED_BYTES) throw tooLarge();
+      if (unpacked > sizes.workbookUnpackedBytes) throw tooLarge();
       chunks.push(chunk);
     };
     file.start();
@@ -83,7 +81,7 @@ function refuseVastGrids(parts: string[]): void {
     }
     cells += rows + filledRows * columns;
   }
-  if (cells > MOST_CELLS) throw tooLarge();
+  if (cells > sizes.workbookCells) throw tooLarge();
 }
 
 function columnNumber(letters: string): number {

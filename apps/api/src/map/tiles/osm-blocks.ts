@@ -3,6 +3,7 @@ import { OperatorError } from "../../cli/operator-error";
 import { decodeOsm, type OsmMessages } from "./osm-format";
 
 const FRAME_LENGTH_BYTES = 4;
+// The file format's own maximums.
 const LARGEST_FRAME_BYTES = 64 * 1024;
 const LARGEST_BLOCK_BYTES = 32 * 1024 * 1024;
 const KNOWN_NEEDS = new Set(["OsmSchema-V0.6", "DenseNodes"]);

@@ -1,11 +1,10 @@
+import { sizes } from "@watch/shared/rules/limits";
 import { OperatorError } from "../../cli/operator-error";
 import { readBlocks, readHeader } from "./osm-blocks";
 import { elementsOf, NANODEGREES } from "./osm-elements";
 import { PlanBuilder } from "./plan-builder";
 import { type Bounds, boundsOf, type StreetPlan } from "./street-plan";
 
-const MOST_ELEMENTS = 3_000_000;
-const WIDEST_AREA_KM = 150;
 const KM_PER_DEGREE = 111;
 
 export const CUT_SMALLER =
@@ -24,9 +23,9 @@ export function readExtract(
   let elements = 0;
   for (const { block, end } of readBlocks(file, firstBlock)) {
     for (const element of elementsOf(block)) {
-      if (++elements > MOST_ELEMENTS) {
+      if (++elements > sizes.mapExtractObjects) {
         throw new OperatorError(
-          `The extract holds over ${MOST_ELEMENTS / 1e6} million objects. ${CUT_SMALLER}`,
+          `The extract holds over ${sizes.mapExtractObjects / 1e6} million objects. ${CUT_SMALLER}`,
         );
       }
       builder.add(element);
@@ -51,8 +50,8 @@ export function readExtract(
   if (bounds.west > bounds.east || bounds.south > bounds.north) {
     throw new OperatorError("The extract has no streets. Check its area, and that the download finished.");
   }
-  if (kilometresAcross(bounds) > WIDEST_AREA_KM) {
-    throw new OperatorError(`The extract is over ${WIDEST_AREA_KM} km across. ${CUT_SMALLER}`);
+  if (kilometresAcross(bounds) > sizes.mapExtractKm) {
+    throw new OperatorError(`The extract is over ${sizes.mapExtractKm} km across. ${CUT_SMALLER}`);
   }
   return { plan, bounds };
 }
