@@ -12,6 +12,7 @@ import { subHours } from "date-fns";
 import { and, desc, eq, gt } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
+import { prepared, slot } from "../db/prepared";
 import { clash, idTaken, missing, notAllowed } from "../errors";
 import { groupsAllowing, viewItem } from "../feed/access";
 import { addToFeeds, entryPager, fillPage, groupIdsOfItem } from "../feed/entries";
@@ -33,10 +34,8 @@ const noticeWords: Record<AlarmStatus, string> = {
   real_incident: "Their alarm went off, and they say that it is a real incident.",
 };
 
-/** In no particular order. The caller has checked who may see them. */
-export async function loadAlarmNotices(db: Db, ids: string[], now: Date): Promise<AlarmNotice[]> {
-  if (ids.length === 0) return [];
-  const rows = await db
+const noticesById = prepared("alarm notices by id", (db) =>
+  db
     .select({
       notice: alarmNotices,
       name: users.displayName,
@@ -45,7 +44,13 @@ export async function loadAlarmNotices(db: Db, ids: string[], now: Date): Promis
     })
     .from(alarmNotices)
     .innerJoin(users, eq(users.id, alarmNotices.ownerId))
-    .where(amongIds(alarmNotices.id, ids));
+    .where(amongIds(alarmNotices.id, slot("ids"))),
+);
+
+/** In no particular order. The caller has checked who may see them. */
+export async function loadAlarmNotices(db: Db, ids: string[], now: Date): Promise<AlarmNotice[]> {
+  if (ids.length === 0) return [];
+  const rows = await noticesById(db).execute({ ids });
   return rows.map(({ notice, name, ...rest }) => ({
     ...notice,
     ...rest,

@@ -35,7 +35,7 @@ export function reaches(db: Db, userId: string | SQLWrapper, through?: SQL): SQL
   );
 }
 
-export function visibleTo(db: Db, userId: string): SQL | undefined {
+export function visibleTo(db: Db, userId: string | SQLWrapper): SQL | undefined {
   return or(eq(alerts.senderId, userId), reaches(db, userId));
 }
 

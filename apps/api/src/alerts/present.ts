@@ -4,6 +4,7 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
+import { prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
 import { missing, notAllowed } from "../errors";
 import { feedEntries } from "../feed/tables";
@@ -113,36 +114,44 @@ export async function loadAlert(db: Db, alertId: string): Promise<Alert> {
   return presentAlert(theRow(parts));
 }
 
-function closuresSeenBy(db: Db, userId: string, alertIds: string[]) {
+const viewerId = slot("userId");
+
+const alertsSeenBy = prepared("alerts as seen", (db) =>
+  db
+    .select({
+      ...partColumns,
+      response: alertResponses,
+      isOpenForThem: sql<boolean>`${reaches(db, viewerId, stillOpen(db))}`,
+    })
+    .from(alerts)
+    .leftJoin(users, eq(users.id, alerts.senderId))
+    .leftJoin(alertResponses, and(eq(alertResponses.alertId, alerts.id), eq(alertResponses.userId, viewerId)))
+    .where(and(amongIds(alerts.id, slot("alertIds")), visibleTo(db, viewerId)))
+    .orderBy(desc(alerts.mark)),
+);
+
+const closuresSeenBy = prepared("closures as seen", (db) => {
   const isTheirGroup: SQL = exists(
     db
       .select({ one: sql`1` })
       .from(memberships)
-      .where(and(eq(memberships.groupId, alertClosures.groupId), eq(memberships.userId, userId))),
+      .where(and(eq(memberships.groupId, alertClosures.groupId), eq(memberships.userId, viewerId))),
   );
   return db
     .select({ closure: alertClosures, byName: users.displayName })
     .from(alertClosures)
     .innerJoin(alerts, eq(alerts.id, alertClosures.alertId))
     .leftJoin(users, eq(users.id, alertClosures.closedBy))
-    .where(and(amongIds(alertClosures.alertId, alertIds), or(eq(alerts.senderId, userId), isTheirGroup)));
-}
+    .where(
+      and(amongIds(alertClosures.alertId, slot("alertIds")), or(eq(alerts.senderId, viewerId), isTheirGroup)),
+    );
+});
 
 /** Those of the alerts that this person may see, newest first, in two queries. */
 export async function viewAlerts(db: Db, userId: string, alertIds: string[]): Promise<AlertView[]> {
   if (alertIds.length === 0) return [];
-  const found = await db
-    .select({
-      ...partColumns,
-      response: alertResponses,
-      isOpenForThem: sql<boolean>`${reaches(db, userId, stillOpen(db))}`,
-    })
-    .from(alerts)
-    .leftJoin(users, eq(users.id, alerts.senderId))
-    .leftJoin(alertResponses, and(eq(alertResponses.alertId, alerts.id), eq(alertResponses.userId, userId)))
-    .where(and(amongIds(alerts.id, alertIds), visibleTo(db, userId)))
-    .orderBy(desc(alerts.mark));
-  const closures = await closuresSeenBy(db, userId, alertIds);
+  const found = await alertsSeenBy(db).execute({ userId, alertIds });
+  const closures = await closuresSeenBy(db).execute({ userId, alertIds });
 
   return found.map((parts) => ({
     ...presentAlert(parts),

@@ -1,10 +1,11 @@
+import { groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { prepared, slot } from "../db/prepared";
 import { missing, notAllowed } from "../errors";
 import { memberIdsOf } from "../groups/audience";
-import { viewGroup } from "../groups/gate";
-import { memberships } from "../groups/tables";
+import { groupRefusal } from "../groups/gate";
+import { groups, memberships } from "../groups/tables";
 import { chatParticipants, conversations } from "./tables";
 
 export interface Chat {
@@ -18,9 +19,17 @@ function isParticipant(conversationId: string | SQLWrapper, userId: string | SQL
 
 const findChat = prepared("find chat", (db) =>
   db
-    .select({ id: conversations.id, groupId: conversations.groupId, participantId: chatParticipants.userId })
+    .select({
+      id: conversations.id,
+      groupId: conversations.groupId,
+      participantId: chatParticipants.userId,
+      role: memberships.role,
+      archived: groups.archived,
+    })
     .from(conversations)
     .leftJoin(chatParticipants, isParticipant(conversations.id, slot("userId")))
+    .leftJoin(groups, eq(groups.id, conversations.groupId))
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, slot("userId"))))
     .where(eq(conversations.id, slot("conversationId"))),
 );
 
@@ -28,8 +37,10 @@ const findChat = prepared("find chat", (db) =>
 export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
   const [chat] = await findChat(db).execute({ userId, conversationId });
   if (!chat) throw missing("chat");
-  if (chat.groupId) await viewGroup(db, userId, chat.groupId, "read");
-  else if (!chat.participantId) throw notAllowed("not_participant", "You are not in this chat.");
+  if (chat.groupId) {
+    const obstacle = groupObstacle({ role: chat.role, archived: Boolean(chat.archived) }, "read");
+    if (obstacle) throw groupRefusal(obstacle);
+  } else if (!chat.participantId) throw notAllowed("not_participant", "You are not in this chat.");
   return chat;
 }
 

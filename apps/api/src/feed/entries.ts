@@ -32,8 +32,8 @@ export async function addToFeeds(
 }
 
 export function groupIdsOfItem(type: Entry["type"], itemId: SQLWrapper): SQL<string[]> {
-  return sql`array(select ${feedEntries.groupId}::text from ${feedEntries}
-    where ${feedEntries.itemId} = ${itemId} and ${feedEntries.type} = ${type} order by 1)`;
+  return sql`to_json(array(select ${feedEntries.groupId} from ${feedEntries}
+    where ${feedEntries.itemId} = ${itemId} and ${feedEntries.type} = ${type} order by 1))`;
 }
 
 /** The entries that a membership may see, below the mark in the slot `before`. */

@@ -2,7 +2,8 @@ import type { Notice } from "@watch/shared/contracts/notices";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { subDays } from "date-fns";
 import { and, desc, eq, getTableColumns, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { firstRows, mapPage, markBefore, toPage } from "../db/paging";
+import { prepared, slot } from "../db/prepared";
 import { nextMark } from "../db/timeline";
 import { memberships } from "../groups/tables";
 import type { Runtime } from "../runtime";
@@ -14,29 +15,52 @@ const keptDays = 30;
 const { recipientIds: _recipientIds, ...columnsWithoutRecipients } = getTableColumns(notices);
 export const noticeColumns = columnsWithoutRecipients;
 
-/** It was delivered to them, and they have been in one of its groups ever since. */
-export function isNoticeFor(userId: string | SQLWrapper): SQL {
-  return sql`${notices.recipientIds} @> array[${userId}::uuid] and (cardinality(${notices.groupIds}) = 0 or exists (
-    select from ${memberships} where ${memberships.userId} = ${userId}
-      and ${memberships.groupId} = any(${notices.groupIds}) and ${memberships.joinedMark} < ${notices.mark}))`;
+function wasDeliveredTo(userId: SQLWrapper): SQL {
+  return sql`${notices.recipientIds} @> array[${userId}::uuid]`;
 }
+
+function isKeptBy(userId: SQLWrapper, notice: { groupIds: SQLWrapper; mark: SQLWrapper }): SQL {
+  return sql`(cardinality(${notice.groupIds}) = 0 or exists (
+    select from ${memberships} where ${memberships.userId} = ${userId}
+      and ${memberships.groupId} = any(${notice.groupIds}) and ${memberships.joinedMark} < ${notice.mark}))`;
+}
+
+/** It was delivered to them, and they have been in one of its groups ever since. */
+export function isNoticeFor(userId: SQLWrapper): SQL {
+  return sql`${wasDeliveredTo(userId)} and ${isKeptBy(userId, notices)}`;
+}
+
+const noticesBefore = prepared("page of notices", (db) => {
+  // Hidden from the planner. For someone who gets most notices it would skip the index, and unpack every list of recipients.
+  const userId = sql`(select ${slot("userId")}::uuid)`;
+  const delivered = db
+    .select(noticeColumns)
+    .from(notices)
+    .where(and(wasDeliveredTo(userId), lt(notices.mark, slot("before"))))
+    .orderBy(desc(notices.mark))
+    .as("delivered");
+  return db
+    .select()
+    .from(delivered)
+    .leftJoin(noticeReaders, eq(noticeReaders.userId, userId))
+    .where(isKeptBy(userId, delivered))
+    .orderBy(desc(delivered.mark))
+    .limit(firstRows(slot("rows")));
+});
 
 export async function listNotices(
   { db }: Runtime,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Notice & { read: boolean }>> {
-  const before = readCursor(markCursor, cursor);
-  const rows = await db
-    .select({ ...noticeColumns, readMark: noticeReaders.readMark })
-    .from(notices)
-    .leftJoin(noticeReaders, eq(noticeReaders.userId, userId))
-    .where(and(isNoticeFor(userId), before === undefined ? undefined : lt(notices.mark, before)))
-    .orderBy(desc(notices.mark))
-    .limit(limit + 1);
+  const rows = await noticesBefore(db).execute({ userId, before: markBefore(cursor), rows: limit + 1 });
   return mapPage(
-    toPage(rows, limit, ({ mark }) => mark),
-    (row) => ({ ...row, read: row.mark < (row.readMark ?? 0), createdAt: row.createdAt.toISOString() }),
+    toPage(rows, limit, ({ delivered }) => delivered.mark),
+    ({ delivered, notice_readers: reader }) => ({
+      ...delivered,
+      read: delivered.mark < (reader?.readMark ?? 0),
+      createdAt: delivered.createdAt.toISOString(),
+    }),
   );
 }
 

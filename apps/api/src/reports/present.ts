@@ -1,6 +1,6 @@
 import type { Report } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
-import { sql } from "drizzle-orm";
+import { getTableColumns, sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { prepared, slot } from "../db/prepared";
@@ -12,8 +12,8 @@ const reportsById = prepared("reports by id", (db) => {
   const author = personBy(db, reports.authorId);
   return db
     .select({
-      report: reports,
-      name: author.displayName,
+      ...getTableColumns(reports),
+      authorName: author.displayName,
       authorPhotoUrl: author.photoUrl,
       groupIds: groupIdsOfItem("report", reports.id),
     })
@@ -26,10 +26,9 @@ const reportsById = prepared("reports by id", (db) => {
 export async function loadReports(db: Db, ids: string[]): Promise<Report[]> {
   if (ids.length === 0) return [];
   const rows = await reportsById(db).execute({ ids });
-  return rows.map(({ report, name, ...rest }) => ({
+  return rows.map((report) => ({
     ...report,
-    ...rest,
-    authorName: shownName(name),
+    authorName: shownName(report.authorName),
     occurredAt: report.occurredAt.toISOString(),
     createdAt: report.createdAt.toISOString(),
     updatedAt: report.updatedAt.toISOString(),
