@@ -15,7 +15,8 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    accuracyM: coords.accuracy,
+    // iOS gives a negative number when it does not know, and the server would refuse the whole alert.
+    accuracyM: coords.accuracy !== null && coords.accuracy >= 0 ? coords.accuracy : null,
     ageMs: Math.max(0, Date.now() - timestamp),
   };
 }
