@@ -92,6 +92,7 @@ function Steps({ subscription }: { subscription: NtfySubscription }): ReactNode 
       </Card>
       <Text>
         3. Let ntfy run in the background when it asks, and let its highest priority override Do Not Disturb.
+        If it offers WebSockets, say no: alerts would stop.
       </Text>
       <Listening subscription={subscription} />
       <Button
