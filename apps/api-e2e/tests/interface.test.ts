@@ -51,6 +51,18 @@ test.each([
   },
 );
 
+test.each([
+  ["a group", "/groups", { name: "Mill Road", type: "other" }],
+  ["a comment", `/reports/${report.id}/comments`, { text: "Seen" }],
+  ["an event", "/events", { title: "In Spain", type: "away", visibleGroupIds: groupIds, ...period }],
+  ["a checklist", "/checklists", { title: "Locks" }],
+])("a late repeat does not bring back %s that has been deleted", async (_, path, fields) => {
+  const { id } = await ok(anna.post(path, fields));
+  await ok(anna.delete(`${path}/${id}`));
+  expect((await anna.post(path, { ...fields, id })).status).toBe(404);
+  expect((await ok(anna.get(path))).items.map((item) => item.id)).not.toContain(id);
+});
+
 test("a group cannot take the id of a direct chat", async () => {
   const { id } = await ok(anna.post("/conversations", { userIds: [bo.id] }));
   expect((await bo.post("/groups", { id, name: "Mill Road", type: "other" })).status).toBe(409);

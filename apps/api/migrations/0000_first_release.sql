@@ -137,6 +137,10 @@ CREATE TABLE "conversations" (
 	CONSTRAINT "conversations_participantKey_unique" UNIQUE("participant_key")
 );
 --> statement-breakpoint
+CREATE TABLE "erased_ids" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "event_groups" (
 	"event_id" uuid NOT NULL,
 	"group_id" uuid NOT NULL,

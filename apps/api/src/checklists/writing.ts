@@ -10,6 +10,7 @@ import {
 import { type Item, withItem, withItemChanged, withoutItem } from "@watch/shared/rules/checklist-items";
 import { sizes } from "@watch/shared/rules/limits";
 import { and, eq } from "drizzle-orm";
+import { noteErased, refuseIfErased } from "../db/erased-ids";
 import { nextMark } from "../db/timeline";
 import { idTaken, invalid, missing, notAllowed } from "../errors";
 import { requireNeighbours } from "../groups/sharing";
@@ -84,6 +85,7 @@ export function createChecklist(runtime: Runtime, userId: string, input: NewChec
       .onConflictDoNothing()
       .returning({ id: checklists.id });
     if (created) {
+      await refuseIfErased(work.db, id, "checklist");
       await spend(work, "newChecklistsPerPerson", userId);
       await share(work, userId, id, sharedUserIds);
     } else if (
@@ -113,6 +115,7 @@ export function changeChecklist(
 export function eraseChecklist(runtime: Runtime, userId: string, checklistId: string): Promise<void> {
   return transact(runtime, async (work) => {
     const list = await takeOwnChecklist(work, userId, checklistId);
+    await noteErased(work.db, checklistId);
     await work.db.delete(checklists).where(eq(checklists.id, checklistId));
     tellViewers(work, list);
   });

@@ -7,6 +7,7 @@ import {
 } from "@watch/shared/contracts/events";
 import { and, eq, isNull, not } from "drizzle-orm";
 import { amongIds } from "../db/columns";
+import { noteErased, refuseIfErased } from "../db/erased-ids";
 import { takeMark } from "../db/timeline";
 import { idTaken, notAllowed, validate } from "../errors";
 import { memberIdsOf } from "../groups/audience";
@@ -81,6 +82,7 @@ export function createEvent(runtime: Runtime, userId: string, input: NewEvent): 
         throw idTaken();
       return readEvent(work.db, userId, id);
     }
+    await refuseIfErased(work.db, id, "event");
     await spend(work, "eventChangesPerPerson", userId);
     await share(work, userId, id, input);
     const event = await readEvent(work.db, userId, id);
@@ -111,6 +113,7 @@ export function changeEvent(
 export function eraseEvent(runtime: Runtime, userId: string, eventId: string): Promise<void> {
   return transact(runtime, async (work) => {
     const event = await takeOwnEvent(work, userId, eventId);
+    await noteErased(work.db, eventId);
     await work.db.delete(events).where(eq(events.id, eventId));
     await tellViewers(work, event);
   });

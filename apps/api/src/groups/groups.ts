@@ -5,6 +5,7 @@ import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { and, eq } from "drizzle-orm";
 import { omit, pickBy } from "es-toolkit";
 import { conversations } from "../conversations/tables";
+import { refuseIfErased } from "../db/erased-ids";
 import { idTaken } from "../errors";
 import { notifyGroups } from "../notices/notify";
 import { lockUser } from "../people/profile";
@@ -38,6 +39,7 @@ export function createGroup(runtime: Runtime, userId: string, input: NewGroup): 
       .onConflictDoNothing({ target: groups.id })
       .returning();
     if (created) {
+      await refuseIfErased(work.db, id, "group");
       await spend(work, "newGroupsPerPerson", userId);
       const chat = await work.db.insert(conversations).values({ id, groupId: id }).onConflictDoNothing();
       if (!chat.rowCount) throw idTaken();

@@ -1,5 +1,6 @@
 import { and, eq, ne } from "drizzle-orm";
 import { amongIds } from "../db/columns";
+import { noteErased } from "../db/erased-ids";
 import { clash } from "../errors";
 import { notifyPeople } from "../notices/notify";
 import { eraseReportsOnlyIn } from "../reports/erasure";
@@ -30,6 +31,7 @@ export function leaveGroup(runtime: Runtime, userId: string, groupId: string): P
 async function erase(work: Work, group: GroupRow, lastMemberId: string): Promise<void> {
   const requests = await work.db.delete(joinRequests).where(waitingFor(group.id)).returning();
   await eraseReportsOnlyIn(work, group.id);
+  await noteErased(work.db, group.id);
   await work.db.delete(groups).where(eq(groups.id, group.id));
   tellStale(work, [lastMemberId], "/groups");
   if (requests.length === 0) return;

@@ -5,6 +5,7 @@ import { shownName } from "@watch/shared/rules/names";
 import { actionToManage } from "@watch/shared/rules/reports";
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import type { Db } from "../db/database";
+import { noteErased, refuseIfErased } from "../db/erased-ids";
 import { markCursor, readCursor, toPage } from "../db/paging";
 import { theRow } from "../db/rows";
 import { nextMark } from "../db/timeline";
@@ -71,6 +72,7 @@ export function addComment(
       .returning({ id: reportComments.id });
     if (created) {
       await groupsAllowing(work.db, userId, report.groupIds, "post");
+      await refuseIfErased(work.db, id, "comment");
       await spend(work, "commentsPerPerson", userId);
       await tellThreadChanged(work, report);
     }
@@ -87,6 +89,7 @@ export function deleteComment(runtime: Runtime, userId: string, reportId: string
     const [comment] = await loadComments(work.db, which, 1);
     if (!comment) throw missing("comment");
     await groupsAllowing(work.db, userId, report.groupIds, actionToManage(comment, userId));
+    await noteErased(work.db, id);
     await work.db.delete(reportComments).where(which);
     await tellThreadChanged(work, report);
   });
