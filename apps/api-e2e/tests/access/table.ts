@@ -209,7 +209,8 @@ export const accessTable = {
   "POST /events": whileLive(members, (s) => ["/events", newEvent([s.group.id])]),
   "GET /events/{id}": always(members, (s) => [`/events/${s.event.id}`]),
   "PATCH /events/{id}": whileLive(author, (s) => [`/events/${s.event.id}`, { note: "Changed" }]),
-  "DELETE /events/{id}": whileLive(author, (s) => [`/events/${s.event.id}`], spoils),
+  // Nobody should have to leave an away event on show.
+  "DELETE /events/{id}": always(author, (s) => [`/events/${s.event.id}`], spoils),
   "GET /checklists": own("/checklists"),
   "POST /checklists": always(members, (s) => [
     "/checklists",
