@@ -14,6 +14,8 @@ test("two neighbours chat directly, with an unread count and no contact details"
 }) => {
   const [anna, bo] = [await signUp(server, "Anna Lind"), await signUp(server, "Bo Ek")];
   await groupOf([anna, bo]);
+  // Someone in two of your groups is still offered once.
+  await groupOf([anna, bo], { name: "Mill Court" });
   const [annas, bos] = [await openApp(anna, { path: "/chats" }), await openApp(bo, { path: "/chats" })];
 
   await button(annas, "New chat").click();
@@ -28,7 +30,8 @@ test("two neighbours chat directly, with an unread count and no contact details"
   await expectAccessible(bos);
   await screenshot(bos, "chats");
   await row.click();
-  await write(bos, "Of course");
+  await field(bos, "Message").fill("Of course");
+  await field(bos, "Message").press("Enter");
   await expect(words(annas, "Of course")).toHaveCount(1);
   await expect(words(bos, "Pending")).toHaveCount(0);
   await expectAccessible(bos);

@@ -31,11 +31,13 @@ test("the web app opens again with no connection, with what it had loaded and th
 }) => {
   const anna = await signUp(server, "Anna");
   await groupOf([anna], { name: "Birch Lane Watch" });
-  const page = await openApp(anna, { path: "/groups", serviceWorkers: "allow" });
+  const page = await openApp(anna, { serviceWorkers: "allow" });
   await page.evaluate("navigator.serviceWorker.ready.then(() => true)");
   await expect.poll(() => page.evaluate("JSON.stringify(localStorage)")).toContain("Birch Lane Watch");
 
   await page.context().setOffline(true);
+  await page.reload();
+  await page.getByRole("tab", { name: "Groups" }).click();
   await page.reload();
   await expect(button(page, /^Birch Lane Watch/)).toBeVisible();
   await chooseKind(page, "Fire");

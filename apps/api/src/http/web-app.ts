@@ -17,6 +17,8 @@ export function mountWebApp(app: Hono<HttpEnv>): void {
       await next();
       const isPermanent = http.res.ok && hashedFile.test(http.req.path);
       http.header("cache-control", isPermanent ? "public, max-age=31536000, immutable" : "no-cache");
+      // Home's address is /app, which a worker in /app/ may not otherwise answer for.
+      if (http.req.path === "/app/offline.js") http.header("service-worker-allowed", "/app");
     },
     serveStatic({
       root: bundledFiles.webApp,

@@ -1,7 +1,8 @@
 import { failureMessage } from "@watch/client-core/http/failures";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { type ReactNode, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
+import { deviceKind } from "../device/device-kind";
 import { radius, space, target } from "../theme/scales";
 import { themedStyles } from "../theme/theme";
 import { Icon } from "./Icon";
@@ -43,6 +44,14 @@ export function Composer({ label, sendLabel = "Send", maxLength, onSend }: Compo
     }
   }
 
+  /** Shift and Enter start a new line. */
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+    if (key !== "Enter" || shiftKey || isComposing) return;
+    event.preventDefault();
+    if (ready) void send();
+  }
+
   return (
     <View style={styles.composer}>
       {problem ? <NoticeBox kind="danger" message={problem} /> : null}
@@ -51,6 +60,7 @@ export function Composer({ label, sendLabel = "Send", maxLength, onSend }: Compo
           aria-label={label}
           multiline
           onChangeText={setDraft}
+          onKeyPress={deviceKind.system === "computer" ? sendOnEnter : undefined}
           placeholder={label}
           style={[styles.capsule, growsOnWeb]}
           value={draft}

@@ -6,6 +6,7 @@ import { Field, type FieldWords } from "../ui/Field";
 import { NoticeBox } from "../ui/NoticeBox";
 import { Loaded } from "../ui/States";
 import { CheckRow } from "../ui/ToggleRows";
+import { countOf } from "./groups/words";
 
 type GroupPickerProps = Partial<FieldWords> & {
   value: readonly string[];
@@ -41,7 +42,7 @@ export function GroupPicker({
                   onChange={(checked) =>
                     onChange(checked ? [...ticked, id] : ticked.filter((other) => other !== id))
                   }
-                  subtitle={memberCount === 1 ? "Only you" : `${memberCount} members`}
+                  subtitle={memberCount === 1 ? "Only you" : countOf(memberCount, "member")}
                   title={name}
                 />
               ))}

@@ -27,5 +27,7 @@ export function momentWords(time: string, now: Date): string {
 /** "Fire. Raised at 02:10, ended at 02:25" */
 export function timesOf({ kind, raisedAt, resolvedAt }: AlertView, now: Date): string {
   const raised = `${kindNames[kind]}. Raised at ${momentWords(raisedAt, now)}`;
-  return resolvedAt ? `${raised}, ended at ${momentWords(resolvedAt, now)}` : raised;
+  if (!resolvedAt) return raised;
+  const ended = isSameDay(resolvedAt, raisedAt) ? format(resolvedAt, "HH:mm") : momentWords(resolvedAt, now);
+  return `${raised}, ended at ${ended}`;
 }

@@ -52,7 +52,7 @@ export function FeedList({ query, groupId, mayPost, header }: FeedListProps): Re
         title: "Nothing has been reported",
         hint: "Reports, alerts and alarm notices from your neighbours appear here.",
         action: mayPost
-          ? { label: "New report", onPress: () => navigation.navigate("NewReport", { groupId }) }
+          ? { label: "Write a report", onPress: () => navigation.navigate("NewReport", { groupId }) }
           : undefined,
       }}
       getItemType={({ type }) => type}
