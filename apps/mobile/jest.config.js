@@ -24,8 +24,6 @@ function project(platform) {
 
 module.exports = {
   projects: [project("ios"), project("android")],
-  // The query cache keeps timers that last for days.
-  forceExit: true,
   testTimeout: 120_000,
   maxWorkers: 2,
 };

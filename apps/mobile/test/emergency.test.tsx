@@ -1,5 +1,5 @@
-import { expect, test } from "@jest/globals";
-import { act, screen } from "@testing-library/react-native";
+import { expect, jest, test } from "@jest/globals";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
@@ -51,6 +51,7 @@ test.each(["throws", "hangs"] as const)(
   async (opening) => {
     const { anna, alerts } = await annaAndBo();
     phone.opening = opening;
+    const stayAwake = jest.spyOn(phone.awake, "add");
     launchApp(anna);
     await press("Emergency");
     await press(/^Injury/);
@@ -60,6 +61,8 @@ test.each(["throws", "hangs"] as const)(
     expect(phone.locationPermission).toBe("undetermined");
     await press("Send");
     await screen.findByText("Alert sent");
+    expect(stayAwake).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(phone.awake.size).toBe(0));
     expect(await alerts()).toMatchObject([{ senderCall: null, called112Count: 0 }]);
     // Position is asked for only now, when the question can hold nothing up.
     expect(phone.locationPermission).toBe("granted");

@@ -1,7 +1,17 @@
 // Stands in for the native side of each device library. The app's own modules are never faked.
+import nodeTimers from "node:timers";
 import { beforeEach, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
 import { phone as mockPhone, resetPhone } from "./phone";
+
+// The query cache's timers last for days, and would keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => nodeTimers.setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => nodeTimers.setInterval(callback, delay).unref(),
+  clearTimeout: nodeTimers.clearTimeout,
+  clearInterval: nodeTimers.clearInterval,
+});
 
 beforeEach(async () => {
   resetPhone();
@@ -52,6 +62,11 @@ jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual<object>("expo-haptics"),
   impactAsync: async () => void (mockPhone.knocks += 1),
+}));
+
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: async (tag: string) => void mockPhone.awake.add(tag),
+  deactivateKeepAwake: async (tag: string) => void mockPhone.awake.delete(tag),
 }));
 
 jest.mock("expo-secure-store", () => {
@@ -116,6 +131,7 @@ jest.mock("expo-audio", () => ({
       play: () => void mockPhone.playing.add(player),
       pause: () => void mockPhone.playing.delete(player),
       release() {},
+      addListener: (_event: string, reportStatus: () => void) => void Object.assign(player, { reportStatus }),
     };
     return player;
   },

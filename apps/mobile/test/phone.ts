@@ -17,10 +17,12 @@ function newPhone() {
     position: null as LocationObject | null,
     positionWatchers: new Set<(position: LocationObject) => void>(),
     knocks: 0,
+    /** The tags that keep the screen from locking. */
+    awake: new Set<string>(),
     /** What the app has posted to WebViews. */
     toWebView: [] as string[],
     /** The audio players that are making a sound. */
-    playing: new Set<object>(),
+    playing: new Set<{ reportStatus?: (status: object) => void }>(),
     notificationPermission: "undetermined" as "undetermined" | "granted" | "denied",
     channels: new Map<string, NotificationChannelInput>(),
     /** The notifications in the tray, by identifier. */

@@ -7,3 +7,4 @@ export const alarmSounds: Record<AlarmSound, number> = {
 
 /** Milliseconds of stillness and of vibration, in turn. */
 export const alarmVibration = [0, 600, 200, 600, 1100];
+export const alarmVibrationMs = alarmVibration.reduce((sum, ms) => sum + ms);

@@ -1,7 +1,5 @@
 import { Asset } from "expo-asset";
-import { type AlarmSound, alarmSounds, alarmVibration } from "./alarm-sounds";
-
-const patternMs = alarmVibration.reduce((sum, ms) => sum + ms);
+import { type AlarmSound, alarmSounds, alarmVibration, alarmVibrationMs } from "./alarm-sounds";
 
 /** A browser stays silent until the page has been touched once, and Safari never vibrates. */
 export function soundAlarm(sound: AlarmSound): () => void {
@@ -14,7 +12,7 @@ export function soundAlarm(sound: AlarmSound): () => void {
   // A browser's pattern starts with a vibration, and does not repeat.
   const buzz = (): unknown => vibrate(alarmVibration.slice(1));
   buzz();
-  const timer = setInterval(buzz, patternMs);
+  const timer = setInterval(buzz, alarmVibrationMs);
 
   return () => {
     clearInterval(timer);

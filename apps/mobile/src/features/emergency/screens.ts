@@ -1,4 +1,5 @@
 import type { FeatureScreens } from "../../widgets/routes";
+import { AwakeWhileSending } from "./AwakeWhileSending";
 import { EmergencyScreen } from "./flow/EmergencyScreen";
 import { HomeCards } from "./HomeCards";
 import { MyAlertScreen } from "./my-alert/MyAlertScreen";
@@ -16,6 +17,6 @@ export const screens: FeatureScreens = {
     },
     MyAlert: { getComponent: () => MyAlertScreen, options: { ...options, title: "Your alert" } },
   },
-  appWide: [ResumeFlow, Locator],
+  appWide: [ResumeFlow, Locator, AwakeWhileSending],
   homeTop: [HomeCards],
 };

@@ -1,16 +1,16 @@
 import { useEffect } from "react";
 import { soundAlarm } from "../../device/alarm";
 import type { AlarmSound } from "../../device/alarm-sounds";
+import { keepAwake } from "../../device/awake";
 
 /** Rings once for each new `occasion`, until it goes away or the time is up. */
 export function useAlarm(occasion: string | undefined, sound: AlarmSound, forMs: number): void {
   useEffect(() => {
     if (occasion === undefined) return undefined;
-    let stop: (() => void) | undefined = soundAlarm(sound);
+    const stops = [soundAlarm(sound, forMs), keepAwake()];
     const finish = (): void => {
       clearTimeout(timer);
-      stop?.();
-      stop = undefined;
+      for (const stop of stops.splice(0)) stop();
     };
     const timer = setTimeout(finish, forMs);
     return finish;
