@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, type Person, signUp } from "@watch/test-utils/people";
-import { checkbox, chooseKind, sendAlert } from "../support/emergency";
-import { button, expectAccessible, field, screenshot, watchDialler, words } from "../support/steps";
+import { checkbox, chooseKind, expectAccessibleDayAndNight, sendAlert } from "../support/emergency";
+import { button, field, screenshot, watchDialler, words } from "../support/steps";
 import { heading, street } from "../support/street";
 import { expect, test } from "../support/test";
 
@@ -15,14 +15,14 @@ const alertsOf = async (person: Person) => (await ok(person.get("/alerts"))).ite
 
 /** Every screen of the flow passes axe and has targets of 64. */
 async function inspect(page: Page, name: string) {
-  await expectAccessible(page);
+  await expectAccessibleDayAndNight(page);
   const targets = page.getByRole("button").or(page.getByRole("checkbox"));
   const small = await targets.evaluateAll((all) =>
     all
       .filter((target) => target.getBoundingClientRect().height < 64)
       .map((target) => target.ariaLabel ?? target.textContent),
   );
-  expect(small.filter((label) => !["Close", "Send reply"].includes(label))).toEqual([]);
+  expect(small).toEqual([]);
   await screenshot(page, name);
 }
 
@@ -205,6 +205,7 @@ test("offline, it says so at once, tries across a restart, stops after 5 minutes
   await checkbox(page, "Please call 112 for me").click();
   await expect(checkbox(page, "Please call 112 for me")).toContainText("Not told yet");
   await page.unrouteAll();
+  await page.clock.fastForward(10_000);
   await expect(checkbox(page, "Please call 112 for me")).toContainText("Shown with your alert");
 
   await page.context().setOffline(true);
@@ -295,6 +296,7 @@ test("practice is marked, sends nothing, dials nothing, and gives way to a real 
   const dialled = await watchDialler(page);
   await button(page, /^Practi[cs]e/).click();
   await button(page, /^Fire/).click();
+  await expect(button(page, "Call 112 (practice)")).toHaveCSS("background-color", "rgba(0, 0, 0, 0)");
   await button(page, "Call 112 (practice)").click();
   await inspect(page, "practice-call");
   await button(page, "Alert my groups").click();

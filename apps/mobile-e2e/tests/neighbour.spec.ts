@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import type { Person } from "@watch/test-utils/people";
 import { expectSounding, listenForSounds, soundsEverPlayed } from "../support/alarm";
-import { button, expectAccessible, field, screenshot, watchDialler, words } from "../support/steps";
+import { expectAccessibleDayAndNight } from "../support/emergency";
+import { button, field, screenshot, watchDialler, words } from "../support/steps";
 import { heading, street } from "../support/street";
 import { expect, test } from "../support/test";
 
@@ -51,7 +52,7 @@ test("an alert takes over and rings, is seen only by a touch, and ends in an all
   await expect.poll(() => reachOf(anna, alert)).toEqual({ members: 2, delivered: 2, seen: 0, coming: 0 });
   await expect(bos.getByRole("checkbox").first()).toHaveAccessibleName("I'm coming");
   await screenshot(bos, "takeover");
-  await expectAccessible(bos);
+  await expectAccessibleDayAndNight(bos);
 
   await answer(bos, "I'm coming").tap();
   await expect(answer(bos, "I'm coming")).toBeChecked();
@@ -71,20 +72,25 @@ test("an alert takes over and rings, is seen only by a touch, and ends in an all
   await expect(cleos.getByRole("log")).toContainText("On the stairs <b>now</b>");
   await screenshot(bos, "takeover-replies");
 
+  await field(cleos, "Short reply").fill("I have the spare k");
   await button(bos, "Close").tap();
   await expect(button(bos, /^Injury: Anna Berg needs help.*You: Coming/)).toBeVisible();
   await screenshot(bos, "home-with-alert");
   await ok(anna.post(`/alerts/${alert.id}/resolve`, { outcome: "help_arrived" }));
   for (const page of [bos, cleos])
     await expect(heading(page, "All clear: help has reached Anna Berg")).toBeVisible();
+  await expect(words(cleos, "I have the spare k")).toBeInViewport();
   expect(await soundsEverPlayed(bos)).toBe(1);
   await screenshot(bos, "all-clear");
-  await expectAccessible(bos);
+  await expectAccessibleDayAndNight(bos);
 });
 
 test("an answer shows as told only once it is, and can be taken back", async ({ server, openApp }) => {
   const { anna, bo, raise } = await street(server);
-  const page = await openApp(bo, listening).then(atHome);
+  const page = await openApp(bo, {
+    viewport: { width: 320, height: 640 },
+    before: (tab) => tab.clock.install(),
+  }).then(atHome);
   const alert = await raise(anna, "crime", {
     ...here,
     accuracyM: 2000,
@@ -101,19 +107,23 @@ test("an answer shows as told only once it is, and can be taken back", async ({ 
   }
   await expect(page.getByRole("checkbox").first()).toHaveAccessibleName("I called 112");
   await screenshot(page, "takeover-crime");
+  for (const target of [button(page, "Call 112"), ...(await page.getByRole("checkbox").all())])
+    await expect(target).toBeInViewport({ ratio: 0.98 });
 
   await page.route("**/responses", (route) => route.abort());
+  await answer(page, "I'm watching").click({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
   await answer(page, "I'm watching").dblclick();
+  await page.clock.resume();
   await expect(words(page, "Anna Berg may not have your latest answer")).toBeVisible();
   await expect(answer(page, "I'm watching")).not.toBeChecked();
   await screenshot(page, "takeover-untold");
   await page.unroute("**/responses");
+  await page.clock.fastForward(10_000);
   await expect(answer(page, "I'm watching")).toBeChecked();
 
-  await expect(async () => {
-    await answer(page, "I'm watching").tap();
-    await expect(answer(page, "I'm watching")).not.toBeChecked({ timeout: 3000 });
-  }).toPass();
+  await answer(page, "I'm watching").tap();
+  await expect(answer(page, "I'm watching")).not.toBeChecked();
   await expect.poll(async () => (await ok(anna.get(`/alerts/${alert.id}`))).helpers).toEqual([]);
 });
 
@@ -162,6 +172,26 @@ test("someone who may be hiding is shown a neighbour's alert without a sound", a
   expect(await soundsEverPlayed(page)).toBe(0);
 });
 
+test("an all-clear is taken back on the screen while the same neighbour has another alert", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, raise } = await street(server);
+  const first = await raise(anna, "scared");
+  const page = await openApp(bo);
+  await expect(heading(page, /^Feeling scared/)).toBeVisible();
+  await ok(anna.post(`/alerts/${first.id}/withdraw`));
+  await expect(heading(page, "All clear: Anna Berg sent it by mistake")).toBeVisible();
+
+  await server.skip(2 * 60_000);
+  await raise(anna, "crime");
+  await expect(heading(page, "Crime in progress: Anna Berg needs help")).toBeVisible();
+  await button(page, "Close").tap();
+  await expect(heading(page, "Anna Berg still has another active alert")).toBeVisible();
+  await expect(button(page, "Call 112")).toBeVisible();
+  await screenshot(page, "another-active");
+});
+
 test("a coordinator's closing and an ending by itself are never good news", async ({ server, openApp }) => {
   const { anna, bo, cleo, raise } = await street(server);
   const alert = await raise(anna, "scared", here);
@@ -175,7 +205,7 @@ test("a coordinator's closing and an ending by itself are never good news", asyn
   await button(cleos, "Close this alert for Birch Lane Watch").tap();
   await field(cleos, "Reason").fill("The police are with her");
   await screenshot(cleos, "closing");
-  await expectAccessible(cleos);
+  await expectAccessibleDayAndNight(cleos);
   await button(cleos, "Close it for the group").tap();
   await expect(words(bos, /Cleo Lind closed it for Birch Lane Watch/)).toBeVisible();
   await expect(words(bos, /not an all-clear: Anna Berg has not ended/)).toBeVisible();
@@ -186,7 +216,7 @@ test("a coordinator's closing and an ending by itself are never good news", asyn
   await expect(heading(bos, "Ended, nobody confirmed that Anna Berg is safe")).toBeVisible();
   await expect(button(bos, "Call 112")).toBeVisible();
   await screenshot(bos, "unconfirmed");
-  await expectAccessible(bos);
+  await expectAccessibleDayAndNight(bos);
 });
 
 test("a drill is marked, never dials, gives way to a real alert, and shows who answered", async ({
@@ -199,7 +229,7 @@ test("a drill is marked, never dials, gives way to a real alert, and shows who a
     openApp(cleo, { path: `/groups/${group.id}/drills` }),
   ]);
   await expect(words(cleos, "No drills yet")).toBeVisible();
-  await expectAccessible(cleos);
+  await expectAccessibleDayAndNight(cleos);
   await button(cleos, "Hold a drill").tap();
   await screenshot(cleos, "drill-new");
   await button(cleos, "Start the drill now").tap();
@@ -207,7 +237,7 @@ test("a drill is marked, never dials, gives way to a real alert, and shows who a
   await expect(heading(bos, "Drill, not a real emergency: Fire")).toBeVisible();
   await expectSounding(bos, "drill");
   await screenshot(bos, "drill");
-  await expectAccessible(bos);
+  await expectAccessibleDayAndNight(bos);
   const dialled = await watchDialler(bos);
   await button(bos, "Call 112 (practice)").tap();
   await expect(words(bos, "nothing was dialled")).toBeVisible();
@@ -218,7 +248,7 @@ test("a drill is marked, never dials, gives way to a real alert, and shows who a
     await expect(words(cleos, result).last()).toBeVisible();
   }
   await screenshot(cleos, "drill-results");
-  await expectAccessible(cleos);
+  await expectAccessibleDayAndNight(cleos);
   await button(cleos, "End the drill").tap();
   await expect(heading(bos, "The drill is over")).toBeVisible();
   await button(cleos, "Back").tap();
@@ -277,10 +307,9 @@ test("a long name at 200% leaves every answer within reach, and the sender's lin
   await expect(heading(page, /^Crime in progress/)).toBeVisible();
   await screenshot(page, "takeover-zoomed");
   await expect(button(page, "Close")).toBeInViewport({ ratio: 1 });
-  for (const target of [button(page, "Call 112"), answer(page, "I can't help")]) {
-    await target.scrollIntoViewIfNeeded();
-    await expect(target).toBeInViewport({ ratio: 0.98 });
-  }
+  await expect(button(page, "Call 112")).toBeInViewport({ ratio: 1 });
+  await answer(page, "I can't help").scrollIntoViewIfNeeded();
+  await expect(answer(page, "I can't help")).toBeInViewport({ ratio: 0.98 });
   await screenshot(page, "takeover-zoomed-answers");
 
   await expect(await openApp(anna, { path: `/alerts/${alert.id}` })).toHaveURL(

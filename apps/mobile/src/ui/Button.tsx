@@ -74,10 +74,24 @@ export function Button(props: ButtonProps): ReactNode {
   );
 }
 
-type IconButtonProps = { label: string; icon: Glyph; onPress: () => void; tone?: Tone; disabled?: boolean };
+type IconButtonProps = {
+  label: string;
+  icon: Glyph;
+  onPress: () => void;
+  tone?: Tone;
+  disabled?: boolean;
+  large?: boolean;
+};
 
 /** The label is spoken, not shown. */
-export function IconButton({ label, icon, onPress, tone = "blue", disabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  tone = "blue",
+  disabled,
+  large,
+}: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
@@ -85,7 +99,7 @@ export function IconButton({ label, icon, onPress, tone = "blue", disabled }: Ic
       feedback="fill"
       onPress={onPress}
       role="button"
-      style={styles.icon}
+      style={[styles.icon, large && styles.largeIcon]}
     >
       <Icon glyph={icon} size={24} tone={disabled ? "muted" : tone} />
     </Touchable>
@@ -128,6 +142,7 @@ const styles = StyleSheet.create({
   large: { minHeight: target.emergency, paddingVertical: space.md, paddingHorizontal: space.lg },
   grow: { flexGrow: 1, flexShrink: 1 },
   icon: { alignItems: "center", justifyContent: "center", borderRadius: radius.round },
+  largeIcon: { minHeight: target.emergency, minWidth: target.emergency },
   linkLine: { flexDirection: "row", maxWidth: "100%" },
   centredLine: { justifyContent: "center" },
   link: { flexShrink: 1, justifyContent: "center" },

@@ -1,6 +1,6 @@
 import { failureMessage } from "@watch/client-core/http/failures";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import { type ReactNode, useState } from "react";
+import { type Dispatch, type ReactNode, type SetStateAction, useState } from "react";
 import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
 import { deviceKind } from "../device/device-kind";
 import { radius, space, target } from "../theme/scales";
@@ -17,15 +17,27 @@ type ComposerProps = {
   maxLength: number;
   /** If this throws, the text comes back into the field with the reason. */
   onSend: (text: string) => unknown;
+  /** For a draft that must outlive the field. */
+  kept?: [string, Dispatch<SetStateAction<string>>];
+  /** For the emergency flow. */
+  large?: boolean;
 };
 
 // A browser's text area does not grow by itself unless told to.
 const growsOnWeb: object = Platform.OS === "web" ? { fieldSizing: "content" } : {};
 
 /** The footer of a `FixedScreen` with messages in it. */
-export function Composer({ label, sendLabel = "Send", maxLength, onSend }: ComposerProps): ReactNode {
+export function Composer({
+  label,
+  sendLabel = "Send",
+  maxLength,
+  onSend,
+  kept,
+  large,
+}: ComposerProps): ReactNode {
   const styles = useStyles();
-  const [draft, setDraft] = useState("");
+  const own = useState("");
+  const [draft, setDraft] = kept ?? own;
   const [failure, setFailure] = useState<string>();
   const text = draft.trim();
   const excess = text.length - maxLength;
@@ -62,7 +74,7 @@ export function Composer({ label, sendLabel = "Send", maxLength, onSend }: Compo
           onChangeText={setDraft}
           onKeyPress={deviceKind.system === "computer" ? sendOnEnter : undefined}
           placeholder={label}
-          style={[styles.capsule, growsOnWeb]}
+          style={[styles.capsule, large && styles.largeCapsule, growsOnWeb]}
           value={draft}
         />
         <Touchable
@@ -70,7 +82,7 @@ export function Composer({ label, sendLabel = "Send", maxLength, onSend }: Compo
           disabled={!ready}
           onPress={() => void send()}
           role="button"
-          style={[styles.send, ready && styles.ready]}
+          style={[styles.send, large && styles.largeSend, ready && styles.ready]}
         >
           <Icon glyph={ArrowUp} size={22} tone={ready ? "onFill" : "muted"} />
         </Touchable>
@@ -103,5 +115,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.round,
     backgroundColor: colours.tile,
   },
+  largeCapsule: { minHeight: target.emergency, paddingTop: 22, paddingBottom: 22 },
+  largeSend: { minHeight: target.emergency, minWidth: target.emergency },
   ready: { backgroundColor: colours.blueFill },
 }));

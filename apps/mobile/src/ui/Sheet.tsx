@@ -41,6 +41,8 @@ type SheetProps = {
   /** Rows under the children. Choosing one closes the sheet. */
   actions?: SheetAction[];
   children?: ReactNode;
+  /** For the emergency flow. */
+  large?: boolean;
 };
 
 export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
@@ -52,7 +54,7 @@ export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
   );
 }
 
-function SheetPanel({ title, subtitle, onClose, actions = [], children }: SheetProps): ReactNode {
+function SheetPanel({ title, subtitle, onClose, actions = [], children, large }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -121,7 +123,7 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children }: SheetP
                   </Text>
                 ) : null}
               </Stack>
-              <IconButton icon={X} label="Close" onPress={onClose} tone="muted" />
+              <IconButton icon={X} label="Close" large={large} onPress={onClose} tone="muted" />
             </Row>
           </View>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">

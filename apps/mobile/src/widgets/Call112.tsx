@@ -1,12 +1,13 @@
 import Phone from "lucide-react-native/icons/phone";
 import { type ReactNode, useState } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { announce } from "../device/announce";
 import { dial112 } from "../device/dialler";
+import { space } from "../theme/scales";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { NoticeBox } from "../ui/NoticeBox";
-import { Stack } from "../ui/Stack";
+import { Row, Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
 type Call112Props = {
@@ -14,10 +15,12 @@ type Call112Props = {
   practice?: boolean;
   /** Told of the press. That is not a call: only a person can say that 112 was called. */
   onPress?: () => void;
+  /** Where the text is so large already that huge digits would cover the address. */
+  brief?: boolean;
 };
 
 /** Opens the dialler. It needs no account, group or network. */
-export function Call112({ practice = false, onPress }: Call112Props): ReactNode {
+export function Call112({ practice = false, onPress, brief }: Call112Props): ReactNode {
   const [outcome, setOutcome] = useState<"practised" | "unsure">();
 
   async function call(): Promise<void> {
@@ -33,7 +36,7 @@ export function Call112({ practice = false, onPress }: Call112Props): ReactNode 
     <Stack gap="sm">
       <Button
         icon={Phone}
-        kind="emergency"
+        kind={practice ? "danger" : "emergency"}
         label={practice ? "Call 112 (practice)" : "Call 112"}
         onPress={() => void call()}
         size="large"
@@ -44,18 +47,29 @@ export function Call112({ practice = false, onPress }: Call112Props): ReactNode 
           message="This is practice, so nothing was dialled. In a real emergency this opens your phone's dialler."
         />
       )}
-      {outcome === "unsure" && (
+      {outcome === "unsure" && brief && (
+        <Text centred tone="danger" variant="action">
+          No call? Dial 112 on any phone.
+        </Text>
+      )}
+      {outcome === "unsure" && !brief && (
         <Card kind="danger">
-          <Stack centred gap="none">
+          <Row style={styles.number} wrap>
             <Text maxFontSizeMultiplier={1.3} tone="danger" variant="digits">
               112
             </Text>
-            <Text centred tone="danger" variant="action">
+            <Text style={styles.advice} tone="danger" variant="action">
               If no call started, dial it on any phone.
             </Text>
-          </Stack>
+          </Row>
         </Card>
       )}
     </Stack>
   );
 }
+
+// Side by side where they fit, so that the address to read out is not pushed away.
+const styles = StyleSheet.create({
+  number: { justifyContent: "center", columnGap: space.lg, rowGap: 0, marginVertical: -space.sm },
+  advice: { flexGrow: 1, flexBasis: 120 },
+});

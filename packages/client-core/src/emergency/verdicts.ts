@@ -83,7 +83,11 @@ export function alertVerdict(alert: Alert, now: Date): Verdict {
     return {
       mood: "good",
       title: `${who} ${reach.coming === 1 ? "is" : "are"} coming`,
-      message: `${seenBy}.`,
+      // A neighbour on the stairs is no ambulance.
+      message:
+        alert.senderCall === "called" || alert.called112Count > 0
+          ? `${seenBy}.`
+          : "Nobody has said that they called 112.",
     };
   }
   if (reach.seen > 0)

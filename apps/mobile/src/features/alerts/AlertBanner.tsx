@@ -6,7 +6,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space } from "../../theme/scales";
 import { useColours } from "../../theme/theme";
 import { type Glyph, Icon } from "../../ui/Icon";
@@ -33,6 +33,8 @@ export const standingLooks: Record<Standing, { fill: ColourName; tone: Tone; ico
 
 /** Headings are large already. At full scale one word would be wider than a small phone. */
 const HEADING_SCALE = 1.4;
+/** With less height than this, counted at normal text size, a full banner would push the answers out of view. */
+const FULL_FROM_HEIGHT = 720;
 
 function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; when: string } {
   const { kind, senderName, raisedAt, reopenedAt } = alert;
@@ -52,19 +54,22 @@ function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; whe
 export function AlertBanner({ alert }: { alert: AlertView }): ReactNode {
   const { fill, tone, icon = kindIcons[alert.kind] } = standingLooks[standingOf(alert)];
   const { big, main, when } = wordsOf(alert, useServerNow());
+  const { height, fontScale } = useWindowDimensions();
+  const full = height / fontScale >= FULL_FROM_HEIGHT;
+  const [first, second] = full ? (["display", "title"] as const) : (["heading", "large"] as const);
 
   return (
     <Stack gap="xs" style={[styles.banner, { backgroundColor: useColours()[fill] }]}>
       <View accessible aria-label={headlineOf(alert)} role="heading">
         <Stack aria-hidden gap="xs">
           <Row gap="md">
-            <Icon glyph={icon} size={40} tone={tone} />
-            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant={big ? "display" : "title"}>
+            <Icon glyph={icon} size={full ? 40 : 28} tone={tone} />
+            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant={big ? first : second}>
               {big ?? main}
             </Text>
           </Row>
           {big ? (
-            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant="title">
+            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant={second}>
               {main}
             </Text>
           ) : null}
@@ -75,4 +80,4 @@ export function AlertBanner({ alert }: { alert: AlertView }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ banner: { padding: space.lg } });
+const styles = StyleSheet.create({ banner: { paddingHorizontal: space.lg, paddingVertical: space.md } });

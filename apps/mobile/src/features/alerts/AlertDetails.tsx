@@ -18,13 +18,14 @@ import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { momentWords, standingOf } from "../../widgets/alert/alert-standing";
-import { ReplyThread } from "../../widgets/alert/ReplyThread";
-import { Call112 } from "../../widgets/Call112";
+import { PositionLine } from "../../widgets/alert/PositionLine";
+import { ReplyThread, UnsentReply } from "../../widgets/alert/ReplyThread";
 import { StreetMap } from "../../widgets/map/StreetMap";
 import { AlertBanner } from "./AlertBanner";
 import { AlertFacts } from "./AlertFacts";
 import { AnswerButtons } from "./AnswerButtons";
 import { CoordinatorClosing } from "./CoordinatorClosing";
+import { PinnedCall } from "./PinnedCall";
 import { responseWords } from "./responder-words";
 
 function AlertMap({ alert }: { alert: AlertView }): ReactNode {
@@ -85,11 +86,14 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   const touch = (): void => takeoverOf(account).touch(alert.id);
 
   return (
-    <Stack gap="none" grow onPointerDown={touch} onTouchStart={touch}>
+    <Stack gap="none" grow onPointerDown={touch} onTouchStart={touch} style={styles.callFirst}>
+      {standing !== "clear" && standing !== "drillOver" && (
+        <PinnedCall onPress={touch} practice={alert.drill} />
+      )}
       {/* The key brings someone who is reading the replies back to the top when it ends. */}
       <Screen key={standing} margin="none">
         <AlertBanner alert={alert} />
-        <Stack gap="lg" padded style={styles.body}>
+        <Stack gap="md" padded style={styles.body}>
           {standing === "unconfirmed" && (
             <Text tone="strong">
               This is not an all-clear. If you think that {alert.senderName} may still need help, call 112.
@@ -102,12 +106,10 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               title={`${byName} closed it for ${groups.find(({ id }) => id === groupId)?.name ?? "your group"} at ${momentWords(closedAt, account.serverNow())}`}
             />
           ))}
+          <UnsentReply alert={alert} />
           {standing === "drill" && <RealEmergency drillId={alert.id} />}
           <AlertFacts alert={alert} />
           {needsAnswer && <NoticeBox icon={ShieldAlert} kind="pinned" title={lead} />}
-          {standing !== "clear" && standing !== "drillOver" && (
-            <Call112 onPress={touch} practice={alert.drill} />
-          )}
           {needsAnswer && (
             <>
               <AnswerButtons alert={alert} />
@@ -119,6 +121,7 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               )}
             </>
           )}
+          {alert.homeAddress ? <PositionLine alert={alert} /> : null}
           <AlertMap alert={alert} />
           <Helpers alert={alert} />
           <ReplyThread alert={alert} />
@@ -133,4 +136,8 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ body: { paddingVertical: space.lg } });
+const styles = StyleSheet.create({
+  // Lowest on the screen, and first for a keyboard or a screen reader.
+  callFirst: { flexDirection: "column-reverse" },
+  body: { paddingVertical: space.md },
+});

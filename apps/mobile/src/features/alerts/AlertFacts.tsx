@@ -45,13 +45,14 @@ export function AlertFacts({ alert }: { alert: AlertView }): ReactNode {
   if (drill)
     return <Fact icon={kindIcons[kind]} label="The pretend emergency" strong words={kindNames[kind]} />;
   return (
-    <Stack>
+    <Stack gap="sm">
       {homeAddress ? <Fact icon={House} label={`${senderName}'s home`} strong words={homeAddress} /> : null}
       {awayFromHome && <Fact icon={MapPinOff} strong words={`${senderName} is not at home`} />}
       {position && mine && (
         <Fact icon={Footprints} strong={!homeAddress} words={distanceWords(position, mine)} />
       )}
-      <PositionLine alert={alert} />
+      {/* With an address to go to, the coordinates can wait until the map. */}
+      {!homeAddress && <PositionLine alert={alert} />}
       {cannotTalk && active && (
         <Fact
           icon={VolumeOff}

@@ -91,7 +91,17 @@ export function AnswerButtons({ alert }: { alert: AlertView }): ReactNode {
                 filled && styles.told,
               ]}
             >
-              <Icon glyph={changing ? Clock : filled ? Check : answers[answer].icon} size={22} tone={tone} />
+              {changing && struggling ? (
+                <Text centred tone="danger" variant="label">
+                  Not told yet
+                </Text>
+              ) : (
+                <Icon
+                  glyph={changing ? Clock : filled ? Check : answers[answer].icon}
+                  size={22}
+                  tone={tone}
+                />
+              )}
               <Text centred tone={tone} variant="large">
                 {labelOf(answer)}
               </Text>
@@ -130,7 +140,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    padding: space.sm,
+    padding: space.xs,
     borderRadius: radius.button,
     borderWidth: 2,
     borderColor: colours.fieldEdge,

@@ -5,6 +5,7 @@ import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { Call112 } from "../../widgets/Call112";
 import { useLocationPermission } from "../../widgets/use-location-permission";
 
 /** Asks now, in a calm moment, so that the system's dialog never stands in the way of an alert. */
@@ -42,6 +43,7 @@ export function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
           background.
         </Text>
       </Stack>
+      <Call112 />
     </Screen>
   );
 }

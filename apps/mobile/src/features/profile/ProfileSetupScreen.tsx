@@ -6,6 +6,7 @@ import { SubmitButton } from "../../ui/Form";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { Call112 } from "../../widgets/Call112";
 import { ProfileFields, useProfileForm } from "./ProfileFields";
 
 export function ProfileSetupScreen(): ReactNode {
@@ -24,6 +25,7 @@ export function ProfileSetupScreen(): ReactNode {
       </Stack>
       <ProfileFields form={form} />
       <Link label="Use another account" onPress={() => void session.signOut()} tone="muted" />
+      <Call112 />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useReplyDraft } from "@watch/client-core/alerts/reply-drafts";
 import { useAlertReplies, useReplyToAlert } from "@watch/client-core/queries/alerts";
 import { useAccount } from "@watch/client-core/session/hooks";
 import type { Alert } from "@watch/shared/contracts/alerts";
@@ -8,6 +9,7 @@ import { space } from "../../theme/scales";
 import { Link } from "../../ui/Button";
 import { Composer } from "../../ui/Composer";
 import { MessageRow } from "../../ui/MessageRow";
+import { NoticeBox } from "../../ui/NoticeBox";
 import { Stack } from "../../ui/Stack";
 import { Loaded } from "../../ui/States";
 import { Text } from "../../ui/Text";
@@ -17,6 +19,7 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }):
   const account = useAccount();
   const thread = useAlertReplies(alert.id);
   const reply = useReplyToAlert();
+  const draft = useReplyDraft(alert.id);
   const unconfirmed = useRef<{ id: string; text: string }>(undefined);
   const active = alert.status === "active";
 
@@ -61,10 +64,24 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }):
         </Stack>
       )}
       {active && (
-        <Composer label="Short reply" maxLength={sizes.alertReply} onSend={send} sendLabel="Send reply" />
+        <Composer
+          kept={draft}
+          large
+          label="Short reply"
+          maxLength={sizes.alertReply}
+          onSend={send}
+          sendLabel="Send reply"
+        />
       )}
     </Stack>
   );
+}
+
+/** What they were writing when the alert ended. */
+export function UnsentReply({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
+  const [draft] = useReplyDraft(alert.id);
+  if (alert.status === "active" || draft.trim() === "") return null;
+  return <NoticeBox message={draft} title="The alert ended before you sent this reply" />;
 }
 
 const styles = StyleSheet.create({ thread: { marginHorizontal: -space.lg } });

@@ -61,7 +61,7 @@ export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): Re
 export function CancelledStep({ draft, onDraft, onBack }: StepProps): ReactNode {
   const unsettled = useStore(useSender().state, ({ toWithdraw }) => toWithdraw.length > 0);
   const message = unsettled
-    ? "The app has stopped trying. If the alert did get through, it will be ended as a mistake once you have a connection."
+    ? "The app has stopped trying. If the alert did get through, your neighbours think that you need help until the app is open with a connection again."
     : "The alert is not active. Anyone who got it is told that it was a mistake.";
   return (
     <Frame

@@ -22,7 +22,7 @@ type ChoiceSheetProps<Value> = {
 export function ChoiceSheet<Value extends string>(props: ChoiceSheetProps<Value>): ReactNode {
   const { choices, onChoose, busyWith, failure, ...sheet } = props;
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} large>
       <Stack gap="sm">
         {failure?.error && (
           <NoticeBox kind="danger" message={failureMessage(failure.error)} title={failure.title} />

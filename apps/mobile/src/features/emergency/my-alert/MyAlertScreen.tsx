@@ -12,7 +12,7 @@ import { PendingState } from "../../../ui/States";
 import { Text } from "../../../ui/Text";
 import { timesOf } from "../../../widgets/alert/alert-standing";
 import { AlertRow } from "../../../widgets/alert/AlertRow";
-import { ReplyThread } from "../../../widgets/alert/ReplyThread";
+import { ReplyThread, UnsentReply } from "../../../widgets/alert/ReplyThread";
 import type { ScreenProps } from "../../../widgets/routes";
 import { useServerNow } from "../../../widgets/use-server-now";
 import { Frame } from "../parts/Frame";
@@ -118,6 +118,7 @@ function EndedAlert({ alert }: { alert: AlertView }): ReactNode {
     <>
       <Standing alert={alert} />
       <Reopen alert={alert} />
+      <UnsentReply alert={alert} />
     </>
   );
 }

@@ -33,7 +33,12 @@ export function NoteSheet({ note, onSave, onClose }: NoteSheetProps): ReactNode 
   }
 
   return (
-    <Sheet onClose={() => void leave()} subtitle="Everyone who was alerted can read it." title="Your note">
+    <Sheet
+      large
+      onClose={() => void leave()}
+      subtitle="Everyone who was alerted can read it."
+      title="Your note"
+    >
       <FormTextField autoFocus form={form} label="Note" maxLength={sizes.alertNote} multiline name="note" />
       <Button label="Send note" onPress={form.submit} size="large" />
     </Sheet>

@@ -30,7 +30,7 @@ export function VerdictCard({ verdict, children }: { verdict: Verdict; children?
         <Row gap="md">
           <Icon glyph={glyph} size={26} tone={tone} />
           <Text tone={tone} variant="heading">
-            {title}
+            {title.replace("call 112", "call\u00A0112")}
           </Text>
         </Row>
         <Text>{message}</Text>
