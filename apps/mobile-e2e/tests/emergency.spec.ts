@@ -271,6 +271,7 @@ test("with no groups, or nobody else in them, the flow says that nobody else wou
   // What a browser's 200% zoom leaves of a 390 by 844 phone.
   const page = await openApp(anna, { viewport: { width: 195, height: 422 } });
   await button(page, "Emergency").click();
+  await expect(button(page, /^Fire/)).toBeInViewport({ ratio: 0.9 });
   await inspect(page, "zoom-kinds");
   await button(page, /^Fire/).click();
   await inspect(page, "zoom-call");

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type Glyph, Icon } from "../../ui/Icon";
 import { Row, Stack } from "../../ui/Stack";
 import { Text, type Tone } from "../../ui/Text";
+import { useCramped } from "../../ui/use-cramped";
 
 type FactProps = { icon: Glyph; words: string; label?: string; more?: string; strong?: boolean; tone?: Tone };
 
@@ -9,7 +10,7 @@ type FactProps = { icon: Glyph; words: string; label?: string; more?: string; st
 export function Fact({ icon, words, label, more, strong, tone = "strong" }: FactProps): ReactNode {
   return (
     <Row accessible gap="md">
-      <Icon glyph={icon} size={24} tone={tone} />
+      {!useCramped() && <Icon glyph={icon} size={24} tone={tone} />}
       <Stack gap="none" grow>
         {label ? (
           <Text tone="muted" variant="secondary">

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "../../theme/scales";
 import { themedStyles } from "../../theme/theme";
 import { Column } from "../../ui/Stack";
+import { useCramped } from "../../ui/use-cramped";
 import { Call112 } from "../../widgets/Call112";
 
 /** Call 112 at the foot of an alert, however far its page is scrolled. */
@@ -13,7 +14,7 @@ export function PinnedCall(call: { practice: boolean; onPress: () => void }): Re
   return (
     <View style={[styles.foot, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
       <Column style={styles.call}>
-        <Call112 {...call} />
+        <Call112 {...call} brief={useCramped()} />
       </Column>
     </View>
   );

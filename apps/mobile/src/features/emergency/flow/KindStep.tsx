@@ -1,13 +1,14 @@
 import { type AlertKind, alertKind } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { radius, space, target } from "../../../theme/scales";
 import { themedStyles } from "../../../theme/theme";
 import { Icon } from "../../../ui/Icon";
 import { Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
+import { useCramped } from "../../../ui/use-cramped";
 import { kindIcons } from "../../../widgets/alert/kind-icons";
 import { Frame, type FrameBasics } from "../parts/Frame";
 
@@ -18,35 +19,34 @@ const hints: Record<AlertKind, string> = {
   fire: "Flames, smoke or gas",
 };
 
-/** With less width than this, counted at normal text size, an icon beside the words would break them. */
-const sideBySideWidth = 260;
-
 export function KindStep({
   onChoose,
   ...frame
 }: FrameBasics & { onChoose: (kind: AlertKind) => void }): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const stacked = width / fontScale < sideBySideWidth;
+  const cramped = useCramped();
 
   return (
     <Frame {...frame} beforeCall title="What is wrong?">
-      <Stack style={styles.kinds}>
+      <Stack gap={cramped ? "sm" : "md"} style={styles.kinds}>
         {alertKind.options.map((kind) => (
           <Touchable
             key={kind}
             onPress={() => onChoose(kind)}
             role="button"
-            style={[styles.kind, stacked && styles.stacked]}
+            style={[styles.kind, cramped && styles.tight]}
           >
-            <View style={styles.disc}>
-              <Icon glyph={kindIcons[kind]} size={34} tone="danger" />
+            <View style={!cramped && styles.disc}>
+              <Icon glyph={kindIcons[kind]} size={cramped ? 24 : 34} tone="danger" />
             </View>
-            <Stack gap="xs" style={styles.words}>
-              <Text role="none" variant="heading">
+            <Stack gap="none" style={styles.words}>
+              <Text role="none" variant={cramped ? "large" : "heading"}>
                 {kindNames[kind]}
               </Text>
-              <Text>{hints[kind]}</Text>
+              {/* All four must fit, so only the hint that changes the choice stays. */}
+              {(!cramped || kind === "injury") && (
+                <Text variant={cramped ? "secondary" : "body"}>{hints[kind]}</Text>
+              )}
             </Stack>
           </Touchable>
         ))}
@@ -69,7 +69,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.line,
     backgroundColor: colours.tile,
   },
-  stacked: { flexDirection: "column", alignItems: "stretch", gap: space.sm },
+  tight: { gap: space.sm, padding: space.sm },
   disc: {
     width: target.emergency,
     height: target.emergency,

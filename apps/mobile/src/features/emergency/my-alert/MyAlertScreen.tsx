@@ -59,7 +59,10 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
       title={alert ? kindNames[alert.kind] : "Your alert"}
     >
       {!alert || isOthers ? (
-        <PendingState query={query} />
+        <>
+          <PendingState query={query} />
+          <ReadAloud awayFromHome={false} />
+        </>
       ) : (
         <>
           {alert.status === "active" ? <ActiveAlert alert={alert} /> : <EndedAlert alert={alert} />}

@@ -16,6 +16,7 @@ import { RowCard } from "../../../ui/Card";
 import { type Glyph, Icon } from "../../../ui/Icon";
 import { Row, Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
+import { useCramped } from "../../../ui/use-cramped";
 import { askForPosition, useLocatingState } from "./locating";
 import { useSteadyNow } from "./use-steady-now";
 
@@ -61,7 +62,7 @@ function Fact({ icon, words, caption, children }: FactProps): ReactNode {
   return (
     <Stack style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
       <Row gap="md">
-        <Icon glyph={icon} size={28} tone="muted" />
+        {!useCramped() && <Icon glyph={icon} size={28} tone="muted" />}
         <Stack gap="none" grow>
           <Text selectable variant="large">
             {words}

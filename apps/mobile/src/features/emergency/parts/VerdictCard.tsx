@@ -9,6 +9,7 @@ import { Card } from "../../../ui/Card";
 import { Icon } from "../../../ui/Icon";
 import { Row, Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
+import { useCramped } from "../../../ui/use-cramped";
 
 const looks = {
   waiting: { card: "plain", tone: "strong", glyph: Hourglass },
@@ -21,6 +22,7 @@ const looks = {
 export function VerdictCard({ verdict, children }: { verdict: Verdict; children?: ReactNode }): ReactNode {
   const { mood, title, message } = verdict;
   const { card, tone, glyph } = looks[mood];
+  const cramped = useCramped();
 
   useEffect(() => announce(`${title}. ${message}`), [title, message]);
 
@@ -28,7 +30,7 @@ export function VerdictCard({ verdict, children }: { verdict: Verdict; children?
     <Card kind={card}>
       <Stack gap="xs">
         <Row gap="md">
-          <Icon glyph={glyph} size={26} tone={tone} />
+          {!cramped && <Icon glyph={glyph} size={26} tone={tone} />}
           <Text tone={tone} variant="heading">
             {title.replace("call 112", "call\u00A0112")}
           </Text>
