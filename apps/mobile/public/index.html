@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size. Its list would otherwise measure every row as empty, and draw them all. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #loading {
         margin: auto;
         padding: 24px;

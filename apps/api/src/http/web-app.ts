@@ -6,6 +6,12 @@ import type { HttpEnv } from "./route";
 
 const hashedFile = /^\/app\/(_expo\/static|assets)\//;
 
+function cachingOf(path: string): string {
+  if (hashedFile.test(path)) return "public, max-age=31536000, immutable";
+  // A browser asks for the icon again at every change of screen.
+  return path === "/app/favicon.ico" ? "public, max-age=604800" : "no-cache";
+}
+
 export function mountWebApp(app: Hono<HttpEnv>): void {
   app.get("/", (http) => http.redirect("/app/"));
   app.get("/join/:code", (http) => http.redirect(`/app/join/${encodeURIComponent(http.req.param("code"))}`));
@@ -15,8 +21,7 @@ export function mountWebApp(app: Hono<HttpEnv>): void {
     "/app/*",
     async (http, next) => {
       await next();
-      const isPermanent = http.res.ok && hashedFile.test(http.req.path);
-      http.header("cache-control", isPermanent ? "public, max-age=31536000, immutable" : "no-cache");
+      http.header("cache-control", http.res.ok ? cachingOf(http.req.path) : "no-cache");
       // Home's address is /app, which a worker in /app/ may not otherwise answer for.
       if (http.req.path === "/app/offline.js") http.header("service-worker-allowed", "/app");
     },
