@@ -17,7 +17,15 @@ async function appPage() {
   }
 }
 
-self.addEventListener("install", (event) => event.waitUntil(appPage()));
+// Where the browser offers it, scripts and API calls go straight out. An alert must not wait for this worker to wake.
+const straightOut = ["cors", "no-cors"].map((requestMode) => ({
+  condition: { requestMode },
+  source: "network",
+}));
+
+self.addEventListener("install", (event) =>
+  event.waitUntil(Promise.all([appPage(), event.addRoutes?.(straightOut).catch(() => {})])),
+);
 self.addEventListener("fetch", (event) => {
   // If the browser's storage fails, the page still comes from the server.
   if (event.request.destination === "document")

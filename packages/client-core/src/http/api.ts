@@ -57,7 +57,13 @@ function readAnswer(
 export function createTransport(serverUrl: string): Transport {
   // A token, because each request has a signal of its own and Hermes cannot combine two.
   const closing = axios.CancelToken.source();
-  const client = axios.create({ baseURL: serverUrl, validateStatus: () => true, cancelToken: closing.token });
+  const client = axios.create({
+    baseURL: serverUrl,
+    validateStatus: () => true,
+    cancelToken: closing.token,
+    // There are no cookies, and looking for one would hold up every request in a browser.
+    withXSRFToken: false,
+  });
   let clockOffsetMs = 0;
   return {
     serverNow: () => new Date(Date.now() + clockOffsetMs),
