@@ -8,11 +8,14 @@ export type Neighbour = NamedPerson & { groupNames: string[] };
 
 type Neighbours = {
   people: Neighbour[];
-  /** A group has more matches than were fetched, so the search must be narrowed to find them. */
+  /** There are more matches than these, so the search must be narrowed to find them. */
   hasMore: boolean;
   /** The request of a group that has not answered yet. */
   unanswered: { error: unknown; isPaused: boolean; refetch: () => unknown } | undefined;
 };
+
+/** Twenty groups would otherwise give a thousand rows to draw. */
+const mostShown = 50;
 
 /** The other people in these groups, by name, and each of them once. */
 export function useNeighbours(groups: Group[], search: string): Neighbours {
@@ -33,8 +36,10 @@ export function useNeighbours(groups: Group[], search: string): Neighbours {
   people.delete(account.userId);
 
   return {
-    people: [...people.values()].sort((a, b) => a.displayName.localeCompare(b.displayName)),
-    hasMore: results.some(({ data }) => data?.nextCursor),
+    people: [...people.values()]
+      .sort((a, b) => a.displayName.localeCompare(b.displayName))
+      .slice(0, mostShown),
+    hasMore: people.size > mostShown || results.some(({ data }) => data?.nextCursor),
     unanswered: results.find(({ data }) => !data),
   };
 }
