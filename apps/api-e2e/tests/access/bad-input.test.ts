@@ -11,16 +11,11 @@ const { paths } = await ok(visitor(server).get("/openapi.json"));
 const runs = { seed: 112, numRuns: 16, endOnFailure: true };
 const cursorOf = (value) => Buffer.from(JSON.stringify(value) ?? "").toString("base64url");
 
-const awkward = fc.constantFrom(
-  ...["", " ", "\u0000", "\ud800", "' or 1=1 --", "%_\\", "{a,b}", "x".repeat(5000), "NaN", "1e400", "-1"],
-  ...[
-    "0000-01-01T00:00:00Z",
-    "9999-12-31T23:59:59-23:59",
-    "2027-02-30T00:00:00Z",
-    "00000000-0000-0000-0000-000000000000",
-  ],
-  ...[0, -1, 0.5, 5e-324, 2 ** 31, 2 ** 53 - 1, 1e308, null, true, [], {}, [null], [[]], ["\u0000"]],
-);
+const texts = ["", " ", "\u0000", "\ud800", "' or 1=1 --", "%_\\", "{a,b}", "x".repeat(5000), "NaN", "1e400"];
+const times = ["0000-01-01T00:00:00Z", "9999-12-31T23:59:59-23:59", "2027-02-30T00:00:00Z"];
+const numbers = [0, -1, "-1", 0.5, 5e-324, 2 ** 31, 2 ** 53 - 1, 1e308];
+const shapes = [null, true, [], {}, [null], [[]], ["\u0000"], "00000000-0000-0000-0000-000000000000"];
+const awkward = fc.constantFrom(...texts, ...times, ...numbers, ...shapes);
 const badValue = fc.oneof(
   { arbitrary: awkward, weight: 3 },
   fc.jsonValue({ maxDepth: 2 }),

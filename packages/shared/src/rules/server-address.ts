@@ -7,7 +7,7 @@ export function serverAddress({ allowHttp }: { allowHttp: boolean }): z.ZodType<
     .trim()
     .transform((typed, { addIssue }) => {
       const url = parsed(typed.includes("://") ? typed : `https://${typed}`);
-      if (!url || url.username !== "" || !/^[\w.:[\]-]+$/.test(url.host)) {
+      if (url?.username !== "" || !/^[\w.:[\]-]+$/.test(url.host)) {
         addIssue("Enter an address like watch.example.org.");
       } else if (url.protocol !== "https:" && !(allowHttp && url.protocol === "http:")) {
         addIssue("The address must start with https://, so that nobody can read what you send.");
