@@ -78,7 +78,7 @@ test("a coordinator's every screen fits a small phone, and passes axe in light a
   server,
   openApp,
 }) => {
-  test.slow();
+  test.setTimeout(8 * 60_000);
   const { anna, group, report, alarm, chat, list } = await busyAssociation(server);
   const inGroup = `/groups/${group.id}`;
   const screens = {
