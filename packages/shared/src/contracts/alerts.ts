@@ -73,7 +73,6 @@ export const alert = z.object({
 export type Alert = z.output<typeof alert>;
 
 const closure = z.object({ groupId: id, byName: z.string(), reason: z.string(), closedAt: instant });
-export type AlertClosure = z.output<typeof closure>;
 
 /** An alert with what is particular to the person asking. */
 export const alertView = alert.extend({
