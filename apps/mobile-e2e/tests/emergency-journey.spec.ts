@@ -62,6 +62,8 @@ test("6. With location permission denied, recipients see location unknown", asyn
     openApp(bo),
     openApp(cleo),
   ]);
+  // Three apps that start at once would use up the first tap's time on a busy machine.
+  for (const page of [annas, ...neighbours]) await expect(button(page, "New report")).toBeVisible();
   await chooseKind(annas, "Fire");
   expect(
     await annas.evaluate("navigator.permissions.query({ name: 'geolocation' }).then(({ state }) => state)"),
