@@ -63,13 +63,13 @@ export function unavailable(): Refusal {
   });
 }
 
-const faultsListed = 20;
+const FAULTS_LISTED = 20;
 
 export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
   const fields: Record<string, string> = {};
-  for (const { path, message } of parsed.error.issues.slice(0, faultsListed)) {
+  for (const { path, message } of parsed.error.issues.slice(0, FAULTS_LISTED)) {
     fields[path.join(".") || "body"] ??= message;
   }
   throw invalid(fields);

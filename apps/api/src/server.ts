@@ -33,7 +33,7 @@ interface ServerParts {
   doesJobs?: boolean;
 }
 
-const shutdownGraceMs = 3000;
+const SHUTDOWN_GRACE_MS = 3000;
 
 function urlOf({ address, family, port }: AddressInfo): string {
   return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
@@ -91,8 +91,8 @@ export async function startServer(
       await outbox?.drain();
     },
     stop: async () => {
-      const impatience = setTimeout(() => http.closeAllConnections(), shutdownGraceMs);
-      await Promise.all([io.close(), housekeeping.stop(), outbox?.stop(shutdownGraceMs)]);
+      const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await Promise.all([io.close(), housekeeping.stop(), outbox?.stop(SHUTDOWN_GRACE_MS)]);
       clearTimeout(impatience);
       runtime.mailer.close();
       await Promise.all([peers?.close(), database.close()]);

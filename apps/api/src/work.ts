@@ -11,7 +11,7 @@ export interface Work {
   afterCommit(effect: () => void): void;
 }
 
-const mostTries = 3;
+const MOST_TRIES = 3;
 
 /** The task runs again if it loses a race, so whatever it does outside the database belongs in `afterCommit`. */
 export async function transact<Result>(
@@ -28,7 +28,7 @@ export async function transact<Result>(
       for (const effect of effects) runEffect(runtime, effect);
       return result;
     } catch (error) {
-      if (tries === mostTries || !lostARace(error)) throw error;
+      if (tries === MOST_TRIES || !lostARace(error)) throw error;
       runtime.log.warn({ err: error }, "starting a transaction again");
     }
   }

@@ -1,7 +1,8 @@
 // A service worker that keeps the app's one page, so that it opens with no connection.
 // Its scripts never change under their names, and come from the browser's own cache.
 const APP_PAGE = "/app/";
-const PATIENCE_MS = 5000;
+// Someone may be opening the app to press Emergency.
+const PATIENCE_MS = 1000;
 
 async function appPage() {
   const cache = await caches.open("app-page");

@@ -10,7 +10,7 @@ import { addYears } from "date-fns";
 import { eq, sql } from "drizzle-orm";
 import type { Identity } from "./people";
 
-const rowsPerInsert = 1000;
+const ROWS_PER_INSERT = 1000;
 
 /** Writes signed-in members straight into the database, for tests and benchmarks that need thousands. */
 export async function seedMembers(
@@ -34,8 +34,8 @@ export async function seedMembers(
     };
   });
 
-  for (let start = 0; start < count; start += rowsPerInsert) {
-    const some = crowd.slice(start, start + rowsPerInsert);
+  for (let start = 0; start < count; start += ROWS_PER_INSERT) {
+    const some = crowd.slice(start, start + ROWS_PER_INSERT);
     await db
       .insert(users)
       .values(some.map(({ id, email, name }) => ({ id, email, displayName: name, createdAt: now })));
@@ -47,19 +47,17 @@ export async function seedMembers(
         expiresAt: addYears(now, 1),
       })),
     );
-    await db
-      .insert(memberships)
-      .values(
-        some.map(({ id, name }) => ({
-          groupId,
-          userId: id,
-          role: "member" as const,
-          joinedAt: now,
-          ...marks,
-          ...nameKeys(name),
-          ...labelWithKeys(null),
-        })),
-      );
+    await db.insert(memberships).values(
+      some.map(({ id, name }) => ({
+        groupId,
+        userId: id,
+        role: "member" as const,
+        joinedAt: now,
+        ...marks,
+        ...nameKeys(name),
+        ...labelWithKeys(null),
+      })),
+    );
   }
   await db
     .update(groups)

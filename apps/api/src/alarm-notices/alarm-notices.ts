@@ -3,7 +3,7 @@ import type { AlarmNotice, AlarmStatus, NewAlarmNotice } from "@watch/shared/con
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import {
   alarmWords,
-  hoursUntilUnconfirmed,
+  HOURS_UNTIL_UNCONFIRMED,
   nextAlarmStatuses,
   shownAlarmStatus,
 } from "@watch/shared/rules/alarms";
@@ -100,7 +100,7 @@ export async function findOngoingNotice({ db, clock }: Runtime, userId: string):
       and(
         eq(alarmNotices.ownerId, userId),
         eq(alarmNotices.status, "triggered"),
-        gt(alarmNotices.createdAt, subHours(now, hoursUntilUnconfirmed)),
+        gt(alarmNotices.createdAt, subHours(now, HOURS_UNTIL_UNCONFIRMED)),
       ),
     )
     .orderBy(desc(alarmNotices.createdAt))

@@ -19,9 +19,9 @@ export interface Caller {
   sessionId: string;
 }
 
-const accessTokenMinutes = 15;
+const ACCESS_TOKEN_MINUTES = 15;
 // An emergency may be the first time in a long while that someone opens the app.
-const idleSessionYears = 3;
+const IDLE_SESSION_YEARS = 3;
 
 const callerColumns = { userId: sessions.userId, sessionId: sessions.id };
 
@@ -29,7 +29,7 @@ export function signAccessToken(secrets: Secrets, now: Date, { userId, sessionId
   return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: "HS256" })
     .setSubject(userId)
-    .setExpirationTime(addMinutes(now, accessTokenMinutes))
+    .setExpirationTime(addMinutes(now, ACCESS_TOKEN_MINUTES))
     .sign(secrets.accessTokenKey);
 }
 
@@ -43,7 +43,7 @@ export async function openSession(
     .values({
       userId,
       refreshTokenFingerprint: secrets.fingerprint(refreshToken),
-      expiresAt: addYears(now, idleSessionYears),
+      expiresAt: addYears(now, IDLE_SESSION_YEARS),
     })
     .returning(callerColumns)
     .then(theRow);
@@ -56,7 +56,7 @@ export async function refreshSession(runtime: Runtime, refreshToken: string): Pr
   const now = clock.now();
   const [caller] = await urgentDb
     .update(sessions)
-    .set({ expiresAt: addYears(now, idleSessionYears) })
+    .set({ expiresAt: addYears(now, IDLE_SESSION_YEARS) })
     .where(
       and(
         eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)),

@@ -15,7 +15,7 @@ import { transact, type Work } from "../work";
 import { openSession } from "./sessions";
 import { signInCodes } from "./tables";
 
-const codeMinutes = 15;
+const CODE_MINUTES = 15;
 
 function randomCode(): string {
   const code = String(randomInt(1_000_000)).padStart(6, "0");
@@ -26,7 +26,7 @@ export const mailSignInCode: Job<{ codeId: string; sealedEmail: string; sealedCo
   name: "sign-in code",
   lane: "mail",
   priority: "signIn",
-  giveUpAfterMs: minutesToMilliseconds(codeMinutes),
+  giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
   async run({ db, clock, mailer, secrets }, { codeId, sealedEmail, sealedCode }) {
     const stillGood = and(eq(signInCodes.id, codeId), gt(signInCodes.expiresAt, clock.now()));
     if ((await db.$count(signInCodes, stillGood)) === 0) return;
@@ -36,7 +36,7 @@ export const mailSignInCode: Job<{ codeId: string; sealedEmail: string; sealedCo
       subject: `${code} is your Neighbourhood Watch code`,
       text: [
         `Your sign-in code is ${code}`,
-        `Type it into Neighbourhood Watch within ${codeMinutes} minutes. Never give it to anyone else.`,
+        `Type it into Neighbourhood Watch within ${CODE_MINUTES} minutes. Never give it to anyone else.`,
         "If you did not ask for a code, you can ignore this e-mail.",
       ].join("\n\n"),
     });
@@ -58,7 +58,7 @@ export async function requestSignInCode(runtime: Runtime, email: string, network
       .values({
         emailFingerprint,
         codeFingerprint: secrets.fingerprint(`${email} ${code}`),
-        expiresAt: addMinutes(work.now, codeMinutes),
+        expiresAt: addMinutes(work.now, CODE_MINUTES),
       })
       .returning()
       .then(theRow);

@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { joinCodeAlphabet, joinCodeLength } from "@watch/shared/rules/join-code";
+import { joinCodeAlphabet, JOIN_CODE_LENGTH } from "@watch/shared/rules/join-code";
 import { eq } from "drizzle-orm";
 import { resolvePersonalCode } from "../invitations/accepting";
 import type { Work } from "../work";
@@ -7,7 +7,7 @@ import { groups } from "./tables";
 
 export function randomJoinCode(): string {
   return Array.from(
-    { length: joinCodeLength },
+    { length: JOIN_CODE_LENGTH },
     () => joinCodeAlphabet[randomInt(joinCodeAlphabet.length)],
   ).join("");
 }

@@ -6,22 +6,22 @@ import { freeBytes } from "../files/disk-space";
 import type { Runtime } from "../runtime";
 
 /** The database takes disk space 16 MB at a time. */
-const leastFreeBytes = 20 * 1024 * 1024;
-const databaseWaitMs = 5000;
+const LEAST_FREE_BYTES = 20 * 1024 * 1024;
+const DATABASE_WAIT_MS = 5000;
 
 async function databaseTakesWrites({ urgentDb }: Runtime): Promise<boolean> {
   const answered = new AbortController();
   const isWritable = urgentDb
     .execute(sql`select 1 where current_setting('transaction_read_only') = 'off'`)
     .then(({ rowCount }) => rowCount === 1);
-  return Promise.race([isWritable, sleep(databaseWaitMs, false, { signal: answered.signal })])
+  return Promise.race([isWritable, sleep(DATABASE_WAIT_MS, false, { signal: answered.signal })])
     .catch(() => false)
     .finally(() => answered.abort());
 }
 
 /** A failing mail server only degrades it: alerts still reach open apps, and the mail waits. */
 export async function checkHealth(runtime: Runtime): Promise<Health> {
-  if ((await freeBytes(runtime.settings.dataDir)) < leastFreeBytes || runtime.diskWasFull()) {
+  if ((await freeBytes(runtime.settings.dataDir)) < LEAST_FREE_BYTES || runtime.diskWasFull()) {
     throw new Refusal(503, { code: "disk_full", message: "The server's disk is full." });
   }
   if (!(await databaseTakesWrites(runtime))) {

@@ -1,5 +1,5 @@
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
-import { invitationDays } from "@watch/shared/rules/limits";
+import { INVITATION_DAYS } from "@watch/shared/rules/limits";
 import { addHours } from "date-fns";
 import { and, eq, gt, notInArray, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
@@ -9,7 +9,7 @@ import { invitations } from "./tables";
 const isUndecided = notInArray(invitations.state, ["accepted", "revoked"]);
 
 export function expiryFrom(now: Date): Date {
-  return addHours(now, invitationDays * 24);
+  return addHours(now, INVITATION_DAYS * 24);
 }
 
 export function isOpen(now: Date): SQL {

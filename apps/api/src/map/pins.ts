@@ -15,7 +15,7 @@ import { memberships } from "../groups/tables";
 import { reports } from "../reports/tables";
 import type { Runtime } from "../runtime";
 
-const shownForMs = 30 * millisecondsInDay;
+const SHOWN_FOR_MS = 30 * millisecondsInDay;
 const excerptLength = 120;
 
 /** A month of the person's feed is sorted from its index, and only then are things looked up, until the page is full. */
@@ -73,7 +73,7 @@ export async function listPins(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PinnedThing>> {
-  const since = new Date(clock.now().getTime() - shownForMs);
+  const since = new Date(clock.now().getTime() - SHOWN_FOR_MS);
   const rows = await pinnedEntries(db).execute({
     userId,
     since,

@@ -10,7 +10,7 @@ import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
 import { noticeReaders, notices } from "./tables";
 
-const keptDays = 30;
+const KEPT_DAYS = 30;
 
 const { recipientIds: _recipientIds, ...columnsWithoutRecipients } = getTableColumns(notices);
 export const noticeColumns = columnsWithoutRecipients;
@@ -75,5 +75,5 @@ export function markNoticesRead(runtime: Runtime, userId: string): Promise<void>
 }
 
 export async function forgetOldNotices({ db, clock }: Runtime): Promise<void> {
-  await db.delete(notices).where(lt(notices.createdAt, subDays(clock.now(), keptDays)));
+  await db.delete(notices).where(lt(notices.createdAt, subDays(clock.now(), KEPT_DAYS)));
 }

@@ -3,7 +3,7 @@ import type { Runtime } from "../runtime";
 /** Housekeeping that finds its own work in the database. It must be safe to repeat, on any server. */
 export type Chore = (runtime: Runtime) => Promise<void>;
 
-const everyMs = 60_000;
+const EVERY_MS = 60_000;
 
 export function startChores(
   runtime: Runtime,
@@ -20,7 +20,7 @@ export function startChores(
     return round;
   }
 
-  const timer = setInterval(() => void runAll(), everyMs);
+  const timer = setInterval(() => void runAll(), EVERY_MS);
   void runAll();
   return {
     runAll,

@@ -6,10 +6,10 @@ import { outbox } from "./tables";
 
 export type Claim = typeof outbox.$inferSelect;
 
-export const leaseMs = 6000;
+export const LEASE_MS = 6000;
 
 function leaseEnd({ clock }: Runtime): Date {
-  return addMilliseconds(clock.now(), leaseMs);
+  return addMilliseconds(clock.now(), LEASE_MS);
 }
 
 const lastUrgentRank = priorities.indexOf("alert");

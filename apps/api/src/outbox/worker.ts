@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { mailConnections } from "../mail/mailer";
 import type { Runtime } from "../runtime";
-import { carryOut, type Claim, claimDue, leaseMs, renewLeases } from "./claims";
+import { carryOut, type Claim, claimDue, LEASE_MS, renewLeases } from "./claims";
 import type { Job, Lane } from "./jobs";
 
 export interface OutboxWorker {
@@ -12,7 +12,7 @@ export interface OutboxWorker {
   stop(graceMs: number): Promise<void>;
 }
 
-const pollMs = 500;
+const POLL_MS = 500;
 
 /** Of a lane's `width` workers, the last `reserved` take only sign-in codes and alerts. */
 function startLane(
@@ -67,10 +67,10 @@ function startLane(
     return idle();
   }
 
-  const poll = setInterval(wake, pollMs);
+  const poll = setInterval(wake, POLL_MS);
   const heartbeat = setInterval(
     () => void renewLeases(runtime, [...running.keys()]).catch(report),
-    leaseMs / 3,
+    LEASE_MS / 3,
   );
   wake();
 

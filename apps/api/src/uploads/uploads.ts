@@ -18,7 +18,7 @@ import { photoPath, writePhotoFile } from "./photo-files";
 import { reEncode } from "./re-encode";
 import { uploads } from "./tables";
 
-const hoursToAttach = 24;
+const HOURS_TO_ATTACH = 24;
 
 export async function storePhoto(runtime: Runtime, userId: string, file: Blob): Promise<{ url: string }> {
   const id = randomUUID();
@@ -28,7 +28,7 @@ export async function storePhoto(runtime: Runtime, userId: string, file: Blob): 
     await spend(work, "photosPerPerson", userId);
     await work.db
       .insert(uploads)
-      .values({ id, ownerId: userId, expiresAt: addHours(work.now, hoursToAttach) });
+      .values({ id, ownerId: userId, expiresAt: addHours(work.now, HOURS_TO_ATTACH) });
   });
   await writePhotoFile(runtime.settings, id, await reEncode(new Uint8Array(await file.arrayBuffer())));
   return { url: fillPath(uploadApi.read.path, { id }) };

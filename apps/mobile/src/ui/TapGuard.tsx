@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-const doubleTapMs = 500;
+const DOUBLE_TAP_MS = 500;
 
 /**
  * Covers its parent for a moment after appearing, so that the second touch of a double tap
@@ -10,7 +10,7 @@ const doubleTapMs = 500;
 export function TapGuard(): ReactNode {
   const [raised, setRaised] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setRaised(false), doubleTapMs);
+    const timer = setTimeout(() => setRaised(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
   return raised && <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />;

@@ -20,9 +20,9 @@ import { keepReply } from "./replies";
 
 const storageKey = "active-alerts";
 /** An event older than this has waited somewhere, and the all-clear may be right behind it. */
-const lateEventMs = 60_000;
-const retryAfterMs = 3000;
-const firstRevision = 1;
+const LATE_EVENT_MS = 60_000;
+const RETRY_AFTER_MS = 3000;
+const FIRST_REVISION = 1;
 
 async function refreshActiveAlerts(account: Account): Promise<null> {
   const { known, tick } = alertBook(account);
@@ -60,7 +60,7 @@ function watchActiveAlerts(account: Account): void {
   let retry: ReturnType<typeof setTimeout> | undefined;
   const stop = observer.subscribe(({ isError, isFetching }) => {
     clearTimeout(retry);
-    if (isError && !isFetching) retry = setTimeout(() => void observer.refetch(), retryAfterMs);
+    if (isError && !isFetching) retry = setTimeout(() => void observer.refetch(), RETRY_AFTER_MS);
   });
   account.onClose(() => {
     stop();
@@ -71,9 +71,9 @@ function watchActiveAlerts(account: Account): void {
 function hear(account: Account, alert: Alert, isNew: boolean): void {
   const heard = withEvent(knownAlert(account, alert.id), alert, alertBook(account).tick());
   const ageMs = account.serverNow().getTime() - Date.parse(alert.reopenedAt ?? alert.createdAt);
-  const current = heard.current || (isNew && ageMs < lateEventMs);
+  const current = heard.current || (isNew && ageMs < LATE_EVENT_MS);
   // Every phone in the group would otherwise ask for the same empty thread in the same second.
-  const isUntouched = current && isNew && heard.view.revision === firstRevision;
+  const isUntouched = current && isNew && heard.view.revision === FIRST_REVISION;
   if (isUntouched) startEmpty(account, alertApi.replies, { params: { id: alert.id } });
   keepAlert(account, { ...heard, current });
 

@@ -36,7 +36,7 @@ const mostUrgentFirst = ["answer", "called112", "seen", "delivered"] as const;
 type Subject = (typeof mostUrgentFirst)[number];
 
 const timeoutMs = 5000;
-const longestPauseMs = 10_000;
+const LONGEST_PAUSE_MS = 10_000;
 
 async function send({ api }: Account, id: string, subject: Subject, untold: Untold): Promise<AlertResponse> {
   const params = { id };
@@ -114,7 +114,7 @@ export const alertResponses: (account: Account) => Responses = perAccount((accou
       if (closed || !subject || knownAlert(account, id)?.view.status !== "active") break;
       if (await sendOne(id, subject, telling)) continue;
       amend(id, { struggling: true });
-      await pause(id, Math.min(500 * 2 ** failures++, longestPauseMs));
+      await pause(id, Math.min(500 * 2 ** failures++, LONGEST_PAUSE_MS));
     }
     amend(id, { untold: {}, struggling: false });
     sending.delete(id);

@@ -8,7 +8,7 @@ import { signals } from "./state";
 import { keepStored } from "./stored";
 
 /** Longer than a call to 112. A flow that is left alone for this long is over. */
-export const abandonedAfterMs = millisecondsInHour;
+export const ABANDONED_AFTER_MS = millisecondsInHour;
 
 const draft = z.object({
   step: z.enum(["call", "groups", "result", "cancelled"]),
@@ -52,7 +52,7 @@ export const flowOf: (account: Account) => Flow = perAccount(({ storage }) => {
     key: "emergency-flow",
     schema: place,
     restore: (stored, awayMs) =>
-      Math.abs(awayMs) < abandonedAfterMs && !store.getState().draft ? stored : {},
+      Math.abs(awayMs) < ABANDONED_AFTER_MS && !store.getState().draft ? stored : {},
   });
   return { place: store, restored, inView: createStore(() => 0) };
 });

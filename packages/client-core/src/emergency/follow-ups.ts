@@ -3,7 +3,7 @@ import { isFinalRefusal } from "../http/failures";
 import { asChange, type Lane, markArrived, setProgress, settleUntold } from "./lane";
 import type { Attempt, Details } from "./state";
 
-const longestPauseMs = 10_000;
+const LONGEST_PAUSE_MS = 10_000;
 const timeoutMs = 8000;
 
 /** What is left to do after Send. None of it can raise an alert, so none of it has a deadline. */
@@ -87,7 +87,7 @@ export function keepFollowingUp(lane: Lane, onSettled: () => void): FollowUps {
       settle();
       onSettled();
     } else {
-      const forMs = Math.min((paused.get(key)?.forMs ?? 500) * 2, longestPauseMs);
+      const forMs = Math.min((paused.get(key)?.forMs ?? 500) * 2, LONGEST_PAUSE_MS);
       paused.set(key, { until: lane.now() + forMs, forMs });
     }
   }

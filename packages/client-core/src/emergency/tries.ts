@@ -5,10 +5,10 @@ import { asChange, type Lane, markArrived, secondsSince, setProgress } from "./l
 import type { Attempt, Progress } from "./state";
 
 /** The lane looks once a second, so the person hears of a silent network within 5 s. */
-const patienceMs = 3000;
-const afterFailureMs = 2000;
+const PATIENCE_MS = 3000;
+const AFTER_FAILURE_MS = 2000;
 /** A slow try may yet get through, so the next one starts beside it and does not end it. */
-const besideSlowTryMs = 5000;
+const BESIDE_SLOW_TRY_MS = 5000;
 
 export interface Tries {
   /** Starts a try if one is due, or gives up if the deadline has passed. */
@@ -58,7 +58,7 @@ export function keepTrying(lane: Lane, onArrived: () => void): Tries {
     } catch (error) {
       if (signal.aborted) return;
       const progress = afterFailure(error, lane.now());
-      if (progress.phase === "sending") nextTryAt = Math.min(nextTryAt, lane.now() + afterFailureMs);
+      if (progress.phase === "sending") nextTryAt = Math.min(nextTryAt, lane.now() + AFTER_FAILURE_MS);
       else abort();
       setProgress(lane, id, progress);
     }
@@ -77,10 +77,10 @@ export function keepTrying(lane: Lane, onArrived: () => void): Tries {
         return setProgress(lane, attempt.id, { phase: "gave_up", checked: false });
       }
       // Stored on every look, so that a restart can tell when the clock has been set back.
-      const struggling = attempt.progress.struggling || elapsedMs >= patienceMs;
+      const struggling = attempt.progress.struggling || elapsedMs >= PATIENCE_MS;
       setProgress(lane, attempt.id, { phase: "sending", struggling });
       if (now < nextTryAt) return;
-      nextTryAt = now + besideSlowTryMs;
+      nextTryAt = now + BESIDE_SLOW_TRY_MS;
       void tryOnce(attempt);
     },
   };

@@ -34,7 +34,7 @@ export interface Transport {
   close(): void;
 }
 
-const defaultTimeoutMs = 15_000;
+const DEFAULT_TIMEOUT_MS = 15_000;
 
 function readAnswer(
   { answer, download }: Endpoint,
@@ -68,7 +68,7 @@ export function createTransport(serverUrl: string): Transport {
   return {
     serverNow: () => new Date(Date.now() + clockOffsetMs),
     close: () => closing.cancel(),
-    async call(endpoint, input, { accessToken, signal, timeoutMs = defaultTimeoutMs } = {}) {
+    async call(endpoint, input, { accessToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       const { params, query, body } = input as RawInput;
       const response = await client
         .request<unknown>({

@@ -5,8 +5,8 @@ import type { Tokens } from "../http/authorised-api";
 import { Unreachable } from "../http/failures";
 import type { LiveStatus, Realtime } from "./realtime";
 
-const acknowledgementTimeoutMs = 10_000;
-const longestBackoffMs = 5000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+const LONGEST_BACKOFF_MS = 5000;
 
 export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
   const status = createStore<LiveStatus>(() => "connecting");
@@ -21,7 +21,7 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
     transports: ["websocket", "polling"],
     tryAllTransports: true,
     reconnectionDelay: 500,
-    reconnectionDelayMax: longestBackoffMs,
+    reconnectionDelayMax: LONGEST_BACKOFF_MS,
     auth: (offer) => {
       offeredToken = tokens.accessToken();
       offer({ token: offeredToken });
@@ -40,7 +40,7 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
     status.setState("reconnecting");
     // Socket.IO retries a broken connection by itself, but not one that the server refused or closed.
     if (closed || socket.active) return;
-    const delayMs = Math.min(rejections++ * 1000, longestBackoffMs);
+    const delayMs = Math.min(rejections++ * 1000, LONGEST_BACKOFF_MS);
     void tokens
       .renew(offeredToken)
       .catch(() => {})
@@ -66,7 +66,7 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
     send: async <Result>(name: string, payload: object): Promise<Acknowledgement<Result>> => {
       if (!socket.connected) throw new Unreachable();
       return socket
-        .timeout(acknowledgementTimeoutMs)
+        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(name, payload)
         .catch(() => {
           throw new Unreachable();

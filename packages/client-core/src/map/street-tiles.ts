@@ -21,7 +21,7 @@ export interface StreetShelf {
 }
 
 // Small enough to arrive before the timeout on a weak signal.
-const partBytes = 256 * 1024;
+const PART_BYTES = 256 * 1024;
 
 function serverTiles(api: Api, { version }: Offer, signal?: AbortSignal): StreetTiles {
   return {
@@ -35,8 +35,8 @@ function serverTiles(api: Api, { version }: Offer, signal?: AbortSignal): Street
 export async function downloadTiles(api: Api, offer: Offer, signal?: AbortSignal): Promise<Bytes[]> {
   const tiles = serverTiles(api, offer, signal);
   const parts: Bytes[] = [];
-  for (let offset = 0; offset < offer.bytes; offset += partBytes)
-    parts.push(await tiles.read(offset, partBytes));
+  for (let offset = 0; offset < offer.bytes; offset += PART_BYTES)
+    parts.push(await tiles.read(offset, PART_BYTES));
   return parts;
 }
 

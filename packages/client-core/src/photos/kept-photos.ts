@@ -5,7 +5,7 @@ import type { Account } from "../session/account";
 import { type LocalPhoto, photoName } from "./photo-store";
 
 /** Time for a few hundred kilobytes on one bar of signal. */
-const uploadTimeoutMs = 2 * millisecondsInMinute;
+const UPLOAD_TIMEOUT_MS = 2 * millisecondsInMinute;
 
 export async function keepPhotos({ photos, userId }: Account, picked: LocalPhoto[]): Promise<void> {
   for (const { id, uri } of picked) await photos.keep(photoName(userId, id), uri);
@@ -29,7 +29,7 @@ export async function uploadKeptPhoto({ api, photos, userId }: Account, id: stri
   }
   const body = new FormData();
   body.append("file", file, "photo.jpg");
-  return (await api(uploadApi.send, { body }, { timeoutMs: uploadTimeoutMs })).url;
+  return (await api(uploadApi.send, { body }, { timeoutMs: UPLOAD_TIMEOUT_MS })).url;
 }
 
 /** Uploads now or fails now, and gives the url to attach. */

@@ -12,7 +12,7 @@ import type { Account } from "../session/account";
 /** Raise it when an answer's shape changes. The cache is only a copy, so dropping it loses nothing. */
 const cacheFormat = "1";
 // Android reads at most 2 MB from one key.
-const storedAnswers = 60;
+const STORED_ANSWERS = 60;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -37,7 +37,7 @@ function firstPageOnly(data: unknown): unknown {
 function serialize(cache: PersistedClient): string {
   const queries = [...cache.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, storedAnswers)
+    .slice(0, STORED_ANSWERS)
     .map((query) => ({
       ...query,
       state: { ...query.state, data: firstPageOnly(query.state.data), status: "success", error: null },

@@ -21,8 +21,8 @@ import { type Change, useChange } from "./changes";
 import { refetchGroup } from "./groups";
 import { type Pages, usePages } from "./pages";
 
-const progressMs = 1500;
-const uploadTimeoutMs = 60_000;
+const PROGRESS_MS = 1500;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** Asks again and again while mail is going out: a socket event for each of 2,000 mails would be far more. */
 export function useInvitationCounts(id: string): UseQueryResult<InvitationCounts> {
@@ -31,7 +31,7 @@ export function useInvitationCounts(id: string): UseQueryResult<InvitationCounts
     {
       ...answerQuery(account, invitationApi.counts, { params: { id } }),
       staleTime: 0,
-      refetchInterval: ({ state }) => (state.data?.queued && !state.error ? progressMs : false),
+      refetchInterval: ({ state }) => (state.data?.queued && !state.error ? PROGRESS_MS : false),
     },
     account.queryClient,
   );
@@ -75,7 +75,7 @@ export function useListPreview(id: string): UseMutationResult<ResidentList, Erro
         api(
           invitationApi.preview,
           { params: { id }, query: { columns: columns?.join(), sheet }, body: content },
-          { timeoutMs: uploadTimeoutMs },
+          { timeoutMs: UPLOAD_TIMEOUT_MS },
         ),
     },
     queryClient,

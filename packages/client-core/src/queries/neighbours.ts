@@ -15,7 +15,7 @@ type Neighbours = {
 };
 
 /** Twenty groups would otherwise give a thousand rows to draw. */
-const mostShown = 50;
+const MOST_SHOWN = 50;
 
 /** The other people in these groups, by name, and each of them once. */
 export function useNeighbours(groups: Group[], search: string): Neighbours {
@@ -38,8 +38,8 @@ export function useNeighbours(groups: Group[], search: string): Neighbours {
   return {
     people: [...people.values()]
       .sort((a, b) => a.displayName.localeCompare(b.displayName))
-      .slice(0, mostShown),
-    hasMore: people.size > mostShown || results.some(({ data }) => data?.nextCursor),
+      .slice(0, MOST_SHOWN),
+    hasMore: people.size > MOST_SHOWN || results.some(({ data }) => data?.nextCursor),
     unanswered: results.find(({ data }) => !data),
   };
 }

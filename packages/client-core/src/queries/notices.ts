@@ -9,7 +9,7 @@ import { allMyGroups } from "./groups";
 
 export type ListedNotice = AnswerOf<typeof noticeApi.list>["items"][number];
 
-const ntfyCheckEveryMs = 5000;
+const NTFY_CHECK_EVERY_MS = 5000;
 
 export function useNotices(): UseInfiniteQueryResult<Pages<typeof noticeApi.list>> {
   return usePages(noticeApi.list, {});
@@ -60,7 +60,7 @@ export function useNtfy(): UseQueryResult<AnswerOf<typeof noticeApi.ntfy>> {
     {
       ...answerQuery(account, noticeApi.ntfy, {}),
       meta: { stored: false },
-      refetchInterval: ({ state }) => (state.data?.subscription ? ntfyCheckEveryMs : false),
+      refetchInterval: ({ state }) => (state.data?.subscription ? NTFY_CHECK_EVERY_MS : false),
     },
     account.queryClient,
   );

@@ -13,14 +13,15 @@ export type ReportDraft = ReportWords & { id: string; photoIds: string[] };
 export type UnsentReport = QueuedWrite<ReportDraft>;
 
 /** Well inside the day for which the server keeps an upload that is not yet attached. */
-const hoursToReuseUpload = 12;
+const HOURS_TO_REUSE_UPLOAD = 12;
 
 /** On a bad signal each try carries on from the last photo that got through. */
 const uploadsSoFar = perAccount(() => new Map<string, { url: string; at: Date }>());
 
 async function uploadOnce(account: Account, photoId: string): Promise<string> {
   const earlier = uploadsSoFar(account).get(photoId);
-  if (earlier && differenceInHours(account.serverNow(), earlier.at) < hoursToReuseUpload) return earlier.url;
+  if (earlier && differenceInHours(account.serverNow(), earlier.at) < HOURS_TO_REUSE_UPLOAD)
+    return earlier.url;
   const url = await uploadKeptPhoto(account, photoId);
   uploadsSoFar(account).set(photoId, { url, at: account.serverNow() });
   return url;

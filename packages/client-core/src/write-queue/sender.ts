@@ -5,10 +5,10 @@ import { discardWrite } from "./queue";
 import { storedWrites } from "./stored-writes";
 import type { QueuedWrite, WriteKind } from "./write-kind";
 
-const firstRetryMs = 1000;
-const longestRetryMs = 60_000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 60_000;
 /** A write that fails this often while the server is within reach stops holding up the others. */
-const failuresBeforeGivingWay = 3;
+const FAILURES_BEFORE_GIVING_WAY = 3;
 
 type Outcome = "settled" | "failed" | "offline";
 
@@ -20,7 +20,7 @@ function refusalWords({ problem }: { problem: { message: string; fields?: object
 export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
   const stored = storedWrites(account);
   const failures = new Map<string, number>();
-  let retryMs = firstRetryMs;
+  let retryMs = FIRST_RETRY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let running = false;
   let nudges = 0;
@@ -68,7 +68,7 @@ export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
       }
       const failed = (failures.get(write.id) ?? 0) + 1;
       failures.set(write.id, failed);
-      if (failed < failuresBeforeGivingWay) return false;
+      if (failed < FAILURES_BEFORE_GIVING_WAY) return false;
       heldSubjects.add(kind.subjectOf(write.payload));
     }
   }
@@ -82,7 +82,7 @@ export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
     if (closed) return;
     if (nudges > nudgesBefore) return run();
     if (!finished) retryTimer = setTimeout(nudge, retryMs);
-    retryMs = finished ? firstRetryMs : Math.min(retryMs * 2, longestRetryMs);
+    retryMs = finished ? FIRST_RETRY_MS : Math.min(retryMs * 2, LONGEST_RETRY_MS);
   }
 
   function nudge(): void {

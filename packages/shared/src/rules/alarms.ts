@@ -1,7 +1,7 @@
 import { differenceInHours } from "date-fns/differenceInHours";
 import type { AlarmStatus } from "../contracts/alarm-notices";
 
-export const hoursUntilUnconfirmed = 24;
+export const HOURS_UNTIL_UNCONFIRMED = 24;
 
 export type ShownAlarmStatus = AlarmStatus | "unconfirmed";
 
@@ -16,7 +16,7 @@ export function shownAlarmStatus(
   { status, createdAt }: { status: AlarmStatus; createdAt: Date | string },
   now: Date,
 ): ShownAlarmStatus {
-  const isOverdue = differenceInHours(now, createdAt) >= hoursUntilUnconfirmed;
+  const isOverdue = differenceInHours(now, createdAt) >= HOURS_UNTIL_UNCONFIRMED;
   return status === "triggered" && isOverdue ? "unconfirmed" : status;
 }
 

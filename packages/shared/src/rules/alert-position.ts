@@ -2,8 +2,8 @@ import type { Alert } from "../contracts/alerts";
 import type { MapPoint } from "../contracts/map-page";
 
 /** Beyond this a position cannot tell one house from the next few. */
-const approximateBeyondM = 100;
-const earthRadiusM = 6_371_000;
+const APPROXIMATE_BEYOND_M = 100;
+const EARTH_RADIUS_M = 6_371_000;
 
 export interface AlertPosition extends MapPoint {
   accuracyM: number | null;
@@ -17,7 +17,7 @@ export function positionOf({
   accuracyM,
 }: Pick<Alert, "lat" | "lng" | "accuracyM">): AlertPosition | null {
   if (lat === null || lng === null) return null;
-  return { lat, lng, accuracyM, approximate: accuracyM === null || accuracyM >= approximateBeyondM };
+  return { lat, lng, accuracyM, approximate: accuracyM === null || accuracyM >= APPROXIMATE_BEYOND_M };
 }
 
 export function metresBetween(a: MapPoint, b: MapPoint): number {
@@ -25,7 +25,7 @@ export function metresBetween(a: MapPoint, b: MapPoint): number {
   const haversine = (degrees: number): number => Math.sin(radians(degrees) / 2) ** 2;
   const arc =
     haversine(b.lat - a.lat) + Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lng - a.lng);
-  return 2 * earthRadiusM * Math.asin(Math.min(1, Math.sqrt(arc)));
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(arc)));
 }
 
 /** Two significant figures: a phone knows no more. */
@@ -43,7 +43,7 @@ export function accuracyWords(position: AlertPosition | null): string {
 /** A figure is given only where it says more than the two phones' errors do. */
 export function distanceWords(theirs: AlertPosition, mine: MapPoint & { accuracyM: number | null }): string {
   const metres = metresBetween(theirs, mine);
-  const errorM = (theirs.accuracyM ?? approximateBeyondM) + (mine.accuracyM ?? approximateBeyondM);
+  const errorM = (theirs.accuracyM ?? APPROXIMATE_BEYOND_M) + (mine.accuracyM ?? APPROXIMATE_BEYOND_M);
   return metres > errorM
     ? `About ${lengthWords(metres)} from you`
     : `Within ${lengthWords(metres + errorM)} of you`;

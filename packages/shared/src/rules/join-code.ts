@@ -1,6 +1,6 @@
 /** No 0/O, 1/I/L, 2/Z, 5/S, 8/B or U/V: a code is read off paper, and over the phone. */
 export const joinCodeAlphabet = "ACDEFGHJKMNPQRTWXY34679";
-export const joinCodeLength = 8;
+export const JOIN_CODE_LENGTH = 8;
 
 /** The code in what a person typed or pasted: any case, with spaces or dashes, or a whole link. */
 export function readJoinCode(typed: string): string {
@@ -14,8 +14,8 @@ export function readJoinCode(typed: string): string {
 /** Why this cannot be a code, in words that help to correct it. */
 export function joinCodeFault(code: string): string | undefined {
   const stray = code.split("").find((character) => !joinCodeAlphabet.includes(character));
-  if (code.length !== joinCodeLength) {
-    return `A code has ${joinCodeLength} letters and digits. You have entered ${code.length}.`;
+  if (code.length !== JOIN_CODE_LENGTH) {
+    return `A code has ${JOIN_CODE_LENGTH} letters and digits. You have entered ${code.length}.`;
   }
   return stray && `A code never has “${stray}” in it. Look at that character again.`;
 }
@@ -26,5 +26,5 @@ export function joinLink(publicUrl: string, code: string): string {
 
 /** In two halves, as it is shown and printed. */
 export function spacedJoinCode(code: string): string {
-  return `${code.slice(0, joinCodeLength / 2)} ${code.slice(joinCodeLength / 2)}`;
+  return `${code.slice(0, JOIN_CODE_LENGTH / 2)} ${code.slice(JOIN_CODE_LENGTH / 2)}`;
 }

@@ -108,4 +108,4 @@ export const rates = {
   photosPerPerson: { most: 300, perMs: millisecondsInDay },
 } as const satisfies Record<string, Rate>;
 
-export const invitationDays = 14;
+export const INVITATION_DAYS = 14;

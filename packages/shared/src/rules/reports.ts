@@ -16,11 +16,11 @@ export function actionToManage({ authorId }: { authorId: string | null }, userId
   return authorId === userId ? "post" : "administer";
 }
 
-const earliestYear = 2000;
+const EARLIEST_YEAR = 2000;
 /** A report written offline has only the phone's clock to go by. */
-const clockSlackMs = millisecondsInHour;
+const CLOCK_SLACK_MS = millisecondsInHour;
 
 export function occurredAtFault(occurredAt: Date, now: Date): string | null {
-  if (occurredAt.getTime() > now.getTime() + clockSlackMs) return "Choose a time that has already passed.";
-  return occurredAt.getUTCFullYear() < earliestYear ? "That is too long ago. Check the year." : null;
+  if (occurredAt.getTime() > now.getTime() + CLOCK_SLACK_MS) return "Choose a time that has already passed.";
+  return occurredAt.getUTCFullYear() < EARLIEST_YEAR ? "That is too long ago. Check the year." : null;
 }

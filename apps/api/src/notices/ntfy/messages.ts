@@ -23,7 +23,7 @@ export interface NtfyMessage {
 
 // The ntfy app rings for 5, gives its usual sound for 3, and makes none for 2.
 const priorities = { ringing: 5, usual: 3, silent: 2 };
-const replayHours = 12;
+const REPLAY_HOURS = 12;
 
 /** ntfy's `since`: a message's id, a Unix time, or anything else for all that is kept. */
 export function sinceCondition({ db }: Runtime, since: string): SQL | undefined {
@@ -66,7 +66,7 @@ export async function messagesFor(
       and(
         inArray(ntfyTopics.fingerprint, fingerprints),
         eq(notices.topic, "alert"),
-        gt(notices.createdAt, subHours(clock.now(), replayHours)),
+        gt(notices.createdAt, subHours(clock.now(), REPLAY_HOURS)),
         // A phone that was off all night is told how it ended, and is not woken by how it began.
         or(not(notices.rings), hasNotEnded),
         only,

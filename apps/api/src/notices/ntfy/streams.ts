@@ -16,9 +16,9 @@ export interface NtfyStream {
 }
 
 // Looking in the database, rather than being told, also finds what another server process delivered.
-const pollMs = 250;
+const POLL_MS = 250;
 // The ntfy app gives up on a stream after 77 s of silence, and many proxies after 60 s.
-const keepAliveMs = 45_000;
+const KEEP_ALIVE_MS = 45_000;
 
 function watchNotices(runtime: Runtime, streams: Set<NtfyStream>): () => Promise<void> {
   let known = new Set<string>();
@@ -57,7 +57,7 @@ function watchNotices(runtime: Runtime, streams: Set<NtfyStream>): () => Promise
 
   return async () => {
     await passOnNewNotices();
-    if (runtime.clock.now().getTime() - keptAliveAt >= keepAliveMs) await keepAlive();
+    if (runtime.clock.now().getTime() - keptAliveAt >= KEEP_ALIVE_MS) await keepAlive();
   };
 }
 
@@ -71,7 +71,7 @@ export const ntfyStreamsOf = perRuntime((runtime): ((stream: NtfyStream) => () =
     polling = true;
     while (streams.size > 0) {
       await look().catch((error: unknown) => runtime.log.warn({ err: error }, "ntfy streams are behind"));
-      await sleep(pollMs, undefined, { ref: false });
+      await sleep(POLL_MS, undefined, { ref: false });
     }
     polling = false;
   }

@@ -31,10 +31,10 @@ const schema = newEvent.safeExtend({
 
 type Typed = z.input<typeof schema>;
 
-const usualStartHour = 10;
+const USUAL_START_HOUR = 10;
 
 function blankEvent(day: Date | undefined, now: Date): Partial<Typed> {
-  const start = day && !isSameDay(day, now) ? setHours(day, usualStartHour) : addHours(startOfHour(now), 1);
+  const start = day && !isSameDay(day, now) ? setHours(day, USUAL_START_HOUR) : addHours(startOfHour(now), 1);
   return {
     title: "",
     note: "",

@@ -6,7 +6,7 @@ import { copyText } from "../../device/clipboard";
 import { Button, type ButtonKind } from "../../ui/Button";
 import { toastFailure } from "../../ui/toast";
 
-const tickMs = 2000;
+const TICK_MS = 2000;
 
 export function CopyButton({
   label,
@@ -22,7 +22,7 @@ export function CopyButton({
   useEffect(() => {
     if (!copied) return undefined;
     announce("Copied");
-    const timer = setTimeout(() => setCopied(false), tickMs);
+    const timer = setTimeout(() => setCopied(false), TICK_MS);
     return () => clearTimeout(timer);
   }, [copied]);
 

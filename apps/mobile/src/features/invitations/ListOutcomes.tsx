@@ -8,8 +8,8 @@ import { CorrectionSheet } from "./CorrectionSheet";
 import { type Choices, isAddressable, keyOf, skippedFor } from "./list-choices";
 import { personWords } from "./words";
 
-const rowsAtFirst = 3;
-const rowsAtATime = 100;
+const ROWS_AT_FIRST = 3;
+const ROWS_AT_ATIME = 100;
 
 type OutcomeProps<Item> = {
   label: string;
@@ -18,7 +18,7 @@ type OutcomeProps<Item> = {
   children: (item: Item, index: number) => ReactNode;
 };
 
-function Outcome<Item>({ label, items, atFirst = rowsAtFirst, children }: OutcomeProps<Item>): ReactNode {
+function Outcome<Item>({ label, items, atFirst = ROWS_AT_FIRST, children }: OutcomeProps<Item>): ReactNode {
   const [limit, setLimit] = useState(atFirst);
   const hidden = items.length - limit;
   if (items.length === 0) return null;
@@ -27,8 +27,8 @@ function Outcome<Item>({ label, items, atFirst = rowsAtFirst, children }: Outcom
       {items.slice(0, limit).map(children)}
       {hidden > 0 && (
         <ListRow
-          onPress={() => setLimit(limit + rowsAtATime)}
-          title={`Show ${Math.min(hidden, rowsAtATime)} more`}
+          onPress={() => setLimit(limit + ROWS_AT_ATIME)}
+          title={`Show ${Math.min(hidden, ROWS_AT_ATIME)} more`}
           tone="blue"
         />
       )}

@@ -7,8 +7,8 @@ import { Field } from "../../ui/Field";
 import { NoticeBox } from "../../ui/NoticeBox";
 import { StreetMap } from "../../widgets/map/StreetMap";
 
-const searchMs = 20_000;
-const freshFixMs = 60_000;
+const SEARCH_MS = 20_000;
+const FRESH_FIX_MS = 60_000;
 
 const setbacks = {
   denied: "Location is off for this app, so put the pin on the map yourself.",
@@ -32,8 +32,8 @@ export function PlaceField({ value, onChange, error }: PlaceFieldProps): ReactNo
   useEffect(() => {
     if (search !== "searching") return;
     const giveUp = (): void => setSearch("failed");
-    const timer = setTimeout(giveUp, searchMs);
-    const stop = watchFixes((fix) => fix.ageMs < freshFixMs && onFound(fix), giveUp);
+    const timer = setTimeout(giveUp, SEARCH_MS);
+    const stop = watchFixes((fix) => fix.ageMs < FRESH_FIX_MS && onFound(fix), giveUp);
     return () => {
       clearTimeout(timer);
       stop();

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useAttempt, useSender } from "@watch/client-core/emergency/account-sender";
-import { abandonedAfterMs, type Draft, flowOf, newDraft } from "@watch/client-core/emergency/flow";
+import { ABANDONED_AFTER_MS, type Draft, flowOf, newDraft } from "@watch/client-core/emergency/flow";
 import type { NamedGroup } from "@watch/client-core/emergency/state";
 import { useAccount } from "@watch/client-core/session/hooks";
 import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from "react";
@@ -60,7 +60,7 @@ function RealFlow({ navigation }: Props): ReactNode {
     const unsubscribe = place.subscribe(() => (touchedAt = sender.now()));
     const timer = setInterval(() => {
       if (sender.state.getState().attempt?.progress.phase === "sending") touchedAt = sender.now();
-      if (sender.now() - touchedAt >= abandonedAfterMs && navigation.isFocused()) navigation.goBack();
+      if (sender.now() - touchedAt >= ABANDONED_AFTER_MS && navigation.isFocused()) navigation.goBack();
     }, 1000);
     return () => {
       unsubscribe();

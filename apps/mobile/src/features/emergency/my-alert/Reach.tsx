@@ -9,7 +9,7 @@ import { ListRow } from "../../../ui/ListRow";
 import { Divider, Row } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 
-const narrowestCount = 76;
+const NARROWEST_COUNT = 76;
 
 /** Three different things, each nearer to a person than the last. */
 export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert, "reach">): ReactNode {
@@ -27,7 +27,7 @@ export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert,
         {counts.map(([count, words]) => (
           <Text
             key={words}
-            style={[styles.count, { minWidth: narrowestCount * fontScale }]}
+            style={[styles.count, { minWidth: NARROWEST_COUNT * fontScale }]}
             variant="secondary"
           >
             <Text role="none" style={styles.figure} variant="display">

@@ -14,7 +14,7 @@ import { Call112 } from "../../../widgets/Call112";
 import { TapGuard } from "../../../ui/TapGuard";
 
 /** With less height than this, counted at normal text size, whatever stays in view would leave no room to read. */
-const roomyHeight = 520;
+const ROOMY_HEIGHT = 520;
 
 /** What every screen of one run through the flow shares. */
 export type FrameBasics = {
@@ -42,7 +42,7 @@ export function Frame(props: FrameProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const roomy = height / fontScale >= roomyHeight;
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
   const heading = useRef<View>(null);
   const call = !beforeCall && <Call112 onPress={onCall} practice={Boolean(onLeavePractice)} />;
 

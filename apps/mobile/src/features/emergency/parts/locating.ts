@@ -13,7 +13,7 @@ import {
 } from "../../../device/location";
 
 /** A browser reports a phone that lies still only once, and a watch that has failed stays failed. */
-const lookAgainMs = 50_000;
+const LOOK_AGAIN_MS = 50_000;
 
 export const useLocatingState = create<{ permission?: LocationPermission; failed: boolean }>(() => ({
   failed: false,
@@ -47,7 +47,7 @@ export function useLocating(wanted: boolean): void {
     useLocatingState.setState({ failed: false });
     void lastKnownFix().then((fix) => fix && locate(fix));
     look();
-    const timer = setInterval(look, lookAgainMs);
+    const timer = setInterval(look, LOOK_AGAIN_MS);
     return () => {
       clearInterval(timer);
       stopWatching?.();
