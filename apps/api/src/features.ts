@@ -32,26 +32,18 @@ import { uploadRoutes } from "./uploads/routes";
 // Everything that the features add to the server.
 
 export const routes: Route[] = [
-  // Accounts
   ...healthRoutes,
   ...authRoutes,
   ...peopleRoutes,
-  // Groups
   ...groupRoutes,
-  // Invitations
   ...invitationRoutes,
-  // Alerts
   ...alertRoutes,
-  // Notices
   ...noticeRoutes,
-  // Reports, photos and alarms
   ...uploadRoutes,
   ...reportRoutes,
   ...alarmRoutes,
   ...feedRoutes,
-  // Chat
   ...chatRoutes,
-  // Calendar, checklists and map
   ...eventRoutes,
   ...checklistRoutes,
   ...mapRoutes,
@@ -60,33 +52,24 @@ export const routes: Route[] = [
 export const socketCommands: SocketCommand[] = [sendLineCommand];
 
 export const jobs: Job[] = [
-  // Accounts
   mailSignInCode,
-  // Invitations
   mailInvitation,
-  // Alerts
   announceAlert,
   announceEnding,
   mailTheUnreached,
   mailAlert,
   mailEnding,
-  // Notices
   deliverGroupNotice,
   deliverPersonalNotice,
   mailTestAlert,
 ];
 
 export const chores: Chore[] = [
-  // Accounts
   forgetExpiredCodes,
   forgetExpiredSessions,
   forgetSpentWindows,
-  // Invitations
-  // Alerts
   endExpiredAlerts,
   blurEndedAlerts,
-  // Notices
   forgetOldNotices,
-  // Photos
   clearUnusedPhotos,
 ];

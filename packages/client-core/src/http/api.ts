@@ -50,7 +50,8 @@ function readAnswer(
   }
   if (!answer) return download ? data : undefined;
   const parsed = answer.safeParse(data);
-  if (!parsed.success) throw new Unreachable();
+  if (!parsed.success)
+    throw new Unreachable("The app could not read the server's answer. Update or reload the app.");
   return parsed.data;
 }
 

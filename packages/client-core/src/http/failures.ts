@@ -12,8 +12,8 @@ export class Refused extends Error {
 
 /** No answer came from our server: no signal, a timeout, a Wi-Fi login page. It may still have got the request. */
 export class Unreachable extends Error {
-  constructor() {
-    super("No connection to the server. Check your signal and try again.");
+  constructor(message: string = "No connection to the server. Check your signal and try again.") {
+    super(message);
   }
 }
 

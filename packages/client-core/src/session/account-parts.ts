@@ -14,21 +14,14 @@ import type { Account } from "./account";
 /** What runs for as long as someone is signed in. Each starts once the stored cache is back. */
 export const accountParts: ((account: Account) => unknown)[] = [
   followConnection,
-  // Groups
   forgetLostGroups,
-  // The sender's emergency
   senderOf,
   flowOf,
-  // Neighbours' alerts
   confirmDeliveries,
   followAlerts,
-  // Notices
   followNotices,
-  // The write queue and feeds
   runWriteQueue,
   followFeeds,
-  // Chat
   followChats,
-  // Calendar, checklists and map
   followPins,
 ];

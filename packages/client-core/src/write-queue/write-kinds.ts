@@ -7,14 +7,7 @@ import { sendQueuedWrites } from "./sender";
 import type { WriteKind } from "./write-kind";
 
 /** Everything that can be written without a connection. */
-const writeKinds: WriteKind[] = [
-  lineWrite,
-  // Reports
-  reportWrite,
-  // Calendar and checklists
-  eventWrites,
-  checklistWrites,
-];
+const writeKinds: WriteKind[] = [lineWrite, reportWrite, eventWrites, checklistWrites];
 
 export function runWriteQueue(account: Account): void {
   sendQueuedWrites(account, writeKinds);
