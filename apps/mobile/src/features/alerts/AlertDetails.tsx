@@ -6,7 +6,7 @@ import type { AlertView } from "@watch/shared/contracts/alerts";
 import { neighbourAdvice } from "@watch/shared/rules/alert-advice";
 import { positionOf } from "@watch/shared/rules/alert-position";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../theme/scales";
 import { Avatar } from "../../ui/Avatar";
@@ -84,6 +84,8 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   const needsAnswer = standing === "emergency" || standing === "drill";
   const { lead, more } = neighbourAdvice[alert.kind];
   const touch = (): void => takeoverOf(account).touch(alert.id);
+  // Who needs help, and where, must not wait for the map and the replies to be drawn.
+  const isDrawn = useDeferredValue(true, false);
 
   return (
     <Stack gap="none" grow onPointerDown={touch} onTouchStart={touch} style={styles.callFirst}>
@@ -122,10 +124,14 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
             </>
           )}
           {alert.homeAddress ? <PositionLine alert={alert} /> : null}
-          <AlertMap alert={alert} />
-          <Helpers alert={alert} />
-          <ReplyThread alert={alert} />
-          {standing === "emergency" && <CoordinatorClosing alert={alert} groups={groups} />}
+          {isDrawn && (
+            <>
+              <AlertMap alert={alert} />
+              <Helpers alert={alert} />
+              <ReplyThread alert={alert} />
+              {standing === "emergency" && <CoordinatorClosing alert={alert} groups={groups} />}
+            </>
+          )}
           <Text tone="muted" variant="secondary">
             {groups.length > 0 && `Sent to ${groups.map(({ name }) => name).join(", ")}. `}
             This app does not contact the emergency services.
