@@ -57,9 +57,3 @@ export function moveTo(latitude: number, longitude: number, { accuracy = 10, age
 export function openLink(url: string): void {
   for (const listener of phone.linkListeners) listener({ url });
 }
-
-export function tapNotification(request: NotificationRequestInput): void {
-  const response = { notification: { request } };
-  phone.lastTap = response;
-  for (const listener of phone.tapListeners) listener(response);
-}
