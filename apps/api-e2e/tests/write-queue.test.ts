@@ -4,9 +4,13 @@ import { Unreachable } from "@watch/client-core/http/failures";
 import { queueReport, reportWrite } from "@watch/client-core/reports/queued-reports";
 import { startSession } from "@watch/client-core/session/session";
 import { discardWrite, queuedWrites } from "@watch/client-core/write-queue/queue";
+import { storedWrites } from "@watch/client-core/write-queue/stored-writes";
+import { authApi } from "@watch/shared/contracts/auth";
+import { reportApi } from "@watch/shared/contracts/reports";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
-import { ok } from "@watch/test-utils/http";
+import { ok, visitor } from "@watch/test-utils/http";
+import { codeIn } from "@watch/test-utils/mailbox";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { cameraPhoto, reportFields } from "@watch/test-utils/reports";
 import { serverForSuite } from "./suite";
@@ -165,4 +169,38 @@ test("a report whose photo was uploading is not posted after its author has sign
   await write(account, group, "Written before signing out", [await pickedPhoto()]);
   await outcome;
   expect(await posted(anna)).toEqual([]);
+});
+
+async function revokedWithUnsentReport() {
+  const { anna, device, group, session, account } = await scene();
+  interfere(account, () => Promise.reject(new Unreachable()));
+  await write(account, group, "Written with no signal", [await pickedPhoto()]);
+  await eventually(() => account.live.status.getState() === "connected");
+  await ok(visitor(server).post("/auth/sign-out", { refreshToken: anna.refreshToken }));
+  await eventually(() => device.storage.entries.size === 1);
+  return { anna, device, group, session };
+}
+
+async function signInAgain(session, { email }) {
+  await session.openApi(authApi.request, { body: { email } });
+  await session.signIn(email, codeIn(await server.mailbox.next(email)));
+  return session.state.getState().account;
+}
+
+test("unsent writes outlast a session that the server ends, and wait unseen for their author", async () => {
+  const { anna, session } = await revokedWithUnsentReport();
+  expect(await storedWrites(await signInAgain(session, await signUp(server, "Bo"))).read()).toEqual([]);
+  await session.signOut();
+
+  const account = await signInAgain(session, anna);
+  await eventually(async () => (await storedWrites(account).read()).length === 0);
+  expect((await account.api(reportApi.list, {})).items).toMatchObject([
+    { description: "Written with no signal", photoUrls: [expect.any(String)] },
+  ]);
+});
+
+test("signing out gives up unsent writes, also when deleting the account has already ended the session", async () => {
+  const { device, session } = await revokedWithUnsentReport();
+  await session.signOut();
+  expect([...device.storage.entries.keys(), ...(await device.photos.names())]).toEqual([]);
 });

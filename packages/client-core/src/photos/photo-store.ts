@@ -19,7 +19,7 @@ export function photoName(userId: string, photoId: string): string {
   return `${userId}.${photoId}.jpg`;
 }
 
-export async function erasePhotosExcept(store: PhotoStore, userId: string | undefined): Promise<void> {
-  const names = (await store.names()).filter((name) => name.split(".")[0] !== userId);
+export async function erasePhotosExcept(store: PhotoStore, userIds: string[]): Promise<void> {
+  const names = (await store.names()).filter((name) => !userIds.includes(name.split(".")[0] ?? ""));
   await Promise.all(names.map((name) => store.remove(name)));
 }

@@ -36,6 +36,10 @@ export function storagePrefix({ serverUrl, userId }: Credentials): string {
   return `${accountKeyPrefix}${serverUrl} ${userId} `;
 }
 
+export function userIdInKey(key: string): string {
+  return key.split(" ")[2] ?? "";
+}
+
 export function openAccount(
   device: Device,
   credentials: Credentials,

@@ -2,12 +2,12 @@ import { authApi } from "@watch/shared/contracts/auth";
 import { meApi } from "@watch/shared/contracts/people";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Api, createTransport } from "../http/api";
-import { erasePhotosExcept } from "../photos/photo-store";
 import { restoreCache } from "../queries/cache";
 import { watchAnswer, writeAnswer } from "../queries/answers";
-import { type Account, accountKeyPrefix, openAccount, storagePrefix } from "./account";
+import { type Account, openAccount } from "./account";
 import { accountParts } from "./account-parts";
 import type { Device } from "./device";
+import { eraseOtherAccounts, giveUpUnsentWrites } from "./erasure";
 import { type Credentials, openVault, withSessionEnded } from "./vault";
 
 export interface SessionState {
@@ -44,17 +44,8 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
   }));
   /** Who is signed in here. In a browser, the vault may by now hold another tab's person. */
   let current: Credentials | null = null;
-
-  async function eraseStorageExcept(credentials: Credentials | null): Promise<void> {
-    const isKept = (key: string): boolean =>
-      credentials !== null && key.startsWith(storagePrefix(credentials));
-    const keys = (await device.storage.getAllKeys()).filter(
-      (key) => key.startsWith(accountKeyPrefix) && !isKept(key),
-    );
-    await Promise.all(keys.map((key) => device.storage.removeItem(key)));
-    // A browser that refuses to store photos holds none, and must still sign in and out.
-    await erasePhotosExcept(device.photos, credentials?.userId).catch(() => {});
-  }
+  /** Outlasts `current`: deleting an account revokes its session before the app can sign out of it. */
+  let latest: Credentials | null = null;
 
   async function finishSignOuts(): Promise<void> {
     for (const ended of (await vault.read()).toRevoke) {
@@ -69,14 +60,14 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
   }
 
   async function enter(credentials: Credentials): Promise<Account> {
-    current = credentials;
+    current = latest = credentials;
     const amend = (change: Partial<Credentials>): void =>
       void vault.change(({ credentials: stored }) =>
         stored?.refreshToken === credentials.refreshToken ? { credentials: { ...stored, ...change } } : {},
       );
     const account = openAccount(device, credentials, {
       renewed: amend,
-      revoked: () => void (current === credentials && signOut()),
+      revoked: () => void (current === credentials && end(credentials)),
     });
     await restoreCache(account);
     watchAnswer(account, meApi.read, {}, ({ displayName }) => {
@@ -101,18 +92,25 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
   }
 
   async function signOut(): Promise<void> {
-    const ending = current;
+    const ending = latest;
     if (!ending) return;
     leave();
+    // Storage that fails must not keep anyone signed in.
+    await giveUpUnsentWrites(device, ending).catch(() => {});
+    await end(ending);
+  }
+
+  async function end(ending: Credentials): Promise<void> {
+    if (current === ending) leave();
     const { credentials } = await vault.change((stored) => withSessionEnded(stored, ending));
     void finishSignOuts();
-    await eraseStorageExcept(current ?? credentials);
+    await eraseOtherAccounts(device, current ?? credentials);
   }
 
   const restored = (async (): Promise<void> => {
     const { credentials, toRevoke } = await vault.read();
     // The app may have been killed half-way through signing out.
-    if (toRevoke.length > 0) await eraseStorageExcept(credentials).catch(() => {});
+    if (toRevoke.length > 0) await eraseOtherAccounts(device, credentials).catch(() => {});
     void finishSignOuts();
     if (credentials) {
       await enter(credentials);
@@ -139,7 +137,7 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
       const { serverUrl } = state.getState();
       const { user, ...tokens } = await openApi(authApi.verify, { body: { email, code } });
       const credentials = { ...tokens, serverUrl, userId: user.id, hasProfile: user.displayName !== null };
-      await eraseStorageExcept(credentials);
+      await eraseOtherAccounts(device, credentials);
       void vault.change((stored) => {
         const other = stored.credentials;
         return { ...(other && other.userId !== user.id && withSessionEnded(stored, other)), credentials };

@@ -3,7 +3,7 @@ import { perAccount } from "../session/account";
 import type { QueuedWrite } from "./write-kind";
 
 /** The format is part of the key, so no version of the app overwrites a queue that it cannot read. */
-const storageKey = "writes, format 1";
+export const writesKey = "writes, format 1";
 
 export interface StoredWrites {
   /** Oldest first. It shows only what is safely stored. */
@@ -18,9 +18,9 @@ export const storedWrites = perAccount(({ storage }): StoredWrites => {
 
   // Each change starts from the storage, which another tab of the browser may have added to.
   async function apply(edit: (writes: QueuedWrite[]) => QueuedWrite[]): Promise<void> {
-    const before = (await storage.getItem(storageKey)) ?? "[]";
+    const before = (await storage.getItem(writesKey)) ?? "[]";
     const after = JSON.stringify(edit(JSON.parse(before) as QueuedWrite[]));
-    if (after !== before) await storage.setItem(storageKey, after);
+    if (after !== before) await storage.setItem(writesKey, after);
     if (after !== JSON.stringify(state.getState())) state.setState(JSON.parse(after) as QueuedWrite[], true);
   }
 
