@@ -24,6 +24,7 @@ export const residentList = z.object({
   columns: z.array(z.object({ header: z.string(), samples: z.array(z.string()), role: columnRole })),
   sheets: z.array(z.string()).describe("The names of a workbook's sheets that hold anything."),
   sheet: z.string().nullable(),
+  lettersGuessed: z.boolean().describe("The file is not in Unicode, so its accented letters may be misread."),
 });
 export type ResidentList = z.output<typeof residentList>;
 

@@ -2,7 +2,7 @@ import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resi
 import { sizes } from "@watch/shared/rules/limits";
 import { columnValues, findLayout, guessRoles, holdsEmail, type Row } from "./layout";
 import { readResidents, type Residents } from "./residents";
-import { readTextRows } from "./text";
+import { readText } from "./text";
 import { tooLarge, unreadable } from "./unreadable";
 import { isWorkbook, readSheets, type Sheet } from "./workbook";
 
@@ -19,9 +19,8 @@ export async function readResidentList(
       "A PDF cannot be read. Use the spreadsheet that it was made from, or paste the addresses.",
     );
   }
-  const all: Sheet[] = isWorkbook(bytes)
-    ? await readSheets(bytes)
-    : [{ name: null, rows: readTextRows(bytes) }];
+  const text = isWorkbook(bytes) ? undefined : readText(bytes);
+  const all: Sheet[] = text ? [{ name: null, rows: text.rows }] : await readSheets(bytes);
   const sheets = all.filter(({ rows }) => rows.some((cells) => cells.some(saysSomething)));
   const sheet = sheets.find(({ name }) => name === corrections.sheet) ?? likeliestSheet(sheets);
   if (!sheet) throw unreadable("This list is empty. Paste some addresses, or choose another file.");
@@ -44,6 +43,7 @@ export async function readResidentList(
     })),
     sheets: sheets.flatMap(({ name }) => name ?? []),
     sheet: sheet.name,
+    lettersGuessed: text?.lettersGuessed ?? false,
   };
 }
 

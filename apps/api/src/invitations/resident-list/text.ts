@@ -1,6 +1,6 @@
 import { sizes } from "@watch/shared/rules/limits";
-import chardet from "chardet";
 import iconv from "iconv-lite";
+import { chardet } from "jschardet";
 import Papa from "papaparse";
 import { tooLarge, unreadable } from "./unreadable";
 
@@ -8,10 +8,28 @@ const SEPARATORS = ["\t", ";", ",", "|"];
 const SAMPLE_LINES = 200;
 const SAMPLE_LINE_LENGTH = 2000;
 
+/** What Excel saves for the languages whose headers we know. With more to choose from, short lists are misread. */
+const ENCODINGS = ["ascii", "utf-8", "utf-16", "utf-16-le", "windows-1252", "mac-roman"];
+
 /** The rows of a CSV file, of pasted cells, or of a list of recipients (one row for each). */
-export function readTextRows(bytes: Uint8Array): string[][] {
-  const text = decode(bytes).replaceAll(/\r+\n?/g, "\n");
-  if (text.includes("\0")) throw notAList();
+export function readText(bytes: Uint8Array): { rows: string[][]; lettersGuessed: boolean } {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: sizes.residentListBytes,
+  });
+  return {
+    rows: rowsOf(iconv.decode(bytes, encoding ?? "utf-8")),
+    lettersGuessed: !/^(utf|ascii)/i.test(encoding ?? ""),
+  };
+}
+
+function rowsOf(written: string): string[][] {
+  const text = written.replaceAll(/\r+\n?/g, "\n");
+  if (text.includes("\0")) {
+    throw unreadable(
+      "This file is not a list that can be read. Save it as .xlsx or CSV, or paste its cells.",
+    );
+  }
   if (text.split("\n", sizes.residentListLines).length === sizes.residentListLines) throw tooLarge();
   const sample = text
     .trimStart()
@@ -20,21 +38,6 @@ export function readTextRows(bytes: Uint8Array): string[][] {
     .filter((line) => line.trim() !== "");
   const isRecipientList = sample.filter(holdsOnlyRecipients).length * 2 > sample.length;
   return isRecipientList ? splitRecipients(text) : splitCells(text, likeliestSeparator(sample));
-}
-
-function decode(bytes: Uint8Array): string {
-  try {
-    const matches = chardet.analyse(bytes);
-    // Valid UTF-8 with only one or two accents scores 80, and plain prose in Latin-1 can score more.
-    const match = matches.find(({ name, confidence }) => name === "UTF-8" && confidence >= 80) ?? matches[0];
-    return iconv.decode(bytes, match?.name ?? "utf8");
-  } catch {
-    throw notAList();
-  }
-}
-
-function notAList(): Error {
-  return unreadable("This file is not a list that can be read. Save it as .xlsx or CSV, or paste its cells.");
 }
 
 function holdsOnlyRecipients(line: string): boolean {

@@ -1,4 +1,5 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { on } from "node:events";
+import { type MessagePort, parentPort } from "node:worker_threads";
 import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
 import { readResidentList, type ReadList } from "./read-list";
 import { UnreadableList } from "./unreadable";
@@ -15,5 +16,8 @@ async function read({ bytes, corrections }: ReadingTask): Promise<ReadingOutcome
   }
 }
 
-// oxlint-disable-next-line unicorn/require-post-message-target-origin
-parentPort?.postMessage(await read(workerData));
+// A reading that throws ends the thread, and the request hears of that.
+for await (const [task] of on(parentPort as MessagePort, "message")) {
+  // oxlint-disable-next-line unicorn/require-post-message-target-origin
+  parentPort?.postMessage(await read(task));
+}

@@ -88,6 +88,12 @@ export function ListPreview({
         <Text>{account(list)}. Nothing has been sent yet.</Text>
         <Link label="Use another list" onPress={onStartAgain} />
       </Stack>
+      {list.lettersGuessed && (
+        <NoticeBox
+          message="This file does not say how its letters are stored, so they were guessed. If a name looks wrong, save the list as .xlsx or “CSV UTF-8” and use that."
+          title="Check the letters, such as å and é"
+        />
+      )}
       <NoMailWarning />
       <LocalLinkWarning />
       <ListColumns list={list} onCorrect={onCorrect} />
