@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { cpSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 import { keepDailyBackups } from "@watch/api/backups/daily-backups";
@@ -7,6 +7,7 @@ import { createLog } from "@watch/api/log";
 import { ok } from "@watch/test-utils/http";
 import { asPerson, groupOf, newEmail, signUp } from "@watch/test-utils/people";
 import { reportBy, uploadedPhoto } from "@watch/test-utils/reports";
+import { administer } from "@watch/test-utils/scratch";
 import { create, extract } from "tar";
 import { fire, street } from "../tests/alert-scene";
 import { operatorsMachine } from "./setting";
@@ -15,6 +16,7 @@ const { install, postgres } = await operatorsMachine();
 const original = await (await install()).start();
 const { anna, bo, group } = await street(original);
 const photoUrl = await uploadedPhoto(anna);
+const photo = await ok(anna.get(photoUrl));
 const report = await reportBy(anna, [group], {
   photoUrls: [photoUrl],
   description: 'Å "van" \\ \u2028 😀\nat night',
@@ -70,7 +72,7 @@ test("a restore brings back data, photos and sign-ins, and sends no old mail or 
   await copy.start();
   const boAgain = asPerson(copy, bo);
   expect(await ok(boAgain.get(`/reports/${report.id}`))).toEqual(await ok(bo.get(`/reports/${report.id}`)));
-  expect(await ok(boAgain.get(photoUrl))).toEqual(await ok(bo.get(photoUrl)));
+  expect(await ok(boAgain.get(photoUrl))).toEqual(photo);
   expect(await ok(boAgain.get(`/alerts/${alert.id}`))).toMatchObject({ status: "resolved", lat: alert.lat });
   const { items } = await ok(asPerson(copy, anna).get(`/groups/${group.id}/invites`));
   expect(items).toMatchObject([{ status: "unsent" }]);
@@ -102,9 +104,11 @@ test("a week of daily backups is kept, and one of them replaces a damaged databa
   mkdirSync(folder, { recursive: true });
   for (const name of ["daily-2030-05-01.tar", "daily-2030-05-02.tar", "mine.tar"])
     writeFileSync(join(folder, name), "");
+  mkdirSync(join(folder, "daily-2030-05-01-photos"));
   await keepDailyBackups(dataDir, new Date("2030-05-08T03:00Z"), createLog({ write: () => {} }));
   expect(readdirSync(folder).toSorted()).toEqual([
     "daily-2030-05-02.tar",
+    "daily-2030-05-08-photos",
     "daily-2030-05-08.tar",
     "mine.tar",
   ]);
@@ -116,9 +120,19 @@ test("a week of daily backups is kept, and one of them replaces a damaged databa
   const daily = join(folder, "daily-2030-05-08.tar");
   expect(await original.run(["restore", daily, "--replace"])).toEqual(succeeded("Restored"));
   await original.start();
-  expect((await bo.get(photoUrl)).status).toBe(200);
+  expect(await ok(bo.get(photoUrl))).toEqual(photo);
   expect(readdirSync(join(dataDir, "photos"))).toHaveLength(1);
 });
+
+test.skipIf(!postgres)(
+  "after a lost disk, a copy of the daily backups brings back the photos too",
+  async () => {
+    const replacement = await install({ postgresUrl: postgres.url });
+    cpSync(join(original.env.DATA_DIR, "backups"), join(replacement.folder, "saved"), { recursive: true });
+    expect(await replacement.run(["restore", "saved/daily-2030-05-08.tar"])).toEqual(succeeded("Restored"));
+    expect(await ok(asPerson(await replacement.start(), bo).get(photoUrl))).toEqual(photo);
+  },
+);
 
 test.skipIf(!postgres)("every row survives the move to PostgreSQL", async () => {
   const moved = await install({ postgresUrl: postgres.url });
@@ -130,4 +144,18 @@ test.skipIf(!postgres)("every row survives the move to PostgreSQL", async () => 
   await moved.start();
   expect(await ok(asPerson(moved, bo).get(`/alerts/${alert.id}`))).toMatchObject({ status: "active" });
   expect(await moved.run(["restore", backup, "--replace"])).toEqual(refused("Stop every server"));
+});
+
+test.skipIf(!postgres)("a restored database has the keys and indexes of a new one", async () => {
+  const [fresh, restored] = [
+    await install({ postgresUrl: postgres.url }),
+    await install({ postgresUrl: postgres.url }),
+  ];
+  await Promise.all([fresh.start(), restored.run(["restore", backup])]);
+  const keysOf = async ({ env }) => {
+    const keys = `select indexdef from pg_indexes where schemaname = 'public'
+      union select conname || pg_get_constraintdef(oid) from pg_constraint order by 1`;
+    return (await administer(env.DATABASE_URL, keys)).rows;
+  };
+  expect(await keysOf(restored)).toEqual(await keysOf(fresh));
 });

@@ -3,6 +3,8 @@ import { link, mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { CompactEncrypt, compactDecrypt } from "jose";
 import { z } from "zod";
+import { SECRETS } from "./files/data-folder";
+import { syncPath } from "./files/sync-path";
 
 export interface Secrets {
   accessTokenKey: CryptoKey;
@@ -17,7 +19,7 @@ const secretsFile = z.object({ rootKey: z.base64url().min(43) });
 
 /** Linking a finished file into place lets two servers start together and agree on one key. */
 async function readOrCreateRootKey(dataDir: string): Promise<Buffer> {
-  const path = join(dataDir, "secrets.json");
+  const path = join(dataDir, SECRETS);
   const stored = await readFile(path, "utf8").catch((error: NodeJS.ErrnoException) => {
     if (error.code !== "ENOENT") throw error;
   });
@@ -31,6 +33,7 @@ async function readOrCreateRootKey(dataDir: string): Promise<Buffer> {
     if (error.code !== "EEXIST") throw error;
   });
   await rm(draft);
+  syncPath(dataDir);
   return readOrCreateRootKey(dataDir);
 }
 

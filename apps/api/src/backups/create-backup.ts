@@ -7,11 +7,12 @@ import { OperatorError } from "../cli/operator-error";
 import { databaseFolder, openEmbeddedPools } from "../db/embedded/embedded-pools";
 import { snapshotFolder } from "../db/embedded/snapshot";
 import { openPostgresPools, type Pools } from "../db/pools";
-import { copyLiveFolder } from "../files/copy-live-folder";
+import { copyLiveFolder, linkLiveFolder } from "../files/copy-live-folder";
+import { PHOTOS, SECRETS } from "../files/data-folder";
 import { freeBytes, usedBytes } from "../files/disk-space";
 import { publishDraft } from "../files/sync-path";
 import { dumpTables } from "./dump-tables";
-import { MANIFEST, PHOTOS, type Progress, SECRETS, TABLES } from "./manifest";
+import { MANIFEST, photosBeside, type Progress, TABLES } from "./manifest";
 
 export interface BackupJob {
   dataDir: string;
@@ -47,7 +48,7 @@ async function openSource({ dataDir, databaseUrl, progress, log }: BackupJob, wo
 }
 
 /** Safe while the server runs, and never holds it up. */
-export async function createBackup(job: BackupJob, { withPhotos }: { withPhotos: boolean }): Promise<void> {
+export async function createBackup(job: BackupJob, photos: "inside" | "beside"): Promise<void> {
   const { dataDir, databaseUrl, file, progress } = job;
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
@@ -65,18 +66,21 @@ export async function createBackup(job: BackupJob, { withPhotos }: { withPhotos:
       await source.close();
     }
     await copyFile(join(dataDir, SECRETS), join(work, SECRETS));
-    if (withPhotos) {
-      progress("Copying photos");
-      await copyLiveFolder(join(dataDir, PHOTOS), join(work, PHOTOS));
+    progress("Copying photos");
+    await (photos === "inside" ? copyLiveFolder : linkLiveFolder)(join(dataDir, PHOTOS), join(work, PHOTOS));
+    if (photos === "beside") {
+      // Left by a backup that stopped before it had written its file.
+      await rm(photosBeside(file), { recursive: true, force: true });
+      publishDraft(join(work, PHOTOS), photosBeside(file));
     }
 
     progress("Writing the backup");
     const draft = join(work, "backup.tar");
-    // The manifest comes last, so a file that was cut short has none.
-    const folders = withPhotos ? [TABLES, PHOTOS] : [TABLES];
+    const folders = photos === "inside" ? [TABLES, PHOTOS] : [TABLES];
     const files = folders.flatMap((folder) =>
       readdirSync(join(work, folder)).map((name) => `${folder}/${name}`),
     );
+    // The manifest comes last, so a file that was cut short has none.
     const parts = [...files, SECRETS, MANIFEST];
     await createArchive({ file: draft, cwd: work, mode: 0o600, strict: true }, parts);
     publishDraft(draft, file);

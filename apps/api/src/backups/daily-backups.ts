@@ -28,10 +28,7 @@ export async function keepDailyBackups(dataDir: string, now: Date, log: Logger):
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const file = join(folder, `daily-${now.toISOString().slice(0, 10)}.tar`);
   if (!existsSync(file)) {
-    await createBackup(
-      { dataDir, databaseUrl: undefined, file, progress: () => {}, log },
-      { withPhotos: false },
-    );
+    await createBackup({ dataDir, databaseUrl: undefined, file, progress: () => {}, log }, "beside");
     log.info({ file }, "daily backup made");
   }
   for (const name of await readdir(folder)) {

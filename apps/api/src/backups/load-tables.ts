@@ -5,10 +5,16 @@ import { dropEverything, migrateUpTo } from "../db/migrate";
 import { listTables } from "./dump-tables";
 import { batchFile, type Manifest, type Progress } from "./manifest";
 
-const FOREIGN_KEYS = `
-  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+/** The keys and indexes, with how to drop and add each. Foreign keys depend on the others, so they come last. */
+const KEYS_AND_INDEXES = `
+  select contype = 'f' as is_foreign, format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
     format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
+  from pg_constraint where contype in ('f', 'p', 'u') and connamespace = 'public'::regnamespace
+  union all
+  select false, format('drop index %I', indexname), indexdef
+  from pg_indexes where schemaname = 'public'
+    and not exists (select from pg_constraint where conindid = format('public.%I', indexname)::regclass)
+  order by is_foreign`;
 
 const STORED_COLUMNS = `
   select string_agg(quote_ident(attname), ', ') as list from pg_attribute
@@ -31,9 +37,9 @@ export async function loadTables(
   await dropEverything(client);
   await migrateUpTo(client, manifest.format);
   const ours = await listTables(client);
-  // Without them, tables load in any order. Adding them back checks every row.
-  const { rows: foreignKeys } = await client.query<{ drop: string; add: string }>(FOREIGN_KEYS);
-  for (const { drop } of foreignKeys) await client.query(drop);
+  // Without them, tables load in any order and several times faster. Adding them back checks every row.
+  const { rows: keys } = await client.query<{ drop: string; add: string }>(KEYS_AND_INDEXES);
+  for (const { drop } of keys.toReversed()) await client.query(drop);
 
   for (const { name, batches } of manifest.tables) {
     progress(ours.includes(name) ? `Restoring ${name}` : `Leaving out ${name}, which is not ours`);
@@ -44,7 +50,8 @@ export async function loadTables(
     }
   }
 
-  for (const { add } of foreignKeys) await client.query(add);
+  progress("Building indexes");
+  for (const { add } of keys) await client.query(add);
   for (const { name, value } of manifest.sequences) {
     await client.query("select setval(to_regclass(quote_ident($1)), $2)", [name, value]);
   }

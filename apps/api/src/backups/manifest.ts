@@ -3,8 +3,6 @@ import { z } from "zod";
 
 // A backup is a tar file of `tables/`, `photos/`, `secrets.json` and, last, the manifest.
 export const TABLES = "tables";
-export const PHOTOS = "photos";
-export const SECRETS = "secrets.json";
 export const MANIFEST = "manifest.json";
 
 const sqlName = z.string().regex(/^\w+$/);
@@ -23,4 +21,9 @@ export type Progress = (step: string) => void;
 /** Rows are kept as gzipped JSON arrays, which any PostgreSQL version reads. */
 export function batchFile(folder: string, table: string, batch: number): string {
   return join(folder, TABLES, `${table}.${batch}.json.gz`);
+}
+
+/** A daily backup's photos lie beside its file, where a week of them can share the space of one. */
+export function photosBeside(file: string): string {
+  return `${file.replace(/\.tar$/, "")}-photos`;
 }

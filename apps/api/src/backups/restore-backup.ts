@@ -10,13 +10,14 @@ import { lockDataFolder } from "../db/embedded/folder-lock";
 import { refuseNewerFormat, withMigrationLock } from "../db/migrate";
 import { APPLICATION_NAME, openPostgresPools } from "../db/pools";
 import { copyLiveFolder } from "../files/copy-live-folder";
+import { PHOTOS, SECRETS } from "../files/data-folder";
 import { publishDraft, syncContents } from "../files/sync-path";
 import { uploads } from "../uploads/tables";
 import { type BackupJob, inWorkFolder } from "./create-backup";
 import { backupsFolder } from "./daily-backups";
 import { listTables } from "./dump-tables";
 import { loadTables } from "./load-tables";
-import { MANIFEST, type Manifest, manifestSchema, PHOTOS, SECRETS } from "./manifest";
+import { type Manifest, MANIFEST, manifestSchema, photosBeside } from "./manifest";
 import { silenceRestoredWork } from "./silence";
 
 export interface Restored {
@@ -122,6 +123,8 @@ export async function restoreBackup(job: BackupJob, { replace }: { replace: bool
     );
     if (ours !== null && ours !== theirs && !replace) throw holdsData(dataDir);
     const photoIds = await fillDatabase(job, manifest, work, replace);
+    // By way of the work folder, since these may be the very files that are in place.
+    await copyLiveFolder(photosBeside(file), join(work, PHOTOS));
 
     progress("Putting files in place");
     const aside = join(backupsFolder(dataDir), `replaced-${new Date().toISOString().replaceAll(":", "")}`);

@@ -1,9 +1,9 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
-import { SECRETS } from "../backups/manifest";
 import type { Db } from "../db/database";
 import { DataFolderInUse } from "../db/embedded/folder-lock";
 import type { Settings } from "../env";
+import { SECRETS } from "../files/data-folder";
 import { appointCoordinator } from "../groups/roles";
 import { groups } from "../groups/tables";
 import { type RunningServer, startServer } from "../server";

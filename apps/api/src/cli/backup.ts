@@ -10,8 +10,8 @@ function jobFor({ dataDir, database }: Settings, file: string): BackupJob {
 }
 
 export async function backup(settings: Settings, file: string): Promise<void> {
-  await createBackup(jobFor(settings, file), { withPhotos: true });
-  console.log(`Saved ${file} (${(statSync(file).size / 1e6).toFixed(1)} MB).`);
+  await createBackup(jobFor(settings, file), "inside");
+  console.log(`Saved ${file} (${Math.ceil(statSync(file).size / 1e5) / 10} MB).`);
   console.log(
     "It holds residents' personal data and the server's secrets. Keep it safe, on another machine.",
   );

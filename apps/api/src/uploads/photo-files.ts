@@ -2,10 +2,11 @@ import { rmSync } from "node:fs";
 import { mkdir, open } from "node:fs/promises";
 import { join } from "node:path";
 import type { Settings } from "../env";
+import { PHOTOS } from "../files/data-folder";
 import { syncPath } from "../files/sync-path";
 
 function photoFolder({ dataDir }: Settings): string {
-  return join(dataDir, "photos");
+  return join(dataDir, PHOTOS);
 }
 
 export function photoPath(settings: Settings, id: string): string {
