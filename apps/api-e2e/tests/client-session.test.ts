@@ -1,18 +1,22 @@
 import { afterEach, expect, test } from "bun:test";
+import { createTransport } from "@watch/client-core/http/api";
 import { answerQuery, atPaths } from "@watch/client-core/queries/answers";
+import { startEmpty } from "@watch/client-core/queries/pages";
 import { startSession } from "@watch/client-core/session/session";
 import { authApi } from "@watch/shared/contracts/auth";
+import { chatApi } from "@watch/shared/contracts/chat";
+import { groupAdminApi } from "@watch/shared/contracts/group-admin";
 import { groupApi } from "@watch/shared/contracts/groups";
 import { meApi } from "@watch/shared/contracts/people";
+import { serverApi } from "@watch/shared/contracts/server";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
 import { ok, visitor } from "@watch/test-utils/http";
 import { codeIn } from "@watch/test-utils/mailbox";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
-import { serverForSuite } from "./suite";
-import { startEmpty } from "@watch/client-core/queries/pages";
-import { chatApi } from "@watch/shared/contracts/chat";
 import { listen } from "@watch/test-utils/sockets";
+import { millisecondsInHour } from "date-fns/constants";
+import { serverForSuite } from "./suite";
 
 const server = await serverForSuite({ durable: true });
 const started = [];
@@ -133,4 +137,19 @@ test("a line that was missed is still fetched, though a later one arrives before
   await (await listen(bo)).socket.emitWithAck("message:send", { conversationId: id, text: "The later line" });
   await eventually(() => JSON.stringify(chat.state.data).includes("The later line"));
   expect(chat.isStaleByTime(Infinity)).toBe(true);
+});
+
+test("the app takes the time from the server, but not from a download, which may come from a cache", async () => {
+  const anna = await signUp(server, "Anna");
+  const params = { id: (await groupOf([anna])).id };
+  const transport = createTransport(server.url);
+  const hoursBehind = () => (server.runtime.clock.now() - transport.serverNow()) / millisecondsInHour;
+  await transport.call(serverApi.about, {});
+  await server.skip(5 * millisecondsInHour);
+  await anna.refresh();
+
+  await transport.call(groupAdminApi.exportMembers, { params }, { accessToken: anna.accessToken });
+  expect(hoursBehind()).toBeCloseTo(5);
+  await transport.call(serverApi.about, {});
+  expect(hoursBehind()).toBeCloseTo(0);
 });

@@ -51,3 +51,17 @@ test("a mail server on this machine may have a certificate of its own making", a
   const local = await openMailbox(0, { offersTls: true });
   expect(await sendThrough(local).finally(() => local.close())).toBe("sent");
 });
+
+test("a password goes to another machine only over trusted TLS, unless the operator waives that", async () => {
+  // This address also leads to our own mailbox, but the mailer does not take it for this machine.
+  const elsewhere = ({ url }, query = "") => ({
+    url: url.replace("127.0.0.1", "watch:secret@0.0.0.0") + query,
+  });
+  const untrusted = await openMailbox(0, { offersTls: true });
+  expect(await sendThrough(elsewhere(untrusted)).finally(() => untrusted.close())).toBe("to be tried again");
+  expect(await sendThrough(elsewhere(mailbox))).toBe("to be tried again");
+  expect([...untrusted.passwords, ...mailbox.passwords]).toEqual([]);
+
+  expect(await sendThrough(elsewhere(mailbox, "?requireTLS=false"))).toBe("sent");
+  expect(mailbox.passwords).toEqual(["secret"]);
+});

@@ -15,6 +15,8 @@ export interface Mailbox {
   url: string;
   /** Everything that it has accepted, in order. */
   all: ReceivedMail[];
+  /** Those that it was given, whether or not the line was encrypted. */
+  passwords: string[];
   to(address: string): ReceivedMail[];
   /** Waits for the first mail to this address that `next` has not returned before. */
   next(address: string): Promise<ReceivedMail>;
@@ -31,6 +33,11 @@ export async function openMailbox(
   const taken = new Set<ReceivedMail>();
   const smtp = new SMTPServer({
     authOptional: true,
+    allowInsecureAuth: true,
+    onAuth: ({ username, password = "" }, _session, done) => {
+      mailbox.passwords.push(password);
+      done(null, { user: username });
+    },
     // Its certificate is one that nobody trusts.
     disabledCommands: offersTls ? [] : ["STARTTLS"],
     disableReverseLookup: true,
@@ -55,6 +62,7 @@ export async function openMailbox(
   const mailbox: Mailbox = {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     all,
+    passwords: [],
     gate: () => undefined,
     to: (address) => all.filter(({ to }) => to === address),
     next: (address) =>
