@@ -9,8 +9,8 @@ import { fire, street } from "../tests/alert-scene";
 import { operatorsMachine } from "./setting";
 
 // Taking in any of these whole needs a gigabyte or so. The caps leave room for a slow machine.
-const mostExtraMegabytes = 300;
-const mostMs = 30_000;
+const MOST_EXTRA_MEGABYTES = 300;
+const MOST_MS = 30_000;
 
 const { install } = await operatorsMachine({ withPostgres: false });
 const watch = await (await install()).start();
@@ -72,9 +72,9 @@ test.skipIf(process.platform !== "linux").each([
     const sampling = setInterval(() => samples.push(megabytesInUse()), 10);
     const { status } = await send().finally(() => clearInterval(sampling));
     expect(status).toBeOneOf([413, "hung up"]);
-    expect(Math.max(...samples, megabytesInUse()) - samples[0]).toBeLessThan(mostExtraMegabytes);
+    expect(Math.max(...samples, megabytesInUse()) - samples[0]).toBeLessThan(MOST_EXTRA_MEGABYTES);
   },
-  mostMs,
+  MOST_MS,
 );
 
 test("and the server still carries an alert", async () => {

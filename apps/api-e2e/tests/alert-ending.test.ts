@@ -2,12 +2,11 @@ import { describe, expect, test } from "bun:test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { fire, street } from "./alert-scene";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
-const minutes = 60_000;
-const hours = 60 * minutes;
 const activeIds = async (person) => (await ok(person.get("/alerts?status=active"))).items.map(({ id }) => id);
 
 describe("the home address", () => {
@@ -22,9 +21,9 @@ describe("the home address", () => {
     expect(await seenByBo()).toMatchObject({ homeAddress: null, lat: 59.312345 });
     await ok(anna.patch(`/alerts/${id}`, { awayFromHome: false }));
     await ok(anna.post(`/alerts/${id}/resolve`));
-    await server.skip(23 * hours);
+    await server.skip(23 * millisecondsInHour);
     expect((await seenByBo()).homeAddress).toContain("Mill Road");
-    await server.skip(hours);
+    await server.skip(millisecondsInHour);
     expect(await seenByBo()).toMatchObject({ homeAddress: null, lat: 59.312, lng: 18.068, accuracyM: 100 });
     // The time of a line may end in the same digits.
     expect(server.logLines.join()).not.toMatch(/(?<!:\d\d:)59\.31|Mill Road/);
@@ -37,7 +36,7 @@ describe("ending", () => {
     const phone = await listen(bo);
     const first = await fire(anna, [group]);
     await ok(anna.post(`/alerts/${first.id}/resolve`));
-    await server.skip(2 * minutes);
+    await server.skip(2 * millisecondsInMinute);
     const second = await fire(anna, [group]);
     const doubted = await phone.waitFor("alert:update", ({ anotherIsActive }) => anotherIsActive);
     expect(doubted).toMatchObject({ id: first.id, outcome: "safe" });
@@ -55,9 +54,9 @@ describe("ending", () => {
     const { anna, bo, group } = await street(server);
     const phone = await listen(bo);
     const { id } = await fire(anna, [group]);
-    await server.skip(12 * hours - minutes);
+    await server.skip(12 * millisecondsInHour - millisecondsInMinute);
     expect(await activeIds(bo)).toEqual([id]);
-    await server.skip(minutes);
+    await server.skip(millisecondsInMinute);
     expect(await activeIds(bo)).toEqual([]);
     expect(await phone.waitFor("alert:update")).toMatchObject({ status: "resolved", outcome: "unconfirmed" });
     const notice = await phone.waitFor("notice:new", ({ topic, rings }) => topic === "alert" && !rings);

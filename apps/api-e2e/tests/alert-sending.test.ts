@@ -5,11 +5,11 @@ import { rates } from "@watch/shared/rules/limits";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
+import { millisecondsInMinute } from "date-fns/constants";
 import { fire, street } from "./alert-scene";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
-const minutes = 60_000;
 
 describe("sending", () => {
   test("someone in two of its groups gets it once on each device, counted once, with no group's name", async () => {
@@ -57,9 +57,9 @@ describe("sending", () => {
     expect([sent.status, refused.status]).toEqual([201, 429]);
     expect(refused.body.alertId).toBe(sent.body.id);
 
-    await server.skip(minutes);
+    await server.skip(millisecondsInMinute);
     expect((await send()).body.retryAfter).toBeWithin(1, 61);
-    await server.skip(minutes);
+    await server.skip(millisecondsInMinute);
     expect((await send()).status).toBe(201);
   });
 

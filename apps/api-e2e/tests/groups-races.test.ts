@@ -9,7 +9,7 @@ import { cast } from "./group-scenes";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
-const rounds = 5;
+const ROUNDS = 5;
 
 const seat = (id, person) => `/groups/${id}/members/${person.id}`;
 
@@ -59,7 +59,7 @@ describe("when the last two coordinators act in the same instant, one succeeds a
     ["leave", "deleteAccount"],
     ["deleteAccount", "deleteAccount"],
   ])("%s and %s", async (hers, his) => {
-    for (let round = 0; round < rounds; round++) {
+    for (let round = 0; round < ROUNDS; round++) {
       const { id, people } = await twoCoordinators();
       const [anna, bo] = people;
       const replies = await Promise.all([moves[hers](id, anna, bo), moves[his](id, bo, anna)]);
@@ -73,7 +73,7 @@ describe("when the last two coordinators act in the same instant, one succeeds a
 
 test("a join that races the group's deletion either stops it or fails", async () => {
   const [anna, bo] = await cast(server, "Anna", "Bo");
-  for (let round = 0; round < rounds; round++) {
+  for (let round = 0; round < ROUNDS; round++) {
     const { id, inviteCode: code } = await groupOf([anna]);
     const [joined, deleted] = await Promise.all([moves.join(id, bo, bo, code), moves.deleteGroup(id, anna)]);
     expect(["200 409", "404 204"]).toContain(`${joined.status} ${deleted.status}`);
@@ -83,7 +83,7 @@ test("a join that races the group's deletion either stops it or fails", async ()
 
 test("someone who keeps joining while they are being removed stays out", async () => {
   const [anna, bo] = await cast(server, "Anna", "Bo");
-  for (let round = 0; round < rounds; round++) {
+  for (let round = 0; round < ROUNDS; round++) {
     const { id, inviteCode: code } = await groupOf([anna, bo]);
     const rejoin = () => moves.join(id, bo, bo, code);
     await Promise.all([rejoin(), ok(moves.remove(id, anna, bo)), rejoin(), rejoin()]);
@@ -94,7 +94,7 @@ test("someone who keeps joining while they are being removed stays out", async (
 test("two coordinators who answer one request differently give one answer", async () => {
   const { id, code, people } = await twoCoordinators();
   await ok(people[0].patch(`/groups/${id}`, { approvalRequired: true }));
-  for (let round = 0; round < rounds; round++) {
+  for (let round = 0; round < ROUNDS; round++) {
     const [joiner] = await cast(server, "Joiner");
     await ok(joiner.post("/groups/join", { code }));
     const answer = (coordinator, approve) =>

@@ -7,11 +7,11 @@ import { ok, visitor } from "@watch/test-utils/http";
 import { startTestServer } from "@watch/test-utils/in-process-server";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
 import { workbookOf } from "@watch/test-utils/workbook";
+import { millisecondsInDay } from "date-fns/constants";
 import { association, secondCoordinator } from "./invitation-scene";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
-const days = 24 * 3_600_000;
 const join = async (code, person?) =>
   (person ?? (await signUp(server, "Newcomer"))).post("/groups/join", { code });
 
@@ -103,7 +103,7 @@ describe("inviting", () => {
       body: { code: "daily_cap" },
     });
     expect((await ok(secretary.get(second))).items).toEqual([]);
-    await server.skip(days);
+    await server.skip(millisecondsInDay);
     expect((await ok(secretary.post(second, flats(501)))).paper).toBe(501);
   });
 

@@ -1,11 +1,11 @@
 import { describe, expect, test } from "bun:test";
 import { ok, visitor } from "@watch/test-utils/http";
 import { newEmail, signUp } from "@watch/test-utils/people";
+import { millisecondsInDay } from "date-fns/constants";
 import { association, secondCoordinator } from "./invitation-scene";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
-const days = 24 * 3_600_000;
 const join = async (code, person?) =>
   (person ?? (await signUp(server, "Newcomer"))).post("/groups/join", { code });
 const linkIn = ({ text }) => /\S+\/join\/\w{8}/.exec(text)[0];
@@ -56,7 +56,7 @@ describe("a personal invitation", () => {
   test("lasts 14 days, and sending it again gives a new code while the old one stays dead", async () => {
     const { secretary, path, list, inviteOne } = await association(server);
     const [early, late] = [await inviteOne(), await inviteOne()];
-    await server.skip(14 * days - 3_600_000);
+    await server.skip(14 * millisecondsInDay - 3_600_000);
     expect((await join(early.code)).status).toBe(200);
     await server.skip(3_600_000);
     expect(await join(late.code)).toMatchObject({ status: 404, body: { code: "invitation_expired" } });

@@ -1,10 +1,10 @@
 import { expect, test } from "bun:test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
+import { millisecondsInHour } from "date-fns/constants";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
-const hourMs = 60 * 60 * 1000;
 const place = { lat: 59.3, lng: 18 };
 
 async function street() {
@@ -91,8 +91,8 @@ test("pins last for 30 days", async () => {
   await report(bo, group);
   await alert(bo, group);
 
-  await server.skip(30 * 24 * hourMs - hourMs);
+  await server.skip(30 * 24 * millisecondsInHour - millisecondsInHour);
   expect(await pins(anna)).toMatchObject([{ type: "alert", status: "resolved" }, { type: "report" }]);
-  await server.skip(2 * hourMs);
+  await server.skip(2 * millisecondsInHour);
   expect(await pins(anna)).toEqual([]);
 });

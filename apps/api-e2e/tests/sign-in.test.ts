@@ -6,11 +6,11 @@ import { ok, visitor } from "@watch/test-utils/http";
 import { codeIn } from "@watch/test-utils/mailbox";
 import { newEmail, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
+import { millisecondsInMinute } from "date-fns/constants";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite({ durable: true });
 const anyone = visitor(server);
-const minutes = 60_000;
 
 async function askForCode(email) {
   await ok(anyone.post("/auth/request", { email }));
@@ -41,7 +41,7 @@ describe("sign-in codes", () => {
     const codes = [];
     for (const waitMinutes of [1, 1, 6]) {
       codes.push(await askForCode(email));
-      await server.skip(waitMinutes * minutes);
+      await server.skip(waitMinutes * millisecondsInMinute);
     }
     expect((await verify(email, `${codes[0].slice(0, 3)} ${codes[0].slice(3)}`)).status).toBe(200);
     expect((await verify(email, codes[2])).status).toBe(400);
@@ -50,7 +50,7 @@ describe("sign-in codes", () => {
   test("a code expires after 15 minutes", async () => {
     const email = newEmail();
     const code = await askForCode(email);
-    await server.skip(15 * minutes);
+    await server.skip(15 * millisecondsInMinute);
     expect(await verify(email, code)).toMatchObject({ status: 400, body: { code: "wrong_code" } });
   });
 
@@ -116,15 +116,15 @@ describe("sessions", () => {
     const anna = await signUp(server, "Anna");
     const withToken = visitor(server, anna.accessToken);
     await server.restart();
-    await server.skip(10 * minutes);
+    await server.skip(10 * millisecondsInMinute);
     expect((await withToken.get("/me")).status).toBe(200);
-    await server.skip(6 * minutes);
+    await server.skip(6 * millisecondsInMinute);
     expect((await withToken.get("/me")).status).toBe(401);
   });
 
   test("a refresh token survives a year unused, lost replies and races", async () => {
     const { refreshToken } = await signUp(server, "Anna");
-    await server.skip(400 * 24 * 60 * minutes);
+    await server.skip(400 * 24 * 60 * millisecondsInMinute);
     const racing = await Promise.all([1, 2, 3].map(() => ok(anyone.post("/auth/refresh", { refreshToken }))));
     for (const tokens of racing) {
       expect((await visitor(server, tokens.accessToken).get("/me")).status).toBe(200);

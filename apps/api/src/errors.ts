@@ -25,11 +25,12 @@ export function notAllowed(code: string, message: string): Refusal {
   return new Refusal(403, { code, message });
 }
 
+export function notFound(code: string, message: string): Refusal {
+  return new Refusal(404, { code, message });
+}
+
 export function missing(thing: string): Refusal {
-  return new Refusal(404, {
-    code: "not_found",
-    message: `That ${thing} does not exist, or has been deleted.`,
-  });
+  return notFound("not_found", `That ${thing} does not exist, or has been deleted.`);
 }
 
 export function clash(code: string, message: string, details?: Partial<Problem>): Refusal {

@@ -5,10 +5,11 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
-import { markCursor, readCursor, toPage } from "../db/paging";
+import { markBefore, toPage } from "../db/paging";
 import { missing } from "../errors";
 import { haveGroupInCommon, toNamedPerson } from "../groups/sharing";
 import { users } from "../people/tables";
+import type { Runtime } from "../runtime";
 import { checklistPeople, checklists } from "./tables";
 
 function visibleTo(userId: string): SQL {
@@ -58,16 +59,19 @@ async function findChecklists(
 }
 
 export async function listChecklists(
-  db: Db,
+  { db }: Runtime,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Checklist>> {
-  const before = readCursor(markCursor, cursor);
-  const where = before === undefined ? undefined : lt(checklists.mark, before);
+  const where = lt(checklists.mark, markBefore(cursor));
   return toPage(await findChecklists(db, userId, where, limit + 1), limit, ({ mark }) => mark);
 }
 
-export async function readChecklist(db: Db, userId: string, checklistId: string): Promise<Checklist> {
+export async function readChecklist(
+  { db }: { db: Db },
+  userId: string,
+  checklistId: string,
+): Promise<Checklist> {
   const [list] = await findChecklists(db, userId, eq(checklists.id, checklistId), 1);
   if (!list) throw missing("checklist");
   return list;

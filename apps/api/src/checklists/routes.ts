@@ -4,9 +4,9 @@ import { listChecklists, readChecklist } from "./reading";
 import { addItem, changeChecklist, changeItem, createChecklist, eraseChecklist, eraseItem } from "./writing";
 
 export const checklistRoutes: Route[] = [
-  route(checklistApi.list, ({ runtime, userId, query }) => listChecklists(runtime.db, userId, query)),
+  route(checklistApi.list, ({ runtime, userId, query }) => listChecklists(runtime, userId, query)),
   route(checklistApi.create, ({ runtime, userId, body }) => createChecklist(runtime, userId, body)),
-  route(checklistApi.read, ({ runtime, userId, params }) => readChecklist(runtime.db, userId, params.id)),
+  route(checklistApi.read, ({ runtime, userId, params }) => readChecklist(runtime, userId, params.id)),
   route(checklistApi.change, ({ runtime, userId, params, body }) =>
     changeChecklist(runtime, userId, params.id, body),
   ),

@@ -46,7 +46,7 @@ async function share(
 /** Locks the list before reading it, so that a change builds on the one before. */
 async function takeChecklist({ db }: Work, userId: string, checklistId: string): Promise<Checklist> {
   await db.select({ id: checklists.id }).from(checklists).where(eq(checklists.id, checklistId)).for("update");
-  return readChecklist(db, userId, checklistId);
+  return readChecklist({ db }, userId, checklistId);
 }
 
 async function takeOwnChecklist(work: Work, userId: string, checklistId: string): Promise<Checklist> {
@@ -66,7 +66,7 @@ async function save(
     .update(checklists)
     .set({ ...columns, updatedAt: work.now })
     .where(eq(checklists.id, before.id));
-  const after = await readChecklist(work.db, before.ownerId, before.id);
+  const after = await readChecklist(work, before.ownerId, before.id);
   tellViewers(work, before, after);
   return after;
 }
@@ -93,7 +93,7 @@ export function createChecklist(runtime: Runtime, userId: string, input: NewChec
     ) {
       throw idTaken();
     }
-    const list = await readChecklist(work.db, userId, id);
+    const list = await readChecklist(work, userId, id);
     if (created) tellViewers(work, list);
     return list;
   });

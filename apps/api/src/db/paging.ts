@@ -24,6 +24,11 @@ export function markBefore(cursor: string | undefined): number {
   return readCursor(markCursor, cursor) ?? Number.MAX_SAFE_INTEGER;
 }
 
+/** For a list that starts with the oldest: the mark that its page lies above. */
+export function markAfter(cursor: string | undefined): number {
+  return readCursor(markCursor, cursor) ?? 0;
+}
+
 /**
  * A limit for rows that an index holds in order. The planner cannot see its value, so it always walks the index.
  * Given a number, it reads and sorts all the rows whenever it expects few, as it does of one busy chat among many.

@@ -12,6 +12,7 @@ import { missing } from "../errors";
 import { haveGroupInCommon, toNamedPerson } from "../groups/sharing";
 import { memberships } from "../groups/tables";
 import { users } from "../people/tables";
+import type { Runtime } from "../runtime";
 import { eventGroups, eventPeople, events } from "./tables";
 
 const eventCursor = z.tuple([instant, id]);
@@ -68,14 +69,14 @@ const candidates: SQL = sql`(
   order by starts_at, id
 ) candidate`;
 
-const eventsAfter = prepared("page of events", (db) => {
-  return db
+const eventsAfter = prepared("page of events", (db) =>
+  db
     .select()
     .from(candidates)
     .crossJoinLateral(selectEvent(db, sql`candidate.id`).as("event"))
     .orderBy(sql`candidate.starts_at, candidate.id`)
-    .limit(firstRows(slot("rows")));
-});
+    .limit(firstRows(slot("rows"))),
+);
 
 const oneEvent = prepared("one event", (db) => selectEvent(db, slot("eventId")));
 
@@ -90,7 +91,11 @@ function presentEvent({ people, ...event }: Awaited<ReturnType<typeof selectEven
   };
 }
 
-export async function listEvents(db: Db, userId: string, query: EventQuery): Promise<Page<CalendarEvent>> {
+export async function listEvents(
+  { db }: Runtime,
+  userId: string,
+  query: EventQuery,
+): Promise<Page<CalendarEvent>> {
   const { from, to, cursor, limit } = query;
   const after = readCursor(eventCursor, cursor);
   const rows = await eventsAfter(db).execute({
@@ -107,7 +112,7 @@ export async function listEvents(db: Db, userId: string, query: EventQuery): Pro
   );
 }
 
-export async function readEvent(db: Db, userId: string, eventId: string): Promise<CalendarEvent> {
+export async function readEvent({ db }: { db: Db }, userId: string, eventId: string): Promise<CalendarEvent> {
   const [event] = await oneEvent(db).execute({ userId, eventId });
   if (!event) throw missing("event");
   return presentEvent(event);

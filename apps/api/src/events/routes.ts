@@ -4,9 +4,9 @@ import { listEvents, readEvent } from "./reading";
 import { changeEvent, createEvent, eraseEvent } from "./writing";
 
 export const eventRoutes: Route[] = [
-  route(eventApi.list, ({ runtime, userId, query }) => listEvents(runtime.db, userId, query)),
+  route(eventApi.list, ({ runtime, userId, query }) => listEvents(runtime, userId, query)),
   route(eventApi.create, ({ runtime, userId, body }) => createEvent(runtime, userId, body)),
-  route(eventApi.read, ({ runtime, userId, params }) => readEvent(runtime.db, userId, params.id)),
+  route(eventApi.read, ({ runtime, userId, params }) => readEvent(runtime, userId, params.id)),
   route(eventApi.change, ({ runtime, userId, params, body }) =>
     changeEvent(runtime, userId, params.id, body),
   ),

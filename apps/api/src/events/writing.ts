@@ -62,7 +62,7 @@ async function tellViewers(work: Work, ...versions: CalendarEvent[]): Promise<vo
 /** The owner's lock also puts their changes to the event in a row. */
 async function takeOwnEvent(work: Work, userId: string, eventId: string): Promise<CalendarEvent> {
   await lockUser(work, userId);
-  const event = await readEvent(work.db, userId, eventId);
+  const event = await readEvent(work, userId, eventId);
   if (event.ownerId !== userId)
     throw notAllowed("not_owner", "Only the person who made an event can change it.");
   return event;
@@ -80,12 +80,12 @@ export function createEvent(runtime: Runtime, userId: string, input: NewEvent): 
     if (!created) {
       if ((await work.db.$count(events, and(eq(events.id, id), eq(events.ownerId, userId)))) === 0)
         throw idTaken();
-      return readEvent(work.db, userId, id);
+      return readEvent(work, userId, id);
     }
     await refuseIfErased(work.db, id, "event");
     await spend(work, "eventChangesPerPerson", userId);
     await share(work, userId, id, input);
-    const event = await readEvent(work.db, userId, id);
+    const event = await readEvent(work, userId, id);
     await tellViewers(work, event);
     return event;
   });
@@ -103,7 +103,7 @@ export function changeEvent(
     await spend(work, "eventChangesPerPerson", userId);
     await work.db.update(events).set(columnsOf(wanted)).where(eq(events.id, eventId));
     await share(work, userId, eventId, wanted);
-    const after = await readEvent(work.db, userId, eventId);
+    const after = await readEvent(work, userId, eventId);
     await tellViewers(work, before, after);
     return after;
   });

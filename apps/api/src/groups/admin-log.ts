@@ -3,7 +3,7 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { mapPage, markBefore, toPage } from "../db/paging";
 import { nextMark } from "../db/timeline";
 import { users } from "../people/tables";
 import type { Runtime } from "../runtime";
@@ -35,13 +35,12 @@ export async function listAdminLog(
   { cursor, limit }: PageQuery,
 ): Promise<Page<AdminLogEntry>> {
   await viewGroup(db, userId, groupId, "readAdmin");
-  const before = readCursor(markCursor, cursor);
   const rows = await db
     .select({ entry: adminLog, actor: users.displayName, subject: subjects.displayName })
     .from(adminLog)
     .leftJoin(users, eq(users.id, adminLog.actorId))
     .leftJoin(subjects, eq(subjects.id, adminLog.subjectId))
-    .where(and(eq(adminLog.groupId, groupId), before === undefined ? undefined : lt(adminLog.mark, before)))
+    .where(and(eq(adminLog.groupId, groupId), lt(adminLog.mark, markBefore(cursor))))
     .orderBy(desc(adminLog.mark))
     .limit(limit + 1);
   return mapPage(

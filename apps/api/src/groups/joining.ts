@@ -1,7 +1,7 @@
 import type { GroupPreview, Joining, JoinOutcome } from "@watch/shared/contracts/groups";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, not } from "drizzle-orm";
-import { notAllowed, Refusal } from "../errors";
+import { notAllowed, notFound, type Refusal } from "../errors";
 import { notifyGroups } from "../notices/notify";
 import { lockUser } from "../people/profile";
 import type { UserRow } from "../people/tables";
@@ -17,10 +17,10 @@ import { type GroupRow, groups, joinRequests, memberships, removals } from "./ta
 import { readGroup } from "./views";
 
 function unknownCode(): Refusal {
-  return new Refusal(404, {
-    code: "unknown_code",
-    message: "No group has that code. Check it, or ask your coordinator for the current one.",
-  });
+  return notFound(
+    "unknown_code",
+    "No group has that code. Check it, or ask your coordinator for the current one.",
+  );
 }
 
 /** Runs the task for a good code. A wrong guess is counted, and committed, before it is refused. */

@@ -5,7 +5,7 @@ import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { theRow } from "../db/rows";
 import { takeMark } from "../db/timeline";
-import { clash, Refusal } from "../errors";
+import { clash, notFound, type Refusal } from "../errors";
 import { users } from "../people/tables";
 import { tellStale, type Work } from "../work";
 import { isCoordinator, refreshCoordinators } from "./audience";
@@ -26,8 +26,7 @@ export function membershipOf(groupId: string, userId: string): SQL {
 
 export async function findMember(db: Db, groupId: string, userId: string): Promise<MembershipRow> {
   const [membership] = await db.select().from(memberships).where(membershipOf(groupId, userId));
-  if (!membership)
-    throw new Refusal(404, { code: "not_found", message: "That person is no longer in this group." });
+  if (!membership) throw notFound("not_found", "That person is no longer in this group.");
   return membership;
 }
 
@@ -42,7 +41,7 @@ export async function admit(
   if (group.memberCount >= sizes.membersPerGroup) {
     throw clash(
       "group_full",
-      `This group is full. It can have ${sizes.membersPerGroup.toLocaleString("en")} members.`,
+      `This group is full. It can have ${sizes.membersPerGroup.toLocaleString("en-GB")} members.`,
     );
   }
   if ((await db.$count(memberships, eq(memberships.userId, userId))) >= sizes.groupsPerPerson) {

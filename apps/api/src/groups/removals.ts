@@ -2,7 +2,7 @@ import type { Outsider, RemovalOptions } from "@watch/shared/contracts/group-adm
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
-import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { mapPage, markBefore, toPage } from "../db/paging";
 import { nextMark } from "../db/timeline";
 import { voidInvitationsFrom } from "../invitations/status";
 import { notifyPeople } from "../notices/notify";
@@ -51,12 +51,11 @@ export async function listRemoved(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Outsider>> {
   await viewGroup(db, userId, groupId, "readAdmin");
-  const before = readCursor(markCursor, cursor);
   const rows = await db
     .select({ removal: removals, name: users.displayName })
     .from(removals)
     .innerJoin(users, eq(users.id, removals.userId))
-    .where(and(eq(removals.groupId, groupId), before === undefined ? undefined : lt(removals.mark, before)))
+    .where(and(eq(removals.groupId, groupId), lt(removals.mark, markBefore(cursor))))
     .orderBy(desc(removals.mark))
     .limit(limit + 1);
   return mapPage(

@@ -4,9 +4,9 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, not, type SQL } from "drizzle-orm";
 import type { Db } from "../db/database";
-import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { mapPage, markAfter, toPage } from "../db/paging";
 import { nextMark } from "../db/timeline";
-import { Refusal } from "../errors";
+import { notFound } from "../errors";
 import { notifyPeople } from "../notices/notify";
 import { users } from "../people/tables";
 import type { Runtime } from "../runtime";
@@ -51,7 +51,7 @@ async function pageOfRequests(
     .from(joinRequests)
     .innerJoin(users, eq(users.id, joinRequests.userId))
     .innerJoin(groups, eq(groups.id, joinRequests.groupId))
-    .where(and(which, gt(joinRequests.mark, readCursor(markCursor, cursor) ?? 0)))
+    .where(and(which, gt(joinRequests.mark, markAfter(cursor))))
     .orderBy(joinRequests.mark)
     .limit(limit + 1);
   return mapPage(
@@ -108,10 +108,7 @@ export function answerRequest(
     const theirs = and(waitingFor(groupId), eq(joinRequests.userId, userId));
     const [request] = await work.db.select().from(joinRequests).where(theirs);
     if (!request) {
-      throw new Refusal(404, {
-        code: "not_found",
-        message: "That request has already been answered or withdrawn.",
-      });
+      throw notFound("not_found", "That request has already been answered or withdrawn.");
     }
     if (approve) {
       await admit(work, group, userId, { addressLabel: request.addressLabel });

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
-import { firstRows, mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { firstRows, mapPage, markAfter, toPage } from "../db/paging";
 import { prepared, slot } from "../db/prepared";
 import { missing } from "../errors";
 import { personBy } from "../people/person";
@@ -75,7 +75,7 @@ export async function listGroups(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Group>> {
-  const after = readCursor(markCursor, cursor) ?? 0;
+  const after = markAfter(cursor);
   const seats = await seatsAfter(db).execute({ userId, after, rows: limit + 1 });
   return mapPage(
     toPage(seats, limit, (seat) => seat.membership.joinedMark),

@@ -1,5 +1,5 @@
 import { and, eq } from "drizzle-orm";
-import { Refusal } from "../errors";
+import { notFound, type Refusal } from "../errors";
 import type { Admission } from "../groups/codes";
 import { memberships } from "../groups/tables";
 import type { Work } from "../work";
@@ -14,10 +14,10 @@ const endings = {
 };
 
 function ended(status: keyof typeof endings): Refusal {
-  return new Refusal(404, {
-    code: `invitation_${status}`,
-    message: `${endings[status]} Ask the group's coordinator if you need a new one.`,
-  });
+  return notFound(
+    `invitation_${status}`,
+    `${endings[status]} Ask the group's coordinator if you need a new one.`,
+  );
 }
 
 /** Throws for an invitation that has ended, except to a member, for whom it just opens the group. */

@@ -9,7 +9,7 @@ import {
 import type { Page } from "@watch/shared/contracts/page";
 import { searchKey } from "@watch/shared/rules/search";
 import { and, count, eq, gt, ne, or, type SQL, sql } from "drizzle-orm";
-import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { mapPage, markAfter, toPage } from "../db/paging";
 import { viewGroup } from "../groups/gate";
 import type { Runtime } from "../runtime";
 import { statusAt } from "./status";
@@ -56,7 +56,7 @@ export async function listInvitations(
     .where(
       and(
         eq(invitations.groupId, groupId),
-        gt(invitations.position, readCursor(markCursor, cursor) ?? 0),
+        gt(invitations.position, markAfter(cursor)),
         status && hasStatus(status, now),
         search ? matches(search, userId) : undefined,
       ),

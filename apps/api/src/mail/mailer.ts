@@ -16,7 +16,7 @@ export interface Mailer {
   close(): void;
 }
 
-export const mailConnections = 5;
+export const MAIL_CONNECTIONS = 5;
 
 /** Mail servers also answer 5xx for a missing login, a refusal to relay and a sender's spent allowance. */
 const mendable = /^530|relay|sending (limit|quota)|rate limit/i;
@@ -46,7 +46,7 @@ export function smtpMailer({ url, from }: { url: string; from: string }): Mailer
     url,
     ...encryptionFor(new URL(url)),
     pool: true,
-    maxConnections: mailConnections,
+    maxConnections: MAIL_CONNECTIONS,
     connectionTimeout: 15_000,
     greetingTimeout: 15_000,
     socketTimeout: 30_000,

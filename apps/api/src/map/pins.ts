@@ -16,7 +16,7 @@ import { reports } from "../reports/tables";
 import type { Runtime } from "../runtime";
 
 const SHOWN_FOR_MS = 30 * millisecondsInDay;
-const excerptLength = 120;
+const EXCERPT_LENGTH = 120;
 
 /** A month of the person's feed is sorted from its index, and only then are things looked up, until the page is full. */
 const pinnedEntries = prepared("page of pins", (db) => {
@@ -48,7 +48,7 @@ const pinnedReports = prepared("pinned reports", (db) => {
       lng,
       category,
       createdAt,
-      excerpt: sql<string>`left(${description}, ${excerptLength})`,
+      excerpt: sql<string>`left(${description}, ${EXCERPT_LENGTH})`,
     })
     .from(reports)
     .where(amongIds(id, slot("ids")));

@@ -1,8 +1,9 @@
 import type { GroupToggles, TogglesOfGroup } from "@watch/shared/contracts/notices";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, gt } from "drizzle-orm";
-import { markCursor, readCursor, toPage } from "../db/paging";
+import { markAfter, toPage } from "../db/paging";
 import { enterGroup } from "../groups/gate";
+import { membershipOf } from "../groups/membership";
 import { memberships } from "../groups/tables";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
@@ -15,9 +16,7 @@ export async function listToggles(
   const rows = await db
     .select()
     .from(memberships)
-    .where(
-      and(eq(memberships.userId, userId), gt(memberships.joinedMark, readCursor(markCursor, cursor) ?? 0)),
-    )
+    .where(and(eq(memberships.userId, userId), gt(memberships.joinedMark, markAfter(cursor))))
     .orderBy(memberships.joinedMark)
     .limit(limit + 1);
   return toPage(rows, limit, ({ joinedMark }) => joinedMark);
@@ -33,10 +32,7 @@ export function setToggles(
     const { membership } = await enterGroup(work, userId, groupId, "editOwnMembership");
     const { notifyReports, notifyAlarms, notifyChat } = { ...membership, ...change };
     const toggles = { notifyReports, notifyAlarms, notifyChat };
-    await work.db
-      .update(memberships)
-      .set(toggles)
-      .where(and(eq(memberships.groupId, groupId), eq(memberships.userId, userId)));
+    await work.db.update(memberships).set(toggles).where(membershipOf(groupId, userId));
     tellStale(work, [userId], "/me/notifications");
     return { groupId, ...toggles };
   });

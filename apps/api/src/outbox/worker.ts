@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { mailConnections } from "../mail/mailer";
+import { MAIL_CONNECTIONS } from "../mail/mailer";
 import type { Runtime } from "../runtime";
 import { carryOut, type Claim, claimDue, LEASE_MS, renewLeases } from "./claims";
 import type { Job, Lane } from "./jobs";
@@ -93,7 +93,7 @@ export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
   // One at a time, so that notices keep their order.
   const local = startLane(runtime, jobs, "local", 1);
   // Invitations that a mail server dawdles over must not take every connection.
-  const mail = startLane(runtime, jobs, "mail", mailConnections, 2);
+  const mail = startLane(runtime, jobs, "mail", MAIL_CONNECTIONS, 2);
   return {
     wake: (lane) => ({ local, mail })[lane].wake(lane),
     drain: async () => {

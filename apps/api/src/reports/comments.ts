@@ -6,7 +6,7 @@ import { actionToManage } from "@watch/shared/rules/reports";
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { noteErased, refuseIfErased } from "../db/erased-ids";
-import { markCursor, readCursor, toPage } from "../db/paging";
+import { markAfter, toPage } from "../db/paging";
 import { theRow } from "../db/rows";
 import { nextMark } from "../db/timeline";
 import { idTaken, missing } from "../errors";
@@ -51,7 +51,7 @@ export async function listComments(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportComment>> {
   await readReport(runtime, userId, reportId);
-  const after = readCursor(markCursor, cursor) ?? 0;
+  const after = markAfter(cursor);
   const which = and(eq(reportComments.reportId, reportId), gt(reportComments.mark, after));
   return toPage(await loadComments(runtime.db, which, limit + 1), limit, ({ mark }) => mark);
 }

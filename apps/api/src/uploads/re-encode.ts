@@ -3,7 +3,7 @@ import { invalid, tooLarge } from "../errors";
 
 const acceptedFormats: string[] = ["jpeg", "png", "webp"];
 // Above the app's own 70, so that a second encoding loses little.
-const quality = 80;
+const QUALITY = 80;
 
 function notAPhoto(): never {
   throw invalid({ file: "That file is damaged, or is not a JPEG, PNG or WebP photo. Save it as a JPEG." });
@@ -25,7 +25,7 @@ export async function reEncode(bytes: Uint8Array): Promise<Buffer> {
     .autoOrient()
     .resize(sizes.photoLongEdge, sizes.photoLongEdge, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .jpeg({ quality })
+    .jpeg({ quality: QUALITY })
     .toBuffer()
     .catch(notAPhoto);
 }

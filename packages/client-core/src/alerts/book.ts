@@ -2,7 +2,7 @@ import { alertApi, type AlertResponse, type AlertView } from "@watch/shared/cont
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isFinalRefusal } from "../http/failures";
 import { type Account, perAccount } from "../session/account";
-import { type KnownAlert, withAnswer, withResponse } from "./copies";
+import { isOpen, type KnownAlert, withAnswer, withResponse } from "./copies";
 
 export type KnownAlerts = Record<string, KnownAlert>;
 
@@ -47,10 +47,10 @@ export async function refreshAlert(account: Account, id: string): Promise<void> 
   }
 }
 
-/** Newest first. A coordinator's closing takes an alert off this list for their group, though it has not ended. */
+/** Newest first, without those that a coordinator has closed. */
 export function activeAlerts(known: KnownAlerts): AlertView[] {
   return Object.values(known)
     .map(({ view }) => view)
-    .filter(({ status, closedForMe }) => status === "active" && !closedForMe)
+    .filter(isOpen)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }

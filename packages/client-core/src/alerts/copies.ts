@@ -15,9 +15,22 @@ export interface KnownAlert {
 
 const noResponse: AlertResponse = { delivered: false, seen: false, answer: null, called112: false };
 
+/** An event is the same for everyone, so it says nothing of what this person has done about the alert. */
+export const unanswered = { myResponse: noResponse, closures: [], closedForMe: false };
+
+/** A reopened alert starts afresh, so it is told apart from its first time. */
+export function roundOf({ id, reopenedAt }: AlertView): string {
+  return `${id} ${reopenedAt}`;
+}
+
+/** A coordinator's closing takes an alert away from their group, though it has not ended. */
+export function isOpen({ status, closedForMe }: AlertView): boolean {
+  return status === "active" && !closedForMe;
+}
+
 export function withEvent(known: KnownAlert | undefined, alert: Alert, now: number): KnownAlert {
   if (!known) {
-    const view = { ...alert, myResponse: noResponse, closures: [], closedForMe: false };
+    const view = { ...alert, ...unanswered };
     return { view, askedAt: 0, respondedAt: 0, current: false };
   }
   if (alert.revision <= known.view.revision) return known;

@@ -1,7 +1,7 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { type Alert, alertApi, alertView } from "@watch/shared/contracts/alerts";
-import { sizes } from "@watch/shared/rules/limits";
 import { z } from "zod";
+import { everyPage } from "../http/every-page";
 import { isFinalRefusal } from "../http/failures";
 import { refetchPaths } from "../queries/answers";
 import { startEmpty } from "../queries/pages";
@@ -28,17 +28,13 @@ async function refreshActiveAlerts(account: Account): Promise<null> {
   const { known, tick } = alertBook(account);
   const askedAt = tick();
   const unlisted = new Set(activeAlerts(known.getState()).map(({ id }) => id));
-  let cursor: string | undefined;
-  do {
-    const page = await account.api(alertApi.list, {
-      query: { status: "active", limit: sizes.pageItems, cursor },
-    });
-    for (const alert of page.items) {
-      keepAnswer(account, alert, askedAt);
-      unlisted.delete(alert.id);
-    }
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  const active = await everyPage((page) =>
+    account.api(alertApi.list, { query: { ...page, status: "active" } }),
+  );
+  for (const alert of active) {
+    keepAnswer(account, alert, askedAt);
+    unlisted.delete(alert.id);
+  }
 
   // Each has ended or is no longer theirs to see, and only the server can say which.
   for (const id of unlisted) {

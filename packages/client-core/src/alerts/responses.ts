@@ -5,6 +5,7 @@ import { isFinalRefusal } from "../http/failures";
 import { type Account, perAccount } from "../session/account";
 import { useAccount } from "../session/hooks";
 import { activeAlerts, alertBook, keepResponse, knownAlert, refreshAlert } from "./book";
+import { roundOf } from "./copies";
 
 /** What a neighbour has said that the server has not yet confirmed. Null and false take an answer back. */
 export interface Untold {
@@ -35,20 +36,19 @@ export interface Responses {
 const mostUrgentFirst = ["answer", "called112", "seen", "delivered"] as const;
 type Subject = (typeof mostUrgentFirst)[number];
 
-const timeoutMs = 5000;
+const TIMEOUT_MS = 5000;
 const LONGEST_PAUSE_MS = 10_000;
 
 async function send({ api }: Account, id: string, subject: Subject, untold: Untold): Promise<AlertResponse> {
   const params = { id };
+  const options = { timeoutMs: TIMEOUT_MS };
   if (subject === "answer" && !untold.answer) {
     // The server may hold an answer whose confirmation was lost, so ask it which one there is to take back.
-    const held = await api(alertApi.respond, { params, body: { status: "seen" } }, { timeoutMs });
-    return held.answer
-      ? api(alertApi.takeBack, { params, query: { status: held.answer } }, { timeoutMs })
-      : held;
+    const held = await api(alertApi.respond, { params, body: { status: "seen" } }, options);
+    return held.answer ? api(alertApi.takeBack, { params, query: { status: held.answer } }, options) : held;
   }
   if (subject === "called112" && !untold.called112) {
-    return api(alertApi.takeBack, { params, query: { status: "called_112" } }, { timeoutMs });
+    return api(alertApi.takeBack, { params, query: { status: "called_112" } }, options);
   }
   const status = {
     answer: untold.answer ?? "seen",
@@ -56,7 +56,7 @@ async function send({ api }: Account, id: string, subject: Subject, untold: Unto
     seen: "seen",
     delivered: "delivered",
   } as const;
-  return api(alertApi.respond, { params, body: { status: status[subject] } }, { timeoutMs });
+  return api(alertApi.respond, { params, body: { status: status[subject] } }, options);
 }
 
 /** Sends each alert's responses one at a time, and keeps trying for as long as the alert is active. */
@@ -144,8 +144,9 @@ export function confirmDeliveries(account: Account): void {
   const responses = alertResponses(account);
   const confirmed = new Set<string>();
   alertBook(account).known.subscribe((known) => {
-    for (const { id, senderId, reopenedAt, myResponse } of activeAlerts(known)) {
-      const round = `${id} ${reopenedAt}`;
+    for (const alert of activeAlerts(known)) {
+      const { id, senderId, myResponse } = alert;
+      const round = roundOf(alert);
       if (senderId === account.userId || myResponse.delivered || confirmed.has(round)) continue;
       confirmed.add(round);
       responses.tell(id, { delivered: true });

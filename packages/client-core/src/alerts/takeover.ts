@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, perAccount } from "../session/account";
 import { useAccount } from "../session/hooks";
 import { activeAlerts, alertBook, type KnownAlerts } from "./book";
+import { isOpen, roundOf } from "./copies";
 import { alertResponses, markSeen } from "./responses";
 
 export interface TakeoverState {
@@ -21,15 +22,6 @@ export interface Takeover {
   close(id: string): void;
   /** The alert's own screen is in view, so there is no need to cover it with the same. The result undoes this. */
   showElsewhere(id: string): () => void;
-}
-
-/** A reopened alert starts afresh, so it is told apart from its first time. */
-export function roundOf({ id, reopenedAt }: AlertView): string {
-  return `${id} ${reopenedAt}`;
-}
-
-function isOpen({ status, closedForMe }: AlertView): boolean {
-  return status === "active" && !closedForMe;
 }
 
 function rank(alert: AlertView): number {

@@ -22,7 +22,7 @@ function send({ api }: Account, { action, event }: EventWrite): Promise<Calendar
     : api(eventApi.change, { params, body: event });
 }
 
-export const eventWrites: WriteKind<EventWrite> = {
+export const eventWrite: WriteKind<EventWrite> = {
   name: "event",
   subjectOf: ({ event }) => event.id,
   send: async (account, write) =>
@@ -45,13 +45,13 @@ export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<Eve
 }
 
 function refusedWrites(account: Account, eventId: string): QueuedWrite<EventWrite>[] {
-  return queuedWrites(account, eventWrites).filter(
+  return queuedWrites(account, eventWrite).filter(
     ({ payload, refusal }) => payload.event.id === eventId && refusal !== null,
   );
 }
 
 async function discardAll(account: Account, writes: QueuedWrite<EventWrite>[]): Promise<void> {
-  for (const write of writes) await discardWrite(account, eventWrites, write);
+  for (const write of writes) await discardWrite(account, eventWrite, write);
 }
 
 export function discardRefusedEvent(account: Account, eventId: string): Promise<void> {
@@ -66,6 +66,6 @@ export async function queueEventWrite(
 ): Promise<void> {
   const refused = refusedWrites(account, event.id);
   const neverCreated = action === "change" && refused.some(({ payload }) => payload.action === "create");
-  await queueWrite(account, eventWrites, { action: neverCreated ? "create" : action, event });
+  await queueWrite(account, eventWrite, { action: neverCreated ? "create" : action, event });
   await discardAll(account, refused);
 }

@@ -1,15 +1,10 @@
 import { type ChatLine, chatApi } from "@watch/shared/contracts/chat";
 import { fillPath } from "@watch/shared/contracts/endpoint";
 import { groupApi } from "@watch/shared/contracts/groups";
-import { atPaths, refetchPaths, writeAnswer } from "../queries/answers";
+import { refetchIfLoading, refetchPaths, writeAnswer } from "../queries/answers";
 import { allMyGroups } from "../queries/groups";
 import { writePages } from "../queries/pages";
 import type { Account } from "../session/account";
-
-/** An answer that is on its way may date from before the line, and would wipe it out of the cache. */
-function refetchIfLoading(account: Account, path: string): void {
-  if (account.queryClient.isFetching(atPaths(path)) > 0) void refetchPaths(account, path);
-}
 
 export function showLine(account: Account, line: ChatLine): void {
   const params = { id: line.conversationId };

@@ -55,7 +55,7 @@ function send({ api }: Account, { checklistId: id, step }: ChecklistWrite): Prom
   }
 }
 
-export const checklistWrites: WriteKind<ChecklistWrite> = {
+export const checklistWrite: WriteKind<ChecklistWrite> = {
   name: "checklist",
   subjectOf: ({ checklistId }) => checklistId,
   send: async (account, write) =>

@@ -1,15 +1,9 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
+import { unanswered } from "../alerts/copies";
 import { showAlarmNotice } from "../queries/alarm-notices";
 import { countAsUnread, findInFeeds, placeInFeeds } from "../queries/feed";
 import { showReport } from "../queries/reports";
 import type { Account } from "../session/account";
-
-/** An event is the same for everyone, so it says nothing of what this person has done about the alert. */
-const unanswered = {
-  myResponse: { delivered: false, seen: false, answer: null, called112: false },
-  closures: [],
-  closedForMe: false,
-};
 
 export function followFeeds(account: Account): void {
   function showAlert(alert: Alert): void {

@@ -1,5 +1,5 @@
 import { noticeApi } from "@watch/shared/contracts/notices";
-import { atPaths, refetchPaths } from "../queries/answers";
+import { refetchIfLoading } from "../queries/answers";
 import { writePages } from "../queries/pages";
 import type { Account } from "../session/account";
 
@@ -13,13 +13,12 @@ async function registerInstallation(account: Account): Promise<void> {
 }
 
 export function followNotices(account: Account): void {
-  const { path } = noticeApi.list;
   account.live.on("notice:new", (notice) => {
     writePages(account, noticeApi.list, {}, (items, pageIndex) => {
       const others = items.filter(({ id }) => id !== notice.id);
       return pageIndex === 0 ? [{ ...notice, read: false }, ...others] : others;
     });
-    if (account.queryClient.isFetching(atPaths(path)) > 0) void refetchPaths(account, path);
+    refetchIfLoading(account, noticeApi.list.path);
   });
 
   let registration: Promise<void> | undefined;

@@ -1,5 +1,6 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { Notice } from "@watch/shared/contracts/notices";
+import { isOpen } from "../alerts/copies";
 
 /** How a notice is brought to a person's attention, beyond its line in the list. */
 export type Treatment = "nothing" | "toast" | "silent" | "emergency" | "news" | "chat";
@@ -26,6 +27,6 @@ export function treatmentOf({ topic, rings }: Notice, now: Circumstances): Treat
 }
 
 /** Once it has ended, or been seen on any device, an alert has no more reason to ring. */
-export function stillCalls({ status, closedForMe, myResponse }: AlertView): boolean {
-  return status === "active" && !closedForMe && !myResponse.seen;
+export function stillCalls(alert: AlertView): boolean {
+  return isOpen(alert) && !alert.myResponse.seen;
 }

@@ -8,14 +8,8 @@ import type { Account } from "../session/account";
 import { useAccount } from "../session/hooks";
 import { keyOf, refetchPaths } from "./answers";
 import { type Change, useChange } from "./changes";
+import type { ItemQuery } from "./feed-item";
 import { type Pages, usePages } from "./pages";
-
-export interface AlertQuery {
-  data: AlertView | undefined;
-  error: Error | null;
-  isPaused: boolean;
-  refetch: () => unknown;
-}
 
 /** Keeps an alert that the server has just answered with. A newer copy that is already here stays. */
 export function rememberAlert(account: Account, alert: AlertView): void {
@@ -23,7 +17,7 @@ export function rememberAlert(account: Account, alert: AlertView): void {
 }
 
 /** One alert, kept live. An active one that has come over the socket costs no request. */
-export function useAlert(id: string): AlertQuery {
+export function useAlert(id: string): ItemQuery<AlertView> {
   const account = useAccount();
   const known = useStore(alertBook(account).known, (all) => all[id]);
   const { error, isPaused, refetch } = useQuery(

@@ -39,6 +39,11 @@ export async function refetchPaths({ queryClient }: Account, ...paths: string[])
   await queryClient.invalidateQueries(atPaths(...paths));
 }
 
+/** For after an event has changed the cache. An answer that is on its way may date from before it, and would undo that. */
+export function refetchIfLoading(account: Account, path: string): void {
+  if (account.queryClient.isFetching(atPaths(path)) > 0) void refetchPaths(account, path);
+}
+
 export function answerQuery<E extends Endpoint>(
   { api }: Account,
   endpoint: E,

@@ -3,7 +3,7 @@ import { type Checklist, checklistApi } from "@watch/shared/contracts/checklists
 import { useMemo } from "react";
 import {
   type ChecklistStep,
-  checklistWrites,
+  checklistWrite,
   type ShownChecklist,
   withChecklistWrites,
 } from "../checklists/checklist-writes";
@@ -18,7 +18,7 @@ export function useChecklists(): { query: UseQueryResult; lists: ShownChecklist[
   const query = useWholeList(checklistApi.list.path, "all", (page, signal) =>
     api(checklistApi.list, { query: page }, { signal }),
   );
-  const writes = useQueuedWrites(checklistWrites);
+  const writes = useQueuedWrites(checklistWrite);
   return { query, lists: useMemo(() => withChecklistWrites(query.data ?? [], writes), [query.data, writes]) };
 }
 
@@ -27,5 +27,5 @@ export function queueChecklistStep(
   { id, title }: Checklist,
   step: ChecklistStep,
 ): Promise<void> {
-  return queueWrite(account, checklistWrites, { checklistId: id, title, step });
+  return queueWrite(account, checklistWrite, { checklistId: id, title, step });
 }

@@ -3,7 +3,7 @@ import { eventApi } from "@watch/shared/contracts/events";
 import { addMonths } from "date-fns/addMonths";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { useMemo } from "react";
-import { eventWrites, type ShownEvent, withEventWrites } from "../calendar/event-writes";
+import { eventWrite, type ShownEvent, withEventWrites } from "../calendar/event-writes";
 import { useAccount } from "../session/hooks";
 import { useQueuedWrites } from "../write-queue/queue";
 import { useWholeList } from "./whole-lists";
@@ -28,6 +28,6 @@ export function useEvents(month?: Date): Events {
     },
     { stored: !past },
   );
-  const writes = useQueuedWrites(eventWrites);
+  const writes = useQueuedWrites(eventWrite);
   return { query, events: useMemo(() => withEventWrites(query.data ?? [], writes), [query.data, writes]) };
 }

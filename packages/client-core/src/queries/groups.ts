@@ -15,7 +15,7 @@ export function useMyGroups(): UseQueryResult<Page<Group>> {
   return useAnswer(groupApi.list, allMyGroups);
 }
 
-export function cachedGroups(account: Account): Group[] | undefined {
+function cachedGroups(account: Account): Group[] | undefined {
   return readAnswer(account, groupApi.list, allMyGroups)?.items;
 }
 

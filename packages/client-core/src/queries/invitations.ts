@@ -13,7 +13,7 @@ import {
 } from "@watch/shared/contracts/invitations";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
-import { sizes } from "@watch/shared/rules/limits";
+import { everyPage } from "../http/every-page";
 import type { Account } from "../session/account";
 import { useAccount } from "../session/hooks";
 import { answerQuery } from "./answers";
@@ -46,22 +46,12 @@ export function useInvitations(
 }
 
 /** Every page, for printing. */
-export async function fetchInvitations(
+export function fetchInvitations(
   { api }: Account,
   id: string,
   status: InvitationFilter,
 ): Promise<Invitation[]> {
-  const all: Invitation[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api(invitationApi.list, {
-      params: { id },
-      query: { status, cursor, limit: sizes.pageItems },
-    });
-    all.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return all;
+  return everyPage((page) => api(invitationApi.list, { params: { id }, query: { ...page, status } }));
 }
 
 export type ListReading = ListCorrections & { content: ArrayBuffer | string };

@@ -1,14 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { Page } from "@watch/shared/contracts/page";
-import { sizes } from "@watch/shared/rules/limits";
+import { everyPage, type PageChoice } from "../http/every-page";
 import type { Account } from "../session/account";
 import { useAccount } from "../session/hooks";
 import { type AnswerOptions, refetchPaths } from "./answers";
 
-type PageRequest<Item> = (
-  query: { cursor?: string; limit: number },
-  signal: AbortSignal,
-) => Promise<Page<Item>>;
+type PageRequest<Item> = (query: PageChoice, signal: AbortSignal) => Promise<Page<Item>>;
 
 /** A list that is of no use in part, such as a month's events. All of its pages are fetched and kept as one. */
 export function useWholeList<Item>(
@@ -17,16 +14,8 @@ export function useWholeList<Item>(
   requestPage: PageRequest<Item>,
   { enabled, stored }: AnswerOptions = {},
 ): UseQueryResult<Item[]> {
-  async function queryFn({ signal }: { signal: AbortSignal }): Promise<Item[]> {
-    const items: Item[] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await requestPage({ cursor, limit: sizes.pageItems }, signal);
-      items.push(...page.items);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return items;
-  }
+  const queryFn = ({ signal }: { signal: AbortSignal }): Promise<Item[]> =>
+    everyPage((page) => requestPage(page, signal));
   return useQuery(
     { queryKey: [path, "whole", variant], queryFn, enabled, meta: { stored } },
     useAccount().queryClient,

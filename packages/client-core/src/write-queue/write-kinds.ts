@@ -1,13 +1,13 @@
 import { lineWrite } from "../chat/outgoing";
-import { eventWrites } from "../calendar/event-writes";
-import { checklistWrites } from "../checklists/checklist-writes";
+import { eventWrite } from "../calendar/event-writes";
+import { checklistWrite } from "../checklists/checklist-writes";
 import { reportWrite } from "../reports/queued-reports";
 import type { Account } from "../session/account";
 import { sendQueuedWrites } from "./sender";
 import type { WriteKind } from "./write-kind";
 
 /** Everything that can be written without a connection. */
-const writeKinds: WriteKind[] = [lineWrite, reportWrite, eventWrites, checklistWrites];
+const writeKinds: WriteKind[] = [lineWrite, reportWrite, eventWrite, checklistWrite];
 
 export function runWriteQueue(account: Account): void {
   sendQueuedWrites(account, writeKinds);

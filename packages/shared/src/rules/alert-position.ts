@@ -29,7 +29,7 @@ export function metresBetween(a: MapPoint, b: MapPoint): number {
 }
 
 /** Two significant figures: a phone knows no more. */
-export function lengthWords(metres: number): string {
+function lengthWords(metres: number): string {
   const rounded = Math.max(1, Math.round(Number(metres.toPrecision(2))));
   return rounded < 1000 ? `${rounded} m` : `${rounded / 1000} km`;
 }

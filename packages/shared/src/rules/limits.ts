@@ -1,10 +1,10 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
-const megabyte = 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
 
 /** Every size limit. Texts are counted in characters. docs/limits.md repeats this page for people. */
 export const sizes = {
-  jsonBodyBytes: megabyte,
+  jsonBodyBytes: MEGABYTE,
   socketMessageBytes: 64 * 1024,
   pageItems: 200,
   emailAddress: 254,
@@ -35,16 +35,16 @@ export const sizes = {
   checklistItemText: 200,
   itemsPerChecklist: 200,
   peopleSharedWith: 200,
-  streetRangeBytes: 4 * megabyte,
+  streetRangeBytes: 4 * MEGABYTE,
   residentListPeople: 2000,
-  residentListBytes: 2 * megabyte,
+  residentListBytes: 2 * MEGABYTE,
   residentListColumns: 100,
   // Room for titles, repeats and slips, beside the most people that a list may hold.
   residentListRows: 6000,
   residentListLines: 100_000,
   residentListCell: 1000,
   residentListSeconds: 12,
-  workbookUnpackedBytes: 16 * megabyte,
+  workbookUnpackedBytes: 16 * MEGABYTE,
   workbookParts: 500,
   workbookCells: 3_000_000,
   inviteeName: 100,
@@ -67,7 +67,7 @@ export const sizes = {
   alarmNote: 500,
   photosPerReport: 4,
   photoLongEdge: 1600,
-  photoBytes: 20 * megabyte,
+  photoBytes: 20 * MEGABYTE,
   photoPixels: 64_000_000,
 } as const;
 

@@ -1,4 +1,5 @@
-import { roundOf, takeoverOf, useTakeover } from "@watch/client-core/alerts/takeover";
+import { roundOf } from "@watch/client-core/alerts/copies";
+import { takeoverOf, useTakeover } from "@watch/client-core/alerts/takeover";
 import { useMayBeHiding, useOwnFlowOpen } from "@watch/client-core/emergency/presence";
 import { useAccount } from "@watch/client-core/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";

@@ -1,4 +1,4 @@
-import { checklistWrites } from "@watch/client-core/checklists/checklist-writes";
+import { checklistWrite } from "@watch/client-core/checklists/checklist-writes";
 import { useAccount } from "@watch/client-core/session/hooks";
 import { discardWrite, resendWrite, useQueuedWrites } from "@watch/client-core/write-queue/queue";
 import type { ReactNode } from "react";
@@ -12,7 +12,7 @@ import { stepWords } from "./checklist-words";
 /** The changes that the server turned down, for one checklist or for all. */
 export function RefusedSteps({ checklistId }: { checklistId?: string }): ReactNode {
   const account = useAccount();
-  return useQueuedWrites(checklistWrites)
+  return useQueuedWrites(checklistWrite)
     .filter(
       ({ refusal, payload }) =>
         refusal !== null && (checklistId ?? payload.checklistId) === payload.checklistId,
@@ -37,7 +37,7 @@ export function RefusedSteps({ checklistId }: { checklistId?: string }): ReactNo
           <Button
             kind="danger"
             label="Discard"
-            onPress={() => void discardWrite(account, checklistWrites, write).catch(toastFailure)}
+            onPress={() => void discardWrite(account, checklistWrite, write).catch(toastFailure)}
             size="small"
           />
         </Row>
