@@ -32,7 +32,6 @@ export function troubledPhone(person, storage = memoryStore()) {
   }
 
   function launch() {
-    uptimeMs = 0;
     const everySecond = (listener) => {
       tickers.add(listener);
       return () => tickers.delete(listener);
@@ -81,11 +80,13 @@ export function troubledPhone(person, storage = memoryStore()) {
       for (const tick of Array.from(tickers)) tick();
       await phone.settle();
     },
-    async restart({ awayMs = 0, clockSetByMs = 0 } = {}) {
+    /** The uptime runs on when only the app is closed, and starts again with the phone or in a browser. */
+    async restart({ awayMs = 0, clockSetByMs = 0, uptimeRunsOn = false } = {}) {
       await phone.settle();
       phone.sender.stop();
       phone.trueMs += awayMs;
       wallMs += awayMs + clockSetByMs;
+      uptimeMs = uptimeRunsOn ? uptimeMs + awayMs : 0;
       phone.sender = launch();
       await phone.sender.restored;
       await phone.settle();

@@ -1,7 +1,7 @@
 export interface Clock {
   /** The phone's date and time, which the person or the network may change at any moment. */
   wallMs(): number;
-  /** Cannot be changed, but starts again with the app and may stand still while the phone sleeps. */
+  /** Cannot be changed, but stands still while the phone sleeps, and starts again with the phone or the browser's page. */
   uptimeMs(): number;
   /** Returns the function that stops it. */
   everySecond(listener: () => void): () => void;

@@ -9,10 +9,11 @@ import {
   type Details,
   type NamedGroup,
   recentAttempt,
-  resumed,
+  retimed,
   senderState,
   type SenderState,
   type Signals,
+  timeAway,
   type TimedFix,
 } from "./state";
 import { keepStored } from "./stored";
@@ -92,12 +93,15 @@ export function startSender(ports: LanePorts): Sender {
     advance();
   }
 
+  const uptime = (): number => Math.floor(ports.clock.uptimeMs());
   const restored = keepStored(state, {
     ...ports,
     key: "emergency",
     schema: senderState,
+    // Stored on the phone's uptime, which runs on while the app is closed, whatever is done to the date.
+    toStored: (present) => retimed(present, 0, uptime()),
     restore(stored, awayMs) {
-      const earlier = resumed(stored, awayMs, now());
+      const earlier = retimed(stored, timeAway(awayMs, uptime() - stored.now), now());
       const present = state.getState();
 
       return {
@@ -155,13 +159,8 @@ export function startSender(ports: LanePorts): Sender {
         untold: otherUntold(),
       });
     },
-    locate({ ageMs, accuracyM, ...point }) {
-      // iOS gives a negative accuracy when it has none, which the server would refuse, and the alert with it.
-      const fix = {
-        ...point,
-        accuracyM: accuracyM !== null && accuracyM >= 0 ? accuracyM : null,
-        takenAt: now() - ageMs,
-      };
+    locate({ ageMs, ...point }) {
+      const fix = { ...point, takenAt: now() - ageMs };
       if (!isCurrent(fix, now())) return;
       const { fix: shown } = position.getState();
       if (!shown || !isCurrent(shown, now()) || isWorthTelling(shown, fix)) position.setState({ fix });

@@ -66,10 +66,15 @@ export function recentAttempt({ attempt }: SenderState, now: number): Attempt | 
   return attempt && now - attempt.raisedAt < alertTiming.endsByItselfAfterMs ? attempt : null;
 }
 
-/** Moves an earlier run's state onto this run's time. */
-export function resumed(stored: SenderState, awayMs: number, now: number): SenderState {
+/** How long the app was closed, by the date or by the uptime, whichever says longer. */
+export function timeAway(byDateMs: number, byUptimeMs: number): number {
   // With the clock set back, the deadline may have passed for all that we know.
-  const shiftMs = now - stored.now - (awayMs < 0 ? alertTiming.retryForMs : awayMs);
+  return Math.max(byDateMs < 0 ? alertTiming.retryForMs : byDateMs, byUptimeMs);
+}
+
+/** Moves a state onto another count of time, on which it is `now` once `awayMs` have passed. */
+export function retimed(stored: SenderState, awayMs: number, now: number): SenderState {
+  const shiftMs = now - stored.now - awayMs;
   const { attempt } = stored;
   return {
     ...stored,

@@ -13,12 +13,13 @@ interface Keeping<State> {
    * `awayMs` is negative if the clock has been set back, and then the real time away is unknown.
    */
   restore: (stored: State, awayMs: number) => Partial<State>;
+  toStored?: (state: State) => State;
 }
 
 /** Keeps a store on the phone without ever making it wait. Resolves once the stored copy has been read. */
 export async function keepStored<State extends object>(
   store: StoreApi<State>,
-  { storage, clock, key, schema, restore }: Keeping<State>,
+  { storage, clock, key, schema, restore, toStored = (state) => state }: Keeping<State>,
 ): Promise<void> {
   try {
     const text = await storage.getItem(key).catch(() => storage.getItem(key));
@@ -31,7 +32,7 @@ export async function keepStored<State extends object>(
   let writes = Promise.resolve();
   let latest = "";
   function save(state: State): void {
-    const text = JSON.stringify({ savedAt: clock.wallMs(), state });
+    const text = JSON.stringify({ savedAt: clock.wallMs(), state: toStored(state) });
     const write = (): Promise<void> | undefined => (text === latest ? storage.setItem(key, text) : undefined);
     latest = text;
     writes = writes

@@ -22,7 +22,8 @@ export function attemptVerdict(progress: Exclude<Progress, { phase: "sent" }>): 
         ? {
             mood: "bad",
             title: noConnection,
-            message: "Your alert may not have reached anyone. Keep the app open, and it keeps trying.",
+            message:
+              "Your alert may not have reached anyone. The app keeps trying while it is open, so come back after calling.",
           }
         : { mood: "waiting", title: "Sending your alert…", message: "Nobody has been told yet." };
     case "gave_up":
