@@ -19,6 +19,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A sheet that is sliding away would still be found by its text.
+    contextOptions: { reducedMotion: "reduce" },
     // A service worker would hide requests from `page.route`.
     serviceWorkers: "block",
     locale: "en-GB",

@@ -7,6 +7,7 @@ import {
   useEffect,
   useId,
   useLayoutEffect,
+  useMemo,
   useRef,
   useState,
   useSyncExternalStore,
@@ -14,6 +15,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import { captureBackPress } from "../device/back-press";
 import { takeFocus } from "../device/focus";
+import { useReducedMotion } from "../device/reduced-motion";
 import { outOfReach } from "./Touchable";
 
 export type Layer = {
@@ -23,10 +25,21 @@ export type Layer = {
   urgent: boolean;
   /** Its screen is behind another. It stays mounted, so that a draft in it survives. */
   parked: boolean;
+  /** It has been closed, and is only a picture until its content has moved out of sight. */
+  leaving?: boolean;
   onDismiss?: () => void;
 };
 
-type Layers = { show: (layer: Layer) => void; remove: (id: string) => void };
+type Layers = {
+  show: (layer: Layer) => void;
+  seeOut: (id: string) => void;
+  remove: (id: string) => void;
+};
+
+type Motion = { reduced: boolean; leaving: boolean; onGone: () => void };
+
+/** For the content of an overlay that `movesOut`: once `leaving`, it must call `onGone`. */
+export const MotionContext = createContext<Motion>({ reduced: false, leaving: false, onGone: () => {} });
 
 const LayersContext = createContext<Layers | null>(null);
 
@@ -52,11 +65,14 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           ? all.map((old) => (old.id === layer.id ? layer : old))
           : [...all, layer],
       ),
+    seeOut: (id) => setOpen((all) => all.map((old) => (old.id === id ? { ...old, leaving: true } : old))),
     remove: (id) => setOpen((all) => all.filter((layer) => layer.id !== id)),
   }));
 
+  const reduced = useReducedMotion();
+
   const stacked = [...open.filter((layer) => !layer.urgent), ...open.filter((layer) => layer.urgent)];
-  const top = stacked.filter((layer) => !layer.parked).at(-1);
+  const top = stacked.filter((layer) => !layer.parked && !layer.leaving).at(-1);
 
   return (
     <LayersContext value={layers}>
@@ -64,17 +80,23 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {stacked.map((layer) => (
-        <LayerView key={layer.id} layer={layer} onTop={layer === top} />
+        <LayerView key={layer.id} layer={layer} onTop={layer === top} reduced={reduced} />
       ))}
     </LayersContext>
   );
 }
 
-function LayerView({ layer, onTop }: { layer: Layer; onTop: boolean }): ReactNode {
+function LayerView({ layer, onTop, reduced }: { layer: Layer; onTop: boolean; reduced: boolean }): ReactNode {
   const view = useRef<View>(null);
-  const { onDismiss, parked } = layer;
+  const { remove } = useLayers();
+  const { id, onDismiss, parked, leaving = false } = layer;
+  const motion = useMemo(
+    () => ({ reduced, leaving, onGone: () => remove(id) }),
+    [reduced, leaving, remove, id],
+  );
+  const inUse = !parked && !leaving;
 
-  useEffect(() => (!parked && view.current ? takeFocus(view.current) : undefined), [parked]);
+  useEffect(() => (inUse && view.current ? takeFocus(view.current) : undefined), [inUse]);
   useEffect(() => (onTop ? captureBackPress(() => onDismiss?.()) : undefined), [onTop, onDismiss]);
 
   return (
@@ -89,7 +111,9 @@ function LayerView({ layer, onTop }: { layer: Layer; onTop: boolean }): ReactNod
       tabIndex={-1}
       {...outOfReach(!onTop)}
     >
-      <UrgentContext value={layer.urgent}>{layer.content}</UrgentContext>
+      <UrgentContext value={layer.urgent}>
+        <MotionContext value={motion}>{layer.content}</MotionContext>
+      </UrgentContext>
     </View>
   );
 }
@@ -100,12 +124,14 @@ type OverlayProps = {
   children: ReactNode;
   /** Above every sheet and dialog: for an incoming alert. */
   urgent?: boolean;
+  /** The children stay after it is unmounted, out of reach, until they are done with `MotionContext`. */
+  movesOut?: boolean;
   /** Called by Android's back button and by Escape. */
   onDismiss?: () => void;
 };
 
 /** Covers the whole app while mounted. Its children see the app's providers and navigation, but no context of the screen's own. */
-export function Overlay({ label, children, urgent = false, onDismiss }: OverlayProps): ReactNode {
+export function Overlay({ label, children, urgent = false, movesOut, onDismiss }: OverlayProps): ReactNode {
   const id = useId();
   const layers = useLayers();
   const insideUrgent = useContext(UrgentContext);
@@ -129,7 +155,7 @@ export function Overlay({ label, children, urgent = false, onDismiss }: OverlayP
     );
     layers.show({ id, label, content, urgent: urgent || insideUrgent, parked, onDismiss });
   }, [layers, id, label, children, urgent, insideUrgent, parked, onDismiss, navigation, route]);
-  useLayoutEffect(() => () => layers.remove(id), [layers, id]);
+  useLayoutEffect(() => () => (movesOut ? layers.seeOut(id) : layers.remove(id)), [layers, id, movesOut]);
 
   return null;
 }

@@ -1,14 +1,6 @@
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
-import {
-  Animated,
-  PanResponder,
-  Platform,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import type { ReactNode } from "react";
+import { Animated, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardFrame } from "../device/keyboard";
 import { columnWidth, radius, space } from "../theme/scales";
@@ -19,9 +11,7 @@ import { ListRow } from "./ListRow";
 import { Overlay } from "./Overlay";
 import { Divider, Row, Stack } from "./Stack";
 import { Text } from "./Text";
-
-const DISMISS_DRAG = 120;
-const useNativeDriver = Platform.OS !== "web";
+import { useSlide } from "./use-slide";
 
 export type SheetAction = {
   label: string;
@@ -48,7 +38,7 @@ type SheetProps = {
 export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
   if (!open) return null;
   return (
-    <Overlay label={sheet.title} onDismiss={sheet.onClose}>
+    <Overlay label={sheet.title} movesOut onDismiss={sheet.onClose}>
       <SheetPanel {...sheet} />
     </Overlay>
   );
@@ -60,22 +50,8 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
   const { width, height } = useWindowDimensions();
   // At a laptop there is no thumb to be near, so it is a dialog in the middle.
   const floats = width >= columnWidth.wide;
-  const [offset] = useState(() => new Animated.Value(height / 2));
-
-  useEffect(() => Animated.timing(offset, { toValue: 0, duration: 300, useNativeDriver }).start(), [offset]);
-
-  const drag = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > space.sm,
-        onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(0, dy)),
-        onPanResponderRelease: (_event, { dy }) => {
-          if (dy > DISMISS_DRAG) onClose();
-          Animated.timing(offset, { toValue: 0, duration: 250, useNativeDriver }).start();
-        },
-      }),
-    [offset, onClose],
-  );
+  const { offset, dragHandlers } = useSlide(height, onClose);
+  const dimming = offset.interpolate({ inputRange: [0, height], outputRange: [1, 0] });
 
   const rowFor = ({ label, icon, hint, destructive, onPress }: SheetAction): ReactNode => (
     <ListRow
@@ -102,7 +78,8 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
   );
 
   return (
-    <View style={styles.scrim}>
+    <View style={styles.fill}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: dimming }]} />
       <KeyboardFrame bottomInset={bottom}>
         {outside}
         <Animated.View
@@ -112,7 +89,7 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
             { paddingBottom: bottom, transform: [{ translateY: offset }] },
           ]}
         >
-          <View {...drag.panHandlers}>
+          <View {...dragHandlers}>
             {!floats && <View style={styles.handle} />}
             <Row style={styles.heading}>
               <Stack gap="none" grow style={styles.titles}>
@@ -140,7 +117,8 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
 }
 
 const useStyles = themedStyles((colours) => ({
-  scrim: { flex: 1, backgroundColor: colours.scrim },
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colours.scrim },
   outside: { flexGrow: 1 },
   panel: {
     flexShrink: 1,

@@ -1,12 +1,13 @@
 import { expect, jest, test } from "@jest/globals";
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, render, renderHook, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Refused, Unreachable } from "@watch/client-core/http/failures";
 import { useState } from "react";
-import { BackHandler } from "react-native";
+import { AccessibilityInfo, BackHandler } from "react-native";
 import { z } from "zod";
 import { Button } from "./Button";
 import { Composer } from "./Composer";
-import { FormTextField, SubmitButton } from "./Form";
+import { useConfirm } from "./confirm";
+import { discardQuestion, FormTextField, SubmitButton } from "./Form";
 import { continuesRun } from "./message-rules";
 import { Overlay, OverlayHost } from "./Overlay";
 import { Sheet } from "./Sheet";
@@ -62,6 +63,44 @@ test("the back button closes a sheet and goes no further", () => {
   render(<Scene onClose={onClose} />);
   expect(listen.mock.lastCall[1]()).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+const stillDrawn = () => screen.queryByText("Pin a notice", { includeHiddenElements: true }) !== null;
+
+test("a closed sheet slides away, and the screen behind it can be used from the first moment", async () => {
+  render(<Scene />);
+  screen.rerender(<Scene sheet={false} />);
+  expect(stillDrawn()).toBe(true);
+  expect(button("Close")).toBeNull();
+  expect(button("Behind")).toBeOnTheScreen();
+  await waitFor(() => expect(stillDrawn()).toBe(false));
+});
+
+test("with reduced motion a closed sheet is gone at once", async () => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
+  render(<Scene sheet={false} />);
+  await act(async () => {});
+  screen.rerender(<Scene />);
+  screen.rerender(<Scene sheet={false} />);
+  expect(stillDrawn()).toBe(false);
+});
+
+test("the back button answers a question with no, and leaves the sheet under it open", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const { result } = renderHook(useConfirm, {
+    wrapper: ({ children }) => (
+      <OverlayHost>
+        <Sheet onClose={() => {}} title="Pin a notice" />
+        {children}
+      </OverlayHost>
+    ),
+  });
+  let answer;
+  act(() => void (answer = result.current(discardQuestion)));
+  expect(button("Close")).toBeNull();
+  act(() => void listen.mock.lastCall[1]());
+  expect(await answer).toBe(false);
+  expect(button("Close")).toBeOnTheScreen();
 });
 
 function NameForm({ onSubmit }) {
