@@ -25,7 +25,6 @@ const config: ExpoConfig = {
     permissions: ["android.permission.VIBRATE"],
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
@@ -59,6 +58,7 @@ const config: ExpoConfig = {
     ["expo-notifications", { icon: "./assets/notification.png", sounds: ["./assets/emergency.wav"] }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: night }],
     "@react-native-community/datetimepicker",
+    "./plugins/android.js",
   ],
 };
 

@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 // Modules run on first use (metro.config.js). These set something up that must be there before then.
 import "./src/device/announce";
+import "./src/device/background-timers";
 import "./src/device/notifications";
 import "./src/features/sign-in/awaited-code";
 import { prepareOfflineStart } from "./src/device/offline-start";

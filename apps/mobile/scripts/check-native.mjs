@@ -24,6 +24,7 @@ const androidPermissions = [
   "POST_NOTIFICATIONS",
   "RECEIVE_BOOT_COMPLETED",
   "VIBRATE",
+  "WRITE_EXTERNAL_STORAGE",
 ];
 const iosPermissions = ["Camera", "LocationWhenInUse", "PhotoLibrary"];
 
@@ -37,8 +38,9 @@ function expo(cwd, ...args) {
 
 function checkBundles() {
   const output = join(scratch, "bundles");
-  // Hermes's compiler is not built for every processor that CI runs on.
-  expo(app, "export", "--platform", "ios", "--platform", "android", "--no-bytecode", "--output-dir", output);
+  // Hermes's compiler refuses syntax that a phone could not run. It is not built for Linux on Arm.
+  const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+  expo(app, "export", "--platform", "ios", "--platform", "android", ...bytecode, "--output-dir", output);
   assert.deepEqual(Object.keys(JSON.parse(read(output, "metadata.json")).fileMetadata).toSorted(), [
     "android",
     "ios",
@@ -59,6 +61,24 @@ function checkAndroid() {
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /android:scheme="neighbourhoodwatch"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+  // With it on, the back button would pass by every sheet and dialog.
+  assert.match(manifest, /enableOnBackInvokedCallback="false"/);
+}
+
+function checkAndroidAdditions() {
+  const sources = join(scratch, "android/app/src/main/java");
+  const kotlin = readdirSync(sources, { recursive: true })
+    .filter((path) => path.endsWith(".kt"))
+    .map((path) => read(sources, path))
+    .join("");
+  const [task] = matches(read(app, "src/device/background-timers.ts"), /registerHeadlessTask\("(.+?)"/g);
+
+  assert.deepEqual(matches(kotlin, /HeadlessJsTaskConfig\("(.+?)"/g), [task]);
+  assert.equal(matches(kotlin, /(fun onPause)/g).length, 1);
+  assert.match(kotlin, /intent\.data = null[^]*super\.onCreate\(null\)/);
+  assert.match(kotlin, /setOkHttpClientFactory[^]*loadReactNative\(this\)/);
+  assert.match(read(scratch, "android/gradle.properties"), /^AsyncStorage_db_size_in_MB=50$/m);
 }
 
 function checkIos() {
@@ -77,11 +97,12 @@ function checkIos() {
 rmSync(scratch, { recursive: true, force: true });
 try {
   mkdirSync(scratch, { recursive: true });
-  for (const name of ["app.config.ts", "package.json", "assets"]) {
+  for (const name of ["app.config.ts", "package.json", "assets", "plugins"]) {
     cpSync(join(app, name), join(scratch, name), { recursive: true });
   }
   expo(scratch, "prebuild", "--no-install");
   checkAndroid();
+  checkAndroidAdditions();
   checkIos();
   console.log("The iOS and Android projects ask only for the expected permissions.");
   checkBundles();

@@ -83,7 +83,14 @@ export async function showNotification({
   await Notifications.setNotificationChannelAsync(channel, channels[channel]);
   await Notifications.scheduleNotificationAsync({
     identifier: key,
-    content: { title, body, sound: sounds[channel], data: { ...target, channel } },
+    content: {
+      title,
+      body,
+      sound: sounds[channel],
+      // Any other level lights up an iPhone in the dark.
+      interruptionLevel: channel === "silent" ? "passive" : "active",
+      data: { ...target, channel },
+    },
     trigger: { channelId: channel },
   });
 }
