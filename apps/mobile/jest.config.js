@@ -7,9 +7,9 @@ function project(platform) {
   return {
     ...preset,
     roots: ["<rootDir>/src", "<rootDir>/test"],
-    resolver: "react-native-worklets/jest/resolver.js",
+    testEnvironment: "<rootDir>/test/environment.js",
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/fake-device.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/like-hermes.ts", "<rootDir>/test/fake-device.ts"],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       // There is no native networking here, so these use Node's and reach the real server.

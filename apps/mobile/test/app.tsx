@@ -1,13 +1,11 @@
 import { afterAll, beforeAll } from "@jest/globals";
-import { configure, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { codeIn } from "@watch/test-utils/mailbox";
 import type { Person } from "@watch/test-utils/people";
 import { spawnTestServer } from "@watch/test-utils/server-process";
 import type { TestServer } from "@watch/test-utils/test-server";
 import { App } from "../src/shell/App";
 import { phone } from "./phone";
-
-configure({ asyncUtilTimeout: 45_000 });
 
 /** Starts the real server for this file's tests, and builds the app for it. */
 export function serverForThisFile(): () => TestServer {

@@ -3,8 +3,9 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { launchApp, press, serverForThisFile } from "./app";
-import { moveTo, phone } from "./phone";
+import { moveApp, moveTo, phone } from "./phone";
 
 const server = serverForThisFile();
 
@@ -68,3 +69,43 @@ test.each(["throws", "hangs"] as const)(
     expect(phone.locationPermission).toBe("granted");
   },
 );
+
+test("an alert that is still being tried goes on behind the dialler, with a silent reminder until it is sent", async () => {
+  const { anna, alerts } = await annaAndBo();
+  launchApp(anna);
+  await press("Emergency");
+  await press(/^Crime/);
+  await press("Alert my groups");
+  phone.hasSignal = false;
+  await press("Send");
+  await screen.findByText("No connection – call 112");
+
+  moveApp("background");
+  expect(await eventually(() => phone.tray.get("unsent-alert"))).toMatchObject({
+    content: { title: "Your alert may not have reached anyone", sound: false },
+  });
+  moveApp("active");
+  await eventually(() => phone.tray.size === 0);
+  moveApp("background");
+  await eventually(() => phone.tray.size === 1);
+  expect(await alerts()).toEqual([]);
+
+  phone.hasSignal = true;
+  await eventually(() => phone.tray.size === 0);
+  expect(await alerts()).toMatchObject([{ kind: "crime" }]);
+});
+
+if (Platform.OS === "android") {
+  test("the back button goes back through the flow one step at a time", async () => {
+    const pressBack = () => act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    launchApp((await annaAndBo()).anna);
+    await press("Emergency");
+    await press(/^Fire/);
+    await press("Alert my groups");
+    await screen.findByRole("button", { name: "Send" });
+    for (const name of ["Alert my groups", /^Injury/, "New report"]) {
+      pressBack();
+      expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+    }
+  });
+}

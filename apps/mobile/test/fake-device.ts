@@ -3,7 +3,13 @@ import nodeTimers from "node:timers";
 import { beforeEach, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+import axios from "axios";
+import { AppState } from "react-native";
 import { phone as mockPhone, resetPhone } from "./phone";
+
+// On a first run, a module may have to be compiled in the middle of a wait.
+configure({ asyncUtilTimeout: 45_000 });
 
 // The query cache's timers last for days, and would keep Jest from ending.
 timeoutManager.setTimeoutProvider({
@@ -12,6 +18,15 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: nodeTimers.clearTimeout,
   clearInterval: nodeTimers.clearInterval,
 });
+
+const sendOverHttp = axios.getAdapter("http");
+axios.defaults.adapter = (request) =>
+  mockPhone.hasSignal ? sendOverHttp(request) : Promise.reject(new Error("Network Error"));
+
+AppState.addEventListener = (_type, listener) => {
+  mockPhone.appStateListeners.add(listener);
+  return { remove: () => void mockPhone.appStateListeners.delete(listener) };
+};
 
 beforeEach(async () => {
   resetPhone();
@@ -28,6 +43,8 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
+// The app's gestures run without it, and it is a quarter of all that there is to compile.
+jest.mock("react-native-reanimated", () => ({}));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock(
   "react-native-safe-area-context",
@@ -56,6 +73,17 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: sized(60),
   };
 });
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(async () => null),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
@@ -106,7 +134,11 @@ jest.mock("expo-location", () => {
   }
   return {
     ...jest.requireActual<object>("expo-location"),
-    getForegroundPermissionsAsync: async () => ({ status: mockPhone.locationPermission }),
+    getForegroundPermissionsAsync: async () => ({
+      status: mockPhone.locationPermission,
+      canAskAgain: mockPhone.locationPermission !== "denied" || mockPhone.asksForLocationAgain,
+    }),
+    hasServicesEnabledAsync: async () => mockPhone.locationSwitchedOn,
     async requestForegroundPermissionsAsync() {
       if (mockPhone.locationPermission === "undetermined")
         mockPhone.locationPermission = mockPhone.locationAnswer;
@@ -116,11 +148,11 @@ jest.mock("expo-location", () => {
       mustBeAllowed();
       return mockPhone.position;
     },
-    async watchPositionAsync(_options: object, watcher: () => void) {
+    watchPositionAsync: jest.fn(async (_options: object, watcher: () => void) => {
       mustBeAllowed();
       mockPhone.positionWatchers.add(watcher);
       return { remove: () => mockPhone.positionWatchers.delete(watcher) };
-    },
+    }),
   };
 });
 

@@ -5,16 +5,15 @@ import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { setAudioModeAsync } from "expo-audio";
 import { AndroidImportance } from "expo-notifications";
-import { AppState, Platform, Vibration } from "react-native";
+import { Platform, Vibration } from "react-native";
 import { launchApp, press, serverForThisFile } from "./app";
-import { openLink, phone } from "./phone";
+import { moveApp, openLink, phone } from "./phone";
 
 const server = serverForThisFile();
 const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
 const stopVibrating = jest.spyOn(Vibration, "cancel").mockImplementation(() => {});
 
 afterEach(() => {
-  AppState.currentState = "active";
   vibrate.mockClear();
   stopVibrating.mockClear();
 });
@@ -59,7 +58,7 @@ test("in the background an alert takes the emergency channel, and its all-clear 
   await eventually(() => phone.notificationPermission === "granted");
   expect(phone.channels.get("emergency").importance).toBe(AndroidImportance.MAX);
 
-  AppState.currentState = "background";
+  moveApp("background");
   const alert = await raise(anna, "injury");
   expect(await inTray(alert)).toMatchObject({
     content: { title: "Injury: Anna needs help", sound: "emergency.wav" },
@@ -74,7 +73,7 @@ test("the phone of someone who may be hiding makes no sound and does not vibrate
   const { anna, bo, raise } = await street();
   phone.notificationPermission = "granted";
   await launchConnected(bo);
-  AppState.currentState = "background";
+  moveApp("background");
   await raise(bo, "crime");
   const alert = await raise(anna, "fire");
   expect(await inTray(alert)).toMatchObject({ content: { sound: false }, trigger: { channelId: "silent" } });
@@ -86,13 +85,13 @@ test("a cold start from a notification opens that alert as it is now, and the ne
   const { anna, bo, raise } = await street();
   phone.notificationPermission = "granted";
   await launchConnected(bo);
-  AppState.currentState = "background";
+  moveApp("background");
   const alert = await raise(anna, "fire");
   phone.lastTap = tapOn(await inTray(alert));
   screen.unmount();
   await ok(anna.post(`/alerts/${alert.id}/resolve`, { outcome: "mistake" }));
 
-  AppState.currentState = "active";
+  moveApp("active");
   launchApp();
   await screen.findByRole("heading", { name: "All clear: Anna sent it by mistake" });
   expect(phone.playing.size).toBe(0);
@@ -107,7 +106,7 @@ test("a tap on an alert's notification counts as seeing it, unless it was for an
   const { anna, bo, raise } = await street();
   phone.notificationPermission = "granted";
   await launchConnected(bo);
-  AppState.currentState = "background";
+  moveApp("background");
   const alert = await raise(anna, "fire");
   const request = await inTray(alert);
   const tap = (data) =>

@@ -1,5 +1,6 @@
 import type { LocationObject } from "expo-location";
 import type { NotificationChannelInput, NotificationRequestInput } from "expo-notifications";
+import { AppState, type AppStateStatus } from "react-native";
 
 function newPhone() {
   return {
@@ -11,6 +12,12 @@ function newPhone() {
     opened: [] as string[],
     launchLink: null as string | null,
     linkListeners: new Set<(event: { url: string }) => void>(),
+    appStateListeners: new Set<(state: AppStateStatus) => void>(),
+    /** Without it, each of the app's requests fails. */
+    hasSignal: true,
+    locationSwitchedOn: true,
+    /** Whether the system would show its question again after a denial. */
+    asksForLocationAgain: false,
     locationPermission: "undetermined" as "undetermined" | "granted" | "denied",
     /** What the person answers when the system asks. */
     locationAnswer: "granted" as "granted" | "denied",
@@ -37,6 +44,12 @@ export const phone = newPhone();
 
 export function resetPhone(): void {
   Object.assign(phone, newPhone());
+  AppState.currentState = "active";
+}
+
+export function moveApp(state: AppStateStatus): void {
+  AppState.currentState = state;
+  for (const listener of Array.from(phone.appStateListeners)) listener(state);
 }
 
 export function moveTo(latitude: number, longitude: number, { accuracy = 10, ageMs = 0 } = {}): void {
@@ -55,5 +68,6 @@ export function moveTo(latitude: number, longitude: number, { accuracy = 10, age
 }
 
 export function openLink(url: string): void {
+  phone.launchLink = url;
   for (const listener of phone.linkListeners) listener({ url });
 }

@@ -5,14 +5,16 @@ import { createRef } from "react";
 import { AccessibilityInfo, Keyboard, Platform, Vibration, View } from "react-native";
 import { phone } from "../../test/phone";
 import { soundAlarm } from "./alarm";
+import { announce } from "./announce";
 import { keepAwake } from "./awake";
 import { takeFocus } from "./focus";
+import { knock } from "./haptics";
 import {
   isEmergencyChannelMuted,
   notificationPermission,
   requestNotificationPermission,
+  showNotification,
 } from "./notifications";
-import { openInOtherApp } from "./other-apps";
 
 const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
 jest.spyOn(Vibration, "cancel").mockImplementation(() => {});
@@ -73,8 +75,21 @@ test("taking the focus puts the keyboard away and moves the screen reader", () =
   expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(ref.current, "focus");
 });
 
-test("a link that no app takes is reported as not opened", async () => {
-  expect(await openInOtherApp("ntfy://watch.example/topic")).toBe(true);
-  phone.opening = "throws";
-  expect(await openInOtherApp("ntfy://watch.example/topic")).toBe(false);
+test("a notification for someone who may be hiding neither sounds nor lights the screen", async () => {
+  const target = { path: "/alerts/1", userId: "anna" };
+  await showNotification({ key: "fire", title: "Fire", body: "Bo needs help", channel: "silent", target });
+  expect(phone.tray.get("fire").content).toMatchObject({ sound: false, interruptionLevel: "passive" });
+  expect(phone.channels.get("silent")).toMatchObject({ sound: null, enableVibrate: false });
+});
+
+test("announcements wait their turn", () => {
+  announce("Alert sent");
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith("Alert sent", {
+    queue: true,
+  });
+});
+
+test("a knock reaches the motor", () => {
+  knock();
+  expect(phone.knocks).toBe(1);
 });

@@ -21,7 +21,8 @@ export type KeyboardScrollProps = KeyboardFrameProps & {
 const ROOM_UNDER_FIELD = 40;
 
 export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
-  return <KeyboardProvider>{children}</KeyboardProvider>;
+  // On iOS, preloading the keyboard would hold up the main thread at each start, ahead of the Emergency button.
+  return <KeyboardProvider preload={false}>{children}</KeyboardProvider>;
 }
 
 /** Shrinks to the room above the keyboard. */

@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 import { subscribeToFixes } from "./location-fixes";
 
 export type LocationPermission = "granted" | "denied" | "undecided";
@@ -11,12 +12,13 @@ export type Fix = {
   ageMs: number;
 };
 
-function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+function toFix({ coords, timestamp }: Location.LocationObject): Fix | null {
+  // This is how iOS says that the coordinates are not valid. The server would refuse the whole alert for it.
+  if (coords.accuracy !== null && coords.accuracy < 0) return null;
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    // iOS gives a negative number when it does not know, and the server would refuse the whole alert.
-    accuracyM: coords.accuracy !== null && coords.accuracy >= 0 ? coords.accuracy : null,
+    accuracyM: coords.accuracy,
     ageMs: Math.max(0, Date.now() - timestamp),
   };
 }
@@ -28,7 +30,14 @@ function toPermission({ status }: Location.LocationPermissionResponse): Location
 
 /** Never shows a dialog. */
 export function locationPermission(): Promise<LocationPermission> {
-  return Location.getForegroundPermissionsAsync().then(toPermission, () => "undecided");
+  return Location.getForegroundPermissionsAsync().then(
+    // Android also says "denied" once "Only this time" has run out, or after months without use.
+    (answer) =>
+      Platform.OS === "android" && answer.status === Location.PermissionStatus.DENIED && answer.canAskAgain
+        ? "undecided"
+        : toPermission(answer),
+    () => "undecided",
+  );
 }
 
 /** May show the system's dialog, and stays unsettled until that is answered. */
@@ -44,5 +53,8 @@ export async function lastKnownFix(): Promise<Fix | null> {
 
 /** Reports fixes until stopped. Ask for permission first; `onFailure` hears when no fix can be had. */
 export function watchFixes(onFix: (fix: Fix) => void, onFailure: () => void = () => {}): () => void {
-  return subscribeToFixes((position) => onFix(toFix(position)), onFailure);
+  return subscribeToFixes((position) => {
+    const fix = toFix(position);
+    if (fix) onFix(fix);
+  }, onFailure);
 }

@@ -1,5 +1,12 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { discardCopy } from "./picked-copies";
 
 export type PhotoOrigin = "library" | "camera";
 
@@ -24,6 +31,23 @@ async function shrink(uri: string, longEdge: number): Promise<string> {
   return saved.uri;
 }
 
+async function shrinkAll(assets: ImagePickerAsset[], most: number, longEdge: number): Promise<Picked> {
+  const picked: Picked = { uris: [] };
+  // A browser ignores the selection limit.
+  if (assets.length > most)
+    picked.problem = `There was room for only ${most} of the ${assets.length} photos that you chose.`;
+  // One at a time, since each takes some 50 MB while it is open.
+  for (const { uri } of assets.slice(0, most)) {
+    try {
+      picked.uris.push(await shrink(uri, longEdge));
+    } catch {
+      picked.problem = unreadable;
+    }
+  }
+  for (const { uri } of assets) discardCopy(uri);
+  return picked;
+}
+
 /** Lets the person choose or take photos, and shrinks each to the long edge. Cancelling gives none. */
 export async function pickPhotos(origin: PhotoOrigin, most: number, longEdge: number): Promise<Picked> {
   if (origin === "camera" && !(await requestCameraPermissionsAsync()).granted) {
@@ -44,18 +68,11 @@ export async function pickPhotos(origin: PhotoOrigin, most: number, longEdge: nu
       problem: origin === "camera" ? "The camera could not be opened. Choose a photo instead." : unreadable,
     };
 
-  const assets = result.assets ?? [];
-  const picked: Picked = { uris: [] };
-  // A browser ignores the selection limit.
-  if (assets.length > most)
-    picked.problem = `There was room for only ${most} of the ${assets.length} photos that you chose.`;
-  // One at a time, since each takes some 50 MB while it is open.
-  for (const { uri } of assets.slice(0, most)) {
-    try {
-      picked.uris.push(await shrink(uri, longEdge));
-    } catch {
-      picked.problem = unreadable;
-    }
-  }
-  return picked;
+  return shrinkAll(result.assets ?? [], most, longEdge);
+}
+
+/** Android may end the app while the camera is open. The photo then waits here, once. */
+export async function takeInterruptedPhotos(most: number, longEdge: number): Promise<Picked> {
+  const result = await getPendingResultAsync().catch(() => null);
+  return shrinkAll((result && "assets" in result && result.assets) || [], most, longEdge);
 }

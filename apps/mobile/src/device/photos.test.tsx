@@ -1,21 +1,17 @@
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
+import { renderHook, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
+import { usePhotoPicking } from "../widgets/photo/use-photo-picking";
 import { pickPhotos } from "./photo-picker";
 import { photoStore } from "./photo-store";
 
-jest.mock("expo-image-picker", () => ({
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-}));
-
-// A photo's address is its upright size, and a saved one's tells what was done to it.
+// A photo's name is its upright size, and a saved one's address tells what was done to it.
 jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
   ImageManipulator: {
     manipulate(uri) {
-      let [width, height] = uri.split("x").map(Number);
+      let [width, height] = uri.split("/").at(-1).split("x").map(Number);
       const context = {
         release() {},
         resize(size) {
@@ -36,10 +32,16 @@ jest.mock("expo-image-manipulator", () => ({
   },
 }));
 
-function choose(...uris) {
-  jest
-    .mocked(ImagePicker.launchImageLibraryAsync)
-    .mockResolvedValue({ assets: uris.map((uri) => ({ uri })) });
+function pickersCopy(name) {
+  const copy = new File(Paths.cache, name);
+  copy.write("pixels and a position");
+  return copy;
+}
+
+function choose(...names) {
+  const assets = names.map(pickersCopy);
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ assets });
+  return assets;
 }
 
 describe("picking photos", () => {
@@ -66,6 +68,23 @@ describe("picking photos", () => {
       uris: ["10x10 jpeg 0.7"],
       problem: expect.stringContaining("only 1 of the 2"),
     });
+  });
+
+  test("leaves no original, with its position, in the cache", async () => {
+    const originals = choose("800x600", "damaged", "20x20");
+    await pickPhotos("library", 2, 1600);
+    expect(originals.map(({ exists }) => exists)).toEqual([false, false, false]);
+  });
+
+  test("gives a report, and never a profile, the photo that was taken as Android ended the app", async () => {
+    jest
+      .mocked(ImagePicker.getPendingResultAsync)
+      .mockResolvedValueOnce({ assets: [pickersCopy("4000x3000")] });
+    const [forProfile, forReport] = [jest.fn(), jest.fn()];
+    renderHook(() => usePhotoPicking(1, 400, forProfile));
+    renderHook(() => usePhotoPicking(4, 1600, forReport));
+    await waitFor(() => expect(forReport.mock.calls).toMatchObject([[[{ uri: "1600x1200 jpeg 0.7" }]]]));
+    expect(forProfile).not.toHaveBeenCalled();
   });
 
   test("treats cancelling as no fault", async () => {

@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
 import { Appearance, Platform, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { useStore } from "zustand";
 import { watchAppState } from "../device/app-state";
 import { builtInServerUrl } from "../device/built-in-server";
 import { watchConnectivity } from "../device/connectivity";
@@ -22,19 +21,17 @@ import { Stages } from "./Stages";
 
 /** Has the session try again whenever the network or the person comes back. Returns whether there is a network. */
 function useWakeUps(session: Session): boolean {
-  const serverUrl = useStore(session.state, (state) => state.serverUrl);
   const [online, setOnline] = useState(true);
 
   useEffect(() => watchAppState((inFront) => inFront && session.wake()), [session]);
   useEffect(() => {
-    if (serverUrl === "") return;
     let wasOnline = true;
-    return watchConnectivity(serverUrl, (isOnline) => {
+    return watchConnectivity((isOnline) => {
       if (isOnline && !wasOnline) session.wake();
       wasOnline = isOnline;
       setOnline(isOnline);
     });
-  }, [session, serverUrl]);
+  }, [session]);
 
   return online;
 }

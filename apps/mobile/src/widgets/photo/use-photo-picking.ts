@@ -1,6 +1,6 @@
 import type { LocalPhoto } from "@watch/client-core/photos/photo-store";
-import { useState } from "react";
-import { type PhotoOrigin, pickPhotos } from "../../device/photo-picker";
+import { useEffect, useEffectEvent, useState } from "react";
+import { type PhotoOrigin, type Picked, pickPhotos, takeInterruptedPhotos } from "../../device/photo-picker";
 import { randomId } from "../../device/random-id";
 
 type PhotoPicking = {
@@ -18,13 +18,22 @@ export function usePhotoPicking(
   const [busyWith, setBusyWith] = useState<PhotoOrigin>();
   const [problem, setProblem] = useState<string>();
 
-  async function pick(origin: PhotoOrigin): Promise<void> {
-    if (busyWith) return;
-    setBusyWith(origin);
-    const picked = await pickPhotos(origin, most, longEdge).finally(() => setBusyWith(undefined));
+  function accept(picked: Picked): void {
     setProblem(picked.problem);
     if (picked.uris.length > 0) onPicked(picked.uris.map((uri) => ({ id: randomId(), uri })));
   }
+
+  async function pick(origin: PhotoOrigin): Promise<void> {
+    if (busyWith) return;
+    setBusyWith(origin);
+    accept(await pickPhotos(origin, most, longEdge).finally(() => setBusyWith(undefined)));
+  }
+
+  const recover = useEffectEvent((): void => {
+    // A photo that was taken for a report must not turn up as someone's profile picture.
+    if (most > 1) void takeInterruptedPhotos(most, longEdge).then(accept);
+  });
+  useEffect(() => recover(), []);
 
   return { pick: (origin) => void pick(origin), busyWith, problem };
 }

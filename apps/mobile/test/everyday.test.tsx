@@ -1,23 +1,30 @@
 import { expect, test } from "@jest/globals";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
-import { streetShelf } from "../src/device/street-shelf";
 import { enter, launchApp, press, serverForThisFile } from "./app";
-import { phone } from "./phone";
+import { moveTo, phone } from "./phone";
 
 const server = serverForThisFile();
 
-test("the phone keeps one version of the street tiles, and reads any range of it", async () => {
-  expect(await streetShelf.open()).toBeNull();
-  await streetShelf.keep("old", [Uint8Array.of(9, 9)]);
-  await streetShelf.keep("new", [Uint8Array.of(1, 2, 3), Uint8Array.of(4, 5)]);
+test("a report takes a fresh position and not a stale one, and shows in the feed", async () => {
+  const anna = await signUp(server(), "Anna");
+  await groupOf([anna]);
+  launchApp(anna);
+  await press("New report");
+  await press("Theft", "radio");
+  await enter("What happened?", "A bicycle is gone from the yard.");
+  await press("Use my position");
+  await eventually(() => phone.positionWatchers.size > 0);
+  act(() => moveTo(57.7, 11.97, { ageMs: 3_600_000 }));
+  act(() => moveTo(59.33, 18.07));
+  await press("Post report");
 
-  const tiles = await streetShelf.open();
-  expect(tiles.version).toBe("new");
-  expect([...(await tiles.read(2, 2))]).toEqual([3, 4]);
-  expect([...(await tiles.read(3, 16_384))]).toEqual([4, 5]);
+  await screen.findByText("just now");
+  expect((await ok(anna.get("/reports"))).items).toMatchObject([
+    { category: "theft", lat: 59.33, lng: 18.07 },
+  ]);
 });
 
 test("the Map tab gives the WebView its pins, and opens the report whose pin is pressed", async () => {

@@ -1,6 +1,9 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
 
-export function takeBytes({ file, uri }: DocumentPickerAsset): Promise<ArrayBuffer> {
+export function discardCopy(uri: string): void {
   URL.revokeObjectURL(uri);
+}
+
+export function readCopy({ file }: DocumentPickerAsset): Promise<ArrayBuffer> {
   return (file ?? new Blob()).arrayBuffer();
 }

@@ -1,13 +1,13 @@
 import { expect, jest, test } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { eventually } from "@watch/test-utils/eventually";
-import { groupOf, signUp } from "@watch/test-utils/people";
-import { File } from "expo-file-system";
+import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { launchApp, press, serverForThisFile } from "./app";
 import { phone } from "./phone";
-
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const server = serverForThisFile();
 
@@ -30,4 +30,27 @@ test("the export goes to the phone's share sheet as a file", async () => {
   const [uri] = await eventually(() => jest.mocked(shareAsync).mock.lastCall);
   expect(decodeURI(uri)).toMatch(/Stairs A-B members\.csv$/);
   expect(Buffer.from(await new File(uri).bytes()).toString()).toMatch(/^\uFEFFName,Joined\r\nÅsa,/);
+});
+
+test("a file on the phone is mailed and printed from, and its copy does not linger", async () => {
+  const greta = await signUp(server(), "Greta");
+  const group = await groupOf([greta]);
+  const email = newEmail();
+  const copy = new File(Paths.cache, "residents.csv");
+  copy.create();
+  copy.write(`Name;E-mail;Flat\nÅsa Öberg;${email};0101\nBo Ek;;0201`);
+  const assets = [{ uri: copy.uri, name: copy.name, size: 100, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+
+  phone.launchLink = `neighbourhoodwatch://groups/${group.id}/import`;
+  launchApp(greta);
+  await press("Choose a file");
+  await press("Invite 2 people");
+  expect((await server().mailbox.next(email)).text).toContain("Hello Åsa Öberg,");
+  expect(copy.exists).toBe(false);
+
+  await screen.findByText("0 of 2 accepted");
+  await press("Print the 1 not mailed");
+  const [page] = await eventually(() => jest.mocked(printAsync).mock.lastCall);
+  expect(page.html).toContain("For Bo Ek · 0201");
 });
