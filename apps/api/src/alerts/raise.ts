@@ -6,6 +6,7 @@ import { sql } from "drizzle-orm";
 import { amongIds, idList, uuidArray } from "../db/columns";
 import { prepared, slot, slotsOf } from "../db/prepared";
 import { theRow } from "../db/rows";
+import { together } from "../db/together";
 import { nextMark } from "../db/timeline";
 import { idTaken } from "../errors";
 import { feedEntries } from "../feed/tables";
@@ -93,10 +94,12 @@ export async function raiseAlert(work: Work, sender: UserRow, input: Raising): P
   const alert = presentAlert({ row, senderName: sender.displayName, groupIds, helpers: [] });
   tell(work, [...audience, sender.id], "alert:new", alert);
 
-  const { rowCount } = await insertAlert(db).execute(row);
+  const [{ rowCount }] = await together(
+    insertAlert(db).execute(row),
+    addToGroups(work, row, groupIds, mark),
+    queueAnnouncement(work, row, mark),
+  );
   if (!rowCount) throw idTaken();
-  await addToGroups(work, row, groupIds, mark);
-  await queueAnnouncement(work, row, mark);
   return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
 }
 

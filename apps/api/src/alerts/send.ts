@@ -6,6 +6,7 @@ import { differenceInMilliseconds } from "date-fns";
 import { eq, sql } from "drizzle-orm";
 import { oneRow, prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
+import { together } from "../db/together";
 import { feedEntries } from "../feed/tables";
 import { amongIds } from "../db/columns";
 import { clash, idTaken, notAllowed, tooSoon } from "../errors";
@@ -40,9 +41,9 @@ const findCircumstances = prepared("alert circumstances", (db) => {
 
 /** Unlike other posts, an alert goes to whichever of its groups can still take it. */
 export async function enterOpenGroups(work: Work, userId: string, alertId: string, groupIds: string[]) {
-  await lockGroups(work, groupIds, "post");
-  const { standings, ...facts } = theRow(
-    await findCircumstances(work.db).execute({ userId, alertId, groupIds }),
+  const [, { standings, ...facts }] = await together(
+    lockGroups(work, groupIds, "post"),
+    findCircumstances(work.db).execute({ userId, alertId, groupIds }).then(theRow),
   );
   return { ...facts, groupIds: standings.filter((standing) => mayDo(standing, "post")).map(({ id }) => id) };
 }
@@ -71,13 +72,10 @@ export function sendAlert(runtime: Runtime, userId: string, input: NewAlert): Pr
   return transact(
     runtime,
     async (work) => {
-      const sender = await lockUser(work, userId);
       const askedFor = input.allGroups ? await everyGroupOf(work, userId) : input.groupIds;
-      const { groupIds, isRepeat, isIdInFeeds, isWithdrawn, latest } = await enterOpenGroups(
-        work,
-        userId,
-        id,
-        askedFor,
+      const [sender, { groupIds, isRepeat, isIdInFeeds, isWithdrawn, latest }] = await together(
+        lockUser(work, userId),
+        enterOpenGroups(work, userId, id, askedFor),
       );
 
       if (isRepeat) return addressed(await viewAlert(work.db, userId, id), input.groupIds);

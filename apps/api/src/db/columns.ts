@@ -22,7 +22,8 @@ export function uuidArray(ids: Ids): SQL {
 
 /** Like `inArray`, with one parameter however many ids there are. */
 export function amongIds(column: SQLWrapper, ids: Ids): SQL {
-  return sql`${column} = any(${uuidArray(ids)})`;
+  // A slot's value is hidden from the planner, which would otherwise plan anew for each short list.
+  return sql`${column} = any(${ids instanceof SQL ? uuidArray(sql`(select ${uuidArray(ids)})`) : uuidArray(ids)})`;
 }
 
 /** Aggregates ids into one value, which is several times quicker to read than 2,000 rows. */

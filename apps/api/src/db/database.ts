@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import { openEmbeddedPools } from "./embedded/embedded-pools";
 import { migrateToCurrentFormat, withMigrationLock } from "./migrate";
 import { onWireMessage, openPostgresPools } from "./pools";
+import { together } from "./together";
 
 /** The database itself, or one transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
@@ -74,7 +75,13 @@ export async function inTransaction<Result>(
   const db = connectionDbs.get(connection) ?? queriesOn(connection);
   connectionDbs.set(connection, db);
   try {
-    return await db.transaction(() => task(db));
+    // The task's first statements follow BEGIN without waiting for its answer.
+    const [, result] = await together(connection.query("begin"), task(db));
+    await connection.query("commit");
+    return result;
+  } catch (error) {
+    await connection.query("rollback");
+    throw error;
   } finally {
     connection.release();
   }

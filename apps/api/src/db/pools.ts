@@ -17,15 +17,20 @@ const CONNECTION_WAIT_MS = 30_000;
 /** Every query here is short and reads indexes that are in memory. Compiling one, or starting workers, takes far longer. */
 const PLANNER_SETTINGS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1";
 
-/** A pool that outlives any loss of its connections. */
+/** A pool that outlives any loss of its connections. Statements started together go out together, and run in order. */
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_WAIT_MS, idleTimeoutMillis: 0, ...config });
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    idleTimeoutMillis: 0,
+    pipeline: true,
+    ...config,
+  });
   // pg attaches the whole client, password included, to the error.
   const report = (error: Error): void => log.warn({ reason: error.message }, "database connection lost");
   pool.on("error", report);
   pool.on("connect", (client) => {
     client.on("error", (error) => {
-      // Drizzle never returns a client whose BEGIN failed, nor the Socket.IO adapter its listener.
+      // The Socket.IO adapter never returns its listener.
       if (!lent.has(client)) return;
       report(error);
       client.release(error);

@@ -4,6 +4,7 @@ import { prepared, slot } from "../db/prepared";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { theRow } from "../db/rows";
+import { together } from "../db/together";
 import { missing, notAllowed, type Refusal } from "../errors";
 import type { Work } from "../work";
 import { type GroupRow, groups, type MembershipRow, memberships } from "./tables";
@@ -75,8 +76,11 @@ export async function enterGroups(
   groupIds: string[],
   action: GroupAction,
 ): Promise<Seat[]> {
-  await lockGroups(work, groupIds, action === "post" ? "post" : "change");
-  return checkSeats(work.db, userId, groupIds, action);
+  const [, seats] = await together(
+    lockGroups(work, groupIds, action === "post" ? "post" : "change"),
+    checkSeats(work.db, userId, groupIds, action),
+  );
+  return seats;
 }
 
 export function enterGroup(work: Work, userId: string, groupId: string, action: GroupAction): Promise<Seat> {
