@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
 import type { TokenPair } from "@watch/shared/contracts/auth";
-import { addMinutes, addYears } from "date-fns";
+import { addMinutes, addYears, getUnixTime } from "date-fns";
 import { and, eq, gt, lte } from "drizzle-orm";
 import { jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 import { amongIds } from "../db/columns";
 import { prepared, slot } from "../db/prepared";
 import { inBatches } from "../db/batches";
@@ -22,6 +23,7 @@ export interface Caller {
 const ACCESS_TOKEN_MINUTES = 15;
 // An emergency may be the first time in a long while that someone opens the app.
 const IDLE_SESSION_YEARS = 3;
+const MOST_VERIFIED_TOKENS = 20_000;
 
 const callerColumns = { userId: sessions.userId, sessionId: sessions.id };
 
@@ -97,20 +99,38 @@ const findersOf = perRuntime(({ db, urgentDb }) => ({
   urgent: sessionFinder(urgentDb),
 }));
 
-/** The one check of an access token, for HTTP and sockets alike. */
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+/** An app shows the same token for 15 minutes, and its signature need be checked only once. */
+const verifiedTokensOf = perRuntime(() => new LRUCache<string, Claims>({ max: MOST_VERIFIED_TOKENS }));
+
+async function claimsOf(runtime: Runtime, token: string): Promise<Claims> {
+  const currentDate = runtime.clock.now();
+  const verified = verifiedTokensOf(runtime);
+  const known = verified.get(token);
+  if (known && getUnixTime(currentDate) < known.exp) return known;
+  const { payload } = await jwtVerify<Claims>(token, runtime.secrets.accessTokenKey, {
+    algorithms: ["HS256"],
+    currentDate,
+  }).catch(() => {
+    throw signedOut();
+  });
+  verified.set(token, payload);
+  return payload;
+}
+
+/** The one check of an access token, for HTTP and sockets alike. Its session is looked up every time. */
 export async function identify(
   runtime: Runtime,
   token: unknown,
   { urgent }: { urgent?: boolean } = {},
 ): Promise<Caller> {
   if (typeof token !== "string") throw signedOut();
-  const { payload } = await jwtVerify<{ sid: string }>(token, runtime.secrets.accessTokenKey, {
-    algorithms: ["HS256"],
-    currentDate: runtime.clock.now(),
-  }).catch(() => {
-    throw signedOut();
-  });
-  return findersOf(runtime)[urgent ? "urgent" : "ordinary"](payload.sid);
+  const { sid } = await claimsOf(runtime, token);
+  return findersOf(runtime)[urgent ? "urgent" : "ordinary"](sid);
 }
 
 /** Throws if the session has ended since its token was checked. */

@@ -1,22 +1,26 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
-import type { Endpoint } from "@watch/shared/contracts/endpoint";
 import { id } from "@watch/shared/contracts/fields";
 import { sizes } from "@watch/shared/rules/limits";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
+import readBody, { type RawBodyError } from "raw-body";
 import { z } from "zod";
 import { identify } from "../auth/sessions";
-import { missing, tooLarge, unreadable, validate } from "../errors";
+import { missing, type Refusal, tooLarge, unreadable, validate } from "../errors";
 import type { Runtime } from "../runtime";
+import { jsonAnswer, pageHeaders } from "./headers";
 import { documentEndpoint } from "./openapi";
 import type { HttpEnv, Route } from "./route";
 
-function limitBody({ upload }: Endpoint): MiddlewareHandler {
-  const maxSize = upload?.maxBytes ?? sizes.jsonBodyBytes;
+function overLimit(bytes: number): Refusal {
+  return tooLarge(`That is too large to send. The limit is ${Math.round(bytes / 1024 / 1024)} MB.`);
+}
+
+function limitUpload(maxSize: number): MiddlewareHandler {
   return bodyLimit({
     maxSize,
     onError: () => {
-      throw tooLarge(`That is too large to send. The limit is ${Math.round(maxSize / 1024 / 1024)} MB.`);
+      throw overLimit(maxSize);
     },
   });
 }
@@ -31,10 +35,13 @@ function readParams(http: Context): Record<string, string> {
   );
 }
 
-async function readJson(http: Context): Promise<unknown> {
+/** From Node's own stream, since wrapping that in a web request takes longer than storing an alert. */
+async function readJson({ env: { incoming } }: Context<HttpEnv>): Promise<unknown> {
+  const limits = { length: incoming.headers["content-length"], limit: sizes.jsonBodyBytes };
   try {
-    return JSON.parse((await http.req.text()) || "{}");
-  } catch {
+    return JSON.parse((await readBody(incoming, { ...limits, encoding: "utf8" })) || "{}");
+  } catch (error) {
+    if ((error as RawBodyError).status === 413) throw overLimit(limits.limit);
     throw unreadable("not_json", "The request's body is not valid JSON.");
   }
 }
@@ -42,7 +49,8 @@ async function readJson(http: Context): Promise<unknown> {
 export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: Route): void {
   const { endpoint } = route;
   app.openAPIRegistry.registerPath(documentEndpoint(endpoint));
-  if (endpoint.body ?? endpoint.upload) app.on(endpoint.method, endpoint.path, limitBody(endpoint));
+  if (endpoint.upload) app.on(endpoint.method, endpoint.path, limitUpload(endpoint.upload.maxBytes));
+  if (endpoint.download) app.on(endpoint.method, endpoint.path, pageHeaders(runtime.clock));
 
   const answer = endpoint.answer && z.compile(endpoint.answer);
 
@@ -58,8 +66,8 @@ export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: R
       body: endpoint.body && validate(endpoint.body, await readJson(http)),
     });
     if (reply instanceof Response) return reply;
-    if (!answer) return http.body(null, 204);
+    if (!answer) return jsonAnswer(runtime.clock, 204);
     // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-    return http.json(answer.parse(reply), endpoint.status ?? 200, { "cache-control": "no-store" });
+    return jsonAnswer(runtime.clock, endpoint.status ?? 200, answer.parse(reply));
   });
 }
