@@ -1,17 +1,18 @@
 import { getTableColumns, sql, type SQL, type Table } from "drizzle-orm";
 import type { Db } from "./database";
+import { decodeRowsDirectly } from "./row-decoding";
 
 /**
  * For the queries that people wait for. Drizzle builds the text once, and each connection parses and
  * plans it once, which together cost more than running it. Its inputs are `slot`s.
  */
-export function prepared<Statement>(
+export function prepared<Statement extends object>(
   name: string,
   build: (db: Db) => { prepare(name: string): Statement },
 ): (db: Db) => Statement {
   const statements = new WeakMap<Db, Statement>();
   return (db) => {
-    const statement = statements.get(db) ?? build(db).prepare(name);
+    const statement = statements.get(db) ?? decodeRowsDirectly(build(db).prepare(name));
     statements.set(db, statement);
     return statement;
   };

@@ -6,7 +6,7 @@ import { viewAlerts } from "../alerts/present";
 import { slot } from "../db/prepared";
 import { viewGroup } from "../groups/gate";
 import { memberships } from "../groups/tables";
-import { loadReports } from "../reports/present";
+import { feedReportsOf } from "../reports/present";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
 import { type Entry, entryPager, fillPage } from "./entries";
@@ -17,17 +17,18 @@ const pageGroup = entryPager("a group's feed", eq(memberships.groupId, slot("gro
 
 /** One group's feed, or without a group, Home's. */
 export async function readFeed(
-  { db, clock }: Runtime,
+  runtime: Runtime,
   userId: string,
   query: PageQuery,
   groupId?: string,
 ): Promise<Page<FeedItem>> {
+  const { db, clock } = runtime;
   if (groupId) await viewGroup(db, userId, groupId, "read");
   const page = await (groupId ? pageGroup : pageHome)(db, userId, query, { groupId });
   const idsOf = (wanted: Entry["type"]): string[] =>
     page.items.filter(({ type }) => type === wanted).map(({ id }) => id);
   const [reports, alerts, alarms] = await Promise.all([
-    loadReports(db, idsOf("report")),
+    feedReportsOf(runtime)(idsOf("report")),
     viewAlerts(db, userId, idsOf("alert")),
     loadAlarmNotices(db, idsOf("alarm"), clock.now()),
   ]);

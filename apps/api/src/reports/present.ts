@@ -4,8 +4,10 @@ import { getTableColumns, sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { prepared, slot } from "../db/prepared";
+import { sharingReads } from "../db/shared-reads";
 import { groupIdsOfItem } from "../feed/entries";
 import { personBy } from "../people/person";
+import { perRuntime } from "../runtime";
 import { reports } from "./tables";
 
 const reportsById = prepared("reports by id", (db) => {
@@ -34,3 +36,6 @@ export async function loadReports(db: Db, ids: string[]): Promise<Report[]> {
     updatedAt: report.updatedAt.toISOString(),
   }));
 }
+
+/** The same for a feed, which a post sets every member's app fetching at once. */
+export const feedReportsOf = perRuntime(({ db }) => sharingReads((ids) => loadReports(db, ids)));
