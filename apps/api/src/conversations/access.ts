@@ -1,11 +1,15 @@
 import { groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { inBatches } from "../db/batches";
+import { uuidArray } from "../db/columns";
 import type { Db } from "../db/database";
 import { prepared, slot } from "../db/prepared";
-import { missing, notAllowed } from "../errors";
+import { theRow } from "../db/rows";
+import { missing, notAllowed, Refusal } from "../errors";
 import { memberIdsOf } from "../groups/audience";
 import { groupRefusal } from "../groups/gate";
 import { groups, memberships } from "../groups/tables";
+import { perRuntime } from "../runtime";
 import { chatParticipants, conversations } from "./tables";
 
 export interface Chat {
@@ -17,7 +21,13 @@ function isParticipant(conversationId: string | SQLWrapper, userId: string | SQL
   return and(eq(chatParticipants.conversationId, conversationId), eq(chatParticipants.userId, userId));
 }
 
-const findChat = prepared("find chat", (db) =>
+interface Visit {
+  userId: string;
+  conversationId: string;
+}
+
+/** One row for each visit, in order. */
+const findChats = prepared("find chats", (db) =>
   db
     .select({
       id: conversations.id,
@@ -26,23 +36,44 @@ const findChat = prepared("find chat", (db) =>
       role: memberships.role,
       archived: groups.archived,
     })
-    .from(conversations)
-    .leftJoin(chatParticipants, isParticipant(conversations.id, slot("userId")))
+    .from(
+      sql`unnest((select ${uuidArray(slot("userIds"))}), (select ${uuidArray(slot("conversationIds"))}))
+        with ordinality as visit (user_id, conversation_id, turn)`,
+    )
+    .leftJoin(conversations, eq(conversations.id, sql`visit.conversation_id`))
+    .leftJoin(chatParticipants, isParticipant(conversations.id, sql`visit.user_id`))
     .leftJoin(groups, eq(groups.id, conversations.groupId))
-    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, slot("userId"))))
-    .where(eq(conversations.id, slot("conversationId"))),
+    .leftJoin(
+      memberships,
+      and(eq(memberships.groupId, groups.id), eq(memberships.userId, sql`visit.user_id`)),
+    )
+    .orderBy(sql`visit.turn`),
 );
+
+/** For each visit, the chat or the reason why this person may not read it. */
+async function admit(db: Db, visits: readonly Visit[]): Promise<(Chat | Refusal)[]> {
+  const rows = await findChats(db).execute({
+    userIds: visits.map(({ userId }) => userId),
+    conversationIds: visits.map(({ conversationId }) => conversationId),
+  });
+  return rows.map(({ id, groupId, participantId, role, archived }) => {
+    if (!id) return missing("chat");
+    if (!groupId)
+      return participantId ? { id, groupId } : notAllowed("not_participant", "You are not in this chat.");
+    const obstacle = groupObstacle({ role, archived: Boolean(archived) }, "read");
+    return obstacle ? groupRefusal(obstacle) : { id, groupId };
+  });
+}
 
 /** The chat, if this person may read it. */
 export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
-  const [chat] = await findChat(db).execute({ userId, conversationId });
-  if (!chat) throw missing("chat");
-  if (chat.groupId) {
-    const obstacle = groupObstacle({ role: chat.role, archived: Boolean(chat.archived) }, "read");
-    if (obstacle) throw groupRefusal(obstacle);
-  } else if (!chat.participantId) throw notAllowed("not_participant", "You are not in this chat.");
+  const chat = theRow(await admit(db, [{ userId, conversationId }]));
+  if (chat instanceof Refusal) throw chat;
   return chat;
 }
+
+/** The same outside a transaction, with one query for all who ask at once. */
+export const chatViewerOf = perRuntime(({ db }) => inBatches<Visit, Chat>((visits) => admit(db, visits)));
 
 export async function readersOf(db: Db, { id, groupId }: Chat): Promise<string[]> {
   if (groupId) return memberIdsOf(db, [groupId]);

@@ -11,7 +11,7 @@ import { enterGroup } from "../groups/gate";
 import { personBy } from "../people/person";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
-import { moveReadMark, readersOf, viewChat } from "./access";
+import { chatViewerOf, moveReadMark, readersOf, viewChat } from "./access";
 import { chatLines } from "./tables";
 
 export function presentLine(
@@ -60,13 +60,17 @@ export async function loadLines(db: Db, ids: string[]): Promise<ChatLine[]> {
 }
 
 export async function listLines(
-  { db }: Runtime,
+  runtime: Runtime,
   userId: string,
   conversationId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ChatLine>> {
-  await viewChat(db, userId, conversationId);
-  const rows = await linesBefore(db).execute({ conversationId, before: markBefore(cursor), rows: limit + 1 });
+  await chatViewerOf(runtime)({ userId, conversationId });
+  const rows = await linesBefore(runtime.db).execute({
+    conversationId,
+    before: markBefore(cursor),
+    rows: limit + 1,
+  });
   return mapPage(
     toPage(rows, limit, ({ mark }) => mark),
     (row) => presentLine(row, row),
