@@ -3,10 +3,15 @@ import { mkdtempSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
+import { pgTable, text } from "drizzle-orm/pg-core";
 import pino from "pino";
-import { openDatabase } from "./database";
+import { lostARace } from "./conflicts";
+import { inTransaction, openDatabase } from "./database";
+import { prepared, slot } from "./prepared";
+import { together } from "./together";
 
 const log = pino({ level: "silent" });
+const scratch = pgTable("scratch", { note: text() });
 
 describe("the in-memory database", () => {
   let database: Awaited<ReturnType<typeof openDatabase>>;
@@ -23,20 +28,31 @@ describe("the in-memory database", () => {
   const add = (note: string) => sql`insert into scratch (note) values (${note})`;
 
   test("a failed transaction undoes its own writes and nobody else's", async () => {
-    const failing = database.db.transaction(async (tx) => {
-      await tx.execute(add("undo: mine"));
-      await tx.execute(add("undo: mine"));
+    const failing = inTransaction(database.db, async (db) => {
+      await db.execute(add("undo: mine"));
+      await db.execute(add("undo: mine"));
     });
     const outcomes = await Promise.allSettled([failing, database.db.execute(add("undo: theirs"))]);
     expect(outcomes.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
     expect(await notes("undo")).toEqual(["undo: theirs"]);
   });
 
+  test("statements sent together fail as one, with the first cause", async () => {
+    const insert = prepared("insert note", (db) => db.insert(scratch).values({ note: slot("note") }));
+    const addAll = (...texts: string[]) =>
+      inTransaction(database.db, (db) => together(...texts.map((note) => insert(db).execute({ note }))));
+
+    const failure = await addAll("pair: a", "pair: a", "pair: b").catch((error) => error);
+    expect(lostARace(failure)).toBe(true);
+    await addAll("pair: c", "pair: d");
+    expect(await notes("pair")).toEqual(["pair: c", "pair: d"]);
+  });
+
   test("urgent work goes ahead of waiting requests, in its own order", async () => {
     const busy = await database.pool.connect();
     const work = [
       database.db.execute(add("turn: chat")).execute(),
-      database.urgentDb.transaction((tx) => tx.execute(add("turn: first alert"))),
+      inTransaction(database.urgentDb, (db) => db.execute(add("turn: first alert"))),
       database.urgentDb.execute(add("turn: second alert")).execute(),
     ];
     busy.release();
