@@ -12,6 +12,7 @@ import { useColours } from "../../theme/theme";
 import { type Glyph, Icon } from "../../ui/Icon";
 import { Row, Stack } from "../../ui/Stack";
 import { Text, type Tone } from "../../ui/Text";
+import { useCramped } from "../../ui/use-cramped";
 import {
   headlineOf,
   momentWords,
@@ -31,10 +32,15 @@ export const standingLooks: Record<Standing, { fill: ColourName; tone: Tone; ico
   unconfirmed: { fill: "warningFill", tone: "onWarning", icon: TriangleAlert },
 };
 
-/** Headings are large already. At full scale one word would be wider than a small phone. */
-const HEADING_SCALE = 1.4;
 /** With less height than this, counted at normal text size, a full banner would push the answers out of view. */
 const FULL_FROM_HEIGHT = 720;
+
+/** `scale` bounds the headings, which are large already: at full scale one word would be wider than a small phone. */
+const sizes = {
+  full: { first: "display", second: "title", third: "body", scale: 1.4 },
+  short: { first: "heading", second: "large", third: "body", scale: 1.4 },
+  cramped: { first: "large", second: "action", third: "caption", scale: 2 },
+} as const;
 
 function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; when: string } {
   const { kind, senderName, raisedAt, reopenedAt } = alert;
@@ -56,28 +62,34 @@ export function AlertBanner({ alert }: { alert: AlertView }): ReactNode {
   const { big, main, when } = wordsOf(alert, useServerNow());
   const { height, fontScale } = useWindowDimensions();
   const full = height / fontScale >= FULL_FROM_HEIGHT;
-  const [first, second] = full ? (["display", "title"] as const) : (["heading", "large"] as const);
+  const cramped = useCramped();
+  const { first, second, third, scale } = sizes[cramped ? "cramped" : full ? "full" : "short"];
 
   return (
-    <Stack gap="xs" style={[styles.banner, { backgroundColor: useColours()[fill] }]}>
+    <Stack gap="xs" style={[styles.banner, cramped && styles.tight, { backgroundColor: useColours()[fill] }]}>
       <View accessible aria-label={headlineOf(alert)} role="heading">
         <Stack aria-hidden gap="xs">
           <Row gap="md">
-            <Icon glyph={icon} size={full ? 40 : 28} tone={tone} />
-            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant={big ? first : second}>
+            {!cramped && <Icon glyph={icon} size={full ? 40 : 28} tone={tone} />}
+            <Text maxFontSizeMultiplier={scale} tone={tone} variant={big ? first : second}>
               {big ?? main}
             </Text>
           </Row>
           {big ? (
-            <Text maxFontSizeMultiplier={HEADING_SCALE} tone={tone} variant={second}>
+            <Text maxFontSizeMultiplier={scale} tone={tone} variant={second}>
               {main}
             </Text>
           ) : null}
         </Stack>
       </View>
-      <Text tone={tone}>{when}</Text>
+      <Text tone={tone} variant={third}>
+        {when}
+      </Text>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  tight: { paddingVertical: space.sm },
+});

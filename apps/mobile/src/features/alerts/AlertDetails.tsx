@@ -9,24 +9,22 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../theme/scales";
-import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
-import { RowCard } from "../../ui/Card";
-import { ListRow } from "../../ui/ListRow";
 import { NoticeBox } from "../../ui/NoticeBox";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { momentWords, standingOf } from "../../widgets/alert/alert-standing";
+import { Helpers } from "../../widgets/alert/Helpers";
 import { PositionLine } from "../../widgets/alert/PositionLine";
 import { ReplyThread, UnsentReply } from "../../widgets/alert/ReplyThread";
 import { StreetMap } from "../../widgets/map/StreetMap";
 import { AlertBanner } from "./AlertBanner";
 import { AlertFacts } from "./AlertFacts";
+import { AlertFoot, useAnswersInFoot } from "./AlertFoot";
 import { AnswerButtons } from "./AnswerButtons";
+import { AnswerStatus } from "./AnswerStatus";
 import { CoordinatorClosing } from "./CoordinatorClosing";
-import { PinnedCall } from "./PinnedCall";
-import { responseWords } from "./responder-words";
 
 function AlertMap({ alert }: { alert: AlertView }): ReactNode {
   const position = positionOf(alert);
@@ -60,28 +58,13 @@ function RealEmergency({ drillId }: { drillId: string }): ReactNode {
   );
 }
 
-function Helpers({ alert: { helpers, drill } }: { alert: AlertView }): ReactNode {
-  if (helpers.length === 0) return null;
-  return (
-    <RowCard label="Who has answered">
-      {helpers.map((helper) => (
-        <ListRow
-          key={helper.userId}
-          leading={<Avatar name={helper.displayName} />}
-          subtitle={responseWords(helper, drill)}
-          title={helper.displayName}
-        />
-      ))}
-    </RowCard>
-  );
-}
-
 /** An alert as a neighbour sees it, most urgent first. A touch anywhere on it counts as having seen it. */
 export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   const account = useAccount();
   const groups = useMyGroups().data?.items.filter(({ id }) => alert.groupIds.includes(id)) ?? [];
   const standing = standingOf(alert);
   const needsAnswer = standing === "emergency" || standing === "drill";
+  const answersInFoot = useAnswersInFoot();
   const { lead, more } = neighbourAdvice[alert.kind];
   const touch = (): void => takeoverOf(account).touch(alert.id);
   // Who needs help, and where, must not wait for the map and the replies to be drawn.
@@ -90,7 +73,7 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   return (
     <Stack gap="none" grow onPointerDown={touch} onTouchStart={touch} style={styles.callFirst}>
       {standing !== "clear" && standing !== "drillOver" && (
-        <PinnedCall onPress={touch} practice={alert.drill} />
+        <AlertFoot alert={alert} onCall={touch} withAnswers={needsAnswer && answersInFoot} />
       )}
       {/* The key brings someone who is reading the replies back to the top when it ends. */}
       <Screen key={standing} margin="none">
@@ -111,10 +94,11 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
           <UnsentReply alert={alert} />
           {standing === "drill" && <RealEmergency drillId={alert.id} />}
           <AlertFacts alert={alert} />
-          {needsAnswer && <NoticeBox icon={ShieldAlert} kind="pinned" title={lead} />}
           {needsAnswer && (
             <>
-              <AnswerButtons alert={alert} />
+              <NoticeBox icon={ShieldAlert} kind="pinned" title={lead} />
+              {!answersInFoot && <AnswerButtons alert={alert} />}
+              <AnswerStatus alert={alert} />
               <NoticeBox message={more} title="What to do" />
               {groups.map(({ id, name, emergencyInstructions }) =>
                 emergencyInstructions ? (

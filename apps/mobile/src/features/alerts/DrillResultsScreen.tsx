@@ -1,4 +1,5 @@
 import { useAlert, useEndDrill, useResponders } from "@watch/client-core/queries/alerts";
+import { useMyGroups } from "@watch/client-core/queries/groups";
 import { useAccount } from "@watch/client-core/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { ReactNode } from "react";
@@ -16,9 +17,10 @@ import { Loaded } from "../../ui/States";
 import { Text } from "../../ui/Text";
 import { toastFailure } from "../../ui/toast";
 import { timesOf } from "../../widgets/alert/alert-standing";
+import { reachWords, responseWords } from "../../widgets/alert/responder-words";
+import { useInviteAction } from "../../widgets/groups/use-invite-action";
 import type { ScreenProps } from "../../widgets/routes";
 import { useServerNow } from "../../widgets/use-server-now";
-import { reachWords, responseWords } from "./responder-words";
 
 function DrillSummary({ drill }: { drill: AlertView }): ReactNode {
   const end = useEndDrill();
@@ -53,10 +55,11 @@ function DrillSummary({ drill }: { drill: AlertView }): ReactNode {
 
 /** Who got a drill and who answered, for the group's coordinators. */
 function DrillResults({ drill }: { drill: AlertView }): ReactNode {
+  const action = useInviteAction(useMyGroups().data?.items.find(({ id }) => drill.groupIds.includes(id)));
   return (
     <FixedScreen wide>
       <PagedList
-        empty={{ title: "Nobody to reach", hint: "Invite your neighbours, then hold another drill." }}
+        empty={{ title: "Nobody to reach", hint: "Invite your neighbours, then hold another drill.", action }}
         header={<DrillSummary drill={drill} />}
         extraData={drill.status}
         keyOf={({ userId }) => userId}

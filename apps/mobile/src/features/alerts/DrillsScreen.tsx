@@ -1,7 +1,7 @@
 import { useDrills, useFreshest, useHoldDrill } from "@watch/client-core/queries/alerts";
 import { useMyGroups } from "@watch/client-core/queries/groups";
 import { useAccount } from "@watch/client-core/session/hooks";
-import { alertKind, type AlertView, newDrill } from "@watch/shared/contracts/alerts";
+import { type AlertView, newDrill } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
@@ -23,11 +23,9 @@ import { Sheet } from "../../ui/Sheet";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { useContractForm } from "../../ui/use-form";
-import { kindIcons } from "../../widgets/alert/kind-icons";
+import { kindChoices, kindIcons } from "../../widgets/alert/kind-icons";
+import { reachWords } from "../../widgets/alert/responder-words";
 import type { ScreenProps } from "../../widgets/routes";
-import { reachWords } from "./responder-words";
-
-const kinds = alertKind.options.map((value) => ({ value, label: kindNames[value], icon: kindIcons[value] }));
 
 function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: string) => void }): ReactNode {
   const hold = useHoldDrill();
@@ -45,7 +43,7 @@ function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: strin
         people are awake. It ends by itself after an hour.
       </Text>
       <FormValue form={form} name="kind">
-        {(bound) => <ChoiceChips {...bound} choices={kinds} label="The pretend emergency" />}
+        {(bound) => <ChoiceChips {...bound} choices={kindChoices} label="The pretend emergency" />}
       </FormValue>
       <SubmitButton form={form} label="Start the drill now" />
     </>

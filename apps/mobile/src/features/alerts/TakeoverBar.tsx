@@ -15,6 +15,7 @@ import { Column, Row } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { headlineOf } from "../../widgets/alert/alert-standing";
+import { countOf } from "../../widgets/groups/words";
 
 /** The bar never scrolls, so it must leave room for the alert itself. */
 const BAR_SCALE = 1.3;
@@ -43,7 +44,7 @@ export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): React
   const { band } = useColours();
   // Taking the last one each time goes round them all.
   const next = behind.filter(({ status, closedForMe }) => status === "active" && !closedForMe).at(-1);
-  const others = behind.length === 1 ? "1 more alert" : `${behind.length} more alerts`;
+  const others = countOf(behind.length, "more alert");
 
   return (
     <View style={{ backgroundColor: band, paddingTop: top, paddingLeft: left, paddingRight: right }}>

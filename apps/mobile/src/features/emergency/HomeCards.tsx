@@ -6,12 +6,9 @@ import { useActiveAlerts } from "@watch/client-core/queries/alerts";
 import { useAccount } from "@watch/client-core/session/hooks";
 import type { Alert, AlertKind } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Card } from "../../ui/Card";
-import { Icon } from "../../ui/Icon";
-import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { AlertCard } from "../../widgets/alert/AlertCard";
 import { kindIcons } from "../../widgets/alert/kind-icons";
 import { useServerNow } from "../../widgets/use-server-now";
 
@@ -60,18 +57,12 @@ type OwnAlertCardProps = { label: string; kind: AlertKind; verdict: Verdict; onP
 
 function OwnAlertCard({ label, kind, verdict, onPress }: OwnAlertCardProps): ReactNode {
   return (
-    <Card kind="danger" onPress={onPress}>
-      <Row gap="md">
-        <Icon glyph={kindIcons[kind]} size={28} tone="danger" />
-        <Stack gap="xs" grow>
-          <Text tone="danger" variant="label">
-            {label}: {kindNames[kind]}
-          </Text>
-          <Text variant="large">{verdict.title}</Text>
-          <Text variant="secondary">{verdict.message}</Text>
-        </Stack>
-        <Icon glyph={ChevronRight} tone="danger" />
-      </Row>
-    </Card>
+    <AlertCard icon={kindIcons[kind]} onPress={onPress}>
+      <Text tone="danger" variant="label">
+        {label}: {kindNames[kind]}
+      </Text>
+      <Text variant="large">{verdict.title}</Text>
+      <Text variant="secondary">{verdict.message}</Text>
+    </AlertCard>
   );
 }

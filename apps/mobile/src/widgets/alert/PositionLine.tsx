@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { Icon } from "../../ui/Icon";
 import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { useCramped } from "../../ui/use-cramped";
 import { useServerNow } from "../use-server-now";
 
 /** Where the sender's phone was, how exactly, and how long ago. */
@@ -20,7 +21,7 @@ export function PositionLine({
   const position = positionOf(alert);
   return (
     <Row gap="md">
-      <Icon glyph={position ? MapPin : MapPinOff} size={24} tone="strong" />
+      {!useCramped() && <Icon glyph={position ? MapPin : MapPinOff} size={24} tone="strong" />}
       <Stack gap="none" grow>
         <Text tone="strong">{accuracyWords(position)}</Text>
         {position && (

@@ -1,9 +1,8 @@
 import { useReplyDraft } from "@watch/client-core/alerts/reply-drafts";
 import { useAlertReplies, useReplyToAlert } from "@watch/client-core/queries/alerts";
-import { useAccount } from "@watch/client-core/session/hooks";
 import type { Alert } from "@watch/shared/contracts/alerts";
 import { sizes } from "@watch/shared/rules/limits";
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme/scales";
 import { Link } from "../../ui/Button";
@@ -13,22 +12,15 @@ import { NoticeBox } from "../../ui/NoticeBox";
 import { Stack } from "../../ui/Stack";
 import { Loaded } from "../../ui/States";
 import { Text } from "../../ui/Text";
+import { useSendOnce } from "../use-send-once";
 
 /** An alert's replies, oldest first, and the field for another. It reaches the edges of a `Screen`. */
 export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
-  const account = useAccount();
   const thread = useAlertReplies(alert.id);
   const reply = useReplyToAlert();
   const draft = useReplyDraft(alert.id);
-  const unconfirmed = useRef<{ id: string; text: string }>(undefined);
+  const send = useSendOnce((body) => reply.mutateAsync({ params: { id: alert.id }, body }));
   const active = alert.status === "active";
-
-  async function send(text: string): Promise<void> {
-    // The same words keep their id, so a second try cannot post them twice.
-    if (unconfirmed.current?.text !== text) unconfirmed.current = { id: account.newId(), text };
-    await reply.mutateAsync({ params: { id: alert.id }, body: unconfirmed.current });
-    unconfirmed.current = undefined;
-  }
 
   return (
     <Stack gap="sm" style={styles.thread}>

@@ -1,4 +1,5 @@
-import type { AlertKind } from "@watch/shared/contracts/alerts";
+import { type AlertKind, alertKind } from "@watch/shared/contracts/alerts";
+import { kindNames } from "@watch/shared/rules/alert-words";
 import Flame from "lucide-react-native/icons/flame";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
@@ -11,3 +12,9 @@ export const kindIcons: Record<AlertKind, Glyph> = {
   injury: HeartPulse,
   fire: Flame,
 };
+
+export const kindChoices = alertKind.options.map((value) => ({
+  value,
+  label: kindNames[value],
+  icon: kindIcons[value],
+}));

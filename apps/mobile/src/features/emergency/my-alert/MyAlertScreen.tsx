@@ -6,12 +6,14 @@ import { useAccount } from "@watch/client-core/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { type ReactNode, useEffect } from "react";
+import { announce } from "../../../device/announce";
 import { Button } from "../../../ui/Button";
 import { RowCard } from "../../../ui/Card";
 import { PendingState } from "../../../ui/States";
 import { Text } from "../../../ui/Text";
 import { timesOf } from "../../../widgets/alert/alert-standing";
 import { AlertRow } from "../../../widgets/alert/AlertRow";
+import { Helpers } from "../../../widgets/alert/Helpers";
 import { ReplyThread, UnsentReply } from "../../../widgets/alert/ReplyThread";
 import type { ScreenProps } from "../../../widgets/routes";
 import { useServerNow } from "../../../widgets/use-server-now";
@@ -20,11 +22,11 @@ import { ReadAloud } from "../parts/ReadAloud";
 import { SignalRows } from "../parts/SignalRows";
 import { useInView } from "../parts/use-in-view";
 import { VerdictCard } from "../parts/VerdictCard";
-import { AlertDetails } from "./AlertDetails";
+import { AlertChanges } from "./AlertChanges";
 import { Caveats } from "./Caveats";
 import { Reopen, Resolve } from "./ending";
 import { LatestReply } from "./LatestReply";
-import { Helpers, ReachCounts } from "./Reach";
+import { ReachCounts } from "./ReachCounts";
 
 export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): ReactNode {
   const { alertId, justSent } = route.params;
@@ -88,6 +90,13 @@ function Standing({ alert }: { alert: AlertView }): ReactNode {
 function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
   const { tell } = useSender();
   const untold = useUntold(alert.id);
+  const callers = alert.helpers
+    .flatMap(({ called112, displayName }) => (called112 ? displayName : []))
+    .join(", ");
+  useEffect(() => {
+    if (callers) announce(`Has called 112: ${callers}`);
+  }, [callers]);
+
   return (
     <>
       <Standing alert={alert} />
@@ -97,7 +106,7 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
       <NeighboursInTrouble />
       <ReadAloud awayFromHome={untold.awayFromHome ?? alert.awayFromHome} />
       <SignalRows live onChange={(change) => tell(alert.id, change)} signals={alert} untold={untold} />
-      <AlertDetails alert={alert} />
+      <AlertChanges alert={alert} />
     </>
   );
 }

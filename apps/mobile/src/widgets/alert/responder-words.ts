@@ -1,4 +1,5 @@
 import type { Alert, AlertResponse, HelpAnswer } from "@watch/shared/contracts/alerts";
+import { countOf } from "../groups/words";
 
 const answerWords: Record<HelpAnswer, string> = {
   coming: "Coming",
@@ -17,5 +18,5 @@ export function responseWords({ delivered, seen, answer, called112 }: AlertRespo
 }
 
 export function reachWords({ members, delivered, seen }: Alert["reach"]): string {
-  return `Reached ${delivered} of ${members} ${members === 1 ? "member" : "members"}. Seen by ${seen}.`;
+  return `Reached ${delivered} of ${countOf(members, "member")}. Seen by ${seen}.`;
 }

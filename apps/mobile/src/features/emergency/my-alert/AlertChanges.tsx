@@ -1,10 +1,11 @@
 import { useSender, useUntold } from "@watch/client-core/emergency/account-sender";
 import { useAddGroup } from "@watch/client-core/emergency/changes";
 import { useMyGroups } from "@watch/client-core/queries/groups";
-import { type Alert, alertKind } from "@watch/shared/contracts/alerts";
+import { type Alert, alertChange } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
+import { sizes } from "@watch/shared/rules/limits";
 import PenLine from "lucide-react-native/icons/pen-line";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
@@ -13,15 +14,13 @@ import { announce } from "../../../device/announce";
 import { space } from "../../../theme/scales";
 import { RowCard } from "../../../ui/Card";
 import { ListRow } from "../../../ui/ListRow";
-import { kindIcons } from "../../../widgets/alert/kind-icons";
+import { TextSheet } from "../../../ui/TextSheet";
+import { kindChoices, kindIcons } from "../../../widgets/alert/kind-icons";
 import { PositionLine } from "../../../widgets/alert/PositionLine";
 import { ChoiceSheet } from "./ChoiceSheet";
-import { NoteSheet } from "./NoteSheet";
-
-const kinds = alertKind.options.map((value) => ({ value, label: kindNames[value], icon: kindIcons[value] }));
 
 /** The alert as the server has it, and the ways to change it. */
-export function AlertDetails({ alert }: { alert: Alert }): ReactNode {
+export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
   const { tell } = useSender();
   const untold = useUntold(alert.id);
   const groups = useMyGroups().data?.items ?? [];
@@ -71,11 +70,21 @@ export function AlertDetails({ alert }: { alert: Alert }): ReactNode {
         )}
       </RowCard>
       {open === "note" && (
-        <NoteSheet note={note} onClose={close} onSave={(text) => tell(alert.id, { note: text })} />
+        <TextSheet
+          field={{ label: "Note", autoFocus: true, multiline: true, maxLength: sizes.alertNote }}
+          initial={note}
+          large
+          onClose={close}
+          onSave={(text) => tell(alert.id, { note: text })}
+          schema={alertChange.shape.note.unwrap()}
+          submitLabel="Send note"
+          subtitle="Everyone who was alerted can read it."
+          title="Your note"
+        />
       )}
       {open === "kind" && (
         <ChoiceSheet
-          choices={kinds}
+          choices={kindChoices}
           onChoose={(kind) => {
             tell(alert.id, { kind });
             close();

@@ -1,11 +1,7 @@
-import type { Alert, Responder } from "@watch/shared/contracts/alerts";
-import { type ReactNode, useEffect } from "react";
+import type { Alert } from "@watch/shared/contracts/alerts";
+import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { announce } from "../../../device/announce";
 import { space } from "../../../theme/scales";
-import { Avatar } from "../../../ui/Avatar";
-import { RowCard } from "../../../ui/Card";
-import { ListRow } from "../../../ui/ListRow";
 import { Divider, Row } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
 
@@ -40,36 +36,6 @@ export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert,
       </Row>
       <Divider />
     </View>
-  );
-}
-
-function deedsOf({ answer, called112 }: Responder): string {
-  const deeds = [
-    answer === "coming" && "Coming",
-    answer === "watching" && "Watching",
-    called112 && "Has called 112",
-  ];
-  return deeds.filter(Boolean).join(" · ");
-}
-
-export function Helpers({ alert: { helpers } }: { alert: Alert }): ReactNode {
-  const callers = helpers.flatMap(({ called112, displayName }) => (called112 ? displayName : [])).join(", ");
-  useEffect(() => {
-    if (callers) announce(`Has called 112: ${callers}`);
-  }, [callers]);
-
-  if (helpers.length === 0) return null;
-  return (
-    <RowCard label="Answers">
-      {helpers.map((helper) => (
-        <ListRow
-          key={helper.userId}
-          leading={<Avatar name={helper.displayName} />}
-          subtitle={deedsOf(helper)}
-          title={helper.displayName}
-        />
-      ))}
-    </RowCard>
   );
 }
 

@@ -1,0 +1,32 @@
+import type { Untold } from "@watch/client-core/alerts/responses";
+import type { AlertResponse, AlertView, HelpAnswer } from "@watch/shared/contracts/alerts";
+import Ban from "lucide-react-native/icons/ban";
+import Eye from "lucide-react-native/icons/eye";
+import Footprints from "lucide-react-native/icons/footprints";
+import PhoneCall from "lucide-react-native/icons/phone-call";
+import type { Glyph } from "../../ui/Icon";
+
+export type Answer = HelpAnswer | "called_112";
+
+export const answers: Record<Answer, { label: string; icon: Glyph }> = {
+  coming: { label: "I'm coming", icon: Footprints },
+  watching: { label: "I'm watching", icon: Eye },
+  called_112: { label: "I called 112", icon: PhoneCall },
+  cannot_help: { label: "I can't help", icon: Ban },
+};
+
+// Going there is the first thing to offer only when nobody would be put in danger by it.
+const forInjury: Answer[] = ["coming", "called_112", "watching", "cannot_help"];
+const forDanger: Answer[] = ["called_112", "watching", "coming", "cannot_help"];
+
+export function answersTo({ kind }: AlertView): Answer[] {
+  return kind === "injury" ? forInjury : forDanger;
+}
+
+export function labelOf(answer: Answer, { drill }: AlertView): string {
+  return drill && answer === "called_112" ? "I would call 112" : answers[answer].label;
+}
+
+export function holds(response: Untold | AlertResponse, answer: Answer): boolean {
+  return answer === "called_112" ? response.called112 === true : response.answer === answer;
+}
