@@ -6,8 +6,7 @@ import { type BrowserContextOptions, chromium, type Page } from "@playwright/tes
 import { startDemo } from "@watch/api/demo/start-demo";
 import { demo } from "@watch/shared/rules/demo";
 import sharp from "sharp";
-import { checkbox } from "../apps/mobile-e2e/support/emergency";
-import { button, field, words } from "../apps/mobile-e2e/support/steps";
+import { button, checkbox, field, words } from "../apps/mobile-e2e/support/steps";
 import config from "../apps/mobile-e2e/playwright.config";
 
 const phone = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5 };
@@ -80,7 +79,7 @@ async function atALaptop(anna: Page): Promise<void> {
   await button(anna, /^Roster/).click();
   await take(anna, "roster", "Samir Haddad");
   await button(anna, "Back").click();
-  await button(anna, /^Invite from a list/).click();
+  await button(anna, /^Invite by e-mail or list/).click();
   await field(anna, "Or type or paste").fill(residents);
   await button(anna, "Check the list").click();
   await take(anna, "import-residents", "Nothing has been sent yet");

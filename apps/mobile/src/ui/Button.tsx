@@ -6,6 +6,7 @@ import { useColours } from "../theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text, type Tone, toneColours } from "./Text";
 import { Touchable } from "./Touchable";
+import { useCramped } from "./use-cramped";
 
 type Look = { fill?: ColourName; edge?: ColourName; tone: Tone };
 
@@ -43,6 +44,8 @@ type ButtonProps = {
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, kind = "blue", size = "normal", icon, busy, disabled, grow, spokenLabel } = props;
   const colours = useColours();
+  const cramped = useCramped();
+  const showsIcon = !cramped || kind === "emergency";
   const { fill, edge, tone }: Look = disabled ? disabledLook : looks[kind];
 
   return (
@@ -55,6 +58,7 @@ export function Button(props: ButtonProps): ReactNode {
       style={[
         styles.button,
         styles[size],
+        cramped && styles.tight,
         grow && styles.grow,
         fill && { backgroundColor: colours[fill] },
         edge && { borderColor: colours[edge] },
@@ -65,7 +69,7 @@ export function Button(props: ButtonProps): ReactNode {
           <ActivityIndicator color={colours[toneColours[tone]]} />
         </View>
       ) : (
-        icon && <Icon glyph={icon} size={size === "large" ? 24 : 20} tone={tone} />
+        icon && showsIcon && <Icon glyph={icon} size={size === "large" ? 24 : 20} tone={tone} />
       )}
       <Text centred tone={tone} variant={size === "large" ? "large" : "action"}>
         {label}
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
   small: { paddingVertical: space.sm, paddingHorizontal: space.md },
   normal: { paddingVertical: space.md, paddingHorizontal: space.lg },
   large: { minHeight: target.emergency, paddingVertical: space.md, paddingHorizontal: space.lg },
+  tight: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
   icon: { alignItems: "center", justifyContent: "center", borderRadius: radius.round },
   largeIcon: { minHeight: target.emergency, minWidth: target.emergency },

@@ -5,6 +5,7 @@ import { themedStyles } from "../theme/theme";
 import { Divider, Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useCramped } from "./use-cramped";
 
 type CardProps = {
   children: ReactNode;
@@ -15,7 +16,7 @@ type CardProps = {
 
 export function Card({ children, kind = "plain", onPress }: CardProps): ReactNode {
   const styles = useStyles();
-  const style = [styles.box, styles.padded, styles[kind]];
+  const style = [styles.box, styles.padded, useCramped() && styles.tight, styles[kind]];
   if (!onPress) return <View style={style}>{children}</View>;
   return (
     <Touchable onPress={onPress} role="button" style={style}>
@@ -70,6 +71,7 @@ export function SectionHeader({ title, count, action }: SectionHeaderProps): Rea
 const useStyles = themedStyles((colours) => ({
   box: { borderRadius: radius.card, borderWidth: 1, overflow: "hidden" },
   padded: { gap: space.sm, padding: space.lg },
+  tight: { padding: space.md },
   plain: { backgroundColor: colours.card, borderColor: colours.line },
   danger: { backgroundColor: colours.dangerFill, borderColor: colours.dangerLine },
   pinned: { backgroundColor: colours.pinnedFill, borderColor: colours.line },

@@ -60,17 +60,22 @@ export function useLeaveGuard(unsaved: boolean, mayLeave: () => boolean = () => 
   });
 }
 
-type SubmitProps<Input extends FieldValues, Output> = { form: ContractForm<Input, Output>; label: string };
+type SubmitProps<Input extends FieldValues, Output> = {
+  form: ContractForm<Input, Output>;
+  label: string;
+  large?: boolean;
+};
 
 /** The form's main button, with the reason above it when saving failed. */
 export function SubmitButton<Input extends FieldValues, Output>({
   form,
   label,
+  large,
 }: SubmitProps<Input, Output>): ReactNode {
   return (
     <>
       {form.failure ? <NoticeBox kind="danger" message={form.failure} /> : null}
-      <Button busy={form.busy} label={label} onPress={form.submit} />
+      <Button busy={form.busy} label={label} onPress={form.submit} size={large ? "large" : "normal"} />
     </>
   );
 }

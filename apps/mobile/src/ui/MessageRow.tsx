@@ -37,7 +37,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
         {!continued && !cramped && <Avatar name={authorName} photoUrl={photoUrl} size={AVATAR} />}
         <View style={styles.words}>
           {!continued && (
-            <Row style={styles.byline}>
+            <Row style={styles.byline} wrap>
               <Text tone="strong" variant="message" weight="bold">
                 {authorName}
               </Text>
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   continued: { paddingVertical: 2 },
   indented: { paddingLeft: space.lg + AVATAR + 10 },
   words: { flex: 1, justifyContent: "center" },
-  byline: { alignItems: "baseline" },
+  byline: { alignItems: "baseline", rowGap: 0 },
   time: { flexShrink: 0 },
   options: { marginVertical: -6, marginRight: -space.md },
   divider: { marginVertical: space.md, marginHorizontal: space.lg },

@@ -7,6 +7,7 @@ import type { Choice } from "./ChoiceChips";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useCramped } from "./use-cramped";
 
 type SegmentedControlProps<Value extends string> = {
   /** Spoken, not shown. */
@@ -21,6 +22,8 @@ type SegmentedControlProps<Value extends string> = {
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactNode {
   const { label, segments, value, onChange, grow } = props;
   const styles = useStyles();
+  // Left to wrap by themselves, segments would change rows as their badges come and go.
+  const inPairs = useCramped() && segments.length > 3;
   return (
     <View aria-label={label} role="tablist" style={[styles.track, grow && styles.grow]}>
       {segments.map((segment) => {
@@ -32,7 +35,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             key={segment.value}
             onPress={() => onChange(segment.value)}
             role="tab"
-            style={[styles.segment, active && styles.active]}
+            style={[styles.segment, inPairs && styles.half, active && styles.active]}
           >
             {segment.icon && <Icon glyph={segment.icon} size={14} tone={tone} />}
             <Text tone={tone} variant="label">
@@ -65,6 +68,7 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.field,
   },
+  half: { flexBasis: "50%" },
   grow: { flexGrow: 1 },
   active: { backgroundColor: colours.blueFill },
 }));

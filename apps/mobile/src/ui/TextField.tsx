@@ -64,7 +64,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         enterKeyHint="search"
         onChangeText={onChangeText}
         placeholder={label}
-        style={[useFieldStyles().box, styles.searchInput]}
+        style={[useFieldStyles().box, styles.searchInput, value !== "" && styles.clearable]}
         value={value}
       />
       <View style={styles.lens}>
@@ -84,7 +84,8 @@ const styles = StyleSheet.create({
   tall: { minHeight: 240 },
   code: { fontSize: 24, fontWeight: "600", letterSpacing: 4, textAlign: "center" },
   search: { justifyContent: "center" },
-  searchInput: { paddingLeft: 40, paddingRight: target.normal },
+  searchInput: { paddingLeft: 40 },
+  clearable: { paddingRight: target.normal },
   lens: { position: "absolute", left: space.md, pointerEvents: "none" },
   clear: { position: "absolute", right: 0 },
 });

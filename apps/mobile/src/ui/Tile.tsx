@@ -9,9 +9,9 @@ import { Touchable } from "./Touchable";
 
 const FOUR_ACROSS_WIDTH = 375;
 
-type TileProps = { label: string; icon: Glyph; onPress: () => void; caption?: string; unread?: number };
+type TileProps = { label: string; icon: Glyph; onPress: () => void; unread?: number };
 
-export function Tile({ label, icon, onPress, caption, unread = 0 }: TileProps): ReactNode {
+export function Tile({ label, icon, onPress, unread = 0 }: TileProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const cramped = width / fontScale < FOUR_ACROSS_WIDTH;
   return (
@@ -28,11 +28,7 @@ export function Tile({ label, icon, onPress, caption, unread = 0 }: TileProps): 
       <Text tone="strong" variant="label">
         {label}
       </Text>
-      {caption ? (
-        <Text tone="muted" variant="caption">
-          {caption}
-        </Text>
-      ) : null}
+
       <View style={!cramped && styles.badge}>
         <CountBadge count={unread} />
       </View>

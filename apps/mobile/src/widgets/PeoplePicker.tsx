@@ -2,15 +2,18 @@ import { useMyGroups } from "@watch/client-core/queries/groups";
 import { useNeighbours } from "@watch/client-core/queries/neighbours";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { mayDo } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { RowCard } from "../ui/Card";
-import { NoticeBox } from "../ui/NoticeBox";
 import { Stack } from "../ui/Stack";
-import { Loaded, PendingState } from "../ui/States";
+import { EmptyState, Loaded, PendingState } from "../ui/States";
 import { Text } from "../ui/Text";
 import { SearchField } from "../ui/TextField";
 import { CheckRow } from "../ui/ToggleRows";
 import { useSearch } from "../ui/use-search";
+import { NoGroupNotice } from "./groups/NoGroupNotice";
+import { useInviteAction } from "./groups/use-invite-action";
+import { nobodyFound } from "./groups/words";
 
 type PeoplePickerProps = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };
 
@@ -18,19 +21,14 @@ type PeoplePickerProps = { value: NamedPerson[]; onChange: (people: NamedPerson[
 export function PeoplePicker(picker: PeoplePickerProps): ReactNode {
   return (
     <Loaded query={useMyGroups()}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <NoticeBox message="You can choose people from your groups. Create or join one first." />
-        ) : (
-          <Neighbours groups={items} {...picker} />
-        )
-      }
+      {({ items }) => (items.length === 0 ? <NoGroupNotice /> : <Neighbours groups={items} {...picker} />)}
     </Loaded>
   );
 }
 
 function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: Group[] }): ReactNode {
   const search = useSearch();
+  const invite = useInviteAction(groups.find((group) => mayDo(group, "administer")));
   const { people, hasMore, unanswered } = useNeighbours(groups, search.words);
   // Whoever is ticked stays in view, whatever the search, so that they can be unticked.
   const chosenElsewhere = value.filter((chosen) => !people.some(({ userId }) => userId === chosen.userId));
@@ -64,13 +62,17 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
         </RowCard>
       )}
       {unanswered && <PendingState query={unanswered} />}
-      {!unanswered && people.length === 0 && (
-        <Text tone="muted">
-          {search.words
-            ? "Nobody in your groups has that name. Try a part of it."
-            : "Nobody else is in your groups yet. Invite your neighbours first."}
-        </Text>
-      )}
+      {!unanswered &&
+        people.length === 0 &&
+        (search.words ? (
+          <EmptyState {...nobodyFound} />
+        ) : (
+          <EmptyState
+            action={invite}
+            hint="Once your neighbours have joined, you can choose them here."
+            title="Nobody else is in your groups yet"
+          />
+        ))}
     </Stack>
   );
 }

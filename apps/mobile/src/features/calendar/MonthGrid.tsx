@@ -15,6 +15,7 @@ import { IconButton } from "../../ui/Button";
 import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { countOf } from "../../widgets/groups/words";
 
 type MonthGridProps = { chosen: Date; today: Date; events: CalendarEvent[]; onChoose: (day: Date) => void };
 
@@ -23,11 +24,7 @@ function Day({ day, chosen, today, events, onChoose }: MonthGridProps & { day: D
   const count = events.filter((event) => fallsOn(event, day)).length;
   const isChosen = isSameDay(day, chosen);
   const isToday = isSameDay(day, today);
-  const spoken = [
-    format(day, "EEEE d MMMM"),
-    isToday && "today",
-    count > 0 && `${count} ${count === 1 ? "event" : "events"}`,
-  ];
+  const spoken = [format(day, "EEEE d MMMM"), isToday && "today", count > 0 && countOf(count, "event")];
 
   return (
     <Touchable

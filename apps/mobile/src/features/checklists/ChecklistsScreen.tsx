@@ -10,10 +10,10 @@ import { RowCard } from "../../ui/Card";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { EmptyState, Loaded } from "../../ui/States";
+import { TextSheet } from "../../ui/TextSheet";
 import type { ScreenProps } from "../../widgets/routes";
 import { progressWords, sharingWords } from "./checklist-words";
 import { RefusedSteps } from "./RefusedSteps";
-import { WordsSheet } from "./WordsSheet";
 
 export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): ReactNode {
   const account = useAccount();
@@ -69,11 +69,12 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): Rea
         }
       </Loaded>
       {naming && (
-        <WordsSheet
-          label="Title"
+        <TextSheet
+          field={{ label: "Title", autoFocus: true }}
+
           onClose={() => setNaming(false)}
           onSave={create}
-          rule={checklistTitle}
+          schema={checklistTitle}
           submitLabel="Create"
           title="New checklist"
         />

@@ -10,10 +10,11 @@ import { announce } from "../../device/announce";
 import { IconButton } from "../../ui/Button";
 import { Sheet } from "../../ui/Sheet";
 import { Stack } from "../../ui/Stack";
+import { TextSheet } from "../../ui/TextSheet";
 import { toastFailure } from "../../ui/toast";
 import { CheckRow } from "../../ui/ToggleRows";
 import { DraggableRows } from "./DraggableRows";
-import { WordsSheet } from "./WordsSheet";
+import { SwipeToDelete } from "./SwipeToDelete";
 
 type ItemsProps = { list: ShownChecklist; take: (step: ChecklistStep) => Promise<void> };
 
@@ -43,7 +44,7 @@ export function Items({ list, take }: ItemsProps): ReactNode {
         items={list.items}
         onMove={move}
         renderItem={(item) => (
-          <>
+          <SwipeToDelete name={item.text} onDelete={() => act({ action: "eraseItem", item })}>
             <Stack grow>
               <CheckRow
                 checked={item.done}
@@ -59,7 +60,7 @@ export function Items({ list, take }: ItemsProps): ReactNode {
               onPress={() => setMenuId(item.id)}
               tone="muted"
             />
-          </>
+          </SwipeToDelete>
         )}
       />
       {chosen && (
@@ -79,12 +80,14 @@ export function Items({ list, take }: ItemsProps): ReactNode {
         />
       )}
       {rewording && (
-        <WordsSheet
+        <TextSheet
+          field={{ label: "Item", autoFocus: true }}
           initial={rewording.text}
-          label="Item"
+
           onClose={() => setRewording(undefined)}
           onSave={(text) => take({ action: "changeItem", item: rewording, change: { text } })}
-          rule={itemText}
+          schema={itemText}
+          submitLabel="Save"
           title="Edit item"
         />
       )}

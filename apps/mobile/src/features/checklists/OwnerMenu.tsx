@@ -8,9 +8,9 @@ import { type ReactNode, useState } from "react";
 import { IconButton } from "../../ui/Button";
 import { useConfirm } from "../../ui/confirm";
 import { Sheet } from "../../ui/Sheet";
+import { TextSheet } from "../../ui/TextSheet";
 import { toastFailure } from "../../ui/toast";
 import { SharedPeopleSheet } from "../../widgets/SharedPeopleField";
-import { WordsSheet } from "./WordsSheet";
 
 type OwnerMenuProps = { list: Checklist; take: (step: ChecklistStep) => Promise<void>; onErased: () => void };
 
@@ -47,12 +47,14 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
         title={list.title}
       />
       {editing === "title" && (
-        <WordsSheet
+        <TextSheet
+          field={{ label: "Title", autoFocus: true }}
           initial={list.title}
-          label="Title"
+
           onClose={() => setEditing(undefined)}
           onSave={(title) => take({ action: "rename", title })}
-          rule={checklistTitle}
+          schema={checklistTitle}
+          submitLabel="Save"
           title="Rename checklist"
         />
       )}

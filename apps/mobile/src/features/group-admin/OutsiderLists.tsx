@@ -17,7 +17,9 @@ import { useConfirm } from "../../ui/confirm";
 import { PagedList } from "../../ui/PagedList";
 import { Row } from "../../ui/Stack";
 import { toast, toastFailure } from "../../ui/toast";
+import { useCramped } from "../../ui/use-cramped";
 import { MemberRow } from "../../widgets/groups/MemberRow";
+import { useInviteAction } from "../../widgets/groups/use-invite-action";
 import { dateWords, dotted } from "../../widgets/groups/words";
 
 type PersonProps = { group: Group; person: Outsider };
@@ -29,13 +31,14 @@ function OutsiderRow({
   particulars,
   children,
 }: PersonProps & { particulars: string; children: ReactNode }): ReactNode {
+  const cramped = useCramped();
   return (
     <Row gap="none" style={styles.row} wrap>
       <View style={styles.person}>
         <MemberRow member={person} subtitle={particulars} />
       </View>
       {mayDo(group, "administer") && (
-        <Row style={styles.buttons} wrap>
+        <Row style={[styles.buttons, !cramped && styles.underName]} wrap>
           {children}
         </Row>
       )}
@@ -49,7 +52,7 @@ export function WaitingList({ group }: { group: Group }): ReactNode {
     : "People with the code join at once. To approve each one, turn that on under Edit group.";
   return (
     <PagedList
-      empty={{ icon: Hourglass, title: "Nobody is waiting", hint }}
+      empty={{ icon: Hourglass, title: "Nobody is waiting", hint, action: useInviteAction(group) }}
       keyOf={({ userId }: Outsider) => userId}
       query={useWaitingPeople(group.id)}
       renderItem={(person) => <Request group={group} key={person.userId} person={person} />}
@@ -146,5 +149,6 @@ function Removed({ group, person }: PersonProps): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingBottom: space.sm },
   person: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  buttons: { flexShrink: 1, paddingLeft: 64, paddingRight: space.lg },
+  buttons: { flexShrink: 1, paddingHorizontal: space.lg },
+  underName: { paddingLeft: 64 },
 });

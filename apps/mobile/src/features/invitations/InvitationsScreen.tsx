@@ -61,7 +61,7 @@ function InvitationList({ group }: { group: Group }): ReactNode {
         hint: "Type a few e-mail addresses, or use your association’s spreadsheet.",
         action: mayInvite
           ? {
-              label: "Invite from a list",
+              label: "Invite by e-mail or list",
               onPress: () => navigation.navigate("ImportResidents", { groupId: group.id }),
             }
           : undefined,

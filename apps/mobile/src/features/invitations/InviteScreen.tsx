@@ -3,32 +3,25 @@ import { useInvitationCounts, useRegenerateCode } from "@watch/client-core/queri
 import { useServerFacts } from "@watch/client-core/queries/server";
 import { useAccount } from "@watch/client-core/session/hooks";
 import type { Group } from "@watch/shared/contracts/groups";
-import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import Printer from "lucide-react-native/icons/printer";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
-import { SvgXml } from "react-native-svg";
 import { Link } from "../../ui/Button";
 import { Card, RowCard } from "../../ui/Card";
 import { useConfirm } from "../../ui/confirm";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
-import { Sheet } from "../../ui/Sheet";
-import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { toast, toastFailure } from "../../ui/toast";
 import type { ScreenProps } from "../../widgets/routes";
 import { CodeBox } from "./CodeBox";
 import { ForCoordinator } from "./ForCoordinator";
-import { qrCodeSvg } from "./qr-code";
+import { QrSheet } from "./QrSheet";
 import { LocalLinkWarning } from "./ServerWarnings";
 import { usePrinting } from "./use-printing";
 import { invitedTotal } from "./words";
-
-const qrSize = 280;
 
 export function InviteScreen({ route }: ScreenProps<"Invite">): ReactNode {
   return (
@@ -74,19 +67,9 @@ function GroupCode({ group, code }: { group: Group; code: string }): ReactNode {
           title="Print an invitation"
         />
       </RowCard>
-      <Sheet
-        onClose={() => setShowsQr(false)}
-        open={showsQr}
-        subtitle="Point a phone’s camera at the square."
-        title={`Join ${group.name}`}
-      >
-        <Stack centred>
-          <View aria-label="QR code of the invitation link" role="img">
-            <SvgXml height={qrSize} width={qrSize} xml={qrCodeSvg(joinLink(publicUrl, code))} />
-          </View>
-          <Text variant="large">{spacedJoinCode(code)}</Text>
-        </Stack>
-      </Sheet>
+      {showsQr && (
+        <QrSheet code={code} groupName={group.name} onClose={() => setShowsQr(false)} publicUrl={publicUrl} />
+      )}
     </>
   );
 }
@@ -100,8 +83,8 @@ function PersonalInvitations({ groupId }: { groupId: string }): ReactNode {
         chevron
         icon={FileSpreadsheet}
         onPress={() => navigation.navigate("ImportResidents", { groupId })}
-        subtitle="Type e-mail addresses, or use your spreadsheet"
-        title="Invite from a list"
+        subtitle="Type addresses, or use your spreadsheet"
+        title="Invite by e-mail or list"
       />
       <ListRow
         chevron

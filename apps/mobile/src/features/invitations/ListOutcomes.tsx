@@ -9,7 +9,7 @@ import { type Choices, isAddressable, keyOf, skippedFor } from "./list-choices";
 import { personWords } from "./words";
 
 const ROWS_AT_FIRST = 3;
-const ROWS_AT_ATIME = 100;
+const ROWS_AT_A_TIME = 100;
 
 type OutcomeProps<Item> = {
   label: string;
@@ -27,8 +27,8 @@ function Outcome<Item>({ label, items, atFirst = ROWS_AT_FIRST, children }: Outc
       {items.slice(0, limit).map(children)}
       {hidden > 0 && (
         <ListRow
-          onPress={() => setLimit(limit + ROWS_AT_ATIME)}
-          title={`Show ${Math.min(hidden, ROWS_AT_ATIME)} more`}
+          onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
+          title={`Show ${Math.min(hidden, ROWS_AT_A_TIME)} more`}
           tone="blue"
         />
       )}

@@ -6,7 +6,10 @@ import { InviteScreen } from "./InviteScreen";
 export const screens: FeatureScreens = {
   stack: {
     Invite: { getComponent: () => InviteScreen, options: { title: "Invite people" } },
-    ImportResidents: { getComponent: () => ImportResidentsScreen, options: { title: "Invite from a list" } },
+    ImportResidents: {
+      getComponent: () => ImportResidentsScreen,
+      options: { title: "Invite by e-mail or list" },
+    },
     Invitations: { getComponent: () => InvitationsScreen, options: { title: "Invitations" } },
   },
 };

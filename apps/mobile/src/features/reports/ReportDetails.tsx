@@ -102,7 +102,7 @@ function ReportActions({ report }: { report: Report }): ReactNode {
         grow
         icon={isOpen ? Check : RotateCcw}
         kind="outline"
-        label={isOpen ? "Mark resolved" : "Reopen"}
+        label={isOpen ? "Mark as resolved" : "Reopen"}
         onPress={() =>
           change.mutate({ params, body: { status: isOpen ? "resolved" : "open" } }, { onError: toastFailure })
         }

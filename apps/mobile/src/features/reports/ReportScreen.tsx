@@ -3,17 +3,16 @@ import { useAccount } from "@watch/client-core/session/hooks";
 import type { Report, ReportComment } from "@watch/shared/contracts/reports";
 import { sizes } from "@watch/shared/rules/limits";
 import { actionToManage } from "@watch/shared/rules/reports";
-import Trash from "lucide-react-native/icons/trash";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { Composer } from "../../ui/Composer";
 import { MessageRow } from "../../ui/MessageRow";
+import { MessageSheet } from "../../ui/MessageSheet";
 import { PagedList } from "../../ui/PagedList";
 import { FixedScreen } from "../../ui/Screen";
-import { Sheet } from "../../ui/Sheet";
 import { Loaded } from "../../ui/States";
-import { Text } from "../../ui/Text";
 import { toast, toastFailure } from "../../ui/toast";
 import type { ScreenProps } from "../../widgets/routes";
+import { useSendOnce } from "../../widgets/use-send-once";
 import { ReportDetails } from "./ReportDetails";
 import { useGroupsAllowing } from "./use-groups-allowing";
 
@@ -32,17 +31,14 @@ function ReportThread({ report }: { report: Report }): ReactNode {
   const removal = useDeleteComment();
   const groupsAllowing = useGroupsAllowing(report);
   const [chosen, setChosen] = useState<ReportComment>();
-  const unanswered = useRef<{ id: string; text: string }>(undefined);
+
   const mayComment = groupsAllowing("post").length > 0;
 
-  async function comment(text: string): Promise<void> {
-    // The same words keep their id, so a second try cannot post them twice.
-    if (unanswered.current?.text !== text) unanswered.current = { id: account.newId(), text };
-    await addition.mutateAsync({ params: { id: report.id }, body: unanswered.current });
-    unanswered.current = undefined;
+  const comment = useSendOnce(async (body) => {
+    await addition.mutateAsync({ params: { id: report.id }, body });
     // The end of the thread is usually below the edge of the screen.
     toast("Your comment is posted.");
-  }
+  });
 
   const mayDelete = (said: ReportComment): boolean =>
     groupsAllowing(actionToManage(said, account.userId)).length > 0;
@@ -75,25 +71,13 @@ function ReportThread({ report }: { report: Report }): ReactNode {
         )}
       />
       {chosen && (
-        <Sheet
-          actions={[
-            {
-              label: "Delete comment",
-              hint: "For everyone. This cannot be undone.",
-              icon: Trash,
-              destructive: true,
-              onPress: () =>
-                removal.mutate(
-                  { params: { id: report.id, commentId: chosen.id } },
-                  { onError: toastFailure },
-                ),
-            },
-          ]}
+        <MessageSheet
+          message={chosen}
           onClose={() => setChosen(undefined)}
-          title={`Comment by ${chosen.authorName}`}
-        >
-          <Text numberOfLines={4}>{chosen.text}</Text>
-        </Sheet>
+          onDelete={() =>
+            removal.mutate({ params: { id: report.id, commentId: chosen.id } }, { onError: toastFailure })
+          }
+        />
       )}
     </FixedScreen>
   );

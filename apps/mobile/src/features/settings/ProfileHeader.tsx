@@ -1,7 +1,7 @@
 import { useMe } from "@watch/client-core/queries/me";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { radius, space } from "../../theme/scales";
+import { useWindowDimensions, View } from "react-native";
+import { columnWidth, radius, space } from "../../theme/scales";
 import { themedStyles } from "../../theme/theme";
 import { Avatar } from "../../ui/Avatar";
 import { Stack } from "../../ui/Stack";
@@ -12,11 +12,12 @@ const AVATAR = 88;
 
 export function ProfileHeader(): ReactNode {
   const styles = useStyles();
+  const floats = useWindowDimensions().width > columnWidth.normal;
   return (
     <Loaded query={useMe()}>
       {({ displayName, photoUrl, email }) => (
         <View>
-          <View style={styles.banner} />
+          <View style={[styles.banner, floats && styles.floating]} />
           <Stack centred gap="xs" padded>
             <View style={styles.ring}>
               <Avatar name={displayName ?? ""} photoUrl={photoUrl} shape="round" size={AVATAR} />
@@ -36,6 +37,7 @@ export function ProfileHeader(): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   banner: { height: 72, backgroundColor: colours.blueFill },
+  floating: { marginTop: space.lg, marginHorizontal: space.xl, borderRadius: radius.card },
   ring: {
     marginTop: -AVATAR / 2 - space.xs,
     padding: space.xs,

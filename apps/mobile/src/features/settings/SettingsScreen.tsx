@@ -19,6 +19,7 @@ import { NoticeBox } from "../../ui/NoticeBox";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { useCramped } from "../../ui/use-cramped";
 import { NotificationBanner } from "../../widgets/NotificationBanner";
 import type { ScreenProps } from "../../widgets/routes";
 import { LocationRow } from "./LocationRow";
@@ -53,7 +54,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
   return (
     <Screen margin="none">
       <ProfileHeader />
-      <Stack gap="xxl" style={{ padding: space.xl }}>
+      <Stack gap="xxl" style={{ padding: useCramped() ? space.md : space.xl }}>
         <NotificationBanner />
         <RowCard label="You">
           <ListRow

@@ -1,6 +1,6 @@
 import { lineWrite, type OutgoingLine } from "@watch/client-core/chat/outgoing";
 import { isFinalRefusal } from "@watch/client-core/http/failures";
-import { useChatLines } from "@watch/client-core/queries/chats";
+import { useChatLines, useRemoveLine } from "@watch/client-core/queries/chats";
 import { useMyGroups } from "@watch/client-core/queries/groups";
 import { useAccount } from "@watch/client-core/session/hooks";
 import { queueWrite, useQueuedWrites } from "@watch/client-core/write-queue/queue";
@@ -12,9 +12,10 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { type ReactNode, useCallback, useState } from "react";
 import { Composer } from "../../ui/Composer";
 import { MessageRow } from "../../ui/MessageRow";
+import { MessageSheet } from "../../ui/MessageSheet";
 import { PagedList } from "../../ui/PagedList";
 import { Stack } from "../../ui/Stack";
-import { LineSheet } from "./LineSheet";
+import { toastFailure } from "../../ui/toast";
 import { UnsentLine } from "./UnsentLine";
 import { useReadingMarksRead } from "./use-reading-marks-read";
 
@@ -26,6 +27,7 @@ export function ConversationView({ conversationId }: { conversationId: string })
   const lines = useChatLines(conversationId);
   const queued = useQueuedWrites(lineWrite);
   const group = useMyGroups().data?.items.find(({ id }) => id === conversationId);
+  const removal = useRemoveLine();
   const [chosen, setChosen] = useState<ChatLine>();
   useReadingMarksRead(conversationId, lines.data?.pages[0]?.items[0]);
 
@@ -82,7 +84,18 @@ export function ConversationView({ conversationId }: { conversationId: string })
           onSend={(text) => queueWrite(account, lineWrite, { id: account.newId(), conversationId, text })}
         />
       )}
-      <LineSheet line={chosen} onClose={() => setChosen(undefined)} />
+      {chosen && (
+        <MessageSheet
+          message={chosen}
+          onClose={() => setChosen(undefined)}
+          onDelete={() =>
+            removal.mutate(
+              { params: { id: conversationId, messageId: chosen.id } },
+              { onError: toastFailure },
+            )
+          }
+        />
+      )}
     </Stack>
   );
 }

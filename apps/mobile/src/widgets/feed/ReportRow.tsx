@@ -10,11 +10,12 @@ import { Chip } from "../../ui/Badge";
 import { ListRow } from "../../ui/ListRow";
 import { Row } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { countOf } from "../groups/words";
 import { categoryIcons } from "./category-icons";
 import { useGroupNames } from "./use-group-names";
 
 export function PhotoCountChip({ count }: { count: number }): ReactNode {
-  return count > 0 && <Chip icon={Picture} label={count === 1 ? "1 photo" : `${count} photos`} />;
+  return count > 0 && <Chip icon={Picture} label={countOf(count, "photo")} />;
 }
 
 export function ResolvedChip({ status }: Pick<Report, "status">): ReactNode {

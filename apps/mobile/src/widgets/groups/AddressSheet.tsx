@@ -2,7 +2,7 @@ import { useChangeMember } from "@watch/client-core/queries/group-admin";
 import { addressLabel, type Group } from "@watch/shared/contracts/groups";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import type { ReactNode } from "react";
-import { TextSheet } from "./TextSheet";
+import { TextSheet } from "../../ui/TextSheet";
 
 type AddressSheetProps = {
   group: Group;

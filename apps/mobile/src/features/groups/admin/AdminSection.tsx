@@ -1,14 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useExportMembers, useGroupSummary } from "@watch/client-core/queries/group-admin";
-import { useChangeGroup } from "@watch/client-core/queries/groups";
-import type { GroupSummary } from "@watch/shared/contracts/group-admin";
-import type { Group } from "@watch/shared/contracts/groups";
+import { useGroupSummary } from "@watch/client-core/queries/group-admin";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
-import Archive from "lucide-react-native/icons/archive";
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
-import Download from "lucide-react-native/icons/download";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import LogOut from "lucide-react-native/icons/log-out";
 import Megaphone from "lucide-react-native/icons/megaphone";
@@ -18,18 +12,17 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
-import { shareFile } from "../../../device/share-file";
 import { RowCard } from "../../../ui/Card";
-import { type Question, useConfirm } from "../../../ui/confirm";
 import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
 import { Loaded } from "../../../ui/States";
-import { CountTile, Tiles } from "../../../ui/Tile";
-import { toast, toastFailure } from "../../../ui/toast";
 import { useFreshGroup } from "../../../widgets/groups/use-fresh-group";
 import { readersWords } from "../detail/PinnedNotice";
 import type { GroupPartProps } from "../sheets";
+import { ArchiveRow } from "./ArchiveRow";
+import { ExportRow } from "./ExportRow";
 import { FirstSteps } from "./FirstSteps";
+import { HeadCounts } from "./HeadCounts";
 
 export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
@@ -45,7 +38,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
         {(counts) => (
           <>
             {isOpen && <FirstSteps group={group} openSheet={openSheet} progress={counts.firstSteps} />}
-            <Counts counts={counts} groupId={group.id} />
+            <HeadCounts counts={counts} groupId={group.id} />
             <RowCard label="People">
               {isOpen && (
                 <ListRow
@@ -61,8 +54,8 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                   chevron
                   icon={FileSpreadsheet}
                   onPress={to("ImportResidents")}
-                  subtitle="Your residents in Excel or a CSV file"
-                  title="Invite from a list"
+                  subtitle="Type addresses, or use your spreadsheet"
+                  title="Invite by e-mail or list"
                 />
               )}
               <ListRow
@@ -128,90 +121,5 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
         )}
       </Loaded>
     </Screen>
-  );
-}
-
-function Counts({ groupId, counts }: { groupId: string; counts: GroupSummary }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <Tiles>
-      <CountTile
-        count={counts.invited}
-        label="invited"
-        onPress={() => navigation.navigate("Invitations", { groupId })}
-      />
-      <CountTile
-        count={counts.joined}
-        label="joined"
-        onPress={() => navigation.navigate("Roster", { groupId, list: "members" })}
-      />
-      <CountTile
-        count={counts.waiting}
-        label="waiting"
-        onPress={() => navigation.navigate("Roster", { groupId, list: "waiting" })}
-        pressing={counts.waiting > 0}
-      />
-    </Tiles>
-  );
-}
-
-function ExportRow({ group }: { group: Group }): ReactNode {
-  const download = useExportMembers();
-
-  async function exportMembers(): Promise<void> {
-    if (download.isPending) return;
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-    const bytes = await download.mutateAsync({ params: { id: group.id }, query: { timeZone } });
-    await shareFile({
-      name: `${group.name} members.csv`,
-      mimeType: "text/csv",
-      content: new Uint8Array(bytes),
-    });
-  }
-
-  return (
-    <ListRow
-      icon={Download}
-      onPress={() => void exportMembers().catch(toastFailure)}
-      subtitle={download.isPending ? "Preparing the file…" : "Names and join dates, as a CSV file"}
-      title="Export members"
-    />
-  );
-}
-
-function archiveQuestion({ name, archived }: Group): Question {
-  return archived
-    ? {
-        title: `Unarchive ${name}?`,
-        message: "It will carry alerts again, and its members will be told.",
-        confirmLabel: "Unarchive",
-      }
-    : {
-        title: `Archive ${name}?`,
-        message:
-          "It will carry no more alerts: nobody can call for help through it. Its members will be told, and can still read it. You can unarchive it later.",
-        confirmLabel: "Archive",
-        destructive: true,
-      };
-}
-
-function ArchiveRow({ group }: { group: Group }): ReactNode {
-  const confirm = useConfirm();
-  const change = useChangeGroup();
-  const { id, archived } = group;
-
-  async function toggle(): Promise<void> {
-    if (!(await confirm(archiveQuestion(group)))) return;
-    await change.mutateAsync({ params: { id }, body: { archived: !archived } });
-    toast(archived ? "The group is open again" : "The group is archived");
-  }
-
-  return (
-    <ListRow
-      icon={archived ? ArchiveRestore : Archive}
-      onPress={() => void toggle().catch(toastFailure)}
-      title={archived ? "Unarchive group" : "Archive group"}
-      tone={archived ? "blue" : "danger"}
-    />
   );
 }

@@ -29,11 +29,8 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
 
   return (
     <FixedScreen>
-      <Stack gap="sm" padded style={{ paddingVertical: space.sm }}>
+      <Stack padded style={{ paddingVertical: space.sm }}>
         <SearchField label="Search members" {...search.field} />
-        <Text tone="muted" variant="secondary">
-          {countOf(group.memberCount, "member")}. {group.memberCount > 1 && "Tap a name to write to them."}
-        </Text>
       </Stack>
       <PagedList
         empty={nobodyFound}
@@ -51,6 +48,14 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
               <Link centred label="Leave group" onPress={() => openSheet("leave")} tone="danger" />
             </Stack>
           ) : undefined
+        }
+        header={
+          <Stack padded>
+            <Text tone="muted" variant="secondary">
+              {countOf(group.memberCount, "member")}.{" "}
+              {group.memberCount > 1 && "Tap a name to write to them."}
+            </Text>
+          </Stack>
         }
         keyOf={({ userId }: Member) => userId}
         query={members}

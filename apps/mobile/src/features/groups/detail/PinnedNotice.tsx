@@ -16,9 +16,9 @@ import { Icon } from "../../../ui/Icon";
 import { Sheet, type SheetAction } from "../../../ui/Sheet";
 import { Row, Stack } from "../../../ui/Stack";
 import { Text } from "../../../ui/Text";
+import { TextSheet } from "../../../ui/TextSheet";
 import { toast, toastFailure } from "../../../ui/toast";
 import { Touchable } from "../../../ui/Touchable";
-import { TextSheet } from "../../../widgets/groups/TextSheet";
 import { dateWords, dotted } from "../../../widgets/groups/words";
 import type { GroupPartProps, GroupSheetProps } from "../sheets";
 

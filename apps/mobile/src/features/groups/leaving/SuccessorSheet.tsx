@@ -13,6 +13,7 @@ import { SearchField } from "../../../ui/TextField";
 import { toast } from "../../../ui/toast";
 import { useSearch } from "../../../ui/use-search";
 import { MemberRow, RoleChip } from "../../../widgets/groups/MemberRow";
+import { useInviteAction } from "../../../widgets/groups/use-invite-action";
 import { memberParticulars, nobodyFound, promotionWarning } from "../../../widgets/groups/words";
 import type { GroupSheetProps } from "../sheets";
 import { useExit } from "./use-exit";
@@ -47,6 +48,7 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
   const confirm = useConfirm();
   const exit = useExit();
   const search = useSearch();
+  const invite = useInviteAction(group);
   const roster = useRoster(group.id, { search: search.words, limit: SHOWN });
   const promotion = useChangeMember();
   const handOver = useHandOver();
@@ -91,7 +93,7 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
           ))}
         </RowCard>
       ) : candidates ? (
-        <EmptyState {...(search.words ? nobodyFound : nobodyElse)} />
+        <EmptyState {...(search.words ? nobodyFound : { ...nobodyElse, action: invite })} />
       ) : (
         <PendingState query={roster} />
       )}

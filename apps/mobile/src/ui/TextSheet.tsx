@@ -1,31 +1,35 @@
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { useConfirm } from "../../ui/confirm";
-import { discardQuestion, FormTextField, SubmitButton } from "../../ui/Form";
-import { Sheet } from "../../ui/Sheet";
-import type { TextFieldProps } from "../../ui/TextField";
-import { useContractForm } from "../../ui/use-form";
+import { useConfirm } from "./confirm";
+import { discardQuestion, FormTextField, SubmitButton } from "./Form";
+import { Sheet } from "./Sheet";
+import type { TextFieldProps } from "./TextField";
+import { useContractForm } from "./use-form";
 
 type TextSheetProps = {
   title: string;
   subtitle?: string;
-  field: Pick<TextFieldProps, "label" | "hint" | "placeholder" | "multiline">;
+  field: Pick<TextFieldProps, "label" | "hint" | "placeholder" | "multiline" | "autoFocus" | "maxLength">;
   schema: z.ZodString;
-  initial: string;
+  initial?: string;
   submitLabel: string;
-  onSave: (text: string) => Promise<unknown>;
+  onSave: (text: string) => unknown;
   onClose: () => void;
-  children?: ReactNode;
+  /** For the emergency flow. */
+  large?: boolean;
 };
 
 /** Edits one text. It closes once that is saved, and asks before dropping what was typed. */
 export function TextSheet(props: TextSheetProps): ReactNode {
-  const { title, subtitle, field, schema, initial, submitLabel, onSave, onClose, children } = props;
+  const { field, schema, initial = "", submitLabel, onSave, onClose, ...sheet } = props;
   const confirm = useConfirm();
   const form = useContractForm({
     schema: z.object({ text: schema }),
     defaults: { text: initial },
-    onSubmit: ({ text }) => onSave(text).then(onClose),
+    async onSubmit({ text }) {
+      await onSave(text);
+      onClose();
+    },
   });
   const { isDirty } = form.formState;
 
@@ -34,15 +38,14 @@ export function TextSheet(props: TextSheetProps): ReactNode {
   }
 
   return (
-    <Sheet onClose={() => void close()} subtitle={subtitle} title={title}>
+    <Sheet onClose={() => void close()} {...sheet}>
       <FormTextField
         form={form}
         name="text"
         onSubmitEditing={field.multiline ? undefined : form.submit}
         {...field}
       />
-      <SubmitButton form={form} label={submitLabel} />
-      {children}
+      <SubmitButton form={form} label={submitLabel} large={sheet.large} />
     </Sheet>
   );
 }

@@ -1,0 +1,45 @@
+import { useChangeGroup } from "@watch/client-core/queries/groups";
+import type { Group } from "@watch/shared/contracts/groups";
+import Archive from "lucide-react-native/icons/archive";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import type { ReactNode } from "react";
+import { type Question, useConfirm } from "../../../ui/confirm";
+import { ListRow } from "../../../ui/ListRow";
+import { toast, toastFailure } from "../../../ui/toast";
+
+function archiveQuestion({ name, archived }: Group): Question {
+  return archived
+    ? {
+        title: `Unarchive ${name}?`,
+        message: "It will carry alerts again, and its members will be told.",
+        confirmLabel: "Unarchive",
+      }
+    : {
+        title: `Archive ${name}?`,
+        message:
+          "It will carry no more alerts: nobody can call for help through it. Its members will be told, and can still read it. You can unarchive it later.",
+        confirmLabel: "Archive",
+        destructive: true,
+      };
+}
+
+export function ArchiveRow({ group }: { group: Group }): ReactNode {
+  const confirm = useConfirm();
+  const change = useChangeGroup();
+  const { id, archived } = group;
+
+  async function toggle(): Promise<void> {
+    if (!(await confirm(archiveQuestion(group)))) return;
+    await change.mutateAsync({ params: { id }, body: { archived: !archived } });
+    toast(archived ? "The group is open again" : "The group is archived");
+  }
+
+  return (
+    <ListRow
+      icon={archived ? ArchiveRestore : Archive}
+      onPress={() => void toggle().catch(toastFailure)}
+      title={archived ? "Unarchive group" : "Archive group"}
+      tone={archived ? "blue" : "danger"}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useExportMembers } from "@watch/client-core/queries/group-admin";
+import type { Group } from "@watch/shared/contracts/groups";
+import Download from "lucide-react-native/icons/download";
+import type { ReactNode } from "react";
+import { shareFile } from "../../../device/share-file";
+import { ListRow } from "../../../ui/ListRow";
+import { toastFailure } from "../../../ui/toast";
+
+export function ExportRow({ group }: { group: Group }): ReactNode {
+  const download = useExportMembers();
+
+  async function exportMembers(): Promise<void> {
+    if (download.isPending) return;
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const bytes = await download.mutateAsync({ params: { id: group.id }, query: { timeZone } });
+    await shareFile({
+      name: `${group.name} members.csv`,
+      mimeType: "text/csv",
+      content: new Uint8Array(bytes),
+    });
+  }
+
+  return (
+    <ListRow
+      icon={Download}
+      onPress={() => void exportMembers().catch(toastFailure)}
+      subtitle={download.isPending ? "Preparing the file…" : "Names and join dates, as a CSV file"}
+      title="Export members"
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import type { GroupSummary } from "@watch/shared/contracts/group-admin";
+import type { ReactNode } from "react";
+import { CountTile, Tiles } from "../../../ui/Tile";
+
+export function HeadCounts({ groupId, counts }: { groupId: string; counts: GroupSummary }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Tiles>
+      <CountTile
+        count={counts.invited}
+        label="invited"
+        onPress={() => navigation.navigate("Invitations", { groupId })}
+      />
+      <CountTile
+        count={counts.joined}
+        label="joined"
+        onPress={() => navigation.navigate("Roster", { groupId, list: "members" })}
+      />
+      <CountTile
+        count={counts.waiting}
+        label="waiting"
+        onPress={() => navigation.navigate("Roster", { groupId, list: "waiting" })}
+        pressing={counts.waiting > 0}
+      />
+    </Tiles>
+  );
+}
