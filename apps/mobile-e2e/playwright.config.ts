@@ -7,15 +7,36 @@ const chromiumOnPath = ["chromium", "chromium-browser", "google-chrome"]
   .flatMap((name) => (process.env.PATH ?? "").split(delimiter).map((folder) => join(folder, name)))
   .find((path) => existsSync(path));
 
+/** This list replaces Playwright's own, so it repeats what matters of that. */
+const unwantedFeatures = [
+  // The address bar's pop-ups are web pages of their own, which double the cost of opening a window.
+  "WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess",
+  // Requests to the browser's maker.
+  "OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch,MediaRouter,LensOverlay",
+  // Behaviour that upsets automation.
+  "AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,PaintHolding",
+  "HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,ThirdPartyStoragePartitioning",
+];
+
+const launchOptions = {
+  executablePath: chromiumOnPath,
+  args: [`--disable-features=${unwantedFeatures.join(",")}`],
+};
+
+/** No test's page lives long enough to repay the optimising compilers, or needs an emulated graphics card. */
+const frugalArgs = ["--js-flags=--no-opt --no-maglev", "--disable-gpu"];
+
 export default defineConfig({
   testDir: "tests",
   forbidOnly: Boolean(process.env.CI),
+  // Each worker has its own server, and each test its own people.
+  fullyParallel: true,
   workers: 1,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    launchOptions: { executablePath: chromiumOnPath },
+    launchOptions,
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
@@ -27,4 +48,5 @@ export default defineConfig({
     timezoneId: "Europe/Stockholm",
     screenshot: "only-on-failure",
   },
+  projects: [{ use: { launchOptions: { ...launchOptions, args: [...launchOptions.args, ...frugalArgs] } } }],
 });

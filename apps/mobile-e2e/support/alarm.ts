@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-/** Pass it as `before`: notes every sound that the page starts. */
+/** Notes every sound that the page starts. */
 export function listenForSounds(page: Page): Promise<unknown> {
   return page.addInitScript(`{
     window.sounds = [];
@@ -9,6 +9,9 @@ export function listenForSounds(page: Page): Promise<unknown> {
     HTMLMediaElement.prototype.pause = function () { this.stopped = true; pause.call(this); };
   }`);
 }
+
+/** Options for `openApp`. */
+export const listening = { before: listenForSounds };
 
 export function soundsEverPlayed(page: Page): Promise<number> {
   return page.evaluate("sounds.length");

@@ -1,9 +1,33 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Locator, type Page } from "@playwright/test";
-import { button, expectAccessible } from "./steps";
+import { ok } from "@watch/test-utils/http";
+import type { Person } from "@watch/test-utils/people";
+import type { Alert } from "@watch/shared/contracts/alerts";
+import { inspect } from "./inspect";
+import { button } from "./steps";
 
-export function checkbox(page: Page, name: string): Locator {
-  return page.getByRole("checkbox", { name });
+export const inStockholm = {
+  geolocation: { latitude: 59.33258, longitude: 18.0649, accuracy: 12 },
+  permissions: ["geolocation"],
+};
+
+/** An alert's position, in the same place. */
+export const here = { lat: 59.3326, lng: 18.0649, accuracyM: 12 };
+
+export async function alertsOf(person: Person): Promise<[Alert, ...Alert[]]> {
+  return (await ok(person.get("/alerts"))).items;
+}
+
+export async function reachOf(sender: Person, { id }: { id: string }): Promise<Alert["reach"]> {
+  return (await ok(sender.get(`/alerts/${id}`))).reach;
+}
+
+export async function atHome(page: Page): Promise<Page> {
+  await expect(button(page, "New report")).toBeVisible();
+  return page;
+}
+
+export function announced(page: Page, text: string): Locator {
+  return page.locator(`[aria-live] [aria-label*="${text}"]`).first();
 }
 
 /** A screen reader's press, which need not wait out the guard against double taps. */
@@ -24,14 +48,14 @@ export async function sendAlert(page: Page, kind: string): Promise<void> {
   await pressAtOnce(page, "Send");
 }
 
-/** Alerts come at night. Only the colours differ in dark, so only contrast is checked again. */
-export async function expectAccessibleDayAndNight(page: Page): Promise<void> {
-  const app = page.locator("#root > div").first();
-  await expectAccessible(page);
-  await page.emulateMedia({ colorScheme: "dark" });
-  await expect(app).not.toHaveCSS("background-color", "rgb(255, 255, 255)");
-  const { violations } = await new AxeBuilder({ page }).withRules("color-contrast").setLegacyMode().analyze();
-  expect(violations.flatMap(({ nodes }) => nodes.map(({ html }) => html))).toEqual([]);
-  await page.emulateMedia({ colorScheme: "light" });
-  await expect(app).toHaveCSS("background-color", "rgb(255, 255, 255)");
+/** A screen of the flow has targets of 64 as well. */
+export async function inspectStep(page: Page, name: string): Promise<void> {
+  const targets = page.getByRole("button").or(page.getByRole("checkbox"));
+  const small = await targets.evaluateAll((all) =>
+    all
+      .filter((target) => (target as HTMLElement).offsetHeight < 64)
+      .map((target) => target.ariaLabel ?? target.textContent),
+  );
+  expect(small).toEqual([]);
+  await inspect(page, name);
 }

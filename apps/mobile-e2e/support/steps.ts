@@ -1,5 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
-import { expect, type Locator, type Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { codeIn } from "@watch/test-utils/mailbox";
 import type { TestServer } from "@watch/test-utils/test-server";
 
@@ -9,6 +8,14 @@ export function button(within: Page | Locator, name: string | RegExp): Locator {
 
 export function field(within: Page | Locator, name: string | RegExp): Locator {
   return within.getByRole("textbox", { name, exact: true });
+}
+
+export function checkbox(within: Page | Locator, name: string | RegExp): Locator {
+  return within.getByRole("checkbox", { name });
+}
+
+export function heading(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("heading", { name, exact: true });
 }
 
 /** Words on the screen in front. The screens behind it are still in the page. */
@@ -51,33 +58,25 @@ export async function watchDialler(page: Page): Promise<string[]> {
   return dialled;
 }
 
-/** Checks all of WCAG 2.2 AA that axe can, or only the named rules. */
-export async function expectAccessible(page: Page, rules?: string[]): Promise<void> {
-  const axe = new AxeBuilder({ page }).setLegacyMode();
-  const { violations } = await (
-    rules ? axe.withRules(rules) : axe.withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"])
-  ).analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
-}
+const pictures = [
+  { suffix: "390", colorScheme: "light", width: 390, height: 844 },
+  { suffix: "320", colorScheme: "dark", width: 320, height: 640 },
+  { suffix: "zoomed", colorScheme: "light", width: 195, height: 422 },
+  { suffix: "laptop", colorScheme: "light", width: 1280, height: 800 },
+] as const;
 
-/** With SCREENSHOTS set to a folder, saves the screen there at 390 wide in light and 320 wide in dark. */
+/** With SCREENSHOTS set to a folder, saves the screen there in each of the sizes above. */
 export async function screenshot(page: Page, name: string): Promise<void> {
   const folder = process.env.SCREENSHOTS;
   const viewport = page.viewportSize();
   if (!folder || !viewport) return;
 
-  async function take(
-    suffix: string,
-    colorScheme: "light" | "dark",
-    size: { width: number; height: number },
-  ): Promise<void> {
+  for (const { suffix, colorScheme, ...size } of pictures) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(size);
     // Only a picture depends on this wait: it lets a sheet finish sliding in.
-    await page.waitForTimeout(400);
-    await page.screenshot({ path: `${folder}/${name}${suffix}.png` });
+    await page.waitForTimeout(300);
+    await page.screenshot({ path: `${folder}/${name.replace(/\W+/g, "-")}.${suffix}.png` });
   }
-
-  await take("-dark-320", "dark", { width: 320, height: 640 });
-  await take("", "light", viewport);
+  await page.setViewportSize(viewport);
 }

@@ -1,4 +1,3 @@
-import type { Locator, Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, type Person, signUp } from "@watch/test-utils/people";
 import type { TestServer } from "@watch/test-utils/test-server";
@@ -15,8 +14,4 @@ export async function street(server: TestServer) {
   const raise = (sender: Person, kind: string, fields = {}) =>
     ok(sender.post("/alerts", { kind, groupIds: [group.id], ...fields }));
   return { anna, bo, cleo, group, raise };
-}
-
-export function heading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("heading", { name, exact: true });
 }

@@ -2,16 +2,12 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
-import { button, expectAccessible, field, screenshot, signInByMail, words } from "../support/steps";
+import { inspect } from "../support/inspect";
+import { button, field, signInByMail, words } from "../support/steps";
 import { expect, test } from "../support/test";
 
 const tab = (page: Page, name: string) => page.getByRole("tab", { name: new RegExp(`^${name}`) });
 const dialog = (page: Page) => page.getByRole("dialog");
-
-async function inspect(page: Page, name: string) {
-  await screenshot(page, name);
-  await expectAccessible(page);
-}
 
 test("2. B enters the group's code, appears in Members and cannot see A's e-mail address", async ({
   server,
@@ -43,7 +39,6 @@ test("2. B enters the group's code, appears in Members and cannot see A's e-mail
   await inspect(bos, "join-code");
   await enter(`${inviteCode.slice(0, 4)}-${inviteCode.slice(4)}`.toLowerCase());
   await expect(words(bos, "Neighbourhood watch · 1 member")).toBeVisible();
-  await inspect(bos, "join-preview");
   await button(bos, "Join this group").click();
 
   await tab(bos, "Members").click();
@@ -51,7 +46,6 @@ test("2. B enters the group's code, appears in Members and cannot see A's e-mail
   await expect(words(bos, "Bo Ek (you)")).toBeVisible();
   await expect(tab(bos, "Admin")).toHaveCount(0);
   await expect(button(annas, "Bo Ek")).toBeVisible();
-  await inspect(bos, "group-members");
   const received = (await Promise.all(answers)).join();
   expect(received).toContain("Anna Lind");
   expect(received + (await bos.content())).not.toContain(anna.email);
@@ -66,17 +60,14 @@ test("10. The only coordinator taps Leave, and is asked to promote another membe
   const page = await openApp(anna, { path: `/groups/${id}` });
 
   await button(page, "About this group").click();
-  await inspect(page, "group-about");
   await button(dialog(page), "Leave group").click();
   await expect(page.getByRole("heading", { name: "Promote another member first" })).toBeVisible();
   await expect(button(page, /^Bo Ek/)).toBeVisible();
-  await inspect(page, "leave-promote");
   expect((await ok(anna.get(`/groups/${id}`))).role).toBe("coordinator");
 
   await button(page, /^Bo Ek/).click();
   await button(page, "Promote and leave").click();
   await expect(words(page, "You are not in a group yet")).toBeVisible();
-  await inspect(page, "groups-empty");
   expect(await ok(bo.get(`/groups/${id}`))).toMatchObject({ role: "coordinator", memberCount: 1 });
 });
 
@@ -85,14 +76,11 @@ test("a watch started from a poster", async ({ server, openApp }) => {
   const annas = await openApp(anna);
   await button(annas, "Create a group").click();
   await field(annas, "Group name").fill("Birch Lane Watch");
-  await inspect(annas, "create-group");
   await button(annas, "Create group").dblclick();
   await expect(words(annas, "0 of 4 done")).toBeVisible();
-  await inspect(annas, "first-steps");
 
   await button(annas, /^Pin a welcome/).click();
   await field(annas, "Notice").fill("Welcome! We meet at the playground on the first Monday of each month.");
-  await inspect(annas, "pin-editor");
   await button(annas, "Pin and notify").click();
   await expect(words(annas, "1 of 4 done")).toBeVisible();
   const { items } = await ok(anna.get("/groups"));
@@ -124,7 +112,6 @@ test("a watch started from a poster", async ({ server, openApp }) => {
   await tab(gretas, "Chat").click();
   await button(gretas, "Send").click();
   await expect(tab(annas, "Chat")).toHaveAccessibleName(/1 unread/);
-  await inspect(gretas, "group-chat");
   await tab(annas, "Chat").click();
   await expect(words(annas, "Hello, neighbours")).toBeVisible();
   await tab(annas, "Members").click();
@@ -147,7 +134,6 @@ test("a community with approval", async ({ server, openApp }) => {
   await annas.getByRole("radio", { name: "Community" }).click();
   await expect(field(annas, "Rules")).toHaveValue(/Be kind/);
   await annas.getByRole("switch", { name: "Approve new members" }).click();
-  await inspect(annas, "edit-group");
   await button(annas, "Save changes").click();
   await expect(button(annas, "0 waiting")).toBeVisible();
 
@@ -171,17 +157,14 @@ test("a community with approval", async ({ server, openApp }) => {
 
   await button(annas, /^1 waiting/).click();
   await expect(words(annas, "By the mill")).toBeVisible();
-  await inspect(annas, "roster-waiting");
   await button(annas, "Approve Bo Ek").click();
   await button(bos, /^Mill Village/).click();
   await expect(tab(bos, "Members")).toBeVisible();
 
   await tab(annas, "Members").click();
   await button(annas, /^Bo Ek.*By the mill/).click();
-  await inspect(annas, "roster-member");
   await button(annas, /^Remove from group/).click();
   await expect(dialog(annas)).toContainText("By the mill · Joined");
-  await inspect(annas, "roster-remove");
   await button(annas, "Remove Bo Ek").click();
   await expect(words(bos, "You are not in this group")).toBeVisible();
   await bos.goto(`/join/${inviteCode}`);
@@ -189,7 +172,6 @@ test("a community with approval", async ({ server, openApp }) => {
 
   await tab(annas, "Removed").click();
   await expect(button(annas, "Allow back Bo Ek")).toBeVisible();
-  await inspect(annas, "roster-removed");
   await button(annas, "Allow back Bo Ek").click();
   await button(dialog(annas), "Allow back").click();
   await expect(words(annas, "Nobody is barred")).toBeVisible();
@@ -224,11 +206,9 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   );
   const page = await openApp(karin!, { path: "/groups" });
   await expect(button(page, /^Linden Court/)).toBeVisible();
-  await inspect(page, "groups-tab");
   await button(page, /^Linden Court/).click();
   await tab(page, "Admin").click();
   await expect(button(page, "5 joined")).toBeVisible();
-  await inspect(page, "group-admin");
 
   const [download] = await Promise.all([
     page.waitForEvent("download"),
@@ -238,7 +218,6 @@ test("a coordinator searches the roster, exports it, archives the group and in t
 
   await button(page, "5 joined").click();
   await expect(button(page, /^Anna/)).toHaveText([/A 2 /, /A 10 /]);
-  await inspect(page, "roster");
   await page.setViewportSize({ width: 1280, height: 800 });
   await expect(words(page, "Last alert")).toBeVisible();
   await inspect(page, "roster-laptop");
@@ -261,7 +240,6 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   await inspect(page, "group-archived");
   await button(page, /^Admin log/).click();
   await expect(words(page, "Karin Berg changed the address of Åsa Öberg")).toBeVisible();
-  await inspect(page, "admin-log");
   await button(page, "Back").click();
 
   for (const resident of residents) await ok(resident.delete(`/groups/${id}/members/${resident.id}`));

@@ -1,156 +1,143 @@
+import { createRequire } from "node:module";
 import type { Page } from "@playwright/test";
-import { ok } from "@watch/test-utils/http";
-import { codeIn } from "@watch/test-utils/mailbox";
-import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
-import { reportBy, uploadedPhoto } from "@watch/test-utils/reports";
-import type { TestServer } from "@watch/test-utils/test-server";
-import { button, expectAccessible, field, screenshot, words } from "../support/steps";
+import { busyAssociation, longName } from "../support/association";
+import { inspect } from "../support/inspect";
+import { button, words } from "../support/steps";
 import { expect, test } from "../support/test";
 
 const viewport = { width: 320, height: 640 };
-const pageColours = { light: "rgb(255, 255, 255)", dark: "rgb(26, 29, 33)" };
-const longName = "Hubert Wolfeschlegelsteinhausenbergerdorff";
 
-async function switchTo(page: Page, colorScheme: "light" | "dark") {
-  await page.emulateMedia({ colorScheme });
-  await expect(page.locator("#root > div")).toHaveCSS("background-color", pageColours[colorScheme]);
-}
+/**
+ * An address, words that show when it has loaded, and what can be opened from there:
+ * the buttons to press, then words of the sheet.
+ */
+type Stop = [path: string, shown: string, ...sheets: [...presses: (string | RegExp)[], shown: string][]];
+type Stops = Record<string, Stop[]>;
 
-function textPastTheEdge(page: Page): Promise<string[]> {
-  return page.evaluate(`[...document.querySelectorAll("[dir=auto]")]
-    .filter((text) => text.checkVisibility({ visibilityProperty: true }))
-    .filter((text) => text.getBoundingClientRect().left < -1 || text.getBoundingClientRect().right > innerWidth + 1)
-    .map((text) => text.textContent)`);
-}
+const everyday = {
+  Tabs: [
+    ["/", `${longName}’s alarm`],
+    ["/groups", "1 waiting"],
+    ["/map", "Everything", [/^Filter/, "Filter the map"]],
+    ["/calendar", "Lift repairs", [/^Lift repairs/, "Shared with"]],
+    ["/chats", "Who has the ladder?"],
+  ],
+  NewReport: [["/reports/new", "What happened?"]],
+  Report: [
+    [
+      "/reports/:report",
+      "The lock is mended.",
+      ["Photo 1 of 1", "Photo 1 of 1"],
+      [/^Options for the message/, "Delete for everyone"],
+    ],
+  ],
+  MyAlarm: [
+    ["/alarm-notices", "2 members"],
+    ["/alarm-notices/:alarm", "Triggered"],
+  ],
+  EventForm: [["/event", "Who can see it", ["Choose members", longName]]],
+  Checklists: [["/checklists", "1 of 2 done", ["New checklist", "Title"]]],
+  Checklist: [
+    [
+      "/checklists/:list",
+      "Bin bags",
+      [/^Rename or delete/, "Rename"],
+      ["Move, edit or delete Rakes", "Move down"],
+    ],
+  ],
+  NewChat: [["/chats/new", longName]],
+  Conversation: [["/conversation/:chat", "No messages yet"]],
+  Notices: [["/notices", "asks to join"]],
+} satisfies Stops;
 
-/** Checks the screen once it shows these words. */
-function inspect(page: Page, name: string, shown: string | RegExp) {
-  return test.step(name, async () => {
+const groups = {
+  CreateGroup: [["/groups/new", "Approve new members"]],
+  Join: [["/join", "Enter your code"]],
+  Group: [
+    [
+      "/groups/:group?section=feed",
+      "Triggered",
+      ["About this group", "Leave group"],
+      ["About this group", /^Your unit/, "only coordinators"],
+      ["About this group", "Leave group", "Choose who takes over"],
+      [/The water is off/, "Read by"],
+      [/The water is off/, "Change the notice", "Pin and notify"],
+    ],
+    ["/groups/:group?section=chat", "Who has the ladder?"],
+    ["/groups/:group?section=members", longName],
+    ["/groups/:group?section=admin", "Admin log", ["Archive group", "no more alerts"]],
+  ],
+  EditGroup: [["/groups/:group/edit", "Approve new members"]],
+} satisfies Stops;
+
+const administration = {
+  Roster: [
+    [
+      "/groups/:group/roster?list=members",
+      longName,
+      ["Sort and filter", "Sort by"],
+      [new RegExp(longName), "Make coordinator"],
+      [new RegExp(longName), /^Remove from group/, "Also make a new code"],
+    ],
+    ["/groups/:group/roster?list=waiting", "Approve"],
+    ["/groups/:group/roster?list=removed", "Allow back"],
+  ],
+  AdminLog: [["/groups/:group/log", "made 1 invitation"]],
+  Invite: [["/groups/:group/invite", "0 of 1 accepted", [/^Show the QR code/, "Point a phone"]]],
+  ImportResidents: [["/groups/:group/import", "Choose a file"]],
+  Invitations: [["/groups/:group/invitations", "Sven Ek", [/^Sven Ek/, "Copy link"]]],
+  Drills: [["/groups/:group/drills", "Reached 0 of 1", ["Hold a drill", "Start the drill now"]]],
+  DrillResults: [["/drills/:drill", longName]],
+} satisfies Stops;
+
+const settingsAndAlerts = {
+  Settings: [["/settings", "Anna Berg"]],
+  EditProfile: [["/settings/profile", "Your name"]],
+  HomeAddress: [["/settings/home-address", "Street address"]],
+  NotificationSettings: [["/settings/notifications", "Alarms"]],
+  AlertReach: [["/settings/alert-reach", "Set up ntfy"]],
+  DeleteAccount: [["/settings/delete-account", "What stays", ["Delete my account", "to confirm"]]],
+  // The tests of an emergency inspect each of its other states.
+  Alert: [["/alerts/:theirs", "Nobody replied"]],
+  MyAlert: [["/my-alerts/:mine", "Nobody replied"]],
+  Emergency: [["/emergency", "What is wrong?"]],
+} satisfies Stops;
+
+const parts = {
+  "everyday use": everyday,
+  "a group": groups,
+  administration,
+  "settings and alerts": settingsAndAlerts,
+};
+
+test("every screen of the app is on the tour", () => {
+  const { paths } = createRequire(import.meta.url)("../../mobile/src/shell/paths.ts");
+  expect(Object.values(parts).flatMap(Object.keys).toSorted()).toEqual(Object.keys(paths.screens).toSorted());
+});
+
+async function visit(page: Page, stops: Stop[], ids: Record<string, { id: string }>) {
+  for (const [path, shown, ...sheets] of stops) {
+    await page.goto(`/app${path.replace(/:(\w+)/, (_, name) => ids[name]!.id)}`);
     await expect(words(page, shown).last()).toBeVisible();
-    expect(await textPastTheEdge(page)).toEqual([]);
-    await expectAccessible(page);
-    await switchTo(page, "dark");
-    await expectAccessible(page, ["color-contrast"]);
-    await switchTo(page, "light");
-    await screenshot(page, `tour${name.replace(/[\da-f-]{36}|\W+/g, "-")}`);
-  });
-}
-
-/** An association in which every list has something, under long names. */
-async function busyAssociation(server: TestServer) {
-  const [anna, hubert, bo] = await Promise.all([
-    signUp(server, "Anna Berg"),
-    signUp(server, longName),
-    signUp(server, "Bo Ek"),
-  ]);
-  const group = await groupOf([anna, hubert], {
-    name: "Bostadsrättsföreningen Lindblomsträdgården och Norra Kajen",
-    type: "homeowners",
-  });
-  const groupIds = [group.id];
-  await ok(anna.patch(`/groups/${group.id}`, { approvalRequired: true, pinnedNotice: "The water is off." }));
-  await ok(bo.post("/groups/join", { code: group.inviteCode, addressLabel: "1709" }));
-  await ok(anna.post(`/groups/${group.id}/invites`, { people: [{ name: "Sven Ek", address: "1204" }] }));
-  const report = await reportBy(hubert, [group], { photoUrls: [await uploadedPhoto(hubert)] });
-  await ok(hubert.post(`/reports/${report.id}/comments`, { text: "The lock is mended." }));
-  const alarm = await ok(hubert.post("/alarm-notices", { groupIds }));
-  const chat = await ok(anna.post("/conversations", { userIds: [hubert.id] }));
-  const list = await ok(
-    hubert.post("/checklists", {
-      title: "Cleaning day",
-      sharedUserIds: [anna.id],
-      items: [{ text: "Rakes", done: true }, { text: "Bin bags" }],
-    }),
-  );
-  await ok(
-    hubert.post("/events", {
-      title: "Lift repairs",
-      type: "other",
-      startsAt: new Date().toISOString(),
-      endsAt: new Date(Date.now() + 90 * 86_400_000).toISOString(),
-      visibleGroupIds: groupIds,
-    }),
-  );
-  return { anna, group, report, alarm, chat, list };
-}
-
-test("a coordinator's every screen fits a small phone, and passes axe in light and dark", async ({
-  server,
-  openApp,
-}) => {
-  test.setTimeout(8 * 60_000);
-  const { anna, group, report, alarm, chat, list } = await busyAssociation(server);
-  const inGroup = `/groups/${group.id}`;
-  const screens = {
-    "/": `${longName}’s alarm`,
-    "/groups": "1 waiting",
-    "/map": "Everything",
-    "/calendar": "New event",
-    "/chats": "New chat",
-    "/groups/new": "Approve new members",
-    "/join": "Enter your code",
-    [`${inGroup}?section=feed`]: "Burglary",
-    [`${inGroup}?section=chat`]: "No messages yet",
-    [`${inGroup}?section=members`]: longName,
-    [`${inGroup}?section=admin`]: "Admin log",
-    [`${inGroup}/edit`]: "Approve new members",
-    [`${inGroup}/roster?list=members`]: longName,
-    [`${inGroup}/roster?list=waiting`]: "Approve",
-    [`${inGroup}/log`]: "made 1 invitation",
-    [`${inGroup}/invite`]: "Show the QR code",
-    [`${inGroup}/import`]: "Choose a file",
-    [`${inGroup}/invitations`]: "0 of 1 accepted",
-    "/reports/new": "What happened?",
-    [`/reports/${report.id}`]: "The lock is mended.",
-    "/alarm-notices": "2 members",
-    [`/alarm-notices/${alarm.id}`]: "Triggered",
-    "/event": "Who can see it",
-    "/checklists": "1 of 2 done",
-    [`/checklists/${list.id}`]: "Bin bags",
-    "/chats/new": longName,
-    [`/conversation/${chat.id}`]: "No messages yet",
-    "/notices": "asks to join",
-    "/settings": "Anna Berg",
-    "/settings/profile": "Your name",
-    "/settings/home-address": "Street address",
-    "/settings/notifications": "Alarms",
-    "/settings/alert-reach": "By e-mail",
-    "/settings/delete-account": "What stays",
-  };
-
-  const page = await openApp(anna, { viewport, path: `${inGroup}/roster?list=members` });
-  await button(page, new RegExp(longName)).click();
-  await inspect(page, " a member's sheet", "Make coordinator");
-  for (const [path, shown] of Object.entries(screens)) {
-    await page.goto(`/app${path}`);
-    await inspect(page, path, shown);
+    await inspect(page, `tour ${path}`);
+    for (const sheet of sheets) {
+      const inSheet = sheet.at(-1)!;
+      for (const name of sheet.slice(0, -1)) await button(page, name).click();
+      await expect(words(page.getByRole("dialog"), inSheet).last()).toBeVisible();
+      await inspect(page, `tour ${path} ${String(inSheet)}`);
+      await page.keyboard.press("Escape");
+      await expect(page.getByRole("dialog")).toHaveCount(0);
+    }
   }
-});
+}
 
-test("a newcomer joins from paper in a browser zoomed to 200%, where each step fits and passes axe", async ({
-  server,
-  openApp,
-}) => {
-  const group = await groupOf([await signUp(server, "Anna Berg")], { name: "Birch Lane Watch" });
-  const page = await openApp(null, {
-    viewport: { width: 195, height: 380 },
-    path: `/join/${group.inviteCode}`,
+for (const [part, stops] of Object.entries(parts)) {
+  test(`the screens and sheets of ${part} fit a small phone, and pass axe in light and dark`, async ({
+    server,
+    openApp,
+  }) => {
+    test.slow();
+    const { anna, ids } = await busyAssociation(server);
+    await visit(await openApp(anna, { viewport }), Object.values<Stop[]>(stops).flat(), ids);
   });
-  await inspect(page, " sign-in", "Your invitation is waiting");
-  await expect(field(page, "E-mail address")).toBeInViewport();
-
-  const email = newEmail();
-  await field(page, "E-mail address").fill(email);
-  await button(page, "Send me a code").click();
-  await inspect(page, " code", "A code is on its way");
-  await field(page, "Six-digit code").fill(codeIn(await server.mailbox.next(email)));
-  await button(page, "Sign in").click();
-  await inspect(page, " profile", "Set up your profile");
-  await field(page, "Your name").fill("Ingeborg Gustafsson");
-  await button(page, "Continue").click();
-  await inspect(page, " position", "Help neighbours find you");
-  await button(page, "Not now").click();
-  await inspect(page, " preview", "Join this group");
-  await button(page, "Join this group").click();
-  await expect(page).toHaveURL(new RegExp(`/groups/${group.id}`));
-});
+}

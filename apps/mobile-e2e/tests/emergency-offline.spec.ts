@@ -1,0 +1,97 @@
+import { alertsOf, announced, inspectStep, sendAlert } from "../support/emergency";
+import { button, checkbox, heading, words } from "../support/steps";
+import { street } from "../support/street";
+import { expect, test } from "../support/test";
+
+test("offline, it says so at once, tries across a restart, stops after 5 minutes and never leaves later", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo } = await street(server);
+  const page = await openApp(anna, { before: (page) => page.clock.install() });
+  // The app's own files still load, as they do on a phone.
+  await page.route(
+    (url) => url.pathname.startsWith("/alerts"),
+    (route) => route.abort(),
+  );
+  await sendAlert(page, "Feeling scared");
+  await expect(announced(page, "No connection – call 112")).toBeAttached();
+  await expect(page.getByRole("timer")).toHaveText(/Trying for another [45]:\d\d/);
+  await inspectStep(page, "offline");
+
+  await page.goto("/app/");
+  await expect(button(page, "Cancel")).toBeVisible();
+  await page.clock.fastForward("05:00");
+  await expect(words(page, "Nobody is known to have been told")).toBeVisible();
+  await expect(heading(page, "No connection – call 112")).toBeVisible();
+  await inspectStep(page, "gave-up");
+
+  await page.unrouteAll();
+  const checked = page.waitForResponse((response) => response.status() === 404);
+  await page.clock.fastForward("03:00:00");
+  await checked;
+  await page.goto("/app/");
+  await expect(button(page, /^Your alert: Feeling scared/)).toContainText("No connection – call 112");
+  expect(await alertsOf(bo)).toEqual([]);
+
+  await button(page, /^Your alert/).click();
+  await button(page, "Try again").click();
+  await expect(heading(page, "Alert sent")).toBeVisible();
+  await expect(words(page, "2 members alerted")).toBeVisible();
+
+  await page.route(
+    (url) => url.pathname.startsWith("/alerts"),
+    (route) => route.abort(),
+  );
+  await checkbox(page, "Please call 112 for me").click();
+  await expect(checkbox(page, "Please call 112 for me")).toContainText("Not told yet");
+  await page.unrouteAll();
+  await page.clock.fastForward(10_000);
+  await expect(checkbox(page, "Please call 112 for me")).toContainText("Shown with your alert");
+
+  await page.context().setOffline(true);
+  await button(page, "Mark as resolved").click();
+  await button(page, "I am safe").click();
+  await expect(words(page, "Your neighbours may still think that you need help")).toBeVisible();
+  await button(page, "Not now").click();
+  await expect(words(page, "new answers cannot reach you")).toBeVisible();
+});
+
+test("an alert leaves though the phone says it is offline, its position never comes and its clock is 13 h fast", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo } = await street(server);
+  const page = await openApp(anna, {
+    before: async (page) => {
+      await page.clock.install({ time: Date.now() + 13 * 3_600_000 });
+      await page.addInitScript(`
+        Object.defineProperty(navigator, "onLine", { value: false });
+        navigator.permissions.query = () => new Promise(() => {});
+        navigator.geolocation.watchPosition = navigator.geolocation.getCurrentPosition = () => 0;
+      `);
+    },
+  });
+  await sendAlert(page, "Fire");
+  await expect(heading(page, "Alert sent")).toBeVisible();
+  expect(await alertsOf(bo)).toMatchObject([{ status: "active", lat: null }]);
+});
+
+test("an alert that is cancelled after it got through unnoticed ends as a mistake", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo } = await street(server);
+  const page = await openApp(anna);
+  await page.route("/alerts", async (route) => {
+    await route.fetch();
+    await route.fulfill({ contentType: "text/html", body: "<h1>Welcome to the hotel's Wi-Fi</h1>" });
+  });
+  await sendAlert(page, "Fire");
+  await expect(heading(page, "No connection – call 112")).toBeVisible();
+  await button(page, "Cancel").click();
+  await expect(heading(page, "Cancelled")).toBeVisible();
+  await expect.poll(() => alertsOf(bo)).toMatchObject([{ outcome: "mistake" }]);
+  await inspectStep(page, "cancelled");
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+});
