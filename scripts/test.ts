@@ -6,6 +6,9 @@ import { runSuites, type Suite } from "./suites";
 const BUN_TEST = "bun test --timeout 60000 --only-failures";
 const API_TESTS = `${BUN_TEST} ./apps/api-e2e/tests`;
 
+// Each embedded database compiles its WebAssembly anew. In a test, optimising that costs more than it saves.
+process.env.BUN_JSC_useOMGJIT = "0";
+
 const postgres = findPostgres() ? await PostgresCluster.create() : null;
 if (!postgres)
   console.log("PostgreSQL is not installed, so the API is tested on the embedded database only.");

@@ -13,7 +13,7 @@ import { fire, street } from "../tests/alert-scene";
 import { operatorsMachine } from "./setting";
 
 const { install, postgres } = await operatorsMachine();
-const original = await (await install()).start();
+const original = await (await install({ quickStart: true })).start();
 const { anna, bo, group } = await street(original);
 const photoUrl = await uploadedPhoto(anna);
 const photo = await ok(anna.get(photoUrl));

@@ -13,7 +13,7 @@ const MOST_EXTRA_MEGABYTES = 300;
 const MOST_MS = 30_000;
 
 const { install } = await operatorsMachine({ withPostgres: false });
-const watch = await (await install()).start();
+const watch = await (await install({ quickStart: true })).start();
 const { anna, group } = await street(watch);
 const preview = `/groups/${group.id}/invites/preview`;
 const megabyte = Buffer.alloc(2 ** 20, " ");

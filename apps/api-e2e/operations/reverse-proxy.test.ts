@@ -33,7 +33,9 @@ function startProxy({ folder, url }, port) {
 test.skipIf(!nginx)("behind nginx, HTTPS and WebSockets carry an alert", async () => {
   const port = await freePort();
   const publicUrl = `https://127.0.0.1:${port}`;
-  const watch = await (await install({ env: { PUBLIC_URL: publicUrl, TRUST_PROXY: "on" } })).start();
+  const watch = await (
+    await install({ quickStart: true, env: { PUBLIC_URL: publicUrl, TRUST_PROXY: "on" } })
+  ).start();
   const ca = startProxy(watch, port);
   const about = await eventually(() => fetch(`${publicUrl}/about`, { tls: { ca } }));
   expect(await about.json()).toMatchObject({ publicUrl });

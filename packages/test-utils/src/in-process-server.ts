@@ -2,6 +2,7 @@ import { readSettings } from "@watch/api/env";
 import { createLog } from "@watch/api/log";
 import type { Runtime } from "@watch/api/runtime";
 import { startServer } from "@watch/api/server";
+import { placeEmptyDatabase } from "./empty-database";
 import { openMailbox } from "./mailbox";
 import { makeScratch } from "./scratch";
 import type { TestServer, TestServerOptions } from "./test-server";
@@ -22,7 +23,10 @@ export async function startTestServer({ durable, env }: TestServerOptions = {}):
     SMTP_URL: mailbox.url,
     ...env,
   });
-  if (settings.database.kind === "embedded" && !durable) settings.database = { kind: "memory" };
+  if (settings.database.kind === "embedded") {
+    if (durable) await placeEmptyDatabase(settings.dataDir);
+    else settings.database = { kind: "memory" };
+  }
 
   let skippedMs = 0;
   const logLines: string[] = [];

@@ -1,8 +1,10 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
+import { placeEmptyDatabase } from "./empty-database";
 import { eventually } from "./eventually";
 import { freePort } from "./free-port";
+import { inherited } from "./inherited";
 import { type Mailbox, openMailbox } from "./mailbox";
 import { makeScratch, type Scratch } from "./scratch";
 
@@ -13,6 +15,8 @@ export interface InstallationOptions {
   postgresUrl?: string;
   /** What an operator types as `neighbourhood-watch`. */
   command?: string[];
+  /** Starts with an empty embedded database in place, where making one is not what is tested. */
+  quickStart?: boolean;
   env?: Variables;
 }
 
@@ -39,13 +43,14 @@ export class Installation {
     const { postgresUrl = "", command = commandInCheckout } = options;
     const [mailbox, scratch, port] = await Promise.all([openMailbox(), makeScratch(postgresUrl), freePort()]);
     const env = {
-      PATH: process.env.PATH,
+      ...inherited,
       PORT: String(port),
       DATA_DIR: `${scratch.dataDir}/data`,
       DATABASE_URL: scratch.databaseUrl,
       SMTP_URL: mailbox.url,
       ...options.env,
     };
+    if (options.quickStart) await placeEmptyDatabase(env.DATA_DIR);
     return new Installation(env, mailbox, command, scratch);
   }
 

@@ -34,8 +34,8 @@ export async function openMailbox(
   const smtp = new SMTPServer({
     authOptional: true,
     allowInsecureAuth: true,
-    onAuth: ({ username, password = "" }, _session, done) => {
-      mailbox.passwords.push(password);
+    onAuth: ({ username, password }, _session, done) => {
+      mailbox.passwords.push(password ?? "");
       done(null, { user: username });
     },
     // Its certificate is one that nobody trusts.
@@ -48,7 +48,7 @@ export async function openMailbox(
       );
     },
     onData: (stream, { envelope }, done) => {
-      void simpleParser(stream).then(({ subject = "", text = "" }) => {
+      void simpleParser(stream, { skipTextToHtml: true }).then(({ subject = "", text = "" }) => {
         for (const { address } of envelope.rcptTo) all.push({ to: address, subject, text });
         done();
       }, done);

@@ -1,6 +1,7 @@
 import { type ChildProcess, execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
+import { inherited } from "./inherited";
 import { openMailbox } from "./mailbox";
 import { makeScratch } from "./scratch";
 import type { TestServer, TestServerOptions } from "./test-server";
@@ -34,7 +35,7 @@ export async function spawnTestServer({ durable, env }: TestServerOptions = {}):
         cwd: scratch.dataDir,
         stdio: ["ignore", "inherit", "inherit", "ipc"],
         env: {
-          PATH: process.env.PATH,
+          ...inherited,
           PORT: port,
           DATA_DIR: scratch.dataDir,
           DATABASE_URL: scratch.databaseUrl,
