@@ -33,7 +33,9 @@ export function launchApp(person?: Person): void {
 /** Waits until a touch would get through, as it does not in the first moment of a takeover. */
 export async function press(name: string | RegExp, role = "button"): Promise<void> {
   const target = await waitFor(() => {
-    const found = screen.getByRole(role, { name });
+    // Not `getByRole`, which prints the whole tree each time that it finds nothing.
+    const found = screen.queryByRole(role, { name });
+    if (!found) throw new Error(`There is no ${role} named ${String(name)}.`);
     for (let view: typeof found | null = found; view; view = view.parent) {
       if (view.props.pointerEvents === "none") throw new Error(`${String(name)} takes no touches.`);
     }

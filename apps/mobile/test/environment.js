@@ -5,8 +5,28 @@ function plainError(error) {
   return Object.assign(new Error(error.message), { stack: error.stack });
 }
 
-/** A worker sends its failures as JSON. One that cannot be written crashes it, and Jest then quietly runs the file again. */
 module.exports = class extends ReactNativeEnvironment {
+  timers = [];
+
+  async setup() {
+    await super.setup();
+    for (const name of ["setTimeout", "setInterval"]) {
+      const start = this.global[name];
+      this.global[name] = (...call) => {
+        const timer = start(...call);
+        this.timers.push(timer);
+        return timer;
+      };
+    }
+  }
+
+  /** Timers end with the app, as on a phone. The query cache's last for days, and would keep each file's app in memory. */
+  async teardown() {
+    for (const timer of this.timers.splice(0)) clearTimeout(timer);
+    await super.teardown();
+  }
+
+  /** A failure that cannot be written as JSON crashes the worker, and Jest then quietly runs the file again. */
   handleTestEvent({ name, test }) {
     if (name !== "test_done") return;
     test.errors = test.errors.map((entry) => {

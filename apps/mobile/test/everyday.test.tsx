@@ -1,8 +1,9 @@
-import { expect, test } from "@jest/globals";
+import { expect, jest, test } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
+import { AccessibilityInfo, Platform } from "react-native";
 import { enter, launchApp, press, serverForThisFile } from "./app";
 import { moveTo, phone } from "./phone";
 
@@ -19,6 +20,11 @@ test("a report takes a fresh position and not a stale one, and shows in the feed
   await eventually(() => phone.positionWatchers.size > 0);
   act(() => moveTo(57.7, 11.97, { ageMs: 3_600_000 }));
   act(() => moveTo(59.33, 18.07));
+  await screen.findByText(/^The pin is at 59\.33/);
+  if (Platform.OS === "ios") {
+    const said = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls;
+    await eventually(() => said.some(([words]) => words.startsWith("The pin is at 59.33")));
+  }
   await press("Post report");
 
   await screen.findByText("just now");

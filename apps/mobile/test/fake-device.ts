@@ -1,8 +1,8 @@
 // Stands in for the native side of each device library. The app's own modules are never faked.
-import nodeTimers from "node:timers";
+import { Agent } from "node:http";
+import { performance as nodePerformance } from "node:perf_hooks";
 import { beforeEach, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import axios from "axios";
 import { AppState } from "react-native";
@@ -11,14 +11,12 @@ import { phone as mockPhone, resetPhone } from "./phone";
 // On a first run, a module may have to be compiled in the middle of a wait.
 configure({ asyncUtilTimeout: 45_000 });
 
-// The query cache's timers last for days, and would keep Jest from ending.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => nodeTimers.setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => nodeTimers.setInterval(callback, delay).unref(),
-  clearTimeout: nodeTimers.clearTimeout,
-  clearInterval: nodeTimers.clearInterval,
-});
+// The preset's stand-in records every call, and React makes millions. It also takes a stack trace for each element.
+performance.now = () => nodePerformance.now();
+Error.stackTraceLimit = 20;
 
+// The server may close a kept connection while this thread is busy, and the next request would then fail.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 const sendOverHttp = axios.getAdapter("http");
 axios.defaults.adapter = (request) =>
   mockPhone.hasSignal ? sendOverHttp(request) : Promise.reject(new Error("Network Error"));

@@ -2,8 +2,9 @@ import { useStreetTiles } from "@watch/client-core/map/street-tiles";
 import type { AccuracyCircle, MapPin, MapPoint, MapScene } from "@watch/shared/contracts/map-page";
 import { formatCoordinates } from "@watch/shared/rules/coordinates";
 import Crosshair from "lucide-react-native/icons/crosshair";
-import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { Platform, View } from "react-native";
+import { announce } from "../../device/announce";
 import { MapFrame } from "../../device/MapFrame";
 import { streetShelf } from "../../device/street-shelf";
 import { radius } from "../../theme/scales";
@@ -55,6 +56,12 @@ export function StreetMap(props: StreetMapProps): ReactNode {
   };
   const { frame, onMessage, pickCentre } = useMapPage(scene, tiles, { onPinPress, onPick });
   const subject = picked ?? (pins.length === 1 ? pins[0] : undefined);
+  const pinWords = onPick && picked && `The pin is at ${formatCoordinates(picked)}.`;
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (pinWords && Platform.OS === "ios") announce(pinWords);
+  }, [pinWords]);
 
   return (
     <Stack gap="sm" grow={height === "fill"}>
@@ -73,8 +80,8 @@ export function StreetMap(props: StreetMapProps): ReactNode {
         <>
           <Button icon={Crosshair} kind="outline" label="Put the pin at the centre" onPress={pickCentre} />
           <Text aria-live="polite" tone="muted" variant="secondary">
-            {picked
-              ? `The pin is at ${formatCoordinates(picked)}. Tap the map to move it.`
+            {pinWords
+              ? `${pinWords} Tap the map to move it.`
               : "Tap the place, or move the map until the cross is on it."}
           </Text>
         </>
