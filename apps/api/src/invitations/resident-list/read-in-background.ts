@@ -29,10 +29,12 @@ export function createListReader(): ListReader {
   async function read(task: ReadingTask): Promise<ReadList> {
     clearTimeout(idle);
     thread ??= new Worker(bundledFiles.residentListWorker);
+    thread.ref();
     const outcome = await ask(thread, task).catch((error: unknown) => {
       endThread();
       throw error;
     });
+    thread.unref();
     idle = setTimeout(endThread, IDLE_THREAD_MS).unref();
     if ("list" in outcome) return outcome.list;
     throw new UnreadableList(outcome.code, outcome.message);
