@@ -11,10 +11,17 @@ export interface InProcessServer extends TestServer {
   /** For seeding in bulk and for looking at what is stored. Behaviour is tested through HTTP and sockets. */
   readonly runtime: Runtime;
   logLines: string[];
+  /** Stops the server, runs `whileDown`, and starts it again on the same port and data. */
+  restart(whileDown?: () => unknown): Promise<void>;
+}
+
+interface InProcessOptions extends TestServerOptions {
+  /** Keeps the embedded database on disk, which is slower, so that it survives `restart`. */
+  durable?: boolean;
 }
 
 /** For tests that run under Bun. */
-export async function startTestServer({ durable, env }: TestServerOptions = {}): Promise<InProcessServer> {
+export async function startTestServer({ durable, env }: InProcessOptions = {}): Promise<InProcessServer> {
   const [mailbox, scratch] = await Promise.all([openMailbox(), makeScratch()]);
   const settings = readSettings({
     PORT: "0",

@@ -3,17 +3,16 @@ import { readSettings } from "@watch/api/env";
 import { createLog } from "@watch/api/log";
 import { startServer } from "@watch/api/server";
 
-let skippedMs = Number(process.env.TEST_SKIPPED_MS);
+let skippedMs = 0;
 const settings = readSettings(process.env);
-if (settings.database.kind === "embedded" && !process.env.TEST_DURABLE)
-  settings.database = { kind: "memory" };
+if (settings.database.kind === "embedded") settings.database = { kind: "memory" };
 
 const log = createLog(process.stderr);
 log.level = "error";
 const server = await startServer(settings, { log, clock: { now: () => new Date(Date.now() + skippedMs) } });
 
-process.on("message", (message: { skippedMs: number }) => {
-  skippedMs = message.skippedMs;
+process.on("message", ({ ms }: { ms: number }) => {
+  skippedMs += ms;
   void server.catchUp().then(() => process.send?.({}));
 });
 process.on("disconnect", () => process.exit());

@@ -21,42 +21,30 @@ function reply(child: ChildProcess): Promise<{ url: string }> {
   });
 }
 
-/** The server as a process of its own, for tests that run under Node. `restart` kills it without warning. */
-export async function spawnTestServer({ durable, env }: TestServerOptions = {}): Promise<TestServer> {
+/** The server as a process of its own, for tests that run under Node. */
+export async function spawnTestServer({ env }: TestServerOptions = {}): Promise<TestServer> {
   const [mailbox, scratch] = await Promise.all([openMailbox(), makeScratch()]);
   const root = repositoryRoot();
-  let skippedMs = 0;
-
-  const launch = (port: string): ChildProcess =>
-    spawn(
-      join(root, "node_modules/.bin/bun"),
-      [join(root, "packages/test-utils/src/server-process-main.ts")],
-      {
-        cwd: scratch.dataDir,
-        stdio: ["ignore", "inherit", "inherit", "ipc"],
-        env: {
-          ...inherited,
-          PORT: port,
-          DATA_DIR: scratch.dataDir,
-          DATABASE_URL: scratch.databaseUrl,
-          SMTP_URL: mailbox.url,
-          TEST_DURABLE: durable ? "yes" : "",
-          TEST_SKIPPED_MS: String(skippedMs),
-          ...env,
-        },
+  const child = spawn(
+    join(root, "node_modules/.bin/bun"),
+    [join(root, "packages/test-utils/src/server-process-main.ts")],
+    {
+      cwd: scratch.dataDir,
+      stdio: ["ignore", "inherit", "inherit", "ipc"],
+      env: {
+        ...inherited,
+        PORT: "0",
+        DATA_DIR: scratch.dataDir,
+        DATABASE_URL: scratch.databaseUrl,
+        SMTP_URL: mailbox.url,
+        ...env,
       },
-    );
-
-  let child = launch("0");
+    },
+  );
   const { url } = await reply(child);
 
-  async function kill(): Promise<void> {
-    if (child.exitCode === null && child.kill("SIGKILL")) await once(child, "exit");
-  }
-
   async function skip(ms: number): Promise<void> {
-    skippedMs += ms;
-    child.send({ skippedMs });
+    child.send({ ms });
     await reply(child);
   }
 
@@ -65,14 +53,8 @@ export async function spawnTestServer({ durable, env }: TestServerOptions = {}):
     mailbox,
     skip,
     catchUp: () => skip(0),
-    restart: async (whileDown) => {
-      await kill();
-      await whileDown?.();
-      child = launch(new URL(url).port);
-      await reply(child);
-    },
     stop: async () => {
-      await kill();
+      if (child.exitCode === null && child.kill("SIGKILL")) await once(child, "exit");
       await Promise.all([mailbox.close(), scratch.remove()]);
     },
   };
