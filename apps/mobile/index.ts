@@ -3,9 +3,6 @@ import { registerRootComponent } from "expo";
 import "./src/device/announce";
 import "./src/device/background-timers";
 import "./src/device/notifications";
-import "./src/features/sign-in/awaited-code";
-import { prepareOfflineStart } from "./src/device/offline-start";
 import { App } from "./src/shell/App";
 
 registerRootComponent(App);
-prepareOfflineStart();

@@ -1,71 +1,64 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useMe } from "@watch/client-core/queries/me";
 import { StatusBar } from "expo-status-bar";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { knock } from "../device/haptics";
-import { space } from "../theme/scales";
+import { space, target } from "../theme/scales";
 import { themedStyles } from "../theme/theme";
-import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { Column, Row } from "../ui/Stack";
 import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
 import { useCramped } from "../ui/use-cramped";
 import { AppMark } from "../widgets/AppMark";
-import { DemoMark } from "../widgets/DemoMark";
 
-/** The dark header of every tab. The Emergency button depends on no request. */
-export function Band({ title }: { title?: string }): ReactNode {
+export const APP_NAME = "Neighbourhood Watch";
+
+type BandProps = {
+  title?: string;
+  /** Another screen lies over it, and has the status bar. */
+  covered?: boolean;
+  /** Beside the title. */
+  corner?: ReactNode;
+  children: ReactNode;
+};
+
+/** The dark header of every tab. It is also drawn before the session and the navigator exist, so it uses neither. */
+export function Band({ title, covered, corner, children }: BandProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const cramped = useCramped();
-  const me = useMe().data;
-
-  function startEmergency(): void {
-    knock();
-    navigation.navigate("Emergency");
-  }
 
   return (
     <View style={[styles.band, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      {useIsFocused() && <StatusBar style="light" />}
+      {!covered && <StatusBar style="light" />}
       <Column style={styles.content}>
-        <Row>
+        <Row style={styles.titleLine}>
           {!cramped && <AppMark size={32} />}
           <Row grow>
             <Text maxFontSizeMultiplier={1.3} numberOfLines={1} role="heading" tone="onBand" variant="large">
               {title}
             </Text>
           </Row>
-          <DemoMark />
-          <Touchable
-            aria-label="Settings"
-            onPress={() => navigation.navigate("Settings")}
-            role="button"
-            style={styles.me}
-          >
-            <Avatar
-              blue
-
-              name={me?.displayName ?? ""}
-              photoUrl={me?.photoUrl}
-              shape="round"
-              size={32}
-            />
-          </Touchable>
+          {corner}
         </Row>
-        <Button icon={Siren} kind="emergency" label="Emergency" onPress={startEmergency} size="large" />
+        {children}
       </Column>
     </View>
   );
 }
 
+export function EmergencyButton({ onPress }: { onPress: () => void }): ReactNode {
+  function press(): void {
+    knock();
+    onPress();
+  }
+
+  return <Button icon={Siren} kind="emergency" label="Emergency" onPress={press} size="large" />;
+}
+
 const useStyles = themedStyles((colours) => ({
   band: { backgroundColor: colours.band },
   content: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.md, paddingHorizontal: space.lg },
-  me: { alignItems: "center", justifyContent: "center", marginRight: -space.sm },
+  titleLine: { minHeight: target.normal },
 }));

@@ -19,6 +19,7 @@ import { OverlayHost } from "../ui/Overlay";
 import { Stack } from "../ui/Stack";
 import type { RouteName, RouteParams } from "../widgets/routes";
 import { ConnectionStrip } from "./ConnectionStrip";
+import { takeEarlyTap } from "./early-tap";
 import { Fence } from "./Fence";
 import { features } from "./features";
 import { paths } from "./paths";
@@ -105,6 +106,14 @@ function PendingLinkOpener(): ReactNode {
   return null;
 }
 
+function EarlyTapOpener(): ReactNode {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (takeEarlyTap()) navigation.navigate("Emergency");
+  }, [navigation]);
+  return null;
+}
+
 export function SignedInApp({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);
 
@@ -125,6 +134,7 @@ export function SignedInApp({ children }: { children: ReactNode }): ReactNode {
         {ready && (
           <>
             <PendingLinkOpener />
+            <EarlyTapOpener />
             {appWideParts.map((Part, index) => (
               <Part key={index} />
             ))}

@@ -1,15 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { Account } from "@watch/client-core/session/account";
 import { AccountContext, useSessionState } from "@watch/client-core/session/hooks";
-import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { PositionStep } from "../features/profile/PositionStep";
 import { ProfileSetupScreen } from "../features/profile/ProfileSetupScreen";
 import { SignInScreen } from "../features/sign-in/SignInScreen";
 import { AvatarPhotoContext } from "../ui/Avatar";
 import { OverlayHost } from "../ui/Overlay";
-import { Screen } from "../ui/Screen";
-import { LoadingState } from "../ui/States";
-import { Call112 } from "../widgets/Call112";
 import { drawServerPhoto } from "../widgets/photo/ServerPhoto";
 import { LinkServerCheck } from "./LinkServerCheck";
 import { usePendingLink } from "./pending-link";
@@ -17,12 +14,11 @@ import { SignedInApp } from "./SignedInApp";
 
 /** Sign-in, then the profile, then the question about position, then the app. */
 export function Stages(): ReactNode {
-  const { restoring, account, hasProfile } = useSessionState();
+  const { account, hasProfile } = useSessionState();
   const [settingUp, setSettingUp] = useState(false);
   const invited = usePendingLink(({ link }) => link?.path.startsWith("/app/join/"));
   const finishSetUp = useCallback(() => setSettingUp(false), []);
 
-  if (restoring) return <Starting />;
   if (!hasProfile && !settingUp) setSettingUp(true);
 
   if (!account) {
@@ -56,23 +52,5 @@ function AccountScope({ account, children }: { account: Account; children: React
         <AvatarPhotoContext value={drawServerPhoto}>{children}</AvatarPhotoContext>
       </QueryClientProvider>
     </AccountContext>
-  );
-}
-
-/** Reading the keychain takes a moment. If it takes longer, 112 is still within reach. */
-function Starting(): ReactNode {
-  const [slow, setSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), 1000);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!slow) return null;
-  return (
-    <Screen centred headerless margin="form">
-      <LoadingState label="Opening the app" />
-      <Call112 />
-    </Screen>
   );
 }

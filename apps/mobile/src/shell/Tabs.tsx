@@ -1,20 +1,25 @@
-import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { type NavigationState, useIsFocused } from "@react-navigation/native";
+import {
+  type BottomTabBarProps,
+  type BottomTabNavigationProp,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import { type NavigationState, useIsFocused, useNavigation } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import House from "lucide-react-native/icons/house";
 import MapIcon from "lucide-react-native/icons/map";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Users from "lucide-react-native/icons/users";
-import { type ReactElement, type ReactNode, useDeferredValue } from "react";
+import { memo, type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { HomeScreen } from "../features/home/HomeScreen";
 import { Stack } from "../ui/Stack";
 import { TabBar, TabButton } from "../ui/TabBar";
 import type { FeatureScreens, TabParams } from "../widgets/routes";
-import { Band } from "./Band";
+import { APP_NAME } from "./Band";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
 import { Fence } from "./Fence";
+import { TabsBand } from "./TabsBand";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -24,9 +29,27 @@ const homeParts = {
   useUnreadNotices: features.find((feature) => feature.useUnreadNotices)?.useUnreadNotices,
 };
 
-/** It is drawn straight after the Emergency button, which then does not wait for the feed. */
+/** Drawn ahead, in spare moments, since each is a screenful of rows. */
+const PREPARED_TABS = ["Groups", "Chats"] as const;
+
+function useHasBeen(isNow: boolean): boolean {
+  const [hasBeen, setHasBeen] = useState(isNow);
+  if (isNow && !hasBeen) setHasBeen(true);
+  return hasBeen;
+}
+
+const HomeContent = memo(() => <HomeScreen {...homeParts} />);
+
+/** It is drawn after the tab bar, and not behind a screen that the app opened with. */
 function Home(): ReactNode {
-  return useDeferredValue(true, false) && <HomeScreen {...homeParts} />;
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
+  const isDrawn = useHasBeen(useDeferredValue(useIsFocused(), false));
+
+  useEffect(() => {
+    if (isDrawn) for (const name of PREPARED_TABS) navigation.preload(name);
+  }, [isDrawn, navigation]);
+
+  return isDrawn && <HomeContent />;
 }
 
 const tabScreens: NonNullable<FeatureScreens["tabs"]> = Object.assign(
@@ -74,7 +97,7 @@ function tabBar(props: BottomTabBarProps): ReactNode {
 function underBand({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
   return (
     <Stack gap="none" grow>
-      <Band title={state.index === 0 ? "Neighbourhood Watch" : state.routeNames[state.index]} />
+      <TabsBand title={state.index === 0 ? APP_NAME : state.routeNames[state.index]} />
       <ConnectionStrip />
       {children}
     </Stack>
@@ -83,11 +106,17 @@ function underBand({ state, children }: { state: NavigationState; children: Reac
 
 // In a browser the other tabs only lie behind the open one, where the keyboard would still reach them.
 const behind: object = Platform.OS === "web" ? { visibility: "hidden" } : {};
+// This spares restyling each row of the tab that is left. One that is being prepared still needs laying out.
+const leftBehind: object = Platform.OS === "web" ? { contentVisibility: "hidden" } : {};
 
 function TabPage({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused();
+  const wasOpened = useHasBeen(focused);
+  // Drawing a tab that is only being prepared gives way to any touch.
+  const isDrawn = useDeferredValue(true, focused) || wasOpened;
   return (
-    <Stack gap="none" grow style={!useIsFocused() && behind}>
-      <Fence>{children}</Fence>
+    <Stack gap="none" grow style={!focused && [behind, wasOpened && leftBehind]}>
+      <Fence>{isDrawn && children}</Fence>
     </Stack>
   );
 }

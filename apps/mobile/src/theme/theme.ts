@@ -1,5 +1,6 @@
 import { type Colours, palettes, type Scheme } from "@watch/shared/design/colours";
-import { Appearance, StyleSheet } from "react-native";
+import { createContext, use } from "react";
+import { StyleSheet } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { storage } from "../device/storage";
@@ -17,18 +18,11 @@ export function chooseTheme(choice: ThemeChoice): void {
   useThemeChoice.setState({ choice });
 }
 
-function readSystemScheme(): Scheme {
-  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
-}
-
-// One listener for the whole app: react-native-web's `useColorScheme` misses a change that comes mid-render.
-const useSystemScheme = create(readSystemScheme);
-Appearance.addChangeListener(() => useSystemScheme.setState(readSystemScheme(), true));
+/** A context, since nearly every component reads it and a store would cost each of them a subscription. */
+export const SchemeContext = createContext<Scheme>("light");
 
 export function useScheme(): Scheme {
-  const system = useSystemScheme();
-  const choice = useThemeChoice((state) => state.choice);
-  return choice === "system" ? system : choice;
+  return use(SchemeContext);
 }
 
 export function useColours(): Colours {

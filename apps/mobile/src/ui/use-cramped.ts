@@ -1,9 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { createContext, use } from "react";
 
-const CRAMPED_WIDTH = 280;
+export const CrampedContext = createContext(false);
 
 /** Very large text, or a zoomed browser, leaves room for only a few words a line. Decoration then gives way. */
 export function useCramped(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < CRAMPED_WIDTH;
+  return use(CrampedContext);
 }

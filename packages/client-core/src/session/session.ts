@@ -20,6 +20,8 @@ export interface SessionState {
 
 export interface Session {
   state: StoreApi<SessionState>;
+  /** Resolves when `restoring` ends. */
+  restored: Promise<void>;
   /** For the endpoints that need no token. */
   openApi: Api;
   /** Only while signed out. */
@@ -124,6 +126,7 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
 
   return {
     state,
+    restored,
     openApi,
     signOut,
     async chooseServer(serverUrl) {

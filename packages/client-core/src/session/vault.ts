@@ -1,6 +1,7 @@
 import { tokenPair } from "@watch/shared/contracts/auth";
 import { z } from "zod";
 import type { KeyValueStore } from "./device";
+import { vaultKey } from "./vault-glance";
 
 const credentials = tokenPair.extend({ serverUrl: z.string(), userId: z.string(), hasProfile: z.boolean() });
 export type Credentials = z.output<typeof credentials>;
@@ -18,7 +19,6 @@ export interface Vault {
   change(edit: (stored: VaultContents) => Partial<VaultContents>): Promise<VaultContents>;
 }
 
-const key = "session";
 const empty: VaultContents = { credentials: null, toRevoke: [] };
 
 /** A storage error says nothing about who is signed in, so the only safe answer to one is to try again. */
@@ -44,9 +44,10 @@ export function openVault(store: KeyValueStore): Vault {
 
   function change(edit: (stored: VaultContents) => Partial<VaultContents>): Promise<VaultContents> {
     async function apply(): Promise<VaultContents> {
-      const before = parse(await store.getItem(key));
+      const before = parse(await store.getItem(vaultKey));
       const after = { ...before, ...edit(before) };
-      if (JSON.stringify(after) !== JSON.stringify(before)) await store.setItem(key, JSON.stringify(after));
+      if (JSON.stringify(after) !== JSON.stringify(before))
+        await store.setItem(vaultKey, JSON.stringify(after));
       return after;
     }
     lastChange = lastChange.then(() => untilItWorks(apply));

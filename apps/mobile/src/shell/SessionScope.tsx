@@ -1,0 +1,44 @@
+import { SessionContext } from "@watch/client-core/session/hooks";
+import type { Session } from "@watch/client-core/session/session";
+import { type ReactNode, useEffect, useState } from "react";
+import { watchAppState } from "../device/app-state";
+import { watchConnectivity } from "../device/connectivity";
+import { KeyboardRoot } from "../device/keyboard";
+import { ToastHost } from "../ui/toast";
+import { OnlineContext } from "./ConnectionStrip";
+import { Fence } from "./Fence";
+import { Stages } from "./Stages";
+
+/** Has the session try again whenever the network or the person comes back. Returns whether there is a network. */
+function useWakeUps(session: Session): boolean {
+  const [online, setOnline] = useState(true);
+
+  useEffect(() => watchAppState((inFront) => inFront && session.wake()), [session]);
+  useEffect(() => {
+    let wasOnline = true;
+    return watchConnectivity((isOnline) => {
+      if (isOnline && !wasOnline) session.wake();
+      wasOnline = isOnline;
+      setOnline(isOnline);
+    });
+  }, [session]);
+
+  return online;
+}
+
+export function SessionScope({ session }: { session: Session }): ReactNode {
+  const online = useWakeUps(session);
+
+  return (
+    <KeyboardRoot>
+      <SessionContext value={session}>
+        <OnlineContext value={online}>
+          <Fence>
+            <Stages />
+          </Fence>
+        </OnlineContext>
+      </SessionContext>
+      <ToastHost />
+    </KeyboardRoot>
+  );
+}

@@ -1,0 +1,43 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useMe } from "@watch/client-core/queries/me";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "../theme/scales";
+import { Avatar } from "../ui/Avatar";
+import { Touchable } from "../ui/Touchable";
+import { DemoMark } from "../widgets/DemoMark";
+import { Band, EmergencyButton } from "./Band";
+
+function Corner(): ReactNode {
+  const navigation = useNavigation();
+  const me = useMe().data;
+  return (
+    <>
+      <DemoMark />
+      <Touchable
+        aria-label="Settings"
+        onPress={() => navigation.navigate("Settings")}
+        role="button"
+        style={styles.me}
+      >
+        <Avatar blue name={me?.displayName ?? ""} photoUrl={me?.photoUrl} shape="round" size={32} />
+      </Touchable>
+    </>
+  );
+}
+
+const corner = <Corner />;
+
+/** The Emergency button depends on no request. */
+export function TabsBand({ title }: { title?: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Band corner={corner} covered={!useIsFocused()} title={title}>
+      <EmergencyButton onPress={() => navigation.navigate("Emergency")} />
+    </Band>
+  );
+}
+
+const styles = StyleSheet.create({
+  me: { alignItems: "center", justifyContent: "center", marginRight: -space.sm },
+});

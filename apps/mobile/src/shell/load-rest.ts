@@ -1,0 +1,5 @@
+import { type Rest, rest } from "./rest";
+
+export async function loadRest(): Promise<Rest> {
+  return rest;
+}
