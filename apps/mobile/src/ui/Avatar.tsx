@@ -37,7 +37,7 @@ export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue
   };
 
   return (
-    <View aria-hidden style={[styles.avatar, box]}>
+    <View aria-hidden style={[styles.avatar, box, Boolean(photoUrl) && styles.clipped]}>
       {icon || name.trim() === "" ? (
         <Icon glyph={icon ?? User} size={Math.round(size * 0.55)} tone={tone} />
       ) : (
@@ -56,5 +56,6 @@ export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  avatar: { alignItems: "center", justifyContent: "center" },
+  clipped: { overflow: "hidden" },
 });

@@ -28,6 +28,11 @@ export type RowContentProps = {
 export function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, subtitleLines, icon, leading, detail, unread = 0, tone, children } = props;
   const cramped = useCramped();
+  const titleText = (
+    <Text tone={tone ?? "strong"} weight={unread > 0 ? "bold" : leading ? "medium" : undefined}>
+      {title}
+    </Text>
+  );
   return (
     <>
       {leading ? (
@@ -36,16 +41,16 @@ export function RowContent(props: RowContentProps): ReactNode {
         icon && <Icon glyph={icon} tone={tone} />
       )}
       <View style={rowStyles.words}>
-        <View style={[rowStyles.titleLine, cramped && rowStyles.wrapping]}>
-          <Text tone={tone ?? "strong"} weight={unread > 0 ? "bold" : leading ? "medium" : undefined}>
-            {title}
-          </Text>
-          {detail ? (
+        {detail ? (
+          <View style={[rowStyles.titleLine, cramped && rowStyles.wrapping]}>
+            {titleText}
             <Text style={!cramped && rowStyles.detail} tone="muted" variant="caption">
               {detail}
             </Text>
-          ) : null}
-        </View>
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <Text numberOfLines={subtitleLines} tone="muted" variant="secondary">
             {subtitle}
@@ -53,7 +58,7 @@ export function RowContent(props: RowContentProps): ReactNode {
         ) : null}
         {children}
       </View>
-      <CountBadge count={unread} />
+      {unread > 0 && <CountBadge count={unread} />}
     </>
   );
 }
@@ -77,11 +82,7 @@ export function ListRow({ onPress, chevron, large, trailing, action, ...content 
       {chevron && <Icon glyph={ChevronRight} size={18} tone="muted" />}
     </>
   );
-  const style = [
-    rowStyles.row,
-    large && { minHeight: target.emergency },
-    Boolean(action) && rowStyles.beforeAction,
-  ];
+  const style = [rowStyles.row, large && rowStyles.large, Boolean(action) && rowStyles.beforeAction];
   const row = onPress ? (
     <Touchable feedback="fill" onPress={onPress} role="button" style={style}>
       {inside}
@@ -108,6 +109,7 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: space.lg,
   },
+  large: { minHeight: target.emergency },
   besideTitle: { alignSelf: "flex-start", marginTop: 2 },
   words: { flex: 1, gap: 2 },
   wrapping: { flexWrap: "wrap", rowGap: 0 },

@@ -1,5 +1,7 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useId, useMemo, useRef, useState } from "react";
+import { View, type ViewProps } from "react-native";
+import { placeInList, restoreReadingOrder } from "../device/reading-order";
 import { EmptyState, type EmptyStateProps, LoadingState, PendingState, type QueryProgress } from "./States";
 
 /** The part of react-query's infinite result that a list needs. */
@@ -7,6 +9,8 @@ type PagedQuery = QueryProgress & {
   data: { pages: { items: unknown[] }[] } | undefined;
   hasNextPage: boolean;
   isFetching: boolean;
+  /** The rows are still those of the last search. */
+  isPlaceholderData?: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
@@ -33,12 +37,25 @@ type PagedListProps<Query extends PagedQuery, Shown> = Pick<
   fromBottom?: boolean;
 };
 
+/** How far beyond the screen rows are drawn. A browser's default would draw more of them out of sight than in it. */
+const DRAW_DISTANCE = 200;
+
+function Cell({ index, ...view }: ViewProps & { index: number }): ReactNode {
+  return <View {...view} {...placeInList(index)} />;
+}
+
 /** The one list: pages, loading, failure, emptiness and pull-to-refresh. Put it in a `FixedScreen`. */
 export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
   props: PagedListProps<Query, Shown>,
 ): ReactNode {
   const { query, arrange, keyOf, renderItem, empty, header, footer, fromBottom, ...list } = props;
   const [refreshing, setRefreshing] = useState(false);
+  const id = useId();
+  const flashList = useRef<FlashListRef<Shown>>(null);
+
+  useEffect(() => {
+    if (query.isPlaceholderData) flashList.current?.scrollToTop();
+  }, [query.isPlaceholderData]);
 
   const rows = useMemo(() => {
     const items = query.data?.pages.flatMap((page) => page.items) ?? [];
@@ -65,7 +82,10 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
 
   return (
     <FlashList
+      CellRendererComponent={Cell}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
+      id={id}
       keyboardShouldPersistTaps="handled"
       keyExtractor={keyOf}
       ListEmptyComponent={query.data ? <EmptyState {...empty} /> : <PendingState query={query} />}
@@ -81,6 +101,8 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
           {fromBottom && more}
         </>
       }
+      onCommitLayoutEffect={() => restoreReadingOrder(id)}
+      ref={flashList}
       renderItem={({ item, index }) => renderItem(item, rows[index - 1])}
       tabIndex={0}
       {...(fromBottom

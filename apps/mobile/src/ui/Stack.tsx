@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { columnWidth, space } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { themedStyles } from "../theme/theme";
 
 type StackProps = ViewProps & {
   gap?: keyof typeof space | "none";
@@ -17,7 +17,7 @@ export function Stack({ gap = "md", grow, padded, centred, style, ...rest }: Sta
   return (
     <View
       style={[
-        gap !== "none" && { gap: space[gap] },
+        gap !== "none" && gaps[gap],
         grow && styles.grow,
         padded && styles.padded,
         centred && styles.centred,
@@ -35,13 +35,20 @@ export function Row({ gap = "sm", wrap, style, ...rest }: StackProps & { wrap?: 
 
 /** The centred column that content keeps to in a wide window. */
 export function Column({ wide, style, ...rest }: ViewProps & { wide?: boolean }): ReactNode {
-  const maxWidth = wide ? columnWidth.wide : columnWidth.normal;
-  return <View style={[styles.column, { maxWidth }, style]} {...rest} />;
+  return <View style={[styles.column, wide && styles.wide, style]} {...rest} />;
 }
 
 export function Divider(): ReactNode {
-  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: useColours().line }} />;
+  return <View style={useLines().divider} />;
 }
+
+const useLines = themedStyles(({ line }) => ({
+  divider: { height: StyleSheet.hairlineWidth, backgroundColor: line },
+}));
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+) as Record<keyof typeof space, ViewStyle>;
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
@@ -49,5 +56,6 @@ const styles = StyleSheet.create({
   centred: { alignItems: "center", justifyContent: "center" },
   row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },
-  column: { width: "100%", alignSelf: "center" },
+  column: { width: "100%", maxWidth: columnWidth.normal, alignSelf: "center" },
+  wide: { maxWidth: columnWidth.wide },
 });

@@ -1,8 +1,13 @@
 import type { ColourName } from "@watch/shared/design/colours";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 import { typeScale } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { themedStyles } from "../theme/theme";
 
 export type TextVariant = keyof typeof typeScale;
 
@@ -23,7 +28,26 @@ export type Tone = keyof typeof toneColours;
 
 const headings = new Set<TextVariant>(["display", "title", "heading", "subheading"]);
 const strongByDefault = new Set<TextVariant>([...headings, "digits", "large", "action"]);
-const weights = { regular: "400", medium: "500", semibold: "600", bold: "700" } as const;
+
+// A browser turns styles from a sheet into classes once, and works out any others for each text that it draws.
+const variants = StyleSheet.create({ ...typeScale });
+const weights = StyleSheet.create({
+  regular: { fontWeight: "400" },
+  medium: { fontWeight: "500" },
+  semibold: { fontWeight: "600" },
+  bold: { fontWeight: "700" },
+});
+const styles = StyleSheet.create({
+  // Without these bounds, a browser lets one long word push out of its box.
+  bounded: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+  centred: { textAlign: "center" },
+});
+const useTones = themedStyles(
+  (colours) =>
+    Object.fromEntries(
+      Object.entries(toneColours).map(([tone, name]) => [tone, { color: colours[name] }]),
+    ) as Record<Tone, TextStyle>,
+);
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -34,16 +58,16 @@ type TextProps = NativeTextProps & {
 
 /** `display`, `title`, `heading` and `subheading` are headings to a screen reader. */
 export function Text({ variant = "body", tone, weight, centred, style, ...rest }: TextProps): ReactNode {
-  const colour = useColours()[toneColours[tone ?? (strongByDefault.has(variant) ? "strong" : "body")]];
+  const colour = useTones()[tone ?? (strongByDefault.has(variant) ? "strong" : "body")];
   return (
     <NativeText
       role={headings.has(variant) ? "heading" : undefined}
       style={[
-        typeScale[variant],
-        // Without these bounds, a browser lets one long word push out of its box.
-        { color: colour, flexShrink: 1, minWidth: 0, maxWidth: "100%" },
-        weight && { fontWeight: weights[weight] },
-        centred && { textAlign: "center" },
+        variants[variant],
+        colour,
+        styles.bounded,
+        weight && weights[weight],
+        centred && styles.centred,
         style,
       ]}
       {...rest}

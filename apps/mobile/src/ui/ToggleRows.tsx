@@ -2,7 +2,6 @@ import Square from "lucide-react-native/icons/square";
 import SquareCheckBig from "lucide-react-native/icons/square-check-big";
 import type { ReactNode } from "react";
 import { Switch, View } from "react-native";
-import { target } from "../theme/scales";
 import { useColours } from "../theme/theme";
 import { Icon } from "./Icon";
 import { RowContent, type RowContentProps, rowStyles } from "./ListRow";
@@ -24,7 +23,7 @@ export function CheckRow(props: ToggleRowProps & { large?: boolean }): ReactNode
       feedback="fill"
       onPress={() => onChange(!checked)}
       role="checkbox"
-      style={[rowStyles.row, large && { minHeight: target.emergency }]}
+      style={[rowStyles.row, large && rowStyles.large]}
     >
       <Icon
         glyph={checked ? SquareCheckBig : Square}

@@ -1,5 +1,12 @@
 import type { ReactNode } from "react";
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
 import { target } from "../theme/scales";
 import { useColours } from "../theme/theme";
 
@@ -30,11 +37,7 @@ export function Touchable({ feedback = "dim", style, onPress, ...rest }: Touchab
   return (
     <Pressable
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        { minHeight: target.normal, minWidth: target.normal },
-        style,
-        pressed && pressedStyle,
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
       {...spaceBar}
       {...rest}
     />
@@ -45,3 +48,5 @@ export function Touchable({ feedback = "dim", style, onPress, ...rest }: Touchab
 export function outOfReach(hidden: boolean): object {
   return hidden ? { "aria-hidden": true, inert: true, pointerEvents: "none" } : {};
 }
+
+const styles = StyleSheet.create({ target: { minHeight: target.normal, minWidth: target.normal } });

@@ -18,7 +18,7 @@ export function useRoster(
   id: string,
   query: Partial<RosterQuery>,
 ): UseInfiniteQueryResult<Pages<Api["roster"]>> {
-  return usePages(groupAdminApi.roster, { params: { id }, query }, unstored);
+  return usePages(groupAdminApi.roster, { params: { id }, query }, { ...unstored, keepsRows: true });
 }
 
 export function useWaitingPeople(id: string): UseInfiniteQueryResult<Pages<Api["requests"]>> {

@@ -1,4 +1,9 @@
-import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
 import type { Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
 import type { Page } from "@watch/shared/contracts/page";
 import type { z } from "zod";
@@ -12,6 +17,11 @@ type ListEndpoint = Endpoint & { answer: z.ZodType<Page<unknown>> };
 type PageOf<E extends ListEndpoint> = z.output<E["answer"]>;
 export type Pages<E extends ListEndpoint> = InfiniteData<PageOf<E>>;
 
+interface PagesOptions extends AnswerOptions {
+  /** For a search: the last rows stay until the next ones have come. */
+  keepsRows?: boolean;
+}
+
 function pagesKey<E extends ListEndpoint>(endpoint: E, input: InputOf<E>): unknown[] {
   return [...keyOf(endpoint, input), "pages"];
 }
@@ -20,7 +30,7 @@ function pagesKey<E extends ListEndpoint>(endpoint: E, input: InputOf<E>): unkno
 export function usePages<E extends ListEndpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { enabled, stored }: AnswerOptions = {},
+  { enabled, stored, keepsRows }: PagesOptions = {},
 ): UseInfiniteQueryResult<Pages<E>> {
   const { api, queryClient } = useAccount();
   const { params, query } = input as RawInput;
@@ -34,6 +44,7 @@ export function usePages<E extends ListEndpoint>(
       initialPageParam: null as string | null,
       getNextPageParam: (page: Page<unknown>) => page.nextCursor,
       enabled,
+      placeholderData: keepsRows ? keepPreviousData : undefined,
       meta: { stored },
     },
     queryClient,

@@ -8,7 +8,7 @@ import { isToday } from "date-fns/isToday";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Avatar } from "../../ui/Avatar";
 import { ListRow } from "../../ui/ListRow";
 import { PagedList } from "../../ui/PagedList";
@@ -26,7 +26,7 @@ function preview({ kind, title, lastLine }: Conversation, userId: string): strin
   return kind === "direct" && authorName === title ? text : `${authorName}: ${text}`;
 }
 
-function ChatRow({ chat }: { chat: Conversation }): ReactNode {
+const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNode {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { id, kind, title, photoUrl, lastLine, unreadCount } = chat;
@@ -45,7 +45,7 @@ function ChatRow({ chat }: { chat: Conversation }): ReactNode {
       unread={unreadCount}
     />
   );
-}
+});
 
 export function ChatsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -43,6 +43,12 @@ export function RosterList({ group }: { group: Group }): ReactNode {
     { value: "address", label: place },
     { value: "newest", label: "Newest" },
   ] as const;
+  const summary = only
+    ? `Showing: ${filters.find(({ value }) => value === only)?.label}`
+    : counts &&
+      dotted(
+        ...(["joined", "invited", "waiting"] as const).map((state) => countOf(counts[state], state, state)),
+      );
 
   return (
     <>
@@ -51,14 +57,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
         <Row style={{ justifyContent: "space-between" }}>
           <Stack grow>
             <Text tone="muted" variant="secondary">
-              {only
-                ? `Showing: ${filters.find(({ value }) => value === only)?.label}`
-                : counts &&
-                  dotted(
-                    ...(["joined", "invited", "waiting"] as const).map((state) =>
-                      countOf(counts[state], state, state),
-                    ),
-                  )}
+              {roster.isPlaceholderData ? "Searching…" : summary}
             </Text>
           </Stack>
           <Link label="Sort and filter" onPress={() => setArranging(true)} />
@@ -73,9 +72,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
         }
         keyOf={({ userId }: RosterEntry) => userId}
         query={roster}
-        renderItem={(entry) => (
-          <RosterRow asTable={asTable} entry={entry} onPress={() => choose({ entry, step: "menu" })} />
-        )}
+        renderItem={(entry) => <RosterRow asTable={asTable} choose={choose} entry={entry} />}
       />
       <Sheet onClose={() => setArranging(false)} open={arranging} title="Sort and filter">
         <ChoiceChips choices={orders} label="Sort by" onChange={setOrder} value={order} />

@@ -1,5 +1,5 @@
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme/scales";
 import { Chip } from "../../ui/Badge";
@@ -7,11 +7,13 @@ import { Divider, Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { MemberRow, RoleChip } from "../../widgets/groups/MemberRow";
 import { dateWords, memberParticulars } from "../../widgets/groups/words";
+import type { Chosen } from "./MemberSheets";
 import { reachLooks } from "./reach";
 
-type RosterRowProps = { entry: RosterEntry; asTable: boolean; onPress: () => void };
+type RosterRowProps = { entry: RosterEntry; asTable: boolean; choose: (chosen: Chosen) => void };
 
-export function RosterRow({ entry, asTable, onPress }: RosterRowProps): ReactNode {
+export const RosterRow = memo(function RosterRow({ entry, asTable, choose }: RosterRowProps): ReactNode {
+  const onPress = (): void => choose({ entry, step: "menu" });
   const reach = <Chip {...reachLooks[entry.lastReach].chip} />;
   if (!asTable) {
     return (
@@ -40,7 +42,7 @@ export function RosterRow({ entry, asTable, onPress }: RosterRowProps): ReactNod
     reach,
   ];
   return <MemberRow member={entry} onPress={onPress} trailing={<Cells cells={cells} />} />;
-}
+});
 
 const columnWidths = [180, 110, 110, 130];
 

@@ -54,7 +54,7 @@ function Lists({ group, wanted }: { group: Group; wanted: List | undefined }): R
           value={list}
         />
       </Stack>
-      {list === "members" && <RosterList group={group} />}
+      {list === "members" && <RosterList group={group} key={group.id} />}
       {list === "waiting" && <WaitingList group={group} />}
       {list === "removed" && <RemovedList group={group} />}
     </>

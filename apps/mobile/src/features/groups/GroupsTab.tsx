@@ -6,7 +6,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import Pin from "lucide-react-native/icons/pin";
 import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { space } from "../../theme/scales";
 import { Avatar } from "../../ui/Avatar";
 import { Chip } from "../../ui/Badge";
@@ -32,7 +32,7 @@ export function useGroupsBadge(): number {
     );
 }
 
-function GroupRow({ group }: { group: Group }): ReactNode {
+const GroupRow = memo(function GroupRow({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
   const { id, name, type, role, archived, unread, pin, waitingCount } = group;
   return (
@@ -50,7 +50,7 @@ function GroupRow({ group }: { group: Group }): ReactNode {
       </Row>
     </ListRow>
   );
-}
+});
 
 export function GroupsTab(): ReactNode {
   const navigation = useNavigation();

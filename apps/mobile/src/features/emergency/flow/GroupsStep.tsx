@@ -4,7 +4,7 @@ import { useMe } from "@watch/client-core/queries/me";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Send from "lucide-react-native/icons/send";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { Button } from "../../../ui/Button";
 import { RowCard } from "../../../ui/Card";
 import { NoticeBox } from "../../../ui/NoticeBox";
@@ -19,6 +19,9 @@ import type { StepProps } from "./CallStep";
 
 type GroupsStepProps = StepProps & { onSend: (groups: NamedGroup[] | null) => void };
 
+/** As many as fill a phone's screen. Send does not wait for the rest to be drawn, and counts them all. */
+const FIRST_ROWS = 7;
+
 const nobody = "Nobody else would be told";
 
 export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps): ReactNode {
@@ -26,6 +29,7 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
   const groups = useMyGroups().data?.items.filter((group) => mayDo(group, "post"));
   const sharesHome = useMe().data?.home !== null && !signals.awayFromHome;
   const ticked = groups?.filter(({ id }) => !untickedGroupIds.includes(id));
+  const drawnRows = useDeferredValue(Infinity, FIRST_ROWS);
 
   function tick(id: string, checked: boolean): void {
     const others = untickedGroupIds.filter((other) => other !== id);
@@ -63,7 +67,7 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
       </Stack>
       {groups ? (
         <RowCard>
-          {groups.map((group) => (
+          {groups.slice(0, drawnRows).map((group) => (
             <CheckRow
               checked={!untickedGroupIds.includes(group.id)}
               key={group.id}
