@@ -119,6 +119,12 @@ describe("ending", () => {
 });
 
 describe("drills", () => {
+  test("a drill cannot take the id of something else in the feeds", async () => {
+    const { anna, group } = await street(server);
+    const { id } = await ok(anna.post("/alarm-notices", { status: "triggered", groupIds: [group.id] }));
+    expect((await anna.post(`/groups/${group.id}/drills`, { id, kind: "fire" })).status).toBe(409);
+  });
+
   test("a drill shows coordinators who got it and who answered, and never blocks a real alert", async () => {
     const { anna, bo, group } = await street(server);
     await ok(anna.patch("/me", { home: { street: "Mill Road 4" } }));

@@ -1,5 +1,6 @@
 import { announceAlert, announceEnding } from "./alerts/announce";
-import { blurEndedAlerts, endExpiredAlerts } from "./alerts/ending";
+import { endExpiredAlerts } from "./alerts/ending";
+import { blurEndedAlerts } from "./alerts/erasure";
 import { mailAlert, mailEnding, mailTheUnreached } from "./alerts/mails";
 import { alertRoutes } from "./alerts/routes";
 import { alarmRoutes } from "./alarm-notices/routes";

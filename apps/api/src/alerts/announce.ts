@@ -9,6 +9,7 @@ import { tell, transact, type Work } from "../work";
 import { audienceOf, stillOpen, withSender } from "./audience";
 import { mailTheUnreached, queueEndingMails } from "./mails";
 import { endedCloseTo, loadAlert } from "./present";
+import { nextRevision } from "./revising";
 import { type AlertRow, alerts } from "./tables";
 import { noticeAbout } from "./words";
 
@@ -27,7 +28,7 @@ async function retellOtherEndings(
   await transact(runtime, async (work) => {
     const others = await work.db
       .update(alerts)
-      .set({ revision: sql`${alerts.revision} + 1` })
+      .set({ revision: nextRevision })
       .where(
         and(eq(alerts.senderId, senderId), ne(alerts.id, id), endedCloseTo(sql`${createdAt}::timestamptz`)),
       )

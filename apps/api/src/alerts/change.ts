@@ -9,9 +9,9 @@ import { spend } from "../throttle/throttle";
 import { tell, transact, type Work } from "../work";
 import { queueAnnouncement } from "./announce";
 import { audienceOf, withSender } from "./audience";
-import { alertEnded, lockOwnAlert, revise } from "./own-alert";
+import { alertEnded, lockOwnAlert, revise } from "./revising";
 import { loadAlert, viewAlert } from "./present";
-import { addToGroups, positionOf } from "./raise";
+import { addToGroups, positionColumns } from "./raise";
 import { addressed, enterOpenGroups } from "./send";
 import { alertClosures, alertMails, alertResponses, type AlertRow } from "./tables";
 
@@ -45,7 +45,7 @@ export function changeAlert(
       const toldBefore = withSender(row, await audienceOf(work.db, row));
       const newcomers = await widen(work, row, openGroupIds);
       await revise(work, alertId, {
-        ...(change.lat !== undefined && positionOf(change, work.now)),
+        ...(change.lat !== undefined && positionColumns(change, work.now)),
         kind,
         note,
         awayFromHome,

@@ -11,7 +11,7 @@ import { lockUser } from "../people/profile";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
 import { audienceOf, withSender } from "./audience";
-import { alertEnded, lockAlert, revise } from "./own-alert";
+import { alertEnded, lockAlert, revise } from "./revising";
 import { viewAlert } from "./present";
 import { alertClosures } from "./tables";
 import { noticeAbout } from "./words";

@@ -1,19 +1,17 @@
 import type { AlertOutcome, AlertView } from "@watch/shared/contracts/alerts";
-import { alertTiming } from "@watch/shared/rules/alert-timing";
-import { subMilliseconds } from "date-fns";
-import { and, eq, lte, not, sql } from "drizzle-orm";
+import { and, lte } from "drizzle-orm";
 import { lockUser } from "../people/profile";
 import type { Runtime } from "../runtime";
 import { spend } from "../throttle/throttle";
 import { tell, transact, type Work } from "../work";
 import { queueEnding } from "./announce";
 import { audienceOf, isActive, withSender } from "./audience";
-import { lockAlert, lockOwnAlert, revise } from "./own-alert";
+import { lockAlert, lockOwnAlert, revise } from "./revising";
 import { loadAlert, viewAlert } from "./present";
 import { type AlertRow, alerts, withdrawnAlerts } from "./tables";
 
 /** Call with the alert locked. One that has ended already keeps its first ending. */
-async function endAlert(work: Work, row: AlertRow, outcome: AlertOutcome): Promise<void> {
+export async function endAlert(work: Work, row: AlertRow, outcome: AlertOutcome): Promise<void> {
   if (row.outcome) return;
   await revise(work, row.id, { outcome, resolvedAt: row.expiresAt < work.now ? row.expiresAt : work.now });
   tell(
@@ -71,43 +69,4 @@ export function endExpiredAlerts(runtime: Runtime): Promise<void> {
       .for("no key update", { skipLocked: true });
     for (const row of expired) await endAlert(work, row, "unconfirmed");
   });
-}
-
-export async function blurEndedAlerts({ db, clock }: Runtime): Promise<void> {
-  await db
-    .update(alerts)
-    .set({
-      blurred: true,
-      homeAddress: null,
-      // Three decimals of a degree are about 100 m.
-      lat: sql`round(${alerts.lat}::numeric, 3)`,
-      lng: sql`round(${alerts.lng}::numeric, 3)`,
-      accuracyM: sql`case when ${alerts.lat} is not null then greatest(${alerts.accuracyM}, 100) end`,
-      revision: sql`${alerts.revision} + 1`,
-    })
-    .where(
-      and(
-        not(alerts.blurred),
-        lte(alerts.resolvedAt, subMilliseconds(clock.now(), alertTiming.blurAfterEndMs)),
-      ),
-    );
-}
-
-/** For an account that is being deleted: erases where they were, and ends what is active as unconfirmed. */
-export async function eraseAlertsOf(work: Work, userId: string): Promise<void> {
-  const theirs = await work.db
-    .update(alerts)
-    .set({
-      senderId: null,
-      homeAddress: null,
-      lat: null,
-      lng: null,
-      accuracyM: null,
-      locatedAt: null,
-      note: "",
-      revision: sql`${alerts.revision} + 1`,
-    })
-    .where(eq(alerts.senderId, userId))
-    .returning();
-  for (const row of theirs) await endAlert(work, row, "unconfirmed");
 }

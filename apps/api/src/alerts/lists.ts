@@ -3,7 +3,7 @@ import type { Page } from "@watch/shared/contracts/page";
 import { and, desc, eq, inArray, lt, not, type SQL } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Db } from "../db/database";
-import { markCursor, readCursor, toPage } from "../db/paging";
+import { markBefore, toPage } from "../db/paging";
 import { feedEntries } from "../feed/tables";
 import { entryReachesMember } from "../feed/visibility";
 import { memberships } from "../groups/tables";
@@ -18,11 +18,10 @@ export async function pageOfAlerts(
   { cursor, limit }: AlertListQuery,
   only: SQL | undefined,
 ): Promise<Page<AlertView>> {
-  const before = readCursor(markCursor, cursor);
   const rows = await db
     .select({ id: alerts.id, mark: alerts.mark })
     .from(alerts)
-    .where(and(only, before === undefined ? undefined : lt(alerts.mark, before)))
+    .where(and(only, lt(alerts.mark, markBefore(cursor))))
     .orderBy(desc(alerts.mark))
     .limit(limit + 1);
   const { items, nextCursor } = toPage(rows, limit, ({ mark }) => mark);

@@ -7,7 +7,7 @@ import { users } from "../people/tables";
 import type { Runtime } from "../runtime";
 import { transact, type Work } from "../work";
 import { audienceOf, isActive, reaches, stillOpen } from "./audience";
-import { lockAlert } from "./own-alert";
+import { lockAlert } from "./revising";
 import { loadAlert } from "./present";
 import { alertMails, alertResponses, alerts } from "./tables";
 import { noticeAbout } from "./words";

@@ -6,7 +6,7 @@ import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
-import { missing, notAllowed } from "../errors";
+import { missing, notAllowed, type Refusal } from "../errors";
 import { feedEntries } from "../feed/tables";
 import { memberships } from "../groups/tables";
 import { users } from "../people/tables";
@@ -168,7 +168,7 @@ export async function viewAlerts(db: Db, userId: string, alertIds: string[]): Pr
   }));
 }
 
-export function notAlerted(): Error {
+export function notAlerted(): Refusal {
   return notAllowed("not_alerted", "This alert was not sent to you, or you are no longer in its group.");
 }
 

@@ -19,7 +19,10 @@ import { type AlertRow, alerts } from "./tables";
 
 type Position = Pick<AlertRow, "lat" | "lng" | "accuracyM" | "locatedAt">;
 
-export function positionOf({ lat, lng, accuracyM, fixAgeSeconds = 0 }: AlertChange, now: Date): Position {
+export function positionColumns(
+  { lat, lng, accuracyM, fixAgeSeconds = 0 }: AlertChange,
+  now: Date,
+): Position {
   return typeof lat === "number" && typeof lng === "number"
     ? { lat, lng, accuracyM: accuracyM ?? null, locatedAt: subSeconds(now, fixAgeSeconds) }
     : { lat: null, lng: null, accuracyM: null, locatedAt: null };
@@ -65,7 +68,7 @@ export async function raiseAlert(work: Work, sender: UserRow, input: Raising): P
   const { mark, memberIds } = theRow(await markAndMembers(db).execute({ groupIds }));
   const audience = memberIds.filter((userId) => userId !== sender.id);
   const row: AlertRow = {
-    ...positionOf(input, now),
+    ...positionColumns(input, now),
     id,
     mark,
     drill,

@@ -3,7 +3,7 @@ import type { AlertReply, NewAlertReply } from "@watch/shared/contracts/alerts";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
-import { mapPage, markCursor, readCursor, toPage } from "../db/paging";
+import { mapPage, markBefore, toPage } from "../db/paging";
 import { nextMark } from "../db/timeline";
 import { idTaken } from "../errors";
 import { lockUser } from "../people/profile";
@@ -12,7 +12,7 @@ import type { Runtime } from "../runtime";
 import { spend } from "../throttle/throttle";
 import { tell, transact } from "../work";
 import { audienceOf, withSender } from "./audience";
-import { alertEnded, lockAlert } from "./own-alert";
+import { alertEnded, lockAlert } from "./revising";
 import { viewAlert } from "./present";
 import { alertReplies } from "./tables";
 
@@ -35,17 +35,11 @@ export async function listReplies(
   { cursor, limit }: PageQuery,
 ): Promise<Page<AlertReply>> {
   await viewAlert(db, userId, alertId);
-  const before = readCursor(markCursor, cursor);
   const rows = await db
     .select({ reply: alertReplies, authorName: users.displayName })
     .from(alertReplies)
     .leftJoin(users, eq(users.id, alertReplies.authorId))
-    .where(
-      and(
-        eq(alertReplies.alertId, alertId),
-        before === undefined ? undefined : lt(alertReplies.mark, before),
-      ),
-    )
+    .where(and(eq(alertReplies.alertId, alertId), lt(alertReplies.mark, markBefore(cursor))))
     .orderBy(desc(alertReplies.mark))
     .limit(limit + 1);
   return mapPage(

@@ -12,7 +12,7 @@ import { memberships } from "../groups/tables";
 import { perRuntime, type Runtime } from "../runtime";
 import { tell, tellStale, transact, type Work } from "../work";
 import { audienceOf, entriesOf, withSender } from "./audience";
-import { alertEnded, lockAlert, revise } from "./own-alert";
+import { alertEnded, lockAlert, revise } from "./revising";
 import { loadAlert, notAlerted, presentResponse } from "./present";
 import { alertResponses, type AlertRow } from "./tables";
 

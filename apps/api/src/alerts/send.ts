@@ -9,7 +9,7 @@ import { theRow } from "../db/rows";
 import { together } from "../db/together";
 import { feedEntries } from "../feed/tables";
 import { amongIds } from "../db/columns";
-import { clash, idTaken, notAllowed, tooSoon } from "../errors";
+import { clash, idTaken, notAllowed, type Refusal, tooSoon } from "../errors";
 import { lockGroups } from "../groups/gate";
 import { groups, memberships } from "../groups/tables";
 import { lockUser } from "../people/profile";
@@ -48,7 +48,7 @@ export async function enterOpenGroups(work: Work, userId: string, alertId: strin
   return { ...facts, groupIds: standings.filter((standing) => mayDo(standing, "post")).map(({ id }) => id) };
 }
 
-function noGroupLeft(): Error {
+function noGroupLeft(): Refusal {
   return notAllowed(
     "no_group_left",
     "Nobody was told: those groups are archived, or you are no longer in them. Call 112.",

@@ -1,6 +1,7 @@
 import { subMinutes } from "date-fns";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { isActive } from "../alerts/audience";
+import { nextRevision } from "../alerts/revising";
 import { alertMails, alerts } from "../alerts/tables";
 import type { Db } from "../db/database";
 import { invitations } from "../invitations/tables";
@@ -20,7 +21,7 @@ export async function silenceRestoredWork(db: Db, madeAt: Date): Promise<void> {
   // Left active, an emergency that is long over would ring again.
   await db
     .update(alerts)
-    .set({ outcome: "unconfirmed", resolvedAt: madeAt, revision: sql`${alerts.revision} + 1` })
+    .set({ outcome: "unconfirmed", resolvedAt: madeAt, revision: nextRevision })
     .where(isActive);
   await db.delete(alertMails);
 }

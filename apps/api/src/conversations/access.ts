@@ -51,7 +51,7 @@ const findChats = prepared("find chats", (db) =>
 );
 
 /** For each visit, the chat or the reason why this person may not read it. */
-async function admit(db: Db, visits: readonly Visit[]): Promise<(Chat | Refusal)[]> {
+async function checkVisits(db: Db, visits: readonly Visit[]): Promise<(Chat | Refusal)[]> {
   const rows = await findChats(db).execute({
     userIds: visits.map(({ userId }) => userId),
     conversationIds: visits.map(({ conversationId }) => conversationId),
@@ -67,13 +67,15 @@ async function admit(db: Db, visits: readonly Visit[]): Promise<(Chat | Refusal)
 
 /** The chat, if this person may read it. */
 export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
-  const chat = theRow(await admit(db, [{ userId, conversationId }]));
+  const chat = theRow(await checkVisits(db, [{ userId, conversationId }]));
   if (chat instanceof Refusal) throw chat;
   return chat;
 }
 
 /** The same outside a transaction, with one query for all who ask at once. */
-export const chatViewerOf = perRuntime(({ db }) => inBatches<Visit, Chat>((visits) => admit(db, visits)));
+export const chatViewerOf = perRuntime(({ db }) =>
+  inBatches<Visit, Chat>((visits) => checkVisits(db, visits)),
+);
 
 export async function readersOf(db: Db, { id, groupId }: Chat): Promise<string[]> {
   if (groupId) return memberIdsOf(db, [groupId]);

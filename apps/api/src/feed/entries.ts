@@ -17,14 +17,18 @@ export interface Entry {
   type: FeedItem["type"];
 }
 
+/** Sharing an id with an item of another type would open that item to other groups. */
+export async function refuseIdInFeeds(db: Db, itemId: string): Promise<void> {
+  if ((await db.$count(feedEntries, eq(feedEntries.itemId, itemId))) > 0) throw idTaken();
+}
+
 /** Puts a new report or alarm notice at the top of these groups' feeds. Call with the groups entered. */
 export async function addToFeeds(
   { db, now }: Work,
   item: Omit<typeof feedEntries.$inferInsert, "groupId" | "mark" | "createdAt">,
   groupIds: string[],
 ): Promise<void> {
-  // Sharing an id with an item of another type would open that item to these groups.
-  if ((await db.$count(feedEntries, eq(feedEntries.itemId, item.itemId))) > 0) throw idTaken();
+  await refuseIdInFeeds(db, item.itemId);
   const mark = await takeMark(db);
   await db
     .insert(feedEntries)

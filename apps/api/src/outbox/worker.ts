@@ -12,7 +12,11 @@ export interface OutboxWorker {
   stop(graceMs: number): Promise<void>;
 }
 
+type LaneWorker = Omit<OutboxWorker, "wake"> & { wake(): void };
+
 const POLL_MS = 500;
+/** Invitations that a mail server dawdles over must not take every connection. */
+const RESERVED_MAIL_WORKERS = 2;
 
 /** Of a lane's `width` workers, the last `reserved` take only sign-in codes and alerts. */
 function startLane(
@@ -21,7 +25,7 @@ function startLane(
   lane: Lane,
   width: number,
   reserved: number = 0,
-): OutboxWorker {
+): LaneWorker {
   const running = new Map<number, Promise<void>>();
   let claiming: Promise<void> | undefined;
   let woken = false;
@@ -92,10 +96,9 @@ function startLane(
 export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
   // One at a time, so that notices keep their order.
   const local = startLane(runtime, jobs, "local", 1);
-  // Invitations that a mail server dawdles over must not take every connection.
-  const mail = startLane(runtime, jobs, "mail", MAIL_CONNECTIONS, 2);
+  const mail = startLane(runtime, jobs, "mail", MAIL_CONNECTIONS, RESERVED_MAIL_WORKERS);
   return {
-    wake: (lane) => ({ local, mail })[lane].wake(lane),
+    wake: (lane) => ({ local, mail })[lane].wake(),
     drain: async () => {
       await local.drain();
       await mail.drain();

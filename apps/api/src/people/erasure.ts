@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { eraseAlertsOf } from "../alerts/ending";
+import { eraseAlertsOf } from "../alerts/erasure";
 import { leaveEveryGroup } from "../groups/leaving";
 import type { Runtime } from "../runtime";
 import { erasePersonalPhotos } from "../uploads/attachments";

@@ -1,7 +1,7 @@
-import { eq, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { theRow } from "../db/rows";
-import { clash, missing, notAllowed } from "../errors";
+import { clash, missing, notAllowed, type Refusal } from "../errors";
 import type { Work } from "../work";
 import { type AlertRow, alerts } from "./tables";
 
@@ -19,6 +19,9 @@ export async function lockOwnAlert(work: Work, userId: string, alertId: string):
   return row;
 }
 
+/** Every change counts up, so that an app can tell which of two copies is the newer. */
+export const nextRevision: SQL = sql`${alerts.revision} + 1`;
+
 export function revise(
   { db }: Work,
   alertId: string,
@@ -26,12 +29,12 @@ export function revise(
 ): Promise<AlertRow> {
   return db
     .update(alerts)
-    .set({ ...change, revision: sql`${alerts.revision} + 1` })
+    .set({ ...change, revision: nextRevision })
     .where(eq(alerts.id, alertId))
     .returning()
     .then(theRow);
 }
 
-export function alertEnded(): Error {
+export function alertEnded(): Refusal {
   return clash("alert_ended", "This alert has ended.");
 }
