@@ -85,6 +85,7 @@ test("an association goes from a 400-row spreadsheet to members, by mail and on 
     await button(page, "Print the 12 not mailed").click();
     await expect(printedPages(page)).toHaveCount(12);
     await expect(printedPages(page).first()).toContainText("For Päivi <b>Ek</b> · 0489");
+    await expect(printedPages(page).first()).toContainText("tap Join this group");
   });
 
   await test.step("one resident joins from the mail, and one by typing what the paper says", async () => {
@@ -127,7 +128,7 @@ test("an association goes from a 400-row spreadsheet to members, by mail and on 
 
 test("a coordinator copies, shows, prints and replaces the group's code", async ({ server, openApp }) => {
   const coordinator = await signUp(server, "Greta Holm");
-  const group = await groupOf([coordinator], { name: 'Birch <i>"Lane"</i> & Co' });
+  const group = await groupOf([coordinator], { name: 'Birch <i>"Lane"</i> & Co', approvalRequired: true });
   const permissions = ["clipboard-read", "clipboard-write"];
   const page = await openApp(coordinator, { path: `/groups/${group.id}/invite`, permissions });
   const halves = group.inviteCode.replace(/..../, "$& ");
@@ -149,6 +150,7 @@ test("a coordinator copies, shows, prints and replaces the group's code", async 
   await button(page, /^Print an invitation/).click();
   await expect(printedPages(page).locator("h1")).toHaveText(`Join ${group.name}`);
   await expect(printedPages(page)).toContainText(halves);
+  await expect(printedPages(page)).toContainText("tap Ask to join");
 
   await button(page, "Replace the group’s code").click();
   await expect(words(page, /Posters.*stop working/)).toBeVisible();

@@ -143,6 +143,9 @@ test("a community with approval", async ({ server, openApp }) => {
     await button(bos, "Find the group").click();
     await button(bos, "Ask to join").click();
     await expect(field(bos, "Your area")).toHaveAttribute("aria-invalid", "true");
+    await expect(field(bos, "Your area")).toHaveAccessibleDescription(
+      /^Give your area.*Only coordinators see this/,
+    );
     await field(bos, "Your area").fill("By the mill");
     await button(bos, "Ask to join").click();
     await expect(button(annas, /^1 waiting/)).toBeVisible();

@@ -7,8 +7,11 @@ import { Text } from "./Text";
 
 export type FieldWords = { label: string; hint?: string; error?: string };
 
+/** With an `id`, the error and the hint get the ids `id-error` and `id-hint`. */
+type FieldProps = FieldWords & { id?: string; children: ReactNode };
+
 /** A label above any control, with its hint and its error beneath. */
-export function Field({ label, hint, error, children }: FieldWords & { children: ReactNode }): ReactNode {
+export function Field({ label, hint, error, id, children }: FieldProps): ReactNode {
   useEffect(() => {
     if (error) announce(error);
   }, [error]);
@@ -18,12 +21,12 @@ export function Field({ label, hint, error, children }: FieldWords & { children:
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
-        <Text tone="danger" variant="secondary" weight="medium">
+        <Text id={id && `${id}-error`} tone="danger" variant="secondary" weight="medium">
           {error}
         </Text>
       ) : null}
       {hint ? (
-        <Text tone="muted" variant="secondary">
+        <Text id={id && `${id}-hint`} tone="muted" variant="secondary">
           {hint}
         </Text>
       ) : null}

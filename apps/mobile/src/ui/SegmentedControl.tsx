@@ -12,7 +12,8 @@ import { useCramped } from "./use-cramped";
 type SegmentedControlProps<Value extends string> = {
   /** Spoken, not shown. */
   label: string;
-  segments: readonly (Choice<Value> & { count?: number })[];
+  /** `noun` tells a screen reader what is counted, if not what is unread. */
+  segments: readonly (Choice<Value> & { count?: number; noun?: string })[];
   value: Value;
   onChange: (value: Value) => void;
   /** Shares a `Row` with its neighbours. */
@@ -41,7 +42,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             <Text tone={tone} variant="label">
               {segment.label}
             </Text>
-            {!active && <CountBadge count={segment.count ?? 0} />}
+            {!active && <CountBadge count={segment.count ?? 0} noun={segment.noun} />}
           </Touchable>
         );
       })}

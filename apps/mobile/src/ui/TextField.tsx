@@ -1,12 +1,13 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useId } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { space, target } from "../theme/scales";
 import { useColours, useScheme } from "../theme/theme";
 import { IconButton } from "./Button";
 import { Field, type FieldWords, useFieldStyles } from "./Field";
 import { Icon } from "./Icon";
+import { Row } from "./Stack";
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -28,25 +29,37 @@ export type TextFieldProps = FieldWords &
     code?: boolean;
     /** Room for a text of several paragraphs. */
     tall?: boolean;
+    /** A button at its right. */
+    action?: ReactNode;
   };
 
-export function TextField({ label, hint, error, code, tall, ...input }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, code, tall, action, ...input }: TextFieldProps): ReactNode {
   const field = useFieldStyles();
+  const id = useId();
+  // A browser has no `accessibilityHint`.
+  const describedBy = {
+    "aria-describedby": [error && `${id}-error`, hint && `${id}-hint`].filter(Boolean).join(" ") || undefined,
+  };
   return (
-    <Field error={error} hint={hint} label={label}>
-      <ThemedInput
-        accessibilityHint={error ?? hint}
-        aria-invalid={Boolean(error)}
-        aria-label={label}
-        style={[
-          field.box,
-          Boolean(error) && field.invalid,
-          input.multiline && styles.multiline,
-          tall && styles.tall,
-          code && styles.code,
-        ]}
-        {...input}
-      />
+    <Field error={error} hint={hint} id={id} label={label}>
+      <Row>
+        <ThemedInput
+          accessibilityHint={error ?? hint}
+          aria-invalid={Boolean(error)}
+          aria-label={label}
+          style={[
+            field.box,
+            styles.input,
+            Boolean(error) && field.invalid,
+            input.multiline && styles.multiline,
+            tall && styles.tall,
+            code && styles.code,
+          ]}
+          {...describedBy}
+          {...input}
+        />
+        {action}
+      </Row>
     </Field>
   );
 }
@@ -80,6 +93,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 }
 
 const styles = StyleSheet.create({
+  input: { flex: 1, minWidth: 0 },
   multiline: { minHeight: 112, textAlignVertical: "top" },
   tall: { minHeight: 240 },
   code: { fontSize: 24, fontWeight: "600", letterSpacing: 4, textAlign: "center" },

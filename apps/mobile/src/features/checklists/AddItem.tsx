@@ -1,10 +1,8 @@
 import { failureMessage } from "@watch/client-core/http/failures";
 import { checklistIsFull, itemText } from "@watch/shared/contracts/checklists";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
 import { useLeaveGuard } from "../../ui/Form";
-import { Row, Stack } from "../../ui/Stack";
 import { TextField } from "../../ui/TextField";
 
 type AddItemProps = { isFull: boolean; onAdd: (text: string) => Promise<void> };
@@ -27,20 +25,14 @@ export function AddItem({ isFull, onAdd }: AddItemProps): ReactNode {
   }
 
   return (
-    <Row style={styles.bottom}>
-      <Stack grow>
-        <TextField
-          blurOnSubmit={false}
-          error={error}
-          label="New item"
-          onChangeText={setTyped}
-          onSubmitEditing={add}
-          value={typed}
-        />
-      </Stack>
-      <Button label="Add" onPress={add} />
-    </Row>
+    <TextField
+      action={<Button label="Add" onPress={add} />}
+      blurOnSubmit={false}
+      error={error}
+      label="New item"
+      onChangeText={setTyped}
+      onSubmitEditing={add}
+      value={typed}
+    />
   );
 }
-
-const styles = StyleSheet.create({ bottom: { alignItems: "flex-end" } });

@@ -4,7 +4,7 @@ import { format } from "date-fns/format";
 import escapeHtml from "escape-html";
 import { qrCodeSvg } from "./qr-code";
 
-export type Letterhead = { groupName: string; inviter: string; publicUrl: string };
+type Letterhead = { groupName: string; inviter: string; publicUrl: string; approvalRequired: boolean };
 
 /** A personal invitation has an end. The group's own, for a noticeboard, has only its code. */
 export type PrintedCode = { code: string } & Partial<Pick<Invitation, "name" | "address" | "expiresAt">>;
@@ -37,7 +37,7 @@ function step(number: number, title: string, body: string): string {
 }
 
 function page(
-  { groupName, inviter, publicUrl }: Letterhead,
+  { groupName, inviter, publicUrl, approvalRequired }: Letterhead,
   { code, name, address, expiresAt }: PrintedCode,
 ): string {
   const to = [name, address].filter(Boolean).join(" · ");
@@ -46,6 +46,11 @@ function page(
   const validity = expiresAt
     ? `This invitation is for one person. Use it before ${format(expiresAt, "d MMMM yyyy")}.<br>`
     : "";
+  // A personal invitation needs no approval.
+  const lastTap =
+    approvalRequired && !expiresAt
+      ? "<b>Ask to join</b>. A coordinator then lets you in"
+      : "<b>Join this group</b>";
   return `<section class="${groupName.length > 30 || to.length > 38 ? "long" : ""}">
     ${to && `<p class="to">For ${escapeHtml(to)}</p>`}
     <h1>Join ${escapeHtml(groupName)}</h1>
@@ -60,7 +65,7 @@ function page(
         </div></div>`,
       )}
       ${step(2, "Type your e-mail address", "<p>Tap <b>Send me a code</b>. You get an e-mail with six digits. Go back to the page and type them in.</p>")}
-      ${step(3, "Type your name", "<p>Follow the screens, and tap <b>Join this group</b>.</p>")}
+      ${step(3, "Type your name", `<p>Follow the screens, and tap ${lastTap}.</p>`)}
     </ol>
     <footer><p>Already use the app? Join with the code <span class="code">${escapeHtml(spacedJoinCode(code))}</span></p>${validity}No e-mail address, or stuck? Ask ${escapeHtml(inviter)}.<br><b>In an emergency, always call 112 first.</b></footer>
   </section>`;

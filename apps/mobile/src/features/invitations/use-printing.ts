@@ -23,7 +23,12 @@ export function usePrinting(group: Group): { print: (source: Source) => void; bu
     ]);
     const codes = items.flatMap(({ code, ...rest }) => (code ? [{ ...rest, code }] : []));
     if (codes.length === 0) return toastFailure("There is nothing left to print.");
-    const letterhead = { groupName: group.name, inviter: shownName(me.displayName), publicUrl };
+    const letterhead = {
+      groupName: group.name,
+      inviter: shownName(me.displayName),
+      publicUrl,
+      approvalRequired: group.approvalRequired,
+    };
     await printPage(printedInvitations(letterhead, codes));
   }
 

@@ -103,6 +103,7 @@ export function MapScreen(): ReactNode {
               title={empty.title}
             />
           )}
+          {query.isPaused && !query.data && <ListRow title="The pins will load when you are back online." />}
           {query.isError && (
             <ListRow
               action={

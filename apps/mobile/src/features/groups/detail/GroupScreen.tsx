@@ -61,13 +61,13 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
   // Someone alone in a group has nothing to read yet, and people to invite.
   const [opening] = useState<GroupSection>(group.memberCount === 1 ? "admin" : "feed");
 
-  const segments: { value: GroupSection; label: string; count?: number }[] = [
+  const segments: { value: GroupSection; label: string; count?: number; noun?: string }[] = [
     { value: "feed", label: "Feed", count: group.unread.feed },
     { value: "chat", label: "Chat", count: group.unread.chat },
     { value: "members", label: "Members" },
   ];
   if (group.role === "coordinator")
-    segments.push({ value: "admin", label: "Admin", count: group.waitingCount });
+    segments.push({ value: "admin", label: "Admin", count: group.waitingCount, noun: "waiting" });
   const section = segments.find(({ value }) => value === (wanted ?? opening))?.value ?? "feed";
 
   useLayoutEffect(() => {
