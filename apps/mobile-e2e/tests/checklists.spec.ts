@@ -1,7 +1,7 @@
 import type { Locator } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
-import { inspect } from "../support/inspect";
+import { expectAccessible, inspect } from "../support/inspect";
 import { button, checkbox, field, words } from "../support/steps";
 import { expect, test } from "../support/test";
 
@@ -120,7 +120,7 @@ test("a swipe uncovers Delete and ticks nothing, and a half-written change is no
   await slideFinger(checkbox(page, "Lock up"), { x: -120, y: 0 });
   await expect(button(page, "Delete Lock up")).toBeInViewport({ ratio: 1 });
   await expect(checkbox(page, "Lock up")).not.toBeChecked();
-  await inspect(page, "checklist-swiped");
+  await expectAccessible(page.mainFrame());
   await button(page, "Delete Lock up").click();
   await expect
     .poll(async () => (await ok(anna.get(`/checklists/${id}`))).items)

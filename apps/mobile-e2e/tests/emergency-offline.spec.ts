@@ -1,19 +1,38 @@
+import type { Page } from "@playwright/test";
 import { alertsOf, announced, inspectStep, sendAlert } from "../support/emergency";
 import { button, checkbox, heading, words } from "../support/steps";
 import { street } from "../support/street";
 import { expect, test } from "../support/test";
+
+/**
+ * Fails the alerts' requests while the app's own files still load, as they do on a phone.
+ * `page.route` would not do: it lets through a request that is made as the page unloads.
+ */
+function withCuttableLine(page: Page) {
+  return page.addInitScript(`{
+    const { open, send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.open = function (method, url, ...rest) {
+      this.isCut = localStorage.lineIsCut === "true" && new URL(url, location).pathname.startsWith("/alerts");
+      open.call(this, method, url, ...rest);
+    };
+    XMLHttpRequest.prototype.send = function (body) {
+      if (this.isCut) queueMicrotask(() => this.dispatchEvent(new ProgressEvent("error")));
+      else send.call(this, body);
+    };
+  }`);
+}
+
+const cutLine = (page: Page, isCut: boolean) => page.evaluate(`localStorage.lineIsCut = ${isCut}`);
 
 test("offline, it says so at once, tries across a restart, stops after 5 minutes and never leaves later", async ({
   server,
   openApp,
 }) => {
   const { anna, bo } = await street(server);
-  const page = await openApp(anna, { before: (page) => page.clock.install() });
-  // The app's own files still load, as they do on a phone.
-  await page.route(
-    (url) => url.pathname.startsWith("/alerts"),
-    (route) => route.abort(),
-  );
+  const page = await openApp(anna, {
+    before: (page) => Promise.all([withCuttableLine(page), page.clock.install()]),
+  });
+  await cutLine(page, true);
   await sendAlert(page, "Feeling scared");
   await expect(announced(page, "No connection – call 112")).toBeAttached();
   await expect(page.getByRole("timer")).toHaveText(/Trying for another [45]:\d\d/);
@@ -26,8 +45,8 @@ test("offline, it says so at once, tries across a restart, stops after 5 minutes
   await expect(heading(page, "No connection – call 112")).toBeVisible();
   await inspectStep(page, "gave-up");
 
-  await page.unrouteAll();
   const checked = page.waitForResponse((response) => response.status() === 404);
+  await cutLine(page, false);
   await page.clock.fastForward("03:00:00");
   await checked;
   await page.goto("/app/");
@@ -39,13 +58,10 @@ test("offline, it says so at once, tries across a restart, stops after 5 minutes
   await expect(heading(page, "Alert sent")).toBeVisible();
   await expect(words(page, "2 members alerted")).toBeVisible();
 
-  await page.route(
-    (url) => url.pathname.startsWith("/alerts"),
-    (route) => route.abort(),
-  );
+  await cutLine(page, true);
   await checkbox(page, "Please call 112 for me").click();
   await expect(checkbox(page, "Please call 112 for me")).toContainText("Not told yet");
-  await page.unrouteAll();
+  await cutLine(page, false);
   await page.clock.fastForward(10_000);
   await expect(checkbox(page, "Please call 112 for me")).toContainText("Shown with your alert");
 

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** Below this, each chip is as wide as its words need. */
-const EQUAL_HALVES_WIDTH = 360;
+const EQUAL_HALVES_WIDTH = 320;
 
 export type Choice<Value extends string> = { value: Value; label: string; icon?: Glyph };
 

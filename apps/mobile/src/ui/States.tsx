@@ -10,6 +10,7 @@ import { Button } from "./Button";
 import { type Glyph, Icon } from "./Icon";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
+import { useCramped } from "./use-cramped";
 
 export type EmptyStateProps = {
   title: string;
@@ -20,9 +21,10 @@ export type EmptyStateProps = {
 };
 
 export function EmptyState({ title, hint, icon, action }: EmptyStateProps): ReactNode {
+  const cramped = useCramped();
   return (
-    <Stack centred style={styles.state}>
-      {icon && <Icon glyph={icon} size={32} tone="muted" />}
+    <Stack centred style={[styles.state, cramped && styles.tight]}>
+      {icon && !cramped && <Icon glyph={icon} size={32} tone="muted" />}
       <Text centred variant="action">
         {title}
       </Text>
@@ -80,4 +82,5 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
 
 const styles = StyleSheet.create({
   state: { paddingVertical: space.huge, paddingHorizontal: space.lg },
+  tight: { paddingVertical: space.lg },
 });

@@ -15,6 +15,7 @@ import { SegmentedControl } from "../../ui/SegmentedControl";
 import { Divider, Row } from "../../ui/Stack";
 import { EmptyState, PendingState } from "../../ui/States";
 import { Text } from "../../ui/Text";
+import { useCramped } from "../../ui/use-cramped";
 import { useServerNow } from "../../widgets/use-server-now";
 import { EventRow } from "./EventRow";
 import { EventSheet } from "./EventSheet";
@@ -28,7 +29,8 @@ const views = [
 export function CalendarScreen(): ReactNode {
   const navigation = useNavigation();
   const today = startOfDay(useServerNow());
-  const [view, setView] = useState<"month" | "list">("month");
+  // With very large text, the grid alone would fill the screen twice.
+  const [view, setView] = useState<"month" | "list">(useCramped() ? "list" : "month");
   const [chosenDay, setChosenDay] = useState<Date>();
   const [openId, setOpenId] = useState<string>();
   const day = view === "month" ? (chosenDay ?? today) : today;

@@ -50,10 +50,10 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
       margin="none"
     >
       <Stack gap="xs" padded style={styles.head}>
-        <Row gap="none">
-          <Row grow>
-            <Text variant="heading">{list.title}</Text>
-          </Row>
+        <Row gap="none" wrap>
+          <Text style={styles.title} variant="heading">
+            {list.title}
+          </Text>
           {list.ownerId === account.userId && (
             <OwnerMenu list={list} onErased={navigation.goBack} take={take} />
           )}
@@ -77,4 +77,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
   );
 }
 
-const styles = StyleSheet.create({ head: { paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  head: { paddingVertical: space.md },
+  title: { flexGrow: 1, flexBasis: "65%" },
+});

@@ -8,11 +8,12 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { announce } from "../../device/announce";
 import { IconButton } from "../../ui/Button";
-import { Sheet } from "../../ui/Sheet";
-import { Stack } from "../../ui/Stack";
+import { Sheet, type SheetAction } from "../../ui/Sheet";
+import { Row, Stack } from "../../ui/Stack";
 import { TextSheet } from "../../ui/TextSheet";
 import { toastFailure } from "../../ui/toast";
 import { CheckRow } from "../../ui/ToggleRows";
+import { useCramped } from "../../ui/use-cramped";
 import { DraggableRows } from "./DraggableRows";
 import { SwipeToDelete } from "./SwipeToDelete";
 
@@ -22,6 +23,7 @@ export function Items({ list, take }: ItemsProps): ReactNode {
   const [menuId, setMenuId] = useState<string>();
   const [rewording, setRewording] = useState<ChecklistItem>();
   const chosen = list.items.find(({ id }) => id === menuId);
+  const cramped = useCramped();
   const act = (step: ChecklistStep): void => void take(step).catch(toastFailure);
 
   function move(item: ChecklistItem, position: number): void {
@@ -29,7 +31,7 @@ export function Items({ list, take }: ItemsProps): ReactNode {
     announce(`${item.text} is now number ${position + 1} of ${list.items.length}.`);
   }
 
-  function moves(item: ChecklistItem): { label: string; icon: typeof ArrowUp; onPress: () => void }[] {
+  function moves(item: ChecklistItem): SheetAction[] {
     return [
       { label: "Move up", icon: ArrowUp, position: item.position - 1 },
       { label: "Move down", icon: ArrowDown, position: item.position + 1 },
@@ -38,31 +40,48 @@ export function Items({ list, take }: ItemsProps): ReactNode {
       .map(({ position, ...action }) => ({ ...action, onPress: () => move(item, position) }));
   }
 
+  function cells(item: ChecklistItem): ReactNode {
+    return (
+      <>
+        <Stack grow>
+          <CheckRow
+            checked={item.done}
+            detail={list.pendingItemIds?.includes(item.id) ? "Pending" : undefined}
+            onChange={(done) => act({ action: "changeItem", item, change: { done } })}
+            title={item.text}
+            tone={item.done ? "muted" : undefined}
+          />
+        </Stack>
+        <IconButton
+          icon={Ellipsis}
+          label={`Move, edit or delete ${item.text}`}
+          onPress={() => setMenuId(item.id)}
+          tone="muted"
+        />
+      </>
+    );
+  }
+
   return (
     <>
-      <DraggableRows
-        items={list.items}
-        onMove={move}
-        renderItem={(item) => (
-          <SwipeToDelete name={item.text} onDelete={() => act({ action: "eraseItem", item })}>
-            <Stack grow>
-              <CheckRow
-                checked={item.done}
-                detail={list.pendingItemIds?.includes(item.id) ? "Pending" : undefined}
-                onChange={(done) => act({ action: "changeItem", item, change: { done } })}
-                title={item.text}
-                tone={item.done ? "muted" : undefined}
-              />
-            </Stack>
-            <IconButton
-              icon={Ellipsis}
-              label={`Move, edit or delete ${item.text}`}
-              onPress={() => setMenuId(item.id)}
-              tone="muted"
-            />
-          </SwipeToDelete>
-        )}
-      />
+      {/* Very large text leaves no room for a handle or a swipe. The menu does the same. */}
+      {cramped ? (
+        list.items.map((item) => (
+          <Row gap="none" key={item.id}>
+            {cells(item)}
+          </Row>
+        ))
+      ) : (
+        <DraggableRows
+          items={list.items}
+          onMove={move}
+          renderItem={(item) => (
+            <SwipeToDelete name={item.text} onDelete={() => act({ action: "eraseItem", item })}>
+              {cells(item)}
+            </SwipeToDelete>
+          )}
+        />
+      )}
       {chosen && (
         <Sheet
           actions={[

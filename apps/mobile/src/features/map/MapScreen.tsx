@@ -43,6 +43,20 @@ function ThingRow({ thing, onPress }: { thing: PinnedThing; onPress: () => void 
   );
 }
 
+/** Under the map, which very large text must not squeeze out. */
+function MapNote({ title, hint, action }: Partial<EmptyStateProps> & { title: string }): ReactNode {
+  if (!useCramped())
+    return <ListRow action={action && <Button {...action} size="small" />} subtitle={hint} title={title} />;
+  return (
+    <ListRow
+      onPress={action?.onPress}
+      title={action?.label ?? title}
+      subtitle={action && title}
+      tone={action && "blue"}
+    />
+  );
+}
+
 /** The list holds the same as the map, for a screen reader and for pins that lie on top of each other. */
 export function MapScreen(): ReactNode {
   const navigation = useNavigation();
@@ -96,19 +110,11 @@ export function MapScreen(): ReactNode {
             onPinPress={open}
             pins={things.map(pinOf)}
           />
-          {query.data && things.length === 0 && (
-            <ListRow
-              action={<Button {...empty.action} size="small" />}
-              subtitle={empty.hint}
-              title={empty.title}
-            />
-          )}
-          {query.isPaused && !query.data && <ListRow title="The pins will load when you are back online." />}
+          {query.data && things.length === 0 && <MapNote {...empty} />}
+          {query.isPaused && !query.data && <MapNote title="The pins will load when you are back online." />}
           {query.isError && (
-            <ListRow
-              action={
-                <Button kind="outline" label="Try again" onPress={() => void query.refetch()} size="small" />
-              }
+            <MapNote
+              action={{ label: "Try again", onPress: () => void query.refetch() }}
               title={query.data ? "The pins may be out of date." : "The pins could not be loaded."}
             />
           )}

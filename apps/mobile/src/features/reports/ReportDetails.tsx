@@ -18,6 +18,7 @@ import { dayWords } from "../../ui/message-rules";
 import { Row, Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
 import { toast, toastFailure } from "../../ui/toast";
+import { useCramped } from "../../ui/use-cramped";
 import { ResolvedChip } from "../../widgets/feed/ReportRow";
 import { useGroupNames } from "../../widgets/feed/use-group-names";
 import { StreetMap } from "../../widgets/map/StreetMap";
@@ -44,7 +45,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
       </Stack>
       <Text selectable>{report.description}</Text>
       <Row gap="md">
-        <Avatar name={authorName} photoUrl={report.authorPhotoUrl} />
+        {!useCramped() && <Avatar name={authorName} photoUrl={report.authorPhotoUrl} />}
         <Stack gap="none" grow>
           <Text tone="strong" variant="message" weight="semibold">
             {authorName}

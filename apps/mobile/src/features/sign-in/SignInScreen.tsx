@@ -4,6 +4,7 @@ import { authApi, codeRequest } from "@watch/shared/contracts/auth";
 import { demo } from "@watch/shared/rules/demo";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import { type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { serverCanChange } from "../../device/built-in-server";
 import { Link } from "../../ui/Button";
 import { FormTextField, SubmitButton } from "../../ui/Form";
@@ -21,12 +22,16 @@ import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
 
+/** On a shorter screen the mark would push Call 112 out of view. */
+const MARK_FROM_HEIGHT = 700;
+
 function Frame({ children }: { children: ReactNode }): ReactNode {
   const cramped = useCramped();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Screen centred headerless margin="form">
       <Stack centred gap="sm">
-        {!cramped && <AppMark size={64} />}
+        {height / fontScale >= MARK_FROM_HEIGHT && <AppMark size={64} />}
         <Text centred variant={cramped ? "subheading" : "display"}>
           Neighbourhood Watch
         </Text>
