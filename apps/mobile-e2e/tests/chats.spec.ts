@@ -24,7 +24,7 @@ test("two neighbours chat directly, with an unread count and no contact details"
   await button(annas, "Start chat").click();
   await write(annas, "Could you take in my post?");
 
-  const row = button(bos, /^Anna Lind [\d:]+ Could you take in my post/);
+  const row = button(bos, /^Anna Lind .+ Could you take in my post/);
   await expect(row.getByLabel("1 unread")).toBeVisible();
   await row.click();
   await field(bos, "Message").fill("Of course");
