@@ -70,6 +70,16 @@ test("a lone accent survives in a list that is mostly prose", async () => {
   expect(name).toBe("René Smith");
 });
 
+test.each([
+  ["windows-1250", "Imię;E-mail", ["Łukasz Wójcik", "Małgorzata Dąbrowska", "Paweł Woźniak"]],
+  ["windows-1251", "Име;Имейл", ["Иван Иванов", "Мария Петрова", "Георги Димитров"]],
+  ["windows-1253", "Όνομα;Email", ["Γιώργος Παπαδόπουλος", "Μαρία Νικολάου", "Ελένη Γεωργίου"]],
+  ["windows-1257", "Vardas;El. paštas", ["Rūta Žukauskienė", "Šarūnas Kazlauskas", "Eglė Petrauskaitė"]],
+])("names keep their letters in %s", async (encoding, header, names) => {
+  const lines = [header, ...names.map((name, index) => `${name};flat${index}@example.org`)];
+  expect((await peopleIn(iconv.encode(lines.join("\r\n"), encoding))).map(([name]) => name)).toEqual(names);
+});
+
 test("letters are said to be guessed only where the file is not in Unicode", async () => {
   const isGuessed = async (input) => (await read(input)).lettersGuessed;
   expect(await isGuessed(iconv.encode(CELLS, "windows-1252"))).toBe(true);

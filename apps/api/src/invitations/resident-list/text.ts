@@ -8,8 +8,20 @@ const SEPARATORS = ["\t", ";", ",", "|"];
 const SAMPLE_LINES = 200;
 const SAMPLE_LINE_LENGTH = 2000;
 
-/** What Excel saves for the languages whose headers we know. With more to choose from, short lists are misread. */
-const ENCODINGS = ["ascii", "utf-8", "utf-16", "utf-16-le", "windows-1252", "mac-roman"];
+/** What Excel saves in Europe. With more to choose from, short lists are misread more often. */
+const ENCODINGS = [
+  "ascii",
+  "utf-8",
+  "utf-16",
+  "utf-16-le",
+  "mac-roman",
+  "windows-1250",
+  "windows-1251",
+  "windows-1252",
+  "windows-1253",
+  "windows-1254",
+  "windows-1257",
+];
 
 /** The rows of a CSV file, of pasted cells, or of a list of recipients (one row for each). */
 export function readText(bytes: Uint8Array): { rows: string[][]; lettersGuessed: boolean } {
