@@ -81,7 +81,7 @@ test("Will alerts reach me? sets up ntfy, sends a test by every way, and revokes
   const { bo } = await street(server);
   const page = await openApp(bo, {
     path: "/settings/alert-reach",
-    before: listenForSounds,
+    before: (tab) => Promise.all([listenForSounds(tab), tab.clock.install()]),
     userAgent: "Mozilla/5.0 (Linux; Android 15)",
   });
   await expect(words(page, /Without the ntfy app, a closed phone gets only e-mail/)).toBeVisible();
@@ -97,6 +97,7 @@ test("Will alerts reach me? sets up ntfy, sends a test by every way, and revokes
   expect((await server.mailbox.next(bo.email)).subject).toContain("Test alert");
   const poll = () => visitor(server).get(`/${topic}/json?poll=1`);
   expect(String((await poll()).body)).toContain("Test alert");
+  await page.clock.fastForward(5000);
   await expect(words(page, /The ntfy app is listening/)).toBeVisible();
   await inspect(page, "reach-tested");
 
