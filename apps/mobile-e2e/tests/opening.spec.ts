@@ -1,8 +1,7 @@
-import { asPerson, groupOf, signUp } from "@watch/test-utils/people";
+import { groupOf, signUp } from "@watch/test-utils/people";
 import { chooseKind } from "../support/emergency";
 import { gatewayTo } from "../support/gateway";
-import { button, screenshot } from "../support/steps";
-import { heading } from "../support/street";
+import { button, heading, screenshot } from "../support/steps";
 import { expect, test } from "../support/test";
 
 const restOfApp = "**/rest-*.js";
