@@ -8,6 +8,7 @@ import { type ReactNode, useState } from "react";
 import { IconButton } from "../../ui/Button";
 import { useConfirm } from "../../ui/confirm";
 import { Sheet } from "../../ui/Sheet";
+import { Row } from "../../ui/Stack";
 import { TextSheet } from "../../ui/TextSheet";
 import { toastFailure } from "../../ui/toast";
 import { SharedPeopleSheet } from "../../widgets/SharedPeopleField";
@@ -34,7 +35,7 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
   }
 
   return (
-    <>
+    <Row gap="none">
       <IconButton icon={UserPlus} label="Share this checklist" onPress={() => setEditing("people")} />
       <IconButton icon={Ellipsis} label="Rename or delete this checklist" onPress={() => setMenuOpen(true)} />
       <Sheet
@@ -65,6 +66,6 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
           value={list.sharedPeople}
         />
       )}
-    </>
+    </Row>
   );
 }
