@@ -1,4 +1,4 @@
-import { groupOf, signUp } from "@watch/test-utils/people";
+import { asPerson, groupOf, signUp } from "@watch/test-utils/people";
 import { chooseKind } from "../support/emergency";
 import { gatewayTo } from "../support/gateway";
 import { button, heading, screenshot } from "../support/steps";
