@@ -4,13 +4,14 @@ const BUILD = { version: "", scripts: [] };
 const APP_PAGE = "/app/";
 const CACHE = `app-${BUILD.version}`;
 
-// Where the browser offers it, API calls and sounds go straight out. An alert must not wait for this worker to wake.
-const straightOut = [{ requestMode: "cors" }, { requestDestination: "audio" }].map((condition) => ({
-  condition,
-  source: "network",
-}));
+// Where the browser offers it, only a page wakes this worker. An alert must not wait for that.
+const routes = [
+  { condition: { requestDestination: "script" }, source: "cache" },
+  { condition: { requestDestination: "audio" }, source: "network" },
+  { condition: { requestMode: "cors" }, source: "network" },
+];
 
-/** All or nothing, so a page is never kept without its scripts. */
+/** All or nothing, so a page is never kept without its scripts. Chromium also compiles them now, ahead of the next start. */
 async function keepBuild() {
   const cache = await caches.open(CACHE);
   await cache.addAll([APP_PAGE, ...BUILD.scripts]);
@@ -23,19 +24,13 @@ async function dropOldBuilds() {
   await Promise.all(others.slice(0, -1).map((name) => caches.delete(name)));
 }
 
-/** The browser's own cache starts a script sooner than ours, but may drop it at any time. */
-async function keptScript({ url }) {
-  const cached = await fetch(url, { cache: "only-if-cached", mode: "same-origin" }).catch(() => {});
-  return cached?.ok ? cached : caches.match(url);
-}
-
 const finders = {
   document: () => caches.match(APP_PAGE, { cacheName: CACHE }),
-  script: keptScript,
+  script: (request) => caches.match(request),
 };
 
 self.addEventListener("install", (event) =>
-  event.waitUntil(Promise.all([keepBuild(), event.addRoutes?.(straightOut).catch(() => {})])),
+  event.waitUntil(Promise.all([keepBuild(), event.addRoutes?.(routes).catch(() => {})])),
 );
 self.addEventListener("activate", (event) => event.waitUntil(dropOldBuilds()));
 self.addEventListener("fetch", (event) => {
