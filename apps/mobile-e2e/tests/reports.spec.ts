@@ -35,6 +35,24 @@ async function addPhotos(page, buffers) {
   );
 }
 
+test("a report that is being written outlives the app, until it is discarded", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp((await neighbours(server)).bo);
+  await button(page, "New report").click();
+  await describeBurglary(page);
+
+  await page.reload();
+  await expect(field(page, "What happened?")).toHaveValue(description);
+  await expect(page.getByRole("radio", { name: "Burglary" })).toBeChecked();
+
+  await button(page, "Back").click();
+  await button(page, /^Discard/).click();
+  await button(page, "New report").click();
+  await expect(field(page, "What happened?")).toHaveValue("");
+});
+
 test("3. a burglary report with two photos notifies the group and appears on the map", async ({
   server,
   openApp,

@@ -23,6 +23,7 @@ import { GroupPicker } from "../../widgets/GroupPicker";
 import type { ScreenProps } from "../../widgets/routes";
 import { PhotosField } from "./PhotosField";
 import { PlaceField } from "./PlaceField";
+import { useKeptDraft } from "./use-kept-draft";
 
 const categories = reportCategory.options.map((value) => ({
   value,
@@ -97,6 +98,11 @@ function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
       navigation.goBack();
     },
   });
+  useKeptDraft(
+    form,
+    ({ category, description, occurredAt, place }) => ({ category, description, occurredAt, place }),
+    !refused,
+  );
 
   // The form is long, and the field at fault may be out of sight.
   const faulty = Object.entries(fieldNames).flatMap(([name, words]) =>
