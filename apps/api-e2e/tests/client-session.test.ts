@@ -153,3 +153,16 @@ test("the app takes the time from the server, but not from a download, which may
   await transport.call(serverApi.about, {});
   expect(hoursBehind()).toBeCloseTo(0);
 });
+
+test("an answer that is too large to store leaves the others stored", async () => {
+  const device = fakeDevice();
+  const session = await openApp(device);
+  await signInThrough(session, newEmail());
+  const { queryClient, storage } = session.state.getState().account;
+
+  queryClient.setQueryData(["huge"], "å".repeat(1_100_000));
+  queryClient.setQueryData(["small"], "Birch Lane");
+
+  await eventually(async () => (await storage.getItem("cache"))?.includes("Birch Lane"));
+  expect(Buffer.byteLength(await storage.getItem("cache"))).toBeLessThan(2_000_000);
+});

@@ -11,8 +11,9 @@ import type { Account } from "../session/account";
 
 /** Raise it when an answer's shape changes. The cache is only a copy, so dropping it loses nothing. */
 const cacheFormat = "1";
-// Android reads at most 2 MB from one key.
 const STORED_ANSWERS = 60;
+/** Android reads at most 2 MB from one key, and a character takes up to three bytes. */
+const STORED_CHARACTERS = 600_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -42,7 +43,14 @@ function serialize(cache: PersistedClient): string {
       ...query,
       state: { ...query.state, data: firstPageOnly(query.state.data), status: "success", error: null },
     }));
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+  let room = STORED_CHARACTERS;
+  const fitting = queries.filter((query) => {
+    const { length } = JSON.stringify(query);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  });
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries: fitting } });
 }
 
 /** Brings back the lists that were last seen, so that they open with no connection, and keeps them stored. */
