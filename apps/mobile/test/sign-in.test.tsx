@@ -1,6 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
 import { newEmail, signUp } from "@watch/test-utils/people";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { enter, launchApp, press, serverForThisFile, signInByMail } from "./app";
 import { openLink, phone } from "./phone";
 
@@ -69,6 +70,18 @@ test("the server can be typed on the sign-in screen", async () => {
     await screen.findByRole("button", { name: `Change server (${new URL(server().url).host})` }),
   ).toBeOnTheScreen();
 });
+
+if (Platform.OS === "android")
+  test("Android's back button leaves the server and code steps, and not the app", async () => {
+    launchApp();
+    await press(/^Change server/);
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    await enter("E-mail address", newEmail());
+    await press("Send me a code");
+    await screen.findByLabelText("Six-digit code");
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    expect(await screen.findByLabelText("E-mail address")).toBeOnTheScreen();
+  });
 
 test("no link changes the server while someone is signed in", async () => {
   launchApp(await signUp(server(), "Anna"));

@@ -1,7 +1,8 @@
 import { useSession } from "@watch/client-core/session/hooks";
 import { codeEntry } from "@watch/shared/contracts/auth";
 import { demo as sample } from "@watch/shared/rules/demo";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
+import { captureBackPress } from "../../device/back-press";
 import { Link } from "../../ui/Button";
 import { FormTextField, SubmitButton } from "../../ui/Form";
 import { NoticeBox } from "../../ui/NoticeBox";
@@ -56,6 +57,8 @@ export function CodeStep({
     defaults: { email: awaited.email, code: "" },
     onSubmit: ({ email, code }) => session.signIn(email, code).then(() => awaitCode(null)),
   });
+
+  useEffect(() => captureBackPress(() => awaitCode(null)), []);
 
   async function resend(): Promise<void> {
     if (resending) return;

@@ -2,8 +2,9 @@ import { createTransport } from "@watch/client-core/http/api";
 import { useSession, useSessionState } from "@watch/client-core/session/hooks";
 import { serverApi } from "@watch/shared/contracts/server";
 import { serverAddress } from "@watch/shared/rules/server-address";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { z } from "zod";
+import { captureBackPress } from "../../device/back-press";
 import { Link } from "../../ui/Button";
 import { FormTextField, SubmitButton } from "../../ui/Form";
 import { Stack } from "../../ui/Stack";
@@ -24,6 +25,8 @@ export function ServerStep({ onDone }: { onDone: () => void }): ReactNode {
       onDone();
     },
   });
+  const canGoBack = serverUrl !== "";
+  useEffect(() => (canGoBack ? captureBackPress(onDone) : undefined), [canGoBack, onDone]);
 
   return (
     <Stack gap="lg">
@@ -39,7 +42,7 @@ export function ServerStep({ onDone }: { onDone: () => void }): ReactNode {
         placeholder="watch.example.org"
       />
       <SubmitButton form={form} label="Use this server" />
-      {serverUrl !== "" && <Link centred label="Back" onPress={onDone} />}
+      {canGoBack && <Link centred label="Back" onPress={onDone} />}
     </Stack>
   );
 }
