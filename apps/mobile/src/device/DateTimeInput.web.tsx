@@ -35,7 +35,8 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
           color: String(textStyle.color),
           colorScheme: scheme,
           fontFamily: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-          fontSize: textStyle.fontSize,
+          // The field cannot wrap, and a zoomed browser must not cut off the time.
+          fontSize: `min(${textStyle.fontSize}px, 6vw)`,
         }}
         type={inputs[mode].type}
         value={typed ?? format(value, inputs[mode].pattern)}

@@ -13,7 +13,7 @@ export type PhotoOrigin = "library" | "camera";
 /** `uris` are JPEGs in the cache. `problem` tells the person about any that could not be added. */
 export type Picked = { uris: string[]; problem?: string };
 
-const quality = 0.7;
+const JPEG_QUALITY = 0.7;
 const unreadable = "A photo could not be read, and was not added. Save it as a JPEG or PNG and try again.";
 
 async function shrink(uri: string, longEdge: number): Promise<string> {
@@ -25,7 +25,7 @@ async function shrink(uri: string, longEdge: number): Promise<string> {
     image.release();
     image = await context.resize(size).renderAsync();
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();
   context.release();
   return saved.uri;

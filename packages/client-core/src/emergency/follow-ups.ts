@@ -4,7 +4,7 @@ import { asChange, type Lane, markArrived, setProgress, settleUntold } from "./l
 import type { Attempt, Details } from "./state";
 
 const LONGEST_PAUSE_MS = 10_000;
-const timeoutMs = 8000;
+const TIMEOUT_MS = 8000;
 
 /** What is left to do after Send. None of it can raise an alert, so none of it has a deadline. */
 interface FollowUp {
@@ -17,7 +17,7 @@ interface FollowUp {
 function withdrawal(lane: Lane, id: string): FollowUp {
   return {
     key: `withdraw ${id}`,
-    ask: () => lane.api(alertApi.withdraw, { params: { id } }, { timeoutMs }),
+    ask: () => lane.api(alertApi.withdraw, { params: { id } }, { timeoutMs: TIMEOUT_MS }),
     settle: () =>
       lane.change({ toWithdraw: lane.state.getState().toWithdraw.filter((other) => other !== id) }),
   };
@@ -28,7 +28,7 @@ function findingOut(lane: Lane, { id, groups }: Attempt): FollowUp {
   return {
     key: `find ${id}`,
     async ask() {
-      const alert = await lane.api(alertApi.read, { params: { id } }, { timeoutMs });
+      const alert = await lane.api(alertApi.read, { params: { id } }, { timeoutMs: TIMEOUT_MS });
       const asked = groups?.map((group) => group.id) ?? [];
       markArrived(
         lane,
@@ -48,7 +48,7 @@ function update(lane: Lane, id: string, details: Details): FollowUp {
     key: `update ${id}`,
     ask: () =>
       lane
-        .api(alertApi.change, { params: { id }, body: asChange(lane, details) }, { timeoutMs })
+        .api(alertApi.change, { params: { id }, body: asChange(lane, details) }, { timeoutMs: TIMEOUT_MS })
         .then(lane.remember),
     settle: () => settleUntold(lane, id, (name, value) => details[name] === value),
   };

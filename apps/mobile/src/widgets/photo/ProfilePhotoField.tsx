@@ -14,9 +14,9 @@ import { usePhotoPicking } from "./use-photo-picking";
 /** The url of the saved photo, one that was just picked, or none. */
 export type ProfilePhoto = string | LocalPhoto | null;
 
-const size = 64;
+const SHOWN_SIZE = 64;
 /** It is only ever drawn small, and a list of members loads dozens. */
-const longEdge = 400;
+const LONG_EDGE = 400;
 
 /** Uploads the photo if it is new, and gives the `photoUrl` to save. */
 export async function profilePhotoUrl(account: Account, photo: ProfilePhoto): Promise<string | null> {
@@ -31,7 +31,7 @@ type ProfilePhotoFieldProps = {
 };
 
 export function ProfilePhotoField({ name, value, onChange, error }: ProfilePhotoFieldProps): ReactNode {
-  const { pick, busyWith, problem } = usePhotoPicking(1, longEdge, ([photo = null]) => onChange(photo));
+  const { pick, busyWith, problem } = usePhotoPicking(1, LONG_EDGE, ([photo = null]) => onChange(photo));
   const [savedUrl, picked] = typeof value === "string" ? [value, null] : [null, value];
 
   return (
@@ -42,7 +42,7 @@ export function ProfilePhotoField({ name, value, onChange, error }: ProfilePhoto
     >
       <Row gap="lg" wrap>
         <View style={styles.round}>
-          <Avatar name={name} photoUrl={savedUrl} shape="round" size={size} />
+          <Avatar name={name} photoUrl={savedUrl} shape="round" size={SHOWN_SIZE} />
           <FillingImage label="Your new photo" uri={picked?.uri} />
         </View>
         <Button
