@@ -23,6 +23,7 @@ test("an empty list gives a hint and a button that fills it", async ({ server, o
     "/chats": ["Every group has a chat", "Create a group"],
     "/chats/new": ["You are not in an active group", "Create a group"],
 
+    "/alarm-notices": ["You are not in an active group", "Create a group"],
     "/calendar": ["Add a meeting", "New event"],
     "/checklists": ["Make one for locking up", "New checklist"],
   });

@@ -39,9 +39,9 @@ test("a link that names another server changes nothing until the person agrees",
   process.env.EXPO_PUBLIC_SERVER_URL = "";
   phone.launchLink = link;
   launchApp();
-  process.env.EXPO_PUBLIC_SERVER_URL = server().url;
 
   await screen.findByText(`Use the server ${host}?`);
+  process.env.EXPO_PUBLIC_SERVER_URL = server().url;
   await press("Cancel");
   expect(await screen.findByLabelText("Server address")).toHaveDisplayValue("");
 

@@ -3,6 +3,7 @@ import {
   getActionFromState,
   NavigationContainer,
   type Theme,
+  useIsFocused,
   useNavigation,
 } from "@react-navigation/native";
 import {
@@ -12,6 +13,7 @@ import {
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
 import { Platform } from "react-native";
+import { announce } from "../device/announce";
 import { typeScale } from "../theme/scales";
 import { useColours, useScheme } from "../theme/theme";
 import { IconButton } from "../ui/Button";
@@ -20,8 +22,8 @@ import { Stack } from "../ui/Stack";
 import type { RouteName, RouteParams } from "../widgets/routes";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { takeEarlyTap } from "./early-tap";
-import { Fence } from "./Fence";
 import { features } from "./features";
+import { Fence } from "./Fence";
 import { paths } from "./paths";
 import { holdLink, stateFor, usePendingLink } from "./pending-link";
 import { Tabs } from "./Tabs";
@@ -62,9 +64,19 @@ function screenLayout({
   return (
     <Stack gap="none" grow>
       {options.headerShown !== false && <ConnectionStrip />}
+      {options.headerShown !== false && inBrowser && <SpokenTitle title={options.title} />}
       <Fence>{children}</Fence>
     </Stack>
   );
+}
+
+/** A phone's screen reader says that another screen has opened. A browser's must be told. */
+function SpokenTitle({ title }: { title: string | undefined }): null {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused && title) announce(title);
+  }, [focused, title]);
+  return null;
 }
 
 function BackButton(): ReactNode {

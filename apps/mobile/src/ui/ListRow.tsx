@@ -35,7 +35,7 @@ export function RowContent(props: RowContentProps): ReactNode {
   );
   return (
     <>
-      {leading ? (
+      {cramped ? null : leading ? (
         <View style={Boolean(children) && rowStyles.besideTitle}>{leading}</View>
       ) : (
         icon && <Icon glyph={icon} tone={tone} />
@@ -75,11 +75,12 @@ type ListRowProps = RowContentProps & {
 };
 
 export function ListRow({ onPress, chevron, large, trailing, action, ...content }: ListRowProps): ReactNode {
+  const cramped = useCramped();
   const inside = (
     <>
       <RowContent {...content} />
       {trailing}
-      {chevron && <Icon glyph={ChevronRight} size={18} tone="muted" />}
+      {chevron && !cramped && <Icon glyph={ChevronRight} size={18} tone="muted" />}
     </>
   );
   const style = [rowStyles.row, large && rowStyles.large, Boolean(action) && rowStyles.beforeAction];

@@ -93,7 +93,9 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
             {!floats && <View style={styles.handle} />}
             <Row style={styles.heading}>
               <Stack gap="none" grow style={styles.titles}>
-                <Text variant="subheading">{title}</Text>
+                <Text numberOfLines={3} variant="subheading">
+                  {title}
+                </Text>
                 {subtitle ? (
                   <Text tone="muted" variant="secondary">
                     {subtitle}

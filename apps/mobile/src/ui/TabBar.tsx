@@ -46,7 +46,7 @@ export function TabButton({ label, icon, active, unread, onPress }: TabButtonPro
       >
         {label}
       </Text>
-      <View style={styles.badge}>
+      <View style={[styles.badge, cramped ? styles.atEdge : styles.besideIcon]}>
         <CountBadge count={unread} />
       </View>
     </Touchable>
@@ -67,5 +67,7 @@ const useStyles = themedStyles((colours) => ({
     paddingBottom: 6,
   },
   equal: { flexBasis: 0 },
-  badge: { position: "absolute", top: 2, left: "55%" },
+  badge: { position: "absolute", top: 2 },
+  besideIcon: { left: "55%" },
+  atEdge: { right: 0 },
 }));

@@ -9,6 +9,7 @@ import { UrgentContext, useLayers } from "./Overlay";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
+import { useCramped } from "./use-cramped";
 
 export type Question = {
   title: string;
@@ -61,13 +62,17 @@ function QuestionPanel({
   const { title, message, confirmLabel, cancelLabel = "Cancel", destructive, mustType } = question;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const cramped = useCramped();
   const [typed, setTyped] = useState("");
   const unlocked = mustType === undefined || typed.trim().toLowerCase() === mustType.trim().toLowerCase();
 
   return (
     <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
       <KeyboardFrame bottomInset={0}>
-        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          contentContainerStyle={[styles.centre, cramped && styles.tight]}
+          keyboardShouldPersistTaps="handled"
+        >
           <Stack gap="lg" style={styles.panel}>
             <Stack gap="sm">
               <Text variant="subheading">{title}</Text>
@@ -100,6 +105,7 @@ function QuestionPanel({
 const useStyles = themedStyles((colours) => ({
   scrim: { flex: 1, backgroundColor: colours.scrim },
   centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: space.xl },
+  tight: { padding: space.xs },
   panel: {
     width: "100%",
     maxWidth: 400,

@@ -3,33 +3,24 @@ import { mayDo } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { RowCard } from "../ui/Card";
 import { Field, type FieldWords } from "../ui/Field";
-import { NoticeBox } from "../ui/NoticeBox";
 import { Loaded } from "../ui/States";
 import { CheckRow } from "../ui/ToggleRows";
+import { NoGroupNotice } from "./groups/NoGroupNotice";
 import { countOf } from "./groups/words";
 
 type GroupPickerProps = Partial<FieldWords> & {
   value: readonly string[];
   onChange: (groupIds: string[]) => void;
-  /** For the emergency flow. */
-  large?: boolean;
 };
 
 /** Ticks one or more of the groups that the person can post to. */
-export function GroupPicker({
-  value,
-  onChange,
-  large,
-  label = "Groups",
-  ...words
-}: GroupPickerProps): ReactNode {
+export function GroupPicker({ value, onChange, label = "Groups", ...words }: GroupPickerProps): ReactNode {
   return (
     <Field label={label} {...words}>
       <Loaded query={useMyGroups()}>
         {({ items }) => {
           const groups = items.filter((group) => mayDo(group, "post"));
-          if (groups.length === 0)
-            return <NoticeBox message="You are not in an active group. Create or join one first." />;
+          if (groups.length === 0) return <NoGroupNotice />;
           // A group that has since been left has no row to untick it with.
           const ticked = value.filter((id) => groups.some((group) => group.id === id));
           return (
@@ -38,7 +29,7 @@ export function GroupPicker({
                 <CheckRow
                   checked={ticked.includes(id)}
                   key={id}
-                  large={large}
+
                   onChange={(checked) =>
                     onChange(checked ? [...ticked, id] : ticked.filter((other) => other !== id))
                   }

@@ -54,12 +54,10 @@ export function RosterList({ group }: { group: Group }): ReactNode {
     <>
       <Stack gap="none" padded>
         <SearchField label={`Search by name or ${place.toLowerCase()}`} {...search.field} />
-        <Row style={{ justifyContent: "space-between" }}>
-          <Stack grow>
-            <Text tone="muted" variant="secondary">
-              {roster.isPlaceholderData ? "Searching…" : summary}
-            </Text>
-          </Stack>
+        <Row style={{ justifyContent: "space-between", rowGap: 0 }} wrap>
+          <Text tone="muted" variant="secondary">
+            {roster.isPlaceholderData ? "Searching…" : summary}
+          </Text>
           <Link label="Sort and filter" onPress={() => setArranging(true)} />
         </Row>
       </Stack>

@@ -39,7 +39,7 @@ function Lists({ group, wanted }: { group: Group; wanted: List | undefined }): R
   const [opening] = useState<List>(group.waitingCount ? "waiting" : "members");
   const segments = [
     { value: "members", label: "Members" },
-    { value: "waiting", label: "Waiting", count: group.waitingCount },
+    { value: "waiting", label: "Waiting", count: group.waitingCount, noun: "waiting" },
     { value: "removed", label: "Removed" },
   ] as const;
   const list = segments.find(({ value }) => value === wanted)?.value ?? opening;
