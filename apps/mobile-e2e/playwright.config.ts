@@ -31,7 +31,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // Each worker has its own server, and each test its own people.
   fullyParallel: true,
-  workers: 1,
+  workers: "50%",
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",
