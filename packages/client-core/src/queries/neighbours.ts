@@ -26,6 +26,10 @@ export function useNeighbours(groups: Group[], search: string): Neighbours {
   }));
   const results = useQueries({ queries }, account.queryClient);
 
+  // The list would otherwise be sorted and drawn again for each group's answer, and move under a finger.
+  const awaited = results.find(({ isLoading, failureCount }) => isLoading && failureCount === 0);
+  if (awaited) return { people: [], hasMore: false, unanswered: awaited };
+
   const people = new Map<string, Neighbour>();
   for (const [index, group] of groups.entries()) {
     for (const { userId, displayName } of results[index]?.data?.items ?? []) {
