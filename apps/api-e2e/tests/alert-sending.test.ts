@@ -76,6 +76,15 @@ describe("sending", () => {
     ).toBe(403);
   });
 
+  test("naming a group that one is not in reaches nobody there", async () => {
+    const [{ anna, group }, elsewhere] = [await street(server), await street(server)];
+    const strangersPhone = await listen(elsewhere.bo);
+
+    expect((await fire(anna, [group, elsewhere.group])).reach.members).toBe(2);
+    const theirOwn = await fire(elsewhere.anna, [elsewhere.group]);
+    expect((await strangersPhone.waitFor("alert:new")).id).toBe(theirOwn.id);
+  });
+
   test("a phone that does not know its groups can alert them all", async () => {
     const { anna, group } = await street(server);
     expect((await fire(anna, [], { allGroups: true })).groupIds).toEqual([group.id]);

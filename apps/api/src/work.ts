@@ -1,6 +1,6 @@
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
 import { lostARace } from "./db/conflicts";
-import { type Db, inTransaction } from "./db/database";
+import { type Db, inTransaction, type WithCommit } from "./db/database";
 import type { Runtime } from "./runtime";
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
@@ -8,6 +8,7 @@ export interface Work {
   db: Db;
   now: Date;
   runtime: Omit<Runtime, "db" | "urgentDb">;
+  withCommit: WithCommit;
   afterCommit(effect: () => void): void;
 }
 
@@ -22,8 +23,14 @@ export async function transact<Result>(
   for (let tries = 1; ; tries++) {
     const effects: (() => void)[] = [];
     try {
-      const result = await inTransaction(urgent ? runtime.urgentDb : runtime.db, (db) =>
-        task({ db, now: runtime.clock.now(), runtime, afterCommit: (effect) => effects.push(effect) }),
+      const result = await inTransaction(urgent ? runtime.urgentDb : runtime.db, (db, withCommit) =>
+        task({
+          db,
+          withCommit,
+          now: runtime.clock.now(),
+          runtime,
+          afterCommit: (effect) => effects.push(effect),
+        }),
       );
       for (const effect of effects) runEffect(runtime, effect);
       return result;

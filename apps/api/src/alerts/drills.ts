@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { AlertView, NewDrill } from "@watch/shared/contracts/alerts";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, inArray } from "drizzle-orm";
+import { idTaken } from "../errors";
 import { refuseIdInFeeds } from "../feed/entries";
 import { feedEntries } from "../feed/tables";
 import { logAdminAction } from "../groups/admin-log";
@@ -14,7 +15,7 @@ import { visibleTo } from "./audience";
 import { pageOfAlerts } from "./lists";
 import { lockAlert } from "./revising";
 import { viewAlert } from "./present";
-import { raiseAlert } from "./raise";
+import { raiseAlert, takeRoll } from "./raise";
 import { alerts } from "./tables";
 
 /** A drill travels the same way as an alert, which is its point, but counts toward no limit on real ones. */
@@ -30,10 +31,12 @@ export function holdDrill(
     await enterGroup(work, userId, groupId, "administer");
     const repeat = await lockAlert(work, id);
     if (repeat?.senderId === userId) return viewAlert(work.db, userId, id);
+    if (repeat) throw idTaken();
     await refuseIdInFeeds(work.db, id);
     await spend(work, "drillsPerGroup", groupId);
     await logAdminAction(work, groupId, userId, "drill_held");
-    return raiseAlert(work, coordinator, { id, kind, groupIds: [groupId], drill: true });
+    const groupIds = [groupId];
+    return raiseAlert(work, coordinator, { id, kind, groupIds, drill: true }, await takeRoll(work, groupIds));
   });
 }
 

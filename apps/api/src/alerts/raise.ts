@@ -6,9 +6,7 @@ import { sql } from "drizzle-orm";
 import { amongIds, idList, uuidArray } from "../db/columns";
 import { prepared, slot, slotsOf } from "../db/prepared";
 import { theRow } from "../db/rows";
-import { together } from "../db/together";
 import { nextMark } from "../db/timeline";
-import { idTaken } from "../errors";
 import { feedEntries } from "../feed/tables";
 import { memberships } from "../groups/tables";
 import type { UserRow } from "../people/tables";
@@ -44,9 +42,7 @@ const markAndMembers = prepared("mark and members", (db) =>
     .where(amongIds(memberships.groupId, slot("groupIds"))),
 );
 
-const insertAlert = prepared("insert alert", (db) =>
-  db.insert(alerts).values(slotsOf(alerts)).onConflictDoNothing(),
-);
+const insertAlert = prepared("insert alert", (db) => db.insert(alerts).values(slotsOf(alerts)));
 
 const insertEntries = prepared("insert alert entries", (db) =>
   db.insert(feedEntries).values({
@@ -61,11 +57,26 @@ const insertEntries = prepared("insert alert entries", (db) =>
   }),
 );
 
-/** Stores an alert or a drill, and tells its audience once that is committed. */
-export async function raiseAlert(work: Work, sender: UserRow, input: Raising): Promise<AlertView> {
+/** Who is in the groups, and the mark that parts them from whoever joins later. */
+export interface Roll {
+  mark: number;
+  memberIds: string[];
+}
+
+/** Call with the groups locked. */
+export function takeRoll({ db }: Work, groupIds: string[]): Promise<Roll> {
+  return markAndMembers(db).execute({ groupIds }).then(theRow);
+}
+
+/** Stores an alert or a drill, whose id must be free, and tells its audience once that is committed. */
+export function raiseAlert(
+  work: Work,
+  sender: UserRow,
+  input: Raising,
+  { mark, memberIds }: Roll,
+): AlertView {
   const { db, now } = work;
   const { id, drill, groupIds } = input;
-  const { mark, memberIds } = theRow(await markAndMembers(db).execute({ groupIds }));
   const audience = memberIds.filter((userId) => userId !== sender.id);
   const row: AlertRow = {
     ...positionColumns(input, now),
@@ -97,12 +108,11 @@ export async function raiseAlert(work: Work, sender: UserRow, input: Raising): P
   const alert = presentAlert({ row, senderName: sender.displayName, groupIds, helpers: [] });
   tell(work, [...audience, sender.id], "alert:new", alert);
 
-  const [{ rowCount }] = await together(
+  work.withCommit(
     insertAlert(db).execute(row),
     addToGroups(work, row, groupIds, mark),
     queueAnnouncement(work, row, mark),
   );
-  if (!rowCount) throw idTaken();
   return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
 }
 

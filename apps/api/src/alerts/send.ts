@@ -16,7 +16,7 @@ import { lockUser } from "../people/profile";
 import type { Runtime } from "../runtime";
 import { transact, type Work } from "../work";
 import { viewAlert } from "./present";
-import { raiseAlert } from "./raise";
+import { raiseAlert, takeRoll } from "./raise";
 import { alerts, withdrawnAlerts } from "./tables";
 
 /** All that decides whether an alert may go, in one statement. */
@@ -29,7 +29,8 @@ const findCircumstances = prepared("alert circumstances", (db) => {
         from ${memberships} join ${groups} on id = group_id
         where user_id = ${userId} and ${amongIds(sql`group_id`, slot("groupIds"))} order by id))`,
       isRepeat: sql<boolean>`exists (select from ${alerts} where id = ${alertId} and sender_id = ${userId})`,
-      isIdInFeeds: sql<boolean>`exists (select from ${feedEntries} where item_id = ${alertId})`,
+      isIdTaken: sql<boolean>`exists (select from ${alerts} where id = ${alertId})
+        or exists (select from ${feedEntries} where item_id = ${alertId})`,
       isWithdrawn: sql<boolean>`exists (
         select from ${withdrawnAlerts} where sender_id = ${userId} and alert_id = ${alertId})`,
       latest: sql<{ id: string; createdAt: string } | null>`(
@@ -73,13 +74,14 @@ export function sendAlert(runtime: Runtime, userId: string, input: NewAlert): Pr
     runtime,
     async (work) => {
       const askedFor = input.allGroups ? await everyGroupOf(work, userId) : input.groupIds;
-      const [sender, { groupIds, isRepeat, isIdInFeeds, isWithdrawn, latest }] = await together(
+      const [sender, { groupIds, isRepeat, isIdTaken, isWithdrawn, latest }, rollOfAll] = await together(
         lockUser(work, userId),
         enterOpenGroups(work, userId, id, askedFor),
+        takeRoll(work, askedFor),
       );
 
       if (isRepeat) return addressed(await viewAlert(work.db, userId, id), input.groupIds);
-      if (isIdInFeeds) throw idTaken();
+      if (isIdTaken) throw idTaken();
       if (isWithdrawn) throw clash("alert_withdrawn", "You cancelled this alert, so it was not sent.");
       if (groupIds.length === 0) throw noGroupLeft();
       const waitMs = latest
@@ -93,8 +95,9 @@ export function sendAlert(runtime: Runtime, userId: string, input: NewAlert): Pr
           { alertId: latest?.id },
         );
       }
+      const roll = groupIds.length === askedFor.length ? rollOfAll : await takeRoll(work, groupIds);
       return addressed(
-        await raiseAlert(work, sender, { ...input, id, groupIds, drill: false }),
+        raiseAlert(work, sender, { ...input, id, groupIds, drill: false }, roll),
         input.groupIds,
       );
     },

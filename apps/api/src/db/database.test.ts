@@ -48,6 +48,18 @@ describe("the in-memory database", () => {
     expect(await notes("pair")).toEqual(["pair: c", "pair: d"]);
   });
 
+  test("a write that goes out with the commit is stored by then, or else nothing is", async () => {
+    const insert = prepared("insert last note", (db) => db.insert(scratch).values({ note: slot("note") }));
+    const addAll = (...texts: string[]) =>
+      inTransaction(database.db, async (db, withCommit) =>
+        withCommit(...texts.map((note) => insert(db).execute({ note }))),
+      );
+
+    expect(lostARace(await addAll("last: a", "last: a").catch((error) => error))).toBe(true);
+    await addAll("last: b", "last: c");
+    expect(await notes("last")).toEqual(["last: b", "last: c"]);
+  });
+
   test("urgent work goes ahead of waiting requests, in its own order", async () => {
     const busy = await database.pool.connect();
     const work = [

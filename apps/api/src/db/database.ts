@@ -64,20 +64,29 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
   };
 }
 
+/** Takes `prepared` writes that have been started. COMMIT follows without waiting for them, and fails if they do. */
+export type WithCommit = (...writes: Promise<unknown>[]) => void;
+
 const connectionDbs = new WeakMap<pg.PoolClient, Db>();
 
 /** Unlike Drizzle's own, it gives the task the same `Db` for the same connection, which keeps its prepared queries. */
 export async function inTransaction<Result>(
   pooled: PooledDb,
-  task: (db: Db) => Promise<Result>,
+  task: (db: Db, withCommit: WithCommit) => Promise<Result>,
 ): Promise<Result> {
   const connection = await pooled.$client.connect();
   const db = connectionDbs.get(connection) ?? queriesOn(connection);
   connectionDbs.set(connection, db);
+  const lastWrites: Promise<unknown>[] = [];
+  const withCommit: WithCommit = (...writes) => {
+    // A failure is thrown below, and must not count as unhandled until then.
+    void Promise.allSettled(writes);
+    lastWrites.push(...writes);
+  };
   try {
     // The task's first statements follow BEGIN without waiting for its answer.
-    const [, result] = await together(connection.query("begin"), task(db));
-    await connection.query("commit");
+    const [, result] = await together(connection.query("begin"), task(db, withCommit));
+    await together(...lastWrites, connection.query("commit"));
     return result;
   } catch (error) {
     await connection.query("rollback");
