@@ -67,7 +67,7 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   const answersInFoot = useAnswersInFoot();
   const { lead, more } = neighbourAdvice[alert.kind];
   const touch = (): void => takeoverOf(account).touch(alert.id);
-  // Who needs help, and where, must not wait for the map and the replies to be drawn.
+  // Who needs help, and where, must not wait for what lies below the answers to be drawn.
   const isDrawn = useDeferredValue(true, false);
 
   return (
@@ -99,6 +99,10 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               <NoticeBox icon={ShieldAlert} kind="pinned" title={lead} />
               {!answersInFoot && <AnswerButtons alert={alert} />}
               <AnswerStatus alert={alert} />
+            </>
+          )}
+          {needsAnswer && isDrawn && (
+            <>
               <NoticeBox message={more} title="What to do" />
               {groups.map(({ id, name, emergencyInstructions }) =>
                 emergencyInstructions ? (
@@ -107,9 +111,9 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               )}
             </>
           )}
-          {alert.homeAddress ? <PositionLine alert={alert} /> : null}
           {isDrawn && (
             <>
+              {alert.homeAddress ? <PositionLine alert={alert} /> : null}
               <AlertMap alert={alert} />
               <Helpers alert={alert} />
               <ReplyThread alert={alert} />
