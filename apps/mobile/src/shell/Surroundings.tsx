@@ -1,22 +1,13 @@
-import { palettes, type Scheme } from "@watch/shared/design/colours";
+import { palettes } from "@watch/shared/design/colours";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useSyncExternalStore } from "react";
 import { Appearance, Platform, useWindowDimensions, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { readSystemScheme, watchSystemScheme } from "../device/system-scheme";
 import { SchemeContext, useThemeChoice } from "../theme/theme";
 import { CrampedContext } from "../ui/use-cramped";
 
 const CRAMPED_WIDTH = 280;
-
-// react-native-web's `useColorScheme` misses a change that comes mid-render.
-function watchSystemScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-function readSystemScheme(): Scheme {
-  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
-}
 
 /** Tells everything inside it the colour scheme, how much room there is, and where the phone's edges are. */
 export function Surroundings({ children }: { children: ReactNode }): ReactNode {
