@@ -45,4 +45,6 @@ test("npm run demo accepts 123456, and ignores the settings that lead to real da
   const demo = await npmRun("demo", { HOST: "no such host", DATABASE_URL: "not a database" });
   expect(await signInWithDemoCode(demo)).toBe(200);
   expect([existsSync(demo.env.DATA_DIR), demo.mailbox.all]).toEqual([false, []]);
+  // Killing npm, as the clean-up does, would leave the demo running.
+  await demo.stop();
 });
