@@ -1,30 +1,74 @@
 import { asPerson, groupOf, signUp } from "@watch/test-utils/people";
-import { chooseKind } from "../support/emergency";
+import { alertsOf, chooseKind, inspectStep, pressAtOnce } from "../support/emergency";
 import { gatewayTo } from "../support/gateway";
-import { button, heading, screenshot } from "../support/steps";
+import { button, heading, screenshot, watchDialler, words } from "../support/steps";
 import { expect, test } from "../support/test";
 
 const restOfApp = "**/rest-*.js";
 const workerIsReady = "navigator.serviceWorker.ready.then(() => true)";
 
-test("Emergency takes a tap before the rest of the app has come, and 112 is offered meanwhile", async ({
+async function reopenWithoutTheRest(page) {
+  await page.route(restOfApp, (route) => route.abort());
+  await page.reload();
+  return () => page.unroute(restOfApp);
+}
+
+test("112 can be called before the rest of the app has come, and the alert goes on from there", async ({
   openApp,
   server,
 }) => {
-  const anna = await signUp(server, "Anna");
-  const page = await openApp(anna);
-  await page.route(restOfApp, (route) => route.abort());
-  await page.reload();
-  const earlyPlace = await button(page, "Emergency").boundingBox();
-  await button(page, "Emergency").tap();
+  const [anna, bo] = await Promise.all([signUp(server, "Anna"), signUp(server, "Bo")]);
+  await groupOf([anna, bo]);
+  const page = await openApp(anna, { path: "/emergency?practice=true" });
+  const letTheRestCome = await reopenWithoutTheRest(page);
+  const dialled = await watchDialler(page);
   await expect(button(page, "Call 112")).toBeVisible();
   await screenshot(page, "slow-opening");
 
-  await page.unroute(restOfApp);
-  await expect(heading(page, "What is wrong?")).toBeVisible();
+  await chooseKind(page, "Fire");
+  await expect(words(page, /^Nobody has been alerted/)).toBeVisible();
+  await inspectStep(page, "early-call");
+  const earlyPlace = await button(page, "Call 112").boundingBox();
+  await button(page, "Call 112").tap();
+  await expect.poll(() => dialled).toEqual(["tel:112"]);
+
+  await letTheRestCome();
+  await expect(button(page, "Alert my groups")).toBeVisible();
+  expect(await button(page, "Call 112").boundingBox()).toEqual(earlyPlace);
+  await pressAtOnce(page, "Alert my groups");
+  await pressAtOnce(page, "Send");
+  await expect(button(page, "Mark as resolved")).toBeVisible();
+  expect(await alertsOf(bo)).toMatchObject([{ kind: "fire" }]);
+});
+
+test("no touch is lost as the app takes over from its opening, and the Emergency button stays put", async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(await signUp(server, "Anna"));
+  const opening = page.getByTestId("opening");
+  let letTheRestCome = await reopenWithoutTheRest(page);
+  const earlyPlace = await button(page, "Emergency").boundingBox();
+  await button(page, "Emergency").tap();
+  await button(page, /^Injury/).hover();
+  await page.mouse.down();
+  await letTheRestCome();
+  await page.locator("[role=tablist]").waitFor({ state: "attached" });
+  await page.mouse.up();
+  await opening.waitFor({ state: "detached" });
+  await expect(heading(page, "Injury")).toBeVisible();
   await button(page, "Back").click();
-  await expect(button(page, "Join with code")).toBeVisible();
+  await button(page, "Back").click();
   expect(await button(page, "Emergency").boundingBox()).toEqual(earlyPlace);
+
+  letTheRestCome = await reopenWithoutTheRest(page);
+  await button(page, "Emergency").tap();
+  await button(page, /^Fire/).hover();
+  await letTheRestCome();
+  await opening.waitFor({ state: "detached" });
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(heading(page, "Fire")).toBeVisible();
 });
 
 test("the web app opens again with no answer from the server, with what it had loaded, the map and the way to 112", async ({

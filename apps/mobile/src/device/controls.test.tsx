@@ -5,7 +5,7 @@ import { createRef } from "react";
 import { Platform, ScrollView, Text } from "react-native";
 import { phone } from "../../test/phone";
 import { DateTimeInput } from "./DateTimeInput";
-import { KeyboardFrame, KeyboardScroll } from "./keyboard";
+import { KeyboardFrame, KeyboardRoot, KeyboardScroll } from "./keyboard";
 import { MapFrame } from "./MapFrame";
 
 afterEach(() => void jest.useRealTimers());
@@ -63,7 +63,7 @@ describe("the map's WebView", () => {
 
 describe("with the keyboard up", () => {
   test("a field is kept clear of the footer too, however tall that grows", () => {
-    render(<KeyboardScroll bottomInset={34} footer={<Text>Save</Text>} />);
+    render(<KeyboardScroll bottomInset={34} footer={<Text>Save</Text>} />, { wrapper: KeyboardRoot });
     fireEvent(screen.getByText("Save"), "layout", { nativeEvent: { layout: { height: 200 } } });
     expect(screen.UNSAFE_getByType(ScrollView).props.bottomOffset).toBeGreaterThan(200);
   });

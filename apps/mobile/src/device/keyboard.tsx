@@ -1,11 +1,12 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { createContext, type ReactNode, useContext, useState } from "react";
+import { StyleSheet } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
+import { PlainScroll, type ScrollProps } from "./plain-scroll";
 
 export type KeyboardFrameProps = {
   children: ReactNode;
@@ -13,16 +14,19 @@ export type KeyboardFrameProps = {
   bottomInset: number;
 };
 
-export type KeyboardScrollProps = KeyboardFrameProps & {
-  contentStyle: StyleProp<ViewStyle>;
-  footer: ReactNode;
-};
+type KeyboardScrollProps = KeyboardFrameProps & ScrollProps;
 
 const ROOM_UNDER_FIELD = 40;
 
+const HasRoot = createContext(false);
+
 export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
   // On iOS, preloading the keyboard would hold up the main thread at each start, ahead of the Emergency button.
-  return <KeyboardProvider preload={false}>{children}</KeyboardProvider>;
+  return (
+    <KeyboardProvider preload={false}>
+      <HasRoot value>{children}</HasRoot>
+    </KeyboardProvider>
+  );
 }
 
 /** Shrinks to the room above the keyboard. */
@@ -39,8 +43,13 @@ export function KeyboardFrame({ children, bottomInset }: KeyboardFrameProps): Re
   );
 }
 
+/** The app's opening has no fields, and does not wait for the keyboard's library. */
+export function KeyboardScroll(props: KeyboardScrollProps): ReactNode {
+  return useContext(HasRoot) ? <ScrollAboveKeyboard {...props} /> : <PlainScroll {...props} />;
+}
+
 /** Scrolls the focused field clear of the keyboard, and of the footer that rides on it. */
-export function KeyboardScroll({
+function ScrollAboveKeyboard({
   children,
   contentStyle,
   footer,

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
-import type { KeyboardFrameProps, KeyboardScrollProps } from "./keyboard";
+import type { KeyboardFrameProps } from "./keyboard";
 
 // A browser makes room for its keyboard by itself.
 
@@ -12,13 +11,4 @@ export function KeyboardFrame({ children }: KeyboardFrameProps): ReactNode {
   return children;
 }
 
-export function KeyboardScroll({ children, contentStyle, footer }: KeyboardScrollProps): ReactNode {
-  return (
-    <>
-      <ScrollView contentContainerStyle={contentStyle} tabIndex={0}>
-        {children}
-      </ScrollView>
-      {footer}
-    </>
-  );
-}
+export { PlainScroll as KeyboardScroll } from "./plain-scroll";

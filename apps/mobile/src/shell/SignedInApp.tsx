@@ -11,9 +11,19 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from "react";
 import { Platform } from "react-native";
 import { announce } from "../device/announce";
+import { AfterEarlyFlow } from "../features/emergency/early/AfterEarlyFlow";
 import { typeScale } from "../theme/scales";
 import { useColours, useScheme } from "../theme/theme";
 import { IconButton } from "../ui/Button";
@@ -21,9 +31,9 @@ import { OverlayHost } from "../ui/Overlay";
 import { Stack } from "../ui/Stack";
 import type { RouteName, RouteParams } from "../widgets/routes";
 import { ConnectionStrip } from "./ConnectionStrip";
-import { takeEarlyTap } from "./early-tap";
 import { features } from "./features";
 import { Fence } from "./Fence";
+import { OpenedContext } from "./opened";
 import { paths } from "./paths";
 import { holdLink, stateFor, usePendingLink } from "./pending-link";
 import { Tabs } from "./Tabs";
@@ -107,7 +117,8 @@ function PendingLinkOpener(): ReactNode {
   const navigation = useNavigation();
   const link = usePendingLink((state) => state.link);
 
-  useEffect(() => {
+  // A layout effect, so that an emergency begun during the opening comes on top of it.
+  useLayoutEffect(() => {
     if (!link || link.server) return;
     const state = stateFor(link.path);
     const action = state && getActionFromState(state, paths);
@@ -118,16 +129,9 @@ function PendingLinkOpener(): ReactNode {
   return null;
 }
 
-function EarlyTapOpener(): ReactNode {
-  const navigation = useNavigation();
-  useEffect(() => {
-    if (takeEarlyTap()) navigation.navigate("Emergency");
-  }, [navigation]);
-  return null;
-}
-
 export function SignedInApp({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);
+  const opened = useContext(OpenedContext);
 
   return (
     <NavigationContainer<RouteParams>
@@ -143,14 +147,13 @@ export function SignedInApp({ children }: { children: ReactNode }): ReactNode {
             <Root.Screen key={name} name={name} {...screen} />
           ))}
         </Root.Navigator>
-        {ready && (
-          <>
-            <PendingLinkOpener />
-            <EarlyTapOpener />
+        {ready && <PendingLinkOpener />}
+        {ready && opened && (
+          <AfterEarlyFlow>
             {appWideParts.map((Part, index) => (
               <Part key={index} />
             ))}
-          </>
+          </AfterEarlyFlow>
         )}
         {children}
       </OverlayHost>

@@ -1,19 +1,14 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
-import { Column, Stack } from "../ui/Stack";
+import { Screen } from "../ui/Screen";
 import { LoadingState } from "../ui/States";
 import { Call112 } from "../widgets/Call112";
 
-/** Keeps 112 within reach. It is no `Screen`, which would bring the navigator into the first script. */
+/** Keeps 112 within reach. */
 export function SlowOpening(): ReactNode {
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: "center" }}>
-      <Column>
-        <Stack padded>
-          <LoadingState label="Opening the app" />
-          <Call112 />
-        </Stack>
-      </Column>
-    </ScrollView>
+    <Screen centred>
+      <LoadingState label="Opening the app" />
+      <Call112 />
+    </Screen>
   );
 }

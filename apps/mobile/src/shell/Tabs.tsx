@@ -12,6 +12,7 @@ import Users from "lucide-react-native/icons/users";
 import { memo, type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { HomeScreen } from "../features/home/HomeScreen";
+import { AboveTabBar } from "../ui/Screen";
 import { Stack } from "../ui/Stack";
 import { TabBar, TabButton } from "../ui/TabBar";
 import type { FeatureScreens, TabParams } from "../widgets/routes";
@@ -116,7 +117,9 @@ function TabPage({ children }: { children: ReactNode }): ReactNode {
   const isDrawn = useDeferredValue(true, focused) || wasOpened;
   return (
     <Stack gap="none" grow style={!focused && [behind, wasOpened && leftBehind]}>
-      <Fence>{isDrawn && children}</Fence>
+      <AboveTabBar value>
+        <Fence>{isDrawn && children}</Fence>
+      </AboveTabBar>
     </Stack>
   );
 }

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, useContext } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardFrame, KeyboardScroll } from "../device/keyboard";
@@ -27,9 +26,12 @@ export type ScreenLayoutProps = FrameProps & {
 
 const margins = { none: 0, list: space.lg, settings: space.xl, form: space.xxl };
 
+/** The tab bar then keeps clear of the home bar. */
+export const AboveTabBar = createContext(false);
+
 function useEdges(headerless = false): { sides: object; bottom: number } {
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = useContext(AboveTabBar);
   return {
     sides: { paddingTop: headerless ? top : 0, paddingLeft: left, paddingRight: right },
     bottom: aboveTabBar ? 0 : bottom,

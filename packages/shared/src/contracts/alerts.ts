@@ -1,10 +1,11 @@
 import { z } from "zod";
+import { alertKinds } from "../rules/alert-words";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
 import { distinctIds, id, instant, latitude, line, longitude, paragraph, targetGroupIds } from "./fields";
 import { pageOf, pageQuery } from "./page";
 
-export const alertKind = z.enum(["crime", "scared", "injury", "fire"]);
+export const alertKind = z.enum(alertKinds);
 export type AlertKind = z.output<typeof alertKind>;
 
 export const chosenOutcome = z.enum(["safe", "help_arrived", "mistake"]);

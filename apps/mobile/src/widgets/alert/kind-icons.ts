@@ -1,5 +1,5 @@
-import { type AlertKind, alertKind } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import type { AlertKind } from "@watch/shared/contracts/alerts";
+import { alertKinds, kindNames } from "@watch/shared/rules/alert-words";
 import Flame from "lucide-react-native/icons/flame";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
@@ -13,7 +13,7 @@ export const kindIcons: Record<AlertKind, Glyph> = {
   fire: Flame,
 };
 
-export const kindChoices = alertKind.options.map((value) => ({
+export const kindChoices = alertKinds.map((value) => ({
   value,
   label: kindNames[value],
   icon: kindIcons[value],

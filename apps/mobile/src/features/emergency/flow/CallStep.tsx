@@ -3,7 +3,7 @@ import { kindNames } from "@watch/shared/rules/alert-words";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { Button } from "../../../ui/Button";
-import { Text } from "../../../ui/Text";
+import { CallFirst } from "../parts/CallFirst";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";
 import { SignalRows } from "../parts/SignalRows";
@@ -34,14 +34,7 @@ export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
       onCall={noteCall}
       title={kindNames[kind]}
     >
-      {!dialled && (
-        <Text>
-          <Text tone="strong" weight="bold">
-            Call first, if you can.
-          </Text>{" "}
-          This app does not contact the emergency services.
-        </Text>
-      )}
+      {!dialled && <CallFirst />}
       <ReadAloud awayFromHome={signals.awayFromHome} />
       <SignalRows
         onChange={(change) => onDraft({ ...draft, signals: { ...signals, ...change } })}

@@ -7,6 +7,7 @@ import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } fro
 import { useStore } from "zustand";
 import { captureBackPress } from "../../../device/back-press";
 import type { ScreenProps } from "../../../widgets/routes";
+import { useEarlyProgress } from "../early/early-flow";
 import type { FrameBasics } from "../parts/Frame";
 import { askForPosition, useLocating, useLocatingState } from "../parts/locating";
 import { useInView } from "../parts/use-in-view";
@@ -30,6 +31,7 @@ function RealFlow({ navigation }: Props): ReactNode {
   const setDraft = (next: Draft | null): void => place.setState({ draft: next });
   const isSending = attempt?.progress.phase === "sending";
   const showsResult = isSending || draft?.step === "result";
+  const early = useEarlyProgress();
   useInView(true);
 
   // An alert that is still being tried is the only thing to show, however they came here.
@@ -83,7 +85,10 @@ function RealFlow({ navigation }: Props): ReactNode {
   }
   if (draft?.step === "cancelled")
     return <CancelledStep draft={draft} onBack={navigation.goBack} onDraft={setDraft} />;
-  return <Steps draft={draft} onBack={navigation.goBack} onDraft={setDraft} onSend={send} />;
+  const continues = early?.kind === (draft?.kind ?? null);
+  return (
+    <Steps continues={continues} draft={draft} onBack={navigation.goBack} onDraft={setDraft} onSend={send} />
+  );
 }
 
 /** The same steps, on a draft of its own that is neither stored nor given to the sender. */
@@ -113,13 +118,13 @@ type StepsProps = FrameBasics & {
   onSend: (draft: Draft, groups: NamedGroup[] | null) => void;
 };
 
-function Steps({ draft, onDraft, onSend, onBack: leave, onLeavePractice }: StepsProps): ReactNode {
+function Steps({ draft, onDraft, onSend, onBack: leave, ...basics }: StepsProps): ReactNode {
   const onBack = useCallback(() => {
     if (!draft) leave();
     else onDraft(draft.step === "call" ? null : { ...draft, step: "call" });
   }, [draft, leave, onDraft]);
   useFocusEffect(useCallback(() => captureBackPress(onBack), [onBack]));
-  const frame = { onBack, onLeavePractice };
+  const frame = { ...basics, onBack };
 
   if (!draft) return <KindStep {...frame} onChoose={(kind) => onDraft(newDraft(kind))} />;
   if (draft.step === "call") return <CallStep {...frame} draft={draft} onDraft={onDraft} />;

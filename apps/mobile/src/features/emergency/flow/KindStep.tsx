@@ -1,5 +1,5 @@
-import { type AlertKind, alertKind } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import type { AlertKind } from "@watch/shared/contracts/alerts";
+import { alertKinds, kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { radius, space, target } from "../../../theme/scales";
@@ -29,7 +29,7 @@ export function KindStep({
   return (
     <Frame {...frame} beforeCall title="What is wrong?">
       <Stack gap={cramped ? "sm" : "md"} style={styles.kinds}>
-        {alertKind.options.map((kind) => (
+        {alertKinds.map((kind) => (
           <Touchable
             key={kind}
             onPress={() => onChoose(kind)}
