@@ -45,6 +45,17 @@ describe.skipIf(!postgres)("two servers on one PostgreSQL", () => {
     expect(removed.received("alert:new")).toEqual([]);
   });
 
+  test("what is changed through one server shows in the other's next feed", async () => {
+    const { anna, bo, group } = await street(east);
+    const { id } = await reportBy(anna, [group]);
+    const feed = async () => (await ok(viaWest(bo).get("/feed"))).items;
+    expect(await feed()).toMatchObject([{ status: "open", authorName: "Anna" }]);
+    await ok(anna.patch(`/reports/${id}`, { status: "resolved" }));
+    expect(await feed()).toMatchObject([{ status: "resolved" }]);
+    await ok(anna.patch("/me", { displayName: "Anna Berg" }));
+    expect(await feed()).toMatchObject([{ authorName: "Anna Berg" }]);
+  });
+
   test("signing out through one server closes that session's socket on the other, and no other's", async () => {
     const anna = await signUp(east, "Anna");
     const tablet = await listen(viaWest(await signUp(east, "Anna", anna.email)));

@@ -54,6 +54,47 @@ test("a newcomer sees earlier reports but no earlier alert, and someone removed 
   }
 });
 
+test("lists that have shown a report show each change to it at the next request", async () => {
+  const [anna, bo, cai] = await people("Anna", "Bo", "Cai");
+  const [home, cais, bos] = [await groupOf([anna, bo]), await groupOf([cai, bo]), await groupOf([bo])];
+  const { id } = await reportBy(bo, [home, cais, bos]);
+  const photoUrl = await uploadedPhoto(bo);
+  const lists = () =>
+    Promise.all(["/feed", `/groups/${home.id}/feed`, "/reports"].map((path) => itemsAt(anna, path)));
+  const changes = [
+    [() => bo.patch(`/reports/${id}`, { status: "resolved" }), { status: "resolved" }],
+    [() => anna.patch(`/reports/${id}`, { status: "open" }), { status: "open" }],
+    [() => bo.patch("/me", { displayName: "Bo Lind" }), { authorName: "Bo Lind" }],
+    [() => bo.patch("/me", { photoUrl }), { authorPhotoUrl: photoUrl }],
+    [() => cai.delete(`/reports/${id}`), { groupIds: [home.id, bos.id].toSorted() }],
+    [() => bo.delete(`/groups/${bos.id}`), { groupIds: [home.id] }],
+    [() => bo.delete("/me"), { authorId: null, authorName: "Former member", authorPhotoUrl: null }],
+  ];
+
+  await lists();
+  for (const [change, shown] of changes) {
+    await ok(change());
+    const report = await ok(anna.get(`/reports/${id}`));
+    expect(report).toMatchObject(shown);
+    expect(await lists()).toMatchObject([[report], [report], [report]]);
+  }
+  await ok(anna.delete(`/reports/${id}`));
+  expect(await lists()).toEqual([[], [], []]);
+});
+
+test("a report is read once for all its readers' lists, and a failed read is not kept", async () => {
+  const [anna, bo] = await people("Anna", "Bo");
+  const { id } = await reportBy(anna, [await groupOf([anna, bo])]);
+  const withoutReports = async (task) => {
+    await server.runtime.db.execute("alter table reports rename to away");
+    return task().finally(() => server.runtime.db.execute("alter table away rename to reports"));
+  };
+
+  expect((await withoutReports(() => anna.get("/feed"))).status).toBe(503);
+  expect(idsOf(await itemsAt(anna, "/feed"))).toEqual([id]);
+  expect(idsOf(await withoutReports(() => itemsAt(bo, "/feed")))).toEqual([id]);
+});
+
 test("an archived group's feed can be read, and nothing in it can be changed", async () => {
   const [anna] = await people("Anna");
   const group = await groupOf([anna]);

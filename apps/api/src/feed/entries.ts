@@ -10,11 +10,13 @@ import { memberIdsOf } from "../groups/audience";
 import { memberships } from "../groups/tables";
 import { tellStale, type Work } from "../work";
 import { feedEntries } from "./tables";
+import { entryVersion } from "./versions";
 import { entryReachesMember } from "./visibility";
 
 export interface Entry {
   id: string;
   type: FeedItem["type"];
+  version: string;
 }
 
 /** Sharing an id with an item of another type would open that item to other groups. */
@@ -54,14 +56,19 @@ type EntryPager = (db: Db, userId: string, query: PageQuery, slots?: object) => 
 export function entryPager(name: string, only?: SQL): EntryPager {
   const entries = prepared(`page of ${name}`, (db) => {
     const newest = db
-      .select(entryColumns)
+      .select({ ...entryColumns, version: entryVersion.as("version") })
       .from(feedEntries)
       .where(and(entriesOnOffer, only))
       .orderBy(desc(feedEntries.mark))
       .limit(firstRows(slot("rows")))
       .as("newest");
     return db
-      .selectDistinctOn([newest.mark], { id: newest.id, type: newest.type, mark: newest.mark })
+      .selectDistinctOn([newest.mark], {
+        id: newest.id,
+        type: newest.type,
+        mark: newest.mark,
+        version: newest.version,
+      })
       .from(memberships)
       .crossJoinLateral(newest)
       .where(eq(memberships.userId, slot("userId")))

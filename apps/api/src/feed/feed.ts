@@ -6,7 +6,7 @@ import { viewAlerts } from "../alerts/present";
 import { slot } from "../db/prepared";
 import { viewGroup } from "../groups/gate";
 import { memberships } from "../groups/tables";
-import { feedReportsOf } from "../reports/present";
+import { listedReports } from "../reports/listed";
 import type { Runtime } from "../runtime";
 import { tellStale, transact } from "../work";
 import { type Entry, entryPager, fillPage } from "./entries";
@@ -28,7 +28,7 @@ export async function readFeed(
   const idsOf = (wanted: Entry["type"]): string[] =>
     page.items.filter(({ type }) => type === wanted).map(({ id }) => id);
   const [reports, alerts, alarms] = await Promise.all([
-    feedReportsOf(runtime)(idsOf("report")),
+    listedReports(runtime, page.items),
     viewAlerts(db, userId, idsOf("alert")),
     loadAlarmNotices(db, idsOf("alarm"), clock.now()),
   ]);

@@ -19,7 +19,7 @@ export const feedEntries = pgTable(
     createdAt: moment().notNull(),
     /** For alerts: only those who joined before this mark may see it. */
     audienceMark: mark(),
-    /** So that a person's own posts are not counted as unread. */
+    /** So that a person's own posts are not counted as unread. Deleting them clears it, which revises the entry. */
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     /** Repeats `itemId` for an alarm notice, the one item whose row is erased with its owner's account. */
     alarmNoticeId: uuid().references(() => alarmNotices.id, { onDelete: "cascade" }),

@@ -3,7 +3,7 @@ import { amongIds } from "../db/columns";
 import { noteErased } from "../db/erased-ids";
 import { clash } from "../errors";
 import { notifyPeople } from "../notices/notify";
-import { eraseReportsOnlyIn } from "../reports/erasure";
+import { takeReportsOutOf } from "../reports/erasure";
 import type { Runtime } from "../runtime";
 import { tellStale, transact, type Work } from "../work";
 import { logAdminAction } from "./admin-log";
@@ -30,7 +30,7 @@ export function leaveGroup(runtime: Runtime, userId: string, groupId: string): P
 
 async function erase(work: Work, group: GroupRow, lastMemberId: string): Promise<void> {
   const requests = await work.db.delete(joinRequests).where(waitingFor(group.id)).returning();
-  await eraseReportsOnlyIn(work, group.id);
+  await takeReportsOutOf(work, group.id);
   await noteErased(work.db, group.id);
   await work.db.delete(groups).where(eq(groups.id, group.id));
   tellStale(work, [lastMemberId], "/groups");

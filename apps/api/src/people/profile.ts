@@ -3,6 +3,8 @@ import { eq } from "drizzle-orm";
 import { prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
 import { signedOut } from "../errors";
+import { feedEntries } from "../feed/tables";
+import { reviseReportEntries } from "../feed/versions";
 import { nameKeys } from "../groups/roster-keys";
 import { memberships } from "../groups/tables";
 import type { Runtime } from "../runtime";
@@ -48,6 +50,9 @@ export function changeProfile(runtime: Runtime, userId: string, change: ProfileC
       .then(theRow);
     if (user.displayName !== before.displayName) {
       await work.db.update(memberships).set(nameKeys(user.displayName)).where(eq(memberships.userId, userId));
+    }
+    if (user.displayName !== before.displayName || user.photoUrl !== before.photoUrl) {
+      await reviseReportEntries(work, eq(feedEntries.authorId, userId));
     }
     tellStale(work, [userId], "/me");
     return presentMe(user);

@@ -1,7 +1,8 @@
-import { and, eq, ne, notExists } from "drizzle-orm";
+import { and, eq, inArray, ne, notExists } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { amongIds } from "../db/columns";
 import { feedEntries } from "../feed/tables";
+import { reviseReportEntries } from "../feed/versions";
 import { eraseReportPhotos } from "../uploads/attachments";
 import type { Work } from "../work";
 import { reportComments, reports } from "./tables";
@@ -25,8 +26,14 @@ export async function eraseReports(work: Work, ids: string[]): Promise<void> {
     .where(amongIds(reports.id, ids));
 }
 
-/** Call before deleting a group, since nobody could see or delete these afterwards. */
-export async function eraseReportsOnlyIn(work: Work, groupId: string): Promise<void> {
+/** Call before deleting a group. Those that are in no other are erased, since nobody could see or delete them afterwards. */
+export async function takeReportsOutOf(work: Work, groupId: string): Promise<void> {
+  const here = work.db
+    .select({ id: feedEntries.itemId })
+    .from(feedEntries)
+    .where(eq(feedEntries.groupId, groupId));
+  await reviseReportEntries(work, and(inArray(feedEntries.itemId, here), ne(feedEntries.groupId, groupId)));
+
   const others = alias(feedEntries, "others");
   const elsewhere = work.db
     .select({ groupId: others.groupId })

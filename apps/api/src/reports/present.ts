@@ -4,12 +4,11 @@ import { getTableColumns, sql } from "drizzle-orm";
 import { amongIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { prepared, slot } from "../db/prepared";
-import { sharingReads } from "../db/shared-reads";
 import { groupIdsOfItem } from "../feed/entries";
 import { personBy } from "../people/person";
-import { perRuntime } from "../runtime";
 import { reports } from "./tables";
 
+/** Whatever changes one of these values must `reviseReportEntries`, or lists will go on showing the old one. */
 const reportsById = prepared("reports by id", (db) => {
   const author = personBy(db, reports.authorId);
   return db
@@ -36,6 +35,3 @@ export async function loadReports(db: Db, ids: string[]): Promise<Report[]> {
     updatedAt: report.updatedAt.toISOString(),
   }));
 }
-
-/** The same for a feed, which a post sets every member's app fetching at once. */
-export const feedReportsOf = perRuntime(({ db }) => sharingReads((ids) => loadReports(db, ids)));

@@ -11,6 +11,7 @@ import { idTaken, invalid, missing } from "../errors";
 import { groupsAllowing, viewItem } from "../feed/access";
 import { addToFeeds, entryPager, fillPage, tellFeedsStale } from "../feed/entries";
 import { feedEntries } from "../feed/tables";
+import { reviseReportEntries } from "../feed/versions";
 import { memberIdsOf } from "../groups/audience";
 import { enterGroups, lockGroups } from "../groups/gate";
 import { notifyGroups } from "../notices/notify";
@@ -20,6 +21,7 @@ import { spend } from "../throttle/throttle";
 import { attachPhotos } from "../uploads/attachments";
 import { tell, transact, type Work } from "../work";
 import { eraseReports } from "./erasure";
+import { listedReports } from "./listed";
 import { loadReports } from "./present";
 import { reports } from "./tables";
 
@@ -48,18 +50,12 @@ const pageReports = entryPager(
 );
 
 export async function listReports(
-  { db }: Runtime,
+  runtime: Runtime,
   userId: string,
   { status, category, ...query }: ReportListQuery,
 ): Promise<Page<Report>> {
-  const page = await pageReports(db, userId, query, { status, category });
-  return fillPage(
-    page,
-    await loadReports(
-      db,
-      page.items.map(({ id }) => id),
-    ),
-  );
+  const page = await pageReports(runtime.db, userId, query, { status, category });
+  return fillPage(page, await listedReports(runtime, page.items));
 }
 
 export function postReport(runtime: Runtime, userId: string, input: NewReport): Promise<Report> {
@@ -102,8 +98,9 @@ async function announce(work: Work, report: Report): Promise<void> {
   });
 }
 
-function tellChanged(work: Work, { id, groupIds }: Report): Promise<void> {
-  return tellFeedsStale(work, groupIds, "/reports", `/reports/${id}`);
+async function showChange(work: Work, { id, groupIds }: Report): Promise<void> {
+  await reviseReportEntries(work, eq(feedEntries.itemId, id));
+  await tellFeedsStale(work, groupIds, "/reports", `/reports/${id}`);
 }
 
 export function setReportStatus(
@@ -117,7 +114,7 @@ export function setReportStatus(
     await groupsAllowing(work.db, userId, report.groupIds, actionToManage(report, userId));
     if (report.status === status) return report;
     await work.db.update(reports).set({ status, updatedAt: work.now }).where(eq(reports.id, id));
-    await tellChanged(work, report);
+    await showChange(work, report);
     return { ...report, status, updatedAt: work.now.toISOString() };
   });
 }
@@ -132,7 +129,7 @@ export function deleteReport(runtime: Runtime, userId: string, id: string): Prom
     await db
       .delete(feedEntries)
       .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
-    await tellChanged(work, report);
+    await showChange(work, report);
     if (groupIds.length === report.groupIds.length) await eraseReports(work, [id]);
   });
 }
