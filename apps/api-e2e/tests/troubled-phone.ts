@@ -4,7 +4,10 @@ import { createTransport } from "@watch/client-core/http/api";
 import { Unreachable } from "@watch/client-core/http/failures";
 import { alertApi } from "@watch/shared/contracts/alerts";
 import { memoryStore } from "@watch/test-utils/fake-device";
+import { ok } from "@watch/test-utils/http";
 
+export const [second, minute, hour] = [1000, 60_000, 3_600_000];
+export const alertsOf = async (person) => (await ok(person.get("/alerts"))).items;
 export const networks = ["up", "requests lost", "replies lost", "hanging"];
 
 /** The real sender and the real server, with a clock and a network between them that do as the test says. */

@@ -175,6 +175,8 @@ export function startSender(ports: LanePorts): Sender {
       if (arrivedId && attempt?.progress.phase === "gave_up")
         setProgress(lane, arrivedId, { phase: "gave_up", checked: false });
       tries.hasten();
+      // The try's own answer is usually just behind the socket's word. If it is not, the next second asks again.
+      if (arrivedId && attempt?.progress.phase === "sending" && !attempt.progress.struggling) return;
       followUps.hasten();
       advance();
     },
