@@ -51,6 +51,35 @@ describe("at 2,000 members", async () => {
     expect((await asa.get(`/groups/${id}/members?cursor=nonsense`)).status).toBe(422);
   });
 
+  test("neighbours are the others in all one's groups, each once, with the groups in common and no more", async () => {
+    const [lone, stranger] = await cast(server, "Alva", "Aaron");
+    const allotments = await groupOf([asa, soren, lone]);
+    await groupOf([soren, stranger]);
+    const everyone = [];
+    for (let cursor = ""; ;) {
+      const page = await ok(asa.get(`/neighbours?limit=${cursor ? 200 : 2}${cursor}`));
+      everyone.push(...page.items);
+      if (page.nextCursor === null) break;
+      cursor = `&cursor=${page.nextCursor}`;
+    }
+    const residents = Array.from({ length: 1995 }, (_, index) => `Resident ${index + 1}`);
+    expect(everyone.map(({ displayName }) => displayName)).toEqual([
+      "Alva",
+      "Anna",
+      "Anna",
+      ...residents,
+      "Søren",
+      "Zoe",
+    ]);
+    expect(everyone[0]).toEqual({ userId: lone.id, displayName: "Alva", groupIds: [allotments.id] });
+    expect(everyone.at(-2).groupIds.toSorted()).toEqual([id, allotments.id].toSorted());
+
+    const found = async (search) => (await ok(asa.get(`/neighbours?search=${search}`))).items;
+    expect(await found("SOREN")).toEqual([everyone.at(-2)]);
+    expect(await found("flat")).toEqual([]);
+    expect((await asa.get("/neighbours?cursor=nonsense")).status).toBe(422);
+  });
+
   test("the export holds everyone", async () => {
     const csv = await ok(secretary.get(`/groups/${id}/members.csv`));
     expect(csv.toString().split("\r\n")).toHaveLength(2001);

@@ -78,6 +78,7 @@ export const accessTable = {
     { notifyChat: true },
   ]),
   "GET /groups/{id}/members": always(members, (s) => [`${s.inGroup}/members`]),
+  "GET /neighbours": own("/neighbours"),
   "GET /groups/{id}/members.csv": always(coordinator, (s) => [`${s.inGroup}/members.csv`]),
   "GET /groups/{id}/summary": always(coordinator, (s) => [`${s.inGroup}/summary`]),
   "GET /groups/{id}/roster": always(coordinator, (s) => [`${s.inGroup}/roster`]),

@@ -1,5 +1,7 @@
 import { shownName } from "@watch/shared/rules/names";
 import { searchKey } from "@watch/shared/rules/search";
+import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { z } from "zod";
 import type { MembershipRow } from "./tables";
 
 // Made here and stored, since in SQL the result would depend on each database's collation and extensions.
@@ -25,4 +27,13 @@ export function labelWithKeys(
   return label
     ? { addressLabel: label, addressOrder: `0${orderKey(label)}`, addressSearch: searchKey(label) }
     : { addressLabel: null, addressOrder: "1", addressSearch: "" };
+}
+
+/** An order key that has come back in a cursor. PostgreSQL takes no text with a NUL. */
+export const orderKeyCursor = z.string().refine((key) => !key.includes("\0"));
+
+/** Every word of the search must be in the text, whatever the case and accents. */
+export function holdsWords(searchKeys: SQLWrapper, search: string): SQL | undefined {
+  const words = searchKey(search).split(" ").filter(Boolean);
+  return and(...words.map((word) => sql`strpos(${searchKeys}, ${word}) > 0`));
 }

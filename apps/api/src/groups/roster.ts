@@ -3,8 +3,7 @@ import type { LastReach, RosterEntry, RosterOrder, RosterQuery } from "@watch/sh
 import type { Member, MemberQuery } from "@watch/shared/contracts/groups";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
-import { searchKey } from "@watch/shared/rules/search";
-import { and, desc, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import Papa from "papaparse";
 import { z } from "zod";
@@ -18,6 +17,7 @@ import { logAdminAction } from "./admin-log";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
 import { lastAlertIn, reachOf } from "./last-alert";
+import { holdsWords, orderKeyCursor } from "./roster-keys";
 import { memberships } from "./tables";
 
 /** The columns of one of the indexes of `memberships`, and a cursor that holds their values. */
@@ -30,8 +30,7 @@ interface Order {
 const { userId: memberId, role, addressLabel, joinedAt, joinedMark } = memberships;
 const { nameOrder, nameSearch, addressOrder, addressSearch } = memberships;
 
-const storable = z.string().refine((key) => !key.includes("\0"));
-const textsThenId = z.tuple([storable, storable, id]);
+const textsThenId = z.tuple([orderKeyCursor, orderKeyCursor, id]);
 
 const coordinatorsFirst: Order = { columns: [role, nameOrder, memberId], cursor: textsThenId };
 const orders: Record<RosterOrder, Order> = {
@@ -39,12 +38,6 @@ const orders: Record<RosterOrder, Order> = {
   address: { columns: [addressOrder, nameOrder, memberId], cursor: textsThenId },
   newest: { columns: [joinedMark, memberId], cursor: z.tuple([markCursor, id]), backwards: true },
 };
-
-/** Every word of the search must be in the text, whatever the case and accents. */
-function holdsWords(searchKeys: SQLWrapper, search: string): SQL | undefined {
-  const words = searchKey(search).split(" ").filter(Boolean);
-  return and(...words.map((word) => sql`strpos(${searchKeys}, ${word}) > 0`));
-}
 
 async function pageMembers(
   db: Db,

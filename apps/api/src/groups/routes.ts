@@ -5,6 +5,7 @@ import { listAdminLog } from "./admin-log";
 import { changeGroup, createGroup, regenerateCode } from "./groups";
 import { joinGroup, previewGroup } from "./joining";
 import { deleteGroup, leaveGroup } from "./leaving";
+import { listNeighbours } from "./neighbours";
 import { markPinRead } from "./pins";
 import { allowBack, listRemoved, removeMember } from "./removals";
 import { answerRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
@@ -34,6 +35,7 @@ export const groupRoutes: Route[] = [
   route(groupApi.members, ({ runtime, userId, params, query }) =>
     listMembers(runtime, userId, params.id, query),
   ),
+  route(groupApi.neighbours, ({ runtime, userId, query }) => listNeighbours(runtime, userId, query)),
 
   route(groupAdminApi.summary, ({ runtime, userId, params }) => summariseGroup(runtime, userId, params.id)),
   route(groupAdminApi.roster, ({ runtime, userId, params, query }) =>

@@ -3,7 +3,7 @@ import { useNeighbours } from "@watch/client-core/queries/neighbours";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { mayDo } from "@watch/shared/rules/group-access";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { RowCard } from "../ui/Card";
 import { Stack } from "../ui/Stack";
 import { EmptyState, Loaded, PendingState } from "../ui/States";
@@ -13,7 +13,10 @@ import { CheckRow } from "../ui/ToggleRows";
 import { useSearch } from "../ui/use-search";
 import { NoGroupNotice } from "./groups/NoGroupNotice";
 import { useInviteAction } from "./groups/use-invite-action";
-import { nobodyFound } from "./groups/words";
+import { namesOfGroups, nobodyFound } from "./groups/words";
+
+/** As many as fill a phone's screen. The rest are drawn after them. */
+const FIRST_ROWS = 12;
 
 type PeoplePickerProps = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };
 
@@ -29,7 +32,9 @@ export function PeoplePicker(picker: PeoplePickerProps): ReactNode {
 function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: Group[] }): ReactNode {
   const search = useSearch();
   const invite = useInviteAction(groups.find((group) => mayDo(group, "administer")));
-  const { people, hasMore, unanswered } = useNeighbours(groups, search.words);
+  const query = useNeighbours(search.words);
+  const people = query.data?.items ?? [];
+  const drawnRows = useDeferredValue(people.length, 0);
   // Whoever is ticked stays in view, whatever the search, so that they can be unticked.
   const chosenElsewhere = value.filter((chosen) => !people.some(({ userId }) => userId === chosen.userId));
 
@@ -50,7 +55,7 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
   return (
     <Stack>
       <SearchField label="Search by name" {...search.field} />
-      {hasMore && (
+      {query.data?.nextCursor && (
         <Text tone="muted" variant="secondary">
           Not everyone is shown. Type a name to find the others.
         </Text>
@@ -58,11 +63,15 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
       {chosenElsewhere.length + people.length > 0 && (
         <RowCard>
           {chosenElsewhere.map((person) => row(person))}
-          {people.map((person) => row(person, groups.length > 1 ? person.groupNames.join(", ") : undefined))}
+          {people
+            .slice(0, Math.max(FIRST_ROWS, drawnRows))
+            .map((person) =>
+              row(person, groups.length > 1 ? namesOfGroups(groups, person.groupIds) : undefined),
+            )}
         </RowCard>
       )}
-      {unanswered && <PendingState query={unanswered} />}
-      {!unanswered &&
+      {!query.data && <PendingState query={query} />}
+      {query.data &&
         people.length === 0 &&
         (search.words ? (
           <EmptyState {...nobodyFound} />

@@ -4,6 +4,7 @@ import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
 import { id, instant, line, paragraph } from "./fields";
 import { pageOf, pageQuery } from "./page";
+import { namedPerson } from "./sharing";
 
 export const groupType = z.enum(["watch", "community", "homeowners", "renters", "other"], "Choose a type.");
 export type GroupType = z.output<typeof groupType>;
@@ -113,6 +114,12 @@ export const member = z.object({
 });
 export type Member = z.output<typeof member>;
 
+export const neighbour = namedPerson.extend({
+  /** The groups that the two have in common. */
+  groupIds: z.array(id),
+});
+export type Neighbour = z.output<typeof neighbour>;
+
 export const memberQuery = pageQuery.extend({ search: line(0, sizes.memberSearch).default("") });
 export type MemberQuery = z.output<typeof memberQuery>;
 
@@ -189,5 +196,12 @@ export const groupApi = {
     summary: "List or search the members: coordinators first, then by name",
     query: memberQuery,
     answer: pageOf(member),
+  }),
+  neighbours: endpoint({
+    method: "GET",
+    path: "/neighbours",
+    summary: "List or search the other people in all your groups, by name",
+    query: memberQuery,
+    answer: pageOf(neighbour),
   }),
 };
