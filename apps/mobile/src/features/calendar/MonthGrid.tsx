@@ -7,7 +7,7 @@ import { isSameMonth } from "date-fns/isSameMonth";
 import { startOfMonth } from "date-fns/startOfMonth";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { radius, space } from "../../theme/scales";
 import { themedStyles } from "../../theme/theme";
@@ -19,11 +19,16 @@ import { countOf } from "../../widgets/groups/words";
 
 type MonthGridProps = { chosen: Date; today: Date; events: CalendarEvent[]; onChoose: (day: Date) => void };
 
-function Day({ day, chosen, today, events, onChoose }: MonthGridProps & { day: Date }): ReactNode {
+type DayProps = Pick<MonthGridProps, "onChoose"> & {
+  startsAt: number;
+  count: number;
+  isChosen: boolean;
+  isToday: boolean;
+};
+
+const Day = memo(function Day({ startsAt, count, isChosen, isToday, onChoose }: DayProps): ReactNode {
   const styles = useStyles();
-  const count = events.filter((event) => fallsOn(event, day)).length;
-  const isChosen = isSameDay(day, chosen);
-  const isToday = isSameDay(day, today);
+  const day = new Date(startsAt);
   const spoken = [format(day, "EEEE d MMMM"), isToday && "today", count > 0 && countOf(count, "event")];
 
   return (
@@ -44,11 +49,10 @@ function Day({ day, chosen, today, events, onChoose }: MonthGridProps & { day: D
       <View style={[styles.dot, count > 0 && (isChosen ? styles.markedOnFill : styles.marked)]} />
     </Touchable>
   );
-}
+});
 
 /** Shows the month of the chosen day. */
-export function MonthGrid(props: MonthGridProps): ReactNode {
-  const { chosen, today, onChoose } = props;
+export function MonthGrid({ chosen, today, events, onChoose }: MonthGridProps): ReactNode {
   const styles = useStyles();
   const weeks = weeksOf(chosen);
 
@@ -85,7 +89,14 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
           <Row gap="none" key={String(week[0])}>
             {week.map((day) =>
               isSameMonth(day, chosen) ? (
-                <Day day={day} key={day.getDay()} {...props} />
+                <Day
+                  count={events.filter((event) => fallsOn(event, day)).length}
+                  isChosen={isSameDay(day, chosen)}
+                  isToday={isSameDay(day, today)}
+                  key={day.getDay()}
+                  onChoose={onChoose}
+                  startsAt={day.getTime()}
+                />
               ) : (
                 <View key={day.getDay()} style={[styles.cell, styles.day]} />
               ),

@@ -9,7 +9,7 @@ import type { ChatLine } from "@watch/shared/contracts/chat";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/rules/limits";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { type ReactNode, useCallback, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { Composer } from "../../ui/Composer";
 import { MessageRow } from "../../ui/MessageRow";
 import { MessageSheet } from "../../ui/MessageSheet";
@@ -20,6 +20,12 @@ import { UnsentLine } from "./UnsentLine";
 import { useReadingMarksRead } from "./use-reading-marks-read";
 
 type Shown = ChatLine | (QueuedWrite<OutgoingLine> & { authorId: string; createdAt: string });
+
+type SentLineProps = { line: ChatLine; previous: Shown | undefined; onChoose?: (line: ChatLine) => void };
+
+const SentLine = memo(function SentLine({ line, previous, onChoose }: SentLineProps): ReactNode {
+  return <MessageRow {...line} onOptions={onChoose && (() => onChoose(line))} previous={previous} />;
+});
 
 /** A group's chat or a direct one, with its composer. Put it in a `FixedScreen`. */
 export function ConversationView({ conversationId }: { conversationId: string }): ReactNode {
@@ -68,11 +74,7 @@ export function ConversationView({ conversationId }: { conversationId: string })
             "payload" in row ? (
               <UnsentLine previous={previous} write={row} />
             ) : (
-              <MessageRow
-                {...row}
-                onOptions={mayRemove(row) ? () => setChosen(row) : undefined}
-                previous={previous}
-              />
+              <SentLine line={row} onChoose={mayRemove(row) ? setChosen : undefined} previous={previous} />
             )
           }
         />

@@ -9,7 +9,6 @@ import { Avatar } from "../../ui/Avatar";
 import { Chip, type ChipKind } from "../../ui/Badge";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
-import { useGroupNames } from "./use-group-names";
 
 const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
   triggered: "warning",
@@ -22,17 +21,10 @@ export function alarmTitle({ ownerId, ownerName }: AlarmNotice, userId: string):
   return ownerId === userId ? "Your alarm" : `${ownerName}’s alarm`;
 }
 
-export function AlarmRow({
-  notice,
-  now,
-  withGroups,
-}: {
-  notice: AlarmNotice;
-  now: Date;
-  withGroups: boolean;
-}): ReactNode {
+type AlarmRowProps = { notice: AlarmNotice; now: Date; groupNames: string };
+
+export function AlarmRow({ notice, now, groupNames }: AlarmRowProps): ReactNode {
   const navigation = useNavigation();
-  const groupNames = useGroupNames(withGroups ? notice.groupIds : []);
   const whereabouts = [notice.ownerAreaLabel, groupNames].filter(Boolean).join(" · ");
   const status = shownAlarmStatus(notice, now);
   return (

@@ -4,10 +4,12 @@ import { useMyGroups } from "@watch/client-core/queries/groups";
 import { reportWrite, type UnsentReport } from "@watch/client-core/reports/queued-reports";
 import { useQueuedWrites } from "@watch/client-core/write-queue/queue";
 import type { FeedItem } from "@watch/shared/contracts/feed";
+import { ageWords } from "@watch/shared/rules/age-words";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { type ReactElement, type ReactNode, useCallback } from "react";
 import { PagedList } from "../../ui/PagedList";
 import { AlertRow } from "../alert/AlertRow";
+import { namesOfGroups } from "../groups/words";
 import { useServerNow } from "../use-server-now";
 import { AlarmRow } from "./AlarmRow";
 import { ReportRow } from "./ReportRow";
@@ -22,8 +24,8 @@ export function FeedList({ query, groupId, mayPost, header }: FeedListProps): Re
   const navigation = useNavigation();
   const now = useServerNow();
   const unsentReports = useQueuedWrites(reportWrite);
-  const groupCount = useMyGroups().data?.items.length ?? 0;
-  const withGroups = groupId === undefined && groupCount > 1;
+  const groups = useMyGroups().data?.items ?? [];
+  const withGroups = groupId === undefined && groups.length > 1;
 
   const arrange = useCallback(
     (items: FeedItem[]): FeedRow[] => {
@@ -39,9 +41,10 @@ export function FeedList({ query, groupId, mayPost, header }: FeedListProps): Re
   function renderRow(row: FeedRow): ReactElement {
     // Lists reuse their rows, and an open sheet must not pass to another report.
     if (row.type === "unsent") return <UnsentReportRow key={row.id} unsent={row.unsent} />;
-    if (row.type === "report") return <ReportRow now={now} report={row} withGroups={withGroups} />;
-    if (row.type === "alarm") return <AlarmRow notice={row} now={now} withGroups={withGroups} />;
-    return <AlertRow alert={row} />;
+    if (row.type === "alert") return <AlertRow alert={row} />;
+    const groupNames = withGroups ? namesOfGroups(groups, row.groupIds) : "";
+    if (row.type === "alarm") return <AlarmRow groupNames={groupNames} notice={row} now={now} />;
+    return <ReportRow age={ageWords(row.createdAt, now)} groupNames={groupNames} report={row} />;
   }
 
   return (
