@@ -5,7 +5,7 @@ import type { Logger } from "pino";
 import { openEmbeddedPools } from "./embedded/embedded-pools";
 import { migrateToCurrentFormat, withMigrationLock } from "./migrate";
 import { onWireMessage, openPostgresPools } from "./pools";
-import { together } from "./together";
+import { type Started, together } from "./together";
 
 /** The database itself, or one transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
@@ -65,7 +65,7 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
 }
 
 /** Takes `prepared` writes that have been started. COMMIT follows without waiting for them, and fails if they do. */
-export type WithCommit = (...writes: Promise<unknown>[]) => void;
+export type WithCommit = (...writes: Started[]) => void;
 
 const connectionDbs = new WeakMap<pg.PoolClient, Db>();
 
@@ -77,7 +77,7 @@ export async function inTransaction<Result>(
   const connection = await pooled.$client.connect();
   const db = connectionDbs.get(connection) ?? queriesOn(connection);
   connectionDbs.set(connection, db);
-  const lastWrites: Promise<unknown>[] = [];
+  const lastWrites: Started[] = [];
   const withCommit: WithCommit = (...writes) => {
     // A failure is thrown below, and must not count as unhandled until then.
     void Promise.allSettled(writes);
