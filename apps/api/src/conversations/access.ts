@@ -1,7 +1,7 @@
 import { groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { inBatches } from "../db/batches";
-import { uuidArray } from "../db/columns";
+import { hiddenIds } from "../db/columns";
 import type { Db } from "../db/database";
 import { prepared, slot } from "../db/prepared";
 import { theRow } from "../db/rows";
@@ -37,7 +37,7 @@ const findChats = prepared("find chats", (db) =>
       archived: groups.archived,
     })
     .from(
-      sql`unnest((select ${uuidArray(slot("userIds"))}), (select ${uuidArray(slot("conversationIds"))}))
+      sql`unnest(${hiddenIds(slot("userIds"))}, ${hiddenIds(slot("conversationIds"))})
         with ordinality as visit (user_id, conversation_id, turn)`,
     )
     .leftJoin(conversations, eq(conversations.id, sql`visit.conversation_id`))

@@ -20,10 +20,14 @@ export function uuidArray(ids: Ids): SQL {
   return sql`${ids instanceof SQL ? ids : `{${ids.join()}}`}::uuid[]`;
 }
 
+/** The ids in a slot, hidden from the planner, which would otherwise plan anew for each short list. */
+export function hiddenIds(ids: SQL): SQL {
+  return uuidArray(sql`(select ${uuidArray(ids)})`);
+}
+
 /** Like `inArray`, with one parameter however many ids there are. */
 export function amongIds(column: SQLWrapper, ids: Ids): SQL {
-  // A slot's value is hidden from the planner, which would otherwise plan anew for each short list.
-  return sql`${column} = any(${ids instanceof SQL ? uuidArray(sql`(select ${uuidArray(ids)})`) : uuidArray(ids)})`;
+  return sql`${column} = any(${ids instanceof SQL ? hiddenIds(ids) : uuidArray(ids)})`;
 }
 
 /** Aggregates ids into one value, which is several times quicker to read than 2,000 rows. */
