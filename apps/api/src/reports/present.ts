@@ -14,6 +14,8 @@ const reportsById = prepared("reports by id", (db) => {
   return db
     .select({
       ...getTableColumns(reports),
+      // The driver reads JSON several times faster than an array.
+      photoUrls: sql<string[]>`to_json(${reports.photoUrls})`,
       authorName: author.displayName,
       authorPhotoUrl: author.photoUrl,
       groupIds: groupIdsOfItem("report", reports.id),
