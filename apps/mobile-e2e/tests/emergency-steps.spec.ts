@@ -1,5 +1,5 @@
 import { groupOf, signUp } from "@watch/test-utils/people";
-import { alertsOf, chooseKind, inspectStep, inStockholm } from "../support/emergency";
+import { alertsOf, atHome, chooseKind, inspectStep, inStockholm } from "../support/emergency";
 import { inspect } from "../support/inspect";
 import { button, checkbox, heading, watchDialler, words } from "../support/steps";
 import { street } from "../support/street";
@@ -144,7 +144,7 @@ test("a flow that was left is not come back to: after Back, or an hour later", a
   await page.goto("about:blank");
   await page.clock.fastForward("01:01:00");
   await page.goto("/app/");
-  await chooseKind(page, "Feeling scared");
+  await chooseKind(await atHome(page), "Feeling scared");
   await expect(heading(page, "Feeling scared")).toBeVisible();
 
   await page.clock.fastForward("01:01:00");
