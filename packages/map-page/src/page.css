@@ -109,6 +109,15 @@ body {
   border: 1px solid var(--border);
   border-radius: 10px;
 }
+/* On a map this small it would cover the pin in the middle. */
+@media (max-width: 260px) {
+  .notice {
+    inset: auto auto 22px 0;
+    max-width: none;
+    padding: 2px 8px;
+    font-size: 12px;
+  }
+}
 .credit {
   right: 0;
   bottom: 0;
