@@ -23,7 +23,7 @@ export function App(): ReactNode {
 
   return (
     <Surroundings>
-      <View aria-hidden={!opened} style={{ flex: 1 }}>
+      <View aria-hidden={!opened} collapsable={false} style={{ flex: 1 }}>
         <OpenedContext value={opened}>{screens}</OpenedContext>
       </View>
       {!opened && <Opening appIsReady={screens !== null} onDrawn={onDrawn} onOver={onOver} />}

@@ -6,6 +6,7 @@ import { type EarlyProgress, useEarlyProgress } from "../features/emergency/earl
 import { EarlyFlow } from "../features/emergency/early/EarlyFlow";
 import { useColours } from "../theme/theme";
 import { APP_NAME, Band, EmergencyButton } from "./Band";
+import { Fence } from "./Fence";
 import { SlowOpening } from "./SlowOpening";
 import { useTouching } from "./use-touching";
 
@@ -53,7 +54,9 @@ export function Opening({ appIsReady, onDrawn, onOver }: OpeningProps): ReactNod
   return (
     <View {...watchTouches} style={[StyleSheet.absoluteFill, { backgroundColor: page }]} testID="opening">
       {progress ? (
-        <EarlyFlow onProgress={setProgress} progress={progress} />
+        <Fence>
+          <EarlyFlow onProgress={setProgress} progress={progress} />
+        </Fence>
       ) : (
         <>
           {signedIn && (
