@@ -1,5 +1,5 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
+import { Image } from "react-native";
 import { View } from "react-native";
 import mark from "../../assets/favicon.png";
 
