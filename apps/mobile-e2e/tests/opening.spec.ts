@@ -26,7 +26,7 @@ test("112 can be called before the rest of the app has come, and the alert goes 
   await screenshot(page, "slow-opening");
 
   await chooseKind(page, "Fire");
-  await expect(words(page, /^Nobody has been alerted/)).toBeVisible();
+  await expect(words(page, /^You can alert your groups next/)).toBeVisible();
   await inspectStep(page, "early-call");
   const earlyPlace = await button(page, "Call 112").boundingBox();
   await button(page, "Call 112").tap();

@@ -19,7 +19,7 @@ export function EarlyFlow({ progress: { kind }, onProgress }: EarlyFlowProps): R
   return (
     <Frame onBack={onBack} title={kindNames[kind]}>
       <CallFirst />
-      <Text>Nobody has been alerted. You can alert your groups as soon as the app has opened.</Text>
+      <Text>You can alert your groups next, as soon as the app has opened.</Text>
       <LoadingState label="Opening the app" />
     </Frame>
   );
