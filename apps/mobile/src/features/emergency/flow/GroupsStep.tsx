@@ -19,8 +19,8 @@ import type { StepProps } from "./CallStep";
 
 type GroupsStepProps = StepProps & { onSend: (groups: NamedGroup[] | null) => void };
 
-/** As many as fill a phone's screen. Send does not wait for the rest to be drawn, and counts them all. */
-const FIRST_ROWS = 7;
+/** As many as most people have. Send does not wait the frame that the rest take to draw, and counts them all. */
+const FIRST_ROWS = 4;
 
 const nobody = "Nobody else would be told";
 
