@@ -39,6 +39,7 @@ test("npm start serves the app, builds it only once, and stops with npm", async 
 
   const second = await npmRun("start", { DATA_DIR: first.env.DATA_DIR });
   expect(second.output).not.toMatch(/Building|Installing|Setting up/);
+  await second.stop();
 });
 
 test("npm run demo accepts 123456, and ignores the settings that lead to real data", async () => {
