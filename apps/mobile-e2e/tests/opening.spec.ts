@@ -59,6 +59,7 @@ test("no touch is lost as the app takes over from its opening, and the Emergency
   await expect(heading(page, "Injury")).toBeVisible();
   await button(page, "Back").click();
   await button(page, "Back").click();
+  await expect(button(page, "Join with code")).toBeVisible();
   expect(await button(page, "Emergency").boundingBox()).toEqual(earlyPlace);
 
   letTheRestCome = await reopenWithoutTheRest(page);
