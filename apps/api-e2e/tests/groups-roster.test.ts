@@ -1,4 +1,5 @@
 import { describe, expect, test } from "bun:test";
+import { everyPage } from "@watch/client-core/http/every-page";
 import { seedMembers } from "@watch/test-utils/crowd";
 import { ok } from "@watch/test-utils/http";
 import { groupOf } from "@watch/test-utils/people";
@@ -6,6 +7,7 @@ import { cast } from "./group-scenes";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
+const after = (cursor) => (cursor ? `&cursor=${cursor}` : "");
 
 describe("at 2,000 members", async () => {
   const [secretary, asa, anna2, anna10, soren] = await cast(
@@ -39,13 +41,10 @@ describe("at 2,000 members", async () => {
   });
 
   test("the pages hold everyone once: coordinators first, then in natural order", async () => {
-    const everyone: string[] = [];
-    for (let cursor = ""; ;) {
-      const page = await ok(asa.get(`/groups/${id}/members?limit=200${cursor}`));
-      everyone.push(...page.items.map(({ displayName }) => displayName));
-      if (page.nextCursor === null) break;
-      cursor = `&cursor=${page.nextCursor}`;
-    }
+    const members = await everyPage(({ cursor }) =>
+      ok(asa.get(`/groups/${id}/members?limit=200${after(cursor)}`)),
+    );
+    const everyone = members.map(({ displayName }) => displayName);
     const residents = Array.from({ length: 1995 }, (_, index) => `Resident ${index + 1}`);
     expect(everyone).toEqual(["Zoe", "Anna", "Anna", "Åsa Öberg", ...residents, "Søren"]);
     expect((await asa.get(`/groups/${id}/members?cursor=nonsense`)).status).toBe(422);
@@ -55,13 +54,10 @@ describe("at 2,000 members", async () => {
     const [lone, stranger] = await cast(server, "Alva", "Aaron");
     const allotments = await groupOf([asa, soren, lone]);
     await groupOf([soren, stranger]);
-    const everyone = [];
-    for (let cursor = ""; ;) {
-      const page = await ok(asa.get(`/neighbours?limit=${cursor ? 200 : 2}${cursor}`));
-      everyone.push(...page.items);
-      if (page.nextCursor === null) break;
-      cursor = `&cursor=${page.nextCursor}`;
-    }
+    // The first page ends between the two Annas.
+    const everyone = await everyPage(({ cursor }) =>
+      ok(asa.get(`/neighbours?limit=${cursor ? 200 : 2}${after(cursor)}`)),
+    );
     const residents = Array.from({ length: 1995 }, (_, index) => `Resident ${index + 1}`);
     expect(everyone.map(({ displayName }) => displayName)).toEqual([
       "Alva",

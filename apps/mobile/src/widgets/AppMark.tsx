@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { Image } from "react-native";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 import mark from "../../assets/favicon.png";
 
 export function AppMark({ size }: { size: number }): ReactNode {
