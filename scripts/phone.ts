@@ -1,10 +1,10 @@
 // The server and Expo's dev server together, for a phone on the same network. Options go to `expo start`.
 import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
-import { explainFailure } from "@watch/api/cli/explain-failure";
-import { OperatorError } from "@watch/api/cli/operator-error";
-import { serve } from "@watch/api/cli/serve";
-import { settingsFromEnvironment } from "@watch/api/cli/settings";
+import { explainFailure } from "@watch/api/ops/cli/explain-failure";
+import { OperatorError } from "@watch/api/platform/operator-error";
+import { serve } from "@watch/api/ops/cli/serve";
+import { settingsFromEnvironment } from "@watch/api/ops/cli/settings";
 
 /** Home networks come first, since VPNs and containers tend to take the other private ranges. */
 function addressOnNetwork(): string {

@@ -3,7 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { type BrowserContextOptions, chromium, type Page } from "@playwright/test";
-import { startDemo } from "@watch/api/demo/start-demo";
+import { startDemo } from "@watch/api/ops/demo/start-demo";
 import { demo } from "@watch/shared/rules/demo";
 import sharp from "sharp";
 import { button, checkbox, field, words } from "../apps/mobile-e2e/support/steps";

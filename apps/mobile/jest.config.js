@@ -12,6 +12,7 @@ function project(platform) {
     setupFilesAfterEnv: ["<rootDir>/test/like-hermes.ts", "<rootDir>/test/fake-device.ts"],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      "^@/(.*)$": "<rootDir>/src/$1",
       // There is no native networking here, so these use Node's and reach the real server.
       "^axios$": inPackage("axios", "dist/node/axios.cjs"),
       "^lucide-react-native/icons/(.*)$": join(

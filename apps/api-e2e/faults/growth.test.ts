@@ -1,9 +1,9 @@
 import { expect, test } from "bun:test";
 import { join } from "node:path";
-import { openDatabase } from "@watch/api/db/database";
-import { usedBytes } from "@watch/api/files/disk-space";
-import { createLog } from "@watch/api/log";
-import { loadSecrets } from "@watch/api/secrets";
+import { openDatabase } from "@watch/api/platform/db/database";
+import { usedBytes } from "@watch/api/platform/files/disk-space";
+import { createLog } from "@watch/api/platform/log";
+import { loadSecrets } from "@watch/api/platform/secrets";
 import { operatorsMachine } from "../operations/setting";
 
 const { install } = await operatorsMachine({ withPostgres: false, timeoutMs: 900_000 });

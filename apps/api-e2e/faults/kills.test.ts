@@ -1,10 +1,10 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
-import { openDatabase } from "@watch/api/db/database";
-import { readSettings } from "@watch/api/env";
-import { createLog } from "@watch/api/log";
-import { loadSecrets } from "@watch/api/secrets";
+import { openDatabase } from "@watch/api/platform/db/database";
+import { readSettings } from "@watch/api/platform/settings";
+import { createLog } from "@watch/api/platform/log";
+import { loadSecrets } from "@watch/api/platform/secrets";
 import { seedMembers } from "@watch/test-utils/crowd";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";

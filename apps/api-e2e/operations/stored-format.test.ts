@@ -2,9 +2,9 @@
 // key, and a phone's queue. Every later release must open it, so never change or remake those files.
 import { expect, test } from "bun:test";
 import { join } from "node:path";
-import { openDatabase } from "@watch/api/db/database";
-import { createLog } from "@watch/api/log";
-import { startSession } from "@watch/client-core/session/session";
+import { openDatabase } from "@watch/api/platform/db/database";
+import { createLog } from "@watch/api/platform/log";
+import { startSession } from "@watch/client-core/platform/session/session";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
 import { ok } from "@watch/test-utils/http";

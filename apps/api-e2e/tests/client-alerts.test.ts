@@ -1,10 +1,10 @@
 import { afterEach, expect, test } from "bun:test";
-import { activeAlerts, alertBook, knownAlert, refreshAlert } from "@watch/client-core/alerts/book";
-import { alertResponses } from "@watch/client-core/alerts/responses";
-import { takeoverOf } from "@watch/client-core/alerts/takeover";
-import { Unreachable } from "@watch/client-core/http/failures";
-import { openSocket } from "@watch/client-core/live/socket";
-import { startSession } from "@watch/client-core/session/session";
+import { activeAlerts, alertBook, knownAlert, refreshAlert } from "@watch/client-core/features/alerts/store";
+import { alertResponses } from "@watch/client-core/features/alerts/responses";
+import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
+import { Unreachable } from "@watch/client-core/platform/http/errors";
+import { openSocket } from "@watch/client-core/platform/live/socket";
+import { startSession } from "@watch/client-core/platform/session/session";
 import { alertApi } from "@watch/shared/contracts/alerts";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";

@@ -1,8 +1,8 @@
 import { expect, test } from "bun:test";
-import { knownAlert } from "@watch/client-core/alerts/book";
-import { takeoverOf } from "@watch/client-core/alerts/takeover";
-import { inProcessRealtime } from "@watch/client-core/live/in-process";
-import { startSession } from "@watch/client-core/session/session";
+import { knownAlert } from "@watch/client-core/features/alerts/store";
+import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
+import { inProcessRealtime } from "@watch/client-core/platform/live/in-process";
+import { startSession } from "@watch/client-core/platform/session/session";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
 import { ok } from "@watch/test-utils/http";

@@ -1,5 +1,5 @@
 import { afterAll, expect, setDefaultTimeout, test } from "bun:test";
-import { startDemo } from "@watch/api/demo/start-demo";
+import { startDemo } from "@watch/api/ops/demo/start-demo";
 import { demo } from "@watch/shared/rules/demo";
 import { ok, visitor } from "@watch/test-utils/http";
 import { makeScratch } from "@watch/test-utils/scratch";

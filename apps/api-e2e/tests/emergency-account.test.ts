@@ -1,11 +1,11 @@
 import { afterEach, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { senderOf } from "@watch/client-core/emergency/account-sender";
-import { flowOf, newDraft } from "@watch/client-core/emergency/flow";
-import { mayBeHiding } from "@watch/client-core/emergency/presence";
-import { queueReport, reportWrite } from "@watch/client-core/reports/queued-reports";
-import { startSession } from "@watch/client-core/session/session";
-import { queuedWrites } from "@watch/client-core/write-queue/queue";
+import { senderOf } from "@watch/client-core/features/emergency/account-sender";
+import { flowOf, newDraft } from "@watch/client-core/features/emergency/flow";
+import { mayBeHiding } from "@watch/client-core/features/emergency/presence";
+import { queueReport, reportWrite } from "@watch/client-core/features/reports/writes";
+import { startSession } from "@watch/client-core/platform/session/session";
+import { queuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
 import { ok } from "@watch/test-utils/http";

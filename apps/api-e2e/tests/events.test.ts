@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { checklists } from "@watch/api/checklists/tables";
-import { events } from "@watch/api/events/tables";
+import { checklists } from "@watch/api/features/checklists/tables";
+import { events } from "@watch/api/features/calendar/tables";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";

@@ -1,4 +1,4 @@
-import { notices } from "@watch/api/notices/tables";
+import { notices } from "@watch/api/features/notifications/tables";
 import { ok, type Reply } from "@watch/test-utils/http";
 import type { InProcessServer } from "@watch/test-utils/in-process-server";
 import { type Person, signUp } from "@watch/test-utils/people";

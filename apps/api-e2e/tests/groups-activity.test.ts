@@ -1,9 +1,9 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { chatLines } from "@watch/api/conversations/tables";
-import { nextMark } from "@watch/api/db/timeline";
-import { answerQuery } from "@watch/client-core/queries/answers";
-import { startSession } from "@watch/client-core/session/session";
+import { chatLines } from "@watch/api/features/chat/tables";
+import { nextMark } from "@watch/api/platform/db/sequence";
+import { answerQuery } from "@watch/client-core/platform/query/queries";
+import { startSession } from "@watch/client-core/platform/session/session";
 import { groupApi } from "@watch/shared/contracts/groups";
 import { sizes } from "@watch/shared/rules/limits";
 import { eventually } from "@watch/test-utils/eventually";

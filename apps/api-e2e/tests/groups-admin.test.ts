@@ -1,5 +1,5 @@
 import { describe, expect, test } from "bun:test";
-import { appointCoordinator } from "@watch/api/groups/roles";
+import { appointCoordinator } from "@watch/api/features/groups/roles";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, newEmail } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { groups } from "@watch/api/groups/tables";
+import { groups } from "@watch/api/features/groups/tables";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { rates, sizes } from "@watch/shared/rules/limits";
 import { ok } from "@watch/test-utils/http";

@@ -1,6 +1,6 @@
 // On the embedded database requests take turns. These are true races in the run on PostgreSQL.
 import { describe, expect, test } from "bun:test";
-import { groups, memberships } from "@watch/api/groups/tables";
+import { groups, memberships } from "@watch/api/features/groups/tables";
 import { ok } from "@watch/test-utils/http";
 import { groupOf } from "@watch/test-utils/people";
 import { eq } from "drizzle-orm";

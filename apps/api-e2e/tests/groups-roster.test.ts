@@ -1,5 +1,5 @@
 import { describe, expect, test } from "bun:test";
-import { everyPage } from "@watch/client-core/http/every-page";
+import { everyPage } from "@watch/client-core/platform/http/every-page";
 import { seedMembers } from "@watch/test-utils/crowd";
 import { ok } from "@watch/test-utils/http";
 import { groupOf } from "@watch/test-utils/people";

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { invitations } from "@watch/api/invitations/tables";
-import { terminalMailer } from "@watch/api/mail/mailer";
+import { invitations } from "@watch/api/features/invitations/tables";
+import { terminalMailer } from "@watch/api/platform/mail/mailer";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok, visitor } from "@watch/test-utils/http";
 import { startTestServer } from "@watch/test-utils/in-process-server";

@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { reports } from "@watch/api/reports/tables";
+import { reports } from "@watch/api/features/reports/tables";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { reportBy, reportFields } from "@watch/test-utils/reports";

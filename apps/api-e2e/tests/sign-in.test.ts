@@ -1,6 +1,6 @@
 import { describe, expect, test } from "bun:test";
-import { signInCodes } from "@watch/api/auth/tables";
-import { outbox } from "@watch/api/outbox/tables";
+import { signInCodes } from "@watch/api/features/accounts/session-tables";
+import { outbox } from "@watch/api/platform/outbox/tables";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok, visitor } from "@watch/test-utils/http";
 import { codeIn } from "@watch/test-utils/mailbox";

@@ -1,10 +1,10 @@
 import { expect, test } from "bun:test";
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
-import { writeDemoStreets } from "@watch/api/map/demo-streets";
-import { replaceStreetFile, streetFilePath } from "@watch/api/map/street-file";
-import { createTransport } from "@watch/client-core/http/api";
-import { downloadTiles } from "@watch/client-core/map/street-tiles";
+import { writeDemoStreets } from "@watch/api/features/map/demo-streets";
+import { replaceStreetFile, streetFilePath } from "@watch/api/features/map/street-file";
+import { createTransport } from "@watch/client-core/platform/http/api";
+import { downloadTiles } from "@watch/client-core/features/map/street-tiles";
 import { ok, visitor } from "@watch/test-utils/http";
 import { signUp } from "@watch/test-utils/people";
 import { serverForSuite } from "./suite";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { startSender } from "@watch/client-core/emergency/sender";
-import { createTransport } from "@watch/client-core/http/api";
-import { Unreachable } from "@watch/client-core/http/failures";
+import { startSender } from "@watch/client-core/features/emergency/sender";
+import { createTransport } from "@watch/client-core/platform/http/api";
+import { Unreachable } from "@watch/client-core/platform/http/errors";
 import { alertApi } from "@watch/shared/contracts/alerts";
 import { memoryStore } from "@watch/test-utils/fake-device";
 import { ok } from "@watch/test-utils/http";

@@ -1,11 +1,11 @@
 import { afterEach, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { Unreachable } from "@watch/client-core/http/failures";
-import { queueReport, reportWrite } from "@watch/client-core/reports/queued-reports";
-import { startSession } from "@watch/client-core/session/session";
-import { discardWrite, queuedWrites } from "@watch/client-core/write-queue/queue";
-import { storedWrites } from "@watch/client-core/write-queue/stored-writes";
-import { authApi } from "@watch/shared/contracts/auth";
+import { Unreachable } from "@watch/client-core/platform/http/errors";
+import { queueReport, reportWrite } from "@watch/client-core/features/reports/writes";
+import { startSession } from "@watch/client-core/platform/session/session";
+import { discardWrite, queuedWrites } from "@watch/client-core/platform/write-queue/queue";
+import { storedWrites } from "@watch/client-core/platform/write-queue/stored-writes";
+import { authApi } from "@watch/shared/contracts/sessions";
 import { reportApi } from "@watch/shared/contracts/reports";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";

@@ -1,15 +1,15 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { routePath } from "hono/route";
-import { refersToDeletedRow } from "./db/conflicts";
-import { missing, Refusal, unavailable } from "./errors";
+import { refersToDeletedRow } from "./platform/db/conflicts";
+import { missing, Refusal, unavailable } from "./platform/errors";
 import { routes } from "./features";
-import { mountApiDocs } from "./http/api-docs";
-import { jsonAnswer, pageHeaders } from "./http/headers";
-import { mountRoute } from "./http/mount";
-import type { HttpEnv } from "./http/route";
-import { mountWebApp } from "./http/web-app";
-import { mountNtfy } from "./notices/ntfy/routes";
-import type { Runtime } from "./runtime";
+import { mountApiDocs } from "./platform/http/api-docs";
+import { jsonAnswer, pageHeaders } from "./platform/http/headers";
+import { mountRoute } from "./platform/http/mount";
+import type { HttpEnv } from "./platform/http/route";
+import { mountWebApp } from "./platform/http/web-app";
+import { mountNtfy } from "./features/notifications/ntfy/routes";
+import type { Runtime } from "./platform/runtime";
 
 function refuse({ clock }: Runtime, { status, problem }: Refusal): Response {
   const answer = jsonAnswer(clock, status, problem);

@@ -1,8 +1,8 @@
 import { resolve } from "node:path";
 import { Command } from "commander";
 import manifest from "../../../package.json";
-import { explainFailure } from "./cli/explain-failure";
-import { settingsFromEnvironment as settings } from "./cli/settings";
+import { explainFailure } from "./ops/cli/explain-failure";
+import { settingsFromEnvironment as settings } from "./ops/cli/settings";
 
 // Everything that the program writes is for its owner only.
 process.umask(0o077);
@@ -23,7 +23,7 @@ program
   .command("serve")
   .description("run the server and the web app")
   .action(async () => {
-    const { serve } = await import("./cli/serve");
+    const { serve } = await import("./ops/cli/serve");
     await serve(settings());
   });
 
@@ -31,7 +31,7 @@ program
   .command("backup")
   .description("save the database, photos and secrets to one file, also while the server runs")
   .argument("[file]", "a new file", `watch-backup-${new Date().toISOString().slice(0, 10)}.tar`)
-  .action(async (file: string) => (await import("./cli/backup")).backup(settings(), resolve(file)));
+  .action(async (file: string) => (await import("./ops/cli/backup")).backup(settings(), resolve(file)));
 
 program
   .command("restore")
@@ -39,20 +39,22 @@ program
   .argument("<file>", "a backup")
   .option("--replace", "replace the data that is there now", false)
   .action(async (file: string, options: { replace: boolean }) =>
-    (await import("./cli/backup")).restore(settings(), resolve(file), options),
+    (await import("./ops/cli/backup")).restore(settings(), resolve(file), options),
   );
 
 program
   .command("import-map")
   .description("make the street map from an OpenStreetMap extract, also while the server runs")
   .argument("<file>", "an .osm.pbf file of your area")
-  .action(async (file: string) => (await import("./cli/import-map")).importMap(settings(), resolve(file)));
+  .action(async (file: string) =>
+    (await import("./ops/cli/import-map")).importMap(settings(), resolve(file)),
+  );
 
 program
   .command("test-mail")
   .description("send one mail through SMTP_URL, and say what the mail server answered")
   .argument("<address>", "where to send it")
-  .action(async (address: string) => (await import("./cli/test-mail")).sendTestMail(settings(), address));
+  .action(async (address: string) => (await import("./ops/cli/test-mail")).sendTestMail(settings(), address));
 
 program
   .command("appoint-coordinator")
@@ -60,7 +62,7 @@ program
   .argument("<address>", "the e-mail address that they sign in with")
   .argument("<group>", "the group's name or id")
   .action(async (address: string, group: string) =>
-    (await import("./cli/appoint-coordinator")).appoint(settings(), address, group),
+    (await import("./ops/cli/appoint-coordinator")).appoint(settings(), address, group),
   );
 
 try {

@@ -111,7 +111,7 @@ const parts = {
 };
 
 test("every screen of the app is on the tour", () => {
-  const { paths } = createRequire(import.meta.url)("../../mobile/src/shell/paths.ts");
+  const { paths } = createRequire(import.meta.url)("../../mobile/src/navigation/paths.ts");
   expect(Object.values(parts).flatMap(Object.keys).toSorted()).toEqual(Object.keys(paths.screens).toSorted());
 });
 

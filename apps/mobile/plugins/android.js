@@ -22,7 +22,7 @@ function addKotlin(withFile, { tag, anchor, offset = 0, kotlin }) {
     });
 }
 
-// The task is in src/device/background-timers.ts. It ends at once unless an alert is being sent.
+// The task is in src/device/lifecycle/background-timers.ts. It ends at once unless an alert is being sent.
 const timersBehindTheDialler = addKotlin(withMainActivity, {
   tag: "keep-timers",
   anchor: /^class MainActivity/,

@@ -72,7 +72,10 @@ function checkAndroidAdditions() {
     .filter((path) => path.endsWith(".kt"))
     .map((path) => read(sources, path))
     .join("");
-  const [task] = matches(read(app, "src/device/background-timers.ts"), /registerHeadlessTask\("(.+?)"/g);
+  const [task] = matches(
+    read(app, "src/device/lifecycle/background-timers.ts"),
+    /registerHeadlessTask\("(.+?)"/g,
+  );
 
   assert.deepEqual(matches(kotlin, /HeadlessJsTaskConfig\("(.+?)"/g), [task]);
   assert.equal(matches(kotlin, /(fun onPause)/g).length, 1);

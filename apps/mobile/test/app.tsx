@@ -4,7 +4,7 @@ import { codeIn } from "@watch/test-utils/mailbox";
 import type { Person } from "@watch/test-utils/people";
 import { spawnTestServer } from "@watch/test-utils/server-process";
 import type { TestServer } from "@watch/test-utils/test-server";
-import { App } from "../src/shell/App";
+import { App } from "@/shell/App";
 import { phone } from "./phone";
 
 /** Starts the real server for this file's tests, and builds the app for it. */

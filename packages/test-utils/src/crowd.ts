@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { signAccessToken } from "@watch/api/auth/sessions";
-import { sessions } from "@watch/api/auth/tables";
-import { takeMark } from "@watch/api/db/timeline";
-import { labelWithKeys, nameKeys } from "@watch/api/groups/roster-keys";
-import { groups, memberships } from "@watch/api/groups/tables";
-import { users } from "@watch/api/people/tables";
-import type { Runtime } from "@watch/api/runtime";
+import { signAccessToken } from "@watch/api/features/accounts/sessions";
+import { sessions } from "@watch/api/features/accounts/session-tables";
+import { takeMark } from "@watch/api/platform/db/sequence";
+import { labelWithKeys, nameKeys } from "@watch/api/features/groups/roster-keys";
+import { groups, memberships } from "@watch/api/features/groups/tables";
+import { users } from "@watch/api/features/accounts/tables";
+import type { Runtime } from "@watch/api/platform/runtime";
 import { addYears } from "date-fns";
 import { eq, sql } from "drizzle-orm";
 import type { Identity } from "./people";

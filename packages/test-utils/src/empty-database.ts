@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { emptyDatabaseCache } from "@watch/api/bundled-files";
-import { databaseFolder, openEmbeddedPools } from "@watch/api/db/embedded/embedded-pools";
-import { createLog } from "@watch/api/log";
+import { databaseFolder, openEmbeddedPools } from "@watch/api/platform/db/embedded/embedded-pools";
+import { createLog } from "@watch/api/platform/log";
 import { extract } from "tar";
 
 /** Saves a server's first start the seconds that it takes to make an embedded database. For tests under Bun. */

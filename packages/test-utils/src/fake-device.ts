@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import type { PhotoStore } from "@watch/client-core/photos/photo-store";
-import type { Device } from "@watch/client-core/session/device";
+import type { PhotoStore } from "@watch/client-core/platform/session/photo-store";
+import type { Device } from "@watch/client-core/platform/session/device";
 import type { Person } from "./people";
 
 export type MemoryStore = Device["storage"] & { entries: Map<string, string> };

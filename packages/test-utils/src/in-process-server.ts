@@ -1,6 +1,6 @@
-import { readSettings } from "@watch/api/env";
-import { createLog } from "@watch/api/log";
-import type { Runtime } from "@watch/api/runtime";
+import { readSettings } from "@watch/api/platform/settings";
+import { createLog } from "@watch/api/platform/log";
+import type { Runtime } from "@watch/api/platform/runtime";
 import { startServer } from "@watch/api/server";
 import { placeEmptyDatabase } from "./empty-database";
 import { openMailbox } from "./mailbox";

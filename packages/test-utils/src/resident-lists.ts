@@ -1,4 +1,4 @@
-import { type ReadList, readResidentList } from "@watch/api/invitations/resident-list/read-list";
+import { type ReadList, readResidentList } from "@watch/api/features/invitations/resident-list/read-list";
 import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
 
 type Input = string | Uint8Array;

@@ -1,6 +1,6 @@
 // The child of `spawnTestServer`: the real server, with its clock in the parent's hands.
-import { readSettings } from "@watch/api/env";
-import { createLog } from "@watch/api/log";
+import { readSettings } from "@watch/api/platform/settings";
+import { createLog } from "@watch/api/platform/log";
 import { startServer } from "@watch/api/server";
 
 let skippedMs = 0;

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { sendLine } from "@watch/api/conversations/sending";
+import { sendLine } from "@watch/api/features/chat/sending";
 import { seedMembers } from "@watch/test-utils/crowd";
 import { ok, visitor } from "@watch/test-utils/http";
 import { asPerson, groupOf, newEmail, signUp } from "@watch/test-utils/people";

@@ -3,14 +3,14 @@ import Siren from "lucide-react-native/icons/siren";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { knock } from "../device/haptics";
-import { space, target } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
-import { Button } from "../ui/Button";
-import { Column, Row } from "../ui/Stack";
-import { Text } from "../ui/Text";
-import { useCramped } from "../ui/use-cramped";
-import { AppMark } from "../widgets/AppMark";
+import { knock } from "@/device/media/haptics";
+import { space, target } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Button } from "@/ui/Button";
+import { Column, Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { useCramped } from "@/ui/use-cramped";
+import { AppMark } from "@/widgets/AppMark";
 
 export const APP_NAME = "Neighbourhood Watch";
 

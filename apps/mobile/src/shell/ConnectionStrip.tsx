@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useLiveStatus } from "@watch/client-core/live/connection";
+import { useLiveStatus } from "@watch/client-core/platform/live/connection";
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { Animated, Platform, StyleSheet } from "react-native";
-import { announce } from "../device/announce";
-import { space } from "../theme/scales";
-import { useColours } from "../theme/theme";
-import { Text } from "../ui/Text";
+import { announce } from "@/device/accessibility/announce";
+import { space } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
+import { Text } from "@/ui/Text";
 
 /** Whether the phone believes that it has a network. */
 export const OnlineContext = createContext(true);

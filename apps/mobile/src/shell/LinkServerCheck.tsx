@@ -1,10 +1,10 @@
-import { useSession } from "@watch/client-core/session/hooks";
+import { useSession } from "@watch/client-core/platform/session/hooks";
 import { serverAddress } from "@watch/shared/rules/server-address";
 import { type ReactNode, useEffect } from "react";
-import { serverCanChange } from "../device/built-in-server";
-import { useConfirm } from "../ui/confirm";
-import { toastFailure } from "../ui/toast";
-import { holdLink, usePendingLink } from "./pending-link";
+import { serverCanChange } from "@/device/built-in-server";
+import { useConfirm } from "@/ui/confirm";
+import { toastFailure } from "@/ui/toast";
+import { holdLink, usePendingLink } from "@/navigation/pending-link";
 
 /** An invitation may name its server. The link waits here until that is settled, and never changes the server unasked. */
 export function LinkServerCheck(): ReactNode {

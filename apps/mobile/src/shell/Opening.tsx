@@ -1,12 +1,12 @@
-import { expectsSignedInApp } from "@watch/client-core/session/vault-glance";
+import { expectsSignedInApp } from "@watch/client-core/platform/session/vault-glance";
 import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { secureStorage } from "../device/secure-storage";
-import { type EarlyProgress, useEarlyProgress } from "../features/emergency/early/early-flow";
-import { EarlyFlow } from "../features/emergency/early/EarlyFlow";
-import { useColours } from "../theme/theme";
+import { secureStorage } from "@/device/storage/secure-storage";
+import { type EarlyProgress, useEarlyProgress } from "@/features/emergency/early/early-flow";
+import { EarlyFlow } from "@/features/emergency/early/EarlyFlow";
+import { useColours } from "@/theme/theme";
 import { APP_NAME, Band, EmergencyButton } from "./Band";
-import { Fence } from "./Fence";
+import { Fence } from "./QuietErrorBoundary";
 import { SlowOpening } from "./SlowOpening";
 import { useTouching } from "./use-touching";
 

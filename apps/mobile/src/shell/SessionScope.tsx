@@ -1,12 +1,12 @@
-import { SessionContext } from "@watch/client-core/session/hooks";
-import type { Session } from "@watch/client-core/session/session";
+import { SessionContext } from "@watch/client-core/platform/session/hooks";
+import type { Session } from "@watch/client-core/platform/session/session";
 import { type ReactNode, useEffect, useState } from "react";
-import { watchAppState } from "../device/app-state";
-import { watchConnectivity } from "../device/connectivity";
-import { KeyboardRoot } from "../device/keyboard";
-import { ToastHost } from "../ui/toast";
+import { watchAppState } from "@/device/lifecycle/app-state";
+import { watchConnectivity } from "@/device/lifecycle/connectivity";
+import { KeyboardRoot } from "@/device/controls/keyboard";
+import { ToastHost } from "@/ui/toast";
 import { OnlineContext } from "./ConnectionStrip";
-import { Fence } from "./Fence";
+import { Fence } from "./QuietErrorBoundary";
 import { Stages } from "./Stages";
 
 /** Has the session try again whenever the network or the person comes back. Returns whether there is a network. */

@@ -22,20 +22,20 @@ import {
   useState,
 } from "react";
 import { Platform } from "react-native";
-import { announce } from "../device/announce";
-import { AfterEarlyFlow } from "../features/emergency/early/AfterEarlyFlow";
-import { typeScale } from "../theme/scales";
-import { useColours, useScheme } from "../theme/theme";
-import { IconButton } from "../ui/Button";
-import { OverlayHost } from "../ui/Overlay";
-import { Stack } from "../ui/Stack";
-import type { RouteName, RouteParams } from "../widgets/routes";
+import { announce } from "@/device/accessibility/announce";
+import { AfterEarlyFlow } from "@/features/emergency/early/AfterEarlyFlow";
+import { typeScale } from "@/theme/scales";
+import { useColours, useScheme } from "@/theme/theme";
+import { IconButton } from "@/ui/Button";
+import { OverlayHost } from "@/ui/Overlay";
+import { Stack } from "@/ui/Stack";
+import type { RouteName, RouteParams } from "@/navigation/routes";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
-import { Fence } from "./Fence";
+import { Fence } from "./QuietErrorBoundary";
 import { OpenedContext } from "./opened";
-import { paths } from "./paths";
-import { holdLink, stateFor, usePendingLink } from "./pending-link";
+import { paths } from "@/navigation/paths";
+import { holdLink, stateFor, usePendingLink } from "@/navigation/pending-link";
 import { Tabs } from "./Tabs";
 
 const Root = createNativeStackNavigator<RouteParams>();

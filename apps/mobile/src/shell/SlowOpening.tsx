@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { Screen } from "../ui/Screen";
-import { LoadingState } from "../ui/States";
-import { Call112 } from "../widgets/Call112";
+import { Screen } from "@/ui/Screen";
+import { LoadingState } from "@/ui/States";
+import { Call112 } from "@/widgets/Call112";
 
 /** Keeps 112 within reach. */
 export function SlowOpening(): ReactNode {

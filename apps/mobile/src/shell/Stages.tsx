@@ -1,15 +1,15 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import type { Account } from "@watch/client-core/session/account";
-import { AccountContext, useSessionState } from "@watch/client-core/session/hooks";
+import type { Account } from "@watch/client-core/platform/session/account";
+import { AccountContext, useSessionState } from "@watch/client-core/platform/session/hooks";
 import { type ReactNode, useCallback, useState } from "react";
-import { PositionStep } from "../features/profile/PositionStep";
-import { ProfileSetupScreen } from "../features/profile/ProfileSetupScreen";
-import { SignInScreen } from "../features/sign-in/SignInScreen";
-import { AvatarPhotoContext } from "../ui/Avatar";
-import { OverlayHost } from "../ui/Overlay";
-import { drawServerPhoto } from "../widgets/photo/ServerPhoto";
+import { PositionStep } from "@/features/accounts/profile/PositionStep";
+import { ProfileSetupScreen } from "@/features/accounts/profile/ProfileSetupScreen";
+import { SignInScreen } from "@/features/accounts/sign-in/SignInScreen";
+import { AvatarPhotoContext } from "@/ui/Avatar";
+import { OverlayHost } from "@/ui/Overlay";
+import { drawServerPhoto } from "@/widgets/uploads/ServerPhoto";
 import { LinkServerCheck } from "./LinkServerCheck";
-import { usePendingLink } from "./pending-link";
+import { usePendingLink } from "@/navigation/pending-link";
 import { SignedInApp } from "./SignedInApp";
 
 /** Sign-in, then the profile, then the question about position, then the app. */

@@ -3,9 +3,9 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useSyncExternalStore } from "react";
 import { Appearance, Platform, useWindowDimensions, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { readSystemScheme, watchSystemScheme } from "../device/system-scheme";
-import { SchemeContext, useThemeChoice } from "../theme/theme";
-import { CrampedContext } from "../ui/use-cramped";
+import { readSystemScheme, watchSystemScheme } from "@/device/accessibility/system-scheme";
+import { SchemeContext, useThemeChoice } from "@/theme/theme";
+import { CrampedContext } from "@/ui/use-cramped";
 
 const CRAMPED_WIDTH = 280;
 

@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useMe } from "@watch/client-core/queries/me";
+import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { space } from "../theme/scales";
-import { Avatar } from "../ui/Avatar";
-import { Touchable } from "../ui/Touchable";
-import { DemoMark } from "../widgets/DemoMark";
+import { space } from "@/theme/scales";
+import { Avatar } from "@/ui/Avatar";
+import { Touchable } from "@/ui/Touchable";
+import { DemoMark } from "@/widgets/DemoMark";
 import { Band, EmergencyButton } from "./Band";
 
 function Corner(): ReactNode {

@@ -1,14 +1,14 @@
-import { startSession } from "@watch/client-core/session/session";
+import { startSession } from "@watch/client-core/platform/session/session";
 import type { ReactNode } from "react";
-import { builtInServerUrl } from "../device/built-in-server";
-import { prepareOfflineStart } from "../device/offline-start";
-import { photoStore } from "../device/photo-store";
-import { randomId } from "../device/random-id";
-import { secureStorage } from "../device/secure-storage";
-import { storage } from "../device/storage";
+import { builtInServerUrl } from "@/device/built-in-server";
+import { prepareOfflineStart } from "@/device/lifecycle/offline-start";
+import { photoStore } from "@/device/storage/photo-store";
+import { randomId } from "@/device/random-id";
+import { secureStorage } from "@/device/storage/secure-storage";
+import { storage } from "@/device/storage/storage";
 // Modules run on first use (metro.config.js). This one must have read its storage before then.
-import "../features/sign-in/awaited-code";
-import { followLinks } from "./pending-link";
+import "@/features/accounts/sign-in/awaited-code";
+import { followLinks } from "@/navigation/pending-link";
 import { SessionScope } from "./SessionScope";
 
 /** All of the app but its opening. */

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import type { ViewProps } from "react-native";
-import { DOUBLE_TAP_MS } from "../ui/TapGuard";
+import { DOUBLE_TAP_MS } from "@/ui/TapGuard";
 
 /** Whether a finger is on the view that takes these props, or may be about to come down a second time. */
 export function useTouching(): [touching: boolean, watch: ViewProps] {

@@ -3,7 +3,7 @@ import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { storage } from "../device/storage";
+import { storage } from "@/device/storage/storage";
 
 export type ThemeChoice = Scheme | "system";
 

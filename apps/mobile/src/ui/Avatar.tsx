@@ -1,8 +1,8 @@
 import User from "lucide-react-native/icons/user";
 import { createContext, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { radius } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 

@@ -1,8 +1,8 @@
 import type { ColourName } from "@watch/shared/design/colours";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, space } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { radius, space } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text, type Tone } from "./Text";
 

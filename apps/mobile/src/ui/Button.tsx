@@ -1,8 +1,8 @@
 import type { ColourName } from "@watch/shared/design/colours";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { radius, space, target } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { radius, space, target } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text, type Tone, toneColours } from "./Text";
 import { Touchable } from "./Touchable";

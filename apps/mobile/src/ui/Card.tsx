@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { Divider, Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

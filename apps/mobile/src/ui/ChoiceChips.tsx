@@ -1,8 +1,8 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { radius, space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { Field, type FieldWords } from "./Field";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";

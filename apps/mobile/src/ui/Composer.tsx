@@ -1,12 +1,12 @@
-import { failureMessage } from "@watch/client-core/http/failures";
+import { failureMessage } from "@watch/client-core/platform/http/errors";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { type Dispatch, type ReactNode, type SetStateAction, useState } from "react";
 import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
-import { deviceKind } from "../device/device-kind";
-import { radius, space, target } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { deviceKind } from "@/device/device-kind";
+import { radius, space, target } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { Icon } from "./Icon";
-import { NoticeBox } from "./NoticeBox";
+import { NoticeBox } from "./Callout";
 import { ThemedInput } from "./TextField";
 import { Touchable } from "./Touchable";
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { DateTimeInput } from "../device/DateTimeInput";
-import { useScheme } from "../theme/theme";
+import { DateTimeInput } from "@/device/controls/DateTimeInput";
+import { useScheme } from "@/theme/theme";
 import { Field, type FieldWords, useFieldStyles } from "./Field";
 
 type DateTimeFieldProps = FieldWords & {

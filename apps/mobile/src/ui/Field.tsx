@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { announce } from "../device/announce";
-import { radius, space, target, typeScale } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { announce } from "@/device/accessibility/announce";
+import { radius, space, target, typeScale } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { Text } from "./Text";
 
 export type FieldWords = { label: string; hint?: string; error?: string };

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { type Control, type FieldValues, type Path, type PathValue, useController } from "react-hook-form";
 import { Button } from "./Button";
 import { type Question, useConfirm } from "./confirm";
-import { NoticeBox } from "./NoticeBox";
+import { NoticeBox } from "./Callout";
 import { Screen, type ScreenLayoutProps } from "./Screen";
 import { TextField, type TextFieldProps } from "./TextField";
 import type { ContractForm } from "./use-form";

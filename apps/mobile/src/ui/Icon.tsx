@@ -1,6 +1,6 @@
 import type AnyIcon from "lucide-react-native/icons/circle";
 import type { ReactNode } from "react";
-import { useColours } from "../theme/theme";
+import { useColours } from "@/theme/theme";
 import { type Tone, toneColours } from "./Text";
 
 /** Import each one by itself: `import Phone from "lucide-react-native/icons/phone"`. */

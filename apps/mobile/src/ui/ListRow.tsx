@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space, target } from "../theme/scales";
+import { space, target } from "@/theme/scales";
 import { CountBadge } from "./Badge";
 import { type Glyph, Icon } from "./Icon";
 import { Text, type Tone } from "./Text";

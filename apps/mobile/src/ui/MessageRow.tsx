@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../theme/scales";
+import { space } from "@/theme/scales";
 import { Avatar } from "./Avatar";
 import { IconButton } from "./Button";
 import { continuesRun, dayWords, type Said, startsDay } from "./message-rules";

@@ -13,9 +13,9 @@ import {
   useSyncExternalStore,
 } from "react";
 import { StyleSheet, View } from "react-native";
-import { captureBackPress } from "../device/back-press";
-import { takeFocus } from "../device/focus";
-import { useReducedMotion } from "../device/reduced-motion";
+import { captureBackPress } from "@/device/lifecycle/back-press";
+import { takeFocus } from "@/device/accessibility/focus";
+import { useReducedMotion } from "@/device/accessibility/reduced-motion";
 import { outOfReach } from "./Touchable";
 
 export type Layer = {

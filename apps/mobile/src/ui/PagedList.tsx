@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useId, useMemo, useRef, useState } from "react";
 import { View, type ViewProps } from "react-native";
-import { placeInList, restoreReadingOrder } from "../device/reading-order";
+import { placeInList, restoreReadingOrder } from "@/device/accessibility/reading-order";
 import { EmptyState, type EmptyStateProps, LoadingState, PendingState, type QueryProgress } from "./States";
 
 /** The part of react-query's infinite result that a list needs. */

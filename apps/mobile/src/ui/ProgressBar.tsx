@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { radius, space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 
 /** The label is spoken, not shown. */
 export function ProgressBar({

@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { KeyboardFrame, KeyboardScroll } from "../device/keyboard";
-import { space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { KeyboardFrame, KeyboardScroll } from "@/device/controls/keyboard";
+import { space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { Column } from "./Stack";
 import { useCramped } from "./use-cramped";
 

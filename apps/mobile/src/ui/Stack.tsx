@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
-import { columnWidth, space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { columnWidth, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 
 type StackProps = ViewProps & {
   gap?: keyof typeof space | "none";

@@ -1,11 +1,11 @@
-import { failureMessage, isFinalRefusal } from "@watch/client-core/http/failures";
+import { failureMessage, isFinalRefusal } from "@watch/client-core/platform/http/errors";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { space } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { space } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
 import { Button } from "./Button";
 import { type Glyph, Icon } from "./Icon";
 import { Stack } from "./Stack";

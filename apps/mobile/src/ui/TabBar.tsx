@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { CountBadge } from "./Badge";
 import { type Glyph, Icon } from "./Icon";
 import { Column } from "./Stack";

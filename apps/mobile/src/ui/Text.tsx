@@ -6,8 +6,8 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from "react-native";
-import { typeScale } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { typeScale } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 
 export type TextVariant = keyof typeof typeScale;
 

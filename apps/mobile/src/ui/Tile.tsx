@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { radius, space } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { radius, space } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
 import { CountBadge } from "./Badge";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";

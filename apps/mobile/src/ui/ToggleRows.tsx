@@ -2,7 +2,7 @@ import Square from "lucide-react-native/icons/square";
 import SquareCheckBig from "lucide-react-native/icons/square-check-big";
 import type { ReactNode } from "react";
 import { Switch, View } from "react-native";
-import { useColours } from "../theme/theme";
+import { useColours } from "@/theme/theme";
 import { Icon } from "./Icon";
 import { RowContent, type RowContentProps, rowStyles } from "./ListRow";
 import { outOfReach, Touchable } from "./Touchable";

@@ -7,8 +7,8 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
-import { target } from "../theme/scales";
-import { useColours } from "../theme/theme";
+import { target } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
 
 type TouchableProps = Omit<PressableProps, "style" | "role" | "onPress"> & {
   role: "button" | "link" | "checkbox" | "radio" | "switch" | "tab";

@@ -1,9 +1,9 @@
 import { type ReactNode, useCallback, useContext, useEffect, useId, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { KeyboardFrame } from "../device/keyboard";
-import { radius, space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { KeyboardFrame } from "@/device/controls/keyboard";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { Button } from "./Button";
 import { UrgentContext, useLayers } from "./Overlay";
 import { Stack } from "./Stack";

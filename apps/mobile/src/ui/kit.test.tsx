@@ -1,6 +1,6 @@
 import { expect, jest, test } from "@jest/globals";
 import { act, render, renderHook, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { Refused, Unreachable } from "@watch/client-core/http/failures";
+import { Refused, Unreachable } from "@watch/client-core/platform/http/errors";
 import { useState } from "react";
 import { AccessibilityInfo, BackHandler } from "react-native";
 import { z } from "zod";

@@ -1,14 +1,14 @@
 import Bell from "lucide-react-native/icons/bell";
-import { failureMessage } from "@watch/client-core/http/failures";
+import { failureMessage } from "@watch/client-core/platform/http/errors";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
-import { announce } from "../device/announce";
-import { radius, space } from "../theme/scales";
-import { themedStyles } from "../theme/theme";
+import { announce } from "@/device/accessibility/announce";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 import { Icon } from "./Icon";
 import { Row } from "./Stack";
 import { Text } from "./Text";

@@ -1,4 +1,4 @@
-import { failureMessage, isRefused, Unreachable } from "@watch/client-core/http/failures";
+import { failureMessage, isRefused, Unreachable } from "@watch/client-core/platform/http/errors";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import {

@@ -1,6 +1,6 @@
 import { useContext, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from "react";
 import { Animated, Easing, type GestureResponderHandlers, PanResponder, Platform } from "react-native";
-import { space } from "../theme/scales";
+import { space } from "@/theme/scales";
 import { MotionContext } from "./Overlay";
 
 const DISMISS_DRAG = 120;

@@ -1,14 +1,14 @@
 import Phone from "lucide-react-native/icons/phone";
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
-import { announce } from "../device/announce";
-import { dial112 } from "../device/dialler";
-import { space } from "../theme/scales";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { NoticeBox } from "../ui/NoticeBox";
-import { Row, Stack } from "../ui/Stack";
-import { Text } from "../ui/Text";
+import { announce } from "@/device/accessibility/announce";
+import { dial112 } from "@/device/sharing/dialler";
+import { space } from "@/theme/scales";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { NoticeBox } from "@/ui/Callout";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
 
 type Call112Props = {
   /** In a practice or a drill the dialler is never opened. */

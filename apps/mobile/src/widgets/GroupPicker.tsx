@@ -1,11 +1,11 @@
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { mayDo } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
-import { RowCard } from "../ui/Card";
-import { Field, type FieldWords } from "../ui/Field";
-import { Loaded } from "../ui/States";
-import { CheckRow } from "../ui/ToggleRows";
-import { NoGroupNotice } from "./groups/NoGroupNotice";
+import { RowCard } from "@/ui/Card";
+import { Field, type FieldWords } from "@/ui/Field";
+import { Loaded } from "@/ui/States";
+import { CheckRow } from "@/ui/ToggleRows";
+import { NoGroupNotice } from "./groups/NoGroupCallout";
 import { countOf } from "./groups/words";
 
 type GroupPickerProps = Partial<FieldWords> & {

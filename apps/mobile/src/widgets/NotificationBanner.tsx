@@ -1,8 +1,8 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactNode } from "react";
-import { openPhoneSettings } from "../device/app-state";
-import { Button } from "../ui/Button";
-import { NoticeBox } from "../ui/NoticeBox";
+import { openPhoneSettings } from "@/device/lifecycle/app-state";
+import { Button } from "@/ui/Button";
+import { NoticeBox } from "@/ui/Callout";
 import { askForNotifications, useNotificationPermission } from "./use-notification-permission";
 
 const where = openPhoneSettings ? "your phone's settings" : "your browser's settings for this site";

@@ -1,17 +1,17 @@
-import { useMyGroups } from "@watch/client-core/queries/groups";
-import { useNeighbours } from "@watch/client-core/queries/neighbours";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { useNeighbours } from "@watch/client-core/features/groups/neighbours";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { type ReactNode, useDeferredValue } from "react";
-import { RowCard } from "../ui/Card";
-import { Stack } from "../ui/Stack";
-import { EmptyState, Loaded, PendingState } from "../ui/States";
-import { Text } from "../ui/Text";
-import { SearchField } from "../ui/TextField";
-import { CheckRow } from "../ui/ToggleRows";
-import { useSearch } from "../ui/use-search";
-import { NoGroupNotice } from "./groups/NoGroupNotice";
+import { RowCard } from "@/ui/Card";
+import { Stack } from "@/ui/Stack";
+import { EmptyState, Loaded, PendingState } from "@/ui/States";
+import { Text } from "@/ui/Text";
+import { SearchField } from "@/ui/TextField";
+import { CheckRow } from "@/ui/ToggleRows";
+import { useSearch } from "@/ui/use-search";
+import { NoGroupNotice } from "./groups/NoGroupCallout";
 import { useInviteAction } from "./groups/use-invite-action";
 import { namesOfGroups, nobodyFound } from "./groups/words";
 

@@ -1,10 +1,10 @@
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
-import { Button } from "../ui/Button";
-import { Field } from "../ui/Field";
-import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
+import { Button } from "@/ui/Button";
+import { Field } from "@/ui/Field";
+import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { PeoplePicker } from "./PeoplePicker";
 
 type Chosen = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };

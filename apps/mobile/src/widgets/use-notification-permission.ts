@@ -1,12 +1,12 @@
 import { useEffect } from "react";
 import { create } from "zustand";
-import { watchAppState } from "../device/app-state";
-import type { NotificationPermission } from "../device/notification-kinds";
+import { watchAppState } from "@/device/lifecycle/app-state";
+import type { NotificationPermission } from "@/device/notifications/notification-kinds";
 import {
   isEmergencyChannelMuted,
   notificationPermission,
   requestNotificationPermission,
-} from "../device/notifications";
+} from "@/device/notifications/notifications";
 
 /** `muted`: allowed, but with emergency alerts turned down in the phone's settings. */
 export type NotificationStanding = NotificationPermission | "muted";

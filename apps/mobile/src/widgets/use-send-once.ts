@@ -1,4 +1,4 @@
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useRef } from "react";
 
 type Words = { id: string; text: string };

@@ -1,4 +1,4 @@
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useEffect, useReducer } from "react";
 
 /** The server's time, which renders its caller again as it passes. */

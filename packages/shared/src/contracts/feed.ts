@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { alarmNotice } from "./alarm-notices";
+import { alarmNotice } from "./alarms";
 import { alertView } from "./alerts";
 import { endpoint } from "./endpoint";
 import { id } from "./fields";

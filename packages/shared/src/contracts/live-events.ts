@@ -1,7 +1,7 @@
-import type { AlarmNotice } from "./alarm-notices";
+import type { AlarmNotice } from "./alarms";
 import type { Alert, AlertReply, AlertResponse } from "./alerts";
 import type { ChatLine } from "./chat";
-import type { Notice } from "./notices";
+import type { Notice } from "./notifications";
 import type { Problem } from "./problem";
 import type { Report } from "./reports";
 

@@ -1,5 +1,5 @@
 import { differenceInHours } from "date-fns/differenceInHours";
-import type { AlarmStatus } from "../contracts/alarm-notices";
+import type { AlarmStatus } from "../contracts/alarms";
 
 export const HOURS_UNTIL_UNCONFIRMED = 24;
 

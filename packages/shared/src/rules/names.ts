@@ -1,4 +1,4 @@
-import type { HomeAddress } from "../contracts/people";
+import type { HomeAddress } from "../contracts/accounts";
 
 /** What others call a person. Null is a deleted account; an empty name is a profile not yet set up. */
 export function shownName(displayName: string | null): string {

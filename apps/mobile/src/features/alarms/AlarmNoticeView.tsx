@@ -1,6 +1,6 @@
-import { useAlarmNotice, useSetAlarmStatus } from "@watch/client-core/queries/alarm-notices";
-import { useAccount } from "@watch/client-core/session/hooks";
-import type { AlarmNotice } from "@watch/shared/contracts/alarm-notices";
+import { useAlarmNotice, useSetAlarmStatus } from "@watch/client-core/features/alarms/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import type { AlarmNotice } from "@watch/shared/contracts/alarms";
 import { ageWords } from "@watch/shared/rules/age-words";
 import {
   alarmWords,
@@ -9,17 +9,17 @@ import {
   shownAlarmStatus,
 } from "@watch/shared/rules/alarms";
 import type { ComponentProps, ReactNode } from "react";
-import { Button, Link } from "../../ui/Button";
-import { NoticeBox } from "../../ui/NoticeBox";
-import { Screen } from "../../ui/Screen";
-import { Stack } from "../../ui/Stack";
-import { PendingState } from "../../ui/States";
-import { Text } from "../../ui/Text";
-import { toastFailure } from "../../ui/toast";
-import { Call112 } from "../../widgets/Call112";
-import { alarmTitle } from "../../widgets/feed/AlarmRow";
-import { useGroupNames } from "../../widgets/feed/use-group-names";
-import { useServerNow } from "../../widgets/use-server-now";
+import { Button, Link } from "@/ui/Button";
+import { NoticeBox } from "@/ui/Callout";
+import { Screen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { PendingState } from "@/ui/States";
+import { Text } from "@/ui/Text";
+import { toastFailure } from "@/ui/toast";
+import { Call112 } from "@/widgets/Call112";
+import { alarmTitle } from "@/widgets/feed/AlarmRow";
+import { useGroupNames } from "@/widgets/feed/use-group-names";
+import { useServerNow } from "@/widgets/use-server-now";
 
 const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof NoticeBox>, "kind" | "message">> = {
   triggered: { kind: "warning", message: "The alarm has gone off. It is not known yet whether it is real." },

@@ -1,4 +1,4 @@
-import type { FeatureScreens } from "../../widgets/routes";
+import type { FeatureScreens } from "@/navigation/routes";
 import { MyAlarmScreen } from "./MyAlarmScreen";
 
 export const screens: FeatureScreens = {

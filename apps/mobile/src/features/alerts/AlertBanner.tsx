@@ -7,21 +7,15 @@ import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { space } from "../../theme/scales";
-import { useColours } from "../../theme/theme";
-import { type Glyph, Icon } from "../../ui/Icon";
-import { Row, Stack } from "../../ui/Stack";
-import { Text, type Tone } from "../../ui/Text";
-import { useCramped } from "../../ui/use-cramped";
-import {
-  headlineOf,
-  momentWords,
-  type Standing,
-  standingOf,
-  timesOf,
-} from "../../widgets/alert/alert-standing";
-import { kindIcons } from "../../widgets/alert/kind-icons";
-import { useServerNow } from "../../widgets/use-server-now";
+import { space } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
+import { type Glyph, Icon } from "@/ui/Icon";
+import { Row, Stack } from "@/ui/Stack";
+import { Text, type Tone } from "@/ui/Text";
+import { useCramped } from "@/ui/use-cramped";
+import { headlineOf, momentWords, type Standing, standingOf, timesOf } from "@/widgets/alerts/alert-standing";
+import { kindIcons } from "@/widgets/alerts/kind-icons";
+import { useServerNow } from "@/widgets/use-server-now";
 
 export const standingLooks: Record<Standing, { fill: ColourName; tone: Tone; icon?: Glyph }> = {
   emergency: { fill: "emergencyFill", tone: "onFill" },

@@ -9,9 +9,9 @@ import Phone from "lucide-react-native/icons/phone";
 import PhoneCall from "lucide-react-native/icons/phone-call";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import type { ReactNode } from "react";
-import { Stack } from "../../ui/Stack";
-import { kindIcons } from "../../widgets/alert/kind-icons";
-import { PositionLine } from "../../widgets/alert/PositionLine";
+import { Stack } from "@/ui/Stack";
+import { kindIcons } from "@/widgets/alerts/kind-icons";
+import { PositionLine } from "@/widgets/alerts/PositionLine";
 import { Fact } from "./Fact";
 import { useMyPosition } from "./use-my-position";
 

@@ -3,12 +3,12 @@ import { neighbourAdvice } from "@watch/shared/rules/alert-advice";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space } from "../../theme/scales";
-import { themedStyles } from "../../theme/theme";
-import { Column } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { useCramped } from "../../ui/use-cramped";
-import { Call112 } from "../../widgets/Call112";
+import { space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Column } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { useCramped } from "@/ui/use-cramped";
+import { Call112 } from "@/widgets/Call112";
 import { AnswerButtons } from "./AnswerButtons";
 
 /** With less height than this, counted at normal text size, answers in the foot would leave no room for the address. */

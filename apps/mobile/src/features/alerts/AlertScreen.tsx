@@ -1,17 +1,17 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { takeoverOf, useTakeover } from "@watch/client-core/alerts/takeover";
-import { isFinalRefusal } from "@watch/client-core/http/failures";
-import { useAlert } from "@watch/client-core/queries/alerts";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { takeoverOf, useTakeover } from "@watch/client-core/features/alerts/takeover";
+import { isFinalRefusal } from "@watch/client-core/platform/http/errors";
+import { useAlert } from "@watch/client-core/features/alerts/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import { type ReactNode, useCallback, useLayoutEffect } from "react";
-import { IconButton } from "../../ui/Button";
-import { Screen } from "../../ui/Screen";
-import { Stack } from "../../ui/Stack";
-import { EmptyState, PendingState } from "../../ui/States";
-import { TapGuard } from "../../ui/TapGuard";
-import { Call112 } from "../../widgets/Call112";
-import type { ScreenProps } from "../../widgets/routes";
+import { IconButton } from "@/ui/Button";
+import { Screen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { EmptyState, PendingState } from "@/ui/States";
+import { TapGuard } from "@/ui/TapGuard";
+import { Call112 } from "@/widgets/Call112";
+import type { ScreenProps } from "@/navigation/routes";
 import { AlertDetails } from "./AlertDetails";
 
 function silenceButton(onPress: () => void): () => ReactNode {

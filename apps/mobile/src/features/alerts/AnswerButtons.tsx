@@ -1,17 +1,17 @@
-import { alertResponses, useTelling } from "@watch/client-core/alerts/responses";
-import { takeoverOf } from "@watch/client-core/alerts/takeover";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { alertResponses, useTelling } from "@watch/client-core/features/alerts/responses";
+import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { Answer } from "@watch/shared/rules/alert-response";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import { type ReactNode, useRef } from "react";
-import { radius, space, target } from "../../theme/scales";
-import { themedStyles } from "../../theme/theme";
-import { Icon } from "../../ui/Icon";
-import { Row } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
+import { radius, space, target } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
 import { answers, answersTo, holds, labelOf } from "./answers";
 
 /** A shaky finger's second tap must not take the answer back. */

@@ -1,8 +1,8 @@
-import { useTelling } from "@watch/client-core/alerts/responses";
+import { useTelling } from "@watch/client-core/features/alerts/responses";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
-import { NoticeBox } from "../../ui/NoticeBox";
+import { NoticeBox } from "@/ui/Callout";
 import { answersTo, holds, labelOf } from "./answers";
 
 /** Whether the sender has this neighbour's answer, in words. */

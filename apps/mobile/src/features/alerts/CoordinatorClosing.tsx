@@ -1,13 +1,13 @@
-import { useCloseAlert } from "@watch/client-core/queries/alerts";
+import { useCloseAlert } from "@watch/client-core/features/alerts/queries";
 import { type AlertView, newClosure } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { type ReactNode, useState } from "react";
-import { Button } from "../../ui/Button";
-import { Card } from "../../ui/Card";
-import { FormTextField, SubmitButton } from "../../ui/Form";
-import { Text } from "../../ui/Text";
-import { useContractForm } from "../../ui/use-form";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { FormTextField, SubmitButton } from "@/ui/Form";
+import { Text } from "@/ui/Text";
+import { useContractForm } from "@/ui/use-form";
 
 // It opens in place: a sheet would stay on top of the next alert.
 function ClosingForm({ alert, group }: { alert: AlertView; group: Group }): ReactNode {

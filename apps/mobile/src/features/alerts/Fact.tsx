@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { type Glyph, Icon } from "../../ui/Icon";
-import { Row, Stack } from "../../ui/Stack";
-import { Text, type Tone } from "../../ui/Text";
-import { useCramped } from "../../ui/use-cramped";
+import { type Glyph, Icon } from "@/ui/Icon";
+import { Row, Stack } from "@/ui/Stack";
+import { Text, type Tone } from "@/ui/Text";
+import { useCramped } from "@/ui/use-cramped";
 
 type FactProps = { icon: Glyph; words: string; label?: string; more?: string; strong?: boolean; tone?: Tone };
 

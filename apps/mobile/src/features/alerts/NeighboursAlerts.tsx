@@ -1,15 +1,15 @@
-import { useActiveAlerts } from "@watch/client-core/queries/alerts";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { ageWords } from "@watch/shared/rules/age-words";
 import type { ReactNode } from "react";
-import { Text } from "../../ui/Text";
-import { headlineOf, standingOf } from "../../widgets/alert/alert-standing";
-import { AlertCard } from "../../widgets/alert/AlertCard";
-import { kindIcons } from "../../widgets/alert/kind-icons";
-import { responseWords } from "../../widgets/alert/responder-words";
-import { useOpenAlert } from "../../widgets/alert/use-open-alert";
-import { useServerNow } from "../../widgets/use-server-now";
+import { Text } from "@/ui/Text";
+import { headlineOf, standingOf } from "@/widgets/alerts/alert-standing";
+import { AlertCard } from "@/widgets/alerts/AlertCard";
+import { kindIcons } from "@/widgets/alerts/kind-icons";
+import { responseWords } from "@/widgets/alerts/responder-words";
+import { useOpenAlert } from "@/widgets/alerts/use-open-alert";
+import { useServerNow } from "@/widgets/use-server-now";
 import { standingLooks } from "./AlertBanner";
 
 function NeighbourCard({ alert }: { alert: AlertView }): ReactNode {

@@ -1,5 +1,5 @@
-import { takeoverOf } from "@watch/client-core/alerts/takeover";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { StatusBar } from "expo-status-bar";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -8,14 +8,14 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space } from "../../theme/scales";
-import { useColours } from "../../theme/theme";
-import { type Glyph, Icon } from "../../ui/Icon";
-import { Column, Row } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
-import { headlineOf } from "../../widgets/alert/alert-standing";
-import { countOf } from "../../widgets/groups/words";
+import { space } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
+import { type Glyph, Icon } from "@/ui/Icon";
+import { Column, Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { headlineOf } from "@/widgets/alerts/alert-standing";
+import { countOf } from "@/widgets/groups/words";
 
 /** The bar never scrolls, so it must leave room for the alert itself. */
 const BAR_SCALE = 1.3;

@@ -1,11 +1,11 @@
-import type { Untold } from "@watch/client-core/alerts/responses";
+import type { Untold } from "@watch/client-core/features/alerts/responses";
 import type { AlertResponse, AlertView } from "@watch/shared/contracts/alerts";
 import type { Answer } from "@watch/shared/rules/alert-response";
 import Ban from "lucide-react-native/icons/ban";
 import Eye from "lucide-react-native/icons/eye";
 import Footprints from "lucide-react-native/icons/footprints";
 import PhoneCall from "lucide-react-native/icons/phone-call";
-import type { Glyph } from "../../ui/Icon";
+import type { Glyph } from "@/ui/Icon";
 
 export const answers: Record<Answer, { label: string; icon: Glyph }> = {
   coming: { label: "I'm coming", icon: Footprints },

@@ -1,4 +1,4 @@
-import type { FeatureScreens } from "../../widgets/routes";
+import type { FeatureScreens } from "@/navigation/routes";
 import { AlertScreen } from "./AlertScreen";
 import { AlertTakeover } from "./AlertTakeover";
 import { DrillResultsScreen } from "./DrillResultsScreen";

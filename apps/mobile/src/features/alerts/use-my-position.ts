@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { type Fix, lastKnownFix, locationPermission, watchFixes } from "../../device/location";
+import { type Fix, lastKnownFix, locationPermission, watchFixes } from "@/device/location/location";
 
 const FRESH_FOR_MS = 5 * 60_000;
 

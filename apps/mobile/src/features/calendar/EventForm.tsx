@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { queueEventWrite, type ShownEvent } from "@watch/client-core/calendar/event-writes";
-import { useMyGroups } from "@watch/client-core/queries/groups";
-import { useAccount } from "@watch/client-core/session/hooks";
-import { newEvent } from "@watch/shared/contracts/events";
+import { queueEventWrite, type ShownEvent } from "@watch/client-core/features/calendar/writes";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { newEvent } from "@watch/shared/contracts/calendar";
 import { namedPerson } from "@watch/shared/contracts/sharing";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/rules/limits";
@@ -13,14 +13,14 @@ import { startOfHour } from "date-fns/startOfHour";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import { ChoiceChips } from "../../ui/ChoiceChips";
-import { DateTimeField } from "../../ui/DateTimeField";
-import { FormScreen, FormTextField, FormValue } from "../../ui/Form";
-import { NoticeBox } from "../../ui/NoticeBox";
-import { Text } from "../../ui/Text";
-import { useContractForm } from "../../ui/use-form";
-import { GroupPicker } from "../../widgets/GroupPicker";
-import { SharedPeopleField } from "../../widgets/SharedPeopleField";
+import { ChoiceChips } from "@/ui/ChoiceChips";
+import { DateTimeField } from "@/ui/DateTimeField";
+import { FormScreen, FormTextField, FormValue } from "@/ui/Form";
+import { NoticeBox } from "@/ui/Callout";
+import { Text } from "@/ui/Text";
+import { useContractForm } from "@/ui/use-form";
+import { GroupPicker } from "@/widgets/GroupPicker";
+import { SharedPeopleField } from "@/widgets/SharedPeopleField";
 import { eventTypeChoices } from "./event-types";
 
 const schema = newEvent.safeExtend({

@@ -1,10 +1,10 @@
-import { useEvents } from "@watch/client-core/queries/events";
+import { useEvents } from "@watch/client-core/features/calendar/queries";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useLayoutEffect, useState } from "react";
-import { Screen } from "../../ui/Screen";
-import { EmptyState, Loaded } from "../../ui/States";
-import type { ScreenProps } from "../../widgets/routes";
+import { Screen } from "@/ui/Screen";
+import { EmptyState, Loaded } from "@/ui/States";
+import type { ScreenProps } from "@/navigation/routes";
 import { EventForm } from "./EventForm";
 
 function ExistingEvent({ eventId, day }: { eventId: string; day: Date | undefined }): ReactNode {

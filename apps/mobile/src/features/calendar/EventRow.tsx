@@ -1,11 +1,11 @@
-import type { ShownEvent } from "@watch/client-core/calendar/event-writes";
-import { useAccount } from "@watch/client-core/session/hooks";
+import type { ShownEvent } from "@watch/client-core/features/calendar/writes";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { periodInWords } from "@watch/shared/rules/calendar-days";
 import type { ReactNode } from "react";
-import { Chip } from "../../ui/Badge";
-import { ListRow } from "../../ui/ListRow";
-import { Row } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
+import { Chip } from "@/ui/Badge";
+import { ListRow } from "@/ui/ListRow";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
 import { eventTypes } from "./event-types";
 
 export function EventRow({ event, onPress }: { event: ShownEvent; onPress: () => void }): ReactNode {

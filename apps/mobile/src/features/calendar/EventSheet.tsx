@@ -3,21 +3,21 @@ import {
   discardRefusedEvent,
   queueEventWrite,
   type ShownEvent,
-} from "@watch/client-core/calendar/event-writes";
-import { useMyGroups } from "@watch/client-core/queries/groups";
-import { useAccount } from "@watch/client-core/session/hooks";
+} from "@watch/client-core/features/calendar/writes";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { periodInWords } from "@watch/shared/rules/calendar-days";
 import { format } from "date-fns/format";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
-import { useConfirm } from "../../ui/confirm";
-import { NoticeBox } from "../../ui/NoticeBox";
-import { Sheet, type SheetAction } from "../../ui/Sheet";
-import { Stack } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { toastFailure } from "../../ui/toast";
+import { useConfirm } from "@/ui/confirm";
+import { NoticeBox } from "@/ui/Callout";
+import { Sheet, type SheetAction } from "@/ui/Sheet";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { toastFailure } from "@/ui/toast";
 import { eventTypes } from "./event-types";
 
 function Audience({ event }: { event: ShownEvent }): ReactNode {

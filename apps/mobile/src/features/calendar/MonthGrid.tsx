@@ -1,4 +1,4 @@
-import type { CalendarEvent } from "@watch/shared/contracts/events";
+import type { CalendarEvent } from "@watch/shared/contracts/calendar";
 import { fallsOn, weeksOf } from "@watch/shared/rules/calendar-days";
 import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
@@ -9,13 +9,13 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { radius, space } from "../../theme/scales";
-import { themedStyles } from "../../theme/theme";
-import { IconButton } from "../../ui/Button";
-import { Row, Stack } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
-import { countOf } from "../../widgets/groups/words";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { IconButton } from "@/ui/Button";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { countOf } from "@/widgets/groups/words";
 
 type MonthGridProps = { chosen: Date; today: Date; events: CalendarEvent[]; onChoose: (day: Date) => void };
 

@@ -1,11 +1,11 @@
-import { type EventType, eventType } from "@watch/shared/contracts/events";
+import { type EventType, eventType } from "@watch/shared/contracts/calendar";
 import BrushCleaning from "lucide-react-native/icons/brush-cleaning";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Gavel from "lucide-react-native/icons/gavel";
 import Luggage from "lucide-react-native/icons/luggage";
 import Users from "lucide-react-native/icons/users";
 import Wrench from "lucide-react-native/icons/wrench";
-import type { Glyph } from "../../ui/Icon";
+import type { Glyph } from "@/ui/Icon";
 
 export const eventTypes: Record<EventType, { label: string; icon: Glyph }> = {
   away: { label: "Away", icon: Luggage },

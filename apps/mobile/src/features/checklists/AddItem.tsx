@@ -1,9 +1,9 @@
-import { failureMessage } from "@watch/client-core/http/failures";
+import { failureMessage } from "@watch/client-core/platform/http/errors";
 import { checklistIsFull, itemText } from "@watch/shared/contracts/checklists";
 import { type ReactNode, useState } from "react";
-import { Button } from "../../ui/Button";
-import { useLeaveGuard } from "../../ui/Form";
-import { TextField } from "../../ui/TextField";
+import { Button } from "@/ui/Button";
+import { useLeaveGuard } from "@/ui/Form";
+import { TextField } from "@/ui/TextField";
 
 type AddItemProps = { isFull: boolean; onAdd: (text: string) => Promise<void> };
 

@@ -1,17 +1,17 @@
-import { queueChecklistStep, useChecklists } from "@watch/client-core/queries/checklists";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { queueChecklistStep, useChecklists } from "@watch/client-core/features/checklists/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type Checklist, checklistTitle } from "@watch/shared/contracts/checklists";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
-import { Chip } from "../../ui/Badge";
-import { Button } from "../../ui/Button";
-import { RowCard } from "../../ui/Card";
-import { ListRow } from "../../ui/ListRow";
-import { Screen } from "../../ui/Screen";
-import { EmptyState, Loaded } from "../../ui/States";
-import { TextSheet } from "../../ui/TextSheet";
-import type { ScreenProps } from "../../widgets/routes";
+import { Chip } from "@/ui/Badge";
+import { Button } from "@/ui/Button";
+import { RowCard } from "@/ui/Card";
+import { ListRow } from "@/ui/ListRow";
+import { Screen } from "@/ui/Screen";
+import { EmptyState, Loaded } from "@/ui/States";
+import { TextSheet } from "@/ui/TextSheet";
+import type { ScreenProps } from "@/navigation/routes";
 import { progressWords, sharingWords } from "./checklist-words";
 import { RefusedSteps } from "./RefusedSteps";
 

@@ -2,9 +2,9 @@ import GripVertical from "lucide-react-native/icons/grip-vertical";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { radius, target } from "../../theme/scales";
-import { themedStyles } from "../../theme/theme";
-import { Icon } from "../../ui/Icon";
+import { radius, target } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Icon } from "@/ui/Icon";
 
 type DraggableRowsProps<Item> = {
   items: Item[];

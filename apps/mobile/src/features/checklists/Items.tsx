@@ -1,4 +1,4 @@
-import type { ChecklistStep, ShownChecklist } from "@watch/client-core/checklists/checklist-writes";
+import type { ChecklistStep, ShownChecklist } from "@watch/client-core/features/checklists/writes";
 import { type ChecklistItem, itemText } from "@watch/shared/contracts/checklists";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -6,14 +6,14 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
-import { announce } from "../../device/announce";
-import { IconButton } from "../../ui/Button";
-import { Sheet, type SheetAction } from "../../ui/Sheet";
-import { Row, Stack } from "../../ui/Stack";
-import { TextSheet } from "../../ui/TextSheet";
-import { toastFailure } from "../../ui/toast";
-import { CheckRow } from "../../ui/ToggleRows";
-import { useCramped } from "../../ui/use-cramped";
+import { announce } from "@/device/accessibility/announce";
+import { IconButton } from "@/ui/Button";
+import { Sheet, type SheetAction } from "@/ui/Sheet";
+import { Row, Stack } from "@/ui/Stack";
+import { TextSheet } from "@/ui/TextSheet";
+import { toastFailure } from "@/ui/toast";
+import { CheckRow } from "@/ui/ToggleRows";
+import { useCramped } from "@/ui/use-cramped";
 import { DraggableRows } from "./DraggableRows";
 import { SwipeToDelete } from "./SwipeToDelete";
 

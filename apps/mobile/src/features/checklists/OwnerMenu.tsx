@@ -1,17 +1,17 @@
-import type { ChecklistStep } from "@watch/client-core/checklists/checklist-writes";
+import type { ChecklistStep } from "@watch/client-core/features/checklists/writes";
 import { type Checklist, checklistTitle } from "@watch/shared/contracts/checklists";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
-import { IconButton } from "../../ui/Button";
-import { useConfirm } from "../../ui/confirm";
-import { Sheet } from "../../ui/Sheet";
-import { Row } from "../../ui/Stack";
-import { TextSheet } from "../../ui/TextSheet";
-import { toastFailure } from "../../ui/toast";
-import { SharedPeopleSheet } from "../../widgets/SharedPeopleField";
+import { IconButton } from "@/ui/Button";
+import { useConfirm } from "@/ui/confirm";
+import { Sheet } from "@/ui/Sheet";
+import { Row } from "@/ui/Stack";
+import { TextSheet } from "@/ui/TextSheet";
+import { toastFailure } from "@/ui/toast";
+import { SharedPeopleSheet } from "@/widgets/SharedPeopleField";
 
 type OwnerMenuProps = { list: Checklist; take: (step: ChecklistStep) => Promise<void>; onErased: () => void };
 

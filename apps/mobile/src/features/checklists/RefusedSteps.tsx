@@ -1,12 +1,12 @@
-import { checklistWrite } from "@watch/client-core/checklists/checklist-writes";
-import { useAccount } from "@watch/client-core/session/hooks";
-import { discardWrite, resendWrite, useQueuedWrites } from "@watch/client-core/write-queue/queue";
+import { checklistWrite } from "@watch/client-core/features/checklists/writes";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { discardWrite, resendWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { ReactNode } from "react";
-import { Button } from "../../ui/Button";
-import { NoticeBox } from "../../ui/NoticeBox";
-import { Row } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { toastFailure } from "../../ui/toast";
+import { Button } from "@/ui/Button";
+import { NoticeBox } from "@/ui/Callout";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { toastFailure } from "@/ui/toast";
 import { stepWords } from "./checklist-words";
 
 /** The changes that the server turned down, for one checklist or for all. */

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture, PointerType } from "react-native-gesture-handler";
-import { radius } from "../../theme/scales";
-import { themedStyles } from "../../theme/theme";
-import { Row } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
+import { radius } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
 
 /** Until a finger has gone this far, it may be a tap or a scroll. */
 const SLACK = 12;

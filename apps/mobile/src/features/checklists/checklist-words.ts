@@ -1,4 +1,4 @@
-import type { ChecklistStep } from "@watch/client-core/checklists/checklist-writes";
+import type { ChecklistStep } from "@watch/client-core/features/checklists/writes";
 import type { Checklist } from "@watch/shared/contracts/checklists";
 
 export function progressWords({ items }: Checklist): string {

@@ -1,10 +1,10 @@
-import { useAttempt, useSender } from "@watch/client-core/emergency/account-sender";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAttempt, useSender } from "@watch/client-core/features/emergency/account-sender";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useEffect } from "react";
-import { isInFront, watchAppState } from "../../device/app-state";
-import { keepAwake } from "../../device/awake";
-import { keepTimersRunning } from "../../device/background-timers";
-import { dismissNotification, showNotification } from "../../device/notifications";
+import { isInFront, watchAppState } from "@/device/lifecycle/app-state";
+import { keepAwake } from "@/device/lifecycle/awake";
+import { keepTimersRunning } from "@/device/lifecycle/background-timers";
+import { dismissNotification, showNotification } from "@/device/notifications/notifications";
 
 const reminder = {
   key: "unsent-alert",

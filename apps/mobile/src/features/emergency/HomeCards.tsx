@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAttempt } from "@watch/client-core/emergency/account-sender";
-import { flowOf, newDraft } from "@watch/client-core/emergency/flow";
-import { alertVerdict, attemptVerdict, type Verdict } from "@watch/client-core/emergency/verdicts";
-import { useActiveAlerts } from "@watch/client-core/queries/alerts";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAttempt } from "@watch/client-core/features/emergency/account-sender";
+import { flowOf, newDraft } from "@watch/client-core/features/emergency/flow";
+import { alertVerdict, attemptVerdict, type Verdict } from "@watch/client-core/features/emergency/verdicts";
+import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Alert, AlertKind } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
-import { Text } from "../../ui/Text";
-import { AlertCard } from "../../widgets/alert/AlertCard";
-import { kindIcons } from "../../widgets/alert/kind-icons";
-import { useServerNow } from "../../widgets/use-server-now";
+import { Text } from "@/ui/Text";
+import { AlertCard } from "@/widgets/alerts/AlertCard";
+import { kindIcons } from "@/widgets/alerts/kind-icons";
+import { useServerNow } from "@/widgets/use-server-now";
 
 /** Their own alerts head Home: those that are active, and one that has not got through. */
 export function HomeCards(): ReactNode {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { senderOf } from "@watch/client-core/emergency/account-sender";
-import { flowOf } from "@watch/client-core/emergency/flow";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { senderOf } from "@watch/client-core/features/emergency/account-sender";
+import { flowOf } from "@watch/client-core/features/emergency/flow";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type ReactNode, useEffect } from "react";
 
 /** Puts them back where they were when the app was killed, unless a link has opened something else. */

@@ -1,4 +1,4 @@
-import type { FeatureScreens } from "../../widgets/routes";
+import type { FeatureScreens } from "@/navigation/routes";
 import { AwakeWhileSending } from "./AwakeWhileSending";
 import { EmergencyScreen } from "./flow/EmergencyScreen";
 import { HomeCards } from "./HomeCards";

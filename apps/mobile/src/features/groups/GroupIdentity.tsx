@@ -6,10 +6,10 @@ import House from "lucide-react-native/icons/house";
 import Trees from "lucide-react-native/icons/trees";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
-import type { Glyph } from "../../ui/Icon";
-import { Row, Stack } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { countOf, dotted } from "../../widgets/groups/words";
+import type { Glyph } from "@/ui/Icon";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { countOf, dotted } from "@/widgets/groups/words";
 
 export const typeIcons: Record<GroupType, Glyph> = {
   watch: Eye,

@@ -1,4 +1,4 @@
-import type { FeatureScreens } from "../../widgets/routes";
+import type { FeatureScreens } from "@/navigation/routes";
 import { GroupScreen } from "./detail/GroupScreen";
 import { CreateGroupScreen } from "./form/CreateGroupScreen";
 import { EditGroupScreen } from "./form/EditGroupScreen";

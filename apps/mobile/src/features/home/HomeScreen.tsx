@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import Bell from "lucide-react-native/icons/bell";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
@@ -7,14 +7,14 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import type { ComponentType, ReactNode } from "react";
-import { space } from "../../theme/scales";
-import { Button, Link } from "../../ui/Button";
-import { FixedScreen, Screen } from "../../ui/Screen";
-import { Stack } from "../../ui/Stack";
-import { PendingState } from "../../ui/States";
-import { Text } from "../../ui/Text";
-import { Tile, Tiles } from "../../ui/Tile";
-import type { FeatureScreens } from "../../widgets/routes";
+import { space } from "@/theme/scales";
+import { Button, Link } from "@/ui/Button";
+import { FixedScreen, Screen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { PendingState } from "@/ui/States";
+import { Text } from "@/ui/Text";
+import { Tile, Tiles } from "@/ui/Tile";
+import type { FeatureScreens } from "@/navigation/routes";
 
 /** The parts that other features lend to Home. The shell gathers them. */
 type HomeParts = {

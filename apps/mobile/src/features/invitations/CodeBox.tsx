@@ -2,12 +2,12 @@ import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
 import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
-import { canShareText, shareText } from "../../device/share-text";
-import { radius, space } from "../../theme/scales";
-import { themedStyles } from "../../theme/theme";
-import { Button } from "../../ui/Button";
-import { Row, Stack } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
+import { canShareText, shareText } from "@/device/sharing/share-text";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Button } from "@/ui/Button";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
 import { CopyButton } from "./CopyButton";
 
 type Props = { code: string; groupName: string; publicUrl: string };

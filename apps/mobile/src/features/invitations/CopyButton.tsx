@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import { type ReactNode, useEffect, useState } from "react";
-import { announce } from "../../device/announce";
-import { copyText } from "../../device/clipboard";
-import { Button, type ButtonKind } from "../../ui/Button";
-import { toastFailure } from "../../ui/toast";
+import { announce } from "@/device/accessibility/announce";
+import { copyText } from "@/device/sharing/clipboard";
+import { Button, type ButtonKind } from "@/ui/Button";
+import { toastFailure } from "@/ui/toast";
 
 const TICK_MS = 2000;
 

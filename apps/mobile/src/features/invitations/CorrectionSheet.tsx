@@ -4,9 +4,9 @@ import Printer from "lucide-react-native/icons/printer";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { FormTextField, SubmitButton } from "../../ui/Form";
-import { Sheet } from "../../ui/Sheet";
-import { useContractForm } from "../../ui/use-form";
+import { FormTextField, SubmitButton } from "@/ui/Form";
+import { Sheet } from "@/ui/Sheet";
+import { useContractForm } from "@/ui/use-form";
 import { isAddressable } from "./list-choices";
 import { personWords } from "./words";
 

@@ -1,9 +1,9 @@
-import { useGroup } from "@watch/client-core/queries/groups";
+import { useGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import { type GroupAction, groupObstacle } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
-import { Screen } from "../../ui/Screen";
-import { EmptyState, PendingState } from "../../ui/States";
+import { Screen } from "@/ui/Screen";
+import { EmptyState, PendingState } from "@/ui/States";
 
 type Props = { groupId: string; action: GroupAction; children: (group: Group) => ReactNode };
 

@@ -1,6 +1,6 @@
-import { fetchInvitations, useResendAllInvitations } from "@watch/client-core/queries/invitations";
-import { useServerFacts } from "@watch/client-core/queries/server";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { fetchInvitations, useResendAllInvitations } from "@watch/client-core/features/invitations/queries";
+import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Group } from "@watch/shared/contracts/groups";
 import {
   type InvitationCounts,
@@ -11,14 +11,14 @@ import { mayDo } from "@watch/shared/rules/group-access";
 import Printer from "lucide-react-native/icons/printer";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactNode } from "react";
-import { Button } from "../../ui/Button";
-import { Card } from "../../ui/Card";
-import { useConfirm } from "../../ui/confirm";
-import { ProgressBar } from "../../ui/ProgressBar";
-import { Row } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
-import { toast, toastFailure } from "../../ui/toast";
-import { countOf } from "../../widgets/groups/words";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { useConfirm } from "@/ui/confirm";
+import { ProgressBar } from "@/ui/ProgressBar";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { toast, toastFailure } from "@/ui/toast";
+import { countOf } from "@/widgets/groups/words";
 import { NoMailWarning } from "./ServerWarnings";
 import { usePrinting } from "./use-printing";
 import { invitedTotal, statusLooks } from "./words";

@@ -1,11 +1,11 @@
 import { columnRole, type ListCorrections, type ResidentList } from "@watch/shared/contracts/resident-lists";
 import { type ReactNode, useState } from "react";
-import { Chip } from "../../ui/Badge";
-import { RowCard } from "../../ui/Card";
-import { ChoiceChips } from "../../ui/ChoiceChips";
-import { ListRow } from "../../ui/ListRow";
-import { Sheet } from "../../ui/Sheet";
-import { countOf } from "../../widgets/groups/words";
+import { Chip } from "@/ui/Badge";
+import { RowCard } from "@/ui/Card";
+import { ChoiceChips } from "@/ui/ChoiceChips";
+import { ListRow } from "@/ui/ListRow";
+import { Sheet } from "@/ui/Sheet";
+import { countOf } from "@/widgets/groups/words";
 import { roleLabels } from "./words";
 
 type Props = { list: ResidentList; onCorrect: (corrections: ListCorrections) => void };

@@ -1,9 +1,9 @@
 import type { Resident, ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
 import { type ReactNode, useState } from "react";
-import { Chip } from "../../ui/Badge";
-import { RowCard } from "../../ui/Card";
-import { ListRow } from "../../ui/ListRow";
-import { CheckRow } from "../../ui/ToggleRows";
+import { Chip } from "@/ui/Badge";
+import { RowCard } from "@/ui/Card";
+import { ListRow } from "@/ui/ListRow";
+import { CheckRow } from "@/ui/ToggleRows";
 import { CorrectionSheet } from "./CorrectionSheet";
 import { type Choices, isAddressable, keyOf, skippedFor } from "./list-choices";
 import { personWords } from "./words";

@@ -2,10 +2,10 @@ import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { SvgXml } from "react-native-svg";
-import { space } from "../../theme/scales";
-import { Sheet } from "../../ui/Sheet";
-import { Stack } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
+import { space } from "@/theme/scales";
+import { Sheet } from "@/ui/Sheet";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
 import { qrCodeSvg } from "./qr-code";
 
 const LARGEST_SIZE = 280;

@@ -1,6 +1,6 @@
-import { useServerFacts } from "@watch/client-core/queries/server";
+import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import type { ReactNode } from "react";
-import { NoticeBox } from "../../ui/NoticeBox";
+import { NoticeBox } from "@/ui/Callout";
 
 /** Said before 400 invitations go out with a link that nobody can open. */
 export function LocalLinkWarning(): ReactNode {

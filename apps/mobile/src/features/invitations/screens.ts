@@ -1,4 +1,4 @@
-import type { FeatureScreens } from "../../widgets/routes";
+import type { FeatureScreens } from "@/navigation/routes";
 import { ImportResidentsScreen } from "./ImportResidentsScreen";
 import { InvitationsScreen } from "./InvitationsScreen";
 import { InviteScreen } from "./InviteScreen";

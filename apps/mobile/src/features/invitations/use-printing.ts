@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import { answerQuery } from "@watch/client-core/queries/answers";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { answerQuery } from "@watch/client-core/platform/query/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Group } from "@watch/shared/contracts/groups";
-import { meApi } from "@watch/shared/contracts/people";
+import { meApi } from "@watch/shared/contracts/accounts";
 import { serverApi } from "@watch/shared/contracts/server";
 import { shownName } from "@watch/shared/rules/names";
-import { printPage } from "../../device/print";
-import { toastFailure } from "../../ui/toast";
+import { printPage } from "@/device/sharing/print";
+import { toastFailure } from "@/ui/toast";
 import { type PrintedCode, printedInvitations } from "./printed-invitations";
 
 type Source = () => Promise<(Omit<PrintedCode, "code"> & { code?: string | null })[]>;

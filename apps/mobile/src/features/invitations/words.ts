@@ -1,6 +1,6 @@
 import type { InvitationCounts, InvitationStatus } from "@watch/shared/contracts/invitations";
 import type { ColumnRole, Resident } from "@watch/shared/contracts/resident-lists";
-import type { ChipKind } from "../../ui/Badge";
+import type { ChipKind } from "@/ui/Badge";
 
 export const statusLooks: Record<InvitationStatus, { label: string; kind: ChipKind; meaning: string }> = {
   queued: { label: "Queued", kind: "muted", meaning: "Waiting for the mail server to take it." },

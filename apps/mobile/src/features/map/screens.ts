@@ -1,4 +1,4 @@
-import type { FeatureScreens } from "../../widgets/routes";
+import type { FeatureScreens } from "@/navigation/routes";
 import { MapScreen } from "./MapScreen";
 
 export const screens: FeatureScreens = { tabs: { Map: { getComponent: () => MapScreen } } };

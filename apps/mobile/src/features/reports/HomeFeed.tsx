@@ -1,11 +1,11 @@
-import { useHomeFeed } from "@watch/client-core/queries/feed";
-import { useMyGroups } from "@watch/client-core/queries/groups";
-import { reportWrite } from "@watch/client-core/reports/queued-reports";
-import { useQueuedWrites } from "@watch/client-core/write-queue/queue";
+import { useHomeFeed } from "@watch/client-core/features/feed/queries";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { reportWrite } from "@watch/client-core/features/reports/writes";
+import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { ReactElement, ReactNode } from "react";
-import { RowCard } from "../../ui/Card";
-import { FeedList } from "../../widgets/feed/FeedList";
-import { UnsentReportRow } from "../../widgets/feed/UnsentReportRow";
+import { RowCard } from "@/ui/Card";
+import { FeedList } from "@/widgets/feed/FeedList";
+import { UnsentReportRow } from "@/widgets/feed/UnsentReportRow";
 
 export function HomeFeed({ header }: { header: ReactElement }): ReactNode {
   return <FeedList header={header} mayPost query={useHomeFeed()} />;

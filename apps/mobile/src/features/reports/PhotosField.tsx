@@ -1,14 +1,14 @@
-import type { LocalPhoto } from "@watch/client-core/photos/photo-store";
+import type { LocalPhoto } from "@watch/client-core/platform/session/photo-store";
 import { sizes } from "@watch/shared/rules/limits";
 import Camera from "lucide-react-native/icons/camera";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { Button, Link } from "../../ui/Button";
-import { Field } from "../../ui/Field";
-import { Row, Stack } from "../../ui/Stack";
-import { FillingImage } from "../../widgets/photo/ServerPhoto";
-import { usePhotoPicking } from "../../widgets/photo/use-photo-picking";
+import { Button, Link } from "@/ui/Button";
+import { Field } from "@/ui/Field";
+import { Row, Stack } from "@/ui/Stack";
+import { FillingImage } from "@/widgets/uploads/ServerPhoto";
+import { usePhotoPicking } from "@/widgets/uploads/use-photo-picking";
 import { usePhotoStyles } from "./photo-styles";
 
 type PhotosFieldProps = {

@@ -1,11 +1,11 @@
 import type { MapPoint } from "@watch/shared/contracts/map-page";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
-import { requestLocationPermission, watchFixes } from "../../device/location";
-import { Button } from "../../ui/Button";
-import { Field } from "../../ui/Field";
-import { NoticeBox } from "../../ui/NoticeBox";
-import { StreetMap } from "../../widgets/map/StreetMap";
+import { requestLocationPermission, watchFixes } from "@/device/location/location";
+import { Button } from "@/ui/Button";
+import { Field } from "@/ui/Field";
+import { NoticeBox } from "@/ui/Callout";
+import { StreetMap } from "@/widgets/map/StreetMap";
 
 const SEARCH_MS = 20_000;
 const FRESH_FIX_MS = 60_000;

@@ -1,12 +1,12 @@
-import { usePhoto } from "@watch/client-core/queries/photos";
+import { usePhoto } from "@watch/client-core/features/uploads/queries";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Icon } from "../../ui/Icon";
-import { Sheet } from "../../ui/Sheet";
-import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
-import { FillingImage } from "../../widgets/photo/ServerPhoto";
+import { Icon } from "@/ui/Icon";
+import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { FillingImage } from "@/widgets/uploads/ServerPhoto";
 import { usePhotoStyles } from "./photo-styles";
 
 export function ReportPhotos({ urls }: { urls: string[] }): ReactNode {

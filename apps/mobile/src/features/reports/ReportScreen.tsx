@@ -1,18 +1,23 @@
-import { useAddComment, useComments, useDeleteComment, useReport } from "@watch/client-core/queries/reports";
-import { useAccount } from "@watch/client-core/session/hooks";
+import {
+  useAddComment,
+  useComments,
+  useDeleteComment,
+  useReport,
+} from "@watch/client-core/features/reports/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Report, ReportComment } from "@watch/shared/contracts/reports";
 import { sizes } from "@watch/shared/rules/limits";
 import { actionToManage } from "@watch/shared/rules/reports";
 import { type ReactNode, useState } from "react";
-import { Composer } from "../../ui/Composer";
-import { MessageRow } from "../../ui/MessageRow";
-import { MessageSheet } from "../../ui/MessageSheet";
-import { PagedList } from "../../ui/PagedList";
-import { FixedScreen } from "../../ui/Screen";
-import { Loaded } from "../../ui/States";
-import { toast, toastFailure } from "../../ui/toast";
-import type { ScreenProps } from "../../widgets/routes";
-import { useSendOnce } from "../../widgets/use-send-once";
+import { Composer } from "@/ui/Composer";
+import { MessageRow } from "@/ui/MessageRow";
+import { MessageSheet } from "@/ui/MessageSheet";
+import { PagedList } from "@/ui/PagedList";
+import { FixedScreen } from "@/ui/Screen";
+import { Loaded } from "@/ui/States";
+import { toast, toastFailure } from "@/ui/toast";
+import type { ScreenProps } from "@/navigation/routes";
+import { useSendOnce } from "@/widgets/use-send-once";
 import { ReportDetails } from "./ReportDetails";
 import { useGroupsAllowing } from "./use-groups-allowing";
 

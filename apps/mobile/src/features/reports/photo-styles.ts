@@ -1,5 +1,5 @@
-import { radius, space } from "../../theme/scales";
-import { themedStyles } from "../../theme/theme";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
 
 /** Photos stand two to a row, in the form and in the report. */
 export const usePhotoStyles = themedStyles((colours) => ({

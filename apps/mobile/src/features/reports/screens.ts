@@ -1,4 +1,4 @@
-import type { FeatureScreens } from "../../widgets/routes";
+import type { FeatureScreens } from "@/navigation/routes";
 import { HomeFeed, StrandedReports } from "./HomeFeed";
 import { NewReportScreen } from "./NewReportScreen";
 import { ReportScreen } from "./ReportScreen";

@@ -1,4 +1,4 @@
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { Report } from "@watch/shared/contracts/reports";
 import { type GroupAction, mayDo } from "@watch/shared/rules/group-access";

@@ -1,4 +1,4 @@
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useEffect, useEffectEvent } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 

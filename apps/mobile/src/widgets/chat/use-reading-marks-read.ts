@@ -1,4 +1,4 @@
-import { useMarkChatRead } from "@watch/client-core/queries/chats";
+import { useMarkChatRead } from "@watch/client-core/features/chat/queries";
 import type { ChatLine } from "@watch/shared/contracts/chat";
 import { useEffect } from "react";
 import { useBeingRead } from "../use-being-read";

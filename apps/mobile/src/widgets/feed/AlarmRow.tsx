@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAccount } from "@watch/client-core/session/hooks";
-import type { AlarmNotice } from "@watch/shared/contracts/alarm-notices";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import type { AlarmNotice } from "@watch/shared/contracts/alarms";
 import { ageWords } from "@watch/shared/rules/age-words";
 import { alarmWords, type ShownAlarmStatus, shownAlarmStatus } from "@watch/shared/rules/alarms";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import type { ReactNode } from "react";
-import { Avatar } from "../../ui/Avatar";
-import { Chip, type ChipKind } from "../../ui/Badge";
-import { ListRow } from "../../ui/ListRow";
-import { Text } from "../../ui/Text";
+import { Avatar } from "@/ui/Avatar";
+import { Chip, type ChipKind } from "@/ui/Badge";
+import { ListRow } from "@/ui/ListRow";
+import { Text } from "@/ui/Text";
 
 const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
   triggered: "warning",

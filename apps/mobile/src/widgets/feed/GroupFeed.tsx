@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useGroupFeed, useMarkFeedRead } from "@watch/client-core/queries/feed";
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useGroupFeed, useMarkFeedRead } from "@watch/client-core/features/feed/queries";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { mayDo } from "@watch/shared/rules/group-access";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
-import { space } from "../../theme/scales";
-import { Button } from "../../ui/Button";
-import { Stack } from "../../ui/Stack";
+import { space } from "@/theme/scales";
+import { Button } from "@/ui/Button";
+import { Stack } from "@/ui/Stack";
 import { useBeingRead } from "../use-being-read";
 import { FeedList } from "./FeedList";
 

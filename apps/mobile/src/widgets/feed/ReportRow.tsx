@@ -4,11 +4,11 @@ import { categoryWords } from "@watch/shared/rules/reports";
 import Check from "lucide-react-native/icons/check";
 import Picture from "lucide-react-native/icons/image";
 import { memo, type ReactNode } from "react";
-import { Avatar } from "../../ui/Avatar";
-import { Chip } from "../../ui/Badge";
-import { ListRow } from "../../ui/ListRow";
-import { Row } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
+import { Avatar } from "@/ui/Avatar";
+import { Chip } from "@/ui/Badge";
+import { ListRow } from "@/ui/ListRow";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
 import { countOf } from "../groups/words";
 import { categoryIcons } from "./category-icons";
 

@@ -5,7 +5,7 @@ import DoorOpen from "lucide-react-native/icons/door-open";
 import Eye from "lucide-react-native/icons/eye";
 import SprayCan from "lucide-react-native/icons/spray-can";
 import Wallet from "lucide-react-native/icons/wallet";
-import type { Glyph } from "../../ui/Icon";
+import type { Glyph } from "@/ui/Icon";
 
 export const categoryIcons: Record<ReportCategory, Glyph> = {
   suspicious_activity: Eye,

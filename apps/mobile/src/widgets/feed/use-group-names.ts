@@ -1,4 +1,4 @@
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { namesOfGroups } from "../groups/words";
 
 /** The names of those of the groups that the person is in. They are never told the others. */

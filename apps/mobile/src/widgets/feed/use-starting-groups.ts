@@ -1,6 +1,6 @@
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { mayDo } from "@watch/shared/rules/group-access";
-import type { QueryProgress } from "../../ui/States";
+import type { QueryProgress } from "@/ui/States";
 
 /** What a form starts with ticked: the wanted groups that can still be posted to, or else the only one there is. */
 export function useStartingGroups(wanted?: string[]): QueryProgress & { data: string[] | undefined } {

@@ -1,8 +1,8 @@
-import { useChangeMember } from "@watch/client-core/queries/group-admin";
+import { useChangeMember } from "@watch/client-core/features/groups/admin-queries";
 import { addressLabel, type Group } from "@watch/shared/contracts/groups";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import type { ReactNode } from "react";
-import { TextSheet } from "../../ui/TextSheet";
+import { TextSheet } from "@/ui/TextSheet";
 
 type AddressSheetProps = {
   group: Group;

@@ -1,9 +1,9 @@
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Member } from "@watch/shared/contracts/groups";
 import type { ComponentProps, ReactNode } from "react";
-import { Avatar } from "../../ui/Avatar";
-import { Chip } from "../../ui/Badge";
-import { ListRow } from "../../ui/ListRow";
+import { Avatar } from "@/ui/Avatar";
+import { Chip } from "@/ui/Badge";
+import { ListRow } from "@/ui/ListRow";
 
 type MemberRowProps = Omit<ComponentProps<typeof ListRow>, "title" | "leading"> & {
   member: Pick<Member, "userId" | "displayName"> & Partial<Member>;

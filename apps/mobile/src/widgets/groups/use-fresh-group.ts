@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { atPaths } from "@watch/client-core/queries/answers";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { atPaths } from "@watch/client-core/platform/query/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useCallback } from "react";
 
 /** Joins, readers and deliveries are too many to announce, so they are fetched when someone comes to look. */

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Group } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import type { EmptyStateProps } from "../../ui/States";
+import type { EmptyStateProps } from "@/ui/States";
 
 /** The button for a list that is empty until more people join, if this person can invite them. */
 export function useInviteAction(group: Group | undefined): EmptyStateProps["action"] {

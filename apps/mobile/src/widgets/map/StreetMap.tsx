@@ -1,17 +1,17 @@
-import { useStreetTiles } from "@watch/client-core/map/street-tiles";
+import { useStreetTiles } from "@watch/client-core/features/map/street-tiles";
 import type { AccuracyCircle, MapPin, MapPoint, MapScene } from "@watch/shared/contracts/map-page";
 import { formatCoordinates } from "@watch/shared/rules/coordinates";
 import Crosshair from "lucide-react-native/icons/crosshair";
 import { type ReactNode, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
-import { announce } from "../../device/announce";
-import { MapFrame } from "../../device/MapFrame";
-import { streetShelf } from "../../device/street-shelf";
-import { radius } from "../../theme/scales";
-import { themedStyles, useScheme } from "../../theme/theme";
-import { Button } from "../../ui/Button";
-import { Stack } from "../../ui/Stack";
-import { Text } from "../../ui/Text";
+import { announce } from "@/device/accessibility/announce";
+import { MapFrame } from "@/device/controls/MapFrame";
+import { streetShelf } from "@/device/storage/street-shelf";
+import { radius } from "@/theme/scales";
+import { themedStyles, useScheme } from "@/theme/theme";
+import { Button } from "@/ui/Button";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
 import { useMapPage } from "./use-map-page";
 
 type StreetMapProps = {

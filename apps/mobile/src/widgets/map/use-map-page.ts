@@ -1,8 +1,8 @@
-import type { StreetTiles } from "@watch/client-core/map/street-tiles";
+import type { StreetTiles } from "@watch/client-core/features/map/street-tiles";
 import type { MapPoint, MapScene, MessageFromMap, MessageToMap } from "@watch/shared/contracts/map-page";
 import { fromByteArray } from "base64-js";
 import { type RefObject, useEffect, useRef, useState } from "react";
-import type { MapFrameHandle } from "../../device/MapFrame";
+import type { MapFrameHandle } from "@/device/controls/MapFrame";
 
 type Listeners = { onPinPress?: (id: string) => void; onPick?: (point: MapPoint) => void };
 

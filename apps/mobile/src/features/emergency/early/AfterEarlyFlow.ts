@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { flowOf, newDraft } from "@watch/client-core/emergency/flow";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { flowOf, newDraft } from "@watch/client-core/features/emergency/flow";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
 import { useEarlyProgress } from "./early-flow";
 

@@ -1,8 +1,8 @@
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { type ReactNode, useCallback, useEffect } from "react";
-import { captureBackPress } from "../../../device/back-press";
-import { LoadingState } from "../../../ui/States";
-import { Text } from "../../../ui/Text";
+import { captureBackPress } from "@/device/lifecycle/back-press";
+import { LoadingState } from "@/ui/States";
+import { Text } from "@/ui/Text";
 import { KindStep } from "../flow/KindStep";
 import { CallFirst } from "../parts/CallFirst";
 import { Frame } from "../parts/Frame";

@@ -1,12 +1,12 @@
-import { useSender, useUntold } from "@watch/client-core/emergency/account-sender";
-import { newDraft } from "@watch/client-core/emergency/flow";
-import type { Attempt } from "@watch/client-core/emergency/state";
-import { attemptVerdict } from "@watch/client-core/emergency/verdicts";
+import { useSender, useUntold } from "@watch/client-core/features/emergency/account-sender";
+import { newDraft } from "@watch/client-core/features/emergency/flow";
+import type { Attempt } from "@watch/client-core/features/emergency/state";
+import { attemptVerdict } from "@watch/client-core/features/emergency/verdicts";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { Button } from "../../../ui/Button";
+import { Button } from "@/ui/Button";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";
 import { SignalRows } from "../parts/SignalRows";

@@ -1,8 +1,8 @@
-import type { Draft } from "@watch/client-core/emergency/flow";
+import type { Draft } from "@watch/client-core/features/emergency/flow";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
-import { Button } from "../../../ui/Button";
+import { Button } from "@/ui/Button";
 import { CallFirst } from "../parts/CallFirst";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";

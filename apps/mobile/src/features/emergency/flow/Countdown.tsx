@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text } from "../../../ui/Text";
+import { Text } from "@/ui/Text";
 import { useSteadyNow } from "../parts/use-steady-now";
 
 /** `until` is in the sender's steady time. A screen reader reads it when asked, and is not told of each second. */

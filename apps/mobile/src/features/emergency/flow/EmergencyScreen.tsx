@@ -1,12 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useAttempt, useSender } from "@watch/client-core/emergency/account-sender";
-import { ABANDONED_AFTER_MS, type Draft, flowOf, newDraft } from "@watch/client-core/emergency/flow";
-import type { NamedGroup } from "@watch/client-core/emergency/state";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAttempt, useSender } from "@watch/client-core/features/emergency/account-sender";
+import { ABANDONED_AFTER_MS, type Draft, flowOf, newDraft } from "@watch/client-core/features/emergency/flow";
+import type { NamedGroup } from "@watch/client-core/features/emergency/state";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from "react";
 import { useStore } from "zustand";
-import { captureBackPress } from "../../../device/back-press";
-import type { ScreenProps } from "../../../widgets/routes";
+import { captureBackPress } from "@/device/lifecycle/back-press";
+import type { ScreenProps } from "@/navigation/routes";
 import { useEarlyProgress } from "../early/early-flow";
 import type { FrameBasics } from "../parts/Frame";
 import { askForPosition, useLocating, useLocatingState } from "../parts/locating";

@@ -2,14 +2,14 @@ import type { AlertKind } from "@watch/shared/contracts/alerts";
 import { alertKinds, kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { radius, space, target } from "../../../theme/scales";
-import { themedStyles } from "../../../theme/theme";
-import { Icon } from "../../../ui/Icon";
-import { Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { Touchable } from "../../../ui/Touchable";
-import { useCramped } from "../../../ui/use-cramped";
-import { kindIcons } from "../../../widgets/alert/kind-icons";
+import { radius, space, target } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Icon } from "@/ui/Icon";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { useCramped } from "@/ui/use-cramped";
+import { kindIcons } from "@/widgets/alerts/kind-icons";
 import { Frame, type FrameBasics } from "../parts/Frame";
 
 const hints: Record<AlertKind, string> = {

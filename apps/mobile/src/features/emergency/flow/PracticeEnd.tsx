@@ -5,9 +5,9 @@ import Eye from "lucide-react-native/icons/eye";
 import Phone from "lucide-react-native/icons/phone";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
-import { Button } from "../../../ui/Button";
-import { RowCard } from "../../../ui/Card";
-import { ListRow } from "../../../ui/ListRow";
+import { Button } from "@/ui/Button";
+import { RowCard } from "@/ui/Card";
+import { ListRow } from "@/ui/ListRow";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { VerdictCard } from "../parts/VerdictCard";
 

@@ -1,6 +1,6 @@
-import { useSender, useUntold } from "@watch/client-core/emergency/account-sender";
-import { useAddGroup } from "@watch/client-core/emergency/changes";
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useSender, useUntold } from "@watch/client-core/features/emergency/account-sender";
+import { useAddGroup } from "@watch/client-core/features/emergency/changes";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { type Alert, alertChange } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
 import { kindNames } from "@watch/shared/rules/alert-words";
@@ -10,13 +10,13 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { announce } from "../../../device/announce";
-import { space } from "../../../theme/scales";
-import { RowCard } from "../../../ui/Card";
-import { ListRow } from "../../../ui/ListRow";
-import { TextSheet } from "../../../ui/TextSheet";
-import { kindChoices, kindIcons } from "../../../widgets/alert/kind-icons";
-import { PositionLine } from "../../../widgets/alert/PositionLine";
+import { announce } from "@/device/accessibility/announce";
+import { space } from "@/theme/scales";
+import { RowCard } from "@/ui/Card";
+import { ListRow } from "@/ui/ListRow";
+import { TextSheet } from "@/ui/TextSheet";
+import { kindChoices, kindIcons } from "@/widgets/alerts/kind-icons";
+import { PositionLine } from "@/widgets/alerts/PositionLine";
 import { ChoiceSheet } from "./ChoiceSheet";
 
 /** The alert as the server has it, and the ways to change it. */

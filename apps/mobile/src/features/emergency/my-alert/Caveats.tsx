@@ -1,9 +1,9 @@
-import { useAttempt } from "@watch/client-core/emergency/account-sender";
-import { useLiveStatus } from "@watch/client-core/live/connection";
-import { useMyGroups } from "@watch/client-core/queries/groups";
+import { useAttempt } from "@watch/client-core/features/emergency/account-sender";
+import { useLiveStatus } from "@watch/client-core/platform/live/connection";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { ReactNode } from "react";
-import { NoticeBox } from "../../../ui/NoticeBox";
+import { NoticeBox } from "@/ui/Callout";
 
 /** Whatever makes the numbers less than they seem. */
 export function Caveats({ alert }: { alert: AlertView }): ReactNode {

@@ -1,11 +1,11 @@
-import { failureMessage } from "@watch/client-core/http/failures";
+import { failureMessage } from "@watch/client-core/platform/http/errors";
 import type { ReactNode } from "react";
-import { Button } from "../../../ui/Button";
-import type { Glyph } from "../../../ui/Icon";
-import { NoticeBox } from "../../../ui/NoticeBox";
-import { Sheet } from "../../../ui/Sheet";
-import { Stack } from "../../../ui/Stack";
-import { TapGuard } from "../../../ui/TapGuard";
+import { Button } from "@/ui/Button";
+import type { Glyph } from "@/ui/Icon";
+import { NoticeBox } from "@/ui/Callout";
+import { Sheet } from "@/ui/Sheet";
+import { Stack } from "@/ui/Stack";
+import { TapGuard } from "@/ui/TapGuard";
 
 type ChoiceSheetProps<Value> = {
   title: string;

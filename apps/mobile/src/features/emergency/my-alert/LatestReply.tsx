@@ -1,8 +1,8 @@
-import { useAlertReplies } from "@watch/client-core/queries/alerts";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAlertReplies } from "@watch/client-core/features/alerts/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
-import { NoticeBox } from "../../../ui/NoticeBox";
+import { NoticeBox } from "@/ui/Callout";
 
 /** The thread is far down the page, and "Which door?" cannot wait to be scrolled to. It goes once they have replied. */
 export function LatestReply({ alertId }: { alertId: string }): ReactNode {

@@ -1,9 +1,9 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { space } from "../../../theme/scales";
-import { Divider, Row } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
+import { space } from "@/theme/scales";
+import { Divider, Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
 
 const NARROWEST_COUNT = 76;
 

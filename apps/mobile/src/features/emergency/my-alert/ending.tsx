@@ -1,16 +1,16 @@
-import { useReopenAlert, useResolveAlert } from "@watch/client-core/emergency/changes";
-import { failureMessage } from "@watch/client-core/http/failures";
+import { useReopenAlert, useResolveAlert } from "@watch/client-core/features/emergency/changes";
+import { failureMessage } from "@watch/client-core/platform/http/errors";
 import type { Alert } from "@watch/shared/contracts/alerts";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import Ambulance from "lucide-react-native/icons/ambulance";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
-import { Button } from "../../../ui/Button";
-import { NoticeBox } from "../../../ui/NoticeBox";
-import { Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { useServerNow } from "../../../widgets/use-server-now";
+import { Button } from "@/ui/Button";
+import { NoticeBox } from "@/ui/Callout";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { useServerNow } from "@/widgets/use-server-now";
 import { ChoiceSheet } from "./ChoiceSheet";
 
 const outcomes = [

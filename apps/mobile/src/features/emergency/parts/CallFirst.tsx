@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text } from "../../../ui/Text";
+import { Text } from "@/ui/Text";
 
 export function CallFirst(): ReactNode {
   return (

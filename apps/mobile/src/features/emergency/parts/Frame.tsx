@@ -2,16 +2,16 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { takeFocus } from "../../../device/focus";
-import { radius, space, target } from "../../../theme/scales";
-import { themedStyles } from "../../../theme/theme";
-import { Icon } from "../../../ui/Icon";
-import { Screen } from "../../../ui/Screen";
-import { Column, Row, Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { Touchable } from "../../../ui/Touchable";
-import { Call112 } from "../../../widgets/Call112";
-import { TapGuard } from "../../../ui/TapGuard";
+import { takeFocus } from "@/device/accessibility/focus";
+import { radius, space, target } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Icon } from "@/ui/Icon";
+import { Screen } from "@/ui/Screen";
+import { Column, Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { Call112 } from "@/widgets/Call112";
+import { TapGuard } from "@/ui/TapGuard";
 
 /** With less height than this, counted at normal text size, whatever stays in view would leave no room to read. */
 const ROOMY_HEIGHT = 520;

@@ -1,8 +1,8 @@
-import type { Signals } from "@watch/client-core/emergency/state";
-import { useMe } from "@watch/client-core/queries/me";
+import type { Signals } from "@watch/client-core/features/emergency/state";
+import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { ReactNode } from "react";
-import { RowCard } from "../../../ui/Card";
-import { CheckRow } from "../../../ui/ToggleRows";
+import { RowCard } from "@/ui/Card";
+import { CheckRow } from "@/ui/ToggleRows";
 
 type SignalRowsProps = {
   /** What the server has, or before sending, what is going to be sent. */

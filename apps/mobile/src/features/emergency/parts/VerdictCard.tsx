@@ -1,15 +1,15 @@
-import type { Verdict } from "@watch/client-core/emergency/verdicts";
+import type { Verdict } from "@watch/client-core/features/emergency/verdicts";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleStop from "lucide-react-native/icons/circle-stop";
 import Footprints from "lucide-react-native/icons/footprints";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { type ReactNode, useEffect } from "react";
-import { announce } from "../../../device/announce";
-import { Card } from "../../../ui/Card";
-import { Icon } from "../../../ui/Icon";
-import { Row, Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { useCramped } from "../../../ui/use-cramped";
+import { announce } from "@/device/accessibility/announce";
+import { Card } from "@/ui/Card";
+import { Icon } from "@/ui/Icon";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { useCramped } from "@/ui/use-cramped";
 
 const looks = {
   waiting: { card: "plain", tone: "strong", glyph: Hourglass },

@@ -1,16 +1,16 @@
-import { useAttempt, useSender } from "@watch/client-core/emergency/account-sender";
-import { useOwnFlowOpen } from "@watch/client-core/emergency/presence";
-import { useActiveAlerts } from "@watch/client-core/queries/alerts";
+import { useAttempt, useSender } from "@watch/client-core/features/emergency/account-sender";
+import { useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
+import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useEffect } from "react";
 import { create } from "zustand";
-import { watchAppState } from "../../../device/app-state";
+import { watchAppState } from "@/device/lifecycle/app-state";
 import {
   lastKnownFix,
   type LocationPermission,
   locationPermission,
   requestLocationPermission,
   watchFixes,
-} from "../../../device/location";
+} from "@/device/location/location";
 
 /** A browser reports a phone that lies still only once, and a watch that has failed stays failed. */
 const LOOK_AGAIN_MS = 50_000;

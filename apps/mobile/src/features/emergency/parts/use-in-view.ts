@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { flowOf } from "@watch/client-core/emergency/flow";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { flowOf } from "@watch/client-core/features/emergency/flow";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useLayoutEffect } from "react";
 
 /** While this screen is in front, a neighbour's alert does not cover it. */

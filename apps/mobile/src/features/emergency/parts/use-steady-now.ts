@@ -1,4 +1,4 @@
-import { useSender } from "@watch/client-core/emergency/account-sender";
+import { useSender } from "@watch/client-core/features/emergency/account-sender";
 import { useEffect, useState } from "react";
 
 /** The sender's own time, which no change to the phone's clock can turn back. It renders its caller each second. */

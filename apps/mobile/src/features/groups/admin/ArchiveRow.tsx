@@ -1,11 +1,11 @@
-import { useChangeGroup } from "@watch/client-core/queries/groups";
+import { useChangeGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import type { ReactNode } from "react";
-import { type Question, useConfirm } from "../../../ui/confirm";
-import { ListRow } from "../../../ui/ListRow";
-import { toast, toastFailure } from "../../../ui/toast";
+import { type Question, useConfirm } from "@/ui/confirm";
+import { ListRow } from "@/ui/ListRow";
+import { toast, toastFailure } from "@/ui/toast";
 
 function archiveQuestion({ name, archived }: Group): Question {
   return archived

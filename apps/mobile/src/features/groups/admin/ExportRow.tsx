@@ -1,10 +1,10 @@
-import { useExportMembers } from "@watch/client-core/queries/group-admin";
+import { useExportMembers } from "@watch/client-core/features/groups/admin-queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
-import { shareFile } from "../../../device/share-file";
-import { ListRow } from "../../../ui/ListRow";
-import { toastFailure } from "../../../ui/toast";
+import { shareFile } from "@/device/sharing/share-file";
+import { ListRow } from "@/ui/ListRow";
+import { toastFailure } from "@/ui/toast";
 
 export function ExportRow({ group }: { group: Group }): ReactNode {
   const download = useExportMembers();

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { useChangeGroup } from "@watch/client-core/queries/groups";
+import { useChangeGroup } from "@watch/client-core/features/groups/queries";
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
-import { Link } from "../../../ui/Button";
-import { RowCard } from "../../../ui/Card";
-import { Icon } from "../../../ui/Icon";
-import { ListRow } from "../../../ui/ListRow";
-import { Row, Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { toastFailure } from "../../../ui/toast";
+import { Link } from "@/ui/Button";
+import { RowCard } from "@/ui/Card";
+import { Icon } from "@/ui/Icon";
+import { ListRow } from "@/ui/ListRow";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { toastFailure } from "@/ui/toast";
 import type { GroupPartProps } from "../sheets";
 
 export function FirstSteps({

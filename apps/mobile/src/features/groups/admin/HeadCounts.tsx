@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
 import type { ReactNode } from "react";
-import { CountTile, Tiles } from "../../../ui/Tile";
+import { CountTile, Tiles } from "@/ui/Tile";
 
 export function HeadCounts({ groupId, counts }: { groupId: string; counts: GroupSummary }): ReactNode {
   const navigation = useNavigation();

@@ -5,8 +5,8 @@ import Bell from "lucide-react-native/icons/bell";
 import LogOut from "lucide-react-native/icons/log-out";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
-import { Sheet, type SheetAction } from "../../../ui/Sheet";
-import { Text } from "../../../ui/Text";
+import { Sheet, type SheetAction } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { GroupText, typeAndSize } from "../GroupIdentity";
 import type { GroupPartProps } from "../sheets";
 

@@ -1,6 +1,6 @@
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { ReactNode } from "react";
-import { AddressSheet } from "../../../widgets/groups/AddressSheet";
+import { AddressSheet } from "@/widgets/groups/AddressSheet";
 import { SuccessorSheet } from "../leaving/SuccessorSheet";
 import { LeaveSheet } from "../leaving/LeaveSheet";
 import type { GroupPartProps, GroupSheet } from "../sheets";

@@ -1,23 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMembers } from "@watch/client-core/queries/groups";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useMembers } from "@watch/client-core/features/groups/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Member } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
-import { space } from "../../../theme/scales";
-import { Button, Link } from "../../../ui/Button";
-import { Icon } from "../../../ui/Icon";
-import { PagedList } from "../../../ui/PagedList";
-import { FixedScreen } from "../../../ui/Screen";
-import { Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { SearchField } from "../../../ui/TextField";
-import { useSearch } from "../../../ui/use-search";
-import { MemberRow, RoleChip } from "../../../widgets/groups/MemberRow";
-import { useFreshGroup } from "../../../widgets/groups/use-fresh-group";
-import { countOf, nobodyFound } from "../../../widgets/groups/words";
+import { space } from "@/theme/scales";
+import { Button, Link } from "@/ui/Button";
+import { Icon } from "@/ui/Icon";
+import { PagedList } from "@/ui/PagedList";
+import { FixedScreen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { SearchField } from "@/ui/TextField";
+import { useSearch } from "@/ui/use-search";
+import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
+import { useFreshGroup } from "@/widgets/groups/use-fresh-group";
+import { countOf, nobodyFound } from "@/widgets/groups/words";
 import type { GroupPartProps } from "../sheets";
 
 export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode {

@@ -1,5 +1,5 @@
-import { useGroupSummary } from "@watch/client-core/queries/group-admin";
-import { useChangeGroup, useMarkPinRead } from "@watch/client-core/queries/groups";
+import { useGroupSummary } from "@watch/client-core/features/groups/admin-queries";
+import { useChangeGroup, useMarkPinRead } from "@watch/client-core/features/groups/queries";
 import { paragraph } from "@watch/shared/contracts/fields";
 import type { Group } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
@@ -9,17 +9,17 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import type { ReactNode } from "react";
-import { radius, space } from "../../../theme/scales";
-import { themedStyles } from "../../../theme/theme";
-import { Button } from "../../../ui/Button";
-import { Icon } from "../../../ui/Icon";
-import { Sheet, type SheetAction } from "../../../ui/Sheet";
-import { Row, Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { TextSheet } from "../../../ui/TextSheet";
-import { toast, toastFailure } from "../../../ui/toast";
-import { Touchable } from "../../../ui/Touchable";
-import { dateWords, dotted } from "../../../widgets/groups/words";
+import { radius, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/theme";
+import { Button } from "@/ui/Button";
+import { Icon } from "@/ui/Icon";
+import { Sheet, type SheetAction } from "@/ui/Sheet";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { TextSheet } from "@/ui/TextSheet";
+import { toast, toastFailure } from "@/ui/toast";
+import { Touchable } from "@/ui/Touchable";
+import { dateWords, dotted } from "@/widgets/groups/words";
 import type { GroupPartProps, GroupSheetProps } from "../sheets";
 
 function byline({ authorName, pinnedAt }: NonNullable<Group["pin"]>): string {

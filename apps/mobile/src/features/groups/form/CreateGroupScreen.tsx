@@ -1,11 +1,11 @@
-import { useCreateGroup } from "@watch/client-core/queries/groups";
-import { useAccount } from "@watch/client-core/session/hooks";
+import { useCreateGroup } from "@watch/client-core/features/groups/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type GroupDetails, groupDetails } from "@watch/shared/contracts/groups";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { type ReactNode, useState } from "react";
-import { FormScreen } from "../../../ui/Form";
-import { useContractForm } from "../../../ui/use-form";
-import type { ScreenProps } from "../../../widgets/routes";
+import { FormScreen } from "@/ui/Form";
+import { useContractForm } from "@/ui/use-form";
+import type { ScreenProps } from "@/navigation/routes";
 import { GroupFields } from "./GroupFields";
 
 export function CreateGroupScreen({ navigation }: ScreenProps<"CreateGroup">): ReactNode {

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useChangeGroup, useGroup } from "@watch/client-core/queries/groups";
+import { useChangeGroup, useGroup } from "@watch/client-core/features/groups/queries";
 import { type Group, groupDetails } from "@watch/shared/contracts/groups";
 import { type ReactNode, useState } from "react";
-import { FormScreen, FormTextField } from "../../../ui/Form";
-import { Loaded } from "../../../ui/States";
-import { toast } from "../../../ui/toast";
-import { useContractForm } from "../../../ui/use-form";
-import type { ScreenProps } from "../../../widgets/routes";
+import { FormScreen, FormTextField } from "@/ui/Form";
+import { Loaded } from "@/ui/States";
+import { toast } from "@/ui/toast";
+import { useContractForm } from "@/ui/use-form";
+import type { ScreenProps } from "@/navigation/routes";
 import { GroupFields } from "./GroupFields";
 
 export function EditGroupScreen({ route }: ScreenProps<"EditGroup">): ReactNode {

@@ -2,11 +2,11 @@ import { type GroupDetails, type GroupType, groupType } from "@watch/shared/cont
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { RowCard } from "../../../ui/Card";
-import { ChoiceChips } from "../../../ui/ChoiceChips";
-import { FormTextField, FormValue } from "../../../ui/Form";
-import { SwitchRow } from "../../../ui/ToggleRows";
-import type { ContractForm } from "../../../ui/use-form";
+import { RowCard } from "@/ui/Card";
+import { ChoiceChips } from "@/ui/ChoiceChips";
+import { FormTextField, FormValue } from "@/ui/Form";
+import { SwitchRow } from "@/ui/ToggleRows";
+import type { ContractForm } from "@/ui/use-form";
 import { typeIcons } from "../GroupIdentity";
 
 const typeLabels: Record<GroupType, string> = {

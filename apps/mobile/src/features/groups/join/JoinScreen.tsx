@@ -1,14 +1,14 @@
-import { failureMessage } from "@watch/client-core/http/failures";
-import { useGroupPreview } from "@watch/client-core/queries/groups";
+import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { useGroupPreview } from "@watch/client-core/features/groups/queries";
 import { joinCodeFault, readJoinCode, spacedJoinCode } from "@watch/shared/rules/join-code";
 import { type ReactNode, useState } from "react";
-import { Button } from "../../../ui/Button";
-import { LabelledDivider } from "../../../ui/MessageRow";
-import { Screen } from "../../../ui/Screen";
-import { Stack } from "../../../ui/Stack";
-import { Text } from "../../../ui/Text";
-import { TextField } from "../../../ui/TextField";
-import type { ScreenProps } from "../../../widgets/routes";
+import { Button } from "@/ui/Button";
+import { LabelledDivider } from "@/ui/MessageRow";
+import { Screen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { TextField } from "@/ui/TextField";
+import type { ScreenProps } from "@/navigation/routes";
 import { JoinPreview } from "./JoinPreview";
 
 /** The code lives in the route, so a link and a typed code take the same path, and a reload loses neither. */

@@ -1,11 +1,11 @@
-import { useMyJoinRequests, useWithdrawRequest } from "@watch/client-core/queries/groups";
+import { useMyJoinRequests, useWithdrawRequest } from "@watch/client-core/features/groups/queries";
 import type { MyJoinRequest } from "@watch/shared/contracts/groups";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
-import { Button } from "../../../ui/Button";
-import { useConfirm } from "../../../ui/confirm";
-import { NoticeBox } from "../../../ui/NoticeBox";
-import { toastFailure } from "../../../ui/toast";
+import { Button } from "@/ui/Button";
+import { useConfirm } from "@/ui/confirm";
+import { NoticeBox } from "@/ui/Callout";
+import { toastFailure } from "@/ui/toast";
 
 export function MyRequests(): ReactNode {
   return useMyJoinRequests().data?.items.map((request) => <RequestBox key={request.groupId} {...request} />);

@@ -1,0 +1,28 @@
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { moment } from "#platform/db/columns";
+import { users } from "./tables";
+
+export const signInCodes = pgTable(
+  "sign_in_codes",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    emailFingerprint: text().notNull(),
+    codeFingerprint: text().notNull(),
+    wrongTries: integer().notNull().default(0),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.emailFingerprint)],
+);
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    refreshTokenFingerprint: text().notNull().unique(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);

@@ -1,0 +1,143 @@
+import { randomBytes } from "node:crypto";
+import type { TokenPair } from "@watch/shared/contracts/sessions";
+import { addMinutes, addYears, getUnixTime } from "date-fns";
+import { and, eq, gt, lte } from "drizzle-orm";
+import { jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
+import { amongIds } from "#platform/db/columns";
+import { prepared, slot } from "#platform/db/prepared";
+import { inBatches } from "#platform/db/batches";
+import type { Db } from "#platform/db/database";
+import { theRow } from "#platform/db/rows";
+import { signedOut } from "#platform/errors";
+import { perRuntime, type Runtime } from "#platform/runtime";
+import type { Secrets } from "#platform/secrets";
+import type { Work } from "#platform/transaction";
+import { sessions } from "./session-tables";
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+const ACCESS_TOKEN_MINUTES = 15;
+// An emergency may be the first time in a long while that someone opens the app.
+const IDLE_SESSION_YEARS = 3;
+const MOST_VERIFIED_TOKENS = 20_000;
+
+const callerColumns = { userId: sessions.userId, sessionId: sessions.id };
+
+export function signAccessToken(secrets: Secrets, now: Date, { userId, sessionId }: Caller): Promise<string> {
+  return new SignJWT({ sid: sessionId })
+    .setProtectedHeader({ alg: "HS256" })
+    .setSubject(userId)
+    .setExpirationTime(addMinutes(now, ACCESS_TOKEN_MINUTES))
+    .sign(secrets.accessTokenKey);
+}
+
+export async function openSession(
+  { db, now, runtime: { secrets } }: Work,
+  userId: string,
+): Promise<TokenPair> {
+  const refreshToken = randomBytes(32).toString("base64url");
+  const caller = await db
+    .insert(sessions)
+    .values({
+      userId,
+      refreshTokenFingerprint: secrets.fingerprint(refreshToken),
+      expiresAt: addYears(now, IDLE_SESSION_YEARS),
+    })
+    .returning(callerColumns)
+    .then(theRow);
+  return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
+}
+
+/** The refresh token stays the same, so a lost reply or two racing refreshes cannot sign anyone out. */
+export async function refreshSession(runtime: Runtime, refreshToken: string): Promise<TokenPair> {
+  const { urgentDb, secrets, clock } = runtime;
+  const now = clock.now();
+  const [caller] = await urgentDb
+    .update(sessions)
+    .set({ expiresAt: addYears(now, IDLE_SESSION_YEARS) })
+    .where(
+      and(
+        eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)),
+        gt(sessions.expiresAt, now),
+      ),
+    )
+    .returning(callerColumns);
+  if (!caller) throw signedOut();
+  return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
+}
+
+export async function endSession({ db, secrets, broadcaster }: Runtime, refreshToken: string): Promise<void> {
+  const [ended] = await db
+    .delete(sessions)
+    .where(eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)))
+    .returning(callerColumns);
+  if (ended) broadcaster.disconnect(ended.userId, ended.sessionId);
+}
+
+const findSessions = prepared("find sessions", (db) =>
+  db
+    .select(callerColumns)
+    .from(sessions)
+    .where(amongIds(sessions.id, slot("ids"))),
+);
+
+/** Batched, because 2,000 phones reconnect in the same second. */
+function sessionFinder(db: Db): (sessionId: string) => Promise<Caller> {
+  return inBatches<string, Caller>(async (ids) => {
+    const callers = await findSessions(db).execute({ ids });
+    const found = new Map(callers.map((caller) => [caller.sessionId, caller]));
+    return ids.map((id) => found.get(id) ?? signedOut());
+  });
+}
+
+const findersOf = perRuntime(({ db, urgentDb }) => ({
+  ordinary: sessionFinder(db),
+  urgent: sessionFinder(urgentDb),
+}));
+
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+/** An app shows the same token for 15 minutes, and its signature need be checked only once. */
+const verifiedTokensOf = perRuntime(() => new LRUCache<string, Claims>({ max: MOST_VERIFIED_TOKENS }));
+
+async function claimsOf(runtime: Runtime, token: string): Promise<Claims> {
+  const currentDate = runtime.clock.now();
+  const verified = verifiedTokensOf(runtime);
+  const known = verified.get(token);
+  if (known && getUnixTime(currentDate) < known.exp) return known;
+  const { payload } = await jwtVerify<Claims>(token, runtime.secrets.accessTokenKey, {
+    algorithms: ["HS256"],
+    currentDate,
+  }).catch(() => {
+    throw signedOut();
+  });
+  verified.set(token, payload);
+  return payload;
+}
+
+/** The one check of an access token, for HTTP and sockets alike. Its session is looked up every time. */
+export async function identify(
+  runtime: Runtime,
+  token: unknown,
+  { urgent }: { urgent?: boolean } = {},
+): Promise<Caller> {
+  if (typeof token !== "string") throw signedOut();
+  const { sid } = await claimsOf(runtime, token);
+  return findersOf(runtime)[urgent ? "urgent" : "ordinary"](sid);
+}
+
+/** Throws if the session has ended since its token was checked. */
+export function confirmSession(runtime: Runtime, { sessionId }: Caller): Promise<Caller> {
+  return findersOf(runtime).ordinary(sessionId);
+}
+
+export async function forgetExpiredSessions({ db, clock }: Runtime): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
+}

@@ -1,0 +1,115 @@
+import { randomInt } from "node:crypto";
+import type { CodeEntry, SignedIn } from "@watch/shared/contracts/sessions";
+import { demo } from "@watch/shared/rules/demo";
+import { sizes } from "@watch/shared/rules/limits";
+import { addMinutes, minutesToMilliseconds } from "date-fns";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { theRow } from "#platform/db/rows";
+import { unreadable } from "#platform/errors";
+import { enqueue, type Job } from "#platform/outbox/jobs";
+import { presentMe } from "./profile";
+import { users } from "./tables";
+import type { Runtime } from "#platform/runtime";
+import { refund, spend } from "#platform/rate-limit/rate-limit";
+import { transact, type Work } from "#platform/transaction";
+import { openSession } from "./sessions";
+import { signInCodes } from "./session-tables";
+
+const CODE_MINUTES = 15;
+
+function randomCode(): string {
+  const code = String(randomInt(1_000_000)).padStart(6, "0");
+  return code === demo.signInCode ? randomCode() : code;
+}
+
+export const mailSignInCode: Job<{ codeId: string; sealedEmail: string; sealedCode: string }> = {
+  name: "sign-in code",
+  lane: "mail",
+  priority: "signIn",
+  giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
+  async run({ db, clock, mailer, secrets }, { codeId, sealedEmail, sealedCode }) {
+    const stillGood = and(eq(signInCodes.id, codeId), gt(signInCodes.expiresAt, clock.now()));
+    if ((await db.$count(signInCodes, stillGood)) === 0) return;
+    const code = await secrets.unseal(sealedCode);
+    await mailer.send({
+      to: await secrets.unseal(sealedEmail),
+      subject: `${code} is your Neighbourhood Watch code`,
+      text: [
+        `Your sign-in code is ${code}`,
+        `Type it into Neighbourhood Watch within ${CODE_MINUTES} minutes. Never give it to anyone else.`,
+        "If you did not ask for a code, you can ignore this e-mail.",
+      ].join("\n\n"),
+    });
+  },
+};
+
+/** It never looks for an account, so neither its answer nor its timing shows whether there is one. */
+export async function requestSignInCode(runtime: Runtime, email: string, network: string): Promise<void> {
+  if (runtime.settings.demo) return;
+  const { secrets } = runtime;
+  const code = randomCode();
+  const emailFingerprint = secrets.fingerprint(email);
+  const sealed = { sealedEmail: await secrets.seal(email), sealedCode: await secrets.seal(code) };
+  await transact(runtime, async (work) => {
+    await spend(work, "signInCodesPerAddress", emailFingerprint);
+    await spend(work, "signInCodesPerNetwork", secrets.fingerprint(network));
+    const { id } = await work.db
+      .insert(signInCodes)
+      .values({
+        emailFingerprint,
+        codeFingerprint: secrets.fingerprint(`${email} ${code}`),
+        expiresAt: addMinutes(work.now, CODE_MINUTES),
+      })
+      .returning()
+      .then(theRow);
+    await enqueue(work, mailSignInCode, [{ codeId: id, ...sealed }]);
+  });
+}
+
+/** All of an address's codes share one count of tries, and end together. */
+async function redeemCode(work: Work, { email, code }: CodeEntry): Promise<boolean> {
+  const { secrets, settings } = work.runtime;
+  if (settings.demo) return code === demo.signInCode;
+
+  const emailFingerprint = secrets.fingerprint(email);
+  const ofThisAddress = eq(signInCodes.emailFingerprint, emailFingerprint);
+  // This also locks the address, so guesses made side by side are counted one by one.
+  await spend(work, "wrongSignInCodesPerAddress", emailFingerprint);
+  const live = await work.db
+    .update(signInCodes)
+    .set({ wrongTries: sql`${signInCodes.wrongTries} + 1` })
+    .where(and(ofThisAddress, gt(signInCodes.expiresAt, work.now)))
+    .returning();
+
+  const isRight = live.some(
+    ({ codeFingerprint }) => codeFingerprint === secrets.fingerprint(`${email} ${code}`),
+  );
+  if (isRight || live.length === 0) await refund(work, "wrongSignInCodesPerAddress", emailFingerprint);
+  if (isRight || live.some(({ wrongTries }) => wrongTries >= sizes.wrongTriesPerSignIn)) {
+    await work.db.delete(signInCodes).where(ofThisAddress);
+  }
+  return isRight;
+}
+
+export async function signIn(runtime: Runtime, entry: CodeEntry): Promise<SignedIn> {
+  const signedIn = await transact(runtime, async (work) => {
+    // Returning, not throwing, so that the wrong try is committed.
+    if (!(await redeemCode(work, entry))) return undefined;
+    const user = await work.db
+      .insert(users)
+      .values({ email: entry.email, createdAt: work.now })
+      .onConflictDoUpdate({ target: users.email, set: { email: entry.email } })
+      .returning()
+      .then(theRow);
+    return { ...(await openSession(work, user.id)), user: presentMe(user) };
+  });
+  if (signedIn) return signedIn;
+  throw unreadable(
+    "wrong_code",
+    "That code is wrong or has expired. Check the digits, or ask for a new code.",
+  );
+}
+
+export async function forgetExpiredCodes({ db, clock }: Runtime): Promise<void> {
+  await db.delete(signInCodes).where(lte(signInCodes.expiresAt, clock.now()));
+}

@@ -1,0 +1,18 @@
+import type { HomeAddress } from "@watch/shared/contracts/accounts";
+import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { moment } from "#platform/db/columns";
+
+/**
+ * Deleting an account deletes its row. Each reference says what follows: `cascade` erases the thing,
+ * and `set null` keeps it under the name "Former member".
+ */
+export const users = pgTable("users", {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  displayName: text().notNull().default(""),
+  areaLabel: text(),
+  photoUrl: text(),
+  home: jsonb().$type<HomeAddress>(),
+  createdAt: moment().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;

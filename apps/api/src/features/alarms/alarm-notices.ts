@@ -1,0 +1,177 @@
+import { randomUUID } from "node:crypto";
+import type { AlarmNotice, AlarmStatus, NewAlarmNotice } from "@watch/shared/contracts/alarms";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import {
+  alarmWords,
+  HOURS_UNTIL_UNCONFIRMED,
+  nextAlarmStatuses,
+  shownAlarmStatus,
+} from "@watch/shared/rules/alarms";
+import { shownName } from "@watch/shared/rules/names";
+import { subHours } from "date-fns";
+import { and, desc, eq, gt } from "drizzle-orm";
+import { amongIds } from "#platform/db/columns";
+import type { Db } from "#platform/db/database";
+import { prepared, slot } from "#platform/db/prepared";
+import { clash, idTaken, missing, notAllowed } from "#platform/errors";
+import { groupsAllowing, viewItem } from "#features/feed/access";
+import { addToFeeds, entryPager, fillPage, groupIdsOfItem } from "#features/feed/entries";
+import { feedEntries } from "#features/feed/tables";
+import { memberIdsOf } from "#features/groups/audience";
+import { enterGroups, lockGroups } from "#features/groups/gate";
+import { groups, memberships } from "#features/groups/tables";
+import { notifyGroups } from "#features/notifications/notify";
+import { lockUser } from "#features/accounts/profile";
+import { users } from "#features/accounts/tables";
+import type { Runtime } from "#platform/runtime";
+import { spend } from "#platform/rate-limit/rate-limit";
+import { tell, transact, type Work } from "#platform/transaction";
+import { alarmNotices } from "./tables";
+
+const noticeWords: Record<AlarmStatus, string> = {
+  triggered: "Their alarm has gone off. It is not known yet whether it is real.",
+  false_alarm: "Their alarm went off, but it was a false alarm.",
+  real_incident: "Their alarm went off, and they say that it is a real incident.",
+};
+
+const noticesById = prepared("alarm notices by id", (db) =>
+  db
+    .select({
+      notice: alarmNotices,
+      name: users.displayName,
+      ownerAreaLabel: users.areaLabel,
+      groupIds: groupIdsOfItem("alarm", alarmNotices.id),
+    })
+    .from(alarmNotices)
+    .innerJoin(users, eq(users.id, alarmNotices.ownerId))
+    .where(amongIds(alarmNotices.id, slot("ids"))),
+);
+
+/** In no particular order. The caller has checked who may see them. */
+export async function loadAlarmNotices(db: Db, ids: string[], now: Date): Promise<AlarmNotice[]> {
+  if (ids.length === 0) return [];
+  const rows = await noticesById(db).execute({ ids });
+  return rows.map(({ notice, name, ...rest }) => ({
+    ...notice,
+    ...rest,
+    ownerName: shownName(name),
+    unconfirmed: shownAlarmStatus(notice, now) === "unconfirmed",
+    createdAt: notice.createdAt.toISOString(),
+    updatedAt: notice.updatedAt.toISOString(),
+  }));
+}
+
+async function findNotice(db: Db, id: string, now: Date): Promise<AlarmNotice> {
+  const [notice] = await loadAlarmNotices(db, [id], now);
+  if (!notice) throw missing("alarm notice");
+  return notice;
+}
+
+export async function readAlarmNotice(
+  { db, clock }: Runtime,
+  userId: string,
+  id: string,
+): Promise<AlarmNotice> {
+  return viewItem(db, userId, await findNotice(db, id, clock.now()));
+}
+
+const pageNotices = entryPager("alarm notices", eq(feedEntries.type, "alarm"));
+
+export async function listAlarmNotices(
+  { db, clock }: Runtime,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<AlarmNotice>> {
+  const page = await pageNotices(db, userId, query);
+  const ids = page.items.map(({ id }) => id);
+  return fillPage(page, await loadAlarmNotices(db, ids, clock.now()));
+}
+
+/** The notice that a second tap on "My alarm" should update, if its owner still can. */
+export async function findOngoingNotice({ db, clock }: Runtime, userId: string): Promise<AlarmNotice | null> {
+  const now = clock.now();
+  const [latest] = await db
+    .select({ id: alarmNotices.id })
+    .from(alarmNotices)
+    .innerJoin(feedEntries, eq(feedEntries.alarmNoticeId, alarmNotices.id))
+    .innerJoin(groups, and(eq(groups.id, feedEntries.groupId), eq(groups.archived, false)))
+    .innerJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, userId)))
+    .where(
+      and(
+        eq(alarmNotices.ownerId, userId),
+        eq(alarmNotices.status, "triggered"),
+        gt(alarmNotices.createdAt, subHours(now, HOURS_UNTIL_UNCONFIRMED)),
+      ),
+    )
+    .orderBy(desc(alarmNotices.createdAt))
+    .limit(1);
+  return latest ? findNotice(db, latest.id, now) : null;
+}
+
+async function announce(work: Work, notice: AlarmNotice, notifiedGroupIds: string[]): Promise<void> {
+  const { id, ownerId, ownerName, status } = notice;
+  await spend(work, "alarmNoticesPerPerson", ownerId);
+  tell(work, await memberIdsOf(work.db, notice.groupIds), "alarm:update", notice);
+  await notifyGroups(work, notifiedGroupIds, {
+    topic: "alarm",
+    title: `${ownerName}’s alarm: ${alarmWords[status]}`,
+    body: noticeWords[status],
+    path: `/alarm-notices/${id}`,
+    subjectId: id,
+    authorId: ownerId,
+  });
+}
+
+export function postAlarmNotice(
+  runtime: Runtime,
+  userId: string,
+  input: NewAlarmNotice,
+): Promise<AlarmNotice> {
+  const { id = randomUUID(), groupIds, status, note } = input;
+  return transact(runtime, async (work) => {
+    const { db, now } = work;
+    await lockUser(work, userId);
+    const [created] = await db
+      .insert(alarmNotices)
+      .values({ id, ownerId: userId, status, note: note || null, createdAt: now, updatedAt: now })
+      .onConflictDoNothing()
+      .returning({ id: alarmNotices.id });
+    if (created) {
+      await enterGroups(work, userId, groupIds, "post");
+      await addToFeeds(work, { itemId: id, type: "alarm", authorId: userId, alarmNoticeId: id }, groupIds);
+    }
+    const notice = await findNotice(db, id, now);
+    if (notice.ownerId !== userId) throw idTaken();
+    if (created) await announce(work, notice, groupIds);
+    return notice;
+  });
+}
+
+export function setAlarmStatus(
+  runtime: Runtime,
+  userId: string,
+  id: string,
+  status: AlarmStatus,
+): Promise<AlarmNotice> {
+  return transact(runtime, async (work) => {
+    const { db, now } = work;
+    // Only its owner changes a notice, so their lock is the notice's too.
+    await lockUser(work, userId);
+    const before = await findNotice(db, id, now);
+    if (before.ownerId !== userId)
+      throw notAllowed("not_owner", "Only the alarm's owner can update this notice.");
+    await lockGroups(work, before.groupIds, "post");
+    const openGroupIds = await groupsAllowing(db, userId, before.groupIds, "post");
+    if (status === before.status) return before;
+    if (!nextAlarmStatuses(before.status).includes(status)) {
+      throw clash(
+        "alarm_settled",
+        "A notice cannot go back to triggered. If the alarm goes off again, send a new one.",
+      );
+    }
+    await db.update(alarmNotices).set({ status, updatedAt: now }).where(eq(alarmNotices.id, id));
+    const notice = await findNotice(db, id, now);
+    await announce(work, notice, openGroupIds);
+    return notice;
+  });
+}

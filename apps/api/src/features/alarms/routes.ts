@@ -1,0 +1,21 @@
+import { alarmApi } from "@watch/shared/contracts/alarms";
+import { type Route, route } from "#platform/http/route";
+import {
+  findOngoingNotice,
+  listAlarmNotices,
+  postAlarmNotice,
+  readAlarmNotice,
+  setAlarmStatus,
+} from "./alarm-notices";
+
+export const alarmRoutes: Route[] = [
+  route(alarmApi.list, ({ runtime, userId, query }) => listAlarmNotices(runtime, userId, query)),
+  route(alarmApi.ongoing, async ({ runtime, userId }) => ({
+    notice: await findOngoingNotice(runtime, userId),
+  })),
+  route(alarmApi.create, ({ runtime, userId, body }) => postAlarmNotice(runtime, userId, body)),
+  route(alarmApi.read, ({ runtime, userId, params }) => readAlarmNotice(runtime, userId, params.id)),
+  route(alarmApi.change, ({ runtime, userId, params, body }) =>
+    setAlarmStatus(runtime, userId, params.id, body.status),
+  ),
+];

@@ -1,0 +1,20 @@
+import type { AlarmStatus } from "@watch/shared/contracts/alarms";
+import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { moment } from "#platform/db/columns";
+import { users } from "#features/accounts/tables";
+
+/** Its groups are in `feed_entries`. */
+export const alarmNotices = pgTable(
+  "alarm_notices",
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    status: text().$type<AlarmStatus>().notNull(),
+    note: text(),
+    createdAt: moment().notNull(),
+    updatedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.ownerId, table.createdAt)],
+);

@@ -1,0 +1,76 @@
+import { and, eq, exists, isNull, min, notExists, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { idList } from "#platform/db/columns";
+import type { Db } from "#platform/db/database";
+import { theRow } from "#platform/db/rows";
+import { feedEntries } from "#features/feed/tables";
+import { entryReachesMember } from "#features/feed/visibility";
+import { memberships } from "#features/groups/tables";
+import { alertClosures, type AlertRow, alerts } from "./tables";
+
+/** Ids come from clients, so a report could be given an alert's id. The type keeps them apart. */
+export function entriesOf(alertId: string | SQLWrapper): SQL {
+  return sql`${feedEntries.itemId} = ${alertId} and ${feedEntries.type} = 'alert'`;
+}
+
+/** For entries whose group has not closed the alert. */
+export function stillOpen(db: Db): SQL {
+  return notExists(
+    db
+      .select({ one: sql`1` })
+      .from(alertClosures)
+      .where(
+        and(eq(alertClosures.alertId, feedEntries.itemId), eq(alertClosures.groupId, feedEntries.groupId)),
+      ),
+  );
+}
+
+/** They were in one of its groups when it was sent there, and still are. */
+export function reaches(db: Db, userId: string | SQLWrapper, through?: SQL): SQL {
+  return exists(
+    db
+      .select({ one: sql`1` })
+      .from(feedEntries)
+      .innerJoin(memberships, entryReachesMember)
+      .where(and(entriesOf(alerts.id), eq(memberships.userId, userId), through)),
+  );
+}
+
+export function visibleTo(db: Db, userId: string | SQLWrapper): SQL | undefined {
+  return or(eq(alerts.senderId, userId), reaches(db, userId));
+}
+
+export interface AudienceFilter {
+  through?: SQL;
+  /** Only those whom this widening, named by its audience mark, reached first. */
+  wave?: number;
+}
+
+/** The neighbours whom an alert reaches now, each once, without its sender. */
+export async function audienceOf(
+  db: Db,
+  { id, senderId }: Pick<AlertRow, "id" | "senderId">,
+  { through, wave }: AudienceFilter = {},
+): Promise<string[]> {
+  const everyone = db
+    .select({ userId: memberships.userId })
+    .from(feedEntries)
+    .innerJoin(memberships, entryReachesMember)
+    .where(and(entriesOf(id), through))
+    .$dynamic();
+  const reached = (
+    wave === undefined
+      ? everyone
+      : everyone.groupBy(memberships.userId).having(eq(min(feedEntries.audienceMark), wave))
+  ).as("reached");
+  const { ids } = await db
+    .select({ ids: idList(reached.userId) })
+    .from(reached)
+    .then(theRow);
+  return ids.filter((userId) => userId !== senderId);
+}
+
+export function withSender({ senderId }: Pick<AlertRow, "senderId">, userIds: string[]): string[] {
+  return senderId ? [senderId, ...userIds] : userIds;
+}
+
+export const isActive: SQL = isNull(alerts.outcome);

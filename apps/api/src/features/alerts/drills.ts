@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import type { AlertView, NewDrill } from "@watch/shared/contracts/alerts";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { and, eq, inArray } from "drizzle-orm";
+import { idTaken } from "#platform/errors";
+import { refuseIdInFeeds } from "#features/feed/entries";
+import { feedEntries } from "#features/feed/tables";
+import { logAdminAction } from "#features/groups/admin-log";
+import { enterGroup, viewGroup } from "#features/groups/gate";
+import { lockUser } from "#features/accounts/profile";
+import type { Runtime } from "#platform/runtime";
+import { spend } from "#platform/rate-limit/rate-limit";
+import { transact } from "#platform/transaction";
+import { visibleTo } from "./audience";
+import { pageOfAlerts } from "./lists";
+import { lockAlert } from "./revising";
+import { viewAlert } from "./present";
+import { raiseAlert, takeRoll } from "./raise";
+import { alerts } from "./tables";
+
+/** A drill travels the same way as an alert, which is its point, but counts toward no limit on real ones. */
+export function holdDrill(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  input: NewDrill,
+): Promise<AlertView> {
+  const { id = randomUUID(), kind } = input;
+  return transact(runtime, async (work) => {
+    const coordinator = await lockUser(work, userId);
+    await enterGroup(work, userId, groupId, "administer");
+    const repeat = await lockAlert(work, id);
+    if (repeat?.senderId === userId) return viewAlert(work.db, userId, id);
+    if (repeat) throw idTaken();
+    await refuseIdInFeeds(work.db, id);
+    await spend(work, "drillsPerGroup", groupId);
+    await logAdminAction(work, groupId, userId, "drill_held");
+    const groupIds = [groupId];
+    return raiseAlert(work, coordinator, { id, kind, groupIds, drill: true }, await takeRoll(work, groupIds));
+  });
+}
+
+export async function listDrills(
+  { db }: Runtime,
+  userId: string,
+  groupId: string,
+  query: PageQuery,
+): Promise<Page<AlertView>> {
+  await viewGroup(db, userId, groupId, "readAdmin");
+  const inGroup = db
+    .select({ id: feedEntries.itemId })
+    .from(feedEntries)
+    .where(and(eq(feedEntries.groupId, groupId), eq(feedEntries.type, "alert")));
+  return pageOfAlerts(
+    db,
+    userId,
+    query,
+    and(alerts.drill, inArray(alerts.id, inGroup), visibleTo(db, userId)),
+  );
+}

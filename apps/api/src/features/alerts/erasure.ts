@@ -1,0 +1,47 @@
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { subMilliseconds } from "date-fns";
+import { and, eq, lte, not, sql } from "drizzle-orm";
+import type { Runtime } from "#platform/runtime";
+import type { Work } from "#platform/transaction";
+import { endAlert } from "./ending";
+import { nextRevision } from "./revising";
+import { alerts } from "./tables";
+
+export async function blurEndedAlerts({ db, clock }: Runtime): Promise<void> {
+  await db
+    .update(alerts)
+    .set({
+      blurred: true,
+      homeAddress: null,
+      // Three decimals of a degree are about 100 m.
+      lat: sql`round(${alerts.lat}::numeric, 3)`,
+      lng: sql`round(${alerts.lng}::numeric, 3)`,
+      accuracyM: sql`case when ${alerts.lat} is not null then greatest(${alerts.accuracyM}, 100) end`,
+      revision: nextRevision,
+    })
+    .where(
+      and(
+        not(alerts.blurred),
+        lte(alerts.resolvedAt, subMilliseconds(clock.now(), alertTiming.blurAfterEndMs)),
+      ),
+    );
+}
+
+/** For an account that is being deleted: erases where they were, and ends what is active as unconfirmed. */
+export async function eraseAlertsOf(work: Work, userId: string): Promise<void> {
+  const theirs = await work.db
+    .update(alerts)
+    .set({
+      senderId: null,
+      homeAddress: null,
+      lat: null,
+      lng: null,
+      accuracyM: null,
+      locatedAt: null,
+      note: "",
+      revision: nextRevision,
+    })
+    .where(eq(alerts.senderId, userId))
+    .returning();
+  for (const row of theirs) await endAlert(work, row, "unconfirmed");
+}

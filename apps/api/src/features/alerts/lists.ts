@@ -1,0 +1,48 @@
+import type { AlertListQuery, AlertView } from "@watch/shared/contracts/alerts";
+import type { Page } from "@watch/shared/contracts/page";
+import { and, desc, eq, inArray, lt, not, type SQL } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import type { Db } from "#platform/db/database";
+import { markBefore, toPage } from "#platform/db/paging";
+import { feedEntries } from "#features/feed/tables";
+import { entryReachesMember } from "#features/feed/visibility";
+import { memberships } from "#features/groups/tables";
+import type { Runtime } from "#platform/runtime";
+import { isActive, visibleTo } from "./audience";
+import { viewAlert, viewAlerts } from "./present";
+import { alerts } from "./tables";
+
+export async function pageOfAlerts(
+  db: Db,
+  userId: string,
+  { cursor, limit }: AlertListQuery,
+  only: SQL | undefined,
+): Promise<Page<AlertView>> {
+  const rows = await db
+    .select({ id: alerts.id, mark: alerts.mark })
+    .from(alerts)
+    .where(and(only, lt(alerts.mark, markBefore(cursor))))
+    .orderBy(desc(alerts.mark))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, ({ mark }) => mark);
+  const alertIds = items.map(({ id }) => id);
+  return { items: await viewAlerts(db, userId, alertIds), nextCursor };
+}
+
+export function listAlerts({ db }: Runtime, userId: string, query: AlertListQuery): Promise<Page<AlertView>> {
+  // Few alerts are active at once, so start from those. For the others, start from the person's groups.
+  if (query.status === "active") return pageOfAlerts(db, userId, query, and(isActive, visibleTo(db, userId)));
+  const theirs = unionAll(
+    db.select({ id: alerts.id }).from(alerts).where(eq(alerts.senderId, userId)),
+    db
+      .select({ id: feedEntries.itemId })
+      .from(memberships)
+      .innerJoin(feedEntries, entryReachesMember)
+      .where(and(eq(memberships.userId, userId), eq(feedEntries.type, "alert"))),
+  );
+  return pageOfAlerts(db, userId, query, and(inArray(alerts.id, theirs), query.status && not(isActive)));
+}
+
+export function readAlert({ db }: Runtime, userId: string, alertId: string): Promise<AlertView> {
+  return viewAlert(db, userId, alertId);
+}

@@ -1,0 +1,179 @@
+import type { Alert, AlertResponse, AlertView, Responder } from "@watch/shared/contracts/alerts";
+import { sizes } from "@watch/shared/rules/limits";
+import { shownName } from "@watch/shared/rules/names";
+import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
+import { amongIds } from "#platform/db/columns";
+import type { Db } from "#platform/db/database";
+import { prepared, slot } from "#platform/db/prepared";
+import { theRow } from "#platform/db/rows";
+import { missing, notAllowed, type Refusal } from "#platform/errors";
+import { feedEntries } from "#features/feed/tables";
+import { memberships } from "#features/groups/tables";
+import { users } from "#features/accounts/tables";
+import { entriesOf, reaches, stillOpen, visibleTo } from "./audience";
+import { alertClosures, alertResponses, type AlertRow, alerts } from "./tables";
+
+export type StoredResponse = Omit<AlertResponse, "delivered">;
+
+export function presentResponse(stored: StoredResponse | null | undefined): AlertResponse {
+  return {
+    delivered: Boolean(stored),
+    seen: stored?.seen ?? false,
+    answer: stored?.answer ?? null,
+    called112: stored?.called112 ?? false,
+  };
+}
+
+interface AlertParts {
+  row: AlertRow;
+  senderName: string | null;
+  groupIds: string[];
+  anotherIsActive?: boolean;
+  helpers: Omit<Responder, "delivered">[];
+}
+
+export function presentAlert({
+  row,
+  senderName,
+  groupIds,
+  anotherIsActive = false,
+  helpers,
+}: AlertParts): Alert {
+  return {
+    id: row.id,
+    senderId: row.senderId,
+    senderName: shownName(senderName),
+    groupIds,
+    kind: row.kind,
+    drill: row.drill,
+    lat: row.lat,
+    lng: row.lng,
+    accuracyM: row.accuracyM,
+    locatedAt: row.locatedAt?.toISOString() ?? null,
+    homeAddress: row.awayFromHome ? null : row.homeAddress,
+    awayFromHome: row.awayFromHome,
+    cannotTalk: row.cannotTalk,
+    senderCall: row.senderCall,
+    note: row.note,
+    status: row.outcome ? "resolved" : "active",
+    outcome: row.outcome,
+    anotherIsActive,
+    raisedAt: row.raisedAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+    reopenedAt: row.reopenedAt?.toISOString() ?? null,
+    resolvedAt: row.resolvedAt?.toISOString() ?? null,
+    revision: row.revision,
+    reach: {
+      members: row.memberCount,
+      delivered: row.deliveredCount,
+      seen: row.seenCount,
+      coming: row.comingCount,
+    },
+    called112Count: row.called112Count,
+    helpers: helpers.map((helper) => ({
+      ...helper,
+      delivered: true,
+      displayName: shownName(helper.displayName),
+    })),
+  };
+}
+
+/** Real alerts that ended after this moment, or so shortly before it that they could be taken for the same trouble. */
+export function endedCloseTo(moment: SQL): SQL {
+  return sql`not ${alerts.drill} and ${alerts.resolvedAt} > ${moment} - interval '12 hours'`;
+}
+
+const partColumns = {
+  row: alerts,
+  senderName: users.displayName,
+  groupIds: sql<string[]>`array(
+    select ${feedEntries.groupId} from ${feedEntries} where ${entriesOf(alerts.id)}
+    order by ${feedEntries.audienceMark}, ${feedEntries.groupId})::text[]`,
+  anotherIsActive: sql<boolean>`${alerts.outcome} is not null and exists (
+    select from ${alerts} other
+    where other.sender_id = ${alerts.senderId} and other.outcome is null and not other.drill
+      and ${endedCloseTo(sql`other.created_at`)})`,
+  helpers: sql<AlertParts["helpers"]>`to_json(array(
+    select json_build_object('userId', helper.id, 'displayName', helper.display_name,
+      'seen', true, 'answer', help.answer, 'called112', help.called_112)
+    from (
+      select * from ${alertResponses}
+      where alert_id = ${alerts.id} and (called_112 or answer in ('coming', 'watching'))
+      order by called_112 desc, answer, responded_at, user_id limit ${sizes.alertHelpersNamed}
+    ) help join ${users} helper on helper.id = help.user_id
+    order by help.called_112 desc, help.answer, help.responded_at, help.user_id))`,
+};
+
+/** The alert as it goes to everyone. */
+export async function loadAlert(db: Db, alertId: string): Promise<Alert> {
+  const parts = await db
+    .select(partColumns)
+    .from(alerts)
+    .leftJoin(users, eq(users.id, alerts.senderId))
+    .where(eq(alerts.id, alertId));
+  return presentAlert(theRow(parts));
+}
+
+const viewerId = slot("userId");
+
+const alertsSeenBy = prepared("alerts as seen", (db) =>
+  db
+    .select({
+      ...partColumns,
+      response: alertResponses,
+      isOpenForThem: sql<boolean>`${reaches(db, viewerId, stillOpen(db))}`,
+    })
+    .from(alerts)
+    .leftJoin(users, eq(users.id, alerts.senderId))
+    .leftJoin(alertResponses, and(eq(alertResponses.alertId, alerts.id), eq(alertResponses.userId, viewerId)))
+    .where(and(amongIds(alerts.id, slot("alertIds")), visibleTo(db, viewerId)))
+    .orderBy(desc(alerts.mark)),
+);
+
+const closuresSeenBy = prepared("closures as seen", (db) => {
+  const isTheirGroup: SQL = exists(
+    db
+      .select({ one: sql`1` })
+      .from(memberships)
+      .where(and(eq(memberships.groupId, alertClosures.groupId), eq(memberships.userId, viewerId))),
+  );
+  return db
+    .select({ closure: alertClosures, byName: users.displayName })
+    .from(alertClosures)
+    .innerJoin(alerts, eq(alerts.id, alertClosures.alertId))
+    .leftJoin(users, eq(users.id, alertClosures.closedBy))
+    .where(
+      and(amongIds(alertClosures.alertId, slot("alertIds")), or(eq(alerts.senderId, viewerId), isTheirGroup)),
+    );
+});
+
+/** Those of the alerts that this person may see, newest first, in two queries. */
+export async function viewAlerts(db: Db, userId: string, alertIds: string[]): Promise<AlertView[]> {
+  if (alertIds.length === 0) return [];
+  const found = await alertsSeenBy(db).execute({ userId, alertIds });
+  const closures = await closuresSeenBy(db).execute({ userId, alertIds });
+
+  return found.map((parts) => ({
+    ...presentAlert(parts),
+    myResponse: presentResponse(parts.response),
+    closedForMe: parts.row.senderId !== userId && !parts.isOpenForThem,
+    closures: closures
+      .filter(({ closure }) => closure.alertId === parts.row.id)
+      .map(({ closure: { groupId, reason, closedAt }, byName }) => ({
+        groupId,
+        reason,
+        byName: shownName(byName),
+        closedAt: closedAt.toISOString(),
+      })),
+  }));
+}
+
+export function notAlerted(): Refusal {
+  return notAllowed("not_alerted", "This alert was not sent to you, or you are no longer in its group.");
+}
+
+export async function viewAlert(db: Db, userId: string, alertId: string): Promise<AlertView> {
+  const [view] = await viewAlerts(db, userId, [alertId]);
+  if (view) return view;
+  throw (await db.$count(alerts, eq(alerts.id, alertId))) > 0 ? notAlerted() : missing("alert");
+}

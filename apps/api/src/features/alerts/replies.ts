@@ -1,0 +1,78 @@
+import { randomUUID } from "node:crypto";
+import type { AlertReply, NewAlertReply } from "@watch/shared/contracts/alerts";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { shownName } from "@watch/shared/rules/names";
+import { and, desc, eq, lt } from "drizzle-orm";
+import { mapPage, markBefore, toPage } from "#platform/db/paging";
+import { nextMark } from "#platform/db/sequence";
+import { idTaken } from "#platform/errors";
+import { lockUser } from "#features/accounts/profile";
+import { users } from "#features/accounts/tables";
+import type { Runtime } from "#platform/runtime";
+import { spend } from "#platform/rate-limit/rate-limit";
+import { tell, transact } from "#platform/transaction";
+import { audienceOf, withSender } from "./audience";
+import { alertEnded, lockAlert } from "./revising";
+import { viewAlert } from "./present";
+import { alertReplies } from "./tables";
+
+function presentReply(reply: typeof alertReplies.$inferSelect, authorName: string | null): AlertReply {
+  const { id, alertId, authorId, text, createdAt } = reply;
+  return {
+    id,
+    alertId,
+    authorId,
+    text,
+    authorName: shownName(authorName),
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export async function listReplies(
+  { db }: Runtime,
+  userId: string,
+  alertId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<AlertReply>> {
+  await viewAlert(db, userId, alertId);
+  const rows = await db
+    .select({ reply: alertReplies, authorName: users.displayName })
+    .from(alertReplies)
+    .leftJoin(users, eq(users.id, alertReplies.authorId))
+    .where(and(eq(alertReplies.alertId, alertId), lt(alertReplies.mark, markBefore(cursor))))
+    .orderBy(desc(alertReplies.mark))
+    .limit(limit + 1);
+  return mapPage(
+    toPage(rows, limit, ({ reply }) => reply.mark),
+    ({ reply, authorName }) => presentReply(reply, authorName),
+  );
+}
+
+export function replyToAlert(
+  runtime: Runtime,
+  userId: string,
+  alertId: string,
+  input: NewAlertReply,
+): Promise<AlertReply> {
+  const { id = randomUUID(), text } = input;
+  return transact(runtime, async (work) => {
+    const author = await lockUser(work, userId);
+    await lockAlert(work, alertId);
+    const alert = await viewAlert(work.db, userId, alertId);
+    const [stored] = await work.db
+      .insert(alertReplies)
+      .values({ id, mark: nextMark, alertId, authorId: userId, text, createdAt: work.now })
+      .onConflictDoNothing()
+      .returning();
+    if (!stored) {
+      const [first] = await work.db.select().from(alertReplies).where(eq(alertReplies.id, id));
+      if (first?.authorId !== userId) throw idTaken();
+      return presentReply(first, author.displayName);
+    }
+    if (alert.outcome) throw alertEnded();
+    await spend(work, "alertRepliesPerPerson", userId);
+    const reply = presentReply(stored, author.displayName);
+    tell(work, withSender(alert, await audienceOf(work.db, alert)), "alert:reply", reply);
+    return reply;
+  });
+}

@@ -1,0 +1,55 @@
+import type { Responder } from "@watch/shared/contracts/alerts";
+import { id, line } from "@watch/shared/contracts/fields";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { sizes } from "@watch/shared/rules/limits";
+import { shownName } from "@watch/shared/rules/names";
+import { and, eq, sql } from "drizzle-orm";
+import { z } from "zod";
+import { amongIds } from "#platform/db/columns";
+import { mapPage, readCursor, toPage } from "#platform/db/paging";
+import { notAllowed } from "#platform/errors";
+import { viewGroup } from "#features/groups/gate";
+import { users } from "#features/accounts/tables";
+import type { Runtime } from "#platform/runtime";
+import { audienceOf } from "./audience";
+import { presentResponse, viewAlert } from "./present";
+import { alertResponses } from "./tables";
+
+const nameCursor = z.tuple([line(0, sizes.displayName), id]);
+
+/** A drill lists its whole audience, to its group's coordinators. A real alert lists those who saw it, to its sender. */
+export async function listResponders(
+  { db }: Runtime,
+  userId: string,
+  alertId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Responder>> {
+  const alert = await viewAlert(db, userId, alertId);
+  if (alert.drill) {
+    for (const groupId of alert.groupIds) await viewGroup(db, userId, groupId, "readAdmin");
+  } else if (alert.senderId !== userId) {
+    throw notAllowed("not_sender", "Only the person who sent this alert can see who has seen it.");
+  }
+
+  const after = readCursor(nameCursor, cursor);
+  const rows = await db
+    .select({ userId: users.id, displayName: users.displayName, stored: alertResponses })
+    .from(users)
+    .leftJoin(alertResponses, and(eq(alertResponses.alertId, alertId), eq(alertResponses.userId, users.id)))
+    .where(
+      and(
+        alert.drill ? amongIds(users.id, await audienceOf(db, alert)) : eq(alertResponses.seen, true),
+        after && sql`(${users.displayName}, ${users.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(users.displayName, users.id)
+    .limit(limit + 1);
+  return mapPage(
+    toPage(rows, limit, (row) => [row.displayName, row.userId]),
+    (row) => ({
+      ...presentResponse(row.stored),
+      userId: row.userId,
+      displayName: shownName(row.displayName),
+    }),
+  );
+}

@@ -1,0 +1,49 @@
+import { alertApi } from "@watch/shared/contracts/alerts";
+import { type Route, route } from "#platform/http/route";
+import { changeAlert, reopenAlert } from "./change";
+import { closeAlertForGroup } from "./closures";
+import { holdDrill, listDrills } from "./drills";
+import { resolveAlert, withdrawAlert } from "./ending";
+import { listAlerts, readAlert } from "./lists";
+import { listReplies, replyToAlert } from "./replies";
+import { listResponders } from "./responders";
+import { respond, takeBack } from "./responses";
+import { sendAlert } from "./send";
+
+export const alertRoutes: Route[] = [
+  route(alertApi.send, ({ runtime, userId, body }) => sendAlert(runtime, userId, body)),
+  route(alertApi.list, ({ runtime, userId, query }) => listAlerts(runtime, userId, query)),
+  route(alertApi.read, ({ runtime, userId, params }) => readAlert(runtime, userId, params.id)),
+  route(alertApi.change, ({ runtime, userId, params, body }) =>
+    changeAlert(runtime, userId, params.id, body),
+  ),
+  route(alertApi.resolve, ({ runtime, userId, params, body }) =>
+    resolveAlert(runtime, userId, params.id, body.outcome),
+  ),
+  route(alertApi.reopen, ({ runtime, userId, params }) => reopenAlert(runtime, userId, params.id)),
+  route(alertApi.withdraw, ({ runtime, userId, params }) => withdrawAlert(runtime, userId, params.id)),
+  route(alertApi.respond, ({ runtime, userId, params, body }) =>
+    respond(runtime, userId, params.id, body.status),
+  ),
+  route(alertApi.takeBack, ({ runtime, userId, params, query }) =>
+    takeBack(runtime, userId, params.id, query.status),
+  ),
+  route(alertApi.responders, ({ runtime, userId, params, query }) =>
+    listResponders(runtime, userId, params.id, query),
+  ),
+  route(alertApi.replies, ({ runtime, userId, params, query }) =>
+    listReplies(runtime, userId, params.id, query),
+  ),
+  route(alertApi.reply, ({ runtime, userId, params, body }) =>
+    replyToAlert(runtime, userId, params.id, body),
+  ),
+  route(alertApi.close, ({ runtime, userId, params, body }) =>
+    closeAlertForGroup(runtime, userId, params.id, body),
+  ),
+  route(alertApi.drills, ({ runtime, userId, params, query }) =>
+    listDrills(runtime, userId, params.id, query),
+  ),
+  route(alertApi.holdDrill, ({ runtime, userId, params, body }) =>
+    holdDrill(runtime, userId, params.id, body),
+  ),
+];

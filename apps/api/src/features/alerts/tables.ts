@@ -1,0 +1,133 @@
+import type { AlertKind, AlertOutcome, HelpAnswer, SenderCall } from "@watch/shared/contracts/alerts";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { mark, moment } from "#platform/db/columns";
+import { groups } from "#features/groups/tables";
+import { users } from "#features/accounts/tables";
+
+/** An alert's groups, and so its audience, are its feed entries. */
+export const alerts = pgTable(
+  "alerts",
+  {
+    id: uuid().primaryKey(),
+    mark: mark().notNull(),
+    senderId: uuid().references(() => users.id, { onDelete: "set null" }),
+    kind: text().$type<AlertKind>().notNull(),
+    drill: boolean().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    accuracyM: doublePrecision(),
+    locatedAt: moment(),
+    homeAddress: text(),
+    awayFromHome: boolean().notNull(),
+    cannotTalk: boolean().notNull(),
+    senderCall: text().$type<SenderCall>(),
+    note: text().notNull(),
+    /** Null while it is active. */
+    outcome: text().$type<AlertOutcome>(),
+    raisedAt: moment().notNull(),
+    createdAt: moment().notNull(),
+    reopenedAt: moment(),
+    expiresAt: moment().notNull(),
+    resolvedAt: moment(),
+    /** The home address is erased and the position rounded. */
+    blurred: boolean().notNull(),
+    revision: integer().notNull(),
+    memberCount: integer().notNull(),
+    deliveredCount: integer().notNull(),
+    seenCount: integer().notNull(),
+    comingCount: integer().notNull(),
+    called112Count: integer("called_112_count").notNull(),
+  },
+  (table) => [
+    index().on(table.senderId, table.mark),
+    index().on(table.createdAt),
+    index("alerts_active")
+      .on(table.expiresAt)
+      .where(sql`outcome is null`),
+    index("alerts_to_blur")
+      .on(table.resolvedAt)
+      .where(sql`not blurred`),
+  ],
+);
+export type AlertRow = typeof alerts.$inferSelect;
+
+const alertId = () =>
+  uuid()
+    .notNull()
+    .references(() => alerts.id, { onDelete: "cascade" });
+
+const ownerId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
+/** A row appears with a neighbour's first response, so sending an alert writes none. */
+export const alertResponses = pgTable(
+  "alert_responses",
+  {
+    alertId: alertId(),
+    userId: ownerId(),
+    seen: boolean().notNull(),
+    answer: text().$type<HelpAnswer>(),
+    called112: boolean("called_112").notNull(),
+    respondedAt: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.alertId, table.userId] }),
+    index().on(table.userId),
+    index("alert_helpers")
+      .on(table.alertId)
+      .where(sql`called_112 or answer in ('coming', 'watching')`),
+  ],
+);
+
+/** Who is being e-mailed about an alert. Those whose mail went are later mailed how it ended. */
+export const alertMails = pgTable(
+  "alert_mails",
+  { alertId: alertId(), userId: ownerId(), sent: boolean().notNull().default(false) },
+  (table) => [primaryKey({ columns: [table.alertId, table.userId] }), index().on(table.userId)],
+);
+
+export const alertReplies = pgTable(
+  "alert_replies",
+  {
+    id: uuid().primaryKey(),
+    mark: mark().notNull(),
+    alertId: alertId(),
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    text: text().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.alertId, table.mark), index().on(table.authorId)],
+);
+
+export const alertClosures = pgTable(
+  "alert_closures",
+  {
+    alertId: alertId(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: "cascade" }),
+    closedBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    reason: text().notNull(),
+    closedAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.alertId, table.groupId] })],
+);
+
+/** Alerts that were cancelled before they arrived. A request that was still on its way is refused. */
+export const withdrawnAlerts = pgTable(
+  "withdrawn_alerts",
+  { senderId: ownerId(), alertId: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.senderId, table.alertId] })],
+);

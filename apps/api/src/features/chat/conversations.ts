@@ -1,0 +1,167 @@
+import { randomUUID } from "node:crypto";
+import type { Conversation, NewConversation } from "@watch/shared/contracts/chat";
+import { id as uuid } from "@watch/shared/contracts/fields";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { shownName } from "@watch/shared/rules/names";
+import { and, desc, eq, gt, or, type SQL, sql } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import { z } from "zod";
+import type { Db } from "#platform/db/database";
+import { firstRows, markCursor, nilId, readCursor, toPage } from "#platform/db/paging";
+import { prepared, slot } from "#platform/db/prepared";
+import { theRow } from "#platform/db/rows";
+import { idTaken, invalid, missing } from "#platform/errors";
+import { requireNeighbours } from "#features/groups/sharing";
+import { groups, memberships } from "#features/groups/tables";
+import { unreadLines } from "#features/groups/unread";
+import { lockUser } from "#features/accounts/profile";
+import { users } from "#features/accounts/tables";
+import type { Runtime } from "#platform/runtime";
+import { spend } from "#platform/rate-limit/rate-limit";
+import { tellStale, transact } from "#platform/transaction";
+import { viewChat } from "./access";
+import { loadLines } from "./messages";
+import { chatLines, chatParticipants, conversations } from "./tables";
+
+const latestFirst = z.tuple([markCursor, uuid]);
+
+interface Participant {
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+}
+
+function selectChats(db: Db, only: SQL) {
+  const userId = slot("userId");
+  const mine = unionAll(
+    db
+      .select({
+        chatId: memberships.groupId,
+        readMark: memberships.chatReadMark,
+        listed: sql<boolean>`true`.as("listed"),
+      })
+      .from(memberships)
+      .where(eq(memberships.userId, userId)),
+    db
+      .select({
+        chatId: chatParticipants.conversationId,
+        readMark: chatParticipants.readMark,
+        listed: chatParticipants.started,
+      })
+      .from(chatParticipants)
+      .where(eq(chatParticipants.userId, userId)),
+  ).as("mine");
+  return db
+    .select({
+      chat: conversations,
+      groupName: groups.name,
+      unreadCount: unreadLines(conversations.id, mine.readMark),
+      lastLineId: sql<string | null>`(select id from ${chatLines}
+        where conversation_id = ${conversations.id} and not deleted order by mark desc limit ${firstRows(1)})`,
+      participants: sql<Participant[]>`to_json(array(
+        select json_build_object('userId', id, 'displayName', display_name, 'photoUrl', photo_url)
+        from ${chatParticipants} join ${users} on id = user_id
+        where conversation_id = ${conversations.id} order by display_name))`,
+    })
+    .from(mine)
+    .innerJoin(conversations, eq(conversations.id, mine.chatId))
+    .leftJoin(groups, eq(groups.id, conversations.groupId))
+    .where(and(or(sql`${mine.listed}`, gt(conversations.lastMark, 0)), only));
+}
+
+const chatsBefore = prepared("page of chats", (db) =>
+  selectChats(db, sql`(${conversations.lastMark}, ${conversations.id}) < (${slot("mark")}, ${slot("id")})`)
+    .orderBy(desc(conversations.lastMark), desc(conversations.id))
+    .limit(sql.placeholder("rows")),
+);
+
+const oneChat = prepared("one chat", (db) => selectChats(db, eq(conversations.id, slot("conversationId"))));
+
+async function presentChats(
+  db: Db,
+  userId: string,
+  rows: Awaited<ReturnType<typeof selectChats>>,
+): Promise<Conversation[]> {
+  const lastLines = await loadLines(
+    db,
+    rows.flatMap(({ lastLineId }) => lastLineId ?? []),
+  );
+  return rows.map(({ chat, groupName, unreadCount, participants }) => {
+    const others = participants.filter((participant) => participant.userId !== userId);
+    return {
+      id: chat.id,
+      kind: chat.groupId ? "group" : "direct",
+      groupId: chat.groupId,
+      participantIds: participants.map((participant) => participant.userId),
+      title:
+        groupName ?? (others.map(({ displayName }) => shownName(displayName)).join(", ") || shownName(null)),
+      photoUrl: others.length === 1 ? theRow(others).photoUrl : null,
+      lastLine: lastLines.find(({ conversationId }) => conversationId === chat.id) ?? null,
+      unreadCount,
+    };
+  });
+}
+
+export async function listChats(
+  { db }: Runtime,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Conversation>> {
+  const [mark, id] = readCursor(latestFirst, cursor) ?? [Number.MAX_SAFE_INTEGER, nilId];
+  const rows = await chatsBefore(db).execute({ userId, mark, id, rows: limit + 1 });
+  const page = toPage(rows, limit, ({ chat }) => [chat.lastMark, chat.id]);
+  return { ...page, items: await presentChats(db, userId, page.items) };
+}
+
+export async function readChat(
+  { db }: { db: Db },
+  userId: string,
+  conversationId: string,
+): Promise<Conversation> {
+  await viewChat(db, userId, conversationId);
+  const [chat] = await presentChats(db, userId, await oneChat(db).execute({ userId, conversationId }));
+  if (!chat) throw missing("chat");
+  return chat;
+}
+
+export function openDirectChat(
+  runtime: Runtime,
+  userId: string,
+  input: NewConversation,
+): Promise<Conversation> {
+  const otherIds = input.userIds.filter((otherId) => otherId !== userId);
+  if (otherIds.length === 0) throw invalid({ userIds: "Choose someone other than yourself." });
+  const everyone = [userId, ...otherIds].toSorted();
+  const participantKey = runtime.secrets.fingerprint(everyone.join());
+
+  return transact(runtime, async (work) => {
+    const { db } = work;
+    await lockUser(work, userId);
+    await requireNeighbours(db, userId, otherIds);
+    const { rowCount } = await db
+      .insert(conversations)
+      .values({ id: input.id ?? randomUUID(), participantKey })
+      .onConflictDoNothing();
+    const [chat] = await db
+      .select()
+      .from(conversations)
+      .where(eq(conversations.participantKey, participantKey));
+    if (!chat) throw idTaken();
+    if (rowCount) await spend(work, "newChatsPerPerson", userId);
+    await db
+      .insert(chatParticipants)
+      .values(
+        everyone.map((personId) => ({
+          conversationId: chat.id,
+          userId: personId,
+          started: personId === userId,
+        })),
+      )
+      .onConflictDoUpdate({
+        target: [chatParticipants.conversationId, chatParticipants.userId],
+        set: { started: sql`${chatParticipants.started} or excluded.started` },
+      });
+    tellStale(work, [userId], "/conversations");
+    return readChat(work, userId, chat.id);
+  });
+}

@@ -1,0 +1,36 @@
+import { type GroupAction, groupObstacle, mayDo } from "@watch/shared/rules/group-access";
+import { and, eq } from "drizzle-orm";
+import { amongIds } from "#platform/db/columns";
+import type { Db } from "#platform/db/database";
+import { groupRefusal } from "#features/groups/gate";
+import { groups, memberships } from "#features/groups/tables";
+
+/**
+ * For something that is already in several groups, where one of them is enough: those in which this person
+ * may do the action. Refuses if there is none. Before a write, lock the groups first.
+ */
+export async function groupsAllowing(
+  db: Db,
+  userId: string,
+  groupIds: string[],
+  action: GroupAction,
+): Promise<string[]> {
+  const standings = await db
+    .select({ id: groups.id, role: memberships.role, archived: groups.archived })
+    .from(memberships)
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
+  const allowing = standings.filter((standing) => mayDo(standing, action));
+  if (allowing.length > 0) return allowing.map(({ id }) => id);
+  const [standing] = standings;
+  throw groupRefusal((standing && groupObstacle(standing, action)) ?? "not_member");
+}
+
+export async function viewItem<Item extends { groupIds: string[] }>(
+  db: Db,
+  userId: string,
+  item: Item,
+): Promise<Item> {
+  await groupsAllowing(db, userId, item.groupIds, "read");
+  return item;
+}

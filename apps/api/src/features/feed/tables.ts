@@ -1,0 +1,35 @@
+import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { alarmNotices } from "#features/alarms/tables";
+import { mark, moment } from "#platform/db/columns";
+import { groups } from "#features/groups/tables";
+import { users } from "#features/accounts/tables";
+
+/** Which groups a report, an alert or an alarm notice is in. */
+export const feedEntries = pgTable(
+  "feed_entries",
+  {
+    itemId: uuid().notNull(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: "cascade" }),
+    type: text().$type<"report" | "alert" | "alarm">().notNull(),
+    /** The item's place in feeds: the same in each of its groups. */
+    mark: mark().notNull(),
+    /** The item's own, so that the map finds a group's last month in an index. */
+    createdAt: moment().notNull(),
+    /** For alerts: only those who joined before this mark may see it. */
+    audienceMark: mark(),
+    /** So that a person's own posts are not counted as unread. Deleting them clears it, which revises the entry. */
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** Repeats `itemId` for an alarm notice, the one item whose row is erased with its owner's account. */
+    alarmNoticeId: uuid().references(() => alarmNotices.id, { onDelete: "cascade" }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.itemId, table.groupId] }),
+    index().on(table.groupId, table.mark),
+    index().on(table.groupId, table.type, table.mark),
+    index().on(table.groupId, table.createdAt),
+    index().on(table.authorId),
+    index().on(table.alarmNoticeId),
+  ],
+);

@@ -1,0 +1,7 @@
+import { type SQL, sql } from "drizzle-orm";
+import { memberships } from "#features/groups/tables";
+import { feedEntries } from "./tables";
+
+/** Joins feed entries to the memberships that may see them. */
+export const entryReachesMember: SQL = sql`${memberships.groupId} = ${feedEntries.groupId}
+  and (${feedEntries.audienceMark} is null or ${memberships.joinedMark} < ${feedEntries.audienceMark})`;

@@ -1,0 +1,98 @@
+import { type GroupAction, type GroupObstacle, groupObstacle } from "@watch/shared/rules/group-access";
+import { and, eq } from "drizzle-orm";
+import { prepared, slot } from "#platform/db/prepared";
+import { amongIds } from "#platform/db/columns";
+import type { Db } from "#platform/db/database";
+import { theRow } from "#platform/db/rows";
+import { together } from "#platform/db/together";
+import { missing, notAllowed, type Refusal } from "#platform/errors";
+import type { Work } from "#platform/transaction";
+import { type GroupRow, groups, type MembershipRow, memberships } from "./tables";
+
+/** A group and one person's place in it. */
+export interface Seat {
+  group: GroupRow;
+  membership: MembershipRow;
+}
+
+const obstacleWords: Record<GroupObstacle, string> = {
+  not_member: "You are not a member of this group.",
+  not_coordinator: "Only a coordinator of this group can do that.",
+  archived: "This group is archived, so nothing can be added or changed.",
+};
+
+export function groupRefusal(obstacle: GroupObstacle): Refusal {
+  return notAllowed(obstacle, obstacleWords[obstacle]);
+}
+
+const findSeats = prepared("find seats", (db) =>
+  db
+    .select({ group: groups, membership: memberships })
+    .from(groups)
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, slot("userId"))))
+    .where(amongIds(groups.id, slot("groupIds"))),
+);
+
+async function checkSeats(db: Db, userId: string, groupIds: string[], action: GroupAction): Promise<Seat[]> {
+  const rows = await findSeats(db).execute({ userId, groupIds });
+  if (rows.length < new Set(groupIds).size) throw missing("group");
+  return rows.map(({ group, membership }) => {
+    if (!membership) throw groupRefusal("not_member");
+    const obstacle = groupObstacle({ role: membership.role, archived: group.archived }, action);
+    if (obstacle) throw groupRefusal(obstacle);
+    return { group, membership };
+  });
+}
+
+function groupLock(strength: "share" | "no key update") {
+  return prepared(`lock groups for ${strength}`, (db) =>
+    db
+      .select({ id: groups.id })
+      .from(groups)
+      .where(amongIds(groups.id, slot("groupIds")))
+      .orderBy(groups.id)
+      .for(strength),
+  );
+}
+
+const groupLocks = { post: groupLock("share"), change: groupLock("no key update") };
+
+/** Posts share the lock; whatever changes a group or its members takes it alone. In id order, against deadlock. */
+export async function lockGroups(
+  { db }: Work,
+  groupIds: string[],
+  purpose: "post" | "change",
+): Promise<void> {
+  await groupLocks[purpose](db).execute({ groupIds });
+}
+
+/**
+ * The gate for every write to groups: locks them, then applies the rule. The membership is read in a
+ * second statement, since the first one's snapshot dates from before it waited for the lock.
+ */
+export async function enterGroups(
+  work: Work,
+  userId: string,
+  groupIds: string[],
+  action: GroupAction,
+): Promise<Seat[]> {
+  const [, seats] = await together(
+    lockGroups(work, groupIds, action === "post" ? "post" : "change"),
+    checkSeats(work.db, userId, groupIds, action),
+  );
+  return seats;
+}
+
+export function enterGroup(work: Work, userId: string, groupId: string, action: GroupAction): Promise<Seat> {
+  return enterGroups(work, userId, [groupId], action).then(theRow);
+}
+
+/** The same rule for reads, without a lock. */
+export function viewGroup(
+  db: Db,
+  userId: string,
+  groupId: string,
+  action: "read" | "readAdmin",
+): Promise<Seat> {
+  return checkSeats(db, userId, [groupId], action).then(theRow);
+}

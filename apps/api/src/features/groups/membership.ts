@@ -1,0 +1,98 @@
+import type { GroupRole } from "@watch/shared/contracts/groups";
+import { sizes } from "@watch/shared/rules/limits";
+import { and, eq, ne, type SQL, sql } from "drizzle-orm";
+import { amongIds } from "#platform/db/columns";
+import type { Db } from "#platform/db/database";
+import { theRow } from "#platform/db/rows";
+import { takeMark } from "#platform/db/sequence";
+import { clash, notFound, type Refusal } from "#platform/errors";
+import { users } from "#features/accounts/tables";
+import { tellStale, type Work } from "#platform/transaction";
+import { isCoordinator, refreshCoordinators } from "./audience";
+import { labelWithKeys, nameKeys } from "./roster-keys";
+import { type GroupRow, groups, joinRequests, type MembershipRow, memberships, removals } from "./tables";
+
+// The steps that every way in and out shares. Call them with the group locked for a change.
+
+type PeopleTable = typeof memberships | typeof joinRequests | typeof removals;
+
+export function rowFor(table: PeopleTable, groupId: string, userId: string): SQL {
+  return sql`${table.groupId} = ${groupId} and ${table.userId} = ${userId}`;
+}
+
+export function membershipOf(groupId: string, userId: string): SQL {
+  return rowFor(memberships, groupId, userId);
+}
+
+export async function findMember(db: Db, groupId: string, userId: string): Promise<MembershipRow> {
+  const [membership] = await db.select().from(memberships).where(membershipOf(groupId, userId));
+  if (!membership) throw notFound("not_found", "That person is no longer in this group.");
+  return membership;
+}
+
+/** The person, who is not yet a member, must be locked too. */
+export async function admit(
+  work: Work,
+  group: GroupRow,
+  userId: string,
+  { role = "member", addressLabel }: { role?: GroupRole; addressLabel?: string | null },
+): Promise<void> {
+  const { db } = work;
+  if (group.memberCount >= sizes.membersPerGroup) {
+    throw clash(
+      "group_full",
+      `This group is full. It can have ${sizes.membersPerGroup.toLocaleString("en-GB")} members.`,
+    );
+  }
+  if ((await db.$count(memberships, eq(memberships.userId, userId))) >= sizes.groupsPerPerson) {
+    throw clash(
+      "too_many_groups",
+      `One person can be in ${sizes.groupsPerPerson} groups. One has to be left first.`,
+    );
+  }
+  const mark = await takeMark(db);
+  const { displayName } = await db.select().from(users).where(eq(users.id, userId)).then(theRow);
+  await db.insert(memberships).values({
+    groupId: group.id,
+    userId,
+    role,
+    ...nameKeys(displayName),
+    ...labelWithKeys(addressLabel),
+    joinedAt: work.now,
+    joinedMark: mark,
+    feedReadMark: mark,
+    chatReadMark: mark,
+  });
+  await db.delete(joinRequests).where(rowFor(joinRequests, group.id, userId));
+  await db
+    .update(groups)
+    .set({ memberCount: sql`${groups.memberCount} + 1` })
+    .where(eq(groups.id, group.id));
+  tellStale(work, [userId], "/*");
+}
+
+/** Their apps find the group gone from `/groups`, and forget its content. */
+export async function release(work: Work, groupIds: string[], userId: string): Promise<void> {
+  await work.db
+    .delete(memberships)
+    .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
+  await work.db
+    .update(groups)
+    .set({ memberCount: sql`${groups.memberCount} - 1` })
+    .where(amongIds(groups.id, groupIds));
+  tellStale(work, [userId], "/groups", ...groupIds.map((id) => `/groups/${id}/*`));
+  for (const groupId of groupIds) await refreshCoordinators(work, groupId);
+}
+
+export function lastCoordinator(groupIds: string[]): Refusal {
+  return clash("last_coordinator", "A group must have a coordinator. Promote another member first.", {
+    groupIds,
+  });
+}
+
+/** Refuses to let this person stop being a coordinator if no other is left. */
+export async function keepACoordinator(db: Db, { groupId, userId, role }: MembershipRow): Promise<void> {
+  if (role !== "coordinator") return;
+  const others = and(eq(memberships.groupId, groupId), isCoordinator, ne(memberships.userId, userId));
+  if ((await db.$count(memberships, others)) === 0) throw lastCoordinator([groupId]);
+}

@@ -1,0 +1,127 @@
+import type { Outsider } from "@watch/shared/contracts/group-admin";
+import type { MyJoinRequest } from "@watch/shared/contracts/groups";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { shownName } from "@watch/shared/rules/names";
+import { and, eq, gt, not, type SQL } from "drizzle-orm";
+import type { Db } from "#platform/db/database";
+import { mapPage, markAfter, toPage } from "#platform/db/paging";
+import { nextMark } from "#platform/db/sequence";
+import { notFound } from "#platform/errors";
+import { notifyPeople } from "#features/notifications/notify";
+import { users } from "#features/accounts/tables";
+import type { Runtime } from "#platform/runtime";
+import { tellStale, transact, type Work } from "#platform/transaction";
+import { logAdminAction } from "./admin-log";
+import { aboutClosedGroup, aboutGroup, refreshCoordinators } from "./audience";
+import { enterGroup, lockGroups, viewGroup } from "./gate";
+import { admit, rowFor } from "./membership";
+import { groups, joinRequests } from "./tables";
+
+export function waitingFor(groupId: string): SQL | undefined {
+  return and(eq(joinRequests.groupId, groupId), not(joinRequests.declined));
+}
+
+/** Call with the group locked for a change. It replaces a request that was declined. */
+export async function fileRequest(
+  work: Work,
+  groupId: string,
+  userId: string,
+  addressLabel: string | null,
+): Promise<void> {
+  const request = { addressLabel, mark: nextMark, requestedAt: work.now, declined: false };
+  await work.db
+    .insert(joinRequests)
+    .values({ groupId, userId, ...request })
+    .onConflictDoUpdate({ target: [joinRequests.groupId, joinRequests.userId], set: request });
+  tellStale(work, [userId], "/join-requests");
+}
+
+async function pageOfRequests(
+  db: Db,
+  which: SQL | undefined,
+  { cursor, limit }: PageQuery,
+): Promise<Page<MyJoinRequest & Outsider>> {
+  const rows = await db
+    .select({
+      request: joinRequests,
+      name: users.displayName,
+      groupName: groups.name,
+      groupType: groups.type,
+    })
+    .from(joinRequests)
+    .innerJoin(users, eq(users.id, joinRequests.userId))
+    .innerJoin(groups, eq(groups.id, joinRequests.groupId))
+    .where(and(which, gt(joinRequests.mark, markAfter(cursor))))
+    .orderBy(joinRequests.mark)
+    .limit(limit + 1);
+  return mapPage(
+    toPage(rows, limit, ({ request }) => request.mark),
+    ({ request, name, ...group }) => {
+      const requestedAt = request.requestedAt.toISOString();
+      return { ...request, ...group, displayName: shownName(name), requestedAt, since: requestedAt };
+    },
+  );
+}
+
+export function listMyRequests(
+  { db }: Runtime,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<MyJoinRequest>> {
+  return pageOfRequests(db, eq(joinRequests.userId, userId), query);
+}
+
+export async function listRequests(
+  { db }: Runtime,
+  userId: string,
+  groupId: string,
+  query: PageQuery,
+): Promise<Page<Outsider>> {
+  await viewGroup(db, userId, groupId, "readAdmin");
+  return pageOfRequests(db, waitingFor(groupId), query);
+}
+
+/** Like leaving, it works in an archived group. */
+export function withdrawRequest(runtime: Runtime, userId: string, groupId: string): Promise<void> {
+  return transact(runtime, async (work) => {
+    await lockGroups(work, [groupId], "change");
+    const withdrawn = await work.db
+      .delete(joinRequests)
+      .where(rowFor(joinRequests, groupId, userId))
+      .returning();
+    tellStale(work, [userId], "/join-requests");
+    if (withdrawn.length > 0) await refreshCoordinators(work, groupId);
+  });
+}
+
+export function answerRequest(
+  runtime: Runtime,
+  actorId: string,
+  groupId: string,
+  userId: string,
+  approve: boolean,
+): Promise<void> {
+  return transact(runtime, async (work) => {
+    // Not `lockUser`, which would sign the coordinator out if the joiner's account has gone.
+    await work.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    const { group } = await enterGroup(work, actorId, groupId, "administer");
+    const theirs = and(waitingFor(groupId), eq(joinRequests.userId, userId));
+    const [request] = await work.db.select().from(joinRequests).where(theirs);
+    if (!request) {
+      throw notFound("not_found", "That request has already been answered or withdrawn.");
+    }
+    if (approve) {
+      await admit(work, group, userId, { addressLabel: request.addressLabel });
+      await notifyPeople(
+        work,
+        [userId],
+        aboutGroup(group, "Your request was approved. You are now a member."),
+      );
+    } else {
+      await work.db.update(joinRequests).set({ declined: true }).where(theirs);
+      await notifyPeople(work, [userId], aboutClosedGroup(group, "Your request to join was declined."));
+      tellStale(work, [userId], "/join-requests");
+    }
+    await logAdminAction(work, groupId, actorId, approve ? "approved" : "declined", { subjectId: userId });
+  });
+}

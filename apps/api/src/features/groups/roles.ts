@@ -1,0 +1,121 @@
+import type { HandOver, MemberChange, RosterEntry } from "@watch/shared/contracts/group-admin";
+import type { GroupRole } from "@watch/shared/contracts/groups";
+import type { GroupAction } from "@watch/shared/rules/group-access";
+import { shownName } from "@watch/shared/rules/names";
+import { eq } from "drizzle-orm";
+import { OperatorError } from "#platform/operator-error";
+import { theRow } from "#platform/db/rows";
+import { invalid } from "#platform/errors";
+import { notifyPeople } from "#features/notifications/notify";
+import { users } from "#features/accounts/tables";
+import type { Runtime } from "#platform/runtime";
+import { tellStale, transact, type Work } from "#platform/transaction";
+import { logAdminAction } from "./admin-log";
+import { aboutGroup, refreshCoordinators } from "./audience";
+import { enterGroup, lockGroups } from "./gate";
+import { leave } from "./leaving";
+import { admit, findMember, keepACoordinator, membershipOf, rowFor } from "./membership";
+import { labelWithKeys } from "./roster-keys";
+import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
+
+const roleNews: Record<GroupRole, string> = {
+  coordinator: "You are now a coordinator of this group.",
+  member: "You are no longer a coordinator of this group. You are still a member.",
+};
+
+/** A null actor is the server's operator. */
+async function setRole(
+  work: Work,
+  group: GroupRow,
+  actorId: string | null,
+  subject: MembershipRow,
+  role: GroupRole,
+): Promise<void> {
+  if (subject.role === role) return;
+  const { userId } = subject;
+  await keepACoordinator(work.db, subject);
+  await work.db.update(memberships).set({ role }).where(membershipOf(group.id, userId));
+  tellStale(work, [userId], "/groups", `/groups/${group.id}/*`);
+  if (userId === actorId) return logAdminAction(work, group.id, actorId, "stepped_down");
+  const action = actorId === null ? "appointed" : role === "coordinator" ? "promoted" : "demoted";
+  await logAdminAction(work, group.id, actorId, action, { subjectId: userId });
+  await notifyPeople(work, [userId], aboutGroup(group, roleNews[role]));
+}
+
+/** Promoting someone and stepping down are the two halves of handing over, which an archived group allows. */
+function actionNeeded({ role, addressLabel }: MemberChange, isSelf: boolean): GroupAction {
+  if (role === undefined) return isSelf ? "editOwnMembership" : "administer";
+  return addressLabel === undefined && (isSelf || role === "coordinator") ? "handOver" : "administer";
+}
+
+export function changeMember(
+  runtime: Runtime,
+  actorId: string,
+  groupId: string,
+  userId: string,
+  change: MemberChange,
+): Promise<Omit<RosterEntry, "lastReach">> {
+  return transact(runtime, async (work) => {
+    const isSelf = userId === actorId;
+    const { group } = await enterGroup(work, actorId, groupId, actionNeeded(change, isSelf));
+    const subject = await findMember(work.db, groupId, userId);
+    const { role = subject.role, addressLabel: typed = subject.addressLabel } = change;
+    const addressLabel = typed || null;
+    await setRole(work, group, actorId, subject, role);
+    if (addressLabel !== subject.addressLabel) {
+      await work.db.update(memberships).set(labelWithKeys(addressLabel)).where(membershipOf(groupId, userId));
+      tellStale(work, [userId], "/groups", `/groups/${groupId}`);
+      await (isSelf
+        ? refreshCoordinators(work, groupId)
+        : logAdminAction(work, groupId, actorId, "relabelled", { subjectId: userId }));
+    }
+    const { displayName, photoUrl } = await work.db
+      .select()
+      .from(users)
+      .where(eq(users.id, userId))
+      .then(theRow);
+    const joinedAt = subject.joinedAt.toISOString();
+    return { userId, displayName: shownName(displayName), photoUrl, role, addressLabel, joinedAt };
+  });
+}
+
+export function handOverGroup(
+  runtime: Runtime,
+  actorId: string,
+  groupId: string,
+  to: HandOver,
+): Promise<void> {
+  return transact(runtime, async (work) => {
+    const { group, membership } = await enterGroup(work, actorId, groupId, "handOver");
+    if (to.userId === actorId) throw invalid({ userId: "Choose someone other than yourself." });
+    await setRole(work, group, actorId, await findMember(work.db, groupId, to.userId), "coordinator");
+    await (to.leave ? leave(work, membership) : setRole(work, group, actorId, membership, "member"));
+  });
+}
+
+/** For the operator, when a group's only coordinator can no longer sign in. The person need not be a member yet. */
+export function appointCoordinator(
+  runtime: Runtime,
+  groupId: string,
+  email: string,
+): Promise<{ groupName: string; displayName: string }> {
+  return transact(runtime, async (work) => {
+    const { db } = work;
+    const [user] = await db
+      .select()
+      .from(users)
+      .where(eq(users.email, email.trim().toLowerCase()))
+      .for("no key update");
+    if (!user)
+      throw new OperatorError("Nobody has signed in with that e-mail address. Ask them to sign in first.");
+    await lockGroups(work, [groupId], "change");
+    const [group] = await db.select().from(groups).where(eq(groups.id, groupId));
+    if (!group) throw new OperatorError("No group has that id.");
+    if ((await db.$count(memberships, membershipOf(groupId, user.id))) === 0) {
+      await db.delete(removals).where(rowFor(removals, groupId, user.id));
+      await admit(work, group, user.id, {});
+    }
+    await setRole(work, group, null, await findMember(db, groupId, user.id), "coordinator");
+    return { groupName: group.name, displayName: shownName(user.displayName) };
+  });
+}

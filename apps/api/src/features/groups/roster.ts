@@ -1,0 +1,133 @@
+import { id } from "@watch/shared/contracts/fields";
+import type { LastReach, RosterEntry, RosterOrder, RosterQuery } from "@watch/shared/contracts/group-admin";
+import type { Member, MemberQuery } from "@watch/shared/contracts/groups";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { shownName } from "@watch/shared/rules/names";
+import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import Papa from "papaparse";
+import { z } from "zod";
+import type { Db } from "#platform/db/database";
+import { firstRows, mapPage, markCursor, readCursor, toPage } from "#platform/db/paging";
+import { personBy } from "#features/accounts/person";
+import { users } from "#features/accounts/tables";
+import type { Runtime } from "#platform/runtime";
+import { transact } from "#platform/transaction";
+import { logAdminAction } from "./admin-log";
+import { isCoordinator } from "./audience";
+import { viewGroup } from "./gate";
+import { lastAlertIn, reachOf } from "./last-alert";
+import { holdsWords, orderKeyCursor } from "./roster-keys";
+import { memberships } from "./tables";
+
+/** The columns of one of the indexes of `memberships`, and a cursor that holds their values. */
+interface Order {
+  columns: PgColumn[];
+  cursor: z.ZodType<unknown[]>;
+  backwards?: true;
+}
+
+const { userId: memberId, role, addressLabel, joinedAt, joinedMark } = memberships;
+const { nameOrder, nameSearch, addressOrder, addressSearch } = memberships;
+
+const textsThenId = z.tuple([orderKeyCursor, orderKeyCursor, id]);
+
+const coordinatorsFirst: Order = { columns: [role, nameOrder, memberId], cursor: textsThenId };
+const orders: Record<RosterOrder, Order> = {
+  name: { columns: [nameOrder, addressOrder, memberId], cursor: textsThenId },
+  address: { columns: [addressOrder, nameOrder, memberId], cursor: textsThenId },
+  newest: { columns: [joinedMark, memberId], cursor: z.tuple([markCursor, id]), backwards: true },
+};
+
+async function pageMembers(
+  db: Db,
+  which: SQL | undefined,
+  { columns, cursor, backwards }: Order,
+  query: PageQuery,
+  lastReach: SQL<LastReach> = reachOf(undefined),
+): Promise<Page<RosterEntry>> {
+  const after = readCursor(cursor, query.cursor);
+  const person = personBy(db, memberId);
+  const rows = await db
+    .select({
+      userId: memberId,
+      displayName: person.displayName,
+      photoUrl: person.photoUrl,
+      role,
+      addressLabel,
+      joinedAt,
+      lastReach,
+      key: sql<unknown[]>`json_build_array${columns}`,
+    })
+    .from(memberships)
+    .crossJoinLateral(person)
+    .where(and(which, after && (backwards ? sql`${columns} < ${after}` : sql`${columns} > ${after}`)))
+    .orderBy(...(backwards ? columns.map(desc) : columns))
+    .limit(firstRows(query.limit + 1));
+  return mapPage(
+    toPage(rows, query.limit, ({ key }) => key),
+    (row) => ({ ...row, displayName: shownName(row.displayName), joinedAt: row.joinedAt.toISOString() }),
+  );
+}
+
+/** Neither the search nor the cursor may touch the address labels, which members do not see. */
+export async function listMembers(
+  { db }: Runtime,
+  userId: string,
+  groupId: string,
+  query: MemberQuery,
+): Promise<Page<Member>> {
+  await viewGroup(db, userId, groupId, "read");
+  const which = and(eq(memberships.groupId, groupId), holdsWords(nameSearch, query.search));
+  return pageMembers(db, which, coordinatorsFirst, query);
+}
+
+export async function listRoster(
+  { db }: Runtime,
+  userId: string,
+  groupId: string,
+  query: RosterQuery,
+): Promise<Page<RosterEntry>> {
+  await viewGroup(db, userId, groupId, "readAdmin");
+  const lastReach = reachOf(await lastAlertIn(db, groupId));
+  const filters = { coordinators: isCoordinator, missed: sql`${lastReach} in ('missed', 'mail')` };
+  const which = and(
+    eq(memberships.groupId, groupId),
+    query.only && filters[query.only],
+    holdsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
+  );
+  return pageMembers(db, which, orders[query.order], query, lastReach);
+}
+
+export async function exportMembers(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  timeZone: string,
+): Promise<Response> {
+  const everyone = await transact(runtime, async (work) => {
+    await viewGroup(work.db, userId, groupId, "readAdmin");
+    await logAdminAction(work, groupId, userId, "exported");
+    return work.db
+      .select({ displayName: users.displayName, joinedAt })
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberId))
+      .where(eq(memberships.groupId, groupId))
+      .orderBy(...orders.name.columns);
+  });
+  // Swedish dates are year-month-day, which Excel reads in every language.
+  const day = new Intl.DateTimeFormat("sv-SE", { timeZone });
+  const data = everyone.map((member) => [shownName(member.displayName), day.format(member.joinedAt)]);
+  const csv = Papa.unparse(
+    { fields: ["Name", "Joined"], data },
+    // Where Excel splits on semicolons, what follows one in an unquoted name would be a cell of its own.
+    { escapeFormulae: true, quotes: (cell: string) => cell.includes(";") },
+  );
+  return new Response(`${Papa.BYTE_ORDER_MARK}${csv}`, {
+    headers: {
+      "content-type": "text/csv; charset=utf-8",
+      "content-disposition": 'attachment; filename="members.csv"',
+      "cache-control": "no-store",
+    },
+  });
+}

@@ -1,0 +1,73 @@
+import { groupAdminApi } from "@watch/shared/contracts/group-admin";
+import { groupApi } from "@watch/shared/contracts/groups";
+import { type Route, route } from "#platform/http/route";
+import { listAdminLog } from "./admin-log";
+import { changeGroup, createGroup, regenerateCode } from "./groups";
+import { joinGroup, previewGroup } from "./joining";
+import { deleteGroup, leaveGroup } from "./leaving";
+import { listNeighbours } from "./neighbours";
+import { markPinRead } from "./pinned-notice";
+import { allowBack, listRemoved, removeMember } from "./removals";
+import { answerRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
+import { changeMember, handOverGroup } from "./roles";
+import { exportMembers, listMembers, listRoster } from "./roster";
+import { summariseGroup } from "./summary";
+import { listGroups, readGroup } from "./views";
+
+export const groupRoutes: Route[] = [
+  route(groupApi.list, ({ runtime, userId, query }) => listGroups(runtime, userId, query)),
+  route(groupApi.create, ({ runtime, userId, body }) => createGroup(runtime, userId, body)),
+  route(groupApi.preview, ({ runtime, userId, query }) => previewGroup(runtime, userId, query.code)),
+  route(groupApi.join, ({ runtime, userId, body }) => joinGroup(runtime, userId, body)),
+  route(groupApi.myRequests, ({ runtime, userId, query }) => listMyRequests(runtime, userId, query)),
+  route(groupApi.withdrawRequest, ({ runtime, userId, params }) =>
+    withdrawRequest(runtime, userId, params.groupId),
+  ),
+  route(groupApi.read, ({ runtime, userId, params }) => readGroup(runtime, userId, params.id)),
+  route(groupApi.change, ({ runtime, userId, params, body }) =>
+    changeGroup(runtime, userId, params.id, body),
+  ),
+  route(groupApi.erase, ({ runtime, userId, params }) => deleteGroup(runtime, userId, params.id)),
+  route(groupApi.regenerateCode, ({ runtime, userId, params }) => regenerateCode(runtime, userId, params.id)),
+  route(groupApi.readPin, ({ runtime, userId, params }) =>
+    markPinRead(runtime, userId, params.id, params.pinId),
+  ),
+  route(groupApi.members, ({ runtime, userId, params, query }) =>
+    listMembers(runtime, userId, params.id, query),
+  ),
+  route(groupApi.neighbours, ({ runtime, userId, query }) => listNeighbours(runtime, userId, query)),
+
+  route(groupAdminApi.summary, ({ runtime, userId, params }) => summariseGroup(runtime, userId, params.id)),
+  route(groupAdminApi.roster, ({ runtime, userId, params, query }) =>
+    listRoster(runtime, userId, params.id, query),
+  ),
+  route(groupAdminApi.exportMembers, ({ runtime, userId, params, query }) =>
+    exportMembers(runtime, userId, params.id, query.timeZone),
+  ),
+  route(groupAdminApi.changeMember, ({ runtime, userId, params, body }) =>
+    changeMember(runtime, userId, params.id, params.userId, body),
+  ),
+  route(groupAdminApi.removeMember, ({ runtime, userId, params, query }) =>
+    params.userId === userId
+      ? leaveGroup(runtime, userId, params.id)
+      : removeMember(runtime, userId, params.id, params.userId, query),
+  ),
+  route(groupAdminApi.handOver, ({ runtime, userId, params, body }) =>
+    handOverGroup(runtime, userId, params.id, body),
+  ),
+  route(groupAdminApi.requests, ({ runtime, userId, params, query }) =>
+    listRequests(runtime, userId, params.id, query),
+  ),
+  route(groupAdminApi.answerRequest, ({ runtime, userId, params, body }) =>
+    answerRequest(runtime, userId, params.id, params.userId, body.approve),
+  ),
+  route(groupAdminApi.removed, ({ runtime, userId, params, query }) =>
+    listRemoved(runtime, userId, params.id, query),
+  ),
+  route(groupAdminApi.allowBack, ({ runtime, userId, params }) =>
+    allowBack(runtime, userId, params.id, params.userId),
+  ),
+  route(groupAdminApi.log, ({ runtime, userId, params, query }) =>
+    listAdminLog(runtime, userId, params.id, query),
+  ),
+];

@@ -1,0 +1,122 @@
+import type { AdminAction } from "@watch/shared/contracts/group-admin";
+import type { GroupRole, GroupType } from "@watch/shared/contracts/groups";
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { bytewiseText, mark, moment } from "#platform/db/columns";
+import { users } from "#features/accounts/tables";
+
+export const groups = pgTable(
+  "groups",
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    description: text().notNull(),
+    type: text().$type<GroupType>().notNull(),
+    rules: text().notNull().default(""),
+    emergencyInstructions: text().notNull().default(""),
+    inviteCode: text().notNull().unique(),
+    archived: boolean().notNull().default(false),
+    approvalRequired: boolean().notNull().default(false),
+    firstStepsHidden: boolean().notNull().default(false),
+    pinnedNotice: text(),
+    /** New with each notice, so that having read one does not count for the next. */
+    pinId: uuid(),
+    pinnedBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    pinnedAt: moment(),
+    memberCount: integer().notNull().default(0),
+    createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.createdBy), index().on(table.pinnedBy)],
+);
+export type GroupRow = typeof groups.$inferSelect;
+
+const groupId = () =>
+  uuid()
+    .notNull()
+    .references(() => groups.id, { onDelete: "cascade" });
+
+const outsiderId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
+/** Present members only. Whoever is waiting or removed has no row here, so no query can forget to filter. */
+export const memberships = pgTable(
+  "memberships",
+  {
+    groupId: groupId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text().$type<GroupRole>().notNull(),
+    addressLabel: text(),
+    // From `roster-keys.ts`.
+    nameOrder: bytewiseText().notNull(),
+    nameSearch: text().notNull(),
+    addressOrder: bytewiseText().notNull(),
+    addressSearch: text().notNull(),
+    readPinId: uuid(),
+    joinedAt: moment().notNull(),
+    joinedMark: mark().notNull(),
+    feedReadMark: mark().notNull(),
+    chatReadMark: mark().notNull(),
+    notifyReports: boolean().notNull().default(true),
+    notifyAlarms: boolean().notNull().default(true),
+    notifyChat: boolean().notNull().default(true),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId] }),
+    index().on(table.userId, table.joinedMark),
+    index("members_by_role").on(table.groupId, table.role, table.nameOrder, table.userId),
+    index("members_by_name").on(table.groupId, table.nameOrder, table.addressOrder, table.userId),
+    index("members_by_address").on(table.groupId, table.addressOrder, table.nameOrder, table.userId),
+    index("members_by_joining").on(table.groupId, table.joinedMark, table.userId),
+  ],
+);
+export type MembershipRow = typeof memberships.$inferSelect;
+
+export const joinRequests = pgTable(
+  "join_requests",
+  {
+    groupId: groupId(),
+    userId: outsiderId(),
+    addressLabel: text(),
+    mark: mark().notNull(),
+    requestedAt: moment().notNull(),
+    /** A declined request stays until its owner has seen the answer and cleared it. */
+    declined: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
+/** People whom no code or invitation lets back in. */
+export const removals = pgTable(
+  "removals",
+  {
+    groupId: groupId(),
+    userId: outsiderId(),
+    addressLabel: text(),
+    mark: mark().notNull(),
+    removedAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
+/** It holds ids and no names, so a deleted account leaves nothing of itself here. */
+export const adminLog = pgTable(
+  "admin_log",
+  {
+    groupId: groupId(),
+    mark: mark().notNull(),
+    action: text().$type<AdminAction>().notNull(),
+    actorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    subjectId: uuid().references(() => users.id, { onDelete: "set null" }),
+    count: integer(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.mark] }),
+    index().on(table.actorId),
+    index().on(table.subjectId),
+  ],
+);

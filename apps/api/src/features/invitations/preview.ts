@@ -1,0 +1,48 @@
+import type { ListCorrections, ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
+import { Refusal } from "#platform/errors";
+import { enterGroup } from "#features/groups/gate";
+import { perRuntime, type Runtime } from "#platform/runtime";
+import { spend } from "#platform/rate-limit/rate-limit";
+import { transact } from "#platform/transaction";
+import { fingerprintOf, invitedBefore } from "./inviting";
+import { createListReader } from "./resident-list/read-in-background";
+import { UnreadableList } from "./resident-list/unreadable";
+
+const readerOf = perRuntime(createListReader);
+
+function refuse(error: unknown): never {
+  if (!(error instanceof UnreadableList)) throw error;
+  const { code, message } = error;
+  if (code === "list_too_large") throw new Refusal(413, { code, message });
+  throw new Refusal(422, { code, message, fields: { body: message } });
+}
+
+/** Says what inviting this list would do. Nothing of the list is stored. */
+export async function previewList(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  bytes: Uint8Array,
+  corrections: ListCorrections,
+): Promise<ResidentList> {
+  const known = await transact(runtime, async (work) => {
+    await spend(work, "listPreviewsPerPerson", userId);
+    await enterGroup(work, userId, groupId, "administer");
+    return invitedBefore(work.db, groupId);
+  });
+  const list = await readerOf(runtime)(bytes, corrections).catch(refuse);
+
+  const people: ResidentList["people"] = [];
+  const skipped: SkippedRow[] = [];
+  const isKnown = (person: Omit<SkippedRow, "reason">): boolean =>
+    known.has(fingerprintOf(runtime.secrets, groupId, person));
+  for (const person of list.people) {
+    if (isKnown(person)) skipped.push({ ...person, reason: "already_invited" });
+    else people.push(person);
+  }
+  for (const row of list.skipped) {
+    const hadPaper = row.reason !== "repeat" && isKnown({ ...row, email: null });
+    skipped.push(hadPaper ? { ...row, reason: "already_invited" } : row);
+  }
+  return { ...list, people, skipped: skipped.toSorted((a, b) => a.row - b.row) };
+}

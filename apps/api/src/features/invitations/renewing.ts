@@ -1,0 +1,108 @@
+import type { Invitation, InvitationStatus, StalledStatus } from "@watch/shared/contracts/invitations";
+import { sizes } from "@watch/shared/rules/limits";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { theRow } from "#platform/db/rows";
+import { clash, missing } from "#platform/errors";
+import { logAdminAction } from "#features/groups/admin-log";
+import { randomJoinCode } from "#features/groups/codes";
+import { enterGroup } from "#features/groups/gate";
+import { lockUser } from "#features/accounts/profile";
+import type { Runtime } from "#platform/runtime";
+import { spend } from "#platform/rate-limit/rate-limit";
+import { transact, type Work } from "#platform/transaction";
+import { spendInvitations } from "./inviting";
+import { presentInvitation } from "./listing";
+import { queueMail } from "./mail";
+import { expiryFrom, isOpen, statusAt } from "./status";
+import { type InvitationRow, invitations } from "./tables";
+
+async function unaccepted(
+  { db, now }: Work,
+  groupId: string,
+  id: string,
+): Promise<{ row: InvitationRow; status: InvitationStatus }> {
+  const [found] = await db
+    .select({ row: invitations, status: statusAt(now) })
+    .from(invitations)
+    .where(and(eq(invitations.id, id), eq(invitations.groupId, groupId)));
+  if (!found) throw missing("invitation");
+  if (found.status === "accepted") {
+    throw clash("already_accepted", "This invitation has been accepted. The member is now in the roster.");
+  }
+  return found;
+}
+
+/** A code that still works is kept, since it may be on paper. One that has ended stays dead. */
+async function renew(work: Work, userId: string, groupId: string, ids: string[]): Promise<InvitationRow[]> {
+  await spendInvitations(work, userId, ids.length);
+  const codes = JSON.stringify(ids.map((id) => ({ id, code: randomJoinCode() })));
+  const rows = await work.db
+    .update(invitations)
+    .set({
+      code: sql`case when ${isOpen(work.now)} then ${invitations.code} else fresh.code end`,
+      state: sql`case when ${invitations.email} is null then 'paper' else 'queued' end`,
+      mailings: sql`${invitations.mailings} + (${invitations.email} is not null)::int`,
+      expiresAt: expiryFrom(work.now),
+    })
+    .from(sql`json_to_recordset(${codes}) as fresh(id uuid, code text)`)
+    .where(sql`${invitations.id} = fresh.id`)
+    .returning(getTableColumns(invitations));
+  await queueMail(work, rows);
+  if (rows.length > 0)
+    await logAdminAction(work, groupId, userId, "invitation_resent", { count: rows.length });
+  return rows;
+}
+
+export function resendInvitation(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  id: string,
+): Promise<Invitation> {
+  return transact(runtime, async (work) => {
+    await lockUser(work, userId);
+    await enterGroup(work, userId, groupId, "administer");
+    const { row, status } = await unaccepted(work, groupId, id);
+    if (status === "queued") return presentInvitation(row, status, userId);
+    await spend(work, "resendsPerInvitation", id);
+    const renewed = await renew(work, userId, groupId, [id]).then(theRow);
+    return presentInvitation(renewed, renewed.state, userId);
+  });
+}
+
+/** At most a list's worth at a time, so that it fits the daily cap. */
+export function resendAllInvitations(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  status: StalledStatus,
+): Promise<{ renewed: number }> {
+  return transact(runtime, async (work) => {
+    await lockUser(work, userId);
+    await enterGroup(work, userId, groupId, "administer");
+    const stalled = await work.db
+      .select({ id: invitations.id })
+      .from(invitations)
+      .where(and(eq(invitations.groupId, groupId), eq(statusAt(work.now), status)))
+      .orderBy(invitations.position)
+      .limit(sizes.residentListPeople);
+    const ids = stalled.map(({ id }) => id);
+    return { renewed: (await renew(work, userId, groupId, ids)).length };
+  });
+}
+
+/** The row stays, so that next month's import does not invite the person again. */
+export function revokeInvitation(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  id: string,
+): Promise<void> {
+  return transact(runtime, async (work) => {
+    await enterGroup(work, userId, groupId, "administer");
+    const { status } = await unaccepted(work, groupId, id);
+    if (status === "revoked") return;
+    await work.db.update(invitations).set({ state: "revoked" }).where(eq(invitations.id, id));
+    await logAdminAction(work, groupId, userId, "invitation_revoked");
+  });
+}

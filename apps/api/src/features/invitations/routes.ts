@@ -1,0 +1,28 @@
+import { invitationApi } from "@watch/shared/contracts/invitations";
+import { type Route, route } from "#platform/http/route";
+import { invite } from "./inviting";
+import { countInvitations, listInvitations } from "./listing";
+import { previewList } from "./preview";
+import { resendAllInvitations, resendInvitation, revokeInvitation } from "./renewing";
+
+export const invitationRoutes: Route[] = [
+  route(invitationApi.preview, async ({ runtime, userId, params, query, http }) =>
+    previewList(runtime, userId, params.id, new Uint8Array(await http.req.arrayBuffer()), query),
+  ),
+  route(invitationApi.create, ({ runtime, userId, params, body }) =>
+    invite(runtime, userId, params.id, body),
+  ),
+  route(invitationApi.list, ({ runtime, userId, params, query }) =>
+    listInvitations(runtime, userId, params.id, query),
+  ),
+  route(invitationApi.counts, ({ runtime, userId, params }) => countInvitations(runtime, userId, params.id)),
+  route(invitationApi.resend, ({ runtime, userId, params }) =>
+    resendInvitation(runtime, userId, params.id, params.inviteId),
+  ),
+  route(invitationApi.resendAll, ({ runtime, userId, params, body }) =>
+    resendAllInvitations(runtime, userId, params.id, body.status),
+  ),
+  route(invitationApi.revoke, ({ runtime, userId, params }) =>
+    revokeInvitation(runtime, userId, params.id, params.inviteId),
+  ),
+];

@@ -1,0 +1,34 @@
+import type { InvitationStatus } from "@watch/shared/contracts/invitations";
+import { INVITATION_DAYS } from "@watch/shared/rules/limits";
+import { addHours } from "date-fns";
+import { and, eq, gt, notInArray, type SQL, sql } from "drizzle-orm";
+import type { Db } from "#platform/db/database";
+import type { Work } from "#platform/transaction";
+import { invitations } from "./tables";
+
+const isUndecided = notInArray(invitations.state, ["accepted", "revoked"]);
+
+export function expiryFrom(now: Date): Date {
+  return addHours(now, INVITATION_DAYS * 24);
+}
+
+export function isOpen(now: Date): SQL {
+  return sql`(${isUndecided} and ${gt(invitations.expiresAt, now)})`;
+}
+
+/** Expiry is never stored: it follows from the clock. */
+export function statusAt(now: Date): SQL<InvitationStatus> {
+  return sql`case when ${isUndecided} and not ${isOpen(now)} then 'expired' else ${invitations.state} end`;
+}
+
+/** Invitations that could still be accepted. */
+export function countOpenInvitations(db: Db, groupId: string, now: Date): Promise<number> {
+  return db.$count(invitations, and(eq(invitations.groupId, groupId), isOpen(now)));
+}
+
+/** For a removal. The rows go altogether, so that another coordinator can invite the same people. */
+export async function voidInvitationsFrom(work: Work, groupId: string, userId: string): Promise<void> {
+  await work.db
+    .delete(invitations)
+    .where(and(eq(invitations.groupId, groupId), eq(invitations.invitedBy, userId)));
+}

@@ -1,0 +1,39 @@
+import type { InvitationStatus } from "@watch/shared/contracts/invitations";
+import { bigserial, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { moment } from "#platform/db/columns";
+import { groups } from "#features/groups/tables";
+import { users } from "#features/accounts/tables";
+
+/** Acceptance clears who was invited and by whom, and never records which account accepted. */
+export const invitations = pgTable(
+  "invitations",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    position: bigserial({ mode: "number" }),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: "cascade" }),
+    /** The id of the request that made it. */
+    roundId: uuid().notNull(),
+    invitedBy: uuid().references(() => users.id, { onDelete: "cascade" }),
+    /** A keyed hash of the person, by which next month's import knows them. */
+    fingerprint: text().notNull(),
+    code: text().notNull().unique(),
+    email: text(),
+    name: text(),
+    address: text(),
+    /** The name and address as a search compares them. */
+    searchText: text(),
+    state: text().$type<Exclude<InvitationStatus, "expired">>().notNull(),
+    /** How often it has been queued. A job acts only for the latest time. */
+    mailings: integer().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [
+    unique().on(table.groupId, table.fingerprint),
+    index().on(table.groupId, table.position),
+    index().on(table.roundId),
+    index().on(table.invitedBy),
+  ],
+);
+export type InvitationRow = typeof invitations.$inferSelect;

@@ -1,0 +1,145 @@
+import { sizes } from "@watch/shared/rules/limits";
+import { afterAll, expect, test } from "bun:test";
+import { mkdtempSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { gzipSync } from "node:zlib";
+import { osmExtract, SAMPLE_AREA } from "@watch/test-utils/osm-extract";
+import fc from "fast-check";
+import { PMTiles, tileIdToZxy } from "pmtiles";
+import { OperatorError } from "#platform/operator-error";
+import { importStreetMap } from "./import-street-map";
+import { streetFilePath } from "./street-file";
+import { cutTiles } from "./tiles/cut-tiles";
+import { packArchive } from "./tiles/pmtiles-archive";
+import { readExtract } from "./tiles/read-extract";
+
+const scratch = mkdtempSync(join(tmpdir(), "street-map-"));
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+const sample = osmExtract(SAMPLE_AREA);
+
+function importBytes(bytes, { dataDir = mkdtempSync(join(scratch, "data-")), onProgress } = {}) {
+  const extractPath = join(scratch, "area.osm.pbf");
+  writeFileSync(extractPath, bytes);
+  return importStreetMap({ extractPath, dataDir, onProgress });
+}
+
+function openArchive(bytes) {
+  return new PMTiles({
+    getKey: () => "sample",
+    getBytes: async (offset, length) => ({
+      data: new Uint8Array(bytes.subarray(offset, offset + length)).buffer,
+    }),
+  });
+}
+
+test("an extract becomes tiles that hold its street names and house numbers, with the credit", async () => {
+  const lines = [];
+  const result = await importBytes(sample, { onProgress: (line) => lines.push(line) });
+
+  expect(result).toMatchObject({ streetNames: 2, houseNumbers: 1 });
+  expect(lines).toContain("Reading the extract: 100%");
+  expect(lines.at(-1)).toBe("Making tiles: 100%");
+  const archive = openArchive(readFileSync(result.path));
+  expect(await archive.getHeader()).toMatchObject({
+    minLat: 59.299,
+    maxLat: 59.302,
+    minLon: 17.996,
+    maxLon: 18.004,
+  });
+  expect(await archive.getMetadata()).toEqual({ attribution: "© OpenStreetMap contributors" });
+  const tile = Buffer.from((await archive.getZxy(15, 18022, 9641)).data).toString();
+  expect(tile).toContain("Åsgatan");
+  expect(tile).toContain("12B");
+});
+
+test("a street's pieces are joined, and a street is not drawn across a node that the extract lacks", () => {
+  const { plan } = readExtract(sample, () => {});
+  expect(
+    plan.roads.map(({ properties, geometry }) => [properties.name, geometry.coordinates.length]),
+  ).toEqual([
+    ["Åsgatan", 3],
+    ["Edge Road", 2],
+  ]);
+});
+
+test("a lake mapped in pieces keeps its island", () => {
+  const { plan } = readExtract(sample, () => {});
+  expect(plan.water.map(({ geometry }) => geometry.coordinates[0].map((ring) => ring.length))).toEqual([
+    [4, 4],
+  ]);
+});
+
+test("every tile of a large archive is found again", async () => {
+  const tiles = Array.from({ length: 2500 }, (_, at) => ({
+    id: 400_000_000 + at * 3,
+    bytes: gzipSync(`tile ${at}`),
+  }));
+  const archive = openArchive(packArchive(tiles.toReversed(), { west: 0, south: 0, east: 1, north: 1 }, ""));
+  for (const at of [0, 1023, 1024, 2047, 2048, 2499]) {
+    const found = await archive.getZxy(...tileIdToZxy(tiles[at].id));
+    expect(Buffer.from(found.data).toString()).toBe(`tile ${at}`);
+  }
+  expect(await archive.getZxy(...tileIdToZxy(tiles[0].id + 1))).toBeUndefined();
+});
+
+const farApart = {
+  nodes: [
+    { id: 1, lat: 55, lng: 13 },
+    { id: 2, lat: 59, lng: 18 },
+  ],
+  ways: [{ id: 1, nodes: [1, 2], tags: { highway: "motorway" } }],
+};
+
+test.each([
+  ["an empty file", Buffer.alloc(0), "not an OpenStreetMap extract"],
+  ["an XML export", Buffer.from('<?xml version="1.0"?><osm></osm>'), "not an OpenStreetMap extract"],
+  ["a cut-off download", sample.subarray(0, -10), "cut off"],
+  ["a damaged download", Buffer.concat([sample.subarray(0, -10), Buffer.alloc(10)]), "damaged"],
+  ["an area with no streets", osmExtract({ ...SAMPLE_AREA, ways: [] }), "no streets"],
+  ["half a country", osmExtract(farApart), "over 150 km across"],
+])("%s is refused with its cause, and the present map stays", async (_, bytes, cause) => {
+  const dataDir = mkdtempSync(join(scratch, "data-"));
+  const before = readFileSync((await importBytes(sample, { dataDir })).path);
+
+  await expect(importBytes(bytes, { dataDir })).rejects.toThrow(cause);
+
+  expect(readFileSync(streetFilePath(dataDir))).toEqual(before);
+  expect(readdirSync(join(dataDir, "map"))).toEqual(["streets.pmtiles"]);
+});
+
+test("a missing file, a folder and a file past the size limit are refused", async () => {
+  const huge = join(scratch, "country.osm.pbf");
+  writeFileSync(huge, sample);
+  truncateSync(huge, sizes.mapExtractMegabytes * 1e6 + 1);
+
+  const attempt = (extractPath) => importStreetMap({ extractPath, dataDir: scratch });
+  await expect(attempt(join(scratch, "nothing"))).rejects.toThrow("There is no file at");
+  await expect(attempt(scratch)).rejects.toThrow("There is no file at");
+  await expect(attempt(huge)).rejects.toThrow(`the limit is ${sizes.mapExtractMegabytes} MB`);
+});
+
+test("a file cut off at any byte is refused", () => {
+  for (let length = 0; length < sample.length; length++) {
+    expect(() => readExtract(sample.subarray(0, length), () => {})).toThrow(OperatorError);
+  }
+});
+
+test("changed bytes give a map or a plain refusal, never a crash or a hang", () => {
+  const plain = osmExtract(SAMPLE_AREA, { compressed: false });
+  const changes = fc.array(fc.tuple(fc.nat(plain.length - 1), fc.nat(255)), { minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(changes, (pairs) => {
+      const bytes = Buffer.from(plain);
+      for (const [at, value] of pairs) bytes[at] = value;
+      try {
+        const { plan, bounds } = readExtract(bytes, () => {});
+        return packArchive(cutTiles(plan, bounds), bounds, "").length > 0;
+      } catch (error) {
+        return error instanceof OperatorError;
+      }
+    }),
+    { seed: 112, numRuns: 500 },
+  );
+});

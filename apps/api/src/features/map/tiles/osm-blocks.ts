@@ -1,0 +1,67 @@
+import { inflateSync } from "node:zlib";
+import { OperatorError } from "#platform/operator-error";
+import { decodeOsm, type OsmMessages } from "./osm-format";
+
+const FRAME_LENGTH_BYTES = 4;
+// The file format's own maximums.
+const LARGEST_FRAME_BYTES = 64 * 1024;
+const LARGEST_BLOCK_BYTES = 32 * 1024 * 1024;
+const KNOWN_NEEDS = new Set(["OsmSchema-V0.6", "DenseNodes"]);
+
+const NOT_AN_EXTRACT =
+  "This is not an OpenStreetMap extract in PBF format. Use a file that ends in .osm.pbf, not .osm, .bz2 or .zip.";
+const CUT_OFF = "The extract is cut off, as after an interrupted download. Download it again.";
+const DAMAGED = "The extract is damaged. Download it again.";
+
+function take(file: Buffer, start: number, length: number): Buffer {
+  if (length < 0) throw new OperatorError(DAMAGED);
+  if (start + length > file.length) throw new OperatorError(CUT_OFF);
+  return file.subarray(start, start + length);
+}
+
+function readFrame<Name extends "Header" | "Block">(
+  name: Name,
+  file: Buffer,
+  start: number,
+): { message: OsmMessages[Name]; end: number } {
+  try {
+    const frameLength = take(file, start, FRAME_LENGTH_BYTES).readUInt32BE();
+    if (frameLength > LARGEST_FRAME_BYTES) throw new OperatorError(DAMAGED);
+    const { type, size } = decodeOsm("Frame", take(file, start + FRAME_LENGTH_BYTES, frameLength));
+    if (type !== (name === "Header" ? "OSMHeader" : "OSMData")) throw new OperatorError(DAMAGED);
+
+    const blobStart = start + FRAME_LENGTH_BYTES + frameLength;
+    const { raw, zlib } = decodeOsm("Blob", take(file, blobStart, size));
+    if (raw.length + zlib.length === 0) {
+      throw new OperatorError(
+        "The extract is damaged, or compressed in an unusual way. Use an ordinary extract.",
+      );
+    }
+    const bytes = zlib.length > 0 ? inflateSync(zlib, { maxOutputLength: LARGEST_BLOCK_BYTES }) : raw;
+    return { message: decodeOsm(name, bytes), end: blobStart + size };
+  } catch (error) {
+    throw error instanceof OperatorError ? error : new OperatorError(DAMAGED, { cause: error });
+  }
+}
+
+export function readHeader(file: Buffer): { header: OsmMessages["Header"]; end: number } {
+  if (!file.subarray(0, 32).includes("OSMHeader")) throw new OperatorError(NOT_AN_EXTRACT);
+  const { message: header, end } = readFrame("Header", file, 0);
+  if (header.needs.some((need) => !KNOWN_NEEDS.has(need))) {
+    throw new OperatorError(
+      "This extract holds edit history or other unusual data. Use an ordinary extract.",
+    );
+  }
+  return { header, end };
+}
+
+export function* readBlocks(
+  file: Buffer,
+  start: number,
+): Generator<{ block: OsmMessages["Block"]; end: number }> {
+  for (let position = start; position < file.length;) {
+    const { message: block, end } = readFrame("Block", file, position);
+    yield { block, end };
+    position = end;
+  }
+}

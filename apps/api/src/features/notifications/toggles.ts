@@ -1,0 +1,39 @@
+import type { GroupToggles, TogglesOfGroup } from "@watch/shared/contracts/notifications";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { and, eq, gt } from "drizzle-orm";
+import { markAfter, toPage } from "#platform/db/paging";
+import { enterGroup } from "#features/groups/gate";
+import { membershipOf } from "#features/groups/membership";
+import { memberships } from "#features/groups/tables";
+import type { Runtime } from "#platform/runtime";
+import { tellStale, transact } from "#platform/transaction";
+
+export async function listToggles(
+  { db }: Runtime,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<TogglesOfGroup>> {
+  const rows = await db
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), gt(memberships.joinedMark, markAfter(cursor))))
+    .orderBy(memberships.joinedMark)
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ joinedMark }) => joinedMark);
+}
+
+export function setToggles(
+  runtime: Runtime,
+  userId: string,
+  groupId: string,
+  change: Partial<GroupToggles>,
+): Promise<TogglesOfGroup> {
+  return transact(runtime, async (work) => {
+    const { membership } = await enterGroup(work, userId, groupId, "editOwnMembership");
+    const { notifyReports, notifyAlarms, notifyChat } = { ...membership, ...change };
+    const toggles = { notifyReports, notifyAlarms, notifyChat };
+    await work.db.update(memberships).set(toggles).where(membershipOf(groupId, userId));
+    tellStale(work, [userId], "/me/notifications");
+    return { groupId, ...toggles };
+  });
+}

@@ -1,0 +1,41 @@
+import type { ReportCategory, ReportStatus } from "@watch/shared/contracts/reports";
+import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { mark, moment } from "#platform/db/columns";
+import { users } from "#features/accounts/tables";
+
+/**
+ * Its groups are in `feed_entries`. A deleted report is in none and is emptied, but keeps its id,
+ * so that a late retry of the post cannot bring it back.
+ */
+export const reports = pgTable(
+  "reports",
+  {
+    id: uuid().primaryKey(),
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    category: text().$type<ReportCategory>().notNull(),
+    description: text().notNull(),
+    occurredAt: moment().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    photoUrls: text().array().notNull(),
+    status: text().$type<ReportStatus>().notNull(),
+    createdAt: moment().notNull(),
+    updatedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.authorId), index().on(table.createdAt)],
+);
+
+export const reportComments = pgTable(
+  "report_comments",
+  {
+    id: uuid().primaryKey(),
+    reportId: uuid()
+      .notNull()
+      .references(() => reports.id, { onDelete: "cascade" }),
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    text: text().notNull(),
+    mark: mark().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.reportId, table.mark), index().on(table.authorId)],
+);

@@ -1,0 +1,25 @@
+import { uploadApi } from "@watch/shared/contracts/uploads";
+import type { Context } from "hono";
+import { invalid } from "#platform/errors";
+import { type Route, route } from "#platform/http/route";
+import { readPhoto, storePhoto } from "./uploads";
+
+async function sentFile(http: Context): Promise<Blob> {
+  const form = await http.req.formData().catch(() => null);
+  const file = form?.get("file");
+  if (!(file instanceof Blob)) throw invalid({ file: "Send the photo as the multipart field named file." });
+  return file;
+}
+
+export const uploadRoutes: Route[] = [
+  route(uploadApi.send, async ({ runtime, userId, http }) =>
+    storePhoto(runtime, userId, await sentFile(http)),
+  ),
+  route(uploadApi.read, async ({ runtime, userId, params, http }) =>
+    http.body(await readPhoto(runtime, userId, params.id), 200, {
+      "content-type": uploadApi.read.download,
+      // A browser's cache would outlast signing out, and being removed from the group.
+      "cache-control": "no-store",
+    }),
+  ),
+];

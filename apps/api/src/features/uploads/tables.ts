@@ -1,0 +1,21 @@
+import { index, pgTable, uuid } from "drizzle-orm/pg-core";
+import { moment } from "#platform/db/columns";
+import { users } from "#features/accounts/tables";
+import { reports } from "#features/reports/tables";
+
+/** A row is made before its file and deleted after it, so no file is ever left without one. */
+export const uploads = pgTable(
+  "uploads",
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid().references(() => users.id, { onDelete: "set null" }),
+    reportId: uuid().references(() => reports.id),
+    /** Null while it is attached: to its report, or else to its owner's profile. */
+    expiresAt: moment(),
+  },
+  (table) => [
+    index().on(table.ownerId, table.reportId),
+    index().on(table.reportId),
+    index().on(table.expiresAt),
+  ],
+);

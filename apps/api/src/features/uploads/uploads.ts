@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import { fillPath } from "@watch/shared/contracts/endpoint";
+import { uploadApi } from "@watch/shared/contracts/uploads";
+import { addHours } from "date-fns";
+import { and, eq, exists, gt, isNull, or, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Db } from "#platform/db/database";
+import { missing, notAllowed } from "#platform/errors";
+import { feedEntries } from "#features/feed/tables";
+import { entryReachesMember } from "#features/feed/visibility";
+import { memberships } from "#features/groups/tables";
+import { lockUser } from "#features/accounts/profile";
+import type { Runtime } from "#platform/runtime";
+import { spend } from "#platform/rate-limit/rate-limit";
+import { transact } from "#platform/transaction";
+import { photoPath, writePhotoFile } from "./photo-files";
+import { reEncode } from "./re-encode";
+import { uploads } from "./tables";
+
+const HOURS_TO_ATTACH = 24;
+
+export async function storePhoto(runtime: Runtime, userId: string, file: Blob): Promise<{ url: string }> {
+  const id = randomUUID();
+  // Counted before the costly part, whether or not the file turns out to be a photo.
+  await transact(runtime, async (work) => {
+    await lockUser(work, userId);
+    await spend(work, "photosPerPerson", userId);
+    await work.db
+      .insert(uploads)
+      .values({ id, ownerId: userId, expiresAt: addHours(work.now, HOURS_TO_ATTACH) });
+  });
+  await writePhotoFile(runtime.settings, id, await reEncode(new Uint8Array(await file.arrayBuffer())));
+  return { url: fillPath(uploadApi.read.path, { id }) };
+}
+
+function isVisibleTo(db: Db, userId: string): SQL<boolean | null> {
+  const owners = alias(memberships, "owners");
+  const seesReport = db
+    .select({ groupId: feedEntries.groupId })
+    .from(feedEntries)
+    .innerJoin(memberships, entryReachesMember)
+    .where(
+      and(
+        eq(feedEntries.itemId, uploads.reportId),
+        eq(feedEntries.type, "report"),
+        eq(memberships.userId, userId),
+      ),
+    );
+  const sharesGroup = db
+    .select({ groupId: owners.groupId })
+    .from(owners)
+    .innerJoin(memberships, eq(memberships.groupId, owners.groupId))
+    .where(and(eq(owners.userId, uploads.ownerId), eq(memberships.userId, userId)));
+  const isProfilePhoto = and(isNull(uploads.reportId), isNull(uploads.expiresAt));
+  return sql`${or(eq(uploads.ownerId, userId), exists(seesReport), and(isProfilePhoto, exists(sharesGroup)))}`;
+}
+
+export async function readPhoto(
+  { db, clock, settings }: Runtime,
+  userId: string,
+  id: string,
+): Promise<Buffer<ArrayBuffer>> {
+  const isKept = and(eq(uploads.id, id), or(isNull(uploads.expiresAt), gt(uploads.expiresAt, clock.now())));
+  if ((await db.$count(uploads, and(isKept, isVisibleTo(db, userId)))) === 0) {
+    if ((await db.$count(uploads, isKept)) === 0) throw missing("photo");
+    throw notAllowed("not_member", "This photo is in a group that you are not a member of.");
+  }
+  return readFile(photoPath(settings, id)).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === "ENOENT" ? missing("photo") : error;
+  });
+}

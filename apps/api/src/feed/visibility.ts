@@ -1,7 +1,0 @@
-import { type SQL, sql } from "drizzle-orm";
-import { memberships } from "../groups/tables";
-import { feedEntries } from "./tables";
-
-/** Joins feed entries to the memberships that may see them. */
-export const entryReachesMember: SQL = sql`${memberships.groupId} = ${feedEntries.groupId}
-  and (${feedEntries.audienceMark} is null or ${memberships.joinedMark} < ${feedEntries.audienceMark})`;

@@ -1,0 +1,139 @@
+import { existsSync } from "node:fs";
+import { copyFile, mkdir, readdir, readFile, rename, rm } from "node:fs/promises";
+import { join, parse } from "node:path";
+import type pg from "pg";
+import { extract } from "tar";
+import { OperatorError } from "#platform/operator-error";
+import { queriesOn } from "#platform/db/database";
+import { databaseFolder, openEmbeddedPools } from "#platform/db/embedded/embedded-pools";
+import { lockDataFolder } from "#platform/db/embedded/folder-lock";
+import { refuseNewerFormat, withMigrationLock } from "#platform/db/migrate";
+import { APPLICATION_NAME, openPostgresPools } from "#platform/db/pools";
+import { copyLiveFolder } from "#platform/files/copy-live-folder";
+import { PHOTOS, SECRETS } from "#platform/files/data-folder";
+import { publishDraft, syncContents } from "#platform/files/sync-path";
+import { uploads } from "#features/uploads/tables";
+import { type BackupJob, inWorkFolder } from "./create-backup";
+import { backupsFolder } from "./daily-backups";
+import { listTables } from "./dump-tables";
+import { loadTables } from "./load-tables";
+import { type Manifest, MANIFEST, manifestSchema, photosBeside } from "./manifest";
+import { silenceRestoredWork } from "./silence";
+
+export interface Restored {
+  madeAt: Date;
+  /** Photos that the data names, but that are neither in the backup nor in the folder. */
+  missingPhotos: number;
+}
+
+function holdsData(place: string): OperatorError {
+  return new OperatorError(
+    `${place} already holds data, and nothing has been changed. To replace it with the backup, add --replace.`,
+  );
+}
+
+async function unpack(file: string, work: string): Promise<Manifest> {
+  if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
+  try {
+    await extract({
+      file,
+      cwd: work,
+      strict: true,
+      preserveOwner: false,
+      filter: (_path, entry) => "type" in entry && (entry.type === "File" || entry.type === "Directory"),
+    });
+    return manifestSchema.parse(JSON.parse(await readFile(join(work, MANIFEST), "utf8")));
+  } catch (error) {
+    if (["ENOSPC", "EACCES"].includes(String((error as NodeJS.ErrnoException).code))) throw error;
+    throw new OperatorError(`${file} is not a whole Neighbourhood Watch backup. Nothing has been changed.`);
+  }
+}
+
+async function refuseBusyPostgres(client: pg.ClientBase, replace: boolean): Promise<void> {
+  const servers = await client.query(
+    `select 1 from pg_stat_activity
+     where datname = current_database() and application_name ^@ $1 and pid <> pg_backend_pid()`,
+    [APPLICATION_NAME],
+  );
+  if (servers.rowCount) {
+    throw new OperatorError("A server is using this database. Stop every server first, then restore.");
+  }
+  if (!replace && (await listTables(client)).length > 0) throw holdsData("The database");
+}
+
+/**
+ * Fills PostgreSQL in one transaction. The embedded database is built afresh in the work folder,
+ * since the one in place may be the reason for the restore. Returns the ids of the photos in use.
+ */
+async function fillDatabase(
+  { databaseUrl, progress, log }: BackupJob,
+  manifest: Manifest,
+  work: string,
+  replace: boolean,
+): Promise<Set<string>> {
+  const target = databaseUrl ? openPostgresPools(databaseUrl, log) : await openEmbeddedPools(work, log);
+  try {
+    return await withMigrationLock(target.pool, async (client) => {
+      if (databaseUrl) await refuseBusyPostgres(client, replace);
+      const db = queriesOn(client);
+      await client.query("begin");
+      await loadTables(client, manifest, work, progress);
+      await silenceRestoredWork(db, new Date(manifest.madeAt));
+      const photos = await db.select({ id: uploads.id }).from(uploads);
+      await client.query("commit");
+      return new Set(photos.map(({ id }) => id));
+    });
+  } finally {
+    await target.close();
+  }
+}
+
+/** Copies and never renames, because the photo folder may be a mount that several servers share. */
+async function placePhotos(
+  from: string,
+  folder: string,
+  wanted: Set<string>,
+  aside: string,
+): Promise<number> {
+  await copyLiveFolder(from, folder);
+  syncContents(folder);
+  const files = (await readdir(folder)).filter((file) => file.endsWith(".jpg"));
+  const strays = files.filter((file) => !wanted.has(parse(file).name));
+  for (const file of strays) {
+    await mkdir(join(aside, PHOTOS), { recursive: true });
+    await copyFile(join(folder, file), join(aside, PHOTOS, file));
+    await rm(join(folder, file));
+  }
+  return wanted.size - (files.length - strays.length);
+}
+
+/** Nothing in place is touched until the whole backup has loaded. Replaced files are kept for a week. */
+export async function restoreBackup(job: BackupJob, { replace }: { replace: boolean }): Promise<Restored> {
+  const { dataDir, databaseUrl, file, progress } = job;
+  const unlock = await lockDataFolder(dataDir);
+  return inWorkFolder(dataDir, async (work) => {
+    const hasEmbeddedData = existsSync(databaseFolder(dataDir));
+    if (hasEmbeddedData && !databaseUrl && !replace) throw holdsData(dataDir);
+    progress("Reading the backup");
+    const manifest = await unpack(file, work);
+    refuseNewerFormat(manifest.format, "backup");
+    // On the way to PostgreSQL, the embedded database is replaced unasked only by its own backup.
+    const [ours, theirs] = await Promise.all(
+      [dataDir, work].map((folder) => readFile(join(folder, SECRETS), "utf8").catch(() => null)),
+    );
+    if (ours !== null && ours !== theirs && !replace) throw holdsData(dataDir);
+    const photoIds = await fillDatabase(job, manifest, work, replace);
+    // By way of the work folder, since these may be the very files that are in place.
+    await copyLiveFolder(photosBeside(file), join(work, PHOTOS));
+
+    progress("Putting files in place");
+    const aside = join(backupsFolder(dataDir), `replaced-${new Date().toISOString().replaceAll(":", "")}`);
+    await mkdir(aside, { recursive: true, mode: 0o700 });
+    const missingPhotos = await placePhotos(join(work, PHOTOS), join(dataDir, PHOTOS), photoIds, aside);
+    if (ours !== null) await copyFile(join(dataDir, SECRETS), join(aside, SECRETS));
+    publishDraft(join(work, SECRETS), join(dataDir, SECRETS));
+    if (hasEmbeddedData) await rename(databaseFolder(dataDir), databaseFolder(aside));
+    if (!databaseUrl) publishDraft(databaseFolder(work), databaseFolder(dataDir));
+    return { madeAt: new Date(manifest.madeAt), missingPhotos };
+  }).finally(unlock);
+}

@@ -1,0 +1,31 @@
+import { statSync } from "node:fs";
+import { type BackupJob, createBackup } from "#ops/backups/create-backup";
+import { restoreBackup } from "#ops/backups/restore-backup";
+import type { Settings } from "#platform/settings";
+import { createLog } from "#platform/log";
+
+function jobFor({ dataDir, database }: Settings, file: string): BackupJob {
+  const databaseUrl = database.kind === "postgres" ? database.url : undefined;
+  return { dataDir, databaseUrl, file, progress: (step) => console.log(`${step}…`), log: createLog() };
+}
+
+export async function backup(settings: Settings, file: string): Promise<void> {
+  await createBackup(jobFor(settings, file), "inside");
+  console.log(`Saved ${file} (${Math.ceil(statSync(file).size / 1e5) / 10} MB).`);
+  console.log(
+    "It holds residents' personal data and the server's secrets. Keep it safe, on another machine.",
+  );
+}
+
+export async function restore(
+  settings: Settings,
+  file: string,
+  options: { replace: boolean },
+): Promise<void> {
+  const { madeAt, missingPhotos } = await restoreBackup(jobFor(settings, file), options);
+  console.log(`Restored the backup of ${madeAt.toUTCString()}. No mail or alert will be sent again.
+Everything done since then is undone. Removals of members, deletions of accounts and sign-outs
+from after that time must be done again: please tell the coordinators.`);
+  if (missingPhotos > 0)
+    console.log(`Photos that are neither in this backup nor in DATA_DIR: ${missingPhotos}.`);
+}

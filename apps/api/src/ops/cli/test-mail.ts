@@ -1,0 +1,24 @@
+import { z } from "zod";
+import type { Settings } from "#platform/settings";
+import { smtpMailer } from "#platform/mail/mailer";
+import { OperatorError } from "#platform/operator-error";
+
+export async function sendTestMail({ smtp }: Settings, address: string): Promise<void> {
+  if (!smtp) throw new OperatorError("SMTP_URL is not set, so no mail can be sent.");
+  const to = address.trim();
+  if (!z.email().safeParse(to).success) throw new OperatorError(`${address} is not an e-mail address.`);
+
+  console.log(`Sending from ${smtp.from} through ${new URL(smtp.url).host}…`);
+  const mailer = smtpMailer(smtp);
+  try {
+    const text =
+      "Your Neighbourhood Watch server can send mail. Sign-in codes and alerts will come this way.";
+    await mailer.send({ to, subject: "Test mail from Neighbourhood Watch", text });
+  } catch (error) {
+    const { message } = ((error as Error).cause ?? error) as Error;
+    throw new OperatorError(`The mail was not sent: ${message}\nCheck SMTP_URL and MAIL_FROM.`);
+  } finally {
+    mailer.close();
+  }
+  console.log(`The mail server took it. Check that it reaches ${to}, and not as spam.`);
+}

@@ -1,0 +1,41 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Health, ServerFacts } from "@watch/shared/contracts/server";
+import { sql } from "drizzle-orm";
+import { Refusal } from "#platform/errors";
+import { freeBytes } from "#platform/files/disk-space";
+import type { Runtime } from "#platform/runtime";
+
+/** The database takes disk space 16 MB at a time. */
+const LEAST_FREE_BYTES = 20 * 1024 * 1024;
+const DATABASE_WAIT_MS = 5000;
+
+async function databaseTakesWrites({ urgentDb }: Runtime): Promise<boolean> {
+  const answered = new AbortController();
+  const isWritable = urgentDb
+    .execute(sql`select 1 where current_setting('transaction_read_only') = 'off'`)
+    .then(({ rowCount }) => rowCount === 1);
+  return Promise.race([isWritable, sleep(DATABASE_WAIT_MS, false, { signal: answered.signal })])
+    .catch(() => false)
+    .finally(() => answered.abort());
+}
+
+/** A failing mail server only degrades it: alerts still reach open apps, and the mail waits. */
+export async function checkHealth(runtime: Runtime): Promise<Health> {
+  if ((await freeBytes(runtime.settings.dataDir)) < LEAST_FREE_BYTES || runtime.diskWasFull()) {
+    throw new Refusal(503, { code: "disk_full", message: "The server's disk is full." });
+  }
+  if (!(await databaseTakesWrites(runtime))) {
+    throw new Refusal(503, { code: "database_down", message: "The server cannot write to its database." });
+  }
+  if (runtime.mailer.isFailing()) return { status: "degraded", mail: "failing" };
+  return { status: "ok", mail: runtime.settings.smtp ? "ok" : "terminal" };
+}
+
+export function describeServer({ settings, publicUrl }: Runtime): ServerFacts {
+  return {
+    demo: settings.demo,
+    mail: settings.smtp ? "smtp" : "terminal",
+    database: settings.database.kind,
+    publicUrl,
+  };
+}

@@ -1,0 +1,73 @@
+import type { OpenAPIHono } from "@hono/zod-openapi";
+import { id } from "@watch/shared/contracts/fields";
+import { sizes } from "@watch/shared/rules/limits";
+import type { Context, MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import readBody, { type RawBodyError } from "raw-body";
+import { z } from "zod";
+import { identify } from "#features/accounts/sessions";
+import { missing, type Refusal, tooLarge, unreadable, validate } from "#platform/errors";
+import type { Runtime } from "#platform/runtime";
+import { jsonAnswer, pageHeaders } from "./headers";
+import { documentEndpoint } from "./openapi";
+import type { HttpEnv, Route } from "./route";
+
+function overLimit(bytes: number): Refusal {
+  return tooLarge(`That is too large to send. The limit is ${Math.round(bytes / 1024 / 1024)} MB.`);
+}
+
+function limitUpload(maxSize: number): MiddlewareHandler {
+  return bodyLimit({
+    maxSize,
+    onError: () => {
+      throw overLimit(maxSize);
+    },
+  });
+}
+
+function readParams(http: Context): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(http.req.param()).map(([name, value]) => {
+      const parsed = id.safeParse(value);
+      if (!parsed.success) throw missing("item");
+      return [name, parsed.data];
+    }),
+  );
+}
+
+/** From Node's own stream, since wrapping that in a web request takes longer than storing an alert. */
+async function readJson({ env: { incoming } }: Context<HttpEnv>): Promise<unknown> {
+  const limits = { length: incoming.headers["content-length"], limit: sizes.jsonBodyBytes };
+  try {
+    return JSON.parse((await readBody(incoming, { ...limits, encoding: "utf8" })) || "{}");
+  } catch (error) {
+    if ((error as RawBodyError).status === 413) throw overLimit(limits.limit);
+    throw unreadable("not_json", "The request's body is not valid JSON.");
+  }
+}
+
+export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: Route): void {
+  const { endpoint } = route;
+  app.openAPIRegistry.registerPath(documentEndpoint(endpoint));
+  if (endpoint.upload) app.on(endpoint.method, endpoint.path, limitUpload(endpoint.upload.maxBytes));
+  if (endpoint.download) app.on(endpoint.method, endpoint.path, pageHeaders(runtime.clock));
+
+  const answer = endpoint.answer && z.compile(endpoint.answer);
+
+  app.on(endpoint.method, endpoint.path, async (http) => {
+    const token = http.req.header("authorization")?.replace(/^Bearer +/i, "");
+    const caller = endpoint.open ? undefined : await identify(runtime, token, endpoint);
+    const reply = await route.handle({
+      ...caller,
+      runtime,
+      http,
+      params: readParams(http),
+      query: endpoint.query && validate(endpoint.query, http.req.query()),
+      body: endpoint.body && validate(endpoint.body, await readJson(http)),
+    });
+    if (reply instanceof Response) return reply;
+    if (!answer) return jsonAnswer(runtime.clock, 204);
+    // Parsing drops whatever the contract does not name, so a stray column cannot leak.
+    return jsonAnswer(runtime.clock, endpoint.status ?? 200, answer.parse(reply));
+  });
+}

@@ -1,0 +1,32 @@
+import type { HttpBindings } from "@hono/node-server";
+import type { AnswerOf, Endpoint, ParamsOf } from "@watch/shared/contracts/endpoint";
+import type { Context } from "hono";
+import type { z } from "zod";
+import type { Caller } from "#features/accounts/sessions";
+import type { Runtime } from "#platform/runtime";
+
+export type HttpEnv = { Bindings: HttpBindings };
+
+/** A request whose token and input have been checked against its endpoint. */
+export type Call<E extends Endpoint> = {
+  runtime: Runtime;
+  params: ParamsOf<E>;
+  query: E extends { query: z.ZodType } ? z.output<E["query"]> : undefined;
+  body: E extends { body: z.ZodType } ? z.output<E["body"]> : undefined;
+  /** For uploads and downloads. */
+  http: Context<HttpEnv>;
+} & (E extends { open: true } ? unknown : Caller);
+
+type Reply<E extends Endpoint> = E extends { download: string } ? Response : AnswerOf<E>;
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(call: object): unknown;
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
+): Route {
+  return { endpoint, handle };
+}

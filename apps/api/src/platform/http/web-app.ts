@@ -1,0 +1,35 @@
+import { join } from "node:path";
+import { serveStatic } from "@hono/node-server/serve-static";
+import type { Hono } from "hono";
+import { bundledFiles } from "../../bundled-files";
+import type { HttpEnv } from "./route";
+
+const hashedFile = /^\/app\/(_expo\/static|assets)\//;
+
+function cachingOf(path: string): string {
+  if (hashedFile.test(path)) return "public, max-age=31536000, immutable";
+  // A browser asks for the icon again at every change of screen.
+  return path === "/app/favicon.ico" ? "public, max-age=604800" : "no-cache";
+}
+
+export function mountWebApp(app: Hono<HttpEnv>): void {
+  app.get("/", (http) => http.redirect("/app/"));
+  app.get("/join/:code", (http) => http.redirect(`/app/join/${encodeURIComponent(http.req.param("code"))}`));
+
+  const appPage = serveStatic({ path: join(bundledFiles.webApp, "index.html") });
+  app.get(
+    "/app/*",
+    async (http, next) => {
+      await next();
+      http.header("cache-control", http.res.ok ? cachingOf(http.req.path) : "no-cache");
+      // Home's address is /app, which a worker in /app/ may not otherwise answer for.
+      if (http.req.path === "/app/offline.js") http.header("service-worker-allowed", "/app");
+    },
+    serveStatic({
+      root: bundledFiles.webApp,
+      rewriteRequestPath: (path) => path.slice("/app".length),
+      precompressed: true,
+    }),
+    (http, next) => (hashedFile.test(http.req.path) ? next() : appPage(http, next)),
+  );
+}

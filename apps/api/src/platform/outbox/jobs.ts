@@ -1,0 +1,58 @@
+import { addMilliseconds } from "date-fns";
+import { sql } from "drizzle-orm";
+import { prepared, slot } from "#platform/db/prepared";
+import type { Runtime } from "#platform/runtime";
+import type { Work } from "#platform/transaction";
+import { outbox } from "./tables";
+
+/** First to last. */
+export const priorities = ["signIn", "alert", "ordinary", "bulk"] as const;
+export type Priority = (typeof priorities)[number];
+
+/** Each lane has its own workers, so a slow mail server holds up nothing else. */
+export type Lane = "mail" | "local";
+
+/** Something to do after a commit, at least once, whatever crashes. Its payload is stored as JSON. */
+export interface Job<Payload = unknown> {
+  /** Stored in the database, so it must never change. */
+  name: string;
+  lane: Lane;
+  priority: Priority;
+  giveUpAfterMs: number;
+  run(runtime: Runtime, payload: Payload): Promise<void>;
+  onGiveUp?(runtime: Runtime, payload: Payload): Promise<void>;
+}
+
+/** Thrown by a job when trying again cannot help. */
+export class GiveUp extends Error {}
+
+const insertJobs = prepared("insert jobs", (db) =>
+  db.insert(outbox).values({
+    job: slot("job"),
+    lane: slot("lane"),
+    rank: slot("rank"),
+    dueAt: slot("dueAt"),
+    giveUpAt: slot("giveUpAt"),
+    // One row for each payload.
+    payload: sql`jsonb_array_elements(${slot("payloads")})`,
+  }),
+);
+
+/** Queues the job once for each payload, as part of the work's transaction. */
+export async function enqueue<Payload>(
+  work: Work,
+  job: Job<Payload>,
+  payloads: Payload[],
+  { dueAt = work.now, priority = job.priority }: { dueAt?: Date; priority?: Priority } = {},
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await insertJobs(work.db).execute({
+    job: job.name,
+    lane: job.lane,
+    rank: priorities.indexOf(priority),
+    dueAt,
+    giveUpAt: addMilliseconds(dueAt, job.giveUpAfterMs),
+    payloads: JSON.stringify(payloads),
+  });
+  work.afterCommit(() => work.runtime.wakeOutbox(job.lane));
+}

@@ -1,0 +1,13 @@
+import { integer, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+import { moment } from "#platform/db/columns";
+
+export const rateWindows = pgTable(
+  "rate_windows",
+  {
+    rate: text().notNull(),
+    holder: text().notNull(),
+    spent: integer().notNull(),
+    endsAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.rate, table.holder] })],
+);

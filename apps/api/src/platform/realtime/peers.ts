@@ -1,0 +1,120 @@
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type pg from "pg";
+import type { Logger } from "pino";
+import { OperatorError } from "#platform/operator-error";
+import { APPLICATION_NAME, createPostgresPool, onWireMessage } from "#platform/db/pools";
+import type { Secrets } from "#platform/secrets";
+import { type Broadcaster, socketBroadcaster } from "./broadcaster";
+import type { SocketServer } from "./sockets";
+
+type Relayed =
+  | { call: "send"; with: Parameters<Broadcaster["send"]> }
+  | { call: "disconnect"; with: { userId: string; sessionId?: string } }
+  | { call: "catchUp" };
+
+const RELAY_EVENT = "relay";
+const RECOVERY_DELAY_MS = 1000;
+
+/** Each server signs its connections with a hash of its secrets, so that the odd one out can tell. */
+async function refuseOtherSecrets(pool: pg.Pool, signature: string): Promise<void> {
+  const others = await pool.query(
+    `select 1 from pg_stat_activity
+     where datname = current_database() and application_name ^@ $1 and application_name <> $2`,
+    [`${APPLICATION_NAME} `, signature],
+  );
+  if (!others.rowCount) return;
+  throw new OperatorError(
+    "Another server on this database has a different secrets.json, so each would refuse the other's sign-ins. Give all servers the same DATA_DIR, or the same secrets.json and a shared photos folder.",
+  );
+}
+
+export interface Peers {
+  broadcaster: Broadcaster;
+  /** Call after closing Socket.IO. */
+  close(): Promise<void>;
+}
+
+/**
+ * Makes the servers that share a PostgreSQL act as one. Each serves its own sockets first, then
+ * tells the others through the Socket.IO adapter, which silently loses events while it is cut off.
+ */
+export async function joinPeers(
+  io: SocketServer,
+  url: string,
+  secrets: Secrets,
+  log: Logger,
+): Promise<Peers> {
+  const local = socketBroadcaster(io);
+  const signature = `${APPLICATION_NAME} ${secrets.fingerprint("peer").slice(0, 12)}`;
+  // One connection listens and one publishes, so no event waits behind a request.
+  const pool = createPostgresPool(url, { max: 2, application_name: signature }, log);
+  // As JSON text, because the adapter's packing of large events turns `undefined` into null.
+  const relay = (message: Relayed): boolean => io.serverSideEmit(RELAY_EVENT, JSON.stringify(message));
+
+  /** On reconnecting, an app shows its token again and fetches what it missed. */
+  function catchUp(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  let recovery: NodeJS.Timeout | undefined;
+  function recoverFromLoss(error: unknown): void {
+    if (recovery || pool.ending) return;
+    log.warn({ err: error }, "an event between servers may be lost");
+    const retry = (): void => {
+      if (!pool.ending) recovery = setTimeout(attempt, RECOVERY_DELAY_MS);
+    };
+    const attempt = (): void => {
+      pool.query("select 1").then(() => {
+        recovery = undefined;
+        catchUp();
+        relay({ call: "catchUp" });
+      }, retry);
+    };
+    retry();
+  }
+
+  let listener: pg.PoolClient | undefined;
+  const listening = new Promise<void>((resolve) => {
+    onWireMessage(pool, "commandComplete", ({ text }, client) => {
+      if (text !== "LISTEN") return;
+      // Cut off while reconnecting, the adapter reconnects twice, and would deliver everything twice.
+      listener?.removeAllListeners("notification").removeAllListeners("end").release(true);
+      listener = client;
+      catchUp();
+      resolve();
+    });
+  });
+  await refuseOtherSecrets(pool, signature).catch(async (error: unknown) => {
+    await pool.end();
+    throw error;
+  });
+  io.adapter(createAdapter(pool, { errorHandler: recoverFromLoss }));
+  await listening;
+
+  io.on(RELAY_EVENT, (text: string) => {
+    const message = JSON.parse(text) as Relayed;
+    if (message.call === "send") local.send(...message.with);
+    else if (message.call === "disconnect") local.disconnect(message.with.userId, message.with.sessionId);
+    else catchUp();
+  });
+
+  return {
+    broadcaster: {
+      send: (userIds, name, payload) => {
+        local.send(userIds, name, payload);
+        if (userIds.length > 0) relay({ call: "send", with: [userIds, name, payload] });
+      },
+      disconnect: (userId, sessionId) => {
+        local.disconnect(userId, sessionId);
+        relay({ call: "disconnect", with: { userId, sessionId } });
+      },
+    },
+    close: async () => {
+      // Takes its turn after the events that are still waiting to be published.
+      await pool.query("select 1").catch(() => {});
+      clearTimeout(recovery);
+      listener?.release(true);
+      await pool.end();
+    },
+  };
+}

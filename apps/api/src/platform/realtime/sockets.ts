@@ -1,0 +1,76 @@
+import type { Acknowledgement } from "@watch/shared/contracts/live-events";
+import { sizes } from "@watch/shared/rules/limits";
+import { type DefaultEventsMap, Server } from "socket.io";
+import { type Caller, confirmSession, identify } from "#features/accounts/sessions";
+import { Refusal, unavailable } from "#platform/errors";
+import type { Runtime } from "#platform/runtime";
+
+export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
+
+/** An event that a client sends. Its result, or the reason for refusing it, is the acknowledgement. */
+export interface SocketCommand {
+  name: string;
+  handle(runtime: Runtime, caller: Caller, input: unknown): Promise<object>;
+}
+
+export function createSocketServer(): SocketServer {
+  return new Server({ serveClient: false, maxHttpBufferSize: sizes.socketMessageBytes });
+}
+
+export function acceptSockets(io: SocketServer, runtime: Runtime, commands: SocketCommand[]): void {
+  function asRefusal(error: unknown): Refusal {
+    if (error instanceof Refusal) return error;
+    runtime.log.error({ err: error }, "socket event failed");
+    return unavailable();
+  }
+
+  async function obey(
+    command: SocketCommand,
+    caller: Caller,
+    input: unknown,
+  ): Promise<Acknowledgement<object>> {
+    try {
+      return { ok: true, ...(await command.handle(runtime, caller, input)) };
+    } catch (error) {
+      const { status, problem } = asRefusal(error);
+      return { ok: false, status, ...problem };
+    }
+  }
+
+  function isStillSignedIn(caller: Caller): Promise<boolean> {
+    return confirmSession(runtime, caller).then(Boolean, () => false);
+  }
+
+  io.use((socket, next) => {
+    identify(runtime, socket.handshake.auth.token).then(
+      (caller) => {
+        socket.data = caller;
+        next();
+      },
+      (error: unknown) => {
+        const { problem } = asRefusal(error);
+        next(Object.assign(new Error(problem.message), { data: problem }));
+      },
+    );
+  });
+
+  io.on("connection", (socket) => {
+    // The only room. Recipients come from the database on each send, so there is nobody to evict.
+    void socket.join(socket.data.userId);
+    // A sign-out between the handshake's check and the join found no socket to close.
+    let turn = isStillSignedIn(socket.data).then((isSignedIn) => {
+      if (!isSignedIn) socket.disconnect(true);
+    });
+
+    for (const command of commands) {
+      socket.on(command.name, (input: unknown, acknowledge: unknown) => {
+        // In turn, so that lines keep their order and one socket holds one connection to the database.
+        turn = turn.then(async () => {
+          if (socket.disconnected && !(await isStillSignedIn(socket.data))) return;
+          const result = await obey(command, socket.data, input);
+          if (typeof acknowledge === "function") acknowledge(result);
+        });
+      });
+    }
+  });
+}

@@ -1,0 +1,36 @@
+import type { Logger } from "pino";
+import type { Database } from "./db/database";
+import type { Settings } from "./settings";
+import type { Mailer } from "./mail/mailer";
+import type { PushGateway } from "#features/notifications/push-gateway";
+import type { Lane } from "./outbox/jobs";
+import type { Broadcaster } from "./realtime/broadcaster";
+import type { Secrets } from "./secrets";
+
+export interface Clock {
+  now(): Date;
+}
+
+/** Everything that a service may use. It is passed in, so that several servers can run in one process. */
+export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull"> {
+  settings: Settings;
+  /** The address in links, mails and QR codes, without a trailing slash. */
+  publicUrl: string;
+  clock: Clock;
+  log: Logger;
+  secrets: Secrets;
+  mailer: Mailer;
+  push: PushGateway;
+  broadcaster: Broadcaster;
+  wakeOutbox(lane: Lane): void;
+}
+
+/** Makes one of something for each running server, on first use: a batch, a cache, a prepared query. */
+export function perRuntime<Part>(create: (runtime: Runtime) => Part): (runtime: Runtime) => Part {
+  const parts = new WeakMap<Runtime, Part>();
+  return (runtime) => {
+    const part = parts.get(runtime) ?? create(runtime);
+    parts.set(runtime, part);
+    return part;
+  };
+}

@@ -1,0 +1,84 @@
+import { resolve } from "node:path";
+import { z } from "zod";
+import { OperatorError } from "./operator-error";
+import type { DatabaseLocation } from "./db/database";
+
+export interface Settings {
+  port: number;
+  host: string;
+  /** Without one, links use the listening address. */
+  publicUrl: string | undefined;
+  dataDir: string;
+  database: DatabaseLocation;
+  smtp: { url: string; from: string } | undefined;
+  trustProxy: boolean;
+  demo: boolean;
+}
+
+const environment = z
+  .object({
+    PORT: z
+      .string()
+      .regex(/^\d+$/, "must be a number from 0 to 65535")
+      .transform(Number)
+      .pipe(z.number().max(65_535, "must be a number from 0 to 65535"))
+      .default(3000),
+    HOST: z.union([z.hostname(), z.ipv6()], "must be a host name or an IP address").default("127.0.0.1"),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: "must be an address like https://watch.example.org", abort: true })
+      .refine(
+        (url) => new URL(url).pathname === "/",
+        "must have no path: the server needs a host name of its own",
+      )
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    DATA_DIR: z.string().default("./data"),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+      .optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be like smtp://127.0.0.1:2525" }).optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(/^[^\r\n]+@[^\r\n]+$/, "must hold an e-mail address")
+      .optional(),
+    TRUST_PROXY: z.stringbool({ error: "must be on or off" }).default(false),
+  })
+  .refine((values) => values.SMTP_URL !== undefined || !values.PUBLIC_URL?.startsWith("https:"), {
+    path: ["SMTP_URL"],
+    error: "is required when PUBLIC_URL is https, or nobody could get a sign-in code",
+  });
+
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+  const filledIn = Object.entries(variables)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const parsed = environment.safeParse(Object.fromEntries(filledIn));
+  if (!parsed.success) {
+    throw new OperatorError(
+      parsed.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"),
+    );
+  }
+  const values = parsed.data;
+  const dataDir = resolve(values.DATA_DIR);
+  const ownHost = values.PUBLIC_URL ? new URL(values.PUBLIC_URL).hostname : "localhost";
+  return {
+    port: values.PORT,
+    host: values.HOST,
+    publicUrl: values.PUBLIC_URL,
+    dataDir,
+    database: values.DATABASE_URL
+      ? { kind: "postgres", url: values.DATABASE_URL }
+      : { kind: "embedded", dataDir },
+    smtp: values.SMTP_URL
+      ? { url: values.SMTP_URL, from: values.MAIL_FROM ?? `Neighbourhood Watch <watch@${ownHost}>` }
+      : undefined,
+    trustProxy: values.TRUST_PROXY,
+    demo: false,
+  };
+}
+
+/** No variable can turn the demo on, and the demo reads none of those that lead to real data. */
+export function demoSettings(scratchDir: string, port: number): Settings {
+  return { ...readSettings({}), port, dataDir: scratchDir, database: { kind: "memory" }, demo: true };
+}

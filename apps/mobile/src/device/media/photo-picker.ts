@@ -1,0 +1,78 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  getPendingResultAsync,
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { discardCopy } from "../storage/picked-copies";
+
+export type PhotoOrigin = "library" | "camera";
+
+/** `uris` are JPEGs in the cache. `problem` tells the person about any that could not be added. */
+export type Picked = { uris: string[]; problem?: string };
+
+const JPEG_QUALITY = 0.7;
+const unreadable = "A photo could not be read, and was not added. Save it as a JPEG or PNG and try again.";
+
+async function shrink(uri: string, longEdge: number): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // Measured once it is upright. Resizing a small photo would enlarge it.
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > longEdge) {
+    const size = image.width > image.height ? { width: longEdge } : { height: longEdge };
+    image.release();
+    image = await context.resize(size).renderAsync();
+  }
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
+  context.release();
+  return saved.uri;
+}
+
+async function shrinkAll(assets: ImagePickerAsset[], most: number, longEdge: number): Promise<Picked> {
+  const picked: Picked = { uris: [] };
+  // A browser ignores the selection limit.
+  if (assets.length > most)
+    picked.problem = `There was room for only ${most} of the ${assets.length} photos that you chose.`;
+  // One at a time, since each takes some 50 MB while it is open.
+  for (const { uri } of assets.slice(0, most)) {
+    try {
+      picked.uris.push(await shrink(uri, longEdge));
+    } catch {
+      picked.problem = unreadable;
+    }
+  }
+  for (const { uri } of assets) discardCopy(uri);
+  return picked;
+}
+
+/** Lets the person choose or take photos, and shrinks each to the long edge. Cancelling gives none. */
+export async function pickPhotos(origin: PhotoOrigin, most: number, longEdge: number): Promise<Picked> {
+  if (origin === "camera" && !(await requestCameraPermissionsAsync()).granted) {
+    return {
+      uris: [],
+      problem: "The camera is off for this app. Allow it in the phone’s settings, or choose a photo.",
+    };
+  }
+  const launch = origin === "camera" ? launchCameraAsync : launchImageLibraryAsync;
+  const result = await launch({
+    mediaTypes: "images",
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+  }).catch(() => null);
+  if (!result)
+    return {
+      uris: [],
+      problem: origin === "camera" ? "The camera could not be opened. Choose a photo instead." : unreadable,
+    };
+
+  return shrinkAll(result.assets ?? [], most, longEdge);
+}
+
+/** Android may end the app while the camera is open. The photo then waits here, once. */
+export async function takeInterruptedPhotos(most: number, longEdge: number): Promise<Picked> {
+  const result = await getPendingResultAsync().catch(() => null);
+  return shrinkAll((result && "assets" in result && result.assets) || [], most, longEdge);
+}

@@ -1,0 +1,22 @@
+import { Asset } from "expo-asset";
+import { type AlarmSound, alarmSounds, alarmVibration, alarmVibrationMs } from "./siren-sounds";
+
+/** A browser stays silent until the page has been touched once, and Safari never vibrates. */
+export function soundAlarm(sound: AlarmSound): () => void {
+  const audio = new Audio(Asset.fromModule(alarmSounds[sound]).uri);
+  audio.loop = true;
+  audio.play().catch(() => {});
+
+  const vibrate = (pattern: number[]): unknown =>
+    "vibrate" in navigator && navigator.userActivation.hasBeenActive && navigator.vibrate(pattern);
+  // A browser's pattern starts with a vibration, and does not repeat.
+  const buzz = (): unknown => vibrate(alarmVibration.slice(1));
+  buzz();
+  const timer = setInterval(buzz, alarmVibrationMs);
+
+  return () => {
+    clearInterval(timer);
+    vibrate([]);
+    audio.pause();
+  };
+}

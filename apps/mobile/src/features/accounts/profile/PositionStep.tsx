@@ -1,0 +1,49 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import { type ReactNode, useEffect } from "react";
+import { Avatar } from "@/ui/Avatar";
+import { Button } from "@/ui/Button";
+import { Screen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { Call112 } from "@/widgets/Call112";
+import { useLocationPermission } from "@/widgets/use-location-permission";
+
+/** Asks now, in a calm moment, so that the system's dialog never stands in the way of an alert. */
+export function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
+  const [permission, ask] = useLocationPermission();
+
+  useEffect(() => {
+    if (permission && permission !== "undecided") onDone();
+  }, [permission, onDone]);
+
+  if (permission !== "undecided") return null;
+  return (
+    <Screen
+      centred
+      footer={
+        <>
+          <Button label="Allow location" onPress={() => void ask().then(onDone)} />
+          <Button kind="grey" label="Not now" onPress={onDone} />
+        </>
+      }
+      headerless
+      margin="form"
+    >
+      <Stack centred gap="lg">
+        <Avatar blue icon={MapPin} name="" shape="round" size={72} />
+        <Text centred variant="title">
+          Help neighbours find you
+        </Text>
+        <Text centred>
+          When you send an emergency alert, your position goes with it. Without it, your alert says “location
+          unknown”.
+        </Text>
+        <Text centred tone="muted">
+          It is shared only with the alerts and reports that you send. The app never follows you in the
+          background.
+        </Text>
+      </Stack>
+      <Call112 />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from "@react-navigation/native";
+import { failureMessage, isRefused } from "@watch/client-core/platform/http/errors";
+import { useChange } from "@watch/client-core/platform/query/mutations";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
+import { meApi } from "@watch/shared/contracts/accounts";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { Button } from "@/ui/Button";
+import { Card, RowCard } from "@/ui/Card";
+import { useConfirm } from "@/ui/confirm";
+import { ListRow } from "@/ui/ListRow";
+import { NoticeBox } from "@/ui/Callout";
+import { Screen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { toast } from "@/ui/toast";
+import { useSignOut } from "./use-sign-out";
+
+const backupWords = {
+  embedded:
+    "This server keeps a week of daily backups, so your details are gone from those after seven days.",
+  postgres: "Whoever runs this server may keep backups. Ask them for how long.",
+  memory: "This server keeps no backups.",
+};
+
+export function DeleteAccountScreen(): ReactNode {
+  const confirm = useConfirm();
+  const signOut = useSignOut();
+  const database = useServerFacts()?.database ?? "embedded";
+  const erase = useChange(meApi.erase, () => {
+    toast("Your account is deleted.");
+    return signOut();
+  });
+  const toHandOver = isRefused(erase.error, 409) ? erase.error.problem.groupIds : undefined;
+
+  async function askToDelete(): Promise<void> {
+    const confirmed = await confirm({
+      title: "Delete your account?",
+      message: "This cannot be undone.",
+      confirmLabel: "Delete for good",
+      destructive: true,
+      mustType: "delete",
+    });
+    if (confirmed) erase.mutate({});
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {erase.error && <NoticeBox kind="danger" message={failureMessage(erase.error)} />}
+          <Button
+            busy={erase.isPending}
+            kind="danger"
+            label="Delete my account"
+            onPress={() => void askToDelete()}
+          />
+        </>
+      }
+      margin="settings"
+    >
+      {toHandOver && <GroupsToHandOver groupIds={toHandOver} />}
+      <Card kind="danger">
+        <Text tone="danger" variant="subheading">
+          What is erased
+        </Text>
+        <Text variant="message">
+          Your profile, photo, e-mail and home addresses, memberships, events, checklists, alarm notices, open
+          invitations and the positions in your alerts.
+        </Text>
+        <Text variant="message">
+          Alerts stop reaching you. An active alert of yours ends, with nobody confirming that you are safe.
+        </Text>
+      </Card>
+      <Stack gap="sm">
+        <Text variant="subheading">What stays</Text>
+        <Text variant="message">
+          Your reports, comments and messages stay, with “Former member” in place of your name.
+        </Text>
+        <Text variant="message">{backupWords[database]}</Text>
+      </Stack>
+    </Screen>
+  );
+}
+
+function GroupsToHandOver({ groupIds }: { groupIds: string[] }): ReactNode {
+  const navigation = useNavigation();
+  const groups = useMyGroups().data?.items.filter(
+    ({ id, role }) => role === "coordinator" && groupIds.includes(id),
+  );
+  return (
+    <RowCard label="Hand over first">
+      {groups?.map(({ id, name }) => (
+        <ListRow
+          chevron
+          icon={Users}
+          key={id}
+          onPress={() => navigation.navigate("Roster", { groupId: id })}
+          subtitle="Make someone else a coordinator"
+          title={name}
+        />
+      ))}
+    </RowCard>
+  );
+}

@@ -1,0 +1,116 @@
+import { useMe } from "@watch/client-core/features/accounts/queries";
+import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import Bell from "lucide-react-native/icons/bell";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import House from "lucide-react-native/icons/house";
+import LogOut from "lucide-react-native/icons/log-out";
+import Trash from "lucide-react-native/icons/trash";
+import User from "lucide-react-native/icons/user";
+import type { ReactNode } from "react";
+import { space } from "@/theme/scales";
+import { chooseTheme, useThemeChoice } from "@/theme/theme";
+import { RowCard } from "@/ui/Card";
+import { ChoiceChips } from "@/ui/ChoiceChips";
+import { useConfirm } from "@/ui/confirm";
+import { ListRow } from "@/ui/ListRow";
+import { NoticeBox } from "@/ui/Callout";
+import { Screen } from "@/ui/Screen";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { useCramped } from "@/ui/use-cramped";
+import { NotificationBanner } from "@/widgets/NotificationBanner";
+import type { ScreenProps } from "@/navigation/routes";
+import { LocationRow } from "./LocationRow";
+import { ProfileHeader } from "./ProfileHeader";
+import { useSignOut } from "./use-sign-out";
+
+const themes = [
+  { value: "system", label: "Automatic" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
+  const me = useMe().data;
+  const facts = useServerFacts();
+  const theme = useThemeChoice((state) => state.choice);
+  const { serverUrl } = useAccount();
+  const confirm = useConfirm();
+  const signOut = useSignOut();
+
+  async function askToSignOut(): Promise<void> {
+    const confirmed = await confirm({
+      title: "Sign out?",
+      message:
+        "Alerts from your neighbours will stop on this device, and you cannot send one until you sign in again. Anything still pending will not be sent.",
+      confirmLabel: "Sign out",
+      destructive: true,
+    });
+    if (confirmed) await signOut();
+  }
+
+  return (
+    <Screen margin="none">
+      <ProfileHeader />
+      <Stack gap="xxl" style={{ padding: useCramped() ? space.md : space.xl }}>
+        <NotificationBanner />
+        <RowCard label="You">
+          <ListRow
+            chevron
+            icon={User}
+            onPress={() => navigation.navigate("EditProfile")}
+            title="Edit profile"
+          />
+          <ListRow
+            chevron
+            icon={House}
+            onPress={() => navigation.navigate("HomeAddress")}
+            subtitle={me && (me.home?.street ?? "Add it, so that help finds your door")}
+            title="Home address"
+          />
+        </RowCard>
+        <RowCard label="Alerts">
+          <ListRow
+            chevron
+            icon={BellRing}
+            onPress={() => navigation.navigate("AlertReach")}
+            title="Will alerts reach me?"
+          />
+          <ListRow
+            chevron
+            icon={Bell}
+            onPress={() => navigation.navigate("NotificationSettings")}
+            title="Notifications"
+          />
+          <LocationRow />
+          <ListRow
+            chevron
+            icon={GraduationCap}
+            onPress={() => navigation.navigate("Emergency", { practice: true })}
+            subtitle="Nothing is sent and nobody is called"
+            title="Practise an alert"
+          />
+        </RowCard>
+        {facts?.mail === "terminal" && (
+          <NoticeBox message="This server has no e-mail set up. Sign-in codes, invitations and alert mail are only printed in its terminal." />
+        )}
+        <ChoiceChips choices={themes} label="Theme" onChange={chooseTheme} value={theme} />
+        <RowCard label="Account">
+          <ListRow icon={LogOut} onPress={() => void askToSignOut()} title="Sign out" tone="danger" />
+          <ListRow
+            chevron
+            icon={Trash}
+            onPress={() => navigation.navigate("DeleteAccount")}
+            title="Delete account"
+            tone="danger"
+          />
+        </RowCard>
+        <Text centred tone="muted" variant="caption">
+          Signed in to {new URL(serverUrl).host}
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}

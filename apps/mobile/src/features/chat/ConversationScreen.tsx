@@ -1,0 +1,55 @@
+import { useChat, useOpenDirectChat } from "@watch/client-core/features/chat/queries";
+import { type ReactNode, useEffect } from "react";
+import { FixedScreen } from "@/ui/Screen";
+import { ErrorState, LoadingState } from "@/ui/States";
+import { ConversationView } from "@/widgets/chat/ConversationView";
+import type { ScreenProps } from "@/navigation/routes";
+
+type Navigation = ScreenProps<"Conversation">["navigation"];
+
+function OpenChat({
+  conversationId,
+  navigation,
+}: {
+  conversationId: string;
+  navigation: Navigation;
+}): ReactNode {
+  const title = useChat(conversationId).data?.title;
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+  return <ConversationView conversationId={conversationId} />;
+}
+
+/** Finds or starts the chat with these people, and then takes its id. */
+function ChatWith({ userIds, navigation }: { userIds: string[]; navigation: Navigation }): ReactNode {
+  const { mutate, data, error } = useOpenDirectChat();
+  useEffect(() => mutate({ body: { userIds } }), [mutate, userIds]);
+  useEffect(() => {
+    if (data) navigation.replaceParams({ conversationId: data.id });
+  }, [navigation, data]);
+  return error ? (
+    <ErrorState error={error} onRetry={() => mutate({ body: { userIds } })} />
+  ) : (
+    <LoadingState />
+  );
+}
+
+export function ConversationScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<"Conversation">): ReactNode {
+  return (
+    <FixedScreen>
+      {"conversationId" in params ? (
+        <OpenChat
+          conversationId={params.conversationId}
+          key={params.conversationId}
+          navigation={navigation}
+        />
+      ) : (
+        <ChatWith navigation={navigation} userIds={params.userIds} />
+      )}
+    </FixedScreen>
+  );
+}

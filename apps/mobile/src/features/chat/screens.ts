@@ -1,0 +1,13 @@
+import { useUnreadLineCount } from "@watch/client-core/features/chat/queries";
+import type { FeatureScreens } from "@/navigation/routes";
+import { ChatsScreen } from "./ChatsScreen";
+import { ConversationScreen } from "./ConversationScreen";
+import { NewChatScreen } from "./NewChatScreen";
+
+export const screens: FeatureScreens = {
+  tabs: { Chats: { getComponent: () => ChatsScreen, useBadge: useUnreadLineCount } },
+  stack: {
+    NewChat: { getComponent: () => NewChatScreen, options: { title: "New chat" } },
+    Conversation: { getComponent: () => ConversationScreen, options: { title: "Chat" } },
+  },
+};

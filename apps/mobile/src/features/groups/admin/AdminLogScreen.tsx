@@ -1,0 +1,66 @@
+import { useAdminLog } from "@watch/client-core/features/groups/admin-queries";
+import type { AdminAction, AdminLogEntry } from "@watch/shared/contracts/group-admin";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
+import type { ReactNode } from "react";
+import { SectionHeader } from "@/ui/Card";
+import { ListRow } from "@/ui/ListRow";
+import { dayWords } from "@/ui/message-rules";
+import { PagedList } from "@/ui/PagedList";
+import { FixedScreen } from "@/ui/Screen";
+import { countOf } from "@/widgets/groups/words";
+import type { ScreenProps } from "@/navigation/routes";
+
+const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
+  created: () => "created the group",
+  edited: () => "edited the group's details",
+  approval_on: () => "turned approval of new members on",
+  approval_off: () => "turned approval of new members off",
+  code_regenerated: () => "made a new code",
+  pinned: () => "pinned a notice",
+  unpinned: () => "took the pinned notice down",
+  archived: () => "archived the group",
+  unarchived: () => "unarchived the group",
+  exported: () => "exported the member list",
+  approved: (subject) => `let ${subject} in`,
+  declined: (subject) => `declined a request from ${subject}`,
+  promoted: (subject) => `made ${subject} a coordinator`,
+  demoted: (subject) => `made ${subject} an ordinary member`,
+  stepped_down: () => "stepped down as coordinator",
+  coordinator_left: () => "left the group",
+  appointed: (subject) => `made ${subject} a coordinator`,
+  relabelled: (subject) => `changed the address of ${subject}`,
+  removed: (subject) => `removed ${subject}`,
+  moved_out: (subject) => `marked ${subject} as moved out`,
+  allowed_back: (subject) => `allowed ${subject} to join again`,
+  invited: (_subject, count) => `made ${countOf(count, "invitation")}`,
+  invitation_resent: (_subject, count) => `renewed ${countOf(count, "invitation")}`,
+  invitation_revoked: (_subject, count) => `revoked ${countOf(count, "invitation")}`,
+  drill_held: () => "held a drill",
+  alert_closed: () => "closed an alert",
+};
+
+function sentence({ action, actorName, subjectName, count }: AdminLogEntry): string {
+  const actor = action === "appointed" ? "The server's operator" : actorName;
+  return `${actor} ${deeds[action](subjectName, count ?? 1)}`;
+}
+
+export function AdminLogScreen({ route }: ScreenProps<"AdminLog">): ReactNode {
+  return (
+    <FixedScreen>
+      <PagedList
+        empty={{ title: "Nothing yet", hint: "What coordinators do in Admin is listed here." }}
+        keyOf={({ id }: AdminLogEntry) => id}
+        query={useAdminLog(route.params.groupId)}
+        renderItem={(entry, previous) => (
+          <>
+            {!(previous && isSameDay(entry.createdAt, previous.createdAt)) && (
+              <SectionHeader title={dayWords(entry.createdAt)} />
+            )}
+            <ListRow detail={format(entry.createdAt, "HH:mm")} title={sentence(entry)} />
+          </>
+        )}
+      />
+    </FixedScreen>
+  );
+}

@@ -1,0 +1,133 @@
+import { useNavigation } from "@react-navigation/native";
+import { useChangeMember } from "@watch/client-core/features/groups/admin-queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import type { RosterEntry } from "@watch/shared/contracts/group-admin";
+import type { Group } from "@watch/shared/contracts/groups";
+import { mayDo } from "@watch/shared/rules/group-access";
+import { groupTypeWords } from "@watch/shared/rules/group-types";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import ShieldOff from "lucide-react-native/icons/shield-off";
+import Truck from "lucide-react-native/icons/truck";
+import UserX from "lucide-react-native/icons/user-x";
+import type { ReactNode } from "react";
+import { Chip } from "@/ui/Badge";
+import { type Question, useConfirm } from "@/ui/confirm";
+import { Sheet, type SheetAction } from "@/ui/Sheet";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { toast, toastFailure } from "@/ui/toast";
+import { AddressSheet } from "@/widgets/groups/AddressSheet";
+import { RoleChip } from "@/widgets/groups/MemberRow";
+import { memberParticulars, promotionWarning } from "@/widgets/groups/words";
+import { reachLooks } from "./reach";
+import { RemovalSheet } from "./RemovalSheet";
+
+export type Chosen = { entry: RosterEntry; step: "menu" | "address" | "movedOut" | "remove" };
+
+function roleQuestion(entry: RosterEntry, isMe: boolean): Question {
+  const { displayName, role } = entry;
+  if (role === "member") {
+    return {
+      title: `Make ${displayName} a coordinator?`,
+      message: promotionWarning(entry),
+      confirmLabel: "Make coordinator",
+    };
+  }
+  return isMe
+    ? {
+        title: "Step down as coordinator?",
+        message: "You stay on as a member, and can no longer open Admin.",
+        confirmLabel: "Step down",
+      }
+    : {
+        title: `Make ${displayName} an ordinary member?`,
+        message: `${memberParticulars(entry)}\n\nThey stay in the group, and can no longer open Admin.`,
+        confirmLabel: "Make ordinary member",
+      };
+}
+
+type MemberSheetsProps = { group: Group; chosen: Chosen | null; choose: (chosen: Chosen | null) => void };
+
+/** Stays mounted with nobody chosen, since a question outlives the sheet that it was asked from. */
+export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): ReactNode {
+  const navigation = useNavigation();
+  const myId = useAccount().userId;
+  const confirm = useConfirm();
+  const change = useChangeMember();
+  if (!chosen) return null;
+
+  const { entry, step } = chosen;
+  const { userId, displayName } = entry;
+  const isMe = userId === myId;
+  const onClose = (): void => choose(null);
+  const heading = { title: displayName, subtitle: memberParticulars(entry), onClose };
+
+  if (step === "address") return <AddressSheet group={group} member={entry} {...heading} />;
+  if (step !== "menu")
+    return <RemovalSheet entry={entry} group={group} movedOut={step === "movedOut"} onClose={onClose} />;
+
+  const promotes = entry.role === "member";
+  const question = roleQuestion(entry, isMe);
+
+  async function switchRole(): Promise<void> {
+    if (!(await confirm(question))) return;
+    await change.mutateAsync({
+      params: { id: group.id, userId },
+      body: { role: promotes ? "coordinator" : "member" },
+    });
+    toast(
+      isMe
+        ? "You have stepped down"
+        : `${displayName} is now ${promotes ? "a coordinator" : "an ordinary member"}`,
+    );
+    if (isMe) navigation.goBack();
+  }
+
+  const isOpen = mayDo(group, "administer");
+  const offers: (SheetAction | false)[] = [
+    !isMe && {
+      label: "Send a message",
+      icon: MessageCircle,
+      onPress: () => navigation.navigate("Conversation", { userIds: [userId] }),
+    },
+    isOpen && {
+      label: `${entry.addressLabel ? "Change" : "Add"} ${groupTypeWords[group.type].place.toLowerCase()}`,
+      icon: MapPin,
+      onPress: () => choose({ entry, step: "address" }),
+    },
+    (isOpen || promotes || isMe) && {
+      label: question.confirmLabel,
+      icon: promotes ? ShieldCheck : ShieldOff,
+      onPress: () => void switchRole().catch(toastFailure),
+    },
+    isOpen &&
+      !isMe && {
+        label: "Moved out",
+        hint: "They can join again with the code",
+        icon: Truck,
+        onPress: () => choose({ entry, step: "movedOut" }),
+      },
+    isOpen &&
+      !isMe && {
+        label: "Remove from group",
+        hint: "They cannot come back until you allow it",
+        icon: UserX,
+        destructive: true,
+        onPress: () => choose({ entry, step: "remove" }),
+      },
+  ];
+
+  return (
+    <Sheet actions={offers.filter((offer) => offer !== false)} {...heading}>
+      <Row gap="xs" wrap>
+        <RoleChip role={entry.role} />
+        <Chip {...reachLooks[entry.lastReach].chip} />
+      </Row>
+      <Text tone="muted" variant="secondary">
+        {reachLooks[entry.lastReach].meaning}
+      </Text>
+    </Sheet>
+  );
+}

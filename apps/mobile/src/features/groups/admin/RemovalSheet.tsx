@@ -1,0 +1,62 @@
+import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { useRemoveMember } from "@watch/client-core/features/groups/admin-queries";
+import type { RosterEntry } from "@watch/shared/contracts/group-admin";
+import type { Group } from "@watch/shared/contracts/groups";
+import { type ReactNode, useState } from "react";
+import { Button } from "@/ui/Button";
+import { RowCard } from "@/ui/Card";
+import { NoticeBox } from "@/ui/Callout";
+import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
+import { toast } from "@/ui/toast";
+import { CheckRow } from "@/ui/ToggleRows";
+import { memberParticulars } from "@/widgets/groups/words";
+
+type RemovalSheetProps = { group: Group; entry: RosterEntry; movedOut: boolean; onClose: () => void };
+
+export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetProps): ReactNode {
+  const { userId, displayName } = entry;
+  const removal = useRemoveMember();
+  const [regenerateCode, setRegenerateCode] = useState(false);
+
+  function remove(): void {
+    const query = { movedOut: String(movedOut), regenerateCode: String(regenerateCode) };
+    const onSuccess = (): void => {
+      toast(`${displayName} is no longer in the group${regenerateCode ? ", and it has a new code" : ""}`);
+      onClose();
+    };
+    removal.mutate({ params: { id: group.id, userId }, query }, { onSuccess });
+  }
+
+  return (
+    <Sheet
+      onClose={onClose}
+      subtitle={memberParticulars(entry)}
+      title={movedOut ? `Has ${displayName} moved out?` : `Remove ${displayName}?`}
+    >
+      <Text>
+        They lose the group's alerts, feed, chat and events at once, and are told.{" "}
+        {movedOut
+          ? "They can join again with the code."
+          : "No code lets their account back in until a coordinator allows it."}{" "}
+        Any invitations that they sent stop working.
+      </Text>
+      <RowCard>
+        <CheckRow
+          checked={regenerateCode}
+          onChange={setRegenerateCode}
+          subtitle="Stops them using the old one from another account. Posters and shared links stop working too."
+          title="Also make a new code"
+        />
+      </RowCard>
+      {removal.error && <NoticeBox kind="danger" message={failureMessage(removal.error)} />}
+      <Button
+        busy={removal.isPending}
+        kind="danger"
+        label={movedOut ? "Mark as moved out" : `Remove ${displayName}`}
+        onPress={remove}
+      />
+      <Button kind="grey" label="Cancel" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import type { RosterEntry } from "@watch/shared/contracts/group-admin";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/theme/scales";
+import { Chip } from "@/ui/Badge";
+import { Divider, Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
+import { dateWords, memberParticulars } from "@/widgets/groups/words";
+import type { Chosen } from "./MemberSheets";
+import { reachLooks } from "./reach";
+
+type RosterRowProps = { entry: RosterEntry; asTable: boolean; choose: (chosen: Chosen) => void };
+
+export const RosterRow = memo(function RosterRow({ entry, asTable, choose }: RosterRowProps): ReactNode {
+  const onPress = (): void => choose({ entry, step: "menu" });
+  const reach = <Chip {...reachLooks[entry.lastReach].chip} />;
+  if (!asTable) {
+    return (
+      <MemberRow chevron member={entry} onPress={onPress} subtitle={memberParticulars(entry)}>
+        <Row gap="xs" wrap>
+          <RoleChip role={entry.role} />
+          {entry.lastReach !== "untested" && reach}
+        </Row>
+      </MemberRow>
+    );
+  }
+  const cells = [
+    <Text key="address" variant="message">
+      {entry.addressLabel}
+    </Text>,
+    entry.role === "member" ? (
+      <Text key="role" tone="muted" variant="secondary">
+        Member
+      </Text>
+    ) : (
+      <RoleChip key="role" role={entry.role} />
+    ),
+    <Text key="joined" tone="muted" variant="secondary">
+      {dateWords(entry.joinedAt)}
+    </Text>,
+    reach,
+  ];
+  return <MemberRow member={entry} onPress={onPress} trailing={<Cells cells={cells} />} />;
+});
+
+const columnWidths = [180, 110, 110, 130];
+
+function Cells({ cells }: { cells: ReactNode[] }): ReactNode {
+  return columnWidths.map((width, index) => (
+    <View key={index} style={{ width }}>
+      {cells[index]}
+    </View>
+  ));
+}
+
+function heading(words: string): ReactNode {
+  return (
+    <Text tone="muted" variant="capitals">
+      {words}
+    </Text>
+  );
+}
+
+export function TableHead({ place }: { place: string }): ReactNode {
+  return (
+    <>
+      <Row gap="md" padded style={styles.head}>
+        <Stack grow>{heading("Name")}</Stack>
+        <Cells cells={[place, "Role", "Joined", "Last alert"].map(heading)} />
+      </Row>
+      <Divider />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ head: { paddingVertical: space.sm } });

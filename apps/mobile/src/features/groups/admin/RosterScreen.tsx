@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { useGroup } from "@watch/client-core/features/groups/queries";
+import type { Group } from "@watch/shared/contracts/groups";
+import { mayDo } from "@watch/shared/rules/group-access";
+import { type ReactNode, useState } from "react";
+import { space } from "@/theme/scales";
+import { FixedScreen } from "@/ui/Screen";
+import { SegmentedControl } from "@/ui/SegmentedControl";
+import { Stack } from "@/ui/Stack";
+import { EmptyState, Loaded } from "@/ui/States";
+import type { RouteParams, ScreenProps } from "@/navigation/routes";
+import { RemovedList, WaitingList } from "./OutsiderLists";
+import { RosterList } from "./RosterList";
+
+type List = NonNullable<RouteParams["Roster"]["list"]>;
+
+export function RosterScreen({ route }: ScreenProps<"Roster">): ReactNode {
+  const { groupId, list } = route.params;
+  return (
+    <FixedScreen wide>
+      <Loaded query={useGroup(groupId)}>
+        {(group) =>
+          mayDo(group, "readAdmin") ? (
+            <Lists group={group} wanted={list} />
+          ) : (
+            <EmptyState
+              hint="Go back to the group, and open Members to see who is in it."
+              title="The roster is for coordinators"
+            />
+          )
+        }
+      </Loaded>
+    </FixedScreen>
+  );
+}
+
+function Lists({ group, wanted }: { group: Group; wanted: List | undefined }): ReactNode {
+  const navigation = useNavigation<ScreenProps<"Roster">["navigation"]>();
+  const [opening] = useState<List>(group.waitingCount ? "waiting" : "members");
+  const segments = [
+    { value: "members", label: "Members" },
+    { value: "waiting", label: "Waiting", count: group.waitingCount, noun: "waiting" },
+    { value: "removed", label: "Removed" },
+  ] as const;
+  const list = segments.find(({ value }) => value === wanted)?.value ?? opening;
+
+  return (
+    <>
+      <Stack padded style={{ paddingVertical: space.sm }}>
+        <SegmentedControl
+          label="Lists of people"
+          onChange={(next) => navigation.setParams({ list: next })}
+          segments={segments}
+          value={list}
+        />
+      </Stack>
+      {list === "members" && <RosterList group={group} key={group.id} />}
+      {list === "waiting" && <WaitingList group={group} />}
+      {list === "removed" && <RemovedList group={group} />}
+    </>
+  );
+}

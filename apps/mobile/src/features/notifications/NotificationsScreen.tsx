@@ -1,0 +1,76 @@
+import { useFocusEffect } from "@react-navigation/native";
+import {
+  latestNotices,
+  useMarkNoticesRead,
+  useNotices,
+} from "@watch/client-core/features/notifications/queries";
+import type { NoticeTopic } from "@watch/shared/contracts/notifications";
+import { ageWords } from "@watch/shared/rules/age-words";
+import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
+import Bell from "lucide-react-native/icons/bell";
+import FilePenLine from "lucide-react-native/icons/file-pen-line";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Settings from "lucide-react-native/icons/settings";
+import Siren from "lucide-react-native/icons/siren";
+import Users from "lucide-react-native/icons/users";
+import { type ReactNode, useCallback } from "react";
+import { Avatar } from "@/ui/Avatar";
+import { Chip } from "@/ui/Badge";
+import type { Glyph } from "@/ui/Icon";
+import { ListRow } from "@/ui/ListRow";
+import { PagedList } from "@/ui/PagedList";
+import { FixedScreen } from "@/ui/Screen";
+import type { ScreenProps } from "@/navigation/routes";
+import { useServerNow } from "@/widgets/use-server-now";
+import { useOpenNotice } from "./use-open-notification";
+
+const topicIcons: Record<NoticeTopic, Glyph> = {
+  alert: Siren,
+  report: FilePenLine,
+  alarm: AlarmSmoke,
+  chat: MessageSquare,
+  group: Users,
+};
+
+export function NoticesScreen({ navigation }: ScreenProps<"Notices">): ReactNode {
+  const notices = useNotices();
+  const { mutate: markRead } = useMarkNoticesRead();
+  const open = useOpenNotice();
+  const now = useServerNow();
+  const loaded = notices.data !== undefined;
+
+  // On leaving, so that they can see which ones are new for as long as they look.
+  useFocusEffect(useCallback(() => (loaded ? () => markRead({}) : undefined), [loaded, markRead]));
+
+  return (
+    <FixedScreen>
+      <PagedList
+        arrange={latestNotices}
+        empty={{
+          icon: Bell,
+          title: "No notices yet",
+          hint: "Alerts, reports, alarms and messages from your groups are listed here for 30 days.",
+          action: {
+            label: "Choose what you get",
+            icon: Settings,
+            onPress: () => navigation.navigate("NotificationSettings"),
+          },
+        }}
+        keyOf={({ id }) => id}
+        query={notices}
+        renderItem={({ topic, title, body, path, createdAt, read }) => (
+          <ListRow
+            detail={ageWords(createdAt, now)}
+            leading={<Avatar blue={!read} icon={topicIcons[topic]} name={topic} />}
+            onPress={() => open(path)}
+            subtitle={body}
+            subtitleLines={2}
+            title={title}
+          >
+            {!read && <Chip kind="blue" label="New" />}
+          </ListRow>
+        )}
+      />
+    </FixedScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import { type ReactNode, useEffect, useState } from "react";
+import { Button } from "@/ui/Button";
+import { NoticeBox } from "@/ui/Callout";
+import { Row } from "@/ui/Stack";
+
+const answeredKey = "reach-prompt-answered";
+
+/** Once they have neighbours, Home says once that alerts need setting up. The system's dialog comes only after that. */
+export function ReachPrompt(): ReactNode {
+  const { storage } = useAccount();
+  const navigation = useNavigation();
+  const hasGroups = Boolean(useMyGroups().data?.items.length);
+  const isCalm = useActiveAlerts().length === 0;
+  const [answered, setAnswered] = useState(true);
+
+  useEffect(() => {
+    storage.getItem(answeredKey).then(
+      (stored) => setAnswered(stored !== null),
+      () => {},
+    );
+  }, [storage]);
+
+  function answer(): void {
+    setAnswered(true);
+    storage.setItem(answeredKey, "yes").catch(() => {});
+  }
+
+  if (answered || !hasGroups || !isCalm) return null;
+  return (
+    <NoticeBox
+      icon={BellRing}
+      message="While this app is closed, an alert may not wake you."
+      title="Would you hear a neighbour's alert?"
+    >
+      <Row wrap>
+        <Button
+          grow
+          label="Find out"
+          onPress={() => {
+            answer();
+            navigation.navigate("AlertReach");
+          }}
+          size="small"
+        />
+        <Button grow kind="outline" label="Hide this" onPress={answer} size="small" />
+      </Row>
+    </NoticeBox>
+  );
+}

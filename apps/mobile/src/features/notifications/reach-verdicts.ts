@@ -1,0 +1,62 @@
+import type { DeviceKind } from "@/device/device-kind";
+import type { NotificationStanding } from "@/widgets/use-notification-permission";
+
+export type Verdict = { reaches: "yes" | "partly" | "no" | "unknown"; words: string };
+
+export type ReachFacts = DeviceKind & {
+  connected: boolean;
+  permission: NotificationStanding | undefined;
+  /** Undefined while the server has not said. */
+  hasMailServer: boolean | undefined;
+  ntfyListening: boolean;
+};
+
+export function whileOpen({ connected, inBrowser }: ReachFacts): Verdict {
+  if (!connected) return { reaches: "no", words: "The app has no connection just now. It keeps trying." };
+  const sound = inBrowser
+    ? "A browser rings only if you have touched the page since it loaded."
+    : "Keep the media volume up.";
+  return { reaches: "yes", words: `An alert fills the screen and rings. ${sound}` };
+}
+
+export function whileInBackground({ permission, system }: ReachFacts): Verdict {
+  if (permission === undefined) return { reaches: "unknown", words: "Checking…" };
+  if (permission === "unavailable") return { reaches: "no", words: "This browser shows no notifications." };
+  if (permission === "muted")
+    return { reaches: "no", words: "Emergency alerts are silenced in the phone's settings." };
+  if (permission !== "granted") return { reaches: "no", words: "Notifications are not allowed." };
+  const words = {
+    ios: "Only for the first few seconds. Then the iPhone puts the app to sleep.",
+    android: "You get a notification until Android puts the app to sleep, which can be within a minute.",
+    computer: "You get a notification while this tab stays open and the computer is awake.",
+  };
+  return { reaches: "partly", words: words[system] };
+}
+
+export function whileClosed({ system, ntfyListening, hasMailServer }: ReachFacts): Verdict {
+  const closed = {
+    ios: "A closed iPhone",
+    android: "Without the ntfy app, a closed phone",
+    computer: "A closed browser",
+  }[system];
+  if (system === "android" && ntfyListening) {
+    return {
+      reaches: "yes",
+      words: "The ntfy app is listening. Send a test to be sure that it rings on this phone.",
+    };
+  }
+  if (hasMailServer === undefined) return { reaches: "unknown", words: `${closed} gets e-mail at most.` };
+  return hasMailServer
+    ? { reaches: "no", words: `${closed} gets only e-mail, which may not wake you.` }
+    : { reaches: "no", words: `${closed} gets nothing: not even e-mail, since this server has none set up.` };
+}
+
+export function byMail({ hasMailServer }: ReachFacts, address: string = "your address"): Verdict {
+  if (hasMailServer === undefined) return { reaches: "unknown", words: "The server has not answered yet." };
+  return hasMailServer
+    ? {
+        reaches: "yes",
+        words: `If you have not seen an alert within 30 seconds, it is e-mailed to ${address}.`,
+      }
+    : { reaches: "no", words: "This server has no e-mail set up. Ask whoever runs it to add a mail server." };
+}

@@ -1,0 +1,21 @@
+import { useUnreadNotices } from "@watch/client-core/features/notifications/queries";
+import type { FeatureScreens } from "@/navigation/routes";
+import { AlertReachScreen } from "./AlertReachScreen";
+import { LocalNotifications } from "./LocalNotifications";
+import { NoticesScreen } from "./NotificationsScreen";
+import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+import { ReachPrompt } from "./ReachPrompt";
+
+export const screens: FeatureScreens = {
+  stack: {
+    Notices: { getComponent: () => NoticesScreen, options: { title: "Notices" } },
+    NotificationSettings: {
+      getComponent: () => NotificationSettingsScreen,
+      options: { title: "Notifications" },
+    },
+    AlertReach: { getComponent: () => AlertReachScreen, options: { title: "Will alerts reach me?" } },
+  },
+  appWide: [LocalNotifications],
+  homeTop: [ReachPrompt],
+  useUnreadNotices,
+};

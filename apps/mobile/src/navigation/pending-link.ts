@@ -1,0 +1,58 @@
+import { getStateFromPath } from "@react-navigation/native";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { watchLinks } from "@/device/sharing/links";
+import { storage } from "@/device/storage/storage";
+import type { RouteParams } from "./routes";
+import { paths } from "./paths";
+
+export type Link = {
+  /** Starts with /app/. */
+  path: string;
+  /** The server that an invitation names, which may not be this app's. */
+  server: string | null;
+};
+
+/** Reads a web address under /app or a neighbourhoodwatch:// link. Home and unknown addresses give null. */
+export function readLink(url: string): Link | null {
+  try {
+    const { protocol, host, pathname, searchParams } = new URL(url);
+    const server = searchParams.get("server");
+    searchParams.delete("server");
+    // To a URL parser, the first word of neighbourhoodwatch://join/CODE is a host.
+    const place = protocol === "neighbourhoodwatch:" ? `/${host}${pathname}` : pathname;
+    const screen = place.replace(/^\/+(app(\/|$))?/, "");
+    const path = `/app/${screen}?${searchParams.toString()}`;
+    return screen !== "" && stateFor(path) ? { path, server } : null;
+  } catch {
+    return null;
+  }
+}
+
+export function stateFor(path: string): ReturnType<typeof getStateFromPath> {
+  return getStateFromPath<RouteParams>(path, paths);
+}
+
+/** The link to open once someone is signed in. It is stored, since fetching the mailed code may get the app killed. */
+export const usePendingLink = create(
+  persist<{ link: Link | null }>(() => ({ link: null }), {
+    name: "pending-link",
+    storage: createJSONStorage(() => storage),
+    skipHydration: true,
+  }),
+);
+
+export function holdLink(link: Link | null): void {
+  usePendingLink.setState({ link });
+}
+
+/** Brings back a stored link, then lets each newly opened one replace it. */
+export function followLinks(): () => void {
+  const watching = Promise.resolve(usePendingLink.persist.rehydrate()).then(() =>
+    watchLinks((url) => {
+      const link = readLink(url);
+      if (link) holdLink(link);
+    }),
+  );
+  return () => void watching.then((stop) => stop());
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { Button } from "@/ui/Button";
+import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import { Call112 } from "@/widgets/Call112";
+
+function Broken({ resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <Screen centred margin="form">
+      <Text variant="title">This screen could not be shown</Text>
+      <Text>Try again, or close the app and open it again. In an emergency, call 112 now.</Text>
+      <Call112 />
+      <Button kind="outline" label="Try again" onPress={resetErrorBoundary} />
+    </Screen>
+  );
+}
+
+/** A fault in one screen must not take the Emergency button, or 112, down with it. */
+export function Fence({ children }: { children: ReactNode }): ReactNode {
+  return <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>;
+}

@@ -1,0 +1,43 @@
+import { useFreshest } from "@watch/client-core/features/alerts/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import { ageWords } from "@watch/shared/rules/age-words";
+import { kindNames } from "@watch/shared/rules/alert-words";
+import type { ReactNode } from "react";
+import { Avatar } from "@/ui/Avatar";
+import { Chip, type ChipKind } from "@/ui/Badge";
+import { ListRow } from "@/ui/ListRow";
+import { useServerNow } from "../use-server-now";
+import { headlineOf, type Standing, standingOf, timesOf } from "./alert-standing";
+import { kindIcons } from "./kind-icons";
+import { useOpenAlert } from "./use-open-alert";
+
+const chips: Record<Standing, { label: string; kind: ChipKind }> = {
+  emergency: { label: "Active emergency", kind: "emergency" },
+  drill: { label: "Drill", kind: "blue" },
+  closed: { label: "Not an all-clear", kind: "warning" },
+  clear: { label: "Ended", kind: "green" },
+  unconfirmed: { label: "Not an all-clear", kind: "warning" },
+  drillOver: { label: "Drill", kind: "muted" },
+};
+
+/** An alert in a feed or another list. It follows the alert live, and opens it when pressed. */
+export function AlertRow({ alert: listed }: { alert: AlertView }): ReactNode {
+  const alert = useFreshest(listed);
+  const now = useServerNow();
+  const open = useOpenAlert();
+  const standing = standingOf(alert);
+  const isMine = alert.senderId === useAccount().userId;
+
+  return (
+    <ListRow
+      detail={ageWords(alert.raisedAt, now)}
+      leading={<Avatar icon={kindIcons[alert.kind]} name={kindNames[alert.kind]} />}
+      onPress={() => open(alert)}
+      subtitle={timesOf(alert, now)}
+      title={isMine && standing === "emergency" ? "Your alert" : headlineOf(alert)}
+    >
+      <Chip {...chips[standing]} />
+    </ListRow>
+  );
+}

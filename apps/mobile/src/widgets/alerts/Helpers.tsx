@@ -1,0 +1,22 @@
+import type { Alert } from "@watch/shared/contracts/alerts";
+import type { ReactNode } from "react";
+import { Avatar } from "@/ui/Avatar";
+import { RowCard } from "@/ui/Card";
+import { ListRow } from "@/ui/ListRow";
+import { responseWords } from "./responder-words";
+
+export function Helpers({ alert: { helpers, drill } }: { alert: Alert }): ReactNode {
+  if (helpers.length === 0) return null;
+  return (
+    <RowCard label="Who has answered">
+      {helpers.map((helper) => (
+        <ListRow
+          key={helper.userId}
+          leading={<Avatar name={helper.displayName} />}
+          subtitle={responseWords(helper, drill)}
+          title={helper.displayName}
+        />
+      ))}
+    </RowCard>
+  );
+}

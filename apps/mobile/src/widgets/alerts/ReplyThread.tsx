@@ -1,0 +1,79 @@
+import { useReplyDraft } from "@watch/client-core/features/alerts/reply-drafts";
+import { useAlertReplies, useReplyToAlert } from "@watch/client-core/features/alerts/queries";
+import type { Alert } from "@watch/shared/contracts/alerts";
+import { sizes } from "@watch/shared/rules/limits";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/theme/scales";
+import { Link } from "@/ui/Button";
+import { Composer } from "@/ui/Composer";
+import { MessageRow } from "@/ui/MessageRow";
+import { NoticeBox } from "@/ui/Callout";
+import { Stack } from "@/ui/Stack";
+import { Loaded } from "@/ui/States";
+import { Text } from "@/ui/Text";
+import { useSendOnce } from "../use-send-once";
+
+/** An alert's replies, oldest first, and the field for another. It reaches the edges of a `Screen`. */
+export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
+  const thread = useAlertReplies(alert.id);
+  const reply = useReplyToAlert();
+  const draft = useReplyDraft(alert.id);
+  const send = useSendOnce((body) => reply.mutateAsync({ params: { id: alert.id }, body }));
+  const active = alert.status === "active";
+
+  return (
+    <Stack gap="sm" style={styles.thread}>
+      <Stack padded>
+        <Text variant="subheading">Replies</Text>
+        {thread.hasNextPage && (
+          <Link label="Show earlier replies" onPress={() => void thread.fetchNextPage()} />
+        )}
+      </Stack>
+      <Loaded query={thread}>
+        {({ pages }) => {
+          const replies = pages.flatMap(({ items }) => items).reverse();
+          return replies.length === 0 ? (
+            <Stack padded>
+              <Text tone="muted" variant="message">
+                {active ? "None yet. Everyone who was alerted can read what you write." : "Nobody replied."}
+              </Text>
+            </Stack>
+          ) : (
+            <View aria-label="Replies" role="log">
+              {replies.map((said, index) => (
+                <MessageRow key={said.id} {...said} previous={replies[index - 1]} />
+              ))}
+            </View>
+          );
+        }}
+      </Loaded>
+      {reply.isPending && (
+        <Stack padded>
+          <Text tone="muted" variant="secondary">
+            Sending “{reply.variables.body.text}”…
+          </Text>
+        </Stack>
+      )}
+      {active && (
+        <Composer
+          kept={draft}
+          large
+          label="Short reply"
+          maxLength={sizes.alertReply}
+          onSend={send}
+          sendLabel="Send reply"
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** What they were writing when the alert ended. */
+export function UnsentReply({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
+  const [draft] = useReplyDraft(alert.id);
+  if (alert.status === "active" || draft.trim() === "") return null;
+  return <NoticeBox message={draft} title="The alert ended before you sent this reply" />;
+}
+
+const styles = StyleSheet.create({ thread: { marginHorizontal: -space.lg } });

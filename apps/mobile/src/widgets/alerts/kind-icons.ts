@@ -1,0 +1,20 @@
+import type { AlertKind } from "@watch/shared/contracts/alerts";
+import { alertKinds, kindNames } from "@watch/shared/rules/alert-words";
+import Flame from "lucide-react-native/icons/flame";
+import HeartPulse from "lucide-react-native/icons/heart-pulse";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import Siren from "lucide-react-native/icons/siren";
+import type { Glyph } from "@/ui/Icon";
+
+export const kindIcons: Record<AlertKind, Glyph> = {
+  crime: Siren,
+  scared: ShieldAlert,
+  injury: HeartPulse,
+  fire: Flame,
+};
+
+export const kindChoices = alertKinds.map((value) => ({
+  value,
+  label: kindNames[value],
+  icon: kindIcons[value],
+}));

@@ -1,0 +1,53 @@
+import { lineWrite, type OutgoingLine } from "@watch/client-core/features/chat/writes";
+import { useMe } from "@watch/client-core/features/accounts/queries";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { discardWrite, resendWrite } from "@watch/client-core/platform/write-queue/queue";
+import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
+import type { ReactNode } from "react";
+import { Link } from "@/ui/Button";
+import type { Said } from "@/ui/message-rules";
+import { MessageRow } from "@/ui/MessageRow";
+import { Row, Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { toastFailure } from "@/ui/toast";
+
+type UnsentLineProps = { write: QueuedWrite<OutgoingLine>; previous: Said | undefined };
+
+export function UnsentLine({ write, previous }: UnsentLineProps): ReactNode {
+  const account = useAccount();
+  const me = useMe().data;
+  const status = write.refusal ? (
+    <Stack gap="none">
+      <Text tone="danger" variant="secondary">
+        Not sent. {write.refusal}
+      </Text>
+      <Row gap="lg">
+        <Link
+          label="Try again"
+          onPress={() => void resendWrite(account, write, write.payload).catch(toastFailure)}
+        />
+        <Link
+          label="Discard"
+          onPress={() => void discardWrite(account, lineWrite, write).catch(toastFailure)}
+          tone="danger"
+        />
+      </Row>
+    </Stack>
+  ) : (
+    <Text tone="muted" variant="caption">
+      Pending
+    </Text>
+  );
+
+  return (
+    <MessageRow
+      authorId={account.userId}
+      authorName={me?.displayName ?? "You"}
+      createdAt={write.queuedAt}
+      photoUrl={me?.photoUrl}
+      previous={previous}
+      status={status}
+      text={write.payload.text}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { followAlerts } from "./features/alerts/live";
+import { confirmDeliveries } from "./features/alerts/responses";
+import { followChats } from "./features/chat/live";
+import { senderOf } from "./features/emergency/account-sender";
+import { flowOf } from "./features/emergency/flow";
+import { followConnection } from "./platform/live/connection";
+import { followFeeds } from "./features/feed/live";
+import { followNotices } from "./features/notifications/live";
+import { forgetLostGroups } from "./features/groups/queries";
+import { followPins } from "./features/map/queries";
+import { runWriteQueue } from "./write-kinds";
+import type { Account } from "./platform/session/account";
+
+/** What runs for as long as someone is signed in. Each starts once the stored cache is back. */
+export const accountParts: ((account: Account) => unknown)[] = [
+  followConnection,
+  forgetLostGroups,
+  senderOf,
+  flowOf,
+  confirmDeliveries,
+  followAlerts,
+  followNotices,
+  runWriteQueue,
+  followFeeds,
+  followChats,
+  followPins,
+];

@@ -1,0 +1,71 @@
+import { type CalendarEvent, eventApi } from "@watch/shared/contracts/calendar";
+import { withReplaced, writeToWholeLists } from "#platform/query/whole-lists";
+import type { Account } from "#platform/session/account";
+import { eraseOnce } from "#platform/write-queue/erase-once";
+import { discardWrite, queuedWrites, queueWrite } from "#platform/write-queue/queue";
+import type { QueuedWrite, WriteKind } from "#platform/write-queue/write-kind";
+
+type EventWrite = { action: "create" | "change" | "erase"; event: CalendarEvent };
+
+/** An event, with what this device has yet to tell the server. */
+export type ShownEvent = CalendarEvent & {
+  /** A deletion that is pending stays on show, since others can still see the event. */
+  pending?: "save" | "erase";
+  refusal?: string;
+};
+
+function send({ api }: Account, { action, event }: EventWrite): Promise<CalendarEvent | null> {
+  const params = { id: event.id };
+  if (action === "erase") return eraseOnce(api(eventApi.erase, { params }));
+  return action === "create"
+    ? api(eventApi.create, { body: event })
+    : api(eventApi.change, { params, body: event });
+}
+
+export const eventWrite: WriteKind<EventWrite> = {
+  name: "event",
+  subjectOf: ({ event }) => event.id,
+  send: async (account, write) =>
+    writeToWholeLists(account, eventApi.list.path, write.event.id, await send(account, write)),
+};
+
+export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<EventWrite>[]): ShownEvent[] {
+  let shown: ShownEvent[] = events;
+  for (const { payload, refusal } of writes) {
+    const { action, event } = payload;
+    // The first refusal is the cause. Later ones only follow from it.
+    const cause = shown.find(({ id }) => id === event.id)?.refusal ?? refusal;
+    const state =
+      cause === null ? ({ pending: action === "erase" ? "erase" : "save" } as const) : { refusal: cause };
+    shown = withReplaced(shown, event.id, { ...event, pending: undefined, refusal: undefined, ...state });
+  }
+  return [...shown].sort(
+    (a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt) || a.id.localeCompare(b.id),
+  );
+}
+
+function refusedWrites(account: Account, eventId: string): QueuedWrite<EventWrite>[] {
+  return queuedWrites(account, eventWrite).filter(
+    ({ payload, refusal }) => payload.event.id === eventId && refusal !== null,
+  );
+}
+
+async function discardAll(account: Account, writes: QueuedWrite<EventWrite>[]): Promise<void> {
+  for (const write of writes) await discardWrite(account, eventWrite, write);
+}
+
+export function discardRefusedEvent(account: Account, eventId: string): Promise<void> {
+  return discardAll(account, refusedWrites(account, eventId));
+}
+
+/** Queues the write in place of any that the server refused for this event. */
+export async function queueEventWrite(
+  account: Account,
+  action: EventWrite["action"],
+  event: CalendarEvent,
+): Promise<void> {
+  const refused = refusedWrites(account, event.id);
+  const neverCreated = action === "change" && refused.some(({ payload }) => payload.action === "create");
+  await queueWrite(account, eventWrite, { action: neverCreated ? "create" : action, event });
+  await discardAll(account, refused);
+}

@@ -1,0 +1,39 @@
+import { useStore } from "zustand";
+import { knownAlert } from "#features/alerts/store";
+import { rememberAlert } from "#features/alerts/queries";
+import { type Account, perAccount } from "#platform/session/account";
+import { useAccount } from "#platform/session/hooks";
+import { phoneClock } from "./clock";
+import { type Sender, startSender } from "./sender";
+import type { Attempt, Details } from "./state";
+
+export const senderOf: (account: Account) => Sender = perAccount((account) => {
+  const sender = startSender({
+    api: account.api,
+    storage: account.storage,
+    clock: phoneClock,
+    newId: account.newId,
+    remember: (alert) => rememberAlert(account, alert),
+    hasEnded: (id) => knownAlert(account, id)?.view.status === "resolved",
+  });
+  account.onWake(() => sender.wake());
+  account.live.on("alert:new", ({ id }) => sender.wake(id));
+  account.live.on("alert:update", ({ id }) => sender.wake(id));
+  account.onClose(sender.stop);
+  return sender;
+});
+
+export function useSender(): Sender {
+  return senderOf(useAccount());
+}
+
+export function useAttempt(): Attempt | null {
+  return useStore(useSender().state, (state) => state.attempt);
+}
+
+const nothing: Details = {};
+
+/** What they have said about an alert that the server has yet to confirm. */
+export function useUntold(alertId: string): Details {
+  return useStore(useSender().state, (state) => state.untold[alertId] ?? nothing);
+}

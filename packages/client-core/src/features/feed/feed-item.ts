@@ -1,0 +1,30 @@
+import type { alarmApi } from "@watch/shared/contracts/alarms";
+import type { AnswerOf, InputOf } from "@watch/shared/contracts/endpoint";
+import type { reportApi } from "@watch/shared/contracts/reports";
+import { isFinalRefusal } from "#platform/http/errors";
+import { useAccount } from "#platform/session/hooks";
+import { useAnswer } from "#platform/query/queries";
+import { findInFeeds } from "./queries";
+
+type Readers = { report: typeof reportApi.read; alarm: typeof alarmApi.read };
+
+export interface ItemQuery<Item> {
+  data: Item | undefined;
+  error: Error | null;
+  isPaused: boolean;
+  refetch: () => unknown;
+}
+
+/** One report or alarm notice. The feed's copy stands in until the server has answered. */
+export function useFeedItem<Type extends keyof Readers>(
+  endpoint: Readers[Type],
+  type: Type,
+  id: string,
+): ItemQuery<AnswerOf<Readers[Type]>> {
+  const account = useAccount();
+  const { data, error, isPaused, refetch } = useAnswer(endpoint, { params: { id } } as InputOf<
+    Readers[Type]
+  >);
+  const listed = data || isFinalRefusal(error) ? undefined : findInFeeds(account, type, id);
+  return { data: data ?? (listed as typeof data), error, isPaused, refetch };
+}

@@ -1,0 +1,90 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { fillPath } from "@watch/shared/contracts/endpoint";
+import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
+import { type Group, groupApi } from "@watch/shared/contracts/groups";
+import type { Page } from "@watch/shared/contracts/page";
+import type { Account } from "#platform/session/account";
+import { amendCached, atPaths, refetchPaths, writeAnswer } from "#platform/query/queries";
+import { type Change, useChange } from "#platform/query/mutations";
+import { allMyGroups } from "#features/groups/queries";
+import { usePages } from "#platform/query/pages";
+
+type Feed = InfiniteData<Page<FeedItem>>;
+export type FeedQuery = UseInfiniteQueryResult<Feed>;
+
+const query = { limit: 30 };
+
+export function useHomeFeed(): FeedQuery {
+  return usePages(feedApi.home, { query });
+}
+
+export function useGroupFeed(id: string): FeedQuery {
+  return usePages(feedApi.group, { params: { id }, query });
+}
+
+export function useMarkFeedRead(): Change<typeof feedApi.markRead> {
+  // The server tells all of the person's devices, this one included.
+  return useChange(feedApi.markRead, () => {});
+}
+
+export function feedPaths(groupIds: string[]): string[] {
+  return [feedApi.home.path, ...groupIds.map((id) => fillPath(feedApi.group.path, { id }))];
+}
+
+/** Replaces the item where it is, or else adds it by its age. One that is older than the loaded pages waits for its own. */
+function withItem(feed: Feed, item: FeedItem): Feed {
+  const listedOn = feed.pages.findIndex(({ items }) => items.some(({ id }) => id === item.id));
+  const isOlder = ({ createdAt }: FeedItem): boolean => createdAt <= item.createdAt;
+  const belongsOn = feed.pages.findIndex(
+    ({ items, nextCursor }) => nextCursor === null || items.some(isOlder),
+  );
+
+  const pages = feed.pages.map((page, index) => {
+    if (index === listedOn)
+      return { ...page, items: page.items.map((other) => (other.id === item.id ? item : other)) };
+    if (listedOn !== -1 || index !== belongsOn) return page;
+    const items = [...page.items.filter((other) => !isOlder(other)), item, ...page.items.filter(isOlder)];
+    return { ...page, items };
+  });
+  return { ...feed, pages };
+}
+
+/** Brings the loaded feeds up to date with no request, so that one post does not set 2,000 phones fetching. */
+export function placeInFeeds(account: Account, item: FeedItem): void {
+  const feeds = account.queryClient.getQueryCache().findAll(atPaths(...feedPaths(item.groupIds)));
+  for (const { queryKey, state } of feeds) {
+    amendCached<Feed>(account, queryKey, (feed) => feed && withItem(feed, item));
+    // An answer that is on its way may be from before this item, and would replace it.
+    if (state.fetchStatus !== "idle" || !state.data) void refetchPaths(account, String(queryKey[0]));
+  }
+}
+
+/** Adds one to the unread count of these groups' feeds, again with no request. */
+export function countAsUnread(account: Account, groupIds: string[]): void {
+  const { queryClient } = account;
+  const myGroups = atPaths(groupApi.list.path);
+  const counted = (group: Group): Group =>
+    groupIds.includes(group.id)
+      ? { ...group, unread: { ...group.unread, feed: group.unread.feed + 1 } }
+      : group;
+  if (queryClient.isFetching(myGroups) > 0) void refetchPaths(account, groupApi.list.path);
+  else
+    writeAnswer(
+      account,
+      groupApi.list,
+      allMyGroups,
+      (page) => page && { ...page, items: page.items.map(counted) },
+    );
+}
+
+/** The copy that a loaded feed holds, so that a detail screen opens at once, and offline. */
+export function findInFeeds<Type extends FeedItem["type"]>(
+  { queryClient }: Account,
+  type: Type,
+  id: string,
+): Extract<FeedItem, { type: Type }> | undefined {
+  return queryClient
+    .getQueriesData<Feed>({ predicate: ({ queryKey: [path] }) => String(path).endsWith("/feed") })
+    .flatMap(([, feed]) => feed?.pages.flatMap(({ items }) => items) ?? [])
+    .find((item): item is Extract<FeedItem, { type: Type }> => item.type === type && item.id === id);
+}

@@ -1,0 +1,59 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import { groupAdminApi, type GroupSummary, type RosterQuery } from "@watch/shared/contracts/group-admin";
+import { useAnswer } from "#platform/query/queries";
+import { type Change, useChange } from "#platform/query/mutations";
+import { refetchGroup } from "./queries";
+import { type Pages, usePages } from "#platform/query/pages";
+
+type Api = typeof groupAdminApi;
+
+// Who lives where is kept off the phone's storage, which outlasts being a coordinator.
+const unstored = { stored: false };
+
+export function useGroupSummary(id: string): UseQueryResult<GroupSummary> {
+  return useAnswer(groupAdminApi.summary, { params: { id } });
+}
+
+export function useRoster(
+  id: string,
+  query: Partial<RosterQuery>,
+): UseInfiniteQueryResult<Pages<Api["roster"]>> {
+  return usePages(groupAdminApi.roster, { params: { id }, query }, { ...unstored, keepsRows: true });
+}
+
+export function useWaitingPeople(id: string): UseInfiniteQueryResult<Pages<Api["requests"]>> {
+  return usePages(groupAdminApi.requests, { params: { id } }, unstored);
+}
+
+export function useRemovedPeople(id: string): UseInfiniteQueryResult<Pages<Api["removed"]>> {
+  return usePages(groupAdminApi.removed, { params: { id } }, unstored);
+}
+
+export function useAdminLog(id: string): UseInfiniteQueryResult<Pages<Api["log"]>> {
+  return usePages(groupAdminApi.log, { params: { id } }, unstored);
+}
+
+export function useChangeMember(): Change<Api["changeMember"]> {
+  return useChange(groupAdminApi.changeMember, refetchGroup);
+}
+
+/** With the caller's own id, this is leaving. */
+export function useRemoveMember(): Change<Api["removeMember"]> {
+  return useChange(groupAdminApi.removeMember, refetchGroup);
+}
+
+export function useHandOver(): Change<Api["handOver"]> {
+  return useChange(groupAdminApi.handOver, refetchGroup);
+}
+
+export function useAnswerRequest(): Change<Api["answerRequest"]> {
+  return useChange(groupAdminApi.answerRequest, refetchGroup);
+}
+
+export function useAllowBack(): Change<Api["allowBack"]> {
+  return useChange(groupAdminApi.allowBack, refetchGroup);
+}
+
+export function useExportMembers(): Change<Api["exportMembers"]> {
+  return useChange(groupAdminApi.exportMembers, refetchGroup);
+}

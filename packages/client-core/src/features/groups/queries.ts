@@ -1,0 +1,101 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import { type Group, groupApi, type GroupPreview, type MyJoinRequest } from "@watch/shared/contracts/groups";
+import type { Page } from "@watch/shared/contracts/page";
+import { sizes } from "@watch/shared/rules/limits";
+import { isFinalRefusal } from "#platform/http/errors";
+import type { Account } from "#platform/session/account";
+import { readAnswer, refetchPaths, useAnswer, watchAnswer, writeAnswer } from "#platform/query/queries";
+import { type Change, useChange } from "#platform/query/mutations";
+import { type Pages, usePages } from "#platform/query/pages";
+
+export const allMyGroups = { query: { limit: sizes.groupsPerPerson } };
+
+/** While `data` is undefined the groups are unknown, which is not the same as having none. */
+export function useMyGroups(): UseQueryResult<Page<Group>> {
+  return useAnswer(groupApi.list, allMyGroups);
+}
+
+function cachedGroups(account: Account): Group[] | undefined {
+  return readAnswer(account, groupApi.list, allMyGroups)?.items;
+}
+
+/** Any cached list may hold something from a group that they have left or been removed from, so all of them go. */
+export function forgetLostGroups(account: Account): void {
+  const spared: unknown[] = ["/me", groupApi.list.path];
+  let known = cachedGroups(account) ?? [];
+  watchAnswer(account, groupApi.list, allMyGroups, ({ items }) => {
+    const hasLostOne = known.some(({ id }) => !items.some((group) => group.id === id));
+    known = items;
+    if (hasLostOne)
+      void account.queryClient.resetQueries({ predicate: ({ queryKey }) => !spared.includes(queryKey[0]) });
+  });
+}
+
+/** The list's copy stands in while it is the newer, so a group opens at once, and its unread counts follow the list's. */
+export function useGroup(id: string): UseQueryResult<Group> {
+  const own = useAnswer(groupApi.read, { params: { id } });
+  const list = useMyGroups();
+  const listed = list.data?.items.find((group) => group.id === id);
+  const standsIn = listed && list.dataUpdatedAt > own.dataUpdatedAt && !isFinalRefusal(own.error);
+  return standsIn ? ({ ...own, data: listed } as typeof own) : own;
+}
+
+export function useMembers(
+  id: string,
+  search: string,
+): UseInfiniteQueryResult<Pages<typeof groupApi.members>> {
+  return usePages(groupApi.members, { params: { id }, query: { search } }, { stored: search === "" });
+}
+
+export function useGroupPreview(code: string): UseQueryResult<GroupPreview> {
+  return useAnswer(groupApi.preview, { query: { code } }, { enabled: code !== "", stored: false });
+}
+
+export function useMyJoinRequests(): UseQueryResult<Page<MyJoinRequest>> {
+  return useAnswer(groupApi.myRequests, allMyGroups);
+}
+
+/** For after any write to a group. The socket says the same, but it may be down. */
+export function refetchGroup(
+  account: Account,
+  _answer: unknown,
+  { params }: { params: { id: string } },
+): Promise<void> {
+  return refetchPaths(account, groupApi.list.path, `/groups/${params.id}/*`);
+}
+
+function showGroup(account: Account, group: Group): Promise<void> {
+  const input = { params: { id: group.id } };
+  writeAnswer(account, groupApi.read, input, () => group);
+  return refetchGroup(account, group, input);
+}
+
+export function useCreateGroup(): Change<typeof groupApi.create> {
+  return useChange(groupApi.create, showGroup);
+}
+
+export function useJoinGroup(): Change<typeof groupApi.join> {
+  return useChange(groupApi.join, (account, outcome) => {
+    if (outcome.membership === "active")
+      writeAnswer(account, groupApi.read, { params: { id: outcome.id } }, () => outcome);
+    return refetchPaths(account, "/*");
+  });
+}
+
+export function useWithdrawRequest(): Change<typeof groupApi.withdrawRequest> {
+  return useChange(groupApi.withdrawRequest, (account) =>
+    refetchPaths(account, groupApi.myRequests.path, groupApi.preview.path),
+  );
+}
+
+export function useChangeGroup(): Change<typeof groupApi.change> {
+  return useChange(groupApi.change, showGroup);
+}
+
+export function useDeleteGroup(): Change<typeof groupApi.erase> {
+  return useChange(groupApi.erase, refetchGroup);
+}
+
+export function useMarkPinRead(): Change<typeof groupApi.readPin> {
+  return useChange(groupApi.readPin, showGroup);
+}

@@ -1,0 +1,93 @@
+import {
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import {
+  type Invitation,
+  invitationApi,
+  type InvitationCounts,
+  type InvitationFilter,
+} from "@watch/shared/contracts/invitations";
+import { groupApi } from "@watch/shared/contracts/groups";
+import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
+import { everyPage } from "#platform/http/every-page";
+import type { Account } from "#platform/session/account";
+import { useAccount } from "#platform/session/hooks";
+import { answerQuery } from "#platform/query/queries";
+import { type Change, useChange } from "#platform/query/mutations";
+import { refetchGroup } from "#features/groups/queries";
+import { type Pages, usePages } from "#platform/query/pages";
+
+const PROGRESS_MS = 1500;
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+/** Asks again and again while mail is going out: a socket event for each of 2,000 mails would be far more. */
+export function useInvitationCounts(id: string): UseQueryResult<InvitationCounts> {
+  const account = useAccount();
+  return useQuery(
+    {
+      ...answerQuery(account, invitationApi.counts, { params: { id } }),
+      staleTime: 0,
+      refetchInterval: ({ state }) => (state.data?.queued && !state.error ? PROGRESS_MS : false),
+    },
+    account.queryClient,
+  );
+}
+
+export function useInvitations(
+  id: string,
+  status: InvitationFilter,
+  search: string,
+): UseInfiniteQueryResult<Pages<typeof invitationApi.list>> {
+  return usePages(invitationApi.list, { params: { id }, query: { status, search } }, { stored: false });
+}
+
+/** Every page, for printing. */
+export function fetchInvitations(
+  { api }: Account,
+  id: string,
+  status: InvitationFilter,
+): Promise<Invitation[]> {
+  return everyPage((page) => api(invitationApi.list, { params: { id }, query: { ...page, status } }));
+}
+
+export type ListReading = ListCorrections & { content: ArrayBuffer | string };
+
+export function useListPreview(id: string): UseMutationResult<ResidentList, Error, ListReading> {
+  const { api, queryClient } = useAccount();
+  return useMutation(
+    {
+      gcTime: 0,
+      mutationFn: ({ content, columns, sheet }) =>
+        api(
+          invitationApi.preview,
+          { params: { id }, query: { columns: columns?.join(), sheet }, body: content },
+          { timeoutMs: UPLOAD_TIMEOUT_MS },
+        ),
+    },
+    queryClient,
+  );
+}
+
+export function useRegenerateCode(): Change<typeof groupApi.regenerateCode> {
+  return useChange(groupApi.regenerateCode, refetchGroup);
+}
+
+export function useInvite(): Change<typeof invitationApi.create> {
+  return useChange(invitationApi.create, refetchGroup);
+}
+
+export function useResendInvitation(): Change<typeof invitationApi.resend> {
+  return useChange(invitationApi.resend, refetchGroup);
+}
+
+export function useResendAllInvitations(): Change<typeof invitationApi.resendAll> {
+  return useChange(invitationApi.resendAll, refetchGroup);
+}
+
+export function useRevokeInvitation(): Change<typeof invitationApi.revoke> {
+  return useChange(invitationApi.revoke, refetchGroup);
+}

@@ -1,0 +1,34 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { Alert } from "@watch/shared/contracts/alerts";
+import { mapApi, type PinnedThing } from "@watch/shared/contracts/map";
+import type { Account } from "#platform/session/account";
+import { useAccount } from "#platform/session/hooks";
+import { refetchPaths } from "#platform/query/queries";
+import { readWholeList, useWholeList } from "#platform/query/whole-lists";
+
+const { path } = mapApi.pins;
+
+export function usePinnedThings(): UseQueryResult<PinnedThing[]> {
+  const { api } = useAccount();
+  return useWholeList(path, "all", (query, signal) => api(mapApi.pins, { query }, { signal }));
+}
+
+/** Most of an alert's updates only count responses, and must not have every open map ask again. */
+function isPinnedAsItIs(pins: PinnedThing[], alert: Alert): boolean {
+  const pin = pins.find(({ id }) => id === alert.id);
+  if (pin?.type !== "alert") return alert.drill || alert.lat === null;
+  const sameEnding = (pin.status === "resolved") === (alert.status === "resolved");
+  return sameEnding && pin.kind === alert.kind && pin.lat === alert.lat && pin.lng === alert.lng;
+}
+
+export function followPins(account: Account): void {
+  const pins = (): PinnedThing[] => readWholeList(account, path, "all") as PinnedThing[];
+  const refetch = (): void => void refetchPaths(account, path);
+
+  account.live.on("report:new", refetch);
+  for (const name of ["alert:new", "alert:update"] as const) {
+    account.live.on(name, (alert) => {
+      if (!isPinnedAsItIs(pins(), alert)) refetch();
+    });
+  }
+}

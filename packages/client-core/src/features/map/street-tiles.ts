@@ -1,0 +1,79 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { mapApi, type StreetMapInfo } from "@watch/shared/contracts/map";
+import { useMemo } from "react";
+import type { Api } from "#platform/http/api";
+import { useAnswer } from "#platform/query/queries";
+import { useAccount } from "#platform/session/hooks";
+
+type Bytes = Uint8Array<ArrayBuffer>;
+type Offer = NonNullable<StreetMapInfo["tiles"]>;
+
+export interface StreetTiles {
+  version: string;
+  from: "server" | "kept" | "bundled";
+  read(offset: number, length: number): Promise<Bytes>;
+}
+
+/** Where the device keeps street tiles, so that the map works with no connection. */
+export interface StreetShelf {
+  open(): Promise<StreetTiles | null>;
+  keep(version: string, parts: Bytes[]): Promise<void>;
+}
+
+// Small enough to arrive before the timeout on a weak signal.
+const PART_BYTES = 256 * 1024;
+
+function serverTiles(api: Api, { version }: Offer, signal?: AbortSignal): StreetTiles {
+  return {
+    version,
+    from: "server",
+    read: async (offset, length) =>
+      new Uint8Array(await api(mapApi.streetRange, { query: { version, offset, length } }, { signal })),
+  };
+}
+
+export async function downloadTiles(api: Api, offer: Offer, signal?: AbortSignal): Promise<Bytes[]> {
+  const tiles = serverTiles(api, offer, signal);
+  const parts: Bytes[] = [];
+  for (let offset = 0; offset < offer.bytes; offset += PART_BYTES)
+    parts.push(await tiles.read(offset, PART_BYTES));
+  return parts;
+}
+
+/** The best street tiles at hand: undefined while looking, and null when there are none. */
+export function useStreetTiles(shelf: StreetShelf): StreetTiles | null | undefined {
+  const { api, queryClient } = useAccount();
+  const info = useAnswer(mapApi.streets, {});
+  const offer = info.data?.tiles;
+  const meta = { stored: false };
+
+  const onShelf = useQuery(
+    { queryKey: ["street-shelf"], queryFn: () => shelf.open(), staleTime: Infinity, retry: false, meta },
+    queryClient,
+  );
+  const shelved = onShelf.data ?? null;
+  const isOutdated = offer && onShelf.isSuccess && shelved?.version !== offer.version;
+
+  // Under the path's key, a download that failed is tried again whenever the connection returns.
+  const download = useQuery(
+    {
+      queryKey: [mapApi.streets.path, "download", offer?.version],
+      queryFn: isOutdated
+        ? async ({ signal }): Promise<boolean> => {
+            await shelf.keep(offer.version, await downloadTiles(api, offer, signal));
+            return (await onShelf.refetch()).isSuccess;
+          }
+        : skipToken,
+      enabled: Boolean(isOutdated),
+      meta,
+    },
+    queryClient,
+  );
+  const onServer = useMemo(() => offer && serverTiles(api, offer), [api, offer]);
+
+  if (onShelf.isPending) return undefined;
+  if (offer === undefined) return shelved ?? (info.isError ? null : undefined);
+  // Kept tiles that this server does not offer came from another, such as the demo.
+  if (offer === null) return shelved?.from === "bundled" ? shelved : null;
+  return shelved && (!isOutdated || download.isError) ? shelved : onServer;
+}

@@ -1,0 +1,28 @@
+import { noticeApi } from "@watch/shared/contracts/notifications";
+import { refetchIfLoading } from "#platform/query/queries";
+import { writePages } from "#platform/query/pages";
+import type { Account } from "#platform/session/account";
+
+const tokenKey = "installation-id";
+
+/** With no push vendor, the token is an id of our own. It belongs to one account, and goes when they sign out. */
+async function registerInstallation(account: Account): Promise<void> {
+  const token = (await account.storage.getItem(tokenKey)) ?? account.newId();
+  await account.storage.setItem(tokenKey, token);
+  await account.api(noticeApi.registerToken, { body: { token } });
+}
+
+export function followNotices(account: Account): void {
+  account.live.on("notice:new", (notice) => {
+    writePages(account, noticeApi.list, {}, (items, pageIndex) => {
+      const others = items.filter(({ id }) => id !== notice.id);
+      return pageIndex === 0 ? [{ ...notice, read: false }, ...others] : others;
+    });
+    refetchIfLoading(account, noticeApi.list.path);
+  });
+
+  let registration: Promise<void> | undefined;
+  account.onWake(() => {
+    registration ??= registerInstallation(account).catch(() => (registration = undefined));
+  });
+}

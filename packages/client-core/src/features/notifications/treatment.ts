@@ -1,0 +1,32 @@
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { Notice } from "@watch/shared/contracts/notifications";
+import { isOpen } from "#features/alerts/copies";
+
+/** How a notice is brought to a person's attention, beyond its line in the list. */
+export type Treatment = "nothing" | "toast" | "silent" | "emergency" | "news" | "chat";
+
+export interface Circumstances {
+  inFront: boolean;
+  /** What the notice is about is on the screen. */
+  subjectInView: boolean;
+  /** Their own emergency is on the screen. */
+  ownFlowOpen: boolean;
+  mayBeHiding: boolean;
+  /** This phone's copy of the alert that it is about, if any. */
+  alert: AlertView | undefined;
+}
+
+export function treatmentOf({ topic, rings }: Notice, now: Circumstances): Treatment {
+  const { inFront, subjectInView, ownFlowOpen, mayBeHiding, alert } = now;
+  if (rings && alert && (inFront || !stillCalls(alert))) return "nothing";
+  if (inFront && (subjectInView || ownFlowOpen)) return "nothing";
+  if (inFront && topic === "alert" && !rings) return "toast";
+  if (mayBeHiding) return "silent";
+  if (rings) return "emergency";
+  return topic === "chat" ? "chat" : "news";
+}
+
+/** Once it has ended, or been seen on any device, an alert has no more reason to ring. */
+export function stillCalls(alert: AlertView): boolean {
+  return isOpen(alert) && !alert.myResponse.seen;
+}

@@ -1,0 +1,68 @@
+import { type NewReport, reportApi } from "@watch/shared/contracts/reports";
+import { differenceInHours } from "date-fns/differenceInHours";
+import { isFinalRefusal } from "#platform/http/errors";
+import { dropKeptPhotos, keepPhotos, uploadKeptPhoto } from "#features/uploads/kept-photos";
+import type { LocalPhoto } from "#platform/session/photo-store";
+import { showReport } from "./queries";
+import { type Account, perAccount } from "#platform/session/account";
+import { queuedWrites, queueWrite, resendWrite } from "#platform/write-queue/queue";
+import type { QueuedWrite, WriteKind } from "#platform/write-queue/write-kind";
+
+export type ReportWords = Omit<NewReport, "id" | "photoUrls">;
+export type ReportDraft = ReportWords & { id: string; photoIds: string[] };
+export type UnsentReport = QueuedWrite<ReportDraft>;
+
+/** Well inside the day for which the server keeps an upload that is not yet attached. */
+const HOURS_TO_REUSE_UPLOAD = 12;
+
+/** On a bad signal each try carries on from the last photo that got through. */
+const uploadsSoFar = perAccount(() => new Map<string, { url: string; at: Date }>());
+
+async function uploadOnce(account: Account, photoId: string): Promise<string> {
+  const earlier = uploadsSoFar(account).get(photoId);
+  if (earlier && differenceInHours(account.serverNow(), earlier.at) < HOURS_TO_REUSE_UPLOAD)
+    return earlier.url;
+  const url = await uploadKeptPhoto(account, photoId);
+  uploadsSoFar(account).set(photoId, { url, at: account.serverNow() });
+  return url;
+}
+
+export const reportWrite: WriteKind<ReportDraft> = {
+  name: "post a report",
+  subjectOf: ({ id }) => id,
+  async send(account, { photoIds, ...fields }) {
+    const photoUrls: string[] = [];
+    for (const photoId of photoIds) photoUrls.push(await uploadOnce(account, photoId));
+    // Uploading takes long enough for its author to discard it meanwhile.
+    if (!queuedWrites(account, reportWrite).some(({ payload }) => payload.id === fields.id)) return;
+    try {
+      showReport(account, await account.api(reportApi.create, { body: { ...fields, photoUrls } }));
+    } catch (error) {
+      if (isFinalRefusal(error)) uploadsSoFar(account).clear();
+      throw error;
+    }
+  },
+  release: (account, { photoIds }) => dropKeptPhotos(account, photoIds),
+};
+
+/** Resolves once the report and its photos are stored on the phone. Pass `refused` to correct that one. */
+export async function queueReport(
+  account: Account,
+  words: ReportWords,
+  photos: LocalPhoto[],
+  refused?: UnsentReport,
+): Promise<void> {
+  const keptIds = refused?.payload.photoIds ?? [];
+  const photoIds = photos.map(({ id }) => id);
+  await keepPhotos(
+    account,
+    photos.filter(({ id }) => !keptIds.includes(id)),
+  );
+  const draft = { ...words, id: refused?.payload.id ?? account.newId(), photoIds };
+  await (refused ? resendWrite(account, refused, draft) : queueWrite(account, reportWrite, draft));
+  // The report is safe by now, and a photo that is left over goes on signing out.
+  await dropKeptPhotos(
+    account,
+    keptIds.filter((id) => !photoIds.includes(id)),
+  ).catch(() => {});
+}

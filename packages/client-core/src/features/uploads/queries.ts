@@ -1,0 +1,28 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { uploadApi } from "@watch/shared/contracts/uploads";
+import { fromByteArray } from "base64-js";
+import { millisecondsInMinute } from "date-fns/constants";
+import { useAccount } from "#platform/session/hooks";
+
+/**
+ * A photo on the server, as a `data:` address. It comes through the API client, which renews an expired
+ * token where an image's own loader would not, and it stays in memory, so it ends with the account.
+ */
+export function usePhoto(url: string): UseQueryResult<string> {
+  const { api, queryClient } = useAccount();
+  return useQuery(
+    {
+      queryKey: [url],
+      queryFn: async ({ signal }) => {
+        const params = { id: url.slice(url.lastIndexOf("/") + 1) };
+        const jpeg = await api(uploadApi.read, { params }, { signal, timeoutMs: millisecondsInMinute });
+        return `data:${uploadApi.read.download};base64,${fromByteArray(new Uint8Array(jpeg))}`;
+      },
+      // A photo never changes, so a gap in the connection fetches only those that failed.
+      staleTime: ({ state }) => (state.data ? "static" : 0),
+      gcTime: 10 * millisecondsInMinute,
+      meta: { stored: false },
+    },
+    queryClient,
+  );
+}

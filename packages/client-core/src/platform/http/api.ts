@@ -1,0 +1,97 @@
+import { type AnswerOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
+import { problem } from "@watch/shared/contracts/problem";
+import { serverTimeHeader } from "@watch/shared/contracts/server";
+import axios, { type AxiosResponse } from "axios";
+import { Refused, Unreachable } from "./errors";
+
+export interface CallOptions {
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+/** Calls an endpoint. Resolves with an answer that matches its contract, or throws `Refused` or `Unreachable`. */
+export type Api = <E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  options?: CallOptions,
+) => Promise<AnswerOf<E>>;
+
+export interface RawInput {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+export interface Transport {
+  call<E extends Endpoint>(
+    endpoint: E,
+    input: InputOf<E>,
+    options?: CallOptions & { accessToken?: string },
+  ): Promise<AnswerOf<E>>;
+  /** The server's time, as well as its last answer lets us know it. The phone's own clock may be hours off. */
+  serverNow(): Date;
+  /** Breaks off what is on its way, and sends nothing more. */
+  close(): void;
+}
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+function readAnswer(
+  { answer, download }: Endpoint,
+  { status, data, headers }: AxiosResponse<unknown>,
+): unknown {
+  // Anything can answer on a hotel's Wi-Fi. Only what has our header and our shapes counts.
+  if (!headers[serverTimeHeader]) throw new Unreachable();
+  if (status >= 300) {
+    const refusal = problem.safeParse(
+      download ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data,
+    );
+    throw refusal.success ? new Refused(status, refusal.data) : new Unreachable();
+  }
+  if (!answer) return download ? data : undefined;
+  const parsed = answer.safeParse(data);
+  if (!parsed.success)
+    throw new Unreachable("The app could not read the server's answer. Update or reload the app.");
+  return parsed.data;
+}
+
+export function createTransport(serverUrl: string): Transport {
+  // A token, because each request has a signal of its own and Hermes cannot combine two.
+  const closing = axios.CancelToken.source();
+  const client = axios.create({
+    baseURL: serverUrl,
+    validateStatus: () => true,
+    cancelToken: closing.token,
+    // There are no cookies, and looking for one would hold up every request in a browser.
+    withXSRFToken: false,
+  });
+  let clockOffsetMs = 0;
+  return {
+    serverNow: () => new Date(Date.now() + clockOffsetMs),
+    close: () => closing.cancel(),
+    async call(endpoint, input, { accessToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+      const { params, query, body } = input as RawInput;
+      const response = await client
+        .request<unknown>({
+          method: endpoint.method,
+          url: fillPath(endpoint.path, params),
+          params: query,
+          data: body,
+          headers: {
+            ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+            ...(endpoint.upload && { "Content-Type": endpoint.upload.mediaType }),
+          },
+          responseType: endpoint.download ? "arraybuffer" : "json",
+          timeout: timeoutMs,
+          signal,
+        })
+        .catch(() => {
+          throw new Unreachable();
+        });
+      const serverTime = Date.parse(String(response.headers[serverTimeHeader]));
+      // A download may come from the HTTP cache, with the time at which it was first fetched.
+      if (serverTime && !endpoint.download) clockOffsetMs = serverTime - Date.now();
+      return readAnswer(endpoint, response) as AnswerOf<typeof endpoint>;
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { useStore } from "zustand";
+import { refetchPaths } from "#platform/query/queries";
+import type { Account } from "#platform/session/account";
+import { useAccount } from "#platform/session/hooks";
+import type { LiveStatus } from "./realtime";
+
+/** The socket keeps nothing for an absent client, so everything is fetched again after each gap. */
+export function followConnection(account: Account): void {
+  const { live } = account;
+  live.on("stale", ({ paths }) => void refetchPaths(account, ...paths));
+  live.status.subscribe((status) => {
+    if (status === "connected") account.wake();
+  });
+  account.onWake(() => {
+    live.connect();
+    void refetchPaths(account, "/*");
+  });
+  account.onClose(() => live.close());
+  // After the other parts have started listening.
+  queueMicrotask(() => live.connect());
+}
+
+export function useLiveStatus(): LiveStatus {
+  return useStore(useAccount().live.status);
+}

@@ -1,0 +1,81 @@
+import type { Acknowledgement } from "@watch/shared/contracts/live-events";
+import { io } from "socket.io-client";
+import { createStore } from "zustand/vanilla";
+import type { Tokens } from "#platform/http/authorised-api";
+import { Unreachable } from "#platform/http/errors";
+import type { LiveStatus, Realtime } from "./realtime";
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+const LONGEST_BACKOFF_MS = 5000;
+
+export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
+  const status = createStore<LiveStatus>(() => "connecting");
+  let offeredToken = "";
+  let rejections = 0;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let closed = false;
+
+  const socket = io(serverUrl, {
+    autoConnect: false,
+    forceNew: true,
+    transports: ["websocket", "polling"],
+    tryAllTransports: true,
+    reconnectionDelay: 500,
+    reconnectionDelayMax: LONGEST_BACKOFF_MS,
+    auth: (offer) => {
+      offeredToken = tokens.accessToken();
+      offer({ token: offeredToken });
+    },
+  });
+
+  function connect(): void {
+    clearTimeout(retry);
+    if (closed || socket.connected) return;
+    // Socket.IO ignores connect() during its own backoff.
+    if (status.getState() === "reconnecting") socket.disconnect();
+    if (!socket.active) socket.connect();
+  }
+
+  function recover(): void {
+    status.setState("reconnecting");
+    // Socket.IO retries a broken connection by itself, but not one that the server refused or closed.
+    if (closed || socket.active) return;
+    const delayMs = Math.min(rejections++ * 1000, LONGEST_BACKOFF_MS);
+    void tokens
+      .renew(offeredToken)
+      .catch(() => {})
+      .then(() => {
+        if (!closed) retry = setTimeout(connect, delayMs);
+      });
+  }
+
+  socket.on("connect", () => {
+    rejections = 0;
+    status.setState("connected");
+  });
+  socket.on("connect_error", recover);
+  socket.on("disconnect", recover);
+
+  return {
+    status,
+    connect,
+    on: (name: string, listener) => {
+      socket.on(name, listener);
+      return () => void socket.off(name, listener);
+    },
+    send: async <Result>(name: string, payload: object): Promise<Acknowledgement<Result>> => {
+      if (!socket.connected) throw new Unreachable();
+      return socket
+        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+        .emitWithAck(name, payload)
+        .catch(() => {
+          throw new Unreachable();
+        });
+    },
+    close: () => {
+      closed = true;
+      clearTimeout(retry);
+      socket.disconnect();
+    },
+  };
+}

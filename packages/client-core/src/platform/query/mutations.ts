@@ -1,0 +1,21 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import type { AnswerOf, Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
+import type { Account } from "#platform/session/account";
+import { useAccount } from "#platform/session/hooks";
+
+export type Change<E extends Endpoint> = UseMutationResult<AnswerOf<E>, Error, InputOf<E>>;
+
+/** A write that is sent at once or fails at once. `afterwards` brings the cache up to date. */
+export function useChange<E extends Endpoint>(
+  endpoint: E,
+  afterwards: (account: Account, answer: AnswerOf<E>, input: InputOf<E>) => unknown,
+): Change<E> {
+  const account = useAccount();
+  return useMutation(
+    {
+      mutationFn: (input: InputOf<E>) => account.api(endpoint, input),
+      onSuccess: (answer, input) => void afterwards(account, answer, input),
+    },
+    account.queryClient,
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import type { Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
+import type { Page } from "@watch/shared/contracts/page";
+import type { z } from "zod";
+import type { RawInput } from "#platform/http/api";
+import { isFinalRefusal } from "#platform/http/errors";
+import type { Account } from "#platform/session/account";
+import { useAccount } from "#platform/session/hooks";
+import { amendCached, type AnswerOptions, keyOf } from "./queries";
+
+type ListEndpoint = Endpoint & { answer: z.ZodType<Page<unknown>> };
+type PageOf<E extends ListEndpoint> = z.output<E["answer"]>;
+export type Pages<E extends ListEndpoint> = InfiniteData<PageOf<E>>;
+
+interface PagesOptions extends AnswerOptions {
+  /** For a search: the last rows stay until the next ones have come. */
+  keepsRows?: boolean;
+}
+
+function pagesKey<E extends ListEndpoint>(endpoint: E, input: InputOf<E>): unknown[] {
+  return [...keyOf(endpoint, input), "pages"];
+}
+
+/** A list that loads further pages as it is scrolled. */
+export function usePages<E extends ListEndpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  { enabled, stored, keepsRows }: PagesOptions = {},
+): UseInfiniteQueryResult<Pages<E>> {
+  const { api, queryClient } = useAccount();
+  const { params, query } = input as RawInput;
+  const result = useInfiniteQuery(
+    {
+      queryKey: pagesKey(endpoint, input),
+      queryFn: ({ pageParam, signal }) => {
+        const pageInput = { params, query: { ...query, cursor: pageParam ?? undefined } } as InputOf<E>;
+        return api(endpoint, pageInput, { signal }) as Promise<PageOf<E>>;
+      },
+      initialPageParam: null as string | null,
+      getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+      enabled,
+      placeholderData: keepsRows ? keepPreviousData : undefined,
+      meta: { stored },
+    },
+    queryClient,
+  ) as UseInfiniteQueryResult<Pages<E>>;
+  return isFinalRefusal(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
+}
+
+/** For a list that is known to be empty, which then needs no first request. */
+export function startEmpty<E extends ListEndpoint>(account: Account, endpoint: E, input: InputOf<E>): void {
+  account.queryClient.setQueryData(
+    pagesKey(endpoint, input),
+    (cached) => cached ?? { pages: [{ items: [], nextCursor: null }], pageParams: [null] },
+  );
+}
+
+/** Changes the loaded pages of a list in place. A list that was never loaded is left alone. */
+export function writePages<E extends ListEndpoint>(
+  account: Account,
+  endpoint: E,
+  input: InputOf<E>,
+  update: (items: PageOf<E>["items"], pageIndex: number) => PageOf<E>["items"],
+): void {
+  amendCached<Pages<E>>(
+    account,
+    pagesKey(endpoint, input),
+    (cached) =>
+      cached && {
+        ...cached,
+        pages: cached.pages.map((page, index) => ({ ...page, items: update(page.items, index) })),
+      },
+  );
+}

@@ -1,0 +1,27 @@
+import { erasePhotosExcept } from "./photo-store";
+import { writesKey } from "#platform/write-queue/stored-writes";
+import { accountKeyPrefix, storagePrefix, userIdInKey } from "./account";
+import type { Device } from "./device";
+import type { Credentials } from "./vault";
+
+/** For someone who has chosen to sign out. Their photos go with the next `eraseOtherAccounts`. */
+export function giveUpUnsentWrites({ storage }: Device, credentials: Credentials): Promise<void> {
+  return storage.removeItem(storagePrefix(credentials) + writesKey);
+}
+
+/** Spares only unsent writes and their photos, which exist nowhere else. They wait for their author's return. */
+export async function eraseOtherAccounts(device: Device, signedIn: Credentials | null): Promise<void> {
+  const { storage, photos } = device;
+  const owners = signedIn ? [signedIn.userId] : [];
+  const others = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(accountKeyPrefix) && !(signedIn && key.startsWith(storagePrefix(signedIn))),
+  );
+  await Promise.all(
+    others.map(async (key) => {
+      if (key.endsWith(writesKey) && (await storage.getItem(key)) !== "[]") owners.push(userIdInKey(key));
+      else await storage.removeItem(key);
+    }),
+  );
+  // A browser that refuses to store photos holds none, and must still sign in and out.
+  await erasePhotosExcept(photos, owners).catch(() => {});
+}

@@ -1,0 +1,34 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { perAccount } from "#platform/session/account";
+import type { QueuedWrite } from "./write-kind";
+
+/** The format is part of the key, so no version of the app overwrites a queue that it cannot read. */
+export const writesKey = "writes, format 1";
+
+export interface StoredWrites {
+  /** Oldest first. It shows only what is safely stored. */
+  state: StoreApi<QueuedWrite[]>;
+  change(edit: (writes: QueuedWrite[]) => QueuedWrite[]): Promise<void>;
+  read(): Promise<QueuedWrite[]>;
+}
+
+export const storedWrites = perAccount(({ storage }): StoredWrites => {
+  const state = createStore<QueuedWrite[]>(() => []);
+  let lastChange: Promise<unknown> = Promise.resolve();
+
+  // Each change starts from the storage, which another tab of the browser may have added to.
+  async function apply(edit: (writes: QueuedWrite[]) => QueuedWrite[]): Promise<void> {
+    const before = (await storage.getItem(writesKey)) ?? "[]";
+    const after = JSON.stringify(edit(JSON.parse(before) as QueuedWrite[]));
+    if (after !== before) await storage.setItem(writesKey, after);
+    if (after !== JSON.stringify(state.getState())) state.setState(JSON.parse(after) as QueuedWrite[], true);
+  }
+
+  function change(edit: (writes: QueuedWrite[]) => QueuedWrite[]): Promise<void> {
+    const done = lastChange.then(() => apply(edit));
+    lastChange = done.catch(() => {});
+    return done;
+  }
+
+  return { state, change, read: () => change((writes) => writes).then(() => state.getState()) };
+});

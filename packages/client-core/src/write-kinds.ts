@@ -1,0 +1,14 @@
+import { lineWrite } from "./features/chat/writes";
+import { eventWrite } from "./features/calendar/writes";
+import { checklistWrite } from "./features/checklists/writes";
+import { reportWrite } from "./features/reports/writes";
+import type { Account } from "./platform/session/account";
+import { sendQueuedWrites } from "./platform/write-queue/sender";
+import type { WriteKind } from "./platform/write-queue/write-kind";
+
+/** Everything that can be written without a connection. */
+const writeKinds: WriteKind[] = [lineWrite, reportWrite, eventWrite, checklistWrite];
+
+export function runWriteQueue(account: Account): void {
+  sendQueuedWrites(account, writeKinds);
+}

@@ -1,9 +1,0 @@
-import { isFinalRefusal } from "../http/failures";
-
-/** For a queued deletion: when its answer was lost, the second try finds nothing, and that is success. */
-export async function eraseOnce(request: Promise<void>): Promise<null> {
-  await request.catch((error: unknown) => {
-    if (!isFinalRefusal(error) || error.status !== 404) throw error;
-  });
-  return null;
-}

@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { sizes } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { emailAddress } from "./fields";
+import { me } from "./accounts";
+import { serverFacts } from "./server";
+
+export const codeRequest = z.object({ email: emailAddress });
+
+export const codeEntry = codeRequest.extend({
+  code: z
+    .string("Enter the six digits from the e-mail.")
+    .max(sizes.token)
+    .overwrite((typed) => typed.normalize("NFKC").replace(/\D/g, "")),
+});
+export type CodeEntry = z.output<typeof codeEntry>;
+
+export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.output<typeof tokenPair>;
+
+export const signedIn = tokenPair.extend({ user: me });
+export type SignedIn = z.output<typeof signedIn>;
+
+const refreshTokenBody = z.object({ refreshToken: z.string().max(sizes.token) });
+
+export const authApi = {
+  request: endpoint({
+    method: "POST",
+    path: "/auth/request",
+    summary: "Ask for a sign-in code by e-mail",
+    open: true,
+    body: codeRequest,
+    answer: serverFacts.pick({ demo: true, mail: true }),
+  }),
+  verify: endpoint({
+    method: "POST",
+    path: "/auth/verify",
+    summary: "Sign in with the code",
+    open: true,
+    body: codeEntry,
+    answer: signedIn,
+  }),
+  refresh: endpoint({
+    method: "POST",
+    path: "/auth/refresh",
+    summary: "Get a new access token",
+    open: true,
+    urgent: true,
+    body: refreshTokenBody,
+    answer: tokenPair,
+  }),
+  signOut: endpoint({
+    method: "POST",
+    path: "/auth/sign-out",
+    summary: "End a session and close its sockets",
+    open: true,
+    body: refreshTokenBody,
+  }),
+};
