@@ -84,11 +84,11 @@ test.each(databases)(`on %s, ${KILLS} kills lose no write and no alert`, async (
 
   const acknowledged = [];
   const moments = fc.sample(fc.noBias(fc.integer({ min: 0, max: 250 })), { seed: 112, numRuns: KILLS });
-  for (const [round, moment] of moments.entries()) {
+  for (const [round, timestampColumn] of moments.entries()) {
     if (round % 10 === 5) {
       // During recovery from the last kill.
       watch.launch();
-      await sleep(moment * 4);
+      await sleep(timestampColumn * 4);
       await watch.stop("SIGKILL");
     }
     await watch.start();
@@ -96,7 +96,7 @@ test.each(databases)(`on %s, ${KILLS} kills lose no write and no alert`, async (
     const senders = [crowd.at(-SENDERS_A_ROUND - 1), ...crowd.splice(-SENDERS_A_ROUND)];
     const writers = Promise.all(Array.from({ length: WRITERS }, () => keepWriting(senders, acknowledged)));
     await Promise.race([writers, eventually(() => acknowledged.length >= before + 2 * WRITERS, 60_000)]);
-    await sleep(moment);
+    await sleep(timestampColumn);
     await watch.stop("SIGKILL");
     await writers;
   }

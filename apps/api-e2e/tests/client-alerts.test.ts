@@ -1,8 +1,8 @@
 import { afterEach, expect, test } from "bun:test";
-import { activeAlerts, alertBook, knownAlert, refreshAlert } from "@watch/client-core/features/alerts/store";
+import { activeAlerts, alertStore, knownAlert, refreshAlert } from "@watch/client-core/features/alerts/store";
 import { alertResponses } from "@watch/client-core/features/alerts/responses";
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
-import { Unreachable } from "@watch/client-core/platform/http/errors";
+import { NetworkError } from "@watch/client-core/platform/http/errors";
 import { openSocket } from "@watch/client-core/platform/live/socket";
 import { startSession } from "@watch/client-core/platform/session/session";
 import { alertApi } from "@watch/shared/contracts/alerts";
@@ -66,7 +66,7 @@ async function street() {
 test("an alert rings straight from its event, and its delivery is confirmed once requests get through", async () => {
   const { app, raise, reach } = await street();
   let failing = true;
-  app.wrapCalls((_, call) => (failing ? Promise.reject(new Unreachable()) : call()));
+  app.wrapCalls((_, call) => (failing ? Promise.reject(new NetworkError()) : call()));
   const alert = await raise();
   await eventually(() => app.ringing() === alert.id);
   expect((await reach(alert)).delivered).toBe(0);
@@ -152,7 +152,7 @@ test("an active alert can still be read after a restart with no connection", asy
   await server.restart(async () => {
     const session = startSession(device, server.url);
     started.push(session);
-    const { known } = alertBook(await eventually(() => session.state.getState().account ?? false));
+    const { known } = alertStore(await eventually(() => session.state.getState().account ?? false));
     expect((await eventually(() => activeAlerts(known.getState())[0])).id).toBe(alert.id);
   });
 });
@@ -163,13 +163,13 @@ test("an answer whose confirmation was lost can still be taken back", async () =
   await eventually(() => app.copyOf(alert)?.myResponse.delivered);
   app.network.holding = true;
   let losing = true;
-  app.wrapCalls((_, call) => call().then((answer) => (losing ? Promise.reject(new Unreachable()) : answer)));
+  app.wrapCalls((_, call) => call().then((answer) => (losing ? Promise.reject(new NetworkError()) : answer)));
   const responses = alertResponses(app.account);
-  responses.tell(alert.id, { answer: "coming" });
+  responses.emit(alert.id, { answer: "coming" });
   await eventually(() => responses.tellingOf(alert.id).struggling);
   expect([(await reach(alert)).coming, app.copyOf(alert).myResponse.answer]).toEqual([1, null]);
 
-  responses.tell(alert.id, { answer: null });
+  responses.emit(alert.id, { answer: null });
   losing = false;
   await eventually(async () => (await reach(alert)).coming === 0);
 });

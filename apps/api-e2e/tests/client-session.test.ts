@@ -1,13 +1,13 @@
 import { afterEach, expect, test } from "bun:test";
 import { createTransport } from "@watch/client-core/platform/http/api";
-import { answerQuery, atPaths } from "@watch/client-core/platform/query/queries";
+import { apiQuery, atPaths } from "@watch/client-core/platform/query/queries";
 import { startEmpty } from "@watch/client-core/platform/query/pages";
 import { startSession } from "@watch/client-core/platform/session/session";
-import { authApi } from "@watch/shared/contracts/sessions";
+import { sessionApi } from "@watch/shared/contracts/sessions";
 import { chatApi } from "@watch/shared/contracts/chat";
 import { groupAdminApi } from "@watch/shared/contracts/group-admin";
 import { groupApi } from "@watch/shared/contracts/groups";
-import { meApi } from "@watch/shared/contracts/accounts";
+import { accountApi } from "@watch/shared/contracts/accounts";
 import { serverApi } from "@watch/shared/contracts/server";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
@@ -30,7 +30,7 @@ async function openApp(device) {
 }
 
 async function signInThrough(session, email) {
-  await session.openApi(authApi.request, { body: { email } });
+  await session.openApi(sessionApi.request, { body: { email } });
   await session.signIn(email, codeIn(await server.mailbox.next(email)));
 }
 
@@ -61,10 +61,10 @@ test("an expired token and a server restart are survived by requests and the soc
   await connected(session);
   await server.skip(3_600_000);
   await server.restart(async () => {
-    expect(await accountOf(session).api(meApi.read, {}).catch(String)).toContain("No connection");
+    expect(await accountOf(session).api(accountApi.read, {}).catch(String)).toContain("No connection");
   });
   await connected(session);
-  expect((await accountOf(session).api(meApi.read, {})).id).toBe(anna.id);
+  expect((await accountOf(session).api(accountApi.read, {})).id).toBe(anna.id);
 });
 
 test("a session that the server has ended returns to sign-in by itself", async () => {
@@ -82,7 +82,7 @@ test("signing out offline leaves nothing on the phone, and the server hears of i
   const session = await openApp(device);
   const stored = () => [...device.storage.entries.values()].join();
   await connected(session);
-  await accountOf(session).queryClient.fetchQuery(answerQuery(accountOf(session), groupApi.list, {}));
+  await accountOf(session).queryClient.fetchQuery(apiQuery(accountOf(session), groupApi.list, {}));
   await eventually(() => stored().includes("Annas Private Lane"));
 
   await server.restart(() => session.signOut());
@@ -113,7 +113,7 @@ test("a tab that was left open neither keeps a signed-out person nor signs the n
 
   await eventually(() =>
     stale
-      .api(meApi.read, {})
+      .api(accountApi.read, {})
       .then(Boolean, Boolean)
       .then(() => accountOf(asleep) === null),
   );

@@ -1,8 +1,8 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { chatLines } from "@watch/api/features/chat/tables";
-import { nextMark } from "@watch/api/platform/db/sequence";
-import { answerQuery } from "@watch/client-core/platform/query/queries";
+import { chatMessages } from "@watch/api/features/chat/tables";
+import { nextSeq } from "@watch/api/platform/db/sequence";
+import { apiQuery } from "@watch/client-core/platform/query/queries";
 import { startSession } from "@watch/client-core/platform/session/session";
 import { groupApi } from "@watch/shared/contracts/groups";
 import { sizes } from "@watch/shared/rules/limits";
@@ -72,9 +72,9 @@ test("a removed member's app forgets its copy of the group", async () => {
     const account = await eventually(() => session.state.getState().account ?? undefined);
     await eventually(() => account.live.status.getState() === "connected");
     const { queryClient } = account;
-    const myGroups = answerQuery(account, groupApi.list, { query: { limit: sizes.groupsPerPerson } });
+    const myGroups = apiQuery(account, groupApi.list, { query: { limit: sizes.groupsPerPerson } });
     new QueryObserver(queryClient, myGroups).subscribe(() => {});
-    await queryClient.fetchQuery(answerQuery(account, groupApi.members, { params: { id: group.id } }));
+    await queryClient.fetchQuery(apiQuery(account, groupApi.members, { params: { id: group.id } }));
     const holds = (words) => [...device.storage.entries.values()].join().includes(words);
     await eventually(() => holds("Anna") && holds(group.name));
 
@@ -99,13 +99,13 @@ test("unread counts leave out one's own items and those from before joining, and
 
   const line = {
     conversationId: group.id,
-    mark: nextMark,
+    seq: nextSeq,
     authorId: anna.id,
     text: "More",
     createdAt: new Date(),
   };
   await server.runtime.db
-    .insert(chatLines)
+    .insert(chatMessages)
     .values(Array.from({ length: 150 }, () => ({ ...line, id: randomUUID() })));
   expect((await unread(bo)).chat).toBe(100);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { startSender } from "@watch/client-core/features/emergency/sender";
 import { createTransport } from "@watch/client-core/platform/http/api";
-import { Unreachable } from "@watch/client-core/platform/http/errors";
+import { NetworkError } from "@watch/client-core/platform/http/errors";
 import { alertApi } from "@watch/shared/contracts/alerts";
 import { memoryStore } from "@watch/test-utils/fake-device";
 import { ok } from "@watch/test-utils/http";
@@ -31,7 +31,7 @@ export function troubledPhone(person, storage = memoryStore()) {
     if (network === "hanging") await new Promise((fail) => hanging.push({ endpoint, input, fail }));
     if (network === "up") return deliver(endpoint, input);
     if (network === "replies lost") await deliver(endpoint, input).catch(() => {});
-    throw new Unreachable();
+    throw new NetworkError();
   }
 
   function launch() {

@@ -1,11 +1,11 @@
 import { afterEach, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { Unreachable } from "@watch/client-core/platform/http/errors";
+import { NetworkError } from "@watch/client-core/platform/http/errors";
 import { queueReport, reportWrite } from "@watch/client-core/features/reports/writes";
 import { startSession } from "@watch/client-core/platform/session/session";
 import { discardWrite, queuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import { storedWrites } from "@watch/client-core/platform/write-queue/stored-writes";
-import { authApi } from "@watch/shared/contracts/sessions";
+import { sessionApi } from "@watch/shared/contracts/sessions";
 import { reportApi } from "@watch/shared/contracts/reports";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
@@ -78,7 +78,7 @@ test("a write whose answer is lost is not posted twice, nor its photo uploaded t
   interfere(account, async (path, _, send) => {
     const answer = await send();
     if (path === "/uploads" || path === "/reports") calls.push(path);
-    if (calls.length === 2 && path === "/reports") throw new Unreachable();
+    if (calls.length === 2 && path === "/reports") throw new NetworkError();
     return answer;
   });
   await write(account, group, "The only report", [await pickedPhoto()]);
@@ -117,7 +117,7 @@ test("a refused write keeps its reason and content, blocks no other, and can be 
 
 test("a write that keeps timing out gives way, and discarding it takes its photo along", async () => {
   const { anna, device, group, account } = await scene();
-  interfere(account, (path, _, send) => (path === "/uploads" ? Promise.reject(new Unreachable()) : send()));
+  interfere(account, (path, _, send) => (path === "/uploads" ? Promise.reject(new NetworkError()) : send()));
   await write(account, group, "The heavy report", [await pickedPhoto()]);
   await write(account, group, "The light report");
   await whenLeft(account, 1);
@@ -173,7 +173,7 @@ test("a report whose photo was uploading is not posted after its author has sign
 
 async function revokedWithUnsentReport() {
   const { anna, device, group, session, account } = await scene();
-  interfere(account, () => Promise.reject(new Unreachable()));
+  interfere(account, () => Promise.reject(new NetworkError()));
   await write(account, group, "Written with no signal", [await pickedPhoto()]);
   await eventually(() => account.live.status.getState() === "connected");
   await ok(visitor(server).post("/auth/sign-out", { refreshToken: anna.refreshToken }));
@@ -182,7 +182,7 @@ async function revokedWithUnsentReport() {
 }
 
 async function signInAgain(session, { email }) {
-  await session.openApi(authApi.request, { body: { email } });
+  await session.openApi(sessionApi.request, { body: { email } });
   await session.signIn(email, codeIn(await server.mailbox.next(email)));
   return session.state.getState().account;
 }

@@ -1,18 +1,18 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { routePath } from "hono/route";
 import { refersToDeletedRow } from "./platform/db/conflicts";
-import { missing, Refusal, unavailable } from "./platform/errors";
+import { missing, HttpError, unavailable } from "./platform/errors";
 import { routes } from "./features";
 import { mountApiDocs } from "./platform/http/api-docs";
-import { jsonAnswer, pageHeaders } from "./platform/http/headers";
+import { jsonResponse, pageHeaders } from "./platform/http/headers";
 import { mountRoute } from "./platform/http/mount";
 import type { HttpEnv } from "./platform/http/route";
 import { mountWebApp } from "./platform/http/web-app";
 import { mountNtfy } from "./features/notifications/ntfy/routes";
 import type { Runtime } from "./platform/runtime";
 
-function refuse({ clock }: Runtime, { status, problem }: Refusal): Response {
-  const answer = jsonAnswer(clock, status, problem);
+function refuse({ clock }: Runtime, { status, problem }: HttpError): Response {
+  const answer = jsonResponse(clock, status, problem);
   if (problem.retryAfter) answer.headers.set("retry-after", String(problem.retryAfter));
   return answer;
 }
@@ -32,7 +32,7 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
 
   app.notFound(() => refuse(runtime, missing("page")));
   app.onError((error, http) => {
-    if (error instanceof Refusal) return refuse(runtime, error);
+    if (error instanceof HttpError) return refuse(runtime, error);
     // Deleted while this request was under way, such as the caller's own session.
     if (refersToDeletedRow(error)) return refuse(runtime, missing("item"));
     // The route's pattern, since a real path or query may hold a code.

@@ -4,11 +4,11 @@ import { blurEndedAlerts } from "./features/alerts/erasure";
 import { mailAlert, mailEnding, mailTheUnreached } from "./features/alerts/mails";
 import { alertRoutes } from "./features/alerts/routes";
 import { alarmRoutes } from "./features/alarms/routes";
-import { authRoutes } from "./features/accounts/session-routes";
+import { sessionRoutes } from "./features/accounts/session-routes";
 import { forgetExpiredSessions } from "./features/accounts/sessions";
 import { forgetExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
 import { checklistRoutes } from "./features/checklists/routes";
-import { eventRoutes } from "./features/calendar/routes";
+import { calendarRoutes } from "./features/calendar/routes";
 import { feedRoutes } from "./features/feed/routes";
 import { groupRoutes } from "./features/groups/routes";
 import { healthRoutes } from "./ops/health/routes";
@@ -17,16 +17,16 @@ import { mapRoutes } from "./features/map/routes";
 import { mailInvitation } from "./features/invitations/mail";
 import { invitationRoutes } from "./features/invitations/routes";
 import { deliverGroupNotice, deliverPersonalNotice } from "./features/notifications/notify";
-import { forgetOldNotices } from "./features/notifications/list";
-import { noticeRoutes } from "./features/notifications/routes";
+import { deleteOldNotifications } from "./features/notifications/list";
+import { notificationRoutes } from "./features/notifications/routes";
 import { mailTestAlert } from "./features/notifications/test-alert";
-import { chatRoutes, sendLineCommand } from "./features/chat/routes";
+import { chatRoutes, sendMessageCommand } from "./features/chat/routes";
 import type { Chore } from "./platform/outbox/chores";
 import type { Job } from "./platform/outbox/jobs";
-import { peopleRoutes } from "./features/accounts/routes";
+import { accountRoutes } from "./features/accounts/routes";
 import type { SocketCommand } from "./platform/realtime/sockets";
 import { reportRoutes } from "./features/reports/routes";
-import { forgetSpentWindows } from "./platform/rate-limit/rate-limit";
+import { deleteEndedWindows } from "./platform/rate-limit/rate-limit";
 import { clearUnusedPhotos } from "./features/uploads/attachments";
 import { uploadRoutes } from "./features/uploads/routes";
 
@@ -34,23 +34,23 @@ import { uploadRoutes } from "./features/uploads/routes";
 
 export const routes: Route[] = [
   ...healthRoutes,
-  ...authRoutes,
-  ...peopleRoutes,
+  ...sessionRoutes,
+  ...accountRoutes,
   ...groupRoutes,
   ...invitationRoutes,
   ...alertRoutes,
-  ...noticeRoutes,
+  ...notificationRoutes,
   ...uploadRoutes,
   ...reportRoutes,
   ...alarmRoutes,
   ...feedRoutes,
   ...chatRoutes,
-  ...eventRoutes,
+  ...calendarRoutes,
   ...checklistRoutes,
   ...mapRoutes,
 ];
 
-export const socketCommands: SocketCommand[] = [sendLineCommand];
+export const socketCommands: SocketCommand[] = [sendMessageCommand];
 
 export const jobs: Job[] = [
   mailSignInCode,
@@ -68,9 +68,9 @@ export const jobs: Job[] = [
 export const chores: Chore[] = [
   forgetExpiredCodes,
   forgetExpiredSessions,
-  forgetSpentWindows,
+  deleteEndedWindows,
   endExpiredAlerts,
   blurEndedAlerts,
-  forgetOldNotices,
+  deleteOldNotifications,
   clearUnusedPhotos,
 ];

@@ -5,7 +5,7 @@ import { senderOf } from "./features/emergency/account-sender";
 import { flowOf } from "./features/emergency/flow";
 import { followConnection } from "./platform/live/connection";
 import { followFeeds } from "./features/feed/live";
-import { followNotices } from "./features/notifications/live";
+import { followNotifications } from "./features/notifications/live";
 import { forgetLostGroups } from "./features/groups/queries";
 import { followPins } from "./features/map/queries";
 import { runWriteQueue } from "./write-kinds";
@@ -19,7 +19,7 @@ export const accountParts: ((account: Account) => unknown)[] = [
   flowOf,
   confirmDeliveries,
   followAlerts,
-  followNotices,
+  followNotifications,
   runWriteQueue,
   followFeeds,
   followChats,

@@ -1,4 +1,4 @@
-import { lineWrite } from "./features/chat/writes";
+import { messageWrite } from "./features/chat/writes";
 import { eventWrite } from "./features/calendar/writes";
 import { checklistWrite } from "./features/checklists/writes";
 import { reportWrite } from "./features/reports/writes";
@@ -7,7 +7,7 @@ import { sendQueuedWrites } from "./platform/write-queue/sender";
 import type { WriteKind } from "./platform/write-queue/write-kind";
 
 /** Everything that can be written without a connection. */
-const writeKinds: WriteKind[] = [lineWrite, reportWrite, eventWrite, checklistWrite];
+const writeKinds: WriteKind[] = [messageWrite, reportWrite, eventWrite, checklistWrite];
 
 export function runWriteQueue(account: Account): void {
   sendQueuedWrites(account, writeKinds);

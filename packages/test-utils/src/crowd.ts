@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { signAccessToken } from "@watch/api/features/accounts/sessions";
 import { sessions } from "@watch/api/features/accounts/session-tables";
-import { takeMark } from "@watch/api/platform/db/sequence";
+import { takeSeq } from "@watch/api/platform/db/sequence";
 import { labelWithKeys, nameKeys } from "@watch/api/features/groups/roster-keys";
 import { groups, memberships } from "@watch/api/features/groups/tables";
 import { users } from "@watch/api/features/accounts/tables";
@@ -21,8 +21,8 @@ export async function seedMembers(
 ): Promise<Identity[]> {
   const { db, secrets } = runtime;
   const now = runtime.clock.now();
-  const mark = await takeMark(db);
-  const marks = { joinedMark: mark, feedReadMark: mark, chatReadMark: mark };
+  const seq = await takeSeq(db);
+  const seqs = { joinedSeq: seq, feedReadSeq: seq, chatReadSeq: seq };
   const crowd = Array.from({ length: count }, (_, index) => {
     const id = randomUUID();
     return {
@@ -53,7 +53,7 @@ export async function seedMembers(
         userId: id,
         role: "member" as const,
         joinedAt: now,
-        ...marks,
+        ...seqs,
         ...nameKeys(name),
         ...labelWithKeys(null),
       })),

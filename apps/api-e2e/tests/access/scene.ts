@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { sendLine } from "@watch/api/features/chat/sending";
+import { sendMessage } from "@watch/api/features/chat/sending";
 import { seedMembers } from "@watch/test-utils/crowd";
 import { ok, visitor } from "@watch/test-utils/http";
 import { asPerson, groupOf, newEmail, signUp } from "@watch/test-utils/people";
@@ -80,7 +80,7 @@ export async function buildScene(server, archived, fillGroup = async (_groupId) 
 
   for (const leaver of [pending, stranger]) await ok(leaver.delete(`${inGroup}/members/${leaver.id}`));
   const things = await postOneOfEverything(people, group.id);
-  const line = await sendLine(server.runtime, author.id, { conversationId: group.id, text: secret });
+  const line = await sendMessage(server.runtime, author.id, { conversationId: group.id, text: secret });
   const { pin } = await ok(coordinator.patch(inGroup, { approvalRequired: true, pinnedNotice: secret }));
   await ok(pending.post("/groups/join", { code: group.inviteCode, addressLabel: "Mill Road 1" }));
   const invitee = newEmail();
@@ -91,7 +91,7 @@ export async function buildScene(server, archived, fillGroup = async (_groupId) 
 
   return {
     ...things,
-    actors: { ...people, signedOut: visitor(server) },
+    actors: { ...people, unauthorized: visitor(server) },
     ...people,
     bystander,
     group,

@@ -4,7 +4,7 @@ import type { z } from "zod";
 type Status = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 503;
 
 /** A request that is turned down on purpose. Throw it anywhere: the transaction rolls back. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly status: Status,
     readonly problem: Problem,
@@ -13,52 +13,57 @@ export class Refusal extends Error {
   }
 }
 
-export function unreadable(code: string, message: string): Refusal {
-  return new Refusal(400, { code, message });
+export function badRequest(code: string, message: string): HttpError {
+  return new HttpError(400, { code, message });
 }
 
-export function signedOut(): Refusal {
-  return new Refusal(401, { code: "signed_out", message: "Please sign in again." });
+export function unauthorized(): HttpError {
+  return new HttpError(401, { code: "signed_out", message: "Please sign in again." });
 }
 
-export function notAllowed(code: string, message: string): Refusal {
-  return new Refusal(403, { code, message });
+export function forbidden(code: string, message: string): HttpError {
+  return new HttpError(403, { code, message });
 }
 
-export function notFound(code: string, message: string): Refusal {
-  return new Refusal(404, { code, message });
+export function notFound(code: string, message: string): HttpError {
+  return new HttpError(404, { code, message });
 }
 
-export function missing(thing: string): Refusal {
+export function missing(thing: string): HttpError {
   return notFound("not_found", `That ${thing} does not exist, or has been deleted.`);
 }
 
-export function clash(code: string, message: string, details?: Partial<Problem>): Refusal {
-  return new Refusal(409, { code, message, ...details });
+export function conflict(code: string, message: string, details?: Partial<Problem>): HttpError {
+  return new HttpError(409, { code, message, ...details });
 }
 
-export function idTaken(): Refusal {
-  return clash("id_taken", "That id is already in use. Make a new one.");
+export function idTaken(): HttpError {
+  return conflict("id_taken", "That id is already in use. Make a new one.");
 }
 
-export function tooLarge(message: string): Refusal {
-  return new Refusal(413, { code: "too_large", message });
+export function tooLarge(message: string): HttpError {
+  return new HttpError(413, { code: "too_large", message });
 }
 
-export function invalid(fields: Record<string, string>): Refusal {
+export function invalid(fields: Record<string, string>): HttpError {
   const message = Object.entries(fields)
     .map(([field, fault]) => `${field}: ${fault}`)
     .join(" ");
-  return new Refusal(422, { code: "invalid", message, fields });
+  return new HttpError(422, { code: "invalid", message, fields });
 }
 
-export function tooSoon(code: string, message: string, waitMs: number, details?: Partial<Problem>): Refusal {
-  return new Refusal(429, { code, message, retryAfter: Math.max(1, Math.ceil(waitMs / 1000)), ...details });
+export function tooManyRequests(
+  code: string,
+  message: string,
+  waitMs: number,
+  details?: Partial<Problem>,
+): HttpError {
+  return new HttpError(429, { code, message, retryAfter: Math.max(1, Math.ceil(waitMs / 1000)), ...details });
 }
 
 /** For whatever was not meant to happen. It never says that something was saved. */
-export function unavailable(): Refusal {
-  return new Refusal(503, {
+export function unavailable(): HttpError {
+  return new HttpError(503, {
     code: "unavailable",
     message: "The server could not do that just now. Try again in a moment. In an emergency, call 112.",
   });

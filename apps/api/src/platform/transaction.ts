@@ -1,10 +1,10 @@
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
-import { lostARace } from "./db/conflicts";
-import { type Db, inTransaction, type WithCommit } from "./db/database";
+import { isRetryableConflict } from "./db/conflicts";
+import { type Db, runOnConnection, type WithCommit } from "./db/database";
 import type { Runtime } from "./runtime";
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
-export interface Work {
+export interface Transaction {
   db: Db;
   now: Date;
   runtime: Omit<Runtime, "db" | "urgentDb">;
@@ -15,15 +15,15 @@ export interface Work {
 const MOST_TRIES = 3;
 
 /** The task runs again if it loses a race, so whatever it does outside the database belongs in `afterCommit`. */
-export async function transact<Result>(
+export async function inTransaction<Result>(
   runtime: Runtime,
-  task: (work: Work) => Promise<Result>,
+  task: (tx: Transaction) => Promise<Result>,
   { urgent = false }: { urgent?: boolean } = {},
 ): Promise<Result> {
   for (let tries = 1; ; tries++) {
     const effects: (() => void)[] = [];
     try {
-      const result = await inTransaction(urgent ? runtime.urgentDb : runtime.db, (db, withCommit) =>
+      const result = await runOnConnection(urgent ? runtime.urgentDb : runtime.db, (db, withCommit) =>
         task({
           db,
           withCommit,
@@ -35,7 +35,7 @@ export async function transact<Result>(
       for (const effect of effects) runEffect(runtime, effect);
       return result;
     } catch (error) {
-      if (tries === MOST_TRIES || !lostARace(error)) throw error;
+      if (tries === MOST_TRIES || !isRetryableConflict(error)) throw error;
       runtime.log.warn({ err: error }, "starting a transaction again");
     }
   }
@@ -51,16 +51,16 @@ function runEffect({ log }: Runtime, effect: () => void): void {
 }
 
 /** Sends an event to each of these people's devices, once the work is committed. */
-export function tell<Name extends LiveEventName>(
-  work: Work,
+export function emit<Name extends LiveEventName>(
+  tx: Transaction,
   userIds: string[],
   name: Name,
   payload: LiveEvents[Name],
 ): void {
-  work.afterCommit(() => work.runtime.broadcaster.send(userIds, name, payload));
+  tx.afterCommit(() => tx.runtime.broadcaster.send(userIds, name, payload));
 }
 
 /** Tells these people's apps to fetch the paths again. */
-export function tellStale(work: Work, userIds: string[], ...paths: string[]): void {
-  tell(work, userIds, "stale", { paths });
+export function invalidate(tx: Transaction, userIds: string[], ...paths: string[]): void {
+  emit(tx, userIds, "stale", { paths });
 }

@@ -84,7 +84,7 @@ export type FeatureScreens = {
   /** The list that fills Home once there are groups. It draws `header` above its rows. */
   homeFeed?: ComponentType<{ header: ReactElement }>;
   /** A hook that gives the count on Home's Notices tile. */
-  useUnreadNotices?: () => number;
+  useUnreadNotifications?: () => number;
 };
 
 declare global {

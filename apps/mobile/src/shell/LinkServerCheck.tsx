@@ -3,7 +3,7 @@ import { serverAddress } from "@watch/shared/rules/server-address";
 import { type ReactNode, useEffect } from "react";
 import { serverCanChange } from "@/device/built-in-server";
 import { useConfirm } from "@/ui/confirm";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { holdLink, usePendingLink } from "@/navigation/pending-link";
 
 /** An invitation may name its server. The link waits here until that is settled, and never changes the server unasked. */
@@ -18,12 +18,12 @@ export function LinkServerCheck(): ReactNode {
       const { data: server } = serverAddress({ allowHttp: __DEV__ }).safeParse(named);
       if (!serverCanChange || server === serverUrl) return true;
       if (!server) {
-        toastFailure("This invitation does not name a secure server. Ask your coordinator for a new one.");
+        toastError("This invitation does not name a secure server. Ask your coordinator for a new one.");
         return false;
       }
       const { host } = new URL(server);
       if (account) {
-        toastFailure(
+        toastError(
           `This invitation is for another server, ${host}. To use it, sign out in Settings and open it again.`,
         );
         return false;
@@ -39,10 +39,7 @@ export function LinkServerCheck(): ReactNode {
     }
 
     if (link?.server) {
-      void mayOpen(link.server).then(
-        (open) => holdLink(open ? { ...link, server: null } : null),
-        toastFailure,
-      );
+      void mayOpen(link.server).then((open) => holdLink(open ? { ...link, server: null } : null), toastError);
     }
   }, [link, session, confirm]);
 

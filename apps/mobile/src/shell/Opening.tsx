@@ -6,7 +6,7 @@ import { type EarlyProgress, useEarlyProgress } from "@/features/emergency/early
 import { EarlyFlow } from "@/features/emergency/early/EarlyFlow";
 import { useColours } from "@/theme/theme";
 import { APP_NAME, Band, EmergencyButton } from "./Band";
-import { Fence } from "./QuietErrorBoundary";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { SlowOpening } from "./SlowOpening";
 import { useTouching } from "./use-touching";
 
@@ -54,9 +54,9 @@ export function Opening({ appIsReady, onDrawn, onOver }: OpeningProps): ReactNod
   return (
     <View {...watchTouches} style={[StyleSheet.absoluteFill, { backgroundColor: page }]} testID="opening">
       {progress ? (
-        <Fence>
+        <ScreenErrorBoundary>
           <EarlyFlow onProgress={setProgress} progress={progress} />
-        </Fence>
+        </ScreenErrorBoundary>
       ) : (
         <>
           {signedIn && (

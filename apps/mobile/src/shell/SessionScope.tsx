@@ -6,7 +6,7 @@ import { watchConnectivity } from "@/device/lifecycle/connectivity";
 import { KeyboardRoot } from "@/device/controls/keyboard";
 import { ToastHost } from "@/ui/toast";
 import { OnlineContext } from "./ConnectionStrip";
-import { Fence } from "./QuietErrorBoundary";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { Stages } from "./Stages";
 
 /** Has the session try again whenever the network or the person comes back. Returns whether there is a network. */
@@ -33,9 +33,9 @@ export function SessionScope({ session }: { session: Session }): ReactNode {
     <KeyboardRoot>
       <SessionContext value={session}>
         <OnlineContext value={online}>
-          <Fence>
+          <ScreenErrorBoundary>
             <Stages />
-          </Fence>
+          </ScreenErrorBoundary>
         </OnlineContext>
       </SessionContext>
       <ToastHost />

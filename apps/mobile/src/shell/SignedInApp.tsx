@@ -32,7 +32,7 @@ import { Stack } from "@/ui/Stack";
 import type { RouteName, RouteParams } from "@/navigation/routes";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
-import { Fence } from "./QuietErrorBoundary";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { OpenedContext } from "./opened";
 import { paths } from "@/navigation/paths";
 import { holdLink, stateFor, usePendingLink } from "@/navigation/pending-link";
@@ -75,7 +75,7 @@ function screenLayout({
     <Stack gap="none" grow>
       {options.headerShown !== false && <ConnectionStrip />}
       {options.headerShown !== false && inBrowser && <SpokenTitle title={options.title} />}
-      <Fence>{children}</Fence>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
     </Stack>
   );
 }

@@ -19,7 +19,7 @@ import type { FeatureScreens, TabParams } from "@/navigation/routes";
 import { APP_NAME } from "./Band";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
-import { Fence } from "./QuietErrorBoundary";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { TabsBand } from "./TabsBand";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -27,7 +27,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const homeParts = {
   top: features.flatMap((feature) => feature.homeTop ?? []),
   Feed: features.find((feature) => feature.homeFeed)?.homeFeed,
-  useUnreadNotices: features.find((feature) => feature.useUnreadNotices)?.useUnreadNotices,
+  useUnreadNotifications: features.find((feature) => feature.useUnreadNotifications)?.useUnreadNotifications,
 };
 
 /** Drawn ahead, in spare moments, since each is a screenful of rows. */
@@ -118,7 +118,7 @@ function TabPage({ children }: { children: ReactNode }): ReactNode {
   return (
     <Stack gap="none" grow style={!focused && [behind, wasOpened && leftBehind]}>
       <AboveTabBar value>
-        <Fence>{isDrawn && children}</Fence>
+        <ScreenErrorBoundary>{isDrawn && children}</ScreenErrorBoundary>
       </AboveTabBar>
     </Stack>
   );

@@ -28,7 +28,7 @@ const looks = {
   success: { fill: "card", edge: "greenText", accent: "green", words: "body", glyph: CircleCheck },
 } satisfies Record<string, { fill: ColourName; edge: ColourName; accent: Tone; words: Tone; glyph: Glyph }>;
 
-type NoticeBoxProps = {
+type CalloutProps = {
   kind?: keyof typeof looks;
   title?: string;
   message?: string;
@@ -39,7 +39,7 @@ type NoticeBoxProps = {
   children?: ReactNode;
 };
 
-export function NoticeBox(props: NoticeBoxProps): ReactNode {
+export function Callout(props: CalloutProps): ReactNode {
   const { kind = "info", title, message, icon, announced = kind === "danger", children } = props;
   const colours = useColours();
   const cramped = useCramped();

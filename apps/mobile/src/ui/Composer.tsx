@@ -1,4 +1,4 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { type Dispatch, type ReactNode, type SetStateAction, useState } from "react";
 import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
@@ -6,7 +6,7 @@ import { deviceKind } from "@/device/device-kind";
 import { radius, space, target } from "@/theme/scales";
 import { themedStyles } from "@/theme/theme";
 import { Icon } from "./Icon";
-import { NoticeBox } from "./Callout";
+import { Callout } from "./Callout";
 import { ThemedInput } from "./TextField";
 import { Touchable } from "./Touchable";
 
@@ -52,7 +52,7 @@ export function Composer({
       await onSend(text);
     } catch (error) {
       setDraft((since) => `${text} ${since}`.trim());
-      setFailure(failureMessage(error));
+      setFailure(errorMessage(error));
     }
   }
 
@@ -66,7 +66,7 @@ export function Composer({
 
   return (
     <View style={styles.composer}>
-      {problem ? <NoticeBox kind="danger" message={problem} /> : null}
+      {problem ? <Callout kind="danger" message={problem} /> : null}
       <View style={styles.line}>
         <ThemedInput
           aria-label={label}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { type Control, type FieldValues, type Path, type PathValue, useController } from "react-hook-form";
 import { Button } from "./Button";
 import { type Question, useConfirm } from "./confirm";
-import { NoticeBox } from "./Callout";
+import { Callout } from "./Callout";
 import { Screen, type ScreenLayoutProps } from "./Screen";
 import { TextField, type TextFieldProps } from "./TextField";
 import type { ContractForm } from "./use-form";
@@ -74,7 +74,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
 }: SubmitProps<Input, Output>): ReactNode {
   return (
     <>
-      {form.failure ? <NoticeBox kind="danger" message={form.failure} /> : null}
+      {form.failure ? <Callout kind="danger" message={form.failure} /> : null}
       <Button busy={form.busy} label={label} onPress={form.submit} size={large ? "large" : "normal"} />
     </>
   );

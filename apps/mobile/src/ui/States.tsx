@@ -1,4 +1,4 @@
-import { failureMessage, isFinalRefusal } from "@watch/client-core/platform/http/errors";
+import { errorMessage, isFinalError } from "@watch/client-core/platform/http/errors";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Plus from "lucide-react-native/icons/plus";
@@ -45,12 +45,12 @@ export function LoadingState({ label = "Loading" }: { label?: string }): ReactNo
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
-  const isFinal = isFinalRefusal(error);
+  const isFinal = isFinalError(error);
   return (
     <Stack centred role="alert" style={styles.state}>
       <Icon glyph={isFinal ? CircleAlert : CloudOff} size={32} tone="muted" />
       <Text centred variant="message">
-        {failureMessage(error)}
+        {errorMessage(error)}
       </Text>
       {!isFinal && <Button kind="outline" label="Try again" onPress={() => void onRetry()} />}
     </Stack>

@@ -1,6 +1,6 @@
 import { expect, jest, test } from "@jest/globals";
 import { act, render, renderHook, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { Refused, Unreachable } from "@watch/client-core/platform/http/errors";
+import { ApiError, NetworkError } from "@watch/client-core/platform/http/errors";
 import { useState } from "react";
 import { AccessibilityInfo, BackHandler } from "react-native";
 import { z } from "zod";
@@ -118,13 +118,15 @@ function NameForm({ onSubmit }) {
 }
 
 test("the server's complaint about a field lands on that field, and any other failure by the button", async () => {
-  const refusal = new Refused(422, {
+  const refusal = new ApiError(422, {
     code: "invalid",
     message: "Check the form.",
     fields: { name: "Too plain." },
   });
   render(
-    <NameForm onSubmit={jest.fn().mockRejectedValueOnce(refusal).mockRejectedValueOnce(new Unreachable())} />,
+    <NameForm
+      onSubmit={jest.fn().mockRejectedValueOnce(refusal).mockRejectedValueOnce(new NetworkError())}
+    />,
   );
 
   await userEvent.press(button("Save"));
@@ -145,7 +147,7 @@ test("a form that is pressed twice saves once", async () => {
 });
 
 test("a message that could not be sent comes back into the composer", async () => {
-  render(<Composer label="Message" maxLength={20} onSend={() => Promise.reject(new Unreachable())} />);
+  render(<Composer label="Message" maxLength={20} onSend={() => Promise.reject(new NetworkError())} />);
   await userEvent.paste(screen.getByLabelText("Message"), "On my way");
   await userEvent.press(button("Send"));
   await screen.findByText(/No connection/);

@@ -1,5 +1,5 @@
 import Bell from "lucide-react-native/icons/bell";
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
@@ -32,8 +32,8 @@ export function toastNews(words: string): void {
 }
 
 /** Says that an action with no form of its own failed: `onError: toastFailure`. */
-export function toastFailure(error: unknown): void {
-  show("error", typeof error === "string" ? error : failureMessage(error), 8000);
+export function toastError(error: unknown): void {
+  show("error", typeof error === "string" ? error : errorMessage(error), 8000);
 }
 
 function ToastBar({ text1, type, isVisible }: ToastConfigParams<unknown>): ReactNode {

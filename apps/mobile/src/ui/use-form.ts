@@ -1,4 +1,4 @@
-import { failureMessage, isRefused, Unreachable } from "@watch/client-core/platform/http/errors";
+import { errorMessage, isApiError, NetworkError } from "@watch/client-core/platform/http/errors";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import {
@@ -41,14 +41,14 @@ export function useContractForm<Input extends FieldValues, Output>(
   const saving = useRef(false);
 
   function showFailure(error: unknown): void {
-    const refused = isRefused(error) ? error.problem.fields : undefined;
+    const refused = isApiError(error) ? error.problem.fields : undefined;
     const shown = Object.entries(refused ?? {}).filter(([name]) => get(form.getValues(), name) !== undefined);
     for (const [name, message] of shown)
       form.setError(name as Path<Input>, { message }, { shouldFocus: true });
     if (shown.length > 0) return;
     form.setError("root", {
-      type: error instanceof Unreachable ? "unreachable" : "refused",
-      message: failureMessage(error),
+      type: error instanceof NetworkError ? "unreachable" : "refused",
+      message: errorMessage(error),
     });
   }
 

@@ -6,7 +6,7 @@ import { dial112 } from "@/device/sharing/dialler";
 import { space } from "@/theme/scales";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 
@@ -42,7 +42,7 @@ export function Call112({ practice = false, onPress, brief }: Call112Props): Rea
         size="large"
       />
       {outcome === "practised" && (
-        <NoticeBox
+        <Callout
           announced
           message="This is practice, so nothing was dialled. In a real emergency this opens your phone's dialler."
         />

@@ -5,7 +5,7 @@ import { RowCard } from "@/ui/Card";
 import { Field, type FieldWords } from "@/ui/Field";
 import { Loaded } from "@/ui/States";
 import { CheckRow } from "@/ui/ToggleRows";
-import { NoGroupNotice } from "./groups/NoGroupCallout";
+import { NoGroupCallout } from "./groups/NoGroupCallout";
 import { countOf } from "./groups/words";
 
 type GroupPickerProps = Partial<FieldWords> & {
@@ -20,7 +20,7 @@ export function GroupPicker({ value, onChange, label = "Groups", ...words }: Gro
       <Loaded query={useMyGroups()}>
         {({ items }) => {
           const groups = items.filter((group) => mayDo(group, "post"));
-          if (groups.length === 0) return <NoGroupNotice />;
+          if (groups.length === 0) return <NoGroupCallout />;
           // A group that has since been left has no row to untick it with.
           const ticked = value.filter((id) => groups.some((group) => group.id === id));
           return (

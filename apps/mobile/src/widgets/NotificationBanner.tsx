@@ -2,7 +2,7 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactNode } from "react";
 import { openPhoneSettings } from "@/device/lifecycle/app-state";
 import { Button } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { askForNotifications, useNotificationPermission } from "./use-notification-permission";
 
 const where = openPhoneSettings ? "your phone's settings" : "your browser's settings for this site";
@@ -29,7 +29,7 @@ export function NotificationBanner(): ReactNode {
   const permission = useNotificationPermission();
   if (!permission || permission === "granted") return null;
   return (
-    <NoticeBox icon={BellOff} kind="pinned" {...troubles[permission]}>
+    <Callout icon={BellOff} kind="pinned" {...troubles[permission]}>
       {permission === "undecided" ? (
         <Button label="Allow notifications" onPress={askForNotifications} />
       ) : (
@@ -37,6 +37,6 @@ export function NotificationBanner(): ReactNode {
           <Button kind="outline" label="Open the phone's settings" onPress={openPhoneSettings} />
         )
       )}
-    </NoticeBox>
+    </Callout>
   );
 }

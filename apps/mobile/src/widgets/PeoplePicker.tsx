@@ -11,7 +11,7 @@ import { Text } from "@/ui/Text";
 import { SearchField } from "@/ui/TextField";
 import { CheckRow } from "@/ui/ToggleRows";
 import { useSearch } from "@/ui/use-search";
-import { NoGroupNotice } from "./groups/NoGroupCallout";
+import { NoGroupCallout } from "./groups/NoGroupCallout";
 import { useInviteAction } from "./groups/use-invite-action";
 import { namesOfGroups, nobodyFound } from "./groups/words";
 
@@ -24,7 +24,7 @@ type PeoplePickerProps = { value: NamedPerson[]; onChange: (people: NamedPerson[
 export function PeoplePicker(picker: PeoplePickerProps): ReactNode {
   return (
     <Loaded query={useMyGroups()}>
-      {({ items }) => (items.length === 0 ? <NoGroupNotice /> : <Neighbours groups={items} {...picker} />)}
+      {({ items }) => (items.length === 0 ? <NoGroupCallout /> : <Neighbours groups={items} {...picker} />)}
     </Loaded>
   );
 }

@@ -35,14 +35,14 @@ export const profileChange = z
   .partial();
 export type ProfileChange = z.output<typeof profileChange>;
 
-export const meApi = {
-  read: endpoint({ method: "GET", path: "/me", summary: "Read your account", answer: me }),
+export const accountApi = {
+  read: endpoint({ method: "GET", path: "/me", summary: "Read your account", response: me }),
   change: endpoint({
     method: "PATCH",
     path: "/me",
     summary: "Change your profile",
     body: profileChange,
-    answer: me,
+    response: me,
   }),
   erase: endpoint({ method: "DELETE", path: "/me", summary: "Delete your account" }),
 };

@@ -36,13 +36,13 @@ export const alarmApi = {
     path: "/alarm-notices",
     summary: "List the alarm notices in your groups, newest first",
     query: pageQuery,
-    answer: pageOf(alarmNotice),
+    response: pageOf(alarmNotice),
   }),
   ongoing: endpoint({
     method: "GET",
     path: "/alarm-notices/ongoing",
     summary: "Your own latest notice of the last 24 hours that is still triggered",
-    answer: z.object({ notice: alarmNotice.nullable() }),
+    response: z.object({ notice: alarmNotice.nullable() }),
   }),
   create: endpoint({
     method: "POST",
@@ -50,19 +50,19 @@ export const alarmApi = {
     summary: "Tell your groups that your alarm has gone off",
     status: 201,
     body: newAlarmNotice,
-    answer: alarmNotice,
+    response: alarmNotice,
   }),
   read: endpoint({
     method: "GET",
     path: "/alarm-notices/:id",
     summary: "Read an alarm notice",
-    answer: alarmNotice,
+    response: alarmNotice,
   }),
   change: endpoint({
     method: "PATCH",
     path: "/alarm-notices/:id",
     summary: "Say whether your alarm was false or real",
     body: z.object({ status: alarmStatus }),
-    answer: alarmNotice,
+    response: alarmNotice,
   }),
 };

@@ -58,13 +58,13 @@ export type EventChange = z.output<typeof eventChange>;
 export const eventQuery = pageQuery.extend({ from: eventTime.optional(), to: eventTime.optional() });
 export type EventQuery = z.output<typeof eventQuery>;
 
-export const eventApi = {
+export const calendarApi = {
   list: endpoint({
     method: "GET",
     path: "/events",
     summary: "List the events that you may see, earliest first, optionally those that overlap a period",
     query: eventQuery,
-    answer: pageOf(calendarEvent),
+    response: pageOf(calendarEvent),
   }),
   create: endpoint({
     method: "POST",
@@ -72,15 +72,15 @@ export const eventApi = {
     summary: "Create an event",
     status: 201,
     body: newEvent,
-    answer: calendarEvent,
+    response: calendarEvent,
   }),
-  read: endpoint({ method: "GET", path: "/events/:id", summary: "Read an event", answer: calendarEvent }),
+  read: endpoint({ method: "GET", path: "/events/:id", summary: "Read an event", response: calendarEvent }),
   change: endpoint({
     method: "PATCH",
     path: "/events/:id",
     summary: "Change your event",
     body: eventChange,
-    answer: calendarEvent,
+    response: calendarEvent,
   }),
   erase: endpoint({ method: "DELETE", path: "/events/:id", summary: "Delete your event" }),
 };

@@ -5,7 +5,7 @@ import { distinctIds, id, instant, paragraph } from "./fields";
 import { pageOf, pageQuery } from "./page";
 
 /** One message. */
-export const chatLine = z.object({
+export const chatMessage = z.object({
   id,
   conversationId: id,
   /** A later line in the same conversation has a higher position. */
@@ -16,7 +16,7 @@ export const chatLine = z.object({
   text: z.string(),
   createdAt: instant,
 });
-export type ChatLine = z.output<typeof chatLine>;
+export type ChatMessage = z.output<typeof chatMessage>;
 
 export const conversation = z.object({
   id,
@@ -28,7 +28,7 @@ export const conversation = z.object({
   title: z.string(),
   /** The other person's, in a chat between two. */
   photoUrl: z.string().nullable(),
-  lastLine: chatLine.nullable(),
+  lastLine: chatMessage.nullable(),
   unreadCount: z.number(),
 });
 export type Conversation = z.output<typeof conversation>;
@@ -40,13 +40,13 @@ export const newConversation = z.object({
 export type NewConversation = z.output<typeof newConversation>;
 
 /** The socket event that sends a line. It is acknowledged with the line once that is stored. */
-export const sendLineEvent = "message:send";
-export const newChatLine = z.object({
+export const sendMessageEvent = "message:send";
+export const newChatMessage = z.object({
   id: id.optional(),
   conversationId: id,
   text: paragraph(1, sizes.chatMessage),
 });
-export type NewChatLine = z.output<typeof newChatLine>;
+export type NewChatMessage = z.output<typeof newChatMessage>;
 
 export const chatApi = {
   list: endpoint({
@@ -54,22 +54,27 @@ export const chatApi = {
     path: "/conversations",
     summary: "List your group and direct chats, the latest first",
     query: pageQuery,
-    answer: pageOf(conversation),
+    response: pageOf(conversation),
   }),
   open: endpoint({
     method: "POST",
     path: "/conversations",
     summary: "Start a direct chat with people from your groups, or find the one that you have with them",
     body: newConversation,
-    answer: conversation,
+    response: conversation,
   }),
-  read: endpoint({ method: "GET", path: "/conversations/:id", summary: "Read a chat", answer: conversation }),
+  read: endpoint({
+    method: "GET",
+    path: "/conversations/:id",
+    summary: "Read a chat",
+    response: conversation,
+  }),
   lines: endpoint({
     method: "GET",
     path: "/conversations/:id/messages",
     summary: "List a chat's messages, newest first",
     query: pageQuery,
-    answer: pageOf(chatLine),
+    response: pageOf(chatMessage),
   }),
   markRead: endpoint({
     method: "POST",
@@ -77,7 +82,7 @@ export const chatApi = {
     summary: "Mark a chat as read up to a message's position",
     body: z.object({ position: z.int().nonnegative() }),
   }),
-  removeLine: endpoint({
+  deleteMessage: endpoint({
     method: "DELETE",
     path: "/conversations/:id/messages/:messageId",
     summary: "Delete your own message, or any in a group that you coordinate",

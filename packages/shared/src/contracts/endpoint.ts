@@ -10,14 +10,14 @@ export interface Endpoint {
   open?: true;
   /** Served without waiting behind other requests. */
   urgent?: true;
-  /** Defaults to 200, or to 204 when there is no answer. */
+  /** Defaults to 200, or to 204 when there is no response body. */
   status?: 201;
   query?: z.ZodObject;
   body?: z.ZodType;
   /** A body that is not JSON. */
   upload?: { mediaType: string; maxBytes: number };
-  answer?: z.ZodType;
-  /** The media type of an answer that is not JSON. */
+  response?: z.ZodType;
+  /** The media type of a response that is not JSON. */
   download?: string;
 }
 
@@ -33,8 +33,8 @@ type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${i
 
 export type ParamsOf<E extends Endpoint> = Record<ParamNames<E["path"]>, string>;
 
-export type AnswerOf<E extends Endpoint> = E extends { answer: z.ZodType }
-  ? z.output<E["answer"]>
+export type ResponseOf<E extends Endpoint> = E extends { response: z.ZodType }
+  ? z.output<E["response"]>
   : E extends { download: string }
     ? ArrayBuffer
     : void;

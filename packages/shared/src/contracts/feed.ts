@@ -19,14 +19,14 @@ export const feedApi = {
     path: "/feed",
     summary: "List the reports, alerts and alarm notices of all your groups, newest first",
     query: pageQuery,
-    answer: pageOf(feedItem),
+    response: pageOf(feedItem),
   }),
   group: endpoint({
     method: "GET",
     path: "/groups/:id/feed",
     summary: "List a group's reports, alerts and alarm notices, newest first",
     query: pageQuery,
-    answer: pageOf(feedItem),
+    response: pageOf(feedItem),
   }),
   markRead: endpoint({
     method: "POST",

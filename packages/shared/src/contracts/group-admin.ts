@@ -117,14 +117,14 @@ export const groupAdminApi = {
     method: "GET",
     path: "/groups/:id/summary",
     summary: "Count who is invited, joined and waiting",
-    answer: groupSummary,
+    response: groupSummary,
   }),
   roster: endpoint({
     method: "GET",
     path: "/groups/:id/roster",
     summary: "List or search the members, with what coordinators may see",
     query: rosterQuery,
-    answer: pageOf(rosterEntry),
+    response: pageOf(rosterEntry),
   }),
   exportMembers: endpoint({
     method: "GET",
@@ -138,7 +138,7 @@ export const groupAdminApi = {
     path: "/groups/:id/members/:userId",
     summary: "Change a member's role or address label",
     body: memberChange,
-    answer: member.extend({ addressLabel: z.string().nullable() }),
+    response: member.extend({ addressLabel: z.string().nullable() }),
   }),
   removeMember: endpoint({
     method: "DELETE",
@@ -157,7 +157,7 @@ export const groupAdminApi = {
     path: "/groups/:id/requests",
     summary: "List who is waiting to join, oldest first",
     query: pageQuery,
-    answer: pageOf(outsider),
+    response: pageOf(outsider),
   }),
   answerRequest: endpoint({
     method: "POST",
@@ -170,7 +170,7 @@ export const groupAdminApi = {
     path: "/groups/:id/removed",
     summary: "List who is barred from the group, latest first",
     query: pageQuery,
-    answer: pageOf(outsider),
+    response: pageOf(outsider),
   }),
   allowBack: endpoint({
     method: "DELETE",
@@ -182,6 +182,6 @@ export const groupAdminApi = {
     path: "/groups/:id/log",
     summary: "List what coordinators have done, latest first",
     query: pageQuery,
-    answer: pageOf(adminLogEntry),
+    response: pageOf(adminLogEntry),
   }),
 };

@@ -1,7 +1,7 @@
 import type { AlarmNotice } from "./alarms";
 import type { Alert, AlertReply, AlertResponse } from "./alerts";
-import type { ChatLine } from "./chat";
-import type { Notice } from "./notifications";
+import type { ChatMessage } from "./chat";
+import type { AppNotification } from "./notifications";
 import type { Problem } from "./problem";
 import type { Report } from "./reports";
 
@@ -9,8 +9,8 @@ import type { Report } from "./reports";
 export interface LiveEvents {
   /** Answers that have changed, by path. A path that ends in `/*` includes everything below it. */
   stale: { paths: string[] };
-  "notice:new": Notice;
-  "message:new": ChatLine;
+  "notice:new": AppNotification;
+  "message:new": ChatMessage;
 
   "report:new": Report;
   /** For a new notice, and for each change of its status. */

@@ -40,13 +40,13 @@ export const mapApi = {
     path: "/map/pins",
     summary: "List the open reports and the located alerts of the last 30 days, newest first",
     query: pageQuery,
-    answer: pageOf(pinnedThing),
+    response: pageOf(pinnedThing),
   }),
   streets: endpoint({
     method: "GET",
     path: "/map/streets",
     summary: "Learn the version and size of the street tiles",
-    answer: streetMapInfo,
+    response: streetMapInfo,
   }),
   streetRange: endpoint({
     method: "GET",

@@ -5,12 +5,12 @@ import { id, instant } from "./fields";
 import { pageOf, pageQuery } from "./page";
 
 /** `report`, `alarm` and `chat` follow each group's toggles. Nothing mutes `alert` or `group`. */
-export const noticeTopic = z.enum(["alert", "report", "alarm", "chat", "group"]);
-export type NoticeTopic = z.output<typeof noticeTopic>;
+export const notificationTopic = z.enum(["alert", "report", "alarm", "chat", "group"]);
+export type NotificationTopic = z.output<typeof notificationTopic>;
 
 /** What a notification says. It leaves our app, so it never holds a position or an address. */
-export const noticeContent = z.object({
-  topic: noticeTopic,
+export const notificationContent = z.object({
+  topic: notificationTopic,
   title: z.string(),
   body: z.string(),
   /** The screen that it opens, such as `/alerts/ID`. */
@@ -22,10 +22,10 @@ export const noticeContent = z.object({
   /** Should wake a sleeping person. */
   rings: z.boolean(),
 });
-export type NoticeContent = z.output<typeof noticeContent>;
+export type NotificationContent = z.output<typeof notificationContent>;
 
-export const notice = noticeContent.extend({ id, createdAt: instant });
-export type Notice = z.output<typeof notice>;
+export const notification = notificationContent.extend({ id, createdAt: instant });
+export type AppNotification = z.output<typeof notification>;
 
 export const groupToggles = z.object({
   notifyReports: z.boolean(),
@@ -56,13 +56,13 @@ const pushToken = z.object({
     .regex(/^[\w-]{16,}$/, "Use the app's installation id."),
 });
 
-export const noticeApi = {
+export const notificationApi = {
   list: endpoint({
     method: "GET",
     path: "/notices",
     summary: "List your notices of the last 30 days, newest first",
     query: pageQuery,
-    answer: pageOf(notice.extend({ read: z.boolean() })),
+    response: pageOf(notification.extend({ read: z.boolean() })),
   }),
   markRead: endpoint({ method: "POST", path: "/notices/read", summary: "Mark all your notices as read" }),
   registerToken: endpoint({
@@ -82,26 +82,26 @@ export const noticeApi = {
     path: "/me/notifications",
     summary: "Read your notification toggles for each group",
     query: pageQuery,
-    answer: pageOf(togglesOfGroup),
+    response: pageOf(togglesOfGroup),
   }),
   setToggles: endpoint({
     method: "PATCH",
     path: "/groups/:id/notifications",
     summary: "Change your notification toggles for a group; alerts have none",
     body: groupToggles.partial(),
-    answer: togglesOfGroup,
+    response: togglesOfGroup,
   }),
   ntfy: endpoint({
     method: "GET",
     path: "/me/ntfy",
     summary: "Read your ntfy topic",
-    answer: z.object({ subscription: ntfySubscription.nullable() }),
+    response: z.object({ subscription: ntfySubscription.nullable() }),
   }),
   enableNtfy: endpoint({
     method: "PUT",
     path: "/me/ntfy",
     summary: "Get an ntfy topic, or keep the one that you have",
-    answer: z.object({ subscription: ntfySubscription }),
+    response: z.object({ subscription: ntfySubscription }),
   }),
   revokeNtfy: endpoint({ method: "DELETE", path: "/me/ntfy", summary: "Revoke your ntfy topic" }),
   testAlert: endpoint({
@@ -110,6 +110,6 @@ export const noticeApi = {
     summary: "Send yourself a test by notice, ntfy and e-mail",
     /** The delay gives time to lock the phone first. */
     body: z.object({ inSeconds: z.number().min(0).max(sizes.testAlertDelaySeconds).default(0) }),
-    answer: z.object({ mail: z.enum(["queued", "no_mail_server"]) }),
+    response: z.object({ mail: z.enum(["queued", "no_mail_server"]) }),
   }),
 };

@@ -74,7 +74,7 @@ export const reportApi = {
     path: "/reports",
     summary: "List the reports in your groups, newest first",
     query: reportListQuery,
-    answer: pageOf(report),
+    response: pageOf(report),
   }),
   create: endpoint({
     method: "POST",
@@ -82,15 +82,15 @@ export const reportApi = {
     summary: "Post a report to your groups",
     status: 201,
     body: newReport,
-    answer: report,
+    response: report,
   }),
-  read: endpoint({ method: "GET", path: "/reports/:id", summary: "Read a report", answer: report }),
+  read: endpoint({ method: "GET", path: "/reports/:id", summary: "Read a report", response: report }),
   change: endpoint({
     method: "PATCH",
     path: "/reports/:id",
     summary: "Resolve or reopen a report, as its author or a coordinator",
     body: z.object({ status: reportStatus }),
-    answer: report,
+    response: report,
   }),
   remove: endpoint({
     method: "DELETE",
@@ -102,7 +102,7 @@ export const reportApi = {
     path: "/reports/:id/comments",
     summary: "List a report's comments, oldest first",
     query: pageQuery,
-    answer: pageOf(reportComment),
+    response: pageOf(reportComment),
   }),
   comment: endpoint({
     method: "POST",
@@ -110,7 +110,7 @@ export const reportApi = {
     summary: "Comment on a report",
     status: 201,
     body: newComment,
-    answer: reportComment,
+    response: reportComment,
   }),
   removeComment: endpoint({
     method: "DELETE",

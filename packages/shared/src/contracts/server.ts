@@ -26,7 +26,7 @@ export const serverApi = {
     path: "/about",
     summary: "How this server is set up",
     open: true,
-    answer: serverFacts,
+    response: serverFacts,
   }),
   health: endpoint({
     method: "GET",
@@ -34,6 +34,6 @@ export const serverApi = {
     summary: "Whether the server can do its job",
     open: true,
     urgent: true,
-    answer: health,
+    response: health,
   }),
 };

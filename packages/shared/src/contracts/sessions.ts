@@ -23,14 +23,14 @@ export type SignedIn = z.output<typeof signedIn>;
 
 const refreshTokenBody = z.object({ refreshToken: z.string().max(sizes.token) });
 
-export const authApi = {
+export const sessionApi = {
   request: endpoint({
     method: "POST",
     path: "/auth/request",
     summary: "Ask for a sign-in code by e-mail",
     open: true,
     body: codeRequest,
-    answer: serverFacts.pick({ demo: true, mail: true }),
+    response: serverFacts.pick({ demo: true, mail: true }),
   }),
   verify: endpoint({
     method: "POST",
@@ -38,7 +38,7 @@ export const authApi = {
     summary: "Sign in with the code",
     open: true,
     body: codeEntry,
-    answer: signedIn,
+    response: signedIn,
   }),
   refresh: endpoint({
     method: "POST",
@@ -47,7 +47,7 @@ export const authApi = {
     open: true,
     urgent: true,
     body: refreshTokenBody,
-    answer: tokenPair,
+    response: tokenPair,
   }),
   signOut: endpoint({
     method: "POST",

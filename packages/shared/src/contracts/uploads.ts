@@ -9,7 +9,7 @@ export const uploadApi = {
     summary: "Upload a photo as the multipart field `file`, to attach to a report or a profile within a day",
     status: 201,
     upload: { mediaType: "multipart/form-data", maxBytes: sizes.photoBytes },
-    answer: z.object({ url: z.string() }),
+    response: z.object({ url: z.string() }),
   }),
   read: endpoint({
     method: "GET",

@@ -1,15 +1,15 @@
 import type { Me, ProfileChange } from "@watch/shared/contracts/accounts";
 import { eq } from "drizzle-orm";
-import { prepared, slot } from "#platform/db/prepared";
-import { theRow } from "#platform/db/rows";
-import { signedOut } from "#platform/errors";
+import { prepared, param } from "#platform/db/prepared";
+import { onlyRow } from "#platform/db/rows";
+import { unauthorized } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
 import { reviseReportEntries } from "#features/feed/versions";
 import { nameKeys } from "#features/groups/roster-keys";
 import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
 import { swapProfilePhoto } from "#features/uploads/attachments";
-import { tellStale, transact, type Work } from "#platform/transaction";
+import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { type UserRow, users } from "./tables";
 
 export function presentMe(user: UserRow): Me {
@@ -20,41 +20,41 @@ const userLock = prepared("lock user", (db) =>
   db
     .select()
     .from(users)
-    .where(eq(users.id, slot("userId")))
+    .where(eq(users.id, param("userId")))
     .for("no key update"),
 );
 
 /** Makes one person's writes take turns, and keeps their account from being deleted meanwhile. Lock before any group. */
-export async function lockUser({ db }: Work, userId: string): Promise<UserRow> {
+export async function lockUser({ db }: Transaction, userId: string): Promise<UserRow> {
   const [user] = await userLock(db).execute({ userId });
-  if (!user) throw signedOut();
+  if (!user) throw unauthorized();
   return user;
 }
 
 export async function readMe({ db }: Runtime, userId: string): Promise<Me> {
   const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!user) throw signedOut();
+  if (!user) throw unauthorized();
   return presentMe(user);
 }
 
 export function changeProfile(runtime: Runtime, userId: string, change: ProfileChange): Promise<Me> {
-  return transact(runtime, async (work) => {
-    const before = await lockUser(work, userId);
+  return inTransaction(runtime, async (tx) => {
+    const before = await lockUser(tx, userId);
     const { displayName, areaLabel, photoUrl, home } = { ...before, ...change };
-    await swapProfilePhoto(work, before, photoUrl);
-    const user = await work.db
+    await swapProfilePhoto(tx, before, photoUrl);
+    const user = await tx.db
       .update(users)
       .set({ displayName, areaLabel: areaLabel || null, photoUrl, home })
       .where(eq(users.id, userId))
       .returning()
-      .then(theRow);
+      .then(onlyRow);
     if (user.displayName !== before.displayName) {
-      await work.db.update(memberships).set(nameKeys(user.displayName)).where(eq(memberships.userId, userId));
+      await tx.db.update(memberships).set(nameKeys(user.displayName)).where(eq(memberships.userId, userId));
     }
     if (user.displayName !== before.displayName || user.photoUrl !== before.photoUrl) {
-      await reviseReportEntries(work, eq(feedEntries.authorId, userId));
+      await reviseReportEntries(tx, eq(feedEntries.authorId, userId));
     }
-    tellStale(work, [userId], "/me");
+    invalidate(tx, [userId], "/me");
     return presentMe(user);
   });
 }

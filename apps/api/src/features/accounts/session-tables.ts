@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { moment } from "#platform/db/columns";
+import { timestampColumn } from "#platform/db/columns";
 import { users } from "./tables";
 
 export const signInCodes = pgTable(
@@ -9,7 +9,7 @@ export const signInCodes = pgTable(
     emailFingerprint: text().notNull(),
     codeFingerprint: text().notNull(),
     wrongTries: integer().notNull().default(0),
-    expiresAt: moment().notNull(),
+    expiresAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.emailFingerprint)],
 );
@@ -22,7 +22,7 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     refreshTokenFingerprint: text().notNull().unique(),
-    expiresAt: moment().notNull(),
+    expiresAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );

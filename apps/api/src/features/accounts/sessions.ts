@@ -5,14 +5,14 @@ import { and, eq, gt, lte } from "drizzle-orm";
 import { jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
 import { amongIds } from "#platform/db/columns";
-import { prepared, slot } from "#platform/db/prepared";
+import { prepared, param } from "#platform/db/prepared";
 import { inBatches } from "#platform/db/batches";
 import type { Db } from "#platform/db/database";
-import { theRow } from "#platform/db/rows";
-import { signedOut } from "#platform/errors";
+import { onlyRow } from "#platform/db/rows";
+import { unauthorized } from "#platform/errors";
 import { perRuntime, type Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { sessions } from "./session-tables";
 
 export interface Caller {
@@ -36,7 +36,7 @@ export function signAccessToken(secrets: Secrets, now: Date, { userId, sessionId
 }
 
 export async function openSession(
-  { db, now, runtime: { secrets } }: Work,
+  { db, now, runtime: { secrets } }: Transaction,
   userId: string,
 ): Promise<TokenPair> {
   const refreshToken = randomBytes(32).toString("base64url");
@@ -48,7 +48,7 @@ export async function openSession(
       expiresAt: addYears(now, IDLE_SESSION_YEARS),
     })
     .returning(callerColumns)
-    .then(theRow);
+    .then(onlyRow);
   return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
 }
 
@@ -66,7 +66,7 @@ export async function refreshSession(runtime: Runtime, refreshToken: string): Pr
       ),
     )
     .returning(callerColumns);
-  if (!caller) throw signedOut();
+  if (!caller) throw unauthorized();
   return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
 }
 
@@ -82,7 +82,7 @@ const findSessions = prepared("find sessions", (db) =>
   db
     .select(callerColumns)
     .from(sessions)
-    .where(amongIds(sessions.id, slot("ids"))),
+    .where(amongIds(sessions.id, param("ids"))),
 );
 
 /** Batched, because 2,000 phones reconnect in the same second. */
@@ -90,7 +90,7 @@ function sessionFinder(db: Db): (sessionId: string) => Promise<Caller> {
   return inBatches<string, Caller>(async (ids) => {
     const callers = await findSessions(db).execute({ ids });
     const found = new Map(callers.map((caller) => [caller.sessionId, caller]));
-    return ids.map((id) => found.get(id) ?? signedOut());
+    return ids.map((id) => found.get(id) ?? unauthorized());
   });
 }
 
@@ -116,7 +116,7 @@ async function claimsOf(runtime: Runtime, token: string): Promise<Claims> {
     algorithms: ["HS256"],
     currentDate,
   }).catch(() => {
-    throw signedOut();
+    throw unauthorized();
   });
   verified.set(token, payload);
   return payload;
@@ -128,7 +128,7 @@ export async function identify(
   token: unknown,
   { urgent }: { urgent?: boolean } = {},
 ): Promise<Caller> {
-  if (typeof token !== "string") throw signedOut();
+  if (typeof token !== "string") throw unauthorized();
   const { sid } = await claimsOf(runtime, token);
   return findersOf(runtime)[urgent ? "urgent" : "ordinary"](sid);
 }

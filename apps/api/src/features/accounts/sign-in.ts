@@ -4,14 +4,14 @@ import { demo } from "@watch/shared/rules/demo";
 import { sizes } from "@watch/shared/rules/limits";
 import { addMinutes, minutesToMilliseconds } from "date-fns";
 import { and, eq, gt, lte, sql } from "drizzle-orm";
-import { theRow } from "#platform/db/rows";
-import { unreadable } from "#platform/errors";
+import { onlyRow } from "#platform/db/rows";
+import { badRequest } from "#platform/errors";
 import { enqueue, type Job } from "#platform/outbox/jobs";
 import { presentMe } from "./profile";
 import { users } from "./tables";
 import type { Runtime } from "#platform/runtime";
-import { refund, spend } from "#platform/rate-limit/rate-limit";
-import { transact, type Work } from "#platform/transaction";
+import { refundRateLimit, consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { openSession } from "./sessions";
 import { signInCodes } from "./session-tables";
 
@@ -50,61 +50,61 @@ export async function requestSignInCode(runtime: Runtime, email: string, network
   const code = randomCode();
   const emailFingerprint = secrets.fingerprint(email);
   const sealed = { sealedEmail: await secrets.seal(email), sealedCode: await secrets.seal(code) };
-  await transact(runtime, async (work) => {
-    await spend(work, "signInCodesPerAddress", emailFingerprint);
-    await spend(work, "signInCodesPerNetwork", secrets.fingerprint(network));
-    const { id } = await work.db
+  await inTransaction(runtime, async (tx) => {
+    await consumeRateLimit(tx, "signInCodesPerAddress", emailFingerprint);
+    await consumeRateLimit(tx, "signInCodesPerNetwork", secrets.fingerprint(network));
+    const { id } = await tx.db
       .insert(signInCodes)
       .values({
         emailFingerprint,
         codeFingerprint: secrets.fingerprint(`${email} ${code}`),
-        expiresAt: addMinutes(work.now, CODE_MINUTES),
+        expiresAt: addMinutes(tx.now, CODE_MINUTES),
       })
       .returning()
-      .then(theRow);
-    await enqueue(work, mailSignInCode, [{ codeId: id, ...sealed }]);
+      .then(onlyRow);
+    await enqueue(tx, mailSignInCode, [{ codeId: id, ...sealed }]);
   });
 }
 
 /** All of an address's codes share one count of tries, and end together. */
-async function redeemCode(work: Work, { email, code }: CodeEntry): Promise<boolean> {
-  const { secrets, settings } = work.runtime;
+async function redeemCode(tx: Transaction, { email, code }: CodeEntry): Promise<boolean> {
+  const { secrets, settings } = tx.runtime;
   if (settings.demo) return code === demo.signInCode;
 
   const emailFingerprint = secrets.fingerprint(email);
   const ofThisAddress = eq(signInCodes.emailFingerprint, emailFingerprint);
   // This also locks the address, so guesses made side by side are counted one by one.
-  await spend(work, "wrongSignInCodesPerAddress", emailFingerprint);
-  const live = await work.db
+  await consumeRateLimit(tx, "wrongSignInCodesPerAddress", emailFingerprint);
+  const live = await tx.db
     .update(signInCodes)
     .set({ wrongTries: sql`${signInCodes.wrongTries} + 1` })
-    .where(and(ofThisAddress, gt(signInCodes.expiresAt, work.now)))
+    .where(and(ofThisAddress, gt(signInCodes.expiresAt, tx.now)))
     .returning();
 
   const isRight = live.some(
     ({ codeFingerprint }) => codeFingerprint === secrets.fingerprint(`${email} ${code}`),
   );
-  if (isRight || live.length === 0) await refund(work, "wrongSignInCodesPerAddress", emailFingerprint);
+  if (isRight || live.length === 0) await refundRateLimit(tx, "wrongSignInCodesPerAddress", emailFingerprint);
   if (isRight || live.some(({ wrongTries }) => wrongTries >= sizes.wrongTriesPerSignIn)) {
-    await work.db.delete(signInCodes).where(ofThisAddress);
+    await tx.db.delete(signInCodes).where(ofThisAddress);
   }
   return isRight;
 }
 
 export async function signIn(runtime: Runtime, entry: CodeEntry): Promise<SignedIn> {
-  const signedIn = await transact(runtime, async (work) => {
+  const signedIn = await inTransaction(runtime, async (tx) => {
     // Returning, not throwing, so that the wrong try is committed.
-    if (!(await redeemCode(work, entry))) return undefined;
-    const user = await work.db
+    if (!(await redeemCode(tx, entry))) return undefined;
+    const user = await tx.db
       .insert(users)
-      .values({ email: entry.email, createdAt: work.now })
+      .values({ email: entry.email, createdAt: tx.now })
       .onConflictDoUpdate({ target: users.email, set: { email: entry.email } })
       .returning()
-      .then(theRow);
-    return { ...(await openSession(work, user.id)), user: presentMe(user) };
+      .then(onlyRow);
+    return { ...(await openSession(tx, user.id)), user: presentMe(user) };
   });
   if (signedIn) return signedIn;
-  throw unreadable(
+  throw badRequest(
     "wrong_code",
     "That code is wrong or has expired. Check the digits, or ask for a new code.",
   );

@@ -1,6 +1,6 @@
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
 import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { moment } from "#platform/db/columns";
+import { timestampColumn } from "#platform/db/columns";
 
 /**
  * Deleting an account deletes its row. Each reference says what follows: `cascade` erases the thing,
@@ -13,6 +13,6 @@ export const users = pgTable("users", {
   areaLabel: text(),
   photoUrl: text(),
   home: jsonb().$type<HomeAddress>(),
-  createdAt: moment().notNull(),
+  createdAt: timestampColumn().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;

@@ -12,8 +12,8 @@ import { subHours } from "date-fns";
 import { and, desc, eq, gt } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { prepared, slot } from "#platform/db/prepared";
-import { clash, idTaken, missing, notAllowed } from "#platform/errors";
+import { prepared, param } from "#platform/db/prepared";
+import { conflict, idTaken, missing, forbidden } from "#platform/errors";
 import { groupsAllowing, viewItem } from "#features/feed/access";
 import { addToFeeds, entryPager, fillPage, groupIdsOfItem } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
@@ -24,8 +24,8 @@ import { notifyGroups } from "#features/notifications/notify";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tell, transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { alarmNotices } from "./tables";
 
 const noticeWords: Record<AlarmStatus, string> = {
@@ -44,7 +44,7 @@ const noticesById = prepared("alarm notices by id", (db) =>
     })
     .from(alarmNotices)
     .innerJoin(users, eq(users.id, alarmNotices.ownerId))
-    .where(amongIds(alarmNotices.id, slot("ids"))),
+    .where(amongIds(alarmNotices.id, param("ids"))),
 );
 
 /** In no particular order. The caller has checked who may see them. */
@@ -108,11 +108,11 @@ export async function findOngoingNotice({ db, clock }: Runtime, userId: string):
   return latest ? findNotice(db, latest.id, now) : null;
 }
 
-async function announce(work: Work, notice: AlarmNotice, notifiedGroupIds: string[]): Promise<void> {
+async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: string[]): Promise<void> {
   const { id, ownerId, ownerName, status } = notice;
-  await spend(work, "alarmNoticesPerPerson", ownerId);
-  tell(work, await memberIdsOf(work.db, notice.groupIds), "alarm:update", notice);
-  await notifyGroups(work, notifiedGroupIds, {
+  await consumeRateLimit(tx, "alarmNoticesPerPerson", ownerId);
+  emit(tx, await memberIdsOf(tx.db, notice.groupIds), "alarm:update", notice);
+  await notifyGroups(tx, notifiedGroupIds, {
     topic: "alarm",
     title: `${ownerName}’s alarm: ${alarmWords[status]}`,
     body: noticeWords[status],
@@ -128,21 +128,21 @@ export function postAlarmNotice(
   input: NewAlarmNotice,
 ): Promise<AlarmNotice> {
   const { id = randomUUID(), groupIds, status, note } = input;
-  return transact(runtime, async (work) => {
-    const { db, now } = work;
-    await lockUser(work, userId);
+  return inTransaction(runtime, async (tx) => {
+    const { db, now } = tx;
+    await lockUser(tx, userId);
     const [created] = await db
       .insert(alarmNotices)
       .values({ id, ownerId: userId, status, note: note || null, createdAt: now, updatedAt: now })
       .onConflictDoNothing()
       .returning({ id: alarmNotices.id });
     if (created) {
-      await enterGroups(work, userId, groupIds, "post");
-      await addToFeeds(work, { itemId: id, type: "alarm", authorId: userId, alarmNoticeId: id }, groupIds);
+      await enterGroups(tx, userId, groupIds, "post");
+      await addToFeeds(tx, { itemId: id, type: "alarm", authorId: userId, alarmNoticeId: id }, groupIds);
     }
     const notice = await findNotice(db, id, now);
     if (notice.ownerId !== userId) throw idTaken();
-    if (created) await announce(work, notice, groupIds);
+    if (created) await announce(tx, notice, groupIds);
     return notice;
   });
 }
@@ -153,25 +153,25 @@ export function setAlarmStatus(
   id: string,
   status: AlarmStatus,
 ): Promise<AlarmNotice> {
-  return transact(runtime, async (work) => {
-    const { db, now } = work;
+  return inTransaction(runtime, async (tx) => {
+    const { db, now } = tx;
     // Only its owner changes a notice, so their lock is the notice's too.
-    await lockUser(work, userId);
+    await lockUser(tx, userId);
     const before = await findNotice(db, id, now);
     if (before.ownerId !== userId)
-      throw notAllowed("not_owner", "Only the alarm's owner can update this notice.");
-    await lockGroups(work, before.groupIds, "post");
+      throw forbidden("not_owner", "Only the alarm's owner can update this notice.");
+    await lockGroups(tx, before.groupIds, "post");
     const openGroupIds = await groupsAllowing(db, userId, before.groupIds, "post");
     if (status === before.status) return before;
     if (!nextAlarmStatuses(before.status).includes(status)) {
-      throw clash(
+      throw conflict(
         "alarm_settled",
         "A notice cannot go back to triggered. If the alarm goes off again, send a new one.",
       );
     }
     await db.update(alarmNotices).set({ status, updatedAt: now }).where(eq(alarmNotices.id, id));
     const notice = await findNotice(db, id, now);
-    await announce(work, notice, openGroupIds);
+    await announce(tx, notice, openGroupIds);
     return notice;
   });
 }

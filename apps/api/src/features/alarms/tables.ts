@@ -1,6 +1,6 @@
 import type { AlarmStatus } from "@watch/shared/contracts/alarms";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { moment } from "#platform/db/columns";
+import { timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
 /** Its groups are in `feed_entries`. */
@@ -13,8 +13,8 @@ export const alarmNotices = pgTable(
       .references(() => users.id, { onDelete: "cascade" }),
     status: text().$type<AlarmStatus>().notNull(),
     note: text(),
-    createdAt: moment().notNull(),
-    updatedAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
+    updatedAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.ownerId, table.createdAt)],
 );

@@ -5,7 +5,7 @@ import { addMilliseconds } from "date-fns";
 import { and, eq, ne, sql } from "drizzle-orm";
 import { enqueue, type Job, type Priority } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
-import { tell, transact, type Work } from "#platform/transaction";
+import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { audienceOf, stillOpen, withSender } from "./audience";
 import { mailTheUnreached, queueEndingMails } from "./mails";
 import { endedCloseTo, loadAlert } from "./present";
@@ -25,8 +25,8 @@ async function retellOtherEndings(
   { id, senderId, drill, createdAt }: Alert,
 ): Promise<void> {
   if (drill || !senderId) return;
-  await transact(runtime, async (work) => {
-    const others = await work.db
+  await inTransaction(runtime, async (tx) => {
+    const others = await tx.db
       .update(alerts)
       .set({ revision: nextRevision })
       .where(
@@ -34,12 +34,7 @@ async function retellOtherEndings(
       )
       .returning();
     for (const row of others)
-      tell(
-        work,
-        withSender(row, await audienceOf(work.db, row)),
-        "alert:update",
-        await loadAlert(work.db, row.id),
-      );
+      emit(tx, withSender(row, await audienceOf(tx.db, row)), "alert:update", await loadAlert(tx.db, row.id));
   });
 }
 
@@ -59,15 +54,15 @@ export const announceAlert: Job<{ alertId: string; noticeId: string; wave?: numb
       dueAt: addMilliseconds(toldAt, delayMs),
       priority: alert.drill ? "ordinary" : "alert",
     });
-    await transact(runtime, async (work) => {
+    await inTransaction(runtime, async (tx) => {
       await enqueue(
-        work,
+        tx,
         mailTheUnreached,
         [{ alertId, wave, unless: "delivered" }],
         after(alertTiming.mailUndeliveredAfterMs),
       );
       await enqueue(
-        work,
+        tx,
         mailTheUnreached,
         [{ alertId, wave, unless: "seen" }],
         after(alertTiming.mailUnseenAfterMs),
@@ -94,12 +89,12 @@ export const announceEnding: Job<{ alertId: string; noticeId: string }> = {
 };
 
 /** With a `wave`, to those whom that sending or widening reached first. Without one, to everybody. */
-export function queueAnnouncement(work: Work, { id, drill }: AlertRow, wave?: number): Promise<void> {
-  const payload = { alertId: id, noticeId: randomUUID(), wave, toldAt: work.now.toISOString() };
-  return enqueue(work, announceAlert, [payload], { priority: drill ? "ordinary" : "alert" });
+export function queueAnnouncement(tx: Transaction, { id, drill }: AlertRow, wave?: number): Promise<void> {
+  const payload = { alertId: id, noticeId: randomUUID(), wave, toldAt: tx.now.toISOString() };
+  return enqueue(tx, announceAlert, [payload], { priority: drill ? "ordinary" : "alert" });
 }
 
-export async function queueEnding(work: Work, row: AlertRow): Promise<void> {
-  await enqueue(work, announceEnding, [{ alertId: row.id, noticeId: randomUUID() }]);
-  await queueEndingMails(work, row.id);
+export async function queueEnding(tx: Transaction, row: AlertRow): Promise<void> {
+  await enqueue(tx, announceEnding, [{ alertId: row.id, noticeId: randomUUID() }]);
+  await queueEndingMails(tx, row.id);
 }

@@ -1,7 +1,7 @@
 import { and, eq, exists, isNull, min, notExists, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { theRow } from "#platform/db/rows";
+import { onlyRow } from "#platform/db/rows";
 import { feedEntries } from "#features/feed/tables";
 import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
@@ -41,7 +41,7 @@ export function visibleTo(db: Db, userId: string | SQLWrapper): SQL | undefined 
 
 export interface AudienceFilter {
   through?: SQL;
-  /** Only those whom this widening, named by its audience mark, reached first. */
+  /** Only those whom this widening, named by its audience sequence number, reached first. */
   wave?: number;
 }
 
@@ -60,12 +60,12 @@ export async function audienceOf(
   const reached = (
     wave === undefined
       ? everyone
-      : everyone.groupBy(memberships.userId).having(eq(min(feedEntries.audienceMark), wave))
+      : everyone.groupBy(memberships.userId).having(eq(min(feedEntries.audienceSeq), wave))
   ).as("reached");
   const { ids } = await db
     .select({ ids: idList(reached.userId) })
     .from(reached)
-    .then(theRow);
+    .then(onlyRow);
   return ids.filter((userId) => userId !== senderId);
 }
 

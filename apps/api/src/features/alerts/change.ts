@@ -2,11 +2,11 @@ import type { AddressedAlert, AlertChange, AlertView } from "@watch/shared/contr
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds } from "date-fns";
 import { and, eq, isNull, not } from "drizzle-orm";
-import { takeMark } from "#platform/db/sequence";
-import { clash } from "#platform/errors";
+import { takeSeq } from "#platform/db/sequence";
+import { conflict } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tell, transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { queueAnnouncement } from "./announce";
 import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockOwnAlert, revise } from "./revising";
@@ -16,15 +16,15 @@ import { addressed, enterOpenGroups } from "./send";
 import { alertClosures, alertMails, alertResponses, type AlertRow } from "./tables";
 
 /** Returns the people whom the added groups reach for the first time. */
-async function widen(work: Work, row: AlertRow, groupIds: string[]): Promise<string[]> {
+async function widen(tx: Transaction, row: AlertRow, groupIds: string[]): Promise<string[]> {
   if (groupIds.length === 0 || row.drill) return [];
-  const present = (await loadAlert(work.db, row.id)).groupIds;
+  const present = (await loadAlert(tx.db, row.id)).groupIds;
   const added = groupIds.filter((groupId) => !present.includes(groupId));
   if (added.length === 0) return [];
-  const wave = await takeMark(work.db);
-  await addToGroups(work, row, added, wave);
-  await queueAnnouncement(work, row, wave);
-  return audienceOf(work.db, row, { wave });
+  const wave = await takeSeq(tx.db);
+  await addToGroups(tx, row, added, wave);
+  await queueAnnouncement(tx, row, wave);
+  return audienceOf(tx.db, row, { wave });
 }
 
 export function changeAlert(
@@ -34,18 +34,18 @@ export function changeAlert(
   change: AlertChange,
 ): Promise<AddressedAlert> {
   const { kind, note, awayFromHome, cannotTalk, senderCall, groupIds = [] } = change;
-  return transact(
+  return inTransaction(
     runtime,
-    async (work) => {
-      const { groupIds: openGroupIds } = await enterOpenGroups(work, userId, alertId, groupIds);
-      const row = await lockOwnAlert(work, userId, alertId);
+    async (tx) => {
+      const { groupIds: openGroupIds } = await enterOpenGroups(tx, userId, alertId, groupIds);
+      const row = await lockOwnAlert(tx, userId, alertId);
       if (row.outcome) throw alertEnded();
-      await spend(work, "alertChangesPerAlert", alertId);
+      await consumeRateLimit(tx, "alertChangesPerAlert", alertId);
 
-      const toldBefore = withSender(row, await audienceOf(work.db, row));
-      const newcomers = await widen(work, row, openGroupIds);
-      await revise(work, alertId, {
-        ...(change.lat !== undefined && positionColumns(change, work.now)),
+      const toldBefore = withSender(row, await audienceOf(tx.db, row));
+      const newcomers = await widen(tx, row, openGroupIds);
+      await revise(tx, alertId, {
+        ...(change.lat !== undefined && positionColumns(change, tx.now)),
         kind,
         note,
         awayFromHome,
@@ -54,10 +54,10 @@ export function changeAlert(
         memberCount: row.memberCount + newcomers.length,
       });
 
-      const alert = await loadAlert(work.db, alertId);
-      tell(work, newcomers, "alert:new", alert);
-      tell(work, toldBefore, "alert:update", alert);
-      return addressed(await viewAlert(work.db, userId, alertId), groupIds);
+      const alert = await loadAlert(tx.db, alertId);
+      emit(tx, newcomers, "alert:new", alert);
+      emit(tx, toldBefore, "alert:update", alert);
+      return addressed(await viewAlert(tx.db, userId, alertId), groupIds);
     },
     { urgent: true },
   );
@@ -67,7 +67,7 @@ export function changeAlert(
  * Having seen the first round says nothing about this one, so the counts start again. Only while the
  * alert was still active do answers such as "I'm coming" stand.
  */
-async function startResponsesAfresh({ db }: Work, row: AlertRow): Promise<Partial<AlertRow>> {
+async function startResponsesAfresh({ db }: Transaction, row: AlertRow): Promise<Partial<AlertRow>> {
   const ofThisAlert = eq(alertResponses.alertId, row.id);
   const unanswered = and(isNull(alertResponses.answer), not(alertResponses.called112));
   await db.delete(alertResponses).where(and(ofThisAlert, row.outcome ? undefined : unanswered));
@@ -82,35 +82,35 @@ async function startResponsesAfresh({ db }: Work, row: AlertRow): Promise<Partia
 }
 
 export function reopenAlert(runtime: Runtime, userId: string, alertId: string): Promise<AlertView> {
-  return transact(
+  return inTransaction(
     runtime,
-    async (work) => {
-      const { groupIds } = await viewAlert(work.db, userId, alertId);
-      const open = await enterOpenGroups(work, userId, alertId, groupIds);
-      const row = await lockOwnAlert(work, userId, alertId);
+    async (tx) => {
+      const { groupIds } = await viewAlert(tx.db, userId, alertId);
+      const open = await enterOpenGroups(tx, userId, alertId, groupIds);
+      const row = await lockOwnAlert(tx, userId, alertId);
       // A repeat, after a lost reply.
-      if (row.reopenedAt && !row.outcome) return viewAlert(work.db, userId, alertId);
+      if (row.reopenedAt && !row.outcome) return viewAlert(tx.db, userId, alertId);
       // Only an alert that is still active outlasts an archiving, or its sender's removal.
       const isShutOut =
         row.outcome !== null && (groupIds.length === 0 || open.groupIds.length < groupIds.length);
-      if (row.reopenedAt || row.drill || row.expiresAt <= work.now || isShutOut) {
-        throw clash(
+      if (row.reopenedAt || row.drill || row.expiresAt <= tx.now || isShutOut) {
+        throw conflict(
           "cannot_reopen",
           "This alert cannot be reopened. Send a new one, and call 112 if you need help now.",
         );
       }
-      const audience = await audienceOf(work.db, row);
-      await revise(work, alertId, {
-        ...(await startResponsesAfresh(work, row)),
+      const audience = await audienceOf(tx.db, row);
+      await revise(tx, alertId, {
+        ...(await startResponsesAfresh(tx, row)),
         memberCount: audience.length,
         outcome: null,
         resolvedAt: null,
-        reopenedAt: work.now,
-        expiresAt: addMilliseconds(work.now, alertTiming.endsByItselfAfterMs),
+        reopenedAt: tx.now,
+        expiresAt: addMilliseconds(tx.now, alertTiming.endsByItselfAfterMs),
       });
-      tell(work, withSender(row, audience), "alert:new", await loadAlert(work.db, alertId));
-      await queueAnnouncement(work, row);
-      return viewAlert(work.db, userId, alertId);
+      emit(tx, withSender(row, audience), "alert:new", await loadAlert(tx.db, alertId));
+      await queueAnnouncement(tx, row);
+      return viewAlert(tx.db, userId, alertId);
     },
     { urgent: true },
   );

@@ -9,7 +9,7 @@ import { deliverPersonalNotice } from "#features/notifications/notify";
 import { enqueue } from "#platform/outbox/jobs";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { tellStale, transact } from "#platform/transaction";
+import { invalidate, inTransaction } from "#platform/transaction";
 import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockAlert, revise } from "./revising";
 import { viewAlert } from "./present";
@@ -23,32 +23,32 @@ export function closeAlertForGroup(
   alertId: string,
   { groupId, reason }: NewClosure,
 ): Promise<AlertView> {
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    await enterGroup(work, userId, groupId, "closeAlert");
-    await lockAlert(work, alertId);
-    const alert = await viewAlert(work.db, userId, alertId);
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    await enterGroup(tx, userId, groupId, "closeAlert");
+    await lockAlert(tx, alertId);
+    const alert = await viewAlert(tx.db, userId, alertId);
     if (!alert.groupIds.includes(groupId))
       throw invalid({ groupId: "This alert was not sent to that group." });
     if (alert.closures.some((closure) => closure.groupId === groupId)) return alert;
     if (alert.outcome) throw alertEnded();
 
-    await work.db
+    await tx.db
       .insert(alertClosures)
-      .values({ alertId, groupId, reason, closedBy: userId, closedAt: work.now });
-    await revise(work, alertId, {});
-    await logAdminAction(work, groupId, userId, "alert_closed");
+      .values({ alertId, groupId, reason, closedBy: userId, closedAt: tx.now });
+    await revise(tx, alertId, {});
+    await logAdminAction(tx, groupId, userId, "alert_closed");
 
-    const userIds = await audienceOf(work.db, alert, { through: eq(feedEntries.groupId, groupId) });
+    const userIds = await audienceOf(tx.db, alert, { through: eq(feedEntries.groupId, groupId) });
     const paths = ["/alerts", `/alerts/${alertId}`, "/feed", "/map/pins", `/groups/${groupId}/feed`];
-    tellStale(work, withSender(alert, userIds), ...paths);
+    invalidate(tx, withSender(alert, userIds), ...paths);
     const notice = noticeAbout(alert, {
       // A notice is erased with one account only, so it names one person.
       title: `A coordinator closed ${alert.senderName}'s alert for your group`,
       body: "This is not an all-clear. Open it to read why.",
     });
     const payload = { ...notice, id: randomUUID(), groupIds: [groupId] };
-    await enqueue(work, deliverPersonalNotice, [{ payload, userIds: userIds.filter((id) => id !== userId) }]);
-    return viewAlert(work.db, userId, alertId);
+    await enqueue(tx, deliverPersonalNotice, [{ payload, userIds: userIds.filter((id) => id !== userId) }]);
+    return viewAlert(tx.db, userId, alertId);
   });
 }

@@ -9,13 +9,13 @@ import { logAdminAction } from "#features/groups/admin-log";
 import { enterGroup, viewGroup } from "#features/groups/gate";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { transact } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction } from "#platform/transaction";
 import { visibleTo } from "./audience";
 import { pageOfAlerts } from "./lists";
 import { lockAlert } from "./revising";
 import { viewAlert } from "./present";
-import { raiseAlert, takeRoll } from "./raise";
+import { raiseAlert, readAudience } from "./raise";
 import { alerts } from "./tables";
 
 /** A drill travels the same way as an alert, which is its point, but counts toward no limit on real ones. */
@@ -26,17 +26,17 @@ export function holdDrill(
   input: NewDrill,
 ): Promise<AlertView> {
   const { id = randomUUID(), kind } = input;
-  return transact(runtime, async (work) => {
-    const coordinator = await lockUser(work, userId);
-    await enterGroup(work, userId, groupId, "administer");
-    const repeat = await lockAlert(work, id);
-    if (repeat?.senderId === userId) return viewAlert(work.db, userId, id);
+  return inTransaction(runtime, async (tx) => {
+    const coordinator = await lockUser(tx, userId);
+    await enterGroup(tx, userId, groupId, "administer");
+    const repeat = await lockAlert(tx, id);
+    if (repeat?.senderId === userId) return viewAlert(tx.db, userId, id);
     if (repeat) throw idTaken();
-    await refuseIdInFeeds(work.db, id);
-    await spend(work, "drillsPerGroup", groupId);
-    await logAdminAction(work, groupId, userId, "drill_held");
+    await refuseIdInFeeds(tx.db, id);
+    await consumeRateLimit(tx, "drillsPerGroup", groupId);
+    await logAdminAction(tx, groupId, userId, "drill_held");
     const groupIds = [groupId];
-    return raiseAlert(work, coordinator, { id, kind, groupIds, drill: true }, await takeRoll(work, groupIds));
+    return raiseAlert(tx, coordinator, { id, kind, groupIds, drill: true }, await readAudience(tx, groupIds));
   });
 }
 

@@ -2,7 +2,7 @@ import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { subMilliseconds } from "date-fns";
 import { and, eq, lte, not, sql } from "drizzle-orm";
 import type { Runtime } from "#platform/runtime";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { endAlert } from "./ending";
 import { nextRevision } from "./revising";
 import { alerts } from "./tables";
@@ -28,8 +28,8 @@ export async function blurEndedAlerts({ db, clock }: Runtime): Promise<void> {
 }
 
 /** For an account that is being deleted: erases where they were, and ends what is active as unconfirmed. */
-export async function eraseAlertsOf(work: Work, userId: string): Promise<void> {
-  const theirs = await work.db
+export async function eraseAlertsOf(tx: Transaction, userId: string): Promise<void> {
+  const theirs = await tx.db
     .update(alerts)
     .set({
       senderId: null,
@@ -43,5 +43,5 @@ export async function eraseAlertsOf(work: Work, userId: string): Promise<void> {
     })
     .where(eq(alerts.senderId, userId))
     .returning();
-  for (const row of theirs) await endAlert(work, row, "unconfirmed");
+  for (const row of theirs) await endAlert(tx, row, "unconfirmed");
 }

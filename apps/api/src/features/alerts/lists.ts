@@ -3,7 +3,7 @@ import type { Page } from "@watch/shared/contracts/page";
 import { and, desc, eq, inArray, lt, not, type SQL } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Db } from "#platform/db/database";
-import { markBefore, toPage } from "#platform/db/paging";
+import { seqBefore, toPage } from "#platform/db/paging";
 import { feedEntries } from "#features/feed/tables";
 import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
@@ -19,12 +19,12 @@ export async function pageOfAlerts(
   only: SQL | undefined,
 ): Promise<Page<AlertView>> {
   const rows = await db
-    .select({ id: alerts.id, mark: alerts.mark })
+    .select({ id: alerts.id, seq: alerts.seq })
     .from(alerts)
-    .where(and(only, lt(alerts.mark, markBefore(cursor))))
-    .orderBy(desc(alerts.mark))
+    .where(and(only, lt(alerts.seq, seqBefore(cursor))))
+    .orderBy(desc(alerts.seq))
     .limit(limit + 1);
-  const { items, nextCursor } = toPage(rows, limit, ({ mark }) => mark);
+  const { items, nextCursor } = toPage(rows, limit, ({ seq }) => seq);
   const alertIds = items.map(({ id }) => id);
   return { items: await viewAlerts(db, userId, alertIds), nextCursor };
 }

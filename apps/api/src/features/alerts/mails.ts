@@ -5,7 +5,7 @@ import { uuidArray } from "#platform/db/columns";
 import { enqueue, type Job } from "#platform/outbox/jobs";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { transact, type Work } from "#platform/transaction";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { audienceOf, isActive, reaches, stillOpen } from "./audience";
 import { lockAlert } from "./revising";
 import { loadAlert } from "./present";
@@ -83,11 +83,11 @@ export const mailAlert: Job<Addressee> = {
     const stillWanted = and(isActive, not(alertMails.sent), reaches(db, userId, stillOpen(db)), unseen);
     if (!(await mailIf(runtime, addressee, stillWanted))) return;
 
-    await transact(runtime, async (work) => {
-      const row = await lockAlert(work, alertId);
-      await work.db.update(alertMails).set({ sent: true }).where(mailRowOf(addressee));
+    await inTransaction(runtime, async (tx) => {
+      const row = await lockAlert(tx, alertId);
+      await tx.db.update(alertMails).set({ sent: true }).where(mailRowOf(addressee));
       // It ended while this mail was on its way, too late for `queueEndingMails` to know of it.
-      if (row?.outcome) await enqueue(work, mailEnding, [addressee]);
+      if (row?.outcome) await enqueue(tx, mailEnding, [addressee]);
     });
   },
 };
@@ -99,25 +99,25 @@ export const mailTheUnreached: Job<{ alertId: string; wave?: number; unless: "de
   priority: "alert",
   giveUpAfterMs,
   run: (runtime, { alertId, wave, unless }) =>
-    transact(runtime, async (work) => {
-      const row = await lockAlert(work, alertId);
+    inTransaction(runtime, async (tx) => {
+      const row = await lockAlert(tx, alertId);
       if (!row || row.outcome) return;
-      const audience = await audienceOf(work.db, row, { wave, through: stillOpen(work.db) });
-      const { rows } = await work.db.execute<{ alertId: string; userId: string }>(sql`
+      const audience = await audienceOf(tx.db, row, { wave, through: stillOpen(tx.db) });
+      const { rows } = await tx.db.execute<{ alertId: string; userId: string }>(sql`
         insert into ${alertMails} (alert_id, user_id)
         select ${alertId}, id from unnest(${uuidArray(audience)}) id
         where id not in (
           select user_id from ${alertResponses} where alert_id = ${alertId} and (seen or ${unless === "delivered"}))
         on conflict do nothing
         returning alert_id as "alertId", user_id as "userId"`);
-      await enqueue(work, mailAlert, rows, { priority: row.drill ? "bulk" : "alert" });
+      await enqueue(tx, mailAlert, rows, { priority: row.drill ? "bulk" : "alert" });
     }),
 };
 
-export async function queueEndingMails(work: Work, alertId: string): Promise<void> {
-  const mailed = await work.db
+export async function queueEndingMails(tx: Transaction, alertId: string): Promise<void> {
+  const mailed = await tx.db
     .select({ alertId: alertMails.alertId, userId: alertMails.userId })
     .from(alertMails)
     .where(and(eq(alertMails.alertId, alertId), alertMails.sent));
-  await enqueue(work, mailEnding, mailed);
+  await enqueue(tx, mailEnding, mailed);
 }

@@ -4,9 +4,9 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { prepared, slot } from "#platform/db/prepared";
-import { theRow } from "#platform/db/rows";
-import { missing, notAllowed, type Refusal } from "#platform/errors";
+import { prepared, param } from "#platform/db/prepared";
+import { onlyRow } from "#platform/db/rows";
+import { missing, forbidden, type HttpError } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
 import { memberships } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
@@ -79,8 +79,8 @@ export function presentAlert({
 }
 
 /** Real alerts that ended after this moment, or so shortly before it that they could be taken for the same trouble. */
-export function endedCloseTo(moment: SQL): SQL {
-  return sql`not ${alerts.drill} and ${alerts.resolvedAt} > ${moment} - interval '12 hours'`;
+export function endedCloseTo(timestampColumn: SQL): SQL {
+  return sql`not ${alerts.drill} and ${alerts.resolvedAt} > ${timestampColumn} - interval '12 hours'`;
 }
 
 const partColumns = {
@@ -88,7 +88,7 @@ const partColumns = {
   senderName: users.displayName,
   groupIds: sql<string[]>`array(
     select ${feedEntries.groupId} from ${feedEntries} where ${entriesOf(alerts.id)}
-    order by ${feedEntries.audienceMark}, ${feedEntries.groupId})::text[]`,
+    order by ${feedEntries.audienceSeq}, ${feedEntries.groupId})::text[]`,
   anotherIsActive: sql<boolean>`${alerts.outcome} is not null and exists (
     select from ${alerts} other
     where other.sender_id = ${alerts.senderId} and other.outcome is null and not other.drill
@@ -111,10 +111,10 @@ export async function loadAlert(db: Db, alertId: string): Promise<Alert> {
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.senderId))
     .where(eq(alerts.id, alertId));
-  return presentAlert(theRow(parts));
+  return presentAlert(onlyRow(parts));
 }
 
-const viewerId = slot("userId");
+const viewerId = param("userId");
 
 const alertsSeenBy = prepared("alerts as seen", (db) =>
   db
@@ -126,8 +126,8 @@ const alertsSeenBy = prepared("alerts as seen", (db) =>
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.senderId))
     .leftJoin(alertResponses, and(eq(alertResponses.alertId, alerts.id), eq(alertResponses.userId, viewerId)))
-    .where(and(amongIds(alerts.id, slot("alertIds")), visibleTo(db, viewerId)))
-    .orderBy(desc(alerts.mark)),
+    .where(and(amongIds(alerts.id, param("alertIds")), visibleTo(db, viewerId)))
+    .orderBy(desc(alerts.seq)),
 );
 
 const closuresSeenBy = prepared("closures as seen", (db) => {
@@ -143,7 +143,10 @@ const closuresSeenBy = prepared("closures as seen", (db) => {
     .innerJoin(alerts, eq(alerts.id, alertClosures.alertId))
     .leftJoin(users, eq(users.id, alertClosures.closedBy))
     .where(
-      and(amongIds(alertClosures.alertId, slot("alertIds")), or(eq(alerts.senderId, viewerId), isTheirGroup)),
+      and(
+        amongIds(alertClosures.alertId, param("alertIds")),
+        or(eq(alerts.senderId, viewerId), isTheirGroup),
+      ),
     );
 });
 
@@ -168,8 +171,8 @@ export async function viewAlerts(db: Db, userId: string, alertIds: string[]): Pr
   }));
 }
 
-export function notAlerted(): Refusal {
-  return notAllowed("not_alerted", "This alert was not sent to you, or you are no longer in its group.");
+export function notAlerted(): HttpError {
+  return forbidden("not_alerted", "This alert was not sent to you, or you are no longer in its group.");
 }
 
 export async function viewAlert(db: Db, userId: string, alertId: string): Promise<AlertView> {

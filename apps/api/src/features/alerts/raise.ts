@@ -4,13 +4,13 @@ import { spokenAddress } from "@watch/shared/rules/names";
 import { addMilliseconds, subSeconds } from "date-fns";
 import { sql } from "drizzle-orm";
 import { amongIds, idList, uuidArray } from "#platform/db/columns";
-import { prepared, slot, slotsOf } from "#platform/db/prepared";
-import { theRow } from "#platform/db/rows";
-import { nextMark } from "#platform/db/sequence";
+import { prepared, param, paramsOf } from "#platform/db/prepared";
+import { onlyRow } from "#platform/db/rows";
+import { nextSeq } from "#platform/db/sequence";
 import { feedEntries } from "#features/feed/tables";
 import { memberships } from "#features/groups/tables";
 import type { UserRow } from "#features/accounts/tables";
-import { tell, type Work } from "#platform/transaction";
+import { emit, type Transaction } from "#platform/transaction";
 import { queueAnnouncement } from "./announce";
 import { presentAlert, presentResponse } from "./present";
 import { type AlertRow, alerts } from "./tables";
@@ -35,53 +35,53 @@ export interface Raising extends AlertChange {
   raisedSecondsAgo?: number;
 }
 
-const markAndMembers = prepared("mark and members", (db) =>
+const seqAndMembers = prepared("seq and members", (db) =>
   db
-    .select({ mark: sql`${nextMark}`.mapWith(Number), memberIds: idList(memberships.userId) })
+    .select({ seq: sql`${nextSeq}`.mapWith(Number), memberIds: idList(memberships.userId) })
     .from(memberships)
-    .where(amongIds(memberships.groupId, slot("groupIds"))),
+    .where(amongIds(memberships.groupId, param("groupIds"))),
 );
 
-const insertAlert = prepared("insert alert", (db) => db.insert(alerts).values(slotsOf(alerts)));
+const insertAlert = prepared("insert alert", (db) => db.insert(alerts).values(paramsOf(alerts)));
 
 const insertEntries = prepared("insert alert entries", (db) =>
   db.insert(feedEntries).values({
-    itemId: slot("id"),
+    itemId: param("id"),
     type: "alert",
     // One row for each group.
-    groupId: sql`unnest(${uuidArray(slot("groupIds"))})`,
-    authorId: slot("senderId"),
-    mark: slot("mark"),
-    audienceMark: slot("audienceMark"),
-    createdAt: slot("createdAt"),
+    groupId: sql`unnest(${uuidArray(param("groupIds"))})`,
+    authorId: param("senderId"),
+    seq: param("seq"),
+    audienceSeq: param("audienceSeq"),
+    createdAt: param("createdAt"),
   }),
 );
 
-/** Who is in the groups, and the mark that parts them from whoever joins later. */
-export interface Roll {
-  mark: number;
+/** Who is in the groups, and the sequence number that parts them from whoever joins later. */
+export interface Audience {
+  seq: number;
   memberIds: string[];
 }
 
 /** Call with the groups locked. */
-export function takeRoll({ db }: Work, groupIds: string[]): Promise<Roll> {
-  return markAndMembers(db).execute({ groupIds }).then(theRow);
+export function readAudience({ db }: Transaction, groupIds: string[]): Promise<Audience> {
+  return seqAndMembers(db).execute({ groupIds }).then(onlyRow);
 }
 
 /** Stores an alert or a drill, whose id must be free, and tells its audience once that is committed. */
 export function raiseAlert(
-  work: Work,
+  tx: Transaction,
   sender: UserRow,
   input: Raising,
-  { mark, memberIds }: Roll,
+  { seq, memberIds }: Audience,
 ): AlertView {
-  const { db, now } = work;
+  const { db, now } = tx;
   const { id, drill, groupIds } = input;
   const audience = memberIds.filter((userId) => userId !== sender.id);
   const row: AlertRow = {
     ...positionColumns(input, now),
     id,
-    mark,
+    seq,
     drill,
     senderId: sender.id,
     kind: input.kind,
@@ -106,21 +106,21 @@ export function raiseAlert(
   };
 
   const alert = presentAlert({ row, senderName: sender.displayName, groupIds, helpers: [] });
-  tell(work, [...audience, sender.id], "alert:new", alert);
+  emit(tx, [...audience, sender.id], "alert:new", alert);
 
-  work.withCommit(
+  tx.withCommit(
     insertAlert(db).execute(row),
-    addToGroups(work, row, groupIds, mark),
-    queueAnnouncement(work, row, mark),
+    addToGroups(tx, row, groupIds, seq),
+    queueAnnouncement(tx, row, seq),
   );
   return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
 }
 
 export async function addToGroups(
-  { db }: Work,
+  { db }: Transaction,
   row: AlertRow,
   groupIds: string[],
-  audienceMark: number,
+  audienceSeq: number,
 ): Promise<void> {
-  await insertEntries(db).execute({ ...row, groupIds, audienceMark });
+  await insertEntries(db).execute({ ...row, groupIds, audienceSeq });
 }

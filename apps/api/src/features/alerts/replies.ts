@@ -3,14 +3,14 @@ import type { AlertReply, NewAlertReply } from "@watch/shared/contracts/alerts";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
-import { mapPage, markBefore, toPage } from "#platform/db/paging";
-import { nextMark } from "#platform/db/sequence";
+import { mapPage, seqBefore, toPage } from "#platform/db/paging";
+import { nextSeq } from "#platform/db/sequence";
 import { idTaken } from "#platform/errors";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tell, transact } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { emit, inTransaction } from "#platform/transaction";
 import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockAlert } from "./revising";
 import { viewAlert } from "./present";
@@ -39,11 +39,11 @@ export async function listReplies(
     .select({ reply: alertReplies, authorName: users.displayName })
     .from(alertReplies)
     .leftJoin(users, eq(users.id, alertReplies.authorId))
-    .where(and(eq(alertReplies.alertId, alertId), lt(alertReplies.mark, markBefore(cursor))))
-    .orderBy(desc(alertReplies.mark))
+    .where(and(eq(alertReplies.alertId, alertId), lt(alertReplies.seq, seqBefore(cursor))))
+    .orderBy(desc(alertReplies.seq))
     .limit(limit + 1);
   return mapPage(
-    toPage(rows, limit, ({ reply }) => reply.mark),
+    toPage(rows, limit, ({ reply }) => reply.seq),
     ({ reply, authorName }) => presentReply(reply, authorName),
   );
 }
@@ -55,24 +55,24 @@ export function replyToAlert(
   input: NewAlertReply,
 ): Promise<AlertReply> {
   const { id = randomUUID(), text } = input;
-  return transact(runtime, async (work) => {
-    const author = await lockUser(work, userId);
-    await lockAlert(work, alertId);
-    const alert = await viewAlert(work.db, userId, alertId);
-    const [stored] = await work.db
+  return inTransaction(runtime, async (tx) => {
+    const author = await lockUser(tx, userId);
+    await lockAlert(tx, alertId);
+    const alert = await viewAlert(tx.db, userId, alertId);
+    const [stored] = await tx.db
       .insert(alertReplies)
-      .values({ id, mark: nextMark, alertId, authorId: userId, text, createdAt: work.now })
+      .values({ id, seq: nextSeq, alertId, authorId: userId, text, createdAt: tx.now })
       .onConflictDoNothing()
       .returning();
     if (!stored) {
-      const [first] = await work.db.select().from(alertReplies).where(eq(alertReplies.id, id));
+      const [first] = await tx.db.select().from(alertReplies).where(eq(alertReplies.id, id));
       if (first?.authorId !== userId) throw idTaken();
       return presentReply(first, author.displayName);
     }
     if (alert.outcome) throw alertEnded();
-    await spend(work, "alertRepliesPerPerson", userId);
+    await consumeRateLimit(tx, "alertRepliesPerPerson", userId);
     const reply = presentReply(stored, author.displayName);
-    tell(work, withSender(alert, await audienceOf(work.db, alert)), "alert:reply", reply);
+    emit(tx, withSender(alert, await audienceOf(tx.db, alert)), "alert:reply", reply);
     return reply;
   });
 }

@@ -7,7 +7,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import { amongIds } from "#platform/db/columns";
 import { mapPage, readCursor, toPage } from "#platform/db/paging";
-import { notAllowed } from "#platform/errors";
+import { forbidden } from "#platform/errors";
 import { viewGroup } from "#features/groups/gate";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
@@ -28,7 +28,7 @@ export async function listResponders(
   if (alert.drill) {
     for (const groupId of alert.groupIds) await viewGroup(db, userId, groupId, "readAdmin");
   } else if (alert.senderId !== userId) {
-    throw notAllowed("not_sender", "Only the person who sent this alert can see who has seen it.");
+    throw forbidden("not_sender", "Only the person who sent this alert can see who has seen it.");
   }
 
   const after = readCursor(nameCursor, cursor);

@@ -5,12 +5,12 @@ import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, sql } from "drizzle-orm";
 import { inBatches } from "#platform/db/batches";
 import { amongIds } from "#platform/db/columns";
-import { missing, notAllowed } from "#platform/errors";
+import { missing, forbidden } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
 import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
 import { perRuntime, type Runtime } from "#platform/runtime";
-import { tell, tellStale, transact, type Work } from "#platform/transaction";
+import { emit, invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { audienceOf, entriesOf, withSender } from "./audience";
 import { alertEnded, lockAlert, revise } from "./revising";
 import { loadAlert, notAlerted, presentResponse } from "./present";
@@ -31,7 +31,7 @@ interface Step {
 }
 
 /** The responses so far of those among these people whom the alert reaches. */
-async function stepsFor({ db }: Work, alertId: string, userIds: string[]): Promise<Map<string, Step>> {
+async function stepsFor({ db }: Transaction, alertId: string, userIds: string[]): Promise<Map<string, Step>> {
   const rows = await db
     .select({ userId: memberships.userId, stored: alertResponses })
     .from(feedEntries)
@@ -49,17 +49,17 @@ async function stepsFor({ db }: Work, alertId: string, userIds: string[]): Promi
   );
 }
 
-async function store(work: Work, row: AlertRow, steps: Step[]): Promise<void> {
-  await work.db.execute(sql`
+async function store(tx: Transaction, row: AlertRow, steps: Step[]): Promise<void> {
+  await tx.db.execute(sql`
     insert into ${alertResponses} (alert_id, user_id, seen, answer, called_112, responded_at)
-    select ${row.id}, "userId", seen, answer, "called112", ${work.now}
+    select ${row.id}, "userId", seen, answer, "called112", ${tx.now}
     from json_to_recordset(${JSON.stringify(steps.map(({ userId, after }) => ({ userId, ...after })))})
       as step("userId" uuid, seen boolean, answer text, "called112" boolean)
     on conflict (alert_id, user_id) do update set seen = excluded.seen, answer = excluded.answer,
       called_112 = excluded.called_112, responded_at = excluded.responded_at`);
   const growth = (counts: (response: AlertResponse) => boolean): number =>
     steps.reduce((sum, { before, after }) => sum + Number(counts(after)) - Number(counts(before)), 0);
-  await revise(work, row.id, {
+  await revise(tx, row.id, {
     deliveredCount: row.deliveredCount + growth(({ delivered }) => delivered),
     seenCount: row.seenCount + growth(({ seen }) => seen),
     comingCount: row.comingCount + growth(({ answer }) => answer === "coming"),
@@ -75,31 +75,31 @@ function helpOf({ answer, called112 }: AlertResponse): string {
  * Counts go to the sender alone. Everybody hears only of the first few helpers and of the first call
  * to 112, so the messages grow with the group and not with its square.
  */
-async function tellOf(work: Work, row: AlertRow, steps: Step[]): Promise<void> {
-  const alert = await loadAlert(work.db, row.id);
+async function tellOf(tx: Transaction, row: AlertRow, steps: Step[]): Promise<void> {
+  const alert = await loadAlert(tx.db, row.id);
   const helpChanged = steps.some(({ before, after }) => helpOf(before) !== helpOf(after));
   const callChanged = (row.called112Count === 0) !== (alert.called112Count === 0);
   const concernsEverybody = callChanged || (helpChanged && alert.helpers.length < sizes.alertHelpersNamed);
-  tell(work, withSender(row, concernsEverybody ? await audienceOf(work.db, row) : []), "alert:update", alert);
-  if (row.drill) tellStale(work, withSender(row, []), `/alerts/${row.id}/responses`);
+  emit(tx, withSender(row, concernsEverybody ? await audienceOf(tx.db, row) : []), "alert:update", alert);
+  if (row.drill) invalidate(tx, withSender(row, []), `/alerts/${row.id}/responses`);
   for (const { userId, after } of steps) {
-    if (after.seen) tell(work, [userId], "alert:responded", { id: row.id, myResponse: after });
+    if (after.seen) emit(tx, [userId], "alert:responded", { id: row.id, myResponse: after });
   }
 }
 
 async function recordFor(
-  work: Work,
+  tx: Transaction,
   alertId: string,
   batch: Responding[],
 ): Promise<(AlertResponse | Error)[]> {
-  const row = await lockAlert(work, alertId);
+  const row = await lockAlert(tx, alertId);
   if (!row) return batch.map(() => missing("alert"));
   const userIds = batch.map(({ userId }) => userId);
-  const steps = await stepsFor(work, alertId, userIds);
+  const steps = await stepsFor(tx, alertId, userIds);
 
   const results = batch.map((responding) => {
     if (responding.userId === row.senderId)
-      return notAllowed("own_alert", "You cannot answer your own alert.");
+      return forbidden("own_alert", "You cannot answer your own alert.");
     const step = steps.get(responding.userId);
     if (!step) return notAlerted();
     if (row.outcome) return responding.isAnswer ? alertEnded() : step.before;
@@ -109,8 +109,8 @@ async function recordFor(
 
   const changed = [...steps.values()].filter(({ before, after }) => !isDeepStrictEqual(before, after));
   if (changed.length > 0) {
-    await store(work, row, changed);
-    await tellOf(work, row, changed);
+    await store(tx, row, changed);
+    await tellOf(tx, row, changed);
   }
   return results;
 }
@@ -120,7 +120,7 @@ const recorderOf = perRuntime((runtime) =>
   inBatches<Responding, AlertResponse>(async (batch) => {
     const results = new Map<Responding, AlertResponse | Error | undefined>();
     for (const [alertId, some] of Map.groupBy(batch, (responding) => responding.alertId)) {
-      const outcomes = await transact(runtime, (work) => recordFor(work, alertId, some));
+      const outcomes = await inTransaction(runtime, (tx) => recordFor(tx, alertId, some));
       some.forEach((responding, index) => results.set(responding, outcomes[index]));
     }
     return batch.map((responding) => results.get(responding) ?? missing("alert"));

@@ -1,21 +1,21 @@
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
-import { theRow } from "#platform/db/rows";
-import { clash, missing, notAllowed, type Refusal } from "#platform/errors";
-import type { Work } from "#platform/transaction";
+import { onlyRow } from "#platform/db/rows";
+import { conflict, missing, forbidden, type HttpError } from "#platform/errors";
+import type { Transaction } from "#platform/transaction";
 import { type AlertRow, alerts } from "./tables";
 
 /** Lock it after the user and any groups. */
-export async function lockAlert({ db }: Work, alertId: string): Promise<AlertRow | undefined> {
+export async function lockAlert({ db }: Transaction, alertId: string): Promise<AlertRow | undefined> {
   const [row] = await db.select().from(alerts).where(eq(alerts.id, alertId)).for("no key update");
   return row;
 }
 
-export async function lockOwnAlert(work: Work, userId: string, alertId: string): Promise<AlertRow> {
-  const row = await lockAlert(work, alertId);
+export async function lockOwnAlert(tx: Transaction, userId: string, alertId: string): Promise<AlertRow> {
+  const row = await lockAlert(tx, alertId);
   if (!row) throw missing("alert");
   if (row.senderId !== userId)
-    throw notAllowed("not_sender", "Only the person who sent this alert can do that.");
+    throw forbidden("not_sender", "Only the person who sent this alert can do that.");
   return row;
 }
 
@@ -23,7 +23,7 @@ export async function lockOwnAlert(work: Work, userId: string, alertId: string):
 export const nextRevision: SQL = sql`${alerts.revision} + 1`;
 
 export function revise(
-  { db }: Work,
+  { db }: Transaction,
   alertId: string,
   change: PgUpdateSetSource<typeof alerts>,
 ): Promise<AlertRow> {
@@ -32,9 +32,9 @@ export function revise(
     .set({ ...change, revision: nextRevision })
     .where(eq(alerts.id, alertId))
     .returning()
-    .then(theRow);
+    .then(onlyRow);
 }
 
-export function alertEnded(): Refusal {
-  return clash("alert_ended", "This alert has ended.");
+export function alertEnded(): HttpError {
+  return conflict("alert_ended", "This alert has ended.");
 }

@@ -10,7 +10,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { mark, moment } from "#platform/db/columns";
+import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
@@ -19,14 +19,14 @@ export const alerts = pgTable(
   "alerts",
   {
     id: uuid().primaryKey(),
-    mark: mark().notNull(),
+    seq: seq().notNull(),
     senderId: uuid().references(() => users.id, { onDelete: "set null" }),
     kind: text().$type<AlertKind>().notNull(),
     drill: boolean().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     accuracyM: doublePrecision(),
-    locatedAt: moment(),
+    locatedAt: timestampColumn(),
     homeAddress: text(),
     awayFromHome: boolean().notNull(),
     cannotTalk: boolean().notNull(),
@@ -34,11 +34,11 @@ export const alerts = pgTable(
     note: text().notNull(),
     /** Null while it is active. */
     outcome: text().$type<AlertOutcome>(),
-    raisedAt: moment().notNull(),
-    createdAt: moment().notNull(),
-    reopenedAt: moment(),
-    expiresAt: moment().notNull(),
-    resolvedAt: moment(),
+    raisedAt: timestampColumn().notNull(),
+    createdAt: timestampColumn().notNull(),
+    reopenedAt: timestampColumn(),
+    expiresAt: timestampColumn().notNull(),
+    resolvedAt: timestampColumn(),
     /** The home address is erased and the position rounded. */
     blurred: boolean().notNull(),
     revision: integer().notNull(),
@@ -49,7 +49,7 @@ export const alerts = pgTable(
     called112Count: integer("called_112_count").notNull(),
   },
   (table) => [
-    index().on(table.senderId, table.mark),
+    index().on(table.senderId, table.seq),
     index().on(table.createdAt),
     index("alerts_active")
       .on(table.expiresAt)
@@ -80,7 +80,7 @@ export const alertResponses = pgTable(
     seen: boolean().notNull(),
     answer: text().$type<HelpAnswer>(),
     called112: boolean("called_112").notNull(),
-    respondedAt: moment().notNull(),
+    respondedAt: timestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.alertId, table.userId] }),
@@ -102,13 +102,13 @@ export const alertReplies = pgTable(
   "alert_replies",
   {
     id: uuid().primaryKey(),
-    mark: mark().notNull(),
+    seq: seq().notNull(),
     alertId: alertId(),
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.alertId, table.mark), index().on(table.authorId)],
+  (table) => [index().on(table.alertId, table.seq), index().on(table.authorId)],
 );
 
 export const alertClosures = pgTable(
@@ -120,7 +120,7 @@ export const alertClosures = pgTable(
       .references(() => groups.id, { onDelete: "cascade" }),
     closedBy: uuid().references(() => users.id, { onDelete: "set null" }),
     reason: text().notNull(),
-    closedAt: moment().notNull(),
+    closedAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.alertId, table.groupId] })],
 );

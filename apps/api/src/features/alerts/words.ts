@@ -1,8 +1,8 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
-import type { NoticeContent } from "@watch/shared/contracts/notifications";
+import type { NotificationContent } from "@watch/shared/contracts/notifications";
 import { alertHeadline, endingHeadline, isAllClear } from "@watch/shared/rules/alert-words";
 
-type Words = Pick<NoticeContent, "title" | "body">;
+type Words = Pick<NotificationContent, "title" | "body">;
 
 function adviceFor(alert: Alert): string {
   const { drill, outcome } = alert;
@@ -17,7 +17,7 @@ function adviceFor(alert: Alert): string {
 }
 
 /** What leaves the app about an alert, by mail or as a notice: never a position, an address or the note. */
-export function noticeAbout(alert: Alert, words?: Words): NoticeContent {
+export function noticeAbout(alert: Alert, words?: Words): NotificationContent {
   return {
     topic: "alert",
     title: alert.outcome ? endingHeadline(alert) : alertHeadline(alert),

@@ -7,7 +7,7 @@ import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from "drizzl
 import { z } from "zod";
 import type { Db } from "#platform/db/database";
 import { firstRows, mapPage, nilId, readCursor, toPage } from "#platform/db/paging";
-import { prepared, slot } from "#platform/db/prepared";
+import { prepared, param } from "#platform/db/prepared";
 import { missing } from "#platform/errors";
 import { haveGroupInCommon, toNamedPerson } from "#features/groups/sharing";
 import { memberships } from "#features/groups/tables";
@@ -17,7 +17,7 @@ import { eventGroups, eventPeople, events } from "./tables";
 
 const eventCursor = z.tuple([instant, id]);
 
-const viewerId = slot("userId");
+const viewerId = param("userId");
 
 /** A group sees an event while its owner is a member, and a chosen person while they share a group. */
 const isVisible: SQL = sql`(${events.ownerId} = ${viewerId}
@@ -25,14 +25,14 @@ const isVisible: SQL = sql`(${events.ownerId} = ${viewerId}
     select from ${eventGroups} share
       join ${memberships} viewer on viewer.group_id = share.group_id and viewer.user_id = ${viewerId}
       join ${memberships} owner on owner.group_id = share.group_id and owner.user_id = ${events.ownerId}
-    where share.event_id = ${events.id} and (share.audience_mark is null or viewer.joined_mark < share.audience_mark))
+    where share.event_id = ${events.id} and (share.audience_seq is null or viewer.joined_seq < share.audience_seq))
   or exists (
     select from ${eventPeople} share
     where share.event_id = ${events.id} and share.user_id = ${viewerId} and ${haveGroupInCommon(viewerId, events.ownerId)}))`;
 
 const viewersGroupIds = sql<string[]>`to_json(array(
   select group_id from ${eventGroups} join ${memberships} using (group_id)
-  where event_id = ${events.id} and user_id = ${viewerId} order by joined_mark))`;
+  where event_id = ${events.id} and user_id = ${viewerId} order by joined_seq))`;
 
 /** All of them for the owner. Anyone else learns only of themselves. */
 const chosenPeople = sql<NamedPerson[]>`to_json(array(
@@ -65,7 +65,7 @@ const candidates: SQL = sql`(
     union all
     select id, starts_at, ends_at from ${eventPeople} join ${events} on id = event_id where user_id = ${viewerId}
   ) shared
-  where ends_at > ${slot("from")} and starts_at < ${slot("to")} and (starts_at, id) > (${slot("start")}, ${slot("id")})
+  where ends_at > ${param("from")} and starts_at < ${param("to")} and (starts_at, id) > (${param("start")}, ${param("id")})
   order by starts_at, id
 ) candidate`;
 
@@ -75,10 +75,10 @@ const eventsAfter = prepared("page of events", (db) =>
     .from(candidates)
     .crossJoinLateral(selectEvent(db, sql`candidate.id`).as("event"))
     .orderBy(sql`candidate.starts_at, candidate.id`)
-    .limit(firstRows(slot("rows"))),
+    .limit(firstRows(param("rows"))),
 );
 
-const oneEvent = prepared("one event", (db) => selectEvent(db, slot("eventId")));
+const oneEvent = prepared("one event", (db) => selectEvent(db, param("eventId")));
 
 function presentEvent({ people, ...event }: Awaited<ReturnType<typeof selectEvent>>[number]): CalendarEvent {
   return {

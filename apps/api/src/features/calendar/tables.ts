@@ -1,6 +1,6 @@
 import type { EventType } from "@watch/shared/contracts/calendar";
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { mark, moment } from "#platform/db/columns";
+import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
@@ -13,8 +13,8 @@ export const events = pgTable(
       .references(() => users.id, { onDelete: "cascade" }),
     title: text().notNull(),
     type: text().$type<EventType>().notNull(),
-    startsAt: moment().notNull(),
-    endsAt: moment().notNull(),
+    startsAt: timestampColumn().notNull(),
+    endsAt: timestampColumn().notNull(),
     note: text(),
   },
   (table) => [index().on(table.ownerId)],
@@ -30,11 +30,11 @@ export const eventGroups = pgTable(
     groupId: uuid()
       .notNull()
       .references(() => groups.id, { onDelete: "cascade" }),
-    /** For an away event: only those who joined before this mark may see it. */
-    audienceMark: mark(),
+    /** For an away event: only those who joined before this sequence number may see it. */
+    audienceSeq: seq(),
     // The event's own, so that a group's month is found in an index.
-    startsAt: moment().notNull(),
-    endsAt: moment().notNull(),
+    startsAt: timestampColumn().notNull(),
+    endsAt: timestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.eventId, table.groupId] }),

@@ -8,15 +8,15 @@ import {
 import { and, eq, isNull, not } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
-import { takeMark } from "#platform/db/sequence";
-import { idTaken, notAllowed, validate } from "#platform/errors";
+import { takeSeq } from "#platform/db/sequence";
+import { idTaken, forbidden, validate } from "#platform/errors";
 import { memberIdsOf } from "#features/groups/audience";
 import { enterGroups } from "#features/groups/gate";
 import { requireNeighbours } from "#features/groups/sharing";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tellStale, transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { readEvent } from "./reading";
 import { eventGroups, eventPeople, type EventRow, events } from "./tables";
 
@@ -24,11 +24,11 @@ function columnsOf({ title, type, startsAt, endsAt, note }: NewEvent): Omit<Even
   return { title, type, startsAt: new Date(startsAt), endsAt: new Date(endsAt), note: note || null };
 }
 
-async function share(work: Work, ownerId: string, eventId: string, event: NewEvent): Promise<void> {
-  const { db } = work;
+async function share(tx: Transaction, ownerId: string, eventId: string, event: NewEvent): Promise<void> {
+  const { db } = tx;
   const { visibleGroupIds } = event;
   const userIds = event.visibleUserIds.filter((userId) => userId !== ownerId);
-  await enterGroups(work, ownerId, visibleGroupIds, "post");
+  await enterGroups(tx, ownerId, visibleGroupIds, "post");
   await requireNeighbours(db, ownerId, userIds);
 
   await db.delete(eventPeople).where(eq(eventPeople.eventId, eventId));
@@ -42,51 +42,51 @@ async function share(work: Work, ownerId: string, eventId: string, event: NewEve
     .insert(eventGroups)
     .values(visibleGroupIds.map((groupId) => ({ eventId, groupId, startsAt, endsAt })))
     .onConflictDoUpdate({ target: [eventGroups.eventId, eventGroups.groupId], set: { startsAt, endsAt } });
-  // An away event advertises an empty house. A group keeps its first mark, so an edit reaches no newcomer.
+  // An away event advertises an empty house. A group keeps its first sequence number, so an edit reaches no newcomer.
   const isAway = event.type === "away";
   await db
     .update(eventGroups)
-    .set({ audienceMark: isAway ? await takeMark(db) : null })
-    .where(and(ofEvent, isAway ? isNull(eventGroups.audienceMark) : undefined));
+    .set({ audienceSeq: isAway ? await takeSeq(db) : null })
+    .where(and(ofEvent, isAway ? isNull(eventGroups.audienceSeq) : undefined));
 }
 
-async function tellViewers(work: Work, ...versions: CalendarEvent[]): Promise<void> {
+async function tellViewers(tx: Transaction, ...versions: CalendarEvent[]): Promise<void> {
   const members = await memberIdsOf(
-    work.db,
+    tx.db,
     versions.flatMap((event) => event.visibleGroupIds),
   );
   const people = versions.flatMap((event) => [event.ownerId, ...event.visibleUserIds]);
-  tellStale(work, [...new Set([...members, ...people])], "/events/*");
+  invalidate(tx, [...new Set([...members, ...people])], "/events/*");
 }
 
 /** The owner's lock also puts their changes to the event in a row. */
-async function takeOwnEvent(work: Work, userId: string, eventId: string): Promise<CalendarEvent> {
-  await lockUser(work, userId);
-  const event = await readEvent(work, userId, eventId);
+async function takeOwnEvent(tx: Transaction, userId: string, eventId: string): Promise<CalendarEvent> {
+  await lockUser(tx, userId);
+  const event = await readEvent(tx, userId, eventId);
   if (event.ownerId !== userId)
-    throw notAllowed("not_owner", "Only the person who made an event can change it.");
+    throw forbidden("not_owner", "Only the person who made an event can change it.");
   return event;
 }
 
 export function createEvent(runtime: Runtime, userId: string, input: NewEvent): Promise<CalendarEvent> {
   const { id = randomUUID() } = input;
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    const [created] = await work.db
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    const [created] = await tx.db
       .insert(events)
       .values({ ...columnsOf(input), id, ownerId: userId })
       .onConflictDoNothing()
       .returning({ id: events.id });
     if (!created) {
-      if ((await work.db.$count(events, and(eq(events.id, id), eq(events.ownerId, userId)))) === 0)
+      if ((await tx.db.$count(events, and(eq(events.id, id), eq(events.ownerId, userId)))) === 0)
         throw idTaken();
-      return readEvent(work, userId, id);
+      return readEvent(tx, userId, id);
     }
-    await refuseIfErased(work.db, id, "event");
-    await spend(work, "eventChangesPerPerson", userId);
-    await share(work, userId, id, input);
-    const event = await readEvent(work, userId, id);
-    await tellViewers(work, event);
+    await refuseIfErased(tx.db, id, "event");
+    await consumeRateLimit(tx, "eventChangesPerPerson", userId);
+    await share(tx, userId, id, input);
+    const event = await readEvent(tx, userId, id);
+    await tellViewers(tx, event);
     return event;
   });
 }
@@ -97,24 +97,24 @@ export function changeEvent(
   eventId: string,
   change: EventChange,
 ): Promise<CalendarEvent> {
-  return transact(runtime, async (work) => {
-    const before = await takeOwnEvent(work, userId, eventId);
+  return inTransaction(runtime, async (tx) => {
+    const before = await takeOwnEvent(tx, userId, eventId);
     const wanted = validate(newEvent, { ...before, ...change });
-    await spend(work, "eventChangesPerPerson", userId);
-    await work.db.update(events).set(columnsOf(wanted)).where(eq(events.id, eventId));
-    await share(work, userId, eventId, wanted);
-    const after = await readEvent(work, userId, eventId);
-    await tellViewers(work, before, after);
+    await consumeRateLimit(tx, "eventChangesPerPerson", userId);
+    await tx.db.update(events).set(columnsOf(wanted)).where(eq(events.id, eventId));
+    await share(tx, userId, eventId, wanted);
+    const after = await readEvent(tx, userId, eventId);
+    await tellViewers(tx, before, after);
     return after;
   });
 }
 
 /** Works in an archived group too: nobody should have to leave an away event on show. */
 export function eraseEvent(runtime: Runtime, userId: string, eventId: string): Promise<void> {
-  return transact(runtime, async (work) => {
-    const event = await takeOwnEvent(work, userId, eventId);
-    await noteErased(work.db, eventId);
-    await work.db.delete(events).where(eq(events.id, eventId));
-    await tellViewers(work, event);
+  return inTransaction(runtime, async (tx) => {
+    const event = await takeOwnEvent(tx, userId, eventId);
+    await noteErased(tx.db, eventId);
+    await tx.db.delete(events).where(eq(events.id, eventId));
+    await tellViewers(tx, event);
   });
 }

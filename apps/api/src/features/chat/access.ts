@@ -3,11 +3,11 @@ import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { inBatches } from "#platform/db/batches";
 import { hiddenIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { prepared, slot } from "#platform/db/prepared";
-import { theRow } from "#platform/db/rows";
-import { missing, notAllowed, Refusal } from "#platform/errors";
+import { prepared, param } from "#platform/db/prepared";
+import { onlyRow } from "#platform/db/rows";
+import { missing, forbidden, HttpError } from "#platform/errors";
 import { memberIdsOf } from "#features/groups/audience";
-import { groupRefusal } from "#features/groups/gate";
+import { groupError } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
 import { perRuntime } from "#platform/runtime";
 import { chatParticipants, conversations } from "./tables";
@@ -37,7 +37,7 @@ const findChats = prepared("find chats", (db) =>
       archived: groups.archived,
     })
     .from(
-      sql`unnest(${hiddenIds(slot("userIds"))}, ${hiddenIds(slot("conversationIds"))})
+      sql`unnest(${hiddenIds(param("userIds"))}, ${hiddenIds(param("conversationIds"))})
         with ordinality as visit (user_id, conversation_id, turn)`,
     )
     .leftJoin(conversations, eq(conversations.id, sql`visit.conversation_id`))
@@ -51,7 +51,7 @@ const findChats = prepared("find chats", (db) =>
 );
 
 /** For each visit, the chat or the reason why this person may not read it. */
-async function checkVisits(db: Db, visits: readonly Visit[]): Promise<(Chat | Refusal)[]> {
+async function checkVisits(db: Db, visits: readonly Visit[]): Promise<(Chat | HttpError)[]> {
   const rows = await findChats(db).execute({
     userIds: visits.map(({ userId }) => userId),
     conversationIds: visits.map(({ conversationId }) => conversationId),
@@ -59,16 +59,16 @@ async function checkVisits(db: Db, visits: readonly Visit[]): Promise<(Chat | Re
   return rows.map(({ id, groupId, participantId, role, archived }) => {
     if (!id) return missing("chat");
     if (!groupId)
-      return participantId ? { id, groupId } : notAllowed("not_participant", "You are not in this chat.");
+      return participantId ? { id, groupId } : forbidden("not_participant", "You are not in this chat.");
     const obstacle = groupObstacle({ role, archived: Boolean(archived) }, "read");
-    return obstacle ? groupRefusal(obstacle) : { id, groupId };
+    return obstacle ? groupError(obstacle) : { id, groupId };
   });
 }
 
 /** The chat, if this person may read it. */
 export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
-  const chat = theRow(await checkVisits(db, [{ userId, conversationId }]));
-  if (chat instanceof Refusal) throw chat;
+  const chat = onlyRow(await checkVisits(db, [{ userId, conversationId }]));
+  if (chat instanceof HttpError) throw chat;
   return chat;
 }
 
@@ -84,22 +84,22 @@ export async function readersOf(db: Db, { id, groupId }: Chat): Promise<string[]
 }
 
 /** Never backwards, and never past the last line. */
-export async function moveReadMark(
+export async function moveReadSeq(
   db: Db,
   userId: string,
   { id, groupId }: Chat,
   position: number,
 ): Promise<void> {
-  const upTo = sql`least(${position}, (select last_mark from ${conversations} where id = ${id}))`;
+  const upTo = sql`least(${position}, (select last_seq from ${conversations} where id = ${id}))`;
   if (groupId) {
     await db
       .update(memberships)
-      .set({ chatReadMark: sql`greatest(${memberships.chatReadMark}, ${upTo})` })
+      .set({ chatReadSeq: sql`greatest(${memberships.chatReadSeq}, ${upTo})` })
       .where(and(eq(memberships.groupId, groupId), eq(memberships.userId, userId)));
   } else {
     await db
       .update(chatParticipants)
-      .set({ readMark: sql`greatest(${chatParticipants.readMark}, ${upTo})` })
+      .set({ readSeq: sql`greatest(${chatParticipants.readSeq}, ${upTo})` })
       .where(isParticipant(id, userId));
   }
 }

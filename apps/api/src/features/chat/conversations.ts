@@ -7,23 +7,23 @@ import { and, desc, eq, gt, or, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import type { Db } from "#platform/db/database";
-import { firstRows, markCursor, nilId, readCursor, toPage } from "#platform/db/paging";
-import { prepared, slot } from "#platform/db/prepared";
-import { theRow } from "#platform/db/rows";
+import { firstRows, seqCursor, nilId, readCursor, toPage } from "#platform/db/paging";
+import { prepared, param } from "#platform/db/prepared";
+import { onlyRow } from "#platform/db/rows";
 import { idTaken, invalid, missing } from "#platform/errors";
 import { requireNeighbours } from "#features/groups/sharing";
 import { groups, memberships } from "#features/groups/tables";
-import { unreadLines } from "#features/groups/unread";
+import { unreadMessages } from "#features/groups/unread";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tellStale, transact } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { invalidate, inTransaction } from "#platform/transaction";
 import { viewChat } from "./access";
-import { loadLines } from "./messages";
-import { chatLines, chatParticipants, conversations } from "./tables";
+import { loadMessages } from "./messages";
+import { chatMessages, chatParticipants, conversations } from "./tables";
 
-const latestFirst = z.tuple([markCursor, uuid]);
+const latestFirst = z.tuple([seqCursor, uuid]);
 
 interface Participant {
   userId: string;
@@ -32,12 +32,12 @@ interface Participant {
 }
 
 function selectChats(db: Db, only: SQL) {
-  const userId = slot("userId");
+  const userId = param("userId");
   const mine = unionAll(
     db
       .select({
         chatId: memberships.groupId,
-        readMark: memberships.chatReadMark,
+        readSeq: memberships.chatReadSeq,
         listed: sql<boolean>`true`.as("listed"),
       })
       .from(memberships)
@@ -45,7 +45,7 @@ function selectChats(db: Db, only: SQL) {
     db
       .select({
         chatId: chatParticipants.conversationId,
-        readMark: chatParticipants.readMark,
+        readSeq: chatParticipants.readSeq,
         listed: chatParticipants.started,
       })
       .from(chatParticipants)
@@ -55,9 +55,9 @@ function selectChats(db: Db, only: SQL) {
     .select({
       chat: conversations,
       groupName: groups.name,
-      unreadCount: unreadLines(conversations.id, mine.readMark),
-      lastLineId: sql<string | null>`(select id from ${chatLines}
-        where conversation_id = ${conversations.id} and not deleted order by mark desc limit ${firstRows(1)})`,
+      unreadCount: unreadMessages(conversations.id, mine.readSeq),
+      lastLineId: sql<string | null>`(select id from ${chatMessages}
+        where conversation_id = ${conversations.id} and not deleted order by seq desc limit ${firstRows(1)})`,
       participants: sql<Participant[]>`to_json(array(
         select json_build_object('userId', id, 'displayName', display_name, 'photoUrl', photo_url)
         from ${chatParticipants} join ${users} on id = user_id
@@ -66,23 +66,23 @@ function selectChats(db: Db, only: SQL) {
     .from(mine)
     .innerJoin(conversations, eq(conversations.id, mine.chatId))
     .leftJoin(groups, eq(groups.id, conversations.groupId))
-    .where(and(or(sql`${mine.listed}`, gt(conversations.lastMark, 0)), only));
+    .where(and(or(sql`${mine.listed}`, gt(conversations.lastSeq, 0)), only));
 }
 
 const chatsBefore = prepared("page of chats", (db) =>
-  selectChats(db, sql`(${conversations.lastMark}, ${conversations.id}) < (${slot("mark")}, ${slot("id")})`)
-    .orderBy(desc(conversations.lastMark), desc(conversations.id))
+  selectChats(db, sql`(${conversations.lastSeq}, ${conversations.id}) < (${param("seq")}, ${param("id")})`)
+    .orderBy(desc(conversations.lastSeq), desc(conversations.id))
     .limit(sql.placeholder("rows")),
 );
 
-const oneChat = prepared("one chat", (db) => selectChats(db, eq(conversations.id, slot("conversationId"))));
+const oneChat = prepared("one chat", (db) => selectChats(db, eq(conversations.id, param("conversationId"))));
 
 async function presentChats(
   db: Db,
   userId: string,
   rows: Awaited<ReturnType<typeof selectChats>>,
 ): Promise<Conversation[]> {
-  const lastLines = await loadLines(
+  const lastLines = await loadMessages(
     db,
     rows.flatMap(({ lastLineId }) => lastLineId ?? []),
   );
@@ -95,7 +95,7 @@ async function presentChats(
       participantIds: participants.map((participant) => participant.userId),
       title:
         groupName ?? (others.map(({ displayName }) => shownName(displayName)).join(", ") || shownName(null)),
-      photoUrl: others.length === 1 ? theRow(others).photoUrl : null,
+      photoUrl: others.length === 1 ? onlyRow(others).photoUrl : null,
       lastLine: lastLines.find(({ conversationId }) => conversationId === chat.id) ?? null,
       unreadCount,
     };
@@ -107,9 +107,9 @@ export async function listChats(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const [mark, id] = readCursor(latestFirst, cursor) ?? [Number.MAX_SAFE_INTEGER, nilId];
-  const rows = await chatsBefore(db).execute({ userId, mark, id, rows: limit + 1 });
-  const page = toPage(rows, limit, ({ chat }) => [chat.lastMark, chat.id]);
+  const [seq, id] = readCursor(latestFirst, cursor) ?? [Number.MAX_SAFE_INTEGER, nilId];
+  const rows = await chatsBefore(db).execute({ userId, seq, id, rows: limit + 1 });
+  const page = toPage(rows, limit, ({ chat }) => [chat.lastSeq, chat.id]);
   return { ...page, items: await presentChats(db, userId, page.items) };
 }
 
@@ -134,9 +134,9 @@ export function openDirectChat(
   const everyone = [userId, ...otherIds].toSorted();
   const participantKey = runtime.secrets.fingerprint(everyone.join());
 
-  return transact(runtime, async (work) => {
-    const { db } = work;
-    await lockUser(work, userId);
+  return inTransaction(runtime, async (tx) => {
+    const { db } = tx;
+    await lockUser(tx, userId);
     await requireNeighbours(db, userId, otherIds);
     const { rowCount } = await db
       .insert(conversations)
@@ -147,7 +147,7 @@ export function openDirectChat(
       .from(conversations)
       .where(eq(conversations.participantKey, participantKey));
     if (!chat) throw idTaken();
-    if (rowCount) await spend(work, "newChatsPerPerson", userId);
+    if (rowCount) await consumeRateLimit(tx, "newChatsPerPerson", userId);
     await db
       .insert(chatParticipants)
       .values(
@@ -161,7 +161,7 @@ export function openDirectChat(
         target: [chatParticipants.conversationId, chatParticipants.userId],
         set: { started: sql`${chatParticipants.started} or excluded.started` },
       });
-    tellStale(work, [userId], "/conversations");
-    return readChat(work, userId, chat.id);
+    invalidate(tx, [userId], "/conversations");
+    return readChat(tx, userId, chat.id);
   });
 }

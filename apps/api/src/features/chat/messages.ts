@@ -1,27 +1,27 @@
-import type { ChatLine } from "@watch/shared/contracts/chat";
+import type { ChatMessage } from "@watch/shared/contracts/chat";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, getTableColumns, lt, not, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { firstRows, mapPage, markBefore, toPage } from "#platform/db/paging";
-import { prepared, slot } from "#platform/db/prepared";
-import { missing, notAllowed } from "#platform/errors";
+import { firstRows, mapPage, seqBefore, toPage } from "#platform/db/paging";
+import { prepared, param } from "#platform/db/prepared";
+import { missing, forbidden } from "#platform/errors";
 import { enterGroup } from "#features/groups/gate";
 import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
-import { tellStale, transact } from "#platform/transaction";
-import { chatViewerOf, moveReadMark, readersOf, viewChat } from "./access";
-import { chatLines } from "./tables";
+import { invalidate, inTransaction } from "#platform/transaction";
+import { chatViewerOf, moveReadSeq, readersOf, viewChat } from "./access";
+import { chatMessages } from "./tables";
 
-export function presentLine(
-  line: typeof chatLines.$inferSelect,
+export function presentMessage(
+  line: typeof chatMessages.$inferSelect,
   author: { displayName: string | null; photoUrl: string | null },
-): ChatLine {
+): ChatMessage {
   return {
     id: line.id,
     conversationId: line.conversationId,
-    position: line.mark,
+    position: line.seq,
     authorId: line.authorId,
     authorName: shownName(author.displayName),
     photoUrl: author.photoUrl,
@@ -30,50 +30,52 @@ export function presentLine(
   };
 }
 
-function selectLines(db: Db, which: SQL | undefined) {
-  const author = personBy(db, chatLines.authorId);
+function selectMessages(db: Db, which: SQL | undefined) {
+  const author = personBy(db, chatMessages.authorId);
   return db
-    .select({ ...getTableColumns(chatLines), displayName: author.displayName, photoUrl: author.photoUrl })
-    .from(chatLines)
+    .select({ ...getTableColumns(chatMessages), displayName: author.displayName, photoUrl: author.photoUrl })
+    .from(chatMessages)
     .leftJoinLateral(author, sql`true`)
     .where(which);
 }
 
-const linesById = prepared("lines by id", (db) => selectLines(db, amongIds(chatLines.id, slot("ids"))));
+const linesById = prepared("lines by id", (db) =>
+  selectMessages(db, amongIds(chatMessages.id, param("ids"))),
+);
 
 const linesBefore = prepared("page of lines", (db) =>
-  selectLines(
+  selectMessages(
     db,
     and(
-      eq(chatLines.conversationId, slot("conversationId")),
-      not(chatLines.deleted),
-      lt(chatLines.mark, slot("before")),
+      eq(chatMessages.conversationId, param("conversationId")),
+      not(chatMessages.deleted),
+      lt(chatMessages.seq, param("before")),
     ),
   )
-    .orderBy(desc(chatLines.mark))
-    .limit(firstRows(slot("rows"))),
+    .orderBy(desc(chatMessages.seq))
+    .limit(firstRows(param("rows"))),
 );
 
 /** In no particular order. The caller has checked who may see them. */
-export async function loadLines(db: Db, ids: string[]): Promise<ChatLine[]> {
-  return (await linesById(db).execute({ ids })).map((row) => presentLine(row, row));
+export async function loadMessages(db: Db, ids: string[]): Promise<ChatMessage[]> {
+  return (await linesById(db).execute({ ids })).map((row) => presentMessage(row, row));
 }
 
-export async function listLines(
+export async function listMessages(
   runtime: Runtime,
   userId: string,
   conversationId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<ChatLine>> {
+): Promise<Page<ChatMessage>> {
   await chatViewerOf(runtime)({ userId, conversationId });
   const rows = await linesBefore(runtime.db).execute({
     conversationId,
-    before: markBefore(cursor),
+    before: seqBefore(cursor),
     rows: limit + 1,
   });
   return mapPage(
-    toPage(rows, limit, ({ mark }) => mark),
-    (row) => presentLine(row, row),
+    toPage(rows, limit, ({ seq }) => seq),
+    (row) => presentMessage(row, row),
   );
 }
 
@@ -83,31 +85,31 @@ export function markChatRead(
   conversationId: string,
   position: number,
 ): Promise<void> {
-  return transact(runtime, async (work) => {
-    await moveReadMark(work.db, userId, await viewChat(work.db, userId, conversationId), position);
-    tellStale(work, [userId], "/conversations", "/groups");
+  return inTransaction(runtime, async (tx) => {
+    await moveReadSeq(tx.db, userId, await viewChat(tx.db, userId, conversationId), position);
+    invalidate(tx, [userId], "/conversations", "/groups");
   });
 }
 
-export function removeLine(
+export function deleteMessage(
   runtime: Runtime,
   userId: string,
   conversationId: string,
   lineId: string,
 ): Promise<void> {
-  return transact(runtime, async (work) => {
-    const chat = await viewChat(work.db, userId, conversationId);
-    const isThisLine = and(eq(chatLines.id, lineId), eq(chatLines.conversationId, conversationId));
-    const [line] = await work.db.select().from(chatLines).where(isThisLine);
+  return inTransaction(runtime, async (tx) => {
+    const chat = await viewChat(tx.db, userId, conversationId);
+    const isThisLine = and(eq(chatMessages.id, lineId), eq(chatMessages.conversationId, conversationId));
+    const [line] = await tx.db.select().from(chatMessages).where(isThisLine);
     if (!line) throw missing("message");
     const isOwn = line.authorId === userId;
-    if (chat.groupId) await enterGroup(work, userId, chat.groupId, isOwn ? "post" : "administer");
-    else if (!isOwn) throw notAllowed("not_author", "You can only delete your own messages here.");
+    if (chat.groupId) await enterGroup(tx, userId, chat.groupId, isOwn ? "post" : "administer");
+    else if (!isOwn) throw forbidden("not_author", "You can only delete your own messages here.");
 
-    await work.db.update(chatLines).set({ text: "", deleted: true }).where(isThisLine);
-    tellStale(
-      work,
-      await readersOf(work.db, chat),
+    await tx.db.update(chatMessages).set({ text: "", deleted: true }).where(isThisLine);
+    invalidate(
+      tx,
+      await readersOf(tx.db, chat),
       "/conversations",
       `/conversations/${conversationId}/messages`,
     );

@@ -1,25 +1,29 @@
 import { randomUUID } from "node:crypto";
-import type { ChatLine, NewChatLine } from "@watch/shared/contracts/chat";
+import type { ChatMessage, NewChatMessage } from "@watch/shared/contracts/chat";
 import { and, eq, ne } from "drizzle-orm";
-import { theRow } from "#platform/db/rows";
-import { nextMark } from "#platform/db/sequence";
-import { idTaken, notAllowed } from "#platform/errors";
+import { onlyRow } from "#platform/db/rows";
+import { nextSeq } from "#platform/db/sequence";
+import { idTaken, forbidden } from "#platform/errors";
 import { enterGroup } from "#features/groups/gate";
 import { haveGroupInCommon } from "#features/groups/sharing";
 import { notifyGroups, notifyPeople } from "#features/notifications/notify";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tell, transact, type Work } from "#platform/transaction";
-import { type Chat, moveReadMark, readersOf, viewChat } from "./access";
-import { presentLine } from "./messages";
-import { chatLines, chatParticipants, conversations } from "./tables";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { emit, inTransaction, type Transaction } from "#platform/transaction";
+import { type Chat, moveReadSeq, readersOf, viewChat } from "./access";
+import { presentMessage } from "./messages";
+import { chatMessages, chatParticipants, conversations } from "./tables";
 
 /** Returns the group's name, for a group's chat. */
-async function enterChat(work: Work, userId: string, { id, groupId }: Chat): Promise<string | undefined> {
-  if (groupId) return (await enterGroup(work, userId, groupId, "post")).group.name;
+async function enterChat(
+  tx: Transaction,
+  userId: string,
+  { id, groupId }: Chat,
+): Promise<string | undefined> {
+  if (groupId) return (await enterGroup(tx, userId, groupId, "post")).group.name;
   // Or a removed member could go on writing to those whom they had met in the group.
-  const neighboursLeft = await work.db.$count(
+  const neighboursLeft = await tx.db.$count(
     chatParticipants,
     and(
       eq(chatParticipants.conversationId, id),
@@ -28,35 +32,35 @@ async function enterChat(work: Work, userId: string, { id, groupId }: Chat): Pro
     ),
   );
   if (neighboursLeft > 0) return undefined;
-  throw notAllowed("no_shared_group", "You no longer share a group with anyone in this chat.");
+  throw forbidden("no_shared_group", "You no longer share a group with anyone in this chat.");
 }
 
-export function sendLine(runtime: Runtime, userId: string, input: NewChatLine): Promise<ChatLine> {
+export function sendMessage(runtime: Runtime, userId: string, input: NewChatMessage): Promise<ChatMessage> {
   const { id = randomUUID(), conversationId, text } = input;
-  return transact(runtime, async (work) => {
-    const { db, now } = work;
-    const author = await lockUser(work, userId);
-    const [first] = await db.select().from(chatLines).where(eq(chatLines.id, id));
-    if (first?.authorId === userId) return presentLine(first, author);
+  return inTransaction(runtime, async (tx) => {
+    const { db, now } = tx;
+    const author = await lockUser(tx, userId);
+    const [first] = await db.select().from(chatMessages).where(eq(chatMessages.id, id));
+    if (first?.authorId === userId) return presentMessage(first, author);
     if (first) throw idTaken();
 
     const chat = await viewChat(db, userId, conversationId);
-    const groupName = await enterChat(work, userId, chat);
-    await spend(work, "chatMessagesPerPerson", userId);
-    // The row stays locked until the commit, so lines become visible in the order of their marks.
-    const { mark } = await db
+    const groupName = await enterChat(tx, userId, chat);
+    await consumeRateLimit(tx, "chatMessagesPerPerson", userId);
+    // The row stays locked until the commit, so lines become visible in the order of their sequence numbers.
+    const { seq } = await db
       .update(conversations)
-      .set({ lastMark: nextMark })
+      .set({ lastSeq: nextSeq })
       .where(eq(conversations.id, conversationId))
-      .returning({ mark: conversations.lastMark })
-      .then(theRow);
-    const row = { id, conversationId, mark, authorId: userId, text, deleted: false, createdAt: now };
-    await db.insert(chatLines).values(row);
-    await moveReadMark(db, userId, chat, mark);
+      .returning({ seq: conversations.lastSeq })
+      .then(onlyRow);
+    const row = { id, conversationId, seq, authorId: userId, text, deleted: false, createdAt: now };
+    await db.insert(chatMessages).values(row);
+    await moveReadSeq(db, userId, chat, seq);
 
-    const line = presentLine(row, author);
+    const line = presentMessage(row, author);
     const readers = await readersOf(db, chat);
-    tell(work, readers, "message:new", line);
+    emit(tx, readers, "message:new", line);
     const notice = {
       topic: "chat",
       title: groupName ?? line.authorName,
@@ -66,7 +70,7 @@ export function sendLine(runtime: Runtime, userId: string, input: NewChatLine): 
       authorId: userId,
     } as const;
     const others = readers.filter((readerId) => readerId !== userId);
-    await (chat.groupId ? notifyGroups(work, [chat.groupId], notice) : notifyPeople(work, others, notice));
+    await (chat.groupId ? notifyGroups(tx, [chat.groupId], notice) : notifyPeople(tx, others, notice));
     return line;
   });
 }

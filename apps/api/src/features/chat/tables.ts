@@ -1,5 +1,5 @@
 import { boolean, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { mark, moment } from "#platform/db/columns";
+import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
@@ -11,10 +11,10 @@ export const conversations = pgTable("conversations", {
     .references(() => groups.id, { onDelete: "cascade" }),
   /** A direct chat's sorted participants, so that the same people always get the same chat. */
   participantKey: text().unique(),
-  lastMark: mark().notNull().default(0),
+  lastSeq: seq().notNull().default(0),
 });
 
-/** Of direct chats. In a group's chat, the membership holds the read mark. */
+/** Of direct chats. In a group's chat, the membership holds the read sequence number. */
 export const chatParticipants = pgTable(
   "chat_participants",
   {
@@ -24,26 +24,26 @@ export const chatParticipants = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
-    readMark: mark().notNull().default(0),
+    readSeq: seq().notNull().default(0),
     /** Until something is said, a chat is listed only for whoever started it. */
     started: boolean().notNull(),
   },
   (table) => [primaryKey({ columns: [table.conversationId, table.userId] }), index().on(table.userId)],
 );
 
-export const chatLines = pgTable(
-  "chat_lines",
+export const chatMessages = pgTable(
+  "chat_messages",
   {
     id: uuid().primaryKey(),
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id, { onDelete: "cascade" }),
-    mark: mark().notNull(),
+    seq: seq().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
     /** The text is erased but the row stays, so that a late retry cannot bring it back. */
     deleted: boolean().notNull().default(false),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.conversationId, table.deleted, table.mark), index().on(table.authorId)],
+  (table) => [index().on(table.conversationId, table.deleted, table.seq), index().on(table.authorId)],
 );

@@ -5,7 +5,7 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { markBefore, toPage } from "#platform/db/paging";
+import { seqBefore, toPage } from "#platform/db/paging";
 import { missing } from "#platform/errors";
 import { haveGroupInCommon, toNamedPerson } from "#features/groups/sharing";
 import { users } from "#features/accounts/tables";
@@ -25,13 +25,13 @@ async function findChecklists(
   userId: string,
   where: SQL | undefined,
   limit: number,
-): Promise<(Checklist & { mark: number })[]> {
+): Promise<(Checklist & { seq: number })[]> {
   const rows = await db
     .select({ list: checklists, ownerName: users.displayName })
     .from(checklists)
     .innerJoin(users, eq(users.id, checklists.ownerId))
     .where(and(visibleTo(userId), where))
-    .orderBy(desc(checklists.mark))
+    .orderBy(desc(checklists.seq))
     .limit(limit);
   const listIds = rows.map(({ list }) => list.id);
   const shares = await db
@@ -63,8 +63,8 @@ export async function listChecklists(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Checklist>> {
-  const where = lt(checklists.mark, markBefore(cursor));
-  return toPage(await findChecklists(db, userId, where, limit + 1), limit, ({ mark }) => mark);
+  const where = lt(checklists.seq, seqBefore(cursor));
+  return toPage(await findChecklists(db, userId, where, limit + 1), limit, ({ seq }) => seq);
 }
 
 export async function readChecklist(

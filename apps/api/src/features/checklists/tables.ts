@@ -1,20 +1,20 @@
 import type { Item } from "@watch/shared/rules/checklist-items";
 import { index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { mark, moment } from "#platform/db/columns";
+import { seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
 export const checklists = pgTable(
   "checklists",
   {
     id: uuid().primaryKey(),
-    mark: mark().notNull(),
+    seq: seq().notNull(),
     ownerId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     title: text().notNull(),
     /** In order. They are always read together, and changed one at a time with this row locked. */
     items: jsonb().$type<Item[]>().notNull(),
-    updatedAt: moment().notNull(),
+    updatedAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.ownerId)],
 );

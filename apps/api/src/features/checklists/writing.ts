@@ -11,13 +11,13 @@ import { type Item, withItem, withItemChanged, withoutItem } from "@watch/shared
 import { sizes } from "@watch/shared/rules/limits";
 import { and, eq } from "drizzle-orm";
 import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
-import { nextMark } from "#platform/db/sequence";
-import { idTaken, invalid, missing, notAllowed } from "#platform/errors";
+import { nextSeq } from "#platform/db/sequence";
+import { idTaken, invalid, missing, forbidden } from "#platform/errors";
 import { requireNeighbours } from "#features/groups/sharing";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tellStale, transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { readChecklist } from "./reading";
 import { checklistPeople, checklists } from "./tables";
 
@@ -25,13 +25,13 @@ function toItem({ id = randomUUID(), text, done }: NewItem): Item {
   return { id, text, done };
 }
 
-function tellViewers(work: Work, ...versions: Checklist[]): void {
+function tellViewers(tx: Transaction, ...versions: Checklist[]): void {
   const viewers = versions.flatMap((list) => [list.ownerId, ...list.sharedUserIds]);
-  tellStale(work, [...new Set(viewers)], "/checklists/*");
+  invalidate(tx, [...new Set(viewers)], "/checklists/*");
 }
 
 async function share(
-  { db }: Work,
+  { db }: Transaction,
   ownerId: string,
   checklistId: string,
   sharedUserIds: string[],
@@ -44,30 +44,30 @@ async function share(
 }
 
 /** Locks the list before reading it, so that a change builds on the one before. */
-async function takeChecklist({ db }: Work, userId: string, checklistId: string): Promise<Checklist> {
+async function takeChecklist({ db }: Transaction, userId: string, checklistId: string): Promise<Checklist> {
   await db.select({ id: checklists.id }).from(checklists).where(eq(checklists.id, checklistId)).for("update");
   return readChecklist({ db }, userId, checklistId);
 }
 
-async function takeOwnChecklist(work: Work, userId: string, checklistId: string): Promise<Checklist> {
-  const list = await takeChecklist(work, userId, checklistId);
+async function takeOwnChecklist(tx: Transaction, userId: string, checklistId: string): Promise<Checklist> {
+  const list = await takeChecklist(tx, userId, checklistId);
   if (list.ownerId !== userId) {
-    throw notAllowed("not_owner", "Only the person who made a checklist can rename, share or delete it.");
+    throw forbidden("not_owner", "Only the person who made a checklist can rename, share or delete it.");
   }
   return list;
 }
 
 async function save(
-  work: Work,
+  tx: Transaction,
   before: Checklist,
   columns: { title?: string; items?: Item[] },
 ): Promise<Checklist> {
-  await work.db
+  await tx.db
     .update(checklists)
-    .set({ ...columns, updatedAt: work.now })
+    .set({ ...columns, updatedAt: tx.now })
     .where(eq(checklists.id, before.id));
-  const after = await readChecklist(work, before.ownerId, before.id);
-  tellViewers(work, before, after);
+  const after = await readChecklist(tx, before.ownerId, before.id);
+  tellViewers(tx, before, after);
   return after;
 }
 
@@ -77,24 +77,24 @@ export function createChecklist(runtime: Runtime, userId: string, input: NewChec
   if (new Set(items.map((item) => item.id)).size < items.length)
     throw invalid({ items: "Give each item its own id." });
 
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    const [created] = await work.db
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    const [created] = await tx.db
       .insert(checklists)
-      .values({ id, mark: nextMark, ownerId: userId, title, items, updatedAt: work.now })
+      .values({ id, seq: nextSeq, ownerId: userId, title, items, updatedAt: tx.now })
       .onConflictDoNothing()
       .returning({ id: checklists.id });
     if (created) {
-      await refuseIfErased(work.db, id, "checklist");
-      await spend(work, "newChecklistsPerPerson", userId);
-      await share(work, userId, id, sharedUserIds);
+      await refuseIfErased(tx.db, id, "checklist");
+      await consumeRateLimit(tx, "newChecklistsPerPerson", userId);
+      await share(tx, userId, id, sharedUserIds);
     } else if (
-      (await work.db.$count(checklists, and(eq(checklists.id, id), eq(checklists.ownerId, userId)))) === 0
+      (await tx.db.$count(checklists, and(eq(checklists.id, id), eq(checklists.ownerId, userId)))) === 0
     ) {
       throw idTaken();
     }
-    const list = await readChecklist(work, userId, id);
-    if (created) tellViewers(work, list);
+    const list = await readChecklist(tx, userId, id);
+    if (created) tellViewers(tx, list);
     return list;
   });
 }
@@ -105,19 +105,19 @@ export function changeChecklist(
   checklistId: string,
   change: ChecklistChange,
 ): Promise<Checklist> {
-  return transact(runtime, async (work) => {
-    const list = await takeOwnChecklist(work, userId, checklistId);
-    if (change.sharedUserIds) await share(work, userId, checklistId, change.sharedUserIds);
-    return save(work, list, { title: change.title });
+  return inTransaction(runtime, async (tx) => {
+    const list = await takeOwnChecklist(tx, userId, checklistId);
+    if (change.sharedUserIds) await share(tx, userId, checklistId, change.sharedUserIds);
+    return save(tx, list, { title: change.title });
   });
 }
 
 export function eraseChecklist(runtime: Runtime, userId: string, checklistId: string): Promise<void> {
-  return transact(runtime, async (work) => {
-    const list = await takeOwnChecklist(work, userId, checklistId);
-    await noteErased(work.db, checklistId);
-    await work.db.delete(checklists).where(eq(checklists.id, checklistId));
-    tellViewers(work, list);
+  return inTransaction(runtime, async (tx) => {
+    const list = await takeOwnChecklist(tx, userId, checklistId);
+    await noteErased(tx.db, checklistId);
+    await tx.db.delete(checklists).where(eq(checklists.id, checklistId));
+    tellViewers(tx, list);
   });
 }
 
@@ -127,11 +127,11 @@ function editItems(
   checklistId: string,
   edit: (items: Item[]) => Item[],
 ): Promise<Checklist> {
-  return transact(runtime, async (work) => {
-    const list = await takeChecklist(work, userId, checklistId);
+  return inTransaction(runtime, async (tx) => {
+    const list = await takeChecklist(tx, userId, checklistId);
     const items = edit(list.items).map(toItem);
     if (items.length > sizes.itemsPerChecklist) throw invalid({ text: checklistIsFull });
-    return save(work, list, { items });
+    return save(tx, list, { items });
   });
 }
 

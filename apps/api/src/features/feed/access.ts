@@ -2,7 +2,7 @@ import { type GroupAction, groupObstacle, mayDo } from "@watch/shared/rules/grou
 import { and, eq } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { groupRefusal } from "#features/groups/gate";
+import { groupError } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
 
 /**
@@ -23,7 +23,7 @@ export async function groupsAllowing(
   const allowing = standings.filter((standing) => mayDo(standing, action));
   if (allowing.length > 0) return allowing.map(({ id }) => id);
   const [standing] = standings;
-  throw groupRefusal((standing && groupObstacle(standing, action)) ?? "not_member");
+  throw groupError((standing && groupObstacle(standing, action)) ?? "not_member");
 }
 
 export async function viewItem<Item extends { groupIds: string[] }>(

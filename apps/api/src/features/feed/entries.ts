@@ -2,13 +2,13 @@ import type { FeedItem } from "@watch/shared/contracts/feed";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, desc, eq, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
-import { firstRows, markBefore, toPage } from "#platform/db/paging";
-import { prepared, slot } from "#platform/db/prepared";
-import { takeMark } from "#platform/db/sequence";
+import { firstRows, seqBefore, toPage } from "#platform/db/paging";
+import { prepared, param } from "#platform/db/prepared";
+import { takeSeq } from "#platform/db/sequence";
 import { idTaken } from "#platform/errors";
 import { memberIdsOf } from "#features/groups/audience";
 import { memberships } from "#features/groups/tables";
-import { tellStale, type Work } from "#platform/transaction";
+import { invalidate, type Transaction } from "#platform/transaction";
 import { feedEntries } from "./tables";
 import { entryVersion } from "./versions";
 import { entryReachesMember } from "./visibility";
@@ -26,15 +26,13 @@ export async function refuseIdInFeeds(db: Db, itemId: string): Promise<void> {
 
 /** Puts a new report or alarm notice at the top of these groups' feeds. Call with the groups entered. */
 export async function addToFeeds(
-  { db, now }: Work,
-  item: Omit<typeof feedEntries.$inferInsert, "groupId" | "mark" | "createdAt">,
+  { db, now }: Transaction,
+  item: Omit<typeof feedEntries.$inferInsert, "groupId" | "seq" | "createdAt">,
   groupIds: string[],
 ): Promise<void> {
   await refuseIdInFeeds(db, item.itemId);
-  const mark = await takeMark(db);
-  await db
-    .insert(feedEntries)
-    .values(groupIds.map((groupId) => ({ ...item, groupId, mark, createdAt: now })));
+  const seq = await takeSeq(db);
+  await db.insert(feedEntries).values(groupIds.map((groupId) => ({ ...item, groupId, seq, createdAt: now })));
 }
 
 export function groupIdsOfItem(type: Entry["type"], itemId: SQLWrapper): SQL<string[]> {
@@ -42,10 +40,10 @@ export function groupIdsOfItem(type: Entry["type"], itemId: SQLWrapper): SQL<str
     where ${feedEntries.itemId} = ${itemId} and ${feedEntries.type} = ${type} order by 1))`;
 }
 
-/** The entries that a membership may see, below the mark in the slot `before`. */
-export const entriesOnOffer = and(entryReachesMember, lt(feedEntries.mark, slot("before")));
+/** The entries that a membership may see, below the sequence number in the parameter `before`. */
+export const entriesOnOffer = and(entryReachesMember, lt(feedEntries.seq, param("before")));
 
-export const entryColumns = { id: feedEntries.itemId, type: feedEntries.type, mark: feedEntries.mark };
+export const entryColumns = { id: feedEntries.itemId, type: feedEntries.type, seq: feedEntries.seq };
 
 type EntryPager = (db: Db, userId: string, query: PageQuery, slots?: object) => Promise<Page<Entry>>;
 
@@ -59,25 +57,25 @@ export function entryPager(name: string, only?: SQL): EntryPager {
       .select({ ...entryColumns, version: entryVersion.as("version") })
       .from(feedEntries)
       .where(and(entriesOnOffer, only))
-      .orderBy(desc(feedEntries.mark))
-      .limit(firstRows(slot("rows")))
+      .orderBy(desc(feedEntries.seq))
+      .limit(firstRows(param("rows")))
       .as("newest");
     return db
-      .selectDistinctOn([newest.mark], {
+      .selectDistinctOn([newest.seq], {
         id: newest.id,
         type: newest.type,
-        mark: newest.mark,
+        seq: newest.seq,
         version: newest.version,
       })
       .from(memberships)
       .crossJoinLateral(newest)
-      .where(eq(memberships.userId, slot("userId")))
-      .orderBy(desc(newest.mark))
-      .limit(firstRows(slot("rows")));
+      .where(eq(memberships.userId, param("userId")))
+      .orderBy(desc(newest.seq))
+      .limit(firstRows(param("rows")));
   });
   return async (db, userId, { cursor, limit }, slots) => {
-    const rows = await entries(db).execute({ ...slots, userId, before: markBefore(cursor), rows: limit + 1 });
-    return toPage(rows, limit, ({ mark }) => mark);
+    const rows = await entries(db).execute({ ...slots, userId, before: seqBefore(cursor), rows: limit + 1 });
+    return toPage(rows, limit, ({ seq }) => seq);
   };
 }
 
@@ -90,11 +88,15 @@ export function fillPage<Item extends { id: string; groupIds: string[] }>(
   return { ...page, items: page.items.flatMap(({ id }) => byId.get(id) ?? []) };
 }
 
-export async function tellFeedsStale(work: Work, groupIds: string[], ...otherPaths: string[]): Promise<void> {
+export async function invalidateFeeds(
+  tx: Transaction,
+  groupIds: string[],
+  ...otherPaths: string[]
+): Promise<void> {
   const feeds = groupIds.map((id) => `/groups/${id}/feed`);
-  tellStale(
-    work,
-    await memberIdsOf(work.db, groupIds),
+  invalidate(
+    tx,
+    await memberIdsOf(tx.db, groupIds),
     "/feed",
     "/groups",
     "/map/pins",

@@ -3,17 +3,17 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, lt, max, sql } from "drizzle-orm";
 import { loadAlarmNotices } from "#features/alarms/alarm-notices";
 import { viewAlerts } from "#features/alerts/present";
-import { slot } from "#platform/db/prepared";
+import { param } from "#platform/db/prepared";
 import { viewGroup } from "#features/groups/gate";
 import { memberships } from "#features/groups/tables";
 import { listedReports } from "#features/reports/listed";
 import type { Runtime } from "#platform/runtime";
-import { tellStale, transact } from "#platform/transaction";
+import { invalidate, inTransaction } from "#platform/transaction";
 import { type Entry, entryPager, fillPage } from "./entries";
 import { feedEntries } from "./tables";
 
 const pageHome = entryPager("Home's feed");
-const pageGroup = entryPager("a group's feed", eq(memberships.groupId, slot("groupId")));
+const pageGroup = entryPager("a group's feed", eq(memberships.groupId, param("groupId")));
 
 /** One group's feed, or without a group, Home's. */
 export async function readFeed(
@@ -39,30 +39,30 @@ export async function readFeed(
   ]);
 }
 
-/** Reading is no change to the group, so it works in an archived one. The mark never moves back. */
+/** Reading is no change to the group, so it works in an archived one. The sequence number never moves back. */
 export function markFeedRead(
   runtime: Runtime,
   userId: string,
   groupId: string,
   upToId?: string,
 ): Promise<void> {
-  return transact(runtime, async (work) => {
-    await viewGroup(work.db, userId, groupId, "read");
-    const readUpTo = work.db
-      .select({ mark: max(feedEntries.mark) })
+  return inTransaction(runtime, async (tx) => {
+    await viewGroup(tx.db, userId, groupId, "read");
+    const readUpTo = tx.db
+      .select({ seq: max(feedEntries.seq) })
       .from(feedEntries)
       .where(and(eq(feedEntries.groupId, groupId), upToId ? eq(feedEntries.itemId, upToId) : undefined));
-    const moved = await work.db
+    const moved = await tx.db
       .update(memberships)
-      .set({ feedReadMark: sql`${readUpTo}` })
+      .set({ feedReadSeq: sql`${readUpTo}` })
       .where(
         and(
           eq(memberships.groupId, groupId),
           eq(memberships.userId, userId),
-          lt(memberships.feedReadMark, readUpTo),
+          lt(memberships.feedReadSeq, readUpTo),
         ),
       )
       .returning({ groupId: memberships.groupId });
-    if (moved.length > 0) tellStale(work, [userId], "/groups", `/groups/${groupId}`);
+    if (moved.length > 0) invalidate(tx, [userId], "/groups", `/groups/${groupId}`);
   });
 }

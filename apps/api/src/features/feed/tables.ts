@@ -1,6 +1,6 @@
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { alarmNotices } from "#features/alarms/tables";
-import { mark, moment } from "#platform/db/columns";
+import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
@@ -14,11 +14,11 @@ export const feedEntries = pgTable(
       .references(() => groups.id, { onDelete: "cascade" }),
     type: text().$type<"report" | "alert" | "alarm">().notNull(),
     /** The item's place in feeds: the same in each of its groups. */
-    mark: mark().notNull(),
+    seq: seq().notNull(),
     /** The item's own, so that the map finds a group's last month in an index. */
-    createdAt: moment().notNull(),
-    /** For alerts: only those who joined before this mark may see it. */
-    audienceMark: mark(),
+    createdAt: timestampColumn().notNull(),
+    /** For alerts: only those who joined before this sequence number may see it. */
+    audienceSeq: seq(),
     /** So that a person's own posts are not counted as unread. Deleting them clears it, which revises the entry. */
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     /** Repeats `itemId` for an alarm notice, the one item whose row is erased with its owner's account. */
@@ -26,8 +26,8 @@ export const feedEntries = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.itemId, table.groupId] }),
-    index().on(table.groupId, table.mark),
-    index().on(table.groupId, table.type, table.mark),
+    index().on(table.groupId, table.seq),
+    index().on(table.groupId, table.type, table.seq),
     index().on(table.groupId, table.createdAt),
     index().on(table.authorId),
     index().on(table.alarmNoticeId),

@@ -4,4 +4,4 @@ import { feedEntries } from "./tables";
 
 /** Joins feed entries to the memberships that may see them. */
 export const entryReachesMember: SQL = sql`${memberships.groupId} = ${feedEntries.groupId}
-  and (${feedEntries.audienceMark} is null or ${memberships.joinedMark} < ${feedEntries.audienceMark})`;
+  and (${feedEntries.audienceSeq} is null or ${memberships.joinedSeq} < ${feedEntries.audienceSeq})`;

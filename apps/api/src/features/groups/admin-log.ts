@@ -3,27 +3,27 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { mapPage, markBefore, toPage } from "#platform/db/paging";
-import { nextMark } from "#platform/db/sequence";
+import { mapPage, seqBefore, toPage } from "#platform/db/paging";
+import { nextSeq } from "#platform/db/sequence";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import type { Work } from "#platform/transaction";
-import { refreshCoordinators } from "./audience";
+import type { Transaction } from "#platform/transaction";
+import { invalidateForCoordinators } from "./audience";
 import { viewGroup } from "./gate";
 import { adminLog } from "./tables";
 
 /** Writes a line in the group's log, and has its coordinators' apps fetch Admin again. */
 export async function logAdminAction(
-  work: Work,
+  tx: Transaction,
   groupId: string,
   actorId: string | null,
   action: AdminAction,
   details: { subjectId?: string; count?: number } = {},
 ): Promise<void> {
-  await work.db
+  await tx.db
     .insert(adminLog)
-    .values({ ...details, groupId, actorId, action, mark: nextMark, createdAt: work.now });
-  await refreshCoordinators(work, groupId);
+    .values({ ...details, groupId, actorId, action, seq: nextSeq, createdAt: tx.now });
+  await invalidateForCoordinators(tx, groupId);
 }
 
 const subjects = alias(users, "subjects");
@@ -40,14 +40,14 @@ export async function listAdminLog(
     .from(adminLog)
     .leftJoin(users, eq(users.id, adminLog.actorId))
     .leftJoin(subjects, eq(subjects.id, adminLog.subjectId))
-    .where(and(eq(adminLog.groupId, groupId), lt(adminLog.mark, markBefore(cursor))))
-    .orderBy(desc(adminLog.mark))
+    .where(and(eq(adminLog.groupId, groupId), lt(adminLog.seq, seqBefore(cursor))))
+    .orderBy(desc(adminLog.seq))
     .limit(limit + 1);
   return mapPage(
-    toPage(rows, limit, ({ entry }) => entry.mark),
+    toPage(rows, limit, ({ entry }) => entry.seq),
     ({ entry, actor, subject }) => ({
       ...entry,
-      id: String(entry.mark),
+      id: String(entry.seq),
       actorName: shownName(actor),
       subjectName: shownName(subject),
       createdAt: entry.createdAt.toISOString(),

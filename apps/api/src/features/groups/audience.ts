@@ -1,9 +1,9 @@
-import type { NoticeContent } from "@watch/shared/contracts/notifications";
+import type { NotificationContent } from "@watch/shared/contracts/notifications";
 import { and, not, type SQL, sql } from "drizzle-orm";
 import { amongIds, idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { theRow } from "#platform/db/rows";
-import { tellStale, type Work } from "#platform/transaction";
+import { onlyRow } from "#platform/db/rows";
+import { invalidate, type Transaction } from "#platform/transaction";
 import { type GroupRow, memberships } from "./tables";
 
 /** Everyone who is in any of these groups now, each once. */
@@ -12,21 +12,21 @@ export async function memberIdsOf(db: Db, groupIds: string[], only?: SQL): Promi
     .select({ ids: idList(memberships.userId) })
     .from(memberships)
     .where(and(amongIds(memberships.groupId, groupIds), only))
-    .then(theRow);
+    .then(onlyRow);
   return ids;
 }
 
 export const isCoordinator: SQL = sql`${memberships.role} = 'coordinator'`;
 
 /** For changes that only Admin shows. Members are spared, so one join does not set 2,000 apps fetching. */
-export async function refreshCoordinators(work: Work, groupId: string): Promise<void> {
-  tellStale(work, await memberIdsOf(work.db, [groupId], isCoordinator), "/groups", `/groups/${groupId}/*`);
+export async function invalidateForCoordinators(tx: Transaction, groupId: string): Promise<void> {
+  invalidate(tx, await memberIdsOf(tx.db, [groupId], isCoordinator), "/groups", `/groups/${groupId}/*`);
 }
 
 /** For changes to the group itself. */
-export async function refreshMembers(work: Work, groupId: string): Promise<void> {
-  tellStale(work, await memberIdsOf(work.db, [groupId], not(isCoordinator)), "/groups", `/groups/${groupId}`);
-  await refreshCoordinators(work, groupId);
+export async function invalidateForMembers(tx: Transaction, groupId: string): Promise<void> {
+  invalidate(tx, await memberIdsOf(tx.db, [groupId], not(isCoordinator)), "/groups", `/groups/${groupId}`);
+  await invalidateForCoordinators(tx, groupId);
 }
 
 /** A notice about the group itself, which opens it. */
@@ -34,7 +34,7 @@ export function aboutGroup(
   { id, name }: Pick<GroupRow, "id" | "name">,
   body: string,
   authorId: string | null = null,
-): Omit<NoticeContent, "rings"> {
+): Omit<NotificationContent, "rings"> {
   return { topic: "group", title: name, body, path: `/groups/${id}`, subjectId: id, authorId };
 }
 
@@ -42,6 +42,6 @@ export function aboutGroup(
 export function aboutClosedGroup(
   group: Pick<GroupRow, "id" | "name">,
   body: string,
-): Omit<NoticeContent, "rings"> {
+): Omit<NotificationContent, "rings"> {
   return { ...aboutGroup(group, body), path: "/groups" };
 }

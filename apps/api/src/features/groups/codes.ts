@@ -2,7 +2,7 @@ import { randomInt } from "node:crypto";
 import { joinCodeAlphabet, JOIN_CODE_LENGTH } from "@watch/shared/rules/join-code";
 import { eq } from "drizzle-orm";
 import { resolvePersonalCode } from "#features/invitations/accepting";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { groups } from "./tables";
 
 export function randomJoinCode(): string {
@@ -21,13 +21,13 @@ export interface Admission {
 
 /** Looks a code up without using it. Throws for a personal invitation that has ended. */
 export async function resolveJoinCode(
-  work: Work,
+  tx: Transaction,
   code: string,
   userId: string,
 ): Promise<Admission | undefined> {
-  const [admission] = await work.db
+  const [admission] = await tx.db
     .select({ groupId: groups.id })
     .from(groups)
     .where(eq(groups.inviteCode, code));
-  return admission ?? resolvePersonalCode(work, code, userId);
+  return admission ?? resolvePersonalCode(tx, code, userId);
 }

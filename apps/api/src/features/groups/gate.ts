@@ -1,16 +1,16 @@
 import { type GroupAction, type GroupObstacle, groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
-import { prepared, slot } from "#platform/db/prepared";
+import { prepared, param } from "#platform/db/prepared";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { theRow } from "#platform/db/rows";
+import { onlyRow } from "#platform/db/rows";
 import { together } from "#platform/db/together";
-import { missing, notAllowed, type Refusal } from "#platform/errors";
-import type { Work } from "#platform/transaction";
+import { missing, forbidden, type HttpError } from "#platform/errors";
+import type { Transaction } from "#platform/transaction";
 import { type GroupRow, groups, type MembershipRow, memberships } from "./tables";
 
 /** A group and one person's place in it. */
-export interface Seat {
+export interface GroupAccess {
   group: GroupRow;
   membership: MembershipRow;
 }
@@ -21,25 +21,30 @@ const obstacleWords: Record<GroupObstacle, string> = {
   archived: "This group is archived, so nothing can be added or changed.",
 };
 
-export function groupRefusal(obstacle: GroupObstacle): Refusal {
-  return notAllowed(obstacle, obstacleWords[obstacle]);
+export function groupError(obstacle: GroupObstacle): HttpError {
+  return forbidden(obstacle, obstacleWords[obstacle]);
 }
 
-const findSeats = prepared("find seats", (db) =>
+const findAccess = prepared("find seats", (db) =>
   db
     .select({ group: groups, membership: memberships })
     .from(groups)
-    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, slot("userId"))))
-    .where(amongIds(groups.id, slot("groupIds"))),
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, param("userId"))))
+    .where(amongIds(groups.id, param("groupIds"))),
 );
 
-async function checkSeats(db: Db, userId: string, groupIds: string[], action: GroupAction): Promise<Seat[]> {
-  const rows = await findSeats(db).execute({ userId, groupIds });
+async function checkAccess(
+  db: Db,
+  userId: string,
+  groupIds: string[],
+  action: GroupAction,
+): Promise<GroupAccess[]> {
+  const rows = await findAccess(db).execute({ userId, groupIds });
   if (rows.length < new Set(groupIds).size) throw missing("group");
   return rows.map(({ group, membership }) => {
-    if (!membership) throw groupRefusal("not_member");
+    if (!membership) throw groupError("not_member");
     const obstacle = groupObstacle({ role: membership.role, archived: group.archived }, action);
-    if (obstacle) throw groupRefusal(obstacle);
+    if (obstacle) throw groupError(obstacle);
     return { group, membership };
   });
 }
@@ -49,7 +54,7 @@ function groupLock(strength: "share" | "no key update") {
     db
       .select({ id: groups.id })
       .from(groups)
-      .where(amongIds(groups.id, slot("groupIds")))
+      .where(amongIds(groups.id, param("groupIds")))
       .orderBy(groups.id)
       .for(strength),
   );
@@ -59,7 +64,7 @@ const groupLocks = { post: groupLock("share"), change: groupLock("no key update"
 
 /** Posts share the lock; whatever changes a group or its members takes it alone. In id order, against deadlock. */
 export async function lockGroups(
-  { db }: Work,
+  { db }: Transaction,
   groupIds: string[],
   purpose: "post" | "change",
 ): Promise<void> {
@@ -71,20 +76,25 @@ export async function lockGroups(
  * second statement, since the first one's snapshot dates from before it waited for the lock.
  */
 export async function enterGroups(
-  work: Work,
+  tx: Transaction,
   userId: string,
   groupIds: string[],
   action: GroupAction,
-): Promise<Seat[]> {
-  const [, seats] = await together(
-    lockGroups(work, groupIds, action === "post" ? "post" : "change"),
-    checkSeats(work.db, userId, groupIds, action),
+): Promise<GroupAccess[]> {
+  const [, accesses] = await together(
+    lockGroups(tx, groupIds, action === "post" ? "post" : "change"),
+    checkAccess(tx.db, userId, groupIds, action),
   );
-  return seats;
+  return accesses;
 }
 
-export function enterGroup(work: Work, userId: string, groupId: string, action: GroupAction): Promise<Seat> {
-  return enterGroups(work, userId, [groupId], action).then(theRow);
+export function enterGroup(
+  tx: Transaction,
+  userId: string,
+  groupId: string,
+  action: GroupAction,
+): Promise<GroupAccess> {
+  return enterGroups(tx, userId, [groupId], action).then(onlyRow);
 }
 
 /** The same rule for reads, without a lock. */
@@ -93,6 +103,6 @@ export function viewGroup(
   userId: string,
   groupId: string,
   action: "read" | "readAdmin",
-): Promise<Seat> {
-  return checkSeats(db, userId, [groupId], action).then(theRow);
+): Promise<GroupAccess> {
+  return checkAccess(db, userId, [groupId], action).then(onlyRow);
 }

@@ -10,10 +10,10 @@ import { idTaken } from "#platform/errors";
 import { notifyGroups } from "#features/notifications/notify";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { aboutGroup, refreshCoordinators, refreshMembers } from "./audience";
+import { aboutGroup, invalidateForCoordinators, invalidateForMembers } from "./audience";
 import { randomJoinCode } from "./codes";
 import { enterGroup } from "./gate";
 import { admit } from "./membership";
@@ -23,9 +23,9 @@ import { readGroup } from "./views";
 
 export function createGroup(runtime: Runtime, userId: string, input: NewGroup): Promise<Group> {
   const { id = randomUUID(), description = "", rules = groupTypeWords[input.type].starterRules } = input;
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    const [created] = await work.db
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    const [created] = await tx.db
       .insert(groups)
       .values({
         ...input,
@@ -34,21 +34,21 @@ export function createGroup(runtime: Runtime, userId: string, input: NewGroup): 
         rules,
         inviteCode: randomJoinCode(),
         createdBy: userId,
-        createdAt: work.now,
+        createdAt: tx.now,
       })
       .onConflictDoNothing({ target: groups.id })
       .returning();
     if (created) {
-      await refuseIfErased(work.db, id, "group");
-      await spend(work, "newGroupsPerPerson", userId);
-      const chat = await work.db.insert(conversations).values({ id, groupId: id }).onConflictDoNothing();
+      await refuseIfErased(tx.db, id, "group");
+      await consumeRateLimit(tx, "newGroupsPerPerson", userId);
+      const chat = await tx.db.insert(conversations).values({ id, groupId: id }).onConflictDoNothing();
       if (!chat.rowCount) throw idTaken();
-      await admit(work, created, userId, { role: "coordinator" });
-      await logAdminAction(work, id, userId, "created");
-    } else if ((await work.db.$count(groups, and(eq(groups.id, id), eq(groups.createdBy, userId)))) === 0) {
+      await admit(tx, created, userId, { role: "coordinator" });
+      await logAdminAction(tx, id, userId, "created");
+    } else if ((await tx.db.$count(groups, and(eq(groups.id, id), eq(groups.createdBy, userId)))) === 0) {
       throw idTaken();
     }
-    return readGroup(work, userId, id);
+    return readGroup(tx, userId, id);
   });
 }
 
@@ -73,9 +73,9 @@ export function changeGroup(
   groupId: string,
   { pinnedNotice, ...wanted }: GroupChange,
 ): Promise<Group> {
-  return transact(runtime, async (work) => {
+  return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(
-      work,
+      tx,
       userId,
       groupId,
       wanted.archived === false ? "unarchive" : "administer",
@@ -85,24 +85,23 @@ export function changeGroup(
     const actions = actionsIn(change);
     const isNewPin = pinnedNotice !== undefined && (pinnedNotice || null) !== group.pinnedNotice;
 
-    if (Object.keys(change).length > 0)
-      await work.db.update(groups).set(change).where(eq(groups.id, groupId));
-    for (const action of actions) await logAdminAction(work, groupId, userId, action);
-    if (isNewPin) await pinNotice(work, changed, userId, pinnedNotice || null);
+    if (Object.keys(change).length > 0) await tx.db.update(groups).set(change).where(eq(groups.id, groupId));
+    for (const action of actions) await logAdminAction(tx, groupId, userId, action);
+    if (isNewPin) await pinNotice(tx, changed, userId, pinnedNotice || null);
     if (change.archived !== undefined) {
       const news = archiveNews[change.archived ? "archived" : "unarchived"];
-      await notifyGroups(work, [groupId], aboutGroup(changed, news, userId));
+      await notifyGroups(tx, [groupId], aboutGroup(changed, news, userId));
     }
-    await (actions.length > 0 || isNewPin ? refreshMembers : refreshCoordinators)(work, groupId);
-    return readGroup(work, userId, groupId);
+    await (actions.length > 0 || isNewPin ? invalidateForMembers : invalidateForCoordinators)(tx, groupId);
+    return readGroup(tx, userId, groupId);
   });
 }
 
 /** Call with the group locked for a change. */
-export async function replaceCode(work: Work, groupId: string, actorId: string): Promise<string> {
+export async function replaceCode(tx: Transaction, groupId: string, actorId: string): Promise<string> {
   const inviteCode = randomJoinCode();
-  await work.db.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
-  await logAdminAction(work, groupId, actorId, "code_regenerated");
+  await tx.db.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
+  await logAdminAction(tx, groupId, actorId, "code_regenerated");
   return inviteCode;
 }
 
@@ -111,8 +110,8 @@ export function regenerateCode(
   userId: string,
   groupId: string,
 ): Promise<{ inviteCode: string }> {
-  return transact(runtime, async (work) => {
-    await enterGroup(work, userId, groupId, "administer");
-    return { inviteCode: await replaceCode(work, groupId, userId) };
+  return inTransaction(runtime, async (tx) => {
+    await enterGroup(tx, userId, groupId, "administer");
+    return { inviteCode: await replaceCode(tx, groupId, userId) };
   });
 }

@@ -10,17 +10,17 @@ interface LastAlert {
   senderId: string | null;
   drill: boolean;
   createdAt: Date;
-  audienceMark: number | null;
+  audienceSeq: number | null;
 }
 
 export async function lastAlertIn(db: Db, groupId: string, only?: SQL): Promise<LastAlert | undefined> {
   const { id, senderId, drill, createdAt } = alerts;
   const [alert] = await db
-    .select({ id, senderId, drill, createdAt, audienceMark: feedEntries.audienceMark })
+    .select({ id, senderId, drill, createdAt, audienceSeq: feedEntries.audienceSeq })
     .from(feedEntries)
     .innerJoin(alerts, eq(alerts.id, feedEntries.itemId))
     .where(and(eq(feedEntries.groupId, groupId), eq(feedEntries.type, "alert"), only))
-    .orderBy(desc(feedEntries.mark))
+    .orderBy(desc(feedEntries.seq))
     .limit(1);
   return alert;
 }
@@ -29,7 +29,7 @@ export async function lastAlertIn(db: Db, groupId: string, only?: SQL): Promise<
 export function reachOf(alert: LastAlert | undefined): SQL<LastReach> {
   if (!alert) return sql`'untested'`;
   return sql`case
-    when ${memberships.userId} = ${alert.senderId} or ${memberships.joinedMark} >= ${alert.audienceMark} then 'untested'
+    when ${memberships.userId} = ${alert.senderId} or ${memberships.joinedSeq} >= ${alert.audienceSeq} then 'untested'
     when exists (select from ${alertResponses} where alert_id = ${alert.id} and user_id = ${memberships.userId}) then 'app'
     when exists (select from ${alertMails} where alert_id = ${alert.id} and user_id = ${memberships.userId} and sent) then 'mail'
     else 'missed' end`;

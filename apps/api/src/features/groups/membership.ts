@@ -3,12 +3,12 @@ import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, ne, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { theRow } from "#platform/db/rows";
-import { takeMark } from "#platform/db/sequence";
-import { clash, notFound, type Refusal } from "#platform/errors";
+import { onlyRow } from "#platform/db/rows";
+import { takeSeq } from "#platform/db/sequence";
+import { conflict, notFound, type HttpError } from "#platform/errors";
 import { users } from "#features/accounts/tables";
-import { tellStale, type Work } from "#platform/transaction";
-import { isCoordinator, refreshCoordinators } from "./audience";
+import { invalidate, type Transaction } from "#platform/transaction";
+import { isCoordinator, invalidateForCoordinators } from "./audience";
 import { labelWithKeys, nameKeys } from "./roster-keys";
 import { type GroupRow, groups, joinRequests, type MembershipRow, memberships, removals } from "./tables";
 
@@ -32,60 +32,60 @@ export async function findMember(db: Db, groupId: string, userId: string): Promi
 
 /** The person, who is not yet a member, must be locked too. */
 export async function admit(
-  work: Work,
+  tx: Transaction,
   group: GroupRow,
   userId: string,
   { role = "member", addressLabel }: { role?: GroupRole; addressLabel?: string | null },
 ): Promise<void> {
-  const { db } = work;
+  const { db } = tx;
   if (group.memberCount >= sizes.membersPerGroup) {
-    throw clash(
+    throw conflict(
       "group_full",
       `This group is full. It can have ${sizes.membersPerGroup.toLocaleString("en-GB")} members.`,
     );
   }
   if ((await db.$count(memberships, eq(memberships.userId, userId))) >= sizes.groupsPerPerson) {
-    throw clash(
+    throw conflict(
       "too_many_groups",
       `One person can be in ${sizes.groupsPerPerson} groups. One has to be left first.`,
     );
   }
-  const mark = await takeMark(db);
-  const { displayName } = await db.select().from(users).where(eq(users.id, userId)).then(theRow);
+  const seq = await takeSeq(db);
+  const { displayName } = await db.select().from(users).where(eq(users.id, userId)).then(onlyRow);
   await db.insert(memberships).values({
     groupId: group.id,
     userId,
     role,
     ...nameKeys(displayName),
     ...labelWithKeys(addressLabel),
-    joinedAt: work.now,
-    joinedMark: mark,
-    feedReadMark: mark,
-    chatReadMark: mark,
+    joinedAt: tx.now,
+    joinedSeq: seq,
+    feedReadSeq: seq,
+    chatReadSeq: seq,
   });
   await db.delete(joinRequests).where(rowFor(joinRequests, group.id, userId));
   await db
     .update(groups)
     .set({ memberCount: sql`${groups.memberCount} + 1` })
     .where(eq(groups.id, group.id));
-  tellStale(work, [userId], "/*");
+  invalidate(tx, [userId], "/*");
 }
 
 /** Their apps find the group gone from `/groups`, and forget its content. */
-export async function release(work: Work, groupIds: string[], userId: string): Promise<void> {
-  await work.db
+export async function release(tx: Transaction, groupIds: string[], userId: string): Promise<void> {
+  await tx.db
     .delete(memberships)
     .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
-  await work.db
+  await tx.db
     .update(groups)
     .set({ memberCount: sql`${groups.memberCount} - 1` })
     .where(amongIds(groups.id, groupIds));
-  tellStale(work, [userId], "/groups", ...groupIds.map((id) => `/groups/${id}/*`));
-  for (const groupId of groupIds) await refreshCoordinators(work, groupId);
+  invalidate(tx, [userId], "/groups", ...groupIds.map((id) => `/groups/${id}/*`));
+  for (const groupId of groupIds) await invalidateForCoordinators(tx, groupId);
 }
 
-export function lastCoordinator(groupIds: string[]): Refusal {
-  return clash("last_coordinator", "A group must have a coordinator. Promote another member first.", {
+export function lastCoordinator(groupIds: string[]): HttpError {
+  return conflict("last_coordinator", "A group must have a coordinator. Promote another member first.", {
     groupIds,
   });
 }

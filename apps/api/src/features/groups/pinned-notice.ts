@@ -3,8 +3,8 @@ import type { Group } from "@watch/shared/contracts/groups";
 import { eq } from "drizzle-orm";
 import { notifyGroups } from "#features/notifications/notify";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tellStale, transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { aboutGroup } from "./audience";
 import { enterGroup } from "./gate";
@@ -14,35 +14,35 @@ import { readGroup } from "./views";
 
 /** Call with the group locked for a change. Null takes the notice down. */
 export async function pinNotice(
-  work: Work,
+  tx: Transaction,
   group: GroupRow,
   userId: string,
   text: string | null,
 ): Promise<void> {
   const pin = text
-    ? { pinnedNotice: text, pinId: randomUUID(), pinnedBy: userId, pinnedAt: work.now }
+    ? { pinnedNotice: text, pinId: randomUUID(), pinnedBy: userId, pinnedAt: tx.now }
     : { pinnedNotice: null, pinId: null, pinnedBy: null, pinnedAt: null };
-  await work.db.update(groups).set(pin).where(eq(groups.id, group.id));
-  await logAdminAction(work, group.id, userId, text ? "pinned" : "unpinned");
+  await tx.db.update(groups).set(pin).where(eq(groups.id, group.id));
+  await logAdminAction(tx, group.id, userId, text ? "pinned" : "unpinned");
   if (!text) return;
-  await spend(work, "pinsPerGroup", group.id);
-  await work.db.update(memberships).set({ readPinId: pin.pinId }).where(membershipOf(group.id, userId));
-  await notifyGroups(work, [group.id], aboutGroup(group, `Pinned notice: ${text}`, userId));
+  await consumeRateLimit(tx, "pinsPerGroup", group.id);
+  await tx.db.update(memberships).set({ readPinId: pin.pinId }).where(membershipOf(group.id, userId));
+  await notifyGroups(tx, [group.id], aboutGroup(group, `Pinned notice: ${text}`, userId));
 }
 
 /** A notice that has been replaced meanwhile does not count as reading the new one. */
-export function markPinRead(
+export function markPinnedNoticeRead(
   runtime: Runtime,
   userId: string,
   groupId: string,
   pinId: string,
 ): Promise<Group> {
-  return transact(runtime, async (work) => {
-    const { group } = await enterGroup(work, userId, groupId, "post");
+  return inTransaction(runtime, async (tx) => {
+    const { group } = await enterGroup(tx, userId, groupId, "post");
     if (group.pinId === pinId) {
-      await work.db.update(memberships).set({ readPinId: pinId }).where(membershipOf(groupId, userId));
-      tellStale(work, [userId], "/groups", `/groups/${groupId}`);
+      await tx.db.update(memberships).set({ readPinId: pinId }).where(membershipOf(groupId, userId));
+      invalidate(tx, [userId], "/groups", `/groups/${groupId}`);
     }
-    return readGroup(work, userId, groupId);
+    return readGroup(tx, userId, groupId);
   });
 }

@@ -2,13 +2,13 @@ import type { Outsider, RemovalOptions } from "@watch/shared/contracts/group-adm
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
-import { mapPage, markBefore, toPage } from "#platform/db/paging";
-import { nextMark } from "#platform/db/sequence";
+import { mapPage, seqBefore, toPage } from "#platform/db/paging";
+import { nextSeq } from "#platform/db/sequence";
 import { voidInvitationsFrom } from "#features/invitations/status";
 import { notifyPeople } from "#features/notifications/notify";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { transact } from "#platform/transaction";
+import { inTransaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { aboutClosedGroup } from "./audience";
 import { enterGroup, viewGroup } from "./gate";
@@ -27,20 +27,18 @@ export function removeMember(
   userId: string,
   { movedOut, regenerateCode }: RemovalOptions,
 ): Promise<void> {
-  return transact(runtime, async (work) => {
-    const { group } = await enterGroup(work, actorId, groupId, "administer");
-    const { addressLabel } = await findMember(work.db, groupId, userId);
-    await release(work, [groupId], userId);
-    await voidInvitationsFrom(work, groupId, userId);
+  return inTransaction(runtime, async (tx) => {
+    const { group } = await enterGroup(tx, actorId, groupId, "administer");
+    const { addressLabel } = await findMember(tx.db, groupId, userId);
+    await release(tx, [groupId], userId);
+    await voidInvitationsFrom(tx, groupId, userId);
     if (!movedOut) {
-      await work.db
-        .insert(removals)
-        .values({ groupId, userId, addressLabel, mark: nextMark, removedAt: work.now });
+      await tx.db.insert(removals).values({ groupId, userId, addressLabel, seq: nextSeq, removedAt: tx.now });
     }
-    await logAdminAction(work, groupId, actorId, movedOut ? "moved_out" : "removed", { subjectId: userId });
-    if (regenerateCode) await replaceCode(work, groupId, actorId);
+    await logAdminAction(tx, groupId, actorId, movedOut ? "moved_out" : "removed", { subjectId: userId });
+    if (regenerateCode) await replaceCode(tx, groupId, actorId);
     const news = movedOut ? "A coordinator has marked you as moved out." : "A coordinator has removed you.";
-    await notifyPeople(work, [userId], aboutClosedGroup(group, `${news} ${noMoreAlerts}`));
+    await notifyPeople(tx, [userId], aboutClosedGroup(group, `${news} ${noMoreAlerts}`));
   });
 }
 
@@ -55,11 +53,11 @@ export async function listRemoved(
     .select({ removal: removals, name: users.displayName })
     .from(removals)
     .innerJoin(users, eq(users.id, removals.userId))
-    .where(and(eq(removals.groupId, groupId), lt(removals.mark, markBefore(cursor))))
-    .orderBy(desc(removals.mark))
+    .where(and(eq(removals.groupId, groupId), lt(removals.seq, seqBefore(cursor))))
+    .orderBy(desc(removals.seq))
     .limit(limit + 1);
   return mapPage(
-    toPage(rows, limit, ({ removal }) => removal.mark),
+    toPage(rows, limit, ({ removal }) => removal.seq),
     ({ removal, name }) => ({
       ...removal,
       displayName: shownName(name),
@@ -70,14 +68,14 @@ export async function listRemoved(
 
 /** Lifts the bar. It is still up to them to join. */
 export function allowBack(runtime: Runtime, actorId: string, groupId: string, userId: string): Promise<void> {
-  return transact(runtime, async (work) => {
-    const { group } = await enterGroup(work, actorId, groupId, "administer");
-    const lifted = await work.db
+  return inTransaction(runtime, async (tx) => {
+    const { group } = await enterGroup(tx, actorId, groupId, "administer");
+    const lifted = await tx.db
       .delete(removals)
       .where(rowFor(removals, groupId, userId))
       .returning();
     if (lifted.length === 0) return;
-    await logAdminAction(work, groupId, actorId, "allowed_back", { subjectId: userId });
-    await notifyPeople(work, [userId], aboutClosedGroup(group, "You may join again, with the group's code."));
+    await logAdminAction(tx, groupId, actorId, "allowed_back", { subjectId: userId });
+    await notifyPeople(tx, [userId], aboutClosedGroup(group, "You may join again, with the group's code."));
   });
 }

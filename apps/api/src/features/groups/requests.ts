@@ -4,15 +4,15 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, not, type SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
-import { mapPage, markAfter, toPage } from "#platform/db/paging";
-import { nextMark } from "#platform/db/sequence";
+import { mapPage, seqAfter, toPage } from "#platform/db/paging";
+import { nextSeq } from "#platform/db/sequence";
 import { notFound } from "#platform/errors";
 import { notifyPeople } from "#features/notifications/notify";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { tellStale, transact, type Work } from "#platform/transaction";
+import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { aboutClosedGroup, aboutGroup, refreshCoordinators } from "./audience";
+import { aboutClosedGroup, aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups, viewGroup } from "./gate";
 import { admit, rowFor } from "./membership";
 import { groups, joinRequests } from "./tables";
@@ -23,17 +23,17 @@ export function waitingFor(groupId: string): SQL | undefined {
 
 /** Call with the group locked for a change. It replaces a request that was declined. */
 export async function fileRequest(
-  work: Work,
+  tx: Transaction,
   groupId: string,
   userId: string,
   addressLabel: string | null,
 ): Promise<void> {
-  const request = { addressLabel, mark: nextMark, requestedAt: work.now, declined: false };
-  await work.db
+  const request = { addressLabel, seq: nextSeq, requestedAt: tx.now, declined: false };
+  await tx.db
     .insert(joinRequests)
     .values({ groupId, userId, ...request })
     .onConflictDoUpdate({ target: [joinRequests.groupId, joinRequests.userId], set: request });
-  tellStale(work, [userId], "/join-requests");
+  invalidate(tx, [userId], "/join-requests");
 }
 
 async function pageOfRequests(
@@ -51,11 +51,11 @@ async function pageOfRequests(
     .from(joinRequests)
     .innerJoin(users, eq(users.id, joinRequests.userId))
     .innerJoin(groups, eq(groups.id, joinRequests.groupId))
-    .where(and(which, gt(joinRequests.mark, markAfter(cursor))))
-    .orderBy(joinRequests.mark)
+    .where(and(which, gt(joinRequests.seq, seqAfter(cursor))))
+    .orderBy(joinRequests.seq)
     .limit(limit + 1);
   return mapPage(
-    toPage(rows, limit, ({ request }) => request.mark),
+    toPage(rows, limit, ({ request }) => request.seq),
     ({ request, name, ...group }) => {
       const requestedAt = request.requestedAt.toISOString();
       return { ...request, ...group, displayName: shownName(name), requestedAt, since: requestedAt };
@@ -83,14 +83,14 @@ export async function listRequests(
 
 /** Like leaving, it works in an archived group. */
 export function withdrawRequest(runtime: Runtime, userId: string, groupId: string): Promise<void> {
-  return transact(runtime, async (work) => {
-    await lockGroups(work, [groupId], "change");
-    const withdrawn = await work.db
+  return inTransaction(runtime, async (tx) => {
+    await lockGroups(tx, [groupId], "change");
+    const withdrawn = await tx.db
       .delete(joinRequests)
       .where(rowFor(joinRequests, groupId, userId))
       .returning();
-    tellStale(work, [userId], "/join-requests");
-    if (withdrawn.length > 0) await refreshCoordinators(work, groupId);
+    invalidate(tx, [userId], "/join-requests");
+    if (withdrawn.length > 0) await invalidateForCoordinators(tx, groupId);
   });
 }
 
@@ -101,27 +101,23 @@ export function answerRequest(
   userId: string,
   approve: boolean,
 ): Promise<void> {
-  return transact(runtime, async (work) => {
+  return inTransaction(runtime, async (tx) => {
     // Not `lockUser`, which would sign the coordinator out if the joiner's account has gone.
-    await work.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
-    const { group } = await enterGroup(work, actorId, groupId, "administer");
+    await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    const { group } = await enterGroup(tx, actorId, groupId, "administer");
     const theirs = and(waitingFor(groupId), eq(joinRequests.userId, userId));
-    const [request] = await work.db.select().from(joinRequests).where(theirs);
+    const [request] = await tx.db.select().from(joinRequests).where(theirs);
     if (!request) {
       throw notFound("not_found", "That request has already been answered or withdrawn.");
     }
     if (approve) {
-      await admit(work, group, userId, { addressLabel: request.addressLabel });
-      await notifyPeople(
-        work,
-        [userId],
-        aboutGroup(group, "Your request was approved. You are now a member."),
-      );
+      await admit(tx, group, userId, { addressLabel: request.addressLabel });
+      await notifyPeople(tx, [userId], aboutGroup(group, "Your request was approved. You are now a member."));
     } else {
-      await work.db.update(joinRequests).set({ declined: true }).where(theirs);
-      await notifyPeople(work, [userId], aboutClosedGroup(group, "Your request to join was declined."));
-      tellStale(work, [userId], "/join-requests");
+      await tx.db.update(joinRequests).set({ declined: true }).where(theirs);
+      await notifyPeople(tx, [userId], aboutClosedGroup(group, "Your request to join was declined."));
+      invalidate(tx, [userId], "/join-requests");
     }
-    await logAdminAction(work, groupId, actorId, approve ? "approved" : "declined", { subjectId: userId });
+    await logAdminAction(tx, groupId, actorId, approve ? "approved" : "declined", { subjectId: userId });
   });
 }

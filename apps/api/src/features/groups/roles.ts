@@ -4,14 +4,14 @@ import type { GroupAction } from "@watch/shared/rules/group-access";
 import { shownName } from "@watch/shared/rules/names";
 import { eq } from "drizzle-orm";
 import { OperatorError } from "#platform/operator-error";
-import { theRow } from "#platform/db/rows";
+import { onlyRow } from "#platform/db/rows";
 import { invalid } from "#platform/errors";
 import { notifyPeople } from "#features/notifications/notify";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { tellStale, transact, type Work } from "#platform/transaction";
+import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { aboutGroup, refreshCoordinators } from "./audience";
+import { aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { leave } from "./leaving";
 import { admit, findMember, keepACoordinator, membershipOf, rowFor } from "./membership";
@@ -25,7 +25,7 @@ const roleNews: Record<GroupRole, string> = {
 
 /** A null actor is the server's operator. */
 async function setRole(
-  work: Work,
+  tx: Transaction,
   group: GroupRow,
   actorId: string | null,
   subject: MembershipRow,
@@ -33,13 +33,13 @@ async function setRole(
 ): Promise<void> {
   if (subject.role === role) return;
   const { userId } = subject;
-  await keepACoordinator(work.db, subject);
-  await work.db.update(memberships).set({ role }).where(membershipOf(group.id, userId));
-  tellStale(work, [userId], "/groups", `/groups/${group.id}/*`);
-  if (userId === actorId) return logAdminAction(work, group.id, actorId, "stepped_down");
+  await keepACoordinator(tx.db, subject);
+  await tx.db.update(memberships).set({ role }).where(membershipOf(group.id, userId));
+  invalidate(tx, [userId], "/groups", `/groups/${group.id}/*`);
+  if (userId === actorId) return logAdminAction(tx, group.id, actorId, "stepped_down");
   const action = actorId === null ? "appointed" : role === "coordinator" ? "promoted" : "demoted";
-  await logAdminAction(work, group.id, actorId, action, { subjectId: userId });
-  await notifyPeople(work, [userId], aboutGroup(group, roleNews[role]));
+  await logAdminAction(tx, group.id, actorId, action, { subjectId: userId });
+  await notifyPeople(tx, [userId], aboutGroup(group, roleNews[role]));
 }
 
 /** Promoting someone and stepping down are the two halves of handing over, which an archived group allows. */
@@ -55,25 +55,25 @@ export function changeMember(
   userId: string,
   change: MemberChange,
 ): Promise<Omit<RosterEntry, "lastReach">> {
-  return transact(runtime, async (work) => {
+  return inTransaction(runtime, async (tx) => {
     const isSelf = userId === actorId;
-    const { group } = await enterGroup(work, actorId, groupId, actionNeeded(change, isSelf));
-    const subject = await findMember(work.db, groupId, userId);
+    const { group } = await enterGroup(tx, actorId, groupId, actionNeeded(change, isSelf));
+    const subject = await findMember(tx.db, groupId, userId);
     const { role = subject.role, addressLabel: typed = subject.addressLabel } = change;
     const addressLabel = typed || null;
-    await setRole(work, group, actorId, subject, role);
+    await setRole(tx, group, actorId, subject, role);
     if (addressLabel !== subject.addressLabel) {
-      await work.db.update(memberships).set(labelWithKeys(addressLabel)).where(membershipOf(groupId, userId));
-      tellStale(work, [userId], "/groups", `/groups/${groupId}`);
+      await tx.db.update(memberships).set(labelWithKeys(addressLabel)).where(membershipOf(groupId, userId));
+      invalidate(tx, [userId], "/groups", `/groups/${groupId}`);
       await (isSelf
-        ? refreshCoordinators(work, groupId)
-        : logAdminAction(work, groupId, actorId, "relabelled", { subjectId: userId }));
+        ? invalidateForCoordinators(tx, groupId)
+        : logAdminAction(tx, groupId, actorId, "relabelled", { subjectId: userId }));
     }
-    const { displayName, photoUrl } = await work.db
+    const { displayName, photoUrl } = await tx.db
       .select()
       .from(users)
       .where(eq(users.id, userId))
-      .then(theRow);
+      .then(onlyRow);
     const joinedAt = subject.joinedAt.toISOString();
     return { userId, displayName: shownName(displayName), photoUrl, role, addressLabel, joinedAt };
   });
@@ -85,11 +85,11 @@ export function handOverGroup(
   groupId: string,
   to: HandOver,
 ): Promise<void> {
-  return transact(runtime, async (work) => {
-    const { group, membership } = await enterGroup(work, actorId, groupId, "handOver");
+  return inTransaction(runtime, async (tx) => {
+    const { group, membership } = await enterGroup(tx, actorId, groupId, "handOver");
     if (to.userId === actorId) throw invalid({ userId: "Choose someone other than yourself." });
-    await setRole(work, group, actorId, await findMember(work.db, groupId, to.userId), "coordinator");
-    await (to.leave ? leave(work, membership) : setRole(work, group, actorId, membership, "member"));
+    await setRole(tx, group, actorId, await findMember(tx.db, groupId, to.userId), "coordinator");
+    await (to.leave ? leave(tx, membership) : setRole(tx, group, actorId, membership, "member"));
   });
 }
 
@@ -99,8 +99,8 @@ export function appointCoordinator(
   groupId: string,
   email: string,
 ): Promise<{ groupName: string; displayName: string }> {
-  return transact(runtime, async (work) => {
-    const { db } = work;
+  return inTransaction(runtime, async (tx) => {
+    const { db } = tx;
     const [user] = await db
       .select()
       .from(users)
@@ -108,14 +108,14 @@ export function appointCoordinator(
       .for("no key update");
     if (!user)
       throw new OperatorError("Nobody has signed in with that e-mail address. Ask them to sign in first.");
-    await lockGroups(work, [groupId], "change");
+    await lockGroups(tx, [groupId], "change");
     const [group] = await db.select().from(groups).where(eq(groups.id, groupId));
     if (!group) throw new OperatorError("No group has that id.");
     if ((await db.$count(memberships, membershipOf(groupId, user.id))) === 0) {
       await db.delete(removals).where(rowFor(removals, groupId, user.id));
-      await admit(work, group, user.id, {});
+      await admit(tx, group, user.id, {});
     }
-    await setRole(work, group, null, await findMember(db, groupId, user.id), "coordinator");
+    await setRole(tx, group, null, await findMember(db, groupId, user.id), "coordinator");
     return { groupName: group.name, displayName: shownName(user.displayName) };
   });
 }

@@ -8,11 +8,11 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import Papa from "papaparse";
 import { z } from "zod";
 import type { Db } from "#platform/db/database";
-import { firstRows, mapPage, markCursor, readCursor, toPage } from "#platform/db/paging";
+import { firstRows, mapPage, seqCursor, readCursor, toPage } from "#platform/db/paging";
 import { personBy } from "#features/accounts/person";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { transact } from "#platform/transaction";
+import { inTransaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
@@ -27,7 +27,7 @@ interface Order {
   backwards?: true;
 }
 
-const { userId: memberId, role, addressLabel, joinedAt, joinedMark } = memberships;
+const { userId: memberId, role, addressLabel, joinedAt, joinedSeq } = memberships;
 const { nameOrder, nameSearch, addressOrder, addressSearch } = memberships;
 
 const textsThenId = z.tuple([orderKeyCursor, orderKeyCursor, id]);
@@ -36,7 +36,7 @@ const coordinatorsFirst: Order = { columns: [role, nameOrder, memberId], cursor:
 const orders: Record<RosterOrder, Order> = {
   name: { columns: [nameOrder, addressOrder, memberId], cursor: textsThenId },
   address: { columns: [addressOrder, nameOrder, memberId], cursor: textsThenId },
-  newest: { columns: [joinedMark, memberId], cursor: z.tuple([markCursor, id]), backwards: true },
+  newest: { columns: [joinedSeq, memberId], cursor: z.tuple([seqCursor, id]), backwards: true },
 };
 
 async function pageMembers(
@@ -105,10 +105,10 @@ export async function exportMembers(
   groupId: string,
   timeZone: string,
 ): Promise<Response> {
-  const everyone = await transact(runtime, async (work) => {
-    await viewGroup(work.db, userId, groupId, "readAdmin");
-    await logAdminAction(work, groupId, userId, "exported");
-    return work.db
+  const everyone = await inTransaction(runtime, async (tx) => {
+    await viewGroup(tx.db, userId, groupId, "readAdmin");
+    await logAdminAction(tx, groupId, userId, "exported");
+    return tx.db
       .select({ displayName: users.displayName, joinedAt })
       .from(memberships)
       .innerJoin(users, eq(users.id, memberId))

@@ -6,7 +6,7 @@ import { changeGroup, createGroup, regenerateCode } from "./groups";
 import { joinGroup, previewGroup } from "./joining";
 import { deleteGroup, leaveGroup } from "./leaving";
 import { listNeighbours } from "./neighbours";
-import { markPinRead } from "./pinned-notice";
+import { markPinnedNoticeRead } from "./pinned-notice";
 import { allowBack, listRemoved, removeMember } from "./removals";
 import { answerRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
 import { changeMember, handOverGroup } from "./roles";
@@ -30,7 +30,7 @@ export const groupRoutes: Route[] = [
   route(groupApi.erase, ({ runtime, userId, params }) => deleteGroup(runtime, userId, params.id)),
   route(groupApi.regenerateCode, ({ runtime, userId, params }) => regenerateCode(runtime, userId, params.id)),
   route(groupApi.readPin, ({ runtime, userId, params }) =>
-    markPinRead(runtime, userId, params.id, params.pinId),
+    markPinnedNoticeRead(runtime, userId, params.id, params.pinId),
   ),
   route(groupApi.members, ({ runtime, userId, params, query }) =>
     listMembers(runtime, userId, params.id, query),

@@ -3,7 +3,7 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { notAllowed } from "#platform/errors";
+import { forbidden } from "#platform/errors";
 import { users } from "#features/accounts/tables";
 import { memberships } from "./tables";
 
@@ -23,7 +23,7 @@ export async function requireNeighbours(db: Db, ownerId: string, userIds: string
     .where(and(amongIds(users.id, userIds), haveGroupInCommon(ownerId, users.id)))
     .for("key share");
   if (found.length < userIds.length) {
-    throw notAllowed("no_shared_group", "You can only share with people who are in one of your groups.");
+    throw forbidden("no_shared_group", "You can only share with people who are in one of your groups.");
   }
 }
 

@@ -1,7 +1,7 @@
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { GroupRole, GroupType } from "@watch/shared/contracts/groups";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { bytewiseText, mark, moment } from "#platform/db/columns";
+import { bytewiseText, seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
 export const groups = pgTable(
@@ -21,10 +21,10 @@ export const groups = pgTable(
     /** New with each notice, so that having read one does not count for the next. */
     pinId: uuid(),
     pinnedBy: uuid().references(() => users.id, { onDelete: "set null" }),
-    pinnedAt: moment(),
+    pinnedAt: timestampColumn(),
     memberCount: integer().notNull().default(0),
     createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.createdBy), index().on(table.pinnedBy)],
 );
@@ -56,21 +56,21 @@ export const memberships = pgTable(
     addressOrder: bytewiseText().notNull(),
     addressSearch: text().notNull(),
     readPinId: uuid(),
-    joinedAt: moment().notNull(),
-    joinedMark: mark().notNull(),
-    feedReadMark: mark().notNull(),
-    chatReadMark: mark().notNull(),
+    joinedAt: timestampColumn().notNull(),
+    joinedSeq: seq().notNull(),
+    feedReadSeq: seq().notNull(),
+    chatReadSeq: seq().notNull(),
     notifyReports: boolean().notNull().default(true),
     notifyAlarms: boolean().notNull().default(true),
     notifyChat: boolean().notNull().default(true),
   },
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
-    index().on(table.userId, table.joinedMark),
+    index().on(table.userId, table.joinedSeq),
     index("members_by_role").on(table.groupId, table.role, table.nameOrder, table.userId),
     index("members_by_name").on(table.groupId, table.nameOrder, table.addressOrder, table.userId),
     index("members_by_address").on(table.groupId, table.addressOrder, table.nameOrder, table.userId),
-    index("members_by_joining").on(table.groupId, table.joinedMark, table.userId),
+    index("members_by_joining").on(table.groupId, table.joinedSeq, table.userId),
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;
@@ -81,8 +81,8 @@ export const joinRequests = pgTable(
     groupId: groupId(),
     userId: outsiderId(),
     addressLabel: text(),
-    mark: mark().notNull(),
-    requestedAt: moment().notNull(),
+    seq: seq().notNull(),
+    requestedAt: timestampColumn().notNull(),
     /** A declined request stays until its owner has seen the answer and cleared it. */
     declined: boolean().notNull().default(false),
   },
@@ -96,8 +96,8 @@ export const removals = pgTable(
     groupId: groupId(),
     userId: outsiderId(),
     addressLabel: text(),
-    mark: mark().notNull(),
-    removedAt: moment().notNull(),
+    seq: seq().notNull(),
+    removedAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
 );
@@ -107,15 +107,15 @@ export const adminLog = pgTable(
   "admin_log",
   {
     groupId: groupId(),
-    mark: mark().notNull(),
+    seq: seq().notNull(),
     action: text().$type<AdminAction>().notNull(),
     actorId: uuid().references(() => users.id, { onDelete: "set null" }),
     subjectId: uuid().references(() => users.id, { onDelete: "set null" }),
     count: integer(),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.groupId, table.mark] }),
+    primaryKey({ columns: [table.groupId, table.seq] }),
     index().on(table.actorId),
     index().on(table.subjectId),
   ],

@@ -3,17 +3,17 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
-import { firstRows, mapPage, markAfter, toPage } from "#platform/db/paging";
-import { prepared, slot } from "#platform/db/prepared";
+import { firstRows, mapPage, seqAfter, toPage } from "#platform/db/paging";
+import { prepared, param } from "#platform/db/prepared";
 import { missing } from "#platform/errors";
 import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
 import { isCoordinator } from "./audience";
-import { groupRefusal, type Seat } from "./gate";
+import { groupError, type GroupAccess } from "./gate";
 import { groups, joinRequests, memberships } from "./tables";
 import { unreadCounts } from "./unread";
 
-interface SeatView extends Seat {
+interface SeatView extends GroupAccess {
   pinAuthor: string | null;
   unread: Group["unread"];
   waitingCount: number;
@@ -37,16 +37,16 @@ function selectSeats(db: Db, which: SQL) {
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
     .leftJoinLateral(pinner, sql`true`)
-    .where(and(eq(memberships.userId, slot("userId")), which));
+    .where(and(eq(memberships.userId, param("userId")), which));
 }
 
 const seatsAfter = prepared("page of groups", (db) =>
-  selectSeats(db, gt(memberships.joinedMark, slot("after")))
-    .orderBy(memberships.joinedMark)
-    .limit(firstRows(slot("rows"))),
+  selectSeats(db, gt(memberships.joinedSeq, param("after")))
+    .orderBy(memberships.joinedSeq)
+    .limit(firstRows(param("rows"))),
 );
 
-const seatIn = prepared("one group", (db) => selectSeats(db, eq(memberships.groupId, slot("groupId"))));
+const seatIn = prepared("one group", (db) => selectSeats(db, eq(memberships.groupId, param("groupId"))));
 
 function presentGroup({ group, membership, pinAuthor, ...counts }: SeatView): Group {
   const { inviteCode, pinId, pinnedAt, ...shared } = group;
@@ -75,16 +75,16 @@ export async function listGroups(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Group>> {
-  const after = markAfter(cursor);
-  const seats = await seatsAfter(db).execute({ userId, after, rows: limit + 1 });
+  const after = seqAfter(cursor);
+  const accesses = await seatsAfter(db).execute({ userId, after, rows: limit + 1 });
   return mapPage(
-    toPage(seats, limit, (seat) => seat.membership.joinedMark),
+    toPage(accesses, limit, (access) => access.membership.joinedSeq),
     presentGroup,
   );
 }
 
 export async function readGroup({ db }: { db: Db }, userId: string, groupId: string): Promise<Group> {
-  const [seat] = await seatIn(db).execute({ userId, groupId });
-  if (seat) return presentGroup(seat);
-  throw (await db.$count(groups, eq(groups.id, groupId))) > 0 ? groupRefusal("not_member") : missing("group");
+  const [access] = await seatIn(db).execute({ userId, groupId });
+  if (access) return presentGroup(access);
+  throw (await db.$count(groups, eq(groups.id, groupId))) > 0 ? groupError("not_member") : missing("group");
 }

@@ -1,8 +1,8 @@
 import { and, eq } from "drizzle-orm";
-import { notFound, type Refusal } from "#platform/errors";
+import { notFound, type HttpError } from "#platform/errors";
 import type { Admission } from "#features/groups/codes";
 import { memberships } from "#features/groups/tables";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { statusAt } from "./status";
 import { invitations } from "./tables";
 
@@ -13,7 +13,7 @@ const endings = {
   revoked: "This invitation has been withdrawn.",
 };
 
-function ended(status: keyof typeof endings): Refusal {
+function ended(status: keyof typeof endings): HttpError {
   return notFound(
     `invitation_${status}`,
     `${endings[status]} Ask the group's coordinator if you need a new one.`,
@@ -22,7 +22,7 @@ function ended(status: keyof typeof endings): Refusal {
 
 /** Throws for an invitation that has ended, except to a member, for whom it just opens the group. */
 export async function resolvePersonalCode(
-  { db, now }: Work,
+  { db, now }: Transaction,
   code: string,
   userId: string,
 ): Promise<Admission | undefined> {

@@ -5,15 +5,15 @@ import { rates } from "@watch/shared/rules/limits";
 import { searchKey } from "@watch/shared/rules/search";
 import { eq, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
-import { idTaken, Refusal } from "#platform/errors";
+import { idTaken, HttpError } from "#platform/errors";
 import { logAdminAction } from "#features/groups/admin-log";
 import { randomJoinCode } from "#features/groups/codes";
 import { enterGroup } from "#features/groups/gate";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { queueMail } from "./mail";
 import { residentKey, tidyResident } from "./resident";
 import { expiryFrom } from "./status";
@@ -36,15 +36,15 @@ export async function invitedBefore(db: Db, groupId: string): Promise<Set<string
 }
 
 /** The cap that keeps the server from being a spam relay. Either all of them fit, or none is made. */
-export async function spendInvitations(work: Work, userId: string, count: number): Promise<void> {
+export async function consumeInvitationLimit(tx: Transaction, userId: string, count: number): Promise<void> {
   if (count === 0) return;
   try {
-    await spend(work, "invitationsPerPerson", userId, count);
+    await consumeRateLimit(tx, "invitationsPerPerson", userId, count);
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof HttpError)) throw error;
     const most = rates.invitationsPerPerson.most.toLocaleString("en-GB");
     const message = `That would pass your limit of ${most} invitations a day, so none was made. Invite fewer people, ask another coordinator, or try again tomorrow.`;
-    throw new Refusal(error.status, { ...error.problem, code: "daily_cap", message });
+    throw new HttpError(error.status, { ...error.problem, code: "daily_cap", message });
   }
 }
 
@@ -58,7 +58,7 @@ function madeInRound(db: Db, roundId: string): Promise<Made[]> {
 
 /** One statement with one parameter, however long the list. Whoever has the same fingerprint is passed over. */
 async function insertAll(
-  { db, now, runtime }: Work,
+  { db, now, runtime }: Transaction,
   round: { id: string; groupId: string; userId: string },
   people: Person[],
 ): Promise<void> {
@@ -86,19 +86,19 @@ export function invite(
   groupId: string,
   { id = randomUUID(), people }: NewInvitations,
 ): Promise<InvitationRound> {
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    await enterGroup(work, userId, groupId, "administer");
-    let made = await madeInRound(work.db, id);
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    await enterGroup(tx, userId, groupId, "administer");
+    let made = await madeInRound(tx.db, id);
     if (made.some((row) => row.groupId !== groupId || (row.invitedBy ?? userId) !== userId)) throw idTaken();
 
     if (made.length === 0) {
       const tidied = people.map((person) => ({ ...tidyResident(person), email: person.email ?? null }));
-      await insertAll(work, { id, groupId, userId }, tidied);
-      made = await madeInRound(work.db, id);
-      await spendInvitations(work, userId, made.length);
-      await queueMail(work, made);
-      if (made.length > 0) await logAdminAction(work, groupId, userId, "invited", { count: made.length });
+      await insertAll(tx, { id, groupId, userId }, tidied);
+      made = await madeInRound(tx.db, id);
+      await consumeInvitationLimit(tx, userId, made.length);
+      await queueMail(tx, made);
+      if (made.length > 0) await logAdminAction(tx, groupId, userId, "invited", { count: made.length });
     }
     const queued = made.filter(({ mailings }) => mailings > 0).length;
     return { id, queued, paper: made.length - queued, skipped: Math.max(0, people.length - made.length) };

@@ -9,7 +9,7 @@ import {
 import type { Page } from "@watch/shared/contracts/page";
 import { searchKey } from "@watch/shared/rules/search";
 import { and, count, eq, gt, ne, or, type SQL, sql } from "drizzle-orm";
-import { mapPage, markAfter, toPage } from "#platform/db/paging";
+import { mapPage, seqAfter, toPage } from "#platform/db/paging";
 import { viewGroup } from "#features/groups/gate";
 import type { Runtime } from "#platform/runtime";
 import { statusAt } from "./status";
@@ -56,7 +56,7 @@ export async function listInvitations(
     .where(
       and(
         eq(invitations.groupId, groupId),
-        gt(invitations.position, markAfter(cursor)),
+        gt(invitations.position, seqAfter(cursor)),
         status && hasStatus(status, now),
         search ? matches(search, userId) : undefined,
       ),

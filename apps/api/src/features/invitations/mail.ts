@@ -7,7 +7,7 @@ import type { Mail } from "#platform/mail/mailer";
 import { enqueue, type Job } from "#platform/outbox/jobs";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { isOpen } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
@@ -68,7 +68,7 @@ export const mailInvitation: Job<Mailing> = {
 };
 
 /** The outbox holds only ids, so an address is gone from the database once its invitation forgets it. */
-export function queueMail(work: Work, rows: Mailing[]): Promise<void> {
+export function queueMail(tx: Transaction, rows: Mailing[]): Promise<void> {
   const payloads = rows.flatMap(({ id, mailings }) => (mailings > 0 ? [{ id, mailings }] : []));
-  return enqueue(work, mailInvitation, payloads);
+  return enqueue(tx, mailInvitation, payloads);
 }

@@ -1,9 +1,9 @@
 import type { ListCorrections, ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
-import { Refusal } from "#platform/errors";
+import { HttpError } from "#platform/errors";
 import { enterGroup } from "#features/groups/gate";
 import { perRuntime, type Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { transact } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction } from "#platform/transaction";
 import { fingerprintOf, invitedBefore } from "./inviting";
 import { createListReader } from "./resident-list/read-in-background";
 import { UnreadableList } from "./resident-list/unreadable";
@@ -13,8 +13,8 @@ const readerOf = perRuntime(createListReader);
 function refuse(error: unknown): never {
   if (!(error instanceof UnreadableList)) throw error;
   const { code, message } = error;
-  if (code === "list_too_large") throw new Refusal(413, { code, message });
-  throw new Refusal(422, { code, message, fields: { body: message } });
+  if (code === "list_too_large") throw new HttpError(413, { code, message });
+  throw new HttpError(422, { code, message, fields: { body: message } });
 }
 
 /** Says what inviting this list would do. Nothing of the list is stored. */
@@ -25,10 +25,10 @@ export async function previewList(
   bytes: Uint8Array,
   corrections: ListCorrections,
 ): Promise<ResidentList> {
-  const known = await transact(runtime, async (work) => {
-    await spend(work, "listPreviewsPerPerson", userId);
-    await enterGroup(work, userId, groupId, "administer");
-    return invitedBefore(work.db, groupId);
+  const known = await inTransaction(runtime, async (tx) => {
+    await consumeRateLimit(tx, "listPreviewsPerPerson", userId);
+    await enterGroup(tx, userId, groupId, "administer");
+    return invitedBefore(tx.db, groupId);
   });
   const list = await readerOf(runtime)(bytes, corrections).catch(refuse);
 

@@ -1,23 +1,23 @@
 import type { Invitation, InvitationStatus, StalledStatus } from "@watch/shared/contracts/invitations";
 import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
-import { theRow } from "#platform/db/rows";
-import { clash, missing } from "#platform/errors";
+import { onlyRow } from "#platform/db/rows";
+import { conflict, missing } from "#platform/errors";
 import { logAdminAction } from "#features/groups/admin-log";
 import { randomJoinCode } from "#features/groups/codes";
 import { enterGroup } from "#features/groups/gate";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { transact, type Work } from "#platform/transaction";
-import { spendInvitations } from "./inviting";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction, type Transaction } from "#platform/transaction";
+import { consumeInvitationLimit } from "./inviting";
 import { presentInvitation } from "./listing";
 import { queueMail } from "./mail";
 import { expiryFrom, isOpen, statusAt } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
 async function unaccepted(
-  { db, now }: Work,
+  { db, now }: Transaction,
   groupId: string,
   id: string,
 ): Promise<{ row: InvitationRow; status: InvitationStatus }> {
@@ -27,29 +27,33 @@ async function unaccepted(
     .where(and(eq(invitations.id, id), eq(invitations.groupId, groupId)));
   if (!found) throw missing("invitation");
   if (found.status === "accepted") {
-    throw clash("already_accepted", "This invitation has been accepted. The member is now in the roster.");
+    throw conflict("already_accepted", "This invitation has been accepted. The member is now in the roster.");
   }
   return found;
 }
 
 /** A code that still works is kept, since it may be on paper. One that has ended stays dead. */
-async function renew(work: Work, userId: string, groupId: string, ids: string[]): Promise<InvitationRow[]> {
-  await spendInvitations(work, userId, ids.length);
+async function renew(
+  tx: Transaction,
+  userId: string,
+  groupId: string,
+  ids: string[],
+): Promise<InvitationRow[]> {
+  await consumeInvitationLimit(tx, userId, ids.length);
   const codes = JSON.stringify(ids.map((id) => ({ id, code: randomJoinCode() })));
-  const rows = await work.db
+  const rows = await tx.db
     .update(invitations)
     .set({
-      code: sql`case when ${isOpen(work.now)} then ${invitations.code} else fresh.code end`,
+      code: sql`case when ${isOpen(tx.now)} then ${invitations.code} else fresh.code end`,
       state: sql`case when ${invitations.email} is null then 'paper' else 'queued' end`,
       mailings: sql`${invitations.mailings} + (${invitations.email} is not null)::int`,
-      expiresAt: expiryFrom(work.now),
+      expiresAt: expiryFrom(tx.now),
     })
     .from(sql`json_to_recordset(${codes}) as fresh(id uuid, code text)`)
     .where(sql`${invitations.id} = fresh.id`)
     .returning(getTableColumns(invitations));
-  await queueMail(work, rows);
-  if (rows.length > 0)
-    await logAdminAction(work, groupId, userId, "invitation_resent", { count: rows.length });
+  await queueMail(tx, rows);
+  if (rows.length > 0) await logAdminAction(tx, groupId, userId, "invitation_resent", { count: rows.length });
   return rows;
 }
 
@@ -59,13 +63,13 @@ export function resendInvitation(
   groupId: string,
   id: string,
 ): Promise<Invitation> {
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    await enterGroup(work, userId, groupId, "administer");
-    const { row, status } = await unaccepted(work, groupId, id);
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    await enterGroup(tx, userId, groupId, "administer");
+    const { row, status } = await unaccepted(tx, groupId, id);
     if (status === "queued") return presentInvitation(row, status, userId);
-    await spend(work, "resendsPerInvitation", id);
-    const renewed = await renew(work, userId, groupId, [id]).then(theRow);
+    await consumeRateLimit(tx, "resendsPerInvitation", id);
+    const renewed = await renew(tx, userId, groupId, [id]).then(onlyRow);
     return presentInvitation(renewed, renewed.state, userId);
   });
 }
@@ -77,17 +81,17 @@ export function resendAllInvitations(
   groupId: string,
   status: StalledStatus,
 ): Promise<{ renewed: number }> {
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    await enterGroup(work, userId, groupId, "administer");
-    const stalled = await work.db
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    await enterGroup(tx, userId, groupId, "administer");
+    const stalled = await tx.db
       .select({ id: invitations.id })
       .from(invitations)
-      .where(and(eq(invitations.groupId, groupId), eq(statusAt(work.now), status)))
+      .where(and(eq(invitations.groupId, groupId), eq(statusAt(tx.now), status)))
       .orderBy(invitations.position)
       .limit(sizes.residentListPeople);
     const ids = stalled.map(({ id }) => id);
-    return { renewed: (await renew(work, userId, groupId, ids)).length };
+    return { renewed: (await renew(tx, userId, groupId, ids)).length };
   });
 }
 
@@ -98,11 +102,11 @@ export function revokeInvitation(
   groupId: string,
   id: string,
 ): Promise<void> {
-  return transact(runtime, async (work) => {
-    await enterGroup(work, userId, groupId, "administer");
-    const { status } = await unaccepted(work, groupId, id);
+  return inTransaction(runtime, async (tx) => {
+    await enterGroup(tx, userId, groupId, "administer");
+    const { status } = await unaccepted(tx, groupId, id);
     if (status === "revoked") return;
-    await work.db.update(invitations).set({ state: "revoked" }).where(eq(invitations.id, id));
-    await logAdminAction(work, groupId, userId, "invitation_revoked");
+    await tx.db.update(invitations).set({ state: "revoked" }).where(eq(invitations.id, id));
+    await logAdminAction(tx, groupId, userId, "invitation_revoked");
   });
 }

@@ -3,7 +3,7 @@ import { INVITATION_DAYS } from "@watch/shared/rules/limits";
 import { addHours } from "date-fns";
 import { and, eq, gt, notInArray, type SQL, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { invitations } from "./tables";
 
 const isUndecided = notInArray(invitations.state, ["accepted", "revoked"]);
@@ -27,8 +27,8 @@ export function countOpenInvitations(db: Db, groupId: string, now: Date): Promis
 }
 
 /** For a removal. The rows go altogether, so that another coordinator can invite the same people. */
-export async function voidInvitationsFrom(work: Work, groupId: string, userId: string): Promise<void> {
-  await work.db
+export async function voidInvitationsFrom(tx: Transaction, groupId: string, userId: string): Promise<void> {
+  await tx.db
     .delete(invitations)
     .where(and(eq(invitations.groupId, groupId), eq(invitations.invitedBy, userId)));
 }

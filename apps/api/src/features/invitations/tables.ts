@@ -1,6 +1,6 @@
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
 import { bigserial, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { moment } from "#platform/db/columns";
+import { timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
@@ -27,7 +27,7 @@ export const invitations = pgTable(
     state: text().$type<Exclude<InvitationStatus, "expired">>().notNull(),
     /** How often it has been queued. A job acts only for the latest time. */
     mailings: integer().notNull(),
-    expiresAt: moment().notNull(),
+    expiresAt: timestampColumn().notNull(),
   },
   (table) => [
     unique().on(table.groupId, table.fingerprint),

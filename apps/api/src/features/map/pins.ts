@@ -7,8 +7,8 @@ import { viewAlerts } from "#features/alerts/present";
 import { alerts } from "#features/alerts/tables";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { firstRows, markBefore, toPage } from "#platform/db/paging";
-import { prepared, slot } from "#platform/db/prepared";
+import { firstRows, seqBefore, toPage } from "#platform/db/paging";
+import { prepared, param } from "#platform/db/prepared";
 import { entriesOnOffer, entryColumns } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
 import { memberships } from "#features/groups/tables";
@@ -21,11 +21,11 @@ const EXCERPT_LENGTH = 120;
 /** A month of the person's feed is sorted from its index, and only then are things looked up, until the page is full. */
 const pinnedEntries = prepared("page of pins", (db) => {
   const recent = db
-    .selectDistinctOn([feedEntries.mark], entryColumns)
+    .selectDistinctOn([feedEntries.seq], entryColumns)
     .from(memberships)
     .innerJoin(feedEntries, entriesOnOffer)
-    .where(and(eq(memberships.userId, slot("userId")), gt(feedEntries.createdAt, slot("since"))))
-    .orderBy(desc(feedEntries.mark))
+    .where(and(eq(memberships.userId, param("userId")), gt(feedEntries.createdAt, param("since"))))
+    .orderBy(desc(feedEntries.seq))
     .as("recent");
   return db
     .select()
@@ -35,8 +35,8 @@ const pinnedEntries = prepared("page of pins", (db) => {
         when 'report' then (select status = 'open' from ${reports} where id = ${recent.id})
         when 'alert' then (select lat is not null and not drill from ${alerts} where id = ${recent.id}) end`,
     )
-    .orderBy(desc(recent.mark))
-    .limit(firstRows(slot("rows")));
+    .orderBy(desc(recent.seq))
+    .limit(firstRows(param("rows")));
 });
 
 const pinnedReports = prepared("pinned reports", (db) => {
@@ -51,7 +51,7 @@ const pinnedReports = prepared("pinned reports", (db) => {
       excerpt: sql<string>`left(${description}, ${EXCERPT_LENGTH})`,
     })
     .from(reports)
-    .where(amongIds(id, slot("ids")));
+    .where(amongIds(id, param("ids")));
 });
 
 async function reportPins(db: Db, ids: string[]): Promise<PinnedThing[]> {
@@ -77,10 +77,10 @@ export async function listPins(
   const rows = await pinnedEntries(db).execute({
     userId,
     since,
-    before: markBefore(cursor),
+    before: seqBefore(cursor),
     rows: limit + 1,
   });
-  const page = toPage(rows, limit, ({ mark }) => mark);
+  const page = toPage(rows, limit, ({ seq }) => seq);
   const idsOf = (type: PinnedThing["type"]): string[] =>
     page.items.filter((entry) => entry.type === type).map(({ id }) => id);
   const pins = [...(await reportPins(db, idsOf("report"))), ...(await alertPins(db, userId, idsOf("alert")))];

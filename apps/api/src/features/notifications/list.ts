@@ -1,13 +1,13 @@
-import type { Notice } from "@watch/shared/contracts/notifications";
+import type { AppNotification } from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { subDays } from "date-fns";
 import { and, desc, eq, getTableColumns, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { firstRows, mapPage, markBefore, toPage } from "#platform/db/paging";
-import { prepared, slot } from "#platform/db/prepared";
-import { nextMark } from "#platform/db/sequence";
+import { firstRows, mapPage, seqBefore, toPage } from "#platform/db/paging";
+import { prepared, param } from "#platform/db/prepared";
+import { nextSeq } from "#platform/db/sequence";
 import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
-import { tellStale, transact } from "#platform/transaction";
+import { invalidate, inTransaction } from "#platform/transaction";
 import { noticeReaders, notices } from "./tables";
 
 const KEPT_DAYS = 30;
@@ -19,10 +19,10 @@ function wasDeliveredTo(userId: SQLWrapper): SQL {
   return sql`${notices.recipientIds} @> array[${userId}::uuid]`;
 }
 
-function isKeptBy(userId: SQLWrapper, notice: { groupIds: SQLWrapper; mark: SQLWrapper }): SQL {
+function isKeptBy(userId: SQLWrapper, notice: { groupIds: SQLWrapper; seq: SQLWrapper }): SQL {
   return sql`(cardinality(${notice.groupIds}) = 0 or exists (
     select from ${memberships} where ${memberships.userId} = ${userId}
-      and ${memberships.groupId} = any(${notice.groupIds}) and ${memberships.joinedMark} < ${notice.mark}))`;
+      and ${memberships.groupId} = any(${notice.groupIds}) and ${memberships.joinedSeq} < ${notice.seq}))`;
 }
 
 /** It was delivered to them, and they have been in one of its groups ever since. */
@@ -32,48 +32,48 @@ export function isNoticeFor(userId: SQLWrapper): SQL {
 
 const noticesBefore = prepared("page of notices", (db) => {
   // Hidden from the planner. For someone who gets most notices it would skip the index, and unpack every list of recipients.
-  const userId = sql`(select ${slot("userId")}::uuid)`;
+  const userId = sql`(select ${param("userId")}::uuid)`;
   const delivered = db
     .select(noticeColumns)
     .from(notices)
-    .where(and(wasDeliveredTo(userId), lt(notices.mark, slot("before"))))
-    .orderBy(desc(notices.mark))
+    .where(and(wasDeliveredTo(userId), lt(notices.seq, param("before"))))
+    .orderBy(desc(notices.seq))
     .as("delivered");
   return db
     .select()
     .from(delivered)
     .leftJoin(noticeReaders, eq(noticeReaders.userId, userId))
     .where(isKeptBy(userId, delivered))
-    .orderBy(desc(delivered.mark))
-    .limit(firstRows(slot("rows")));
+    .orderBy(desc(delivered.seq))
+    .limit(firstRows(param("rows")));
 });
 
-export async function listNotices(
+export async function listNotifications(
   { db }: Runtime,
   userId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<Notice & { read: boolean }>> {
-  const rows = await noticesBefore(db).execute({ userId, before: markBefore(cursor), rows: limit + 1 });
+): Promise<Page<AppNotification & { read: boolean }>> {
+  const rows = await noticesBefore(db).execute({ userId, before: seqBefore(cursor), rows: limit + 1 });
   return mapPage(
-    toPage(rows, limit, ({ delivered }) => delivered.mark),
+    toPage(rows, limit, ({ delivered }) => delivered.seq),
     ({ delivered, notice_readers: reader }) => ({
       ...delivered,
-      read: delivered.mark < (reader?.readMark ?? 0),
+      read: delivered.seq < (reader?.readSeq ?? 0),
       createdAt: delivered.createdAt.toISOString(),
     }),
   );
 }
 
-export function markNoticesRead(runtime: Runtime, userId: string): Promise<void> {
-  return transact(runtime, async (work) => {
-    await work.db
+export function markNotificationsRead(runtime: Runtime, userId: string): Promise<void> {
+  return inTransaction(runtime, async (tx) => {
+    await tx.db
       .insert(noticeReaders)
-      .values({ userId, readMark: nextMark })
-      .onConflictDoUpdate({ target: noticeReaders.userId, set: { readMark: sql`excluded.read_mark` } });
-    tellStale(work, [userId], "/notices");
+      .values({ userId, readSeq: nextSeq })
+      .onConflictDoUpdate({ target: noticeReaders.userId, set: { readSeq: sql`excluded.read_seq` } });
+    invalidate(tx, [userId], "/notices");
   });
 }
 
-export async function forgetOldNotices({ db, clock }: Runtime): Promise<void> {
+export async function deleteOldNotifications({ db, clock }: Runtime): Promise<void> {
   await db.delete(notices).where(lt(notices.createdAt, subDays(clock.now(), KEPT_DAYS)));
 }

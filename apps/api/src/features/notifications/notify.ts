@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
-import type { NoticeContent, NoticeTopic } from "@watch/shared/contracts/notifications";
+import type { NotificationContent, NotificationTopic } from "@watch/shared/contracts/notifications";
 import { millisecondsInDay } from "date-fns/constants";
 import { and, eq, lt, ne, type SQL } from "drizzle-orm";
-import { takeMark } from "#platform/db/sequence";
+import { takeSeq } from "#platform/db/sequence";
 import { memberIdsOf } from "#features/groups/audience";
 import { memberships } from "#features/groups/tables";
 import { enqueue, type Job } from "#platform/outbox/jobs";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import type { PushPayload } from "./push-gateway";
 
-const toggles: Partial<Record<NoticeTopic, SQL>> = {
+const toggles: Partial<Record<NotificationTopic, SQL>> = {
   report: eq(memberships.notifyReports, true),
   alarm: eq(memberships.notifyAlarms, true),
   chat: eq(memberships.notifyChat, true),
@@ -18,12 +18,12 @@ const toggles: Partial<Record<NoticeTopic, SQL>> = {
 const delivery = { lane: "local", priority: "ordinary", giveUpAfterMs: millisecondsInDay } as const;
 
 /** Recipients are read at delivery, so someone who was removed meanwhile gets nothing. */
-export const deliverGroupNotice: Job<{ payload: PushPayload; mark: number; coordinatorsOnly: boolean }> = {
+export const deliverGroupNotice: Job<{ payload: PushPayload; seq: number; coordinatorsOnly: boolean }> = {
   ...delivery,
   name: "group notice",
-  async run({ db, push }, { payload, mark, coordinatorsOnly }) {
+  async run({ db, push }, { payload, seq, coordinatorsOnly }) {
     const wantsIt = and(
-      lt(memberships.joinedMark, mark),
+      lt(memberships.joinedSeq, seq),
       toggles[payload.topic],
       coordinatorsOnly ? eq(memberships.role, "coordinator") : undefined,
       payload.authorId ? ne(memberships.userId, payload.authorId) : undefined,
@@ -38,20 +38,20 @@ export const deliverPersonalNotice: Job<{ payload: PushPayload; userIds: string[
   run: ({ push }, { payload, userIds }) => push.deliver(userIds, payload),
 };
 
-type QuietContent = Omit<NoticeContent, "rings">;
+type QuietContent = Omit<NotificationContent, "rings">;
 
 /** Notifies the members of these groups, other than the author, according to their toggles. */
 export async function notifyGroups(
-  work: Work,
+  tx: Transaction,
   groupIds: string[],
   content: QuietContent,
   { coordinatorsOnly = false }: { coordinatorsOnly?: boolean } = {},
 ): Promise<void> {
   const payload = { ...content, id: randomUUID(), groupIds, rings: false };
-  await enqueue(work, deliverGroupNotice, [{ payload, mark: await takeMark(work.db), coordinatorsOnly }]);
+  await enqueue(tx, deliverGroupNotice, [{ payload, seq: await takeSeq(tx.db), coordinatorsOnly }]);
 }
 
-export async function notifyPeople(work: Work, userIds: string[], content: QuietContent): Promise<void> {
+export async function notifyPeople(tx: Transaction, userIds: string[], content: QuietContent): Promise<void> {
   const payload = { ...content, id: randomUUID(), groupIds: [], rings: false };
-  await enqueue(work, deliverPersonalNotice, [{ payload, userIds }]);
+  await enqueue(tx, deliverPersonalNotice, [{ payload, userIds }]);
 }

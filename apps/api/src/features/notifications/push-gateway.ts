@@ -1,8 +1,8 @@
-import type { NoticeContent } from "@watch/shared/contracts/notifications";
+import type { NotificationContent } from "@watch/shared/contracts/notifications";
 import { and, eq } from "drizzle-orm";
 import { uuidArray } from "#platform/db/columns";
 import { refersToDeletedRow } from "#platform/db/conflicts";
-import { nextMark } from "#platform/db/sequence";
+import { nextSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";
 import { notices, pushTokens } from "./tables";
 
@@ -11,7 +11,7 @@ export interface PushToken {
   sessionId: string;
 }
 
-export interface PushPayload extends NoticeContent {
+export interface PushPayload extends NotificationContent {
   /** Delivering the same id twice has no second effect. */
   id: string;
   /** The groups through which it reaches people. Empty for a personal notice. */
@@ -56,7 +56,7 @@ export function localPushGateway({
       try {
         await db
           .insert(notices)
-          .values({ ...notice, groupIds, recipientIds: uuidArray(userIds), mark: nextMark, createdAt })
+          .values({ ...notice, groupIds, recipientIds: uuidArray(userIds), seq: nextSeq, createdAt })
           .onConflictDoNothing();
       } catch (error) {
         // Its author has deleted their account since it was queued, and their name goes with it.

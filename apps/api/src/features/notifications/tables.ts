@@ -1,7 +1,7 @@
-import type { NoticeTopic } from "@watch/shared/contracts/notifications";
+import type { NotificationTopic } from "@watch/shared/contracts/notifications";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { sessions } from "#features/accounts/session-tables";
-import { mark, moment } from "#platform/db/columns";
+import { seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
 /** A token names one installation of the app, and belongs to whoever signed in there last. */
@@ -21,18 +21,18 @@ export const notices = pgTable(
   "notices",
   {
     id: uuid().primaryKey(),
-    mark: mark().notNull(),
+    seq: seq().notNull(),
     recipientIds: uuid().array().notNull(),
     /** A recipient keeps it only while they are in one of these. Empty for a personal notice. */
     groupIds: uuid().array().notNull(),
-    topic: text().$type<NoticeTopic>().notNull(),
+    topic: text().$type<NotificationTopic>().notNull(),
     title: text().notNull(),
     body: text().notNull(),
     path: text().notNull(),
     subjectId: uuid().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: "cascade" }),
     rings: boolean().notNull(),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
   (table) => [
     index().using("gin", table.recipientIds),
@@ -46,7 +46,7 @@ export const noticeReaders = pgTable("notice_readers", {
   userId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: "cascade" }),
-  readMark: mark().notNull(),
+  readSeq: seq().notNull(),
 });
 
 /** It ends with its session, so that a phone which changes hands stops ringing for its last owner. */
@@ -62,8 +62,8 @@ export const ntfyTopics = pgTable(
     fingerprint: text().notNull().unique(),
     sealedTopic: text().notNull(),
     /** Nothing older is replayed. */
-    sinceMark: mark().notNull(),
-    heardAt: moment(),
+    sinceSeq: seq().notNull(),
+    heardAt: timestampColumn(),
   },
   (table) => [index().on(table.sessionId)],
 );

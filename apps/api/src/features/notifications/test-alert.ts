@@ -5,8 +5,8 @@ import { eq } from "drizzle-orm";
 import { enqueue, type Job } from "#platform/outbox/jobs";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { transact } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction } from "#platform/transaction";
 import { deliverPersonalNotice } from "./notify";
 import type { PushPayload } from "./push-gateway";
 
@@ -29,8 +29,8 @@ export function sendTestAlert(
   userId: string,
   inSeconds: number,
 ): Promise<{ mail: "queued" | "no_mail_server" }> {
-  return transact(runtime, async (work) => {
-    await spend(work, "testAlertsPerPerson", userId);
+  return inTransaction(runtime, async (tx) => {
+    await consumeRateLimit(tx, "testAlertsPerPerson", userId);
     const payload: PushPayload = {
       id: randomUUID(),
       topic: "alert",
@@ -42,9 +42,9 @@ export function sendTestAlert(
       groupIds: [],
       rings: true,
     };
-    const when = { dueAt: addSeconds(work.now, inSeconds) };
-    await enqueue(work, deliverPersonalNotice, [{ payload, userIds: [userId] }], when);
-    await enqueue(work, mailTestAlert, [{ userId }], when);
+    const when = { dueAt: addSeconds(tx.now, inSeconds) };
+    await enqueue(tx, deliverPersonalNotice, [{ payload, userIds: [userId] }], when);
+    await enqueue(tx, mailTestAlert, [{ userId }], when);
     return { mail: runtime.settings.smtp ? "queued" : "no_mail_server" };
   });
 }

@@ -1,12 +1,12 @@
 import type { GroupToggles, TogglesOfGroup } from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, gt } from "drizzle-orm";
-import { markAfter, toPage } from "#platform/db/paging";
+import { seqAfter, toPage } from "#platform/db/paging";
 import { enterGroup } from "#features/groups/gate";
 import { membershipOf } from "#features/groups/membership";
 import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
-import { tellStale, transact } from "#platform/transaction";
+import { invalidate, inTransaction } from "#platform/transaction";
 
 export async function listToggles(
   { db }: Runtime,
@@ -16,10 +16,10 @@ export async function listToggles(
   const rows = await db
     .select()
     .from(memberships)
-    .where(and(eq(memberships.userId, userId), gt(memberships.joinedMark, markAfter(cursor))))
-    .orderBy(memberships.joinedMark)
+    .where(and(eq(memberships.userId, userId), gt(memberships.joinedSeq, seqAfter(cursor))))
+    .orderBy(memberships.joinedSeq)
     .limit(limit + 1);
-  return toPage(rows, limit, ({ joinedMark }) => joinedMark);
+  return toPage(rows, limit, ({ joinedSeq }) => joinedSeq);
 }
 
 export function setToggles(
@@ -28,12 +28,12 @@ export function setToggles(
   groupId: string,
   change: Partial<GroupToggles>,
 ): Promise<TogglesOfGroup> {
-  return transact(runtime, async (work) => {
-    const { membership } = await enterGroup(work, userId, groupId, "editOwnMembership");
+  return inTransaction(runtime, async (tx) => {
+    const { membership } = await enterGroup(tx, userId, groupId, "editOwnMembership");
     const { notifyReports, notifyAlarms, notifyChat } = { ...membership, ...change };
     const toggles = { notifyReports, notifyAlarms, notifyChat };
-    await work.db.update(memberships).set(toggles).where(membershipOf(groupId, userId));
-    tellStale(work, [userId], "/me/notifications");
+    await tx.db.update(memberships).set(toggles).where(membershipOf(groupId, userId));
+    invalidate(tx, [userId], "/me/notifications");
     return { groupId, ...toggles };
   });
 }

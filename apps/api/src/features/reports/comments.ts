@@ -6,17 +6,17 @@ import { actionToManage } from "@watch/shared/rules/reports";
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
-import { markAfter, toPage } from "#platform/db/paging";
-import { theRow } from "#platform/db/rows";
-import { nextMark } from "#platform/db/sequence";
+import { seqAfter, toPage } from "#platform/db/paging";
+import { onlyRow } from "#platform/db/rows";
+import { nextSeq } from "#platform/db/sequence";
 import { idTaken, missing } from "#platform/errors";
 import { groupsAllowing } from "#features/feed/access";
 import { memberIdsOf } from "#features/groups/audience";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { tellStale, transact, type Work } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { lockReport, readReport } from "./reports";
 import { reportComments } from "./tables";
 
@@ -24,13 +24,13 @@ async function loadComments(
   db: Db,
   which: SQL | undefined,
   limit: number,
-): Promise<(ReportComment & { mark: number })[]> {
+): Promise<(ReportComment & { seq: number })[]> {
   const rows = await db
     .select({ comment: reportComments, name: users.displayName, authorPhotoUrl: users.photoUrl })
     .from(reportComments)
     .leftJoin(users, eq(users.id, reportComments.authorId))
     .where(which)
-    .orderBy(reportComments.mark)
+    .orderBy(reportComments.seq)
     .limit(limit);
   return rows.map(({ comment, name, authorPhotoUrl }) => ({
     ...comment,
@@ -40,8 +40,8 @@ async function loadComments(
   }));
 }
 
-async function tellThreadChanged(work: Work, { id, groupIds }: Report): Promise<void> {
-  tellStale(work, await memberIdsOf(work.db, groupIds), `/reports/${id}/comments`);
+async function tellThreadChanged(tx: Transaction, { id, groupIds }: Report): Promise<void> {
+  invalidate(tx, await memberIdsOf(tx.db, groupIds), `/reports/${id}/comments`);
 }
 
 export async function listComments(
@@ -51,9 +51,9 @@ export async function listComments(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportComment>> {
   await readReport(runtime, userId, reportId);
-  const after = markAfter(cursor);
-  const which = and(eq(reportComments.reportId, reportId), gt(reportComments.mark, after));
-  return toPage(await loadComments(runtime.db, which, limit + 1), limit, ({ mark }) => mark);
+  const after = seqAfter(cursor);
+  const which = and(eq(reportComments.reportId, reportId), gt(reportComments.seq, after));
+  return toPage(await loadComments(runtime.db, which, limit + 1), limit, ({ seq }) => seq);
 }
 
 export function addComment(
@@ -62,35 +62,35 @@ export function addComment(
   reportId: string,
   { id = randomUUID(), text }: NewComment,
 ): Promise<ReportComment> {
-  return transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    const report = await lockReport(work, reportId);
-    const [created] = await work.db
+  return inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    const report = await lockReport(tx, reportId);
+    const [created] = await tx.db
       .insert(reportComments)
-      .values({ id, reportId, authorId: userId, text, mark: nextMark, createdAt: work.now })
+      .values({ id, reportId, authorId: userId, text, seq: nextSeq, createdAt: tx.now })
       .onConflictDoNothing()
       .returning({ id: reportComments.id });
     if (created) {
-      await groupsAllowing(work.db, userId, report.groupIds, "post");
-      await refuseIfErased(work.db, id, "comment");
-      await spend(work, "commentsPerPerson", userId);
-      await tellThreadChanged(work, report);
+      await groupsAllowing(tx.db, userId, report.groupIds, "post");
+      await refuseIfErased(tx.db, id, "comment");
+      await consumeRateLimit(tx, "commentsPerPerson", userId);
+      await tellThreadChanged(tx, report);
     }
-    const comment = await loadComments(work.db, eq(reportComments.id, id), 1).then(theRow);
+    const comment = await loadComments(tx.db, eq(reportComments.id, id), 1).then(onlyRow);
     if (comment.authorId !== userId || comment.reportId !== reportId) throw idTaken();
     return comment;
   });
 }
 
 export function deleteComment(runtime: Runtime, userId: string, reportId: string, id: string): Promise<void> {
-  return transact(runtime, async (work) => {
-    const report = await lockReport(work, reportId);
+  return inTransaction(runtime, async (tx) => {
+    const report = await lockReport(tx, reportId);
     const which = and(eq(reportComments.id, id), eq(reportComments.reportId, reportId));
-    const [comment] = await loadComments(work.db, which, 1);
+    const [comment] = await loadComments(tx.db, which, 1);
     if (!comment) throw missing("comment");
-    await groupsAllowing(work.db, userId, report.groupIds, actionToManage(comment, userId));
-    await noteErased(work.db, id);
-    await work.db.delete(reportComments).where(which);
-    await tellThreadChanged(work, report);
+    await groupsAllowing(tx.db, userId, report.groupIds, actionToManage(comment, userId));
+    await noteErased(tx.db, id);
+    await tx.db.delete(reportComments).where(which);
+    await tellThreadChanged(tx, report);
   });
 }

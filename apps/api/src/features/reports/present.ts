@@ -3,7 +3,7 @@ import { shownName } from "@watch/shared/rules/names";
 import { getTableColumns, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { prepared, slot } from "#platform/db/prepared";
+import { prepared, param } from "#platform/db/prepared";
 import { groupIdsOfItem } from "#features/feed/entries";
 import { personBy } from "#features/accounts/person";
 import { reports } from "./tables";
@@ -22,7 +22,7 @@ const reportsById = prepared("reports by id", (db) => {
     })
     .from(reports)
     .leftJoinLateral(author, sql`true`)
-    .where(amongIds(reports.id, slot("ids")));
+    .where(amongIds(reports.id, param("ids")));
 });
 
 /** In no particular order. The caller has checked who may see them. */

@@ -5,11 +5,11 @@ import { actionToManage, categoryWords, occurredAtFault } from "@watch/shared/ru
 import { and, eq, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { slot } from "#platform/db/prepared";
-import { theRow } from "#platform/db/rows";
+import { param } from "#platform/db/prepared";
+import { onlyRow } from "#platform/db/rows";
 import { idTaken, invalid, missing } from "#platform/errors";
 import { groupsAllowing, viewItem } from "#features/feed/access";
-import { addToFeeds, entryPager, fillPage, tellFeedsStale } from "#features/feed/entries";
+import { addToFeeds, entryPager, fillPage, invalidateFeeds } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
 import { reviseReportEntries } from "#features/feed/versions";
 import { memberIdsOf } from "#features/groups/audience";
@@ -17,9 +17,9 @@ import { enterGroups, lockGroups } from "#features/groups/gate";
 import { notifyGroups } from "#features/notifications/notify";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { attachPhotos } from "#features/uploads/attachments";
-import { tell, transact, type Work } from "#platform/transaction";
+import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { eraseReports } from "./erasure";
 import { listedReports } from "./listed";
 import { loadReports } from "./present";
@@ -32,10 +32,10 @@ async function findReport(db: Db, id: string): Promise<Report> {
 }
 
 /** Makes the writes to one report take turns. Its groups, which can only become fewer, are locked first. */
-export async function lockReport(work: Work, id: string): Promise<Report> {
-  await lockGroups(work, (await findReport(work.db, id)).groupIds, "post");
-  await work.db.select({ id: reports.id }).from(reports).where(eq(reports.id, id)).for("no key update");
-  return findReport(work.db, id);
+export async function lockReport(tx: Transaction, id: string): Promise<Report> {
+  await lockGroups(tx, (await findReport(tx.db, id)).groupIds, "post");
+  await tx.db.select({ id: reports.id }).from(reports).where(eq(reports.id, id)).for("no key update");
+  return findReport(tx.db, id);
 }
 
 export async function readReport({ db }: Runtime, userId: string, id: string): Promise<Report> {
@@ -45,7 +45,7 @@ export async function readReport({ db }: Runtime, userId: string, id: string): P
 const pageReports = entryPager(
   "reports",
   sql`${feedEntries.type} = 'report' and (
-    select status = coalesce(${slot("status")}, status) and category = coalesce(${slot("category")}, category)
+    select status = coalesce(${param("status")}, status) and category = coalesce(${param("category")}, category)
     from ${reports} where id = ${feedEntries.itemId})`,
 );
 
@@ -61,33 +61,33 @@ export async function listReports(
 export function postReport(runtime: Runtime, userId: string, input: NewReport): Promise<Report> {
   const { id = randomUUID(), groupIds, ...fields } = input;
   const occurredAt = new Date(fields.occurredAt);
-  return transact(runtime, async (work) => {
-    const { db, now } = work;
+  return inTransaction(runtime, async (tx) => {
+    const { db, now } = tx;
     const fault = occurredAtFault(occurredAt, now);
     if (fault) throw invalid({ occurredAt: fault });
-    await lockUser(work, userId);
+    await lockUser(tx, userId);
     const [created] = await db
       .insert(reports)
       .values({ ...fields, id, authorId: userId, occurredAt, status: "open", createdAt: now, updatedAt: now })
       .onConflictDoNothing()
       .returning({ id: reports.id });
     if (created) {
-      await enterGroups(work, userId, groupIds, "post");
-      await spend(work, "reportsPerPerson", userId);
-      await attachPhotos(work, userId, fields.photoUrls, id);
-      await addToFeeds(work, { itemId: id, type: "report", authorId: userId }, groupIds);
+      await enterGroups(tx, userId, groupIds, "post");
+      await consumeRateLimit(tx, "reportsPerPerson", userId);
+      await attachPhotos(tx, userId, fields.photoUrls, id);
+      await addToFeeds(tx, { itemId: id, type: "report", authorId: userId }, groupIds);
     }
-    const report = await loadReports(db, [id]).then(theRow);
+    const report = await loadReports(db, [id]).then(onlyRow);
     if (report.authorId !== userId) throw idTaken();
-    if (created) await announce(work, report);
+    if (created) await announce(tx, report);
     return report;
   });
 }
 
-async function announce(work: Work, report: Report): Promise<void> {
+async function announce(tx: Transaction, report: Report): Promise<void> {
   const { id, groupIds, category, authorId, authorName } = report;
-  tell(work, await memberIdsOf(work.db, groupIds), "report:new", report);
-  await notifyGroups(work, groupIds, {
+  emit(tx, await memberIdsOf(tx.db, groupIds), "report:new", report);
+  await notifyGroups(tx, groupIds, {
     topic: "report",
     title: `New report: ${categoryWords[category]}`,
     // Not the description, in which people write addresses.
@@ -98,9 +98,9 @@ async function announce(work: Work, report: Report): Promise<void> {
   });
 }
 
-async function showChange(work: Work, { id, groupIds }: Report): Promise<void> {
-  await reviseReportEntries(work, eq(feedEntries.itemId, id));
-  await tellFeedsStale(work, groupIds, "/reports", `/reports/${id}`);
+async function showChange(tx: Transaction, { id, groupIds }: Report): Promise<void> {
+  await reviseReportEntries(tx, eq(feedEntries.itemId, id));
+  await invalidateFeeds(tx, groupIds, "/reports", `/reports/${id}`);
 }
 
 export function setReportStatus(
@@ -109,27 +109,27 @@ export function setReportStatus(
   id: string,
   status: ReportStatus,
 ): Promise<Report> {
-  return transact(runtime, async (work) => {
-    const report = await lockReport(work, id);
-    await groupsAllowing(work.db, userId, report.groupIds, actionToManage(report, userId));
+  return inTransaction(runtime, async (tx) => {
+    const report = await lockReport(tx, id);
+    await groupsAllowing(tx.db, userId, report.groupIds, actionToManage(report, userId));
     if (report.status === status) return report;
-    await work.db.update(reports).set({ status, updatedAt: work.now }).where(eq(reports.id, id));
-    await showChange(work, report);
-    return { ...report, status, updatedAt: work.now.toISOString() };
+    await tx.db.update(reports).set({ status, updatedAt: tx.now }).where(eq(reports.id, id));
+    await showChange(tx, report);
+    return { ...report, status, updatedAt: tx.now.toISOString() };
   });
 }
 
 /** The author deletes it everywhere. A coordinator takes it out of their own groups only. */
 export function deleteReport(runtime: Runtime, userId: string, id: string): Promise<void> {
-  return transact(runtime, async (work) => {
-    const { db } = work;
-    const report = await lockReport(work, id);
+  return inTransaction(runtime, async (tx) => {
+    const { db } = tx;
+    const report = await lockReport(tx, id);
     const allowed = await groupsAllowing(db, userId, report.groupIds, actionToManage(report, userId));
     const groupIds = report.authorId === userId ? report.groupIds : allowed;
     await db
       .delete(feedEntries)
       .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
-    await showChange(work, report);
-    if (groupIds.length === report.groupIds.length) await eraseReports(work, [id]);
+    await showChange(tx, report);
+    if (groupIds.length === report.groupIds.length) await eraseReports(tx, [id]);
   });
 }

@@ -1,6 +1,6 @@
 import type { ReportCategory, ReportStatus } from "@watch/shared/contracts/reports";
 import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { mark, moment } from "#platform/db/columns";
+import { seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
 /**
@@ -14,13 +14,13 @@ export const reports = pgTable(
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     category: text().$type<ReportCategory>().notNull(),
     description: text().notNull(),
-    occurredAt: moment().notNull(),
+    occurredAt: timestampColumn().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     photoUrls: text().array().notNull(),
     status: text().$type<ReportStatus>().notNull(),
-    createdAt: moment().notNull(),
-    updatedAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
+    updatedAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.authorId), index().on(table.createdAt)],
 );
@@ -34,8 +34,8 @@ export const reportComments = pgTable(
       .references(() => reports.id, { onDelete: "cascade" }),
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
-    mark: mark().notNull(),
-    createdAt: moment().notNull(),
+    seq: seq().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.reportId, table.mark), index().on(table.authorId)],
+  (table) => [index().on(table.reportId, table.seq), index().on(table.authorId)],
 );

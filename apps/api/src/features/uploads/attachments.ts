@@ -3,13 +3,13 @@ import { and, eq, gt, isNull, lte, or, type SQL } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { invalid } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
-import { transact, type Work } from "#platform/transaction";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { removePhotoFiles } from "./photo-files";
 import { uploads } from "./tables";
 
 /** Keeps a person's own fresh uploads for good: on a report, or with no report, on their profile. */
 export async function attachPhotos(
-  { db, now }: Work,
+  { db, now }: Transaction,
   ownerId: string,
   urls: string[],
   reportId: string | null,
@@ -26,38 +26,38 @@ export async function attachPhotos(
   }
 }
 
-async function erasePhotos(work: Work, which: SQL | undefined): Promise<void> {
-  const erased = await work.db
+async function erasePhotos(tx: Transaction, which: SQL | undefined): Promise<void> {
+  const erased = await tx.db
     .update(uploads)
     .set({ expiresAt: new Date(0) })
     .where(which)
     .returning({ id: uploads.id });
   // The rows stay for the chore, which finishes the job if the server stops just here.
-  work.afterCommit(() => removePhotoFiles(work.runtime.settings, erased));
+  tx.afterCommit(() => removePhotoFiles(tx.runtime.settings, erased));
 }
 
-export function eraseReportPhotos(work: Work, reportIds: string[]): Promise<void> {
-  return erasePhotos(work, amongIds(uploads.reportId, reportIds));
+export function eraseReportPhotos(tx: Transaction, reportIds: string[]): Promise<void> {
+  return erasePhotos(tx, amongIds(uploads.reportId, reportIds));
 }
 
 /** Erases a person's profile photo and whatever they never attached. Call it before deleting their row. */
-export function erasePersonalPhotos(work: Work, userId: string): Promise<void> {
-  return erasePhotos(work, and(eq(uploads.ownerId, userId), isNull(uploads.reportId)));
+export function erasePersonalPhotos(tx: Transaction, userId: string): Promise<void> {
+  return erasePhotos(tx, and(eq(uploads.ownerId, userId), isNull(uploads.reportId)));
 }
 
 /** Erases the old photo and keeps the new one. Call with the user locked. */
 export async function swapProfilePhoto(
-  work: Work,
+  tx: Transaction,
   user: { id: string; photoUrl: string | null },
   url: string | null,
 ): Promise<void> {
   if (url === user.photoUrl) return;
-  if (user.photoUrl) await erasePhotos(work, eq(uploads.id, basename(user.photoUrl)));
-  if (url) await attachPhotos(work, user.id, [url], null);
+  if (user.photoUrl) await erasePhotos(tx, eq(uploads.id, basename(user.photoUrl)));
+  if (url) await attachPhotos(tx, user.id, [url], null);
 }
 
 export function clearUnusedPhotos(runtime: Runtime): Promise<void> {
-  return transact(runtime, async ({ db, now }) => {
+  return inTransaction(runtime, async ({ db, now }) => {
     const unused = await db
       .delete(uploads)
       .where(or(lte(uploads.expiresAt, now), and(isNull(uploads.ownerId), isNull(uploads.reportId))))

@@ -1,5 +1,5 @@
 import { index, pgTable, uuid } from "drizzle-orm/pg-core";
-import { moment } from "#platform/db/columns";
+import { timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 import { reports } from "#features/reports/tables";
 
@@ -11,7 +11,7 @@ export const uploads = pgTable(
     ownerId: uuid().references(() => users.id, { onDelete: "set null" }),
     reportId: uuid().references(() => reports.id),
     /** Null while it is attached: to its report, or else to its owner's profile. */
-    expiresAt: moment(),
+    expiresAt: timestampColumn(),
   },
   (table) => [
     index().on(table.ownerId, table.reportId),

@@ -6,14 +6,14 @@ import { addHours } from "date-fns";
 import { and, eq, exists, gt, isNull, or, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Db } from "#platform/db/database";
-import { missing, notAllowed } from "#platform/errors";
+import { missing, forbidden } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
 import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
-import { spend } from "#platform/rate-limit/rate-limit";
-import { transact } from "#platform/transaction";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { inTransaction } from "#platform/transaction";
 import { photoPath, writePhotoFile } from "./photo-files";
 import { reEncode } from "./re-encode";
 import { uploads } from "./tables";
@@ -23,12 +23,10 @@ const HOURS_TO_ATTACH = 24;
 export async function storePhoto(runtime: Runtime, userId: string, file: Blob): Promise<{ url: string }> {
   const id = randomUUID();
   // Counted before the costly part, whether or not the file turns out to be a photo.
-  await transact(runtime, async (work) => {
-    await lockUser(work, userId);
-    await spend(work, "photosPerPerson", userId);
-    await work.db
-      .insert(uploads)
-      .values({ id, ownerId: userId, expiresAt: addHours(work.now, HOURS_TO_ATTACH) });
+  await inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
+    await consumeRateLimit(tx, "photosPerPerson", userId);
+    await tx.db.insert(uploads).values({ id, ownerId: userId, expiresAt: addHours(tx.now, HOURS_TO_ATTACH) });
   });
   await writePhotoFile(runtime.settings, id, await reEncode(new Uint8Array(await file.arrayBuffer())));
   return { url: fillPath(uploadApi.read.path, { id }) };
@@ -64,7 +62,7 @@ export async function readPhoto(
   const isKept = and(eq(uploads.id, id), or(isNull(uploads.expiresAt), gt(uploads.expiresAt, clock.now())));
   if ((await db.$count(uploads, and(isKept, isVisibleTo(db, userId)))) === 0) {
     if ((await db.$count(uploads, isKept)) === 0) throw missing("photo");
-    throw notAllowed("not_member", "This photo is in a group that you are not a member of.");
+    throw forbidden("not_member", "This photo is in a group that you are not a member of.");
   }
   return readFile(photoPath(settings, id)).catch((error: NodeJS.ErrnoException) => {
     throw error.code === "ENOENT" ? missing("photo") : error;

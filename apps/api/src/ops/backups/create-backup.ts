@@ -26,25 +26,31 @@ export interface BackupJob {
 export const WORK_FOLDER_PREFIX = ".unfinished-";
 
 /** A folder for the owner only, removed whatever happens. */
-export async function inWorkFolder<T>(parent: string, work: (folder: string) => Promise<T>): Promise<T> {
+export async function inWorkFolder<T>(
+  parent: string,
+  workFolder: (folder: string) => Promise<T>,
+): Promise<T> {
   const folder = await mkdtemp(join(parent, WORK_FOLDER_PREFIX));
   try {
-    return await work(folder);
+    return await workFolder(folder);
   } finally {
     await rm(folder, { recursive: true, force: true });
   }
 }
 
-async function openSource({ dataDir, databaseUrl, progress, log }: BackupJob, work: string): Promise<Pools> {
+async function openSource(
+  { dataDir, databaseUrl, progress, log }: BackupJob,
+  workFolder: string,
+): Promise<Pools> {
   if (databaseUrl) return openPostgresPools(databaseUrl, log);
   // Filling the disk would stop the server from storing alerts.
   const needed = 2 * (await usedBytes(databaseFolder(dataDir)));
-  if ((await freeBytes(work)) < needed) {
-    throw new OperatorError(`A backup needs ${Math.ceil(needed / 1e6)} MB free in ${dirname(work)}.`);
+  if ((await freeBytes(workFolder)) < needed) {
+    throw new OperatorError(`A backup needs ${Math.ceil(needed / 1e6)} MB free in ${dirname(workFolder)}.`);
   }
   progress("Copying the database");
-  await snapshotFolder(databaseFolder(dataDir), databaseFolder(work));
-  return openEmbeddedPools(work, log);
+  await snapshotFolder(databaseFolder(dataDir), databaseFolder(workFolder));
+  return openEmbeddedPools(workFolder, log);
 }
 
 /** Safe while the server runs, and never holds it up. */
@@ -58,31 +64,37 @@ export async function createBackup(job: BackupJob, photos: "inside" | "beside"):
     );
   }
 
-  await inWorkFolder(dirname(file), async (work) => {
-    const source = await openSource(job, work);
+  await inWorkFolder(dirname(file), async (workFolder) => {
+    const source = await openSource(job, workFolder);
     try {
-      await writeFile(join(work, MANIFEST), JSON.stringify(await dumpTables(source.pool, work, progress)));
+      await writeFile(
+        join(workFolder, MANIFEST),
+        JSON.stringify(await dumpTables(source.pool, workFolder, progress)),
+      );
     } finally {
       await source.close();
     }
-    await copyFile(join(dataDir, SECRETS), join(work, SECRETS));
+    await copyFile(join(dataDir, SECRETS), join(workFolder, SECRETS));
     progress("Copying photos");
-    await (photos === "inside" ? copyLiveFolder : linkLiveFolder)(join(dataDir, PHOTOS), join(work, PHOTOS));
+    await (photos === "inside" ? copyLiveFolder : linkLiveFolder)(
+      join(dataDir, PHOTOS),
+      join(workFolder, PHOTOS),
+    );
     if (photos === "beside") {
       // Left by a backup that stopped before it had written its file.
       await rm(photosBeside(file), { recursive: true, force: true });
-      publishDraft(join(work, PHOTOS), photosBeside(file));
+      publishDraft(join(workFolder, PHOTOS), photosBeside(file));
     }
 
     progress("Writing the backup");
-    const draft = join(work, "backup.tar");
+    const draft = join(workFolder, "backup.tar");
     const folders = photos === "inside" ? [TABLES, PHOTOS] : [TABLES];
     const files = folders.flatMap((folder) =>
-      readdirSync(join(work, folder)).map((name) => `${folder}/${name}`),
+      readdirSync(join(workFolder, folder)).map((name) => `${folder}/${name}`),
     );
     // The manifest comes last, so a file that was cut short has none.
     const parts = [...files, SECRETS, MANIFEST];
-    await createArchive({ file: draft, cwd: work, mode: 0o600, strict: true }, parts);
+    await createArchive({ file: draft, cwd: workFolder, mode: 0o600, strict: true }, parts);
     publishDraft(draft, file);
   });
 }

@@ -32,17 +32,17 @@ function holdsData(place: string): OperatorError {
   );
 }
 
-async function unpack(file: string, work: string): Promise<Manifest> {
+async function unpack(file: string, workFolder: string): Promise<Manifest> {
   if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
   try {
     await extract({
       file,
-      cwd: work,
+      cwd: workFolder,
       strict: true,
       preserveOwner: false,
       filter: (_path, entry) => "type" in entry && (entry.type === "File" || entry.type === "Directory"),
     });
-    return manifestSchema.parse(JSON.parse(await readFile(join(work, MANIFEST), "utf8")));
+    return manifestSchema.parse(JSON.parse(await readFile(join(workFolder, MANIFEST), "utf8")));
   } catch (error) {
     if (["ENOSPC", "EACCES"].includes(String((error as NodeJS.ErrnoException).code))) throw error;
     throw new OperatorError(`${file} is not a whole Neighbourhood Watch backup. Nothing has been changed.`);
@@ -68,16 +68,16 @@ async function refuseBusyPostgres(client: pg.ClientBase, replace: boolean): Prom
 async function fillDatabase(
   { databaseUrl, progress, log }: BackupJob,
   manifest: Manifest,
-  work: string,
+  workFolder: string,
   replace: boolean,
 ): Promise<Set<string>> {
-  const target = databaseUrl ? openPostgresPools(databaseUrl, log) : await openEmbeddedPools(work, log);
+  const target = databaseUrl ? openPostgresPools(databaseUrl, log) : await openEmbeddedPools(workFolder, log);
   try {
     return await withMigrationLock(target.pool, async (client) => {
       if (databaseUrl) await refuseBusyPostgres(client, replace);
       const db = queriesOn(client);
       await client.query("begin");
-      await loadTables(client, manifest, work, progress);
+      await loadTables(client, manifest, workFolder, progress);
       await silenceRestoredWork(db, new Date(manifest.madeAt));
       const photos = await db.select({ id: uploads.id }).from(uploads);
       await client.query("commit");
@@ -111,29 +111,29 @@ async function placePhotos(
 export async function restoreBackup(job: BackupJob, { replace }: { replace: boolean }): Promise<Restored> {
   const { dataDir, databaseUrl, file, progress } = job;
   const unlock = await lockDataFolder(dataDir);
-  return inWorkFolder(dataDir, async (work) => {
+  return inWorkFolder(dataDir, async (workFolder) => {
     const hasEmbeddedData = existsSync(databaseFolder(dataDir));
     if (hasEmbeddedData && !databaseUrl && !replace) throw holdsData(dataDir);
     progress("Reading the backup");
-    const manifest = await unpack(file, work);
+    const manifest = await unpack(file, workFolder);
     refuseNewerFormat(manifest.format, "backup");
     // On the way to PostgreSQL, the embedded database is replaced unasked only by its own backup.
     const [ours, theirs] = await Promise.all(
-      [dataDir, work].map((folder) => readFile(join(folder, SECRETS), "utf8").catch(() => null)),
+      [dataDir, workFolder].map((folder) => readFile(join(folder, SECRETS), "utf8").catch(() => null)),
     );
     if (ours !== null && ours !== theirs && !replace) throw holdsData(dataDir);
-    const photoIds = await fillDatabase(job, manifest, work, replace);
+    const photoIds = await fillDatabase(job, manifest, workFolder, replace);
     // By way of the work folder, since these may be the very files that are in place.
-    await copyLiveFolder(photosBeside(file), join(work, PHOTOS));
+    await copyLiveFolder(photosBeside(file), join(workFolder, PHOTOS));
 
     progress("Putting files in place");
     const aside = join(backupsFolder(dataDir), `replaced-${new Date().toISOString().replaceAll(":", "")}`);
     await mkdir(aside, { recursive: true, mode: 0o700 });
-    const missingPhotos = await placePhotos(join(work, PHOTOS), join(dataDir, PHOTOS), photoIds, aside);
+    const missingPhotos = await placePhotos(join(workFolder, PHOTOS), join(dataDir, PHOTOS), photoIds, aside);
     if (ours !== null) await copyFile(join(dataDir, SECRETS), join(aside, SECRETS));
-    publishDraft(join(work, SECRETS), join(dataDir, SECRETS));
+    publishDraft(join(workFolder, SECRETS), join(dataDir, SECRETS));
     if (hasEmbeddedData) await rename(databaseFolder(dataDir), databaseFolder(aside));
-    if (!databaseUrl) publishDraft(databaseFolder(work), databaseFolder(dataDir));
+    if (!databaseUrl) publishDraft(databaseFolder(workFolder), databaseFolder(dataDir));
     return { madeAt: new Date(manifest.madeAt), missingPhotos };
   }).finally(unlock);
 }

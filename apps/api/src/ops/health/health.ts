@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Health, ServerFacts } from "@watch/shared/contracts/server";
 import { sql } from "drizzle-orm";
-import { Refusal } from "#platform/errors";
+import { HttpError } from "#platform/errors";
 import { freeBytes } from "#platform/files/disk-space";
 import type { Runtime } from "#platform/runtime";
 
@@ -22,10 +22,10 @@ async function databaseTakesWrites({ urgentDb }: Runtime): Promise<boolean> {
 /** A failing mail server only degrades it: alerts still reach open apps, and the mail waits. */
 export async function checkHealth(runtime: Runtime): Promise<Health> {
   if ((await freeBytes(runtime.settings.dataDir)) < LEAST_FREE_BYTES || runtime.diskWasFull()) {
-    throw new Refusal(503, { code: "disk_full", message: "The server's disk is full." });
+    throw new HttpError(503, { code: "disk_full", message: "The server's disk is full." });
   }
   if (!(await databaseTakesWrites(runtime))) {
-    throw new Refusal(503, { code: "database_down", message: "The server cannot write to its database." });
+    throw new HttpError(503, { code: "database_down", message: "The server cannot write to its database." });
   }
   if (runtime.mailer.isFailing()) return { status: "degraded", mail: "failing" };
   return { status: "ok", mail: runtime.settings.smtp ? "ok" : "terminal" };

@@ -2,12 +2,12 @@ import { SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { bigint, customType, timestamp } from "drizzle-orm/pg-core";
 
 /** A point in time. It has no default, because times come from the server's clock and not the database's. */
-export function moment() {
+export function timestampColumn() {
   return timestamp({ withTimezone: true, precision: 3 });
 }
 
 /** A value of the `timeline` sequence. */
-export function mark() {
+export function seq() {
   return bigint({ mode: "number" });
 }
 

@@ -13,6 +13,6 @@ export function refersToDeletedRow(error: unknown): boolean {
 }
 
 /** Another transaction got in the way. Starting again sees what that one did. */
-export function lostARace(error: unknown): boolean {
+export function isRetryableConflict(error: unknown): boolean {
   return Object.values(states).includes(stateOf(error) ?? "");
 }

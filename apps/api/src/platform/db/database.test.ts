@@ -5,9 +5,9 @@ import { join } from "node:path";
 import { sql } from "drizzle-orm";
 import { pgTable, text } from "drizzle-orm/pg-core";
 import pino from "pino";
-import { lostARace } from "./conflicts";
-import { inTransaction, openDatabase } from "./database";
-import { prepared, slot } from "./prepared";
+import { isRetryableConflict } from "./conflicts";
+import { runOnConnection, openDatabase } from "./database";
+import { prepared, param } from "./prepared";
 import { together } from "./together";
 
 const log = pino({ level: "silent" });
@@ -28,7 +28,7 @@ describe("the in-memory database", () => {
   const add = (note: string) => sql`insert into scratch (note) values (${note})`;
 
   test("a failed transaction undoes its own writes and nobody else's", async () => {
-    const failing = inTransaction(database.db, async (db) => {
+    const failing = runOnConnection(database.db, async (db) => {
       await db.execute(add("undo: mine"));
       await db.execute(add("undo: mine"));
     });
@@ -38,37 +38,37 @@ describe("the in-memory database", () => {
   });
 
   test("statements sent together fail as one, with the first cause", async () => {
-    const insert = prepared("insert note", (db) => db.insert(scratch).values({ note: slot("note") }));
+    const insert = prepared("insert note", (db) => db.insert(scratch).values({ note: param("note") }));
     const addAll = (...texts: string[]) =>
-      inTransaction(database.db, (db) => together(...texts.map((note) => insert(db).execute({ note }))));
+      runOnConnection(database.db, (db) => together(...texts.map((note) => insert(db).execute({ note }))));
 
     const failure = await addAll("pair: a", "pair: a", "pair: b").catch((error) => error);
-    expect(lostARace(failure)).toBe(true);
+    expect(isRetryableConflict(failure)).toBe(true);
     await addAll("pair: c", "pair: d");
     expect(await notes("pair")).toEqual(["pair: c", "pair: d"]);
   });
 
   test("a write that goes out with the commit is stored by then, or else nothing is", async () => {
-    const insert = prepared("insert last note", (db) => db.insert(scratch).values({ note: slot("note") }));
+    const insert = prepared("insert last note", (db) => db.insert(scratch).values({ note: param("note") }));
     const addAll = (...texts: string[]) =>
-      inTransaction(database.db, async (db, withCommit) =>
+      runOnConnection(database.db, async (db, withCommit) =>
         withCommit(...texts.map((note) => insert(db).execute({ note }))),
       );
 
-    expect(lostARace(await addAll("last: a", "last: a").catch((error) => error))).toBe(true);
+    expect(isRetryableConflict(await addAll("last: a", "last: a").catch((error) => error))).toBe(true);
     await addAll("last: b", "last: c");
     expect(await notes("last")).toEqual(["last: b", "last: c"]);
   });
 
   test("urgent work goes ahead of waiting requests, in its own order", async () => {
     const busy = await database.pool.connect();
-    const work = [
+    const task = [
       database.db.execute(add("turn: chat")).execute(),
-      inTransaction(database.urgentDb, (db) => db.execute(add("turn: first alert"))),
+      runOnConnection(database.urgentDb, (db) => db.execute(add("turn: first alert"))),
       database.urgentDb.execute(add("turn: second alert")).execute(),
     ];
     busy.release();
-    await Promise.all(work);
+    await Promise.all(task);
     expect(await notes("turn")).toEqual(["turn: first alert", "turn: second alert", "turn: chat"]);
   });
 

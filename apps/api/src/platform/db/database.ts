@@ -70,7 +70,7 @@ export type WithCommit = (...writes: Started[]) => void;
 const connectionDbs = new WeakMap<pg.PoolClient, Db>();
 
 /** Unlike Drizzle's own, it gives the task the same `Db` for the same connection, which keeps its prepared queries. */
-export async function inTransaction<Result>(
+export async function runOnConnection<Result>(
   pooled: PooledDb,
   task: (db: Db, withCommit: WithCommit) => Promise<Result>,
 ): Promise<Result> {

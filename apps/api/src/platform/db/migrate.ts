@@ -28,12 +28,12 @@ export function refuseNewerFormat(format: number, subject: "database" | "backup"
 /** Servers that start together take turns. The lock lasts until the connection closes. */
 export async function withMigrationLock<Result>(
   pool: pg.Pool,
-  work: (client: pg.PoolClient) => Promise<Result>,
+  task: (client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    return await work(client);
+    return await task(client);
   } finally {
     client.release(true);
   }

@@ -3,8 +3,8 @@ import { type Placeholder, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { invalid } from "#platform/errors";
 
-/** The cursor of a list that is ordered by timeline marks. */
-export const markCursor = z.int().nonnegative();
+/** The cursor of a list that is ordered by sequence numbers. */
+export const seqCursor = z.int().nonnegative();
 
 /** Ends the key that stands for the first page, where ids break ties. */
 export const nilId = "00000000-0000-0000-0000-000000000000";
@@ -19,14 +19,14 @@ export function readCursor<Key>(key: z.ZodType<Key>, cursor: string | undefined)
   }
 }
 
-/** For a list that starts with the newest: the mark that its page lies below. */
-export function markBefore(cursor: string | undefined): number {
-  return readCursor(markCursor, cursor) ?? Number.MAX_SAFE_INTEGER;
+/** For a list that starts with the newest: the sequence number that its page lies below. */
+export function seqBefore(cursor: string | undefined): number {
+  return readCursor(seqCursor, cursor) ?? Number.MAX_SAFE_INTEGER;
 }
 
-/** For a list that starts with the oldest: the mark that its page lies above. */
-export function markAfter(cursor: string | undefined): number {
-  return readCursor(markCursor, cursor) ?? 0;
+/** For a list that starts with the oldest: the sequence number that its page lies above. */
+export function seqAfter(cursor: string | undefined): number {
+  return readCursor(seqCursor, cursor) ?? 0;
 }
 
 /**

@@ -4,7 +4,7 @@ import { decodeRowsDirectly } from "./row-decoding";
 
 /**
  * For the queries that people wait for. Drizzle builds the text once, and each connection parses and
- * plans it once, which together cost more than running it. Its inputs are `slot`s.
+ * plans it once, which together cost more than running it. Its inputs are `param`s.
  */
 export function prepared<Statement extends object>(
   name: string,
@@ -19,7 +19,7 @@ export function prepared<Statement extends object>(
 }
 
 /** An input of a prepared query, passed to the driver as it is. */
-export function slot<Value = never>(name: string): SQL<Value> {
+export function param<Value = never>(name: string): SQL<Value> {
   return sql<Value>`${sql.placeholder(name)}`;
 }
 
@@ -27,7 +27,7 @@ export function slot<Value = never>(name: string): SQL<Value> {
 export const oneRow: SQL = sql`(select) as one_row`;
 
 /** A slot for each column, so that a whole row can be the input. */
-export function slotsOf<T extends Table>(table: T): Record<keyof T["$inferSelect"], SQL> {
-  const slots = Object.keys(getTableColumns(table)).map((name) => [name, slot(name)]);
+export function paramsOf<T extends Table>(table: T): Record<keyof T["$inferSelect"], SQL> {
+  const slots = Object.keys(getTableColumns(table)).map((name) => [name, param(name)]);
   return Object.fromEntries(slots) as Record<keyof T["$inferSelect"], SQL>;
 }

@@ -21,7 +21,7 @@ const securityHeaders = secureHeaders({
   },
 });
 
-/** For pages and files: whatever is not made by `jsonAnswer`. */
+/** For pages and files: whatever is not made by `jsonResponse`. */
 export function pageHeaders(clock: Clock): MiddlewareHandler {
   return async (http, next) => {
     await securityHeaders(http, next);
@@ -30,7 +30,7 @@ export function pageHeaders(clock: Clock): MiddlewareHandler {
 }
 
 /** Data is never shown as a page, so it needs few headers, and a plain object of them is sent as it is. */
-export function jsonAnswer(clock: Clock, status: number, data?: unknown): Response {
+export function jsonResponse(clock: Clock, status: number, data?: unknown): Response {
   return new Response(data === undefined ? null : JSON.stringify(data), {
     status,
     headers: {

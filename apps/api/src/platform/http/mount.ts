@@ -6,13 +6,13 @@ import { bodyLimit } from "hono/body-limit";
 import readBody, { type RawBodyError } from "raw-body";
 import { z } from "zod";
 import { identify } from "#features/accounts/sessions";
-import { missing, type Refusal, tooLarge, unreadable, validate } from "#platform/errors";
+import { missing, type HttpError, tooLarge, badRequest, validate } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
-import { jsonAnswer, pageHeaders } from "./headers";
+import { jsonResponse, pageHeaders } from "./headers";
 import { documentEndpoint } from "./openapi";
 import type { HttpEnv, Route } from "./route";
 
-function overLimit(bytes: number): Refusal {
+function overLimit(bytes: number): HttpError {
   return tooLarge(`That is too large to send. The limit is ${Math.round(bytes / 1024 / 1024)} MB.`);
 }
 
@@ -42,7 +42,7 @@ async function readJson({ env: { incoming } }: Context<HttpEnv>): Promise<unknow
     return JSON.parse((await readBody(incoming, { ...limits, encoding: "utf8" })) || "{}");
   } catch (error) {
     if ((error as RawBodyError).status === 413) throw overLimit(limits.limit);
-    throw unreadable("not_json", "The request's body is not valid JSON.");
+    throw badRequest("not_json", "The request's body is not valid JSON.");
   }
 }
 
@@ -52,7 +52,7 @@ export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: R
   if (endpoint.upload) app.on(endpoint.method, endpoint.path, limitUpload(endpoint.upload.maxBytes));
   if (endpoint.download) app.on(endpoint.method, endpoint.path, pageHeaders(runtime.clock));
 
-  const answer = endpoint.answer && z.compile(endpoint.answer);
+  const responseSchema = endpoint.response && z.compile(endpoint.response);
 
   app.on(endpoint.method, endpoint.path, async (http) => {
     const token = http.req.header("authorization")?.replace(/^Bearer +/i, "");
@@ -66,8 +66,8 @@ export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: R
       body: endpoint.body && validate(endpoint.body, await readJson(http)),
     });
     if (reply instanceof Response) return reply;
-    if (!answer) return jsonAnswer(runtime.clock, 204);
+    if (!responseSchema) return jsonResponse(runtime.clock, 204);
     // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-    return jsonAnswer(runtime.clock, endpoint.status ?? 200, answer.parse(reply));
+    return jsonResponse(runtime.clock, endpoint.status ?? 200, responseSchema.parse(reply));
   });
 }

@@ -9,10 +9,12 @@ const methods = { GET: "get", POST: "post", PUT: "put", PATCH: "patch", DELETE: 
 const pathParameter = /:(\w+)/g;
 const namedProblem = problem.meta({ id: "Problem" });
 
-function success({ answer, download, status }: Endpoint): RouteConfig["responses"] {
+function success({ response: responseSchema, download, status }: Endpoint): RouteConfig["responses"] {
   if (download) return { 200: { description: "The file", content: { [download]: bytes } } };
-  if (!answer) return { 204: { description: "Done" } };
-  return { [status ?? 200]: { description: "Done", content: { "application/json": { schema: answer } } } };
+  if (!responseSchema) return { 204: { description: "Done" } };
+  return {
+    [status ?? 200]: { description: "Done", content: { "application/json": { schema: responseSchema } } },
+  };
 }
 
 export function documentEndpoint(endpoint: Endpoint): RouteConfig {

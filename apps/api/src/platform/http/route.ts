@@ -1,5 +1,5 @@
 import type { HttpBindings } from "@hono/node-server";
-import type { AnswerOf, Endpoint, ParamsOf } from "@watch/shared/contracts/endpoint";
+import type { ResponseOf, Endpoint, ParamsOf } from "@watch/shared/contracts/endpoint";
 import type { Context } from "hono";
 import type { z } from "zod";
 import type { Caller } from "#features/accounts/sessions";
@@ -17,7 +17,7 @@ export type Call<E extends Endpoint> = {
   http: Context<HttpEnv>;
 } & (E extends { open: true } ? unknown : Caller);
 
-type Reply<E extends Endpoint> = E extends { download: string } ? Response : AnswerOf<E>;
+type Reply<E extends Endpoint> = E extends { download: string } ? Response : ResponseOf<E>;
 
 export interface Route {
   endpoint: Endpoint;

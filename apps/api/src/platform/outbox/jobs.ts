@@ -1,8 +1,8 @@
 import { addMilliseconds } from "date-fns";
 import { sql } from "drizzle-orm";
-import { prepared, slot } from "#platform/db/prepared";
+import { prepared, param } from "#platform/db/prepared";
 import type { Runtime } from "#platform/runtime";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { outbox } from "./tables";
 
 /** First to last. */
@@ -28,25 +28,25 @@ export class GiveUp extends Error {}
 
 const insertJobs = prepared("insert jobs", (db) =>
   db.insert(outbox).values({
-    job: slot("job"),
-    lane: slot("lane"),
-    rank: slot("rank"),
-    dueAt: slot("dueAt"),
-    giveUpAt: slot("giveUpAt"),
+    job: param("job"),
+    lane: param("lane"),
+    rank: param("rank"),
+    dueAt: param("dueAt"),
+    giveUpAt: param("giveUpAt"),
     // One row for each payload.
-    payload: sql`jsonb_array_elements(${slot("payloads")})`,
+    payload: sql`jsonb_array_elements(${param("payloads")})`,
   }),
 );
 
 /** Queues the job once for each payload, as part of the work's transaction. */
 export async function enqueue<Payload>(
-  work: Work,
+  tx: Transaction,
   job: Job<Payload>,
   payloads: Payload[],
-  { dueAt = work.now, priority = job.priority }: { dueAt?: Date; priority?: Priority } = {},
+  { dueAt = tx.now, priority = job.priority }: { dueAt?: Date; priority?: Priority } = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
-  await insertJobs(work.db).execute({
+  await insertJobs(tx.db).execute({
     job: job.name,
     lane: job.lane,
     rank: priorities.indexOf(priority),
@@ -54,5 +54,5 @@ export async function enqueue<Payload>(
     giveUpAt: addMilliseconds(dueAt, job.giveUpAfterMs),
     payloads: JSON.stringify(payloads),
   });
-  work.afterCommit(() => work.runtime.wakeOutbox(job.lane));
+  tx.afterCommit(() => tx.runtime.wakeOutbox(job.lane));
 }

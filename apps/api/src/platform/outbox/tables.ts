@@ -1,5 +1,5 @@
 import { bigserial, index, integer, jsonb, pgTable, smallint, text } from "drizzle-orm/pg-core";
-import { moment } from "#platform/db/columns";
+import { timestampColumn } from "#platform/db/columns";
 
 export const outbox = pgTable(
   "outbox",
@@ -10,8 +10,8 @@ export const outbox = pgTable(
     rank: smallint().notNull(),
     payload: jsonb().notNull(),
     /** Claiming a row moves this ahead. That is the lease: if the worker dies, the row comes due again. */
-    dueAt: moment().notNull(),
-    giveUpAt: moment().notNull(),
+    dueAt: timestampColumn().notNull(),
+    giveUpAt: timestampColumn().notNull(),
     attempts: integer().notNull().default(0),
   },
   (table) => [index().on(table.lane, table.rank, table.id)],

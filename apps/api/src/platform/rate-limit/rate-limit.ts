@@ -1,10 +1,10 @@
 import { rates } from "@watch/shared/rules/limits";
 import { addMilliseconds, differenceInMilliseconds, formatDistanceStrict } from "date-fns";
 import { and, eq, lte, sql } from "drizzle-orm";
-import { theRow } from "#platform/db/rows";
-import { tooSoon } from "#platform/errors";
+import { onlyRow } from "#platform/db/rows";
+import { tooManyRequests } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
-import type { Work } from "#platform/transaction";
+import type { Transaction } from "#platform/transaction";
 import { rateWindows } from "./tables";
 
 type RateName = keyof typeof rates;
@@ -13,8 +13,8 @@ type RateName = keyof typeof rates;
  * Counts against a rate limit, or throws 429. The count is part of the transaction: a write that fails
  * costs nothing, and a failed guess counts only if the work goes on to commit.
  */
-export async function spend(
-  { db, now }: Work,
+export async function consumeRateLimit(
+  { db, now }: Transaction,
   rate: RateName,
   holder: string,
   cost: number = 1,
@@ -32,24 +32,24 @@ export async function spend(
       },
     })
     .returning()
-    .then(theRow);
+    .then(onlyRow);
   if (spent <= most) return;
   const wait = formatDistanceStrict(endsAt, now, { roundingMethod: "ceil" });
-  throw tooSoon(
+  throw tooManyRequests(
     "too_many",
     `That is too many in a short time. Try again in ${wait}.`,
     differenceInMilliseconds(endsAt, now),
   );
 }
 
-/** Gives back what `spend` took, for a guess that turned out right. */
-export async function refund({ db }: Work, rate: RateName, holder: string): Promise<void> {
+/** Gives back what `consumeRateLimit` took, for a guess that turned out right. */
+export async function refundRateLimit({ db }: Transaction, rate: RateName, holder: string): Promise<void> {
   await db
     .update(rateWindows)
     .set({ spent: sql`${rateWindows.spent} - 1` })
     .where(and(eq(rateWindows.rate, rate), eq(rateWindows.holder, holder)));
 }
 
-export async function forgetSpentWindows({ db, clock }: Runtime): Promise<void> {
+export async function deleteEndedWindows({ db, clock }: Runtime): Promise<void> {
   await db.delete(rateWindows).where(lte(rateWindows.endsAt, clock.now()));
 }

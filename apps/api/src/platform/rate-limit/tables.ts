@@ -1,5 +1,5 @@
 import { integer, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
-import { moment } from "#platform/db/columns";
+import { timestampColumn } from "#platform/db/columns";
 
 export const rateWindows = pgTable(
   "rate_windows",
@@ -7,7 +7,7 @@ export const rateWindows = pgTable(
     rate: text().notNull(),
     holder: text().notNull(),
     spent: integer().notNull(),
-    endsAt: moment().notNull(),
+    endsAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.rate, table.holder] })],
 );

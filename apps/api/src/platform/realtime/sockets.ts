@@ -2,7 +2,7 @@ import type { Acknowledgement } from "@watch/shared/contracts/live-events";
 import { sizes } from "@watch/shared/rules/limits";
 import { type DefaultEventsMap, Server } from "socket.io";
 import { type Caller, confirmSession, identify } from "#features/accounts/sessions";
-import { Refusal, unavailable } from "#platform/errors";
+import { HttpError, unavailable } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
@@ -18,8 +18,8 @@ export function createSocketServer(): SocketServer {
 }
 
 export function acceptSockets(io: SocketServer, runtime: Runtime, commands: SocketCommand[]): void {
-  function asRefusal(error: unknown): Refusal {
-    if (error instanceof Refusal) return error;
+  function asHttpError(error: unknown): HttpError {
+    if (error instanceof HttpError) return error;
     runtime.log.error({ err: error }, "socket event failed");
     return unavailable();
   }
@@ -32,7 +32,7 @@ export function acceptSockets(io: SocketServer, runtime: Runtime, commands: Sock
     try {
       return { ok: true, ...(await command.handle(runtime, caller, input)) };
     } catch (error) {
-      const { status, problem } = asRefusal(error);
+      const { status, problem } = asHttpError(error);
       return { ok: false, status, ...problem };
     }
   }
@@ -48,7 +48,7 @@ export function acceptSockets(io: SocketServer, runtime: Runtime, commands: Sock
         next();
       },
       (error: unknown) => {
-        const { problem } = asRefusal(error);
+        const { problem } = asHttpError(error);
         next(Object.assign(new Error(problem.message), { data: problem }));
       },
     );

@@ -4,7 +4,7 @@ import { AndroidAudioUsage, AndroidImportance } from "expo-notifications";
 import { createRef } from "react";
 import { AccessibilityInfo, Keyboard, Platform, Vibration, View } from "react-native";
 import { phone } from "../../../test/phone";
-import { soundAlarm } from "../media/siren";
+import { soundSiren } from "../media/siren";
 import { announce } from "../accessibility/announce";
 import { keepAwake } from "./awake";
 import { takeFocus } from "../accessibility/focus";
@@ -23,13 +23,13 @@ afterEach(() => void jest.useRealTimers());
 
 describe("the alarm", () => {
   test("never sounds if it is stopped before it has started", async () => {
-    soundAlarm("emergency", 60_000)();
-    soundAlarm("drill", 60_000);
+    soundSiren("emergency", 60_000)();
+    soundSiren("drill", 60_000);
     await waitFor(() => expect(phone.playing.size).toBe(1));
   });
 
   test("falls silent in time although no timer runs, as in Android's background", async () => {
-    soundAlarm("emergency", 60_000);
+    soundSiren("emergency", 60_000);
     await waitFor(() => expect(phone.playing.size).toBe(1));
     const [player] = phone.playing;
     player.reportStatus({ playing: true });
@@ -40,7 +40,7 @@ describe("the alarm", () => {
   });
 
   test("repeats its vibration on iOS, and gives Android a pattern that ends by itself", () => {
-    soundAlarm("emergency", 5000)();
+    soundSiren("emergency", 5000)();
     const round = [0, 600, 200, 600, 1100, 0];
     expect(vibrate.mock.lastCall).toEqual(
       Platform.OS === "ios" ? [[0, 700, 1800], true] : [[...round, ...round]],

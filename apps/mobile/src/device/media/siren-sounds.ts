@@ -1,6 +1,6 @@
-export type AlarmSound = "emergency" | "drill";
+export type SirenSound = "emergency" | "drill";
 
-export const alarmSounds: Record<AlarmSound, number> = {
+export const alarmSounds: Record<SirenSound, number> = {
   emergency: require("../../../assets/emergency.wav"),
   drill: require("../../../assets/drill.wav"),
 };

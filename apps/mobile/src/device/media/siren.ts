@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { Platform, Vibration } from "react-native";
-import { type AlarmSound, alarmSounds, alarmVibration, alarmVibrationMs } from "./siren-sounds";
+import { type SirenSound, alarmSounds, alarmVibration, alarmVibrationMs } from "./siren-sounds";
 
 function vibrate(forMs: number): void {
   // iOS fixes the length of a vibration, and reads a pattern as the pauses alone.
@@ -14,7 +14,7 @@ function vibrate(forMs: number): void {
  * Sounds and vibrates, even with the ringer switched off, until the result is called. Android runs
  * no timer in the background to call it, so there the alarm also ends by itself after `forMs`.
  */
-export function soundAlarm(sound: AlarmSound, forMs: number): () => void {
+export function soundSiren(sound: SirenSound, forMs: number): () => void {
   const until = Date.now() + forMs;
   vibrate(forMs);
   let stopped = false;

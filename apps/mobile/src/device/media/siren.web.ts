@@ -1,8 +1,8 @@
 import { Asset } from "expo-asset";
-import { type AlarmSound, alarmSounds, alarmVibration, alarmVibrationMs } from "./siren-sounds";
+import { type SirenSound, alarmSounds, alarmVibration, alarmVibrationMs } from "./siren-sounds";
 
 /** A browser stays silent until the page has been touched once, and Safari never vibrates. */
-export function soundAlarm(sound: AlarmSound): () => void {
+export function soundSiren(sound: SirenSound): () => void {
   const audio = new Audio(Asset.fromModule(alarmSounds[sound]).uri);
   audio.loop = true;
   audio.play().catch(() => {});

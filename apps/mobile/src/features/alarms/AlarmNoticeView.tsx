@@ -10,18 +10,18 @@ import {
 } from "@watch/shared/rules/alarms";
 import type { ComponentProps, ReactNode } from "react";
 import { Button, Link } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { Call112 } from "@/widgets/Call112";
 import { alarmTitle } from "@/widgets/feed/AlarmRow";
 import { useGroupNames } from "@/widgets/feed/use-group-names";
 import { useServerNow } from "@/widgets/use-server-now";
 
-const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof NoticeBox>, "kind" | "message">> = {
+const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof Callout>, "kind" | "message">> = {
   triggered: { kind: "warning", message: "The alarm has gone off. It is not known yet whether it is real." },
   false_alarm: { kind: "success", message: "There is nothing that neighbours need to do." },
   real_incident: {
@@ -54,7 +54,7 @@ export function AlarmNoticeView({ id, onStartNew }: { id: string; onStartNew: ()
           {notice.updatedAt !== notice.createdAt && `. Updated ${ageWords(notice.updatedAt, now)}`}
         </Text>
       </Stack>
-      <NoticeBox announced title={alarmWords[status]} {...standings[status]} />
+      <Callout announced title={alarmWords[status]} {...standings[status]} />
       {notice.note ? <Text selectable>{notice.note}</Text> : null}
       {status === "real_incident" && <Call112 />}
       {notice.ownerId === userId && <OwnerActions notice={notice} onStartNew={onStartNew} />}
@@ -73,7 +73,7 @@ function OwnerActions({ notice, onStartNew }: { notice: AlarmNotice; onStartNew:
           kind="outline"
           label={`Mark as ${alarmWords[status].toLowerCase()}`}
           onPress={() =>
-            change.mutate({ params: { id: notice.id }, body: { status } }, { onError: toastFailure })
+            change.mutate({ params: { id: notice.id }, body: { status } }, { onError: toastError })
           }
         />
       ))}

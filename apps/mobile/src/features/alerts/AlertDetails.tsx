@@ -10,7 +10,7 @@ import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/scales";
 import { Button } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -85,7 +85,7 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
             </Text>
           )}
           {alert.closures.map(({ groupId, byName, reason, closedAt }) => (
-            <NoticeBox
+            <Callout
               key={groupId}
               message={`“${reason}”${alert.status === "active" ? `\nThis is not an all-clear: ${alert.senderName} has not ended the alert.` : ""}`}
               title={`${byName} closed it for ${groups.find(({ id }) => id === groupId)?.name ?? "your group"} at ${momentWords(closedAt, account.serverNow())}`}
@@ -96,17 +96,17 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
           <AlertFacts alert={alert} />
           {needsAnswer && (
             <>
-              <NoticeBox icon={ShieldAlert} kind="pinned" title={lead} />
+              <Callout icon={ShieldAlert} kind="pinned" title={lead} />
               {!answersInFoot && <AnswerButtons alert={alert} />}
               <AnswerStatus alert={alert} />
             </>
           )}
           {needsAnswer && isDrawn && (
             <>
-              <NoticeBox message={more} title="What to do" />
+              <Callout message={more} title="What to do" />
               {groups.map(({ id, name, emergencyInstructions }) =>
                 emergencyInstructions ? (
-                  <NoticeBox key={id} message={emergencyInstructions} title={`Instructions from ${name}`} />
+                  <Callout key={id} message={emergencyInstructions} title={`Instructions from ${name}`} />
                 ) : null,
               )}
             </>

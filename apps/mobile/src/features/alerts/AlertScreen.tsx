@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { takeoverOf, useTakeover } from "@watch/client-core/features/alerts/takeover";
-import { isFinalRefusal } from "@watch/client-core/platform/http/errors";
+import { isFinalError } from "@watch/client-core/platform/http/errors";
 import { useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import VolumeOff from "lucide-react-native/icons/volume-off";
@@ -52,7 +52,7 @@ export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactN
   }
   return (
     <Screen>
-      {isFinalRefusal(query.error) ? (
+      {isFinalError(query.error) ? (
         <EmptyState
           hint="An alert is shown only to those who were in the group when it was sent, and still are."
           title="This alert is not available to you"

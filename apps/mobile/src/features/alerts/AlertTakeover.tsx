@@ -13,7 +13,7 @@ import { Screen } from "@/ui/Screen";
 import { TapGuard } from "@/ui/TapGuard";
 import { Text } from "@/ui/Text";
 import { headlineOf } from "@/widgets/alerts/alert-standing";
-import { useAlarm } from "@/widgets/alerts/use-siren";
+import { useSiren } from "@/widgets/alerts/use-siren";
 import { Call112 } from "@/widgets/Call112";
 import { AlertDetails } from "./AlertDetails";
 import { TakeoverBar } from "./TakeoverBar";
@@ -64,7 +64,7 @@ export function AlertTakeover(): ReactNode {
   const [front] = stack;
   const frontId = front?.id;
   const close = useCallback(() => frontId && takeover.close(frontId), [takeover, frontId]);
-  useAlarm(
+  useSiren(
     ringing && !silent ? roundOf(ringing) : undefined,
     ringing?.drill ? "drill" : "emergency",
     RING_FOR_MS,

@@ -2,7 +2,7 @@ import { useTelling } from "@watch/client-core/features/alerts/responses";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { answersTo, holds, labelOf } from "./answers";
 
 /** Whether the sender has this neighbour's answer, in words. */
@@ -15,18 +15,18 @@ export function AnswerStatus({ alert }: { alert: AlertView }): ReactNode {
 
   return (
     <>
-      {refusal ? <NoticeBox kind="danger" message={refusal} title="Your answer was not sent" /> : null}
+      {refusal ? <Callout kind="danger" message={refusal} title="Your answer was not sent" /> : null}
       {waiting && struggling && (
-        <NoticeBox
+        <Callout
           announced
           kind="warning"
           message={`${alert.senderName} may not have your latest answer. The app keeps trying while it is open.`}
           title="No connection"
         />
       )}
-      {waiting && !struggling && <NoticeBox icon={Clock} message="Sending your answer…" />}
+      {waiting && !struggling && <Callout icon={Clock} message="Sending your answer…" />}
       {!waiting && told.length > 0 && (
-        <NoticeBox
+        <Callout
           announced
           kind="success"
           message={`You answered ${told.join(" and ")}. Tap again to take it back.`}

@@ -15,7 +15,7 @@ import { FixedScreen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { timesOf } from "@/widgets/alerts/alert-standing";
 import { reachWords, responseWords } from "@/widgets/alerts/responder-words";
 import { useInviteAction } from "@/widgets/groups/use-invite-action";
@@ -41,7 +41,7 @@ function DrillSummary({ drill }: { drill: AlertView }): ReactNode {
         <Button
           busy={end.isPending}
           label="End the drill"
-          onPress={() => end.mutate({ params: { id: drill.id }, body: {} }, { onError: toastFailure })}
+          onPress={() => end.mutate({ params: { id: drill.id }, body: {} }, { onError: toastError })}
         />
       )}
       {drill.reach.delivered < drill.reach.members && (

@@ -16,7 +16,7 @@ import { z } from "zod";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { FormScreen, FormTextField, FormValue } from "@/ui/Form";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Text } from "@/ui/Text";
 import { useContractForm } from "@/ui/use-form";
 import { GroupPicker } from "@/widgets/GroupPicker";
@@ -85,7 +85,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
 
   return (
     <FormScreen form={form} submitLabel="Save event">
-      {event?.refusal !== undefined && <NoticeBox kind="danger" message={event.refusal} title="Not saved" />}
+      {event?.refusal !== undefined && <Callout kind="danger" message={event.refusal} title="Not saved" />}
       <FormTextField form={form} label="Title" name="title" />
       <FormValue form={form} name="type">
         {(bound) => (
@@ -119,7 +119,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
 
       <Text variant="subheading">Who can see it</Text>
       {isAway ? (
-        <NoticeBox
+        <Callout
           kind="warning"
           message="It starts with nobody selected. Sharing with a group reaches those who are members at that moment, and nobody who joins later."
           title="This tells people that your home is empty"

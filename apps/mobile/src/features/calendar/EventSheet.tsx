@@ -13,11 +13,11 @@ import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { useConfirm } from "@/ui/confirm";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { eventTypes } from "./event-types";
 
 function Audience({ event }: { event: ShownEvent }): ReactNode {
@@ -57,7 +57,7 @@ export function EventSheet({
         destructive: true,
       })
     ) {
-      await queueEventWrite(account, "erase", target).catch(toastFailure);
+      await queueEventWrite(account, "erase", target).catch(toastError);
     }
   }
 
@@ -74,7 +74,7 @@ export function EventSheet({
           label: "Discard what was not saved",
           icon: Undo,
           destructive: true,
-          onPress: () => void discardRefusedEvent(account, event.id).catch(toastFailure),
+          onPress: () => void discardRefusedEvent(account, event.id).catch(toastError),
         },
   ];
 
@@ -86,9 +86,9 @@ export function EventSheet({
       title={event.title}
     >
       <Stack>
-        {event.refusal !== undefined && <NoticeBox kind="danger" message={event.refusal} title="Not saved" />}
+        {event.refusal !== undefined && <Callout kind="danger" message={event.refusal} title="Not saved" />}
         {event.pending && (
-          <NoticeBox message="Others will see this change once you are back online." title="Pending" />
+          <Callout message="Others will see this change once you are back online." title="Pending" />
         )}
         <Text weight="medium">{periodInWords(event)}</Text>
         {event.note ? (

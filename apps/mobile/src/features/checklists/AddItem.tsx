@@ -1,4 +1,4 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { checklistIsFull, itemText } from "@watch/shared/contracts/checklists";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
@@ -20,7 +20,7 @@ export function AddItem({ isFull, onAdd }: AddItemProps): ReactNode {
     setTyped("");
     onAdd(parsed.data).catch((failure: unknown) => {
       setTyped(parsed.data);
-      setError(failureMessage(failure));
+      setError(errorMessage(failure));
     });
   }
 

@@ -11,7 +11,7 @@ import { IconButton } from "@/ui/Button";
 import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Row, Stack } from "@/ui/Stack";
 import { TextSheet } from "@/ui/TextSheet";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { CheckRow } from "@/ui/ToggleRows";
 import { useCramped } from "@/ui/use-cramped";
 import { DraggableRows } from "./DraggableRows";
@@ -24,7 +24,7 @@ export function Items({ list, take }: ItemsProps): ReactNode {
   const [rewording, setRewording] = useState<ChecklistItem>();
   const chosen = list.items.find(({ id }) => id === menuId);
   const cramped = useCramped();
-  const act = (step: ChecklistStep): void => void take(step).catch(toastFailure);
+  const act = (step: ChecklistStep): void => void take(step).catch(toastError);
 
   function move(item: ChecklistItem, position: number): void {
     act({ action: "changeItem", item, change: { position } });

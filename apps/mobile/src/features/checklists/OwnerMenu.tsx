@@ -10,7 +10,7 @@ import { useConfirm } from "@/ui/confirm";
 import { Sheet } from "@/ui/Sheet";
 import { Row } from "@/ui/Stack";
 import { TextSheet } from "@/ui/TextSheet";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { SharedPeopleSheet } from "@/widgets/SharedPeopleField";
 
 type OwnerMenuProps = { list: Checklist; take: (step: ChecklistStep) => Promise<void>; onErased: () => void };
@@ -30,7 +30,7 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
         destructive: true,
       })
     ) {
-      await take({ action: "erase" }).then(onErased, toastFailure);
+      await take({ action: "erase" }).then(onErased, toastError);
     }
   }
 
@@ -61,7 +61,7 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
       )}
       {editing === "people" && (
         <SharedPeopleSheet
-          onChange={(people) => void take({ action: "share", people }).catch(toastFailure)}
+          onChange={(people) => void take({ action: "share", people }).catch(toastError)}
           onClose={() => setEditing(undefined)}
           value={list.sharedPeople}
         />

@@ -3,10 +3,10 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { discardWrite, resendWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { stepWords } from "./checklist-words";
 
 /** The changes that the server turned down, for one checklist or for all. */
@@ -18,7 +18,7 @@ export function RefusedSteps({ checklistId }: { checklistId?: string }): ReactNo
         refusal !== null && (checklistId ?? payload.checklistId) === payload.checklistId,
     )
     .map((write) => (
-      <NoticeBox
+      <Callout
         key={write.id}
         kind="danger"
         message={write.refusal ?? ""}
@@ -31,16 +31,16 @@ export function RefusedSteps({ checklistId }: { checklistId?: string }): ReactNo
           <Button
             kind="outline"
             label="Try again"
-            onPress={() => void resendWrite(account, write, write.payload).catch(toastFailure)}
+            onPress={() => void resendWrite(account, write, write.payload).catch(toastError)}
             size="small"
           />
           <Button
             kind="danger"
             label="Discard"
-            onPress={() => void discardWrite(account, checklistWrite, write).catch(toastFailure)}
+            onPress={() => void discardWrite(account, checklistWrite, write).catch(toastError)}
             size="small"
           />
         </Row>
-      </NoticeBox>
+      </Callout>
     ));
 }

@@ -20,13 +20,13 @@ import type { FeatureScreens } from "@/navigation/routes";
 type HomeParts = {
   top: ComponentType[];
   Feed: FeatureScreens["homeFeed"];
-  useUnreadNotices: FeatureScreens["useUnreadNotices"];
+  useUnreadNotifications: FeatureScreens["useUnreadNotices"];
 };
 
-export function HomeScreen({ top, Feed, useUnreadNotices = () => 0 }: HomeParts): ReactNode {
+export function HomeScreen({ top, Feed, useUnreadNotifications = () => 0 }: HomeParts): ReactNode {
   const groups = useMyGroups();
   // oxlint-disable-next-line react/hooks -- the shell picks the hook once, as the app loads
-  const unreadNotices = useUnreadNotices();
+  const unreadNotices = useUnreadNotifications();
   const topParts = top.map((Part, index) => <Part key={index} />);
 
   if (!groups.data?.items.length) {

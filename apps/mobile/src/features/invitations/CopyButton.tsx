@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { announce } from "@/device/accessibility/announce";
 import { copyText } from "@/device/sharing/clipboard";
 import { Button, type ButtonKind } from "@/ui/Button";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 
 const TICK_MS = 2000;
 
@@ -28,7 +28,7 @@ export function CopyButton({
 
   async function copy(): Promise<void> {
     if (await copyText(text)) setCopied(true);
-    else toastFailure("That could not be copied. Select the text and copy it by hand.");
+    else toastError("That could not be copied. Select the text and copy it by hand.");
   }
 
   const look = copied

@@ -1,4 +1,4 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { type ListReading, useListPreview } from "@watch/client-core/features/invitations/queries";
 import type { ResidentList } from "@watch/shared/contracts/resident-lists";
 import { sizes } from "@watch/shared/rules/limits";
@@ -8,11 +8,11 @@ import { pickDocument } from "@/device/media/pick-document";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { useLeaveGuard } from "@/ui/Form";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import type { ScreenProps } from "@/navigation/routes";
 import { ForCoordinator } from "./ForCoordinator";
 import { ListPreview } from "./ListPreview";
@@ -43,7 +43,7 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
   }
 
   function showFault(of: Fault["of"]): (error: unknown) => void {
-    return (error) => setFault({ of, message: failureMessage(error) });
+    return (error) => setFault({ of, message: errorMessage(error) });
   }
 
   const isReadingText = typeof preview.variables?.content === "string";
@@ -71,7 +71,7 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
           label="Choose a file"
           onPress={() => void chooseFile().catch(showFault("file"))}
         />
-        {fault?.of === "file" && <NoticeBox kind="danger" message={fault.message} />}
+        {fault?.of === "file" && <Callout kind="danger" message={fault.message} />}
       </Card>
       <TextField
         autoCapitalize="none"
@@ -97,7 +97,7 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
             key={read.list.sheet}
             list={read.list}
             onCorrect={(corrections) =>
-              void check(read.source, { content: read.reading.content, ...corrections }).catch(toastFailure)
+              void check(read.source, { content: read.reading.content, ...corrections }).catch(toastError)
             }
             onInvited={() => {
               invited.current = true;

@@ -17,7 +17,7 @@ import { useConfirm } from "@/ui/confirm";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { countOf } from "@/widgets/groups/words";
 import { NoMailWarning } from "./ServerWarnings";
 import { usePrinting } from "./use-printing";
@@ -106,7 +106,7 @@ function NextSteps({ group, counts }: Props): ReactNode {
           key={status}
           kind="outline"
           label={`Resend the ${counts[status]} ${statusLooks[status].label.toLowerCase()}`}
-          onPress={() => void resend(status).catch(toastFailure)}
+          onPress={() => void resend(status).catch(toastError)}
         />
       ))}
     </Row>

@@ -14,7 +14,7 @@ import { useConfirm } from "@/ui/confirm";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import type { ScreenProps } from "@/navigation/routes";
 import { CodeBox } from "./CodeBox";
 import { ForCoordinator } from "./ForCoordinator";
@@ -121,7 +121,7 @@ function NewCodeLink({ groupId }: { groupId: string }): ReactNode {
     <Link
       centred
       label="Replace the group’s code"
-      onPress={() => void replace().catch(toastFailure)}
+      onPress={() => void replace().catch(toastError)}
       tone="muted"
     />
   );

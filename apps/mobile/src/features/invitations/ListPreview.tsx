@@ -1,4 +1,4 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useInvite } from "@watch/client-core/features/invitations/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import type { InvitationRound } from "@watch/shared/contracts/invitations";
@@ -6,7 +6,7 @@ import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resi
 import { type ReactNode, useMemo, useState } from "react";
 import { randomId } from "@/device/random-id";
 import { Button, Link } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -65,7 +65,7 @@ export function ListPreview({
     <Screen
       footer={
         <>
-          {invite.error && <NoticeBox kind="danger" message={failureMessage(invite.error)} />}
+          {invite.error && <Callout kind="danger" message={errorMessage(invite.error)} />}
           <Button
             busy={invite.isPending || rereading}
             disabled={total === 0}
@@ -89,7 +89,7 @@ export function ListPreview({
         <Link label="Use another list" onPress={onStartAgain} />
       </Stack>
       {list.lettersGuessed && (
-        <NoticeBox
+        <Callout
           message="This file does not say how its letters are stored, so they were guessed. If a name looks wrong, save the list as .xlsx or “CSV UTF-8” and use that."
           title="Check the letters, such as å and é"
         />

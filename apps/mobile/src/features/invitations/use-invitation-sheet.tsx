@@ -10,7 +10,7 @@ import { type ReactNode, useState } from "react";
 import { useConfirm } from "@/ui/confirm";
 import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { CodeBox } from "./CodeBox";
 import { usePrinting } from "./use-printing";
 import { personWords, statusLooks } from "./words";
@@ -61,7 +61,7 @@ export function useInvitationSheet(group: Group): {
       label: byMail ? "Send again" : "Renew",
       hint: "Good for another 14 days",
       icon: RotateCw,
-      onPress: () => void resend().catch(toastFailure),
+      onPress: () => void resend().catch(toastError),
     });
   }
   if (status !== "revoked") {
@@ -69,7 +69,7 @@ export function useInvitationSheet(group: Group): {
       label: "Revoke",
       icon: Ban,
       destructive: true,
-      onPress: () => void revoke().catch(toastFailure),
+      onPress: () => void revoke().catch(toastError),
     });
   }
 

@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import { answerQuery } from "@watch/client-core/platform/query/queries";
+import { apiQuery } from "@watch/client-core/platform/query/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Group } from "@watch/shared/contracts/groups";
-import { meApi } from "@watch/shared/contracts/accounts";
+import { accountApi } from "@watch/shared/contracts/accounts";
 import { serverApi } from "@watch/shared/contracts/server";
 import { shownName } from "@watch/shared/rules/names";
 import { printPage } from "@/device/sharing/print";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { type PrintedCode, printedInvitations } from "./printed-invitations";
 
 type Source = () => Promise<(Omit<PrintedCode, "code"> & { code?: string | null })[]>;
@@ -18,11 +18,11 @@ export function usePrinting(group: Group): { print: (source: Source) => void; bu
   async function print(source: Source): Promise<void> {
     const [items, me, { publicUrl }] = await Promise.all([
       source(),
-      queryClient.ensureQueryData(answerQuery(account, meApi.read, {})),
-      queryClient.fetchQuery(answerQuery(account, serverApi.about, {})),
+      queryClient.ensureQueryData(apiQuery(account, accountApi.read, {})),
+      queryClient.fetchQuery(apiQuery(account, serverApi.about, {})),
     ]);
     const codes = items.flatMap(({ code, ...rest }) => (code ? [{ ...rest, code }] : []));
-    if (codes.length === 0) return toastFailure("There is nothing left to print.");
+    if (codes.length === 0) return toastError("There is nothing left to print.");
     const letterhead = {
       groupName: group.name,
       inviter: shownName(me.displayName),
@@ -32,6 +32,6 @@ export function usePrinting(group: Group): { print: (source: Source) => void; bu
     await printPage(printedInvitations(letterhead, codes));
   }
 
-  const { mutate, isPending } = useMutation({ mutationFn: print, onError: toastFailure }, queryClient);
+  const { mutate, isPending } = useMutation({ mutationFn: print, onError: toastError }, queryClient);
   return { print: mutate, busy: isPending };
 }

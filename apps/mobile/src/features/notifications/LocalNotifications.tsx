@@ -1,10 +1,10 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
-import { alertBook, knownAlert } from "@watch/client-core/features/alerts/store";
+import { alertStore, knownAlert } from "@watch/client-core/features/alerts/store";
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { mayBeHiding, useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { stillCalls, treatmentOf } from "@watch/client-core/features/notifications/treatment";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import type { Notice } from "@watch/shared/contracts/notifications";
+import type { AppNotification } from "@watch/shared/contracts/notifications";
 import { use, useEffect, useEffectEvent } from "react";
 import { isInFront } from "@/device/lifecycle/app-state";
 import {
@@ -16,16 +16,16 @@ import {
 } from "@/device/notifications/notifications";
 import type { NotificationTarget } from "@/device/notifications/notification-kinds";
 import { toastNews } from "@/ui/toast";
-import { useOpenNotice } from "./use-open-notification";
+import { useOpenNotification } from "./use-open-notification";
 
 /** Turns the server's notices into the phone's notifications, and opens the right screen on a tap. */
 export function LocalNotifications(): null {
   const account = useAccount();
   const navigator = use(NavigationContainerRefContext);
   const ownFlowOpen = useOwnFlowOpen();
-  const open = useOpenNotice();
+  const open = useOpenNotification();
 
-  const present = useEffectEvent(async (notice: Notice): Promise<void> => {
+  const present = useEffectEvent(async (notice: AppNotification): Promise<void> => {
     const { title, body, path, subjectId } = notice;
     const allowed = (await notificationPermission()) === "granted";
     const [covering] = takeoverOf(account).state.getState().stack;
@@ -60,7 +60,7 @@ export function LocalNotifications(): null {
   useEffect(() => account.onClose(dismissAllNotifications), [account]);
   useEffect(
     () =>
-      alertBook(account).known.subscribe((now, before) => {
+      alertStore(account).known.subscribe((now, before) => {
         for (const [id, { view }] of Object.entries(before)) {
           const alert = now[id]?.view;
           if (!alert || (stillCalls(view) && !stillCalls(alert))) dismissNotification(id);

@@ -8,7 +8,7 @@ import { RowCard } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { EmptyState, Loaded } from "@/ui/States";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { SwitchRow } from "@/ui/ToggleRows";
 import { NotificationBanner } from "@/widgets/NotificationBanner";
 import type { ScreenProps } from "@/navigation/routes";
@@ -21,7 +21,7 @@ function Toggle({ toggles, name, title }: ToggleProps): ReactNode {
     <SwitchRow
       checked={change.isPending ? change.variables.body[name] === true : toggles[name]}
       onChange={(on) =>
-        change.mutate({ params: { id: toggles.groupId }, body: { [name]: on } }, { onError: toastFailure })
+        change.mutate({ params: { id: toggles.groupId }, body: { [name]: on } }, { onError: toastError })
       }
       title={title}
     />

@@ -1,10 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
 import {
-  latestNotices,
-  useMarkNoticesRead,
-  useNotices,
+  latestNotifications,
+  useMarkNotificationsRead,
+  useNotifications,
 } from "@watch/client-core/features/notifications/queries";
-import type { NoticeTopic } from "@watch/shared/contracts/notifications";
+import type { NotificationTopic } from "@watch/shared/contracts/notifications";
 import { ageWords } from "@watch/shared/rules/age-words";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import Bell from "lucide-react-native/icons/bell";
@@ -22,9 +22,9 @@ import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
 import type { ScreenProps } from "@/navigation/routes";
 import { useServerNow } from "@/widgets/use-server-now";
-import { useOpenNotice } from "./use-open-notification";
+import { useOpenNotification } from "./use-open-notification";
 
-const topicIcons: Record<NoticeTopic, Glyph> = {
+const topicIcons: Record<NotificationTopic, Glyph> = {
   alert: Siren,
   report: FilePenLine,
   alarm: AlarmSmoke,
@@ -32,10 +32,10 @@ const topicIcons: Record<NoticeTopic, Glyph> = {
   group: Users,
 };
 
-export function NoticesScreen({ navigation }: ScreenProps<"Notices">): ReactNode {
-  const notices = useNotices();
-  const { mutate: markRead } = useMarkNoticesRead();
-  const open = useOpenNotice();
+export function NotificationsScreen({ navigation }: ScreenProps<"Notices">): ReactNode {
+  const notices = useNotifications();
+  const { mutate: markRead } = useMarkNotificationsRead();
+  const open = useOpenNotification();
   const now = useServerNow();
   const loaded = notices.data !== undefined;
 
@@ -45,7 +45,7 @@ export function NoticesScreen({ navigation }: ScreenProps<"Notices">): ReactNode
   return (
     <FixedScreen>
       <PagedList
-        arrange={latestNotices}
+        arrange={latestNotifications}
         empty={{
           icon: Bell,
           title: "No notices yet",

@@ -9,10 +9,10 @@ import { openInOtherApp } from "@/device/sharing/other-apps";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { useConfirm } from "@/ui/confirm";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { useServerNow } from "@/widgets/use-server-now";
 
 /** The server notes a listener every minute or so, so a longer silence means that it has stopped. */
@@ -25,11 +25,11 @@ export function isListening(subscription: NtfySubscription | null | undefined, n
 function Listening({ subscription }: { subscription: NtfySubscription }): ReactNode {
   const now = useServerNow();
   const { heardAt } = subscription;
-  if (!heardAt) return <NoticeBox kind="pinned" icon={Clock} message="No ntfy app has connected yet." />;
+  if (!heardAt) return <Callout kind="pinned" icon={Clock} message="No ntfy app has connected yet." />;
   return isListening(subscription, now) ? (
-    <NoticeBox announced kind="success" message={`An ntfy app was listening ${ageWords(heardAt, now)}.`} />
+    <Callout announced kind="success" message={`An ntfy app was listening ${ageWords(heardAt, now)}.`} />
   ) : (
-    <NoticeBox
+    <Callout
       kind="warning"
       message={`ntfy was last listening ${ageWords(heardAt, now)}. Open it to start it again.`}
     />
@@ -43,12 +43,12 @@ function Steps({ subscription }: { subscription: NtfySubscription }): ReactNode 
   const confirm = useConfirm();
 
   async function subscribe(): Promise<void> {
-    if (!(await openInOtherApp(subscribeUrl))) toastFailure("The ntfy app did not open. Install it first.");
+    if (!(await openInOtherApp(subscribeUrl))) toastError("The ntfy app did not open. Install it first.");
   }
 
   async function copyTopic(): Promise<void> {
     if (await copyText(topic)) toast("The topic is copied");
-    else toastFailure("It could not be copied. Select it instead.");
+    else toastError("It could not be copied. Select it instead.");
   }
 
   async function askToRevoke(): Promise<void> {
@@ -59,7 +59,7 @@ function Steps({ subscription }: { subscription: NtfySubscription }): ReactNode 
       confirmLabel: "Turn it off",
       destructive: true,
     });
-    if (confirmed) revoke.mutate({}, { onError: toastFailure });
+    if (confirmed) revoke.mutate({}, { onError: toastError });
   }
 
   return (
@@ -121,7 +121,7 @@ export function NtfySetUp({ subscription }: { subscription: NtfySubscription | n
           busy={enable.isPending}
           kind="outline"
           label="Set up ntfy"
-          onPress={() => enable.mutate({}, { onError: toastFailure })}
+          onPress={() => enable.mutate({}, { onError: toastError })}
         />
       )}
     </Stack>

@@ -5,7 +5,7 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { type ReactNode, useEffect, useState } from "react";
 import { Button } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Row } from "@/ui/Stack";
 
 const answeredKey = "reach-prompt-answered";
@@ -32,7 +32,7 @@ export function ReachPrompt(): ReactNode {
 
   if (answered || !hasGroups || !isCalm) return null;
   return (
-    <NoticeBox
+    <Callout
       icon={BellRing}
       message="While this app is closed, an alert may not wake you."
       title="Would you hear a neighbour's alert?"
@@ -49,6 +49,6 @@ export function ReachPrompt(): ReactNode {
         />
         <Button grow kind="outline" label="Hide this" onPress={answer} size="small" />
       </Row>
-    </NoticeBox>
+    </Callout>
   );
 }

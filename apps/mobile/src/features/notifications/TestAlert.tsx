@@ -1,15 +1,15 @@
 import { useMayBeHiding } from "@watch/client-core/features/emergency/presence";
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useSendTestAlert } from "@watch/client-core/features/notifications/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { format } from "date-fns/format";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { type ReactNode, useEffect, useState } from "react";
 import { Button } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { useAlarm } from "@/widgets/alerts/use-siren";
+import { useSiren } from "@/widgets/alerts/use-siren";
 
 const TIME_TO_LOCK_SECONDS = 60;
 const RING_FOR_MS = 5000;
@@ -19,7 +19,7 @@ export function TestAlert(): ReactNode {
   const send = useSendTestAlert();
   const [arrivedAt, setArrivedAt] = useState<string>();
   const delayed = Boolean(send.variables?.body.inSeconds);
-  useAlarm(useMayBeHiding() ? undefined : arrivedAt, "emergency", RING_FOR_MS);
+  useSiren(useMayBeHiding() ? undefined : arrivedAt, "emergency", RING_FOR_MS);
 
   useEffect(
     () =>
@@ -42,9 +42,9 @@ export function TestAlert(): ReactNode {
     <Stack>
       <Text variant="subheading">Try it</Text>
       <Text>A test goes to you alone, by every way above. It is loud.</Text>
-      {send.error && <NoticeBox kind="danger" message={failureMessage(send.error)} />}
+      {send.error && <Callout kind="danger" message={errorMessage(send.error)} />}
       {arrivedAt ? (
-        <NoticeBox
+        <Callout
           announced
           kind="success"
           message={mail}
@@ -52,7 +52,7 @@ export function TestAlert(): ReactNode {
         />
       ) : (
         send.isSuccess && (
-          <NoticeBox
+          <Callout
             announced
             message={delayed ? `Close the app and lock the phone, as you would at night. ${mail}` : mail}
             title={delayed ? "The test leaves in a minute" : "Waiting for the test"}

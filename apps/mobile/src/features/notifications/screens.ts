@@ -1,14 +1,14 @@
-import { useUnreadNotices } from "@watch/client-core/features/notifications/queries";
+import { useUnreadNotifications } from "@watch/client-core/features/notifications/queries";
 import type { FeatureScreens } from "@/navigation/routes";
 import { AlertReachScreen } from "./AlertReachScreen";
 import { LocalNotifications } from "./LocalNotifications";
-import { NoticesScreen } from "./NotificationsScreen";
+import { NotificationsScreen } from "./NotificationsScreen";
 import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
 import { ReachPrompt } from "./ReachPrompt";
 
 export const screens: FeatureScreens = {
   stack: {
-    Notices: { getComponent: () => NoticesScreen, options: { title: "Notices" } },
+    Notices: { getComponent: () => NotificationsScreen, options: { title: "Notices" } },
     NotificationSettings: {
       getComponent: () => NotificationSettingsScreen,
       options: { title: "Notifications" },
@@ -17,5 +17,5 @@ export const screens: FeatureScreens = {
   },
   appWide: [LocalNotifications],
   homeTop: [ReachPrompt],
-  useUnreadNotices,
+  useUnreadNotifications,
 };

@@ -5,7 +5,7 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useCallback } from "react";
 
 /** For a person's tap on a notice, which opens the screen at its path. */
-export function useOpenNotice(): (path: string) => void {
+export function useOpenNotification(): (path: string) => void {
   const account = useAccount();
   const linkTo = useLinkTo();
   const navigation = useNavigation();

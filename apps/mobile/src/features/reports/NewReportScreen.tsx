@@ -13,7 +13,7 @@ import { z } from "zod";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { FormScreen, FormTextField, FormValue } from "@/ui/Form";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Loaded, PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { useContractForm } from "@/ui/use-form";
@@ -116,7 +116,7 @@ function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
   return (
     <FormScreen form={{ ...form, failure, busy: form.busy || addingPhotos }} submitLabel="Post report">
       {refused?.refusal ? (
-        <NoticeBox kind="danger" message={refused.refusal} title="This report was not sent" />
+        <Callout kind="danger" message={refused.refusal} title="This report was not sent" />
       ) : null}
       <Text tone="muted" variant="secondary">
         A report wakes nobody. If someone is in danger or a crime is going on, call 112.

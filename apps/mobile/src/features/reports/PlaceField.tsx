@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { requestLocationPermission, watchFixes } from "@/device/location/location";
 import { Button } from "@/ui/Button";
 import { Field } from "@/ui/Field";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { StreetMap } from "@/widgets/map/StreetMap";
 
 const SEARCH_MS = 20_000;
@@ -55,7 +55,7 @@ export function PlaceField({ value, onChange, error }: PlaceFieldProps): ReactNo
         label="Use my position"
         onPress={() => void locate()}
       />
-      {(search === "denied" || search === "failed") && <NoticeBox announced message={setbacks[search]} />}
+      {(search === "denied" || search === "failed") && <Callout announced message={setbacks[search]} />}
       <StreetMap label="Map for placing the pin" onPick={choose} picked={value} />
     </Field>
   );

@@ -17,7 +17,7 @@ import { useConfirm } from "@/ui/confirm";
 import { dayWords } from "@/ui/message-rules";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { useCramped } from "@/ui/use-cramped";
 import { ResolvedChip } from "@/widgets/feed/ReportRow";
 import { useGroupNames } from "@/widgets/feed/use-group-names";
@@ -105,7 +105,7 @@ function ReportActions({ report }: { report: Report }): ReactNode {
         kind="outline"
         label={isOpen ? "Mark as resolved" : "Reopen"}
         onPress={() =>
-          change.mutate({ params, body: { status: isOpen ? "resolved" : "open" } }, { onError: toastFailure })
+          change.mutate({ params, body: { status: isOpen ? "resolved" : "open" } }, { onError: toastError })
         }
       />
       <Button
@@ -114,7 +114,7 @@ function ReportActions({ report }: { report: Report }): ReactNode {
         icon={Trash}
         kind="danger"
         label="Delete"
-        onPress={() => void remove().catch(toastFailure)}
+        onPress={() => void remove().catch(toastError)}
       />
     </Row>
   );

@@ -15,7 +15,7 @@ import { MessageSheet } from "@/ui/MessageSheet";
 import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
 import { Loaded } from "@/ui/States";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import type { ScreenProps } from "@/navigation/routes";
 import { useSendOnce } from "@/widgets/use-send-once";
 import { ReportDetails } from "./ReportDetails";
@@ -80,7 +80,7 @@ function ReportThread({ report }: { report: Report }): ReactNode {
           message={chosen}
           onClose={() => setChosen(undefined)}
           onDelete={() =>
-            removal.mutate({ params: { id: report.id, commentId: chosen.id } }, { onError: toastFailure })
+            removal.mutate({ params: { id: report.id, commentId: chosen.id } }, { onError: toastError })
           }
         />
       )}

@@ -8,7 +8,7 @@ import { space } from "@/theme/scales";
 import { Link } from "@/ui/Button";
 import { Composer } from "@/ui/Composer";
 import { MessageRow } from "@/ui/MessageRow";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Stack } from "@/ui/Stack";
 import { Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
@@ -73,7 +73,7 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }):
 export function UnsentReply({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
   const [draft] = useReplyDraft(alert.id);
   if (alert.status === "active" || draft.trim() === "") return null;
-  return <NoticeBox message={draft} title="The alert ended before you sent this reply" />;
+  return <Callout message={draft} title="The alert ended before you sent this reply" />;
 }
 
 const styles = StyleSheet.create({ thread: { marginHorizontal: -space.lg } });

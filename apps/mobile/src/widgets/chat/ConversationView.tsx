@@ -1,11 +1,11 @@
-import { lineWrite, type OutgoingLine } from "@watch/client-core/features/chat/writes";
-import { isFinalRefusal } from "@watch/client-core/platform/http/errors";
-import { useChatLines, useRemoveLine } from "@watch/client-core/features/chat/queries";
+import { messageWrite, type OutgoingMessage } from "@watch/client-core/features/chat/writes";
+import { isFinalError } from "@watch/client-core/platform/http/errors";
+import { useChatMessages, useDeleteMessage } from "@watch/client-core/features/chat/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { queueWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
-import type { ChatLine } from "@watch/shared/contracts/chat";
+import type { ChatMessage } from "@watch/shared/contracts/chat";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/rules/limits";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -15,30 +15,34 @@ import { MessageRow } from "@/ui/MessageRow";
 import { MessageSheet } from "@/ui/MessageSheet";
 import { PagedList } from "@/ui/PagedList";
 import { Stack } from "@/ui/Stack";
-import { toastFailure } from "@/ui/toast";
-import { UnsentLine } from "./UnsentMessage";
+import { toastError } from "@/ui/toast";
+import { UnsentMessage } from "./UnsentMessage";
 import { useReadingMarksRead } from "./use-reading-marks-read";
 
-type Shown = ChatLine | (QueuedWrite<OutgoingLine> & { authorId: string; createdAt: string });
+type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: string; createdAt: string });
 
-type SentLineProps = { line: ChatLine; previous: Shown | undefined; onChoose?: (line: ChatLine) => void };
+type SentMessageProps = {
+  line: ChatMessage;
+  previous: Shown | undefined;
+  onChoose?: (line: ChatMessage) => void;
+};
 
-const SentLine = memo(function SentLine({ line, previous, onChoose }: SentLineProps): ReactNode {
+const SentMessage = memo(function SentMessage({ line, previous, onChoose }: SentMessageProps): ReactNode {
   return <MessageRow {...line} onOptions={onChoose && (() => onChoose(line))} previous={previous} />;
 });
 
 /** A group's chat or a direct one, with its composer. Put it in a `FixedScreen`. */
 export function ConversationView({ conversationId }: { conversationId: string }): ReactNode {
   const account = useAccount();
-  const lines = useChatLines(conversationId);
-  const queued = useQueuedWrites(lineWrite);
+  const lines = useChatMessages(conversationId);
+  const queued = useQueuedWrites(messageWrite);
   const group = useMyGroups().data?.items.find(({ id }) => id === conversationId);
-  const removal = useRemoveLine();
-  const [chosen, setChosen] = useState<ChatLine>();
+  const removal = useDeleteMessage();
+  const [chosen, setChosen] = useState<ChatMessage>();
   useReadingMarksRead(conversationId, lines.data?.pages[0]?.items[0]);
 
   const withUnsent = useCallback(
-    (stored: ChatLine[]): Shown[] => {
+    (stored: ChatMessage[]): Shown[] => {
       const unsent = queued
         .filter(
           ({ payload }) =>
@@ -51,7 +55,7 @@ export function ConversationView({ conversationId }: { conversationId: string })
   );
 
   const mayPost = !group || mayDo(group, "post");
-  const mayRemove = ({ authorId }: ChatLine): boolean =>
+  const mayRemove = ({ authorId }: ChatMessage): boolean =>
     authorId === account.userId ? mayPost : group !== undefined && mayDo(group, "administer");
 
   return (
@@ -72,18 +76,18 @@ export function ConversationView({ conversationId }: { conversationId: string })
           query={lines}
           renderItem={(row, previous) =>
             "payload" in row ? (
-              <UnsentLine previous={previous} write={row} />
+              <UnsentMessage previous={previous} write={row} />
             ) : (
-              <SentLine line={row} onChoose={mayRemove(row) ? setChosen : undefined} previous={previous} />
+              <SentMessage line={row} onChoose={mayRemove(row) ? setChosen : undefined} previous={previous} />
             )
           }
         />
       </Stack>
-      {mayPost && !isFinalRefusal(lines.error) && (
+      {mayPost && !isFinalError(lines.error) && (
         <Composer
           label="Message"
           maxLength={sizes.chatMessage}
-          onSend={(text) => queueWrite(account, lineWrite, { id: account.newId(), conversationId, text })}
+          onSend={(text) => queueWrite(account, messageWrite, { id: account.newId(), conversationId, text })}
         />
       )}
       {chosen && (
@@ -91,10 +95,7 @@ export function ConversationView({ conversationId }: { conversationId: string })
           message={chosen}
           onClose={() => setChosen(undefined)}
           onDelete={() =>
-            removal.mutate(
-              { params: { id: conversationId, messageId: chosen.id } },
-              { onError: toastFailure },
-            )
+            removal.mutate({ params: { id: conversationId, messageId: chosen.id } }, { onError: toastError })
           }
         />
       )}

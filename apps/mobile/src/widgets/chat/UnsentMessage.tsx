@@ -1,4 +1,4 @@
-import { lineWrite, type OutgoingLine } from "@watch/client-core/features/chat/writes";
+import { messageWrite, type OutgoingMessage } from "@watch/client-core/features/chat/writes";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { discardWrite, resendWrite } from "@watch/client-core/platform/write-queue/queue";
@@ -9,11 +9,11 @@ import type { Said } from "@/ui/message-rules";
 import { MessageRow } from "@/ui/MessageRow";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 
-type UnsentLineProps = { write: QueuedWrite<OutgoingLine>; previous: Said | undefined };
+type UnsentMessageProps = { write: QueuedWrite<OutgoingMessage>; previous: Said | undefined };
 
-export function UnsentLine({ write, previous }: UnsentLineProps): ReactNode {
+export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNode {
   const account = useAccount();
   const me = useMe().data;
   const status = write.refusal ? (
@@ -24,11 +24,11 @@ export function UnsentLine({ write, previous }: UnsentLineProps): ReactNode {
       <Row gap="lg">
         <Link
           label="Try again"
-          onPress={() => void resendWrite(account, write, write.payload).catch(toastFailure)}
+          onPress={() => void resendWrite(account, write, write.payload).catch(toastError)}
         />
         <Link
           label="Discard"
-          onPress={() => void discardWrite(account, lineWrite, write).catch(toastFailure)}
+          onPress={() => void discardWrite(account, messageWrite, write).catch(toastError)}
           tone="danger"
         />
       </Row>

@@ -1,9 +1,9 @@
 import { useMarkChatRead } from "@watch/client-core/features/chat/queries";
-import type { ChatLine } from "@watch/shared/contracts/chat";
+import type { ChatMessage } from "@watch/shared/contracts/chat";
 import { useEffect } from "react";
 import { useBeingRead } from "../use-being-read";
 
-export function useReadingMarksRead(id: string, newest: ChatLine | undefined): void {
+export function useReadingMarksRead(id: string, newest: ChatMessage | undefined): void {
   const { mutate } = useMarkChatRead();
   const beingRead = useBeingRead();
   const position = newest?.position;

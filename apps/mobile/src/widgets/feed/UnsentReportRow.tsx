@@ -15,7 +15,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Sheet } from "@/ui/Sheet";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { categoryIcons } from "./category-icons";
 import { PhotoCountChip } from "./ReportRow";
 
@@ -36,7 +36,7 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
       confirmLabel: "Discard report",
       destructive: true,
     });
-    if (sure) await discardWrite(account, reportWrite, unsent).catch(toastFailure);
+    if (sure) await discardWrite(account, reportWrite, unsent).catch(toastError);
   }
 
   const correct = {

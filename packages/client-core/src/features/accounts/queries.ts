@@ -1,12 +1,14 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type Me, meApi } from "@watch/shared/contracts/accounts";
-import { useAnswer, writeAnswer } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { type Me, accountApi } from "@watch/shared/contracts/accounts";
+import { useApiQuery, writeCached } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 
 export function useMe(): UseQueryResult<Me> {
-  return useAnswer(meApi.read, {});
+  return useApiQuery(accountApi.read, {});
 }
 
-export function useChangeProfile(): Change<typeof meApi.change> {
-  return useChange(meApi.change, (account, me) => writeAnswer(account, meApi.read, {}, () => me));
+export function useChangeProfile(): ApiMutation<typeof accountApi.change> {
+  return useApiMutation(accountApi.change, (account, me) =>
+    writeCached(account, accountApi.read, {}, () => me),
+  );
 }

@@ -1,22 +1,22 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { alarmApi, type AlarmNotice } from "@watch/shared/contracts/alarms";
 import type { Account } from "#platform/session/account";
-import { refetchPaths, useAnswer, writeAnswer } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { placeInFeeds } from "#features/feed/queries";
 import { type ItemQuery, useFeedItem } from "#features/feed/feed-item";
 
 export function showAlarmNotice(account: Account, notice: AlarmNotice): void {
   const isMine = notice.ownerId === account.userId;
   placeInFeeds(account, { ...notice, type: "alarm" });
-  writeAnswer(account, alarmApi.read, { params: { id: notice.id } }, (cached) =>
+  writeCached(account, alarmApi.read, { params: { id: notice.id } }, (cached) =>
     cached || isMine ? notice : undefined,
   );
   if (!isMine) return;
-  writeAnswer(account, alarmApi.ongoing, {}, () => ({
+  writeCached(account, alarmApi.ongoing, {}, () => ({
     notice: notice.status === "triggered" ? notice : null,
   }));
-  void refetchPaths(account, alarmApi.ongoing.path);
+  void invalidate(account, alarmApi.ongoing.path);
 }
 
 export function useAlarmNotice(id: string): ItemQuery<AlarmNotice> {
@@ -24,13 +24,13 @@ export function useAlarmNotice(id: string): ItemQuery<AlarmNotice> {
 }
 
 export function useOngoingAlarm(): UseQueryResult<{ notice: AlarmNotice | null }> {
-  return useAnswer(alarmApi.ongoing, {});
+  return useApiQuery(alarmApi.ongoing, {});
 }
 
-export function usePostAlarmNotice(): Change<typeof alarmApi.create> {
-  return useChange(alarmApi.create, showAlarmNotice);
+export function usePostAlarmNotice(): ApiMutation<typeof alarmApi.create> {
+  return useApiMutation(alarmApi.create, showAlarmNotice);
 }
 
-export function useSetAlarmStatus(): Change<typeof alarmApi.change> {
-  return useChange(alarmApi.change, showAlarmNotice);
+export function useSetAlarmStatus(): ApiMutation<typeof alarmApi.change> {
+  return useApiMutation(alarmApi.change, showAlarmNotice);
 }

@@ -2,13 +2,13 @@ import { QueryObserver } from "@tanstack/react-query";
 import { type Alert, alertApi, alertView } from "@watch/shared/contracts/alerts";
 import { z } from "zod";
 import { everyPage } from "#platform/http/every-page";
-import { isFinalRefusal } from "#platform/http/errors";
-import { refetchPaths } from "#platform/query/queries";
+import { isFinalError } from "#platform/http/errors";
+import { invalidate } from "#platform/query/queries";
 import { startEmpty } from "#platform/query/pages";
 import type { Account } from "#platform/session/account";
 import {
   activeAlerts,
-  alertBook,
+  alertStore,
   keepAlert,
   keepAnswer,
   keepResponse,
@@ -25,7 +25,7 @@ const RETRY_AFTER_MS = 3000;
 const FIRST_REVISION = 1;
 
 async function refreshActiveAlerts(account: Account): Promise<null> {
-  const { known, tick } = alertBook(account);
+  const { known, tick } = alertStore(account);
   const askedAt = tick();
   const unlisted = new Set(activeAlerts(known.getState()).map(({ id }) => id));
   const active = await everyPage((page) =>
@@ -39,7 +39,7 @@ async function refreshActiveAlerts(account: Account): Promise<null> {
   // Each has ended or is no longer theirs to see, and only the server can say which.
   for (const id of unlisted) {
     await refreshAlert(account, id).catch((error: unknown) => {
-      if (!isFinalRefusal(error)) throw error;
+      if (!isFinalError(error)) throw error;
     });
   }
   return null;
@@ -65,7 +65,7 @@ function watchActiveAlerts(account: Account): void {
 }
 
 function hear(account: Account, alert: Alert, isNew: boolean): void {
-  const heard = withEvent(knownAlert(account, alert.id), alert, alertBook(account).tick());
+  const heard = withEvent(knownAlert(account, alert.id), alert, alertStore(account).tick());
   const ageMs = account.serverNow().getTime() - Date.parse(alert.reopenedAt ?? alert.createdAt);
   const current = heard.current || (isNew && ageMs < LATE_EVENT_MS);
   // Every phone in the group would otherwise ask for the same empty thread in the same second.
@@ -84,7 +84,7 @@ function hear(account: Account, alert: Alert, isNew: boolean): void {
 
 /** Someone on their way may lose the signal, or have the app killed, and still needs the address. */
 async function storeActiveAlerts(account: Account): Promise<void> {
-  const { known } = alertBook(account);
+  const { known } = alertStore(account);
   const stored = await account.storage
     .getItem(storageKey)
     .then((text) => z.array(alertView).parse(JSON.parse(text ?? "[]")))
@@ -94,7 +94,7 @@ async function storeActiveAlerts(account: Account): Promise<void> {
     void account.storage.setItem(storageKey, JSON.stringify(activeAlerts(known.getState()))).catch(() => {});
   account.onClose(known.subscribe(store));
   store();
-  if (stored.length > 0) await refetchPaths(account, alertApi.list.path);
+  if (stored.length > 0) await invalidate(account, alertApi.list.path);
 }
 
 export function followAlerts(account: Account): void {
@@ -108,8 +108,8 @@ export function followAlerts(account: Account): void {
   live.on("alert:reply", (reply) => keepReply(account, reply));
   live.on("stale", ({ paths }) => {
     // A change in their groups may be a removal, which takes that group's alerts away.
-    const hasAlerts = activeAlerts(alertBook(account).known.getState()).length > 0;
-    if (hasAlerts && paths.includes("/groups")) void refetchPaths(account, alertApi.list.path);
+    const hasAlerts = activeAlerts(alertStore(account).known.getState()).length > 0;
+    if (hasAlerts && paths.includes("/groups")) void invalidate(account, alertApi.list.path);
   });
   watchActiveAlerts(account);
   void storeActiveAlerts(account);

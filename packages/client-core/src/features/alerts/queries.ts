@@ -2,24 +2,24 @@ import { type UseInfiniteQueryResult, useQuery } from "@tanstack/react-query";
 import { alertApi, type AlertView } from "@watch/shared/contracts/alerts";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { activeAlerts, alertBook, keepAnswer, refreshAlert } from "./store";
+import { activeAlerts, alertStore, keepAnswer, refreshAlert } from "./store";
 import { keepReply } from "./replies";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { keyOf, refetchPaths } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { keyOf, invalidate } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import type { ItemQuery } from "#features/feed/feed-item";
 import { type Pages, usePages } from "#platform/query/pages";
 
 /** Keeps an alert that the server has just answered with. A newer copy that is already here stays. */
 export function rememberAlert(account: Account, alert: AlertView): void {
-  keepAnswer(account, alert, alertBook(account).tick());
+  keepAnswer(account, alert, alertStore(account).tick());
 }
 
 /** One alert, kept live. An active one that has come over the socket costs no request. */
 export function useAlert(id: string): ItemQuery<AlertView> {
   const account = useAccount();
-  const known = useStore(alertBook(account).known, (all) => all[id]);
+  const known = useStore(alertStore(account).known, (all) => all[id]);
   const { error, isPaused, refetch } = useQuery(
     {
       queryKey: keyOf(alertApi.read, { params: { id } }),
@@ -35,12 +35,12 @@ export function useAlert(id: string): ItemQuery<AlertView> {
 
 /** The active alerts and drills that they sent or were sent, newest first. */
 export function useActiveAlerts(): AlertView[] {
-  return useStore(alertBook(useAccount()).known, useShallow(activeAlerts));
+  return useStore(alertStore(useAccount()).known, useShallow(activeAlerts));
 }
 
 /** For an alert in a list, which may have changed since the list was fetched. */
 export function useFreshest(listed: AlertView): AlertView {
-  const known = useStore(alertBook(useAccount()).known, (all) => all[listed.id]?.view);
+  const known = useStore(alertStore(useAccount()).known, (all) => all[listed.id]?.view);
   return known && known.revision >= listed.revision ? known : listed;
 }
 
@@ -48,29 +48,29 @@ export function useAlertReplies(id: string): UseInfiniteQueryResult<Pages<typeof
   return usePages(alertApi.replies, { params: { id } });
 }
 
-export function useReplyToAlert(): Change<typeof alertApi.reply> {
-  return useChange(alertApi.reply, keepReply);
+export function useReplyToAlert(): ApiMutation<typeof alertApi.reply> {
+  return useApiMutation(alertApi.reply, keepReply);
 }
 
 export function useResponders(id: string): UseInfiniteQueryResult<Pages<typeof alertApi.responders>> {
   return usePages(alertApi.responders, { params: { id } }, { stored: false });
 }
 
-export function useCloseAlert(): Change<typeof alertApi.close> {
-  return useChange(alertApi.close, rememberAlert);
+export function useCloseAlert(): ApiMutation<typeof alertApi.close> {
+  return useApiMutation(alertApi.close, rememberAlert);
 }
 
 export function useDrills(groupId: string): UseInfiniteQueryResult<Pages<typeof alertApi.drills>> {
   return usePages(alertApi.drills, { params: { id: groupId } });
 }
 
-export function useHoldDrill(): Change<typeof alertApi.holdDrill> {
-  return useChange(alertApi.holdDrill, (account, drill, { params }) => {
+export function useHoldDrill(): ApiMutation<typeof alertApi.holdDrill> {
+  return useApiMutation(alertApi.holdDrill, (account, drill, { params }) => {
     rememberAlert(account, drill);
-    return refetchPaths(account, `/groups/${params.id}/drills`);
+    return invalidate(account, `/groups/${params.id}/drills`);
   });
 }
 
-export function useEndDrill(): Change<typeof alertApi.resolve> {
-  return useChange(alertApi.resolve, rememberAlert);
+export function useEndDrill(): ApiMutation<typeof alertApi.resolve> {
+  return useApiMutation(alertApi.resolve, rememberAlert);
 }

@@ -1,10 +1,10 @@
 import { alertApi, type AlertResponse, type HelpAnswer } from "@watch/shared/contracts/alerts";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { activeAlerts, alertBook, keepResponse, knownAlert, refreshAlert } from "./store";
+import { activeAlerts, alertStore, keepResponse, knownAlert, refreshAlert } from "./store";
 import { roundOf } from "./copies";
 
 /** What a neighbour has said that the server has not yet confirmed. Null and false take an answer back. */
@@ -99,7 +99,7 @@ export const alertResponses: (account: Account) => Responses = perAccount((accou
       keepResponse(account, id, response);
       settle(id, subject, untold, null);
     } catch (error) {
-      if (!isFinalRefusal(error)) return false;
+      if (!isFinalError(error)) return false;
       await refreshAlert(account, id).catch(() => {});
       settle(id, subject, untold, error.message);
     }
@@ -143,7 +143,7 @@ export const alertResponses: (account: Account) => Responses = perAccount((accou
 export function confirmDeliveries(account: Account): void {
   const responses = alertResponses(account);
   const confirmed = new Set<string>();
-  alertBook(account).known.subscribe((known) => {
+  alertStore(account).known.subscribe((known) => {
     for (const alert of activeAlerts(known)) {
       const { id, senderId, myResponse } = alert;
       const round = roundOf(alert);

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { activeAlerts, alertBook, type KnownAlerts } from "./store";
+import { activeAlerts, alertStore, type KnownAlerts } from "./store";
 import { isOpen, roundOf } from "./copies";
 import { alertResponses, markSeen } from "./responses";
 
@@ -35,7 +35,7 @@ function isHelping({ myResponse: { answer, called112 } }: AlertView): boolean {
 
 /** Decides which alerts cover the app, in what order, and whether the phone rings. */
 export const takeoverOf: (account: Account) => Takeover = perAccount((account) => {
-  const { known } = alertBook(account);
+  const { known } = alertStore(account);
   const responses = alertResponses(account);
   const state = createStore<TakeoverState>(() => ({ stack: [], ringing: undefined }));
   /** Seen or ended, but not yet closed on this phone. */

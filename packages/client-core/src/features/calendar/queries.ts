@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { eventApi } from "@watch/shared/contracts/calendar";
+import { calendarApi } from "@watch/shared/contracts/calendar";
 import { addMonths } from "date-fns/addMonths";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { useMemo } from "react";
@@ -16,12 +16,12 @@ export function useEvents(month?: Date): Events {
   const { api, serverNow } = useAccount();
   const past = month && month < startOfMonth(serverNow()) ? startOfMonth(month) : undefined;
   const query = useWholeList(
-    eventApi.list.path,
+    calendarApi.list.path,
     past?.toISOString() ?? "from this month",
     (page, signal) => {
       const from = (past ?? startOfMonth(serverNow())).toISOString();
       return api(
-        eventApi.list,
+        calendarApi.list,
         { query: { ...page, from, to: past && addMonths(past, 1).toISOString() } },
         { signal },
       );

@@ -1,4 +1,4 @@
-import { type CalendarEvent, eventApi } from "@watch/shared/contracts/calendar";
+import { type CalendarEvent, calendarApi } from "@watch/shared/contracts/calendar";
 import { withReplaced, writeToWholeLists } from "#platform/query/whole-lists";
 import type { Account } from "#platform/session/account";
 import { eraseOnce } from "#platform/write-queue/erase-once";
@@ -16,17 +16,17 @@ export type ShownEvent = CalendarEvent & {
 
 function send({ api }: Account, { action, event }: EventWrite): Promise<CalendarEvent | null> {
   const params = { id: event.id };
-  if (action === "erase") return eraseOnce(api(eventApi.erase, { params }));
+  if (action === "erase") return eraseOnce(api(calendarApi.erase, { params }));
   return action === "create"
-    ? api(eventApi.create, { body: event })
-    : api(eventApi.change, { params, body: event });
+    ? api(calendarApi.create, { body: event })
+    : api(calendarApi.change, { params, body: event });
 }
 
 export const eventWrite: WriteKind<EventWrite> = {
   name: "event",
   subjectOf: ({ event }) => event.id,
   send: async (account, write) =>
-    writeToWholeLists(account, eventApi.list.path, write.event.id, await send(account, write)),
+    writeToWholeLists(account, calendarApi.list.path, write.event.id, await send(account, write)),
 };
 
 export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<EventWrite>[]): ShownEvent[] {

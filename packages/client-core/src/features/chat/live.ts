@@ -1,12 +1,12 @@
-import { type ChatLine, chatApi } from "@watch/shared/contracts/chat";
+import { type ChatMessage, chatApi } from "@watch/shared/contracts/chat";
 import { fillPath } from "@watch/shared/contracts/endpoint";
 import { groupApi } from "@watch/shared/contracts/groups";
-import { refetchIfLoading, refetchPaths, writeAnswer } from "#platform/query/queries";
+import { refetchIfLoading, invalidate, writeCached } from "#platform/query/queries";
 import { allMyGroups } from "#features/groups/queries";
 import { writePages } from "#platform/query/pages";
 import type { Account } from "#platform/session/account";
 
-export function showLine(account: Account, line: ChatLine): void {
+export function showMessage(account: Account, line: ChatMessage): void {
   const params = { id: line.conversationId };
   writePages(account, chatApi.lines, { params }, (lines, pageIndex) => {
     const others = lines.filter(({ id }) => id !== line.id);
@@ -16,7 +16,7 @@ export function showLine(account: Account, line: ChatLine): void {
 }
 
 /** Counted here rather than fetched, or each line in a large group would bring thousands of requests. */
-function countLine(account: Account, line: ChatLine): void {
+function countLine(account: Account, line: ChatMessage): void {
   const unreadAfter = (before: number): number => (line.authorId === account.userId ? 0 : before + 1);
   const listedIds = new Set<string>();
   writePages(account, chatApi.list, {}, (chats) =>
@@ -27,9 +27,9 @@ function countLine(account: Account, line: ChatLine): void {
     }),
   );
   if (listedIds.has(line.conversationId)) refetchIfLoading(account, chatApi.list.path);
-  else void refetchPaths(account, chatApi.list.path);
+  else void invalidate(account, chatApi.list.path);
 
-  writeAnswer(
+  writeCached(
     account,
     groupApi.list,
     allMyGroups,
@@ -47,7 +47,7 @@ function countLine(account: Account, line: ChatLine): void {
 
 export function followChats(account: Account): void {
   account.live.on("message:new", (line) => {
-    showLine(account, line);
+    showMessage(account, line);
     countLine(account, line);
   });
 }

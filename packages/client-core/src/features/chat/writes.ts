@@ -1,16 +1,16 @@
-import { type ChatLine, type NewChatLine, sendLineEvent } from "@watch/shared/contracts/chat";
-import { Refused } from "#platform/http/errors";
+import { type ChatMessage, type NewChatMessage, sendMessageEvent } from "@watch/shared/contracts/chat";
+import { ApiError } from "#platform/http/errors";
 import type { WriteKind } from "#platform/write-queue/write-kind";
-import { showLine } from "./live";
+import { showMessage } from "./live";
 
-export type OutgoingLine = Required<NewChatLine>;
+export type OutgoingMessage = Required<NewChatMessage>;
 
-export const lineWrite: WriteKind<OutgoingLine> = {
+export const messageWrite: WriteKind<OutgoingMessage> = {
   name: "chat line",
   subjectOf: ({ conversationId }) => conversationId,
   async send(account, line) {
-    const acknowledgement = await account.live.send<ChatLine>(sendLineEvent, line);
-    if (!acknowledgement.ok) throw new Refused(acknowledgement.status, acknowledgement);
-    showLine(account, acknowledgement);
+    const acknowledgement = await account.live.send<ChatMessage>(sendMessageEvent, line);
+    if (!acknowledgement.ok) throw new ApiError(acknowledgement.status, acknowledgement);
+    showMessage(account, acknowledgement);
   },
 };

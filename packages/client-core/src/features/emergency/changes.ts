@@ -1,18 +1,18 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { alertApi } from "@watch/shared/contracts/alerts";
-import { Refused } from "#platform/http/errors";
+import { ApiError } from "#platform/http/errors";
 import { rememberAlert } from "#features/alerts/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { useAccount } from "#platform/session/hooks";
 
 // These alarm people or stand them down, so each goes now or fails now. None is kept to leave later by itself.
 
-export function useResolveAlert(): Change<typeof alertApi.resolve> {
-  return useChange(alertApi.resolve, rememberAlert);
+export function useResolveAlert(): ApiMutation<typeof alertApi.resolve> {
+  return useApiMutation(alertApi.resolve, rememberAlert);
 }
 
-export function useReopenAlert(): Change<typeof alertApi.reopen> {
-  return useChange(alertApi.reopen, rememberAlert);
+export function useReopenAlert(): ApiMutation<typeof alertApi.reopen> {
+  return useApiMutation(alertApi.reopen, rememberAlert);
 }
 
 type Addition = { alertId: string; groupId: string };
@@ -26,7 +26,7 @@ export function useAddGroup(): UseMutationResult<void, Error, Addition> {
     });
     rememberAlert(account, alert);
     if (alert.skippedGroupIds.includes(groupId))
-      throw new Refused(403, {
+      throw new ApiError(403, {
         code: "group_skipped",
         message: "It has been archived, or you are no longer a member.",
       });

@@ -1,5 +1,5 @@
 import { alertApi } from "@watch/shared/contracts/alerts";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import { asChange, type Lane, markArrived, setProgress, settleUntold } from "./lane";
 import type { Attempt, Details } from "./state";
 
@@ -80,7 +80,7 @@ export function keepFollowingUp(lane: Lane, onSettled: () => void): FollowUps {
 
   async function run({ key, ask, settle }: FollowUp): Promise<void> {
     underWay.add(key);
-    const answered = await ask().then(() => true, isFinalRefusal);
+    const answered = await ask().then(() => true, isFinalError);
     underWay.delete(key);
     if (answered) {
       paused.delete(key);

@@ -1,7 +1,7 @@
 import { needsSilence } from "@watch/shared/rules/alert-words";
 import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
-import { activeAlerts, alertBook } from "#features/alerts/store";
+import { activeAlerts, alertStore } from "#features/alerts/store";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { senderOf } from "./account-sender";
@@ -18,7 +18,7 @@ export function mayBeHiding(account: Account): boolean {
   const { state, now } = senderOf(account);
   const { untold } = state.getState();
   const attempt = recentAttempt(state.getState(), now());
-  const ownAlerts = activeAlerts(alertBook(account).known.getState()).filter(
+  const ownAlerts = activeAlerts(alertStore(account).known.getState()).filter(
     ({ senderId, drill }) => senderId === account.userId && !drill,
   );
   return [
@@ -32,7 +32,7 @@ export function useMayBeHiding(): boolean {
   const account = useAccount();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const stores = [senderOf(account).state, flowOf(account).place, alertBook(account).known];
+      const stores = [senderOf(account).state, flowOf(account).place, alertStore(account).known];
       const stops = stores.map((store) => store.subscribe(onChange));
       return () => stops.forEach((stop) => stop());
     },

@@ -1,6 +1,6 @@
 import { alertApi } from "@watch/shared/contracts/alerts";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
-import { isFinalRefusal, isRefused } from "#platform/http/errors";
+import { isFinalError, isApiError } from "#platform/http/errors";
 import { asChange, type Lane, markArrived, secondsSince, setProgress } from "./lane";
 import type { Attempt, Progress } from "./state";
 
@@ -19,11 +19,11 @@ export interface Tries {
 }
 
 function afterFailure(error: unknown, now: number): Progress {
-  if (isRefused(error, 429) && error.problem.alertId) {
+  if (isApiError(error, 429) && error.problem.alertId) {
     const { alertId, retryAfter = 0 } = error.problem;
     return { phase: "too_soon", firstAlertId: alertId, waitUntil: now + retryAfter * 1000 };
   }
-  return isFinalRefusal(error)
+  return isFinalError(error)
     ? { phase: "refused", reason: error.message }
     : { phase: "sending", struggling: true };
 }

@@ -1,9 +1,9 @@
 import type { alarmApi } from "@watch/shared/contracts/alarms";
-import type { AnswerOf, InputOf } from "@watch/shared/contracts/endpoint";
+import type { ResponseOf, InputOf } from "@watch/shared/contracts/endpoint";
 import type { reportApi } from "@watch/shared/contracts/reports";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import { useAccount } from "#platform/session/hooks";
-import { useAnswer } from "#platform/query/queries";
+import { useApiQuery } from "#platform/query/queries";
 import { findInFeeds } from "./queries";
 
 type Readers = { report: typeof reportApi.read; alarm: typeof alarmApi.read };
@@ -20,11 +20,11 @@ export function useFeedItem<Type extends keyof Readers>(
   endpoint: Readers[Type],
   type: Type,
   id: string,
-): ItemQuery<AnswerOf<Readers[Type]>> {
+): ItemQuery<ResponseOf<Readers[Type]>> {
   const account = useAccount();
-  const { data, error, isPaused, refetch } = useAnswer(endpoint, { params: { id } } as InputOf<
+  const { data, error, isPaused, refetch } = useApiQuery(endpoint, { params: { id } } as InputOf<
     Readers[Type]
   >);
-  const listed = data || isFinalRefusal(error) ? undefined : findInFeeds(account, type, id);
+  const listed = data || isFinalError(error) ? undefined : findInFeeds(account, type, id);
   return { data: data ?? (listed as typeof data), error, isPaused, refetch };
 }

@@ -4,8 +4,8 @@ import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
 import { type Group, groupApi } from "@watch/shared/contracts/groups";
 import type { Page } from "@watch/shared/contracts/page";
 import type { Account } from "#platform/session/account";
-import { amendCached, atPaths, refetchPaths, writeAnswer } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { amendCached, atPaths, invalidate, writeCached } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { allMyGroups } from "#features/groups/queries";
 import { usePages } from "#platform/query/pages";
 
@@ -22,9 +22,9 @@ export function useGroupFeed(id: string): FeedQuery {
   return usePages(feedApi.group, { params: { id }, query });
 }
 
-export function useMarkFeedRead(): Change<typeof feedApi.markRead> {
+export function useMarkFeedRead(): ApiMutation<typeof feedApi.markRead> {
   // The server tells all of the person's devices, this one included.
-  return useChange(feedApi.markRead, () => {});
+  return useApiMutation(feedApi.markRead, () => {});
 }
 
 export function feedPaths(groupIds: string[]): string[] {
@@ -55,7 +55,7 @@ export function placeInFeeds(account: Account, item: FeedItem): void {
   for (const { queryKey, state } of feeds) {
     amendCached<Feed>(account, queryKey, (feed) => feed && withItem(feed, item));
     // An answer that is on its way may be from before this item, and would replace it.
-    if (state.fetchStatus !== "idle" || !state.data) void refetchPaths(account, String(queryKey[0]));
+    if (state.fetchStatus !== "idle" || !state.data) void invalidate(account, String(queryKey[0]));
   }
 }
 
@@ -67,9 +67,9 @@ export function countAsUnread(account: Account, groupIds: string[]): void {
     groupIds.includes(group.id)
       ? { ...group, unread: { ...group.unread, feed: group.unread.feed + 1 } }
       : group;
-  if (queryClient.isFetching(myGroups) > 0) void refetchPaths(account, groupApi.list.path);
+  if (queryClient.isFetching(myGroups) > 0) void invalidate(account, groupApi.list.path);
   else
-    writeAnswer(
+    writeCached(
       account,
       groupApi.list,
       allMyGroups,

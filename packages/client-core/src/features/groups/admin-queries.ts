@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { groupAdminApi, type GroupSummary, type RosterQuery } from "@watch/shared/contracts/group-admin";
-import { useAnswer } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { useApiQuery } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { refetchGroup } from "./queries";
 import { type Pages, usePages } from "#platform/query/pages";
 
@@ -11,7 +11,7 @@ type Api = typeof groupAdminApi;
 const unstored = { stored: false };
 
 export function useGroupSummary(id: string): UseQueryResult<GroupSummary> {
-  return useAnswer(groupAdminApi.summary, { params: { id } });
+  return useApiQuery(groupAdminApi.summary, { params: { id } });
 }
 
 export function useRoster(
@@ -33,27 +33,27 @@ export function useAdminLog(id: string): UseInfiniteQueryResult<Pages<Api["log"]
   return usePages(groupAdminApi.log, { params: { id } }, unstored);
 }
 
-export function useChangeMember(): Change<Api["changeMember"]> {
-  return useChange(groupAdminApi.changeMember, refetchGroup);
+export function useChangeMember(): ApiMutation<Api["changeMember"]> {
+  return useApiMutation(groupAdminApi.changeMember, refetchGroup);
 }
 
 /** With the caller's own id, this is leaving. */
-export function useRemoveMember(): Change<Api["removeMember"]> {
-  return useChange(groupAdminApi.removeMember, refetchGroup);
+export function useRemoveMember(): ApiMutation<Api["removeMember"]> {
+  return useApiMutation(groupAdminApi.removeMember, refetchGroup);
 }
 
-export function useHandOver(): Change<Api["handOver"]> {
-  return useChange(groupAdminApi.handOver, refetchGroup);
+export function useHandOver(): ApiMutation<Api["handOver"]> {
+  return useApiMutation(groupAdminApi.handOver, refetchGroup);
 }
 
-export function useAnswerRequest(): Change<Api["answerRequest"]> {
-  return useChange(groupAdminApi.answerRequest, refetchGroup);
+export function useAnswerRequest(): ApiMutation<Api["answerRequest"]> {
+  return useApiMutation(groupAdminApi.answerRequest, refetchGroup);
 }
 
-export function useAllowBack(): Change<Api["allowBack"]> {
-  return useChange(groupAdminApi.allowBack, refetchGroup);
+export function useAllowBack(): ApiMutation<Api["allowBack"]> {
+  return useApiMutation(groupAdminApi.allowBack, refetchGroup);
 }
 
-export function useExportMembers(): Change<Api["exportMembers"]> {
-  return useChange(groupAdminApi.exportMembers, refetchGroup);
+export function useExportMembers(): ApiMutation<Api["exportMembers"]> {
+  return useApiMutation(groupAdminApi.exportMembers, refetchGroup);
 }

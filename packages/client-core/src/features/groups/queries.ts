@@ -2,28 +2,28 @@ import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-que
 import { type Group, groupApi, type GroupPreview, type MyJoinRequest } from "@watch/shared/contracts/groups";
 import type { Page } from "@watch/shared/contracts/page";
 import { sizes } from "@watch/shared/rules/limits";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
-import { readAnswer, refetchPaths, useAnswer, watchAnswer, writeAnswer } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { readCached, invalidate, useApiQuery, watchCached, writeCached } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { type Pages, usePages } from "#platform/query/pages";
 
 export const allMyGroups = { query: { limit: sizes.groupsPerPerson } };
 
 /** While `data` is undefined the groups are unknown, which is not the same as having none. */
 export function useMyGroups(): UseQueryResult<Page<Group>> {
-  return useAnswer(groupApi.list, allMyGroups);
+  return useApiQuery(groupApi.list, allMyGroups);
 }
 
 function cachedGroups(account: Account): Group[] | undefined {
-  return readAnswer(account, groupApi.list, allMyGroups)?.items;
+  return readCached(account, groupApi.list, allMyGroups)?.items;
 }
 
 /** Any cached list may hold something from a group that they have left or been removed from, so all of them go. */
 export function forgetLostGroups(account: Account): void {
   const spared: unknown[] = ["/me", groupApi.list.path];
   let known = cachedGroups(account) ?? [];
-  watchAnswer(account, groupApi.list, allMyGroups, ({ items }) => {
+  watchCached(account, groupApi.list, allMyGroups, ({ items }) => {
     const hasLostOne = known.some(({ id }) => !items.some((group) => group.id === id));
     known = items;
     if (hasLostOne)
@@ -33,10 +33,10 @@ export function forgetLostGroups(account: Account): void {
 
 /** The list's copy stands in while it is the newer, so a group opens at once, and its unread counts follow the list's. */
 export function useGroup(id: string): UseQueryResult<Group> {
-  const own = useAnswer(groupApi.read, { params: { id } });
+  const own = useApiQuery(groupApi.read, { params: { id } });
   const list = useMyGroups();
   const listed = list.data?.items.find((group) => group.id === id);
-  const standsIn = listed && list.dataUpdatedAt > own.dataUpdatedAt && !isFinalRefusal(own.error);
+  const standsIn = listed && list.dataUpdatedAt > own.dataUpdatedAt && !isFinalError(own.error);
   return standsIn ? ({ ...own, data: listed } as typeof own) : own;
 }
 
@@ -48,11 +48,11 @@ export function useMembers(
 }
 
 export function useGroupPreview(code: string): UseQueryResult<GroupPreview> {
-  return useAnswer(groupApi.preview, { query: { code } }, { enabled: code !== "", stored: false });
+  return useApiQuery(groupApi.preview, { query: { code } }, { enabled: code !== "", stored: false });
 }
 
 export function useMyJoinRequests(): UseQueryResult<Page<MyJoinRequest>> {
-  return useAnswer(groupApi.myRequests, allMyGroups);
+  return useApiQuery(groupApi.myRequests, allMyGroups);
 }
 
 /** For after any write to a group. The socket says the same, but it may be down. */
@@ -61,41 +61,41 @@ export function refetchGroup(
   _answer: unknown,
   { params }: { params: { id: string } },
 ): Promise<void> {
-  return refetchPaths(account, groupApi.list.path, `/groups/${params.id}/*`);
+  return invalidate(account, groupApi.list.path, `/groups/${params.id}/*`);
 }
 
 function showGroup(account: Account, group: Group): Promise<void> {
   const input = { params: { id: group.id } };
-  writeAnswer(account, groupApi.read, input, () => group);
+  writeCached(account, groupApi.read, input, () => group);
   return refetchGroup(account, group, input);
 }
 
-export function useCreateGroup(): Change<typeof groupApi.create> {
-  return useChange(groupApi.create, showGroup);
+export function useCreateGroup(): ApiMutation<typeof groupApi.create> {
+  return useApiMutation(groupApi.create, showGroup);
 }
 
-export function useJoinGroup(): Change<typeof groupApi.join> {
-  return useChange(groupApi.join, (account, outcome) => {
+export function useJoinGroup(): ApiMutation<typeof groupApi.join> {
+  return useApiMutation(groupApi.join, (account, outcome) => {
     if (outcome.membership === "active")
-      writeAnswer(account, groupApi.read, { params: { id: outcome.id } }, () => outcome);
-    return refetchPaths(account, "/*");
+      writeCached(account, groupApi.read, { params: { id: outcome.id } }, () => outcome);
+    return invalidate(account, "/*");
   });
 }
 
-export function useWithdrawRequest(): Change<typeof groupApi.withdrawRequest> {
-  return useChange(groupApi.withdrawRequest, (account) =>
-    refetchPaths(account, groupApi.myRequests.path, groupApi.preview.path),
+export function useWithdrawRequest(): ApiMutation<typeof groupApi.withdrawRequest> {
+  return useApiMutation(groupApi.withdrawRequest, (account) =>
+    invalidate(account, groupApi.myRequests.path, groupApi.preview.path),
   );
 }
 
-export function useChangeGroup(): Change<typeof groupApi.change> {
-  return useChange(groupApi.change, showGroup);
+export function useChangeGroup(): ApiMutation<typeof groupApi.change> {
+  return useApiMutation(groupApi.change, showGroup);
 }
 
-export function useDeleteGroup(): Change<typeof groupApi.erase> {
-  return useChange(groupApi.erase, refetchGroup);
+export function useDeleteGroup(): ApiMutation<typeof groupApi.erase> {
+  return useApiMutation(groupApi.erase, refetchGroup);
 }
 
-export function useMarkPinRead(): Change<typeof groupApi.readPin> {
-  return useChange(groupApi.readPin, showGroup);
+export function useMarkPinnedNoticeRead(): ApiMutation<typeof groupApi.readPin> {
+  return useApiMutation(groupApi.readPin, showGroup);
 }

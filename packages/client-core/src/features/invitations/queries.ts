@@ -16,8 +16,8 @@ import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resi
 import { everyPage } from "#platform/http/every-page";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { answerQuery } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { apiQuery } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { refetchGroup } from "#features/groups/queries";
 import { type Pages, usePages } from "#platform/query/pages";
 
@@ -29,7 +29,7 @@ export function useInvitationCounts(id: string): UseQueryResult<InvitationCounts
   const account = useAccount();
   return useQuery(
     {
-      ...answerQuery(account, invitationApi.counts, { params: { id } }),
+      ...apiQuery(account, invitationApi.counts, { params: { id } }),
       staleTime: 0,
       refetchInterval: ({ state }) => (state.data?.queued && !state.error ? PROGRESS_MS : false),
     },
@@ -72,22 +72,22 @@ export function useListPreview(id: string): UseMutationResult<ResidentList, Erro
   );
 }
 
-export function useRegenerateCode(): Change<typeof groupApi.regenerateCode> {
-  return useChange(groupApi.regenerateCode, refetchGroup);
+export function useRegenerateCode(): ApiMutation<typeof groupApi.regenerateCode> {
+  return useApiMutation(groupApi.regenerateCode, refetchGroup);
 }
 
-export function useInvite(): Change<typeof invitationApi.create> {
-  return useChange(invitationApi.create, refetchGroup);
+export function useInvite(): ApiMutation<typeof invitationApi.create> {
+  return useApiMutation(invitationApi.create, refetchGroup);
 }
 
-export function useResendInvitation(): Change<typeof invitationApi.resend> {
-  return useChange(invitationApi.resend, refetchGroup);
+export function useResendInvitation(): ApiMutation<typeof invitationApi.resend> {
+  return useApiMutation(invitationApi.resend, refetchGroup);
 }
 
-export function useResendAllInvitations(): Change<typeof invitationApi.resendAll> {
-  return useChange(invitationApi.resendAll, refetchGroup);
+export function useResendAllInvitations(): ApiMutation<typeof invitationApi.resendAll> {
+  return useApiMutation(invitationApi.resendAll, refetchGroup);
 }
 
-export function useRevokeInvitation(): Change<typeof invitationApi.revoke> {
-  return useChange(invitationApi.revoke, refetchGroup);
+export function useRevokeInvitation(): ApiMutation<typeof invitationApi.revoke> {
+  return useApiMutation(invitationApi.revoke, refetchGroup);
 }

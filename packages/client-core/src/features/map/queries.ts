@@ -3,7 +3,7 @@ import type { Alert } from "@watch/shared/contracts/alerts";
 import { mapApi, type PinnedThing } from "@watch/shared/contracts/map";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { refetchPaths } from "#platform/query/queries";
+import { invalidate } from "#platform/query/queries";
 import { readWholeList, useWholeList } from "#platform/query/whole-lists";
 
 const { path } = mapApi.pins;
@@ -23,7 +23,7 @@ function isPinnedAsItIs(pins: PinnedThing[], alert: Alert): boolean {
 
 export function followPins(account: Account): void {
   const pins = (): PinnedThing[] => readWholeList(account, path, "all") as PinnedThing[];
-  const refetch = (): void => void refetchPaths(account, path);
+  const refetch = (): void => void invalidate(account, path);
 
   account.live.on("report:new", refetch);
   for (const name of ["alert:new", "alert:update"] as const) {

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { mapApi, type StreetMapInfo } from "@watch/shared/contracts/map";
 import { useMemo } from "react";
 import type { Api } from "#platform/http/api";
-import { useAnswer } from "#platform/query/queries";
+import { useApiQuery } from "#platform/query/queries";
 import { useAccount } from "#platform/session/hooks";
 
 type Bytes = Uint8Array<ArrayBuffer>;
@@ -43,7 +43,7 @@ export async function downloadTiles(api: Api, offer: Offer, signal?: AbortSignal
 /** The best street tiles at hand: undefined while looking, and null when there are none. */
 export function useStreetTiles(shelf: StreetShelf): StreetTiles | null | undefined {
   const { api, queryClient } = useAccount();
-  const info = useAnswer(mapApi.streets, {});
+  const info = useApiQuery(mapApi.streets, {});
   const offer = info.data?.tiles;
   const meta = { stored: false };
 

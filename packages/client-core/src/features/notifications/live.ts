@@ -1,4 +1,4 @@
-import { noticeApi } from "@watch/shared/contracts/notifications";
+import { notificationApi } from "@watch/shared/contracts/notifications";
 import { refetchIfLoading } from "#platform/query/queries";
 import { writePages } from "#platform/query/pages";
 import type { Account } from "#platform/session/account";
@@ -9,16 +9,16 @@ const tokenKey = "installation-id";
 async function registerInstallation(account: Account): Promise<void> {
   const token = (await account.storage.getItem(tokenKey)) ?? account.newId();
   await account.storage.setItem(tokenKey, token);
-  await account.api(noticeApi.registerToken, { body: { token } });
+  await account.api(notificationApi.registerToken, { body: { token } });
 }
 
-export function followNotices(account: Account): void {
+export function followNotifications(account: Account): void {
   account.live.on("notice:new", (notice) => {
-    writePages(account, noticeApi.list, {}, (items, pageIndex) => {
+    writePages(account, notificationApi.list, {}, (items, pageIndex) => {
       const others = items.filter(({ id }) => id !== notice.id);
       return pageIndex === 0 ? [{ ...notice, read: false }, ...others] : others;
     });
-    refetchIfLoading(account, noticeApi.list.path);
+    refetchIfLoading(account, notificationApi.list.path);
   });
 
   let registration: Promise<void> | undefined;

@@ -1,5 +1,5 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
-import type { Notice } from "@watch/shared/contracts/notifications";
+import type { AppNotification } from "@watch/shared/contracts/notifications";
 import { isOpen } from "#features/alerts/copies";
 
 /** How a notice is brought to a person's attention, beyond its line in the list. */
@@ -16,7 +16,7 @@ export interface Circumstances {
   alert: AlertView | undefined;
 }
 
-export function treatmentOf({ topic, rings }: Notice, now: Circumstances): Treatment {
+export function treatmentOf({ topic, rings }: AppNotification, now: Circumstances): Treatment {
   const { inFront, subjectInView, ownFlowOpen, mayBeHiding, alert } = now;
   if (rings && alert && (inFront || !stillCalls(alert))) return "nothing";
   if (inFront && (subjectInView || ownFlowOpen)) return "nothing";

@@ -1,8 +1,8 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type Report, reportApi } from "@watch/shared/contracts/reports";
 import type { Account } from "#platform/session/account";
-import { refetchPaths, writeAnswer } from "#platform/query/queries";
-import { type Change, useChange } from "#platform/query/mutations";
+import { invalidate, writeCached } from "#platform/query/queries";
+import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { type ItemQuery, useFeedItem } from "#features/feed/feed-item";
 import { feedPaths, placeInFeeds } from "#features/feed/queries";
 import { type Pages, usePages } from "#platform/query/pages";
@@ -15,16 +15,16 @@ export function useReport(id: string): ItemQuery<Report> {
   return useFeedItem(reportApi.read, "report", id);
 }
 
-export function useSetReportStatus(): Change<typeof reportApi.change> {
-  return useChange(reportApi.change, (account, report, { params }) => {
-    writeAnswer(account, reportApi.read, { params }, () => report);
+export function useSetReportStatus(): ApiMutation<typeof reportApi.change> {
+  return useApiMutation(reportApi.change, (account, report, { params }) => {
+    writeCached(account, reportApi.read, { params }, () => report);
     showReport(account, report);
   });
 }
 
-export function useDeleteReport({ groupIds }: Report): Change<typeof reportApi.remove> {
-  return useChange(reportApi.remove, (account) =>
-    refetchPaths(account, ...feedPaths(groupIds), "/reports/*"),
+export function useDeleteReport({ groupIds }: Report): ApiMutation<typeof reportApi.remove> {
+  return useApiMutation(reportApi.remove, (account) =>
+    invalidate(account, ...feedPaths(groupIds), "/reports/*"),
   );
 }
 
@@ -37,13 +37,13 @@ function refetchComments(
   _: unknown,
   { params }: { params: { id: string } },
 ): Promise<void> {
-  return refetchPaths(account, `/reports/${params.id}/comments`);
+  return invalidate(account, `/reports/${params.id}/comments`);
 }
 
-export function useAddComment(): Change<typeof reportApi.comment> {
-  return useChange(reportApi.comment, refetchComments);
+export function useAddComment(): ApiMutation<typeof reportApi.comment> {
+  return useApiMutation(reportApi.comment, refetchComments);
 }
 
-export function useDeleteComment(): Change<typeof reportApi.removeComment> {
-  return useChange(reportApi.removeComment, refetchComments);
+export function useDeleteComment(): ApiMutation<typeof reportApi.removeComment> {
+  return useApiMutation(reportApi.removeComment, refetchComments);
 }

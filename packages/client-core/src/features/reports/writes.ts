@@ -1,6 +1,6 @@
 import { type NewReport, reportApi } from "@watch/shared/contracts/reports";
 import { differenceInHours } from "date-fns/differenceInHours";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import { dropKeptPhotos, keepPhotos, uploadKeptPhoto } from "#features/uploads/kept-photos";
 import type { LocalPhoto } from "#platform/session/photo-store";
 import { showReport } from "./queries";
@@ -38,7 +38,7 @@ export const reportWrite: WriteKind<ReportDraft> = {
     try {
       showReport(account, await account.api(reportApi.create, { body: { ...fields, photoUrls } }));
     } catch (error) {
-      if (isFinalRefusal(error)) uploadsSoFar(account).clear();
+      if (isFinalError(error)) uploadsSoFar(account).clear();
       throw error;
     }
   },

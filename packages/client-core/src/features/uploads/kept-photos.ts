@@ -1,6 +1,6 @@
 import { uploadApi } from "@watch/shared/contracts/uploads";
 import { millisecondsInMinute } from "date-fns/constants";
-import { Refused } from "#platform/http/errors";
+import { ApiError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 import { type LocalPhoto, photoName } from "#platform/session/photo-store";
 
@@ -25,7 +25,7 @@ export async function uploadKeptPhoto({ api, photos, userId }: Account, id: stri
   const file = await photos.formPart(photoName(userId, id));
   if (!file) {
     const message = "A photo is no longer on this device. Add it again, or send the report without it.";
-    throw new Refused(422, { code: "photo_gone", message });
+    throw new ApiError(422, { code: "photo_gone", message });
   }
   const body = new FormData();
   body.append("file", file, "photo.jpg");

@@ -1,20 +1,20 @@
-import { type AnswerOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
+import { type ResponseOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
 import { problem } from "@watch/shared/contracts/problem";
 import { serverTimeHeader } from "@watch/shared/contracts/server";
 import axios, { type AxiosResponse } from "axios";
-import { Refused, Unreachable } from "./errors";
+import { ApiError, NetworkError } from "./errors";
 
 export interface CallOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
 }
 
-/** Calls an endpoint. Resolves with an answer that matches its contract, or throws `Refused` or `Unreachable`. */
+/** Calls an endpoint. Resolves with an answer that matches its contract, or throws `ApiError` or `NetworkError`. */
 export type Api = <E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   options?: CallOptions,
-) => Promise<AnswerOf<E>>;
+) => Promise<ResponseOf<E>>;
 
 export interface RawInput {
   params?: Record<string, string>;
@@ -27,7 +27,7 @@ export interface Transport {
     endpoint: E,
     input: InputOf<E>,
     options?: CallOptions & { accessToken?: string },
-  ): Promise<AnswerOf<E>>;
+  ): Promise<ResponseOf<E>>;
   /** The server's time, as well as its last answer lets us know it. The phone's own clock may be hours off. */
   serverNow(): Date;
   /** Breaks off what is on its way, and sends nothing more. */
@@ -36,22 +36,22 @@ export interface Transport {
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-function readAnswer(
-  { answer, download }: Endpoint,
+function readCached(
+  { response: responseSchema, download }: Endpoint,
   { status, data, headers }: AxiosResponse<unknown>,
 ): unknown {
   // Anything can answer on a hotel's Wi-Fi. Only what has our header and our shapes counts.
-  if (!headers[serverTimeHeader]) throw new Unreachable();
+  if (!headers[serverTimeHeader]) throw new NetworkError();
   if (status >= 300) {
     const refusal = problem.safeParse(
       download ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data,
     );
-    throw refusal.success ? new Refused(status, refusal.data) : new Unreachable();
+    throw refusal.success ? new ApiError(status, refusal.data) : new NetworkError();
   }
-  if (!answer) return download ? data : undefined;
-  const parsed = answer.safeParse(data);
+  if (!responseSchema) return download ? data : undefined;
+  const parsed = responseSchema.safeParse(data);
   if (!parsed.success)
-    throw new Unreachable("The app could not read the server's answer. Update or reload the app.");
+    throw new NetworkError("The app could not read the server's answer. Update or reload the app.");
   return parsed.data;
 }
 
@@ -86,12 +86,12 @@ export function createTransport(serverUrl: string): Transport {
           signal,
         })
         .catch(() => {
-          throw new Unreachable();
+          throw new NetworkError();
         });
       const serverTime = Date.parse(String(response.headers[serverTimeHeader]));
       // A download may come from the HTTP cache, with the time at which it was first fetched.
       if (serverTime && !endpoint.download) clockOffsetMs = serverTime - Date.now();
-      return readAnswer(endpoint, response) as AnswerOf<typeof endpoint>;
+      return readCached(endpoint, response) as ResponseOf<typeof endpoint>;
     },
   };
 }

@@ -1,6 +1,6 @@
-import { authApi, type TokenPair } from "@watch/shared/contracts/sessions";
+import { sessionApi, type TokenPair } from "@watch/shared/contracts/sessions";
 import type { Api, CallOptions, Transport } from "./api";
-import { isRefused } from "./errors";
+import { isApiError } from "./errors";
 
 export interface Tokens {
   accessToken(): string;
@@ -21,14 +21,14 @@ export function keepTokens(
       if (rejected !== tokens.accessToken) return;
       try {
         tokens = await transport.call(
-          authApi.refresh,
+          sessionApi.refresh,
           { body: { refreshToken: tokens.refreshToken } },
           options,
         );
         on.renewed(tokens);
       } catch (error) {
         // Only the server's own rejection signs someone out, never a timeout or a fault.
-        if (isRefused(error, 401)) on.revoked();
+        if (isApiError(error, 401)) on.revoked();
         throw error;
       }
     },
@@ -41,7 +41,7 @@ export function authorisedApi(transport: Transport, tokens: Tokens): Api {
     try {
       return await transport.call(endpoint, input, { ...options, accessToken });
     } catch (error) {
-      if (!isRefused(error, 401)) throw error;
+      if (!isApiError(error, 401)) throw error;
       await tokens.renew(accessToken, options);
       return transport.call(endpoint, input, { ...options, accessToken: tokens.accessToken() });
     }

@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { refetchPaths } from "#platform/query/queries";
+import { invalidate } from "#platform/query/queries";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import type { LiveStatus } from "./realtime";
@@ -7,13 +7,13 @@ import type { LiveStatus } from "./realtime";
 /** The socket keeps nothing for an absent client, so everything is fetched again after each gap. */
 export function followConnection(account: Account): void {
   const { live } = account;
-  live.on("stale", ({ paths }) => void refetchPaths(account, ...paths));
+  live.on("stale", ({ paths }) => void invalidate(account, ...paths));
   live.status.subscribe((status) => {
     if (status === "connected") account.wake();
   });
   account.onWake(() => {
     live.connect();
-    void refetchPaths(account, "/*");
+    void invalidate(account, "/*");
   });
   account.onClose(() => live.close());
   // After the other parts have started listening.

@@ -1,6 +1,6 @@
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
 import { createStore } from "zustand/vanilla";
-import { Unreachable } from "#platform/http/errors";
+import { NetworkError } from "#platform/http/errors";
 import type { LiveStatus, Realtime } from "./realtime";
 
 export interface InProcessRealtime extends Realtime {
@@ -15,7 +15,7 @@ export function inProcessRealtime(): InProcessRealtime {
     status,
     connect: () => status.setState("connected"),
     close: () => listeners.clear(),
-    send: () => Promise.reject(new Unreachable()),
+    send: () => Promise.reject(new NetworkError()),
     on: (name, listener) => {
       const entry = { name, listener };
       listeners.add(entry);

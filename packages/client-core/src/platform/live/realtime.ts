@@ -9,7 +9,7 @@ export interface Realtime {
   status: StoreApi<LiveStatus>;
   /** Returns the function that stops listening. */
   on<Name extends LiveEventName>(name: Name, listener: (payload: LiveEvents[Name]) => void): () => void;
-  /** Throws `Unreachable` when there is no acknowledgement. Nothing is kept to be sent later. */
+  /** Throws `NetworkError` when there is no acknowledgement. Nothing is kept to be sent later. */
   send<Result>(name: string, payload: object): Promise<Acknowledgement<Result>>;
   /** Connects now, without waiting out the backoff. */
   connect(): void;

@@ -2,7 +2,7 @@ import type { Acknowledgement } from "@watch/shared/contracts/live-events";
 import { io } from "socket.io-client";
 import { createStore } from "zustand/vanilla";
 import type { Tokens } from "#platform/http/authorised-api";
-import { Unreachable } from "#platform/http/errors";
+import { NetworkError } from "#platform/http/errors";
 import type { LiveStatus, Realtime } from "./realtime";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
@@ -64,12 +64,12 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
       return () => void socket.off(name, listener);
     },
     send: async <Result>(name: string, payload: object): Promise<Acknowledgement<Result>> => {
-      if (!socket.connected) throw new Unreachable();
+      if (!socket.connected) throw new NetworkError();
       return socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(name, payload)
         .catch(() => {
-          throw new Unreachable();
+          throw new NetworkError();
         });
     },
     close: () => {

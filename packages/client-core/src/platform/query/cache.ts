@@ -6,7 +6,7 @@ import {
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 
 /** Raise it when an answer's shape changes. The cache is only a copy, so dropping it loses nothing. */
@@ -24,7 +24,7 @@ export function createQueryClient(): QueryClient {
         networkMode: "always",
         staleTime: millisecondsInMinute,
         gcTime: 20 * millisecondsInDay,
-        retry: (failures, error) => failures < 1 && !isFinalRefusal(error),
+        retry: (failures, error) => failures < 1 && !isFinalError(error),
       },
     },
   });
@@ -67,7 +67,7 @@ export async function restoreCache(account: Account): Promise<void> {
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && meta?.stored !== false && !isFinalRefusal(state.error),
+        state.data !== undefined && meta?.stored !== false && !isFinalError(state.error),
     },
   });
   account.onClose(() => {

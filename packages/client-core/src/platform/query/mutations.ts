@@ -1,15 +1,15 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import type { AnswerOf, Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
+import type { ResponseOf, Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 
-export type Change<E extends Endpoint> = UseMutationResult<AnswerOf<E>, Error, InputOf<E>>;
+export type ApiMutation<E extends Endpoint> = UseMutationResult<ResponseOf<E>, Error, InputOf<E>>;
 
 /** A write that is sent at once or fails at once. `afterwards` brings the cache up to date. */
-export function useChange<E extends Endpoint>(
+export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  afterwards: (account: Account, answer: AnswerOf<E>, input: InputOf<E>) => unknown,
-): Change<E> {
+  afterwards: (account: Account, answer: ResponseOf<E>, input: InputOf<E>) => unknown,
+): ApiMutation<E> {
   const account = useAccount();
   return useMutation(
     {

@@ -8,16 +8,16 @@ import type { Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
 import type { Page } from "@watch/shared/contracts/page";
 import type { z } from "zod";
 import type { RawInput } from "#platform/http/api";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { amendCached, type AnswerOptions, keyOf } from "./queries";
+import { amendCached, type QueryOptions, keyOf } from "./queries";
 
 type ListEndpoint = Endpoint & { answer: z.ZodType<Page<unknown>> };
 type PageOf<E extends ListEndpoint> = z.output<E["answer"]>;
 export type Pages<E extends ListEndpoint> = InfiniteData<PageOf<E>>;
 
-interface PagesOptions extends AnswerOptions {
+interface PagesOptions extends QueryOptions {
   /** For a search: the last rows stay until the next ones have come. */
   keepsRows?: boolean;
 }
@@ -49,7 +49,7 @@ export function usePages<E extends ListEndpoint>(
     },
     queryClient,
   ) as UseInfiniteQueryResult<Pages<E>>;
-  return isFinalRefusal(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
+  return isFinalError(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
 }
 
 /** For a list that is known to be empty, which then needs no first request. */

@@ -5,13 +5,13 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { type AnswerOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
+import { type ResponseOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
 import type { RawInput } from "#platform/http/api";
-import { isFinalRefusal } from "#platform/http/errors";
+import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 
-export interface AnswerOptions {
+export interface QueryOptions {
   enabled?: boolean;
   /** False keeps it off the phone's storage: searches, and anything with an e-mail address. */
   stored?: boolean;
@@ -33,7 +33,7 @@ export function atPaths(...paths: string[]): QueryFilters {
   };
 }
 
-export async function refetchPaths({ queryClient }: Account, ...paths: string[]): Promise<void> {
+export async function invalidate({ queryClient }: Account, ...paths: string[]): Promise<void> {
   // A first request that is already under way may have been answered before the change.
   await queryClient.cancelQueries(atPaths(...paths));
   await queryClient.invalidateQueries(atPaths(...paths));
@@ -41,37 +41,37 @@ export async function refetchPaths({ queryClient }: Account, ...paths: string[])
 
 /** For after an event has changed the cache. An answer that is on its way may date from before it, and would undo that. */
 export function refetchIfLoading(account: Account, path: string): void {
-  if (account.queryClient.isFetching(atPaths(path)) > 0) void refetchPaths(account, path);
+  if (account.queryClient.isFetching(atPaths(path)) > 0) void invalidate(account, path);
 }
 
-export function answerQuery<E extends Endpoint>(
+export function apiQuery<E extends Endpoint>(
   { api }: Account,
   endpoint: E,
   input: InputOf<E>,
-): { queryKey: unknown[]; queryFn: (context: { signal: AbortSignal }) => Promise<AnswerOf<E>> } {
+): { queryKey: unknown[]; queryFn: (context: { signal: AbortSignal }) => Promise<ResponseOf<E>> } {
   return { queryKey: keyOf(endpoint, input), queryFn: ({ signal }) => api(endpoint, input, { signal }) };
 }
 
 /** What the server has since refused, such as a report in a group that they have left, is no longer shown. */
-export function useAnswer<E extends Endpoint>(
+export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { enabled, stored }: AnswerOptions = {},
-): UseQueryResult<AnswerOf<E>> {
+  { enabled, stored }: QueryOptions = {},
+): UseQueryResult<ResponseOf<E>> {
   const account = useAccount();
   const result = useQuery(
-    { ...answerQuery(account, endpoint, input), enabled, meta: { stored } },
+    { ...apiQuery(account, endpoint, input), enabled, meta: { stored } },
     account.queryClient,
   );
-  return isFinalRefusal(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
+  return isFinalError(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
 }
 
-export function readAnswer<E extends Endpoint>(
+export function readCached<E extends Endpoint>(
   account: Account,
   endpoint: E,
   input: InputOf<E>,
-): AnswerOf<E> | undefined {
-  return account.queryClient.getQueryData<AnswerOf<E>>(keyOf(endpoint, input));
+): ResponseOf<E> | undefined {
+  return account.queryClient.getQueryData<ResponseOf<E>>(keyOf(endpoint, input));
 }
 
 /** `setQueryData`, except that an answer which was due to be fetched again, as after a gap, still is. */
@@ -85,27 +85,27 @@ export function amendCached<Data>(
   if (wasInvalidated) void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
 }
 
-export function writeAnswer<E extends Endpoint>(
+export function writeCached<E extends Endpoint>(
   account: Account,
   endpoint: E,
   input: InputOf<E>,
-  update: (cached: AnswerOf<E> | undefined) => AnswerOf<E> | undefined,
+  update: (cached: ResponseOf<E> | undefined) => ResponseOf<E> | undefined,
 ): void {
   amendCached(account, keyOf(endpoint, input), update);
 }
 
 /** Calls the listener with each new copy of an answer, until the account closes. It fetches nothing. */
-export function watchAnswer<E extends Endpoint>(
+export function watchCached<E extends Endpoint>(
   account: Account,
   endpoint: E,
   input: InputOf<E>,
-  listener: (answer: AnswerOf<E>) => void,
+  listener: (answer: ResponseOf<E>) => void,
 ): void {
   const hash = hashKey(keyOf(endpoint, input));
   account.onClose(
     account.queryClient.getQueryCache().subscribe((event) => {
       if (event.type === "updated" && event.action.type === "success" && event.query.queryHash === hash) {
-        listener(event.query.state.data as AnswerOf<E>);
+        listener(event.query.state.data as ResponseOf<E>);
       }
     }),
   );

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { serverApi, type ServerFacts } from "@watch/shared/contracts/server";
 import { useState } from "react";
 import { useSession, useSessionState } from "#platform/session/hooks";
-import { answerQuery } from "./queries";
+import { apiQuery } from "./queries";
 import { createQueryClient } from "./cache";
 
 /** How the server is set up, signed in or not. Undefined until it has answered. */
@@ -11,7 +11,7 @@ export function useServerFacts(): ServerFacts | undefined {
   const { account, serverUrl } = useSessionState();
   const [signedOutCache] = useState(createQueryClient);
   const query = account
-    ? answerQuery(account, serverApi.about, {})
+    ? apiQuery(account, serverApi.about, {})
     : { queryKey: [serverUrl], queryFn: () => openApi(serverApi.about, {}), gcTime: 0 };
   return useQuery({ ...query, enabled: serverUrl !== "" }, account?.queryClient ?? signedOutCache).data;
 }

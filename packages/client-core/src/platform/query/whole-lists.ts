@@ -3,7 +3,7 @@ import type { Page } from "@watch/shared/contracts/page";
 import { everyPage, type PageChoice } from "#platform/http/every-page";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { type AnswerOptions, refetchPaths } from "./queries";
+import { type QueryOptions, invalidate } from "./queries";
 
 type PageRequest<Item> = (query: PageChoice, signal: AbortSignal) => Promise<Page<Item>>;
 
@@ -12,7 +12,7 @@ export function useWholeList<Item>(
   path: string,
   variant: string,
   requestPage: PageRequest<Item>,
-  { enabled, stored }: AnswerOptions = {},
+  { enabled, stored }: QueryOptions = {},
 ): UseQueryResult<Item[]> {
   const queryFn = ({ signal }: { signal: AbortSignal }): Promise<Item[]> =>
     everyPage((page) => requestPage(page, signal));
@@ -49,5 +49,5 @@ export function writeToWholeLists(
     { queryKey: [path, "whole"] },
     (items) => items && withReplaced(items, id, item),
   );
-  void refetchPaths(account, `${path}/*`);
+  void invalidate(account, `${path}/*`);
 }

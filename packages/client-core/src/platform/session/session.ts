@@ -1,9 +1,9 @@
-import { authApi } from "@watch/shared/contracts/sessions";
-import { meApi } from "@watch/shared/contracts/accounts";
+import { sessionApi } from "@watch/shared/contracts/sessions";
+import { accountApi } from "@watch/shared/contracts/accounts";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Api, createTransport } from "#platform/http/api";
 import { restoreCache } from "#platform/query/cache";
-import { watchAnswer, writeAnswer } from "#platform/query/queries";
+import { watchCached, writeCached } from "#platform/query/queries";
 import { type Account, openAccount } from "./account";
 import { accountParts } from "../../account-parts";
 import type { Device } from "./device";
@@ -54,7 +54,7 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
       const isOther = ({ refreshToken }: typeof ended): boolean => refreshToken !== ended.refreshToken;
       if (current && !isOther(current)) leave();
       createTransport(ended.serverUrl)
-        .call(authApi.signOut, { body: ended })
+        .call(sessionApi.signOut, { body: ended })
         .then(() => vault.change(({ toRevoke }) => ({ toRevoke: toRevoke.filter(isOther) })))
         // It stays in the vault for the next wake.
         .catch(() => {});
@@ -72,7 +72,7 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
       revoked: () => void (current === credentials && end(credentials)),
     });
     await restoreCache(account);
-    watchAnswer(account, meApi.read, {}, ({ displayName }) => {
+    watchCached(account, accountApi.read, {}, ({ displayName }) => {
       if (displayName === null || state.getState().hasProfile) return;
       amend({ hasProfile: true });
       state.setState({ hasProfile: true });
@@ -138,7 +138,7 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
     async signIn(email, code) {
       await restored;
       const { serverUrl } = state.getState();
-      const { user, ...tokens } = await openApi(authApi.verify, { body: { email, code } });
+      const { user, ...tokens } = await openApi(sessionApi.verify, { body: { email, code } });
       const credentials = { ...tokens, serverUrl, userId: user.id, hasProfile: user.displayName !== null };
       await eraseOtherAccounts(device, credentials);
       void vault.change((stored) => {
@@ -146,7 +146,7 @@ export function startSession(device: Device, builtInServerUrl: string): Session 
         return { ...(other && other.userId !== user.id && withSessionEnded(stored, other)), credentials };
       });
       void finishSignOuts();
-      writeAnswer(await enter(credentials), meApi.read, {}, () => user);
+      writeCached(await enter(credentials), accountApi.read, {}, () => user);
     },
     wake() {
       void finishSignOuts();

@@ -1,5 +1,5 @@
 import { serverApi } from "@watch/shared/contracts/server";
-import { isFinalRefusal, isRefused, Unreachable } from "#platform/http/errors";
+import { isFinalError, isApiError, NetworkError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 import { discardWrite } from "./queue";
 import { storedWrites } from "./stored-writes";
@@ -33,18 +33,18 @@ export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
       return "settled";
     } catch (error) {
       // A 401 is about the session, and says nothing about this write.
-      if (isFinalRefusal(error) && error.status !== 401) {
+      if (isFinalError(error) && error.status !== 401) {
         const refusal = refusalWords(error);
         await stored.change((writes) =>
           writes.map((other) => (other.id === write.id ? { ...other, refusal } : other)),
         );
         return "settled";
       }
-      if (!(error instanceof Unreachable)) return "failed";
+      if (!(error instanceof NetworkError)) return "failed";
       // Tells a photo that is too slow for this signal from having no signal at all.
       return account.api(serverApi.health, {}).then(
         () => "failed",
-        (probe: unknown) => (isRefused(probe) ? "failed" : "offline"),
+        (probe: unknown) => (isApiError(probe) ? "failed" : "offline"),
       );
     }
   }

@@ -30,7 +30,7 @@ export function sinceCondition({ db }: Runtime, since: string): SQL | undefined 
   if (/^\d{1,11}$/.test(since)) return gte(notices.createdAt, new Date(Number(since) * 1000));
   if (!id.safeParse(since).success) return undefined;
   const last = alias(notices, "last");
-  return sql`${notices.mark} > coalesce(${db.select({ mark: last.mark }).from(last).where(eq(last.id, since))}, 0)`;
+  return sql`${notices.seq} > coalesce(${db.select({ seq: last.seq }).from(last).where(eq(last.id, since))}, 0)`;
 }
 
 /** Each time from the database, so that a revoked topic or a removed member gets nothing, live or replayed. */
@@ -61,7 +61,7 @@ export async function messagesFor(
       isHiding: sql<boolean>`${isHiding}`,
     })
     .from(ntfyTopics)
-    .innerJoin(notices, and(isNoticeFor(ntfyTopics.userId), gt(notices.mark, ntfyTopics.sinceMark)))
+    .innerJoin(notices, and(isNoticeFor(ntfyTopics.userId), gt(notices.seq, ntfyTopics.sinceSeq)))
     .where(
       and(
         inArray(ntfyTopics.fingerprint, fingerprints),
@@ -72,7 +72,7 @@ export async function messagesFor(
         only,
       ),
     )
-    .orderBy(notices.mark);
+    .orderBy(notices.seq);
 
   return rows.map(({ notice, fingerprint, isHiding: silent }) => ({
     fingerprint,

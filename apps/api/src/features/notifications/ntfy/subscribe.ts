@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { sizes } from "@watch/shared/rules/limits";
 import { getUnixTime } from "date-fns";
-import { notAllowed } from "#platform/errors";
+import { forbidden } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { messagesFor, type NtfyMessage, sinceCondition } from "./messages";
 import { type NtfyStream, ntfyStreamsOf } from "./streams";
@@ -16,7 +16,7 @@ export async function authoriseTopics(
   const topics = new Map(asked.map((topic) => [runtime.secrets.fingerprint(topic), topic]));
   const live = await hearFrom(runtime, [...topics.keys()]);
   if (live.length === 0)
-    throw notAllowed("unknown_topic", "This topic has been revoked. Set it up again in the app.");
+    throw forbidden("unknown_topic", "This topic has been revoked. Set it up again in the app.");
   return new Map([...topics].filter(([fingerprint]) => live.includes(fingerprint)));
 }
 

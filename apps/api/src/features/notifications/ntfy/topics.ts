@@ -2,8 +2,8 @@ import { randomBytes } from "node:crypto";
 import type { NtfySubscription } from "@watch/shared/contracts/notifications";
 import { eq, inArray } from "drizzle-orm";
 import type { Caller } from "#features/accounts/sessions";
-import { theRow } from "#platform/db/rows";
-import { nextMark } from "#platform/db/sequence";
+import { onlyRow } from "#platform/db/rows";
+import { nextSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";
 import { ntfyTopics } from "../tables";
 
@@ -44,11 +44,11 @@ export async function enableTopic(
       ...caller,
       fingerprint: secrets.fingerprint(topic),
       sealedTopic: await secrets.seal(topic),
-      sinceMark: nextMark,
+      sinceSeq: nextSeq,
     })
     .onConflictDoUpdate({ target: ntfyTopics.userId, set: { sessionId: caller.sessionId } })
     .returning()
-    .then(theRow);
+    .then(onlyRow);
   return { subscription: await present(runtime, row) };
 }
 

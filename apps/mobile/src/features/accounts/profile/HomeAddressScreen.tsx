@@ -6,10 +6,10 @@ import { z } from "zod";
 import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/confirm";
 import { FormScreen, FormTextField } from "@/ui/Form";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
 
 const homeChange = z.object({ home: homeAddress });
@@ -62,9 +62,9 @@ function HomeEditor({ home }: { home: HomeAddress | null }): ReactNode {
       <FormTextField form={form} label="Stair or entrance (optional)" name="home.stair" />
       <FormTextField form={form} label="Floor (optional)" name="home.floor" />
       <FormTextField form={form} label="Flat (optional)" name="home.flat" />
-      <NoticeBox message="Do not write door codes or where you keep a key. Everyone you alert would see them." />
+      <Callout message="Do not write door codes or where you keep a key. Everyone you alert would see them." />
       {home && (
-        <Button kind="danger" label="Remove my address" onPress={() => void remove().catch(toastFailure)} />
+        <Button kind="danger" label="Remove my address" onPress={() => void remove().catch(toastError)} />
       )}
     </FormScreen>
   );

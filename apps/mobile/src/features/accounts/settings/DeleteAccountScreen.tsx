@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { failureMessage, isRefused } from "@watch/client-core/platform/http/errors";
-import { useChange } from "@watch/client-core/platform/query/mutations";
+import { errorMessage, isApiError } from "@watch/client-core/platform/http/errors";
+import { useApiMutation } from "@watch/client-core/platform/query/mutations";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
-import { meApi } from "@watch/shared/contracts/accounts";
+import { accountApi } from "@watch/shared/contracts/accounts";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { Card, RowCard } from "@/ui/Card";
 import { useConfirm } from "@/ui/confirm";
 import { ListRow } from "@/ui/ListRow";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -28,11 +28,11 @@ export function DeleteAccountScreen(): ReactNode {
   const confirm = useConfirm();
   const signOut = useSignOut();
   const database = useServerFacts()?.database ?? "embedded";
-  const erase = useChange(meApi.erase, () => {
+  const erase = useApiMutation(accountApi.erase, () => {
     toast("Your account is deleted.");
     return signOut();
   });
-  const toHandOver = isRefused(erase.error, 409) ? erase.error.problem.groupIds : undefined;
+  const toHandOver = isApiError(erase.error, 409) ? erase.error.problem.groupIds : undefined;
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirm({
@@ -49,7 +49,7 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen
       footer={
         <>
-          {erase.error && <NoticeBox kind="danger" message={failureMessage(erase.error)} />}
+          {erase.error && <Callout kind="danger" message={errorMessage(erase.error)} />}
           <Button
             busy={erase.isPending}
             kind="danger"

@@ -15,7 +15,7 @@ import { RowCard } from "@/ui/Card";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { useConfirm } from "@/ui/confirm";
 import { ListRow } from "@/ui/ListRow";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -94,7 +94,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           />
         </RowCard>
         {facts?.mail === "terminal" && (
-          <NoticeBox message="This server has no e-mail set up. Sign-in codes, invitations and alert mail are only printed in its terminal." />
+          <Callout message="This server has no e-mail set up. Sign-in codes, invitations and alert mail are only printed in its terminal." />
         )}
         <ChoiceChips choices={themes} label="Theme" onChange={chooseTheme} value={theme} />
         <RowCard label="Account">

@@ -5,10 +5,10 @@ import { type ReactNode, useEffect, useState } from "react";
 import { captureBackPress } from "@/device/lifecycle/back-press";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
 import { awaitCode, type AwaitedCode } from "./awaited-code";
 
@@ -21,14 +21,14 @@ const sixDigits = codeEntry.refine(({ code }) => code.length === 6, {
 function WhereTheCodeIs({ email, demo, mail }: AwaitedCode): ReactNode {
   if (demo)
     return (
-      <NoticeBox
+      <Callout
         announced
         message={`This is a demo, so nothing was e-mailed. The code is ${sample.signInCode}.`}
       />
     );
   if (mail === "terminal") {
     return (
-      <NoticeBox
+      <Callout
         announced
         message={`This server has no e-mail set up. The code for ${email} is printed in the terminal where the server runs.`}
         title="Nothing was e-mailed"
@@ -63,7 +63,7 @@ export function CodeStep({
   async function resend(): Promise<void> {
     if (resending) return;
     setResending(true);
-    await onResend().then(() => toast("A new code has been requested."), toastFailure);
+    await onResend().then(() => toast("A new code has been requested."), toastError);
     setResending(false);
   }
 

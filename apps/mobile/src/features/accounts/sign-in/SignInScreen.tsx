@@ -1,6 +1,6 @@
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { useSession, useSessionState } from "@watch/client-core/platform/session/hooks";
-import { authApi, codeRequest } from "@watch/shared/contracts/sessions";
+import { sessionApi, codeRequest } from "@watch/shared/contracts/sessions";
 import { demo } from "@watch/shared/rules/demo";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import { type ReactNode, useState } from "react";
@@ -9,7 +9,7 @@ import { serverCanChange } from "@/device/built-in-server";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
 import { LabelledDivider } from "@/ui/MessageRow";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -50,7 +50,7 @@ function Welcome({ invited }: { invited: boolean }): ReactNode {
   const isDemo = useServerFacts()?.demo;
   if (invited) {
     return (
-      <NoticeBox
+      <Callout
         icon={MailOpen}
         message="Sign in first. We e-mail you a code."
         title="Your invitation is waiting"
@@ -59,7 +59,7 @@ function Welcome({ invited }: { invited: boolean }): ReactNode {
   }
   if (isDemo) {
     return (
-      <NoticeBox
+      <Callout
         message={`Sign in as ${demo.coordinatorEmail} with the code ${demo.signInCode}, or use any other address and join her street with ${demo.joinCode}.`}
         title="Try the sample neighbourhood"
       />
@@ -80,7 +80,7 @@ export function SignInScreen({ invited = false }: { invited?: boolean }): ReactN
   const [changingServer, setChangingServer] = useState(false);
 
   async function requestCode(email: string): Promise<void> {
-    awaitCode({ email, serverUrl, ...(await openApi(authApi.request, { body: { email } })) });
+    awaitCode({ email, serverUrl, ...(await openApi(sessionApi.request, { body: { email } })) });
   }
 
   const form = useContractForm({

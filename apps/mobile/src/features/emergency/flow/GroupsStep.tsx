@@ -7,7 +7,7 @@ import Send from "lucide-react-native/icons/send";
 import { type ReactNode, useDeferredValue } from "react";
 import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { CheckRow } from "@/ui/ToggleRows";
@@ -79,13 +79,13 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
           ))}
         </RowCard>
       ) : (
-        <NoticeBox
+        <Callout
           message="The list has not loaded, so Send alerts every group that you are in."
           title="All your groups"
         />
       )}
       {ticked?.every(({ memberCount }) => memberCount === 1) ? (
-        <NoticeBox
+        <Callout
           kind="danger"
           message={
             ticked.length === 0 ? "Tick at least one group." : "You are the only member so far. Call 112."

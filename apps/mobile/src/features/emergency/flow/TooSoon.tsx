@@ -2,14 +2,14 @@ import { useMutation } from "@tanstack/react-query";
 import { useSender } from "@watch/client-core/features/emergency/account-sender";
 import type { Progress } from "@watch/client-core/features/emergency/state";
 import { attemptVerdict } from "@watch/client-core/features/emergency/verdicts";
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertKind } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useSteadyNow } from "../parts/use-steady-now";
@@ -64,7 +64,7 @@ export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
         <Countdown label="You can send it in" until={progress.waitUntil} />
       </VerdictCard>
       {update.error && (
-        <NoticeBox kind="danger" message={failureMessage(update.error)} title="That did not get through" />
+        <Callout kind="danger" message={errorMessage(update.error)} title="That did not get through" />
       )}
       {isActive &&
         offer(

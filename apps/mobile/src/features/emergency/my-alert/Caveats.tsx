@@ -3,7 +3,7 @@ import { useLiveStatus } from "@watch/client-core/platform/live/connection";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { ReactNode } from "react";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 
 /** Whatever makes the numbers less than they seem. */
 export function Caveats({ alert }: { alert: AlertView }): ReactNode {
@@ -18,7 +18,7 @@ export function Caveats({ alert }: { alert: AlertView }): ReactNode {
   return (
     <>
       {isCutOff && (
-        <NoticeBox
+        <Callout
           announced
           kind="warning"
           message="Your alert is out, but new answers cannot reach you. This may be out of date."
@@ -28,7 +28,7 @@ export function Caveats({ alert }: { alert: AlertView }): ReactNode {
       {skippedIds
         .filter((id) => !alert.groupIds.includes(id))
         .map((id) => (
-          <NoticeBox
+          <Callout
             key={id}
             kind="danger"
             message="It has been archived, or you are no longer a member."
@@ -36,7 +36,7 @@ export function Caveats({ alert }: { alert: AlertView }): ReactNode {
           />
         ))}
       {alert.closures.map(({ groupId, byName, reason }) => (
-        <NoticeBox
+        <Callout
           announced
           key={groupId}
           kind="warning"

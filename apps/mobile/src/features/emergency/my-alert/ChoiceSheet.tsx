@@ -1,8 +1,8 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import type { Glyph } from "@/ui/Icon";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Sheet } from "@/ui/Sheet";
 import { Stack } from "@/ui/Stack";
 import { TapGuard } from "@/ui/TapGuard";
@@ -25,7 +25,7 @@ export function ChoiceSheet<Value extends string>(props: ChoiceSheetProps<Value>
     <Sheet {...sheet} large>
       <Stack gap="sm">
         {failure?.error && (
-          <NoticeBox kind="danger" message={failureMessage(failure.error)} title={failure.title} />
+          <Callout kind="danger" message={errorMessage(failure.error)} title={failure.title} />
         )}
         {choices.map(({ value, label, icon }) => (
           <Button

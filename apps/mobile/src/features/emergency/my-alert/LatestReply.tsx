@@ -2,7 +2,7 @@ import { useAlertReplies } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 
 /** The thread is far down the page, and "Which door?" cannot wait to be scrolled to. It goes once they have replied. */
 export function LatestReply({ alertId }: { alertId: string }): ReactNode {
@@ -10,6 +10,6 @@ export function LatestReply({ alertId }: { alertId: string }): ReactNode {
   const latest = useAlertReplies(alertId).data?.pages[0]?.items[0];
   if (!latest || latest.authorId === userId) return null;
   return (
-    <NoticeBox announced icon={MessageCircle} message={latest.text} title={`${latest.authorName} writes`} />
+    <Callout announced icon={MessageCircle} message={latest.text} title={`${latest.authorName} writes`} />
   );
 }

@@ -1,5 +1,5 @@
 import { useReopenAlert, useResolveAlert } from "@watch/client-core/features/emergency/changes";
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import type { Alert } from "@watch/shared/contracts/alerts";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import Ambulance from "lucide-react-native/icons/ambulance";
@@ -7,7 +7,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useServerNow } from "@/widgets/use-server-now";
@@ -47,7 +47,7 @@ export function Reopen({ alert }: { alert: Alert }): ReactNode {
   return (
     <Stack gap="xs">
       {reopen.error && (
-        <NoticeBox kind="danger" message={failureMessage(reopen.error)} title="Not reopened – call 112" />
+        <Callout kind="danger" message={errorMessage(reopen.error)} title="Not reopened – call 112" />
       )}
       <Button
         busy={reopen.isPending}

@@ -5,7 +5,7 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import type { ReactNode } from "react";
 import { type Question, useConfirm } from "@/ui/confirm";
 import { ListRow } from "@/ui/ListRow";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 
 function archiveQuestion({ name, archived }: Group): Question {
   return archived
@@ -37,7 +37,7 @@ export function ArchiveRow({ group }: { group: Group }): ReactNode {
   return (
     <ListRow
       icon={archived ? ArchiveRestore : Archive}
-      onPress={() => void toggle().catch(toastFailure)}
+      onPress={() => void toggle().catch(toastError)}
       title={archived ? "Unarchive group" : "Archive group"}
       tone={archived ? "blue" : "danger"}
     />

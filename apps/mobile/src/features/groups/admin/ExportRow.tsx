@@ -4,7 +4,7 @@ import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
 import { shareFile } from "@/device/sharing/share-file";
 import { ListRow } from "@/ui/ListRow";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 
 export function ExportRow({ group }: { group: Group }): ReactNode {
   const download = useExportMembers();
@@ -23,7 +23,7 @@ export function ExportRow({ group }: { group: Group }): ReactNode {
   return (
     <ListRow
       icon={Download}
-      onPress={() => void exportMembers().catch(toastFailure)}
+      onPress={() => void exportMembers().catch(toastError)}
       subtitle={download.isPending ? "Preparing the file…" : "Names and join dates, as a CSV file"}
       title="Export members"
     />

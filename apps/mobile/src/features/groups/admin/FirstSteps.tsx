@@ -10,7 +10,7 @@ import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import type { GroupPartProps } from "../sheets";
 
 export function FirstSteps({
@@ -51,7 +51,7 @@ export function FirstSteps({
   if (progress.hidden || doneCount === steps.length) return null;
 
   const hide = (): void =>
-    change.mutate({ params: { id: groupId }, body: { firstStepsHidden: true } }, { onError: toastFailure });
+    change.mutate({ params: { id: groupId }, body: { firstStepsHidden: true } }, { onError: toastError });
 
   return (
     <Stack gap="xs">

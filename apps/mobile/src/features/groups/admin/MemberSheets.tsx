@@ -17,7 +17,7 @@ import { type Question, useConfirm } from "@/ui/confirm";
 import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { AddressSheet } from "@/widgets/groups/AddressSheet";
 import { RoleChip } from "@/widgets/groups/MemberRow";
 import { memberParticulars, promotionWarning } from "@/widgets/groups/words";
@@ -100,7 +100,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
     (isOpen || promotes || isMe) && {
       label: question.confirmLabel,
       icon: promotes ? ShieldCheck : ShieldOff,
-      onPress: () => void switchRole().catch(toastFailure),
+      onPress: () => void switchRole().catch(toastError),
     },
     isOpen &&
       !isMe && {

@@ -16,7 +16,7 @@ import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/confirm";
 import { PagedList } from "@/ui/PagedList";
 import { Row } from "@/ui/Stack";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { useCramped } from "@/ui/use-cramped";
 import { MemberRow } from "@/widgets/groups/MemberRow";
 import { useInviteAction } from "@/widgets/groups/use-invite-action";
@@ -84,7 +84,7 @@ function Request({ group, person }: PersonProps): ReactNode {
       <Button
         busy={sending === true}
         label="Approve"
-        onPress={() => void decide(true).catch(toastFailure)}
+        onPress={() => void decide(true).catch(toastError)}
         size="small"
         spokenLabel={`Approve ${displayName}`}
       />
@@ -92,7 +92,7 @@ function Request({ group, person }: PersonProps): ReactNode {
         busy={sending === false}
         kind="outline"
         label="Decline"
-        onPress={() => void decide(false).catch(toastFailure)}
+        onPress={() => void decide(false).catch(toastError)}
         size="small"
         spokenLabel={`Decline ${displayName}`}
       />
@@ -138,7 +138,7 @@ function Removed({ group, person }: PersonProps): ReactNode {
         busy={allowing.isPending}
         kind="outline"
         label="Allow back"
-        onPress={() => void allow().catch(toastFailure)}
+        onPress={() => void allow().catch(toastError)}
         size="small"
         spokenLabel={`Allow back ${displayName}`}
       />

@@ -1,11 +1,11 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useRemoveMember } from "@watch/client-core/features/groups/admin-queries";
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { toast } from "@/ui/toast";
@@ -49,7 +49,7 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
           title="Also make a new code"
         />
       </RowCard>
-      {removal.error && <NoticeBox kind="danger" message={failureMessage(removal.error)} />}
+      {removal.error && <Callout kind="danger" message={errorMessage(removal.error)} />}
       <Button
         busy={removal.isPending}
         kind="danger"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isFinalRefusal } from "@watch/client-core/platform/http/errors";
+import { isFinalError } from "@watch/client-core/platform/http/errors";
 import { useGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import Archive from "lucide-react-native/icons/archive";
@@ -9,7 +9,7 @@ import { Activity, type ReactNode, useLayoutEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { space } from "@/theme/scales";
 import { IconButton } from "@/ui/Button";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { FixedScreen, Screen } from "@/ui/Screen";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Column, Stack } from "@/ui/Stack";
@@ -36,7 +36,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactN
   if (query.data) return <GroupDetail group={query.data} key={groupId} wanted={section} />;
   return (
     <Screen centred>
-      {isFinalRefusal(query.error) ? (
+      {isFinalError(query.error) ? (
         <EmptyState
           action={{
             label: "See your groups",
@@ -87,11 +87,7 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
             value={section}
           />
           {group.archived && (
-            <NoticeBox
-              icon={Archive}
-              kind="warning"
-              message="Archived: read-only, and it carries no alerts."
-            />
+            <Callout icon={Archive} kind="warning" message="Archived: read-only, and it carries no alerts." />
           )}
           {(roomy || section === "feed") && (
             <PinnedBanner

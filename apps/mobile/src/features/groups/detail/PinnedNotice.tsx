@@ -1,5 +1,5 @@
 import { useGroupSummary } from "@watch/client-core/features/groups/admin-queries";
-import { useChangeGroup, useMarkPinRead } from "@watch/client-core/features/groups/queries";
+import { useChangeGroup, useMarkPinnedNoticeRead } from "@watch/client-core/features/groups/queries";
 import { paragraph } from "@watch/shared/contracts/fields";
 import type { Group } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
@@ -17,7 +17,7 @@ import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { TextSheet } from "@/ui/TextSheet";
-import { toast, toastFailure } from "@/ui/toast";
+import { toast, toastError } from "@/ui/toast";
 import { Touchable } from "@/ui/Touchable";
 import { dateWords, dotted } from "@/widgets/groups/words";
 import type { GroupPartProps, GroupSheetProps } from "../sheets";
@@ -31,7 +31,7 @@ type PinnedBannerProps = { group: Group; brief: boolean; onOpen: () => void };
 /** A notice counts as read once it is opened or acknowledged, not when it merely passes the screen. */
 export function PinnedBanner({ group, brief, onOpen }: PinnedBannerProps): ReactNode {
   const styles = useStyles();
-  const reading = useMarkPinRead();
+  const reading = useMarkPinnedNoticeRead();
   const { id, pin, pinnedNotice } = group;
   if (!pin) return null;
   const isNew = !pin.read && mayDo(group, "post");
@@ -62,7 +62,7 @@ export function PinnedBanner({ group, brief, onOpen }: PinnedBannerProps): React
             icon={Check}
             kind="outline"
             label="I have read it"
-            onPress={() => reading.mutate({ params }, { onError: toastFailure })}
+            onPress={() => reading.mutate({ params }, { onError: toastError })}
             size="small"
           />
         </Row>
@@ -91,7 +91,7 @@ export function PinSheet({ group, openSheet }: GroupPartProps): ReactNode {
   const unpin = (): void =>
     void change
       .mutateAsync({ params: { id: group.id }, body: { pinnedNotice: null } })
-      .then(() => toast("Notice taken down"), toastFailure);
+      .then(() => toast("Notice taken down"), toastError);
   const actions: SheetAction[] = [
     { label: "Change the notice", icon: Pencil, onPress: () => openSheet("editPin") },
     { label: "Take it down", icon: PinOff, destructive: true, onPress: unpin },

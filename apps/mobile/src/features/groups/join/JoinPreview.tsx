@@ -8,7 +8,7 @@ import { Avatar } from "@/ui/Avatar";
 import { Button, Link } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { FormTextField, SubmitButton } from "@/ui/Form";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -70,9 +70,9 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
         </Row>
         {description ? <Text>{description}</Text> : null}
       </Card>
-      {membership === "active" && <NoticeBox kind="success" message="You are a member of this group." />}
+      {membership === "active" && <Callout kind="success" message="You are a member of this group." />}
       {archived && (
-        <NoticeBox
+        <Callout
           kind="warning"
           message="This group is archived. It takes no new members and carries no alerts."
         />

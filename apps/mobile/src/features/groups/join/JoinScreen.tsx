@@ -1,4 +1,4 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useGroupPreview } from "@watch/client-core/features/groups/queries";
 import { joinCodeFault, readJoinCode, spacedJoinCode } from "@watch/shared/rules/join-code";
 import { type ReactNode, useState } from "react";
@@ -30,7 +30,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<"Join">): ReactNod
     <CodeEntry
       busy={preview.isFetching}
       code={code}
-      failure={preview.error ? failureMessage(preview.error) : undefined}
+      failure={preview.error ? errorMessage(preview.error) : undefined}
       key={code}
       onCode={(entered) =>
         entered === code ? void preview.refetch() : navigation.setParams({ code: entered })

@@ -4,8 +4,8 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/confirm";
-import { NoticeBox } from "@/ui/Callout";
-import { toastFailure } from "@/ui/toast";
+import { Callout } from "@/ui/Callout";
+import { toastError } from "@/ui/toast";
 
 export function MyRequests(): ReactNode {
   return useMyJoinRequests().data?.items.map((request) => <RequestBox key={request.groupId} {...request} />);
@@ -18,7 +18,7 @@ export function RequestBox({
 }: Pick<MyJoinRequest, "groupId" | "groupName" | "declined">): ReactNode {
   const confirm = useConfirm();
   const withdrawal = useWithdrawRequest();
-  const clear = (): void => withdrawal.mutate({ params: { groupId } }, { onError: toastFailure });
+  const clear = (): void => withdrawal.mutate({ params: { groupId } }, { onError: toastError });
 
   async function withdraw(): Promise<void> {
     const sure = await confirm({
@@ -32,14 +32,14 @@ export function RequestBox({
   }
 
   return declined ? (
-    <NoticeBox
+    <Callout
       message={`A coordinator of ${groupName} said no. If you think that is a mistake, speak to them and then ask again.`}
       title="Your request was declined"
     >
       <Button busy={withdrawal.isPending} kind="outline" label="Dismiss" onPress={clear} />
-    </NoticeBox>
+    </Callout>
   ) : (
-    <NoticeBox
+    <Callout
       icon={Hourglass}
       message={`You have asked to join ${groupName}. The answer will show here. Until then, your alerts do not reach this group.`}
       title="Waiting for approval"
@@ -50,6 +50,6 @@ export function RequestBox({
         label="Withdraw request"
         onPress={() => void withdraw()}
       />
-    </NoticeBox>
+    </Callout>
   );
 }

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useGroupSummary, useRemoveMember } from "@watch/client-core/features/groups/admin-queries";
 import { useDeleteGroup } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/confirm";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Sheet } from "@/ui/Sheet";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
-import { toastFailure } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import type { GroupSheetProps } from "../sheets";
 import { SuccessorSheet } from "./SuccessorSheet";
 import { useExit } from "./use-exit";
@@ -52,7 +52,7 @@ function PlainLeave({ group, onClose }: GroupSheetProps): ReactNode {
         Your alerts will no longer reach its members, and theirs will not reach you. To come back, you will
         need the group's code.
       </Text>
-      {leaving.error && <NoticeBox kind="danger" message={failureMessage(leaving.error)} />}
+      {leaving.error && <Callout kind="danger" message={errorMessage(leaving.error)} />}
       <Button busy={leaving.isPending} kind="danger" label="Leave" onPress={leave} />
       <Button kind="grey" label="Stay" onPress={onClose} />
     </Sheet>
@@ -96,7 +96,7 @@ function AloneLeave({ group, onClose }: GroupSheetProps): ReactNode {
         busy={deletion.isPending}
         kind="danger"
         label="Delete group"
-        onPress={() => void erase().catch(toastFailure)}
+        onPress={() => void erase().catch(toastError)}
       />
     </Sheet>
   );

@@ -1,11 +1,11 @@
-import { failureMessage } from "@watch/client-core/platform/http/errors";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useChangeMember, useHandOver, useRoster } from "@watch/client-core/features/groups/admin-queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import { type ReactNode, useState } from "react";
 import { RowCard } from "@/ui/Card";
 import { useConfirm } from "@/ui/confirm";
-import { NoticeBox } from "@/ui/Callout";
+import { Callout } from "@/ui/Callout";
 import { Sheet } from "@/ui/Sheet";
 import { EmptyState, LoadingState, PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
@@ -74,7 +74,7 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
   return (
     <Sheet onClose={onClose} title={title}>
       <Text>{reason}</Text>
-      {failure ? <NoticeBox kind="danger" message={failure} /> : null}
+      {failure ? <Callout kind="danger" message={failure} /> : null}
       {group.memberCount > SHOWN && <SearchField label="Search by name or address" {...search.field} />}
       {promotion.isPending || handOver.isPending ? (
         <LoadingState label="Saving" />
@@ -85,7 +85,7 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
               chevron
               key={member.userId}
               member={member}
-              onPress={() => void choose(member).catch((error: unknown) => setFailure(failureMessage(error)))}
+              onPress={() => void choose(member).catch((error: unknown) => setFailure(errorMessage(error)))}
               subtitle={memberParticulars(member)}
             >
               <RoleChip role={member.role} />

@@ -17,6 +17,6 @@ function Broken({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 /** A fault in one screen must not take the Emergency button, or 112, down with it. */
-export function Fence({ children }: { children: ReactNode }): ReactNode {
+export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
   return <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>;
 }
