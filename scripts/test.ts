@@ -31,7 +31,7 @@ const suites: Suite[] = [
     ? [{ name: "api on postgres", command: API_TESTS, env: { TEST_DATABASE_URL: postgres.url } }]
     : []),
   { name: "operations", command: `${BUN_TEST} ./apps/api-e2e/operations` },
-  { name: "unit", command: `${BUN_TEST} ./packages ./apps/api` },
+  { name: "unit", command: `${BUN_TEST} ./packages ./apps/api ./scripts` },
 ];
 
 try {
