@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { signAccessToken } from "@watch/api/features/accounts/sessions";
 import { sessions } from "@watch/api/features/accounts/session-tables";
 import { takeSeq } from "@watch/api/platform/db/sequence";
@@ -15,7 +16,7 @@ const ROWS_PER_INSERT = 1000;
 /** Writes signed-in members straight into the database, for tests and benchmarks that need thousands. */
 export async function seedMembers(
   runtime: Pick<Runtime, "db" | "secrets" | "clock">,
-  groupId: string,
+  groupId: GroupId,
   count: number,
   nameOf: (index: number) => string = (index) => `Resident ${index + 1}`,
 ): Promise<Identity[]> {

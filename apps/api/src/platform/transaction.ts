@@ -1,3 +1,4 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
 import { isRetryableConflict } from "./db/conflicts";
 import { type Db, runOnConnection, type WithCommit } from "./db/database";
@@ -53,7 +54,7 @@ function runEffect({ log }: Runtime, effect: () => void): void {
 /** Sends an event to each of these people's devices, once the work is committed. */
 export function emit<Name extends LiveEventName>(
   tx: Transaction,
-  userIds: string[],
+  userIds: UserId[],
   name: Name,
   payload: LiveEvents[Name],
 ): void {
@@ -61,6 +62,6 @@ export function emit<Name extends LiveEventName>(
 }
 
 /** Tells these people's apps to fetch the paths again. */
-export function invalidate(tx: Transaction, userIds: string[], ...paths: string[]): void {
+export function invalidate(tx: Transaction, userIds: UserId[], ...paths: string[]): void {
   emit(tx, userIds, "stale", { paths });
 }

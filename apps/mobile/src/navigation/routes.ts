@@ -1,5 +1,14 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type {
+  AlertId,
+  ChecklistId,
+  ConversationId,
+  EventId,
+  GroupId,
+  ReportId,
+  UserId,
+} from "@watch/shared/contracts/ids";
 import type { ComponentType, ReactElement } from "react";
 
 export type GroupSection = "feed" | "chat" | "members" | "admin";
@@ -22,10 +31,10 @@ export type RouteParams = {
 
   Emergency: { practice?: boolean } | undefined;
   /** `justSent`: it opens by itself, not under a finger. */
-  MyAlert: { alertId: string; justSent?: boolean };
-  Alert: { alertId: string };
-  Drills: { groupId: string };
-  DrillResults: { alertId: string };
+  MyAlert: { alertId: AlertId; justSent?: boolean };
+  Alert: { alertId: AlertId };
+  Drills: { groupId: GroupId };
+  DrillResults: { alertId: AlertId };
 
   Notices: undefined;
   NotificationSettings: undefined;
@@ -33,26 +42,26 @@ export type RouteParams = {
 
   CreateGroup: undefined;
   Join: { code?: string } | undefined;
-  Group: { groupId: string; section?: GroupSection };
-  EditGroup: { groupId: string };
-  Roster: { groupId: string; list?: "members" | "waiting" | "removed" };
-  AdminLog: { groupId: string };
+  Group: { groupId: GroupId; section?: GroupSection };
+  EditGroup: { groupId: GroupId };
+  Roster: { groupId: GroupId; list?: "members" | "waiting" | "removed" };
+  AdminLog: { groupId: GroupId };
 
-  Invite: { groupId: string };
-  ImportResidents: { groupId: string };
-  Invitations: { groupId: string };
+  Invite: { groupId: GroupId };
+  ImportResidents: { groupId: GroupId };
+  Invitations: { groupId: GroupId };
 
   /** `refusedId` is a queued write to correct. */
-  NewReport: { groupId?: string; refusedId?: string } | undefined;
-  Report: { reportId: string };
+  NewReport: { groupId?: GroupId; refusedId?: string } | undefined;
+  Report: { reportId: ReportId };
   MyAlarm: { noticeId?: string } | undefined;
 
-  EventForm: { eventId?: string; day?: string } | undefined;
+  EventForm: { eventId?: EventId; day?: string } | undefined;
   Checklists: undefined;
-  Checklist: { checklistId: string };
+  Checklist: { checklistId: ChecklistId };
 
   NewChat: undefined;
-  Conversation: { conversationId: string } | { userIds: string[] };
+  Conversation: { conversationId: ConversationId } | { userIds: UserId[] };
 };
 
 export type RouteName = keyof RouteParams;

@@ -1,9 +1,10 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { isSameYear } from "date-fns/isSameYear";
 import { subDays } from "date-fns/subDays";
 
-export type Said = { authorId: string | null; createdAt: string };
+export type Said = { authorId: UserId | null; createdAt: string };
 
 const RUN_MS = 5 * 60_000;
 

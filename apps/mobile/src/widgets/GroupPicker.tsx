@@ -1,4 +1,5 @@
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
@@ -10,7 +11,7 @@ import { countOf } from "./groups/words";
 
 type GroupPickerProps = Partial<FieldWords> & {
   value: readonly string[];
-  onChange: (groupIds: string[]) => void;
+  onChange: (groupIds: GroupId[]) => void;
 };
 
 /** Ticks one or more of the groups that the person can post to. */

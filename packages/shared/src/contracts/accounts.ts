@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { id, instant, line } from "./fields";
+import { instant, line } from "./fields";
+import { ids } from "./ids";
 import { photoUrl } from "./uploads";
 
 export const homeAddress = z.object({
@@ -14,7 +15,7 @@ export type HomeAddress = z.output<typeof homeAddress>;
 
 /** The caller's own account: the only shape that pairs a person with their e-mail address. */
 export const me = z.object({
-  id,
+  id: ids.user,
   email: z.string(),
   /** Null until the profile is set up. */
   displayName: z.string().nullable(),

@@ -1,18 +1,19 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { id, instant, paragraph, targetGroupIds } from "./fields";
+import { instant, paragraph, targetGroupIds } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 
 export const alarmStatus = z.enum(["triggered", "false_alarm", "real_incident"], "Choose a status.");
 export type AlarmStatus = z.output<typeof alarmStatus>;
 
 export const alarmNotice = z.object({
-  id,
-  ownerId: id,
+  id: ids.alarm,
+  ownerId: ids.user,
   ownerName: z.string(),
   ownerAreaLabel: z.string().nullable(),
-  groupIds: z.array(id),
+  groupIds: z.array(ids.group),
   status: alarmStatus,
   /** Still triggered after 24 hours. */
   unconfirmed: z.boolean(),
@@ -23,7 +24,7 @@ export const alarmNotice = z.object({
 export type AlarmNotice = z.output<typeof alarmNotice>;
 
 export const newAlarmNotice = z.object({
-  id: id.optional(),
+  id: ids.alarm.optional(),
   groupIds: targetGroupIds,
   status: alarmStatus.default("triggered"),
   note: paragraph(0, sizes.alarmNote).nullish(),

@@ -2,7 +2,8 @@ import { z } from "zod";
 import { alertKinds } from "../rules/alert-words";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { distinctIds, id, instant, latitude, line, longitude, paragraph, targetGroupIds } from "./fields";
+import { distinctIds, instant, latitude, line, longitude, paragraph, targetGroupIds } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 
 export const alertKind = z.enum(alertKinds);
@@ -32,15 +33,15 @@ export const alertResponse = z.object({
 });
 export type AlertResponse = z.output<typeof alertResponse>;
 
-const responder = alertResponse.extend({ userId: id, displayName: z.string() });
+const responder = alertResponse.extend({ userId: ids.user, displayName: z.string() });
 export type Responder = z.output<typeof responder>;
 
 /** The same for everyone who may see it, so it holds group ids and never group names. */
 export const alert = z.object({
-  id,
-  senderId: id.nullable(),
+  id: ids.alert,
+  senderId: ids.user.nullable(),
   senderName: z.string(),
-  groupIds: z.array(id),
+  groupIds: z.array(ids.group),
   kind: alertKind,
   drill: z.boolean(),
   lat: z.number().nullable(),
@@ -73,7 +74,7 @@ export const alert = z.object({
 });
 export type Alert = z.output<typeof alert>;
 
-const closure = z.object({ groupId: id, byName: z.string(), reason: z.string(), closedAt: instant });
+const closure = z.object({ groupId: ids.group, byName: z.string(), reason: z.string(), closedAt: instant });
 
 /** An alert with what is particular to the person asking. */
 export const alertView = alert.extend({
@@ -87,7 +88,7 @@ export type AlertView = z.output<typeof alertView>;
 
 const addressedAlert = alertView.extend({
   /** Groups that were asked for but not alerted, being archived or no longer the sender's. */
-  skippedGroupIds: z.array(id),
+  skippedGroupIds: z.array(ids.group),
 });
 export type AddressedAlert = z.output<typeof addressedAlert>;
 
@@ -114,9 +115,9 @@ const halfPosition = { path: ["lng"], error: "Give both lat and lng, or neither.
 
 export const newAlert = alertDetails
   .extend({
-    id: id.optional(),
+    id: ids.alert.optional(),
     kind: alertKind,
-    groupIds: distinctIds(0, sizes.groupsPerPerson, "Choose at least one group."),
+    groupIds: distinctIds(ids.group, 0, sizes.groupsPerPerson, "Choose at least one group."),
     /** Alerts every group of the sender's, for a phone that could not load the list. */
     allGroups: z.boolean().optional(),
     raisedSecondsAgo: ageSeconds.optional(),
@@ -134,22 +135,22 @@ export const alertChange = alertDetails
 export type AlertChange = z.output<typeof alertChange>;
 
 export const alertReply = z.object({
-  id,
-  alertId: id,
-  authorId: id.nullable(),
+  id: ids.reply,
+  alertId: ids.alert,
+  authorId: ids.user.nullable(),
   authorName: z.string(),
   text: z.string(),
   createdAt: instant,
 });
 export type AlertReply = z.output<typeof alertReply>;
 
-export const newAlertReply = z.object({ id: id.optional(), text: paragraph(1, sizes.alertReply) });
+export const newAlertReply = z.object({ id: ids.reply.optional(), text: paragraph(1, sizes.alertReply) });
 export type NewAlertReply = z.output<typeof newAlertReply>;
 
-export const newClosure = z.object({ groupId: id, reason: line(1, sizes.alertNote) });
+export const newClosure = z.object({ groupId: ids.group, reason: line(1, sizes.alertNote) });
 export type NewClosure = z.output<typeof newClosure>;
 
-export const newDrill = z.object({ id: id.optional(), kind: alertKind });
+export const newDrill = z.object({ id: ids.alert.optional(), kind: alertKind });
 export type NewDrill = z.output<typeof newDrill>;
 
 export const alertListQuery = pageQuery.extend({ status: alert.shape.status.optional() });

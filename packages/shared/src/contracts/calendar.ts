@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { distinctIds, id, instant, line, paragraph } from "./fields";
+import { distinctIds, instant, line, paragraph } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { namedPerson, sharedWithIds } from "./sharing";
 
@@ -13,16 +14,16 @@ export type EventType = z.output<typeof eventType>;
 
 /** An event as one viewer sees it. Only its owner learns who else may see it. */
 export const calendarEvent = z.object({
-  id,
-  ownerId: id,
+  id: ids.event,
+  ownerId: ids.user,
   ownerName: z.string(),
   title: z.string(),
   type: eventType,
   startsAt: instant,
   endsAt: instant,
   note: z.string().nullable(),
-  visibleGroupIds: z.array(id),
-  visibleUserIds: z.array(id),
+  visibleGroupIds: z.array(ids.group),
+  visibleUserIds: z.array(ids.user),
   visiblePeople: z.array(namedPerson),
 });
 export type CalendarEvent = z.output<typeof calendarEvent>;
@@ -35,13 +36,13 @@ const eventFields = z.object({
   startsAt: eventTime,
   endsAt: eventTime,
   note: paragraph(0, sizes.eventNote).nullable(),
-  visibleGroupIds: distinctIds(0, sizes.groupsPerPerson, "Give a list of groups."),
+  visibleGroupIds: distinctIds(ids.group, 0, sizes.groupsPerPerson, "Give a list of groups."),
   visibleUserIds: sharedWithIds,
 });
 
 export const newEvent = eventFields
   .extend({
-    id: id.optional(),
+    id: ids.event.optional(),
     note: eventFields.shape.note.default(null),
     visibleGroupIds: eventFields.shape.visibleGroupIds.default([]),
     visibleUserIds: sharedWithIds.default([]),

@@ -1,16 +1,17 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { distinctIds, id, instant, paragraph } from "./fields";
+import { distinctIds, instant, paragraph } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 
 /** One message. */
 export const chatMessage = z.object({
-  id,
-  conversationId: id,
+  id: ids.message,
+  conversationId: ids.conversation,
   /** A later line in the same conversation has a higher position. */
   position: z.number(),
-  authorId: id.nullable(),
+  authorId: ids.user.nullable(),
   authorName: z.string(),
   photoUrl: z.string().nullable(),
   text: z.string(),
@@ -19,11 +20,11 @@ export const chatMessage = z.object({
 export type ChatMessage = z.output<typeof chatMessage>;
 
 export const conversation = z.object({
-  id,
+  id: ids.conversation,
   kind: z.enum(["group", "direct"]),
-  groupId: id.nullable(),
+  groupId: ids.group.nullable(),
   /** Of a direct chat. A group's are its members. */
-  participantIds: z.array(id),
+  participantIds: z.array(ids.user),
   /** The group's name, or the other people's. */
   title: z.string(),
   /** The other person's, in a chat between two. */
@@ -34,16 +35,16 @@ export const conversation = z.object({
 export type Conversation = z.output<typeof conversation>;
 
 export const newConversation = z.object({
-  id: id.optional(),
-  userIds: distinctIds(1, sizes.peoplePerChat, "Choose at least one person."),
+  id: ids.conversation.optional(),
+  userIds: distinctIds(ids.user, 1, sizes.peoplePerChat, "Choose at least one person."),
 });
 export type NewConversation = z.output<typeof newConversation>;
 
 /** The socket event that sends a line. It is acknowledged with the line once that is stored. */
 export const sendMessageEvent = "message:send";
 export const newChatMessage = z.object({
-  id: id.optional(),
-  conversationId: id,
+  id: ids.message.optional(),
+  conversationId: ids.conversation,
   text: paragraph(1, sizes.chatMessage),
 });
 export type NewChatMessage = z.output<typeof newChatMessage>;

@@ -1,13 +1,14 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { id, instant, line } from "./fields";
+import { instant, line } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { namedPerson, sharedWithIds } from "./sharing";
 
 export const checklistItem = z.object({
-  id,
-  checklistId: id,
+  id: ids.checklistItem,
+  checklistId: ids.checklist,
   text: z.string(),
   done: z.boolean(),
   position: z.int(),
@@ -15,11 +16,11 @@ export const checklistItem = z.object({
 export type ChecklistItem = z.output<typeof checklistItem>;
 
 export const checklist = z.object({
-  id,
-  ownerId: id,
+  id: ids.checklist,
+  ownerId: ids.user,
   ownerName: z.string(),
   title: z.string(),
-  sharedUserIds: z.array(id),
+  sharedUserIds: z.array(ids.user),
   sharedPeople: z.array(namedPerson),
   /** In order. Positions count from 0, with no gaps. */
   items: z.array(checklistItem),
@@ -30,13 +31,17 @@ export type Checklist = z.output<typeof checklist>;
 export const checklistTitle = line(1, sizes.checklistTitle);
 export const itemText = line(1, sizes.checklistItemText);
 
-export const newItem = z.object({ id: id.optional(), text: itemText, done: z.boolean().default(false) });
+export const newItem = z.object({
+  id: ids.checklistItem.optional(),
+  text: itemText,
+  done: z.boolean().default(false),
+});
 export type NewItem = z.output<typeof newItem>;
 
 export const checklistIsFull = `A checklist holds ${sizes.itemsPerChecklist} items at most.`;
 
 export const newChecklist = z.object({
-  id: id.optional(),
+  id: ids.checklist.optional(),
   title: checklistTitle,
   items: z.array(newItem).max(sizes.itemsPerChecklist, checklistIsFull).default([]),
   sharedUserIds: sharedWithIds.default([]),

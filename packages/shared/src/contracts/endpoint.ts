@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import type { IdAfterSegment } from "./ids";
 
 /** One HTTP call. The server's route, the app's request and the OpenAPI document all come from it. */
 export interface Endpoint {
@@ -25,13 +26,15 @@ export function endpoint<const E extends Endpoint>(declaration: E): E {
   return declaration;
 }
 
-type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`
-  ? Name | ParamNames<Rest>
-  : Path extends `${string}:${infer Name}`
-    ? Name
-    : never;
+type PathParams<Path extends string> = Path extends `/${infer Segment}/${infer Rest}`
+  ? Rest extends `:${infer Name}/${infer Tail}`
+    ? Record<Name, IdAfterSegment[Segment & keyof IdAfterSegment]> & PathParams<`/${Tail}`>
+    : Rest extends `:${infer Name}`
+      ? Record<Name, IdAfterSegment[Segment & keyof IdAfterSegment]>
+      : PathParams<`/${Rest}`>
+  : unknown;
 
-export type ParamsOf<E extends Endpoint> = Record<ParamNames<E["path"]>, string>;
+export type ParamsOf<E extends Endpoint> = PathParams<E["path"]>;
 
 export type ResponseOf<E extends Endpoint> = E extends { response: z.ZodType }
   ? z.output<E["response"]>
@@ -40,7 +43,7 @@ export type ResponseOf<E extends Endpoint> = E extends { response: z.ZodType }
     : void;
 
 /** What a caller supplies. */
-export type InputOf<E extends Endpoint> = ([ParamNames<E["path"]>] extends [never]
+export type InputOf<E extends Endpoint> = ([keyof ParamsOf<E>] extends [never]
   ? unknown
   : { params: ParamsOf<E> }) &
   (E extends { query: z.ZodObject } ? { query?: z.input<E["query"]> } : unknown) &

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { alarmNotice } from "./alarms";
 import { alertView } from "./alerts";
 import { endpoint } from "./endpoint";
-import { id } from "./fields";
+import { anyId } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { report } from "./reports";
 
@@ -32,6 +32,6 @@ export const feedApi = {
     method: "POST",
     path: "/groups/:id/feed/read",
     summary: "Mark a group's feed as read, up to one item or altogether",
-    body: z.object({ upToId: id.optional() }),
+    body: z.object({ upToId: anyId.optional() }),
   }),
 };

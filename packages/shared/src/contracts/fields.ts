@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
-
-export const id = z.guid("That is not a valid id.").toLowerCase();
+import { ids } from "./ids";
 
 export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });
 
@@ -43,12 +42,17 @@ export function line(min: number, max: number): z.ZodString {
   );
 }
 
-export function distinctIds(min: number, max: number, tooFew: string): z.ZodArray<typeof id> {
+export function distinctIds<Kind extends z.ZodType>(
+  id: Kind,
+  min: number,
+  max: number,
+  tooFew: string,
+): z.ZodArray<Kind> {
   return z
     .array(id, tooFew)
     .min(min, tooFew)
     .max(max, `Choose ${max} at most.`)
-    .overwrite((ids) => [...new Set(ids)]);
+    .overwrite((list) => [...new Set(list)]);
 }
 
-export const targetGroupIds = distinctIds(1, sizes.groupsPerPerson, "Choose at least one group.");
+export const targetGroupIds = distinctIds(ids.group, 1, sizes.groupsPerPerson, "Choose at least one group.");

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { endpoint } from "./endpoint";
-import { id, instant } from "./fields";
+import { instant } from "./fields";
+import { ids } from "./ids";
 import { addressLabel, groupRole, member, memberQuery } from "./groups";
 import { pageOf, pageQuery } from "./page";
 
@@ -31,12 +32,12 @@ export const removalOptions = z.object({
 });
 export type RemovalOptions = z.output<typeof removalOptions>;
 
-export const handOver = z.object({ userId: id, leave: z.boolean().default(false) });
+export const handOver = z.object({ userId: ids.user, leave: z.boolean().default(false) });
 export type HandOver = z.output<typeof handOver>;
 
 /** Someone who has asked to join, or has been removed, and since when. */
 export const outsider = z.object({
-  userId: id,
+  userId: ids.user,
   displayName: z.string(),
   addressLabel: z.string().nullable(),
   since: instant,

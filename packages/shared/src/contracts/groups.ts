@@ -2,7 +2,8 @@ import { z } from "zod";
 import { readJoinCode } from "../rules/join-code";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { id, instant, line, paragraph } from "./fields";
+import { instant, line, paragraph } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { namedPerson } from "./sharing";
 
@@ -16,7 +17,7 @@ export type GroupRole = z.output<typeof groupRole>;
 export const addressLabel = line(0, sizes.addressLabel);
 
 const groupOutline = z.object({
-  id,
+  id: ids.group,
   name: z.string(),
   description: z.string(),
   type: groupType,
@@ -30,8 +31,10 @@ const groupOutline = z.object({
 export const group = groupOutline.extend({
   emergencyInstructions: z.string(),
   pinnedNotice: z.string().nullable(),
-  pin: z.object({ id, authorName: z.string(), pinnedAt: instant, read: z.boolean() }).nullable(),
-  createdBy: id.nullable(),
+  pin: z
+    .object({ id: ids.pinnedNotice, authorName: z.string(), pinnedAt: instant, read: z.boolean() })
+    .nullable(),
+  createdBy: ids.user.nullable(),
   createdAt: instant,
   role: groupRole,
   /** The caller's own. */
@@ -72,7 +75,7 @@ export type GroupDetails = z.output<typeof groupDetails>;
 /** Without `rules`, a group gets the starter rules of its type. */
 export const newGroup = groupDetails
   .partial({ description: true, rules: true, emergencyInstructions: true, approvalRequired: true })
-  .extend({ id: id.optional() });
+  .extend({ id: ids.group.optional() });
 export type NewGroup = z.output<typeof newGroup>;
 
 export const groupChange = groupDetails
@@ -96,7 +99,7 @@ export type Joining = z.output<typeof joining>;
 
 /** A request to join, as the person who made it sees it. */
 export const myJoinRequest = z.object({
-  groupId: id,
+  groupId: ids.group,
   groupName: z.string(),
   groupType,
   addressLabel: z.string().nullable(),
@@ -106,7 +109,7 @@ export const myJoinRequest = z.object({
 export type MyJoinRequest = z.output<typeof myJoinRequest>;
 
 export const member = z.object({
-  userId: id,
+  userId: ids.user,
   displayName: z.string(),
   photoUrl: z.string().nullable(),
   role: groupRole,
@@ -116,7 +119,7 @@ export type Member = z.output<typeof member>;
 
 export const neighbour = namedPerson.extend({
   /** The groups that the two have in common. */
-  groupIds: z.array(id),
+  groupIds: z.array(ids.group),
 });
 export type Neighbour = z.output<typeof neighbour>;
 

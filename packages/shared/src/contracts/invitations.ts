@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { emailAddress, id, instant, line } from "./fields";
+import { emailAddress, instant, line } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { columnRole, residentList } from "./resident-lists";
 
@@ -20,8 +21,8 @@ export type InvitationStatus = z.output<typeof invitationStatus>;
 
 /** An accepted invitation is blank, so that nothing in it points to the member who used it. */
 export const invitation = z.object({
-  id,
-  groupId: id,
+  id: ids.invitation,
+  groupId: ids.group,
   status: invitationStatus,
   /** Only for the coordinator who entered it. */
   email: z.string().nullable(),
@@ -48,7 +49,7 @@ export const invitee = z
 export type Invitee = z.output<typeof invitee>;
 
 export const newInvitations = z.object({
-  id: id.optional(),
+  id: ids.invitationRound.optional(),
   people: z
     .array(invitee)
     .min(1, "Add at least one person.")
@@ -57,7 +58,7 @@ export const newInvitations = z.object({
 export type NewInvitations = z.output<typeof newInvitations>;
 
 export const invitationRound = z.object({
-  id,
+  id: ids.invitationRound,
   queued: z.number(),
   paper: z.number(),
   /** Repeats, and people whom the group had invited before. */

@@ -2,18 +2,20 @@ import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { alertKind } from "./alerts";
 import { endpoint } from "./endpoint";
-import { id, instant } from "./fields";
+import { instant } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { reportCategory } from "./reports";
 
-const place = z.object({ id, lat: z.number(), lng: z.number(), createdAt: instant });
+const place = z.object({ lat: z.number(), lng: z.number(), createdAt: instant });
 
 export const pinnedThing = z.discriminatedUnion("type", [
-  place.extend({ type: z.literal("report"), category: reportCategory, excerpt: z.string() }),
+  place.extend({ id: ids.report, type: z.literal("report"), category: reportCategory, excerpt: z.string() }),
   place.extend({
+    id: ids.alert,
     type: z.literal("alert"),
     kind: alertKind,
-    senderId: id.nullable(),
+    senderId: ids.user.nullable(),
     senderName: z.string(),
     /** `closed`: still active, but closed by a coordinator in each of the caller's groups. */
     status: z.enum(["active", "closed", "resolved"]),

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { id, instant } from "./fields";
+import { instant } from "./fields";
+import { anyId, ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 
 /** `report`, `alarm` and `chat` follow each group's toggles. Nothing mutes `alert` or `group`. */
@@ -16,15 +17,15 @@ export const notificationContent = z.object({
   /** The screen that it opens, such as `/alerts/ID`. */
   path: z.string(),
   /** The alert, report, conversation or group that it is about. */
-  subjectId: id,
+  subjectId: anyId,
   /** Whose name or words it holds. It is erased with their account. */
-  authorId: id.nullable(),
+  authorId: ids.user.nullable(),
   /** Should wake a sleeping person. */
   rings: z.boolean(),
 });
 export type NotificationContent = z.output<typeof notificationContent>;
 
-export const notification = notificationContent.extend({ id, createdAt: instant });
+export const notification = notificationContent.extend({ id: ids.notification, createdAt: instant });
 export type AppNotification = z.output<typeof notification>;
 
 export const groupToggles = z.object({
@@ -34,7 +35,7 @@ export const groupToggles = z.object({
 });
 export type GroupToggles = z.output<typeof groupToggles>;
 
-const togglesOfGroup = groupToggles.extend({ groupId: id });
+const togglesOfGroup = groupToggles.extend({ groupId: ids.group });
 export type TogglesOfGroup = z.output<typeof togglesOfGroup>;
 
 /** A secret: whoever has it can read this person's alerts. It ends with the session that made it. */

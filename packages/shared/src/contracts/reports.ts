@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { sizes } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { id, instant, latitude, longitude, paragraph, targetGroupIds } from "./fields";
+import { instant, latitude, longitude, paragraph, targetGroupIds } from "./fields";
+import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { photoUrl } from "./uploads";
 
@@ -15,11 +16,11 @@ export const reportStatus = z.enum(["open", "resolved"]);
 export type ReportStatus = z.output<typeof reportStatus>;
 
 export const report = z.object({
-  id,
-  authorId: id.nullable(),
+  id: ids.report,
+  authorId: ids.user.nullable(),
   authorName: z.string(),
   authorPhotoUrl: z.string().nullable(),
-  groupIds: z.array(id),
+  groupIds: z.array(ids.group),
   category: reportCategory,
   description: z.string(),
   occurredAt: instant,
@@ -33,7 +34,7 @@ export const report = z.object({
 export type Report = z.output<typeof report>;
 
 export const newReport = z.object({
-  id: id.optional(),
+  id: ids.report.optional(),
   groupIds: targetGroupIds,
   category: reportCategory,
   description: paragraph(sizes.reportDescriptionMin, sizes.reportDescription),
@@ -55,9 +56,9 @@ export const reportListQuery = pageQuery.extend({
 export type ReportListQuery = z.output<typeof reportListQuery>;
 
 export const reportComment = z.object({
-  id,
-  reportId: id,
-  authorId: id.nullable(),
+  id: ids.comment,
+  reportId: ids.report,
+  authorId: ids.user.nullable(),
   authorName: z.string(),
   authorPhotoUrl: z.string().nullable(),
   text: z.string(),
@@ -65,7 +66,7 @@ export const reportComment = z.object({
 });
 export type ReportComment = z.output<typeof reportComment>;
 
-export const newComment = z.object({ id: id.optional(), text: paragraph(1, sizes.comment) });
+export const newComment = z.object({ id: ids.comment.optional(), text: paragraph(1, sizes.comment) });
 export type NewComment = z.output<typeof newComment>;
 
 export const reportApi = {

@@ -1,3 +1,4 @@
+import type { ChecklistId } from "../contracts/ids";
 import type { ItemChange } from "../contracts/checklists";
 
 // The server applies these to the stored list, and the app to show changes that are still pending.
@@ -22,8 +23,8 @@ export function withItemChanged(items: Item[], itemId: string, { text, done, pos
 }
 
 export function numbered(
-  checklistId: string,
+  checklistId: ChecklistId,
   items: Item[],
-): (Item & { checklistId: string; position: number })[] {
+): (Item & { checklistId: ChecklistId; position: number })[] {
   return items.map((item, position) => ({ ...item, checklistId, position }));
 }

@@ -1,3 +1,4 @@
+import type { UserId } from "../contracts/ids";
 import { millisecondsInHour } from "date-fns/constants";
 import type { ReportCategory } from "../contracts/reports";
 import type { GroupAction } from "./group-access";
@@ -12,7 +13,7 @@ export const categoryWords: Record<ReportCategory, string> = {
 };
 
 /** What someone must be allowed to do, in one of a report's groups, to resolve or delete it or a comment on it. */
-export function actionToManage({ authorId }: { authorId: string | null }, userId: string): GroupAction {
+export function actionToManage({ authorId }: { authorId: UserId | null }, userId: UserId): GroupAction {
   return authorId === userId ? "post" : "administer";
 }
 

@@ -1,3 +1,4 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import { eq } from "drizzle-orm";
 import { eraseAlertsOf } from "#features/alerts/erasure";
 import { leaveEveryGroup } from "#features/groups/leaving";
@@ -8,7 +9,7 @@ import { lockUser } from "./profile";
 import { users } from "./tables";
 
 /** The rest follows from the references to `users`: each table says whether its rows go or stay. */
-export function eraseAccount(runtime: Runtime, userId: string): Promise<void> {
+export function eraseAccount(runtime: Runtime, userId: UserId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
     await leaveEveryGroup(tx, userId);

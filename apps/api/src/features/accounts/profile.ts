@@ -1,4 +1,5 @@
 import type { Me, ProfileChange } from "@watch/shared/contracts/accounts";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { eq } from "drizzle-orm";
 import { prepared, param } from "#platform/db/prepared";
 import { onlyRow } from "#platform/db/rows";
@@ -25,19 +26,19 @@ const userLock = prepared("lock user", (db) =>
 );
 
 /** Makes one person's writes take turns, and keeps their account from being deleted meanwhile. Lock before any group. */
-export async function lockUser({ db }: Transaction, userId: string): Promise<UserRow> {
+export async function lockUser({ db }: Transaction, userId: UserId): Promise<UserRow> {
   const [user] = await userLock(db).execute({ userId });
   if (!user) throw unauthorized();
   return user;
 }
 
-export async function readMe({ db }: Runtime, userId: string): Promise<Me> {
+export async function readMe({ db }: Runtime, userId: UserId): Promise<Me> {
   const [user] = await db.select().from(users).where(eq(users.id, userId));
   if (!user) throw unauthorized();
   return presentMe(user);
 }
 
-export function changeProfile(runtime: Runtime, userId: string, change: ProfileChange): Promise<Me> {
+export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileChange): Promise<Me> {
   return inTransaction(runtime, async (tx) => {
     const before = await lockUser(tx, userId);
     const { displayName, areaLabel, photoUrl, home } = { ...before, ...change };

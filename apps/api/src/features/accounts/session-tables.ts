@@ -1,3 +1,4 @@
+import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 import { users } from "./tables";
@@ -17,8 +18,9 @@ export const signInCodes = pgTable(
 export const sessions = pgTable(
   "sessions",
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().$type<SessionId>().primaryKey().defaultRandom(),
     userId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     refreshTokenFingerprint: text().notNull().unique(),

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { TokenPair } from "@watch/shared/contracts/sessions";
 import { addMinutes, addYears, getUnixTime } from "date-fns";
 import { and, eq, gt, lte } from "drizzle-orm";
@@ -16,8 +17,8 @@ import type { Transaction } from "#platform/transaction";
 import { sessions } from "./session-tables";
 
 export interface Caller {
-  userId: string;
-  sessionId: string;
+  userId: UserId;
+  sessionId: SessionId;
 }
 
 const ACCESS_TOKEN_MINUTES = 15;
@@ -37,7 +38,7 @@ export function signAccessToken(secrets: Secrets, now: Date, { userId, sessionId
 
 export async function openSession(
   { db, now, runtime: { secrets } }: Transaction,
-  userId: string,
+  userId: UserId,
 ): Promise<TokenPair> {
   const refreshToken = randomBytes(32).toString("base64url");
   const caller = await db
@@ -86,7 +87,7 @@ const findSessions = prepared("find sessions", (db) =>
 );
 
 /** Batched, because 2,000 phones reconnect in the same second. */
-function sessionFinder(db: Db): (sessionId: string) => Promise<Caller> {
+function sessionFinder(db: Db): (sessionId: SessionId) => Promise<Caller> {
   return inBatches<string, Caller>(async (ids) => {
     const callers = await findSessions(db).execute({ ids });
     const found = new Map(callers.map((caller) => [caller.sessionId, caller]));

@@ -1,4 +1,5 @@
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 
@@ -7,7 +8,7 @@ import { timestampColumn } from "#platform/db/columns";
  * and `set null` keeps it under the name "Former member".
  */
 export const users = pgTable("users", {
-  id: uuid().primaryKey().defaultRandom(),
+  id: uuid().$type<UserId>().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   displayName: text().notNull().default(""),
   areaLabel: text(),

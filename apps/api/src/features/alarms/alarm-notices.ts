@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { AlarmNotice, AlarmStatus, NewAlarmNotice } from "@watch/shared/contracts/alarms";
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import {
   alarmWords,
@@ -69,7 +70,7 @@ async function findNotice(db: Db, id: string, now: Date): Promise<AlarmNotice> {
 
 export async function readAlarmNotice(
   { db, clock }: Runtime,
-  userId: string,
+  userId: UserId,
   id: string,
 ): Promise<AlarmNotice> {
   return viewItem(db, userId, await findNotice(db, id, clock.now()));
@@ -79,7 +80,7 @@ const pageNotices = entryPager("alarm notices", eq(feedEntries.type, "alarm"));
 
 export async function listAlarmNotices(
   { db, clock }: Runtime,
-  userId: string,
+  userId: UserId,
   query: PageQuery,
 ): Promise<Page<AlarmNotice>> {
   const page = await pageNotices(db, userId, query);
@@ -88,7 +89,7 @@ export async function listAlarmNotices(
 }
 
 /** The notice that a second tap on "My alarm" should update, if its owner still can. */
-export async function findOngoingNotice({ db, clock }: Runtime, userId: string): Promise<AlarmNotice | null> {
+export async function findOngoingNotice({ db, clock }: Runtime, userId: UserId): Promise<AlarmNotice | null> {
   const now = clock.now();
   const [latest] = await db
     .select({ id: alarmNotices.id })
@@ -124,7 +125,7 @@ async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: 
 
 export function postAlarmNotice(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   input: NewAlarmNotice,
 ): Promise<AlarmNotice> {
   const { id = randomUUID(), groupIds, status, note } = input;
@@ -149,7 +150,7 @@ export function postAlarmNotice(
 
 export function setAlarmStatus(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   id: string,
   status: AlarmStatus,
 ): Promise<AlarmNotice> {

@@ -1,4 +1,5 @@
 import type { AlarmStatus } from "@watch/shared/contracts/alarms";
+import type { AlarmId, UserId } from "@watch/shared/contracts/ids";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
@@ -7,8 +8,9 @@ import { users } from "#features/accounts/tables";
 export const alarmNotices = pgTable(
   "alarm_notices",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<AlarmId>().primaryKey(),
     ownerId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     status: text().$type<AlarmStatus>().notNull(),

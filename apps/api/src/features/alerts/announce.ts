@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Alert } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds } from "date-fns";
 import { and, eq, ne, sql } from "drizzle-orm";
@@ -39,7 +40,7 @@ async function retellOtherEndings(
 }
 
 /** The part of sending that must outlive a crash: the push, and the e-mail to whoever does not confirm. */
-export const announceAlert: Job<{ alertId: string; noticeId: string; wave?: number; toldAt: string }> = {
+export const announceAlert: Job<{ alertId: AlertId; noticeId: string; wave?: number; toldAt: string }> = {
   ...delivery,
   name: "alert announcement",
   async run(runtime, { alertId, noticeId, wave, toldAt }) {
@@ -71,7 +72,7 @@ export const announceAlert: Job<{ alertId: string; noticeId: string; wave?: numb
   },
 };
 
-export const announceEnding: Job<{ alertId: string; noticeId: string }> = {
+export const announceEnding: Job<{ alertId: AlertId; noticeId: string }> = {
   ...delivery,
   name: "alert ending",
   async run(runtime, { alertId, noticeId }) {

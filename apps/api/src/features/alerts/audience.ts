@@ -1,3 +1,4 @@
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { and, eq, exists, isNull, min, notExists, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
@@ -8,7 +9,7 @@ import { memberships } from "#features/groups/tables";
 import { alertClosures, type AlertRow, alerts } from "./tables";
 
 /** Ids come from clients, so a report could be given an alert's id. The type keeps them apart. */
-export function entriesOf(alertId: string | SQLWrapper): SQL {
+export function entriesOf(alertId: AlertId | SQLWrapper): SQL {
   return sql`${feedEntries.itemId} = ${alertId} and ${feedEntries.type} = 'alert'`;
 }
 
@@ -25,7 +26,7 @@ export function stillOpen(db: Db): SQL {
 }
 
 /** They were in one of its groups when it was sent there, and still are. */
-export function reaches(db: Db, userId: string | SQLWrapper, through?: SQL): SQL {
+export function reaches(db: Db, userId: UserId | SQLWrapper, through?: SQL): SQL {
   return exists(
     db
       .select({ one: sql`1` })
@@ -35,7 +36,7 @@ export function reaches(db: Db, userId: string | SQLWrapper, through?: SQL): SQL
   );
 }
 
-export function visibleTo(db: Db, userId: string | SQLWrapper): SQL | undefined {
+export function visibleTo(db: Db, userId: UserId | SQLWrapper): SQL | undefined {
   return or(eq(alerts.senderId, userId), reaches(db, userId));
 }
 
@@ -69,7 +70,7 @@ export async function audienceOf(
   return ids.filter((userId) => userId !== senderId);
 }
 
-export function withSender({ senderId }: Pick<AlertRow, "senderId">, userIds: string[]): string[] {
+export function withSender({ senderId }: Pick<AlertRow, "senderId">, userIds: UserId[]): string[] {
   return senderId ? [senderId, ...userIds] : userIds;
 }
 

@@ -1,4 +1,5 @@
 import type { AddressedAlert, AlertChange, AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds } from "date-fns";
 import { and, eq, isNull, not } from "drizzle-orm";
@@ -16,7 +17,7 @@ import { addressed, enterOpenGroups } from "./send";
 import { alertClosures, alertMails, alertResponses, type AlertRow } from "./tables";
 
 /** Returns the people whom the added groups reach for the first time. */
-async function widen(tx: Transaction, row: AlertRow, groupIds: string[]): Promise<string[]> {
+async function widen(tx: Transaction, row: AlertRow, groupIds: GroupId[]): Promise<string[]> {
   if (groupIds.length === 0 || row.drill) return [];
   const present = (await loadAlert(tx.db, row.id)).groupIds;
   const added = groupIds.filter((groupId) => !present.includes(groupId));
@@ -29,8 +30,8 @@ async function widen(tx: Transaction, row: AlertRow, groupIds: string[]): Promis
 
 export function changeAlert(
   runtime: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   change: AlertChange,
 ): Promise<AddressedAlert> {
   const { kind, note, awayFromHome, cannotTalk, senderCall, groupIds = [] } = change;
@@ -81,7 +82,7 @@ async function startResponsesAfresh({ db }: Transaction, row: AlertRow): Promise
   };
 }
 
-export function reopenAlert(runtime: Runtime, userId: string, alertId: string): Promise<AlertView> {
+export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId): Promise<AlertView> {
   return inTransaction(
     runtime,
     async (tx) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { AlertView, NewClosure } from "@watch/shared/contracts/alerts";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { eq } from "drizzle-orm";
 import { invalid } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
@@ -19,8 +20,8 @@ import { noticeAbout } from "./words";
 /** Takes an alert off one group's screens. It stays active for its sender and for other groups. */
 export function closeAlertForGroup(
   runtime: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   { groupId, reason }: NewClosure,
 ): Promise<AlertView> {
   return inTransaction(runtime, async (tx) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { AlertView, NewDrill } from "@watch/shared/contracts/alerts";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, inArray } from "drizzle-orm";
 import { idTaken } from "#platform/errors";
@@ -21,8 +22,8 @@ import { alerts } from "./tables";
 /** A drill travels the same way as an alert, which is its point, but counts toward no limit on real ones. */
 export function holdDrill(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   input: NewDrill,
 ): Promise<AlertView> {
   const { id = randomUUID(), kind } = input;
@@ -42,8 +43,8 @@ export function holdDrill(
 
 export async function listDrills(
   { db }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   query: PageQuery,
 ): Promise<Page<AlertView>> {
   await viewGroup(db, userId, groupId, "readAdmin");

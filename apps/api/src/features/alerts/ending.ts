@@ -1,4 +1,5 @@
 import type { AlertOutcome, AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { and, lte } from "drizzle-orm";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
@@ -20,8 +21,8 @@ export async function endAlert(tx: Transaction, row: AlertRow, outcome: AlertOut
 
 export function resolveAlert(
   runtime: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   outcome: AlertOutcome,
 ): Promise<AlertView> {
   return inTransaction(
@@ -36,8 +37,8 @@ export function resolveAlert(
 
 export function withdrawAlert(
   runtime: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
 ): Promise<{ hadArrived: boolean }> {
   return inTransaction(runtime, async (tx) => {
     // Sending takes the same lock, so the alert is either stored by now or will find the note below.

@@ -1,3 +1,4 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { subMilliseconds } from "date-fns";
 import { and, eq, lte, not, sql } from "drizzle-orm";
@@ -28,7 +29,7 @@ export async function blurEndedAlerts({ db, clock }: Runtime): Promise<void> {
 }
 
 /** For an account that is being deleted: erases where they were, and ends what is active as unconfirmed. */
-export async function eraseAlertsOf(tx: Transaction, userId: string): Promise<void> {
+export async function eraseAlertsOf(tx: Transaction, userId: UserId): Promise<void> {
   const theirs = await tx.db
     .update(alerts)
     .set({

@@ -1,4 +1,5 @@
 import type { AlertListQuery, AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import { and, desc, eq, inArray, lt, not, type SQL } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
@@ -14,7 +15,7 @@ import { alerts } from "./tables";
 
 export async function pageOfAlerts(
   db: Db,
-  userId: string,
+  userId: UserId,
   { cursor, limit }: AlertListQuery,
   only: SQL | undefined,
 ): Promise<Page<AlertView>> {
@@ -29,7 +30,7 @@ export async function pageOfAlerts(
   return { items: await viewAlerts(db, userId, alertIds), nextCursor };
 }
 
-export function listAlerts({ db }: Runtime, userId: string, query: AlertListQuery): Promise<Page<AlertView>> {
+export function listAlerts({ db }: Runtime, userId: UserId, query: AlertListQuery): Promise<Page<AlertView>> {
   // Few alerts are active at once, so start from those. For the others, start from the person's groups.
   if (query.status === "active") return pageOfAlerts(db, userId, query, and(isActive, visibleTo(db, userId)));
   const theirs = unionAll(
@@ -43,6 +44,6 @@ export function listAlerts({ db }: Runtime, userId: string, query: AlertListQuer
   return pageOfAlerts(db, userId, query, and(inArray(alerts.id, theirs), query.status && not(isActive)));
 }
 
-export function readAlert({ db }: Runtime, userId: string, alertId: string): Promise<AlertView> {
+export function readAlert({ db }: Runtime, userId: UserId, alertId: AlertId): Promise<AlertView> {
   return viewAlert(db, userId, alertId);
 }

@@ -1,4 +1,5 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { and, eq, not, notExists, type SQL, sql } from "drizzle-orm";
 import { uuidArray } from "#platform/db/columns";
@@ -13,8 +14,8 @@ import { alertMails, alertResponses, alerts } from "./tables";
 import { noticeAbout } from "./words";
 
 interface Addressee {
-  alertId: string;
-  userId: string;
+  alertId: AlertId;
+  userId: UserId;
 }
 
 const giveUpAfterMs = alertTiming.endsByItselfAfterMs;
@@ -93,7 +94,7 @@ export const mailAlert: Job<Addressee> = {
 };
 
 /** Queues a mail for everyone whose app has not confirmed the alert, or who has not seen it. Each gets one. */
-export const mailTheUnreached: Job<{ alertId: string; wave?: number; unless: "delivered" | "seen" }> = {
+export const mailTheUnreached: Job<{ alertId: AlertId; wave?: number; unless: "delivered" | "seen" }> = {
   name: "alert follow-up",
   lane: "local",
   priority: "alert",
@@ -103,7 +104,7 @@ export const mailTheUnreached: Job<{ alertId: string; wave?: number; unless: "de
       const row = await lockAlert(tx, alertId);
       if (!row || row.outcome) return;
       const audience = await audienceOf(tx.db, row, { wave, through: stillOpen(tx.db) });
-      const { rows } = await tx.db.execute<{ alertId: string; userId: string }>(sql`
+      const { rows } = await tx.db.execute<{ alertId: AlertId; userId: UserId }>(sql`
         insert into ${alertMails} (alert_id, user_id)
         select ${alertId}, id from unnest(${uuidArray(audience)}) id
         where id not in (
@@ -114,7 +115,7 @@ export const mailTheUnreached: Job<{ alertId: string; wave?: number; unless: "de
     }),
 };
 
-export async function queueEndingMails(tx: Transaction, alertId: string): Promise<void> {
+export async function queueEndingMails(tx: Transaction, alertId: AlertId): Promise<void> {
   const mailed = await tx.db
     .select({ alertId: alertMails.alertId, userId: alertMails.userId })
     .from(alertMails)

@@ -1,4 +1,5 @@
 import type { Alert, AlertResponse, AlertView, Responder } from "@watch/shared/contracts/alerts";
+import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { sizes } from "@watch/shared/rules/limits";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
@@ -27,7 +28,7 @@ export function presentResponse(stored: StoredResponse | null | undefined): Aler
 interface AlertParts {
   row: AlertRow;
   senderName: string | null;
-  groupIds: string[];
+  groupIds: GroupId[];
   anotherIsActive?: boolean;
   helpers: Omit<Responder, "delivered">[];
 }
@@ -105,7 +106,7 @@ const partColumns = {
 };
 
 /** The alert as it goes to everyone. */
-export async function loadAlert(db: Db, alertId: string): Promise<Alert> {
+export async function loadAlert(db: Db, alertId: AlertId): Promise<Alert> {
   const parts = await db
     .select(partColumns)
     .from(alerts)
@@ -151,7 +152,7 @@ const closuresSeenBy = prepared("closures as seen", (db) => {
 });
 
 /** Those of the alerts that this person may see, newest first, in two queries. */
-export async function viewAlerts(db: Db, userId: string, alertIds: string[]): Promise<AlertView[]> {
+export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): Promise<AlertView[]> {
   if (alertIds.length === 0) return [];
   const found = await alertsSeenBy(db).execute({ userId, alertIds });
   const closures = await closuresSeenBy(db).execute({ userId, alertIds });
@@ -175,7 +176,7 @@ export function notAlerted(): HttpError {
   return forbidden("not_alerted", "This alert was not sent to you, or you are no longer in its group.");
 }
 
-export async function viewAlert(db: Db, userId: string, alertId: string): Promise<AlertView> {
+export async function viewAlert(db: Db, userId: UserId, alertId: AlertId): Promise<AlertView> {
   const [view] = await viewAlerts(db, userId, [alertId]);
   if (view) return view;
   throw (await db.$count(alerts, eq(alerts.id, alertId))) > 0 ? notAlerted() : missing("alert");

@@ -1,4 +1,5 @@
 import type { AlertChange, AlertKind, AlertView } from "@watch/shared/contracts/alerts";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { spokenAddress } from "@watch/shared/rules/names";
 import { addMilliseconds, subSeconds } from "date-fns";
@@ -31,7 +32,7 @@ export interface Raising extends AlertChange {
   kind: AlertKind;
   drill: boolean;
   /** Locked, and open to the sender. */
-  groupIds: string[];
+  groupIds: GroupId[];
   raisedSecondsAgo?: number;
 }
 
@@ -60,11 +61,11 @@ const insertEntries = prepared("insert alert entries", (db) =>
 /** Who is in the groups, and the sequence number that parts them from whoever joins later. */
 export interface Audience {
   seq: number;
-  memberIds: string[];
+  memberIds: UserId[];
 }
 
 /** Call with the groups locked. */
-export function readAudience({ db }: Transaction, groupIds: string[]): Promise<Audience> {
+export function readAudience({ db }: Transaction, groupIds: GroupId[]): Promise<Audience> {
   return seqAndMembers(db).execute({ groupIds }).then(onlyRow);
 }
 
@@ -119,7 +120,7 @@ export function raiseAlert(
 export async function addToGroups(
   { db }: Transaction,
   row: AlertRow,
-  groupIds: string[],
+  groupIds: GroupId[],
   audienceSeq: number,
 ): Promise<void> {
   await insertEntries(db).execute({ ...row, groupIds, audienceSeq });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { AlertReply, NewAlertReply } from "@watch/shared/contracts/alerts";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
@@ -30,8 +31,8 @@ function presentReply(reply: typeof alertReplies.$inferSelect, authorName: strin
 
 export async function listReplies(
   { db }: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AlertReply>> {
   await viewAlert(db, userId, alertId);
@@ -50,8 +51,8 @@ export async function listReplies(
 
 export function replyToAlert(
   runtime: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   input: NewAlertReply,
 ): Promise<AlertReply> {
   const { id = randomUUID(), text } = input;

@@ -1,5 +1,7 @@
 import type { Responder } from "@watch/shared/contracts/alerts";
-import { id, line } from "@watch/shared/contracts/fields";
+import { line } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { sizes } from "@watch/shared/rules/limits";
 import { shownName } from "@watch/shared/rules/names";
@@ -15,13 +17,13 @@ import { audienceOf } from "./audience";
 import { presentResponse, viewAlert } from "./present";
 import { alertResponses } from "./tables";
 
-const nameCursor = z.tuple([line(0, sizes.displayName), id]);
+const nameCursor = z.tuple([line(0, sizes.displayName), anyId]);
 
 /** A drill lists its whole audience, to its group's coordinators. A real alert lists those who saw it, to its sender. */
 export async function listResponders(
   { db }: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Responder>> {
   const alert = await viewAlert(db, userId, alertId);

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { AlertResponse, ResponseStatus } from "@watch/shared/contracts/alerts";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { type Answer, isAnswer, withoutAnswer, withStatus } from "@watch/shared/rules/alert-response";
 import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, sql } from "drizzle-orm";
@@ -17,21 +18,25 @@ import { loadAlert, notAlerted, presentResponse } from "./present";
 import { alertResponses, type AlertRow } from "./tables";
 
 interface Responding {
-  alertId: string;
-  userId: string;
+  alertId: AlertId;
+  userId: UserId;
   /** An answer is refused once the alert has ended. A mere confirmation is then ignored. */
   isAnswer: boolean;
   apply(response: AlertResponse): AlertResponse;
 }
 
 interface Step {
-  userId: string;
+  userId: UserId;
   before: AlertResponse;
   after: AlertResponse;
 }
 
 /** The responses so far of those among these people whom the alert reaches. */
-async function stepsFor({ db }: Transaction, alertId: string, userIds: string[]): Promise<Map<string, Step>> {
+async function stepsFor(
+  { db }: Transaction,
+  alertId: AlertId,
+  userIds: UserId[],
+): Promise<Map<string, Step>> {
   const rows = await db
     .select({ userId: memberships.userId, stored: alertResponses })
     .from(feedEntries)
@@ -89,7 +94,7 @@ async function tellOf(tx: Transaction, row: AlertRow, steps: Step[]): Promise<vo
 
 async function recordFor(
   tx: Transaction,
-  alertId: string,
+  alertId: AlertId,
   batch: Responding[],
 ): Promise<(AlertResponse | Error)[]> {
   const row = await lockAlert(tx, alertId);
@@ -129,8 +134,8 @@ const recorderOf = perRuntime((runtime) =>
 
 export function respond(
   runtime: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   status: ResponseStatus,
 ): Promise<AlertResponse> {
   return recorderOf(runtime)({
@@ -143,8 +148,8 @@ export function respond(
 
 export function takeBack(
   runtime: Runtime,
-  userId: string,
-  alertId: string,
+  userId: UserId,
+  alertId: AlertId,
   answer?: Answer,
 ): Promise<AlertResponse> {
   return recorderOf(runtime)({

@@ -1,3 +1,4 @@
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { onlyRow } from "#platform/db/rows";
@@ -6,12 +7,12 @@ import type { Transaction } from "#platform/transaction";
 import { type AlertRow, alerts } from "./tables";
 
 /** Lock it after the user and any groups. */
-export async function lockAlert({ db }: Transaction, alertId: string): Promise<AlertRow | undefined> {
+export async function lockAlert({ db }: Transaction, alertId: AlertId): Promise<AlertRow | undefined> {
   const [row] = await db.select().from(alerts).where(eq(alerts.id, alertId)).for("no key update");
   return row;
 }
 
-export async function lockOwnAlert(tx: Transaction, userId: string, alertId: string): Promise<AlertRow> {
+export async function lockOwnAlert(tx: Transaction, userId: UserId, alertId: AlertId): Promise<AlertRow> {
   const row = await lockAlert(tx, alertId);
   if (!row) throw missing("alert");
   if (row.senderId !== userId)
@@ -24,7 +25,7 @@ export const nextRevision: SQL = sql`${alerts.revision} + 1`;
 
 export function revise(
   { db }: Transaction,
-  alertId: string,
+  alertId: AlertId,
   change: PgUpdateSetSource<typeof alerts>,
 ): Promise<AlertRow> {
   return db

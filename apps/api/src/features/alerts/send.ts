@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { AddressedAlert, AlertView, NewAlert } from "@watch/shared/contracts/alerts";
+import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { mayDo, type Standing } from "@watch/shared/rules/group-access";
 import { differenceInMilliseconds } from "date-fns";
@@ -41,7 +42,12 @@ const findCircumstances = prepared("alert circumstances", (db) => {
 });
 
 /** Unlike other posts, an alert goes to whichever of its groups can still take it. */
-export async function enterOpenGroups(tx: Transaction, userId: string, alertId: string, groupIds: string[]) {
+export async function enterOpenGroups(
+  tx: Transaction,
+  userId: UserId,
+  alertId: AlertId,
+  groupIds: GroupId[],
+) {
   const [, { standings, ...facts }] = await together(
     lockGroups(tx, groupIds, "post"),
     findCircumstances(tx.db).execute({ userId, alertId, groupIds }).then(onlyRow),
@@ -60,7 +66,7 @@ export function addressed(view: AlertView, askedFor: string[]): AddressedAlert {
   return { ...view, skippedGroupIds: askedFor.filter((groupId) => !view.groupIds.includes(groupId)) };
 }
 
-async function everyGroupOf({ db }: Transaction, userId: string): Promise<string[]> {
+async function everyGroupOf({ db }: Transaction, userId: UserId): Promise<string[]> {
   const rows = await db
     .select({ id: memberships.groupId })
     .from(memberships)
@@ -68,7 +74,7 @@ async function everyGroupOf({ db }: Transaction, userId: string): Promise<string
   return rows.map(({ id }) => id);
 }
 
-export function sendAlert(runtime: Runtime, userId: string, input: NewAlert): Promise<AddressedAlert> {
+export function sendAlert(runtime: Runtime, userId: UserId, input: NewAlert): Promise<AddressedAlert> {
   const { id = randomUUID() } = input;
   return inTransaction(
     runtime,

@@ -1,4 +1,5 @@
 import type { AlertKind, AlertOutcome, HelpAnswer, SenderCall } from "@watch/shared/contracts/alerts";
+import type { AlertId, GroupId, ReplyId, UserId } from "@watch/shared/contracts/ids";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -18,9 +19,11 @@ import { users } from "#features/accounts/tables";
 export const alerts = pgTable(
   "alerts",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<AlertId>().primaryKey(),
     seq: seq().notNull(),
-    senderId: uuid().references(() => users.id, { onDelete: "set null" }),
+    senderId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     kind: text().$type<AlertKind>().notNull(),
     drill: boolean().notNull(),
     lat: doublePrecision(),
@@ -63,11 +66,13 @@ export type AlertRow = typeof alerts.$inferSelect;
 
 const alertId = () =>
   uuid()
+    .$type<AlertId>()
     .notNull()
     .references(() => alerts.id, { onDelete: "cascade" });
 
 const ownerId = () =>
   uuid()
+    .$type<UserId>()
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
 
@@ -101,10 +106,12 @@ export const alertMails = pgTable(
 export const alertReplies = pgTable(
   "alert_replies",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<ReplyId>().primaryKey(),
     seq: seq().notNull(),
     alertId: alertId(),
-    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    authorId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
     createdAt: timestampColumn().notNull(),
   },
@@ -116,9 +123,12 @@ export const alertClosures = pgTable(
   {
     alertId: alertId(),
     groupId: uuid()
+      .$type<GroupId>()
       .notNull()
       .references(() => groups.id, { onDelete: "cascade" }),
-    closedBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    closedBy: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     reason: text().notNull(),
     closedAt: timestampColumn().notNull(),
   },
@@ -128,6 +138,6 @@ export const alertClosures = pgTable(
 /** Alerts that were cancelled before they arrived. A request that was still on its way is refused. */
 export const withdrawnAlerts = pgTable(
   "withdrawn_alerts",
-  { senderId: ownerId(), alertId: uuid().notNull() },
+  { senderId: ownerId(), alertId: uuid().$type<AlertId>().notNull() },
   (table) => [primaryKey({ columns: [table.senderId, table.alertId] })],
 );

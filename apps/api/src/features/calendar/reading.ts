@@ -1,5 +1,7 @@
 import type { CalendarEvent, EventQuery } from "@watch/shared/contracts/calendar";
-import { id, instant } from "@watch/shared/contracts/fields";
+import { instant } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
+import type { EventId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { shownName } from "@watch/shared/rules/names";
@@ -15,7 +17,7 @@ import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { eventGroups, eventPeople, events } from "./tables";
 
-const eventCursor = z.tuple([instant, id]);
+const eventCursor = z.tuple([instant, anyId]);
 
 const viewerId = param("userId");
 
@@ -93,7 +95,7 @@ function presentEvent({ people, ...event }: Awaited<ReturnType<typeof selectEven
 
 export async function listEvents(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   query: EventQuery,
 ): Promise<Page<CalendarEvent>> {
   const { from, to, cursor, limit } = query;
@@ -112,7 +114,11 @@ export async function listEvents(
   );
 }
 
-export async function readEvent({ db }: { db: Db }, userId: string, eventId: string): Promise<CalendarEvent> {
+export async function readEvent(
+  { db }: { db: Db },
+  userId: UserId,
+  eventId: EventId,
+): Promise<CalendarEvent> {
   const [event] = await oneEvent(db).execute({ userId, eventId });
   if (!event) throw missing("event");
   return presentEvent(event);

@@ -1,4 +1,5 @@
 import type { EventType } from "@watch/shared/contracts/calendar";
+import type { EventId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
@@ -7,8 +8,9 @@ import { users } from "#features/accounts/tables";
 export const events = pgTable(
   "events",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<EventId>().primaryKey(),
     ownerId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     title: text().notNull(),
@@ -25,9 +27,11 @@ export const eventGroups = pgTable(
   "event_groups",
   {
     eventId: uuid()
+      .$type<EventId>()
       .notNull()
       .references(() => events.id, { onDelete: "cascade" }),
     groupId: uuid()
+      .$type<GroupId>()
       .notNull()
       .references(() => groups.id, { onDelete: "cascade" }),
     /** For an away event: only those who joined before this sequence number may see it. */
@@ -46,9 +50,11 @@ export const eventPeople = pgTable(
   "event_people",
   {
     eventId: uuid()
+      .$type<EventId>()
       .notNull()
       .references(() => events.id, { onDelete: "cascade" }),
     userId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
   },

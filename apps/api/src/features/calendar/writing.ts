@@ -5,6 +5,7 @@ import {
   type NewEvent,
   newEvent,
 } from "@watch/shared/contracts/calendar";
+import type { EventId, UserId } from "@watch/shared/contracts/ids";
 import { and, eq, isNull, not } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
@@ -24,7 +25,7 @@ function columnsOf({ title, type, startsAt, endsAt, note }: NewEvent): Omit<Even
   return { title, type, startsAt: new Date(startsAt), endsAt: new Date(endsAt), note: note || null };
 }
 
-async function share(tx: Transaction, ownerId: string, eventId: string, event: NewEvent): Promise<void> {
+async function share(tx: Transaction, ownerId: UserId, eventId: EventId, event: NewEvent): Promise<void> {
   const { db } = tx;
   const { visibleGroupIds } = event;
   const userIds = event.visibleUserIds.filter((userId) => userId !== ownerId);
@@ -60,7 +61,7 @@ async function tellViewers(tx: Transaction, ...versions: CalendarEvent[]): Promi
 }
 
 /** The owner's lock also puts their changes to the event in a row. */
-async function takeOwnEvent(tx: Transaction, userId: string, eventId: string): Promise<CalendarEvent> {
+async function takeOwnEvent(tx: Transaction, userId: UserId, eventId: EventId): Promise<CalendarEvent> {
   await lockUser(tx, userId);
   const event = await readEvent(tx, userId, eventId);
   if (event.ownerId !== userId)
@@ -68,7 +69,7 @@ async function takeOwnEvent(tx: Transaction, userId: string, eventId: string): P
   return event;
 }
 
-export function createEvent(runtime: Runtime, userId: string, input: NewEvent): Promise<CalendarEvent> {
+export function createEvent(runtime: Runtime, userId: UserId, input: NewEvent): Promise<CalendarEvent> {
   const { id = randomUUID() } = input;
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
@@ -93,8 +94,8 @@ export function createEvent(runtime: Runtime, userId: string, input: NewEvent): 
 
 export function changeEvent(
   runtime: Runtime,
-  userId: string,
-  eventId: string,
+  userId: UserId,
+  eventId: EventId,
   change: EventChange,
 ): Promise<CalendarEvent> {
   return inTransaction(runtime, async (tx) => {
@@ -110,7 +111,7 @@ export function changeEvent(
 }
 
 /** Works in an archived group too: nobody should have to leave an away event on show. */
-export function eraseEvent(runtime: Runtime, userId: string, eventId: string): Promise<void> {
+export function eraseEvent(runtime: Runtime, userId: UserId, eventId: EventId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const event = await takeOwnEvent(tx, userId, eventId);
     await noteErased(tx.db, eventId);

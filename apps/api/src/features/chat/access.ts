@@ -1,3 +1,4 @@
+import type { ConversationId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { inBatches } from "#platform/db/batches";
@@ -14,16 +15,19 @@ import { chatParticipants, conversations } from "./tables";
 
 export interface Chat {
   id: string;
-  groupId: string | null;
+  groupId: GroupId | null;
 }
 
-function isParticipant(conversationId: string | SQLWrapper, userId: string | SQLWrapper): SQL | undefined {
+function isParticipant(
+  conversationId: ConversationId | SQLWrapper,
+  userId: UserId | SQLWrapper,
+): SQL | undefined {
   return and(eq(chatParticipants.conversationId, conversationId), eq(chatParticipants.userId, userId));
 }
 
 interface Visit {
-  userId: string;
-  conversationId: string;
+  userId: UserId;
+  conversationId: ConversationId;
 }
 
 /** One row for each visit, in order. */
@@ -66,7 +70,7 @@ async function checkVisits(db: Db, visits: readonly Visit[]): Promise<(Chat | Ht
 }
 
 /** The chat, if this person may read it. */
-export async function viewChat(db: Db, userId: string, conversationId: string): Promise<Chat> {
+export async function viewChat(db: Db, userId: UserId, conversationId: ConversationId): Promise<Chat> {
   const chat = onlyRow(await checkVisits(db, [{ userId, conversationId }]));
   if (chat instanceof HttpError) throw chat;
   return chat;
@@ -86,7 +90,7 @@ export async function readersOf(db: Db, { id, groupId }: Chat): Promise<string[]
 /** Never backwards, and never past the last line. */
 export async function moveReadSeq(
   db: Db,
-  userId: string,
+  userId: UserId,
   { id, groupId }: Chat,
   position: number,
 ): Promise<void> {

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Conversation, NewConversation } from "@watch/shared/contracts/chat";
-import { id as uuid } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
+import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, gt, or, type SQL, sql } from "drizzle-orm";
@@ -23,10 +24,10 @@ import { viewChat } from "./access";
 import { loadMessages } from "./messages";
 import { chatMessages, chatParticipants, conversations } from "./tables";
 
-const latestFirst = z.tuple([seqCursor, uuid]);
+const latestFirst = z.tuple([seqCursor, anyId]);
 
 interface Participant {
-  userId: string;
+  userId: UserId;
   displayName: string;
   photoUrl: string | null;
 }
@@ -79,7 +80,7 @@ const oneChat = prepared("one chat", (db) => selectChats(db, eq(conversations.id
 
 async function presentChats(
   db: Db,
-  userId: string,
+  userId: UserId,
   rows: Awaited<ReturnType<typeof selectChats>>,
 ): Promise<Conversation[]> {
   const lastLines = await loadMessages(
@@ -104,7 +105,7 @@ async function presentChats(
 
 export async function listChats(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
   const [seq, id] = readCursor(latestFirst, cursor) ?? [Number.MAX_SAFE_INTEGER, nilId];
@@ -115,8 +116,8 @@ export async function listChats(
 
 export async function readChat(
   { db }: { db: Db },
-  userId: string,
-  conversationId: string,
+  userId: UserId,
+  conversationId: ConversationId,
 ): Promise<Conversation> {
   await viewChat(db, userId, conversationId);
   const [chat] = await presentChats(db, userId, await oneChat(db).execute({ userId, conversationId }));
@@ -126,7 +127,7 @@ export async function readChat(
 
 export function openDirectChat(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   input: NewConversation,
 ): Promise<Conversation> {
   const otherIds = input.userIds.filter((otherId) => otherId !== userId);

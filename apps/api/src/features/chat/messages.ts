@@ -1,4 +1,5 @@
 import type { ChatMessage } from "@watch/shared/contracts/chat";
+import type { ConversationId, MessageId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, getTableColumns, lt, not, type SQL, sql } from "drizzle-orm";
@@ -63,8 +64,8 @@ export async function loadMessages(db: Db, ids: string[]): Promise<ChatMessage[]
 
 export async function listMessages(
   runtime: Runtime,
-  userId: string,
-  conversationId: string,
+  userId: UserId,
+  conversationId: ConversationId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ChatMessage>> {
   await chatViewerOf(runtime)({ userId, conversationId });
@@ -81,8 +82,8 @@ export async function listMessages(
 
 export function markChatRead(
   runtime: Runtime,
-  userId: string,
-  conversationId: string,
+  userId: UserId,
+  conversationId: ConversationId,
   position: number,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
@@ -93,9 +94,9 @@ export function markChatRead(
 
 export function deleteMessage(
   runtime: Runtime,
-  userId: string,
-  conversationId: string,
-  lineId: string,
+  userId: UserId,
+  conversationId: ConversationId,
+  lineId: MessageId,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const chat = await viewChat(tx.db, userId, conversationId);

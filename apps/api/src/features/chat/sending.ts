@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ChatMessage, NewChatMessage } from "@watch/shared/contracts/chat";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { and, eq, ne } from "drizzle-orm";
 import { onlyRow } from "#platform/db/rows";
 import { nextSeq } from "#platform/db/sequence";
@@ -18,7 +19,7 @@ import { chatMessages, chatParticipants, conversations } from "./tables";
 /** Returns the group's name, for a group's chat. */
 async function enterChat(
   tx: Transaction,
-  userId: string,
+  userId: UserId,
   { id, groupId }: Chat,
 ): Promise<string | undefined> {
   if (groupId) return (await enterGroup(tx, userId, groupId, "post")).group.name;
@@ -35,7 +36,7 @@ async function enterChat(
   throw forbidden("no_shared_group", "You no longer share a group with anyone in this chat.");
 }
 
-export function sendMessage(runtime: Runtime, userId: string, input: NewChatMessage): Promise<ChatMessage> {
+export function sendMessage(runtime: Runtime, userId: UserId, input: NewChatMessage): Promise<ChatMessage> {
   const { id = randomUUID(), conversationId, text } = input;
   return inTransaction(runtime, async (tx) => {
     const { db, now } = tx;

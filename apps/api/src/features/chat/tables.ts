@@ -1,3 +1,4 @@
+import type { ConversationId, GroupId, MessageId, UserId } from "@watch/shared/contracts/ids";
 import { boolean, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
@@ -5,8 +6,9 @@ import { users } from "#features/accounts/tables";
 
 /** A group's conversation has the group's own id. */
 export const conversations = pgTable("conversations", {
-  id: uuid().primaryKey(),
+  id: uuid().$type<ConversationId>().primaryKey(),
   groupId: uuid()
+    .$type<GroupId>()
     .unique()
     .references(() => groups.id, { onDelete: "cascade" }),
   /** A direct chat's sorted participants, so that the same people always get the same chat. */
@@ -19,9 +21,11 @@ export const chatParticipants = pgTable(
   "chat_participants",
   {
     conversationId: uuid()
+      .$type<ConversationId>()
       .notNull()
       .references(() => conversations.id, { onDelete: "cascade" }),
     userId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     readSeq: seq().notNull().default(0),
@@ -34,12 +38,15 @@ export const chatParticipants = pgTable(
 export const chatMessages = pgTable(
   "chat_messages",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<MessageId>().primaryKey(),
     conversationId: uuid()
+      .$type<ConversationId>()
       .notNull()
       .references(() => conversations.id, { onDelete: "cascade" }),
     seq: seq().notNull(),
-    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    authorId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
     /** The text is erased but the row stays, so that a late retry cannot bring it back. */
     deleted: boolean().notNull().default(false),

@@ -1,4 +1,5 @@
 import type { Checklist } from "@watch/shared/contracts/checklists";
+import type { ChecklistId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { numbered } from "@watch/shared/rules/checklist-items";
 import { shownName } from "@watch/shared/rules/names";
@@ -12,7 +13,7 @@ import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { checklistPeople, checklists } from "./tables";
 
-function visibleTo(userId: string): SQL {
+function visibleTo(userId: UserId): SQL {
   return sql`${checklists.id} in (
     select id from ${checklists} where owner_id = ${userId}
     union all
@@ -22,7 +23,7 @@ function visibleTo(userId: string): SQL {
 
 async function findChecklists(
   db: Db,
-  userId: string,
+  userId: UserId,
   where: SQL | undefined,
   limit: number,
 ): Promise<(Checklist & { seq: number })[]> {
@@ -60,7 +61,7 @@ async function findChecklists(
 
 export async function listChecklists(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Checklist>> {
   const where = lt(checklists.seq, seqBefore(cursor));
@@ -69,8 +70,8 @@ export async function listChecklists(
 
 export async function readChecklist(
   { db }: { db: Db },
-  userId: string,
-  checklistId: string,
+  userId: UserId,
+  checklistId: ChecklistId,
 ): Promise<Checklist> {
   const [list] = await findChecklists(db, userId, eq(checklists.id, checklistId), 1);
   if (!list) throw missing("checklist");

@@ -1,3 +1,4 @@
+import type { ChecklistId, UserId } from "@watch/shared/contracts/ids";
 import type { Item } from "@watch/shared/rules/checklist-items";
 import { index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { seq, timestampColumn } from "#platform/db/columns";
@@ -6,9 +7,10 @@ import { users } from "#features/accounts/tables";
 export const checklists = pgTable(
   "checklists",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<ChecklistId>().primaryKey(),
     seq: seq().notNull(),
     ownerId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     title: text().notNull(),
@@ -23,9 +25,11 @@ export const checklistPeople = pgTable(
   "checklist_people",
   {
     checklistId: uuid()
+      .$type<ChecklistId>()
       .notNull()
       .references(() => checklists.id, { onDelete: "cascade" }),
     userId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
   },

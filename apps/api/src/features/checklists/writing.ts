@@ -7,6 +7,7 @@ import {
   type NewChecklist,
   type NewItem,
 } from "@watch/shared/contracts/checklists";
+import type { ChecklistId, UserId } from "@watch/shared/contracts/ids";
 import { type Item, withItem, withItemChanged, withoutItem } from "@watch/shared/rules/checklist-items";
 import { sizes } from "@watch/shared/rules/limits";
 import { and, eq } from "drizzle-orm";
@@ -32,9 +33,9 @@ function tellViewers(tx: Transaction, ...versions: Checklist[]): void {
 
 async function share(
   { db }: Transaction,
-  ownerId: string,
-  checklistId: string,
-  sharedUserIds: string[],
+  ownerId: UserId,
+  checklistId: ChecklistId,
+  sharedUserIds: UserId[],
 ): Promise<void> {
   const userIds = sharedUserIds.filter((userId) => userId !== ownerId);
   await requireNeighbours(db, ownerId, userIds);
@@ -44,12 +45,20 @@ async function share(
 }
 
 /** Locks the list before reading it, so that a change builds on the one before. */
-async function takeChecklist({ db }: Transaction, userId: string, checklistId: string): Promise<Checklist> {
+async function takeChecklist(
+  { db }: Transaction,
+  userId: UserId,
+  checklistId: ChecklistId,
+): Promise<Checklist> {
   await db.select({ id: checklists.id }).from(checklists).where(eq(checklists.id, checklistId)).for("update");
   return readChecklist({ db }, userId, checklistId);
 }
 
-async function takeOwnChecklist(tx: Transaction, userId: string, checklistId: string): Promise<Checklist> {
+async function takeOwnChecklist(
+  tx: Transaction,
+  userId: UserId,
+  checklistId: ChecklistId,
+): Promise<Checklist> {
   const list = await takeChecklist(tx, userId, checklistId);
   if (list.ownerId !== userId) {
     throw forbidden("not_owner", "Only the person who made a checklist can rename, share or delete it.");
@@ -71,7 +80,7 @@ async function save(
   return after;
 }
 
-export function createChecklist(runtime: Runtime, userId: string, input: NewChecklist): Promise<Checklist> {
+export function createChecklist(runtime: Runtime, userId: UserId, input: NewChecklist): Promise<Checklist> {
   const { id = randomUUID(), title, sharedUserIds } = input;
   const items = input.items.map(toItem);
   if (new Set(items.map((item) => item.id)).size < items.length)
@@ -101,8 +110,8 @@ export function createChecklist(runtime: Runtime, userId: string, input: NewChec
 
 export function changeChecklist(
   runtime: Runtime,
-  userId: string,
-  checklistId: string,
+  userId: UserId,
+  checklistId: ChecklistId,
   change: ChecklistChange,
 ): Promise<Checklist> {
   return inTransaction(runtime, async (tx) => {
@@ -112,7 +121,7 @@ export function changeChecklist(
   });
 }
 
-export function eraseChecklist(runtime: Runtime, userId: string, checklistId: string): Promise<void> {
+export function eraseChecklist(runtime: Runtime, userId: UserId, checklistId: ChecklistId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const list = await takeOwnChecklist(tx, userId, checklistId);
     await noteErased(tx.db, checklistId);
@@ -123,8 +132,8 @@ export function eraseChecklist(runtime: Runtime, userId: string, checklistId: st
 
 function editItems(
   runtime: Runtime,
-  userId: string,
-  checklistId: string,
+  userId: UserId,
+  checklistId: ChecklistId,
   edit: (items: Item[]) => Item[],
 ): Promise<Checklist> {
   return inTransaction(runtime, async (tx) => {
@@ -137,8 +146,8 @@ function editItems(
 
 export function addItem(
   runtime: Runtime,
-  userId: string,
-  checklistId: string,
+  userId: UserId,
+  checklistId: ChecklistId,
   item: NewItem,
 ): Promise<Checklist> {
   return editItems(runtime, userId, checklistId, (items) => withItem(items, toItem(item)));
@@ -146,8 +155,8 @@ export function addItem(
 
 export function changeItem(
   runtime: Runtime,
-  userId: string,
-  checklistId: string,
+  userId: UserId,
+  checklistId: ChecklistId,
   itemId: string,
   change: ItemChange,
 ): Promise<Checklist> {
@@ -159,8 +168,8 @@ export function changeItem(
 
 export function eraseItem(
   runtime: Runtime,
-  userId: string,
-  checklistId: string,
+  userId: UserId,
+  checklistId: ChecklistId,
   itemId: string,
 ): Promise<Checklist> {
   return editItems(runtime, userId, checklistId, (items) => withoutItem(items, itemId));

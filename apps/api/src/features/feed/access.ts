@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { type GroupAction, groupObstacle, mayDo } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
@@ -11,8 +12,8 @@ import { groups, memberships } from "#features/groups/tables";
  */
 export async function groupsAllowing(
   db: Db,
-  userId: string,
-  groupIds: string[],
+  userId: UserId,
+  groupIds: GroupId[],
   action: GroupAction,
 ): Promise<string[]> {
   const standings = await db
@@ -26,9 +27,9 @@ export async function groupsAllowing(
   throw groupError((standing && groupObstacle(standing, action)) ?? "not_member");
 }
 
-export async function viewItem<Item extends { groupIds: string[] }>(
+export async function viewItem<Item extends { groupIds: GroupId[] }>(
   db: Db,
-  userId: string,
+  userId: UserId,
   item: Item,
 ): Promise<Item> {
   await groupsAllowing(db, userId, item.groupIds, "read");

@@ -1,4 +1,5 @@
 import type { FeedItem } from "@watch/shared/contracts/feed";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, desc, eq, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
@@ -28,7 +29,7 @@ export async function refuseIdInFeeds(db: Db, itemId: string): Promise<void> {
 export async function addToFeeds(
   { db, now }: Transaction,
   item: Omit<typeof feedEntries.$inferInsert, "groupId" | "seq" | "createdAt">,
-  groupIds: string[],
+  groupIds: GroupId[],
 ): Promise<void> {
   await refuseIdInFeeds(db, item.itemId);
   const seq = await takeSeq(db);
@@ -45,7 +46,7 @@ export const entriesOnOffer = and(entryReachesMember, lt(feedEntries.seq, param(
 
 export const entryColumns = { id: feedEntries.itemId, type: feedEntries.type, seq: feedEntries.seq };
 
-type EntryPager = (db: Db, userId: string, query: PageQuery, slots?: object) => Promise<Page<Entry>>;
+type EntryPager = (db: Db, userId: UserId, query: PageQuery, slots?: object) => Promise<Page<Entry>>;
 
 /**
  * Pages what a person may see, newest first and each thing once. It takes one page from the index of each
@@ -80,7 +81,7 @@ export function entryPager(name: string, only?: SQL): EntryPager {
 }
 
 /** Puts each item in its entry's place. One that was deleted in between is left out. */
-export function fillPage<Item extends { id: string; groupIds: string[] }>(
+export function fillPage<Item extends { id: string; groupIds: GroupId[] }>(
   page: Page<Entry>,
   items: Item[],
 ): Page<Item> {
@@ -90,7 +91,7 @@ export function fillPage<Item extends { id: string; groupIds: string[] }>(
 
 export async function invalidateFeeds(
   tx: Transaction,
-  groupIds: string[],
+  groupIds: GroupId[],
   ...otherPaths: string[]
 ): Promise<void> {
   const feeds = groupIds.map((id) => `/groups/${id}/feed`);

@@ -1,4 +1,5 @@
 import type { FeedItem } from "@watch/shared/contracts/feed";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, lt, max, sql } from "drizzle-orm";
 import { loadAlarmNotices } from "#features/alarms/alarm-notices";
@@ -18,9 +19,9 @@ const pageGroup = entryPager("a group's feed", eq(memberships.groupId, param("gr
 /** One group's feed, or without a group, Home's. */
 export async function readFeed(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   query: PageQuery,
-  groupId?: string,
+  groupId?: GroupId,
 ): Promise<Page<FeedItem>> {
   const { db, clock } = runtime;
   if (groupId) await viewGroup(db, userId, groupId, "read");
@@ -42,8 +43,8 @@ export async function readFeed(
 /** Reading is no change to the group, so it works in an archived one. The sequence number never moves back. */
 export function markFeedRead(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   upToId?: string,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {

@@ -1,3 +1,4 @@
+import type { AlarmId, FeedItemId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { alarmNotices } from "#features/alarms/tables";
 import { seq, timestampColumn } from "#platform/db/columns";
@@ -8,8 +9,9 @@ import { users } from "#features/accounts/tables";
 export const feedEntries = pgTable(
   "feed_entries",
   {
-    itemId: uuid().notNull(),
+    itemId: uuid().$type<FeedItemId>().notNull(),
     groupId: uuid()
+      .$type<GroupId>()
       .notNull()
       .references(() => groups.id, { onDelete: "cascade" }),
     type: text().$type<"report" | "alert" | "alarm">().notNull(),
@@ -20,9 +22,13 @@ export const feedEntries = pgTable(
     /** For alerts: only those who joined before this sequence number may see it. */
     audienceSeq: seq(),
     /** So that a person's own posts are not counted as unread. Deleting them clears it, which revises the entry. */
-    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    authorId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     /** Repeats `itemId` for an alarm notice, the one item whose row is erased with its owner's account. */
-    alarmNoticeId: uuid().references(() => alarmNotices.id, { onDelete: "cascade" }),
+    alarmNoticeId: uuid()
+      .$type<AlarmId>()
+      .references(() => alarmNotices.id, { onDelete: "cascade" }),
   },
   (table) => [
     primaryKey({ columns: [table.itemId, table.groupId] }),

@@ -1,4 +1,5 @@
 import type { AdminAction, AdminLogEntry } from "@watch/shared/contracts/group-admin";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
@@ -15,8 +16,8 @@ import { adminLog } from "./tables";
 /** Writes a line in the group's log, and has its coordinators' apps fetch Admin again. */
 export async function logAdminAction(
   tx: Transaction,
-  groupId: string,
-  actorId: string | null,
+  groupId: GroupId,
+  actorId: UserId | null,
   action: AdminAction,
   details: { subjectId?: string; count?: number } = {},
 ): Promise<void> {
@@ -30,8 +31,8 @@ const subjects = alias(users, "subjects");
 
 export async function listAdminLog(
   { db }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AdminLogEntry>> {
   await viewGroup(db, userId, groupId, "readAdmin");

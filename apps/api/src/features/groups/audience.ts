@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationContent } from "@watch/shared/contracts/notifications";
 import { and, not, type SQL, sql } from "drizzle-orm";
 import { amongIds, idList } from "#platform/db/columns";
@@ -7,7 +8,7 @@ import { invalidate, type Transaction } from "#platform/transaction";
 import { type GroupRow, memberships } from "./tables";
 
 /** Everyone who is in any of these groups now, each once. */
-export async function memberIdsOf(db: Db, groupIds: string[], only?: SQL): Promise<string[]> {
+export async function memberIdsOf(db: Db, groupIds: GroupId[], only?: SQL): Promise<string[]> {
   const { ids } = await db
     .select({ ids: idList(memberships.userId) })
     .from(memberships)
@@ -19,12 +20,12 @@ export async function memberIdsOf(db: Db, groupIds: string[], only?: SQL): Promi
 export const isCoordinator: SQL = sql`${memberships.role} = 'coordinator'`;
 
 /** For changes that only Admin shows. Members are spared, so one join does not set 2,000 apps fetching. */
-export async function invalidateForCoordinators(tx: Transaction, groupId: string): Promise<void> {
+export async function invalidateForCoordinators(tx: Transaction, groupId: GroupId): Promise<void> {
   invalidate(tx, await memberIdsOf(tx.db, [groupId], isCoordinator), "/groups", `/groups/${groupId}/*`);
 }
 
 /** For changes to the group itself. */
-export async function invalidateForMembers(tx: Transaction, groupId: string): Promise<void> {
+export async function invalidateForMembers(tx: Transaction, groupId: GroupId): Promise<void> {
   invalidate(tx, await memberIdsOf(tx.db, [groupId], not(isCoordinator)), "/groups", `/groups/${groupId}`);
   await invalidateForCoordinators(tx, groupId);
 }
@@ -33,7 +34,7 @@ export async function invalidateForMembers(tx: Transaction, groupId: string): Pr
 export function aboutGroup(
   { id, name }: Pick<GroupRow, "id" | "name">,
   body: string,
-  authorId: string | null = null,
+  authorId: UserId | null = null,
 ): Omit<NotificationContent, "rings"> {
   return { topic: "group", title: name, body, path: `/groups/${id}`, subjectId: id, authorId };
 }

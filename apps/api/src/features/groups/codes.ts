@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { joinCodeAlphabet, JOIN_CODE_LENGTH } from "@watch/shared/rules/join-code";
 import { eq } from "drizzle-orm";
 import { resolvePersonalCode } from "#features/invitations/accepting";
@@ -14,7 +15,7 @@ export function randomJoinCode(): string {
 
 /** What a code lets its holder into. */
 export interface Admission {
-  groupId: string;
+  groupId: GroupId;
   /** For a personal invitation, which needs no approval. Look it up under the group's lock to `accept` it. */
   invitation?: { addressLabel: string | null; accept(): Promise<void> };
 }
@@ -23,7 +24,7 @@ export interface Admission {
 export async function resolveJoinCode(
   tx: Transaction,
   code: string,
-  userId: string,
+  userId: UserId,
 ): Promise<Admission | undefined> {
   const [admission] = await tx.db
     .select({ groupId: groups.id })

@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { type GroupAction, type GroupObstacle, groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
 import { prepared, param } from "#platform/db/prepared";
@@ -35,8 +36,8 @@ const findAccess = prepared("find seats", (db) =>
 
 async function checkAccess(
   db: Db,
-  userId: string,
-  groupIds: string[],
+  userId: UserId,
+  groupIds: GroupId[],
   action: GroupAction,
 ): Promise<GroupAccess[]> {
   const rows = await findAccess(db).execute({ userId, groupIds });
@@ -65,7 +66,7 @@ const groupLocks = { post: groupLock("share"), change: groupLock("no key update"
 /** Posts share the lock; whatever changes a group or its members takes it alone. In id order, against deadlock. */
 export async function lockGroups(
   { db }: Transaction,
-  groupIds: string[],
+  groupIds: GroupId[],
   purpose: "post" | "change",
 ): Promise<void> {
   await groupLocks[purpose](db).execute({ groupIds });
@@ -77,8 +78,8 @@ export async function lockGroups(
  */
 export async function enterGroups(
   tx: Transaction,
-  userId: string,
-  groupIds: string[],
+  userId: UserId,
+  groupIds: GroupId[],
   action: GroupAction,
 ): Promise<GroupAccess[]> {
   const [, accesses] = await together(
@@ -90,8 +91,8 @@ export async function enterGroups(
 
 export function enterGroup(
   tx: Transaction,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   action: GroupAction,
 ): Promise<GroupAccess> {
   return enterGroups(tx, userId, [groupId], action).then(onlyRow);
@@ -100,8 +101,8 @@ export function enterGroup(
 /** The same rule for reads, without a lock. */
 export function viewGroup(
   db: Db,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   action: "read" | "readAdmin",
 ): Promise<GroupAccess> {
   return checkAccess(db, userId, [groupId], action).then(onlyRow);

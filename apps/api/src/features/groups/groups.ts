@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { Group, GroupChange, NewGroup } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { and, eq } from "drizzle-orm";
 import { omit, pickBy } from "es-toolkit";
@@ -21,7 +22,7 @@ import { pinNotice } from "./pinned-notice";
 import { groups } from "./tables";
 import { readGroup } from "./views";
 
-export function createGroup(runtime: Runtime, userId: string, input: NewGroup): Promise<Group> {
+export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): Promise<Group> {
   const { id = randomUUID(), description = "", rules = groupTypeWords[input.type].starterRules } = input;
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
@@ -69,8 +70,8 @@ const archiveNews = {
 /** Only what differs is written, logged and told, so sending the same change twice has no second effect. */
 export function changeGroup(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   { pinnedNotice, ...wanted }: GroupChange,
 ): Promise<Group> {
   return inTransaction(runtime, async (tx) => {
@@ -98,7 +99,7 @@ export function changeGroup(
 }
 
 /** Call with the group locked for a change. */
-export async function replaceCode(tx: Transaction, groupId: string, actorId: string): Promise<string> {
+export async function replaceCode(tx: Transaction, groupId: GroupId, actorId: UserId): Promise<string> {
   const inviteCode = randomJoinCode();
   await tx.db.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
   await logAdminAction(tx, groupId, actorId, "code_regenerated");
@@ -107,8 +108,8 @@ export async function replaceCode(tx: Transaction, groupId: string, actorId: str
 
 export function regenerateCode(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
 ): Promise<{ inviteCode: string }> {
   return inTransaction(runtime, async (tx) => {
     await enterGroup(tx, userId, groupId, "administer");

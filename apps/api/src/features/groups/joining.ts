@@ -1,4 +1,5 @@
 import type { GroupPreview, Joining, JoinOutcome } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, not } from "drizzle-orm";
 import { forbidden, notFound, type HttpError } from "#platform/errors";
@@ -26,7 +27,7 @@ function unknownCode(): HttpError {
 /** Runs the task for a good code. A wrong guess is counted, and committed, before it is refused. */
 async function withCode<Result>(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   code: string,
   task: (tx: Transaction, admission: Admission, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
@@ -45,8 +46,8 @@ async function withCode<Result>(
 /** Where this person stands with the group. Someone who was removed is shown nothing of it. */
 async function approach(
   { db }: Transaction,
-  groupId: string,
-  userId: string,
+  groupId: GroupId,
+  userId: UserId,
 ): Promise<{ group: GroupRow; membership: GroupPreview["membership"] }> {
   const [found] = await db
     .select({
@@ -70,7 +71,7 @@ async function approach(
   return { group: found.group, membership: found.isIn ? "active" : found.isWaiting ? "pending" : "none" };
 }
 
-export function previewGroup(runtime: Runtime, userId: string, code: string): Promise<GroupPreview> {
+export function previewGroup(runtime: Runtime, userId: UserId, code: string): Promise<GroupPreview> {
   return withCode(runtime, userId, code, async (tx, { groupId, invitation }) => {
     const { group, membership } = await approach(tx, groupId, userId);
     return { ...group, membership, personal: invitation !== undefined };
@@ -79,7 +80,7 @@ export function previewGroup(runtime: Runtime, userId: string, code: string): Pr
 
 export function joinGroup(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   { code, addressLabel }: Joining,
 ): Promise<JoinOutcome> {
   return withCode(runtime, userId, code, async (tx, { groupId }, user): Promise<JoinOutcome> => {

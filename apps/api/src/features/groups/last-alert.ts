@@ -1,4 +1,5 @@
 import type { LastReach } from "@watch/shared/contracts/group-admin";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import { alertMails, alertResponses, alerts } from "#features/alerts/tables";
 import type { Db } from "#platform/db/database";
@@ -7,13 +8,13 @@ import { memberships } from "./tables";
 
 interface LastAlert {
   id: string;
-  senderId: string | null;
+  senderId: UserId | null;
   drill: boolean;
   createdAt: Date;
   audienceSeq: number | null;
 }
 
-export async function lastAlertIn(db: Db, groupId: string, only?: SQL): Promise<LastAlert | undefined> {
+export async function lastAlertIn(db: Db, groupId: GroupId, only?: SQL): Promise<LastAlert | undefined> {
   const { id, senderId, drill, createdAt } = alerts;
   const [alert] = await db
     .select({ id, senderId, drill, createdAt, audienceSeq: feedEntries.audienceSeq })

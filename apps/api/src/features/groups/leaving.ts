@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { and, eq, ne } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { noteErased } from "#platform/db/erased-ids";
@@ -21,7 +22,7 @@ export async function leave(tx: Transaction, membership: MembershipRow): Promise
   if (role === "coordinator") await logAdminAction(tx, groupId, userId, "coordinator_left");
 }
 
-export function leaveGroup(runtime: Runtime, userId: string, groupId: string): Promise<void> {
+export function leaveGroup(runtime: Runtime, userId: UserId, groupId: GroupId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { membership } = await enterGroup(tx, userId, groupId, "leave");
     await leave(tx, membership);
@@ -45,7 +46,7 @@ async function erase(tx: Transaction, group: GroupRow, lastMemberId: string): Pr
 }
 
 /** For its only member this is the way to leave, so it works in an archived group. */
-export function deleteGroup(runtime: Runtime, userId: string, groupId: string): Promise<void> {
+export function deleteGroup(runtime: Runtime, userId: UserId, groupId: GroupId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, userId, groupId, "handOver");
     if (group.memberCount > 1) {
@@ -62,7 +63,7 @@ export function deleteGroup(runtime: Runtime, userId: string, groupId: string): 
  * For deleting an account, with the user locked. A group in which they are alone is deleted. Throws
  * `last_coordinator`, naming every group that they must hand over first.
  */
-export async function leaveEveryGroup(tx: Transaction, userId: string): Promise<void> {
+export async function leaveEveryGroup(tx: Transaction, userId: UserId): Promise<void> {
   const { db } = tx;
   const theirs = eq(memberships.userId, userId);
   const before = await db.select({ id: memberships.groupId }).from(memberships).where(theirs);

@@ -1,4 +1,5 @@
 import type { GroupRole } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, ne, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
@@ -16,15 +17,15 @@ import { type GroupRow, groups, joinRequests, type MembershipRow, memberships, r
 
 type PeopleTable = typeof memberships | typeof joinRequests | typeof removals;
 
-export function rowFor(table: PeopleTable, groupId: string, userId: string): SQL {
+export function rowFor(table: PeopleTable, groupId: GroupId, userId: UserId): SQL {
   return sql`${table.groupId} = ${groupId} and ${table.userId} = ${userId}`;
 }
 
-export function membershipOf(groupId: string, userId: string): SQL {
+export function membershipOf(groupId: GroupId, userId: UserId): SQL {
   return rowFor(memberships, groupId, userId);
 }
 
-export async function findMember(db: Db, groupId: string, userId: string): Promise<MembershipRow> {
+export async function findMember(db: Db, groupId: GroupId, userId: UserId): Promise<MembershipRow> {
   const [membership] = await db.select().from(memberships).where(membershipOf(groupId, userId));
   if (!membership) throw notFound("not_found", "That person is no longer in this group.");
   return membership;
@@ -34,7 +35,7 @@ export async function findMember(db: Db, groupId: string, userId: string): Promi
 export async function admit(
   tx: Transaction,
   group: GroupRow,
-  userId: string,
+  userId: UserId,
   { role = "member", addressLabel }: { role?: GroupRole; addressLabel?: string | null },
 ): Promise<void> {
   const { db } = tx;
@@ -72,7 +73,7 @@ export async function admit(
 }
 
 /** Their apps find the group gone from `/groups`, and forget its content. */
-export async function release(tx: Transaction, groupIds: string[], userId: string): Promise<void> {
+export async function release(tx: Transaction, groupIds: GroupId[], userId: UserId): Promise<void> {
   await tx.db
     .delete(memberships)
     .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
@@ -84,7 +85,7 @@ export async function release(tx: Transaction, groupIds: string[], userId: strin
   for (const groupId of groupIds) await invalidateForCoordinators(tx, groupId);
 }
 
-export function lastCoordinator(groupIds: string[]): HttpError {
+export function lastCoordinator(groupIds: GroupId[]): HttpError {
   return conflict("last_coordinator", "A group must have a coordinator. Promote another member first.", {
     groupIds,
   });

@@ -1,5 +1,6 @@
-import { id } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
 import type { MemberQuery, Neighbour } from "@watch/shared/contracts/groups";
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import { and, eq, ne, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
@@ -13,12 +14,12 @@ import { toNamedPerson } from "./sharing";
 import { memberships } from "./tables";
 
 const theirs = alias(memberships, "theirs");
-const nameThenId = z.tuple([orderKeyCursor, id]);
+const nameThenId = z.tuple([orderKeyCursor, anyId]);
 
 /** Takes one page from each of their groups and merges those. Whoever makes the merged page is on each of those pages. */
 export async function listNeighbours(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   { search, cursor, limit }: MemberQuery,
 ): Promise<Page<Neighbour>> {
   const after = readCursor(nameThenId, cursor);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { GroupId, PinnedNoticeId, UserId } from "@watch/shared/contracts/ids";
 import { eq } from "drizzle-orm";
 import { notifyGroups } from "#features/notifications/notify";
 import type { Runtime } from "#platform/runtime";
@@ -16,7 +17,7 @@ import { readGroup } from "./views";
 export async function pinNotice(
   tx: Transaction,
   group: GroupRow,
-  userId: string,
+  userId: UserId,
   text: string | null,
 ): Promise<void> {
   const pin = text
@@ -33,9 +34,9 @@ export async function pinNotice(
 /** A notice that has been replaced meanwhile does not count as reading the new one. */
 export function markPinnedNoticeRead(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
-  pinId: string,
+  userId: UserId,
+  groupId: GroupId,
+  pinId: PinnedNoticeId,
 ): Promise<Group> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, userId, groupId, "post");

@@ -1,4 +1,5 @@
 import type { Outsider, RemovalOptions } from "@watch/shared/contracts/group-admin";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
@@ -22,9 +23,9 @@ const noMoreAlerts = "Your alerts no longer reach this group, nor its alerts you
 /** The actor is another coordinator, so the group keeps one. */
 export function removeMember(
   runtime: Runtime,
-  actorId: string,
-  groupId: string,
-  userId: string,
+  actorId: UserId,
+  groupId: GroupId,
+  userId: UserId,
   { movedOut, regenerateCode }: RemovalOptions,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
@@ -44,8 +45,8 @@ export function removeMember(
 
 export async function listRemoved(
   { db }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Outsider>> {
   await viewGroup(db, userId, groupId, "readAdmin");
@@ -67,7 +68,12 @@ export async function listRemoved(
 }
 
 /** Lifts the bar. It is still up to them to join. */
-export function allowBack(runtime: Runtime, actorId: string, groupId: string, userId: string): Promise<void> {
+export function allowBack(
+  runtime: Runtime,
+  actorId: UserId,
+  groupId: GroupId,
+  userId: UserId,
+): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, actorId, groupId, "administer");
     const lifted = await tx.db

@@ -1,5 +1,6 @@
 import type { Outsider } from "@watch/shared/contracts/group-admin";
 import type { MyJoinRequest } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, not, type SQL } from "drizzle-orm";
@@ -17,15 +18,15 @@ import { enterGroup, lockGroups, viewGroup } from "./gate";
 import { admit, rowFor } from "./membership";
 import { groups, joinRequests } from "./tables";
 
-export function waitingFor(groupId: string): SQL | undefined {
+export function waitingFor(groupId: GroupId): SQL | undefined {
   return and(eq(joinRequests.groupId, groupId), not(joinRequests.declined));
 }
 
 /** Call with the group locked for a change. It replaces a request that was declined. */
 export async function fileRequest(
   tx: Transaction,
-  groupId: string,
-  userId: string,
+  groupId: GroupId,
+  userId: UserId,
   addressLabel: string | null,
 ): Promise<void> {
   const request = { addressLabel, seq: nextSeq, requestedAt: tx.now, declined: false };
@@ -65,7 +66,7 @@ async function pageOfRequests(
 
 export function listMyRequests(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   query: PageQuery,
 ): Promise<Page<MyJoinRequest>> {
   return pageOfRequests(db, eq(joinRequests.userId, userId), query);
@@ -73,8 +74,8 @@ export function listMyRequests(
 
 export async function listRequests(
   { db }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   query: PageQuery,
 ): Promise<Page<Outsider>> {
   await viewGroup(db, userId, groupId, "readAdmin");
@@ -82,7 +83,7 @@ export async function listRequests(
 }
 
 /** Like leaving, it works in an archived group. */
-export function withdrawRequest(runtime: Runtime, userId: string, groupId: string): Promise<void> {
+export function withdrawRequest(runtime: Runtime, userId: UserId, groupId: GroupId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     await lockGroups(tx, [groupId], "change");
     const withdrawn = await tx.db
@@ -96,9 +97,9 @@ export function withdrawRequest(runtime: Runtime, userId: string, groupId: strin
 
 export function answerRequest(
   runtime: Runtime,
-  actorId: string,
-  groupId: string,
-  userId: string,
+  actorId: UserId,
+  groupId: GroupId,
+  userId: UserId,
   approve: boolean,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {

@@ -1,5 +1,6 @@
 import type { HandOver, MemberChange, RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { GroupRole } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { GroupAction } from "@watch/shared/rules/group-access";
 import { shownName } from "@watch/shared/rules/names";
 import { eq } from "drizzle-orm";
@@ -27,7 +28,7 @@ const roleNews: Record<GroupRole, string> = {
 async function setRole(
   tx: Transaction,
   group: GroupRow,
-  actorId: string | null,
+  actorId: UserId | null,
   subject: MembershipRow,
   role: GroupRole,
 ): Promise<void> {
@@ -50,9 +51,9 @@ function actionNeeded({ role, addressLabel }: MemberChange, isSelf: boolean): Gr
 
 export function changeMember(
   runtime: Runtime,
-  actorId: string,
-  groupId: string,
-  userId: string,
+  actorId: UserId,
+  groupId: GroupId,
+  userId: UserId,
   change: MemberChange,
 ): Promise<Omit<RosterEntry, "lastReach">> {
   return inTransaction(runtime, async (tx) => {
@@ -81,8 +82,8 @@ export function changeMember(
 
 export function handOverGroup(
   runtime: Runtime,
-  actorId: string,
-  groupId: string,
+  actorId: UserId,
+  groupId: GroupId,
   to: HandOver,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
@@ -96,7 +97,7 @@ export function handOverGroup(
 /** For the operator, when a group's only coordinator can no longer sign in. The person need not be a member yet. */
 export function appointCoordinator(
   runtime: Runtime,
-  groupId: string,
+  groupId: GroupId,
   email: string,
 ): Promise<{ groupName: string; displayName: string }> {
   return inTransaction(runtime, async (tx) => {

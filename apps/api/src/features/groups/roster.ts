@@ -1,6 +1,7 @@
-import { id } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
 import type { LastReach, RosterEntry, RosterOrder, RosterQuery } from "@watch/shared/contracts/group-admin";
 import type { Member, MemberQuery } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
@@ -30,13 +31,13 @@ interface Order {
 const { userId: memberId, role, addressLabel, joinedAt, joinedSeq } = memberships;
 const { nameOrder, nameSearch, addressOrder, addressSearch } = memberships;
 
-const textsThenId = z.tuple([orderKeyCursor, orderKeyCursor, id]);
+const textsThenId = z.tuple([orderKeyCursor, orderKeyCursor, anyId]);
 
 const coordinatorsFirst: Order = { columns: [role, nameOrder, memberId], cursor: textsThenId };
 const orders: Record<RosterOrder, Order> = {
   name: { columns: [nameOrder, addressOrder, memberId], cursor: textsThenId },
   address: { columns: [addressOrder, nameOrder, memberId], cursor: textsThenId },
-  newest: { columns: [joinedSeq, memberId], cursor: z.tuple([seqCursor, id]), backwards: true },
+  newest: { columns: [joinedSeq, memberId], cursor: z.tuple([seqCursor, anyId]), backwards: true },
 };
 
 async function pageMembers(
@@ -73,8 +74,8 @@ async function pageMembers(
 /** Neither the search nor the cursor may touch the address labels, which members do not see. */
 export async function listMembers(
   { db }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   query: MemberQuery,
 ): Promise<Page<Member>> {
   await viewGroup(db, userId, groupId, "read");
@@ -84,8 +85,8 @@ export async function listMembers(
 
 export async function listRoster(
   { db }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   query: RosterQuery,
 ): Promise<Page<RosterEntry>> {
   await viewGroup(db, userId, groupId, "readAdmin");
@@ -101,8 +102,8 @@ export async function listRoster(
 
 export async function exportMembers(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   timeZone: string,
 ): Promise<Response> {
   const everyone = await inTransaction(runtime, async (tx) => {

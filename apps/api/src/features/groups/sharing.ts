@@ -1,3 +1,4 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { shownName } from "@watch/shared/rules/names";
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
@@ -16,7 +17,7 @@ export function haveGroupInCommon(one: SQLWrapper | string, other: SQLWrapper | 
 }
 
 /** Refuses strangers and unknown ids alike, and keeps the rest from being deleted until the work ends. */
-export async function requireNeighbours(db: Db, ownerId: string, userIds: string[]): Promise<void> {
+export async function requireNeighbours(db: Db, ownerId: UserId, userIds: UserId[]): Promise<void> {
   const found = await db
     .select({ id: users.id })
     .from(users)

@@ -1,4 +1,5 @@
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { and, eq, sql } from "drizzle-orm";
 import { alerts } from "#features/alerts/tables";
 import { countOpenInvitations } from "#features/invitations/status";
@@ -11,8 +12,8 @@ import { adminLog, joinRequests, memberships, removals } from "./tables";
 
 export async function summariseGroup(
   { db, clock }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
 ): Promise<GroupSummary> {
   const { group } = await viewGroup(db, userId, groupId, "readAdmin");
   const inGroup = eq(memberships.groupId, groupId);

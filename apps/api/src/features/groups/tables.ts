@@ -1,5 +1,6 @@
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { GroupRole, GroupType } from "@watch/shared/contracts/groups";
+import type { GroupId, PinnedNoticeId, UserId } from "@watch/shared/contracts/ids";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { bytewiseText, seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
@@ -7,7 +8,7 @@ import { users } from "#features/accounts/tables";
 export const groups = pgTable(
   "groups",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<GroupId>().primaryKey(),
     name: text().notNull(),
     description: text().notNull(),
     type: text().$type<GroupType>().notNull(),
@@ -19,11 +20,15 @@ export const groups = pgTable(
     firstStepsHidden: boolean().notNull().default(false),
     pinnedNotice: text(),
     /** New with each notice, so that having read one does not count for the next. */
-    pinId: uuid(),
-    pinnedBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    pinId: uuid().$type<PinnedNoticeId>(),
+    pinnedBy: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     pinnedAt: timestampColumn(),
     memberCount: integer().notNull().default(0),
-    createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    createdBy: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     createdAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.createdBy), index().on(table.pinnedBy)],
@@ -32,6 +37,7 @@ export type GroupRow = typeof groups.$inferSelect;
 
 const groupId = () =>
   uuid()
+    .$type<GroupId>()
     .notNull()
     .references(() => groups.id, { onDelete: "cascade" });
 
@@ -46,6 +52,7 @@ export const memberships = pgTable(
   {
     groupId: groupId(),
     userId: uuid()
+      .$type<UserId>()
       .notNull()
       .references(() => users.id),
     role: text().$type<GroupRole>().notNull(),
@@ -55,7 +62,7 @@ export const memberships = pgTable(
     nameSearch: text().notNull(),
     addressOrder: bytewiseText().notNull(),
     addressSearch: text().notNull(),
-    readPinId: uuid(),
+    readPinId: uuid().$type<PinnedNoticeId>(),
     joinedAt: timestampColumn().notNull(),
     joinedSeq: seq().notNull(),
     feedReadSeq: seq().notNull(),
@@ -109,8 +116,12 @@ export const adminLog = pgTable(
     groupId: groupId(),
     seq: seq().notNull(),
     action: text().$type<AdminAction>().notNull(),
-    actorId: uuid().references(() => users.id, { onDelete: "set null" }),
-    subjectId: uuid().references(() => users.id, { onDelete: "set null" }),
+    actorId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
+    subjectId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     count: integer(),
     createdAt: timestampColumn().notNull(),
   },

@@ -1,4 +1,5 @@
 import type { Group } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
@@ -72,7 +73,7 @@ function presentGroup({ group, membership, pinAuthor, ...counts }: SeatView): Gr
 
 export async function listGroups(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Group>> {
   const after = seqAfter(cursor);
@@ -83,7 +84,7 @@ export async function listGroups(
   );
 }
 
-export async function readGroup({ db }: { db: Db }, userId: string, groupId: string): Promise<Group> {
+export async function readGroup({ db }: { db: Db }, userId: UserId, groupId: GroupId): Promise<Group> {
   const [access] = await seatIn(db).execute({ userId, groupId });
   if (access) return presentGroup(access);
   throw (await db.$count(groups, eq(groups.id, groupId))) > 0 ? groupError("not_member") : missing("group");

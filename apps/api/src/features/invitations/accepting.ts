@@ -1,3 +1,4 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import { and, eq } from "drizzle-orm";
 import { notFound, type HttpError } from "#platform/errors";
 import type { Admission } from "#features/groups/codes";
@@ -24,7 +25,7 @@ function ended(status: keyof typeof endings): HttpError {
 export async function resolvePersonalCode(
   { db, now }: Transaction,
   code: string,
-  userId: string,
+  userId: UserId,
 ): Promise<Admission | undefined> {
   const [found] = await db
     .select({ row: invitations, status: statusAt(now), role: memberships.role })

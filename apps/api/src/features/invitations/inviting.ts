@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { GroupId, InvitationRoundId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationRound, NewInvitations } from "@watch/shared/contracts/invitations";
 import type { Resident } from "@watch/shared/contracts/resident-lists";
 import { rates } from "@watch/shared/rules/limits";
@@ -23,11 +24,11 @@ type Person = Resident & { email: string | null };
 type Made = Pick<InvitationRow, "id" | "groupId" | "invitedBy" | "mailings">;
 
 /** It differs from group to group, and from the hash of a sign-in, so it links the person to nothing else. */
-export function fingerprintOf(secrets: Secrets, groupId: string, person: Person): string {
+export function fingerprintOf(secrets: Secrets, groupId: GroupId, person: Person): string {
   return secrets.fingerprint(`invited ${groupId} ${residentKey(person)}`);
 }
 
-export async function invitedBefore(db: Db, groupId: string): Promise<Set<string>> {
+export async function invitedBefore(db: Db, groupId: GroupId): Promise<Set<string>> {
   const rows = await db
     .select({ fingerprint: invitations.fingerprint })
     .from(invitations)
@@ -36,7 +37,7 @@ export async function invitedBefore(db: Db, groupId: string): Promise<Set<string
 }
 
 /** The cap that keeps the server from being a spam relay. Either all of them fit, or none is made. */
-export async function consumeInvitationLimit(tx: Transaction, userId: string, count: number): Promise<void> {
+export async function consumeInvitationLimit(tx: Transaction, userId: UserId, count: number): Promise<void> {
   if (count === 0) return;
   try {
     await consumeRateLimit(tx, "invitationsPerPerson", userId, count);
@@ -48,7 +49,7 @@ export async function consumeInvitationLimit(tx: Transaction, userId: string, co
   }
 }
 
-function madeInRound(db: Db, roundId: string): Promise<Made[]> {
+function madeInRound(db: Db, roundId: InvitationRoundId): Promise<Made[]> {
   const { id, groupId, invitedBy, mailings } = invitations;
   return db
     .select({ id, groupId, invitedBy, mailings })
@@ -59,7 +60,7 @@ function madeInRound(db: Db, roundId: string): Promise<Made[]> {
 /** One statement with one parameter, however long the list. Whoever has the same fingerprint is passed over. */
 async function insertAll(
   { db, now, runtime }: Transaction,
-  round: { id: string; groupId: string; userId: string },
+  round: { id: string; groupId: GroupId; userId: UserId },
   people: Person[],
 ): Promise<void> {
   const rows = people.map((person) => ({
@@ -82,8 +83,8 @@ async function insertAll(
 /** It never looks for an account, so neither its answer nor its timing shows who has one. */
 export function invite(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   { id = randomUUID(), people }: NewInvitations,
 ): Promise<InvitationRound> {
   return inTransaction(runtime, async (tx) => {

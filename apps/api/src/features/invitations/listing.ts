@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import {
   type Invitation,
   type InvitationCounts,
@@ -18,7 +19,7 @@ import { type InvitationRow, invitations } from "./tables";
 export function presentInvitation(
   row: InvitationRow,
   status: InvitationStatus,
-  viewerId: string,
+  viewerId: UserId,
 ): Invitation {
   return {
     ...row,
@@ -35,7 +36,7 @@ function hasStatus(filter: InvitationFilter, now: Date): SQL {
 }
 
 /** A search must not find an address that its asker may not see. */
-function matches(search: string, viewerId: string): SQL | undefined {
+function matches(search: string, viewerId: UserId): SQL | undefined {
   return or(
     sql`strpos(${invitations.searchText}, ${searchKey(search)}) > 0`,
     and(eq(invitations.invitedBy, viewerId), sql`strpos(${invitations.email}, ${search.toLowerCase()}) > 0`),
@@ -44,8 +45,8 @@ function matches(search: string, viewerId: string): SQL | undefined {
 
 export async function listInvitations(
   { db, clock }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   { cursor, limit, status, search }: InvitationQuery,
 ): Promise<Page<Invitation>> {
   await viewGroup(db, userId, groupId, "readAdmin");
@@ -71,8 +72,8 @@ export async function listInvitations(
 
 export async function countInvitations(
   { db, clock }: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
 ): Promise<InvitationCounts> {
   await viewGroup(db, userId, groupId, "readAdmin");
   const rows = await db

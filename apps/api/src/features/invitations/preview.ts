@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { ListCorrections, ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
 import { HttpError } from "#platform/errors";
 import { enterGroup } from "#features/groups/gate";
@@ -20,8 +21,8 @@ function refuse(error: unknown): never {
 /** Says what inviting this list would do. Nothing of the list is stored. */
 export async function previewList(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   bytes: Uint8Array,
   corrections: ListCorrections,
 ): Promise<ResidentList> {

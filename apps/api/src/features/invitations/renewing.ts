@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Invitation, InvitationStatus, StalledStatus } from "@watch/shared/contracts/invitations";
 import { sizes } from "@watch/shared/rules/limits";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
@@ -18,7 +19,7 @@ import { type InvitationRow, invitations } from "./tables";
 
 async function unaccepted(
   { db, now }: Transaction,
-  groupId: string,
+  groupId: GroupId,
   id: string,
 ): Promise<{ row: InvitationRow; status: InvitationStatus }> {
   const [found] = await db
@@ -35,8 +36,8 @@ async function unaccepted(
 /** A code that still works is kept, since it may be on paper. One that has ended stays dead. */
 async function renew(
   tx: Transaction,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   ids: string[],
 ): Promise<InvitationRow[]> {
   await consumeInvitationLimit(tx, userId, ids.length);
@@ -59,8 +60,8 @@ async function renew(
 
 export function resendInvitation(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   id: string,
 ): Promise<Invitation> {
   return inTransaction(runtime, async (tx) => {
@@ -77,8 +78,8 @@ export function resendInvitation(
 /** At most a list's worth at a time, so that it fits the daily cap. */
 export function resendAllInvitations(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   status: StalledStatus,
 ): Promise<{ renewed: number }> {
   return inTransaction(runtime, async (tx) => {
@@ -98,8 +99,8 @@ export function resendAllInvitations(
 /** The row stays, so that next month's import does not invite the person again. */
 export function revokeInvitation(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   id: string,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {

@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
 import { INVITATION_DAYS } from "@watch/shared/rules/limits";
 import { addHours } from "date-fns";
@@ -22,12 +23,12 @@ export function statusAt(now: Date): SQL<InvitationStatus> {
 }
 
 /** Invitations that could still be accepted. */
-export function countOpenInvitations(db: Db, groupId: string, now: Date): Promise<number> {
+export function countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number> {
   return db.$count(invitations, and(eq(invitations.groupId, groupId), isOpen(now)));
 }
 
 /** For a removal. The rows go altogether, so that another coordinator can invite the same people. */
-export async function voidInvitationsFrom(tx: Transaction, groupId: string, userId: string): Promise<void> {
+export async function voidInvitationsFrom(tx: Transaction, groupId: GroupId, userId: UserId): Promise<void> {
   await tx.db
     .delete(invitations)
     .where(and(eq(invitations.groupId, groupId), eq(invitations.invitedBy, userId)));

@@ -1,3 +1,4 @@
+import type { GroupId, InvitationId, InvitationRoundId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
 import { bigserial, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
@@ -8,14 +9,17 @@ import { users } from "#features/accounts/tables";
 export const invitations = pgTable(
   "invitations",
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().$type<InvitationId>().primaryKey().defaultRandom(),
     position: bigserial({ mode: "number" }),
     groupId: uuid()
+      .$type<GroupId>()
       .notNull()
       .references(() => groups.id, { onDelete: "cascade" }),
     /** The id of the request that made it. */
-    roundId: uuid().notNull(),
-    invitedBy: uuid().references(() => users.id, { onDelete: "cascade" }),
+    roundId: uuid().$type<InvitationRoundId>().notNull(),
+    invitedBy: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "cascade" }),
     /** A keyed hash of the person, by which next month's import knows them. */
     fingerprint: text().notNull(),
     code: text().notNull().unique(),

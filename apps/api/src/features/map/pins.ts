@@ -1,3 +1,4 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { PinnedThing } from "@watch/shared/contracts/map";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { positionOf } from "@watch/shared/rules/alert-position";
@@ -59,7 +60,7 @@ async function reportPins(db: Db, ids: string[]): Promise<PinnedThing[]> {
   return rows.map((row) => ({ ...row, type: "report", createdAt: row.createdAt.toISOString() }));
 }
 
-async function alertPins(db: Db, userId: string, ids: string[]): Promise<PinnedThing[]> {
+async function alertPins(db: Db, userId: UserId, ids: string[]): Promise<PinnedThing[]> {
   return (await viewAlerts(db, userId, ids)).flatMap((alert) => {
     const position = positionOf(alert);
     const status = alert.status === "active" && alert.closedForMe ? "closed" : alert.status;
@@ -70,7 +71,7 @@ async function alertPins(db: Db, userId: string, ids: string[]): Promise<PinnedT
 /** The map shows a part of the caller's feed, so the same rule decides who sees what. */
 export async function listPins(
   { db, clock }: Runtime,
-  userId: string,
+  userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PinnedThing>> {
   const since = new Date(clock.now().getTime() - SHOWN_FOR_MS);

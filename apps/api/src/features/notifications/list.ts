@@ -1,3 +1,4 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { AppNotification } from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { subDays } from "date-fns";
@@ -50,7 +51,7 @@ const noticesBefore = prepared("page of notices", (db) => {
 
 export async function listNotifications(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AppNotification & { read: boolean }>> {
   const rows = await noticesBefore(db).execute({ userId, before: seqBefore(cursor), rows: limit + 1 });
@@ -64,7 +65,7 @@ export async function listNotifications(
   );
 }
 
-export function markNotificationsRead(runtime: Runtime, userId: string): Promise<void> {
+export function markNotificationsRead(runtime: Runtime, userId: UserId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     await tx.db
       .insert(noticeReaders)

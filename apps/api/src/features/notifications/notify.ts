@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationContent, NotificationTopic } from "@watch/shared/contracts/notifications";
 import { millisecondsInDay } from "date-fns/constants";
 import { and, eq, lt, ne, type SQL } from "drizzle-orm";
@@ -32,7 +33,7 @@ export const deliverGroupNotice: Job<{ payload: PushPayload; seq: number; coordi
   },
 };
 
-export const deliverPersonalNotice: Job<{ payload: PushPayload; userIds: string[] }> = {
+export const deliverPersonalNotice: Job<{ payload: PushPayload; userIds: UserId[] }> = {
   ...delivery,
   name: "personal notice",
   run: ({ push }, { payload, userIds }) => push.deliver(userIds, payload),
@@ -43,7 +44,7 @@ type QuietContent = Omit<NotificationContent, "rings">;
 /** Notifies the members of these groups, other than the author, according to their toggles. */
 export async function notifyGroups(
   tx: Transaction,
-  groupIds: string[],
+  groupIds: GroupId[],
   content: QuietContent,
   { coordinatorsOnly = false }: { coordinatorsOnly?: boolean } = {},
 ): Promise<void> {
@@ -51,7 +52,7 @@ export async function notifyGroups(
   await enqueue(tx, deliverGroupNotice, [{ payload, seq: await takeSeq(tx.db), coordinatorsOnly }]);
 }
 
-export async function notifyPeople(tx: Transaction, userIds: string[], content: QuietContent): Promise<void> {
+export async function notifyPeople(tx: Transaction, userIds: UserId[], content: QuietContent): Promise<void> {
   const payload = { ...content, id: randomUUID(), groupIds: [], rings: false };
   await enqueue(tx, deliverPersonalNotice, [{ payload, userIds }]);
 }

@@ -1,3 +1,4 @@
+import type { GroupId, SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationContent } from "@watch/shared/contracts/notifications";
 import { and, eq } from "drizzle-orm";
 import { uuidArray } from "#platform/db/columns";
@@ -8,21 +9,21 @@ import { notices, pushTokens } from "./tables";
 
 export interface PushToken {
   token: string;
-  sessionId: string;
+  sessionId: SessionId;
 }
 
 export interface PushPayload extends NotificationContent {
   /** Delivering the same id twice has no second effect. */
   id: string;
   /** The groups through which it reaches people. Empty for a personal notice. */
-  groupIds: string[];
+  groupIds: GroupId[];
 }
 
 /** Called from outbox jobs only, so that a crash loses nothing. */
 export interface PushGateway {
   register(token: PushToken): Promise<void>;
   unregister(token: PushToken): Promise<void>;
-  deliver(userIds: string[], payload: PushPayload): Promise<void>;
+  deliver(userIds: UserId[], payload: PushPayload): Promise<void>;
 }
 
 /** Needs no vendor: it keeps the in-app notice list, and tells the apps that are connected. */

@@ -1,3 +1,4 @@
+import type { GroupId, NotificationId, SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationTopic } from "@watch/shared/contracts/notifications";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { sessions } from "#features/accounts/session-tables";
@@ -10,6 +11,7 @@ export const pushTokens = pgTable(
   {
     token: text().primaryKey(),
     sessionId: uuid()
+      .$type<SessionId>()
       .notNull()
       .references(() => sessions.id, { onDelete: "cascade" }),
   },
@@ -20,17 +22,19 @@ export const pushTokens = pgTable(
 export const notices = pgTable(
   "notices",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<NotificationId>().primaryKey(),
     seq: seq().notNull(),
-    recipientIds: uuid().array().notNull(),
+    recipientIds: uuid().$type<UserId>().array().notNull(),
     /** A recipient keeps it only while they are in one of these. Empty for a personal notice. */
-    groupIds: uuid().array().notNull(),
+    groupIds: uuid().$type<GroupId>().array().notNull(),
     topic: text().$type<NotificationTopic>().notNull(),
     title: text().notNull(),
     body: text().notNull(),
     path: text().notNull(),
     subjectId: uuid().notNull(),
-    authorId: uuid().references(() => users.id, { onDelete: "cascade" }),
+    authorId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "cascade" }),
     rings: boolean().notNull(),
     createdAt: timestampColumn().notNull(),
   },
@@ -44,6 +48,7 @@ export const notices = pgTable(
 
 export const noticeReaders = pgTable("notice_readers", {
   userId: uuid()
+    .$type<UserId>()
     .primaryKey()
     .references(() => users.id, { onDelete: "cascade" }),
   readSeq: seq().notNull(),
@@ -54,9 +59,11 @@ export const ntfyTopics = pgTable(
   "ntfy_topics",
   {
     userId: uuid()
+      .$type<UserId>()
       .primaryKey()
       .references(() => users.id, { onDelete: "cascade" }),
     sessionId: uuid()
+      .$type<SessionId>()
       .notNull()
       .references(() => sessions.id, { onDelete: "cascade" }),
     fingerprint: text().notNull().unique(),

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { addSeconds } from "date-fns";
 import { millisecondsInHour } from "date-fns/constants";
 import { eq } from "drizzle-orm";
@@ -13,7 +14,7 @@ import type { PushPayload } from "./push-gateway";
 const title = "Test alert, not a real emergency";
 const body = "You asked for this test, and nobody else got it. A real alert can reach you the same way.";
 
-export const mailTestAlert: Job<{ userId: string }> = {
+export const mailTestAlert: Job<{ userId: UserId }> = {
   name: "test alert mail",
   lane: "mail",
   priority: "ordinary",
@@ -26,7 +27,7 @@ export const mailTestAlert: Job<{ userId: string }> = {
 
 export function sendTestAlert(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   inSeconds: number,
 ): Promise<{ mail: "queued" | "no_mail_server" }> {
   return inTransaction(runtime, async (tx) => {

@@ -1,3 +1,4 @@
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { GroupToggles, TogglesOfGroup } from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { and, eq, gt } from "drizzle-orm";
@@ -10,7 +11,7 @@ import { invalidate, inTransaction } from "#platform/transaction";
 
 export async function listToggles(
   { db }: Runtime,
-  userId: string,
+  userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<TogglesOfGroup>> {
   const rows = await db
@@ -24,8 +25,8 @@ export async function listToggles(
 
 export function setToggles(
   runtime: Runtime,
-  userId: string,
-  groupId: string,
+  userId: UserId,
+  groupId: GroupId,
   change: Partial<GroupToggles>,
 ): Promise<TogglesOfGroup> {
   return inTransaction(runtime, async (tx) => {

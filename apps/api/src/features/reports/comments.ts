@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import type { NewComment, Report, ReportComment } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
@@ -46,8 +47,8 @@ async function tellThreadChanged(tx: Transaction, { id, groupIds }: Report): Pro
 
 export async function listComments(
   runtime: Runtime,
-  userId: string,
-  reportId: string,
+  userId: UserId,
+  reportId: ReportId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportComment>> {
   await readReport(runtime, userId, reportId);
@@ -58,8 +59,8 @@ export async function listComments(
 
 export function addComment(
   runtime: Runtime,
-  userId: string,
-  reportId: string,
+  userId: UserId,
+  reportId: ReportId,
   { id = randomUUID(), text }: NewComment,
 ): Promise<ReportComment> {
   return inTransaction(runtime, async (tx) => {
@@ -82,7 +83,12 @@ export function addComment(
   });
 }
 
-export function deleteComment(runtime: Runtime, userId: string, reportId: string, id: string): Promise<void> {
+export function deleteComment(
+  runtime: Runtime,
+  userId: UserId,
+  reportId: ReportId,
+  id: string,
+): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const report = await lockReport(tx, reportId);
     const which = and(eq(reportComments.id, id), eq(reportComments.reportId, reportId));

@@ -1,3 +1,4 @@
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { and, eq, inArray, ne, notExists } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { amongIds } from "#platform/db/columns";
@@ -27,7 +28,7 @@ export async function eraseReports(tx: Transaction, ids: string[]): Promise<void
 }
 
 /** Call before deleting a group. Those that are in no other are erased, since nobody could see or delete them afterwards. */
-export async function takeReportsOutOf(tx: Transaction, groupId: string): Promise<void> {
+export async function takeReportsOutOf(tx: Transaction, groupId: GroupId): Promise<void> {
   const here = tx.db
     .select({ id: feedEntries.itemId })
     .from(feedEntries)

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import type { NewReport, Report, ReportListQuery, ReportStatus } from "@watch/shared/contracts/reports";
 import { actionToManage, categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
@@ -38,7 +39,7 @@ export async function lockReport(tx: Transaction, id: string): Promise<Report> {
   return findReport(tx.db, id);
 }
 
-export async function readReport({ db }: Runtime, userId: string, id: string): Promise<Report> {
+export async function readReport({ db }: Runtime, userId: UserId, id: string): Promise<Report> {
   return viewItem(db, userId, await findReport(db, id));
 }
 
@@ -51,14 +52,14 @@ const pageReports = entryPager(
 
 export async function listReports(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   { status, category, ...query }: ReportListQuery,
 ): Promise<Page<Report>> {
   const page = await pageReports(runtime.db, userId, query, { status, category });
   return fillPage(page, await listedReports(runtime, page.items));
 }
 
-export function postReport(runtime: Runtime, userId: string, input: NewReport): Promise<Report> {
+export function postReport(runtime: Runtime, userId: UserId, input: NewReport): Promise<Report> {
   const { id = randomUUID(), groupIds, ...fields } = input;
   const occurredAt = new Date(fields.occurredAt);
   return inTransaction(runtime, async (tx) => {
@@ -105,7 +106,7 @@ async function showChange(tx: Transaction, { id, groupIds }: Report): Promise<vo
 
 export function setReportStatus(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
   id: string,
   status: ReportStatus,
 ): Promise<Report> {
@@ -120,7 +121,7 @@ export function setReportStatus(
 }
 
 /** The author deletes it everywhere. A coordinator takes it out of their own groups only. */
-export function deleteReport(runtime: Runtime, userId: string, id: string): Promise<void> {
+export function deleteReport(runtime: Runtime, userId: UserId, id: string): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { db } = tx;
     const report = await lockReport(tx, id);

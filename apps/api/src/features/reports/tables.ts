@@ -1,3 +1,4 @@
+import type { CommentId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { ReportCategory, ReportStatus } from "@watch/shared/contracts/reports";
 import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { seq, timestampColumn } from "#platform/db/columns";
@@ -10,8 +11,10 @@ import { users } from "#features/accounts/tables";
 export const reports = pgTable(
   "reports",
   {
-    id: uuid().primaryKey(),
-    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    id: uuid().$type<ReportId>().primaryKey(),
+    authorId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     category: text().$type<ReportCategory>().notNull(),
     description: text().notNull(),
     occurredAt: timestampColumn().notNull(),
@@ -28,11 +31,14 @@ export const reports = pgTable(
 export const reportComments = pgTable(
   "report_comments",
   {
-    id: uuid().primaryKey(),
+    id: uuid().$type<CommentId>().primaryKey(),
     reportId: uuid()
+      .$type<ReportId>()
       .notNull()
       .references(() => reports.id, { onDelete: "cascade" }),
-    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    authorId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
     seq: seq().notNull(),
     createdAt: timestampColumn().notNull(),

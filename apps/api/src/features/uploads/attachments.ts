@@ -1,4 +1,5 @@
 import { basename } from "node:path/posix";
+import type { ReportId, UserId } from "@watch/shared/contracts/ids";
 import { and, eq, gt, isNull, lte, or, type SQL } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { invalid } from "#platform/errors";
@@ -10,9 +11,9 @@ import { uploads } from "./tables";
 /** Keeps a person's own fresh uploads for good: on a report, or with no report, on their profile. */
 export async function attachPhotos(
   { db, now }: Transaction,
-  ownerId: string,
+  ownerId: UserId,
   urls: string[],
-  reportId: string | null,
+  reportId: ReportId | null,
 ): Promise<void> {
   if (urls.length === 0) return;
   const ids = urls.map((url) => basename(url));
@@ -36,12 +37,12 @@ async function erasePhotos(tx: Transaction, which: SQL | undefined): Promise<voi
   tx.afterCommit(() => removePhotoFiles(tx.runtime.settings, erased));
 }
 
-export function eraseReportPhotos(tx: Transaction, reportIds: string[]): Promise<void> {
+export function eraseReportPhotos(tx: Transaction, reportIds: ReportId[]): Promise<void> {
   return erasePhotos(tx, amongIds(uploads.reportId, reportIds));
 }
 
 /** Erases a person's profile photo and whatever they never attached. Call it before deleting their row. */
-export function erasePersonalPhotos(tx: Transaction, userId: string): Promise<void> {
+export function erasePersonalPhotos(tx: Transaction, userId: UserId): Promise<void> {
   return erasePhotos(tx, and(eq(uploads.ownerId, userId), isNull(uploads.reportId)));
 }
 

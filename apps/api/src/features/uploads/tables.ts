@@ -1,3 +1,4 @@
+import type { ReportId, UploadId, UserId } from "@watch/shared/contracts/ids";
 import { index, pgTable, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
@@ -7,9 +8,13 @@ import { reports } from "#features/reports/tables";
 export const uploads = pgTable(
   "uploads",
   {
-    id: uuid().primaryKey(),
-    ownerId: uuid().references(() => users.id, { onDelete: "set null" }),
-    reportId: uuid().references(() => reports.id),
+    id: uuid().$type<UploadId>().primaryKey(),
+    ownerId: uuid()
+      .$type<UserId>()
+      .references(() => users.id, { onDelete: "set null" }),
+    reportId: uuid()
+      .$type<ReportId>()
+      .references(() => reports.id),
     /** Null while it is attached: to its report, or else to its owner's profile. */
     expiresAt: timestampColumn(),
   },

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { fillPath } from "@watch/shared/contracts/endpoint";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { uploadApi } from "@watch/shared/contracts/uploads";
 import { addHours } from "date-fns";
 import { and, eq, exists, gt, isNull, or, type SQL, sql } from "drizzle-orm";
@@ -20,7 +21,7 @@ import { uploads } from "./tables";
 
 const HOURS_TO_ATTACH = 24;
 
-export async function storePhoto(runtime: Runtime, userId: string, file: Blob): Promise<{ url: string }> {
+export async function storePhoto(runtime: Runtime, userId: UserId, file: Blob): Promise<{ url: string }> {
   const id = randomUUID();
   // Counted before the costly part, whether or not the file turns out to be a photo.
   await inTransaction(runtime, async (tx) => {
@@ -32,7 +33,7 @@ export async function storePhoto(runtime: Runtime, userId: string, file: Blob): 
   return { url: fillPath(uploadApi.read.path, { id }) };
 }
 
-function isVisibleTo(db: Db, userId: string): SQL<boolean | null> {
+function isVisibleTo(db: Db, userId: UserId): SQL<boolean | null> {
   const owners = alias(memberships, "owners");
   const seesReport = db
     .select({ groupId: feedEntries.groupId })
@@ -56,7 +57,7 @@ function isVisibleTo(db: Db, userId: string): SQL<boolean | null> {
 
 export async function readPhoto(
   { db, clock, settings }: Runtime,
-  userId: string,
+  userId: UserId,
   id: string,
 ): Promise<Buffer<ArrayBuffer>> {
   const isKept = and(eq(uploads.id, id), or(isNull(uploads.expiresAt), gt(uploads.expiresAt, clock.now())));

@@ -1,5 +1,5 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
-import { id } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
 import { sizes } from "@watch/shared/rules/limits";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
@@ -28,7 +28,7 @@ function limitUpload(maxSize: number): MiddlewareHandler {
 function readParams(http: Context): Record<string, string> {
   return Object.fromEntries(
     Object.entries(http.req.param()).map(([name, value]) => {
-      const parsed = id.safeParse(value);
+      const parsed = anyId.safeParse(value);
       if (!parsed.success) throw missing("item");
       return [name, parsed.data];
     }),

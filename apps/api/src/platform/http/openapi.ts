@@ -1,6 +1,6 @@
 import type { RouteConfig } from "@hono/zod-openapi";
 import type { Endpoint } from "@watch/shared/contracts/endpoint";
-import { id } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
 import { problem } from "@watch/shared/contracts/problem";
 import { z } from "zod";
 
@@ -19,7 +19,7 @@ function success({ response: responseSchema, download, status }: Endpoint): Rout
 
 export function documentEndpoint(endpoint: Endpoint): RouteConfig {
   const { method, path, summary, open, query, body, upload } = endpoint;
-  const params = Object.fromEntries([...path.matchAll(pathParameter)].map(([, name]) => [name, id]));
+  const params = Object.fromEntries([...path.matchAll(pathParameter)].map(([, name]) => [name, anyId]));
   const content = upload ? { [upload.mediaType]: bytes } : body && { "application/json": { schema: body } };
   return {
     method: methods[method],

@@ -1,3 +1,4 @@
+import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type pg from "pg";
 import type { Logger } from "pino";
@@ -9,7 +10,7 @@ import type { SocketServer } from "./sockets";
 
 type Relayed =
   | { call: "send"; with: Parameters<Broadcaster["send"]> }
-  | { call: "disconnect"; with: { userId: string; sessionId?: string } }
+  | { call: "disconnect"; with: { userId: UserId; sessionId?: SessionId } }
   | { call: "catchUp" };
 
 const RELAY_EVENT = "relay";

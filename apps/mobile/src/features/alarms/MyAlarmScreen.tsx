@@ -1,6 +1,7 @@
 import { useOngoingAlarm, usePostAlarmNotice } from "@watch/client-core/features/alarms/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { alarmStatus, newAlarmNotice } from "@watch/shared/contracts/alarms";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { alarmWords } from "@watch/shared/rules/alarms";
 import { type ReactNode, useEffect, useState } from "react";
 import { ChoiceChips } from "@/ui/ChoiceChips";
@@ -48,7 +49,7 @@ function AlarmForm({
   groupIds,
   onPosted,
 }: {
-  groupIds: string[];
+  groupIds: GroupId[];
   onPosted: (id: string) => void;
 }): ReactNode {
   const account = useAccount();

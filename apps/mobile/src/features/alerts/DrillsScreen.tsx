@@ -3,6 +3,7 @@ import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type AlertView, newDrill } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { format } from "date-fns/format";
@@ -27,7 +28,7 @@ import { kindChoices, kindIcons } from "@/widgets/alerts/kind-icons";
 import { reachWords } from "@/widgets/alerts/responder-words";
 import type { ScreenProps } from "@/navigation/routes";
 
-function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: string) => void }): ReactNode {
+function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: AlertId) => void }): ReactNode {
   const hold = useHoldDrill();
   const [id] = useState(useAccount().newId);
   const form = useContractForm({
@@ -70,7 +71,7 @@ export function DrillsScreen({ navigation, route }: ScreenProps<"Drills">): Reac
   const group = useMyGroups().data?.items.find(({ id }) => id === groupId);
   const [choosing, setChoosing] = useState(false);
 
-  function open(alertId: string): void {
+  function open(alertId: AlertId): void {
     setChoosing(false);
     navigation.navigate("DrillResults", { alertId });
   }

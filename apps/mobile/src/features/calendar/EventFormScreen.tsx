@@ -1,4 +1,5 @@
 import { useEvents } from "@watch/client-core/features/calendar/queries";
+import type { EventId } from "@watch/shared/contracts/ids";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useLayoutEffect, useState } from "react";
@@ -7,7 +8,7 @@ import { EmptyState, Loaded } from "@/ui/States";
 import type { ScreenProps } from "@/navigation/routes";
 import { EventForm } from "./EventForm";
 
-function ExistingEvent({ eventId, day }: { eventId: string; day: Date | undefined }): ReactNode {
+function ExistingEvent({ eventId, day }: { eventId: EventId; day: Date | undefined }): ReactNode {
   const { query, events } = useEvents(day);
   const found = events.find(({ id }) => id === eventId);
   // The form keeps what it opened with, so that a refetch never takes typed text away.

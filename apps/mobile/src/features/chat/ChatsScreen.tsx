@@ -3,6 +3,7 @@ import { useChats } from "@watch/client-core/features/chat/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Conversation } from "@watch/shared/contracts/chat";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -19,7 +20,7 @@ function latestFirst(chats: Conversation[]): Conversation[] {
 }
 
 /** Names the author, unless the row's title already does. */
-function preview({ kind, title, lastLine }: Conversation, userId: string): string {
+function preview({ kind, title, lastLine }: Conversation, userId: UserId): string {
   if (!lastLine) return "No messages yet";
   const { authorId, authorName, text } = lastLine;
   if (authorId === userId) return `You: ${text}`;

@@ -1,4 +1,5 @@
 import { useChat, useOpenDirectChat } from "@watch/client-core/features/chat/queries";
+import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
 import { type ReactNode, useEffect } from "react";
 import { FixedScreen } from "@/ui/Screen";
 import { ErrorState, LoadingState } from "@/ui/States";
@@ -11,7 +12,7 @@ function OpenChat({
   conversationId,
   navigation,
 }: {
-  conversationId: string;
+  conversationId: ConversationId;
   navigation: Navigation;
 }): ReactNode {
   const title = useChat(conversationId).data?.title;
@@ -22,7 +23,7 @@ function OpenChat({
 }
 
 /** Finds or starts the chat with these people, and then takes its id. */
-function ChatWith({ userIds, navigation }: { userIds: string[]; navigation: Navigation }): ReactNode {
+function ChatWith({ userIds, navigation }: { userIds: UserId[]; navigation: Navigation }): ReactNode {
   const { mutate, data, error } = useOpenDirectChat();
   useEffect(() => mutate({ body: { userIds } }), [mutate, userIds]);
   useEffect(() => {

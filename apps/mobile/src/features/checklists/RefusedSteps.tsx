@@ -1,6 +1,7 @@
 import { checklistWrite } from "@watch/client-core/features/checklists/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { discardWrite, resendWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
+import type { ChecklistId } from "@watch/shared/contracts/ids";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -10,7 +11,7 @@ import { toastError } from "@/ui/toast";
 import { stepWords } from "./checklist-words";
 
 /** The changes that the server turned down, for one checklist or for all. */
-export function RefusedSteps({ checklistId }: { checklistId?: string }): ReactNode {
+export function RefusedSteps({ checklistId }: { checklistId?: ChecklistId }): ReactNode {
   const account = useAccount();
   return useQueuedWrites(checklistWrite)
     .filter(

@@ -1,5 +1,6 @@
 import type { ChecklistStep } from "@watch/client-core/features/checklists/writes";
 import type { Checklist } from "@watch/shared/contracts/checklists";
+import type { UserId } from "@watch/shared/contracts/ids";
 
 export function progressWords({ items }: Checklist): string {
   return items.length === 0
@@ -7,7 +8,7 @@ export function progressWords({ items }: Checklist): string {
     : `${items.filter(({ done }) => done).length} of ${items.length} done`;
 }
 
-export function sharingWords({ ownerId, ownerName, sharedPeople }: Checklist, userId: string): string {
+export function sharingWords({ ownerId, ownerName, sharedPeople }: Checklist, userId: UserId): string {
   const others = sharedPeople
     .filter((person) => person.userId !== userId)
     .map(({ displayName }) => displayName);

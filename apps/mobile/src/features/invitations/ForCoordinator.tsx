@@ -1,11 +1,12 @@
 import { useGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { type GroupAction, groupObstacle } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { Screen } from "@/ui/Screen";
 import { EmptyState, PendingState } from "@/ui/States";
 
-type Props = { groupId: string; action: GroupAction; children: (group: Group) => ReactNode };
+type Props = { groupId: GroupId; action: GroupAction; children: (group: Group) => ReactNode };
 
 /** These screens have addresses of their own, so anyone may arrive at them. */
 export function ForCoordinator({ groupId, action, children }: Props): ReactNode {

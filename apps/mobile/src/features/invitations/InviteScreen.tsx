@@ -3,6 +3,7 @@ import { useInvitationCounts, useRegenerateCode } from "@watch/client-core/featu
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import Printer from "lucide-react-native/icons/printer";
@@ -74,7 +75,7 @@ function GroupCode({ group, code }: { group: Group; code: string }): ReactNode {
   );
 }
 
-function PersonalInvitations({ groupId }: { groupId: string }): ReactNode {
+function PersonalInvitations({ groupId }: { groupId: GroupId }): ReactNode {
   const navigation = useNavigation();
   const counts = useInvitationCounts(groupId).data;
   return (
@@ -100,7 +101,7 @@ function PersonalInvitations({ groupId }: { groupId: string }): ReactNode {
   );
 }
 
-function NewCodeLink({ groupId }: { groupId: string }): ReactNode {
+function NewCodeLink({ groupId }: { groupId: GroupId }): ReactNode {
   const confirm = useConfirm();
   const regenerate = useRegenerateCode();
 

@@ -1,6 +1,7 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useInvite } from "@watch/client-core/features/invitations/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { InvitationRound } from "@watch/shared/contracts/invitations";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
 import { type ReactNode, useMemo, useState } from "react";
@@ -18,7 +19,7 @@ import { ListOutcomes } from "./ListOutcomes";
 import { LocalLinkWarning, NoMailWarning } from "./ServerWarnings";
 
 type Props = {
-  groupId: string;
+  groupId: GroupId;
   source: string;
   list: ResidentList;
   rereading: boolean;

@@ -5,6 +5,7 @@ import type { LocalPhoto } from "@watch/client-core/platform/session/photo-store
 import { queueReport, reportWrite, type UnsentReport } from "@watch/client-core/features/reports/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { MapPoint } from "@watch/shared/contracts/map-page";
 import { newReport, reportCategory } from "@watch/shared/contracts/reports";
 import { categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
@@ -71,7 +72,7 @@ export function NewReportScreen({ route: { params } }: ScreenProps<"NewReport">)
   );
 }
 
-type ReportFormProps = { groupIds: string[]; photos: LocalPhoto[]; refused: UnsentReport | undefined };
+type ReportFormProps = { groupIds: GroupId[]; photos: LocalPhoto[]; refused: UnsentReport | undefined };
 
 function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
   const account = useAccount();

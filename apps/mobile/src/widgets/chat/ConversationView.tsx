@@ -6,6 +6,7 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { queueWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
 import type { ChatMessage } from "@watch/shared/contracts/chat";
+import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/rules/limits";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -19,7 +20,7 @@ import { toastError } from "@/ui/toast";
 import { UnsentMessage } from "./UnsentMessage";
 import { useReadingMarksRead } from "./use-reading-marks-read";
 
-type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: string; createdAt: string });
+type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: UserId; createdAt: string });
 
 type SentMessageProps = {
   line: ChatMessage;
@@ -32,7 +33,7 @@ const SentMessage = memo(function SentMessage({ line, previous, onChoose }: Sent
 });
 
 /** A group's chat or a direct one, with its composer. Put it in a `FixedScreen`. */
-export function ConversationView({ conversationId }: { conversationId: string }): ReactNode {
+export function ConversationView({ conversationId }: { conversationId: ConversationId }): ReactNode {
   const account = useAccount();
   const lines = useChatMessages(conversationId);
   const queued = useQueuedWrites(messageWrite);

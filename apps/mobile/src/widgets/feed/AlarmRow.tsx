@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlarmNotice } from "@watch/shared/contracts/alarms";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { ageWords } from "@watch/shared/rules/age-words";
 import { alarmWords, type ShownAlarmStatus, shownAlarmStatus } from "@watch/shared/rules/alarms";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
@@ -17,7 +18,7 @@ const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
   unconfirmed: "muted",
 };
 
-export function alarmTitle({ ownerId, ownerName }: AlarmNotice, userId: string): string {
+export function alarmTitle({ ownerId, ownerName }: AlarmNotice, userId: UserId): string {
   return ownerId === userId ? "Your alarm" : `${ownerName}’s alarm`;
 }
 

@@ -4,6 +4,7 @@ import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { reportWrite, type UnsentReport } from "@watch/client-core/features/reports/writes";
 import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { FeedItem } from "@watch/shared/contracts/feed";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { ageWords } from "@watch/shared/rules/age-words";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { type ReactElement, type ReactNode, useCallback } from "react";
@@ -17,7 +18,7 @@ import { UnsentReportRow } from "./UnsentReportRow";
 
 type FeedRow = FeedItem | { type: "unsent"; id: string; unsent: UnsentReport };
 
-type FeedListProps = { query: FeedQuery; groupId?: string; mayPost: boolean; header?: ReactElement };
+type FeedListProps = { query: FeedQuery; groupId?: GroupId; mayPost: boolean; header?: ReactElement };
 
 /** A feed, under the reports that are still on this phone. Without a `groupId` it is Home's. */
 export function FeedList({ query, groupId, mayPost, header }: FeedListProps): ReactNode {

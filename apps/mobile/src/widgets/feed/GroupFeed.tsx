@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useGroupFeed, useMarkFeedRead } from "@watch/client-core/features/feed/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import { type ReactNode, useEffect } from "react";
@@ -12,7 +13,7 @@ import { useBeingRead } from "../use-being-read";
 import { FeedList } from "./FeedList";
 
 /** Counts the feed as read down from its newest item, while it is in front of the person. */
-function useReadMark(groupId: string, newestId: string | undefined, fetchedAt: number): void {
+function useReadMark(groupId: GroupId, newestId: string | undefined, fetchedAt: number): void {
   const { mutate: markRead } = useMarkFeedRead();
   const beingRead = useBeingRead();
   // `fetchedAt` repeats a mark that was lost while offline.
@@ -23,7 +24,7 @@ function useReadMark(groupId: string, newestId: string | undefined, fetchedAt: n
 }
 
 /** A group's Feed section. It scrolls by itself. */
-export function GroupFeed({ groupId }: { groupId: string }): ReactNode {
+export function GroupFeed({ groupId }: { groupId: GroupId }): ReactNode {
   const navigation = useNavigation();
   const feed = useGroupFeed(groupId);
   const group = useMyGroups().data?.items.find(({ id }) => id === groupId);

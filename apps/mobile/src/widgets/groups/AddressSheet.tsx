@@ -1,12 +1,13 @@
 import { useChangeMember } from "@watch/client-core/features/groups/admin-queries";
 import { addressLabel, type Group } from "@watch/shared/contracts/groups";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import type { ReactNode } from "react";
 import { TextSheet } from "@/ui/TextSheet";
 
 type AddressSheetProps = {
   group: Group;
-  member: { userId: string; addressLabel: string | null };
+  member: { userId: UserId; addressLabel: string | null };
   title: string;
   subtitle?: string;
   onClose: () => void;

@@ -1,10 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { atPaths } from "@watch/client-core/platform/query/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { useCallback } from "react";
 
 /** Joins, readers and deliveries are too many to announce, so they are fetched when someone comes to look. */
-export function useFreshGroup(groupId: string): void {
+export function useFreshGroup(groupId: GroupId): void {
   const { queryClient } = useAccount();
   useFocusEffect(
     useCallback(() => {

@@ -1,5 +1,6 @@
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { format } from "date-fns/format";
 
 export function countOf(count: number, noun: string, plural: string = `${noun}s`): string {
@@ -25,7 +26,7 @@ export function promotionWarning(member: RosterEntry): string {
 
 export const nobodyFound = { title: "Nobody found", hint: "Check the spelling, or try part of the name." };
 
-export function namesOfGroups(groups: Pick<Group, "id" | "name">[], groupIds: string[]): string {
+export function namesOfGroups(groups: Pick<Group, "id" | "name">[], groupIds: GroupId[]): string {
   return groups
     .filter(({ id }) => groupIds.includes(id))
     .map(({ name }) => name)

@@ -1,5 +1,6 @@
 import { type UseInfiniteQueryResult, useQuery } from "@tanstack/react-query";
 import { alertApi, type AlertView } from "@watch/shared/contracts/alerts";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { activeAlerts, alertStore, keepAnswer, refreshAlert } from "./store";
@@ -60,7 +61,7 @@ export function useCloseAlert(): ApiMutation<typeof alertApi.close> {
   return useApiMutation(alertApi.close, rememberAlert);
 }
 
-export function useDrills(groupId: string): UseInfiniteQueryResult<Pages<typeof alertApi.drills>> {
+export function useDrills(groupId: GroupId): UseInfiniteQueryResult<Pages<typeof alertApi.drills>> {
   return usePages(alertApi.drills, { params: { id: groupId } });
 }
 

@@ -1,3 +1,4 @@
+import type { AlertId } from "@watch/shared/contracts/ids";
 import type { Dispatch, SetStateAction } from "react";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
@@ -7,7 +8,7 @@ import { useAccount } from "#platform/session/hooks";
 const draftsOf = perAccount(() => createStore<Record<string, string>>(() => ({})));
 
 /** Like `useState`, but the words outlive their field, which goes when the alert ends or is closed. */
-export function useReplyDraft(alertId: string): [string, Dispatch<SetStateAction<string>>] {
+export function useReplyDraft(alertId: AlertId): [string, Dispatch<SetStateAction<string>>] {
   const drafts = draftsOf(useAccount());
   return [
     useStore(drafts, (all) => all[alertId] ?? ""),

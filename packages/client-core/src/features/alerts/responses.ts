@@ -1,4 +1,5 @@
 import { alertApi, type AlertResponse, type HelpAnswer } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isFinalError } from "#platform/http/errors";
@@ -29,8 +30,8 @@ export interface Telling {
 
 export interface Responses {
   tellings: StoreApi<Record<string, Telling>>;
-  tellingOf(alertId: string): Telling;
-  tell(alertId: string, said: Untold): void;
+  tellingOf(alertId: AlertId): Telling;
+  tell(alertId: AlertId, said: Untold): void;
 }
 
 const mostUrgentFirst = ["answer", "called112", "seen", "delivered"] as const;
@@ -155,14 +156,14 @@ export function confirmDeliveries(account: Account): void {
 }
 
 /** What they have said about an alert that the server has yet to confirm. */
-export function useTelling(alertId: string): Telling {
+export function useTelling(alertId: AlertId): Telling {
   const responses = alertResponses(useAccount());
   useStore(responses.tellings, (all) => all[alertId]);
   return responses.tellingOf(alertId);
 }
 
 /** Call it for a person's touch, and never because a screen is showing. */
-export function markSeen(account: Account, alertId: string): void {
+export function markSeen(account: Account, alertId: AlertId): void {
   const alert = knownAlert(account, alertId)?.view;
   if (!alert || alert.senderId === account.userId || alert.myResponse.seen) return;
   const responses = alertResponses(account);

@@ -1,4 +1,5 @@
 import { type CalendarEvent, calendarApi } from "@watch/shared/contracts/calendar";
+import type { EventId } from "@watch/shared/contracts/ids";
 import { withReplaced, writeToWholeLists } from "#platform/query/whole-lists";
 import type { Account } from "#platform/session/account";
 import { eraseOnce } from "#platform/write-queue/erase-once";
@@ -44,7 +45,7 @@ export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<Eve
   );
 }
 
-function refusedWrites(account: Account, eventId: string): QueuedWrite<EventWrite>[] {
+function refusedWrites(account: Account, eventId: EventId): QueuedWrite<EventWrite>[] {
   return queuedWrites(account, eventWrite).filter(
     ({ payload, refusal }) => payload.event.id === eventId && refusal !== null,
   );
@@ -54,7 +55,7 @@ async function discardAll(account: Account, writes: QueuedWrite<EventWrite>[]): 
   for (const write of writes) await discardWrite(account, eventWrite, write);
 }
 
-export function discardRefusedEvent(account: Account, eventId: string): Promise<void> {
+export function discardRefusedEvent(account: Account, eventId: EventId): Promise<void> {
   return discardAll(account, refusedWrites(account, eventId));
 }
 

@@ -1,4 +1,5 @@
 import { type Checklist, checklistApi, type ItemChange } from "@watch/shared/contracts/checklists";
+import type { ChecklistId } from "@watch/shared/contracts/ids";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import {
   type Item,
@@ -22,7 +23,7 @@ export type ChecklistStep =
   | { action: "eraseItem"; item: Item };
 
 /** The title is kept to explain a refusal once the checklist itself is gone. */
-export type ChecklistWrite = { checklistId: string; title: string; step: ChecklistStep };
+export type ChecklistWrite = { checklistId: ChecklistId; title: string; step: ChecklistStep };
 
 export type ShownChecklist = Checklist & {
   pending?: boolean;

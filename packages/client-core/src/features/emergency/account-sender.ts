@@ -1,3 +1,4 @@
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { useStore } from "zustand";
 import { knownAlert } from "#features/alerts/store";
 import { rememberAlert } from "#features/alerts/queries";
@@ -34,6 +35,6 @@ export function useAttempt(): Attempt | null {
 const nothing: Details = {};
 
 /** What they have said about an alert that the server has yet to confirm. */
-export function useUntold(alertId: string): Details {
+export function useUntold(alertId: AlertId): Details {
   return useStore(useSender().state, (state) => state.untold[alertId] ?? nothing);
 }

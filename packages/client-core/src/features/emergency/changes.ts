@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { alertApi } from "@watch/shared/contracts/alerts";
+import type { AlertId, GroupId } from "@watch/shared/contracts/ids";
 import { ApiError } from "#platform/http/errors";
 import { rememberAlert } from "#features/alerts/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
@@ -15,7 +16,7 @@ export function useReopenAlert(): ApiMutation<typeof alertApi.reopen> {
   return useApiMutation(alertApi.reopen, rememberAlert);
 }
 
-type Addition = { alertId: string; groupId: string };
+type Addition = { alertId: AlertId; groupId: GroupId };
 
 export function useAddGroup(): UseMutationResult<void, Error, Addition> {
   const account = useAccount();

@@ -1,4 +1,5 @@
 import type { AlertChange, AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertId, GroupId } from "@watch/shared/contracts/ids";
 import { secondsInDay } from "date-fns/constants";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Api } from "#platform/http/api";
@@ -13,7 +14,7 @@ export interface LanePorts {
   newId: () => string;
   /** Hears each copy of the alert that the server answers with. */
   remember: (alert: AlertView) => void;
-  hasEnded: (alertId: string) => boolean;
+  hasEnded: (alertId: AlertId) => boolean;
 }
 
 /** The emergency's own way to the server. It shares nothing with the write queue or the query cache. */
@@ -57,7 +58,7 @@ export function settleUntold(
 }
 
 /** The server has the alert. It may be from an earlier try, which lacked the latest details. */
-export function markArrived(lane: Lane, alert: AlertView, skippedGroupIds: string[]): void {
+export function markArrived(lane: Lane, alert: AlertView, skippedGroupIds: GroupId[]): void {
   const { attempt, untold } = lane.state.getState();
   if (attempt?.id !== alert.id || attempt.progress.phase === "sent") return;
   const fix = untold[alert.id]?.fix;

@@ -1,4 +1,5 @@
 import { alertApi, type AlertKind } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
 
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isCurrent, isWorthTelling } from "./fixes";
@@ -39,7 +40,7 @@ export interface Sender {
   /** After "too soon": gives the first alert what the second would have said. Throws if that fails. */
   updateFirstAlert(options: { reopen: boolean }): Promise<void>;
   /** Kept, across restarts, until the server has it. */
-  tell(alertId: string, details: Omit<Details, "fix">): void;
+  tell(alertId: AlertId, details: Omit<Details, "fix">): void;
   locate(fix: Omit<TimedFix, "takenAt"> & { ageMs: number }): void;
   /** A hint that trying now may help. `arrivedId` is an alert that the server has just spoken of. */
   wake(arrivedId?: string): void;
@@ -86,7 +87,7 @@ export function startSender(ports: LanePorts): Sender {
     advance();
   }
 
-  function tell(alertId: string, details: Details): void {
+  function tell(alertId: AlertId, details: Details): void {
     const { untold } = state.getState();
     change({ untold: { ...untold, [alertId]: { ...untold[alertId], ...details } } });
     followUps.hasten();

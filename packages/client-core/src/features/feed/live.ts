@@ -1,4 +1,5 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { unanswered } from "#features/alerts/copies";
 import { showAlarmNotice } from "#features/alarms/queries";
 import { countAsUnread, findInFeeds, placeInFeeds } from "./queries";
@@ -13,7 +14,7 @@ export function followFeeds(account: Account): void {
     placeInFeeds(account, { ...unanswered, ...listed, ...alert, type: "alert" });
   }
 
-  function count(authorId: string | null, groupIds: string[]): void {
+  function count(authorId: UserId | null, groupIds: GroupId[]): void {
     if (authorId !== account.userId) countAsUnread(account, groupIds);
   }
 

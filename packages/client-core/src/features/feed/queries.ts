@@ -2,6 +2,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query
 import { fillPath } from "@watch/shared/contracts/endpoint";
 import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
 import { type Group, groupApi } from "@watch/shared/contracts/groups";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import type { Account } from "#platform/session/account";
 import { amendCached, atPaths, invalidate, writeCached } from "#platform/query/queries";
@@ -27,7 +28,7 @@ export function useMarkFeedRead(): ApiMutation<typeof feedApi.markRead> {
   return useApiMutation(feedApi.markRead, () => {});
 }
 
-export function feedPaths(groupIds: string[]): string[] {
+export function feedPaths(groupIds: GroupId[]): string[] {
   return [feedApi.home.path, ...groupIds.map((id) => fillPath(feedApi.group.path, { id }))];
 }
 
@@ -60,7 +61,7 @@ export function placeInFeeds(account: Account, item: FeedItem): void {
 }
 
 /** Adds one to the unread count of these groups' feeds, again with no request. */
-export function countAsUnread(account: Account, groupIds: string[]): void {
+export function countAsUnread(account: Account, groupIds: GroupId[]): void {
   const { queryClient } = account;
   const myGroups = atPaths(groupApi.list.path);
   const counted = (group: Group): Group =>

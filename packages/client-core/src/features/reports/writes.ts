@@ -1,3 +1,4 @@
+import type { UploadId } from "@watch/shared/contracts/ids";
 import { type NewReport, reportApi } from "@watch/shared/contracts/reports";
 import { differenceInHours } from "date-fns/differenceInHours";
 import { isFinalError } from "#platform/http/errors";
@@ -9,7 +10,7 @@ import { queuedWrites, queueWrite, resendWrite } from "#platform/write-queue/que
 import type { QueuedWrite, WriteKind } from "#platform/write-queue/write-kind";
 
 export type ReportWords = Omit<NewReport, "id" | "photoUrls">;
-export type ReportDraft = ReportWords & { id: string; photoIds: string[] };
+export type ReportDraft = ReportWords & { id: string; photoIds: UploadId[] };
 export type UnsentReport = QueuedWrite<ReportDraft>;
 
 /** Well inside the day for which the server keeps an upload that is not yet attached. */
@@ -18,7 +19,7 @@ const HOURS_TO_REUSE_UPLOAD = 12;
 /** On a bad signal each try carries on from the last photo that got through. */
 const uploadsSoFar = perAccount(() => new Map<string, { url: string; at: Date }>());
 
-async function uploadOnce(account: Account, photoId: string): Promise<string> {
+async function uploadOnce(account: Account, photoId: UploadId): Promise<string> {
   const earlier = uploadsSoFar(account).get(photoId);
   if (earlier && differenceInHours(account.serverNow(), earlier.at) < HOURS_TO_REUSE_UPLOAD)
     return earlier.url;

@@ -13,8 +13,8 @@ import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { amendCached, type QueryOptions, keyOf } from "./queries";
 
-type ListEndpoint = Endpoint & { answer: z.ZodType<Page<unknown>> };
-type PageOf<E extends ListEndpoint> = z.output<E["answer"]>;
+type ListEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
+type PageOf<E extends ListEndpoint> = z.output<E["response"]>;
 export type Pages<E extends ListEndpoint> = InfiniteData<PageOf<E>>;
 
 interface PagesOptions extends QueryOptions {

@@ -1,4 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { TokenPair } from "@watch/shared/contracts/sessions";
 import { type Api, createTransport } from "#platform/http/api";
 import { authorisedApi, keepTokens } from "#platform/http/authorised-api";
@@ -11,7 +12,7 @@ import type { Credentials } from "./vault";
 
 /** One person on one server. Tokens, cache, queues and socket all hang off it, and end with it. */
 export interface Account {
-  userId: string;
+  userId: UserId;
   serverUrl: string;
   api: Api;
   /** For requests that the app does not make itself, such as an image's. */

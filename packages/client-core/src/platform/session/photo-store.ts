@@ -1,3 +1,5 @@
+import type { UploadId, UserId } from "@watch/shared/contracts/ids";
+
 /** A photo that was just picked. Its `uri` is in a cache, which the phone may empty at any time. */
 export interface LocalPhoto {
   id: string;
@@ -15,11 +17,11 @@ export interface PhotoStore {
   names(): Promise<string[]>;
 }
 
-export function photoName(userId: string, photoId: string): string {
+export function photoName(userId: UserId, photoId: UploadId): string {
   return `${userId}.${photoId}.jpg`;
 }
 
-export async function erasePhotosExcept(store: PhotoStore, userIds: string[]): Promise<void> {
+export async function erasePhotosExcept(store: PhotoStore, userIds: UserId[]): Promise<void> {
   const names = (await store.names()).filter((name) => !userIds.includes(name.split(".")[0] ?? ""));
   await Promise.all(names.map((name) => store.remove(name)));
 }

@@ -1,5 +1,5 @@
 import { alertKind } from "@watch/shared/contracts/alerts";
-import { id } from "@watch/shared/contracts/fields";
+import { anyId } from "@watch/shared/contracts/ids";
 import { needsSilence } from "@watch/shared/rules/alert-words";
 import { getUnixTime, subHours } from "date-fns";
 import { and, eq, exists, gt, gte, inArray, not, notExists, or, type SQL, sql } from "drizzle-orm";
@@ -28,7 +28,7 @@ const REPLAY_HOURS = 12;
 /** ntfy's `since`: a message's id, a Unix time, or anything else for all that is kept. */
 export function sinceCondition({ db }: Runtime, since: string): SQL | undefined {
   if (/^\d{1,11}$/.test(since)) return gte(notices.createdAt, new Date(Number(since) * 1000));
-  if (!id.safeParse(since).success) return undefined;
+  if (!anyId.safeParse(since).success) return undefined;
   const last = alias(notices, "last");
   return sql`${notices.seq} > coalesce(${db.select({ seq: last.seq }).from(last).where(eq(last.id, since))}, 0)`;
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import type { UserId } from "@watch/shared/contracts/ids";
 import type { NtfySubscription } from "@watch/shared/contracts/notifications";
 import { eq, inArray } from "drizzle-orm";
 import type { Caller } from "#features/accounts/sessions";
@@ -26,7 +27,7 @@ async function present(
 
 export async function readTopic(
   runtime: Runtime,
-  userId: string,
+  userId: UserId,
 ): Promise<{ subscription: NtfySubscription | null }> {
   const [row] = await runtime.db.select().from(ntfyTopics).where(eq(ntfyTopics.userId, userId));
   return { subscription: row ? await present(runtime, row) : null };
@@ -52,7 +53,7 @@ export async function enableTopic(
   return { subscription: await present(runtime, row) };
 }
 
-export async function revokeTopic({ db }: Runtime, userId: string): Promise<void> {
+export async function revokeTopic({ db }: Runtime, userId: UserId): Promise<void> {
   await db.delete(ntfyTopics).where(eq(ntfyTopics.userId, userId));
 }
 

@@ -4,6 +4,7 @@ import { useApiMutation } from "@watch/client-core/platform/query/mutations";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { accountApi } from "@watch/shared/contracts/accounts";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
@@ -84,7 +85,7 @@ export function DeleteAccountScreen(): ReactNode {
   );
 }
 
-function GroupsToHandOver({ groupIds }: { groupIds: string[] }): ReactNode {
+function GroupsToHandOver({ groupIds }: { groupIds: GroupId[] }): ReactNode {
   const navigation = useNavigation();
   const groups = useMyGroups().data?.items.filter(
     ({ id, role }) => role === "coordinator" && groupIds.includes(id),

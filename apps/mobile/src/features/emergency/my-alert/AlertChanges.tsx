@@ -3,6 +3,7 @@ import { useAddGroup } from "@watch/client-core/features/emergency/changes";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { type Alert, alertChange } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/rules/limits";
@@ -104,7 +105,7 @@ function GroupSheet({
   groups,
   onClose,
 }: {
-  alertId: string;
+  alertId: AlertId;
   groups: Group[];
   onClose: () => void;
 }): ReactNode {

@@ -2,6 +2,7 @@ import { useAttempt } from "@watch/client-core/features/emergency/account-sender
 import { useLiveStatus } from "@watch/client-core/platform/live/connection";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
@@ -12,7 +13,7 @@ export function Caveats({ alert }: { alert: AlertView }): ReactNode {
   const isCutOff = useLiveStatus() === "reconnecting";
   const skippedIds =
     attempt?.id === alert.id && attempt.progress.phase === "sent" ? attempt.progress.skippedGroupIds : [];
-  const nameOf = (groupId: string): string =>
+  const nameOf = (groupId: GroupId): string =>
     [...myGroups, ...(attempt?.groups ?? [])].find(({ id }) => id === groupId)?.name ?? "One of your groups";
 
   return (

@@ -1,11 +1,12 @@
 import { useAlertReplies } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
 /** The thread is far down the page, and "Which door?" cannot wait to be scrolled to. It goes once they have replied. */
-export function LatestReply({ alertId }: { alertId: string }): ReactNode {
+export function LatestReply({ alertId }: { alertId: AlertId }): ReactNode {
   const { userId } = useAccount();
   const latest = useAlertReplies(alertId).data?.pages[0]?.items[0];
   if (!latest || latest.authorId === userId) return null;

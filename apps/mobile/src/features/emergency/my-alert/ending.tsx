@@ -1,6 +1,7 @@
 import { useReopenAlert, useResolveAlert } from "@watch/client-core/features/emergency/changes";
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import type { Alert } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import Ambulance from "lucide-react-native/icons/ambulance";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -19,7 +20,7 @@ const outcomes = [
   { value: "mistake" as const, label: "Sent by mistake", icon: Undo2 },
 ];
 
-export function Resolve({ alertId }: { alertId: string }): ReactNode {
+export function Resolve({ alertId }: { alertId: AlertId }): ReactNode {
   const [asking, setAsking] = useState(false);
   const resolve = useResolveAlert();
   return (

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { ReactNode } from "react";
 import { CountTile, Tiles } from "@/ui/Tile";
 
-export function HeadCounts({ groupId, counts }: { groupId: string; counts: GroupSummary }): ReactNode {
+export function HeadCounts({ groupId, counts }: { groupId: GroupId; counts: GroupSummary }): ReactNode {
   const navigation = useNavigation();
   return (
     <Tiles>

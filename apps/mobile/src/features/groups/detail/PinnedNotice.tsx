@@ -2,6 +2,7 @@ import { useGroupSummary } from "@watch/client-core/features/groups/admin-querie
 import { useChangeGroup, useMarkPinnedNoticeRead } from "@watch/client-core/features/groups/queries";
 import { paragraph } from "@watch/shared/contracts/fields";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/rules/limits";
 import Check from "lucide-react-native/icons/check";
@@ -75,7 +76,7 @@ export function readersWords({ pinReaders, joined }: { pinReaders: number; joine
   return `Read by ${pinReaders} of ${joined}`;
 }
 
-function Readers({ groupId }: { groupId: string }): ReactNode {
+function Readers({ groupId }: { groupId: GroupId }): ReactNode {
   const { data } = useGroupSummary(groupId);
   return (
     <Text tone="muted" variant="secondary">
