@@ -57,8 +57,8 @@ test("whatever is lost, restarted or reset: at most one alert, never sent unless
         network: (next) => (phone.network = next),
         clock: phone.setClockBy,
         wake: () => phone.sender.wake(),
-        emit(value) {
-          if (triesWhenCancelled === undefined) phone.sender.emit(id, { cannotTalk: (cannotTalk = value) });
+        tell(value) {
+          if (triesWhenCancelled === undefined) phone.sender.tell(id, { cannotTalk: (cannotTalk = value) });
         },
         cancel() {
           if (phone.progress()?.phase !== "sending") return;

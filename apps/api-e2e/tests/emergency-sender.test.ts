@@ -46,7 +46,7 @@ test("the socket's word of an alert sends no second copy, unless the answer is s
 
 test("when a reply is lost, the retry finds the same alert, and what was said meanwhile follows it", async () => {
   const { phone, bo, id } = await pressedSend("replies lost");
-  phone.sender.emit(id, { cannotTalk: true });
+  phone.sender.tell(id, { cannotTalk: true });
   phone.sender.locate(here);
   await phone.reconnect();
   expect(phone.progress().phase).toBe("sent");
@@ -168,7 +168,7 @@ test("a fix from 3 h ago is not used; a later or better one updates the alert, a
 test("what is said on a bad signal counts as untold until the server has it, across a restart", async () => {
   const { phone, bo, id } = await pressedSend("up");
   phone.network = "requests lost";
-  phone.sender.emit(id, { senderCall: "called", note: "Back door" });
+  phone.sender.tell(id, { senderCall: "called", note: "Back door" });
   await phone.restart();
   expect(phone.sender.state.getState().untold).toEqual({ [id]: { senderCall: "called", note: "Back door" } });
   await phone.reconnect();

@@ -13,7 +13,7 @@ async function scene() {
   const [anna, bo, cia] = await cast(server, "Anna", "Bo", "Cia");
   const { id, inviteCode: code } = await groupOf([anna, bo, cia]);
   const at = `/groups/${id}`;
-  return { anna, bo, cia, id, code, at, access: (person) => `${at}/members/${person.id}` };
+  return { anna, bo, cia, id, code, at, memberPath: (person) => `${at}/members/${person.id}` };
 }
 
 function adminWrites(person, at, other) {
@@ -30,11 +30,11 @@ function adminWrites(person, at, other) {
 }
 
 test("a member can neither see nor do anything in Admin", async () => {
-  const { bo, cia, at, access } = await scene();
+  const { bo, cia, at, memberPath } = await scene();
   const refusals = await Promise.all(
     [
       ...adminWrites(bo, at, cia),
-      bo.patch(access(bo), { role: "coordinator" }),
+      bo.patch(memberPath(bo), { role: "coordinator" }),
       bo.post(`${at}/hand-over`, { userId: cia.id }),
       bo.delete(at),
       ...["roster", "summary", "members.csv", "requests", "removed", "log"].map((page) =>
@@ -47,21 +47,21 @@ test("a member can neither see nor do anything in Admin", async () => {
 
 describe("coordinators", () => {
   test("the last one can neither leave nor step down until another is promoted", async () => {
-    const { anna, bo, id, access } = await scene();
-    expect((await anna.delete(access(anna))).body).toMatchObject({
+    const { anna, bo, id, memberPath } = await scene();
+    expect((await anna.delete(memberPath(anna))).body).toMatchObject({
       code: "last_coordinator",
       groupIds: [id],
     });
-    expect(await refusalOf(anna.patch(access(anna), { role: "member" }))).toBe("409 last_coordinator");
-    await ok(anna.patch(access(bo), { role: "coordinator" }));
-    await ok(anna.delete(access(anna)));
+    expect(await refusalOf(anna.patch(memberPath(anna), { role: "member" }))).toBe("409 last_coordinator");
+    await ok(anna.patch(memberPath(bo), { role: "coordinator" }));
+    await ok(anna.delete(memberPath(anna)));
     expect(await rolesIn(id, bo)).toEqual({ Bo: "coordinator", Cia: "member" });
     expect(await noticesFor(server, bo)).toContain("You are now a coordinator of this group.");
   });
 
   test("handing over promotes and steps down in one go, or does nothing", async () => {
-    const { anna, bo, cia, id, at, access } = await scene();
-    await ok(cia.delete(access(cia)));
+    const { anna, bo, cia, id, at, memberPath } = await scene();
+    await ok(cia.delete(memberPath(cia)));
     expect((await anna.post(`${at}/hand-over`, { userId: cia.id, leave: true })).status).toBe(404);
     expect((await anna.post(`${at}/hand-over`, { userId: anna.id })).status).toBe(422);
     await ok(anna.post(`${at}/hand-over`, { userId: bo.id }));
@@ -70,12 +70,12 @@ describe("coordinators", () => {
   });
 
   test("someone alone cannot leave but can delete the group, which nobody with company can", async () => {
-    const { anna, bo, cia, at, access, code } = await scene();
+    const { anna, bo, cia, at, memberPath, code } = await scene();
     expect(await refusalOf(anna.delete(at))).toBe("409 has_members");
-    for (const member of [bo, cia]) await ok(member.delete(access(member)));
+    for (const member of [bo, cia]) await ok(member.delete(memberPath(member)));
     await ok(anna.patch(at, { approvalRequired: true }));
     await ok(bo.post("/groups/join", { code }));
-    expect(await refusalOf(anna.delete(access(anna)))).toBe("409 last_coordinator");
+    expect(await refusalOf(anna.delete(memberPath(anna)))).toBe("409 last_coordinator");
     await ok(anna.delete(at));
     expect((await anna.get(at)).status).toBe(404);
     expect(await noticesFor(server, bo)).toEqual([expect.stringContaining("deleted")]);
@@ -94,9 +94,9 @@ describe("coordinators", () => {
 
 describe("removal", () => {
   test("it is told to each of their devices, and no code lets them back until a coordinator allows it", async () => {
-    const { anna, bo, at, access, code } = await scene();
+    const { anna, bo, at, memberPath, code } = await scene();
     const devices = await Promise.all([listen(bo), listen(bo)]);
-    await ok(anna.delete(access(bo)));
+    await ok(anna.delete(memberPath(bo)));
     for (const device of devices) await device.waitFor("stale", ({ paths }) => paths.includes("/groups"));
     expect(await noticesFor(server, bo)).toContainEqual(expect.stringContaining("no longer reach"));
     expect(await refusalOf(bo.get(at))).toBe("403 not_member");
@@ -110,20 +110,20 @@ describe("removal", () => {
   });
 
   test("someone who moved out, or left, may come back", async () => {
-    const { anna, bo, cia, access, code } = await scene();
-    await ok(anna.delete(`${access(bo)}?movedOut=true`));
-    await ok(cia.delete(access(cia)));
+    const { anna, bo, cia, memberPath, code } = await scene();
+    await ok(anna.delete(`${memberPath(bo)}?movedOut=true`));
+    await ok(cia.delete(memberPath(cia)));
     for (const person of [bo, cia]) expect((await person.post("/groups/join", { code })).status).toBe(200);
   });
 
   test("it voids the invitations that they sent, and can replace the code that they know", async () => {
-    const { anna, bo, at, access, code } = await scene();
+    const { anna, bo, at, memberPath, code } = await scene();
     const [friend] = await cast(server, "Friend");
     const email = newEmail();
-    await ok(anna.patch(access(bo), { role: "coordinator" }));
+    await ok(anna.patch(memberPath(bo), { role: "coordinator" }));
     await ok(bo.post(`${at}/invites`, { people: [{ email }] }));
     const link = /\S+\/join\/\w+/.exec((await server.mailbox.next(email)).text)?.[0];
-    await ok(anna.delete(`${access(bo)}?regenerateCode=true`));
+    await ok(anna.delete(`${memberPath(bo)}?regenerateCode=true`));
     for (const dead of [link, code])
       expect((await friend.post("/groups/join", { code: dead })).status).toBe(404);
   });
@@ -150,14 +150,14 @@ describe("the pinned notice", () => {
 
 describe("an archived group", () => {
   test("it tells its members, can be read, and takes no change until it is unarchived", async () => {
-    const { anna, bo, at, access, code } = await scene();
+    const { anna, bo, at, memberPath, code } = await scene();
     const [dan] = await cast(server, "Dan");
     await ok(anna.patch(at, { archived: true }));
     expect(await noticesFor(server, bo)).toEqual([expect.stringContaining("no more alerts")]);
     const refusals = await Promise.all(
       [
         ...adminWrites(anna, at, bo),
-        bo.patch(access(bo), { addressLabel: "No. 2" }),
+        bo.patch(memberPath(bo), { addressLabel: "No. 2" }),
         dan.post("/groups/join", { code }),
       ].map(refusalOf),
     );
@@ -168,25 +168,25 @@ describe("an archived group", () => {
   });
 
   test("it can still be handed over and left", async () => {
-    const { anna, bo, cia, id, at, access } = await scene();
+    const { anna, bo, cia, id, at, memberPath } = await scene();
     await ok(anna.patch(at, { archived: true }));
-    expect(await refusalOf(anna.delete(access(anna)))).toBe("409 last_coordinator");
+    expect(await refusalOf(anna.delete(memberPath(anna)))).toBe("409 last_coordinator");
     await ok(anna.post(`${at}/hand-over`, { userId: bo.id, leave: true }));
-    await ok(cia.delete(access(cia)));
+    await ok(cia.delete(memberPath(cia)));
     expect(await rolesIn(id, bo)).toEqual({ Bo: "coordinator" });
   });
 });
 
 test("an edit changes only what it names, and the log says who did what", async () => {
-  const { anna, bo, cia, at, access } = await scene();
+  const { anna, bo, cia, at, memberPath } = await scene();
   await ok(anna.patch(at, { description: "Nos. 1 to 40", rules: "Be kind." }));
   expect(await ok(anna.patch(at, { type: "community" }))).toMatchObject({
     description: "Nos. 1 to 40",
     rules: "Be kind.",
   });
   await ok(anna.patch(at, { type: "community", firstStepsHidden: true }));
-  await ok(anna.patch(access(bo), { role: "coordinator" }));
-  await ok(bo.delete(access(cia)));
+  await ok(anna.patch(memberPath(bo), { role: "coordinator" }));
+  await ok(bo.delete(memberPath(cia)));
   await ok(bo.get(`${at}/members.csv`));
 
   const first = await ok(anna.get(`${at}/log?limit=3`));

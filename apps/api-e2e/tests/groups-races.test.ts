@@ -11,16 +11,16 @@ import { serverForSuite } from "./suite";
 const server = await serverForSuite();
 const ROUNDS = 5;
 
-const access = (id, person) => `/groups/${id}/members/${person.id}`;
+const memberPath = (id, person) => `/groups/${id}/members/${person.id}`;
 
 const moves = {
-  leave: (id, actor) => actor.delete(access(id, actor)),
-  stepDown: (id, actor) => actor.patch(access(id, actor), { role: "member" }),
-  demote: (id, actor, other) => actor.patch(access(id, other), { role: "member" }),
-  remove: (id, actor, other) => actor.delete(access(id, other)),
+  leave: (id, actor) => actor.delete(memberPath(id, actor)),
+  stepDown: (id, actor) => actor.patch(memberPath(id, actor), { role: "member" }),
+  demote: (id, actor, other) => actor.patch(memberPath(id, other), { role: "member" }),
+  remove: (id, actor, other) => actor.delete(memberPath(id, other)),
   deleteAccount: (_id, actor) => actor.delete("/me"),
-  promote: (id, actor, other) => actor.patch(access(id, other), { role: "coordinator" }),
-  moveOut: (id, actor, other) => actor.delete(`${access(id, other)}?movedOut=true`),
+  promote: (id, actor, other) => actor.patch(memberPath(id, other), { role: "coordinator" }),
+  moveOut: (id, actor, other) => actor.delete(`${memberPath(id, other)}?movedOut=true`),
   handOver: (id, actor, other) => actor.post(`/groups/${id}/hand-over`, { userId: other.id }),
   handOverAndLeave: (id, actor, other) =>
     actor.post(`/groups/${id}/hand-over`, { userId: other.id, leave: true }),
