@@ -1,5 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { UserId } from "@watch/shared/contracts/ids";
+import type { Id, IdKind, UserId } from "@watch/shared/contracts/ids";
 import type { TokenPair } from "@watch/shared/contracts/sessions";
 import { type Api, createTransport } from "#platform/http/api";
 import { authorisedApi, keepTokens } from "#platform/http/authorised-api";
@@ -10,6 +10,11 @@ import { createQueryClient } from "#platform/query/cache";
 import type { Device, KeyValueStore } from "./device";
 import type { Credentials } from "./vault";
 
+export interface NewId {
+  (): string;
+  <Kind extends IdKind>(kind: Kind): Id<Kind>;
+}
+
 /** One person on one server. Tokens, cache, queues and socket all hang off it, and end with it. */
 export interface Account {
   userId: UserId;
@@ -18,7 +23,8 @@ export interface Account {
   /** For requests that the app does not make itself, such as an image's. */
   accessToken(): string;
   serverNow(): Date;
-  newId(): string;
+  /** A random id, typed as the kind that is named. */
+  newId: NewId;
   queryClient: QueryClient;
   /** This account's own keys. They are erased on signing out. */
   storage: KeyValueStore;
@@ -60,7 +66,7 @@ export function openAccount(
     api: authorisedApi(transport, tokens),
     accessToken: () => tokens.accessToken(),
     serverNow: () => transport.serverNow(),
-    newId: () => device.newId(),
+    newId: (() => device.newId()) as NewId,
     queryClient: createQueryClient(),
     storage: {
       getItem: (key) => device.storage.getItem(prefix + key),
