@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { readdirSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { ok, visitor } from "@watch/test-utils/http";
-import { osmExtract, SAMPLE_AREA } from "@watch/test-utils/osm-extract";
+import { osmExtract, SAMPLE_AREA } from "@watch/street-tiles/sample-extract";
 import { signUp } from "@watch/test-utils/people";
 import { administer } from "@watch/test-utils/scratch";
 import { listen } from "@watch/test-utils/sockets";

@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { pathToFileURL } from "node:url";
 import { ok, visitor } from "@watch/test-utils/http";
-import { osmExtract, SAMPLE_AREA } from "@watch/test-utils/osm-extract";
+import { osmExtract, SAMPLE_AREA } from "@watch/street-tiles/sample-extract";
 import { uploadedPhoto } from "@watch/test-utils/reports";
 import { listen } from "@watch/test-utils/sockets";
 import { operatorsMachine } from "../operations/setting";

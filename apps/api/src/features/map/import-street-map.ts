@@ -1,11 +1,11 @@
 import { readFile, stat } from "node:fs/promises";
 import { sizes } from "@watch/shared/rules/limits";
 import { replaceStreetFile, streetFilePath } from "./street-file";
-import { cutTiles } from "./tiles/cut-tiles";
-import { OperatorError } from "#platform/operator-error";
-import { packArchive } from "./tiles/pmtiles-archive";
-import { CUT_SMALLER, readExtract } from "./tiles/read-extract";
-import type { Bounds } from "./tiles/street-plan";
+import { cutTiles } from "@watch/street-tiles/tiles/cut-tiles";
+import { ExtractError } from "@watch/street-tiles/osm/extract-error";
+import { packArchive } from "@watch/street-tiles/tiles/pmtiles-archive";
+import { CUT_SMALLER, readExtract } from "@watch/street-tiles/read-extract";
+import type { Bounds } from "@watch/street-tiles/plan/street-plan";
 
 export type StreetMapImport = {
   extractPath: string;
@@ -34,17 +34,17 @@ function inTenths(step: string, onProgress: StreetMapImport["onProgress"]): (fra
 async function loadExtract(path: string): Promise<Buffer> {
   const found = await stat(path).catch(() => null);
   if (!found?.isFile())
-    throw new OperatorError(`There is no file at ${path}. Give the path of an .osm.pbf file.`);
+    throw new ExtractError(`There is no file at ${path}. Give the path of an .osm.pbf file.`);
   if (found.size > sizes.mapExtractMegabytes * 1e6) {
     const size = Math.ceil(found.size / 1e6);
-    throw new OperatorError(
+    throw new ExtractError(
       `The extract is ${size} MB, and the limit is ${sizes.mapExtractMegabytes} MB. ${CUT_SMALLER}`,
     );
   }
   return readFile(path);
 }
 
-/** Makes the street tiles from an OpenStreetMap extract. On an `OperatorError` the present map stays. */
+/** Makes the street tiles from an OpenStreetMap extract. On an `ExtractError` the present map stays. */
 export async function importStreetMap({
   extractPath,
   dataDir,

@@ -1,3 +1,4 @@
+import { ExtractError } from "@watch/street-tiles/osm/extract-error";
 import { OperatorError } from "#platform/operator-error";
 
 const NO_DATABASE = "Cannot reach PostgreSQL. Check that it is running, and check DATABASE_URL.";
@@ -26,7 +27,7 @@ const ADVICE: Record<string, string> = {
 /** What to print when a command fails. Only the unforeseen gets a stack trace. */
 export function explainFailure(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
-  if (error instanceof OperatorError) return error.message;
+  if (error instanceof OperatorError || error instanceof ExtractError) return error.message;
   if (error.cause instanceof Error) return explainFailure(error.cause);
   const advice = "code" in error ? ADVICE[String(error.code)] : undefined;
   return advice ? `${advice} (${error.message})` : (error.stack ?? error.message);

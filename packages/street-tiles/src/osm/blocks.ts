@@ -1,6 +1,6 @@
 import { inflateSync } from "node:zlib";
-import { OperatorError } from "#platform/operator-error";
-import { decodeOsm, type OsmMessages } from "./osm-format";
+import { ExtractError } from "./extract-error";
+import { decodeOsm, type OsmMessages } from "./format";
 
 const FRAME_LENGTH_BYTES = 4;
 // The file format's own maximums.
@@ -14,8 +14,8 @@ const CUT_OFF = "The extract is cut off, as after an interrupted download. Downl
 const DAMAGED = "The extract is damaged. Download it again.";
 
 function take(file: Buffer, start: number, length: number): Buffer {
-  if (length < 0) throw new OperatorError(DAMAGED);
-  if (start + length > file.length) throw new OperatorError(CUT_OFF);
+  if (length < 0) throw new ExtractError(DAMAGED);
+  if (start + length > file.length) throw new ExtractError(CUT_OFF);
   return file.subarray(start, start + length);
 }
 
@@ -26,31 +26,29 @@ function readFrame<Name extends "Header" | "Block">(
 ): { message: OsmMessages[Name]; end: number } {
   try {
     const frameLength = take(file, start, FRAME_LENGTH_BYTES).readUInt32BE();
-    if (frameLength > LARGEST_FRAME_BYTES) throw new OperatorError(DAMAGED);
+    if (frameLength > LARGEST_FRAME_BYTES) throw new ExtractError(DAMAGED);
     const { type, size } = decodeOsm("Frame", take(file, start + FRAME_LENGTH_BYTES, frameLength));
-    if (type !== (name === "Header" ? "OSMHeader" : "OSMData")) throw new OperatorError(DAMAGED);
+    if (type !== (name === "Header" ? "OSMHeader" : "OSMData")) throw new ExtractError(DAMAGED);
 
     const blobStart = start + FRAME_LENGTH_BYTES + frameLength;
     const { raw, zlib } = decodeOsm("Blob", take(file, blobStart, size));
     if (raw.length + zlib.length === 0) {
-      throw new OperatorError(
+      throw new ExtractError(
         "The extract is damaged, or compressed in an unusual way. Use an ordinary extract.",
       );
     }
     const bytes = zlib.length > 0 ? inflateSync(zlib, { maxOutputLength: LARGEST_BLOCK_BYTES }) : raw;
     return { message: decodeOsm(name, bytes), end: blobStart + size };
   } catch (error) {
-    throw error instanceof OperatorError ? error : new OperatorError(DAMAGED, { cause: error });
+    throw error instanceof ExtractError ? error : new ExtractError(DAMAGED, { cause: error });
   }
 }
 
 export function readHeader(file: Buffer): { header: OsmMessages["Header"]; end: number } {
-  if (!file.subarray(0, 32).includes("OSMHeader")) throw new OperatorError(NOT_AN_EXTRACT);
+  if (!file.subarray(0, 32).includes("OSMHeader")) throw new ExtractError(NOT_AN_EXTRACT);
   const { message: header, end } = readFrame("Header", file, 0);
   if (header.needs.some((need) => !KNOWN_NEEDS.has(need))) {
-    throw new OperatorError(
-      "This extract holds edit history or other unusual data. Use an ordinary extract.",
-    );
+    throw new ExtractError("This extract holds edit history or other unusual data. Use an ordinary extract.");
   }
   return { header, end };
 }

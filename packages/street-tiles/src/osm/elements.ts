@@ -1,5 +1,5 @@
 import type { Position } from "geojson";
-import type { OsmMessages, Tagged } from "./osm-format";
+import type { OsmMessages, Tagged } from "./format";
 
 export type Tags = Partial<Record<string, string>>;
 

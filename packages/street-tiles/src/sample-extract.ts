@@ -1,5 +1,5 @@
 import { deflateSync } from "node:zlib";
-import { osmType } from "@watch/api/features/map/tiles/osm-format";
+import { osmType } from "./osm/format";
 
 type Tags = Record<string, string>;
 

@@ -1,9 +1,9 @@
 import { sizes } from "@watch/shared/rules/limits";
-import { OperatorError } from "#platform/operator-error";
-import { readBlocks, readHeader } from "./osm-blocks";
-import { elementsOf, NANODEGREES } from "./osm-elements";
-import { PlanBuilder } from "./plan-builder";
-import { type Bounds, boundsOf, type StreetPlan } from "./street-plan";
+import { ExtractError } from "./osm/extract-error";
+import { readBlocks, readHeader } from "./osm/blocks";
+import { elementsOf, NANODEGREES } from "./osm/elements";
+import { PlanBuilder } from "./plan/plan-builder";
+import { type Bounds, boundsOf, type StreetPlan } from "./plan/street-plan";
 
 const KM_PER_DEGREE = 111;
 
@@ -24,7 +24,7 @@ export function readExtract(
   for (const { block, end } of readBlocks(file, firstBlock)) {
     for (const element of elementsOf(block)) {
       if (++elements > sizes.mapExtractObjects) {
-        throw new OperatorError(
+        throw new ExtractError(
           `The extract holds over ${sizes.mapExtractObjects / 1e6} million objects. ${CUT_SMALLER}`,
         );
       }
@@ -48,10 +48,10 @@ export function readExtract(
       }
     : roads;
   if (bounds.west > bounds.east || bounds.south > bounds.north) {
-    throw new OperatorError("The extract has no streets. Check its area, and that the download finished.");
+    throw new ExtractError("The extract has no streets. Check its area, and that the download finished.");
   }
   if (kilometresAcross(bounds) > sizes.mapExtractKm) {
-    throw new OperatorError(`The extract is over ${sizes.mapExtractKm} km across. ${CUT_SMALLER}`);
+    throw new ExtractError(`The extract is over ${sizes.mapExtractKm} km across. ${CUT_SMALLER}`);
   }
   return { plan, bounds };
 }

@@ -3,7 +3,7 @@ import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import { STREET_ZOOMS, type StreetLayer } from "@watch/shared/contracts/map-page";
 import GeoJSONVT from "geojson-vt";
 import { zxyToTileId } from "pmtiles";
-import type { Bounds, StreetPlan } from "./street-plan";
+import type { Bounds, StreetPlan } from "../plan/street-plan";
 
 export type Tile = { id: number; bytes: Buffer };
 

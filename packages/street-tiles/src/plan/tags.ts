@@ -1,5 +1,5 @@
 import type { RoadKind } from "@watch/shared/contracts/map-page";
-import type { Tags } from "./osm-elements";
+import type { Tags } from "../osm/elements";
 
 const ROAD_KINDS: [RoadKind, RegExp][] = [
   ["major", /^(motorway|trunk|primary|secondary|tertiary)(_link)?$/],

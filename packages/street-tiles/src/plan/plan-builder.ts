@@ -1,8 +1,8 @@
 import type { RoadKind } from "@watch/shared/contracts/map-page";
 import type { Position } from "geojson";
 import { isRing, joinLines } from "./join-lines";
-import type { OsmElement, Tags } from "./osm-elements";
-import { areaLayer, houseLabel, isPlace, isWaterline, roadKind } from "./osm-tags";
+import type { OsmElement, Tags } from "../osm/elements";
+import { areaLayer, houseLabel, isPlace, isWaterline, roadKind } from "./tags";
 import { addToPlan, boundsOf, centreOf, emptyPlan, type StreetPlan } from "./street-plan";
 
 const MERCATOR_LAT_LIMIT = 85;

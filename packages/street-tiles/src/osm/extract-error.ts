@@ -1,0 +1,2 @@
+/** An extract that cannot be used. The message says why, and what to do. */
+export class ExtractError extends Error {}
