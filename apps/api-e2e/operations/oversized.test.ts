@@ -4,7 +4,7 @@ import { request } from "node:http";
 import { Readable } from "node:stream";
 import { ok } from "@watch/test-utils/http";
 import { cameraPhoto, upload } from "@watch/test-utils/reports";
-import { workbookOf } from "@watch/test-utils/workbook";
+import { workbookOf } from "@watch/resident-list/test/workbook";
 import { fire, street } from "../tests/alert-scene";
 import { operatorsMachine } from "./setting";
 

@@ -6,7 +6,7 @@ import { eventually } from "@watch/test-utils/eventually";
 import { ok, visitor } from "@watch/test-utils/http";
 import { startTestServer } from "@watch/test-utils/in-process-server";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
-import { workbookOf } from "@watch/test-utils/workbook";
+import { workbookOf } from "@watch/resident-list/test/workbook";
 import { millisecondsInDay } from "date-fns/constants";
 import { association, secondCoordinator } from "./invitation-scene";
 import { serverForSuite } from "./suite";

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
-import { workbookOf } from "@watch/test-utils/workbook";
+import { workbookOf } from "@watch/resident-list/test/workbook";
 import { inspect } from "../support/inspect";
 import { button, field, signInByMail, words } from "../support/steps";
 import { expect, test } from "../support/test";

@@ -16,7 +16,7 @@ import type { Secrets } from "#platform/secrets";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { queueMail } from "./mail";
-import { residentKey, tidyResident } from "./resident";
+import { residentKey, tidyResident } from "@watch/shared/rules/residents";
 import { expiryFrom } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 

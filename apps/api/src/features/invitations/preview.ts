@@ -6,13 +6,14 @@ import { perRuntime, type Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction } from "#platform/transaction";
 import { fingerprintOf, invitedBefore } from "./inviting";
-import { createListReader } from "./resident-list/read-in-background";
-import { UnreadableList } from "./resident-list/unreadable";
+import { createListReader } from "@watch/resident-list/read-in-background";
+import { ListError } from "@watch/resident-list/errors";
+import { bundledFiles } from "../../bundled-files";
 
-const readerOf = perRuntime(createListReader);
+const readerOf = perRuntime(() => createListReader(bundledFiles.residentListWorker));
 
-function refuse(error: unknown): never {
-  if (!(error instanceof UnreadableList)) throw error;
+function throwAsHttpError(error: unknown): never {
+  if (!(error instanceof ListError)) throw error;
   const { code, message } = error;
   if (code === "list_too_large") throw new HttpError(413, { code, message });
   throw new HttpError(422, { code, message, fields: { body: message } });
@@ -31,7 +32,7 @@ export async function previewList(
     await enterGroup(tx, userId, groupId, "administer");
     return invitedBefore(tx.db, groupId);
   });
-  const list = await readerOf(runtime)(bytes, corrections).catch(refuse);
+  const list = await readerOf(runtime)(bytes, corrections).catch(throwAsHttpError);
 
   const people: ResidentList["people"] = [];
   const skipped: SkippedRow[] = [];

@@ -1,23 +1,3 @@
-import { on } from "node:events";
-import { type MessagePort, parentPort } from "node:worker_threads";
-import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
-import { readResidentList, type ReadList } from "./read-list";
-import { UnreadableList } from "./unreadable";
-
-export type ReadingTask = { bytes: Uint8Array; corrections: ListCorrections };
-export type ReadingOutcome = { list: ReadList } | Pick<UnreadableList, "code" | "message">;
-
-async function read({ bytes, corrections }: ReadingTask): Promise<ReadingOutcome> {
-  try {
-    return { list: await readResidentList(bytes, corrections) };
-  } catch (error) {
-    if (error instanceof UnreadableList) return { code: error.code, message: error.message };
-    throw error;
-  }
-}
-
-// A reading that throws ends the thread, and the request hears of that.
-for await (const [task] of on(parentPort as MessagePort, "message")) {
-  // oxlint-disable-next-line unicorn/require-post-message-target-origin
-  parentPort?.postMessage(await read(task));
-}
+// The entry of the thread that reads resident lists.
+// oxlint-disable-next-line import/no-unassigned-import
+import "@watch/resident-list/worker";

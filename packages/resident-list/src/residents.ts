@@ -1,9 +1,9 @@
 import type { ColumnRole, Resident, SkippedRow } from "@watch/shared/contracts/resident-lists";
 import { sizes } from "@watch/shared/rules/limits";
-import { residentKey, tidyResident } from "../resident";
+import { residentKey, tidyResident } from "@watch/shared/rules/residents";
 import type { Row } from "./layout";
 import { readMailboxes, type Mailbox } from "./mailboxes";
-import { UnreadableList } from "./unreadable";
+import { ListError } from "./errors";
 
 export type ListedPerson = Resident & { email: string; row: number };
 export type Residents = { people: ListedPerson[]; skipped: SkippedRow[] };
@@ -29,7 +29,7 @@ export function readResidents(body: Row[], roles: ColumnRole[]): Residents {
       if (!repeatOf && (email || resident.name || resident.address)) firstRowOf.set(key, row);
     }
     if (firstRowOf.size > sizes.residentListPeople || result.skipped.length > sizes.residentListRows) {
-      throw new UnreadableList(
+      throw new ListError(
         "list_too_large",
         "This list has more than 2,000 people. Split it, and bring in one part at a time.",
       );

@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import { peopleIn, peopleOf, read } from "@watch/test-utils/resident-lists";
+import { peopleIn, peopleOf, read } from "./helpers";
 
 const reasonsOf = (list) => list.skipped.map(({ row, reason }) => [row, reason]);
 

@@ -1,16 +1,16 @@
 import { describe, expect, test } from "bun:test";
-import { peopleOf, read, refusalOf, THREE } from "@watch/test-utils/resident-lists";
-import { workbookOf } from "@watch/test-utils/workbook";
-import { createListReader } from "./read-in-background";
-import { UnreadableList } from "./unreadable";
+import { peopleOf, read, errorOf, THREE } from "./helpers";
+import { workbookOf } from "./workbook";
+import { createListReader } from "../src/read-in-background";
+import { ListError } from "../src/errors";
 
-describe("refusals name their cause", () => {
+describe("errors name their cause", () => {
   const addresses = (count) =>
     Array.from({ length: count }, (_, index) => `r${index}@example.org`).join("\n");
 
   test("2,000 people are read, and one more is too many", async () => {
     expect((await read(addresses(2000))).people).toHaveLength(2000);
-    expect((await refusalOf(addresses(2001))).message).toContain("more than 2,000 people");
+    expect((await errorOf(addresses(2001))).message).toContain("more than 2,000 people");
   });
 
   test.each([
@@ -32,9 +32,9 @@ describe("refusals name their cause", () => {
     ],
     ["a row past a sheet's end", workbookOf({ A: '<row r="9e9"></row>' }), "too large"],
   ])("%s", async (_, input, words) => {
-    const refusal = await refusalOf(input);
-    expect(refusal).toBeInstanceOf(UnreadableList);
-    expect(refusal.message).toContain(words);
+    const error = await errorOf(input);
+    expect(error).toBeInstanceOf(ListError);
+    expect(error.message).toContain(words);
   });
 });
 
@@ -44,12 +44,12 @@ test("formatting on a sheet's last row does not make it too large", async () => 
   expect(list.people).toHaveLength(1);
 });
 
-test("the background reader passes on results and refusals, and goes on after one", async () => {
+test("the background reader passes on results and errors, and goes on after one", async () => {
   const readInBackground = createListReader();
   const [refused, list] = await Promise.allSettled([
     readInBackground(Buffer.from(""), {}),
     readInBackground(workbookOf({ A: THREE }), {}),
   ]);
-  expect(refused.reason).toBeInstanceOf(UnreadableList);
+  expect(refused.reason).toBeInstanceOf(ListError);
   expect(peopleOf(list.value)).toEqual(THREE);
 });

@@ -3,12 +3,12 @@ import { sizes } from "@watch/shared/rules/limits";
 import { columnValues, findLayout, guessRoles, holdsEmail, type Row } from "./layout";
 import { readResidents, type Residents } from "./residents";
 import { readText } from "./text";
-import { tooLarge, unreadable } from "./unreadable";
+import { tooLarge, unreadable } from "./errors";
 import { isWorkbook, readSheets, type Sheet } from "./workbook";
 
 export type ReadList = Omit<ResidentList, "people"> & Residents;
 
-/** Reads a resident list as it was typed, pasted or saved. Throws `UnreadableList`. */
+/** Reads a resident list as it was typed, pasted or saved. Throws `ListError`. */
 export async function readResidentList(
   bytes: Uint8Array,
   corrections: ListCorrections = {},

@@ -1,7 +1,7 @@
 import { sizes } from "@watch/shared/rules/limits";
 import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
-import { tooLarge, unreadable, UnreadableList } from "./unreadable";
+import { tooLarge, unreadable, ListError } from "./errors";
 
 export type Sheet = { name: string | null; rows: string[][] };
 
@@ -25,7 +25,7 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
     });
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
   } catch (error) {
-    if (error instanceof UnreadableList) throw error;
+    if (error instanceof ListError) throw error;
     throw unreadable(
       "This spreadsheet cannot be read: it may be of another kind, damaged or locked with a password. Save it as .xlsx or CSV, or paste its cells.",
     );

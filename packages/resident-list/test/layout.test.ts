@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
-import { peopleIn, peopleOf, read, THREE } from "@watch/test-utils/resident-lists";
-import { workbookOf } from "@watch/test-utils/workbook";
+import { peopleIn, peopleOf, read, THREE } from "./helpers";
+import { workbookOf } from "./workbook";
 
 test.each([
   "Efternamn;Förnamn;Gata;Nr;E-post\nÖberg;Åsa;Storgatan;2;asa@example.org",

@@ -1,10 +1,10 @@
 import { describe, expect, test } from "bun:test";
-import { peopleIn, peopleOf, read, refusalOf, THREE } from "@watch/test-utils/resident-lists";
-import { workbookOf } from "@watch/test-utils/workbook";
+import { peopleIn, peopleOf, read, errorOf, THREE } from "./helpers";
+import { workbookOf } from "./workbook";
 import fc from "fast-check";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
-import { UnreadableList } from "./unreadable";
+import { ListError } from "../src/errors";
 
 const WITHOUT_FLATS = THREE.map(([name, email]) => [name, email, null]);
 const CELLS = ["Name\tE-mail\tFlat", ...THREE.map((row) => row.join("\t"))].join("\n");
@@ -148,8 +148,8 @@ describe("for any list", () => {
       .map(([at, byte]) => workbook.with(at, byte));
     await fc.assert(
       fc.asyncProperty(fc.oneof(noise, noise, damaged, fc.uint8Array()), async (input) => {
-        const list = await refusalOf(input);
-        if (list instanceof UnreadableList) return;
+        const list = await errorOf(input);
+        if (list instanceof ListError) return;
         const rows = new Set([...list.people, ...list.skipped, ...list.headings].map(({ row }) => row));
         expect(rows.size).toBe(list.rowCount);
         expect(new Set(list.people.map(({ email }) => email)).size).toBe(list.people.length);

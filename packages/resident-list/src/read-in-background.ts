@@ -2,9 +2,8 @@ import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
 import { sizes } from "@watch/shared/rules/limits";
-import { bundledFiles } from "../../../bundled-files";
 import type { ReadList } from "./read-list";
-import { tooLarge, UnreadableList } from "./unreadable";
+import { tooLarge, ListError } from "./errors";
 import type { ReadingOutcome, ReadingTask } from "./worker";
 
 export type ListReader = (bytes: Uint8Array, corrections: ListCorrections) => Promise<ReadList>;
@@ -15,8 +14,11 @@ const IDLE_THREAD_MS = 60_000;
 /**
  * The spreadsheet and encoding libraries can block for a second, which an alert must not wait for.
  * Lists are read on a thread of their own, and one at a time, which bounds the memory that they take.
+ * A bundled program passes the path of its own build of `worker.ts`.
  */
-export function createListReader(): ListReader {
+export function createListReader(
+  workerFile: string | URL = new URL("worker.ts", import.meta.url),
+): ListReader {
   let previous: Promise<unknown> = Promise.resolve();
   let thread: Worker | undefined;
   let idle: NodeJS.Timeout | undefined;
@@ -28,7 +30,7 @@ export function createListReader(): ListReader {
 
   async function read(task: ReadingTask): Promise<ReadList> {
     clearTimeout(idle);
-    thread ??= new Worker(bundledFiles.residentListWorker);
+    thread ??= new Worker(workerFile);
     thread.ref();
     const outcome = await ask(thread, task).catch((error: unknown) => {
       endThread();
@@ -37,7 +39,7 @@ export function createListReader(): ListReader {
     thread.unref();
     idle = setTimeout(endThread, IDLE_THREAD_MS).unref();
     if ("list" in outcome) return outcome.list;
-    throw new UnreadableList(outcome.code, outcome.message);
+    throw new ListError(outcome.code, outcome.message);
   }
 
   return (bytes, corrections) => {

@@ -2,7 +2,7 @@ import { sizes } from "@watch/shared/rules/limits";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";
-import { tooLarge, unreadable } from "./unreadable";
+import { tooLarge, unreadable } from "./errors";
 
 const SEPARATORS = ["\t", ";", ",", "|"];
 const SAMPLE_LINES = 200;

@@ -1,4 +1,4 @@
-import { type ReadList, readResidentList } from "@watch/api/features/invitations/resident-list/read-list";
+import { type ReadList, readResidentList } from "../src/read-list";
 import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
 
 type Input = string | Uint8Array;
@@ -22,6 +22,6 @@ export function peopleIn(input: Input, corrections?: ListCorrections): Promise<(
   return read(input, corrections).then(peopleOf);
 }
 
-export function refusalOf(input: Input): Promise<unknown> {
+export function errorOf(input: Input): Promise<unknown> {
   return read(input).catch((error: unknown) => error);
 }
