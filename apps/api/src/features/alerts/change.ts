@@ -38,7 +38,7 @@ export function changeAlert(
   return inTransaction(
     runtime,
     async (tx) => {
-      const { groupIds: openGroupIds } = await enterOpenGroups(tx, userId, alertId, groupIds);
+      const openGroupIds = await enterOpenGroups(tx, userId, groupIds);
       const row = await lockOwnAlert(tx, userId, alertId);
       if (row.outcome) throw alertEnded();
       await consumeRateLimit(tx, "alertChangesPerAlert", alertId);
@@ -87,13 +87,12 @@ export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId):
     runtime,
     async (tx) => {
       const { groupIds } = await viewAlert(tx.db, userId, alertId);
-      const open = await enterOpenGroups(tx, userId, alertId, groupIds);
+      const open = await enterOpenGroups(tx, userId, groupIds);
       const row = await lockOwnAlert(tx, userId, alertId);
       // A repeat, after a lost reply.
       if (row.reopenedAt && !row.outcome) return viewAlert(tx.db, userId, alertId);
       // Only an alert that is still active outlasts an archiving, or its sender's removal.
-      const isShutOut =
-        row.outcome !== null && (groupIds.length === 0 || open.groupIds.length < groupIds.length);
+      const isShutOut = row.outcome !== null && (groupIds.length === 0 || open.length < groupIds.length);
       if (row.reopenedAt || row.drill || row.expiresAt <= tx.now || isShutOut) {
         throw conflict(
           "cannot_reopen",

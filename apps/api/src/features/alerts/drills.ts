@@ -16,7 +16,7 @@ import { visibleTo } from "./audience";
 import { pageOfAlerts } from "./lists";
 import { lockAlert } from "./revising";
 import { viewAlert } from "./present";
-import { raiseAlert, readAudience } from "./raise";
+import { raiseAlert } from "./raise";
 import { alerts } from "./tables";
 
 /** A drill travels the same way as an alert, which is its point, but counts toward no limit on real ones. */
@@ -37,7 +37,7 @@ export function holdDrill(
     await consumeRateLimit(tx, "drillsPerGroup", groupId);
     await logAdminAction(tx, groupId, userId, "drill_held");
     const groupIds = [groupId];
-    return raiseAlert(tx, coordinator, { id, kind, groupIds, drill: true }, await readAudience(tx, groupIds));
+    return raiseAlert(tx, coordinator, { id, kind, groupIds, drill: true });
   });
 }
 

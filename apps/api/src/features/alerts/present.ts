@@ -5,7 +5,6 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { prepared, param } from "#platform/db/prepared";
 import { onlyRow } from "#platform/db/rows";
 import { missing, forbidden, type HttpError } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
@@ -87,7 +86,7 @@ export function endedCloseTo(timestampColumn: SQL): SQL {
 const partColumns = {
   row: alerts,
   senderName: users.displayName,
-  groupIds: sql<string[]>`array(
+  groupIds: sql<GroupId[]>`array(
     select ${feedEntries.groupId} from ${feedEntries} where ${entriesOf(alerts.id)}
     order by ${feedEntries.audienceSeq}, ${feedEntries.groupId})::text[]`,
   anotherIsActive: sql<boolean>`${alerts.outcome} is not null and exists (
@@ -115,10 +114,8 @@ export async function loadAlert(db: Db, alertId: AlertId): Promise<Alert> {
   return presentAlert(onlyRow(parts));
 }
 
-const viewerId = param("userId");
-
-const alertsSeenBy = prepared("alerts as seen", (db) =>
-  db
+function alertsSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
+  return db
     .select({
       ...partColumns,
       response: alertResponses,
@@ -127,11 +124,11 @@ const alertsSeenBy = prepared("alerts as seen", (db) =>
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.senderId))
     .leftJoin(alertResponses, and(eq(alertResponses.alertId, alerts.id), eq(alertResponses.userId, viewerId)))
-    .where(and(amongIds(alerts.id, param("alertIds")), visibleTo(db, viewerId)))
-    .orderBy(desc(alerts.seq)),
-);
+    .where(and(amongIds(alerts.id, alertIds), visibleTo(db, viewerId)))
+    .orderBy(desc(alerts.seq));
+}
 
-const closuresSeenBy = prepared("closures as seen", (db) => {
+function closuresSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
   const isTheirGroup: SQL = exists(
     db
       .select({ one: sql`1` })
@@ -143,19 +140,14 @@ const closuresSeenBy = prepared("closures as seen", (db) => {
     .from(alertClosures)
     .innerJoin(alerts, eq(alerts.id, alertClosures.alertId))
     .leftJoin(users, eq(users.id, alertClosures.closedBy))
-    .where(
-      and(
-        amongIds(alertClosures.alertId, param("alertIds")),
-        or(eq(alerts.senderId, viewerId), isTheirGroup),
-      ),
-    );
-});
+    .where(and(amongIds(alertClosures.alertId, alertIds), or(eq(alerts.senderId, viewerId), isTheirGroup)));
+}
 
 /** Those of the alerts that this person may see, newest first, in two queries. */
 export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): Promise<AlertView[]> {
   if (alertIds.length === 0) return [];
-  const found = await alertsSeenBy(db).execute({ userId, alertIds });
-  const closures = await closuresSeenBy(db).execute({ userId, alertIds });
+  const found = await alertsSeenBy(db, userId, alertIds);
+  const closures = await closuresSeenBy(db, userId, alertIds);
 
   return found.map((parts) => ({
     ...presentAlert(parts),

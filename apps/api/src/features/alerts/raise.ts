@@ -1,15 +1,11 @@
 import type { AlertChange, AlertKind, AlertView } from "@watch/shared/contracts/alerts";
-import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { AlertId, GroupId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { spokenAddress } from "@watch/shared/rules/names";
 import { addMilliseconds, subSeconds } from "date-fns";
-import { sql } from "drizzle-orm";
-import { amongIds, idList, uuidArray } from "#platform/db/columns";
-import { prepared, param, paramsOf } from "#platform/db/prepared";
-import { onlyRow } from "#platform/db/rows";
-import { nextSeq } from "#platform/db/sequence";
+import { takeSeq } from "#platform/db/sequence";
 import { feedEntries } from "#features/feed/tables";
-import { memberships } from "#features/groups/tables";
+import { memberIdsOf } from "#features/groups/audience";
 import type { UserRow } from "#features/accounts/tables";
 import { emit, type Transaction } from "#platform/transaction";
 import { queueAnnouncement } from "./announce";
@@ -28,7 +24,7 @@ export function positionColumns(
 }
 
 export interface Raising extends AlertChange {
-  id: string;
+  id: AlertId;
   kind: AlertKind;
   drill: boolean;
   /** Locked, and open to the sender. */
@@ -36,49 +32,12 @@ export interface Raising extends AlertChange {
   raisedSecondsAgo?: number;
 }
 
-const seqAndMembers = prepared("seq and members", (db) =>
-  db
-    .select({ seq: sql`${nextSeq}`.mapWith(Number), memberIds: idList(memberships.userId) })
-    .from(memberships)
-    .where(amongIds(memberships.groupId, param("groupIds"))),
-);
-
-const insertAlert = prepared("insert alert", (db) => db.insert(alerts).values(paramsOf(alerts)));
-
-const insertEntries = prepared("insert alert entries", (db) =>
-  db.insert(feedEntries).values({
-    itemId: param("id"),
-    type: "alert",
-    // One row for each group.
-    groupId: sql`unnest(${uuidArray(param("groupIds"))})`,
-    authorId: param("senderId"),
-    seq: param("seq"),
-    audienceSeq: param("audienceSeq"),
-    createdAt: param("createdAt"),
-  }),
-);
-
-/** Who is in the groups, and the sequence number that parts them from whoever joins later. */
-export interface Audience {
-  seq: number;
-  memberIds: UserId[];
-}
-
-/** Call with the groups locked. */
-export function readAudience({ db }: Transaction, groupIds: GroupId[]): Promise<Audience> {
-  return seqAndMembers(db).execute({ groupIds }).then(onlyRow);
-}
-
 /** Stores an alert or a drill, whose id must be free, and tells its audience once that is committed. */
-export function raiseAlert(
-  tx: Transaction,
-  sender: UserRow,
-  input: Raising,
-  { seq, memberIds }: Audience,
-): AlertView {
+export async function raiseAlert(tx: Transaction, sender: UserRow, input: Raising): Promise<AlertView> {
   const { db, now } = tx;
   const { id, drill, groupIds } = input;
-  const audience = memberIds.filter((userId) => userId !== sender.id);
+  const seq = await takeSeq(db);
+  const audience = (await memberIdsOf(db, groupIds)).filter((userId) => userId !== sender.id);
   const row: AlertRow = {
     ...positionColumns(input, now),
     id,
@@ -109,11 +68,9 @@ export function raiseAlert(
   const alert = presentAlert({ row, senderName: sender.displayName, groupIds, helpers: [] });
   emit(tx, [...audience, sender.id], "alert:new", alert);
 
-  tx.withCommit(
-    insertAlert(db).execute(row),
-    addToGroups(tx, row, groupIds, seq),
-    queueAnnouncement(tx, row, seq),
-  );
+  await db.insert(alerts).values(row);
+  await addToGroups(tx, row, groupIds, seq);
+  await queueAnnouncement(tx, row, seq);
   return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
 }
 
@@ -123,5 +80,7 @@ export async function addToGroups(
   groupIds: GroupId[],
   audienceSeq: number,
 ): Promise<void> {
-  await insertEntries(db).execute({ ...row, groupIds, audienceSeq });
+  const { id, senderId, seq, createdAt } = row;
+  const entry = { itemId: id, type: "alert", authorId: senderId, seq, audienceSeq, createdAt } as const;
+  await db.insert(feedEntries).values(groupIds.map((groupId) => ({ ...entry, groupId })));
 }

@@ -3,8 +3,7 @@ import type { AppNotification } from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { subDays } from "date-fns";
 import { and, desc, eq, getTableColumns, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { firstRows, mapPage, seqBefore, toPage } from "#platform/db/paging";
-import { prepared, param } from "#platform/db/prepared";
+import { mapPage, seqBefore, toPage } from "#platform/db/paging";
 import { nextSeq } from "#platform/db/sequence";
 import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
@@ -31,13 +30,13 @@ export function isNoticeFor(userId: SQLWrapper): SQL {
   return sql`${wasDeliveredTo(userId)} and ${isKeptBy(userId, notices)}`;
 }
 
-const noticesBefore = prepared("page of notices", (db) => {
+function noticesBefore(db: Runtime["db"], id: UserId, before: number, rows: number) {
   // Hidden from the planner. For someone who gets most notices it would skip the index, and unpack every list of recipients.
-  const userId = sql`(select ${param("userId")}::uuid)`;
+  const userId = sql`(select ${id}::uuid)`;
   const delivered = db
     .select(noticeColumns)
     .from(notices)
-    .where(and(wasDeliveredTo(userId), lt(notices.seq, param("before"))))
+    .where(and(wasDeliveredTo(userId), lt(notices.seq, before)))
     .orderBy(desc(notices.seq))
     .as("delivered");
   return db
@@ -46,15 +45,15 @@ const noticesBefore = prepared("page of notices", (db) => {
     .leftJoin(noticeReaders, eq(noticeReaders.userId, userId))
     .where(isKeptBy(userId, delivered))
     .orderBy(desc(delivered.seq))
-    .limit(firstRows(param("rows")));
-});
+    .limit(rows);
+}
 
 export async function listNotifications(
   { db }: Runtime,
   userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AppNotification & { read: boolean }>> {
-  const rows = await noticesBefore(db).execute({ userId, before: seqBefore(cursor), rows: limit + 1 });
+  const rows = await noticesBefore(db, userId, seqBefore(cursor), limit + 1);
   return mapPage(
     toPage(rows, limit, ({ delivered }) => delivered.seq),
     ({ delivered, notice_readers: reader }) => ({

@@ -1,6 +1,5 @@
 import { addMilliseconds } from "date-fns";
 import { sql } from "drizzle-orm";
-import { prepared, param } from "#platform/db/prepared";
 import type { Runtime } from "#platform/runtime";
 import type { Transaction } from "#platform/transaction";
 import { outbox } from "./tables";
@@ -26,19 +25,7 @@ export interface Job<Payload = unknown> {
 /** Thrown by a job when trying again cannot help. */
 export class GiveUp extends Error {}
 
-const insertJobs = prepared("insert jobs", (db) =>
-  db.insert(outbox).values({
-    job: param("job"),
-    lane: param("lane"),
-    rank: param("rank"),
-    dueAt: param("dueAt"),
-    giveUpAt: param("giveUpAt"),
-    // One row for each payload.
-    payload: sql`jsonb_array_elements(${param("payloads")})`,
-  }),
-);
-
-/** Queues the job once for each payload, as part of the work's transaction. */
+/** Queues the job once for each payload, as part of the transaction. */
 export async function enqueue<Payload>(
   tx: Transaction,
   job: Job<Payload>,
@@ -46,13 +33,16 @@ export async function enqueue<Payload>(
   { dueAt = tx.now, priority = job.priority }: { dueAt?: Date; priority?: Priority } = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
-  await insertJobs(tx.db).execute({
+  const shared = {
     job: job.name,
     lane: job.lane,
     rank: priorities.indexOf(priority),
     dueAt,
     giveUpAt: addMilliseconds(dueAt, job.giveUpAfterMs),
-    payloads: JSON.stringify(payloads),
-  });
+  };
+  // One row for each payload, with one parameter however many there are.
+  await tx.db
+    .insert(outbox)
+    .values({ ...shared, payload: sql`jsonb_array_elements(${JSON.stringify(payloads)})` });
   tx.afterCommit(() => tx.runtime.wakeOutbox(job.lane));
 }
