@@ -1,21 +1,24 @@
 // Bundles the server for the package, so that installing it fetches only the root's `dependencies`.
 import { copyFileSync, rmSync } from "node:fs";
-import { bundledFiles } from "@watch/api/bundled-files";
+import { bundledFiles } from "@watch/api/platform/bundled-files";
 import manifest from "../package.json";
 
 const OUTPUT = "apps/api/dist";
 
+// The output is one flat folder, so `new URL("./NAME.worker.js", import.meta.url)` finds a worker from any chunk.
+const workers = [
+  "packages/*/src/*.worker.ts",
+  "apps/api/src/**/*.worker.ts",
+  "apps/api/src/features/**/worker.ts",
+].flatMap((pattern) => [...new Bun.Glob(pattern).scanSync()]);
+
 rmSync(OUTPUT, { recursive: true, force: true });
 await Bun.build({
-  root: "apps/api/src",
-  entrypoints: [
-    "apps/api/src/index.ts",
-    ...Object.values(bundledFiles).filter((file) => file.endsWith("worker.ts")),
-  ],
+  entrypoints: ["apps/api/src/index.ts", ...workers],
   outdir: OUTPUT,
   target: "bun",
   splitting: true,
-  naming: { chunk: "[name]-[hash].js" },
+  naming: { entry: "[name].js", chunk: "[name]-[hash].js" },
   // These bring WebAssembly or native code of their own.
   external: Object.keys(manifest.dependencies),
 });

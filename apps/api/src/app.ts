@@ -2,7 +2,7 @@ import { OpenAPIHono } from "@hono/zod-openapi";
 import { routePath } from "hono/route";
 import { refersToDeletedRow } from "./platform/db/conflicts";
 import { missing, HttpError, unavailable } from "./platform/errors";
-import { routes } from "./features";
+import { authentication, routes } from "./features";
 import { mountApiDocs } from "./platform/http/api-docs";
 import { jsonResponse, pageHeaders } from "./platform/http/headers";
 import { mountRoute } from "./platform/http/mount";
@@ -23,7 +23,7 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
   // Hono tries routes in order, and `/groups/preview` must come before `/groups/:id`.
   const paramCount = (path: string): number => path.split(":").length;
   for (const route of routes.toSorted((a, b) => paramCount(a.endpoint.path) - paramCount(b.endpoint.path))) {
-    mountRoute(app, runtime, route);
+    mountRoute(app, runtime, authentication, route);
   }
   app.use(pageHeaders(runtime.clock));
   mountNtfy(app, runtime);

@@ -5,13 +5,14 @@ import { mailAlert, mailEnding, mailTheUnreached } from "./features/alerts/mails
 import { alertRoutes } from "./features/alerts/routes";
 import { alarmRoutes } from "./features/alarms/routes";
 import { sessionRoutes } from "./features/accounts/session-routes";
-import { forgetExpiredSessions } from "./features/accounts/sessions";
+import { confirmSession, forgetExpiredSessions, identify } from "./features/accounts/sessions";
 import { forgetExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
 import { checklistRoutes } from "./features/checklists/routes";
 import { calendarRoutes } from "./features/calendar/routes";
 import { feedRoutes } from "./features/feed/routes";
 import { groupRoutes } from "./features/groups/routes";
-import { healthRoutes } from "./ops/health/routes";
+import { healthRoutes } from "./platform/health/routes";
+import type { Authentication } from "./platform/authentication";
 import type { Route } from "./platform/http/route";
 import { mapRoutes } from "./features/map/routes";
 import { mailInvitation } from "./features/invitations/mail";
@@ -31,6 +32,8 @@ import { clearUnusedPhotos } from "./features/uploads/attachments";
 import { uploadRoutes } from "./features/uploads/routes";
 
 // Everything that the features add to the server.
+
+export const authentication: Authentication = { identify, confirmSession };
 
 export const routes: Route[] = [
   ...healthRoutes,

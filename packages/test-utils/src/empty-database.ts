@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
-import { emptyDatabaseCache } from "@watch/api/bundled-files";
+import { emptyDatabaseCache } from "@watch/api/platform/bundled-files";
 import { databaseFolder, openEmbeddedPools } from "@watch/api/platform/db/embedded/embedded-pools";
 import { createLog } from "@watch/api/platform/log";
 import { extract } from "tar";

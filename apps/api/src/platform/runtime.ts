@@ -3,8 +3,7 @@ import type { Database } from "./db/database";
 import type { Settings } from "./settings";
 import type { Mailer } from "./mail/mailer";
 import type { PushGateway } from "#features/notifications/push-gateway";
-import type { Lane } from "./outbox/jobs";
-import type { Broadcaster } from "./realtime/broadcaster";
+import type { Broadcaster } from "./broadcaster";
 import type { Secrets } from "./secrets";
 
 export interface Clock {
@@ -22,7 +21,7 @@ export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull
   mailer: Mailer;
   push: PushGateway;
   broadcaster: Broadcaster;
-  wakeOutbox(lane: Lane): void;
+  wakeOutbox(lane: string): void;
 }
 
 /** Makes one of something for each running server, on first use: a batch, a cache, a prepared query. */

@@ -1,5 +1,5 @@
 import { sessionApi } from "@watch/shared/contracts/sessions";
-import { describeServer } from "#ops/health/health";
+import { describeServer } from "#platform/health/health";
 import { clientAddress } from "#platform/http/client-address";
 import { type Route, route } from "#platform/http/route";
 import { endSession, refreshSession } from "./sessions";

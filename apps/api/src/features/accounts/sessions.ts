@@ -5,6 +5,7 @@ import { addMinutes, addYears, getUnixTime } from "date-fns";
 import { and, eq, gt, lte } from "drizzle-orm";
 import { jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
+import type { Caller } from "#platform/authentication";
 import { amongIds } from "#platform/db/columns";
 import { prepared, param } from "#platform/db/prepared";
 import { inBatches } from "#platform/db/batches";
@@ -15,11 +16,6 @@ import { perRuntime, type Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
 import type { Transaction } from "#platform/transaction";
 import { sessions } from "./session-tables";
-
-export interface Caller {
-  userId: UserId;
-  sessionId: SessionId;
-}
 
 const ACCESS_TOKEN_MINUTES = 15;
 // An emergency may be the first time in a long while that someone opens the app.
@@ -88,7 +84,7 @@ const findSessions = prepared("find sessions", (db) =>
 
 /** Batched, because 2,000 phones reconnect in the same second. */
 function sessionFinder(db: Db): (sessionId: SessionId) => Promise<Caller> {
-  return inBatches<string, Caller>(async (ids) => {
+  return inBatches<SessionId, Caller>(async (ids) => {
     const callers = await findSessions(db).execute({ ids });
     const found = new Map(callers.map((caller) => [caller.sessionId, caller]));
     return ids.map((id) => found.get(id) ?? unauthorized());
@@ -101,7 +97,7 @@ const findersOf = perRuntime(({ db, urgentDb }) => ({
 }));
 
 interface Claims {
-  sid: string;
+  sid: SessionId;
   exp: number;
 }
 

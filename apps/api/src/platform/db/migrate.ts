@@ -1,6 +1,6 @@
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import type pg from "pg";
-import { bundledFiles } from "../../bundled-files";
+import { bundledFiles } from "#platform/bundled-files";
 import { OperatorError } from "#platform/operator-error";
 
 const MIGRATION_LOCK = 112_112;

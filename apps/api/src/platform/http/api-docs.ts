@@ -1,7 +1,7 @@
 import { serveStatic } from "@hono/node-server/serve-static";
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import { Scalar } from "@scalar/hono-api-reference";
-import { bundledFiles } from "../../bundled-files";
+import { bundledFiles } from "#platform/bundled-files";
 import type { HttpEnv } from "./route";
 
 export function mountApiDocs(app: OpenAPIHono<HttpEnv>): void {

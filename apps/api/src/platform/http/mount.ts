@@ -5,7 +5,7 @@ import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import readBody, { type RawBodyError } from "raw-body";
 import { z } from "zod";
-import { identify } from "#features/accounts/sessions";
+import type { Authentication } from "#platform/authentication";
 import { missing, type HttpError, tooLarge, badRequest, validate } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { jsonResponse, pageHeaders } from "./headers";
@@ -46,7 +46,12 @@ async function readJson({ env: { incoming } }: Context<HttpEnv>): Promise<unknow
   }
 }
 
-export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: Route): void {
+export function mountRoute(
+  app: OpenAPIHono<HttpEnv>,
+  runtime: Runtime,
+  authentication: Authentication,
+  route: Route,
+): void {
   const { endpoint } = route;
   app.openAPIRegistry.registerPath(documentEndpoint(endpoint));
   if (endpoint.upload) app.on(endpoint.method, endpoint.path, limitUpload(endpoint.upload.maxBytes));
@@ -56,7 +61,7 @@ export function mountRoute(app: OpenAPIHono<HttpEnv>, runtime: Runtime, route: R
 
   app.on(endpoint.method, endpoint.path, async (http) => {
     const token = http.req.header("authorization")?.replace(/^Bearer +/i, "");
-    const caller = endpoint.open ? undefined : await identify(runtime, token, endpoint);
+    const caller = endpoint.open ? undefined : await authentication.identify(runtime, token, endpoint);
     const reply = await route.handle({
       ...caller,
       runtime,

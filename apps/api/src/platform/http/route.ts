@@ -2,7 +2,7 @@ import type { HttpBindings } from "@hono/node-server";
 import type { ResponseOf, Endpoint, ParamsOf } from "@watch/shared/contracts/endpoint";
 import type { Context } from "hono";
 import type { z } from "zod";
-import type { Caller } from "#features/accounts/sessions";
+import type { Caller } from "#platform/authentication";
 import type { Runtime } from "#platform/runtime";
 
 export type HttpEnv = { Bindings: HttpBindings };

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { serveStatic } from "@hono/node-server/serve-static";
 import type { Hono } from "hono";
-import { bundledFiles } from "../../bundled-files";
+import { bundledFiles } from "#platform/bundled-files";
 import type { HttpEnv } from "./route";
 
 const hashedFile = /^\/app\/(_expo\/static|assets)\//;

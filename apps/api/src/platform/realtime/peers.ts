@@ -2,10 +2,11 @@ import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type pg from "pg";
 import type { Logger } from "pino";
+import type { Broadcaster } from "#platform/broadcaster";
 import { OperatorError } from "#platform/operator-error";
 import { APPLICATION_NAME, createPostgresPool, onWireMessage } from "#platform/db/pools";
 import type { Secrets } from "#platform/secrets";
-import { type Broadcaster, socketBroadcaster } from "./broadcaster";
+import { socketBroadcaster } from "./broadcaster";
 import type { SocketServer } from "./sockets";
 
 type Relayed =

@@ -1,7 +1,7 @@
 import type { Acknowledgement } from "@watch/shared/contracts/live-events";
 import { sizes } from "@watch/shared/rules/limits";
 import { type DefaultEventsMap, Server } from "socket.io";
-import { type Caller, confirmSession, identify } from "#features/accounts/sessions";
+import type { Authentication, Caller } from "#platform/authentication";
 import { HttpError, unavailable } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 
@@ -17,7 +17,12 @@ export function createSocketServer(): SocketServer {
   return new Server({ serveClient: false, maxHttpBufferSize: sizes.socketMessageBytes });
 }
 
-export function acceptSockets(io: SocketServer, runtime: Runtime, commands: SocketCommand[]): void {
+export function acceptSockets(
+  io: SocketServer,
+  runtime: Runtime,
+  authentication: Authentication,
+  commands: SocketCommand[],
+): void {
   function asHttpError(error: unknown): HttpError {
     if (error instanceof HttpError) return error;
     runtime.log.error({ err: error }, "socket event failed");
@@ -38,11 +43,11 @@ export function acceptSockets(io: SocketServer, runtime: Runtime, commands: Sock
   }
 
   function isStillSignedIn(caller: Caller): Promise<boolean> {
-    return confirmSession(runtime, caller).then(Boolean, () => false);
+    return authentication.confirmSession(runtime, caller).then(Boolean, () => false);
   }
 
   io.use((socket, next) => {
-    identify(runtime, socket.handshake.auth.token).then(
+    authentication.identify(runtime, socket.handshake.auth.token).then(
       (caller) => {
         socket.data = caller;
         next();

@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { NtfySubscription } from "@watch/shared/contracts/notifications";
 import { eq, inArray } from "drizzle-orm";
-import type { Caller } from "#features/accounts/sessions";
+import type { Caller } from "#platform/authentication";
 import { onlyRow } from "#platform/db/rows";
 import { nextSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";

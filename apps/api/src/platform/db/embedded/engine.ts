@@ -2,9 +2,9 @@ import { once } from "node:events";
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Worker } from "node:worker_threads";
-import { bundledFiles, embeddedVersion, emptyDatabaseCache } from "../../../bundled-files";
+import { embeddedVersion, emptyDatabaseCache } from "#platform/bundled-files";
 import { OperatorError } from "#platform/operator-error";
-import type { WorkerRequest, WorkerTask } from "./worker";
+import type { WorkerRequest, WorkerTask } from "./database.worker";
 
 /** After a failed start, requests fail at once for this long instead of each trying again. */
 const RETRY_AFTER_MS = 2000;
@@ -24,7 +24,7 @@ export class EngineThread {
   readonly ended: Promise<Error | null>;
 
   constructor(task: WorkerTask) {
-    this.#worker = new Worker(bundledFiles.databaseWorker, { workerData: task });
+    this.#worker = new Worker(new URL("./database.worker.js", import.meta.url), { workerData: task });
     this.#worker.on("message", (reply: Uint8Array) => this.#waiting.shift()?.(reply));
     this.ended = new Promise((resolve) => {
       const stopped = (reason: string): Error =>
