@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, test } from "bun:test";
-import { rates } from "@watch/shared/rules/limits";
+import { rates } from "@watch/shared/limits";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok, visitor } from "@watch/test-utils/http";
 import { asPerson, newEmail, signUp } from "@watch/test-utils/people";

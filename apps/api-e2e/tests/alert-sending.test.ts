@@ -1,7 +1,7 @@
 import { describe, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
 import { rateWindows } from "@watch/api/platform/rate-limit/tables";
-import { rates } from "@watch/shared/rules/limits";
+import { rates } from "@watch/shared/limits";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";

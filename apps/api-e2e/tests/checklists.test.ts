@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";

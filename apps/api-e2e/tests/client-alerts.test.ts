@@ -4,7 +4,7 @@ import { alertResponses } from "@watch/client-core/features/alerts/responses";
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { NetworkError } from "@watch/client-core/platform/http/errors";
 import { openSocket } from "@watch/client-core/platform/live/socket";
-import { startSession } from "@watch/client-core/platform/session/session";
+import { startSession } from "@watch/client-core/start";
 import { alertApi } from "@watch/shared/contracts/alerts";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";

@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { knownAlert } from "@watch/client-core/features/alerts/store";
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { inProcessRealtime } from "@watch/client-core/platform/live/in-process";
-import { startSession } from "@watch/client-core/platform/session/session";
+import { startSession } from "@watch/client-core/start";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";
 import { ok } from "@watch/test-utils/http";

@@ -2,7 +2,7 @@ import { afterEach, expect, test } from "bun:test";
 import { createTransport } from "@watch/client-core/platform/http/api";
 import { apiQuery, atPaths } from "@watch/client-core/platform/query/queries";
 import { startEmpty } from "@watch/client-core/platform/query/pages";
-import { startSession } from "@watch/client-core/platform/session/session";
+import { startSession } from "@watch/client-core/start";
 import { sessionApi } from "@watch/shared/contracts/sessions";
 import { chatApi } from "@watch/shared/contracts/chat";
 import { groupAdminApi } from "@watch/shared/contracts/group-admin";
@@ -49,9 +49,10 @@ test("a sign-in outlives the app", async () => {
 test("secure storage that throws, as on a locked iPhone, signs nobody out", async () => {
   const anna = await signUp(server, "Anna");
   const device = fakeDevice(anna);
-  const { getItem } = device.vault;
+  const { getItem } = device.secureStorage;
   let failures = 2;
-  device.vault.getItem = (key) => (failures-- > 0 ? Promise.reject(new Error("locked")) : getItem(key));
+  device.secureStorage.getItem = (key) =>
+    failures-- > 0 ? Promise.reject(new Error("locked")) : getItem(key);
   expect(accountOf(await openApp(device)).userId).toBe(anna.id);
 });
 
@@ -117,7 +118,7 @@ test("a tab that was left open neither keeps a signed-out person nor signs the n
       .then(Boolean, Boolean)
       .then(() => accountOf(asleep) === null),
   );
-  await eventually(() => JSON.parse(device.vault.entries.get("session")).toRevoke.length === 0);
+  await eventually(() => JSON.parse(device.secureStorage.entries.get("session")).toRevoke.length === 0);
   const restarted = accountOf(await openApp(device));
   expect(restarted.userId).toBe(accountOf(front).userId);
   expect(await restarted.storage.getItem("draft")).toBe("Mine");
@@ -129,7 +130,7 @@ test("a line that was missed is still fetched, though a later one arrives before
   const session = await openApp(fakeDevice(anna));
   const account = accountOf(session);
   await connected(session);
-  startEmpty(account, chatApi.lines, { params: { id } });
+  startEmpty(account, chatApi.messages, { params: { id } });
   const chat = account.queryClient.getQueryCache().find(atPaths(`/conversations/${id}/messages`));
   session.wake();
   await eventually(() => chat.isStaleByTime(Infinity));

@@ -4,7 +4,7 @@ import { senderOf } from "@watch/client-core/features/emergency/account-sender";
 import { flowOf, newDraft } from "@watch/client-core/features/emergency/flow";
 import { mayBeHiding } from "@watch/client-core/features/emergency/presence";
 import { queueReport, reportWrite } from "@watch/client-core/features/reports/writes";
-import { startSession } from "@watch/client-core/platform/session/session";
+import { startSession } from "@watch/client-core/start";
 import { queuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import { eventually } from "@watch/test-utils/eventually";
 import { fakeDevice } from "@watch/test-utils/fake-device";

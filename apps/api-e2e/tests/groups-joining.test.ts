@@ -2,7 +2,7 @@ import { describe, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
 import { groups } from "@watch/api/features/groups/tables";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
-import { rates, sizes } from "@watch/shared/rules/limits";
+import { rates, sizes } from "@watch/shared/limits";
 import { ok } from "@watch/test-utils/http";
 import { groupOf } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";

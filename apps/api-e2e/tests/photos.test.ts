@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { existsSync, statSync } from "node:fs";
 import { basename, dirname } from "node:path";
 import { photoPath } from "@watch/api/features/uploads/photo-files";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { ok, visitor } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { cameraPhoto, reportBy, reportFields, upload, uploadedPhoto } from "@watch/test-utils/reports";

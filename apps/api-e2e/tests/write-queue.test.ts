@@ -2,7 +2,7 @@ import { afterEach, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
 import { NetworkError } from "@watch/client-core/platform/http/errors";
 import { queueReport, reportWrite } from "@watch/client-core/features/reports/writes";
-import { startSession } from "@watch/client-core/platform/session/session";
+import { startSession } from "@watch/client-core/start";
 import { discardWrite, queuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import { storedWrites } from "@watch/client-core/platform/write-queue/stored-writes";
 import { sessionApi } from "@watch/shared/contracts/sessions";
@@ -160,7 +160,7 @@ test("a report whose photo was uploading is not posted after its author has sign
   const { anna, device, group, session, account } = await scene();
   const { promise: outcome, resolve } = Promise.withResolvers();
   // The server hears of the sign-out only later.
-  device.vault.setItem = () => new Promise(() => {});
+  device.secureStorage.setItem = () => new Promise(() => {});
   interfere(account, (path, _, send) => {
     if (path === "/uploads") return send().finally(() => void session.signOut());
     if (path === "/reports") return send().finally(resolve);

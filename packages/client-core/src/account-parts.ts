@@ -3,16 +3,18 @@ import { confirmDeliveries } from "./features/alerts/responses";
 import { followChats } from "./features/chat/live";
 import { senderOf } from "./features/emergency/account-sender";
 import { flowOf } from "./features/emergency/flow";
-import { followConnection } from "./platform/live/connection";
-import { followFeeds } from "./features/feed/live";
+import { followConnection } from "./platform/query/connection";
+import { followAlarms } from "./features/alarms/live";
+import { followAlertsInFeeds } from "./features/alerts/feed-items";
+import { followReports } from "./features/reports/live";
 import { followNotifications } from "./features/notifications/live";
 import { forgetLostGroups } from "./features/groups/queries";
 import { followPins } from "./features/map/queries";
 import { runWriteQueue } from "./write-kinds";
-import type { Account } from "./platform/session/account";
+import type { AccountPart } from "./platform/session/account";
 
 /** What runs for as long as someone is signed in. Each starts once the stored cache is back. */
-export const accountParts: ((account: Account) => unknown)[] = [
+export const accountParts: AccountPart[] = [
   followConnection,
   forgetLostGroups,
   senderOf,
@@ -21,7 +23,9 @@ export const accountParts: ((account: Account) => unknown)[] = [
   followAlerts,
   followNotifications,
   runWriteQueue,
-  followFeeds,
+  followAlertsInFeeds,
+  followReports,
+  followAlarms,
   followChats,
   followPins,
 ];

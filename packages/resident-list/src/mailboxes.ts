@@ -1,6 +1,6 @@
 import { domainToASCII } from "node:url";
 import { emailAddress } from "@watch/shared/contracts/fields";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { searchKey } from "@watch/shared/rules/search";
 import addressparser from "nodemailer/lib/addressparser";
 

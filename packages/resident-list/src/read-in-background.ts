@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import type { ListCorrections } from "@watch/shared/contracts/resident-lists";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import type { ReadList } from "./read-list";
 import { tooLarge, ListError } from "./errors";
 import type { ReadingOutcome, ReadingTask } from "./worker";

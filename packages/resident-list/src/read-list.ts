@@ -1,5 +1,5 @@
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { columnValues, findLayout, guessRoles, holdsEmail, type Row } from "./layout";
 import { readResidents, type Residents } from "./residents";
 import { readText } from "./text";

@@ -1,5 +1,5 @@
 import type { ColumnRole, Resident, SkippedRow } from "@watch/shared/contracts/resident-lists";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { residentKey, tidyResident } from "@watch/shared/rules/residents";
 import type { Row } from "./layout";
 import { readMailboxes, type Mailbox } from "./mailboxes";

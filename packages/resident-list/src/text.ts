@@ -1,4 +1,4 @@
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";

@@ -1,4 +1,4 @@
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { ExtractError } from "./osm/extract-error";
 import { readBlocks, readHeader } from "./osm/blocks";
 import { elementsOf, NANODEGREES } from "./osm/elements";

@@ -37,8 +37,10 @@ export function storedSession({ id, serverUrl, accessToken, refreshToken }: Pers
 }
 
 /** A phone's storage, in memory. Start a second session on the same one to restart the app. */
-export function fakeDevice(signedInAs?: Person): Device & { storage: MemoryStore; vault: MemoryStore } {
-  const vault = memoryStore();
-  if (signedInAs) vault.entries.set("session", storedSession(signedInAs));
-  return { storage: memoryStore(), vault, photos: memoryPhotos(), newId: randomUUID };
+export function fakeDevice(
+  signedInAs?: Person,
+): Device & { storage: MemoryStore; secureStorage: MemoryStore } {
+  const secureStorage = memoryStore();
+  if (signedInAs) secureStorage.entries.set("session", storedSession(signedInAs));
+  return { storage: memoryStore(), secureStorage, photos: memoryPhotos(), newId: randomUUID };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useLiveStatus } from "@watch/client-core/platform/live/connection";
+import { useLiveStatus } from "@watch/client-core/platform/query/connection";
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { Animated, Platform, StyleSheet } from "react-native";
 import { announce } from "@/device/accessibility/announce";

@@ -1,4 +1,4 @@
-import { expectsSignedInApp } from "@watch/client-core/platform/session/vault-glance";
+import { expectsSignedInApp } from "@watch/client-core/platform/session/session-hint";
 import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { secureStorage } from "@/device/storage/secure-storage";

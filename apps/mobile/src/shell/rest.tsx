@@ -1,4 +1,4 @@
-import { startSession } from "@watch/client-core/platform/session/session";
+import { startSession } from "@watch/client-core/start";
 import type { ReactNode } from "react";
 import { builtInServerUrl } from "@/device/built-in-server";
 import { prepareOfflineStart } from "@/device/lifecycle/offline-start";
@@ -19,7 +19,7 @@ export type Rest = {
 
 export const rest: Rest = {
   start(show) {
-    const device = { storage, vault: secureStorage, photos: photoStore, newId: randomId };
+    const device = { storage, secureStorage, photos: photoStore, newId: randomId };
     const session = startSession(device, builtInServerUrl());
     const stopFollowingLinks = followLinks();
     void session.restored.then(() => show(<SessionScope session={session} />));

@@ -1,10 +1,12 @@
 import { z } from "zod";
-import { alertKinds } from "../rules/alert-words";
-import { sizes } from "../rules/limits";
+import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { distinctIds, instant, latitude, line, longitude, paragraph, targetGroupIds } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
+
+/** In the order in which they are offered. */
+export const alertKinds = ["crime", "scared", "injury", "fire"] as const;
 
 export const alertKind = z.enum(alertKinds);
 export type AlertKind = z.output<typeof alertKind>;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sizes } from "../rules/limits";
+import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { distinctIds, instant, paragraph } from "./fields";
 import { ids } from "./ids";
@@ -70,7 +70,7 @@ export const chatApi = {
     summary: "Read a chat",
     response: conversation,
   }),
-  lines: endpoint({
+  messages: endpoint({
     method: "GET",
     path: "/conversations/:id/messages",
     summary: "List a chat's messages, newest first",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sizes } from "../rules/limits";
+import { sizes } from "../limits";
 import { ids } from "./ids";
 
 export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });

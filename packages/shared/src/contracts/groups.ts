@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { readJoinCode } from "../rules/join-code";
-import { sizes } from "../rules/limits";
+import { readJoinCode } from "./join-code";
+import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { instant, line, paragraph } from "./fields";
 import { ids } from "./ids";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sizes } from "../rules/limits";
+import { sizes } from "../limits";
 import { alertKind } from "./alerts";
 import { endpoint } from "./endpoint";
 import { instant } from "./fields";
@@ -9,7 +9,7 @@ import { reportCategory } from "./reports";
 
 const place = z.object({ lat: z.number(), lng: z.number(), createdAt: instant });
 
-export const pinnedThing = z.discriminatedUnion("type", [
+export const mapItem = z.discriminatedUnion("type", [
   place.extend({ id: ids.report, type: z.literal("report"), category: reportCategory, excerpt: z.string() }),
   place.extend({
     id: ids.alert,
@@ -21,7 +21,7 @@ export const pinnedThing = z.discriminatedUnion("type", [
     status: z.enum(["active", "closed", "resolved"]),
   }),
 ]);
-export type PinnedThing = z.output<typeof pinnedThing>;
+export type MapItem = z.output<typeof mapItem>;
 
 export const streetMapInfo = z.object({
   /** Null until the operator has imported a street map. */
@@ -42,7 +42,7 @@ export const mapApi = {
     path: "/map/pins",
     summary: "List the open reports and the located alerts of the last 30 days, newest first",
     query: pageQuery,
-    response: pageOf(pinnedThing),
+    response: pageOf(mapItem),
   }),
   streets: endpoint({
     method: "GET",

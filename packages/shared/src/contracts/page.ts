@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sizes } from "../rules/limits";
+import { sizes } from "../limits";
 
 export const pageQuery = z.object({
   cursor: z.string().min(1).max(sizes.cursor).optional(),

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sizes } from "../rules/limits";
+import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { emailAddress } from "./fields";
 import { me } from "./accounts";

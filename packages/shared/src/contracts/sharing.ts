@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sizes } from "../rules/limits";
+import { sizes } from "../limits";
 import { distinctIds } from "./fields";
 import { ids } from "./ids";
 

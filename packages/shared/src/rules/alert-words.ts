@@ -1,8 +1,5 @@
 import type { Alert, AlertKind, AlertOutcome } from "../contracts/alerts";
 
-/** In the order in which they are offered. */
-export const alertKinds = ["crime", "scared", "injury", "fire"] as const;
-
 export const kindNames: Record<AlertKind, string> = {
   crime: "Crime in progress",
   scared: "Feeling scared",

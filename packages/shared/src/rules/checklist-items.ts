@@ -1,19 +1,23 @@
-import type { ChecklistId } from "../contracts/ids";
+import type { ChecklistId, ChecklistItemId } from "../contracts/ids";
 import type { ItemChange } from "../contracts/checklists";
 
 // The server applies these to the stored list, and the app to show changes that are still pending.
 
-export type Item = { id: string; text: string; done: boolean };
+export type Item = { id: ChecklistItemId; text: string; done: boolean };
 
 export function withItem(items: Item[], added: Item): Item[] {
   return items.some(({ id }) => id === added.id) ? items : [...items, added];
 }
 
-export function withoutItem(items: Item[], itemId: string): Item[] {
+export function withoutItem(items: Item[], itemId: ChecklistItemId): Item[] {
   return items.filter(({ id }) => id !== itemId);
 }
 
-export function withItemChanged(items: Item[], itemId: string, { text, done, position }: ItemChange): Item[] {
+export function withItemChanged(
+  items: Item[],
+  itemId: ChecklistItemId,
+  { text, done, position }: ItemChange,
+): Item[] {
   const from = items.findIndex(({ id }) => id === itemId);
   const item = items[from];
   if (!item) return items;

@@ -1,5 +1,5 @@
 import type { Resident } from "../contracts/resident-lists";
-import { sizes } from "./limits";
+import { sizes } from "../limits";
 
 /** Other coordinators see the name and the roster shows the address, so neither may hold an e-mail address. */
 export function tidyResident({ name, address }: Partial<Resident>): Resident {

@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import type { CodeEntry, SignedIn } from "@watch/shared/contracts/sessions";
 import { demo } from "@watch/shared/rules/demo";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { addMinutes, minutesToMilliseconds } from "date-fns";
 import { and, eq, gt, lte, sql } from "drizzle-orm";
 import { onlyRow } from "#platform/db/rows";

@@ -1,6 +1,6 @@
 import type { Alert, AlertResponse, AlertView, Responder } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";

@@ -3,7 +3,7 @@ import { line } from "@watch/shared/contracts/fields";
 import { anyId } from "@watch/shared/contracts/ids";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";

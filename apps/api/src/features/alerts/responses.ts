@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { AlertResponse, ResponseStatus } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { type Answer, isAnswer, withoutAnswer, withStatus } from "@watch/shared/rules/alert-response";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { and, eq, sql } from "drizzle-orm";
 import { inBatches } from "#platform/db/batches";
 import { amongIds } from "#platform/db/columns";

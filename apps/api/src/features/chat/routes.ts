@@ -10,7 +10,7 @@ export const chatRoutes: Route[] = [
   route(chatApi.list, ({ runtime, userId, query }) => listChats(runtime, userId, query)),
   route(chatApi.open, ({ runtime, userId, body }) => openDirectChat(runtime, userId, body)),
   route(chatApi.read, ({ runtime, userId, params }) => readChat(runtime, userId, params.id)),
-  route(chatApi.lines, ({ runtime, userId, params, query }) =>
+  route(chatApi.messages, ({ runtime, userId, params, query }) =>
     listMessages(runtime, userId, params.id, query),
   ),
   route(chatApi.markRead, ({ runtime, userId, params, body }) =>

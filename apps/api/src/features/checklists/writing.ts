@@ -9,7 +9,7 @@ import {
 } from "@watch/shared/contracts/checklists";
 import type { ChecklistId, UserId } from "@watch/shared/contracts/ids";
 import { type Item, withItem, withItemChanged, withoutItem } from "@watch/shared/rules/checklist-items";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { and, eq } from "drizzle-orm";
 import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
 import { nextSeq } from "#platform/db/sequence";

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import { joinCodeAlphabet, JOIN_CODE_LENGTH } from "@watch/shared/rules/join-code";
+import { joinCodeAlphabet, JOIN_CODE_LENGTH } from "@watch/shared/contracts/join-code";
 import { eq } from "drizzle-orm";
 import { resolvePersonalCode } from "#features/invitations/accepting";
 import type { Transaction } from "#platform/transaction";

@@ -1,4 +1,4 @@
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { chatMessages } from "#features/chat/tables";
 import { firstRows } from "#platform/db/paging";

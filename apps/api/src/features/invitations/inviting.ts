@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { GroupId, InvitationRoundId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationRound, NewInvitations } from "@watch/shared/contracts/invitations";
 import type { Resident } from "@watch/shared/contracts/resident-lists";
-import { rates } from "@watch/shared/rules/limits";
+import { rates } from "@watch/shared/limits";
 import { searchKey } from "@watch/shared/rules/search";
 import { eq, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";

@@ -1,4 +1,5 @@
-import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
+import { spacedJoinCode } from "@watch/shared/contracts/join-code";
+import { joinLink } from "@watch/shared/contracts/screens";
 import { shownName } from "@watch/shared/rules/names";
 import { format, hoursToMilliseconds } from "date-fns";
 import { and, eq, type SQL } from "drizzle-orm";

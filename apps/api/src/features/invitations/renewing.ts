@@ -1,6 +1,6 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Invitation, InvitationStatus, StalledStatus } from "@watch/shared/contracts/invitations";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { onlyRow } from "#platform/db/rows";
 import { conflict, missing } from "#platform/errors";

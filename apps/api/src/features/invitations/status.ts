@@ -1,6 +1,6 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
-import { INVITATION_DAYS } from "@watch/shared/rules/limits";
+import { INVITATION_DAYS } from "@watch/shared/limits";
 import { addHours } from "date-fns";
 import { and, eq, gt, notInArray, type SQL, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";

@@ -1,5 +1,5 @@
 import { readFile, stat } from "node:fs/promises";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { replaceStreetFile, streetFilePath } from "./street-file";
 import { cutTiles } from "@watch/street-tiles/tiles/cut-tiles";
 import { ExtractError } from "@watch/street-tiles/osm/extract-error";

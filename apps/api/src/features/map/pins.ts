@@ -1,5 +1,5 @@
 import type { UserId } from "@watch/shared/contracts/ids";
-import type { PinnedThing } from "@watch/shared/contracts/map";
+import type { MapItem } from "@watch/shared/contracts/map";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { positionOf } from "@watch/shared/rules/alert-position";
 import { millisecondsInDay } from "date-fns/constants";
@@ -55,12 +55,12 @@ const pinnedReports = prepared("pinned reports", (db) => {
     .where(amongIds(id, param("ids")));
 });
 
-async function reportPins(db: Db, ids: string[]): Promise<PinnedThing[]> {
+async function reportPins(db: Db, ids: string[]): Promise<MapItem[]> {
   const rows = await pinnedReports(db).execute({ ids });
   return rows.map((row) => ({ ...row, type: "report", createdAt: row.createdAt.toISOString() }));
 }
 
-async function alertPins(db: Db, userId: UserId, ids: string[]): Promise<PinnedThing[]> {
+async function alertPins(db: Db, userId: UserId, ids: string[]): Promise<MapItem[]> {
   return (await viewAlerts(db, userId, ids)).flatMap((alert) => {
     const position = positionOf(alert);
     const status = alert.status === "active" && alert.closedForMe ? "closed" : alert.status;
@@ -73,7 +73,7 @@ export async function listPins(
   { db, clock }: Runtime,
   userId: UserId,
   { cursor, limit }: PageQuery,
-): Promise<Page<PinnedThing>> {
+): Promise<Page<MapItem>> {
   const since = new Date(clock.now().getTime() - SHOWN_FOR_MS);
   const rows = await pinnedEntries(db).execute({
     userId,
@@ -82,7 +82,7 @@ export async function listPins(
     rows: limit + 1,
   });
   const page = toPage(rows, limit, ({ seq }) => seq);
-  const idsOf = (type: PinnedThing["type"]): string[] =>
+  const idsOf = (type: MapItem["type"]): string[] =>
     page.items.filter((entry) => entry.type === type).map(({ id }) => id);
   const pins = [...(await reportPins(db, idsOf("report"))), ...(await alertPins(db, userId, idsOf("alert")))];
   const pinsById = new Map(pins.map((pin) => [pin.id, pin]));

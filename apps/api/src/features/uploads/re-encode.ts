@@ -1,4 +1,4 @@
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { invalid, tooLarge } from "#platform/errors";
 
 const acceptedFormats: string[] = ["jpeg", "png", "webp"];

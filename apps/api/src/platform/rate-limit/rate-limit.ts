@@ -1,4 +1,4 @@
-import { rates } from "@watch/shared/rules/limits";
+import { rates } from "@watch/shared/limits";
 import { addMilliseconds, differenceInMilliseconds, formatDistanceStrict } from "date-fns";
 import { and, eq, lte, sql } from "drizzle-orm";
 import { onlyRow } from "#platform/db/rows";

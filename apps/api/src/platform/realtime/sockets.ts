@@ -1,5 +1,5 @@
 import type { Acknowledgement } from "@watch/shared/contracts/live-events";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { type DefaultEventsMap, Server } from "socket.io";
 import type { Authentication, Caller } from "#platform/authentication";
 import { HttpError, unavailable } from "#platform/errors";

@@ -1,4 +1,4 @@
-import type { StreetShelf, StreetTiles } from "@watch/client-core/features/map/street-tiles";
+import type { TileStorage, StreetTiles } from "@watch/client-core/features/map/street-tiles";
 import { bundledStreetsAsset } from "@watch/map-page/for-phones";
 import { Asset } from "expo-asset";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
@@ -28,7 +28,7 @@ function tilesIn(file: File, version: string, from: StreetTiles["from"]): Street
 }
 
 /** The tiles that the server sent, in a file named after their version, or else those built into the app. */
-export const streetShelf: StreetShelf = {
+export const streetShelf: TileStorage = {
   async open() {
     const kept = keptFolder()
       .list()

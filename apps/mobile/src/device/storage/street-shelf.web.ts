@@ -1,10 +1,10 @@
-import type { StreetShelf } from "@watch/client-core/features/map/street-tiles";
+import type { TileStorage } from "@watch/client-core/features/map/street-tiles";
 
 const CACHE = "streets";
 const ENTRY = "/streets.pmtiles";
 
 /** Browsers offer this storage over HTTPS only. Elsewhere both calls fail, and the map reads from the server. */
-export const streetShelf: StreetShelf = {
+export const streetShelf: TileStorage = {
   async open() {
     const kept = await (await caches.open(CACHE)).match(ENTRY);
     if (!kept) return null;

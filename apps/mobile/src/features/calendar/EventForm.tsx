@@ -5,7 +5,7 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { newEvent } from "@watch/shared/contracts/calendar";
 import { namedPerson } from "@watch/shared/contracts/sharing";
 import { mayDo } from "@watch/shared/rules/group-access";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { addHours } from "date-fns/addHours";
 import { isSameDay } from "date-fns/isSameDay";
 import { setHours } from "date-fns/setHours";

@@ -1,7 +1,7 @@
 import type { ChecklistStep } from "@watch/client-core/features/checklists/writes";
 import { queueChecklistStep, useChecklists } from "@watch/client-core/features/checklists/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";

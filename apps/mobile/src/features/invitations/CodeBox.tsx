@@ -1,4 +1,5 @@
-import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
+import { spacedJoinCode } from "@watch/shared/contracts/join-code";
+import { joinLink } from "@watch/shared/contracts/screens";
 import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";

@@ -1,7 +1,7 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
-import { type ListReading, useListPreview } from "@watch/client-core/features/invitations/queries";
+import { type ListPreviewInput, useListPreview } from "@watch/client-core/features/invitations/queries";
 import type { ResidentList } from "@watch/shared/contracts/resident-lists";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { type ReactNode, useRef, useState } from "react";
 import { pickDocument } from "@/device/media/pick-document";
@@ -18,7 +18,7 @@ import { ForCoordinator } from "./ForCoordinator";
 import { ListPreview } from "./ListPreview";
 import { NoMailWarning } from "./ServerWarnings";
 
-type Read = { source: string; reading: ListReading; list: ResidentList };
+type Read = { source: string; reading: ListPreviewInput; list: ResidentList };
 type Fault = { of: "file" | "text"; message: string };
 
 export function ImportResidentsScreen({ route, navigation }: ScreenProps<"ImportResidents">): ReactNode {
@@ -30,7 +30,7 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
   const invited = useRef(false);
   useLeaveGuard(text !== "" || read !== undefined, () => invited.current);
 
-  async function check(source: string, reading: ListReading): Promise<void> {
+  async function check(source: string, reading: ListPreviewInput): Promise<void> {
     setFault(undefined);
     setRead({ source, reading, list: await preview.mutateAsync(reading) });
   }

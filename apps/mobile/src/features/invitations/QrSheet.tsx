@@ -1,4 +1,5 @@
-import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
+import { spacedJoinCode } from "@watch/shared/contracts/join-code";
+import { joinLink } from "@watch/shared/contracts/screens";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { SvgXml } from "react-native-svg";

@@ -1,5 +1,6 @@
 import type { Invitation } from "@watch/shared/contracts/invitations";
-import { joinLink, spacedJoinCode } from "@watch/shared/rules/join-code";
+import { spacedJoinCode } from "@watch/shared/contracts/join-code";
+import { joinLink } from "@watch/shared/contracts/screens";
 import { format } from "date-fns/format";
 import escapeHtml from "escape-html";
 import { qrCodeSvg } from "./qr-code";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
-import { usePinnedThings } from "@watch/client-core/features/map/queries";
-import type { PinnedThing } from "@watch/shared/contracts/map";
+import { useMapItems } from "@watch/client-core/features/map/queries";
+import type { MapItem } from "@watch/shared/contracts/map";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useState } from "react";
@@ -28,7 +28,7 @@ const views = [
   { value: "list", label: "List" },
 ] as const;
 
-function ThingRow({ thing, onPress }: { thing: PinnedThing; onPress: () => void }): ReactNode {
+function ThingRow({ thing, onPress }: { thing: MapItem; onPress: () => void }): ReactNode {
   const isReport = thing.type === "report";
   return (
     <ListRow
@@ -61,7 +61,7 @@ function MapNote({ title, hint, action }: Partial<EmptyStateProps> & { title: st
 export function MapScreen(): ReactNode {
   const navigation = useNavigation();
   const openAlert = useOpenAlert();
-  const query = usePinnedThings();
+  const query = useMapItems();
   const [view, setView] = useState<"map" | "list">("map");
   const [filter, setFilter] = useState<Filter>("all");
   const [choosing, setChoosing] = useState(false);

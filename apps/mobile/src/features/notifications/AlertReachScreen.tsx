@@ -1,4 +1,4 @@
-import { useLiveStatus } from "@watch/client-core/platform/live/connection";
+import { useLiveStatus } from "@watch/client-core/platform/query/connection";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useNtfy } from "@watch/client-core/features/notifications/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";

@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from "@react-navigation/native";
 import { alertStore, knownAlert } from "@watch/client-core/features/alerts/store";
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { mayBeHiding, useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
-import { stillCalls, treatmentOf } from "@watch/client-core/features/notifications/treatment";
+import { shouldStillRing, presentationOf } from "@watch/client-core/features/notifications/presentation";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AppNotification } from "@watch/shared/contracts/notifications";
 import { use, useEffect, useEffectEvent } from "react";
@@ -32,7 +32,7 @@ export function LocalNotifications(): null {
     const inView: unknown[] = covering
       ? [covering.id]
       : Object.values(navigator?.getCurrentRoute()?.params ?? {});
-    const treatment = treatmentOf(notice, {
+    const presentation = presentationOf(notice, {
       inFront: isInFront(),
       subjectInView: inView.includes(subjectId),
       ownFlowOpen,
@@ -40,13 +40,13 @@ export function LocalNotifications(): null {
       alert: knownAlert(account, subjectId)?.view,
     });
     // One neighbour's all-clear must not be read as another's.
-    if (treatment === "toast" && !covering) toastNews(title);
-    if (treatment === "nothing" || treatment === "toast" || !allowed) return;
+    if (presentation === "toast" && !covering) toastNews(title);
+    if (presentation === "nothing" || presentation === "toast" || !allowed) return;
     await showNotification({
       key: subjectId,
       title,
       body,
-      channel: treatment,
+      channel: presentation,
       target: { path, userId: account.userId },
     });
   });
@@ -63,7 +63,7 @@ export function LocalNotifications(): null {
       alertStore(account).known.subscribe((now, before) => {
         for (const [id, { view }] of Object.entries(before)) {
           const alert = now[id]?.view;
-          if (!alert || (stillCalls(view) && !stillCalls(alert))) dismissNotification(id);
+          if (!alert || (shouldStillRing(view) && !shouldStillRing(alert))) dismissNotification(id);
         }
       }),
     [account],

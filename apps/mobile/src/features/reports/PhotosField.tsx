@@ -1,5 +1,5 @@
 import type { LocalPhoto } from "@watch/client-core/platform/session/photo-store";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import Camera from "lucide-react-native/icons/camera";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { type ReactNode, useEffect } from "react";

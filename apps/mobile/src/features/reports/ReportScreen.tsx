@@ -6,7 +6,7 @@ import {
 } from "@watch/client-core/features/reports/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Report, ReportComment } from "@watch/shared/contracts/reports";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { actionToManage } from "@watch/shared/rules/reports";
 import { type ReactNode, useState } from "react";
 import { Composer } from "@/ui/Composer";

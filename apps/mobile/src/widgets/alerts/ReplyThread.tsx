@@ -1,7 +1,7 @@
 import { useReplyDraft } from "@watch/client-core/features/alerts/reply-drafts";
 import { useAlertReplies, useReplyToAlert } from "@watch/client-core/features/alerts/queries";
 import type { Alert } from "@watch/shared/contracts/alerts";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme/scales";

@@ -1,5 +1,6 @@
 import type { AlertKind } from "@watch/shared/contracts/alerts";
-import { alertKinds, kindNames } from "@watch/shared/rules/alert-words";
+import { alertKinds } from "@watch/shared/contracts/alerts";
+import { kindNames } from "@watch/shared/rules/alert-words";
 import Flame from "lucide-react-native/icons/flame";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";

@@ -8,7 +8,7 @@ import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-
 import type { ChatMessage } from "@watch/shared/contracts/chat";
 import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { memo, type ReactNode, useCallback, useState } from "react";
 import { Composer } from "@/ui/Composer";

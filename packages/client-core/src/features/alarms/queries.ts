@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { alarmApi, type AlarmNotice } from "@watch/shared/contracts/alarms";
+import type { AlarmId } from "@watch/shared/contracts/ids";
 import type { Account } from "#platform/session/account";
 import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
@@ -19,7 +20,7 @@ export function showAlarmNotice(account: Account, notice: AlarmNotice): void {
   void invalidate(account, alarmApi.ongoing.path);
 }
 
-export function useAlarmNotice(id: string): ItemQuery<AlarmNotice> {
+export function useAlarmNotice(id: AlarmId): ItemQuery<AlarmNotice> {
   return useFeedItem(alarmApi.read, "alarm", id);
 }
 

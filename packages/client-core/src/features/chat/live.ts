@@ -8,11 +8,11 @@ import type { Account } from "#platform/session/account";
 
 export function showMessage(account: Account, line: ChatMessage): void {
   const params = { id: line.conversationId };
-  writePages(account, chatApi.lines, { params }, (lines, pageIndex) => {
+  writePages(account, chatApi.messages, { params }, (lines, pageIndex) => {
     const others = lines.filter(({ id }) => id !== line.id);
     return pageIndex === 0 ? [line, ...others].sort((a, b) => b.position - a.position) : others;
   });
-  refetchIfLoading(account, fillPath(chatApi.lines.path, params));
+  refetchIfLoading(account, fillPath(chatApi.messages.path, params));
 }
 
 /** Counted here rather than fetched, or each line in a large group would bring thousands of requests. */
@@ -29,6 +29,8 @@ function countLine(account: Account, line: ChatMessage): void {
   if (listedIds.has(line.conversationId)) refetchIfLoading(account, chatApi.list.path);
   else void invalidate(account, chatApi.list.path);
 
+  // A group's conversation has the group's id.
+  const groupId: string = line.conversationId;
   writeCached(
     account,
     groupApi.list,
@@ -37,7 +39,7 @@ function countLine(account: Account, line: ChatMessage): void {
       page && {
         ...page,
         items: page.items.map((group) =>
-          group.id === line.conversationId
+          group.id === groupId
             ? { ...group, unread: { ...group.unread, chat: unreadAfter(group.unread.chat) } }
             : group,
         ),

@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { chatApi, type Conversation } from "@watch/shared/contracts/chat";
+import type { ConversationId } from "@watch/shared/contracts/ids";
 import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { type Pages, usePages } from "#platform/query/pages";
@@ -13,12 +14,12 @@ export function useUnreadMessageCount(): number {
   return chats.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
 }
 
-export function useChat(id: string): UseQueryResult<Conversation> {
+export function useChat(id: ConversationId): UseQueryResult<Conversation> {
   return useApiQuery(chatApi.read, { params: { id } });
 }
 
-export function useChatMessages(id: string): UseInfiniteQueryResult<Pages<typeof chatApi.lines>> {
-  return usePages(chatApi.lines, { params: { id } });
+export function useChatMessages(id: ConversationId): UseInfiniteQueryResult<Pages<typeof chatApi.messages>> {
+  return usePages(chatApi.messages, { params: { id } });
 }
 
 export function useOpenDirectChat(): ApiMutation<typeof chatApi.open> {

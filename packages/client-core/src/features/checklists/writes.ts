@@ -1,5 +1,5 @@
 import { type Checklist, checklistApi, type ItemChange } from "@watch/shared/contracts/checklists";
-import type { ChecklistId } from "@watch/shared/contracts/ids";
+import type { ChecklistId, ChecklistItemId, UserId } from "@watch/shared/contracts/ids";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import {
   type Item,
@@ -27,12 +27,12 @@ export type ChecklistWrite = { checklistId: ChecklistId; title: string; step: Ch
 
 export type ShownChecklist = Checklist & {
   pending?: boolean;
-  pendingItemIds?: string[];
+  pendingItemIds?: ChecklistItemId[];
   /** A deletion that is pending stays on show, since others can still see the list. */
   erasing?: boolean;
 };
 
-function idsOf(people: NamedPerson[]): string[] {
+function idsOf(people: NamedPerson[]): UserId[] {
   return people.map(({ userId }) => userId);
 }
 

@@ -19,7 +19,7 @@ export interface ItemQuery<Item> {
 export function useFeedItem<Type extends keyof Readers>(
   endpoint: Readers[Type],
   type: Type,
-  id: string,
+  id: ResponseOf<Readers[Type]>["id"],
 ): ItemQuery<ResponseOf<Readers[Type]>> {
   const account = useAccount();
   const { data, error, isPaused, refetch } = useApiQuery(endpoint, { params: { id } } as InputOf<

@@ -2,10 +2,10 @@ import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query
 import { fillPath } from "@watch/shared/contracts/endpoint";
 import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
 import { type Group, groupApi } from "@watch/shared/contracts/groups";
-import type { GroupId } from "@watch/shared/contracts/ids";
+import type { FeedItemId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import type { Account } from "#platform/session/account";
-import { amendCached, atPaths, invalidate, writeCached } from "#platform/query/queries";
+import { updateCached, atPaths, invalidate, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { allMyGroups } from "#features/groups/queries";
 import { usePages } from "#platform/query/pages";
@@ -19,7 +19,7 @@ export function useHomeFeed(): FeedQuery {
   return usePages(feedApi.home, { query });
 }
 
-export function useGroupFeed(id: string): FeedQuery {
+export function useGroupFeed(id: GroupId): FeedQuery {
   return usePages(feedApi.group, { params: { id }, query });
 }
 
@@ -54,14 +54,15 @@ function withItem(feed: Feed, item: FeedItem): Feed {
 export function placeInFeeds(account: Account, item: FeedItem): void {
   const feeds = account.queryClient.getQueryCache().findAll(atPaths(...feedPaths(item.groupIds)));
   for (const { queryKey, state } of feeds) {
-    amendCached<Feed>(account, queryKey, (feed) => feed && withItem(feed, item));
+    updateCached<Feed>(account, queryKey, (feed) => feed && withItem(feed, item));
     // An answer that is on its way may be from before this item, and would replace it.
     if (state.fetchStatus !== "idle" || !state.data) void invalidate(account, String(queryKey[0]));
   }
 }
 
-/** Adds one to the unread count of these groups' feeds, again with no request. */
-export function countAsUnread(account: Account, groupIds: GroupId[]): void {
+/** Adds one to the unread count of these groups' feeds, with no request, unless the item is their own. */
+export function countAsUnread(account: Account, authorId: UserId | null, groupIds: GroupId[]): void {
+  if (authorId === account.userId) return;
   const { queryClient } = account;
   const myGroups = atPaths(groupApi.list.path);
   const counted = (group: Group): Group =>
@@ -82,7 +83,7 @@ export function countAsUnread(account: Account, groupIds: GroupId[]): void {
 export function findInFeeds<Type extends FeedItem["type"]>(
   { queryClient }: Account,
   type: Type,
-  id: string,
+  id: FeedItemId,
 ): Extract<FeedItem, { type: Type }> | undefined {
   return queryClient
     .getQueriesData<Feed>({ predicate: ({ queryKey: [path] }) => String(path).endsWith("/feed") })

@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { groupAdminApi, type GroupSummary, type RosterQuery } from "@watch/shared/contracts/group-admin";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { useApiQuery } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { refetchGroup } from "./queries";
@@ -10,26 +11,26 @@ type Api = typeof groupAdminApi;
 // Who lives where is kept off the phone's storage, which outlasts being a coordinator.
 const unstored = { stored: false };
 
-export function useGroupSummary(id: string): UseQueryResult<GroupSummary> {
+export function useGroupSummary(id: GroupId): UseQueryResult<GroupSummary> {
   return useApiQuery(groupAdminApi.summary, { params: { id } });
 }
 
 export function useRoster(
-  id: string,
+  id: GroupId,
   query: Partial<RosterQuery>,
 ): UseInfiniteQueryResult<Pages<Api["roster"]>> {
   return usePages(groupAdminApi.roster, { params: { id }, query }, { ...unstored, keepsRows: true });
 }
 
-export function useWaitingPeople(id: string): UseInfiniteQueryResult<Pages<Api["requests"]>> {
+export function useWaitingPeople(id: GroupId): UseInfiniteQueryResult<Pages<Api["requests"]>> {
   return usePages(groupAdminApi.requests, { params: { id } }, unstored);
 }
 
-export function useRemovedPeople(id: string): UseInfiniteQueryResult<Pages<Api["removed"]>> {
+export function useRemovedPeople(id: GroupId): UseInfiniteQueryResult<Pages<Api["removed"]>> {
   return usePages(groupAdminApi.removed, { params: { id } }, unstored);
 }
 
-export function useAdminLog(id: string): UseInfiniteQueryResult<Pages<Api["log"]>> {
+export function useAdminLog(id: GroupId): UseInfiniteQueryResult<Pages<Api["log"]>> {
   return usePages(groupAdminApi.log, { params: { id } }, unstored);
 }
 

@@ -1,7 +1,8 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { type Group, groupApi, type GroupPreview, type MyJoinRequest } from "@watch/shared/contracts/groups";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 import { readCached, invalidate, useApiQuery, watchCached, writeCached } from "#platform/query/queries";
@@ -32,7 +33,7 @@ export function forgetLostGroups(account: Account): void {
 }
 
 /** The list's copy stands in while it is the newer, so a group opens at once, and its unread counts follow the list's. */
-export function useGroup(id: string): UseQueryResult<Group> {
+export function useGroup(id: GroupId): UseQueryResult<Group> {
   const own = useApiQuery(groupApi.read, { params: { id } });
   const list = useMyGroups();
   const listed = list.data?.items.find((group) => group.id === id);
@@ -41,7 +42,7 @@ export function useGroup(id: string): UseQueryResult<Group> {
 }
 
 export function useMembers(
-  id: string,
+  id: GroupId,
   search: string,
 ): UseInfiniteQueryResult<Pages<typeof groupApi.members>> {
   return usePages(groupApi.members, { params: { id }, query: { search } }, { stored: search === "" });
@@ -59,7 +60,7 @@ export function useMyJoinRequests(): UseQueryResult<Page<MyJoinRequest>> {
 export function refetchGroup(
   account: Account,
   _answer: unknown,
-  { params }: { params: { id: string } },
+  { params }: { params: { id: GroupId } },
 ): Promise<void> {
   return invalidate(account, groupApi.list.path, `/groups/${params.id}/*`);
 }

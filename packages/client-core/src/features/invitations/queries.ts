@@ -11,6 +11,7 @@ import {
   type InvitationCounts,
   type InvitationFilter,
 } from "@watch/shared/contracts/invitations";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
 import { everyPage } from "#platform/http/every-page";
@@ -25,7 +26,7 @@ const PROGRESS_MS = 1500;
 const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** Asks again and again while mail is going out: a socket event for each of 2,000 mails would be far more. */
-export function useInvitationCounts(id: string): UseQueryResult<InvitationCounts> {
+export function useInvitationCounts(id: GroupId): UseQueryResult<InvitationCounts> {
   const account = useAccount();
   return useQuery(
     {
@@ -38,7 +39,7 @@ export function useInvitationCounts(id: string): UseQueryResult<InvitationCounts
 }
 
 export function useInvitations(
-  id: string,
+  id: GroupId,
   status: InvitationFilter,
   search: string,
 ): UseInfiniteQueryResult<Pages<typeof invitationApi.list>> {
@@ -48,15 +49,15 @@ export function useInvitations(
 /** Every page, for printing. */
 export function fetchInvitations(
   { api }: Account,
-  id: string,
+  id: GroupId,
   status: InvitationFilter,
 ): Promise<Invitation[]> {
   return everyPage((page) => api(invitationApi.list, { params: { id }, query: { ...page, status } }));
 }
 
-export type ListReading = ListCorrections & { content: ArrayBuffer | string };
+export type ListPreviewInput = ListCorrections & { content: ArrayBuffer | string };
 
-export function useListPreview(id: string): UseMutationResult<ResidentList, Error, ListReading> {
+export function useListPreview(id: GroupId): UseMutationResult<ResidentList, Error, ListPreviewInput> {
   const { api, queryClient } = useAccount();
   return useMutation(
     {

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { Alert } from "@watch/shared/contracts/alerts";
-import { mapApi, type PinnedThing } from "@watch/shared/contracts/map";
+import { mapApi, type MapItem } from "@watch/shared/contracts/map";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { invalidate } from "#platform/query/queries";
@@ -8,13 +8,13 @@ import { readWholeList, useWholeList } from "#platform/query/whole-lists";
 
 const { path } = mapApi.pins;
 
-export function usePinnedThings(): UseQueryResult<PinnedThing[]> {
+export function useMapItems(): UseQueryResult<MapItem[]> {
   const { api } = useAccount();
   return useWholeList(path, "all", (query, signal) => api(mapApi.pins, { query }, { signal }));
 }
 
 /** Most of an alert's updates only count responses, and must not have every open map ask again. */
-function isPinnedAsItIs(pins: PinnedThing[], alert: Alert): boolean {
+function isPinnedAsItIs(pins: MapItem[], alert: Alert): boolean {
   const pin = pins.find(({ id }) => id === alert.id);
   if (pin?.type !== "alert") return alert.drill || alert.lat === null;
   const sameEnding = (pin.status === "resolved") === (alert.status === "resolved");
@@ -22,7 +22,7 @@ function isPinnedAsItIs(pins: PinnedThing[], alert: Alert): boolean {
 }
 
 export function followPins(account: Account): void {
-  const pins = (): PinnedThing[] => readWholeList(account, path, "all") as PinnedThing[];
+  const pins = (): MapItem[] => readWholeList(account, path, "all") as MapItem[];
   const refetch = (): void => void invalidate(account, path);
 
   account.live.on("report:new", refetch);

@@ -15,7 +15,7 @@ export interface StreetTiles {
 }
 
 /** Where the device keeps street tiles, so that the map works with no connection. */
-export interface StreetShelf {
+export interface TileStorage {
   open(): Promise<StreetTiles | null>;
   keep(version: string, parts: Bytes[]): Promise<void>;
 }
@@ -41,7 +41,7 @@ export async function downloadTiles(api: Api, offer: Offer, signal?: AbortSignal
 }
 
 /** The best street tiles at hand: undefined while looking, and null when there are none. */
-export function useStreetTiles(shelf: StreetShelf): StreetTiles | null | undefined {
+export function useStreetTiles(shelf: TileStorage): StreetTiles | null | undefined {
   const { api, queryClient } = useAccount();
   const info = useApiQuery(mapApi.streets, {});
   const offer = info.data?.tiles;

@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type Report, reportApi } from "@watch/shared/contracts/reports";
+import type { ReportId } from "@watch/shared/contracts/ids";
 import type { Account } from "#platform/session/account";
 import { invalidate, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
@@ -11,7 +12,7 @@ export function showReport(account: Account, report: Report): void {
   placeInFeeds(account, { ...report, type: "report" });
 }
 
-export function useReport(id: string): ItemQuery<Report> {
+export function useReport(id: ReportId): ItemQuery<Report> {
   return useFeedItem(reportApi.read, "report", id);
 }
 
@@ -28,14 +29,14 @@ export function useDeleteReport({ groupIds }: Report): ApiMutation<typeof report
   );
 }
 
-export function useComments(id: string): UseInfiniteQueryResult<Pages<typeof reportApi.comments>> {
+export function useComments(id: ReportId): UseInfiniteQueryResult<Pages<typeof reportApi.comments>> {
   return usePages(reportApi.comments, { params: { id } });
 }
 
 function refetchComments(
   account: Account,
   _: unknown,
-  { params }: { params: { id: string } },
+  { params }: { params: { id: ReportId } },
 ): Promise<void> {
   return invalidate(account, `/reports/${params.id}/comments`);
 }

@@ -1,4 +1,4 @@
-import type { UploadId } from "@watch/shared/contracts/ids";
+import type { ReportId, UploadId } from "@watch/shared/contracts/ids";
 import { type NewReport, reportApi } from "@watch/shared/contracts/reports";
 import { differenceInHours } from "date-fns/differenceInHours";
 import { isFinalError } from "#platform/http/errors";
@@ -10,7 +10,7 @@ import { queuedWrites, queueWrite, resendWrite } from "#platform/write-queue/que
 import type { QueuedWrite, WriteKind } from "#platform/write-queue/write-kind";
 
 export type ReportWords = Omit<NewReport, "id" | "photoUrls">;
-export type ReportDraft = ReportWords & { id: string; photoIds: UploadId[] };
+export type ReportDraft = ReportWords & { id: ReportId; photoIds: UploadId[] };
 export type UnsentReport = QueuedWrite<ReportDraft>;
 
 /** Well inside the day for which the server keeps an upload that is not yet attached. */
@@ -59,7 +59,7 @@ export async function queueReport(
     account,
     photos.filter(({ id }) => !keptIds.includes(id)),
   );
-  const draft = { ...words, id: refused?.payload.id ?? account.newId(), photoIds };
+  const draft = { ...words, id: refused?.payload.id ?? account.newId("report"), photoIds };
   await (refused ? resendWrite(account, refused, draft) : queueWrite(account, reportWrite, draft));
   // The report is safe by now, and a photo that is left over goes on signing out.
   await dropKeptPhotos(

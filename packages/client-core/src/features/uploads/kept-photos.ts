@@ -1,4 +1,5 @@
 import { uploadApi } from "@watch/shared/contracts/uploads";
+import type { UploadId } from "@watch/shared/contracts/ids";
 import { millisecondsInMinute } from "date-fns/constants";
 import { ApiError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
@@ -12,16 +13,16 @@ export async function keepPhotos({ photos, userId }: Account, picked: LocalPhoto
 }
 
 /** Leaves out any that is gone. */
-export async function openKeptPhotos({ photos, userId }: Account, ids: string[]): Promise<LocalPhoto[]> {
+export async function openKeptPhotos({ photos, userId }: Account, ids: UploadId[]): Promise<LocalPhoto[]> {
   const uris = await Promise.all(ids.map((id) => photos.uriOf(photoName(userId, id))));
   return ids.flatMap((id, index) => (uris[index] ? { id, uri: uris[index] } : []));
 }
 
-export async function dropKeptPhotos({ photos, userId }: Account, ids: string[]): Promise<void> {
+export async function dropKeptPhotos({ photos, userId }: Account, ids: UploadId[]): Promise<void> {
   await Promise.all(ids.map((id) => photos.remove(photoName(userId, id))));
 }
 
-export async function uploadKeptPhoto({ api, photos, userId }: Account, id: string): Promise<string> {
+export async function uploadKeptPhoto({ api, photos, userId }: Account, id: UploadId): Promise<string> {
   const file = await photos.formPart(photoName(userId, id));
   if (!file) {
     const message = "A photo is no longer on this device. Add it again, or send the report without it.";

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { ids } from "@watch/shared/contracts/ids";
 import { uploadApi } from "@watch/shared/contracts/uploads";
 import { fromByteArray } from "base64-js";
 import { millisecondsInMinute } from "date-fns/constants";
@@ -14,7 +15,7 @@ export function usePhoto(url: string): UseQueryResult<string> {
     {
       queryKey: [url],
       queryFn: async ({ signal }) => {
-        const params = { id: url.slice(url.lastIndexOf("/") + 1) };
+        const params = { id: ids.upload.parse(url.slice(url.lastIndexOf("/") + 1)) };
         const jpeg = await api(uploadApi.read, { params }, { signal, timeoutMs: millisecondsInMinute });
         return `data:${uploadApi.read.download};base64,${fromByteArray(new Uint8Array(jpeg))}`;
       },

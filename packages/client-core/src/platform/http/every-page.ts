@@ -1,5 +1,5 @@
 import type { Page } from "@watch/shared/contracts/page";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 
 export type PageChoice = { cursor?: string; limit: number };
 

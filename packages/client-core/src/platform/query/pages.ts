@@ -11,7 +11,7 @@ import type { RawInput } from "#platform/http/api";
 import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { amendCached, type QueryOptions, keyOf } from "./queries";
+import { updateCached, type QueryOptions, keyOf } from "./queries";
 
 type ListEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
 type PageOf<E extends ListEndpoint> = z.output<E["response"]>;
@@ -67,7 +67,7 @@ export function writePages<E extends ListEndpoint>(
   input: InputOf<E>,
   update: (items: PageOf<E>["items"], pageIndex: number) => PageOf<E>["items"],
 ): void {
-  amendCached<Pages<E>>(
+  updateCached<Pages<E>>(
     account,
     pagesKey(endpoint, input),
     (cached) =>

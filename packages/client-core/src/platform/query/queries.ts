@@ -75,7 +75,7 @@ export function readCached<E extends Endpoint>(
 }
 
 /** `setQueryData`, except that an answer which was due to be fetched again, as after a gap, still is. */
-export function amendCached<Data>(
+export function updateCached<Data>(
   { queryClient }: Account,
   queryKey: QueryKey,
   update: (cached: Data | undefined) => Data | undefined,
@@ -91,7 +91,7 @@ export function writeCached<E extends Endpoint>(
   input: InputOf<E>,
   update: (cached: ResponseOf<E> | undefined) => ResponseOf<E> | undefined,
 ): void {
-  amendCached(account, keyOf(endpoint, input), update);
+  updateCached(account, keyOf(endpoint, input), update);
 }
 
 /** Calls the listener with each new copy of an answer, until the account closes. It fetches nothing. */

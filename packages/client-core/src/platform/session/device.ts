@@ -11,7 +11,7 @@ export interface KeyValueStore {
 export interface Device {
   storage: KeyValueStore & { getAllKeys(): Promise<readonly string[]> };
   /** For tokens. It may throw for a while, as the keychain of a locked iPhone does. */
-  vault: KeyValueStore;
+  secureStorage: KeyValueStore;
   photos: PhotoStore;
   newId(): string;
   /** Socket.IO, unless a test brings the in-process emitter. */

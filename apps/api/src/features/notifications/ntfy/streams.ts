@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { subMinutes } from "date-fns";
 import { and, eq, gt } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { sizes } from "@watch/shared/rules/limits";
+import { sizes } from "@watch/shared/limits";
 import { getUnixTime } from "date-fns";
 import { forbidden } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";

@@ -1,5 +1,6 @@
 import type { AlertKind } from "@watch/shared/contracts/alerts";
-import { alertKinds, kindNames } from "@watch/shared/rules/alert-words";
+import { alertKinds } from "@watch/shared/contracts/alerts";
+import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { radius, space, target } from "@/theme/scales";

@@ -1,5 +1,5 @@
 import { useAttempt } from "@watch/client-core/features/emergency/account-sender";
-import { useLiveStatus } from "@watch/client-core/platform/live/connection";
+import { useLiveStatus } from "@watch/client-core/platform/query/connection";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { GroupId } from "@watch/shared/contracts/ids";

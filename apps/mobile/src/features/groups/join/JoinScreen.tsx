@@ -1,6 +1,6 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useGroupPreview } from "@watch/client-core/features/groups/queries";
-import { joinCodeFault, readJoinCode, spacedJoinCode } from "@watch/shared/rules/join-code";
+import { joinCodeFault, readJoinCode, spacedJoinCode } from "@watch/shared/contracts/join-code";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { LabelledDivider } from "@/ui/MessageRow";

@@ -1,8 +1,8 @@
-import { erasePhotosExcept } from "./photo-store";
+import { erasePhotosExcept } from "#platform/session/photo-store";
 import { writesKey } from "#platform/write-queue/stored-writes";
-import { accountKeyPrefix, storagePrefix, userIdInKey } from "./account";
-import type { Device } from "./device";
-import type { Credentials } from "./vault";
+import { accountKeyPrefix, storagePrefix, userIdInKey } from "#platform/session/account";
+import type { Device } from "#platform/session/device";
+import type { Credentials } from "#platform/session/credentials";
 
 /** For someone who has chosen to sign out. Their photos go with the next `eraseOtherAccounts`. */
 export function giveUpUnsentWrites({ storage }: Device, credentials: Credentials): Promise<void> {

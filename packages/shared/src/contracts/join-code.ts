@@ -20,10 +20,6 @@ export function joinCodeFault(code: string): string | undefined {
   return stray && `A code never has “${stray}” in it. Look at that character again.`;
 }
 
-export function joinLink(publicUrl: string, code: string): string {
-  return `${publicUrl}/join/${code}`;
-}
-
 /** In two halves, as it is shown and printed. */
 export function spacedJoinCode(code: string): string {
   return `${code.slice(0, JOIN_CODE_LENGTH / 2)} ${code.slice(JOIN_CODE_LENGTH / 2)}`;

@@ -1,27 +1,28 @@
+import { ids } from "@watch/shared/contracts/ids";
 import { tokenPair } from "@watch/shared/contracts/sessions";
 import { z } from "zod";
 import type { KeyValueStore } from "./device";
-import { vaultKey } from "./vault-glance";
+import { sessionKey } from "./session-hint";
 
-const credentials = tokenPair.extend({ serverUrl: z.string(), userId: z.string(), hasProfile: z.boolean() });
+const credentials = tokenPair.extend({ serverUrl: z.string(), userId: ids.user, hasProfile: z.boolean() });
 export type Credentials = z.output<typeof credentials>;
 
-const vaultContents = z.object({
+const storedSessions = z.object({
   credentials: credentials.nullable(),
   /** Sessions that were signed out of with no connection, and that their server has yet to hear of. */
   toRevoke: z.array(credentials.pick({ serverUrl: true, refreshToken: true })),
 });
-export type VaultContents = z.output<typeof vaultContents>;
+export type StoredSessions = z.output<typeof storedSessions>;
 
-export interface Vault {
-  read(): Promise<VaultContents>;
+export interface CredentialStore {
+  read(): Promise<StoredSessions>;
   /** Starts from what is stored, which another tab of the browser may have changed. */
-  change(edit: (stored: VaultContents) => Partial<VaultContents>): Promise<VaultContents>;
+  change(edit: (stored: StoredSessions) => Partial<StoredSessions>): Promise<StoredSessions>;
 }
 
-const empty: VaultContents = { credentials: null, toRevoke: [] };
+const empty: StoredSessions = { credentials: null, toRevoke: [] };
 
-/** A storage error says nothing about who is signed in, so the only safe answer to one is to try again. */
+/** A storage error says nothing about who is signed in, so it is tried again. */
 async function untilItWorks<Result>(attempt: () => Promise<Result>, delayMs: number = 50): Promise<Result> {
   try {
     return await attempt();
@@ -31,23 +32,23 @@ async function untilItWorks<Result>(attempt: () => Promise<Result>, delayMs: num
   }
 }
 
-function parse(stored: string | null): VaultContents {
+function parse(stored: string | null): StoredSessions {
   try {
-    return vaultContents.parse(JSON.parse(stored ?? ""));
+    return storedSessions.parse(JSON.parse(stored ?? ""));
   } catch {
     return empty;
   }
 }
 
-export function openVault(store: KeyValueStore): Vault {
+export function openCredentialStore(store: KeyValueStore): CredentialStore {
   let lastChange = Promise.resolve(empty);
 
-  function change(edit: (stored: VaultContents) => Partial<VaultContents>): Promise<VaultContents> {
-    async function apply(): Promise<VaultContents> {
-      const before = parse(await store.getItem(vaultKey));
+  function change(edit: (stored: StoredSessions) => Partial<StoredSessions>): Promise<StoredSessions> {
+    async function apply(): Promise<StoredSessions> {
+      const before = parse(await store.getItem(sessionKey));
       const after = { ...before, ...edit(before) };
       if (JSON.stringify(after) !== JSON.stringify(before))
-        await store.setItem(vaultKey, JSON.stringify(after));
+        await store.setItem(sessionKey, JSON.stringify(after));
       return after;
     }
     lastChange = lastChange.then(() => untilItWorks(apply));
@@ -57,11 +58,11 @@ export function openVault(store: KeyValueStore): Vault {
   return { change, read: () => change(() => ({})) };
 }
 
-/** Takes the session out of the vault, unless another has replaced it, and notes that its server must be told. */
+/** Removes the stored session, unless another has replaced it, and notes that its server must be told. */
 export function withSessionEnded(
-  stored: VaultContents,
+  stored: StoredSessions,
   { serverUrl, refreshToken }: Credentials,
-): VaultContents {
+): StoredSessions {
   return {
     credentials: stored.credentials?.refreshToken === refreshToken ? null : stored.credentials,
     toRevoke: [

@@ -1,8 +1,8 @@
 import { useStore } from "zustand";
-import { invalidate } from "#platform/query/queries";
+import { invalidate } from "./queries";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import type { LiveStatus } from "./realtime";
+import type { LiveStatus } from "#platform/live/realtime";
 
 /** The socket keeps nothing for an absent client, so everything is fetched again after each gap. */
 export function followConnection(account: Account): void {

@@ -10,7 +10,7 @@ function sizeInWords(name, size) {
 }
 
 test("docs/limits.md has every limit at its value, and no other", () => {
-  const page = readFileSync(new URL("../../../../docs/limits.md", import.meta.url), "utf8");
+  const page = readFileSync(new URL("../../../docs/limits.md", import.meta.url), "utf8");
   const documented = [...page.matchAll(/\| ([^|]+?) +\| `(\w+)` +\|$/gm)].map(
     ([, limit, name]) => `${name}: ${limit}`,
   );

@@ -3,9 +3,9 @@ import type { AppNotification } from "@watch/shared/contracts/notifications";
 import { isOpen } from "#features/alerts/copies";
 
 /** How a notice is brought to a person's attention, beyond its line in the list. */
-export type Treatment = "nothing" | "toast" | "silent" | "emergency" | "news" | "chat";
+export type Presentation = "nothing" | "toast" | "silent" | "emergency" | "news" | "chat";
 
-export interface Circumstances {
+export interface PhoneState {
   inFront: boolean;
   /** What the notice is about is on the screen. */
   subjectInView: boolean;
@@ -16,9 +16,9 @@ export interface Circumstances {
   alert: AlertView | undefined;
 }
 
-export function treatmentOf({ topic, rings }: AppNotification, now: Circumstances): Treatment {
+export function presentationOf({ topic, rings }: AppNotification, now: PhoneState): Presentation {
   const { inFront, subjectInView, ownFlowOpen, mayBeHiding, alert } = now;
-  if (rings && alert && (inFront || !stillCalls(alert))) return "nothing";
+  if (rings && alert && (inFront || !shouldStillRing(alert))) return "nothing";
   if (inFront && (subjectInView || ownFlowOpen)) return "nothing";
   if (inFront && topic === "alert" && !rings) return "toast";
   if (mayBeHiding) return "silent";
@@ -27,6 +27,6 @@ export function treatmentOf({ topic, rings }: AppNotification, now: Circumstance
 }
 
 /** Once it has ended, or been seen on any device, an alert has no more reason to ring. */
-export function stillCalls(alert: AlertView): boolean {
+export function shouldStillRing(alert: AlertView): boolean {
   return isOpen(alert) && !alert.myResponse.seen;
 }

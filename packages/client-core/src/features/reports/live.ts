@@ -1,0 +1,10 @@
+import { countAsUnread } from "#features/feed/queries";
+import type { Account } from "#platform/session/account";
+import { showReport } from "./queries";
+
+export function followReports(account: Account): void {
+  account.live.on("report:new", (report) => {
+    countAsUnread(account, report.authorId, report.groupIds);
+    showReport(account, report);
+  });
+}
