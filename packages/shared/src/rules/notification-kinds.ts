@@ -1,0 +1,95 @@
+import type { AlarmStatus } from "../contracts/alarms";
+import type { Alert } from "../contracts/alerts";
+import type { AlarmId, AlertId, ConversationId, GroupId, ReportId, UserId } from "../contracts/ids";
+import type { NotificationContent, NotificationTopic } from "../contracts/notifications";
+import type { ReportCategory } from "../contracts/reports";
+import { screenPath } from "../contracts/screens";
+
+export interface AboutGroup {
+  groupId: GroupId;
+  groupName: string;
+}
+
+/**
+ * Each kind of notification, with its params. Both are stored, so changing one takes a migration.
+ * Params leave our app, so they never hold a position, an address or an alert's note.
+ */
+export interface NotificationParams {
+  alert_active: { alertId: AlertId } & Pick<Alert, "kind" | "drill" | "senderName">;
+  alert_ended: { alertId: AlertId } & Pick<Alert, "outcome" | "drill" | "senderName" | "anotherIsActive">;
+  alert_closed: { alertId: AlertId; senderName: string };
+  test_alert: { userId: UserId };
+  report_posted: { reportId: ReportId; category: ReportCategory; authorName: string };
+  alarm_status: { alarmId: AlarmId; status: AlarmStatus; ownerName: string };
+  /** A direct chat has no group name. */
+  chat_message: { conversationId: ConversationId; groupName: string | null; authorName: string };
+  member_joined: AboutGroup & { memberName: string };
+  join_requested: AboutGroup & { memberName: string };
+  join_approved: AboutGroup;
+  join_declined: AboutGroup;
+  member_promoted: AboutGroup;
+  member_demoted: AboutGroup;
+  member_removed: AboutGroup;
+  member_moved_out: AboutGroup;
+  member_allowed_back: AboutGroup;
+  notice_pinned: AboutGroup & { text: string };
+  group_archived: AboutGroup;
+  group_unarchived: AboutGroup;
+  group_deleted: AboutGroup;
+  /** Stored by format 1 as finished sentences, which matched no kind. */
+  verbatim: Omit<NotificationContent, "authorId">;
+}
+
+export type NotificationKind = keyof NotificationParams;
+
+export type NotificationData<Kind extends NotificationKind = NotificationKind> = {
+  [Each in Kind]: { kind: Each; params: NotificationParams[Each] };
+}[Kind];
+
+/** All that follows from a notification's data, other than its words. */
+export type NotificationFacts = Pick<NotificationContent, "topic" | "subjectId" | "path" | "rings">;
+
+function quiet(topic: NotificationTopic, subjectId: string, path: string): NotificationFacts {
+  return { topic, subjectId, path, rings: false };
+}
+
+const opensAlert = ({ alertId }: { alertId: AlertId }): NotificationFacts =>
+  quiet("alert", alertId, screenPath("Alert", { alertId }));
+const opensGroup = ({ groupId }: AboutGroup): NotificationFacts =>
+  quiet("group", groupId, screenPath("Group", { groupId }));
+const opensRoster = ({ groupId }: AboutGroup): NotificationFacts =>
+  quiet("group", groupId, screenPath("Roster", { groupId }));
+/** For someone who is not in the group, and so cannot open it. */
+const opensGroupList = ({ groupId }: AboutGroup): NotificationFacts =>
+  quiet("group", groupId, screenPath("Groups"));
+
+const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) => NotificationFacts } = {
+  alert_active: (params) => ({ ...opensAlert(params), rings: true }),
+  alert_ended: opensAlert,
+  alert_closed: opensAlert,
+  test_alert: ({ userId }) => ({ ...quiet("alert", userId, screenPath("AlertReach")), rings: true }),
+  report_posted: ({ reportId }) => quiet("report", reportId, screenPath("Report", { reportId })),
+  alarm_status: ({ alarmId }) => quiet("alarm", alarmId, screenPath("MyAlarm", { noticeId: alarmId })),
+  chat_message: ({ conversationId }) =>
+    quiet("chat", conversationId, screenPath("Conversation", { conversationId })),
+  member_joined: opensRoster,
+  join_requested: opensRoster,
+  join_approved: opensGroup,
+  join_declined: opensGroupList,
+  member_promoted: opensGroup,
+  member_demoted: opensGroup,
+  member_removed: opensGroupList,
+  member_moved_out: opensGroupList,
+  member_allowed_back: opensGroupList,
+  notice_pinned: opensGroup,
+  group_archived: opensGroup,
+  group_unarchived: opensGroup,
+  group_deleted: opensGroupList,
+  verbatim: ({ topic, subjectId, path, rings }) => ({ topic, subjectId, path, rings }),
+};
+
+export function notificationFacts<Kind extends NotificationKind>(
+  data: NotificationData<Kind>,
+): NotificationFacts {
+  return facts[data.kind](data.params);
+}

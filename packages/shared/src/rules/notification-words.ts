@@ -1,0 +1,89 @@
+import type { AlarmStatus } from "../contracts/alarms";
+import type { NotificationContent } from "../contracts/notifications";
+import { alarmWords } from "./alarms";
+import { alertHeadline, endingHeadline, isAllClear } from "./alert-words";
+import type {
+  AboutGroup,
+  NotificationData,
+  NotificationKind,
+  NotificationParams,
+} from "./notification-kinds";
+import { categoryWords } from "./reports";
+
+export type NotificationWords = Pick<NotificationContent, "title" | "body">;
+
+const alarmBodies: Record<AlarmStatus, string> = {
+  triggered: "Their alarm has gone off. It is not known yet whether it is real.",
+  false_alarm: "Their alarm went off, but it was a false alarm.",
+  real_incident: "Their alarm went off, and they say that it is a real incident.",
+};
+
+function endingBody(ending: NotificationParams["alert_ended"]): string {
+  if (ending.drill) return "Thank you for taking part.";
+  return isAllClear(ending)
+    ? "The alert has ended, and no more help is needed."
+    : "This is not an all-clear. If you are worried about them, call 112.";
+}
+
+function groupNews(body: string): (params: AboutGroup) => NotificationWords {
+  return ({ groupName }) => ({ title: groupName, body });
+}
+
+const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) => NotificationWords } = {
+  alert_active: (alert) => ({
+    title: alertHeadline(alert),
+    body: alert.drill
+      ? "Nobody needs help. Do not call 112. Open it and answer, for practice."
+      : "Call 112 if anyone may be in danger. Open the alert to see where, and to answer.",
+  }),
+  alert_ended: (ending) => ({ title: endingHeadline(ending), body: endingBody(ending) }),
+  // It is erased with the sender's account only, so it does not name the coordinator.
+  alert_closed: ({ senderName }) => ({
+    title: `A coordinator closed ${senderName}'s alert for your group`,
+    body: "This is not an all-clear. Open it to read why.",
+  }),
+  test_alert: () => ({
+    title: "Test alert, not a real emergency",
+    body: "You asked for this test, and nobody else got it. A real alert can reach you the same way.",
+  }),
+  // Not the description, in which people write addresses.
+  report_posted: ({ category, authorName }) => ({
+    title: `New report: ${categoryWords[category]}`,
+    body: `${authorName} has posted a report. Open it to see what happened and where.`,
+  }),
+  alarm_status: ({ ownerName, status }) => ({
+    title: `${ownerName}’s alarm: ${alarmWords[status]}`,
+    body: alarmBodies[status],
+  }),
+  chat_message: ({ groupName, authorName }) =>
+    groupName === null
+      ? { title: authorName, body: "New message" }
+      : { title: groupName, body: `New message from ${authorName}` },
+  member_joined: ({ groupName, memberName }) => ({ title: groupName, body: `${memberName} has joined.` }),
+  join_requested: ({ groupName, memberName }) => ({ title: groupName, body: `${memberName} asks to join.` }),
+  join_approved: groupNews("Your request was approved. You are now a member."),
+  join_declined: groupNews("Your request to join was declined."),
+  member_promoted: groupNews("You are now a coordinator of this group."),
+  member_demoted: groupNews("You are no longer a coordinator of this group. You are still a member."),
+  // They must know about the alerts, or they would count on neighbours who will not hear them.
+  member_removed: groupNews(
+    "A coordinator has removed you. Your alerts no longer reach this group, nor its alerts you.",
+  ),
+  member_moved_out: groupNews(
+    "A coordinator has marked you as moved out. Your alerts no longer reach this group, nor its alerts you.",
+  ),
+  member_allowed_back: groupNews("You may join again, with the group's code."),
+  notice_pinned: ({ groupName, text }) => ({ title: groupName, body: `Pinned notice: ${text}` }),
+  group_archived: groupNews(
+    "This group has been archived. It will carry no more alerts. In an emergency, call 112.",
+  ),
+  group_unarchived: groupNews("This group is open again, and carries alerts as before."),
+  group_deleted: groupNews("The group that you asked to join has been deleted."),
+  verbatim: ({ title, body }) => ({ title, body }),
+};
+
+export function notificationWords<Kind extends NotificationKind>(
+  data: NotificationData<Kind>,
+): NotificationWords {
+  return words[data.kind](data.params);
+}
