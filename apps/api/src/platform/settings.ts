@@ -11,6 +11,12 @@ export interface Settings {
   dataDir: string;
   database: DatabaseLocation;
   smtp: { url: string; from: string } | undefined;
+  /** The mail provider's allowance, if it has one. */
+  mailPerHour: number | undefined;
+  /** Who is mailed when the server needs attention. */
+  operatorEmail: string | undefined;
+  /** The operator's text gateway. Its address holds `{to}` and `{text}`. */
+  sms: { url: string } | undefined;
   trustProxy: boolean;
   demo: boolean;
 }
@@ -41,6 +47,16 @@ const environment = z
     MAIL_FROM: z
       .string()
       .regex(/^[^\r\n]+@[^\r\n]+$/, "must hold an e-mail address")
+      .optional(),
+    MAIL_PER_HOUR: z
+      .string()
+      .regex(/^[1-9]\d*$/, "must be a whole number above 0, or be left out")
+      .transform(Number)
+      .optional(),
+    OPERATOR_EMAIL: z.email("must be an e-mail address").optional(),
+    SMS_URL: z
+      .url({ protocol: /^https?$/, error: "must be an address that starts with http:// or https://" })
+      .refine((url) => url.includes("{to}") && url.includes("{text}"), "must hold both {to} and {text}")
       .optional(),
     TRUST_PROXY: z.stringbool({ error: "must be on or off" }).default(false),
   })
@@ -73,6 +89,9 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     smtp: values.SMTP_URL
       ? { url: values.SMTP_URL, from: values.MAIL_FROM ?? `Neighbourhood Watch <watch@${ownHost}>` }
       : undefined,
+    mailPerHour: values.MAIL_PER_HOUR,
+    operatorEmail: values.OPERATOR_EMAIL,
+    sms: values.SMS_URL ? { url: values.SMS_URL } : undefined,
     trustProxy: values.TRUST_PROXY,
     demo: false,
   };
