@@ -62,7 +62,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       const page = await context.newPage();
       await before?.(page);
       await page.goto(`/app${path}`);
-      await page.locator("#loading, [data-testid=opening]").waitFor({ state: "detached" });
+      await page.locator("#cover").waitFor({ state: "detached" });
       return page;
     });
 

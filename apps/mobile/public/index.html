@@ -27,35 +27,110 @@
         display: flex !important;
         visibility: hidden;
       }
-      #loading {
-        margin: auto;
-        padding: 24px;
+      /* The cover matches the app's header, so that the Emergency button stays in place when the app takes over. */
+      #cover {
+        --page: #ffffff;
+        --text: #374151;
+        --header: #111827;
+        --title: #ffffff;
+        --emergency: #b91c1c;
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        display: flex;
+        flex-direction: column;
+        overflow: auto;
+        background: var(--page);
+        color: var(--text);
         font:
-          16px system-ui,
+          16px/22px system-ui,
           sans-serif;
+      }
+      @media (prefers-color-scheme: dark) {
+        #cover {
+          --page: #1a1d21;
+          --text: #d1d5db;
+          --header: #0d0f12;
+          --title: #e5e7eb;
+          --emergency: #dc2626;
+        }
+      }
+      #cover > * {
+        padding: 12px max(16px, 50% - 304px);
+      }
+      #cover header {
+        padding-top: calc(env(safe-area-inset-top) + 4px);
+        background: var(--header);
+      }
+      #cover h1 {
+        margin: 0 0 4px;
+        overflow: hidden;
+        color: var(--title);
+        font-size: 18px;
+        line-height: 48px;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      #cover h1 img {
+        margin: 8px 8px 8px 0;
+        vertical-align: top;
+      }
+      #cover main {
+        margin: auto 0;
         text-align: center;
       }
-      #loading a {
-        display: block;
-        margin-top: 24px;
-        padding: 20px;
+      #cover a {
+        display: grid;
+        place-items: center;
+        min-height: 64px;
+        color: inherit;
+      }
+      #cover .button {
         border-radius: 10px;
-        background: #b91c1c;
-        color: #fff;
-        font-size: 20px;
+        background: var(--emergency);
+        color: #ffffff;
+        font-size: 18px;
         font-weight: 700;
         text-decoration: none;
+      }
+      #cover a:active {
+        opacity: 0.7;
+      }
+      #emergency:not(:target),
+      #emergency:target + p {
+        display: none;
+      }
+      #emergency {
+        font-weight: 700;
+        outline: none;
+      }
+      #reload {
+        animation: wait 10s;
+      }
+      @keyframes wait {
+        from,
+        to {
+          visibility: hidden;
+        }
       }
     </style>
   </head>
   <body>
-    <div id="root">
-      <!-- On a bad signal this is all there is for a while, so it already points to 112. -->
-      <div id="loading">
-        Opening Neighbourhood Watch…
-        <noscript>It needs JavaScript, which is turned off in this browser.</noscript>
-        <a href="tel:112">In an emergency, dial 112</a>
-      </div>
+    <!-- On a bad signal this is all there is for a while. It needs no script; src/shell/Cover.web.tsx removes it. -->
+    <div id="cover">
+      <header>
+        <h1><img src="/app/favicon.ico" alt="" width="32" height="32" />Neighbourhood Watch</h1>
+        <a class="button" href="#emergency">Emergency</a>
+      </header>
+      <main>
+        <p id="emergency" tabindex="-1">Emergency opens in a moment. You can call 112 now.</p>
+        <p>Opening the app…</p>
+        <noscript><p>The app needs JavaScript, which is turned off in this browser.</p></noscript>
+        <a class="button" href="tel:112">Call 112</a>
+        <p>If no call starts, dial 112 on any phone.</p>
+        <a id="reload" href="">Load the app again</a>
+      </main>
     </div>
+    <div id="root"></div>
   </body>
 </html>

@@ -33,7 +33,7 @@ export function launchApp(person?: Person): void {
 /** Waits until a touch would get through, as it does not in the first moment of a takeover. */
 export async function press(name: string | RegExp, role = "button"): Promise<void> {
   const target = await waitFor(() => {
-    if (screen.queryByTestId("opening")) throw new Error("The app is still opening.");
+    if (screen.queryByTestId("cover")) throw new Error("The app is still opening.");
     // Not `getByRole`, which prints the whole tree each time that it finds nothing.
     const found = screen.queryByRole(role, { name });
     if (!found) throw new Error(`There is no ${role} named ${String(name)}.`);

@@ -1,32 +1,41 @@
-import { type ReactNode, startTransition, useCallback, useEffect, useState } from "react";
-import { View } from "react-native";
-import { loadRest } from "./load-rest";
-import { OpenedContext } from "./opened";
-import { Opening } from "./Opening";
-import type { Rest } from "./rest";
-import { Surroundings } from "./Surroundings";
+import { SessionContext } from "@watch/client-core/platform/session/hooks";
+import type { ReactNode } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { KeyboardRoot } from "@/device/controls/keyboard";
+import { ThemeProvider } from "@/theme/ThemeProvider";
+import { ToastHost } from "@/ui/toast";
+import { CrampedProvider } from "@/ui/use-cramped";
+import { AccountProvider } from "./AccountProvider";
+import { Cover } from "./Cover";
+import { OnlineProvider } from "./OnlineProvider";
+import { RootScreen } from "./RootScreen";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
+import { useRestoredSession } from "./use-restored-session";
 
-/** The Emergency button comes first. The session and the screens start behind it, once it has been drawn. */
 export function App(): ReactNode {
-  const [drawn, setDrawn] = useState(false);
-  const [rest, setRest] = useState<Rest | null>(null);
-  const [screens, setScreens] = useState<ReactNode>(null);
-  const [opened, setOpened] = useState(false);
-  const onDrawn = useCallback(() => setDrawn(true), []);
-  const onOver = useCallback(() => setOpened(true), []);
-
-  useEffect(() => void loadRest().then(setRest), []);
-  useEffect(() => {
-    // As a transition, drawing the screens gives way to any touch.
-    if (drawn) return rest?.start((ready) => startTransition(() => setScreens(ready)));
-  }, [drawn, rest]);
+  const session = useRestoredSession();
 
   return (
-    <Surroundings>
-      <View aria-hidden={!opened} collapsable={false} style={{ flex: 1 }}>
-        <OpenedContext value={opened}>{screens}</OpenedContext>
-      </View>
-      {!opened && <Opening appIsReady={screens !== null} onDrawn={onDrawn} onOver={onOver} />}
-    </Surroundings>
+    <ThemeProvider>
+      <CrampedProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardRoot>
+            {session && (
+              <SessionContext value={session}>
+                <OnlineProvider>
+                  <AccountProvider>
+                    <ScreenErrorBoundary>
+                      <RootScreen />
+                    </ScreenErrorBoundary>
+                  </AccountProvider>
+                </OnlineProvider>
+              </SessionContext>
+            )}
+            <Cover appIsReady={session !== null} />
+            <ToastHost />
+          </KeyboardRoot>
+        </SafeAreaProvider>
+      </CrampedProvider>
+    </ThemeProvider>
   );
 }

@@ -1,14 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useLiveStatus } from "@watch/client-core/platform/query/connection";
-import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Animated, Platform, StyleSheet } from "react-native";
 import { announce } from "@/device/accessibility/announce";
 import { space } from "@/theme/scales";
 import { useColours } from "@/theme/theme";
 import { Text } from "@/ui/Text";
-
-/** Whether the phone believes that it has a network. */
-export const OnlineContext = createContext(true);
+import { useOnline } from "./OnlineProvider";
 
 const troubles = {
   offline: { words: "Offline. You may miss alerts.", fill: "dangerFill", tone: "danger" },
@@ -16,7 +14,7 @@ const troubles = {
 } as const;
 
 export function ConnectionStrip(): ReactNode {
-  const online = use(OnlineContext);
+  const online = useOnline();
   const status = useLiveStatus();
   if (!useIsFocused()) return null;
   if (!online) return <Strip {...troubles.offline} />;

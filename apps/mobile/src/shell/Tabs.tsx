@@ -16,11 +16,11 @@ import { AboveTabBar } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { TabBar, TabButton } from "@/ui/TabBar";
 import type { FeatureScreens, TabParams } from "@/navigation/routes";
-import { APP_NAME } from "./Band";
+import { APP_NAME } from "./AppHeader";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
-import { TabsBand } from "./TabsBand";
+import { TabsHeader } from "./TabsHeader";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -94,11 +94,11 @@ function tabBar(props: BottomTabBarProps): ReactNode {
   );
 }
 
-/** One band over all five tabs, so the Emergency button never moves. */
-function underBand({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
+/** One header over all five tabs, so the Emergency button never moves. */
+function underHeader({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
   return (
     <Stack gap="none" grow>
-      <TabsBand title={state.index === 0 ? APP_NAME : state.routeNames[state.index]} />
+      <TabsHeader title={state.index === 0 ? APP_NAME : state.routeNames[state.index]} />
       <ConnectionStrip />
       {children}
     </Stack>
@@ -131,7 +131,7 @@ function tabPage({ children }: { children: ReactNode }): ReactElement {
 export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
-      layout={underBand}
+      layout={underHeader}
       screenLayout={tabPage}
       screenOptions={{ headerShown: false }}
       tabBar={tabBar}

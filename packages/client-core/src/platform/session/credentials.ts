@@ -2,7 +2,8 @@ import { ids } from "@watch/shared/contracts/ids";
 import { tokenPair } from "@watch/shared/contracts/sessions";
 import { z } from "zod";
 import type { KeyValueStore } from "./device";
-import { sessionKey } from "./session-hint";
+
+const sessionKey = "session";
 
 const credentials = tokenPair.extend({ serverUrl: z.string(), userId: ids.user, hasProfile: z.boolean() });
 export type Credentials = z.output<typeof credentials>;

@@ -7,7 +7,6 @@ import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } fro
 import { useStore } from "zustand";
 import { captureBackPress } from "@/device/lifecycle/back-press";
 import type { ScreenProps } from "@/navigation/routes";
-import { useEarlyProgress } from "../early/early-flow";
 import type { FrameBasics } from "../parts/Frame";
 import { askForPosition, useLocating, useLocatingState } from "../parts/locating";
 import { useInView } from "../parts/use-in-view";
@@ -31,7 +30,6 @@ function RealFlow({ navigation }: Props): ReactNode {
   const setDraft = (next: Draft | null): void => place.setState({ draft: next });
   const isSending = attempt?.progress.phase === "sending";
   const showsResult = isSending || draft?.step === "result";
-  const early = useEarlyProgress();
   useInView(true);
 
   // An alert that is still being tried is the only thing to show, however they came here.
@@ -85,10 +83,7 @@ function RealFlow({ navigation }: Props): ReactNode {
   }
   if (draft?.step === "cancelled")
     return <CancelledStep draft={draft} onBack={navigation.goBack} onDraft={setDraft} />;
-  const continues = early?.kind === (draft?.kind ?? null);
-  return (
-    <Steps continues={continues} draft={draft} onBack={navigation.goBack} onDraft={setDraft} onSend={send} />
-  );
+  return <Steps draft={draft} onBack={navigation.goBack} onDraft={setDraft} onSend={send} />;
 }
 
 /** The same steps, on a draft of its own that is neither stored nor given to the sender. */

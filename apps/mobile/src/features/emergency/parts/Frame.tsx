@@ -1,5 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { takeFocus } from "@/device/accessibility/focus";
@@ -21,8 +21,6 @@ export type FrameBasics = {
   onBack: () => void;
   /** Marks the screen as practice, and leads out of it into the real flow. */
   onLeavePractice?: () => void;
-  /** The app's opening was already showing this step, so its next touch is meant. */
-  continues?: boolean;
 };
 
 type FrameProps = FrameBasics & {
@@ -45,7 +43,6 @@ export function Frame(props: FrameProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const roomy = height / fontScale >= ROOMY_HEIGHT;
-  const [guarded] = useState(!props.continues);
   const heading = useRef<View>(null);
   const call = !beforeCall && <Call112 onPress={onCall} practice={Boolean(onLeavePractice)} />;
 
@@ -76,9 +73,9 @@ export function Frame(props: FrameProps): ReactNode {
           {!roomy && call}
           {children}
         </Screen>
-        {guarded && <TapGuard />}
+        <TapGuard />
       </Stack>
-      {guarded && !cameByItself && <TapGuard />}
+      {!cameByItself && <TapGuard />}
     </View>
   );
 }

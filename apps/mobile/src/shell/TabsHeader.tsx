@@ -6,7 +6,7 @@ import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
 import { Touchable } from "@/ui/Touchable";
 import { DemoMark } from "@/widgets/DemoMark";
-import { Band, EmergencyButton } from "./Band";
+import { AppHeader, EmergencyButton } from "./AppHeader";
 
 function Corner(): ReactNode {
   const navigation = useNavigation();
@@ -29,12 +29,12 @@ function Corner(): ReactNode {
 const corner = <Corner />;
 
 /** The Emergency button depends on no request. */
-export function TabsBand({ title }: { title?: string }): ReactNode {
+export function TabsHeader({ title }: { title?: string }): ReactNode {
   const navigation = useNavigation();
   return (
-    <Band corner={corner} covered={!useIsFocused()} title={title}>
+    <AppHeader corner={corner} covered={!useIsFocused()} title={title}>
       <EmergencyButton onPress={() => navigation.navigate("Emergency")} />
-    </Band>
+    </AppHeader>
   );
 }
 

@@ -14,7 +14,7 @@ import { AppMark } from "@/widgets/AppMark";
 
 export const APP_NAME = "Neighbourhood Watch";
 
-type BandProps = {
+type AppHeaderProps = {
   title?: string;
   /** Another screen lies over it, and has the status bar. */
   covered?: boolean;
@@ -24,16 +24,16 @@ type BandProps = {
 };
 
 /** The dark header of every tab. It is also drawn before the session and the navigator exist, so it uses neither. */
-export function Band({ title, covered, corner, children }: BandProps): ReactNode {
+export function AppHeader({ title, covered, corner, children }: AppHeaderProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const cramped = useCramped();
 
   return (
-    <View style={[styles.band, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {!covered && <StatusBar style="light" />}
       <Column style={styles.content}>
-        <Row style={styles.titleLine}>
+        <Row style={styles.titleRow}>
           {!cramped && <AppMark size={32} />}
           <Row grow>
             <Text maxFontSizeMultiplier={1.3} numberOfLines={1} role="heading" tone="onBand" variant="large">
@@ -58,7 +58,7 @@ export function EmergencyButton({ onPress }: { onPress: () => void }): ReactNode
 }
 
 const useStyles = themedStyles((colours) => ({
-  band: { backgroundColor: colours.band },
+  header: { backgroundColor: colours.band },
   content: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.md, paddingHorizontal: space.lg },
-  titleLine: { minHeight: target.normal },
+  titleRow: { minHeight: target.normal },
 }));

@@ -1,0 +1,100 @@
+import { NavigationContainer, type NavigationState, useIsFocused } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import { type ComponentType, type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { Platform } from "react-native";
+import { announce } from "@/device/accessibility/announce";
+import { LinkServerCheck } from "@/navigation/LinkServerCheck";
+import { paths } from "@/navigation/paths";
+import { clearPendingEmergency, usePendingEmergency } from "@/navigation/pending-emergency";
+import { PendingScreenOpener } from "@/navigation/PendingScreenOpener";
+import type { RouteName, RouteParams } from "@/navigation/routes";
+import { stackOptions } from "@/navigation/stack-options";
+import { useNavigationTheme } from "@/navigation/use-navigation-theme";
+import { OverlayHost } from "@/ui/Overlay";
+import { Stack } from "@/ui/Stack";
+import { ConnectionStrip } from "./ConnectionStrip";
+import { features } from "./features";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
+import { Tabs } from "./Tabs";
+
+const Root = createNativeStackNavigator<RouteParams>();
+
+type StackScreen = [RouteName, { getComponent: () => ComponentType; options: NativeStackNavigationOptions }];
+
+// FeatureScreens has already matched each component to its route.
+const stackScreens = features.flatMap((feature) => Object.entries(feature.stack ?? {})) as StackScreen[];
+const appWideParts = features.flatMap((feature) => feature.appWide ?? []);
+
+const inBrowser = Platform.OS === "web";
+
+/** Keeps a browser's address bar and history in step. Incoming links come through `usePendingLink`. */
+const addressBar = { enabled: inBrowser, prefixes: [], config: paths };
+
+const documentTitle = {
+  formatter: (options?: { title?: string }, route?: { name: string }): string =>
+    `${options?.title ?? route?.name} – Neighbourhood Watch`,
+};
+
+function screenLayout({
+  options,
+  children,
+}: {
+  options: NativeStackNavigationOptions;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Stack gap="none" grow>
+      {options.headerShown !== false && <ConnectionStrip />}
+      {options.headerShown !== false && inBrowser && <SpokenTitle title={options.title} />}
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </Stack>
+  );
+}
+
+/** A phone's screen reader says that another screen has opened. A browser's must be told. */
+function SpokenTitle({ title }: { title: string | undefined }): null {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused && title) announce(title);
+  }, [focused, title]);
+  return null;
+}
+
+function noteEmergencyOpened(state: NavigationState | undefined): void {
+  const top = state?.routes.at(-1);
+  const params = top?.params as RouteParams["Emergency"];
+  if (top?.name === "Emergency" && !params?.practice) clearPendingEmergency();
+}
+
+export function RootNavigator(): ReactNode {
+  const [ready, setReady] = useState(false);
+  const emergencyPending = usePendingEmergency();
+  // Someone who tapped Emergency may be hiding. A neighbour's alert must not ring before their flow is in view.
+  const [partsMounted, setPartsMounted] = useState(false);
+  if (ready && !emergencyPending && !partsMounted) setPartsMounted(true);
+
+  return (
+    <NavigationContainer<RouteParams>
+      documentTitle={documentTitle}
+      linking={addressBar}
+      onReady={() => setReady(true)}
+      onStateChange={noteEmergencyOpened}
+      theme={useNavigationTheme()}
+    >
+      <OverlayHost>
+        <Root.Navigator screenLayout={screenLayout} screenOptions={stackOptions}>
+          <Root.Screen component={Tabs} name="Tabs" options={{ headerShown: false }} />
+          {stackScreens.map(([name, screen]) => (
+            <Root.Screen key={name} name={name} {...screen} />
+          ))}
+        </Root.Navigator>
+        {ready && <PendingScreenOpener />}
+        {partsMounted && appWideParts.map((Part, index) => <Part key={index} />)}
+        <LinkServerCheck />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}
