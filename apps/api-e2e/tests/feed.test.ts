@@ -82,19 +82,6 @@ test("lists that have shown a report show each change to it at the next request"
   expect(await lists()).toEqual([[], [], []]);
 });
 
-test("a report is read once for all its readers' lists, and a failed read is not kept", async () => {
-  const [anna, bo] = await people("Anna", "Bo");
-  const { id } = await reportBy(anna, [await groupOf([anna, bo])]);
-  const withoutReports = async (task) => {
-    await server.runtime.db.execute("alter table reports rename to away");
-    return task().finally(() => server.runtime.db.execute("alter table away rename to reports"));
-  };
-
-  expect((await withoutReports(() => anna.get("/feed"))).status).toBe(503);
-  expect(idsOf(await itemsAt(anna, "/feed"))).toEqual([id]);
-  expect(idsOf(await withoutReports(() => itemsAt(bo, "/feed")))).toEqual([id]);
-});
-
 test("an archived group's feed can be read, and nothing in it can be changed", async () => {
   const [anna] = await people("Anna");
   const group = await groupOf([anna]);

@@ -85,7 +85,7 @@ test("only the author or a coordinator resolves or deletes a report", async () =
   expect(await idsAt(cleo, "/reports?category=theft")).toEqual([]);
 });
 
-test("a coordinator's delete reaches their own groups only, and the author's erases it", async () => {
+test("a coordinator's delete reaches their own groups only, and the author's deletes it everywhere", async () => {
   const [anna, bo, cleo, dan] = await people("Anna", "Bo", "Cleo", "Dan");
   const groups = [await groupOf([anna, bo]), await groupOf([cleo, bo]), await groupOf([dan, bo])];
   const { id } = await reportBy(bo, groups);
@@ -98,8 +98,7 @@ test("a coordinator's delete reaches their own groups only, and the author's era
 
   await ok(bo.delete(`/reports/${id}`));
   expect(await statusOf(cleo.get(`/reports/${id}`))).toBe(404);
-  const [stored] = await server.runtime.db.select().from(reports).where(eq(reports.id, id));
-  expect(stored).toMatchObject({ description: "", lat: 0, lng: 0 });
+  expect(await server.runtime.db.select().from(reports).where(eq(reports.id, id))).toEqual([]);
 });
 
 test("comments come oldest first, once each, and open threads are told", async () => {

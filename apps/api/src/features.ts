@@ -2,13 +2,16 @@ import { announceAlert, announceEnding } from "./features/alerts/announce";
 import { endExpiredAlerts } from "./features/alerts/ending";
 import { blurEndedAlerts } from "./features/alerts/erasure";
 import { mailAlert, mailEnding, mailTheUnreached } from "./features/alerts/mails";
+import { viewAlerts } from "./features/alerts/present";
 import { alertRoutes } from "./features/alerts/routes";
+import { loadAlarmNotices } from "./features/alarms/alarm-notices";
 import { alarmRoutes } from "./features/alarms/routes";
 import { sessionRoutes } from "./features/accounts/session-routes";
 import { confirmSession, forgetExpiredSessions, identify } from "./features/accounts/sessions";
 import { forgetExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
 import { checklistRoutes } from "./features/checklists/routes";
 import { calendarRoutes } from "./features/calendar/routes";
+import type { FeedPorts } from "./features/feed/feed";
 import { feedRoutes } from "./features/feed/routes";
 import { groupRoutes } from "./features/groups/routes";
 import { healthRoutes } from "./platform/health/routes";
@@ -26,6 +29,7 @@ import type { Chore } from "./platform/outbox/chores";
 import type { Job } from "./platform/outbox/jobs";
 import { accountRoutes } from "./features/accounts/routes";
 import type { SocketCommand } from "./platform/realtime/sockets";
+import { loadReports } from "./features/reports/present";
 import { reportRoutes } from "./features/reports/routes";
 import { deleteEndedWindows } from "./platform/rate-limit/rate-limit";
 import { clearUnusedPhotos } from "./features/uploads/attachments";
@@ -34,6 +38,12 @@ import { uploadRoutes } from "./features/uploads/routes";
 // Everything that the features add to the server.
 
 export const authentication: Authentication = { identify, confirmSession };
+
+const feedPorts: FeedPorts = {
+  report: ({ db }, _viewerId, ids) => loadReports(db, ids),
+  alert: ({ db }, viewerId, ids) => viewAlerts(db, viewerId, ids),
+  alarm: ({ db, clock }, _viewerId, ids) => loadAlarmNotices(db, ids, clock.now()),
+};
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -46,7 +56,7 @@ export const routes: Route[] = [
   ...uploadRoutes,
   ...reportRoutes,
   ...alarmRoutes,
-  ...feedRoutes,
+  ...feedRoutes(feedPorts),
   ...chatRoutes,
   ...calendarRoutes,
   ...checklistRoutes,

@@ -4,8 +4,6 @@ import { eq } from "drizzle-orm";
 import { prepared, param } from "#platform/db/prepared";
 import { onlyRow } from "#platform/db/rows";
 import { unauthorized } from "#platform/errors";
-import { feedEntries } from "#features/feed/tables";
-import { reviseReportEntries } from "#features/feed/versions";
 import { nameKeys } from "#features/groups/roster-keys";
 import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
@@ -51,9 +49,6 @@ export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileC
       .then(onlyRow);
     if (user.displayName !== before.displayName) {
       await tx.db.update(memberships).set(nameKeys(user.displayName)).where(eq(memberships.userId, userId));
-    }
-    if (user.displayName !== before.displayName || user.photoUrl !== before.photoUrl) {
-      await reviseReportEntries(tx, eq(feedEntries.authorId, userId));
     }
     invalidate(tx, [userId], "/me");
     return presentMe(user);

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import type { AlarmNotice, AlarmStatus, NewAlarmNotice } from "@watch/shared/contracts/alarms";
-import type { UserId } from "@watch/shared/contracts/ids";
+import type { AlarmId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { screenPath } from "@watch/shared/contracts/screens";
 import {
   alarmWords,
   HOURS_UNTIL_UNCONFIRMED,
@@ -11,12 +11,13 @@ import {
 import { shownName } from "@watch/shared/rules/names";
 import { subHours } from "date-fns";
 import { and, desc, eq, gt } from "drizzle-orm";
+import { createOnce } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { prepared, param } from "#platform/db/prepared";
-import { conflict, idTaken, missing, forbidden } from "#platform/errors";
+import { conflict, missing, forbidden } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { groupsAllowing, viewItem } from "#features/feed/access";
-import { addToFeeds, entryPager, fillPage, groupIdsOfItem } from "#features/feed/entries";
+import { addToFeeds, fillPage, groupIdsOfItem, idsOfType, pageOfEntries } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
 import { memberIdsOf } from "#features/groups/audience";
 import { enterGroups, lockGroups } from "#features/groups/gate";
@@ -35,8 +36,10 @@ const noticeWords: Record<AlarmStatus, string> = {
   real_incident: "Their alarm went off, and they say that it is a real incident.",
 };
 
-const noticesById = prepared("alarm notices by id", (db) =>
-  db
+/** In no particular order. The caller has checked who may see them. */
+export async function loadAlarmNotices(db: Db, ids: AlarmId[], now: Date): Promise<AlarmNotice[]> {
+  if (ids.length === 0) return [];
+  const rows = await db
     .select({
       notice: alarmNotices,
       name: users.displayName,
@@ -45,13 +48,7 @@ const noticesById = prepared("alarm notices by id", (db) =>
     })
     .from(alarmNotices)
     .innerJoin(users, eq(users.id, alarmNotices.ownerId))
-    .where(amongIds(alarmNotices.id, param("ids"))),
-);
-
-/** In no particular order. The caller has checked who may see them. */
-export async function loadAlarmNotices(db: Db, ids: string[], now: Date): Promise<AlarmNotice[]> {
-  if (ids.length === 0) return [];
-  const rows = await noticesById(db).execute({ ids });
+    .where(amongIds(alarmNotices.id, ids));
   return rows.map(({ notice, name, ...rest }) => ({
     ...notice,
     ...rest,
@@ -62,7 +59,7 @@ export async function loadAlarmNotices(db: Db, ids: string[], now: Date): Promis
   }));
 }
 
-async function findNotice(db: Db, id: string, now: Date): Promise<AlarmNotice> {
+async function findNotice(db: Db, id: AlarmId, now: Date): Promise<AlarmNotice> {
   const [notice] = await loadAlarmNotices(db, [id], now);
   if (!notice) throw missing("alarm notice");
   return notice;
@@ -71,21 +68,18 @@ async function findNotice(db: Db, id: string, now: Date): Promise<AlarmNotice> {
 export async function readAlarmNotice(
   { db, clock }: Runtime,
   userId: UserId,
-  id: string,
+  id: AlarmId,
 ): Promise<AlarmNotice> {
   return viewItem(db, userId, await findNotice(db, id, clock.now()));
 }
-
-const pageNotices = entryPager("alarm notices", eq(feedEntries.type, "alarm"));
 
 export async function listAlarmNotices(
   { db, clock }: Runtime,
   userId: UserId,
   query: PageQuery,
 ): Promise<Page<AlarmNotice>> {
-  const page = await pageNotices(db, userId, query);
-  const ids = page.items.map(({ id }) => id);
-  return fillPage(page, await loadAlarmNotices(db, ids, clock.now()));
+  const page = await pageOfEntries(db, userId, query, eq(feedEntries.type, "alarm"));
+  return fillPage(page, await loadAlarmNotices(db, idsOfType(page, "alarm"), clock.now()));
 }
 
 /** The notice that a second tap on "My alarm" should update, if its owner still can. */
@@ -109,7 +103,7 @@ export async function findOngoingNotice({ db, clock }: Runtime, userId: UserId):
   return latest ? findNotice(db, latest.id, now) : null;
 }
 
-async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: string[]): Promise<void> {
+async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: GroupId[]): Promise<void> {
   const { id, ownerId, ownerName, status } = notice;
   await consumeRateLimit(tx, "alarmNoticesPerPerson", ownerId);
   emit(tx, await memberIdsOf(tx.db, notice.groupIds), "alarm:update", notice);
@@ -117,7 +111,7 @@ async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: 
     topic: "alarm",
     title: `${ownerName}’s alarm: ${alarmWords[status]}`,
     body: noticeWords[status],
-    path: `/alarm-notices/${id}`,
+    path: screenPath("MyAlarm", { noticeId: id }),
     subjectId: id,
     authorId: ownerId,
   });
@@ -128,35 +122,40 @@ export function postAlarmNotice(
   userId: UserId,
   input: NewAlarmNotice,
 ): Promise<AlarmNotice> {
-  const { id = randomUUID(), groupIds, status, note } = input;
+  const { id = newId("alarm"), groupIds, status, note } = input;
   return inTransaction(runtime, async (tx) => {
     const { db, now } = tx;
     await lockUser(tx, userId);
-    const [created] = await db
-      .insert(alarmNotices)
-      .values({ id, ownerId: userId, status, note: note || null, createdAt: now, updatedAt: now })
-      .onConflictDoNothing()
-      .returning({ id: alarmNotices.id });
-    if (created) {
-      await enterGroups(tx, userId, groupIds, "post");
-      await addToFeeds(tx, { itemId: id, type: "alarm", authorId: userId, alarmNoticeId: id }, groupIds);
-    }
-    const notice = await findNotice(db, id, now);
-    if (notice.ownerId !== userId) throw idTaken();
-    if (created) await announce(tx, notice, groupIds);
-    return notice;
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "alarm notice",
+      idColumn: alarmNotices.id,
+      isRepeat: eq(alarmNotices.ownerId, userId),
+      read: () => findNotice(db, id, now),
+      async create() {
+        await enterGroups(tx, userId, groupIds, "post");
+        await db
+          .insert(alarmNotices)
+          .values({ id, ownerId: userId, status, note: note || null, createdAt: now, updatedAt: now });
+        await addToFeeds(tx, { itemId: id, type: "alarm", authorId: userId, alarmNoticeId: id }, groupIds);
+        const notice = await findNotice(db, id, now);
+        await announce(tx, notice, groupIds);
+        return notice;
+      },
+    });
   });
 }
 
 export function setAlarmStatus(
   runtime: Runtime,
   userId: UserId,
-  id: string,
+  id: AlarmId,
   status: AlarmStatus,
 ): Promise<AlarmNotice> {
   return inTransaction(runtime, async (tx) => {
     const { db, now } = tx;
-    // Only its owner changes a notice, so their lock is the notice's too.
+    // Only its owner changes a notice, so locking them is enough.
     await lockUser(tx, userId);
     const before = await findNotice(db, id, now);
     if (before.ownerId !== userId)

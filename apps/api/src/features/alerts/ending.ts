@@ -1,6 +1,7 @@
 import type { AlertOutcome, AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { and, lte } from "drizzle-orm";
+import { addTombstone } from "#platform/create-once";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
@@ -9,7 +10,7 @@ import { queueEnding } from "./announce";
 import { audienceOf, isActive, withSender } from "./audience";
 import { lockAlert, lockOwnAlert, revise } from "./revising";
 import { loadAlert, viewAlert } from "./present";
-import { type AlertRow, alerts, withdrawnAlerts } from "./tables";
+import { type AlertRow, alerts } from "./tables";
 
 /** Call with the alert locked. One that has ended already keeps its first ending. */
 export async function endAlert(tx: Transaction, row: AlertRow, outcome: AlertOutcome): Promise<void> {
@@ -50,7 +51,7 @@ export function withdrawAlert(
       if (!row.reopenedAt) await endAlert(tx, row, "mistake");
     } else {
       await consumeRateLimit(tx, "alertWithdrawalsPerPerson", userId);
-      await tx.db.insert(withdrawnAlerts).values({ senderId: userId, alertId }).onConflictDoNothing();
+      await addTombstone(tx, alertId, userId);
     }
     return { hadArrived };
   });

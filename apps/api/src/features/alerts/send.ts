@@ -5,6 +5,7 @@ import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { differenceInMilliseconds } from "date-fns";
 import { and, desc, eq, inArray, not } from "drizzle-orm";
+import { hasTombstone } from "#platform/create-once";
 import { refuseIdInFeeds } from "#features/feed/entries";
 import { conflict, idTaken, forbidden, type HttpError, tooManyRequests } from "#platform/errors";
 import { lockGroups } from "#features/groups/gate";
@@ -14,7 +15,7 @@ import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { viewAlert } from "./present";
 import { raiseAlert } from "./raise";
-import { alerts, withdrawnAlerts } from "./tables";
+import { alerts } from "./tables";
 
 /** Locks the groups, and returns those that the sender may post to. Unlike other posts, an alert skips the rest. */
 export async function enterOpenGroups(
@@ -85,8 +86,7 @@ export function sendAlert(runtime: Runtime, userId: UserId, input: NewAlert): Pr
       if (stored?.senderId === userId) return addressed(await viewAlert(tx.db, userId, id), input.groupIds);
       if (stored) throw idTaken();
       await refuseIdInFeeds(tx.db, id);
-      const withdrawn = and(eq(withdrawnAlerts.senderId, userId), eq(withdrawnAlerts.alertId, id));
-      if (await tx.db.$count(withdrawnAlerts, withdrawn))
+      if (await hasTombstone(tx, id))
         throw conflict("alert_withdrawn", "You cancelled this alert, so it was not sent.");
       if (groupIds.length === 0) throw noGroupLeft();
       await refuseTooSoon(tx, userId);

@@ -134,10 +134,3 @@ export const alertClosures = pgTable(
   },
   (table) => [primaryKey({ columns: [table.alertId, table.groupId] })],
 );
-
-/** Alerts that were cancelled before they arrived. A request that was still on its way is refused. */
-export const withdrawnAlerts = pgTable(
-  "withdrawn_alerts",
-  { senderId: ownerId(), alertId: uuid().$type<AlertId>().notNull() },
-  (table) => [primaryKey({ columns: [table.senderId, table.alertId] })],
-);

@@ -1,15 +1,14 @@
 import type { CalendarEvent, EventQuery } from "@watch/shared/contracts/calendar";
 import { instant } from "@watch/shared/contracts/fields";
 import { anyId } from "@watch/shared/contracts/ids";
-import type { EventId, UserId } from "@watch/shared/contracts/ids";
+import type { EventId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "#platform/db/database";
-import { firstRows, mapPage, nilId, readCursor, toPage } from "#platform/db/paging";
-import { prepared, param } from "#platform/db/prepared";
+import { firstRows, mapPage, readCursor, toPage } from "#platform/db/paging";
 import { missing } from "#platform/errors";
 import { haveGroupInCommon, toNamedPerson } from "#features/groups/sharing";
 import { memberships } from "#features/groups/tables";
@@ -19,68 +18,69 @@ import { eventGroups, eventPeople, events } from "./tables";
 
 const eventCursor = z.tuple([instant, anyId]);
 
-const viewerId = param("userId");
-
 /** A group sees an event while its owner is a member, and a chosen person while they share a group. */
-const isVisible: SQL = sql`(${events.ownerId} = ${viewerId}
-  or exists (
-    select from ${eventGroups} share
-      join ${memberships} viewer on viewer.group_id = share.group_id and viewer.user_id = ${viewerId}
-      join ${memberships} owner on owner.group_id = share.group_id and owner.user_id = ${events.ownerId}
-    where share.event_id = ${events.id} and (share.audience_seq is null or viewer.joined_seq < share.audience_seq))
-  or exists (
-    select from ${eventPeople} share
-    where share.event_id = ${events.id} and share.user_id = ${viewerId} and ${haveGroupInCommon(viewerId, events.ownerId)}))`;
+function isVisibleTo(viewerId: UserId): SQL {
+  return sql`(${events.ownerId} = ${viewerId}
+    or exists (
+      select from ${eventGroups} share
+        join ${memberships} viewer on viewer.group_id = share.group_id and viewer.user_id = ${viewerId}
+        join ${memberships} owner on owner.group_id = share.group_id and owner.user_id = ${events.ownerId}
+      where share.event_id = ${events.id} and (share.audience_seq is null or viewer.joined_seq < share.audience_seq))
+    or exists (
+      select from ${eventPeople} share
+      where share.event_id = ${events.id} and share.user_id = ${viewerId} and ${haveGroupInCommon(viewerId, events.ownerId)}))`;
+}
 
-const viewersGroupIds = sql<string[]>`to_json(array(
-  select group_id from ${eventGroups} join ${memberships} using (group_id)
-  where event_id = ${events.id} and user_id = ${viewerId} order by joined_seq))`;
+function groupIdsShownTo(viewerId: UserId): SQL<GroupId[]> {
+  return sql`to_json(array(
+    select group_id from ${eventGroups} join ${memberships} using (group_id)
+    where event_id = ${events.id} and user_id = ${viewerId} order by joined_seq))`;
+}
 
-/** All of them for the owner. Anyone else learns only of themselves. */
-const chosenPeople = sql<NamedPerson[]>`to_json(array(
-  select json_build_object('userId', chosen.id, 'displayName', chosen.display_name)
-  from ${eventPeople} join ${users} chosen on chosen.id = user_id
-  where event_id = ${events.id} and ${viewerId} in (${events.ownerId}, chosen.id)
-    and ${haveGroupInCommon(events.ownerId, sql`chosen.id`)}
-  order by chosen.display_name))`;
+/** The owner sees everyone whom they chose. Anyone else sees only themselves. */
+function peopleShownTo(viewerId: UserId): SQL<NamedPerson[]> {
+  return sql`to_json(array(
+    select json_build_object('userId', chosen.id, 'displayName', chosen.display_name)
+    from ${eventPeople} join ${users} chosen on chosen.id = user_id
+    where event_id = ${events.id} and ${viewerId} in (${events.ownerId}, chosen.id)
+      and ${haveGroupInCommon(events.ownerId, sql`chosen.id`)}
+    order by chosen.display_name))`;
+}
 
-function selectEvent(db: Db, eventId: SQLWrapper) {
+function selectEvent(db: Db, viewerId: UserId, eventId: EventId | SQLWrapper) {
   return db
     .select({
       ...getTableColumns(events),
       ownerName: users.displayName,
-      visibleGroupIds: viewersGroupIds.as("visible_group_ids"),
-      people: chosenPeople.as("people"),
+      visibleGroupIds: groupIdsShownTo(viewerId).as("visible_group_ids"),
+      people: peopleShownTo(viewerId).as("people"),
     })
     .from(events)
     .innerJoin(users, eq(users.id, events.ownerId))
-    .where(and(eq(events.id, eventId), isVisible))
+    .where(and(eq(events.id, eventId), isVisibleTo(viewerId)))
     .limit(1);
 }
 
-/** The period's events that might be visible, in order. The rule is then applied only until the page is full. */
-const candidates: SQL = sql`(
-  select distinct starts_at, id from (
-    select id, starts_at, ends_at from ${events} where owner_id = ${viewerId}
-    union all
-    select event_id, starts_at, ends_at from ${memberships} join ${eventGroups} using (group_id) where user_id = ${viewerId}
-    union all
-    select id, starts_at, ends_at from ${eventPeople} join ${events} on id = event_id where user_id = ${viewerId}
-  ) shared
-  where ends_at > ${param("from")} and starts_at < ${param("to")} and (starts_at, id) > (${param("start")}, ${param("id")})
-  order by starts_at, id
-) candidate`;
-
-const eventsAfter = prepared("page of events", (db) =>
-  db
-    .select()
-    .from(candidates)
-    .crossJoinLateral(selectEvent(db, sql`candidate.id`).as("event"))
-    .orderBy(sql`candidate.starts_at, candidate.id`)
-    .limit(firstRows(param("rows"))),
-);
-
-const oneEvent = prepared("one event", (db) => selectEvent(db, param("eventId")));
+/** The period's events that might be visible, in order. The full rule is then checked only until the page is full. */
+function candidatesFor(viewerId: UserId, { from, to, cursor }: EventQuery): SQL {
+  const after = readCursor(eventCursor, cursor);
+  const inPeriod = and(
+    from ? sql`ends_at > ${new Date(from)}` : undefined,
+    to ? sql`starts_at < ${new Date(to)}` : undefined,
+    after && sql`(starts_at, id) > (${new Date(after[0])}, ${after[1]})`,
+  );
+  return sql`(
+    select distinct starts_at, id from (
+      select id, starts_at, ends_at from ${events} where owner_id = ${viewerId}
+      union all
+      select event_id, starts_at, ends_at from ${memberships} join ${eventGroups} using (group_id) where user_id = ${viewerId}
+      union all
+      select id, starts_at, ends_at from ${eventPeople} join ${events} on id = event_id where user_id = ${viewerId}
+    ) shared
+    where ${inPeriod ?? sql`true`}
+    order by starts_at, id
+  ) candidate`;
+}
 
 function presentEvent({ people, ...event }: Awaited<ReturnType<typeof selectEvent>>[number]): CalendarEvent {
   return {
@@ -98,16 +98,13 @@ export async function listEvents(
   userId: UserId,
   query: EventQuery,
 ): Promise<Page<CalendarEvent>> {
-  const { from, to, cursor, limit } = query;
-  const after = readCursor(eventCursor, cursor);
-  const rows = await eventsAfter(db).execute({
-    userId,
-    from: from ? new Date(from) : "-infinity",
-    to: to ? new Date(to) : "infinity",
-    start: after ? new Date(after[0]) : "-infinity",
-    id: after?.[1] ?? nilId,
-    rows: limit + 1,
-  });
+  const { limit } = query;
+  const rows = await db
+    .select()
+    .from(candidatesFor(userId, query))
+    .crossJoinLateral(selectEvent(db, userId, sql`candidate.id`).as("event"))
+    .orderBy(sql`candidate.starts_at, candidate.id`)
+    .limit(firstRows(limit + 1));
   return mapPage(
     toPage(rows, limit, ({ event }) => [event.startsAt, event.id]),
     ({ event }) => presentEvent(event),
@@ -119,7 +116,7 @@ export async function readEvent(
   userId: UserId,
   eventId: EventId,
 ): Promise<CalendarEvent> {
-  const [event] = await oneEvent(db).execute({ userId, eventId });
+  const [event] = await selectEvent(db, userId, eventId);
   if (!event) throw missing("event");
   return presentEvent(event);
 }

@@ -1,7 +1,7 @@
 import { calendarApi } from "@watch/shared/contracts/calendar";
 import { type Route, route } from "#platform/http/route";
 import { listEvents, readEvent } from "./reading";
-import { changeEvent, createEvent, eraseEvent } from "./writing";
+import { changeEvent, createEvent, deleteEvent } from "./writing";
 
 export const calendarRoutes: Route[] = [
   route(calendarApi.list, ({ runtime, userId, query }) => listEvents(runtime, userId, query)),
@@ -10,5 +10,5 @@ export const calendarRoutes: Route[] = [
   route(calendarApi.change, ({ runtime, userId, params, body }) =>
     changeEvent(runtime, userId, params.id, body),
   ),
-  route(calendarApi.erase, ({ runtime, userId, params }) => eraseEvent(runtime, userId, params.id)),
+  route(calendarApi.erase, ({ runtime, userId, params }) => deleteEvent(runtime, userId, params.id)),
 ];

@@ -36,7 +36,7 @@ export const eventGroups = pgTable(
       .references(() => groups.id, { onDelete: "cascade" }),
     /** For an away event: only those who joined before this sequence number may see it. */
     audienceSeq: seq(),
-    // The event's own, so that a group's month is found in an index.
+    // Copied from the event, so that a group's month is found in an index.
     startsAt: timestampColumn().notNull(),
     endsAt: timestampColumn().notNull(),
   },

@@ -1,16 +1,18 @@
-import { randomUUID } from "node:crypto";
 import {
+  calendarApi,
   type CalendarEvent,
   type EventChange,
-  type NewEvent,
   newEvent,
+  type NewEvent,
 } from "@watch/shared/contracts/calendar";
 import type { EventId, UserId } from "@watch/shared/contracts/ids";
+import { pathsUnder } from "@watch/shared/contracts/paths";
 import { and, eq, isNull, not } from "drizzle-orm";
+import { addTombstone, createOnce } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
-import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
 import { takeSeq } from "#platform/db/sequence";
-import { idTaken, forbidden, validate } from "#platform/errors";
+import { forbidden, validate } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { memberIdsOf } from "#features/groups/audience";
 import { enterGroups } from "#features/groups/gate";
 import { requireNeighbours } from "#features/groups/sharing";
@@ -43,7 +45,7 @@ async function share(tx: Transaction, ownerId: UserId, eventId: EventId, event: 
     .insert(eventGroups)
     .values(visibleGroupIds.map((groupId) => ({ eventId, groupId, startsAt, endsAt })))
     .onConflictDoUpdate({ target: [eventGroups.eventId, eventGroups.groupId], set: { startsAt, endsAt } });
-  // An away event advertises an empty house. A group keeps its first sequence number, so an edit reaches no newcomer.
+  // An away event reveals an empty house, so those who join later never see it, even after an edit.
   const isAway = event.type === "away";
   await db
     .update(eventGroups)
@@ -51,17 +53,17 @@ async function share(tx: Transaction, ownerId: UserId, eventId: EventId, event: 
     .where(and(ofEvent, isAway ? isNull(eventGroups.audienceSeq) : undefined));
 }
 
-async function tellViewers(tx: Transaction, ...versions: CalendarEvent[]): Promise<void> {
+async function invalidateForViewers(tx: Transaction, ...versions: CalendarEvent[]): Promise<void> {
   const members = await memberIdsOf(
     tx.db,
     versions.flatMap((event) => event.visibleGroupIds),
   );
   const people = versions.flatMap((event) => [event.ownerId, ...event.visibleUserIds]);
-  invalidate(tx, [...new Set([...members, ...people])], "/events/*");
+  invalidate(tx, [...new Set([...members, ...people])], pathsUnder(calendarApi.list));
 }
 
-/** The owner's lock also puts their changes to the event in a row. */
-async function takeOwnEvent(tx: Transaction, userId: UserId, eventId: EventId): Promise<CalendarEvent> {
+/** Only its owner changes an event, so locking them is enough. */
+async function lockOwnEvent(tx: Transaction, userId: UserId, eventId: EventId): Promise<CalendarEvent> {
   await lockUser(tx, userId);
   const event = await readEvent(tx, userId, eventId);
   if (event.ownerId !== userId)
@@ -70,25 +72,25 @@ async function takeOwnEvent(tx: Transaction, userId: UserId, eventId: EventId): 
 }
 
 export function createEvent(runtime: Runtime, userId: UserId, input: NewEvent): Promise<CalendarEvent> {
-  const { id = randomUUID() } = input;
+  const { id = newId("event") } = input;
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    const [created] = await tx.db
-      .insert(events)
-      .values({ ...columnsOf(input), id, ownerId: userId })
-      .onConflictDoNothing()
-      .returning({ id: events.id });
-    if (!created) {
-      if ((await tx.db.$count(events, and(eq(events.id, id), eq(events.ownerId, userId)))) === 0)
-        throw idTaken();
-      return readEvent(tx, userId, id);
-    }
-    await refuseIfErased(tx.db, id, "event");
-    await consumeRateLimit(tx, "eventChangesPerPerson", userId);
-    await share(tx, userId, id, input);
-    const event = await readEvent(tx, userId, id);
-    await tellViewers(tx, event);
-    return event;
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "event",
+      idColumn: events.id,
+      isRepeat: eq(events.ownerId, userId),
+      read: () => readEvent(tx, userId, id),
+      async create() {
+        await consumeRateLimit(tx, "eventChangesPerPerson", userId);
+        await tx.db.insert(events).values({ ...columnsOf(input), id, ownerId: userId });
+        await share(tx, userId, id, input);
+        const event = await readEvent(tx, userId, id);
+        await invalidateForViewers(tx, event);
+        return event;
+      },
+    });
   });
 }
 
@@ -99,23 +101,23 @@ export function changeEvent(
   change: EventChange,
 ): Promise<CalendarEvent> {
   return inTransaction(runtime, async (tx) => {
-    const before = await takeOwnEvent(tx, userId, eventId);
+    const before = await lockOwnEvent(tx, userId, eventId);
     const wanted = validate(newEvent, { ...before, ...change });
     await consumeRateLimit(tx, "eventChangesPerPerson", userId);
     await tx.db.update(events).set(columnsOf(wanted)).where(eq(events.id, eventId));
     await share(tx, userId, eventId, wanted);
     const after = await readEvent(tx, userId, eventId);
-    await tellViewers(tx, before, after);
+    await invalidateForViewers(tx, before, after);
     return after;
   });
 }
 
-/** Works in an archived group too: nobody should have to leave an away event on show. */
-export function eraseEvent(runtime: Runtime, userId: UserId, eventId: EventId): Promise<void> {
+/** Works in an archived group too: an owner must always be able to take an away event down. */
+export function deleteEvent(runtime: Runtime, userId: UserId, eventId: EventId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
-    const event = await takeOwnEvent(tx, userId, eventId);
-    await noteErased(tx.db, eventId);
+    const event = await lockOwnEvent(tx, userId, eventId);
+    await addTombstone(tx, eventId, userId);
     await tx.db.delete(events).where(eq(events.id, eventId));
-    await tellViewers(tx, event);
+    await invalidateForViewers(tx, event);
   });
 }

@@ -1,17 +1,18 @@
-import { randomUUID } from "node:crypto";
 import type { Conversation, NewConversation } from "@watch/shared/contracts/chat";
-import { anyId } from "@watch/shared/contracts/ids";
-import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
+import { chatApi } from "@watch/shared/contracts/chat";
+import { anyId, ids } from "@watch/shared/contracts/ids";
+import type { ConversationId, GroupId, MessageId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, gt, or, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import type { Db } from "#platform/db/database";
-import { firstRows, seqCursor, nilId, readCursor, toPage } from "#platform/db/paging";
-import { prepared, param } from "#platform/db/prepared";
+import { firstRows, seqCursor, readCursor, toPage } from "#platform/db/paging";
 import { onlyRow } from "#platform/db/rows";
 import { idTaken, invalid, missing } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { requireNeighbours } from "#features/groups/sharing";
 import { groups, memberships } from "#features/groups/tables";
 import { unreadMessages } from "#features/groups/unread";
@@ -19,7 +20,7 @@ import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
-import { invalidate, inTransaction } from "#platform/transaction";
+import { inTransaction, invalidate, type Transaction } from "#platform/transaction";
 import { viewChat } from "./access";
 import { loadMessages } from "./messages";
 import { chatMessages, chatParticipants, conversations } from "./tables";
@@ -32,8 +33,7 @@ interface Participant {
   photoUrl: string | null;
 }
 
-function selectChats(db: Db, only: SQL) {
-  const userId = param("userId");
+function selectChats(db: Db, userId: UserId, only: SQL | undefined) {
   const mine = unionAll(
     db
       .select({
@@ -57,8 +57,8 @@ function selectChats(db: Db, only: SQL) {
       chat: conversations,
       groupName: groups.name,
       unreadCount: unreadMessages(conversations.id, mine.readSeq),
-      lastLineId: sql<string | null>`(select id from ${chatMessages}
-        where conversation_id = ${conversations.id} and not deleted order by seq desc limit ${firstRows(1)})`,
+      lastMessageId: sql<MessageId | null>`(select id from ${chatMessages}
+        where conversation_id = ${conversations.id} order by seq desc limit ${firstRows(1)})`,
       participants: sql<Participant[]>`to_json(array(
         select json_build_object('userId', id, 'displayName', display_name, 'photoUrl', photo_url)
         from ${chatParticipants} join ${users} on id = user_id
@@ -70,22 +70,14 @@ function selectChats(db: Db, only: SQL) {
     .where(and(or(sql`${mine.listed}`, gt(conversations.lastSeq, 0)), only));
 }
 
-const chatsBefore = prepared("page of chats", (db) =>
-  selectChats(db, sql`(${conversations.lastSeq}, ${conversations.id}) < (${param("seq")}, ${param("id")})`)
-    .orderBy(desc(conversations.lastSeq), desc(conversations.id))
-    .limit(sql.placeholder("rows")),
-);
-
-const oneChat = prepared("one chat", (db) => selectChats(db, eq(conversations.id, param("conversationId"))));
-
 async function presentChats(
   db: Db,
   userId: UserId,
   rows: Awaited<ReturnType<typeof selectChats>>,
 ): Promise<Conversation[]> {
-  const lastLines = await loadMessages(
+  const lastMessages = await loadMessages(
     db,
-    rows.flatMap(({ lastLineId }) => lastLineId ?? []),
+    rows.flatMap(({ lastMessageId }) => lastMessageId ?? []),
   );
   return rows.map(({ chat, groupName, unreadCount, participants }) => {
     const others = participants.filter((participant) => participant.userId !== userId);
@@ -97,7 +89,7 @@ async function presentChats(
       title:
         groupName ?? (others.map(({ displayName }) => shownName(displayName)).join(", ") || shownName(null)),
       photoUrl: others.length === 1 ? onlyRow(others).photoUrl : null,
-      lastLine: lastLines.find(({ conversationId }) => conversationId === chat.id) ?? null,
+      lastLine: lastMessages.find(({ conversationId }) => conversationId === chat.id) ?? null,
       unreadCount,
     };
   });
@@ -108,8 +100,14 @@ export async function listChats(
   userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const [seq, id] = readCursor(latestFirst, cursor) ?? [Number.MAX_SAFE_INTEGER, nilId];
-  const rows = await chatsBefore(db).execute({ userId, seq, id, rows: limit + 1 });
+  const before = readCursor(latestFirst, cursor);
+  const rows = await selectChats(
+    db,
+    userId,
+    before && sql`(${conversations.lastSeq}, ${conversations.id}) < ${before}`,
+  )
+    .orderBy(desc(conversations.lastSeq), desc(conversations.id))
+    .limit(limit + 1);
   const page = toPage(rows, limit, ({ chat }) => [chat.lastSeq, chat.id]);
   return { ...page, items: await presentChats(db, userId, page.items) };
 }
@@ -120,11 +118,20 @@ export async function readChat(
   conversationId: ConversationId,
 ): Promise<Conversation> {
   await viewChat(db, userId, conversationId);
-  const [chat] = await presentChats(db, userId, await oneChat(db).execute({ userId, conversationId }));
+  const rows = await selectChats(db, userId, eq(conversations.id, conversationId));
+  const [chat] = await presentChats(db, userId, rows);
   if (!chat) throw missing("chat");
   return chat;
 }
 
+/** A group's chat has the group's own id, which a direct chat may have taken. */
+export async function createGroupChat({ db }: Transaction, groupId: GroupId): Promise<void> {
+  const id = ids.conversation.parse(groupId);
+  const { rowCount } = await db.insert(conversations).values({ id, groupId }).onConflictDoNothing();
+  if (!rowCount) throw idTaken();
+}
+
+/** The same people always get the same chat, so a repeat is recognised by its participants and not by its id. */
 export function openDirectChat(
   runtime: Runtime,
   userId: UserId,
@@ -141,7 +148,7 @@ export function openDirectChat(
     await requireNeighbours(db, userId, otherIds);
     const { rowCount } = await db
       .insert(conversations)
-      .values({ id: input.id ?? randomUUID(), participantKey })
+      .values({ id: input.id ?? newId("conversation"), participantKey })
       .onConflictDoNothing();
     const [chat] = await db
       .select()
@@ -162,7 +169,7 @@ export function openDirectChat(
         target: [chatParticipants.conversationId, chatParticipants.userId],
         set: { started: sql`${chatParticipants.started} or excluded.started` },
       });
-    invalidate(tx, [userId], "/conversations");
+    invalidate(tx, [userId], pathOf(chatApi.list));
     return readChat(tx, userId, chat.id);
   });
 }

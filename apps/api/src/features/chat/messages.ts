@@ -1,33 +1,36 @@
 import type { ChatMessage } from "@watch/shared/contracts/chat";
+import { chatApi } from "@watch/shared/contracts/chat";
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { ConversationId, MessageId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, getTableColumns, lt, not, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, lt, type SQL, sql } from "drizzle-orm";
+import { addTombstone, hasTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { firstRows, mapPage, seqBefore, toPage } from "#platform/db/paging";
-import { prepared, param } from "#platform/db/prepared";
 import { missing, forbidden } from "#platform/errors";
 import { enterGroup } from "#features/groups/gate";
 import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
-import { chatViewerOf, moveReadSeq, readersOf, viewChat } from "./access";
+import { moveReadSeq, readersOf, viewChat } from "./access";
 import { chatMessages } from "./tables";
 
 export function presentMessage(
-  line: typeof chatMessages.$inferSelect,
+  message: typeof chatMessages.$inferSelect,
   author: { displayName: string | null; photoUrl: string | null },
 ): ChatMessage {
   return {
-    id: line.id,
-    conversationId: line.conversationId,
-    position: line.seq,
-    authorId: line.authorId,
+    id: message.id,
+    conversationId: message.conversationId,
+    position: message.seq,
+    authorId: message.authorId,
     authorName: shownName(author.displayName),
     photoUrl: author.photoUrl,
-    text: line.text,
-    createdAt: line.createdAt.toISOString(),
+    text: message.text,
+    createdAt: message.createdAt.toISOString(),
   };
 }
 
@@ -40,40 +43,22 @@ function selectMessages(db: Db, which: SQL | undefined) {
     .where(which);
 }
 
-const linesById = prepared("lines by id", (db) =>
-  selectMessages(db, amongIds(chatMessages.id, param("ids"))),
-);
-
-const linesBefore = prepared("page of lines", (db) =>
-  selectMessages(
-    db,
-    and(
-      eq(chatMessages.conversationId, param("conversationId")),
-      not(chatMessages.deleted),
-      lt(chatMessages.seq, param("before")),
-    ),
-  )
-    .orderBy(desc(chatMessages.seq))
-    .limit(firstRows(param("rows"))),
-);
-
 /** In no particular order. The caller has checked who may see them. */
-export async function loadMessages(db: Db, ids: string[]): Promise<ChatMessage[]> {
-  return (await linesById(db).execute({ ids })).map((row) => presentMessage(row, row));
+export async function loadMessages(db: Db, ids: MessageId[]): Promise<ChatMessage[]> {
+  return (await selectMessages(db, amongIds(chatMessages.id, ids))).map((row) => presentMessage(row, row));
 }
 
 export async function listMessages(
-  runtime: Runtime,
+  { db }: Runtime,
   userId: UserId,
   conversationId: ConversationId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ChatMessage>> {
-  await chatViewerOf(runtime)({ userId, conversationId });
-  const rows = await linesBefore(runtime.db).execute({
-    conversationId,
-    before: seqBefore(cursor),
-    rows: limit + 1,
-  });
+  await viewChat(db, userId, conversationId);
+  const which = and(eq(chatMessages.conversationId, conversationId), lt(chatMessages.seq, seqBefore(cursor)));
+  const rows = await selectMessages(db, which)
+    .orderBy(desc(chatMessages.seq))
+    .limit(firstRows(limit + 1));
   return mapPage(
     toPage(rows, limit, ({ seq }) => seq),
     (row) => presentMessage(row, row),
@@ -88,7 +73,7 @@ export function markChatRead(
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     await moveReadSeq(tx.db, userId, await viewChat(tx.db, userId, conversationId), position);
-    invalidate(tx, [userId], "/conversations", "/groups");
+    invalidate(tx, [userId], pathOf(chatApi.list), pathOf(groupApi.list));
   });
 }
 
@@ -96,23 +81,25 @@ export function deleteMessage(
   runtime: Runtime,
   userId: UserId,
   conversationId: ConversationId,
-  lineId: MessageId,
+  messageId: MessageId,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const chat = await viewChat(tx.db, userId, conversationId);
-    const isThisLine = and(eq(chatMessages.id, lineId), eq(chatMessages.conversationId, conversationId));
-    const [line] = await tx.db.select().from(chatMessages).where(isThisLine);
-    if (!line) throw missing("message");
-    const isOwn = line.authorId === userId;
+    const which = and(eq(chatMessages.id, messageId), eq(chatMessages.conversationId, conversationId));
+    const [message] = await tx.db.select().from(chatMessages).where(which);
+    if (!message && (await hasTombstone(tx, messageId))) return;
+    if (!message) throw missing("message");
+    const isOwn = message.authorId === userId;
     if (chat.groupId) await enterGroup(tx, userId, chat.groupId, isOwn ? "post" : "administer");
     else if (!isOwn) throw forbidden("not_author", "You can only delete your own messages here.");
 
-    await tx.db.update(chatMessages).set({ text: "", deleted: true }).where(isThisLine);
+    await tx.db.delete(chatMessages).where(which);
+    await addTombstone(tx, messageId, message.authorId);
     invalidate(
       tx,
       await readersOf(tx.db, chat),
-      "/conversations",
-      `/conversations/${conversationId}/messages`,
+      pathOf(chatApi.list),
+      pathOf(chatApi.lines, { id: conversationId }),
     );
   });
 }

@@ -1,10 +1,13 @@
-import { randomUUID } from "node:crypto";
 import type { ChatMessage, NewChatMessage } from "@watch/shared/contracts/chat";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { screenPath } from "@watch/shared/contracts/screens";
 import { and, eq, ne } from "drizzle-orm";
+import { createOnce } from "#platform/create-once";
 import { onlyRow } from "#platform/db/rows";
 import { nextSeq } from "#platform/db/sequence";
-import { idTaken, forbidden } from "#platform/errors";
+import { forbidden } from "#platform/errors";
+import { newId } from "#platform/ids";
+import type { UserRow } from "#features/accounts/tables";
 import { enterGroup } from "#features/groups/gate";
 import { haveGroupInCommon } from "#features/groups/sharing";
 import { notifyGroups, notifyPeople } from "#features/notifications/notify";
@@ -13,17 +16,17 @@ import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { type Chat, moveReadSeq, readersOf, viewChat } from "./access";
-import { presentMessage } from "./messages";
+import { loadMessages, presentMessage } from "./messages";
 import { chatMessages, chatParticipants, conversations } from "./tables";
 
-/** Returns the group's name, for a group's chat. */
+/** Checks that this person may write in the chat. Returns the group's name, if it is a group's. */
 async function enterChat(
   tx: Transaction,
   userId: UserId,
   { id, groupId }: Chat,
 ): Promise<string | undefined> {
   if (groupId) return (await enterGroup(tx, userId, groupId, "post")).group.name;
-  // Or a removed member could go on writing to those whom they had met in the group.
+  // Without this check, a removed member could go on writing to people from the group.
   const neighboursLeft = await tx.db.$count(
     chatParticipants,
     and(
@@ -36,42 +39,60 @@ async function enterChat(
   throw forbidden("no_shared_group", "You no longer share a group with anyone in this chat.");
 }
 
+async function storeMessage(
+  tx: Transaction,
+  author: UserRow,
+  { id, conversationId, text }: Required<NewChatMessage>,
+): Promise<ChatMessage> {
+  const { db, now } = tx;
+  const userId = author.id;
+  const chat = await viewChat(db, userId, conversationId);
+  const groupName = await enterChat(tx, userId, chat);
+  await consumeRateLimit(tx, "chatMessagesPerPerson", userId);
+  // The row stays locked until the commit, so messages become visible in the order of their sequence numbers.
+  const { seq } = await db
+    .update(conversations)
+    .set({ lastSeq: nextSeq })
+    .where(eq(conversations.id, conversationId))
+    .returning({ seq: conversations.lastSeq })
+    .then(onlyRow);
+  const row = { id, conversationId, seq, authorId: userId, text, createdAt: now };
+  await db.insert(chatMessages).values(row);
+  await moveReadSeq(db, userId, chat, seq);
+
+  const message = presentMessage(row, author);
+  const readers = await readersOf(db, chat);
+  emit(tx, readers, "message:new", message);
+  const notification = {
+    topic: "chat",
+    title: groupName ?? message.authorName,
+    body: groupName ? `New message from ${message.authorName}` : "New message",
+    path: screenPath("Conversation", { conversationId }),
+    subjectId: conversationId,
+    authorId: userId,
+  } as const;
+  const others = readers.filter((readerId) => readerId !== userId);
+  await (chat.groupId
+    ? notifyGroups(tx, [chat.groupId], notification)
+    : notifyPeople(tx, others, notification));
+  return message;
+}
+
 export function sendMessage(runtime: Runtime, userId: UserId, input: NewChatMessage): Promise<ChatMessage> {
-  const { id = randomUUID(), conversationId, text } = input;
+  const { id = newId("message"), conversationId, text } = input;
   return inTransaction(runtime, async (tx) => {
-    const { db, now } = tx;
     const author = await lockUser(tx, userId);
-    const [first] = await db.select().from(chatMessages).where(eq(chatMessages.id, id));
-    if (first?.authorId === userId) return presentMessage(first, author);
-    if (first) throw idTaken();
-
-    const chat = await viewChat(db, userId, conversationId);
-    const groupName = await enterChat(tx, userId, chat);
-    await consumeRateLimit(tx, "chatMessagesPerPerson", userId);
-    // The row stays locked until the commit, so lines become visible in the order of their sequence numbers.
-    const { seq } = await db
-      .update(conversations)
-      .set({ lastSeq: nextSeq })
-      .where(eq(conversations.id, conversationId))
-      .returning({ seq: conversations.lastSeq })
-      .then(onlyRow);
-    const row = { id, conversationId, seq, authorId: userId, text, deleted: false, createdAt: now };
-    await db.insert(chatMessages).values(row);
-    await moveReadSeq(db, userId, chat, seq);
-
-    const line = presentMessage(row, author);
-    const readers = await readersOf(db, chat);
-    emit(tx, readers, "message:new", line);
-    const notice = {
-      topic: "chat",
-      title: groupName ?? line.authorName,
-      body: groupName ? `New message from ${line.authorName}` : "New message",
-      path: `/conversation/${conversationId}`,
-      subjectId: conversationId,
-      authorId: userId,
-    } as const;
-    const others = readers.filter((readerId) => readerId !== userId);
-    await (chat.groupId ? notifyGroups(tx, [chat.groupId], notice) : notifyPeople(tx, others, notice));
-    return line;
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "message",
+      idColumn: chatMessages.id,
+      isRepeat: eq(chatMessages.authorId, userId),
+      create: () => storeMessage(tx, author, { id, conversationId, text }),
+      read: () => loadMessages(tx.db, [id]).then(onlyRow),
+      // An error would tell the sender that it was never delivered.
+      whenDeleted: () =>
+        presentMessage({ id, conversationId, seq: 0, authorId: userId, text: "", createdAt: tx.now }, author),
+    });
   });
 }

@@ -48,9 +48,7 @@ export const chatMessages = pgTable(
       .$type<UserId>()
       .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
-    /** The text is erased but the row stays, so that a late retry cannot bring it back. */
-    deleted: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.conversationId, table.deleted, table.seq), index().on(table.authorId)],
+  (table) => [index().on(table.conversationId, table.seq), index().on(table.authorId)],
 );

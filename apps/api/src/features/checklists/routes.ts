@@ -1,7 +1,14 @@
 import { checklistApi } from "@watch/shared/contracts/checklists";
 import { type Route, route } from "#platform/http/route";
 import { listChecklists, readChecklist } from "./reading";
-import { addItem, changeChecklist, changeItem, createChecklist, eraseChecklist, eraseItem } from "./writing";
+import {
+  addItem,
+  changeChecklist,
+  changeItem,
+  createChecklist,
+  deleteChecklist,
+  deleteItem,
+} from "./writing";
 
 export const checklistRoutes: Route[] = [
   route(checklistApi.list, ({ runtime, userId, query }) => listChecklists(runtime, userId, query)),
@@ -10,7 +17,7 @@ export const checklistRoutes: Route[] = [
   route(checklistApi.change, ({ runtime, userId, params, body }) =>
     changeChecklist(runtime, userId, params.id, body),
   ),
-  route(checklistApi.erase, ({ runtime, userId, params }) => eraseChecklist(runtime, userId, params.id)),
+  route(checklistApi.erase, ({ runtime, userId, params }) => deleteChecklist(runtime, userId, params.id)),
   route(checklistApi.addItem, ({ runtime, userId, params, body }) =>
     addItem(runtime, userId, params.id, body),
   ),
@@ -18,6 +25,6 @@ export const checklistRoutes: Route[] = [
     changeItem(runtime, userId, params.id, params.itemId, body),
   ),
   route(checklistApi.eraseItem, ({ runtime, userId, params }) =>
-    eraseItem(runtime, userId, params.id, params.itemId),
+    deleteItem(runtime, userId, params.id, params.itemId),
   ),
 ];

@@ -1,19 +1,21 @@
-import { randomUUID } from "node:crypto";
 import {
   type Checklist,
+  checklistApi,
   type ChecklistChange,
   checklistIsFull,
   type ItemChange,
   type NewChecklist,
   type NewItem,
 } from "@watch/shared/contracts/checklists";
-import type { ChecklistId, UserId } from "@watch/shared/contracts/ids";
+import type { ChecklistId, ChecklistItemId, UserId } from "@watch/shared/contracts/ids";
+import { pathsUnder } from "@watch/shared/contracts/paths";
 import { type Item, withItem, withItemChanged, withoutItem } from "@watch/shared/rules/checklist-items";
 import { sizes } from "@watch/shared/limits";
-import { and, eq } from "drizzle-orm";
-import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
+import { eq } from "drizzle-orm";
+import { addTombstone, createOnce } from "#platform/create-once";
 import { nextSeq } from "#platform/db/sequence";
-import { idTaken, invalid, missing, forbidden } from "#platform/errors";
+import { invalid, missing, forbidden } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { requireNeighbours } from "#features/groups/sharing";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
@@ -22,13 +24,13 @@ import { invalidate, inTransaction, type Transaction } from "#platform/transacti
 import { readChecklist } from "./reading";
 import { checklistPeople, checklists } from "./tables";
 
-function toItem({ id = randomUUID(), text, done }: NewItem): Item {
+function toItem({ id = newId("checklistItem"), text, done }: NewItem): Item {
   return { id, text, done };
 }
 
-function tellViewers(tx: Transaction, ...versions: Checklist[]): void {
+function invalidateForViewers(tx: Transaction, ...versions: Checklist[]): void {
   const viewers = versions.flatMap((list) => [list.ownerId, ...list.sharedUserIds]);
-  invalidate(tx, [...new Set(viewers)], "/checklists/*");
+  invalidate(tx, [...new Set(viewers)], pathsUnder(checklistApi.list));
 }
 
 async function share(
@@ -45,7 +47,7 @@ async function share(
 }
 
 /** Locks the list before reading it, so that a change builds on the one before. */
-async function takeChecklist(
+async function lockChecklist(
   { db }: Transaction,
   userId: UserId,
   checklistId: ChecklistId,
@@ -54,12 +56,12 @@ async function takeChecklist(
   return readChecklist({ db }, userId, checklistId);
 }
 
-async function takeOwnChecklist(
+async function lockOwnChecklist(
   tx: Transaction,
   userId: UserId,
   checklistId: ChecklistId,
 ): Promise<Checklist> {
-  const list = await takeChecklist(tx, userId, checklistId);
+  const list = await lockChecklist(tx, userId, checklistId);
   if (list.ownerId !== userId) {
     throw forbidden("not_owner", "Only the person who made a checklist can rename, share or delete it.");
   }
@@ -76,35 +78,36 @@ async function save(
     .set({ ...columns, updatedAt: tx.now })
     .where(eq(checklists.id, before.id));
   const after = await readChecklist(tx, before.ownerId, before.id);
-  tellViewers(tx, before, after);
+  invalidateForViewers(tx, before, after);
   return after;
 }
 
 export function createChecklist(runtime: Runtime, userId: UserId, input: NewChecklist): Promise<Checklist> {
-  const { id = randomUUID(), title, sharedUserIds } = input;
+  const { id = newId("checklist"), title, sharedUserIds } = input;
   const items = input.items.map(toItem);
   if (new Set(items.map((item) => item.id)).size < items.length)
     throw invalid({ items: "Give each item its own id." });
 
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    const [created] = await tx.db
-      .insert(checklists)
-      .values({ id, seq: nextSeq, ownerId: userId, title, items, updatedAt: tx.now })
-      .onConflictDoNothing()
-      .returning({ id: checklists.id });
-    if (created) {
-      await refuseIfErased(tx.db, id, "checklist");
-      await consumeRateLimit(tx, "newChecklistsPerPerson", userId);
-      await share(tx, userId, id, sharedUserIds);
-    } else if (
-      (await tx.db.$count(checklists, and(eq(checklists.id, id), eq(checklists.ownerId, userId)))) === 0
-    ) {
-      throw idTaken();
-    }
-    const list = await readChecklist(tx, userId, id);
-    if (created) tellViewers(tx, list);
-    return list;
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "checklist",
+      idColumn: checklists.id,
+      isRepeat: eq(checklists.ownerId, userId),
+      read: () => readChecklist(tx, userId, id),
+      async create() {
+        await consumeRateLimit(tx, "newChecklistsPerPerson", userId);
+        await tx.db
+          .insert(checklists)
+          .values({ id, seq: nextSeq, ownerId: userId, title, items, updatedAt: tx.now });
+        await share(tx, userId, id, sharedUserIds);
+        const list = await readChecklist(tx, userId, id);
+        invalidateForViewers(tx, list);
+        return list;
+      },
+    });
   });
 }
 
@@ -115,18 +118,18 @@ export function changeChecklist(
   change: ChecklistChange,
 ): Promise<Checklist> {
   return inTransaction(runtime, async (tx) => {
-    const list = await takeOwnChecklist(tx, userId, checklistId);
+    const list = await lockOwnChecklist(tx, userId, checklistId);
     if (change.sharedUserIds) await share(tx, userId, checklistId, change.sharedUserIds);
     return save(tx, list, { title: change.title });
   });
 }
 
-export function eraseChecklist(runtime: Runtime, userId: UserId, checklistId: ChecklistId): Promise<void> {
+export function deleteChecklist(runtime: Runtime, userId: UserId, checklistId: ChecklistId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
-    const list = await takeOwnChecklist(tx, userId, checklistId);
-    await noteErased(tx.db, checklistId);
+    const list = await lockOwnChecklist(tx, userId, checklistId);
+    await addTombstone(tx, checklistId, userId);
     await tx.db.delete(checklists).where(eq(checklists.id, checklistId));
-    tellViewers(tx, list);
+    invalidateForViewers(tx, list);
   });
 }
 
@@ -137,7 +140,7 @@ function editItems(
   edit: (items: Item[]) => Item[],
 ): Promise<Checklist> {
   return inTransaction(runtime, async (tx) => {
-    const list = await takeChecklist(tx, userId, checklistId);
+    const list = await lockChecklist(tx, userId, checklistId);
     const items = edit(list.items).map(toItem);
     if (items.length > sizes.itemsPerChecklist) throw invalid({ text: checklistIsFull });
     return save(tx, list, { items });
@@ -157,7 +160,7 @@ export function changeItem(
   runtime: Runtime,
   userId: UserId,
   checklistId: ChecklistId,
-  itemId: string,
+  itemId: ChecklistItemId,
   change: ItemChange,
 ): Promise<Checklist> {
   return editItems(runtime, userId, checklistId, (items) => {
@@ -166,11 +169,11 @@ export function changeItem(
   });
 }
 
-export function eraseItem(
+export function deleteItem(
   runtime: Runtime,
   userId: UserId,
   checklistId: ChecklistId,
-  itemId: string,
+  itemId: ChecklistItemId,
 ): Promise<Checklist> {
   return editItems(runtime, userId, checklistId, (items) => withoutItem(items, itemId));
 }

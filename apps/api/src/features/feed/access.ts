@@ -7,24 +7,24 @@ import { groupError } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
 
 /**
- * For something that is already in several groups, where one of them is enough: those in which this person
- * may do the action. Refuses if there is none. Before a write, lock the groups first.
+ * Those of an item's groups in which this person may do the action. Throws 403 if there is none.
+ * Before a write, lock the groups first.
  */
 export async function groupsAllowing(
   db: Db,
   userId: UserId,
   groupIds: GroupId[],
   action: GroupAction,
-): Promise<string[]> {
-  const standings = await db
+): Promise<GroupId[]> {
+  const accesses = await db
     .select({ id: groups.id, role: memberships.role, archived: groups.archived })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
     .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
-  const allowing = standings.filter((standing) => mayDo(standing, action));
+  const allowing = accesses.filter((access) => mayDo(access, action));
   if (allowing.length > 0) return allowing.map(({ id }) => id);
-  const [standing] = standings;
-  throw groupError((standing && groupObstacle(standing, action)) ?? "not_member");
+  const [first] = accesses;
+  throw groupError((first && groupObstacle(first, action)) ?? "not_member");
 }
 
 export async function viewItem<Item extends { groupIds: GroupId[] }>(

@@ -1,31 +1,39 @@
-import type { FeedItem } from "@watch/shared/contracts/feed";
-import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { feedApi } from "@watch/shared/contracts/feed";
+import { groupApi } from "@watch/shared/contracts/groups";
+import type { AlarmId, AlertId, FeedItemId, GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
+import { mapApi } from "@watch/shared/contracts/map";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { type ApiPath, pathOf } from "@watch/shared/contracts/paths";
 import { and, desc, eq, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { firstRows, seqBefore, toPage } from "#platform/db/paging";
-import { prepared, param } from "#platform/db/prepared";
 import { takeSeq } from "#platform/db/sequence";
 import { idTaken } from "#platform/errors";
 import { memberIdsOf } from "#features/groups/audience";
 import { memberships } from "#features/groups/tables";
 import { invalidate, type Transaction } from "#platform/transaction";
 import { feedEntries } from "./tables";
-import { entryVersion } from "./versions";
 import { entryReachesMember } from "./visibility";
 
-export interface Entry {
-  id: string;
-  type: FeedItem["type"];
-  version: string;
+/** The kind of id that each type of item has. */
+export interface FeedItemIds {
+  report: ReportId;
+  alert: AlertId;
+  alarm: AlarmId;
+}
+export type FeedItemType = keyof FeedItemIds;
+
+export interface FeedEntry {
+  id: FeedItemId;
+  type: FeedItemType;
 }
 
 /** Sharing an id with an item of another type would open that item to other groups. */
-export async function refuseIdInFeeds(db: Db, itemId: string): Promise<void> {
+export async function refuseIdInFeeds(db: Db, itemId: FeedItemId): Promise<void> {
   if ((await db.$count(feedEntries, eq(feedEntries.itemId, itemId))) > 0) throw idTaken();
 }
 
-/** Puts a new report or alarm notice at the top of these groups' feeds. Call with the groups entered. */
+/** Puts a new report or alarm notice at the top of these groups' feeds. Call it after `enterGroups`. */
 export async function addToFeeds(
   { db, now }: Transaction,
   item: Omit<typeof feedEntries.$inferInsert, "groupId" | "seq" | "createdAt">,
@@ -36,72 +44,66 @@ export async function addToFeeds(
   await db.insert(feedEntries).values(groupIds.map((groupId) => ({ ...item, groupId, seq, createdAt: now })));
 }
 
-export function groupIdsOfItem(type: Entry["type"], itemId: SQLWrapper): SQL<string[]> {
+export function groupIdsOfItem(type: FeedItemType, itemId: SQLWrapper): SQL<GroupId[]> {
   return sql`to_json(array(select ${feedEntries.groupId} from ${feedEntries}
     where ${feedEntries.itemId} = ${itemId} and ${feedEntries.type} = ${type} order by 1))`;
 }
 
-/** The entries that a membership may see, below the sequence number in the parameter `before`. */
-export const entriesOnOffer = and(entryReachesMember, lt(feedEntries.seq, param("before")));
+/** Joins `memberships` to the entries that they may see on the cursor's page or after it. */
+export function visibleEntriesFrom(cursor: string | undefined): SQL | undefined {
+  return and(entryReachesMember, lt(feedEntries.seq, seqBefore(cursor)));
+}
 
 export const entryColumns = { id: feedEntries.itemId, type: feedEntries.type, seq: feedEntries.seq };
-
-type EntryPager = (db: Db, userId: UserId, query: PageQuery, slots?: object) => Promise<Page<Entry>>;
 
 /**
  * Pages what a person may see, newest first and each thing once. It takes one page from the index of each
  * of their groups and merges those, so the length of the feeds does not matter.
  */
-export function entryPager(name: string, only?: SQL): EntryPager {
-  const entries = prepared(`page of ${name}`, (db) => {
-    const newest = db
-      .select({ ...entryColumns, version: entryVersion.as("version") })
-      .from(feedEntries)
-      .where(and(entriesOnOffer, only))
-      .orderBy(desc(feedEntries.seq))
-      .limit(firstRows(param("rows")))
-      .as("newest");
-    return db
-      .selectDistinctOn([newest.seq], {
-        id: newest.id,
-        type: newest.type,
-        seq: newest.seq,
-        version: newest.version,
-      })
-      .from(memberships)
-      .crossJoinLateral(newest)
-      .where(eq(memberships.userId, param("userId")))
-      .orderBy(desc(newest.seq))
-      .limit(firstRows(param("rows")));
-  });
-  return async (db, userId, { cursor, limit }, slots) => {
-    const rows = await entries(db).execute({ ...slots, userId, before: seqBefore(cursor), rows: limit + 1 });
-    return toPage(rows, limit, ({ seq }) => seq);
-  };
+export async function pageOfEntries(
+  db: Db,
+  userId: UserId,
+  { cursor, limit }: PageQuery,
+  only?: SQL,
+): Promise<Page<FeedEntry>> {
+  const newest = db
+    .select(entryColumns)
+    .from(feedEntries)
+    .where(and(visibleEntriesFrom(cursor), only))
+    .orderBy(desc(feedEntries.seq))
+    .limit(firstRows(limit + 1))
+    .as("newest");
+  const rows = await db
+    .selectDistinctOn([newest.seq], { id: newest.id, type: newest.type, seq: newest.seq })
+    .from(memberships)
+    .crossJoinLateral(newest)
+    .where(eq(memberships.userId, userId))
+    .orderBy(desc(newest.seq))
+    .limit(firstRows(limit + 1));
+  return toPage(rows, limit, ({ seq }) => seq);
 }
 
-/** Puts each item in its entry's place. One that was deleted in between is left out. */
-export function fillPage<Item extends { id: string; groupIds: GroupId[] }>(
-  page: Page<Entry>,
+/** The entry's `type` column says which kind of id its `item_id` holds. */
+export function idsOfType<Type extends FeedItemType>(page: Page<FeedEntry>, type: Type): FeedItemIds[Type][] {
+  return page.items.filter((entry) => entry.type === type).map(({ id }) => id as FeedItemIds[Type]);
+}
+
+/** Replaces each entry with its item. An item that was deleted since the page was read is left out. */
+export function fillPage<Item extends { id: FeedItemId; groupIds: GroupId[] }>(
+  page: Page<FeedEntry>,
   items: Item[],
 ): Page<Item> {
   const byId = new Map(items.filter(({ groupIds }) => groupIds.length > 0).map((item) => [item.id, item]));
   return { ...page, items: page.items.flatMap(({ id }) => byId.get(id) ?? []) };
 }
 
+/** Has the members' apps fetch every list that shows these groups' items, and the other paths. */
 export async function invalidateFeeds(
   tx: Transaction,
   groupIds: GroupId[],
-  ...otherPaths: string[]
+  ...otherPaths: ApiPath[]
 ): Promise<void> {
-  const feeds = groupIds.map((id) => `/groups/${id}/feed`);
-  invalidate(
-    tx,
-    await memberIdsOf(tx.db, groupIds),
-    "/feed",
-    "/groups",
-    "/map/pins",
-    ...feeds,
-    ...otherPaths,
-  );
+  const lists = [pathOf(feedApi.home), pathOf(groupApi.list), pathOf(mapApi.pins)];
+  const groupFeeds = groupIds.map((id) => pathOf(feedApi.group, { id }));
+  invalidate(tx, await memberIdsOf(tx.db, groupIds), ...lists, ...groupFeeds, ...otherPaths);
 }

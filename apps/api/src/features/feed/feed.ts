@@ -1,37 +1,40 @@
 import type { FeedItem } from "@watch/shared/contracts/feed";
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { and, eq, lt, max, sql } from "drizzle-orm";
-import { loadAlarmNotices } from "#features/alarms/alarm-notices";
-import { viewAlerts } from "#features/alerts/present";
-import { param } from "#platform/db/prepared";
 import { viewGroup } from "#features/groups/gate";
 import { memberships } from "#features/groups/tables";
-import { listedReports } from "#features/reports/listed";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
-import { type Entry, entryPager, fillPage } from "./entries";
+import { type FeedItemIds, type FeedItemType, fillPage, idsOfType, pageOfEntries } from "./entries";
 import { feedEntries } from "./tables";
 
-const pageHome = entryPager("Home's feed");
-const pageGroup = entryPager("a group's feed", eq(memberships.groupId, param("groupId")));
+/** How to load each type of item, in any order. The features that own them import this one. */
+export type FeedPorts = {
+  [Type in FeedItemType]: (
+    runtime: Runtime,
+    viewerId: UserId,
+    ids: FeedItemIds[Type][],
+  ) => Promise<Omit<Extract<FeedItem, { type: Type }>, "type">[]>;
+};
 
 /** One group's feed, or without a group, Home's. */
 export async function readFeed(
   runtime: Runtime,
+  load: FeedPorts,
   userId: UserId,
   query: PageQuery,
   groupId?: GroupId,
 ): Promise<Page<FeedItem>> {
-  const { db, clock } = runtime;
+  const { db } = runtime;
   if (groupId) await viewGroup(db, userId, groupId, "read");
-  const page = await (groupId ? pageGroup : pageHome)(db, userId, query, { groupId });
-  const idsOf = (wanted: Entry["type"]): string[] =>
-    page.items.filter(({ type }) => type === wanted).map(({ id }) => id);
+  const page = await pageOfEntries(db, userId, query, groupId && eq(memberships.groupId, groupId));
   const [reports, alerts, alarms] = await Promise.all([
-    listedReports(runtime, page.items),
-    viewAlerts(db, userId, idsOf("alert")),
-    loadAlarmNotices(db, idsOf("alarm"), clock.now()),
+    load.report(runtime, userId, idsOfType(page, "report")),
+    load.alert(runtime, userId, idsOfType(page, "alert")),
+    load.alarm(runtime, userId, idsOfType(page, "alarm")),
   ]);
   return fillPage<FeedItem>(page, [
     ...reports.map((report) => ({ ...report, type: "report" as const })),
@@ -40,7 +43,7 @@ export async function readFeed(
   ]);
 }
 
-/** Reading is no change to the group, so it works in an archived one. The sequence number never moves back. */
+/** Works in an archived group too. The read position never moves back. */
 export function markFeedRead(
   runtime: Runtime,
   userId: UserId,
@@ -52,7 +55,9 @@ export function markFeedRead(
     const readUpTo = tx.db
       .select({ seq: max(feedEntries.seq) })
       .from(feedEntries)
-      .where(and(eq(feedEntries.groupId, groupId), upToId ? eq(feedEntries.itemId, upToId) : undefined));
+      .where(
+        and(eq(feedEntries.groupId, groupId), upToId ? sql`${feedEntries.itemId} = ${upToId}` : undefined),
+      );
     const moved = await tx.db
       .update(memberships)
       .set({ feedReadSeq: sql`${readUpTo}` })
@@ -64,6 +69,7 @@ export function markFeedRead(
         ),
       )
       .returning({ groupId: memberships.groupId });
-    if (moved.length > 0) invalidate(tx, [userId], "/groups", `/groups/${groupId}`);
+    if (moved.length > 0)
+      invalidate(tx, [userId], pathOf(groupApi.list), pathOf(groupApi.read, { id: groupId }));
   });
 }

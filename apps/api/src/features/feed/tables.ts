@@ -17,15 +17,15 @@ export const feedEntries = pgTable(
     type: text().$type<"report" | "alert" | "alarm">().notNull(),
     /** The item's place in feeds: the same in each of its groups. */
     seq: seq().notNull(),
-    /** The item's own, so that the map finds a group's last month in an index. */
+    /** Copied from the item, so that the map finds a group's last month in an index. */
     createdAt: timestampColumn().notNull(),
     /** For alerts: only those who joined before this sequence number may see it. */
     audienceSeq: seq(),
-    /** So that a person's own posts are not counted as unread. Deleting them clears it, which revises the entry. */
+    /** So that a person's own posts are not counted as unread. */
     authorId: uuid()
       .$type<UserId>()
       .references(() => users.id, { onDelete: "set null" }),
-    /** Repeats `itemId` for an alarm notice, the one item whose row is erased with its owner's account. */
+    /** Repeats `itemId` for an alarm notice, the one item whose row is deleted with its owner's account. */
     alarmNoticeId: uuid()
       .$type<AlarmId>()
       .references(() => alarmNotices.id, { onDelete: "cascade" }),

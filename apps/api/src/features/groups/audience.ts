@@ -8,7 +8,7 @@ import { invalidate, type Transaction } from "#platform/transaction";
 import { type GroupRow, memberships } from "./tables";
 
 /** Everyone who is in any of these groups now, each once. */
-export async function memberIdsOf(db: Db, groupIds: GroupId[], only?: SQL): Promise<string[]> {
+export async function memberIdsOf(db: Db, groupIds: GroupId[], only?: SQL): Promise<UserId[]> {
   const { ids } = await db
     .select({ ids: idList(memberships.userId) })
     .from(memberships)

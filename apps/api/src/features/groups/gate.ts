@@ -1,38 +1,28 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { type GroupAction, type GroupObstacle, groupObstacle } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
-import { prepared, param } from "#platform/db/prepared";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
-import { together } from "#platform/db/together";
 import { missing, forbidden, type HttpError } from "#platform/errors";
 import type { Transaction } from "#platform/transaction";
 import { type GroupRow, groups, type MembershipRow, memberships } from "./tables";
 
-/** A group and one person's place in it. */
+/** A group and the caller's membership of it. */
 export interface GroupAccess {
   group: GroupRow;
   membership: MembershipRow;
 }
 
-const obstacleWords: Record<GroupObstacle, string> = {
+const errorMessages: Record<GroupObstacle, string> = {
   not_member: "You are not a member of this group.",
   not_coordinator: "Only a coordinator of this group can do that.",
   archived: "This group is archived, so nothing can be added or changed.",
 };
 
 export function groupError(obstacle: GroupObstacle): HttpError {
-  return forbidden(obstacle, obstacleWords[obstacle]);
+  return forbidden(obstacle, errorMessages[obstacle]);
 }
-
-const findAccess = prepared("find seats", (db) =>
-  db
-    .select({ group: groups, membership: memberships })
-    .from(groups)
-    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, param("userId"))))
-    .where(amongIds(groups.id, param("groupIds"))),
-);
 
 async function checkAccess(
   db: Db,
@@ -40,7 +30,11 @@ async function checkAccess(
   groupIds: GroupId[],
   action: GroupAction,
 ): Promise<GroupAccess[]> {
-  const rows = await findAccess(db).execute({ userId, groupIds });
+  const rows = await db
+    .select({ group: groups, membership: memberships })
+    .from(groups)
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, userId)))
+    .where(amongIds(groups.id, groupIds));
   if (rows.length < new Set(groupIds).size) throw missing("group");
   return rows.map(({ group, membership }) => {
     if (!membership) throw groupError("not_member");
@@ -50,26 +44,18 @@ async function checkAccess(
   });
 }
 
-function groupLock(strength: "share" | "no key update") {
-  return prepared(`lock groups for ${strength}`, (db) =>
-    db
-      .select({ id: groups.id })
-      .from(groups)
-      .where(amongIds(groups.id, param("groupIds")))
-      .orderBy(groups.id)
-      .for(strength),
-  );
-}
-
-const groupLocks = { post: groupLock("share"), change: groupLock("no key update") };
-
-/** Posts share the lock; whatever changes a group or its members takes it alone. In id order, against deadlock. */
+/** Posts share the lock, and a change to a group or its members takes it alone. Id order prevents deadlocks. */
 export async function lockGroups(
   { db }: Transaction,
   groupIds: GroupId[],
   purpose: "post" | "change",
 ): Promise<void> {
-  await groupLocks[purpose](db).execute({ groupIds });
+  await db
+    .select({ id: groups.id })
+    .from(groups)
+    .where(amongIds(groups.id, groupIds))
+    .orderBy(groups.id)
+    .for(purpose === "post" ? "share" : "no key update");
 }
 
 /**
@@ -82,11 +68,8 @@ export async function enterGroups(
   groupIds: GroupId[],
   action: GroupAction,
 ): Promise<GroupAccess[]> {
-  const [, accesses] = await together(
-    lockGroups(tx, groupIds, action === "post" ? "post" : "change"),
-    checkAccess(tx.db, userId, groupIds, action),
-  );
-  return accesses;
+  await lockGroups(tx, groupIds, action === "post" ? "post" : "change");
+  return checkAccess(tx.db, userId, groupIds, action);
 }
 
 export function enterGroup(

@@ -1,13 +1,13 @@
-import { randomUUID } from "node:crypto";
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { Group, GroupChange, NewGroup } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { omit, pickBy } from "es-toolkit";
-import { conversations } from "#features/chat/tables";
-import { refuseIfErased } from "#platform/db/erased-ids";
-import { idTaken } from "#platform/errors";
+import { createOnce } from "#platform/create-once";
+import { onlyRow } from "#platform/db/rows";
+import { newId } from "#platform/ids";
+import { createGroupChat } from "#features/chat/conversations";
 import { notifyGroups } from "#features/notifications/notify";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
@@ -23,33 +23,38 @@ import { groups } from "./tables";
 import { readGroup } from "./views";
 
 export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): Promise<Group> {
-  const { id = randomUUID(), description = "", rules = groupTypeWords[input.type].starterRules } = input;
+  const { id = newId("group"), description = "", rules = groupTypeWords[input.type].starterRules } = input;
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    const [created] = await tx.db
-      .insert(groups)
-      .values({
-        ...input,
-        id,
-        description,
-        rules,
-        inviteCode: randomJoinCode(),
-        createdBy: userId,
-        createdAt: tx.now,
-      })
-      .onConflictDoNothing({ target: groups.id })
-      .returning();
-    if (created) {
-      await refuseIfErased(tx.db, id, "group");
-      await consumeRateLimit(tx, "newGroupsPerPerson", userId);
-      const chat = await tx.db.insert(conversations).values({ id, groupId: id }).onConflictDoNothing();
-      if (!chat.rowCount) throw idTaken();
-      await admit(tx, created, userId, { role: "coordinator" });
-      await logAdminAction(tx, id, userId, "created");
-    } else if ((await tx.db.$count(groups, and(eq(groups.id, id), eq(groups.createdBy, userId)))) === 0) {
-      throw idTaken();
-    }
-    return readGroup(tx, userId, id);
+    const read = (): Promise<Group> => readGroup(tx, userId, id);
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "group",
+      idColumn: groups.id,
+      isRepeat: eq(groups.createdBy, userId),
+      read,
+      async create() {
+        await consumeRateLimit(tx, "newGroupsPerPerson", userId);
+        const group = await tx.db
+          .insert(groups)
+          .values({
+            ...input,
+            id,
+            description,
+            rules,
+            inviteCode: randomJoinCode(),
+            createdBy: userId,
+            createdAt: tx.now,
+          })
+          .returning()
+          .then(onlyRow);
+        await createGroupChat(tx, id);
+        await admit(tx, group, userId, { role: "coordinator" });
+        await logAdminAction(tx, id, userId, "created");
+        return read();
+      },
+    });
   });
 }
 

@@ -1,10 +1,10 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { and, eq, ne } from "drizzle-orm";
+import { addTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
-import { noteErased } from "#platform/db/erased-ids";
 import { conflict } from "#platform/errors";
 import { notifyPeople } from "#features/notifications/notify";
-import { takeReportsOutOf } from "#features/reports/erasure";
+import { deleteReportsOnlyIn } from "#features/reports/deletion";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
@@ -31,8 +31,8 @@ export function leaveGroup(runtime: Runtime, userId: UserId, groupId: GroupId): 
 
 async function erase(tx: Transaction, group: GroupRow, lastMemberId: string): Promise<void> {
   const requests = await tx.db.delete(joinRequests).where(waitingFor(group.id)).returning();
-  await takeReportsOutOf(tx, group.id);
-  await noteErased(tx.db, group.id);
+  await deleteReportsOnlyIn(tx, group.id);
+  await addTombstone(tx, group.id, group.createdBy);
   await tx.db.delete(groups).where(eq(groups.id, group.id));
   invalidate(tx, [lastMemberId], "/groups");
   if (requests.length === 0) return;

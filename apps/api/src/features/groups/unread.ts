@@ -15,8 +15,7 @@ function countUpToBadge(rows: SQL): SQL<number> {
 /** Sending a line moves the sender's own read sequence number, so their own are never counted. */
 export function unreadMessages(conversationId: SQLWrapper, readSeq: SQLWrapper): SQL<number> {
   return countUpToBadge(
-    sql`${chatMessages} where ${chatMessages.conversationId} = ${conversationId} and ${chatMessages.seq} > ${readSeq}
-      and not ${chatMessages.deleted}`,
+    sql`${chatMessages} where ${chatMessages.conversationId} = ${conversationId} and ${chatMessages.seq} > ${readSeq}`,
   );
 }
 

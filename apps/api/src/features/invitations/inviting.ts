@@ -1,12 +1,13 @@
-import { randomUUID } from "node:crypto";
 import type { GroupId, InvitationRoundId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationRound, NewInvitations } from "@watch/shared/contracts/invitations";
 import type { Resident } from "@watch/shared/contracts/resident-lists";
 import { rates } from "@watch/shared/limits";
 import { searchKey } from "@watch/shared/rules/search";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNull, or, sql } from "drizzle-orm";
+import { createOnce } from "#platform/create-once";
 import type { Db } from "#platform/db/database";
-import { idTaken, HttpError } from "#platform/errors";
+import { HttpError } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { logAdminAction } from "#features/groups/admin-log";
 import { randomJoinCode } from "#features/groups/codes";
 import { enterGroup } from "#features/groups/gate";
@@ -15,13 +16,12 @@ import type { Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction, type Transaction } from "#platform/transaction";
-import { queueMail } from "./mail";
+import { type Mailing, queueMail } from "./mail";
 import { residentKey, tidyResident } from "@watch/shared/rules/residents";
 import { expiryFrom } from "./status";
-import { type InvitationRow, invitations } from "./tables";
+import { invitations } from "./tables";
 
 type Person = Resident & { email: string | null };
-type Made = Pick<InvitationRow, "id" | "groupId" | "invitedBy" | "mailings">;
 
 /** It differs from group to group, and from the hash of a sign-in, so it links the person to nothing else. */
 export function fingerprintOf(secrets: Secrets, groupId: GroupId, person: Person): string {
@@ -49,18 +49,22 @@ export async function consumeInvitationLimit(tx: Transaction, userId: UserId, co
   }
 }
 
-function madeInRound(db: Db, roundId: InvitationRoundId): Promise<Made[]> {
-  const { id, groupId, invitedBy, mailings } = invitations;
+function invitationsOfRound(db: Db, roundId: InvitationRoundId): Promise<Mailing[]> {
   return db
-    .select({ id, groupId, invitedBy, mailings })
+    .select({ id: invitations.id, mailings: invitations.mailings })
     .from(invitations)
     .where(eq(invitations.roundId, roundId));
+}
+
+function presentRound(id: InvitationRoundId, made: Mailing[], peopleCount: number): InvitationRound {
+  const queued = made.filter(({ mailings }) => mailings > 0).length;
+  return { id, queued, paper: made.length - queued, skipped: Math.max(0, peopleCount - made.length) };
 }
 
 /** One statement with one parameter, however long the list. Whoever has the same fingerprint is passed over. */
 async function insertAll(
   { db, now, runtime }: Transaction,
-  round: { id: string; groupId: GroupId; userId: UserId },
+  round: { id: InvitationRoundId; groupId: GroupId; userId: UserId },
   people: Person[],
 ): Promise<void> {
   const rows = people.map((person) => ({
@@ -85,23 +89,31 @@ export function invite(
   runtime: Runtime,
   userId: UserId,
   groupId: GroupId,
-  { id = randomUUID(), people }: NewInvitations,
+  { id = newId("invitationRound"), people }: NewInvitations,
 ): Promise<InvitationRound> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
     await enterGroup(tx, userId, groupId, "administer");
-    let made = await madeInRound(tx.db, id);
-    if (made.some((row) => row.groupId !== groupId || (row.invitedBy ?? userId) !== userId)) throw idTaken();
-
-    if (made.length === 0) {
-      const tidied = people.map((person) => ({ ...tidyResident(person), email: person.email ?? null }));
-      await insertAll(tx, { id, groupId, userId }, tidied);
-      made = await madeInRound(tx.db, id);
-      await consumeInvitationLimit(tx, userId, made.length);
-      await queueMail(tx, made);
-      if (made.length > 0) await logAdminAction(tx, groupId, userId, "invited", { count: made.length });
-    }
-    const queued = made.filter(({ mailings }) => mailings > 0).length;
-    return { id, queued, paper: made.length - queued, skipped: Math.max(0, people.length - made.length) };
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "round of invitations",
+      idColumn: invitations.roundId,
+      // An accepted invitation no longer says who sent it.
+      isRepeat: and(
+        eq(invitations.groupId, groupId),
+        or(eq(invitations.invitedBy, userId), isNull(invitations.invitedBy)),
+      ),
+      read: async () => presentRound(id, await invitationsOfRound(tx.db, id), people.length),
+      async create() {
+        const tidied = people.map((person) => ({ ...tidyResident(person), email: person.email ?? null }));
+        await insertAll(tx, { id, groupId, userId }, tidied);
+        const made = await invitationsOfRound(tx.db, id);
+        await consumeInvitationLimit(tx, userId, made.length);
+        await queueMail(tx, made);
+        if (made.length > 0) await logAdminAction(tx, groupId, userId, "invited", { count: made.length });
+        return presentRound(id, made, people.length);
+      },
+    });
   });
 }

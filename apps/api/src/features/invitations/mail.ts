@@ -12,7 +12,7 @@ import type { Transaction } from "#platform/transaction";
 import { isOpen } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
-type Mailing = Pick<InvitationRow, "id" | "mailings">;
+export type Mailing = Pick<InvitationRow, "id" | "mailings">;
 
 function isWaiting({ id, mailings }: Mailing): SQL | undefined {
   return and(eq(invitations.id, id), eq(invitations.mailings, mailings), eq(invitations.state, "queued"));

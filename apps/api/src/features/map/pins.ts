@@ -1,4 +1,4 @@
-import type { UserId } from "@watch/shared/contracts/ids";
+import type { AlertId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { MapItem } from "@watch/shared/contracts/map";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { positionOf } from "@watch/shared/rules/alert-position";
@@ -8,9 +8,8 @@ import { viewAlerts } from "#features/alerts/present";
 import { alerts } from "#features/alerts/tables";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { firstRows, seqBefore, toPage } from "#platform/db/paging";
-import { prepared, param } from "#platform/db/prepared";
-import { entriesOnOffer, entryColumns } from "#features/feed/entries";
+import { firstRows, toPage } from "#platform/db/paging";
+import { entryColumns, type FeedEntry, idsOfType, visibleEntriesFrom } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
 import { memberships } from "#features/groups/tables";
 import { reports } from "#features/reports/tables";
@@ -19,16 +18,21 @@ import type { Runtime } from "#platform/runtime";
 const SHOWN_FOR_MS = 30 * millisecondsInDay;
 const EXCERPT_LENGTH = 120;
 
-/** A month of the person's feed is sorted from its index, and only then are things looked up, until the page is full. */
-const pinnedEntries = prepared("page of pins", (db) => {
+/** Sorts a month of the person's feed from its index, then looks up items only until the page is full. */
+async function pageOfPinnedEntries(
+  db: Db,
+  userId: UserId,
+  since: Date,
+  { cursor, limit }: PageQuery,
+): Promise<Page<FeedEntry>> {
   const recent = db
     .selectDistinctOn([feedEntries.seq], entryColumns)
     .from(memberships)
-    .innerJoin(feedEntries, entriesOnOffer)
-    .where(and(eq(memberships.userId, param("userId")), gt(feedEntries.createdAt, param("since"))))
+    .innerJoin(feedEntries, visibleEntriesFrom(cursor))
+    .where(and(eq(memberships.userId, userId), gt(feedEntries.createdAt, since)))
     .orderBy(desc(feedEntries.seq))
     .as("recent");
-  return db
+  const rows = await db
     .select()
     .from(recent)
     .where(
@@ -37,30 +41,21 @@ const pinnedEntries = prepared("page of pins", (db) => {
         when 'alert' then (select lat is not null and not drill from ${alerts} where id = ${recent.id}) end`,
     )
     .orderBy(desc(recent.seq))
-    .limit(firstRows(param("rows")));
-});
+    .limit(firstRows(limit + 1));
+  return toPage(rows, limit, ({ seq }) => seq);
+}
 
-const pinnedReports = prepared("pinned reports", (db) => {
+async function reportPins(db: Db, ids: ReportId[]): Promise<MapItem[]> {
   const { id, lat, lng, category, createdAt, description } = reports;
-  return db
-    .select({
-      id,
-      lat,
-      lng,
-      category,
-      createdAt,
-      excerpt: sql<string>`left(${description}, ${EXCERPT_LENGTH})`,
-    })
+  const excerpt = sql<string>`left(${description}, ${EXCERPT_LENGTH})`;
+  const rows = await db
+    .select({ id, lat, lng, category, createdAt, excerpt })
     .from(reports)
-    .where(amongIds(id, param("ids")));
-});
-
-async function reportPins(db: Db, ids: string[]): Promise<MapItem[]> {
-  const rows = await pinnedReports(db).execute({ ids });
+    .where(amongIds(id, ids));
   return rows.map((row) => ({ ...row, type: "report", createdAt: row.createdAt.toISOString() }));
 }
 
-async function alertPins(db: Db, userId: UserId, ids: string[]): Promise<MapItem[]> {
+async function alertPins(db: Db, userId: UserId, ids: AlertId[]): Promise<MapItem[]> {
   return (await viewAlerts(db, userId, ids)).flatMap((alert) => {
     const position = positionOf(alert);
     const status = alert.status === "active" && alert.closedForMe ? "closed" : alert.status;
@@ -72,19 +67,14 @@ async function alertPins(db: Db, userId: UserId, ids: string[]): Promise<MapItem
 export async function listPins(
   { db, clock }: Runtime,
   userId: UserId,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<MapItem>> {
   const since = new Date(clock.now().getTime() - SHOWN_FOR_MS);
-  const rows = await pinnedEntries(db).execute({
-    userId,
-    since,
-    before: seqBefore(cursor),
-    rows: limit + 1,
-  });
-  const page = toPage(rows, limit, ({ seq }) => seq);
-  const idsOf = (type: MapItem["type"]): string[] =>
-    page.items.filter((entry) => entry.type === type).map(({ id }) => id);
-  const pins = [...(await reportPins(db, idsOf("report"))), ...(await alertPins(db, userId, idsOf("alert")))];
+  const page = await pageOfPinnedEntries(db, userId, since, query);
+  const pins = [
+    ...(await reportPins(db, idsOfType(page, "report"))),
+    ...(await alertPins(db, userId, idsOfType(page, "alert"))),
+  ];
   const pinsById = new Map(pins.map((pin) => [pin.id, pin]));
   return { ...page, items: page.items.flatMap(({ id }) => pinsById.get(id) ?? []) };
 }

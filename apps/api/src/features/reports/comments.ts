@@ -1,16 +1,18 @@
-import { randomUUID } from "node:crypto";
-import type { ReportId, UserId } from "@watch/shared/contracts/ids";
+import type { CommentId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
 import type { NewComment, Report, ReportComment } from "@watch/shared/contracts/reports";
+import { reportApi } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
 import { actionToManage } from "@watch/shared/rules/reports";
 import { and, eq, gt, type SQL } from "drizzle-orm";
+import { addTombstone, createOnce } from "#platform/create-once";
 import type { Db } from "#platform/db/database";
-import { noteErased, refuseIfErased } from "#platform/db/erased-ids";
 import { seqAfter, toPage } from "#platform/db/paging";
 import { onlyRow } from "#platform/db/rows";
 import { nextSeq } from "#platform/db/sequence";
-import { idTaken, missing } from "#platform/errors";
+import { missing } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { groupsAllowing } from "#features/feed/access";
 import { memberIdsOf } from "#features/groups/audience";
 import { lockUser } from "#features/accounts/profile";
@@ -41,8 +43,8 @@ async function loadComments(
   }));
 }
 
-async function tellThreadChanged(tx: Transaction, { id, groupIds }: Report): Promise<void> {
-  invalidate(tx, await memberIdsOf(tx.db, groupIds), `/reports/${id}/comments`);
+async function invalidateComments(tx: Transaction, { id, groupIds }: Report): Promise<void> {
+  invalidate(tx, await memberIdsOf(tx.db, groupIds), pathOf(reportApi.comments, { id }));
 }
 
 export async function listComments(
@@ -61,25 +63,30 @@ export function addComment(
   runtime: Runtime,
   userId: UserId,
   reportId: ReportId,
-  { id = randomUUID(), text }: NewComment,
+  { id = newId("comment"), text }: NewComment,
 ): Promise<ReportComment> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
     const report = await lockReport(tx, reportId);
-    const [created] = await tx.db
-      .insert(reportComments)
-      .values({ id, reportId, authorId: userId, text, seq: nextSeq, createdAt: tx.now })
-      .onConflictDoNothing()
-      .returning({ id: reportComments.id });
-    if (created) {
-      await groupsAllowing(tx.db, userId, report.groupIds, "post");
-      await refuseIfErased(tx.db, id, "comment");
-      await consumeRateLimit(tx, "commentsPerPerson", userId);
-      await tellThreadChanged(tx, report);
-    }
-    const comment = await loadComments(tx.db, eq(reportComments.id, id), 1).then(onlyRow);
-    if (comment.authorId !== userId || comment.reportId !== reportId) throw idTaken();
-    return comment;
+    const read = (): Promise<ReportComment> =>
+      loadComments(tx.db, eq(reportComments.id, id), 1).then(onlyRow);
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "comment",
+      idColumn: reportComments.id,
+      isRepeat: and(eq(reportComments.authorId, userId), eq(reportComments.reportId, reportId)),
+      read,
+      async create() {
+        await groupsAllowing(tx.db, userId, report.groupIds, "post");
+        await consumeRateLimit(tx, "commentsPerPerson", userId);
+        await tx.db
+          .insert(reportComments)
+          .values({ id, reportId, authorId: userId, text, seq: nextSeq, createdAt: tx.now });
+        await invalidateComments(tx, report);
+        return read();
+      },
+    });
   });
 }
 
@@ -87,7 +94,7 @@ export function deleteComment(
   runtime: Runtime,
   userId: UserId,
   reportId: ReportId,
-  id: string,
+  id: CommentId,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const report = await lockReport(tx, reportId);
@@ -95,8 +102,8 @@ export function deleteComment(
     const [comment] = await loadComments(tx.db, which, 1);
     if (!comment) throw missing("comment");
     await groupsAllowing(tx.db, userId, report.groupIds, actionToManage(comment, userId));
-    await noteErased(tx.db, id);
+    await addTombstone(tx, id, comment.authorId);
     await tx.db.delete(reportComments).where(which);
-    await tellThreadChanged(tx, report);
+    await invalidateComments(tx, report);
   });
 }

@@ -1,34 +1,28 @@
+import type { ReportId } from "@watch/shared/contracts/ids";
 import type { Report } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
 import { getTableColumns, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { prepared, param } from "#platform/db/prepared";
+import type { UserRow } from "#features/accounts/tables";
 import { groupIdsOfItem } from "#features/feed/entries";
 import { personBy } from "#features/accounts/person";
 import { reports } from "./tables";
 
-/** Whatever changes one of these values must `reviseReportEntries`, or lists will go on showing the old one. */
-const reportsById = prepared("reports by id", (db) => {
+/** In no particular order. The caller has checked who may see them. */
+export async function loadReports(db: Db, ids: ReportId[]): Promise<Report[]> {
+  if (ids.length === 0) return [];
   const author = personBy(db, reports.authorId);
-  return db
+  const rows = await db
     .select({
       ...getTableColumns(reports),
-      // The driver reads JSON several times faster than an array.
-      photoUrls: sql<string[]>`to_json(${reports.photoUrls})`,
       authorName: author.displayName,
       authorPhotoUrl: author.photoUrl,
       groupIds: groupIdsOfItem("report", reports.id),
     })
     .from(reports)
     .leftJoinLateral(author, sql`true`)
-    .where(amongIds(reports.id, param("ids")));
-});
-
-/** In no particular order. The caller has checked who may see them. */
-export async function loadReports(db: Db, ids: string[]): Promise<Report[]> {
-  if (ids.length === 0) return [];
-  const rows = await reportsById(db).execute({ ids });
+    .where(amongIds(reports.id, ids));
   return rows.map((report) => ({
     ...report,
     authorName: shownName(report.authorName),
@@ -36,4 +30,25 @@ export async function loadReports(db: Db, ids: string[]): Promise<Report[]> {
     createdAt: report.createdAt.toISOString(),
     updatedAt: report.updatedAt.toISOString(),
   }));
+}
+
+/** The response to a repeated post of a report that has been deleted: empty, and in no group. */
+export function presentDeletedReport(id: ReportId, author: UserRow, now: Date): Report {
+  const time = now.toISOString();
+  return {
+    id,
+    authorId: author.id,
+    authorName: shownName(author.displayName),
+    authorPhotoUrl: author.photoUrl,
+    groupIds: [],
+    category: "other",
+    description: "",
+    lat: 0,
+    lng: 0,
+    photoUrls: [],
+    status: "open",
+    occurredAt: time,
+    createdAt: time,
+    updatedAt: time,
+  };
 }

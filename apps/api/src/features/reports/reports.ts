@@ -1,18 +1,19 @@
-import { randomUUID } from "node:crypto";
-import type { UserId } from "@watch/shared/contracts/ids";
+import type { ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
 import type { NewReport, Report, ReportListQuery, ReportStatus } from "@watch/shared/contracts/reports";
+import { reportApi } from "@watch/shared/contracts/reports";
+import { screenPath } from "@watch/shared/contracts/screens";
 import { actionToManage, categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
 import { and, eq, sql } from "drizzle-orm";
+import { createOnce } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { param } from "#platform/db/prepared";
-import { onlyRow } from "#platform/db/rows";
-import { idTaken, invalid, missing } from "#platform/errors";
+import { invalid, missing } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { groupsAllowing, viewItem } from "#features/feed/access";
-import { addToFeeds, entryPager, fillPage, invalidateFeeds } from "#features/feed/entries";
+import { addToFeeds, fillPage, idsOfType, invalidateFeeds, pageOfEntries } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
-import { reviseReportEntries } from "#features/feed/versions";
 import { memberIdsOf } from "#features/groups/audience";
 import { enterGroups, lockGroups } from "#features/groups/gate";
 import { notifyGroups } from "#features/notifications/notify";
@@ -21,67 +22,77 @@ import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { attachPhotos } from "#features/uploads/attachments";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
-import { eraseReports } from "./erasure";
-import { listedReports } from "./listed";
-import { loadReports } from "./present";
+import { deleteReports } from "./deletion";
+import { loadReports, presentDeletedReport } from "./present";
 import { reports } from "./tables";
 
-async function findReport(db: Db, id: string): Promise<Report> {
+async function findReport(db: Db, id: ReportId): Promise<Report> {
   const [report] = await loadReports(db, [id]);
-  if (!report || report.groupIds.length === 0) throw missing("report");
+  if (!report) throw missing("report");
   return report;
 }
 
-/** Makes the writes to one report take turns. Its groups, which can only become fewer, are locked first. */
-export async function lockReport(tx: Transaction, id: string): Promise<Report> {
+/** Locks the groups, then the report. A report never gains a group, so they can be read before the lock. */
+export async function lockReport(tx: Transaction, id: ReportId): Promise<Report> {
   await lockGroups(tx, (await findReport(tx.db, id)).groupIds, "post");
   await tx.db.select({ id: reports.id }).from(reports).where(eq(reports.id, id)).for("no key update");
   return findReport(tx.db, id);
 }
 
-export async function readReport({ db }: Runtime, userId: UserId, id: string): Promise<Report> {
+export async function readReport({ db }: Runtime, userId: UserId, id: ReportId): Promise<Report> {
   return viewItem(db, userId, await findReport(db, id));
 }
 
-const pageReports = entryPager(
-  "reports",
-  sql`${feedEntries.type} = 'report' and (
-    select status = coalesce(${param("status")}, status) and category = coalesce(${param("category")}, category)
-    from ${reports} where id = ${feedEntries.itemId})`,
-);
-
 export async function listReports(
-  runtime: Runtime,
+  { db }: Runtime,
   userId: UserId,
   { status, category, ...query }: ReportListQuery,
 ): Promise<Page<Report>> {
-  const page = await pageReports(runtime.db, userId, query, { status, category });
-  return fillPage(page, await listedReports(runtime, page.items));
+  const filter = and(status && eq(reports.status, status), category && eq(reports.category, category));
+  // A subquery for each entry keeps the planner on the feed's index.
+  const matches =
+    filter && sql`(select ${filter} from ${reports} where ${reports.id} = ${feedEntries.itemId})`;
+  const page = await pageOfEntries(db, userId, query, and(eq(feedEntries.type, "report"), matches));
+  return fillPage(page, await loadReports(db, idsOfType(page, "report")));
 }
 
 export function postReport(runtime: Runtime, userId: UserId, input: NewReport): Promise<Report> {
-  const { id = randomUUID(), groupIds, ...fields } = input;
+  const { id = newId("report"), groupIds, ...fields } = input;
   const occurredAt = new Date(fields.occurredAt);
   return inTransaction(runtime, async (tx) => {
     const { db, now } = tx;
     const fault = occurredAtFault(occurredAt, now);
     if (fault) throw invalid({ occurredAt: fault });
-    await lockUser(tx, userId);
-    const [created] = await db
-      .insert(reports)
-      .values({ ...fields, id, authorId: userId, occurredAt, status: "open", createdAt: now, updatedAt: now })
-      .onConflictDoNothing()
-      .returning({ id: reports.id });
-    if (created) {
-      await enterGroups(tx, userId, groupIds, "post");
-      await consumeRateLimit(tx, "reportsPerPerson", userId);
-      await attachPhotos(tx, userId, fields.photoUrls, id);
-      await addToFeeds(tx, { itemId: id, type: "report", authorId: userId }, groupIds);
-    }
-    const report = await loadReports(db, [id]).then(onlyRow);
-    if (report.authorId !== userId) throw idTaken();
-    if (created) await announce(tx, report);
-    return report;
+    const author = await lockUser(tx, userId);
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "report",
+      idColumn: reports.id,
+      isRepeat: eq(reports.authorId, userId),
+      read: () => findReport(db, id),
+      whenDeleted: () => presentDeletedReport(id, author, now),
+      async create() {
+        await enterGroups(tx, userId, groupIds, "post");
+        await consumeRateLimit(tx, "reportsPerPerson", userId);
+        await db
+          .insert(reports)
+          .values({
+            ...fields,
+            id,
+            authorId: userId,
+            occurredAt,
+            status: "open",
+            createdAt: now,
+            updatedAt: now,
+          });
+        await attachPhotos(tx, userId, fields.photoUrls, id);
+        await addToFeeds(tx, { itemId: id, type: "report", authorId: userId }, groupIds);
+        const report = await findReport(db, id);
+        await announce(tx, report);
+        return report;
+      },
+    });
   });
 }
 
@@ -93,21 +104,20 @@ async function announce(tx: Transaction, report: Report): Promise<void> {
     title: `New report: ${categoryWords[category]}`,
     // Not the description, in which people write addresses.
     body: `${authorName} has posted a report. Open it to see what happened and where.`,
-    path: `/reports/${id}`,
+    path: screenPath("Report", { reportId: id }),
     subjectId: id,
     authorId,
   });
 }
 
-async function showChange(tx: Transaction, { id, groupIds }: Report): Promise<void> {
-  await reviseReportEntries(tx, eq(feedEntries.itemId, id));
-  await invalidateFeeds(tx, groupIds, "/reports", `/reports/${id}`);
+async function invalidateReport(tx: Transaction, { id, groupIds }: Report): Promise<void> {
+  await invalidateFeeds(tx, groupIds, pathOf(reportApi.list), pathOf(reportApi.read, { id }));
 }
 
 export function setReportStatus(
   runtime: Runtime,
   userId: UserId,
-  id: string,
+  id: ReportId,
   status: ReportStatus,
 ): Promise<Report> {
   return inTransaction(runtime, async (tx) => {
@@ -115,13 +125,13 @@ export function setReportStatus(
     await groupsAllowing(tx.db, userId, report.groupIds, actionToManage(report, userId));
     if (report.status === status) return report;
     await tx.db.update(reports).set({ status, updatedAt: tx.now }).where(eq(reports.id, id));
-    await showChange(tx, report);
+    await invalidateReport(tx, report);
     return { ...report, status, updatedAt: tx.now.toISOString() };
   });
 }
 
 /** The author deletes it everywhere. A coordinator takes it out of their own groups only. */
-export function deleteReport(runtime: Runtime, userId: UserId, id: string): Promise<void> {
+export function deleteReport(runtime: Runtime, userId: UserId, id: ReportId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { db } = tx;
     const report = await lockReport(tx, id);
@@ -130,7 +140,7 @@ export function deleteReport(runtime: Runtime, userId: UserId, id: string): Prom
     await db
       .delete(feedEntries)
       .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
-    await showChange(tx, report);
-    if (groupIds.length === report.groupIds.length) await eraseReports(tx, [id]);
+    await invalidateReport(tx, report);
+    if (groupIds.length === report.groupIds.length) await deleteReports(tx, [id]);
   });
 }

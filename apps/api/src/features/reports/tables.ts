@@ -4,10 +4,7 @@ import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core
 import { seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
-/**
- * Its groups are in `feed_entries`. A deleted report is in none and is emptied, but keeps its id,
- * so that a late retry of the post cannot bring it back.
- */
+/** Its groups are in `feed_entries`. */
 export const reports = pgTable(
   "reports",
   {

@@ -27,23 +27,23 @@ export async function attachPhotos(
   }
 }
 
-async function erasePhotos(tx: Transaction, which: SQL | undefined): Promise<void> {
-  const erased = await tx.db
+async function deletePhotos(tx: Transaction, which: SQL | undefined): Promise<void> {
+  const deleted = await tx.db
     .update(uploads)
-    .set({ expiresAt: new Date(0) })
+    .set({ reportId: null, expiresAt: new Date(0) })
     .where(which)
     .returning({ id: uploads.id });
   // The rows stay for the chore, which finishes the job if the server stops just here.
-  tx.afterCommit(() => removePhotoFiles(tx.runtime.settings, erased));
+  tx.afterCommit(() => removePhotoFiles(tx.runtime.settings, deleted));
 }
 
-export function eraseReportPhotos(tx: Transaction, reportIds: ReportId[]): Promise<void> {
-  return erasePhotos(tx, amongIds(uploads.reportId, reportIds));
+export function deleteReportPhotos(tx: Transaction, reportIds: ReportId[]): Promise<void> {
+  return deletePhotos(tx, amongIds(uploads.reportId, reportIds));
 }
 
 /** Erases a person's profile photo and whatever they never attached. Call it before deleting their row. */
 export function erasePersonalPhotos(tx: Transaction, userId: UserId): Promise<void> {
-  return erasePhotos(tx, and(eq(uploads.ownerId, userId), isNull(uploads.reportId)));
+  return deletePhotos(tx, and(eq(uploads.ownerId, userId), isNull(uploads.reportId)));
 }
 
 /** Erases the old photo and keeps the new one. Call with the user locked. */
@@ -53,7 +53,7 @@ export async function swapProfilePhoto(
   url: string | null,
 ): Promise<void> {
   if (url === user.photoUrl) return;
-  if (user.photoUrl) await erasePhotos(tx, eq(uploads.id, basename(user.photoUrl)));
+  if (user.photoUrl) await deletePhotos(tx, eq(uploads.id, basename(user.photoUrl)));
   if (url) await attachPhotos(tx, user.id, [url], null);
 }
 

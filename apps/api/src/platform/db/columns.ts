@@ -1,4 +1,4 @@
-import { SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { type AnyColumn, SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { bigint, customType, timestamp } from "drizzle-orm/pg-core";
 
 /** A point in time. It has no default, because times come from the server's clock and not the database's. */
@@ -31,8 +31,8 @@ export function amongIds(column: SQLWrapper, ids: Ids): SQL {
 }
 
 /** Aggregates ids into one value, which is several times quicker to read than 2,000 rows. */
-export function idList(column: SQLWrapper): SQL<string[]> {
+export function idList<Id extends string>(column: AnyColumn<{ data: Id }>): SQL<Id[]> {
   return sql`coalesce(string_agg(${column}::text, ','), '')`.mapWith((ids: string) =>
-    ids ? [...new Set(ids.split(","))] : [],
+    ids ? [...new Set(ids.split(",") as Id[])] : [],
   );
 }

@@ -1,4 +1,5 @@
-import { pgSequence, pgTable, uuid } from "drizzle-orm/pg-core";
+import type { UserId } from "@watch/shared/contracts/ids";
+import { index, pgSequence, pgTable, uuid } from "drizzle-orm/pg-core";
 
 /**
  * One counter orders joins and posts. "Was a member when it was sent" is then a comparison of two sequence numbers,
@@ -6,5 +7,9 @@ import { pgSequence, pgTable, uuid } from "drizzle-orm/pg-core";
  */
 export const timeline = pgSequence("timeline");
 
-/** The ids of deleted things that keep no row of their own. */
-export const erasedIds = pgTable("erased_ids", { id: uuid().primaryKey() });
+/** The id of each thing that was deleted, or withdrawn before it arrived. See `createOnce`. */
+export const tombstones = pgTable(
+  "tombstones",
+  { id: uuid().primaryKey(), creatorId: uuid().$type<UserId>() },
+  (table) => [index().on(table.creatorId)],
+);

@@ -1,0 +1,62 @@
+import type { UserId } from "@watch/shared/contracts/ids";
+import { eq, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { onlyRow } from "./db/rows";
+import { tombstones } from "./db/tables";
+import { idTaken, missing } from "./errors";
+import type { Transaction } from "./transaction";
+
+export interface RepeatableCreate<Result> {
+  id: string;
+  userId: UserId;
+  /** What is created, as the 404 names it. */
+  thing: string;
+  /** The column that stores the id. */
+  idColumn: PgColumn;
+  /** Whether a stored row with this id came from the same request, usually by comparing its creator. */
+  isRepeat: SQL | undefined;
+  /** Runs the first time only. Permission checks, rate limits and notifications belong here. */
+  create(): Promise<Result>;
+  /** The response to a repeat. */
+  read(): Promise<Result>;
+  /** The response to the creator's repeat after a deletion. Without it, that is a 404. */
+  whenDeleted?(): Result;
+}
+
+/**
+ * Runs a create whose id comes from the client, which sends it again if the response is lost. Anyone but
+ * the creator gets 409. Call it with the user locked, so that their repeats wait for one another. If two
+ * people race for an id, the loser's insert fails and the transaction starts again.
+ */
+export async function createOnce<Result>(
+  tx: Transaction,
+  request: RepeatableCreate<Result>,
+): Promise<Result> {
+  const { id, userId, idColumn } = request;
+  const { isRepeat } = await tx.db
+    .select({ isRepeat: sql<boolean | null>`bool_and((${request.isRepeat}) is true)` })
+    .from(idColumn.table)
+    .where(eq(idColumn, id))
+    .then(onlyRow);
+  if (isRepeat) return request.read();
+  if (isRepeat === false) throw idTaken();
+
+  const [tombstone] = await tx.db.select().from(tombstones).where(eq(tombstones.id, id));
+  if (!tombstone) return request.create();
+  if (tombstone.creatorId === userId && request.whenDeleted) return request.whenDeleted();
+  throw (tombstone.creatorId ?? userId) === userId ? missing(request.thing) : idTaken();
+}
+
+/** Call it when deleting anything that `createOnce` made, so that a late repeat cannot bring it back. */
+export async function addTombstone({ db }: Transaction, id: string, creatorId: UserId | null): Promise<void> {
+  await db.insert(tombstones).values({ id, creatorId }).onConflictDoNothing();
+}
+
+export async function hasTombstone({ db }: Transaction, id: string): Promise<boolean> {
+  return (await db.$count(tombstones, eq(tombstones.id, id))) > 0;
+}
+
+/** For deleting an account. The platform's tables cannot refer to `users`, so no foreign key does this. */
+export async function disownTombstones({ db }: Transaction, userId: UserId): Promise<void> {
+  await db.update(tombstones).set({ creatorId: null }).where(eq(tombstones.creatorId, userId));
+}
