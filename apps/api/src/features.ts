@@ -11,7 +11,6 @@ import { confirmSession, forgetExpiredSessions, identify } from "./features/acco
 import { forgetExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
 import { checklistRoutes } from "./features/checklists/routes";
 import { calendarRoutes } from "./features/calendar/routes";
-import type { FeedPorts } from "./features/feed/feed";
 import { feedRoutes } from "./features/feed/routes";
 import { groupRoutes } from "./features/groups/routes";
 import { healthRoutes } from "./platform/health/routes";
@@ -30,6 +29,7 @@ import type { Job } from "./platform/outbox/jobs";
 import { accountRoutes } from "./features/accounts/routes";
 import type { SocketCommand } from "./platform/realtime/sockets";
 import { loadReports } from "./features/reports/present";
+import type { Hooks } from "./platform/runtime";
 import { reportRoutes } from "./features/reports/routes";
 import { deleteEndedWindows } from "./platform/rate-limit/rate-limit";
 import { clearUnusedPhotos } from "./features/uploads/attachments";
@@ -39,10 +39,12 @@ import { uploadRoutes } from "./features/uploads/routes";
 
 export const authentication: Authentication = { identify, confirmSession };
 
-const feedPorts: FeedPorts = {
-  report: ({ db }, _viewerId, ids) => loadReports(db, ids),
-  alert: ({ db }, viewerId, ids) => viewAlerts(db, viewerId, ids),
-  alarm: ({ db, clock }, _viewerId, ids) => loadAlarmNotices(db, ids, clock.now()),
+export const hooks: Hooks = {
+  feed: {
+    report: ({ db }, _viewerId, ids) => loadReports(db, ids),
+    alert: ({ db }, viewerId, ids) => viewAlerts(db, viewerId, ids),
+    alarm: ({ db, clock }, _viewerId, ids) => loadAlarmNotices(db, ids, clock.now()),
+  },
 };
 
 export const routes: Route[] = [
@@ -56,7 +58,7 @@ export const routes: Route[] = [
   ...uploadRoutes,
   ...reportRoutes,
   ...alarmRoutes,
-  ...feedRoutes(feedPorts),
+  ...feedRoutes,
   ...chatRoutes,
   ...calendarRoutes,
   ...checklistRoutes,

@@ -10,6 +10,12 @@ export interface Clock {
   now(): Date;
 }
 
+/**
+ * What a feature needs from the features that import it. It adds its part to this interface in its
+ * `hooks.ts`, and `features.ts` supplies the functions.
+ */
+export interface Hooks {}
+
 /** Everything that a service may use. It is passed in, so that several servers can run in one process. */
 export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull"> {
   settings: Settings;
@@ -19,6 +25,7 @@ export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull
   log: Logger;
   secrets: Secrets;
   mailer: Mailer;
+  hooks: Hooks;
   push: PushGateway;
   broadcaster: Broadcaster;
   wakeOutbox(lane: string): void;

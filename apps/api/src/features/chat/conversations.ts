@@ -37,7 +37,7 @@ function selectChats(db: Db, userId: UserId, only: SQL | undefined) {
   const mine = unionAll(
     db
       .select({
-        chatId: memberships.groupId,
+        chatId: sql<ConversationId>`${memberships.groupId}`.as("chat_id"),
         readSeq: memberships.chatReadSeq,
         listed: sql<boolean>`true`.as("listed"),
       })

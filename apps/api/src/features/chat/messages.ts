@@ -99,7 +99,7 @@ export function deleteMessage(
       tx,
       await readersOf(tx.db, chat),
       pathOf(chatApi.list),
-      pathOf(chatApi.lines, { id: conversationId }),
+      pathOf(chatApi.messages, { id: conversationId }),
     );
   });
 }

@@ -8,33 +8,23 @@ import { viewGroup } from "#features/groups/gate";
 import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
-import { type FeedItemIds, type FeedItemType, fillPage, idsOfType, pageOfEntries } from "./entries";
+import { fillPage, idsOfType, pageOfEntries } from "./entries";
 import { feedEntries } from "./tables";
-
-/** How to load each type of item, in any order. The features that own them import this one. */
-export type FeedPorts = {
-  [Type in FeedItemType]: (
-    runtime: Runtime,
-    viewerId: UserId,
-    ids: FeedItemIds[Type][],
-  ) => Promise<Omit<Extract<FeedItem, { type: Type }>, "type">[]>;
-};
 
 /** One group's feed, or without a group, Home's. */
 export async function readFeed(
   runtime: Runtime,
-  load: FeedPorts,
   userId: UserId,
   query: PageQuery,
   groupId?: GroupId,
 ): Promise<Page<FeedItem>> {
-  const { db } = runtime;
+  const { db, hooks } = runtime;
   if (groupId) await viewGroup(db, userId, groupId, "read");
   const page = await pageOfEntries(db, userId, query, groupId && eq(memberships.groupId, groupId));
   const [reports, alerts, alarms] = await Promise.all([
-    load.report(runtime, userId, idsOfType(page, "report")),
-    load.alert(runtime, userId, idsOfType(page, "alert")),
-    load.alarm(runtime, userId, idsOfType(page, "alarm")),
+    hooks.feed.report(runtime, userId, idsOfType(page, "report")),
+    hooks.feed.alert(runtime, userId, idsOfType(page, "alert")),
+    hooks.feed.alarm(runtime, userId, idsOfType(page, "alarm")),
   ]);
   return fillPage<FeedItem>(page, [
     ...reports.map((report) => ({ ...report, type: "report" as const })),

@@ -1,4 +1,4 @@
-import type { AlertId, ReportId, UserId } from "@watch/shared/contracts/ids";
+import type { AlertId, FeedItemId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { MapItem } from "@watch/shared/contracts/map";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { positionOf } from "@watch/shared/rules/alert-position";
@@ -75,6 +75,6 @@ export async function listPins(
     ...(await reportPins(db, idsOfType(page, "report"))),
     ...(await alertPins(db, userId, idsOfType(page, "alert"))),
   ];
-  const pinsById = new Map(pins.map((pin) => [pin.id, pin]));
+  const pinsById = new Map<FeedItemId, MapItem>(pins.map((pin) => [pin.id, pin]));
   return { ...page, items: page.items.flatMap(({ id }) => pinsById.get(id) ?? []) };
 }

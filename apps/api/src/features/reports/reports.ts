@@ -75,17 +75,15 @@ export function postReport(runtime: Runtime, userId: UserId, input: NewReport): 
       async create() {
         await enterGroups(tx, userId, groupIds, "post");
         await consumeRateLimit(tx, "reportsPerPerson", userId);
-        await db
-          .insert(reports)
-          .values({
-            ...fields,
-            id,
-            authorId: userId,
-            occurredAt,
-            status: "open",
-            createdAt: now,
-            updatedAt: now,
-          });
+        await db.insert(reports).values({
+          ...fields,
+          id,
+          authorId: userId,
+          occurredAt,
+          status: "open",
+          createdAt: now,
+          updatedAt: now,
+        });
         await attachPhotos(tx, userId, fields.photoUrls, id);
         await addToFeeds(tx, { itemId: id, type: "report", authorId: userId }, groupIds);
         const report = await findReport(db, id);
