@@ -1,14 +1,15 @@
 import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
-import { emptyDatabaseCache } from "@watch/api/platform/bundled-files";
-import { databaseFolder, openEmbeddedPools } from "@watch/api/platform/db/embedded/embedded-pools";
-import { createLog } from "@watch/api/platform/log";
+import { openEmbeddedPostgres } from "@watch/embedded-postgres/open";
+import { databaseFolder, emptyDatabaseCache } from "@watch/embedded-postgres/paths";
 import { extract } from "tar";
 
 /** Saves a server's first start the seconds that it takes to make an embedded database. For tests under Bun. */
 export async function placeEmptyDatabase(dataDir: string): Promise<void> {
   // The first database in memory leaves the empty one behind.
-  if (!existsSync(emptyDatabaseCache)) await (await openEmbeddedPools(null, createLog())).close();
+  if (!existsSync(emptyDatabaseCache)) {
+    await (await openEmbeddedPostgres({ dataDir: null, onBackgroundError: console.error })).close();
+  }
   const folder = databaseFolder(dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await extract({ file: emptyDatabaseCache, cwd: folder, preserveOwner: false });

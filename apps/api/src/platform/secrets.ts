@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { CompactEncrypt, compactDecrypt } from "jose";
 import { z } from "zod";
 import { SECRETS } from "./files/data-folder";
-import { syncPath } from "./files/sync-path";
+import { syncPath } from "@watch/durable-files/sync-path";
 
 export interface Secrets {
   accessTokenKey: CryptoKey;

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { publishDraft } from "#platform/files/sync-path";
+import { publishDraft } from "@watch/durable-files/sync-path";
 
 export function streetFilePath(dataDir: string): string {
   return join(dataDir, "map", "streets.pmtiles");

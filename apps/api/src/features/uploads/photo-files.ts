@@ -3,7 +3,7 @@ import { mkdir, open } from "node:fs/promises";
 import { join } from "node:path";
 import type { Settings } from "#platform/settings";
 import { PHOTOS } from "#platform/files/data-folder";
-import { syncPath } from "#platform/files/sync-path";
+import { syncPath } from "@watch/durable-files/sync-path";
 
 function photoFolder({ dataDir }: Settings): string {
   return join(dataDir, PHOTOS);

@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { Db } from "#platform/db/database";
-import { DataFolderInUse } from "#platform/db/embedded/folder-lock";
+import { DataFolderInUse } from "#platform/db/embedded";
 import type { Settings } from "#platform/settings";
 import { SECRETS } from "#platform/files/data-folder";
 import { appointCoordinator } from "#features/groups/roles";
@@ -9,7 +10,7 @@ import { groups } from "#features/groups/tables";
 import { type RunningServer, startServer } from "../../server";
 import { OperatorError } from "#platform/operator-error";
 
-async function findGroupId(db: Db, nameOrId: string): Promise<string> {
+async function findGroupId(db: Db, nameOrId: string): Promise<GroupId> {
   const all = await db
     .select({ id: groups.id, name: groups.name, members: groups.memberCount })
     .from(groups)
@@ -25,8 +26,8 @@ async function findGroupId(db: Db, nameOrId: string): Promise<string> {
   throw new OperatorError([heading, ...lines].join("\n"));
 }
 
-/** Joins in as a server that takes no requests and does no jobs, so the change follows the usual rules. */
-async function startSilentServer(settings: Settings): Promise<RunningServer> {
+/** Starts a server on a spare loopback port, with no jobs, so that the change follows the usual rules. */
+async function startServerWithoutJobs(settings: Settings): Promise<RunningServer> {
   if (!existsSync(join(settings.dataDir, SECRETS))) {
     throw new OperatorError(
       `There is no data in ${settings.dataDir}. Run this with the server's own settings.`,
@@ -43,7 +44,7 @@ async function startSilentServer(settings: Settings): Promise<RunningServer> {
 }
 
 export async function appoint(settings: Settings, address: string, group: string): Promise<void> {
-  const server = await startSilentServer(settings);
+  const server = await startServerWithoutJobs(settings);
   try {
     const { runtime } = server;
     const appointed = await appointCoordinator(runtime, await findGroupId(runtime.db, group), address);

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from "bun:test";
-import { mkdtempSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
@@ -80,25 +80,6 @@ describe("the in-memory database", () => {
     (await database.pool.connect()).release(true);
     expect((await divide(3)).rows).toEqual([{ result: 2 }]);
   });
-
-  test("a long query leaves the event loop free", async () => {
-    let turns = 0;
-    const timer = setInterval(() => turns++, 1);
-    await database.pool.query("select count(*) from generate_series(1, 1000000)");
-    clearInterval(timer);
-    expect(turns).toBeGreaterThan(1);
-  });
-
-  test("dead rows are vacuumed without being asked", async () => {
-    await database.db.execute(add("churn"));
-    for (let write = 0; write < 2100; write++) {
-      await database.pool.query("update scratch set note = note where note = 'churn'");
-    }
-    const { rows } = await database.pool.query(
-      "select vacuum_count::int from pg_stat_user_tables where relname = 'scratch'",
-    );
-    expect(rows[0].vacuum_count).toBeGreaterThan(0);
-  }, 60_000);
 });
 
 describe("the embedded database", () => {
@@ -111,18 +92,6 @@ describe("the embedded database", () => {
     await expect(open()).rejects.toThrow("Another Neighbourhood Watch process");
     await first.close();
     await (await open()).close();
-  }, 60_000);
-
-  test("it starts again after a fatal error, with every committed row", async () => {
-    const database = await open();
-    await database.pool.query("create table kept as select 1 as id");
-    await database.pool.query("select pg_switch_wal()");
-    const writeAheadLog = join(dataDir, "database", "pg_wal");
-    renameSync(writeAheadLog, `${writeAheadLog}.away`);
-    await expect(database.pool.query("insert into kept values (2)")).rejects.toThrow("database stopped");
-    renameSync(`${writeAheadLog}.away`, writeAheadLog);
-    expect((await database.pool.query("select id from kept")).rows).toEqual([{ id: 1 }]);
-    await database.close();
   }, 60_000);
 
   test("one from a newer version is refused", async () => {

@@ -2,7 +2,7 @@ import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import type pg from "pg";
 import type { Logger } from "pino";
-import { openEmbeddedPools } from "./embedded/embedded-pools";
+import { openEmbeddedPools } from "./embedded";
 import { migrateToCurrentFormat, withMigrationLock } from "./migrate";
 import { onWireMessage, openPostgresPools } from "./pools";
 import { type Started, together } from "./together";

@@ -1,14 +1,14 @@
 import { readFile, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { OperatorError } from "#platform/operator-error";
-import { copyLiveFolder } from "#platform/files/copy-live-folder";
+import { copyLiveFolder } from "@watch/durable-files/copy-live-folder";
+import { EmbeddedPostgresError } from "./errors";
 
 const ATTEMPTS = 10;
 const WRITE_AHEAD_LOG = "pg_wal";
 
 /**
- * Copies the database's folder without pausing whoever is using it, so that no alert waits for a
- * backup. With the write-ahead log copied last, the copy recovers as if from a power cut. That holds
+ * Copies the database's folder without pausing the process that is using it.
+ * With the write-ahead log copied last, the copy recovers as if from a power cut. That holds
  * unless a checkpoint, which rewrites the control file, trimmed the log meanwhile.
  */
 export async function snapshotFolder(folder: string, copy: string): Promise<void> {
@@ -20,5 +20,7 @@ export async function snapshotFolder(folder: string, copy: string): Promise<void
     if (before.equals(await readControlFile())) return;
     await rm(copy, { recursive: true });
   }
-  throw new OperatorError("The database is changing too fast to copy. Try again at a quieter moment.");
+  throw new EmbeddedPostgresError(
+    "The database is changing too fast to copy. Try again at a quieter moment.",
+  );
 }

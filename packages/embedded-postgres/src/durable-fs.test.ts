@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { openFolder } from "./cluster";
 
 test("each commit is synced to disk once before it is acknowledged, and a read never", async () => {
-  const folder = fs.mkdtempSync(join(tmpdir(), "watch-fsync-"));
+  const folder = fs.mkdtempSync(join(tmpdir(), "embedded-fsync-"));
   const pglite = await openFolder(folder);
   await pglite.exec("create table scratch (id int)");
   const fsync = spyOn(fs, "fsyncSync");

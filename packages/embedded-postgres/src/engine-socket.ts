@@ -1,7 +1,7 @@
 import { Duplex } from "node:stream";
 import type { Engine, EngineThread } from "./engine";
 
-/** What `pg` takes for a network socket: it carries the wire protocol to the worker thread. */
+/** Stands in for `pg`'s network socket, and carries the wire protocol to the worker thread. */
 export class EngineSocket extends Duplex {
   readonly #engine: Engine;
   #thread: EngineThread | null = null;
