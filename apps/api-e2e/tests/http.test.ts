@@ -17,6 +17,14 @@ test("health and the OpenAPI document need no token", async () => {
   ]);
 });
 
+test("each route lists its own failures", async () => {
+  const { paths } = await ok(anyone.get("/openapi.json"));
+  const statuses = ({ responses }) => Object.keys(responses).join(" ");
+  expect(statuses(paths["/about"].get)).toBe("200 503");
+  expect(statuses(paths["/groups/{id}"].get)).toBe("200 401 403 404 503");
+  expect(statuses(paths["/alerts"].post)).toBe("201 400 401 403 404 409 413 422 429 503");
+});
+
 test("the API reference is served from this server alone", async () => {
   expect(String(await ok(anyone.get("/docs")))).not.toMatch(/https?:\/\//);
   expect((await anyone.get("/docs/scalar.js")).status).toBe(200);

@@ -10,6 +10,7 @@ import { authentication, chores, hooks, jobs, socketCommands } from "./features"
 import { createLog } from "./platform/log";
 import { smtpMailer, terminalMailer } from "./platform/mail/mailer";
 import { localPushGateway } from "./features/notifications/push-gateway";
+import { parsingPayloads } from "./platform/broadcaster";
 import { startChores } from "./platform/outbox/chores";
 import type { Lane } from "./platform/outbox/jobs";
 import { startOutbox } from "./platform/outbox/worker";
@@ -61,7 +62,7 @@ export async function startServer(
   }
   const url = urlOf(http.address() as AddressInfo);
 
-  const broadcaster = peers?.broadcaster ?? socketBroadcaster(io);
+  const broadcaster = parsingPayloads(peers?.broadcaster ?? socketBroadcaster(io));
   const runtime: Runtime = {
     settings,
     publicUrl: settings.publicUrl ?? url,

@@ -1,3 +1,4 @@
+import { UNDECLARED_STATUS } from "@watch/api/platform/http/declared-errors";
 import { readSettings } from "@watch/api/platform/settings";
 import { createLog } from "@watch/api/platform/log";
 import type { Runtime } from "@watch/api/platform/runtime";
@@ -69,6 +70,8 @@ export async function startTestServer({ durable, env }: InProcessOptions = {}): 
     stop: async () => {
       await running.stop();
       await Promise.all([mailbox.close(), scratch.remove()]);
+      const undeclared = logLines.filter((line) => line.includes(UNDECLARED_STATUS));
+      if (undeclared.length > 0) throw new Error(`Add to the endpoint's \`errors\`:\n${undeclared.join("")}`);
     },
   };
 }

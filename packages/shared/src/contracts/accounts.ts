@@ -45,5 +45,5 @@ export const accountApi = {
     body: profileChange,
     response: me,
   }),
-  erase: endpoint({ method: "DELETE", path: "/me", summary: "Delete your account" }),
+  erase: endpoint({ method: "DELETE", path: "/me", summary: "Delete your account", errors: [409] }),
 };

@@ -52,12 +52,14 @@ export const alarmApi = {
     status: 201,
     body: newAlarmNotice,
     response: alarmNotice,
+    errors: [403, 409, 429],
   }),
   read: endpoint({
     method: "GET",
     path: "/alarm-notices/:id",
     summary: "Read an alarm notice",
     response: alarmNotice,
+    errors: [403],
   }),
   change: endpoint({
     method: "PATCH",
@@ -65,5 +67,6 @@ export const alarmApi = {
     summary: "Say whether your alarm was false or real",
     body: z.object({ status: alarmStatus }),
     response: alarmNotice,
+    errors: [403, 409, 429],
   }),
 };

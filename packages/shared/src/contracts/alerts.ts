@@ -4,12 +4,19 @@ import { endpoint } from "./endpoint";
 import { distinctIds, instant, latitude, line, longitude, paragraph, targetGroupIds } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
+import { withFallback } from "./tolerance";
 
 /** In the order in which they are offered. */
 export const alertKinds = ["crime", "scared", "injury", "fire"] as const;
 
 export const alertKind = z.enum(alertKinds);
 export type AlertKind = z.output<typeof alertKind>;
+
+/** An alert of a kind that only a newer server knows still rings, and is shown as an emergency. */
+export const shownAlertKind = withFallback(alertKind, "unknown");
+export type ShownAlertKind = z.output<typeof shownAlertKind>;
+
+export const alertStatus = z.enum(["active", "resolved"]);
 
 export const chosenOutcome = z.enum(["safe", "help_arrived", "mistake"]);
 /** `unconfirmed`: it ended by itself, and nobody said that the sender is safe. */
@@ -30,7 +37,7 @@ export type ResponseStatus = z.output<typeof responseStatus>;
 export const alertResponse = z.object({
   delivered: z.boolean(),
   seen: z.boolean(),
-  answer: helpAnswer.nullable(),
+  answer: withFallback(helpAnswer.nullable(), null),
   called112: z.boolean(),
 });
 export type AlertResponse = z.output<typeof alertResponse>;
@@ -44,7 +51,7 @@ export const alert = z.object({
   senderId: ids.user.nullable(),
   senderName: z.string(),
   groupIds: z.array(ids.group),
-  kind: alertKind,
+  kind: shownAlertKind,
   drill: z.boolean(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -54,10 +61,11 @@ export const alert = z.object({
   homeAddress: z.string().nullable(),
   awayFromHome: z.boolean(),
   cannotTalk: z.boolean(),
-  senderCall: senderCall.nullable(),
+  senderCall: withFallback(senderCall.nullable(), null),
   note: z.string(),
-  status: z.enum(["active", "resolved"]),
-  outcome: alertOutcome.nullable(),
+  // What the app cannot read is never taken for an all-clear.
+  status: withFallback(alertStatus, "active"),
+  outcome: withFallback(alertOutcome.nullable(), "unconfirmed"),
   /** It has ended, but its sender has another alert that has not. Whatever the outcome, that is no all-clear. */
   anotherIsActive: z.boolean(),
   /** When Send was pressed. On a bad signal this is well before `createdAt`. */
@@ -155,7 +163,7 @@ export type NewClosure = z.output<typeof newClosure>;
 export const newDrill = z.object({ id: ids.alert.optional(), kind: alertKind });
 export type NewDrill = z.output<typeof newDrill>;
 
-export const alertListQuery = pageQuery.extend({ status: alert.shape.status.optional() });
+export const alertListQuery = pageQuery.extend({ status: alertStatus.optional() });
 export type AlertListQuery = z.output<typeof alertListQuery>;
 
 export const alertApi = {
@@ -167,6 +175,7 @@ export const alertApi = {
     status: 201,
     body: newAlert,
     response: addressedAlert,
+    errors: [403, 409, 429],
   }),
   list: endpoint({
     method: "GET",
@@ -175,7 +184,13 @@ export const alertApi = {
     query: alertListQuery,
     response: pageOf(alertView),
   }),
-  read: endpoint({ method: "GET", path: "/alerts/:id", summary: "Read an alert", response: alertView }),
+  read: endpoint({
+    method: "GET",
+    path: "/alerts/:id",
+    summary: "Read an alert",
+    response: alertView,
+    errors: [403],
+  }),
   change: endpoint({
     method: "PATCH",
     path: "/alerts/:id",
@@ -183,6 +198,7 @@ export const alertApi = {
     urgent: true,
     body: alertChange,
     response: addressedAlert,
+    errors: [403, 409, 429],
   }),
   resolve: endpoint({
     method: "POST",
@@ -191,6 +207,7 @@ export const alertApi = {
     urgent: true,
     body: z.object({ outcome: chosenOutcome.default("safe") }),
     response: alertView,
+    errors: [403],
   }),
   reopen: endpoint({
     method: "POST",
@@ -198,12 +215,14 @@ export const alertApi = {
     summary: "Tell everyone again, once",
     urgent: true,
     response: alertView,
+    errors: [403, 409],
   }),
   withdraw: endpoint({
     method: "POST",
     path: "/alerts/:id/withdraw",
     summary: "Cancel an alert that may not have arrived: it ends as a mistake, or is refused when it comes",
     response: z.object({ hadArrived: z.boolean() }),
+    errors: [403, 429],
   }),
   respond: endpoint({
     method: "POST",
@@ -211,6 +230,7 @@ export const alertApi = {
     summary: "Confirm or answer an alert",
     body: z.object({ status: responseStatus }),
     response: alertResponse,
+    errors: [403, 409],
   }),
   takeBack: endpoint({
     method: "DELETE",
@@ -218,6 +238,7 @@ export const alertApi = {
     summary: "Take back one answer, or all of them",
     query: z.object({ status: responseStatus.exclude(["delivered", "seen"]).optional() }),
     response: alertResponse,
+    errors: [403, 409],
   }),
   responders: endpoint({
     method: "GET",
@@ -225,6 +246,7 @@ export const alertApi = {
     summary: "Who got it and who answered: for the sender, and for a drill's coordinators",
     query: pageQuery,
     response: pageOf(responder),
+    errors: [403],
   }),
   replies: endpoint({
     method: "GET",
@@ -232,6 +254,7 @@ export const alertApi = {
     summary: "Read an alert's thread, newest first",
     query: pageQuery,
     response: pageOf(alertReply),
+    errors: [403],
   }),
   reply: endpoint({
     method: "POST",
@@ -240,6 +263,7 @@ export const alertApi = {
     status: 201,
     body: newAlertReply,
     response: alertReply,
+    errors: [403, 409, 429],
   }),
   close: endpoint({
     method: "POST",
@@ -247,6 +271,7 @@ export const alertApi = {
     summary: "Close an alert for a group that you coordinate",
     body: newClosure,
     response: alertView,
+    errors: [403, 409],
   }),
   drills: endpoint({
     method: "GET",
@@ -254,6 +279,7 @@ export const alertApi = {
     summary: "List a group's drills, newest first",
     query: pageQuery,
     response: pageOf(alertView),
+    errors: [403],
   }),
   holdDrill: endpoint({
     method: "POST",
@@ -262,5 +288,6 @@ export const alertApi = {
     status: 201,
     body: newDrill,
     response: alertView,
+    errors: [403, 409, 429],
   }),
 };

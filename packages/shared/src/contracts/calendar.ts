@@ -74,6 +74,7 @@ export const calendarApi = {
     status: 201,
     body: newEvent,
     response: calendarEvent,
+    errors: [403, 409, 429],
   }),
   read: endpoint({ method: "GET", path: "/events/:id", summary: "Read an event", response: calendarEvent }),
   change: endpoint({
@@ -82,6 +83,7 @@ export const calendarApi = {
     summary: "Change your event",
     body: eventChange,
     response: calendarEvent,
+    errors: [403, 429],
   }),
-  erase: endpoint({ method: "DELETE", path: "/events/:id", summary: "Delete your event" }),
+  erase: endpoint({ method: "DELETE", path: "/events/:id", summary: "Delete your event", errors: [403] }),
 };

@@ -63,12 +63,14 @@ export const chatApi = {
     summary: "Start a direct chat with people from your groups, or find the one that you have with them",
     body: newConversation,
     response: conversation,
+    errors: [403, 409, 429],
   }),
   read: endpoint({
     method: "GET",
     path: "/conversations/:id",
     summary: "Read a chat",
     response: conversation,
+    errors: [403],
   }),
   messages: endpoint({
     method: "GET",
@@ -76,16 +78,19 @@ export const chatApi = {
     summary: "List a chat's messages, newest first",
     query: pageQuery,
     response: pageOf(chatMessage),
+    errors: [403],
   }),
   markRead: endpoint({
     method: "POST",
     path: "/conversations/:id/read",
     summary: "Mark a chat as read up to a message's position",
     body: z.object({ position: z.int().nonnegative() }),
+    errors: [403],
   }),
   deleteMessage: endpoint({
     method: "DELETE",
     path: "/conversations/:id/messages/:messageId",
     summary: "Delete your own message, or any in a group that you coordinate",
+    errors: [403],
   }),
 };

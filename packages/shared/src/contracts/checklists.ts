@@ -73,6 +73,7 @@ export const checklistApi = {
     status: 201,
     body: newChecklist,
     response: checklist,
+    errors: [403, 409, 429],
   }),
   read: endpoint({
     method: "GET",
@@ -86,8 +87,14 @@ export const checklistApi = {
     summary: "Rename or share your checklist",
     body: checklistChange,
     response: checklist,
+    errors: [403],
   }),
-  erase: endpoint({ method: "DELETE", path: "/checklists/:id", summary: "Delete your checklist" }),
+  erase: endpoint({
+    method: "DELETE",
+    path: "/checklists/:id",
+    summary: "Delete your checklist",
+    errors: [403],
+  }),
   addItem: endpoint({
     method: "POST",
     path: "/checklists/:id/items",
@@ -108,5 +115,6 @@ export const checklistApi = {
     path: "/checklists/:id/items/:itemId",
     summary: "Delete an item, if it is still there",
     response: checklist,
+    errors: [422],
   }),
 };

@@ -20,6 +20,40 @@ export interface Endpoint {
   response?: z.ZodType;
   /** The media type of a response that is not JSON. */
   download?: string;
+  /** The error statuses that it can give, beyond those that `errorStatusesOf` derives from its shape. */
+  errors?: readonly ErrorStatus[];
+}
+
+export const errorMeanings = {
+  400: "The request cannot be read, or the sign-in code is wrong",
+  401: "The token is missing, expired or revoked",
+  403: "The caller may not do this",
+  404: "It does not exist, or has been deleted",
+  409: "It conflicts with the present state; `code` says how",
+  413: "The body is too large",
+  422: "A field is not valid; `fields` says which",
+  429: "Too many requests; wait `retryAfter` seconds",
+  503: "The server cannot do this just now",
+} as const;
+export type ErrorStatus = keyof typeof errorMeanings;
+
+export function errorStatusesOf({
+  method,
+  path,
+  open,
+  query,
+  body,
+  upload,
+  errors,
+}: Endpoint): ErrorStatus[] {
+  const statuses = new Set<ErrorStatus>(errors).add(503);
+  if (!open) statuses.add(401);
+  // Any write may meet a row that was deleted while it was under way.
+  if (path.includes(":") || (!open && method !== "GET")) statuses.add(404);
+  if (body) statuses.add(400);
+  if (body || upload) statuses.add(413);
+  if (body || upload || query) statuses.add(422);
+  return [...statuses];
 }
 
 export function endpoint<const E extends Endpoint>(declaration: E): E {

@@ -27,11 +27,13 @@ export const feedApi = {
     summary: "List a group's reports, alerts and alarm notices, newest first",
     query: pageQuery,
     response: pageOf(feedItem),
+    errors: [403],
   }),
   markRead: endpoint({
     method: "POST",
     path: "/groups/:id/feed/read",
     summary: "Mark a group's feed as read, up to one item or altogether",
     body: z.object({ upToId: anyId.optional() }),
+    errors: [403],
   }),
 };

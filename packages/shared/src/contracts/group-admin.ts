@@ -119,6 +119,7 @@ export const groupAdminApi = {
     path: "/groups/:id/summary",
     summary: "Count who is invited, joined and waiting",
     response: groupSummary,
+    errors: [403],
   }),
   roster: endpoint({
     method: "GET",
@@ -126,6 +127,7 @@ export const groupAdminApi = {
     summary: "List or search the members, with what coordinators may see",
     query: rosterQuery,
     response: pageOf(rosterEntry),
+    errors: [403],
   }),
   exportMembers: endpoint({
     method: "GET",
@@ -133,6 +135,7 @@ export const groupAdminApi = {
     summary: "Export the members' names and join dates",
     query: z.object({ timeZone: timeZone.default("UTC") }),
     download: "text/csv",
+    errors: [403],
   }),
   changeMember: endpoint({
     method: "PATCH",
@@ -140,18 +143,21 @@ export const groupAdminApi = {
     summary: "Change a member's role or address label",
     body: memberChange,
     response: member.extend({ addressLabel: z.string().nullable() }),
+    errors: [403, 409],
   }),
   removeMember: endpoint({
     method: "DELETE",
     path: "/groups/:id/members/:userId",
     summary: "Remove a member or, with your own id, leave",
     query: removalOptions,
+    errors: [403, 409],
   }),
   handOver: endpoint({
     method: "POST",
     path: "/groups/:id/hand-over",
     summary: "Make a member coordinator, and step down or leave",
     body: handOver,
+    errors: [403, 409],
   }),
   requests: endpoint({
     method: "GET",
@@ -159,12 +165,14 @@ export const groupAdminApi = {
     summary: "List who is waiting to join, oldest first",
     query: pageQuery,
     response: pageOf(outsider),
+    errors: [403],
   }),
   answerRequest: endpoint({
     method: "POST",
     path: "/groups/:id/requests/:userId",
     summary: "Approve or decline a request to join",
     body: z.object({ approve: z.boolean() }),
+    errors: [403, 409],
   }),
   removed: endpoint({
     method: "GET",
@@ -172,11 +180,13 @@ export const groupAdminApi = {
     summary: "List who is barred from the group, latest first",
     query: pageQuery,
     response: pageOf(outsider),
+    errors: [403],
   }),
   allowBack: endpoint({
     method: "DELETE",
     path: "/groups/:id/removed/:userId",
     summary: "Let a removed person join again",
+    errors: [403],
   }),
   log: endpoint({
     method: "GET",
@@ -184,5 +194,6 @@ export const groupAdminApi = {
     summary: "List what coordinators have done, latest first",
     query: pageQuery,
     response: pageOf(adminLogEntry),
+    errors: [403],
   }),
 };

@@ -6,6 +6,7 @@ import { instant, line, paragraph } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { namedPerson } from "./sharing";
+import { withFallback } from "./tolerance";
 
 export const groupType = z.enum(["watch", "community", "homeowners", "renters", "other"], "Choose a type.");
 export type GroupType = z.output<typeof groupType>;
@@ -20,7 +21,8 @@ const groupOutline = z.object({
   id: ids.group,
   name: z.string(),
   description: z.string(),
-  type: groupType,
+  // A group must stay in the list, or its member could not alert it.
+  type: withFallback(groupType, "other"),
   rules: z.string(),
   archived: z.boolean(),
   approvalRequired: z.boolean(),
@@ -36,7 +38,7 @@ export const group = groupOutline.extend({
     .nullable(),
   createdBy: ids.user.nullable(),
   createdAt: instant,
-  role: groupRole,
+  role: withFallback(groupRole, "member"),
   /** The caller's own. */
   addressLabel: z.string().nullable(),
   /** Other people's items since the caller last looked. Each count stops at 100. */
@@ -112,7 +114,7 @@ export const member = z.object({
   userId: ids.user,
   displayName: z.string(),
   photoUrl: z.string().nullable(),
-  role: groupRole,
+  role: withFallback(groupRole, "member"),
   joinedAt: instant,
 });
 export type Member = z.output<typeof member>;
@@ -141,6 +143,7 @@ export const groupApi = {
     status: 201,
     body: newGroup,
     response: group,
+    errors: [403, 409, 429],
   }),
   preview: endpoint({
     method: "GET",
@@ -148,6 +151,7 @@ export const groupApi = {
     summary: "See which group a code or link leads to, without using it",
     query: z.object({ code: joinCode }),
     response: groupPreview,
+    errors: [403, 404, 429],
   }),
   join: endpoint({
     method: "POST",
@@ -155,6 +159,7 @@ export const groupApi = {
     summary: "Join a group with a code or link, or ask to",
     body: joining,
     response: joinOutcome,
+    errors: [403, 409, 429],
   }),
   myRequests: endpoint({
     method: "GET",
@@ -168,30 +173,40 @@ export const groupApi = {
     path: "/join-requests/:groupId",
     summary: "Withdraw your request to join, or clear one that was declined",
   }),
-  read: endpoint({ method: "GET", path: "/groups/:id", summary: "Read a group", response: group }),
+  read: endpoint({
+    method: "GET",
+    path: "/groups/:id",
+    summary: "Read a group",
+    response: group,
+    errors: [403],
+  }),
   change: endpoint({
     method: "PATCH",
     path: "/groups/:id",
     summary: "Edit a group, pin a notice, archive or unarchive",
     body: groupChange,
     response: group,
+    errors: [403, 429],
   }),
   erase: endpoint({
     method: "DELETE",
     path: "/groups/:id",
     summary: "Delete a group in which you are alone",
+    errors: [403, 409],
   }),
   regenerateCode: endpoint({
     method: "POST",
     path: "/groups/:id/code",
     summary: "Replace the group's code",
     response: z.object({ inviteCode: z.string() }),
+    errors: [403],
   }),
   readPin: endpoint({
     method: "PUT",
     path: "/groups/:id/pins/:pinId/read",
     summary: "Say that you have read the pinned notice",
     response: group,
+    errors: [403],
   }),
   members: endpoint({
     method: "GET",
@@ -199,6 +214,7 @@ export const groupApi = {
     summary: "List or search the members: coordinators first, then by name",
     query: memberQuery,
     response: pageOf(member),
+    errors: [403],
   }),
   neighbours: endpoint({
     method: "GET",

@@ -97,6 +97,7 @@ export const invitationApi = {
       sheet: z.string().optional(),
     }),
     response: residentList,
+    errors: [403, 429],
   }),
   create: endpoint({
     method: "POST",
@@ -105,6 +106,7 @@ export const invitationApi = {
     status: 201,
     body: newInvitations,
     response: invitationRound,
+    errors: [403, 409, 429],
   }),
   list: endpoint({
     method: "GET",
@@ -112,18 +114,21 @@ export const invitationApi = {
     summary: "List a group's personal invitations",
     query: invitationQuery,
     response: pageOf(invitation),
+    errors: [403],
   }),
   counts: endpoint({
     method: "GET",
     path: "/groups/:id/invites/counts",
     summary: "Count a group's invitations by status",
     response: invitationCounts,
+    errors: [403],
   }),
   resend: endpoint({
     method: "POST",
     path: "/groups/:id/invites/:inviteId/resend",
     summary: "Renew an invitation for 14 days, and mail it again",
     response: invitation,
+    errors: [403, 409, 429],
   }),
   resendAll: endpoint({
     method: "POST",
@@ -131,10 +136,12 @@ export const invitationApi = {
     summary: "Renew every invitation that has this status",
     body: z.object({ status: stalledStatus }),
     response: z.object({ renewed: z.number() }),
+    errors: [403, 429],
   }),
   revoke: endpoint({
     method: "DELETE",
     path: "/groups/:id/invites/:inviteId",
     summary: "Revoke an invitation",
+    errors: [403, 409],
   }),
 };

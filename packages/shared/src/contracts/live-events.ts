@@ -1,28 +1,31 @@
-import type { AlarmNotice } from "./alarms";
-import type { Alert, AlertReply, AlertResponse } from "./alerts";
-import type { ChatMessage } from "./chat";
-import type { AppNotification } from "./notifications";
+import { z } from "zod";
+import { alarmNotice } from "./alarms";
+import { alert, alertReply, alertResponse } from "./alerts";
+import { chatMessage } from "./chat";
+import { ids } from "./ids";
+import { notification } from "./notifications";
 import type { Problem } from "./problem";
-import type { Report } from "./reports";
+import { report } from "./reports";
 
-/** What the server sends over Socket.IO. */
-export interface LiveEvents {
-  /** Answers that have changed, by path. A path that ends in `/*` includes everything below it. */
-  stale: { paths: string[] };
-  "notice:new": AppNotification;
-  "message:new": ChatMessage;
+/** What the server sends over Socket.IO. Both sides parse each payload with its schema. */
+export const liveEvents = {
+  /** Responses that have changed, by path. A path that ends in `/*` includes everything below it. */
+  stale: z.object({ paths: z.array(z.string()) }),
+  "notice:new": notification,
+  "message:new": chatMessage,
 
-  "report:new": Report;
-  /** For a new notice, and for each change of its status. */
-  "alarm:update": AlarmNotice;
+  "report:new": report,
+  /** For a new alarm notice, and for each change of its status. */
+  "alarm:update": alarmNotice,
 
-  "alert:new": Alert;
-  "alert:update": Alert;
-  "alert:reply": AlertReply;
+  "alert:new": alert,
+  "alert:update": alert,
+  "alert:reply": alertReply,
   /** To a neighbour's own devices, so that answering on one quiets the others. */
-  "alert:responded": { id: string; myResponse: AlertResponse };
-}
-export type LiveEventName = keyof LiveEvents;
+  "alert:responded": z.object({ id: ids.alert, myResponse: alertResponse }),
+};
+export type LiveEventName = keyof typeof liveEvents;
+export type LiveEvents = { [Name in LiveEventName]: z.output<(typeof liveEvents)[Name]> };
 
 /** The acknowledgement of an event that a client sent. */
 export type Acknowledgement<Result> = ({ ok: true } & Result) | ({ ok: false; status: number } & Problem);

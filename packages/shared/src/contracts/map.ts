@@ -1,11 +1,12 @@
 import { z } from "zod";
 import { sizes } from "../limits";
-import { alertKind } from "./alerts";
+import { shownAlertKind } from "./alerts";
 import { endpoint } from "./endpoint";
 import { instant } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { reportCategory } from "./reports";
+import { withFallback } from "./tolerance";
 
 const place = z.object({ lat: z.number(), lng: z.number(), createdAt: instant });
 
@@ -14,11 +15,11 @@ export const mapItem = z.discriminatedUnion("type", [
   place.extend({
     id: ids.alert,
     type: z.literal("alert"),
-    kind: alertKind,
+    kind: shownAlertKind,
     senderId: ids.user.nullable(),
     senderName: z.string(),
     /** `closed`: still active, but closed by a coordinator in each of the caller's groups. */
-    status: z.enum(["active", "closed", "resolved"]),
+    status: withFallback(z.enum(["active", "closed", "resolved"]), "active"),
   }),
 ]);
 export type MapItem = z.output<typeof mapItem>;
@@ -56,5 +57,6 @@ export const mapApi = {
     summary: "Read a part of the street tiles. A version that has been replaced is not found",
     query: streetRange,
     download: "application/octet-stream",
+    errors: [404],
   }),
 };

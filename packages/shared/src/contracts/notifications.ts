@@ -91,6 +91,7 @@ export const notificationApi = {
     summary: "Change your notification toggles for a group; alerts have none",
     body: groupToggles.partial(),
     response: togglesOfGroup,
+    errors: [403],
   }),
   ntfy: endpoint({
     method: "GET",
@@ -112,5 +113,6 @@ export const notificationApi = {
     /** The delay gives time to lock the phone first. */
     body: z.object({ inSeconds: z.number().min(0).max(sizes.testAlertDelaySeconds).default(0) }),
     response: z.object({ mail: z.enum(["queued", "no_mail_server"]) }),
+    errors: [429],
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { sizes } from "../limits";
+import { skippingUnknown } from "./tolerance";
 
 export const pageQuery = z.object({
   cursor: z.string().min(1).max(sizes.cursor).optional(),
@@ -15,5 +16,5 @@ export interface Page<Item> {
 export function pageOf<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
-  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+  return z.object({ items: skippingUnknown(item), nextCursor: z.string().nullable() });
 }

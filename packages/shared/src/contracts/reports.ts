@@ -84,19 +84,28 @@ export const reportApi = {
     status: 201,
     body: newReport,
     response: report,
+    errors: [403, 409, 429],
   }),
-  read: endpoint({ method: "GET", path: "/reports/:id", summary: "Read a report", response: report }),
+  read: endpoint({
+    method: "GET",
+    path: "/reports/:id",
+    summary: "Read a report",
+    response: report,
+    errors: [403],
+  }),
   change: endpoint({
     method: "PATCH",
     path: "/reports/:id",
     summary: "Resolve or reopen a report, as its author or a coordinator",
     body: z.object({ status: reportStatus }),
     response: report,
+    errors: [403],
   }),
   remove: endpoint({
     method: "DELETE",
     path: "/reports/:id",
     summary: "Delete your report, or take someone else's out of the groups that you coordinate",
+    errors: [403],
   }),
   comments: endpoint({
     method: "GET",
@@ -104,6 +113,7 @@ export const reportApi = {
     summary: "List a report's comments, oldest first",
     query: pageQuery,
     response: pageOf(reportComment),
+    errors: [403],
   }),
   comment: endpoint({
     method: "POST",
@@ -112,10 +122,12 @@ export const reportApi = {
     status: 201,
     body: newComment,
     response: reportComment,
+    errors: [403, 409, 429],
   }),
   removeComment: endpoint({
     method: "DELETE",
     path: "/reports/:id/comments/:commentId",
     summary: "Delete a comment, as its author or a coordinator",
+    errors: [403],
   }),
 };

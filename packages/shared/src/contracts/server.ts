@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { endpoint } from "./endpoint";
+import { withFallback } from "./tolerance";
 
 /** Every answer carries the server's clock in this header, because a phone's clock may be wrong. */
 export const serverTimeHeader = "server-time";
@@ -7,8 +8,8 @@ export const serverTimeHeader = "server-time";
 export const serverFacts = z.object({
   demo: z.boolean(),
   /** `terminal`: there is no mail server, so mail is only printed where the server runs. */
-  mail: z.enum(["smtp", "terminal"]),
-  database: z.enum(["memory", "embedded", "postgres"]),
+  mail: withFallback(z.enum(["smtp", "terminal"]), "smtp"),
+  database: withFallback(z.enum(["memory", "embedded", "postgres"]), "postgres"),
   publicUrl: z.string(),
 });
 export type ServerFacts = z.output<typeof serverFacts>;

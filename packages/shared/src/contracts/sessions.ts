@@ -31,6 +31,7 @@ export const sessionApi = {
     open: true,
     body: codeRequest,
     response: serverFacts.pick({ demo: true, mail: true }),
+    errors: [429],
   }),
   verify: endpoint({
     method: "POST",
@@ -39,6 +40,7 @@ export const sessionApi = {
     open: true,
     body: codeEntry,
     response: signedIn,
+    errors: [429],
   }),
   refresh: endpoint({
     method: "POST",
@@ -48,6 +50,7 @@ export const sessionApi = {
     urgent: true,
     body: refreshTokenBody,
     response: tokenPair,
+    errors: [401],
   }),
   signOut: endpoint({
     method: "POST",

@@ -10,12 +10,14 @@ export const uploadApi = {
     status: 201,
     upload: { mediaType: "multipart/form-data", maxBytes: sizes.photoBytes },
     response: z.object({ url: z.string() }),
+    errors: [429],
   }),
   read: endpoint({
     method: "GET",
     path: "/uploads/:id",
     summary: "Download a photo",
     download: "image/jpeg",
+    errors: [403],
   }),
 };
 

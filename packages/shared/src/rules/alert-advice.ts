@@ -1,7 +1,7 @@
-import type { AlertKind } from "../contracts/alerts";
+import type { ShownAlertKind } from "../contracts/alerts";
 
 /** For the neighbour. The first sentence must do by itself, since it may be all that they read. */
-export const neighbourAdvice: Record<AlertKind, { lead: string; more: string }> = {
+export const neighbourAdvice: Record<ShownAlertKind, { lead: string; more: string }> = {
   crime: {
     lead: "Keep your distance and confront nobody.",
     more: "Watch from a safe place, and tell 112 what you see.",
@@ -17,5 +17,9 @@ export const neighbourAdvice: Record<AlertKind, { lead: string; more: string }> 
   fire: {
     lead: "Never go into smoke.",
     more: "If it is in your home, get out and shut the door. If the stairs are smoky, stay in your flat with the door shut and call 112.",
+  },
+  unknown: {
+    lead: "Help only if it is safe.",
+    more: "If anyone seems to be in danger, call 112. Update the app to see what kind of emergency this is.",
   },
 };

@@ -1,15 +1,16 @@
-import type { Alert, AlertKind, AlertOutcome } from "../contracts/alerts";
+import type { Alert, AlertOutcome, ShownAlertKind } from "../contracts/alerts";
 
-export const kindNames: Record<AlertKind, string> = {
+export const kindNames: Record<ShownAlertKind, string> = {
   crime: "Crime in progress",
   scared: "Feeling scared",
   injury: "Injury",
   fire: "Fire",
+  unknown: "Emergency",
 };
 
 /** The sender may be hiding, so their phone must make no sound. */
-export function needsSilence(kind: AlertKind): boolean {
-  return kind === "crime" || kind === "scared";
+export function needsSilence(kind: ShownAlertKind): boolean {
+  return kind === "crime" || kind === "scared" || kind === "unknown";
 }
 
 export function alertHeadline({

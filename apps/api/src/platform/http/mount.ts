@@ -8,6 +8,7 @@ import { z } from "zod";
 import type { Authentication } from "#platform/authentication";
 import { missing, type HttpError, tooLarge, badRequest, validate } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
+import { logUndeclaredErrors } from "./declared-errors";
 import { jsonResponse, pageHeaders } from "./headers";
 import { documentEndpoint } from "./openapi";
 import type { HttpEnv, Route } from "./route";
@@ -54,6 +55,7 @@ export function mountRoute(
 ): void {
   const { endpoint } = route;
   app.openAPIRegistry.registerPath(documentEndpoint(endpoint));
+  app.on(endpoint.method, endpoint.path, logUndeclaredErrors(endpoint, runtime.log));
   if (endpoint.upload) app.on(endpoint.method, endpoint.path, limitUpload(endpoint.upload.maxBytes));
   if (endpoint.download) app.on(endpoint.method, endpoint.path, pageHeaders(runtime.clock));
 

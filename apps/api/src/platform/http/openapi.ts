@@ -1,5 +1,5 @@
 import type { RouteConfig } from "@hono/zod-openapi";
-import type { Endpoint } from "@watch/shared/contracts/endpoint";
+import { type Endpoint, errorMeanings, errorStatusesOf } from "@watch/shared/contracts/endpoint";
 import { anyId } from "@watch/shared/contracts/ids";
 import { problem } from "@watch/shared/contracts/problem";
 import { z } from "zod";
@@ -17,6 +17,13 @@ function success({ response: responseSchema, download, status }: Endpoint): Rout
   };
 }
 
+function failures(endpoint: Endpoint): RouteConfig["responses"] {
+  const content = { "application/json": { schema: namedProblem } };
+  return Object.fromEntries(
+    errorStatusesOf(endpoint).map((status) => [status, { description: errorMeanings[status], content }]),
+  );
+}
+
 export function documentEndpoint(endpoint: Endpoint): RouteConfig {
   const { method, path, summary, open, query, body, upload } = endpoint;
   const params = Object.fromEntries([...path.matchAll(pathParameter)].map(([, name]) => [name, anyId]));
@@ -28,9 +35,6 @@ export function documentEndpoint(endpoint: Endpoint): RouteConfig {
     tags: path.split("/").slice(1, 2),
     security: open ? [] : [{ accessToken: [] }],
     request: { params: z.object(params), query, body: content && { content } },
-    responses: {
-      ...success(endpoint),
-      default: { description: "Refused", content: { "application/json": { schema: namedProblem } } },
-    },
+    responses: { ...success(endpoint), ...failures(endpoint) },
   };
 }

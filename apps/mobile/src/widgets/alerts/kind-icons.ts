@@ -1,5 +1,4 @@
-import type { AlertKind } from "@watch/shared/contracts/alerts";
-import { alertKinds } from "@watch/shared/contracts/alerts";
+import { alertKinds, type ShownAlertKind } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import Flame from "lucide-react-native/icons/flame";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
@@ -7,11 +6,12 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Siren from "lucide-react-native/icons/siren";
 import type { Glyph } from "@/ui/Icon";
 
-export const kindIcons: Record<AlertKind, Glyph> = {
+export const kindIcons: Record<ShownAlertKind, Glyph> = {
   crime: Siren,
   scared: ShieldAlert,
   injury: HeartPulse,
   fire: Flame,
+  unknown: Siren,
 };
 
 export const kindChoices = alertKinds.map((value) => ({

@@ -1,5 +1,6 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { type Alert, alertApi, alertView } from "@watch/shared/contracts/alerts";
+import { tolerant } from "@watch/shared/contracts/tolerance";
 import { z } from "zod";
 import { everyPage } from "#platform/http/every-page";
 import { isFinalError } from "#platform/http/errors";
@@ -87,7 +88,7 @@ async function storeActiveAlerts(account: Account): Promise<void> {
   const { known } = alertStore(account);
   const stored = await account.storage
     .getItem(storageKey)
-    .then((text) => z.array(alertView).parse(JSON.parse(text ?? "[]")))
+    .then((text) => z.array(tolerant(alertView)).parse(JSON.parse(text ?? "[]")))
     .catch(() => []);
   for (const alert of stored) keepAnswer(account, alert, 0);
   const store = (): void =>

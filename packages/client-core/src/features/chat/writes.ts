@@ -1,4 +1,10 @@
-import { type ChatMessage, type NewChatMessage, sendMessageEvent } from "@watch/shared/contracts/chat";
+import {
+  type ChatMessage,
+  chatMessage,
+  type NewChatMessage,
+  sendMessageEvent,
+} from "@watch/shared/contracts/chat";
+import { tolerant } from "@watch/shared/contracts/tolerance";
 import { ApiError } from "#platform/http/errors";
 import type { WriteKind } from "#platform/write-queue/write-kind";
 import { showMessage } from "./live";
@@ -11,6 +17,6 @@ export const messageWrite: WriteKind<OutgoingMessage> = {
   async send(account, line) {
     const acknowledgement = await account.live.send<ChatMessage>(sendMessageEvent, line);
     if (!acknowledgement.ok) throw new ApiError(acknowledgement.status, acknowledgement);
-    showMessage(account, acknowledgement);
+    showMessage(account, tolerant(chatMessage).parse(acknowledgement));
   },
 };

@@ -1,6 +1,7 @@
 import { type ResponseOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
 import { problem } from "@watch/shared/contracts/problem";
 import { serverTimeHeader } from "@watch/shared/contracts/server";
+import { tolerant } from "@watch/shared/contracts/tolerance";
 import axios, { type AxiosResponse } from "axios";
 import { ApiError, NetworkError } from "./errors";
 
@@ -36,20 +37,20 @@ export interface Transport {
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-function readCached(
+function readResponse(
   { response: responseSchema, download }: Endpoint,
   { status, data, headers }: AxiosResponse<unknown>,
 ): unknown {
   // Anything can answer on a hotel's Wi-Fi. Only what has our header and our shapes counts.
   if (!headers[serverTimeHeader]) throw new NetworkError();
   if (status >= 300) {
-    const refusal = problem.safeParse(
+    const error = problem.safeParse(
       download ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data,
     );
-    throw refusal.success ? new ApiError(status, refusal.data) : new NetworkError();
+    throw error.success ? new ApiError(status, error.data) : new NetworkError();
   }
   if (!responseSchema) return download ? data : undefined;
-  const parsed = responseSchema.safeParse(data);
+  const parsed = tolerant(responseSchema).safeParse(data);
   if (!parsed.success)
     throw new NetworkError("The app could not read the server's answer. Update or reload the app.");
   return parsed.data;
@@ -91,7 +92,7 @@ export function createTransport(serverUrl: string): Transport {
       const serverTime = Date.parse(String(response.headers[serverTimeHeader]));
       // A download may come from the HTTP cache, with the time at which it was first fetched.
       if (serverTime && !endpoint.download) clockOffsetMs = serverTime - Date.now();
-      return readCached(endpoint, response) as ResponseOf<typeof endpoint>;
+      return readResponse(endpoint, response) as ResponseOf<typeof endpoint>;
     },
   };
 }

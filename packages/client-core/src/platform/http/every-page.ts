@@ -14,3 +14,12 @@ export async function everyPage<Item>(request: (page: PageChoice) => Promise<Pag
   } while (cursor);
   return items;
 }
+
+/** Reads on past pages whose items were all skipped as unknown, since an empty list cannot be scrolled to load more. */
+export async function nextPageWithItems<Item>(
+  cursor: string | null,
+  request: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Page<Item>> {
+  const page = await request(cursor ?? undefined);
+  return page.items.length === 0 && page.nextCursor ? nextPageWithItems(page.nextCursor, request) : page;
+}

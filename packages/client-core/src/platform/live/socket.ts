@@ -1,4 +1,5 @@
-import type { Acknowledgement } from "@watch/shared/contracts/live-events";
+import { type Acknowledgement, type LiveEvents, liveEvents } from "@watch/shared/contracts/live-events";
+import { tolerant } from "@watch/shared/contracts/tolerance";
 import { io } from "socket.io-client";
 import { createStore } from "zustand/vanilla";
 import type { Tokens } from "#platform/http/authorised-api";
@@ -59,9 +60,14 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
   return {
     status,
     connect,
-    on: (name: string, listener) => {
-      socket.on(name, listener);
-      return () => void socket.off(name, listener);
+    on: (name, listener) => {
+      // An event that this app cannot read is skipped, as its item would be in a list.
+      const receive = (payload: unknown): void => {
+        const parsed = tolerant(liveEvents[name]).safeParse(payload);
+        if (parsed.success) listener(parsed.data as LiveEvents[typeof name]);
+      };
+      socket.on<string>(name, receive);
+      return () => void socket.off<string>(name, receive);
     },
     send: async <Result>(name: string, payload: object): Promise<Acknowledgement<Result>> => {
       if (!socket.connected) throw new NetworkError();

@@ -2,6 +2,7 @@ import {
   type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import type { Endpoint, InputOf } from "@watch/shared/contracts/endpoint";
@@ -9,6 +10,7 @@ import type { Page } from "@watch/shared/contracts/page";
 import type { z } from "zod";
 import type { RawInput } from "#platform/http/api";
 import { isFinalError } from "#platform/http/errors";
+import { nextPageWithItems } from "#platform/http/every-page";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { updateCached, type QueryOptions, keyOf } from "./queries";
@@ -26,28 +28,39 @@ function pagesKey<E extends ListEndpoint>(endpoint: E, input: InputOf<E>): unkno
   return [...keyOf(endpoint, input), "pages"];
 }
 
+export function pagesQuery<E extends ListEndpoint>(
+  { api }: Account,
+  endpoint: E,
+  input: InputOf<E>,
+): UseInfiniteQueryOptions<Page<unknown>, Error, InfiniteData<Page<unknown>>, unknown[], string | null> {
+  const { params, query } = input as RawInput;
+  return {
+    queryKey: pagesKey(endpoint, input),
+    queryFn: ({ pageParam, signal }) =>
+      nextPageWithItems(pageParam, (cursor) => {
+        const pageInput = { params, query: { ...query, cursor } } as InputOf<E>;
+        return api(endpoint, pageInput, { signal }) as Promise<Page<unknown>>;
+      }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
 /** A list that loads further pages as it is scrolled. */
 export function usePages<E extends ListEndpoint>(
   endpoint: E,
   input: InputOf<E>,
   { enabled, stored, keepsRows }: PagesOptions = {},
 ): UseInfiniteQueryResult<Pages<E>> {
-  const { api, queryClient } = useAccount();
-  const { params, query } = input as RawInput;
+  const account = useAccount();
   const result = useInfiniteQuery(
     {
-      queryKey: pagesKey(endpoint, input),
-      queryFn: ({ pageParam, signal }) => {
-        const pageInput = { params, query: { ...query, cursor: pageParam ?? undefined } } as InputOf<E>;
-        return api(endpoint, pageInput, { signal }) as Promise<PageOf<E>>;
-      },
-      initialPageParam: null as string | null,
-      getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+      ...pagesQuery(account, endpoint, input),
       enabled,
       placeholderData: keepsRows ? keepPreviousData : undefined,
       meta: { stored },
     },
-    queryClient,
+    account.queryClient,
   ) as UseInfiniteQueryResult<Pages<E>>;
   return isFinalError(result.error) ? ({ ...result, data: undefined } as typeof result) : result;
 }
