@@ -165,11 +165,11 @@ test("an answer whose confirmation was lost can still be taken back", async () =
   let losing = true;
   app.wrapCalls((_, call) => call().then((answer) => (losing ? Promise.reject(new NetworkError()) : answer)));
   const responses = alertResponses(app.account);
-  responses.tell(alert.id, { answer: "coming" });
-  await eventually(() => responses.tellingOf(alert.id).struggling);
+  responses.respond(alert.id, { answer: "coming" });
+  await eventually(() => responses.localResponse(alert.id).struggling);
   expect([(await reach(alert)).coming, app.copyOf(alert).myResponse.answer]).toEqual([1, null]);
 
-  responses.tell(alert.id, { answer: null });
+  responses.respond(alert.id, { answer: null });
   losing = false;
   await eventually(async () => (await reach(alert)).coming === 0);
 });

@@ -64,10 +64,10 @@ test("they may be hiding from choosing crime or scared until that alert ends, on
   await fire(bo, [group]);
   expect(mayBeHiding(phone)).toBe(false);
 
-  flowOf(phone).place.setState({ draft: newDraft("scared") });
+  flowOf(phone).store.setState({ draft: newDraft("scared") });
   expect(mayBeHiding(phone)).toBe(true);
   senderOf(phone).send({ kind: "scared", groups: [group] });
-  flowOf(phone).place.setState({ draft: null });
+  flowOf(phone).store.setState({ draft: null });
   expect(mayBeHiding(phone)).toBe(true);
   await sent(phone);
   expect(mayBeHiding(phone)).toBe(true);

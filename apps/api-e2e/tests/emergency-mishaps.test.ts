@@ -33,7 +33,7 @@ const events = fc.array(
     ),
     event("release"),
     event("wake", undefined, 2),
-    event("tell", fc.boolean(), 2),
+    event("update", fc.boolean(), 2),
     event("cancel"),
   ),
   { minLength: 3, maxLength: 16 },
@@ -57,8 +57,8 @@ test("whatever is lost, restarted or reset: at most one alert, never sent unless
         network: (next) => (phone.network = next),
         clock: phone.setClockBy,
         wake: () => phone.sender.wake(),
-        tell(value) {
-          if (triesWhenCancelled === undefined) phone.sender.tell(id, { cannotTalk: (cannotTalk = value) });
+        update(value) {
+          if (triesWhenCancelled === undefined) phone.sender.update(id, { cannotTalk: (cannotTalk = value) });
         },
         cancel() {
           if (phone.progress()?.phase !== "sending") return;

@@ -35,9 +35,9 @@ test("a failed try says so at once, and a hanging one within 5 s, while the trie
   expect(await alertsOf(bo)).toHaveLength(1);
 });
 
-test("the socket's word of an alert sends no second copy, unless the answer is still missing a second later", async () => {
+test("a socket event for the alert causes no second request, unless the response is still missing a second later", async () => {
   const { phone, id } = await pressedSend("hanging");
-  phone.sender.wake(id);
+  phone.sender.seenOnSocket(id);
   expect(phone.tries).toHaveLength(1);
   phone.network = "up";
   await phone.wait(second);
@@ -46,12 +46,12 @@ test("the socket's word of an alert sends no second copy, unless the answer is s
 
 test("when a reply is lost, the retry finds the same alert, and what was said meanwhile follows it", async () => {
   const { phone, bo, id } = await pressedSend("replies lost");
-  phone.sender.tell(id, { cannotTalk: true });
+  phone.sender.update(id, { cannotTalk: true });
   phone.sender.locate(here);
   await phone.reconnect();
   expect(phone.progress().phase).toBe("sent");
   expect(await alertsOf(bo)).toMatchObject([{ id, cannotTalk: true, lat: here.lat }]);
-  expect(phone.sender.state.getState().untold).toEqual({});
+  expect(phone.sender.state.getState().unconfirmed).toEqual({});
 });
 
 test("an alert that gets through late, after a restart, carries the ages of its raising and of its position", async () => {
@@ -156,7 +156,7 @@ test("a fix from 3 h ago is not used; a later or better one updates the alert, a
     await phone.settle();
     return alertsOf(bo);
   };
-  expect(phone.sender.position.getState().fix).toBeNull();
+  expect(phone.sender.state.getState().bestFix).toBeNull();
   expect(await alertsOf(bo)).toMatchObject([{ lat: null, lng: null }]);
   expect(await after({ lat: 0, accuracyM: null })).toMatchObject([{ lat: 0, accuracyM: null }]);
   expect(await after({ lat: 0, accuracyM: 2000 })).toMatchObject([{ lat: 0, accuracyM: 2000 }]);
@@ -165,15 +165,17 @@ test("a fix from 3 h ago is not used; a later or better one updates the alert, a
   expect(await after({ lat: 0.002 })).toMatchObject([{ lat: 0.002 }]);
 });
 
-test("what is said on a bad signal counts as untold until the server has it, across a restart", async () => {
+test("what is said on a bad signal counts as unconfirmed until the server has it, across a restart", async () => {
   const { phone, bo, id } = await pressedSend("up");
   phone.network = "requests lost";
-  phone.sender.tell(id, { senderCall: "called", note: "Back door" });
+  phone.sender.update(id, { senderCall: "called", note: "Back door" });
   await phone.restart();
-  expect(phone.sender.state.getState().untold).toEqual({ [id]: { senderCall: "called", note: "Back door" } });
+  expect(phone.sender.state.getState().unconfirmed).toEqual({
+    [id]: { senderCall: "called", note: "Back door" },
+  });
   await phone.reconnect();
   expect(await alertsOf(bo)).toMatchObject([{ senderCall: "called", note: "Back door" }]);
-  expect(phone.sender.state.getState().untold).toEqual({});
+  expect(phone.sender.state.getState().unconfirmed).toEqual({});
 });
 
 test.each([

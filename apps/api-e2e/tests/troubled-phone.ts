@@ -40,14 +40,14 @@ export function troubledPhone(person, storage = memoryStore()) {
       return () => tickers.delete(listener);
     };
     const clock = { wallMs: () => wallMs, uptimeMs: () => uptimeMs, everySecond };
-    // A killed app hears no answer and writes nothing more.
+    // A killed app gets no response and writes nothing more.
     const isAlive = () => phone.sender === undefined || phone.sender === sender;
     const sender = startSender({
       api: (...call) => api(...call).finally(() => isAlive() || new Promise(() => {})),
       storage,
       clock,
       newId: randomUUID,
-      remember: () => {},
+      cacheAlert: () => {},
       hasEnded: () => false,
     });
     return sender;
@@ -94,14 +94,14 @@ export function troubledPhone(person, storage = memoryStore()) {
       await phone.sender.restored;
       await phone.settle();
     },
-    /** Hanging tries reach the server at last, long after the phone has stopped listening for their answers. */
+    /** Hanging tries reach the server at last, long after the phone has stopped listening for their responses. */
     async release() {
       for (const { endpoint, input, fail } of hanging.splice(0)) {
         const alert = endpoint === alertApi.send && (await deliver(endpoint, input).catch(() => null));
         fail();
         await phone.settle();
         // As the socket would.
-        if (alert) phone.sender.wake(alert.id);
+        if (alert) phone.sender.seenOnSocket(alert.id);
       }
       await phone.settle();
     },

@@ -3,7 +3,7 @@ import { eventWrite } from "./features/calendar/writes";
 import { checklistWrite } from "./features/checklists/writes";
 import { reportWrite } from "./features/reports/writes";
 import type { Account } from "./platform/session/account";
-import { sendQueuedWrites } from "./platform/write-queue/sender";
+import { sendQueuedWrites } from "./platform/write-queue/send-queued-writes";
 import type { WriteKind } from "./platform/write-queue/write-kind";
 
 /** Everything that can be written without a connection. */

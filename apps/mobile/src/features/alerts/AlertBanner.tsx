@@ -13,11 +13,17 @@ import { type Glyph, Icon } from "@/ui/Icon";
 import { Row, Stack } from "@/ui/Stack";
 import { Text, type Tone } from "@/ui/Text";
 import { useCramped } from "@/ui/use-cramped";
-import { headlineOf, momentWords, type Standing, standingOf, timesOf } from "@/widgets/alerts/alert-standing";
+import {
+  headlineOf,
+  momentWords,
+  type DisplayState,
+  displayStateOf,
+  timesOf,
+} from "@/widgets/alerts/alert-display";
 import { kindIcons } from "@/widgets/alerts/kind-icons";
 import { useServerNow } from "@/widgets/use-server-now";
 
-export const standingLooks: Record<Standing, { fill: ColourName; tone: Tone; icon?: Glyph }> = {
+export const displayLooks: Record<DisplayState, { fill: ColourName; tone: Tone; icon?: Glyph }> = {
   emergency: { fill: "emergencyFill", tone: "onFill" },
   drill: { fill: "blueFill", tone: "onFill", icon: GraduationCap },
   drillOver: { fill: "blueFill", tone: "onFill", icon: GraduationCap },
@@ -40,7 +46,7 @@ function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; whe
   const { kind, senderName, raisedAt, reopenedAt } = alert;
   const raised = `Raised ${ageWords(raisedAt, now)}, at ${momentWords(raisedAt, now)}`;
   const when = reopenedAt ? `Alerted again ${ageWords(reopenedAt, now)}. ${raised}` : raised;
-  switch (standingOf(alert)) {
+  switch (displayStateOf(alert)) {
     case "emergency":
       return { big: kindNames[kind], main: `${senderName} needs help`, when };
     case "drill":
@@ -52,7 +58,7 @@ function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; whe
 
 /** What has happened and to whom, in the colour of how things stand. */
 export function AlertBanner({ alert }: { alert: AlertView }): ReactNode {
-  const { fill, tone, icon = kindIcons[alert.kind] } = standingLooks[standingOf(alert)];
+  const { fill, tone, icon = kindIcons[alert.kind] } = displayLooks[displayStateOf(alert)];
   const { big, main, when } = wordsOf(alert, useServerNow());
   const { height, fontScale } = useWindowDimensions();
   const full = height / fontScale >= FULL_FROM_HEIGHT;

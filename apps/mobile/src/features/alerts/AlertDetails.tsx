@@ -3,10 +3,11 @@ import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { neighbourAdvice } from "@watch/shared/rules/alert-advice";
 import { positionOf } from "@watch/shared/rules/alert-position";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/scales";
 import { Button } from "@/ui/Button";
@@ -14,7 +15,7 @@ import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { momentWords, standingOf } from "@/widgets/alerts/alert-standing";
+import { momentWords, displayStateOf } from "@/widgets/alerts/alert-display";
 import { Helpers } from "@/widgets/alerts/Helpers";
 import { PositionLine } from "@/widgets/alerts/PositionLine";
 import { ReplyThread, UnsentReply } from "@/widgets/alerts/ReplyThread";
@@ -43,7 +44,7 @@ function AlertMap({ alert }: { alert: AlertView }): ReactNode {
 }
 
 /** A drill covers the Emergency button, so it must offer one of its own. */
-function RealEmergency({ drillId }: { drillId: string }): ReactNode {
+function RealEmergency({ drillId }: { drillId: AlertId }): ReactNode {
   const takeover = takeoverOf(useAccount());
   const navigation = useNavigation();
   return (
@@ -62,24 +63,22 @@ function RealEmergency({ drillId }: { drillId: string }): ReactNode {
 export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   const account = useAccount();
   const groups = useMyGroups().data?.items.filter(({ id }) => alert.groupIds.includes(id)) ?? [];
-  const standing = standingOf(alert);
-  const needsAnswer = standing === "emergency" || standing === "drill";
+  const displayState = displayStateOf(alert);
+  const needsAnswer = displayState === "emergency" || displayState === "drill";
   const answersInFoot = useAnswersInFoot();
   const { lead, more } = neighbourAdvice[alert.kind];
   const touch = (): void => takeoverOf(account).touch(alert.id);
-  // Who needs help, and where, must not wait for what lies below the answers to be drawn.
-  const isDrawn = useDeferredValue(true, false);
 
   return (
     <Stack gap="none" grow onPointerDown={touch} onTouchStart={touch} style={styles.callFirst}>
-      {standing !== "clear" && standing !== "drillOver" && (
+      {displayState !== "clear" && displayState !== "drillOver" && (
         <AlertFoot alert={alert} onCall={touch} withAnswers={needsAnswer && answersInFoot} />
       )}
       {/* The key brings someone who is reading the replies back to the top when it ends. */}
-      <Screen key={standing} margin="none">
+      <Screen key={displayState} margin="none">
         <AlertBanner alert={alert} />
         <Stack gap="md" padded style={styles.body}>
-          {standing === "unconfirmed" && (
+          {displayState === "unconfirmed" && (
             <Text tone="strong">
               This is not an all-clear. If you think that {alert.senderName} may still need help, call 112.
             </Text>
@@ -92,17 +91,13 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
             />
           ))}
           <UnsentReply alert={alert} />
-          {standing === "drill" && <RealEmergency drillId={alert.id} />}
+          {displayState === "drill" && <RealEmergency drillId={alert.id} />}
           <AlertFacts alert={alert} />
           {needsAnswer && (
             <>
               <Callout icon={ShieldAlert} kind="pinned" title={lead} />
               {!answersInFoot && <AnswerButtons alert={alert} />}
               <AnswerStatus alert={alert} />
-            </>
-          )}
-          {needsAnswer && isDrawn && (
-            <>
               <Callout message={more} title="What to do" />
               {groups.map(({ id, name, emergencyInstructions }) =>
                 emergencyInstructions ? (
@@ -111,15 +106,11 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               )}
             </>
           )}
-          {isDrawn && (
-            <>
-              {alert.homeAddress ? <PositionLine alert={alert} /> : null}
-              <AlertMap alert={alert} />
-              <Helpers alert={alert} />
-              <ReplyThread alert={alert} />
-              {standing === "emergency" && <CoordinatorClosing alert={alert} groups={groups} />}
-            </>
-          )}
+          {alert.homeAddress ? <PositionLine alert={alert} /> : null}
+          <AlertMap alert={alert} />
+          <Helpers alert={alert} />
+          <ReplyThread alert={alert} />
+          {displayState === "emergency" && <CoordinatorClosing alert={alert} groups={groups} />}
           <Text tone="muted" variant="secondary">
             {groups.length > 0 && `Sent to ${groups.map(({ name }) => name).join(", ")}. `}
             This app does not contact the emergency services.

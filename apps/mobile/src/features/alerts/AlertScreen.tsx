@@ -28,7 +28,7 @@ export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactN
   const isDrill = alert?.drill === true;
   const rings = useTakeover().ringing?.id === alertId;
 
-  useFocusEffect(useCallback(() => takeover.showElsewhere(alertId), [takeover, alertId]));
+  useFocusEffect(useCallback(() => takeover.showOnOwnScreen(alertId), [takeover, alertId]));
 
   useLayoutEffect(() => {
     if (isMine) navigation.replace(isDrill ? "DrillResults" : "MyAlert", { alertId });

@@ -1,4 +1,4 @@
-import { roundOf } from "@watch/client-core/features/alerts/copies";
+import { occurrenceOf } from "@watch/client-core/features/alerts/merge";
 import { takeoverOf, useTakeover } from "@watch/client-core/features/alerts/takeover";
 import { useMayBeHiding, useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
@@ -12,7 +12,7 @@ import { Overlay } from "@/ui/Overlay";
 import { Screen } from "@/ui/Screen";
 import { TapGuard } from "@/ui/TapGuard";
 import { Text } from "@/ui/Text";
-import { headlineOf } from "@/widgets/alerts/alert-standing";
+import { headlineOf } from "@/widgets/alerts/alert-display";
 import { useSiren } from "@/widgets/alerts/use-siren";
 import { Call112 } from "@/widgets/Call112";
 import { AlertDetails } from "./AlertDetails";
@@ -65,7 +65,7 @@ export function AlertTakeover(): ReactNode {
   const frontId = front?.id;
   const close = useCallback(() => frontId && takeover.close(frontId), [takeover, frontId]);
   useSiren(
-    ringing && !silent ? roundOf(ringing) : undefined,
+    ringing && !silent ? occurrenceOf(ringing) : undefined,
     ringing?.drill ? "drill" : "emergency",
     RING_FOR_MS,
   );

@@ -1,4 +1,4 @@
-import { alertResponses, useTelling } from "@watch/client-core/features/alerts/responses";
+import { alertResponses, useLocalResponse } from "@watch/client-core/features/alerts/responses";
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
@@ -12,7 +12,7 @@ import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { answers, answersTo, holds, labelOf } from "./answers";
+import { answers, answersTo, hasAnswer, labelOf } from "./answers";
 
 /** A shaky finger's second tap must not take the answer back. */
 const DOUBLE_TAP_MS = 600;
@@ -24,18 +24,18 @@ type AnswerButtonsProps = { alert: AlertView; compact?: boolean };
 export function AnswerButtons({ alert, compact }: AnswerButtonsProps): ReactNode {
   const styles = useStyles();
   const account = useAccount();
-  const { untold, struggling } = useTelling(alert.id);
+  const { unconfirmed, struggling } = useLocalResponse(alert.id);
   const lastPress = useRef<{ answer: Answer; at: number }>(undefined);
 
-  const meant = { ...alert.myResponse, ...untold };
+  const intended = { ...alert.myResponse, ...unconfirmed };
 
   function press(answer: Answer): void {
     const at = performance.now();
     if (lastPress.current?.answer === answer && at - lastPress.current.at < DOUBLE_TAP_MS) return;
     lastPress.current = { answer, at };
-    const on = !holds(meant, answer);
+    const on = !hasAnswer(intended, answer);
     takeoverOf(account).touch(alert.id);
-    alertResponses(account).tell(
+    alertResponses(account).respond(
       alert.id,
       answer === "called_112" ? { called112: on } : { answer: on ? answer : null },
     );
@@ -44,14 +44,14 @@ export function AnswerButtons({ alert, compact }: AnswerButtonsProps): ReactNode
   return (
     <Row aria-label="Your answer" gap={compact ? "xs" : "sm"} role="group" style={styles.grid} wrap>
       {answersTo(alert).map((answer) => {
-        const isTold = holds(alert.myResponse, answer);
-        const changing = isTold !== holds(meant, answer);
-        const filled = isTold && !changing;
+        const isConfirmed = hasAnswer(alert.myResponse, answer);
+        const changing = isConfirmed !== hasAnswer(intended, answer);
+        const filled = isConfirmed && !changing;
         const tone = filled ? "onFill" : "strong";
         return (
           <Touchable
             aria-busy={changing}
-            aria-checked={isTold}
+            aria-checked={isConfirmed}
             aria-label={labelOf(answer, alert)}
             key={answer}
             onPress={() => press(answer)}
@@ -60,7 +60,7 @@ export function AnswerButtons({ alert, compact }: AnswerButtonsProps): ReactNode
               styles.answer,
               compact && styles.compact,
               changing && styles.changing,
-              filled && styles.told,
+              filled && styles.confirmed,
             ]}
           >
             {changing && struggling ? (
@@ -104,5 +104,5 @@ const useStyles = themedStyles((colours) => ({
   },
   compact: { minHeight: target.normal, gap: 0, padding: 0 },
   changing: { borderStyle: "dashed", borderColor: colours.blueText, backgroundColor: colours.selected },
-  told: { borderColor: colours.greenFill, backgroundColor: colours.greenFill },
+  confirmed: { borderColor: colours.greenFill, backgroundColor: colours.greenFill },
 }));

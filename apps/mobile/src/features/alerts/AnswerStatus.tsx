@@ -1,21 +1,21 @@
-import { useTelling } from "@watch/client-core/features/alerts/responses";
+import { useLocalResponse } from "@watch/client-core/features/alerts/responses";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
-import { answersTo, holds, labelOf } from "./answers";
+import { answersTo, hasAnswer, labelOf } from "./answers";
 
 /** Whether the sender has this neighbour's answer, in words. */
 export function AnswerStatus({ alert }: { alert: AlertView }): ReactNode {
-  const { untold, struggling, refusal } = useTelling(alert.id);
-  const waiting = "answer" in untold || "called112" in untold;
-  const told = answersTo(alert)
-    .filter((answer) => holds(alert.myResponse, answer))
+  const { unconfirmed, struggling, error } = useLocalResponse(alert.id);
+  const waiting = "answer" in unconfirmed || "called112" in unconfirmed;
+  const confirmed = answersTo(alert)
+    .filter((answer) => hasAnswer(alert.myResponse, answer))
     .map((answer) => `“${labelOf(answer, alert)}”`);
 
   return (
     <>
-      {refusal ? <Callout kind="danger" message={refusal} title="Your answer was not sent" /> : null}
+      {error ? <Callout kind="danger" message={error} title="Your answer was not sent" /> : null}
       {waiting && struggling && (
         <Callout
           announced
@@ -25,11 +25,11 @@ export function AnswerStatus({ alert }: { alert: AlertView }): ReactNode {
         />
       )}
       {waiting && !struggling && <Callout icon={Clock} message="Sending your answer…" />}
-      {!waiting && told.length > 0 && (
+      {!waiting && confirmed.length > 0 && (
         <Callout
           announced
           kind="success"
-          message={`You answered ${told.join(" and ")}. Tap again to take it back.`}
+          message={`You answered ${confirmed.join(" and ")}. Tap again to take it back.`}
         />
       )}
     </>

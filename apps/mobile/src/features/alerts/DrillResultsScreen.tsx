@@ -16,7 +16,7 @@ import { Stack } from "@/ui/Stack";
 import { Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
-import { timesOf } from "@/widgets/alerts/alert-standing";
+import { timesOf } from "@/widgets/alerts/alert-display";
 import { reachWords, responseWords } from "@/widgets/alerts/responder-words";
 import { useInviteAction } from "@/widgets/groups/use-invite-action";
 import type { ScreenProps } from "@/navigation/routes";

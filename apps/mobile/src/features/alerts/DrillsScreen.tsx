@@ -1,4 +1,4 @@
-import { useDrills, useFreshest, useHoldDrill } from "@watch/client-core/features/alerts/queries";
+import { useDrills, useLatestAlert, useHoldDrill } from "@watch/client-core/features/alerts/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type AlertView, newDrill } from "@watch/shared/contracts/alerts";
@@ -52,7 +52,7 @@ function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: Alert
 }
 
 function DrillRow({ listed, onPress }: { listed: AlertView; onPress: () => void }): ReactNode {
-  const { kind, createdAt, reach, status } = useFreshest(listed);
+  const { kind, createdAt, reach, status } = useLatestAlert(listed);
   return (
     <ListRow
       chevron

@@ -4,17 +4,17 @@ import type { AlertView } from "@watch/shared/contracts/alerts";
 import { ageWords } from "@watch/shared/rules/age-words";
 import type { ReactNode } from "react";
 import { Text } from "@/ui/Text";
-import { headlineOf, standingOf } from "@/widgets/alerts/alert-standing";
+import { headlineOf, displayStateOf } from "@/widgets/alerts/alert-display";
 import { AlertCard } from "@/widgets/alerts/AlertCard";
 import { kindIcons } from "@/widgets/alerts/kind-icons";
 import { responseWords } from "@/widgets/alerts/responder-words";
 import { useOpenAlert } from "@/widgets/alerts/use-open-alert";
 import { useServerNow } from "@/widgets/use-server-now";
-import { standingLooks } from "./AlertBanner";
+import { displayLooks } from "./AlertBanner";
 
 function NeighbourCard({ alert }: { alert: AlertView }): ReactNode {
   const open = useOpenAlert();
-  const { icon = kindIcons[alert.kind] } = standingLooks[standingOf(alert)];
+  const { icon = kindIcons[alert.kind] } = displayLooks[displayStateOf(alert)];
   const { myResponse, raisedAt, drill } = alert;
   const answered = myResponse.answer !== null || myResponse.called112;
 

@@ -1,4 +1,4 @@
-import type { Untold } from "@watch/client-core/features/alerts/responses";
+import type { ResponseChange } from "@watch/client-core/features/alerts/responses";
 import type { AlertResponse, AlertView } from "@watch/shared/contracts/alerts";
 import type { Answer } from "@watch/shared/rules/alert-response";
 import Ban from "lucide-react-native/icons/ban";
@@ -26,6 +26,6 @@ export function labelOf(answer: Answer, { drill }: AlertView): string {
   return drill && answer === "called_112" ? "I would call 112" : answers[answer].label;
 }
 
-export function holds(response: Untold | AlertResponse, answer: Answer): boolean {
+export function hasAnswer(response: ResponseChange | AlertResponse, answer: Answer): boolean {
   return answer === "called_112" ? response.called112 === true : response.answer === answer;
 }

@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAttempt } from "@watch/client-core/features/emergency/account-sender";
 import { flowOf, newDraft } from "@watch/client-core/features/emergency/flow";
-import { alertVerdict, attemptVerdict, type Verdict } from "@watch/client-core/features/emergency/verdicts";
+import {
+  alertStatusMessage,
+  attemptStatusMessage,
+  type StatusMessage,
+} from "@watch/client-core/features/emergency/status-messages";
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Alert, AlertKind } from "@watch/shared/contracts/alerts";
@@ -20,7 +24,7 @@ export function HomeCards(): ReactNode {
   const active = useActiveAlerts().filter(({ senderId, drill }) => senderId === account.userId && !drill);
 
   function openAttempt(kind: AlertKind): void {
-    flowOf(account).place.setState({ draft: { ...newDraft(kind), step: "result" } });
+    flowOf(account).store.setState({ draft: { ...newDraft(kind), step: "result" } });
     navigation.navigate("Emergency");
   }
 
@@ -31,7 +35,7 @@ export function HomeCards(): ReactNode {
           kind={attempt.kind}
           label="Your alert"
           onPress={() => openAttempt(attempt.kind)}
-          verdict={attemptVerdict(attempt.progress)}
+          status={attemptStatusMessage(attempt.progress)}
         />
       )}
       {active.map((alert) => (
@@ -48,21 +52,21 @@ function ActiveCard({ alert }: { alert: Alert }): ReactNode {
       kind={alert.kind}
       label="Your active alert"
       onPress={() => navigation.navigate("MyAlert", { alertId: alert.id })}
-      verdict={alertVerdict(alert, useServerNow(1000))}
+      status={alertStatusMessage(alert, useServerNow(1000))}
     />
   );
 }
 
-type OwnAlertCardProps = { label: string; kind: AlertKind; verdict: Verdict; onPress: () => void };
+type OwnAlertCardProps = { label: string; kind: AlertKind; status: StatusMessage; onPress: () => void };
 
-function OwnAlertCard({ label, kind, verdict, onPress }: OwnAlertCardProps): ReactNode {
+function OwnAlertCard({ label, kind, status, onPress }: OwnAlertCardProps): ReactNode {
   return (
     <AlertCard icon={kindIcons[kind]} onPress={onPress}>
       <Text tone="danger" variant="label">
         {label}: {kindNames[kind]}
       </Text>
-      <Text variant="large">{verdict.title}</Text>
-      <Text variant="secondary">{verdict.message}</Text>
+      <Text variant="large">{status.title}</Text>
+      <Text variant="secondary">{status.message}</Text>
     </AlertCard>
   );
 }

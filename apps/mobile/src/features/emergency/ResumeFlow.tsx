@@ -15,8 +15,8 @@ export function ResumeFlow(): ReactNode {
     void Promise.all([flow.restored, sender.restored]).then(() => {
       if (flow.inView.getState() > 0) return;
       // A draft that nobody is looking at would keep the phone silent, and open the next emergency halfway.
-      if (navigation.canGoBack()) return flow.place.setState({ draft: null, dialledFromAlertId: null });
-      const { draft, dialledFromAlertId } = flow.place.getState();
+      if (navigation.canGoBack()) return flow.store.setState({ draft: null, dialledFromAlertId: null });
+      const { draft, dialledFromAlertId } = flow.store.getState();
       if (draft || sender.state.getState().attempt?.progress.phase === "sending")
         navigation.navigate("Emergency");
       else if (dialledFromAlertId) navigation.navigate("MyAlert", { alertId: dialledFromAlertId });

@@ -1,4 +1,4 @@
-import { useFreshest } from "@watch/client-core/features/alerts/queries";
+import { useLatestAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { ageWords } from "@watch/shared/rules/age-words";
@@ -8,11 +8,11 @@ import { Avatar } from "@/ui/Avatar";
 import { Chip, type ChipKind } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
 import { useServerNow } from "../use-server-now";
-import { headlineOf, type Standing, standingOf, timesOf } from "./alert-standing";
+import { headlineOf, type DisplayState, displayStateOf, timesOf } from "./alert-display";
 import { kindIcons } from "./kind-icons";
 import { useOpenAlert } from "./use-open-alert";
 
-const chips: Record<Standing, { label: string; kind: ChipKind }> = {
+const chips: Record<DisplayState, { label: string; kind: ChipKind }> = {
   emergency: { label: "Active emergency", kind: "emergency" },
   drill: { label: "Drill", kind: "blue" },
   closed: { label: "Not an all-clear", kind: "warning" },
@@ -23,10 +23,10 @@ const chips: Record<Standing, { label: string; kind: ChipKind }> = {
 
 /** An alert in a feed or another list. It follows the alert live, and opens it when pressed. */
 export function AlertRow({ alert: listed }: { alert: AlertView }): ReactNode {
-  const alert = useFreshest(listed);
+  const alert = useLatestAlert(listed);
   const now = useServerNow();
   const open = useOpenAlert();
-  const standing = standingOf(alert);
+  const displayState = displayStateOf(alert);
   const isMine = alert.senderId === useAccount().userId;
 
   return (
@@ -35,9 +35,9 @@ export function AlertRow({ alert: listed }: { alert: AlertView }): ReactNode {
       leading={<Avatar icon={kindIcons[alert.kind]} name={kindNames[alert.kind]} />}
       onPress={() => open(alert)}
       subtitle={timesOf(alert, now)}
-      title={isMine && standing === "emergency" ? "Your alert" : headlineOf(alert)}
+      title={isMine && displayState === "emergency" ? "Your alert" : headlineOf(alert)}
     >
-      <Chip {...chips[standing]} />
+      <Chip {...chips[displayState]} />
     </ListRow>
   );
 }

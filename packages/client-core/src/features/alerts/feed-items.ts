@@ -1,7 +1,7 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
 import { countAsUnread, findInFeeds, placeInFeeds } from "#features/feed/queries";
 import type { Account } from "#platform/session/account";
-import { unanswered } from "./copies";
+import { unanswered } from "./merge";
 
 export function followAlertsInFeeds(account: Account): void {
   function showAlert(alert: Alert): void {

@@ -7,7 +7,7 @@ import { useAccount } from "#platform/session/hooks";
 
 const draftsOf = perAccount(() => createStore<Record<string, string>>(() => ({})));
 
-/** Like `useState`, but the words outlive their field, which goes when the alert ends or is closed. */
+/** Like `useState`, but the text outlasts its field, which is removed when the alert ends or is closed. */
 export function useReplyDraft(alertId: AlertId): [string, Dispatch<SetStateAction<string>>] {
   const drafts = draftsOf(useAccount());
   return [

@@ -1,165 +1,203 @@
-import { alertApi, type AlertResponse, type HelpAnswer } from "@watch/shared/contracts/alerts";
-import type { AlertId } from "@watch/shared/contracts/ids";
+import { alertApi, type AlertResponse, helpAnswer } from "@watch/shared/contracts/alerts";
+import { type AlertId, ids } from "@watch/shared/contracts/ids";
+import { z } from "zod";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { isFinalError } from "#platform/http/errors";
+import { phoneClock } from "#platform/clock";
 import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { activeAlerts, alertStore, keepResponse, knownAlert, refreshAlert } from "./store";
-import { roundOf } from "./copies";
+import { keepStored } from "#platform/write-queue/keep-stored";
+import { type PendingWrite, sendUntilConfirmed } from "#platform/write-queue/send-until-confirmed";
+import { occurrenceOf } from "./merge";
+import { activeAlerts, alertStore, knownAlert, refreshAlert, storeAlertResponse } from "./store";
 
-/** What a neighbour has said that the server has not yet confirmed. Null and false take an answer back. */
-export interface Untold {
-  answer?: HelpAnswer | null;
-  called112?: boolean;
-  seen?: true;
-  delivered?: true;
-}
+const LONGEST_PAUSE_MS = 10_000;
+const options = { timeoutMs: 5000 };
 
-export interface Telling {
-  untold: Untold;
-  /** The `reopenedAt` that this was said about. Responses start afresh when an alert is reopened. */
-  round: string | null;
-  /** Someone has touched the alert on this phone. */
-  touched: boolean;
-  /** The last try got no answer. */
-  struggling: boolean;
-  /** Why the server turned the last answer down. */
-  refusal: string | null;
-}
-
-export interface Responses {
-  tellings: StoreApi<Record<string, Telling>>;
-  tellingOf(alertId: AlertId): Telling;
-  tell(alertId: AlertId, said: Untold): void;
-}
+/** Null and false take an answer back. */
+const responseChange = z
+  .object({
+    answer: helpAnswer.nullable(),
+    called112: z.boolean(),
+    seen: z.literal(true),
+    delivered: z.literal(true),
+  })
+  .partial();
+export type ResponseChange = z.output<typeof responseChange>;
 
 const mostUrgentFirst = ["answer", "called112", "seen", "delivered"] as const;
-type Subject = (typeof mostUrgentFirst)[number];
+type Field = (typeof mostUrgentFirst)[number];
 
-const TIMEOUT_MS = 5000;
-const LONGEST_PAUSE_MS = 10_000;
+const storedResponse = z.object({
+  alertId: ids.alert,
+  /** The alert's `reopenedAt` at the time. Responses start afresh when an alert is reopened. */
+  reopenedAt: z.string().nullable(),
+  /** What the server has yet to confirm. */
+  unconfirmed: responseChange,
+  /** A person has touched the alert on this phone. */
+  touched: z.boolean(),
+});
 
-async function send({ api }: Account, id: string, subject: Subject, untold: Untold): Promise<AlertResponse> {
+/** This phone's side of a neighbour's response to one alert. */
+export interface LocalResponse extends z.output<typeof storedResponse> {
+  /** The last request failed. */
+  struggling: boolean;
+  /** Why the server rejected the last answer. */
+  error: string | null;
+}
+
+export interface AlertResponses {
+  store: StoreApi<Record<AlertId, LocalResponse>>;
+  localResponse(alertId: AlertId): LocalResponse;
+  /** The change is kept, across restarts, until the server has it or the alert ends. */
+  respond(alertId: AlertId, change: ResponseChange): void;
+}
+
+async function sendField(
+  { api }: Account,
+  id: AlertId,
+  field: Field,
+  change: ResponseChange,
+): Promise<AlertResponse> {
   const params = { id };
-  const options = { timeoutMs: TIMEOUT_MS };
-  if (subject === "answer" && !untold.answer) {
+  if (field === "answer" && !change.answer) {
     // The server may hold an answer whose confirmation was lost, so ask it which one there is to take back.
     const held = await api(alertApi.respond, { params, body: { status: "seen" } }, options);
     return held.answer ? api(alertApi.takeBack, { params, query: { status: held.answer } }, options) : held;
   }
-  if (subject === "called112" && !untold.called112) {
+  if (field === "called112" && !change.called112) {
     return api(alertApi.takeBack, { params, query: { status: "called_112" } }, options);
   }
   const status = {
-    answer: untold.answer ?? "seen",
+    answer: change.answer ?? "seen",
     called112: "called_112",
     seen: "seen",
     delivered: "delivered",
   } as const;
-  return api(alertApi.respond, { params, body: { status: status[subject] } }, options);
+  return api(alertApi.respond, { params, body: { status: status[field] } }, options);
 }
 
-/** Sends each alert's responses one at a time, and keeps trying for as long as the alert is active. */
-export const alertResponses: (account: Account) => Responses = perAccount((account) => {
-  const tellings = createStore<Record<string, Telling>>(() => ({}));
-  const sending = new Set<string>();
-  const pauses = new Map<string, () => void>();
-  let closed = false;
+function nextField({ unconfirmed }: LocalResponse): Field | undefined {
+  return mostUrgentFirst.find((field) => field in unconfirmed);
+}
 
-  function tellingOf(id: string): Telling {
-    const round = knownAlert(account, id)?.view.reopenedAt ?? null;
-    const telling = tellings.getState()[id];
-    return telling?.round === round
-      ? telling
-      : { untold: {}, round, touched: false, struggling: false, refusal: null };
+/** A neighbour's responses to alerts. They have a lane of their own, so no photo upload holds them up. */
+export const alertResponses: (account: Account) => AlertResponses = perAccount((account) => {
+  const store = createStore<Record<AlertId, LocalResponse>>(() => ({}));
+
+  function localResponse(alertId: AlertId): LocalResponse {
+    const alert = knownAlert(account, alertId)?.view;
+    const local = store.getState()[alertId];
+    if (local && (!alert || local.reopenedAt === alert.reopenedAt)) return local;
+    const reopenedAt = alert?.reopenedAt ?? null;
+    return { alertId, reopenedAt, unconfirmed: {}, touched: false, struggling: false, error: null };
   }
 
-  function amend(id: string, change: Partial<Telling>): void {
-    tellings.setState({ [id]: { ...tellingOf(id), ...change } });
+  function amend(alertId: AlertId, change: Partial<LocalResponse>): void {
+    store.setState({ [alertId]: { ...localResponse(alertId), ...change } });
   }
 
-  function pause(id: string, ms: number): Promise<void> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(resolve, closed ? 0 : ms);
-      pauses.set(id, () => resolve(clearTimeout(timer)));
-    });
-  }
+  function toPending({ alertId, reopenedAt, unconfirmed: sent }: LocalResponse, field: Field): PendingWrite {
+    const wasReopened = (): boolean => localResponse(alertId).reopenedAt !== reopenedAt;
 
-  function settle(id: string, subject: Subject, sent: Untold, refusal: string | null): void {
-    const { [subject]: saidSince, ...rest } = tellingOf(id).untold;
-    const change = { struggling: false, ...(saidSince === sent[subject] && { untold: rest }) };
-    amend(id, subject === "answer" || subject === "called112" ? { ...change, refusal } : change);
-  }
-
-  /** Says whether the server answered. */
-  async function sendOne(id: string, subject: Subject, { untold, round }: Telling): Promise<boolean> {
-    try {
-      const response = await send(account, id, subject, untold);
-      if (tellingOf(id).round !== round) return true;
-      keepResponse(account, id, response);
-      settle(id, subject, untold, null);
-    } catch (error) {
-      if (!isFinalError(error)) return false;
-      await refreshAlert(account, id).catch(() => {});
-      settle(id, subject, untold, error.message);
+    function settle(error: string | null): void {
+      const { [field]: latest, ...others } = localResponse(alertId).unconfirmed;
+      amend(alertId, {
+        struggling: false,
+        // If the person has changed it again meanwhile, the new value is sent next.
+        ...(latest === sent[field] && { unconfirmed: others }),
+        ...((field === "answer" || field === "called112") && { error }),
+      });
     }
-    return true;
+
+    return {
+      subject: alertId,
+      async send() {
+        // After a restart, the alert may have ended or been reopened since the answer was given.
+        if (!knownAlert(account, alertId)?.current) return refreshAlert(account, alertId);
+        if (wasReopened()) return amend(alertId, {});
+        if (knownAlert(account, alertId)?.view.status !== "active")
+          return amend(alertId, { unconfirmed: {}, struggling: false });
+
+        const response = await sendField(account, alertId, field, sent);
+        if (wasReopened()) return;
+        storeAlertResponse(account, alertId, response);
+        settle(null);
+      },
+      async onRejected(error) {
+        await refreshAlert(account, alertId).catch(() => {});
+        settle(error.message);
+      },
+      onFailed: () => amend(alertId, { struggling: true }),
+    };
   }
 
-  async function sendAll(id: string): Promise<void> {
-    sending.add(id);
-    for (let failures = 0; ;) {
-      const telling = tellingOf(id);
-      const subject = mostUrgentFirst.find((name) => name in telling.untold);
-      if (closed || !subject || knownAlert(account, id)?.view.status !== "active") break;
-      if (await sendOne(id, subject, telling)) continue;
-      amend(id, { struggling: true });
-      await pause(id, Math.min(500 * 2 ** failures++, LONGEST_PAUSE_MS));
-    }
-    amend(id, { untold: {}, struggling: false });
-    sending.delete(id);
-  }
+  const lane = sendUntilConfirmed({
+    store,
+    pending: (all) =>
+      Object.values(all).flatMap((local) => {
+        const field = nextField(local);
+        return field ? [toPending(local, field)] : [];
+      }),
+    longestPauseMs: LONGEST_PAUSE_MS,
+    clock: phoneClock,
+  });
+  account.onWake(lane.retryNow);
+  account.onClose(lane.stop);
 
-  const endPauses = (): void => pauses.forEach((end) => end());
-  account.onWake(endPauses);
-  account.onClose(() => {
-    closed = true;
-    endPauses();
+  void keepStored(store, {
+    storage: account.storage,
+    clock: phoneClock,
+    key: "alert-responses",
+    schema: z.array(storedResponse),
+    toStored: (all) => Object.values(all).filter(nextField),
+    restore(stored) {
+      for (const earlier of stored) {
+        const present = store.getState()[earlier.alertId];
+        if (present && present.reopenedAt !== earlier.reopenedAt) continue;
+        const unconfirmed = { ...earlier.unconfirmed, ...present?.unconfirmed };
+        const touched = earlier.touched || present?.touched === true;
+        store.setState({
+          [earlier.alertId]: { ...earlier, unconfirmed, touched, struggling: false, error: null },
+        });
+      }
+    },
   });
 
   return {
-    tellings,
-    tellingOf,
-    tell(id, said) {
-      const { untold, touched } = tellingOf(id);
-      amend(id, { untold: { ...untold, ...said }, touched: touched || !said.delivered, refusal: null });
-      if (sending.has(id)) pauses.get(id)?.();
-      else void sendAll(id);
+    store,
+    localResponse,
+    respond(alertId, change) {
+      const { unconfirmed, touched } = localResponse(alertId);
+      amend(alertId, {
+        unconfirmed: { ...unconfirmed, ...change },
+        touched: touched || !change.delivered,
+        error: null,
+      });
+      lane.retryNow();
     },
   };
 });
 
-/** The app says by itself that an alert has reached this phone. That a person has seen it takes a touch. */
+/** Confirms by itself that each alert has reached this phone. Only a touch counts as seen. */
 export function confirmDeliveries(account: Account): void {
   const responses = alertResponses(account);
   const confirmed = new Set<string>();
   alertStore(account).known.subscribe((known) => {
     for (const alert of activeAlerts(known)) {
       const { id, senderId, myResponse } = alert;
-      const round = roundOf(alert);
-      if (senderId === account.userId || myResponse.delivered || confirmed.has(round)) continue;
-      confirmed.add(round);
-      responses.tell(id, { delivered: true });
+      const occurrence = occurrenceOf(alert);
+      if (senderId === account.userId || myResponse.delivered || confirmed.has(occurrence)) continue;
+      confirmed.add(occurrence);
+      responses.respond(id, { delivered: true });
     }
   });
 }
 
-/** What they have said about an alert that the server has yet to confirm. */
-export function useTelling(alertId: AlertId): Telling {
+export function useLocalResponse(alertId: AlertId): LocalResponse {
   const responses = alertResponses(useAccount());
-  useStore(responses.tellings, (all) => all[alertId]);
-  return responses.tellingOf(alertId);
+  useStore(responses.store, (all) => all[alertId]);
+  return responses.localResponse(alertId);
 }
 
 /** Call it for a person's touch, and never because a screen is showing. */
@@ -167,5 +205,5 @@ export function markSeen(account: Account, alertId: AlertId): void {
   const alert = knownAlert(account, alertId)?.view;
   if (!alert || alert.senderId === account.userId || alert.myResponse.seen) return;
   const responses = alertResponses(account);
-  if (!responses.tellingOf(alertId).touched) responses.tell(alertId, { seen: true });
+  if (!responses.localResponse(alertId).touched) responses.respond(alertId, { seen: true });
 }

@@ -1,46 +1,52 @@
 import { alertApi, type AlertResponse, type AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isFinalError } from "#platform/http/errors";
 import { type Account, perAccount } from "#platform/session/account";
-import { isOpen, type KnownAlert, withAnswer, withResponse } from "./copies";
+import { isOpen, type KnownAlert, withFetched, withResponse } from "./merge";
 
-export type KnownAlerts = Record<string, KnownAlert>;
+export type KnownAlerts = Record<AlertId, KnownAlert>;
 
 export interface AlertStore {
   known: StoreApi<KnownAlerts>;
-  /** A number higher than any that it gave before. */
-  tick(): number;
+  /** The next sequence number, which orders this phone's requests and events. */
+  nextSeq(): number;
 }
 
-/** Every alert that this phone knows of, by id. Events and answers from the server all end up here. */
+/** Every alert that this phone knows of, by id. Socket events and HTTP responses are merged here. */
 export const alertStore: (account: Account) => AlertStore = perAccount(() => {
-  let ticks = 0;
-  return { known: createStore<KnownAlerts>(() => ({})), tick: () => ++ticks };
+  let seq = 0;
+  return { known: createStore<KnownAlerts>(() => ({})), nextSeq: () => ++seq };
 });
 
-export function knownAlert(account: Account, id: string): KnownAlert | undefined {
+export function knownAlert(account: Account, id: AlertId): KnownAlert | undefined {
   return alertStore(account).known.getState()[id];
 }
 
-export function keepAlert(account: Account, alert: KnownAlert): void {
+export function storeAlert(account: Account, alert: KnownAlert): void {
   alertStore(account).known.setState({ [alert.view.id]: alert });
 }
 
-export function keepAnswer(account: Account, answer: AlertView, askedAt: number): void {
-  keepAlert(account, withAnswer(knownAlert(account, answer.id), answer, askedAt));
+export function storeFetchedAlert(account: Account, fetched: AlertView, fetchedSeq: number): void {
+  storeAlert(account, withFetched(knownAlert(account, fetched.id), fetched, fetchedSeq));
 }
 
-export function keepResponse(account: Account, id: string, response: AlertResponse): void {
+/** For an alert that the server has just responded with. A newer version that is already stored stays. */
+export function cacheAlert(account: Account, alert: AlertView): void {
+  storeFetchedAlert(account, alert, alertStore(account).nextSeq());
+}
+
+export function storeAlertResponse(account: Account, id: AlertId, response: AlertResponse): void {
   const known = knownAlert(account, id);
-  if (known) keepAlert(account, withResponse(known, response, alertStore(account).tick()));
+  if (known) storeAlert(account, withResponse(known, response, alertStore(account).nextSeq()));
 }
 
-/** Asks the server for an alert. One that it refuses, as it does after a removal, is forgotten. */
-export async function refreshAlert(account: Account, id: string): Promise<void> {
-  const { known, tick } = alertStore(account);
-  const askedAt = tick();
+/** Asks the server for an alert. If the server denies it, as after a removal from the group, it is forgotten. */
+export async function refreshAlert(account: Account, id: AlertId): Promise<void> {
+  const { known, nextSeq } = alertStore(account);
+  const fetchedSeq = nextSeq();
   try {
-    keepAnswer(account, await account.api(alertApi.read, { params: { id } }), askedAt);
+    storeFetchedAlert(account, await account.api(alertApi.read, { params: { id } }), fetchedSeq);
   } catch (error) {
     if (isFinalError(error)) known.setState(({ [id]: _lost, ...others }) => others, true);
     throw error;

@@ -1,10 +1,11 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { activeAlerts, alertStore, type KnownAlerts } from "./store";
-import { isOpen, roundOf } from "./copies";
+import { isOpen, occurrenceOf } from "./merge";
 import { alertResponses, markSeen } from "./responses";
 
 export interface TakeoverState {
@@ -16,12 +17,12 @@ export interface TakeoverState {
 
 export interface Takeover {
   state: StoreApi<TakeoverState>;
-  /** A person touched this alert. That stops every ringing, but only this one counts as seen. */
-  touch(id: string): void;
-  bringToFront(id: string): void;
-  close(id: string): void;
-  /** The alert's own screen is in view, so there is no need to cover it with the same. The result undoes this. */
-  showElsewhere(id: string): () => void;
+  /** A person touched this alert. The siren stops for all alerts, but only this one counts as seen. */
+  touch(id: AlertId): void;
+  bringToFront(id: AlertId): void;
+  close(id: AlertId): void;
+  /** The alert's own screen is in view, so it needs no takeover. Returns the function that undoes this. */
+  showOnOwnScreen(id: AlertId): () => void;
 }
 
 function rank(alert: AlertView): number {
@@ -38,14 +39,14 @@ export const takeoverOf: (account: Account) => Takeover = perAccount((account) =
   const { known } = alertStore(account);
   const responses = alertResponses(account);
   const state = createStore<TakeoverState>(() => ({ stack: [], ringing: undefined }));
-  /** Seen or ended, but not yet closed on this phone. */
-  const held = new Set<string>();
-  const hushedRounds = new Set<string>();
-  let unseenRounds: string[] = [];
-  let latestFirst: string[] = [];
-  let elsewhere: string | undefined;
+  /** Alerts that stay on screen, though seen or ended, until the person closes them. */
+  const keptOnScreen = new Set<AlertId>();
+  const silenced = new Set<string>();
+  let unseenOccurrences: string[] = [];
+  let latestFirst: AlertId[] = [];
+  let onOwnScreen: AlertId | undefined;
 
-  function moveToFront(id: string): void {
+  function moveToFront(id: AlertId): void {
     latestFirst = [id, ...latestFirst.filter((other) => other !== id)];
   }
 
@@ -59,45 +60,48 @@ export const takeoverOf: (account: Account) => Takeover = perAccount((account) =
         all[id]?.current &&
         senderId !== account.userId &&
         !myResponse.seen &&
-        !responses.tellingOf(id).touched,
+        !responses.localResponse(id).touched,
     );
     for (const alert of [...unseen].reverse())
-      if (!unseenRounds.includes(roundOf(alert))) moveToFront(alert.id);
-    unseenRounds = unseen.map(roundOf);
+      if (!unseenOccurrences.includes(occurrenceOf(alert))) moveToFront(alert.id);
+    unseenOccurrences = unseen.map(occurrenceOf);
 
     const stack = latestFirst
       .flatMap((id) => all[id]?.view ?? [])
       .filter(
-        (alert) => (held.has(alert.id) || unseen.includes(alert)) && alert.id !== elsewhere && mayShow(alert),
+        (alert) =>
+          (keptOnScreen.has(alert.id) || unseen.includes(alert)) &&
+          alert.id !== onOwnScreen &&
+          mayShow(alert),
       )
       .sort((a, b) => rank(a) - rank(b));
-    const ringing = unseen.find((alert) => mayShow(alert) && !hushedRounds.has(roundOf(alert)));
+    const ringing = unseen.find((alert) => mayShow(alert) && !silenced.has(occurrenceOf(alert)));
     state.setState({ stack, ringing });
   }
 
-  /** Whoever was woken, or is on their way, is shown how it ended. */
-  function holdEndings(now: KnownAlerts, before: KnownAlerts): void {
+  /** Shows the ending to someone who has the alert on screen or is helping. */
+  function showEndings(now: KnownAlerts, before: KnownAlerts): void {
     for (const { id, drill } of activeAlerts(before)) {
       const alert = now[id]?.view;
-      if (!alert || isOpen(alert) || drill || id === elsewhere) continue;
+      if (!alert || isOpen(alert) || drill || id === onOwnScreen) continue;
       if (!isHelping(alert) && !state.getState().stack.some((shown) => shown.id === id)) continue;
-      held.add(id);
+      keptOnScreen.add(id);
       moveToFront(id);
     }
   }
 
-  function touch(id: string): void {
-    for (const round of unseenRounds) hushedRounds.add(round);
-    if (id !== elsewhere) held.add(id);
+  function touch(id: AlertId): void {
+    for (const occurrence of unseenOccurrences) silenced.add(occurrence);
+    if (id !== onOwnScreen) keptOnScreen.add(id);
     markSeen(account, id);
     update();
   }
 
   known.subscribe((now, before) => {
-    holdEndings(now, before);
+    showEndings(now, before);
     update();
   });
-  responses.tellings.subscribe(update);
+  responses.store.subscribe(update);
   update();
 
   return {
@@ -109,15 +113,15 @@ export const takeoverOf: (account: Account) => Takeover = perAccount((account) =
     },
     close(id) {
       touch(id);
-      held.delete(id);
+      keptOnScreen.delete(id);
       update();
     },
-    showElsewhere(id) {
-      elsewhere = id;
-      held.delete(id);
+    showOnOwnScreen(id) {
+      onOwnScreen = id;
+      keptOnScreen.delete(id);
       update();
       return () => {
-        if (elsewhere === id) elsewhere = undefined;
+        if (onOwnScreen === id) onOwnScreen = undefined;
         update();
       };
     },

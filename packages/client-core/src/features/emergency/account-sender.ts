@@ -1,10 +1,9 @@
 import type { AlertId } from "@watch/shared/contracts/ids";
 import { useStore } from "zustand";
-import { knownAlert } from "#features/alerts/store";
-import { rememberAlert } from "#features/alerts/queries";
+import { cacheAlert, knownAlert } from "#features/alerts/store";
 import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
-import { phoneClock } from "./clock";
+import { phoneClock } from "#platform/clock";
 import { type Sender, startSender } from "./sender";
 import type { Attempt, Details } from "./state";
 
@@ -13,13 +12,13 @@ export const senderOf: (account: Account) => Sender = perAccount((account) => {
     api: account.api,
     storage: account.storage,
     clock: phoneClock,
-    newId: account.newId,
-    remember: (alert) => rememberAlert(account, alert),
+    newId: () => account.newId("alert"),
+    cacheAlert: (alert) => cacheAlert(account, alert),
     hasEnded: (id) => knownAlert(account, id)?.view.status === "resolved",
   });
-  account.onWake(() => sender.wake());
-  account.live.on("alert:new", ({ id }) => sender.wake(id));
-  account.live.on("alert:update", ({ id }) => sender.wake(id));
+  account.onWake(sender.wake);
+  account.live.on("alert:new", ({ id }) => sender.seenOnSocket(id));
+  account.live.on("alert:update", ({ id }) => sender.seenOnSocket(id));
   account.onClose(sender.stop);
   return sender;
 });
@@ -34,7 +33,7 @@ export function useAttempt(): Attempt | null {
 
 const nothing: Details = {};
 
-/** What they have said about an alert that the server has yet to confirm. */
-export function useUntold(alertId: AlertId): Details {
-  return useStore(useSender().state, (state) => state.untold[alertId] ?? nothing);
+/** What the sender has added to an alert and the server has yet to confirm. */
+export function useUnconfirmedDetails(alertId: AlertId): Details {
+  return useStore(useSender().state, (state) => state.unconfirmed[alertId] ?? nothing);
 }

@@ -2,18 +2,18 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { alertApi } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId } from "@watch/shared/contracts/ids";
 import { ApiError } from "#platform/http/errors";
-import { rememberAlert } from "#features/alerts/queries";
+import { cacheAlert } from "#features/alerts/store";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { useAccount } from "#platform/session/hooks";
 
-// These alarm people or stand them down, so each goes now or fails now. None is kept to leave later by itself.
+// These alert people or give the all-clear, so each goes now or fails now. None is retried by itself.
 
 export function useResolveAlert(): ApiMutation<typeof alertApi.resolve> {
-  return useApiMutation(alertApi.resolve, rememberAlert);
+  return useApiMutation(alertApi.resolve, cacheAlert);
 }
 
 export function useReopenAlert(): ApiMutation<typeof alertApi.reopen> {
-  return useApiMutation(alertApi.reopen, rememberAlert);
+  return useApiMutation(alertApi.reopen, cacheAlert);
 }
 
 type Addition = { alertId: AlertId; groupId: GroupId };
@@ -25,7 +25,7 @@ export function useAddGroup(): UseMutationResult<void, Error, Addition> {
       params: { id: alertId },
       body: { groupIds: [groupId] },
     });
-    rememberAlert(account, alert);
+    cacheAlert(account, alert);
     if (alert.skippedGroupIds.includes(groupId))
       throw new ApiError(403, {
         code: "group_skipped",

@@ -1,11 +1,12 @@
 import { alertKind } from "@watch/shared/contracts/alerts";
+import { ids } from "@watch/shared/contracts/ids";
 import { millisecondsInHour } from "date-fns/constants";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, perAccount } from "#platform/session/account";
-import { phoneClock } from "./clock";
-import { signals } from "./state";
-import { keepStored } from "./stored";
+import { phoneClock } from "#platform/clock";
+import { statements } from "./state";
+import { keepStored } from "#platform/write-queue/keep-stored";
 
 /** Longer than a call to 112. A flow that is left alone for this long is over. */
 export const ABANDONED_AFTER_MS = millisecondsInHour;
@@ -13,46 +14,55 @@ export const ABANDONED_AFTER_MS = millisecondsInHour;
 const draft = z.object({
   step: z.enum(["call", "groups", "result", "cancelled"]),
   kind: alertKind,
-  /** Kept as the exceptions, so that a group which loads late is ticked too. */
-  untickedGroupIds: z.array(z.string()),
-  signals,
+  /** Every other group is ticked, including one that loads late. */
+  untickedGroupIds: z.array(ids.group),
+  statements,
 });
 export type Draft = z.output<typeof draft>;
 
-const place = z.object({
+const flowState = z.object({
   /** Null until a kind is chosen. */
   draft: draft.nullable(),
-  /** The alert of theirs from which they went to the dialler. */
-  dialledFromAlertId: z.string().nullable(),
+  /** The alert whose screen was open when Call 112 was pressed. */
+  dialledFromAlertId: ids.alert.nullable(),
 });
-export type Place = z.output<typeof place>;
+export type FlowState = z.output<typeof flowState>;
+
+/** Format 1 has `signals` for `statements`. */
+const format1Draft = draft
+  .omit({ statements: true })
+  .extend({ signals: statements })
+  .transform(({ signals, ...rest }): Draft => ({ ...rest, statements: signals }));
+const storedFlowState = flowState.extend({ draft: z.union([draft, format1Draft]).nullable() });
 
 export function newDraft(kind: Draft["kind"]): Draft {
   return {
     step: "call",
     kind,
     untickedGroupIds: [],
-    signals: { awayFromHome: false, cannotTalk: false, senderCall: null },
+    statements: { awayFromHome: false, cannotTalk: false, senderCall: null },
   };
 }
 
 export interface Flow {
-  /** Where they are in the flow. It is stored, since the phone may kill the app during the call. */
-  place: StoreApi<Place>;
+  /** The current step and choices. It is stored, since the phone may kill the app during the call. */
+  store: StoreApi<FlowState>;
   restored: Promise<void>;
-  /** How many screens of their own real emergency are in view. */
+  /** How many screens of this person's own emergency are in view. Practice does not count. */
   inView: StoreApi<number>;
 }
 
 export const flowOf: (account: Account) => Flow = perAccount(({ storage }) => {
-  const store = createStore<Place>(() => ({ draft: null, dialledFromAlertId: null }));
+  const store = createStore<FlowState>(() => ({ draft: null, dialledFromAlertId: null }));
   const restored = keepStored(store, {
     storage,
     clock: phoneClock,
     key: "emergency-flow",
-    schema: place,
-    restore: (stored, awayMs) =>
-      Math.abs(awayMs) < ABANDONED_AFTER_MS && !store.getState().draft ? stored : {},
+    schema: storedFlowState,
+    toStored: (state) => state,
+    restore(stored, awayMs) {
+      if (Math.abs(awayMs) < ABANDONED_AFTER_MS && !store.getState().draft) store.setState(stored);
+    },
   });
-  return { place: store, restored, inView: createStore(() => 0) };
+  return { store, restored, inView: createStore(() => 0) };
 });

@@ -6,25 +6,25 @@ import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { senderOf } from "./account-sender";
 import { flowOf } from "./flow";
-import { recentAttempt } from "./state";
+import { isRecent } from "./state";
 
-/** Their own real emergency is on screen, and nothing may cover it. Practice does not count. */
+/** Whether this person's own emergency is on screen, which nothing may cover. Practice does not count. */
 export function useOwnFlowOpen(): boolean {
   return useStore(flowOf(useAccount()).inView) > 0;
 }
 
-/** They have chosen, are sending or have sent a crime or scared alert, so this phone must make no sound. */
+/** Whether this person has chosen, is sending or has sent a crime or scared alert. The phone then stays silent. */
 export function mayBeHiding(account: Account): boolean {
   const { state, now } = senderOf(account);
-  const { untold } = state.getState();
-  const attempt = recentAttempt(state.getState(), now());
+  const { attempt, unconfirmed } = state.getState();
+  const isUnsent = attempt !== null && attempt.progress.phase !== "sent" && isRecent(attempt, now());
   const ownAlerts = activeAlerts(alertStore(account).known.getState()).filter(
     ({ senderId, drill }) => senderId === account.userId && !drill,
   );
   return [
-    flowOf(account).place.getState().draft?.kind,
-    attempt?.progress.phase === "sent" ? undefined : attempt?.kind,
-    ...ownAlerts.flatMap(({ id, kind }) => [kind, untold[id]?.kind]),
+    flowOf(account).store.getState().draft?.kind,
+    isUnsent ? attempt.kind : undefined,
+    ...ownAlerts.flatMap(({ id, kind }) => [kind, unconfirmed[id]?.kind]),
   ].some((kind) => kind !== undefined && needsSilence(kind));
 }
 
@@ -32,7 +32,7 @@ export function useMayBeHiding(): boolean {
   const account = useAccount();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const stores = [senderOf(account).state, flowOf(account).place, alertStore(account).known];
+      const stores = [senderOf(account).state, flowOf(account).store, alertStore(account).known];
       const stops = stores.map((store) => store.subscribe(onChange));
       return () => stops.forEach((stop) => stop());
     },

@@ -1,190 +1,201 @@
-import { alertApi, type AlertKind } from "@watch/shared/contracts/alerts";
+// Runs the state machine in machine.ts: turns taps, ticks and responses into events, and effects into requests.
+import { alertApi, type AlertView, type NewAlert } from "@watch/shared/contracts/alerts";
 import type { AlertId } from "@watch/shared/contracts/ids";
-
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { isCurrent, isWorthTelling } from "./fixes";
-import { dueFollowUps, keepFollowingUp } from "./follow-ups";
-import { asChange, type LanePorts, openLane, setProgress } from "./lane";
-import {
-  type Attempt,
-  type Details,
-  type NamedGroup,
-  recentAttempt,
-  retimed,
-  senderState,
-  type SenderState,
-  type Signals,
-  timeAway,
-  type TimedFix,
-} from "./state";
-import { keepStored } from "./stored";
-import { keepTrying } from "./tries";
+import { type Clock, steadyTime, ticker } from "#platform/clock";
+import type { Api } from "#platform/http/api";
+import { isApiError, isFinalError } from "#platform/http/errors";
+import type { KeyValueStore } from "#platform/session/device";
+import { keepStored } from "#platform/write-queue/keep-stored";
+import { type PendingWrite, sendUntilConfirmed } from "#platform/write-queue/send-until-confirmed";
+import type { AlertInput, SenderEvent } from "./events";
+import { type FollowUp, pendingFollowUps } from "./follow-ups";
+import { isSending, transition } from "./machine";
+import { type Details, initialState, type SenderState, type TimedFix } from "./state";
+import { fromStored, storedState, toStored } from "./stored-state";
+import { toAlertChange } from "./unconfirmed";
 
-export type Raising = Partial<Signals> & { kind: AlertKind; groups: NamedGroup[] | null };
+const LONGEST_PAUSE_MS = 10_000;
+const followUpOptions = { timeoutMs: 8000 };
+
+export interface SenderDependencies {
+  api: Api;
+  storage: KeyValueStore;
+  clock: Clock;
+  newId: () => AlertId;
+  /** Gets each alert that the server responds with. */
+  cacheAlert: (alert: AlertView) => void;
+  hasEnded: (alertId: AlertId) => boolean;
+}
 
 export interface Sender {
   state: StoreApi<SenderState>;
-  /** The best position that this phone has had of late. */
-  position: StoreApi<{ fix: TimedFix | null }>;
   /** Resolves when an earlier run's state is back. Sending does not wait for it. */
   restored: Promise<void>;
+  /** The steady time in which the state's times are given. */
   now(): number;
   /** Does nothing while an alert is still being sent. */
-  send(raising: Raising): void;
-  /** After giving up or being refused: the same alert, with a new deadline. */
+  send(input: AlertInput): void;
+  /** For an alert that was not sent: the same alert, with a new deadline. */
   sendAgain(): void;
-  /** Stops trying. If a try arrived after all, the alert is ended as a mistake. */
+  /** Stops sending. If a request arrived after all, the alert is ended as a mistake. */
   cancel(): void;
-  /** Puts away an alert that was not sent, without calling it, or one cancelled before it, a mistake. */
+  /** Forgets an alert that was not sent. Neither it nor one cancelled before it is ended as a mistake. */
   dismiss(): void;
   /** After "too soon": gives the first alert what the second would have said. Throws if that fails. */
   updateFirstAlert(options: { reopen: boolean }): Promise<void>;
-  /** Kept, across restarts, until the server has it. */
-  tell(alertId: AlertId, details: Omit<Details, "fix">): void;
+  /** The details are kept, across restarts, until the server has them. */
+  update(alertId: AlertId, details: Omit<Details, "fix">): void;
   locate(fix: Omit<TimedFix, "takenAt"> & { ageMs: number }): void;
-  /** A hint that trying now may help. `arrivedId` is an alert that the server has just spoken of. */
-  wake(arrivedId?: string): void;
+  /** Retries at once, for when the connection may be back. */
+  wake(): void;
+  /** A socket event has named this alert, so the server has it. */
+  seenOnSocket(alertId: AlertId): void;
   stop(): void;
 }
 
-export function startSender(ports: LanePorts): Sender {
-  const lane = openLane(ports);
-  const { state, now, change } = lane;
-  const position = createStore<{ fix: TimedFix | null }>(() => ({ fix: null }));
-  const tries = keepTrying(lane, advance);
-  const followUps = keepFollowingUp(lane, advance);
-  let stopTicking: (() => void) | undefined;
-  let toldFix: TimedFix | null = null;
+function failureEvent(id: AlertId, error: unknown): SenderEvent {
+  if (isApiError(error, 429) && error.problem.alertId) {
+    const { alertId, retryAfter = 0 } = error.problem;
+    return { type: "tooSoon", id, firstAlertId: alertId, waitMs: retryAfter * 1000 };
+  }
+  return isFinalError(error) ? { type: "refused", id, reason: error.message } : { type: "requestFailed", id };
+}
+
+export function startSender({
+  api,
+  storage,
+  clock,
+  newId,
+  cacheAlert,
+  hasEnded,
+}: SenderDependencies): Sender {
+  const state = createStore<SenderState>(() => initialState);
+  const now = steadyTime(clock);
+  const setTicking = ticker(clock, () => dispatch({ type: "tick" }));
+  let requests = new AbortController();
   let stopped = false;
 
-  function advance(): void {
+  function dispatch(event: SenderEvent): void {
     if (stopped) return;
-    tries.advance();
-    followUps.advance();
-    if (state.getState().attempt?.progress.phase === "sending" || dueFollowUps(lane).length > 0) {
-      stopTicking ??= lane.clock.everySecond(advance);
-    } else {
-      stopTicking?.();
-      stopTicking = undefined;
+    const next = transition(state.getState(), { ...event, now: now() });
+    setTicking(isSending(next.state));
+    state.setState(next.state, true);
+    for (const effect of next.effects) {
+      if (effect.type === "postAlert") void postAlert(effect.body);
+      else if (effect.type === "abortRequests") abortRequests();
+      else followUps.retryNow();
     }
   }
 
-  /** The untold details of every alert but an attempt that is being put away. */
-  function otherUntold(): SenderState["untold"] {
-    const { attempt, untold } = state.getState();
-    if (!attempt || attempt.progress.phase === "sent") return untold;
-    const { [attempt.id]: _dropped, ...others } = untold;
-    return others;
+  async function postAlert(body: NewAlert & { id: AlertId }): Promise<void> {
+    const { signal } = requests;
+    try {
+      const alert = await api(alertApi.send, { body }, { signal });
+      if (!signal.aborted) arrived(alert);
+    } catch (error) {
+      if (!signal.aborted) dispatch(failureEvent(body.id, error));
+    }
   }
 
-  function begin({ id, kind, groups }: Pick<Attempt, "id" | "kind" | "groups">, details: Details): void {
-    const { fix } = position.getState();
-    toldFix = fix && isCurrent(fix, now()) ? fix : null;
-    change({
-      attempt: { id, kind, groups, raisedAt: now(), progress: { phase: "sending", struggling: false } },
-      untold: { ...otherUntold(), [id]: toldFix ? { ...details, fix: toldFix } : details },
+  function arrived(alert: AlertView): void {
+    cacheAlert(alert);
+    dispatch({ type: "arrived", alert });
+  }
+
+  function abortRequests(): void {
+    requests.abort();
+    requests = new AbortController();
+  }
+
+  function toPending(followUp: FollowUp): PendingWrite {
+    const { id } = followUp;
+    const params = { id };
+    const write = (request: () => Promise<unknown>, settled: SenderEvent): PendingWrite => ({
+      subject: `${followUp.type} ${id}`,
+      send: () => request().then(() => dispatch(settled)),
+      onRejected: () => dispatch(settled),
     });
-    advance();
+    switch (followUp.type) {
+      case "withdraw":
+        return write(() => api(alertApi.withdraw, { params }, followUpOptions), { type: "withdrawn", id });
+      case "check":
+        return {
+          subject: `check ${id}`,
+          send: () => api(alertApi.read, { params }, followUpOptions).then(arrived),
+          onRejected: () => dispatch({ type: "notFound", id }),
+        };
+      case "update": {
+        const { details } = followUp;
+        const body = toAlertChange(details, now());
+        const change = (): Promise<void> =>
+          api(alertApi.change, { params, body }, followUpOptions).then(cacheAlert);
+        return write(change, { type: "updateSettled", id, details });
+      }
+    }
   }
 
-  function tell(alertId: AlertId, details: Details): void {
-    const { untold } = state.getState();
-    change({ untold: { ...untold, [alertId]: { ...untold[alertId], ...details } } });
-    followUps.hasten();
-    advance();
-  }
+  const followUps = sendUntilConfirmed({
+    store: state,
+    pending: (current) => pendingFollowUps(current).map(toPending),
+    longestPauseMs: LONGEST_PAUSE_MS,
+    clock,
+  });
 
-  const uptime = (): number => Math.floor(ports.clock.uptimeMs());
+  const moment = (): { now: number; uptimeMs: number } => ({
+    now: now(),
+    uptimeMs: Math.floor(clock.uptimeMs()),
+  });
   const restored = keepStored(state, {
-    ...ports,
+    storage,
+    clock,
     key: "emergency",
-    schema: senderState,
-    // Stored on the phone's uptime, which runs on while the app is closed, whatever is done to the date.
-    toStored: (present) => retimed(present, 0, uptime()),
-    restore(stored, awayMs) {
-      const earlier = retimed(stored, timeAway(awayMs, uptime() - stored.now), now());
-      const present = state.getState();
+    schema: storedState,
+    toStored: (current) => toStored(current, moment()),
+    restore: (stored, awayMs) =>
+      dispatch({ type: "restored", earlier: fromStored(stored, awayMs, moment()) }),
+  });
 
-      return {
-        now: earlier.now,
-        attempt: present.attempt ?? recentAttempt(earlier, now()),
-        untold: { ...earlier.untold, ...present.untold },
-        toWithdraw: [...earlier.toWithdraw, ...present.toWithdraw],
-      };
-    },
-  }).then(advance);
+  /** It may alert everyone again, so it goes now or fails now, and is never retried by itself. */
+  async function updateFirstAlert({ reopen }: { reopen: boolean }): Promise<void> {
+    const { attempt, unconfirmed } = state.getState();
+    if (attempt?.progress.phase !== "too_soon") return;
+    const params = { id: attempt.progress.firstAlertId };
+    dispatch({ type: "chooseFirstAlert" });
+    if (reopen) cacheAlert(await api(alertApi.reopen, { params }));
+    // A statement that was left unticked the second time does not take back what the first alert says.
+    const ticked = Object.entries(unconfirmed[attempt.id] ?? {}).filter(([, value]) => value);
+    const groupIds = attempt.groups?.map((group) => group.id);
+    const body = { ...toAlertChange(Object.fromEntries(ticked), now()), kind: attempt.kind, groupIds };
+    const { skippedGroupIds, ...alert } = await api(alertApi.change, { params, body });
+    cacheAlert(alert);
+    dispatch({ type: "firstAlertUpdated", id: attempt.id, skippedGroupIds });
+  }
 
   return {
     state,
-    position,
     restored,
     now,
-    tell,
-    send({ kind, groups, ...signals }) {
-      if (state.getState().attempt?.progress.phase === "sending") return;
-      begin({ id: lane.newId(), kind, groups }, signals);
-    },
-    sendAgain() {
-      const { attempt, untold } = state.getState();
-      if (attempt && !["sending", "sent"].includes(attempt.progress.phase))
-        begin(attempt, untold[attempt.id] ?? {});
-    },
-    cancel() {
-      const { attempt, toWithdraw } = state.getState();
-      if (!attempt) return;
-      tries.abort();
-      change({ attempt: null, untold: otherUntold(), toWithdraw: [...toWithdraw, attempt.id] });
-      advance();
-    },
-    dismiss() {
-      const phase = state.getState().attempt?.progress.phase;
-      if (phase && phase !== "sending" && phase !== "sent")
-        change({ attempt: null, untold: otherUntold(), toWithdraw: [] });
-    },
-    async updateFirstAlert({ reopen }) {
-      const { attempt, untold, toWithdraw } = state.getState();
-      if (attempt?.progress.phase !== "too_soon") return;
-      const params = { id: attempt.progress.firstAlertId };
-      // They may have cancelled the first one, and now they want it after all.
-      change({ toWithdraw: toWithdraw.filter((id) => id !== params.id) });
-      if (reopen) lane.remember(await lane.api(alertApi.reopen, { params }));
-      // A switch that was left off in the second flow does not take back what the first alert says.
-      const said = Object.entries(untold[attempt.id] ?? {}).filter(([, value]) => value);
-      const groupIds = attempt.groups?.map((group) => group.id);
-      const body = { ...asChange(lane, Object.fromEntries(said)), kind: attempt.kind, groupIds };
-      const { skippedGroupIds, ...alert } = await lane.api(alertApi.change, { params, body });
-      lane.remember(alert);
-      if (state.getState().attempt !== attempt) return;
-      change({
-        attempt: { ...attempt, id: alert.id, progress: { phase: "sent", skippedGroupIds } },
-        untold: otherUntold(),
-      });
-    },
+    updateFirstAlert,
+    send: (input) => dispatch({ type: "send", id: newId(), input }),
+    sendAgain: () => dispatch({ type: "sendAgain" }),
+    cancel: () => dispatch({ type: "cancel" }),
+    dismiss: () => dispatch({ type: "dismiss" }),
+    update: (id, details) => dispatch({ type: "update", id, details }),
+    wake: () => dispatch({ type: "wake" }),
+    seenOnSocket: (id) => dispatch({ type: "seenOnSocket", id }),
     locate({ ageMs, ...point }) {
-      const fix = { ...point, takenAt: now() - ageMs };
-      if (!isCurrent(fix, now())) return;
-      const { fix: shown } = position.getState();
-      if (!shown || !isCurrent(shown, now()) || isWorthTelling(shown, fix)) position.setState({ fix });
-      const { attempt } = state.getState();
-      if (!attempt || ports.hasEnded(attempt.id) || !isWorthTelling(toldFix, fix)) return;
-      toldFix = fix;
-      tell(attempt.id, { fix });
-    },
-    wake(arrivedId) {
-      const { attempt } = state.getState();
-      if (arrivedId !== undefined && (arrivedId !== attempt?.id || attempt.progress.phase === "sent")) return;
-      if (arrivedId && attempt?.progress.phase === "gave_up")
-        setProgress(lane, arrivedId, { phase: "gave_up", checked: false });
-      tries.hasten();
-      // The try's own answer is usually just behind the socket's word. If it is not, the next second asks again.
-      if (arrivedId && attempt?.progress.phase === "sending" && !attempt.progress.struggling) return;
-      followUps.hasten();
-      advance();
+      const endedIds = state
+        .getState()
+        .sentAlerts.map(({ id }) => id)
+        .filter(hasEnded);
+      dispatch({ type: "located", fix: { ...point, takenAt: now() - ageMs }, endedIds });
     },
     stop() {
       stopped = true;
-      stopTicking?.();
-      tries.abort();
+      setTicking(false);
+      abortRequests();
+      followUps.stop();
     },
   };
 }

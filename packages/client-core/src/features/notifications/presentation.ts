@@ -1,6 +1,6 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { AppNotification } from "@watch/shared/contracts/notifications";
-import { isOpen } from "#features/alerts/copies";
+import { isOpen } from "#features/alerts/merge";
 
 /** How a notice is brought to a person's attention, beyond its line in the list. */
 export type Presentation = "nothing" | "toast" | "silent" | "emergency" | "news" | "chat";

@@ -6,7 +6,7 @@ export interface WriteKind<Payload = unknown> {
   name: string;
   /** The id of what it creates or changes. Writes with the same subject never overtake each other. */
   subjectOf(payload: Payload): string;
-  /** Sends it, and puts the answer in the cache. It runs again if an answer is lost, which must be harmless. */
+  /** Sends it, and caches the response. It runs again if a response is lost, which must be harmless. */
   send(account: Account, payload: Payload): Promise<void>;
   /** Clears away what was kept for it, once it is sent or discarded. */
   release?(account: Account, payload: Payload): Promise<void>;

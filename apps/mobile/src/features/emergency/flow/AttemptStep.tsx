@@ -1,7 +1,7 @@
-import { useSender, useUntold } from "@watch/client-core/features/emergency/account-sender";
+import { useSender, useUnconfirmedDetails } from "@watch/client-core/features/emergency/account-sender";
 import { newDraft } from "@watch/client-core/features/emergency/flow";
 import type { Attempt } from "@watch/client-core/features/emergency/state";
-import { attemptVerdict } from "@watch/client-core/features/emergency/verdicts";
+import { attemptStatusMessage } from "@watch/client-core/features/emergency/status-messages";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
@@ -9,8 +9,8 @@ import { useStore } from "zustand";
 import { Button } from "@/ui/Button";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";
-import { SignalRows } from "../parts/SignalRows";
-import { VerdictCard } from "../parts/VerdictCard";
+import { StatementRows } from "../parts/StatementRows";
+import { StatusCard } from "../parts/StatusCard";
 import type { StepProps } from "./CallStep";
 import { Countdown } from "./Countdown";
 import { TooSoon } from "./TooSoon";
@@ -21,7 +21,7 @@ type AttemptStepProps = FrameBasics & { attempt: Attempt; onCancel: () => void }
 export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): ReactNode {
   const { id, kind, raisedAt, progress } = attempt;
   const sender = useSender();
-  const signals = { ...newDraft(kind).signals, ...useUntold(id) };
+  const statements = { ...newDraft(kind).statements, ...useUnconfirmedDetails(id) };
   const { phase } = progress;
 
   function dismiss(): void {
@@ -44,23 +44,25 @@ export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): Re
         <TooSoon kind={kind} progress={progress} />
       ) : (
         progress.phase !== "sent" && (
-          <VerdictCard verdict={attemptVerdict(progress)}>
+          <StatusCard status={attemptStatusMessage(progress)}>
             {progress.phase === "sending" && progress.struggling && (
               <Countdown label="Trying for another" until={raisedAt + alertTiming.retryForMs} />
             )}
-          </VerdictCard>
+          </StatusCard>
         )
       )}
-      <ReadAloud awayFromHome={signals.awayFromHome} />
-      {phase === "sending" && <SignalRows onChange={(change) => sender.tell(id, change)} signals={signals} />}
+      <ReadAloud awayFromHome={statements.awayFromHome} />
+      {phase === "sending" && (
+        <StatementRows onChange={(change) => sender.update(id, change)} statements={statements} />
+      )}
       {phase === "gave_up" && <Button kind="outline" label="Dismiss" onPress={dismiss} size="large" />}
     </Frame>
   );
 }
 
 export function CancelledStep({ draft, onDraft, onBack }: StepProps): ReactNode {
-  const unsettled = useStore(useSender().state, ({ toWithdraw }) => toWithdraw.length > 0);
-  const message = unsettled
+  const isWithdrawing = useStore(useSender().state, ({ toWithdraw }) => toWithdraw.length > 0);
+  const message = isWithdrawing
     ? "The app has stopped trying. If the alert did get through, your neighbours think that you need help until the app is open with a connection again."
     : "The alert is not active. Anyone who got it is told that it was a mistake.";
   return (
@@ -69,7 +71,7 @@ export function CancelledStep({ draft, onDraft, onBack }: StepProps): ReactNode 
       onBack={onBack}
       title={kindNames[draft.kind]}
     >
-      <VerdictCard verdict={{ mood: "over", title: "Cancelled", message }} />
+      <StatusCard status={{ mood: "over", title: "Cancelled", message }} />
       <Button label="I still need help" onPress={() => onDraft({ ...draft, step: "groups" })} size="large" />
     </Frame>
   );

@@ -6,12 +6,12 @@ import { Button } from "@/ui/Button";
 import { CallFirst } from "../parts/CallFirst";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";
-import { SignalRows } from "../parts/SignalRows";
+import { StatementRows } from "../parts/StatementRows";
 
 export type StepProps = FrameBasics & { draft: Draft; onDraft: (draft: Draft) => void };
 
 export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
-  const { kind, signals } = draft;
+  const { kind, statements } = draft;
   const [dialled, setDialled] = useState(false);
 
   function noteCall(): void {
@@ -35,10 +35,10 @@ export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
       title={kindNames[kind]}
     >
       {!dialled && <CallFirst />}
-      <ReadAloud awayFromHome={signals.awayFromHome} />
-      <SignalRows
-        onChange={(change) => onDraft({ ...draft, signals: { ...signals, ...change } })}
-        signals={signals}
+      <ReadAloud awayFromHome={statements.awayFromHome} />
+      <StatementRows
+        onChange={(change) => onDraft({ ...draft, statements: { ...statements, ...change } })}
+        statements={statements}
       />
     </Frame>
   );

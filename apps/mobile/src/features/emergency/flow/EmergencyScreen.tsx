@@ -23,11 +23,11 @@ export function EmergencyScreen(props: Props): ReactNode {
 }
 
 function RealFlow({ navigation }: Props): ReactNode {
-  const { place } = flowOf(useAccount());
+  const { store } = flowOf(useAccount());
   const sender = useSender();
   const attempt = useAttempt();
-  const draft = useStore(place, (state) => state.draft);
-  const setDraft = (next: Draft | null): void => place.setState({ draft: next });
+  const draft = useStore(store, (state) => state.draft);
+  const setDraft = (next: Draft | null): void => store.setState({ draft: next });
   const isSending = attempt?.progress.phase === "sending";
   const showsResult = isSending || draft?.step === "result";
   useInView(true);
@@ -35,8 +35,8 @@ function RealFlow({ navigation }: Props): ReactNode {
   // An alert that is still being tried is the only thing to show, however they came here.
   useLayoutEffect(() => {
     if (isSending && draft?.step !== "result")
-      place.setState({ draft: { ...newDraft(attempt.kind), step: "result" } });
-  }, [isSending, draft, attempt, place]);
+      store.setState({ draft: { ...newDraft(attempt.kind), step: "result" } });
+  }, [isSending, draft, attempt, store]);
 
   const sentId = showsResult && attempt?.progress.phase === "sent" ? attempt.id : undefined;
   useLayoutEffect(() => {
@@ -46,18 +46,18 @@ function RealFlow({ navigation }: Props): ReactNode {
   useEffect(
     () =>
       navigation.addListener("beforeRemove", () => {
-        const hasReadResult = place.getState().draft?.step === "result";
+        const hasReadResult = store.getState().draft?.step === "result";
         // One that gave up may have arrived after all, so it stays on Home until they put it away.
         if (hasReadResult && sender.state.getState().attempt?.progress.phase !== "gave_up") sender.dismiss();
-        place.setState({ draft: null });
+        store.setState({ draft: null });
       }),
-    [navigation, place, sender],
+    [navigation, store, sender],
   );
 
   // An open flow keeps neighbours' alerts away, so a forgotten one closes itself.
   useEffect(() => {
     let touchedAt = sender.now();
-    const unsubscribe = place.subscribe(() => (touchedAt = sender.now()));
+    const unsubscribe = store.subscribe(() => (touchedAt = sender.now()));
     const timer = setInterval(() => {
       if (sender.state.getState().attempt?.progress.phase === "sending") touchedAt = sender.now();
       if (sender.now() - touchedAt >= ABANDONED_AFTER_MS && navigation.isFocused()) navigation.goBack();
@@ -66,10 +66,10 @@ function RealFlow({ navigation }: Props): ReactNode {
       unsubscribe();
       clearInterval(timer);
     };
-  }, [place, sender, navigation]);
+  }, [store, sender, navigation]);
 
   function send(chosen: Draft, groups: NamedGroup[] | null): void {
-    sender.send({ kind: chosen.kind, groups, ...chosen.signals });
+    sender.send({ kind: chosen.kind, groups, ...chosen.statements });
     setDraft({ ...chosen, step: "result" });
     if (useLocatingState.getState().permission === "undecided") askForPosition();
   }

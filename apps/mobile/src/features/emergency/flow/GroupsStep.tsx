@@ -1,10 +1,11 @@
 import type { NamedGroup } from "@watch/client-core/features/emergency/state";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useMe } from "@watch/client-core/features/accounts/queries";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Send from "lucide-react-native/icons/send";
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { Callout } from "@/ui/Callout";
@@ -14,24 +15,20 @@ import { CheckRow } from "@/ui/ToggleRows";
 import { Frame } from "../parts/Frame";
 import { othersIn } from "../parts/others-in";
 import { ReadAloud } from "../parts/ReadAloud";
-import { VerdictCard } from "../parts/VerdictCard";
+import { StatusCard } from "../parts/StatusCard";
 import type { StepProps } from "./CallStep";
 
 type GroupsStepProps = StepProps & { onSend: (groups: NamedGroup[] | null) => void };
 
-/** As many as most people have. Send does not wait the frame that the rest take to draw, and counts them all. */
-const FIRST_ROWS = 4;
-
 const nobody = "Nobody else would be told";
 
 export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps): ReactNode {
-  const { kind, signals, untickedGroupIds } = draft;
+  const { kind, statements, untickedGroupIds } = draft;
   const groups = useMyGroups().data?.items.filter((group) => mayDo(group, "post"));
-  const sharesHome = useMe().data?.home !== null && !signals.awayFromHome;
+  const sharesHome = useMe().data?.home !== null && !statements.awayFromHome;
   const ticked = groups?.filter(({ id }) => !untickedGroupIds.includes(id));
-  const drawnRows = useDeferredValue(Infinity, FIRST_ROWS);
 
-  function tick(id: string, checked: boolean): void {
+  function tick(id: GroupId, checked: boolean): void {
     const others = untickedGroupIds.filter((other) => other !== id);
     onDraft({ ...draft, untickedGroupIds: checked ? others : [...others, id] });
   }
@@ -39,10 +36,10 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
   if (groups?.length === 0) {
     return (
       <Frame {...frame} arrangement="no groups" title={kindNames[kind]}>
-        <VerdictCard
-          verdict={{ mood: "bad", title: nobody, message: "You are not in any active group. Call 112." }}
+        <StatusCard
+          status={{ mood: "bad", title: nobody, message: "You are not in any active group. Call 112." }}
         />
-        <ReadAloud awayFromHome={signals.awayFromHome} />
+        <ReadAloud awayFromHome={statements.awayFromHome} />
       </Frame>
     );
   }
@@ -67,7 +64,7 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
       </Stack>
       {groups ? (
         <RowCard>
-          {groups.slice(0, drawnRows).map((group) => (
+          {groups.map((group) => (
             <CheckRow
               checked={!untickedGroupIds.includes(group.id)}
               key={group.id}
@@ -98,7 +95,7 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
           position.
         </Text>
       )}
-      <ReadAloud awayFromHome={signals.awayFromHome} />
+      <ReadAloud awayFromHome={statements.awayFromHome} />
     </Frame>
   );
 }

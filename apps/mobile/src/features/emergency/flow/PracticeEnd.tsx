@@ -9,7 +9,7 @@ import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Frame, type FrameBasics } from "../parts/Frame";
-import { VerdictCard } from "../parts/VerdictCard";
+import { StatusCard } from "../parts/StatusCard";
 
 type PracticeEndProps = FrameBasics & { kind: AlertKind; onAgain: () => void };
 
@@ -20,8 +20,8 @@ export function PracticeEnd({ kind, onAgain, ...frame }: PracticeEndProps): Reac
       footer={<Button label="Done" onPress={frame.onBack} size="large" />}
       title={kindNames[kind]}
     >
-      <VerdictCard
-        verdict={{
+      <StatusCard
+        status={{
           mood: "over",
           title: "Practice finished",
           message: "That is all there is to it. Nothing was sent, and nobody was told.",

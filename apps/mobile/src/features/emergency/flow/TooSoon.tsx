@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useSender } from "@watch/client-core/features/emergency/account-sender";
 import type { Progress } from "@watch/client-core/features/emergency/state";
-import { attemptVerdict } from "@watch/client-core/features/emergency/verdicts";
+import { attemptStatusMessage } from "@watch/client-core/features/emergency/status-messages";
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
@@ -13,7 +13,7 @@ import { Callout } from "@/ui/Callout";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useSteadyNow } from "../parts/use-steady-now";
-import { VerdictCard } from "../parts/VerdictCard";
+import { StatusCard } from "../parts/StatusCard";
 import { Countdown } from "./Countdown";
 
 type TooSoonProps = { kind: AlertKind; progress: Extract<Progress, { phase: "too_soon" }> };
@@ -46,8 +46,8 @@ export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
   if (mayResend) {
     return (
       <>
-        <VerdictCard
-          verdict={{
+        <StatusCard
+          status={{
             mood: "bad",
             title: "This alert has not been sent",
             message: "The wait is over. You can send it now.",
@@ -60,9 +60,9 @@ export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
 
   return (
     <>
-      <VerdictCard verdict={attemptVerdict(progress)}>
+      <StatusCard status={attemptStatusMessage(progress)}>
         <Countdown label="You can send it in" until={progress.waitUntil} />
-      </VerdictCard>
+      </StatusCard>
       {update.error && (
         <Callout kind="danger" message={errorMessage(update.error)} title="That did not get through" />
       )}

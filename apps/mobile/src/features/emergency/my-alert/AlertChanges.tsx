@@ -1,4 +1,4 @@
-import { useSender, useUntold } from "@watch/client-core/features/emergency/account-sender";
+import { useSender, useUnconfirmedDetails } from "@watch/client-core/features/emergency/account-sender";
 import { useAddGroup } from "@watch/client-core/features/emergency/changes";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { type Alert, alertChange } from "@watch/shared/contracts/alerts";
@@ -22,14 +22,14 @@ import { ChoiceSheet } from "./ChoiceSheet";
 
 /** The alert as the server has it, and the ways to change it. */
 export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
-  const { tell } = useSender();
-  const untold = useUntold(alert.id);
+  const { update } = useSender();
+  const unconfirmed = useUnconfirmedDetails(alert.id);
   const groups = useMyGroups().data?.items ?? [];
   const [open, setOpen] = useState<"note" | "kind" | "group">();
   const close = (): void => setOpen(undefined);
   const alerted = groups.filter(({ id }) => alert.groupIds.includes(id));
   const others = groups.filter((group) => mayDo(group, "post") && !alerted.includes(group));
-  const note = untold.note ?? alert.note;
+  const note = unconfirmed.note ?? alert.note;
 
   return (
     <>
@@ -51,8 +51,8 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
           large
           onPress={() => setOpen("kind")}
           subtitle={
-            untold.kind && untold.kind !== alert.kind
-              ? `Not told yet. Still trying: ${kindNames[untold.kind]}`
+            unconfirmed.kind && unconfirmed.kind !== alert.kind
+              ? `Not told yet. Still trying: ${kindNames[unconfirmed.kind]}`
               : kindNames[alert.kind]
           }
           title="Correct the kind"
@@ -76,7 +76,7 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
           initial={note}
           large
           onClose={close}
-          onSave={(text) => tell(alert.id, { note: text })}
+          onSave={(text) => update(alert.id, { note: text })}
           schema={alertChange.shape.note.unwrap()}
           submitLabel="Send note"
           subtitle="Everyone who was alerted can read it."
@@ -87,7 +87,7 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
         <ChoiceSheet
           choices={kindChoices}
           onChoose={(kind) => {
-            tell(alert.id, { kind });
+            update(alert.id, { kind });
             close();
           }}
           onClose={close}

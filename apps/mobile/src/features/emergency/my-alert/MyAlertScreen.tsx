@@ -1,6 +1,6 @@
-import { useSender, useUntold } from "@watch/client-core/features/emergency/account-sender";
+import { useSender, useUnconfirmedDetails } from "@watch/client-core/features/emergency/account-sender";
 import { flowOf } from "@watch/client-core/features/emergency/flow";
-import { alertVerdict } from "@watch/client-core/features/emergency/verdicts";
+import { alertStatusMessage } from "@watch/client-core/features/emergency/status-messages";
 import { useActiveAlerts, useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
@@ -11,7 +11,7 @@ import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
-import { timesOf } from "@/widgets/alerts/alert-standing";
+import { timesOf } from "@/widgets/alerts/alert-display";
 import { AlertRow } from "@/widgets/alerts/AlertRow";
 import { Helpers } from "@/widgets/alerts/Helpers";
 import { ReplyThread, UnsentReply } from "@/widgets/alerts/ReplyThread";
@@ -19,11 +19,11 @@ import type { ScreenProps } from "@/navigation/routes";
 import { useServerNow } from "@/widgets/use-server-now";
 import { Frame } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";
-import { SignalRows } from "../parts/SignalRows";
+import { StatementRows } from "../parts/StatementRows";
 import { useInView } from "../parts/use-in-view";
-import { VerdictCard } from "../parts/VerdictCard";
+import { StatusCard } from "../parts/StatusCard";
 import { AlertChanges } from "./AlertChanges";
-import { Caveats } from "./Caveats";
+import { Warnings } from "./Warnings";
 import { Reopen, Resolve } from "./ending";
 import { LatestReply } from "./LatestReply";
 import { ReachCounts } from "./ReachCounts";
@@ -31,7 +31,7 @@ import { ReachCounts } from "./ReachCounts";
 export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): ReactNode {
   const { alertId, justSent } = route.params;
   const account = useAccount();
-  const { place } = flowOf(account);
+  const { store } = flowOf(account);
   const query = useAlert(alertId);
   const alert = query.data;
   const isOthers = alert !== undefined && (alert.senderId !== account.userId || alert.drill);
@@ -41,8 +41,8 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
     if (isOthers) navigation.replace("Alert", { alertId });
   }, [isOthers, alertId, navigation]);
   useEffect(
-    () => navigation.addListener("beforeRemove", () => place.setState({ dialledFromAlertId: null })),
-    [navigation, place],
+    () => navigation.addListener("beforeRemove", () => store.setState({ dialledFromAlertId: null })),
+    [navigation, store],
   );
 
   return (
@@ -57,7 +57,7 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
         )
       }
       onBack={navigation.goBack}
-      onCall={() => place.setState({ dialledFromAlertId: alertId })}
+      onCall={() => store.setState({ dialledFromAlertId: alertId })}
       title={alert ? kindNames[alert.kind] : "Your alert"}
     >
       {!alert || isOthers ? (
@@ -75,21 +75,21 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
   );
 }
 
-function Standing({ alert }: { alert: AlertView }): ReactNode {
+function AlertStatusCard({ alert }: { alert: AlertView }): ReactNode {
   const now = useServerNow(1000);
   return (
-    <VerdictCard verdict={alertVerdict(alert, now)}>
+    <StatusCard status={alertStatusMessage(alert, now)}>
       <ReachCounts reach={alert.reach} />
       <Text tone="muted" variant="secondary">
         {timesOf(alert, now)}. This app does not contact the emergency services.
       </Text>
-    </VerdictCard>
+    </StatusCard>
   );
 }
 
 function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
-  const { tell } = useSender();
-  const untold = useUntold(alert.id);
+  const { update } = useSender();
+  const unconfirmed = useUnconfirmedDetails(alert.id);
   const callers = alert.helpers
     .flatMap(({ called112, displayName }) => (called112 ? displayName : []))
     .join(", ");
@@ -99,13 +99,18 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
 
   return (
     <>
-      <Standing alert={alert} />
-      <Caveats alert={alert} />
+      <AlertStatusCard alert={alert} />
+      <Warnings alert={alert} />
       <LatestReply alertId={alert.id} />
       <Helpers alert={alert} />
       <NeighboursInTrouble />
-      <ReadAloud awayFromHome={untold.awayFromHome ?? alert.awayFromHome} />
-      <SignalRows live onChange={(change) => tell(alert.id, change)} signals={alert} untold={untold} />
+      <ReadAloud awayFromHome={unconfirmed.awayFromHome ?? alert.awayFromHome} />
+      <StatementRows
+        live
+        onChange={(change) => update(alert.id, change)}
+        statements={alert}
+        unconfirmed={unconfirmed}
+      />
       <AlertChanges alert={alert} />
     </>
   );
@@ -128,7 +133,7 @@ function NeighboursInTrouble(): ReactNode {
 function EndedAlert({ alert }: { alert: AlertView }): ReactNode {
   return (
     <>
-      <Standing alert={alert} />
+      <AlertStatusCard alert={alert} />
       <Reopen alert={alert} />
       <UnsentReply alert={alert} />
     </>

@@ -1,5 +1,5 @@
 import { useSender } from "@watch/client-core/features/emergency/account-sender";
-import { isCurrent } from "@watch/client-core/features/emergency/fixes";
+import { isCurrent } from "@watch/client-core/features/emergency/position";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
 import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
@@ -36,7 +36,7 @@ export function ReadAloud({ awayFromHome }: { awayFromHome: boolean }): ReactNod
 }
 
 function Coordinates(): ReactNode {
-  const { fix } = useStore(useSender().position);
+  const fix = useStore(useSender().state, (state) => state.bestFix);
   const { permission, failed } = useLocatingState();
   const now = useSteadyNow();
 

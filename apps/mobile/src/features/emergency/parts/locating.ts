@@ -1,8 +1,9 @@
-import { useAttempt, useSender } from "@watch/client-core/features/emergency/account-sender";
+import { useSender } from "@watch/client-core/features/emergency/account-sender";
+import { isSending } from "@watch/client-core/features/emergency/machine";
 import { useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useEffect } from "react";
-import { create } from "zustand";
+import { create, useStore } from "zustand";
 import { watchAppState } from "@/device/lifecycle/app-state";
 import {
   lastKnownFix,
@@ -55,10 +56,12 @@ export function useLocating(wanted: boolean): void {
   }, [wanted, granted, locate]);
 }
 
-/** Follows the position from the moment the flow opens until an alert raised on this phone ends. */
+/** Follows the position from the moment the flow opens until every alert raised on this phone has ended. */
 export function Locator(): null {
-  const attempt = useAttempt();
-  const isActive = useActiveAlerts().some(({ id }) => id === attempt?.id);
-  useLocating(useOwnFlowOpen() || isActive || attempt?.progress.phase === "sending");
+  const { state } = useSender();
+  const sentAlerts = useStore(state, (current) => current.sentAlerts);
+  const sending = useStore(state, isSending);
+  const isActive = useActiveAlerts().some(({ id }) => sentAlerts.some((sent) => sent.id === id));
+  useLocating(useOwnFlowOpen() || isActive || sending);
   return null;
 }

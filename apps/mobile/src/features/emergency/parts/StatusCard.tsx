@@ -1,4 +1,4 @@
-import type { Verdict } from "@watch/client-core/features/emergency/verdicts";
+import type { StatusMessage } from "@watch/client-core/features/emergency/status-messages";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleStop from "lucide-react-native/icons/circle-stop";
 import Footprints from "lucide-react-native/icons/footprints";
@@ -19,8 +19,8 @@ const looks = {
 } as const;
 
 /** Where things stand. A screen reader says it each time that it changes. */
-export function VerdictCard({ verdict, children }: { verdict: Verdict; children?: ReactNode }): ReactNode {
-  const { mood, title, message } = verdict;
+export function StatusCard({ status, children }: { status: StatusMessage; children?: ReactNode }): ReactNode {
+  const { mood, title, message } = status;
   const { card, tone, glyph } = looks[mood];
   const cramped = useCramped();
 

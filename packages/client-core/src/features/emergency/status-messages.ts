@@ -2,8 +2,8 @@ import type { Alert, AlertOutcome, Responder } from "@watch/shared/contracts/ale
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import type { Progress } from "./state";
 
-/** Where things stand, in the words that the sender reads and hears. Only `good` may look like good news. */
-export interface Verdict {
+/** The state of an alert, as its sender reads and hears it. Only `good` may look like good news. */
+export interface StatusMessage {
   mood: "waiting" | "bad" | "good" | "over";
   title: string;
   message: string;
@@ -15,7 +15,7 @@ function people(count: number): string {
   return count === 1 ? "1 person" : `${count} people`;
 }
 
-export function attemptVerdict(progress: Exclude<Progress, { phase: "sent" }>): Verdict {
+export function attemptStatusMessage(progress: Exclude<Progress, { phase: "sent" }>): StatusMessage {
   switch (progress.phase) {
     case "sending":
       return progress.struggling
@@ -58,7 +58,7 @@ function names(helpers: Responder[], count: number): string {
 }
 
 /** `now` is the server's time. */
-export function alertVerdict(alert: Alert, now: Date): Verdict {
+export function alertStatusMessage(alert: Alert, now: Date): StatusMessage {
   const { reach, helpers, outcome } = alert;
   if (alert.anotherIsActive) {
     return {
@@ -84,7 +84,7 @@ export function alertVerdict(alert: Alert, now: Date): Verdict {
     return {
       mood: "good",
       title: `${who} ${reach.coming === 1 ? "is" : "are"} coming`,
-      // A neighbour on the stairs is no ambulance.
+      // A neighbour who is coming does not replace a call to 112.
       message:
         alert.senderCall === "called" || alert.called112Count > 0
           ? `${seenBy}.`

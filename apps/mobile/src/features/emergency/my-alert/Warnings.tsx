@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
 /** Whatever makes the numbers less than they seem. */
-export function Caveats({ alert }: { alert: AlertView }): ReactNode {
+export function Warnings({ alert }: { alert: AlertView }): ReactNode {
   const attempt = useAttempt();
   const myGroups = useMyGroups().data?.items ?? [];
   const isCutOff = useLiveStatus() === "reconnecting";

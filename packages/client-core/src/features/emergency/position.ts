@@ -13,14 +13,14 @@ export function isCurrent(fix: TimedFix, now: number): boolean {
   return now - fix.takenAt <= CURRENT_FOR_MS;
 }
 
-export function isWorthTelling(told: TimedFix | null, next: TimedFix): boolean {
-  if (!told) return true;
-  if (next.takenAt < told.takenAt) return false;
-  const toldAccuracyM = told.accuracyM ?? UNKNOWN_ACCURACY_M;
+export function isWorthSending(confirmed: TimedFix | null, next: TimedFix): boolean {
+  if (!confirmed) return true;
+  if (next.takenAt < confirmed.takenAt) return false;
+  const sentAccuracyM = confirmed.accuracyM ?? UNKNOWN_ACCURACY_M;
   const nextAccuracyM = next.accuracyM ?? UNKNOWN_ACCURACY_M;
-  const isSharper = nextAccuracyM < toldAccuracyM * 0.7;
-  const hasMoved = metresBetween(told, next) > Math.max(NOTICEABLE_M, nextAccuracyM);
+  const isSharper = nextAccuracyM < sentAccuracyM * 0.7;
+  const hasMoved = metresBetween(confirmed, next) > Math.max(NOTICEABLE_M, nextAccuracyM);
   const isRefresh =
-    next.takenAt - told.takenAt >= REFRESH_AFTER_MS && nextAccuracyM <= toldAccuracyM + NOTICEABLE_M;
+    next.takenAt - confirmed.takenAt >= REFRESH_AFTER_MS && nextAccuracyM <= sentAccuracyM + NOTICEABLE_M;
   return isSharper || hasMoved || isRefresh;
 }

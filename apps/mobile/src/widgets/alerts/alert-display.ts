@@ -5,9 +5,9 @@ import { isSameDay } from "date-fns/isSameDay";
 import { dayWords } from "@/ui/message-rules";
 
 /** Only `clear` is good news. */
-export type Standing = "emergency" | "drill" | "closed" | "clear" | "unconfirmed" | "drillOver";
+export type DisplayState = "emergency" | "drill" | "closed" | "clear" | "unconfirmed" | "drillOver";
 
-export function standingOf(alert: AlertView): Standing {
+export function displayStateOf(alert: AlertView): DisplayState {
   const { status, drill, closedForMe } = alert;
   if (status === "active") return closedForMe ? "closed" : drill ? "drill" : "emergency";
   if (drill) return "drillOver";

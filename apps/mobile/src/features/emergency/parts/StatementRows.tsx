@@ -1,0 +1,69 @@
+import type { Statements } from "@watch/client-core/features/emergency/state";
+import { useMe } from "@watch/client-core/features/accounts/queries";
+import type { ReactNode } from "react";
+import { RowCard } from "@/ui/Card";
+import { CheckRow } from "@/ui/ToggleRows";
+
+type StatementRowsProps = {
+  /** What the server has, or before sending, what is going to be sent. */
+  statements: Statements;
+  /** What the sender has changed since, and the server has yet to confirm. */
+  unconfirmed?: Partial<Statements>;
+  /** The alert has been sent, so each row says whether the server has it. */
+  live?: boolean;
+  onChange: (change: Partial<Statements>) => void;
+};
+
+type StatementRow = {
+  title: string;
+  isChecked: (statements: Statements) => boolean;
+  set: (on: boolean) => Partial<Statements>;
+};
+
+const rows: StatementRow[] = [
+  { title: "Can't talk", isChecked: ({ cannotTalk }) => cannotTalk, set: (cannotTalk) => ({ cannotTalk }) },
+  {
+    title: "I have called 112",
+    isChecked: ({ senderCall }) => senderCall === "called",
+    set: (on) => ({ senderCall: on ? "called" : null }),
+  },
+  {
+    title: "Please call 112 for me",
+    isChecked: ({ senderCall }) => senderCall === "please_call",
+    set: (on) => ({ senderCall: on ? "please_call" : null }),
+  },
+];
+
+const away: StatementRow = {
+  title: "I am not at home",
+  isChecked: ({ awayFromHome }) => awayFromHome,
+  set: (awayFromHome) => ({ awayFromHome }),
+};
+
+function confirmationWords(wanted: boolean, confirmed: boolean): string | undefined {
+  if (wanted) return confirmed ? "Shown with your alert" : "Not told yet. Still trying.";
+  return confirmed ? "Not taken back yet. Still trying." : undefined;
+}
+
+/** What can be said in one tap. */
+export function StatementRows({ statements, unconfirmed, live, onChange }: StatementRowsProps): ReactNode {
+  const me = useMe().data;
+  const wanted = { ...statements, ...unconfirmed };
+  // While the profile is unknown, the server may still add a home address.
+  const mayHaveHome = me?.home !== null;
+
+  return (
+    <RowCard label={live ? "Tell your neighbours" : "Add to your alert"}>
+      {[...rows, ...(mayHaveHome ? [away] : [])].map(({ title, isChecked, set }) => (
+        <CheckRow
+          checked={isChecked(wanted)}
+          key={title}
+          large
+          onChange={(on) => onChange(set(on))}
+          subtitle={live ? confirmationWords(isChecked(wanted), isChecked(statements)) : undefined}
+          title={title}
+        />
+      ))}
+    </RowCard>
+  );
+}
