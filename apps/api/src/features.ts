@@ -1,6 +1,7 @@
 import { announceAlert, announceEnding } from "./features/alerts/announce";
 import { endExpiredAlerts } from "./features/alerts/ending";
 import { blurEndedAlerts } from "./features/alerts/erasure";
+import { findLastAlert } from "./features/alerts/last-alert";
 import { mailAlert, mailEnding, mailTheUnreached } from "./features/alerts/mails";
 import { viewAlerts } from "./features/alerts/present";
 import { alertRoutes } from "./features/alerts/routes";
@@ -9,10 +10,16 @@ import { alarmRoutes } from "./features/alarms/routes";
 import { sessionRoutes } from "./features/accounts/session-routes";
 import { confirmSession, forgetExpiredSessions, identify } from "./features/accounts/sessions";
 import { forgetExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
+import { createGroupChat } from "./features/chat/conversations";
+import { unreadGroupMessages } from "./features/chat/unread";
 import { checklistRoutes } from "./features/checklists/routes";
 import { calendarRoutes } from "./features/calendar/routes";
 import { feedRoutes } from "./features/feed/routes";
+import { unreadFeedItems } from "./features/feed/unread";
 import { groupRoutes } from "./features/groups/routes";
+import { resolvePersonalCode } from "./features/invitations/accepting";
+import { countOpenInvitations, deleteInvitationsFrom } from "./features/invitations/status";
+import { deleteReportsOnlyIn } from "./features/reports/deletion";
 import { healthRoutes } from "./platform/health/routes";
 import type { Authentication } from "./platform/authentication";
 import type { Route } from "./platform/http/route";
@@ -40,6 +47,15 @@ import { uploadRoutes } from "./features/uploads/routes";
 export const authentication: Authentication = { identify, confirmSession };
 
 export const hooks: Hooks = {
+  groups: {
+    afterCreate: createGroupChat,
+    beforeDelete: deleteReportsOnlyIn,
+    afterRemoval: deleteInvitationsFrom,
+    resolvePersonalCode,
+    countOpenInvitations,
+    findLastAlert,
+    unreadCounts: { feed: unreadFeedItems, chat: unreadGroupMessages },
+  },
   feed: {
     report: ({ db }, _viewerId, ids) => loadReports(db, ids),
     alert: ({ db }, viewerId, ids) => viewAlerts(db, viewerId, ids),

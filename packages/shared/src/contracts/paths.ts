@@ -1,6 +1,6 @@
 import { type Endpoint, fillPath, type ParamsOf } from "./endpoint";
 
-/** Names cached responses that have changed. Only `pathOf` and `pathsUnder` make one. */
+/** Names cached responses that have changed. Only this file makes one. */
 export type ApiPath = string & { readonly brand: "ApiPath" };
 
 type ParamsArgument<E extends Endpoint> = [keyof ParamsOf<E>] extends [never] ? [] : [params: ParamsOf<E>];
@@ -14,6 +14,8 @@ export function pathOf<E extends Endpoint>(endpoint: E, ...[params]: ParamsArgum
 export function pathsUnder<E extends Endpoint>(endpoint: E, ...params: ParamsArgument<E>): ApiPath {
   return `${pathOf(endpoint, ...params)}/*` as ApiPath;
 }
+
+export const everyPath = "/*" as ApiPath;
 
 /** Whether `pattern`, made by `pathOf` or `pathsUnder`, names the response that is cached under `path`. */
 export function coversPath(pattern: string, path: string): boolean {

@@ -15,7 +15,6 @@ import { idTaken, invalid, missing } from "#platform/errors";
 import { newId } from "#platform/ids";
 import { requireNeighbours } from "#features/groups/sharing";
 import { groups, memberships } from "#features/groups/tables";
-import { unreadMessages } from "#features/groups/unread";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
@@ -24,6 +23,7 @@ import { inTransaction, invalidate, type Transaction } from "#platform/transacti
 import { viewChat } from "./access";
 import { loadMessages } from "./messages";
 import { chatMessages, chatParticipants, conversations } from "./tables";
+import { unreadMessages } from "./unread";
 
 const latestFirst = z.tuple([seqCursor, anyId]);
 

@@ -13,13 +13,13 @@ import { invalidateForCoordinators } from "./audience";
 import { viewGroup } from "./gate";
 import { adminLog } from "./tables";
 
-/** Writes a line in the group's log, and has its coordinators' apps fetch Admin again. */
+/** Adds an entry to the group's log, and has its coordinators' apps fetch Admin again. */
 export async function logAdminAction(
   tx: Transaction,
   groupId: GroupId,
   actorId: UserId | null,
   action: AdminAction,
-  details: { subjectId?: string; count?: number } = {},
+  details: { subjectId?: UserId; count?: number } = {},
 ): Promise<void> {
   await tx.db
     .insert(adminLog)

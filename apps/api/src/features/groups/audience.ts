@@ -1,5 +1,8 @@
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationContent } from "@watch/shared/contracts/notifications";
+import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
+import { screenPath } from "@watch/shared/contracts/screens";
 import { and, not, type SQL, sql } from "drizzle-orm";
 import { amongIds, idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
@@ -19,24 +22,41 @@ export async function memberIdsOf(db: Db, groupIds: GroupId[], only?: SQL): Prom
 
 export const isCoordinator: SQL = sql`${memberships.role} = 'coordinator'`;
 
-/** For changes that only Admin shows. Members are spared, so one join does not set 2,000 apps fetching. */
+/** For changes that only Admin shows. Members are left out, so that one join does not make 2,000 apps refetch. */
 export async function invalidateForCoordinators(tx: Transaction, groupId: GroupId): Promise<void> {
-  invalidate(tx, await memberIdsOf(tx.db, [groupId], isCoordinator), "/groups", `/groups/${groupId}/*`);
+  invalidate(
+    tx,
+    await memberIdsOf(tx.db, [groupId], isCoordinator),
+    pathOf(groupApi.list),
+    pathsUnder(groupApi.read, { id: groupId }),
+  );
 }
 
 /** For changes to the group itself. */
 export async function invalidateForMembers(tx: Transaction, groupId: GroupId): Promise<void> {
-  invalidate(tx, await memberIdsOf(tx.db, [groupId], not(isCoordinator)), "/groups", `/groups/${groupId}`);
+  invalidate(
+    tx,
+    await memberIdsOf(tx.db, [groupId], not(isCoordinator)),
+    pathOf(groupApi.list),
+    pathOf(groupApi.read, { id: groupId }),
+  );
   await invalidateForCoordinators(tx, groupId);
 }
 
-/** A notice about the group itself, which opens it. */
+/** A notification about the group itself, which opens it. */
 export function aboutGroup(
   { id, name }: Pick<GroupRow, "id" | "name">,
   body: string,
   authorId: UserId | null = null,
 ): Omit<NotificationContent, "rings"> {
-  return { topic: "group", title: name, body, path: `/groups/${id}`, subjectId: id, authorId };
+  return {
+    topic: "group",
+    title: name,
+    body,
+    path: screenPath("Group", { groupId: id }),
+    subjectId: id,
+    authorId,
+  };
 }
 
 /** The same for someone who is not in the group, and so cannot open it. */
@@ -44,5 +64,5 @@ export function aboutClosedGroup(
   group: Pick<GroupRow, "id" | "name">,
   body: string,
 ): Omit<NotificationContent, "rings"> {
-  return { ...aboutGroup(group, body), path: "/groups" };
+  return { ...aboutGroup(group, body), path: screenPath("Groups") };
 }

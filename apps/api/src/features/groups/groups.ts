@@ -7,7 +7,6 @@ import { omit, pickBy } from "es-toolkit";
 import { createOnce } from "#platform/create-once";
 import { onlyRow } from "#platform/db/rows";
 import { newId } from "#platform/ids";
-import { createGroupChat } from "#features/chat/conversations";
 import { notifyGroups } from "#features/notifications/notify";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
@@ -17,16 +16,16 @@ import { logAdminAction } from "./admin-log";
 import { aboutGroup, invalidateForCoordinators, invalidateForMembers } from "./audience";
 import { randomJoinCode } from "./codes";
 import { enterGroup } from "./gate";
-import { admit } from "./membership";
-import { pinNotice } from "./pinned-notice";
+import { addMembership } from "./membership";
+import { setPinnedNotice } from "./pinned-notice";
 import { groups } from "./tables";
-import { readGroup } from "./views";
+import { readGroupIn } from "./views";
 
 export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): Promise<Group> {
   const { id = newId("group"), description = "", rules = groupTypeWords[input.type].starterRules } = input;
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    const read = (): Promise<Group> => readGroup(tx, userId, id);
+    const read = (): Promise<Group> => readGroupIn(tx, userId, id);
     return createOnce(tx, {
       id,
       userId,
@@ -49,8 +48,8 @@ export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): 
           })
           .returning()
           .then(onlyRow);
-        await createGroupChat(tx, id);
-        await admit(tx, group, userId, { role: "coordinator" });
+        await runtime.hooks.groups.afterCreate(tx, id);
+        await addMembership(tx, group, userId, { role: "coordinator" });
         await logAdminAction(tx, id, userId, "created");
         return read();
       },
@@ -72,7 +71,7 @@ const archiveNews = {
   unarchived: "This group is open again, and carries alerts as before.",
 };
 
-/** Only what differs is written, logged and told, so sending the same change twice has no second effect. */
+/** Only what differs is written, logged and notified, so sending the same change twice has no second effect. */
 export function changeGroup(
   runtime: Runtime,
   userId: UserId,
@@ -89,17 +88,17 @@ export function changeGroup(
     const change: GroupChange = pickBy(wanted, (value, field) => value !== group[field]);
     const changed = { ...group, ...change };
     const actions = actionsIn(change);
-    const isNewPin = pinnedNotice !== undefined && (pinnedNotice || null) !== group.pinnedNotice;
+    const isNewNotice = pinnedNotice !== undefined && (pinnedNotice || null) !== group.pinnedNotice;
 
     if (Object.keys(change).length > 0) await tx.db.update(groups).set(change).where(eq(groups.id, groupId));
     for (const action of actions) await logAdminAction(tx, groupId, userId, action);
-    if (isNewPin) await pinNotice(tx, changed, userId, pinnedNotice || null);
+    if (isNewNotice) await setPinnedNotice(tx, changed, userId, pinnedNotice || null);
     if (change.archived !== undefined) {
       const news = archiveNews[change.archived ? "archived" : "unarchived"];
       await notifyGroups(tx, [groupId], aboutGroup(changed, news, userId));
     }
-    await (actions.length > 0 || isNewPin ? invalidateForMembers : invalidateForCoordinators)(tx, groupId);
-    return readGroup(tx, userId, groupId);
+    await (actions.length > 0 || isNewNotice ? invalidateForMembers : invalidateForCoordinators)(tx, groupId);
+    return readGroupIn(tx, userId, groupId);
   });
 }
 

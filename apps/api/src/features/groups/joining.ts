@@ -1,5 +1,6 @@
 import type { GroupPreview, Joining, JoinOutcome } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { screenPath } from "@watch/shared/contracts/screens";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, not } from "drizzle-orm";
 import { forbidden, notFound, type HttpError } from "#platform/errors";
@@ -10,12 +11,13 @@ import type { Runtime } from "#platform/runtime";
 import { refundRateLimit, consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { aboutGroup, invalidateForCoordinators } from "./audience";
-import { type Admission, resolveJoinCode } from "./codes";
+import { resolveJoinCode } from "./codes";
 import { lockGroups } from "./gate";
-import { admit, membershipOf, rowFor } from "./membership";
-import { fileRequest } from "./requests";
+import type { Admission } from "./hooks";
+import { addMembership, membershipOf, rowFor } from "./membership";
+import { createJoinRequest } from "./requests";
 import { type GroupRow, groups, joinRequests, memberships, removals } from "./tables";
-import { readGroup } from "./views";
+import { readGroupIn } from "./views";
 
 function unknownCode(): HttpError {
   return notFound(
@@ -24,7 +26,7 @@ function unknownCode(): HttpError {
   );
 }
 
-/** Runs the task for a good code. A wrong guess is counted, and committed, before it is refused. */
+/** Runs the task for a good code. A wrong code throws only after the commit, so that it counts toward the rate limit. */
 async function withCode<Result>(
   runtime: Runtime,
   userId: UserId,
@@ -43,8 +45,8 @@ async function withCode<Result>(
   return result;
 }
 
-/** Where this person stands with the group. Someone who was removed is shown nothing of it. */
-async function approach(
+/** Whether this person is a member, is waiting or is neither. Throws for someone who was removed. */
+async function findStatusIn(
   { db }: Transaction,
   groupId: GroupId,
   userId: UserId,
@@ -52,9 +54,9 @@ async function approach(
   const [found] = await db
     .select({
       group: groups,
-      isIn: memberships.userId,
+      isMember: memberships.userId,
       isWaiting: joinRequests.userId,
-      isBarred: removals.userId,
+      isRemoved: removals.userId,
     })
     .from(groups)
     .leftJoin(memberships, membershipOf(groupId, userId))
@@ -62,18 +64,18 @@ async function approach(
     .leftJoin(removals, rowFor(removals, groupId, userId))
     .where(eq(groups.id, groupId));
   if (!found) throw unknownCode();
-  if (found.isBarred) {
+  if (found.isRemoved) {
     throw forbidden(
       "removed",
       "You were removed from this group. A coordinator has to allow you back first.",
     );
   }
-  return { group: found.group, membership: found.isIn ? "active" : found.isWaiting ? "pending" : "none" };
+  return { group: found.group, membership: found.isMember ? "active" : found.isWaiting ? "pending" : "none" };
 }
 
 export function previewGroup(runtime: Runtime, userId: UserId, code: string): Promise<GroupPreview> {
   return withCode(runtime, userId, code, async (tx, { groupId, invitation }) => {
-    const { group, membership } = await approach(tx, groupId, userId);
+    const { group, membership } = await findStatusIn(tx, groupId, userId);
     return { ...group, membership, personal: invitation !== undefined };
   });
 }
@@ -85,8 +87,8 @@ export function joinGroup(
 ): Promise<JoinOutcome> {
   return withCode(runtime, userId, code, async (tx, { groupId }, user): Promise<JoinOutcome> => {
     await lockGroups(tx, [groupId], "change");
-    const { group, membership } = await approach(tx, groupId, userId);
-    if (membership === "active") return { ...(await readGroup(tx, userId, groupId)), membership };
+    const { group, membership } = await findStatusIn(tx, groupId, userId);
+    if (membership === "active") return { ...(await readGroupIn(tx, userId, groupId)), membership };
     // The code may have been regenerated, used or revoked while this waited for the lock.
     const admission = await resolveJoinCode(tx, code, userId);
     if (!admission) throw unknownCode();
@@ -97,17 +99,17 @@ export function joinGroup(
     if (mustWait && membership === "pending") return { ...group, membership };
     await consumeRateLimit(tx, "joinsPerPerson", userId);
     if (mustWait) {
-      await fileRequest(tx, groupId, userId, addressLabel || null);
+      await createJoinRequest(tx, groupId, userId, addressLabel || null);
     } else {
       await invitation?.accept();
-      await admit(tx, group, userId, { addressLabel: addressLabel || invitation?.addressLabel });
+      await addMembership(tx, group, userId, { addressLabel: addressLabel || invitation?.addressLabel });
     }
     const news = `${shownName(user.displayName)} ${mustWait ? "asks to join" : "has joined"}.`;
-    const notice = { ...aboutGroup(group, news, userId), path: `/groups/${groupId}/roster` };
-    await notifyGroups(tx, [groupId], notice, { coordinatorsOnly: true });
+    const notification = { ...aboutGroup(group, news, userId), path: screenPath("Roster", { groupId }) };
+    await notifyGroups(tx, [groupId], notification, { coordinatorsOnly: true });
     await invalidateForCoordinators(tx, groupId);
     return mustWait
       ? { ...group, membership: "pending" }
-      : { ...(await readGroup(tx, userId, groupId)), membership: "active" };
+      : { ...(await readGroupIn(tx, userId, groupId)), membership: "active" };
   });
 }

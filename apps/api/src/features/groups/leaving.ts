@@ -1,24 +1,25 @@
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { and, eq, ne } from "drizzle-orm";
 import { addTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import { conflict } from "#platform/errors";
 import { notifyPeople } from "#features/notifications/notify";
-import { deleteReportsOnlyIn } from "#features/reports/deletion";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { aboutClosedGroup, isCoordinator, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
-import { keepACoordinator, lastCoordinator, release } from "./membership";
+import { requireOtherCoordinator, lastCoordinator, deleteMemberships } from "./membership";
 import { waitingFor } from "./requests";
 import { type GroupRow, groups, joinRequests, type MembershipRow, memberships } from "./tables";
 
 /** Call with the group locked for a change. */
 export async function leave(tx: Transaction, membership: MembershipRow): Promise<void> {
   const { groupId, userId, role } = membership;
-  await keepACoordinator(tx.db, membership);
-  await release(tx, [groupId], userId);
+  await requireOtherCoordinator(tx.db, membership);
+  await deleteMemberships(tx, [groupId], userId);
   if (role === "coordinator") await logAdminAction(tx, groupId, userId, "coordinator_left");
 }
 
@@ -29,15 +30,15 @@ export function leaveGroup(runtime: Runtime, userId: UserId, groupId: GroupId): 
   });
 }
 
-async function erase(tx: Transaction, group: GroupRow, lastMemberId: string): Promise<void> {
+async function deleteWithLastMember(tx: Transaction, group: GroupRow, lastMemberId: UserId): Promise<void> {
   const requests = await tx.db.delete(joinRequests).where(waitingFor(group.id)).returning();
-  await deleteReportsOnlyIn(tx, group.id);
+  await tx.runtime.hooks.groups.beforeDelete(tx, group.id);
   await addTombstone(tx, group.id, group.createdBy);
   await tx.db.delete(groups).where(eq(groups.id, group.id));
-  invalidate(tx, [lastMemberId], "/groups");
+  invalidate(tx, [lastMemberId], pathOf(groupApi.list));
   if (requests.length === 0) return;
   const waitingIds = requests.map(({ userId }) => userId);
-  invalidate(tx, waitingIds, "/join-requests");
+  invalidate(tx, waitingIds, pathOf(groupApi.myRequests));
   await notifyPeople(
     tx,
     waitingIds,
@@ -55,7 +56,7 @@ export function deleteGroup(runtime: Runtime, userId: UserId, groupId: GroupId):
         "A group with other members cannot be deleted. Archive it, or hand it over.",
       );
     }
-    await erase(tx, group, userId);
+    await deleteWithLastMember(tx, group, userId);
   });
 }
 
@@ -74,19 +75,19 @@ export async function leaveEveryGroup(tx: Transaction, userId: UserId): Promise<
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
     .where(theirs);
-  const covered = await db
+  const withOtherCoordinator = await db
     .selectDistinct({ id: memberships.groupId })
     .from(memberships)
     .where(and(amongIds(memberships.groupId, groupIds), isCoordinator, ne(memberships.userId, userId)));
 
   const shared = accesses.filter(({ group }) => group.memberCount > 1);
   const sharedIds = shared.map(({ group }) => group.id);
-  const toHandOver = sharedIds.filter((groupId) => !covered.some(({ id }) => id === groupId));
+  const toHandOver = sharedIds.filter((groupId) => !withOtherCoordinator.some(({ id }) => id === groupId));
   if (toHandOver.length > 0) throw lastCoordinator(toHandOver);
 
-  await release(tx, sharedIds, userId);
+  await deleteMemberships(tx, sharedIds, userId);
   for (const { group, role } of accesses) {
-    if (group.memberCount === 1) await erase(tx, group, userId);
+    if (group.memberCount === 1) await deleteWithLastMember(tx, group, userId);
     else if (role === "coordinator") await logAdminAction(tx, group.id, userId, "coordinator_left");
   }
   const requests = await db.delete(joinRequests).where(eq(joinRequests.userId, userId)).returning();

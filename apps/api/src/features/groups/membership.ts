@@ -1,5 +1,7 @@
 import type { GroupRole } from "@watch/shared/contracts/groups";
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { everyPath, pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import { sizes } from "@watch/shared/limits";
 import { and, eq, ne, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
@@ -13,7 +15,7 @@ import { isCoordinator, invalidateForCoordinators } from "./audience";
 import { labelWithKeys, nameKeys } from "./roster-keys";
 import { type GroupRow, groups, joinRequests, type MembershipRow, memberships, removals } from "./tables";
 
-// The steps that every way in and out shares. Call them with the group locked for a change.
+// The steps shared by every way of joining and leaving. Call them with the group locked for a change.
 
 type PeopleTable = typeof memberships | typeof joinRequests | typeof removals;
 
@@ -32,7 +34,7 @@ export async function findMember(db: Db, groupId: GroupId, userId: UserId): Prom
 }
 
 /** The person, who is not yet a member, must be locked too. */
-export async function admit(
+export async function addMembership(
   tx: Transaction,
   group: GroupRow,
   userId: UserId,
@@ -69,11 +71,11 @@ export async function admit(
     .update(groups)
     .set({ memberCount: sql`${groups.memberCount} + 1` })
     .where(eq(groups.id, group.id));
-  invalidate(tx, [userId], "/*");
+  invalidate(tx, [userId], everyPath);
 }
 
 /** Their apps find the group gone from `/groups`, and forget its content. */
-export async function release(tx: Transaction, groupIds: GroupId[], userId: UserId): Promise<void> {
+export async function deleteMemberships(tx: Transaction, groupIds: GroupId[], userId: UserId): Promise<void> {
   await tx.db
     .delete(memberships)
     .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
@@ -81,7 +83,7 @@ export async function release(tx: Transaction, groupIds: GroupId[], userId: User
     .update(groups)
     .set({ memberCount: sql`${groups.memberCount} - 1` })
     .where(amongIds(groups.id, groupIds));
-  invalidate(tx, [userId], "/groups", ...groupIds.map((id) => `/groups/${id}/*`));
+  invalidate(tx, [userId], pathOf(groupApi.list), ...groupIds.map((id) => pathsUnder(groupApi.read, { id })));
   for (const groupId of groupIds) await invalidateForCoordinators(tx, groupId);
 }
 
@@ -91,8 +93,11 @@ export function lastCoordinator(groupIds: GroupId[]): HttpError {
   });
 }
 
-/** Refuses to let this person stop being a coordinator if no other is left. */
-export async function keepACoordinator(db: Db, { groupId, userId, role }: MembershipRow): Promise<void> {
+/** Throws if this member is the group's only coordinator. */
+export async function requireOtherCoordinator(
+  db: Db,
+  { groupId, userId, role }: MembershipRow,
+): Promise<void> {
   if (role !== "coordinator") return;
   const others = and(eq(memberships.groupId, groupId), isCoordinator, ne(memberships.userId, userId));
   if ((await db.$count(memberships, others)) === 0) throw lastCoordinator([groupId]);

@@ -9,14 +9,17 @@ import { idList } from "#platform/db/columns";
 import { firstRows, mapPage, readCursor, toPage } from "#platform/db/paging";
 import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
-import { holdsWords, orderKeyCursor } from "./roster-keys";
+import { containsWords, orderKeyCursor } from "./roster-keys";
 import { toNamedPerson } from "./sharing";
 import { memberships } from "./tables";
 
 const theirs = alias(memberships, "theirs");
 const nameThenId = z.tuple([orderKeyCursor, anyId]);
 
-/** Takes one page from each of their groups and merges those. Whoever makes the merged page is on each of those pages. */
+/**
+ * Takes one page from each of the caller's groups and merges them. Anyone on the merged page is also on the
+ * page of every group that they share, so their `groupIds` are complete.
+ */
 export async function listNeighbours(
   { db }: Runtime,
   userId: UserId,
@@ -31,7 +34,7 @@ export async function listNeighbours(
       and(
         eq(theirs.groupId, memberships.groupId),
         ne(theirs.userId, userId),
-        holdsWords(theirs.nameSearch, search),
+        containsWords(theirs.nameSearch, search),
         after && sql`${order} > ${after}`,
       ),
     )

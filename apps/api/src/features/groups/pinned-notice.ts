@@ -1,7 +1,9 @@
-import { randomUUID } from "node:crypto";
 import type { Group } from "@watch/shared/contracts/groups";
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, PinnedNoticeId, UserId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { eq } from "drizzle-orm";
+import { newId } from "#platform/ids";
 import { notifyGroups } from "#features/notifications/notify";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
@@ -11,39 +13,45 @@ import { aboutGroup } from "./audience";
 import { enterGroup } from "./gate";
 import { membershipOf } from "./membership";
 import { type GroupRow, groups, memberships } from "./tables";
-import { readGroup } from "./views";
+import { readGroupIn } from "./views";
 
 /** Call with the group locked for a change. Null takes the notice down. */
-export async function pinNotice(
+export async function setPinnedNotice(
   tx: Transaction,
   group: GroupRow,
   userId: UserId,
   text: string | null,
 ): Promise<void> {
-  const pin = text
-    ? { pinnedNotice: text, pinId: randomUUID(), pinnedBy: userId, pinnedAt: tx.now }
-    : { pinnedNotice: null, pinId: null, pinnedBy: null, pinnedAt: null };
-  await tx.db.update(groups).set(pin).where(eq(groups.id, group.id));
+  const columns = text
+    ? { pinnedNotice: text, pinnedNoticeId: newId("pinnedNotice"), pinnedBy: userId, pinnedAt: tx.now }
+    : { pinnedNotice: null, pinnedNoticeId: null, pinnedBy: null, pinnedAt: null };
+  await tx.db.update(groups).set(columns).where(eq(groups.id, group.id));
   await logAdminAction(tx, group.id, userId, text ? "pinned" : "unpinned");
   if (!text) return;
   await consumeRateLimit(tx, "pinsPerGroup", group.id);
-  await tx.db.update(memberships).set({ readPinId: pin.pinId }).where(membershipOf(group.id, userId));
+  await tx.db
+    .update(memberships)
+    .set({ readPinnedNoticeId: columns.pinnedNoticeId })
+    .where(membershipOf(group.id, userId));
   await notifyGroups(tx, [group.id], aboutGroup(group, `Pinned notice: ${text}`, userId));
 }
 
-/** A notice that has been replaced meanwhile does not count as reading the new one. */
+/** Does nothing if the notice has been replaced meanwhile. */
 export function markPinnedNoticeRead(
   runtime: Runtime,
   userId: UserId,
   groupId: GroupId,
-  pinId: PinnedNoticeId,
+  pinnedNoticeId: PinnedNoticeId,
 ): Promise<Group> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, userId, groupId, "post");
-    if (group.pinId === pinId) {
-      await tx.db.update(memberships).set({ readPinId: pinId }).where(membershipOf(groupId, userId));
-      invalidate(tx, [userId], "/groups", `/groups/${groupId}`);
+    if (group.pinnedNoticeId === pinnedNoticeId) {
+      await tx.db
+        .update(memberships)
+        .set({ readPinnedNoticeId: pinnedNoticeId })
+        .where(membershipOf(groupId, userId));
+      invalidate(tx, [userId], pathOf(groupApi.list), pathOf(groupApi.read, { id: groupId }));
     }
-    return readGroup(tx, userId, groupId);
+    return readGroupIn(tx, userId, groupId);
   });
 }

@@ -5,7 +5,6 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { mapPage, seqBefore, toPage } from "#platform/db/paging";
 import { nextSeq } from "#platform/db/sequence";
-import { voidInvitationsFrom } from "#features/invitations/status";
 import { notifyPeople } from "#features/notifications/notify";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
@@ -14,10 +13,10 @@ import { logAdminAction } from "./admin-log";
 import { aboutClosedGroup } from "./audience";
 import { enterGroup, viewGroup } from "./gate";
 import { replaceCode } from "./groups";
-import { findMember, release, rowFor } from "./membership";
+import { findMember, deleteMemberships, rowFor } from "./membership";
 import { removals } from "./tables";
 
-// They must know, or they would count on neighbours who will not hear them.
+// Otherwise they would go on counting on this group in an emergency.
 const noMoreAlerts = "Your alerts no longer reach this group, nor its alerts you.";
 
 /** The actor is another coordinator, so the group keeps one. */
@@ -31,8 +30,8 @@ export function removeMember(
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, actorId, groupId, "administer");
     const { addressLabel } = await findMember(tx.db, groupId, userId);
-    await release(tx, [groupId], userId);
-    await voidInvitationsFrom(tx, groupId, userId);
+    await deleteMemberships(tx, [groupId], userId);
+    await runtime.hooks.groups.afterRemoval(tx, groupId, userId);
     if (!movedOut) {
       await tx.db.insert(removals).values({ groupId, userId, addressLabel, seq: nextSeq, removedAt: tx.now });
     }
@@ -67,7 +66,7 @@ export async function listRemoved(
   );
 }
 
-/** Lifts the bar. It is still up to them to join. */
+/** Lets a removed person join again. It does not add them. */
 export function allowBack(
   runtime: Runtime,
   actorId: UserId,
@@ -76,11 +75,11 @@ export function allowBack(
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, actorId, groupId, "administer");
-    const lifted = await tx.db
+    const deleted = await tx.db
       .delete(removals)
       .where(rowFor(removals, groupId, userId))
       .returning();
-    if (lifted.length === 0) return;
+    if (deleted.length === 0) return;
     await logAdminAction(tx, groupId, actorId, "allowed_back", { subjectId: userId });
     await notifyPeople(tx, [userId], aboutClosedGroup(group, "You may join again, with the group's code."));
   });

@@ -1,7 +1,9 @@
 import type { Outsider } from "@watch/shared/contracts/group-admin";
 import type { MyJoinRequest } from "@watch/shared/contracts/groups";
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, not, type SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
@@ -15,7 +17,7 @@ import { invalidate, inTransaction, type Transaction } from "#platform/transacti
 import { logAdminAction } from "./admin-log";
 import { aboutClosedGroup, aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups, viewGroup } from "./gate";
-import { admit, rowFor } from "./membership";
+import { addMembership, rowFor } from "./membership";
 import { groups, joinRequests } from "./tables";
 
 export function waitingFor(groupId: GroupId): SQL | undefined {
@@ -23,7 +25,7 @@ export function waitingFor(groupId: GroupId): SQL | undefined {
 }
 
 /** Call with the group locked for a change. It replaces a request that was declined. */
-export async function fileRequest(
+export async function createJoinRequest(
   tx: Transaction,
   groupId: GroupId,
   userId: UserId,
@@ -34,7 +36,7 @@ export async function fileRequest(
     .insert(joinRequests)
     .values({ groupId, userId, ...request })
     .onConflictDoUpdate({ target: [joinRequests.groupId, joinRequests.userId], set: request });
-  invalidate(tx, [userId], "/join-requests");
+  invalidate(tx, [userId], pathOf(groupApi.myRequests));
 }
 
 async function pageOfRequests(
@@ -90,12 +92,12 @@ export function withdrawRequest(runtime: Runtime, userId: UserId, groupId: Group
       .delete(joinRequests)
       .where(rowFor(joinRequests, groupId, userId))
       .returning();
-    invalidate(tx, [userId], "/join-requests");
+    invalidate(tx, [userId], pathOf(groupApi.myRequests));
     if (withdrawn.length > 0) await invalidateForCoordinators(tx, groupId);
   });
 }
 
-export function answerRequest(
+export function decideRequest(
   runtime: Runtime,
   actorId: UserId,
   groupId: GroupId,
@@ -112,12 +114,12 @@ export function answerRequest(
       throw notFound("not_found", "That request has already been answered or withdrawn.");
     }
     if (approve) {
-      await admit(tx, group, userId, { addressLabel: request.addressLabel });
+      await addMembership(tx, group, userId, { addressLabel: request.addressLabel });
       await notifyPeople(tx, [userId], aboutGroup(group, "Your request was approved. You are now a member."));
     } else {
       await tx.db.update(joinRequests).set({ declined: true }).where(theirs);
       await notifyPeople(tx, [userId], aboutClosedGroup(group, "Your request to join was declined."));
-      invalidate(tx, [userId], "/join-requests");
+      invalidate(tx, [userId], pathOf(groupApi.myRequests));
     }
     await logAdminAction(tx, groupId, actorId, approve ? "approved" : "declined", { subjectId: userId });
   });

@@ -1,6 +1,8 @@
 import type { HandOver, MemberChange, RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { GroupRole } from "@watch/shared/contracts/groups";
+import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import type { GroupAction } from "@watch/shared/rules/group-access";
 import { shownName } from "@watch/shared/rules/names";
 import { eq } from "drizzle-orm";
@@ -15,7 +17,7 @@ import { logAdminAction } from "./admin-log";
 import { aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { leave } from "./leaving";
-import { admit, findMember, keepACoordinator, membershipOf, rowFor } from "./membership";
+import { addMembership, findMember, requireOtherCoordinator, membershipOf, rowFor } from "./membership";
 import { labelWithKeys } from "./roster-keys";
 import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
 
@@ -34,16 +36,16 @@ async function setRole(
 ): Promise<void> {
   if (subject.role === role) return;
   const { userId } = subject;
-  await keepACoordinator(tx.db, subject);
+  await requireOtherCoordinator(tx.db, subject);
   await tx.db.update(memberships).set({ role }).where(membershipOf(group.id, userId));
-  invalidate(tx, [userId], "/groups", `/groups/${group.id}/*`);
+  invalidate(tx, [userId], pathOf(groupApi.list), pathsUnder(groupApi.read, { id: group.id }));
   if (userId === actorId) return logAdminAction(tx, group.id, actorId, "stepped_down");
   const action = actorId === null ? "appointed" : role === "coordinator" ? "promoted" : "demoted";
   await logAdminAction(tx, group.id, actorId, action, { subjectId: userId });
   await notifyPeople(tx, [userId], aboutGroup(group, roleNews[role]));
 }
 
-/** Promoting someone and stepping down are the two halves of handing over, which an archived group allows. */
+/** Promoting someone and stepping down count as handing over, so they work in an archived group. */
 function actionNeeded({ role, addressLabel }: MemberChange, isSelf: boolean): GroupAction {
   if (role === undefined) return isSelf ? "editOwnMembership" : "administer";
   return addressLabel === undefined && (isSelf || role === "coordinator") ? "handOver" : "administer";
@@ -65,7 +67,7 @@ export function changeMember(
     await setRole(tx, group, actorId, subject, role);
     if (addressLabel !== subject.addressLabel) {
       await tx.db.update(memberships).set(labelWithKeys(addressLabel)).where(membershipOf(groupId, userId));
-      invalidate(tx, [userId], "/groups", `/groups/${groupId}`);
+      invalidate(tx, [userId], pathOf(groupApi.list), pathOf(groupApi.read, { id: groupId }));
       await (isSelf
         ? invalidateForCoordinators(tx, groupId)
         : logAdminAction(tx, groupId, actorId, "relabelled", { subjectId: userId }));
@@ -114,7 +116,7 @@ export function appointCoordinator(
     if (!group) throw new OperatorError("No group has that id.");
     if ((await db.$count(memberships, membershipOf(groupId, user.id))) === 0) {
       await db.delete(removals).where(rowFor(removals, groupId, user.id));
-      await admit(tx, group, user.id, {});
+      await addMembership(tx, group, user.id, {});
     }
     await setRole(tx, group, null, await findMember(db, groupId, user.id), "coordinator");
     return { groupName: group.name, displayName: shownName(user.displayName) };

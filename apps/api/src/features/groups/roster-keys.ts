@@ -7,7 +7,7 @@ import type { MembershipRow } from "./tables";
 // Made here and stored, since in SQL the result would depend on each database's collation and extensions.
 // A change to these keys, or to `searchKey`, needs a migration of the stored ones.
 
-/** Compared byte by byte, it sorts as people do: Å among the As, and 2 before 10, as each number starts with its length. */
+/** A key that sorts naturally when compared bytewise: Å among the As, and 2 before 10 (numbers get a length prefix). */
 function orderKey(text: string): string {
   return searchKey(text)
     .normalize()
@@ -20,7 +20,7 @@ export function nameKeys(displayName: string): Pick<MembershipRow, "nameOrder" |
   return { nameOrder: orderKey(name), nameSearch: searchKey(name) };
 }
 
-/** A label with its keys. Those who have none come last. */
+/** A label with its keys. Members without one sort last. */
 export function labelWithKeys(
   label: string | null | undefined,
 ): Pick<MembershipRow, "addressLabel" | "addressOrder" | "addressSearch"> {
@@ -33,7 +33,7 @@ export function labelWithKeys(
 export const orderKeyCursor = z.string().refine((key) => !key.includes("\0"));
 
 /** Every word of the search must be in the text, whatever the case and accents. */
-export function holdsWords(searchKeys: SQLWrapper, search: string): SQL | undefined {
+export function containsWords(searchKeys: SQLWrapper, search: string): SQL | undefined {
   const words = searchKey(search).split(" ").filter(Boolean);
   return and(...words.map((word) => sql`strpos(${searchKeys}, ${word}) > 0`));
 }

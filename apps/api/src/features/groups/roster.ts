@@ -17,8 +17,7 @@ import { inTransaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
-import { lastAlertIn, reachOf } from "./last-alert";
-import { holdsWords, orderKeyCursor } from "./roster-keys";
+import { containsWords, orderKeyCursor } from "./roster-keys";
 import { memberships } from "./tables";
 
 /** The columns of one of the indexes of `memberships`, and a cursor that holds their values. */
@@ -40,12 +39,14 @@ const orders: Record<RosterOrder, Order> = {
   newest: { columns: [joinedSeq, memberId], cursor: z.tuple([seqCursor, anyId]), backwards: true },
 };
 
+const untested = sql<LastReach>`'untested'`;
+
 async function pageMembers(
   db: Db,
   which: SQL | undefined,
   { columns, cursor, backwards }: Order,
   query: PageQuery,
-  lastReach: SQL<LastReach> = reachOf(undefined),
+  lastReach: SQL<LastReach> = untested,
 ): Promise<Page<RosterEntry>> {
   const after = readCursor(cursor, query.cursor);
   const person = personBy(db, memberId);
@@ -79,23 +80,23 @@ export async function listMembers(
   query: MemberQuery,
 ): Promise<Page<Member>> {
   await viewGroup(db, userId, groupId, "read");
-  const which = and(eq(memberships.groupId, groupId), holdsWords(nameSearch, query.search));
+  const which = and(eq(memberships.groupId, groupId), containsWords(nameSearch, query.search));
   return pageMembers(db, which, coordinatorsFirst, query);
 }
 
 export async function listRoster(
-  { db }: Runtime,
+  { db, hooks }: Runtime,
   userId: UserId,
   groupId: GroupId,
   query: RosterQuery,
 ): Promise<Page<RosterEntry>> {
   await viewGroup(db, userId, groupId, "readAdmin");
-  const lastReach = reachOf(await lastAlertIn(db, groupId));
+  const lastReach = (await hooks.groups.findLastAlert(db, groupId))?.reach ?? untested;
   const filters = { coordinators: isCoordinator, missed: sql`${lastReach} in ('missed', 'mail')` };
   const which = and(
     eq(memberships.groupId, groupId),
     query.only && filters[query.only],
-    holdsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
+    containsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
   );
   return pageMembers(db, which, orders[query.order], query, lastReach);
 }

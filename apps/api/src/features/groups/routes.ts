@@ -8,7 +8,7 @@ import { deleteGroup, leaveGroup } from "./leaving";
 import { listNeighbours } from "./neighbours";
 import { markPinnedNoticeRead } from "./pinned-notice";
 import { allowBack, listRemoved, removeMember } from "./removals";
-import { answerRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
+import { decideRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
 import { changeMember, handOverGroup } from "./roles";
 import { exportMembers, listMembers, listRoster } from "./roster";
 import { summariseGroup } from "./summary";
@@ -59,7 +59,7 @@ export const groupRoutes: Route[] = [
     listRequests(runtime, userId, params.id, query),
   ),
   route(groupAdminApi.answerRequest, ({ runtime, userId, params, body }) =>
-    answerRequest(runtime, userId, params.id, params.userId, body.approve),
+    decideRequest(runtime, userId, params.id, params.userId, body.approve),
   ),
   route(groupAdminApi.removed, ({ runtime, userId, params, query }) =>
     listRemoved(runtime, userId, params.id, query),

@@ -16,7 +16,7 @@ export function haveGroupInCommon(one: SQLWrapper | string, other: SQLWrapper | 
   )`;
 }
 
-/** Refuses strangers and unknown ids alike, and keeps the rest from being deleted until the work ends. */
+/** Throws the same error for a stranger as for an unknown id. Locks these accounts against deletion. */
 export async function requireNeighbours(db: Db, ownerId: UserId, userIds: UserId[]): Promise<void> {
   const found = await db
     .select({ id: users.id })

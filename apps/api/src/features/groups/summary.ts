@@ -1,47 +1,43 @@
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { and, eq, sql } from "drizzle-orm";
-import { alerts } from "#features/alerts/tables";
-import { countOpenInvitations } from "#features/invitations/status";
 import type { Runtime } from "#platform/runtime";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
-import { lastAlertIn } from "./last-alert";
 import { waitingFor } from "./requests";
 import { adminLog, joinRequests, memberships, removals } from "./tables";
 
 export async function summariseGroup(
-  { db, clock }: Runtime,
+  { db, clock, hooks }: Runtime,
   userId: UserId,
   groupId: GroupId,
 ): Promise<GroupSummary> {
   const { group } = await viewGroup(db, userId, groupId, "readAdmin");
   const inGroup = eq(memberships.groupId, groupId);
-  const [invited, waiting, removed, coordinators, pinReaders, pins, lastAlert, lastDrill] = await Promise.all(
-    [
-      countOpenInvitations(db, groupId, clock.now()),
+  const [invited, waiting, removed, coordinators, readers, timesPinned, lastAlert, lastDrill] =
+    await Promise.all([
+      hooks.groups.countOpenInvitations(db, groupId, clock.now()),
       db.$count(joinRequests, waitingFor(groupId)),
       db.$count(removals, eq(removals.groupId, groupId)),
       db.$count(memberships, and(inGroup, isCoordinator)),
-      db.$count(memberships, and(inGroup, sql`${memberships.readPinId} = ${group.pinId}`)),
+      db.$count(memberships, and(inGroup, sql`${memberships.readPinnedNoticeId} = ${group.pinnedNoticeId}`)),
       db.$count(adminLog, and(eq(adminLog.groupId, groupId), eq(adminLog.action, "pinned"))),
-      lastAlertIn(db, groupId),
-      lastAlertIn(db, groupId, eq(alerts.drill, true)),
-    ],
-  );
+      hooks.groups.findLastAlert(db, groupId),
+      hooks.groups.findLastAlert(db, groupId, "drills"),
+    ]);
   return {
     invited,
     joined: group.memberCount,
     waiting,
     removed,
     coordinators,
-    pinReaders,
+    pinReaders: readers,
     lastAlert: lastAlert ? { sentAt: lastAlert.createdAt.toISOString(), drill: lastAlert.drill } : null,
     firstSteps: {
       hidden: group.firstStepsHidden,
       invite: invited + waiting > 0 || group.memberCount > 1,
       secondCoordinator: coordinators > 1,
-      welcome: pins > 0,
+      welcome: timesPinned > 0,
       drill: lastDrill !== undefined,
     },
   };

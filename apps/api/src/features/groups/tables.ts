@@ -20,7 +20,7 @@ export const groups = pgTable(
     firstStepsHidden: boolean().notNull().default(false),
     pinnedNotice: text(),
     /** New with each notice, so that having read one does not count for the next. */
-    pinId: uuid().$type<PinnedNoticeId>(),
+    pinnedNoticeId: uuid("pin_id").$type<PinnedNoticeId>(),
     pinnedBy: uuid()
       .$type<UserId>()
       .references(() => users.id, { onDelete: "set null" }),
@@ -41,12 +41,13 @@ const groupId = () =>
     .notNull()
     .references(() => groups.id, { onDelete: "cascade" });
 
-const outsiderId = () =>
+const nonMemberId = () =>
   uuid()
+    .$type<UserId>()
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
 
-/** Present members only. Whoever is waiting or removed has no row here, so no query can forget to filter. */
+/** Current members only. Someone who is waiting or removed has no row here, so no query can forget to filter. */
 export const memberships = pgTable(
   "memberships",
   {
@@ -62,7 +63,7 @@ export const memberships = pgTable(
     nameSearch: text().notNull(),
     addressOrder: bytewiseText().notNull(),
     addressSearch: text().notNull(),
-    readPinId: uuid().$type<PinnedNoticeId>(),
+    readPinnedNoticeId: uuid("read_pin_id").$type<PinnedNoticeId>(),
     joinedAt: timestampColumn().notNull(),
     joinedSeq: seq().notNull(),
     feedReadSeq: seq().notNull(),
@@ -86,11 +87,11 @@ export const joinRequests = pgTable(
   "join_requests",
   {
     groupId: groupId(),
-    userId: outsiderId(),
+    userId: nonMemberId(),
     addressLabel: text(),
     seq: seq().notNull(),
     requestedAt: timestampColumn().notNull(),
-    /** A declined request stays until its owner has seen the answer and cleared it. */
+    /** A declined request stays until its owner has seen that and cleared it. */
     declined: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
@@ -101,7 +102,7 @@ export const removals = pgTable(
   "removals",
   {
     groupId: groupId(),
-    userId: outsiderId(),
+    userId: nonMemberId(),
     addressLabel: text(),
     seq: seq().notNull(),
     removedAt: timestampColumn().notNull(),

@@ -5,65 +5,52 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { firstRows, mapPage, seqAfter, toPage } from "#platform/db/paging";
-import { prepared, param } from "#platform/db/prepared";
 import { missing } from "#platform/errors";
+import type { Transaction } from "#platform/transaction";
 import { personBy } from "#features/accounts/person";
-import type { Runtime } from "#platform/runtime";
+import type { Hooks, Runtime } from "#platform/runtime";
 import { isCoordinator } from "./audience";
-import { groupError, type GroupAccess } from "./gate";
+import { groupError } from "./gate";
 import { groups, joinRequests, memberships } from "./tables";
-import { unreadCounts } from "./unread";
-
-interface SeatView extends GroupAccess {
-  pinAuthor: string | null;
-  unread: Group["unread"];
-  waitingCount: number;
-}
 
 const waitingCount = sql`(select count(*) from ${joinRequests}
   where ${isCoordinator} and ${joinRequests.groupId} = ${groups.id} and not ${joinRequests.declined})`.mapWith(
   Number,
 );
 
-function selectSeats(db: Db, which: SQL) {
-  const pinner = personBy(db, groups.pinnedBy);
+function selectGroups(db: Db, hooks: Hooks, userId: UserId, which: SQL) {
+  const noticeAuthor = personBy(db, groups.pinnedBy);
   return db
     .select({
       group: groups,
       membership: memberships,
-      pinAuthor: pinner.displayName,
-      unread: unreadCounts,
+      noticeAuthorName: noticeAuthor.displayName,
+      unread: hooks.groups.unreadCounts,
       waitingCount,
     })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .leftJoinLateral(pinner, sql`true`)
-    .where(and(eq(memberships.userId, param("userId")), which));
+    .leftJoinLateral(noticeAuthor, sql`true`)
+    .where(and(eq(memberships.userId, userId), which));
 }
 
-const seatsAfter = prepared("page of groups", (db) =>
-  selectSeats(db, gt(memberships.joinedSeq, param("after")))
-    .orderBy(memberships.joinedSeq)
-    .limit(firstRows(param("rows"))),
-);
+type SelectedGroup = Awaited<ReturnType<typeof selectGroups>>[number];
 
-const seatIn = prepared("one group", (db) => selectSeats(db, eq(memberships.groupId, param("groupId"))));
-
-function presentGroup({ group, membership, pinAuthor, ...counts }: SeatView): Group {
-  const { inviteCode, pinId, pinnedAt, ...shared } = group;
-  const { role, addressLabel, readPinId } = membership;
+function presentGroup({ group, membership, noticeAuthorName, ...counts }: SelectedGroup): Group {
+  const { inviteCode, pinnedNoticeId, pinnedAt, ...shared } = group;
+  const { role, addressLabel, readPinnedNoticeId } = membership;
   return {
     ...shared,
     role,
     addressLabel,
     unread: counts.unread,
     pin:
-      pinId && pinnedAt
+      pinnedNoticeId && pinnedAt
         ? {
-            id: pinId,
-            authorName: shownName(pinAuthor),
+            id: pinnedNoticeId,
+            authorName: shownName(noticeAuthorName),
             pinnedAt: pinnedAt.toISOString(),
-            read: readPinId === pinId,
+            read: readPinnedNoticeId === pinnedNoticeId,
           }
         : null,
     createdAt: group.createdAt.toISOString(),
@@ -72,20 +59,30 @@ function presentGroup({ group, membership, pinAuthor, ...counts }: SeatView): Gr
 }
 
 export async function listGroups(
-  { db }: Runtime,
+  { db, hooks }: Runtime,
   userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Group>> {
-  const after = seqAfter(cursor);
-  const accesses = await seatsAfter(db).execute({ userId, after, rows: limit + 1 });
+  const rows = await selectGroups(db, hooks, userId, gt(memberships.joinedSeq, seqAfter(cursor)))
+    .orderBy(memberships.joinedSeq)
+    .limit(firstRows(limit + 1));
   return mapPage(
-    toPage(accesses, limit, (access) => access.membership.joinedSeq),
+    toPage(rows, limit, ({ membership }) => membership.joinedSeq),
     presentGroup,
   );
 }
 
-export async function readGroup({ db }: { db: Db }, userId: UserId, groupId: GroupId): Promise<Group> {
-  const [access] = await seatIn(db).execute({ userId, groupId });
-  if (access) return presentGroup(access);
+export async function readGroup(
+  { db, hooks }: { db: Db; hooks: Hooks },
+  userId: UserId,
+  groupId: GroupId,
+): Promise<Group> {
+  const [row] = await selectGroups(db, hooks, userId, eq(memberships.groupId, groupId));
+  if (row) return presentGroup(row);
   throw (await db.$count(groups, eq(groups.id, groupId))) > 0 ? groupError("not_member") : missing("group");
+}
+
+/** The group as the transaction has left it. */
+export function readGroupIn({ db, runtime }: Transaction, userId: UserId, groupId: GroupId): Promise<Group> {
+  return readGroup({ db, hooks: runtime.hooks }, userId, groupId);
 }

@@ -1,23 +1,23 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import { and, eq } from "drizzle-orm";
 import { notFound, type HttpError } from "#platform/errors";
-import type { Admission } from "#features/groups/codes";
+import type { Admission } from "#features/groups/hooks";
 import { memberships } from "#features/groups/tables";
 import type { Transaction } from "#platform/transaction";
 import { statusAt } from "./status";
 import { invitations } from "./tables";
 
-const endings = {
+const endedMessages = {
   accepted:
     "This invitation has already been used. If that was you, sign in with the same e-mail address as then.",
   expired: "This invitation has expired.",
   revoked: "This invitation has been withdrawn.",
 };
 
-function ended(status: keyof typeof endings): HttpError {
+function invitationEnded(status: keyof typeof endedMessages): HttpError {
   return notFound(
     `invitation_${status}`,
-    `${endings[status]} Ask the group's coordinator if you need a new one.`,
+    `${endedMessages[status]} Ask the group's coordinator if you need a new one.`,
   );
 }
 
@@ -35,7 +35,7 @@ export async function resolvePersonalCode(
   if (!found) return undefined;
   const { row, status, role } = found;
   if (role) return { groupId: row.groupId };
-  if (status === "accepted" || status === "expired" || status === "revoked") throw ended(status);
+  if (status === "accepted" || status === "expired" || status === "revoked") throw invitationEnded(status);
 
   async function accept(): Promise<void> {
     await db

@@ -23,7 +23,7 @@ import { invitations } from "./tables";
 
 type Person = Resident & { email: string | null };
 
-/** It differs from group to group, and from the hash of a sign-in, so it links the person to nothing else. */
+/** It differs between groups and from the sign-in hash, so it cannot link the person to anything else. */
 export function fingerprintOf(secrets: Secrets, groupId: GroupId, person: Person): string {
   return secrets.fingerprint(`invited ${groupId} ${residentKey(person)}`);
 }
@@ -61,7 +61,7 @@ function presentRound(id: InvitationRoundId, made: Mailing[], peopleCount: numbe
   return { id, queued, paper: made.length - queued, skipped: Math.max(0, peopleCount - made.length) };
 }
 
-/** One statement with one parameter, however long the list. Whoever has the same fingerprint is passed over. */
+/** One statement with one parameter, however long the list. Anyone already invited is skipped. */
 async function insertAll(
   { db, now, runtime }: Transaction,
   round: { id: InvitationRoundId; groupId: GroupId; userId: UserId },
@@ -84,7 +84,7 @@ async function insertAll(
     on conflict (group_id, fingerprint) do nothing`);
 }
 
-/** It never looks for an account, so neither its answer nor its timing shows who has one. */
+/** It never looks for an account, so neither its response nor its timing shows who has one. */
 export function invite(
   runtime: Runtime,
   userId: UserId,

@@ -35,7 +35,7 @@ function hasStatus(filter: InvitationFilter, now: Date): SQL {
   return filter === "unaccepted" ? ne(invitations.state, "accepted") : eq(statusAt(now), filter);
 }
 
-/** A search must not find an address that its asker may not see. */
+/** A search must not find an e-mail address that the viewer may not see. */
 function matches(search: string, viewerId: UserId): SQL | undefined {
   return or(
     sql`strpos(${invitations.searchText}, ${searchKey(search)}) > 0`,

@@ -34,7 +34,11 @@ function compose(
   };
 }
 
-async function settle({ db }: Runtime, mailing: Mailing, state: "sent" | "unsent" | "failed"): Promise<void> {
+async function setState(
+  { db }: Runtime,
+  mailing: Mailing,
+  state: "sent" | "unsent" | "failed",
+): Promise<void> {
   await db.update(invitations).set({ state }).where(isWaiting(mailing));
 }
 
@@ -56,19 +60,19 @@ export const mailInvitation: Job<Mailing> = {
       .innerJoin(users, eq(users.id, invitations.invitedBy))
       .where(and(isWaiting(mailing), isOpen(runtime.clock.now())));
     if (!found?.row.email) return;
-    if (found.archived) return settle(runtime, mailing, "unsent");
+    if (found.archived) return setState(runtime, mailing, "unsent");
     const words = {
       groupName: found.groupName,
       inviter: shownName(found.inviter),
       publicUrl: runtime.publicUrl,
     };
     const outcome = await runtime.mailer.send({ to: found.row.email, ...compose(found.row, words) });
-    return settle(runtime, mailing, outcome === "sent" ? "sent" : "unsent");
+    return setState(runtime, mailing, outcome === "sent" ? "sent" : "unsent");
   },
-  onGiveUp: (runtime, mailing) => settle(runtime, mailing, "failed"),
+  onGiveUp: (runtime, mailing) => setState(runtime, mailing, "failed"),
 };
 
-/** The outbox holds only ids, so an address is gone from the database once its invitation forgets it. */
+/** The outbox holds only ids, so an address is gone from the database once its invitation is accepted or deleted. */
 export function queueMail(tx: Transaction, rows: Mailing[]): Promise<void> {
   const payloads = rows.flatMap(({ id, mailings }) => (mailings > 0 ? [{ id, mailings }] : []));
   return enqueue(tx, mailInvitation, payloads);

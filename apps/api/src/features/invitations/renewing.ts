@@ -1,4 +1,4 @@
-import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, InvitationId, UserId } from "@watch/shared/contracts/ids";
 import type { Invitation, InvitationStatus, StalledStatus } from "@watch/shared/contracts/invitations";
 import { sizes } from "@watch/shared/limits";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
@@ -17,10 +17,10 @@ import { queueMail } from "./mail";
 import { expiryFrom, isOpen, statusAt } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
-async function unaccepted(
+async function findUnaccepted(
   { db, now }: Transaction,
   groupId: GroupId,
-  id: string,
+  id: InvitationId,
 ): Promise<{ row: InvitationRow; status: InvitationStatus }> {
   const [found] = await db
     .select({ row: invitations, status: statusAt(now) })
@@ -33,12 +33,12 @@ async function unaccepted(
   return found;
 }
 
-/** A code that still works is kept, since it may be on paper. One that has ended stays dead. */
+/** A code that still works is kept, since it may be on paper. One that has ended is replaced. */
 async function renew(
   tx: Transaction,
   userId: UserId,
   groupId: GroupId,
-  ids: string[],
+  ids: InvitationId[],
 ): Promise<InvitationRow[]> {
   await consumeInvitationLimit(tx, userId, ids.length);
   const codes = JSON.stringify(ids.map((id) => ({ id, code: randomJoinCode() })));
@@ -62,12 +62,12 @@ export function resendInvitation(
   runtime: Runtime,
   userId: UserId,
   groupId: GroupId,
-  id: string,
+  id: InvitationId,
 ): Promise<Invitation> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
     await enterGroup(tx, userId, groupId, "administer");
-    const { row, status } = await unaccepted(tx, groupId, id);
+    const { row, status } = await findUnaccepted(tx, groupId, id);
     if (status === "queued") return presentInvitation(row, status, userId);
     await consumeRateLimit(tx, "resendsPerInvitation", id);
     const renewed = await renew(tx, userId, groupId, [id]).then(onlyRow);
@@ -101,11 +101,11 @@ export function revokeInvitation(
   runtime: Runtime,
   userId: UserId,
   groupId: GroupId,
-  id: string,
+  id: InvitationId,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     await enterGroup(tx, userId, groupId, "administer");
-    const { status } = await unaccepted(tx, groupId, id);
+    const { status } = await findUnaccepted(tx, groupId, id);
     if (status === "revoked") return;
     await tx.db.update(invitations).set({ state: "revoked" }).where(eq(invitations.id, id));
     await logAdminAction(tx, groupId, userId, "invitation_revoked");

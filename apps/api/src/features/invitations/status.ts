@@ -27,8 +27,12 @@ export function countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promi
   return db.$count(invitations, and(eq(invitations.groupId, groupId), isOpen(now)));
 }
 
-/** For a removal. The rows go altogether, so that another coordinator can invite the same people. */
-export async function voidInvitationsFrom(tx: Transaction, groupId: GroupId, userId: UserId): Promise<void> {
+/** For a coordinator who is removed. The rows are deleted, not revoked, so that another can invite the same people. */
+export async function deleteInvitationsFrom(
+  tx: Transaction,
+  groupId: GroupId,
+  userId: UserId,
+): Promise<void> {
   await tx.db
     .delete(invitations)
     .where(and(eq(invitations.groupId, groupId), eq(invitations.invitedBy, userId)));

@@ -20,7 +20,7 @@ export const invitations = pgTable(
     invitedBy: uuid()
       .$type<UserId>()
       .references(() => users.id, { onDelete: "cascade" }),
-    /** A keyed hash of the person, by which next month's import knows them. */
+    /** A keyed hash of the person, by which a later import recognises them. */
     fingerprint: text().notNull(),
     code: text().notNull().unique(),
     email: text(),
@@ -29,7 +29,7 @@ export const invitations = pgTable(
     /** The name and address as a search compares them. */
     searchText: text(),
     state: text().$type<Exclude<InvitationStatus, "expired">>().notNull(),
-    /** How often it has been queued. A job acts only for the latest time. */
+    /** How often its mail has been queued. Only the job with the latest number sends it. */
     mailings: integer().notNull(),
     expiresAt: timestampColumn().notNull(),
   },

@@ -1,5 +1,6 @@
 import { basename } from "node:path/posix";
-import type { ReportId, UserId } from "@watch/shared/contracts/ids";
+import type { ReportId, UploadId, UserId } from "@watch/shared/contracts/ids";
+import { ids } from "@watch/shared/contracts/ids";
 import { and, eq, gt, isNull, lte, or, type SQL } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { invalid } from "#platform/errors";
@@ -8,7 +9,11 @@ import { inTransaction, type Transaction } from "#platform/transaction";
 import { removePhotoFiles } from "./photo-files";
 import { uploads } from "./tables";
 
-/** Keeps a person's own fresh uploads for good: on a report, or with no report, on their profile. */
+function uploadIdOf(url: string): UploadId {
+  return ids.upload.parse(basename(url));
+}
+
+/** Stops a person's own uploads from expiring. They belong to the report or, without one, to the profile. */
 export async function attachPhotos(
   { db, now }: Transaction,
   ownerId: UserId,
@@ -16,13 +21,13 @@ export async function attachPhotos(
   reportId: ReportId | null,
 ): Promise<void> {
   if (urls.length === 0) return;
-  const ids = urls.map((url) => basename(url));
+  const uploadIds = urls.map(uploadIdOf);
   const attached = await db
     .update(uploads)
     .set({ reportId, expiresAt: null })
-    .where(and(amongIds(uploads.id, ids), eq(uploads.ownerId, ownerId), gt(uploads.expiresAt, now)))
+    .where(and(amongIds(uploads.id, uploadIds), eq(uploads.ownerId, ownerId), gt(uploads.expiresAt, now)))
     .returning({ id: uploads.id });
-  if (attached.length < ids.length) {
+  if (attached.length < uploadIds.length) {
     throw invalid({ [reportId ? "photoUrls" : "photoUrl"]: "That photo is not available. Add it again." });
   }
 }
@@ -33,7 +38,7 @@ async function deletePhotos(tx: Transaction, which: SQL | undefined): Promise<vo
     .set({ reportId: null, expiresAt: new Date(0) })
     .where(which)
     .returning({ id: uploads.id });
-  // The rows stay for the chore, which finishes the job if the server stops just here.
+  // The rows stay until `clearUnusedPhotos`, which deletes the files too if the server stops before this runs.
   tx.afterCommit(() => removePhotoFiles(tx.runtime.settings, deleted));
 }
 
@@ -41,19 +46,19 @@ export function deleteReportPhotos(tx: Transaction, reportIds: ReportId[]): Prom
   return deletePhotos(tx, amongIds(uploads.reportId, reportIds));
 }
 
-/** Erases a person's profile photo and whatever they never attached. Call it before deleting their row. */
+/** Deletes a person's profile photo and whatever they never attached. Call it before deleting their row. */
 export function erasePersonalPhotos(tx: Transaction, userId: UserId): Promise<void> {
   return deletePhotos(tx, and(eq(uploads.ownerId, userId), isNull(uploads.reportId)));
 }
 
-/** Erases the old photo and keeps the new one. Call with the user locked. */
+/** Deletes the old photo and keeps the new one. Call with the user locked. */
 export async function swapProfilePhoto(
   tx: Transaction,
-  user: { id: string; photoUrl: string | null },
+  user: { id: UserId; photoUrl: string | null },
   url: string | null,
 ): Promise<void> {
   if (url === user.photoUrl) return;
-  if (user.photoUrl) await deletePhotos(tx, eq(uploads.id, basename(user.photoUrl)));
+  if (user.photoUrl) await deletePhotos(tx, eq(uploads.id, uploadIdOf(user.photoUrl)));
   if (url) await attachPhotos(tx, user.id, [url], null);
 }
 

@@ -1,13 +1,13 @@
-import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
-import { fillPath } from "@watch/shared/contracts/endpoint";
-import type { UserId } from "@watch/shared/contracts/ids";
+import type { UploadId, UserId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { uploadApi } from "@watch/shared/contracts/uploads";
 import { addHours } from "date-fns";
 import { and, eq, exists, gt, isNull, or, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Db } from "#platform/db/database";
 import { missing, forbidden } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { feedEntries } from "#features/feed/tables";
 import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
@@ -22,7 +22,7 @@ import { uploads } from "./tables";
 const HOURS_TO_ATTACH = 24;
 
 export async function storePhoto(runtime: Runtime, userId: UserId, file: Blob): Promise<{ url: string }> {
-  const id = randomUUID();
+  const id = newId("upload");
   // Counted before the costly part, whether or not the file turns out to be a photo.
   await inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
@@ -30,7 +30,7 @@ export async function storePhoto(runtime: Runtime, userId: UserId, file: Blob): 
     await tx.db.insert(uploads).values({ id, ownerId: userId, expiresAt: addHours(tx.now, HOURS_TO_ATTACH) });
   });
   await writePhotoFile(runtime.settings, id, await reEncode(new Uint8Array(await file.arrayBuffer())));
-  return { url: fillPath(uploadApi.read.path, { id }) };
+  return { url: pathOf(uploadApi.read, { id }) };
 }
 
 function isVisibleTo(db: Db, userId: UserId): SQL<boolean | null> {
@@ -58,11 +58,14 @@ function isVisibleTo(db: Db, userId: UserId): SQL<boolean | null> {
 export async function readPhoto(
   { db, clock, settings }: Runtime,
   userId: UserId,
-  id: string,
+  id: UploadId,
 ): Promise<Buffer<ArrayBuffer>> {
-  const isKept = and(eq(uploads.id, id), or(isNull(uploads.expiresAt), gt(uploads.expiresAt, clock.now())));
-  if ((await db.$count(uploads, and(isKept, isVisibleTo(db, userId)))) === 0) {
-    if ((await db.$count(uploads, isKept)) === 0) throw missing("photo");
+  const isAvailable = and(
+    eq(uploads.id, id),
+    or(isNull(uploads.expiresAt), gt(uploads.expiresAt, clock.now())),
+  );
+  if ((await db.$count(uploads, and(isAvailable, isVisibleTo(db, userId)))) === 0) {
+    if ((await db.$count(uploads, isAvailable)) === 0) throw missing("photo");
     throw forbidden("not_member", "This photo is in a group that you are not a member of.");
   }
   return readFile(photoPath(settings, id)).catch((error: NodeJS.ErrnoException) => {

@@ -1,0 +1,40 @@
+import type { LastReach } from "@watch/shared/contracts/group-admin";
+import type { Group } from "@watch/shared/contracts/groups";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { SQL } from "drizzle-orm";
+import type { Db } from "#platform/db/database";
+import type { Transaction } from "#platform/transaction";
+
+/** What a code lets its holder into. */
+export interface Admission {
+  groupId: GroupId;
+  /** A personal invitation needs no approval. Look it up again with the group locked before calling `accept`. */
+  invitation?: { addressLabel: string | null; accept(): Promise<void> };
+}
+
+export interface LastAlert {
+  createdAt: Date;
+  drill: boolean;
+  /** How it reached each member, as a column for a query over `memberships`. */
+  reach: SQL<LastReach>;
+}
+
+/** What groups need from the features that live in them. */
+export interface GroupHooks {
+  afterCreate(tx: Transaction, groupId: GroupId): Promise<void>;
+  beforeDelete(tx: Transaction, groupId: GroupId): Promise<void>;
+  /** A coordinator has removed this member, or marked them as moved out. */
+  afterRemoval(tx: Transaction, groupId: GroupId, userId: UserId): Promise<void>;
+  /** Looks up a code that is no group's own. */
+  resolvePersonalCode(tx: Transaction, code: string, userId: UserId): Promise<Admission | undefined>;
+  countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number>;
+  findLastAlert(db: Db, groupId: GroupId, only?: "drills"): Promise<LastAlert | undefined>;
+  /** Columns for a query over `memberships`. */
+  unreadCounts: Record<keyof Group["unread"], SQL<number>>;
+}
+
+declare module "#platform/runtime" {
+  interface Hooks {
+    groups: GroupHooks;
+  }
+}
