@@ -1,21 +1,24 @@
 import { announceAlert, announceEnding } from "./features/alerts/announce";
 import { endExpiredAlerts } from "./features/alerts/ending";
-import { blurEndedAlerts } from "./features/alerts/erasure";
+import { blurEndedAlerts, eraseAlertsOf } from "./features/alerts/erasure";
 import { findLastAlert } from "./features/alerts/last-alert";
 import { mailAlert, mailEnding, mailTheUnreached } from "./features/alerts/mails";
 import { viewAlerts } from "./features/alerts/present";
 import { alertRoutes } from "./features/alerts/routes";
 import { loadAlarmNotices } from "./features/alarms/alarm-notices";
 import { alarmRoutes } from "./features/alarms/routes";
+import type { AccountHooks } from "./features/accounts/hooks";
 import { sessionRoutes } from "./features/accounts/session-routes";
-import { confirmSession, forgetExpiredSessions, identify } from "./features/accounts/sessions";
-import { forgetExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
+import { confirmSession, deleteExpiredSessions, identify } from "./features/accounts/sessions";
+import { deleteExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
 import { createGroupChat } from "./features/chat/conversations";
 import { unreadGroupMessages } from "./features/chat/unread";
 import { checklistRoutes } from "./features/checklists/routes";
 import { calendarRoutes } from "./features/calendar/routes";
 import { feedRoutes } from "./features/feed/routes";
 import { unreadFeedItems } from "./features/feed/unread";
+import { leaveEveryGroup } from "./features/groups/leaving";
+import { renameMember } from "./features/groups/member-names";
 import { groupRoutes } from "./features/groups/routes";
 import { resolvePersonalCode } from "./features/invitations/accepting";
 import { countOpenInvitations, deleteInvitationsFrom } from "./features/invitations/status";
@@ -39,7 +42,7 @@ import { loadReports } from "./features/reports/present";
 import type { Hooks } from "./platform/runtime";
 import { reportRoutes } from "./features/reports/routes";
 import { deleteEndedWindows } from "./platform/rate-limit/rate-limit";
-import { clearUnusedPhotos } from "./features/uploads/attachments";
+import { clearUnusedPhotos, erasePersonalPhotos, swapProfilePhoto } from "./features/uploads/attachments";
 import { uploadRoutes } from "./features/uploads/routes";
 
 // Everything that the features add to the server.
@@ -47,6 +50,11 @@ import { uploadRoutes } from "./features/uploads/routes";
 export const authentication: Authentication = { identify, confirmSession };
 
 export const hooks: Hooks = {
+  accounts: {
+    erasers: [leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos],
+    replacePhoto: swapProfilePhoto,
+    renamed: renameMember,
+  } satisfies AccountHooks,
   groups: {
     afterCreate: createGroupChat,
     beforeDelete: deleteReportsOnlyIn,
@@ -97,8 +105,8 @@ export const jobs: Job[] = [
 ];
 
 export const chores: Chore[] = [
-  forgetExpiredCodes,
-  forgetExpiredSessions,
+  deleteExpiredCodes,
+  deleteExpiredSessions,
   deleteEndedWindows,
   endExpiredAlerts,
   blurEndedAlerts,

@@ -31,7 +31,7 @@ export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull
   wakeOutbox(lane: string): void;
 }
 
-/** Makes one of something for each running server, on first use: a batch, a cache, a prepared query. */
+/** Makes one of something for each running server, on first use: a batch of queries, a worker thread. */
 export function perRuntime<Part>(create: (runtime: Runtime) => Part): (runtime: Runtime) => Part {
   const parts = new WeakMap<Runtime, Part>();
   return (runtime) => {

@@ -1,7 +1,7 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
 import { isRetryableConflict } from "./db/conflicts";
-import { type Db, runOnConnection, type WithCommit } from "./db/database";
+import type { Db } from "./db/database";
 import type { Runtime } from "./runtime";
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
@@ -9,7 +9,6 @@ export interface Transaction {
   db: Db;
   now: Date;
   runtime: Omit<Runtime, "db" | "urgentDb">;
-  withCommit: WithCommit;
   afterCommit(effect: () => void): void;
 }
 
@@ -24,10 +23,9 @@ export async function inTransaction<Result>(
   for (let tries = 1; ; tries++) {
     const effects: (() => void)[] = [];
     try {
-      const result = await runOnConnection(urgent ? runtime.urgentDb : runtime.db, (db, withCommit) =>
+      const result = await (urgent ? runtime.urgentDb : runtime.db).transaction((db) =>
         task({
           db,
-          withCommit,
           now: runtime.clock.now(),
           runtime,
           afterCommit: (effect) => effects.push(effect),
@@ -42,7 +40,7 @@ export async function inTransaction<Result>(
   }
 }
 
-/** The work is stored by now, so a failure must neither say otherwise nor stop the other effects. */
+/** The transaction has committed, so a failure here must not fail the request or stop the other effects. */
 function runEffect({ log }: Runtime, effect: () => void): void {
   try {
     effect();
@@ -51,7 +49,7 @@ function runEffect({ log }: Runtime, effect: () => void): void {
   }
 }
 
-/** Sends an event to each of these people's devices, once the work is committed. */
+/** Sends an event to each of these people's devices, after the commit. */
 export function emit<Name extends LiveEventName>(
   tx: Transaction,
   userIds: UserId[],

@@ -1,20 +1,17 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import { eq } from "drizzle-orm";
-import { eraseAlertsOf } from "#features/alerts/erasure";
-import { leaveEveryGroup } from "#features/groups/leaving";
+import { disownTombstones } from "#platform/create-once";
 import type { Runtime } from "#platform/runtime";
-import { erasePersonalPhotos } from "#features/uploads/attachments";
 import { inTransaction } from "#platform/transaction";
 import { lockUser } from "./profile";
 import { users } from "./tables";
 
-/** The rest follows from the references to `users`: each table says whether its rows go or stay. */
+/** After the features' erasers, each foreign key to `users` decides whether its rows are deleted or kept. */
 export function eraseAccount(runtime: Runtime, userId: UserId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    await leaveEveryGroup(tx, userId);
-    await eraseAlertsOf(tx, userId);
-    await erasePersonalPhotos(tx, userId);
+    for (const erase of runtime.hooks.accounts.erasers) await erase(tx, userId);
+    await disownTombstones(tx, userId);
     await tx.db.delete(users).where(eq(users.id, userId));
     tx.afterCommit(() => runtime.broadcaster.disconnect(userId));
   });

@@ -1,13 +1,9 @@
 import type { Me, ProfileChange } from "@watch/shared/contracts/accounts";
 import type { UserId } from "@watch/shared/contracts/ids";
 import { eq } from "drizzle-orm";
-import { prepared, param } from "#platform/db/prepared";
 import { onlyRow } from "#platform/db/rows";
 import { unauthorized } from "#platform/errors";
-import { nameKeys } from "#features/groups/roster-keys";
-import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
-import { swapProfilePhoto } from "#features/uploads/attachments";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { type UserRow, users } from "./tables";
 
@@ -15,17 +11,9 @@ export function presentMe(user: UserRow): Me {
   return { ...user, displayName: user.displayName || null, createdAt: user.createdAt.toISOString() };
 }
 
-const userLock = prepared("lock user", (db) =>
-  db
-    .select()
-    .from(users)
-    .where(eq(users.id, param("userId")))
-    .for("no key update"),
-);
-
-/** Makes one person's writes take turns, and keeps their account from being deleted meanwhile. Lock before any group. */
+/** Serialises one user's writes, and blocks the deletion of their account. To avoid deadlocks, lock the user before any group. */
 export async function lockUser({ db }: Transaction, userId: UserId): Promise<UserRow> {
-  const [user] = await userLock(db).execute({ userId });
+  const [user] = await db.select().from(users).where(eq(users.id, userId)).for("no key update");
   if (!user) throw unauthorized();
   return user;
 }
@@ -40,7 +28,7 @@ export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileC
   return inTransaction(runtime, async (tx) => {
     const before = await lockUser(tx, userId);
     const { displayName, areaLabel, photoUrl, home } = { ...before, ...change };
-    await swapProfilePhoto(tx, before, photoUrl);
+    await runtime.hooks.accounts.replacePhoto(tx, before, photoUrl);
     const user = await tx.db
       .update(users)
       .set({ displayName, areaLabel: areaLabel || null, photoUrl, home })
@@ -48,7 +36,7 @@ export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileC
       .returning()
       .then(onlyRow);
     if (user.displayName !== before.displayName) {
-      await tx.db.update(memberships).set(nameKeys(user.displayName)).where(eq(memberships.userId, userId));
+      await runtime.hooks.accounts.renamed(tx, userId, user.displayName);
     }
     invalidate(tx, [userId], "/me");
     return presentMe(user);

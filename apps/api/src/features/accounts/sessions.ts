@@ -1,13 +1,11 @@
 import { randomBytes } from "node:crypto";
 import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { TokenPair } from "@watch/shared/contracts/sessions";
-import { addMinutes, addYears, getUnixTime } from "date-fns";
+import { addMinutes, addYears } from "date-fns";
 import { and, eq, gt, lte } from "drizzle-orm";
 import { jwtVerify, SignJWT } from "jose";
-import { LRUCache } from "lru-cache";
 import type { Caller } from "#platform/authentication";
 import { amongIds } from "#platform/db/columns";
-import { prepared, param } from "#platform/db/prepared";
 import { inBatches } from "#platform/db/batches";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
@@ -20,7 +18,6 @@ import { sessions } from "./session-tables";
 const ACCESS_TOKEN_MINUTES = 15;
 // An emergency may be the first time in a long while that someone opens the app.
 const IDLE_SESSION_YEARS = 3;
-const MOST_VERIFIED_TOKENS = 20_000;
 
 const callerColumns = { userId: sessions.userId, sessionId: sessions.id };
 
@@ -49,7 +46,7 @@ export async function openSession(
   return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
 }
 
-/** The refresh token stays the same, so a lost reply or two racing refreshes cannot sign anyone out. */
+/** The refresh token stays the same, so a lost response or two racing refreshes cannot sign anyone out. */
 export async function refreshSession(runtime: Runtime, refreshToken: string): Promise<TokenPair> {
   const { urgentDb, secrets, clock } = runtime;
   const now = clock.now();
@@ -75,17 +72,10 @@ export async function endSession({ db, secrets, broadcaster }: Runtime, refreshT
   if (ended) broadcaster.disconnect(ended.userId, ended.sessionId);
 }
 
-const findSessions = prepared("find sessions", (db) =>
-  db
-    .select(callerColumns)
-    .from(sessions)
-    .where(amongIds(sessions.id, param("ids"))),
-);
-
 /** Batched, because 2,000 phones reconnect in the same second. */
 function sessionFinder(db: Db): (sessionId: SessionId) => Promise<Caller> {
   return inBatches<SessionId, Caller>(async (ids) => {
-    const callers = await findSessions(db).execute({ ids });
+    const callers = await db.select(callerColumns).from(sessions).where(amongIds(sessions.id, ids));
     const found = new Map(callers.map((caller) => [caller.sessionId, caller]));
     return ids.map((id) => found.get(id) ?? unauthorized());
   });
@@ -96,27 +86,14 @@ const findersOf = perRuntime(({ db, urgentDb }) => ({
   urgent: sessionFinder(urgentDb),
 }));
 
-interface Claims {
-  sid: SessionId;
-  exp: number;
-}
-
-/** An app shows the same token for 15 minutes, and its signature need be checked only once. */
-const verifiedTokensOf = perRuntime(() => new LRUCache<string, Claims>({ max: MOST_VERIFIED_TOKENS }));
-
-async function claimsOf(runtime: Runtime, token: string): Promise<Claims> {
-  const currentDate = runtime.clock.now();
-  const verified = verifiedTokensOf(runtime);
-  const known = verified.get(token);
-  if (known && getUnixTime(currentDate) < known.exp) return known;
-  const { payload } = await jwtVerify<Claims>(token, runtime.secrets.accessTokenKey, {
+async function sessionIdIn({ secrets, clock }: Runtime, token: string): Promise<SessionId> {
+  const { payload } = await jwtVerify<{ sid: SessionId }>(token, secrets.accessTokenKey, {
     algorithms: ["HS256"],
-    currentDate,
+    currentDate: clock.now(),
   }).catch(() => {
     throw unauthorized();
   });
-  verified.set(token, payload);
-  return payload;
+  return payload.sid;
 }
 
 /** The one check of an access token, for HTTP and sockets alike. Its session is looked up every time. */
@@ -126,8 +103,8 @@ export async function identify(
   { urgent }: { urgent?: boolean } = {},
 ): Promise<Caller> {
   if (typeof token !== "string") throw unauthorized();
-  const { sid } = await claimsOf(runtime, token);
-  return findersOf(runtime)[urgent ? "urgent" : "ordinary"](sid);
+  const sessionId = await sessionIdIn(runtime, token);
+  return findersOf(runtime)[urgent ? "urgent" : "ordinary"](sessionId);
 }
 
 /** Throws if the session has ended since its token was checked. */
@@ -135,6 +112,6 @@ export function confirmSession(runtime: Runtime, { sessionId }: Caller): Promise
   return findersOf(runtime).ordinary(sessionId);
 }
 
-export async function forgetExpiredSessions({ db, clock }: Runtime): Promise<void> {
+export async function deleteExpiredSessions({ db, clock }: Runtime): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }

@@ -43,7 +43,7 @@ export const mailSignInCode: Job<{ codeId: string; sealedEmail: string; sealedCo
   },
 };
 
-/** It never looks for an account, so neither its answer nor its timing shows whether there is one. */
+/** It never looks for an account, so neither its response nor its timing shows whether there is one. */
 export async function requestSignInCode(runtime: Runtime, email: string, network: string): Promise<void> {
   if (runtime.settings.demo) return;
   const { secrets } = runtime;
@@ -66,14 +66,14 @@ export async function requestSignInCode(runtime: Runtime, email: string, network
   });
 }
 
-/** All of an address's codes share one count of tries, and end together. */
+/** A try counts against every live code of the address. A right code, or too many wrong ones, deletes them all. */
 async function redeemCode(tx: Transaction, { email, code }: CodeEntry): Promise<boolean> {
   const { secrets, settings } = tx.runtime;
   if (settings.demo) return code === demo.signInCode;
 
   const emailFingerprint = secrets.fingerprint(email);
   const ofThisAddress = eq(signInCodes.emailFingerprint, emailFingerprint);
-  // This also locks the address, so guesses made side by side are counted one by one.
+  // This also locks the address, so concurrent guesses are counted one by one.
   await consumeRateLimit(tx, "wrongSignInCodesPerAddress", emailFingerprint);
   const live = await tx.db
     .update(signInCodes)
@@ -110,6 +110,6 @@ export async function signIn(runtime: Runtime, entry: CodeEntry): Promise<Signed
   );
 }
 
-export async function forgetExpiredCodes({ db, clock }: Runtime): Promise<void> {
+export async function deleteExpiredCodes({ db, clock }: Runtime): Promise<void> {
   await db.delete(signInCodes).where(lte(signInCodes.expiresAt, clock.now()));
 }

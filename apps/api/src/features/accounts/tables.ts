@@ -4,8 +4,8 @@ import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 
 /**
- * Deleting an account deletes its row. Each reference says what follows: `cascade` erases the thing,
- * and `set null` keeps it under the name "Former member".
+ * Deleting an account deletes its row. A foreign key with `cascade` deletes the referring row too,
+ * and one with `set null` keeps it under the name "Former member".
  */
 export const users = pgTable("users", {
   id: uuid().$type<UserId>().primaryKey().defaultRandom(),

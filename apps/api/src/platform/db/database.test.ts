@@ -3,15 +3,10 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
-import { pgTable, text } from "drizzle-orm/pg-core";
 import pino from "pino";
-import { isRetryableConflict } from "./conflicts";
-import { runOnConnection, openDatabase } from "./database";
-import { prepared, param } from "./prepared";
-import { together } from "./together";
+import { openDatabase } from "./database";
 
 const log = pino({ level: "silent" });
-const scratch = pgTable("scratch", { note: text() });
 
 describe("the in-memory database", () => {
   let database: Awaited<ReturnType<typeof openDatabase>>;
@@ -28,7 +23,7 @@ describe("the in-memory database", () => {
   const add = (note: string) => sql`insert into scratch (note) values (${note})`;
 
   test("a failed transaction undoes its own writes and nobody else's", async () => {
-    const failing = runOnConnection(database.db, async (db) => {
+    const failing = database.db.transaction(async (db) => {
       await db.execute(add("undo: mine"));
       await db.execute(add("undo: mine"));
     });
@@ -37,48 +32,16 @@ describe("the in-memory database", () => {
     expect(await notes("undo")).toEqual(["undo: theirs"]);
   });
 
-  test("statements sent together fail as one, with the first cause", async () => {
-    const insert = prepared("insert note", (db) => db.insert(scratch).values({ note: param("note") }));
-    const addAll = (...texts: string[]) =>
-      runOnConnection(database.db, (db) => together(...texts.map((note) => insert(db).execute({ note }))));
-
-    const failure = await addAll("pair: a", "pair: a", "pair: b").catch((error) => error);
-    expect(isRetryableConflict(failure)).toBe(true);
-    await addAll("pair: c", "pair: d");
-    expect(await notes("pair")).toEqual(["pair: c", "pair: d"]);
-  });
-
-  test("a write that goes out with the commit is stored by then, or else nothing is", async () => {
-    const insert = prepared("insert last note", (db) => db.insert(scratch).values({ note: param("note") }));
-    const addAll = (...texts: string[]) =>
-      runOnConnection(database.db, async (db, withCommit) =>
-        withCommit(...texts.map((note) => insert(db).execute({ note }))),
-      );
-
-    expect(isRetryableConflict(await addAll("last: a", "last: a").catch((error) => error))).toBe(true);
-    await addAll("last: b", "last: c");
-    expect(await notes("last")).toEqual(["last: b", "last: c"]);
-  });
-
   test("urgent work goes ahead of waiting requests, in its own order", async () => {
     const busy = await database.pool.connect();
-    const task = [
+    const queries = [
       database.db.execute(add("turn: chat")).execute(),
-      runOnConnection(database.urgentDb, (db) => db.execute(add("turn: first alert"))),
+      database.urgentDb.transaction((db) => db.execute(add("turn: first alert"))),
       database.urgentDb.execute(add("turn: second alert")).execute(),
     ];
     busy.release();
-    await Promise.all(task);
+    await Promise.all(queries);
     expect(await notes("turn")).toEqual(["turn: first alert", "turn: second alert", "turn: chat"]);
-  });
-
-  test("prepared statements outlive a refused statement and a new connection", async () => {
-    const divide = (by: number) =>
-      database.pool.query({ name: "divide", text: "select 6 / $1::int as result", values: [by] });
-    await expect(divide(0)).rejects.toThrow("division by zero");
-    expect((await divide(2)).rows).toEqual([{ result: 3 }]);
-    (await database.pool.connect()).release(true);
-    expect((await divide(3)).rows).toEqual([{ result: 2 }]);
   });
 });
 

@@ -5,7 +5,6 @@ import type { Logger } from "pino";
 import { openEmbeddedPools } from "./embedded";
 import { migrateToCurrentFormat, withMigrationLock } from "./migrate";
 import { onWireMessage, openPostgresPools } from "./pools";
-import { type Started, together } from "./together";
 
 /** The database itself, or one transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
@@ -15,12 +14,10 @@ export type DatabaseLocation =
   | { kind: "embedded"; dataDir: string }
   | { kind: "postgres"; url: string };
 
-export type PooledDb = Db & { $client: pg.Pool };
-
 export interface Database {
-  db: PooledDb;
+  db: Db;
   /** The same data, reached without waiting behind other requests. For alerts. */
-  urgentDb: PooledDb;
+  urgentDb: Db;
   /** For libraries that bring their own SQL. */
   pool: pg.Pool;
   /** Whether a write has just failed for lack of space. */
@@ -31,10 +28,8 @@ export interface Database {
 const DISK_FULL = "53100";
 const DISK_FULL_MEMORY_MS = 10_000;
 
-export function queriesOn<Client extends pg.Pool | pg.PoolClient>(
-  connections: Client,
-): Db & { $client: Client } {
-  return drizzle(connections, { casing: "snake_case" }) as Db & { $client: Client };
+export function queriesOn(connections: pg.Pool | pg.PoolClient): Db {
+  return drizzle(connections, { casing: "snake_case" });
 }
 
 /** Opens the database and brings it to the current format. */
@@ -62,36 +57,4 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
     diskWasFull: () => performance.now() - fullAt < DISK_FULL_MEMORY_MS,
     close,
   };
-}
-
-/** Takes `prepared` writes that have been started. COMMIT follows without waiting for them, and fails if they do. */
-export type WithCommit = (...writes: Started[]) => void;
-
-const connectionDbs = new WeakMap<pg.PoolClient, Db>();
-
-/** Unlike Drizzle's own, it gives the task the same `Db` for the same connection, which keeps its prepared queries. */
-export async function runOnConnection<Result>(
-  pooled: PooledDb,
-  task: (db: Db, withCommit: WithCommit) => Promise<Result>,
-): Promise<Result> {
-  const connection = await pooled.$client.connect();
-  const db = connectionDbs.get(connection) ?? queriesOn(connection);
-  connectionDbs.set(connection, db);
-  const lastWrites: Started[] = [];
-  const withCommit: WithCommit = (...writes) => {
-    // A failure is thrown below, and must not count as unhandled until then.
-    void Promise.allSettled(writes);
-    lastWrites.push(...writes);
-  };
-  try {
-    // The task's first statements follow BEGIN without waiting for its answer.
-    const [, result] = await together(connection.query("begin"), task(db, withCommit));
-    await together(...lastWrites, connection.query("commit"));
-    return result;
-  } catch (error) {
-    await connection.query("rollback");
-    throw error;
-  } finally {
-    connection.release();
-  }
 }

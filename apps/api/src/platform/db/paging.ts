@@ -1,5 +1,5 @@
 import type { Page } from "@watch/shared/contracts/page";
-import { type Placeholder, sql, type SQL } from "drizzle-orm";
+import { type Placeholder, sql } from "drizzle-orm";
 import { z } from "zod";
 import { invalid } from "#platform/errors";
 
@@ -33,7 +33,7 @@ export function seqAfter(cursor: string | undefined): number {
  * A limit for rows that an index holds in order. The planner cannot see its value, so it always walks the index.
  * Given a number, it reads and sorts all the rows whenever it expects few, as it does of one busy chat among many.
  */
-export function firstRows(count: number | SQL): Placeholder {
+export function firstRows(count: number): Placeholder {
   // Drizzle's `limit` takes any SQL, though its type does not say so.
   return sql`(select ${count}::int)` as unknown as Placeholder;
 }

@@ -17,12 +17,11 @@ const CONNECTION_WAIT_MS = 30_000;
 /** Every query here is short and reads indexes that are in memory. Compiling one, or starting workers, takes far longer. */
 const PLANNER_SETTINGS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1";
 
-/** A pool that outlives any loss of its connections. Statements started together go out together, and run in order. */
+/** A pool that outlives any loss of its connections. */
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     idleTimeoutMillis: 0,
-    pipeline: true,
     ...config,
   });
   // pg attaches the whole client, password included, to the error.
@@ -49,7 +48,7 @@ export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
           if (released) return;
           released = true;
           lent.delete(client);
-          release(isRefusedStatement(error) ? undefined : error);
+          release(isSqlError(error) ? undefined : error);
         };
         Object.defineProperty(client, "release", { configurable: true, writable: true, value: releaseOnce });
       },
@@ -58,8 +57,8 @@ export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   return pool;
 }
 
-/** pg would discard a healthy connection, and its prepared statements, after any such error. */
-function isRefusedStatement(error: unknown): boolean {
+/** pg would discard a healthy connection after any SQL error. */
+function isSqlError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.severity === "ERROR";
 }
 

@@ -3,11 +3,9 @@ import type { MiddlewareHandler } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 import type { Clock } from "#platform/runtime";
 
-const HTTPS_ONLY = "max-age=15552000";
-
 /** Lets a page load and ask for things from this server only. */
 const securityHeaders = secureHeaders({
-  strictTransportSecurity: HTTPS_ONLY,
+  strictTransportSecurity: "max-age=15552000",
   contentSecurityPolicy: {
     defaultSrc: ["'self'"],
     // Scalar's page starts itself with an inline script. The app's pages never need one.
@@ -21,25 +19,12 @@ const securityHeaders = secureHeaders({
   },
 });
 
-/** For pages and files: whatever is not made by `jsonResponse`. */
-export function pageHeaders(clock: Clock): MiddlewareHandler {
+/** The headers of every response. Nothing is cached unless its route says so. */
+export function responseHeaders(clock: Clock): MiddlewareHandler {
   return async (http, next) => {
     await securityHeaders(http, next);
-    http.res.headers.set(serverTimeHeader, clock.now().toISOString());
+    const { headers } = http.res;
+    headers.set(serverTimeHeader, clock.now().toISOString());
+    if (!headers.has("cache-control")) headers.set("cache-control", "no-store");
   };
-}
-
-/** Data is never shown as a page, so it needs few headers, and a plain object of them is sent as it is. */
-export function jsonResponse(clock: Clock, status: number, data?: unknown): Response {
-  return new Response(data === undefined ? null : JSON.stringify(data), {
-    status,
-    headers: {
-      ...(data !== undefined && { "content-type": "application/json" }),
-      "cache-control": "no-store",
-      "x-content-type-options": "nosniff",
-      "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
-      "strict-transport-security": HTTPS_ONLY,
-      [serverTimeHeader]: clock.now().toISOString(),
-    },
-  });
 }

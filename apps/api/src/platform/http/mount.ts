@@ -3,25 +3,19 @@ import { anyId } from "@watch/shared/contracts/ids";
 import { sizes } from "@watch/shared/limits";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
-import readBody, { type RawBodyError } from "raw-body";
 import { z } from "zod";
 import type { Authentication } from "#platform/authentication";
-import { missing, type HttpError, tooLarge, badRequest, validate } from "#platform/errors";
+import { missing, tooLarge, badRequest, validate } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { logUndeclaredErrors } from "./declared-errors";
-import { jsonResponse, pageHeaders } from "./headers";
 import { documentEndpoint } from "./openapi";
 import type { HttpEnv, Route } from "./route";
 
-function overLimit(bytes: number): HttpError {
-  return tooLarge(`That is too large to send. The limit is ${Math.round(bytes / 1024 / 1024)} MB.`);
-}
-
-function limitUpload(maxSize: number): MiddlewareHandler {
+function limitBody(maxSize: number): MiddlewareHandler {
   return bodyLimit({
     maxSize,
     onError: () => {
-      throw overLimit(maxSize);
+      throw tooLarge(`That is too large to send. The limit is ${Math.round(maxSize / 1024 / 1024)} MB.`);
     },
   });
 }
@@ -36,13 +30,10 @@ function readParams(http: Context): Record<string, string> {
   );
 }
 
-/** From Node's own stream, since wrapping that in a web request takes longer than storing an alert. */
-async function readJson({ env: { incoming } }: Context<HttpEnv>): Promise<unknown> {
-  const limits = { length: incoming.headers["content-length"], limit: sizes.jsonBodyBytes };
+async function readJson(http: Context): Promise<unknown> {
   try {
-    return JSON.parse((await readBody(incoming, { ...limits, encoding: "utf8" })) || "{}");
-  } catch (error) {
-    if ((error as RawBodyError).status === 413) throw overLimit(limits.limit);
+    return JSON.parse((await http.req.text()) || "{}");
+  } catch {
     throw badRequest("not_json", "The request's body is not valid JSON.");
   }
 }
@@ -56,15 +47,16 @@ export function mountRoute(
   const { endpoint } = route;
   app.openAPIRegistry.registerPath(documentEndpoint(endpoint));
   app.on(endpoint.method, endpoint.path, logUndeclaredErrors(endpoint, runtime.log));
-  if (endpoint.upload) app.on(endpoint.method, endpoint.path, limitUpload(endpoint.upload.maxBytes));
-  if (endpoint.download) app.on(endpoint.method, endpoint.path, pageHeaders(runtime.clock));
+  if (endpoint.upload || endpoint.body) {
+    app.on(endpoint.method, endpoint.path, limitBody(endpoint.upload?.maxBytes ?? sizes.jsonBodyBytes));
+  }
 
   const responseSchema = endpoint.response && z.compile(endpoint.response);
 
   app.on(endpoint.method, endpoint.path, async (http) => {
     const token = http.req.header("authorization")?.replace(/^Bearer +/i, "");
     const caller = endpoint.open ? undefined : await authentication.identify(runtime, token, endpoint);
-    const reply = await route.handle({
+    const result = await route.handle({
       ...caller,
       runtime,
       http,
@@ -72,9 +64,9 @@ export function mountRoute(
       query: endpoint.query && validate(endpoint.query, http.req.query()),
       body: endpoint.body && validate(endpoint.body, await readJson(http)),
     });
-    if (reply instanceof Response) return reply;
-    if (!responseSchema) return jsonResponse(runtime.clock, 204);
+    if (result instanceof Response) return result;
+    if (!responseSchema) return http.body(null, 204);
     // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-    return jsonResponse(runtime.clock, endpoint.status ?? 200, responseSchema.parse(reply));
+    return Response.json(responseSchema.parse(result), { status: endpoint.status ?? 200 });
   });
 }

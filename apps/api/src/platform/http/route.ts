@@ -17,7 +17,7 @@ export type Call<E extends Endpoint> = {
   http: Context<HttpEnv>;
 } & (E extends { open: true } ? unknown : Caller);
 
-type Reply<E extends Endpoint> = E extends { download: string } ? Response : ResponseOf<E>;
+type Result<E extends Endpoint> = E extends { download: string } ? Response : ResponseOf<E>;
 
 export interface Route {
   endpoint: Endpoint;
@@ -26,7 +26,7 @@ export interface Route {
 
 export function route<E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
+  handle: (call: Call<E>) => Result<E> | Promise<Result<E>>,
 ): Route {
   return { endpoint, handle };
 }

@@ -22,7 +22,7 @@ export function mountWebApp(app: Hono<HttpEnv>): void {
     async (http, next) => {
       await next();
       http.header("cache-control", http.res.ok ? cachingOf(http.req.path) : "no-cache");
-      // Home's address is /app, which a worker in /app/ may not otherwise answer for.
+      // Home's address is /app, which is outside the default scope (/app/) of this service worker.
       if (http.req.path === "/app/offline.js") http.header("service-worker-allowed", "/app");
     },
     serveStatic({

@@ -1,0 +1,18 @@
+import type { UserId } from "@watch/shared/contracts/ids";
+import type { Transaction } from "#platform/transaction";
+import type { UserRow } from "./tables";
+
+/** Each runs in the account's transaction, with the user locked. Throwing cancels the whole change. */
+export interface AccountHooks {
+  /** Run in order before the user's row is deleted, for what foreign keys alone do not erase. */
+  erasers: ((tx: Transaction, userId: UserId) => Promise<void>)[];
+  /** Keeps the new photo, if there is one, and deletes the old one. */
+  replacePhoto(tx: Transaction, user: UserRow, photoUrl: string | null): Promise<void>;
+  renamed(tx: Transaction, userId: UserId, displayName: string): Promise<void>;
+}
+
+declare module "#platform/runtime" {
+  interface Hooks {
+    accounts: AccountHooks;
+  }
+}
