@@ -6,6 +6,7 @@ import { takeSeq } from "@watch/api/platform/db/sequence";
 import { labelWithKeys, nameKeys } from "@watch/api/features/groups/roster-keys";
 import { groups, memberships } from "@watch/api/features/groups/tables";
 import { users } from "@watch/api/features/accounts/tables";
+import { newId } from "@watch/api/platform/ids";
 import type { Runtime } from "@watch/api/platform/runtime";
 import { addYears } from "date-fns";
 import { eq, sql } from "drizzle-orm";
@@ -25,10 +26,10 @@ export async function seedMembers(
   const seq = await takeSeq(db);
   const seqs = { joinedSeq: seq, feedReadSeq: seq, chatReadSeq: seq };
   const crowd = Array.from({ length: count }, (_, index) => {
-    const id = randomUUID();
+    const id = newId("user");
     return {
       id,
-      sessionId: randomUUID(),
+      sessionId: newId("session"),
       name: nameOf(index),
       email: `${id}@example.org`,
       refreshToken: randomUUID(),

@@ -6,7 +6,7 @@ import { extract } from "tar";
 
 /** Saves a server's first start the seconds that it takes to make an embedded database. For tests under Bun. */
 export async function placeEmptyDatabase(dataDir: string): Promise<void> {
-  // The first database in memory leaves the empty one behind.
+  // Opening a database in memory also writes the cached empty one.
   if (!existsSync(emptyDatabaseCache)) {
     await (await openEmbeddedPostgres({ dataDir: null, onBackgroundError: console.error })).close();
   }

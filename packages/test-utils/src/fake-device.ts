@@ -28,7 +28,7 @@ function memoryPhotos(): PhotoStore {
   };
 }
 
-/** What the app keeps in its vault, under the key `session`, for someone who is signed in. */
+/** What the app keeps in secure storage, under the key `session`, for someone who is signed in. */
 export function storedSession({ id, serverUrl, accessToken, refreshToken }: Person): string {
   return JSON.stringify({
     credentials: { serverUrl, userId: id, accessToken, refreshToken, hasProfile: true },

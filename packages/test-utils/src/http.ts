@@ -3,7 +3,7 @@ import axios from "axios";
 export interface Reply {
   status: number;
   headers: Record<string, string>;
-  // Tests read answers as an outside program would, without our types.
+  // Tests read responses as an outside program would, without our types.
   // oxlint-disable-next-line typescript/no-explicit-any
   body: any;
 }

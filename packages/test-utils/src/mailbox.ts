@@ -15,7 +15,7 @@ export interface Mailbox {
   url: string;
   /** Everything that it has accepted, in order. */
   all: ReceivedMail[];
-  /** Those that it was given, whether or not the line was encrypted. */
+  /** The passwords that it was given, whether or not the connection was encrypted. */
   passwords: string[];
   to(address: string): ReceivedMail[];
   /** Waits for the first mail to this address that `next` has not returned before. */

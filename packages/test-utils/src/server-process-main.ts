@@ -1,4 +1,4 @@
-// The child of `spawnTestServer`: the real server, with its clock in the parent's hands.
+// The child of `spawnTestServer`: the real server, with a clock that the parent process moves.
 import { readSettings } from "@watch/api/platform/settings";
 import { createLog } from "@watch/api/platform/log";
 import { startServer } from "@watch/api/server";

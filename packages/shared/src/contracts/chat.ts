@@ -5,11 +5,10 @@ import { distinctIds, instant, paragraph } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 
-/** One message. */
 export const chatMessage = z.object({
   id: ids.message,
   conversationId: ids.conversation,
-  /** A later line in the same conversation has a higher position. */
+  /** A later message in the same conversation has a higher position. */
   position: z.number(),
   authorId: ids.user.nullable(),
   authorName: z.string(),
@@ -40,7 +39,7 @@ export const newConversation = z.object({
 });
 export type NewConversation = z.output<typeof newConversation>;
 
-/** The socket event that sends a line. It is acknowledged with the line once that is stored. */
+/** The socket event that sends a message. It is acknowledged with the message once that is stored. */
 export const sendMessageEvent = "message:send";
 export const newChatMessage = z.object({
   id: ids.message.optional(),

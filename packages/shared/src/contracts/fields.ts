@@ -15,7 +15,7 @@ export const emailAddress = z
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
-// Control characters, direction overrides and half characters: unstorable, or they disguise a text.
+// Control characters, direction overrides and half characters: they cannot be stored, or can disguise a text.
 // oxlint-disable-next-line no-control-regex
 const unprintable = /[\u0000-\u0008\u000b-\u001f\u007f\u202a-\u202e\ud800-\udfff]/gu;
 

@@ -5,7 +5,7 @@ import { ids } from "./ids";
 import { addressLabel, groupRole, member, memberQuery } from "./groups";
 import { pageOf, pageQuery } from "./page";
 
-/** What became of the group's latest alert or drill. `untested`: there has been none, or it was not for them. */
+/** How the group's latest alert or drill reached a member. `untested`: there has been none, or it was not for them. */
 export const lastReach = z.enum(["app", "mail", "missed", "untested"]);
 export type LastReach = z.output<typeof lastReach>;
 
@@ -167,7 +167,7 @@ export const groupAdminApi = {
     response: pageOf(outsider),
     errors: [403],
   }),
-  answerRequest: endpoint({
+  decideRequest: endpoint({
     method: "POST",
     path: "/groups/:id/requests/:userId",
     summary: "Approve or decline a request to join",

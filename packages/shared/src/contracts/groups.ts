@@ -45,7 +45,7 @@ export const group = groupOutline.extend({
   unread: z.object({ feed: z.number(), chat: z.number() }),
   /** For coordinators only. */
   inviteCode: z.string().optional(),
-  /** For coordinators only: requests to join that have no answer yet. */
+  /** For coordinators only: requests to join that are not yet approved or declined. */
   waitingCount: z.number().optional(),
 });
 export type Group = z.output<typeof group>;
@@ -201,7 +201,7 @@ export const groupApi = {
     response: z.object({ inviteCode: z.string() }),
     errors: [403],
   }),
-  readPin: endpoint({
+  readPinnedNotice: endpoint({
     method: "PUT",
     path: "/groups/:id/pins/:pinId/read",
     summary: "Say that you have read the pinned notice",

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { endpoint } from "./endpoint";
 import { withFallback } from "./tolerance";
 
-/** Every answer carries the server's clock in this header, because a phone's clock may be wrong. */
+/** Every response carries the server's clock in this header, because a phone's clock may be wrong. */
 export const serverTimeHeader = "server-time";
 
 export const serverFacts = z.object({
@@ -14,7 +14,7 @@ export const serverFacts = z.object({
 });
 export type ServerFacts = z.output<typeof serverFacts>;
 
-/** A server that cannot store an alert answers 503 instead. */
+/** A server that cannot store an alert responds with 503 instead. */
 export const health = z.object({
   status: z.enum(["ok", "degraded"]),
   mail: z.enum(["ok", "failing", "terminal"]),

@@ -1,6 +1,6 @@
 import type { ShownAlertKind } from "../contracts/alerts";
 
-/** For the neighbour. The first sentence must do by itself, since it may be all that they read. */
+/** For the neighbour. The first sentence must be enough by itself, since it may be all that they read. */
 export const neighbourAdvice: Record<ShownAlertKind, { lead: string; more: string }> = {
   crime: {
     lead: "Keep your distance and confront nobody.",

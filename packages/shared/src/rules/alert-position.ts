@@ -28,7 +28,7 @@ export function metresBetween(a: MapPoint, b: MapPoint): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(arc)));
 }
 
-/** Two significant figures: a phone knows no more. */
+/** Rounded to two significant figures, since a phone's position is no more exact. */
 function lengthWords(metres: number): string {
   const rounded = Math.max(1, Math.round(Number(metres.toPrecision(2))));
   return rounded < 1000 ? `${rounded} m` : `${rounded / 1000} km`;
@@ -40,7 +40,7 @@ export function accuracyWords(position: AlertPosition | null): string {
   return `${position.approximate ? "Approximate position" : "Position"}, within ${lengthWords(position.accuracyM)}`;
 }
 
-/** A figure is given only where it says more than the two phones' errors do. */
+/** Gives only an upper bound when the distance is within the two phones' combined error. */
 export function distanceWords(theirs: AlertPosition, mine: MapPoint & { accuracyM: number | null }): string {
   const metres = metresBetween(theirs, mine);
   const errorM = (theirs.accuracyM ?? APPROXIMATE_BEYOND_M) + (mine.accuracyM ?? APPROXIMATE_BEYOND_M);

@@ -6,7 +6,7 @@ export function isAnswer(status: ResponseStatus): status is Answer {
   return status !== "delivered" && status !== "seen";
 }
 
-/** Any answer implies seen, and seen implies delivered. `called_112` stands beside the other answers. */
+/** Any answer implies seen, and seen implies delivered. `called_112` can be combined with any other answer. */
 export function withStatus(response: AlertResponse, status: ResponseStatus): AlertResponse {
   return {
     delivered: true,

@@ -14,21 +14,21 @@ const policy = {
 } as const;
 
 export type GroupAction = keyof typeof policy;
-export type GroupObstacle = "not_member" | "not_coordinator" | "archived";
+export type GroupDenial = "not_member" | "not_coordinator" | "archived";
 
-export interface Standing {
+export interface GroupAccess {
   /** Null for someone who is not a member. */
   role: GroupRole | null;
   archived: boolean;
 }
 
-export function groupObstacle({ role, archived }: Standing, action: GroupAction): GroupObstacle | null {
+export function groupDenial({ role, archived }: GroupAccess, action: GroupAction): GroupDenial | null {
   if (role === null) return "not_member";
   if (policy[action].coordinatorsOnly && role !== "coordinator") return "not_coordinator";
   if (archived && !policy[action].whileArchived) return "archived";
   return null;
 }
 
-export function mayDo(standing: Standing, action: GroupAction): boolean {
-  return groupObstacle(standing, action) === null;
+export function mayDo(access: GroupAccess, action: GroupAction): boolean {
+  return groupDenial(access, action) === null;
 }

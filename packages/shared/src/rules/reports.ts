@@ -18,7 +18,7 @@ export function actionToManage({ authorId }: { authorId: UserId | null }, userId
 }
 
 const EARLIEST_YEAR = 2000;
-/** A report written offline has only the phone's clock to go by. */
+/** A report written offline is timed by the phone's clock, which may be ahead. */
 const CLOCK_SLACK_MS = millisecondsInHour;
 
 export function occurredAtFault(occurredAt: Date, now: Date): string | null {

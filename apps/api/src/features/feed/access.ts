@@ -1,5 +1,5 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import { type GroupAction, groupObstacle, mayDo } from "@watch/shared/rules/group-access";
+import { type GroupAction, groupDenial, mayDo } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
@@ -24,7 +24,7 @@ export async function groupsAllowing(
   const allowing = accesses.filter((access) => mayDo(access, action));
   if (allowing.length > 0) return allowing.map(({ id }) => id);
   const [first] = accesses;
-  throw groupError((first && groupObstacle(first, action)) ?? "not_member");
+  throw groupError((first && groupDenial(first, action)) ?? "not_member");
 }
 
 export async function viewItem<Item extends { groupIds: GroupId[] }>(

@@ -1,5 +1,5 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import { type GroupAction, type GroupObstacle, groupObstacle } from "@watch/shared/rules/group-access";
+import { type GroupAction, type GroupDenial, groupDenial } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
@@ -14,14 +14,14 @@ export interface GroupAccess {
   membership: MembershipRow;
 }
 
-const errorMessages: Record<GroupObstacle, string> = {
+const errorMessages: Record<GroupDenial, string> = {
   not_member: "You are not a member of this group.",
   not_coordinator: "Only a coordinator of this group can do that.",
   archived: "This group is archived, so nothing can be added or changed.",
 };
 
-export function groupError(obstacle: GroupObstacle): HttpError {
-  return forbidden(obstacle, errorMessages[obstacle]);
+export function groupError(denial: GroupDenial): HttpError {
+  return forbidden(denial, errorMessages[denial]);
 }
 
 async function checkAccess(
@@ -38,8 +38,8 @@ async function checkAccess(
   if (rows.length < new Set(groupIds).size) throw missing("group");
   return rows.map(({ group, membership }) => {
     if (!membership) throw groupError("not_member");
-    const obstacle = groupObstacle({ role: membership.role, archived: group.archived }, action);
-    if (obstacle) throw groupError(obstacle);
+    const denial = groupDenial({ role: membership.role, archived: group.archived }, action);
+    if (denial) throw groupError(denial);
     return { group, membership };
   });
 }

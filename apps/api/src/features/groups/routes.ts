@@ -29,7 +29,7 @@ export const groupRoutes: Route[] = [
   ),
   route(groupApi.erase, ({ runtime, userId, params }) => deleteGroup(runtime, userId, params.id)),
   route(groupApi.regenerateCode, ({ runtime, userId, params }) => regenerateCode(runtime, userId, params.id)),
-  route(groupApi.readPin, ({ runtime, userId, params }) =>
+  route(groupApi.readPinnedNotice, ({ runtime, userId, params }) =>
     markPinnedNoticeRead(runtime, userId, params.id, params.pinId),
   ),
   route(groupApi.members, ({ runtime, userId, params, query }) =>
@@ -58,7 +58,7 @@ export const groupRoutes: Route[] = [
   route(groupAdminApi.requests, ({ runtime, userId, params, query }) =>
     listRequests(runtime, userId, params.id, query),
   ),
-  route(groupAdminApi.answerRequest, ({ runtime, userId, params, body }) =>
+  route(groupAdminApi.decideRequest, ({ runtime, userId, params, body }) =>
     decideRequest(runtime, userId, params.id, params.userId, body.approve),
   ),
   route(groupAdminApi.removed, ({ runtime, userId, params, query }) =>

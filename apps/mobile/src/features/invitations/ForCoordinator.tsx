@@ -1,7 +1,7 @@
 import { useGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { GroupId } from "@watch/shared/contracts/ids";
-import { type GroupAction, groupObstacle } from "@watch/shared/rules/group-access";
+import { type GroupAction, groupDenial } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { Screen } from "@/ui/Screen";
 import { EmptyState, PendingState } from "@/ui/States";
@@ -11,15 +11,15 @@ type Props = { groupId: GroupId; action: GroupAction; children: (group: Group) =
 /** These screens have addresses of their own, so anyone may arrive at them. */
 export function ForCoordinator({ groupId, action, children }: Props): ReactNode {
   const query = useGroup(groupId);
-  const obstacle = query.data && groupObstacle(query.data, action);
-  if (query.data && !obstacle) return children(query.data);
+  const denial = query.data && groupDenial(query.data, action);
+  if (query.data && !denial) return children(query.data);
   return (
     <Screen>
-      {!obstacle && <PendingState query={query} />}
-      {obstacle === "archived" && (
+      {!denial && <PendingState query={query} />}
+      {denial === "archived" && (
         <EmptyState hint="Unarchive it to invite people." title="This group is archived" />
       )}
-      {obstacle === "not_coordinator" && (
+      {denial === "not_coordinator" && (
         <EmptyState
           hint="Ask one of them to invite your neighbour."
           title="Only coordinators can invite people"

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { alarmApi, type AlarmNotice } from "@watch/shared/contracts/alarms";
 import type { AlarmId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import type { Account } from "#platform/session/account";
 import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
@@ -17,7 +18,7 @@ export function showAlarmNotice(account: Account, notice: AlarmNotice): void {
   writeCached(account, alarmApi.ongoing, {}, () => ({
     notice: notice.status === "triggered" ? notice : null,
   }));
-  void invalidate(account, alarmApi.ongoing.path);
+  void invalidate(account, pathOf(alarmApi.ongoing));
 }
 
 export function useAlarmNotice(id: AlarmId): ItemQuery<AlarmNotice> {

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { calendarApi } from "@watch/shared/contracts/calendar";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { addMonths } from "date-fns/addMonths";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { useMemo } from "react";
@@ -8,7 +9,7 @@ import { useAccount } from "#platform/session/hooks";
 import { useQueuedWrites } from "#platform/write-queue/queue";
 import { useWholeList } from "#platform/query/whole-lists";
 
-/** `events` holds pending ones even while `query` has no answer. */
+/** `events` holds pending ones even while `query` has no data. */
 export type Events = { query: UseQueryResult; events: ShownEvent[] };
 
 /** One stored list covers this month and all that follow. An earlier month is fetched when it is opened. */
@@ -16,7 +17,7 @@ export function useEvents(month?: Date): Events {
   const { api, serverNow } = useAccount();
   const past = month && month < startOfMonth(serverNow()) ? startOfMonth(month) : undefined;
   const query = useWholeList(
-    calendarApi.list.path,
+    pathOf(calendarApi.list),
     past?.toISOString() ?? "from this month",
     (page, signal) => {
       const from = (past ?? startOfMonth(serverNow())).toISOString();

@@ -1,5 +1,6 @@
 import { type CalendarEvent, calendarApi } from "@watch/shared/contracts/calendar";
 import type { EventId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { withReplaced, writeToWholeLists } from "#platform/query/whole-lists";
 import type { Account } from "#platform/session/account";
 import { eraseOnce } from "#platform/write-queue/erase-once";
@@ -8,7 +9,7 @@ import type { QueuedWrite, WriteKind } from "#platform/write-queue/write-kind";
 
 type EventWrite = { action: "create" | "change" | "erase"; event: CalendarEvent };
 
-/** An event, with what this device has yet to tell the server. */
+/** An event with its queued writes applied. */
 export type ShownEvent = CalendarEvent & {
   /** A deletion that is pending stays on show, since others can still see the event. */
   pending?: "save" | "erase";
@@ -27,14 +28,14 @@ export const eventWrite: WriteKind<EventWrite> = {
   name: "event",
   subjectOf: ({ event }) => event.id,
   send: async (account, write) =>
-    writeToWholeLists(account, calendarApi.list.path, write.event.id, await send(account, write)),
+    writeToWholeLists(account, pathOf(calendarApi.list), write.event.id, await send(account, write)),
 };
 
 export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<EventWrite>[]): ShownEvent[] {
   let shown: ShownEvent[] = events;
   for (const { payload, refusal } of writes) {
     const { action, event } = payload;
-    // The first refusal is the cause. Later ones only follow from it.
+    // Later errors follow from the first, so the first is shown.
     const cause = shown.find(({ id }) => id === event.id)?.refusal ?? refusal;
     const state =
       cause === null ? ({ pending: action === "erase" ? "erase" : "save" } as const) : { refusal: cause };

@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { chatApi, type Conversation } from "@watch/shared/contracts/chat";
 import type { ConversationId } from "@watch/shared/contracts/ids";
+import { pathsUnder } from "@watch/shared/contracts/paths";
 import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { type Pages, usePages } from "#platform/query/pages";
@@ -28,11 +29,11 @@ export function useOpenDirectChat(): ApiMutation<typeof chatApi.open> {
   );
 }
 
-/** The server tells every device of theirs, this one too, to fetch the counts again. */
+/** The server invalidates the counts on all their devices, this one included. */
 export function useMarkChatRead(): ApiMutation<typeof chatApi.markRead> {
   return useApiMutation(chatApi.markRead, () => {});
 }
 
 export function useDeleteMessage(): ApiMutation<typeof chatApi.deleteMessage> {
-  return useApiMutation(chatApi.deleteMessage, (account) => invalidate(account, "/conversations/*"));
+  return useApiMutation(chatApi.deleteMessage, (account) => invalidate(account, pathsUnder(chatApi.list)));
 }

@@ -12,10 +12,11 @@ import { showMessage } from "./live";
 export type OutgoingMessage = Required<NewChatMessage>;
 
 export const messageWrite: WriteKind<OutgoingMessage> = {
+  // Queued writes are stored under this name.
   name: "chat line",
   subjectOf: ({ conversationId }) => conversationId,
-  async send(account, line) {
-    const acknowledgement = await account.live.send<ChatMessage>(sendMessageEvent, line);
+  async send(account, message) {
+    const acknowledgement = await account.live.send<ChatMessage>(sendMessageEvent, message);
     if (!acknowledgement.ok) throw new ApiError(acknowledgement.status, acknowledgement);
     showMessage(account, tolerant(chatMessage).parse(acknowledgement));
   },

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { type Checklist, checklistApi } from "@watch/shared/contracts/checklists";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { useMemo } from "react";
 import { type ChecklistStep, checklistWrite, type ShownChecklist, withChecklistWrites } from "./writes";
 import type { Account } from "#platform/session/account";
@@ -7,10 +8,10 @@ import { useAccount } from "#platform/session/hooks";
 import { queueWrite, useQueuedWrites } from "#platform/write-queue/queue";
 import { useWholeList } from "#platform/query/whole-lists";
 
-/** `lists` holds pending ones even while `query` has no answer. */
+/** `lists` holds pending ones even while `query` has no data. */
 export function useChecklists(): { query: UseQueryResult; lists: ShownChecklist[] } {
   const { api } = useAccount();
-  const query = useWholeList(checklistApi.list.path, "all", (page, signal) =>
+  const query = useWholeList(pathOf(checklistApi.list), "all", (page, signal) =>
     api(checklistApi.list, { query: page }, { signal }),
   );
   const writes = useQueuedWrites(checklistWrite);

@@ -1,5 +1,6 @@
 import { type Checklist, checklistApi, type ItemChange } from "@watch/shared/contracts/checklists";
 import type { ChecklistId, ChecklistItemId, UserId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import {
   type Item,
@@ -22,7 +23,7 @@ export type ChecklistStep =
   | { action: "changeItem"; item: Item; change: ItemChange }
   | { action: "eraseItem"; item: Item };
 
-/** The title is kept to explain a refusal once the checklist itself is gone. */
+/** The title is kept to explain an error once the checklist itself is gone. */
 export type ChecklistWrite = { checklistId: ChecklistId; title: string; step: ChecklistStep };
 
 export type ShownChecklist = Checklist & {
@@ -60,7 +61,7 @@ export const checklistWrite: WriteKind<ChecklistWrite> = {
   name: "checklist",
   subjectOf: ({ checklistId }) => checklistId,
   send: async (account, write) =>
-    writeToWholeLists(account, checklistApi.list.path, write.checklistId, await send(account, write)),
+    writeToWholeLists(account, pathOf(checklistApi.list), write.checklistId, await send(account, write)),
 };
 
 function withItems(list: ShownChecklist, { id }: Item, items: Item[]): ShownChecklist {

@@ -15,7 +15,7 @@ export interface ItemQuery<Item> {
   refetch: () => unknown;
 }
 
-/** One report or alarm notice. The feed's copy stands in until the server has answered. */
+/** One report or alarm notice. The feed's copy is shown until the server's has come. */
 export function useFeedItem<Type extends keyof Readers>(
   endpoint: Readers[Type],
   type: Type,

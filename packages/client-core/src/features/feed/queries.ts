@@ -1,9 +1,9 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { fillPath } from "@watch/shared/contracts/endpoint";
 import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
 import { type Group, groupApi } from "@watch/shared/contracts/groups";
 import type { FeedItemId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
+import { type ApiPath, pathOf } from "@watch/shared/contracts/paths";
 import type { Account } from "#platform/session/account";
 import { updateCached, atPaths, invalidate, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
@@ -24,15 +24,15 @@ export function useGroupFeed(id: GroupId): FeedQuery {
 }
 
 export function useMarkFeedRead(): ApiMutation<typeof feedApi.markRead> {
-  // The server tells all of the person's devices, this one included.
+  // The server invalidates the counts on all their devices, this one included.
   return useApiMutation(feedApi.markRead, () => {});
 }
 
-export function feedPaths(groupIds: GroupId[]): string[] {
-  return [feedApi.home.path, ...groupIds.map((id) => fillPath(feedApi.group.path, { id }))];
+export function feedPaths(groupIds: GroupId[]): ApiPath[] {
+  return [pathOf(feedApi.home), ...groupIds.map((id) => pathOf(feedApi.group, { id }))];
 }
 
-/** Replaces the item where it is, or else adds it by its age. One that is older than the loaded pages waits for its own. */
+/** Replaces the item where it is, or else adds it by its age. One that is older than the loaded pages is left out. */
 function withItem(feed: Feed, item: FeedItem): Feed {
   const listedOn = feed.pages.findIndex(({ items }) => items.some(({ id }) => id === item.id));
   const isOlder = ({ createdAt }: FeedItem): boolean => createdAt <= item.createdAt;
@@ -55,8 +55,8 @@ export function placeInFeeds(account: Account, item: FeedItem): void {
   const feeds = account.queryClient.getQueryCache().findAll(atPaths(...feedPaths(item.groupIds)));
   for (const { queryKey, state } of feeds) {
     updateCached<Feed>(account, queryKey, (feed) => feed && withItem(feed, item));
-    // An answer that is on its way may be from before this item, and would replace it.
-    if (state.fetchStatus !== "idle" || !state.data) void invalidate(account, String(queryKey[0]));
+    // A response that is on its way may be older than this item, and would drop it.
+    if (state.fetchStatus !== "idle" || !state.data) void invalidate(account, queryKey[0] as ApiPath);
   }
 }
 
@@ -64,12 +64,12 @@ export function placeInFeeds(account: Account, item: FeedItem): void {
 export function countAsUnread(account: Account, authorId: UserId | null, groupIds: GroupId[]): void {
   if (authorId === account.userId) return;
   const { queryClient } = account;
-  const myGroups = atPaths(groupApi.list.path);
+  const myGroups = atPaths(pathOf(groupApi.list));
   const counted = (group: Group): Group =>
     groupIds.includes(group.id)
       ? { ...group, unread: { ...group.unread, feed: group.unread.feed + 1 } }
       : group;
-  if (queryClient.isFetching(myGroups) > 0) void invalidate(account, groupApi.list.path);
+  if (queryClient.isFetching(myGroups) > 0) void invalidate(account, pathOf(groupApi.list));
   else
     writeCached(
       account,
@@ -85,8 +85,9 @@ export function findInFeeds<Type extends FeedItem["type"]>(
   type: Type,
   id: FeedItemId,
 ): Extract<FeedItem, { type: Type }> | undefined {
+  // A group's feed has a path that ends like the home feed's.
   return queryClient
-    .getQueriesData<Feed>({ predicate: ({ queryKey: [path] }) => String(path).endsWith("/feed") })
+    .getQueriesData<Feed>({ predicate: ({ queryKey: [path] }) => String(path).endsWith(feedApi.home.path) })
     .flatMap(([, feed]) => feed?.pages.flatMap(({ items }) => items) ?? [])
     .find((item): item is Extract<FeedItem, { type: Type }> => item.type === type && item.id === id);
 }

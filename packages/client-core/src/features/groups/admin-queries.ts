@@ -8,7 +8,7 @@ import { type Pages, usePages } from "#platform/query/pages";
 
 type Api = typeof groupAdminApi;
 
-// Who lives where is kept off the phone's storage, which outlasts being a coordinator.
+// Addresses are not stored on the phone, where they would stay after someone stops being a coordinator.
 const unstored = { stored: false };
 
 export function useGroupSummary(id: GroupId): UseQueryResult<GroupSummary> {
@@ -47,8 +47,8 @@ export function useHandOver(): ApiMutation<Api["handOver"]> {
   return useApiMutation(groupAdminApi.handOver, refetchGroup);
 }
 
-export function useAnswerRequest(): ApiMutation<Api["answerRequest"]> {
-  return useApiMutation(groupAdminApi.answerRequest, refetchGroup);
+export function useDecideRequest(): ApiMutation<Api["decideRequest"]> {
+  return useApiMutation(groupAdminApi.decideRequest, refetchGroup);
 }
 
 export function useAllowBack(): ApiMutation<Api["allowBack"]> {

@@ -1,7 +1,9 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import { accountApi } from "@watch/shared/contracts/accounts";
 import { type Group, groupApi, type GroupPreview, type MyJoinRequest } from "@watch/shared/contracts/groups";
 import type { GroupId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
+import { everyPath, pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import { sizes } from "@watch/shared/limits";
 import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
@@ -20,25 +22,25 @@ function cachedGroups(account: Account): Group[] | undefined {
   return readCached(account, groupApi.list, allMyGroups)?.items;
 }
 
-/** Any cached list may hold something from a group that they have left or been removed from, so all of them go. */
+/** Any cached list may hold something from a group that they have left or been removed from, so all are reset. */
 export function forgetLostGroups(account: Account): void {
-  const spared: unknown[] = ["/me", groupApi.list.path];
+  const kept: unknown[] = [pathOf(accountApi.read), pathOf(groupApi.list)];
   let known = cachedGroups(account) ?? [];
   watchCached(account, groupApi.list, allMyGroups, ({ items }) => {
     const hasLostOne = known.some(({ id }) => !items.some((group) => group.id === id));
     known = items;
     if (hasLostOne)
-      void account.queryClient.resetQueries({ predicate: ({ queryKey }) => !spared.includes(queryKey[0]) });
+      void account.queryClient.resetQueries({ predicate: ({ queryKey }) => !kept.includes(queryKey[0]) });
   });
 }
 
-/** The list's copy stands in while it is the newer, so a group opens at once, and its unread counts follow the list's. */
+/** The list's copy is used while it is the newer, so a group opens at once, and its unread counts follow the list's. */
 export function useGroup(id: GroupId): UseQueryResult<Group> {
   const own = useApiQuery(groupApi.read, { params: { id } });
   const list = useMyGroups();
   const listed = list.data?.items.find((group) => group.id === id);
-  const standsIn = listed && list.dataUpdatedAt > own.dataUpdatedAt && !isFinalError(own.error);
-  return standsIn ? ({ ...own, data: listed } as typeof own) : own;
+  const prefersListed = listed && list.dataUpdatedAt > own.dataUpdatedAt && !isFinalError(own.error);
+  return prefersListed ? ({ ...own, data: listed } as typeof own) : own;
 }
 
 export function useMembers(
@@ -56,13 +58,13 @@ export function useMyJoinRequests(): UseQueryResult<Page<MyJoinRequest>> {
   return useApiQuery(groupApi.myRequests, allMyGroups);
 }
 
-/** For after any write to a group. The socket says the same, but it may be down. */
+/** For after any write to a group. The server invalidates these paths too, but the socket may be down. */
 export function refetchGroup(
   account: Account,
-  _answer: unknown,
+  _response: unknown,
   { params }: { params: { id: GroupId } },
 ): Promise<void> {
-  return invalidate(account, groupApi.list.path, `/groups/${params.id}/*`);
+  return invalidate(account, pathOf(groupApi.list), pathsUnder(groupApi.read, params));
 }
 
 function showGroup(account: Account, group: Group): Promise<void> {
@@ -79,13 +81,13 @@ export function useJoinGroup(): ApiMutation<typeof groupApi.join> {
   return useApiMutation(groupApi.join, (account, outcome) => {
     if (outcome.membership === "active")
       writeCached(account, groupApi.read, { params: { id: outcome.id } }, () => outcome);
-    return invalidate(account, "/*");
+    return invalidate(account, everyPath);
   });
 }
 
 export function useWithdrawRequest(): ApiMutation<typeof groupApi.withdrawRequest> {
   return useApiMutation(groupApi.withdrawRequest, (account) =>
-    invalidate(account, groupApi.myRequests.path, groupApi.preview.path),
+    invalidate(account, pathOf(groupApi.myRequests), pathOf(groupApi.preview)),
   );
 }
 
@@ -97,6 +99,6 @@ export function useDeleteGroup(): ApiMutation<typeof groupApi.erase> {
   return useApiMutation(groupApi.erase, refetchGroup);
 }
 
-export function useMarkPinnedNoticeRead(): ApiMutation<typeof groupApi.readPin> {
-  return useApiMutation(groupApi.readPin, showGroup);
+export function useMarkPinnedNoticeRead(): ApiMutation<typeof groupApi.readPinnedNotice> {
+  return useApiMutation(groupApi.readPinnedNotice, showGroup);
 }

@@ -25,7 +25,7 @@ import { type Pages, usePages } from "#platform/query/pages";
 const PROGRESS_MS = 1500;
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-/** Asks again and again while mail is going out: a socket event for each of 2,000 mails would be far more. */
+/** Polls while mail is going out, which costs less than a socket event for each of 2,000 mails. */
 export function useInvitationCounts(id: GroupId): UseQueryResult<InvitationCounts> {
   const account = useAccount();
   return useQuery(

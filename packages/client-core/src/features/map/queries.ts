@@ -1,20 +1,21 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { Alert } from "@watch/shared/contracts/alerts";
 import { mapApi, type MapItem } from "@watch/shared/contracts/map";
+import { pathOf } from "@watch/shared/contracts/paths";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { invalidate } from "#platform/query/queries";
 import { readWholeList, useWholeList } from "#platform/query/whole-lists";
 
-const { path } = mapApi.pins;
+const path = pathOf(mapApi.pins);
 
 export function useMapItems(): UseQueryResult<MapItem[]> {
   const { api } = useAccount();
   return useWholeList(path, "all", (query, signal) => api(mapApi.pins, { query }, { signal }));
 }
 
-/** Most of an alert's updates only count responses, and must not have every open map ask again. */
-function isPinnedAsItIs(pins: MapItem[], alert: Alert): boolean {
+/** Most of an alert's updates only count responses, and must not make every open map refetch. */
+function isPinUpToDate(pins: MapItem[], alert: Alert): boolean {
   const pin = pins.find(({ id }) => id === alert.id);
   if (pin?.type !== "alert") return alert.drill || alert.lat === null;
   const sameEnding = (pin.status === "resolved") === (alert.status === "resolved");
@@ -28,7 +29,7 @@ export function followPins(account: Account): void {
   account.live.on("report:new", refetch);
   for (const name of ["alert:new", "alert:update"] as const) {
     account.live.on(name, (alert) => {
-      if (!isPinnedAsItIs(pins(), alert)) refetch();
+      if (!isPinUpToDate(pins(), alert)) refetch();
     });
   }
 }

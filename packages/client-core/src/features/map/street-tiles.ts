@@ -41,27 +41,33 @@ export async function downloadTiles(api: Api, offer: Offer, signal?: AbortSignal
 }
 
 /** The best street tiles at hand: undefined while looking, and null when there are none. */
-export function useStreetTiles(shelf: TileStorage): StreetTiles | null | undefined {
+export function useStreetTiles(storage: TileStorage): StreetTiles | null | undefined {
   const { api, queryClient } = useAccount();
   const info = useApiQuery(mapApi.streets, {});
   const offer = info.data?.tiles;
   const meta = { stored: false };
 
-  const onShelf = useQuery(
-    { queryKey: ["street-shelf"], queryFn: () => shelf.open(), staleTime: Infinity, retry: false, meta },
+  const storedQuery = useQuery(
+    {
+      queryKey: ["stored-street-tiles"],
+      queryFn: () => storage.open(),
+      staleTime: Infinity,
+      retry: false,
+      meta,
+    },
     queryClient,
   );
-  const shelved = onShelf.data ?? null;
-  const isOutdated = offer && onShelf.isSuccess && shelved?.version !== offer.version;
+  const stored = storedQuery.data ?? null;
+  const isOutdated = offer && storedQuery.isSuccess && stored?.version !== offer.version;
 
-  // Under the path's key, a download that failed is tried again whenever the connection returns.
+  // Keyed by the path, so that a failed download is invalidated, and tried again, when the connection returns.
   const download = useQuery(
     {
       queryKey: [mapApi.streets.path, "download", offer?.version],
       queryFn: isOutdated
         ? async ({ signal }): Promise<boolean> => {
-            await shelf.keep(offer.version, await downloadTiles(api, offer, signal));
-            return (await onShelf.refetch()).isSuccess;
+            await storage.keep(offer.version, await downloadTiles(api, offer, signal));
+            return (await storedQuery.refetch()).isSuccess;
           }
         : skipToken,
       enabled: Boolean(isOutdated),
@@ -71,9 +77,9 @@ export function useStreetTiles(shelf: TileStorage): StreetTiles | null | undefin
   );
   const onServer = useMemo(() => offer && serverTiles(api, offer), [api, offer]);
 
-  if (onShelf.isPending) return undefined;
-  if (offer === undefined) return shelved ?? (info.isError ? null : undefined);
+  if (storedQuery.isPending) return undefined;
+  if (offer === undefined) return stored ?? (info.isError ? null : undefined);
   // Kept tiles that this server does not offer came from another, such as the demo.
-  if (offer === null) return shelved?.from === "bundled" ? shelved : null;
-  return shelved && (!isOutdated || download.isError) ? shelved : onServer;
+  if (offer === null) return stored?.from === "bundled" ? stored : null;
+  return stored && (!isOutdated || download.isError) ? stored : onServer;
 }

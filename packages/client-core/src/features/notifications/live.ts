@@ -1,4 +1,5 @@
 import { notificationApi } from "@watch/shared/contracts/notifications";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { refetchIfLoading } from "#platform/query/queries";
 import { writePages } from "#platform/query/pages";
 import type { Account } from "#platform/session/account";
@@ -13,12 +14,12 @@ async function registerInstallation(account: Account): Promise<void> {
 }
 
 export function followNotifications(account: Account): void {
-  account.live.on("notice:new", (notice) => {
+  account.live.on("notice:new", (notification) => {
     writePages(account, notificationApi.list, {}, (items, pageIndex) => {
-      const others = items.filter(({ id }) => id !== notice.id);
-      return pageIndex === 0 ? [{ ...notice, read: false }, ...others] : others;
+      const others = items.filter(({ id }) => id !== notification.id);
+      return pageIndex === 0 ? [{ ...notification, read: false }, ...others] : others;
     });
-    refetchIfLoading(account, notificationApi.list.path);
+    refetchIfLoading(account, pathOf(notificationApi.list));
   });
 
   let registration: Promise<void> | undefined;

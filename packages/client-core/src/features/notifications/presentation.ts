@@ -2,12 +2,12 @@ import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { AppNotification } from "@watch/shared/contracts/notifications";
 import { isOpen } from "#features/alerts/merge";
 
-/** How a notice is brought to a person's attention, beyond its line in the list. */
+/** How a notification is brought to a person's attention, beyond its row in the list. */
 export type Presentation = "nothing" | "toast" | "silent" | "emergency" | "news" | "chat";
 
 export interface PhoneState {
   inFront: boolean;
-  /** What the notice is about is on the screen. */
+  /** What the notification is about is on the screen. */
   subjectInView: boolean;
   /** Their own emergency is on the screen. */
   ownFlowOpen: boolean;

@@ -15,7 +15,7 @@ export function useNotifications(): UseInfiniteQueryResult<Pages<typeof notifica
   return usePages(notificationApi.list, {});
 }
 
-/** An alert or a chat has one line, its latest: an old cry for help must not stand beside its all-clear. */
+/** An alert or a chat has one row, its latest, so that an alert is not listed as active beside its all-clear. */
 export function latestNotifications(newestFirst: ListedNotification[]): ListedNotification[] {
   const subjects = new Set<string>();
   return newestFirst.filter(({ topic, subjectId }) => {
@@ -32,7 +32,7 @@ export function useUnreadNotifications(): number {
 export function useMarkNotificationsRead(): ApiMutation<typeof notificationApi.markRead> {
   return useApiMutation(notificationApi.markRead, (account) =>
     writePages(account, notificationApi.list, {}, (items) =>
-      items.map((notice) => ({ ...notice, read: true })),
+      items.map((notification) => ({ ...notification, read: true })),
     ),
   );
 }
@@ -55,7 +55,7 @@ export function useSetToggles(): ApiMutation<typeof notificationApi.setToggles> 
   );
 }
 
-/** The topic is a secret, so it stays off the phone's storage. It is watched to show when ntfy starts listening. */
+/** The topic is a secret, so it stays off the phone's storage. It is polled to show when ntfy starts listening. */
 export function useNtfy(): UseQueryResult<ResponseOf<typeof notificationApi.ntfy>> {
   const account = useAccount();
   return useQuery(
@@ -69,8 +69,8 @@ export function useNtfy(): UseQueryResult<ResponseOf<typeof notificationApi.ntfy
 }
 
 export function useEnableNtfy(): ApiMutation<typeof notificationApi.enableNtfy> {
-  return useApiMutation(notificationApi.enableNtfy, (account, answer) =>
-    writeCached(account, notificationApi.ntfy, {}, () => answer),
+  return useApiMutation(notificationApi.enableNtfy, (account, response) =>
+    writeCached(account, notificationApi.ntfy, {}, () => response),
   );
 }
 

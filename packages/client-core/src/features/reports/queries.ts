@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type Report, reportApi } from "@watch/shared/contracts/reports";
 import type { ReportId } from "@watch/shared/contracts/ids";
+import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import type { Account } from "#platform/session/account";
 import { invalidate, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
@@ -25,7 +26,7 @@ export function useSetReportStatus(): ApiMutation<typeof reportApi.change> {
 
 export function useDeleteReport({ groupIds }: Report): ApiMutation<typeof reportApi.remove> {
   return useApiMutation(reportApi.remove, (account) =>
-    invalidate(account, ...feedPaths(groupIds), "/reports/*"),
+    invalidate(account, ...feedPaths(groupIds), pathsUnder(reportApi.list)),
   );
 }
 
@@ -38,7 +39,7 @@ function refetchComments(
   _: unknown,
   { params }: { params: { id: ReportId } },
 ): Promise<void> {
-  return invalidate(account, `/reports/${params.id}/comments`);
+  return invalidate(account, pathOf(reportApi.comments, params));
 }
 
 export function useAddComment(): ApiMutation<typeof reportApi.comment> {

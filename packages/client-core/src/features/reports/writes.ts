@@ -61,7 +61,7 @@ export async function queueReport(
   );
   const draft = { ...words, id: refused?.payload.id ?? account.newId("report"), photoIds };
   await (refused ? resendWrite(account, refused, draft) : queueWrite(account, reportWrite, draft));
-  // The report is safe by now, and a photo that is left over goes on signing out.
+  // The report is stored by now. A photo that cannot be removed is erased on signing out.
   await dropKeptPhotos(
     account,
     keptIds.filter((id) => !photoIds.includes(id)),

@@ -10,7 +10,7 @@ export interface CallOptions {
   signal?: AbortSignal;
 }
 
-/** Calls an endpoint. Resolves with an answer that matches its contract, or throws `ApiError` or `NetworkError`. */
+/** Calls an endpoint. Resolves with a response that matches its contract, or throws `ApiError` or `NetworkError`. */
 export type Api = <E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
@@ -29,9 +29,9 @@ export interface Transport {
     input: InputOf<E>,
     options?: CallOptions & { accessToken?: string },
   ): Promise<ResponseOf<E>>;
-  /** The server's time, as well as its last answer lets us know it. The phone's own clock may be hours off. */
+  /** The server's time, estimated from its last response. The phone's own clock may be hours off. */
   serverNow(): Date;
-  /** Breaks off what is on its way, and sends nothing more. */
+  /** Cancels the requests under way, and all later ones. */
   close(): void;
 }
 
@@ -41,7 +41,7 @@ function readResponse(
   { response: responseSchema, download }: Endpoint,
   { status, data, headers }: AxiosResponse<unknown>,
 ): unknown {
-  // Anything can answer on a hotel's Wi-Fi. Only what has our header and our shapes counts.
+  // A response without our header is from something else, such as a hotel's Wi-Fi login page.
   if (!headers[serverTimeHeader]) throw new NetworkError();
   if (status >= 300) {
     const error = problem.safeParse(

@@ -1,6 +1,6 @@
 import type { Problem } from "@watch/shared/contracts/problem";
 
-/** Our server answered, and said no. */
+/** An error response from our server. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer came from our server: no signal, a timeout, a Wi-Fi login page. It may still have got the request. */
+/** No response came from our server: no signal, a timeout, a Wi-Fi login page. It may still have got the request. */
 export class NetworkError extends Error {
   constructor(message: string = "No connection to the server. Check your signal and try again.") {
     super(message);
@@ -21,7 +21,7 @@ export function isApiError(error: unknown, status?: number): error is ApiError {
   return error instanceof ApiError && (status === undefined || error.status === status);
 }
 
-/** The same request would be turned down again, so retrying it is no use. */
+/** The same request would fail again, so retrying it is no use. */
 export function isFinalError(error: unknown): error is ApiError {
   return isApiError(error) && error.status < 500 && error.status !== 429;
 }

@@ -9,16 +9,16 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 
-/** Raise it when an answer's shape changes. The cache is only a copy, so dropping it loses nothing. */
+/** Raise it when a response's shape changes. The cache is only a copy, so dropping it loses nothing. */
 const cacheFormat = "1";
-const STORED_ANSWERS = 60;
+const STORED_RESPONSES = 60;
 /** Android reads at most 2 MB from one key, and a character takes up to three bytes. */
 const STORED_CHARACTERS = 600_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // `always`: by default a request waits for what the phone thinks of its network, and may leave hours later.
+      // `always`: by default a request is held while the phone reports no network, and may be sent hours later.
       mutations: { networkMode: "always" },
       queries: {
         networkMode: "always",
@@ -35,22 +35,24 @@ function firstPageOnly(data: unknown): unknown {
   return paged.pages ? { pages: paged.pages.slice(0, 1), pageParams: paged.pageParams.slice(0, 1) } : data;
 }
 
-function serialize(cache: PersistedClient): string {
-  const queries = [...cache.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, STORED_ANSWERS)
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, data: firstPageOnly(query.state.data), status: "success", error: null },
-    }));
+/** The newest responses that fit. Each is turned into JSON once, to be measured, and the texts are joined. */
+function serialize({ buster, timestamp, clientState }: PersistedClient): string {
   let room = STORED_CHARACTERS;
-  const fitting = queries.filter((query) => {
-    const { length } = JSON.stringify(query);
-    if (length > room) return false;
-    room -= length;
-    return true;
-  });
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries: fitting } });
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, STORED_RESPONSES)
+    .map(({ state, ...query }) =>
+      JSON.stringify({
+        ...query,
+        state: { ...state, data: firstPageOnly(state.data), status: "success", error: null },
+      }),
+    )
+    .filter(({ length }) => {
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  return `{"buster":"${buster}","timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
 /** Brings back the lists that were last seen, so that they open with no connection, and keeps them stored. */

@@ -5,16 +5,16 @@ import { useAccount } from "#platform/session/hooks";
 
 export type ApiMutation<E extends Endpoint> = UseMutationResult<ResponseOf<E>, Error, InputOf<E>>;
 
-/** A write that is sent at once or fails at once. `afterwards` brings the cache up to date. */
+/** A write that is sent at once or fails at once. `updateCache` brings the cache up to date. */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  afterwards: (account: Account, answer: ResponseOf<E>, input: InputOf<E>) => unknown,
+  updateCache: (account: Account, response: ResponseOf<E>, input: InputOf<E>) => unknown,
 ): ApiMutation<E> {
   const account = useAccount();
   return useMutation(
     {
       mutationFn: (input: InputOf<E>) => account.api(endpoint, input),
-      onSuccess: (answer, input) => void afterwards(account, answer, input),
+      onSuccess: (response, input) => void updateCache(account, response, input),
     },
     account.queryClient,
   );

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { type ResponseOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
+import { type ApiPath, coversPath } from "@watch/shared/contracts/paths";
 import type { RawInput } from "#platform/http/api";
 import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
@@ -17,30 +18,24 @@ export interface QueryOptions {
   stored?: boolean;
 }
 
-/** An answer is cached under its path, which is also how the server says that it has changed. */
+/** A response is cached under its path, which is also how the server says that it has changed. */
 export function keyOf<E extends Endpoint>(endpoint: E, input: InputOf<E>): [path: string, query: object] {
   const { params, query = {} } = input as RawInput;
   return [fillPath(endpoint.path, params), query];
 }
 
-/** A path that ends in `/*` includes everything below it. */
-export function atPaths(...paths: string[]): QueryFilters {
-  return {
-    predicate: ({ queryKey: [cached] }) =>
-      paths.some((path) =>
-        path.endsWith("/*") ? `${String(cached)}/`.startsWith(path.slice(0, -1)) : cached === path,
-      ),
-  };
+export function atPaths(...paths: ApiPath[]): QueryFilters {
+  return { predicate: ({ queryKey: [cached] }) => paths.some((path) => coversPath(path, String(cached))) };
 }
 
-export async function invalidate({ queryClient }: Account, ...paths: string[]): Promise<void> {
-  // A first request that is already under way may have been answered before the change.
+export async function invalidate({ queryClient }: Account, ...paths: ApiPath[]): Promise<void> {
+  // A first request that is under way may bring data from before the change, and invalidating alone would keep it.
   await queryClient.cancelQueries(atPaths(...paths));
   await queryClient.invalidateQueries(atPaths(...paths));
 }
 
-/** For after an event has changed the cache. An answer that is on its way may date from before it, and would undo that. */
-export function refetchIfLoading(account: Account, path: string): void {
+/** Call after an event has changed the cache: a response that is on its way may be older, and would undo the change. */
+export function refetchIfLoading(account: Account, path: ApiPath): void {
   if (account.queryClient.isFetching(atPaths(path)) > 0) void invalidate(account, path);
 }
 
@@ -52,7 +47,7 @@ export function apiQuery<E extends Endpoint>(
   return { queryKey: keyOf(endpoint, input), queryFn: ({ signal }) => api(endpoint, input, { signal }) };
 }
 
-/** What the server has since refused, such as a report in a group that they have left, is no longer shown. */
+/** Cached data is hidden once the server denies it, such as a report in a group that they have left. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
@@ -74,7 +69,7 @@ export function readCached<E extends Endpoint>(
   return account.queryClient.getQueryData<ResponseOf<E>>(keyOf(endpoint, input));
 }
 
-/** `setQueryData`, except that an answer which was due to be fetched again, as after a gap, still is. */
+/** Like `setQueryData`, but a response that was invalidated stays invalidated. */
 export function updateCached<Data>(
   { queryClient }: Account,
   queryKey: QueryKey,
@@ -94,12 +89,12 @@ export function writeCached<E extends Endpoint>(
   updateCached(account, keyOf(endpoint, input), update);
 }
 
-/** Calls the listener with each new copy of an answer, until the account closes. It fetches nothing. */
+/** Calls the listener with each new copy of a response, until the account closes. It fetches nothing. */
 export function watchCached<E extends Endpoint>(
   account: Account,
   endpoint: E,
   input: InputOf<E>,
-  listener: (answer: ResponseOf<E>) => void,
+  listener: (response: ResponseOf<E>) => void,
 ): void {
   const hash = hashKey(keyOf(endpoint, input));
   account.onClose(

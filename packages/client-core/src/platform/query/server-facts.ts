@@ -5,7 +5,7 @@ import { useSession, useSessionState } from "#platform/session/hooks";
 import { apiQuery } from "./queries";
 import { createQueryClient } from "./cache";
 
-/** How the server is set up, signed in or not. Undefined until it has answered. */
+/** How the server is set up, signed in or not. Undefined until its response has come. */
 export function useServerFacts(): ServerFacts | undefined {
   const { openApi } = useSession();
   const { account, serverUrl } = useSessionState();

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { Page } from "@watch/shared/contracts/page";
+import type { ApiPath } from "@watch/shared/contracts/paths";
 import { everyPage, type PageChoice } from "#platform/http/every-page";
 import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
@@ -7,9 +8,9 @@ import { type QueryOptions, invalidate } from "./queries";
 
 type PageRequest<Item> = (query: PageChoice, signal: AbortSignal) => Promise<Page<Item>>;
 
-/** A list that is of no use in part, such as a month's events. All of its pages are fetched and kept as one. */
+/** A list that is needed whole, such as a month's events. All of its pages are fetched and kept as one. */
 export function useWholeList<Item>(
-  path: string,
+  path: ApiPath,
   variant: string,
   requestPage: PageRequest<Item>,
   { enabled, stored }: QueryOptions = {},
@@ -22,7 +23,7 @@ export function useWholeList<Item>(
   );
 }
 
-export function readWholeList({ queryClient }: Account, path: string, variant: string): unknown[] {
+export function readWholeList({ queryClient }: Account, path: ApiPath, variant: string): unknown[] {
   return queryClient.getQueryData<unknown[]>([path, "whole", variant]) ?? [];
 }
 
@@ -38,10 +39,10 @@ export function withReplaced<Item extends { id: string }>(
     : [item, ...items];
 }
 
-/** Shows a write's answer at once, and overrules any fetch that started before the write. */
+/** Shows a write's response at once, and cancels any fetch that started before the write. */
 export function writeToWholeLists(
   account: Account,
-  path: string,
+  path: ApiPath,
   id: string,
   item: { id: string } | null,
 ): void {
@@ -49,5 +50,5 @@ export function writeToWholeLists(
     { queryKey: [path, "whole"] },
     (items) => items && withReplaced(items, id, item),
   );
-  void invalidate(account, `${path}/*`);
+  void invalidate(account, `${path}/*` as ApiPath);
 }

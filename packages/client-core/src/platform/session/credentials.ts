@@ -10,7 +10,7 @@ export type Credentials = z.output<typeof credentials>;
 
 const storedSessions = z.object({
   credentials: credentials.nullable(),
-  /** Sessions that were signed out of with no connection, and that their server has yet to hear of. */
+  /** Sessions that were signed out of with no connection, and that their server has not revoked yet. */
   toRevoke: z.array(credentials.pick({ serverUrl: true, refreshToken: true })),
 });
 export type StoredSessions = z.output<typeof storedSessions>;

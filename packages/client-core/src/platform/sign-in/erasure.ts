@@ -4,12 +4,12 @@ import { accountKeyPrefix, storagePrefix, userIdInKey } from "#platform/session/
 import type { Device } from "#platform/session/device";
 import type { Credentials } from "#platform/session/credentials";
 
-/** For someone who has chosen to sign out. Their photos go with the next `eraseOtherAccounts`. */
+/** For someone who has chosen to sign out. Their photos are erased by the next `eraseOtherAccounts`. */
 export function giveUpUnsentWrites({ storage }: Device, credentials: Credentials): Promise<void> {
   return storage.removeItem(storagePrefix(credentials) + writesKey);
 }
 
-/** Spares only unsent writes and their photos, which exist nowhere else. They wait for their author's return. */
+/** Keeps only unsent writes and their photos, which exist nowhere else, until their author signs in again. */
 export async function eraseOtherAccounts(device: Device, signedIn: Credentials | null): Promise<void> {
   const { storage, photos } = device;
   const owners = signedIn ? [signedIn.userId] : [];
