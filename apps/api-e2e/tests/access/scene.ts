@@ -91,7 +91,7 @@ export async function buildScene(server, archived, fillGroup = async (_groupId) 
 
   return {
     ...things,
-    actors: { ...people, unauthorized: visitor(server) },
+    actors: { ...people, signedOut: visitor(server) },
     ...people,
     bystander,
     group,

@@ -47,7 +47,7 @@ export function useHandOver(): ApiMutation<Api["handOver"]> {
   return useApiMutation(groupAdminApi.handOver, refetchGroup);
 }
 
-export function useDecideRequest(): ApiMutation<Api["decideRequest"]> {
+export function useAnswerRequest(): ApiMutation<Api["decideRequest"]> {
   return useApiMutation(groupAdminApi.decideRequest, refetchGroup);
 }
 

@@ -1,6 +1,6 @@
 import {
   useAllowBack,
-  useDecideRequest,
+  useAnswerRequest,
   useRemovedPeople,
   useWaitingPeople,
 } from "@watch/client-core/features/groups/admin-queries";
@@ -63,9 +63,9 @@ export function WaitingList({ group }: { group: Group }): ReactNode {
 function Request({ group, person }: PersonProps): ReactNode {
   const { userId, displayName, addressLabel, since } = person;
   const confirm = useConfirm();
-  const decision = useDecideRequest();
+  const answer = useAnswerRequest();
   const particulars = dotted(addressLabel ?? "No address given", `Asked ${dateWords(since)}`);
-  const sending = decision.isPending ? decision.variables.body.approve : undefined;
+  const sending = answer.isPending ? answer.variables.body.approve : undefined;
 
   async function decide(approve: boolean): Promise<void> {
     const question = {
@@ -74,8 +74,8 @@ function Request({ group, person }: PersonProps): ReactNode {
       confirmLabel: "Decline",
       destructive: true,
     };
-    if (decision.isPending || !(approve || (await confirm(question)))) return;
-    await decision.mutateAsync({ params: { id: group.id, userId }, body: { approve } });
+    if (answer.isPending || !(approve || (await confirm(question)))) return;
+    await answer.mutateAsync({ params: { id: group.id, userId }, body: { approve } });
     toast(approve ? `${displayName} is now a member` : `${displayName} was declined`);
   }
 
