@@ -69,7 +69,7 @@ const HALF_MADE_GROUPS = `
     or not exists (select from conversations where group_id = g.id)`;
 
 const ALERTS_AND_NEIGHBOURS = `
-  select a.id, u.email, exists (select from notices where subject_id = a.id and u.id = any(recipient_ids)) as noticed
+  select a.id, u.email, exists (select from notifications where subject_id = a.id and u.id = any(recipient_ids)) as noticed
   from alerts a left join feed_entries f on f.item_id = a.id
     left join memberships m on m.group_id = f.group_id and m.user_id <> a.sender_id
     left join users u on u.id = m.user_id`;

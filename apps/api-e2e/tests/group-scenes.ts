@@ -1,4 +1,6 @@
-import { notices } from "@watch/api/features/notifications/tables";
+import { dataOf } from "@watch/api/features/notifications/stored";
+import { notifications } from "@watch/api/features/notifications/tables";
+import { notificationWords } from "@watch/shared/rules/notification-words";
 import { ok, type Reply } from "@watch/test-utils/http";
 import type { InProcessServer } from "@watch/test-utils/in-process-server";
 import { type Person, signUp } from "@watch/test-utils/people";
@@ -21,12 +23,12 @@ export async function rolesIn(groupId: string, viewer: Person) {
   return Object.fromEntries(items.map(({ displayName, role }) => [displayName, role]));
 }
 
-/** The words of everything that the push gateway was given for this person, in alphabetical order. */
+/** The words of everything that was stored for this person, in alphabetical order. */
 export async function noticesFor(server: InProcessServer, { id }: Person) {
   await server.catchUp();
   const rows = await server.runtime.db
     .select()
-    .from(notices)
-    .where(arrayContains(notices.recipientIds, [id]));
-  return rows.map(({ body }) => body).toSorted();
+    .from(notifications)
+    .where(arrayContains(notifications.recipientIds, [id]));
+  return rows.map((row) => notificationWords(dataOf(row)).body).toSorted();
 }

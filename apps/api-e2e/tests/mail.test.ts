@@ -1,6 +1,6 @@
 import { afterEach, expect, test } from "bun:test";
 import { smtpMailer } from "@watch/api/platform/mail/mailer";
-import { GiveUp } from "@watch/api/platform/outbox/jobs";
+import { GiveUp } from "@watch/api/platform/give-up";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";
 import { openMailbox } from "@watch/test-utils/mailbox";

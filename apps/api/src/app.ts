@@ -8,7 +8,7 @@ import { responseHeaders } from "./platform/http/headers";
 import { mountRoute } from "./platform/http/mount";
 import type { HttpEnv } from "./platform/http/route";
 import { mountWebApp } from "./platform/http/web-app";
-import { mountNtfy } from "./features/notifications/ntfy/routes";
+import { mountNtfy } from "./features/notifications/channels/ntfy/routes";
 import type { Runtime } from "./platform/runtime";
 
 function errorResponse({ status, problem }: HttpError): Response {

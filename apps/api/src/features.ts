@@ -1,9 +1,9 @@
-import { announceAlert, announceEnding } from "./features/alerts/announce";
 import { endExpiredAlerts } from "./features/alerts/ending";
 import { blurEndedAlerts, eraseAlertsOf } from "./features/alerts/erasure";
 import { findLastAlert } from "./features/alerts/last-alert";
-import { mailAlert, mailEnding, mailTheUnreached } from "./features/alerts/mails";
 import { viewAlerts } from "./features/alerts/present";
+import { alertQueries } from "./features/alerts/notification-queries";
+import { refreshEndedAlerts } from "./features/alerts/notify";
 import { alertRoutes } from "./features/alerts/routes";
 import { loadAlarmNotices } from "./features/alarms/alarm-notices";
 import { alarmRoutes } from "./features/alarms/routes";
@@ -19,6 +19,8 @@ import { feedRoutes } from "./features/feed/routes";
 import { unreadFeedItems } from "./features/feed/unread";
 import { leaveEveryGroup } from "./features/groups/leaving";
 import { renameMember } from "./features/groups/member-names";
+import { groupQueries } from "./features/groups/notification-queries";
+import { notificationToggleRoutes } from "./features/groups/notification-toggles";
 import { groupRoutes } from "./features/groups/routes";
 import { resolvePersonalCode } from "./features/invitations/accepting";
 import { countOpenInvitations, deleteInvitationsFrom } from "./features/invitations/status";
@@ -29,10 +31,9 @@ import type { Route } from "./platform/http/route";
 import { mapRoutes } from "./features/map/routes";
 import { mailInvitation } from "./features/invitations/mail";
 import { invitationRoutes } from "./features/invitations/routes";
-import { deliverGroupNotice, deliverPersonalNotice } from "./features/notifications/notify";
-import { deleteOldNotifications } from "./features/notifications/list";
+import { failingChannels } from "./features/notifications/channels/channels";
+import { deleteOldNotifications, notificationJobs } from "./features/notifications/dispatch";
 import { notificationRoutes } from "./features/notifications/routes";
-import { mailTestAlert } from "./features/notifications/test-alert";
 import { chatRoutes, sendMessageCommand } from "./features/chat/routes";
 import type { Chore } from "./platform/outbox/chores";
 import type { Job } from "./platform/outbox/jobs";
@@ -50,11 +51,13 @@ import { uploadRoutes } from "./features/uploads/routes";
 export const authentication: Authentication = { identify, confirmSession };
 
 export const hooks: Hooks = {
+  health: { failingChannels },
   accounts: {
     erasers: [leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos],
     replacePhoto: swapProfilePhoto,
     renamed: renameMember,
   } satisfies AccountHooks,
+  notifications: { groups: groupQueries, alerts: alertQueries },
   groups: {
     afterCreate: createGroupChat,
     beforeDelete: deleteReportsOnlyIn,
@@ -79,6 +82,7 @@ export const routes: Route[] = [
   ...invitationRoutes,
   ...alertRoutes,
   ...notificationRoutes,
+  ...notificationToggleRoutes,
   ...uploadRoutes,
   ...reportRoutes,
   ...alarmRoutes,
@@ -91,18 +95,7 @@ export const routes: Route[] = [
 
 export const socketCommands: SocketCommand[] = [sendMessageCommand];
 
-export const jobs: Job[] = [
-  mailSignInCode,
-  mailInvitation,
-  announceAlert,
-  announceEnding,
-  mailTheUnreached,
-  mailAlert,
-  mailEnding,
-  deliverGroupNotice,
-  deliverPersonalNotice,
-  mailTestAlert,
-];
+export const jobs: Job[] = [mailSignInCode, mailInvitation, refreshEndedAlerts, ...notificationJobs];
 
 export const chores: Chore[] = [
   deleteExpiredCodes,

@@ -6,6 +6,10 @@ export interface Broadcaster {
   send<Name extends LiveEventName>(userIds: UserId[], name: Name, payload: LiveEvents[Name]): void;
   /** Closes the sockets of one session, or all of a person's. */
   disconnect(userId: UserId, sessionId?: SessionId): void;
+  /** Tells every server that shares the database, this one too, that there is something new to read in it. */
+  wakeServers(): void;
+  /** Also called after this server was cut off from the others, and may have missed a call. */
+  onWake(listener: () => void): void;
 }
 
 /** Parsing drops whatever an event's contract does not name, so a stray column cannot leak. */

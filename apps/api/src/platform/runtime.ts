@@ -2,7 +2,6 @@ import type { Logger } from "pino";
 import type { Database } from "./db/database";
 import type { Settings } from "./settings";
 import type { Mailer } from "./mail/mailer";
-import type { PushGateway } from "#features/notifications/push-gateway";
 import type { Broadcaster } from "./broadcaster";
 import type { Secrets } from "./secrets";
 
@@ -26,7 +25,6 @@ export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull
   secrets: Secrets;
   mailer: Mailer;
   hooks: Hooks;
-  push: PushGateway;
   broadcaster: Broadcaster;
   wakeOutbox(lane: string): void;
 }

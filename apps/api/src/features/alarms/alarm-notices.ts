@@ -1,13 +1,7 @@
 import type { AlarmNotice, AlarmStatus, NewAlarmNotice } from "@watch/shared/contracts/alarms";
 import type { AlarmId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
-import { screenPath } from "@watch/shared/contracts/screens";
-import {
-  alarmWords,
-  HOURS_UNTIL_UNCONFIRMED,
-  nextAlarmStatuses,
-  shownAlarmStatus,
-} from "@watch/shared/rules/alarms";
+import { HOURS_UNTIL_UNCONFIRMED, nextAlarmStatuses, shownAlarmStatus } from "@watch/shared/rules/alarms";
 import { shownName } from "@watch/shared/rules/names";
 import { subHours } from "date-fns";
 import { and, desc, eq, gt } from "drizzle-orm";
@@ -22,19 +16,13 @@ import { feedEntries } from "#features/feed/tables";
 import { memberIdsOf } from "#features/groups/audience";
 import { enterGroups, lockGroups } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
-import { notifyGroups } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { alarmNotices } from "./tables";
-
-const noticeWords: Record<AlarmStatus, string> = {
-  triggered: "Their alarm has gone off. It is not known yet whether it is real.",
-  false_alarm: "Their alarm went off, but it was a false alarm.",
-  real_incident: "Their alarm went off, and they say that it is a real incident.",
-};
 
 /** In no particular order. The caller has checked who may see them. */
 export async function loadAlarmNotices(db: Db, ids: AlarmId[], now: Date): Promise<AlarmNotice[]> {
@@ -107,13 +95,11 @@ async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: 
   const { id, ownerId, ownerName, status } = notice;
   await consumeRateLimit(tx, "alarmNoticesPerPerson", ownerId);
   emit(tx, await memberIdsOf(tx.db, notice.groupIds), "alarm:update", notice);
-  await notifyGroups(tx, notifiedGroupIds, {
-    topic: "alarm",
-    title: `${ownerName}’s alarm: ${alarmWords[status]}`,
-    body: noticeWords[status],
-    path: screenPath("MyAlarm", { noticeId: id }),
-    subjectId: id,
+  await queueNotification(tx, {
+    kind: "alarm_status",
+    params: { alarmId: id, status, ownerName },
     authorId: ownerId,
+    audience: { groupIds: notifiedGroupIds },
   });
 }
 

@@ -26,32 +26,32 @@ export function stillOpen(db: Db): SQL {
 }
 
 /** They were in one of its groups when it was sent there, and still are. */
-export function reaches(db: Db, userId: UserId | SQLWrapper, through?: SQL): SQL {
+export function reaches(db: Db, userId: UserId | SQLWrapper, alertId: SQLWrapper, through?: SQL): SQL {
   return exists(
     db
       .select({ one: sql`1` })
       .from(feedEntries)
       .innerJoin(memberships, entryReachesMember)
-      .where(and(entriesOf(alerts.id), eq(memberships.userId, userId), through)),
+      .where(and(entriesOf(alertId), eq(memberships.userId, userId), through)),
   );
 }
 
 export function visibleTo(db: Db, userId: UserId | SQLWrapper): SQL | undefined {
-  return or(eq(alerts.senderId, userId), reaches(db, userId));
+  return or(eq(alerts.senderId, userId), reaches(db, userId, alerts.id));
 }
 
 export interface AudienceFilter {
   through?: SQL;
-  /** Only those whom this widening, named by its audience sequence number, reached first. */
-  wave?: number;
+  /** Only those whose earliest entry has this audience sequence number. */
+  firstReachedAt?: number;
 }
 
 /** The neighbours whom an alert reaches now, each once, without its sender. */
 export async function audienceOf(
   db: Db,
   { id, senderId }: Pick<AlertRow, "id" | "senderId">,
-  { through, wave }: AudienceFilter = {},
-): Promise<string[]> {
+  { through, firstReachedAt }: AudienceFilter = {},
+): Promise<UserId[]> {
   const everyone = db
     .select({ userId: memberships.userId })
     .from(feedEntries)
@@ -59,9 +59,9 @@ export async function audienceOf(
     .where(and(entriesOf(id), through))
     .$dynamic();
   const reached = (
-    wave === undefined
+    firstReachedAt === undefined
       ? everyone
-      : everyone.groupBy(memberships.userId).having(eq(min(feedEntries.audienceSeq), wave))
+      : everyone.groupBy(memberships.userId).having(eq(min(feedEntries.audienceSeq), firstReachedAt))
   ).as("reached");
   const { ids } = await db
     .select({ ids: idList(reached.userId) })
@@ -70,7 +70,7 @@ export async function audienceOf(
   return ids.filter((userId) => userId !== senderId);
 }
 
-export function withSender({ senderId }: Pick<AlertRow, "senderId">, userIds: UserId[]): string[] {
+export function withSender({ senderId }: Pick<AlertRow, "senderId">, userIds: UserId[]): UserId[] {
   return senderId ? [senderId, ...userIds] : userIds;
 }
 

@@ -3,29 +3,29 @@ import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds } from "date-fns";
 import { and, eq, isNull, not } from "drizzle-orm";
+import { forgetAlertMails } from "#features/notifications/channels/mail";
 import { takeSeq } from "#platform/db/sequence";
 import { conflict } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
-import { queueAnnouncement } from "./announce";
+import { notifyNeighbours } from "./notify";
 import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockOwnAlert, revise } from "./revising";
 import { loadAlert, viewAlert } from "./present";
 import { addToGroups, positionColumns } from "./raise";
 import { addressed, enterOpenGroups } from "./send";
-import { alertClosures, alertMails, alertResponses, type AlertRow } from "./tables";
+import { alertClosures, alertResponses, type AlertRow } from "./tables";
 
-/** Returns the people whom the added groups reach for the first time. */
-async function widen(tx: Transaction, row: AlertRow, groupIds: GroupId[]): Promise<string[]> {
-  if (groupIds.length === 0 || row.drill) return [];
+/** Returns the audience sequence number of the added groups, if any of them is new to the alert. */
+async function addGroups(tx: Transaction, row: AlertRow, groupIds: GroupId[]): Promise<number | undefined> {
+  if (groupIds.length === 0 || row.drill) return undefined;
   const present = (await loadAlert(tx.db, row.id)).groupIds;
   const added = groupIds.filter((groupId) => !present.includes(groupId));
-  if (added.length === 0) return [];
-  const wave = await takeSeq(tx.db);
-  await addToGroups(tx, row, added, wave);
-  await queueAnnouncement(tx, row, wave);
-  return audienceOf(tx.db, row, { wave });
+  if (added.length === 0) return undefined;
+  const audienceSeq = await takeSeq(tx.db);
+  await addToGroups(tx, row, added, audienceSeq);
+  return audienceSeq;
 }
 
 export function changeAlert(
@@ -44,7 +44,8 @@ export function changeAlert(
       await consumeRateLimit(tx, "alertChangesPerAlert", alertId);
 
       const toldBefore = withSender(row, await audienceOf(tx.db, row));
-      const newcomers = await widen(tx, row, openGroupIds);
+      const addedAt = await addGroups(tx, row, openGroupIds);
+      const newcomers = addedAt ? await audienceOf(tx.db, row, { firstReachedAt: addedAt }) : [];
       await revise(tx, alertId, {
         ...(change.lat !== undefined && positionColumns(change, tx.now)),
         kind,
@@ -58,6 +59,7 @@ export function changeAlert(
       const alert = await loadAlert(tx.db, alertId);
       emit(tx, newcomers, "alert:new", alert);
       emit(tx, toldBefore, "alert:update", alert);
+      if (addedAt) await notifyNeighbours(tx, alert, addedAt);
       return addressed(await viewAlert(tx.db, userId, alertId), groupIds);
     },
     { urgent: true },
@@ -72,7 +74,6 @@ async function startResponsesAfresh({ db }: Transaction, row: AlertRow): Promise
   const ofThisAlert = eq(alertResponses.alertId, row.id);
   const unanswered = and(isNull(alertResponses.answer), not(alertResponses.called112));
   await db.delete(alertResponses).where(and(ofThisAlert, row.outcome ? undefined : unanswered));
-  await db.delete(alertMails).where(eq(alertMails.alertId, row.id));
   await db.delete(alertClosures).where(eq(alertClosures.alertId, row.id));
   const standing = await db.$count(alertResponses, ofThisAlert);
   return {
@@ -108,8 +109,10 @@ export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId):
         reopenedAt: tx.now,
         expiresAt: addMilliseconds(tx.now, alertTiming.endsByItselfAfterMs),
       });
-      emit(tx, withSender(row, audience), "alert:new", await loadAlert(tx.db, alertId));
-      await queueAnnouncement(tx, row);
+      await forgetAlertMails(tx, alertId);
+      const alert = await loadAlert(tx.db, alertId);
+      emit(tx, withSender(row, audience), "alert:new", alert);
+      await notifyNeighbours(tx, alert);
       return viewAlert(tx.db, userId, alertId);
     },
     { urgent: true },

@@ -1,13 +1,14 @@
-import { randomUUID } from "node:crypto";
-import type { AlertView, NewClosure } from "@watch/shared/contracts/alerts";
+import { alertApi, type AlertView, type NewClosure } from "@watch/shared/contracts/alerts";
+import { feedApi } from "@watch/shared/contracts/feed";
+import { mapApi } from "@watch/shared/contracts/map";
+import { pathOf } from "@watch/shared/contracts/paths";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { eq } from "drizzle-orm";
 import { invalid } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
 import { logAdminAction } from "#features/groups/admin-log";
 import { enterGroup } from "#features/groups/gate";
-import { deliverPersonalNotice } from "#features/notifications/notify";
-import { enqueue } from "#platform/outbox/jobs";
+import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
@@ -15,7 +16,6 @@ import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockAlert, revise } from "./revising";
 import { viewAlert } from "./present";
 import { alertClosures } from "./tables";
-import { noticeAbout } from "./words";
 
 /** Takes an alert off one group's screens. It stays active for its sender and for other groups. */
 export function closeAlertForGroup(
@@ -41,15 +41,21 @@ export function closeAlertForGroup(
     await logAdminAction(tx, groupId, userId, "alert_closed");
 
     const userIds = await audienceOf(tx.db, alert, { through: eq(feedEntries.groupId, groupId) });
-    const paths = ["/alerts", `/alerts/${alertId}`, "/feed", "/map/pins", `/groups/${groupId}/feed`];
-    invalidate(tx, withSender(alert, userIds), ...paths);
-    const notice = noticeAbout(alert, {
-      // A notice is erased with one account only, so it names one person.
-      title: `A coordinator closed ${alert.senderName}'s alert for your group`,
-      body: "This is not an all-clear. Open it to read why.",
+    invalidate(
+      tx,
+      withSender(alert, userIds),
+      pathOf(alertApi.list),
+      pathOf(alertApi.read, { id: alertId }),
+      pathOf(feedApi.home),
+      pathOf(feedApi.group, { id: groupId }),
+      pathOf(mapApi.pins),
+    );
+    await queueNotification(tx, {
+      kind: "alert_closed",
+      params: { alertId, senderName: alert.senderName },
+      authorId: alert.senderId,
+      audience: { userIds: userIds.filter((id) => id !== userId), groupIds: [groupId] },
     });
-    const payload = { ...notice, id: randomUUID(), groupIds: [groupId] };
-    await enqueue(tx, deliverPersonalNotice, [{ payload, userIds: userIds.filter((id) => id !== userId) }]);
     return viewAlert(tx.db, userId, alertId);
   });
 }

@@ -6,7 +6,7 @@ import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
-import { queueEnding } from "./announce";
+import { notifyNeighbours } from "./notify";
 import { audienceOf, isActive, withSender } from "./audience";
 import { lockAlert, lockOwnAlert, revise } from "./revising";
 import { loadAlert, viewAlert } from "./present";
@@ -16,8 +16,9 @@ import { type AlertRow, alerts } from "./tables";
 export async function endAlert(tx: Transaction, row: AlertRow, outcome: AlertOutcome): Promise<void> {
   if (row.outcome) return;
   await revise(tx, row.id, { outcome, resolvedAt: row.expiresAt < tx.now ? row.expiresAt : tx.now });
-  emit(tx, withSender(row, await audienceOf(tx.db, row)), "alert:update", await loadAlert(tx.db, row.id));
-  await queueEnding(tx, row);
+  const alert = await loadAlert(tx.db, row.id);
+  emit(tx, withSender(row, await audienceOf(tx.db, row)), "alert:update", alert);
+  await notifyNeighbours(tx, alert);
 }
 
 export function resolveAlert(

@@ -5,7 +5,8 @@ import type { Db } from "#platform/db/database";
 import { feedEntries } from "#features/feed/tables";
 import type { LastAlert } from "#features/groups/hooks";
 import { memberships } from "#features/groups/tables";
-import { alertMails, alertResponses, alerts } from "./tables";
+import { alertMails } from "#features/notifications/tables";
+import { alertResponses, alerts } from "./tables";
 
 /** For a group's roster and summary. Any response from a member means that their app got the alert. */
 export async function findLastAlert(

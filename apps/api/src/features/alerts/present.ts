@@ -104,6 +104,10 @@ const partColumns = {
     order by help.called_112 desc, help.answer, help.responded_at, help.user_id))`,
 };
 
+export function loadAlertRow(db: Db, alertId: AlertId): Promise<AlertRow> {
+  return db.select().from(alerts).where(eq(alerts.id, alertId)).then(onlyRow);
+}
+
 /** The alert as it goes to everyone. */
 export async function loadAlert(db: Db, alertId: AlertId): Promise<Alert> {
   const parts = await db
@@ -119,7 +123,7 @@ function alertsSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
     .select({
       ...partColumns,
       response: alertResponses,
-      isOpenForThem: sql<boolean>`${reaches(db, viewerId, stillOpen(db))}`,
+      isOpenForThem: sql<boolean>`${reaches(db, viewerId, alerts.id, stillOpen(db))}`,
     })
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.senderId))

@@ -8,7 +8,7 @@ import { feedEntries } from "#features/feed/tables";
 import { memberIdsOf } from "#features/groups/audience";
 import type { UserRow } from "#features/accounts/tables";
 import { emit, type Transaction } from "#platform/transaction";
-import { queueAnnouncement } from "./announce";
+import { notifyNeighbours } from "./notify";
 import { presentAlert, presentResponse } from "./present";
 import { type AlertRow, alerts } from "./tables";
 
@@ -70,7 +70,7 @@ export async function raiseAlert(tx: Transaction, sender: UserRow, input: Raisin
 
   await db.insert(alerts).values(row);
   await addToGroups(tx, row, groupIds, seq);
-  await queueAnnouncement(tx, row, seq);
+  await notifyNeighbours(tx, alert, seq);
   return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
 }
 

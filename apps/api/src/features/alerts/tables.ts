@@ -96,13 +96,6 @@ export const alertResponses = pgTable(
   ],
 );
 
-/** Who is being e-mailed about an alert. Those whose mail went are later mailed how it ended. */
-export const alertMails = pgTable(
-  "alert_mails",
-  { alertId: alertId(), userId: ownerId(), sent: boolean().notNull().default(false) },
-  (table) => [primaryKey({ columns: [table.alertId, table.userId] }), index().on(table.userId)],
-);
-
 export const alertReplies = pgTable(
   "alert_replies",
   {

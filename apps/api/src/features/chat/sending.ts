@@ -1,6 +1,5 @@
 import type { ChatMessage, NewChatMessage } from "@watch/shared/contracts/chat";
 import type { UserId } from "@watch/shared/contracts/ids";
-import { screenPath } from "@watch/shared/contracts/screens";
 import { and, eq, ne } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import { onlyRow } from "#platform/db/rows";
@@ -10,7 +9,7 @@ import { newId } from "#platform/ids";
 import type { UserRow } from "#features/accounts/tables";
 import { enterGroup } from "#features/groups/gate";
 import { haveGroupInCommon } from "#features/groups/sharing";
-import { notifyGroups, notifyPeople } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
@@ -63,18 +62,14 @@ async function storeMessage(
   const message = presentMessage(row, author);
   const readers = await readersOf(db, chat);
   emit(tx, readers, "message:new", message);
-  const notification = {
-    topic: "chat",
-    title: groupName ?? message.authorName,
-    body: groupName ? `New message from ${message.authorName}` : "New message",
-    path: screenPath("Conversation", { conversationId }),
-    subjectId: conversationId,
+  await queueNotification(tx, {
+    kind: "chat_message",
+    params: { conversationId, groupName: groupName ?? null, authorName: message.authorName },
     authorId: userId,
-  } as const;
-  const others = readers.filter((readerId) => readerId !== userId);
-  await (chat.groupId
-    ? notifyGroups(tx, [chat.groupId], notification)
-    : notifyPeople(tx, others, notification));
+    audience: chat.groupId
+      ? { groupIds: [chat.groupId] }
+      : { userIds: readers.filter((readerId) => readerId !== userId) },
+  });
   return message;
 }
 

@@ -1,8 +1,7 @@
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import type { NotificationContent } from "@watch/shared/contracts/notifications";
+import type { AboutGroup } from "@watch/shared/rules/notification-kinds";
 import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
-import { screenPath } from "@watch/shared/contracts/screens";
 import { and, not, type SQL, sql } from "drizzle-orm";
 import { amongIds, idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
@@ -43,26 +42,7 @@ export async function invalidateForMembers(tx: Transaction, groupId: GroupId): P
   await invalidateForCoordinators(tx, groupId);
 }
 
-/** A notification about the group itself, which opens it. */
-export function aboutGroup(
-  { id, name }: Pick<GroupRow, "id" | "name">,
-  body: string,
-  authorId: UserId | null = null,
-): Omit<NotificationContent, "rings"> {
-  return {
-    topic: "group",
-    title: name,
-    body,
-    path: screenPath("Group", { groupId: id }),
-    subjectId: id,
-    authorId,
-  };
-}
-
-/** The same for someone who is not in the group, and so cannot open it. */
-export function aboutClosedGroup(
-  group: Pick<GroupRow, "id" | "name">,
-  body: string,
-): Omit<NotificationContent, "rings"> {
-  return { ...aboutGroup(group, body), path: screenPath("Groups") };
+/** The params of a notification about the group itself. */
+export function aboutGroup({ id, name }: Pick<GroupRow, "id" | "name">): AboutGroup {
+  return { groupId: id, groupName: name };
 }

@@ -7,7 +7,7 @@ import { omit, pickBy } from "es-toolkit";
 import { createOnce } from "#platform/create-once";
 import { onlyRow } from "#platform/db/rows";
 import { newId } from "#platform/ids";
-import { notifyGroups } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
@@ -66,11 +66,6 @@ function actionsIn(change: GroupChange): AdminAction[] {
   return actions;
 }
 
-const archiveNews = {
-  archived: "This group has been archived. It will carry no more alerts. In an emergency, call 112.",
-  unarchived: "This group is open again, and carries alerts as before.",
-};
-
 /** Only what differs is written, logged and notified, so sending the same change twice has no second effect. */
 export function changeGroup(
   runtime: Runtime,
@@ -94,8 +89,12 @@ export function changeGroup(
     for (const action of actions) await logAdminAction(tx, groupId, userId, action);
     if (isNewNotice) await setPinnedNotice(tx, changed, userId, pinnedNotice || null);
     if (change.archived !== undefined) {
-      const news = archiveNews[change.archived ? "archived" : "unarchived"];
-      await notifyGroups(tx, [groupId], aboutGroup(changed, news, userId));
+      await queueNotification(tx, {
+        kind: change.archived ? "group_archived" : "group_unarchived",
+        params: aboutGroup(changed),
+        authorId: userId,
+        audience: { groupIds: [groupId] },
+      });
     }
     await (actions.length > 0 || isNewNotice ? invalidateForMembers : invalidateForCoordinators)(tx, groupId);
     return readGroupIn(tx, userId, groupId);

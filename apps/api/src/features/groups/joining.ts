@@ -1,10 +1,9 @@
 import type { GroupPreview, Joining, JoinOutcome } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import { screenPath } from "@watch/shared/contracts/screens";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, not } from "drizzle-orm";
 import { forbidden, notFound, type HttpError } from "#platform/errors";
-import { notifyGroups } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
 import type { UserRow } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
@@ -104,9 +103,12 @@ export function joinGroup(
       await invitation?.accept();
       await addMembership(tx, group, userId, { addressLabel: addressLabel || invitation?.addressLabel });
     }
-    const news = `${shownName(user.displayName)} ${mustWait ? "asks to join" : "has joined"}.`;
-    const notification = { ...aboutGroup(group, news, userId), path: screenPath("Roster", { groupId }) };
-    await notifyGroups(tx, [groupId], notification, { coordinatorsOnly: true });
+    await queueNotification(tx, {
+      kind: mustWait ? "join_requested" : "member_joined",
+      params: { ...aboutGroup(group), memberName: shownName(user.displayName) },
+      authorId: userId,
+      audience: { groupIds: [groupId], coordinatorsOnly: true },
+    });
     await invalidateForCoordinators(tx, groupId);
     return mustWait
       ? { ...group, membership: "pending" }

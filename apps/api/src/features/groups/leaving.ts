@@ -5,11 +5,11 @@ import { and, eq, ne } from "drizzle-orm";
 import { addTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import { conflict } from "#platform/errors";
-import { notifyPeople } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { aboutClosedGroup, isCoordinator, invalidateForCoordinators } from "./audience";
+import { aboutGroup, isCoordinator, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { requireOtherCoordinator, lastCoordinator, deleteMemberships } from "./membership";
 import { waitingFor } from "./requests";
@@ -39,11 +39,11 @@ async function deleteWithLastMember(tx: Transaction, group: GroupRow, lastMember
   if (requests.length === 0) return;
   const waitingIds = requests.map(({ userId }) => userId);
   invalidate(tx, waitingIds, pathOf(groupApi.myRequests));
-  await notifyPeople(
-    tx,
-    waitingIds,
-    aboutClosedGroup(group, "The group that you asked to join has been deleted."),
-  );
+  await queueNotification(tx, {
+    kind: "group_deleted",
+    params: aboutGroup(group),
+    audience: { userIds: waitingIds },
+  });
 }
 
 /** For its only member this is the way to leave, so it works in an archived group. */

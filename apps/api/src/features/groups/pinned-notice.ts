@@ -4,7 +4,7 @@ import type { GroupId, PinnedNoticeId, UserId } from "@watch/shared/contracts/id
 import { pathOf } from "@watch/shared/contracts/paths";
 import { eq } from "drizzle-orm";
 import { newId } from "#platform/ids";
-import { notifyGroups } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
@@ -33,7 +33,12 @@ export async function setPinnedNotice(
     .update(memberships)
     .set({ readPinnedNoticeId: columns.pinnedNoticeId })
     .where(membershipOf(group.id, userId));
-  await notifyGroups(tx, [group.id], aboutGroup(group, `Pinned notice: ${text}`, userId));
+  await queueNotification(tx, {
+    kind: "notice_pinned",
+    params: { ...aboutGroup(group), text },
+    authorId: userId,
+    audience: { groupIds: [group.id] },
+  });
 }
 
 /** Does nothing if the notice has been replaced meanwhile. */

@@ -5,19 +5,16 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { mapPage, seqBefore, toPage } from "#platform/db/paging";
 import { nextSeq } from "#platform/db/sequence";
-import { notifyPeople } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { aboutClosedGroup } from "./audience";
+import { aboutGroup } from "./audience";
 import { enterGroup, viewGroup } from "./gate";
 import { replaceCode } from "./groups";
 import { findMember, deleteMemberships, rowFor } from "./membership";
 import { removals } from "./tables";
-
-// Otherwise they would go on counting on this group in an emergency.
-const noMoreAlerts = "Your alerts no longer reach this group, nor its alerts you.";
 
 /** The actor is another coordinator, so the group keeps one. */
 export function removeMember(
@@ -37,8 +34,11 @@ export function removeMember(
     }
     await logAdminAction(tx, groupId, actorId, movedOut ? "moved_out" : "removed", { subjectId: userId });
     if (regenerateCode) await replaceCode(tx, groupId, actorId);
-    const news = movedOut ? "A coordinator has marked you as moved out." : "A coordinator has removed you.";
-    await notifyPeople(tx, [userId], aboutClosedGroup(group, `${news} ${noMoreAlerts}`));
+    await queueNotification(tx, {
+      kind: movedOut ? "member_moved_out" : "member_removed",
+      params: aboutGroup(group),
+      audience: { userIds: [userId] },
+    });
   });
 }
 
@@ -81,6 +81,10 @@ export function allowBack(
       .returning();
     if (deleted.length === 0) return;
     await logAdminAction(tx, groupId, actorId, "allowed_back", { subjectId: userId });
-    await notifyPeople(tx, [userId], aboutClosedGroup(group, "You may join again, with the group's code."));
+    await queueNotification(tx, {
+      kind: "member_allowed_back",
+      params: aboutGroup(group),
+      audience: { userIds: [userId] },
+    });
   });
 }

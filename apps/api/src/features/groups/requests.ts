@@ -10,12 +10,12 @@ import type { Db } from "#platform/db/database";
 import { mapPage, seqAfter, toPage } from "#platform/db/paging";
 import { nextSeq } from "#platform/db/sequence";
 import { notFound } from "#platform/errors";
-import { notifyPeople } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { aboutClosedGroup, aboutGroup, invalidateForCoordinators } from "./audience";
+import { aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups, viewGroup } from "./gate";
 import { addMembership, rowFor } from "./membership";
 import { groups, joinRequests } from "./tables";
@@ -115,10 +115,18 @@ export function decideRequest(
     }
     if (approve) {
       await addMembership(tx, group, userId, { addressLabel: request.addressLabel });
-      await notifyPeople(tx, [userId], aboutGroup(group, "Your request was approved. You are now a member."));
+      await queueNotification(tx, {
+        kind: "join_approved",
+        params: aboutGroup(group),
+        audience: { userIds: [userId] },
+      });
     } else {
       await tx.db.update(joinRequests).set({ declined: true }).where(theirs);
-      await notifyPeople(tx, [userId], aboutClosedGroup(group, "Your request to join was declined."));
+      await queueNotification(tx, {
+        kind: "join_declined",
+        params: aboutGroup(group),
+        audience: { userIds: [userId] },
+      });
       invalidate(tx, [userId], pathOf(groupApi.myRequests));
     }
     await logAdminAction(tx, groupId, actorId, approve ? "approved" : "declined", { subjectId: userId });

@@ -9,7 +9,7 @@ import { eq } from "drizzle-orm";
 import { OperatorError } from "#platform/operator-error";
 import { onlyRow } from "#platform/db/rows";
 import { invalid } from "#platform/errors";
-import { notifyPeople } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
@@ -20,11 +20,6 @@ import { leave } from "./leaving";
 import { addMembership, findMember, requireOtherCoordinator, membershipOf, rowFor } from "./membership";
 import { labelWithKeys } from "./roster-keys";
 import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
-
-const roleNews: Record<GroupRole, string> = {
-  coordinator: "You are now a coordinator of this group.",
-  member: "You are no longer a coordinator of this group. You are still a member.",
-};
 
 /** A null actor is the server's operator. */
 async function setRole(
@@ -42,7 +37,11 @@ async function setRole(
   if (userId === actorId) return logAdminAction(tx, group.id, actorId, "stepped_down");
   const action = actorId === null ? "appointed" : role === "coordinator" ? "promoted" : "demoted";
   await logAdminAction(tx, group.id, actorId, action, { subjectId: userId });
-  await notifyPeople(tx, [userId], aboutGroup(group, roleNews[role]));
+  await queueNotification(tx, {
+    kind: role === "coordinator" ? "member_promoted" : "member_demoted",
+    params: aboutGroup(group),
+    audience: { userIds: [userId] },
+  });
 }
 
 /** Promoting someone and stepping down count as handing over, so they work in an archived group. */

@@ -1,7 +1,9 @@
-import type { GroupId, NotificationId, SessionId, UserId } from "@watch/shared/contracts/ids";
+import type { AlertId, GroupId, NotificationId, SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationTopic } from "@watch/shared/contracts/notifications";
-import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { NotificationKind } from "@watch/shared/rules/notification-kinds";
+import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { sessions } from "#features/accounts/session-tables";
+import { alerts } from "#features/alerts/tables";
 import { seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
@@ -19,23 +21,25 @@ export const pushTokens = pgTable(
 );
 
 /** One row however many people it went to, so that telling 2,000 is one write. */
-export const notices = pgTable(
-  "notices",
+export const notifications = pgTable(
+  "notifications",
   {
     id: uuid().$type<NotificationId>().primaryKey(),
+    /** The order in which they were stored. */
     seq: seq().notNull(),
+    kind: text().$type<NotificationKind>().notNull(),
+    params: jsonb().notNull(),
     recipientIds: uuid().$type<UserId>().array().notNull(),
-    /** A recipient keeps it only while they are in one of these. Empty for a personal notice. */
+    /** A recipient keeps it only while they are in one of these. Empty if it depends on no group. */
     groupIds: uuid().$type<GroupId>().array().notNull(),
+    /** Taken when it was queued. A membership that began later does not count. */
+    audienceSeq: seq().notNull(),
+    // These two follow from the kind and params. They are columns so that they can be indexed.
     topic: text().$type<NotificationTopic>().notNull(),
-    title: text().notNull(),
-    body: text().notNull(),
-    path: text().notNull(),
     subjectId: uuid().notNull(),
     authorId: uuid()
       .$type<UserId>()
       .references(() => users.id, { onDelete: "cascade" }),
-    rings: boolean().notNull(),
     createdAt: timestampColumn().notNull(),
   },
   (table) => [
@@ -46,7 +50,32 @@ export const notices = pgTable(
   ],
 );
 
-export const noticeReaders = pgTable("notice_readers", {
+/** Those that have been sent to open apps. Updating the notification instead would index its recipients again. */
+export const pushedNotifications = pgTable("pushed_notifications", {
+  notificationId: uuid()
+    .$type<NotificationId>()
+    .primaryKey()
+    .references(() => notifications.id, { onDelete: "cascade" }),
+});
+
+/** Who is being e-mailed about an alert. Those whose mail went are later mailed how it ended. */
+export const alertMails = pgTable(
+  "alert_mails",
+  {
+    alertId: uuid()
+      .$type<AlertId>()
+      .notNull()
+      .references(() => alerts.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .$type<UserId>()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    sent: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.alertId, table.userId] }), index().on(table.userId)],
+);
+
+export const notificationReaders = pgTable("notification_readers", {
   userId: uuid()
     .$type<UserId>()
     .primaryKey()

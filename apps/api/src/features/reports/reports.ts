@@ -3,8 +3,7 @@ import type { Page } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
 import type { NewReport, Report, ReportListQuery, ReportStatus } from "@watch/shared/contracts/reports";
 import { reportApi } from "@watch/shared/contracts/reports";
-import { screenPath } from "@watch/shared/contracts/screens";
-import { actionToManage, categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
+import { actionToManage, occurredAtFault } from "@watch/shared/rules/reports";
 import { and, eq, sql } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
@@ -16,7 +15,7 @@ import { addToFeeds, fillPage, idsOfType, invalidateFeeds, pageOfEntries } from 
 import { feedEntries } from "#features/feed/tables";
 import { memberIdsOf } from "#features/groups/audience";
 import { enterGroups, lockGroups } from "#features/groups/gate";
-import { notifyGroups } from "#features/notifications/notify";
+import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
@@ -97,14 +96,11 @@ export function postReport(runtime: Runtime, userId: UserId, input: NewReport): 
 async function announce(tx: Transaction, report: Report): Promise<void> {
   const { id, groupIds, category, authorId, authorName } = report;
   emit(tx, await memberIdsOf(tx.db, groupIds), "report:new", report);
-  await notifyGroups(tx, groupIds, {
-    topic: "report",
-    title: `New report: ${categoryWords[category]}`,
-    // Not the description, in which people write addresses.
-    body: `${authorName} has posted a report. Open it to see what happened and where.`,
-    path: screenPath("Report", { reportId: id }),
-    subjectId: id,
+  await queueNotification(tx, {
+    kind: "report_posted",
+    params: { reportId: id, category, authorName },
     authorId,
+    audience: { groupIds },
   });
 }
 

@@ -5,6 +5,12 @@ import { HttpError } from "#platform/errors";
 import { freeBytes } from "#platform/files/disk-space";
 import type { Runtime } from "#platform/runtime";
 
+declare module "#platform/runtime" {
+  interface Hooks {
+    health: { failingChannels(runtime: Runtime): string[] };
+  }
+}
+
 /** The database takes disk space 16 MB at a time. */
 const LEAST_FREE_BYTES = 20 * 1024 * 1024;
 const DATABASE_WAIT_MS = 5000;
@@ -19,7 +25,7 @@ async function databaseTakesWrites({ urgentDb }: Runtime): Promise<boolean> {
     .finally(() => answered.abort());
 }
 
-/** A failing mail server only degrades it: alerts still reach open apps, and the mail waits. */
+/** A failing channel only degrades it: alerts still reach open apps, and the channel tries again. */
 export async function checkHealth(runtime: Runtime): Promise<Health> {
   if ((await freeBytes(runtime.settings.dataDir)) < LEAST_FREE_BYTES || runtime.diskWasFull()) {
     throw new HttpError(503, { code: "disk_full", message: "The server's disk is full." });
@@ -27,8 +33,9 @@ export async function checkHealth(runtime: Runtime): Promise<Health> {
   if (!(await databaseTakesWrites(runtime))) {
     throw new HttpError(503, { code: "database_down", message: "The server cannot write to its database." });
   }
-  if (runtime.mailer.isFailing()) return { status: "degraded", mail: "failing" };
-  return { status: "ok", mail: runtime.settings.smtp ? "ok" : "terminal" };
+  const failing = runtime.hooks.health.failingChannels(runtime);
+  if (failing.includes("mail")) return { status: "degraded", mail: "failing" };
+  return { status: failing.length > 0 ? "degraded" : "ok", mail: runtime.settings.smtp ? "ok" : "terminal" };
 }
 
 export function describeServer({ settings, publicUrl }: Runtime): ServerFacts {

@@ -1,5 +1,5 @@
 import { createTransport } from "nodemailer";
-import { GiveUp } from "#platform/outbox/jobs";
+import { GiveUp } from "#platform/give-up";
 
 /** Plain text only, so that nothing a user wrote can become markup. */
 export interface Mail {
@@ -19,15 +19,15 @@ export interface Mailer {
 export const MAIL_CONNECTIONS = 5;
 
 /** Mail servers also answer 5xx for a missing login, a refusal to relay and a sender's spent allowance. */
-const mendable = /^530|relay|sending (limit|quota)|rate limit/i;
+const temporaryErrors = /^530|relay|sending (limit|quota)|rate limit/i;
 
-/** A 5xx about this recipient or message is final. What is about us, such as a failed login, can be mended. */
+/** A 5xx about this recipient or message is final. One about our own set-up, such as a failed login, is not. */
 function isFinal(error: unknown): boolean {
   if (!(error instanceof Error && "response" in error && "command" in error)) return false;
   const response = String(error.response);
   return (
     response.startsWith("5") &&
-    !mendable.test(response) &&
+    !temporaryErrors.test(response) &&
     ["RCPT TO", "DATA"].includes(String(error.command))
   );
 }

@@ -9,15 +9,15 @@ export function startChores(
   runtime: Runtime,
   chores: Chore[],
 ): { runAll(): Promise<void>; stop(): Promise<void> } {
-  let round = Promise.resolve();
+  let running = Promise.resolve();
 
   function runAll(): Promise<void> {
     for (const chore of chores) {
-      round = round
+      running = running
         .then(() => chore(runtime))
         .catch((error: unknown) => runtime.log.error({ err: error, chore: chore.name }, "chore failed"));
     }
-    return round;
+    return running;
   }
 
   const timer = setInterval(() => void runAll(), EVERY_MS);
@@ -26,7 +26,7 @@ export function startChores(
     runAll,
     stop: () => {
       clearInterval(timer);
-      return round;
+      return running;
     },
   };
 }

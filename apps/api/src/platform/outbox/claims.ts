@@ -1,7 +1,8 @@
 import { addMilliseconds } from "date-fns";
 import { and, eq, inArray, lte, notInArray, sql } from "drizzle-orm";
+import { GiveUp } from "#platform/give-up";
 import type { Runtime } from "#platform/runtime";
-import { GiveUp, type Job, type Lane, priorities } from "./jobs";
+import { type Job, type Lane, priorities } from "./jobs";
 import { outbox } from "./tables";
 
 export type Claim = typeof outbox.$inferSelect;
@@ -56,7 +57,7 @@ function retryDelayMs({ rank, attempts }: Claim): number {
 }
 
 /** Runs a claimed job, then removes it or sets its next try. */
-export async function carryOut(runtime: Runtime, job: Job, claim: Claim): Promise<void> {
+export async function runClaimed(runtime: Runtime, job: Job, claim: Claim): Promise<void> {
   const { db, clock, log } = runtime;
   const isThisRow = eq(outbox.id, claim.id);
   try {

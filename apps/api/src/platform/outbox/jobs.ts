@@ -8,8 +8,11 @@ import { outbox } from "./tables";
 export const priorities = ["signIn", "alert", "ordinary", "bulk"] as const;
 export type Priority = (typeof priorities)[number];
 
-/** Each lane has its own workers, so a slow mail server holds up nothing else. */
-export type Lane = "mail" | "local";
+/**
+ * Each lane that a job names has its own workers, so a slow mail server holds up nothing else.
+ * `local` is for jobs that need only the database.
+ */
+export type Lane = string;
 
 /** Something to do after a commit, at least once, whatever crashes. Its payload is stored as JSON. */
 export interface Job<Payload = unknown> {
@@ -22,15 +25,16 @@ export interface Job<Payload = unknown> {
   onGiveUp?(runtime: Runtime, payload: Payload): Promise<void>;
 }
 
-/** Thrown by a job when trying again cannot help. */
-export class GiveUp extends Error {}
-
 /** Queues the job once for each payload, as part of the transaction. */
 export async function enqueue<Payload>(
   tx: Transaction,
   job: Job<Payload>,
   payloads: Payload[],
-  { dueAt = tx.now, priority = job.priority }: { dueAt?: Date; priority?: Priority } = {},
+  {
+    dueAt = tx.now,
+    priority = job.priority,
+    giveUpAfterMs = job.giveUpAfterMs,
+  }: { dueAt?: Date; priority?: Priority; giveUpAfterMs?: number } = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
   const shared = {
@@ -38,7 +42,7 @@ export async function enqueue<Payload>(
     lane: job.lane,
     rank: priorities.indexOf(priority),
     dueAt,
-    giveUpAt: addMilliseconds(dueAt, job.giveUpAfterMs),
+    giveUpAt: addMilliseconds(dueAt, giveUpAfterMs),
   };
   // One row for each payload, with one parameter however many there are.
   await tx.db

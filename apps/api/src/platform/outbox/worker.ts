@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { MAIL_CONNECTIONS } from "#platform/mail/mailer";
 import type { Runtime } from "#platform/runtime";
-import { carryOut, type Claim, claimDue, LEASE_MS, renewLeases } from "./claims";
+import { runClaimed, type Claim, claimDue, LEASE_MS, renewLeases } from "./claims";
 import type { Job, Lane } from "./jobs";
 
 export interface OutboxWorker {
@@ -15,17 +15,20 @@ export interface OutboxWorker {
 type LaneWorker = Omit<OutboxWorker, "wake"> & { wake(): void };
 
 const POLL_MS = 500;
-/** Invitations that a mail server dawdles over must not take every connection. */
-const RESERVED_MAIL_WORKERS = 2;
 
 /** Of a lane's `width` workers, the last `reserved` take only sign-in codes and alerts. */
-function startLane(
-  runtime: Runtime,
-  jobs: Job[],
-  lane: Lane,
-  width: number,
-  reserved: number = 0,
-): LaneWorker {
+interface LaneSize {
+  width: number;
+  reserved: number;
+}
+
+/** Invitations that a slow mail server holds must not take every connection. */
+const laneSizes: Record<Lane, LaneSize> = { mail: { width: MAIL_CONNECTIONS, reserved: 2 } };
+/** Any other lane runs one job at a time, so that notifications keep their order. */
+const oneAtATime: LaneSize = { width: 1, reserved: 0 };
+
+function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
+  const { width, reserved } = laneSizes[lane] ?? oneAtATime;
   const running = new Map<number, Promise<void>>();
   let claiming: Promise<void> | undefined;
   let woken = false;
@@ -37,7 +40,7 @@ function startLane(
     const job = jobs.find(({ name }) => name === claim.job);
     // A newer server that shares the database queued it, and will claim it when the lease ends.
     if (!job) return;
-    const finished = carryOut(runtime, job, claim)
+    const finished = runClaimed(runtime, job, claim)
       .catch(report)
       .finally(() => {
         running.delete(claim.id);
@@ -94,17 +97,16 @@ function startLane(
 }
 
 export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
-  // One at a time, so that notices keep their order.
-  const local = startLane(runtime, jobs, "local", 1);
-  const mail = startLane(runtime, jobs, "mail", MAIL_CONNECTIONS, RESERVED_MAIL_WORKERS);
+  // `local` comes first for `drain`, since its jobs queue those of the other lanes.
+  const names = new Set(["local", ...jobs.map(({ lane }) => lane)]);
+  const lanes = new Map([...names].map((lane) => [lane, startLane(runtime, jobs, lane)]));
   return {
-    wake: (lane) => ({ local, mail })[lane].wake(),
+    wake: (lane) => lanes.get(lane)?.wake(),
     drain: async () => {
-      await local.drain();
-      await mail.drain();
+      for (const lane of lanes.values()) await lane.drain();
     },
     stop: async (graceMs) => {
-      await Promise.all([local.stop(graceMs), mail.stop(graceMs)]);
+      await Promise.all([...lanes.values()].map((lane) => lane.stop(graceMs)));
     },
   };
 }

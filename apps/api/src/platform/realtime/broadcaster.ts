@@ -2,7 +2,10 @@ import type { Broadcaster } from "#platform/broadcaster";
 import type { SocketServer } from "./sockets";
 
 export function socketBroadcaster(io: SocketServer): Broadcaster {
+  const wakeListeners: (() => void)[] = [];
   return {
+    wakeServers: () => wakeListeners.forEach((listener) => listener()),
+    onWake: (listener) => void wakeListeners.push(listener),
     send: (userIds, name: string, payload) => {
       // To Socket.IO, no rooms means everybody.
       if (userIds.length > 0) io.local.to(userIds).emit(name, payload);

@@ -12,6 +12,7 @@ import type { SocketServer } from "./sockets";
 type Relayed =
   | { call: "send"; with: Parameters<Broadcaster["send"]> }
   | { call: "disconnect"; with: { userId: UserId; sessionId?: SessionId } }
+  | { call: "wake" }
   | { call: "catchUp" };
 
 const RELAY_EVENT = "relay";
@@ -56,6 +57,7 @@ export async function joinPeers(
   /** On reconnecting, an app shows its token again and fetches what it missed. */
   function catchUp(): void {
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
+    local.wakeServers();
   }
 
   let recovery: NodeJS.Timeout | undefined;
@@ -97,11 +99,17 @@ export async function joinPeers(
     const message = JSON.parse(text) as Relayed;
     if (message.call === "send") local.send(...message.with);
     else if (message.call === "disconnect") local.disconnect(message.with.userId, message.with.sessionId);
+    else if (message.call === "wake") local.wakeServers();
     else catchUp();
   });
 
   return {
     broadcaster: {
+      ...local,
+      wakeServers: () => {
+        local.wakeServers();
+        relay({ call: "wake" });
+      },
       send: (userIds, name, payload) => {
         local.send(userIds, name, payload);
         if (userIds.length > 0) relay({ call: "send", with: [userIds, name, payload] });

@@ -6,7 +6,7 @@ import type { Caller } from "#platform/authentication";
 import { onlyRow } from "#platform/db/rows";
 import { nextSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";
-import { ntfyTopics } from "../tables";
+import { ntfyTopics } from "../../tables";
 
 export const topicPrefix = "watch-";
 
@@ -58,7 +58,7 @@ export async function revokeTopic({ db }: Runtime, userId: UserId): Promise<void
 }
 
 /** Notes that a client is listening to these topics, and returns those that have not been revoked. */
-export async function hearFrom({ db, clock }: Runtime, fingerprints: string[]): Promise<string[]> {
+export async function recordListening({ db, clock }: Runtime, fingerprints: string[]): Promise<string[]> {
   const live = await db
     .update(ntfyTopics)
     .set({ heardAt: clock.now() })

@@ -5,7 +5,7 @@ import { forbidden } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { messagesFor, type NtfyMessage, sinceCondition } from "./messages";
 import { type NtfyStream, ntfyStreamsOf } from "./streams";
-import { hearFrom } from "./topics";
+import { recordListening } from "./topics";
 
 /** The ntfy app asks for all its topics on a server at once, revoked ones too. Returns the live ones by fingerprint. */
 export async function authoriseTopics(
@@ -14,7 +14,7 @@ export async function authoriseTopics(
 ): Promise<Map<string, string>> {
   const asked = commaSeparated.split(",", sizes.ntfyStreamsPerTopic);
   const topics = new Map(asked.map((topic) => [runtime.secrets.fingerprint(topic), topic]));
-  const live = await hearFrom(runtime, [...topics.keys()]);
+  const live = await recordListening(runtime, [...topics.keys()]);
   if (live.length === 0)
     throw forbidden("unknown_topic", "This topic has been revoked. Set it up again in the app.");
   return new Map([...topics].filter(([fingerprint]) => live.includes(fingerprint)));
@@ -57,7 +57,7 @@ export function subscribe(
       const stream: NtfyStream = {
         fingerprints: [...topics.keys()],
         keepAlive: () => signal("keepalive"),
-        // The live watch also finds notices from before this stream, which are the replay's to judge.
+        // Notifications from before the stream opened are sent only if the replay asks for them.
         send: (fingerprint, message) => {
           if (message.time >= openedAt && message.id !== since) sendOnce(fingerprint, message);
         },
@@ -70,7 +70,7 @@ export function subscribe(
 
       if (!poll) {
         signal("open");
-        remove = ntfyStreamsOf(runtime)(stream);
+        remove = ntfyStreamsOf(runtime).add(stream);
       }
       try {
         const missed = replays

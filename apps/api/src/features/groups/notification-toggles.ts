@@ -1,15 +1,21 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import type { GroupToggles, TogglesOfGroup } from "@watch/shared/contracts/notifications";
+import {
+  type GroupToggles,
+  notificationApi,
+  type TogglesOfGroup,
+} from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { and, eq, gt } from "drizzle-orm";
 import { seqAfter, toPage } from "#platform/db/paging";
-import { enterGroup } from "#features/groups/gate";
-import { membershipOf } from "#features/groups/membership";
-import { memberships } from "#features/groups/tables";
+import { enterGroup } from "./gate";
+import { membershipOf } from "./membership";
+import { memberships } from "./tables";
+import { type Route, route } from "#platform/http/route";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
 
-export async function listToggles(
+async function listToggles(
   { db }: Runtime,
   userId: UserId,
   { cursor, limit }: PageQuery,
@@ -23,7 +29,7 @@ export async function listToggles(
   return toPage(rows, limit, ({ joinedSeq }) => joinedSeq);
 }
 
-export function setToggles(
+function setToggles(
   runtime: Runtime,
   userId: UserId,
   groupId: GroupId,
@@ -34,7 +40,14 @@ export function setToggles(
     const { notifyReports, notifyAlarms, notifyChat } = { ...membership, ...change };
     const toggles = { notifyReports, notifyAlarms, notifyChat };
     await tx.db.update(memberships).set(toggles).where(membershipOf(groupId, userId));
-    invalidate(tx, [userId], "/me/notifications");
+    invalidate(tx, [userId], pathOf(notificationApi.toggles));
     return { groupId, ...toggles };
   });
 }
+
+export const notificationToggleRoutes: Route[] = [
+  route(notificationApi.toggles, ({ runtime, userId, query }) => listToggles(runtime, userId, query)),
+  route(notificationApi.setToggles, ({ runtime, userId, params, body }) =>
+    setToggles(runtime, userId, params.id, body),
+  ),
+];

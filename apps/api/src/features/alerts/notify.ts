@@ -1,0 +1,61 @@
+import type { Alert } from "@watch/shared/contracts/alerts";
+import type { AlertId } from "@watch/shared/contracts/ids";
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { and, eq, ne, sql } from "drizzle-orm";
+import type { AuthoredData } from "#features/notifications/notification";
+import { queueNotification } from "#features/notifications/queue";
+import { enqueue, type Job } from "#platform/outbox/jobs";
+import { emit, inTransaction, type Transaction } from "#platform/transaction";
+import { audienceOf, withSender } from "./audience";
+import { endedCloseTo, loadAlert } from "./present";
+import { nextRevision } from "./revising";
+import { alerts } from "./tables";
+
+export function notificationAbout(alert: Alert): AuthoredData {
+  const { id: alertId, senderId: authorId, kind, drill, senderName, outcome, anotherIsActive } = alert;
+  return outcome
+    ? { kind: "alert_ended", params: { alertId, drill, senderName, outcome, anotherIsActive }, authorId }
+    : { kind: "alert_active", params: { alertId, drill, senderName, kind }, authorId };
+}
+
+/**
+ * An ended alert is no all-clear while its sender has another that is active. So when one starts or ends,
+ * the sender's recently ended alerts are emitted again.
+ */
+export const refreshEndedAlerts: Job<{ alertId: AlertId }> = {
+  name: "ended alerts refresh",
+  lane: "local",
+  priority: "alert",
+  giveUpAfterMs: alertTiming.endsByItselfAfterMs,
+  run: (runtime, { alertId }) =>
+    inTransaction(runtime, async (tx) => {
+      const [alert] = await tx.db.select().from(alerts).where(eq(alerts.id, alertId));
+      if (!alert?.senderId || alert.drill) return;
+      const endedRecently = endedCloseTo(sql`${alert.createdAt}::timestamptz`);
+      const others = await tx.db
+        .update(alerts)
+        .set({ revision: nextRevision })
+        .where(and(eq(alerts.senderId, alert.senderId), ne(alerts.id, alertId), endedRecently))
+        .returning();
+      for (const row of others)
+        emit(
+          tx,
+          withSender(row, await audienceOf(tx.db, row)),
+          "alert:update",
+          await loadAlert(tx.db, row.id),
+        );
+    }),
+};
+
+/** Notifies neighbours that the alert is active, or how it ended: all of them, or those first reached at a sequence number. */
+export async function notifyNeighbours(
+  tx: Transaction,
+  alert: Alert,
+  firstReachedAt?: number,
+): Promise<void> {
+  await queueNotification(tx, {
+    ...notificationAbout(alert),
+    audience: { alertId: alert.id, firstReachedAt },
+  });
+  await enqueue(tx, refreshEndedAlerts, [{ alertId: alert.id }]);
+}

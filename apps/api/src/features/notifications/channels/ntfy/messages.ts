@@ -1,0 +1,84 @@
+import { ids } from "@watch/shared/contracts/ids";
+import { webLink } from "@watch/shared/contracts/screens";
+import { notificationFacts } from "@watch/shared/rules/notification-kinds";
+import { notificationWords } from "@watch/shared/rules/notification-words";
+import { getUnixTime, subHours } from "date-fns";
+import { and, eq, gt, gte, inArray, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Runtime } from "#platform/runtime";
+import { shouldBeTold, upToDate } from "../../recipients";
+import { dataOf, isRecipient, notificationColumns } from "../../stored";
+import { notifications, ntfyTopics } from "../../tables";
+
+/** One line of ntfy's JSON stream, without its topic. */
+export interface NtfyMessage {
+  id: string;
+  time: number;
+  event: "message";
+  title: string;
+  message: string;
+  priority: number;
+  click: string;
+}
+
+// The ntfy app rings for 5, gives its usual sound for 3, and makes none for 2.
+const priorities = { ringing: 5, usual: 3, silent: 2 };
+const REPLAY_HOURS = 12;
+
+/** ntfy's `since`: a message's id, a Unix time, or anything else for all that is kept. */
+export function sinceCondition({ db }: Runtime, since: string): SQL | undefined {
+  if (/^\d{1,11}$/.test(since)) return gte(notifications.createdAt, new Date(Number(since) * 1000));
+  const { data: lastId } = ids.notification.safeParse(since);
+  if (!lastId) return undefined;
+  const last = alias(notifications, "last");
+  return sql`${notifications.seq} > coalesce(${db.select({ seq: last.seq }).from(last).where(eq(last.id, lastId))}, 0)`;
+}
+
+/** Read for each delivery and replay, so that a revoked topic or a removed member gets nothing. */
+export async function messagesFor(
+  runtime: Runtime,
+  fingerprints: string[],
+  only: SQL | undefined,
+): Promise<{ fingerprint: string; message: NtfyMessage }[]> {
+  const { db, clock, hooks, publicUrl } = runtime;
+  const rows = await db
+    .select({
+      stored: notificationColumns,
+      fingerprint: ntfyTopics.fingerprint,
+      isHiding: sql<boolean>`${hooks.notifications.alerts.mayBeHiding(ntfyTopics.userId)}`,
+    })
+    .from(ntfyTopics)
+    .innerJoin(notifications, and(isRecipient(ntfyTopics.userId), gt(notifications.seq, ntfyTopics.sinceSeq)))
+    .where(
+      and(
+        inArray(ntfyTopics.fingerprint, fingerprints),
+        eq(notifications.topic, "alert"),
+        gt(notifications.createdAt, subHours(clock.now(), REPLAY_HOURS)),
+        shouldBeTold(runtime, ntfyTopics.userId, notifications),
+        only,
+      ),
+    )
+    .orderBy(notifications.seq);
+
+  const messages = [];
+  for (const readers of Map.groupBy(rows, ({ stored }) => stored.id).values()) {
+    // A phone that was off all night is told how the alert ended, and is not woken by how it began.
+    const notification = readers[0] && (await upToDate(runtime, dataOf(readers[0].stored)));
+    if (!notification) continue;
+    const { title, body } = notificationWords(notification);
+    const { path, rings } = notificationFacts(notification);
+    for (const { fingerprint, isHiding } of readers) {
+      const message: NtfyMessage = {
+        id: notification.id,
+        time: getUnixTime(notification.createdAt),
+        event: "message",
+        title,
+        message: body,
+        priority: isHiding ? priorities.silent : priorities[rings ? "ringing" : "usual"],
+        click: webLink(publicUrl, path),
+      };
+      messages.push({ fingerprint, message });
+    }
+  }
+  return messages;
+}

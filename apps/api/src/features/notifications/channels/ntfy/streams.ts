@@ -1,0 +1,114 @@
+import { sizes } from "@watch/shared/limits";
+import { subMinutes } from "date-fns";
+import { and, eq, gt } from "drizzle-orm";
+import { amongIds } from "#platform/db/columns";
+import { perRuntime, type Runtime } from "#platform/runtime";
+import { notifications } from "../../tables";
+import { messagesFor, type NtfyMessage } from "./messages";
+import { recordListening } from "./topics";
+
+export interface NtfyStream {
+  fingerprints: string[];
+  send(fingerprint: string, message: NtfyMessage): void;
+  keepAlive(): void;
+  end(): void;
+}
+
+interface NtfyStreams {
+  /** Returns the function that removes the stream. */
+  add(stream: NtfyStream): () => void;
+  /** Whether the last try to read new notifications failed. */
+  isBehind(): boolean;
+}
+
+// The ntfy app gives up on a stream after 77 s of silence, and many proxies after 60 s.
+const KEEP_ALIVE_MS = 45_000;
+const TICK_MS = 1000;
+
+function fingerprintsOf(streams: Iterable<NtfyStream>): string[] {
+  return [...streams].flatMap(({ fingerprints }) => fingerprints);
+}
+
+/** Sends the recent alert notifications that are not among `sentIds`, and returns the ids of all recent ones. */
+async function sendNew(
+  runtime: Runtime,
+  streams: Set<NtfyStream>,
+  sentIds: Set<string>,
+): Promise<Set<string>> {
+  const recent = await runtime.urgentDb
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(
+      and(eq(notifications.topic, "alert"), gt(notifications.createdAt, subMinutes(runtime.clock.now(), 5))),
+    );
+  const newIds = recent.map(({ id }) => id).filter((id) => !sentIds.has(id));
+  if (newIds.length > 0) {
+    const messages = await messagesFor(runtime, fingerprintsOf(streams), amongIds(notifications.id, newIds));
+    const byTopic = Map.groupBy(messages, ({ fingerprint }) => fingerprint);
+    for (const stream of streams) {
+      for (const { fingerprint, message } of stream.fingerprints.flatMap((key) => byTopic.get(key) ?? [])) {
+        stream.send(fingerprint, message);
+      }
+    }
+  }
+  return new Set(recent.map(({ id }) => id));
+}
+
+/** Also ends the streams whose topics have all been revoked. */
+async function keepAlive(runtime: Runtime, streams: NtfyStream[]): Promise<void> {
+  const live = new Set(await recordListening(runtime, fingerprintsOf(streams)));
+  for (const stream of streams) {
+    if (stream.fingerprints.some((fingerprint) => live.has(fingerprint))) stream.keepAlive();
+    else stream.end();
+  }
+}
+
+/** The streams that this server holds. It reads notifications when woken, and never polls for them. */
+export const ntfyStreamsOf = perRuntime((runtime): NtfyStreams => {
+  const streams = new Set<NtfyStream>();
+  const report = (error: unknown): void => runtime.log.warn({ err: error }, "ntfy streams are behind");
+  let sentIds = new Set<string>();
+  let reading = Promise.resolve();
+  let behind = false;
+  let keptAliveAt = 0;
+  let timer: NodeJS.Timeout | undefined;
+
+  // One read at a time, so that an ending never overtakes its alert.
+  function catchUp(): void {
+    reading = reading.then(async () => {
+      try {
+        if (streams.size > 0) sentIds = await sendNew(runtime, streams, sentIds);
+        behind = false;
+      } catch (error) {
+        behind = true;
+        report(error);
+      }
+    });
+  }
+
+  function tick(): void {
+    if (behind) catchUp();
+    if (runtime.clock.now().getTime() - keptAliveAt < KEEP_ALIVE_MS) return;
+    keptAliveAt = runtime.clock.now().getTime();
+    keepAlive(runtime, [...streams]).catch(report);
+  }
+
+  runtime.broadcaster.onWake(catchUp);
+  return {
+    isBehind: () => behind && streams.size > 0,
+    add(stream) {
+      // The oldest goes: it is most likely a connection that died unnoticed.
+      const sameTopic = [...streams].filter(({ fingerprints }) => fingerprints[0] === stream.fingerprints[0]);
+      if (sameTopic.length >= sizes.ntfyStreamsPerTopic) sameTopic[0]?.end();
+      if (streams.size === 0) {
+        keptAliveAt = runtime.clock.now().getTime();
+        timer = setInterval(tick, TICK_MS).unref();
+      }
+      streams.add(stream);
+      return () => {
+        streams.delete(stream);
+        if (streams.size === 0) clearInterval(timer);
+      };
+    },
+  };
+});

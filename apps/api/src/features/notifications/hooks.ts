@@ -1,0 +1,33 @@
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
+import type { NotificationTopic } from "@watch/shared/contracts/notifications";
+import type { SQL, SQLWrapper } from "drizzle-orm";
+import type { Db } from "#platform/db/database";
+import type { AlertAudience, AuthoredData, GroupAudience } from "./notification";
+
+/** What notifications need to know about groups. Each `SQL` is a condition. */
+export interface GroupQueries {
+  /** The members whose toggles let this topic through. */
+  listMembers(db: Db, audience: GroupAudience, topic: NotificationTopic): Promise<UserId[]>;
+  /** They are in one of the groups, and joined it before the sequence number. */
+  isMemberSince(userId: SQLWrapper, groupIds: SQLWrapper, seq: SQLWrapper): SQL;
+}
+
+/** What notifications need to know about alerts. Each `SQL` is a condition. */
+export interface AlertQueries {
+  listAudience(db: Db, audience: AlertAudience): Promise<UserId[]>;
+  /** What there is to say about the alert now: `alert_active` or `alert_ended`. */
+  describe(db: Db, alertId: AlertId): Promise<AuthoredData>;
+  /** They may see the alert. */
+  reaches(db: Db, userId: SQLWrapper, alertId: SQLWrapper): SQL;
+  /** They may see it through a group whose coordinator has not closed it. */
+  isOpenFor(db: Db, userId: SQLWrapper, alertId: SQLWrapper): SQL;
+  hasConfirmed(userId: SQLWrapper, alertId: AlertId, status: "delivered" | "seen"): SQL;
+  /** They have an active alert of their own, of a kind in which a sound could give them away. */
+  mayBeHiding(userId: SQLWrapper): SQL;
+}
+
+declare module "#platform/runtime" {
+  interface Hooks {
+    notifications: { groups: GroupQueries; alerts: AlertQueries };
+  }
+}

@@ -1,0 +1,65 @@
+import type { UserId } from "@watch/shared/contracts/ids";
+import { notificationFacts } from "@watch/shared/rules/notification-kinds";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { uuidArray } from "#platform/db/columns";
+import type { Runtime } from "#platform/runtime";
+import { type AuthoredData, groupIdsOf, type Notification } from "./notification";
+
+type Source = Pick<Runtime, "db" | "hooks">;
+
+/** The columns of a stored notification, or the same values of a queued one. */
+type RuleInput = Record<"kind" | "subjectId" | "groupIds" | "audienceSeq", SQLWrapper>;
+
+/** The one rule for who should still be told. Every channel asks it, at delivery and at replay. */
+export function shouldBeTold(
+  { db, hooks }: Source,
+  userId: SQLWrapper,
+  { kind, subjectId, groupIds, audienceSeq }: RuleInput,
+): SQL {
+  const { groups, alerts } = hooks.notifications;
+  return sql`case ${kind}
+    when 'alert_active' then ${alerts.isOpenFor(db, userId, subjectId)}
+    when 'alert_ended' then ${alerts.reaches(db, userId, subjectId)}
+    else cardinality(${groupIds}) = 0 or ${groups.isMemberSince(userId, groupIds, audienceSeq)} end`;
+}
+
+async function listAudience({ db, hooks }: Source, notification: Notification): Promise<UserId[]> {
+  const { audience, authorId } = notification;
+  if ("userIds" in audience) return audience.userIds;
+  if ("alertId" in audience) return hooks.notifications.alerts.listAudience(db, audience);
+  const { topic } = notificationFacts(notification);
+  const memberIds = await hooks.notifications.groups.listMembers(db, audience, topic);
+  return memberIds.filter((userId) => userId !== authorId);
+}
+
+/** Those of its audience, or of `candidateIds`, who should be told now. */
+export async function listRecipients(
+  source: Source,
+  notification: Notification,
+  candidateIds?: UserId[],
+): Promise<UserId[]> {
+  const rule = shouldBeTold(source, sql`candidate.id`, {
+    kind: sql`${notification.kind}::text`,
+    subjectId: sql`${notificationFacts(notification).subjectId}::uuid`,
+    groupIds: uuidArray(groupIdsOf(notification.audience)),
+    audienceSeq: sql`${notification.audienceSeq}::bigint`,
+  });
+  const candidates = uuidArray(candidateIds ?? (await listAudience(source, notification)));
+  const { rows } = await source.db.execute<{ id: UserId }>(
+    sql`select candidate.id from unnest(${candidates}) candidate(id) where ${rule}`,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Brings an alert's notification up to date. Gives nothing if it has become false: a call for help after the
+ * alert has ended, or an all-clear after it was reopened.
+ */
+export async function upToDate<Data extends AuthoredData>(
+  { db, hooks }: Source,
+  data: Data,
+): Promise<Data | undefined> {
+  if (data.kind !== "alert_active" && data.kind !== "alert_ended") return data;
+  const current = await hooks.notifications.alerts.describe(db, data.params.alertId);
+  return current.kind === data.kind ? { ...data, ...current } : undefined;
+}
