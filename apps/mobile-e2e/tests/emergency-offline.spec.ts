@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
-import { alertsOf, announced, inspectStep, sendAlert } from "../support/emergency";
+import { ok } from "@watch/test-utils/http";
+import { groupOf } from "@watch/test-utils/people";
+import { alertsOf, announced, chooseKind, inspectStep, sendAlert } from "../support/emergency";
 import { button, checkbox, heading, words } from "../support/steps";
 import { street } from "../support/street";
 import { expect, test } from "../support/test";
@@ -110,4 +112,32 @@ test("an alert that is cancelled after it got through unnoticed ends as a mistak
   await expect.poll(() => alertsOf(bo)).toMatchObject([{ outcome: "mistake" }]);
   await inspectStep(page, "cancelled");
   await page.unrouteAll({ behavior: "ignoreErrors" });
+});
+
+test("after Cancel and I still need help, the alert keeps its statements and its choice of groups", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, group } = await street(server);
+  const unticked = await groupOf([anna, bo]);
+  await ok(anna.patch(`/groups/${unticked.id}`, { name: "The allotments" }));
+  const page = await openApp(anna, { before: withCuttableLine });
+  await cutLine(page, true);
+  await chooseKind(page, "Feeling scared");
+  await checkbox(page, "I am not at home").click();
+  await button(page, "Alert my groups").click();
+  await checkbox(page, "The allotments").click();
+  await button(page, "Send").click();
+  await expect(heading(page, "No connection – call 112")).toBeVisible();
+  await checkbox(page, "Can't talk").click();
+  await button(page, "Cancel").click();
+  await button(page, "I still need help").click();
+  await expect(checkbox(page, "The allotments")).not.toBeChecked();
+
+  await cutLine(page, false);
+  await button(page, "Send").click();
+  await expect(heading(page, "Alert sent")).toBeVisible();
+  expect(await alertsOf(bo)).toMatchObject([
+    { groupIds: [group.id], cannotTalk: true, awayFromHome: true, homeAddress: null },
+  ]);
 });

@@ -1,11 +1,11 @@
 import { alertKind } from "@watch/shared/contracts/alerts";
-import { ids } from "@watch/shared/contracts/ids";
+import { type GroupId, ids } from "@watch/shared/contracts/ids";
 import { millisecondsInHour } from "date-fns/constants";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, perAccount } from "#platform/session/account";
 import { phoneClock } from "#platform/clock";
-import { statements } from "./state";
+import { type Attempt, type Details, statements } from "./state";
 import { keepStored } from "#platform/write-queue/keep-stored";
 
 /** Longer than a call to 112. A flow that is left alone for this long is over. */
@@ -41,6 +41,18 @@ export function newDraft(kind: Draft["kind"]): Draft {
     kind,
     untickedGroupIds: [],
     statements: { awayFromHome: false, cannotTalk: false, senderCall: null },
+  };
+}
+
+/** The choices behind an unsent alert, including the statements that were ticked after Send. */
+export function draftOf({ kind, groups }: Attempt, details: Details, myGroups: { id: GroupId }[]): Draft {
+  const { awayFromHome = false, cannotTalk = false, senderCall = null } = details;
+  const isUnticked = (id: GroupId): boolean => groups !== null && !groups.some((group) => group.id === id);
+  return {
+    step: "result",
+    kind,
+    untickedGroupIds: myGroups.map(({ id }) => id).filter(isUnticked),
+    statements: { awayFromHome, cannotTalk, senderCall },
   };
 }
 

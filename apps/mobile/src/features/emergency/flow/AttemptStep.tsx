@@ -1,7 +1,8 @@
 import { useSender, useUnconfirmedDetails } from "@watch/client-core/features/emergency/account-sender";
-import { newDraft } from "@watch/client-core/features/emergency/flow";
+import { type Draft, draftOf } from "@watch/client-core/features/emergency/flow";
 import type { Attempt } from "@watch/client-core/features/emergency/state";
 import { attemptStatusMessage } from "@watch/client-core/features/emergency/status-messages";
+import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
@@ -15,13 +16,14 @@ import type { StepProps } from "./CallStep";
 import { Countdown } from "./Countdown";
 import { TooSoon } from "./TooSoon";
 
-type AttemptStepProps = FrameBasics & { attempt: Attempt; onCancel: () => void };
+type AttemptStepProps = FrameBasics & { attempt: Attempt; onCancel: (choices: Draft) => void };
 
 /** From Send until the server has the alert, or it is clear that it will not. */
 export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): ReactNode {
   const { id, kind, raisedAt, progress } = attempt;
   const sender = useSender();
-  const statements = { ...newDraft(kind).statements, ...useUnconfirmedDetails(id) };
+  const choices = draftOf(attempt, useUnconfirmedDetails(id), useMyGroups().data?.items ?? []);
+  const { statements } = choices;
   const { phase } = progress;
 
   function dismiss(): void {
@@ -31,7 +33,7 @@ export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): Re
 
   const footer =
     phase === "sending" ? (
-      <Button kind="outline" label="Cancel" onPress={onCancel} size="large" />
+      <Button kind="outline" label="Cancel" onPress={() => onCancel(choices)} size="large" />
     ) : (
       (phase === "gave_up" || phase === "refused") && (
         <Button label="Try again" onPress={sender.sendAgain} size="large" />

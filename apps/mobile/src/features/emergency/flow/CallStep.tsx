@@ -16,7 +16,7 @@ export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
 
   function noteCall(): void {
     setDialled(true);
-    // Stored afresh, so that the time for coming back is counted from the call.
+    // Saves the draft again, so that the hour for resuming it counts from the call.
     onDraft({ ...draft });
   }
 

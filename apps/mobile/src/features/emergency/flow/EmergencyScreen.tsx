@@ -32,7 +32,7 @@ function RealFlow({ navigation }: Props): ReactNode {
   const showsResult = isSending || draft?.step === "result";
   useInView(true);
 
-  // An alert that is still being tried is the only thing to show, however they came here.
+  // An alert that is being sent is always shown, whichever way this screen was opened.
   useLayoutEffect(() => {
     if (isSending && draft?.step !== "result")
       store.setState({ draft: { ...newDraft(attempt.kind), step: "result" } });
@@ -47,14 +47,14 @@ function RealFlow({ navigation }: Props): ReactNode {
     () =>
       navigation.addListener("beforeRemove", () => {
         const hasReadResult = store.getState().draft?.step === "result";
-        // One that gave up may have arrived after all, so it stays on Home until they put it away.
+        // An alert that gave up may have arrived after all, so it stays on Home until it is dismissed.
         if (hasReadResult && sender.state.getState().attempt?.progress.phase !== "gave_up") sender.dismiss();
         store.setState({ draft: null });
       }),
     [navigation, store, sender],
   );
 
-  // An open flow keeps neighbours' alerts away, so a forgotten one closes itself.
+  // Neighbours' alerts do not ring while the flow is open, so a forgotten flow closes itself.
   useEffect(() => {
     let touchedAt = sender.now();
     const unsubscribe = store.subscribe(() => (touchedAt = sender.now()));
@@ -75,9 +75,11 @@ function RealFlow({ navigation }: Props): ReactNode {
   }
 
   if (showsResult && attempt) {
-    const cancel = (): void => {
+    const cancel = (choices: Draft): void => {
       sender.cancel();
-      setDraft({ ...newDraft(attempt.kind), step: "cancelled" });
+      // The draft still knows the unticked groups when the list of groups has not loaded.
+      const untickedGroupIds = [...choices.untickedGroupIds, ...(draft?.untickedGroupIds ?? [])];
+      setDraft({ ...choices, untickedGroupIds, step: "cancelled" });
     };
     return <AttemptStep attempt={attempt} onBack={navigation.goBack} onCancel={cancel} />;
   }

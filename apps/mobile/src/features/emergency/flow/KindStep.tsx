@@ -44,7 +44,7 @@ export function KindStep({
               <Text role="none" variant={cramped ? "large" : "heading"}>
                 {kindNames[kind]}
               </Text>
-              {/* All four must fit, so only the hint that changes the choice stays. */}
+              {/* On a cramped screen only the injury hint stays, since it says that illness counts too. */}
               {(!cramped || kind === "injury") && (
                 <Text variant={cramped ? "secondary" : "body"}>{hints[kind]}</Text>
               )}
