@@ -217,3 +217,42 @@ test("a removed member loses the alert, on screen and in storage", async () => {
   expect([app.stack(), app.ringing()]).toEqual([[], undefined]);
   await eventually(() => ![...device.storage.entries.values()].join().includes(alert.id));
 });
+
+/** Bo has tapped "I'm coming" with no signal, and the app was killed before it got through. */
+async function answeredAndKilled() {
+  const scene = await street();
+  const { app, raise } = scene;
+  const alert = await raise();
+  await eventually(() => app.copyOf(alert)?.myResponse.delivered);
+  app.wrapCalls(() => Promise.reject(new NetworkError()));
+  const responses = alertResponses(app.account);
+  responses.respond(alert.id, { answer: "coming" });
+  await eventually(() => responses.localResponse(alert.id).struggling);
+  app.session.stop();
+  expect((await scene.reach(alert)).coming).toBe(0);
+  return { ...scene, alert };
+}
+
+test("an answer given with no signal survives the app being killed, and the alert does not ring again", async () => {
+  const { alert, device, reach } = await answeredAndKilled();
+  const restarted = await openApp(device);
+  await eventually(async () => (await reach(alert)).coming === 1);
+  expect([...restarted.rang]).toEqual([]);
+});
+
+test("an answer that was still unsent does not count for an alert that has been reopened since", async () => {
+  const { alert, anna, device, reach } = await answeredAndKilled();
+  await ok(anna.post(`/alerts/${alert.id}/reopen`));
+  const restarted = await openApp(device);
+  await eventually(() => restarted.ringing() === alert.id && restarted.copyOf(alert).myResponse.delivered);
+  expect(await reach(alert)).toMatchObject({ delivered: 1, seen: 0, coming: 0 });
+});
+
+test("an answer is sent though the phone's storage is full", async () => {
+  const { app, device, raise, reach } = await street();
+  device.storage.setItem = () => Promise.reject(new Error("The disk is full"));
+  const alert = await raise();
+  await eventually(() => app.ringing());
+  alertResponses(app.account).respond(alert.id, { answer: "coming" });
+  await eventually(async () => (await reach(alert)).coming === 1);
+});

@@ -219,3 +219,28 @@ test("with no group left the alert is refused in the server's words, and not tri
   });
   expect(phone.tries).toHaveLength(1);
 });
+
+test("the first alert still gets new positions after a second came too soon and was dismissed", async () => {
+  const { phone, bo, group, id } = await pressedSend("up", ({ sender }) => sender.locate(here));
+  phone.sender.send({ kind: "fire", groups: [group] });
+  await phone.settle();
+  expect(phone.progress().phase).toBe("too_soon");
+  phone.sender.dismiss();
+  await phone.restart();
+  phone.sender.locate({ ...here, lat: 59.34 });
+  await phone.settle();
+  expect(await alertsOf(bo)).toMatchObject([{ id, lat: 59.34 }]);
+});
+
+test.each([
+  ["no position", () => {}, null],
+  ["the new position", ({ sender }) => sender.locate({ ...here, lat: 59.34 }), 59.34],
+])("Try again after 5 minutes sends %s, and never the old one", async (_name, meanwhile, lat) => {
+  const { phone, bo } = await pressedSend("requests lost", ({ sender }) => sender.locate(here));
+  await phone.wait(6 * minute);
+  meanwhile(phone);
+  phone.network = "up";
+  phone.sender.sendAgain();
+  await phone.settle();
+  expect(await alertsOf(bo)).toMatchObject([{ lat }]);
+});
