@@ -56,7 +56,7 @@ function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; whe
   }
 }
 
-/** What has happened and to whom, in the colour of how things stand. */
+/** What has happened and to whom, in the colour of the alert's state. */
 export function AlertBanner({ alert }: { alert: AlertView }): ReactNode {
   const { fill, tone, icon = kindIcons[alert.kind] } = displayLooks[displayStateOf(alert)];
   const { big, main, when } = wordsOf(alert, useServerNow());

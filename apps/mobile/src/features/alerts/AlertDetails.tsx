@@ -74,7 +74,7 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
       {displayState !== "clear" && displayState !== "drillOver" && (
         <AlertFoot alert={alert} onCall={touch} withAnswers={needsAnswer && answersInFoot} />
       )}
-      {/* The key brings someone who is reading the replies back to the top when it ends. */}
+      {/* The key scrolls the page back to the top when the alert ends. */}
       <Screen key={displayState} margin="none">
         <AlertBanner alert={alert} />
         <Stack gap="md" padded style={styles.body}>

@@ -51,7 +51,7 @@ export function AlertFacts({ alert }: { alert: AlertView }): ReactNode {
       {position && mine && (
         <Fact icon={Footprints} strong={!homeAddress} words={distanceWords(position, mine)} />
       )}
-      {/* With an address to go to, the coordinates can wait until the map. */}
+      {/* When there is an address, the coordinates are shown further down, by the map. */}
       {!homeAddress && <PositionLine alert={alert} />}
       {cannotTalk && active && (
         <Fact

@@ -31,7 +31,7 @@ export function AlertFoot({ alert, withAnswers, onCall }: AlertFootProps): React
       <Column style={withAnswers ? styles.crowded : styles.call}>
         <Call112 brief={useCramped()} onPress={onCall} practice={alert.drill} />
         {withAnswers && <AnswerButtons alert={alert} compact />}
-        {/* From down here, they may have answered without scrolling to the warning. */}
+        {/* Someone who answers in the foot may not have scrolled to the safety advice. */}
         {withAnswers && alert.myResponse.answer === "coming" && (
           <Text centred tone="pinned" variant="label">
             {neighbourAdvice[alert.kind].lead}

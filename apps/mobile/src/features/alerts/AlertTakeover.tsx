@@ -34,7 +34,7 @@ function Cover({ front, stack, ringing }: CoverProps): ReactNode {
   return (
     <View style={styles.cover}>
       <TakeoverBar behind={stack.slice(1)} front={front} ringing={ringing} />
-      {/* Those behind stay mounted, so that a half-written reply survives. */}
+      {/* The alerts behind stay mounted, so that a half-written reply survives. */}
       {stack.map((alert) => (
         <View key={alert.id} style={alert === front ? styles.fill : styles.behind}>
           <ErrorBoundary
@@ -49,7 +49,7 @@ function Cover({ front, stack, ringing }: CoverProps): ReactNode {
           </ErrorBoundary>
         </View>
       ))}
-      {/* A finger that was on its way to something else must not answer, dial or close. */}
+      {/* A tap meant for the screen underneath must not answer, dial or close. */}
       <TapGuard key={front.id} />
     </View>
   );

@@ -9,7 +9,7 @@ import { FormTextField, SubmitButton } from "@/ui/Form";
 import { Text } from "@/ui/Text";
 import { useContractForm } from "@/ui/use-form";
 
-// It opens in place: a sheet would stay on top of the next alert.
+// The form opens inline, because a sheet would cover the next incoming alert.
 function ClosingForm({ alert, group }: { alert: AlertView; group: Group }): ReactNode {
   const [open, setOpen] = useState(false);
   const close = useCloseAlert();

@@ -30,7 +30,8 @@ import type { ScreenProps } from "@/navigation/routes";
 
 function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: AlertId) => void }): ReactNode {
   const hold = useHoldDrill();
-  const [id] = useState(useAccount().newId);
+  const account = useAccount();
+  const [id] = useState(() => account.newId("alert"));
   const form = useContractForm({
     schema: newDrill,
     defaults: { id, kind: "fire" },

@@ -37,12 +37,12 @@ function BarButton({ label, icon, onPress, wide }: BarButtonProps): ReactNode {
 
 type TakeoverBarProps = { front: AlertView; behind: AlertView[]; ringing: boolean };
 
-/** The way out of a takeover, and to the alerts behind it. */
+/** The buttons that close a takeover or switch to an alert behind it. */
 export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): ReactNode {
   const takeover = takeoverOf(useAccount());
   const { top, left, right } = useSafeAreaInsets();
   const { band } = useColours();
-  // Taking the last one each time goes round them all.
+  // The last alert comes to the front, so repeated taps cycle through them all.
   const next = behind.filter(({ status, closedForMe }) => status === "active" && !closedForMe).at(-1);
   const others = countOf(behind.length, "more alert");
 

@@ -14,7 +14,7 @@ export const answers: Record<Answer, { label: string; icon: Glyph }> = {
   cannot_help: { label: "I can't help", icon: Ban },
 };
 
-// Going there is the first thing to offer only when nobody would be put in danger by it.
+// "I'm coming" is offered first only for an injury, where going there is least dangerous.
 const forInjury: Answer[] = ["coming", "called_112", "watching", "cannot_help"];
 const forDanger: Answer[] = ["called_112", "watching", "coming", "cannot_help"];
 

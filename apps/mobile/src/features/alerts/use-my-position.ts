@@ -3,7 +3,7 @@ import { type Fix, lastKnownFix, locationPermission, watchFixes } from "@/device
 
 const FRESH_FOR_MS = 5 * 60_000;
 
-/** Where this phone is, if it may already be asked. It stays on the phone, and no dialog is ever shown. */
+/** This phone's position, if the permission is already granted. It stays on the phone, and no dialog is ever shown. */
 export function useMyPosition(wanted: boolean): Fix | undefined {
   const [fix, setFix] = useState<Fix>();
 

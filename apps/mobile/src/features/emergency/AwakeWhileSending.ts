@@ -13,7 +13,7 @@ const reminder = {
   channel: "silent",
 } as const;
 
-/** The tries last 5 minutes. Most phones lock in less than one, and may halt an app that is behind the dialler. */
+/** Keeps the phone awake: sending lasts up to 5 minutes. A phone that locks or opens the dialler may suspend the app. */
 export function AwakeWhileSending(): null {
   const { userId } = useAccount();
   const sender = useSender();
@@ -31,7 +31,7 @@ export function AwakeWhileSending(): null {
     dropStaleReminder();
     return watchAppState((inFront) => {
       if (inFront || phase !== "sending") return dropStaleReminder();
-      // The last try that is sure to leave.
+      // The system may suspend the app now, so send once more first.
       sender.wake();
       showNotification({ ...reminder, target: { path: "/emergency", userId } }).then(
         dropStaleReminder,

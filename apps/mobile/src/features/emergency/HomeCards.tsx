@@ -16,7 +16,7 @@ import { AlertCard } from "@/widgets/alerts/AlertCard";
 import { kindIcons } from "@/widgets/alerts/kind-icons";
 import { useServerNow } from "@/widgets/use-server-now";
 
-/** Their own alerts head Home: those that are active, and one that has not got through. */
+/** This person's own alerts at the top of Home: the active ones, and one that has not been sent. */
 export function HomeCards(): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { flowOf } from "@watch/client-core/features/emergency/flow";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type ReactNode, useEffect } from "react";
 
-/** Puts them back where they were when the app was killed, unless a link has opened something else. */
+/** Reopens the emergency screen that was open when the app was killed, unless a link has opened something else. */
 export function ResumeFlow(): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
@@ -14,7 +14,7 @@ export function ResumeFlow(): ReactNode {
     const sender = senderOf(account);
     void Promise.all([flow.restored, sender.restored]).then(() => {
       if (flow.inView.getState() > 0) return;
-      // A draft that nobody is looking at would keep the phone silent, and open the next emergency halfway.
+      // A leftover draft would keep the phone silent, and open the next emergency halfway.
       if (navigation.canGoBack()) return flow.store.setState({ draft: null, dialledFromAlertId: null });
       const { draft, dialledFromAlertId } = flow.store.getState();
       if (draft || sender.state.getState().attempt?.progress.phase === "sending")

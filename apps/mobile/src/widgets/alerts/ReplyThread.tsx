@@ -69,7 +69,7 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }):
   );
 }
 
-/** What they were writing when the alert ended. */
+/** The reply that was being written when the alert ended. */
 export function UnsentReply({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
   const [draft] = useReplyDraft(alert.id);
   if (alert.status === "active" || draft.trim() === "") return null;

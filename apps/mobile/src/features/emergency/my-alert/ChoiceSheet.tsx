@@ -18,7 +18,7 @@ type ChoiceSheetProps<Value> = {
   failure?: { title: string; error: Error | null };
 };
 
-/** A sheet whose targets are as large as the flow's, and which a double tap cannot answer. */
+/** A sheet of large buttons. It ignores the second tap of a double tap that opened it. */
 export function ChoiceSheet<Value extends string>(props: ChoiceSheetProps<Value>): ReactNode {
   const { choices, onChoose, busyWith, failure, ...sheet } = props;
   return (

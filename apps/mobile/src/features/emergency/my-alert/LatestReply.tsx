@@ -5,7 +5,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
-/** The thread is far down the page, and "Which door?" cannot wait to be scrolled to. It goes once they have replied. */
+/** Shows a neighbour's latest reply at the top until the sender replies, since the thread is far down the page. */
 export function LatestReply({ alertId }: { alertId: AlertId }): ReactNode {
   const { userId } = useAccount();
   const latest = useAlertReplies(alertId).data?.pages[0]?.items[0];

@@ -116,7 +116,7 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
   );
 }
 
-/** Nothing covers this screen or rings while it is open, so a fire next door has to be shown on it. */
+/** Neighbours' alerts neither cover this screen nor ring while it is open, so they are listed on it. */
 function NeighboursInTrouble(): ReactNode {
   const { userId } = useAccount();
   const alerts = useActiveAlerts().filter(({ senderId, drill }) => senderId !== userId && !drill);

@@ -7,7 +7,7 @@ import { Text } from "@/ui/Text";
 
 const NARROWEST_COUNT = 76;
 
-/** Three different things, each nearer to a person than the last. */
+/** How many members were alerted, how many phones got the alert, and how many people saw it. */
 export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert, "reach">): ReactNode {
   const { fontScale } = useWindowDimensions();
   const counts = [

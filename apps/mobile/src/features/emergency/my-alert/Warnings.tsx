@@ -6,7 +6,7 @@ import type { GroupId } from "@watch/shared/contracts/ids";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
-/** Whatever makes the numbers less than they seem. */
+/** Warns of a lost connection, a group that was not alerted, or a group where the alert was closed. */
 export function Warnings({ alert }: { alert: AlertView }): ReactNode {
   const attempt = useAttempt();
   const myGroups = useMyGroups().data?.items ?? [];

@@ -13,10 +13,10 @@ import { Touchable } from "@/ui/Touchable";
 import { Call112 } from "@/widgets/Call112";
 import { TapGuard } from "@/ui/TapGuard";
 
-/** With less height than this, counted at normal text size, whatever stays in view would leave no room to read. */
+/** With less height than this, counted at normal text size, a fixed bar and footer would leave no room for the content. */
 const ROOMY_HEIGHT = 520;
 
-/** What every screen of one run through the flow shares. */
+/** The props that all steps of the flow share. */
 export type FrameBasics = {
   onBack: () => void;
   /** Marks the screen as practice, and leads out of it into the real flow. */
@@ -30,9 +30,9 @@ type FrameProps = FrameBasics & {
   /** Only the choice of kind comes before Call 112. */
   beforeCall?: boolean;
   onCall?: () => void;
-  /** When this changes, the page starts again from its top, guarded. Call 112 never moves. */
+  /** When this changes, the page scrolls to the top and briefly ignores taps. Call 112 never moves. */
   arrangement?: string;
-  /** It appeared with no touch, so a finger on Call 112 is meant. */
+  /** The screen opened without a tap, so Call 112 needs no guard against a double tap. */
   cameByItself?: boolean;
 };
 

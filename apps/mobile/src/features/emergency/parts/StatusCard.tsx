@@ -18,7 +18,7 @@ const looks = {
   over: { card: "plain", tone: "strong", glyph: CircleStop },
 } as const;
 
-/** Where things stand. A screen reader says it each time that it changes. */
+/** The alert's status. A screen reader announces each change. */
 export function StatusCard({ status, children }: { status: StatusMessage; children?: ReactNode }): ReactNode {
   const { mood, title, message } = status;
   const { card, tone, glyph } = looks[mood];

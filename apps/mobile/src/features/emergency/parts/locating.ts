@@ -13,14 +13,14 @@ import {
   watchFixes,
 } from "@/device/location/location";
 
-/** A browser reports a phone that lies still only once, and a watch that has failed stays failed. */
+/** The position watch is restarted, because a browser reports a still phone only once and never retries a failure. */
 const LOOK_AGAIN_MS = 50_000;
 
 export const useLocatingState = create<{ permission?: LocationPermission; failed: boolean }>(() => ({
   failed: false,
 }));
 
-/** Shows the system's question. Nothing waits for the answer. */
+/** Shows the system's permission dialog. Nothing waits for it. */
 export function askForPosition(): void {
   void requestLocationPermission().then((permission) => useLocatingState.setState({ permission }));
 }
