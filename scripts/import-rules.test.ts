@@ -29,3 +29,21 @@ test("only tables may refer to another folder's tables against the direction", (
 test("platform may not import a feature", () => {
   expect(faultsOf("platform/db/tables.ts features/a/tables.ts")).toEqual(["platform/ imports a feature"]);
 });
+
+const inApp = (file) => (/\.tsx?$/.test(file) ? `apps/mobile/src/${file}` : file);
+
+test.each([
+  ["shell/App.tsx", "features/chat/screens.ts", 0],
+  ["features/groups/admin/Roster.tsx", "features/groups/sheets.ts", 0],
+  ["device/media/siren.ts", "expo-audio", 0],
+  ["widgets/Photo.tsx", "expo-image", 0],
+  ["features/chat/Chats.tsx", "features/groups/sheets.ts", 1],
+  ["features/chat/Chats.tsx", "shell/App.tsx", 1],
+  ["widgets/Photo.tsx", "features/chat/screens.ts", 1],
+  ["ui/Button.tsx", "widgets/Photo.tsx", 1],
+  ["theme/theme.ts", "ui/Button.tsx", 1],
+  ["widgets/Photo.tsx", "expo-image-picker", 1],
+  ["ui/Button.tsx", "@react-native-community/netinfo", 1],
+])("in the app, %s importing %s makes %d faults", (from, to, count) => {
+  expect(importFaults([{ from: inApp(from), to: inApp(to) }])).toHaveLength(count);
+});

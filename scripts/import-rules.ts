@@ -1,5 +1,6 @@
 export interface Import {
   from: string;
+  /** A source file, or the name of a library. */
   to: string;
 }
 
@@ -40,6 +41,27 @@ function isBetweenTables({ from, to }: Import): boolean {
   return from.endsWith("tables.ts") && to.endsWith("tables.ts");
 }
 
+/** A folder of the app imports only itself and those after it. */
+const APP_LAYERS = ["shell", "features", "widgets", "navigation", "ui", "theme", "device"];
+const DEVICE_MODULE = /^(expo-(?!(image|status-bar)$)|@react-native-|react-native-webview)/;
+
+function placeInApp(file: string): { layer: string; folder: string } | undefined {
+  const [, layer, folder = ""] = /^apps\/mobile\/src\/(\w+)\/([^/]+)/.exec(file) ?? [];
+  return layer === undefined ? undefined : { layer, folder };
+}
+
+function appFault(each: Import): string | undefined {
+  const [from, to] = [placeInApp(each.from), placeInApp(each.to)];
+  if (!from) return undefined;
+  if (from.layer !== "device" && DEVICE_MODULE.test(each.to)) return "Only device/ imports device modules";
+  if (!to) return undefined;
+  if (APP_LAYERS.indexOf(to.layer) < APP_LAYERS.indexOf(from.layer))
+    return `The app's imports go ${APP_LAYERS.join(" → ")}`;
+  if (from.layer === "features" && to.layer === "features" && from.folder !== to.folder)
+    return "A feature of the app imports another";
+  return undefined;
+}
+
 export function importFaults(imports: Import[]): string[] {
   const show = ({ from, to }: Import): string => `  ${from} → ${to}`;
   const graph = siblingGraph(imports.filter((each) => !isBetweenTables(each)));
@@ -50,6 +72,10 @@ export function importFaults(imports: Import[]): string[] {
     ...imports
       .filter(({ from, to }) => from.includes("/platform/") && to.includes("/features/"))
       .map((each) => `platform/ imports a feature:\n${show(each)}`),
+    ...imports.flatMap((each) => {
+      const fault = appFault(each);
+      return fault ? `${fault}:\n${show(each)}` : [];
+    }),
     ...[...new Set(circles)].map((circle) => `Import circle:\n${circle}`),
   ];
 }

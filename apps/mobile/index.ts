@@ -1,5 +1,5 @@
 import { registerRootComponent } from "expo";
-// Modules run on first use (metro.config.js). These set something up that must be there before then.
+// Modules run on first use (metro.config.js). These must run at the start.
 import "./src/device/accessibility/announce";
 import "./src/device/lifecycle/background-timers";
 import "./src/device/notifications/notifications";

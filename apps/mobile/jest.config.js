@@ -13,6 +13,7 @@ function project(platform) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       "^@/(.*)$": "<rootDir>/src/$1",
+      "^@assets/(.*)$": "<rootDir>/assets/$1",
       // There is no native networking here, so these use Node's and reach the real server.
       "^axios$": inPackage("axios", "dist/node/axios.cjs"),
       "^lucide-react-native/icons/(.*)$": join(

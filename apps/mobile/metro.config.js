@@ -10,7 +10,7 @@ buildMapPage({
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("pmtiles");
-// A module runs when it is first used, not when it is imported, so starting pays only for what it shows.
+// A module runs when it is first used, not when it is imported, which shortens the start.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -6,6 +6,10 @@ import { button, heading, screenshot, watchDialler, words } from "../support/ste
 import { expect, test } from "../support/test";
 
 const workerIsReady = "navigator.serviceWorker.ready.then(() => true)";
+const newerBuild = {
+  "/app/": (text) => text.replace("<body>", '<body id="newer">'),
+  "/app/offline.js": (text) => text.replace('"version":"', '"version":"newer'),
+};
 const link = (page, name) => page.getByRole("link", { name, exact: true });
 
 /** Reloads as far as the cover. Returns the function that lets the app's script arrive. */
@@ -83,7 +87,7 @@ test("a neighbour's alert does not wait for a finger that rests on the cover", a
   await page.mouse.down();
   letScriptCome();
   await expect(heading(page, "Fire: Bo needs help")).toBeVisible();
-  await expect(page.locator("#cover")).toHaveCSS("opacity", "0");
+  await expect(page.locator("#cover")).toHaveCount(0);
 });
 
 test("a tap on the cover leads to 112 when nobody is signed in, and then to sign-in", async ({ openApp }) => {
@@ -129,10 +133,7 @@ test("a new version is fetched behind the running app, and opens at the next sta
   const page = await openApp(null, { baseURL: gateway.url, serviceWorkers: "allow" });
   await page.evaluate(workerIsReady);
 
-  gateway.edits = {
-    "/app/": (text) => text.replace("<body>", '<body id="newer">'),
-    "/app/offline.js": (text) => text.replace('"version":"', '"version":"newer'),
-  };
+  gateway.edits = newerBuild;
   await page.reload();
   await expect(button(page, "Send me a code")).toBeVisible();
   await expect(page.locator("#newer")).toHaveCount(0);
@@ -143,4 +144,44 @@ test("a new version is fetched behind the running app, and opens at the next sta
     expect(await page.locator("#newer").count()).toBe(1);
   }).toPass();
   await expect(button(page, "Send me a code")).toBeVisible();
+});
+
+test("an open app finds a new build, and loads it at a change of tab, but not over an alert or typed text", async ({
+  openApp,
+  server,
+}) => {
+  using gateway = await gatewayTo(server);
+  const [anna, bo] = await Promise.all([signUp(server, "Anna"), signUp(server, "Bo")]);
+  const group = await groupOf([anna, bo]);
+  const page = await openApp(asPerson(gateway, anna), { serviceWorkers: "allow" });
+  await page.evaluate(workerIsReady);
+  const openTab = (name) => page.getByRole("tab", { name }).click();
+  async function expectSameBuildAfterOpening(name) {
+    await openTab(name);
+    await page.waitForTimeout(1000);
+    expect(await page.locator("#newer").count()).toBe(0);
+  }
+
+  const alert = await ok(bo.post("/alerts", { kind: "fire", groupIds: [group.id] }));
+  await button(page, "Close").click();
+  gateway.edits = newerBuild;
+  await page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");
+  await expect.poll(() => page.evaluate("caches.keys()")).toHaveLength(2);
+  await expectSameBuildAfterOpening("Calendar");
+  await expectSameBuildAfterOpening("Home");
+
+  await ok(bo.post(`/alerts/${alert.id}/resolve`, {}));
+  await expect(button(page, /^Fire: Bo needs help/)).toHaveCount(0);
+  // No tab has a field today, so the test adds one.
+  await page.evaluate(
+    "document.body.append(Object.assign(document.createElement('input'), { id: 'typed' }))",
+  );
+  await page.locator("#typed").fill("Half a sentence");
+  await expectSameBuildAfterOpening("Chats");
+
+  await page.locator("#typed").clear();
+  await openTab("Groups");
+  await expect(page.locator("#newer")).toHaveCount(1);
+  await expect(button(page, /^Birch Lane Watch/)).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/groups$/);
 });

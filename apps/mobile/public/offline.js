@@ -4,14 +4,14 @@ const BUILD = { version: "", scripts: [] };
 const APP_PAGE = "/app/";
 const CACHE = `app-${BUILD.version}`;
 
-// Where the browser offers it, only a page wakes this worker. An alert must not wait for that.
+// Where the browser supports static routes, API requests skip this worker, so an alert never waits for it to start.
 const routes = [
   { condition: { requestDestination: "script" }, source: "cache" },
   { condition: { requestDestination: "audio" }, source: "network" },
   { condition: { requestMode: "cors" }, source: "network" },
 ];
 
-/** All or nothing, so a page is never kept without its scripts. Chromium also compiles them now, ahead of the next start. */
+/** All or nothing, so a page is never kept without its scripts. */
 async function keepBuild() {
   const cache = await caches.open(CACHE);
   await cache.addAll([APP_PAGE, ...BUILD.scripts]);

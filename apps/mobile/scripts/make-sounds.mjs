@@ -37,7 +37,7 @@ const soft = { harmonics: [1], loudness: 0.5 };
 const twoTones = [...note(520, 0.35, harsh), ...note(690, 0.35, harsh)];
 
 const sounds = {
-  // The rest lets a screen reader be heard.
+  // The pause lets a screen reader be heard.
   "emergency.wav": [...twoTones, ...twoTones, ...rest(1.1)],
   "drill.wav": [...note(523, 0.2, soft), ...note(659, 0.2, soft), ...note(784, 0.4, soft), ...rest(1.7)],
 };

@@ -27,7 +27,7 @@ test("a resident creates a group, is shown Call 112 first, alerts a neighbour, s
   launchApp();
 
   await press("Emergency");
-  expect(phone.knocks).toBeGreaterThan(0);
+  expect(phone.hapticPulses).toBeGreaterThan(0);
   await press(/^Fire/);
   await screen.findByRole("button", { name: "Alert my groups" });
   const offered = screen.getAllByRole("button", { name: /^(Call 112|Alert my groups)$/ });

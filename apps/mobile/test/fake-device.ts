@@ -87,7 +87,7 @@ jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID 
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual<object>("expo-haptics"),
-  impactAsync: async () => void (mockPhone.knocks += 1),
+  impactAsync: async () => void (mockPhone.hapticPulses += 1),
 }));
 
 jest.mock("expo-keep-awake", () => ({

@@ -23,7 +23,7 @@ function newPhone() {
     locationAnswer: "granted" as "granted" | "denied",
     position: null as LocationObject | null,
     positionWatchers: new Set<(position: LocationObject) => void>(),
-    knocks: 0,
+    hapticPulses: 0,
     /** The tags that keep the screen from locking. */
     awake: new Set<string>(),
     /** What the app has posted to WebViews. */

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { serverCanChange } from "@/device/built-in-server";
 import { useConfirm } from "@/ui/confirm";
 import { toastError } from "@/ui/toast";
-import { holdLink, usePendingLink } from "./pending-link";
+import { setPendingLink, usePendingLink } from "./pending-link";
 
 /** An invitation may name its server. The link waits here until that is settled, and never changes the server unasked. */
 export function LinkServerCheck(): ReactNode {
@@ -39,7 +39,10 @@ export function LinkServerCheck(): ReactNode {
     }
 
     if (link?.server) {
-      void mayOpen(link.server).then((open) => holdLink(open ? { ...link, server: null } : null), toastError);
+      void mayOpen(link.server).then(
+        (open) => setPendingLink(open ? { ...link, server: null } : null),
+        toastError,
+      );
     }
   }, [link, session, confirm]);
 

@@ -1,8 +1,8 @@
 import { getActionFromState, useNavigation } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
-import { paths } from "./paths";
+import { paths, stateFor } from "./paths";
 import { usePendingEmergency } from "./pending-emergency";
-import { holdLink, stateFor, usePendingLink } from "./pending-link";
+import { setPendingLink, usePendingLink } from "./pending-link";
 
 /** Opens what was asked for before the navigator was ready: a link, and the emergency flow on top of it. */
 export function PendingScreenOpener(): null {
@@ -14,7 +14,7 @@ export function PendingScreenOpener(): null {
     if (link && !link.server) {
       const state = stateFor(link.path);
       const action = state && getActionFromState(state, paths);
-      holdLink(null);
+      setPendingLink(null);
       if (action) navigation.dispatch(action);
     }
     if (emergencyPending) navigation.navigate("Emergency");

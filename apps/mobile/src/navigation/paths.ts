@@ -1,48 +1,37 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import { ids } from "@watch/shared/contracts/ids";
+import { stackAddresses, tabAddresses, WEB_APP_ROOT } from "@watch/shared/contracts/screens";
 import type { RouteParams } from "./routes";
 
-/** Each screen's address: under /app in a browser, and after neighbourhoodwatch:// on a phone. */
-export const paths = {
-  path: "app",
+/** Turns the text of a link into route params. A malformed id throws. */
+const parse = {
+  alertId: ids.alert.parse,
+  checklistId: ids.checklist.parse,
+  conversationId: ids.conversation.parse,
+  eventId: ids.event.parse,
+  groupId: ids.group.parse,
+  noticeId: ids.alarm.parse,
+  reportId: ids.report.parse,
+  userIds: (text: string) => ids.user.array().parse(text.split(",")),
+  practice: (text: string) => text === "true",
+};
+
+const addresses: Record<Exclude<keyof RouteParams, "Tabs">, string> = stackAddresses;
+
+export const paths: LinkingOptions<RouteParams>["config"] = {
+  path: WEB_APP_ROOT.slice(1),
   initialRouteName: "Tabs",
   screens: {
-    Tabs: { screens: { Home: "", Groups: "groups", Map: "map", Calendar: "calendar", Chats: "chats" } },
-    Settings: "settings",
-    EditProfile: "settings/profile",
-    HomeAddress: "settings/home-address",
-    DeleteAccount: "settings/delete-account",
-    NotificationSettings: "settings/notifications",
-    AlertReach: "settings/alert-reach",
-    Notices: "notices",
-
-    Emergency: { path: "emergency", parse: { practice: (text: string) => text === "true" } },
-    MyAlert: "my-alerts/:alertId",
-    Alert: "alerts/:alertId",
-    Drills: "groups/:groupId/drills",
-    DrillResults: "drills/:alertId",
-
-    CreateGroup: "groups/new",
-    Join: "join/:code?",
-    Group: "groups/:groupId",
-    EditGroup: "groups/:groupId/edit",
-    Roster: "groups/:groupId/roster",
-    AdminLog: "groups/:groupId/log",
-    Invite: "groups/:groupId/invite",
-    ImportResidents: "groups/:groupId/import",
-    Invitations: "groups/:groupId/invitations",
-
-    NewReport: "reports/new",
-    Report: "reports/:reportId",
-    MyAlarm: "alarm-notices/:noticeId?",
-
-    EventForm: "event/:eventId?",
-    Checklists: "checklists",
-    Checklist: "checklists/:checklistId",
-
-    NewChat: "chats/new",
-    Conversation: {
-      path: "conversation/:conversationId?",
-      parse: { userIds: (text: string) => text.split(",") },
-    },
+    Tabs: { screens: tabAddresses },
+    ...Object.fromEntries(Object.entries(addresses).map(([name, path]) => [name, { path, parse }])),
   },
-} satisfies LinkingOptions<RouteParams>["config"] & { screens: Record<keyof RouteParams, unknown> };
+};
+
+/** Undefined for an unknown address, and for one with a malformed id. */
+export function stateFor(path: string): ReturnType<typeof getStateFromPath> {
+  try {
+    return getStateFromPath<RouteParams>(path, paths);
+  } catch {
+    return undefined;
+  }
+}

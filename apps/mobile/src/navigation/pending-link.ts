@@ -1,10 +1,9 @@
-import { getStateFromPath } from "@react-navigation/native";
+import { WEB_APP_ROOT } from "@watch/shared/contracts/screens";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { watchLinks } from "@/device/sharing/links";
 import { storage } from "@/device/storage/storage";
-import type { RouteParams } from "./routes";
-import { paths } from "./paths";
+import { stateFor } from "./paths";
 
 export type Link = {
   /** Starts with /app/. */
@@ -22,15 +21,12 @@ export function readLink(url: string): Link | null {
     // To a URL parser, the first word of neighbourhoodwatch://join/CODE is a host.
     const place = protocol === "neighbourhoodwatch:" ? `/${host}${pathname}` : pathname;
     const screen = place.replace(/^\/+(app(\/|$))?/, "");
-    const path = `/app/${screen}?${searchParams.toString()}`;
+    const query = searchParams.toString();
+    const path = `${WEB_APP_ROOT}/${screen}${query && `?${query}`}`;
     return screen !== "" && stateFor(path) ? { path, server } : null;
   } catch {
     return null;
   }
-}
-
-export function stateFor(path: string): ReturnType<typeof getStateFromPath> {
-  return getStateFromPath<RouteParams>(path, paths);
 }
 
 /** The link to open once someone is signed in. It is stored, since fetching the mailed code may get the app killed. */
@@ -42,7 +38,7 @@ export const usePendingLink = create(
   }),
 );
 
-export function holdLink(link: Link | null): void {
+export function setPendingLink(link: Link | null): void {
   usePendingLink.setState({ link });
 }
 
@@ -51,7 +47,7 @@ export function followLinks(): () => void {
   const watching = Promise.resolve(usePendingLink.persist.rehydrate()).then(() =>
     watchLinks((url) => {
       const link = readLink(url);
-      if (link) holdLink(link);
+      if (link) setPendingLink(link);
     }),
   );
   return () => void watching.then((stop) => stop());

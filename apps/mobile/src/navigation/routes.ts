@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type {
+  AlarmId,
   AlertId,
   ChecklistId,
   ConversationId,
@@ -9,7 +10,7 @@ import type {
   ReportId,
   UserId,
 } from "@watch/shared/contracts/ids";
-import type { ComponentType, ReactElement } from "react";
+import type { ComponentType } from "react";
 
 export type GroupSection = "feed" | "chat" | "members" | "admin";
 
@@ -30,13 +31,13 @@ export type RouteParams = {
   DeleteAccount: undefined;
 
   Emergency: { practice?: boolean } | undefined;
-  /** `justSent`: it opens by itself, not under a finger. */
+  /** `justSent`: it opened without a tap, so it needs no guard against a double tap. */
   MyAlert: { alertId: AlertId; justSent?: boolean };
   Alert: { alertId: AlertId };
   Drills: { groupId: GroupId };
   DrillResults: { alertId: AlertId };
 
-  Notices: undefined;
+  Notifications: undefined;
   NotificationSettings: undefined;
   AlertReach: undefined;
 
@@ -51,10 +52,10 @@ export type RouteParams = {
   ImportResidents: { groupId: GroupId };
   Invitations: { groupId: GroupId };
 
-  /** `refusedId` is a queued write to correct. */
-  NewReport: { groupId?: GroupId; refusedId?: string } | undefined;
+  /** `failedWriteId` names a queued report that the server rejected, to correct. */
+  NewReport: { groupId?: GroupId; failedWriteId?: string } | undefined;
   Report: { reportId: ReportId };
-  MyAlarm: { noticeId?: string } | undefined;
+  MyAlarm: { noticeId?: AlarmId } | undefined;
 
   EventForm: { eventId?: EventId; day?: string } | undefined;
   Checklists: undefined;
@@ -90,10 +91,6 @@ export type FeatureScreens = {
   appWide?: ComponentType[];
   /** Shown at the top of Home, with or without groups. */
   homeTop?: ComponentType[];
-  /** The list that fills Home once there are groups. It draws `header` above its rows. */
-  homeFeed?: ComponentType<{ header: ReactElement }>;
-  /** A hook that gives the count on Home's Notices tile. */
-  useUnreadNotifications?: () => number;
 };
 
 declare global {

@@ -3,7 +3,7 @@ import Siren from "lucide-react-native/icons/siren";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { knock } from "@/device/media/haptics";
+import { hapticPulse } from "@/device/media/haptics";
 import { space, target } from "@/theme/scales";
 import { themedStyles } from "@/theme/theme";
 import { Button } from "@/ui/Button";
@@ -16,7 +16,7 @@ export const APP_NAME = "Neighbourhood Watch";
 
 type AppHeaderProps = {
   title?: string;
-  /** Another screen lies over it, and has the status bar. */
+  /** Another screen is on top and controls the status bar. */
   covered?: boolean;
   /** Beside the title. */
   corner?: ReactNode;
@@ -36,7 +36,13 @@ export function AppHeader({ title, covered, corner, children }: AppHeaderProps):
         <Row style={styles.titleRow}>
           {!cramped && <AppMark size={32} />}
           <Row grow>
-            <Text maxFontSizeMultiplier={1.3} numberOfLines={1} role="heading" tone="onBand" variant="large">
+            <Text
+              maxFontSizeMultiplier={1.3}
+              numberOfLines={1}
+              role="heading"
+              tone="onHeader"
+              variant="large"
+            >
               {title}
             </Text>
           </Row>
@@ -50,7 +56,7 @@ export function AppHeader({ title, covered, corner, children }: AppHeaderProps):
 
 export function EmergencyButton({ onPress }: { onPress: () => void }): ReactNode {
   function press(): void {
-    knock();
+    hapticPulse();
     onPress();
   }
 
@@ -58,7 +64,7 @@ export function EmergencyButton({ onPress }: { onPress: () => void }): ReactNode
 }
 
 const useStyles = themedStyles((colours) => ({
-  header: { backgroundColor: colours.band },
+  header: { backgroundColor: colours.header },
   content: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.md, paddingHorizontal: space.lg },
   titleRow: { minHeight: target.normal },
 }));

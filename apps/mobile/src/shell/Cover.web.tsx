@@ -3,6 +3,8 @@ import { requestEmergency } from "@/navigation/pending-emergency";
 
 /** The cover's Emergency link works without a script, by leaving this in the address. */
 const EMERGENCY_HASH = "#emergency";
+/** Some browsers leave a link `:active` long after the finger has lifted. */
+const PRESS_LIMIT_MS = 2000;
 
 function removeCover(): void {
   const cover = document.getElementById("cover");
@@ -19,8 +21,12 @@ function removeCover(): void {
     event.preventDefault();
     requestEmergency();
   });
-  for (const ending of ["click", "pointercancel", "pointerdown", "keydown"])
-    addEventListener(ending, () => setTimeout(() => cover.remove()), { capture: true, once: true });
+  const giveUpAt = performance.now() + PRESS_LIMIT_MS;
+  const timer = setInterval(() => {
+    if (cover.querySelector("a:active") && performance.now() < giveUpAt) return;
+    clearInterval(timer);
+    cover.remove();
+  }, 50);
 }
 
 /** In a browser the cover is plain HTML in public/index.html. This passes on its tap and removes it. */

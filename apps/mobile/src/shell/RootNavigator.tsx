@@ -7,7 +7,7 @@ import { type ComponentType, type ReactElement, type ReactNode, useEffect, useSt
 import { Platform } from "react-native";
 import { announce } from "@/device/accessibility/announce";
 import { LinkServerCheck } from "@/navigation/LinkServerCheck";
-import { paths } from "@/navigation/paths";
+import { paths, stateFor } from "@/navigation/paths";
 import { clearPendingEmergency, usePendingEmergency } from "@/navigation/pending-emergency";
 import { PendingScreenOpener } from "@/navigation/PendingScreenOpener";
 import type { RouteName, RouteParams } from "@/navigation/routes";
@@ -31,7 +31,7 @@ const appWideParts = features.flatMap((feature) => feature.appWide ?? []);
 const inBrowser = Platform.OS === "web";
 
 /** Keeps a browser's address bar and history in step. Incoming links come through `usePendingLink`. */
-const addressBar = { enabled: inBrowser, prefixes: [], config: paths };
+const addressBar = { enabled: inBrowser, prefixes: [], config: paths, getStateFromPath: stateFor };
 
 const documentTitle = {
   formatter: (options?: { title?: string }, route?: { name: string }): string =>
@@ -54,7 +54,7 @@ function screenLayout({
   );
 }
 
-/** A phone's screen reader says that another screen has opened. A browser's must be told. */
+/** On a phone the screen reader announces a new screen by itself. In a browser it does not. */
 function SpokenTitle({ title }: { title: string | undefined }): null {
   const focused = useIsFocused();
   useEffect(() => {

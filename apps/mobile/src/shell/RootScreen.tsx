@@ -4,6 +4,7 @@ import { PositionStep } from "@/features/accounts/profile/PositionStep";
 import { ProfileSetupScreen } from "@/features/accounts/profile/ProfileSetupScreen";
 import { SignInScreen } from "@/features/accounts/sign-in/SignInScreen";
 import { LinkServerCheck } from "@/navigation/LinkServerCheck";
+import { stateFor } from "@/navigation/paths";
 import { usePendingEmergency } from "@/navigation/pending-emergency";
 import { usePendingLink } from "@/navigation/pending-link";
 import { OverlayHost } from "@/ui/Overlay";
@@ -15,7 +16,9 @@ export function RootScreen(): ReactNode {
   const { account, hasProfile } = useSessionState();
   const [settingUp, setSettingUp] = useState(!hasProfile);
   const finishSetUp = useCallback(() => setSettingUp(false), []);
-  const invited = usePendingLink(({ link }) => link?.path.startsWith("/app/join/"));
+  const invited = usePendingLink(
+    ({ link }) => link !== null && stateFor(link.path)?.routes.at(-1)?.name === "Join",
+  );
   const emergencyPending = usePendingEmergency();
 
   if (account && !settingUp) return <RootNavigator />;

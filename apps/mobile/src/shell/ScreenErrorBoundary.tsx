@@ -16,7 +16,7 @@ function Broken({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/** A fault in one screen must not take the Emergency button, or 112, down with it. */
+/** Contains a screen's render error, so that the Emergency button and Call 112 still work. */
 export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
   return <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>;
 }

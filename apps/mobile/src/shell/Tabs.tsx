@@ -9,9 +9,9 @@ import House from "lucide-react-native/icons/house";
 import MapIcon from "lucide-react-native/icons/map";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Users from "lucide-react-native/icons/users";
-import { memo, type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { Platform } from "react-native";
-import { HomeScreen } from "@/features/home/HomeScreen";
+import { HomeScreen } from "@/features/feed/HomeScreen";
 import { AboveTabBar } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { TabBar, TabButton } from "@/ui/TabBar";
@@ -19,19 +19,16 @@ import type { FeatureScreens, TabParams } from "@/navigation/routes";
 import { APP_NAME } from "./AppHeader";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
+import { NewBuildLoader } from "./NewBuildLoader";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { TabsHeader } from "./TabsHeader";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const homeParts = {
-  top: features.flatMap((feature) => feature.homeTop ?? []),
-  Feed: features.find((feature) => feature.homeFeed)?.homeFeed,
-  useUnreadNotifications: features.find((feature) => feature.useUnreadNotifications)?.useUnreadNotifications,
-};
+const homeCards = features.flatMap((feature) => feature.homeTop ?? []);
 
-/** Drawn ahead, in spare moments, since each is a screenful of rows. */
-const PREPARED_TABS = ["Groups", "Chats"] as const;
+/** Rendered ahead of their first use, since each is a screenful of rows. */
+const PRELOADED_TABS = ["Groups", "Chats"] as const;
 
 function useHasBeen(isNow: boolean): boolean {
   const [hasBeen, setHasBeen] = useState(isNow);
@@ -39,18 +36,16 @@ function useHasBeen(isNow: boolean): boolean {
   return hasBeen;
 }
 
-const HomeContent = memo(() => <HomeScreen {...homeParts} />);
-
-/** It is drawn after the tab bar, and not behind a screen that the app opened with. */
+/** Fetches nothing until it is first seen, so that a linked screen, such as an alert, loads alone. */
 function Home(): ReactNode {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
-  const isDrawn = useHasBeen(useDeferredValue(useIsFocused(), false));
+  const wasOpened = useHasBeen(useIsFocused());
 
   useEffect(() => {
-    if (isDrawn) for (const name of PREPARED_TABS) navigation.preload(name);
-  }, [isDrawn, navigation]);
+    if (wasOpened) for (const name of PRELOADED_TABS) navigation.preload(name);
+  }, [wasOpened, navigation]);
 
-  return isDrawn && <HomeContent />;
+  return wasOpened && <HomeScreen top={homeCards} />;
 }
 
 const tabScreens: NonNullable<FeatureScreens["tabs"]> = Object.assign(
@@ -100,25 +95,26 @@ function underHeader({ state, children }: { state: NavigationState; children: Re
     <Stack gap="none" grow>
       <TabsHeader title={state.index === 0 ? APP_NAME : state.routeNames[state.index]} />
       <ConnectionStrip />
+      <NewBuildLoader tabIndex={state.index} />
       {children}
     </Stack>
   );
 }
 
-// In a browser the other tabs only lie behind the open one, where the keyboard would still reach them.
-const behind: object = Platform.OS === "web" ? { visibility: "hidden" } : {};
-// This spares restyling each row of the tab that is left. One that is being prepared still needs laying out.
-const leftBehind: object = Platform.OS === "web" ? { contentVisibility: "hidden" } : {};
+// A browser only stacks inactive tabs behind the open one, where the Tab key would still reach them.
+const hidden: object = Platform.OS === "web" ? { visibility: "hidden" } : {};
+// Skips layout for a tab that was open before. A preloaded tab still needs its first layout.
+const skipLayout: object = Platform.OS === "web" ? { contentVisibility: "hidden" } : {};
 
 function TabPage({ children }: { children: ReactNode }): ReactNode {
   const focused = useIsFocused();
   const wasOpened = useHasBeen(focused);
-  // Drawing a tab that is only being prepared gives way to any touch.
-  const isDrawn = useDeferredValue(true, focused) || wasOpened;
+  // A preloaded tab renders at low priority, so that it never delays a tap on Emergency.
+  const isRendered = useDeferredValue(true, focused) || wasOpened;
   return (
-    <Stack gap="none" grow style={!focused && [behind, wasOpened && leftBehind]}>
+    <Stack gap="none" grow style={!focused && [hidden, wasOpened && skipLayout]}>
       <AboveTabBar value>
-        <ScreenErrorBoundary>{isDrawn && children}</ScreenErrorBoundary>
+        <ScreenErrorBoundary>{isRendered && children}</ScreenErrorBoundary>
       </AboveTabBar>
     </Stack>
   );

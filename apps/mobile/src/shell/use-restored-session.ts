@@ -7,7 +7,7 @@ import { randomId } from "@/device/random-id";
 import { photoStore } from "@/device/storage/photo-store";
 import { secureStorage } from "@/device/storage/secure-storage";
 import { storage } from "@/device/storage/storage";
-// Modules run on first use (metro.config.js). This one must have read its storage before then.
+// Modules run on first use (metro.config.js). This one must read its storage before the sign-in screen shows.
 import "@/features/accounts/sign-in/awaited-code";
 import { followLinks } from "@/navigation/pending-link";
 

@@ -6,7 +6,7 @@ import { useColours } from "@/theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** What draws a photo from its address on the server, which takes a signed-in account. */
+/** Renders a photo from its URL on the server. It is injected, since fetching needs a signed-in account. */
 export const AvatarPhotoContext = createContext<(url: string) => ReactNode>(() => null);
 
 type AvatarProps = {

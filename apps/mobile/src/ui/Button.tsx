@@ -117,7 +117,7 @@ type LinkProps = {
   centred?: boolean;
 };
 
-/** A quiet action: words with no box. */
+/** A secondary action: text with no border. */
 export function Link({ label, onPress, tone = "blue", centred }: LinkProps): ReactNode {
   return (
     <View style={[styles.linkLine, centred && styles.centredLine]}>

@@ -67,7 +67,7 @@ export function Composer({
   return (
     <View style={styles.composer}>
       {problem ? <Callout kind="danger" message={problem} /> : null}
-      <View style={styles.line}>
+      <View style={styles.inputRow}>
         <ThemedInput
           aria-label={label}
           multiline
@@ -98,7 +98,7 @@ const useStyles = themedStyles((colours) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colours.line,
   },
-  line: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
+  inputRow: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
   capsule: {
     flex: 1,
     minHeight: target.normal,

@@ -5,26 +5,26 @@ import { StyleSheet, View } from "react-native";
 import { space } from "@/theme/scales";
 import { Avatar } from "./Avatar";
 import { IconButton } from "./Button";
-import { continuesRun, dayWords, type Said, startsDay } from "./message-rules";
+import { continuesRun, dayWords, type MessageMeta, startsDay } from "./message-rules";
 import { Divider, Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { useCramped } from "./use-cramped";
 
 const AVATAR = 36;
 
-type MessageRowProps = Said & {
+type MessageRowProps = MessageMeta & {
   authorName: string;
   photoUrl?: string | null;
   text: string;
   /** The message above, which decides whether this one starts a day or continues a run. */
-  previous?: Said;
+  previous?: MessageMeta;
   /** Under the text: "Sending…", or a failure with its retry. */
   status?: ReactNode;
   /** Adds a button for the message's actions. */
   onOptions?: () => void;
 };
 
-/** One line of a chat, a comment thread or an alert's replies. */
+/** One message of a chat, a comment thread or an alert's replies. */
 export function MessageRow(props: MessageRowProps): ReactNode {
   const { authorName, photoUrl, text, createdAt, previous, status, onOptions } = props;
   const continued = continuesRun(props, previous);

@@ -9,7 +9,7 @@ type MessageSheetProps = {
   onClose: () => void;
 };
 
-/** What a `MessageRow`'s options open. */
+/** The sheet that a `MessageRow`'s options button opens. */
 export function MessageSheet({ message, onDelete, onClose }: MessageSheetProps): ReactNode {
   return (
     <Sheet

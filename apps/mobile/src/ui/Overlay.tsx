@@ -16,7 +16,7 @@ import { StyleSheet, View } from "react-native";
 import { captureBackPress } from "@/device/lifecycle/back-press";
 import { takeFocus } from "@/device/accessibility/focus";
 import { useReducedMotion } from "@/device/accessibility/reduced-motion";
-import { outOfReach } from "./Touchable";
+import { inertProps } from "./Touchable";
 
 export type Layer = {
   id: string;
@@ -24,21 +24,21 @@ export type Layer = {
   content: ReactNode;
   urgent: boolean;
   /** Its screen is behind another. It stays mounted, so that a draft in it survives. */
-  parked: boolean;
-  /** It has been closed, and is only a picture until its content has moved out of sight. */
+  suspended: boolean;
+  /** It has been closed and takes no input, but stays mounted for its exit animation. */
   leaving?: boolean;
   onDismiss?: () => void;
 };
 
 type Layers = {
   show: (layer: Layer) => void;
-  seeOut: (id: string) => void;
+  startExit: (id: string) => void;
   remove: (id: string) => void;
 };
 
 type Motion = { reduced: boolean; leaving: boolean; onGone: () => void };
 
-/** For the content of an overlay that `movesOut`: once `leaving`, it must call `onGone`. */
+/** For the content of an overlay that `animatesOut`: once `leaving`, it must call `onGone`. */
 export const MotionContext = createContext<Motion>({ reduced: false, leaving: false, onGone: () => {} });
 
 const LayersContext = createContext<Layers | null>(null);
@@ -65,18 +65,18 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           ? all.map((old) => (old.id === layer.id ? layer : old))
           : [...all, layer],
       ),
-    seeOut: (id) => setOpen((all) => all.map((old) => (old.id === id ? { ...old, leaving: true } : old))),
+    startExit: (id) => setOpen((all) => all.map((old) => (old.id === id ? { ...old, leaving: true } : old))),
     remove: (id) => setOpen((all) => all.filter((layer) => layer.id !== id)),
   }));
 
   const reduced = useReducedMotion();
 
   const stacked = [...open.filter((layer) => !layer.urgent), ...open.filter((layer) => layer.urgent)];
-  const top = stacked.filter((layer) => !layer.parked && !layer.leaving).at(-1);
+  const top = stacked.filter((layer) => !layer.suspended && !layer.leaving).at(-1);
 
   return (
     <LayersContext value={layers}>
-      <View collapsable={false} style={styles.app} {...outOfReach(top !== undefined)}>
+      <View collapsable={false} style={styles.app} {...inertProps(top !== undefined)}>
         {children}
       </View>
       {stacked.map((layer) => (
@@ -89,12 +89,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 function LayerView({ layer, onTop, reduced }: { layer: Layer; onTop: boolean; reduced: boolean }): ReactNode {
   const view = useRef<View>(null);
   const { remove } = useLayers();
-  const { id, onDismiss, parked, leaving = false } = layer;
+  const { id, onDismiss, suspended, leaving = false } = layer;
   const motion = useMemo(
     () => ({ reduced, leaving, onGone: () => remove(id) }),
     [reduced, leaving, remove, id],
   );
-  const inUse = !parked && !leaving;
+  const inUse = !suspended && !leaving;
 
   useEffect(() => (inUse && view.current ? takeFocus(view.current) : undefined), [inUse]);
   useEffect(() => (onTop ? captureBackPress(() => onDismiss?.()) : undefined), [onTop, onDismiss]);
@@ -107,9 +107,9 @@ function LayerView({ layer, onTop, reduced }: { layer: Layer; onTop: boolean; re
       onAccessibilityEscape={onDismiss}
       ref={view}
       role="dialog"
-      style={[styles.layer, parked && styles.parked]}
+      style={[styles.layer, suspended && styles.suspended]}
       tabIndex={-1}
-      {...outOfReach(!onTop)}
+      {...inertProps(!onTop)}
     >
       <UrgentContext value={layer.urgent}>
         <MotionContext value={motion}>{layer.content}</MotionContext>
@@ -124,14 +124,20 @@ type OverlayProps = {
   children: ReactNode;
   /** Above every sheet and dialog: for an incoming alert. */
   urgent?: boolean;
-  /** The children stay after it is unmounted, out of reach, until they are done with `MotionContext`. */
-  movesOut?: boolean;
+  /** The children stay, inert, after it unmounts, until they call `onGone` from `MotionContext`. */
+  animatesOut?: boolean;
   /** Called by Android's back button and by Escape. */
   onDismiss?: () => void;
 };
 
 /** Covers the whole app while mounted. Its children see the app's providers and navigation, but no context of the screen's own. */
-export function Overlay({ label, children, urgent = false, movesOut, onDismiss }: OverlayProps): ReactNode {
+export function Overlay({
+  label,
+  children,
+  urgent = false,
+  animatesOut,
+  onDismiss,
+}: OverlayProps): ReactNode {
   const id = useId();
   const layers = useLayers();
   const insideUrgent = useContext(UrgentContext);
@@ -145,7 +151,7 @@ export function Overlay({ label, children, urgent = false, movesOut, onDismiss }
     },
     [navigation],
   );
-  const parked = useSyncExternalStore(watchFocus, () => navigation?.isFocused() === false);
+  const suspended = useSyncExternalStore(watchFocus, () => navigation?.isFocused() === false);
 
   useLayoutEffect(() => {
     const content = (
@@ -153,9 +159,12 @@ export function Overlay({ label, children, urgent = false, movesOut, onDismiss }
         <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
       </NavigationContext>
     );
-    layers.show({ id, label, content, urgent: urgent || insideUrgent, parked, onDismiss });
-  }, [layers, id, label, children, urgent, insideUrgent, parked, onDismiss, navigation, route]);
-  useLayoutEffect(() => () => (movesOut ? layers.seeOut(id) : layers.remove(id)), [layers, id, movesOut]);
+    layers.show({ id, label, content, urgent: urgent || insideUrgent, suspended, onDismiss });
+  }, [layers, id, label, children, urgent, insideUrgent, suspended, onDismiss, navigation, route]);
+  useLayoutEffect(
+    () => () => (animatesOut ? layers.startExit(id) : layers.remove(id)),
+    [layers, id, animatesOut],
+  );
 
   return null;
 }
@@ -163,5 +172,5 @@ export function Overlay({ label, children, urgent = false, movesOut, onDismiss }
 const styles = StyleSheet.create({
   app: { flex: 1 },
   layer: { position: "absolute", inset: 0, overflow: "hidden", outlineWidth: 0 },
-  parked: { display: "none" },
+  suspended: { display: "none" },
 });

@@ -16,7 +16,7 @@ type PagedQuery = QueryProgress & {
   fetchNextPage: () => unknown;
 };
 
-// Looked up, since inferring it through react-query's union of states sometimes gives `unknown`.
+// An indexed type, since inferring it through react-query's union of states sometimes gives `unknown`.
 type ItemOf<Query extends PagedQuery> = NonNullable<Query["data"]>["pages"][number]["items"][number];
 
 type PagedListProps<Query extends PagedQuery, Shown> = Pick<
@@ -44,7 +44,7 @@ function Cell({ index, ...view }: ViewProps & { index: number }): ReactNode {
   return <View {...view} {...placeInList(index)} />;
 }
 
-/** The one list: pages, loading, failure, emptiness and pull-to-refresh. Put it in a `FixedScreen`. */
+/** A paged list with loading, error and empty states and pull-to-refresh. Put it in a `FixedScreen`. */
 export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
   props: PagedListProps<Query, Shown>,
 ): ReactNode {

@@ -26,7 +26,7 @@ export type ScreenLayoutProps = FrameProps & {
 
 const margins = { none: 0, list: space.lg, settings: space.xl, form: space.xxl };
 
-/** The tab bar then keeps clear of the home bar. */
+/** True inside a tab, where the tab bar already pads for the home bar. */
 export const AboveTabBar = createContext(false);
 
 function useEdges(headerless = false): { sides: object; bottom: number } {

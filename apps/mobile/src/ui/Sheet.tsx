@@ -38,7 +38,7 @@ type SheetProps = {
 export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
   if (!open) return null;
   return (
-    <Overlay label={sheet.title} movesOut onDismiss={sheet.onClose}>
+    <Overlay label={sheet.title} animatesOut onDismiss={sheet.onClose}>
       <SheetPanel {...sheet} />
     </Overlay>
   );
@@ -48,7 +48,7 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  // At a laptop there is no thumb to be near, so it is a dialog in the middle.
+  // In a wide window it is a centred dialog.
   const floats = width >= columnWidth.wide;
   const { offset, dragHandlers } = useSlide(height, onClose);
   const dimming = offset.interpolate({ inputRange: [0, height], outputRange: [1, 0] });

@@ -39,10 +39,10 @@ export function Column({ wide, style, ...rest }: ViewProps & { wide?: boolean })
 }
 
 export function Divider(): ReactNode {
-  return <View style={useLines().divider} />;
+  return <View style={useDividerStyles().divider} />;
 }
 
-const useLines = themedStyles(({ line }) => ({
+const useDividerStyles = themedStyles(({ line }) => ({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: line },
 }));
 

@@ -20,7 +20,7 @@ export const toneColours = {
   danger: "dangerText",
   pinned: "pinnedText",
   onFill: "onFill",
-  onBand: "bandText",
+  onHeader: "headerText",
   onWarning: "warningText",
 } as const satisfies Record<string, ColourName>;
 

@@ -40,7 +40,7 @@ type CountTileProps = {
   count: number;
   label: string;
   onPress: () => void;
-  /** It calls for an answer. */ pressing?: boolean;
+  /** Highlights a count that needs action. */ pressing?: boolean;
 };
 
 export function CountTile({ count, label, onPress, pressing }: CountTileProps): ReactNode {

@@ -5,7 +5,7 @@ import { Switch, View } from "react-native";
 import { useColours } from "@/theme/theme";
 import { Icon } from "./Icon";
 import { RowContent, type RowContentProps, rowStyles } from "./ListRow";
-import { outOfReach, Touchable } from "./Touchable";
+import { inertProps, Touchable } from "./Touchable";
 
 type ToggleRowProps = RowContentProps & {
   checked: boolean;
@@ -49,7 +49,7 @@ export function SwitchRow({ checked, onChange, disabled, ...content }: ToggleRow
       style={rowStyles.row}
     >
       <RowContent {...content} />
-      <View {...outOfReach(true)}>
+      <View {...inertProps(true)}>
         <Switch
           disabled={disabled}
           thumbColor={colours.onFill}

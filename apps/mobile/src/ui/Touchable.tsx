@@ -13,7 +13,7 @@ import { useColours } from "@/theme/theme";
 type TouchableProps = Omit<PressableProps, "style" | "role" | "onPress"> & {
   role: "button" | "link" | "checkbox" | "radio" | "switch" | "tab";
   onPress: () => void;
-  /** How a press shows: rows take a fill, and things with a fill of their own dim. */
+  /** Press feedback: a background for rows, and dimming for controls that already have one. */
   feedback?: "fill" | "dim";
   style?: StyleProp<ViewStyle>;
 };
@@ -23,7 +23,7 @@ export function Touchable({ feedback = "dim", style, onPress, ...rest }: Touchab
   const { tile } = useColours();
   const pressedStyle = feedback === "fill" ? { backgroundColor: tile } : { opacity: 0.75 };
 
-  // react-native-web answers the space bar on buttons only.
+  // react-native-web handles the space bar on buttons only.
   const spaceBar = Platform.OS === "web" &&
     rest.role !== "button" &&
     !rest.disabled && {
@@ -45,7 +45,7 @@ export function Touchable({ feedback = "dim", style, onPress, ...rest }: Touchab
 }
 
 /** Props that put a view out of reach of touch, the keyboard and screen readers. */
-export function outOfReach(hidden: boolean): object {
+export function inertProps(hidden: boolean): object {
   return hidden ? { "aria-hidden": true, inert: true, pointerEvents: "none" } : {};
 }
 

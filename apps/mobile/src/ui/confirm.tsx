@@ -34,18 +34,18 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
   return useCallback(
     (question) =>
       new Promise((resolve) => {
-        const answer = (confirmed: boolean): void => {
+        const decide = (confirmed: boolean): void => {
           layers.remove(id);
           resolve(confirmed);
         };
-        const content = <QuestionPanel onAnswer={answer} question={question} />;
+        const content = <QuestionPanel onDecide={decide} question={question} />;
         layers.show({
           id,
           label: question.title,
           content,
           urgent,
-          parked: false,
-          onDismiss: () => answer(false),
+          suspended: false,
+          onDismiss: () => decide(false),
         });
       }),
     [layers, id, urgent],
@@ -54,10 +54,10 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
 
 function QuestionPanel({
   question,
-  onAnswer,
+  onDecide,
 }: {
   question: Question;
-  onAnswer: (yes: boolean) => void;
+  onDecide: (yes: boolean) => void;
 }): ReactNode {
   const { title, message, confirmLabel, cancelLabel = "Cancel", destructive, mustType } = question;
   const styles = useStyles();
@@ -91,9 +91,9 @@ function QuestionPanel({
                 disabled={!unlocked}
                 kind={destructive ? "danger" : "blue"}
                 label={confirmLabel}
-                onPress={() => onAnswer(true)}
+                onPress={() => onDecide(true)}
               />
-              <Button kind="grey" label={cancelLabel} onPress={() => onAnswer(false)} />
+              <Button kind="grey" label={cancelLabel} onPress={() => onDecide(false)} />
             </Stack>
           </Stack>
         </ScrollView>

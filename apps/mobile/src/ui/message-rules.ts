@@ -4,16 +4,16 @@ import { isSameDay } from "date-fns/isSameDay";
 import { isSameYear } from "date-fns/isSameYear";
 import { subDays } from "date-fns/subDays";
 
-export type Said = { authorId: UserId | null; createdAt: string };
+export type MessageMeta = { authorId: UserId | null; createdAt: string };
 
 const RUN_MS = 5 * 60_000;
 
-export function startsDay(message: Said, previous: Said | undefined): boolean {
+export function startsDay(message: MessageMeta, previous: MessageMeta | undefined): boolean {
   return !previous || !isSameDay(message.createdAt, previous.createdAt);
 }
 
 /** The same person again within five minutes needs no new name and picture. */
-export function continuesRun(message: Said, previous: Said | undefined): boolean {
+export function continuesRun(message: MessageMeta, previous: MessageMeta | undefined): boolean {
   if (!previous || message.authorId === null || message.authorId !== previous.authorId) return false;
   return (
     !startsDay(message, previous) && Date.parse(message.createdAt) - Date.parse(previous.createdAt) < RUN_MS

@@ -21,17 +21,17 @@ function show(type: "success" | "news" | "error", words: string, visibilityTime:
   announce(words);
 }
 
-/** Says in passing that something worked. */
+/** Briefly confirms that something worked. */
 export function toast(words: string): void {
   show("success", words, 4000);
 }
 
-/** Passes on something that has happened elsewhere, which may not be good news. */
-export function toastNews(words: string): void {
+/** Reports an event from elsewhere, in a neutral style. */
+export function toastInfo(words: string): void {
   show("news", words, 8000);
 }
 
-/** Says that an action with no form of its own failed: `onError: toastFailure`. */
+/** Says that an action with no form of its own failed: `onError: toastError`. */
 export function toastError(error: unknown): void {
   show("error", typeof error === "string" ? error : errorMessage(error), 8000);
 }
@@ -39,7 +39,7 @@ export function toastError(error: unknown): void {
 function ToastBar({ text1, type, isVisible }: ToastConfigParams<unknown>): ReactNode {
   const styles = useStyles();
   const failed = type === "error";
-  const tone = failed ? "danger" : "onBand";
+  const tone = failed ? "danger" : "onHeader";
   if (!isVisible) return null;
   return (
     <Row style={[styles.bar, failed && styles.failed]}>
@@ -74,7 +74,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colours.fieldEdge,
-    backgroundColor: colours.band,
+    backgroundColor: colours.header,
   },
   failed: { borderColor: colours.dangerText, backgroundColor: colours.dangerFill },
 }));

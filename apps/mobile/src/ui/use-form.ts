@@ -15,11 +15,11 @@ export type ContractForm<Input extends FieldValues, Output> = UseFormReturn<Inpu
   /** Checks the fields and saves. A second call while saving does nothing. */
   submit: () => void;
   busy: boolean;
-  /** Why the last save failed, when no field is to blame. */
+  /** Why the last save failed, when the error belongs to no field. */
   failure: string | undefined;
-  /** The last save got no answer, so the same again may work. */
-  unanswered: boolean;
-  /** Reads the present moment, where `busy` waits for a render. */
+  /** The last save got no response, so a retry may work. */
+  noResponse: boolean;
+  /** Like `busy`, but current without waiting for a render. */
   isSaving: () => boolean;
 };
 
@@ -41,13 +41,15 @@ export function useContractForm<Input extends FieldValues, Output>(
   const saving = useRef(false);
 
   function showFailure(error: unknown): void {
-    const refused = isApiError(error) ? error.problem.fields : undefined;
-    const shown = Object.entries(refused ?? {}).filter(([name]) => get(form.getValues(), name) !== undefined);
+    const fieldErrors = isApiError(error) ? error.problem.fields : undefined;
+    const shown = Object.entries(fieldErrors ?? {}).filter(
+      ([name]) => get(form.getValues(), name) !== undefined,
+    );
     for (const [name, message] of shown)
       form.setError(name as Path<Input>, { message }, { shouldFocus: true });
     if (shown.length > 0) return;
     form.setError("root", {
-      type: error instanceof NetworkError ? "unreachable" : "refused",
+      type: error instanceof NetworkError ? "unreachable" : "server",
       message: errorMessage(error),
     });
   }
@@ -74,7 +76,7 @@ export function useContractForm<Input extends FieldValues, Output>(
     submit,
     busy: form.formState.isSubmitting,
     failure: form.formState.errors.root?.message,
-    unanswered: form.formState.errors.root?.type === "unreachable",
+    noResponse: form.formState.errors.root?.type === "unreachable",
     isSaving: () => saving.current,
   };
 }

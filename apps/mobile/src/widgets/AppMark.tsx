@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Image, View } from "react-native";
-import mark from "../../assets/favicon.png";
+import mark from "@assets/favicon.png";
 
 export function AppMark({ size }: { size: number }): ReactNode {
   return (

@@ -13,7 +13,7 @@ import { Text } from "@/ui/Text";
 type Call112Props = {
   /** In a practice or a drill the dialler is never opened. */
   practice?: boolean;
-  /** Told of the press. That is not a call: only a person can say that 112 was called. */
+  /** Called on the press, which does not prove a call: only a person can say that 112 was called. */
   onPress?: () => void;
   /** Where the text is so large already that huge digits would cover the address. */
   brief?: boolean;

@@ -10,7 +10,7 @@ import { NoGroupCallout } from "./groups/NoGroupCallout";
 import { countOf } from "./groups/words";
 
 type GroupPickerProps = Partial<FieldWords> & {
-  value: readonly string[];
+  value: readonly GroupId[];
   onChange: (groupIds: GroupId[]) => void;
 };
 

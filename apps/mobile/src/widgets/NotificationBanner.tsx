@@ -24,7 +24,7 @@ const troubles = {
   unavailable: { title: "This browser shows no notifications", message: stillWorks },
 };
 
-/** Shows only while notifications would not be heard, with the way to put that right. */
+/** Shows only while notifications would not be heard, with a button that turns them on. */
 export function NotificationBanner(): ReactNode {
   const permission = useNotificationPermission();
   if (!permission || permission === "granted") return null;

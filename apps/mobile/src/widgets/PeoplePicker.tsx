@@ -3,7 +3,7 @@ import { useNeighbours } from "@watch/client-core/features/groups/neighbours";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { mayDo } from "@watch/shared/rules/group-access";
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
 import { Stack } from "@/ui/Stack";
 import { EmptyState, Loaded, PendingState } from "@/ui/States";
@@ -14,9 +14,6 @@ import { useSearch } from "@/ui/use-search";
 import { NoGroupCallout } from "./groups/NoGroupCallout";
 import { useInviteAction } from "./groups/use-invite-action";
 import { namesOfGroups, nobodyFound } from "./groups/words";
-
-/** As many as fill a phone's screen. The rest are drawn after them. */
-const FIRST_ROWS = 12;
 
 type PeoplePickerProps = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };
 
@@ -34,7 +31,6 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
   const invite = useInviteAction(groups.find((group) => mayDo(group, "administer")));
   const query = useNeighbours(search.words);
   const people = query.data?.items ?? [];
-  const drawnRows = useDeferredValue(people.length, 0);
   // Whoever is ticked stays in view, whatever the search, so that they can be unticked.
   const chosenElsewhere = value.filter((chosen) => !people.some(({ userId }) => userId === chosen.userId));
 
@@ -63,11 +59,9 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
       {chosenElsewhere.length + people.length > 0 && (
         <RowCard>
           {chosenElsewhere.map((person) => row(person))}
-          {people
-            .slice(0, Math.max(FIRST_ROWS, drawnRows))
-            .map((person) =>
-              row(person, groups.length > 1 ? namesOfGroups(groups, person.groupIds) : undefined),
-            )}
+          {people.map((person) =>
+            row(person, groups.length > 1 ? namesOfGroups(groups, person.groupIds) : undefined),
+          )}
         </RowCard>
       )}
       {!query.data && <PendingState query={query} />}

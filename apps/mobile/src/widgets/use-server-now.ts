@@ -1,7 +1,7 @@
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useEffect, useReducer } from "react";
 
-/** The server's time, which renders its caller again as it passes. */
+/** The server's time. The caller re-renders as it advances. */
 export function useServerNow(everyMs: number = 15_000): Date {
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
   useEffect(() => {

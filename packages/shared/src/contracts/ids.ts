@@ -49,6 +49,11 @@ export type NotificationId = Id<"notification">;
 
 export type FeedItemId = AlertId | ReportId | AlarmId;
 
+/** A group's chat has the group's id. */
+export function groupChatId(groupId: GroupId): ConversationId {
+  return ids.conversation.parse(groupId);
+}
+
 /** In a path, the segment before a parameter says what kind of id it is. */
 export interface IdAfterSegment {
   "alarm-notices": AlarmId;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ids } from "./ids";
 
 /** The one shape of every error. `message` is written for the person who will read it. */
 export const problem = z.object({
@@ -11,6 +12,6 @@ export const problem = z.object({
   /** With `alert_too_soon`: the earlier alert. */
   alertId: z.string().optional(),
   /** With `last_coordinator`: the groups to hand over. */
-  groupIds: z.array(z.string()).optional(),
+  groupIds: z.array(ids.group).optional(),
 });
 export type Problem = z.output<typeof problem>;

@@ -19,7 +19,7 @@ export const stackAddresses = {
   DeleteAccount: "settings/delete-account",
   NotificationSettings: "settings/notifications",
   AlertReach: "settings/alert-reach",
-  Notices: "notices",
+  Notifications: "notices",
 
   Emergency: "emergency",
   MyAlert: "my-alerts/:alertId",

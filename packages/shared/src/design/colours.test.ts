@@ -25,7 +25,7 @@ const textOn: [ColourName, ColourName[]][] = [
   ["greenText", grounds],
   ["dangerText", [...grounds, ...tints]],
   ["pinnedText", ["page", "card", "pinnedFill"]],
-  ["bandText", ["band"]],
+  ["headerText", ["header"]],
   ["onFill", ["blueFill", "greenFill", "emergencyFill"]],
   ["warningText", ["warningFill"]],
 ];

@@ -7,8 +7,8 @@ region.style.cssText = "position:fixed;top:0;width:1px;height:1px;overflow:hidde
 
 export function announce(words: string): void {
   // A labelled image is read out without the words standing twice in the page's text.
-  const line = region.appendChild(document.createElement("div"));
-  line.setAttribute("role", "img");
-  line.setAttribute("aria-label", words);
-  setTimeout(() => line.remove(), KEEP_FOR_MS);
+  const entry = region.appendChild(document.createElement("div"));
+  entry.setAttribute("role", "img");
+  entry.setAttribute("aria-label", words);
+  setTimeout(() => entry.remove(), KEEP_FOR_MS);
 }

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Keyboard, type View } from "react-native";
 
-/** Moves the keyboard's and the screen reader's attention to a view. The result gives it back. */
+/** Moves keyboard and screen reader focus to a view. Returns the function that restores it. */
 export function takeFocus(view: View): () => void {
   Keyboard.dismiss();
   AccessibilityInfo.sendAccessibilityEvent(view, "focus");

@@ -1,4 +1,4 @@
-/** Props that mark a list's cell with its place. */
+/** Props that record a list cell's index. */
 export function placeInList(index: number): object {
   return { dataSet: { place: index } };
 }
@@ -9,7 +9,7 @@ export function restoreReadingOrder(listId: string): void {
   const cells = [...(list?.querySelectorAll<HTMLElement>("[data-place]") ?? [])].sort(
     (a, b) => Number(a.dataset.place) - Number(b.dataset.place),
   );
-  // A cell that is moved loses the focus, so the rest gather round that one.
+  // Moving a cell would blur it, so the focused cell stays and the others move around it.
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const still = focused >= 0 ? focused : Math.floor(cells.length / 2);
 

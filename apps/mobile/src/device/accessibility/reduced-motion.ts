@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** The answer comes a moment after mounting, so ask from something that is there before the movement. */
+/** The setting is read asynchronously, so call this from a component that mounts before the animation. */
 export function useReducedMotion(): boolean {
   const [reduced, setReduced] = useState(false);
 

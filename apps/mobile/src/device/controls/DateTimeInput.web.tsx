@@ -12,7 +12,7 @@ const inputs = {
 
 export function DateTimeInput(props: DateTimeInputProps): ReactNode {
   const { label, value, onChange, mode, scheme, boxStyle, textStyle } = props;
-  // A half-typed date is no date, so it is kept here until it is whole or the field is left.
+  // A half-typed date has no value, so its text is kept here until it is complete or the field loses focus.
   const [typed, setTyped] = useState<string | null>(null);
 
   function onType(text: string): void {

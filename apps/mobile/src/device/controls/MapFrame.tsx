@@ -9,12 +9,12 @@ export type MapFrameProps = {
   ref: Ref<MapFrameHandle>;
   label: string;
   onMessage: (text: string) => void;
-  /** The page is gone, or never came. Mount the frame again to retry. */
+  /** The page crashed or failed to load. Mount the frame again to retry. */
   onFailure: () => void;
 };
 
 const source = { html: mapPageHtml };
-/** A page that dies again this soon would keep on dying. */
+/** A second crash within this time is reported, not retried. */
 const CRASH_LOOP_MS = 10_000;
 
 export function MapFrame({ ref, label, onMessage, onFailure }: MapFrameProps): ReactNode {

@@ -1,32 +1,28 @@
-import { createContext, type ReactNode, useContext, useState } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useState } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
-import { PlainScroll, type ScrollProps } from "./plain-scroll";
 
 export type KeyboardFrameProps = {
   children: ReactNode;
-  /** The room that the content keeps for the home bar, which the keyboard covers. */
+  /** The content's padding for the home bar, which the keyboard covers. */
   bottomInset: number;
 };
 
-type KeyboardScrollProps = KeyboardFrameProps & ScrollProps;
+export type KeyboardScrollProps = KeyboardFrameProps & {
+  contentStyle: StyleProp<ViewStyle>;
+  footer: ReactNode;
+};
 
 const ROOM_UNDER_FIELD = 40;
 
-const HasRoot = createContext(false);
-
 export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
   // On iOS, preloading the keyboard would hold up the main thread at each start, ahead of the Emergency button.
-  return (
-    <KeyboardProvider preload={false}>
-      <HasRoot value>{children}</HasRoot>
-    </KeyboardProvider>
-  );
+  return <KeyboardProvider preload={false}>{children}</KeyboardProvider>;
 }
 
 /** Shrinks to the room above the keyboard. */
@@ -43,13 +39,8 @@ export function KeyboardFrame({ children, bottomInset }: KeyboardFrameProps): Re
   );
 }
 
-/** The app's opening has no fields, and does not wait for the keyboard's library. */
-export function KeyboardScroll(props: KeyboardScrollProps): ReactNode {
-  return useContext(HasRoot) ? <ScrollAboveKeyboard {...props} /> : <PlainScroll {...props} />;
-}
-
-/** Scrolls the focused field clear of the keyboard, and of the footer that rides on it. */
-function ScrollAboveKeyboard({
+/** Scrolls the focused field clear of the keyboard, and of the footer above it. */
+export function KeyboardScroll({
   children,
   contentStyle,
   footer,

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import type { KeyboardFrameProps } from "./keyboard";
+import { ScrollView } from "react-native";
+import type { KeyboardFrameProps, KeyboardScrollProps } from "./keyboard";
 
 // A browser makes room for its keyboard by itself.
 
@@ -11,4 +12,13 @@ export function KeyboardFrame({ children }: KeyboardFrameProps): ReactNode {
   return children;
 }
 
-export { PlainScroll as KeyboardScroll } from "./plain-scroll";
+export function KeyboardScroll({ children, contentStyle, footer }: KeyboardScrollProps): ReactNode {
+  return (
+    <>
+      <ScrollView contentContainerStyle={contentStyle} tabIndex={0}>
+        {children}
+      </ScrollView>
+      {footer}
+    </>
+  );
+}

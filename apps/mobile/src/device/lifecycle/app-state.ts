@@ -4,7 +4,7 @@ export function isInFront(): boolean {
   return AppState.currentState !== "background";
 }
 
-/** Reports each move between the front and the background. iOS's passing "inactive" is neither. */
+/** Reports each move between the front and the background. iOS's brief "inactive" state is neither. */
 export function watchAppState(onChange: (inFront: boolean) => void): () => void {
   const subscription = AppState.addEventListener("change", (state) => {
     if (state !== "inactive") onChange(state === "active");

@@ -8,7 +8,7 @@ import { soundSiren } from "../media/siren";
 import { announce } from "../accessibility/announce";
 import { keepAwake } from "./awake";
 import { takeFocus } from "../accessibility/focus";
-import { knock } from "../media/haptics";
+import { hapticPulse } from "../media/haptics";
 import {
   isEmergencyChannelMuted,
   notificationPermission,
@@ -89,7 +89,7 @@ test("announcements wait their turn", () => {
   });
 });
 
-test("a knock reaches the motor", () => {
-  knock();
-  expect(phone.knocks).toBe(1);
+test("a haptic pulse reaches the motor", () => {
+  hapticPulse();
+  expect(phone.hapticPulses).toBe(1);
 });

@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { randomId } from "../random-id";
 
-/** Stops the screen from locking by itself, which would halt the app's timers and sound, until the result is called. */
+/** Stops the screen from locking by itself, which would halt the app's timers and sound, until the returned function is called. */
 export function keepAwake(): () => void {
   const tag = randomId();
   // A browser may refuse.

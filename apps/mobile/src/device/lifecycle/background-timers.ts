@@ -8,7 +8,7 @@ if (Platform.OS === "android")
     await Promise.all(holds);
   });
 
-/** Keeps timers running behind the dialler until the result is called. iOS suspends the app all the same. */
+/** Keeps timers running behind the dialler until the returned function is called. iOS suspends the app all the same. */
 export function keepTimersRunning(): () => void {
   let release: () => void;
   const hold = new Promise<void>((resolve) => (release = resolve));

@@ -1,2 +1,6 @@
-/** An installed app already starts with no connection. */
+/** An installed app already starts with no connection, and its store updates it. */
 export function prepareOfflineStart(): void {}
+
+export function checkForNewBuild(): void {}
+
+export function reloadIfNewBuild(): void {}

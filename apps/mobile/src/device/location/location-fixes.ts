@@ -11,7 +11,7 @@ const options: Location.LocationOptions = {
 
 export function subscribeToFixes(onPosition: Location.LocationCallback, onFailure: () => void): () => void {
   const subscription = Location.watchPositionAsync(options, onPosition, onFailure).catch(onFailure);
-  // With the phone's location switched off, Android's watch starts and then says nothing.
+  // With the phone's location switched off, Android's watch starts but reports neither a fix nor an error.
   Location.hasServicesEnabledAsync().then((enabled) => enabled || onFailure(), onFailure);
   return () => void subscription.then((started) => started?.remove());
 }

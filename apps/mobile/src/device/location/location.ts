@@ -32,15 +32,15 @@ function toPermission({ status }: Location.LocationPermissionResponse): Location
 export function locationPermission(): Promise<LocationPermission> {
   return Location.getForegroundPermissionsAsync().then(
     // Android also says "denied" once "Only this time" has run out, or after months without use.
-    (answer) =>
-      Platform.OS === "android" && answer.status === Location.PermissionStatus.DENIED && answer.canAskAgain
+    (result) =>
+      Platform.OS === "android" && result.status === Location.PermissionStatus.DENIED && result.canAskAgain
         ? "undecided"
-        : toPermission(answer),
+        : toPermission(result),
     () => "undecided",
   );
 }
 
-/** May show the system's dialog, and stays unsettled until that is answered. */
+/** May show the system's dialog, and stays pending until the person chooses. */
 export function requestLocationPermission(): Promise<LocationPermission> {
   return Location.requestForegroundPermissionsAsync().then(toPermission, () => "denied");
 }
@@ -51,7 +51,7 @@ export async function lastKnownFix(): Promise<Fix | null> {
   return position && toFix(position);
 }
 
-/** Reports fixes until stopped. Ask for permission first; `onFailure` hears when no fix can be had. */
+/** Reports fixes until stopped. Ask for permission first; `onFailure` is called when no fix is available. */
 export function watchFixes(onFix: (fix: Fix) => void, onFailure: () => void = () => {}): () => void {
   return subscribeToFixes((position) => {
     const fix = toFix(position);

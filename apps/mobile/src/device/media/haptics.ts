@@ -1,6 +1,6 @@
 import * as Haptics from "expo-haptics";
 
-/** A firm knock. A phone with no motor just stays still. */
-export function knock(): void {
+/** One strong haptic pulse. It does nothing on a phone with no motor. */
+export function hapticPulse(): void {
   Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy).catch(() => {});
 }

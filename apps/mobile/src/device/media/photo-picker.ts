@@ -18,7 +18,7 @@ const unreadable = "A photo could not be read, and was not added. Save it as a J
 
 async function shrink(uri: string, longEdge: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  // Measured once it is upright. Resizing a small photo would enlarge it.
+  // The size is read after the photo's rotation is applied. Resizing a small photo would enlarge it.
   let image = await context.renderAsync();
   if (Math.max(image.width, image.height) > longEdge) {
     const size = image.width > image.height ? { width: longEdge } : { height: longEdge };
@@ -71,7 +71,7 @@ export async function pickPhotos(origin: PhotoOrigin, most: number, longEdge: nu
   return shrinkAll(result.assets ?? [], most, longEdge);
 }
 
-/** Android may end the app while the camera is open. The photo then waits here, once. */
+/** Android may end the app while the camera is open. This returns that photo at the next start, once. */
 export async function takeInterruptedPhotos(most: number, longEdge: number): Promise<Picked> {
   const result = await getPendingResultAsync().catch(() => null);
   return shrinkAll((result && "assets" in result && result.assets) || [], most, longEdge);

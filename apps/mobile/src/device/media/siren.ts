@@ -1,18 +1,18 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { Platform, Vibration } from "react-native";
-import { type SirenSound, alarmSounds, alarmVibration, alarmVibrationMs } from "./siren-sounds";
+import { type SirenSound, sirenSounds, sirenVibration, sirenVibrationMs } from "./siren-sounds";
 
 function vibrate(forMs: number): void {
   // iOS fixes the length of a vibration, and reads a pattern as the pauses alone.
   if (Platform.OS === "ios") return Vibration.vibrate([0, 700, 1800], true);
-  // The empty vibration at the end keeps the next round's pauses and vibrations in their turns.
-  const rounds = Array.from({ length: Math.ceil(forMs / alarmVibrationMs) }, () => [...alarmVibration, 0]);
+  // A final zero-length vibration keeps pauses and vibrations alternating when the pattern repeats.
+  const rounds = Array.from({ length: Math.ceil(forMs / sirenVibrationMs) }, () => [...sirenVibration, 0]);
   Vibration.vibrate(rounds.flat());
 }
 
 /**
- * Sounds and vibrates, even with the ringer switched off, until the result is called. Android runs
- * no timer in the background to call it, so there the alarm also ends by itself after `forMs`.
+ * Sounds and vibrates, even with the ringer switched off, until the returned function is called. Android runs
+ * no timer in the background to call it, so there the siren also ends by itself after `forMs`.
  */
 export function soundSiren(sound: SirenSound, forMs: number): () => void {
   const until = Date.now() + forMs;
@@ -21,7 +21,7 @@ export function soundSiren(sound: SirenSound, forMs: number): () => void {
   const playing = setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" })
     .then(() => {
       if (stopped) return undefined;
-      const player = createAudioPlayer(alarmSounds[sound]);
+      const player = createAudioPlayer(sirenSounds[sound]);
       player.loop = true;
       player.addListener("playbackStatusUpdate", ({ playing: isPlaying }) => {
         if (isPlaying && Date.now() >= until) player.pause();
@@ -29,7 +29,7 @@ export function soundSiren(sound: SirenSound, forMs: number): () => void {
       player.play();
       return player;
     })
-    // During a call the phone refuses to play, and the vibration has to do.
+    // During a call the phone refuses to play, so it only vibrates.
     .catch(() => undefined);
 
   return () => {

@@ -1,5 +1,6 @@
+import { ids } from "@watch/shared/contracts/ids";
 import * as Notifications from "expo-notifications";
-import { alarmVibration } from "../media/siren-sounds";
+import { sirenVibration } from "../media/siren-sounds";
 import type {
   LocalNotification,
   NotificationChannel,
@@ -19,7 +20,7 @@ const channels: Record<NotificationChannel, Notifications.NotificationChannelInp
     audioAttributes: { usage: AndroidAudioUsage.ALARM },
     bypassDnd: true,
     enableVibrate: true,
-    vibrationPattern: alarmVibration,
+    vibrationPattern: sirenVibration,
   },
   news: { name: "Reports, alarms and group news", importance: AndroidImportance.DEFAULT },
   chat: { name: "Chat", importance: AndroidImportance.DEFAULT },
@@ -109,7 +110,8 @@ export function watchNotificationTaps(onTap: (target: NotificationTarget) => voi
     if (!response) return;
     Notifications.clearLastNotificationResponse();
     const { path, userId } = response.notification.request.content.data ?? {};
-    if (typeof path === "string" && typeof userId === "string") onTap({ path, userId });
+    const { data: recipient } = ids.user.safeParse(userId);
+    if (typeof path === "string" && recipient) onTap({ path, userId: recipient });
   }
   take(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(take);

@@ -1,6 +1,6 @@
 import { openURL } from "expo-linking";
 
-/** Says whether some app on the phone took the link. */
+/** Returns whether an app on the phone opened the link. */
 export function openInOtherApp(link: string): Promise<boolean> {
   return openURL(link).then(
     () => true,

@@ -4,7 +4,7 @@ import { phone } from "../../../test/phone";
 import { randomId } from "../random-id";
 import { secureStorage } from "./secure-storage";
 import { storage } from "./storage";
-import { streetShelf } from "./street-shelf";
+import { tileStorage } from "./tile-storage";
 
 describe("secure storage", () => {
   test("keeps keys apart that differ only in characters which the keychain refuses", async () => {
@@ -37,11 +37,11 @@ test("a secret never reaches the plain storage", async () => {
 });
 
 test("the phone keeps one version of the street tiles, and reads any range of it", async () => {
-  expect(await streetShelf.open()).toBeNull();
-  await streetShelf.keep("old", [Uint8Array.of(9, 9)]);
-  await streetShelf.keep("new", [Uint8Array.of(1, 2, 3), Uint8Array.of(4, 5)]);
+  expect(await tileStorage.open()).toBeNull();
+  await tileStorage.keep("old", [Uint8Array.of(9, 9)]);
+  await tileStorage.keep("new", [Uint8Array.of(1, 2, 3), Uint8Array.of(4, 5)]);
 
-  const tiles = await streetShelf.open();
+  const tiles = await tileStorage.open();
   expect(tiles.version).toBe("new");
   expect([...(await tiles.read(2, 2))]).toEqual([3, 4]);
   expect([...(await tiles.read(3, 16_384))]).toEqual([4, 5]);

@@ -1,5 +1,6 @@
 import { useAlarmNotice, useSetAlarmStatus } from "@watch/client-core/features/alarms/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import type { AlarmId } from "@watch/shared/contracts/ids";
 import type { AlarmNotice } from "@watch/shared/contracts/alarms";
 import { ageWords } from "@watch/shared/rules/age-words";
 import {
@@ -34,7 +35,7 @@ const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof Callout>, "
   },
 };
 
-export function AlarmNoticeView({ id, onStartNew }: { id: string; onStartNew: () => void }): ReactNode {
+export function AlarmNoticeView({ id, onStartNew }: { id: AlarmId; onStartNew: () => void }): ReactNode {
   const { userId } = useAccount();
   const query = useAlarmNotice(id);
   const now = useServerNow();

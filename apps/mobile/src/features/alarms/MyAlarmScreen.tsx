@@ -1,7 +1,7 @@
 import { useOngoingAlarm, usePostAlarmNotice } from "@watch/client-core/features/alarms/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { alarmStatus, newAlarmNotice } from "@watch/shared/contracts/alarms";
-import type { GroupId } from "@watch/shared/contracts/ids";
+import type { GroupId, AlarmId } from "@watch/shared/contracts/ids";
 import { alarmWords } from "@watch/shared/rules/alarms";
 import { type ReactNode, useEffect, useState } from "react";
 import { ChoiceChips } from "@/ui/ChoiceChips";
@@ -50,11 +50,11 @@ function AlarmForm({
   onPosted,
 }: {
   groupIds: GroupId[];
-  onPosted: (id: string) => void;
+  onPosted: (id: AlarmId) => void;
 }): ReactNode {
   const account = useAccount();
   const post = usePostAlarmNotice();
-  const [id] = useState(() => account.newId());
+  const [id] = useState(() => account.newId("alarm"));
   const form = useContractForm({
     schema: newAlarmNotice,
     defaults: { id, status: "triggered", note: "", groupIds },

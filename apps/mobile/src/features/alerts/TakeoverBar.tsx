@@ -27,8 +27,8 @@ function BarButton({ label, icon, onPress, wide }: BarButtonProps): ReactNode {
   const { width } = useWindowDimensions();
   return (
     <Touchable onPress={onPress} role="button" style={[styles.button, wide && styles.wide]}>
-      {width >= ICONS_FROM_WIDTH && <Icon glyph={icon} tone="onBand" />}
-      <Text maxFontSizeMultiplier={BAR_SCALE} numberOfLines={2} tone="onBand" variant="action">
+      {width >= ICONS_FROM_WIDTH && <Icon glyph={icon} tone="onHeader" />}
+      <Text maxFontSizeMultiplier={BAR_SCALE} numberOfLines={2} tone="onHeader" variant="action">
         {label}
       </Text>
     </Touchable>
@@ -41,20 +41,20 @@ type TakeoverBarProps = { front: AlertView; behind: AlertView[]; ringing: boolea
 export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): ReactNode {
   const takeover = takeoverOf(useAccount());
   const { top, left, right } = useSafeAreaInsets();
-  const { band } = useColours();
+  const { header } = useColours();
   // The last alert comes to the front, so repeated taps cycle through them all.
   const next = behind.filter(({ status, closedForMe }) => status === "active" && !closedForMe).at(-1);
   const others = countOf(behind.length, "more alert");
 
   return (
-    <View style={{ backgroundColor: band, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+    <View style={{ backgroundColor: header, paddingTop: top, paddingLeft: left, paddingRight: right }}>
       <StatusBar style="light" />
       <Column>
         <Row gap="none" style={styles.line}>
           {ringing ? (
             <BarButton icon={VolumeOff} label="Silence" onPress={() => takeover.touch(front.id)} />
           ) : (
-            <Text maxFontSizeMultiplier={BAR_SCALE} style={styles.title} tone="onBand" variant="action">
+            <Text maxFontSizeMultiplier={BAR_SCALE} style={styles.title} tone="onHeader" variant="action">
               {front.drill ? "Drill" : "Alert"}
             </Text>
           )}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { EventId } from "@watch/shared/contracts/ids";
 import { FlashList } from "@shopify/flash-list";
 import { useEvents } from "@watch/client-core/features/calendar/queries";
 import { fallsOn } from "@watch/shared/rules/calendar-days";
@@ -32,11 +33,11 @@ export function CalendarScreen(): ReactNode {
   // With very large text, the grid alone would fill the screen twice.
   const [view, setView] = useState<"month" | "list">(useCramped() ? "list" : "month");
   const [chosenDay, setChosenDay] = useState<Date>();
-  const [openId, setOpenId] = useState<string>();
+  const [openId, setOpenId] = useState<EventId>();
   const day = view === "month" ? (chosenDay ?? today) : today;
   const { query, events } = useEvents(day);
 
-  // A refused event needs attention, whichever day it is on.
+  // An event that failed to save needs attention, whichever day it is on.
   const rows = events.filter(
     (event) =>
       event.refusal !== undefined ||

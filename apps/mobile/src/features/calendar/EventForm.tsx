@@ -49,7 +49,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
   const navigation = useNavigation();
   const account = useAccount();
   const groups = useMyGroups().data?.items;
-  const [id] = useState(() => event?.id ?? account.newId());
+  const [id] = useState(() => event?.id ?? account.newId("event"));
 
   const form = useContractForm<Typed, z.output<typeof schema>>({
     schema,
@@ -71,7 +71,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
   });
   const isAway = useWatch({ control: form.control, name: "type" }) === "away";
 
-  /** An away event advertises an empty house, so it never inherits an audience. */
+  /** An away event reveals an empty house, so it starts shared with nobody. */
   function selectNobody(): void {
     form.setValue("visibleGroupIds", []);
     form.setValue("visiblePeople", []);

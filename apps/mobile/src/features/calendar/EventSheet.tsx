@@ -33,7 +33,7 @@ function Audience({ event }: { event: ShownEvent }): ReactNode {
   );
 }
 
-/** Stays mounted with no event, since the question about deleting outlives the sheet. */
+/** Stays mounted with no event, since the delete confirmation stays open after the sheet closes. */
 export function EventSheet({
   event,
   onClose,

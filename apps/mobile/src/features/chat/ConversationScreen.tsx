@@ -22,7 +22,7 @@ function OpenChat({
   return <ConversationView conversationId={conversationId} />;
 }
 
-/** Finds or starts the chat with these people, and then takes its id. */
+/** Finds or starts the chat with these people, then puts its id in the route. */
 function ChatWith({ userIds, navigation }: { userIds: UserId[]; navigation: Navigation }): ReactNode {
   const { mutate, data, error } = useOpenDirectChat();
   useEffect(() => mutate({ body: { userIds } }), [mutate, userIds]);

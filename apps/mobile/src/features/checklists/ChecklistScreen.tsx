@@ -16,7 +16,7 @@ import { AddItem } from "./AddItem";
 import { progressWords, sharingWords } from "./checklist-words";
 import { Items } from "./Items";
 import { OwnerMenu } from "./OwnerMenu";
-import { RefusedSteps } from "./RefusedSteps";
+import { FailedChanges } from "./FailedChanges";
 
 export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">): ReactNode {
   const { checklistId } = route.params;
@@ -27,7 +27,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
   if (!list) {
     return (
       <Screen>
-        <RefusedSteps checklistId={checklistId} />
+        <FailedChanges checklistId={checklistId} />
         <Loaded query={query}>
           {() => (
             <EmptyState
@@ -42,7 +42,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
 
   const take = (step: ChecklistStep): Promise<void> => queueChecklistStep(account, list, step);
   const add = (text: string): Promise<void> =>
-    take({ action: "addItem", item: { id: account.newId(), text, done: false } });
+    take({ action: "addItem", item: { id: account.newId("checklistItem"), text, done: false } });
 
   return (
     <Screen
@@ -67,7 +67,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
           </Text>
           {list.pending && <Chip kind="pinned" label="Pending" />}
         </Row>
-        <RefusedSteps checklistId={checklistId} />
+        <FailedChanges checklistId={checklistId} />
       </Stack>
       <Items list={list} take={take} />
       {list.items.length === 0 && (

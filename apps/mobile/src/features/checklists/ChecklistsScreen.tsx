@@ -13,7 +13,7 @@ import { EmptyState, Loaded } from "@/ui/States";
 import { TextSheet } from "@/ui/TextSheet";
 import type { ScreenProps } from "@/navigation/routes";
 import { progressWords, sharingWords } from "./checklist-words";
-import { RefusedSteps } from "./RefusedSteps";
+import { FailedChanges } from "./FailedChanges";
 
 export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): ReactNode {
   const account = useAccount();
@@ -22,7 +22,7 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): Rea
 
   async function create(title: string): Promise<void> {
     const list: Checklist = {
-      id: account.newId(),
+      id: account.newId("checklist"),
       title,
       ownerId: account.userId,
       ownerName: "",
@@ -37,7 +37,7 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): Rea
 
   return (
     <Screen footer={<Button icon={Plus} label="New checklist" onPress={() => setNaming(true)} />}>
-      <RefusedSteps />
+      <FailedChanges />
       {lists.length > 0 && (
         <RowCard>
           {lists.map((list) => (

@@ -12,7 +12,7 @@ type DraggableRowsProps<Item> = {
   onMove: (item: Item, position: number) => void;
 };
 
-/** The place of a row that has been dragged this far: it passes a neighbour at the neighbour's middle. */
+/** The index of a row dragged this far. It passes another row at that row's middle. */
 function landingPlace(heights: number[], from: number, distance: number): number {
   const step = Math.sign(distance);
   let place = from;

@@ -1,4 +1,5 @@
 import type { ChecklistStep, ShownChecklist } from "@watch/client-core/features/checklists/writes";
+import type { ChecklistItemId } from "@watch/shared/contracts/ids";
 import { type ChecklistItem, itemText } from "@watch/shared/contracts/checklists";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -20,7 +21,7 @@ import { SwipeToDelete } from "./SwipeToDelete";
 type ItemsProps = { list: ShownChecklist; take: (step: ChecklistStep) => Promise<void> };
 
 export function Items({ list, take }: ItemsProps): ReactNode {
-  const [menuId, setMenuId] = useState<string>();
+  const [menuId, setMenuId] = useState<ChecklistItemId>();
   const [rewording, setRewording] = useState<ChecklistItem>();
   const chosen = list.items.find(({ id }) => id === menuId);
   const cramped = useCramped();

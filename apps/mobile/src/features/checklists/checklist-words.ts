@@ -16,7 +16,7 @@ export function sharingWords({ ownerId, ownerName, sharedPeople }: Checklist, us
   return others.length === 0 ? "Private" : `Shared with ${others.join(", ")}`;
 }
 
-/** Says what was tried in full, so that nothing typed is lost with a refusal. */
+/** Describes the change in full, so that typed text can be copied after an error. */
 export function stepWords(step: ChecklistStep): string {
   switch (step.action) {
     case "create":

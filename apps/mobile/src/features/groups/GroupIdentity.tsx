@@ -23,7 +23,7 @@ export function typeAndSize({ type, memberCount }: Pick<Group, "type" | "memberC
   return dotted(groupTypeWords[type].name, countOf(memberCount, "member").replace(" ", "\u00a0"));
 }
 
-/** A numbered line hangs from its number. */
+/** A numbered paragraph gets a hanging indent. */
 function Line({ line }: { line: string }): ReactNode {
   const [, number, words = line] = /^(\d{1,2}[.)]) +(.+)/.exec(line) ?? [];
   return (

@@ -1,4 +1,6 @@
 import type { FeatureScreens } from "@/navigation/routes";
+import { AdminLogScreen } from "./admin/AdminLogScreen";
+import { RosterScreen } from "./admin/RosterScreen";
 import { GroupScreen } from "./detail/GroupScreen";
 import { CreateGroupScreen } from "./form/CreateGroupScreen";
 import { EditGroupScreen } from "./form/EditGroupScreen";
@@ -13,6 +15,8 @@ export const screens: FeatureScreens = {
     Join: { getComponent: () => JoinScreen, options: { title: "Join a group" } },
     Group: { getComponent: () => GroupScreen, options: { title: "Group" } },
     EditGroup: { getComponent: () => EditGroupScreen, options: { title: "Edit group" } },
+    Roster: { getComponent: () => RosterScreen, options: { title: "Roster" } },
+    AdminLog: { getComponent: () => AdminLogScreen, options: { title: "Admin log" } },
   },
   homeTop: [MyRequests],
 };

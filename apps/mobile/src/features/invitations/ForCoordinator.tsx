@@ -8,7 +8,7 @@ import { EmptyState, PendingState } from "@/ui/States";
 
 type Props = { groupId: GroupId; action: GroupAction; children: (group: Group) => ReactNode };
 
-/** These screens have addresses of their own, so anyone may arrive at them. */
+/** Checks the role, since anyone can open these screens by their URL. */
 export function ForCoordinator({ groupId, action, children }: Props): ReactNode {
   const query = useGroup(groupId);
   const denial = query.data && groupDenial(query.data, action);

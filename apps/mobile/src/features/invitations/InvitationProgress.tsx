@@ -25,7 +25,7 @@ import { invitedTotal, statusLooks } from "./words";
 
 type Props = { group: Group; counts: InvitationCounts };
 
-/** How far sending, and then accepting, has come, and what is left for the coordinator to do. */
+/** How many invitations are sent and accepted, and what is left for the coordinator to do. */
 export function InvitationProgress({ group, counts }: Props): ReactNode {
   const { queued, sent, failed, unsent, accepted } = counts;
   const progress =

@@ -22,7 +22,7 @@ import { InvitationProgress } from "./InvitationProgress";
 import { useInvitationSheet } from "./use-invitation-sheet";
 import { invitedTotal, personWords, statusLooks } from "./words";
 
-/** Accepted invitations are blank, so they are counted and not listed. */
+/** Accepted invitations no longer hold a name or address, so they are counted and not listed. */
 const listedStatuses = invitationStatus.exclude(["accepted"]).options;
 
 export function InvitationsScreen({ route }: ScreenProps<"Invitations">): ReactNode {

@@ -1,7 +1,7 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useInvite } from "@watch/client-core/features/invitations/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
-import type { GroupId } from "@watch/shared/contracts/ids";
+import { ids, type GroupId } from "@watch/shared/contracts/ids";
 import type { InvitationRound } from "@watch/shared/contracts/invitations";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
 import { type ReactNode, useMemo, useState } from "react";
@@ -52,7 +52,10 @@ export function ListPreview({
   const invite = useInvite();
   const [choices, setChoices] = useState(noChoices);
   // A second try keeps the id. A changed list must not, or the server would answer with the first result.
-  const body = useMemo(() => ({ id: randomId(), people: chosenInvitees(list, choices) }), [list, choices]);
+  const body = useMemo(
+    () => ({ id: ids.invitationRound.parse(randomId()), people: chosenInvitees(list, choices) }),
+    [list, choices],
+  );
   const canMail = useServerFacts()?.mail !== "terminal";
   const total = body.people.length;
   const onPaper = body.people.filter(({ email }) => !email).length;

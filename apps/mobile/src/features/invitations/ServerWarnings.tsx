@@ -2,7 +2,7 @@ import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
-/** Said before 400 invitations go out with a link that nobody can open. */
+/** Warns that invitations would carry a link that nobody else can open. */
 export function LocalLinkWarning(): ReactNode {
   const publicUrl = useServerFacts()?.publicUrl ?? "";
   if (!/^https?:\/\/(localhost|127\.|0\.0\.0\.0|\[::1?\])/.test(publicUrl)) return null;

@@ -7,7 +7,7 @@ import { qrCodeSvg } from "./qr-code";
 
 type Letterhead = { groupName: string; inviter: string; publicUrl: string; approvalRequired: boolean };
 
-/** A personal invitation has an end. The group's own, for a noticeboard, has only its code. */
+/** A personal invitation has an expiry date. The group's own, for a noticeboard, has only its code. */
 export type PrintedCode = { code: string } & Partial<Pick<Invitation, "name" | "address" | "expiresAt">>;
 
 // Nothing is under 15 points, and nothing depends on colour or on backgrounds being printed.

@@ -15,7 +15,7 @@ import { CodeBox } from "./CodeBox";
 import { usePrinting } from "./use-printing";
 import { personWords, statusLooks } from "./words";
 
-/** One invitation and what can be done with it. A hook, because its questions outlive the sheet. */
+/** One invitation and what can be done with it. A hook, because its confirmations stay open after the sheet closes. */
 export function useInvitationSheet(group: Group): {
   sheet: ReactNode;
   open: (invitation: Invitation) => void;

@@ -42,7 +42,7 @@ export function invitedTotal(counts: InvitationCounts): number {
   return Object.values(counts).reduce((sum, count) => sum + count, 0) - counts.revoked;
 }
 
-/** The best that is known of someone as a row's title, and the rest under it. */
+/** A person's most telling detail as a row's title, and the rest as its subtitle. */
 export function personWords(
   { name, address, email }: Resident & { email: string | null },
   nameless: string = "No name",

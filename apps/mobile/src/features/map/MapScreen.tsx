@@ -21,24 +21,33 @@ import { kindIcons } from "@/widgets/alerts/kind-icons";
 import { useOpenAlert } from "@/widgets/alerts/use-open-alert";
 import { categoryIcons } from "@/widgets/feed/category-icons";
 import { StreetMap } from "@/widgets/map/StreetMap";
-import { type Filter, filters, filterWords, isMuted, passes, pinOf, timeOf, titleOf } from "./pin-words";
+import {
+  type Filter,
+  filters,
+  filterWords,
+  isMuted,
+  matchesFilter,
+  pinOf,
+  timeOf,
+  titleOf,
+} from "./map-items";
 
 const views = [
   { value: "map", label: "Map" },
   { value: "list", label: "List" },
 ] as const;
 
-function ThingRow({ thing, onPress }: { thing: MapItem; onPress: () => void }): ReactNode {
-  const isReport = thing.type === "report";
+function ItemRow({ item, onPress }: { item: MapItem; onPress: () => void }): ReactNode {
+  const isReport = item.type === "report";
   return (
     <ListRow
       chevron
-      icon={isReport ? categoryIcons[thing.category] : kindIcons[thing.kind]}
+      icon={isReport ? categoryIcons[item.category] : kindIcons[item.kind]}
       onPress={onPress}
-      subtitle={isReport ? `${timeOf(thing)}. ${thing.excerpt}` : timeOf(thing)}
+      subtitle={isReport ? `${timeOf(item)}. ${item.excerpt}` : timeOf(item)}
       subtitleLines={2}
-      title={titleOf(thing)}
-      tone={isReport ? undefined : isMuted(thing) ? "muted" : "danger"}
+      title={titleOf(item)}
+      tone={isReport ? undefined : isMuted(item) ? "muted" : "danger"}
     />
   );
 }
@@ -67,12 +76,12 @@ export function MapScreen(): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const cramped = useCramped();
   const hasNoGroup = useMyGroups().data?.items.length === 0;
-  const things = query.data?.filter((thing) => passes(filter, thing)) ?? [];
+  const items = query.data?.filter((item) => matchesFilter(filter, item)) ?? [];
 
   function open(id: string): void {
-    const thing = things.find((other) => other.id === id);
-    if (thing?.type === "alert") openAlert({ ...thing, drill: false });
-    else navigation.navigate("Report", { reportId: id });
+    const item = items.find((other) => other.id === id);
+    if (item?.type === "alert") openAlert({ ...item, drill: false });
+    else if (item) navigation.navigate("Report", { reportId: item.id });
   }
 
   const empty = {
@@ -108,9 +117,9 @@ export function MapScreen(): ReactNode {
             height="fill"
             label="Map of reports and alerts"
             onPinPress={open}
-            pins={things.map(pinOf)}
+            pins={items.map(pinOf)}
           />
-          {query.data && things.length === 0 && <MapNote {...empty} />}
+          {query.data && items.length === 0 && <MapNote {...empty} />}
           {query.isPaused && !query.data && <MapNote title="The pins will load when you are back online." />}
           {query.isError && (
             <MapNote
@@ -123,11 +132,11 @@ export function MapScreen(): ReactNode {
         <Loaded query={query}>
           {() => (
             <FlashList
-              data={things}
+              data={items}
               keyExtractor={({ id }) => id}
               ListEmptyComponent={<EmptyState icon={MapPin} {...empty} />}
               maintainVisibleContentPosition={{ disabled: true }}
-              renderItem={({ item }) => <ThingRow onPress={() => open(item.id)} thing={item} />}
+              renderItem={({ item }) => <ItemRow onPress={() => open(item.id)} item={item} />}
             />
           )}
         </Loaded>

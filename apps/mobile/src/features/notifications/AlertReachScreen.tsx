@@ -22,29 +22,29 @@ import { isListening, NtfySetUp } from "./NtfySetUp";
 import {
   byMail,
   type ReachFacts,
-  type Verdict,
+  type ReachStatus,
   whileClosed,
   whileInBackground,
   whileOpen,
-} from "./reach-verdicts";
+} from "./reach-status";
 import { TestAlert } from "./TestAlert";
 
-const marks: Record<Verdict["reaches"], { word: string; glyph: Glyph; tone: Tone }> = {
+const marks: Record<ReachStatus["reaches"], { word: string; glyph: Glyph; tone: Tone }> = {
   yes: { word: "Yes", glyph: CircleCheck, tone: "green" },
   partly: { word: "Not always", glyph: TriangleAlert, tone: "pinned" },
   no: { word: "No", glyph: CircleX, tone: "danger" },
   unknown: { word: "Not known", glyph: CircleDashed, tone: "muted" },
 };
 
-function VerdictRow({ when, verdict }: { when: string; verdict: Verdict }): ReactNode {
-  const { word, glyph, tone } = marks[verdict.reaches];
+function ReachRow({ when, reach }: { when: string; reach: ReachStatus }): ReactNode {
+  const { word, glyph, tone } = marks[reach.reaches];
   return (
     <ListRow leading={<Icon glyph={glyph} size={24} tone={tone} />} title={when}>
       <Text variant="message">
         <Text tone={tone} variant="message" weight="bold">
           {word}.
         </Text>{" "}
-        {verdict.words}
+        {reach.words}
       </Text>
     </ListRow>
   );
@@ -66,10 +66,10 @@ export function AlertReachScreen(): ReactNode {
     <Screen margin="settings">
       <Stack gap="xxl">
         <RowCard label={facts.system === "computer" ? "On this computer" : "On this phone"}>
-          <VerdictRow verdict={whileOpen(facts)} when="While the app is on the screen" />
-          <VerdictRow verdict={whileInBackground(facts)} when="While you use another app" />
-          <VerdictRow verdict={whileClosed(facts)} when="While the app is closed or asleep" />
-          <VerdictRow verdict={byMail(facts, email)} when="By e-mail" />
+          <ReachRow reach={whileOpen(facts)} when="While the app is on the screen" />
+          <ReachRow reach={whileInBackground(facts)} when="While you use another app" />
+          <ReachRow reach={whileClosed(facts)} when="While the app is closed or asleep" />
+          <ReachRow reach={byMail(facts, email)} when="By e-mail" />
         </RowCard>
         {facts.permission !== "unavailable" && <NotificationBanner />}
         {facts.system === "ios" && facts.hasMailServer && (

@@ -4,6 +4,7 @@ import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { mayBeHiding, useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { shouldStillRing, presentationOf } from "@watch/client-core/features/notifications/presentation";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { ids } from "@watch/shared/contracts/ids";
 import type { AppNotification } from "@watch/shared/contracts/notifications";
 import { use, useEffect, useEffectEvent } from "react";
 import { isInFront } from "@/device/lifecycle/app-state";
@@ -15,32 +16,32 @@ import {
   watchNotificationTaps,
 } from "@/device/notifications/notifications";
 import type { NotificationTarget } from "@/device/notifications/notification-kinds";
-import { toastNews } from "@/ui/toast";
+import { toastInfo } from "@/ui/toast";
 import { useOpenNotification } from "./use-open-notification";
 
-/** Turns the server's notices into the phone's notifications, and opens the right screen on a tap. */
+/** Shows the server's notifications in the phone's tray, and opens the right screen on a tap. */
 export function LocalNotifications(): null {
   const account = useAccount();
   const navigator = use(NavigationContainerRefContext);
   const ownFlowOpen = useOwnFlowOpen();
   const open = useOpenNotification();
 
-  const present = useEffectEvent(async (notice: AppNotification): Promise<void> => {
-    const { title, body, path, subjectId } = notice;
+  const present = useEffectEvent(async (notification: AppNotification): Promise<void> => {
+    const { title, body, path, subjectId } = notification;
     const allowed = (await notificationPermission()) === "granted";
     const [covering] = takeoverOf(account).state.getState().stack;
     const inView: unknown[] = covering
       ? [covering.id]
       : Object.values(navigator?.getCurrentRoute()?.params ?? {});
-    const presentation = presentationOf(notice, {
+    const presentation = presentationOf(notification, {
       inFront: isInFront(),
       subjectInView: inView.includes(subjectId),
       ownFlowOpen,
       mayBeHiding: mayBeHiding(account),
-      alert: knownAlert(account, subjectId)?.view,
+      alert: knownAlert(account, ids.alert.parse(subjectId))?.view,
     });
-    // One neighbour's all-clear must not be read as another's.
-    if (presentation === "toast" && !covering) toastNews(title);
+    // No toast over an alert: it could be read as the all-clear for the one on screen.
+    if (presentation === "toast" && !covering) toastInfo(title);
     if (presentation === "nothing" || presentation === "toast" || !allowed) return;
     await showNotification({
       key: subjectId,
@@ -55,13 +56,17 @@ export function LocalNotifications(): null {
     if (userId === account.userId) open(path);
   });
 
-  useEffect(() => account.live.on("notice:new", (notice) => void present(notice).catch(() => {})), [account]);
+  useEffect(
+    () => account.live.on("notice:new", (notification) => void present(notification).catch(() => {})),
+    [account],
+  );
   useEffect(() => watchNotificationTaps((target) => openTapped(target)), []);
   useEffect(() => account.onClose(dismissAllNotifications), [account]);
   useEffect(
     () =>
       alertStore(account).known.subscribe((now, before) => {
-        for (const [id, { view }] of Object.entries(before)) {
+        for (const { view } of Object.values(before)) {
+          const { id } = view;
           const alert = now[id]?.view;
           if (!alert || (shouldStillRing(view) && !shouldStillRing(alert))) dismissNotification(id);
         }

@@ -32,14 +32,14 @@ const topicIcons: Record<NotificationTopic, Glyph> = {
   group: Users,
 };
 
-export function NotificationsScreen({ navigation }: ScreenProps<"Notices">): ReactNode {
-  const notices = useNotifications();
+export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">): ReactNode {
+  const notifications = useNotifications();
   const { mutate: markRead } = useMarkNotificationsRead();
   const open = useOpenNotification();
   const now = useServerNow();
-  const loaded = notices.data !== undefined;
+  const loaded = notifications.data !== undefined;
 
-  // On leaving, so that they can see which ones are new for as long as they look.
+  // Marked read on leaving, so that new ones stay highlighted while the screen is open.
   useFocusEffect(useCallback(() => (loaded ? () => markRead({}) : undefined), [loaded, markRead]));
 
   return (
@@ -57,7 +57,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notices">): Rea
           },
         }}
         keyOf={({ id }) => id}
-        query={notices}
+        query={notifications}
         renderItem={({ topic, title, body, path, createdAt, read }) => (
           <ListRow
             detail={ageWords(createdAt, now)}

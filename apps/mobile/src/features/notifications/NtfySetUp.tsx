@@ -15,7 +15,7 @@ import { Text } from "@/ui/Text";
 import { toast, toastError } from "@/ui/toast";
 import { useServerNow } from "@/widgets/use-server-now";
 
-/** The server notes a listener every minute or so, so a longer silence means that it has stopped. */
+/** The server records a connected ntfy app about once a minute. An older record means that it has disconnected. */
 const HEARD_WITHIN_MS = 3 * 60_000;
 
 export function isListening(subscription: NtfySubscription | null | undefined, now: Date): boolean {

@@ -8,7 +8,7 @@ import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
 import { Row } from "@/ui/Stack";
 
-const answeredKey = "reach-prompt-answered";
+const dismissedKey = "reach-prompt-answered";
 
 /** Once they have neighbours, Home says once that alerts need setting up. The system's dialog comes only after that. */
 export function ReachPrompt(): ReactNode {
@@ -16,21 +16,21 @@ export function ReachPrompt(): ReactNode {
   const navigation = useNavigation();
   const hasGroups = Boolean(useMyGroups().data?.items.length);
   const isCalm = useActiveAlerts().length === 0;
-  const [answered, setAnswered] = useState(true);
+  const [dismissed, setDismissed] = useState(true);
 
   useEffect(() => {
-    storage.getItem(answeredKey).then(
-      (stored) => setAnswered(stored !== null),
+    storage.getItem(dismissedKey).then(
+      (stored) => setDismissed(stored !== null),
       () => {},
     );
   }, [storage]);
 
-  function answer(): void {
-    setAnswered(true);
-    storage.setItem(answeredKey, "yes").catch(() => {});
+  function dismiss(): void {
+    setDismissed(true);
+    storage.setItem(dismissedKey, "yes").catch(() => {});
   }
 
-  if (answered || !hasGroups || !isCalm) return null;
+  if (dismissed || !hasGroups || !isCalm) return null;
   return (
     <Callout
       icon={BellRing}
@@ -42,12 +42,12 @@ export function ReachPrompt(): ReactNode {
           grow
           label="Find out"
           onPress={() => {
-            answer();
+            dismiss();
             navigation.navigate("AlertReach");
           }}
           size="small"
         />
-        <Button grow kind="outline" label="Hide this" onPress={answer} size="small" />
+        <Button grow kind="outline" label="Hide this" onPress={dismiss} size="small" />
       </Row>
     </Callout>
   );

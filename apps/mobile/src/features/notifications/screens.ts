@@ -1,4 +1,3 @@
-import { useUnreadNotifications } from "@watch/client-core/features/notifications/queries";
 import type { FeatureScreens } from "@/navigation/routes";
 import { AlertReachScreen } from "./AlertReachScreen";
 import { LocalNotifications } from "./LocalNotifications";
@@ -8,7 +7,7 @@ import { ReachPrompt } from "./ReachPrompt";
 
 export const screens: FeatureScreens = {
   stack: {
-    Notices: { getComponent: () => NotificationsScreen, options: { title: "Notices" } },
+    Notifications: { getComponent: () => NotificationsScreen, options: { title: "Notices" } },
     NotificationSettings: {
       getComponent: () => NotificationSettingsScreen,
       options: { title: "Notifications" },
@@ -17,5 +16,4 @@ export const screens: FeatureScreens = {
   },
   appWide: [LocalNotifications],
   homeTop: [ReachPrompt],
-  useUnreadNotifications,
 };

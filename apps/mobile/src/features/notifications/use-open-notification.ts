@@ -2,9 +2,12 @@ import { useLinkTo, useNavigation } from "@react-navigation/native";
 import { refreshAlert } from "@watch/client-core/features/alerts/store";
 import { markSeen } from "@watch/client-core/features/alerts/responses";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { WEB_APP_ROOT } from "@watch/shared/contracts/screens";
 import { useCallback } from "react";
+import { stateFor } from "@/navigation/paths";
+import type { RouteParams } from "@/navigation/routes";
 
-/** For a person's tap on a notice, which opens the screen at its path. */
+/** Opens the screen at a tapped notification's path. */
 export function useOpenNotification(): (path: string) => void {
   const account = useAccount();
   const linkTo = useLinkTo();
@@ -12,7 +15,12 @@ export function useOpenNotification(): (path: string) => void {
 
   return useCallback(
     (path) => {
-      const alertId = /^\/alerts\/([\w-]+)$/.exec(path)?.[1];
+      const link = `${WEB_APP_ROOT}${path}`;
+      const route = stateFor(link)?.routes.at(-1);
+      // A newer server may name a screen that this app lacks.
+      if (!route) return navigation.navigate("Notifications");
+
+      const alertId = route.name === "Alert" && (route.params as RouteParams["Alert"]).alertId;
       if (alertId) {
         markSeen(account, alertId);
         // After a cold start the alert is not here yet, and it may have ended or been reopened since.
@@ -21,12 +29,7 @@ export function useOpenNotification(): (path: string) => void {
           () => {},
         );
       }
-      try {
-        linkTo(`/app${path}`);
-      } catch {
-        // A newer server may name a screen that this app lacks.
-        navigation.navigate("Notices");
-      }
+      linkTo(link);
     },
     [account, linkTo, navigation],
   );

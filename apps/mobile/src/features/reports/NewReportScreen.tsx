@@ -47,12 +47,12 @@ const fieldNames = {
 
 export function NewReportScreen({ route: { params } }: ScreenProps<"NewReport">): ReactNode {
   const account = useAccount();
-  const queued = useQueuedWrites(reportWrite).find(({ id }) => id === params?.refusedId);
+  const queued = useQueuedWrites(reportWrite).find(({ id }) => id === params?.failedWriteId);
   // The form keeps what it opened with, although sending takes the report out of the queue.
-  const [refused, setRefused] = useState(queued);
-  if (queued && !refused) setRefused(queued);
+  const [failed, setFailed] = useState(queued);
+  if (queued && !failed) setFailed(queued);
 
-  const photoIds = refused?.payload.photoIds ?? [];
+  const photoIds = failed?.payload.photoIds ?? [];
   const keptPhotos = useQuery({
     queryKey: ["kept photos", photoIds],
     queryFn: () => openKeptPhotos(account, photoIds),
@@ -60,25 +60,25 @@ export function NewReportScreen({ route: { params } }: ScreenProps<"NewReport">)
     gcTime: 0,
     meta: { stored: false },
   });
-  const wanted = refused?.payload.groupIds ?? (params?.groupId ? [params.groupId] : undefined);
+  const wanted = failed?.payload.groupIds ?? (params?.groupId ? [params.groupId] : undefined);
   const startingGroups = useStartingGroups(wanted);
   const groupIds = startingGroups.data;
   if (!groupIds) return <PendingState query={startingGroups} />;
 
   return (
     <Loaded query={keptPhotos}>
-      {(photos) => <ReportForm groupIds={groupIds} key={refused?.id} photos={photos} refused={refused} />}
+      {(photos) => <ReportForm groupIds={groupIds} key={failed?.id} photos={photos} failed={failed} />}
     </Loaded>
   );
 }
 
-type ReportFormProps = { groupIds: GroupId[]; photos: LocalPhoto[]; refused: UnsentReport | undefined };
+type ReportFormProps = { groupIds: GroupId[]; photos: LocalPhoto[]; failed: UnsentReport | undefined };
 
-function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
+function ReportForm({ groupIds, photos, failed }: ReportFormProps): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
   const [addingPhotos, setAddingPhotos] = useState(false);
-  const draft = refused?.payload;
+  const draft = failed?.payload;
   const form = useContractForm({
     schema: fields.extend({
       occurredAt: newReport.shape.occurredAt.superRefine((time, context) => {
@@ -95,14 +95,14 @@ function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
       groupIds,
     },
     onSubmit: async ({ place, photos: chosen, ...words }) => {
-      await queueReport(account, { ...words, ...place }, chosen, refused);
+      await queueReport(account, { ...words, ...place }, chosen, failed);
       navigation.goBack();
     },
   });
   useKeptDraft(
     form,
     ({ category, description, occurredAt, place }) => ({ category, description, occurredAt, place }),
-    !refused,
+    !failed,
   );
 
   // The form is long, and the field at fault may be out of sight.
@@ -116,8 +116,8 @@ function ReportForm({ groupIds, photos, refused }: ReportFormProps): ReactNode {
 
   return (
     <FormScreen form={{ ...form, failure, busy: form.busy || addingPhotos }} submitLabel="Post report">
-      {refused?.refusal ? (
-        <Callout kind="danger" message={refused.refusal} title="This report was not sent" />
+      {failed?.refusal ? (
+        <Callout kind="danger" message={failed.refusal} title="This report was not sent" />
       ) : null}
       <Text tone="muted" variant="secondary">
         A report wakes nobody. If someone is in danger or a crime is going on, call 112.

@@ -39,14 +39,14 @@ function ReportThread({ report }: { report: Report }): ReactNode {
 
   const mayComment = groupsAllowing("post").length > 0;
 
-  const comment = useSendOnce(async (body) => {
+  const comment = useSendOnce("comment", async (body) => {
     await addition.mutateAsync({ params: { id: report.id }, body });
     // The end of the thread is usually below the edge of the screen.
     toast("Your comment is posted.");
   });
 
-  const mayDelete = (said: ReportComment): boolean =>
-    groupsAllowing(actionToManage(said, account.userId)).length > 0;
+  const mayDelete = (item: ReportComment): boolean =>
+    groupsAllowing(actionToManage(item, account.userId)).length > 0;
 
   return (
     <FixedScreen
@@ -66,11 +66,11 @@ function ReportThread({ report }: { report: Report }): ReactNode {
         header={<ReportDetails report={report} />}
         keyOf={({ id }: ReportComment) => id}
         query={comments}
-        renderItem={(said, previous) => (
+        renderItem={(item, previous) => (
           <MessageRow
-            {...said}
-            onOptions={mayDelete(said) ? () => setChosen(said) : undefined}
-            photoUrl={said.authorPhotoUrl}
+            {...item}
+            onOptions={mayDelete(item) ? () => setChosen(item) : undefined}
+            photoUrl={item.authorPhotoUrl}
             previous={previous}
           />
         )}

@@ -19,7 +19,7 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }):
   const thread = useAlertReplies(alert.id);
   const reply = useReplyToAlert();
   const draft = useReplyDraft(alert.id);
-  const send = useSendOnce((body) => reply.mutateAsync({ params: { id: alert.id }, body }));
+  const send = useSendOnce("reply", (body) => reply.mutateAsync({ params: { id: alert.id }, body }));
   const active = alert.status === "active";
 
   return (

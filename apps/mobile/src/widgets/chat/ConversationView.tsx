@@ -6,7 +6,7 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { queueWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
 import type { ChatMessage } from "@watch/shared/contracts/chat";
-import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
+import { groupChatId, type ConversationId, type UserId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/limits";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -23,24 +23,24 @@ import { useReadingMarksRead } from "./use-reading-marks-read";
 type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: UserId; createdAt: string });
 
 type SentMessageProps = {
-  line: ChatMessage;
+  message: ChatMessage;
   previous: Shown | undefined;
-  onChoose?: (line: ChatMessage) => void;
+  onChoose?: (message: ChatMessage) => void;
 };
 
-const SentMessage = memo(function SentMessage({ line, previous, onChoose }: SentMessageProps): ReactNode {
-  return <MessageRow {...line} onOptions={onChoose && (() => onChoose(line))} previous={previous} />;
+const SentMessage = memo(function SentMessage({ message, previous, onChoose }: SentMessageProps): ReactNode {
+  return <MessageRow {...message} onOptions={onChoose && (() => onChoose(message))} previous={previous} />;
 });
 
 /** A group's chat or a direct one, with its composer. Put it in a `FixedScreen`. */
 export function ConversationView({ conversationId }: { conversationId: ConversationId }): ReactNode {
   const account = useAccount();
-  const lines = useChatMessages(conversationId);
+  const messages = useChatMessages(conversationId);
   const queued = useQueuedWrites(messageWrite);
-  const group = useMyGroups().data?.items.find(({ id }) => id === conversationId);
+  const group = useMyGroups().data?.items.find(({ id }) => groupChatId(id) === conversationId);
   const removal = useDeleteMessage();
   const [chosen, setChosen] = useState<ChatMessage>();
-  useReadingMarksRead(conversationId, lines.data?.pages[0]?.items[0]);
+  useReadingMarksRead(conversationId, messages.data?.pages[0]?.items[0]);
 
   const withUnsent = useCallback(
     (stored: ChatMessage[]): Shown[] => {
@@ -74,21 +74,27 @@ export function ConversationView({ conversationId }: { conversationId: Conversat
           extraData={group}
           fromBottom
           keyOf={(row) => ("payload" in row ? row.payload.id : row.id)}
-          query={lines}
+          query={messages}
           renderItem={(row, previous) =>
             "payload" in row ? (
               <UnsentMessage previous={previous} write={row} />
             ) : (
-              <SentMessage line={row} onChoose={mayRemove(row) ? setChosen : undefined} previous={previous} />
+              <SentMessage
+                message={row}
+                onChoose={mayRemove(row) ? setChosen : undefined}
+                previous={previous}
+              />
             )
           }
         />
       </Stack>
-      {mayPost && !isFinalError(lines.error) && (
+      {mayPost && !isFinalError(messages.error) && (
         <Composer
           label="Message"
           maxLength={sizes.chatMessage}
-          onSend={(text) => queueWrite(account, messageWrite, { id: account.newId(), conversationId, text })}
+          onSend={(text) =>
+            queueWrite(account, messageWrite, { id: account.newId("message"), conversationId, text })
+          }
         />
       )}
       {chosen && (

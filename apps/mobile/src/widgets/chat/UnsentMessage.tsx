@@ -5,13 +5,13 @@ import { discardWrite, resendWrite } from "@watch/client-core/platform/write-que
 import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
 import type { ReactNode } from "react";
 import { Link } from "@/ui/Button";
-import type { Said } from "@/ui/message-rules";
+import type { MessageMeta } from "@/ui/message-rules";
 import { MessageRow } from "@/ui/MessageRow";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 
-type UnsentMessageProps = { write: QueuedWrite<OutgoingMessage>; previous: Said | undefined };
+type UnsentMessageProps = { write: QueuedWrite<OutgoingMessage>; previous: MessageMeta | undefined };
 
 export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNode {
   const account = useAccount();

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useGroupFeed, useMarkFeedRead } from "@watch/client-core/features/feed/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
-import type { GroupId } from "@watch/shared/contracts/ids";
+import type { GroupId, FeedItemId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import { type ReactNode, useEffect } from "react";
@@ -12,11 +12,11 @@ import { Stack } from "@/ui/Stack";
 import { useBeingRead } from "../use-being-read";
 import { FeedList } from "./FeedList";
 
-/** Counts the feed as read down from its newest item, while it is in front of the person. */
-function useReadMark(groupId: GroupId, newestId: string | undefined, fetchedAt: number): void {
+/** Marks the feed as read up to its newest item while it is on screen. */
+function useReadMark(groupId: GroupId, newestId: FeedItemId | undefined, fetchedAt: number): void {
   const { mutate: markRead } = useMarkFeedRead();
   const beingRead = useBeingRead();
-  // `fetchedAt` repeats a mark that was lost while offline.
+  // A new `fetchedAt` sends the read position again, in case it was lost while offline.
   useEffect(() => {
     if (beingRead && newestId && fetchedAt >= 0)
       markRead({ params: { id: groupId }, body: { upToId: newestId } });

@@ -19,7 +19,7 @@ import { toastError } from "@/ui/toast";
 import { categoryIcons } from "./category-icons";
 import { PhotoCountChip } from "./ReportRow";
 
-/** A report that is still on this phone: waiting for a connection, or refused. */
+/** A report that is still on this phone: waiting for a connection, or rejected by the server. */
 export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
@@ -42,7 +42,7 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
   const correct = {
     label: "Edit and send again",
     icon: Pencil,
-    onPress: () => navigation.navigate("NewReport", { refusedId: unsent.id }),
+    onPress: () => navigation.navigate("NewReport", { failedWriteId: unsent.id }),
   };
 
   return (

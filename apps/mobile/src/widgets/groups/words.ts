@@ -15,13 +15,13 @@ export function dotted(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
-/** What tells two members with the same name apart. */
-export function memberParticulars({ addressLabel, joinedAt }: RosterEntry): string {
+/** Details that tell two members with the same name apart. */
+export function memberDetails({ addressLabel, joinedAt }: RosterEntry): string {
   return dotted(addressLabel, `Joined ${dateWords(joinedAt)}`);
 }
 
 export function promotionWarning(member: RosterEntry): string {
-  return `${memberParticulars(member)}\n\nA coordinator sees members' addresses, and can invite, promote and remove people.`;
+  return `${memberDetails(member)}\n\nA coordinator sees members' addresses, and can invite, promote and remove people.`;
 }
 
 export const nobodyFound = { title: "Nobody found", hint: "Check the spelling, or try part of the name." };

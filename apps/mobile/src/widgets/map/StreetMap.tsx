@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 import { announce } from "@/device/accessibility/announce";
 import { MapFrame } from "@/device/controls/MapFrame";
-import { streetShelf } from "@/device/storage/street-shelf";
+import { tileStorage } from "@/device/storage/tile-storage";
 import { radius } from "@/theme/scales";
 import { themedStyles, useScheme } from "@/theme/theme";
 import { Button } from "@/ui/Button";
@@ -40,7 +40,7 @@ export function StreetMap(props: StreetMapProps): ReactNode {
     height = 260,
   } = props;
   const styles = useStyles();
-  const tiles = useStreetTiles(streetShelf);
+  const tiles = useStreetTiles(tileStorage);
   const [failed, setFailed] = useState(false);
 
   const scene: MapScene = {

@@ -12,7 +12,7 @@ type MapPage = {
   pickCentre: () => void;
 };
 
-/** Keeps the page showing the scene, and answers what it asks. */
+/** Sends the scene to the map page, and handles its messages and tile requests. */
 export function useMapPage(
   scene: MapScene,
   tiles: StreetTiles | null | undefined,

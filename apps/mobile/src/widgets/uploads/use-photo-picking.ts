@@ -1,4 +1,5 @@
 import type { LocalPhoto } from "@watch/client-core/platform/session/photo-store";
+import { ids } from "@watch/shared/contracts/ids";
 import { useEffect, useEffectEvent, useState } from "react";
 import {
   type PhotoOrigin,
@@ -10,7 +11,7 @@ import { randomId } from "@/device/random-id";
 
 type PhotoPicking = {
   pick: (origin: PhotoOrigin) => void;
-  /** Where photos are being fetched from just now. */
+  /** The picker that is open, if any. */
   busyWith: PhotoOrigin | undefined;
   problem: string | undefined;
 };
@@ -25,7 +26,8 @@ export function usePhotoPicking(
 
   function accept(picked: Picked): void {
     setProblem(picked.problem);
-    if (picked.uris.length > 0) onPicked(picked.uris.map((uri) => ({ id: randomId(), uri })));
+    if (picked.uris.length > 0)
+      onPicked(picked.uris.map((uri) => ({ id: ids.upload.parse(randomId()), uri })));
   }
 
   async function pick(origin: PhotoOrigin): Promise<void> {

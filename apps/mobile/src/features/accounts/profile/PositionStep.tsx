@@ -8,7 +8,7 @@ import { Text } from "@/ui/Text";
 import { Call112 } from "@/widgets/Call112";
 import { useLocationPermission } from "@/widgets/use-location-permission";
 
-/** Asks now, in a calm moment, so that the system's dialog never stands in the way of an alert. */
+/** Asks for location permission during set-up, so that the system's dialog never stands in the way of an alert. */
 export function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
   const [permission, ask] = useLocationPermission();
 

@@ -12,7 +12,7 @@ import { ProfileFields, useProfileForm } from "./ProfileFields";
 export function ProfileSetupScreen(): ReactNode {
   const session = useSession();
   const form = useProfileForm();
-  // Asking also ends this step if the profile was set up on another device.
+  // Fetching the profile also ends this step if the profile was set up on another device.
   const me = useMe().data;
 
   return (

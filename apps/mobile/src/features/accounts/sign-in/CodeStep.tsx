@@ -12,7 +12,7 @@ import { toast, toastError } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
 import { awaitCode, type AwaitedCode } from "./awaited-code";
 
-// A slip of the finger should not use up one of the address's tries.
+// An incomplete code must not use up one of the address's attempts.
 const sixDigits = codeEntry.refine(({ code }) => code.length === 6, {
   path: ["code"],
   error: "The code has six digits.",
@@ -81,7 +81,7 @@ export function CodeStep({
         onSubmitEditing={form.submit}
         textContentType="oneTimeCode"
       />
-      <SubmitButton form={form} label={form.unanswered ? "Try again" : "Sign in"} />
+      <SubmitButton form={form} label={form.noResponse ? "Try again" : "Sign in"} />
       <Row style={{ justifyContent: "space-around" }} wrap>
         <Link
           centred

@@ -22,7 +22,7 @@ import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
 
-/** On a shorter screen the mark would push Call 112 out of view. */
+/** On a shorter screen the logo would push Call 112 out of view. */
 const MARK_FROM_HEIGHT = 700;
 
 function Frame({ children }: { children: ReactNode }): ReactNode {
@@ -117,7 +117,7 @@ export function SignInScreen({ invited = false }: { invited?: boolean }): ReactN
         name="email"
         onSubmitEditing={form.submit}
       />
-      <SubmitButton form={form} label={form.unanswered ? "Try again" : "Send me a code"} />
+      <SubmitButton form={form} label={form.noResponse ? "Try again" : "Send me a code"} />
       {serverCanChange && (
         <Link
           centred

@@ -17,7 +17,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { Loaded } from "@/ui/States";
 import { useFreshGroup } from "@/widgets/groups/use-fresh-group";
-import { readersWords } from "../detail/PinnedNotice";
+import { readersWords } from "../PinnedNotice";
 import type { GroupPartProps } from "../sheets";
 import { ArchiveRow } from "./ArchiveRow";
 import { ExportRow } from "./ExportRow";
@@ -72,7 +72,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                 <ListRow
                   chevron
                   icon={Pin}
-                  onPress={() => openSheet(group.pin ? "pin" : "editPin")}
+                  onPress={() => openSheet(group.pin ? "pinnedNotice" : "editPinnedNotice")}
                   subtitle={group.pin ? readersWords(counts) : "Shown at the top, and notified to members"}
                   title={group.pin ? "Pinned notice" : "Pin a notice"}
                 />

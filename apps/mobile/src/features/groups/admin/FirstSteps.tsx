@@ -38,7 +38,7 @@ export function FirstSteps({
       title: "Pin a welcome",
       why: "The first thing that a new member reads.",
       done: progress.welcome,
-      onPress: () => openSheet("editPin"),
+      onPress: () => openSheet("editPinnedNotice"),
     },
     {
       title: "Hold a drill",

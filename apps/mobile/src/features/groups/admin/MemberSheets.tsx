@@ -20,7 +20,7 @@ import { Text } from "@/ui/Text";
 import { toast, toastError } from "@/ui/toast";
 import { AddressSheet } from "@/widgets/groups/AddressSheet";
 import { RoleChip } from "@/widgets/groups/MemberRow";
-import { memberParticulars, promotionWarning } from "@/widgets/groups/words";
+import { memberDetails, promotionWarning } from "@/widgets/groups/words";
 import { reachLooks } from "./reach";
 import { RemovalSheet } from "./RemovalSheet";
 
@@ -43,14 +43,14 @@ function roleQuestion(entry: RosterEntry, isMe: boolean): Question {
       }
     : {
         title: `Make ${displayName} an ordinary member?`,
-        message: `${memberParticulars(entry)}\n\nThey stay in the group, and can no longer open Admin.`,
+        message: `${memberDetails(entry)}\n\nThey stay in the group, and can no longer open Admin.`,
         confirmLabel: "Make ordinary member",
       };
 }
 
 type MemberSheetsProps = { group: Group; chosen: Chosen | null; choose: (chosen: Chosen | null) => void };
 
-/** Stays mounted with nobody chosen, since a question outlives the sheet that it was asked from. */
+/** Stays mounted with nobody chosen, since a confirmation stays open after its sheet closes. */
 export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): ReactNode {
   const navigation = useNavigation();
   const myId = useAccount().userId;
@@ -62,7 +62,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
   const { userId, displayName } = entry;
   const isMe = userId === myId;
   const onClose = (): void => choose(null);
-  const heading = { title: displayName, subtitle: memberParticulars(entry), onClose };
+  const heading = { title: displayName, subtitle: memberDetails(entry), onClose };
 
   if (step === "address") return <AddressSheet group={group} member={entry} {...heading} />;
   if (step !== "menu")

@@ -10,7 +10,7 @@ import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { toast } from "@/ui/toast";
 import { CheckRow } from "@/ui/ToggleRows";
-import { memberParticulars } from "@/widgets/groups/words";
+import { memberDetails } from "@/widgets/groups/words";
 
 type RemovalSheetProps = { group: Group; entry: RosterEntry; movedOut: boolean; onClose: () => void };
 
@@ -31,7 +31,7 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
   return (
     <Sheet
       onClose={onClose}
-      subtitle={memberParticulars(entry)}
+      subtitle={memberDetails(entry)}
       title={movedOut ? `Has ${displayName} moved out?` : `Remove ${displayName}?`}
     >
       <Text>

@@ -6,7 +6,7 @@ import { Chip } from "@/ui/Badge";
 import { Divider, Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
-import { dateWords, memberParticulars } from "@/widgets/groups/words";
+import { dateWords, memberDetails } from "@/widgets/groups/words";
 import type { Chosen } from "./MemberSheets";
 import { reachLooks } from "./reach";
 
@@ -17,7 +17,7 @@ export const RosterRow = memo(function RosterRow({ entry, asTable, choose }: Ros
   const reach = <Chip {...reachLooks[entry.lastReach].chip} />;
   if (!asTable) {
     return (
-      <MemberRow chevron member={entry} onPress={onPress} subtitle={memberParticulars(entry)}>
+      <MemberRow chevron member={entry} onPress={onPress} subtitle={memberDetails(entry)}>
         <Row gap="xs" wrap>
           <RoleChip role={entry.role} />
           {entry.lastReach !== "untested" && reach}

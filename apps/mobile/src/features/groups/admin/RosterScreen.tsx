@@ -9,7 +9,7 @@ import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Stack } from "@/ui/Stack";
 import { EmptyState, Loaded } from "@/ui/States";
 import type { RouteParams, ScreenProps } from "@/navigation/routes";
-import { RemovedList, WaitingList } from "./OutsiderLists";
+import { RemovedList, WaitingList } from "./NonMemberLists";
 import { RosterList } from "./RosterList";
 
 type List = NonNullable<RouteParams["Roster"]["list"]>;

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { isFinalError } from "@watch/client-core/platform/http/errors";
 import { useGroup } from "@watch/client-core/features/groups/queries";
+import { groupChatId } from "@watch/shared/contracts/ids";
 import type { Group } from "@watch/shared/contracts/groups";
 import Archive from "lucide-react-native/icons/archive";
 import Info from "lucide-react-native/icons/info";
@@ -21,7 +22,7 @@ import { AdminSection } from "../admin/AdminSection";
 import type { GroupSheet } from "../sheets";
 import { GroupSheets } from "./GroupSheets";
 import { MembersSection } from "./MembersSection";
-import { PinnedBanner } from "./PinnedNotice";
+import { PinnedBanner } from "../PinnedNotice";
 
 /** Below this, the pinned notice keeps to one line, and to the feed, since it does not scroll away. */
 const ROOMY_HEIGHT = 560;
@@ -93,7 +94,7 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
             <PinnedBanner
               brief={!roomy || section !== "feed"}
               group={group}
-              onOpen={() => openSheet("pin")}
+              onOpen={() => openSheet("pinnedNotice")}
             />
           )}
         </Stack>
@@ -106,7 +107,7 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
       {/* Hidden and not removed, so that a half-written message survives a look at another section. */}
       <Activity mode={section === "chat" ? "visible" : "hidden"}>
         <FixedScreen>
-          <ConversationView conversationId={group.id} />
+          <ConversationView conversationId={groupChatId(group.id)} />
         </FixedScreen>
       </Activity>
       {section === "members" && <MembersSection group={group} openSheet={openSheet} />}

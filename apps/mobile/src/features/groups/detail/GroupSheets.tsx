@@ -5,7 +5,7 @@ import { SuccessorSheet } from "../leaving/SuccessorSheet";
 import { LeaveSheet } from "../leaving/LeaveSheet";
 import type { GroupPartProps, GroupSheet } from "../sheets";
 import { AboutSheet } from "./AboutSheet";
-import { PinEditor, PinSheet } from "./PinnedNotice";
+import { PinnedNoticeEditor, PinnedNoticeSheet } from "../PinnedNotice";
 
 export function GroupSheets({
   group,
@@ -23,8 +23,8 @@ export function GroupSheets({
         {...common}
       />
     ),
-    pin: <PinSheet group={group} openSheet={openSheet} />,
-    editPin: <PinEditor {...common} />,
+    pinnedNotice: <PinnedNoticeSheet group={group} openSheet={openSheet} />,
+    editPinnedNotice: <PinnedNoticeEditor {...common} />,
     promote: <SuccessorSheet purpose="promote" {...common} />,
     handOver: <SuccessorSheet purpose="handOver" {...common} />,
     leave: <LeaveSheet {...common} />,

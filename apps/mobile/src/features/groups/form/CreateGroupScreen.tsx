@@ -11,8 +11,8 @@ import { GroupFields } from "./GroupFields";
 export function CreateGroupScreen({ navigation }: ScreenProps<"CreateGroup">): ReactNode {
   const account = useAccount();
   const create = useCreateGroup();
-  // One id for every try, so that a lost answer does not make a second group.
-  const [id] = useState(() => account.newId());
+  // One id for every try, so that a lost response does not make a second group.
+  const [id] = useState(() => account.newId("group"));
   const form = useContractForm<GroupDetails, GroupDetails>({
     schema: groupDetails,
     defaults: {

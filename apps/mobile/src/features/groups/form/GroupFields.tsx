@@ -25,7 +25,7 @@ const typeChoices = groupType.options.map((value) => ({
 
 type GroupFieldsProps = { form: ContractForm<GroupDetails, GroupDetails>; children?: ReactNode };
 
-/** What creating and editing share. The children come after the rules. */
+/** The fields of both the create and the edit form. The children come after the rules. */
 export function GroupFields({ form, children }: GroupFieldsProps): ReactNode {
   const type = useWatch({ control: form.control, name: "type" });
   const { suits, place, starterRules } = groupTypeWords[type];

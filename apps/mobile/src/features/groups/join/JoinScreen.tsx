@@ -55,7 +55,7 @@ function CodeEntry({ code, failure, busy, onCode, onCreate }: CodeEntryProps): R
   const entered = readJoinCode(typed);
 
   function type(text: string): void {
-    // A pasted link would not fit the field, so it shrinks to its code.
+    // A pasted link would not fit the field, so only its code is kept.
     const inLink = text.includes("/") && !joinCodeFault(readJoinCode(text));
     setTyped(inLink ? spacedJoinCode(readJoinCode(text)) : text);
     setFault(undefined);

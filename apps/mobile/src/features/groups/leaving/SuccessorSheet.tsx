@@ -14,7 +14,7 @@ import { toast } from "@/ui/toast";
 import { useSearch } from "@/ui/use-search";
 import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
 import { useInviteAction } from "@/widgets/groups/use-invite-action";
-import { memberParticulars, nobodyFound, promotionWarning } from "@/widgets/groups/words";
+import { memberDetails, nobodyFound, promotionWarning } from "@/widgets/groups/words";
 import type { GroupSheetProps } from "../sheets";
 import { useExit } from "./use-exit";
 
@@ -86,7 +86,7 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
               key={member.userId}
               member={member}
               onPress={() => void choose(member).catch((error: unknown) => setFailure(errorMessage(error)))}
-              subtitle={memberParticulars(member)}
+              subtitle={memberDetails(member)}
             >
               <RoleChip role={member.role} />
             </MemberRow>

@@ -10,8 +10,8 @@ import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 import { stepWords } from "./checklist-words";
 
-/** The changes that the server turned down, for one checklist or for all. */
-export function RefusedSteps({ checklistId }: { checklistId?: ChecklistId }): ReactNode {
+/** The changes that the server rejected, for one checklist or for all. */
+export function FailedChanges({ checklistId }: { checklistId?: ChecklistId }): ReactNode {
   const account = useAccount();
   return useQueuedWrites(checklistWrite)
     .filter(

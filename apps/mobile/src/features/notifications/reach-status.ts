@@ -1,17 +1,17 @@
 import type { DeviceKind } from "@/device/device-kind";
 import type { NotificationStanding } from "@/widgets/use-notification-permission";
 
-export type Verdict = { reaches: "yes" | "partly" | "no" | "unknown"; words: string };
+export type ReachStatus = { reaches: "yes" | "partly" | "no" | "unknown"; words: string };
 
 export type ReachFacts = DeviceKind & {
   connected: boolean;
   permission: NotificationStanding | undefined;
-  /** Undefined while the server has not said. */
+  /** Undefined until the server has responded. */
   hasMailServer: boolean | undefined;
   ntfyListening: boolean;
 };
 
-export function whileOpen({ connected, inBrowser }: ReachFacts): Verdict {
+export function whileOpen({ connected, inBrowser }: ReachFacts): ReachStatus {
   if (!connected) return { reaches: "no", words: "The app has no connection just now. It keeps trying." };
   const sound = inBrowser
     ? "A browser rings only if you have touched the page since it loaded."
@@ -19,7 +19,7 @@ export function whileOpen({ connected, inBrowser }: ReachFacts): Verdict {
   return { reaches: "yes", words: `An alert fills the screen and rings. ${sound}` };
 }
 
-export function whileInBackground({ permission, system }: ReachFacts): Verdict {
+export function whileInBackground({ permission, system }: ReachFacts): ReachStatus {
   if (permission === undefined) return { reaches: "unknown", words: "Checking…" };
   if (permission === "unavailable") return { reaches: "no", words: "This browser shows no notifications." };
   if (permission === "muted")
@@ -33,7 +33,7 @@ export function whileInBackground({ permission, system }: ReachFacts): Verdict {
   return { reaches: "partly", words: words[system] };
 }
 
-export function whileClosed({ system, ntfyListening, hasMailServer }: ReachFacts): Verdict {
+export function whileClosed({ system, ntfyListening, hasMailServer }: ReachFacts): ReachStatus {
   const closed = {
     ios: "A closed iPhone",
     android: "Without the ntfy app, a closed phone",
@@ -51,7 +51,7 @@ export function whileClosed({ system, ntfyListening, hasMailServer }: ReachFacts
     : { reaches: "no", words: `${closed} gets nothing: not even e-mail, since this server has none set up.` };
 }
 
-export function byMail({ hasMailServer }: ReachFacts, address: string = "your address"): Verdict {
+export function byMail({ hasMailServer }: ReachFacts, address: string = "your address"): ReachStatus {
   if (hasMailServer === undefined) return { reaches: "unknown", words: "The server has not answered yet." };
   return hasMailServer
     ? {

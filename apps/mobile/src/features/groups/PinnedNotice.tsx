@@ -21,7 +21,7 @@ import { TextSheet } from "@/ui/TextSheet";
 import { toast, toastError } from "@/ui/toast";
 import { Touchable } from "@/ui/Touchable";
 import { dateWords, dotted } from "@/widgets/groups/words";
-import type { GroupPartProps, GroupSheetProps } from "../sheets";
+import type { GroupPartProps, GroupSheetProps } from "./sheets";
 
 function byline({ authorName, pinnedAt }: NonNullable<Group["pin"]>): string {
   return dotted(authorName, dateWords(pinnedAt));
@@ -29,7 +29,7 @@ function byline({ authorName, pinnedAt }: NonNullable<Group["pin"]>): string {
 
 type PinnedBannerProps = { group: Group; brief: boolean; onOpen: () => void };
 
-/** A notice counts as read once it is opened or acknowledged, not when it merely passes the screen. */
+/** A notice counts as read once it is opened or acknowledged, not when it is merely displayed. */
 export function PinnedBanner({ group, brief, onOpen }: PinnedBannerProps): ReactNode {
   const styles = useStyles();
   const reading = useMarkPinnedNoticeRead();
@@ -85,7 +85,7 @@ function Readers({ groupId }: { groupId: GroupId }): ReactNode {
   );
 }
 
-export function PinSheet({ group, openSheet }: GroupPartProps): ReactNode {
+export function PinnedNoticeSheet({ group, openSheet }: GroupPartProps): ReactNode {
   const change = useChangeGroup();
   if (!group.pin) return null;
 
@@ -94,7 +94,7 @@ export function PinSheet({ group, openSheet }: GroupPartProps): ReactNode {
       .mutateAsync({ params: { id: group.id }, body: { pinnedNotice: null } })
       .then(() => toast("Notice taken down"), toastError);
   const actions: SheetAction[] = [
-    { label: "Change the notice", icon: Pencil, onPress: () => openSheet("editPin") },
+    { label: "Change the notice", icon: Pencil, onPress: () => openSheet("editPinnedNotice") },
     { label: "Take it down", icon: PinOff, destructive: true, onPress: unpin },
   ];
 
@@ -113,7 +113,7 @@ export function PinSheet({ group, openSheet }: GroupPartProps): ReactNode {
   );
 }
 
-export function PinEditor({ group, onClose }: GroupSheetProps): ReactNode {
+export function PinnedNoticeEditor({ group, onClose }: GroupSheetProps): ReactNode {
   const change = useChangeGroup();
   return (
     <TextSheet

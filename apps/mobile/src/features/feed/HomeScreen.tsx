@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
+import { useHomeFeed } from "@watch/client-core/features/feed/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { useUnreadNotifications } from "@watch/client-core/features/notifications/queries";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import Bell from "lucide-react-native/icons/bell";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import KeyRound from "lucide-react-native/icons/key-round";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
-import type { ComponentType, ReactNode } from "react";
+import type { ComponentType, ReactElement, ReactNode } from "react";
 import { space } from "@/theme/scales";
 import { Button, Link } from "@/ui/Button";
 import { FixedScreen, Screen } from "@/ui/Screen";
@@ -14,26 +16,19 @@ import { Stack } from "@/ui/Stack";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { Tile, Tiles } from "@/ui/Tile";
-import type { FeatureScreens } from "@/navigation/routes";
+import { FeedList } from "@/widgets/feed/FeedList";
 
-/** The parts that other features lend to Home. The shell gathers them. */
-type HomeParts = {
-  top: ComponentType[];
-  Feed: FeatureScreens["homeFeed"];
-  useUnreadNotifications: FeatureScreens["useUnreadNotices"];
-};
-
-export function HomeScreen({ top, Feed, useUnreadNotifications = () => 0 }: HomeParts): ReactNode {
+/** `top`: the cards that other features show above the feed. */
+export function HomeScreen({ top }: { top: ComponentType[] }): ReactNode {
   const groups = useMyGroups();
-  // oxlint-disable-next-line react/hooks -- the shell picks the hook once, as the app loads
-  const unreadNotices = useUnreadNotifications();
+  const unreadCount = useUnreadNotifications();
   const topParts = top.map((Part, index) => <Part key={index} />);
 
   if (!groups.data?.items.length) {
     return (
       <Screen>
         {topParts}
-        {groups.data ? <NoGroups unreadNotices={unreadNotices} /> : <PendingState query={groups} />}
+        {groups.data ? <NoGroups unreadCount={unreadCount} /> : <PendingState query={groups} />}
       </Screen>
     );
   }
@@ -41,13 +36,21 @@ export function HomeScreen({ top, Feed, useUnreadNotifications = () => 0 }: Home
   const header = (
     <Stack padded style={{ paddingVertical: space.md }}>
       {topParts}
-      <Shortcuts unreadNotices={unreadNotices} />
+      <Shortcuts unreadCount={unreadCount} />
     </Stack>
   );
-  return <FixedScreen>{Feed ? <Feed header={header} /> : header}</FixedScreen>;
+  return (
+    <FixedScreen>
+      <HomeFeed header={header} />
+    </FixedScreen>
+  );
 }
 
-function NoGroups({ unreadNotices }: { unreadNotices: number }): ReactNode {
+function HomeFeed({ header }: { header: ReactElement }): ReactNode {
+  return <FeedList header={header} mayPost query={useHomeFeed()} />;
+}
+
+function NoGroups({ unreadCount }: { unreadCount: number }): ReactNode {
   const navigation = useNavigation();
   return (
     <Stack gap="xxl" style={{ flexGrow: 1, justifyContent: "center", padding: space.sm }}>
@@ -68,11 +71,11 @@ function NoGroups({ unreadNotices }: { unreadNotices: number }): ReactNode {
           label="Create a group"
           onPress={() => navigation.navigate("CreateGroup")}
         />
-        {unreadNotices > 0 && (
+        {unreadCount > 0 && (
           <Link
             centred
-            label={`Notices (${unreadNotices} new)`}
-            onPress={() => navigation.navigate("Notices")}
+            label={`Notices (${unreadCount} new)`}
+            onPress={() => navigation.navigate("Notifications")}
           />
         )}
       </Stack>
@@ -80,7 +83,7 @@ function NoGroups({ unreadNotices }: { unreadNotices: number }): ReactNode {
   );
 }
 
-function Shortcuts({ unreadNotices }: { unreadNotices: number }): ReactNode {
+function Shortcuts({ unreadCount }: { unreadCount: number }): ReactNode {
   const navigation = useNavigation();
   return (
     <Tiles>
@@ -90,8 +93,8 @@ function Shortcuts({ unreadNotices }: { unreadNotices: number }): ReactNode {
       <Tile
         icon={Bell}
         label="Notices"
-        onPress={() => navigation.navigate("Notices")}
-        unread={unreadNotices}
+        onPress={() => navigation.navigate("Notifications")}
+        unread={unreadCount}
       />
     </Tiles>
   );

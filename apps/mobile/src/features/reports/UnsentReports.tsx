@@ -1,18 +1,12 @@
-import { useHomeFeed } from "@watch/client-core/features/feed/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { reportWrite } from "@watch/client-core/features/reports/writes";
 import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
-import { FeedList } from "@/widgets/feed/FeedList";
 import { UnsentReportRow } from "@/widgets/feed/UnsentReportRow";
 
-export function HomeFeed({ header }: { header: ReactElement }): ReactNode {
-  return <FeedList header={header} mayPost query={useHomeFeed()} />;
-}
-
 /** Someone who has lost their last group has no feed, and must still find what they wrote. */
-export function StrandedReports(): ReactNode {
+export function UnsentReports(): ReactNode {
   const unsentReports = useQueuedWrites(reportWrite);
   const hasFeed = Boolean(useMyGroups().data?.items.length);
   if (hasFeed || unsentReports.length === 0) return null;

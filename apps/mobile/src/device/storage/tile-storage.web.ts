@@ -4,7 +4,7 @@ const CACHE = "streets";
 const ENTRY = "/streets.pmtiles";
 
 /** Browsers offer this storage over HTTPS only. Elsewhere both calls fail, and the map reads from the server. */
-export const streetShelf: TileStorage = {
+export const tileStorage: TileStorage = {
   async open() {
     const kept = await (await caches.open(CACHE)).match(ENTRY);
     if (!kept) return null;

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import { byMail, whileClosed, whileInBackground, whileOpen } from "./reach-verdicts";
+import { byMail, whileClosed, whileInBackground, whileOpen } from "./reach-status";
 
 const iPhone = {
   system: "ios",

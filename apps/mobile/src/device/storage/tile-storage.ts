@@ -28,7 +28,7 @@ function tilesIn(file: File, version: string, from: StreetTiles["from"]): Street
 }
 
 /** The tiles that the server sent, in a file named after their version, or else those built into the app. */
-export const streetShelf: TileStorage = {
+export const tileStorage: TileStorage = {
   async open() {
     const kept = keptFolder()
       .list()

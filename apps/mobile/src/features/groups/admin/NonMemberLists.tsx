@@ -25,7 +25,7 @@ import { dateWords, dotted } from "@/widgets/groups/words";
 type PersonProps = { group: Group; person: Outsider };
 
 /** The buttons stand beside the name where there is room, and under it where there is not. */
-function OutsiderRow({
+function NonMemberRow({
   group,
   person,
   particulars,
@@ -63,9 +63,9 @@ export function WaitingList({ group }: { group: Group }): ReactNode {
 function Request({ group, person }: PersonProps): ReactNode {
   const { userId, displayName, addressLabel, since } = person;
   const confirm = useConfirm();
-  const answer = useAnswerRequest();
+  const decision = useAnswerRequest();
   const particulars = dotted(addressLabel ?? "No address given", `Asked ${dateWords(since)}`);
-  const sending = answer.isPending ? answer.variables.body.approve : undefined;
+  const sending = decision.isPending ? decision.variables.body.approve : undefined;
 
   async function decide(approve: boolean): Promise<void> {
     const question = {
@@ -74,13 +74,13 @@ function Request({ group, person }: PersonProps): ReactNode {
       confirmLabel: "Decline",
       destructive: true,
     };
-    if (answer.isPending || !(approve || (await confirm(question)))) return;
-    await answer.mutateAsync({ params: { id: group.id, userId }, body: { approve } });
+    if (decision.isPending || !(approve || (await confirm(question)))) return;
+    await decision.mutateAsync({ params: { id: group.id, userId }, body: { approve } });
     toast(approve ? `${displayName} is now a member` : `${displayName} was declined`);
   }
 
   return (
-    <OutsiderRow group={group} particulars={particulars} person={person}>
+    <NonMemberRow group={group} particulars={particulars} person={person}>
       <Button
         busy={sending === true}
         label="Approve"
@@ -96,7 +96,7 @@ function Request({ group, person }: PersonProps): ReactNode {
         size="small"
         spokenLabel={`Decline ${displayName}`}
       />
-    </OutsiderRow>
+    </NonMemberRow>
   );
 }
 
@@ -133,7 +133,7 @@ function Removed({ group, person }: PersonProps): ReactNode {
   }
 
   return (
-    <OutsiderRow group={group} particulars={particulars} person={person}>
+    <NonMemberRow group={group} particulars={particulars} person={person}>
       <Button
         busy={allowing.isPending}
         kind="outline"
@@ -142,7 +142,7 @@ function Removed({ group, person }: PersonProps): ReactNode {
         size="small"
         spokenLabel={`Allow back ${displayName}`}
       />
-    </OutsiderRow>
+    </NonMemberRow>
   );
 }
 

@@ -1,0 +1,14 @@
+import type { FeatureScreens } from "@/navigation/routes";
+import { EditProfileScreen } from "./profile/EditProfileScreen";
+import { HomeAddressScreen } from "./profile/HomeAddressScreen";
+import { DeleteAccountScreen } from "./settings/DeleteAccountScreen";
+import { SettingsScreen } from "./settings/SettingsScreen";
+
+export const screens: FeatureScreens = {
+  stack: {
+    Settings: { getComponent: () => SettingsScreen, options: { title: "Settings" } },
+    EditProfile: { getComponent: () => EditProfileScreen, options: { title: "Edit profile" } },
+    HomeAddress: { getComponent: () => HomeAddressScreen, options: { title: "Home address" } },
+    DeleteAccount: { getComponent: () => DeleteAccountScreen, options: { title: "Delete account" } },
+  },
+};

@@ -1,0 +1,34 @@
+import type { MapItem } from "@watch/shared/contracts/map";
+import type { MapPin } from "@watch/shared/contracts/map-page";
+import { reportCategory, type ReportCategory } from "@watch/shared/contracts/reports";
+import { alertHeadline, kindNames } from "@watch/shared/rules/alert-words";
+import { categoryWords } from "@watch/shared/rules/reports";
+import { format } from "date-fns/format";
+
+export type Filter = "all" | "alerts" | ReportCategory;
+
+export const filters: Filter[] = ["all", "alerts", ...reportCategory.options];
+export const filterWords: Record<Filter, string> = { all: "Everything", alerts: "Alerts", ...categoryWords };
+
+export function matchesFilter(filter: Filter, item: MapItem): boolean {
+  return filter === "all" || filter === (item.type === "alert" ? "alerts" : item.category);
+}
+
+export function titleOf(item: MapItem): string {
+  if (item.type === "report") return categoryWords[item.category];
+  if (item.status === "active") return alertHeadline({ ...item, drill: false });
+  return `${item.status === "closed" ? "Closed" : "Ended"} alert from ${item.senderName}: ${kindNames[item.kind]}`;
+}
+
+export function timeOf({ createdAt }: MapItem): string {
+  return format(createdAt, "d MMM, HH:mm");
+}
+
+export function isMuted(item: MapItem): boolean {
+  return item.type === "alert" && item.status !== "active";
+}
+
+export function pinOf(item: MapItem): MapPin {
+  const { id, lat, lng, type } = item;
+  return { id, lat, lng, kind: type, muted: isMuted(item), label: `${titleOf(item)}, ${timeOf(item)}` };
+}
