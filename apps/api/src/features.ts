@@ -9,7 +9,7 @@ import { loadAlarmNotices } from "./features/alarms/alarm-notices";
 import { alarmRoutes } from "./features/alarms/routes";
 import type { AccountHooks } from "./features/accounts/hooks";
 import { sessionRoutes } from "./features/accounts/session-routes";
-import { confirmSession, deleteExpiredSessions, identify } from "./features/accounts/sessions";
+import { confirmSession, deleteExpiredSessions, identify, probe } from "./features/accounts/sessions";
 import { deleteExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
 import { createGroupChat } from "./features/chat/conversations";
 import { unreadGroupMessages } from "./features/chat/unread";
@@ -48,7 +48,7 @@ import { uploadRoutes } from "./features/uploads/routes";
 
 // Everything that the features add to the server.
 
-export const authentication: Authentication = { identify, confirmSession };
+export const authentication: Authentication = { identify, confirmSession, probe };
 
 export const hooks: Hooks = {
   health: { failingChannels },
@@ -75,7 +75,7 @@ export const hooks: Hooks = {
 };
 
 export const routes: Route[] = [
-  ...healthRoutes,
+  ...healthRoutes(authentication),
   ...sessionRoutes,
   ...accountRoutes,
   ...groupRoutes,

@@ -7,10 +7,12 @@ export interface Caller {
   sessionId: SessionId;
 }
 
-/** What HTTP and sockets need from the accounts feature. Both methods throw 401. */
+/** What HTTP and sockets need from the accounts feature. */
 export interface Authentication {
-  /** Checks an access token, and that its session has not ended. */
+  /** Throws 401 unless the access token is valid and its session has not ended. */
   identify(runtime: Runtime, token: unknown, options?: { urgent?: boolean }): Promise<Caller>;
-  /** Checks that the session has not ended since `identify`. */
+  /** Throws 401 if the session has ended since `identify`. */
   confirmSession(runtime: Runtime, caller: Caller): Promise<Caller>;
+  /** For the health check: resolves if an urgent request could be authenticated now. */
+  probe(runtime: Runtime): Promise<void>;
 }

@@ -2,6 +2,7 @@ import type { UserId } from "@watch/shared/contracts/ids";
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
 import { isRetryableConflict } from "./db/conflicts";
 import type { Db } from "./db/database";
+import { missedDeadline } from "./db/deadlines";
 import type { Runtime } from "./runtime";
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
@@ -14,7 +15,10 @@ export interface Transaction {
 
 const MOST_TRIES = 3;
 
-/** The task runs again if it loses a race, so whatever it does outside the database belongs in `afterCommit`. */
+/**
+ * The task runs again if it loses a race or its connection goes silent, so whatever it does outside the
+ * database belongs in `afterCommit`.
+ */
 export async function inTransaction<Result>(
   runtime: Runtime,
   task: (tx: Transaction) => Promise<Result>,
@@ -22,19 +26,28 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   for (let tries = 1; ; tries++) {
     const effects: (() => void)[] = [];
+    let taskError: unknown;
+    let isCommitting = false;
     try {
-      const result = await (urgent ? runtime.urgentDb : runtime.db).transaction((db) =>
-        task({
-          db,
-          now: runtime.clock.now(),
-          runtime,
-          afterCommit: (effect) => effects.push(effect),
-        }),
-      );
+      const result = await (urgent ? runtime.urgentDb : runtime.db).transaction(async (db) => {
+        try {
+          const now = runtime.clock.now();
+          const value = await task({ db, now, runtime, afterCommit: (effect) => effects.push(effect) });
+          isCommitting = true;
+          return value;
+        } catch (error) {
+          taskError = error;
+          throw error;
+        }
+      });
       for (const effect of effects) runEffect(runtime, effect);
       return result;
-    } catch (error) {
-      if (tries === MOST_TRIES || !isRetryableConflict(error)) throw error;
+    } catch (thrown) {
+      // On a lost connection, Drizzle throws the failure of its ROLLBACK in place of the cause.
+      const error = taskError ?? thrown;
+      // A COMMIT that got no response may have worked.
+      const mayRetry = isRetryableConflict(error) || (missedDeadline(error) && !isCommitting);
+      if (tries === MOST_TRIES || !mayRetry) throw error;
       runtime.log.warn({ err: error }, "starting a transaction again");
     }
   }

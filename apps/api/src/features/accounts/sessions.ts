@@ -8,8 +8,10 @@ import type { Caller } from "#platform/authentication";
 import { amongIds } from "#platform/db/columns";
 import { inBatches } from "#platform/db/batches";
 import type { Db } from "#platform/db/database";
+import { retryAfterMissedDeadline } from "#platform/db/deadlines";
 import { onlyRow } from "#platform/db/rows";
-import { unauthorized } from "#platform/errors";
+import { HttpError, unauthorized } from "#platform/errors";
+import { newId } from "#platform/ids";
 import { perRuntime, type Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
 import type { Transaction } from "#platform/transaction";
@@ -50,16 +52,18 @@ export async function openSession(
 export async function refreshSession(runtime: Runtime, refreshToken: string): Promise<TokenPair> {
   const { urgentDb, secrets, clock } = runtime;
   const now = clock.now();
-  const [caller] = await urgentDb
-    .update(sessions)
-    .set({ expiresAt: addYears(now, IDLE_SESSION_YEARS) })
-    .where(
-      and(
-        eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)),
-        gt(sessions.expiresAt, now),
-      ),
-    )
-    .returning(callerColumns);
+  const [caller] = await retryAfterMissedDeadline(() =>
+    urgentDb
+      .update(sessions)
+      .set({ expiresAt: addYears(now, IDLE_SESSION_YEARS) })
+      .where(
+        and(
+          eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)),
+          gt(sessions.expiresAt, now),
+        ),
+      )
+      .returning(callerColumns),
+  );
   if (!caller) throw unauthorized();
   return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
 }
@@ -75,7 +79,9 @@ export async function endSession({ db, secrets, broadcaster }: Runtime, refreshT
 /** Batched, because 2,000 phones reconnect in the same second. */
 function sessionFinder(db: Db): (sessionId: SessionId) => Promise<Caller> {
   return inBatches<SessionId, Caller>(async (ids) => {
-    const callers = await db.select(callerColumns).from(sessions).where(amongIds(sessions.id, ids));
+    const callers = await retryAfterMissedDeadline(() =>
+      db.select(callerColumns).from(sessions).where(amongIds(sessions.id, ids)),
+    );
     const found = new Map(callers.map((caller) => [caller.sessionId, caller]));
     return ids.map((id) => found.get(id) ?? unauthorized());
   });
@@ -110,6 +116,15 @@ export async function identify(
 /** Throws if the session has ended since its token was checked. */
 export function confirmSession(runtime: Runtime, { sessionId }: Caller): Promise<Caller> {
   return findersOf(runtime).ordinary(sessionId);
+}
+
+/** Looks up a session that does not exist, in the same batches as an alert's. */
+export async function probe(runtime: Runtime): Promise<void> {
+  await findersOf(runtime)
+    .urgent(newId("session"))
+    .catch((error: unknown) => {
+      if (!(error instanceof HttpError)) throw error;
+    });
 }
 
 export async function deleteExpiredSessions({ db, clock }: Runtime): Promise<void> {

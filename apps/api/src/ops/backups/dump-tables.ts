@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import pg from "pg";
+import { withLongDeadline } from "#platform/db/deadlines";
 import { storedFormat } from "#platform/db/migrate";
 import { batchFile, type Manifest, type Progress, TABLES } from "./manifest";
 
@@ -34,8 +35,7 @@ async function dumpTable(client: pg.ClientBase, table: string, folder: string): 
 /** Writes every table as it was at one instant. */
 export async function dumpTables(pool: pg.Pool, folder: string, progress: Progress): Promise<Manifest> {
   await mkdir(join(folder, TABLES));
-  const client = await pool.connect();
-  try {
+  return withLongDeadline(pool, async (client) => {
     await client.query("begin isolation level repeatable read read only");
     const madeAt = new Date().toISOString();
     const format = await storedFormat(client);
@@ -49,7 +49,5 @@ export async function dumpTables(pool: pg.Pool, folder: string, progress: Progre
        where schemaname = 'public' and last_value is not null`,
     );
     return { madeAt, format, tables, sequences };
-  } finally {
-    client.release(true);
-  }
+  });
 }

@@ -2,6 +2,7 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 import type pg from "pg";
 import { bundledFiles } from "#platform/bundled-files";
 import { OperatorError } from "#platform/operator-error";
+import { withLongDeadline } from "./deadlines";
 
 const MIGRATION_LOCK = 112_112;
 const config = { migrationsFolder: bundledFiles.migrations };
@@ -26,20 +27,17 @@ export function refuseNewerFormat(format: number, subject: "database" | "backup"
 }
 
 /** Servers that start together take turns. The lock lasts until the connection closes. */
-export async function withMigrationLock<Result>(
+export function withMigrationLock<Result>(
   pool: pg.Pool,
   task: (client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
-  const client = await pool.connect();
-  try {
+  return withLongDeadline(pool, async (client) => {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    return await task(client);
-  } finally {
-    client.release(true);
-  }
+    return task(client);
+  });
 }
 
-/** Either would start well, and then fail on somebody's query or name. */
+/** On an older version or another encoding the server would start, and fail later on some query or name. */
 async function refuseUnfitPostgres(client: pg.ClientBase): Promise<void> {
   const fit = await client.query(
     "select 1 where current_setting('server_version_num')::int >= 150000 and current_setting('server_encoding') = 'UTF8'",

@@ -1,5 +1,6 @@
 import pg from "pg";
 import type { Logger } from "pino";
+import { DeadlineClient, deadlines, dropIdleConnectionsAfterMiss } from "./deadlines";
 
 export interface Pools {
   pool: pg.Pool;
@@ -7,7 +8,7 @@ export interface Pools {
   close: () => Promise<void>;
 }
 
-/** How our connections are told from others in PostgreSQL's list of sessions. */
+/** Marks our connections in PostgreSQL's list of sessions. */
 export const APPLICATION_NAME = "neighbourhood-watch";
 const SHARED_CONNECTIONS = 10;
 const URGENT_CONNECTIONS = 3;
@@ -18,10 +19,15 @@ const CONNECTION_WAIT_MS = 30_000;
 const PLANNER_SETTINGS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1";
 
 /** A pool that outlives any loss of its connections. */
-export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+export function createPool(config: pg.PoolConfig, deadlineMs: number, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     idleTimeoutMillis: 0,
+    Client: class extends DeadlineClient {
+      constructor(options?: pg.ClientConfig) {
+        super(options, deadlineMs);
+      }
+    },
     ...config,
   });
   // pg attaches the whole client, password included, to the error.
@@ -29,7 +35,7 @@ export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   pool.on("error", report);
   pool.on("connect", (client) => {
     client.on("error", (error) => {
-      // The Socket.IO adapter never returns its listener.
+      // Neither the Socket.IO adapter nor Drizzle, when BEGIN fails, releases a lost connection.
       if (!lent.has(client)) return;
       report(error);
       client.release(error);
@@ -62,7 +68,12 @@ function isSqlError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.severity === "ERROR";
 }
 
-export function createPostgresPool(url: string, config: pg.PoolConfig, log: Logger): pg.Pool {
+export function createPostgresPool(
+  url: string,
+  config: pg.PoolConfig,
+  deadlineMs: number,
+  log: Logger,
+): pg.Pool {
   return createPool(
     {
       connectionString: url,
@@ -70,17 +81,20 @@ export function createPostgresPool(url: string, config: pg.PoolConfig, log: Logg
       options: PLANNER_SETTINGS,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
-      // A server that freezes or loses power must not keep its locks from the others.
-      idle_in_transaction_session_timeout: 60_000,
+      // PostgreSQL may never learn that we ended a connection. These two stop its work and free its locks.
+      statement_timeout: deadlineMs + 1000,
+      idle_in_transaction_session_timeout: 2 * deadlines.urgentMs,
       ...config,
     },
+    deadlineMs,
     log,
   );
 }
 
 export function openPostgresPools(url: string, log: Logger): Pools {
-  const pool = createPostgresPool(url, { max: SHARED_CONNECTIONS }, log);
-  const urgentPool = createPostgresPool(url, { max: URGENT_CONNECTIONS }, log);
+  const pool = createPostgresPool(url, { max: SHARED_CONNECTIONS }, deadlines.ordinaryMs, log);
+  const urgentPool = createPostgresPool(url, { max: URGENT_CONNECTIONS }, deadlines.urgentMs, log);
+  dropIdleConnectionsAfterMiss([pool, urgentPool]);
   return {
     pool,
     urgentPool,
@@ -97,7 +111,7 @@ interface WireMessage {
   code?: string;
 }
 
-/** For what `pg` has no event of its own: messages of one kind, as they come off the wire. */
+/** Listens for protocol messages that `pg` has no public event for. */
 export function onWireMessage(
   pool: pg.Pool,
   kind: "commandComplete" | "errorMessage",

@@ -1,9 +1,11 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { Health, ServerFacts } from "@watch/shared/contracts/server";
 import { sql } from "drizzle-orm";
+import { withTimeout } from "es-toolkit";
+import type { Authentication } from "#platform/authentication";
 import { HttpError } from "#platform/errors";
 import { freeBytes } from "#platform/files/disk-space";
 import type { Runtime } from "#platform/runtime";
+import { inTransaction } from "#platform/transaction";
 
 declare module "#platform/runtime" {
   interface Hooks {
@@ -15,22 +17,27 @@ declare module "#platform/runtime" {
 const LEAST_FREE_BYTES = 20 * 1024 * 1024;
 const DATABASE_WAIT_MS = 5000;
 
-async function databaseTakesWrites({ urgentDb }: Runtime): Promise<boolean> {
-  const answered = new AbortController();
-  const isWritable = urgentDb
-    .execute(sql`select 1 where current_setting('transaction_read_only') = 'off'`)
-    .then(({ rowCount }) => rowCount === 1);
-  return Promise.race([isWritable, sleep(DATABASE_WAIT_MS, false, { signal: answered.signal })])
-    .catch(() => false)
-    .finally(() => answered.abort());
+/** Takes the steps that an alert takes: the session's look-up, then an urgent transaction that may write. */
+async function walkUrgentPath(runtime: Runtime, authentication: Authentication): Promise<boolean> {
+  await authentication.probe(runtime);
+  const { rowCount } = await inTransaction(
+    runtime,
+    ({ db }) => db.execute(sql`select 1 where current_setting('transaction_read_only') = 'off'`),
+    { urgent: true },
+  );
+  return rowCount === 1;
+}
+
+function canStoreAlert(runtime: Runtime, authentication: Authentication): Promise<boolean> {
+  return withTimeout(() => walkUrgentPath(runtime, authentication), DATABASE_WAIT_MS).catch(() => false);
 }
 
 /** A failing channel only degrades it: alerts still reach open apps, and the channel tries again. */
-export async function checkHealth(runtime: Runtime): Promise<Health> {
+export async function checkHealth(runtime: Runtime, authentication: Authentication): Promise<Health> {
   if ((await freeBytes(runtime.settings.dataDir)) < LEAST_FREE_BYTES || runtime.diskWasFull()) {
     throw new HttpError(503, { code: "disk_full", message: "The server's disk is full." });
   }
-  if (!(await databaseTakesWrites(runtime))) {
+  if (!(await canStoreAlert(runtime, authentication))) {
     throw new HttpError(503, { code: "database_down", message: "The server cannot write to its database." });
   }
   const failing = runtime.hooks.health.failingChannels(runtime);

@@ -1,8 +1,11 @@
 import { serverApi } from "@watch/shared/contracts/server";
+import type { Authentication } from "#platform/authentication";
 import { type Route, route } from "#platform/http/route";
 import { checkHealth, describeServer } from "./health";
 
-export const healthRoutes: Route[] = [
-  route(serverApi.health, ({ runtime }) => checkHealth(runtime)),
-  route(serverApi.about, ({ runtime }) => describeServer(runtime)),
-];
+export function healthRoutes(authentication: Authentication): Route[] {
+  return [
+    route(serverApi.health, ({ runtime }) => checkHealth(runtime, authentication)),
+    route(serverApi.about, ({ runtime }) => describeServer(runtime)),
+  ];
+}

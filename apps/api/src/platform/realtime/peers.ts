@@ -4,6 +4,7 @@ import type pg from "pg";
 import type { Logger } from "pino";
 import type { Broadcaster } from "#platform/broadcaster";
 import { OperatorError } from "#platform/operator-error";
+import { deadlines } from "#platform/db/deadlines";
 import { APPLICATION_NAME, createPostgresPool, onWireMessage } from "#platform/db/pools";
 import type { Secrets } from "#platform/secrets";
 import { socketBroadcaster } from "./broadcaster";
@@ -17,8 +18,9 @@ type Relayed =
 
 const RELAY_EVENT = "relay";
 const RECOVERY_DELAY_MS = 1000;
+const LISTENER_CHECK_MS = 2000;
 
-/** Each server signs its connections with a hash of its secrets, so that the odd one out can tell. */
+/** Each server's connections are named with a hash of its secrets, so a server with other secrets can tell. */
 async function refuseOtherSecrets(pool: pg.Pool, signature: string): Promise<void> {
   const others = await pool.query(
     `select 1 from pg_stat_activity
@@ -50,11 +52,11 @@ export async function joinPeers(
   const local = socketBroadcaster(io);
   const signature = `${APPLICATION_NAME} ${secrets.fingerprint("peer").slice(0, 12)}`;
   // One connection listens and one publishes, so no event waits behind a request.
-  const pool = createPostgresPool(url, { max: 2, application_name: signature }, log);
+  const pool = createPostgresPool(url, { max: 2, application_name: signature }, deadlines.urgentMs, log);
   // As JSON text, because the adapter's packing of large events turns `undefined` into null.
   const relay = (message: Relayed): boolean => io.serverSideEmit(RELAY_EVENT, JSON.stringify(message));
 
-  /** On reconnecting, an app shows its token again and fetches what it missed. */
+  /** On reconnecting, an app is authenticated again and fetches what it missed. */
   function catchUp(): void {
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
     local.wakeServers();
@@ -94,6 +96,14 @@ export async function joinPeers(
   });
   io.adapter(createAdapter(pool, { errorHandler: recoverFromLoss }));
   await listening;
+  // A connection that only listens would never notice that it has gone silent.
+  let check: Promise<unknown> | undefined;
+  const checks = setInterval(() => {
+    check ??= listener
+      ?.query("select 1")
+      .catch(() => {})
+      .finally(() => (check = undefined));
+  }, LISTENER_CHECK_MS);
 
   io.on(RELAY_EVENT, (text: string) => {
     const message = JSON.parse(text) as Relayed;
@@ -120,7 +130,8 @@ export async function joinPeers(
       },
     },
     close: async () => {
-      // Takes its turn after the events that are still waiting to be published.
+      clearInterval(checks);
+      // Queues behind the events that are still waiting to be published.
       await pool.query("select 1").catch(() => {});
       clearTimeout(recovery);
       listener?.release(true);
