@@ -63,6 +63,17 @@ test.each([
   expect((await ok(anna.get(path))).items.map((item) => item.id)).not.toContain(id);
 });
 
+test("of two people who race for an id, one gets it, and the other cannot have it after its deletion", async () => {
+  const body = { id: randomUUID(), title: "Locks" };
+  const statuses = await Promise.all(
+    [anna, bo].map(async (each) => (await each.post("/checklists", body)).status),
+  );
+  const [winner, loser] = statuses[0] === 409 ? [bo, anna] : [anna, bo];
+  expect(statuses.filter((status) => status === 409)).toHaveLength(1);
+  await ok(winner.delete(`/checklists/${body.id}`));
+  expect((await loser.post("/checklists", body)).status).toBe(409);
+});
+
 test("a group cannot take the id of a direct chat", async () => {
   const { id } = await ok(anna.post("/conversations", { userIds: [bo.id] }));
   expect((await bo.post("/groups", { id, name: "Mill Road", type: "other" })).status).toBe(409);
