@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from "bun:test";
+import { get } from "node:http";
 import { rates } from "@watch/shared/limits";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok, visitor } from "@watch/test-utils/http";
@@ -34,6 +35,22 @@ describe.skipIf(!postgres)("two servers on one PostgreSQL", () => {
       expect(phone.received("alert:new")).toHaveLength(1);
     }
     expect(phones[1].received("report:new")).toEqual(phones[0].received("report:new"));
+  });
+
+  test("an alert reaches the ntfy streams of both servers", async () => {
+    const { anna, bo, group } = await street(east);
+    const { topic } = (await ok(bo.put("/me/ntfy"))).subscription;
+    const texts = ["", ""];
+    const streams = await Promise.all(
+      [east, west].map(({ url }) => new Promise((resolve) => get(`${url}/${topic}/json`, resolve))),
+    );
+    streams.forEach((stream, index) =>
+      stream.on("data", (chunk) => (texts[index] += chunk)).on("error", () => {}),
+    );
+    await fire(anna, [group]);
+    await eventually(() => texts.every((text) => text.includes("needs help")));
+    for (const stream of streams) stream.destroy();
+    expect(texts.map((text) => text.match(/needs help/g).length)).toEqual([1, 1]);
   });
 
   test("a member removed through one server hears nothing from the other", async () => {

@@ -83,6 +83,41 @@ test("a replay goes on from the last message, and does not ring for an alert tha
   expect(await poll(topic)).toMatchObject([{ title: "All clear: Anna is safe" }]);
 });
 
+test("a replay does not ring for an alert that a coordinator has closed", async () => {
+  const { anna, bo, cai, group } = await street(server);
+  const { topic } = await optIn(bo);
+  const { id } = await fire(cai, [group]);
+  expect(await poll(topic)).toMatchObject([{ priority: 5 }]);
+  await ok(anna.post(`/alerts/${id}/closures`, { groupId: group.id, reason: "The brigade is here" }));
+  expect(await poll(topic)).toMatchObject([
+    { title: "A coordinator closed Cai's alert for your group", priority: 3 },
+  ]);
+});
+
+test("a replay gives no all-clear for an alert that has been reopened", async () => {
+  const { anna, bo, group } = await street(server);
+  const { topic } = await optIn(bo);
+  const { id } = await fire(anna, [group]);
+  const [ring] = await poll(topic);
+  await ok(anna.post(`/alerts/${id}/resolve`));
+  await server.catchUp();
+  await ok(anna.post(`/alerts/${id}/reopen`));
+  expect(await poll(topic, ring.id)).toMatchObject([{ title: "Fire: Anna needs help", priority: 5 }]);
+});
+
+test("an open stream gets an alert and then its ending", async () => {
+  const { anna, bo, group } = await street(server);
+  const { url } = await optIn(bo);
+  const response = await new Promise((resolve) => get(`${url}/json`, resolve));
+  const lines = linesOf(response);
+  const { id } = await fire(anna, [group]);
+  await eventually(() => lines.length === 2);
+  await ok(anna.post(`/alerts/${id}/resolve`));
+  await eventually(() => lines.length === 3);
+  response.destroy();
+  expect(lines).toMatchObject([{ event: "open" }, { priority: 5 }, { title: "All clear: Anna is safe" }]);
+});
+
 test("a replay rechecks membership", async () => {
   const { anna, bo, group } = await street(server);
   const { topic } = await optIn(bo);

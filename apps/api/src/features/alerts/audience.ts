@@ -8,12 +8,12 @@ import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
 import { alertClosures, type AlertRow, alerts } from "./tables";
 
-/** Ids come from clients, so a report could be given an alert's id. The type keeps them apart. */
+/** An alert's feed entries. The type is checked because ids come from clients, and a report could have the same one. */
 export function entriesOf(alertId: AlertId | SQLWrapper): SQL {
   return sql`${feedEntries.itemId} = ${alertId} and ${feedEntries.type} = 'alert'`;
 }
 
-/** For entries whose group has not closed the alert. */
+/** A condition on feed entries: the entry's group has not closed the alert. */
 export function stillOpen(db: Db): SQL {
   return notExists(
     db
@@ -25,7 +25,7 @@ export function stillOpen(db: Db): SQL {
   );
 }
 
-/** They were in one of its groups when it was sent there, and still are. */
+/** A condition: the user has been in one of the alert's groups since it was sent there. `through` limits the entries. */
 export function reaches(db: Db, userId: UserId | SQLWrapper, alertId: SQLWrapper, through?: SQL): SQL {
   return exists(
     db
@@ -41,6 +41,7 @@ export function visibleTo(db: Db, userId: UserId | SQLWrapper): SQL | undefined 
 }
 
 export interface AudienceFilter {
+  /** A condition on the feed entries that count. */
   through?: SQL;
   /** Only those whose earliest entry has this audience sequence number. */
   firstReachedAt?: number;

@@ -11,17 +11,17 @@ import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { notifyNeighbours } from "./notify";
 import { audienceOf, withSender } from "./audience";
-import { alertEnded, lockOwnAlert, revise } from "./revising";
+import { alertEnded, lockOwnAlert, updateAlert } from "./update";
 import { loadAlert, viewAlert } from "./present";
-import { addToGroups, positionColumns } from "./raise";
-import { addressed, enterOpenGroups } from "./send";
+import { addToGroups, positionColumns } from "./create";
+import { withSkippedGroups, lockPostableGroups } from "./send";
 import { alertClosures, alertResponses, type AlertRow } from "./tables";
 
 /** Returns the audience sequence number of the added groups, if any of them is new to the alert. */
 async function addGroups(tx: Transaction, row: AlertRow, groupIds: GroupId[]): Promise<number | undefined> {
   if (groupIds.length === 0 || row.drill) return undefined;
-  const present = (await loadAlert(tx.db, row.id)).groupIds;
-  const added = groupIds.filter((groupId) => !present.includes(groupId));
+  const current = (await loadAlert(tx.db, row.id)).groupIds;
+  const added = groupIds.filter((groupId) => !current.includes(groupId));
   if (added.length === 0) return undefined;
   const audienceSeq = await takeSeq(tx.db);
   await addToGroups(tx, row, added, audienceSeq);
@@ -38,47 +38,47 @@ export function changeAlert(
   return inTransaction(
     runtime,
     async (tx) => {
-      const openGroupIds = await enterOpenGroups(tx, userId, groupIds);
+      const postableGroupIds = await lockPostableGroups(tx, userId, groupIds);
       const row = await lockOwnAlert(tx, userId, alertId);
       if (row.outcome) throw alertEnded();
       await consumeRateLimit(tx, "alertChangesPerAlert", alertId);
 
-      const toldBefore = withSender(row, await audienceOf(tx.db, row));
-      const addedAt = await addGroups(tx, row, openGroupIds);
-      const newcomers = addedAt ? await audienceOf(tx.db, row, { firstReachedAt: addedAt }) : [];
-      await revise(tx, alertId, {
+      const alreadyReached = withSender(row, await audienceOf(tx.db, row));
+      const addedAt = await addGroups(tx, row, postableGroupIds);
+      const newlyReached = addedAt ? await audienceOf(tx.db, row, { firstReachedAt: addedAt }) : [];
+      await updateAlert(tx, alertId, {
         ...(change.lat !== undefined && positionColumns(change, tx.now)),
         kind,
         note,
         awayFromHome,
         cannotTalk,
         senderCall,
-        memberCount: row.memberCount + newcomers.length,
+        memberCount: row.memberCount + newlyReached.length,
       });
 
       const alert = await loadAlert(tx.db, alertId);
-      emit(tx, newcomers, "alert:new", alert);
-      emit(tx, toldBefore, "alert:update", alert);
+      emit(tx, newlyReached, "alert:new", alert);
+      emit(tx, alreadyReached, "alert:update", alert);
       if (addedAt) await notifyNeighbours(tx, alert, addedAt);
-      return addressed(await viewAlert(tx.db, userId, alertId), groupIds);
+      return withSkippedGroups(await viewAlert(tx.db, userId, alertId), groupIds);
     },
     { urgent: true },
   );
 }
 
 /**
- * Having seen the first round says nothing about this one, so the counts start again. Only while the
- * alert was still active do answers such as "I'm coming" stand.
+ * A reopened alert must be seen again, so its confirmations and closures are deleted. Answers such as
+ * "I'm coming" are kept only if the alert had not ended. Returns the new counts.
  */
-async function startResponsesAfresh({ db }: Transaction, row: AlertRow): Promise<Partial<AlertRow>> {
+async function resetResponses({ db }: Transaction, row: AlertRow): Promise<Partial<AlertRow>> {
   const ofThisAlert = eq(alertResponses.alertId, row.id);
   const unanswered = and(isNull(alertResponses.answer), not(alertResponses.called112));
   await db.delete(alertResponses).where(and(ofThisAlert, row.outcome ? undefined : unanswered));
   await db.delete(alertClosures).where(eq(alertClosures.alertId, row.id));
-  const standing = await db.$count(alertResponses, ofThisAlert);
+  const keptCount = await db.$count(alertResponses, ofThisAlert);
   return {
-    deliveredCount: standing,
-    seenCount: standing,
+    deliveredCount: keptCount,
+    seenCount: keptCount,
     ...(row.outcome && { comingCount: 0, called112Count: 0 }),
   };
 }
@@ -88,21 +88,21 @@ export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId):
     runtime,
     async (tx) => {
       const { groupIds } = await viewAlert(tx.db, userId, alertId);
-      const open = await enterOpenGroups(tx, userId, groupIds);
+      const open = await lockPostableGroups(tx, userId, groupIds);
       const row = await lockOwnAlert(tx, userId, alertId);
-      // A repeat, after a lost reply.
+      // A repeated request, after a lost response.
       if (row.reopenedAt && !row.outcome) return viewAlert(tx.db, userId, alertId);
-      // Only an alert that is still active outlasts an archiving, or its sender's removal.
-      const isShutOut = row.outcome !== null && (groupIds.length === 0 || open.length < groupIds.length);
-      if (row.reopenedAt || row.drill || row.expiresAt <= tx.now || isShutOut) {
+      // An ended alert cannot be reopened once one of its groups is archived or has removed the sender.
+      const hasLostGroup = row.outcome !== null && (groupIds.length === 0 || open.length < groupIds.length);
+      if (row.reopenedAt || row.drill || row.expiresAt <= tx.now || hasLostGroup) {
         throw conflict(
           "cannot_reopen",
           "This alert cannot be reopened. Send a new one, and call 112 if you need help now.",
         );
       }
       const audience = await audienceOf(tx.db, row);
-      await revise(tx, alertId, {
-        ...(await startResponsesAfresh(tx, row)),
+      await updateAlert(tx, alertId, {
+        ...(await resetResponses(tx, row)),
         memberCount: audience.length,
         outcome: null,
         resolvedAt: null,

@@ -13,7 +13,7 @@ import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
 import { audienceOf, withSender } from "./audience";
-import { alertEnded, lockAlert, revise } from "./revising";
+import { alertEnded, lockAlert, updateAlert } from "./update";
 import { viewAlert } from "./present";
 import { alertClosures } from "./tables";
 
@@ -37,7 +37,7 @@ export function closeAlertForGroup(
     await tx.db
       .insert(alertClosures)
       .values({ alertId, groupId, reason, closedBy: userId, closedAt: tx.now });
-    await revise(tx, alertId, {});
+    await updateAlert(tx, alertId, {});
     await logAdminAction(tx, groupId, userId, "alert_closed");
 
     const userIds = await audienceOf(tx.db, alert, { through: eq(feedEntries.groupId, groupId) });

@@ -8,14 +8,14 @@ import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { notifyNeighbours } from "./notify";
 import { audienceOf, isActive, withSender } from "./audience";
-import { lockAlert, lockOwnAlert, revise } from "./revising";
+import { lockAlert, lockOwnAlert, updateAlert } from "./update";
 import { loadAlert, viewAlert } from "./present";
 import { type AlertRow, alerts } from "./tables";
 
 /** Call with the alert locked. One that has ended already keeps its first ending. */
 export async function endAlert(tx: Transaction, row: AlertRow, outcome: AlertOutcome): Promise<void> {
   if (row.outcome) return;
-  await revise(tx, row.id, { outcome, resolvedAt: row.expiresAt < tx.now ? row.expiresAt : tx.now });
+  await updateAlert(tx, row.id, { outcome, resolvedAt: row.expiresAt < tx.now ? row.expiresAt : tx.now });
   const alert = await loadAlert(tx.db, row.id);
   emit(tx, withSender(row, await audienceOf(tx.db, row)), "alert:update", alert);
   await notifyNeighbours(tx, alert);
@@ -43,12 +43,12 @@ export function withdrawAlert(
   alertId: AlertId,
 ): Promise<{ hadArrived: boolean }> {
   return inTransaction(runtime, async (tx) => {
-    // Sending takes the same lock, so the alert is either stored by now or will find the note below.
+    // Sending takes the same lock, so the alert is either stored by now or will find the tombstone.
     await lockUser(tx, userId);
     const hadArrived = (await lockAlert(tx, alertId)) !== undefined;
     if (hadArrived) {
       const row = await lockOwnAlert(tx, userId, alertId);
-      // The cancelling may be hours old. If they have told everyone again from another device, they mean it.
+      // A withdrawal may arrive hours late, so it does not end an alert that was reopened from another device.
       if (!row.reopenedAt) await endAlert(tx, row, "mistake");
     } else {
       await consumeRateLimit(tx, "alertWithdrawalsPerPerson", userId);

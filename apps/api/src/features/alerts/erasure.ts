@@ -5,7 +5,7 @@ import { and, eq, lte, not, sql } from "drizzle-orm";
 import type { Runtime } from "#platform/runtime";
 import type { Transaction } from "#platform/transaction";
 import { endAlert } from "./ending";
-import { nextRevision } from "./revising";
+import { nextRevision } from "./update";
 import { alerts } from "./tables";
 
 export async function blurEndedAlerts({ db, clock }: Runtime): Promise<void> {

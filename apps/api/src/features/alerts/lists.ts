@@ -1,7 +1,7 @@
 import type { AlertListQuery, AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
-import { and, desc, eq, inArray, lt, not, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, lt, not, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Db } from "#platform/db/database";
 import { seqBefore, toPage } from "#platform/db/paging";
@@ -36,7 +36,7 @@ export function listAlerts({ db }: Runtime, userId: UserId, query: AlertListQuer
   const theirs = unionAll(
     db.select({ id: alerts.id }).from(alerts).where(eq(alerts.senderId, userId)),
     db
-      .select({ id: feedEntries.itemId })
+      .select({ id: sql<AlertId>`${feedEntries.itemId}` })
       .from(memberships)
       .innerJoin(feedEntries, entryReachesMember)
       .where(and(eq(memberships.userId, userId), eq(feedEntries.type, "alert"))),

@@ -8,7 +8,7 @@ import { enqueue, type Job } from "#platform/outbox/jobs";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { audienceOf, withSender } from "./audience";
 import { endedCloseTo, loadAlert } from "./present";
-import { nextRevision } from "./revising";
+import { nextRevision } from "./update";
 import { alerts } from "./tables";
 
 export function notificationAbout(alert: Alert): AuthoredData {
@@ -47,7 +47,10 @@ export const refreshEndedAlerts: Job<{ alertId: AlertId }> = {
     }),
 };
 
-/** Notifies neighbours that the alert is active, or how it ended: all of them, or those first reached at a sequence number. */
+/**
+ * Notifies neighbours that the alert is active, or how it ended. With `firstReachedAt`, only those whom
+ * the groups added at that sequence number reach for the first time.
+ */
 export async function notifyNeighbours(
   tx: Transaction,
   alert: Alert,

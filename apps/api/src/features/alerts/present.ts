@@ -24,7 +24,7 @@ export function presentResponse(stored: StoredResponse | null | undefined): Aler
   };
 }
 
-interface AlertParts {
+interface AlertDetails {
   row: AlertRow;
   senderName: string | null;
   groupIds: GroupId[];
@@ -38,7 +38,7 @@ export function presentAlert({
   groupIds,
   anotherIsActive = false,
   helpers,
-}: AlertParts): Alert {
+}: AlertDetails): Alert {
   return {
     id: row.id,
     senderId: row.senderId,
@@ -78,12 +78,12 @@ export function presentAlert({
   };
 }
 
-/** Real alerts that ended after this moment, or so shortly before it that they could be taken for the same trouble. */
-export function endedCloseTo(timestampColumn: SQL): SQL {
-  return sql`not ${alerts.drill} and ${alerts.resolvedAt} > ${timestampColumn} - interval '12 hours'`;
+/** Real alerts that ended after this time or in the 12 hours before it. Neighbours could take them for the same emergency. */
+export function endedCloseTo(time: SQL): SQL {
+  return sql`not ${alerts.drill} and ${alerts.resolvedAt} > ${time} - interval '12 hours'`;
 }
 
-const partColumns = {
+const detailColumns = {
   row: alerts,
   senderName: users.displayName,
   groupIds: sql<GroupId[]>`array(
@@ -93,7 +93,7 @@ const partColumns = {
     select from ${alerts} other
     where other.sender_id = ${alerts.senderId} and other.outcome is null and not other.drill
       and ${endedCloseTo(sql`other.created_at`)})`,
-  helpers: sql<AlertParts["helpers"]>`to_json(array(
+  helpers: sql<AlertDetails["helpers"]>`to_json(array(
     select json_build_object('userId', helper.id, 'displayName', helper.display_name,
       'seen', true, 'answer', help.answer, 'called112', help.called_112)
     from (
@@ -108,20 +108,20 @@ export function loadAlertRow(db: Db, alertId: AlertId): Promise<AlertRow> {
   return db.select().from(alerts).where(eq(alerts.id, alertId)).then(onlyRow);
 }
 
-/** The alert as it goes to everyone. */
+/** The alert as it is emitted to everyone, without any one viewer's response or closures. */
 export async function loadAlert(db: Db, alertId: AlertId): Promise<Alert> {
-  const parts = await db
-    .select(partColumns)
+  const details = await db
+    .select(detailColumns)
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.senderId))
     .where(eq(alerts.id, alertId));
-  return presentAlert(onlyRow(parts));
+  return presentAlert(onlyRow(details));
 }
 
 function alertsSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
   return db
     .select({
-      ...partColumns,
+      ...detailColumns,
       response: alertResponses,
       isOpenForThem: sql<boolean>`${reaches(db, viewerId, alerts.id, stillOpen(db))}`,
     })
@@ -153,12 +153,12 @@ export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): P
   const found = await alertsSeenBy(db, userId, alertIds);
   const closures = await closuresSeenBy(db, userId, alertIds);
 
-  return found.map((parts) => ({
-    ...presentAlert(parts),
-    myResponse: presentResponse(parts.response),
-    closedForMe: parts.row.senderId !== userId && !parts.isOpenForThem,
+  return found.map((details) => ({
+    ...presentAlert(details),
+    myResponse: presentResponse(details.response),
+    closedForMe: details.row.senderId !== userId && !details.isOpenForThem,
     closures: closures
-      .filter(({ closure }) => closure.alertId === parts.row.id)
+      .filter(({ closure }) => closure.alertId === details.row.id)
       .map(({ closure: { groupId, reason, closedAt }, byName }) => ({
         groupId,
         reason,

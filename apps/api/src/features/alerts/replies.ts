@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import type { AlertReply, NewAlertReply } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
@@ -6,18 +5,22 @@ import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { mapPage, seqBefore, toPage } from "#platform/db/paging";
 import { nextSeq } from "#platform/db/sequence";
-import { idTaken } from "#platform/errors";
+import { onlyRow } from "#platform/db/rows";
+import { createOnce } from "#platform/create-once";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
+import { newId } from "#platform/ids";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction } from "#platform/transaction";
 import { audienceOf, withSender } from "./audience";
-import { alertEnded, lockAlert } from "./revising";
+import { alertEnded, lockAlert } from "./update";
 import { viewAlert } from "./present";
 import { alertReplies } from "./tables";
 
-function presentReply(reply: typeof alertReplies.$inferSelect, authorName: string | null): AlertReply {
+type ReplyRow = typeof alertReplies.$inferSelect;
+
+function presentReply(reply: ReplyRow, authorName: string | null): AlertReply {
   const { id, alertId, authorId, text, createdAt } = reply;
   return {
     id,
@@ -55,25 +58,30 @@ export function replyToAlert(
   alertId: AlertId,
   input: NewAlertReply,
 ): Promise<AlertReply> {
-  const { id = randomUUID(), text } = input;
+  const { id = newId("reply"), text } = input;
   return inTransaction(runtime, async (tx) => {
     const author = await lockUser(tx, userId);
     await lockAlert(tx, alertId);
     const alert = await viewAlert(tx.db, userId, alertId);
-    const [stored] = await tx.db
-      .insert(alertReplies)
-      .values({ id, seq: nextSeq, alertId, authorId: userId, text, createdAt: tx.now })
-      .onConflictDoNothing()
-      .returning();
-    if (!stored) {
-      const [first] = await tx.db.select().from(alertReplies).where(eq(alertReplies.id, id));
-      if (first?.authorId !== userId) throw idTaken();
-      return presentReply(first, author.displayName);
-    }
-    if (alert.outcome) throw alertEnded();
-    await consumeRateLimit(tx, "alertRepliesPerPerson", userId);
-    const reply = presentReply(stored, author.displayName);
-    emit(tx, withSender(alert, await audienceOf(tx.db, alert)), "alert:reply", reply);
-    return reply;
+    const presentOnly = (rows: ReplyRow[]): AlertReply => presentReply(onlyRow(rows), author.displayName);
+    return createOnce(tx, {
+      id,
+      userId,
+      thing: "reply",
+      idColumn: alertReplies.id,
+      isRepeat: eq(alertReplies.authorId, userId),
+      read: () => tx.db.select().from(alertReplies).where(eq(alertReplies.id, id)).then(presentOnly),
+      create: async () => {
+        if (alert.outcome) throw alertEnded();
+        await consumeRateLimit(tx, "alertRepliesPerPerson", userId);
+        const reply = await tx.db
+          .insert(alertReplies)
+          .values({ id, seq: nextSeq, alertId, authorId: userId, text, createdAt: tx.now })
+          .returning()
+          .then(presentOnly);
+        emit(tx, withSender(alert, await audienceOf(tx.db, alert)), "alert:reply", reply);
+        return reply;
+      },
+    });
   });
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
-import type { AlertResponse, ResponseStatus } from "@watch/shared/contracts/alerts";
+import { alertApi, type AlertResponse, type ResponseStatus } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { type Answer, isAnswer, withoutAnswer, withStatus } from "@watch/shared/rules/alert-response";
 import { sizes } from "@watch/shared/limits";
 import { and, eq, sql } from "drizzle-orm";
@@ -13,30 +14,30 @@ import { memberships } from "#features/groups/tables";
 import { perRuntime, type Runtime } from "#platform/runtime";
 import { emit, invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { audienceOf, entriesOf, withSender } from "./audience";
-import { alertEnded, lockAlert, revise } from "./revising";
+import { alertEnded, lockAlert, updateAlert } from "./update";
 import { loadAlert, notAlerted, presentResponse } from "./present";
 import { alertResponses, type AlertRow } from "./tables";
 
-interface Responding {
+interface ResponseRequest {
   alertId: AlertId;
   userId: UserId;
-  /** An answer is refused once the alert has ended. A mere confirmation is then ignored. */
+  /** Once the alert has ended, an answer is an error, and "delivered" or "seen" is ignored. */
   isAnswer: boolean;
   apply(response: AlertResponse): AlertResponse;
 }
 
-interface Step {
+interface ResponseChange {
   userId: UserId;
   before: AlertResponse;
   after: AlertResponse;
 }
 
-/** The responses so far of those among these people whom the alert reaches. */
-async function stepsFor(
+/** Loads the stored response of each of these people. Leaves out those whom the alert does not reach. */
+async function loadResponses(
   { db }: Transaction,
   alertId: AlertId,
   userIds: UserId[],
-): Promise<Map<string, Step>> {
+): Promise<Map<UserId, ResponseChange>> {
   const rows = await db
     .select({ userId: memberships.userId, stored: alertResponses })
     .from(feedEntries)
@@ -54,21 +55,21 @@ async function stepsFor(
   );
 }
 
-async function store(tx: Transaction, row: AlertRow, steps: Step[]): Promise<void> {
+async function store(tx: Transaction, row: AlertRow, changes: ResponseChange[]): Promise<void> {
   await tx.db.execute(sql`
     insert into ${alertResponses} (alert_id, user_id, seen, answer, called_112, responded_at)
     select ${row.id}, "userId", seen, answer, "called112", ${tx.now}
-    from json_to_recordset(${JSON.stringify(steps.map(({ userId, after }) => ({ userId, ...after })))})
+    from json_to_recordset(${JSON.stringify(changes.map(({ userId, after }) => ({ userId, ...after })))})
       as step("userId" uuid, seen boolean, answer text, "called112" boolean)
     on conflict (alert_id, user_id) do update set seen = excluded.seen, answer = excluded.answer,
       called_112 = excluded.called_112, responded_at = excluded.responded_at`);
-  const growth = (counts: (response: AlertResponse) => boolean): number =>
-    steps.reduce((sum, { before, after }) => sum + Number(counts(after)) - Number(counts(before)), 0);
-  await revise(tx, row.id, {
-    deliveredCount: row.deliveredCount + growth(({ delivered }) => delivered),
-    seenCount: row.seenCount + growth(({ seen }) => seen),
-    comingCount: row.comingCount + growth(({ answer }) => answer === "coming"),
-    called112Count: row.called112Count + growth(({ called112 }) => called112),
+  const increase = (counts: (response: AlertResponse) => boolean): number =>
+    changes.reduce((sum, { before, after }) => sum + Number(counts(after)) - Number(counts(before)), 0);
+  await updateAlert(tx, row.id, {
+    deliveredCount: row.deliveredCount + increase(({ delivered }) => delivered),
+    seenCount: row.seenCount + increase(({ seen }) => seen),
+    comingCount: row.comingCount + increase(({ answer }) => answer === "coming"),
+    called112Count: row.called112Count + increase(({ called112 }) => called112),
   });
 }
 
@@ -77,58 +78,57 @@ function helpOf({ answer, called112 }: AlertResponse): string {
 }
 
 /**
- * Counts go to the sender alone. Everybody hears only of the first few helpers and of the first call
- * to 112, so the messages grow with the group and not with its square.
+ * Only the sender gets every change of the counts. Everyone else gets the first few helpers and the first
+ * call to 112. Otherwise each of 2,000 responses would be emitted to 2,000 people.
  */
-async function tellOf(tx: Transaction, row: AlertRow, steps: Step[]): Promise<void> {
+async function emitChanges(tx: Transaction, row: AlertRow, changes: ResponseChange[]): Promise<void> {
   const alert = await loadAlert(tx.db, row.id);
-  const helpChanged = steps.some(({ before, after }) => helpOf(before) !== helpOf(after));
+  const helpChanged = changes.some(({ before, after }) => helpOf(before) !== helpOf(after));
   const callChanged = (row.called112Count === 0) !== (alert.called112Count === 0);
-  const concernsEverybody = callChanged || (helpChanged && alert.helpers.length < sizes.alertHelpersNamed);
-  emit(tx, withSender(row, concernsEverybody ? await audienceOf(tx.db, row) : []), "alert:update", alert);
-  if (row.drill) invalidate(tx, withSender(row, []), `/alerts/${row.id}/responses`);
-  for (const { userId, after } of steps) {
+  const isForEveryone = callChanged || (helpChanged && alert.helpers.length < sizes.alertHelpersNamed);
+  emit(tx, withSender(row, isForEveryone ? await audienceOf(tx.db, row) : []), "alert:update", alert);
+  if (row.drill) invalidate(tx, withSender(row, []), pathOf(alertApi.responders, { id: row.id }));
+  for (const { userId, after } of changes) {
     if (after.seen) emit(tx, [userId], "alert:responded", { id: row.id, myResponse: after });
   }
 }
 
-async function recordFor(
+async function recordBatch(
   tx: Transaction,
   alertId: AlertId,
-  batch: Responding[],
+  batch: ResponseRequest[],
 ): Promise<(AlertResponse | Error)[]> {
   const row = await lockAlert(tx, alertId);
   if (!row) return batch.map(() => missing("alert"));
   const userIds = batch.map(({ userId }) => userId);
-  const steps = await stepsFor(tx, alertId, userIds);
+  const changes = await loadResponses(tx, alertId, userIds);
 
-  const results = batch.map((responding) => {
-    if (responding.userId === row.senderId)
-      return forbidden("own_alert", "You cannot answer your own alert.");
-    const step = steps.get(responding.userId);
-    if (!step) return notAlerted();
-    if (row.outcome) return responding.isAnswer ? alertEnded() : step.before;
-    step.after = responding.apply(step.after);
-    return step.after;
+  const results = batch.map((request) => {
+    if (request.userId === row.senderId) return forbidden("own_alert", "You cannot answer your own alert.");
+    const change = changes.get(request.userId);
+    if (!change) return notAlerted();
+    if (row.outcome) return request.isAnswer ? alertEnded() : change.before;
+    change.after = request.apply(change.after);
+    return change.after;
   });
 
-  const changed = [...steps.values()].filter(({ before, after }) => !isDeepStrictEqual(before, after));
+  const changed = [...changes.values()].filter(({ before, after }) => !isDeepStrictEqual(before, after));
   if (changed.length > 0) {
     await store(tx, row, changed);
-    await tellOf(tx, row, changed);
+    await emitChanges(tx, row, changed);
   }
   return results;
 }
 
 /** When 2,000 phones confirm in the same second, they share a handful of commits. */
-const recorderOf = perRuntime((runtime) =>
-  inBatches<Responding, AlertResponse>(async (batch) => {
-    const results = new Map<Responding, AlertResponse | Error | undefined>();
-    for (const [alertId, some] of Map.groupBy(batch, (responding) => responding.alertId)) {
-      const outcomes = await inTransaction(runtime, (tx) => recordFor(tx, alertId, some));
-      some.forEach((responding, index) => results.set(responding, outcomes[index]));
+const responseBatcherOf = perRuntime((runtime) =>
+  inBatches<ResponseRequest, AlertResponse>(async (batch) => {
+    const results = new Map<ResponseRequest, AlertResponse | Error | undefined>();
+    for (const [alertId, some] of Map.groupBy(batch, (request) => request.alertId)) {
+      const outcomes = await inTransaction(runtime, (tx) => recordBatch(tx, alertId, some));
+      some.forEach((request, index) => results.set(request, outcomes[index]));
     }
-    return batch.map((responding) => results.get(responding) ?? missing("alert"));
+    return batch.map((request) => results.get(request) ?? missing("alert"));
   }),
 );
 
@@ -138,7 +138,7 @@ export function respond(
   alertId: AlertId,
   status: ResponseStatus,
 ): Promise<AlertResponse> {
-  return recorderOf(runtime)({
+  return responseBatcherOf(runtime)({
     alertId,
     userId,
     isAnswer: isAnswer(status),
@@ -146,13 +146,13 @@ export function respond(
   });
 }
 
-export function takeBack(
+export function retractAnswer(
   runtime: Runtime,
   userId: UserId,
   alertId: AlertId,
   answer?: Answer,
 ): Promise<AlertResponse> {
-  return recorderOf(runtime)({
+  return responseBatcherOf(runtime)({
     alertId,
     userId,
     isAnswer: true,

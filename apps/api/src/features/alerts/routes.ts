@@ -7,7 +7,7 @@ import { resolveAlert, withdrawAlert } from "./ending";
 import { listAlerts, readAlert } from "./lists";
 import { listReplies, replyToAlert } from "./replies";
 import { listResponders } from "./responders";
-import { respond, takeBack } from "./responses";
+import { respond, retractAnswer } from "./responses";
 import { sendAlert } from "./send";
 
 export const alertRoutes: Route[] = [
@@ -26,7 +26,7 @@ export const alertRoutes: Route[] = [
     respond(runtime, userId, params.id, body.status),
   ),
   route(alertApi.takeBack, ({ runtime, userId, params, query }) =>
-    takeBack(runtime, userId, params.id, query.status),
+    retractAnswer(runtime, userId, params.id, query.status),
   ),
   route(alertApi.responders, ({ runtime, userId, params, query }) =>
     listResponders(runtime, userId, params.id, query),

@@ -1,24 +1,24 @@
-import { randomUUID } from "node:crypto";
 import type { AddressedAlert, AlertView, NewAlert } from "@watch/shared/contracts/alerts";
-import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { differenceInMilliseconds } from "date-fns";
 import { and, desc, eq, inArray, not } from "drizzle-orm";
-import { hasTombstone } from "#platform/create-once";
+import { createOnce } from "#platform/create-once";
 import { refuseIdInFeeds } from "#features/feed/entries";
-import { conflict, idTaken, forbidden, type HttpError, tooManyRequests } from "#platform/errors";
+import { conflict, forbidden, type HttpError, tooManyRequests } from "#platform/errors";
 import { lockGroups } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
 import { lockUser } from "#features/accounts/profile";
+import { newId } from "#platform/ids";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { viewAlert } from "./present";
-import { raiseAlert } from "./raise";
+import { createAlert } from "./create";
 import { alerts } from "./tables";
 
 /** Locks the groups, and returns those that the sender may post to. Unlike other posts, an alert skips the rest. */
-export async function enterOpenGroups(
+export async function lockPostableGroups(
   tx: Transaction,
   userId: UserId,
   groupIds: GroupId[],
@@ -58,7 +58,7 @@ function noGroupLeft(): HttpError {
   );
 }
 
-export function addressed(view: AlertView, askedFor: GroupId[]): AddressedAlert {
+export function withSkippedGroups(view: AlertView, askedFor: GroupId[]): AddressedAlert {
   return { ...view, skippedGroupIds: askedFor.filter((groupId) => !view.groupIds.includes(groupId)) };
 }
 
@@ -71,29 +71,32 @@ async function everyGroupOf({ db }: Transaction, userId: UserId): Promise<GroupI
 }
 
 export function sendAlert(runtime: Runtime, userId: UserId, input: NewAlert): Promise<AddressedAlert> {
-  const { id = randomUUID() as AlertId } = input;
+  const { id = newId("alert") } = input;
   return inTransaction(
     runtime,
     async (tx) => {
       const sender = await lockUser(tx, userId);
       const askedFor = input.allGroups ? await everyGroupOf(tx, userId) : input.groupIds;
-      const groupIds = await enterOpenGroups(tx, userId, askedFor);
+      const groupIds = await lockPostableGroups(tx, userId, askedFor);
 
-      const [stored] = await tx.db
-        .select({ senderId: alerts.senderId })
-        .from(alerts)
-        .where(eq(alerts.id, id));
-      if (stored?.senderId === userId) return addressed(await viewAlert(tx.db, userId, id), input.groupIds);
-      if (stored) throw idTaken();
-      await refuseIdInFeeds(tx.db, id);
-      if (await hasTombstone(tx, id))
-        throw conflict("alert_withdrawn", "You cancelled this alert, so it was not sent.");
-      if (groupIds.length === 0) throw noGroupLeft();
-      await refuseTooSoon(tx, userId);
-      return addressed(
-        await raiseAlert(tx, sender, { ...input, id, groupIds, drill: false }),
-        input.groupIds,
-      );
+      const view = await createOnce(tx, {
+        id,
+        userId,
+        thing: "alert",
+        idColumn: alerts.id,
+        isRepeat: eq(alerts.senderId, userId),
+        read: () => viewAlert(tx.db, userId, id),
+        whenDeleted: () => {
+          throw conflict("alert_withdrawn", "You cancelled this alert, so it was not sent.");
+        },
+        create: async () => {
+          await refuseIdInFeeds(tx.db, id);
+          if (groupIds.length === 0) throw noGroupLeft();
+          await refuseTooSoon(tx, userId);
+          return createAlert(tx, sender, { ...input, id, groupIds, drill: false });
+        },
+      });
+      return withSkippedGroups(view, input.groupIds);
     },
     { urgent: true },
   );

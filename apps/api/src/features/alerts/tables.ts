@@ -15,7 +15,7 @@ import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
-/** An alert's groups, and so its audience, are its feed entries. */
+/** An alert has one feed entry for each of its groups. Those entries decide whom it reaches. */
 export const alerts = pgTable(
   "alerts",
   {

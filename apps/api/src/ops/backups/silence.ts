@@ -1,7 +1,7 @@
 import { subMinutes } from "date-fns";
 import { eq } from "drizzle-orm";
 import { isActive } from "#features/alerts/audience";
-import { nextRevision } from "#features/alerts/revising";
+import { nextRevision } from "#features/alerts/update";
 import { alertMails } from "#features/notifications/tables";
 import { alerts } from "#features/alerts/tables";
 import type { Db } from "#platform/db/database";

@@ -9,10 +9,10 @@ import { mapPage, seqBefore, toPage } from "#platform/db/paging";
 import { nextSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
-import type { AuthoredData } from "../../notification";
-import { shouldBeTold } from "../../recipients";
-import { dataOf, isRecipient, notificationColumns } from "../../stored";
-import { notificationReaders, notifications } from "../../tables";
+import type { AuthoredData } from "#features/notifications/notification";
+import { shouldBeTold } from "#features/notifications/recipients";
+import { dataOf, isRecipient, notificationColumns } from "#features/notifications/stored";
+import { notificationReaders, notifications } from "#features/notifications/tables";
 
 export function presentNotification(
   notification: AuthoredData & { id: NotificationId; createdAt: Date },

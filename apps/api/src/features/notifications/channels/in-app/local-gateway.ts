@@ -1,6 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import type { Runtime } from "#platform/runtime";
-import { notifications, pushedNotifications, pushTokens } from "../../tables";
+import { notifications, pushedNotifications, pushTokens } from "#features/notifications/tables";
 import type { PushGateway } from "../push-gateway";
 import { presentNotification } from "./list";
 

@@ -6,9 +6,9 @@ import { getUnixTime, subHours } from "date-fns";
 import { and, eq, gt, gte, inArray, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Runtime } from "#platform/runtime";
-import { shouldBeTold, upToDate } from "../../recipients";
-import { dataOf, isRecipient, notificationColumns } from "../../stored";
-import { notifications, ntfyTopics } from "../../tables";
+import { shouldBeTold, upToDate } from "#features/notifications/recipients";
+import { dataOf, isRecipient, notificationColumns } from "#features/notifications/stored";
+import { notifications, ntfyTopics } from "#features/notifications/tables";
 
 /** One line of ntfy's JSON stream, without its topic. */
 export interface NtfyMessage {

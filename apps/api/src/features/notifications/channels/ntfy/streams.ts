@@ -3,7 +3,7 @@ import { subMinutes } from "date-fns";
 import { and, eq, gt } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { perRuntime, type Runtime } from "#platform/runtime";
-import { notifications } from "../../tables";
+import { notifications } from "#features/notifications/tables";
 import { messagesFor, type NtfyMessage } from "./messages";
 import { recordListening } from "./topics";
 

@@ -6,7 +6,7 @@ import type { Caller } from "#platform/authentication";
 import { onlyRow } from "#platform/db/rows";
 import { nextSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";
-import { ntfyTopics } from "../../tables";
+import { ntfyTopics } from "#features/notifications/tables";
 
 export const topicPrefix = "watch-";
 

@@ -20,10 +20,10 @@ export async function lockOwnAlert(tx: Transaction, userId: UserId, alertId: Ale
   return row;
 }
 
-/** Every change counts up, so that an app can tell which of two copies is the newer. */
+/** Every change increments the revision, so that an app can tell which of two copies is the newer. */
 export const nextRevision: SQL = sql`${alerts.revision} + 1`;
 
-export function revise(
+export function updateAlert(
   { db }: Transaction,
   alertId: AlertId,
   change: PgUpdateSetSource<typeof alerts>,

@@ -23,17 +23,17 @@ export function positionColumns(
     : { lat: null, lng: null, accuracyM: null, locatedAt: null };
 }
 
-export interface Raising extends AlertChange {
+export interface AlertInput extends AlertChange {
   id: AlertId;
   kind: AlertKind;
   drill: boolean;
-  /** Locked, and open to the sender. */
+  /** The caller has locked them, and the sender may post to them. */
   groupIds: GroupId[];
   raisedSecondsAgo?: number;
 }
 
-/** Stores an alert or a drill, whose id must be free, and tells its audience once that is committed. */
-export async function raiseAlert(tx: Transaction, sender: UserRow, input: Raising): Promise<AlertView> {
+/** Stores an alert or a drill, whose id must be free, and emits it to open apps after the commit. Notifications follow from the outbox. */
+export async function createAlert(tx: Transaction, sender: UserRow, input: AlertInput): Promise<AlertView> {
   const { db, now } = tx;
   const { id, drill, groupIds } = input;
   const seq = await takeSeq(db);
