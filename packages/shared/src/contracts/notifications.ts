@@ -4,6 +4,7 @@ import { endpoint } from "./endpoint";
 import { instant } from "./fields";
 import { anyId, ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
+import { withFallback } from "./tolerance";
 
 /** `report`, `alarm` and `chat` follow each group's toggles. Nothing mutes `alert` or `group`. */
 export const notificationTopic = z.enum(["alert", "report", "alarm", "chat", "group"]);
@@ -11,7 +12,8 @@ export type NotificationTopic = z.output<typeof notificationTopic>;
 
 /** What a notification says. It leaves our app, so it never holds a position or an address. */
 export const notificationContent = z.object({
-  topic: notificationTopic,
+  // An older app still shows the words of a topic that it does not know.
+  topic: withFallback(notificationTopic, "group"),
   title: z.string(),
   body: z.string(),
   /** The screen that it opens, such as `/alerts/ID`. */

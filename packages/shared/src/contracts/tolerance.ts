@@ -11,7 +11,7 @@ export function withFallback<Schema extends z.ZodType, const Fallback>(
   fallback: Fallback,
 ): z.ZodType<z.output<Schema> | Fallback, z.input<Schema>> {
   const copy = schema.clone();
-  fallbacks.add(copy as z.ZodType, { value: fallback });
+  fallbacks.add(copy, { value: fallback });
   return copy as z.ZodType<z.output<Schema>, z.input<Schema>>;
 }
 

@@ -1,5 +1,6 @@
-import type { Me, ProfileChange } from "@watch/shared/contracts/accounts";
+import { accountApi, type Me, type ProfileChange } from "@watch/shared/contracts/accounts";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { eq } from "drizzle-orm";
 import { onlyRow } from "#platform/db/rows";
 import { unauthorized } from "#platform/errors";
@@ -38,7 +39,7 @@ export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileC
     if (user.displayName !== before.displayName) {
       await runtime.hooks.accounts.renamed(tx, userId, user.displayName);
     }
-    invalidate(tx, [userId], "/me");
+    invalidate(tx, [userId], pathOf(accountApi.read));
     return presentMe(user);
   });
 }

@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import { serveStatic } from "@hono/node-server/serve-static";
+import { screenPath, webLink } from "@watch/shared/contracts/screens";
 import type { Hono } from "hono";
 import { bundledFiles } from "#platform/bundled-files";
 import type { HttpEnv } from "./route";
@@ -14,7 +15,7 @@ function cachingOf(path: string): string {
 
 export function mountWebApp(app: Hono<HttpEnv>): void {
   app.get("/", (http) => http.redirect("/app/"));
-  app.get("/join/:code", (http) => http.redirect(`/app/join/${encodeURIComponent(http.req.param("code"))}`));
+  app.get("/join/:code", (http) => http.redirect(webLink("", screenPath("Join", http.req.param()))));
 
   const appPage = serveStatic({ path: join(bundledFiles.webApp, "index.html") });
   app.get(

@@ -195,11 +195,12 @@ function undoCancel(state: SenderState, id: AlertId | null, now: number): Sender
 function arrive(state: SenderState, attempt: Attempt, alert: Alert): SenderState {
   const { fix } = state.unconfirmed[alert.id] ?? {};
   const hasFix = fix?.lat === alert.lat && fix.lng === alert.lng;
+  const kind = alert.kind === "unknown" ? undefined : alert.kind;
   const skippedGroupIds = (attempt.groups ?? [])
     .map(({ id }) => id)
     .filter((id) => !alert.groupIds.includes(id));
   return markSent(
-    confirmDetails(state, alert.id, { ...alert, fix: hasFix ? fix : undefined }),
+    confirmDetails(state, alert.id, { ...alert, kind, fix: hasFix ? fix : undefined }),
     attempt,
     skippedGroupIds,
   );

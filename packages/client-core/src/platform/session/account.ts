@@ -6,7 +6,7 @@ import type { PhotoStore } from "./photo-store";
 import type { KeyValueStore } from "./device";
 import type { Credentials } from "./credentials";
 
-export interface NewId {
+interface NewId {
   (): string;
   <Kind extends IdKind>(kind: Kind): Id<Kind>;
 }

@@ -3,7 +3,7 @@ import { createTransport } from "#platform/http/api";
 import { authorisedApi, keepTokens } from "#platform/http/authorised-api";
 import { openSocket } from "#platform/live/socket";
 import { createQueryClient } from "#platform/query/cache";
-import { type Account, type NewId, storagePrefix } from "#platform/session/account";
+import { type Account, storagePrefix } from "#platform/session/account";
 import type { Credentials } from "#platform/session/credentials";
 import type { Device } from "#platform/session/device";
 
@@ -26,7 +26,7 @@ export function openAccount(
     api: authorisedApi(transport, tokens),
     accessToken: () => tokens.accessToken(),
     serverNow: () => transport.serverNow(),
-    newId: (() => device.newId()) as NewId,
+    newId: () => device.newId(),
     queryClient: createQueryClient(),
     storage: {
       getItem: (key) => device.storage.getItem(prefix + key),
