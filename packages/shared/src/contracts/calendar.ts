@@ -85,5 +85,5 @@ export const calendarApi = {
     response: calendarEvent,
     errors: [403, 429],
   }),
-  erase: endpoint({ method: "DELETE", path: "/events/:id", summary: "Delete your event", errors: [403] }),
+  delete: endpoint({ method: "DELETE", path: "/events/:id", summary: "Delete your event", errors: [403] }),
 };

@@ -89,7 +89,7 @@ export const checklistApi = {
     response: checklist,
     errors: [403],
   }),
-  erase: endpoint({
+  delete: endpoint({
     method: "DELETE",
     path: "/checklists/:id",
     summary: "Delete your checklist",
@@ -110,7 +110,7 @@ export const checklistApi = {
     body: itemChange,
     response: checklist,
   }),
-  eraseItem: endpoint({
+  deleteItem: endpoint({
     method: "DELETE",
     path: "/checklists/:id/items/:itemId",
     summary: "Delete an item, if it is still there",

@@ -36,13 +36,13 @@ export const handOver = z.object({ userId: ids.user, leave: z.boolean().default(
 export type HandOver = z.output<typeof handOver>;
 
 /** Someone who has asked to join, or has been removed, and since when. */
-export const outsider = z.object({
+export const nonMember = z.object({
   userId: ids.user,
   displayName: z.string(),
   addressLabel: z.string().nullable(),
   since: instant,
 });
-export type Outsider = z.output<typeof outsider>;
+export type NonMember = z.output<typeof nonMember>;
 
 export const groupSummary = z.object({
   /** Personal invitations that can still be used. */
@@ -164,7 +164,7 @@ export const groupAdminApi = {
     path: "/groups/:id/requests",
     summary: "List who is waiting to join, oldest first",
     query: pageQuery,
-    response: pageOf(outsider),
+    response: pageOf(nonMember),
     errors: [403],
   }),
   decideRequest: endpoint({
@@ -179,7 +179,7 @@ export const groupAdminApi = {
     path: "/groups/:id/removed",
     summary: "List who is barred from the group, latest first",
     query: pageQuery,
-    response: pageOf(outsider),
+    response: pageOf(nonMember),
     errors: [403],
   }),
   allowBack: endpoint({

@@ -188,7 +188,7 @@ export const groupApi = {
     response: group,
     errors: [403, 429],
   }),
-  erase: endpoint({
+  delete: endpoint({
     method: "DELETE",
     path: "/groups/:id",
     summary: "Delete a group in which you are alone",

@@ -101,7 +101,7 @@ export const reportApi = {
     response: report,
     errors: [403],
   }),
-  remove: endpoint({
+  delete: endpoint({
     method: "DELETE",
     path: "/reports/:id",
     summary: "Delete your report, or take someone else's out of the groups that you coordinate",
@@ -124,7 +124,7 @@ export const reportApi = {
     response: reportComment,
     errors: [403, 409, 429],
   }),
-  removeComment: endpoint({
+  deleteComment: endpoint({
     method: "DELETE",
     path: "/reports/:id/comments/:commentId",
     summary: "Delete a comment, as its author or a coordinator",

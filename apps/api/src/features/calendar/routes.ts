@@ -10,5 +10,5 @@ export const calendarRoutes: Route[] = [
   route(calendarApi.change, ({ runtime, userId, params, body }) =>
     changeEvent(runtime, userId, params.id, body),
   ),
-  route(calendarApi.erase, ({ runtime, userId, params }) => deleteEvent(runtime, userId, params.id)),
+  route(calendarApi.delete, ({ runtime, userId, params }) => deleteEvent(runtime, userId, params.id)),
 ];

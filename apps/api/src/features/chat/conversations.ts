@@ -1,6 +1,6 @@
 import type { Conversation, NewConversation } from "@watch/shared/contracts/chat";
 import { chatApi } from "@watch/shared/contracts/chat";
-import { anyId, ids } from "@watch/shared/contracts/ids";
+import { anyId, groupChatId } from "@watch/shared/contracts/ids";
 import type { ConversationId, GroupId, MessageId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
@@ -126,7 +126,7 @@ export async function readChat(
 
 /** A group's chat has the group's own id, which a direct chat may have taken. */
 export async function createGroupChat({ db }: Transaction, groupId: GroupId): Promise<void> {
-  const id = ids.conversation.parse(groupId);
+  const id = groupChatId(groupId);
   const { rowCount } = await db.insert(conversations).values({ id, groupId }).onConflictDoNothing();
   if (!rowCount) throw idTaken();
 }

@@ -29,7 +29,7 @@ export const chatParticipants = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     readSeq: seq().notNull().default(0),
-    /** Until something is said, a chat is listed only for whoever started it. */
+    /** Until its first message, a chat is listed only for whoever started it. */
     started: boolean().notNull(),
   },
   (table) => [primaryKey({ columns: [table.conversationId, table.userId] }), index().on(table.userId)],

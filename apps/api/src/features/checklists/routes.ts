@@ -17,14 +17,14 @@ export const checklistRoutes: Route[] = [
   route(checklistApi.change, ({ runtime, userId, params, body }) =>
     changeChecklist(runtime, userId, params.id, body),
   ),
-  route(checklistApi.erase, ({ runtime, userId, params }) => deleteChecklist(runtime, userId, params.id)),
+  route(checklistApi.delete, ({ runtime, userId, params }) => deleteChecklist(runtime, userId, params.id)),
   route(checklistApi.addItem, ({ runtime, userId, params, body }) =>
     addItem(runtime, userId, params.id, body),
   ),
   route(checklistApi.changeItem, ({ runtime, userId, params, body }) =>
     changeItem(runtime, userId, params.id, params.itemId, body),
   ),
-  route(checklistApi.eraseItem, ({ runtime, userId, params }) =>
+  route(checklistApi.deleteItem, ({ runtime, userId, params }) =>
     deleteItem(runtime, userId, params.id, params.itemId),
   ),
 ];

@@ -74,7 +74,7 @@ export async function addMembership(
   invalidate(tx, [userId], everyPath);
 }
 
-/** Their apps find the group gone from `/groups`, and forget its content. */
+/** Their apps refetch the list of groups, and drop the cached content of any that is missing from it. */
 export async function deleteMemberships(tx: Transaction, groupIds: GroupId[], userId: UserId): Promise<void> {
   await tx.db
     .delete(memberships)

@@ -1,4 +1,4 @@
-import type { Outsider, RemovalOptions } from "@watch/shared/contracts/group-admin";
+import type { NonMember, RemovalOptions } from "@watch/shared/contracts/group-admin";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
@@ -47,7 +47,7 @@ export async function listRemoved(
   userId: UserId,
   groupId: GroupId,
   { cursor, limit }: PageQuery,
-): Promise<Page<Outsider>> {
+): Promise<Page<NonMember>> {
   await viewGroup(db, userId, groupId, "readAdmin");
   const rows = await db
     .select({ removal: removals, name: users.displayName })

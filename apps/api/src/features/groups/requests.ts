@@ -1,4 +1,4 @@
-import type { Outsider } from "@watch/shared/contracts/group-admin";
+import type { NonMember } from "@watch/shared/contracts/group-admin";
 import type { MyJoinRequest } from "@watch/shared/contracts/groups";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
@@ -43,7 +43,7 @@ async function pageOfRequests(
   db: Db,
   which: SQL | undefined,
   { cursor, limit }: PageQuery,
-): Promise<Page<MyJoinRequest & Outsider>> {
+): Promise<Page<MyJoinRequest & NonMember>> {
   const rows = await db
     .select({
       request: joinRequests,
@@ -79,7 +79,7 @@ export async function listRequests(
   userId: UserId,
   groupId: GroupId,
   query: PageQuery,
-): Promise<Page<Outsider>> {
+): Promise<Page<NonMember>> {
   await viewGroup(db, userId, groupId, "readAdmin");
   return pageOfRequests(db, waitingFor(groupId), query);
 }

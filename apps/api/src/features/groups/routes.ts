@@ -27,7 +27,7 @@ export const groupRoutes: Route[] = [
   route(groupApi.change, ({ runtime, userId, params, body }) =>
     changeGroup(runtime, userId, params.id, body),
   ),
-  route(groupApi.erase, ({ runtime, userId, params }) => deleteGroup(runtime, userId, params.id)),
+  route(groupApi.delete, ({ runtime, userId, params }) => deleteGroup(runtime, userId, params.id)),
   route(groupApi.regenerateCode, ({ runtime, userId, params }) => regenerateCode(runtime, userId, params.id)),
   route(groupApi.readPinnedNotice, ({ runtime, userId, params }) =>
     markPinnedNoticeRead(runtime, userId, params.id, params.pinId),

@@ -10,14 +10,14 @@ export const reportRoutes: Route[] = [
   route(reportApi.change, ({ runtime, userId, params, body }) =>
     setReportStatus(runtime, userId, params.id, body.status),
   ),
-  route(reportApi.remove, ({ runtime, userId, params }) => deleteReport(runtime, userId, params.id)),
+  route(reportApi.delete, ({ runtime, userId, params }) => deleteReport(runtime, userId, params.id)),
   route(reportApi.comments, ({ runtime, userId, params, query }) =>
     listComments(runtime, userId, params.id, query),
   ),
   route(reportApi.comment, ({ runtime, userId, params, body }) =>
     addComment(runtime, userId, params.id, body),
   ),
-  route(reportApi.removeComment, ({ runtime, userId, params }) =>
+  route(reportApi.deleteComment, ({ runtime, userId, params }) =>
     deleteComment(runtime, userId, params.id, params.commentId),
   ),
 ];

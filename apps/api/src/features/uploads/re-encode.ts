@@ -9,7 +9,7 @@ function notAPhoto(): never {
   throw invalid({ file: "That file is damaged, or is not a JPEG, PNG or WebP photo. Save it as a JPEG." });
 }
 
-/** An upright JPEG of at most the long edge. Only the pixels are kept: no position, camera or time. */
+/** An upright JPEG no larger than `sizes.photoLongEdge`. Only the pixels are kept: no position, camera or time. */
 export async function reEncode(bytes: Uint8Array): Promise<Buffer> {
   // A large native library, which a server that is sent no photos never needs.
   const { default: sharp } = await import("sharp");

@@ -18,7 +18,7 @@ export type ShownEvent = CalendarEvent & {
 
 function send({ api }: Account, { action, event }: EventWrite): Promise<CalendarEvent | null> {
   const params = { id: event.id };
-  if (action === "erase") return eraseOnce(api(calendarApi.erase, { params }));
+  if (action === "erase") return eraseOnce(api(calendarApi.delete, { params }));
   return action === "create"
     ? api(calendarApi.create, { body: event })
     : api(calendarApi.change, { params, body: event });

@@ -47,13 +47,13 @@ function send({ api }: Account, { checklistId: id, step }: ChecklistWrite): Prom
     case "share":
       return api(checklistApi.change, { params, body: { sharedUserIds: idsOf(step.people) } });
     case "erase":
-      return eraseOnce(api(checklistApi.erase, { params }));
+      return eraseOnce(api(checklistApi.delete, { params }));
     case "addItem":
       return api(checklistApi.addItem, { params, body: step.item });
     case "changeItem":
       return api(checklistApi.changeItem, { params: { id, itemId: step.item.id }, body: step.change });
     case "eraseItem":
-      return api(checklistApi.eraseItem, { params: { id, itemId: step.item.id } });
+      return api(checklistApi.deleteItem, { params: { id, itemId: step.item.id } });
   }
 }
 

@@ -95,8 +95,8 @@ export function useChangeGroup(): ApiMutation<typeof groupApi.change> {
   return useApiMutation(groupApi.change, showGroup);
 }
 
-export function useDeleteGroup(): ApiMutation<typeof groupApi.erase> {
-  return useApiMutation(groupApi.erase, refetchGroup);
+export function useDeleteGroup(): ApiMutation<typeof groupApi.delete> {
+  return useApiMutation(groupApi.delete, refetchGroup);
 }
 
 export function useMarkPinnedNoticeRead(): ApiMutation<typeof groupApi.readPinnedNotice> {

@@ -24,8 +24,8 @@ export function useSetReportStatus(): ApiMutation<typeof reportApi.change> {
   });
 }
 
-export function useDeleteReport({ groupIds }: Report): ApiMutation<typeof reportApi.remove> {
-  return useApiMutation(reportApi.remove, (account) =>
+export function useDeleteReport({ groupIds }: Report): ApiMutation<typeof reportApi.delete> {
+  return useApiMutation(reportApi.delete, (account) =>
     invalidate(account, ...feedPaths(groupIds), pathsUnder(reportApi.list)),
   );
 }
@@ -46,6 +46,6 @@ export function useAddComment(): ApiMutation<typeof reportApi.comment> {
   return useApiMutation(reportApi.comment, refetchComments);
 }
 
-export function useDeleteComment(): ApiMutation<typeof reportApi.removeComment> {
-  return useApiMutation(reportApi.removeComment, refetchComments);
+export function useDeleteComment(): ApiMutation<typeof reportApi.deleteComment> {
+  return useApiMutation(reportApi.deleteComment, refetchComments);
 }

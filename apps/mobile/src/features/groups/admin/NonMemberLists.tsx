@@ -4,7 +4,7 @@ import {
   useRemovedPeople,
   useWaitingPeople,
 } from "@watch/client-core/features/groups/admin-queries";
-import type { Outsider } from "@watch/shared/contracts/group-admin";
+import type { NonMember } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -22,7 +22,7 @@ import { MemberRow } from "@/widgets/groups/MemberRow";
 import { useInviteAction } from "@/widgets/groups/use-invite-action";
 import { dateWords, dotted } from "@/widgets/groups/words";
 
-type PersonProps = { group: Group; person: Outsider };
+type PersonProps = { group: Group; person: NonMember };
 
 /** The buttons stand beside the name where there is room, and under it where there is not. */
 function NonMemberRow({
@@ -53,7 +53,7 @@ export function WaitingList({ group }: { group: Group }): ReactNode {
   return (
     <PagedList
       empty={{ icon: Hourglass, title: "Nobody is waiting", hint, action: useInviteAction(group) }}
-      keyOf={({ userId }: Outsider) => userId}
+      keyOf={({ userId }: NonMember) => userId}
       query={useWaitingPeople(group.id)}
       renderItem={(person) => <Request group={group} key={person.userId} person={person} />}
     />
@@ -108,7 +108,7 @@ export function RemovedList({ group }: { group: Group }): ReactNode {
         title: "Nobody is barred",
         hint: "Someone you remove is listed here, and cannot join again until you allow it.",
       }}
-      keyOf={({ userId }: Outsider) => userId}
+      keyOf={({ userId }: NonMember) => userId}
       query={useRemovedPeople(group.id)}
       renderItem={(person) => <Removed group={group} key={person.userId} person={person} />}
     />
