@@ -29,7 +29,7 @@ export interface RunningServer {
 interface ServerParts {
   clock?: Clock;
   log?: Logger;
-  /** Off for a command that only borrows the rules, and leaves jobs and chores to the real server. */
+  /** Off for a command-line task, which leaves jobs and chores to the running server. */
   doesJobs?: boolean;
 }
 
@@ -76,8 +76,8 @@ export async function startServer(
     wakeOutbox: (lane) => outbox?.wake(lane),
   };
 
-  const answer = getRequestListener(createApp(runtime).fetch);
-  http.on("request", (request, response) => void answer(request, response));
+  const handleRequest = getRequestListener(createApp(runtime).fetch);
+  http.on("request", (request, response) => void handleRequest(request, response));
   acceptSockets(io, runtime, authentication, socketCommands);
   io.attach(http);
   const outbox = doesJobs ? startOutbox(runtime, jobs) : undefined;
@@ -91,9 +91,9 @@ export async function startServer(
       await outbox?.drain();
     },
     stop: async () => {
-      const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      const forceClose = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await Promise.all([io.close(), housekeeping.stop(), outbox?.stop(SHUTDOWN_GRACE_MS)]);
-      clearTimeout(impatience);
+      clearTimeout(forceClose);
       runtime.mailer.close();
       await Promise.all([peers?.close(), database.close()]);
     },

@@ -3,7 +3,7 @@ import type { z } from "zod";
 
 type Status = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 503;
 
-/** A request that is turned down on purpose. Throw it anywhere: the transaction rolls back. */
+/** An expected error, which is sent to the client. Throw it anywhere: the transaction rolls back. */
 export class HttpError extends Error {
   constructor(
     readonly status: Status,
@@ -47,7 +47,7 @@ export function tooLarge(message: string): HttpError {
 
 export function invalid(fields: Record<string, string>): HttpError {
   const message = Object.entries(fields)
-    .map(([field, fault]) => `${field}: ${fault}`)
+    .map(([field, error]) => `${field}: ${error}`)
     .join(" ");
   return new HttpError(422, { code: "invalid", message, fields });
 }
@@ -61,7 +61,7 @@ export function tooManyRequests(
   return new HttpError(429, { code, message, retryAfter: Math.max(1, Math.ceil(waitMs / 1000)), ...details });
 }
 
-/** For whatever was not meant to happen. It never says that something was saved. */
+/** The response to any unexpected error. The write may or may not have been saved. */
 export function unavailable(): HttpError {
   return new HttpError(503, {
     code: "unavailable",
@@ -69,13 +69,13 @@ export function unavailable(): HttpError {
   });
 }
 
-const FAULTS_LISTED = 20;
+const MOST_FIELD_ERRORS = 20;
 
 export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
   const fields: Record<string, string> = {};
-  for (const { path, message } of parsed.error.issues.slice(0, FAULTS_LISTED)) {
+  for (const { path, message } of parsed.error.issues.slice(0, MOST_FIELD_ERRORS)) {
     fields[path.join(".") || "body"] ??= message;
   }
   throw invalid(fields);

@@ -17,7 +17,7 @@ import { MANIFEST, photosBeside, type Progress, TABLES } from "./manifest";
 
 export interface BackupJob {
   dataDir: string;
-  /** With none, the embedded database in `dataDir`. */
+  /** Undefined means the embedded database in `dataDir`. */
   databaseUrl: string | undefined;
   file: string;
   progress: Progress;
@@ -26,7 +26,7 @@ export interface BackupJob {
 
 export const WORK_FOLDER_PREFIX = ".unfinished-";
 
-/** A folder for the owner only, removed whatever happens. */
+/** Runs the task in a private temporary folder, which is removed even if the task fails. */
 export async function inWorkFolder<T>(parent: string, task: (folder: string) => Promise<T>): Promise<T> {
   const folder = await mkdtemp(join(parent, WORK_FOLDER_PREFIX));
   try {

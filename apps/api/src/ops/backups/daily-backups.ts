@@ -9,7 +9,7 @@ const DAYS_KEPT = 7;
 const CHECK_EVERY_MS = 3_600_000;
 /** Soon enough for a server that is only ever on briefly, without slowing its start. */
 const FIRST_CHECK_MS = 300_000;
-/** What the server put there itself. Other files in the folder are the operator's. */
+/** Matches the server's own backups. Other files in the folder are the operator's, and are never deleted. */
 const DATED_NAME = /^(?:daily|replaced)-(\d{4}-\d{2}-\d{2})/;
 
 export function backupsFolder(dataDir: string): string {
@@ -36,7 +36,7 @@ export async function keepDailyBackups(dataDir: string, now: Date, log: Logger):
   }
 }
 
-/** Returns the way to stop. */
+/** Returns the function that stops them. */
 export function startDailyBackups(dataDir: string, log: Logger): () => Promise<void> {
   let round = Promise.resolve();
   const check = (): void => {

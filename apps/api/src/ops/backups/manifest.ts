@@ -23,7 +23,7 @@ export function batchFile(folder: string, table: string, batch: number): string 
   return join(folder, TABLES, `${table}.${batch}.json.gz`);
 }
 
-/** A daily backup's photos lie beside its file, where a week of them can share the space of one. */
+/** A daily backup's photos are hard links in a folder beside its file, so a week of backups stores each photo once. */
 export function photosBeside(file: string): string {
   return `${file.replace(/\.tar$/, "")}-photos`;
 }

@@ -117,13 +117,13 @@ export async function restoreBackup(job: BackupJob, { replace }: { replace: bool
     progress("Reading the backup");
     const manifest = await unpack(file, workFolder);
     refuseNewerFormat(manifest.format, "backup");
-    // On the way to PostgreSQL, the embedded database is replaced unasked only by its own backup.
+    // Different secrets mean another installation's backup, which needs --replace even when moving to PostgreSQL.
     const [ours, theirs] = await Promise.all(
       [dataDir, workFolder].map((folder) => readFile(join(folder, SECRETS), "utf8").catch(() => null)),
     );
     if (ours !== null && ours !== theirs && !replace) throw holdsData(dataDir);
     const photoIds = await fillDatabase(job, manifest, workFolder, replace);
-    // By way of the work folder, since these may be the very files that are in place.
+    // Copied to the work folder first, since they may be hard links to the photos that they replace.
     await copyLiveFolder(photosBeside(file), join(workFolder, PHOTOS));
 
     progress("Putting files in place");

@@ -12,10 +12,10 @@ import { socketAttachments } from "#platform/realtime/tables";
 /** A backup this fresh is a move to another machine or database, and its alerts may still be going on. */
 const FRESH_MINUTES = 15;
 
-/** Whatever was about to go out when the backup was made has gone since, or is stale. */
+/** Keeps a restore from sending anything: what was queued in the backup has been sent since, or is stale. */
 export async function silenceRestoredWork(db: Db, madeAt: Date): Promise<void> {
   for (const table of [outbox, socketAttachments]) await db.delete(table);
-  // Nobody knows whether these went. A coordinator can send them again.
+  // It is unknown whether these were mailed. A coordinator can send them again.
   await db.update(invitations).set({ state: "unsent" }).where(eq(invitations.state, "queued"));
   if (madeAt > subMinutes(new Date(), FRESH_MINUTES)) return;
 

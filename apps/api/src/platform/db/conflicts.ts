@@ -1,6 +1,6 @@
 import pg from "pg";
 
-const states = { deadlock: "40P01", goneMeanwhile: "23503", takenMeanwhile: "23505" };
+const states = { deadlock: "40P01", foreignKeyViolation: "23503", uniqueViolation: "23505" };
 
 function stateOf(error: unknown): string | undefined {
   if (error instanceof pg.DatabaseError) return error.code;
@@ -9,10 +9,10 @@ function stateOf(error: unknown): string | undefined {
 
 /** The row that a write refers to has been deleted. */
 export function refersToDeletedRow(error: unknown): boolean {
-  return stateOf(error) === states.goneMeanwhile;
+  return stateOf(error) === states.foreignKeyViolation;
 }
 
-/** Another transaction got in the way. Starting again sees what that one did. */
+/** A deadlock, or a key that another transaction changed meanwhile. A new try sees that change. */
 export function isRetryableConflict(error: unknown): boolean {
   return Object.values(states).includes(stateOf(error) ?? "");
 }

@@ -76,11 +76,11 @@ export class DeadlineClient extends pg.Client {
 export function dropIdleConnectionsAfterMiss(pools: pg.Pool[]): void {
   const idle = new Set<pg.ClientBase>();
   const dropIdle = (): void => {
-    for (const client of idle) (client as DeadlineClient).abort();
+    for (const client of idle) if (client instanceof DeadlineClient) client.abort();
     idle.clear();
   };
   for (const pool of pools) {
-    pool.on("release", (error, client) => void (error || idle.add(client)));
+    pool.on("release", (_error, client) => idle.add(client));
     pool.on("acquire", (client) => idle.delete(client));
     pool.on("remove", (client) => idle.delete(client));
     pool.on("connect", (client) => {

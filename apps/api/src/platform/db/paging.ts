@@ -6,7 +6,7 @@ import { invalid } from "#platform/errors";
 /** The cursor of a list that is ordered by sequence numbers. */
 export const seqCursor = z.int().nonnegative();
 
-/** Ends the key that stands for the first page, where ids break ties. */
+/** Sorts before every other id. A list whose sort key ends in an id uses it in the first page's key. */
 export const nilId = "00000000-0000-0000-0000-000000000000";
 
 /** The sort key of the previous page's last row, or undefined on the first page. */
@@ -19,12 +19,12 @@ export function readCursor<Key>(key: z.ZodType<Key>, cursor: string | undefined)
   }
 }
 
-/** For a list that starts with the newest: the sequence number that its page lies below. */
+/** For a list that starts with the newest: the page holds rows below this sequence number. */
 export function seqBefore(cursor: string | undefined): number {
   return readCursor(seqCursor, cursor) ?? Number.MAX_SAFE_INTEGER;
 }
 
-/** For a list that starts with the oldest: the sequence number that its page lies above. */
+/** For a list that starts with the oldest: the page holds rows above this sequence number. */
 export function seqAfter(cursor: string | undefined): number {
   return readCursor(seqCursor, cursor) ?? 0;
 }

@@ -4,7 +4,7 @@ import { onlyRow } from "./rows";
 
 export const nextSeq = sql<number>`nextval('timeline')`;
 
-/** Take it with the groups locked, so that the order of sequence numbers is the order of joins and posts. */
+/** Call it with the groups locked, so that the order of sequence numbers is the order of joins and posts. */
 export async function takeSeq(db: Db): Promise<number> {
   const { rows } = await db.execute<{ seq: string }>(sql`select ${nextSeq} as seq`);
   return Number(onlyRow(rows).seq);

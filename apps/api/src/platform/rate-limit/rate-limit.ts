@@ -11,7 +11,7 @@ type RateName = keyof typeof rates;
 
 /**
  * Counts against a rate limit, or throws 429. The count is part of the transaction: a write that fails
- * costs nothing, and a failed guess counts only if the work goes on to commit.
+ * costs nothing, and a failed guess counts only if the transaction commits.
  */
 export async function consumeRateLimit(
   { db, now }: Transaction,
@@ -20,15 +20,15 @@ export async function consumeRateLimit(
   cost: number = 1,
 ): Promise<void> {
   const { most, perMs } = rates[rate];
-  const isOver = lte(rateWindows.endsAt, now);
+  const hasEnded = lte(rateWindows.endsAt, now);
   const { spent, endsAt } = await db
     .insert(rateWindows)
     .values({ rate, holder, spent: cost, endsAt: addMilliseconds(now, perMs) })
     .onConflictDoUpdate({
       target: [rateWindows.rate, rateWindows.holder],
       set: {
-        spent: sql`excluded.spent + case when ${isOver} then 0 else ${rateWindows.spent} end`,
-        endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateWindows.endsAt} end`,
+        spent: sql`excluded.spent + case when ${hasEnded} then 0 else ${rateWindows.spent} end`,
+        endsAt: sql`case when ${hasEnded} then excluded.ends_at else ${rateWindows.endsAt} end`,
       },
     })
     .returning()

@@ -7,7 +7,7 @@ import type { Runtime } from "#platform/runtime";
 
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 
-/** An event that a client sends. Its result, or the reason for refusing it, is the acknowledgement. */
+/** An event that a client sends. Its result, or its error, is the acknowledgement. */
 export interface SocketCommand {
   name: string;
   handle(runtime: Runtime, caller: Caller, input: unknown): Promise<object>;
@@ -29,7 +29,7 @@ export function acceptSockets(
     return unavailable();
   }
 
-  async function obey(
+  async function runCommand(
     command: SocketCommand,
     caller: Caller,
     input: unknown,
@@ -60,19 +60,19 @@ export function acceptSockets(
   });
 
   io.on("connection", (socket) => {
-    // The only room. Recipients come from the database on each send, so there is nobody to evict.
+    // A socket joins only its user's room. Each send reads its recipients from the database, so leaving a group needs no change here.
     void socket.join(socket.data.userId);
-    // A sign-out between the handshake's check and the join found no socket to close.
-    let turn = isStillSignedIn(socket.data).then((isSignedIn) => {
+    // Checks again, because a sign-out between the handshake and the join would have missed this socket.
+    let queue = isStillSignedIn(socket.data).then((isSignedIn) => {
       if (!isSignedIn) socket.disconnect(true);
     });
 
     for (const command of commands) {
       socket.on(command.name, (input: unknown, acknowledge: unknown) => {
-        // In turn, so that lines keep their order and one socket holds one connection to the database.
-        turn = turn.then(async () => {
+        // One at a time, so that messages keep their order and a socket uses at most one database connection.
+        queue = queue.then(async () => {
           if (socket.disconnected && !(await isStillSignedIn(socket.data))) return;
-          const result = await obey(command, socket.data, input);
+          const result = await runCommand(command, socket.data, input);
           if (typeof acknowledge === "function") acknowledge(result);
         });
       });

@@ -3,7 +3,7 @@ import { timestampColumn } from "#platform/db/columns";
 
 const bytes = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 
-/** The Socket.IO adapter's own table, for events too large to notify. It keeps them for under a minute. */
+/** The Socket.IO adapter's own table, for events too large for PostgreSQL's NOTIFY. It keeps them for under a minute. */
 export const socketAttachments = pgTable("socket_io_attachments", {
   id: bigserial({ mode: "number" }).primaryKey(),
   createdAt: timestampColumn().notNull().defaultNow(),
