@@ -15,6 +15,7 @@ import { createGroupChat } from "./features/chat/conversations";
 import { unreadGroupMessages } from "./features/chat/unread";
 import { checklistRoutes } from "./features/checklists/routes";
 import { calendarRoutes } from "./features/calendar/routes";
+import type { FeedHooks } from "./features/feed/hooks";
 import { feedRoutes } from "./features/feed/routes";
 import { unreadFeedItems } from "./features/feed/unread";
 import { leaveEveryGroup } from "./features/groups/leaving";
@@ -71,7 +72,7 @@ export const hooks: Hooks = {
     report: ({ db }, _viewerId, ids) => loadReports(db, ids),
     alert: ({ db }, viewerId, ids) => viewAlerts(db, viewerId, ids),
     alarm: ({ db, clock }, _viewerId, ids) => loadAlarmNotices(db, ids, clock.now()),
-  },
+  } satisfies FeedHooks,
 };
 
 export const routes: Route[] = [

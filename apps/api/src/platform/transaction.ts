@@ -1,5 +1,6 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { LiveEventName, LiveEvents } from "@watch/shared/contracts/live-events";
+import type { ApiPath } from "@watch/shared/contracts/paths";
 import { isRetryableConflict } from "./db/conflicts";
 import type { Db } from "./db/database";
 import { missedDeadline } from "./db/deadlines";
@@ -73,6 +74,6 @@ export function emit<Name extends LiveEventName>(
 }
 
 /** Tells these people's apps to fetch the paths again. */
-export function invalidate(tx: Transaction, userIds: UserId[], ...paths: string[]): void {
+export function invalidate(tx: Transaction, userIds: UserId[], ...paths: ApiPath[]): void {
   emit(tx, userIds, "stale", { paths });
 }
