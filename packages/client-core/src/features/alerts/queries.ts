@@ -5,7 +5,6 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { activeAlerts, alertStore, cacheAlert, refreshAlert } from "./store";
 import { cacheReply } from "./replies";
-import type { Account } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { keyOf, invalidate } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
