@@ -97,7 +97,7 @@ test("a refused write keeps its reason and content, blocks no other, and can be 
   await whenLeft(account, 1);
   const [refused] = waiting(account);
   expect(refused).toMatchObject({
-    refusal: expect.stringContaining("archived"),
+    error: expect.stringContaining("archived"),
     payload: { description: "The refused report" },
   });
   expect(await posted(anna)).toEqual(["The next report"]);
@@ -122,7 +122,7 @@ test("a write that keeps timing out gives way, and discarding it takes its photo
   await write(account, group, "The light report");
   await whenLeft(account, 1);
   expect(await posted(anna)).toEqual(["The light report"]);
-  expect(waiting(account)[0].refusal).toBeNull();
+  expect(waiting(account)[0].error).toBeNull();
 
   await discardWrite(account, reportWrite, waiting(account)[0]);
   expect([waiting(account), await device.photos.names()]).toEqual([[], []]);
@@ -203,4 +203,18 @@ test("signing out gives up unsent writes, also when deleting the account has alr
   const { device, session } = await revokedWithUnsentReport();
   await session.signOut();
   expect([...device.storage.entries.keys(), ...(await device.photos.names())]).toEqual([]);
+});
+
+test("a write that format 1 stored as rejected keeps its reason, and is not sent", async () => {
+  const { anna, group, account } = await scene();
+  const payload = { ...reportFields([group]), id: randomUUID(), photoIds: [] };
+  const stored = { id: randomUUID(), kind: "post a report", payload, queuedAt: new Date().toISOString() };
+  await account.storage.setItem(
+    "writes, format 1",
+    JSON.stringify([{ ...stored, refusal: "It is archived." }]),
+  );
+  await write(account, group, "The next report");
+  await whenLeft(account, 1);
+  expect(waiting(account)).toEqual([{ ...stored, error: "It is archived." }]);
+  expect(await posted(anna)).toEqual(["The next report"]);
 });

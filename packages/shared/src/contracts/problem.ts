@@ -10,7 +10,7 @@ export const problem = z.object({
   /** With 429: seconds to wait. */
   retryAfter: z.number().optional(),
   /** With `alert_too_soon`: the earlier alert. */
-  alertId: z.string().optional(),
+  alertId: ids.alert.optional(),
   /** With `last_coordinator`: the groups to hand over. */
   groupIds: z.array(ids.group).optional(),
 });

@@ -40,8 +40,7 @@ export function CalendarScreen(): ReactNode {
   // An event that failed to save needs attention, whichever day it is on.
   const rows = events.filter(
     (event) =>
-      event.refusal !== undefined ||
-      (view === "month" ? fallsOn(event, day) : new Date(event.endsAt) > today),
+      event.error !== undefined || (view === "month" ? fallsOn(event, day) : new Date(event.endsAt) > today),
   );
   const newEvent = {
     label: "New event",

@@ -85,7 +85,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
 
   return (
     <FormScreen form={form} submitLabel="Save event">
-      {event?.refusal !== undefined && <Callout kind="danger" message={event.refusal} title="Not saved" />}
+      {event?.error !== undefined && <Callout kind="danger" message={event.error} title="Not saved" />}
       <FormTextField form={form} label="Title" name="title" />
       <FormValue form={form} name="type">
         {(bound) => (

@@ -20,7 +20,7 @@ export function EventRow({ event, onPress }: { event: ShownEvent; onPress: () =>
         {event.pending && (
           <Chip kind="pinned" label={event.pending === "erase" ? "Deletion pending" : "Pending"} />
         )}
-        {event.refusal !== undefined && <Chip kind="danger" label="Not saved" />}
+        {event.error !== undefined && <Chip kind="danger" label="Not saved" />}
       </Row>
     </ListRow>
   );

@@ -68,7 +68,7 @@ export function EventSheet({
       onPress: () =>
         navigation.navigate("EventForm", { eventId: event.id, day: format(event.startsAt, "yyyy-MM-dd") }),
     },
-    event.refusal === undefined
+    event.error === undefined
       ? { label: "Delete", icon: Trash, destructive: true, onPress: () => void erase(event) }
       : {
           label: "Discard what was not saved",
@@ -86,7 +86,7 @@ export function EventSheet({
       title={event.title}
     >
       <Stack>
-        {event.refusal !== undefined && <Callout kind="danger" message={event.refusal} title="Not saved" />}
+        {event.error !== undefined && <Callout kind="danger" message={event.error} title="Not saved" />}
         {event.pending && (
           <Callout message="Others will see this change once you are back online." title="Pending" />
         )}

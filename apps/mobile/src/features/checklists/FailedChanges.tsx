@@ -15,14 +15,13 @@ export function FailedChanges({ checklistId }: { checklistId?: ChecklistId }): R
   const account = useAccount();
   return useQueuedWrites(checklistWrite)
     .filter(
-      ({ refusal, payload }) =>
-        refusal !== null && (checklistId ?? payload.checklistId) === payload.checklistId,
+      ({ error, payload }) => error !== null && (checklistId ?? payload.checklistId) === payload.checklistId,
     )
     .map((write) => (
       <Callout
         key={write.id}
         kind="danger"
-        message={write.refusal ?? ""}
+        message={write.error ?? ""}
         title={`Not saved in “${write.payload.title}”`}
       >
         <Text selectable variant="message">

@@ -8,7 +8,7 @@ import {
 } from "@watch/client-core/features/emergency/status-messages";
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import type { Alert, ShownAlertKind } from "@watch/shared/contracts/alerts";
+import type { Alert, AlertKind, ShownAlertKind } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { Text } from "@/ui/Text";
@@ -23,7 +23,7 @@ export function HomeCards(): ReactNode {
   const attempt = useAttempt();
   const active = useActiveAlerts().filter(({ senderId, drill }) => senderId === account.userId && !drill);
 
-  function openAttempt(kind: ShownAlertKind): void {
+  function openAttempt(kind: AlertKind): void {
     flowOf(account).store.setState({ draft: { ...newDraft(kind), step: "result" } });
     navigation.navigate("Emergency");
   }

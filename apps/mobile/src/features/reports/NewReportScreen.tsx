@@ -116,8 +116,8 @@ function ReportForm({ groupIds, photos, failed }: ReportFormProps): ReactNode {
 
   return (
     <FormScreen form={{ ...form, failure, busy: form.busy || addingPhotos }} submitLabel="Post report">
-      {failed?.refusal ? (
-        <Callout kind="danger" message={failed.refusal} title="This report was not sent" />
+      {failed?.error ? (
+        <Callout kind="danger" message={failed.error} title="This report was not sent" />
       ) : null}
       <Text tone="muted" variant="secondary">
         A report wakes nobody. If someone is in danger or a crime is going on, call 112.

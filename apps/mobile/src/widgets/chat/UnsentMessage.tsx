@@ -16,10 +16,10 @@ type UnsentMessageProps = { write: QueuedWrite<OutgoingMessage>; previous: Messa
 export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNode {
   const account = useAccount();
   const me = useMe().data;
-  const status = write.refusal ? (
+  const status = write.error ? (
     <Stack gap="none">
       <Text tone="danger" variant="secondary">
-        Not sent. {write.refusal}
+        Not sent. {write.error}
       </Text>
       <Row gap="lg">
         <Link

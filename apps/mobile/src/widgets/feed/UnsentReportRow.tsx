@@ -25,9 +25,9 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [open, setOpen] = useState(false);
-  const { payload, refusal } = unsent;
+  const { payload, error } = unsent;
   const title = categoryWords[payload.category];
-  const standing = refusal ?? "It is saved here, and is sent when there is a connection.";
+  const standing = error ?? "It is saved here, and is sent when there is a connection.";
 
   async function discard(): Promise<void> {
     const sure = await confirm({
@@ -55,11 +55,11 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
         <Text numberOfLines={2} variant="secondary">
           {payload.description}
         </Text>
-        <Text tone={refusal ? "danger" : "muted"} variant="caption">
+        <Text tone={error ? "danger" : "muted"} variant="caption">
           {standing}
         </Text>
         <Row wrap>
-          {refusal ? (
+          {error ? (
             <Chip icon={CircleAlert} kind="danger" label="Not sent" />
           ) : (
             <Chip icon={Clock} kind="pinned" label="Pending" />
@@ -69,7 +69,7 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
       </ListRow>
       <Sheet
         actions={[
-          ...(refusal ? [correct] : []),
+          ...(error ? [correct] : []),
           { label: "Discard", icon: Trash, destructive: true, onPress: () => void discard() },
         ]}
         onClose={() => setOpen(false)}

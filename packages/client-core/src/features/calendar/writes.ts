@@ -13,7 +13,7 @@ type EventWrite = { action: "create" | "change" | "erase"; event: CalendarEvent 
 export type ShownEvent = CalendarEvent & {
   /** A deletion that is pending stays on show, since others can still see the event. */
   pending?: "save" | "erase";
-  refusal?: string;
+  error?: string;
 };
 
 function send({ api }: Account, { action, event }: EventWrite): Promise<CalendarEvent | null> {
@@ -33,13 +33,13 @@ export const eventWrite: WriteKind<EventWrite> = {
 
 export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<EventWrite>[]): ShownEvent[] {
   let shown: ShownEvent[] = events;
-  for (const { payload, refusal } of writes) {
+  for (const { payload, error } of writes) {
     const { action, event } = payload;
     // Later errors follow from the first, so the first is shown.
-    const cause = shown.find(({ id }) => id === event.id)?.refusal ?? refusal;
+    const cause = shown.find(({ id }) => id === event.id)?.error ?? error;
     const state =
-      cause === null ? ({ pending: action === "erase" ? "erase" : "save" } as const) : { refusal: cause };
-    shown = withReplaced(shown, event.id, { ...event, pending: undefined, refusal: undefined, ...state });
+      cause === null ? ({ pending: action === "erase" ? "erase" : "save" } as const) : { error: cause };
+    shown = withReplaced(shown, event.id, { ...event, pending: undefined, error: undefined, ...state });
   }
   return [...shown].sort(
     (a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt) || a.id.localeCompare(b.id),
@@ -48,7 +48,7 @@ export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<Eve
 
 function refusedWrites(account: Account, eventId: EventId): QueuedWrite<EventWrite>[] {
   return queuedWrites(account, eventWrite).filter(
-    ({ payload, refusal }) => payload.event.id === eventId && refusal !== null,
+    ({ payload, error }) => payload.event.id === eventId && error !== null,
   );
 }
 

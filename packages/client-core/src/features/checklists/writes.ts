@@ -93,8 +93,8 @@ export function withChecklistWrites(
   writes: QueuedWrite<ChecklistWrite>[],
 ): ShownChecklist[] {
   let shown: ShownChecklist[] = lists;
-  for (const { payload, refusal } of writes) {
-    if (refusal !== null) continue;
+  for (const { payload, error } of writes) {
+    if (error !== null) continue;
     const { checklistId, step } = payload;
     const after = afterStep(
       shown.find(({ id }) => id === checklistId),

@@ -12,18 +12,18 @@ export function queueWrite<Payload>(
   payload: Payload,
 ): Promise<void> {
   const queuedAt = account.serverNow().toISOString();
-  const write = { id: account.newId(), kind: kind.name, payload, queuedAt, refusal: null };
+  const write = { id: account.newId(), kind: kind.name, payload, queuedAt, error: null };
   return storedWrites(account).change((writes) => [...writes, write]);
 }
 
-/** Tries a refused write again, in its old place, with a corrected payload or the same one. */
+/** Tries a rejected write again, in its old place, with a corrected payload or the same one. */
 export function resendWrite<Payload>(
   account: Account,
   { id }: QueuedWrite<Payload>,
   payload: Payload,
 ): Promise<void> {
   return storedWrites(account).change((writes) =>
-    writes.map((write) => (write.id === id ? { ...write, payload, refusal: null } : write)),
+    writes.map((write) => (write.id === id ? { ...write, payload, error: null } : write)),
   );
 }
 
@@ -33,7 +33,7 @@ export async function discardWrite<Payload>(
   { id, payload }: QueuedWrite<Payload>,
 ): Promise<void> {
   await storedWrites(account).change((writes) => writes.filter((write) => write.id !== id));
-  // A file that is left over goes on signing out.
+  // If this fails, the leftover file is erased on signing out.
   await kind.release?.(account, payload).catch(() => {});
 }
 
@@ -41,7 +41,7 @@ function ofKind<Payload>(writes: QueuedWrite[], kind: WriteKind<Payload>): Queue
   return writes.filter((write): write is QueuedWrite<Payload> => write.kind === kind.name);
 }
 
-/** The pending and refused writes of one kind, oldest first. */
+/** The pending and rejected writes of one kind, oldest first. */
 export function queuedWrites<Payload>(account: Account, kind: WriteKind<Payload>): QueuedWrite<Payload>[] {
   return ofKind(storedWrites(account).state.getState(), kind);
 }

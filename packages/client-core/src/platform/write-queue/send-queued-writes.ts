@@ -25,14 +25,14 @@ export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
       subject: kind.subjectOf(payload),
       async send() {
         // Another browser tab may have sent or discarded it.
-        const write = (await stored.read()).find((other) => other.id === id && other.refusal === null);
+        const write = (await stored.read()).find((other) => other.id === id && other.error === null);
         if (!write) return;
         await kind.send(account, write.payload);
         await discardWrite(account, kind, write);
       },
       onRejected: (error) =>
         stored.change((writes) =>
-          writes.map((other) => (other.id === id ? { ...other, refusal: reasonOf(error) } : other)),
+          writes.map((other) => (other.id === id ? { ...other, error: reasonOf(error) } : other)),
         ),
       async onFailed(error) {
         // The health check separates a photo that is too slow for this signal from having no signal at all.
@@ -49,7 +49,7 @@ export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
     const due: PendingWrite[] = [];
     for (const write of writes) {
       const kind = kinds.find(({ name }) => name === write.kind);
-      if (!kind || write.refusal !== null) continue;
+      if (!kind || write.error !== null) continue;
       const next = toPending(kind, write);
       if (due.some(({ subject }) => subject === next.subject)) continue;
       due.push(next);

@@ -17,6 +17,6 @@ export interface QueuedWrite<Payload = unknown> {
   kind: string;
   payload: Payload;
   queuedAt: string;
-  /** Why the server turned it down. Null while it is pending. */
-  refusal: string | null;
+  /** Why the server rejected it. Null while it is pending. */
+  error: string | null;
 }
