@@ -1,8 +1,9 @@
-import { NavigationContainer, type NavigationState, useIsFocused } from "@react-navigation/native";
+import { NavigationContainer, useIsFocused } from "@react-navigation/native";
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
+import { useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { announce } from "@/device/accessibility/announce";
@@ -63,25 +64,33 @@ function SpokenTitle({ title }: { title: string | undefined }): null {
   return null;
 }
 
-function noteEmergencyOpened(state: NavigationState | undefined): void {
-  const top = state?.routes.at(-1);
-  const params = top?.params as RouteParams["Emergency"];
-  if (top?.name === "Emergency" && !params?.practice) clearPendingEmergency();
+/** If the flow fails to render, neighbours' alerts must still get through. */
+const FLOW_OPENS_WITHIN_MS = 2000;
+
+/** Someone who tapped Emergency may be hiding, so a neighbour's alert must not ring before their flow is in view. */
+function AppWideParts(): ReactNode {
+  const emergencyPending = usePendingEmergency();
+  const ownFlowOpen = useOwnFlowOpen();
+  const [mounted, setMounted] = useState(false);
+  if (!emergencyPending && !mounted) setMounted(true);
+
+  useEffect(() => {
+    if (!emergencyPending) return;
+    const timer = setTimeout(clearPendingEmergency, ownFlowOpen ? 0 : FLOW_OPENS_WITHIN_MS);
+    return () => clearTimeout(timer);
+  }, [emergencyPending, ownFlowOpen]);
+
+  return mounted && appWideParts.map((Part, index) => <Part key={index} />);
 }
 
 export function RootNavigator(): ReactNode {
   const [ready, setReady] = useState(false);
-  const emergencyPending = usePendingEmergency();
-  // Someone who tapped Emergency may be hiding. A neighbour's alert must not ring before their flow is in view.
-  const [partsMounted, setPartsMounted] = useState(false);
-  if (ready && !emergencyPending && !partsMounted) setPartsMounted(true);
 
   return (
     <NavigationContainer<RouteParams>
       documentTitle={documentTitle}
       linking={addressBar}
       onReady={() => setReady(true)}
-      onStateChange={noteEmergencyOpened}
       theme={useNavigationTheme()}
     >
       <OverlayHost>
@@ -92,7 +101,7 @@ export function RootNavigator(): ReactNode {
           ))}
         </Root.Navigator>
         {ready && <PendingScreenOpener />}
-        {partsMounted && appWideParts.map((Part, index) => <Part key={index} />)}
+        {ready && <AppWideParts />}
         <LinkServerCheck />
       </OverlayHost>
     </NavigationContainer>
