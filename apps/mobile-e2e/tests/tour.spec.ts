@@ -1,5 +1,5 @@
-import { createRequire } from "node:module";
 import type { Page } from "@playwright/test";
+import { stackAddresses } from "@watch/shared/contracts/screens";
 import { busyAssociation, longName } from "../support/association";
 import { inspect } from "../support/inspect";
 import { button, words } from "../support/steps";
@@ -47,7 +47,7 @@ const everyday = {
   ],
   NewChat: [["/chats/new", longName]],
   Conversation: [["/conversation/:chat", "No messages yet"]],
-  Notices: [["/notices", "asks to join"]],
+  Notifications: [["/notices", "asks to join"]],
 } satisfies Stops;
 
 const groups = {
@@ -111,8 +111,8 @@ const parts = {
 };
 
 test("every screen of the app is on the tour", () => {
-  const { paths } = createRequire(import.meta.url)("../../mobile/src/navigation/paths.ts");
-  expect(Object.values(parts).flatMap(Object.keys).toSorted()).toEqual(Object.keys(paths.screens).toSorted());
+  const screens = ["Tabs", ...Object.keys(stackAddresses)];
+  expect(Object.values(parts).flatMap(Object.keys).toSorted()).toEqual(screens.toSorted());
 });
 
 async function visit(page: Page, stops: Stop[], ids: Record<string, { id: string }>) {
