@@ -118,7 +118,9 @@ describe.skipIf(!postgres)("two servers on one PostgreSQL", () => {
     const phone = await listen(viaWest(bo));
     const reasons = [];
     phone.socket.on("disconnect", (reason) => reasons.push(reason));
-    await sql("select pg_terminate_backend(pid) from pg_stat_activity where query like 'LISTEN%'");
+    await sql(
+      "select pg_terminate_backend(pid) from pg_stat_activity where query ~ '^(LISTEN|select pg_listening)'",
+    );
     const alert = await fire(anna, [group]);
 
     // A client reconnects by itself after this reason, and the app then fetches what is active.

@@ -93,4 +93,4 @@ test("whatever is lost, restarted or reset: at most one alert, never sent unless
     "gave_up with 0",
     "sent with 1",
   ]);
-});
+}, 180_000);

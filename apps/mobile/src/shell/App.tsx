@@ -10,6 +10,7 @@ import { Cover } from "./Cover";
 import { OnlineProvider } from "./OnlineProvider";
 import { RootScreen } from "./RootScreen";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
+import { SetUpProvider } from "./SetUpProvider";
 import { useRestoredSession } from "./use-restored-session";
 
 export function App(): ReactNode {
@@ -23,11 +24,13 @@ export function App(): ReactNode {
             {session && (
               <SessionContext value={session}>
                 <OnlineProvider>
-                  <AccountProvider>
-                    <ScreenErrorBoundary>
-                      <RootScreen />
-                    </ScreenErrorBoundary>
-                  </AccountProvider>
+                  <SetUpProvider>
+                    <AccountProvider>
+                      <ScreenErrorBoundary>
+                        <RootScreen />
+                      </ScreenErrorBoundary>
+                    </AccountProvider>
+                  </SetUpProvider>
                 </OnlineProvider>
               </SessionContext>
             )}

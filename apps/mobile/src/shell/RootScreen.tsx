@@ -1,5 +1,5 @@
 import { useSessionState } from "@watch/client-core/platform/session/hooks";
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, use } from "react";
 import { PositionStep } from "@/features/accounts/profile/PositionStep";
 import { ProfileSetupScreen } from "@/features/accounts/profile/ProfileSetupScreen";
 import { SignInScreen } from "@/features/accounts/sign-in/SignInScreen";
@@ -9,21 +9,21 @@ import { usePendingEmergency } from "@/navigation/pending-emergency";
 import { usePendingLink } from "@/navigation/pending-link";
 import { OverlayHost } from "@/ui/Overlay";
 import { RootNavigator } from "./RootNavigator";
+import { FinishSetUpContext } from "./SetUpProvider";
 import { SignedOutEmergency } from "./SignedOutEmergency";
 
 /** Sign-in, then the profile, then the question about position, then the app. */
 export function RootScreen(): ReactNode {
   const { account, hasProfile } = useSessionState();
-  const [settingUp, setSettingUp] = useState(!hasProfile);
-  const finishSetUp = useCallback(() => setSettingUp(false), []);
+  const finishSetUp = use(FinishSetUpContext);
   const invited = usePendingLink(
     ({ link }) => link !== null && stateFor(link.path)?.routes.at(-1)?.name === "Join",
   );
   const emergencyPending = usePendingEmergency();
 
-  if (account && !settingUp) return <RootNavigator />;
+  if (account && !finishSetUp) return <RootNavigator />;
   if (emergencyPending) return <SignedOutEmergency />;
-  if (account) {
+  if (account && finishSetUp) {
     return (
       <OverlayHost>{hasProfile ? <PositionStep onDone={finishSetUp} /> : <ProfileSetupScreen />}</OverlayHost>
     );

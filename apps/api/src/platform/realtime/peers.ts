@@ -100,7 +100,7 @@ export async function joinPeers(
   let check: Promise<unknown> | undefined;
   const checks = setInterval(() => {
     check ??= listener
-      ?.query("select 1")
+      ?.query("select pg_listening_channels()")
       .catch(() => {})
       .finally(() => (check = undefined));
   }, LISTENER_CHECK_MS);
