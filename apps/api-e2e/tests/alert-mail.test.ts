@@ -1,5 +1,6 @@
 import { afterEach, expect, test } from "bun:test";
 import { eventually } from "@watch/test-utils/eventually";
+import { alertLink } from "@watch/api/features/notifications/alert-link";
 import { ok } from "@watch/test-utils/http";
 import { signUp } from "@watch/test-utils/people";
 import { fire, street } from "./alert-scene";
@@ -37,7 +38,7 @@ test("the unconfirmed are mailed after 5 s, the unseen after 30 s, and only they
 
   const { text } = mailbox.to(bo.email).find(({ subject }) => subject === needsHelp);
   expect(text).toContain("Call 112");
-  expect(text).toContain(`${server.url}/app/alerts/${id}`);
+  expect(text).toContain(alertLink(server.runtime, id, bo.id));
   expect(text).not.toMatch(/59\.3|Mill Road|under the mat|@example/);
 });
 

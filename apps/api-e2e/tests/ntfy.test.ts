@@ -1,3 +1,4 @@
+import { alertLink } from "@watch/api/features/notifications/alert-link";
 import { expect, test } from "bun:test";
 import { spawn } from "node:child_process";
 import { get } from "node:http";
@@ -42,7 +43,7 @@ test.skipIf(!Bun.which("ntfy"))(
       await ok(anna.post(`/alerts/${id}/resolve`));
       await eventually(() => lines.length === 2);
       expect(lines).toMatchObject([
-        { topic, title: "Fire: Anna needs help", priority: 5, click: `${server.url}/app/alerts/${id}` },
+        { topic, title: "Fire: Anna needs help", priority: 5, click: alertLink(server.runtime, id, bo.id) },
         { title: "All clear: Anna is safe", priority: 3 },
       ]);
       expect(JSON.stringify(lines)).not.toContain("59.31");

@@ -8,6 +8,7 @@ import { responseHeaders } from "./platform/http/headers";
 import { mountRoute } from "./platform/http/mount";
 import type { HttpEnv } from "./platform/http/route";
 import { mountWebApp } from "./platform/http/web-app";
+import { mountAlertLinks } from "./features/alerts/link-routes";
 import { mountNtfy } from "./features/notifications/channels/ntfy/routes";
 import type { Runtime } from "./platform/runtime";
 
@@ -26,6 +27,7 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
   for (const route of routes.toSorted((a, b) => paramCount(a.endpoint.path) - paramCount(b.endpoint.path))) {
     mountRoute(app, runtime, authentication, route);
   }
+  mountAlertLinks(app, runtime);
   mountNtfy(app, runtime);
   mountApiDocs(app);
   mountWebApp(app);

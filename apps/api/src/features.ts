@@ -1,6 +1,7 @@
 import { endExpiredAlerts } from "./features/alerts/ending";
 import { blurEndedAlerts, eraseAlertsOf } from "./features/alerts/erasure";
 import { findLastAlert } from "./features/alerts/last-alert";
+import { identifyByLink } from "./features/alerts/link-access";
 import { viewAlerts } from "./features/alerts/present";
 import { alertQueries } from "./features/alerts/notification-queries";
 import { refreshEndedAlerts } from "./features/alerts/notify";
@@ -49,7 +50,7 @@ import { uploadRoutes } from "./features/uploads/routes";
 
 // Everything that the features add to the server.
 
-export const authentication: Authentication = { identify, confirmSession, probe };
+export const authentication: Authentication = { identify, identifyByLink, confirmSession, probe };
 
 export const hooks: Hooks = {
   health: { failingChannels },

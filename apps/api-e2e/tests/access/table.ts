@@ -37,6 +37,10 @@ export const accessTable = {
     401,
     always(everybody, () => ["/auth/refresh", { refreshToken: "guess" }]),
   ),
+  "POST /auth/alert-link": answers(
+    401,
+    always(everybody, () => ["/auth/alert-link", { key: "guess" }]),
+  ),
   "POST /auth/sign-out": always(everybody, () => ["/auth/sign-out", { refreshToken: "guess" }]),
 
   "GET /me": own("/me"),

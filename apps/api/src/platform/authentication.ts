@@ -7,10 +7,16 @@ export interface Caller {
   sessionId: SessionId;
 }
 
-/** What HTTP and sockets need from the accounts feature. */
+/** What HTTP and sockets need from the features. */
 export interface Authentication {
   /** Throws 401 unless the access token is valid and its session has not ended. */
   identify(runtime: Runtime, token: unknown, options?: { urgent?: boolean }): Promise<Caller>;
+  /** For the token of an alert's link, which opens only that alert. Gives nothing for any other token. */
+  identifyByLink(
+    runtime: Runtime,
+    token: string | undefined,
+    alertId: string | undefined,
+  ): Promise<Pick<Caller, "userId"> | undefined>;
   /** Throws 401 if the session has ended since `identify`. */
   confirmSession(runtime: Runtime, caller: Caller): Promise<Caller>;
   /** For the health check: resolves if an urgent request could be authenticated now. */

@@ -1,4 +1,5 @@
 import { useSessionState } from "@watch/client-core/platform/session/hooks";
+import { WEB_APP_ROOT } from "@watch/shared/contracts/screens";
 import { type ReactNode, use } from "react";
 import { PositionStep } from "@/features/accounts/profile/PositionStep";
 import { ProfileSetupScreen } from "@/features/accounts/profile/ProfileSetupScreen";
@@ -16,8 +17,10 @@ import { SignedOutEmergency } from "./SignedOutEmergency";
 export function RootScreen(): ReactNode {
   const { account, hasProfile } = useSessionState();
   const finishSetUp = use(FinishSetUpContext);
-  const invited = usePendingLink(
-    ({ link }) => link !== null && stateFor(link.path)?.routes.at(-1)?.name === "Join",
+  const invitationPath = usePendingLink(({ link }) =>
+    link && stateFor(link.path)?.routes.at(-1)?.name === "Join"
+      ? link.path.slice(WEB_APP_ROOT.length)
+      : undefined,
   );
   const emergencyPending = usePendingEmergency();
 
@@ -30,7 +33,7 @@ export function RootScreen(): ReactNode {
   }
   return (
     <OverlayHost>
-      <SignInScreen invited={invited} />
+      <SignInScreen invitationPath={invitationPath} />
       <LinkServerCheck />
     </OverlayHost>
   );

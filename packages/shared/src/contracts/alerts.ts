@@ -166,7 +166,19 @@ export type NewDrill = z.output<typeof newDrill>;
 export const alertListQuery = pageQuery.extend({ status: alertStatus.optional() });
 export type AlertListQuery = z.output<typeof alertListQuery>;
 
+const alertLinkAccess = z.object({ alertId: ids.alert, accessToken: z.string() });
+export type AlertLinkAccess = z.output<typeof alertLinkAccess>;
+
 export const alertApi = {
+  openLink: endpoint({
+    method: "POST",
+    path: "/auth/alert-link",
+    summary: "Turn the key in an alert's link into a token that reads and answers that alert only",
+    open: true,
+    body: z.object({ key: z.string().max(sizes.token) }),
+    response: alertLinkAccess,
+    errors: [401],
+  }),
   send: endpoint({
     method: "POST",
     path: "/alerts",
@@ -188,6 +200,7 @@ export const alertApi = {
     method: "GET",
     path: "/alerts/:id",
     summary: "Read an alert",
+    byLink: true,
     response: alertView,
     errors: [403],
   }),
@@ -228,6 +241,7 @@ export const alertApi = {
     method: "POST",
     path: "/alerts/:id/responses",
     summary: "Confirm or answer an alert",
+    byLink: true,
     body: z.object({ status: responseStatus }),
     response: alertResponse,
     errors: [403, 409],
@@ -236,6 +250,7 @@ export const alertApi = {
     method: "DELETE",
     path: "/alerts/:id/responses",
     summary: "Take back one answer, or all of them",
+    byLink: true,
     query: z.object({ status: responseStatus.exclude(["delivered", "seen"]).optional() }),
     response: alertResponse,
     errors: [403, 409],
@@ -252,6 +267,7 @@ export const alertApi = {
     method: "GET",
     path: "/alerts/:id/replies",
     summary: "Read an alert's thread, newest first",
+    byLink: true,
     query: pageQuery,
     response: pageOf(alertReply),
     errors: [403],

@@ -9,6 +9,8 @@ export interface Endpoint {
   summary: string;
   /** Needs no token. */
   open?: true;
+  /** Also takes the token of an alert's link, for the alert that `:id` names. */
+  byLink?: true;
   /** Served without waiting behind other requests. */
   urgent?: true;
   /** Defaults to 200, or to 204 when there is no response body. */

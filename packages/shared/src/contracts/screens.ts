@@ -95,3 +95,13 @@ export function webLink(publicUrl: string, path: string): string {
 export function joinLink(publicUrl: string, code: string): string {
   return `${publicUrl}${screenPath("Join", { code })}`;
 }
+
+/** The address that opens a `screenPath` in the iOS or Android app. */
+export function phoneAppLink(serverUrl: string, path: string): string {
+  return `neighbourhoodwatch:/${path}?server=${encodeURIComponent(serverUrl)}`;
+}
+
+/** The light page that shows one alert to one recipient. It is short, to fit in a text. */
+export function alertLinkPath(key: string): string {
+  return `/a/${key}`;
+}

@@ -8,5 +8,6 @@ export const alertTiming = {
   warnUnseenAfterMs: millisecondsInMinute,
   endsByItselfAfterMs: 12 * millisecondsInHour,
   drillEndsAfterMs: millisecondsInHour,
+  linkAfterEndMs: millisecondsInDay,
   blurAfterEndMs: millisecondsInDay,
 } as const;

@@ -4,6 +4,7 @@ import { changeAlert, reopenAlert } from "./change";
 import { closeAlertForGroup } from "./closures";
 import { holdDrill, listDrills } from "./drills";
 import { resolveAlert, withdrawAlert } from "./ending";
+import { openAlertLink } from "./link-access";
 import { listAlerts, readAlert } from "./lists";
 import { listReplies, replyToAlert } from "./replies";
 import { listResponders } from "./responders";
@@ -11,6 +12,7 @@ import { respond, retractAnswer } from "./responses";
 import { sendAlert } from "./send";
 
 export const alertRoutes: Route[] = [
+  route(alertApi.openLink, ({ runtime, body }) => openAlertLink(runtime, body.key)),
   route(alertApi.send, ({ runtime, userId, body }) => sendAlert(runtime, userId, body)),
   route(alertApi.list, ({ runtime, userId, query }) => listAlerts(runtime, userId, query)),
   route(alertApi.read, ({ runtime, userId, params }) => readAlert(runtime, userId, params.id)),

@@ -55,7 +55,12 @@ export function mountRoute(
 
   app.on(endpoint.method, endpoint.path, async (http) => {
     const token = http.req.header("authorization")?.replace(/^Bearer +/i, "");
-    const caller = endpoint.open ? undefined : await authentication.identify(runtime, token, endpoint);
+    const linkHolder =
+      endpoint.byLink &&
+      (await authentication.identifyByLink(runtime, token, http.req.param("id")?.toLowerCase()));
+    const caller = endpoint.open
+      ? undefined
+      : (linkHolder ?? (await authentication.identify(runtime, token, endpoint)));
     const result = await route.handle({
       ...caller,
       runtime,

@@ -15,7 +15,7 @@ export type Call<E extends Endpoint> = {
   body: E extends { body: z.ZodType } ? z.output<E["body"]> : undefined;
   /** For uploads and downloads. */
   http: Context<HttpEnv>;
-} & (E extends { open: true } ? unknown : Caller);
+} & (E extends { open: true } ? unknown : E extends { byLink: true } ? Pick<Caller, "userId"> : Caller);
 
 type Result<E extends Endpoint> = E extends { download: string } ? Response : ResponseOf<E>;
 

@@ -13,13 +13,8 @@ import { type Glyph, Icon } from "@/ui/Icon";
 import { Row, Stack } from "@/ui/Stack";
 import { Text, type Tone } from "@/ui/Text";
 import { useCramped } from "@/ui/use-cramped";
-import {
-  headlineOf,
-  momentWords,
-  type DisplayState,
-  displayStateOf,
-  timesOf,
-} from "@/widgets/alerts/alert-display";
+import { headlineOf, type DisplayState, displayStateOf } from "@watch/shared/rules/alert-display";
+import { momentWords, timesOf } from "@/widgets/alerts/alert-times";
 import { kindIcons } from "@/widgets/alerts/kind-icons";
 import { useServerNow } from "@/widgets/use-server-now";
 

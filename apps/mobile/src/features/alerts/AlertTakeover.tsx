@@ -12,7 +12,7 @@ import { Overlay } from "@/ui/Overlay";
 import { Screen } from "@/ui/Screen";
 import { TapGuard } from "@/ui/TapGuard";
 import { Text } from "@/ui/Text";
-import { headlineOf } from "@/widgets/alerts/alert-display";
+import { headlineOf } from "@watch/shared/rules/alert-display";
 import { useSiren } from "@/widgets/alerts/use-siren";
 import { Call112 } from "@/widgets/Call112";
 import { AlertDetails } from "./AlertDetails";

@@ -3,16 +3,27 @@ import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { Answer } from "@watch/shared/rules/alert-response";
+import Ban from "lucide-react-native/icons/ban";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
+import Eye from "lucide-react-native/icons/eye";
+import Footprints from "lucide-react-native/icons/footprints";
+import PhoneCall from "lucide-react-native/icons/phone-call";
 import { type ReactNode, useRef } from "react";
 import { radius, space, target } from "@/theme/scales";
 import { themedStyles } from "@/theme/theme";
-import { Icon } from "@/ui/Icon";
+import { type Glyph, Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { answers, answersTo, hasAnswer, labelOf } from "./answers";
+import { answersTo, hasAnswer, answerLabel } from "@watch/shared/rules/alert-answers";
+
+const icons: Record<Answer, Glyph> = {
+  coming: Footprints,
+  watching: Eye,
+  called_112: PhoneCall,
+  cannot_help: Ban,
+};
 
 /** A shaky finger's second tap must not take the answer back. */
 const DOUBLE_TAP_MS = 600;
@@ -52,7 +63,7 @@ export function AnswerButtons({ alert, compact }: AnswerButtonsProps): ReactNode
           <Touchable
             aria-busy={changing}
             aria-checked={isConfirmed}
-            aria-label={labelOf(answer, alert)}
+            aria-label={answerLabel(answer, alert)}
             key={answer}
             onPress={() => press(answer)}
             role="checkbox"
@@ -70,14 +81,14 @@ export function AnswerButtons({ alert, compact }: AnswerButtonsProps): ReactNode
             ) : (
               (!compact || changing || filled) && (
                 <Icon
-                  glyph={changing ? Clock : filled ? Check : answers[answer].icon}
+                  glyph={changing ? Clock : filled ? Check : icons[answer]}
                   size={compact ? 16 : 22}
                   tone={tone}
                 />
               )
             )}
             <Text centred tone={tone} variant={compact ? "secondary" : "large"} weight="bold">
-              {labelOf(answer, alert)}
+              {answerLabel(answer, alert)}
             </Text>
           </Touchable>
         );

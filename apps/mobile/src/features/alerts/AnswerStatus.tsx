@@ -3,7 +3,7 @@ import type { AlertView } from "@watch/shared/contracts/alerts";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
-import { answersTo, hasAnswer, labelOf } from "./answers";
+import { answersTo, hasAnswer, answerLabel } from "@watch/shared/rules/alert-answers";
 
 /** Whether the sender has this neighbour's answer, in words. */
 export function AnswerStatus({ alert }: { alert: AlertView }): ReactNode {
@@ -11,7 +11,7 @@ export function AnswerStatus({ alert }: { alert: AlertView }): ReactNode {
   const waiting = "answer" in unconfirmed || "called112" in unconfirmed;
   const confirmed = answersTo(alert)
     .filter((answer) => hasAnswer(alert.myResponse, answer))
-    .map((answer) => `“${labelOf(answer, alert)}”`);
+    .map((answer) => `“${answerLabel(answer, alert)}”`);
 
   return (
     <>

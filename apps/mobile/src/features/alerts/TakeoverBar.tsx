@@ -14,7 +14,7 @@ import { type Glyph, Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { headlineOf } from "@/widgets/alerts/alert-display";
+import { headlineOf } from "@watch/shared/rules/alert-display";
 import { countOf } from "@/widgets/groups/words";
 
 /** The bar never scrolls, so it must leave room for the alert itself. */

@@ -8,7 +8,8 @@ import { Avatar } from "@/ui/Avatar";
 import { Chip, type ChipKind } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
 import { useServerNow } from "../use-server-now";
-import { headlineOf, type DisplayState, displayStateOf, timesOf } from "./alert-display";
+import { headlineOf, type DisplayState, displayStateOf } from "@watch/shared/rules/alert-display";
+import { timesOf } from "./alert-times";
 import { kindIcons } from "./kind-icons";
 import { useOpenAlert } from "./use-open-alert";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Avatar } from "@/ui/Avatar";
 import { RowCard } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
-import { responseWords } from "./responder-words";
+import { responseWords } from "@watch/shared/rules/alert-answers";
 
 export function Helpers({ alert: { helpers, drill } }: { alert: Alert }): ReactNode {
   if (helpers.length === 0) return null;

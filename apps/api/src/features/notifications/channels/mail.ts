@@ -1,7 +1,5 @@
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
-import { webLink } from "@watch/shared/contracts/screens";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
-import { notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { addMilliseconds } from "date-fns";
 import { millisecondsInHour } from "date-fns/constants";
@@ -12,6 +10,7 @@ import type { Mail } from "#platform/mail/mailer";
 import { enqueue, type Job } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
+import { linkFor } from "../alert-link";
 import type { Notification } from "../notification";
 import { listRecipients, upToDate } from "../recipients";
 import { dataOf } from "../stored";
@@ -29,7 +28,7 @@ interface Mailing<Kind extends Notification = Notification> {
 
 const giveUpAfterMs = alertTiming.endsByItselfAfterMs;
 
-function compose({ publicUrl }: Runtime, notification: Notification): Omit<Mail, "to"> {
+function compose(runtime: Runtime, notification: Notification, userId: UserId): Omit<Mail, "to"> {
   const { title, body } = notificationWords(notification);
   if (notification.kind === "test_alert") return { subject: title, text: body };
   return {
@@ -37,7 +36,7 @@ function compose({ publicUrl }: Runtime, notification: Notification): Omit<Mail,
     text: [
       `${title}.`,
       body,
-      webLink(publicUrl, notificationFacts(notification).path),
+      linkFor(runtime, notification, userId),
       "Neighbourhood Watch does not contact the emergency services. You got this e-mail because the alert was not seen in your app in time.",
     ].join("\n\n"),
   };
@@ -52,7 +51,10 @@ async function send(runtime: Runtime, mailing: Mailing): Promise<boolean> {
   const notification = await upToDate(runtime, mailing.notification);
   if (!user || !notification) return false;
   if ((await listRecipients(runtime, notification, [mailing.userId])).length === 0) return false;
-  return (await runtime.mailer.send({ to: user.email, ...compose(runtime, notification) })) === "sent";
+  return (
+    (await runtime.mailer.send({ to: user.email, ...compose(runtime, notification, mailing.userId) })) ===
+    "sent"
+  );
 }
 
 const mailNotification: Job<Mailing> = {

@@ -19,6 +19,7 @@ import { AppMark } from "@/widgets/AppMark";
 import { Call112 } from "@/widgets/Call112";
 import { DemoMark } from "@/widgets/DemoMark";
 import { awaitCode, useAwaitedCode } from "./awaited-code";
+import { OpenInApp } from "@/widgets/OpenInApp";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
 
@@ -72,8 +73,8 @@ function Welcome({ invited }: { invited: boolean }): ReactNode {
   );
 }
 
-/** `invited`: a link to join a group is waiting behind the sign-in. Each step has its own key, to start at the top. */
-export function SignInScreen({ invited = false }: { invited?: boolean }): ReactNode {
+/** `invitationPath`: a link to join a group is waiting behind the sign-in. Each step has its own key, to start at the top. */
+export function SignInScreen({ invitationPath }: { invitationPath?: string }): ReactNode {
   const { openApi } = useSession();
   const { serverUrl } = useSessionState();
   const awaited = useAwaitedCode(serverUrl);
@@ -104,7 +105,7 @@ export function SignInScreen({ invited = false }: { invited?: boolean }): ReactN
 
   return (
     <Frame key="address">
-      <Welcome invited={invited} />
+      <Welcome invited={invitationPath !== undefined} />
       <FormTextField
         autoCapitalize="none"
         autoComplete="email"
@@ -118,6 +119,7 @@ export function SignInScreen({ invited = false }: { invited?: boolean }): ReactN
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={form.noResponse ? "Try again" : "Send me a code"} />
+      {invitationPath !== undefined && <OpenInApp path={invitationPath} />}
       {serverCanChange && (
         <Link
           centred

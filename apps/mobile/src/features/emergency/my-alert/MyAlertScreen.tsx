@@ -11,7 +11,7 @@ import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
-import { timesOf } from "@/widgets/alerts/alert-display";
+import { timesOf } from "@/widgets/alerts/alert-times";
 import { AlertRow } from "@/widgets/alerts/AlertRow";
 import { Helpers } from "@/widgets/alerts/Helpers";
 import { ReplyThread, UnsentReply } from "@/widgets/alerts/ReplyThread";

@@ -1,11 +1,11 @@
 import { ids } from "@watch/shared/contracts/ids";
-import { webLink } from "@watch/shared/contracts/screens";
 import { notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { getUnixTime, subHours } from "date-fns";
 import { and, eq, gt, gte, inArray, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Runtime } from "#platform/runtime";
+import { linkFor } from "#features/notifications/alert-link";
 import { shouldBeTold, upToDate } from "#features/notifications/recipients";
 import { dataOf, isRecipient, notificationColumns } from "#features/notifications/stored";
 import { notifications, ntfyTopics } from "#features/notifications/tables";
@@ -40,11 +40,12 @@ export async function messagesFor(
   fingerprints: string[],
   only: SQL | undefined,
 ): Promise<{ fingerprint: string; message: NtfyMessage }[]> {
-  const { db, clock, hooks, publicUrl } = runtime;
+  const { db, clock, hooks } = runtime;
   const rows = await db
     .select({
       stored: notificationColumns,
       fingerprint: ntfyTopics.fingerprint,
+      userId: ntfyTopics.userId,
       isHiding: sql<boolean>`${hooks.notifications.alerts.mayBeHiding(ntfyTopics.userId)}`,
     })
     .from(ntfyTopics)
@@ -66,8 +67,8 @@ export async function messagesFor(
     const notification = readers[0] && (await upToDate(runtime, dataOf(readers[0].stored)));
     if (!notification) continue;
     const { title, body } = notificationWords(notification);
-    const { path, rings } = notificationFacts(notification);
-    for (const { fingerprint, isHiding } of readers) {
+    const { rings } = notificationFacts(notification);
+    for (const { fingerprint, userId, isHiding } of readers) {
       const message: NtfyMessage = {
         id: notification.id,
         time: getUnixTime(notification.createdAt),
@@ -75,7 +76,7 @@ export async function messagesFor(
         title,
         message: body,
         priority: isHiding ? priorities.silent : priorities[rings ? "ringing" : "usual"],
-        click: webLink(publicUrl, path),
+        click: linkFor(runtime, notification, userId),
       };
       messages.push({ fingerprint, message });
     }

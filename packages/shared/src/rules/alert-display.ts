@@ -1,0 +1,17 @@
+import type { AlertView } from "../contracts/alerts";
+import { alertHeadline, endingHeadline, isAllClear } from "./alert-words";
+
+/** Only `clear` is good news. */
+export type DisplayState = "emergency" | "drill" | "closed" | "clear" | "unconfirmed" | "drillOver";
+
+export function displayStateOf(alert: AlertView): DisplayState {
+  const { status, drill, closedForMe } = alert;
+  if (status === "active") return closedForMe ? "closed" : drill ? "drill" : "emergency";
+  if (drill) return "drillOver";
+  return isAllClear(alert) ? "clear" : "unconfirmed";
+}
+
+export function headlineOf(alert: AlertView): string {
+  if (alert.status === "resolved") return endingHeadline(alert);
+  return alert.closedForMe ? `Closed by a coordinator: ${alert.senderName}'s alert` : alertHeadline(alert);
+}

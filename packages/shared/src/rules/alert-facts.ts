@@ -1,0 +1,61 @@
+import type { Alert, AlertView } from "../contracts/alerts";
+import { ageWords } from "./age-words";
+import { accuracyWords, positionOf } from "./alert-position";
+import { kindNames } from "./alert-words";
+import { formatCoordinates } from "./coordinates";
+
+/** One thing that a neighbour is told about an alert, in the app and on the page behind its link. */
+export interface AlertFact {
+  topic: "kind" | "home" | "away" | "position" | "silence" | "note" | "called" | "pleaseCall" | "notCalled";
+  label?: string;
+  words: string;
+  more?: string;
+  strong?: boolean;
+}
+
+/** The app never knows that 112 was called, so it reports only what people say. */
+function callFact({ senderName, senderCall, called112Count, helpers, myResponse }: AlertView): AlertFact {
+  const others = called112Count - 1;
+  const caller = helpers.find(({ called112 }) => called112)?.displayName ?? "A neighbour";
+  if (senderCall === "called") return { topic: "called", words: `${senderName} says they have called 112` };
+  if (myResponse.called112 && others <= 0)
+    return { topic: "called", words: "You have said that you called 112" };
+  if (others > 0) return { topic: "called", words: `${caller} and ${others} more say they have called 112` };
+  if (others === 0) return { topic: "called", words: `${caller} says they have called 112` };
+  return senderCall === "please_call"
+    ? { topic: "pleaseCall", words: `${senderName} asks you to call 112`, strong: true }
+    : { topic: "notCalled", words: "Nobody has said that they called 112" };
+}
+
+/** Where the sender's phone was, how exactly, and how long ago. */
+export function positionFact(
+  alert: Pick<Alert, "lat" | "lng" | "accuracyM" | "locatedAt">,
+  now: Date,
+): AlertFact {
+  const position = positionOf(alert);
+  const age = alert.locatedAt ? ` · measured ${ageWords(alert.locatedAt, now)}` : "";
+  return {
+    topic: "position",
+    words: accuracyWords(position),
+    more: position ? formatCoordinates(position) + age : undefined,
+  };
+}
+
+/** Where it is and what has been said: what a neighbour needs before deciding. */
+export function alertFacts(alert: AlertView, now: Date): AlertFact[] {
+  const { senderName, homeAddress, awayFromHome, cannotTalk, note, drill, kind, status } = alert;
+  if (drill) return [{ topic: "kind", label: "The pretend emergency", words: kindNames[kind], strong: true }];
+  const isActive = status === "active";
+  const facts: AlertFact[] = [];
+  if (homeAddress)
+    facts.push({ topic: "home", label: `${senderName}'s home`, words: homeAddress, strong: true });
+  if (awayFromHome) facts.push({ topic: "away", words: `${senderName} is not at home`, strong: true });
+  facts.push(positionFact(alert, now));
+  if (cannotTalk && isActive) {
+    const more = "Don't phone them or call out.";
+    facts.push({ topic: "silence", words: `${senderName} can't talk`, more, strong: true });
+  }
+  if (note) facts.push({ topic: "note", label: `${senderName} writes`, words: note });
+  if (isActive || alert.outcome === "unconfirmed") facts.push(callFact(alert));
+  return facts;
+}
