@@ -2,6 +2,7 @@ import { resolve } from "node:path";
 import { Command } from "commander";
 import manifest from "../../../package.json";
 import { explainFailure } from "./ops/cli/explain-failure";
+import { giveWayToServer } from "./ops/cli/give-way";
 import { settingsFromEnvironment as settings } from "./ops/cli/settings";
 
 // Everything that the program writes is for its owner only.
@@ -45,10 +46,13 @@ program
 program
   .command("import-map")
   .description("make the street map from an OpenStreetMap extract, also while the server runs")
-  .argument("<file>", "an .osm.pbf file of your area")
-  .action(async (file: string) =>
-    (await import("./ops/cli/import-map")).importMap(settings(), resolve(file)),
-  );
+  .argument("<file>", "an .osm.pbf file of your area, or of a whole region")
+  .option("--centre <lat,lng>", "the middle of the area to cut from the file, like 59.3293,18.0686")
+  .option("--radius <km>", "how far the map reaches from the centre (default: 3)")
+  .action(async (file: string, area: { centre?: string; radius?: string }) => {
+    giveWayToServer();
+    await (await import("./ops/cli/import-map")).importMap(settings().dataDir, resolve(file), area);
+  });
 
 program
   .command("test-mail")

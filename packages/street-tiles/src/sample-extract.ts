@@ -1,4 +1,5 @@
 import { deflateSync } from "node:zlib";
+import { PbfWriter } from "pbf";
 import { osmType } from "./osm/format";
 
 type Tags = Record<string, string>;
@@ -9,8 +10,16 @@ export type SampleArea = {
   relations?: { id: number; outer: number[]; inner: number[]; tags: Tags }[];
 };
 
-function differences(numbers: number[]): number[] {
-  return numbers.map((number, at) => number - (numbers[at - 1] ?? 0));
+function packed(numbers: number[]): Uint8Array {
+  const writer = new PbfWriter();
+  for (const number of numbers) writer.writeVarint(number);
+  return writer.finish();
+}
+
+function differences(numbers: number[]): Uint8Array {
+  const writer = new PbfWriter();
+  numbers.forEach((number, at) => writer.writeSVarint(number - (numbers[at - 1] ?? 0)));
+  return writer.finish();
 }
 
 function encode(name: Parameters<typeof osmType>[0], message: object): Uint8Array {
@@ -25,38 +34,51 @@ function frame(type: string, message: Uint8Array, compressed: boolean): Buffer {
   return Buffer.concat([length, head, blob]);
 }
 
-/** The bytes of an .osm.pbf file. Uncompressed, damage to it reaches the decoder and not just a checksum. */
-export function osmExtract({ nodes, ways, relations = [] }: SampleArea, { compressed = true } = {}): Buffer {
-  const strings = [""];
-  const index = (text: string): number =>
-    strings.includes(text) ? strings.indexOf(text) : strings.push(text) - 1;
+/** One block of an .osm.pbf file. Any number can be appended to an `osmExtract`. */
+export function osmBlock({ nodes, ways, relations = [] }: SampleArea, { compressed = true } = {}): Buffer {
+  const strings = new Map([["", 0]]);
+  const index = (text: string): number => {
+    if (!strings.has(text)) strings.set(text, strings.size);
+    return strings.get(text) ?? 0;
+  };
   const tagged = (tags: Tags = {}): object => ({
-    keys: Object.keys(tags).map(index),
-    values: Object.values(tags).map(index),
+    keys: packed(Object.keys(tags).map(index)),
+    values: packed(Object.values(tags).map(index)),
   });
 
   const dense = {
     ids: differences(nodes.map(({ id }) => id)),
     lats: differences(nodes.map(({ lat }) => Math.round(lat * 1e7))),
     lngs: differences(nodes.map(({ lng }) => Math.round(lng * 1e7))),
-    tags: nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(index), 0]),
+    tags: packed(nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(index), 0])),
   };
   const groups = [
     { dense },
-    { ways: ways.map(({ id, nodes, tags }) => ({ id, refs: differences(nodes), ...tagged(tags) })) },
     {
-      relations: relations.map(({ id, outer, inner, tags }) => ({
-        id,
-        refs: differences([...outer, ...inner]),
-        roles: [...outer.map(() => index("outer")), ...inner.map(() => index("inner"))],
-        types: [...outer, ...inner].map(() => 1),
-        ...tagged(tags),
-      })),
+      ways: ways.map(({ id, nodes, tags }) =>
+        encode("Way", { id, refs: differences(nodes), ...tagged(tags) }),
+      ),
+    },
+    {
+      relations: relations.map(({ id, outer, inner, tags }) =>
+        encode("Relation", {
+          id,
+          refs: differences([...outer, ...inner]),
+          roles: packed([...outer.map(() => index("outer")), ...inner.map(() => index("inner"))]),
+          types: packed([...outer, ...inner].map(() => 1)),
+          ...tagged(tags),
+        }),
+      ),
     },
   ];
+  return frame("OSMData", encode("Block", { strings: { all: [...strings.keys()] }, groups }), compressed);
+}
+
+/** The bytes of an .osm.pbf file. Uncompressed, damage to it reaches the decoder and not just a checksum. */
+export function osmExtract(area: SampleArea, { compressed = true } = {}): Buffer {
   return Buffer.concat([
     frame("OSMHeader", encode("Header", { needs: ["OsmSchema-V0.6", "DenseNodes"] }), compressed),
-    frame("OSMData", encode("Block", { strings: { all: strings }, groups }), compressed),
+    osmBlock(area, { compressed }),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { inflateSync } from "node:zlib";
-import { ExtractError } from "./extract-error";
+import { DAMAGED, ExtractError } from "./extract-error";
 import { decodeOsm, type OsmMessages } from "./format";
 
 const FRAME_LENGTH_BYTES = 4;
@@ -11,9 +11,14 @@ const KNOWN_NEEDS = new Set(["OsmSchema-V0.6", "DenseNodes"]);
 const NOT_AN_EXTRACT =
   "This is not an OpenStreetMap extract in PBF format. Use a file that ends in .osm.pbf, not .osm, .bz2 or .zip.";
 const CUT_OFF = "The extract is cut off, as after an interrupted download. Download it again.";
-const DAMAGED = "The extract is damaged. Download it again.";
 
-function take(file: Buffer, start: number, length: number): Buffer {
+/** An extract's bytes, which need not be in memory. A `Buffer` will do. */
+export interface ExtractBytes {
+  length: number;
+  subarray(start: number, end: number): Buffer;
+}
+
+function take(file: ExtractBytes, start: number, length: number): Buffer {
   if (length < 0) throw new ExtractError(DAMAGED);
   if (start + length > file.length) throw new ExtractError(CUT_OFF);
   return file.subarray(start, start + length);
@@ -21,7 +26,7 @@ function take(file: Buffer, start: number, length: number): Buffer {
 
 function readFrame<Name extends "Header" | "Block">(
   name: Name,
-  file: Buffer,
+  file: ExtractBytes,
   start: number,
 ): { message: OsmMessages[Name]; end: number } {
   try {
@@ -44,7 +49,7 @@ function readFrame<Name extends "Header" | "Block">(
   }
 }
 
-export function readHeader(file: Buffer): { header: OsmMessages["Header"]; end: number } {
+export function readHeader(file: ExtractBytes): { header: OsmMessages["Header"]; end: number } {
   if (!file.subarray(0, 32).includes("OSMHeader")) throw new ExtractError(NOT_AN_EXTRACT);
   const { message: header, end } = readFrame("Header", file, 0);
   if (header.needs.some((need) => !KNOWN_NEEDS.has(need))) {
@@ -53,13 +58,7 @@ export function readHeader(file: Buffer): { header: OsmMessages["Header"]; end: 
   return { header, end };
 }
 
-export function* readBlocks(
-  file: Buffer,
-  start: number,
-): Generator<{ block: OsmMessages["Block"]; end: number }> {
-  for (let position = start; position < file.length;) {
-    const { message: block, end } = readFrame("Block", file, position);
-    yield { block, end };
-    position = end;
-  }
+export function readBlock(file: ExtractBytes, start: number): { block: OsmMessages["Block"]; end: number } {
+  const { message: block, end } = readFrame("Block", file, start);
+  return { block, end };
 }

@@ -1,65 +1,71 @@
-import type { Position } from "geojson";
-import type { OsmMessages, Tagged } from "./format";
+import { decodeOsm, type OsmMessages, type Tagged, unpack, unpackDifferences } from "./format";
 
 export type Tags = Partial<Record<string, string>>;
+export type Member = { id: number; inner: boolean };
+export type Block = OsmMessages["Block"];
 
-export type OsmElement =
-  | { type: "node"; id: number; tags: Tags; position: Position }
-  | { type: "way"; id: number; tags: Tags; nodeIds: number[] }
-  | { type: "relation"; tags: Tags; ways: { id: number; inner: boolean }[] };
-
-type Block = OsmMessages["Block"];
-type Dense = NonNullable<Block["groups"][number]["dense"]>;
+/** Tags are read on request, since few of a region's elements are wanted. */
+type ReadTags = () => Tags;
 
 export const NANODEGREES = 1e9;
 const WAY_MEMBER = 1;
 
-/** The format stores each number of a list as its difference from the one before. */
-function runningTotals(differences: number[]): number[] {
-  let total = 0;
-  return differences.map((difference) => (total += difference));
+function tagsOf({ strings }: Block, element: Tagged): Tags {
+  const values = unpack(element.values);
+  return Object.fromEntries(
+    unpack(element.keys).map((key, at) => [strings.all[key], strings.all[values[at] ?? 0]]),
+  );
 }
 
-function tagsOf({ strings }: Block, { keys, values }: Omit<Tagged, "id">): Tags {
-  return Object.fromEntries(keys.map((key, at) => [strings.all[key], strings.all[values[at] ?? 0]]));
-}
+/** `tags` is valid only during the visit. */
+export function forEachNode(
+  block: Block,
+  visit: (id: number, lng: number, lat: number, tags: ReadTags) => void,
+): void {
+  const { granularity, latOffset, lngOffset, strings } = block;
+  const degrees = (offset: number, steps = NaN): number => (offset + steps * granularity) / NANODEGREES;
 
-function positionOf({ granularity, latOffset, lngOffset }: Block, lat: number, lng: number): Position {
-  return [(lngOffset + lng * granularity) / NANODEGREES, (latOffset + lat * granularity) / NANODEGREES];
-}
-
-function* denseNodes(block: Block, dense: Dense): Generator<OsmElement> {
-  const lats = runningTotals(dense.lats);
-  const lngs = runningTotals(dense.lngs);
-  let cursor = 0;
-  for (const [at, id] of runningTotals(dense.ids).entries()) {
-    const keys: number[] = [];
-    const values: number[] = [];
-    // Each node's key and value pairs end with a zero.
-    for (let key = dense.tags[cursor++]; key; key = dense.tags[cursor++]) {
-      keys.push(key);
-      values.push(dense.tags[cursor++] ?? 0);
+  for (const { nodes, dense } of block.groups) {
+    for (const node of nodes) {
+      visit(node.id, degrees(lngOffset, node.lng), degrees(latOffset, node.lat), () => tagsOf(block, node));
     }
-    const position = positionOf(block, lats[at] ?? NaN, lngs[at] ?? NaN);
-    yield { type: "node", id, tags: tagsOf(block, { keys, values }), position };
+    if (!dense) continue;
+    const [lats, lngs] = [unpackDifferences(dense.lats), unpackDifferences(dense.lngs)];
+    // Each node's pairs of key and value end with a zero.
+    const pairs = unpack(dense.tags);
+    let cursor = 0;
+    const readTags = (): Tags => {
+      const tags: Tags = {};
+      for (let at = cursor; pairs[at]; at += 2) {
+        tags[strings.all[pairs[at] ?? 0] ?? ""] = strings.all[pairs[at + 1] ?? 0];
+      }
+      return tags;
+    };
+    unpackDifferences(dense.ids).forEach((id, at) => {
+      visit(id, degrees(lngOffset, lngs[at]), degrees(latOffset, lats[at]), readTags);
+      while (pairs[cursor]) cursor += 2;
+      cursor++;
+    });
   }
 }
 
-export function* elementsOf(block: Block): Generator<OsmElement> {
-  for (const { nodes, dense, ways, relations } of block.groups) {
-    if (dense) yield* denseNodes(block, dense);
-    for (const node of nodes) {
-      const position = positionOf(block, node.lat, node.lng);
-      yield { type: "node", id: node.id, tags: tagsOf(block, node), position };
-    }
-    for (const way of ways) {
-      yield { type: "way", id: way.id, tags: tagsOf(block, way), nodeIds: runningTotals(way.refs) };
-    }
-    for (const relation of relations) {
-      const members = runningTotals(relation.refs)
-        .map((id, at) => ({ id, inner: block.strings.all[relation.roles[at] ?? 0] === "inner" }))
-        .filter((_, at) => relation.types[at] === WAY_MEMBER);
-      yield { type: "relation", tags: tagsOf(block, relation), ways: members };
-    }
+export function forEachWay(
+  block: Block,
+  visit: (id: number, nodeIds: number[], tags: ReadTags) => void,
+): void {
+  for (const bytes of block.groups.flatMap(({ ways }) => ways)) {
+    const way = decodeOsm("Way", bytes);
+    visit(way.id, unpackDifferences(way.refs), () => tagsOf(block, way));
+  }
+}
+
+export function forEachRelation(block: Block, visit: (ways: Member[], tags: ReadTags) => void): void {
+  for (const bytes of block.groups.flatMap(({ relations }) => relations)) {
+    const relation = decodeOsm("Relation", bytes);
+    const [roles, types] = [unpack(relation.roles), unpack(relation.types)];
+    const ways = unpackDifferences(relation.refs)
+      .map((id, at) => ({ id, inner: block.strings.all[roles[at] ?? 0] === "inner" }))
+      .filter((_, at) => types[at] === WAY_MEMBER);
+    visit(ways, () => tagsOf(block, relation));
   }
 }

@@ -1,76 +1,46 @@
 import type { RoadKind } from "@watch/shared/contracts/map-page";
 import type { Position } from "geojson";
+import type { Member, Tags } from "../osm/elements";
+import { type Bounds, boundsOf, centreOf, contains, trimRing } from "./bounds";
 import { isRing, joinLines } from "./join-lines";
-import type { OsmElement, Tags } from "../osm/elements";
+import type { NodePositions } from "./node-positions";
+import { addToPlan, emptyPlan, type StreetPlan } from "./street-plan";
 import { areaLayer, houseLabel, isPlace, isWaterline, roadKind } from "./tags";
-import { addToPlan, boundsOf, centreOf, emptyPlan, type StreetPlan } from "./street-plan";
 
-const MERCATOR_LAT_LIMIT = 85;
-
-function isDrawable([lng = NaN, lat = NaN]: Position): boolean {
-  return Math.abs(lng) <= 180 && Math.abs(lat) <= MERCATOR_LAT_LIMIT;
-}
+/** Outlines are lists of node ids. */
+type Area = { tags: Tags; outers: number[][]; inners: number[][] };
 
 function holesOf(outer: Position[], inners: Position[][]): Position[][] {
-  const { west, south, east, north } = boundsOf(outer);
-  return inners.filter(
-    ([[lng = 0, lat = 0] = []]) => lng >= west && lng <= east && lat >= south && lat <= north,
-  );
+  const bounds = boundsOf(outer);
+  return inners.filter(([[lng = 0, lat = 0] = []]) => contains(bounds, lng, lat));
 }
 
-/** Collects an extract's elements, in any order, and turns those that a street map shows into a plan. */
+function isShownAsArea(tags: Tags): boolean {
+  return Boolean(areaLayer(tags) ?? houseLabel(tags));
+}
+
+/** Turns the elements that a street map shows into a plan. What reaches outside the area waits for its nodes. */
 export class PlanBuilder {
   private readonly plan = emptyPlan();
-  private readonly positions = new Map<number, Position>();
-  private readonly nodeIdsByWay = new Map<number, number[]>();
   private readonly roads = new Map<string, { kind: RoadKind; name?: string; lines: number[][] }>();
-  private readonly addressNodes: { position: Position; tags: Tags }[] = [];
-  private readonly addressesShown = new Set<string>();
   private readonly waterlines: number[][] = [];
-  private readonly areas: { tags: Tags; ways: { id: number; inner: boolean }[] }[] = [];
+  private readonly waitingAreas: Area[] = [];
+  private readonly multipolygons: { tags: Tags; ways: Member[] }[] = [];
+  private readonly memberWays = new Map<number, number[]>();
+  private readonly addressesShown = new Set<string>();
 
-  add(element: OsmElement): void {
-    if (element.type === "node") this.addNode(element.id, element.position, element.tags);
-    else if (element.type === "way") this.addWay(element.id, element.nodeIds, element.tags);
-    else if (element.tags.type === "multipolygon") this.addArea(element.tags, element.ways);
-  }
+  constructor(
+    private readonly positions: NodePositions,
+    private readonly area: Bounds,
+  ) {}
 
-  finish(): StreetPlan {
-    // A street is mapped in many short pieces, and its name only fits along the whole.
-    for (const { kind, name, lines } of this.roads.values()) {
-      for (const coordinates of this.knownStretches(name ? joinLines(lines) : lines)) {
-        addToPlan(this.plan, "roads", { type: "LineString", coordinates }, name ? { kind, name } : { kind });
-      }
-    }
-    for (const coordinates of this.knownStretches(this.waterlines)) {
-      addToPlan(this.plan, "waterways", { type: "LineString", coordinates });
-    }
-    for (const { tags, ways } of this.areas) {
-      const layer = areaLayer(tags);
-      const outers = this.rings(ways.filter(({ inner }) => !inner));
-      const inners = this.rings(ways.filter(({ inner }) => inner));
-      if (!outers[0]) continue;
-      const coordinates = outers.map((outer) => [outer, ...holesOf(outer, inners)]);
-      if (layer) addToPlan(this.plan, layer, { type: "MultiPolygon", coordinates });
-      this.addAddress(centreOf(boundsOf(outers[0])), tags);
-    }
-    for (const { position, tags } of this.addressNodes) this.addAddress(position, tags);
-    return this.plan;
-  }
-
-  private addNode(id: number, position: Position, tags: Tags): void {
-    if (!isDrawable(position)) return;
-    this.positions.set(id, position);
-    if (houseLabel(tags)) this.addressNodes.push({ position, tags });
-    if (isPlace(tags) && tags.name) {
-      addToPlan(this.plan, "places", { type: "Point", coordinates: position }, { name: tags.name });
-    }
-  }
-
-  private addWay(id: number, nodeIds: number[], tags: Tags): void {
-    this.nodeIdsByWay.set(id, nodeIds);
+  addWay(nodeIds: number[], tags: Tags): void {
     if (isWaterline(tags)) this.waterlines.push(nodeIds);
-    this.addArea(tags, [{ id, inner: false }]);
+    if (isShownAsArea(tags)) {
+      const area = { tags, outers: [nodeIds], inners: [] };
+      if (nodeIds.every((id) => this.positions.has(id))) this.drawArea(area);
+      else this.waitingAreas.push(area);
+    }
 
     const kind = roadKind(tags);
     if (!kind || tags.area === "yes") return;
@@ -80,39 +50,90 @@ export class PlanBuilder {
     this.roads.set(key, road);
   }
 
-  private addArea(tags: Tags, ways: { id: number; inner: boolean }[]): void {
-    if (areaLayer(tags) ?? houseLabel(tags)) this.areas.push({ tags, ways });
+  addRelation(ways: Member[], tags: Tags): void {
+    if (tags.type !== "multipolygon" || !isShownAsArea(tags)) return;
+    this.multipolygons.push({ tags, ways });
+    for (const { id } of ways) this.memberWays.set(id, []);
+  }
+
+  /** After the relations, every way is offered again, since an outline's pieces may lie anywhere. */
+  offerMemberWay(id: number, nodeIds: number[]): void {
+    if (this.memberWays.has(id)) this.memberWays.set(id, nodeIds);
+  }
+
+  /** The lines whose nodes must all have been looked for before `finish`. */
+  *unfinishedLines(): Generator<number[]> {
+    for (const { lines } of this.roads.values()) yield* lines;
+    for (const { outers } of this.waitingAreas) yield* outers;
+    yield* this.waterlines;
+    yield* this.memberWays.values();
+  }
+
+  /** Comes after the ways, so that a house number is placed on its building where it has one. */
+  addNode(position: Position, tags: Tags): void {
+    this.addAddress(position, tags);
+    if (isPlace(tags) && tags.name) {
+      addToPlan(this.plan, "places", { type: "Point", coordinates: position }, { name: tags.name });
+    }
+  }
+
+  finish(): StreetPlan {
+    // A street is mapped in many short pieces, and its name only fits along the whole.
+    for (const { kind, name, lines } of this.roads.values()) {
+      for (const line of name ? joinLines(lines) : lines) {
+        for (const coordinates of this.knownStretches(line)) {
+          addToPlan(this.plan, "roads", { type: "LineString", coordinates }, { kind, name });
+        }
+      }
+    }
+    for (const coordinates of this.waterlines.flatMap((line) => this.knownStretches(line))) {
+      addToPlan(this.plan, "waterways", { type: "LineString", coordinates });
+    }
+    for (const area of this.waitingAreas) this.drawArea(area);
+    for (const { tags, ways } of this.multipolygons) {
+      const lines = (inner: boolean): number[][] =>
+        ways.filter((way) => way.inner === inner).map(({ id }) => this.memberWays.get(id) ?? []);
+      this.drawArea({ tags, outers: lines(false), inners: lines(true) });
+    }
+    return this.plan;
+  }
+
+  private drawArea(area: Area): void {
+    const [outers, inners] = [this.rings(area.outers), this.rings(area.inners)];
+    if (!outers[0]) return;
+    const layer = areaLayer(area.tags);
+    const coordinates = outers.map((outer) => [outer, ...holesOf(outer, inners)]);
+    if (layer) addToPlan(this.plan, layer, { type: "MultiPolygon", coordinates });
+    this.addAddress(centreOf(boundsOf(outers[0])), area.tags);
   }
 
   /** Every shop in a building repeats its address, which is shown once. */
   private addAddress(coordinates: Position, tags: Tags): void {
     const name = houseLabel(tags);
+    if (!name) return;
     const vicinity = coordinates.map((degrees) => degrees.toFixed(2));
     const key = JSON.stringify([name, tags["addr:street"] ?? coordinates, vicinity]);
-    if (!name || this.addressesShown.has(key)) return;
+    if (this.addressesShown.has(key)) return;
     this.addressesShown.add(key);
     addToPlan(this.plan, "addresses", { type: "Point", coordinates }, { name });
   }
 
   /** A clipped extract lacks some nodes. Lines break there, since bridging the gap would invent a street. */
-  private knownStretches(lines: number[][]): Position[][] {
-    const stretches: Position[][] = [];
-    for (const line of lines) {
-      stretches.push([]);
-      for (const id of line) {
-        const position = this.positions.get(id);
-        if (position) stretches.at(-1)?.push(position);
-        else stretches.push([]);
-      }
+  private knownStretches(line: number[]): Position[][] {
+    const stretches: Position[][] = [[]];
+    for (const id of line) {
+      const position = this.positions.get(id);
+      if (position) stretches.at(-1)?.push(position);
+      else stretches.push([]);
     }
     return stretches.filter((stretch) => stretch.length > 1);
   }
 
-  private rings(ways: { id: number }[]): Position[][] {
-    const lines = ways.map(({ id }) => this.nodeIdsByWay.get(id)).filter((line) => line !== undefined);
-    const whole = joinLines(lines).filter(
-      (line) => isRing(line) && line.every((id) => this.positions.has(id)),
-    );
-    return this.knownStretches(whole);
+  private rings(lines: number[][]): Position[][] {
+    return joinLines(lines)
+      .filter((line) => isRing(line))
+      .flatMap((ring) => this.knownStretches(ring).filter(({ length }) => length === ring.length))
+      .map((ring) => trimRing(ring, this.area))
+      .filter(({ length }) => length > 3);
   }
 }

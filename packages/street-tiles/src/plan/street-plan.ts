@@ -1,37 +1,40 @@
 import type { RoadKind, StreetLayer } from "@watch/shared/contracts/map-page";
-import type { Feature, Geometry, Position } from "geojson";
+import type { Feature, LineString, MultiPolygon, Point, Polygon, Position } from "geojson";
+import { type Bounds, boundsOf } from "./bounds";
 
-export type Bounds = { west: number; south: number; east: number; north: number };
-
+export type Shape = Point | LineString | Polygon | MultiPolygon;
 export type PlanProperties = { name?: string; kind?: RoadKind };
 
+/** The geometry is kept as JSON, which takes a fraction of the memory of its nested arrays. */
+export type PlanItem = Bounds & PlanProperties & { geometry: string };
+
 /** Everything that the map draws, before it is cut into tiles. */
-export type StreetPlan = Record<StreetLayer, Feature<Geometry, PlanProperties>[]>;
+export type StreetPlan = Record<StreetLayer, PlanItem[]>;
 
 export function emptyPlan(): StreetPlan {
   return { green: [], water: [], waterways: [], buildings: [], roads: [], addresses: [], places: [] };
 }
 
+function positionsOf({ type, coordinates }: Shape): Position[] {
+  if (type === "Point") return [coordinates];
+  if (type === "LineString") return coordinates;
+  return type === "Polygon" ? coordinates.flat() : coordinates.flat(2);
+}
+
 export function addToPlan(
   plan: StreetPlan,
   layer: StreetLayer,
-  geometry: Geometry,
-  properties: PlanProperties = {},
+  shape: Shape,
+  { name, kind }: PlanProperties = {},
 ): void {
-  plan[layer].push({ type: "Feature", geometry, properties });
+  const { west, south, east, north } = boundsOf(positionsOf(shape));
+  plan[layer].push({ west, south, east, north, name, kind, geometry: JSON.stringify(shape) });
 }
 
-export function boundsOf(positions: Position[]): Bounds {
-  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const [lng = 0, lat = 0] of positions) {
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.east = Math.max(bounds.east, lng);
-    bounds.north = Math.max(bounds.north, lat);
-  }
-  return bounds;
-}
-
-export function centreOf({ west, south, east, north }: Bounds): [lng: number, lat: number] {
-  return [(west + east) / 2, (south + north) / 2];
+export function featureOf({ name, kind, geometry }: PlanItem): Feature<Shape, PlanProperties> {
+  return {
+    type: "Feature",
+    geometry: JSON.parse(geometry) as Shape,
+    properties: { ...(name && { name }), ...(kind && { kind }) },
+  };
 }

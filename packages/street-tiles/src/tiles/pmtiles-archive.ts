@@ -3,7 +3,7 @@ import { STREET_ZOOMS } from "@watch/shared/contracts/map-page";
 import { Compression, TileType } from "pmtiles";
 import protobuf from "protobufjs";
 import type { Tile } from "./cut-tiles";
-import { type Bounds, centreOf } from "../plan/street-plan";
+import { type Bounds, centreOf } from "../plan/bounds";
 
 // Version 3 of the format: https://github.com/protomaps/PMTiles/blob/main/spec/v3/spec.md
 const HEADER_BYTES = 127;

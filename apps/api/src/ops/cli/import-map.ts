@@ -1,8 +1,17 @@
-import type { Settings } from "#platform/settings";
-import { importStreetMap } from "#features/map/import-street-map";
+import { makeStreetMap } from "@watch/street-tiles/make-street-map";
+import { parseCut } from "@watch/street-tiles/parse-cut";
+import { replaceStreetFile, streetFilePath } from "#features/map/street-file";
 
-export async function importMap({ dataDir }: Settings, extractPath: string): Promise<void> {
-  const map = await importStreetMap({ extractPath, dataDir, onProgress: console.log });
-  console.log(`The map now has ${map.streetNames} named streets and ${map.houseNumbers} house numbers.`);
-  console.log(`Saved ${map.path} (${(map.bytes / 1e6).toFixed(1)} MB). The server needs no restart.`);
+/** If the extract is refused, the present map stays. */
+export async function importMap(
+  dataDir: string,
+  extractPath: string,
+  area: { centre?: string; radius?: string },
+  print: (line: string) => void = console.log,
+): Promise<void> {
+  const map = makeStreetMap(extractPath, { cut: parseCut(area), onProgress: print });
+  await replaceStreetFile(dataDir, map.archive);
+  const megabytes = (map.archive.length / 1e6).toFixed(1);
+  print(`The map now has ${map.streetNames} named streets and ${map.houseNumbers} house numbers.`);
+  print(`Saved ${streetFilePath(dataDir)} (${megabytes} MB). The server needs no restart.`);
 }
