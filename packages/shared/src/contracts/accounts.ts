@@ -16,7 +16,8 @@ export type HomeAddress = z.output<typeof homeAddress>;
 /** The caller's own account: the only shape that pairs a person with their e-mail address. */
 export const me = z.object({
   id: ids.user,
-  email: z.string(),
+  /** Null for someone who came in with a paper invitation, until they add one. */
+  email: z.string().nullable(),
   /** Null until the profile is set up. */
   displayName: z.string().nullable(),
   areaLabel: z.string().nullable(),

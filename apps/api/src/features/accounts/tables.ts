@@ -9,7 +9,8 @@ import { timestampColumn } from "#platform/db/columns";
  */
 export const users = pgTable("users", {
   id: uuid().$type<UserId>().primaryKey().defaultRandom(),
-  email: text().notNull().unique(),
+  /** Null for someone who came in with a paper invitation, until they add one. */
+  email: text().unique(),
   displayName: text().notNull().default(""),
   areaLabel: text(),
   photoUrl: text(),

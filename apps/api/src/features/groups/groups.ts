@@ -15,6 +15,7 @@ import { inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { aboutGroup, invalidateForCoordinators, invalidateForMembers } from "./audience";
 import { randomJoinCode } from "./codes";
+import { startsEstablished } from "./established";
 import { enterGroup } from "./gate";
 import { addMembership } from "./membership";
 import { setPinnedNotice } from "./pinned-notice";
@@ -43,6 +44,7 @@ export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): 
             description,
             rules,
             inviteCode: randomJoinCode(),
+            established: await startsEstablished(tx, userId),
             createdBy: userId,
             createdAt: tx.now,
           })

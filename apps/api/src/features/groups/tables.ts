@@ -16,6 +16,8 @@ export const groups = pgTable(
     emergencyInstructions: text().notNull().default(""),
     inviteCode: text().notNull().unique(),
     archived: boolean().notNull().default(false),
+    /** Trusted with the server's mail: see `established.ts`. */
+    established: boolean().notNull().default(false),
     approvalRequired: boolean().notNull().default(false),
     firstStepsHidden: boolean().notNull().default(false),
     pinnedNotice: text(),

@@ -49,7 +49,7 @@ async function send(runtime: Runtime, mailing: Mailing): Promise<boolean> {
     .from(users)
     .where(eq(users.id, mailing.userId));
   const notification = await upToDate(runtime, mailing.notification);
-  if (!user || !notification) return false;
+  if (!user?.email || !notification) return false;
   if ((await listRecipients(runtime, notification, [mailing.userId])).length === 0) return false;
   return (
     (await runtime.mailer.send({ to: user.email, ...compose(runtime, notification, mailing.userId) })) ===
