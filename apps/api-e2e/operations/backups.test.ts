@@ -105,7 +105,7 @@ test("a week of daily backups is kept, and one of them replaces a damaged databa
   for (const name of ["daily-2030-05-01.tar", "daily-2030-05-02.tar", "mine.tar"])
     writeFileSync(join(folder, name), "");
   mkdirSync(join(folder, "daily-2030-05-01-photos"));
-  await keepDailyBackups(dataDir, new Date("2030-05-08T03:00Z"), createLog({ write: () => {} }));
+  await keepDailyBackups({ dataDir }, new Date("2030-05-08T03:00Z"), createLog({ write: () => {} }));
   expect(readdirSync(folder).toSorted()).toEqual([
     "daily-2030-05-02.tar",
     "daily-2030-05-08-photos",
@@ -158,4 +158,21 @@ test.skipIf(!postgres)("a restored database has the keys and indexes of a new on
     return (await administer(env.DATABASE_URL, keys)).rows;
   };
   expect(await keysOf(restored)).toEqual(await keysOf(fresh));
+});
+
+test.skipIf(!postgres)("a daily backup of PostgreSQL can be restored", async () => {
+  const source = await (await install({ postgresUrl: postgres.url })).start();
+  const { bo, group } = await street(source);
+  const { DATA_DIR: dataDir, DATABASE_URL: databaseUrl } = source.env;
+  await keepDailyBackups(
+    { dataDir, databaseUrl },
+    new Date("2030-05-08T03:00Z"),
+    createLog({ write: () => {} }),
+  );
+  await source.stop();
+  const daily = join(dataDir, "backups/daily-2030-05-08.tar");
+  const target = await install({ postgresUrl: postgres.url, env: { PORT: source.env.PORT } });
+  expect(await target.run(["restore", daily])).toEqual(succeeded("Restored"));
+  await target.start();
+  expect(await ok(bo.get(`/groups/${group.id}`))).toMatchObject({ name: group.name });
 });

@@ -70,21 +70,26 @@ test("nobody but the owner can read the data", () => {
   expect(paths.filter((path) => statSync(path).mode & 0o077)).toEqual([]);
 });
 
-test("on the embedded database, a coordinator is appointed once the server has stopped", async () => {
+test("on the embedded database, a coordinator is appointed while the server runs, also after a crash", async () => {
   const appoint = (name) => watch.run(["appoint-coordinator", bo.email.toUpperCase(), name]);
-  expect(await appoint(group.name)).toEqual({
-    status: 1,
-    output: expect.stringContaining("Stop the server"),
-  });
-  await listen(anna);
-  expect(await watch.stop()).toBe(0);
+  await watch.stop("SIGKILL");
+  await watch.start();
+  const phone = await listen(bo);
   expect(await appoint("Birch")).toEqual({ status: 1, output: expect.stringContaining(group.id) });
   expect(await appoint(group.name)).toEqual({
     status: 0,
     output: expect.stringContaining("Bo is now a coordinator"),
   });
+  await phone.waitFor("notice:new", ({ body }) => body.includes("now a coordinator"));
+});
+
+test("on the embedded database, a coordinator is appointed with the server stopped", async () => {
+  const dee = await signUp(watch, "Dee");
+  await listen(anna);
+  expect(await watch.stop()).toBe(0);
+  expect((await watch.run(["appoint-coordinator", dee.email, group.name])).status).toBe(0);
   await watch.start();
-  expect(await ok(bo.get(`/groups/${group.id}`))).toMatchObject({ role: "coordinator" });
+  expect(await ok(dee.get(`/groups/${group.id}`))).toMatchObject({ role: "coordinator" });
 });
 
 test.skipIf(!postgres)(

@@ -37,6 +37,7 @@ import { failingChannels } from "./features/notifications/channels/channels";
 import { deleteOldNotifications, notificationJobs } from "./features/notifications/dispatch";
 import { notificationRoutes } from "./features/notifications/routes";
 import { chatRoutes, sendMessageCommand } from "./features/chat/routes";
+import { operatorMail } from "./platform/operator-mail";
 import type { Chore } from "./platform/outbox/chores";
 import type { Job } from "./platform/outbox/jobs";
 import { accountRoutes } from "./features/accounts/routes";
@@ -97,7 +98,13 @@ export const routes: Route[] = [
 
 export const socketCommands: SocketCommand[] = [sendMessageCommand];
 
-export const jobs: Job[] = [mailSignInCode, mailInvitation, refreshEndedAlerts, ...notificationJobs];
+export const jobs: Job[] = [
+  operatorMail,
+  mailSignInCode,
+  mailInvitation,
+  refreshEndedAlerts,
+  ...notificationJobs,
+];
 
 export const chores: Chore[] = [
   deleteExpiredCodes,

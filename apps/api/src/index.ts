@@ -66,7 +66,7 @@ program
   .argument("<address>", "the e-mail address that they sign in with")
   .argument("<group>", "the group's name or id")
   .action(async (address: string, group: string) =>
-    (await import("./ops/cli/appoint-coordinator")).appoint(settings(), address, group),
+    (await import("./ops/cli/run-task")).runTask(settings(), "appoint-coordinator", [address, group]),
   );
 
 try {

@@ -2,8 +2,12 @@ import { existsSync } from "node:fs";
 import { mkdir, readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 import { addDays, addHours } from "date-fns";
+import { random } from "es-toolkit";
 import type { Logger } from "pino";
-import { createBackup, WORK_FOLDER_PREFIX } from "./create-backup";
+import type { Settings } from "#platform/settings";
+import { type BackupJob, createBackup, WORK_FOLDER_PREFIX } from "./create-backup";
+
+type Source = Pick<BackupJob, "dataDir" | "databaseUrl">;
 
 const DAYS_KEPT = 7;
 const CHECK_EVERY_MS = 3_600_000;
@@ -16,6 +20,10 @@ export function backupsFolder(dataDir: string): string {
   return join(dataDir, "backups");
 }
 
+export function backupSource({ dataDir, database }: Settings): Source {
+  return { dataDir, databaseUrl: database.kind === "postgres" ? database.url : undefined };
+}
+
 async function hasExpired(folder: string, name: string, now: Date): Promise<boolean> {
   if (name.startsWith(WORK_FOLDER_PREFIX)) return addHours((await stat(join(folder, name))).mtime, 12) < now;
   const day = DATED_NAME.exec(name)?.[1];
@@ -23,12 +31,12 @@ async function hasExpired(folder: string, name: string, now: Date): Promise<bool
 }
 
 /** Makes today's backup unless it exists, and only then deletes those that are a week old. */
-export async function keepDailyBackups(dataDir: string, now: Date, log: Logger): Promise<void> {
-  const folder = backupsFolder(dataDir);
+export async function keepDailyBackups(source: Source, now: Date, log: Logger): Promise<void> {
+  const folder = backupsFolder(source.dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const file = join(folder, `daily-${now.toISOString().slice(0, 10)}.tar`);
   if (!existsSync(file)) {
-    await createBackup({ dataDir, databaseUrl: undefined, file, progress: () => {}, log }, "beside");
+    await createBackup({ ...source, file, progress: () => {}, log }, "beside");
     log.info({ file }, "daily backup made");
   }
   for (const name of await readdir(folder)) {
@@ -37,16 +45,29 @@ export async function keepDailyBackups(dataDir: string, now: Date, log: Logger):
 }
 
 /** Returns the function that stops them. */
-export function startDailyBackups(dataDir: string, log: Logger): () => Promise<void> {
+export function startDailyBackups(
+  source: Source,
+  log: Logger,
+  onFailure: (error: unknown) => void,
+): () => Promise<void> {
   let round = Promise.resolve();
-  const check = (): void => {
-    round = round
-      .then(() => keepDailyBackups(dataDir, new Date(), log))
-      .catch((error: unknown) => log.error({ err: error }, "daily backup failed; trying again in an hour"));
+  let timer: NodeJS.Timeout | undefined;
+  const checkIn = (ms: number): void => {
+    // At random, so that servers that started together do not make the same backup at once.
+    timer = setTimeout(check, ms + random(FIRST_CHECK_MS));
   };
-  const timers = [setTimeout(check, FIRST_CHECK_MS), setInterval(check, CHECK_EVERY_MS)];
+  function check(): void {
+    checkIn(CHECK_EVERY_MS);
+    round = round
+      .then(() => keepDailyBackups(source, new Date(), log))
+      .catch((error: unknown) => {
+        log.error({ err: error }, "daily backup failed; trying again in an hour");
+        onFailure(error);
+      });
+  }
+  checkIn(FIRST_CHECK_MS);
   return () => {
-    timers.forEach((timer) => clearTimeout(timer));
+    clearTimeout(timer);
     return round;
   };
 }

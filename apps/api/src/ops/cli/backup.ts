@@ -1,12 +1,13 @@
 import { statSync } from "node:fs";
 import { type BackupJob, createBackup } from "#ops/backups/create-backup";
+import { backupSource } from "#ops/backups/daily-backups";
 import { restoreBackup } from "#ops/backups/restore-backup";
 import type { Settings } from "#platform/settings";
 import { createLog } from "#platform/log";
+import { actAsOwnerOf } from "./act-as-owner";
 
-function jobFor({ dataDir, database }: Settings, file: string): BackupJob {
-  const databaseUrl = database.kind === "postgres" ? database.url : undefined;
-  return { dataDir, databaseUrl, file, progress: (step) => console.log(`${step}…`), log: createLog() };
+function jobFor(settings: Settings, file: string): BackupJob {
+  return { ...backupSource(settings), file, progress: (step) => console.log(`${step}…`), log: createLog() };
 }
 
 export async function backup(settings: Settings, file: string): Promise<void> {
@@ -22,6 +23,7 @@ export async function restore(
   file: string,
   options: { replace: boolean },
 ): Promise<void> {
+  actAsOwnerOf(settings.dataDir);
   const { madeAt, missingPhotos } = await restoreBackup(jobFor(settings, file), options);
   console.log(`Restored the backup of ${madeAt.toUTCString()}. No mail or alert will be sent again.
 Everything done since then is undone. Removals of members, deletions of accounts and sign-outs
