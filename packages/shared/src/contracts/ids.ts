@@ -15,6 +15,7 @@ export const ids = {
   reply: anyId.brand<"reply", "inout">(),
   report: anyId.brand<"report", "inout">(),
   comment: anyId.brand<"comment", "inout">(),
+  complaint: anyId.brand<"complaint", "inout">(),
   alarm: anyId.brand<"alarm", "inout">(),
   conversation: anyId.brand<"conversation", "inout">(),
   message: anyId.brand<"message", "inout">(),
@@ -38,6 +39,7 @@ export type AlertId = Id<"alert">;
 export type ReplyId = Id<"reply">;
 export type ReportId = Id<"report">;
 export type CommentId = Id<"comment">;
+export type ComplaintId = Id<"complaint">;
 export type AlarmId = Id<"alarm">;
 export type ConversationId = Id<"conversation">;
 export type MessageId = Id<"message">;
@@ -58,8 +60,10 @@ export function groupChatId(groupId: GroupId): ConversationId {
 export interface IdAfterSegment {
   "alarm-notices": AlarmId;
   alerts: AlertId;
+  blocks: UserId;
   checklists: ChecklistId;
   comments: CommentId;
+  complaints: ComplaintId;
   conversations: ConversationId;
   events: EventId;
   groups: GroupId;

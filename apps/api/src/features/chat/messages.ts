@@ -19,7 +19,7 @@ import { moveReadSeq, readersOf, viewChat } from "./access";
 import { chatMessages } from "./tables";
 
 export function presentMessage(
-  message: typeof chatMessages.$inferSelect,
+  message: Omit<typeof chatMessages.$inferSelect, "withheldFrom">,
   author: { displayName: string | null; photoUrl: string | null },
 ): ChatMessage {
   return {

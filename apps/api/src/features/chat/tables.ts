@@ -48,6 +48,8 @@ export const chatMessages = pgTable(
       .$type<UserId>()
       .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
+    /** In a direct chat, those who shared no group with the author when it was written. */
+    withheldFrom: uuid().$type<UserId>().array().notNull().default([]),
     createdAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.conversationId, table.seq), index().on(table.authorId)],

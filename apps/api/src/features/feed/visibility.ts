@@ -1,7 +1,9 @@
 import { type SQL, sql } from "drizzle-orm";
 import { memberships } from "#features/groups/tables";
+import { alertNotBlocked } from "#features/blocks/conditions";
 import { feedEntries } from "./tables";
 
 /** Joins feed entries to the memberships that may see them. */
 export const entryReachesMember: SQL = sql`${memberships.groupId} = ${feedEntries.groupId}
-  and (${feedEntries.audienceSeq} is null or ${memberships.joinedSeq} < ${feedEntries.audienceSeq})`;
+  and (${feedEntries.audienceSeq} is null or ${memberships.joinedSeq} < ${feedEntries.audienceSeq})
+  and ${alertNotBlocked(feedEntries.authorId, memberships.userId, sql`${feedEntries.type} = 'alert'`)}`;

@@ -19,6 +19,8 @@ export const groups = pgTable(
     /** Trusted with the server's mail: see `established.ts`. */
     established: boolean().notNull().default(false),
     approvalRequired: boolean().notNull().default(false),
+    /** False lets only coordinators write in the chat. */
+    chatOpen: boolean().notNull().default(true),
     firstStepsHidden: boolean().notNull().default(false),
     pinnedNotice: text(),
     /** New with each notice, so that having read one does not count for the next. */
@@ -66,6 +68,8 @@ export const memberships = pgTable(
     addressOrder: bytewiseText().notNull(),
     addressSearch: text().notNull(),
     readPinnedNoticeId: uuid("read_pin_id").$type<PinnedNoticeId>(),
+    /** Until then they cannot post in the group. Their alerts still go. */
+    pausedUntil: timestampColumn(),
     joinedAt: timestampColumn().notNull(),
     joinedSeq: seq().notNull(),
     feedReadSeq: seq().notNull(),

@@ -1,23 +1,31 @@
 import type { UserId } from "@watch/shared/contracts/ids";
-import { notificationFacts } from "@watch/shared/rules/notification-kinds";
-import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { notificationFacts, type NotificationKind } from "@watch/shared/rules/notification-kinds";
+import { inArray, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { uuidArray } from "#platform/db/columns";
 import type { Runtime } from "#platform/runtime";
+import { alertNotBlocked } from "#features/blocks/conditions";
 import { type AuthoredData, groupIdsOf, type Notification } from "./notification";
 
 type Source = Pick<Runtime, "db" | "hooks">;
 
 /** The columns of a stored notification, or the same values of a queued one. */
-type RuleInput = Record<"kind" | "subjectId" | "groupIds" | "audienceSeq", SQLWrapper>;
+type RuleInput = Record<"kind" | "authorId" | "subjectId" | "groupIds" | "audienceSeq", SQLWrapper>;
+
+/** The group's own business, which no block stops: its absence would give the block away. */
+const groupBusiness: NotificationKind[] = ["member_joined", "join_requested", "notice_pinned"];
 
 /** The one rule for who should still be told. Every channel asks it, at delivery and at replay. */
 export function shouldBeTold(
   { db, hooks }: Source,
   userId: SQLWrapper,
-  { kind, subjectId, groupIds, audienceSeq }: RuleInput,
+  { kind, authorId, subjectId, groupIds, audienceSeq }: RuleInput,
 ): SQL {
   const { groups, alerts } = hooks.notifications;
-  return sql`case ${kind}
+  const passesBlocks = or(
+    inArray(kind, groupBusiness),
+    alertNotBlocked(authorId, userId, sql`starts_with(${kind}, 'alert_')`),
+  );
+  return sql`${passesBlocks} and case ${kind}
     when 'alert_active' then ${alerts.isOpenFor(db, userId, subjectId)}
     when 'alert_ended' then ${alerts.reaches(db, userId, subjectId)}
     else cardinality(${groupIds}) = 0 or ${groups.isMemberSince(userId, groupIds, audienceSeq)} end`;
@@ -40,6 +48,7 @@ export async function listRecipients(
 ): Promise<UserId[]> {
   const rule = shouldBeTold(source, sql`candidate.id`, {
     kind: sql`${notification.kind}::text`,
+    authorId: sql`${notification.authorId}::uuid`,
     subjectId: sql`${notificationFacts(notification).subjectId}::uuid`,
     groupIds: uuidArray(groupIdsOf(notification.audience)),
     audienceSeq: sql`${notification.audienceSeq}::bigint`,

@@ -1,4 +1,4 @@
-import type { CommentId, ReportId, UserId } from "@watch/shared/contracts/ids";
+import type { CommentId, GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { ReportCategory, ReportStatus } from "@watch/shared/contracts/reports";
 import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { seq, timestampColumn } from "#platform/db/columns";
@@ -37,6 +37,8 @@ export const reportComments = pgTable(
       .$type<UserId>()
       .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
+    /** Those of the report's groups that its writer was in. Only they and the report's author read it. */
+    groupIds: uuid().$type<GroupId>().array().notNull().default([]),
     seq: seq().notNull(),
     createdAt: timestampColumn().notNull(),
   },
