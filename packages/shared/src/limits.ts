@@ -24,6 +24,8 @@ export const sizes = {
   emergencyInstructions: 1000,
   pinnedNotice: 1000,
   addressLabel: 160,
+  sectionName: 60,
+  sectionsPerGroup: 200,
   memberSearch: 100,
   groupsPerPerson: 100,
   membersPerGroup: 10_000,

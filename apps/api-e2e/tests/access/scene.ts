@@ -83,6 +83,7 @@ export async function buildScene(server, archived, fillGroup = async (_groupId) 
   const line = await sendMessage(server.runtime, author.id, { conversationId: group.id, text: secret });
   const { pin } = await ok(coordinator.patch(inGroup, { approvalRequired: true, pinnedNotice: secret }));
   await ok(pending.post("/groups/join", { code: group.inviteCode, addressLabel: "Mill Road 1" }));
+  const section = await ok(coordinator.post(`${inGroup}/sections`, { name: "A" }));
   const invitee = newEmail();
   await ok(coordinator.post(`${inGroup}/invites`, { id: randomUUID(), people: [{ email: invitee }] }));
   const [invitation] = (await ok(coordinator.get(`${inGroup}/invites`))).items;
@@ -98,6 +99,7 @@ export async function buildScene(server, archived, fillGroup = async (_groupId) 
     inGroup,
     line,
     pin,
+    section,
     invitee,
     invitation,
   };

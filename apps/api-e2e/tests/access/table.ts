@@ -115,6 +115,22 @@ export const accessTable = {
     spoils,
   ),
 
+  "GET /groups/{id}/sections": always(members, (s) => [`${s.inGroup}/sections`]),
+  "POST /groups/{id}/sections": whileLive(coordinator, (s) => [`${s.inGroup}/sections`, { name: "B" }]),
+  "POST /groups/{id}/sections/assign": whileLive(coordinator, (s) => [
+    `${s.inGroup}/sections/assign`,
+    { sectionId: null, userIds: [s.bystander.id] },
+  ]),
+  "PATCH /groups/{id}/sections/{sectionId}": whileLive(coordinator, (s) => [
+    `${s.inGroup}/sections/${s.section.id}`,
+    { name: "A" },
+  ]),
+  "DELETE /groups/{id}/sections/{sectionId}": whileLive(
+    coordinator,
+    (s) => [`${s.inGroup}/sections/${s.section.id}`],
+    spoils,
+  ),
+
   "GET /groups/{id}/invites": always(coordinator, (s) => [`${s.inGroup}/invites`]),
   "GET /groups/{id}/invites/counts": always(coordinator, (s) => [`${s.inGroup}/invites/counts`]),
   "POST /groups/{id}/invites/preview": whileLive(coordinator, (s) => [

@@ -9,7 +9,11 @@ import { pageOf, pageQuery } from "./page";
 export const lastReach = z.enum(["app", "mail", "missed", "untested"]);
 export type LastReach = z.output<typeof lastReach>;
 
-export const rosterEntry = member.extend({ addressLabel: z.string().nullable(), lastReach });
+export const rosterEntry = member.extend({
+  addressLabel: z.string().nullable(),
+  sectionId: ids.section.nullable(),
+  lastReach,
+});
 export type RosterEntry = z.output<typeof rosterEntry>;
 
 export const rosterOrder = z.enum(["name", "address", "newest"]);
@@ -17,12 +21,15 @@ export type RosterOrder = z.output<typeof rosterOrder>;
 
 export const rosterQuery = memberQuery.extend({
   order: rosterOrder.default("name"),
+  sectionId: ids.section.or(z.literal("none")).optional(),
   /** `missed`: the last alert did not reach their app. */
   only: z.enum(["coordinators", "missed"]).optional(),
 });
 export type RosterQuery = z.output<typeof rosterQuery>;
 
-export const memberChange = z.object({ role: groupRole, addressLabel: addressLabel.nullable() }).partial();
+export const memberChange = z
+  .object({ role: groupRole, addressLabel: addressLabel.nullable(), sectionId: ids.section.nullable() })
+  .partial();
 export type MemberChange = z.output<typeof memberChange>;
 
 export const removalOptions = z.object({
@@ -83,6 +90,9 @@ export const adminAction = z.enum([
   "coordinator_left",
   "appointed",
   "relabelled",
+  "sections_changed",
+  "section_set",
+  "list_applied",
   "removed",
   "moved_out",
   "allowed_back",
@@ -142,7 +152,7 @@ export const groupAdminApi = {
     path: "/groups/:id/members/:userId",
     summary: "Change a member's role or address label",
     body: memberChange,
-    response: member.extend({ addressLabel: z.string().nullable() }),
+    response: rosterEntry.omit({ lastReach: true }),
     errors: [403, 409],
   }),
   removeMember: endpoint({

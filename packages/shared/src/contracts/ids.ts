@@ -8,6 +8,7 @@ export const ids = {
   user: anyId.brand<"user", "inout">(),
   session: anyId.brand<"session", "inout">(),
   group: anyId.brand<"group", "inout">(),
+  section: anyId.brand<"section", "inout">(),
   invitation: anyId.brand<"invitation", "inout">(),
   invitationRound: anyId.brand<"invitationRound", "inout">(),
   pinnedNotice: anyId.brand<"pinnedNotice", "inout">(),
@@ -32,6 +33,7 @@ export type Id<Kind extends IdKind> = z.output<(typeof ids)[Kind]>;
 export type UserId = Id<"user">;
 export type SessionId = Id<"session">;
 export type GroupId = Id<"group">;
+export type SectionId = Id<"section">;
 export type InvitationId = Id<"invitation">;
 export type InvitationRoundId = Id<"invitationRound">;
 export type PinnedNoticeId = Id<"pinnedNotice">;
@@ -76,5 +78,6 @@ export interface IdAfterSegment {
   removed: UserId;
   reports: ReportId;
   requests: UserId;
+  sections: SectionId;
   uploads: UploadId;
 }

@@ -41,6 +41,9 @@ export const invitee = z
     email: emailAddress.nullish(),
     name: line(0, sizes.inviteeName).nullish(),
     address: line(0, sizes.addressLabel).nullish(),
+    section: line(0, sizes.sectionName)
+      .nullish()
+      .describe("A section's name. A new one is added to the group."),
   })
   .refine(({ email, name, address }) => email || name || address, {
     error: "Give an e-mail address, a name or an address.",

@@ -30,3 +30,6 @@ export type ResidentList = z.output<typeof residentList>;
 
 /** What a coordinator sets when the reader guessed wrongly. */
 export type ListCorrections = { columns?: ColumnRole[]; sheet?: string };
+
+/** Corrections in a form that fits next year's file too: each column is known by a hash of its header. */
+export type ColumnChoices = { roles: Record<string, ColumnRole>; section?: string };

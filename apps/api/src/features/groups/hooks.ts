@@ -1,6 +1,6 @@
 import type { LastReach } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
-import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import type { SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import type { Transaction } from "#platform/transaction";
@@ -9,7 +9,7 @@ import type { Transaction } from "#platform/transaction";
 export interface Admission {
   groupId: GroupId;
   /** A personal invitation needs no approval. Look it up again with the group locked before calling `accept`. */
-  invitation?: { addressLabel: string | null; accept(): Promise<void> };
+  invitation?: { addressLabel: string | null; sectionId: SectionId | null; accept(): Promise<void> };
 }
 
 export interface LastAlert {

@@ -101,7 +101,10 @@ export function joinGroup(
       await createJoinRequest(tx, groupId, userId, addressLabel || null);
     } else {
       await invitation?.accept();
-      await addMembership(tx, group, userId, { addressLabel: addressLabel || invitation?.addressLabel });
+      await addMembership(tx, group, userId, {
+        addressLabel: addressLabel || invitation?.addressLabel,
+        sectionId: invitation?.sectionId,
+      });
     }
     await queueNotification(tx, {
       kind: mustWait ? "join_requested" : "member_joined",

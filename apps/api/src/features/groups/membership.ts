@@ -1,6 +1,6 @@
 import type { GroupRole } from "@watch/shared/contracts/groups";
 import { groupApi } from "@watch/shared/contracts/groups";
-import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import { everyPath, pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import { sizes } from "@watch/shared/limits";
 import { and, eq, ne, type SQL, sql } from "drizzle-orm";
@@ -38,7 +38,11 @@ export async function addMembership(
   tx: Transaction,
   group: GroupRow,
   userId: UserId,
-  { role = "member", addressLabel }: { role?: GroupRole; addressLabel?: string | null },
+  {
+    role = "member",
+    addressLabel,
+    sectionId,
+  }: { role?: GroupRole; addressLabel?: string | null; sectionId?: SectionId | null },
 ): Promise<void> {
   const { db } = tx;
   if (group.memberCount >= sizes.membersPerGroup) {
@@ -61,6 +65,7 @@ export async function addMembership(
     role,
     ...nameKeys(displayName),
     ...labelWithKeys(addressLabel),
+    sectionId,
     joinedAt: tx.now,
     joinedSeq: seq,
     feedReadSeq: seq,

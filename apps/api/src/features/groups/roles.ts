@@ -19,6 +19,7 @@ import { enterGroup, lockGroups } from "./gate";
 import { leave } from "./leaving";
 import { addMembership, findMember, requireOtherCoordinator, membershipOf, rowFor } from "./membership";
 import { labelWithKeys } from "./roster-keys";
+import { putInSection } from "./sections";
 import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
 
 /** A null actor is the server's operator. */
@@ -45,7 +46,8 @@ async function setRole(
 }
 
 /** Promoting someone and stepping down count as handing over, so they work in an archived group. */
-function actionNeeded({ role, addressLabel }: MemberChange, isSelf: boolean): GroupAction {
+function actionNeeded({ role, addressLabel, sectionId }: MemberChange, isSelf: boolean): GroupAction {
+  if (sectionId !== undefined) return "administer";
   if (role === undefined) return isSelf ? "editOwnMembership" : "administer";
   return addressLabel === undefined && (isSelf || role === "coordinator") ? "handOver" : "administer";
 }
@@ -61,9 +63,15 @@ export function changeMember(
     const isSelf = userId === actorId;
     const { group } = await enterGroup(tx, actorId, groupId, actionNeeded(change, isSelf));
     const subject = await findMember(tx.db, groupId, userId);
-    const { role = subject.role, addressLabel: typed = subject.addressLabel } = change;
+    const {
+      role = subject.role,
+      addressLabel: typed = subject.addressLabel,
+      sectionId = subject.sectionId,
+    } = change;
     const addressLabel = typed || null;
     await setRole(tx, group, actorId, subject, role);
+    if (sectionId !== subject.sectionId)
+      await putInSection(tx, groupId, actorId, { sectionId, userIds: [userId] });
     if (addressLabel !== subject.addressLabel) {
       await tx.db.update(memberships).set(labelWithKeys(addressLabel)).where(membershipOf(groupId, userId));
       invalidate(tx, [userId], pathOf(groupApi.list), pathOf(groupApi.read, { id: groupId }));
@@ -77,7 +85,7 @@ export function changeMember(
       .where(eq(users.id, userId))
       .then(onlyRow);
     const joinedAt = subject.joinedAt.toISOString();
-    return { userId, displayName: shownName(displayName), photoUrl, role, addressLabel, joinedAt };
+    return { userId, displayName: shownName(displayName), photoUrl, role, addressLabel, sectionId, joinedAt };
   });
 }
 

@@ -8,7 +8,7 @@ import type { MembershipRow } from "./tables";
 // A change to these keys, or to `searchKey`, needs a migration of the stored ones.
 
 /** A key that sorts naturally when compared bytewise: Å among the As, and 2 before 10 (numbers get a length prefix). */
-function orderKey(text: string): string {
+export function orderKey(text: string): string {
   return searchKey(text)
     .normalize()
     .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, "0") + digits);

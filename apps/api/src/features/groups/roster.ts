@@ -4,7 +4,7 @@ import type { Member, MemberQuery } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import Papa from "papaparse";
 import { z } from "zod";
@@ -27,7 +27,7 @@ interface Order {
   backwards?: true;
 }
 
-const { userId: memberId, role, addressLabel, joinedAt, joinedSeq } = memberships;
+const { userId: memberId, role, addressLabel, sectionId, joinedAt, joinedSeq } = memberships;
 const { nameOrder, nameSearch, addressOrder, addressSearch } = memberships;
 
 const textsThenId = z.tuple([orderKeyCursor, orderKeyCursor, anyId]);
@@ -57,6 +57,7 @@ async function pageMembers(
       photoUrl: person.photoUrl,
       role,
       addressLabel,
+      sectionId,
       joinedAt,
       lastReach,
       key: sql<unknown[]>`json_build_array${columns}`,
@@ -95,6 +96,7 @@ export async function listRoster(
   const filters = { coordinators: isCoordinator, missed: sql`${lastReach} in ('missed', 'mail')` };
   const which = and(
     eq(memberships.groupId, groupId),
+    query.sectionId && (query.sectionId === "none" ? isNull(sectionId) : eq(sectionId, query.sectionId)),
     query.only && filters[query.only],
     containsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
   );

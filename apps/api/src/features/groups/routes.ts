@@ -1,5 +1,6 @@
 import { groupAdminApi } from "@watch/shared/contracts/group-admin";
 import { groupApi } from "@watch/shared/contracts/groups";
+import { sectionApi } from "@watch/shared/contracts/sections";
 import { type Route, route } from "#platform/http/route";
 import { listAdminLog } from "./admin-log";
 import { changeGroup, createGroup, regenerateCode } from "./groups";
@@ -11,6 +12,7 @@ import { allowBack, listRemoved, removeMember } from "./removals";
 import { decideRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
 import { changeMember, handOverGroup } from "./roles";
 import { exportMembers, listMembers, listRoster } from "./roster";
+import { assignSection, createSection, deleteSection, listSections, renameSection } from "./sections";
 import { summariseGroup } from "./summary";
 import { listGroups, readGroup } from "./views";
 
@@ -69,5 +71,19 @@ export const groupRoutes: Route[] = [
   ),
   route(groupAdminApi.log, ({ runtime, userId, params, query }) =>
     listAdminLog(runtime, userId, params.id, query),
+  ),
+
+  route(sectionApi.list, ({ runtime, userId, params }) => listSections(runtime, userId, params.id)),
+  route(sectionApi.create, ({ runtime, userId, params, body }) =>
+    createSection(runtime, userId, params.id, body.name),
+  ),
+  route(sectionApi.assign, ({ runtime, userId, params, body }) =>
+    assignSection(runtime, userId, params.id, body),
+  ),
+  route(sectionApi.rename, ({ runtime, userId, params, body }) =>
+    renameSection(runtime, userId, params.id, { id: params.sectionId, name: body.name }),
+  ),
+  route(sectionApi.delete, ({ runtime, userId, params }) =>
+    deleteSection(runtime, userId, params.id, params.sectionId),
   ),
 ];

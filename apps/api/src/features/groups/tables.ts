@@ -1,6 +1,6 @@
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { GroupRole, GroupType } from "@watch/shared/contracts/groups";
-import type { GroupId, PinnedNoticeId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, PinnedNoticeId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { bytewiseText, seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
@@ -51,6 +51,17 @@ const nonMemberId = () =>
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
 
+export const sections = pgTable(
+  "sections",
+  {
+    id: uuid().$type<SectionId>().primaryKey(),
+    groupId: groupId(),
+    name: text().notNull(),
+    nameOrder: bytewiseText().notNull(),
+  },
+  (table) => [index().on(table.groupId, table.nameOrder)],
+);
+
 /** Current members only. Someone who is waiting or removed has no row here, so no query can forget to filter. */
 export const memberships = pgTable(
   "memberships",
@@ -62,6 +73,9 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: text().$type<GroupRole>().notNull(),
     addressLabel: text(),
+    sectionId: uuid()
+      .$type<SectionId>()
+      .references(() => sections.id, { onDelete: "set null" }),
     // From `roster-keys.ts`.
     nameOrder: bytewiseText().notNull(),
     nameSearch: text().notNull(),
@@ -85,6 +99,21 @@ export const memberships = pgTable(
     index("members_by_name").on(table.groupId, table.nameOrder, table.addressOrder, table.userId),
     index("members_by_address").on(table.groupId, table.addressOrder, table.nameOrder, table.userId),
     index("members_by_joining").on(table.groupId, table.joinedSeq, table.userId),
+    index("section_by_name").on(
+      table.sectionId,
+      table.groupId,
+      table.nameOrder,
+      table.addressOrder,
+      table.userId,
+    ),
+    index("section_by_address").on(
+      table.sectionId,
+      table.groupId,
+      table.addressOrder,
+      table.nameOrder,
+      table.userId,
+    ),
+    index("section_by_joining").on(table.sectionId, table.groupId, table.joinedSeq, table.userId),
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;

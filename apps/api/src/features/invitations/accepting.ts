@@ -43,5 +43,8 @@ export async function resolvePersonalCode(
       .set({ state: "accepted", invitedBy: null, email: null, name: null, address: null, searchText: null })
       .where(eq(invitations.id, row.id));
   }
-  return { groupId: row.groupId, invitation: { addressLabel: row.address, accept } };
+  return {
+    groupId: row.groupId,
+    invitation: { addressLabel: row.address, sectionId: row.sectionId, accept },
+  };
 }

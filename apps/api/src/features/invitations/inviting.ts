@@ -1,4 +1,4 @@
-import type { GroupId, InvitationRoundId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, InvitationRoundId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationRound, NewInvitations } from "@watch/shared/contracts/invitations";
 import type { Resident } from "@watch/shared/contracts/resident-lists";
 import { rates } from "@watch/shared/limits";
@@ -11,6 +11,7 @@ import { newId } from "#platform/ids";
 import { logAdminAction } from "#features/groups/admin-log";
 import { randomJoinCode } from "#features/groups/codes";
 import { enterGroup } from "#features/groups/gate";
+import { sectionsNamed } from "#features/groups/sections";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
@@ -65,7 +66,7 @@ function presentRound(id: InvitationRoundId, made: Mailing[], peopleCount: numbe
 async function insertAll(
   { db, now, runtime }: Transaction,
   round: { id: InvitationRoundId; groupId: GroupId; userId: UserId },
-  people: Person[],
+  people: (Person & { sectionId?: SectionId })[],
 ): Promise<void> {
   const rows = people.map((person) => ({
     ...person,
@@ -75,12 +76,12 @@ async function insertAll(
   }));
   await db.execute(sql`
     insert into ${invitations} (group_id, round_id, invited_by, expires_at, state, mailings,
-      fingerprint, code, email, name, address, search_text)
+      fingerprint, code, email, name, address, section_id, search_text)
     select ${round.groupId}, ${round.id}, ${round.userId}, ${expiryFrom(now)},
       case when email is null then 'paper' else 'queued' end, (email is not null)::int,
-      fingerprint, code, email, name, address, search
+      fingerprint, code, email, name, address, "sectionId", search
     from json_to_recordset(${JSON.stringify(rows)})
-      as person(fingerprint text, code text, email text, name text, address text, search text)
+      as person(fingerprint text, code text, email text, name text, address text, "sectionId" uuid, search text)
     on conflict (group_id, fingerprint) do nothing`);
 }
 
@@ -106,7 +107,17 @@ export function invite(
       ),
       read: async () => presentRound(id, await invitationsOfRound(tx.db, id), people.length),
       async create() {
-        const tidied = people.map((person) => ({ ...tidyResident(person), email: person.email ?? null }));
+        const sections = await sectionsNamed(
+          tx,
+          groupId,
+          userId,
+          people.map(({ section }) => section),
+        );
+        const tidied = people.map((person, index) => ({
+          ...tidyResident(person),
+          sectionId: sections[index]?.id,
+          email: person.email ?? null,
+        }));
         await insertAll(tx, { id, groupId, userId }, tidied);
         const made = await invitationsOfRound(tx.db, id);
         await consumeInvitationLimit(tx, userId, made.length);

@@ -1,8 +1,15 @@
-import type { GroupId, InvitationId, InvitationRoundId, UserId } from "@watch/shared/contracts/ids";
+import type {
+  GroupId,
+  InvitationId,
+  InvitationRoundId,
+  SectionId,
+  UserId,
+} from "@watch/shared/contracts/ids";
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
-import { bigserial, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import type { ColumnChoices } from "@watch/shared/contracts/resident-lists";
+import { bigserial, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
-import { groups } from "#features/groups/tables";
+import { groups, sections } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
 /** Acceptance clears who was invited and by whom, and never records which account accepted. */
@@ -26,6 +33,9 @@ export const invitations = pgTable(
     email: text(),
     name: text(),
     address: text(),
+    sectionId: uuid()
+      .$type<SectionId>()
+      .references(() => sections.id, { onDelete: "set null" }),
     /** The name and address as a search compares them. */
     searchText: text(),
     state: text().$type<Exclude<InvitationStatus, "expired">>().notNull(),
@@ -41,3 +51,12 @@ export const invitations = pgTable(
   ],
 );
 export type InvitationRow = typeof invitations.$inferSelect;
+
+/** How the group's coordinators last said that its list is to be read. */
+export const listChoices = pgTable("list_choices", {
+  groupId: uuid()
+    .$type<GroupId>()
+    .primaryKey()
+    .references(() => groups.id, { onDelete: "cascade" }),
+  choices: jsonb().$type<ColumnChoices>().notNull(),
+});

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { sizes } from "../limits";
+import { endpoint } from "./endpoint";
+import { distinctIds, line } from "./fields";
+import { ids } from "./ids";
+import { pageOf } from "./page";
+
+/** A part of a group, such as a stairwell or a street. */
+export const section = z.object({ id: ids.section, name: z.string() });
+export type Section = z.output<typeof section>;
+
+export const sectionName = line(1, sizes.sectionName);
+export const sectionNaming = z.object({ name: sectionName });
+
+export const sectionAssignment = z.object({
+  sectionId: ids.section.nullable(),
+  userIds: distinctIds(ids.user, 1, sizes.membersPerGroup, "Choose at least one member."),
+});
+export type SectionAssignment = z.output<typeof sectionAssignment>;
+
+export const sectionApi = {
+  list: endpoint({
+    method: "GET",
+    path: "/groups/:id/sections",
+    summary: "List all of a group's sections, in natural order",
+    response: pageOf(section),
+    errors: [403],
+  }),
+  create: endpoint({
+    method: "POST",
+    path: "/groups/:id/sections",
+    summary: "Add a section, or get the one that has this name already",
+    status: 201,
+    body: sectionNaming,
+    response: section,
+    errors: [403, 409],
+  }),
+  assign: endpoint({
+    method: "POST",
+    path: "/groups/:id/sections/assign",
+    summary: "Put many members in one section, or in none",
+    body: sectionAssignment,
+    response: z.object({ changed: z.number() }),
+    errors: [403],
+  }),
+  rename: endpoint({
+    method: "PATCH",
+    path: "/groups/:id/sections/:sectionId",
+    summary: "Rename a section",
+    body: sectionNaming,
+    response: section,
+    errors: [403],
+  }),
+  delete: endpoint({
+    method: "DELETE",
+    path: "/groups/:id/sections/:sectionId",
+    summary: "Delete a section. Its members stay in the group",
+    errors: [403],
+  }),
+};
