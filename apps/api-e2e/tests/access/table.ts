@@ -37,6 +37,10 @@ export const accessTable = {
     401,
     always(everybody, () => ["/auth/refresh", { refreshToken: "guess" }]),
   ),
+  "POST /auth/resume": answers(
+    401,
+    always(everybody, () => ["/auth/resume"]),
+  ),
   "POST /auth/alert-link": answers(
     401,
     always(everybody, () => ["/auth/alert-link", { key: "guess" }]),

@@ -2,6 +2,7 @@ import type { Session } from "@watch/client-core/platform/session/session";
 import { startSession } from "@watch/client-core/start";
 import { useEffect, useState } from "react";
 import { builtInServerUrl } from "@/device/built-in-server";
+import { deviceKind } from "@/device/device-kind";
 import { prepareOfflineStart } from "@/device/lifecycle/offline-start";
 import { randomId } from "@/device/random-id";
 import { photoStore } from "@/device/storage/photo-store";
@@ -16,7 +17,13 @@ export function useRestoredSession(): Session | null {
   const [restored, setRestored] = useState<Session | null>(null);
 
   useEffect(() => {
-    const device = { storage, secureStorage, photos: photoStore, newId: randomId };
+    const device = {
+      storage,
+      secureStorage,
+      sessionInCookie: deviceKind.inBrowser,
+      photos: photoStore,
+      newId: randomId,
+    };
     const session = startSession(device, builtInServerUrl());
     const stopFollowingLinks = followLinks();
     void session.restored.then(() => setRestored(session));

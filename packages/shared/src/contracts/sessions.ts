@@ -15,6 +15,10 @@ export const codeEntry = codeRequest.extend({
 });
 export type CodeEntry = z.output<typeof codeEntry>;
 
+/** With this header, the refresh token is kept in an HttpOnly cookie, and `refreshToken` is only a handle that names it. */
+export const sessionCookieHeader = "session-cookie";
+export const COOKIE_HANDLE_PREFIX = "cookie:";
+
 export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.output<typeof tokenPair>;
 
@@ -50,6 +54,15 @@ export const sessionApi = {
     urgent: true,
     body: refreshTokenBody,
     response: tokenPair,
+    errors: [401],
+  }),
+  resume: endpoint({
+    method: "POST",
+    path: "/auth/resume",
+    summary: "Continue the session in a browser's cookie, after its storage was cleared",
+    open: true,
+    urgent: true,
+    response: signedIn,
     errors: [401],
   }),
   signOut: endpoint({

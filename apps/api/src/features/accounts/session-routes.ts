@@ -2,6 +2,14 @@ import { sessionApi } from "@watch/shared/contracts/sessions";
 import { describeServer } from "#platform/health/health";
 import { clientAddress } from "#platform/http/client-address";
 import { type Route, route } from "#platform/http/route";
+import { readMe } from "./profile";
+import {
+  clearCookieOf,
+  deliverTokens,
+  fingerprintOf,
+  refreshTokenFor,
+  tokenInCookie,
+} from "./session-cookie";
 import { endSession, refreshSession } from "./sessions";
 import { requestSignInCode, signIn } from "./sign-in";
 
@@ -10,7 +18,16 @@ export const sessionRoutes: Route[] = [
     await requestSignInCode(runtime, body.email, clientAddress(http, runtime.settings));
     return describeServer(runtime);
   }),
-  route(sessionApi.verify, ({ runtime, body }) => signIn(runtime, body)),
-  route(sessionApi.refresh, ({ runtime, body }) => refreshSession(runtime, body.refreshToken)),
-  route(sessionApi.signOut, ({ runtime, body }) => endSession(runtime, body.refreshToken)),
+  route(sessionApi.verify, async (call) => deliverTokens(call, await signIn(call.runtime, call.body))),
+  route(sessionApi.refresh, async (call) =>
+    deliverTokens(call, await refreshSession(call.runtime, refreshTokenFor(call, call.body.refreshToken))),
+  ),
+  route(sessionApi.resume, async (call) => {
+    const { userId, ...tokens } = await refreshSession(call.runtime, tokenInCookie(call));
+    return deliverTokens(call, { ...tokens, user: await readMe(call.runtime, userId) });
+  }),
+  route(sessionApi.signOut, async (call) => {
+    await endSession(call.runtime, fingerprintOf(call.runtime, call.body.refreshToken));
+    clearCookieOf(call, call.body.refreshToken);
+  }),
 ];

@@ -49,7 +49,10 @@ export async function openSession(
 }
 
 /** The refresh token stays the same, so a lost response or two racing refreshes cannot sign anyone out. */
-export async function refreshSession(runtime: Runtime, refreshToken: string): Promise<TokenPair> {
+export async function refreshSession(
+  runtime: Runtime,
+  refreshToken: string,
+): Promise<TokenPair & { userId: UserId }> {
   const { urgentDb, secrets, clock } = runtime;
   const now = clock.now();
   const [caller] = await retryAfterMissedDeadline(() =>
@@ -65,13 +68,13 @@ export async function refreshSession(runtime: Runtime, refreshToken: string): Pr
       .returning(callerColumns),
   );
   if (!caller) throw unauthorized();
-  return { accessToken: await signAccessToken(secrets, now, caller), refreshToken };
+  return { accessToken: await signAccessToken(secrets, now, caller), refreshToken, userId: caller.userId };
 }
 
-export async function endSession({ db, secrets, broadcaster }: Runtime, refreshToken: string): Promise<void> {
+export async function endSession({ db, broadcaster }: Runtime, tokenFingerprint: string): Promise<void> {
   const [ended] = await db
     .delete(sessions)
-    .where(eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)))
+    .where(eq(sessions.refreshTokenFingerprint, tokenFingerprint))
     .returning(callerColumns);
   if (ended) broadcaster.disconnect(ended.userId, ended.sessionId);
 }

@@ -72,6 +72,6 @@ export function mountRoute(
     if (result instanceof Response) return result;
     if (!responseSchema) return http.body(null, 204);
     // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-    return Response.json(responseSchema.parse(result), { status: endpoint.status ?? 200 });
+    return http.json(responseSchema.parse(result), endpoint.status ?? 200);
   });
 }

@@ -1,6 +1,7 @@
 import { type ResponseOf, type Endpoint, fillPath, type InputOf } from "@watch/shared/contracts/endpoint";
 import { problem } from "@watch/shared/contracts/problem";
 import { serverTimeHeader } from "@watch/shared/contracts/server";
+import { sessionCookieHeader } from "@watch/shared/contracts/sessions";
 import { tolerant } from "@watch/shared/contracts/tolerance";
 import axios, { type AxiosResponse } from "axios";
 import { ApiError, NetworkError } from "./errors";
@@ -56,14 +57,18 @@ function readResponse(
   return parsed.data;
 }
 
-export function createTransport(serverUrl: string): Transport {
+export function createTransport(
+  serverUrl: string,
+  { sessionInCookie }: { sessionInCookie?: boolean } = {},
+): Transport {
   // A token, because each request has a signal of its own and Hermes cannot combine two.
   const closing = axios.CancelToken.source();
   const client = axios.create({
     baseURL: serverUrl,
     validateStatus: () => true,
     cancelToken: closing.token,
-    // There are no cookies, and looking for one would hold up every request in a browser.
+    headers: sessionInCookie ? { [sessionCookieHeader]: "1" } : {},
+    // No cookie can be read by a script, and looking for one would hold up every request in a browser.
     withXSRFToken: false,
   });
   let clockOffsetMs = 0;

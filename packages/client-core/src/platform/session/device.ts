@@ -12,6 +12,8 @@ export interface Device {
   storage: KeyValueStore & { getAllKeys(): Promise<readonly string[]> };
   /** For tokens. It may throw for a while, as the keychain of a locked iPhone does. */
   secureStorage: KeyValueStore;
+  /** In a browser, which may clear its storage, the server keeps the refresh token in a cookie. */
+  sessionInCookie?: boolean;
   photos: PhotoStore;
   newId(): string;
   /** Socket.IO, unless a test brings the in-process emitter. */

@@ -1,4 +1,4 @@
-import type { TokenPair } from "@watch/shared/contracts/sessions";
+import { COOKIE_HANDLE_PREFIX, type TokenPair } from "@watch/shared/contracts/sessions";
 import { createTransport } from "#platform/http/api";
 import { authorisedApi, keepTokens } from "#platform/http/authorised-api";
 import { openSocket } from "#platform/live/socket";
@@ -13,12 +13,17 @@ export function openAccount(
   on: { renewed(tokens: TokenPair): void; revoked(): void },
 ): Account {
   const { serverUrl, userId } = credentials;
-  const transport = createTransport(serverUrl);
+  const transport = createTransport(serverUrl, device);
   const tokens = keepTokens(transport, credentials, on);
   const prefix = storagePrefix(credentials);
   const wakeListeners = new Set<() => void>();
   const closeListeners = new Set<() => void>();
   let closed = false;
+
+  // Format 1 stored a browser's refresh token. Any refresh moves it to the cookie.
+  if (device.sessionInCookie && !credentials.refreshToken.startsWith(COOKIE_HANDLE_PREFIX)) {
+    tokens.renew(credentials.accessToken).catch(() => {});
+  }
 
   return {
     userId,

@@ -1,7 +1,8 @@
 import { accountApi } from "@watch/shared/contracts/accounts";
-import { sessionApi } from "@watch/shared/contracts/sessions";
+import { sessionApi, type SignedIn } from "@watch/shared/contracts/sessions";
 import { createStore } from "zustand/vanilla";
 import { type Api, createTransport } from "#platform/http/api";
+import { isApiError } from "#platform/http/errors";
 import { restoreCache } from "#platform/query/cache";
 import { watchCached, writeCached } from "#platform/query/queries";
 import type { Account, AccountPart } from "#platform/session/account";
@@ -12,6 +13,8 @@ import { eraseOtherAccounts, giveUpUnsentWrites } from "./erasure";
 import { openAccount } from "./open-account";
 
 const chosenServerKey = "server";
+/** On a bad signal the sign-in screen shows after this long, and gives way if the cookie proves good. */
+const COOKIE_WAIT_MS = 3000;
 
 /** `accountParts` are started for each account, once its stored cache is back. */
 export function openSession(device: Device, builtInServerUrl: string, accountParts: AccountPart[]): Session {
@@ -27,11 +30,14 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
   /** Outlasts `current`: deleting an account revokes its session before the app can sign out of it. */
   let latest: Credentials | null = null;
 
+  /** True while the server has yet to say whether the browser's cookie holds a session. */
+  let cookieUnchecked = false;
+
   async function finishSignOuts(): Promise<void> {
     for (const ended of (await credentialStore.read()).toRevoke) {
       const isOther = ({ refreshToken }: typeof ended): boolean => refreshToken !== ended.refreshToken;
       if (current && !isOther(current)) leave();
-      createTransport(ended.serverUrl)
+      createTransport(ended.serverUrl, device)
         .call(sessionApi.signOut, { body: ended })
         .then(() => credentialStore.change(({ toRevoke }) => ({ toRevoke: toRevoke.filter(isOther) })))
         // It stays stored, and is tried again on the next wake.
@@ -41,10 +47,14 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
 
   async function enter(credentials: Credentials): Promise<Account> {
     current = latest = credentials;
-    const updateStored = (change: Partial<Credentials>): void =>
+    function updateStored(change: Partial<Credentials>): void {
+      const { refreshToken } = credentials;
+      // A handle may replace the refresh token, and signing out must then name the handle.
+      Object.assign(credentials, change);
       void credentialStore.change(({ credentials: stored }) =>
-        stored?.refreshToken === credentials.refreshToken ? { credentials: { ...stored, ...change } } : {},
+        stored?.refreshToken === refreshToken ? { credentials: { ...stored, ...change } } : {},
       );
+    }
     const account = openAccount(device, credentials, {
       renewed: updateStored,
       revoked: () => void (current === credentials && end(credentials)),
@@ -63,6 +73,31 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
       hasProfile: credentials.hasProfile,
     });
     return account;
+  }
+
+  async function begin({ user, ...tokens }: SignedIn): Promise<void> {
+    cookieUnchecked = false;
+    const { serverUrl } = state.getState();
+    const credentials = { ...tokens, serverUrl, userId: user.id, hasProfile: user.displayName !== null };
+    await eraseOtherAccounts(device, credentials);
+    void credentialStore.change((stored) => {
+      const other = stored.credentials;
+      return { ...(other && other.userId !== user.id && withSessionEnded(stored, other)), credentials };
+    });
+    void finishSignOuts();
+    writeCached(await enter(credentials), accountApi.read, {}, () => user);
+  }
+
+  /** Safari clears a site's storage after a week without a visit, but keeps the server's cookie. */
+  async function resumeFromCookie(): Promise<void> {
+    if (!cookieUnchecked) return;
+    try {
+      const resumed = await openApi(sessionApi.resume, {});
+      if (cookieUnchecked) await begin(resumed);
+    } catch (error) {
+      // With no answer, it is tried again on the next wake.
+      if (isApiError(error, 401)) cookieUnchecked = false;
+    }
   }
 
   function leave(): void {
@@ -96,11 +131,20 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
       await enter(credentials);
     } else {
       const chosen = await device.storage.getItem(chosenServerKey).catch(() => null);
-      state.setState({ restoring: false, serverUrl: chosen ?? builtInServerUrl });
+      state.setState({ serverUrl: chosen ?? builtInServerUrl });
+      // After signing out with no connection, the cookie is still there.
+      cookieUnchecked = device.sessionInCookie === true && toRevoke.length === 0;
+      if (cookieUnchecked) {
+        await Promise.race([
+          resumeFromCookie(),
+          new Promise((resolve) => setTimeout(resolve, COOKIE_WAIT_MS)),
+        ]);
+      }
+      state.setState({ restoring: false });
     }
   })();
 
-  const openApi: Api = (...call) => createTransport(state.getState().serverUrl).call(...call);
+  const openApi: Api = (...call) => createTransport(state.getState().serverUrl, device).call(...call);
 
   return {
     state,
@@ -115,18 +159,10 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
     },
     async signIn(email, code) {
       await restored;
-      const { serverUrl } = state.getState();
-      const { user, ...tokens } = await openApi(sessionApi.verify, { body: { email, code } });
-      const credentials = { ...tokens, serverUrl, userId: user.id, hasProfile: user.displayName !== null };
-      await eraseOtherAccounts(device, credentials);
-      void credentialStore.change((stored) => {
-        const other = stored.credentials;
-        return { ...(other && other.userId !== user.id && withSessionEnded(stored, other)), credentials };
-      });
-      void finishSignOuts();
-      writeCached(await enter(credentials), accountApi.read, {}, () => user);
+      await begin(await openApi(sessionApi.verify, { body: { email, code } }));
     },
     wake() {
+      void resumeFromCookie();
       void finishSignOuts();
       state.getState().account?.wake();
     },
