@@ -54,6 +54,10 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
     raisedAt: subSeconds(now, input.raisedSecondsAgo ?? 0),
     createdAt: now,
     reopenedAt: null,
+    repeatCount: 0,
+    reopenedAfterEnd: false,
+    changed: null,
+    changedAt: null,
     expiresAt: addMilliseconds(now, drill ? alertTiming.drillEndsAfterMs : alertTiming.endsByItselfAfterMs),
     resolvedAt: null,
     blurred: false,
@@ -62,6 +66,7 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
     deliveredCount: 0,
     seenCount: 0,
     comingCount: 0,
+    cannotHelpCount: 0,
     called112Count: 0,
   };
 

@@ -39,7 +39,14 @@ export const alerts = pgTable(
     outcome: text().$type<AlertOutcome>(),
     raisedAt: timestampColumn().notNull(),
     createdAt: timestampColumn().notNull(),
+    /** When everyone was last told afresh, whether it was active then or had ended. */
     reopenedAt: timestampColumn(),
+    /** How often everyone was told again while it was active. */
+    repeatCount: integer().notNull().default(0),
+    reopenedAfterEnd: boolean().notNull().default(false),
+    /** The latest change that rang for helpers. */
+    changed: text().$type<"kind" | "place">(),
+    changedAt: timestampColumn(),
     expiresAt: timestampColumn().notNull(),
     resolvedAt: timestampColumn(),
     /** The home address is erased and the position rounded. */
@@ -49,6 +56,7 @@ export const alerts = pgTable(
     deliveredCount: integer().notNull(),
     seenCount: integer().notNull(),
     comingCount: integer().notNull(),
+    cannotHelpCount: integer().notNull().default(0),
     called112Count: integer("called_112_count").notNull(),
   },
   (table) => [
@@ -86,6 +94,9 @@ export const alertResponses = pgTable(
     answer: text().$type<HelpAnswer>(),
     called112: boolean("called_112").notNull(),
     respondedAt: timestampColumn().notNull(),
+    /** The alert's revision at the latest change or ending that this helper must not miss. */
+    newsRevision: integer(),
+    newsSeen: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.alertId, table.userId] }),

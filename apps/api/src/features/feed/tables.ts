@@ -21,6 +21,8 @@ export const feedEntries = pgTable(
     createdAt: timestampColumn().notNull(),
     /** For alerts: only those who joined before this sequence number may see it. */
     audienceSeq: seq(),
+    /** For alerts: while this is set, only the group's coordinators and the sender may see it. */
+    heldSince: timestampColumn(),
     /** So that a person's own posts are not counted as unread. */
     authorId: uuid()
       .$type<UserId>()

@@ -91,6 +91,8 @@ export const memberships = pgTable(
     notifyReports: boolean().notNull().default(true),
     notifyAlarms: boolean().notNull().default(true),
     notifyChat: boolean().notNull().default(true),
+    /** Their alerts go to the coordinators first. */
+    alertsToCoordinators: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
