@@ -57,6 +57,8 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     ["expo-notifications", { icon: "./assets/notification.png", sounds: ["./assets/emergency.wav"] }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: night }],
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "@react-native-community/datetimepicker",
     "./plugins/android.js",
   ],

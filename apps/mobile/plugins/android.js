@@ -52,6 +52,7 @@ const linksOpenOnce = addKotlin(withMainActivity, {
 });
 
 // OkHttp runs five requests at a time, so on a bad signal an alert would queue behind lists that hang.
+// Only a builder that is given the context has an HTTP cache.
 const noQueueForAlerts = addKotlin(withMainApplication, {
   tag: "no-request-queue",
   anchor: /super\.onCreate\(\)/,
@@ -61,7 +62,7 @@ const noQueueForAlerts = addKotlin(withMainApplication, {
       val dispatcher = okhttp3.Dispatcher()
       dispatcher.maxRequests = 256
       dispatcher.maxRequestsPerHost = 256
-      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder().dispatcher(dispatcher).build()
+      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder(applicationContext).dispatcher(dispatcher).build()
     }`,
 });
 

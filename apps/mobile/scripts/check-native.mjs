@@ -81,6 +81,7 @@ function checkAndroidAdditions() {
   assert.equal(matches(kotlin, /(fun onPause)/g).length, 1);
   assert.match(kotlin, /intent\.data = null[^]*super\.onCreate\(null\)/);
   assert.match(kotlin, /setOkHttpClientFactory[^]*loadReactNative\(this\)/);
+  assert.match(kotlin, /createClientBuilder\(applicationContext\)/);
   assert.match(read(scratch, "android/gradle.properties"), /^AsyncStorage_db_size_in_MB=50$/m);
 }
 
@@ -93,6 +94,8 @@ function checkIos() {
   assert.deepEqual(new Set(matches(info, /<key>NS(\w+)UsageDescription</g)), new Set(iosPermissions));
   assert.match(info, /<string>neighbourhoodwatch<\/string>/);
   assert.match(info, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  assert.match(info, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  assert.match(read(scratch, "ios", project, "AppDelegate.swift"), /ExpoReactNativeFactoryProvider/);
   assert.doesNotMatch(info, /UIBackgroundModes/);
   assert.doesNotMatch(read(scratch, "ios", project, `${project}.entitlements`), /aps-environment/);
 }
