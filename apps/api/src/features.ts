@@ -1,3 +1,4 @@
+import { readdressAlerts } from "./features/alerts/change";
 import { endExpiredAlerts } from "./features/alerts/ending";
 import { blurEndedAlerts, eraseAlertsOf } from "./features/alerts/erasure";
 import { findLastAlert } from "./features/alerts/last-alert";
@@ -58,6 +59,7 @@ export const hooks: Hooks = {
   accounts: {
     erasers: [leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos],
     replacePhoto: swapProfilePhoto,
+    homeChanged: readdressAlerts,
     renamed: renameMember,
   } satisfies AccountHooks,
   notifications: { groups: groupQueries, alerts: alertQueries },

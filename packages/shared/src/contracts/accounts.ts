@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
-import { instant, line } from "./fields";
+import { instant, latitude, line, longitude } from "./fields";
 import { ids } from "./ids";
 import { photoUrl } from "./uploads";
 
@@ -10,6 +10,9 @@ export const homeAddress = z.object({
   stair: line(0, sizes.homeDetail).default(""),
   floor: line(0, sizes.homeDetail).default(""),
   flat: line(0, sizes.homeDetail).default(""),
+  /** Where the home is. It only tells whether an alert comes from there, and reaches nobody else. */
+  lat: latitude.nullish(),
+  lng: longitude.nullish(),
 });
 export type HomeAddress = z.output<typeof homeAddress>;
 
@@ -23,6 +26,8 @@ export const me = z.object({
   areaLabel: z.string().nullable(),
   photoUrl: z.string().nullable(),
   home: homeAddress.nullable(),
+  /** They have said where help should come, or chosen not to, knowing that texts and mail name it. */
+  homeConfirmed: z.boolean().default(false),
   createdAt: instant,
 });
 export type Me = z.output<typeof me>;
@@ -32,7 +37,14 @@ export const profileChange = z
     displayName: line(1, sizes.displayName),
     areaLabel: line(0, sizes.areaLabel).nullable(),
     photoUrl: photoUrl.nullable(),
-    home: homeAddress.nullable(),
+    home: homeAddress
+      .refine(({ lat, lng }) => (typeof lat === "number") === (typeof lng === "number"), {
+        path: ["lng"],
+        error: "Give both lat and lng, or neither.",
+      })
+      .nullable(),
+    /** Lets texts and mail name the address. Another address that is saved without this is unconfirmed. */
+    homeConfirmed: z.boolean(),
   })
   .partial();
 export type ProfileChange = z.output<typeof profileChange>;

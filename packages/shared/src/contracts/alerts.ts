@@ -60,6 +60,10 @@ export const alert = z.object({
   /** The sender's saved home; null when they have none or are away from it. */
   homeAddress: z.string().nullable(),
   awayFromHome: z.boolean(),
+  /** The sender has said whether they are at home. Until then, their position decides. */
+  awayStated: z.boolean().default(false),
+  /** Where the sender says that they are, in their own words. */
+  place: z.string().default(""),
   cannotTalk: z.boolean(),
   senderCall: withFallback(senderCall.nullable(), null),
   note: z.string(),
@@ -93,6 +97,8 @@ export const alertView = alert.extend({
   closures: z.array(closure),
   /** Closed in every group through which it reached this neighbour. This is no all-clear. */
   closedForMe: z.boolean(),
+  /** For coordinators only: the sender's place on their roster, while the alert is active and may be from there. */
+  rosterPlace: z.string().optional(),
 });
 export type AlertView = z.output<typeof alertView>;
 
@@ -112,6 +118,8 @@ const alertDetails = z
     accuracyM: z.number().min(0).max(40_000_000).nullable(),
     fixAgeSeconds: ageSeconds,
     note: paragraph(0, sizes.alertNote),
+    place: line(0, sizes.addressLabel),
+    /** Either value overrules the position. Leave it out unless the sender has said so. */
     awayFromHome: z.boolean(),
     cannotTalk: z.boolean(),
     senderCall: senderCall.nullable(),

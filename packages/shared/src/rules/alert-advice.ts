@@ -1,7 +1,10 @@
-import type { ShownAlertKind } from "../contracts/alerts";
+import type { AlertView, ShownAlertKind } from "../contracts/alerts";
+import { hasNoPlace } from "./alert-facts";
+
+type Advice = { lead: string; more: string };
 
 /** For the neighbour. The first sentence must be enough by itself, since it may be all that they read. */
-export const neighbourAdvice: Record<ShownAlertKind, { lead: string; more: string }> = {
+const adviceByKind: Record<ShownAlertKind, Advice> = {
   crime: {
     lead: "Keep your distance and confront nobody.",
     more: "Watch from a safe place, and tell 112 what you see.",
@@ -23,3 +26,9 @@ export const neighbourAdvice: Record<ShownAlertKind, { lead: string; more: strin
     more: "If anyone seems to be in danger, call 112. Update the app to see what kind of emergency this is.",
   },
 };
+
+/** Nobody is told to go where there is no place to go to. The warnings of the other kinds hold anywhere. */
+export function neighbourAdvice(alert: AlertView): Advice {
+  const advice = adviceByKind[alert.kind];
+  return alert.kind === "injury" && hasNoPlace(alert) ? { ...advice, lead: "Ask where they are." } : advice;
+}

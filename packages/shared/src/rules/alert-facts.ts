@@ -4,9 +4,23 @@ import { accuracyWords, positionOf } from "./alert-position";
 import { kindNames } from "./alert-words";
 import { formatCoordinates } from "./coordinates";
 
+/** Nobody can be found by a position that is rougher than this. */
+const TOO_ROUGH_BEYOND_M = 500;
+
 /** One thing that a neighbour is told about an alert, in the app and on the page behind its link. */
 export interface AlertFact {
-  topic: "kind" | "home" | "away" | "position" | "silence" | "note" | "called" | "pleaseCall" | "notCalled";
+  topic:
+    | "kind"
+    | "home"
+    | "away"
+    | "place"
+    | "ask"
+    | "position"
+    | "silence"
+    | "note"
+    | "called"
+    | "pleaseCall"
+    | "notCalled";
   label?: string;
   words: string;
   more?: string;
@@ -41,16 +55,41 @@ export function positionFact(
   };
 }
 
+/** The roster only stands in for a missing address, since the sender's own word is the newer. */
+export function needsRosterPlace({ status, drill, homeAddress, awayFromHome }: Alert): boolean {
+  return status === "active" && !drill && !homeAddress && !awayFromHome;
+}
+
+function rosterPlaceOf(alert: AlertView): string | undefined {
+  return needsRosterPlace(alert) ? alert.rosterPlace : undefined;
+}
+
+/** Nothing in a real alert tells this reader where to go. */
+export function hasNoPlace(alert: AlertView): boolean {
+  const position = positionOf(alert);
+  const isLocated = position !== null && (position.accuracyM ?? 0) <= TOO_ROUGH_BEYOND_M;
+  return !alert.drill && !isLocated && !alert.homeAddress && !alert.place && !rosterPlaceOf(alert);
+}
+
 /** Where it is and what has been said: what a neighbour needs before deciding. */
 export function alertFacts(alert: AlertView, now: Date): AlertFact[] {
   const { senderName, homeAddress, awayFromHome, cannotTalk, note, drill, kind, status } = alert;
   if (drill) return [{ topic: "kind", label: "The pretend emergency", words: kindNames[kind], strong: true }];
   const isActive = status === "active";
   const facts: AlertFact[] = [];
+  const rosterPlace = rosterPlaceOf(alert);
+  if (alert.place)
+    facts.push({ topic: "place", label: `Where ${senderName} is`, words: alert.place, strong: true });
+  if (rosterPlace) {
+    const more = "From your roster. Only coordinators see this.";
+    facts.push({ topic: "home", label: `${senderName}'s place`, words: rosterPlace, more, strong: true });
+  }
   if (homeAddress)
     facts.push({ topic: "home", label: `${senderName}'s home`, words: homeAddress, strong: true });
-  if (awayFromHome) facts.push({ topic: "away", words: `${senderName} is not at home`, strong: true });
+  if (awayFromHome) facts.push({ topic: "away", words: "Not at home", strong: true });
   facts.push(positionFact(alert, now));
+  if (isActive && hasNoPlace(alert))
+    facts.push({ topic: "ask", words: `Ask ${senderName} where they are, with a reply in the app.` });
   if (cannotTalk && isActive) {
     const more = "Don't phone them or call out.";
     facts.push({ topic: "silence", words: `${senderName} can't talk`, more, strong: true });

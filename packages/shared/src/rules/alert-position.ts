@@ -10,13 +10,17 @@ export interface AlertPosition extends MapPoint {
   approximate: boolean;
 }
 
-/** Zero is a latitude like any other, so only null means unknown. */
+/** Exactly 0,0 is what a device reports when it has no position. Either zero alone is a real place. */
+export function isBlankFix({ lat, lng }: { lat?: number | null; lng?: number | null }): boolean {
+  return lat === 0 && lng === 0;
+}
+
 export function positionOf({
   lat,
   lng,
   accuracyM,
 }: Pick<Alert, "lat" | "lng" | "accuracyM">): AlertPosition | null {
-  if (lat === null || lng === null) return null;
+  if (lat === null || lng === null || isBlankFix({ lat, lng })) return null;
   return { lat, lng, accuracyM, approximate: accuracyM === null || accuracyM >= APPROXIMATE_BEYOND_M };
 }
 

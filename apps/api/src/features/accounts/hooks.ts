@@ -8,6 +8,7 @@ export interface AccountHooks {
   erasers: ((tx: Transaction, userId: UserId) => Promise<void>)[];
   /** Keeps the new photo, if there is one, and deletes the old one. */
   replacePhoto(tx: Transaction, user: UserRow, photoUrl: string | null): Promise<void>;
+  homeChanged(tx: Transaction, userId: UserId): Promise<void>;
   renamed(tx: Transaction, userId: UserId, displayName: string): Promise<void>;
 }
 

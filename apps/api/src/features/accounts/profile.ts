@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { accountApi, type Me, type ProfileChange } from "@watch/shared/contracts/accounts";
 import type { UserId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
@@ -29,16 +30,20 @@ export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileC
   return inTransaction(runtime, async (tx) => {
     const before = await lockUser(tx, userId);
     const { displayName, areaLabel, photoUrl, home } = { ...before, ...change };
+    const isSameHome = isDeepStrictEqual(home, before.home);
+    const homeConfirmed = change.homeConfirmed ?? (before.homeConfirmed && isSameHome);
     await runtime.hooks.accounts.replacePhoto(tx, before, photoUrl);
     const user = await tx.db
       .update(users)
-      .set({ displayName, areaLabel: areaLabel || null, photoUrl, home })
+      .set({ displayName, areaLabel: areaLabel || null, photoUrl, home, homeConfirmed })
       .where(eq(users.id, userId))
       .returning()
       .then(onlyRow);
     if (user.displayName !== before.displayName) {
       await runtime.hooks.accounts.renamed(tx, userId, user.displayName);
     }
+    if (!isSameHome || homeConfirmed !== before.homeConfirmed)
+      await runtime.hooks.accounts.homeChanged(tx, userId);
     invalidate(tx, [userId], pathOf(accountApi.read));
     return presentMe(user);
   });

@@ -1,6 +1,6 @@
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
 import type { UserId } from "@watch/shared/contracts/ids";
-import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 
 /**
@@ -15,6 +15,8 @@ export const users = pgTable("users", {
   areaLabel: text(),
   photoUrl: text(),
   home: jsonb().$type<HomeAddress>(),
+  /** Texts and mail may name the home. */
+  homeConfirmed: boolean().notNull().default(false),
   createdAt: timestampColumn().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;

@@ -13,9 +13,10 @@ import { notifyNeighbours } from "./notify";
 import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockOwnAlert, updateAlert } from "./update";
 import { loadAlert, viewAlert } from "./present";
-import { addToGroups, positionColumns } from "./create";
+import { addToGroups } from "./create";
+import { homeOf, placeColumns } from "./door";
 import { withSkippedGroups, lockPostableGroups } from "./send";
-import { alertClosures, alertResponses, type AlertRow } from "./tables";
+import { alertClosures, alertResponses, type AlertRow, alerts } from "./tables";
 
 /** Returns the audience sequence number of the added groups, if any of them is new to the alert. */
 async function addGroups(tx: Transaction, row: AlertRow, groupIds: GroupId[]): Promise<number | undefined> {
@@ -34,36 +35,49 @@ export function changeAlert(
   alertId: AlertId,
   change: AlertChange,
 ): Promise<AddressedAlert> {
-  const { kind, note, awayFromHome, cannotTalk, senderCall, groupIds = [] } = change;
-  return inTransaction(
-    runtime,
-    async (tx) => {
-      const postableGroupIds = await lockPostableGroups(tx, userId, groupIds);
-      const row = await lockOwnAlert(tx, userId, alertId);
-      if (row.outcome) throw alertEnded();
-      await consumeRateLimit(tx, "alertChangesPerAlert", alertId);
+  return inTransaction(runtime, (tx) => applyChange(tx, userId, alertId, change), { urgent: true });
+}
 
-      const alreadyReached = withSender(row, await audienceOf(tx.db, row));
-      const addedAt = await addGroups(tx, row, postableGroupIds);
-      const newlyReached = addedAt ? await audienceOf(tx.db, row, { firstReachedAt: addedAt }) : [];
-      await updateAlert(tx, alertId, {
-        ...(change.lat !== undefined && positionColumns(change, tx.now)),
-        kind,
-        note,
-        awayFromHome,
-        cannotTalk,
-        senderCall,
-        memberCount: row.memberCount + newlyReached.length,
-      });
+/** A home that is added, corrected or removed during an alert reaches neighbours like any other change. */
+export async function readdressAlerts(tx: Transaction, userId: UserId): Promise<void> {
+  const active = await tx.db
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(and(eq(alerts.senderId, userId), isNull(alerts.outcome), not(alerts.drill)))
+    .orderBy(alerts.seq)
+    .for("no key update");
+  for (const { id } of active) await applyChange(tx, userId, id, {});
+}
 
-      const alert = await loadAlert(tx.db, alertId);
-      emit(tx, newlyReached, "alert:new", alert);
-      emit(tx, alreadyReached, "alert:update", alert);
-      if (addedAt) await notifyNeighbours(tx, alert, addedAt);
-      return withSkippedGroups(await viewAlert(tx.db, userId, alertId), groupIds);
-    },
-    { urgent: true },
-  );
+async function applyChange(
+  tx: Transaction,
+  userId: UserId,
+  alertId: AlertId,
+  change: AlertChange,
+): Promise<AddressedAlert> {
+  const { kind, note, cannotTalk, senderCall, groupIds = [] } = change;
+  const postableGroupIds = await lockPostableGroups(tx, userId, groupIds);
+  const row = await lockOwnAlert(tx, userId, alertId);
+  if (row.outcome) throw alertEnded();
+  await consumeRateLimit(tx, "alertChangesPerAlert", alertId);
+
+  const alreadyReached = withSender(row, await audienceOf(tx.db, row));
+  const addedAt = await addGroups(tx, row, postableGroupIds);
+  const newlyReached = addedAt ? await audienceOf(tx.db, row, { firstReachedAt: addedAt }) : [];
+  await updateAlert(tx, alertId, {
+    ...placeColumns(await homeOf(tx.db, userId), change, tx.now, row),
+    kind,
+    note,
+    cannotTalk,
+    senderCall,
+    memberCount: row.memberCount + newlyReached.length,
+  });
+
+  const alert = await loadAlert(tx.db, alertId);
+  emit(tx, newlyReached, "alert:new", alert);
+  emit(tx, alreadyReached, "alert:update", alert);
+  if (addedAt) await notifyNeighbours(tx, alert, addedAt);
+  return withSkippedGroups(await viewAlert(tx.db, userId, alertId), groupIds);
 }
 
 /**
@@ -103,6 +117,7 @@ export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId):
       const audience = await audienceOf(tx.db, row);
       await updateAlert(tx, alertId, {
         ...(await resetResponses(tx, row)),
+        ...placeColumns(await homeOf(tx.db, userId), {}, tx.now, row),
         memberCount: audience.length,
         outcome: null,
         resolvedAt: null,

@@ -1,27 +1,16 @@
 import type { AlertChange, AlertKind, AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
-import { spokenAddress } from "@watch/shared/rules/names";
 import { addMilliseconds, subSeconds } from "date-fns";
 import { takeSeq } from "#platform/db/sequence";
 import { feedEntries } from "#features/feed/tables";
 import { memberIdsOf } from "#features/groups/audience";
 import type { UserRow } from "#features/accounts/tables";
 import { emit, type Transaction } from "#platform/transaction";
+import { placeColumns } from "./door";
 import { notifyNeighbours } from "./notify";
 import { presentAlert, presentResponse } from "./present";
 import { type AlertRow, alerts } from "./tables";
-
-type Position = Pick<AlertRow, "lat" | "lng" | "accuracyM" | "locatedAt">;
-
-export function positionColumns(
-  { lat, lng, accuracyM, fixAgeSeconds = 0 }: AlertChange,
-  now: Date,
-): Position {
-  return typeof lat === "number" && typeof lng === "number"
-    ? { lat, lng, accuracyM: accuracyM ?? null, locatedAt: subSeconds(now, fixAgeSeconds) }
-    : { lat: null, lng: null, accuracyM: null, locatedAt: null };
-}
 
 export interface AlertInput extends AlertChange {
   id: AlertId;
@@ -39,14 +28,12 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
   const seq = await takeSeq(db);
   const audience = (await memberIdsOf(db, groupIds)).filter((userId) => userId !== sender.id);
   const row: AlertRow = {
-    ...positionColumns(input, now),
+    ...placeColumns(drill ? null : sender.home, input, now),
     id,
     seq,
     drill,
     senderId: sender.id,
     kind: input.kind,
-    homeAddress: sender.home && !drill ? spokenAddress(sender.home) : null,
-    awayFromHome: input.awayFromHome ?? false,
     cannotTalk: input.cannotTalk ?? false,
     senderCall: input.senderCall ?? null,
     note: input.note ?? "",

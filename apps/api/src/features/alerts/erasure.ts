@@ -14,6 +14,7 @@ export async function blurEndedAlerts({ db, clock }: Runtime): Promise<void> {
     .set({
       blurred: true,
       homeAddress: null,
+      place: "",
       // Three decimals of a degree are about 100 m.
       lat: sql`round(${alerts.lat}::numeric, 3)`,
       lng: sql`round(${alerts.lng}::numeric, 3)`,
@@ -39,6 +40,7 @@ export async function eraseAlertsOf(tx: Transaction, userId: UserId): Promise<vo
       lng: null,
       accuracyM: null,
       locatedAt: null,
+      place: "",
       note: "",
       revision: nextRevision,
     })

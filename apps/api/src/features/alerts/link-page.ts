@@ -46,7 +46,7 @@ function replyLine({ authorName, text }: AlertReply): Html {
 export function alertPage(alert: AlertView, replies: AlertReply[], now: Date): Html {
   const state = displayStateOf(alert);
   const needsAnswer = state === "emergency" || state === "drill";
-  const { lead, more } = neighbourAdvice[alert.kind];
+  const { lead, more } = neighbourAdvice(alert);
   // What the sender last said, such as "do not come in", must be read before answering.
   const latest = replies.find(({ authorId }) => authorId === alert.senderId);
   return lightPage({

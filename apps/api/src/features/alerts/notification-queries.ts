@@ -3,6 +3,7 @@ import { needsSilence } from "@watch/shared/rules/alert-words";
 import { and, eq, inArray, not, sql } from "drizzle-orm";
 import type { AlertQueries } from "#features/notifications/hooks";
 import { audienceOf, isActive, reaches, stillOpen } from "./audience";
+import { whereaboutsOf } from "./door";
 import { notificationAbout } from "./notify";
 import { loadAlert, loadAlertRow } from "./present";
 import { alertResponses, alerts } from "./tables";
@@ -17,7 +18,10 @@ export const alertQueries: AlertQueries = {
       await loadAlertRow(db, alertId),
       firstReachedAt ? { firstReachedAt, through: stillOpen(db) } : {},
     ),
-  describe: async (db, alertId) => notificationAbout(await loadAlert(db, alertId)),
+  describe: async (db, alertId) => {
+    const alert = await loadAlert(db, alertId);
+    return { ...notificationAbout(alert), whereabouts: await whereaboutsOf(db, alert) };
+  },
   reaches: (db, userId, alertId) => reaches(db, userId, alertId),
   isOpenFor: (db, userId, alertId) => reaches(db, userId, alertId, stillOpen(db)),
   // Any response at all confirms delivery.

@@ -52,6 +52,8 @@ export function presentAlert({
     locatedAt: row.locatedAt?.toISOString() ?? null,
     homeAddress: row.awayFromHome ? null : row.homeAddress,
     awayFromHome: row.awayFromHome,
+    awayStated: row.awayStated,
+    place: row.place,
     cannotTalk: row.cannotTalk,
     senderCall: row.senderCall,
     note: row.note,
@@ -118,11 +120,24 @@ export async function loadAlert(db: Db, alertId: AlertId): Promise<Alert> {
   return presentAlert(onlyRow(details));
 }
 
+/** The sender's place on the roster of an alerted group that the viewer coordinates. */
+function rosterPlaceFor(viewerId: UserId): SQL<string | null> {
+  return sql`case when ${alerts.outcome} is null and not ${alerts.drill} and not ${alerts.awayFromHome}
+    and ${alerts.senderId} <> ${viewerId} then (
+      select sender.address_label from ${feedEntries}
+      join ${memberships} viewer on viewer.group_id = ${feedEntries.groupId} and viewer.user_id = ${viewerId}
+      join ${memberships} sender on sender.group_id = ${feedEntries.groupId} and sender.user_id = ${alerts.senderId}
+      where ${entriesOf(alerts.id)} and viewer.role = 'coordinator' and sender.address_label is not null
+      order by length(sender.address_label) desc, sender.group_id limit 1
+    ) end`;
+}
+
 function alertsSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
   return db
     .select({
       ...detailColumns,
       response: alertResponses,
+      rosterPlace: rosterPlaceFor(viewerId),
       isOpenForThem: sql<boolean>`${reaches(db, viewerId, alerts.id, stillOpen(db))}`,
     })
     .from(alerts)
@@ -157,6 +172,7 @@ export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): P
     ...presentAlert(details),
     myResponse: presentResponse(details.response),
     closedForMe: details.row.senderId !== userId && !details.isOpenForThem,
+    rosterPlace: details.rosterPlace ?? undefined,
     closures: closures
       .filter(({ closure }) => closure.alertId === details.row.id)
       .map(({ closure: { groupId, reason, closedAt }, byName }) => ({

@@ -32,6 +32,9 @@ export const alerts = pgTable(
     locatedAt: timestampColumn(),
     homeAddress: text(),
     awayFromHome: boolean().notNull(),
+    /** The sender has said whether they are at home, so no position changes that. */
+    awayStated: boolean().notNull().default(false),
+    place: text().notNull().default(""),
     cannotTalk: boolean().notNull(),
     senderCall: text().$type<SenderCall>(),
     note: text().notNull(),

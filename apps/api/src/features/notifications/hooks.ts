@@ -12,11 +12,18 @@ export interface GroupQueries {
   isMemberSince(userId: SQLWrapper, groupIds: SQLWrapper, seq: SQLWrapper): SQL;
 }
 
+/** All that a text or a mail may say about where the sender is. It is read at sending, and never stored. */
+export interface Whereabouts {
+  /** The home address, if the alert is active and the sender has confirmed it and is not away from it. */
+  door: string | null;
+  awayFromHome: boolean;
+}
+
 /** What notifications need to know about alerts. Each `SQL` is a condition. */
 export interface AlertQueries {
   listAudience(db: Db, audience: AlertAudience): Promise<UserId[]>;
   /** What there is to say about the alert now: `alert_active` or `alert_ended`. */
-  describe(db: Db, alertId: AlertId): Promise<AuthoredData>;
+  describe(db: Db, alertId: AlertId): Promise<AuthoredData & { whereabouts: Whereabouts }>;
   /** They may see the alert. */
   reaches(db: Db, userId: SQLWrapper, alertId: SQLWrapper): SQL;
   /** They may see it through a group whose coordinator has not closed it. */

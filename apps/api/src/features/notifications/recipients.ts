@@ -4,6 +4,7 @@ import { inArray, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { uuidArray } from "#platform/db/columns";
 import type { Runtime } from "#platform/runtime";
 import { alertNotBlocked } from "#features/blocks/conditions";
+import type { Whereabouts } from "./hooks";
 import { type AuthoredData, groupIdsOf, type Notification } from "./notification";
 
 type Source = Pick<Runtime, "db" | "hooks">;
@@ -65,9 +66,19 @@ export async function listRecipients(
  * alert has ended, or an all-clear after it was reopened.
  */
 export async function upToDate<Data extends AuthoredData>(
-  { db, hooks }: Source,
+  source: Source,
   data: Data,
 ): Promise<Data | undefined> {
+  const current = await upToDateWithDoor(source, data);
+  delete current?.whereabouts;
+  return current;
+}
+
+/** The same, with where an alert's sender is. It is for wording a text or a mail, and must not be queued. */
+export async function upToDateWithDoor<Data extends AuthoredData>(
+  { db, hooks }: Source,
+  data: Data,
+): Promise<(Data & { whereabouts?: Whereabouts }) | undefined> {
   if (data.kind !== "alert_active" && data.kind !== "alert_ended") return data;
   const current = await hooks.notifications.alerts.describe(db, data.params.alertId);
   return current.kind === data.kind ? { ...data, ...current } : undefined;

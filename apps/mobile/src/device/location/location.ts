@@ -1,3 +1,4 @@
+import { isBlankFix } from "@watch/shared/rules/alert-position";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 import { subscribeToFixes } from "./location-fixes";
@@ -15,6 +16,7 @@ export type Fix = {
 function toFix({ coords, timestamp }: Location.LocationObject): Fix | null {
   // This is how iOS says that the coordinates are not valid. The server would refuse the whole alert for it.
   if (coords.accuracy !== null && coords.accuracy < 0) return null;
+  if (isBlankFix({ lat: coords.latitude, lng: coords.longitude })) return null;
   return {
     lat: coords.latitude,
     lng: coords.longitude,

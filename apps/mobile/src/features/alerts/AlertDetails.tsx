@@ -67,7 +67,7 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   const displayState = displayStateOf(alert);
   const needsAnswer = displayState === "emergency" || displayState === "drill";
   const answersInFoot = useAnswersInFoot();
-  const { lead, more } = neighbourAdvice[alert.kind];
+  const { lead, more } = neighbourAdvice(alert);
   const touch = (): void => takeoverOf(account).touch(alert.id);
 
   return (

@@ -3,6 +3,7 @@ import { type AlertFact, alertFacts } from "@watch/shared/rules/alert-facts";
 import { distanceWords, positionOf } from "@watch/shared/rules/alert-position";
 import Footprints from "lucide-react-native/icons/footprints";
 import House from "lucide-react-native/icons/house";
+import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Phone from "lucide-react-native/icons/phone";
@@ -20,6 +21,8 @@ import { useMyPosition } from "./use-my-position";
 const icons: Record<Exclude<AlertFact["topic"], "kind" | "position">, Glyph> = {
   home: House,
   away: MapPinOff,
+  place: MapPin,
+  ask: MessageSquare,
   silence: VolumeOff,
   note: MessageSquare,
   called: PhoneCall,

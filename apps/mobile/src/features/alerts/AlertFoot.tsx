@@ -34,7 +34,7 @@ export function AlertFoot({ alert, withAnswers, onCall }: AlertFootProps): React
         {/* Someone who answers in the foot may not have scrolled to the safety advice. */}
         {withAnswers && alert.myResponse.answer === "coming" && (
           <Text centred tone="pinned" variant="label">
-            {neighbourAdvice[alert.kind].lead}
+            {neighbourAdvice(alert).lead}
           </Text>
         )}
       </Column>

@@ -52,9 +52,9 @@ export function withFetched(
   if (isOlder && !sameOccurrence) return known;
 
   const { myResponse } = !sameOccurrence || fetchedSeq > known.responseSeq ? fetched : known.view;
-  const { closures, closedForMe } = fetchedSeq > known.fetchedSeq ? fetched : known.view;
+  const { closures, closedForMe, rosterPlace } = fetchedSeq > known.fetchedSeq ? fetched : known.view;
   return {
-    view: { ...(isOlder ? known.view : fetched), myResponse, closures, closedForMe },
+    view: { ...(isOlder ? known.view : fetched), myResponse, closures, closedForMe, rosterPlace },
     fetchedSeq: Math.max(fetchedSeq, known.fetchedSeq),
     responseSeq: Math.max(fetchedSeq, known.responseSeq),
     current: known.current || fetchedSeq > 0,

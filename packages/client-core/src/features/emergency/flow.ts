@@ -40,13 +40,13 @@ export function newDraft(kind: Draft["kind"]): Draft {
     step: "call",
     kind,
     untickedGroupIds: [],
-    statements: { awayFromHome: false, cannotTalk: false, senderCall: null },
+    statements: { cannotTalk: false, senderCall: null },
   };
 }
 
 /** The choices behind an unsent alert, including the statements that were ticked after Send. */
 export function draftOf({ kind, groups }: Attempt, details: Details, myGroups: { id: GroupId }[]): Draft {
-  const { awayFromHome = false, cannotTalk = false, senderCall = null } = details;
+  const { awayFromHome, cannotTalk = false, senderCall = null } = details;
   const isUnticked = (id: GroupId): boolean => groups !== null && !groups.some((group) => group.id === id);
   return {
     step: "result",

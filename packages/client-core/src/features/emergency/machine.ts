@@ -196,11 +196,12 @@ function arrive(state: SenderState, attempt: Attempt, alert: Alert): SenderState
   const { fix } = state.unconfirmed[alert.id] ?? {};
   const hasFix = fix?.lat === alert.lat && fix.lng === alert.lng;
   const kind = alert.kind === "unknown" ? undefined : alert.kind;
+  const awayFromHome = alert.awayStated ? alert.awayFromHome : undefined;
   const skippedGroupIds = (attempt.groups ?? [])
     .map(({ id }) => id)
     .filter((id) => !alert.groupIds.includes(id));
   return markSent(
-    confirmDetails(state, alert.id, { ...alert, kind, fix: hasFix ? fix : undefined }),
+    confirmDetails(state, alert.id, { ...alert, kind, awayFromHome, fix: hasFix ? fix : undefined }),
     attempt,
     skippedGroupIds,
   );

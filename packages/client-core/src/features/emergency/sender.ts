@@ -164,7 +164,9 @@ export function startSender({
     dispatch({ type: "chooseFirstAlert" });
     if (reopen) cacheAlert(await api(alertApi.reopen, { params }));
     // A statement that was left unticked the second time does not take back what the first alert says.
-    const ticked = Object.entries(unconfirmed[attempt.id] ?? {}).filter(([, value]) => value);
+    const ticked = Object.entries(unconfirmed[attempt.id] ?? {}).filter(
+      ([name, value]) => value || name === "awayFromHome",
+    );
     const groupIds = attempt.groups?.map((group) => group.id);
     const body = { ...toAlertChange(Object.fromEntries(ticked), now()), kind: attempt.kind, groupIds };
     const { skippedGroupIds, ...alert } = await api(alertApi.change, { params, body });

@@ -15,13 +15,14 @@ export type TimedFix = z.output<typeof fix>;
 
 /** What the sender can say in one tap, before or after sending. */
 export const statements = z.object({
-  awayFromHome: z.boolean(),
+  /** Until the sender says either, the position decides. */
+  awayFromHome: z.boolean().optional(),
   cannotTalk: z.boolean(),
   senderCall: senderCall.nullable(),
 });
 export type Statements = z.output<typeof statements>;
 
-const details = statements.extend({ kind: alertKind, note: z.string(), fix }).partial();
+const details = statements.extend({ kind: alertKind, note: z.string(), place: z.string(), fix }).partial();
 export type Details = z.output<typeof details>;
 
 /** The name is kept because a group that has removed the sender is gone from their list. */

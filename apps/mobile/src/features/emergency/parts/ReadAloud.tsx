@@ -4,7 +4,7 @@ import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
 import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
 import { formatCoordinates } from "@watch/shared/rules/coordinates";
-import { spokenAddress } from "@watch/shared/rules/names";
+import { spokenAddress } from "@watch/shared/rules/home";
 import House from "lucide-react-native/icons/house";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
@@ -25,7 +25,7 @@ function onTwoLines(home: HomeAddress): string {
 }
 
 /** What the emergency services ask first, in type that can be read with shaking hands. */
-export function ReadAloud({ awayFromHome }: { awayFromHome: boolean }): ReactNode {
+export function ReadAloud({ awayFromHome }: { awayFromHome?: boolean }): ReactNode {
   const home = useMe().data?.home;
   return (
     <RowCard label="Read this out to 112">

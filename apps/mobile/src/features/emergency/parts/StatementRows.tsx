@@ -36,7 +36,7 @@ const rows: StatementRow[] = [
 
 const away: StatementRow = {
   title: "I am not at home",
-  isChecked: ({ awayFromHome }) => awayFromHome,
+  isChecked: ({ awayFromHome }) => awayFromHome === true,
   set: (awayFromHome) => ({ awayFromHome }),
 };
 
