@@ -28,3 +28,13 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
+
+/** The code with which a signed-in device signs in another. Each session has at most one, which ends with it. */
+export const deviceCodes = pgTable("device_codes", {
+  sessionId: uuid()
+    .$type<SessionId>()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: "cascade" }),
+  codeFingerprint: text().notNull().unique(),
+  expiresAt: timestampColumn().notNull(),
+});

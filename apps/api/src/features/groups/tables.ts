@@ -147,6 +147,13 @@ export const removals = pgTable(
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
 );
 
+/** The places of people who were allowed back, until they join again. */
+export const keptPlaces = pgTable(
+  "kept_places",
+  { groupId: groupId(), userId: nonMemberId(), addressLabel: text() },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
 /** It holds ids and no names, so a deleted account leaves nothing of itself here. */
 export const adminLog = pgTable(
   "admin_log",

@@ -12,7 +12,12 @@ import { timestampColumn } from "#platform/db/columns";
 import { groups, sections } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 
-/** Acceptance clears who was invited and by whom, and never records which account accepted. */
+const optionalUser = () =>
+  uuid()
+    .$type<UserId>()
+    .references(() => users.id, { onDelete: "set null" });
+
+/** Acceptance clears who was invited and by whom. It never records which account accepted a mailed one. */
 export const invitations = pgTable(
   "invitations",
   {
@@ -24,11 +29,20 @@ export const invitations = pgTable(
       .references(() => groups.id, { onDelete: "cascade" }),
     /** The id of the request that made it. */
     roundId: uuid().$type<InvitationRoundId>().notNull(),
-    invitedBy: uuid()
-      .$type<UserId>()
-      .references(() => users.id, { onDelete: "cascade" }),
+    /** Who entered it, and alone sees its e-mail address. */
+    invitedBy: optionalUser(),
+    /** Who sent it last. Its mail is in their name. */
+    sentBy: optionalUser(),
+    /** The sender's own sentence. */
+    note: text(),
+    /** The account that its sheet made, which the next sheet replaces. */
+    paperAccountId: optionalUser(),
+    /** A keyed hash of a secret of the phone that used the sheet, so that it can ask again after a lost response. */
+    attemptFingerprint: text(),
     /** A keyed hash of the person, by which a later import recognises them. */
     fingerprint: text().notNull(),
+    /** After a correction: the fingerprint of the person as the resident list still has them. */
+    listedFingerprint: text(),
     code: text().notNull().unique(),
     email: text(),
     name: text(),
@@ -48,6 +62,8 @@ export const invitations = pgTable(
     index().on(table.groupId, table.position),
     index().on(table.roundId),
     index().on(table.invitedBy),
+    index().on(table.sentBy),
+    index().on(table.paperAccountId),
   ],
 );
 export type InvitationRow = typeof invitations.$inferSelect;
