@@ -1,6 +1,6 @@
 import { afterEach, expect, test } from "bun:test";
 import { smtpMailer } from "@watch/api/platform/mail/mailer";
-import { GiveUp } from "@watch/api/platform/give-up";
+import { GiveUp } from "@watch/api/platform/job-errors";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";
 import { openMailbox } from "@watch/test-utils/mailbox";
@@ -18,6 +18,7 @@ function sendThrough({ url }) {
   const mailer = smtpMailer({ url, from: "watch@example.org" });
   return mailer
     .send({ to: newEmail(), subject: "Hello", text: "Hello" })
+    .then(() => "sent")
     .catch((error) => (error instanceof GiveUp ? "given up" : "to be tried again"))
     .finally(() => mailer.close());
 }
@@ -32,9 +33,9 @@ test("invitations that hang at the mail server hold up neither a sign-in code no
   await eventually(() => hanging >= 3);
 
   await signUp(server, "Dee");
-  const { id } = await fire(anna, [group]);
+  await fire(anna, [group]);
   const skipped = server.skip(5000);
-  await eventually(() => mailbox.to(bo.email).some(({ text }) => text.includes(id)));
+  await eventually(() => mailbox.to(bo.email).some(({ subject }) => subject.includes("needs help")));
   wakeUp();
   await skipped;
   expect(people.map(({ email }) => mailbox.to(email).length)).toEqual(people.map(() => 1));

@@ -115,7 +115,7 @@ INSERT INTO "outbox" (job, lane, rank, payload, due_at, give_up_at)
 SELECT 'ended alerts refresh', lane, rank, jsonb_build_object('alertId', payload->'alertId'), due_at, give_up_at
 FROM "outbox" WHERE job IN ('alert announcement', 'alert ending');--> statement-breakpoint
 WITH queued AS (
-  SELECT id, job, payload, jsonb_build_object(
+  SELECT id, jsonb_build_object(
     'id', coalesce(payload#>>'{payload,id}', payload->>'noticeId', gen_random_uuid()::text),
     'authorId', payload#>'{payload,authorId}',
     'audienceSeq', coalesce((payload->>'mark')::bigint, (payload->>'seq')::bigint, nextval('timeline')),
@@ -126,28 +126,17 @@ WITH queued AS (
         payload#>>'{payload,path}', payload#>>'{payload,subjectId}', (payload#>>'{payload,rings}')::boolean)
       || jsonb_build_object('audience', jsonb_strip_nulls(jsonb_build_object(
         'groupIds', payload#>'{payload,groupIds}', 'userIds', payload->'userIds', 'coordinatorsOnly', payload->'coordinatorsOnly')))
-    WHEN job = 'test alert mail' THEN jsonb_build_object(
-      'kind', 'test_alert', 'params', payload, 'audience', jsonb_build_object('userIds', jsonb_build_array(payload->'userId')))
     -- An alert's other params are read from the alert when the job runs.
     ELSE jsonb_build_object(
-      'kind', CASE WHEN job LIKE 'alert ending%' THEN 'alert_ended' ELSE 'alert_active' END,
+      'kind', CASE WHEN job = 'alert ending' THEN 'alert_ended' ELSE 'alert_active' END,
       'params', jsonb_build_object('alertId', payload->'alertId'),
       'audience', jsonb_strip_nulls(jsonb_build_object('alertId', payload->'alertId', 'firstReachedAt', payload->'wave')))
   END AS notification
   FROM (
-    SELECT * FROM "outbox" WHERE job IN ('group notice', 'personal notice', 'test alert mail',
-      'alert announcement', 'alert ending', 'alert follow-up', 'alert mail', 'alert ending mail')
+    SELECT * FROM "outbox" WHERE job IN ('group notice', 'personal notice', 'alert announcement', 'alert ending')
     ORDER BY id
   ) in_order
 )
-UPDATE "outbox" SET
-  job = CASE
-    WHEN queued.job IN ('alert follow-up', 'alert mail') THEN queued.job
-    WHEN queued.job LIKE '% mail' THEN 'notification mail'
-    ELSE 'notification' END,
-  payload = CASE
-    WHEN queued.job = 'alert follow-up' THEN jsonb_build_object('notification', notification, 'unless', queued.payload->'unless')
-    WHEN queued.job LIKE '% mail' THEN jsonb_build_object('notification', notification, 'userId', queued.payload->'userId')
-    ELSE notification END
+UPDATE "outbox" SET job = 'notification', payload = notification
 FROM queued WHERE queued.id = "outbox".id;--> statement-breakpoint
 DROP FUNCTION notification_data;

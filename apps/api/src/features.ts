@@ -39,6 +39,7 @@ import { deleteOldNotifications, notificationJobs } from "./features/notificatio
 import { notificationRoutes } from "./features/notifications/routes";
 import { chatRoutes, sendMessageCommand } from "./features/chat/routes";
 import { operatorMail } from "./platform/operator-mail";
+import { deleteOldSends } from "./platform/outbox/allowances";
 import type { Chore } from "./platform/outbox/chores";
 import type { Job } from "./platform/outbox/jobs";
 import { accountRoutes } from "./features/accounts/routes";
@@ -112,6 +113,7 @@ export const chores: Chore[] = [
   deleteExpiredCodes,
   deleteExpiredSessions,
   deleteEndedWindows,
+  deleteOldSends,
   endExpiredAlerts,
   blurEndedAlerts,
   deleteOldNotifications,

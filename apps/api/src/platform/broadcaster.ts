@@ -1,7 +1,15 @@
 import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import { type LiveEventName, type LiveEvents, liveEvents } from "@watch/shared/contracts/live-events";
 
+/** Who has the app connected, on any server. */
+export interface Presence {
+  connected: UserId[];
+  /** Those among them with a device on Night watch. */
+  onNightWatch: UserId[];
+}
+
 export interface Broadcaster {
+  presence(): Promise<Presence>;
   /** Reaches each connected device of these people once. Whoever is away must fetch it later. */
   send<Name extends LiveEventName>(userIds: UserId[], name: Name, payload: LiveEvents[Name]): void;
   /** Closes the sockets of one session, or all of a person's. */

@@ -1,6 +1,7 @@
 import { destination as destinationFor, type DestinationStream, type Logger, pino } from "pino";
 
-const addressOrCoordinate = /[^\s<>"']+@[^\s<>"']+|-?\d+\.\d{3,}/g;
+/** E-mail addresses, coordinates and phone numbers. */
+const privateDetail = /[^\s<>"']+@[^\s<>"']+|-?\d+\.\d{3,}|\+\d{7,}/g;
 
 /** Drizzle's errors quote the query's values and SMTP's quote the recipient, so only the root cause is kept. */
 function describeError(error: unknown): object {
@@ -9,7 +10,7 @@ function describeError(error: unknown): object {
   return {
     type: error.name,
     code: "code" in error ? error.code : undefined,
-    message: error.message.replace(addressOrCoordinate, "[hidden]"),
+    message: error.message.replace(privateDetail, "[hidden]"),
     stack: error.stack?.split("\n").filter((frame) => /^\s+at /.test(frame)),
   };
 }

@@ -1,5 +1,5 @@
 import { hoursToMilliseconds } from "date-fns";
-import { enqueue, type Job } from "./outbox/jobs";
+import { enqueue, type Job, type JobOutcome } from "./outbox/jobs";
 import type { Runtime } from "./runtime";
 import type { Transaction } from "./transaction";
 
@@ -9,9 +9,10 @@ export interface OperatorMail {
 }
 
 /** Sends at once, for when the database may be what has failed. Without OPERATOR_EMAIL it does nothing. */
-export async function sendToOperator(runtime: Runtime, { subject, text }: OperatorMail): Promise<void> {
+export async function sendToOperator(runtime: Runtime, { subject, text }: OperatorMail): Promise<JobOutcome> {
   const to = runtime.settings.operatorEmail;
-  if (to) await runtime.mailer.send({ to, subject: `${new URL(runtime.publicUrl).host}: ${subject}`, text });
+  if (!to) return {};
+  return runtime.mailer.send({ to, subject: `${new URL(runtime.publicUrl).host}: ${subject}`, text });
 }
 
 export const operatorMail: Job<OperatorMail> = {

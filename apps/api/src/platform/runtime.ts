@@ -3,6 +3,7 @@ import type { Database } from "./db/database";
 import type { Settings } from "./settings";
 import type { Mailer } from "./mail/mailer";
 import type { Broadcaster } from "./broadcaster";
+import type { TextGateway } from "./sms/gateway";
 import type { Secrets } from "./secrets";
 
 export interface Clock {
@@ -15,6 +16,12 @@ export interface Clock {
  */
 export interface Hooks {}
 
+export interface OutboxControl {
+  wake(lane: string): void;
+  /** The lane is refused, stuck or cut off from the database. */
+  isFailing(lane: string): boolean;
+}
+
 /** Everything that a service may use. It is passed in, so that several servers can run in one process. */
 export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull"> {
   settings: Settings;
@@ -26,7 +33,9 @@ export interface Runtime extends Pick<Database, "db" | "urgentDb" | "diskWasFull
   mailer: Mailer;
   hooks: Hooks;
   broadcaster: Broadcaster;
-  wakeOutbox(lane: string): void;
+  /** Unset while the operator has no text gateway. */
+  texts: TextGateway | undefined;
+  outbox: OutboxControl;
 }
 
 /** Makes one of something for each running server, on first use: a batch of queries, a worker thread. */

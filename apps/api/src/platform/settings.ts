@@ -3,6 +3,15 @@ import { z } from "zod";
 import { OperatorError } from "./operator-error";
 import type { DatabaseLocation } from "./db/database";
 
+/** The operator's text gateway. */
+export interface SmsSettings {
+  /** Holds `{to}` and `{text}`. */
+  url: string;
+  /** The number that texts come from, in E.164. */
+  from: string | undefined;
+  perMinute: number;
+}
+
 export interface Settings {
   port: number;
   host: string;
@@ -15,11 +24,15 @@ export interface Settings {
   mailPerHour: number | undefined;
   /** Who is mailed when the server needs attention. */
   operatorEmail: string | undefined;
-  /** The operator's text gateway. Its address holds `{to}` and `{text}`. */
-  sms: { url: string } | undefined;
+  sms: SmsSettings | undefined;
   trustProxy: boolean;
   demo: boolean;
 }
+
+const positiveNumber = z
+  .string()
+  .regex(/^[1-9]\d*$/, "must be a whole number above 0, or be left out")
+  .transform(Number);
 
 const environment = z
   .object({
@@ -48,16 +61,19 @@ const environment = z
       .string()
       .regex(/^[^\r\n]+@[^\r\n]+$/, "must hold an e-mail address")
       .optional(),
-    MAIL_PER_HOUR: z
-      .string()
-      .regex(/^[1-9]\d*$/, "must be a whole number above 0, or be left out")
-      .transform(Number)
-      .optional(),
+    MAIL_PER_HOUR: positiveNumber.optional(),
     OPERATOR_EMAIL: z.email("must be an e-mail address").optional(),
     SMS_URL: z
       .url({ protocol: /^https?$/, error: "must be an address that starts with http:// or https://" })
       .refine((url) => url.includes("{to}") && url.includes("{text}"), "must hold both {to} and {text}")
       .optional(),
+    SMS_FROM: z
+      .string()
+      .overwrite((number) => number.replace(/[\s()-]/g, "").replace(/^00/, "+"))
+      .regex(/^\+[1-9]\d{6,14}$/, "must be a number with its country code, like +46701740605")
+      .optional(),
+    // One modem takes about 10 seconds over a text.
+    SMS_PER_MINUTE: positiveNumber.default(6),
     TRUST_PROXY: z.stringbool({ error: "must be on or off" }).default(false),
   })
   .refine((values) => values.SMTP_URL !== undefined || !values.PUBLIC_URL?.startsWith("https:"), {
@@ -91,7 +107,9 @@ export function readSettings(variables: Record<string, string | undefined>): Set
       : undefined,
     mailPerHour: values.MAIL_PER_HOUR,
     operatorEmail: values.OPERATOR_EMAIL,
-    sms: values.SMS_URL ? { url: values.SMS_URL } : undefined,
+    sms: values.SMS_URL
+      ? { url: values.SMS_URL, from: values.SMS_FROM, perMinute: values.SMS_PER_MINUTE }
+      : undefined,
     trustProxy: values.TRUST_PROXY,
     demo: false,
   };

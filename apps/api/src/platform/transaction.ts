@@ -6,12 +6,14 @@ import type { Db } from "./db/database";
 import { missedDeadline } from "./db/deadlines";
 import type { Runtime } from "./runtime";
 
+type Effect = (runtime: Runtime) => void;
+
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
 export interface Transaction {
   db: Db;
   now: Date;
   runtime: Omit<Runtime, "db" | "urgentDb">;
-  afterCommit(effect: () => void): void;
+  afterCommit(effect: Effect): void;
 }
 
 const MOST_TRIES = 3;
@@ -26,7 +28,7 @@ export async function inTransaction<Result>(
   { urgent = false }: { urgent?: boolean } = {},
 ): Promise<Result> {
   for (let tries = 1; ; tries++) {
-    const effects: (() => void)[] = [];
+    const effects: Effect[] = [];
     let taskError: unknown;
     let isCommitting = false;
     try {
@@ -55,11 +57,11 @@ export async function inTransaction<Result>(
 }
 
 /** The transaction has committed, so a failure here must not fail the request or stop the other effects. */
-function runEffect({ log }: Runtime, effect: () => void): void {
+function runEffect(runtime: Runtime, effect: Effect): void {
   try {
-    effect();
+    effect(runtime);
   } catch (error) {
-    log.error({ err: error }, "a step after a commit failed");
+    runtime.log.error({ err: error }, "a step after a commit failed");
   }
 }
 

@@ -29,3 +29,6 @@ export type LiveEvents = { [Name in LiveEventName]: z.output<(typeof liveEvents)
 
 /** The acknowledgement of an event that a client sent. */
 export type Acknowledgement<Result> = ({ ok: true } & Result) | ({ ok: false; status: number } & Problem);
+
+/** Sent by an app, with `true` while it is on Night watch with its sound armed. It lasts as long as the socket. */
+export const nightWatchEvent = "night-watch:set";

@@ -5,6 +5,8 @@ export const alertTiming = {
   retryForMs: 5 * millisecondsInMinute,
   mailUndeliveredAfterMs: 5000,
   mailUnseenAfterMs: 30_000,
+  /** Further alerts to one person travel together, in one mail or text. */
+  betweenMessagesMs: 30_000,
   warnUnseenAfterMs: millisecondsInMinute,
   endsByItselfAfterMs: 12 * millisecondsInHour,
   drillEndsAfterMs: millisecondsInHour,

@@ -29,9 +29,9 @@ export const mailSignInCode: Job<{ codeId: string; sealedEmail: string; sealedCo
   giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
   async run({ db, clock, mailer, secrets }, { codeId, sealedEmail, sealedCode }) {
     const stillGood = and(eq(signInCodes.id, codeId), gt(signInCodes.expiresAt, clock.now()));
-    if ((await db.$count(signInCodes, stillGood)) === 0) return;
+    if ((await db.$count(signInCodes, stillGood)) === 0) return {};
     const code = await secrets.unseal(sealedCode);
-    await mailer.send({
+    return mailer.send({
       to: await secrets.unseal(sealedEmail),
       subject: `${code} is your Neighbourhood Watch code`,
       text: [

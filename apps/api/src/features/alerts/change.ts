@@ -3,7 +3,6 @@ import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds } from "date-fns";
 import { and, eq, isNull, not } from "drizzle-orm";
-import { forgetAlertMails } from "#features/notifications/channels/mail";
 import { takeSeq } from "#platform/db/sequence";
 import { conflict } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
@@ -124,7 +123,6 @@ export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId):
         reopenedAt: tx.now,
         expiresAt: addMilliseconds(tx.now, alertTiming.endsByItselfAfterMs),
       });
-      await forgetAlertMails(tx, alertId);
       const alert = await loadAlert(tx.db, alertId);
       emit(tx, withSender(row, audience), "alert:new", alert);
       await notifyNeighbours(tx, alert);

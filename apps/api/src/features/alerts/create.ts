@@ -62,7 +62,7 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
 
   await db.insert(alerts).values(row);
   await addToGroups(tx, row, groupIds, seq);
-  await notifyNeighbours(tx, alert, seq);
+  await notifyNeighbours(tx, alert, seq, audience);
   return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
 }
 

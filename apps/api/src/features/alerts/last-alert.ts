@@ -5,7 +5,7 @@ import type { Db } from "#platform/db/database";
 import { feedEntries } from "#features/feed/tables";
 import type { LastAlert } from "#features/groups/hooks";
 import { memberships } from "#features/groups/tables";
-import { alertMails } from "#features/notifications/tables";
+import { alertMessages } from "#features/notifications/tables";
 import { alertResponses, alerts } from "./tables";
 
 /** For a group's roster and summary. Any response from a member means that their app got the alert. */
@@ -26,7 +26,7 @@ export async function findLastAlert(
   const reach = sql<LastReach>`case
     when ${memberships.userId} = ${alert.senderId} or ${memberships.joinedSeq} >= ${alert.audienceSeq} then 'untested'
     when exists (select from ${alertResponses} where alert_id = ${alert.id} and user_id = ${memberships.userId}) then 'app'
-    when exists (select from ${alertMails} where alert_id = ${alert.id} and user_id = ${memberships.userId} and sent) then 'mail'
+    when exists (select from ${alertMessages} where alert_id = ${alert.id} and user_id = ${memberships.userId} and sent) then 'mail'
     else 'missed' end`;
   return { createdAt: alert.createdAt, drill: alert.drill, reach };
 }

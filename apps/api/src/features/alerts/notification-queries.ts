@@ -4,6 +4,7 @@ import { and, eq, inArray, not, sql } from "drizzle-orm";
 import type { AlertQueries } from "#features/notifications/hooks";
 import { audienceOf, isActive, reaches, stillOpen } from "./audience";
 import { whereaboutsOf } from "./door";
+import { priorityOf, sortByNeed } from "./message-order";
 import { notificationAbout } from "./notify";
 import { loadAlert, loadAlertRow } from "./present";
 import { alertResponses, alerts } from "./tables";
@@ -22,6 +23,8 @@ export const alertQueries: AlertQueries = {
     const alert = await loadAlert(db, alertId);
     return { ...notificationAbout(alert), whereabouts: await whereaboutsOf(db, alert) };
   },
+  sortByNeed,
+  priorityOf,
   reaches: (db, userId, alertId) => reaches(db, userId, alertId),
   isOpenFor: (db, userId, alertId) => reaches(db, userId, alertId, stillOpen(db)),
   // Any response at all confirms delivery.

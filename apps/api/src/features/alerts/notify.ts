@@ -1,6 +1,8 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
-import type { AlertId } from "@watch/shared/contracts/ids";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { isWithinInterval } from "date-fns";
+import { difference } from "es-toolkit";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { AuthoredData } from "#features/notifications/notification";
 import { queueNotification } from "#features/notifications/queue";
@@ -37,13 +39,19 @@ export const refreshEndedAlerts: Job<{ alertId: AlertId }> = {
         .set({ revision: nextRevision })
         .where(and(eq(alerts.senderId, alert.senderId), ne(alerts.id, alertId), endedRecently))
         .returning();
-      for (const row of others)
-        emit(
-          tx,
-          withSender(row, await audienceOf(tx.db, row)),
-          "alert:update",
-          await loadAlert(tx.db, row.id),
-        );
+      for (const row of others) {
+        const ended = await loadAlert(tx.db, row.id);
+        const audience = await audienceOf(tx.db, row);
+        emit(tx, withSender(row, audience), "alert:update", ended);
+        const endedDuringIt =
+          alert.resolvedAt &&
+          row.resolvedAt &&
+          isWithinInterval(row.resolvedAt, { start: alert.createdAt, end: alert.resolvedAt });
+        if (!endedDuringIt || ended.anotherIsActive) continue;
+        // These were last told that another alert was active, and do not get that one's ending.
+        const userIds = difference(audience, await audienceOf(tx.db, alert));
+        await queueNotification(tx, { ...notificationAbout(ended), audience: { userIds } });
+      }
     }),
 };
 
@@ -55,10 +63,15 @@ export async function notifyNeighbours(
   tx: Transaction,
   alert: Alert,
   firstReachedAt?: number,
+  announceTo?: UserId[],
 ): Promise<void> {
-  await queueNotification(tx, {
-    ...notificationAbout(alert),
-    audience: { alertId: alert.id, firstReachedAt },
-  });
+  await queueNotification(
+    tx,
+    {
+      ...notificationAbout(alert),
+      audience: { alertId: alert.id, firstReachedAt },
+    },
+    { announceTo },
+  );
   await enqueue(tx, refreshEndedAlerts, [{ alertId: alert.id }]);
 }

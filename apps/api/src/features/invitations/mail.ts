@@ -67,7 +67,8 @@ export const mailInvitation: Job<Mailing> = {
       publicUrl: runtime.publicUrl,
     };
     const outcome = await runtime.mailer.send({ to: found.row.email, ...compose(found.row, words) });
-    return setState(runtime, mailing, outcome === "sent" ? "sent" : "unsent");
+    await setState(runtime, mailing, outcome.sent ? "sent" : "unsent");
+    return outcome;
   },
   onGiveUp: (runtime, mailing) => setState(runtime, mailing, "failed"),
 };

@@ -65,7 +65,7 @@ export const dispatchNotification: Job<Notification> = {
     try {
       await inTransaction(runtime, async (tx) => {
         if (!(await store(tx, notification, userIds))) return;
-        for (const channel of channels) await channel.queue(tx, notification);
+        for (const channel of channels) await channel.queue(tx, notification, userIds);
       });
     } catch (error) {
       // Its author has deleted their account since it was queued, and their name goes with it.

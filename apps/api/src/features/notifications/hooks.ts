@@ -2,6 +2,7 @@ import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationTopic } from "@watch/shared/contracts/notifications";
 import type { SQL, SQLWrapper } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
+import type { Priority } from "#platform/outbox/priorities";
 import type { AlertAudience, AuthoredData, GroupAudience } from "./notification";
 
 /** What notifications need to know about groups. Each `SQL` is a condition. */
@@ -24,11 +25,15 @@ export interface AlertQueries {
   listAudience(db: Db, audience: AlertAudience): Promise<UserId[]>;
   /** What there is to say about the alert now: `alert_active` or `alert_ended`. */
   describe(db: Db, alertId: AlertId): Promise<AuthoredData & { whereabouts: Whereabouts }>;
+  /** Coordinators first, then those who live nearest. */
+  sortByNeed(db: Db, alertId: AlertId, userIds: UserId[]): Promise<UserId[]>;
+  /** Lower for a drill, and for an alert that is in no established group. */
+  priorityOf(db: Db, alertId: AlertId): Promise<Priority>;
   /** They may see the alert. */
   reaches(db: Db, userId: SQLWrapper, alertId: SQLWrapper): SQL;
   /** They may see it through a group whose coordinator has not closed it. */
   isOpenFor(db: Db, userId: SQLWrapper, alertId: SQLWrapper): SQL;
-  hasConfirmed(userId: SQLWrapper, alertId: AlertId, status: "delivered" | "seen"): SQL;
+  hasConfirmed(userId: SQLWrapper, alertId: AlertId | SQLWrapper, status: "delivered" | "seen"): SQL;
   /** They have an active alert of their own, of a kind in which a sound could give them away. */
   mayBeHiding(userId: SQLWrapper): SQL;
 }

@@ -5,6 +5,7 @@ import { newId } from "#platform/ids";
 import { enqueue } from "#platform/outbox/jobs";
 import type { Transaction } from "#platform/transaction";
 import { priorityOf } from "./channels/channel";
+import { channels } from "./channels/channels";
 import { dispatchNotification } from "./dispatch";
 import type { Audience, Notification } from "./notification";
 
@@ -14,11 +15,17 @@ export type NewNotification = NotificationData & {
   authorId?: UserId | null;
 };
 
+interface Delivery {
+  dueAt?: Date;
+  /** Its recipients, if this transaction has just listed them. A channel can then tell them without a job. */
+  announceTo?: UserId[];
+}
+
 /** The one way to notify someone. Call it with the audience's groups locked. */
 export async function queueNotification(
   tx: Transaction,
   input: NewNotification,
-  { dueAt = tx.now }: { dueAt?: Date } = {},
+  { dueAt = tx.now, announceTo }: Delivery = {},
 ): Promise<void> {
   const notification: Notification = {
     ...input,
@@ -27,5 +34,9 @@ export async function queueNotification(
     audienceSeq: await takeSeq(tx.db),
     dueAt: dueAt.toISOString(),
   };
+  if (announceTo) {
+    for (const channel of channels)
+      tx.afterCommit((runtime) => channel.announce?.(runtime, notification, announceTo));
+  }
   await enqueue(tx, dispatchNotification, [notification], { dueAt, priority: priorityOf(notification) });
 }

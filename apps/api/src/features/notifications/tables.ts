@@ -1,7 +1,7 @@
 import type { AlertId, GroupId, NotificationId, SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationTopic } from "@watch/shared/contracts/notifications";
 import type { NotificationKind } from "@watch/shared/rules/notification-kinds";
-import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { sessions } from "#features/accounts/session-tables";
 import { alerts } from "#features/alerts/tables";
 import { seq, timestampColumn } from "#platform/db/columns";
@@ -58,9 +58,9 @@ export const pushedNotifications = pgTable("pushed_notifications", {
     .references(() => notifications.id, { onDelete: "cascade" }),
 });
 
-/** Who is being e-mailed about an alert. Those whose mail went are later mailed how it ended. */
-export const alertMails = pgTable(
-  "alert_mails",
+/** What each person is owed, and has been sent, about an alert by mail or by text. */
+export const alertMessages = pgTable(
+  "alert_messages",
   {
     alertId: uuid()
       .$type<AlertId>()
@@ -70,10 +70,34 @@ export const alertMails = pgTable(
       .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
+    channel: text().$type<"mail" | "sms">().notNull(),
+    /** Why a message is still to go. Its words are read from the alert when it does. */
+    owed: text().$type<"call" | "change" | "ending">(),
+    /** The sequence number of the latest notification that set `owed`. */
+    seq: seq().notNull(),
     sent: boolean().notNull().default(false),
+    /** When they were last sent this call for help. Null for a drill, and once they know its ending. */
+    calledAt: timestampColumn(),
   },
-  (table) => [primaryKey({ columns: [table.alertId, table.userId] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.alertId, table.userId, table.channel] }),
+    index().on(table.userId),
+  ],
 );
+export type AlertMessageRow = typeof alertMessages.$inferSelect;
+
+/** A confirmed number goes on getting texts until the next one is confirmed. */
+export const phoneNumbers = pgTable("phone_numbers", {
+  userId: uuid()
+    .$type<UserId>()
+    .primaryKey()
+    .references(() => users.id, { onDelete: "cascade" }),
+  confirmed: text(),
+  awaited: text(),
+  sealedCode: text(),
+  codeExpiresAt: timestampColumn(),
+  wrongTries: integer().notNull().default(0),
+});
 
 export const notificationReaders = pgTable("notification_readers", {
   userId: uuid()

@@ -1,8 +1,8 @@
 import { subMinutes } from "date-fns";
-import { eq } from "drizzle-orm";
+import { eq, isNotNull } from "drizzle-orm";
 import { isActive } from "#features/alerts/audience";
 import { nextRevision } from "#features/alerts/update";
-import { alertMails } from "#features/notifications/tables";
+import { alertMessages } from "#features/notifications/tables";
 import { alerts } from "#features/alerts/tables";
 import type { Db } from "#platform/db/database";
 import { invitations } from "#features/invitations/tables";
@@ -17,6 +17,7 @@ export async function silenceRestoredWork(db: Db, madeAt: Date): Promise<void> {
   for (const table of [outbox, socketAttachments]) await db.delete(table);
   // It is unknown whether these were mailed. A coordinator can send them again.
   await db.update(invitations).set({ state: "unsent" }).where(eq(invitations.state, "queued"));
+  await db.update(alertMessages).set({ owed: null }).where(isNotNull(alertMessages.owed));
   if (madeAt > subMinutes(new Date(), FRESH_MINUTES)) return;
 
   // Left active, an emergency that is long over would ring again.
@@ -24,5 +25,5 @@ export async function silenceRestoredWork(db: Db, madeAt: Date): Promise<void> {
     .update(alerts)
     .set({ outcome: "unconfirmed", resolvedAt: madeAt, revision: nextRevision })
     .where(isActive);
-  await db.delete(alertMails);
+  await db.delete(alertMessages);
 }

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns";
 import { freeBytes } from "#platform/files/disk-space";
-import { GiveUp } from "#platform/give-up";
+import { GiveUp } from "#platform/job-errors";
 import { sendToOperator } from "#platform/operator-mail";
 import type { Runtime } from "#platform/runtime";
 

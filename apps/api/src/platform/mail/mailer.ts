@@ -1,36 +1,22 @@
 import { createTransport } from "nodemailer";
-import { GiveUp } from "#platform/give-up";
+import { GiveUp, LaneDown } from "#platform/job-errors";
+import { classifyRefusal } from "./refusals";
 
 /** Plain text only, so that nothing a user wrote can become markup. */
 export interface Mail {
   to: string;
   subject: string;
   text: string;
+  headers?: Record<string, string>;
 }
 
 export interface Mailer {
-  /** `sent` means that the mail server took it. Call this from a job, which retries when it throws. */
-  send(mail: Mail): Promise<"sent" | "printed">;
-  /** Whether the last mail failed through the mail server's fault, and not its recipient's. */
-  isFailing(): boolean;
+  /** `sent` is 1 if a mail server took it, and 0 if it was only printed. Call this from a job in the `mail` lane. */
+  send(mail: Mail): Promise<{ sent: number }>;
   close(): void;
 }
 
 export const MAIL_CONNECTIONS = 5;
-
-/** Mail servers also answer 5xx for a missing login, a refusal to relay and a sender's spent allowance. */
-const temporaryErrors = /^530|relay|sending (limit|quota)|rate limit/i;
-
-/** A 5xx about this recipient or message is final. One about our own set-up, such as a failed login, is not. */
-function isFinal(error: unknown): boolean {
-  if (!(error instanceof Error && "response" in error && "command" in error)) return false;
-  const response = String(error.response);
-  return (
-    response.startsWith("5") &&
-    !temporaryErrors.test(response) &&
-    ["RCPT TO", "DATA"].includes(String(error.command))
-  );
-}
 
 /**
  * A mail server on this machine usually offers STARTTLS with a certificate of its own making, which nodemailer
@@ -51,20 +37,28 @@ export function smtpMailer({ url, from }: { url: string; from: string }): Mailer
     greetingTimeout: 15_000,
     socketTimeout: 30_000,
   });
-  let failing = false;
+  let lastRefused: string | undefined;
   return {
-    send: async ({ to, subject, text }) => {
+    send: async ({ to, subject, text, headers }) => {
       try {
-        const headers = { "Auto-Submitted": "auto-generated" };
-        await transport.sendMail({ from, to: { name: "", address: to }, subject, text, headers });
-        failing = false;
-        return "sent";
-      } catch (error) {
-        failing = !isFinal(error);
-        throw isFinal(error) ? new GiveUp("The mail server refused it for good.", { cause: error }) : error;
+        await transport.sendMail({
+          from,
+          to: { name: "", address: to },
+          subject,
+          text,
+          headers: { "Auto-Submitted": "auto-generated", ...headers },
+        });
+        lastRefused = undefined;
+        return { sent: 1 };
+      } catch (cause) {
+        const refusal = classifyRefusal(cause);
+        if (refusal === "noSuchRecipient") throw new GiveUp("There is no such recipient.", { cause });
+        if (refusal === "recipient") throw cause;
+        const isServer = refusal === "server" || (lastRefused ?? to) !== to;
+        lastRefused ??= to;
+        throw isServer ? new LaneDown("The mail server is refusing.", { cause }) : cause;
       }
     },
-    isFailing: () => failing,
     close: () => transport.close(),
   };
 }
@@ -75,9 +69,8 @@ export function terminalMailer(): Mailer {
       process.stdout.write(
         `\n--- Mail, not sent (no SMTP_URL) ---\nTo: ${to}\nSubject: ${subject}\n\n${text}\n---\n`,
       );
-      return Promise.resolve("printed");
+      return Promise.resolve({ sent: 0 });
     },
-    isFailing: () => false,
     close: () => {},
   };
 }

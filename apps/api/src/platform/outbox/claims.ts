@@ -1,8 +1,9 @@
 import { addMilliseconds } from "date-fns";
-import { and, eq, inArray, lte, notInArray, sql } from "drizzle-orm";
-import { GiveUp } from "#platform/give-up";
+import { and, eq, inArray, isNotNull, isNull, lte, notInArray, or, sql } from "drizzle-orm";
+import { GiveUp, LaneDown } from "#platform/job-errors";
 import type { Runtime } from "#platform/runtime";
-import { type Job, type Lane, priorities } from "./jobs";
+import type { Job, JobOutcome, Lane } from "./jobs";
+import { ranks } from "./priorities";
 import { outbox } from "./tables";
 
 export type Claim = typeof outbox.$inferSelect;
@@ -13,31 +14,31 @@ function leaseEnd({ clock }: Runtime): Date {
   return addMilliseconds(clock.now(), LEASE_MS);
 }
 
-const lastUrgentRank = priorities.indexOf("alert");
-
 export function claimDue(
   runtime: Runtime,
   lane: Lane,
-  { most, urgentOnly }: { most: number; urgentOnly: boolean },
+  { most, amongRanks }: { most: number; amongRanks: number[] },
   runningIds: number[],
 ): Promise<Claim[]> {
+  const now = runtime.clock.now();
   const due = runtime.db
     .select({ id: outbox.id })
     .from(outbox)
     .where(
       and(
         eq(outbox.lane, lane),
-        lte(outbox.dueAt, runtime.clock.now()),
+        inArray(outbox.rank, amongRanks),
+        lte(outbox.dueAt, now),
+        or(isNull(outbox.leasedUntil), lte(outbox.leasedUntil, now)),
         notInArray(outbox.id, runningIds),
-        urgentOnly ? lte(outbox.rank, lastUrgentRank) : undefined,
       ),
     )
-    .orderBy(outbox.rank, outbox.id)
+    .orderBy(outbox.rank, outbox.dueAt, outbox.id)
     .limit(most)
     .for("update", { skipLocked: true });
   return runtime.db
     .update(outbox)
-    .set({ dueAt: leaseEnd(runtime), attempts: sql`${outbox.attempts} + 1` })
+    .set({ leasedUntil: leaseEnd(runtime), attempts: sql`${outbox.attempts} + 1` })
     .where(sql`${outbox.id} = any(array(${due}))`)
     .returning();
 }
@@ -46,33 +47,58 @@ export async function renewLeases(runtime: Runtime, runningIds: number[]): Promi
   if (runningIds.length === 0) return;
   await runtime.db
     .update(outbox)
-    .set({ dueAt: leaseEnd(runtime) })
-    .where(inArray(outbox.id, runningIds));
+    .set({ leasedUntil: leaseEnd(runtime) })
+    .where(and(inArray(outbox.id, runningIds), isNotNull(outbox.leasedUntil)));
 }
 
-/** Someone is waiting for a code or an alert, so those never back off for long. */
-function retryDelayMs({ rank, attempts }: Claim): number {
-  const longestMs = rank <= lastUrgentRank ? 10_000 : 10 * 60_000;
-  return Math.min(1000 * 2 ** (attempts - 1), longestMs);
+const STEPS_ASIDE_EVERY = 8;
+const STEPS_ASIDE_MS = 15_000;
+
+function retryDelayMs({ rank, attempts }: Claim, error: unknown): number {
+  // It keeps its place, so nothing of lower rank goes first. Now and then it lets the others try, in case
+  // the refusal was of this message alone.
+  if (error instanceof LaneDown) return attempts % STEPS_ASIDE_EVERY === 0 ? STEPS_ASIDE_MS : 0;
+  // Someone is waiting for a code or an alert, so those never back off for long.
+  return Math.min(1000 * 2 ** (attempts - 1), rank <= ranks.newAddress ? 10_000 : 10 * 60_000);
 }
 
-/** Runs a claimed job, then removes it or sets its next try. */
-export async function runClaimed(runtime: Runtime, job: Job, claim: Claim): Promise<void> {
+async function finish({ db }: Runtime, { id, version }: Claim, { again }: JobOutcome): Promise<void> {
+  const isUnchanged = and(eq(outbox.id, id), eq(outbox.version, version));
+  const released = { leasedUntil: null, attempts: 0 };
+  const { rowCount } = again
+    ? await db
+        .update(outbox)
+        .set({ ...released, dueAt: again.dueAt, rank: ranks[again.priority] })
+        .where(isUnchanged)
+    : await db.delete(outbox).where(isUnchanged);
+  // Its key was queued again while it ran.
+  if (rowCount === 0) await db.update(outbox).set(released).where(eq(outbox.id, id));
+}
+
+/** Runs a claimed job, then removes it or sets its next try. `observe` hears first how it went. */
+export async function runClaimed(
+  runtime: Runtime,
+  job: Job,
+  claim: Claim,
+  observe: (result: JobOutcome | LaneDown) => Promise<void>,
+): Promise<void> {
   const { db, clock, log } = runtime;
-  const isThisRow = eq(outbox.id, claim.id);
+  let outcome: JobOutcome = {};
   try {
-    await job.run(runtime, claim.payload);
+    outcome = (await job.run(runtime, claim.payload)) ?? {};
   } catch (error) {
+    if (error instanceof LaneDown) await observe(error);
     const givingUp = error instanceof GiveUp || clock.now() >= claim.giveUpAt;
     log.warn({ err: error, job: job.name, attempts: claim.attempts, givingUp }, "job failed");
     if (!givingUp) {
       await db
         .update(outbox)
-        .set({ dueAt: addMilliseconds(clock.now(), retryDelayMs(claim)) })
-        .where(isThisRow);
+        .set({ leasedUntil: null, dueAt: addMilliseconds(clock.now(), retryDelayMs(claim, error)) })
+        .where(eq(outbox.id, claim.id));
       return;
     }
     await job.onGiveUp?.(runtime, claim.payload);
   }
-  await db.delete(outbox).where(isThisRow);
+  await observe(outcome);
+  await finish(runtime, claim, outcome);
 }

@@ -1,4 +1,4 @@
-import { bigserial, index, integer, jsonb, pgTable, smallint, text } from "drizzle-orm/pg-core";
+import { bigserial, index, integer, jsonb, pgTable, smallint, text, uniqueIndex } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 
 export const outbox = pgTable(
@@ -6,13 +6,33 @@ export const outbox = pgTable(
   {
     id: bigserial({ mode: "number" }).primaryKey(),
     job: text().notNull(),
+    /** A job has one row for each key, so it never runs twice at once for the same key. */
+    key: text(),
+    /** Grows when a key is queued again. If that happens while the job runs, it runs once more. */
+    version: integer().notNull().default(0),
     lane: text().notNull(),
     rank: smallint().notNull(),
     payload: jsonb().notNull(),
-    /** Claiming a row moves this ahead. That is the lease: if the worker dies, the row comes due again. */
     dueAt: timestampColumn().notNull(),
+    /** Set while a worker has it. If the worker dies, another takes it after this time. */
+    leasedUntil: timestampColumn(),
     giveUpAt: timestampColumn().notNull(),
     attempts: integer().notNull().default(0),
   },
-  (table) => [index().on(table.lane, table.rank, table.id)],
+  (table) => [
+    index().on(table.lane, table.rank, table.dueAt, table.id),
+    uniqueIndex().on(table.job, table.key),
+  ],
+);
+
+/** The last hour's messages in each lane that has an allowance or a pace. */
+export const laneSends = pgTable(
+  "lane_sends",
+  {
+    lane: text().notNull(),
+    rank: smallint().notNull(),
+    count: smallint().notNull(),
+    sentAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.lane, table.sentAt)],
 );

@@ -1,66 +1,98 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { MAIL_CONNECTIONS } from "#platform/mail/mailer";
-import type { Runtime } from "#platform/runtime";
-import { runClaimed, type Claim, claimDue, LEASE_MS, renewLeases } from "./claims";
-import type { Job, Lane } from "./jobs";
+import { LaneDown } from "#platform/job-errors";
+import type { OutboxControl, Runtime } from "#platform/runtime";
+import { countSent, rulesOf } from "./allowances";
+import { createBackOff } from "./back-off";
+import { type Claim, claimDue, LEASE_MS, renewLeases, runClaimed } from "./claims";
+import type { Job, JobOutcome, Lane } from "./jobs";
+import { allRanks, isUrgent } from "./priorities";
 
-export interface OutboxWorker {
-  wake(lane: Lane): void;
-  /** Resolves once nothing is running and nothing is due. */
+export interface OutboxWorker extends OutboxControl {
+  /** Resolves once nothing is running and nothing may start. */
   drain(): Promise<void>;
   /** A job that outlasts the grace is left to its lease, and runs again after the next start. */
   stop(graceMs: number): Promise<void>;
 }
 
-type LaneWorker = Omit<OutboxWorker, "wake"> & { wake(): void };
-
-const POLL_MS = 500;
-
-/** Of a lane's `width` workers, the last `reserved` take only sign-in codes and alerts. */
-interface LaneSize {
-  width: number;
-  reserved: number;
+interface LaneWorker extends Pick<OutboxWorker, "drain" | "stop"> {
+  wake(): void;
+  isFailing(): boolean;
 }
 
-/** Invitations that a slow mail server holds must not take every connection. */
-const laneSizes: Record<Lane, LaneSize> = { mail: { width: MAIL_CONNECTIONS, reserved: 2 } };
-/** Any other lane runs one job at a time, so that notifications keep their order. */
-const oneAtATime: LaneSize = { width: 1, reserved: 0 };
+const POLL_MS = 500;
+/** Longer than any time-out that a job meets. */
+const STUCK_AFTER_MS = 90_000;
+
+const urgentRanks = allRanks.filter(isUrgent);
+const otherRanks = allRanks.filter((rank) => !isUrgent(rank));
 
 function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
-  const { width, reserved } = laneSizes[lane] ?? oneAtATime;
-  const running = new Map<number, Promise<void>>();
+  const rules = rulesOf(lane);
+  const backOff = createBackOff(runtime.clock);
+  const running = new Map<number, { rank: number; startedAt: number; finished: Promise<void> }>();
   let claiming: Promise<void> | undefined;
+  let cannotClaim = false;
   let woken = false;
   let stopped = false;
 
   const report = (error: unknown): void => runtime.log.error({ err: error, lane }, "outbox failed");
+  const runningRanks = (): number[] => [...running.values()].map(({ rank }) => rank);
+
+  async function observe({ rank }: Claim, result: JobOutcome | LaneDown): Promise<void> {
+    if (result instanceof LaneDown) return backOff.refused();
+    if (!result.sent) return;
+    backOff.sent();
+    if (rules.counts?.(runtime, rank)) await countSent(runtime, lane, rank, result.sent);
+    if (rules.gapMs) setTimeout(wake, result.sent * rules.gapMs(runtime)).unref();
+  }
 
   function begin(claim: Claim): void {
     const job = jobs.find(({ name }) => name === claim.job);
     // A newer server that shares the database queued it, and will claim it when the lease ends.
     if (!job) return;
-    const finished = runClaimed(runtime, job, claim)
+    const finished = runClaimed(runtime, job, claim, (result) => observe(claim, result))
       .catch(report)
       .finally(() => {
         running.delete(claim.id);
         wake();
       });
-    running.set(claim.id, finished);
+    running.set(claim.id, { rank: claim.rank, startedAt: performance.now(), finished });
+  }
+
+  /** Starts up to `most` jobs of these ranks. Returns whether it found any. */
+  async function start(wanted: number[], most: number): Promise<boolean> {
+    if (most <= 0) return false;
+    const amongRanks = (await rules.allowedRanks?.(runtime, wanted, runningRanks())) ?? wanted;
+    if (amongRanks.length === 0) return false;
+    const claims = await claimDue(runtime, lane, { most, amongRanks }, [...running.keys()]);
+    claims.forEach(begin);
+    return claims.length > 0;
+  }
+
+  async function fill(): Promise<void> {
+    if (backOff.isPaused()) return;
+    if (rules.width === 1 || backOff.isCautious()) {
+      if (running.size === 0 && !(await start(allRanks, 1))) backOff.emptied();
+      return;
+    }
+    await start(urgentRanks, rules.width - running.size);
+    if (runningRanks().some(isUrgent) || backOff.isCautious()) return;
+    // One at a time, so that the allowance is asked for each.
+    if (running.size < rules.ordinaryWidth && (await start(otherRanks, 1))) woken = true;
   }
 
   function wake(): void {
     woken = true;
-    if (stopped || claiming || running.size >= width) return;
+    if (stopped || claiming || running.size >= rules.width) return;
     woken = false;
-    const urgentOnly = running.size >= width - reserved;
-    const most = width - running.size - (urgentOnly ? 0 : reserved);
-    claiming = claimDue(runtime, lane, { most, urgentOnly }, [...running.keys()])
-      .then((claims) => {
-        claims.forEach(begin);
-        // More may be due, for the reserved workers.
-        if (claims.length === most) woken = true;
-      }, report)
+    claiming = fill()
+      .then(
+        () => void (cannotClaim = false),
+        (error: unknown) => {
+          cannotClaim = true;
+          report(error);
+        },
+      )
       .finally(() => {
         claiming = undefined;
         if (woken) wake();
@@ -68,7 +100,10 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
   }
 
   async function idle(): Promise<void> {
-    const pending = [...running.values(), ...(claiming ? [claiming] : [])];
+    const pending = [
+      ...[...running.values()].map(({ finished }) => finished),
+      ...(claiming ? [claiming] : []),
+    ];
     if (pending.length === 0) return;
     await Promise.all(pending);
     return idle();
@@ -83,6 +118,10 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
 
   return {
     wake,
+    isFailing: () =>
+      backOff.isDown() ||
+      cannotClaim ||
+      [...running.values()].some(({ startedAt }) => performance.now() - startedAt > STUCK_AFTER_MS),
     drain: () => {
       wake();
       return idle();
@@ -102,6 +141,7 @@ export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
   const lanes = new Map([...names].map((lane) => [lane, startLane(runtime, jobs, lane)]));
   return {
     wake: (lane) => lanes.get(lane)?.wake(),
+    isFailing: (lane) => lanes.get(lane)?.isFailing() ?? false,
     drain: async () => {
       for (const lane of lanes.values()) await lane.drain();
     },

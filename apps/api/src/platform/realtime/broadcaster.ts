@@ -4,6 +4,13 @@ import type { SocketServer } from "./sockets";
 export function socketBroadcaster(io: SocketServer): Broadcaster {
   const wakeListeners: (() => void)[] = [];
   return {
+    presence: () => {
+      const sockets = [...io.sockets.sockets.values()].map(({ data }) => data);
+      return Promise.resolve({
+        connected: sockets.map(({ userId }) => userId),
+        onNightWatch: sockets.filter(({ onNightWatch }) => onNightWatch).map(({ userId }) => userId),
+      });
+    },
     wakeServers: () => wakeListeners.forEach((listener) => listener()),
     onWake: (listener) => void wakeListeners.push(listener),
     send: (userIds, name: string, payload) => {

@@ -1,8 +1,9 @@
 import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import { createAdapter } from "@socket.io/postgres-adapter";
+import { withTimeout } from "es-toolkit";
 import type pg from "pg";
 import type { Logger } from "pino";
-import type { Broadcaster } from "#platform/broadcaster";
+import type { Broadcaster, Presence } from "#platform/broadcaster";
 import { OperatorError } from "#platform/operator-error";
 import { deadlines } from "#platform/db/deadlines";
 import { APPLICATION_NAME, createPostgresPool, onWireMessage } from "#platform/db/pools";
@@ -17,6 +18,8 @@ type Relayed =
   | { call: "catchUp" };
 
 const RELAY_EVENT = "relay";
+const PRESENCE_EVENT = "presence";
+const PRESENCE_WAIT_MS = 300;
 const RECOVERY_DELAY_MS = 1000;
 const LISTENER_CHECK_MS = 2000;
 
@@ -113,9 +116,22 @@ export async function joinPeers(
     else catchUp();
   });
 
+  io.on(PRESENCE_EVENT, (respond: (presence: Presence) => void) => void local.presence().then(respond));
+
+  /** A server that does not respond counts as empty, so its people get a mail that they might not have needed. */
+  async function presence(): Promise<Presence> {
+    const askOthers = (): Promise<Presence[]> => io.serverSideEmitWithAck(PRESENCE_EVENT);
+    const all = [await local.presence(), ...(await withTimeout(askOthers, PRESENCE_WAIT_MS).catch(() => []))];
+    return {
+      connected: all.flatMap(({ connected }) => connected),
+      onNightWatch: all.flatMap(({ onNightWatch }) => onNightWatch),
+    };
+  }
+
   return {
     broadcaster: {
       ...local,
+      presence,
       wakeServers: () => {
         local.wakeServers();
         relay({ call: "wake" });

@@ -1,11 +1,16 @@
-import type { Acknowledgement } from "@watch/shared/contracts/live-events";
+import { type Acknowledgement, nightWatchEvent } from "@watch/shared/contracts/live-events";
 import { sizes } from "@watch/shared/limits";
 import { type DefaultEventsMap, Server } from "socket.io";
 import type { Authentication, Caller } from "#platform/authentication";
 import { HttpError, unavailable } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 
-export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
+export type SocketServer = Server<
+  DefaultEventsMap,
+  DefaultEventsMap,
+  DefaultEventsMap,
+  Caller & { onNightWatch?: boolean }
+>;
 
 /** An event that a client sends. Its result, or its error, is the acknowledgement. */
 export interface SocketCommand {
@@ -14,7 +19,12 @@ export interface SocketCommand {
 }
 
 export function createSocketServer(): SocketServer {
-  return new Server({ serveClient: false, maxHttpBufferSize: sizes.socketMessageBytes });
+  return new Server({
+    serveClient: false,
+    maxHttpBufferSize: sizes.socketMessageBytes,
+    // ntfy has WebSockets of its own, and refuses whatever is neither its nor ours.
+    destroyUpgrade: false,
+  });
 }
 
 export function acceptSockets(
@@ -49,7 +59,7 @@ export function acceptSockets(
   io.use((socket, next) => {
     authentication.identify(runtime, socket.handshake.auth.token).then(
       (caller) => {
-        socket.data = caller;
+        socket.data = { ...caller };
         next();
       },
       (error: unknown) => {
@@ -66,6 +76,9 @@ export function acceptSockets(
     let queue = isStillSignedIn(socket.data).then((isSignedIn) => {
       if (!isSignedIn) socket.disconnect(true);
     });
+
+    // Kept on the socket, so that a device stops counting as soon as it loses its connection.
+    socket.on(nightWatchEvent, (isOn: unknown) => (socket.data.onNightWatch = isOn === true));
 
     for (const command of commands) {
       socket.on(command.name, (input: unknown, acknowledge: unknown) => {

@@ -1,4 +1,7 @@
-import type { Job, Priority } from "#platform/outbox/jobs";
+import type { UserId } from "@watch/shared/contracts/ids";
+import { notificationFacts } from "@watch/shared/rules/notification-kinds";
+import type { Job } from "#platform/outbox/jobs";
+import type { Priority } from "#platform/outbox/priorities";
 import type { Runtime } from "#platform/runtime";
 import type { Transaction } from "#platform/transaction";
 import type { Notification } from "../notification";
@@ -12,10 +15,14 @@ export interface Channel {
    * Called once for each notification, in the transaction that stores it. The channel queues jobs for the
    * kinds that it carries. When they run, they ask `recipients.ts` whom to tell, and only then word it.
    */
-  queue(tx: Transaction, notification: Notification): Promise<void>;
-  isFailing(runtime: Runtime): boolean;
+  queue(tx: Transaction, notification: Notification, recipientIds: UserId[]): Promise<void>;
+  /** A head start for a new alert, straight after its commit. `queue` still follows. */
+  announce?(runtime: Runtime, notification: Notification, recipientIds: UserId[]): void;
+  /** For trouble that its lane does not show. */
+  isFailing?(runtime: Runtime): boolean;
 }
 
-export function priorityOf({ kind, params }: Notification): Priority {
-  return kind === "alert_ended" || (kind === "alert_active" && !params.drill) ? "alert" : "ordinary";
+export function priorityOf(notification: Notification): Priority {
+  const isDrill = "drill" in notification.params && notification.params.drill;
+  return notificationFacts(notification).topic === "alert" && !isDrill ? "alert" : "ordinary";
 }

@@ -4,9 +4,20 @@ import { localPushGateway } from "./in-app/local-gateway";
 import { mailChannel } from "./mail";
 import { ntfyChannel } from "./ntfy/channel";
 import { pushChannel } from "./push-gateway";
+import { smsChannel } from "./sms/channel";
 
-export const channels: Channel[] = [pushChannel("in-app", localPushGateway), ntfyChannel, mailChannel];
+export const channels: Channel[] = [
+  pushChannel("in-app", localPushGateway),
+  ntfyChannel,
+  mailChannel,
+  smsChannel,
+];
 
 export function failingChannels(runtime: Runtime): string[] {
-  return channels.filter((channel) => channel.isFailing(runtime)).map(({ name }) => name);
+  // Every notification passes through the local lane first.
+  const isFailing = (channel: Channel): boolean =>
+    runtime.outbox.isFailing("local") ||
+    runtime.outbox.isFailing(channel.name) ||
+    Boolean(channel.isFailing?.(runtime));
+  return channels.filter(isFailing).map(({ name }) => name);
 }

@@ -1,7 +1,7 @@
 import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import { millisecondsInDay } from "date-fns/constants";
 import { enqueue, type Job } from "#platform/outbox/jobs";
-import { perRuntime, type Runtime } from "#platform/runtime";
+import type { Runtime } from "#platform/runtime";
 import type { Notification } from "../notification";
 import { listRecipients, upToDate } from "../recipients";
 import { type Channel, priorityOf } from "./channel";
@@ -20,7 +20,6 @@ export interface PushGateway {
 
 /** Makes a channel of a gateway, which is all that a push vendor would need. It carries every kind. */
 export function pushChannel(name: string, gatewayOf: (runtime: Runtime) => PushGateway): Channel {
-  const healthOf = perRuntime(() => ({ failing: false }));
   const push: Job<Notification> = {
     name: `${name} notification`,
     lane: name,
@@ -29,20 +28,12 @@ export function pushChannel(name: string, gatewayOf: (runtime: Runtime) => PushG
     async run(runtime, queued) {
       const notification = await upToDate(runtime, queued);
       if (!notification) return;
-      const userIds = await listRecipients(runtime, notification);
-      try {
-        await gatewayOf(runtime).deliver(userIds, notification);
-        healthOf(runtime).failing = false;
-      } catch (error) {
-        healthOf(runtime).failing = true;
-        throw error;
-      }
+      await gatewayOf(runtime).deliver(await listRecipients(runtime, notification), notification);
     },
   };
   return {
     name,
     jobs: [push],
     queue: (tx, notification) => enqueue(tx, push, [notification], { priority: priorityOf(notification) }),
-    isFailing: (runtime) => healthOf(runtime).failing,
   };
 }

@@ -20,5 +20,6 @@ export const ntfyChannel: Channel = {
     if (notificationFacts(notification).topic !== "alert") return;
     await enqueue(tx, wakeStreams, [{}], { priority: priorityOf(notification) });
   },
+  announce: (runtime, notification, userIds) => ntfyStreamsOf(runtime).announce(notification, userIds),
   isFailing: (runtime) => ntfyStreamsOf(runtime).isBehind(),
 };

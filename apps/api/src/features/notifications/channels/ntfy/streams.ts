@@ -1,10 +1,12 @@
+import type { UserId } from "@watch/shared/contracts/ids";
 import { sizes } from "@watch/shared/limits";
 import { subMinutes } from "date-fns";
 import { and, eq, gt } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { perRuntime, type Runtime } from "#platform/runtime";
+import type { Notification } from "#features/notifications/notification";
 import { notifications } from "#features/notifications/tables";
-import { messagesFor, type NtfyMessage } from "./messages";
+import { type Addressed, messagesFor, messagesTo, type NtfyMessage } from "./messages";
 import { recordListening } from "./topics";
 
 export interface NtfyStream {
@@ -17,6 +19,9 @@ export interface NtfyStream {
 interface NtfyStreams {
   /** Returns the function that removes the stream. */
   add(stream: NtfyStream): () => void;
+  /** Each stream drops the repeat that follows once the notification is stored. */
+  announce(notification: Notification, userIds: UserId[]): void;
+  endAll(): void;
   /** Whether the last try to read new notifications failed. */
   isBehind(): boolean;
 }
@@ -27,6 +32,15 @@ const TICK_MS = 1000;
 
 function fingerprintsOf(streams: Iterable<NtfyStream>): string[] {
   return [...streams].flatMap(({ fingerprints }) => fingerprints);
+}
+
+function deliver(streams: Set<NtfyStream>, messages: Addressed[]): void {
+  const byTopic = Map.groupBy(messages, ({ fingerprint }) => fingerprint);
+  for (const stream of streams) {
+    for (const { fingerprint, message } of stream.fingerprints.flatMap((key) => byTopic.get(key) ?? [])) {
+      stream.send(fingerprint, message);
+    }
+  }
 }
 
 /** Sends the recent alert notifications that are not among `sentIds`, and returns the ids of all recent ones. */
@@ -43,13 +57,7 @@ async function sendNew(
     );
   const newIds = recent.map(({ id }) => id).filter((id) => !sentIds.has(id));
   if (newIds.length > 0) {
-    const messages = await messagesFor(runtime, fingerprintsOf(streams), amongIds(notifications.id, newIds));
-    const byTopic = Map.groupBy(messages, ({ fingerprint }) => fingerprint);
-    for (const stream of streams) {
-      for (const { fingerprint, message } of stream.fingerprints.flatMap((key) => byTopic.get(key) ?? [])) {
-        stream.send(fingerprint, message);
-      }
-    }
+    deliver(streams, await messagesFor(runtime, fingerprintsOf(streams), amongIds(notifications.id, newIds)));
   }
   return new Set(recent.map(({ id }) => id));
 }
@@ -88,7 +96,7 @@ export const ntfyStreamsOf = perRuntime((runtime): NtfyStreams => {
 
   function tick(): void {
     if (behind) catchUp();
-    if (runtime.clock.now().getTime() - keptAliveAt < KEEP_ALIVE_MS) return;
+    if (Math.abs(runtime.clock.now().getTime() - keptAliveAt) < KEEP_ALIVE_MS) return;
     keptAliveAt = runtime.clock.now().getTime();
     keepAlive(runtime, [...streams]).catch(report);
   }
@@ -96,6 +104,13 @@ export const ntfyStreamsOf = perRuntime((runtime): NtfyStreams => {
   runtime.broadcaster.onWake(catchUp);
   return {
     isBehind: () => behind && streams.size > 0,
+    endAll: () => streams.forEach((stream) => stream.end()),
+    announce(notification, userIds) {
+      if (streams.size === 0) return;
+      reading = reading
+        .then(async () => deliver(streams, await messagesTo(runtime, userIds, notification)))
+        .catch(report);
+    },
     add(stream) {
       // The oldest goes: it is most likely a connection that died unnoticed.
       const sameTopic = [...streams].filter(({ fingerprints }) => fingerprints[0] === stream.fingerprints[0]);

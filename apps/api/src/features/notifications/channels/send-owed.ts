@@ -1,0 +1,114 @@
+import type { UserId } from "@watch/shared/contracts/ids";
+import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { type NotificationData, notificationFacts } from "@watch/shared/rules/notification-kinds";
+import { addMilliseconds, max, subMilliseconds } from "date-fns";
+import { and, between, eq, getTableColumns, isNotNull, or, type SQL, sql } from "drizzle-orm";
+import { partition } from "es-toolkit";
+import { uuidArray } from "#platform/db/columns";
+import type { JobOutcome } from "#platform/outbox/jobs";
+import type { Runtime } from "#platform/runtime";
+import { alertLink } from "../alert-link";
+import { shouldBeTold } from "../recipients";
+import { type AlertMessageRow, alertMessages } from "../tables";
+import type { AlertItem, Medium } from "./medium";
+
+interface Row extends AlertMessageRow {
+  address: string | null;
+  isHiding: boolean;
+  hasSeen: boolean;
+  mayBeCalled: boolean;
+  mayHearEnding: boolean;
+  wasJustCalled: boolean | null;
+}
+
+/** What they are owed, and the calls for help that they were sent a moment ago. */
+function readRows(runtime: Runtime, medium: Medium, readerId: UserId): Promise<Row[]> {
+  const { alerts } = runtime.hooks.notifications;
+  const { alertId, userId, seq } = alertMessages;
+  const now = runtime.clock.now();
+  const wasJustCalled = between(
+    alertMessages.calledAt,
+    subMilliseconds(now, alertTiming.betweenMessagesMs),
+    now,
+  );
+  // No author is needed: the alert's own audience leaves out whom its sender has blocked.
+  const mayBeTold = (kind: string): SQL<boolean> =>
+    sql`${shouldBeTold(runtime, userId, { kind: sql`${kind}::text`, authorId: sql`null::uuid`, subjectId: alertId, groupIds: uuidArray([]), audienceSeq: seq })}`;
+  return runtime.db
+    .select({
+      ...getTableColumns(alertMessages),
+      address: sql<string | null>`${medium.addressOf(userId)}`,
+      isHiding: sql<boolean>`${medium.isLoud ? alerts.mayBeHiding(userId) : sql`false`}`,
+      hasSeen: sql<boolean>`${alerts.hasConfirmed(userId, alertId, "seen")}`,
+      mayBeCalled: mayBeTold("alert_active"),
+      mayHearEnding: mayBeTold("alert_ended"),
+      wasJustCalled: sql<boolean | null>`${wasJustCalled}`,
+    })
+    .from(alertMessages)
+    .where(
+      and(
+        eq(userId, readerId),
+        eq(alertMessages.channel, medium.name),
+        or(isNotNull(alertMessages.owed), wasJustCalled),
+      ),
+    )
+    .orderBy(seq);
+}
+
+/** Nothing, if it is no longer true, no longer for them, or about an alert that they never heard of. */
+async function whatToSay({ db, hooks }: Runtime, row: Row): Promise<NotificationData | undefined> {
+  if (!row.mayHearEnding) return undefined;
+  const current = await hooks.notifications.alerts.describe(db, row.alertId);
+  if (current.kind !== "alert_active") return row.sent ? current : undefined;
+  if (row.owed === "ending") {
+    return row.sent && !row.mayBeCalled ? { kind: "alert_closed", params: current.params } : undefined;
+  }
+  if (!row.mayBeCalled) return undefined;
+  return row.owed === "change" || !row.hasSeen ? current : undefined;
+}
+
+async function settle({ db }: Runtime, row: Row, changes: Partial<AlertMessageRow> = {}): Promise<void> {
+  const { alertId, userId, channel, seq, owed } = alertMessages;
+  await db
+    .update(alertMessages)
+    // A later notification may have made something else owed while the message was on its way.
+    .set({ ...changes, owed: sql`case when ${seq} > ${row.seq} then ${owed} end` })
+    .where(and(eq(alertId, row.alertId), eq(userId, row.userId), eq(channel, row.channel)));
+}
+
+function callsForHelp(notification: NotificationData): boolean {
+  return (
+    notificationFacts(notification).rings && !("drill" in notification.params && notification.params.drill)
+  );
+}
+
+/** Sends one person all that they are owed about alerts, in one message. */
+export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId): Promise<JobOutcome> {
+  const rows = await readRows(runtime, medium, userId);
+  const items: (AlertItem & { row: Row })[] = [];
+  for (const row of rows.filter(({ owed }) => owed)) {
+    const notification = row.address === null ? undefined : await whatToSay(runtime, row);
+    // An ending's own notification is on its way, and will make it owed.
+    const isEarly = notification?.kind === "alert_ended" && row.owed !== "ending";
+    if (notification && !isEarly)
+      items.push({ row, notification, link: alertLink(runtime, row.alertId, userId) });
+    else await settle(runtime, row);
+  }
+  const [first, ...rest] = partition(items, ({ notification }) => callsForHelp(notification)).flat();
+  if (!first?.row.address) return {};
+
+  const waitFrom = (time: Date): JobOutcome => ({
+    again: { dueAt: addMilliseconds(time, alertTiming.betweenMessagesMs), priority: "nextAlert" },
+  });
+  if (first.row.isHiding) return waitFrom(runtime.clock.now());
+  const lastCalls = rows.flatMap(({ wasJustCalled, calledAt }) => (wasJustCalled && calledAt) || []);
+  const canWait = items.every(({ row }) => row.owed === "call" && !row.sent);
+  if (canWait && lastCalls.length > 0) return waitFrom(max(lastCalls));
+
+  const outcome = await medium.sendAlerts(runtime, first.row.address, [first, ...rest]);
+  for (const { row, notification } of items) {
+    const calledAt = callsForHelp(notification) ? runtime.clock.now() : null;
+    await settle(runtime, row, outcome.sent ? { sent: true, calledAt } : {});
+  }
+  return outcome;
+}

@@ -1,0 +1,28 @@
+import { notificationFacts } from "@watch/shared/rules/notification-kinds";
+import { notificationWords } from "@watch/shared/rules/notification-words";
+import { uniq } from "es-toolkit";
+import type { AlertItem } from "../medium";
+
+const MOST_CALLS_NAMED = 3;
+
+function isCall({ notification }: AlertItem): boolean {
+  return notificationFacts(notification).rings;
+}
+
+/** Short, since each SMS keeps the modem from the next neighbour. Only the first call for help has its link. */
+export function textAbout(items: AlertItem[]): string {
+  const calls = items.filter(isCall);
+  const [first] = calls;
+  const more = calls.length - MOST_CALLS_NAMED;
+  const isDrill = first && "drill" in first.notification.params && first.notification.params.drill;
+  const headline = ({ notification }: AlertItem): string => notificationWords(notification).title;
+  return [
+    ...calls.slice(0, MOST_CALLS_NAMED).map(headline),
+    more > 0 && `More alerts: ${more}`,
+    first && !isDrill && "Call 112",
+    first?.link,
+    ...uniq(items.filter((item) => !isCall(item)).map(headline)),
+  ]
+    .filter(Boolean)
+    .join("\n");
+}
