@@ -13,6 +13,8 @@ import type { AccountHooks } from "./features/accounts/hooks";
 import { sessionRoutes } from "./features/accounts/session-routes";
 import { confirmSession, deleteExpiredSessions, identify, probe } from "./features/accounts/sessions";
 import { deleteExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
+import { blockRoutes } from "./features/blocks/routes";
+import { invalidateDirectChats, invalidateForAcquaintances } from "./features/chat/acquaintances";
 import { createGroupChat } from "./features/chat/conversations";
 import { unreadGroupMessages } from "./features/chat/unread";
 import { checklistRoutes } from "./features/checklists/routes";
@@ -58,16 +60,18 @@ export const authentication: Authentication = { identify, identifyByLink, confir
 export const hooks: Hooks = {
   health: { failingChannels },
   accounts: {
-    erasers: [leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos],
+    erasers: [invalidateForAcquaintances, leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos],
     replacePhoto: swapProfilePhoto,
     homeChanged: readdressAlerts,
     renamed: renameMember,
+    appearanceChanged: invalidateForAcquaintances,
   } satisfies AccountHooks,
   notifications: { groups: groupQueries, alerts: alertQueries },
   groups: {
     afterCreate: createGroupChat,
     beforeDelete: deleteReportsOnlyIn,
     afterRemoval: deleteInvitationsFrom,
+    groupsChanged: invalidateDirectChats,
     resolvePersonalCode,
     countOpenInvitations,
     findLastAlert,
@@ -84,6 +88,7 @@ export const routes: Route[] = [
   ...healthRoutes(authentication),
   ...sessionRoutes,
   ...accountRoutes,
+  ...blockRoutes,
   ...groupRoutes,
   ...invitationRoutes,
   ...alertRoutes,

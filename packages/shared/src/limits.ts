@@ -28,6 +28,7 @@ export const sizes = {
   sectionsPerGroup: 200,
   memberSearch: 100,
   groupsPerPerson: 100,
+  blocksPerPerson: 200,
   membersPerGroup: 10_000,
   unreadCounted: 100,
 
@@ -87,6 +88,8 @@ export const rates = {
 
   newGroupsPerPerson: { most: 50, perMs: millisecondsInDay },
   joinsPerPerson: { most: 200, perMs: millisecondsInDay },
+  blockChangesPerPerson: { most: 500, perMs: millisecondsInDay },
+  complaintsPerPerson: { most: 30, perMs: millisecondsInDay },
   pinsPerGroup: { most: 60, perMs: millisecondsInHour },
   wrongJoinCodesPerPerson: { most: 20, perMs: 15 * millisecondsInMinute },
 
@@ -111,3 +114,8 @@ export const rates = {
 } as const satisfies Record<string, Rate>;
 
 export const INVITATION_DAYS = 14;
+
+/** A removal can take along what the person posted in this many days. */
+export const RECENT_POST_DAYS = 7;
+/** A week, and room for a clock that is a little wrong. */
+export const LONGEST_PAUSE_DAYS = 8;

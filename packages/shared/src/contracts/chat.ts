@@ -4,6 +4,7 @@ import { endpoint } from "./endpoint";
 import { distinctIds, instant, paragraph } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
+import { namedPerson } from "./sharing";
 
 export const chatMessage = z.object({
   id: ids.message,
@@ -24,6 +25,8 @@ export const conversation = z.object({
   groupId: ids.group.nullable(),
   /** Of a direct chat. A group's are its members. */
   participantIds: z.array(ids.user),
+  /** Those of them who no longer share a group with the caller. New messages do not pass between them. */
+  peopleWhoLeft: z.array(namedPerson),
   /** The group's name, or the other people's. */
   title: z.string(),
   /** The other person's, in a chat between two. */

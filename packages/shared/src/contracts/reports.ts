@@ -58,6 +58,8 @@ export type ReportListQuery = z.output<typeof reportListQuery>;
 export const reportComment = z.object({
   id: ids.comment,
   reportId: ids.report,
+  /** Those of the report's groups that can read it. So can the report's author. */
+  groupIds: z.array(ids.group),
   authorId: ids.user.nullable(),
   authorName: z.string(),
   authorPhotoUrl: z.string().nullable(),

@@ -4,6 +4,8 @@ import type { GroupRole } from "../contracts/groups";
 const policy = {
   read: { coordinatorsOnly: false, whileArchived: true },
   post: { coordinatorsOnly: false, whileArchived: false },
+  /** Posting new words, which a coordinator can pause. An alert is only a `post`, so no pause touches it. */
+  publish: { coordinatorsOnly: false, whileArchived: false },
   editOwnMembership: { coordinatorsOnly: false, whileArchived: false },
   leave: { coordinatorsOnly: false, whileArchived: true },
   readAdmin: { coordinatorsOnly: true, whileArchived: true },
@@ -14,21 +16,29 @@ const policy = {
 } as const;
 
 export type GroupAction = keyof typeof policy;
-export type GroupDenial = "not_member" | "not_coordinator" | "archived";
+export type GroupDenial = "not_member" | "not_coordinator" | "archived" | "paused";
 
 export interface GroupAccess {
   /** Null for someone who is not a member. */
   role: GroupRole | null;
   archived: boolean;
+  paused?: boolean;
 }
 
-export function groupDenial({ role, archived }: GroupAccess, action: GroupAction): GroupDenial | null {
+export function groupDenial(
+  { role, archived, paused }: GroupAccess,
+  action: GroupAction,
+): GroupDenial | null {
   if (role === null) return "not_member";
   if (policy[action].coordinatorsOnly && role !== "coordinator") return "not_coordinator";
   if (archived && !policy[action].whileArchived) return "archived";
-  return null;
+  return paused && action === "publish" ? "paused" : null;
 }
 
 export function mayDo(access: GroupAccess, action: GroupAction): boolean {
   return groupDenial(access, action) === null;
+}
+
+export function isPaused({ pausedUntil }: { pausedUntil: Date | string | null }, now: Date): boolean {
+  return pausedUntil !== null && new Date(pausedUntil) > now;
 }

@@ -9,6 +9,8 @@ export interface AccountHooks {
   /** Keeps the new photo, if there is one, and deletes the old one. */
   replacePhoto(tx: Transaction, user: UserRow, photoUrl: string | null): Promise<void>;
   homeChanged(tx: Transaction, userId: UserId): Promise<void>;
+  /** Their name, photo or area label, which other people see, has changed. */
+  appearanceChanged(tx: Transaction, userId: UserId): Promise<void>;
   renamed(tx: Transaction, userId: UserId, displayName: string): Promise<void>;
 }
 

@@ -26,6 +26,8 @@ export async function readMe({ db }: Runtime, userId: UserId): Promise<Me> {
   return presentMe(user);
 }
 
+const seenByOthers = ["displayName", "photoUrl", "areaLabel"] as const;
+
 export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileChange): Promise<Me> {
   return inTransaction(runtime, async (tx) => {
     const before = await lockUser(tx, userId);
@@ -44,6 +46,9 @@ export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileC
     }
     if (!isSameHome || homeConfirmed !== before.homeConfirmed)
       await runtime.hooks.accounts.homeChanged(tx, userId);
+    if (seenByOthers.some((field) => user[field] !== before[field])) {
+      await runtime.hooks.accounts.appearanceChanged(tx, userId);
+    }
     invalidate(tx, [userId], pathOf(accountApi.read));
     return presentMe(user);
   });

@@ -10,10 +10,10 @@ import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { conflict, missing, forbidden } from "#platform/errors";
 import { newId } from "#platform/ids";
-import { groupsAllowing, viewItem } from "#features/feed/access";
+import { groupsAllowing, refuseIfBlocked } from "#features/feed/access";
 import { addToFeeds, fillPage, groupIdsOfItem, idsOfType, pageOfEntries } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
-import { memberIdsOf } from "#features/groups/audience";
+import { readerIdsOf } from "#features/groups/audience";
 import { enterGroups, lockGroups } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
 import { queueNotification } from "#features/notifications/queue";
@@ -58,7 +58,11 @@ export async function readAlarmNotice(
   userId: UserId,
   id: AlarmId,
 ): Promise<AlarmNotice> {
-  return viewItem(db, userId, await findNotice(db, id, clock.now()));
+  const now = clock.now();
+  const notice = await findNotice(db, id, now);
+  await refuseIfBlocked(db, notice.ownerId, userId, "alarm notice");
+  await groupsAllowing({ db, now }, userId, notice.groupIds, "read");
+  return notice;
 }
 
 export async function listAlarmNotices(
@@ -94,7 +98,7 @@ export async function findOngoingNotice({ db, clock }: Runtime, userId: UserId):
 async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: GroupId[]): Promise<void> {
   const { id, ownerId, ownerName, status } = notice;
   await consumeRateLimit(tx, "alarmNoticesPerPerson", ownerId);
-  emit(tx, await memberIdsOf(tx.db, notice.groupIds), "alarm:update", notice);
+  emit(tx, await readerIdsOf(tx.db, notice.groupIds, ownerId), "alarm:update", notice);
   await queueNotification(tx, {
     kind: "alarm_status",
     params: { alarmId: id, status, ownerName },
@@ -120,7 +124,7 @@ export function postAlarmNotice(
       isRepeat: eq(alarmNotices.ownerId, userId),
       read: () => findNotice(db, id, now),
       async create() {
-        await enterGroups(tx, userId, groupIds, "post");
+        await enterGroups(tx, userId, groupIds, "publish");
         await db
           .insert(alarmNotices)
           .values({ id, ownerId: userId, status, note: note || null, createdAt: now, updatedAt: now });
@@ -144,10 +148,11 @@ export function setAlarmStatus(
     // Only its owner changes a notice, so locking them is enough.
     await lockUser(tx, userId);
     const before = await findNotice(db, id, now);
+    await refuseIfBlocked(db, before.ownerId, userId, "alarm notice");
     if (before.ownerId !== userId)
       throw forbidden("not_owner", "Only the alarm's owner can update this notice.");
     await lockGroups(tx, before.groupIds, "post");
-    const openGroupIds = await groupsAllowing(db, userId, before.groupIds, "post");
+    const openGroupIds = await groupsAllowing(tx, userId, before.groupIds, "post");
     if (status === before.status) return before;
     if (!nextAlarmStatuses(before.status).includes(status)) {
       throw conflict(

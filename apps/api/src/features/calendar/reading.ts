@@ -14,6 +14,7 @@ import { haveGroupInCommon, toNamedPerson } from "#features/groups/sharing";
 import { memberships } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
+import { notBlocked } from "#features/blocks/conditions";
 import { eventGroups, eventPeople, events } from "./tables";
 
 const eventCursor = z.tuple([instant, anyId]);
@@ -57,7 +58,7 @@ function selectEvent(db: Db, viewerId: UserId, eventId: EventId | SQLWrapper) {
     })
     .from(events)
     .innerJoin(users, eq(users.id, events.ownerId))
-    .where(and(eq(events.id, eventId), isVisibleTo(viewerId)))
+    .where(and(eq(events.id, eventId), isVisibleTo(viewerId), notBlocked(events.ownerId, viewerId)))
     .limit(1);
 }
 

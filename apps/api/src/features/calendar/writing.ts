@@ -31,7 +31,7 @@ async function share(tx: Transaction, ownerId: UserId, eventId: EventId, event: 
   const { db } = tx;
   const { visibleGroupIds } = event;
   const userIds = event.visibleUserIds.filter((userId) => userId !== ownerId);
-  await enterGroups(tx, ownerId, visibleGroupIds, "post");
+  await enterGroups(tx, ownerId, visibleGroupIds, "publish");
   await requireNeighbours(db, ownerId, userIds);
 
   await db.delete(eventPeople).where(eq(eventPeople.eventId, eventId));

@@ -1,11 +1,13 @@
 import type { ConversationId, GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { ChatMessage } from "@watch/shared/contracts/chat";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { missing, forbidden } from "#platform/errors";
-import { memberIdsOf } from "#features/groups/audience";
+import { readerIdsOf } from "#features/groups/audience";
 import { viewGroup } from "#features/groups/gate";
 import { memberships } from "#features/groups/tables";
-import { chatParticipants, conversations } from "./tables";
+import { chatMessages, chatParticipants, conversations } from "./tables";
+import { messageReaches } from "./visibility";
 
 export interface Chat {
   id: ConversationId;
@@ -30,9 +32,18 @@ export async function viewChat(db: Db, userId: UserId, id: ConversationId): Prom
   return chat;
 }
 
-export async function readersOf(db: Db, { id, groupId }: Chat): Promise<UserId[]> {
-  if (groupId) return memberIdsOf(db, [groupId]);
-  const rows = await db.select().from(chatParticipants).where(eq(chatParticipants.conversationId, id));
+/** Whom a stored message reaches, its author included. */
+export async function readersOf(
+  db: Db,
+  { groupId }: Chat,
+  message: Pick<ChatMessage, "id" | "authorId">,
+): Promise<UserId[]> {
+  if (groupId) return readerIdsOf(db, [groupId], message.authorId);
+  const rows = await db
+    .select({ userId: chatParticipants.userId })
+    .from(chatMessages)
+    .innerJoin(chatParticipants, eq(chatParticipants.conversationId, chatMessages.conversationId))
+    .where(and(eq(chatMessages.id, message.id), messageReaches(chatParticipants.userId)));
   return rows.map(({ userId }) => userId);
 }
 

@@ -1,7 +1,7 @@
 import type { Conversation, NewConversation } from "@watch/shared/contracts/chat";
 import { chatApi } from "@watch/shared/contracts/chat";
 import { anyId, groupChatId } from "@watch/shared/contracts/ids";
-import type { ConversationId, GroupId, MessageId, UserId } from "@watch/shared/contracts/ids";
+import type { ConversationId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
 import { shownName } from "@watch/shared/rules/names";
@@ -13,7 +13,7 @@ import { firstRows, seqCursor, readCursor, toPage } from "#platform/db/paging";
 import { onlyRow } from "#platform/db/rows";
 import { idTaken, invalid, missing } from "#platform/errors";
 import { newId } from "#platform/ids";
-import { requireNeighbours } from "#features/groups/sharing";
+import { haveGroupInCommon, requireNeighbours, toNamedPerson } from "#features/groups/sharing";
 import { groups, memberships } from "#features/groups/tables";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
@@ -24,6 +24,7 @@ import { viewChat } from "./access";
 import { loadMessages } from "./messages";
 import { chatMessages, chatParticipants, conversations } from "./tables";
 import { unreadMessages } from "./unread";
+import { messageReaches } from "./visibility";
 
 const latestFirst = z.tuple([seqCursor, anyId]);
 
@@ -31,7 +32,10 @@ interface Participant {
   userId: UserId;
   displayName: string;
   photoUrl: string | null;
+  isNeighbour: boolean;
 }
+
+const lastSeq = sql`coalesce(last_message.seq, 0)`.mapWith(Number);
 
 function selectChats(db: Db, userId: UserId, only: SQL | undefined) {
   const mine = unionAll(
@@ -52,22 +56,32 @@ function selectChats(db: Db, userId: UserId, only: SQL | undefined) {
       .from(chatParticipants)
       .where(eq(chatParticipants.userId, userId)),
   ).as("mine");
+  // The last message that reaches this person orders and lists the chat, so a hidden one leaves no trace.
+  const last = db
+    .select({ id: chatMessages.id, seq: chatMessages.seq })
+    .from(chatMessages)
+    .where(and(eq(chatMessages.conversationId, conversations.id), messageReaches(userId)))
+    .orderBy(desc(chatMessages.seq))
+    .limit(firstRows(1))
+    .as("last_message");
   return db
     .select({
       chat: conversations,
       groupName: groups.name,
-      unreadCount: unreadMessages(conversations.id, mine.readSeq),
-      lastMessageId: sql<MessageId | null>`(select id from ${chatMessages}
-        where conversation_id = ${conversations.id} order by seq desc limit ${firstRows(1)})`,
+      unreadCount: unreadMessages(conversations.id, mine.readSeq, userId),
+      lastMessageId: last.id,
+      lastSeq,
       participants: sql<Participant[]>`to_json(array(
-        select json_build_object('userId', id, 'displayName', display_name, 'photoUrl', photo_url)
+        select json_build_object('userId', id, 'displayName', display_name, 'photoUrl', photo_url,
+          'isNeighbour', ${haveGroupInCommon(userId, users.id)})
         from ${chatParticipants} join ${users} on id = user_id
         where conversation_id = ${conversations.id} order by display_name))`,
     })
     .from(mine)
     .innerJoin(conversations, eq(conversations.id, mine.chatId))
     .leftJoin(groups, eq(groups.id, conversations.groupId))
-    .where(and(or(sql`${mine.listed}`, gt(conversations.lastSeq, 0)), only));
+    .leftJoinLateral(last, sql`true`)
+    .where(and(or(sql`${mine.listed}`, gt(lastSeq, 0)), only));
 }
 
 async function presentChats(
@@ -86,6 +100,7 @@ async function presentChats(
       kind: chat.groupId ? "group" : "direct",
       groupId: chat.groupId,
       participantIds: participants.map((participant) => participant.userId),
+      peopleWhoLeft: others.filter(({ isNeighbour }) => !isNeighbour).map(toNamedPerson),
       title:
         groupName ?? (others.map(({ displayName }) => shownName(displayName)).join(", ") || shownName(null)),
       photoUrl: others.length === 1 ? onlyRow(others).photoUrl : null,
@@ -101,14 +116,10 @@ export async function listChats(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
   const before = readCursor(latestFirst, cursor);
-  const rows = await selectChats(
-    db,
-    userId,
-    before && sql`(${conversations.lastSeq}, ${conversations.id}) < ${before}`,
-  )
-    .orderBy(desc(conversations.lastSeq), desc(conversations.id))
+  const rows = await selectChats(db, userId, before && sql`(${lastSeq}, ${conversations.id}) < ${before}`)
+    .orderBy(desc(lastSeq), desc(conversations.id))
     .limit(limit + 1);
-  const page = toPage(rows, limit, ({ chat }) => [chat.lastSeq, chat.id]);
+  const page = toPage(rows, limit, (row) => [row.lastSeq, row.chat.id]);
   return { ...page, items: await presentChats(db, userId, page.items) };
 }
 

@@ -17,6 +17,7 @@ import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
 import { moveReadSeq, readersOf, viewChat } from "./access";
 import { chatMessages } from "./tables";
+import { messageReaches } from "./visibility";
 
 export function presentMessage(
   message: Omit<typeof chatMessages.$inferSelect, "withheldFrom">,
@@ -55,7 +56,11 @@ export async function listMessages(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ChatMessage>> {
   await viewChat(db, userId, conversationId);
-  const which = and(eq(chatMessages.conversationId, conversationId), lt(chatMessages.seq, seqBefore(cursor)));
+  const which = and(
+    eq(chatMessages.conversationId, conversationId),
+    lt(chatMessages.seq, seqBefore(cursor)),
+    messageReaches(userId),
+  );
   const rows = await selectMessages(db, which)
     .orderBy(desc(chatMessages.seq))
     .limit(firstRows(limit + 1));
@@ -86,20 +91,19 @@ export function deleteMessage(
   return inTransaction(runtime, async (tx) => {
     const chat = await viewChat(tx.db, userId, conversationId);
     const which = and(eq(chatMessages.id, messageId), eq(chatMessages.conversationId, conversationId));
-    const [message] = await tx.db.select().from(chatMessages).where(which);
+    const [message] = await tx.db
+      .select()
+      .from(chatMessages)
+      .where(and(which, messageReaches(userId)));
     if (!message && (await hasTombstone(tx, messageId))) return;
     if (!message) throw missing("message");
     const isOwn = message.authorId === userId;
     if (chat.groupId) await enterGroup(tx, userId, chat.groupId, isOwn ? "post" : "administer");
     else if (!isOwn) throw forbidden("not_author", "You can only delete your own messages here.");
 
+    const readers = await readersOf(tx.db, chat, message);
     await tx.db.delete(chatMessages).where(which);
     await addTombstone(tx, messageId, message.authorId);
-    invalidate(
-      tx,
-      await readersOf(tx.db, chat),
-      pathOf(chatApi.list),
-      pathOf(chatApi.messages, { id: conversationId }),
-    );
+    invalidate(tx, readers, pathOf(chatApi.list), pathOf(chatApi.messages, { id: conversationId }));
   });
 }

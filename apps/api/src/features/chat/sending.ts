@@ -1,6 +1,6 @@
 import type { ChatMessage, NewChatMessage } from "@watch/shared/contracts/chat";
 import type { UserId } from "@watch/shared/contracts/ids";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import { onlyRow } from "#platform/db/rows";
 import { nextSeq } from "#platform/db/sequence";
@@ -18,23 +18,29 @@ import { type Chat, moveReadSeq, readersOf, viewChat } from "./access";
 import { loadMessages, presentMessage } from "./messages";
 import { chatMessages, chatParticipants, conversations } from "./tables";
 
-/** Checks that this person may write in the chat. Returns the group's name, if it is a group's. */
-async function enterChat(
-  tx: Transaction,
-  userId: UserId,
-  { id, groupId }: Chat,
-): Promise<string | undefined> {
-  if (groupId) return (await enterGroup(tx, userId, groupId, "post")).group.name;
-  // Without this check, a removed member could go on writing to people from the group.
-  const neighboursLeft = await tx.db.$count(
-    chatParticipants,
-    and(
-      eq(chatParticipants.conversationId, id),
-      ne(chatParticipants.userId, userId),
-      haveGroupInCommon(userId, chatParticipants.userId),
-    ),
-  );
-  if (neighboursLeft > 0) return undefined;
+interface ChatEntry {
+  groupName: string | null;
+  withheldFrom: UserId[];
+}
+
+/** Checks that this person may write in the chat. */
+async function enterChat(tx: Transaction, userId: UserId, { id, groupId }: Chat): Promise<ChatEntry> {
+  if (groupId) {
+    const { group, membership } = await enterGroup(tx, userId, groupId, "publish");
+    if (group.chatOpen || membership.role === "coordinator")
+      return { groupName: group.name, withheldFrom: [] };
+    throw forbidden("chat_closed", "Only coordinators can write in this chat.");
+  }
+  // A direct chat outlives a removal, but nothing new passes between people who share no group.
+  const others = await tx.db
+    .select({
+      id: chatParticipants.userId,
+      isNeighbour: sql<boolean>`${haveGroupInCommon(userId, chatParticipants.userId)}`,
+    })
+    .from(chatParticipants)
+    .where(and(eq(chatParticipants.conversationId, id), ne(chatParticipants.userId, userId)));
+  const withheldFrom = others.filter(({ isNeighbour }) => !isNeighbour).map((other) => other.id);
+  if (withheldFrom.length < others.length) return { groupName: null, withheldFrom };
   throw forbidden("no_shared_group", "You no longer share a group with anyone in this chat.");
 }
 
@@ -46,7 +52,7 @@ async function storeMessage(
   const { db, now } = tx;
   const userId = author.id;
   const chat = await viewChat(db, userId, conversationId);
-  const groupName = await enterChat(tx, userId, chat);
+  const { groupName, withheldFrom } = await enterChat(tx, userId, chat);
   await consumeRateLimit(tx, "chatMessagesPerPerson", userId);
   // The row stays locked until the commit, so messages become visible in the order of their sequence numbers.
   const { seq } = await db
@@ -55,16 +61,16 @@ async function storeMessage(
     .where(eq(conversations.id, conversationId))
     .returning({ seq: conversations.lastSeq })
     .then(onlyRow);
-  const row = { id, conversationId, seq, authorId: userId, text, createdAt: now };
+  const row = { id, conversationId, seq, authorId: userId, text, withheldFrom, createdAt: now };
   await db.insert(chatMessages).values(row);
   await moveReadSeq(db, userId, chat, seq);
 
   const message = presentMessage(row, author);
-  const readers = await readersOf(db, chat);
+  const readers = await readersOf(db, chat, message);
   emit(tx, readers, "message:new", message);
   await queueNotification(tx, {
     kind: "chat_message",
-    params: { conversationId, groupName: groupName ?? null, authorName: message.authorName },
+    params: { conversationId, groupName, authorName: message.authorName },
     authorId: userId,
     audience: chat.groupId
       ? { groupIds: [chat.groupId] }

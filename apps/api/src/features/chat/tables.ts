@@ -49,7 +49,7 @@ export const chatMessages = pgTable(
       .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
     /** In a direct chat, those who shared no group with the author when it was written. */
-    withheldFrom: uuid().$type<UserId>().array().notNull().default([]),
+    withheldFrom: uuid().array().$type<UserId[]>().notNull().default([]),
     createdAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.conversationId, table.seq), index().on(table.authorId)],

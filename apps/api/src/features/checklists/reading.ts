@@ -11,6 +11,7 @@ import { missing } from "#platform/errors";
 import { haveGroupInCommon, toNamedPerson } from "#features/groups/sharing";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
+import { notBlocked } from "#features/blocks/conditions";
 import { checklistPeople, checklists } from "./tables";
 
 function visibleTo(userId: UserId): SQL {
@@ -31,7 +32,7 @@ async function findChecklists(
     .select({ list: checklists, ownerName: users.displayName })
     .from(checklists)
     .innerJoin(users, eq(users.id, checklists.ownerId))
-    .where(and(visibleTo(userId), where))
+    .where(and(visibleTo(userId), notBlocked(checklists.ownerId, userId), where))
     .orderBy(desc(checklists.seq))
     .limit(limit);
   const listIds = rows.map(({ list }) => list.id);

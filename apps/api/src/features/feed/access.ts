@@ -1,23 +1,31 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { type GroupAction, groupDenial, mayDo } from "@watch/shared/rules/group-access";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { groupError } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
+import { notBlocked } from "#features/blocks/conditions";
+import { missing } from "#platform/errors";
+import type { Transaction } from "#platform/transaction";
 
 /**
  * Those of an item's groups in which this person may do the action. Throws 403 if there is none.
  * Before a write, lock the groups first.
  */
 export async function groupsAllowing(
-  db: Db,
+  { db, now }: Pick<Transaction, "db" | "now">,
   userId: UserId,
   groupIds: GroupId[],
   action: GroupAction,
 ): Promise<GroupId[]> {
   const accesses = await db
-    .select({ id: groups.id, role: memberships.role, archived: groups.archived })
+    .select({
+      id: groups.id,
+      role: memberships.role,
+      archived: groups.archived,
+      paused: sql<boolean>`(${memberships.pausedUntil} > ${now}) is true`,
+    })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
     .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
@@ -27,11 +35,13 @@ export async function groupsAllowing(
   throw groupError((first && groupDenial(first, action)) ?? "not_member");
 }
 
-export async function viewItem<Item extends { groupIds: GroupId[] }>(
+/** Across a block, a thing looks just as if it had been deleted. */
+export async function refuseIfBlocked(
   db: Db,
-  userId: UserId,
-  item: Item,
-): Promise<Item> {
-  await groupsAllowing(db, userId, item.groupIds, "read");
-  return item;
+  authorId: UserId | null,
+  readerId: UserId,
+  thing: string,
+): Promise<void> {
+  const { rowCount } = await db.execute(sql`select where ${notBlocked(authorId, readerId)}`);
+  if (!rowCount) throw missing(thing);
 }

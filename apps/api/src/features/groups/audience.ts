@@ -7,6 +7,7 @@ import { amongIds, idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
 import { invalidate, type Transaction } from "#platform/transaction";
+import { notBlocked } from "#features/blocks/conditions";
 import { type GroupRow, memberships } from "./tables";
 
 /** Everyone who is in any of these groups now, each once. */
@@ -17,6 +18,11 @@ export async function memberIdsOf(db: Db, groupIds: GroupId[], only?: SQL): Prom
     .where(and(amongIds(memberships.groupId, groupIds), only))
     .then(onlyRow);
   return ids;
+}
+
+/** Those members who get what this person writes, the writer included. */
+export function readerIdsOf(db: Db, groupIds: GroupId[], authorId: UserId | null): Promise<UserId[]> {
+  return memberIdsOf(db, groupIds, notBlocked(authorId, memberships.userId));
 }
 
 export const isCoordinator: SQL = sql`${memberships.role} = 'coordinator'`;

@@ -1,5 +1,5 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import { type GroupAction, type GroupDenial, groupDenial } from "@watch/shared/rules/group-access";
+import { type GroupAction, type GroupDenial, groupDenial, isPaused } from "@watch/shared/rules/group-access";
 import { and, eq } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
@@ -17,6 +17,7 @@ export interface GroupAccess {
 const errorMessages: Record<GroupDenial, string> = {
   not_member: "You are not a member of this group.",
   not_coordinator: "Only a coordinator of this group can do that.",
+  paused: "A coordinator has paused your posting in this group. You can still send an emergency alert.",
   archived: "This group is archived, so nothing can be added or changed.",
 };
 
@@ -68,8 +69,12 @@ export async function enterGroups(
   groupIds: GroupId[],
   action: GroupAction,
 ): Promise<GroupAccess[]> {
-  await lockGroups(tx, groupIds, action === "post" ? "post" : "change");
-  return checkAccess(tx.db, userId, groupIds, action);
+  await lockGroups(tx, groupIds, action === "post" || action === "publish" ? "post" : "change");
+  const accesses = await checkAccess(tx.db, userId, groupIds, action);
+  if (action === "publish" && accesses.some(({ membership }) => isPaused(membership, tx.now))) {
+    throw groupError("paused");
+  }
+  return accesses;
 }
 
 export function enterGroup(

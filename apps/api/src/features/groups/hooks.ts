@@ -25,6 +25,8 @@ export interface GroupHooks {
   beforeDelete(tx: Transaction, groupId: GroupId): Promise<void>;
   /** A coordinator has removed this member, or marked them as moved out. */
   afterRemoval(tx: Transaction, groupId: GroupId, userId: UserId): Promise<void>;
+  /** The person has joined or left a group, in whatever way. */
+  groupsChanged(tx: Transaction, userId: UserId): Promise<void>;
   /** Looks up a code that is no group's own. */
   resolvePersonalCode(tx: Transaction, code: string, userId: UserId): Promise<Admission | undefined>;
   countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number>;

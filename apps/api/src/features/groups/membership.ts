@@ -77,6 +77,7 @@ export async function addMembership(
     .set({ memberCount: sql`${groups.memberCount} + 1` })
     .where(eq(groups.id, group.id));
   invalidate(tx, [userId], everyPath);
+  await tx.runtime.hooks.groups.groupsChanged(tx, userId);
 }
 
 /** Their apps refetch the list of groups, and drop the cached content of any that is missing from it. */
@@ -90,6 +91,7 @@ export async function deleteMemberships(tx: Transaction, groupIds: GroupId[], us
     .where(amongIds(groups.id, groupIds));
   invalidate(tx, [userId], pathOf(groupApi.list), ...groupIds.map((id) => pathsUnder(groupApi.read, { id })));
   for (const groupId of groupIds) await invalidateForCoordinators(tx, groupId);
+  await tx.runtime.hooks.groups.groupsChanged(tx, userId);
 }
 
 export function lastCoordinator(groupIds: GroupId[]): HttpError {

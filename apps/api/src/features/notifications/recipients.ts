@@ -13,7 +13,13 @@ type Source = Pick<Runtime, "db" | "hooks">;
 type RuleInput = Record<"kind" | "authorId" | "subjectId" | "groupIds" | "audienceSeq", SQLWrapper>;
 
 /** The group's own business, which no block stops: its absence would give the block away. */
-const groupBusiness: NotificationKind[] = ["member_joined", "join_requested", "notice_pinned"];
+const groupBusiness: NotificationKind[] = [
+  "member_joined",
+  "join_requested",
+  "notice_pinned",
+  "group_archived",
+  "group_unarchived",
+];
 
 /** The one rule for who should still be told. Every channel asks it, at delivery and at replay. */
 export function shouldBeTold(

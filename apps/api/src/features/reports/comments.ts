@@ -5,7 +5,7 @@ import type { NewComment, Report, ReportComment } from "@watch/shared/contracts/
 import { reportApi } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
 import { actionToManage } from "@watch/shared/rules/reports";
-import { and, eq, gt, type SQL } from "drizzle-orm";
+import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import { addTombstone, createOnce } from "#platform/create-once";
 import type { Db } from "#platform/db/database";
 import { seqAfter, toPage } from "#platform/db/paging";
@@ -20,8 +20,11 @@ import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
-import { lockReport, readReport } from "./reports";
+import { notBlocked } from "#features/blocks/conditions";
+import { memberships } from "#features/groups/tables";
+import { lockVisibleReport, readReport } from "./reports";
 import { reportComments } from "./tables";
+import { commentReaches } from "./comment-visibility";
 
 async function loadComments(
   db: Db,
@@ -43,8 +46,14 @@ async function loadComments(
   }));
 }
 
-async function invalidateComments(tx: Transaction, { id, groupIds }: Report): Promise<void> {
-  invalidate(tx, await memberIdsOf(tx.db, groupIds), pathOf(reportApi.comments, { id }));
+async function invalidateComments(
+  tx: Transaction,
+  { id, groupIds, authorId }: Report,
+  commentId: CommentId,
+): Promise<void> {
+  const readsIt = sql`${notBlocked(authorId, memberships.userId)} and exists (select from ${reportComments}
+    where ${reportComments.id} = ${commentId} and ${commentReaches(memberships.userId)})`;
+  invalidate(tx, await memberIdsOf(tx.db, groupIds, readsIt), pathOf(reportApi.comments, { id }));
 }
 
 export async function listComments(
@@ -55,7 +64,11 @@ export async function listComments(
 ): Promise<Page<ReportComment>> {
   await readReport(runtime, userId, reportId);
   const after = seqAfter(cursor);
-  const which = and(eq(reportComments.reportId, reportId), gt(reportComments.seq, after));
+  const which = and(
+    eq(reportComments.reportId, reportId),
+    gt(reportComments.seq, after),
+    commentReaches(userId),
+  );
   return toPage(await loadComments(runtime.db, which, limit + 1), limit, ({ seq }) => seq);
 }
 
@@ -67,7 +80,7 @@ export function addComment(
 ): Promise<ReportComment> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    const report = await lockReport(tx, reportId);
+    const report = await lockVisibleReport(tx, userId, reportId);
     const read = (): Promise<ReportComment> =>
       loadComments(tx.db, eq(reportComments.id, id), 1).then(onlyRow);
     return createOnce(tx, {
@@ -78,12 +91,12 @@ export function addComment(
       isRepeat: and(eq(reportComments.authorId, userId), eq(reportComments.reportId, reportId)),
       read,
       async create() {
-        await groupsAllowing(tx.db, userId, report.groupIds, "post");
+        const groupIds = await groupsAllowing(tx, userId, report.groupIds, "publish");
         await consumeRateLimit(tx, "commentsPerPerson", userId);
         await tx.db
           .insert(reportComments)
-          .values({ id, reportId, authorId: userId, text, seq: nextSeq, createdAt: tx.now });
-        await invalidateComments(tx, report);
+          .values({ id, reportId, authorId: userId, text, groupIds, seq: nextSeq, createdAt: tx.now });
+        await invalidateComments(tx, report, id);
         return read();
       },
     });
@@ -97,13 +110,15 @@ export function deleteComment(
   id: CommentId,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
-    const report = await lockReport(tx, reportId);
+    const report = await lockVisibleReport(tx, userId, reportId);
     const which = and(eq(reportComments.id, id), eq(reportComments.reportId, reportId));
-    const [comment] = await loadComments(tx.db, which, 1);
+    await groupsAllowing(tx, userId, report.groupIds, "read");
+    const [comment] = await loadComments(tx.db, and(which, commentReaches(userId)), 1);
     if (!comment) throw missing("comment");
-    await groupsAllowing(tx.db, userId, report.groupIds, actionToManage(comment, userId));
+    const { groupIds } = comment.authorId === userId ? report : comment;
+    await groupsAllowing(tx, userId, groupIds, actionToManage(comment, userId));
     await addTombstone(tx, id, comment.authorId);
+    await invalidateComments(tx, report, id);
     await tx.db.delete(reportComments).where(which);
-    await invalidateComments(tx, report);
   });
 }

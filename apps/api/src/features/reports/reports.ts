@@ -10,10 +10,10 @@ import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { invalid, missing } from "#platform/errors";
 import { newId } from "#platform/ids";
-import { groupsAllowing, viewItem } from "#features/feed/access";
+import { groupsAllowing, refuseIfBlocked } from "#features/feed/access";
 import { addToFeeds, fillPage, idsOfType, invalidateFeeds, pageOfEntries } from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
-import { memberIdsOf } from "#features/groups/audience";
+import { readerIdsOf } from "#features/groups/audience";
 import { enterGroups, lockGroups } from "#features/groups/gate";
 import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
@@ -38,8 +38,17 @@ export async function lockReport(tx: Transaction, id: ReportId): Promise<Report>
   return findReport(tx.db, id);
 }
 
-export async function readReport({ db }: Runtime, userId: UserId, id: ReportId): Promise<Report> {
-  return viewItem(db, userId, await findReport(db, id));
+export async function lockVisibleReport(tx: Transaction, userId: UserId, id: ReportId): Promise<Report> {
+  const report = await lockReport(tx, id);
+  await refuseIfBlocked(tx.db, report.authorId, userId, "report");
+  return report;
+}
+
+export async function readReport({ db, clock }: Runtime, userId: UserId, id: ReportId): Promise<Report> {
+  const report = await findReport(db, id);
+  await refuseIfBlocked(db, report.authorId, userId, "report");
+  await groupsAllowing({ db, now: clock.now() }, userId, report.groupIds, "read");
+  return report;
 }
 
 export async function listReports(
@@ -72,7 +81,7 @@ export function postReport(runtime: Runtime, userId: UserId, input: NewReport): 
       read: () => findReport(db, id),
       whenDeleted: () => presentDeletedReport(id, author, now),
       async create() {
-        await enterGroups(tx, userId, groupIds, "post");
+        await enterGroups(tx, userId, groupIds, "publish");
         await consumeRateLimit(tx, "reportsPerPerson", userId);
         await db.insert(reports).values({
           ...fields,
@@ -95,7 +104,7 @@ export function postReport(runtime: Runtime, userId: UserId, input: NewReport): 
 
 async function announce(tx: Transaction, report: Report): Promise<void> {
   const { id, groupIds, category, authorId, authorName } = report;
-  emit(tx, await memberIdsOf(tx.db, groupIds), "report:new", report);
+  emit(tx, await readerIdsOf(tx.db, groupIds, authorId), "report:new", report);
   await queueNotification(tx, {
     kind: "report_posted",
     params: { reportId: id, category, authorName },
@@ -115,8 +124,8 @@ export function setReportStatus(
   status: ReportStatus,
 ): Promise<Report> {
   return inTransaction(runtime, async (tx) => {
-    const report = await lockReport(tx, id);
-    await groupsAllowing(tx.db, userId, report.groupIds, actionToManage(report, userId));
+    const report = await lockVisibleReport(tx, userId, id);
+    await groupsAllowing(tx, userId, report.groupIds, actionToManage(report, userId));
     if (report.status === status) return report;
     await tx.db.update(reports).set({ status, updatedAt: tx.now }).where(eq(reports.id, id));
     await invalidateReport(tx, report);
@@ -128,8 +137,8 @@ export function setReportStatus(
 export function deleteReport(runtime: Runtime, userId: UserId, id: ReportId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { db } = tx;
-    const report = await lockReport(tx, id);
-    const allowed = await groupsAllowing(db, userId, report.groupIds, actionToManage(report, userId));
+    const report = await lockVisibleReport(tx, userId, id);
+    const allowed = await groupsAllowing(tx, userId, report.groupIds, actionToManage(report, userId));
     const groupIds = report.authorId === userId ? report.groupIds : allowed;
     await db
       .delete(feedEntries)

@@ -38,7 +38,7 @@ export const reportComments = pgTable(
       .references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
     /** Those of the report's groups that its writer was in. Only they and the report's author read it. */
-    groupIds: uuid().$type<GroupId>().array().notNull().default([]),
+    groupIds: uuid().array().$type<GroupId[]>().notNull().default([]),
     seq: seq().notNull(),
     createdAt: timestampColumn().notNull(),
   },
