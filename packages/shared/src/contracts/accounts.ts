@@ -26,6 +26,8 @@ export const me = z.object({
   areaLabel: z.string().nullable(),
   photoUrl: z.string().nullable(),
   home: homeAddress.nullable(),
+  /** The app has asked where help should come, which it does only once. */
+  homeAsked: z.boolean().default(false),
   /** They have said where help should come, or chosen not to, knowing that texts and mail name it. */
   homeConfirmed: z.boolean().default(false),
   createdAt: instant,
@@ -43,6 +45,7 @@ export const profileChange = z
         error: "Give both lat and lng, or neither.",
       })
       .nullable(),
+    homeAsked: z.literal(true),
     /** Lets texts and mail name the address. Another address that is saved without this is unconfirmed. */
     homeConfirmed: z.boolean(),
   })

@@ -15,6 +15,7 @@ export const users = pgTable("users", {
   areaLabel: text(),
   photoUrl: text(),
   home: jsonb().$type<HomeAddress>(),
+  homeAsked: boolean().notNull().default(false),
   /** Texts and mail may name the home. */
   homeConfirmed: boolean().notNull().default(false),
   createdAt: timestampColumn().notNull(),

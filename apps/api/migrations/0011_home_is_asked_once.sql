@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "home_asked" boolean DEFAULT false NOT NULL;
