@@ -18,6 +18,9 @@ import { invalidateDirectChats, invalidateForAcquaintances } from "./features/ch
 import { createGroupChat } from "./features/chat/conversations";
 import { unreadGroupMessages } from "./features/chat/unread";
 import { checklistRoutes } from "./features/checklists/routes";
+import { takeDownRecentPosts } from "./features/complaints/posts";
+import { complaintRoutes } from "./features/complaints/routes";
+import { countComplaints } from "./features/complaints/settling";
 import { calendarRoutes } from "./features/calendar/routes";
 import type { FeedHooks } from "./features/feed/hooks";
 import { feedRoutes } from "./features/feed/routes";
@@ -74,6 +77,8 @@ export const hooks: Hooks = {
     groupsChanged: invalidateDirectChats,
     resolvePersonalCode,
     countOpenInvitations,
+    countComplaints,
+    takeDownRecentPosts,
     findLastAlert,
     unreadCounts: { feed: unreadFeedItems, chat: unreadGroupMessages },
   },
@@ -101,6 +106,7 @@ export const routes: Route[] = [
   ...chatRoutes,
   ...calendarRoutes,
   ...checklistRoutes,
+  ...complaintRoutes,
   ...mapRoutes,
 ];
 

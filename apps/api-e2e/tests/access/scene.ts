@@ -81,6 +81,8 @@ export async function buildScene(server, archived, fillGroup = async (_groupId) 
   for (const leaver of [pending, stranger]) await ok(leaver.delete(`${inGroup}/members/${leaver.id}`));
   const things = await postOneOfEverything(people, group.id);
   const line = await sendMessage(server.runtime, author.id, { conversationId: group.id, text: secret });
+  await ok(bystander.post("/complaints", { postType: "message", postId: line.id }));
+  const [complaint] = (await ok(coordinator.get(`${inGroup}/complaints`))).items;
   const { pin } = await ok(coordinator.patch(inGroup, { approvalRequired: true, pinnedNotice: secret }));
   await ok(pending.post("/groups/join", { code: group.inviteCode, addressLabel: "Mill Road 1" }));
   const section = await ok(coordinator.post(`${inGroup}/sections`, { name: "A" }));
@@ -98,6 +100,7 @@ export async function buildScene(server, archived, fillGroup = async (_groupId) 
     group,
     inGroup,
     line,
+    complaint,
     pin,
     section,
     invitee,

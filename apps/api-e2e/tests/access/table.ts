@@ -233,12 +233,27 @@ export const accessTable = {
     `/conversations/${s.group.id}/messages/${s.line.id}`,
   ]),
 
+  "POST /complaints": {
+    ...whileLive(members, (s) => ["/complaints", { postType: "report", postId: s.report.id }]),
+    archived: author,
+    statusFor: { author: 422 },
+  },
+  "GET /groups/{id}/complaints": always(coordinator, (s) => [`${s.inGroup}/complaints`]),
+  "POST /groups/{id}/complaints/{complaintId}": whileLive(
+    coordinator,
+    (s) => [`${s.inGroup}/complaints/${s.complaint.id}`, { deletePost: true }],
+    spoils,
+  ),
+
   "GET /events": own("/events"),
   "POST /events": whileLive(members, (s) => ["/events", newEvent([s.group.id])]),
   "GET /events/{id}": always(members, (s) => [`/events/${s.event.id}`]),
   "PATCH /events/{id}": whileLive(author, (s) => [`/events/${s.event.id}`, { note: "Changed" }]),
   // Nobody should have to leave an away event on show.
-  "DELETE /events/{id}": always(author, (s) => [`/events/${s.event.id}`], spoils),
+  "DELETE /events/{id}": {
+    ...row(authorOrCoordinator, author, (s) => [`/events/${s.event.id}`], spoils),
+    once: true,
+  },
   "GET /checklists": own("/checklists"),
   "POST /checklists": always(members, (s) => [
     "/checklists",

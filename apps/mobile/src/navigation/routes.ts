@@ -28,6 +28,7 @@ export type RouteParams = {
   Settings: undefined;
   EditProfile: undefined;
   HomeAddress: undefined;
+  BlockedPeople: undefined;
   DeleteAccount: undefined;
 
   Emergency: { practice?: boolean } | undefined;
@@ -46,6 +47,7 @@ export type RouteParams = {
   Group: { groupId: GroupId; section?: GroupSection };
   EditGroup: { groupId: GroupId };
   Roster: { groupId: GroupId; list?: "members" | "waiting" | "removed" };
+  Complaints: { groupId: GroupId };
   AdminLog: { groupId: GroupId };
 
   Invite: { groupId: GroupId };

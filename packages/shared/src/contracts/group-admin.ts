@@ -12,6 +12,7 @@ export type LastReach = z.output<typeof lastReach>;
 export const rosterEntry = member.extend({
   addressLabel: z.string().nullable(),
   sectionId: ids.section.nullable(),
+  pausedUntil: instant.nullable(),
   lastReach,
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
@@ -28,7 +29,13 @@ export const rosterQuery = memberQuery.extend({
 export type RosterQuery = z.output<typeof rosterQuery>;
 
 export const memberChange = z
-  .object({ role: groupRole, addressLabel: addressLabel.nullable(), sectionId: ids.section.nullable() })
+  .object({
+    role: groupRole,
+    /** Pauses their posting until then. Null ends a pause. */
+    pausedUntil: instant.nullable(),
+    addressLabel: addressLabel.nullable(),
+    sectionId: ids.section.nullable(),
+  })
   .partial();
 export type MemberChange = z.output<typeof memberChange>;
 
@@ -36,6 +43,8 @@ export const removalOptions = z.object({
   /** They may come back with the code. */
   movedOut: z.stringbool().default(false),
   regenerateCode: z.stringbool().default(false),
+  /** Their recent messages, comments, reports and events leave the group with them. */
+  deletePosts: z.stringbool().default(false),
 });
 export type RemovalOptions = z.output<typeof removalOptions>;
 
@@ -58,6 +67,8 @@ export const groupSummary = z.object({
   waiting: z.number(),
   removed: z.number(),
   coordinators: z.number(),
+  /** Posts that members have complained about, and that wait for the caller. */
+  complaints: z.number(),
   /** Present members who have said that they read the pinned notice. Its author counts. */
   pinReaders: z.number(),
   lastAlert: z.object({ sentAt: instant, drill: z.boolean() }).nullable(),
@@ -99,6 +110,17 @@ export const adminAction = z.enum([
   "invited",
   "invitation_resent",
   "invitation_revoked",
+  "complaint_made",
+  "complaint_closed",
+  "message_deleted",
+  "comment_deleted",
+  "report_deleted",
+  "event_deleted",
+  "recent_posts_deleted",
+  "posting_paused",
+  "posting_resumed",
+  "chat_closed",
+  "chat_opened",
   "drill_held",
   "alert_closed",
 ]);

@@ -32,6 +32,10 @@ const groupOutline = z.object({
 /** A group as one of its members sees it. */
 export const group = groupOutline.extend({
   emergencyInstructions: z.string(),
+  /** False lets only coordinators write in the chat. */
+  chatOpen: z.boolean(),
+  /** The caller cannot post before this time, other than alerts. */
+  pausedUntil: instant.nullable(),
   pinnedNotice: z.string().nullable(),
   pin: z
     .object({ id: ids.pinnedNotice, authorName: z.string(), pinnedAt: instant, read: z.boolean() })
@@ -85,6 +89,7 @@ export const groupChange = groupDetails
     /** Null or empty takes the notice down. */
     pinnedNotice: paragraph(0, sizes.pinnedNotice).nullable(),
     archived: z.boolean(),
+    chatOpen: z.boolean(),
     firstStepsHidden: z.boolean(),
   })
   .partial();

@@ -32,6 +32,9 @@ export interface NotificationParams {
   member_removed: AboutGroup;
   member_moved_out: AboutGroup;
   member_allowed_back: AboutGroup;
+  posting_paused: AboutGroup;
+  posting_resumed: AboutGroup;
+  complaint_made: AboutGroup;
   notice_pinned: AboutGroup & { text: string };
   group_archived: AboutGroup;
   group_unarchived: AboutGroup;
@@ -81,6 +84,9 @@ const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   member_removed: opensGroupList,
   member_moved_out: opensGroupList,
   member_allowed_back: opensGroupList,
+  posting_paused: opensGroup,
+  posting_resumed: opensGroup,
+  complaint_made: ({ groupId }) => quiet("group", groupId, screenPath("Complaints", { groupId })),
   notice_pinned: opensGroup,
   group_archived: opensGroup,
   group_unarchived: opensGroup,

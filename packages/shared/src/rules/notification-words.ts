@@ -73,6 +73,11 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
     "A coordinator has marked you as moved out. Your alerts no longer reach this group, nor its alerts you.",
   ),
   member_allowed_back: groupNews("You may join again, with the group's code."),
+  posting_paused: groupNews(
+    "A coordinator has paused your posting in this group. You can still send an emergency alert.",
+  ),
+  posting_resumed: groupNews("You can post in this group again."),
+  complaint_made: groupNews("A member has complained about a post."),
   notice_pinned: ({ groupName, text }) => ({ title: groupName, body: `Pinned notice: ${text}` }),
   group_archived: groupNews(
     "This group has been archived. It will carry no more alerts. In an emergency, call 112.",

@@ -20,8 +20,11 @@ import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
+import { logTakeDown } from "#features/groups/moderation";
+import { groupsAllowing } from "#features/feed/access";
 import { readEvent } from "./reading";
 import { eventGroups, eventPeople, type EventRow, events } from "./tables";
+import { eventModeration } from "./moderation";
 
 function columnsOf({ title, type, startsAt, endsAt, note }: NewEvent): Omit<EventRow, "id" | "ownerId"> {
   return { title, type, startsAt: new Date(startsAt), endsAt: new Date(endsAt), note: note || null };
@@ -112,10 +115,20 @@ export function changeEvent(
   });
 }
 
-/** Works in an archived group too: an owner must always be able to take an away event down. */
+/**
+ * Its owner deletes it, in an archived group too: an away event must always be able to come down.
+ * A coordinator takes it out of their own groups only.
+ */
 export function deleteEvent(runtime: Runtime, userId: UserId, eventId: EventId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
-    const event = await lockOwnEvent(tx, userId, eventId);
+    await lockUser(tx, userId);
+    const event = await readEvent(tx, userId, eventId);
+    if (event.ownerId !== userId) {
+      const groupIds = await groupsAllowing(tx, userId, event.visibleGroupIds, "administer");
+      await enterGroups(tx, userId, groupIds, "administer");
+      for (const groupId of groupIds) await eventModeration.takeDown(tx, groupId, { postId: eventId });
+      return logTakeDown(tx, groupIds, userId, "event", event.ownerId);
+    }
     await addTombstone(tx, eventId, userId);
     await tx.db.delete(events).where(eq(events.id, eventId));
     await invalidateForViewers(tx, event);

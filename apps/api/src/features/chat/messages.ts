@@ -14,8 +14,9 @@ import { missing, forbidden } from "#platform/errors";
 import { enterGroup } from "#features/groups/gate";
 import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
-import { invalidate, inTransaction } from "#platform/transaction";
-import { moveReadSeq, readersOf, viewChat } from "./access";
+import { inTransaction, invalidate, type Transaction } from "#platform/transaction";
+import { logTakeDown } from "#features/groups/moderation";
+import { type Chat, moveReadSeq, readersOf, viewChat } from "./access";
 import { chatMessages } from "./tables";
 import { messageReaches } from "./visibility";
 
@@ -101,9 +102,26 @@ export function deleteMessage(
     if (chat.groupId) await enterGroup(tx, userId, chat.groupId, isOwn ? "post" : "administer");
     else if (!isOwn) throw forbidden("not_author", "You can only delete your own messages here.");
 
-    const readers = await readersOf(tx.db, chat, message);
-    await tx.db.delete(chatMessages).where(which);
-    await addTombstone(tx, messageId, message.authorId);
-    invalidate(tx, readers, pathOf(chatApi.list), pathOf(chatApi.messages, { id: conversationId }));
+    await eraseMessages(tx, chat, [message]);
+    if (chat.groupId && !isOwn) await logTakeDown(tx, [chat.groupId], userId, "message", message.authorId);
   });
+}
+
+/** Deletes messages of one author, which reached the same people. */
+export async function eraseMessages(
+  tx: Transaction,
+  chat: Chat,
+  messages: Pick<ChatMessage, "id" | "authorId">[],
+): Promise<void> {
+  const [first] = messages;
+  if (!first) return;
+  const readers = await readersOf(tx.db, chat, first);
+  await tx.db.delete(chatMessages).where(
+    amongIds(
+      chatMessages.id,
+      messages.map(({ id }) => id),
+    ),
+  );
+  for (const { id, authorId } of messages) await addTombstone(tx, id, authorId);
+  invalidate(tx, readers, pathOf(chatApi.list), pathOf(chatApi.messages, { id: chat.id }));
 }

@@ -60,10 +60,11 @@ export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): 
 }
 
 function actionsIn(change: GroupChange): AdminAction[] {
-  const { archived, approvalRequired, ...details } = omit(change, ["firstStepsHidden"]);
+  const { archived, approvalRequired, chatOpen, ...details } = omit(change, ["firstStepsHidden"]);
   const actions: AdminAction[] = [];
   if (Object.keys(details).length > 0) actions.push("edited");
   if (approvalRequired !== undefined) actions.push(approvalRequired ? "approval_on" : "approval_off");
+  if (chatOpen !== undefined) actions.push(chatOpen ? "chat_opened" : "chat_closed");
   if (archived !== undefined) actions.push(archived ? "archived" : "unarchived");
   return actions;
 }

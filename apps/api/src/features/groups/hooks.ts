@@ -30,6 +30,8 @@ export interface GroupHooks {
   /** Looks up a code that is no group's own. */
   resolvePersonalCode(tx: Transaction, code: string, userId: UserId): Promise<Admission | undefined>;
   countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number>;
+  countComplaints(db: Db, coordinatorId: UserId, groupId: GroupId): Promise<number>;
+  takeDownRecentPosts(tx: Transaction, groupId: GroupId, authorId: UserId): Promise<void>;
   findLastAlert(db: Db, groupId: GroupId, only?: "drills"): Promise<LastAlert | undefined>;
   /** Columns for a query over `memberships`. */
   unreadCounts: Record<keyof Group["unread"], SQL<number>>;

@@ -3,6 +3,7 @@ import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import { everyPath, pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import { sizes } from "@watch/shared/limits";
+import { isPaused } from "@watch/shared/rules/group-access";
 import { and, eq, ne, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
@@ -13,11 +14,19 @@ import { users } from "#features/accounts/tables";
 import { invalidate, type Transaction } from "#platform/transaction";
 import { isCoordinator, invalidateForCoordinators } from "./audience";
 import { labelWithKeys, nameKeys } from "./roster-keys";
-import { type GroupRow, groups, joinRequests, type MembershipRow, memberships, removals } from "./tables";
+import {
+  type GroupRow,
+  groups,
+  joinRequests,
+  leftPauses,
+  type MembershipRow,
+  memberships,
+  removals,
+} from "./tables";
 
 // The steps shared by every way of joining and leaving. Call them with the group locked for a change.
 
-type PeopleTable = typeof memberships | typeof joinRequests | typeof removals;
+type PeopleTable = typeof memberships | typeof joinRequests | typeof removals | typeof leftPauses;
 
 export function rowFor(table: PeopleTable, groupId: GroupId, userId: UserId): SQL {
   return sql`${table.groupId} = ${groupId} and ${table.userId} = ${userId}`;
@@ -59,6 +68,10 @@ export async function addMembership(
   }
   const seq = await takeSeq(db);
   const { displayName } = await db.select().from(users).where(eq(users.id, userId)).then(onlyRow);
+  const [pause] = await db
+    .delete(leftPauses)
+    .where(rowFor(leftPauses, group.id, userId))
+    .returning();
   await db.insert(memberships).values({
     groupId: group.id,
     userId,
@@ -66,6 +79,7 @@ export async function addMembership(
     ...nameKeys(displayName),
     ...labelWithKeys(addressLabel),
     sectionId,
+    pausedUntil: pause?.pausedUntil,
     joinedAt: tx.now,
     joinedSeq: seq,
     feedReadSeq: seq,
@@ -82,9 +96,12 @@ export async function addMembership(
 
 /** Their apps refetch the list of groups, and drop the cached content of any that is missing from it. */
 export async function deleteMemberships(tx: Transaction, groupIds: GroupId[], userId: UserId): Promise<void> {
-  await tx.db
+  const ended = await tx.db
     .delete(memberships)
-    .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)));
+    .where(and(eq(memberships.userId, userId), amongIds(memberships.groupId, groupIds)))
+    .returning();
+  const paused = ended.filter((membership) => isPaused(membership, tx.now));
+  if (paused.length > 0) await tx.db.insert(leftPauses).values(paused);
   await tx.db
     .update(groups)
     .set({ memberCount: sql`${groups.memberCount} - 1` })

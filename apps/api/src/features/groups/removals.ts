@@ -22,7 +22,7 @@ export function removeMember(
   actorId: UserId,
   groupId: GroupId,
   userId: UserId,
-  { movedOut, regenerateCode }: RemovalOptions,
+  { movedOut, regenerateCode, deletePosts }: RemovalOptions,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, actorId, groupId, "administer");
@@ -33,6 +33,10 @@ export function removeMember(
       await tx.db.insert(removals).values({ groupId, userId, addressLabel, seq: nextSeq, removedAt: tx.now });
     }
     await logAdminAction(tx, groupId, actorId, movedOut ? "moved_out" : "removed", { subjectId: userId });
+    if (deletePosts) {
+      await runtime.hooks.groups.takeDownRecentPosts(tx, groupId, userId);
+      await logAdminAction(tx, groupId, actorId, "recent_posts_deleted", { subjectId: userId });
+    }
     if (regenerateCode) await replaceCode(tx, groupId, actorId);
     await queueNotification(tx, {
       kind: movedOut ? "member_moved_out" : "member_removed",

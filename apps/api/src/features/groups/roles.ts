@@ -21,6 +21,7 @@ import { addMembership, findMember, requireOtherCoordinator, membershipOf, rowFo
 import { labelWithKeys } from "./roster-keys";
 import { putInSection } from "./sections";
 import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
+import { setPause } from "./pauses";
 
 /** A null actor is the server's operator. */
 async function setRole(
@@ -46,8 +47,11 @@ async function setRole(
 }
 
 /** Promoting someone and stepping down count as handing over, so they work in an archived group. */
-function actionNeeded({ role, addressLabel, sectionId }: MemberChange, isSelf: boolean): GroupAction {
-  if (sectionId !== undefined) return "administer";
+function actionNeeded(
+  { role, pausedUntil, addressLabel, sectionId }: MemberChange,
+  isSelf: boolean,
+): GroupAction {
+  if (pausedUntil !== undefined || sectionId !== undefined) return "administer";
   if (role === undefined) return isSelf ? "editOwnMembership" : "administer";
   return addressLabel === undefined && (isSelf || role === "coordinator") ? "handOver" : "administer";
 }
@@ -70,6 +74,7 @@ export function changeMember(
     } = change;
     const addressLabel = typed || null;
     await setRole(tx, group, actorId, subject, role);
+    const pausedUntil = await setPause(tx, group, actorId, { ...subject, role }, change.pausedUntil);
     if (sectionId !== subject.sectionId)
       await putInSection(tx, groupId, actorId, { sectionId, userIds: [userId] });
     if (addressLabel !== subject.addressLabel) {
@@ -85,7 +90,16 @@ export function changeMember(
       .where(eq(users.id, userId))
       .then(onlyRow);
     const joinedAt = subject.joinedAt.toISOString();
-    return { userId, displayName: shownName(displayName), photoUrl, role, addressLabel, sectionId, joinedAt };
+    return {
+      userId,
+      displayName: shownName(displayName),
+      pausedUntil,
+      photoUrl,
+      role,
+      addressLabel,
+      sectionId,
+      joinedAt,
+    };
   });
 }
 

@@ -59,6 +59,7 @@ async function pageMembers(
       addressLabel,
       sectionId,
       joinedAt,
+      pausedUntil: memberships.pausedUntil,
       lastReach,
       key: sql<unknown[]>`json_build_array${columns}`,
     })
@@ -69,7 +70,12 @@ async function pageMembers(
     .limit(firstRows(query.limit + 1));
   return mapPage(
     toPage(rows, query.limit, ({ key }) => key),
-    (row) => ({ ...row, displayName: shownName(row.displayName), joinedAt: row.joinedAt.toISOString() }),
+    (row) => ({
+      ...row,
+      displayName: shownName(row.displayName),
+      joinedAt: row.joinedAt.toISOString(),
+      pausedUntil: row.pausedUntil?.toISOString() ?? null,
+    }),
   );
 }
 

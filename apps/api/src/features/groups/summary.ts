@@ -31,6 +31,7 @@ export async function summariseGroup(
     waiting,
     removed,
     coordinators,
+    complaints: await hooks.groups.countComplaints(db, userId, groupId),
     pinReaders: readers,
     lastAlert: lastAlert ? { sentAt: lastAlert.createdAt.toISOString(), drill: lastAlert.drill } : null,
     firstSteps: {

@@ -154,6 +154,13 @@ export const keptPlaces = pgTable(
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
 );
 
+/** The pause of someone who has left, so that leaving and joining again does not end it. */
+export const leftPauses = pgTable(
+  "left_pauses",
+  { groupId: groupId(), userId: nonMemberId(), pausedUntil: timestampColumn() },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
 /** It holds ids and no names, so a deleted account leaves nothing of itself here. */
 export const adminLog = pgTable(
   "admin_log",

@@ -43,6 +43,7 @@ function presentGroup({ group, membership, noticeAuthorName, ...counts }: Select
     ...shared,
     role,
     addressLabel,
+    pausedUntil: membership.pausedUntil?.toISOString() ?? null,
     unread: counts.unread,
     pin:
       pinnedNoticeId && pinnedAt

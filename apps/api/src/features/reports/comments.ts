@@ -1,4 +1,4 @@
-import type { CommentId, ReportId, UserId } from "@watch/shared/contracts/ids";
+import type { CommentId, GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
 import type { NewComment, Report, ReportComment } from "@watch/shared/contracts/reports";
@@ -6,6 +6,7 @@ import { reportApi } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
 import { actionToManage } from "@watch/shared/rules/reports";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
+import { difference, intersection } from "es-toolkit";
 import { addTombstone, createOnce } from "#platform/create-once";
 import type { Db } from "#platform/db/database";
 import { seqAfter, toPage } from "#platform/db/paging";
@@ -22,6 +23,7 @@ import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { notBlocked } from "#features/blocks/conditions";
 import { memberships } from "#features/groups/tables";
+import { logTakeDown } from "#features/groups/moderation";
 import { lockVisibleReport, readReport } from "./reports";
 import { reportComments } from "./tables";
 import { commentReaches } from "./comment-visibility";
@@ -115,10 +117,27 @@ export function deleteComment(
     await groupsAllowing(tx, userId, report.groupIds, "read");
     const [comment] = await loadComments(tx.db, and(which, commentReaches(userId)), 1);
     if (!comment) throw missing("comment");
-    const { groupIds } = comment.authorId === userId ? report : comment;
-    await groupsAllowing(tx, userId, groupIds, actionToManage(comment, userId));
-    await addTombstone(tx, id, comment.authorId);
-    await invalidateComments(tx, report, id);
-    await tx.db.delete(reportComments).where(which);
+    const isOwn = comment.authorId === userId;
+    const { groupIds } = isOwn ? report : comment;
+    const allowed = await groupsAllowing(tx, userId, groupIds, actionToManage(comment, userId));
+    await takeCommentOut(tx, report, comment, isOwn ? comment.groupIds : allowed);
+    if (!isOwn) await logTakeDown(tx, allowed, userId, "comment", comment.authorId);
   });
+}
+
+/** A comment that is left in none of its report's groups is deleted. */
+export async function takeCommentOut(
+  tx: Transaction,
+  report: Report,
+  { id, authorId, groupIds }: Pick<ReportComment, "id" | "authorId" | "groupIds">,
+  outOf: GroupId[],
+): Promise<void> {
+  const left = intersection(difference(groupIds, outOf), report.groupIds);
+  await invalidateComments(tx, report, id);
+  if (left.length > 0) {
+    await tx.db.update(reportComments).set({ groupIds: left }).where(eq(reportComments.id, id));
+    return;
+  }
+  await addTombstone(tx, id, authorId);
+  await tx.db.delete(reportComments).where(eq(reportComments.id, id));
 }

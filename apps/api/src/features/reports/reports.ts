@@ -1,4 +1,4 @@
-import type { ReportId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
 import type { NewReport, Report, ReportListQuery, ReportStatus } from "@watch/shared/contracts/reports";
@@ -21,6 +21,7 @@ import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { attachPhotos } from "#features/uploads/attachments";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
+import { logTakeDown } from "#features/groups/moderation";
 import { deleteReports } from "./deletion";
 import { loadReports, presentDeletedReport } from "./present";
 import { reports } from "./tables";
@@ -136,14 +137,20 @@ export function setReportStatus(
 /** The author deletes it everywhere. A coordinator takes it out of their own groups only. */
 export function deleteReport(runtime: Runtime, userId: UserId, id: ReportId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
-    const { db } = tx;
     const report = await lockVisibleReport(tx, userId, id);
     const allowed = await groupsAllowing(tx, userId, report.groupIds, actionToManage(report, userId));
     const groupIds = report.authorId === userId ? report.groupIds : allowed;
-    await db
-      .delete(feedEntries)
-      .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
-    await invalidateReport(tx, report);
-    if (groupIds.length === report.groupIds.length) await deleteReports(tx, [id]);
+    await takeReportOut(tx, report, groupIds);
+    if (report.authorId !== userId) await logTakeDown(tx, groupIds, userId, "report", report.authorId);
   });
+}
+
+/** A report that is left in no group is deleted. */
+export async function takeReportOut(tx: Transaction, report: Report, groupIds: GroupId[]): Promise<void> {
+  const { id } = report;
+  await tx.db
+    .delete(feedEntries)
+    .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
+  await invalidateReport(tx, report);
+  if (groupIds.length === report.groupIds.length) await deleteReports(tx, [id]);
 }

@@ -39,12 +39,28 @@ const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
   invited: (_subject, count) => `made ${countOf(count, "invitation")}`,
   invitation_resent: (_subject, count) => `renewed ${countOf(count, "invitation")}`,
   invitation_revoked: (_subject, count) => `revoked ${countOf(count, "invitation")}`,
+  complaint_made: (subject) => `complained about a post by ${subject}`,
+  complaint_closed: (subject) => `closed a complaint about ${subject}`,
+  message_deleted: (subject) => `deleted a message by ${subject}`,
+  comment_deleted: (subject) => `deleted a comment by ${subject}`,
+  report_deleted: (subject) => `deleted a report by ${subject}`,
+  event_deleted: (subject) => `deleted an event by ${subject}`,
+  recent_posts_deleted: (subject) => `deleted the recent posts of ${subject}`,
+  posting_paused: (subject) => `paused posting for ${subject}`,
+  posting_resumed: (subject) => `let ${subject} post again`,
+  chat_closed: () => "let only coordinators write in the chat",
+  chat_opened: () => "let everyone write in the chat",
   drill_held: () => "held a drill",
   alert_closed: () => "closed an alert",
 };
 
+const unnamedActors: Partial<Record<AdminAction, string>> = {
+  appointed: "The server's operator",
+  complaint_made: "A member",
+};
+
 function sentence({ action, actorName, subjectName, count }: AdminLogEntry): string {
-  const actor = action === "appointed" ? "The server's operator" : actorName;
+  const actor = unnamedActors[action] ?? actorName;
   return `${actor} ${deeds[action](subjectName, count ?? 1)}`;
 }
 
