@@ -62,6 +62,11 @@ export const sections = pgTable(
   (table) => [index().on(table.groupId, table.nameOrder)],
 );
 
+const sectionId = () =>
+  uuid()
+    .$type<SectionId>()
+    .references(() => sections.id, { onDelete: "set null" });
+
 /** Current members only. Someone who is waiting or removed has no row here, so no query can forget to filter. */
 export const memberships = pgTable(
   "memberships",
@@ -73,9 +78,7 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: text().$type<GroupRole>().notNull(),
     addressLabel: text(),
-    sectionId: uuid()
-      .$type<SectionId>()
-      .references(() => sections.id, { onDelete: "set null" }),
+    sectionId: sectionId(),
     // From `roster-keys.ts`.
     nameOrder: bytewiseText().notNull(),
     nameSearch: text().notNull(),
@@ -141,6 +144,7 @@ export const removals = pgTable(
     groupId: groupId(),
     userId: nonMemberId(),
     addressLabel: text(),
+    sectionId: sectionId(),
     seq: seq().notNull(),
     removedAt: timestampColumn().notNull(),
   },
@@ -150,7 +154,7 @@ export const removals = pgTable(
 /** The places of people who were allowed back, until they join again. */
 export const keptPlaces = pgTable(
   "kept_places",
-  { groupId: groupId(), userId: nonMemberId(), addressLabel: text() },
+  { groupId: groupId(), userId: nonMemberId(), addressLabel: text(), sectionId: sectionId() },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
 );
 
