@@ -93,6 +93,7 @@ test("jobs that run twice, as after a crash, have no second effect", async () =>
 test("an alert that a coordinator has closed is in no list or mail, unless it is open in another of their groups", async () => {
   const { anna, bo, cai, group } = await street(server);
   const other = await groupOf([anna, cai]);
+  await listen(bo);
   const { id } = await fire(anna, [group, other]);
   await server.catchUp();
   await ok(anna.post(`/alerts/${id}/closures`, { groupId: group.id, reason: "The brigade is here" }));

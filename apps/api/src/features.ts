@@ -41,6 +41,7 @@ import { mailInvitation } from "./features/invitations/mail";
 import { invitationRoutes } from "./features/invitations/routes";
 import { failingChannels } from "./features/notifications/channels/channels";
 import { deleteOldNotifications, notificationJobs } from "./features/notifications/dispatch";
+import { textPhoneCode } from "./features/notifications/channels/sms/phone-numbers";
 import { notificationRoutes } from "./features/notifications/routes";
 import { chatRoutes, sendMessageCommand } from "./features/chat/routes";
 import { operatorMail } from "./platform/operator-mail";
@@ -117,6 +118,7 @@ export const jobs: Job[] = [
   mailSignInCode,
   mailInvitation,
   refreshEndedAlerts,
+  textPhoneCode,
   ...notificationJobs,
 ];
 

@@ -8,6 +8,8 @@ export const sizes = {
   socketMessageBytes: 64 * 1024,
   pageItems: 200,
   emailAddress: 254,
+  phoneNumber: 60,
+  wrongTriesPerPhoneCode: 5,
   token: 200,
   cursor: 1000,
   joinLink: 2000,
@@ -85,6 +87,10 @@ export const rates = {
   // A hall full of residents shares one network address.
   signInCodesPerNetwork: { most: 5000, perMs: millisecondsInHour },
   wrongSignInCodesPerAddress: { most: 50, perMs: millisecondsInDay },
+  // Each is a text that the operator pays for.
+  phoneCodesPerPerson: { most: 5, perMs: millisecondsInDay },
+  phoneCodesPerNumber: { most: 5, perMs: millisecondsInDay },
+  phoneCodesPerServer: { most: 500, perMs: millisecondsInDay },
 
   newGroupsPerPerson: { most: 50, perMs: millisecondsInDay },
   joinsPerPerson: { most: 200, perMs: millisecondsInDay },

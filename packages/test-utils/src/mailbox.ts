@@ -10,6 +10,8 @@ export interface ReceivedMail {
   text: string;
 }
 
+type Refusal = number | string | undefined;
+
 /** A real SMTP server on loopback. */
 export interface Mailbox {
   url: string;
@@ -20,8 +22,8 @@ export interface Mailbox {
   to(address: string): ReceivedMail[];
   /** Waits for the first mail to this address that `next` has not returned before. */
   next(address: string): Promise<ReceivedMail>;
-  /** Runs before each recipient is accepted. Return an SMTP code to refuse, or take a while to be slow. */
-  gate: (address: string) => number | undefined | Promise<number | undefined>;
+  /** Runs before each recipient is accepted. Return an SMTP code or a whole response to refuse, or take a while to be slow. */
+  gate: (address: string) => Refusal | Promise<Refusal>;
   close(): Promise<void>;
 }
 
@@ -43,9 +45,12 @@ export async function openMailbox(
     disableReverseLookup: true,
     closeTimeout: 50,
     onRcptTo: ({ address }, _session, done) => {
-      void Promise.resolve(mailbox.gate(address)).then((responseCode) =>
-        done(responseCode ? Object.assign(new Error(`No mail for ${address}`), { responseCode }) : undefined),
-      );
+      void Promise.resolve(mailbox.gate(address)).then((refusal) => {
+        const words = String(refusal).slice(4) || `No mail for ${address}`;
+        done(
+          refusal ? Object.assign(new Error(words), { responseCode: parseInt(String(refusal)) }) : undefined,
+        );
+      });
     },
     onData: (stream, { envelope }, done) => {
       void simpleParser(stream, { skipTextToHtml: true }).then(({ subject = "", text = "" }) => {

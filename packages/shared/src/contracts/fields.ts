@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { sizes } from "../limits";
+import { plainDigits } from "../rules/digits";
 import { ids } from "./ids";
 
 export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });
@@ -56,3 +57,10 @@ export function distinctIds<Kind extends z.ZodType>(
 }
 
 export const targetGroupIds = distinctIds(ids.group, 1, sizes.groupsPerPerson, "Choose at least one group.");
+
+/** A code from a mail or a text, as it is typed or pasted. */
+export const sixDigits = z
+  .string("Enter the six digits.")
+  .max(sizes.token)
+  .transform((code) => plainDigits(code).replace(/[\s\p{Cf}-]/gu, ""))
+  .pipe(z.string().regex(/^\d{6}$/, "Enter the six digits."));

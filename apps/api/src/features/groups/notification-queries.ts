@@ -9,8 +9,10 @@ const toggles: Partial<Record<NotificationTopic, SQL>> = {
   alarm: eq(memberships.notifyAlarms, true),
   chat: eq(memberships.notifyChat, true),
 };
+import { isInEstablishedGroup } from "./established";
 
 export const groupQueries: GroupQueries = {
+  isInEstablishedGroup,
   listMembers: (db, { groupIds, coordinatorsOnly }, topic) =>
     memberIdsOf(db, groupIds, and(toggles[topic], coordinatorsOnly ? isCoordinator : undefined)),
   isMemberSince: (userId, groupIds, seq) => sql`exists (

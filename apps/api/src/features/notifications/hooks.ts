@@ -9,6 +9,7 @@ import type { AlertAudience, AuthoredData, GroupAudience } from "./notification"
 export interface GroupQueries {
   /** The members whose toggles let this topic through. */
   listMembers(db: Db, audience: GroupAudience, topic: NotificationTopic): Promise<UserId[]>;
+  isInEstablishedGroup(db: Db, userId: UserId): Promise<boolean>;
   /** They are in one of the groups, and joined it before the sequence number. */
   isMemberSince(userId: SQLWrapper, groupIds: SQLWrapper, seq: SQLWrapper): SQL;
 }

@@ -1,8 +1,10 @@
 import { notificationApi } from "@watch/shared/contracts/notifications";
+import { phoneApi } from "@watch/shared/contracts/phone";
 import { type Route, route } from "#platform/http/route";
 import { listNotifications, markNotificationsRead } from "./channels/in-app/list";
 import { localPushGateway } from "./channels/in-app/local-gateway";
 import { enableTopic, readTopic, revokeTopic } from "./channels/ntfy/topics";
+import { readPhone, removePhone, setPhone, verifyPhone } from "./channels/sms/phone-numbers";
 import { sendTestAlert } from "./test-alert";
 
 export const notificationRoutes: Route[] = [
@@ -19,6 +21,10 @@ export const notificationRoutes: Route[] = [
     enableTopic(runtime, { userId, sessionId }),
   ),
   route(notificationApi.revokeNtfy, ({ runtime, userId }) => revokeTopic(runtime, userId)),
+  route(phoneApi.read, ({ runtime, userId }) => readPhone(runtime, userId)),
+  route(phoneApi.set, ({ runtime, userId, body }) => setPhone(runtime, userId, body.number)),
+  route(phoneApi.verify, ({ runtime, userId, body }) => verifyPhone(runtime, userId, body.code)),
+  route(phoneApi.remove, ({ runtime, userId }) => removePhone(runtime, userId)),
   route(notificationApi.testAlert, ({ runtime, userId, body }) =>
     sendTestAlert(runtime, userId, body.inSeconds),
   ),

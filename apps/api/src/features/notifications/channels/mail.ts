@@ -1,13 +1,14 @@
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { sql } from "drizzle-orm";
+import { uniq } from "es-toolkit";
 import { users } from "#features/accounts/tables";
 import type { Channel } from "./channel";
 import type { AlertItem } from "./medium";
 import { messageChannel } from "./message-channel";
 
-function paragraphsOf({ notification, link }: AlertItem): string {
+function paragraphsOf({ notification, place, link }: AlertItem): string {
   const { title, body } = notificationWords(notification);
-  return [title, body, link].join("\n\n");
+  return [title, place, body, link].filter(Boolean).join("\n\n");
 }
 
 export const mailChannel: Channel = messageChannel({
@@ -16,12 +17,12 @@ export const mailChannel: Channel = messageChannel({
   isLoud: false,
   addressOf: (userId) => sql`(select email from ${users} where ${users.id} = ${userId})`,
   sendAlerts({ mailer }, to, items) {
-    const { title } = notificationWords(items[0].notification);
+    const titles = uniq(items.map(({ notification }) => notificationWords(notification).title));
     const footer =
       "Neighbourhood Watch does not contact the emergency services. The link is yours alone, so do not pass this e-mail on.";
     return mailer.send({
       to,
-      subject: items.length > 1 ? `${title} (+${items.length - 1})` : title,
+      subject: titles.slice(0, 2).join(" / ") + (titles.length > 2 ? ` (+${titles.length - 2})` : ""),
       text: [...items.map(paragraphsOf), footer].join("\n\n\n"),
     });
   },

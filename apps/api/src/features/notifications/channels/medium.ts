@@ -7,6 +7,8 @@ import type { AlertMessageRow } from "../tables";
 /** One alert in a mail or a text, as it is at this moment. */
 export interface AlertItem {
   notification: NotificationData;
+  /** The door, or that they are not at home. */
+  place: string | undefined;
   /** The reader's own. */
   link: string;
 }

@@ -1,12 +1,13 @@
-import type { UserId } from "@watch/shared/contracts/ids";
+import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { type NotificationData, notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { addMilliseconds, max, subMilliseconds } from "date-fns";
 import { and, between, eq, getTableColumns, isNotNull, or, type SQL, sql } from "drizzle-orm";
-import { partition } from "es-toolkit";
+import { memoize, partition } from "es-toolkit";
+import { inBatches } from "#platform/db/batches";
 import { uuidArray } from "#platform/db/columns";
 import type { JobOutcome } from "#platform/outbox/jobs";
-import type { Runtime } from "#platform/runtime";
+import { perRuntime, type Runtime } from "#platform/runtime";
 import { alertLink } from "../alert-link";
 import { shouldBeTold } from "../recipients";
 import { type AlertMessageRow, alertMessages } from "../tables";
@@ -55,16 +56,32 @@ function readRows(runtime: Runtime, medium: Medium, readerId: UserId): Promise<R
     .orderBy(seq);
 }
 
+/** An alert's messages go to many at once, so they share one reading of it. */
+const describeAlert = perRuntime(({ db, hooks }) =>
+  inBatches((alertIds: readonly AlertId[]) => {
+    const describe = memoize((alertId: AlertId) => hooks.notifications.alerts.describe(db, alertId));
+    return Promise.all(alertIds.map((alertId) => describe(alertId)));
+  }),
+);
+
 /** Nothing, if it is no longer true, no longer for them, or about an alert that they never heard of. */
-async function whatToSay({ db, hooks }: Runtime, row: Row): Promise<NotificationData | undefined> {
-  if (!row.mayHearEnding) return undefined;
-  const current = await hooks.notifications.alerts.describe(db, row.alertId);
-  if (current.kind !== "alert_active") return row.sent ? current : undefined;
+async function whatToSay(runtime: Runtime, row: Row): Promise<Omit<AlertItem, "link"> | undefined> {
+  if (!row.mayHearEnding || row.address === null) return undefined;
+  const { whereabouts, ...current } = await describeAlert(runtime)(row.alertId);
+  const isActive = current.kind === "alert_active";
   if (row.owed === "ending") {
-    return row.sent && !row.mayBeCalled ? { kind: "alert_closed", params: current.params } : undefined;
+    if (!row.sent || (isActive && row.mayBeCalled)) return undefined;
+    return {
+      notification: isActive ? { kind: "alert_closed", params: current.params } : current,
+      place: undefined,
+    };
   }
-  if (!row.mayBeCalled) return undefined;
-  return row.owed === "change" || !row.hasSeen ? current : undefined;
+  // If it has ended, the notification of that is on its way, and will make the ending owed.
+  if (!isActive || !row.mayBeCalled || (row.owed === "call" && row.hasSeen)) return undefined;
+  return {
+    notification: current,
+    place: whereabouts.awayFromHome ? "Not at home" : (whereabouts.door ?? undefined),
+  };
 }
 
 async function settle({ db }: Runtime, row: Row, changes: Partial<AlertMessageRow> = {}): Promise<void> {
@@ -85,25 +102,22 @@ function callsForHelp(notification: NotificationData): boolean {
 /** Sends one person all that they are owed about alerts, in one message. */
 export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId): Promise<JobOutcome> {
   const rows = await readRows(runtime, medium, userId);
-  const items: (AlertItem & { row: Row })[] = [];
-  for (const row of rows.filter(({ owed }) => owed)) {
-    const notification = row.address === null ? undefined : await whatToSay(runtime, row);
-    // An ending's own notification is on its way, and will make it owed.
-    const isEarly = notification?.kind === "alert_ended" && row.owed !== "ending";
-    if (notification && !isEarly)
-      items.push({ row, notification, link: alertLink(runtime, row.alertId, userId) });
-    else await settle(runtime, row);
-  }
-  const [first, ...rest] = partition(items, ({ notification }) => callsForHelp(notification)).flat();
-  if (!first?.row.address) return {};
-
+  const owed = rows.filter((row) => row.owed);
   const waitFrom = (time: Date): JobOutcome => ({
     again: { dueAt: addMilliseconds(time, alertTiming.betweenMessagesMs), priority: "nextAlert" },
   });
-  if (first.row.isHiding) return waitFrom(runtime.clock.now());
+  if (owed[0]?.isHiding) return waitFrom(runtime.clock.now());
   const lastCalls = rows.flatMap(({ wasJustCalled, calledAt }) => (wasJustCalled && calledAt) || []);
-  const canWait = items.every(({ row }) => row.owed === "call" && !row.sent);
+  const canWait = owed.length > 0 && owed.every((row) => row.owed === "call" && !row.sent);
   if (canWait && lastCalls.length > 0) return waitFrom(max(lastCalls));
+
+  const worded = await Promise.all(owed.map(async (row) => ({ row, item: await whatToSay(runtime, row) })));
+  for (const { row, item } of worded) if (!item) await settle(runtime, row);
+  const items = worded.flatMap(({ row, item }) =>
+    item ? [{ ...item, row, link: alertLink(runtime, row.alertId, userId) }] : [],
+  );
+  const [first, ...rest] = partition(items, ({ notification }) => callsForHelp(notification)).flat();
+  if (!first?.row.address) return {};
 
   const outcome = await medium.sendAlerts(runtime, first.row.address, [first, ...rest]);
   for (const { row, notification } of items) {

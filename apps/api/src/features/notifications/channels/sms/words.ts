@@ -1,6 +1,6 @@
 import { notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { notificationWords } from "@watch/shared/rules/notification-words";
-import { uniq } from "es-toolkit";
+import { compact, uniq } from "es-toolkit";
 import type { AlertItem } from "../medium";
 
 const MOST_CALLS_NAMED = 3;
@@ -16,13 +16,11 @@ export function textAbout(items: AlertItem[]): string {
   const more = calls.length - MOST_CALLS_NAMED;
   const isDrill = first && "drill" in first.notification.params && first.notification.params.drill;
   const headline = ({ notification }: AlertItem): string => notificationWords(notification).title;
-  return [
-    ...calls.slice(0, MOST_CALLS_NAMED).map(headline),
+  const sentences = [
+    ...calls.slice(0, MOST_CALLS_NAMED).flatMap((call) => [headline(call), call.place]),
     more > 0 && `More alerts: ${more}`,
     first && !isDrill && "Call 112",
-    first?.link,
     ...uniq(items.filter((item) => !isCall(item)).map(headline)),
-  ]
-    .filter(Boolean)
-    .join("\n");
+  ];
+  return [...compact(sentences).map((sentence) => `${sentence}.`), ...(first ? [first.link] : [])].join(" ");
 }

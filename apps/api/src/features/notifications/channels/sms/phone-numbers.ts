@@ -1,0 +1,142 @@
+import { randomInt } from "node:crypto";
+import type { UserId } from "@watch/shared/contracts/ids";
+import type { PhoneStatus } from "@watch/shared/contracts/phone";
+import { sizes } from "@watch/shared/limits";
+import { addMinutes, minutesToMilliseconds } from "date-fns";
+import { and, eq, gt, lt, type SQL, sql } from "drizzle-orm";
+import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
+import { phoneNumbers } from "#features/notifications/tables";
+import { badRequest, conflict, forbidden, invalid } from "#platform/errors";
+import { enqueueEach, type Job } from "#platform/outbox/jobs";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import type { Runtime } from "#platform/runtime";
+import { inTransaction } from "#platform/transaction";
+import { sendText } from "./channel";
+
+// A hall full of residents waits in one modem's queue.
+const CODE_MINUTES = 30;
+
+/** A number of another country, or one that is not a mobile's, could cost the operator a great deal. */
+function readMobileNumber(typed: string, from: string | undefined): string {
+  const home = parsePhoneNumberFromString(from ?? "");
+  const parsed = parsePhoneNumberFromString(typed.replace(/\p{Cf}/gu, ""), home?.country);
+  if (!parsed?.isValid()) {
+    throw invalid({
+      number: home
+        ? "This is not a mobile number. Check the digits."
+        : "Enter a mobile number that starts with + and the country code.",
+    });
+  }
+  if (home && parsed.country !== home.country)
+    throw invalid({
+      number: `Texts go only to mobile numbers of this country (+${home.countryCallingCode}).`,
+    });
+  return parsed.number;
+}
+
+function awaitsCode(userId: UserId, now: Date): SQL | undefined {
+  const { codeExpiresAt, wrongTries } = phoneNumbers;
+  return and(
+    eq(phoneNumbers.userId, userId),
+    gt(codeExpiresAt, now),
+    lt(wrongTries, sizes.wrongTriesPerPhoneCode),
+  );
+}
+
+export async function readPhone(
+  { db, clock, settings, hooks }: Runtime,
+  userId: UserId,
+): Promise<PhoneStatus> {
+  const [row] = await db
+    .select({
+      number: phoneNumbers.confirmed,
+      awaitedNumber: sql<
+        string | null
+      >`case when ${awaitsCode(userId, clock.now())} then ${phoneNumbers.awaited} end`,
+    })
+    .from(phoneNumbers)
+    .where(eq(phoneNumbers.userId, userId));
+  const numbers = { number: null, awaitedNumber: null, from: null, ...row };
+  if (!settings.sms) return { ...numbers, texts: "no_gateway" };
+  if (!(await hooks.notifications.groups.isInEstablishedGroup(db, userId)))
+    return { ...numbers, texts: "not_established" };
+  return { ...numbers, texts: "available", from: settings.sms.from ?? null };
+}
+
+export const textPhoneCode: Job<{ userId: UserId }> = {
+  name: "phone code",
+  lane: "sms",
+  priority: "newAddress",
+  giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
+  async run(runtime, { userId }) {
+    const isHiding = runtime.hooks.notifications.alerts.mayBeHiding(phoneNumbers.userId);
+    const [row] = await runtime.db
+      .select()
+      .from(phoneNumbers)
+      .where(and(awaitsCode(userId, runtime.clock.now()), sql`not ${isHiding}`));
+    if (!row?.awaited || !row.sealedCode) return {};
+    const code = await runtime.secrets.unseal(row.sealedCode);
+    return sendText(
+      runtime,
+      row.awaited,
+      `${code} is your Neighbourhood Watch code. Alerts will come from this number.`,
+    );
+  },
+};
+
+export async function setPhone(runtime: Runtime, userId: UserId, typed: string): Promise<PhoneStatus> {
+  const { secrets, settings } = runtime;
+  const { texts } = await readPhone(runtime, userId);
+  if (texts === "no_gateway") throw conflict("no_text_gateway", "This server does not send texts.");
+  if (texts === "not_established")
+    throw forbidden("not_established", "Texts are for members of a group that this server has approved.");
+  const awaited = readMobileNumber(typed, settings.sms?.from);
+  const newCode = await secrets.seal(String(randomInt(1_000_000)).padStart(6, "0"));
+  await inTransaction(runtime, async (tx) => {
+    await consumeRateLimit(tx, "phoneCodesPerPerson", userId);
+    await consumeRateLimit(tx, "phoneCodesPerNumber", secrets.fingerprint(awaited));
+    await consumeRateLimit(tx, "phoneCodesPerServer", "all");
+    // Asking again sends the same code, so the text that was slow to come still works.
+    const [earlier] = await tx.db
+      .select()
+      .from(phoneNumbers)
+      .where(and(awaitsCode(userId, tx.now), eq(phoneNumbers.awaited, awaited)));
+    const waiting = {
+      awaited,
+      sealedCode: earlier?.sealedCode ?? newCode,
+      wrongTries: 0,
+      codeExpiresAt: addMinutes(tx.now, CODE_MINUTES),
+    };
+    await tx.db
+      .insert(phoneNumbers)
+      .values({ userId, ...waiting })
+      .onConflictDoUpdate({ target: phoneNumbers.userId, set: waiting });
+    await enqueueEach(tx, textPhoneCode, [{ key: userId, payload: { userId } }]);
+  });
+  return readPhone(runtime, userId);
+}
+
+export async function verifyPhone(runtime: Runtime, userId: UserId, code: string): Promise<PhoneStatus> {
+  const isRight = await inTransaction(runtime, async ({ db, now }) => {
+    const [row] = await db.select().from(phoneNumbers).where(awaitsCode(userId, now)).for("update");
+    if (!row?.sealedCode) return false;
+    const matches = (await runtime.secrets.unseal(row.sealedCode)) === code;
+    // The code stays, so that repeating a request whose response was lost succeeds.
+    const confirmed = { confirmed: row.awaited ?? row.confirmed, awaited: null };
+    await db
+      .update(phoneNumbers)
+      .set(matches ? confirmed : { wrongTries: row.wrongTries + 1 })
+      .where(eq(phoneNumbers.userId, userId));
+    return matches;
+  });
+  if (!isRight)
+    throw badRequest(
+      "wrong_code",
+      "That code is wrong or has expired. Check the digits, or ask for a new code.",
+    );
+  return readPhone(runtime, userId);
+}
+
+export async function removePhone({ db }: Runtime, userId: UserId): Promise<void> {
+  await db.delete(phoneNumbers).where(eq(phoneNumbers.userId, userId));
+}
