@@ -16,7 +16,7 @@ import { deleteExpiredCodes, mailSignInCode } from "./features/accounts/sign-in"
 import { blockRoutes } from "./features/blocks/routes";
 import { invalidateDirectChats, invalidateForAcquaintances } from "./features/chat/acquaintances";
 import { createGroupChat } from "./features/chat/conversations";
-import { unreadGroupMessages } from "./features/chat/unread";
+import { hasMessageAt, unreadGroupMessages } from "./features/chat/unread";
 import { checklistRoutes } from "./features/checklists/routes";
 import { takeDownRecentPosts } from "./features/complaints/posts";
 import { complaintRoutes } from "./features/complaints/routes";
@@ -24,7 +24,7 @@ import { countComplaints } from "./features/complaints/settling";
 import { calendarRoutes } from "./features/calendar/routes";
 import type { FeedHooks } from "./features/feed/hooks";
 import { feedRoutes } from "./features/feed/routes";
-import { unreadFeedItems } from "./features/feed/unread";
+import { isInTheirFeed, unreadFeedItems } from "./features/feed/unread";
 import { leaveEveryGroup } from "./features/groups/leaving";
 import { renameMember } from "./features/groups/member-names";
 import { groupQueries } from "./features/groups/notification-queries";
@@ -56,6 +56,8 @@ import { reportRoutes } from "./features/reports/routes";
 import { deleteEndedWindows } from "./platform/rate-limit/rate-limit";
 import { clearUnusedPhotos, erasePersonalPhotos, swapProfilePhoto } from "./features/uploads/attachments";
 import { uploadRoutes } from "./features/uploads/routes";
+import { hasCommentAt } from "./features/reports/comment-news";
+import { unreadRoutes } from "./features/unread/routes";
 
 // Everything that the features add to the server.
 
@@ -70,7 +72,16 @@ export const hooks: Hooks = {
     renamed: renameMember,
     appearanceChanged: invalidateForAcquaintances,
   } satisfies AccountHooks,
-  notifications: { groups: groupQueries, alerts: alertQueries },
+  notifications: {
+    groups: groupQueries,
+    alerts: alertQueries,
+    stillThere: {
+      report_posted: isInTheirFeed,
+      report_commented: hasCommentAt,
+      alarm_status: isInTheirFeed,
+      chat_message: hasMessageAt,
+    },
+  },
   groups: {
     afterCreate: createGroupChat,
     beforeDelete: deleteReportsOnlyIn,
@@ -84,7 +95,7 @@ export const hooks: Hooks = {
     unreadCounts: { feed: unreadFeedItems, chat: unreadGroupMessages },
   },
   feed: {
-    report: ({ db }, _viewerId, ids) => loadReports(db, ids),
+    report: ({ db }, viewerId, ids) => loadReports(db, ids, viewerId),
     alert: ({ db }, viewerId, ids) => viewAlerts(db, viewerId, ids),
     alarm: ({ db, clock }, _viewerId, ids) => loadAlarmNotices(db, ids, clock.now()),
   } satisfies FeedHooks,
@@ -105,6 +116,7 @@ export const routes: Route[] = [
   ...alarmRoutes,
   ...feedRoutes,
   ...chatRoutes,
+  ...unreadRoutes,
   ...calendarRoutes,
   ...checklistRoutes,
   ...complaintRoutes,

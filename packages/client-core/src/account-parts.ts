@@ -10,6 +10,7 @@ import { followReports } from "./features/reports/live";
 import { followNotifications } from "./features/notifications/live";
 import { forgetLostGroups } from "./features/groups/queries";
 import { followPins } from "./features/map/queries";
+import { followUnread } from "./features/unread/live";
 import { runWriteQueue } from "./write-kinds";
 import type { AccountPart } from "./platform/session/account";
 
@@ -27,5 +28,6 @@ export const accountParts: AccountPart[] = [
   followReports,
   followAlarms,
   followChats,
+  followUnread,
   followPins,
 ];

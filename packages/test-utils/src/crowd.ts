@@ -24,7 +24,6 @@ export async function seedMembers(
   const { db, secrets } = runtime;
   const now = runtime.clock.now();
   const seq = await takeSeq(db);
-  const seqs = { joinedSeq: seq, feedReadSeq: seq, chatReadSeq: seq };
   const crowd = Array.from({ length: count }, (_, index) => {
     const id = newId("user");
     return {
@@ -55,7 +54,7 @@ export async function seedMembers(
         userId: id,
         role: "member" as const,
         joinedAt: now,
-        ...seqs,
+        joinedSeq: seq,
         ...nameKeys(name),
         ...labelWithKeys(null),
       })),

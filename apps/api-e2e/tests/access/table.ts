@@ -66,6 +66,8 @@ export const accessTable = {
   "POST /me/test-alert": own("/me/test-alert"),
   "GET /notices": own("/notices"),
   "POST /notices/read": own("/notices/read"),
+  "GET /unread": own("/unread"),
+  "POST /seen": always(signedIn, (s) => ["/seen", { marks: [{ subjectId: s.group.id }] }]),
 
   "GET /groups": own("/groups"),
   "POST /groups": always(signedIn, () => ["/groups", { name: "Another", type: "other" }], spoils),

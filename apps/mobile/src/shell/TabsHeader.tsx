@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { InboxBell } from "@/features/notifications/InboxBell";
 import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
 import { Touchable } from "@/ui/Touchable";
@@ -14,6 +15,7 @@ function Corner(): ReactNode {
   return (
     <>
       <DemoMark />
+      <InboxBell />
       <Touchable
         aria-label="Settings"
         onPress={() => navigation.navigate("Settings")}

@@ -54,6 +54,10 @@ export function Chip({
   );
 }
 
+export function NewChip(): ReactNode {
+  return <Chip kind="blue" label="New" />;
+}
+
 const styles = StyleSheet.create({
   count: {
     minWidth: 20,

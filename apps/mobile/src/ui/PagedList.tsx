@@ -35,10 +35,15 @@ type PagedListProps<Query extends PagedQuery, Shown> = Pick<
   footer?: ReactElement;
   /** For a chat: pages come newest first, the newest row is at the bottom, and older ones load at the top. */
   fromBottom?: boolean;
+  /** Given the rows in view whenever they, or this function, change. A list has it from the start or never. */
+  onShown?: (rows: NoInfer<Shown>[]) => void;
 };
 
 /** How far beyond the screen rows are drawn. A browser's default would draw more of them out of sight than in it. */
 const DRAW_DISTANCE = 200;
+
+/** The whole row, or enough of a long one, for longer than it takes to scroll past. */
+const inView = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 250 };
 
 function Cell({ index, ...view }: ViewProps & { index: number }): ReactNode {
   return <View {...view} {...placeInList(index)} />;
@@ -48,7 +53,7 @@ function Cell({ index, ...view }: ViewProps & { index: number }): ReactNode {
 export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
   props: PagedListProps<Query, Shown>,
 ): ReactNode {
-  const { query, arrange, keyOf, renderItem, empty, header, footer, fromBottom, ...list } = props;
+  const { query, arrange, keyOf, renderItem, empty, header, footer, fromBottom, onShown, ...list } = props;
   const [refreshing, setRefreshing] = useState(false);
   const id = useId();
   const flashList = useRef<FlashListRef<Shown>>(null);
@@ -63,6 +68,11 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
     const arranged = arrange ? arrange(items) : (items as Shown[]);
     return fromBottom ? [...arranged].reverse() : arranged;
   }, [query.data, arrange, fromBottom]);
+
+  // FlashList tells only of a change of indexes, not of another row at the same index.
+  useEffect(() => {
+    if (onShown && rows.length > 0) flashList.current?.recomputeViewableItems();
+  }, [rows, onShown]);
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -102,9 +112,13 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
         </>
       }
       onCommitLayoutEffect={() => restoreReadingOrder(id)}
+      onViewableItemsChanged={
+        onShown && (({ viewableItems }) => onShown(viewableItems.flatMap(({ item }) => item ?? [])))
+      }
       ref={flashList}
       renderItem={({ item, index }) => renderItem(item, rows[index - 1])}
       tabIndex={0}
+      viewabilityConfig={inView}
       {...(fromBottom
         ? {
             maintainVisibleContentPosition: {

@@ -2,8 +2,9 @@ import { z } from "zod";
 import { alarmNotice } from "./alarms";
 import { alertView } from "./alerts";
 import { endpoint } from "./endpoint";
-import { anyId } from "./ids";
+import { anyId, type GroupId } from "./ids";
 import { pageOf, pageQuery } from "./page";
+import { type ApiPath, pathOf } from "./paths";
 import { report } from "./reports";
 
 export const feedItem = z.discriminatedUnion("type", [
@@ -37,3 +38,8 @@ export const feedApi = {
     errors: [403],
   }),
 };
+
+/** The feeds that show these groups' items. */
+export function feedPaths(groupIds: GroupId[]): ApiPath[] {
+  return [pathOf(feedApi.home), ...groupIds.map((id) => pathOf(feedApi.group, { id }))];
+}

@@ -45,7 +45,7 @@ export const group = groupOutline.extend({
   role: withFallback(groupRole, "member"),
   /** The caller's own. */
   addressLabel: z.string().nullable(),
-  /** Other people's items since the caller last looked. Each count stops at 100. */
+  /** Other people's items that the caller has not yet seen. Each count stops at 100. */
   unread: z.object({ feed: z.number(), chat: z.number() }),
   /** For coordinators only. */
   inviteCode: z.string().optional(),

@@ -27,7 +27,14 @@ export const notificationContent = z.object({
 });
 export type NotificationContent = z.output<typeof notificationContent>;
 
-export const notification = notificationContent.extend({ id: ids.notification, createdAt: instant });
+export const notification = notificationContent.extend({
+  id: ids.notification,
+  /** Seeing its subject up to this position reads it too. Null if only the inbox shows it. */
+  position: z.number().nullable(),
+  /** It replaces earlier notifications with the same line. */
+  line: z.string().nullable(),
+  createdAt: instant,
+});
 export type AppNotification = z.output<typeof notification>;
 
 export const groupToggles = z.object({
@@ -39,6 +46,10 @@ export type GroupToggles = z.output<typeof groupToggles>;
 
 const togglesOfGroup = groupToggles.extend({ groupId: ids.group });
 export type TogglesOfGroup = z.output<typeof togglesOfGroup>;
+
+/** How often unread news is mailed: at most once an hour, at most once a day, or not at all. */
+export const newsFrequency = z.enum(["soon", "daily", "never"]);
+export type NewsFrequency = z.output<typeof newsFrequency>;
 
 /** A secret: whoever has it can read this person's alerts. It ends with the session that made it. */
 export const ntfySubscription = z.object({
@@ -63,11 +74,15 @@ export const notificationApi = {
   list: endpoint({
     method: "GET",
     path: "/notices",
-    summary: "List your notices of the last 30 days, newest first",
+    summary: "List your notifications of the last 30 days, newest first",
     query: pageQuery,
     response: pageOf(notification.extend({ read: z.boolean() })),
   }),
-  markRead: endpoint({ method: "POST", path: "/notices/read", summary: "Mark all your notices as read" }),
+  markRead: endpoint({
+    method: "POST",
+    path: "/notices/read",
+    summary: "Mark all your notifications as read",
+  }),
   registerToken: endpoint({
     method: "PUT",
     path: "/me/push-token",

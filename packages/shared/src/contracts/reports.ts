@@ -28,6 +28,8 @@ export const report = z.object({
   lng: z.number(),
   photoUrls: z.array(z.string()),
   status: reportStatus,
+  /** The comments that the caller may read. Only reads and lists have it. */
+  commentCount: z.number().optional(),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -58,6 +60,8 @@ export type ReportListQuery = z.output<typeof reportListQuery>;
 export const reportComment = z.object({
   id: ids.comment,
   reportId: ids.report,
+  /** A later comment on the same report has a higher position. */
+  position: z.number(),
   /** Those of the report's groups that can read it. So can the report's author. */
   groupIds: z.array(ids.group),
   authorId: ids.user.nullable(),

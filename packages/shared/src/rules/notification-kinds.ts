@@ -20,6 +20,7 @@ export interface NotificationParams {
   alert_closed: { alertId: AlertId; senderName: string };
   test_alert: { userId: UserId };
   report_posted: { reportId: ReportId; category: ReportCategory; authorName: string };
+  report_commented: { reportId: ReportId; category: ReportCategory; authorName: string };
   alarm_status: { alarmId: AlarmId; status: AlarmStatus; ownerName: string };
   /** A direct chat has no group name. */
   chat_message: { conversationId: ConversationId; groupName: string | null; authorName: string };
@@ -58,6 +59,8 @@ function quiet(topic: NotificationTopic, subjectId: string, path: string): Notif
 
 const opensAlert = ({ alertId }: { alertId: AlertId }): NotificationFacts =>
   quiet("alert", alertId, screenPath("Alert", { alertId }));
+const opensReport = ({ reportId }: { reportId: ReportId }): NotificationFacts =>
+  quiet("report", reportId, screenPath("Report", { reportId }));
 const opensGroup = ({ groupId }: AboutGroup): NotificationFacts =>
   quiet("group", groupId, screenPath("Group", { groupId }));
 const opensRoster = ({ groupId }: AboutGroup): NotificationFacts =>
@@ -71,7 +74,8 @@ const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   alert_ended: opensAlert,
   alert_closed: opensAlert,
   test_alert: ({ userId }) => ({ ...quiet("alert", userId, screenPath("AlertReach")), rings: true }),
-  report_posted: ({ reportId }) => quiet("report", reportId, screenPath("Report", { reportId })),
+  report_posted: opensReport,
+  report_commented: opensReport,
   alarm_status: ({ alarmId }) => quiet("alarm", alarmId, screenPath("MyAlarm", { noticeId: alarmId })),
   chat_message: ({ conversationId }) =>
     quiet("chat", conversationId, screenPath("Conversation", { conversationId })),

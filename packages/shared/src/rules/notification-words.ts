@@ -51,6 +51,10 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
     title: `New report: ${categoryWords[category]}`,
     body: `${authorName} has posted a report. Open it to see what happened and where.`,
   }),
+  report_commented: ({ category, authorName }) => ({
+    title: `New comment: ${categoryWords[category]}`,
+    body: `${authorName} has commented on the report.`,
+  }),
   alarm_status: ({ ownerName, status }) => ({
     title: `${ownerName}’s alarm: ${alarmWords[status]}`,
     body: alarmBodies[status],
@@ -91,4 +95,14 @@ export function notificationWords<Kind extends NotificationKind>(
   data: NotificationData<Kind>,
 ): NotificationWords {
   return words[data.kind](data.params);
+}
+
+/** The words of a line of the inbox, from its latest notification and the number of people that it is about. */
+export function inboxWords(latest: NotificationData, people: number): NotificationWords {
+  const { title, body } = notificationWords(latest);
+  if (people > 1 && latest.kind === "member_joined")
+    return { title, body: `${people} people have joined. The latest is ${latest.params.memberName}.` };
+  if (people > 1 && latest.kind === "join_requested")
+    return { title, body: `${people} people have asked to join. The latest is ${latest.params.memberName}.` };
+  return { title, body };
 }

@@ -13,6 +13,7 @@ import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
 import { perRuntime, type Runtime } from "#platform/runtime";
 import { emit, invalidate, inTransaction, type Transaction } from "#platform/transaction";
+import { markSeenByEach } from "#features/seen/marks";
 import { audienceOf, entriesOf, withSender } from "./audience";
 import { alertEnded, lockAlert, updateAlert } from "./update";
 import { loadAlert, notAlerted, presentResponse } from "./present";
@@ -63,6 +64,8 @@ async function store(tx: Transaction, row: AlertRow, changes: ResponseChange[]):
       as step("userId" uuid, seen boolean, answer text, "called112" boolean)
     on conflict (alert_id, user_id) do update set seen = excluded.seen, answer = excluded.answer,
       called_112 = excluded.called_112, responded_at = excluded.responded_at`);
+  const viewerIds = changes.filter(({ after }) => after.seen).map(({ userId }) => userId);
+  await markSeenByEach(tx, viewerIds, row.id);
   const increase = (counts: (response: AlertResponse) => boolean): number =>
     changes.reduce((sum, { before, after }) => sum + Number(counts(after)) - Number(counts(before)), 0);
   await updateAlert(tx, row.id, {

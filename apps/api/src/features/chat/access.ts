@@ -1,11 +1,10 @@
 import type { ConversationId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { ChatMessage } from "@watch/shared/contracts/chat";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { missing, forbidden } from "#platform/errors";
 import { readerIdsOf } from "#features/groups/audience";
 import { viewGroup } from "#features/groups/gate";
-import { memberships } from "#features/groups/tables";
 import { chatMessages, chatParticipants, conversations } from "./tables";
 import { messageReaches } from "./visibility";
 
@@ -45,25 +44,4 @@ export async function readersOf(
     .innerJoin(chatParticipants, eq(chatParticipants.conversationId, chatMessages.conversationId))
     .where(and(eq(chatMessages.id, message.id), messageReaches(chatParticipants.userId)));
   return rows.map(({ userId }) => userId);
-}
-
-/** Marks the chat as read up to a position, but never backwards or past the last message. */
-export async function moveReadSeq(
-  db: Db,
-  userId: UserId,
-  { id, groupId }: Chat,
-  position: number,
-): Promise<void> {
-  const upTo = sql`least(${position}, (select last_seq from ${conversations} where id = ${id}))`;
-  if (groupId) {
-    await db
-      .update(memberships)
-      .set({ chatReadSeq: sql`greatest(${memberships.chatReadSeq}, ${upTo})` })
-      .where(and(eq(memberships.groupId, groupId), eq(memberships.userId, userId)));
-  } else {
-    await db
-      .update(chatParticipants)
-      .set({ readSeq: sql`greatest(${chatParticipants.readSeq}, ${upTo})` })
-      .where(isParticipant(id, userId));
-  }
 }

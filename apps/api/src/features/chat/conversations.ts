@@ -42,7 +42,7 @@ function selectChats(db: Db, userId: UserId, only: SQL | undefined) {
     db
       .select({
         chatId: sql<ConversationId>`${memberships.groupId}`.as("chat_id"),
-        readSeq: memberships.chatReadSeq,
+        joinedSeq: memberships.joinedSeq,
         listed: sql<boolean>`true`.as("listed"),
       })
       .from(memberships)
@@ -50,7 +50,7 @@ function selectChats(db: Db, userId: UserId, only: SQL | undefined) {
     db
       .select({
         chatId: chatParticipants.conversationId,
-        readSeq: chatParticipants.readSeq,
+        joinedSeq: sql<number>`0`,
         listed: chatParticipants.started,
       })
       .from(chatParticipants)
@@ -68,7 +68,7 @@ function selectChats(db: Db, userId: UserId, only: SQL | undefined) {
     .select({
       chat: conversations,
       groupName: groups.name,
-      unreadCount: unreadMessages(conversations.id, mine.readSeq, userId),
+      unreadCount: unreadMessages(conversations.id, mine.joinedSeq, userId),
       lastMessageId: last.id,
       lastSeq,
       participants: sql<Participant[]>`to_json(array(

@@ -1,6 +1,5 @@
 import type { ChatMessage } from "@watch/shared/contracts/chat";
 import { chatApi } from "@watch/shared/contracts/chat";
-import { groupApi } from "@watch/shared/contracts/groups";
 import type { ConversationId, MessageId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
@@ -16,9 +15,11 @@ import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, invalidate, type Transaction } from "#platform/transaction";
 import { logTakeDown } from "#features/groups/moderation";
-import { type Chat, moveReadSeq, readersOf, viewChat } from "./access";
+import { markSeen, unreadPaths } from "#features/seen/marks";
+import { type Chat, readersOf, viewChat } from "./access";
 import { chatMessages } from "./tables";
 import { messageReaches } from "./visibility";
+import { passNotificationBack } from "./unread";
 
 export function presentMessage(
   message: Omit<typeof chatMessages.$inferSelect, "withheldFrom">,
@@ -78,8 +79,8 @@ export function markChatRead(
   position: number,
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
-    await moveReadSeq(tx.db, userId, await viewChat(tx.db, userId, conversationId), position);
-    invalidate(tx, [userId], pathOf(chatApi.list), pathOf(groupApi.list));
+    await viewChat(tx.db, userId, conversationId);
+    await markSeen(tx, userId, [{ subjectId: conversationId, position }]);
   });
 }
 
@@ -116,12 +117,16 @@ export async function eraseMessages(
   const [first] = messages;
   if (!first) return;
   const readers = await readersOf(tx.db, chat, first);
-  await tx.db.delete(chatMessages).where(
-    amongIds(
-      chatMessages.id,
-      messages.map(({ id }) => id),
-    ),
-  );
+  const deleted = await tx.db
+    .delete(chatMessages)
+    .where(
+      amongIds(
+        chatMessages.id,
+        messages.map(({ id }) => id),
+      ),
+    )
+    .returning();
+  for (const message of deleted) await passNotificationBack(tx, message);
   for (const { id, authorId } of messages) await addTombstone(tx, id, authorId);
-  invalidate(tx, readers, pathOf(chatApi.list), pathOf(chatApi.messages, { id: chat.id }));
+  invalidate(tx, readers, pathOf(chatApi.list), pathOf(chatApi.messages, { id: chat.id }), ...unreadPaths);
 }

@@ -14,7 +14,7 @@ import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
-import { type Chat, moveReadSeq, readersOf, viewChat } from "./access";
+import { type Chat, readersOf, viewChat } from "./access";
 import { loadMessages, presentMessage } from "./messages";
 import { chatMessages, chatParticipants, conversations } from "./tables";
 
@@ -63,7 +63,6 @@ async function storeMessage(
     .then(onlyRow);
   const row = { id, conversationId, seq, authorId: userId, text, withheldFrom, createdAt: now };
   await db.insert(chatMessages).values(row);
-  await moveReadSeq(db, userId, chat, seq);
 
   const message = presentMessage(row, author);
   const readers = await readersOf(db, chat, message);
@@ -72,6 +71,7 @@ async function storeMessage(
     kind: "chat_message",
     params: { conversationId, groupName, authorName: message.authorName },
     authorId: userId,
+    position: seq,
     audience: chat.groupId
       ? { groupIds: [chat.groupId] }
       : { userIds: readers.filter((readerId) => readerId !== userId) },

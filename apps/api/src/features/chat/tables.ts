@@ -16,7 +16,7 @@ export const conversations = pgTable("conversations", {
   lastSeq: seq().notNull().default(0),
 });
 
-/** Of direct chats. In a group's chat, the membership holds the read sequence number. */
+/** Of direct chats. A group's chat has its members. */
 export const chatParticipants = pgTable(
   "chat_participants",
   {
@@ -28,7 +28,6 @@ export const chatParticipants = pgTable(
       .$type<UserId>()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
-    readSeq: seq().notNull().default(0),
     /** Until its first message, a chat is listed only for whoever started it. */
     started: boolean().notNull(),
   },

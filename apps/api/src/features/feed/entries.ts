@@ -1,4 +1,4 @@
-import { feedApi } from "@watch/shared/contracts/feed";
+import { feedPaths } from "@watch/shared/contracts/feed";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { AlarmId, AlertId, FeedItemId, GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import { mapApi } from "@watch/shared/contracts/map";
@@ -12,6 +12,7 @@ import { idTaken } from "#platform/errors";
 import { memberIdsOf } from "#features/groups/audience";
 import { memberships } from "#features/groups/tables";
 import { invalidate, type Transaction } from "#platform/transaction";
+import { unreadPaths } from "#features/seen/marks";
 import { feedEntries } from "./tables";
 import { entryReachesMember } from "./visibility";
 
@@ -103,7 +104,6 @@ export async function invalidateFeeds(
   groupIds: GroupId[],
   ...otherPaths: ApiPath[]
 ): Promise<void> {
-  const lists = [pathOf(feedApi.home), pathOf(groupApi.list), pathOf(mapApi.pins)];
-  const groupFeeds = groupIds.map((id) => pathOf(feedApi.group, { id }));
-  invalidate(tx, await memberIdsOf(tx.db, groupIds), ...lists, ...groupFeeds, ...otherPaths);
+  const lists = [...feedPaths(groupIds), pathOf(groupApi.list), pathOf(mapApi.pins), ...unreadPaths];
+  invalidate(tx, await memberIdsOf(tx.db, groupIds), ...lists, ...otherPaths);
 }

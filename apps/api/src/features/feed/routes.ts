@@ -1,6 +1,7 @@
 import { feedApi } from "@watch/shared/contracts/feed";
 import { type Route, route } from "#platform/http/route";
-import { markFeedRead, readFeed } from "./feed";
+import { readFeed } from "./feed";
+import { markFeedRead } from "./unread";
 
 export const feedRoutes: Route[] = [
   route(feedApi.home, ({ runtime, userId, query }) => readFeed(runtime, userId, query)),

@@ -82,8 +82,6 @@ export async function addMembership(
     pausedUntil: pause?.pausedUntil,
     joinedAt: tx.now,
     joinedSeq: seq,
-    feedReadSeq: seq,
-    chatReadSeq: seq,
   });
   await db.delete(joinRequests).where(rowFor(joinRequests, group.id, userId));
   await db

@@ -6,6 +6,7 @@ import {
 } from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { unreadApi } from "@watch/shared/contracts/unread";
 import { and, eq, gt } from "drizzle-orm";
 import { seqAfter, toPage } from "#platform/db/paging";
 import { enterGroup } from "./gate";
@@ -40,7 +41,7 @@ function setToggles(
     const { notifyReports, notifyAlarms, notifyChat } = { ...membership, ...change };
     const toggles = { notifyReports, notifyAlarms, notifyChat };
     await tx.db.update(memberships).set(toggles).where(membershipOf(groupId, userId));
-    invalidate(tx, [userId], pathOf(notificationApi.toggles));
+    invalidate(tx, [userId], pathOf(notificationApi.toggles), pathOf(unreadApi.read));
     return { groupId, ...toggles };
   });
 }

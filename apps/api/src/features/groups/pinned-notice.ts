@@ -2,12 +2,14 @@ import type { Group } from "@watch/shared/contracts/groups";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, PinnedNoticeId, UserId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { newId } from "#platform/ids";
 import { queueNotification } from "#features/notifications/queue";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
+import { notifications } from "#features/notifications/tables";
+import { markNotificationsSeen } from "#features/notifications/unread";
 import { logAdminAction } from "./admin-log";
 import { aboutGroup } from "./audience";
 import { enterGroup } from "./gate";
@@ -55,6 +57,11 @@ export function markPinnedNoticeRead(
         .update(memberships)
         .set({ readPinnedNoticeId: pinnedNoticeId })
         .where(membershipOf(groupId, userId));
+      await markNotificationsSeen(
+        tx,
+        userId,
+        and(eq(notifications.kind, "notice_pinned"), eq(notifications.subjectId, groupId)),
+      );
       invalidate(tx, [userId], pathOf(groupApi.list), pathOf(groupApi.read, { id: groupId }));
     }
     return readGroupIn(tx, userId, groupId);

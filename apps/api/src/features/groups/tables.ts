@@ -89,8 +89,6 @@ export const memberships = pgTable(
     pausedUntil: timestampColumn(),
     joinedAt: timestampColumn().notNull(),
     joinedSeq: seq().notNull(),
-    feedReadSeq: seq().notNull(),
-    chatReadSeq: seq().notNull(),
     notifyReports: boolean().notNull().default(true),
     notifyAlarms: boolean().notNull().default(true),
     notifyChat: boolean().notNull().default(true),

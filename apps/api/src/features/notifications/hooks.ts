@@ -1,5 +1,6 @@
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationTopic } from "@watch/shared/contracts/notifications";
+import type { NotificationKind } from "@watch/shared/rules/notification-kinds";
 import type { SQL, SQLWrapper } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import type { Priority } from "#platform/outbox/priorities";
@@ -39,8 +40,15 @@ export interface AlertQueries {
   mayBeHiding(userId: SQLWrapper): SQL;
 }
 
+/** A condition: what a notification tells of has not been deleted, and this person may still see it. */
+export type StillThere = (userId: SQLWrapper, subjectId: SQLWrapper, position: SQLWrapper) => SQL;
+
 declare module "#platform/runtime" {
   interface Hooks {
-    notifications: { groups: GroupQueries; alerts: AlertQueries };
+    notifications: {
+      groups: GroupQueries;
+      alerts: AlertQueries;
+      stillThere: Partial<Record<NotificationKind, StillThere>>;
+    };
   }
 }

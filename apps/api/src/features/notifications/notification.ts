@@ -32,6 +32,7 @@ export type Notification = AuthoredData & {
   audience: Audience;
   /** Members who joined after this sequence number are not told. */
   audienceSeq: number;
+  position?: number;
   /** When it was first due. A channel's waits count from here. */
   dueAt: string;
 };

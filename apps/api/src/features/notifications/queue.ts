@@ -13,6 +13,8 @@ export type NewNotification = NotificationData & {
   audience: Audience;
   /** Whose name or words it holds. It is erased with their account. */
   authorId?: UserId | null;
+  /** Seeing its subject up to this sequence number reads it too. With 0, any sight of the subject does. */
+  position?: number;
 };
 
 interface Delivery {

@@ -1,5 +1,5 @@
 import type { AlertId, GroupId, NotificationId, SessionId, UserId } from "@watch/shared/contracts/ids";
-import type { NotificationTopic } from "@watch/shared/contracts/notifications";
+import type { NewsFrequency, NotificationTopic } from "@watch/shared/contracts/notifications";
 import type { NotificationKind } from "@watch/shared/rules/notification-kinds";
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { sessions } from "#features/accounts/session-tables";
@@ -34,9 +34,12 @@ export const notifications = pgTable(
     groupIds: uuid().$type<GroupId>().array().notNull(),
     /** Taken when it was queued. A membership that began later does not count. */
     audienceSeq: seq().notNull(),
-    // These two follow from the kind and params. They are columns so that they can be indexed.
+    /** Seeing its subject up to here reads it. Null if only the inbox shows it. */
+    position: seq(),
+    // These three follow from the kind and params. They are columns so that they can be indexed.
     topic: text().$type<NotificationTopic>().notNull(),
     subjectId: uuid().notNull(),
+    line: text(),
     authorId: uuid()
       .$type<UserId>()
       .references(() => users.id, { onDelete: "cascade" }),
@@ -46,6 +49,7 @@ export const notifications = pgTable(
     index().using("gin", table.recipientIds),
     index().on(table.authorId),
     index().on(table.subjectId),
+    index().on(table.line, table.seq),
     index().on(table.topic, table.createdAt),
   ],
 );
@@ -99,12 +103,30 @@ export const phoneNumbers = pgTable("phone_numbers", {
   wrongTries: integer().notNull().default(0),
 });
 
-export const notificationReaders = pgTable("notification_readers", {
+/** Who has had each notification in view in their inbox. */
+export const seenNotifications = pgTable(
+  "seen_notifications",
+  {
+    notificationId: uuid()
+      .$type<NotificationId>()
+      .notNull()
+      .references(() => notifications.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .$type<UserId>()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+  },
+  (table) => [primaryKey({ columns: [table.notificationId, table.userId] }), index().on(table.userId)],
+);
+
+/** Someone with no row has chosen nothing, and has not been mailed news yet. */
+export const newsMailings = pgTable("news_mailings", {
   userId: uuid()
     .$type<UserId>()
     .primaryKey()
     .references(() => users.id, { onDelete: "cascade" }),
-  readSeq: seq().notNull(),
+  frequency: text().$type<NewsFrequency>().notNull().default("soon"),
+  mailedAt: timestampColumn(),
 });
 
 /** It ends with its session, so that a phone which changes hands stops ringing for its last owner. */

@@ -1,12 +1,13 @@
 import type { CommentId, GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
-import { pathOf } from "@watch/shared/contracts/paths";
+import { type ApiPath, pathOf } from "@watch/shared/contracts/paths";
 import type { NewComment, Report, ReportComment } from "@watch/shared/contracts/reports";
 import { reportApi } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
 import { actionToManage } from "@watch/shared/rules/reports";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import { difference, intersection } from "es-toolkit";
+import { feedPaths } from "@watch/shared/contracts/feed";
 import { addTombstone, createOnce } from "#platform/create-once";
 import type { Db } from "#platform/db/database";
 import { seqAfter, toPage } from "#platform/db/paging";
@@ -24,9 +25,11 @@ import { invalidate, inTransaction, type Transaction } from "#platform/transacti
 import { notBlocked } from "#features/blocks/conditions";
 import { memberships } from "#features/groups/tables";
 import { logTakeDown } from "#features/groups/moderation";
+import { unreadPaths } from "#features/seen/marks";
 import { lockVisibleReport, readReport } from "./reports";
 import { reportComments } from "./tables";
 import { commentReaches } from "./comment-visibility";
+import { announceComment } from "./comment-news";
 
 async function loadComments(
   db: Db,
@@ -42,6 +45,7 @@ async function loadComments(
     .limit(limit);
   return rows.map(({ comment, name, authorPhotoUrl }) => ({
     ...comment,
+    position: comment.seq,
     authorName: shownName(name),
     authorPhotoUrl,
     createdAt: comment.createdAt.toISOString(),
@@ -52,10 +56,13 @@ async function invalidateComments(
   tx: Transaction,
   { id, groupIds, authorId }: Report,
   commentId: CommentId,
+  ...otherPaths: ApiPath[]
 ): Promise<void> {
   const readsIt = sql`${notBlocked(authorId, memberships.userId)} and exists (select from ${reportComments}
     where ${reportComments.id} = ${commentId} and ${commentReaches(memberships.userId)})`;
-  invalidate(tx, await memberIdsOf(tx.db, groupIds, readsIt), pathOf(reportApi.comments, { id }));
+  // A feed's row shows the number of comments.
+  const paths = [pathOf(reportApi.comments, { id }), ...feedPaths(groupIds), ...otherPaths];
+  invalidate(tx, await memberIdsOf(tx.db, groupIds, readsIt), ...paths);
 }
 
 export async function listComments(
@@ -99,7 +106,9 @@ export function addComment(
           .insert(reportComments)
           .values({ id, reportId, authorId: userId, text, groupIds, seq: nextSeq, createdAt: tx.now });
         await invalidateComments(tx, report, id);
-        return read();
+        const comment = await read();
+        await announceComment(tx, report, comment);
+        return comment;
       },
     });
   });
@@ -133,7 +142,7 @@ export async function takeCommentOut(
   outOf: GroupId[],
 ): Promise<void> {
   const left = intersection(difference(groupIds, outOf), report.groupIds);
-  await invalidateComments(tx, report, id);
+  await invalidateComments(tx, report, id, ...unreadPaths);
   if (left.length > 0) {
     await tx.db.update(reportComments).set({ groupIds: left }).where(eq(reportComments.id, id));
     return;

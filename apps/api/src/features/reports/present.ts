@@ -1,16 +1,22 @@
-import type { ReportId } from "@watch/shared/contracts/ids";
+import type { ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Report } from "@watch/shared/contracts/reports";
 import { shownName } from "@watch/shared/rules/names";
-import { getTableColumns, sql } from "drizzle-orm";
+import { getTableColumns, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import type { UserRow } from "#features/accounts/tables";
 import { groupIdsOfItem } from "#features/feed/entries";
 import { personBy } from "#features/accounts/person";
-import { reports } from "./tables";
+import { commentReaches } from "./comment-visibility";
+import { reportComments, reports } from "./tables";
 
-/** In no particular order. The caller has checked who may see them. */
-export async function loadReports(db: Db, ids: ReportId[]): Promise<Report[]> {
+function commentCountFor(viewerId: UserId): SQL<number> {
+  return sql`(select count(*) from ${reportComments}
+    where ${reportComments.reportId} = ${reports.id} and ${commentReaches(viewerId)})`.mapWith(Number);
+}
+
+/** In no particular order. The caller has checked who may see them. With a viewer, their comments are counted. */
+export async function loadReports(db: Db, ids: ReportId[], viewerId?: UserId): Promise<Report[]> {
   if (ids.length === 0) return [];
   const author = personBy(db, reports.authorId);
   const rows = await db
@@ -19,6 +25,7 @@ export async function loadReports(db: Db, ids: ReportId[]): Promise<Report[]> {
       authorName: author.displayName,
       authorPhotoUrl: author.photoUrl,
       groupIds: groupIdsOfItem("report", reports.id),
+      ...(viewerId && { commentCount: commentCountFor(viewerId) }),
     })
     .from(reports)
     .leftJoinLateral(author, sql`true`)

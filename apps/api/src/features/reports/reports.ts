@@ -26,8 +26,8 @@ import { deleteReports } from "./deletion";
 import { loadReports, presentDeletedReport } from "./present";
 import { reports } from "./tables";
 
-async function findReport(db: Db, id: ReportId): Promise<Report> {
-  const [report] = await loadReports(db, [id]);
+async function findReport(db: Db, id: ReportId, viewerId?: UserId): Promise<Report> {
+  const [report] = await loadReports(db, [id], viewerId);
   if (!report) throw missing("report");
   return report;
 }
@@ -46,7 +46,7 @@ export async function lockVisibleReport(tx: Transaction, userId: UserId, id: Rep
 }
 
 export async function readReport({ db, clock }: Runtime, userId: UserId, id: ReportId): Promise<Report> {
-  const report = await findReport(db, id);
+  const report = await findReport(db, id, userId);
   await refuseIfBlocked(db, report.authorId, userId, "report");
   await groupsAllowing({ db, now: clock.now() }, userId, report.groupIds, "read");
   return report;
@@ -62,7 +62,7 @@ export async function listReports(
   const matches =
     filter && sql`(select ${filter} from ${reports} where ${reports.id} = ${feedEntries.itemId})`;
   const page = await pageOfEntries(db, userId, query, and(eq(feedEntries.type, "report"), matches));
-  return fillPage(page, await loadReports(db, idsOfType(page, "report")));
+  return fillPage(page, await loadReports(db, idsOfType(page, "report"), userId));
 }
 
 export function postReport(runtime: Runtime, userId: UserId, input: NewReport): Promise<Report> {
@@ -110,6 +110,7 @@ async function announce(tx: Transaction, report: Report): Promise<void> {
     kind: "report_posted",
     params: { reportId: id, category, authorName },
     authorId,
+    position: 0,
     audience: { groupIds },
   });
 }

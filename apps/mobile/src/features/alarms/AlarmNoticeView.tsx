@@ -21,6 +21,7 @@ import { Call112 } from "@/widgets/Call112";
 import { alarmTitle } from "@/widgets/feed/AlarmRow";
 import { useGroupNames } from "@/widgets/feed/use-group-names";
 import { useServerNow } from "@/widgets/use-server-now";
+import { usePostSeen } from "@/widgets/use-seen";
 
 const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof Callout>, "kind" | "message">> = {
   triggered: { kind: "warning", message: "The alarm has gone off. It is not known yet whether it is real." },
@@ -41,6 +42,7 @@ export function AlarmNoticeView({ id, onStartNew }: { id: AlarmId; onStartNew: (
   const now = useServerNow();
   const notice = query.data;
   const groupNames = useGroupNames(notice?.groupIds ?? []);
+  usePostSeen("alarm", notice?.id);
   if (!notice) return <PendingState query={query} />;
   const status = shownAlarmStatus(notice, now);
 

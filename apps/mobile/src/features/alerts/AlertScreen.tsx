@@ -12,6 +12,7 @@ import { EmptyState, PendingState } from "@/ui/States";
 import { TapGuard } from "@/ui/TapGuard";
 import { Call112 } from "@/widgets/Call112";
 import type { ScreenProps } from "@/navigation/routes";
+import { usePostSeen } from "@/widgets/use-seen";
 import { AlertDetails } from "./AlertDetails";
 
 function silenceButton(onPress: () => void): () => ReactNode {
@@ -28,6 +29,7 @@ export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactN
   const isDrill = alert?.drill === true;
   const rings = useTakeover().ringing?.id === alertId;
 
+  usePostSeen("alert", alert?.id);
   useFocusEffect(useCallback(() => takeover.showOnOwnScreen(alertId), [takeover, alertId]));
 
   useLayoutEffect(() => {

@@ -10,6 +10,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
 import { memo, type ReactNode } from "react";
+import { useUnreadIn } from "@watch/client-core/features/unread/queries";
 import { Avatar } from "@/ui/Avatar";
 import { ListRow } from "@/ui/ListRow";
 import { PagedList } from "@/ui/PagedList";
@@ -30,7 +31,8 @@ function preview({ kind, title, lastLine }: Conversation, userId: UserId): strin
 const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNode {
   const navigation = useNavigation();
   const { userId } = useAccount();
-  const { id, kind, title, photoUrl, lastLine, unreadCount } = chat;
+  const { id, kind, title, photoUrl, lastLine } = chat;
+  const unreadCount = useUnreadIn(id).messages;
   return (
     <ListRow
       detail={

@@ -1,11 +1,11 @@
-import { useUnreadMessageCount } from "@watch/client-core/features/chat/queries";
+import { useBadges } from "@watch/client-core/features/unread/queries";
 import type { FeatureScreens } from "@/navigation/routes";
 import { ChatsScreen } from "./ChatsScreen";
 import { ConversationScreen } from "./ConversationScreen";
 import { NewChatScreen } from "./NewChatScreen";
 
 export const screens: FeatureScreens = {
-  tabs: { Chats: { getComponent: () => ChatsScreen, useBadge: useUnreadMessageCount } },
+  tabs: { Chats: { getComponent: () => ChatsScreen, useBadge: () => useBadges().messages } },
   stack: {
     NewChat: { getComponent: () => NewChatScreen, options: { title: "New chat" } },
     Conversation: { getComponent: () => ConversationScreen, options: { title: "Chat" } },

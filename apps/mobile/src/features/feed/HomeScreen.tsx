@@ -1,16 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useHomeFeed } from "@watch/client-core/features/feed/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
-import { useUnreadNotifications } from "@watch/client-core/features/notifications/queries";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
-import Bell from "lucide-react-native/icons/bell";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import KeyRound from "lucide-react-native/icons/key-round";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 import { space } from "@/theme/scales";
-import { Button, Link } from "@/ui/Button";
+import { Button } from "@/ui/Button";
 import { FixedScreen, Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { PendingState } from "@/ui/States";
@@ -21,14 +19,13 @@ import { FeedList } from "@/widgets/feed/FeedList";
 /** `top`: the cards that other features show above the feed. */
 export function HomeScreen({ top }: { top: ComponentType[] }): ReactNode {
   const groups = useMyGroups();
-  const unreadCount = useUnreadNotifications();
   const topParts = top.map((Part, index) => <Part key={index} />);
 
   if (!groups.data?.items.length) {
     return (
       <Screen>
         {topParts}
-        {groups.data ? <NoGroups unreadCount={unreadCount} /> : <PendingState query={groups} />}
+        {groups.data ? <NoGroups /> : <PendingState query={groups} />}
       </Screen>
     );
   }
@@ -36,7 +33,7 @@ export function HomeScreen({ top }: { top: ComponentType[] }): ReactNode {
   const header = (
     <Stack padded style={{ paddingVertical: space.md }}>
       {topParts}
-      <Shortcuts unreadCount={unreadCount} />
+      <Shortcuts />
     </Stack>
   );
   return (
@@ -50,7 +47,7 @@ function HomeFeed({ header }: { header: ReactElement }): ReactNode {
   return <FeedList header={header} mayPost query={useHomeFeed()} />;
 }
 
-function NoGroups({ unreadCount }: { unreadCount: number }): ReactNode {
+function NoGroups(): ReactNode {
   const navigation = useNavigation();
   return (
     <Stack gap="xxl" style={{ flexGrow: 1, justifyContent: "center", padding: space.sm }}>
@@ -71,31 +68,18 @@ function NoGroups({ unreadCount }: { unreadCount: number }): ReactNode {
           label="Create a group"
           onPress={() => navigation.navigate("CreateGroup")}
         />
-        {unreadCount > 0 && (
-          <Link
-            centred
-            label={`Notices (${unreadCount} new)`}
-            onPress={() => navigation.navigate("Notifications")}
-          />
-        )}
       </Stack>
     </Stack>
   );
 }
 
-function Shortcuts({ unreadCount }: { unreadCount: number }): ReactNode {
+function Shortcuts(): ReactNode {
   const navigation = useNavigation();
   return (
     <Tiles>
       <Tile icon={FilePenLine} label="New report" onPress={() => navigation.navigate("NewReport")} />
       <Tile icon={AlarmSmoke} label="My alarm" onPress={() => navigation.navigate("MyAlarm")} />
       <Tile icon={ListChecks} label="Checklists" onPress={() => navigation.navigate("Checklists")} />
-      <Tile
-        icon={Bell}
-        label="Notices"
-        onPress={() => navigation.navigate("Notifications")}
-        unread={unreadCount}
-      />
     </Tiles>
   );
 }

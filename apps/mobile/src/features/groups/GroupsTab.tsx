@@ -7,6 +7,7 @@ import Pin from "lucide-react-native/icons/pin";
 import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
 import { memo, type ReactNode } from "react";
+import { useBadges, useUnreadIn } from "@watch/client-core/features/unread/queries";
 import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
 import { Chip } from "@/ui/Badge";
@@ -23,25 +24,23 @@ import { MyRequests } from "./join/MyRequests";
 /** Chat is left out, since the Chats tab counts it. */
 export function useGroupsBadge(): number {
   const groups = useMyGroups().data?.items ?? [];
+  const { posts } = useBadges();
   return groups
     .filter(({ archived }) => !archived)
-    .reduce(
-      (sum, { unread, waitingCount = 0, pin }) =>
-        sum + unread.feed + waitingCount + Number(pin?.read === false),
-      0,
-    );
+    .reduce((sum, { waitingCount = 0, pin }) => sum + waitingCount + Number(pin?.read === false), posts);
 }
 
 const GroupRow = memo(function GroupRow({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
-  const { id, name, type, role, archived, unread, pin, waitingCount } = group;
+  const { id, name, type, role, archived, pin, waitingCount } = group;
+  const { posts, messages } = useUnreadIn(id);
   return (
     <ListRow
       leading={<Avatar blue={!archived} icon={archived ? Archive : typeIcons[type]} name={name} size={40} />}
       onPress={() => navigation.navigate("Group", { groupId: id })}
       subtitle={typeAndSize(group)}
       title={name}
-      unread={unread.feed + unread.chat}
+      unread={posts + messages}
     >
       <Row gap="xs" wrap>
         <RoleChip role={role} />

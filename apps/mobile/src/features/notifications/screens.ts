@@ -7,7 +7,7 @@ import { ReachPrompt } from "./ReachPrompt";
 
 export const screens: FeatureScreens = {
   stack: {
-    Notifications: { getComponent: () => NotificationsScreen, options: { title: "Notices" } },
+    Notifications: { getComponent: () => NotificationsScreen, options: { title: "Inbox" } },
     NotificationSettings: {
       getComponent: () => NotificationSettingsScreen,
       options: { title: "Notifications" },

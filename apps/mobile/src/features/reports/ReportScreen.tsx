@@ -9,6 +9,7 @@ import type { Report, ReportComment } from "@watch/shared/contracts/reports";
 import { sizes } from "@watch/shared/limits";
 import { actionToManage } from "@watch/shared/rules/reports";
 import { type ReactNode, useState } from "react";
+import type { SeenMark } from "@watch/shared/contracts/unread";
 import { Composer } from "@/ui/Composer";
 import { MessageRow } from "@/ui/MessageRow";
 import { MessageSheet } from "@/ui/MessageSheet";
@@ -18,6 +19,7 @@ import { Loaded } from "@/ui/States";
 import { toast, toastError } from "@/ui/toast";
 import type { ScreenProps } from "@/navigation/routes";
 import { useSendOnce } from "@/widgets/use-send-once";
+import { usePostSeen, useRowsSeen } from "@/widgets/use-seen";
 import { ReportDetails } from "./ReportDetails";
 import { useGroupsAllowing } from "./use-groups-allowing";
 
@@ -29,6 +31,10 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactNode {
   );
 }
 
+function lastComment(comments: ReportComment[]): SeenMark[] {
+  return comments.slice(-1).map(({ reportId, position }) => ({ subjectId: reportId, position }));
+}
+
 function ReportThread({ report }: { report: Report }): ReactNode {
   const account = useAccount();
   const comments = useComments(report.id);
@@ -36,6 +42,8 @@ function ReportThread({ report }: { report: Report }): ReactNode {
   const removal = useDeleteComment();
   const groupsAllowing = useGroupsAllowing(report);
   const [chosen, setChosen] = useState<ReportComment>();
+  usePostSeen("report", report.id);
+  const onShown = useRowsSeen(lastComment);
 
   const mayComment = groupsAllowing("post").length > 0;
 
@@ -65,6 +73,7 @@ function ReportThread({ report }: { report: Report }): ReactNode {
         }}
         header={<ReportDetails report={report} />}
         keyOf={({ id }: ReportComment) => id}
+        onShown={onShown}
         query={comments}
         renderItem={(item, previous) => (
           <MessageRow

@@ -11,6 +11,7 @@ import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/limits";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { memo, type ReactNode, useCallback, useState } from "react";
+import type { SeenMark } from "@watch/shared/contracts/unread";
 import { Composer } from "@/ui/Composer";
 import { MessageRow } from "@/ui/MessageRow";
 import { MessageSheet } from "@/ui/MessageSheet";
@@ -18,7 +19,7 @@ import { PagedList } from "@/ui/PagedList";
 import { Stack } from "@/ui/Stack";
 import { toastError } from "@/ui/toast";
 import { UnsentMessage } from "./UnsentMessage";
-import { useReadingMarksRead } from "./use-reading-marks-read";
+import { useRowsSeen } from "../use-seen";
 
 type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: UserId; createdAt: string });
 
@@ -32,6 +33,12 @@ const SentMessage = memo(function SentMessage({ message, previous, onChoose }: S
   return <MessageRow {...message} onOptions={onChoose && (() => onChoose(message))} previous={previous} />;
 });
 
+/** One's own message proves nothing: it may be shown before those that came while the phone was offline. */
+function lastFromOthers(rows: Shown[], userId: UserId): SeenMark[] {
+  const last = rows.findLast((row): row is ChatMessage => row.authorId !== userId);
+  return last ? [{ subjectId: last.conversationId, position: last.position }] : [];
+}
+
 /** A group's chat or a direct one, with its composer. Put it in a `FixedScreen`. */
 export function ConversationView({ conversationId }: { conversationId: ConversationId }): ReactNode {
   const account = useAccount();
@@ -40,7 +47,7 @@ export function ConversationView({ conversationId }: { conversationId: Conversat
   const group = useMyGroups().data?.items.find(({ id }) => groupChatId(id) === conversationId);
   const removal = useDeleteMessage();
   const [chosen, setChosen] = useState<ChatMessage>();
-  useReadingMarksRead(conversationId, messages.data?.pages[0]?.items[0]);
+  const onShown = useRowsSeen(lastFromOthers);
 
   const withUnsent = useCallback(
     (stored: ChatMessage[]): Shown[] => {
@@ -74,6 +81,7 @@ export function ConversationView({ conversationId }: { conversationId: Conversat
           extraData={group}
           fromBottom
           keyOf={(row) => ("payload" in row ? row.payload.id : row.id)}
+          onShown={onShown}
           query={messages}
           renderItem={(row, previous) =>
             "payload" in row ? (

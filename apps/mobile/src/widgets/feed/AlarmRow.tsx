@@ -7,8 +7,9 @@ import { alarmWords, type ShownAlarmStatus, shownAlarmStatus } from "@watch/shar
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import type { ReactNode } from "react";
 import { Avatar } from "@/ui/Avatar";
-import { Chip, type ChipKind } from "@/ui/Badge";
+import { Chip, type ChipKind, NewChip } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
+import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 
 const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
@@ -22,9 +23,9 @@ export function alarmTitle({ ownerId, ownerName }: AlarmNotice, userId: UserId):
   return ownerId === userId ? "Your alarm" : `${ownerName}’s alarm`;
 }
 
-type AlarmRowProps = { notice: AlarmNotice; now: Date; groupNames: string };
+type AlarmRowProps = { notice: AlarmNotice; now: Date; groupNames: string; isNew: boolean };
 
-export function AlarmRow({ notice, now, groupNames }: AlarmRowProps): ReactNode {
+export function AlarmRow({ notice, now, groupNames, isNew }: AlarmRowProps): ReactNode {
   const navigation = useNavigation();
   const whereabouts = [notice.ownerAreaLabel, groupNames].filter(Boolean).join(" · ");
   const status = shownAlarmStatus(notice, now);
@@ -45,7 +46,10 @@ export function AlarmRow({ notice, now, groupNames }: AlarmRowProps): ReactNode 
           {whereabouts}
         </Text>
       ) : null}
-      <Chip kind={chipKinds[status]} label={alarmWords[status]} />
+      <Row wrap>
+        {isNew && <NewChip />}
+        <Chip kind={chipKinds[status]} label={alarmWords[status]} />
+      </Row>
     </ListRow>
   );
 }

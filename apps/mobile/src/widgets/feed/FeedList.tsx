@@ -8,6 +8,8 @@ import type { GroupId } from "@watch/shared/contracts/ids";
 import { ageWords } from "@watch/shared/rules/age-words";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { type ReactElement, type ReactNode, useCallback } from "react";
+import { useUnread } from "@watch/client-core/features/unread/queries";
+import { isNew } from "@watch/shared/rules/unread";
 import { PagedList } from "@/ui/PagedList";
 import { AlertRow } from "../alerts/AlertRow";
 import { namesOfGroups } from "../groups/words";
@@ -15,6 +17,7 @@ import { useServerNow } from "../use-server-now";
 import { AlarmRow } from "./AlarmRow";
 import { ReportRow } from "./ReportRow";
 import { UnsentReportRow } from "./UnsentReportRow";
+import { markOfPost, useRowsSeen } from "../use-seen";
 
 type FeedRow = FeedItem | { type: "unsent"; id: string; unsent: UnsentReport };
 
@@ -27,6 +30,14 @@ export function FeedList({ query, groupId, mayPost, header }: FeedListProps): Re
   const unsentReports = useQueuedWrites(reportWrite);
   const groups = useMyGroups().data?.items ?? [];
   const withGroups = groupId === undefined && groups.length > 1;
+  const unread = useUnread();
+  // Home is only a glance, so its rows stay new until they are opened.
+  const marksOf = useCallback(
+    (rows: FeedRow[]) =>
+      groupId ? rows.filter(({ id }) => isNew(unread, id)).map((row) => markOfPost(unread, row)) : [],
+    [groupId, unread],
+  );
+  const onShown = useRowsSeen(marksOf);
 
   const arrange = useCallback(
     (items: FeedItem[]): FeedRow[] => {
@@ -44,8 +55,16 @@ export function FeedList({ query, groupId, mayPost, header }: FeedListProps): Re
     if (row.type === "unsent") return <UnsentReportRow key={row.id} unsent={row.unsent} />;
     if (row.type === "alert") return <AlertRow alert={row} />;
     const groupNames = withGroups ? namesOfGroups(groups, row.groupIds) : "";
-    if (row.type === "alarm") return <AlarmRow groupNames={groupNames} notice={row} now={now} />;
-    return <ReportRow age={ageWords(row.createdAt, now)} groupNames={groupNames} report={row} />;
+    if (row.type === "alarm")
+      return <AlarmRow groupNames={groupNames} isNew={isNew(unread, row.id)} notice={row} now={now} />;
+    return (
+      <ReportRow
+        age={ageWords(row.createdAt, now)}
+        groupNames={groupNames}
+        isNew={isNew(unread, row.id)}
+        report={row}
+      />
+    );
   }
 
   return (
@@ -62,6 +81,7 @@ export function FeedList({ query, groupId, mayPost, header }: FeedListProps): Re
       getItemType={({ type }) => type}
       header={header}
       keyOf={({ id }) => id}
+      onShown={onShown}
       query={query}
       renderItem={renderRow}
     />

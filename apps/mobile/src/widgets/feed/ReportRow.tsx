@@ -3,9 +3,10 @@ import type { Report } from "@watch/shared/contracts/reports";
 import { categoryWords } from "@watch/shared/rules/reports";
 import Check from "lucide-react-native/icons/check";
 import Picture from "lucide-react-native/icons/image";
+import MessageSquare from "lucide-react-native/icons/message-square";
 import { memo, type ReactNode } from "react";
 import { Avatar } from "@/ui/Avatar";
-import { Chip } from "@/ui/Badge";
+import { Chip, NewChip } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -20,9 +21,14 @@ export function ResolvedChip({ status }: Pick<Report, "status">): ReactNode {
   return status === "resolved" && <Chip icon={Check} kind="green" label="Resolved" />;
 }
 
-type ReportRowProps = { report: Report; age: string; groupNames: string };
+type ReportRowProps = { report: Report; age: string; groupNames: string; isNew: boolean };
 
-export const ReportRow = memo(function ReportRow({ report, age, groupNames }: ReportRowProps): ReactNode {
+export const ReportRow = memo(function ReportRow({
+  report,
+  age,
+  groupNames,
+  isNew,
+}: ReportRowProps): ReactNode {
   const navigation = useNavigation();
   const title = categoryWords[report.category];
   return (
@@ -39,8 +45,12 @@ export const ReportRow = memo(function ReportRow({ report, age, groupNames }: Re
         {[report.authorName, groupNames].filter(Boolean).join(" · ")}
       </Text>
       <Row wrap>
+        {isNew && <NewChip />}
         <ResolvedChip status={report.status} />
         <PhotoCountChip count={report.photoUrls.length} />
+        {report.commentCount ? (
+          <Chip icon={MessageSquare} label={countOf(report.commentCount, "comment")} />
+        ) : null}
       </Row>
     </ListRow>
   );

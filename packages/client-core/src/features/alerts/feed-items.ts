@@ -1,5 +1,5 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
-import { countAsUnread, findInFeeds, placeInFeeds } from "#features/feed/queries";
+import { findInFeeds, placeInFeeds } from "#features/feed/queries";
 import type { Account } from "#platform/session/account";
 import { unanswered } from "./merge";
 
@@ -11,9 +11,6 @@ export function followAlertsInFeeds(account: Account): void {
     placeInFeeds(account, { ...unanswered, ...listed, ...alert, type: "alert" });
   }
 
-  account.live.on("alert:new", (alert) => {
-    if (alert.reopenedAt === null) countAsUnread(account, alert.senderId, alert.groupIds);
-    showAlert(alert);
-  });
+  account.live.on("alert:new", showAlert);
   account.live.on("alert:update", showAlert);
 }

@@ -1,8 +1,6 @@
 import { type ChatMessage, chatApi } from "@watch/shared/contracts/chat";
-import { groupApi } from "@watch/shared/contracts/groups";
 import { pathOf } from "@watch/shared/contracts/paths";
-import { refetchIfLoading, invalidate, writeCached } from "#platform/query/queries";
-import { allMyGroups } from "#features/groups/queries";
+import { refetchIfLoading, invalidate } from "#platform/query/queries";
 import { writePages } from "#platform/query/pages";
 import type { Account } from "#platform/session/account";
 
@@ -15,41 +13,23 @@ export function showMessage(account: Account, message: ChatMessage): void {
   refetchIfLoading(account, pathOf(chatApi.messages, params));
 }
 
-/** Counted here rather than fetched, or each message in a large group would bring thousands of requests. */
-function countMessage(account: Account, message: ChatMessage): void {
-  const unreadAfter = (before: number): number => (message.authorId === account.userId ? 0 : before + 1);
+/** Changed here rather than fetched, or each message in a large group would bring thousands of requests. */
+function showAsLastLine(account: Account, message: ChatMessage): void {
   const listedIds = new Set<string>();
   writePages(account, chatApi.list, {}, (chats) =>
     chats.map((chat) => {
       listedIds.add(chat.id);
       const isNewer = chat.id === message.conversationId && message.position > (chat.lastLine?.position ?? 0);
-      return isNewer ? { ...chat, lastLine: message, unreadCount: unreadAfter(chat.unreadCount) } : chat;
+      return isNewer ? { ...chat, lastLine: message } : chat;
     }),
   );
   if (listedIds.has(message.conversationId)) refetchIfLoading(account, pathOf(chatApi.list));
   else void invalidate(account, pathOf(chatApi.list));
-
-  // A group's conversation has the group's id.
-  const groupId: string = message.conversationId;
-  writeCached(
-    account,
-    groupApi.list,
-    allMyGroups,
-    (page) =>
-      page && {
-        ...page,
-        items: page.items.map((group) =>
-          group.id === groupId
-            ? { ...group, unread: { ...group.unread, chat: unreadAfter(group.unread.chat) } }
-            : group,
-        ),
-      },
-  );
 }
 
 export function followChats(account: Account): void {
   account.live.on("message:new", (message) => {
     showMessage(account, message);
-    countMessage(account, message);
+    showAsLastLine(account, message);
   });
 }

@@ -10,11 +10,6 @@ export function useChats(): UseInfiniteQueryResult<Pages<typeof chatApi.list>> {
   return usePages(chatApi.list, {});
 }
 
-export function useUnreadMessageCount(): number {
-  const chats = useChats().data?.pages.flatMap(({ items }) => items) ?? [];
-  return chats.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
-}
-
 export function useChat(id: ConversationId): UseQueryResult<Conversation> {
   return useApiQuery(chatApi.read, { params: { id } });
 }
@@ -27,11 +22,6 @@ export function useOpenDirectChat(): ApiMutation<typeof chatApi.open> {
   return useApiMutation(chatApi.open, (account, chat) =>
     writeCached(account, chatApi.read, { params: { id: chat.id } }, () => chat),
   );
-}
-
-/** The server invalidates the counts on all their devices, this one included. */
-export function useMarkChatRead(): ApiMutation<typeof chatApi.markRead> {
-  return useApiMutation(chatApi.markRead, () => {});
 }
 
 export function useDeleteMessage(): ApiMutation<typeof chatApi.deleteMessage> {

@@ -1,13 +1,10 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { feedApi, type FeedItem } from "@watch/shared/contracts/feed";
-import { type Group, groupApi } from "@watch/shared/contracts/groups";
-import type { FeedItemId, GroupId, UserId } from "@watch/shared/contracts/ids";
+import { feedApi, type FeedItem, feedPaths } from "@watch/shared/contracts/feed";
+import type { FeedItemId, GroupId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
-import { type ApiPath, pathOf } from "@watch/shared/contracts/paths";
+import { type ApiPath } from "@watch/shared/contracts/paths";
 import type { Account } from "#platform/session/account";
-import { updateCached, atPaths, invalidate, writeCached } from "#platform/query/queries";
-import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
-import { allMyGroups } from "#features/groups/queries";
+import { updateCached, atPaths, invalidate } from "#platform/query/queries";
 import { usePages } from "#platform/query/pages";
 
 type Feed = InfiniteData<Page<FeedItem>>;
@@ -23,16 +20,7 @@ export function useGroupFeed(id: GroupId): FeedQuery {
   return usePages(feedApi.group, { params: { id }, query });
 }
 
-export function useMarkFeedRead(): ApiMutation<typeof feedApi.markRead> {
-  // The server invalidates the counts on all their devices, this one included.
-  return useApiMutation(feedApi.markRead, () => {});
-}
-
-export function feedPaths(groupIds: GroupId[]): ApiPath[] {
-  return [pathOf(feedApi.home), ...groupIds.map((id) => pathOf(feedApi.group, { id }))];
-}
-
-/** Replaces the item where it is, or else adds it by its age. One that is older than the loaded pages is left out. */
+/** Updates the item where it is, or else adds it by its age. One that is older than the loaded pages is left out. */
 function withItem(feed: Feed, item: FeedItem): Feed {
   const listedOn = feed.pages.findIndex(({ items }) => items.some(({ id }) => id === item.id));
   const isOlder = ({ createdAt }: FeedItem): boolean => createdAt <= item.createdAt;
@@ -42,7 +30,10 @@ function withItem(feed: Feed, item: FeedItem): Feed {
 
   const pages = feed.pages.map((page, index) => {
     if (index === listedOn)
-      return { ...page, items: page.items.map((other) => (other.id === item.id ? item : other)) };
+      return {
+        ...page,
+        items: page.items.map((other) => (other.id === item.id ? { ...other, ...item } : other)),
+      };
     if (listedOn !== -1 || index !== belongsOn) return page;
     const items = [...page.items.filter((other) => !isOlder(other)), item, ...page.items.filter(isOlder)];
     return { ...page, items };
@@ -58,25 +49,6 @@ export function placeInFeeds(account: Account, item: FeedItem): void {
     // A response that is on its way may be older than this item, and would drop it.
     if (state.fetchStatus !== "idle" || !state.data) void invalidate(account, queryKey[0] as ApiPath);
   }
-}
-
-/** Adds one to the unread count of these groups' feeds, with no request, unless the item is their own. */
-export function countAsUnread(account: Account, authorId: UserId | null, groupIds: GroupId[]): void {
-  if (authorId === account.userId) return;
-  const { queryClient } = account;
-  const myGroups = atPaths(pathOf(groupApi.list));
-  const counted = (group: Group): Group =>
-    groupIds.includes(group.id)
-      ? { ...group, unread: { ...group.unread, feed: group.unread.feed + 1 } }
-      : group;
-  if (queryClient.isFetching(myGroups) > 0) void invalidate(account, pathOf(groupApi.list));
-  else
-    writeCached(
-      account,
-      groupApi.list,
-      allMyGroups,
-      (page) => page && { ...page, items: page.items.map(counted) },
-    );
 }
 
 /** The copy that a loaded feed holds, so that a detail screen opens at once, and offline. */

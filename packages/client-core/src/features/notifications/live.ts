@@ -1,6 +1,6 @@
 import { notificationApi } from "@watch/shared/contracts/notifications";
 import { pathOf } from "@watch/shared/contracts/paths";
-import { refetchIfLoading } from "#platform/query/queries";
+import { invalidate, refetchIfLoading } from "#platform/query/queries";
 import { writePages } from "#platform/query/pages";
 import type { Account } from "#platform/session/account";
 
@@ -16,10 +16,13 @@ async function registerInstallation(account: Account): Promise<void> {
 export function followNotifications(account: Account): void {
   account.live.on("notice:new", (notification) => {
     writePages(account, notificationApi.list, {}, (items, pageIndex) => {
-      const others = items.filter(({ id }) => id !== notification.id);
+      const others = items.filter(({ id, line }) => (line ?? id) !== (notification.line ?? notification.id));
       return pageIndex === 0 ? [{ ...notification, read: false }, ...others] : others;
     });
-    refetchIfLoading(account, pathOf(notificationApi.list));
+    // Only the server can count the people in a line of joins.
+    if (notification.topic === "group" && notification.line)
+      void invalidate(account, pathOf(notificationApi.list));
+    else refetchIfLoading(account, pathOf(notificationApi.list));
   });
 
   let registration: Promise<void> | undefined;

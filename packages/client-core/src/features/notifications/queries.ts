@@ -1,10 +1,12 @@
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { ResponseOf } from "@watch/shared/contracts/endpoint";
 import { notificationApi } from "@watch/shared/contracts/notifications";
+import { pathOf } from "@watch/shared/contracts/paths";
+import { unreadApi } from "@watch/shared/contracts/unread";
 import { useAccount } from "#platform/session/hooks";
-import { apiQuery, writeCached } from "#platform/query/queries";
+import { apiQuery, invalidate, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
-import { type Pages, usePages, writePages } from "#platform/query/pages";
+import { type Pages, usePages } from "#platform/query/pages";
 import { allMyGroups } from "#features/groups/queries";
 
 export type ListedNotification = ResponseOf<typeof notificationApi.list>["items"][number];
@@ -15,26 +17,14 @@ export function useNotifications(): UseInfiniteQueryResult<Pages<typeof notifica
   return usePages(notificationApi.list, {});
 }
 
-/** An alert or a chat has one row, its latest, so that an alert is not listed as active beside its all-clear. */
+/** Each line has one row, its latest, so that an alert is not listed as active beside its all-clear. */
 export function latestNotifications(newestFirst: ListedNotification[]): ListedNotification[] {
-  const subjects = new Set<string>();
-  return newestFirst.filter(({ topic, subjectId }) => {
-    if (topic !== "alert" && topic !== "chat") return true;
-    return !subjects.has(subjectId) && subjects.add(subjectId);
-  });
-}
-
-export function useUnreadNotifications(): number {
-  const loaded = useNotifications().data?.pages.flatMap(({ items }) => items) ?? [];
-  return latestNotifications(loaded).filter(({ read }) => !read).length;
+  const lines = new Set<string>();
+  return newestFirst.filter(({ line }) => !line || (!lines.has(line) && lines.add(line)));
 }
 
 export function useMarkNotificationsRead(): ApiMutation<typeof notificationApi.markRead> {
-  return useApiMutation(notificationApi.markRead, (account) =>
-    writePages(account, notificationApi.list, {}, (items) =>
-      items.map((notification) => ({ ...notification, read: true })),
-    ),
-  );
+  return useApiMutation(notificationApi.markRead, (account) => invalidate(account, pathOf(unreadApi.read)));
 }
 
 /** Asked for on every visit, since they may have joined a group a moment ago. */

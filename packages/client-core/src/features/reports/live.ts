@@ -1,10 +1,6 @@
-import { countAsUnread } from "#features/feed/queries";
 import type { Account } from "#platform/session/account";
 import { showReport } from "./queries";
 
 export function followReports(account: Account): void {
-  account.live.on("report:new", (report) => {
-    countAsUnread(account, report.authorId, report.groupIds);
-    showReport(account, report);
-  });
+  account.live.on("report:new", (report) => showReport(account, report));
 }

@@ -2,11 +2,12 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type Report, reportApi } from "@watch/shared/contracts/reports";
 import type { ReportId } from "@watch/shared/contracts/ids";
 import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
+import { feedPaths } from "@watch/shared/contracts/feed";
 import type { Account } from "#platform/session/account";
 import { invalidate, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { type ItemQuery, useFeedItem } from "#features/feed/feed-item";
-import { feedPaths, placeInFeeds } from "#features/feed/queries";
+import { placeInFeeds } from "#features/feed/queries";
 import { type Pages, usePages } from "#platform/query/pages";
 
 export function showReport(account: Account, report: Report): void {

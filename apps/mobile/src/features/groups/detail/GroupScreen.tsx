@@ -8,6 +8,7 @@ import Info from "lucide-react-native/icons/info";
 import Users from "lucide-react-native/icons/users";
 import { Activity, type ReactNode, useLayoutEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { useUnreadIn } from "@watch/client-core/features/unread/queries";
 import { space } from "@/theme/scales";
 import { IconButton } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -61,10 +62,11 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
   const [sheet, openSheet] = useState<GroupSheet | null>(null);
   // Someone alone in a group has nothing to read yet, and people to invite.
   const [opening] = useState<GroupSection>(group.memberCount === 1 ? "admin" : "feed");
+  const unread = useUnreadIn(group.id);
 
   const segments: { value: GroupSection; label: string; count?: number; noun?: string }[] = [
-    { value: "feed", label: "Feed", count: group.unread.feed },
-    { value: "chat", label: "Chat", count: group.unread.chat },
+    { value: "feed", label: "Feed", count: unread.posts },
+    { value: "chat", label: "Chat", count: unread.messages },
     { value: "members", label: "Members" },
   ];
   if (group.role === "coordinator")

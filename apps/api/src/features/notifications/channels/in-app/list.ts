@@ -1,71 +1,70 @@
-import type { NotificationId, UserId } from "@watch/shared/contracts/ids";
-import { type AppNotification, notificationApi } from "@watch/shared/contracts/notifications";
+import type { UserId } from "@watch/shared/contracts/ids";
+import type { AppNotification } from "@watch/shared/contracts/notifications";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
-import { pathOf } from "@watch/shared/contracts/paths";
 import { notificationFacts } from "@watch/shared/rules/notification-kinds";
-import { notificationWords } from "@watch/shared/rules/notification-words";
-import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { inboxWords } from "@watch/shared/rules/notification-words";
+import { and, countDistinct, inArray, sql } from "drizzle-orm";
 import { mapPage, seqBefore, toPage } from "#platform/db/paging";
-import { nextSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";
-import { invalidate, inTransaction } from "#platform/transaction";
-import type { AuthoredData } from "#features/notifications/notification";
-import { shouldBeTold } from "#features/notifications/recipients";
-import { dataOf, isRecipient, notificationColumns } from "#features/notifications/stored";
-import { notificationReaders, notifications } from "#features/notifications/tables";
+import { inTransaction } from "#platform/transaction";
+import { dataOf, isRecipient } from "#features/notifications/stored";
+import { notifications } from "#features/notifications/tables";
+import {
+  isReplaced,
+  listReceived,
+  markNotificationsSeen,
+  type StoredRow,
+} from "#features/notifications/unread";
 
-export function presentNotification(
-  notification: AuthoredData & { id: NotificationId; createdAt: Date },
-): AppNotification {
-  const { id, authorId, createdAt } = notification;
+/** `people` is how many its line is about. */
+export function presentNotification(row: StoredRow, people: number = 1): AppNotification {
+  const { id, authorId, position, line, createdAt } = row;
   return {
-    ...notificationFacts(notification),
-    ...notificationWords(notification),
+    ...notificationFacts(dataOf(row)),
+    ...inboxWords(dataOf(row), people),
     id,
     authorId,
+    position,
+    line,
     createdAt: createdAt.toISOString(),
   };
 }
 
-/** The list is a history, so it keeps the words that were true at the time. */
+async function countPeople(
+  { db }: Runtime,
+  userId: UserId,
+  rows: StoredRow[],
+): Promise<Map<string | null, number>> {
+  const lines = rows.flatMap(({ topic, line }) => (topic === "group" && line ? [line] : []));
+  if (lines.length === 0) return new Map();
+  const counts = await db
+    .select({ line: notifications.line, people: countDistinct(notifications.authorId) })
+    .from(notifications)
+    .where(and(inArray(notifications.line, lines), isRecipient(sql`${userId}`)))
+    .groupBy(notifications.line);
+  return new Map(counts.map(({ line, people }) => [line, people]));
+}
+
+/** Each line once. An alert or an alarm also keeps its earlier steps, read, in the words that were true then. */
 export async function listNotifications(
   runtime: Runtime,
   userId: UserId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AppNotification & { read: boolean }>> {
-  const { db } = runtime;
-  // A subquery hides the id from the planner. For someone who gets most notifications, it would skip the
-  // index and unpack every list of recipients.
-  const reader = sql`(select ${userId}::uuid)`;
-  // Sorted first, so that the rule is asked only until the page is full.
-  const received = db
-    .select(notificationColumns)
-    .from(notifications)
-    .where(and(isRecipient(reader), lt(notifications.seq, seqBefore(cursor))))
-    .orderBy(desc(notifications.seq))
-    .as("received");
-  const rows = await db
-    .select()
-    .from(received)
-    .leftJoin(notificationReaders, eq(notificationReaders.userId, userId))
-    .where(shouldBeTold(runtime, reader, received))
-    .orderBy(desc(received.seq))
-    .limit(limit + 1);
+  const rows = await listReceived(
+    runtime,
+    userId,
+    limit + 1,
+    (stored, reader) => sql`${stored.seq} < ${seqBefore(cursor)}
+      and (${stored.topic} in ('alert', 'alarm') or not ${isReplaced(runtime, reader, stored)})`,
+  );
+  const people = await countPeople(runtime, userId, rows);
   return mapPage(
-    toPage(rows, limit, (row) => row.received.seq),
-    (row) => ({
-      ...presentNotification(dataOf(row.received)),
-      read: row.received.seq < (row.notification_readers?.readSeq ?? 0),
-    }),
+    toPage(rows, limit, ({ seq }) => seq),
+    (row) => ({ ...presentNotification(row, people.get(row.line)), read: row.read }),
   );
 }
 
 export function markNotificationsRead(runtime: Runtime, userId: UserId): Promise<void> {
-  return inTransaction(runtime, async (tx) => {
-    await tx.db
-      .insert(notificationReaders)
-      .values({ userId, readSeq: nextSeq })
-      .onConflictDoUpdate({ target: notificationReaders.userId, set: { readSeq: sql`excluded.read_seq` } });
-    invalidate(tx, [userId], pathOf(notificationApi.list));
-  });
+  return inTransaction(runtime, (tx) => markNotificationsSeen(tx, userId));
 }

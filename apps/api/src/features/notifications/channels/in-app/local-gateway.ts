@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Runtime } from "#platform/runtime";
 import { notifications, pushedNotifications, pushTokens } from "#features/notifications/tables";
+import { notificationColumns } from "#features/notifications/stored";
 import type { PushGateway } from "../push-gateway";
 import { presentNotification } from "./list";
 
@@ -27,13 +28,10 @@ export function localPushGateway({ db, log, broadcaster }: Runtime): PushGateway
         .where(isThisOne)
         .for("key share");
       const first = await db.insert(pushedNotifications).select(stored).onConflictDoNothing().returning();
-      const [row] = await db
-        .select({ createdAt: notifications.createdAt })
-        .from(notifications)
-        .where(isThisOne);
+      const [row] = await db.select(notificationColumns).from(notifications).where(isThisOne);
       if (first.length === 0 || !row) return;
 
-      const shown = presentNotification({ ...notification, ...row });
+      const shown = presentNotification({ ...row, params: notification.params });
       broadcaster.send(userIds, "notice:new", shown);
       // Not the words: people write addresses in them.
       log.info({ topic: shown.topic, path: shown.path, recipients: userIds.length }, "push");

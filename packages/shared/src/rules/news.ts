@@ -1,0 +1,25 @@
+import { type NotificationData, notificationFacts, type NotificationKind } from "./notification-kinds";
+
+// News is every notification that is not about an alert. A kind that is in none of these lists has a line of
+// its own in the inbox, goes quietly over ntfy, and is mailed if it stays unread.
+
+/** However many there are about one subject, they are one line in the inbox. */
+const oneLineKinds: NotificationKind[] = ["member_joined", "join_requested", "report_commented"];
+
+/** Too slight to send to a closed phone. */
+export const inboxOnlyKinds: NotificationKind[] = ["member_joined"];
+
+/** They change whom a person's alerts reach, so they are mailed at once, read or not, whatever was chosen. */
+export const alwaysMailedKinds: NotificationKind[] = [
+  "join_approved",
+  "member_removed",
+  "member_moved_out",
+  "group_archived",
+];
+
+/** Notifications with the same line are shown as one, the latest. Null for one that stands alone. */
+export function inboxLineOf(data: NotificationData): string | null {
+  const { topic, subjectId } = notificationFacts(data);
+  if (topic === "alert" || topic === "alarm" || topic === "chat") return subjectId;
+  return oneLineKinds.includes(data.kind) ? `${data.kind} ${subjectId}` : null;
+}
