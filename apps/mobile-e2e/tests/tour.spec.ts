@@ -82,6 +82,7 @@ const administration = {
     ["/groups/:group/roster?list=waiting", "Approve"],
     ["/groups/:group/roster?list=removed", "Allow back"],
   ],
+  Complaints: [["/groups/:group/complaints", "No complaints"]],
   AdminLog: [["/groups/:group/log", "made 1 invitation"]],
   Invite: [["/groups/:group/invite", "0 of 1 accepted", [/^Show the QR code/, "Point a phone"]]],
   ImportResidents: [["/groups/:group/import", "Choose a file"]],
@@ -96,6 +97,7 @@ const settingsAndAlerts = {
   HomeAddress: [["/settings/home-address", "Street address"]],
   NotificationSettings: [["/settings/notifications", "Alarms"]],
   AlertReach: [["/settings/alert-reach", "Set up ntfy"]],
+  BlockedPeople: [["/settings/blocked", "Nobody is blocked", ["Block someone", longName]]],
   DeleteAccount: [["/settings/delete-account", "What stays", ["Delete my account", "to confirm"]]],
   // The tests of an emergency inspect each of its other states.
   Alert: [["/alerts/:theirs", "Nobody replied"]],

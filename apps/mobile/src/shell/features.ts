@@ -1,9 +1,11 @@
 import { screens as accounts } from "@/features/accounts/screens";
 import { screens as alarms } from "@/features/alarms/screens";
 import { screens as alerts } from "@/features/alerts/screens";
+import { screens as blocks } from "@/features/blocks/screens";
 import { screens as calendar } from "@/features/calendar/screens";
 import { screens as chat } from "@/features/chat/screens";
 import { screens as checklists } from "@/features/checklists/screens";
+import { screens as complaints } from "@/features/complaints/screens";
 import { screens as emergency } from "@/features/emergency/screens";
 import { screens as groups } from "@/features/groups/screens";
 import { screens as invitations } from "@/features/invitations/screens";
@@ -25,5 +27,7 @@ export const features: FeatureScreens[] = [
   calendar,
   checklists,
   chat,
+  blocks,
+  complaints,
   accounts,
 ];

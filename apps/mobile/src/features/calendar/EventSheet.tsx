@@ -7,6 +7,7 @@ import {
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { periodInWords } from "@watch/shared/rules/calendar-days";
+import { mayDo } from "@watch/shared/rules/group-access";
 import { format } from "date-fns/format";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -18,6 +19,7 @@ import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
+import { useComplaintAction } from "@/widgets/complaints/use-complaint-action";
 import { eventTypes } from "./event-types";
 
 function Audience({ event }: { event: ShownEvent }): ReactNode {
@@ -44,11 +46,15 @@ export function EventSheet({
   const navigation = useNavigation();
   const account = useAccount();
   const confirm = useConfirm();
+  const complaintAction = useComplaintAction();
+  const groups = useMyGroups().data?.items ?? [];
   if (!event) return null;
   const isMine = event.ownerId === account.userId;
 
   async function erase(target: ShownEvent): Promise<void> {
-    const message = "It goes from your calendar, and from those of everyone who could see it.";
+    const message = isMine
+      ? "It goes from your calendar, and from those of everyone who could see it."
+      : "It is taken out of the groups that you coordinate.";
     if (
       await confirm({
         title: `Delete “${target.title}”?`,
@@ -61,6 +67,11 @@ export function EventSheet({
     }
   }
 
+  const deletion = { label: "Delete", icon: Trash, destructive: true, onPress: () => void erase(event) };
+  const coordinates = groups.some(
+    (group) => event.visibleGroupIds.includes(group.id) && mayDo(group, "administer"),
+  );
+  const othersAction = coordinates ? deletion : complaintAction({ postType: "event", postId: event.id });
   const actions: SheetAction[] = [
     {
       label: "Edit",
@@ -69,7 +80,7 @@ export function EventSheet({
         navigation.navigate("EventForm", { eventId: event.id, day: format(event.startsAt, "yyyy-MM-dd") }),
     },
     event.error === undefined
-      ? { label: "Delete", icon: Trash, destructive: true, onPress: () => void erase(event) }
+      ? deletion
       : {
           label: "Discard what was not saved",
           icon: Undo,
@@ -80,7 +91,7 @@ export function EventSheet({
 
   return (
     <Sheet
-      actions={isMine && event.pending !== "erase" ? actions : []}
+      actions={event.pending === "erase" ? [] : isMine ? actions : [othersAction]}
       onClose={onClose}
       subtitle={`${eventTypes[event.type].label} · ${isMine ? "You" : event.ownerName}`}
       title={event.title}

@@ -15,11 +15,12 @@ function OpenChat({
   conversationId: ConversationId;
   navigation: Navigation;
 }): ReactNode {
-  const title = useChat(conversationId).data?.title;
+  const chat = useChat(conversationId).data;
+  const title = chat?.title;
   useEffect(() => {
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
-  return <ConversationView conversationId={conversationId} />;
+  return <ConversationView chat={chat} conversationId={conversationId} />;
 }
 
 /** Finds or starts the chat with these people, then puts its id in the route. */

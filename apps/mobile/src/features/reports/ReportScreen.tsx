@@ -12,7 +12,6 @@ import { type ReactNode, useState } from "react";
 import type { SeenMark } from "@watch/shared/contracts/unread";
 import { Composer } from "@/ui/Composer";
 import { MessageRow } from "@/ui/MessageRow";
-import { MessageSheet } from "@/ui/MessageSheet";
 import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
 import { Loaded } from "@/ui/States";
@@ -20,6 +19,12 @@ import { toast, toastError } from "@/ui/toast";
 import type { ScreenProps } from "@/navigation/routes";
 import { useSendOnce } from "@/widgets/use-send-once";
 import { usePostSeen, useRowsSeen } from "@/widgets/use-seen";
+import { MessageSheet } from "@/widgets/complaints/MessageSheet";
+import { Callout } from "@/ui/Callout";
+import { Stack } from "@/ui/Stack";
+import { space } from "@/theme/scales";
+import { pauseWords } from "@/widgets/groups/pause-words";
+import { useServerNow } from "@/widgets/use-server-now";
 import { ReportDetails } from "./ReportDetails";
 import { useGroupsAllowing } from "./use-groups-allowing";
 
@@ -45,7 +50,9 @@ function ReportThread({ report }: { report: Report }): ReactNode {
   usePostSeen("report", report.id);
   const onShown = useRowsSeen(lastComment);
 
-  const mayComment = groupsAllowing("post").length > 0;
+  const now = useServerNow();
+  const pauses = groupsAllowing("post").map((group) => pauseWords(group, now));
+  const mayComment = pauses.some((pause) => !pause);
 
   const comment = useSendOnce("comment", async (body) => {
     await addition.mutateAsync({ params: { id: report.id }, body });
@@ -54,22 +61,28 @@ function ReportThread({ report }: { report: Report }): ReactNode {
   });
 
   const mayDelete = (item: ReportComment): boolean =>
-    groupsAllowing(actionToManage(item, account.userId)).length > 0;
+    groupsAllowing(actionToManage(item, account.userId)).some(
+      ({ id }) => item.authorId === account.userId || item.groupIds.includes(id),
+    );
 
   return (
     <FixedScreen
       footer={
-        mayComment && (
+        mayComment ? (
           <Composer label="Comment" maxLength={sizes.comment} onSend={comment} sendLabel="Send comment" />
+        ) : (
+          pauses[0] && (
+            <Stack padded style={{ paddingVertical: space.sm }}>
+              <Callout message={pauses[0]} />
+            </Stack>
+          )
         )
       }
     >
       <PagedList
         empty={{
           title: "No comments",
-          hint: mayComment
-            ? "Did you see or hear anything? Write it below."
-            : "The group is archived, so none can be added.",
+          hint: mayComment ? "Did you see or hear anything? Write it below." : "You cannot add one now.",
         }}
         header={<ReportDetails report={report} />}
         keyOf={({ id }: ReportComment) => id}
@@ -78,21 +91,23 @@ function ReportThread({ report }: { report: Report }): ReactNode {
         renderItem={(item, previous) => (
           <MessageRow
             {...item}
-            onOptions={mayDelete(item) ? () => setChosen(item) : undefined}
+            onOptions={
+              mayDelete(item) || item.authorId !== account.userId ? () => setChosen(item) : undefined
+            }
             photoUrl={item.authorPhotoUrl}
             previous={previous}
           />
         )}
       />
-      {chosen && (
-        <MessageSheet
-          message={chosen}
-          onClose={() => setChosen(undefined)}
-          onDelete={() =>
-            removal.mutate({ params: { id: report.id, commentId: chosen.id } }, { onError: toastError })
-          }
-        />
-      )}
+      <MessageSheet
+        mayDelete={mayDelete}
+        message={chosen}
+        onClose={() => setChosen(undefined)}
+        onDelete={({ id }) =>
+          removal.mutate({ params: { id: report.id, commentId: id } }, { onError: toastError })
+        }
+        postType="comment"
+      />
     </FixedScreen>
   );
 }

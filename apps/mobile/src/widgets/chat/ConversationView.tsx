@@ -5,7 +5,7 @@ import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { queueWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
-import type { ChatMessage } from "@watch/shared/contracts/chat";
+import type { ChatMessage, Conversation } from "@watch/shared/contracts/chat";
 import { groupChatId, type ConversationId, type UserId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/limits";
@@ -14,12 +14,15 @@ import { memo, type ReactNode, useCallback, useState } from "react";
 import type { SeenMark } from "@watch/shared/contracts/unread";
 import { Composer } from "@/ui/Composer";
 import { MessageRow } from "@/ui/MessageRow";
-import { MessageSheet } from "@/ui/MessageSheet";
 import { PagedList } from "@/ui/PagedList";
 import { Stack } from "@/ui/Stack";
 import { toastError } from "@/ui/toast";
+import { Callout } from "@/ui/Callout";
+import { space } from "@/theme/scales";
 import { UnsentMessage } from "./UnsentMessage";
 import { useRowsSeen } from "../use-seen";
+import { MessageSheet } from "../complaints/MessageSheet";
+import { useChatLimits } from "./use-chat-limits";
 
 type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: UserId; createdAt: string });
 
@@ -39,8 +42,14 @@ function lastFromOthers(rows: Shown[], userId: UserId): SeenMark[] {
   return last ? [{ subjectId: last.conversationId, position: last.position }] : [];
 }
 
+type ConversationViewProps = {
+  conversationId: ConversationId;
+  /** For a direct chat, to say who has left it. */
+  chat?: Conversation;
+};
+
 /** A group's chat or a direct one, with its composer. Put it in a `FixedScreen`. */
-export function ConversationView({ conversationId }: { conversationId: ConversationId }): ReactNode {
+export function ConversationView({ conversationId, chat }: ConversationViewProps): ReactNode {
   const account = useAccount();
   const messages = useChatMessages(conversationId);
   const queued = useQueuedWrites(messageWrite);
@@ -63,6 +72,7 @@ export function ConversationView({ conversationId }: { conversationId: Conversat
   );
 
   const mayPost = !group || mayDo(group, "post");
+  const { mayWrite, reasons } = useChatLimits(group, chat);
   const mayRemove = ({ authorId }: ChatMessage): boolean =>
     authorId === account.userId ? mayPost : group !== undefined && mayDo(group, "administer");
 
@@ -74,9 +84,10 @@ export function ConversationView({ conversationId }: { conversationId: Conversat
           empty={{
             icon: MessageCircle,
             title: "No messages yet",
-            hint: mayPost
-              ? "Write the first one below. Chat is not for emergencies: it may not be read in time."
-              : "Nothing was written before the group was archived.",
+            hint:
+              mayPost && mayWrite
+                ? "Write the first one below. Chat is not for emergencies: it may not be read in time."
+                : "Nothing has been written here.",
           }}
           extraData={group}
           fromBottom
@@ -89,14 +100,19 @@ export function ConversationView({ conversationId }: { conversationId: Conversat
             ) : (
               <SentMessage
                 message={row}
-                onChoose={mayRemove(row) ? setChosen : undefined}
+                onChoose={mayRemove(row) || row.authorId !== account.userId ? setChosen : undefined}
                 previous={previous}
               />
             )
           }
         />
       </Stack>
-      {mayPost && !isFinalError(messages.error) && (
+      {reasons.length > 0 && (
+        <Stack padded style={{ paddingVertical: space.sm }}>
+          <Callout message={reasons.join("\n")} />
+        </Stack>
+      )}
+      {mayPost && mayWrite && !isFinalError(messages.error) && (
         <Composer
           label="Message"
           maxLength={sizes.chatMessage}
@@ -105,15 +121,15 @@ export function ConversationView({ conversationId }: { conversationId: Conversat
           }
         />
       )}
-      {chosen && (
-        <MessageSheet
-          message={chosen}
-          onClose={() => setChosen(undefined)}
-          onDelete={() =>
-            removal.mutate({ params: { id: conversationId, messageId: chosen.id } }, { onError: toastError })
-          }
-        />
-      )}
+      <MessageSheet
+        mayDelete={mayRemove}
+        message={chosen}
+        onClose={() => setChosen(undefined)}
+        onDelete={({ id }) =>
+          removal.mutate({ params: { id: conversationId, messageId: id } }, { onError: toastError })
+        }
+        postType="message"
+      />
     </Stack>
   );
 }

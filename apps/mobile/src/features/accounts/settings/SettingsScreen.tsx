@@ -8,6 +8,7 @@ import House from "lucide-react-native/icons/house";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import User from "lucide-react-native/icons/user";
+import Ban from "lucide-react-native/icons/ban";
 import type { ReactNode } from "react";
 import { space } from "@/theme/scales";
 import { chooseTheme, useThemeChoice } from "@/theme/theme";
@@ -69,6 +70,12 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             onPress={() => navigation.navigate("HomeAddress")}
             subtitle={me && (me.home?.street ?? "Add it, so that help finds your door")}
             title="Home address"
+          />
+          <ListRow
+            chevron
+            icon={Ban}
+            onPress={() => navigation.navigate("BlockedPeople")}
+            title="Blocked people"
           />
         </RowCard>
         <RowCard label="Alerts">

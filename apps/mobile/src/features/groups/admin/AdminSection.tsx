@@ -23,6 +23,7 @@ import { ArchiveRow } from "./ArchiveRow";
 import { ExportRow } from "./ExportRow";
 import { FirstSteps } from "./FirstSteps";
 import { HeadCounts } from "./HeadCounts";
+import { ChatOpenRow, WaitingComplaints } from "./OrderRows";
 
 export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
@@ -37,6 +38,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
       <Loaded query={summary}>
         {(counts) => (
           <>
+            <WaitingComplaints count={counts.complaints} group={group} />
             {isOpen && <FirstSteps group={group} openSheet={openSheet} progress={counts.firstSteps} />}
             <HeadCounts counts={counts} groupId={group.id} />
             <RowCard label="People">
@@ -93,6 +95,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                   title="Edit group"
                 />
               )}
+              {isOpen && <ChatOpenRow group={group} />}
               <ListRow
                 chevron
                 icon={ScrollText}

@@ -11,6 +11,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import Truck from "lucide-react-native/icons/truck";
 import UserX from "lucide-react-native/icons/user-x";
+import Pause from "lucide-react-native/icons/pause";
 import type { ReactNode } from "react";
 import { Chip } from "@/ui/Badge";
 import { type Question, useConfirm } from "@/ui/confirm";
@@ -21,10 +22,14 @@ import { toast, toastError } from "@/ui/toast";
 import { AddressSheet } from "@/widgets/groups/AddressSheet";
 import { RoleChip } from "@/widgets/groups/MemberRow";
 import { memberDetails, promotionWarning } from "@/widgets/groups/words";
+import { PauseSheet } from "@/widgets/groups/PauseSheet";
+import { pauseEnd } from "@/widgets/groups/pause-words";
+import { useServerNow } from "@/widgets/use-server-now";
+import { useBlockAction } from "@/widgets/blocks/use-block-action";
 import { reachLooks } from "./reach";
 import { RemovalSheet } from "./RemovalSheet";
 
-export type Chosen = { entry: RosterEntry; step: "menu" | "address" | "movedOut" | "remove" };
+export type Chosen = { entry: RosterEntry; step: "menu" | "address" | "pause" | "movedOut" | "remove" };
 
 function roleQuestion(entry: RosterEntry, isMe: boolean): Question {
   const { displayName, role } = entry;
@@ -56,14 +61,19 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
   const myId = useAccount().userId;
   const confirm = useConfirm();
   const change = useChangeMember();
-  if (!chosen) return null;
+  const { blockAction, blockSheet } = useBlockAction();
+  const now = useServerNow();
+  if (!chosen) return blockSheet;
 
   const { entry, step } = chosen;
   const { userId, displayName } = entry;
   const isMe = userId === myId;
   const onClose = (): void => choose(null);
   const heading = { title: displayName, subtitle: memberDetails(entry), onClose };
+  const pausedUntil = pauseEnd(entry, now);
 
+  if (step === "pause")
+    return <PauseSheet groupId={group.id} onClose={onClose} paused={Boolean(pausedUntil)} person={entry} />;
   if (step === "address") return <AddressSheet group={group} member={entry} {...heading} />;
   if (step !== "menu")
     return <RemovalSheet entry={entry} group={group} movedOut={step === "movedOut"} onClose={onClose} />;
@@ -102,6 +112,14 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
       icon: promotes ? ShieldCheck : ShieldOff,
       onPress: () => void switchRole().catch(toastError),
     },
+    isOpen &&
+      promotes && {
+        label: "Pause posting",
+        hint: pausedUntil ? `Paused until ${pausedUntil}` : "For a day or a week",
+        icon: Pause,
+        onPress: () => choose({ entry, step: "pause" }),
+      },
+    !isMe && blockAction(entry),
     isOpen &&
       !isMe && {
         label: "Moved out",

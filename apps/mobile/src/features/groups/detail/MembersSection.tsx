@@ -5,19 +5,21 @@ import type { Member } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import type { ReactNode } from "react";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { type ReactNode, useState } from "react";
 import { space } from "@/theme/scales";
-import { Button, Link } from "@/ui/Button";
-import { Icon } from "@/ui/Icon";
+import { Button, IconButton, Link } from "@/ui/Button";
 import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
-import { Stack } from "@/ui/Stack";
+import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { SearchField } from "@/ui/TextField";
 import { useSearch } from "@/ui/use-search";
 import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
 import { useFreshGroup } from "@/widgets/groups/use-fresh-group";
 import { countOf, nobodyFound } from "@/widgets/groups/words";
+import { Sheet } from "@/ui/Sheet";
+import { useBlockAction } from "@/widgets/blocks/use-block-action";
 import type { GroupPartProps } from "../sheets";
 
 export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode {
@@ -25,7 +27,10 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
   const myId = useAccount().userId;
   const search = useSearch();
   const members = useMembers(group.id, search.words);
+  const [chosen, setChosen] = useState<Member>();
+  const { blockAction, blockSheet } = useBlockAction();
   useFreshGroup(group.id);
+  const writeTo = ({ userId }: Member): void => navigation.navigate("Conversation", { userIds: [userId] });
 
   return (
     <FixedScreen>
@@ -60,17 +65,34 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
         keyOf={({ userId }: Member) => userId}
         query={members}
         renderItem={(member) => (
-          <MemberRow
-            member={member}
-            {...(member.userId !== myId && {
-              onPress: () => navigation.navigate("Conversation", { userIds: [member.userId] }),
-              trailing: <Icon glyph={MessageCircle} tone="muted" />,
-            })}
-          >
-            <RoleChip role={member.role} />
-          </MemberRow>
+          <Row gap="none">
+            <Stack grow>
+              <MemberRow member={member} onPress={member.userId === myId ? undefined : () => writeTo(member)}>
+                <RoleChip role={member.role} />
+              </MemberRow>
+            </Stack>
+            {member.userId !== myId && (
+              <IconButton
+                icon={Ellipsis}
+                label={`Options for ${member.displayName}`}
+                onPress={() => setChosen(member)}
+                tone="muted"
+              />
+            )}
+          </Row>
         )}
       />
+      {chosen && (
+        <Sheet
+          actions={[
+            { label: "Send a message", icon: MessageCircle, onPress: () => writeTo(chosen) },
+            blockAction(chosen),
+          ]}
+          onClose={() => setChosen(undefined)}
+          title={chosen.displayName}
+        />
+      )}
+      {blockSheet}
     </FixedScreen>
   );
 }

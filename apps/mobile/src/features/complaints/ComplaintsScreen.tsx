@@ -1,0 +1,107 @@
+import { useComplaints, useSettleComplaint } from "@watch/client-core/features/complaints/queries";
+import type { Complaint, PostType } from "@watch/shared/contracts/complaints";
+import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import Check from "lucide-react-native/icons/check";
+import Flag from "lucide-react-native/icons/flag";
+import Pause from "lucide-react-native/icons/pause";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useState } from "react";
+import type { ScreenProps } from "@/navigation/routes";
+import { ListRow } from "@/ui/ListRow";
+import { dayWords } from "@/ui/message-rules";
+import { PagedList } from "@/ui/PagedList";
+import { FixedScreen } from "@/ui/Screen";
+import { Sheet, type SheetAction } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
+import { toast, toastError } from "@/ui/toast";
+import { PauseSheet } from "@/widgets/groups/PauseSheet";
+
+const titles: Record<PostType, (name: string) => string> = {
+  message: (name) => `Message from ${name}`,
+  comment: (name) => `Comment by ${name}`,
+  report: (name) => `Report by ${name}`,
+  event: (name) => `Event by ${name}`,
+};
+
+const titleOf = ({ postType, authorName }: Complaint): string => titles[postType](authorName);
+const textOf = ({ text }: Complaint): string => text ?? "You cannot read this post, but you can act on it.";
+
+export function ComplaintsScreen({ route }: ScreenProps<"Complaints">): ReactNode {
+  const { groupId } = route.params;
+  const settlement = useSettleComplaint();
+  const [chosen, setChosen] = useState<Complaint>();
+  const [toPause, setToPause] = useState<NamedPerson>();
+
+  function actionsFor({ id, authorId, authorName, isPrivate }: Complaint): SheetAction[] {
+    const settle = (deletePost: boolean, done: string) => (): void =>
+      settlement.mutate(
+        { params: { id: groupId, complaintId: id }, body: { deletePost } },
+        { onSuccess: () => toast(done), onError: toastError },
+      );
+    const offers: (SheetAction | false)[] = [
+      authorId !== null && {
+        label: "Pause their posting",
+        icon: Pause,
+        onPress: () => setToPause({ userId: authorId, displayName: authorName }),
+      },
+      {
+        label: "Close the complaint",
+        hint: "Nothing is deleted",
+        icon: Check,
+        onPress: settle(false, "The complaint is closed."),
+      },
+      !isPrivate && {
+        label: "Delete from the group",
+        icon: Trash,
+        destructive: true,
+        onPress: settle(true, "The post is out of the group."),
+      },
+    ];
+    return offers.filter((offer) => offer !== false);
+  }
+
+  return (
+    <FixedScreen>
+      <PagedList
+        empty={{
+          icon: Flag,
+          title: "No complaints",
+          hint: "When a member reports a post to the coordinators, it shows here.",
+        }}
+        keyOf={({ id }: Complaint) => id}
+        query={useComplaints(groupId)}
+        renderItem={(complaint) => (
+          <ListRow
+            chevron
+            detail={dayWords(complaint.createdAt)}
+            icon={Flag}
+            onPress={() => setChosen(complaint)}
+            subtitle={textOf(complaint)}
+            subtitleLines={2}
+            title={titleOf(complaint)}
+          />
+        )}
+      />
+      {chosen && (
+        <Sheet
+          actions={actionsFor(chosen)}
+          onClose={() => setChosen(undefined)}
+          subtitle={
+            chosen.count === 1 ? "1 member has complained" : `${chosen.count} members have complained`
+          }
+          title={titleOf(chosen)}
+        >
+          <Text selectable variant="message">
+            {textOf(chosen)}
+          </Text>
+          {chosen.isPrivate && (
+            <Text tone="muted" variant="secondary">
+              It was sent privately, so you cannot delete it.
+            </Text>
+          )}
+        </Sheet>
+      )}
+      {toPause && <PauseSheet groupId={groupId} onClose={() => setToPause(undefined)} person={toPause} />}
+    </FixedScreen>
+  );
+}

@@ -1,0 +1,6 @@
+import type { FeatureScreens } from "@/navigation/routes";
+import { ComplaintsScreen } from "./ComplaintsScreen";
+
+export const screens: FeatureScreens = {
+  stack: { Complaints: { getComponent: () => ComplaintsScreen, options: { title: "Complaints" } } },
+};
