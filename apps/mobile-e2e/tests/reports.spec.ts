@@ -97,7 +97,10 @@ test("a report is read, commented on, resolved and deleted, and its author sees 
   await field(annas, "Comment").fill("I saw a white van there at about three.");
   await button(annas, "Send comment").click();
   await expect(words(bos, "I saw a white van")).toBeVisible();
-  await expect(button(bos, /Options for the message/)).toHaveCount(0);
+  await button(bos, /Options for the message/).click();
+  await expect(button(bos, "Report to the coordinators")).toBeVisible();
+  await expect(button(bos, "Delete for everyone")).toHaveCount(0);
+  await bos.keyboard.press("Escape");
 
   await button(annas, "Mark as resolved").click();
   await expect(words(bos, /^Resolved$/)).toBeVisible();
