@@ -10,3 +10,14 @@ export async function street(server) {
 export function fire(sender, groups, fields = {}) {
   return ok(sender.post("/alerts", { kind: "fire", groupIds: groups.map(({ id }) => id), ...fields }));
 }
+
+export function answer(person, { id }, status) {
+  return ok(person.post(`/alerts/${id}/responses`, { status }));
+}
+
+/** What the person was told about the alert, oldest first. */
+export async function noticeTitles(server, person, { id }) {
+  await server.catchUp();
+  const { items } = await ok(person.get("/notices"));
+  return items.flatMap(({ subjectId, title }) => (subjectId === id ? title : [])).toReversed();
+}

@@ -1,6 +1,8 @@
 import { readdressAlerts } from "./features/alerts/change";
 import { endExpiredAlerts } from "./features/alerts/ending";
 import { blurEndedAlerts, eraseAlertsOf } from "./features/alerts/erasure";
+import { dropLostResponses } from "./features/alerts/helpers";
+import { passOnUnanswered } from "./features/alerts/holding";
 import { findLastAlert } from "./features/alerts/last-alert";
 import { identifyByLink } from "./features/alerts/link-access";
 import { viewAlerts } from "./features/alerts/present";
@@ -85,6 +87,7 @@ export const hooks: Hooks = {
   groups: {
     afterCreate: createGroupChat,
     beforeDelete: deleteReportsOnlyIn,
+    afterLeaving: dropLostResponses,
     afterRemoval: deleteInvitationsFrom,
     groupsChanged: invalidateDirectChats,
     resolvePersonalCode,
@@ -131,6 +134,7 @@ export const jobs: Job[] = [
   mailInvitation,
   refreshEndedAlerts,
   textPhoneCode,
+  passOnUnanswered,
   ...notificationJobs,
 ];
 

@@ -61,6 +61,7 @@ export const sizes = {
   alertNote: 500,
   alertReply: 280,
   alertHelpersNamed: 20,
+  alertRepeats: 2,
   testAlertDelaySeconds: 120,
   ntfyStreamsPerTopic: 10,
   chatMessage: 4000,

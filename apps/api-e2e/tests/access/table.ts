@@ -190,6 +190,11 @@ export const accessTable = {
     `/alerts/${s.alert.id}/closures`,
     { groupId: s.group.id, reason: "Over" },
   ]),
+  "POST /alerts/{id}/seen": always(members, (s) => [`/alerts/${s.alert.id}/seen`, { revision: 1 }]),
+  "POST /alerts/{id}/pass-on": always(coordinator, (s) => [
+    `/alerts/${s.alert.id}/pass-on`,
+    { groupId: s.group.id },
+  ]),
   "GET /groups/{id}/drills": always(coordinator, (s) => [`${s.inGroup}/drills`]),
   "POST /groups/{id}/drills": whileLive(coordinator, (s) => [`${s.inGroup}/drills`, { kind: "fire" }]),
 

@@ -39,11 +39,16 @@ export const alertResponse = z.object({
   seen: z.boolean(),
   answer: withFallback(helpAnswer.nullable(), null),
   called112: z.boolean(),
+  /** For a helper: the alert's revision at the latest change or ending that they must not miss. */
+  news: z.object({ revision: z.number(), seen: z.boolean() }).optional(),
 });
 export type AlertResponse = z.output<typeof alertResponse>;
 
-const responder = alertResponse.extend({ userId: ids.user, displayName: z.string() });
+const responder = alertResponse.omit({ news: true }).extend({ userId: ids.user, displayName: z.string() });
 export type Responder = z.output<typeof responder>;
+
+const changedPart = z.enum(["kind", "place"]);
+export type ChangedPart = z.output<typeof changedPart>;
 
 /** The same for everyone who may see it, so it holds group ids and never group names. */
 export const alert = z.object({
@@ -75,13 +80,21 @@ export const alert = z.object({
   /** When Send was pressed. On a bad signal this is well before `createdAt`. */
   raisedAt: instant,
   createdAt: instant,
-  /** When everyone was told a second time. Responses start afresh from then. */
+  /** When everyone was last told again. Responses start afresh from then. */
   reopenedAt: instant.nullable(),
+  /** How often everyone was told again while it was active. */
+  repeatCount: withFallback(z.number(), 0),
+  reopenedAfterEnd: withFallback(z.boolean(), false),
+  /** The latest change of its kind, or of where help should come. */
+  lastChange: withFallback(z.object({ what: changedPart, at: instant }).nullable(), null),
+  /** The groups in which only the coordinators have it so far. */
+  heldGroupIds: z.array(ids.group).optional(),
   resolvedAt: instant.nullable(),
   /** Grows with every change: of two copies, keep the higher. */
   revision: z.number(),
   /** People, each counted once, never the sender. */
   reach: z.object({ members: z.number(), delivered: z.number(), seen: z.number(), coming: z.number() }),
+  cannotHelpCount: withFallback(z.number(), 0),
   called112Count: z.number(),
   /** The first who called 112, are coming or are watching, in that order. */
   helpers: z.array(responder),
@@ -171,7 +184,11 @@ export type NewClosure = z.output<typeof newClosure>;
 export const newDrill = z.object({ id: ids.alert.optional(), kind: alertKind });
 export type NewDrill = z.output<typeof newDrill>;
 
-export const alertListQuery = pageQuery.extend({ status: alertStatus.optional() });
+export const alertListQuery = pageQuery.extend({
+  status: alertStatus.optional(),
+  /** With `active`: also those that ended in the last day, if the caller was helping and has not seen how. */
+  unseenEndings: z.stringbool().optional(),
+});
 export type AlertListQuery = z.output<typeof alertListQuery>;
 
 const alertLinkAccess = z.object({ alertId: ids.alert, accessToken: z.string() });
@@ -233,7 +250,8 @@ export const alertApi = {
   reopen: endpoint({
     method: "POST",
     path: "/alerts/:id/reopen",
-    summary: "Tell everyone again, once",
+    summary:
+      "Tell everyone again: twice while the alert is active, 2 minutes apart, and once after it has ended",
     urgent: true,
     response: alertView,
     errors: [403, 409],
@@ -262,6 +280,14 @@ export const alertApi = {
     query: z.object({ status: responseStatus.exclude(["delivered", "seen"]).optional() }),
     response: alertResponse,
     errors: [403, 409],
+  }),
+  seeNews: endpoint({
+    method: "POST",
+    path: "/alerts/:id/seen",
+    summary: "As a helper, confirm that you have seen the changes or the ending up to this revision",
+    body: z.object({ revision: z.int32().min(1) }),
+    response: alertResponse,
+    errors: [403],
   }),
   responders: endpoint({
     method: "GET",
@@ -294,6 +320,15 @@ export const alertApi = {
     path: "/alerts/:id/closures",
     summary: "Close an alert for a group that you coordinate",
     body: newClosure,
+    response: alertView,
+    errors: [403, 409],
+  }),
+  passOn: endpoint({
+    method: "POST",
+    path: "/alerts/:id/pass-on",
+    summary: "Pass an alert that went only to the coordinators on to their whole group",
+    urgent: true,
+    body: z.object({ groupId: ids.group }),
     response: alertView,
     errors: [403, 409],
   }),

@@ -13,6 +13,7 @@ export const rosterEntry = member.extend({
   addressLabel: z.string().nullable(),
   sectionId: ids.section.nullable(),
   pausedUntil: instant.nullable(),
+  alertsToCoordinators: z.boolean().optional(),
   lastReach,
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
@@ -35,6 +36,7 @@ export const memberChange = z
     pausedUntil: instant.nullable(),
     addressLabel: addressLabel.nullable(),
     sectionId: ids.section.nullable(),
+    alertsToCoordinators: z.boolean(),
   })
   .partial();
 export type MemberChange = z.output<typeof memberChange>;
@@ -123,6 +125,9 @@ export const adminAction = z.enum([
   "chat_opened",
   "drill_held",
   "alert_closed",
+  "alert_passed_on",
+  "alerts_held",
+  "alerts_freed",
 ]);
 export type AdminAction = z.output<typeof adminAction>;
 

@@ -46,6 +46,8 @@ export const group = groupOutline.extend({
   /** The caller's own. */
   addressLabel: z.string().nullable(),
   /** Other people's items that the caller has not yet seen. Each count stops at 100. */
+  /** The caller's alerts go to this group's coordinators first. */
+  alertsToCoordinators: z.boolean().optional(),
   unread: z.object({ feed: z.number(), chat: z.number() }),
   /** For coordinators only. */
   inviteCode: z.string().optional(),

@@ -9,6 +9,7 @@ export function isAnswer(status: ResponseStatus): status is Answer {
 /** Any answer implies seen, and seen implies delivered. `called_112` can be combined with any other answer. */
 export function withStatus(response: AlertResponse, status: ResponseStatus): AlertResponse {
   return {
+    ...response,
     delivered: true,
     seen: response.seen || status !== "delivered",
     answer: isAnswer(status) && status !== "called_112" ? status : response.answer,

@@ -2,6 +2,8 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "dat
 
 export const alertTiming = {
   betweenAlertsMs: 2 * millisecondsInMinute,
+  betweenRepeatsMs: 2 * millisecondsInMinute,
+  heldForCoordinatorsMs: millisecondsInMinute,
   retryForMs: 5 * millisecondsInMinute,
   mailUndeliveredAfterMs: 5000,
   mailUnseenAfterMs: 30_000,

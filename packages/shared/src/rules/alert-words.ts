@@ -1,4 +1,4 @@
-import type { Alert, AlertOutcome, ShownAlertKind } from "../contracts/alerts";
+import type { Alert, AlertOutcome, ChangedPart, ShownAlertKind } from "../contracts/alerts";
 
 export const kindNames: Record<ShownAlertKind, string> = {
   crime: "Crime in progress",
@@ -22,6 +22,19 @@ export function alertHeadline({
     ? `Drill, not a real emergency: ${kindNames[kind]}`
     : `${kindNames[kind]}: ${senderName} needs help`;
 }
+
+export function changeHeadline(
+  what: ChangedPart,
+  { kind, senderName }: Pick<Alert, "kind" | "senderName">,
+): string {
+  return what === "kind"
+    ? `${senderName}'s alert has changed to: ${kindNames[kind]}`
+    : `The place has changed in ${senderName}'s alert`;
+}
+
+/** For someone whose alerts go to the coordinators only. */
+export const heldAlertsWarning =
+  "Your alerts go to the coordinators first. Everyone gets them if no coordinator can be reached, or none answers within a minute. In an emergency, call 112.";
 
 const endings: Record<AlertOutcome, (name: string) => string> = {
   safe: (name) => `All clear: ${name} is safe`,

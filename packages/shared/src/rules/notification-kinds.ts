@@ -1,5 +1,5 @@
 import type { AlarmStatus } from "../contracts/alarms";
-import type { Alert } from "../contracts/alerts";
+import type { Alert, ChangedPart } from "../contracts/alerts";
 import type { AlarmId, AlertId, ConversationId, GroupId, ReportId, UserId } from "../contracts/ids";
 import type { NotificationContent, NotificationTopic } from "../contracts/notifications";
 import type { ReportCategory } from "../contracts/reports";
@@ -17,6 +17,8 @@ export interface AboutGroup {
 export interface NotificationParams {
   alert_active: { alertId: AlertId } & Pick<Alert, "kind" | "drill" | "senderName">;
   alert_ended: { alertId: AlertId } & Pick<Alert, "outcome" | "drill" | "senderName" | "anotherIsActive">;
+  alert_changed: { alertId: AlertId; what: ChangedPart } & Pick<Alert, "kind" | "senderName">;
+  alert_reply: { alertId: AlertId; senderName: string };
   alert_closed: { alertId: AlertId; senderName: string };
   test_alert: { userId: UserId };
   report_posted: { reportId: ReportId; category: ReportCategory; authorName: string };
@@ -36,6 +38,8 @@ export interface NotificationParams {
   posting_paused: AboutGroup;
   posting_resumed: AboutGroup;
   complaint_made: AboutGroup;
+  member_alerts_held: AboutGroup;
+  member_alerts_freed: AboutGroup;
   notice_pinned: AboutGroup & { text: string };
   group_archived: AboutGroup;
   group_unarchived: AboutGroup;
@@ -72,6 +76,8 @@ const opensGroupList = ({ groupId }: AboutGroup): NotificationFacts =>
 const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) => NotificationFacts } = {
   alert_active: (params) => ({ ...opensAlert(params), rings: true }),
   alert_ended: opensAlert,
+  alert_changed: (params) => ({ ...opensAlert(params), rings: true }),
+  alert_reply: opensAlert,
   alert_closed: opensAlert,
   test_alert: ({ userId }) => ({ ...quiet("alert", userId, screenPath("AlertReach")), rings: true }),
   report_posted: opensReport,
@@ -91,6 +97,8 @@ const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   posting_paused: opensGroup,
   posting_resumed: opensGroup,
   complaint_made: ({ groupId }) => quiet("group", groupId, screenPath("Complaints", { groupId })),
+  member_alerts_held: opensGroup,
+  member_alerts_freed: opensGroup,
   notice_pinned: opensGroup,
   group_archived: opensGroup,
   group_unarchived: opensGroup,

@@ -1,7 +1,7 @@
 import type { AlarmStatus } from "../contracts/alarms";
 import type { NotificationContent } from "../contracts/notifications";
 import { alarmWords } from "./alarms";
-import { alertHeadline, endingHeadline, isAllClear } from "./alert-words";
+import { alertHeadline, changeHeadline, endingHeadline, heldAlertsWarning, isAllClear } from "./alert-words";
 import type {
   AboutGroup,
   NotificationData,
@@ -37,6 +37,18 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
       : "Call 112 if anyone may be in danger. Open the alert to see where, and to answer.",
   }),
   alert_ended: (ending) => ({ title: endingHeadline(ending), body: endingBody(ending) }),
+  alert_changed: (alert) => ({
+    title: changeHeadline(alert.what, alert),
+    body:
+      alert.what === "kind"
+        ? "The danger has changed. Read the alert before you go closer. Call 112 if anyone may be in danger."
+        : "Open the alert to see where help is needed. Call 112 if anyone may be in danger.",
+  }),
+  // Not the reply itself, which may say where they are hiding.
+  alert_reply: ({ senderName }) => ({
+    title: `${senderName} has written to those who are helping`,
+    body: "Open the alert and read it before you go closer.",
+  }),
   // It is erased with the sender's account only, so it does not name the coordinator.
   alert_closed: ({ senderName }) => ({
     title: `A coordinator closed ${senderName}'s alert for your group`,
@@ -76,6 +88,8 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   member_moved_out: groupNews(
     "A coordinator has marked you as moved out. Your alerts no longer reach this group, nor its alerts you.",
   ),
+  member_alerts_held: groupNews(heldAlertsWarning),
+  member_alerts_freed: groupNews("Your alerts go straight to everyone in this group again."),
   member_allowed_back: groupNews("You may join again, with the group's code."),
   posting_paused: groupNews(
     "A coordinator has paused your posting in this group. You can still send an emergency alert.",

@@ -25,6 +25,23 @@ export function stillOpen(db: Db): SQL {
   );
 }
 
+/**
+ * A condition on feed entries. A group that has both closed an alert and lost its sender hears no more from
+ * them. Either alone is not enough, since the emergency may be real. With `at`, a later closure does not count.
+ */
+export function hearsSender(at?: SQLWrapper): SQL {
+  return sql`not exists (
+    select from ${alertClosures} closure
+    where closure.alert_id = ${feedEntries.itemId} and closure.group_id = ${feedEntries.groupId}
+      and ${at ? sql`closure.closed_at < ${at}` : sql`true`}
+      and not exists (
+        select from ${memberships} sender
+        where sender.group_id = closure.group_id and sender.user_id = ${feedEntries.authorId}))`;
+}
+
+/** A condition on alerts: at least one of its groups still hears the sender. */
+export const isHeard: SQL = sql`exists (select from ${feedEntries} where ${entriesOf(alerts.id)} and ${hearsSender()})`;
+
 /** A condition: the user has been in one of the alert's groups since it was sent there. `through` limits the entries. */
 export function reaches(db: Db, userId: UserId | SQLWrapper, alertId: SQLWrapper, through?: SQL): SQL {
   return exists(
@@ -57,7 +74,7 @@ export async function audienceOf(
     .select({ userId: memberships.userId })
     .from(feedEntries)
     .innerJoin(memberships, entryReachesMember)
-    .where(and(entriesOf(id), through))
+    .where(and(entriesOf(id), hearsSender(), through))
     .$dynamic();
   const reached = (
     firstReachedAt === undefined

@@ -34,13 +34,14 @@ export function closeAlertForGroup(
     if (alert.closures.some((closure) => closure.groupId === groupId)) return alert;
     if (alert.outcome) throw alertEnded();
 
+    // Listed first, since closing may cut the group off from the alert.
+    const userIds = await audienceOf(tx.db, alert, { through: eq(feedEntries.groupId, groupId) });
     await tx.db
       .insert(alertClosures)
       .values({ alertId, groupId, reason, closedBy: userId, closedAt: tx.now });
     await updateAlert(tx, alertId, {});
     await logAdminAction(tx, groupId, userId, "alert_closed");
 
-    const userIds = await audienceOf(tx.db, alert, { through: eq(feedEntries.groupId, groupId) });
     invalidate(
       tx,
       withSender(alert, userIds),

@@ -4,10 +4,11 @@ import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds, subSeconds } from "date-fns";
 import { takeSeq } from "#platform/db/sequence";
 import { feedEntries } from "#features/feed/tables";
-import { memberIdsOf } from "#features/groups/audience";
 import type { UserRow } from "#features/accounts/tables";
 import { emit, type Transaction } from "#platform/transaction";
+import { audienceOf } from "./audience";
 import { placeColumns } from "./door";
+import { heldFromNow, startHolding } from "./holding";
 import { notifyNeighbours } from "./notify";
 import { presentAlert, presentResponse } from "./present";
 import { type AlertRow, alerts } from "./tables";
@@ -26,20 +27,18 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
   const { db, now } = tx;
   const { id, drill, groupIds } = input;
   const seq = await takeSeq(db);
-  const audience = (await memberIdsOf(db, groupIds)).filter((userId) => userId !== sender.id);
+  const origin = { id, seq, drill, senderId: sender.id, createdAt: now };
+  const heldGroupIds = await addToGroups(tx, origin, groupIds, seq);
+  const audience = await audienceOf(db, origin);
   const row: AlertRow = {
     ...placeColumns(drill ? null : sender.home, input, now),
-    id,
-    seq,
-    drill,
-    senderId: sender.id,
+    ...origin,
     kind: input.kind,
     cannotTalk: input.cannotTalk ?? false,
     senderCall: input.senderCall ?? null,
     note: input.note ?? "",
     outcome: null,
     raisedAt: subSeconds(now, input.raisedSecondsAgo ?? 0),
-    createdAt: now,
     reopenedAt: null,
     repeatCount: 0,
     reopenedAfterEnd: false,
@@ -57,22 +56,32 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
     called112Count: 0,
   };
 
-  const alert = presentAlert({ row, senderName: sender.displayName, groupIds, helpers: [] });
+  const alert = presentAlert({ row, senderName: sender.displayName, groupIds, heldGroupIds, helpers: [] });
   emit(tx, [...audience, sender.id], "alert:new", alert);
 
   await db.insert(alerts).values(row);
-  await addToGroups(tx, row, groupIds, seq);
   await notifyNeighbours(tx, alert, seq, audience);
   return { ...alert, myResponse: presentResponse(null), closures: [], closedForMe: false };
 }
 
+/** Returns the groups in which it goes to the coordinators only. */
 export async function addToGroups(
-  { db }: Transaction,
-  row: AlertRow,
+  tx: Transaction,
+  row: Pick<AlertRow, "id" | "senderId" | "seq" | "drill" | "createdAt">,
   groupIds: GroupId[],
   audienceSeq: number,
-): Promise<void> {
-  const { id, senderId, seq, createdAt } = row;
+): Promise<GroupId[]> {
+  const { id, senderId, seq, drill, createdAt } = row;
   const entry = { itemId: id, type: "alert", authorId: senderId, seq, audienceSeq, createdAt } as const;
-  await db.insert(feedEntries).values(groupIds.map((groupId) => ({ ...entry, groupId })));
+  const entries = await tx.db
+    .insert(feedEntries)
+    .values(
+      groupIds.map((groupId) => ({
+        ...entry,
+        groupId,
+        heldSince: drill ? null : heldFromNow(tx, senderId, groupId),
+      })),
+    )
+    .returning();
+  return startHolding(tx, row, entries);
 }

@@ -6,6 +6,7 @@ import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction, type Transaction } from "#platform/transaction";
+import { markEnding } from "./helpers";
 import { notifyNeighbours } from "./notify";
 import { audienceOf, isActive, withSender } from "./audience";
 import { lockAlert, lockOwnAlert, updateAlert } from "./update";
@@ -15,9 +16,13 @@ import { type AlertRow, alerts } from "./tables";
 /** Call with the alert locked. One that has ended already keeps its first ending. */
 export async function endAlert(tx: Transaction, row: AlertRow, outcome: AlertOutcome): Promise<void> {
   if (row.outcome) return;
-  await updateAlert(tx, row.id, { outcome, resolvedAt: row.expiresAt < tx.now ? row.expiresAt : tx.now });
+  const ended = await updateAlert(tx, row.id, {
+    outcome,
+    resolvedAt: row.expiresAt < tx.now ? row.expiresAt : tx.now,
+  });
   const alert = await loadAlert(tx.db, row.id);
   emit(tx, withSender(row, await audienceOf(tx.db, row)), "alert:update", alert);
+  await markEnding(tx, ended);
   await notifyNeighbours(tx, alert);
 }
 

@@ -1,6 +1,6 @@
 import type { LastReach } from "@watch/shared/contracts/group-admin";
 import type { GroupId } from "@watch/shared/contracts/ids";
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { feedEntries } from "#features/feed/tables";
 import type { LastAlert } from "#features/groups/hooks";
@@ -19,7 +19,14 @@ export async function findLastAlert(
     .select({ id, senderId, drill, createdAt, audienceSeq: feedEntries.audienceSeq })
     .from(feedEntries)
     .innerJoin(alerts, eq(alerts.id, feedEntries.itemId))
-    .where(and(eq(feedEntries.groupId, groupId), eq(feedEntries.type, "alert"), only && eq(drill, true)))
+    .where(
+      and(
+        eq(feedEntries.groupId, groupId),
+        eq(feedEntries.type, "alert"),
+        isNull(feedEntries.heldSince),
+        only && eq(drill, true),
+      ),
+    )
     .orderBy(desc(feedEntries.seq))
     .limit(1);
   if (!alert) return undefined;

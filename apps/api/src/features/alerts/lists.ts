@@ -1,7 +1,8 @@
 import type { AlertListQuery, AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
-import { and, desc, eq, inArray, lt, not, type SQL, sql } from "drizzle-orm";
+import { subDays } from "date-fns";
+import { and, desc, eq, gt, inArray, isNotNull, lt, not, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Db } from "#platform/db/database";
 import { seqBefore, toPage } from "#platform/db/paging";
@@ -11,7 +12,7 @@ import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
 import { isActive, visibleTo } from "./audience";
 import { viewAlert, viewAlerts } from "./present";
-import { alerts } from "./tables";
+import { alertResponses, alerts } from "./tables";
 
 export async function pageOfAlerts(
   db: Db,
@@ -30,9 +31,30 @@ export async function pageOfAlerts(
   return { items: await viewAlerts(db, userId, alertIds), nextCursor };
 }
 
-export function listAlerts({ db }: Runtime, userId: UserId, query: AlertListQuery): Promise<Page<AlertView>> {
+function activeOrUnseenEnding(db: Db, userId: UserId, now: Date): SQL {
+  const { newsRevision, newsSeen } = alertResponses;
+  const endedLately = gt(alerts.resolvedAt, subDays(now, 1));
+  const ids = unionAll(
+    db.select({ id: alerts.id }).from(alerts).where(isActive),
+    db
+      .select({ id: alerts.id })
+      .from(alertResponses)
+      .innerJoin(alerts, eq(alerts.id, alertResponses.alertId))
+      .where(and(eq(alertResponses.userId, userId), isNotNull(newsRevision), not(newsSeen), endedLately)),
+  );
+  return sql`${alerts.id} = any(array(${ids}))`;
+}
+
+export function listAlerts(
+  { db, clock }: Runtime,
+  userId: UserId,
+  query: AlertListQuery,
+): Promise<Page<AlertView>> {
   // Few alerts are active at once, so start from those. For the others, start from the person's groups.
-  if (query.status === "active") return pageOfAlerts(db, userId, query, and(isActive, visibleTo(db, userId)));
+  if (query.status === "active") {
+    const wanted = query.unseenEndings ? activeOrUnseenEnding(db, userId, clock.now()) : isActive;
+    return pageOfAlerts(db, userId, query, and(wanted, visibleTo(db, userId)));
+  }
   const theirs = unionAll(
     db.select({ id: alerts.id }).from(alerts).where(eq(alerts.senderId, userId)),
     db

@@ -13,7 +13,7 @@ import { users } from "#features/accounts/tables";
 import { entriesOf, reaches, stillOpen, visibleTo } from "./audience";
 import { alertClosures, alertResponses, type AlertRow, alerts } from "./tables";
 
-export type StoredResponse = Omit<AlertResponse, "delivered">;
+type StoredResponse = typeof alertResponses.$inferSelect;
 
 export function presentResponse(stored: StoredResponse | null | undefined): AlertResponse {
   return {
@@ -21,6 +21,7 @@ export function presentResponse(stored: StoredResponse | null | undefined): Aler
     seen: stored?.seen ?? false,
     answer: stored?.answer ?? null,
     called112: stored?.called112 ?? false,
+    ...(stored?.newsRevision && { news: { revision: stored.newsRevision, seen: stored.newsSeen } }),
   };
 }
 
@@ -28,6 +29,7 @@ interface AlertDetails {
   row: AlertRow;
   senderName: string | null;
   groupIds: GroupId[];
+  heldGroupIds?: GroupId[];
   anotherIsActive?: boolean;
   helpers: Omit<Responder, "delivered">[];
 }
@@ -36,6 +38,7 @@ export function presentAlert({
   row,
   senderName,
   groupIds,
+  heldGroupIds = [],
   anotherIsActive = false,
   helpers,
 }: AlertDetails): Alert {
@@ -44,6 +47,7 @@ export function presentAlert({
     senderId: row.senderId,
     senderName: shownName(senderName),
     groupIds,
+    heldGroupIds,
     kind: row.kind,
     drill: row.drill,
     lat: row.lat,
@@ -63,6 +67,9 @@ export function presentAlert({
     raisedAt: row.raisedAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
     reopenedAt: row.reopenedAt?.toISOString() ?? null,
+    repeatCount: row.repeatCount,
+    reopenedAfterEnd: row.reopenedAfterEnd,
+    lastChange: row.changed && row.changedAt && { what: row.changed, at: row.changedAt.toISOString() },
     resolvedAt: row.resolvedAt?.toISOString() ?? null,
     revision: row.revision,
     reach: {
@@ -71,6 +78,7 @@ export function presentAlert({
       seen: row.seenCount,
       coming: row.comingCount,
     },
+    cannotHelpCount: row.cannotHelpCount,
     called112Count: row.called112Count,
     helpers: helpers.map((helper) => ({
       ...helper,
@@ -91,6 +99,9 @@ const detailColumns = {
   groupIds: sql<GroupId[]>`array(
     select ${feedEntries.groupId} from ${feedEntries} where ${entriesOf(alerts.id)}
     order by ${feedEntries.audienceSeq}, ${feedEntries.groupId})::text[]`,
+  heldGroupIds: sql<GroupId[]>`array(
+    select ${feedEntries.groupId} from ${feedEntries}
+    where ${entriesOf(alerts.id)} and ${feedEntries.heldSince} is not null)::text[]`,
   anotherIsActive: sql<boolean>`${alerts.outcome} is not null and exists (
     select from ${alerts} other
     where other.sender_id = ${alerts.senderId} and other.outcome is null and not other.drill

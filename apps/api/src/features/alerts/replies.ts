@@ -2,7 +2,7 @@ import type { AlertReply, NewAlertReply } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, lt } from "drizzle-orm";
+import { and, desc, eq, lt, or, sql } from "drizzle-orm";
 import { mapPage, seqBefore, toPage } from "#platform/db/paging";
 import { nextSeq } from "#platform/db/sequence";
 import { onlyRow } from "#platform/db/rows";
@@ -13,8 +13,9 @@ import { newId } from "#platform/ids";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction } from "#platform/transaction";
-import { audienceOf, withSender } from "./audience";
-import { alertEnded, lockAlert } from "./update";
+import { audienceOf, hearsSender, reaches, withSender } from "./audience";
+import { notifyOfSendersReply } from "./helpers";
+import { alertEnded, lockAlert, refuseCutOff } from "./update";
 import { viewAlert } from "./present";
 import { alertReplies } from "./tables";
 
@@ -38,12 +39,17 @@ export async function listReplies(
   alertId: AlertId,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AlertReply>> {
-  await viewAlert(db, userId, alertId);
+  const { senderId } = await viewAlert(db, userId, alertId);
+  const isNotCutOff = or(
+    sql`${alertReplies.authorId} is distinct from ${senderId}`,
+    eq(alertReplies.authorId, userId),
+    reaches(db, userId, alertReplies.alertId, hearsSender(alertReplies.createdAt)),
+  );
   const rows = await db
     .select({ reply: alertReplies, authorName: users.displayName })
     .from(alertReplies)
     .leftJoin(users, eq(users.id, alertReplies.authorId))
-    .where(and(eq(alertReplies.alertId, alertId), lt(alertReplies.seq, seqBefore(cursor))))
+    .where(and(eq(alertReplies.alertId, alertId), isNotCutOff, lt(alertReplies.seq, seqBefore(cursor))))
     .orderBy(desc(alertReplies.seq))
     .limit(limit + 1);
   return mapPage(
@@ -73,6 +79,8 @@ export function replyToAlert(
       read: () => tx.db.select().from(alertReplies).where(eq(alertReplies.id, id)).then(presentOnly),
       create: async () => {
         if (alert.outcome) throw alertEnded();
+        const isSender = userId === alert.senderId;
+        if (isSender) await refuseCutOff(tx, alertId);
         await consumeRateLimit(tx, "alertRepliesPerPerson", userId);
         const reply = await tx.db
           .insert(alertReplies)
@@ -80,6 +88,7 @@ export function replyToAlert(
           .returning()
           .then(presentOnly);
         emit(tx, withSender(alert, await audienceOf(tx.db, alert)), "alert:reply", reply);
+        if (isSender && !alert.drill) await notifyOfSendersReply(tx, alert);
         return reply;
       },
     });

@@ -72,6 +72,7 @@ async function store(tx: Transaction, row: AlertRow, changes: ResponseChange[]):
     deliveredCount: row.deliveredCount + increase(({ delivered }) => delivered),
     seenCount: row.seenCount + increase(({ seen }) => seen),
     comingCount: row.comingCount + increase(({ answer }) => answer === "coming"),
+    cannotHelpCount: row.cannotHelpCount + increase(({ answer }) => answer === "cannot_help"),
     called112Count: row.called112Count + increase(({ called112 }) => called112),
   });
 }

@@ -1,11 +1,14 @@
 import { alertApi } from "@watch/shared/contracts/alerts";
 import { type Route, route } from "#platform/http/route";
-import { changeAlert, reopenAlert } from "./change";
+import { changeAlert } from "./change";
 import { closeAlertForGroup } from "./closures";
 import { holdDrill, listDrills } from "./drills";
 import { resolveAlert, withdrawAlert } from "./ending";
+import { seeNews } from "./helpers";
+import { passAlertOn } from "./holding";
 import { openAlertLink } from "./link-access";
 import { listAlerts, readAlert } from "./lists";
+import { reopenAlert } from "./reopen";
 import { listReplies, replyToAlert } from "./replies";
 import { listResponders } from "./responders";
 import { respond, retractAnswer } from "./responses";
@@ -30,6 +33,9 @@ export const alertRoutes: Route[] = [
   route(alertApi.takeBack, ({ runtime, userId, params, query }) =>
     retractAnswer(runtime, userId, params.id, query.status),
   ),
+  route(alertApi.seeNews, ({ runtime, userId, params, body }) =>
+    seeNews(runtime, userId, params.id, body.revision),
+  ),
   route(alertApi.responders, ({ runtime, userId, params, query }) =>
     listResponders(runtime, userId, params.id, query),
   ),
@@ -41,6 +47,9 @@ export const alertRoutes: Route[] = [
   ),
   route(alertApi.close, ({ runtime, userId, params, body }) =>
     closeAlertForGroup(runtime, userId, params.id, body),
+  ),
+  route(alertApi.passOn, ({ runtime, userId, params, body }) =>
+    passAlertOn(runtime, userId, params.id, body.groupId),
   ),
   route(alertApi.drills, ({ runtime, userId, params, query }) =>
     listDrills(runtime, userId, params.id, query),

@@ -2,7 +2,7 @@ import type { AddressedAlert, AlertView, NewAlert } from "@watch/shared/contract
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { mayDo } from "@watch/shared/rules/group-access";
-import { differenceInMilliseconds } from "date-fns";
+import { waitLeftMs } from "@watch/shared/rules/waiting";
 import { and, desc, eq, inArray, not } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import { refuseIdInFeeds } from "#features/feed/entries";
@@ -41,7 +41,7 @@ async function refuseTooSoon({ db, now }: Transaction, userId: UserId): Promise<
     .orderBy(desc(alerts.seq))
     .limit(1);
   if (!latest) return;
-  const waitMs = alertTiming.betweenAlertsMs - differenceInMilliseconds(now, latest.createdAt);
+  const waitMs = waitLeftMs(latest.createdAt, alertTiming.betweenAlertsMs, now);
   if (waitMs <= 0) return;
   throw tooManyRequests(
     "alert_too_soon",

@@ -1,9 +1,10 @@
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
-import { eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { onlyRow } from "#platform/db/rows";
 import { conflict, missing, forbidden, type HttpError } from "#platform/errors";
 import type { Transaction } from "#platform/transaction";
+import { isHeard } from "./audience";
 import { type AlertRow, alerts } from "./tables";
 
 /** Lock it after the user and any groups. */
@@ -18,6 +19,15 @@ export async function lockOwnAlert(tx: Transaction, userId: UserId, alertId: Ale
   if (row.senderId !== userId)
     throw forbidden("not_sender", "Only the person who sent this alert can do that.");
   return row;
+}
+
+/** Throws if every group has both closed the alert and lost its sender. They can still end it. */
+export async function refuseCutOff({ db }: Transaction, alertId: AlertId): Promise<void> {
+  if ((await db.$count(alerts, and(eq(alerts.id, alertId), isHeard))) > 0) return;
+  throw forbidden(
+    "cut_off",
+    "Nobody was told: a coordinator has closed this alert, and you are no longer in the group. Call 112 if you need help.",
+  );
 }
 
 /** Every change increments the revision, so that an app can tell which of two copies is the newer. */

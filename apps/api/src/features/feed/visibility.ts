@@ -1,4 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
+import { isCoordinator } from "#features/groups/audience";
 import { memberships } from "#features/groups/tables";
 import { alertNotBlocked } from "#features/blocks/conditions";
 import { feedEntries } from "./tables";
@@ -6,4 +7,5 @@ import { feedEntries } from "./tables";
 /** Joins feed entries to the memberships that may see them. */
 export const entryReachesMember: SQL = sql`${memberships.groupId} = ${feedEntries.groupId}
   and (${feedEntries.audienceSeq} is null or ${memberships.joinedSeq} < ${feedEntries.audienceSeq})
+  and (${feedEntries.heldSince} is null or ${isCoordinator} or ${memberships.userId} = ${feedEntries.authorId})
   and ${alertNotBlocked(feedEntries.authorId, memberships.userId, sql`${feedEntries.type} = 'alert'`)}`;

@@ -27,6 +27,8 @@ export interface GroupHooks {
   afterRemoval(tx: Transaction, groupId: GroupId, userId: UserId): Promise<void>;
   /** The person has joined or left a group, in whatever way. */
   groupsChanged(tx: Transaction, userId: UserId): Promise<void>;
+  /** They are out of one or more groups, for whatever reason. */
+  afterLeaving(tx: Transaction, userId: UserId, groupIds: GroupId[]): Promise<void>;
   /** Looks up a code that is no group's own. */
   resolvePersonalCode(tx: Transaction, code: string, userId: UserId): Promise<Admission | undefined>;
   countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number>;

@@ -12,6 +12,7 @@ import { takeSeq } from "#platform/db/sequence";
 import { conflict, notFound, type HttpError } from "#platform/errors";
 import { users } from "#features/accounts/tables";
 import { invalidate, type Transaction } from "#platform/transaction";
+import { alertsWereHeld } from "./alerts-to-coordinators";
 import { isCoordinator, invalidateForCoordinators } from "./audience";
 import { labelWithKeys, nameKeys } from "./roster-keys";
 import {
@@ -80,6 +81,7 @@ export async function addMembership(
     ...labelWithKeys(addressLabel),
     sectionId,
     pausedUntil: pause?.pausedUntil,
+    alertsToCoordinators: alertsWereHeld(group.id, userId),
     joinedAt: tx.now,
     joinedSeq: seq,
   });
@@ -107,6 +109,7 @@ export async function deleteMemberships(tx: Transaction, groupIds: GroupId[], us
   invalidate(tx, [userId], pathOf(groupApi.list), ...groupIds.map((id) => pathsUnder(groupApi.read, { id })));
   for (const groupId of groupIds) await invalidateForCoordinators(tx, groupId);
   await tx.runtime.hooks.groups.groupsChanged(tx, userId);
+  await tx.runtime.hooks.groups.afterLeaving(tx, userId, groupIds);
 }
 
 export function lastCoordinator(groupIds: GroupId[]): HttpError {

@@ -14,6 +14,7 @@ import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
+import { setAlertsToCoordinators } from "./alerts-to-coordinators";
 import { aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { leave } from "./leaving";
@@ -48,10 +49,11 @@ async function setRole(
 
 /** Promoting someone and stepping down count as handing over, so they work in an archived group. */
 function actionNeeded(
-  { role, pausedUntil, addressLabel, sectionId }: MemberChange,
+  { role, pausedUntil, addressLabel, sectionId, alertsToCoordinators }: MemberChange,
   isSelf: boolean,
 ): GroupAction {
-  if (pausedUntil !== undefined || sectionId !== undefined) return "administer";
+  if (pausedUntil !== undefined || sectionId !== undefined || alertsToCoordinators !== undefined)
+    return "administer";
   if (role === undefined) return isSelf ? "editOwnMembership" : "administer";
   return addressLabel === undefined && (isSelf || role === "coordinator") ? "handOver" : "administer";
 }
@@ -71,12 +73,15 @@ export function changeMember(
       role = subject.role,
       addressLabel: typed = subject.addressLabel,
       sectionId = subject.sectionId,
+      alertsToCoordinators = subject.alertsToCoordinators,
     } = change;
     const addressLabel = typed || null;
     await setRole(tx, group, actorId, subject, role);
     const pausedUntil = await setPause(tx, group, actorId, { ...subject, role }, change.pausedUntil);
     if (sectionId !== subject.sectionId)
       await putInSection(tx, groupId, actorId, { sectionId, userIds: [userId] });
+    if (alertsToCoordinators !== subject.alertsToCoordinators)
+      await setAlertsToCoordinators(tx, group, actorId, userId, alertsToCoordinators);
     if (addressLabel !== subject.addressLabel) {
       await tx.db.update(memberships).set(labelWithKeys(addressLabel)).where(membershipOf(groupId, userId));
       invalidate(tx, [userId], pathOf(groupApi.list), pathOf(groupApi.read, { id: groupId }));
@@ -98,6 +103,7 @@ export function changeMember(
       role,
       addressLabel,
       sectionId,
+      alertsToCoordinators,
       joinedAt,
     };
   });

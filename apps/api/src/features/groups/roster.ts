@@ -58,6 +58,7 @@ async function pageMembers(
       role,
       addressLabel,
       sectionId,
+      alertsToCoordinators: memberships.alertsToCoordinators,
       joinedAt,
       pausedUntil: memberships.pausedUntil,
       lastReach,

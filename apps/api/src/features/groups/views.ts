@@ -44,6 +44,7 @@ function presentGroup({ group, membership, noticeAuthorName, ...counts }: Select
     role,
     addressLabel,
     pausedUntil: membership.pausedUntil?.toISOString() ?? null,
+    alertsToCoordinators: membership.alertsToCoordinators,
     unread: counts.unread,
     pin:
       pinnedNoticeId && pinnedAt

@@ -32,9 +32,9 @@ export function shouldBeTold(
     inArray(kind, groupBusiness),
     alertNotBlocked(authorId, userId, sql`starts_with(${kind}, 'alert_')`),
   );
-  return sql`${passesBlocks} and case ${kind}
-    when 'alert_active' then ${alerts.isOpenFor(db, userId, subjectId)}
-    when 'alert_ended' then ${alerts.reaches(db, userId, subjectId)}
+  return sql`${passesBlocks} and case
+    when ${kind} in ('alert_active', 'alert_changed', 'alert_reply') then ${alerts.isOpenFor(db, userId, subjectId)}
+    when ${kind} = 'alert_ended' then ${alerts.reaches(db, userId, subjectId)}
     else cardinality(${groupIds}) = 0 or ${groups.isMemberSince(userId, groupIds, audienceSeq)} end`;
 }
 
@@ -75,6 +75,10 @@ export async function upToDate<Data extends AuthoredData>(
   source: Source,
   data: Data,
 ): Promise<Data | undefined> {
+  if (data.kind === "alert_changed" || data.kind === "alert_reply") {
+    const { kind } = await source.hooks.notifications.alerts.describe(source.db, data.params.alertId);
+    return kind === "alert_active" ? data : undefined;
+  }
   const current = await upToDateWithDoor(source, data);
   delete current?.whereabouts;
   return current;

@@ -76,7 +76,7 @@ export const alertMessages = pgTable(
       .references(() => users.id, { onDelete: "cascade" }),
     channel: text().$type<"mail" | "sms">().notNull(),
     /** Why a message is still to go. Its words are read from the alert when it does. */
-    owed: text().$type<"call" | "change" | "ending">(),
+    owed: text().$type<"call" | "reply" | "place" | "kind" | "ending">(),
     /** The sequence number of the latest notification that set `owed`. */
     seq: seq().notNull(),
     sent: boolean().notNull().default(false),

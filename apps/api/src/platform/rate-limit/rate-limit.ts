@@ -1,6 +1,7 @@
 import { rates } from "@watch/shared/limits";
+import { CLOCK_SLACK_MS } from "@watch/shared/rules/waiting";
 import { addMilliseconds, differenceInMilliseconds, formatDistanceStrict } from "date-fns";
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, eq, gt, lte, or, sql } from "drizzle-orm";
 import { onlyRow } from "#platform/db/rows";
 import { tooManyRequests } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
@@ -20,7 +21,8 @@ export async function consumeRateLimit(
   cost: number = 1,
 ): Promise<void> {
   const { most, perMs } = rates[rate];
-  const hasEnded = lte(rateWindows.endsAt, now);
+  const clockWasSetBack = gt(rateWindows.endsAt, addMilliseconds(now, perMs + CLOCK_SLACK_MS));
+  const hasEnded = or(lte(rateWindows.endsAt, now), clockWasSetBack);
   const { spent, endsAt } = await db
     .insert(rateWindows)
     .values({ rate, holder, spent: cost, endsAt: addMilliseconds(now, perMs) })

@@ -1,3 +1,4 @@
+import type { ChangedPart } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds, subMinutes } from "date-fns";
@@ -32,11 +33,11 @@ const AWAKE_MINUTES = 15;
 const giveUpAfterMs = alertTiming.endsByItselfAfterMs;
 const recipient = sql`recipient.id`;
 
-/** Returns those who were not owed it for this occasion already. */
+/** Returns those who were not owed it for this occasion already. A change that is still owed outranks lesser news. */
 async function owe(
   { db }: Transaction,
   medium: Medium,
-  { alertId, seq, owed }: Occasion & { owed: "call" | "change" },
+  { alertId, seq, owed }: Occasion & { owed: "call" | "reply" | ChangedPart },
   userIds: UserId[],
   only: SQL = sql`true`,
 ): Promise<UserId[]> {
@@ -44,7 +45,9 @@ async function owe(
     insert into ${alertMessages} (alert_id, user_id, channel, owed, seq)
     select ${alertId}, recipient.id, ${medium.name}, ${owed}, ${seq} from unnest(${uuidArray(userIds)}) recipient(id)
     where ${medium.addressOf(recipient)} is not null and ${only}
-    on conflict (alert_id, user_id, channel) do update set owed = excluded.owed, seq = excluded.seq
+    on conflict (alert_id, user_id, channel) do update set seq = excluded.seq,
+      owed = case when alert_messages.owed in ('kind', 'place') and excluded.owed in ('place', 'reply')
+        then alert_messages.owed else excluded.owed end
       where alert_messages.seq < excluded.seq
     returning user_id as id`);
   return rows.map(({ id }) => id);
@@ -174,6 +177,12 @@ export function messageChannel(medium: Medium): Channel {
           priority: priorityOf(notification),
         }));
         await enqueueEach(tx, followUp, entries);
+      }
+      // A text rings a silenced phone, which a reply must not.
+      if (kind === "alert_changed" || (kind === "alert_reply" && !medium.isLoud)) {
+        const owed = kind === "alert_changed" ? params.what : "reply";
+        const userIds = await owe(tx, medium, { alertId: params.alertId, seq, owed }, recipientIds);
+        await queueMessages(tx, params.alertId, userIds);
       }
       if (kind === "alert_ended" || kind === "alert_closed") {
         const userIds = await oweEnding(tx, medium, { alertId: params.alertId, seq }, recipientIds);

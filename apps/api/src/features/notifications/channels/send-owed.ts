@@ -64,6 +64,12 @@ const describeAlert = perRuntime(({ db, hooks }) =>
   }),
 );
 
+function newsOf(owed: Row["owed"], call: NotificationData<"alert_active">): NotificationData {
+  if (owed === "kind" || owed === "place")
+    return { kind: "alert_changed", params: { ...call.params, what: owed } };
+  return owed === "reply" ? { kind: "alert_reply", params: call.params } : call;
+}
+
 /** Nothing, if it is no longer true, no longer for them, or about an alert that they never heard of. */
 async function whatToSay(runtime: Runtime, row: Row): Promise<Omit<AlertItem, "link"> | undefined> {
   if (!row.mayHearEnding || row.address === null) return undefined;
@@ -79,7 +85,7 @@ async function whatToSay(runtime: Runtime, row: Row): Promise<Omit<AlertItem, "l
   // If it has ended, the notification of that is on its way, and will make the ending owed.
   if (!isActive || !row.mayBeCalled || (row.owed === "call" && row.hasSeen)) return undefined;
   return {
-    notification: current,
+    notification: newsOf(row.owed, current),
     place: whereabouts.awayFromHome ? "Not at home" : (whereabouts.door ?? undefined),
   };
 }

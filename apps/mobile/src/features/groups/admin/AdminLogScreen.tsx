@@ -52,6 +52,9 @@ const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
   chat_opened: () => "let everyone write in the chat",
   drill_held: () => "held a drill",
   alert_closed: () => "closed an alert",
+  alert_passed_on: () => "passed an alert on to everyone",
+  alerts_held: (subject) => `made ${subject}'s alerts go to coordinators only`,
+  alerts_freed: (subject) => `let ${subject}'s alerts go to everyone again`,
 };
 
 const unnamedActors: Partial<Record<AdminAction, string>> = {
