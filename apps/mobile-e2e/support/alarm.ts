@@ -1,12 +1,16 @@
 import { expect, type Page } from "@playwright/test";
 
-/** Notes every sound that the page starts. */
+/** Notes every sound that the page starts, but for the silence that arms the siren. */
 export function listenForSounds(page: Page): Promise<unknown> {
   return page.addInitScript(`{
     window.sounds = [];
     const { play, pause } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () { sounds.push(this); return play.call(this); };
-    HTMLMediaElement.prototype.pause = function () { this.stopped = true; pause.call(this); };
+    HTMLMediaElement.prototype.play = function () {
+      if (this.sound) this.sound.stopped = true;
+      if (!this.src.startsWith("data:")) sounds.push((this.sound = { src: this.src }));
+      return play.call(this);
+    };
+    HTMLMediaElement.prototype.pause = function () { if (this.sound) this.sound.stopped = true; pause.call(this); };
   }`);
 }
 

@@ -98,6 +98,8 @@ const settingsAndAlerts = {
   NotificationSettings: [["/settings/notifications", "Alarms"]],
   AlertReach: [["/settings/alert-reach", "Set up ntfy"]],
   BlockedPeople: [["/settings/blocked", "Nobody is blocked", ["Block someone", longName]]],
+  NightWatch: [["/night-watch", "End Night watch"]],
+  Install: [["/settings/install", "In Chrome or Edge"]],
   DeleteAccount: [["/settings/delete-account", "What stays", ["Delete my account", "to confirm"]]],
   // The tests of an emergency inspect each of its other states.
   Alert: [["/alerts/:theirs", "Nobody replied"]],

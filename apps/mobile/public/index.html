@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#111827" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icons/apple.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

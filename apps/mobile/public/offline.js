@@ -38,3 +38,18 @@ self.addEventListener("fetch", (event) => {
   // If the browser's storage fails, the file still comes from the server.
   if (finding) event.respondWith(finding.catch(() => {}).then((kept) => kept ?? fetch(event.request)));
 });
+
+/** An open app is told what to show, since loading it again would disarm its sound. */
+async function openTarget(target) {
+  const app = (await self.clients.matchAll({ includeUncontrolled: true })).find(
+    ({ url, frameType }) => frameType !== "nested" && url.startsWith(self.registration.scope),
+  );
+  if (!app) return self.clients.openWindow(`/app${target.path}`);
+  app.postMessage(target, []);
+  return app.focus();
+}
+
+self.addEventListener("notificationclick", (event) => {
+  event.notification.close();
+  event.waitUntil(openTarget(event.notification.data));
+});

@@ -1,8 +1,9 @@
-// Draws the app's icons into assets/. Run it after changing the drawing: node scripts/draw-icons.mjs
+// Draws the app's icons into assets/ and public/icons/. Run it after changing the drawing: node scripts/draw-icons.mjs
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 
 const NIGHT = "#111827";
+const EMERGENCY = "#b91c1c";
 const LAMP = "#fbbf24";
 
 /** Three houses at night, one with its window lit. `scale` leaves the margin that each use needs. */
@@ -20,18 +21,25 @@ function houses({ scale, ground, corner = 0, walls = "#ffffff", neighbours = "#5
 }
 
 const oneColour = { neighbours: "#ffffff", lamp: "#ffffff" };
+const rounded = { scale: 0.8, ground: NIGHT, corner: 22 };
 const pictures = {
-  "icon.png": [1024, { scale: 0.74, ground: NIGHT }],
-  "icon-foreground.png": [1024, { scale: 0.52 }],
-  "icon-monochrome.png": [1024, { scale: 0.52, ...oneColour }],
-  "notification.png": [96, { scale: 0.95, ...oneColour }],
-  "splash.png": [512, { scale: 0.8 }],
-  "favicon.png": [192, { scale: 0.8, ground: NIGHT, corner: 22 }],
+  "assets/icon.png": [1024, { scale: 0.74, ground: NIGHT }],
+  "assets/icon-foreground.png": [1024, { scale: 0.52 }],
+  "assets/icon-monochrome.png": [1024, { scale: 0.52, ...oneColour }],
+  "assets/notification.png": [96, { scale: 0.95, ...oneColour }],
+  "assets/splash.png": [512, { scale: 0.8 }],
+  "assets/favicon.png": [192, rounded],
+  "public/icons/192.png": [192, rounded],
+  "public/icons/512.png": [512, rounded],
+  "public/icons/maskable.png": [512, { scale: 0.62, ground: NIGHT }],
+  "public/icons/apple.png": [180, { scale: 0.74, ground: NIGHT }],
+  "public/icons/badge.png": [96, { scale: 0.95, ...oneColour }],
+  "public/icons/emergency.png": [192, { scale: 0.68, ground: EMERGENCY, corner: 50, ...oneColour }],
 };
 
 for (const [name, [size, drawing]] of Object.entries(pictures)) {
   await sharp(Buffer.from(houses(drawing)), { density: (72 * size) / 100 })
     .resize(size)
     .png({ palette: true })
-    .toFile(fileURLToPath(new URL(`../assets/${name}`, import.meta.url)));
+    .toFile(fileURLToPath(new URL(`../${name}`, import.meta.url)));
 }

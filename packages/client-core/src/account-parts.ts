@@ -3,6 +3,7 @@ import { confirmDeliveries } from "./features/alerts/responses";
 import { followChats } from "./features/chat/live";
 import { senderOf } from "./features/emergency/account-sender";
 import { flowOf } from "./features/emergency/flow";
+import { recoverInterruptedAlert } from "./features/emergency/interrupted";
 import { followConnection } from "./platform/query/connection";
 import { followAlarms } from "./features/alarms/live";
 import { followAlertsInFeeds } from "./features/alerts/feed-items";
@@ -20,6 +21,7 @@ export const accountParts: AccountPart[] = [
   forgetLostGroups,
   senderOf,
   flowOf,
+  recoverInterruptedAlert,
   confirmDeliveries,
   followAlerts,
   followNotifications,

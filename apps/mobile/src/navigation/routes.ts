@@ -41,6 +41,8 @@ export type RouteParams = {
   Notifications: undefined;
   NotificationSettings: undefined;
   AlertReach: undefined;
+  NightWatch: undefined;
+  Install: undefined;
 
   CreateGroup: undefined;
   Join: { code?: string } | undefined;

@@ -1,12 +1,15 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { AccountContext, useSessionState } from "@watch/client-core/platform/session/hooks";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { clearAddressBar } from "@/device/sharing/links";
 import { AvatarPhotoContext } from "@/ui/Avatar";
 import { drawServerPhoto } from "@/widgets/uploads/ServerPhoto";
 
 /** Remounts its children when the account changes, so that no screen outlives its account. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
   const { account } = useSessionState();
+  // However a session ends, whoever signs in next starts on Home.
+  useEffect(() => (account ? clearAddressBar : undefined), [account]);
   if (!account) return children;
 
   return (

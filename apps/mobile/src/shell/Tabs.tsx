@@ -21,6 +21,7 @@ import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
 import { NewBuildLoader } from "./NewBuildLoader";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
+import { SoundStrip } from "./SoundStrip";
 import { TabsHeader } from "./TabsHeader";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -95,6 +96,7 @@ function underHeader({ state, children }: { state: NavigationState; children: Re
     <Stack gap="none" grow>
       <TabsHeader title={state.index === 0 ? APP_NAME : state.routeNames[state.index]} />
       <ConnectionStrip />
+      <SoundStrip />
       <NewBuildLoader tabIndex={state.index} />
       {children}
     </Stack>

@@ -8,8 +8,10 @@ import { screens as checklists } from "@/features/checklists/screens";
 import { screens as complaints } from "@/features/complaints/screens";
 import { screens as emergency } from "@/features/emergency/screens";
 import { screens as groups } from "@/features/groups/screens";
+import { screens as install } from "@/features/install/screens";
 import { screens as invitations } from "@/features/invitations/screens";
 import { screens as map } from "@/features/map/screens";
+import { screens as nightWatch } from "@/features/night-watch/screens";
 import { screens as notifications } from "@/features/notifications/screens";
 import { screens as reports } from "@/features/reports/screens";
 import type { FeatureScreens } from "@/navigation/routes";
@@ -19,6 +21,8 @@ export const features: FeatureScreens[] = [
   emergency,
   alerts,
   notifications,
+  nightWatch,
+  install,
   groups,
   invitations,
   reports,

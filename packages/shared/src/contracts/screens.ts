@@ -20,6 +20,8 @@ export const stackAddresses = {
   DeleteAccount: "settings/delete-account",
   NotificationSettings: "settings/notifications",
   AlertReach: "settings/alert-reach",
+  NightWatch: "night-watch",
+  Install: "settings/install",
   Notifications: "notices",
 
   Emergency: "emergency",

@@ -28,6 +28,8 @@ const light = {
   warningText: "#000000",
   avatarFill: "#e5e7eb",
   scrim: "#00000080",
+  /** The page of Night watch. */
+  night: "#000000",
 };
 
 export type Colours = typeof light;
@@ -61,6 +63,7 @@ const dark: Colours = {
   warningText: "#000000",
   avatarFill: "#374151",
   scrim: "#000000b3",
+  night: "#000000",
 };
 
 export const palettes = { light, dark };

@@ -12,6 +12,7 @@ const securityHeaders = secureHeaders({
     scriptSrc: ["'self'", (http) => (http.req.path === "/docs" ? "'unsafe-inline'" : "")],
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", "data:", "blob:"],
+    mediaSrc: ["'self'", "data:"],
     connectSrc: ["'self'", "data:", "blob:"],
     objectSrc: ["'none'"],
     baseUri: ["'none'"],

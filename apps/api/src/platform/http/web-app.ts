@@ -7,10 +7,13 @@ import type { HttpEnv } from "./route";
 
 const hashedFile = /^\/app\/(_expo\/static|assets)\//;
 
+/** Both reach outside their default scope, /app/. Home's address is /app. */
+const workerScopes: Record<string, string> = { "/app/offline.js": "/app", "/app/bare-address.js": "/" };
+
 function cachingOf(path: string): string {
   if (hashedFile.test(path)) return "public, max-age=31536000, immutable";
-  // A browser asks for the icon again at every change of screen.
-  return path === "/app/favicon.ico" ? "public, max-age=604800" : "no-cache";
+  // A browser asks for the icons again at every change of screen.
+  return /^\/app\/(favicon\.ico|icons\/)/.test(path) ? "public, max-age=604800" : "no-cache";
 }
 
 export function mountWebApp(app: Hono<HttpEnv>): void {
@@ -23,8 +26,8 @@ export function mountWebApp(app: Hono<HttpEnv>): void {
     async (http, next) => {
       await next();
       http.header("cache-control", http.res.ok ? cachingOf(http.req.path) : "no-cache");
-      // Home's address is /app, which is outside the default scope (/app/) of this service worker.
-      if (http.req.path === "/app/offline.js") http.header("service-worker-allowed", "/app");
+      const scope = workerScopes[http.req.path];
+      if (scope) http.header("service-worker-allowed", scope);
     },
     serveStatic({
       root: bundledFiles.webApp,

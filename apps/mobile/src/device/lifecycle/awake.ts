@@ -2,9 +2,11 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { randomId } from "../random-id";
 
 /** Stops the screen from locking by itself, which would halt the app's timers and sound, until the returned function is called. */
-export function keepAwake(): () => void {
+export function keepAwake(onChange: (held: boolean) => void = () => {}): () => void {
   const tag = randomId();
-  // A browser may refuse.
-  const kept = activateKeepAwakeAsync(tag).catch(() => {});
+  const kept = activateKeepAwakeAsync(tag).then(
+    () => onChange(true),
+    () => onChange(false),
+  );
   return () => void kept.then(() => deactivateKeepAwake(tag)).catch(() => {});
 }

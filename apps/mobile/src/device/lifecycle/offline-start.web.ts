@@ -11,6 +11,7 @@ export function prepareOfflineStart(): void {
   serviceWorker.register(`${WEB_APP_ROOT}/offline.js`, { scope: WEB_APP_ROOT }).catch(() => {});
   void serviceWorker.ready.then((registration) => {
     workers = { registration, running: controller ?? registration.active };
+    serviceWorker.register(`${WEB_APP_ROOT}/bare-address.js`, { scope: "/" }).catch(() => {});
   });
 }
 

@@ -2,8 +2,9 @@ import { isBlankFix } from "@watch/shared/rules/alert-position";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 import { subscribeToFixes } from "./location-fixes";
+import { type LocationPermission, withRemembered } from "./remembered-permission";
 
-export type LocationPermission = "granted" | "denied" | "undecided";
+export type { LocationPermission };
 
 export type Fix = {
   lat: number;
@@ -32,19 +33,23 @@ function toPermission({ status }: Location.LocationPermissionResponse): Location
 
 /** Never shows a dialog. */
 export function locationPermission(): Promise<LocationPermission> {
-  return Location.getForegroundPermissionsAsync().then(
-    // Android also says "denied" once "Only this time" has run out, or after months without use.
-    (result) =>
-      Platform.OS === "android" && result.status === Location.PermissionStatus.DENIED && result.canAskAgain
-        ? "undecided"
-        : toPermission(result),
-    () => "undecided",
-  );
+  return Location.getForegroundPermissionsAsync()
+    .then(
+      // Android also says "denied" once "Only this time" has run out, or after months without use.
+      (result) =>
+        Platform.OS === "android" && result.status === Location.PermissionStatus.DENIED && result.canAskAgain
+          ? "undecided"
+          : toPermission(result),
+      () => "undecided" as const,
+    )
+    .then(withRemembered);
 }
 
 /** May show the system's dialog, and stays pending until the person chooses. */
 export function requestLocationPermission(): Promise<LocationPermission> {
-  return Location.requestForegroundPermissionsAsync().then(toPermission, () => "denied");
+  return Location.requestForegroundPermissionsAsync()
+    .then(toPermission, () => "denied" as const)
+    .then(withRemembered);
 }
 
 /** The phone's latest fix, which may be hours old: look at `ageMs`. */

@@ -1,6 +1,10 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { Platform, Vibration } from "react-native";
+import { create } from "zustand";
 import { type SirenSound, sirenSounds, sirenVibration, sirenVibrationMs } from "./siren-sounds";
+
+/** Only a browser needs a tap before it may play. */
+export const useSoundArmed = create<boolean | undefined>(() => true);
 
 function vibrate(forMs: number): void {
   // iOS fixes the length of a vibration, and reads a pattern as the pauses alone.

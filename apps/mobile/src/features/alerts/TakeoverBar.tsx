@@ -3,11 +3,13 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { StatusBar } from "expo-status-bar";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Volume2 from "lucide-react-native/icons/volume-2";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSoundArmed } from "@/device/media/siren";
 import { space } from "@/theme/scales";
 import { useColours } from "@/theme/theme";
 import { type Glyph, Icon } from "@/ui/Icon";
@@ -41,6 +43,7 @@ type TakeoverBarProps = { front: AlertView; behind: AlertView[]; ringing: boolea
 export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): ReactNode {
   const takeover = takeoverOf(useAccount());
   const { top, left, right } = useSafeAreaInsets();
+  const soundIsOff = useSoundArmed() === false;
   const { header } = useColours();
   // The last alert comes to the front, so repeated taps cycle through them all.
   const next = behind.filter(({ status, closedForMe }) => status === "active" && !closedForMe).at(-1);
@@ -51,7 +54,10 @@ export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): React
       <StatusBar style="light" />
       <Column>
         <Row gap="none" style={styles.line}>
-          {ringing ? (
+          {ringing && soundIsOff ? (
+            // Any tap arms the sound.
+            <BarButton icon={Volume2} label="Turn on sound" onPress={() => {}} />
+          ) : ringing ? (
             <BarButton icon={VolumeOff} label="Silence" onPress={() => takeover.touch(front.id)} />
           ) : (
             <Text maxFontSizeMultiplier={BAR_SCALE} style={styles.title} tone="onHeader" variant="action">

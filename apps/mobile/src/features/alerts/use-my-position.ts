@@ -3,7 +3,7 @@ import { type Fix, lastKnownFix, locationPermission, watchFixes } from "@/device
 
 const FRESH_FOR_MS = 5 * 60_000;
 
-/** This phone's position, if the permission is already granted. It stays on the phone, and no dialog is ever shown. */
+/** This phone's position, if the permission is already granted. It stays on the phone. */
 export function useMyPosition(wanted: boolean): Fix | undefined {
   const [fix, setFix] = useState<Fix>();
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { senderOf } from "@watch/client-core/features/emergency/account-sender";
 import { flowOf } from "@watch/client-core/features/emergency/flow";
+import { recoverInterruptedAlert } from "@watch/client-core/features/emergency/interrupted";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type ReactNode, useEffect } from "react";
 
@@ -12,7 +13,7 @@ export function ResumeFlow(): ReactNode {
   useEffect(() => {
     const flow = flowOf(account);
     const sender = senderOf(account);
-    void Promise.all([flow.restored, sender.restored]).then(() => {
+    void Promise.all([flow.restored, sender.restored, recoverInterruptedAlert(account)]).then(() => {
       if (flow.inView.getState() > 0) return;
       // A leftover draft would keep the phone silent, and open the next emergency halfway.
       if (navigation.canGoBack()) return flow.store.setState({ draft: null, dialledFromAlertId: null });

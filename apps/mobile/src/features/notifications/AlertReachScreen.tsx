@@ -8,6 +8,7 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { deviceKind } from "@/device/device-kind";
+import { useSoundArmed } from "@/device/media/siren";
 import { RowCard } from "@/ui/Card";
 import { type Glyph, Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
@@ -15,6 +16,7 @@ import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Loaded } from "@/ui/States";
 import { Text, type Tone } from "@/ui/Text";
+import { DeviceRows } from "@/widgets/DeviceRows";
 import { NotificationBanner } from "@/widgets/NotificationBanner";
 import { useNotificationPermission } from "@/widgets/use-notification-permission";
 import { useServerNow } from "@/widgets/use-server-now";
@@ -57,6 +59,7 @@ export function AlertReachScreen(): ReactNode {
   const facts: ReachFacts = {
     ...deviceKind,
     connected: useLiveStatus() === "connected",
+    soundArmed: useSoundArmed(),
     permission: useNotificationPermission(),
     hasMailServer: server ? server.mail === "smtp" : undefined,
     ntfyListening: isListening(ntfy.data?.subscription, useServerNow()),
@@ -72,6 +75,7 @@ export function AlertReachScreen(): ReactNode {
           <ReachRow reach={byMail(facts, email)} when="By e-mail" />
         </RowCard>
         {facts.permission !== "unavailable" && <NotificationBanner />}
+        <DeviceRows />
         {facts.system === "ios" && facts.hasMailServer && (
           <Stack>
             <Text variant="subheading">Make the e-mail ring</Text>

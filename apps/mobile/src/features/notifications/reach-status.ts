@@ -5,18 +5,17 @@ export type ReachStatus = { reaches: "yes" | "partly" | "no" | "unknown"; words:
 
 export type ReachFacts = DeviceKind & {
   connected: boolean;
+  soundArmed: boolean | undefined;
   permission: NotificationStanding | undefined;
   /** Undefined until the server has responded. */
   hasMailServer: boolean | undefined;
   ntfyListening: boolean;
 };
 
-export function whileOpen({ connected, inBrowser }: ReachFacts): ReachStatus {
+export function whileOpen({ connected, soundArmed }: ReachFacts): ReachStatus {
   if (!connected) return { reaches: "no", words: "The app has no connection just now. It keeps trying." };
-  const sound = inBrowser
-    ? "A browser rings only if you have touched the page since it loaded."
-    : "Keep the media volume up.";
-  return { reaches: "yes", words: `An alert fills the screen and rings. ${sound}` };
+  if (soundArmed === false) return { reaches: "partly", words: "Sound is off. Tap to turn it on." };
+  return { reaches: "yes", words: "An alert fills the screen and rings. Keep the media volume up." };
 }
 
 export function whileInBackground({ permission, system }: ReachFacts): ReachStatus {

@@ -11,7 +11,7 @@ import { type PendingWrite, sendUntilConfirmed } from "#platform/write-queue/sen
 import type { AlertInput, SenderEvent } from "./events";
 import { type FollowUp, pendingFollowUps } from "./follow-ups";
 import { isSending, transition } from "./machine";
-import { type Details, initialState, type SenderState, type TimedFix } from "./state";
+import { type Attempt, type Details, initialState, type SenderState, type TimedFix } from "./state";
 import { fromStored, storedState, toStored } from "./stored-state";
 import { toAlertChange } from "./unconfirmed";
 
@@ -38,6 +38,8 @@ export interface Sender {
   send(input: AlertInput): void;
   /** For an alert that was not sent: the same alert, with a new deadline. */
   sendAgain(): void;
+  /** Brings back an unsent alert from an earlier session, unless there is a newer one. */
+  restoreAttempt(attempt: Attempt, details: Details): void;
   /** Stops sending. If a request arrived after all, the alert is ended as a mistake. */
   cancel(): void;
   /** Forgets an alert that was not sent. Neither it nor one cancelled before it is ended as a mistake. */
@@ -181,6 +183,11 @@ export function startSender({
     updateFirstAlert,
     send: (input) => dispatch({ type: "send", id: newId(), input }),
     sendAgain: () => dispatch({ type: "sendAgain" }),
+    restoreAttempt: (attempt, details) =>
+      dispatch({
+        type: "restored",
+        earlier: { ...initialState, attempt, unconfirmed: { [attempt.id]: details } },
+      }),
     cancel: () => dispatch({ type: "cancel" }),
     dismiss: () => dispatch({ type: "dismiss" }),
     update: (id, details) => dispatch({ type: "update", id, details }),

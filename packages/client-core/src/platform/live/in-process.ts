@@ -16,6 +16,7 @@ export function inProcessRealtime(): InProcessRealtime {
     connect: () => status.setState("connected"),
     close: () => listeners.clear(),
     send: () => Promise.reject(new NetworkError()),
+    signal: () => {},
     on: (name, listener) => {
       const entry = { name, listener };
       listeners.add(entry);

@@ -11,6 +11,8 @@ export interface Realtime {
   on<Name extends LiveEventName>(name: Name, listener: (payload: LiveEvents[Name]) => void): () => void;
   /** Throws `NetworkError` when there is no acknowledgement. Nothing is kept to be sent later. */
   send<Result>(name: string, payload: object): Promise<Acknowledgement<Result>>;
+  /** Tells the server something about this connection, and so does nothing without one. */
+  signal(name: string, value: boolean): void;
   /** Connects now, without waiting out the backoff. */
   connect(): void;
   close(): void;

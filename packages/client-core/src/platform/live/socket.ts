@@ -78,6 +78,7 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
           throw new NetworkError();
         });
     },
+    signal: (name, value) => void (socket.connected && socket.emit(name, value)),
     close: () => {
       closed = true;
       clearTimeout(retry);

@@ -29,6 +29,8 @@ export interface Account {
   /** A hint that trying again may help: the socket connected, the network is back, or the app came to the front. */
   wake(): void;
   onWake(listener: () => void): void;
+  /** The server has ended the session. The account closes next, so this is the last chance to store something. */
+  onRevoked(listener: () => void): void;
   close(): void;
   onClose(listener: () => void): void;
 }

@@ -14,7 +14,14 @@ export function openAccount(
 ): Account {
   const { serverUrl, userId } = credentials;
   const transport = createTransport(serverUrl, device);
-  const tokens = keepTokens(transport, credentials, on);
+  const revokedListeners = new Set<() => void>();
+  const tokens = keepTokens(transport, credentials, {
+    ...on,
+    revoked() {
+      revokedListeners.forEach((listener) => listener());
+      on.revoked();
+    },
+  });
   const prefix = storagePrefix(credentials);
   const wakeListeners = new Set<() => void>();
   const closeListeners = new Set<() => void>();
@@ -43,6 +50,7 @@ export function openAccount(
     live: (device.openRealtime ?? openSocket)(serverUrl, tokens),
     wake: () => wakeListeners.forEach((listener) => listener()),
     onWake: (listener) => void wakeListeners.add(listener),
+    onRevoked: (listener) => void revokedListeners.add(listener),
     close: () => {
       closed = true;
       transport.close();

@@ -1,3 +1,4 @@
+import { useSession } from "@watch/client-core/platform/session/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { errorMessage, isApiError } from "@watch/client-core/platform/http/errors";
 import { useApiMutation } from "@watch/client-core/platform/query/mutations";
@@ -16,7 +17,6 @@ import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toast } from "@/ui/toast";
-import { useSignOut } from "./use-sign-out";
 
 const backupWords = {
   embedded:
@@ -27,11 +27,11 @@ const backupWords = {
 
 export function DeleteAccountScreen(): ReactNode {
   const confirm = useConfirm();
-  const signOut = useSignOut();
+  const session = useSession();
   const database = useServerFacts()?.database ?? "embedded";
   const erase = useApiMutation(accountApi.erase, () => {
     toast("Your account is deleted.");
-    return signOut();
+    return session.signOut();
   });
   const toHandOver = isApiError(erase.error, 409) ? erase.error.problem.groupIds : undefined;
 

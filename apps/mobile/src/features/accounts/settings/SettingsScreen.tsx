@@ -1,6 +1,6 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
-import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { useAccount, useSession } from "@watch/client-core/platform/session/hooks";
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
@@ -21,11 +21,11 @@ import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useCramped } from "@/ui/use-cramped";
+import { DeviceRows } from "@/widgets/DeviceRows";
 import { NotificationBanner } from "@/widgets/NotificationBanner";
 import type { ScreenProps } from "@/navigation/routes";
 import { LocationRow } from "./LocationRow";
 import { ProfileHeader } from "./ProfileHeader";
-import { useSignOut } from "./use-sign-out";
 
 const themes = [
   { value: "system", label: "Automatic" },
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
   const theme = useThemeChoice((state) => state.choice);
   const { serverUrl } = useAccount();
   const confirm = useConfirm();
-  const signOut = useSignOut();
+  const session = useSession();
 
   async function askToSignOut(): Promise<void> {
     const confirmed = await confirm({
@@ -49,7 +49,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       confirmLabel: "Sign out",
       destructive: true,
     });
-    if (confirmed) await signOut();
+    if (confirmed) await session.signOut();
   }
 
   return (
@@ -100,6 +100,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             title="Practise an alert"
           />
         </RowCard>
+        <DeviceRows />
         {facts?.mail === "terminal" && (
           <Callout message="This server has no e-mail set up. Sign-in codes, invitations and alert mail are only printed in its terminal." />
         )}

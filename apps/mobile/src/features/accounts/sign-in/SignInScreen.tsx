@@ -22,6 +22,7 @@ import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { OpenInApp } from "@/widgets/OpenInApp";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
+import { useInterruptedAlert } from "./use-interrupted-alert";
 
 /** On a shorter screen the logo would push Call 112 out of view. */
 const MARK_FROM_HEIGHT = 700;
@@ -29,6 +30,19 @@ const MARK_FROM_HEIGHT = 700;
 function Frame({ children }: { children: ReactNode }): ReactNode {
   const cramped = useCramped();
   const { height, fontScale } = useWindowDimensions();
+  if (useInterruptedAlert()) {
+    return (
+      <Screen centred headerless margin="form">
+        <Callout
+          kind="danger"
+          message="You had been signed out. Sign in below, and you can send it again."
+          title="Your alert was not sent. Call 112"
+        />
+        <Call112 />
+        {children}
+      </Screen>
+    );
+  }
   return (
     <Screen centred headerless margin="form">
       <Stack centred gap="sm">

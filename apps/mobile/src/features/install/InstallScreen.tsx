@@ -1,0 +1,84 @@
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import MonitorDown from "lucide-react-native/icons/monitor-down";
+import Share from "lucide-react-native/icons/share";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import SquarePlus from "lucide-react-native/icons/square-plus";
+import { type ReactNode, useState } from "react";
+import { type DeviceKind, deviceKind } from "@/device/device-kind";
+import { useInstallation } from "@/device/lifecycle/install";
+import { Button } from "@/ui/Button";
+import { Callout } from "@/ui/Callout";
+import { Screen } from "@/ui/Screen";
+import { SegmentedControl } from "@/ui/SegmentedControl";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { AddressBarPicture, HomeScreenPicture, MenuPicture } from "./pictures";
+
+const systems = [
+  { value: "ios", label: "iPhone" },
+  { value: "android", label: "Android" },
+  { value: "computer", label: "Computer" },
+] as const;
+
+type Step = { words: string; picture: ReactNode };
+
+function stepsAt(host: string): Record<DeviceKind["system"], Step[]> {
+  return {
+    ios: [
+      {
+        words: "In Safari, tap Share. It may be behind the three dots.",
+        picture: <AddressBarPicture button={Share} host={host} />,
+      },
+      {
+        words: "Scroll down and tap Add to Home Screen, then Add.",
+        picture: <MenuPicture icon={SquarePlus} label="Add to Home Screen" />,
+      },
+      { words: "Open the new icon now, and sign in if it asks.", picture: <HomeScreenPicture /> },
+    ],
+    android: [
+      {
+        words: "In Chrome, tap the three dots.",
+        picture: <AddressBarPicture button={EllipsisVertical} host={host} />,
+      },
+      {
+        words: "Tap Add to Home screen, then Install.",
+        picture: <MenuPicture icon={Smartphone} label="Add to Home screen" />,
+      },
+      { words: "Press and hold the new icon for a shortcut to Emergency.", picture: <HomeScreenPicture /> },
+    ],
+    computer: [
+      {
+        words: "In Chrome or Edge, click the icon beside the address, then Install.",
+        picture: <AddressBarPicture button={MonitorDown} host={host} />,
+      },
+      { words: "Open it like any other program.", picture: <HomeScreenPicture /> },
+    ],
+  };
+}
+
+export function InstallScreen(): ReactNode {
+  const { installed, install } = useInstallation();
+  const [system, setSystem] = useState(deviceKind.system);
+  const steps = stepsAt(new URL(useAccount().serverUrl).host)[system];
+
+  return (
+    <Screen margin="settings">
+      {installed ? (
+        <Callout kind="success" message="Use these steps to help a neighbour." title="The app is installed" />
+      ) : (
+        <Text>With its own icon, the app is one tap away when you need help.</Text>
+      )}
+      {install && <Button label="Install now" onPress={install} />}
+      <SegmentedControl label="Kind of device" onChange={setSystem} segments={systems} value={system} />
+      {steps.map(({ words, picture }, index) => (
+        <Stack gap="sm" key={words}>
+          <Text tone="strong" weight="medium">
+            {index + 1}. {words}
+          </Text>
+          {picture}
+        </Stack>
+      ))}
+    </Screen>
+  );
+}
