@@ -1,6 +1,9 @@
 // Bundles the server for the package, so that installing it fetches only the root's `dependencies`.
 import { copyFileSync, rmSync } from "node:fs";
+import { basename } from "node:path";
 import { bundledFiles } from "@watch/api/platform/bundled-files";
+import { createTemplate } from "@watch/embedded-postgres/cluster";
+import { emptyDatabaseCache } from "@watch/embedded-postgres/paths";
 import manifest from "../package.json";
 
 const OUTPUT = "apps/api/dist";
@@ -23,3 +26,4 @@ await Bun.build({
   external: Object.keys(manifest.dependencies),
 });
 copyFileSync(bundledFiles.scalarScript, `${OUTPUT}/scalar.js`);
+await createTemplate(`${OUTPUT}/${basename(emptyDatabaseCache)}`);
