@@ -1,9 +1,13 @@
 import { resolve } from "node:path";
 import { Command } from "commander";
+import { kebabCase } from "es-toolkit";
 import manifest from "../../../package.json";
 import { explainFailure } from "./ops/cli/explain-failure";
 import { giveWayToServer } from "./ops/cli/give-way";
-import { settingsFromEnvironment as settings } from "./ops/cli/settings";
+import { settingsForCommand as settings, settingsFromEnvironment } from "./ops/cli/settings";
+import type { SetupOptions } from "./ops/cli/setup";
+import type { DoctorOptions } from "./ops/doctor/checks";
+import { mailQuestions, mapQuestions, serverQuestions } from "./ops/setup/questions";
 
 // Everything that the program writes is for its owner only.
 process.umask(0o077);
@@ -17,15 +21,35 @@ const program = new Command("neighbourhood-watch")
     "after",
     `
 Settings come from the environment, or from .env in the current folder:
-  PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, TRUST_PROXY`,
+  PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, TRUST_PROXY, OPERATOR_EMAIL,
+  SMTP_URL, MAIL_FROM, MAIL_PER_HOUR, SMS_URL, SMS_FROM, SMS_PER_MINUTE
+After setup, every command but serve finds the service's own settings from any folder.`,
   );
+
+const setup = program.command("setup").description("ask a few questions, and set up the service with HTTPS");
+for (const { name, message } of [...serverQuestions, ...mailQuestions, ...mapQuestions]) {
+  setup.option(`--${kebabCase(name)} <answer>`, message);
+}
+setup
+  .option("--port <number>", "The port on this machine that Caddy passes requests to (default: 3000)")
+  .option("--no-test-mail", "Do not try the mailbox")
+  .option("--overwrite", "Change files that exist, without asking", false)
+  .option("--root <folder>", "Write the files under this folder, and start nothing")
+  .action(async (options: SetupOptions) => (await import("./ops/cli/setup")).setup(options));
+
+program
+  .command("doctor")
+  .description("check the installation, and say how to mend each fault")
+  .option("--dkim-selector <name>", "the name of your mail provider's DKIM key, if it is an unusual one")
+  .option("--dns <address>", "ask this name server, like 192.0.2.1 or 127.0.0.1:5353")
+  .action(async (options: DoctorOptions) => (await import("./ops/cli/doctor")).doctor(settings(), options));
 
 program
   .command("serve")
   .description("run the server and the web app")
   .action(async () => {
     const { serve } = await import("./ops/cli/serve");
-    await serve(settings());
+    await serve(settingsFromEnvironment());
   });
 
 program

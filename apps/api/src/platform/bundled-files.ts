@@ -11,6 +11,7 @@ function inApiFolder(path: string): string {
 /** Files that ship beside the server's code. */
 export const bundledFiles = {
   webApp: inApiFolder("../mobile/dist/web"),
+  service: inApiFolder("../../deploy/neighbourhood-watch.service"),
   migrations: inApiFolder("migrations"),
   scalarScript: inApiFolder(
     isPackaged ? "dist/scalar.js" : "../../node_modules/@scalar/api-reference/dist/browser/standalone.js",

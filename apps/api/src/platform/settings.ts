@@ -1,3 +1,4 @@
+import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
 import { z } from "zod";
 import { OperatorError } from "./operator-error";
@@ -113,6 +114,10 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     trustProxy: values.TRUST_PROXY,
     demo: false,
   };
+}
+
+export function listeningUrl({ host, port }: Pick<Settings, "host" | "port">): string {
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 }
 
 /** No variable can turn the demo on, and the demo reads none of those that lead to real data. */

@@ -24,6 +24,16 @@ export function backupSource({ dataDir, database }: Settings): Source {
   return { dataDir, databaseUrl: database.kind === "postgres" ? database.url : undefined };
 }
 
+export async function lastDailyBackupAt(dataDir: string): Promise<Date | undefined> {
+  const folder = backupsFolder(dataDir);
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  const last = names
+    .filter((name) => /^daily-.*\.tar$/.test(name))
+    .toSorted()
+    .at(-1);
+  return last === undefined ? undefined : (await stat(join(folder, last))).mtime;
+}
+
 async function hasExpired(folder: string, name: string, now: Date): Promise<boolean> {
   if (name.startsWith(WORK_FOLDER_PREFIX)) return addHours((await stat(join(folder, name))).mtime, 12) < now;
   const day = DATED_NAME.exec(name)?.[1];

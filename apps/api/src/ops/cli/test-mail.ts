@@ -16,7 +16,9 @@ export async function sendTestMail({ smtp }: Settings, address: string): Promise
     await mailer.send({ to, subject: "Test mail from Neighbourhood Watch", text });
   } catch (error) {
     const { message } = ((error as Error).cause ?? error) as Error;
-    throw new OperatorError(`The mail was not sent: ${message}\nCheck SMTP_URL and MAIL_FROM.`);
+    throw new OperatorError(
+      `The mail was not sent: ${message}\nCheck the mailbox's address, server, port, user name and password (MAIL_FROM and SMTP_URL).`,
+    );
   } finally {
     mailer.close();
   }

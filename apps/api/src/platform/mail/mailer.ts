@@ -27,6 +27,12 @@ function encryptionFor({ hostname, username, searchParams }: URL): object {
   return username && !searchParams.has("requireTLS") ? { requireTLS: true } : {};
 }
 
+/** Connects and logs in, but sends nothing. Throws the mail server's refusal. */
+export async function logInToMailServer(url: string): Promise<void> {
+  const timeouts = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 10_000 };
+  await createTransport({ url, ...encryptionFor(new URL(url)), ...timeouts }).verify();
+}
+
 export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const transport = createTransport({
     url,
