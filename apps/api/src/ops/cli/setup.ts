@@ -27,10 +27,11 @@ async function askForSettings(
   options: SetupOptions,
 ): Promise<{ text: string; settings: Settings }> {
   const present = readSettingsFile(folder);
-  let known = { given: options as Partial<Answers>, before: answersIn(present) };
-  const server = await ask(serverQuestions, known);
+  let answers = await ask([...serverQuestions, ...mailQuestions], {
+    given: options,
+    before: answersIn(present),
+  });
   for (;;) {
-    const answers = { ...server, ...(await ask(mailQuestions, known)) };
     const text = withAnswers(present, answers, options.port);
     const settings = settingsIn(folder, parseEnv(text) as NodeJS.Dict<string>);
     try {
@@ -39,7 +40,7 @@ async function askForSettings(
     } catch (error) {
       console.error(explainFailure(error));
       if (!(await agrees("Correct the mailbox's details?"))) throw new OperatorError("Nothing was changed.");
-      known = { given: {}, before: answers };
+      answers = { ...answers, ...(await ask(mailQuestions, { given: {}, before: answers })) };
     }
   }
 }
