@@ -256,3 +256,76 @@ test("an answer is sent though the phone's storage is full", async () => {
   alertResponses(app.account).respond(alert.id, { answer: "coming" });
   await eventually(async () => (await reach(alert)).coming === 1);
 });
+
+/** Bo is on his way, and has closed the alert on his screen. */
+async function onTheWay() {
+  const scene = await street();
+  const { app, raise } = scene;
+  const alert = await raise();
+  await eventually(() => app.ringing());
+  alertResponses(app.account).respond(alert.id, { answer: "coming" });
+  app.takeover.close(alert.id);
+  await eventually(() => app.copyOf(alert).myResponse.answer === "coming");
+  app.rang.clear();
+  const hasSeenNews = async () => (await ok(scene.bo.get(`/alerts/${alert.id}`))).myResponse.news.seen;
+  return {
+    ...scene,
+    alert,
+    hasSeenNews,
+    change: (body) => ok(scene.anna.patch(`/alerts/${alert.id}`, body)),
+  };
+}
+
+test("each change of the danger rings for a helper, also after a restart, and a new position does not", async () => {
+  const { app, alert, device, change, hasSeenNews } = await onTheWay();
+  await change({ lat: 59, lng: 18 });
+  await eventually(() => app.copyOf(alert).lat === 59);
+  expect([...app.rang]).toEqual([]);
+
+  await change({ kind: "crime" });
+  await eventually(() => app.ringing());
+  expect(app.takeover.state.getState().stack).toMatchObject([{ kind: "crime" }]);
+  app.takeover.close(alert.id);
+  expect([app.ringing(), app.stack()]).toEqual([undefined, []]);
+  await eventually(hasSeenNews);
+
+  app.session.stop();
+  await change({ awayFromHome: true });
+  const restarted = await openApp(device);
+  await eventually(() => restarted.ringing() === alert.id);
+});
+
+test("a helper whose app was closed at the end gets the all-clear on opening any device, once", async () => {
+  const { app, alert, anna, bo, device, hasSeenNews } = await onTheWay();
+  app.session.stop();
+  await ok(anna.post(`/alerts/${alert.id}/resolve`, {}));
+  const [phone, tablet] = [await openApp(device), await openApp(fakeDevice(bo))];
+  for (const opened of [phone, tablet]) {
+    await eventually(() => opened.stack().length > 0);
+    expect(opened.takeover.state.getState().stack).toMatchObject([{ outcome: "safe" }]);
+    expect([...opened.rang]).toEqual([]);
+  }
+  phone.takeover.close(alert.id);
+  await eventually(hasSeenNews);
+  await eventually(() => tablet.stack().length === 0);
+  phone.session.stop();
+  expect((await openApp(device)).stack()).toEqual([]);
+});
+
+test.each([
+  ["stays quiet if the alert has ended", true],
+  ["rings if it has not", false],
+])("a connection that recovers from a short stall %s", async (_, ends) => {
+  const { app, anna, raise } = await street();
+  app.network.holding = true;
+  app.wrapCalls(() => new Promise(() => {}));
+  const alert = await raise();
+  if (ends) await ok(anna.post(`/alerts/${alert.id}/resolve`, {}));
+  await Bun.sleep(2000);
+  for (const { arrive } of app.network.held) {
+    arrive();
+    await Bun.sleep(20);
+  }
+  await Bun.sleep(1000);
+  expect([...app.rang]).toEqual(ends ? [] : [alert.id]);
+});

@@ -24,9 +24,11 @@ import { StreetMap } from "@/widgets/map/StreetMap";
 import { AlertBanner } from "./AlertBanner";
 import { AlertFacts } from "./AlertFacts";
 import { AlertFoot, useAnswersInFoot } from "./AlertFoot";
+import { AlertNews } from "./AlertNews";
 import { AnswerButtons } from "./AnswerButtons";
 import { AnswerStatus } from "./AnswerStatus";
 import { CoordinatorClosing } from "./CoordinatorClosing";
+import { HeldAlert } from "./HeldAlert";
 
 function AlertMap({ alert }: { alert: AlertView }): ReactNode {
   const position = positionOf(alert);
@@ -68,6 +70,9 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
   const needsAnswer = displayState === "emergency" || displayState === "drill";
   const answersInFoot = useAnswersInFoot();
   const { lead, more } = neighbourAdvice(alert);
+  const heldIn = groups.filter(
+    ({ id }) => alert.heldGroupIds?.includes(id) && !alert.closures.some(({ groupId }) => groupId === id),
+  );
   const touch = (): void => takeoverOf(account).touch(alert.id);
 
   return (
@@ -75,8 +80,8 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
       {displayState !== "clear" && displayState !== "drillOver" && (
         <AlertFoot alert={alert} onCall={touch} withAnswers={needsAnswer && answersInFoot} />
       )}
-      {/* The key scrolls the page back to the top when the alert ends. */}
-      <Screen key={displayState} margin="none">
+      {/* The key scrolls the page back to the top when the alert ends, or changes under a helper. */}
+      <Screen key={`${displayState} ${alert.myResponse.news?.revision}`} margin="none">
         <AlertBanner alert={alert} />
         <Stack gap="md" padded style={styles.body}>
           {displayState === "unconfirmed" && (
@@ -93,12 +98,16 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
           ))}
           <UnsentReply alert={alert} />
           {displayState === "drill" && <RealEmergency drillId={alert.id} />}
+          {displayState === "emergency" && <AlertNews alert={alert} />}
           <AlertFacts alert={alert} />
           {needsAnswer && (
             <>
               <Callout icon={ShieldAlert} kind="pinned" title={lead} />
               {!answersInFoot && <AnswerButtons alert={alert} />}
               <AnswerStatus alert={alert} />
+              {heldIn.map((group) => (
+                <HeldAlert alert={alert} group={group} key={group.id} />
+              ))}
               <Callout message={more} title="What to do" />
               {groups.map(({ id, name, emergencyInstructions }) =>
                 emergencyInstructions ? (
@@ -111,7 +120,9 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
           <AlertMap alert={alert} />
           <Helpers alert={alert} />
           <ReplyThread alert={alert} />
-          {displayState === "emergency" && <CoordinatorClosing alert={alert} groups={groups} />}
+          {displayState === "emergency" && (
+            <CoordinatorClosing alert={alert} groups={groups.filter((group) => !heldIn.includes(group))} />
+          )}
           <Text tone="muted" variant="secondary">
             {groups.length > 0 && `Sent to ${groups.map(({ name }) => name).join(", ")}. `}
             This app does not contact the emergency services.

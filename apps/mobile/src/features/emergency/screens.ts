@@ -3,6 +3,7 @@ import { AwakeWhileSending } from "./AwakeWhileSending";
 import { EmergencyScreen } from "./flow/EmergencyScreen";
 import { HomeCards } from "./HomeCards";
 import { MyAlertScreen } from "./my-alert/MyAlertScreen";
+import { HeldAlertsWarning } from "./parts/HeldAlertsWarning";
 import { Locator } from "./parts/locating";
 import { ResumeFlow } from "./ResumeFlow";
 
@@ -18,5 +19,5 @@ export const screens: FeatureScreens = {
     MyAlert: { getComponent: () => MyAlertScreen, options: { ...options, title: "Your alert" } },
   },
   appWide: [ResumeFlow, Locator, AwakeWhileSending],
-  homeTop: [HomeCards],
+  homeTop: [HomeCards, HeldAlertsWarning],
 };

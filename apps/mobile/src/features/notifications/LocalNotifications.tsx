@@ -3,6 +3,7 @@ import { alertStore, knownAlert } from "@watch/client-core/features/alerts/store
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { mayBeHiding, useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { shouldStillRing, presentationOf } from "@watch/client-core/features/notifications/presentation";
+import { HELD_UP_MS, restOfBacklog } from "@watch/client-core/platform/live/backlog";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { ids } from "@watch/shared/contracts/ids";
 import type { AppNotification } from "@watch/shared/contracts/notifications";
@@ -28,6 +29,8 @@ export function LocalNotifications(): null {
 
   const present = useEffectEvent(async (notification: AppNotification): Promise<void> => {
     const { title, body, path, subjectId } = notification;
+    const ageMs = account.serverNow().getTime() - Date.parse(notification.createdAt);
+    if (notification.rings && ageMs > HELD_UP_MS) await restOfBacklog();
     const allowed = (await notificationPermission()) === "granted";
     const [covering] = takeoverOf(account).state.getState().stack;
     const inView: unknown[] = covering

@@ -2,10 +2,12 @@ import { QueryObserver } from "@tanstack/react-query";
 import { type Alert, alertApi, alertView } from "@watch/shared/contracts/alerts";
 import { tolerant } from "@watch/shared/contracts/tolerance";
 import { groupApi } from "@watch/shared/contracts/groups";
+import type { AlertId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
 import { z } from "zod";
 import { everyPage } from "#platform/http/every-page";
 import { isFinalError } from "#platform/http/errors";
+import { HELD_UP_MS, restOfBacklog } from "#platform/live/backlog";
 import { invalidate } from "#platform/query/queries";
 import { startEmpty } from "#platform/query/pages";
 import type { Account } from "#platform/session/account";
@@ -18,11 +20,11 @@ import {
   knownAlert,
   refreshAlert,
 } from "./store";
-import { withEvent } from "./merge";
+import { hasUnseenNews, withEvent } from "./merge";
 import { cacheReply } from "./replies";
 
 const storageKey = "active-alerts";
-/** An event older than this was delayed, so the alert may have ended since. */
+/** An event older than this rings only once the server has been asked whether the alert has ended. */
 const LATE_EVENT_MS = 60_000;
 const RETRY_AFTER_MS = 3000;
 const FIRST_REVISION = 1;
@@ -31,9 +33,11 @@ async function refreshActiveAlerts(account: Account): Promise<null> {
   const { known, nextSeq } = alertStore(account);
   const fetchedSeq = nextSeq();
   const unlisted = new Set(activeAlerts(known.getState()).map(({ id }) => id));
+  const askedAt = performance.now();
   const active = await everyPage((page) =>
-    account.api(alertApi.list, { query: { ...page, status: "active" } }),
+    account.api(alertApi.list, { query: { ...page, status: "active", unseenEndings: "true" } }),
   );
+  if (active.length > 0 && performance.now() - askedAt > HELD_UP_MS) await restOfBacklog();
   for (const alert of active) {
     storeFetchedAlert(account, alert, fetchedSeq);
     unlisted.delete(alert.id);
@@ -67,23 +71,39 @@ function watchActiveAlerts(account: Account): void {
   });
 }
 
+function letRing(account: Account, alertId: AlertId): void {
+  const known = knownAlert(account, alertId);
+  if (known) storeAlert(account, { ...known, current: true });
+}
+
+function answersOf({ reach, cannotHelpCount, helpers }: Alert): string {
+  return `${reach.seen} ${cannotHelpCount} ${helpers.length}`;
+}
+
 /** Puts a socket event into the alert store. takeover.ts watches that store, and decides what shows and rings. */
 function receiveAlert(account: Account, alert: Alert, isNew: boolean): void {
-  const received = withEvent(knownAlert(account, alert.id), alert, alertStore(account).nextSeq());
-  const ageMs = account.serverNow().getTime() - Date.parse(alert.reopenedAt ?? alert.createdAt);
-  const current = received.current || (isNew && ageMs < LATE_EVENT_MS);
+  const { id, lastChange } = alert;
+  const before = knownAlert(account, id);
+  const received = withEvent(before, alert, alertStore(account).nextSeq());
+  const ageOf = (time: string): number => account.serverNow().getTime() - Date.parse(time);
+  const isChange =
+    lastChange && lastChange.at !== before?.view.lastChange?.at && hasUnseenNews(received.view);
+  const ageMs = ageOf(isChange ? lastChange.at : (alert.reopenedAt ?? alert.createdAt));
+  const isPrompt = ageMs < HELD_UP_MS;
+  const current = isChange ? isPrompt : received.current || (isNew && isPrompt);
   // A new alert has no replies. Without this, every phone in the group would request the empty list at once.
   const isUntouched = current && isNew && received.view.revision === FIRST_REVISION;
-  if (isUntouched) startEmpty(account, alertApi.replies, { params: { id: alert.id } });
+  if (isUntouched) startEmpty(account, alertApi.replies, { params: { id } });
   storeAlert(account, { ...received, current });
+  if (alert.senderId === account.userId && before && answersOf(before.view) !== answersOf(received.view))
+    void invalidate(account, pathOf(alertApi.responders, { id }));
 
-  const mayBeIncomplete = !current || received.view.closures.length > 0;
-  if (received.view.status !== "active" || !mayBeIncomplete) return;
-  refreshAlert(account, alert.id).catch(() => {
-    // With no way to check, ringing is the safer mistake.
-    const unchecked = knownAlert(account, alert.id);
-    if (unchecked) storeAlert(account, { ...unchecked, current: true });
-  });
+  if (received.view.status !== "active") return;
+  const isRecent = (isNew || isChange) && ageMs < LATE_EVENT_MS;
+  if (!current && isRecent) void restOfBacklog().then(() => letRing(account, id));
+  // With no way to check, ringing is the safer mistake.
+  if ((!current && !isRecent) || received.view.closures.length > 0)
+    refreshAlert(account, id).catch(() => letRing(account, id));
 }
 
 /** Someone on their way may lose the signal, or have the app killed, and still needs the address. */

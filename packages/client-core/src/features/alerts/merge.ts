@@ -19,9 +19,17 @@ const noResponse: AlertResponse = { delivered: false, seen: false, answer: null,
 /** An event is the same for everyone, so it says nothing of what this person has done about the alert. */
 export const unanswered = { myResponse: noResponse, closures: [], closedForMe: false };
 
-/** A key that changes when an alert is reopened, since it then rings and is answered afresh. */
-export function occurrenceOf({ id, reopenedAt }: AlertView): string {
-  return `${id} ${reopenedAt}`;
+/** A key that changes whenever the alert is to ring afresh: when it is reopened, or changes under a helper. */
+export function occurrenceOf({ id, reopenedAt, myResponse }: AlertView): string {
+  return `${id} ${reopenedAt} ${myResponse.news?.revision}`;
+}
+
+/** This copy shows a change or an ending that this helper has yet to see. */
+export function hasUnseenNews(
+  { revision, myResponse: { news } }: AlertView,
+  seenRevision: number = 0,
+): boolean {
+  return news !== undefined && !news.seen && news.revision <= revision && news.revision > seenRevision;
 }
 
 /** Active, and not closed by a coordinator for this person. */
@@ -62,7 +70,9 @@ export function withFetched(
 }
 
 export function withResponse(known: KnownAlert, response: AlertResponse, seq: number): KnownAlert {
-  const { delivered, seen } = known.view.myResponse;
+  const { delivered, seen, news } = known.view.myResponse;
   const myResponse = { ...response, delivered: delivered || response.delivered, seen: seen || response.seen };
+  // A slow response must not undo a change that came meanwhile.
+  if (news && news.revision > (response.news?.revision ?? 0)) myResponse.news = news;
   return { ...known, view: { ...known.view, myResponse }, responseSeq: seq };
 }

@@ -62,6 +62,10 @@ export function useCloseAlert(): ApiMutation<typeof alertApi.close> {
   return useApiMutation(alertApi.close, cacheAlert);
 }
 
+export function usePassAlertOn(): ApiMutation<typeof alertApi.passOn> {
+  return useApiMutation(alertApi.passOn, cacheAlert);
+}
+
 export function useDrills(groupId: GroupId): UseInfiniteQueryResult<Pages<typeof alertApi.drills>> {
   return usePages(alertApi.drills, { params: { id: groupId } });
 }

@@ -8,7 +8,7 @@ import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { keepStored } from "#platform/write-queue/keep-stored";
 import { type PendingWrite, sendUntilConfirmed } from "#platform/write-queue/send-until-confirmed";
-import { occurrenceOf } from "./merge";
+import { hasUnseenNews, occurrenceOf } from "./merge";
 import { activeAlerts, alertStore, knownAlert, refreshAlert, storeAlertResponse } from "./store";
 
 const LONGEST_PAUSE_MS = 10_000;
@@ -21,11 +21,13 @@ const responseChange = z
     called112: z.boolean(),
     seen: z.literal(true),
     delivered: z.literal(true),
+    /** For a helper: the revision at which they saw a change or the ending. */
+    seenRevision: z.number(),
   })
   .partial();
 export type ResponseChange = z.output<typeof responseChange>;
 
-const mostUrgentFirst = ["answer", "called112", "seen", "delivered"] as const;
+const mostUrgentFirst = ["answer", "called112", "seen", "seenRevision", "delivered"] as const;
 type Field = (typeof mostUrgentFirst)[number];
 
 const storedResponse = z.object({
@@ -60,6 +62,8 @@ async function sendField(
   change: ResponseChange,
 ): Promise<AlertResponse> {
   const params = { id };
+  if (field === "seenRevision")
+    return api(alertApi.seeNews, { params, body: { revision: change.seenRevision ?? 1 } }, options);
   if (field === "answer" && !change.answer) {
     // The server may hold an answer whose confirmation was lost, so ask it which one there is to take back.
     const held = await api(alertApi.respond, { params, body: { status: "seen" } }, options);
@@ -116,8 +120,10 @@ export const alertResponses: (account: Account) => AlertResponses = perAccount((
         // After a restart, the alert may have ended or been reopened since the answer was given.
         if (!knownAlert(account, alertId)?.current) return refreshAlert(account, alertId);
         if (wasReopened()) return amend(alertId, {});
-        if (knownAlert(account, alertId)?.view.status !== "active")
-          return amend(alertId, { unconfirmed: {}, struggling: false });
+        if (knownAlert(account, alertId)?.view.status !== "active" && field !== "seenRevision") {
+          const { seenRevision } = localResponse(alertId).unconfirmed;
+          return amend(alertId, { unconfirmed: seenRevision ? { seenRevision } : {}, struggling: false });
+        }
 
         const response = await sendField(account, alertId, field, sent);
         if (wasReopened()) return;
@@ -203,7 +209,10 @@ export function useLocalResponse(alertId: AlertId): LocalResponse {
 /** Call it for a person's touch, and never because a screen is showing. */
 export function markSeen(account: Account, alertId: AlertId): void {
   const alert = knownAlert(account, alertId)?.view;
-  if (!alert || alert.senderId === account.userId || alert.myResponse.seen) return;
+  if (!alert || alert.senderId === account.userId) return;
   const responses = alertResponses(account);
-  if (!responses.localResponse(alertId).touched) responses.respond(alertId, { seen: true });
+  const { touched, unconfirmed } = responses.localResponse(alertId);
+  if (!touched && !alert.myResponse.seen) responses.respond(alertId, { seen: true });
+  if (hasUnseenNews(alert, unconfirmed.seenRevision))
+    responses.respond(alertId, { seenRevision: alert.revision });
 }

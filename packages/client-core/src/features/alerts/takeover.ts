@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { activeAlerts, alertStore, type KnownAlerts } from "./store";
-import { isOpen, occurrenceOf } from "./merge";
+import { hasUnseenNews, isOpen, occurrenceOf } from "./merge";
 import { alertResponses, markSeen } from "./responses";
 
 export interface TakeoverState {
@@ -50,27 +50,36 @@ export const takeoverOf: (account: Account) => Takeover = perAccount((account) =
     latestFirst = [id, ...latestFirst.filter((other) => other !== id)];
   }
 
+  function hasNews(alert: AlertView): boolean {
+    return hasUnseenNews(alert, responses.localResponse(alert.id).unconfirmed.seenRevision);
+  }
+
+  function isUnseen(alert: AlertView): boolean {
+    return hasNews(alert) || (!alert.myResponse.seen && !responses.localResponse(alert.id).touched);
+  }
+
   function update(): void {
     const all = known.getState();
     const active = activeAlerts(all);
     const hasRealAlert = active.some(({ drill }) => !drill);
     const mayShow = ({ drill }: AlertView): boolean => !drill || !hasRealAlert;
     const unseen = active.filter(
-      ({ id, senderId, myResponse }) =>
-        all[id]?.current &&
-        senderId !== account.userId &&
-        !myResponse.seen &&
-        !responses.localResponse(id).touched,
+      (alert) => all[alert.id]?.current && alert.senderId !== account.userId && isUnseen(alert),
     );
     for (const alert of [...unseen].reverse())
       if (!unseenOccurrences.includes(occurrenceOf(alert))) moveToFront(alert.id);
     unseenOccurrences = unseen.map(occurrenceOf);
 
+    const unseenEndings = Object.values(all)
+      .map(({ view }) => view)
+      .filter((alert) => !isOpen(alert) && hasNews(alert));
+    for (const { id } of unseenEndings) if (!latestFirst.includes(id)) moveToFront(id);
+
     const stack = latestFirst
       .flatMap((id) => all[id]?.view ?? [])
       .filter(
         (alert) =>
-          (keptOnScreen.has(alert.id) || unseen.includes(alert)) &&
+          (keptOnScreen.has(alert.id) || unseen.includes(alert) || unseenEndings.includes(alert)) &&
           alert.id !== onOwnScreen &&
           mayShow(alert),
       )
@@ -121,6 +130,7 @@ export const takeoverOf: (account: Account) => Takeover = perAccount((account) =
       keptOnScreen.delete(id);
       update();
       return () => {
+        if (known.getState()[id]?.view.status === "resolved") markSeen(account, id);
         if (onOwnScreen === id) onOwnScreen = undefined;
         update();
       };

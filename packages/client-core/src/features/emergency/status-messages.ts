@@ -91,14 +91,23 @@ export function alertStatusMessage(alert: Alert, now: Date): StatusMessage {
           : "Nobody has said that they called 112.",
     };
   }
-  if (reach.seen > 0)
-    return { mood: "waiting", title: seenBy, message: "Nobody has said that they are coming." };
-  const waitedMs = now.getTime() - Date.parse(alert.reopenedAt ?? alert.createdAt);
-  return waitedMs < alertTiming.warnUnseenAfterMs
-    ? { mood: "waiting", title: "Alert sent", message: "Nobody has seen it yet." }
-    : {
-        mood: "bad",
-        title: "Nobody has seen your alert",
-        message: "Call 112. Do not wait for your neighbours.",
-      };
+  const whoCannot = alert.cannotHelpCount > 0 && `${people(alert.cannotHelpCount)} cannot help`;
+  if (hasWaitedInVain(alert, now)) {
+    const title = reach.seen > 0 ? "Nobody is coming yet" : "Nobody has seen your alert";
+    return { mood: "bad", title, message: "Call 112. Do not wait for your neighbours." };
+  }
+  return reach.seen > 0
+    ? { mood: "waiting", title: whoCannot || seenBy, message: "Nobody has said that they are coming." }
+    : { mood: "waiting", title: "Alert sent", message: "Nobody has seen it yet." };
+}
+
+/** Nobody is coming, and a minute has passed or everyone has said that they cannot. */
+export function hasWaitedInVain(
+  { reach, cannotHelpCount, reopenedAt, createdAt }: Alert,
+  now: Date,
+): boolean {
+  const waitedMs = now.getTime() - Date.parse(reopenedAt ?? createdAt);
+  return (
+    reach.coming === 0 && (waitedMs >= alertTiming.warnUnseenAfterMs || cannotHelpCount >= reach.members)
+  );
 }

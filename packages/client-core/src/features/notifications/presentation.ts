@@ -1,6 +1,6 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { AppNotification } from "@watch/shared/contracts/notifications";
-import { isOpen } from "#features/alerts/merge";
+import { hasUnseenNews, isOpen } from "#features/alerts/merge";
 
 /** How a notification is brought to a person's attention, beyond its row in the list. */
 export type Presentation = "nothing" | "toast" | "silent" | "emergency" | "news" | "chat";
@@ -28,5 +28,5 @@ export function presentationOf({ topic, rings }: AppNotification, now: PhoneStat
 
 /** Once it has ended, or been seen on any device, an alert has no more reason to ring. */
 export function shouldStillRing(alert: AlertView): boolean {
-  return isOpen(alert) && !alert.myResponse.seen;
+  return isOpen(alert) && (!alert.myResponse.seen || hasUnseenNews(alert));
 }

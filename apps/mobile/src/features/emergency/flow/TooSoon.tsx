@@ -74,11 +74,12 @@ export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
             ? "It is still active."
             : `It is still active, and will say “${kindNames[kind]}”.`,
         )}
-      {first?.reopenedAt === null &&
+      {first &&
+        (isActive ? first.reopenedAt === null : !first.reopenedAfterEnd) &&
         offer(
           isActive ? "Tell everyone again" : "Reopen my first alert",
           true,
-          "Everyone is alerted afresh. This works once.",
+          "Everyone is alerted afresh.",
         )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useSender, useUnconfirmedDetails } from "@watch/client-core/features/emergency/account-sender";
 import { flowOf } from "@watch/client-core/features/emergency/flow";
 import { alertStatusMessage } from "@watch/client-core/features/emergency/status-messages";
-import { useActiveAlerts, useAlert } from "@watch/client-core/features/alerts/queries";
+import { useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { kindNames } from "@watch/shared/rules/alert-words";
@@ -12,12 +12,12 @@ import { RowCard } from "@/ui/Card";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { timesOf } from "@/widgets/alerts/alert-times";
-import { AlertRow } from "@/widgets/alerts/AlertRow";
 import { Helpers } from "@/widgets/alerts/Helpers";
 import { ReplyThread, UnsentReply } from "@/widgets/alerts/ReplyThread";
 import type { ScreenProps } from "@/navigation/routes";
 import { useServerNow } from "@/widgets/use-server-now";
 import { Frame } from "../parts/Frame";
+import { NeighboursInTrouble } from "../parts/NeighboursInTrouble";
 import { ReadAloud } from "../parts/ReadAloud";
 import { StatementRows } from "../parts/StatementRows";
 import { useInView } from "../parts/use-in-view";
@@ -26,6 +26,8 @@ import { AlertChanges } from "./AlertChanges";
 import { Warnings } from "./Warnings";
 import { Reopen, Resolve } from "./ending";
 import { LatestReply } from "./LatestReply";
+import { NobodyComing } from "./NobodyComing";
+import { OthersWhoSaw } from "./OthersWhoSaw";
 import { ReachCounts } from "./ReachCounts";
 
 export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): ReactNode {
@@ -48,6 +50,7 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
   return (
     <Frame
       arrangement={alert?.status}
+      placesOthersAlerts
       cameByItself={justSent}
       footer={
         alert?.status === "active" ? (
@@ -100,9 +103,11 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
   return (
     <>
       <AlertStatusCard alert={alert} />
+      <NobodyComing alert={alert} />
       <Warnings alert={alert} />
       <LatestReply alertId={alert.id} />
       <Helpers alert={alert} />
+      {alert.reach.seen > 0 && <OthersWhoSaw alertId={alert.id} />}
       <NeighboursInTrouble />
       <ReadAloud awayFromHome={unconfirmed.awayFromHome ?? alert.awayFromHome} />
       <StatementRows
@@ -113,20 +118,6 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
       />
       <AlertChanges alert={alert} />
     </>
-  );
-}
-
-/** Neighbours' alerts neither cover this screen nor ring while it is open, so they are listed on it. */
-function NeighboursInTrouble(): ReactNode {
-  const { userId } = useAccount();
-  const alerts = useActiveAlerts().filter(({ senderId, drill }) => senderId !== userId && !drill);
-  if (alerts.length === 0) return null;
-  return (
-    <RowCard label="Others need help too">
-      {alerts.map((alert) => (
-        <AlertRow alert={alert} key={alert.id} />
-      ))}
-    </RowCard>
   );
 }
 

@@ -7,13 +7,13 @@ import { Text } from "@/ui/Text";
 
 const NARROWEST_COUNT = 76;
 
-/** How many members were alerted, how many phones got the alert, and how many people saw it. */
+/** Who has seen it comes first, since only that says that help may come. */
 export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert, "reach">): ReactNode {
   const { fontScale } = useWindowDimensions();
   const counts = [
-    [members, members === 1 ? "member\nalerted" : "members\nalerted"],
-    [delivered, delivered === 1 ? "phone\nhas it" : "phones\nhave it"],
     [seen, seen === 1 ? "person\nhas seen it" : "people\nhave seen it"],
+    [delivered, delivered === 1 ? "phone\nhas it" : "phones\nhave it"],
+    [members, members === 1 ? "member\nin all" : "members\nin all"],
   ] as const;
 
   return (

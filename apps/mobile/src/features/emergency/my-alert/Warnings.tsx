@@ -36,6 +36,16 @@ export function Warnings({ alert }: { alert: AlertView }): ReactNode {
             title={`${nameOf(id)} was not alerted`}
           />
         ))}
+      {alert.heldGroupIds
+        ?.filter((id) => !alert.closures.some(({ groupId }) => groupId === id))
+        .map((id) => (
+          <Callout
+            key={id}
+            kind="warning"
+            message="Everyone there gets it if no coordinator answers within a minute."
+            title={`In ${nameOf(id)}, it went to the coordinators only`}
+          />
+        ))}
       {alert.closures.map(({ groupId, byName, reason }) => (
         <Callout
           announced

@@ -44,7 +44,7 @@ export function Resolve({ alertId }: { alertId: AlertId }): ReactNode {
 export function Reopen({ alert }: { alert: Alert }): ReactNode {
   const reopen = useReopenAlert();
   const ageMs = useServerNow().getTime() - Date.parse(alert.createdAt);
-  if (alert.reopenedAt || ageMs >= alertTiming.endsByItselfAfterMs) return null;
+  if (alert.reopenedAfterEnd || ageMs >= alertTiming.endsByItselfAfterMs) return null;
   return (
     <Stack gap="xs">
       {reopen.error && (

@@ -12,6 +12,7 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { Call112 } from "@/widgets/Call112";
 import { TapGuard } from "@/ui/TapGuard";
+import { NeighboursInTrouble } from "./NeighboursInTrouble";
 
 /** With less height than this, counted at normal text size, a fixed bar and footer would leave no room for the content. */
 const ROOMY_HEIGHT = 520;
@@ -34,6 +35,8 @@ type FrameProps = FrameBasics & {
   arrangement?: string;
   /** The screen opened without a tap, so Call 112 needs no guard against a double tap. */
   cameByItself?: boolean;
+  /** Otherwise neighbours' alerts come last, where a new one moves no button. */
+  placesOthersAlerts?: boolean;
 };
 
 export function Frame(props: FrameProps): ReactNode {
@@ -72,6 +75,7 @@ export function Frame(props: FrameProps): ReactNode {
         <Screen footer={footer}>
           {!roomy && call}
           {children}
+          {!onLeavePractice && !props.placesOthersAlerts && <NeighboursInTrouble />}
         </Screen>
         <TapGuard />
       </Stack>

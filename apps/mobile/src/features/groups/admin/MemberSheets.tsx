@@ -5,6 +5,8 @@ import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
+import BellOff from "lucide-react-native/icons/bell-off";
+import BellRing from "lucide-react-native/icons/bell-ring";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -53,6 +55,15 @@ function roleQuestion(entry: RosterEntry, isMe: boolean): Question {
       };
 }
 
+function holdingQuestion({ displayName }: RosterEntry): Question {
+  return {
+    title: `Send ${displayName}'s alerts to coordinators only?`,
+    message:
+      "Any coordinator can pass an alert on or close it. It goes to everyone by itself if no coordinator's phone can be rung, or none answers within a minute. They are told about this now.",
+    confirmLabel: "Coordinators only",
+  };
+}
+
 type MemberSheetsProps = { group: Group; chosen: Chosen | null; choose: (chosen: Chosen | null) => void };
 
 /** Stays mounted with nobody chosen, since a confirmation stays open after its sheet closes. */
@@ -95,6 +106,18 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
     if (isMe) navigation.goBack();
   }
 
+  const isHeld = entry.alertsToCoordinators === true;
+
+  async function switchHolding(): Promise<void> {
+    if (!isHeld && !(await confirm(holdingQuestion(entry)))) return;
+    await change.mutateAsync({ params: { id: group.id, userId }, body: { alertsToCoordinators: !isHeld } });
+    toast(
+      isHeld
+        ? `${displayName}'s alerts go to everyone again`
+        : `${displayName}'s alerts now go to coordinators only`,
+    );
+  }
+
   const isOpen = mayDo(group, "administer");
   const offers: (SheetAction | false)[] = [
     !isMe && {
@@ -121,6 +144,13 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
       },
     !isMe && blockAction(entry),
     isOpen &&
+      (promotes || isHeld) && {
+        label: isHeld ? "Let alerts go to everyone again" : "Alerts go to coordinators only",
+        hint: isHeld ? undefined : "For someone who sends false alerts",
+        icon: isHeld ? BellRing : BellOff,
+        onPress: () => void switchHolding().catch(toastError),
+      },
+    isOpen &&
       !isMe && {
         label: "Moved out",
         hint: "They can join again with the code",
@@ -141,6 +171,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
     <Sheet actions={offers.filter((offer) => offer !== false)} {...heading}>
       <Row gap="xs" wrap>
         <RoleChip role={entry.role} />
+        {isHeld && <Chip kind="warning" label="Alerts to coordinators" />}
         <Chip {...reachLooks[entry.lastReach].chip} />
       </Row>
       <Text tone="muted" variant="secondary">

@@ -1,0 +1,29 @@
+import { usePassAlertOn } from "@watch/client-core/features/alerts/queries";
+import { errorMessage } from "@watch/client-core/platform/http/errors";
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { Group } from "@watch/shared/contracts/groups";
+import type { ReactNode } from "react";
+import { Button } from "@/ui/Button";
+import { Callout } from "@/ui/Callout";
+import { CoordinatorClosing } from "./CoordinatorClosing";
+
+/** For a coordinator, when the rest of the group does not have the alert. */
+export function HeldAlert({ alert, group }: { alert: AlertView; group: Group }): ReactNode {
+  const passOn = usePassAlertOn();
+  return (
+    <Callout
+      message="Everyone gets it after a minute, unless a coordinator says that they are helping, or closes it."
+      title={`In ${group.name}, only coordinators have this alert`}
+    >
+      {passOn.error && (
+        <Callout kind="danger" message={errorMessage(passOn.error)} title="It was not passed on" />
+      )}
+      <Button
+        busy={passOn.isPending}
+        label="Pass it on to everyone"
+        onPress={() => passOn.mutate({ params: { id: alert.id }, body: { groupId: group.id } })}
+      />
+      <CoordinatorClosing alert={alert} groups={[group]} />
+    </Callout>
+  );
+}
