@@ -58,7 +58,7 @@ test("offline, it says so at once, tries across a restart, stops after 5 minutes
   await button(page, /^Your alert/).click();
   await button(page, "Try again").click();
   await expect(heading(page, "Alert sent")).toBeVisible();
-  await expect(words(page, "2 members alerted")).toBeVisible();
+  await expect(words(page, "2 members in all")).toBeVisible();
 
   await cutLine(page, true);
   await checkbox(page, "Please call 112 for me").click();

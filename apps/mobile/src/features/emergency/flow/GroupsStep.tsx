@@ -70,7 +70,7 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
               key={group.id}
               large
               onChange={(checked) => tick(group.id, checked)}
-              subtitle={othersIn(group)}
+              subtitle={group.alertsToCoordinators ? "Goes to the coordinators first" : othersIn(group)}
               title={group.name}
             />
           ))}
