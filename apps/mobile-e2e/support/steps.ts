@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { codeIn } from "@watch/test-utils/mailbox";
 import type { TestServer } from "@watch/test-utils/test-server";
 
@@ -23,6 +23,18 @@ export function words(within: Page | Locator, text: string | RegExp): Locator {
   return within.getByText(text).filter({ visible: true });
 }
 
+/** Answers "Not now" to the questions that follow a sign-in or the first group, whenever they come. */
+export async function skipFirstSteps(page: Page): Promise<void> {
+  const welcome = heading(page, "Welcome");
+  await page.removeLocatorHandler(welcome);
+  await page.addLocatorHandler(welcome, () =>
+    expect(async () => {
+      await button(page, "Not now").evaluateAll((found: HTMLElement[]) => found[0]?.click());
+      expect(await welcome.count()).toBe(0);
+    }).toPass(),
+  );
+}
+
 /** Signs in as a person does, with the code from the real mail. Give a `name` for a new account. */
 export async function signInByMail(
   page: Page,
@@ -40,10 +52,7 @@ export async function signInByMail(
     await field(page, "Your name").fill(name);
     await button(page, "Continue").click();
   }
-  const position = await page.evaluate(
-    async () => (await navigator.permissions.query({ name: "geolocation" })).state,
-  );
-  if (position === "prompt") await button(page, "Not now").click();
+  await skipFirstSteps(page);
 }
 
 /** Starts noting what the page asks the phone to dial. */

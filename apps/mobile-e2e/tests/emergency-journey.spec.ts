@@ -43,7 +43,7 @@ test("two people sign in by mail and share a group; one alerts it, sees the othe
   await checkbox(bos, "I'm coming").click();
   await expect(heading(annas, "Bo Ek is coming")).toBeVisible();
 
-  await button(annas, "Mark as resolved").click();
+  await button(annas, "I no longer need help").click();
   await button(annas, "I am safe").click();
   await expect(heading(bos, "All clear: Anna Berg is safe")).toBeVisible();
   await button(annas, "Done").click();

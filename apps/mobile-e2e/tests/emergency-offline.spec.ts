@@ -68,7 +68,7 @@ test("offline, it says so at once, tries across a restart, stops after 5 minutes
   await expect(checkbox(page, "Please call 112 for me")).toContainText("Shown with your alert");
 
   await page.context().setOffline(true);
-  await button(page, "Mark as resolved").click();
+  await button(page, "I no longer need help").click();
   await button(page, "I am safe").click();
   await expect(words(page, "Your neighbours may still think that you need help")).toBeVisible();
   await button(page, "Not now").click();

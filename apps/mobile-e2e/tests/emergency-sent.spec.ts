@@ -62,7 +62,7 @@ test("the confirmation follows who has it, who has seen it and who is coming, an
   const laptop = await openApp(anna);
   await expect(button(laptop, /^Your active alert: Fire/)).toContainText("Bo Ek is coming");
   await inspect(laptop, "home-card");
-  await button(page, "Mark as resolved").click();
+  await button(page, "I no longer need help").click();
   await inspectStep(page, "resolve");
   await button(page, "Help has arrived").click();
   await expect(heading(page, "Your alert has ended")).toBeVisible();

@@ -72,7 +72,7 @@ test("the second touch of a double tap neither dials, sends nor resolves", async
   await button(page, "Send").click({ trial: true });
   expect(await alertsOf(bo)).toEqual([]);
   await button(page, "Send").click();
-  await tapThenTouch("Mark as resolved", "Sent by mistake");
+  await tapThenTouch("I no longer need help", "Sent by mistake");
   await button(page, "Not now").click();
   expect(await alertsOf(bo)).toMatchObject([{ status: "active" }]);
   expect(dialled).toEqual([]);

@@ -42,7 +42,7 @@ test("112 can be called before any script has come, and a tap on Emergency opens
   await pressAtOnce(page, /^Fire/);
   await pressAtOnce(page, "Alert my groups");
   await pressAtOnce(page, "Send");
-  await expect(button(page, "Mark as resolved")).toBeVisible();
+  await expect(button(page, "I no longer need help")).toBeVisible();
   expect(await alertsOf(bo)).toMatchObject([{ kind: "fire" }]);
 });
 

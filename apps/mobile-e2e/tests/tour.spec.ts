@@ -94,6 +94,7 @@ const administration = {
 const settingsAndAlerts = {
   Settings: [["/settings", "Anna Berg"]],
   EditProfile: [["/settings/profile", "Your name"]],
+  Welcome: [["/welcome/home", "Street address"]],
   HomeAddress: [["/settings/home-address", "Street address"]],
   NotificationSettings: [["/settings/notifications", "Alarms"]],
   AlertReach: [["/settings/alert-reach", "Set up ntfy"]],

@@ -45,7 +45,7 @@ test("a resident creates a group, is shown Call 112 first, alerts a neighbour, s
 
   await ok(bo.post(`/alerts/${alert.id}/responses`, { status: "coming" }));
   await screen.findByText(/Bo Ek is coming/);
-  await press("Mark as resolved");
+  await press("I no longer need help");
   await press("Help has arrived");
 
   await screen.findByRole("heading", { name: "Your alert has ended" });

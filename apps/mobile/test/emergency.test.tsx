@@ -40,7 +40,7 @@ test("killed during a call, the app comes back to where it was; an old fix is no
   await press("Call 112");
   screen.unmount();
   launchApp();
-  await press("Mark as resolved");
+  await press("I no longer need help");
   await press("I am safe");
   await screen.findByText("Your alert has ended");
   expect(await alerts()).toMatchObject([{ outcome: "safe" }]);

@@ -10,7 +10,7 @@ import type {
   ReportId,
   UserId,
 } from "@watch/shared/contracts/ids";
-import type { ComponentType } from "react";
+import type { ComponentType, ReactNode } from "react";
 
 export type GroupSection = "feed" | "chat" | "members" | "admin";
 
@@ -29,6 +29,8 @@ export type RouteParams = {
   EditProfile: undefined;
   HomeAddress: undefined;
   BlockedPeople: undefined;
+  /** `steps`: the names of the first steps that are left, joined by hyphens. */
+  Welcome: { steps: string };
   DeleteAccount: undefined;
 
   Emergency: { practice?: boolean } | undefined;
@@ -96,6 +98,16 @@ export type FeatureScreens = {
   /** Shown at the top of Home, with or without groups. */
   homeTop?: ComponentType[];
 };
+
+/** A question that follows a sign-in or the first group. `shell/first-steps.tsx` lists them. */
+export type FirstStep = {
+  /** Undefined until it is known. */
+  useIsDue: () => boolean | undefined;
+  Screen: ComponentType<{ onDone: () => void }>;
+};
+
+/** For a prompt on Home, which renders `otherwise` when it has nothing to ask. `shell/Prompt.tsx` lists them. */
+export type PromptProps = { otherwise: ReactNode };
 
 declare global {
   namespace ReactNavigation {

@@ -3,7 +3,7 @@ import type { NativeStackNavigationOptions } from "@react-navigation/native-stac
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
-import { typeScale } from "@/theme/scales";
+import { space, typeScale } from "@/theme/scales";
 import { IconButton } from "@/ui/Button";
 
 const inBrowser = Platform.OS === "web";
@@ -12,10 +12,18 @@ function BackButton(): ReactNode {
   return <IconButton icon={ChevronLeft} label="Back" onPress={useNavigation().goBack} />;
 }
 
+/** In a browser a long title would otherwise run under the buttons. A phone's own bar shortens it. */
+const titleGivesWay = {
+  headerLeftContainerStyle: { minWidth: "max-content" },
+  headerRightContainerStyle: { minWidth: "max-content" },
+  headerTitleContainerStyle: { flexShrink: 1, marginHorizontal: space.xs },
+};
+
 export const stackOptions: NativeStackNavigationOptions = {
   headerTitleAlign: "center",
   headerTitleStyle: { ...typeScale.subheading, ...(inBrowser && { fontFamily: "System" }) },
   headerBackButtonDisplayMode: "minimal",
+  ...(inBrowser && titleGivesWay),
   // The web's stock back button is too small for a thumb.
   ...(inBrowser && { headerLeft: ({ canGoBack }) => canGoBack && <BackButton /> }),
 };

@@ -16,6 +16,7 @@ import { stackOptions } from "@/navigation/stack-options";
 import { useNavigationTheme } from "@/navigation/use-navigation-theme";
 import { OverlayHost } from "@/ui/Overlay";
 import { Stack } from "@/ui/Stack";
+import { HeaderEmergency } from "@/widgets/HeaderEmergency";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
@@ -33,6 +34,11 @@ const inBrowser = Platform.OS === "web";
 
 /** Keeps a browser's address bar and history in step. Incoming links come through `usePendingLink`. */
 const addressBar = { enabled: inBrowser, prefixes: [], config: paths, getStateFromPath: stateFor };
+
+const screenOptions: NativeStackNavigationOptions = {
+  ...stackOptions,
+  headerRight: () => <HeaderEmergency />,
+};
 
 const documentTitle = {
   formatter: (options?: { title?: string }, route?: { name: string }): string =>
@@ -94,7 +100,7 @@ export function RootNavigator(): ReactNode {
       theme={useNavigationTheme()}
     >
       <OverlayHost>
-        <Root.Navigator screenLayout={screenLayout} screenOptions={stackOptions}>
+        <Root.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
           <Root.Screen component={Tabs} name="Tabs" options={{ headerShown: false }} />
           {stackScreens.map(([name, screen]) => (
             <Root.Screen key={name} name={name} {...screen} />

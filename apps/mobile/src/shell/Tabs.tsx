@@ -20,13 +20,14 @@ import { APP_NAME } from "./AppHeader";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
 import { NewBuildLoader } from "./NewBuildLoader";
+import { Prompt } from "./Prompt";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { SoundStrip } from "./SoundStrip";
 import { TabsHeader } from "./TabsHeader";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const homeCards = features.flatMap((feature) => feature.homeTop ?? []);
+const homeCards = [...features.flatMap((feature) => feature.homeTop ?? []), Prompt];
 
 /** Rendered ahead of their first use, since each is a screenful of rows. */
 const PRELOADED_TABS = ["Groups", "Chats"] as const;

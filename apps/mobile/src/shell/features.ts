@@ -15,6 +15,7 @@ import { screens as nightWatch } from "@/features/night-watch/screens";
 import { screens as notifications } from "@/features/notifications/screens";
 import { screens as reports } from "@/features/reports/screens";
 import type { FeatureScreens } from "@/navigation/routes";
+import { screens as firstSteps } from "./first-steps";
 
 /** In the order of their cards on Home. */
 export const features: FeatureScreens[] = [
@@ -34,4 +35,5 @@ export const features: FeatureScreens[] = [
   blocks,
   complaints,
   accounts,
+  firstSteps,
 ];

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from "react-native";
 import { announce } from "@/device/accessibility/announce";
 import { dial112 } from "@/device/sharing/dialler";
 import { space } from "@/theme/scales";
-import { Button } from "@/ui/Button";
+import { Button, Link } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Callout } from "@/ui/Callout";
 import { Row, Stack } from "@/ui/Stack";
@@ -17,10 +17,12 @@ type Call112Props = {
   onPress?: () => void;
   /** Where the text is so large already that huge digits would cover the address. */
   brief?: boolean;
+  /** A link, for a screen whose main button it must not be taken for. */
+  quiet?: boolean;
 };
 
 /** Opens the dialler. It needs no account, group or network. */
-export function Call112({ practice = false, onPress, brief }: Call112Props): ReactNode {
+export function Call112({ practice = false, onPress, brief, quiet }: Call112Props): ReactNode {
   const [outcome, setOutcome] = useState<"practised" | "unsure">();
 
   async function call(): Promise<void> {
@@ -34,13 +36,17 @@ export function Call112({ practice = false, onPress, brief }: Call112Props): Rea
 
   return (
     <Stack gap="sm">
-      <Button
-        icon={Phone}
-        kind={practice ? "danger" : "emergency"}
-        label={practice ? "Call 112 (practice)" : "Call 112"}
-        onPress={() => void call()}
-        size="large"
-      />
+      {quiet ? (
+        <Link centred label="Call 112" onPress={() => void call()} tone="danger" />
+      ) : (
+        <Button
+          icon={Phone}
+          kind={practice ? "danger" : "emergency"}
+          label={practice ? "Call 112 (practice)" : "Call 112"}
+          onPress={() => void call()}
+          size="large"
+        />
+      )}
       {outcome === "practised" && (
         <Callout
           announced

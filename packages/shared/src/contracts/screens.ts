@@ -13,6 +13,7 @@ export const tabAddresses = {
 
 /** Each screen's address: under /app in a browser, and after neighbourhoodwatch:// on a phone. */
 export const stackAddresses = {
+  Welcome: "welcome/:steps",
   Settings: "settings",
   EditProfile: "settings/profile",
   HomeAddress: "settings/home-address",

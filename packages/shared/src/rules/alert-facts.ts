@@ -1,11 +1,8 @@
 import type { Alert, AlertView } from "../contracts/alerts";
 import { ageWords } from "./age-words";
-import { accuracyWords, positionOf } from "./alert-position";
+import { accuracyWords, isFindable, positionOf } from "./alert-position";
 import { kindNames } from "./alert-words";
 import { formatCoordinates } from "./coordinates";
-
-/** Nobody can be found by a position that is rougher than this. */
-const TOO_ROUGH_BEYOND_M = 500;
 
 /** One thing that a neighbour is told about an alert, in the app and on the page behind its link. */
 export interface AlertFact {
@@ -66,9 +63,13 @@ function rosterPlaceOf(alert: AlertView): string | undefined {
 
 /** Nothing in a real alert tells this reader where to go. */
 export function hasNoPlace(alert: AlertView): boolean {
-  const position = positionOf(alert);
-  const isLocated = position !== null && (position.accuracyM ?? 0) <= TOO_ROUGH_BEYOND_M;
-  return !alert.drill && !isLocated && !alert.homeAddress && !alert.place && !rosterPlaceOf(alert);
+  return (
+    !alert.drill &&
+    !isFindable(positionOf(alert)) &&
+    !alert.homeAddress &&
+    !alert.place &&
+    !rosterPlaceOf(alert)
+  );
 }
 
 /** Where it is and what has been said: what a neighbour needs before deciding. */

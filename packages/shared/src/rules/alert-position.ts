@@ -3,6 +3,7 @@ import type { MapPoint } from "../contracts/map-page";
 
 /** Beyond this a position cannot tell one house from the next few. */
 const APPROXIMATE_BEYOND_M = 100;
+const FINDABLE_WITHIN_M = 500;
 const EARTH_RADIUS_M = 6_371_000;
 
 export interface AlertPosition extends MapPoint {
@@ -22,6 +23,11 @@ export function positionOf({
 }: Pick<Alert, "lat" | "lng" | "accuracyM">): AlertPosition | null {
   if (lat === null || lng === null || isBlankFix({ lat, lng })) return null;
   return { lat, lng, accuracyM, approximate: accuracyM === null || accuracyM >= APPROXIMATE_BEYOND_M };
+}
+
+/** Exact enough to go and look for someone there. */
+export function isFindable(position: AlertPosition | null): position is AlertPosition {
+  return position !== null && (position.accuracyM ?? 0) <= FINDABLE_WITHIN_M;
 }
 
 export function metresBetween(a: MapPoint, b: MapPoint): number {

@@ -1,5 +1,6 @@
 import type { HomeAddress } from "../contracts/accounts";
 import type { Alert } from "../contracts/alerts";
+import type { MapPoint } from "../contracts/map-page";
 import { sizes } from "../limits";
 import { metresBetween, positionOf } from "./alert-position";
 
@@ -7,6 +8,10 @@ import { metresBetween, positionOf } from "./alert-position";
 const FAR_BEYOND_M = 200;
 const BACK_WITHIN_M = 100;
 const UNKNOWN_ACCURACY_M = 1000;
+
+export function homePosition({ lat = null, lng = null }: HomeAddress): MapPoint | null {
+  return positionOf({ lat, lng, accuracyM: null });
+}
 
 /**
  * Whether a position says that someone is away from home. One that proves neither leaves it as it was,
@@ -17,7 +22,7 @@ export function seemsAway(
   fix: Pick<Alert, "lat" | "lng" | "accuracyM"> | null,
   wasAway = false,
 ): boolean {
-  const door = positionOf({ lat: home?.lat ?? null, lng: home?.lng ?? null, accuracyM: null });
+  const door = home && homePosition(home);
   const position = fix && positionOf(fix);
   if (!door || !position) return wasAway;
   const metres = metresBetween(door, position);

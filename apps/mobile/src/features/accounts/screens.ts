@@ -1,6 +1,6 @@
 import type { FeatureScreens } from "@/navigation/routes";
 import { EditProfileScreen } from "./profile/EditProfileScreen";
-import { HomeAddressScreen } from "./profile/HomeAddressScreen";
+import { HomeAddressScreen } from "./home/HomeAddressScreen";
 import { DeleteAccountScreen } from "./settings/DeleteAccountScreen";
 import { SettingsScreen } from "./settings/SettingsScreen";
 

@@ -5,7 +5,6 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId } from "@watch/shared/contracts/ids";
 import { neighbourAdvice } from "@watch/shared/rules/alert-advice";
-import { positionOf } from "@watch/shared/rules/alert-position";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -18,33 +17,16 @@ import { Text } from "@/ui/Text";
 import { momentWords } from "@/widgets/alerts/alert-times";
 import { displayStateOf } from "@watch/shared/rules/alert-display";
 import { Helpers } from "@/widgets/alerts/Helpers";
-import { PositionLine } from "@/widgets/alerts/PositionLine";
 import { ReplyThread, UnsentReply } from "@/widgets/alerts/ReplyThread";
-import { StreetMap } from "@/widgets/map/StreetMap";
 import { AlertBanner } from "./AlertBanner";
 import { AlertFacts } from "./AlertFacts";
 import { AlertFoot, useAnswersInFoot } from "./AlertFoot";
 import { AlertNews } from "./AlertNews";
+import { AlertMap } from "./AlertMap";
 import { AnswerButtons } from "./AnswerButtons";
 import { AnswerStatus } from "./AnswerStatus";
 import { CoordinatorClosing } from "./CoordinatorClosing";
 import { HeldAlert } from "./HeldAlert";
-
-function AlertMap({ alert }: { alert: AlertView }): ReactNode {
-  const position = positionOf(alert);
-  if (!position) return null;
-  const { lat, lng, accuracyM } = position;
-  return (
-    <StreetMap
-      accuracy={accuracyM === null ? null : { lat, lng, radiusM: accuracyM }}
-      height={220}
-      label={`Map of where ${alert.senderName}'s phone was`}
-      pins={[
-        { id: alert.id, lat, lng, kind: "alert", label: alert.senderName, muted: alert.status !== "active" },
-      ]}
-    />
-  );
-}
 
 /** A drill covers the Emergency button, so it must offer one of its own. */
 function RealEmergency({ drillId }: { drillId: AlertId }): ReactNode {
@@ -116,7 +98,6 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               )}
             </>
           )}
-          {alert.homeAddress ? <PositionLine alert={alert} /> : null}
           <AlertMap alert={alert} />
           <Helpers alert={alert} />
           <ReplyThread alert={alert} />

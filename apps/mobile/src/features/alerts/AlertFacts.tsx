@@ -1,3 +1,4 @@
+import { useRosterPlace } from "@watch/client-core/features/alerts/roster-place";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import { type AlertFact, alertFacts } from "@watch/shared/rules/alert-facts";
 import { distanceWords, positionOf } from "@watch/shared/rules/alert-position";
@@ -33,6 +34,7 @@ const icons: Record<Exclude<AlertFact["topic"], "kind" | "position">, Glyph> = {
 export function AlertFacts({ alert }: { alert: AlertView }): ReactNode {
   const position = positionOf(alert);
   const mine = useMyPosition(alert.status === "active" && position !== null);
+  useRosterPlace(alert);
 
   return (
     <Stack gap="sm">
@@ -43,7 +45,7 @@ export function AlertFacts({ alert }: { alert: AlertView }): ReactNode {
               <Fact icon={Footprints} strong={!alert.homeAddress} words={distanceWords(position, mine)} />
             )}
             {/* When there is an address, the coordinates are shown further down, by the map. */}
-            {!alert.homeAddress && <PositionLine alert={alert} />}
+            {!(alert.homeAddress && position) && <PositionLine alert={alert} />}
           </Fragment>
         ) : (
           <Fact

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
-import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { type ReactNode, useEffect, useState } from "react";
+import type { PromptProps } from "@/navigation/routes";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
 import { Row } from "@/ui/Stack";
@@ -11,11 +10,9 @@ import { Row } from "@/ui/Stack";
 const dismissedKey = "reach-prompt-answered";
 
 /** Once they have neighbours, Home says once that alerts need setting up. The system's dialog comes only after that. */
-export function ReachPrompt(): ReactNode {
+export function ReachPrompt({ otherwise }: PromptProps): ReactNode {
   const { storage } = useAccount();
   const navigation = useNavigation();
-  const hasGroups = Boolean(useMyGroups().data?.items.length);
-  const isCalm = useActiveAlerts().length === 0;
   const [dismissed, setDismissed] = useState(true);
 
   useEffect(() => {
@@ -30,7 +27,7 @@ export function ReachPrompt(): ReactNode {
     storage.setItem(dismissedKey, "yes").catch(() => {});
   }
 
-  if (dismissed || !hasGroups || !isCalm) return null;
+  if (dismissed) return otherwise;
   return (
     <Callout
       icon={BellRing}

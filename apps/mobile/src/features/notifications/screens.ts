@@ -3,7 +3,6 @@ import { AlertReachScreen } from "./AlertReachScreen";
 import { LocalNotifications } from "./LocalNotifications";
 import { NotificationsScreen } from "./NotificationsScreen";
 import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
-import { ReachPrompt } from "./ReachPrompt";
 
 export const screens: FeatureScreens = {
   stack: {
@@ -15,5 +14,4 @@ export const screens: FeatureScreens = {
     AlertReach: { getComponent: () => AlertReachScreen, options: { title: "Will alerts reach me?" } },
   },
   appWide: [LocalNotifications],
-  homeTop: [ReachPrompt],
 };

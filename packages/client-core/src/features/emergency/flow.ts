@@ -46,13 +46,13 @@ export function newDraft(kind: Draft["kind"]): Draft {
 
 /** The choices behind an unsent alert, including the statements that were ticked after Send. */
 export function draftOf({ kind, groups }: Attempt, details: Details, myGroups: { id: GroupId }[]): Draft {
-  const { awayFromHome, cannotTalk = false, senderCall = null } = details;
+  const { awayFromHome, place, cannotTalk = false, senderCall = null } = details;
   const isUnticked = (id: GroupId): boolean => groups !== null && !groups.some((group) => group.id === id);
   return {
     step: "result",
     kind,
     untickedGroupIds: myGroups.map(({ id }) => id).filter(isUnticked),
-    statements: { awayFromHome, cannotTalk, senderCall },
+    statements: { awayFromHome, place, cannotTalk, senderCall },
   };
 }
 

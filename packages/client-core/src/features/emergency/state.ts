@@ -17,12 +17,13 @@ export type TimedFix = z.output<typeof fix>;
 export const statements = z.object({
   /** Until the sender says either, the position decides. */
   awayFromHome: z.boolean().optional(),
+  place: z.string().optional(),
   cannotTalk: z.boolean(),
   senderCall: senderCall.nullable(),
 });
 export type Statements = z.output<typeof statements>;
 
-const details = statements.extend({ kind: alertKind, note: z.string(), place: z.string(), fix }).partial();
+const details = statements.extend({ kind: alertKind, note: z.string(), fix }).partial();
 export type Details = z.output<typeof details>;
 
 /** The name is kept because a group that has removed the sender is gone from their list. */

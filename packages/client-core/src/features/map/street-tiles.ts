@@ -1,5 +1,6 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { mapApi, type StreetMapInfo } from "@watch/shared/contracts/map";
+import type { MapPoint } from "@watch/shared/contracts/map-page";
 import { useMemo } from "react";
 import type { Api } from "#platform/http/api";
 import { useApiQuery } from "#platform/query/queries";
@@ -82,4 +83,25 @@ export function useStreetTiles(storage: TileStorage): StreetTiles | null | undef
   // Kept tiles that this server does not offer came from another, such as the demo.
   if (offer === null) return stored?.from === "bundled" ? stored : null;
   return stored && (!isOutdated || download.isError) ? stored : onServer;
+}
+
+/** A PMTiles header holds the west, south, east and north edges here, in ten-millionths of a degree. */
+const EDGES_OFFSET = 102;
+
+/** Whether the tiles have streets around this point. False until that is known. */
+export function useHasStreetsAt(tiles: StreetTiles | null | undefined, { lat, lng }: MapPoint): boolean {
+  const { data: edges } = useQuery(
+    {
+      queryKey: [mapApi.streets.path, "edges", tiles?.version],
+      queryFn: tiles ? () => tiles.read(EDGES_OFFSET, 16) : skipToken,
+      enabled: Boolean(tiles),
+      networkMode: "always",
+      meta: { stored: false },
+    },
+    useAccount().queryClient,
+  );
+  if (!edges) return false;
+  const view = new DataView(edges.buffer, edges.byteOffset);
+  const edge = (index: number): number => view.getInt32(4 * index, true) / 1e7;
+  return lng >= edge(0) && lat >= edge(1) && lng <= edge(2) && lat <= edge(3);
 }

@@ -1,5 +1,6 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useEffect } from "react";
+import type { FirstStep } from "@/navigation/routes";
 import { Avatar } from "@/ui/Avatar";
 import { Button } from "@/ui/Button";
 import { Screen } from "@/ui/Screen";
@@ -8,8 +9,16 @@ import { Text } from "@/ui/Text";
 import { Call112 } from "@/widgets/Call112";
 import { useLocationPermission } from "@/widgets/use-location-permission";
 
+export const positionStep: FirstStep = {
+  useIsDue() {
+    const [permission] = useLocationPermission();
+    return permission && permission === "undecided";
+  },
+  Screen: PositionStep,
+};
+
 /** Asks for location permission during set-up, so that the system's dialog never stands in the way of an alert. */
-export function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
+function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
   const [permission, ask] = useLocationPermission();
 
   useEffect(() => {
@@ -22,11 +31,10 @@ export function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
       centred
       footer={
         <>
-          <Button label="Allow location" onPress={() => void ask().then(onDone)} />
+          <Button label="Allow location" onPress={() => void ask()} />
           <Button kind="grey" label="Not now" onPress={onDone} />
         </>
       }
-      headerless
       margin="form"
     >
       <Stack centred gap="lg">
@@ -43,7 +51,7 @@ export function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
           background.
         </Text>
       </Stack>
-      <Call112 />
+      <Call112 quiet />
     </Screen>
   );
 }

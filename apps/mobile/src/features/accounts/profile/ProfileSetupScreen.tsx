@@ -25,7 +25,7 @@ export function ProfileSetupScreen(): ReactNode {
       </Stack>
       <ProfileFields form={form} />
       <Link label="Use another account" onPress={() => void session.signOut()} tone="muted" />
-      <Call112 />
+      <Call112 quiet />
     </Screen>
   );
 }

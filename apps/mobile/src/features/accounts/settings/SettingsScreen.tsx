@@ -1,6 +1,6 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
-import { useAccount, useSession } from "@watch/client-core/platform/session/hooks";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
@@ -14,7 +14,6 @@ import { space } from "@/theme/scales";
 import { chooseTheme, useThemeChoice } from "@/theme/theme";
 import { RowCard } from "@/ui/Card";
 import { ChoiceChips } from "@/ui/ChoiceChips";
-import { useConfirm } from "@/ui/confirm";
 import { ListRow } from "@/ui/ListRow";
 import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
@@ -26,6 +25,7 @@ import { NotificationBanner } from "@/widgets/NotificationBanner";
 import type { ScreenProps } from "@/navigation/routes";
 import { LocationRow } from "./LocationRow";
 import { ProfileHeader } from "./ProfileHeader";
+import { useAskToSignOut } from "./use-sign-out";
 
 const themes = [
   { value: "system", label: "Automatic" },
@@ -38,19 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
   const facts = useServerFacts();
   const theme = useThemeChoice((state) => state.choice);
   const { serverUrl } = useAccount();
-  const confirm = useConfirm();
-  const session = useSession();
-
-  async function askToSignOut(): Promise<void> {
-    const confirmed = await confirm({
-      title: "Sign out?",
-      message:
-        "Alerts from your neighbours will stop on this device, and you cannot send one until you sign in again. Anything still pending will not be sent.",
-      confirmLabel: "Sign out",
-      destructive: true,
-    });
-    if (confirmed) await session.signOut();
-  }
+  const askToSignOut = useAskToSignOut();
 
   return (
     <Screen margin="none">

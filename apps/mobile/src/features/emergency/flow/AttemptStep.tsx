@@ -11,6 +11,7 @@ import { Button } from "@/ui/Button";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";
 import { StatementRows } from "../parts/StatementRows";
+import { WhereRows } from "../parts/WhereRows";
 import { StatusCard } from "../parts/StatusCard";
 import type { StepProps } from "./CallStep";
 import { Countdown } from "./Countdown";
@@ -55,7 +56,10 @@ export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): Re
       )}
       <ReadAloud awayFromHome={statements.awayFromHome} />
       {phase === "sending" && (
-        <StatementRows onChange={(change) => sender.update(id, change)} statements={statements} />
+        <>
+          <WhereRows fleeting onChange={(change) => sender.update(id, change)} said={statements} />
+          <StatementRows onChange={(change) => sender.update(id, change)} statements={statements} />
+        </>
       )}
       {phase === "gave_up" && <Button kind="outline" label="Dismiss" onPress={dismiss} size="large" />}
     </Frame>

@@ -1,4 +1,5 @@
 import type { Draft } from "@watch/client-core/features/emergency/flow";
+import type { Statements } from "@watch/client-core/features/emergency/state";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
@@ -7,12 +8,17 @@ import { CallFirst } from "../parts/CallFirst";
 import { Frame, type FrameBasics } from "../parts/Frame";
 import { ReadAloud } from "../parts/ReadAloud";
 import { StatementRows } from "../parts/StatementRows";
+import { WhereRows } from "../parts/WhereRows";
 
 export type StepProps = FrameBasics & { draft: Draft; onDraft: (draft: Draft) => void };
 
 export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
   const { kind, statements } = draft;
   const [dialled, setDialled] = useState(false);
+
+  function say(change: Partial<Statements>): void {
+    onDraft({ ...draft, statements: { ...statements, ...change } });
+  }
 
   function noteCall(): void {
     setDialled(true);
@@ -36,10 +42,8 @@ export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
     >
       {!dialled && <CallFirst />}
       <ReadAloud awayFromHome={statements.awayFromHome} />
-      <StatementRows
-        onChange={(change) => onDraft({ ...draft, statements: { ...statements, ...change } })}
-        statements={statements}
-      />
+      <WhereRows onChange={say} said={statements} />
+      <StatementRows onChange={say} statements={statements} />
     </Frame>
   );
 }

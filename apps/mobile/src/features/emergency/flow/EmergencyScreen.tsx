@@ -1,6 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useAttempt, useSender } from "@watch/client-core/features/emergency/account-sender";
 import { ABANDONED_AFTER_MS, type Draft, flowOf, newDraft } from "@watch/client-core/features/emergency/flow";
+import { useMe } from "@watch/client-core/features/accounts/queries";
+import { isStillAway } from "@watch/client-core/features/emergency/position";
 import type { NamedGroup } from "@watch/client-core/features/emergency/state";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from "react";
@@ -26,6 +28,7 @@ function RealFlow({ navigation }: Props): ReactNode {
   const { store } = flowOf(useAccount());
   const sender = useSender();
   const attempt = useAttempt();
+  const home = useMe().data?.home;
   const draft = useStore(store, (state) => state.draft);
   const setDraft = (next: Draft | null): void => store.setState({ draft: next });
   const isSending = attempt?.progress.phase === "sending";
@@ -69,7 +72,9 @@ function RealFlow({ navigation }: Props): ReactNode {
   }, [store, sender, navigation]);
 
   function send(chosen: Draft, groups: NamedGroup[] | null): void {
-    sender.send({ kind: chosen.kind, groups, ...chosen.statements });
+    const statements = { ...chosen.statements };
+    if (isStillAway(home, sender.state.getState().bestFix, sender.now())) statements.awayFromHome ??= true;
+    sender.send({ kind: chosen.kind, groups, ...statements });
     setDraft({ ...chosen, step: "result" });
     if (useLocatingState.getState().permission === "undecided") askForPosition();
   }

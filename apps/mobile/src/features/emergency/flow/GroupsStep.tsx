@@ -16,6 +16,7 @@ import { Frame } from "../parts/Frame";
 import { othersIn } from "../parts/others-in";
 import { ReadAloud } from "../parts/ReadAloud";
 import { StatusCard } from "../parts/StatusCard";
+import { useAway } from "../parts/use-away";
 import type { StepProps } from "./CallStep";
 
 type GroupsStepProps = StepProps & { onSend: (groups: NamedGroup[] | null) => void };
@@ -25,7 +26,8 @@ const nobody = "Nobody else would be told";
 export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps): ReactNode {
   const { kind, statements, untickedGroupIds } = draft;
   const groups = useMyGroups().data?.items.filter((group) => mayDo(group, "post"));
-  const sharesHome = useMe().data?.home !== null && !statements.awayFromHome;
+  const home = useMe().data?.home;
+  const away = useAway(statements.awayFromHome);
   const ticked = groups?.filter(({ id }) => !untickedGroupIds.includes(id));
 
   function tick(id: GroupId, checked: boolean): void {
@@ -61,6 +63,13 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
       <Stack gap="xs">
         <Text variant="heading">Who should be alerted?</Text>
         <Text>Nobody is told until you press Send.</Text>
+        {(away || home) && (
+          <Text tone="strong" weight="bold">
+            {away
+              ? "Your alert will say that you are not at home."
+              : "Your alert will give your home address."}
+          </Text>
+        )}
       </Stack>
       {groups ? (
         <RowCard>
@@ -91,8 +100,7 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
         />
       ) : (
         <Text tone="muted" variant="message">
-          They will see your name{sharesHome && ", your saved home address"} and, if it is known, your
-          position.
+          They will see your name and, if it is known, your position.
         </Text>
       )}
       <ReadAloud awayFromHome={statements.awayFromHome} />

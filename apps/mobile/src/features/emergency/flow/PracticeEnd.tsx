@@ -42,7 +42,7 @@ export function PracticeEnd({ kind, onAgain, ...frame }: PracticeEndProps): Reac
         <ListRow
           icon={CircleCheck}
           subtitle="That gives everyone the all-clear."
-          title="Mark it as resolved when it is over"
+          title="When it is over, tap “I no longer need help”"
         />
       </RowCard>
       <Button kind="outline" label="Practise again" onPress={onAgain} size="large" />

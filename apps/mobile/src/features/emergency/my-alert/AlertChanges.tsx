@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useSender, useUnconfirmedDetails } from "@watch/client-core/features/emergency/account-sender";
 import { useAddGroup } from "@watch/client-core/features/emergency/changes";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
@@ -7,6 +8,7 @@ import type { AlertId } from "@watch/shared/contracts/ids";
 import { kindNames } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/limits";
+import House from "lucide-react-native/icons/house";
 import PenLine from "lucide-react-native/icons/pen-line";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
@@ -22,6 +24,7 @@ import { ChoiceSheet } from "./ChoiceSheet";
 
 /** The alert as the server has it, and the ways to change it. */
 export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
+  const navigation = useNavigation();
   const { update } = useSender();
   const unconfirmed = useUnconfirmedDetails(alert.id);
   const groups = useMyGroups().data?.items ?? [];
@@ -34,6 +37,18 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
   return (
     <>
       <RowCard label="What your neighbours see">
+        {alert.awayFromHome ? (
+          <ListRow icon={House} large subtitle="Your address is left out." title="Not at home" />
+        ) : (
+          <ListRow
+            chevron
+            icon={House}
+            large
+            onPress={() => navigation.navigate("HomeAddress")}
+            subtitle={alert.homeAddress ?? undefined}
+            title={alert.homeAddress ? "Correct the address" : "Add your home address"}
+          />
+        )}
         <View style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
           <PositionLine alert={alert} />
         </View>

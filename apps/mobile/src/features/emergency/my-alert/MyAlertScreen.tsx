@@ -20,10 +20,12 @@ import { Frame } from "../parts/Frame";
 import { NeighboursInTrouble } from "../parts/NeighboursInTrouble";
 import { ReadAloud } from "../parts/ReadAloud";
 import { StatementRows } from "../parts/StatementRows";
+import { WhereRows } from "../parts/WhereRows";
 import { useInView } from "../parts/use-in-view";
 import { StatusCard } from "../parts/StatusCard";
 import { AlertChanges } from "./AlertChanges";
 import { Warnings } from "./Warnings";
+import { WhereHelpGoes } from "./WhereHelpGoes";
 import { Reopen, Resolve } from "./ending";
 import { LatestReply } from "./LatestReply";
 import { NobodyComing } from "./NobodyComing";
@@ -54,7 +56,7 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
       cameByItself={justSent}
       footer={
         alert?.status === "active" ? (
-          <Resolve alertId={alertId} />
+          <WhereHelpGoes alert={alert} />
         ) : (
           alert && <Button label="Done" onPress={navigation.goBack} size="large" />
         )
@@ -66,7 +68,7 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
       {!alert || isOthers ? (
         <>
           <PendingState query={query} />
-          <ReadAloud awayFromHome={false} />
+          <ReadAloud />
         </>
       ) : (
         <>
@@ -106,9 +108,11 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
       <NobodyComing alert={alert} />
       <Warnings alert={alert} />
       <LatestReply alertId={alert.id} />
+      <WhereRows alert={alert} onChange={(change) => update(alert.id, change)} said={unconfirmed} />
       <Helpers alert={alert} />
       {alert.reach.seen > 0 && <OthersWhoSaw alertId={alert.id} />}
       <NeighboursInTrouble />
+      <Resolve alertId={alert.id} />
       <ReadAloud awayFromHome={unconfirmed.awayFromHome ?? alert.awayFromHome} />
       <StatementRows
         live

@@ -25,7 +25,7 @@ export function Resolve({ alertId }: { alertId: AlertId }): ReactNode {
   const resolve = useResolveAlert();
   return (
     <>
-      <Button kind="outline" label="Mark as resolved" onPress={() => setAsking(true)} size="large" />
+      <Button kind="outline" label="I no longer need help" onPress={() => setAsking(true)} size="large" />
       {asking && (
         <ChoiceSheet
           busyWith={resolve.isPending ? resolve.variables.body.outcome : undefined}

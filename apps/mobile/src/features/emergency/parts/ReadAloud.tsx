@@ -1,5 +1,3 @@
-import { useSender } from "@watch/client-core/features/emergency/account-sender";
-import { isCurrent } from "@watch/client-core/features/emergency/position";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
 import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
@@ -9,7 +7,6 @@ import House from "lucide-react-native/icons/house";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 import { space } from "@/theme/scales";
 import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
@@ -18,7 +15,7 @@ import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useCramped } from "@/ui/use-cramped";
 import { askForPosition, useLocatingState } from "./locating";
-import { useSteadyNow } from "./use-steady-now";
+import { useAway, useCurrentFix } from "./use-away";
 
 function onTwoLines(home: HomeAddress): string {
   return [home.street, spokenAddress({ ...home, street: "" })].filter(Boolean).join("\n");
@@ -27,20 +24,20 @@ function onTwoLines(home: HomeAddress): string {
 /** What the emergency services ask first, in type that can be read with shaking hands. */
 export function ReadAloud({ awayFromHome }: { awayFromHome?: boolean }): ReactNode {
   const home = useMe().data?.home;
+  const away = useAway(awayFromHome);
   return (
     <RowCard label="Read this out to 112">
-      {home && !awayFromHome && <Fact caption="Your home address" icon={House} words={onTwoLines(home)} />}
+      {home && !away && <Fact caption="Your home address" icon={House} words={onTwoLines(home)} />}
       <Coordinates />
     </RowCard>
   );
 }
 
 function Coordinates(): ReactNode {
-  const fix = useStore(useSender().state, (state) => state.bestFix);
+  const fix = useCurrentFix();
   const { permission, failed } = useLocatingState();
-  const now = useSteadyNow();
 
-  if (fix && isCurrent(fix, now))
+  if (fix)
     return <Fact caption={accuracyWords(positionOf(fix))} icon={MapPin} words={formatCoordinates(fix)} />;
   const looking = permission === undefined || (permission === "granted" && !failed);
   return (

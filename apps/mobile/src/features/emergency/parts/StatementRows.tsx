@@ -1,5 +1,4 @@
 import type { Statements } from "@watch/client-core/features/emergency/state";
-import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
 import { CheckRow } from "@/ui/ToggleRows";
@@ -34,27 +33,18 @@ const rows: StatementRow[] = [
   },
 ];
 
-const away: StatementRow = {
-  title: "I am not at home",
-  isChecked: ({ awayFromHome }) => awayFromHome === true,
-  set: (awayFromHome) => ({ awayFromHome }),
-};
-
-function confirmationWords(wanted: boolean, confirmed: boolean): string | undefined {
+export function confirmationWords(wanted: boolean, confirmed: boolean): string | undefined {
   if (wanted) return confirmed ? "Shown with your alert" : "Not told yet. Still trying.";
   return confirmed ? "Not taken back yet. Still trying." : undefined;
 }
 
 /** What can be said in one tap. */
 export function StatementRows({ statements, unconfirmed, live, onChange }: StatementRowsProps): ReactNode {
-  const me = useMe().data;
   const wanted = { ...statements, ...unconfirmed };
-  // While the profile is unknown, the server may still add a home address.
-  const mayHaveHome = me?.home !== null;
 
   return (
     <RowCard label={live ? "Tell your neighbours" : "Add to your alert"}>
-      {[...rows, ...(mayHaveHome ? [away] : [])].map(({ title, isChecked, set }) => (
+      {rows.map(({ title, isChecked, set }) => (
         <CheckRow
           checked={isChecked(wanted)}
           key={title}

@@ -14,10 +14,11 @@ import { IconButton } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
 import { FixedScreen, Screen } from "@/ui/Screen";
 import { SegmentedControl } from "@/ui/SegmentedControl";
-import { Column, Stack } from "@/ui/Stack";
+import { Column, Row, Stack } from "@/ui/Stack";
 import { EmptyState, PendingState } from "@/ui/States";
 import { ConversationView } from "@/widgets/chat/ConversationView";
 import { GroupFeed } from "@/widgets/feed/GroupFeed";
+import { HeaderEmergency } from "@/widgets/HeaderEmergency";
 import type { GroupSection, ScreenProps } from "@/navigation/routes";
 import { AdminSection } from "../admin/AdminSection";
 import type { GroupSheet } from "../sheets";
@@ -27,6 +28,8 @@ import { PinnedBanner } from "../PinnedNotice";
 
 /** Below this, the pinned notice keeps to one line, and to the feed, since it does not scroll away. */
 const ROOMY_HEIGHT = 560;
+
+const emergencyOnly = (): ReactNode => <HeaderEmergency />;
 
 export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactNode {
   const { groupId, section } = route.params;
@@ -74,9 +77,14 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
   const section = segments.find(({ value }) => value === (wanted ?? opening))?.value ?? "feed";
 
   useLayoutEffect(() => {
-    const about = <IconButton icon={Info} label="About this group" onPress={() => openSheet("about")} />;
-    navigation.setOptions({ headerRight: () => about });
-    return () => navigation.setOptions({ headerRight: undefined });
+    const buttons = (
+      <Row gap="none">
+        <IconButton icon={Info} label="About this group" onPress={() => openSheet("about")} />
+        <HeaderEmergency />
+      </Row>
+    );
+    navigation.setOptions({ headerRight: () => buttons });
+    return () => navigation.setOptions({ headerRight: emergencyOnly });
   }, [navigation]);
 
   return (

@@ -1,0 +1,21 @@
+import type { AlertView } from "@watch/shared/contracts/alerts";
+import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
+import type { ReactNode } from "react";
+import { target } from "@/theme/scales";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+
+/** Always in view. It lies where Send just was, so one more tap there does nothing. */
+export function WhereHelpGoes({ alert }: { alert: AlertView }): ReactNode {
+  const { awayFromHome, homeAddress, place } = alert;
+  return (
+    <Stack accessible gap="none" style={{ minHeight: target.emergency, justifyContent: "center" }}>
+      <Text centred tone="muted" variant="secondary">
+        Your alert says
+      </Text>
+      <Text centred numberOfLines={2} tone="strong" variant="action">
+        {awayFromHome ? "Not at home" : (homeAddress ?? (place || accuracyWords(positionOf(alert))))}
+      </Text>
+    </Stack>
+  );
+}
