@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
 import { inspect } from "../support/inspect";
-import { button, field, signInByMail, words } from "../support/steps";
+import { button, field, signInByMail, skipFirstSteps, words } from "../support/steps";
 import { expect, test } from "../support/test";
 
 const tab = (page: Page, name: string) => page.getByRole("tab", { name: new RegExp(`^${name}`) });
@@ -40,6 +40,7 @@ test("2. B enters the group's code, appears in Members and cannot see A's e-mail
   await enter(`${inviteCode.slice(0, 4)}-${inviteCode.slice(4)}`.toLowerCase());
   await expect(words(bos, "Neighbourhood watch · 1 member")).toBeVisible();
   await button(bos, "Join this group").click();
+  await skipFirstSteps(bos);
 
   await tab(bos, "Members").click();
   await expect(button(bos, /Anna Lind.*Coordinator/)).toBeVisible();
@@ -77,6 +78,7 @@ test("a watch started from a poster", async ({ server, openApp }) => {
   await button(annas, "Create a group").click();
   await field(annas, "Group name").fill("Birch Lane Watch");
   await button(annas, "Create group").dblclick();
+  await skipFirstSteps(annas);
   await expect(words(annas, "0 of 4 done")).toBeVisible();
 
   await button(annas, /^Pin a welcome/).click();
@@ -94,6 +96,7 @@ test("a watch started from a poster", async ({ server, openApp }) => {
   await signInByMail(gretas, server, newEmail(), "Greta Holm");
   await field(gretas, "Your house (optional)").fill("Birch Lane 12");
   await button(gretas, "Join this group").click();
+  await skipFirstSteps(gretas);
   await expect(words(gretas, "We meet at the playground")).toBeVisible();
   await inspect(gretas, "group-feed");
   await button(gretas, "I have read it").click();

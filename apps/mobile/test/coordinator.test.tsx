@@ -17,6 +17,8 @@ test("a join link opens the preview in the phone app, and Join opens the group",
   phone.launchLink = `neighbourhoodwatch://join/${inviteCode}`;
   launchApp(bo);
   await press("Join this group");
+  await press("Not now");
+  await press("Allow location");
   await screen.findByRole("tab", { name: "Members" });
   expect((await bo.get(`/groups/${id}`)).body.role).toBe("member");
 });

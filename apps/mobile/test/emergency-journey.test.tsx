@@ -16,11 +16,12 @@ test("a resident creates a group, is shown Call 112 first, alerts a neighbour, s
   const [anna, bo] = [await signUp(server(), "Anna Lind", email), await signUp(server(), "Bo Ek")];
   launchApp();
   await signInByMail(server(), email);
-  await press("Allow location");
 
   await press("Create a group");
   await enter("Group name", "Birch Lane");
   await press("Create group");
+  await press("Not now");
+  await press("Allow location");
   const group = await eventually(async () => (await ok(anna.get("/groups"))).items[0]);
   await ok(bo.post("/groups/join", { code: group.inviteCode }));
   screen.unmount();
@@ -67,8 +68,10 @@ test("an invitation survives the app being killed, and the new neighbour's phone
   launchApp();
   await enter("Your name", "Bo Ek");
   await press("Continue");
-  await press("Not now");
   await press("Join this group");
+  await press("Not now");
+  await screen.findByText("Help neighbours find you");
+  await press("Not now");
   await screen.findByRole("tab", { name: "Members" });
 
   const alert = await ok(anna.post("/alerts", { kind: "injury", groupIds: [group.id] }));

@@ -12,17 +12,21 @@ test("a new resident signs in, is asked for position with the reason, and is sti
   await signInByMail(server(), newEmail());
   await enter("Your name", "Åsa");
   await press("Continue");
+  await press("Create a group");
+  await enter("Group name", "Birch Lane");
+  await press("Create group");
+  await press("Not now");
   await screen.findByText(/your position goes with it/);
   expect(phone.locationPermission).toBe("undetermined");
   await press("Allow location");
-  await screen.findByRole("button", { name: "Create a group" });
+  await screen.findByRole("tab", { name: "Members" });
   expect(phone.locationPermission).toBe("granted");
 
   screen.unmount();
   phone.keychainFailures = 1;
   launchApp();
 
-  expect(await screen.findByRole("button", { name: "Join with code" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "New report" })).toBeOnTheScreen();
 });
 
 test("when the dialler fails, 112 stays on the screen in digits", async () => {
@@ -51,7 +55,6 @@ test("a link that names another server changes nothing until the person agrees",
   await signInByMail(server(), newEmail());
   await enter("Your name", "Bo");
   await press("Continue");
-  await press("Not now");
 
   expect(await screen.findByText(`Signed in to ${host}`)).toBeOnTheScreen();
 });
