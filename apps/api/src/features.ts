@@ -32,8 +32,9 @@ import { renameMember } from "./features/groups/member-names";
 import { groupQueries } from "./features/groups/notification-queries";
 import { notificationToggleRoutes } from "./features/groups/notification-toggles";
 import { groupRoutes } from "./features/groups/routes";
-import { resolvePersonalCode } from "./features/invitations/accepting";
-import { countOpenInvitations, deleteInvitationsFrom } from "./features/invitations/status";
+import { findInvitationsFor, resolvePersonalCode } from "./features/invitations/accepting";
+import { eraseInvitationNotes, settleInvitationsOf } from "./features/invitations/departures";
+import { countOpenInvitations } from "./features/invitations/status";
 import { deleteReportsOnlyIn } from "./features/reports/deletion";
 import { healthRoutes } from "./platform/health/routes";
 import type { Authentication } from "./platform/authentication";
@@ -68,7 +69,13 @@ export const authentication: Authentication = { identify, identifyByLink, confir
 export const hooks: Hooks = {
   health: { failingChannels },
   accounts: {
-    erasers: [invalidateForAcquaintances, leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos],
+    erasers: [
+      invalidateForAcquaintances,
+      leaveEveryGroup,
+      eraseAlertsOf,
+      erasePersonalPhotos,
+      eraseInvitationNotes,
+    ],
     replacePhoto: swapProfilePhoto,
     homeChanged: readdressAlerts,
     renamed: renameMember,
@@ -88,7 +95,8 @@ export const hooks: Hooks = {
     afterCreate: createGroupChat,
     beforeDelete: deleteReportsOnlyIn,
     afterLeaving: dropLostResponses,
-    afterRemoval: deleteInvitationsFrom,
+    afterRemoval: settleInvitationsOf,
+    findInvitationsFor,
     groupsChanged: invalidateDirectChats,
     resolvePersonalCode,
     countOpenInvitations,

@@ -85,6 +85,14 @@ program
   .action(async (address: string) => (await import("./ops/cli/test-mail")).sendTestMail(settings(), address));
 
 program
+  .command("approve-group")
+  .description("let a new group mail all its invitations")
+  .argument("<group>", "the group's name or id")
+  .action(async (group: string) =>
+    (await import("./ops/cli/run-task")).runTask(settings(), "approve-group", [group]),
+  );
+
+program
   .command("appoint-coordinator")
   .description("make someone a coordinator, for a group whose only one is gone")
   .argument("<address>", "the e-mail address that they sign in with")

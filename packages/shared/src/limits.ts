@@ -53,6 +53,7 @@ export const sizes = {
   workbookParts: 500,
   workbookCells: 3_000_000,
   inviteeName: 100,
+  invitationNote: 200,
 
   mapExtractMegabytes: 25,
   mapExtractObjects: 3_000_000,
@@ -98,11 +99,16 @@ export const rates = {
   blockChangesPerPerson: { most: 500, perMs: millisecondsInDay },
   complaintsPerPerson: { most: 30, perMs: millisecondsInDay },
   pinsPerGroup: { most: 60, perMs: millisecondsInHour },
+  wrongJoinCodesPerNetwork: { most: 100, perMs: 15 * millisecondsInMinute },
   wrongJoinCodesPerPerson: { most: 20, perMs: 15 * millisecondsInMinute },
 
   eventChangesPerPerson: { most: 1000, perMs: millisecondsInDay },
   newChecklistsPerPerson: { most: 500, perMs: millisecondsInDay },
   invitationsPerPerson: { most: 2500, perMs: millisecondsInDay },
+  // Shared by all the groups that are not established.
+  unapprovedInvitationMails: { most: 20, perMs: millisecondsInDay },
+  approvalMailsPerGroup: { most: 1, perMs: millisecondsInDay },
+  approvalMails: { most: 10, perMs: millisecondsInDay },
   resendsPerInvitation: { most: 3, perMs: millisecondsInDay },
   listPreviewsPerPerson: { most: 100, perMs: 15 * millisecondsInMinute },
 
@@ -121,6 +127,7 @@ export const rates = {
 } as const satisfies Record<string, Rate>;
 
 export const INVITATION_DAYS = 14;
+export const DEVICE_CODE_MINUTES = 15;
 
 /** A removal can take along what the person posted in this many days. */
 export const RECENT_POST_DAYS = 7;

@@ -1,3 +1,4 @@
+import { approveGroup } from "@watch/api/features/invitations/approval";
 import { UNDECLARED_STATUS } from "@watch/api/platform/http/declared-errors";
 import { readSettings } from "@watch/api/platform/settings";
 import { createLog } from "@watch/api/platform/log";
@@ -6,7 +7,7 @@ import { startServer } from "@watch/api/server";
 import { placeEmptyDatabase } from "./empty-database";
 import { openMailbox } from "./mailbox";
 import { makeScratch } from "./scratch";
-import type { TestServer, TestServerOptions } from "./test-server";
+import { groupApprovers, type TestServer, type TestServerOptions } from "./test-server";
 
 export interface InProcessServer extends TestServer {
   /** For seeding in bulk and for looking at what is stored. Behaviour is tested through HTTP and sockets. */
@@ -49,6 +50,7 @@ export async function startTestServer({ durable, env }: InProcessOptions = {}): 
   };
   let running = await startServer(settings, parts);
   const port = Number(new URL(running.url).port);
+  groupApprovers.set(running.url, (groupId) => approveGroup(running.runtime, groupId));
 
   return {
     url: running.url,
@@ -68,6 +70,7 @@ export async function startTestServer({ durable, env }: InProcessOptions = {}): 
       running = await startServer({ ...settings, port }, parts);
     },
     stop: async () => {
+      groupApprovers.delete(running.url);
       await running.stop();
       await Promise.all([mailbox.close(), scratch.remove()]);
       const undeclared = logLines.filter((line) => line.includes(UNDECLARED_STATUS));

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Group } from "@watch/shared/contracts/groups";
 import { type HttpClient, httpClient, ok, request, visitor } from "./http";
 import { codeIn } from "./mailbox";
-import type { TestServer } from "./test-server";
+import { groupApprovers, type TestServer } from "./test-server";
 
 export interface Identity {
   id: string;
@@ -58,12 +58,13 @@ export async function signUp(
   return person;
 }
 
-/** A group made by the first person, which the others have joined with its code. */
+/** A group made by the first person, which the others have joined with its code. A test server approves it. */
 export async function groupOf(
   [coordinator, ...members]: [Person, ...Person[]],
   fields: object = {},
 ): Promise<Group & { inviteCode: string }> {
   const group = await ok(coordinator.post("/groups", { name: "Birch Lane Watch", type: "watch", ...fields }));
+  await groupApprovers.get(coordinator.serverUrl)?.(group.id);
   for (const member of members) await ok(member.post("/groups/join", { code: group.inviteCode }));
   return group;
 }

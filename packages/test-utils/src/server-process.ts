@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { inherited } from "./inherited";
 import { openMailbox } from "./mailbox";
 import { makeScratch } from "./scratch";
-import type { TestServer, TestServerOptions } from "./test-server";
+import { groupApprovers, type TestServer, type TestServerOptions } from "./test-server";
 
 // Asked of npm, because Jest loads this file as CommonJS and Playwright as a module.
 function repositoryRoot(): string {
@@ -43,10 +43,12 @@ export async function spawnTestServer({ env }: TestServerOptions = {}): Promise<
   );
   const { url } = await reply(child);
 
-  async function skip(ms: number): Promise<void> {
-    child.send({ ms });
+  async function ask(message: object): Promise<void> {
+    child.send(message);
     await reply(child);
   }
+  const skip = (ms: number): Promise<void> => ask({ ms });
+  groupApprovers.set(url, (approve) => ask({ approve }));
 
   return {
     url,
@@ -54,6 +56,7 @@ export async function spawnTestServer({ env }: TestServerOptions = {}): Promise<
     skip,
     catchUp: () => skip(0),
     stop: async () => {
+      groupApprovers.delete(url);
       if (child.exitCode === null && child.kill("SIGKILL")) await once(child, "exit");
       await Promise.all([mailbox.close(), scratch.remove()]);
     },

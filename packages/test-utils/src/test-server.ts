@@ -1,3 +1,4 @@
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { Mailbox } from "./mailbox";
 
 /** The real server, with a real mail server beside it and a clock that can be moved ahead. */
@@ -15,3 +16,6 @@ export interface TestServerOptions {
   /** Settings, by the names that an operator uses. */
   env?: Record<string, string>;
 }
+
+/** For each running test server's address, what `approve-group` does. */
+export const groupApprovers: Map<string, (groupId: GroupId) => Promise<unknown>> = new Map();

@@ -45,6 +45,19 @@ export const accessTable = {
     401,
     always(everybody, () => ["/auth/alert-link", { key: "guess" }]),
   ),
+  "POST /auth/invitation/preview": always(everybody, (s) => [
+    "/auth/invitation/preview",
+    { code: s.invitation.code },
+  ]),
+  "POST /auth/invitation": answers(
+    400,
+    always(everybody, (s) => ["/auth/invitation", { code: s.invitation.code }]),
+  ),
+  "POST /auth/device": answers(
+    400,
+    always(everybody, () => ["/auth/device", { code: "ACDEFGHJKMNP" }]),
+  ),
+  "POST /me/device-code": own("/me/device-code"),
   "POST /auth/sign-out": always(everybody, () => ["/auth/sign-out", { refreshToken: "guess" }]),
 
   "GET /me": own("/me"),
@@ -162,6 +175,14 @@ export const accessTable = {
   "POST /groups/{id}/invites/{inviteId}/resend": whileLive(coordinator, (s) => [
     `${s.inGroup}/invites/${s.invitation.id}/resend`,
   ]),
+  "PATCH /groups/{id}/invites/{inviteId}": whileLive(coordinator, (s) => [
+    `${s.inGroup}/invites/${s.invitation.id}`,
+    { email: s.invitee },
+  ]),
+  "POST /groups/{id}/members/{userId}/sheet": answers(
+    409,
+    whileLive(coordinator, (s) => [`${s.inGroup}/members/${s.author.id}/sheet`]),
+  ),
   "DELETE /groups/{id}/invites/{inviteId}": whileLive(
     coordinator,
     (s) => [`${s.inGroup}/invites/${s.invitation.id}`],

@@ -14,6 +14,8 @@ export const rosterEntry = member.extend({
   sectionId: ids.section.nullable(),
   pausedUntil: instant.nullable(),
   alertsToCoordinators: z.boolean().optional(),
+  /** They have no e-mail address, so a lost phone needs a new sheet. */
+  withoutEmail: z.boolean().optional(),
   lastReach,
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
@@ -109,6 +111,8 @@ export const adminAction = z.enum([
   "removed",
   "moved_out",
   "allowed_back",
+  "sheet_made",
+  "account_replaced",
   "invited",
   "invitation_resent",
   "invitation_revoked",

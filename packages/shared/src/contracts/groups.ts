@@ -59,8 +59,10 @@ export type Group = z.output<typeof group>;
 /** What the holder of a code sees before they are in. It names no member. */
 export const groupPreview = groupOutline.extend({
   membership: z.enum(["none", "pending", "active"]),
-  /** The code is a personal invitation, which needs no approval. */
+  /** The caller has a personal invitation, which needs no approval. */
   personal: z.boolean(),
+  /** The caller's place, if the group knows it already. */
+  addressLabel: z.string().optional(),
 });
 export type GroupPreview = z.output<typeof groupPreview>;
 
@@ -103,7 +105,12 @@ export const joinCode = z
   .overwrite(readJoinCode)
   .min(1, "Enter the code.");
 
-export const joining = z.object({ code: joinCode, addressLabel: addressLabel.optional() });
+export const joining = z.object({
+  code: joinCode,
+  addressLabel: addressLabel.optional(),
+  /** For an account that has no name yet. */
+  displayName: line(1, sizes.displayName).optional(),
+});
 export type Joining = z.output<typeof joining>;
 
 /** A request to join, as the person who made it sees it. */

@@ -2,13 +2,20 @@ import { z } from "zod";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { emailAddress, instant, line } from "./fields";
+import { joinCode, joining } from "./groups";
+import { signedIn } from "./sessions";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { columnRole, residentList } from "./resident-lists";
 
-/** `sent`: the mail server took it. `unsent`: there was none, or the group was archived. `paper`: no e-mail address. */
+/**
+ * `sent`: the mail server took it. `unsent`: there was none, or the group was archived. `paper`: no e-mail address.
+ * `held`: its mail waits until the operator approves the group. `barred`: not mailed, since the address is a removed member's.
+ */
 export const invitationStatus = z.enum([
   "queued",
+  "held",
+  "barred",
   "sent",
   "unsent",
   "failed",
@@ -27,6 +34,11 @@ export const invitation = z.object({
   /** Only for the coordinator who entered it. */
   email: z.string().nullable(),
   byMail: z.boolean(),
+  /** Tells invitations apart for a coordinator who may not see their e-mail addresses. */
+  number: z.number(),
+  /** Who sent it last. */
+  senderName: z.string().nullable(),
+  note: z.string().nullable(),
   name: z.string().nullable(),
   address: z.string().nullable(),
   /** Only while it can be used. */
@@ -52,6 +64,8 @@ export const invitee = z
 export type Invitee = z.output<typeof invitee>;
 
 export const newInvitations = z.object({
+  /** A sentence of the coordinator's own. */
+  note: line(0, sizes.invitationNote).optional(),
   id: ids.invitationRound.optional(),
   people: z
     .array(invitee)
@@ -63,6 +77,8 @@ export type NewInvitations = z.output<typeof newInvitations>;
 export const invitationRound = z.object({
   id: ids.invitationRound,
   queued: z.number(),
+  held: z.number(),
+  barred: z.number(),
   paper: z.number(),
   /** Repeats, and people whom the group had invited before. */
   skipped: z.number(),
@@ -72,11 +88,13 @@ export type InvitationRound = z.output<typeof invitationRound>;
 export const invitationCounts = z.record(invitationStatus, z.number());
 export type InvitationCounts = z.output<typeof invitationCounts>;
 
-export const invitationFilter = z.enum([...invitationStatus.options, "unaccepted"]);
+/** `residents`: people with a name or a place who have not joined, whom the roster shows as on paper. */
+export const invitationFilter = z.enum([...invitationStatus.options, "unaccepted", "residents"]);
 export type InvitationFilter = z.output<typeof invitationFilter>;
 
 export const invitationQuery = pageQuery.extend({
   status: invitationFilter.optional(),
+  sectionId: ids.section.or(z.literal("none")).optional(),
   search: line(0, sizes.emailAddress).optional(),
 });
 export type InvitationQuery = z.output<typeof invitationQuery>;
@@ -84,7 +102,65 @@ export type InvitationQuery = z.output<typeof invitationQuery>;
 export const stalledStatus = invitationStatus.extract(["failed", "unsent", "expired"]);
 export type StalledStatus = z.output<typeof stalledStatus>;
 
+export const invitationLink = z.object({ code: joinCode, key: z.string().max(sizes.token).optional() });
+export type InvitationLink = z.output<typeof invitationLink>;
+
+/** What the holder of a code sees before they sign in. */
+export const welcome = z.object({
+  groupName: z.string(),
+  /** Null for the group's own code. */
+  personal: z
+    .object({
+      name: z.string().nullable(),
+      address: z.string().nullable(),
+      /** Only with the key from the mailed link. */
+      email: z.string().nullable(),
+      rules: z.string(),
+    })
+    .nullable(),
+});
+export type Welcome = z.output<typeof welcome>;
+
+export const paperEntry = joining.pick({ code: true, displayName: true }).extend({
+  /** A random secret. With the same one, the call can be repeated for a while after a lost response. */
+  attempt: z.string().min(20).max(sizes.token).optional(),
+});
+export type PaperEntry = z.output<typeof paperEntry>;
+
 export const invitationApi = {
+  welcome: endpoint({
+    method: "POST",
+    path: "/auth/invitation/preview",
+    summary: "See what an invitation is for, without using it",
+    open: true,
+    body: invitationLink,
+    response: welcome,
+    errors: [404, 429],
+  }),
+  signIn: endpoint({
+    method: "POST",
+    path: "/auth/invitation",
+    summary: "Sign in to a new account, and join, with a paper invitation's code",
+    open: true,
+    body: paperEntry,
+    response: signedIn,
+    errors: [403, 404, 409],
+  }),
+  newSheet: endpoint({
+    method: "POST",
+    path: "/groups/:id/members/:userId/sheet",
+    summary: "Make a paper invitation that replaces the account of a member who has no e-mail address",
+    response: invitation,
+    errors: [403, 409, 429],
+  }),
+  correct: endpoint({
+    method: "PATCH",
+    path: "/groups/:id/invites/:inviteId",
+    summary: "Send an invitation to another e-mail address or, with null, put it on paper",
+    body: z.object({ email: emailAddress.nullable() }),
+    response: invitation,
+    errors: [403, 409, 429],
+  }),
   preview: endpoint({
     method: "POST",
     path: "/groups/:id/invites/preview",

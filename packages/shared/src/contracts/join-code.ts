@@ -1,6 +1,9 @@
 /** No 0/O, 1/I/L, 2/Z, 5/S, 8/B or U/V: a code is read off paper, and over the phone. */
 export const joinCodeAlphabet = "ACDEFGHJKMNPQRTWXY34679";
 export const JOIN_CODE_LENGTH = 8;
+// These two sign someone in, so they are too long to guess. A code's length tells which kind it is.
+export const DEVICE_CODE_LENGTH = 12;
+export const PAPER_CODE_LENGTH = 16;
 
 /** The code in what a person typed or pasted: any case, with spaces or dashes, or a whole link. */
 export function readJoinCode(typed: string): string {
@@ -11,16 +14,22 @@ export function readJoinCode(typed: string): string {
     .replace(/[^A-Z0-9]/g, "");
 }
 
-/** Why this cannot be a code, in words that help to correct it. */
-export function joinCodeFault(code: string): string | undefined {
+/** Why this cannot be a code of one of these lengths, in words that help to correct it. */
+export function joinCodeFault(
+  code: string,
+  lengths: [number, ...number[]] = [JOIN_CODE_LENGTH, PAPER_CODE_LENGTH],
+): string | undefined {
   const stray = code.split("").find((character) => !joinCodeAlphabet.includes(character));
-  if (code.length !== JOIN_CODE_LENGTH) {
-    return `A code has ${JOIN_CODE_LENGTH} letters and digits. You have entered ${code.length}.`;
+  const nearest = lengths.reduce((best, length) =>
+    Math.abs(length - code.length) < Math.abs(best - code.length) ? length : best,
+  );
+  if (code.length !== nearest) {
+    return `A code has ${nearest} letters and digits. You have entered ${code.length}.`;
   }
   return stray && `A code never has “${stray}” in it. Look at that character again.`;
 }
 
-/** In two halves, as it is shown and printed. */
+/** In fours, as it is shown and printed. */
 export function spacedJoinCode(code: string): string {
-  return `${code.slice(0, JOIN_CODE_LENGTH / 2)} ${code.slice(JOIN_CODE_LENGTH / 2)}`;
+  return code.replace(/.{4}(?=.)/g, "$& ");
 }

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
-import { emailAddress } from "./fields";
+import { emailAddress, instant } from "./fields";
+import { joinCode } from "./groups";
 import { me } from "./accounts";
 import { serverFacts } from "./server";
 
@@ -45,6 +46,20 @@ export const sessionApi = {
     body: codeEntry,
     response: signedIn,
     errors: [429],
+  }),
+  makeDeviceCode: endpoint({
+    method: "POST",
+    path: "/me/device-code",
+    summary: "Get a code that signs in one other device",
+    response: z.object({ code: z.string(), expiresAt: instant }),
+  }),
+  device: endpoint({
+    method: "POST",
+    path: "/auth/device",
+    summary: "Sign in with the code from a signed-in device",
+    open: true,
+    body: z.object({ code: joinCode }),
+    response: signedIn,
   }),
   refresh: endpoint({
     method: "POST",

@@ -30,6 +30,8 @@ export interface NotificationParams {
   join_requested: AboutGroup & { memberName: string };
   join_approved: AboutGroup;
   join_declined: AboutGroup;
+  join_closed: AboutGroup;
+  member_replaced: AboutGroup;
   member_promoted: AboutGroup;
   member_demoted: AboutGroup;
   member_removed: AboutGroup;
@@ -89,6 +91,8 @@ const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   join_requested: opensRoster,
   join_approved: opensGroup,
   join_declined: opensGroupList,
+  join_closed: opensGroupList,
+  member_replaced: opensGroupList,
   member_promoted: opensGroup,
   member_demoted: opensGroup,
   member_removed: opensGroupList,

@@ -79,6 +79,10 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   join_requested: ({ groupName, memberName }) => ({ title: groupName, body: `${memberName} asks to join.` }),
   join_approved: groupNews("Your request was approved. You are now a member."),
   join_declined: groupNews("Your request to join was declined."),
+  join_closed: groupNews("The group that you asked to join has been archived. It takes no new members."),
+  member_replaced: groupNews(
+    "A new invitation sheet has moved your membership to another phone. Alerts from this one no longer reach the group.",
+  ),
   member_promoted: groupNews("You are now a coordinator of this group."),
   member_demoted: groupNews("You are no longer a coordinator of this group. You are still a member."),
   // They must know about the alerts, or they would count on neighbours who will not hear them.

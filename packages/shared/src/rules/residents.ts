@@ -9,6 +9,11 @@ export function tidyResident({ name, address }: Partial<Resident>): Resident {
   };
 }
 
+/** The name that an invited person starts with. A list allows a longer one than a profile does. */
+export function nameFromList(name: string | null): string {
+  return tidy(name, sizes.displayName) ?? "";
+}
+
 function tidy(text: string | null | undefined, length: number): string | null {
   const words = (text ?? "").split(/[\s\p{Cc}]+/u).filter((word) => word !== "" && !word.includes("@"));
   return words.join(" ").slice(0, length).toWellFormed().trim() || null;

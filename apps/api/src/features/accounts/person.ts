@@ -1,4 +1,4 @@
-import { eq, type SQLWrapper } from "drizzle-orm";
+import { eq, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { users } from "./tables";
 
@@ -8,7 +8,11 @@ import { users } from "./tables";
  */
 export function personBy(db: Db, userId: SQLWrapper) {
   return db
-    .select({ displayName: users.displayName, photoUrl: users.photoUrl })
+    .select({
+      displayName: users.displayName,
+      photoUrl: users.photoUrl,
+      withoutEmail: sql<boolean>`${users.email} is null`.as("without_email"),
+    })
     .from(users)
     .where(eq(users.id, userId))
     .limit(1)

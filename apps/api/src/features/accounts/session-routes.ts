@@ -2,6 +2,7 @@ import { sessionApi } from "@watch/shared/contracts/sessions";
 import { describeServer } from "#platform/health/health";
 import { clientAddress } from "#platform/http/client-address";
 import { type Route, route } from "#platform/http/route";
+import { makeDeviceCode, signInWithDeviceCode } from "./device-codes";
 import { readMe } from "./profile";
 import {
   clearCookieOf,
@@ -19,6 +20,10 @@ export const sessionRoutes: Route[] = [
     return describeServer(runtime);
   }),
   route(sessionApi.verify, async (call) => deliverTokens(call, await signIn(call.runtime, call.body))),
+  route(sessionApi.makeDeviceCode, ({ runtime, sessionId }) => makeDeviceCode(runtime, sessionId)),
+  route(sessionApi.device, async (call) =>
+    deliverTokens(call, await signInWithDeviceCode(call.runtime, call.body.code)),
+  ),
   route(sessionApi.refresh, async (call) =>
     deliverTokens(call, await refreshSession(call.runtime, refreshTokenFor(call, call.body.refreshToken))),
   ),

@@ -1,16 +1,13 @@
-import { randomInt } from "node:crypto";
 import type { UserId } from "@watch/shared/contracts/ids";
-import { joinCodeAlphabet, JOIN_CODE_LENGTH } from "@watch/shared/contracts/join-code";
+import { JOIN_CODE_LENGTH } from "@watch/shared/contracts/join-code";
 import { eq } from "drizzle-orm";
+import { randomCode } from "#platform/random-code";
 import type { Transaction } from "#platform/transaction";
 import type { Admission } from "./hooks";
 import { groups } from "./tables";
 
 export function randomJoinCode(): string {
-  return Array.from(
-    { length: JOIN_CODE_LENGTH },
-    () => joinCodeAlphabet[randomInt(joinCodeAlphabet.length)],
-  ).join("");
+  return randomCode(JOIN_CODE_LENGTH);
 }
 
 /** Looks a code up without using it. Throws for a personal invitation that has ended. */

@@ -19,6 +19,7 @@ import { startsEstablished } from "./established";
 import { enterGroup } from "./gate";
 import { addMembership } from "./membership";
 import { setPinnedNotice } from "./pinned-notice";
+import { endRequests } from "./requests";
 import { groups } from "./tables";
 import { readGroupIn } from "./views";
 
@@ -91,6 +92,7 @@ export function changeGroup(
     if (Object.keys(change).length > 0) await tx.db.update(groups).set(change).where(eq(groups.id, groupId));
     for (const action of actions) await logAdminAction(tx, groupId, userId, action);
     if (isNewNotice) await setPinnedNotice(tx, changed, userId, pinnedNotice || null);
+    if (change.archived) await endRequests(tx, changed, "join_closed");
     if (change.archived !== undefined) {
       await queueNotification(tx, {
         kind: change.archived ? "group_archived" : "group_unarchived",

@@ -4,12 +4,22 @@ import type { GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import type { SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import type { Transaction } from "#platform/transaction";
+import type { UserRow } from "#features/accounts/tables";
+import type { GroupRow } from "./tables";
+
+/** Look it up with the group locked before calling `accept`. */
+export interface PersonalInvitation {
+  addressLabel: string | null;
+  sectionId: SectionId | null;
+  /** It has not expired, and is known to be theirs, so they need no approval. */
+  admits: boolean;
+  accept(group: GroupRow, userId: UserId): Promise<void>;
+}
 
 /** What a code lets its holder into. */
 export interface Admission {
   groupId: GroupId;
-  /** A personal invitation needs no approval. Look it up again with the group locked before calling `accept`. */
-  invitation?: { addressLabel: string | null; sectionId: SectionId | null; accept(): Promise<void> };
+  invitation?: PersonalInvitation;
 }
 
 export interface LastAlert {
@@ -24,13 +34,20 @@ export interface GroupHooks {
   afterCreate(tx: Transaction, groupId: GroupId): Promise<void>;
   beforeDelete(tx: Transaction, groupId: GroupId): Promise<void>;
   /** A coordinator has removed this member, or marked them as moved out. */
-  afterRemoval(tx: Transaction, groupId: GroupId, userId: UserId): Promise<void>;
+  afterRemoval(tx: Transaction, groupId: GroupId, userId: UserId, how: { movedOut: boolean }): Promise<void>;
   /** The person has joined or left a group, in whatever way. */
   groupsChanged(tx: Transaction, userId: UserId): Promise<void>;
   /** They are out of one or more groups, for whatever reason. */
   afterLeaving(tx: Transaction, userId: UserId, groupIds: GroupId[]): Promise<void>;
   /** Looks up a code that is no group's own. */
   resolvePersonalCode(tx: Transaction, code: string, userId: UserId): Promise<Admission | undefined>;
+  /** The unused invitations that were made for this person, whichever code they came with. */
+  findInvitationsFor(
+    tx: Transaction,
+    groupId: GroupId,
+    user: UserRow,
+    addressLabel?: string | null,
+  ): Promise<PersonalInvitation[]>;
   countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number>;
   countComplaints(db: Db, coordinatorId: UserId, groupId: GroupId): Promise<number>;
   takeDownRecentPosts(tx: Transaction, groupId: GroupId, authorId: UserId): Promise<void>;

@@ -5,24 +5,29 @@ import { and, eq, not } from "drizzle-orm";
 import { forbidden, notFound, type HttpError } from "#platform/errors";
 import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
-import type { UserRow } from "#features/accounts/tables";
+import { type UserRow, users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { refundRateLimit, consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction, type Transaction } from "#platform/transaction";
+import { admit, invitationsOf, knownPlace } from "./admitting";
 import { aboutGroup, invalidateForCoordinators } from "./audience";
 import { resolveJoinCode } from "./codes";
 import { lockGroups } from "./gate";
 import type { Admission } from "./hooks";
-import { addMembership, membershipOf, rowFor } from "./membership";
+import { membershipOf, rowFor } from "./membership";
 import { createJoinRequest } from "./requests";
 import { type GroupRow, groups, joinRequests, memberships, removals } from "./tables";
 import { readGroupIn } from "./views";
 
-function unknownCode(): HttpError {
+export function unknownCode(): HttpError {
   return notFound(
     "unknown_code",
     "No group has that code. Check it, or ask your coordinator for the current one.",
   );
+}
+
+export function requireNotArchived(group: GroupRow): void {
+  if (group.archived) throw forbidden("archived", "This group is archived, so nobody can join it.");
 }
 
 /** Runs the task for a good code. A wrong code throws only after the commit, so that it counts toward the rate limit. */
@@ -73,46 +78,60 @@ async function findStatusIn(
 }
 
 export function previewGroup(runtime: Runtime, userId: UserId, code: string): Promise<GroupPreview> {
-  return withCode(runtime, userId, code, async (tx, { groupId, invitation }) => {
-    const { group, membership } = await findStatusIn(tx, groupId, userId);
-    return { ...group, membership, personal: invitation !== undefined };
+  return withCode(runtime, userId, code, async (tx, admission, user) => {
+    const { group, membership } = await findStatusIn(tx, admission.groupId, userId);
+    const invitations = await invitationsOf(tx, admission, user);
+    const addressLabel = (await knownPlace(tx, group.id, userId, invitations)).addressLabel ?? undefined;
+    return { ...group, membership, addressLabel, personal: invitations.some(({ admits }) => admits) };
   });
+}
+
+export async function announceJoiner(
+  tx: Transaction,
+  kind: "join_requested" | "member_joined",
+  group: GroupRow,
+  user: UserRow,
+): Promise<void> {
+  await queueNotification(tx, {
+    kind,
+    params: { ...aboutGroup(group), memberName: shownName(user.displayName) },
+    authorId: user.id,
+    audience: { groupIds: [group.id], coordinatorsOnly: true },
+  });
+  await invalidateForCoordinators(tx, group.id);
+}
+
+async function nameIfNameless({ db }: Transaction, user: UserRow, displayName?: string): Promise<UserRow> {
+  if (user.displayName || !displayName) return user;
+  await db.update(users).set({ displayName }).where(eq(users.id, user.id));
+  return { ...user, displayName };
 }
 
 export function joinGroup(
   runtime: Runtime,
   userId: UserId,
-  { code, addressLabel }: Joining,
+  { code, addressLabel, displayName }: Joining,
 ): Promise<JoinOutcome> {
-  return withCode(runtime, userId, code, async (tx, { groupId }, user): Promise<JoinOutcome> => {
+  return withCode(runtime, userId, code, async (tx, { groupId }, account): Promise<JoinOutcome> => {
     await lockGroups(tx, [groupId], "change");
     const { group, membership } = await findStatusIn(tx, groupId, userId);
     if (membership === "active") return { ...(await readGroupIn(tx, userId, groupId)), membership };
     // The code may have been regenerated, used or revoked while this waited for the lock.
     const admission = await resolveJoinCode(tx, code, userId);
     if (!admission) throw unknownCode();
-    if (group.archived) throw forbidden("archived", "This group is archived, so nobody can join it.");
+    requireNotArchived(group);
 
-    const { invitation } = admission;
-    const mustWait = group.approvalRequired && !invitation;
+    const user = await nameIfNameless(tx, account, displayName);
+    const mustWait =
+      group.approvalRequired && !(await invitationsOf(tx, admission, user)).some(({ admits }) => admits);
     if (mustWait && membership === "pending") return { ...group, membership };
     await consumeRateLimit(tx, "joinsPerPerson", userId);
     if (mustWait) {
       await createJoinRequest(tx, groupId, userId, addressLabel || null);
     } else {
-      await invitation?.accept();
-      await addMembership(tx, group, userId, {
-        addressLabel: addressLabel || invitation?.addressLabel,
-        sectionId: invitation?.sectionId,
-      });
+      await admit(tx, group, user, { invitation: admission.invitation, addressLabel });
     }
-    await queueNotification(tx, {
-      kind: mustWait ? "join_requested" : "member_joined",
-      params: { ...aboutGroup(group), memberName: shownName(user.displayName) },
-      authorId: userId,
-      audience: { groupIds: [groupId], coordinatorsOnly: true },
-    });
-    await invalidateForCoordinators(tx, groupId);
+    await announceJoiner(tx, mustWait ? "join_requested" : "member_joined", group, user);
     return mustWait
       ? { ...group, membership: "pending" }
       : { ...(await readGroupIn(tx, userId, groupId)), membership: "active" };

@@ -5,14 +5,13 @@ import { and, eq, ne } from "drizzle-orm";
 import { addTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import { conflict } from "#platform/errors";
-import { queueNotification } from "#features/notifications/queue";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { aboutGroup, isCoordinator, invalidateForCoordinators } from "./audience";
+import { isCoordinator, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { requireOtherCoordinator, lastCoordinator, deleteMemberships } from "./membership";
-import { waitingFor } from "./requests";
+import { endRequests } from "./requests";
 import { type GroupRow, groups, joinRequests, type MembershipRow, memberships } from "./tables";
 
 /** Call with the group locked for a change. */
@@ -31,19 +30,11 @@ export function leaveGroup(runtime: Runtime, userId: UserId, groupId: GroupId): 
 }
 
 async function deleteWithLastMember(tx: Transaction, group: GroupRow, lastMemberId: UserId): Promise<void> {
-  const requests = await tx.db.delete(joinRequests).where(waitingFor(group.id)).returning();
+  await endRequests(tx, group, "group_deleted");
   await tx.runtime.hooks.groups.beforeDelete(tx, group.id);
   await addTombstone(tx, group.id, group.createdBy);
   await tx.db.delete(groups).where(eq(groups.id, group.id));
   invalidate(tx, [lastMemberId], pathOf(groupApi.list));
-  if (requests.length === 0) return;
-  const waitingIds = requests.map(({ userId }) => userId);
-  invalidate(tx, waitingIds, pathOf(groupApi.myRequests));
-  await queueNotification(tx, {
-    kind: "group_deleted",
-    params: aboutGroup(group),
-    audience: { userIds: waitingIds },
-  });
 }
 
 /** For its only member this is the way to leave, so it works in an archived group. */

@@ -19,6 +19,7 @@ import {
   type GroupRow,
   groups,
   joinRequests,
+  type keptPlaces,
   leftPauses,
   type MembershipRow,
   memberships,
@@ -27,7 +28,12 @@ import {
 
 // The steps shared by every way of joining and leaving. Call them with the group locked for a change.
 
-type PeopleTable = typeof memberships | typeof joinRequests | typeof removals | typeof leftPauses;
+type PeopleTable =
+  | typeof memberships
+  | typeof joinRequests
+  | typeof removals
+  | typeof keptPlaces
+  | typeof leftPauses;
 
 export function rowFor(table: PeopleTable, groupId: GroupId, userId: UserId): SQL {
   return sql`${table.groupId} = ${groupId} and ${table.userId} = ${userId}`;

@@ -8,13 +8,13 @@ import { nextSeq } from "#platform/db/sequence";
 import { queueNotification } from "#features/notifications/queue";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { inTransaction } from "#platform/transaction";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { aboutGroup } from "./audience";
 import { enterGroup, viewGroup } from "./gate";
 import { replaceCode } from "./groups";
-import { findMember, deleteMemberships, rowFor } from "./membership";
-import { removals } from "./tables";
+import { findMember, deleteMemberships, membershipOf, requireOtherCoordinator, rowFor } from "./membership";
+import { type GroupRow, keptPlaces, memberships, removals } from "./tables";
 
 /** The actor is another coordinator, so the group keeps one. */
 export function removeMember(
@@ -26,11 +26,13 @@ export function removeMember(
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, actorId, groupId, "administer");
-    const { addressLabel } = await findMember(tx.db, groupId, userId);
+    const { addressLabel, sectionId } = await findMember(tx.db, groupId, userId);
     await deleteMemberships(tx, [groupId], userId);
-    await runtime.hooks.groups.afterRemoval(tx, groupId, userId);
+    await runtime.hooks.groups.afterRemoval(tx, groupId, userId, { movedOut });
     if (!movedOut) {
-      await tx.db.insert(removals).values({ groupId, userId, addressLabel, seq: nextSeq, removedAt: tx.now });
+      await tx.db
+        .insert(removals)
+        .values({ groupId, userId, addressLabel, sectionId, seq: nextSeq, removedAt: tx.now });
     }
     await logAdminAction(tx, groupId, actorId, movedOut ? "moved_out" : "removed", { subjectId: userId });
     if (deletePosts) {
@@ -43,6 +45,25 @@ export function removeMember(
       params: aboutGroup(group),
       audience: { userIds: [userId] },
     });
+  });
+}
+
+/** Takes out the account of a lost phone, as its owner joins with a new one. Call it with the group locked. */
+export async function replaceMember(
+  tx: Transaction,
+  group: GroupRow,
+  oldId: UserId,
+  newId: UserId,
+): Promise<void> {
+  const [membership] = await tx.db.select().from(memberships).where(membershipOf(group.id, oldId));
+  if (!membership) return;
+  await requireOtherCoordinator(tx.db, membership);
+  await deleteMemberships(tx, [group.id], oldId);
+  await logAdminAction(tx, group.id, newId, "account_replaced", { subjectId: oldId });
+  await queueNotification(tx, {
+    kind: "member_replaced",
+    params: aboutGroup(group),
+    audience: { userIds: [oldId] },
   });
 }
 
@@ -79,11 +100,13 @@ export function allowBack(
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { group } = await enterGroup(tx, actorId, groupId, "administer");
-    const deleted = await tx.db
+    const [removal] = await tx.db
       .delete(removals)
       .where(rowFor(removals, groupId, userId))
       .returning();
-    if (deleted.length === 0) return;
+    if (!removal) return;
+    const { addressLabel, sectionId } = removal;
+    await tx.db.insert(keptPlaces).values({ groupId, userId, addressLabel, sectionId });
     await logAdminAction(tx, groupId, actorId, "allowed_back", { subjectId: userId });
     await queueNotification(tx, {
       kind: "member_allowed_back",

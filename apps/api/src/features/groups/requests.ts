@@ -15,10 +15,11 @@ import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
+import { admit } from "./admitting";
 import { aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups, viewGroup } from "./gate";
-import { addMembership, rowFor } from "./membership";
-import { groups, joinRequests } from "./tables";
+import { rowFor } from "./membership";
+import { type GroupRow, groups, joinRequests } from "./tables";
 
 export function waitingFor(groupId: GroupId): SQL | undefined {
   return and(eq(joinRequests.groupId, groupId), not(joinRequests.declined));
@@ -37,6 +38,19 @@ export async function createJoinRequest(
     .values({ groupId, userId, ...request })
     .onConflictDoUpdate({ target: [joinRequests.groupId, joinRequests.userId], set: request });
   invalidate(tx, [userId], pathOf(groupApi.myRequests));
+}
+
+/** For a group that can no longer answer: ends the requests that wait, and tells those who made them why. */
+export async function endRequests(
+  tx: Transaction,
+  group: GroupRow,
+  kind: "group_deleted" | "join_closed",
+): Promise<void> {
+  const ended = await tx.db.delete(joinRequests).where(waitingFor(group.id)).returning();
+  if (ended.length === 0) return;
+  const userIds = ended.map(({ userId }) => userId);
+  invalidate(tx, userIds, pathOf(groupApi.myRequests));
+  await queueNotification(tx, { kind, params: aboutGroup(group), audience: { userIds } });
 }
 
 async function pageOfRequests(
@@ -106,15 +120,15 @@ export function decideRequest(
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     // Not `lockUser`, which would sign the coordinator out if the joiner's account has gone.
-    await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for("no key update");
     const { group } = await enterGroup(tx, actorId, groupId, "administer");
     const theirs = and(waitingFor(groupId), eq(joinRequests.userId, userId));
     const [request] = await tx.db.select().from(joinRequests).where(theirs);
-    if (!request) {
+    if (!user || !request) {
       throw notFound("not_found", "That request has already been answered or withdrawn.");
     }
     if (approve) {
-      await addMembership(tx, group, userId, { addressLabel: request.addressLabel });
+      await admit(tx, group, user, { addressLabel: request.addressLabel });
       await queueNotification(tx, {
         kind: "join_approved",
         params: aboutGroup(group),

@@ -15,10 +15,11 @@ import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
 import { setAlertsToCoordinators } from "./alerts-to-coordinators";
+import { admit } from "./admitting";
 import { aboutGroup, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { leave } from "./leaving";
-import { addMembership, findMember, requireOtherCoordinator, membershipOf, rowFor } from "./membership";
+import { findMember, requireOtherCoordinator, membershipOf, rowFor } from "./membership";
 import { labelWithKeys } from "./roster-keys";
 import { putInSection } from "./sections";
 import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
@@ -143,7 +144,7 @@ export function appointCoordinator(
     if (!group) throw new OperatorError("No group has that id.");
     if ((await db.$count(memberships, membershipOf(groupId, user.id))) === 0) {
       await db.delete(removals).where(rowFor(removals, groupId, user.id));
-      await addMembership(tx, group, user.id, {});
+      await admit(tx, group, user);
     }
     await setRole(tx, group, null, await findMember(db, groupId, user.id), "coordinator");
     return { groupName: group.name, displayName: shownName(user.displayName) };

@@ -55,6 +55,7 @@ async function pageMembers(
       userId: memberId,
       displayName: person.displayName,
       photoUrl: person.photoUrl,
+      withoutEmail: person.withoutEmail,
       role,
       addressLabel,
       sectionId,

@@ -1,4 +1,4 @@
-import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, InvitationId, UserId } from "@watch/shared/contracts/ids";
 import {
   type Invitation,
   type InvitationCounts,
@@ -9,21 +9,34 @@ import {
 } from "@watch/shared/contracts/invitations";
 import type { Page } from "@watch/shared/contracts/page";
 import { searchKey } from "@watch/shared/rules/search";
-import { and, count, eq, gt, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, gt, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 import { mapPage, seqAfter, toPage } from "#platform/db/paging";
+import type { Db } from "#platform/db/database";
+import { onlyRow } from "#platform/db/rows";
+import { personBy } from "#features/accounts/person";
 import { viewGroup } from "#features/groups/gate";
 import type { Runtime } from "#platform/runtime";
-import { statusAt } from "./status";
+import type { Transaction } from "#platform/transaction";
+import { isResidentOnPaper, statusAt } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
-export function presentInvitation(
-  row: InvitationRow,
-  status: InvitationStatus,
+function selectInvitations(db: Db, now: Date) {
+  const sender = personBy(db, invitations.sentBy);
+  return db
+    .select({ row: invitations, status: statusAt(now), senderName: sender.displayName })
+    .from(invitations)
+    .leftJoinLateral(sender, sql`true`);
+}
+
+function presentInvitation(
+  { row, status, senderName }: { row: InvitationRow; status: InvitationStatus; senderName: string | null },
   viewerId: UserId,
 ): Invitation {
   return {
     ...row,
     status,
+    senderName,
+    number: row.position,
     email: row.invitedBy === viewerId ? row.email : null,
     byMail: row.mailings > 0,
     code: ["accepted", "expired", "revoked"].includes(status) ? null : row.code,
@@ -31,7 +44,19 @@ export function presentInvitation(
   };
 }
 
+export async function readInvitation(
+  { db, now }: Transaction,
+  viewerId: UserId,
+  id: InvitationId,
+): Promise<Invitation> {
+  return presentInvitation(
+    await selectInvitations(db, now).where(eq(invitations.id, id)).then(onlyRow),
+    viewerId,
+  );
+}
+
 function hasStatus(filter: InvitationFilter, now: Date): SQL {
+  if (filter === "residents") return isResidentOnPaper;
   return filter === "unaccepted" ? ne(invitations.state, "accepted") : eq(statusAt(now), filter);
 }
 
@@ -47,18 +72,18 @@ export async function listInvitations(
   { db, clock }: Runtime,
   userId: UserId,
   groupId: GroupId,
-  { cursor, limit, status, search }: InvitationQuery,
+  { cursor, limit, status, search, sectionId }: InvitationQuery,
 ): Promise<Page<Invitation>> {
   await viewGroup(db, userId, groupId, "readAdmin");
   const now = clock.now();
-  const found = await db
-    .select({ row: invitations, status: statusAt(now) })
-    .from(invitations)
+  const found = await selectInvitations(db, now)
     .where(
       and(
         eq(invitations.groupId, groupId),
         gt(invitations.position, seqAfter(cursor)),
         status && hasStatus(status, now),
+        sectionId &&
+          (sectionId === "none" ? isNull(invitations.sectionId) : eq(invitations.sectionId, sectionId)),
         search ? matches(search, userId) : undefined,
       ),
     )
@@ -66,7 +91,7 @@ export async function listInvitations(
     .limit(limit + 1);
   return mapPage(
     toPage(found, limit, ({ row }) => row.position),
-    (item) => presentInvitation(item.row, item.status, userId),
+    (item) => presentInvitation(item, userId),
   );
 }
 

@@ -1,27 +1,31 @@
 import type { GroupId, InvitationId, UserId } from "@watch/shared/contracts/ids";
-import type { Invitation, InvitationStatus, StalledStatus } from "@watch/shared/contracts/invitations";
+import type { Invitation, StalledStatus } from "@watch/shared/contracts/invitations";
+import { JOIN_CODE_LENGTH, PAPER_CODE_LENGTH } from "@watch/shared/contracts/join-code";
 import { sizes } from "@watch/shared/limits";
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
-import { onlyRow } from "#platform/db/rows";
+import { and, eq, sql } from "drizzle-orm";
+import { amongIds } from "#platform/db/columns";
 import { conflict, missing } from "#platform/errors";
 import { logAdminAction } from "#features/groups/admin-log";
-import { randomJoinCode } from "#features/groups/codes";
+import type { GroupRow } from "#features/groups/tables";
+import { randomCode } from "#platform/random-code";
 import { enterGroup } from "#features/groups/gate";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { consumeInvitationLimit } from "./inviting";
-import { presentInvitation } from "./listing";
-import { queueMail } from "./mail";
+import type { Found } from "./accepting";
+import { readInvitation } from "./listing";
+import { sheetFor } from "./new-sheet";
+import { queueMail } from "./queueing";
 import { expiryFrom, isOpen, statusAt } from "./status";
-import { type InvitationRow, invitations } from "./tables";
+import { invitations } from "./tables";
 
-async function findUnaccepted(
+export async function findUnaccepted(
   { db, now }: Transaction,
   groupId: GroupId,
   id: InvitationId,
-): Promise<{ row: InvitationRow; status: InvitationStatus }> {
+): Promise<Found> {
   const [found] = await db
     .select({ row: invitations, status: statusAt(now) })
     .from(invitations)
@@ -34,28 +38,40 @@ async function findUnaccepted(
 }
 
 /** A code that still works is kept, since it may be on paper. One that has ended is replaced. */
-async function renew(
-  tx: Transaction,
-  userId: UserId,
-  groupId: GroupId,
-  ids: InvitationId[],
-): Promise<InvitationRow[]> {
-  await consumeInvitationLimit(tx, userId, ids.length);
-  const codes = JSON.stringify(ids.map((id) => ({ id, code: randomJoinCode() })));
-  const rows = await tx.db
+export async function reissue(tx: Transaction, group: GroupRow, ids: InvitationId[]): Promise<void> {
+  const codes = JSON.stringify(ids.map((id) => ({ id, code: randomCode(PAPER_CODE_LENGTH) })));
+  await tx.db
     .update(invitations)
     .set({
-      code: sql`case when ${isOpen(tx.now)} then ${invitations.code} else fresh.code end`,
+      code: sql`case when ${isOpen(tx.now)} then ${invitations.code}
+        when ${invitations.email} is null then fresh.code else left(fresh.code, ${JOIN_CODE_LENGTH}) end`,
       state: sql`case when ${invitations.email} is null then 'paper' else 'queued' end`,
-      mailings: sql`${invitations.mailings} + (${invitations.email} is not null)::int`,
+      mailings: sql`case when ${invitations.email} is null then 0 else ${invitations.mailings} + 1 end`,
       expiresAt: expiryFrom(tx.now),
     })
     .from(sql`json_to_recordset(${codes}) as fresh(id uuid, code text)`)
-    .where(sql`${invitations.id} = fresh.id`)
-    .returning(getTableColumns(invitations));
-  await queueMail(tx, rows);
-  if (rows.length > 0) await logAdminAction(tx, groupId, userId, "invitation_resent", { count: rows.length });
-  return rows;
+    .where(sql`${invitations.id} = fresh.id`);
+  await queueMail(tx, group, ids);
+}
+
+/** Reissues them in this coordinator's name, without another coordinator's sentence. */
+export async function renew(
+  tx: Transaction,
+  userId: UserId,
+  group: GroupRow,
+  ids: InvitationId[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await consumeInvitationLimit(tx, userId, ids.length);
+  await tx.db
+    .update(invitations)
+    .set({
+      sentBy: userId,
+      note: sql`case when ${invitations.sentBy} = ${userId} then ${invitations.note} end`,
+    })
+    .where(amongIds(invitations.id, ids));
+  await reissue(tx, group, ids);
+  await logAdminAction(tx, group.id, userId, "invitation_resent", { count: ids.length });
 }
 
 export function resendInvitation(
@@ -66,12 +82,20 @@ export function resendInvitation(
 ): Promise<Invitation> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    await enterGroup(tx, userId, groupId, "administer");
-    const { row, status } = await findUnaccepted(tx, groupId, id);
-    if (status === "queued") return presentInvitation(row, status, userId);
-    await consumeRateLimit(tx, "resendsPerInvitation", id);
-    const renewed = await renew(tx, userId, groupId, [id]).then(onlyRow);
-    return presentInvitation(renewed, renewed.state, userId);
+    const { group } = await enterGroup(tx, userId, groupId, "administer");
+    const [used] = await tx.db
+      .select()
+      .from(invitations)
+      .where(
+        and(eq(invitations.id, id), eq(invitations.groupId, groupId), eq(invitations.state, "accepted")),
+      );
+    if (used?.paperAccountId) return sheetFor(tx, userId, groupId, used.paperAccountId);
+    const { status } = await findUnaccepted(tx, groupId, id);
+    if (status !== "queued") {
+      await consumeRateLimit(tx, "resendsPerInvitation", id);
+      await renew(tx, userId, group, [id]);
+    }
+    return readInvitation(tx, userId, id);
   });
 }
 
@@ -84,7 +108,7 @@ export function resendAllInvitations(
 ): Promise<{ renewed: number }> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    await enterGroup(tx, userId, groupId, "administer");
+    const { group } = await enterGroup(tx, userId, groupId, "administer");
     const stalled = await tx.db
       .select({ id: invitations.id })
       .from(invitations)
@@ -92,7 +116,8 @@ export function resendAllInvitations(
       .orderBy(invitations.position)
       .limit(sizes.residentListPeople);
     const ids = stalled.map(({ id }) => id);
-    return { renewed: (await renew(tx, userId, groupId, ids)).length };
+    await renew(tx, userId, group, ids);
+    return { renewed: ids.length };
   });
 }
 

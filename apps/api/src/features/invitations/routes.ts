@@ -1,11 +1,29 @@
 import { invitationApi } from "@watch/shared/contracts/invitations";
 import { type Route, route } from "#platform/http/route";
+import { clientAddress } from "#platform/http/client-address";
+import { deliverTokens } from "#features/accounts/session-cookie";
+import { correctInvitation } from "./correcting";
+import { makeNewSheet } from "./new-sheet";
+import { signInWithSheet } from "./paper-sign-in";
+import { welcomeFor } from "./welcome";
 import { invite } from "./inviting";
 import { countInvitations, listInvitations } from "./listing";
 import { previewList } from "./preview";
 import { resendAllInvitations, resendInvitation, revokeInvitation } from "./renewing";
 
 export const invitationRoutes: Route[] = [
+  route(invitationApi.welcome, ({ runtime, body, http }) =>
+    welcomeFor(runtime, body, clientAddress(http, runtime.settings)),
+  ),
+  route(invitationApi.signIn, async (call) =>
+    deliverTokens(call, await signInWithSheet(call.runtime, call.body)),
+  ),
+  route(invitationApi.newSheet, ({ runtime, userId, params }) =>
+    makeNewSheet(runtime, userId, params.id, params.userId),
+  ),
+  route(invitationApi.correct, ({ runtime, userId, params, body }) =>
+    correctInvitation(runtime, userId, params.id, params.inviteId, body.email),
+  ),
   route(invitationApi.preview, async ({ runtime, userId, params, query, http }) =>
     previewList(runtime, userId, params.id, new Uint8Array(await http.req.arrayBuffer()), query),
   ),

@@ -1,13 +1,30 @@
-import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId } from "@watch/shared/contracts/ids";
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
 import { INVITATION_DAYS } from "@watch/shared/limits";
 import { addHours } from "date-fns";
 import { and, eq, gt, notInArray, type SQL, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
-import type { Transaction } from "#platform/transaction";
 import { invitations } from "./tables";
 
-const isUndecided = notInArray(invitations.state, ["accepted", "revoked"]);
+export const isUndecided: SQL = notInArray(invitations.state, ["accepted", "revoked"]);
+
+/** A resident who has not joined, whom the roster shows as on paper, also after the invitation has expired. */
+export const isResidentOnPaper: SQL = sql`(${isUndecided} and ${invitations.paperAccountId} is null
+  and ${invitations.state} <> 'barred' and coalesce(${invitations.name}, ${invitations.address}) is not null)`;
+
+/** What acceptance writes. */
+export const usedUp = {
+  state: "accepted",
+  invitedBy: null,
+  sentBy: null,
+  note: null,
+  paperAccountId: null,
+  email: null,
+  name: null,
+  address: null,
+  sectionId: null,
+  searchText: null,
+} as const;
 
 export function expiryFrom(now: Date): Date {
   return addHours(now, INVITATION_DAYS * 24);
@@ -25,15 +42,4 @@ export function statusAt(now: Date): SQL<InvitationStatus> {
 /** Invitations that could still be accepted. */
 export function countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number> {
   return db.$count(invitations, and(eq(invitations.groupId, groupId), isOpen(now)));
-}
-
-/** For a coordinator who is removed. The rows are deleted, not revoked, so that another can invite the same people. */
-export async function deleteInvitationsFrom(
-  tx: Transaction,
-  groupId: GroupId,
-  userId: UserId,
-): Promise<void> {
-  await tx.db
-    .delete(invitations)
-    .where(and(eq(invitations.groupId, groupId), eq(invitations.invitedBy, userId)));
 }

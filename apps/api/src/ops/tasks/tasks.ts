@@ -1,6 +1,7 @@
 import type { GroupId } from "@watch/shared/contracts/ids";
 import { appointCoordinator } from "#features/groups/roles";
 import { groups } from "#features/groups/tables";
+import { approveGroup } from "#features/invitations/approval";
 import type { Db } from "#platform/db/database";
 import { OperatorError } from "#platform/operator-error";
 import type { Runtime } from "#platform/runtime";
@@ -26,6 +27,10 @@ async function findGroupId(db: Db, nameOrId: string): Promise<GroupId> {
 
 /** The operator's commands that change the database. `runTask` runs them, whether or not the server is up. */
 export const tasks = {
+  "approve-group": async (runtime, [group = ""]) => {
+    const { groupName, released } = await approveGroup(runtime, await findGroupId(runtime.db, group));
+    return `${groupName} is approved. Invitations that now go out: ${released}.`;
+  },
   "appoint-coordinator": async (runtime, [address = "", group = ""]) => {
     const appointed = await appointCoordinator(runtime, await findGroupId(runtime.db, group), address);
     return `${appointed.displayName} is now a coordinator of ${appointed.groupName}.`;

@@ -18,7 +18,9 @@ function cachingOf(path: string): string {
 
 export function mountWebApp(app: Hono<HttpEnv>): void {
   app.get("/", (http) => http.redirect("/app/"));
-  app.get("/join/:code", (http) => http.redirect(webLink("", screenPath("Join", http.req.param()))));
+  app.get("/join/:code", (http) =>
+    http.redirect(webLink("", screenPath("Join", http.req.param())) + new URL(http.req.url).search),
+  );
 
   const appPage = serveStatic({ path: join(bundledFiles.webApp, "index.html") });
   app.get(

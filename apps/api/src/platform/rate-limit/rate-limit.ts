@@ -2,6 +2,7 @@ import { rates } from "@watch/shared/limits";
 import { CLOCK_SLACK_MS } from "@watch/shared/rules/waiting";
 import { addMilliseconds, differenceInMilliseconds, formatDistanceStrict } from "date-fns";
 import { and, eq, gt, lte, or, sql } from "drizzle-orm";
+import { clamp } from "es-toolkit";
 import { onlyRow } from "#platform/db/rows";
 import { tooManyRequests } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
@@ -10,20 +11,16 @@ import { rateWindows } from "./tables";
 
 type RateName = keyof typeof rates;
 
-/**
- * Counts against a rate limit, or throws 429. The count is part of the transaction: a write that fails
- * costs nothing, and a failed guess counts only if the transaction commits.
- */
-export async function consumeRateLimit(
+function addToWindow(
   { db, now }: Transaction,
   rate: RateName,
   holder: string,
-  cost: number = 1,
-): Promise<void> {
-  const { most, perMs } = rates[rate];
+  cost: number,
+): Promise<{ spent: number; endsAt: Date }> {
+  const { perMs } = rates[rate];
   const clockWasSetBack = gt(rateWindows.endsAt, addMilliseconds(now, perMs + CLOCK_SLACK_MS));
   const hasEnded = or(lte(rateWindows.endsAt, now), clockWasSetBack);
-  const { spent, endsAt } = await db
+  return db
     .insert(rateWindows)
     .values({ rate, holder, spent: cost, endsAt: addMilliseconds(now, perMs) })
     .onConflictDoUpdate({
@@ -35,7 +32,32 @@ export async function consumeRateLimit(
     })
     .returning()
     .then(onlyRow);
-  if (spent <= most) return;
+}
+
+/** Counts against a rate limit, and returns how many of those wanted fit within it. */
+export async function takeFromRateLimit(
+  tx: Transaction,
+  rate: RateName,
+  holder: string,
+  wanted: number = 1,
+): Promise<number> {
+  const { spent } = await addToWindow(tx, rate, holder, wanted);
+  return clamp(rates[rate].most - (spent - wanted), 0, wanted);
+}
+
+/**
+ * Counts against a rate limit, or throws 429. The count is part of the transaction: a write that fails
+ * costs nothing, and a failed guess counts only if the transaction commits.
+ */
+export async function consumeRateLimit(
+  tx: Transaction,
+  rate: RateName,
+  holder: string,
+  cost: number = 1,
+): Promise<void> {
+  const { now } = tx;
+  const { spent, endsAt } = await addToWindow(tx, rate, holder, cost);
+  if (spent <= rates[rate].most) return;
   const wait = formatDistanceStrict(endsAt, now, { roundingMethod: "ceil" });
   throw tooManyRequests(
     "too_many",

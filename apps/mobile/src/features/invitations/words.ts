@@ -4,6 +4,18 @@ import type { ChipKind } from "@/ui/Badge";
 
 export const statusLooks: Record<InvitationStatus, { label: string; kind: ChipKind; meaning: string }> = {
   queued: { label: "Queued", kind: "muted", meaning: "Waiting for the mail server to take it." },
+  held: {
+    label: "Waiting",
+    kind: "pinned",
+    meaning:
+      "Its e-mail waits until whoever runs the server approves this group. You can print it or copy its link now.",
+  },
+  barred: {
+    label: "Removed",
+    kind: "danger",
+    meaning:
+      "No e-mail went out, because this person was removed from the group. Allow them back in the roster, then send it again.",
+  },
   sent: { label: "Sent", kind: "blue", meaning: "The mail server took it. It has not been accepted yet." },
   unsent: {
     label: "Not sent",
@@ -13,7 +25,7 @@ export const statusLooks: Record<InvitationStatus, { label: string; kind: ChipKi
   failed: {
     label: "Failed",
     kind: "danger",
-    meaning: "The mail server would not take it. Check the address, or print it instead.",
+    meaning: "The mail server would not take it. Check the address and correct it, or invite on paper.",
   },
   paper: {
     label: "On paper",

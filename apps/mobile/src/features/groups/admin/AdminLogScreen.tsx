@@ -35,6 +35,8 @@ const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
   list_applied: () => "updated the roster from a resident list",
   removed: (subject) => `removed ${subject}`,
   moved_out: (subject) => `marked ${subject} as moved out`,
+  sheet_made: (subject) => `made a new sheet for ${subject}`,
+  account_replaced: (subject) => `joined with a new sheet, in place of the old account of ${subject}`,
   allowed_back: (subject) => `allowed ${subject} to join again`,
   invited: (_subject, count) => `made ${countOf(count, "invitation")}`,
   invitation_resent: (_subject, count) => `renewed ${countOf(count, "invitation")}`,
