@@ -4,7 +4,7 @@ import { ok, visitor } from "@watch/test-utils/http";
 import { listen } from "@watch/test-utils/sockets";
 import { serverForSuite } from "../suite";
 import { buildScene, secret } from "./scene";
-import { accessTable, everybody, outsiders, socketTable } from "./table";
+import { accessTable, blocked, everybody, outsiders, socketTable } from "./table";
 
 const server = await serverForSuite();
 const { paths } = await ok(visitor(server).get("/openapi.json"));
@@ -12,8 +12,10 @@ const operations = Object.entries(paths).flatMap(([path, methods]) =>
   Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
 );
 
+const textOf = (answer) => (Buffer.isBuffer(answer) ? answer.toString() : JSON.stringify(answer));
+
 function expectNoLeak(scene, role, answer) {
-  const text = Buffer.isBuffer(answer) ? answer.toString() : JSON.stringify(answer);
+  const text = textOf(answer);
   const allowed = [scene.actors[role].email, role === "coordinator" && scene.invitee];
   expect(
     (text.match(/[\w.+-]+@example\.org/g) ?? []).filter((address) => !allowed.includes(address)),
@@ -87,4 +89,35 @@ describe.each(["live", "archived"])("in a group that is %s", (state) => {
       }
     }
   });
+});
+
+describe("for someone whom the author has blocked", () => {
+  let current;
+
+  async function sceneNow() {
+    if (current) return current;
+    current = await buildScene(server, false);
+    for (const role of blocked.callers) await ok(current.author.put(`/me/blocks/${current[role].id}`));
+    return current;
+  }
+
+  test.each(operations)(
+    "%s gives nothing of the author's, and otherwise works as before",
+    async (operation) => {
+      const { live, request, spoils, once, status, statusFor = {} } = accessTable[operation];
+      for (const role of blocked.callers.filter((caller) => live.includes(caller))) {
+        const scene = await sceneNow();
+        const hidden = new RegExp(blocked.hiddenIds(scene).join("|"));
+        const sent = request(scene);
+        const reply = await scene.actors[role][operation.split(" ")[0].toLowerCase()](...sent);
+        const outcome = reply.status < 300 ? "success" : reply.status;
+        const expected = hidden.test(JSON.stringify(sent))
+          ? [403, 404]
+          : [statusFor[role] ?? status ?? "success"];
+        if (outcome === "success" && (spoils || once)) current = undefined;
+        expect(outcome, role).toBeOneOf(expected);
+        expect(textOf(reply.body), role).not.toMatch(hidden);
+      }
+    },
+  );
 });

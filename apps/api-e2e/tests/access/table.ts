@@ -25,6 +25,18 @@ const own = (path, body) => always(signedIn, () => [path, body]);
 const answers = (status, entry) => ({ ...entry, status });
 const spoils = true;
 
+/**
+ * The blocked caller: a member or a coordinator whom `author` has blocked. They keep their place in each row,
+ * unless its request names one of these things of the author's, which no answer to them may name either.
+ */
+export const blocked = {
+  callers: ["member", "coordinator"],
+  hiddenIds: (s) => [
+    s.photo.url,
+    ...[s.alert, s.report, s.comment, s.alarm, s.event, s.checklist, s.line].map(({ id }) => id),
+  ],
+};
+
 export const accessTable = {
   "GET /health": always(everybody, () => ["/health"]),
   "GET /about": always(everybody, () => ["/about"]),

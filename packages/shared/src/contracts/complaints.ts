@@ -6,10 +6,13 @@ import { pageOf, pageQuery } from "./page";
 
 /** What a member can complain about. */
 export const postType = z.enum(
-  ["message", "comment", "report", "event"],
-  "Choose message, comment, report or event.",
+  ["message", "comment", "report", "event", "alert"],
+  "Choose message, comment, report, event or alert.",
 );
 export type PostType = z.output<typeof postType>;
+
+/** A coordinator closes an alert, and never deletes one. */
+export type DeletablePostType = Exclude<PostType, "alert">;
 
 export const newComplaint = z.object({ postType, postId: anyId });
 export type NewComplaint = z.output<typeof newComplaint>;
@@ -20,7 +23,7 @@ export const complaint = z.object({
   postType,
   authorId: ids.user.nullable(),
   authorName: z.string(),
-  /** As it read at the first complaint. Null if its author has blocked the caller. */
+  /** As it read at the first complaint. Empty for an alert. Null if its author has blocked the caller. */
   text: z.string().nullable(),
   /** It was sent to chosen people and not to the group, so a coordinator cannot delete it. */
   isPrivate: z.boolean(),
@@ -36,7 +39,7 @@ export const complaintApi = {
   create: endpoint({
     method: "POST",
     path: "/complaints",
-    summary: "Report a message, comment, report or event to the coordinators",
+    summary: "Report a message, comment, report, event or alert to the coordinators",
     body: newComplaint,
     errors: [403, 404, 409, 429],
   }),

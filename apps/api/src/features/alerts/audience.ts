@@ -1,11 +1,24 @@
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
-import { and, eq, exists, isNull, min, notExists, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import {
+  and,
+  eq,
+  exists,
+  isNull,
+  min,
+  not,
+  notExists,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from "drizzle-orm";
 import { idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
 import { feedEntries } from "#features/feed/tables";
-import { entryReachesMember } from "#features/feed/visibility";
+import { entryIsAddressedToMember, entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
+import { alertNotBlocked, hasBlocked } from "#features/blocks/conditions";
 import { alertClosures, type AlertRow, alerts } from "./tables";
 
 /** An alert's feed entries. The type is checked because ids come from clients, and a report could have the same one. */
@@ -64,28 +77,48 @@ export interface AudienceFilter {
   firstReachedAt?: number;
 }
 
-/** The neighbours whom an alert reaches now, each once, without its sender. */
-export async function audienceOf(
+export interface Addressees {
+  reached: UserId[];
+  /** Also those who have blocked the sender's alerts. Counts include them, or the sender could tell. */
+  counted: UserId[];
+}
+
+/** An alert's neighbours now, each once, without its sender. */
+export async function addresseesOf(
   db: Db,
   { id, senderId }: Pick<AlertRow, "id" | "senderId">,
   { through, firstReachedAt }: AudienceFilter = {},
-): Promise<UserId[]> {
+): Promise<Addressees> {
+  const { userId: memberId } = memberships;
+  const reachedId = sql<UserId>`case when ${alertNotBlocked(senderId, memberId)} then ${memberId} end`;
   const everyone = db
-    .select({ userId: memberships.userId })
+    .select({ userId: memberId, reachedId: reachedId.as("reached_id") })
     .from(feedEntries)
-    .innerJoin(memberships, entryReachesMember)
-    .where(and(entriesOf(id), hearsSender(), through))
+    .innerJoin(memberships, entryIsAddressedToMember)
+    .where(
+      and(
+        entriesOf(id),
+        sql`${memberId} is distinct from ${senderId}`,
+        not(hasBlocked(senderId, memberId)),
+        hearsSender(),
+        through,
+      ),
+    )
     .$dynamic();
-  const reached = (
+  const addressed = (
     firstReachedAt === undefined
       ? everyone
       : everyone.groupBy(memberships.userId).having(eq(min(feedEntries.audienceSeq), firstReachedAt))
-  ).as("reached");
-  const { ids } = await db
-    .select({ ids: idList(reached.userId) })
-    .from(reached)
+  ).as("addressed");
+  return db
+    .select({ reached: idList(addressed.reachedId), counted: idList(addressed.userId) })
+    .from(addressed)
     .then(onlyRow);
-  return ids.filter((userId) => userId !== senderId);
+}
+
+/** The neighbours whom an alert reaches now. */
+export async function audienceOf(...query: Parameters<typeof addresseesOf>): Promise<UserId[]> {
+  return (await addresseesOf(...query)).reached;
 }
 
 export function withSender({ senderId }: Pick<AlertRow, "senderId">, userIds: UserId[]): UserId[] {

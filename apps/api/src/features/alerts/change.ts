@@ -4,16 +4,17 @@ import { and, eq, isNull, not } from "drizzle-orm";
 import { takeSeq } from "#platform/db/sequence";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
-import { emit, inTransaction, type Transaction } from "#platform/transaction";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { notifyNeighbours } from "./notify";
 import { ringIfChanged } from "./helpers";
-import { audienceOf, isHeard, withSender } from "./audience";
+import { addresseesOf, audienceOf, isHeard, withSender } from "./audience";
 import { alertEnded, lockOwnAlert, refuseCutOff, updateAlert } from "./update";
 import { loadAlert, viewAlert } from "./present";
 import { addToGroups } from "./create";
 import { homeOf, placeColumns } from "./door";
 import { withSkippedGroups, lockPostableGroups } from "./send";
 import { type AlertRow, alerts } from "./tables";
+import { emitAlert } from "./hidden-responses";
 
 /** Returns the audience sequence number of the added groups, if any of them is new to the alert. */
 async function addGroups(tx: Transaction, row: AlertRow, groupIds: GroupId[]): Promise<number | undefined> {
@@ -61,20 +62,22 @@ async function applyChange(
   const alreadyReached = withSender(row, await audienceOf(tx.db, row));
   const addedAt = await addGroups(tx, row, postableGroupIds);
   await refuseCutOff(tx, alertId);
-  const newlyReached = addedAt ? await audienceOf(tx.db, row, { firstReachedAt: addedAt }) : [];
+  const added = addedAt
+    ? await addresseesOf(tx.db, row, { firstReachedAt: addedAt })
+    : { reached: [], counted: [] };
   const changed = await updateAlert(tx, alertId, {
     ...placeColumns(await homeOf(tx.db, userId), change, tx.now, row),
     kind,
     note,
     cannotTalk,
     senderCall,
-    memberCount: row.memberCount + newlyReached.length,
+    memberCount: row.memberCount + added.counted.length,
   });
   await ringIfChanged(tx, row, changed);
 
   const alert = await loadAlert(tx.db, alertId);
-  emit(tx, newlyReached, "alert:new", alert);
-  emit(tx, alreadyReached, "alert:update", alert);
+  await emitAlert(tx, added.reached, "alert:new", alert);
+  await emitAlert(tx, alreadyReached, "alert:update", alert);
   if (addedAt) await notifyNeighbours(tx, alert, addedAt);
   return withSkippedGroups(await viewAlert(tx.db, userId, alertId), groupIds);
 }

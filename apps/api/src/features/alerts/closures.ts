@@ -40,7 +40,7 @@ export function closeAlertForGroup(
       .insert(alertClosures)
       .values({ alertId, groupId, reason, closedBy: userId, closedAt: tx.now });
     await updateAlert(tx, alertId, {});
-    await logAdminAction(tx, groupId, userId, "alert_closed");
+    await logAdminAction(tx, groupId, userId, "alert_closed", { subjectId: alert.senderId });
 
     invalidate(
       tx,

@@ -6,7 +6,7 @@ import { takeSeq } from "#platform/db/sequence";
 import { feedEntries } from "#features/feed/tables";
 import type { UserRow } from "#features/accounts/tables";
 import { emit, type Transaction } from "#platform/transaction";
-import { audienceOf } from "./audience";
+import { addresseesOf } from "./audience";
 import { placeColumns } from "./door";
 import { heldFromNow, startHolding } from "./holding";
 import { notifyNeighbours } from "./notify";
@@ -29,7 +29,7 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
   const seq = await takeSeq(db);
   const origin = { id, seq, drill, senderId: sender.id, createdAt: now };
   const heldGroupIds = await addToGroups(tx, origin, groupIds, seq);
-  const audience = await audienceOf(db, origin);
+  const { reached: audience, counted } = await addresseesOf(db, origin);
   const row: AlertRow = {
     ...placeColumns(drill ? null : sender.home, input, now),
     ...origin,
@@ -48,7 +48,7 @@ export async function createAlert(tx: Transaction, sender: UserRow, input: Alert
     resolvedAt: null,
     blurred: false,
     revision: 1,
-    memberCount: audience.length,
+    memberCount: counted.length,
     deliveredCount: 0,
     seenCount: 0,
     comingCount: 0,

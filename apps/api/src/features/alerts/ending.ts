@@ -5,13 +5,14 @@ import { addTombstone } from "#platform/create-once";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
-import { emit, inTransaction, type Transaction } from "#platform/transaction";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { markEnding } from "./helpers";
 import { notifyNeighbours } from "./notify";
 import { audienceOf, isActive, withSender } from "./audience";
 import { lockAlert, lockOwnAlert, updateAlert } from "./update";
 import { loadAlert, viewAlert } from "./present";
 import { type AlertRow, alerts } from "./tables";
+import { emitAlert } from "./hidden-responses";
 
 /** Call with the alert locked. One that has ended already keeps its first ending. */
 export async function endAlert(tx: Transaction, row: AlertRow, outcome: AlertOutcome): Promise<void> {
@@ -21,7 +22,7 @@ export async function endAlert(tx: Transaction, row: AlertRow, outcome: AlertOut
     resolvedAt: row.expiresAt < tx.now ? row.expiresAt : tx.now,
   });
   const alert = await loadAlert(tx.db, row.id);
-  emit(tx, withSender(row, await audienceOf(tx.db, row)), "alert:update", alert);
+  await emitAlert(tx, withSender(row, await audienceOf(tx.db, row)), "alert:update", alert);
   await markEnding(tx, ended);
   await notifyNeighbours(tx, alert);
 }

@@ -11,6 +11,7 @@ import { audienceOf, entriesOf, isActive, reaches, stillOpen, withSender } from 
 import { loadAlert, presentResponse, viewAlert } from "./present";
 import { alertResponses, type AlertRow, alerts } from "./tables";
 import { updateAlert } from "./update";
+import { emitAlert } from "./hidden-responses";
 
 const isComingOrWatching = inArray(alertResponses.answer, ["coming", "watching"]);
 
@@ -149,6 +150,11 @@ export async function dropLostResponses(tx: Transaction, userId: UserId, groupId
     .returning();
   for (const { alertId } of dropped) {
     const row = await updateAlert(tx, alertId, await countResponses(tx, alertId));
-    emit(tx, withSender(row, await audienceOf(db, row)), "alert:update", await loadAlert(db, alertId));
+    await emitAlert(
+      tx,
+      withSender(row, await audienceOf(db, row)),
+      "alert:update",
+      await loadAlert(db, alertId),
+    );
   }
 }

@@ -13,12 +13,13 @@ import { canRingAny } from "#features/notifications/within-reach";
 import { conflict, invalid } from "#platform/errors";
 import { enqueue, type Job } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
-import { emit, inTransaction, type Transaction } from "#platform/transaction";
-import { audienceOf, entriesOf, reaches, stillOpen, withSender } from "./audience";
+import { inTransaction, type Transaction } from "#platform/transaction";
+import { addresseesOf, audienceOf, entriesOf, reaches, stillOpen, withSender } from "./audience";
 import { notificationAbout } from "./notify";
 import { loadAlert, viewAlert } from "./present";
 import { alertResponses, type AlertRow } from "./tables";
 import { alertEnded, lockAlert, updateAlert } from "./update";
+import { emitAlert } from "./hidden-responses";
 
 // "Alerts go to coordinators only". The alert is held in that group until it is passed on, by a coordinator or by itself.
 
@@ -69,13 +70,14 @@ export async function startHolding(
 }
 
 async function passOn(tx: Transaction, row: AlertRow, groupId: GroupId): Promise<void> {
-  const reached = await audienceOf(tx.db, row);
+  const { reached, counted } = await addresseesOf(tx.db, row);
   await release(tx, row.id, groupId);
-  const userIds = difference(await audienceOf(tx.db, row), reached);
-  await updateAlert(tx, row.id, { memberCount: row.memberCount + userIds.length });
+  const after = await addresseesOf(tx.db, row);
+  const userIds = difference(after.reached, reached);
+  await updateAlert(tx, row.id, { memberCount: row.memberCount + after.counted.length - counted.length });
   const alert = await loadAlert(tx.db, row.id);
-  emit(tx, userIds, "alert:new", alert);
-  emit(tx, withSender(row, reached), "alert:update", alert);
+  await emitAlert(tx, userIds, "alert:new", alert);
+  await emitAlert(tx, withSender(row, reached), "alert:update", alert);
   await queueNotification(tx, { ...notificationAbout(alert), audience: { userIds } });
 }
 
@@ -98,7 +100,7 @@ export function passAlertOn(
       if (alert.closures.some((closure) => closure.groupId === groupId))
         throw conflict("alert_closed", "A coordinator has already closed this alert for the group.");
       await passOn(tx, row, groupId);
-      await logAdminAction(tx, groupId, userId, "alert_passed_on");
+      await logAdminAction(tx, groupId, userId, "alert_passed_on", { subjectId: row.senderId });
       return viewAlert(tx.db, userId, alertId);
     },
     { urgent: true },

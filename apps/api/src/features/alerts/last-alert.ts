@@ -1,16 +1,18 @@
 import type { LastReach } from "@watch/shared/contracts/group-admin";
-import type { GroupId } from "@watch/shared/contracts/ids";
-import { and, desc, eq, isNull, sql } from "drizzle-orm";
+import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { and, desc, eq, isNull, not, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { feedEntries } from "#features/feed/tables";
 import type { LastAlert } from "#features/groups/hooks";
 import { memberships } from "#features/groups/tables";
 import { alertMessages } from "#features/notifications/tables";
+import { hasBlocked } from "#features/blocks/conditions";
 import { alertResponses, alerts } from "./tables";
 
 /** For a group's roster and summary. Any response from a member means that their app got the alert. */
 export async function findLastAlert(
   db: Db,
+  viewerId: UserId,
   groupId: GroupId,
   only?: "drills",
 ): Promise<LastAlert | undefined> {
@@ -24,6 +26,7 @@ export async function findLastAlert(
         eq(feedEntries.groupId, groupId),
         eq(feedEntries.type, "alert"),
         isNull(feedEntries.heldSince),
+        not(hasBlocked(senderId, viewerId)),
         only && eq(drill, true),
       ),
     )
@@ -32,6 +35,7 @@ export async function findLastAlert(
   if (!alert) return undefined;
   const reach = sql<LastReach>`case
     when ${memberships.userId} = ${alert.senderId} or ${memberships.joinedSeq} >= ${alert.audienceSeq} then 'untested'
+    when ${hasBlocked(alert.senderId, memberships.userId)} then 'untested'
     when exists (select from ${alertResponses} where alert_id = ${alert.id} and user_id = ${memberships.userId}) then 'app'
     when exists (select from ${alertMessages} where alert_id = ${alert.id} and user_id = ${memberships.userId} and sent) then 'mail'
     else 'missed' end`;

@@ -7,11 +7,12 @@ import { and, eq, ne, sql } from "drizzle-orm";
 import type { AuthoredData } from "#features/notifications/notification";
 import { queueNotification } from "#features/notifications/queue";
 import { enqueue, type Job } from "#platform/outbox/jobs";
-import { emit, inTransaction, type Transaction } from "#platform/transaction";
+import { inTransaction, type Transaction } from "#platform/transaction";
 import { audienceOf, withSender } from "./audience";
 import { endedCloseTo, loadAlert } from "./present";
 import { nextRevision } from "./update";
 import { alerts } from "./tables";
+import { emitAlert } from "./hidden-responses";
 
 export function notificationAbout(alert: Alert): AuthoredData {
   const { id: alertId, senderId: authorId, kind, drill, senderName, outcome, anotherIsActive } = alert;
@@ -42,7 +43,7 @@ export const refreshEndedAlerts: Job<{ alertId: AlertId }> = {
       for (const row of others) {
         const ended = await loadAlert(tx.db, row.id);
         const audience = await audienceOf(tx.db, row);
-        emit(tx, withSender(row, audience), "alert:update", ended);
+        await emitAlert(tx, withSender(row, audience), "alert:update", ended);
         const endedDuringIt =
           alert.resolvedAt &&
           row.resolvedAt &&

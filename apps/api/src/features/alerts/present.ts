@@ -12,6 +12,7 @@ import { memberships } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
 import { entriesOf, reaches, stillOpen, visibleTo } from "./audience";
 import { alertClosures, alertResponses, type AlertRow, alerts } from "./tables";
+import { loadHiddenResponses, withoutResponses } from "./hidden-responses";
 
 type StoredResponse = typeof alertResponses.$inferSelect;
 
@@ -173,14 +174,16 @@ function closuresSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
     .where(and(amongIds(alertClosures.alertId, alertIds), or(eq(alerts.senderId, viewerId), isTheirGroup)));
 }
 
-/** Those of the alerts that this person may see, newest first, in two queries. */
+/** Those of the alerts that this person may see, newest first. */
 export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): Promise<AlertView[]> {
   if (alertIds.length === 0) return [];
   const found = await alertsSeenBy(db, userId, alertIds);
   const closures = await closuresSeenBy(db, userId, alertIds);
+  const seenIds = found.filter(({ row }) => row.seenCount > 0).map(({ row }) => row.id);
+  const hidden = await loadHiddenResponses(db, seenIds, userId);
 
   return found.map((details) => ({
-    ...presentAlert(details),
+    ...withoutResponses(presentAlert(details), hidden),
     myResponse: presentResponse(details.response),
     closedForMe: details.row.senderId !== userId && !details.isOpenForThem,
     rosterPlace: details.rosterPlace ?? undefined,

@@ -10,8 +10,8 @@ import { memberships } from "#features/groups/tables";
 import { amongIds } from "#platform/db/columns";
 import { conflict } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
-import { emit, inTransaction, type Transaction } from "#platform/transaction";
-import { audienceOf, entriesOf, reaches, withSender } from "./audience";
+import { inTransaction, type Transaction } from "#platform/transaction";
+import { addresseesOf, entriesOf, reaches, withSender } from "./audience";
 import { homeOf, placeColumns } from "./door";
 import { countResponses } from "./helpers";
 import { heldFromNow, startHolding } from "./holding";
@@ -20,6 +20,7 @@ import { loadAlert, viewAlert } from "./present";
 import { lockPostableGroups } from "./send";
 import { alertClosures, alertResponses, type AlertRow } from "./tables";
 import { lockOwnAlert, updateAlert } from "./update";
+import { emitAlert } from "./hidden-responses";
 
 /** It must be seen again. Answers such as "I'm coming" are kept only if the alert had not ended. */
 async function resetResponses({ db }: Transaction, row: AlertRow): Promise<void> {
@@ -77,19 +78,19 @@ export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId):
       }
       await openInGroups(tx, row, open);
       await resetResponses(tx, row);
-      const audience = await audienceOf(tx.db, row);
+      const { reached: audience, counted } = await addresseesOf(tx.db, row);
       await updateAlert(tx, alertId, {
         ...(await countResponses(tx, alertId)),
         ...placeColumns(await homeOf(tx.db, userId), {}, tx.now, row),
         ...(row.outcome ? { reopenedAfterEnd: true } : { repeatCount: row.repeatCount + 1 }),
-        memberCount: audience.length,
+        memberCount: counted.length,
         outcome: null,
         resolvedAt: null,
         reopenedAt: tx.now,
         expiresAt: addMilliseconds(tx.now, alertTiming.endsByItselfAfterMs),
       });
       const alert = await loadAlert(tx.db, alertId);
-      emit(tx, withSender(row, audience), "alert:new", alert);
+      await emitAlert(tx, withSender(row, audience), "alert:new", alert);
       await notifyNeighbours(tx, alert);
       return viewAlert(tx.db, userId, alertId);
     },

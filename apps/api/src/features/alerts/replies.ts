@@ -13,6 +13,8 @@ import { newId } from "#platform/ids";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { emit, inTransaction } from "#platform/transaction";
+import { notBlocked } from "#features/blocks/conditions";
+import { readersAmong } from "#features/blocks/readers";
 import { audienceOf, hearsSender, reaches, withSender } from "./audience";
 import { notifyOfSendersReply } from "./helpers";
 import { alertEnded, lockAlert, refuseCutOff } from "./update";
@@ -45,11 +47,20 @@ export async function listReplies(
     eq(alertReplies.authorId, userId),
     reaches(db, userId, alertReplies.alertId, hearsSender(alertReplies.createdAt)),
   );
+  // The sender's replies are part of the alert, so they reach whoever it does.
+  const passesBlocks = sql`(${alertReplies.authorId} = ${senderId} or ${notBlocked(alertReplies.authorId, userId)})`;
   const rows = await db
     .select({ reply: alertReplies, authorName: users.displayName })
     .from(alertReplies)
     .leftJoin(users, eq(users.id, alertReplies.authorId))
-    .where(and(eq(alertReplies.alertId, alertId), isNotCutOff, lt(alertReplies.seq, seqBefore(cursor))))
+    .where(
+      and(
+        eq(alertReplies.alertId, alertId),
+        isNotCutOff,
+        passesBlocks,
+        lt(alertReplies.seq, seqBefore(cursor)),
+      ),
+    )
     .orderBy(desc(alertReplies.seq))
     .limit(limit + 1);
   return mapPage(
@@ -87,7 +98,8 @@ export function replyToAlert(
           .values({ id, seq: nextSeq, alertId, authorId: userId, text, createdAt: tx.now })
           .returning()
           .then(presentOnly);
-        emit(tx, withSender(alert, await audienceOf(tx.db, alert)), "alert:reply", reply);
+        const everyone = withSender(alert, await audienceOf(tx.db, alert));
+        emit(tx, isSender ? everyone : await readersAmong(tx.db, userId, everyone), "alert:reply", reply);
         if (isSender && !alert.drill) await notifyOfSendersReply(tx, alert);
         return reply;
       },

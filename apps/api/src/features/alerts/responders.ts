@@ -5,7 +5,7 @@ import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, not, sql } from "drizzle-orm";
 import { z } from "zod";
 import { amongIds } from "#platform/db/columns";
 import { mapPage, readCursor, toPage } from "#platform/db/paging";
@@ -13,7 +13,8 @@ import { forbidden } from "#platform/errors";
 import { viewGroup } from "#features/groups/gate";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { audienceOf } from "./audience";
+import { hasBlocked } from "#features/blocks/conditions";
+import { addresseesOf } from "./audience";
 import { presentResponse, viewAlert } from "./present";
 import { alertResponses } from "./tables";
 
@@ -34,13 +35,21 @@ export async function listResponders(
   }
 
   const after = readCursor(nameCursor, cursor);
+  const isHidden = hasBlocked(users.id, userId);
   const rows = await db
-    .select({ userId: users.id, displayName: users.displayName, stored: alertResponses })
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      stored: alertResponses,
+      isHidden: sql<boolean>`${isHidden}`,
+    })
     .from(users)
     .leftJoin(alertResponses, and(eq(alertResponses.alertId, alertId), eq(alertResponses.userId, users.id)))
     .where(
       and(
-        alert.drill ? amongIds(users.id, await audienceOf(db, alert)) : eq(alertResponses.seen, true),
+        alert.drill
+          ? amongIds(users.id, (await addresseesOf(db, alert)).counted)
+          : and(alertResponses.seen, not(isHidden)),
         after && sql`(${users.displayName}, ${users.id}) > (${after[0]}, ${after[1]})`,
       ),
     )
@@ -49,7 +58,8 @@ export async function listResponders(
   return mapPage(
     toPage(rows, limit, (row) => [row.displayName, row.userId]),
     (row) => ({
-      ...presentResponse(row.stored),
+      ...presentResponse(row.isHidden ? null : row.stored),
+      delivered: row.stored !== null,
       userId: row.userId,
       displayName: shownName(row.displayName),
     }),

@@ -18,6 +18,7 @@ import { audienceOf, entriesOf, withSender } from "./audience";
 import { alertEnded, lockAlert, updateAlert } from "./update";
 import { loadAlert, notAlerted, presentResponse } from "./present";
 import { alertResponses, type AlertRow } from "./tables";
+import { emitAlert } from "./hidden-responses";
 
 interface ResponseRequest {
   alertId: AlertId;
@@ -90,7 +91,12 @@ async function emitChanges(tx: Transaction, row: AlertRow, changes: ResponseChan
   const helpChanged = changes.some(({ before, after }) => helpOf(before) !== helpOf(after));
   const callChanged = (row.called112Count === 0) !== (alert.called112Count === 0);
   const isForEveryone = callChanged || (helpChanged && alert.helpers.length < sizes.alertHelpersNamed);
-  emit(tx, withSender(row, isForEveryone ? await audienceOf(tx.db, row) : []), "alert:update", alert);
+  await emitAlert(
+    tx,
+    withSender(row, isForEveryone ? await audienceOf(tx.db, row) : []),
+    "alert:update",
+    alert,
+  );
   if (row.drill) invalidate(tx, withSender(row, []), pathOf(alertApi.responders, { id: row.id }));
   for (const { userId, after } of changes) {
     if (after.seen) emit(tx, [userId], "alert:responded", { id: row.id, myResponse: after });

@@ -15,7 +15,7 @@ import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { nextSeq } from "#platform/db/sequence";
-import { moderationOf } from "./posts";
+import { viewPost } from "./posts";
 import { complaints } from "./tables";
 
 function hasMember(userId: UserId | null): SQL {
@@ -45,9 +45,9 @@ async function groupsToTell(tx: Transaction, userId: UserId, post: Post): Promis
 export function complain(runtime: Runtime, userId: UserId, about: NewComplaint): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    const post = await moderationOf[about.postType].view(tx, userId, about.postId);
+    const post = await viewPost(tx, userId, about);
     const { authorId, text } = post;
-    if (authorId === userId) throw invalid({ postId: "You wrote this yourself, so you can delete it." });
+    if (authorId === userId) throw invalid({ postId: "You cannot complain about your own post." });
     await consumeRateLimit(tx, "complaintsPerPerson", userId);
 
     const isImpartial = and(isCoordinator, sql`${memberships.userId} is distinct from ${authorId}`);
@@ -71,7 +71,7 @@ export function complain(runtime: Runtime, userId: UserId, about: NewComplaint):
         })
         .onConflictDoNothing();
       if (!rowCount) continue;
-      await logAdminAction(tx, group.id, null, "complaint_made", { subjectId: authorId ?? undefined });
+      await logAdminAction(tx, group.id, null, "complaint_made", { subjectId: authorId });
       await queueNotification(tx, {
         kind: "complaint_made",
         params: aboutGroup(group),

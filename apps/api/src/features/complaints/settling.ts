@@ -76,8 +76,6 @@ export function settleComplaint(
       .where(and(eq(complaints.id, id), waitsFor(userId, groupId)));
     if (!complaint) throw notFound("not_found", "That complaint has already been closed.");
     const { postType, postId, authorId, isPrivate } = complaint;
-    if (deletePost && isPrivate)
-      throw invalid({ deletePost: "It is not in the group, so you cannot delete it." });
 
     await tx.db
       .delete(complaints)
@@ -88,9 +86,13 @@ export function settleComplaint(
           eq(complaints.groupId, groupId),
         ),
       );
-    if (deletePost && (await moderationOf[postType].takeDown(tx, groupId, { postId })) > 0) {
-      await logTakeDown(tx, [groupId], userId, postType, authorId);
+    if (deletePost) {
+      if (isPrivate || postType === "alert")
+        throw invalid({ deletePost: "An alert or a private post cannot be deleted." });
+      if ((await moderationOf[postType].takeDown(tx, groupId, { postId })) > 0) {
+        await logTakeDown(tx, [groupId], userId, postType, authorId);
+      }
     }
-    await logAdminAction(tx, groupId, userId, "complaint_closed", { subjectId: authorId ?? undefined });
+    await logAdminAction(tx, groupId, userId, "complaint_closed", { subjectId: authorId });
   });
 }

@@ -5,7 +5,7 @@ import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { groupError } from "#features/groups/gate";
 import { groups, memberships } from "#features/groups/tables";
-import { notBlocked } from "#features/blocks/conditions";
+import { readersAmong } from "#features/blocks/readers";
 import { missing } from "#platform/errors";
 import type { Transaction } from "#platform/transaction";
 
@@ -42,6 +42,5 @@ export async function refuseIfBlocked(
   readerId: UserId,
   thing: string,
 ): Promise<void> {
-  const { rowCount } = await db.execute(sql`select where ${notBlocked(authorId, readerId)}`);
-  if (!rowCount) throw missing(thing);
+  if ((await readersAmong(db, authorId, [readerId])).length === 0) throw missing(thing);
 }

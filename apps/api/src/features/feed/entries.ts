@@ -9,7 +9,7 @@ import type { Db } from "#platform/db/database";
 import { firstRows, seqBefore, toPage } from "#platform/db/paging";
 import { takeSeq } from "#platform/db/sequence";
 import { idTaken } from "#platform/errors";
-import { memberIdsOf } from "#features/groups/audience";
+import { readerIdsOf } from "#features/groups/audience";
 import { memberships } from "#features/groups/tables";
 import { invalidate, type Transaction } from "#platform/transaction";
 import { unreadPaths } from "#features/seen/marks";
@@ -98,12 +98,12 @@ export function fillPage<Item extends { id: FeedItemId; groupIds: GroupId[] }>(
   return { ...page, items: page.items.flatMap(({ id }) => byId.get(id) ?? []) };
 }
 
-/** Has the members' apps fetch every list that shows these groups' items, and the other paths. */
+/** Has its readers' apps fetch every list that shows this item, and the other paths. */
 export async function invalidateFeeds(
   tx: Transaction,
-  groupIds: GroupId[],
+  { groupIds, authorId }: { groupIds: GroupId[]; authorId: UserId | null },
   ...otherPaths: ApiPath[]
 ): Promise<void> {
   const lists = [...feedPaths(groupIds), pathOf(groupApi.list), pathOf(mapApi.pins), ...unreadPaths];
-  invalidate(tx, await memberIdsOf(tx.db, groupIds), ...lists, ...otherPaths);
+  invalidate(tx, await readerIdsOf(tx.db, groupIds, authorId), ...lists, ...otherPaths);
 }

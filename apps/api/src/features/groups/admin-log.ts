@@ -20,7 +20,7 @@ export async function logAdminAction(
   groupId: GroupId,
   actorId: UserId | null,
   action: AdminAction,
-  details: { subjectId?: UserId; count?: number } = {},
+  details: { subjectId?: UserId | null; count?: number } = {},
 ): Promise<void> {
   await tx.db
     .insert(adminLog)
@@ -33,6 +33,7 @@ const subjects = alias(users, "subjects");
 const aboutComplaints: AdminAction[] = ["complaint_made", "complaint_closed"];
 const aboutPosts: AdminAction[] = [
   "alert_closed",
+  "alert_passed_on",
   "message_deleted",
   "comment_deleted",
   "report_deleted",

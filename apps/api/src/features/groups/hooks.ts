@@ -51,7 +51,7 @@ export interface GroupHooks {
   countOpenInvitations(db: Db, groupId: GroupId, now: Date): Promise<number>;
   countComplaints(db: Db, coordinatorId: UserId, groupId: GroupId): Promise<number>;
   takeDownRecentPosts(tx: Transaction, groupId: GroupId, authorId: UserId): Promise<void>;
-  findLastAlert(db: Db, groupId: GroupId, only?: "drills"): Promise<LastAlert | undefined>;
+  findLastAlert(db: Db, viewerId: UserId, groupId: GroupId, only?: "drills"): Promise<LastAlert | undefined>;
   /** Columns for a query over `memberships`. */
   unreadCounts: Record<keyof Group["unread"], SQL<number>>;
 }

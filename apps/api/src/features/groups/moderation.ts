@@ -1,4 +1,4 @@
-import type { PostType } from "@watch/shared/contracts/complaints";
+import type { DeletablePostType } from "@watch/shared/contracts/complaints";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Transaction } from "#platform/transaction";
@@ -35,10 +35,10 @@ export async function logTakeDown(
   tx: Transaction,
   groupIds: GroupId[],
   coordinatorId: UserId,
-  type: PostType,
+  type: DeletablePostType,
   authorId: UserId | null,
 ): Promise<void> {
   for (const groupId of groupIds) {
-    await logAdminAction(tx, groupId, coordinatorId, `${type}_deleted`, { subjectId: authorId ?? undefined });
+    await logAdminAction(tx, groupId, coordinatorId, `${type}_deleted`, { subjectId: authorId });
   }
 }

@@ -100,7 +100,7 @@ export async function listRoster(
   query: RosterQuery,
 ): Promise<Page<RosterEntry>> {
   await viewGroup(db, userId, groupId, "readAdmin");
-  const lastReach = (await hooks.groups.findLastAlert(db, groupId))?.reach ?? untested;
+  const lastReach = (await hooks.groups.findLastAlert(db, userId, groupId))?.reach ?? untested;
   const filters = { coordinators: isCoordinator, missed: sql`${lastReach} in ('missed', 'mail')` };
   const which = and(
     eq(memberships.groupId, groupId),

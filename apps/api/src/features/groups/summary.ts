@@ -22,8 +22,8 @@ export async function summariseGroup(
       db.$count(memberships, and(inGroup, isCoordinator)),
       db.$count(memberships, and(inGroup, sql`${memberships.readPinnedNoticeId} = ${group.pinnedNoticeId}`)),
       db.$count(adminLog, and(eq(adminLog.groupId, groupId), eq(adminLog.action, "pinned"))),
-      hooks.groups.findLastAlert(db, groupId),
-      hooks.groups.findLastAlert(db, groupId, "drills"),
+      hooks.groups.findLastAlert(db, userId, groupId),
+      hooks.groups.findLastAlert(db, userId, groupId, "drills"),
     ]);
   return {
     invited,

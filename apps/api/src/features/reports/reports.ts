@@ -115,8 +115,8 @@ async function announce(tx: Transaction, report: Report): Promise<void> {
   });
 }
 
-async function invalidateReport(tx: Transaction, { id, groupIds }: Report): Promise<void> {
-  await invalidateFeeds(tx, groupIds, pathOf(reportApi.list), pathOf(reportApi.read, { id }));
+async function invalidateReport(tx: Transaction, report: Report): Promise<void> {
+  await invalidateFeeds(tx, report, pathOf(reportApi.list), pathOf(reportApi.read, { id: report.id }));
 }
 
 export function setReportStatus(

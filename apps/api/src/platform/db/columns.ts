@@ -24,7 +24,7 @@ export function amongIds(column: SQLWrapper, ids: readonly string[]): SQL {
 }
 
 /** Aggregates ids into one value, which is several times quicker to read than 2,000 rows. */
-export function idList<Id extends string>(column: AnyColumn<{ data: Id }>): SQL<Id[]> {
+export function idList<Id extends string>(column: AnyColumn<{ data: Id }> | SQL.Aliased<Id>): SQL<Id[]> {
   return sql`coalesce(string_agg(${column}::text, ','), '')`.mapWith((ids: string) =>
     ids ? [...new Set(ids.split(",") as Id[])] : [],
   );

@@ -5,6 +5,7 @@ import Check from "lucide-react-native/icons/check";
 import Flag from "lucide-react-native/icons/flag";
 import Pause from "lucide-react-native/icons/pause";
 import Trash from "lucide-react-native/icons/trash";
+import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import type { ScreenProps } from "@/navigation/routes";
 import { ListRow } from "@/ui/ListRow";
@@ -20,19 +21,20 @@ const titles: Record<PostType, (name: string) => string> = {
   message: (name) => `Message from ${name}`,
   comment: (name) => `Comment by ${name}`,
   report: (name) => `Report by ${name}`,
+  alert: (name) => `Alert from ${name}`,
   event: (name) => `Event by ${name}`,
 };
 
 const titleOf = ({ postType, authorName }: Complaint): string => titles[postType](authorName);
 const textOf = ({ text }: Complaint): string => text ?? "You cannot read this post, but you can act on it.";
 
-export function ComplaintsScreen({ route }: ScreenProps<"Complaints">): ReactNode {
+export function ComplaintsScreen({ navigation, route }: ScreenProps<"Complaints">): ReactNode {
   const { groupId } = route.params;
   const settlement = useSettleComplaint();
   const [chosen, setChosen] = useState<Complaint>();
   const [toPause, setToPause] = useState<NamedPerson>();
 
-  function actionsFor({ id, authorId, authorName, isPrivate }: Complaint): SheetAction[] {
+  function actionsFor({ id, authorId, authorName, isPrivate, postType }: Complaint): SheetAction[] {
     const settle = (deletePost: boolean, done: string) => (): void =>
       settlement.mutate(
         { params: { id: groupId, complaintId: id }, body: { deletePost } },
@@ -50,12 +52,19 @@ export function ComplaintsScreen({ route }: ScreenProps<"Complaints">): ReactNod
         icon: Check,
         onPress: settle(false, "The complaint is closed."),
       },
-      !isPrivate && {
-        label: "Delete from the group",
-        icon: Trash,
-        destructive: true,
-        onPress: settle(true, "The post is out of the group."),
+      {
+        label: "Open the roster",
+        hint: "To remove them from the group",
+        icon: Users,
+        onPress: () => navigation.navigate("Roster", { groupId, list: "members" }),
       },
+      !isPrivate &&
+        postType !== "alert" && {
+          label: "Delete from the group",
+          icon: Trash,
+          destructive: true,
+          onPress: settle(true, "The post is out of the group."),
+        },
     ];
     return offers.filter((offer) => offer !== false);
   }

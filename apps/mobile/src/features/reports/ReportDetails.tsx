@@ -12,7 +12,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
-import { Button, Link } from "@/ui/Button";
+import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/confirm";
 import { dayWords } from "@/ui/message-rules";
 import { Row, Stack } from "@/ui/Stack";
@@ -23,7 +23,7 @@ import { ResolvedChip } from "@/widgets/feed/ReportRow";
 import { useGroupNames } from "@/widgets/feed/use-group-names";
 import { StreetMap } from "@/widgets/map/StreetMap";
 import { useServerNow } from "@/widgets/use-server-now";
-import { useComplaintAction } from "@/widgets/complaints/use-complaint-action";
+import { ComplaintLink } from "@/widgets/complaints/ComplaintLink";
 import { ReportPhotos } from "./ReportPhotos";
 import { useGroupsAllowing } from "./use-groups-allowing";
 
@@ -76,9 +76,8 @@ function ReportActions({ report }: { report: Report }): ReactNode {
   const change = useSetReportStatus();
   const removal = useDeleteReport(report);
   const groups = useGroupsAllowing(report)(actionToManage(report, userId));
-  const complaint = useComplaintAction()({ postType: "report", postId: report.id });
   if (groups.length === 0)
-    return report.authorId !== userId && <Link label={complaint.label} onPress={complaint.onPress} />;
+    return report.authorId !== userId && <ComplaintLink postId={report.id} postType="report" />;
 
   const params = { id: report.id };
   const isOpen = report.status === "open";

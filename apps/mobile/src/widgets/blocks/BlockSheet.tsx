@@ -38,7 +38,7 @@ export function BlockSheet({ person, onClose }: { person: NamedPerson; onClose: 
         gone.
       </Text>
       <Callout
-        message="They still see the address on the roster, and can pause or remove you. If someone complains about your post, they learn that, but cannot read it. Their notices to the group still reach you."
+        message="They still see your address on the roster, and can pause or remove you. If someone complains about your post, they learn that, but cannot read it. Their notices to the group still reach you."
         title="If they are a coordinator"
       />
       <RowCard>

@@ -14,7 +14,7 @@ export function useComplaintAction(): (about: NewComplaint) => SheetAction {
     const sure = await confirm({
       title: "Complain to the coordinators?",
       message:
-        "They will see this text and who wrote it, but not your name. The person who wrote it is not told.",
+        "They will see what was sent and by whom, but not your name. The person who sent it is not told.",
       confirmLabel: "Send complaint",
     });
     if (!sure) return;
