@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from "bun:test";
+import { groups } from "@watch/api/features/groups/tables";
 import { partsOf } from "@watch/api/platform/sms/length";
 import { eventually } from "@watch/test-utils/eventually";
 import { ok, visitor } from "@watch/test-utils/http";
@@ -38,7 +39,9 @@ async function addNumber(person) {
 
 async function people(...names) {
   const everyone = await Promise.all(names.map((name) => signUp(server, name)));
-  return [await groupOf(everyone), ...everyone];
+  const group = await groupOf(everyone);
+  await server.runtime.db.update(groups).set({ established: true });
+  return [group, ...everyone];
 }
 
 describe.skipIf(!hasKannel)("through Kannel", () => {

@@ -4,7 +4,6 @@ import { inArray, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { uuidArray } from "#platform/db/columns";
 import type { Runtime } from "#platform/runtime";
 import { alertNotBlocked } from "#features/blocks/conditions";
-import type { Whereabouts } from "./hooks";
 import { type AuthoredData, groupIdsOf, type Notification } from "./notification";
 
 type Source = Pick<Runtime, "db" | "hooks">;
@@ -72,24 +71,11 @@ export async function listRecipients(
  * alert has ended, or an all-clear after it was reopened.
  */
 export async function upToDate<Data extends AuthoredData>(
-  source: Source,
-  data: Data,
-): Promise<Data | undefined> {
-  if (data.kind === "alert_changed" || data.kind === "alert_reply") {
-    const { kind } = await source.hooks.notifications.alerts.describe(source.db, data.params.alertId);
-    return kind === "alert_active" ? data : undefined;
-  }
-  const current = await upToDateWithDoor(source, data);
-  delete current?.whereabouts;
-  return current;
-}
-
-/** The same, with where an alert's sender is. It is for wording a text or a mail, and must not be queued. */
-export async function upToDateWithDoor<Data extends AuthoredData>(
   { db, hooks }: Source,
   data: Data,
-): Promise<(Data & { whereabouts?: Whereabouts }) | undefined> {
-  if (data.kind !== "alert_active" && data.kind !== "alert_ended") return data;
-  const current = await hooks.notifications.alerts.describe(db, data.params.alertId);
-  return current.kind === data.kind ? { ...data, ...current } : undefined;
+): Promise<Data | undefined> {
+  if (!("alertId" in data.params) || data.kind === "alert_closed") return data;
+  const { kind, params, authorId } = await hooks.notifications.alerts.describe(db, data.params.alertId);
+  if (kind === data.kind) return { ...data, params, authorId };
+  return kind === "alert_active" && data.kind !== "alert_ended" ? data : undefined;
 }

@@ -68,9 +68,9 @@ async function textRanks(runtime: Runtime, wanted: number[]): Promise<number[]> 
 
 const rules: Record<Lane, LaneRules> = {
   mail: {
-    // Twice the connections, so that none idles while a job reads the database. Invitations that a slow
+    // More than the connections, so that none idles while jobs read the database. Invitations that a slow
     // mail server holds must not take every connection.
-    width: 2 * MAIL_CONNECTIONS,
+    width: 6 * MAIL_CONNECTIONS,
     ordinaryWidth: MAIL_CONNECTIONS - 2,
     allowedRanks: mailRanks,
     counts: ({ settings }, rank) => settings.mailPerHour !== undefined || rank === ranks.news,
@@ -83,13 +83,8 @@ export function rulesOf(lane: Lane): LaneRules {
   return rules[lane] ?? { width: 1, ordinaryWidth: 1 };
 }
 
-export async function countSent(
-  { db, clock }: Runtime,
-  lane: Lane,
-  rank: number,
-  count: number,
-): Promise<void> {
-  await db.insert(laneSends).values({ lane, rank, count, sentAt: clock.now() });
+export async function countSent({ db }: Runtime, send: typeof laneSends.$inferInsert): Promise<void> {
+  await db.insert(laneSends).values(send);
 }
 
 export async function deleteOldSends({ db, clock }: Runtime): Promise<void> {

@@ -1,7 +1,8 @@
 import { addMilliseconds } from "date-fns";
-import { and, eq, inArray, isNotNull, isNull, lte, notInArray, or, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, lte, notInArray, or, type SQL, sql } from "drizzle-orm";
+import { inBatches } from "#platform/db/batches";
 import { GiveUp, LaneDown } from "#platform/job-errors";
-import type { Runtime } from "#platform/runtime";
+import { perRuntime, type Runtime } from "#platform/runtime";
 import type { Job, JobOutcome, Lane } from "./jobs";
 import { ranks } from "./priorities";
 import { outbox } from "./tables";
@@ -62,17 +63,30 @@ function retryDelayMs({ rank, attempts }: Claim, error: unknown): number {
   return Math.min(1000 * 2 ** (attempts - 1), rank <= ranks.newAddress ? 10_000 : 10 * 60_000);
 }
 
-async function finish({ db }: Runtime, { id, version }: Claim, { again }: JobOutcome): Promise<void> {
-  const isUnchanged = and(eq(outbox.id, id), eq(outbox.version, version));
-  const released = { leasedUntil: null, attempts: 0 };
-  const { rowCount } = again
-    ? await db
-        .update(outbox)
-        .set({ ...released, dueAt: again.dueAt, rank: ranks[again.priority] })
-        .where(isUnchanged)
-    : await db.delete(outbox).where(isUnchanged);
-  // Its key was queued again while it ran.
-  if (rowCount === 0) await db.update(outbox).set(released).where(eq(outbox.id, id));
+/** Gives false for a job whose key was queued again while it ran. */
+const deleteFinished = perRuntime(({ db }) =>
+  inBatches(async (claims: readonly Claim[]) => {
+    const deleted = await db
+      .delete(outbox)
+      .where(or(...claims.map(isUnchanged)))
+      .returning({ id: outbox.id });
+    return claims.map((claim) => deleted.some(({ id }) => id === claim.id));
+  }),
+);
+
+function isUnchanged({ id, version }: Claim): SQL | undefined {
+  return and(eq(outbox.id, id), eq(outbox.version, version));
+}
+
+async function finish(runtime: Runtime, claim: Claim, { again }: JobOutcome): Promise<void> {
+  const { db } = runtime;
+  if (again)
+    await db
+      .update(outbox)
+      .set({ dueAt: again.dueAt, rank: ranks[again.priority] })
+      .where(isUnchanged(claim));
+  else if (await deleteFinished(runtime)(claim)) return;
+  await db.update(outbox).set({ leasedUntil: null, attempts: 0 }).where(eq(outbox.id, claim.id));
 }
 
 /** Runs a claimed job, then removes it or sets its next try. `observe` hears first how it went. */

@@ -38,19 +38,22 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
   const report = (error: unknown): void => runtime.log.error({ err: error, lane }, "outbox failed");
   const runningRanks = (): number[] => [...running.values()].map(({ rank }) => rank);
 
-  async function observe({ rank }: Claim, result: JobOutcome | LaneDown): Promise<void> {
+  async function observe({ rank }: Claim, sentAt: Date, result: JobOutcome | LaneDown): Promise<void> {
     if (result instanceof LaneDown) return backOff.refused();
     if (!result.sent) return;
     backOff.sent();
-    if (rules.counts?.(runtime, rank)) await countSent(runtime, lane, rank, result.sent);
-    if (rules.gapMs) setTimeout(wake, result.sent * rules.gapMs(runtime)).unref();
+    if (rules.counts?.(runtime, rank)) await countSent(runtime, { lane, rank, count: result.sent, sentAt });
+    if (!rules.gapMs) return;
+    const nextAt = sentAt.getTime() + result.sent * rules.gapMs(runtime);
+    setTimeout(wake, Math.max(0, nextAt - runtime.clock.now().getTime()) + 1).unref();
   }
 
   function begin(claim: Claim): void {
     const job = jobs.find(({ name }) => name === claim.job);
     // A newer server that shares the database queued it, and will claim it when the lease ends.
     if (!job) return;
-    const finished = runClaimed(runtime, job, claim, (result) => observe(claim, result))
+    const now = runtime.clock.now();
+    const finished = runClaimed(runtime, job, claim, (result) => observe(claim, now, result))
       .catch(report)
       .finally(() => {
         running.delete(claim.id);

@@ -5,7 +5,7 @@ import { addMilliseconds, max, subMilliseconds } from "date-fns";
 import { and, between, eq, getTableColumns, isNotNull, or, type SQL, sql } from "drizzle-orm";
 import { memoize, partition } from "es-toolkit";
 import { inBatches } from "#platform/db/batches";
-import { uuidArray } from "#platform/db/columns";
+import { amongIds, uuidArray } from "#platform/db/columns";
 import type { JobOutcome } from "#platform/outbox/jobs";
 import { perRuntime, type Runtime } from "#platform/runtime";
 import { alertLink } from "../alert-link";
@@ -23,7 +23,7 @@ interface Row extends AlertMessageRow {
 }
 
 /** What they are owed, and the calls for help that they were sent a moment ago. */
-function readRows(runtime: Runtime, medium: Medium, readerId: UserId): Promise<Row[]> {
+function readRows(runtime: Runtime, medium: Medium, readerIds: readonly UserId[]): Promise<Row[]> {
   const { alerts } = runtime.hooks.notifications;
   const { alertId, userId, seq } = alertMessages;
   const now = runtime.clock.now();
@@ -48,7 +48,7 @@ function readRows(runtime: Runtime, medium: Medium, readerId: UserId): Promise<R
     .from(alertMessages)
     .where(
       and(
-        eq(userId, readerId),
+        amongIds(userId, readerIds),
         eq(alertMessages.channel, medium.name),
         or(isNotNull(alertMessages.owed), wasJustCalled),
       ),
@@ -56,7 +56,17 @@ function readRows(runtime: Runtime, medium: Medium, readerId: UserId): Promise<R
     .orderBy(seq);
 }
 
-/** An alert's messages go to many at once, so they share one reading of it. */
+// An alert's messages go to many at once, so they share their queries.
+
+const rowsOf = perRuntime((runtime) =>
+  memoize((medium: Medium) =>
+    inBatches(async (readerIds: readonly UserId[]) => {
+      const rows = await readRows(runtime, medium, readerIds);
+      return readerIds.map((readerId) => rows.filter(({ userId }) => userId === readerId));
+    }),
+  ),
+);
+
 const describeAlert = perRuntime(({ db, hooks }) =>
   inBatches((alertIds: readonly AlertId[]) => {
     const describe = memoize((alertId: AlertId) => hooks.notifications.alerts.describe(db, alertId));
@@ -90,14 +100,18 @@ async function whatToSay(runtime: Runtime, row: Row): Promise<Omit<AlertItem, "l
   };
 }
 
-async function settle({ db }: Runtime, row: Row, changes: Partial<AlertMessageRow> = {}): Promise<void> {
-  const { alertId, userId, channel, seq, owed } = alertMessages;
-  await db
-    .update(alertMessages)
-    // A later notification may have made something else owed while the message was on its way.
-    .set({ ...changes, owed: sql`case when ${seq} > ${row.seq} then ${owed} end` })
-    .where(and(eq(alertId, row.alertId), eq(userId, row.userId), eq(channel, row.channel)));
-}
+/** Stores what was sent. A later notification may have made something else owed in the meantime. */
+const settle = perRuntime(({ db }) =>
+  inBatches(async (rows: readonly AlertMessageRow[]) => {
+    await db.execute(sql`
+      update ${alertMessages} stored
+      set sent = settled.sent, called_at = "calledAt", owed = case when stored.seq > settled.seq then owed end
+      from json_to_recordset(${JSON.stringify(rows)})
+        as settled("alertId" uuid, "userId" uuid, channel text, seq bigint, sent boolean, "calledAt" timestamptz)
+      where alert_id = "alertId" and user_id = "userId" and stored.channel = settled.channel`);
+    return rows.map(() => undefined);
+  }),
+);
 
 function callsForHelp(notification: NotificationData): boolean {
   return (
@@ -107,7 +121,7 @@ function callsForHelp(notification: NotificationData): boolean {
 
 /** Sends one person all that they are owed about alerts, in one message. */
 export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId): Promise<JobOutcome> {
-  const rows = await readRows(runtime, medium, userId);
+  const rows = await rowsOf(runtime)(medium)(userId);
   const owed = rows.filter((row) => row.owed);
   const waitFrom = (time: Date): JobOutcome => ({
     again: { dueAt: addMilliseconds(time, alertTiming.betweenMessagesMs), priority: "nextAlert" },
@@ -118,7 +132,7 @@ export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId)
   if (canWait && lastCalls.length > 0) return waitFrom(max(lastCalls));
 
   const worded = await Promise.all(owed.map(async (row) => ({ row, item: await whatToSay(runtime, row) })));
-  for (const { row, item } of worded) if (!item) await settle(runtime, row);
+  await Promise.all(worded.filter(({ item }) => !item).map(({ row }) => settle(runtime)(row)));
   const items = worded.flatMap(({ row, item }) =>
     item ? [{ ...item, row, link: alertLink(runtime, row.alertId, userId) }] : [],
   );
@@ -126,9 +140,11 @@ export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId)
   if (!first?.row.address) return {};
 
   const outcome = await medium.sendAlerts(runtime, first.row.address, [first, ...rest]);
-  for (const { row, notification } of items) {
-    const calledAt = callsForHelp(notification) ? runtime.clock.now() : null;
-    await settle(runtime, row, outcome.sent ? { sent: true, calledAt } : {});
-  }
+  const settled = items.map(({ row, notification }) =>
+    outcome.sent
+      ? { ...row, sent: true, calledAt: callsForHelp(notification) ? runtime.clock.now() : null }
+      : row,
+  );
+  await Promise.all(settled.map((row) => settle(runtime)(row)));
   return outcome;
 }
