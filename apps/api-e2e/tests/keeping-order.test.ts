@@ -153,3 +153,14 @@ test("only coordinators write in a closed chat, and alerts still go", async () =
   expect((await say(bo, group, "Hello")).ok).toBe(true);
   expect(await logOf(anna, group)).toEqual(["created", "chat_closed", "chat_opened"]);
 });
+
+test("blocking the only coordinator is no shield for false alerts", async () => {
+  const { anna, bo, cai, group } = await street(server);
+  await ok(bo.put(`/me/blocks/${anna.id}`));
+  await ok(
+    cai.post("/complaints", { postType: "alert", postId: (await fire(bo, [group], { note: "Ha" })).id }),
+  );
+  const complaints = await itemsOf(anna, `/groups/${group.id}/complaints`);
+  expect(complaints).toMatchObject([{ postType: "alert", authorId: bo.id, text: null }]);
+  await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
+});

@@ -70,8 +70,11 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
   }, [query.data, arrange, fromBottom]);
 
   // FlashList tells only of a change of indexes, not of another row at the same index.
+  // It throws if asked before it has laid out a list that has shrunk, so this waits a frame.
   useEffect(() => {
-    if (onShown && rows.length > 0) flashList.current?.recomputeViewableItems();
+    if (!onShown || rows.length === 0) return undefined;
+    const frame = requestAnimationFrame(() => flashList.current?.recomputeViewableItems());
+    return () => cancelAnimationFrame(frame);
   }, [rows, onShown]);
 
   function loadMore(): void {

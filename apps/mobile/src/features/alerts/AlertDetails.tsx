@@ -18,6 +18,7 @@ import { momentWords } from "@/widgets/alerts/alert-times";
 import { displayStateOf } from "@watch/shared/rules/alert-display";
 import { Helpers } from "@/widgets/alerts/Helpers";
 import { ReplyThread, UnsentReply } from "@/widgets/alerts/ReplyThread";
+import { ComplaintLink } from "@/widgets/complaints/ComplaintLink";
 import { AlertBanner } from "./AlertBanner";
 import { AlertFacts } from "./AlertFacts";
 import { AlertFoot, useAnswersInFoot } from "./AlertFoot";
@@ -108,6 +109,9 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
             {groups.length > 0 && `Sent to ${groups.map(({ name }) => name).join(", ")}. `}
             This app does not contact the emergency services.
           </Text>
+          {!alert.drill && groups.some(({ role }) => role === "member") && (
+            <ComplaintLink label="Complain about misuse" postId={alert.id} postType="alert" />
+          )}
         </Stack>
       </Screen>
     </Stack>

@@ -2,6 +2,7 @@ import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useRemoveMember } from "@watch/client-core/features/groups/admin-queries";
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
+import { RECENT_POST_DAYS } from "@watch/shared/limits";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
@@ -18,9 +19,14 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
   const { userId, displayName } = entry;
   const removal = useRemoveMember();
   const [regenerateCode, setRegenerateCode] = useState(false);
+  const [deletePosts, setDeletePosts] = useState(false);
 
   function remove(): void {
-    const query = { movedOut: String(movedOut), regenerateCode: String(regenerateCode) };
+    const query = {
+      movedOut: String(movedOut),
+      regenerateCode: String(regenerateCode),
+      deletePosts: String(deletePosts),
+    };
     const onSuccess = (): void => {
       toast(`${displayName} is no longer in the group${regenerateCode ? ", and it has a new code" : ""}`);
       onClose();
@@ -48,6 +54,14 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
           subtitle="Stops them using the old one from another account. Posters and shared links stop working too."
           title="Also make a new code"
         />
+        {!movedOut && (
+          <CheckRow
+            checked={deletePosts}
+            onChange={setDeletePosts}
+            subtitle={`Their messages, comments and reports of the last ${RECENT_POST_DAYS} days, and their events.`}
+            title="Also delete their recent posts"
+          />
+        )}
       </RowCard>
       {removal.error && <Callout kind="danger" message={errorMessage(removal.error)} />}
       <Button
