@@ -4,7 +4,7 @@ import { backupSource } from "#ops/backups/daily-backups";
 import { restoreBackup } from "#ops/backups/restore-backup";
 import type { Settings } from "#platform/settings";
 import { createLog } from "#platform/log";
-import { actAsOwnerOf } from "./act-as-owner";
+import { returnToOwner } from "./act-as-owner";
 
 function jobFor(settings: Settings, file: string): BackupJob {
   return { ...backupSource(settings), file, progress: (step) => console.log(`${step}…`), log: createLog() };
@@ -23,8 +23,9 @@ export async function restore(
   file: string,
   options: { replace: boolean },
 ): Promise<void> {
-  actAsOwnerOf(settings.dataDir);
-  const { madeAt, missingPhotos } = await restoreBackup(jobFor(settings, file), options);
+  const { madeAt, missingPhotos } = await restoreBackup(jobFor(settings, file), options).finally(() =>
+    returnToOwner(settings.dataDir),
+  );
   console.log(`Restored the backup of ${madeAt.toUTCString()}. No mail or alert will be sent again.
 Everything done since then is undone. Removals of members, deletions of accounts and sign-outs
 from after that time must be done again: please tell the coordinators.`);
