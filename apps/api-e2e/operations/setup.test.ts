@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from "bun:test";
 import { existsSync, mkdirSync, readFileSync, statSync, utimesSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { checkWebSockets } from "@watch/api/ops/doctor/public-address";
 import { osmExtract, SAMPLE_AREA } from "@watch/street-tiles/sample-extract";
 import { eventually } from "@watch/test-utils/eventually";
 import { freePort } from "@watch/test-utils/free-port";
@@ -150,6 +151,11 @@ withCaddy("doctor finds faults in the name, the certificate and mail", async () 
   const env = { NODE_EXTRA_CA_CERTS: undefined, SMTP_URL: `smtp://watch:hush@127.0.0.1:${await freePort()}` };
   expect(await doctor({ env })).toEqual(["Certificate", "Mail"]);
   expect(await doctor({ env: { TRUST_PROXY: "off" } })).toEqual(["Proxy"]);
+});
+
+test("doctor finds that WebSockets do not get through", async () => {
+  const finding = await checkWebSockets(new URL(`https://127.0.0.1:${await freePort()}`));
+  expect(finding).toMatchObject({ level: "fault", remedy: expect.stringContaining("Upgrade") });
 });
 
 withCaddy("doctor tries the text gateway's password without sending a text", async () => {

@@ -13,7 +13,10 @@ export interface DoctorOptions {
 
 function settled(check: Promise<Finding>): Promise<Finding> {
   return check.catch((error: Error) =>
-    fault(`It could not be checked: ${error.message}`, "Try again in a minute, with sudo."),
+    fault(
+      `It could not be checked: ${error.message}`,
+      "Try again in a minute. If it stays, check the server's network and who owns its files.",
+    ),
   );
 }
 
