@@ -10,6 +10,7 @@ import type { HttpEnv } from "./platform/http/route";
 import { mountWebApp } from "./platform/http/web-app";
 import { mountAlertLinks } from "./features/alerts/link-routes";
 import { mountNtfy } from "./features/notifications/channels/ntfy/routes";
+import { inRequestLanguage } from "./platform/language";
 import type { Runtime } from "./platform/runtime";
 
 function errorResponse({ status, problem }: HttpError): Response {
@@ -20,7 +21,7 @@ function errorResponse({ status, problem }: HttpError): Response {
 
 export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
   const app = new OpenAPIHono<HttpEnv>();
-  app.use(responseHeaders(runtime.clock));
+  app.use(responseHeaders(runtime.clock), inRequestLanguage);
 
   // Hono tries routes in order, and `/groups/preview` must come before `/groups/:id`.
   const paramCount = (path: string): number => path.split(":").length;

@@ -1,0 +1,4 @@
+// Written by `npm run translations`.
+export const languages = ["en","de","fi","nl","sv"] as const;
+export type Language = (typeof languages)[number];
+export const languageNames: Record<Language, string> = {"en":"English","de":"Deutsch","fi":"Suomi","nl":"Nederlands","sv":"Svenska"};
