@@ -3,7 +3,7 @@ import { ok } from "@watch/test-utils/http";
 import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
 import { workbookOf } from "@watch/resident-list/test/workbook";
 import { inspect } from "../support/inspect";
-import { button, field, signInByMail, words } from "../support/steps";
+import { button, field, signInByMail, skipFirstSteps, words } from "../support/steps";
 import { expect, test } from "../support/test";
 
 const firstNames = ["Åsa", "Per", "Zoë", "Päivi", "Søren", "Amir", "Ingrid"];
@@ -91,15 +91,13 @@ test("an association goes from a 400-row spreadsheet to members, by mail and on 
   await test.step("one resident joins from the mail, and one by typing what the paper says", async () => {
     const mail = await server.mailbox.next("flat-101@example.org");
     const onPaper = await printedPages(page).first().locator(".typed").textContent();
-    for (const [name, link] of [
-      ["Åsa", /http\S+/.exec(mail.text)![0]],
-      ["Päivi", `http://${onPaper}`],
-    ]) {
+    for (const link of [/http\S+/.exec(mail.text)![0], `http://${onPaper}`]) {
       const phone = await openApp(null);
-      await phone.goto(link!);
-      await signInByMail(phone, server, newEmail(), name);
-      await button(phone, /^Join/).click();
-      await expect(phone).toHaveURL(new RegExp(`/groups/${group.id}`));
+      await phone.goto(link);
+      await (link.includes("key=") ? signInByMail(phone, server, newEmail()) : skipFirstSteps(phone));
+      await field(phone, "Your name").fill("A resident");
+      await button(phone, "Join this group").click();
+      await expect(phone.getByRole("tab", { name: "Members" })).toBeVisible();
     }
     await expect(words(page, "2 of 399 accepted")).toBeVisible();
     await expect(words(page, "flat-101@example.org")).toHaveCount(0);

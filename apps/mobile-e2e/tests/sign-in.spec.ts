@@ -93,7 +93,7 @@ test("a newcomer joins from paper in a browser zoomed to 200%, where each step f
     await inspect(page, `newcomer ${name}`);
   }
 
-  await arriveAt("sign-in", "Your invitation is waiting");
+  await arriveAt("sign-in", "Join Birch Lane Watch");
   await expect(field(page, "E-mail address")).toBeInViewport();
 
   const email = newEmail();

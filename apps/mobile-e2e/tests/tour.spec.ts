@@ -101,6 +101,7 @@ const settingsAndAlerts = {
   BlockedPeople: [["/settings/blocked", "Nobody is blocked", ["Block someone", longName]]],
   NightWatch: [["/night-watch", "End Night watch"]],
   Install: [["/settings/install", "In Chrome or Edge"]],
+  OtherDevice: [["/settings/other-device", "Get a code"]],
   DeleteAccount: [["/settings/delete-account", "What stays", ["Delete my account", "to confirm"]]],
   // The tests of an emergency inspect each of its other states.
   Alert: [["/alerts/:theirs", "Nobody replied"]],

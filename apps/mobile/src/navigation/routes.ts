@@ -31,6 +31,7 @@ export type RouteParams = {
   BlockedPeople: undefined;
   /** `steps`: the names of the first steps that are left, joined by hyphens. */
   Welcome: { steps: string };
+  OtherDevice: undefined;
   DeleteAccount: undefined;
 
   Emergency: { practice?: boolean } | undefined;
@@ -47,7 +48,8 @@ export type RouteParams = {
   Install: undefined;
 
   CreateGroup: undefined;
-  Join: { code?: string } | undefined;
+  /** `key` is in a mailed link only. */
+  Join: { code?: string; key?: string } | undefined;
   Group: { groupId: GroupId; section?: GroupSection };
   EditGroup: { groupId: GroupId };
   Roster: { groupId: GroupId; list?: "members" | "waiting" | "removed" };
@@ -56,7 +58,7 @@ export type RouteParams = {
 
   Invite: { groupId: GroupId };
   ImportResidents: { groupId: GroupId };
-  Invitations: { groupId: GroupId };
+  Invitations: { groupId: GroupId; search?: string };
 
   /** `failedWriteId` names a queued report that the server rejected, to correct. */
   NewReport: { groupId?: GroupId; failedWriteId?: string } | undefined;

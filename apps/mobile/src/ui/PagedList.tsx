@@ -29,7 +29,8 @@ type PagedListProps<Query extends PagedQuery, Shown> = Pick<
   keyOf: (item: NoInfer<Shown>) => string;
   /** `previous` is the row drawn above this one. */
   renderItem: (item: NoInfer<Shown>, previous: NoInfer<Shown> | undefined) => ReactElement | null;
-  empty: EmptyStateProps;
+  /** Null when the footer has rows of its own. */
+  empty: EmptyStateProps | null;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
   footer?: ReactElement;
@@ -101,7 +102,7 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
       id={id}
       keyboardShouldPersistTaps="handled"
       keyExtractor={keyOf}
-      ListEmptyComponent={query.data ? <EmptyState {...empty} /> : <PendingState query={query} />}
+      ListEmptyComponent={query.data ? empty && <EmptyState {...empty} /> : <PendingState query={query} />}
       ListFooterComponent={
         <>
           {!fromBottom && more}

@@ -9,9 +9,9 @@ type Search = {
   words: string;
 };
 
-export function useSearch(): Search {
-  const [value, onChangeText] = useState("");
-  const [words, setWords] = useState("");
+export function useSearch(initial: string = ""): Search {
+  const [value, onChangeText] = useState(initial);
+  const [words, setWords] = useState(initial);
 
   useEffect(() => {
     const timer = setTimeout(() => setWords(value.trim()), PAUSE_MS);

@@ -107,6 +107,7 @@ export type InvitationLink = z.output<typeof invitationLink>;
 
 /** What the holder of a code sees before they sign in. */
 export const welcome = z.object({
+  groupId: ids.group,
   groupName: z.string(),
   /** Null for the group's own code. */
   personal: z

@@ -18,6 +18,7 @@ export const stackAddresses = {
   EditProfile: "settings/profile",
   HomeAddress: "settings/home-address",
   BlockedPeople: "settings/blocked",
+  OtherDevice: "settings/other-device",
   DeleteAccount: "settings/delete-account",
   NotificationSettings: "settings/notifications",
   AlertReach: "settings/alert-reach",

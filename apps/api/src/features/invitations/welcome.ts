@@ -29,10 +29,11 @@ export async function welcomeFor(
       await consumeRateLimit(tx, "wrongJoinCodesPerNetwork", holder);
       if (group) await refundRateLimit(tx, "wrongJoinCodesPerNetwork", holder);
     }
-    if (!found) return group && { groupName: group.name, personal: null };
+    if (!found) return group && { groupId: group.id, groupName: group.name, personal: null };
     requireOpen(found);
     const { name, address, email } = found.row;
     return {
+      groupId: found.group.id,
       groupName: found.group.name,
       personal: { name, address, email: isMailedLink ? email : null, rules: found.group.rules },
     };

@@ -2,6 +2,7 @@ import type { FeatureScreens } from "@/navigation/routes";
 import { EditProfileScreen } from "./profile/EditProfileScreen";
 import { HomeAddressScreen } from "./home/HomeAddressScreen";
 import { DeleteAccountScreen } from "./settings/DeleteAccountScreen";
+import { OtherDeviceScreen } from "./settings/OtherDeviceScreen";
 import { SettingsScreen } from "./settings/SettingsScreen";
 
 export const screens: FeatureScreens = {
@@ -9,6 +10,7 @@ export const screens: FeatureScreens = {
     Settings: { getComponent: () => SettingsScreen, options: { title: "Settings" } },
     EditProfile: { getComponent: () => EditProfileScreen, options: { title: "Edit profile" } },
     HomeAddress: { getComponent: () => HomeAddressScreen, options: { title: "Home address" } },
+    OtherDevice: { getComponent: () => OtherDeviceScreen, options: { title: "Another device" } },
     DeleteAccount: { getComponent: () => DeleteAccountScreen, options: { title: "Delete account" } },
   },
 };

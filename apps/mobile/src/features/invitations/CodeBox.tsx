@@ -9,7 +9,7 @@ import { themedStyles } from "@/theme/theme";
 import { Button } from "@/ui/Button";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { CopyButton } from "./CopyButton";
+import { CopyButton } from "@/ui/CopyButton";
 
 type Props = { code: string; groupName: string; publicUrl: string };
 

@@ -12,6 +12,7 @@ import Printer from "lucide-react-native/icons/printer";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
+import { Callout } from "@/ui/Callout";
 import { Card } from "@/ui/Card";
 import { useConfirm } from "@/ui/confirm";
 import { ProgressBar } from "@/ui/ProgressBar";
@@ -27,7 +28,7 @@ type Props = { group: Group; counts: InvitationCounts };
 
 /** How many invitations are sent and accepted, and what is left for the coordinator to do. */
 export function InvitationProgress({ group, counts }: Props): ReactNode {
-  const { queued, sent, failed, unsent, accepted } = counts;
+  const { queued, held, barred, sent, failed, unsent, accepted } = counts;
   const progress =
     queued > 0
       ? {
@@ -45,6 +46,20 @@ export function InvitationProgress({ group, counts }: Props): ReactNode {
   return (
     <>
       {queued + unsent > 0 && <NoMailWarning />}
+      {held > 0 && (
+        <Callout
+          kind="warning"
+          message="A new group can send only a few e-mails. Ask whoever runs this server to approve your group, and the rest go out. Codes and printed invitations work now."
+          title={`E-mails waiting for approval: ${held}`}
+        />
+      )}
+      {barred > 0 && (
+        <Callout
+          kind="warning"
+          message="They were not e-mailed, since they cannot join. Allow them back under Removed in the roster, then send the invitation again."
+          title={`Invited, but removed from this group: ${barred}`}
+        />
+      )}
       <Card>
         <Text variant="subheading">{progress.title}</Text>
         <ProgressBar done={progress.done} label={progress.title} total={progress.total} />
@@ -64,7 +79,7 @@ function NextSteps({ group, counts }: Props): ReactNode {
   const confirm = useConfirm();
   const printing = usePrinting(group);
   const resendAll = useResendAllInvitations();
-  const unreached = (["paper", "failed", "unsent"] as const).filter((status) => counts[status] > 0);
+  const unreached = (["paper", "failed", "unsent", "held"] as const).filter((status) => counts[status] > 0);
   const stalled = stalledStatus.options.filter(
     (status) => counts[status] > 0 && (canMail || status === "expired"),
   );

@@ -20,7 +20,7 @@ import type { ScreenProps } from "@/navigation/routes";
 import { ForCoordinator } from "./ForCoordinator";
 import { InvitationProgress } from "./InvitationProgress";
 import { useInvitationSheet } from "./use-invitation-sheet";
-import { invitedTotal, personWords, statusLooks } from "./words";
+import { invitationWords, invitedTotal, statusLooks } from "./words";
 
 /** Accepted invitations no longer hold a name or address, so they are counted and not listed. */
 const listedStatuses = invitationStatus.exclude(["accepted"]).options;
@@ -28,15 +28,15 @@ const listedStatuses = invitationStatus.exclude(["accepted"]).options;
 export function InvitationsScreen({ route }: ScreenProps<"Invitations">): ReactNode {
   return (
     <ForCoordinator action="readAdmin" groupId={route.params.groupId}>
-      {(group) => <InvitationList group={group} />}
+      {(group) => <InvitationList group={group} key={route.params.search} wanted={route.params.search} />}
     </ForCoordinator>
   );
 }
 
-function InvitationList({ group }: { group: Group }): ReactNode {
+function InvitationList({ group, wanted }: { group: Group; wanted?: string }): ReactNode {
   const navigation = useNavigation();
   const [chosenFilter, setFilter] = useState<InvitationFilter>("unaccepted");
-  const search = useSearch();
+  const search = useSearch(wanted);
   const counts = useInvitationCounts(group.id).data;
   const statuses = listedStatuses.filter((status) => counts?.[status]);
   const filter = statuses.find((status) => status === chosenFilter) ?? "unaccepted";
@@ -99,7 +99,7 @@ function InvitationList({ group }: { group: Group }): ReactNode {
             trailing={
               <Chip kind={statusLooks[invitation.status].kind} label={statusLooks[invitation.status].label} />
             }
-            {...personWords(invitation, "Invited by another coordinator")}
+            {...invitationWords(invitation)}
           />
         )}
       />

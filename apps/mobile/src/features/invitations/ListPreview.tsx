@@ -16,6 +16,7 @@ import { countOf } from "@/widgets/groups/words";
 import { chosenInvitees, noChoices, skippedFor } from "./list-choices";
 import { ListColumns } from "./ListColumns";
 import { ListOutcomes } from "./ListOutcomes";
+import { NoteField } from "./NoteField";
 import { LocalLinkWarning, NoMailWarning } from "./ServerWarnings";
 
 type Props = {
@@ -51,6 +52,7 @@ export function ListPreview({
 }: Props): ReactNode {
   const invite = useInvite();
   const [choices, setChoices] = useState(noChoices);
+  const [note, setNote] = useState("");
   // A second try keeps the id. A changed list must not, or the server would answer with the first result.
   const body = useMemo(
     () => ({ id: ids.invitationRound.parse(randomId()), people: chosenInvitees(list, choices) }),
@@ -74,7 +76,9 @@ export function ListPreview({
             busy={invite.isPending || rereading}
             disabled={total === 0}
             label={total === 0 ? "Nobody new to invite" : `Invite ${countOf(total, "person", "people")}`}
-            onPress={() => invite.mutate({ params: { id: groupId }, body }, { onSuccess: finish })}
+            onPress={() =>
+              invite.mutate({ params: { id: groupId }, body: { ...body, note } }, { onSuccess: finish })
+            }
           />
           {onPaper > 0 && canMail && (
             <Text centred tone="muted" variant="caption">
@@ -100,6 +104,7 @@ export function ListPreview({
       )}
       <NoMailWarning />
       <LocalLinkWarning />
+      {total > 0 && <NoteField note={note} onChange={setNote} />}
       <ListColumns list={list} onCorrect={onCorrect} />
       <ListOutcomes choices={choices} list={list} onChange={setChoices} />
     </Screen>

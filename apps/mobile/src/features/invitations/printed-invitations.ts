@@ -1,5 +1,5 @@
 import type { Invitation } from "@watch/shared/contracts/invitations";
-import { spacedJoinCode } from "@watch/shared/contracts/join-code";
+import { PAPER_CODE_LENGTH, spacedJoinCode } from "@watch/shared/contracts/join-code";
 import { joinLink } from "@watch/shared/contracts/screens";
 import { format } from "date-fns/format";
 import escapeHtml from "escape-html";
@@ -8,7 +8,9 @@ import { qrCodeSvg } from "./qr-code";
 type Letterhead = { groupName: string; inviter: string; publicUrl: string; approvalRequired: boolean };
 
 /** A personal invitation has an expiry date. The group's own, for a noticeboard, has only its code. */
-export type PrintedCode = { code: string } & Partial<Pick<Invitation, "name" | "address" | "expiresAt">>;
+export type PrintedCode = { code: string } & Partial<
+  Pick<Invitation, "name" | "address" | "expiresAt" | "note">
+>;
 
 // Nothing is under 15 points, and nothing depends on colour or on backgrounds being printed.
 const style = `
@@ -39,11 +41,13 @@ function step(number: number, title: string, body: string): string {
 
 function page(
   { groupName, inviter, publicUrl, approvalRequired }: Letterhead,
-  { code, name, address, expiresAt }: PrintedCode,
+  { code, name, address, expiresAt, note }: PrintedCode,
 ): string {
   const to = [name, address].filter(Boolean).join(" · ");
   const link = joinLink(publicUrl, code);
-  const typed = escapeHtml(link.replace(/^https?:\/\//, "")).replace("/join/", "<wbr>/join/<wbr>");
+  const signsIn = code.length === PAPER_CODE_LENGTH;
+  const linkToType = signsIn ? joinLink(publicUrl, spacedJoinCode(code).replaceAll(" ", "-")) : link;
+  const typed = escapeHtml(linkToType.replace(/^https?:\/\//, "")).replace("/join/", "<wbr>/join/<wbr>");
   const validity = expiresAt
     ? `This invitation is for one person. Use it before ${format(expiresAt, "d MMMM yyyy")}.<br>`
     : "";
@@ -52,10 +56,31 @@ function page(
     approvalRequired && !expiresAt
       ? "<b>Ask to join</b>. A coordinator then lets you in"
       : "<b>Join this group</b>";
-  return `<section class="${groupName.length > 30 || to.length > 38 ? "long" : ""}">
+  const laterSteps = signsIn
+    ? [
+        step(2, "Check your name", "<p>Then tap <b>Join this group</b>. You need no e-mail address.</p>"),
+        step(
+          3,
+          "Keep using that phone",
+          "<p>This sheet works once, on one phone. Show it to nobody else.</p>",
+        ),
+      ]
+    : [
+        step(
+          2,
+          "Type your e-mail address",
+          "<p>Tap <b>Send me a code</b>. You get an e-mail with six digits. Go back to the page and type them in.</p>",
+        ),
+        step(3, "Type your name", `<p>Follow the screens, and tap ${lastTap}.</p>`),
+      ];
+  const help = signsIn
+    ? `Stuck, or lost your phone? Ask ${inviter}.`
+    : `No e-mail address, or stuck? Ask ${inviter}.`;
+  return `<section class="${note || groupName.length > 30 || to.length > 38 ? "long" : ""}">
     ${to && `<p class="to">For ${escapeHtml(to)}</p>`}
     <h1>Join ${escapeHtml(groupName)}</h1>
-    <p>Hear from your neighbours, and alert them if you need help. Other members never see your e-mail address.</p>
+    <p>Hear from your neighbours, and alert them if you need help.${signsIn ? "" : " Other members never see your e-mail address."}</p>
+    ${note ? `<p><i>“${escapeHtml(note)}”</i></p>` : ""}
     <ol>
       ${step(
         1,
@@ -65,10 +90,9 @@ function page(
           <p>Or type this into the address bar of a web browser:</p><p class="typed">${typed}</p>
         </div></div>`,
       )}
-      ${step(2, "Type your e-mail address", "<p>Tap <b>Send me a code</b>. You get an e-mail with six digits. Go back to the page and type them in.</p>")}
-      ${step(3, "Type your name", `<p>Follow the screens, and tap ${lastTap}.</p>`)}
+      ${laterSteps.join("")}
     </ol>
-    <footer><p>Already use the app? Join with the code <span class="code">${escapeHtml(spacedJoinCode(code))}</span></p>${validity}No e-mail address, or stuck? Ask ${escapeHtml(inviter)}.<br><b>In an emergency, always call 112 first.</b></footer>
+    <footer><p>Already use the app? Join with the code <span class="code">${escapeHtml(spacedJoinCode(code))}</span></p>${validity}${escapeHtml(help)}<br><b>In an emergency, always call 112 first.</b></footer>
   </section>`;
 }
 

@@ -4,6 +4,7 @@ import type { Group } from "@watch/shared/contracts/groups";
 import type { Invitation } from "@watch/shared/contracts/invitations";
 import { format } from "date-fns/format";
 import Ban from "lucide-react-native/icons/ban";
+import Pencil from "lucide-react-native/icons/pencil";
 import Printer from "lucide-react-native/icons/printer";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { type ReactNode, useState } from "react";
@@ -12,8 +13,9 @@ import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { toast, toastError } from "@/ui/toast";
 import { CodeBox } from "./CodeBox";
+import { EmailSheet } from "./EmailSheet";
 import { usePrinting } from "./use-printing";
-import { personWords, statusLooks } from "./words";
+import { invitationWords, statusLooks } from "./words";
 
 /** One invitation and what can be done with it. A hook, because its confirmations stay open after the sheet closes. */
 export function useInvitationSheet(group: Group): {
@@ -21,16 +23,23 @@ export function useInvitationSheet(group: Group): {
   open: (invitation: Invitation) => void;
 } {
   const [shown, setShown] = useState<Invitation>();
+  const [correcting, setCorrecting] = useState<Invitation>();
   const publicUrl = useServerFacts()?.publicUrl;
   const confirm = useConfirm();
   const { print } = usePrinting(group);
   const resending = useResendInvitation();
   const revoking = useRevokeInvitation();
+  if (correcting) {
+    return {
+      sheet: <EmailSheet invitation={correcting} onClose={() => setCorrecting(undefined)} />,
+      open: setShown,
+    };
+  }
   if (!shown) return { sheet: null, open: setShown };
 
   const { id, status, code, byMail, expiresAt } = shown;
   const params = { id: group.id, inviteId: id };
-  const { title, subtitle } = personWords(shown, "This person");
+  const { title, subtitle } = invitationWords(shown);
 
   async function resend(): Promise<void> {
     await resending.mutateAsync({ params });
@@ -65,6 +74,11 @@ export function useInvitationSheet(group: Group): {
     });
   }
   if (status !== "revoked") {
+    actions.push({
+      label: byMail ? "Correct the e-mail address" : "Send by e-mail instead",
+      icon: Pencil,
+      onPress: () => setCorrecting(shown),
+    });
     actions.push({
       label: "Revoke",
       icon: Ban,

@@ -1,4 +1,4 @@
-import type { InvitationCounts, InvitationStatus } from "@watch/shared/contracts/invitations";
+import type { Invitation, InvitationCounts, InvitationStatus } from "@watch/shared/contracts/invitations";
 import type { ColumnRole, Resident } from "@watch/shared/contracts/resident-lists";
 import type { ChipKind } from "@/ui/Badge";
 
@@ -61,4 +61,17 @@ export function personWords(
 ): { title: string; subtitle: string } {
   const [title = nameless, ...rest] = [name, address, email].filter((part) => part !== null);
   return { title, subtitle: rest.join(" · ") };
+}
+
+/** Another coordinator's invitation may have nothing to show but its number. */
+export function invitationWords(invitation: Invitation): { title: string; subtitle: string } {
+  const { number, senderName, email, byMail } = invitation;
+  const { title, subtitle } = personWords(invitation, `Invitation ${number}`);
+  if (subtitle || email || !byMail) return { title, subtitle };
+  return {
+    title,
+    subtitle: senderName
+      ? `Sent by ${senderName}. The e-mail address is hidden.`
+      : "The e-mail address is hidden.",
+  };
 }

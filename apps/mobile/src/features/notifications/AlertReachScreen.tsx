@@ -55,7 +55,7 @@ function ReachRow({ when, reach }: { when: string; reach: ReachStatus }): ReactN
 export function AlertReachScreen(): ReactNode {
   const server = useServerFacts();
   const ntfy = useNtfy();
-  const email = useMe().data?.email ?? undefined;
+  const email = useMe().data?.email;
   const facts: ReachFacts = {
     ...deviceKind,
     connected: useLiveStatus() === "connected",

@@ -50,7 +50,8 @@ export function whileClosed({ system, ntfyListening, hasMailServer }: ReachFacts
     : { reaches: "no", words: `${closed} gets nothing: not even e-mail, since this server has none set up.` };
 }
 
-export function byMail({ hasMailServer }: ReachFacts, address: string = "your address"): ReachStatus {
+export function byMail({ hasMailServer }: ReachFacts, address: string | null = "your address"): ReachStatus {
+  if (address === null) return { reaches: "no", words: "Your account has no e-mail address." };
   if (hasMailServer === undefined) return { reaches: "unknown", words: "The server has not answered yet." };
   return hasMailServer
     ? {

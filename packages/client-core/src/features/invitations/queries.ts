@@ -10,6 +10,7 @@ import {
   invitationApi,
   type InvitationCounts,
   type InvitationFilter,
+  type InvitationQuery,
 } from "@watch/shared/contracts/invitations";
 import type { GroupId } from "@watch/shared/contracts/ids";
 import { groupApi } from "@watch/shared/contracts/groups";
@@ -44,6 +45,17 @@ export function useInvitations(
   search: string,
 ): UseInfiniteQueryResult<Pages<typeof invitationApi.list>> {
   return usePages(invitationApi.list, { params: { id }, query: { status, search } }, { stored: false });
+}
+
+export function useResidentsOnPaper(
+  id: GroupId,
+  query: Pick<InvitationQuery, "search" | "sectionId">,
+): UseInfiniteQueryResult<Pages<typeof invitationApi.list>> {
+  return usePages(
+    invitationApi.list,
+    { params: { id }, query: { ...query, status: "residents" } },
+    { stored: false },
+  );
 }
 
 /** Every page, for printing. */
@@ -91,4 +103,12 @@ export function useResendAllInvitations(): ApiMutation<typeof invitationApi.rese
 
 export function useRevokeInvitation(): ApiMutation<typeof invitationApi.revoke> {
   return useApiMutation(invitationApi.revoke, refetchGroup);
+}
+
+export function useCorrectInvitation(): ApiMutation<typeof invitationApi.correct> {
+  return useApiMutation(invitationApi.correct, refetchGroup);
+}
+
+export function useNewSheet(): ApiMutation<typeof invitationApi.newSheet> {
+  return useApiMutation(invitationApi.newSheet, refetchGroup);
 }

@@ -1,3 +1,4 @@
+import type { SignedIn } from "@watch/shared/contracts/sessions";
 import type { StoreApi } from "zustand/vanilla";
 import type { Api } from "#platform/http/api";
 import type { Account } from "./account";
@@ -19,6 +20,8 @@ export interface Session {
   /** Only while signed out. */
   chooseServer(serverUrl: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
+  /** For the other calls that answer with a session. */
+  signInWith(call: (openApi: Api) => Promise<SignedIn>): Promise<void>;
   signOut(): Promise<void>;
   /** Call when the app comes to the front or the network returns. */
   wake(): void;

@@ -161,6 +161,10 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
       await restored;
       await begin(await openApi(sessionApi.verify, { body: { email, code } }));
     },
+    async signInWith(call) {
+      await restored;
+      await begin(await call(openApi));
+    },
     wake() {
       void resumeFromCookie();
       void finishSignOuts();

@@ -1,31 +1,77 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
-import { useSession } from "@watch/client-core/platform/session/hooks";
-import type { ReactNode } from "react";
+import { showAsJoined, useWelcome } from "@watch/client-core/features/invitations/arriving";
+import { useAccount, useSession } from "@watch/client-core/platform/session/hooks";
+import { groupApi } from "@watch/shared/contracts/groups";
+import { type ReactNode, useState } from "react";
+import { finishInvitation, usePendingInvitation } from "@/navigation/pending-invitation";
 import { Link } from "@/ui/Button";
 import { SubmitButton } from "@/ui/Form";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
+import { LoadingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { Call112 } from "@/widgets/Call112";
+import { InvitedForm } from "../InvitedForm";
+import { useAskToSignOut } from "../settings/use-sign-out";
 import { ProfileFields, useProfileForm } from "./ProfileFields";
 
-export function ProfileSetupScreen(): ReactNode {
+function WaysOut(): ReactNode {
   const session = useSession();
+  const askToSignOut = useAskToSignOut();
+  const hasEmail = useMe().data?.email !== null;
+  return (
+    <>
+      <Link
+        centred
+        label="Use another account"
+        onPress={() => void (hasEmail ? session.signOut() : askToSignOut())}
+        tone="muted"
+      />
+      <Call112 quiet />
+    </>
+  );
+}
+
+export function ProfileSetupScreen(): ReactNode {
+  const account = useAccount();
   const form = useProfileForm();
   // Fetching the profile also ends this step if the profile was set up on another device.
-  const me = useMe().data;
+  const email = useMe().data?.email;
+  const link = usePendingInvitation()?.link;
+  const { data: welcome, isLoading } = useWelcome(link);
+  const [declined, setDeclined] = useState(false);
 
+  async function join(code: string, displayName: string): Promise<void> {
+    const { id } = await account.api(groupApi.join, { body: { code, displayName } });
+    finishInvitation(id);
+    showAsJoined(account, displayName);
+  }
+
+  if (link && (isLoading || welcome?.personal) && !declined) {
+    return (
+      <Screen centred headerless margin="form">
+        {welcome ? (
+          <InvitedForm onJoin={(name) => join(link.code, name)} welcome={welcome} />
+        ) : (
+          <LoadingState label="Loading" />
+        )}
+        {welcome && <Link centred label="Not now" onPress={() => setDeclined(true)} tone="muted" />}
+        <Call112 quiet />
+      </Screen>
+    );
+  }
   return (
     <Screen centred footer={<SubmitButton form={form} label="Continue" />} headerless margin="form">
       <Stack gap="sm">
         <Text variant="title">Set up your profile</Text>
         <Text tone="muted">
-          The people in your groups see this. They never see {me?.email ?? "your e-mail address"}.
+          {email
+            ? `The people in your groups see this. They never see ${email}.`
+            : "The people in your groups see this."}
         </Text>
       </Stack>
       <ProfileFields form={form} />
-      <Link label="Use another account" onPress={() => void session.signOut()} tone="muted" />
-      <Call112 quiet />
+      <WaysOut />
     </Screen>
   );
 }

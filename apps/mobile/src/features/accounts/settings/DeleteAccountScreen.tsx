@@ -67,8 +67,8 @@ export function DeleteAccountScreen(): ReactNode {
           What is erased
         </Text>
         <Text variant="message">
-          Your profile, photo, e-mail and home addresses, memberships, events, checklists, alarm notices, open
-          invitations and the positions in your alerts.
+          Your profile, photo, e-mail and home addresses, memberships, events, checklists, alarm notices and
+          the positions in your alerts.
         </Text>
         <Text variant="message">
           Alerts stop reaching you. An active alert of yours ends, with nobody confirming that you are safe.

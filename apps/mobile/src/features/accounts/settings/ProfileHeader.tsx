@@ -26,7 +26,7 @@ export function ProfileHeader(): ReactNode {
               {displayName}
             </Text>
             <Text centred style={styles.email} tone="muted" variant="secondary">
-              {email}
+              {email ?? "No e-mail address"}
             </Text>
           </Stack>
         </View>

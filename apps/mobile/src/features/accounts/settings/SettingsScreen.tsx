@@ -6,6 +6,7 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import House from "lucide-react-native/icons/house";
 import LogOut from "lucide-react-native/icons/log-out";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import User from "lucide-react-native/icons/user";
 import Ban from "lucide-react-native/icons/ban";
@@ -94,6 +95,12 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
         )}
         <ChoiceChips choices={themes} label="Theme" onChange={chooseTheme} value={theme} />
         <RowCard label="Account">
+          <ListRow
+            chevron
+            icon={Smartphone}
+            onPress={() => navigation.navigate("OtherDevice")}
+            title="Sign in on another device"
+          />
           <ListRow icon={LogOut} onPress={() => void askToSignOut()} title="Sign out" tone="danger" />
           <ListRow
             chevron

@@ -1,3 +1,4 @@
+import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useAttempt } from "@watch/client-core/features/emergency/account-sender";
 import { useAccount, useSession } from "@watch/client-core/platform/session/hooks";
@@ -17,6 +18,13 @@ const questions = {
     confirmLabel: "Sign out anyway",
     cancelLabel: "Stay signed in",
   },
+  noEmail: {
+    title: "You may not get back in",
+    message:
+      "Your account has no e-mail address. Unless you are signed in on another device, signing out loses it for good, and alerts stop. You would need a new sheet from your coordinator.",
+    confirmLabel: "Sign out anyway",
+    cancelLabel: "Stay signed in",
+  },
   calm: {
     title: "Sign out?",
     message:
@@ -32,8 +40,15 @@ export function useAskToSignOut(): () => Promise<void> {
   const isActive = useActiveAlerts().some(({ senderId, drill }) => senderId === userId && !drill);
   const phase = useAttempt()?.progress.phase;
   const isUnsent = phase === "sending" || phase === "gave_up";
-  const question = questions[isActive ? "active" : isUnsent ? "unsent" : "calm"];
+  const hasNoEmail = useMe().data?.email === null;
+  const warnings = [
+    isActive ? questions.active : isUnsent && questions.unsent,
+    hasNoEmail && questions.noEmail,
+  ].filter((warning) => warning !== false);
   return async () => {
-    if (await confirm({ ...question, destructive: true })) await session.signOut();
+    for (const question of warnings.length > 0 ? warnings : [questions.calm]) {
+      if (!(await confirm({ ...question, destructive: true }))) return;
+    }
+    await session.signOut();
   };
 }

@@ -1,17 +1,24 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useWelcome } from "@watch/client-core/features/invitations/arriving";
+import { errorMessage, isApiError } from "@watch/client-core/platform/http/errors";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { useSession, useSessionState } from "@watch/client-core/platform/session/hooks";
+import type { Welcome } from "@watch/shared/contracts/invitations";
+import { PAPER_CODE_LENGTH } from "@watch/shared/contracts/join-code";
 import { sessionApi, codeRequest } from "@watch/shared/contracts/sessions";
 import { demo } from "@watch/shared/rules/demo";
 import MailOpen from "lucide-react-native/icons/mail-open";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { serverCanChange } from "@/device/built-in-server";
+import { usePendingInvitation } from "@/navigation/pending-invitation";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
 import { LabelledDivider } from "@/ui/MessageRow";
 import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
+import { LoadingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { useCramped } from "@/ui/use-cramped";
 import { useContractForm } from "@/ui/use-form";
@@ -22,6 +29,8 @@ import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { OpenInApp } from "@/widgets/OpenInApp";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
+import { SheetStep } from "./SheetStep";
+import { TypedCodeStep } from "./TypedCodeStep";
 import { useInterruptedAlert } from "./use-interrupted-alert";
 
 /** On a shorter screen the logo would push Call 112 out of view. */
@@ -61,14 +70,17 @@ function Frame({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Welcome({ invited }: { invited: boolean }): ReactNode {
+function Greeting({ invitation }: { invitation?: UseQueryResult<Welcome> }): ReactNode {
   const isDemo = useServerFacts()?.demo;
-  if (invited) {
+  if (invitation) {
+    const { data, error } = invitation;
+    if (isApiError(error) && error.status === 404)
+      return <Callout kind="warning" message={errorMessage(error)} />;
     return (
       <Callout
         icon={MailOpen}
         message="Sign in first. We e-mail you a code."
-        title="Your invitation is waiting"
+        title={data ? `Join ${data.groupName}` : "Your invitation is waiting"}
       />
     );
   }
@@ -87,12 +99,14 @@ function Welcome({ invited }: { invited: boolean }): ReactNode {
   );
 }
 
-/** `invitationPath`: a link to join a group is waiting behind the sign-in. Each step has its own key, to start at the top. */
-export function SignInScreen({ invitationPath }: { invitationPath?: string }): ReactNode {
+/** Each step has its own key, to start at the top. */
+export function SignInScreen(): ReactNode {
   const { openApi } = useSession();
   const { serverUrl } = useSessionState();
   const awaited = useAwaitedCode(serverUrl);
-  const [changingServer, setChangingServer] = useState(false);
+  const invitation = usePendingInvitation();
+  const welcome = useWelcome(invitation?.link);
+  const [chosen, choose] = useState<"server" | "typedCode" | "email" | "entering">();
 
   async function requestCode(email: string): Promise<void> {
     awaitCode({ email, serverUrl, ...(await openApi(sessionApi.request, { body: { email } })) });
@@ -104,10 +118,22 @@ export function SignInScreen({ invitationPath }: { invitationPath?: string }): R
     onSubmit: ({ email }) => requestCode(email),
   });
 
-  if (serverUrl === "" || changingServer)
+  const { getValues, setValue } = form;
+  const invitedEmail = welcome.data?.personal?.email;
+  useEffect(() => {
+    if (invitedEmail && getValues("email") === "") setValue("email", invitedEmail);
+  }, [invitedEmail, getValues, setValue]);
+
+  if (chosen === "entering")
+    return (
+      <Frame key="entering">
+        <LoadingState label="Signing in" />
+      </Frame>
+    );
+  if (serverUrl === "" || chosen === "server")
     return (
       <Frame key="server">
-        <ServerStep onDone={() => setChangingServer(false)} />
+        <ServerStep onDone={() => choose(undefined)} />
       </Frame>
     );
   if (awaited)
@@ -116,10 +142,31 @@ export function SignInScreen({ invitationPath }: { invitationPath?: string }): R
         <CodeStep awaited={awaited} onResend={() => requestCode(awaited.email)} />
       </Frame>
     );
+  if (chosen === "typedCode")
+    return (
+      <Frame key="typed code">
+        <TypedCodeStep onClose={() => choose(undefined)} />
+      </Frame>
+    );
+
+  const typeCode = <Link centred label="No e-mail? Use a code" onPress={() => choose("typedCode")} />;
+  if (invitation?.link?.code.length === PAPER_CODE_LENGTH && chosen !== "email")
+    return (
+      <Frame key="sheet">
+        <SheetStep
+          code={invitation.link.code}
+          onEntering={(isEntering) => choose(isEntering ? "entering" : undefined)}
+          welcome={welcome}
+        />
+        {welcome.isError && typeCode}
+        <Link centred label="Sign in by e-mail instead" onPress={() => choose("email")} tone="muted" />
+        <OpenInApp path={invitation.path} />
+      </Frame>
+    );
 
   return (
     <Frame key="address">
-      <Welcome invited={invitationPath !== undefined} />
+      <Greeting invitation={invitation && welcome} />
       <FormTextField
         autoCapitalize="none"
         autoComplete="email"
@@ -133,12 +180,13 @@ export function SignInScreen({ invitationPath }: { invitationPath?: string }): R
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={form.noResponse ? "Try again" : "Send me a code"} />
-      {invitationPath !== undefined && <OpenInApp path={invitationPath} />}
+      {typeCode}
+      {invitation && <OpenInApp path={invitation.path} />}
       {serverCanChange && (
         <Link
           centred
           label={`Change server (${new URL(serverUrl).host})`}
-          onPress={() => setChangingServer(true)}
+          onPress={() => choose("server")}
           tone="muted"
         />
       )}

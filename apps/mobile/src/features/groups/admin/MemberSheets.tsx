@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useChangeMember } from "@watch/client-core/features/groups/admin-queries";
+import { useNewSheet } from "@watch/client-core/features/invitations/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
@@ -9,6 +10,7 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import Printer from "lucide-react-native/icons/printer";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import Truck from "lucide-react-native/icons/truck";
@@ -72,6 +74,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
   const myId = useAccount().userId;
   const confirm = useConfirm();
   const change = useChangeMember();
+  const newSheet = useNewSheet();
   const { blockAction, blockSheet } = useBlockAction();
   const now = useServerNow();
   if (!chosen) return blockSheet;
@@ -118,6 +121,19 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
     );
   }
 
+  async function makeNewSheet(): Promise<void> {
+    const agreed = await confirm({
+      title: `Make a new sheet for ${displayName}?`,
+      message:
+        "The sheet starts a new account on another phone. When it is used, the old phone is taken out of this group. Their own chats and home address do not come along.",
+      confirmLabel: "Make the sheet",
+    });
+    if (!agreed) return;
+    const { name } = await newSheet.mutateAsync({ params: { id: group.id, userId } });
+    toast("The sheet is ready. Tap it to print it.");
+    navigation.navigate("Invitations", { groupId: group.id, search: name ?? "" });
+  }
+
   const isOpen = mayDo(group, "administer");
   const offers: (SheetAction | false)[] = [
     !isMe && {
@@ -149,6 +165,13 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
         hint: isHeld ? undefined : "For someone who sends false alerts",
         icon: isHeld ? BellRing : BellOff,
         onPress: () => void switchHolding().catch(toastError),
+      },
+    isOpen &&
+      !isMe &&
+      entry.withoutEmail === true && {
+        label: "New sheet for a lost phone",
+        icon: Printer,
+        onPress: () => void makeNewSheet().catch(toastError),
       },
     isOpen &&
       !isMe && {

@@ -44,8 +44,7 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
         They lose the group's alerts, feed, chat and events at once, and are told.{" "}
         {movedOut
           ? "They can join again with the code."
-          : "No code lets their account back in until a coordinator allows it."}{" "}
-        Any invitations that they sent stop working.
+          : "No code lets their account back in until a coordinator allows it. Any invitations that they sent stop working."}
       </Text>
       <RowCard>
         <CheckRow

@@ -1,4 +1,5 @@
 import { useGroupSummary, useRoster } from "@watch/client-core/features/groups/admin-queries";
+import { useResidentsOnPaper } from "@watch/client-core/features/invitations/queries";
 import type { RosterEntry, RosterOrder } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
@@ -15,6 +16,7 @@ import { useSearch } from "@/ui/use-search";
 import { useFreshGroup } from "@/widgets/groups/use-fresh-group";
 import { countOf, dotted, nobodyFound } from "@/widgets/groups/words";
 import { type Chosen, MemberSheets } from "./MemberSheets";
+import { PaperResidents } from "./PaperResidents";
 import { RosterRow, TableHead } from "./RosterRow";
 
 const TABLE_FROM_WIDTH = 840;
@@ -37,6 +39,9 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const only = filter === "everyone" ? undefined : filter;
   const roster = useRoster(group.id, { search: search.words, order, only });
   useFreshGroup(group.id);
+  const onPaper = useResidentsOnPaper(group.id, { search: search.words });
+  const showsPaper =
+    only !== "coordinators" && !roster.hasNextPage && Boolean(onPaper.data?.pages[0]?.items.length);
   const counts = useGroupSummary(group.id).data;
   const orders = [
     { value: "name", label: "Name" },
@@ -64,10 +69,13 @@ export function RosterList({ group }: { group: Group }): ReactNode {
       {asTable && <TableHead place={place} />}
       <PagedList
         empty={
-          only
-            ? { title: "Nobody found", hint: "To see the rest, choose Everyone under Sort and filter." }
-            : nobodyFound
+          showsPaper
+            ? null
+            : only
+              ? { title: "Nobody found", hint: "To see the rest, choose Everyone under Sort and filter." }
+              : nobodyFound
         }
+        footer={showsPaper ? <PaperResidents query={onPaper} /> : undefined}
         keyOf={({ userId }: RosterEntry) => userId}
         query={roster}
         renderItem={(entry) => <RosterRow asTable={asTable} choose={choose} entry={entry} />}

@@ -38,7 +38,7 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
         ? addressLabel.min(1, `Give your ${place}, so that the coordinator knows who you are.`)
         : addressLabel,
     }),
-    defaults: { addressLabel: "" },
+    defaults: { addressLabel: preview.addressLabel ?? "" },
     onSubmit: async (fields) => {
       const outcome = await join.mutateAsync({ body: { code, ...fields } });
       if (outcome.membership === "pending") return navigation.popTo("Tabs", { screen: "Groups" });
@@ -78,7 +78,7 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
         />
       )}
       {isWaiting && <RequestBox declined={false} groupId={id} groupName={name} />}
-      {mayJoin && !personal && (
+      {mayJoin && (
         <FormTextField
           form={form}
           hint={`${mustAsk ? "A coordinator approves each new member. " : ""}Only coordinators see this.`}

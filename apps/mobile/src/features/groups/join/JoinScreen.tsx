@@ -1,6 +1,11 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useGroupPreview } from "@watch/client-core/features/groups/queries";
-import { joinCodeFault, readJoinCode, spacedJoinCode } from "@watch/shared/contracts/join-code";
+import {
+  JOIN_CODE_LENGTH,
+  joinCodeFault,
+  readJoinCode,
+  spacedJoinCode,
+} from "@watch/shared/contracts/join-code";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { LabelledDivider } from "@/ui/MessageRow";
@@ -74,7 +79,7 @@ function CodeEntry({ code, failure, busy, onCode, onCreate }: CodeEntryProps): R
           Enter your code
         </Text>
         <Text centred tone="muted">
-          It has 8 letters and digits, and is on your invitation. You can also paste a link.
+          It is on your invitation. You can also paste a link.
         </Text>
       </Stack>
       <TextField
@@ -82,7 +87,7 @@ function CodeEntry({ code, failure, busy, onCode, onCreate }: CodeEntryProps): R
         autoComplete="off"
         autoCorrect={false}
         autoFocus={code === ""}
-        code
+        code={entered.length <= JOIN_CODE_LENGTH}
         enterKeyHint="go"
         error={fault ?? (entered === code ? failure : undefined)}
         label="Code or link"

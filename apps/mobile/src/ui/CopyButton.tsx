@@ -3,8 +3,8 @@ import Copy from "lucide-react-native/icons/copy";
 import { type ReactNode, useEffect, useState } from "react";
 import { announce } from "@/device/accessibility/announce";
 import { copyText } from "@/device/sharing/clipboard";
-import { Button, type ButtonKind } from "@/ui/Button";
-import { toastError } from "@/ui/toast";
+import { Button, type ButtonKind } from "./Button";
+import { toastError } from "./toast";
 
 const TICK_MS = 2000;
 

@@ -1,0 +1,64 @@
+import { useCorrectInvitation } from "@watch/client-core/features/invitations/queries";
+import { emailAddress } from "@watch/shared/contracts/fields";
+import type { Invitation } from "@watch/shared/contracts/invitations";
+import Printer from "lucide-react-native/icons/printer";
+import type { ReactNode } from "react";
+import { z } from "zod";
+import { FormTextField, SubmitButton } from "@/ui/Form";
+import { Sheet } from "@/ui/Sheet";
+import { toast, toastError } from "@/ui/toast";
+import { useContractForm } from "@/ui/use-form";
+import { invitationWords } from "./words";
+
+/** Corrects the e-mail address of an invitation that has been made. */
+export function EmailSheet({
+  invitation,
+  onClose,
+}: {
+  invitation: Invitation;
+  onClose: () => void;
+}): ReactNode {
+  const { id, groupId, byMail, name, address } = invitation;
+  const correction = useCorrectInvitation();
+
+  async function correct(email: string | null): Promise<void> {
+    await correction.mutateAsync({ params: { id: groupId, inviteId: id }, body: { email } });
+    toast(email ? "The address is changed" : "The invitation is ready to print");
+    onClose();
+  }
+
+  const form = useContractForm({
+    schema: z.object({
+      email: emailAddress.refine(
+        (email) => email !== invitation.email,
+        "That is the same address as before.",
+      ),
+    }),
+    defaults: { email: invitation.email ?? "" },
+    onSubmit: ({ email }) => correct(email),
+  });
+  const onPaper = {
+    label: "Invite on paper instead",
+    icon: Printer,
+    onPress: () => void correct(null).catch(toastError),
+  };
+  return (
+    <Sheet
+      actions={byMail && (name ?? address) ? [onPaper] : []}
+      onClose={onClose}
+      title={invitationWords(invitation).title}
+    >
+      <FormTextField
+        autoCapitalize="none"
+        autoCorrect={false}
+        form={form}
+        hint="The old link stops working. The change is remembered when you use your list again."
+        inputMode="email"
+        label="E-mail address"
+        name="email"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label="Send to this address" />
+    </Sheet>
+  );
+}
