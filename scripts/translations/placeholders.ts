@@ -4,7 +4,7 @@ function namesIn(message: CompiledMessage, pluralForms: string[]): string[] {
   return message.flatMap((token) => {
     if (typeof token === "string") return [];
     const [name, type, cases] = token;
-    if (typeof cases !== "object") return [name];
+    if (typeof cases !== "object" || !cases) return [name];
     const lacking = (type === "plural" ? pluralForms : ["other"]).find((form) => !(form in cases));
     if (lacking) throw new Error(`{${name}} has no form for "${lacking}"`);
     return [

@@ -7,7 +7,7 @@ import { commandInCheckout } from "@watch/test-utils/installation";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { cameraPhoto, reportBy, reportFields, upload } from "@watch/test-utils/reports";
 import { operatorsMachine } from "../operations/setting";
-import { fire, street } from "../tests/alert-scene";
+import { fire, linksTo, street } from "../tests/alert-scene";
 
 const DISK_BYTES = 120_000_000;
 const { install } = await operatorsMachine({ withPostgres: false });
@@ -77,6 +77,6 @@ test.skipIf(!existsSync("/dev/full"))("a log that cannot be written stops nothin
   await eventually(() => ok(visitor(watch).get("/health")), 120_000);
   const { anna, bo, group } = await street(watch);
   const alert = await fire(anna, [group]);
-  await eventually(() => watch.mailbox.to(bo.email).some(({ text }) => text.includes(alert.id)), 60_000);
+  await eventually(() => watch.mailbox.to(bo.email).some(linksTo(alert)), 60_000);
   expect(await watch.stop()).toBe(0);
 });

@@ -13,6 +13,7 @@ import { reportBy } from "@watch/test-utils/reports";
 import fc from "fast-check";
 import { operatorsMachine } from "../operations/setting";
 import { fire } from "../tests/alert-scene";
+import { linksTo } from "../tests/alert-scene";
 
 const KILLS = Number(process.env.KILLS ?? 50);
 const WRITERS = 4;
@@ -84,11 +85,11 @@ test.each(databases)(`on %s, ${KILLS} kills lose no write and no alert`, async (
 
   const acknowledged = [];
   const moments = fc.sample(fc.noBias(fc.integer({ min: 0, max: 250 })), { seed: 112, numRuns: KILLS });
-  for (const [round, timestampColumn] of moments.entries()) {
+  for (const [round, delayMs] of moments.entries()) {
     if (round % 10 === 5) {
       // During recovery from the last kill.
       watch.launch();
-      await sleep(timestampColumn * 4);
+      await sleep(delayMs * 4);
       await watch.stop("SIGKILL");
     }
     await watch.start();
@@ -96,7 +97,7 @@ test.each(databases)(`on %s, ${KILLS} kills lose no write and no alert`, async (
     const senders = [crowd.at(-SENDERS_A_ROUND - 1), ...crowd.splice(-SENDERS_A_ROUND)];
     const writers = Promise.all(Array.from({ length: WRITERS }, () => keepWriting(senders, acknowledged)));
     await Promise.race([writers, eventually(() => acknowledged.length >= before + 2 * WRITERS, 60_000)]);
-    await sleep(timestampColumn);
+    await sleep(delayMs);
     await watch.stop("SIGKILL");
     await writers;
   }
@@ -110,7 +111,7 @@ test.each(databases)(`on %s, ${KILLS} kills lose no write and no alert`, async (
   const alerts = await ask(ALERTS_AND_NEIGHBOURS);
   expect(alerts.length).toBeGreaterThan(0);
   await watch.start();
-  const isMailed = ({ id, email }) => watch.mailbox.to(email).some(({ text }) => text.includes(id));
+  const isMailed = ({ id, email }) => watch.mailbox.to(email).some(linksTo({ id }));
   await eventually(() => alerts.every(isMailed), 180_000);
   await watch.stop();
   expect((await ask(ALERTS_AND_NEIGHBOURS)).filter(({ noticed }) => !noticed)).toEqual([]);

@@ -5,7 +5,7 @@ import { openMailbox } from "@watch/test-utils/mailbox";
 import { newEmail } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
 import { operatorsMachine } from "../operations/setting";
-import { fire, street } from "../tests/alert-scene";
+import { fire, linksTo, street } from "../tests/alert-scene";
 
 const { install } = await operatorsMachine({ withPostgres: false });
 const watch = await (await install()).start();
@@ -74,7 +74,7 @@ test("while the mail server is down, /health says so, and the mail goes when it 
 
   const mailbox = await openMailbox(Number(new URL(watch.mailbox.url).port));
   await allSent(statuses);
-  await eventually(() => mailbox.to(scene.bo.email).some(({ text }) => text.includes(alert.id)), 60_000);
+  await eventually(() => mailbox.to(scene.bo.email).some(linksTo(alert)), 60_000);
   await mailIs("ok");
   await mailbox.close();
   expect(watch.output).not.toContain("@example.org");

@@ -38,7 +38,7 @@ describe.skipIf(!postgres)("PostgreSQL", () => {
     await eventually(() => phone.socket.disconnected);
     await ok(anna.post("/alerts", alert));
     expect((await ok(bo.get("/alerts?status=active"))).items).toMatchObject([{ id: alert.id }]);
-    await eventually(() => watch.mailbox.to(bo.email).some(({ text }) => text.includes(alert.id)), 60_000);
+    await eventually(() => watch.mailbox.to(bo.email).some(linksTo(alert)), 60_000);
   });
 
   test("drops every connection again and again, and the server's pools do not run dry", async () => {

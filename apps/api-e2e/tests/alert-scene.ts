@@ -1,3 +1,4 @@
+import { idPrefixesIn } from "@watch/api/features/notifications/alert-link";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 
@@ -21,3 +22,9 @@ export async function noticeTitles(server, person, { id }) {
   const { items } = await ok(person.get("/notices"));
   return items.flatMap(({ subjectId, title }) => (subjectId === id ? title : [])).toReversed();
 }
+
+/** Whether a mail holds a link to the alert. */
+export const linksTo =
+  ({ id }) =>
+  ({ text }) =>
+    [...text.matchAll(/\/a\/(\w+)/g)].some(([, key]) => id.startsWith(idPrefixesIn(key).alert));

@@ -6,7 +6,7 @@ import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
 import { millisecondsInMinute } from "date-fns/constants";
-import { fire, street } from "./alert-scene";
+import { fire, linksTo, street } from "./alert-scene";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
@@ -194,6 +194,6 @@ test("with every rate limit spent, a first alert still goes, to groups and by ma
   const { id } = await fire(anna, [group]);
   await phone.waitFor("alert:new");
   await server.skip(5000);
-  expect(server.mailbox.to(bo.email).at(-1).text).toContain(id);
+  expect(server.mailbox.to(bo.email).at(-1)).toSatisfy(linksTo({ id }));
   await db.delete(rateWindows);
 });
