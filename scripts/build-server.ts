@@ -12,7 +12,6 @@ const OUTPUT = "apps/api/dist";
 const workers = [
   "packages/*/src/*.worker.ts",
   "apps/api/src/**/*.worker.ts",
-  "apps/api/src/features/**/worker.ts",
 ].flatMap((pattern) => [...new Bun.Glob(pattern).scanSync()]);
 
 rmSync(OUTPUT, { recursive: true, force: true });

@@ -1,57 +1,76 @@
-import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
+import type { ColumnChoices, ListReading } from "@watch/shared/contracts/resident-lists";
 import { sizes } from "@watch/shared/limits";
-import { columnValues, findLayout, guessRoles, holdsEmail, type Row } from "./layout";
-import { readResidents, type Residents } from "./residents";
-import { readText } from "./text";
+import { chooseColumns, type ReadingOptions } from "./choices";
+import { guessRoles } from "./columns";
 import { tooLarge, unreadable } from "./errors";
-import { isWorkbook, readSheets, type Sheet } from "./workbook";
+import { setAsideHeadings } from "./headings";
+import { findLayout } from "./layout";
+import { readResidents, type Residents } from "./residents";
+import { columnValues, holdsEmail, numbered, type Row, type Sheet } from "./sheet";
+import { decodeText, readText } from "./text";
+import { isVCard, readVCards } from "./vcard";
+import { plainWords, words } from "./words";
+import { isMarkup, isWorkbook, readWorkbook } from "./workbook";
 
-export type ReadList = Omit<ResidentList, "people"> & Residents;
+export type ReadList = Omit<ListReading, "people"> & Residents & { choices: ColumnChoices };
+
+const FORMER_RESIDENTS = words(String.raw`
+  former moved old previous past archived? \S*flyttade? tidigare gamla \S*flyttede? tidligere entiset muuttaneet
+  ehemalig\S* ausgezogen\S* alt oud\S* verhuisd vertrokken anciens?`);
 
 /** Reads a resident list as it was typed, pasted or saved. Throws `ListError`. */
-export async function readResidentList(
-  bytes: Uint8Array,
-  corrections: ListCorrections = {},
-): Promise<ReadList> {
+export function readResidentList(bytes: Uint8Array, options: ReadingOptions = {}): ReadList {
+  const file = readFile(bytes);
+  const sheets = file.sheets.filter(({ rows }) => rows.some(({ cells }) => cells.some(saysSomething)));
+  const sheet = sheets.find(({ name }) => name === options.sheet) ?? likeliestSheet(sheets);
+  if (!sheet) throw unreadable("This list is empty. Paste some addresses, or choose another file.");
+
+  const rows = filledRows(sheet.rows);
+  const width = Math.max(...rows.map(({ cells }) => cells.length));
+  const layout = findLayout(rows);
+  const guesses = guessRoles(layout, width, sheet.hiddenColumns);
+  const { roles, sectionColumn, choices } = chooseColumns(layout.header, guesses, options);
+  const { header, headings, body } = setAsideHeadings(layout, roles);
+  return {
+    ...readResidents(body, { header, roles, sectionColumn }),
+    headings: headings.map(({ number, cells }) => ({
+      row: number,
+      text: excerpt(cells.filter(Boolean).join(" · ")),
+    })),
+    rowCount: rows.length,
+    columns: roles.map((role, column) => ({
+      header: excerpt(header[column] ?? ""),
+      samples: columnValues(body, column).slice(0, 3).map(excerpt),
+      role,
+    })),
+    sheets: sheets.flatMap(({ name }) => name ?? []),
+    sheet: sheet.name,
+    sectionColumn,
+    choices,
+    lettersGuessed: file.lettersGuessed,
+  };
+}
+
+function readFile(bytes: Uint8Array): { sheets: Sheet[]; lettersGuessed: boolean } {
   if (bytes.length > sizes.residentListBytes) throw tooLarge();
   if (Buffer.from(bytes.subarray(0, 5)).toString() === "%PDF-") {
     throw unreadable(
       "A PDF cannot be read. Use the spreadsheet that it was made from, or paste the addresses.",
     );
   }
-  const text = isWorkbook(bytes) ? undefined : readText(bytes);
-  const all: Sheet[] = text ? [{ name: null, rows: text.rows }] : await readSheets(bytes);
-  const sheets = all.filter(({ rows }) => rows.some((cells) => cells.some(saysSomething)));
-  const sheet = sheets.find(({ name }) => name === corrections.sheet) ?? likeliestSheet(sheets);
-  if (!sheet) throw unreadable("This list is empty. Paste some addresses, or choose another file.");
-
-  const rows = filledRows(sheet.rows);
-  const width = Math.max(...rows.map(({ cells }) => cells.length));
-  const layout = findLayout(rows);
-  const roles = guessRoles(layout, width).map((guess, column) => corrections.columns?.[column] ?? guess);
-  return {
-    ...readResidents(layout.body, roles),
-    headings: layout.headings.map(({ number, cells }) => ({
-      row: number,
-      text: excerpt(cells.filter(Boolean).join(" · ")),
-    })),
-    rowCount: rows.length,
-    columns: roles.map((role, column) => ({
-      header: excerpt(layout.header[column] ?? ""),
-      samples: columnValues(layout.body, column).slice(0, 3).map(excerpt),
-      role,
-    })),
-    sheets: sheets.flatMap(({ name }) => name ?? []),
-    sheet: sheet.name,
-    lettersGuessed: text?.lettersGuessed ?? false,
-  };
+  if (isWorkbook(bytes)) return { sheets: readWorkbook(bytes), lettersGuessed: false };
+  const { text, lettersGuessed } = decodeText(bytes);
+  if (isMarkup(text)) return { sheets: readWorkbook(text), lettersGuessed };
+  const rows = isVCard(text) ? readVCards(text) : numbered(readText(text));
+  return { sheets: [{ name: null, rows }], lettersGuessed };
 }
 
-/** The first with several addresses: a cover sheet has one at most, and "Moved out" comes later. */
+/** The first with several addresses, since a cover sheet has one at most. "Moved out" is the last choice. */
 function likeliestSheet(sheets: Sheet[]): Sheet | undefined {
+  const current = sheets.filter(({ name }) => !FORMER_RESIDENTS.test(plainWords(name ?? "")));
   const withAddresses = (least: number): Sheet | undefined =>
-    sheets.find(({ rows }) => rows.filter(holdsEmail).length >= least);
-  return withAddresses(2) ?? withAddresses(1) ?? sheets[0];
+    current.find(({ rows }) => rows.filter(({ cells }) => holdsEmail(cells)).length >= least);
+  return withAddresses(2) ?? withAddresses(1) ?? current[0] ?? sheets[0];
 }
 
 /** A line of dashes is as good as blank. */
@@ -59,21 +78,20 @@ function saysSomething(cell: string): boolean {
   return /[\p{L}\p{N}]/u.test(cell);
 }
 
-function filledRows(raw: string[][]): Row[] {
-  const rows: Row[] = [];
-  raw.forEach((rawCells, index) => {
-    const width = rawCells.findLastIndex(saysSomething) + 1;
-    if (width === 0) return;
-    if (width > sizes.residentListColumns || rows.length === sizes.residentListRows) throw tooLarge();
-    rows.push({ number: index + 1, cells: rawCells.slice(0, width).map(tidyCell) });
+function filledRows(raw: Row[]): Row[] {
+  const rows = raw.filter(({ cells }) => cells.some(saysSomething));
+  if (rows.length > sizes.residentListRows) throw tooLarge();
+  return rows.map((row) => {
+    const width = row.cells.findLastIndex((cell = "") => saysSomething(cell)) + 1;
+    if (width > sizes.residentListColumns) throw tooLarge();
+    return { ...row, cells: Array.from({ length: width }, (_, column) => tidyCell(row.cells[column] ?? "")) };
   });
-  return rows;
 }
 
 function tidyCell(cell: string): string {
   return cell
     .normalize()
-    .replaceAll(/[\u200b\u200e\u200f\u202a-\u202e\u00ad\ufeff]/g, "")
+    .replaceAll(/[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\u00ad\ufeff]/g, "")
     .replaceAll(/[\s\p{Cc}]+/gu, " ")
     .trim()
     // The two ways in which exports keep Excel from dropping the zero of 0101.

@@ -1,74 +1,98 @@
-import type { ColumnRole, Resident, SkippedRow } from "@watch/shared/contracts/resident-lists";
+import type { ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
 import { sizes } from "@watch/shared/limits";
-import { residentKey, tidyResident } from "@watch/shared/rules/residents";
-import type { Row } from "./layout";
-import { readMailboxes, type Mailbox } from "./mailboxes";
+import { searchKey } from "@watch/shared/rules/search";
 import { ListError } from "./errors";
+import { type Columns, type Entry, readRow } from "./row";
+import { filled, type Row } from "./sheet";
 
-export type ListedPerson = Resident & { email: string; row: number };
+export type ListedPerson = ResidentList["people"][number] & { row: number };
 export type Residents = { people: ListedPerson[]; skipped: SkippedRow[] };
 
-/** Turns each row into people to invite or a reason why not, so that none goes missing. */
-export function readResidents(body: Row[], roles: ColumnRole[]): Residents {
-  const result: Residents = { people: [], skipped: [] };
-  const firstRowOf = new Map<string, number>();
+type Listed = Entry & { row: number; hidden?: boolean };
 
-  for (const { number: row, cells } of body) {
-    for (const { mailbox, resident } of readRow(cells, roles)) {
-      const written = mailbox?.written.slice(0, sizes.emailAddress) ?? null;
-      if (mailbox && !mailbox.email) {
-        result.skipped.push({ ...resident, row, reason: "malformed_email", email: written });
-        continue;
-      }
-      const email = mailbox?.email ?? null;
-      const key = residentKey({ ...resident, email });
-      const repeatOf = firstRowOf.get(key);
-      if (repeatOf) result.skipped.push({ ...resident, row, reason: "repeat", email, repeatOf });
-      else if (email) result.people.push({ email, ...resident, row });
-      else result.skipped.push({ ...resident, row, reason: "no_email", email: null });
-      if (!repeatOf && (email || resident.name || resident.address)) firstRowOf.set(key, row);
+/** Turns each row into people to invite or a reason why not, so that nobody goes missing. */
+export function readResidents(body: Row[], columns: Columns): Residents {
+  const entries = readEntries(body, columns);
+  const people: ListedPerson[] = [];
+  const skipped: SkippedRow[] = [];
+  const byEmail = new Map<string, Listed>();
+  const rowOfPerson = new Map<string, number>();
+  const remember = ({ resident, row }: Listed): void => {
+    for (const key of [personKey(resident), personKey({ ...resident, address: null })]) {
+      if (!rowOfPerson.has(key)) rowOfPerson.set(key, row);
     }
-    if (firstRowOf.size > sizes.residentListPeople || result.skipped.length > sizes.residentListRows) {
-      throw new ListError(
-        "list_too_large",
-        "This list has more than 2,000 people. Split it, and bring in one part at a time.",
-      );
+  };
+
+  // Addresses come first, so that someone who is listed both with and without one gets only the mail.
+  const withoutEmail: Listed[] = [];
+  for (const entry of entries) {
+    const { resident, mailbox, row, hidden } = entry;
+    const written = mailbox?.written.slice(0, sizes.emailAddress) ?? null;
+    const first = byEmail.get(mailbox?.email ?? "");
+    if (hidden) skipped.push({ ...resident, row, reason: "hidden", email: mailbox?.email ?? written });
+    else if (!mailbox) withoutEmail.push(entry);
+    else if (!mailbox.email) skipped.push({ ...resident, row, reason: "malformed_email", email: written });
+    else if (!first) {
+      people.push({ email: mailbox.email, ...resident, row });
+      byEmail.set(mailbox.email, entry);
+      remember(entry);
+    } else if (isSamePerson(entry, first)) {
+      skipped.push({ ...resident, row, reason: "repeat", email: mailbox.email, repeatOf: first.row });
     }
+    // An address opens one account, so a second person who shares it needs an invitation on paper.
+    else withoutEmail.push(entry);
   }
-  return result;
+
+  let onPaper = 0;
+  for (const entry of withoutEmail) {
+    const { resident, row } = entry;
+    const repeatOf = resident.name || resident.address ? rowOfPerson.get(personKey(resident)) : undefined;
+    skipped.push({ ...resident, row, email: null, ...(repeatOf ? { reason: "repeat", repeatOf } : { reason: "no_email" }) });
+    if (!repeatOf) onPaper += 1;
+    remember(entry);
+  }
+  if (people.length + onPaper > sizes.residentListPeople) throw tooManyPeople();
+  return { people, skipped: skipped.toSorted((a, b) => a.row - b.row) };
 }
 
-function readRow(cells: string[], roles: ColumnRole[]): { mailbox?: Mailbox; resident: Resident }[] {
-  const cellsOf = (wanted: ColumnRole): string[] =>
-    roles.flatMap((role, column) => (role === wanted ? [cells[column] ?? ""] : []));
-  const lastNames = cellsOf("last_name");
-  const firstNames = cellsOf("first_name");
-  const splitNames = Array.from({ length: Math.max(firstNames.length, lastNames.length) }, (_, index) =>
-    `${firstNames[index] ?? ""} ${lastNames[index] ?? ""}`.trim(),
-  );
-  const names = splitNames.some(Boolean) ? splitNames : cellsOf("name");
-  const household = names.filter(Boolean).join(" & ");
-  const address = cellsOf("address").join(" ");
-  const emailCells = cellsOf("email");
+function readEntries(body: Row[], columns: Columns): Listed[] {
+  const width = tableWidth(columns);
+  const table = { ...columns, roles: columns.roles.slice(0, width) };
+  const entries: Listed[] = [];
+  for (const { number: row, cells, hidden } of body) {
+    for (let start = 0; start < cells.length; start += width) {
+      const part = cells.slice(start, start + width);
+      if (filled(part).length > 0) entries.push(...readRow(part, table).map((entry) => ({ ...entry, row, hidden })));
+    }
+    if (entries.length > sizes.residentListRows + sizes.residentListPeople) throw tooManyPeople();
+  }
+  return entries;
+}
 
-  // "Owner 1, E-mail 1, Owner 2, E-mail 2": each address goes with its own name.
-  const found = emailCells.flatMap((cell, index) =>
-    readMailboxes(cell).map((mailbox) => {
-      const name = (names.length === emailCells.length && names[index]) || household || mailbox.name;
-      return { mailbox, resident: tidyResident({ name, address }) };
-    }),
-  );
-  if (found.length > 0) return found;
+/** A list laid out for printing may hold two tables side by side: "Flat, Name, E-mail, Flat, Name, E-mail". */
+function tableWidth({ header, roles }: Columns): number {
+  const width = header.indexOf(header[0] ?? "", 1);
+  const repeats = width > 1 && header.every((text, column) => text === header[column % width]);
+  return repeats && roles.slice(0, width).includes("address") ? width : roles.length;
+}
 
-  // A stray separator shifts the address into another column. Whose it is, only the coordinator knows.
-  const stray = cells.find((cell, column) => cell.includes("@") && roles[column] !== "ignore");
-  const beyond =
-    stray ??
-    cells.slice(roles.findLastIndex((role) => role !== "ignore") + 1).find((cell) => /^\S+@\S+$/.test(cell));
-  const resident = tidyResident({ name: household || (roles.length === 1 ? cells[0] : null), address });
-  return [
-    beyond && emailCells.length > 0
-      ? { mailbox: { email: null, written: beyond, name: "" }, resident }
-      : { resident },
-  ];
+function isSamePerson({ resident }: Entry, { resident: first }: Entry): boolean {
+  if (resident.name) return nameKey(resident.name) === nameKey(first.name) || (!first.name && resident.address === first.address);
+  return !resident.address || resident.address === first.address;
+}
+
+function personKey({ name, address }: Entry["resident"]): string {
+  return `${nameKey(name)}\n${searchKey(address ?? "").replaceAll(" ", "")}`;
+}
+
+/** The same for "Lind, Per" and "PER LIND". */
+function nameKey(name: string | null): string {
+  return filled((name ?? "").toLowerCase().split(/[\s,.]+/)).toSorted().join(" ");
+}
+
+function tooManyPeople(): ListError {
+  return new ListError(
+    "list_too_large",
+    "This list has more than 2,000 people. Split it, and bring in one part at a time.",
+  );
 }

@@ -23,20 +23,26 @@ const ENCODINGS = [
   "windows-1257",
 ];
 
-/** The rows of a CSV file, of pasted cells, or of a list of recipients (one row for each). */
-export function readText(bytes: Uint8Array): { rows: string[][]; lettersGuessed: boolean } {
-  const { encoding } = chardet.detect(bytes, {
+/** A few names fit several encodings almost equally. Western European is then by far the most common. */
+const CLOSE_ENOUGH = 0.95;
+
+export function decodeText(bytes: Uint8Array): { text: string; lettersGuessed: boolean } {
+  const guesses = chardet.detectAll(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: sizes.residentListBytes,
+    ignoreThreshold: true,
   });
+  const least = (guesses[0]?.confidence ?? 0) * CLOSE_ENOUGH;
+  const western = guesses.find((guess) => guess.encoding === "Windows-1252" && guess.confidence >= least);
+  const encoding = (western ?? guesses[0])?.encoding ?? "utf-8";
   return {
-    rows: rowsOf(iconv.decode(bytes, encoding ?? "utf-8")),
-    lettersGuessed: !/^(utf|ascii)/i.test(encoding ?? ""),
+    text: iconv.decode(bytes, encoding).replaceAll(/\r+\n?/g, "\n"),
+    lettersGuessed: !/^(utf|ascii)/i.test(encoding),
   };
 }
 
-function rowsOf(written: string): string[][] {
-  const text = written.replaceAll(/\r+\n?/g, "\n");
+/** The rows of a CSV file, of pasted cells, or of a list of recipients (one row for each). */
+export function readText(text: string): string[][] {
   if (text.includes("\0")) {
     throw unreadable(
       "This file is not a list that can be read. Save it as .xlsx or CSV, or paste its cells.",
@@ -64,17 +70,19 @@ function holdsOnlyRecipients(line: string): boolean {
 function splitRecipients(text: string): string[][] {
   return text.split("\n").flatMap((line) => {
     const entries: string[] = [];
-    let surname = "";
-    for (const [, entry = "", separator] of line.matchAll(/((?:"[^"]{0,200}"|[^;,])+)([;,]?)/g)) {
-      if (separator === "," && !/[@<]|\.\p{L}{2}/u.test(entry) && surname === "") {
-        surname = `${entry},`;
+    let pending = "";
+    for (const { 0: whole, 1: entry = "", 2: separator, index } of line.matchAll(/((?:"[^"]{0,200}"|<[^<>]{0,300}>|[^;,])+)([;,]?)/g)) {
+      const isGlued = /\S/.test(line[index + whole.length] ?? "");
+      const continues = isGlued || (separator === "," && !/\.\p{L}{2}/u.test(entry));
+      if (continues && !/[@<]/.test(entry) && entry.trim() !== "") {
+        pending += whole;
         continue;
       }
-      const isFirstHalfOfName = entry.includes("<");
-      entries.push(...(isFirstHalfOfName || !surname ? [surname + entry] : [surname.slice(0, -1), entry]));
-      surname = "";
+      // "Lind, Per <…>" is one recipient. So is "anna,berg@example.org", which then fails as an address.
+      entries.push(pending + entry);
+      pending = "";
     }
-    if (surname) entries.push(surname.slice(0, -1));
+    if (pending) entries.push(pending.slice(0, -1));
     const filled = entries.filter((entry) => entry.trim() !== "");
     return filled.length > 0 ? filled.map((entry) => [entry]) : [[]];
   });

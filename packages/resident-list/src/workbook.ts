@@ -1,29 +1,56 @@
+import { unescape as unescapeUrl } from "node:querystring";
+import * as XLSX from "@e965/xlsx";
+import * as codePages from "@e965/xlsx/dist/cpexcel.full.mjs";
 import { sizes } from "@watch/shared/limits";
-import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
-import readExcelFile from "read-excel-file/node";
-import { tooLarge, unreadable, ListError } from "./errors";
+import { unzipSync } from "fflate";
+import { ListError, tooLarge, unreadable } from "./errors";
+import { roleOfHeader } from "./header-words";
+import { isAttemptedAddress } from "./mailboxes";
+import { type Hidden, hiddenInOpenDocument } from "./open-document";
+import { holdsEmail, type Row, type Sheet } from "./sheet";
 
-export type Sheet = { name: string | null; rows: string[][] };
+// Workbooks from before Excel 97 store their letters in a code page.
+XLSX.set_cptable(codePages);
 
 const LAST_EXCEL_ROW = 1_048_576;
-/** Deflate expands about a thousandfold at most, so one slice cannot overshoot the limit by much. */
-const SLICE_BYTES = 4096;
+const ZIP = "504b0304";
+const OLD_EXCEL = "d0cf11e0";
 
-export function isWorkbook(bytes: Uint8Array): boolean {
-  return ["504b0304", "d0cf11e0"].includes(Buffer.from(bytes.subarray(0, 4)).toString("hex"));
+function signatureOf(bytes: Uint8Array): string {
+  return Buffer.from(bytes.subarray(0, 4)).toString("hex");
 }
 
-/** The library is handed only parts that were measured first: it has no limits of its own. */
-export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+export function isWorkbook(bytes: Uint8Array): boolean {
+  return [ZIP, OLD_EXCEL].includes(signatureOf(bytes));
+}
+
+/** Property systems often export an HTML table or XML, and name the file .xls. */
+export function isMarkup(text: string): boolean {
+  return /^\s*<(\?xml|!doctype|html|head|meta|style|body|div|table)[\s>]/i.test(text);
+}
+
+/** The visible sheets, with each cell's text as the spreadsheet shows it. */
+export function readWorkbook(file: Uint8Array | string): Sheet[] {
   try {
-    const parts = unpack(bytes);
-    refuseVastGrids([...parts.values()]);
-    const widths = paddedWidths(parts.get("xl/styles.xml") ?? "");
-    const files = [...parts].map(([path, xml]) => [path, strToU8(restoreLeadingZeros(xml, widths))] as const);
-    const sheets = await readExcelFile(Buffer.from(zipSync(Object.fromEntries(files), { level: 0 })), {
-      parseNumber: (digits) => digits,
+    const isZip = typeof file !== "string" && signatureOf(file) === ZIP;
+    const parts = isZip ? unpack(file) : {};
+    const workbook = XLSX.read(typeof file === "string" ? file.trimStart() : Buffer.from(file), {
+      type: typeof file === "string" ? "string" : "buffer",
+      // Keeps "0101" in an HTML table from becoming a number.
+      raw: true,
+      cellHTML: false,
+      // Hidden rows and columns come with the styles.
+      cellStyles: true,
     });
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
+    const inOpenDocument = hiddenInOpenDocument(parts["content.xml"]);
+    return workbook.SheetNames.flatMap((name, index) => {
+      const sheet = workbook.Sheets[name];
+      // The library leaves out a sheet that it cannot parse, and another must not be read in its place.
+      if (!sheet) throw new Error("A sheet is damaged.");
+      const hidden = inOpenDocument[index] ?? hiddenInExcel(workbook, sheet, index);
+      if (hidden.sheet || sheet["!type"] === "chart") return [];
+      return [{ name, rows: rowsOf(sheet, hidden), hiddenColumns: hidden.columns }];
+    });
   } catch (error) {
     if (error instanceof ListError) throw error;
     throw unreadable(
@@ -32,83 +59,84 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-function cellText(value: unknown): string {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  return typeof value === "string" ? value : "";
-}
-
-function unpack(bytes: Uint8Array): Map<string, string> {
-  const chunksByPath = new Map<string, Uint8Array[]>();
+/** Throws for an archive that is too large or damaged, on which SheetJS might never finish. */
+function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
+  let parts = 0;
   let unpacked = 0;
-  const archive = new Unzip((file) => {
-    if (!/^xl\/.*\.(xml|rels)$/.test(file.name)) return;
-    if (chunksByPath.size >= sizes.workbookParts) throw tooLarge();
-    const chunks: Uint8Array[] = [];
-    chunksByPath.set(file.name, chunks);
-    file.ondata = (error, chunk): void => {
-      if (error) throw error;
-      unpacked += chunk.length;
-      if (unpacked > sizes.workbookUnpackedBytes) throw tooLarge();
-      chunks.push(chunk);
-    };
-    file.start();
-  });
-  archive.register(UnzipInflate);
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    archive.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
-  }
-  return new Map([...chunksByPath].map(([path, chunks]) => [path, strFromU8(Buffer.concat(chunks))]));
-}
-
-/** One value in a far corner makes the library fill in every cell before it. */
-function refuseVastGrids(parts: string[]): void {
-  let cells = 0;
-  for (const xml of parts) {
-    let rows = 0;
-    let filledRows = 0;
-    let columns = 0;
-    const tags = /<(?:\w+:)?(row|c)\s([^<>]*)>/g;
-    for (const [, tag, attributes = ""] of xml.matchAll(tags)) {
-      for (const [, place = ""] of attributes.matchAll(/(?:^|[\s:"'])r\s*=\s*["']([^"']*)/g)) {
-        const [, letters = "", row] = /^([A-Z]{0,3})(\d+)$/.exec(place) ?? [];
-        if (!row || Number(row) > LAST_EXCEL_ROW) throw tooLarge();
-        rows = Math.max(rows, Number(row));
-        // A cell that closes itself holds only formatting.
-        if (tag !== "c" || attributes.endsWith("/")) continue;
-        columns = Math.max(columns, columnNumber(letters));
-        filledRows = rows;
-      }
-    }
-    cells += rows + filledRows * columns;
-  }
-  if (cells > sizes.workbookCells) throw tooLarge();
-}
-
-function columnNumber(letters: string): number {
-  return Array.from(letters).reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-}
-
-/** For each cell style, the digits that a format such as "0000" pads a number to. */
-function paddedWidths(styles: string): number[] {
-  const widthOfFormat = new Map<string | undefined, number>();
-  for (const [tag] of styles.matchAll(/<numFmt [^<>]*>/g)) {
-    widthOfFormat.set(formatId(tag), /formatCode="(0{1,12})"/.exec(tag)?.[1]?.length ?? 0);
-  }
-  const cellStyles = styles.slice(styles.indexOf("<cellXfs"), styles.indexOf("</cellXfs>"));
-  return Array.from(cellStyles.matchAll(/<xf [^<>]*>/g), ([tag]) => widthOfFormat.get(formatId(tag)) ?? 0);
-}
-
-function formatId(tag: string): string | undefined {
-  return /numFmtId="(\d+)"/.exec(tag)?.[1];
-}
-
-/** Excel shows flat 0101 but stores 101 and a format, and the library drops the format. */
-function restoreLeadingZeros(xml: string, widths: number[]): string {
-  return xml.replaceAll(
-    /(<c [^<>]*><v>)(\d+)(?:\.0)?(?=<\/v>)/g,
-    (whole, opening: string, digits: string) => {
-      if (/ t="(?!n")/.test(opening)) return whole;
-      return opening + digits.padStart(widths[Number(/ s="(\d+)"/.exec(opening)?.[1])] ?? 0, "0");
+  return unzipSync(bytes, {
+    filter: ({ originalSize }) => {
+      parts += 1;
+      unpacked += originalSize;
+      if (parts > sizes.workbookParts || unpacked > sizes.workbookUnpackedBytes) throw tooLarge();
+      return true;
     },
-  );
+  });
+}
+
+function hiddenInExcel(workbook: XLSX.WorkBook, sheet: XLSX.WorkSheet, index: number): Hidden {
+  const indexes = (lines: { hidden?: boolean }[] = []): Set<number> =>
+    new Set(lines.flatMap((line, at) => (line?.hidden ? [at] : [])));
+  return {
+    sheet: Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden),
+    rows: indexes(sheet["!rows"]),
+    columns: indexes(sheet["!cols"]),
+  };
+}
+
+function rowsOf(sheet: XLSX.WorkSheet, hidden: Hidden): Row[] {
+  const grid = new Map<number, string[]>();
+  const links: Link[] = [];
+  for (const place of Object.keys(sheet)) {
+    if (place.startsWith("!")) continue;
+    const cell = sheet[place] as XLSX.CellObject;
+    const text = cell.t === "e" || cell.t === "z" ? "" : (cell.w ?? String(cell.v ?? ""));
+    if (text === "") continue;
+    const { r: row, c: column } = XLSX.utils.decode_cell(place);
+    if (row >= LAST_EXCEL_ROW) throw tooLarge();
+    const cells = grid.get(row) ?? [];
+    grid.set(row, cells);
+    cells[column] = text;
+    // An address that is shown wins over its link, which Excel leaves unchanged when the text is edited.
+    const address = isAttemptedAddress(text) || text.trim() === "-" ? undefined : linkedAddress(cell, sheet);
+    if (address) links.push({ cells, column, address });
+  }
+  const rows = [...grid]
+    .map(([row, cells]) => ({ number: row + 1, cells, hidden: hidden.rows.has(row) }))
+    .toSorted((a, b) => a.number - b.number);
+  showLinks(links, rows);
+
+  // A merged cell belongs to each row that it spans. Across columns it is still one value.
+  for (const { s: start, e: end } of sheet["!merges"] ?? []) {
+    const text = grid.get(start.r)?.[start.c];
+    const last = Math.min(end.r, start.r + sizes.residentListRows);
+    for (let row = start.r + 1; text && row <= last; row++) {
+      const cells = grid.get(row);
+      if (cells) cells[start.c] = text;
+    }
+  }
+  return rows;
+}
+
+type Link = { cells: string[]; column: number; address: string };
+
+function linkedAddress({ l: link, f: formula = "" }: XLSX.CellObject, sheet: XLSX.WorkSheet): string | undefined {
+  const [, start, reference] = /^HYPERLINK\(\s*"([^"]*)"\s*(?:&\s*([$A-Z\d]+)\s*)?[,;)]/i.exec(formula) ?? [];
+  const referenced = sheet[reference?.replaceAll("$", "") ?? ""] as XLSX.CellObject | undefined;
+  const target = start === undefined ? link?.Target : start + String(referenced?.v ?? "");
+  const address = /^mailto:([^?]+)/i.exec(target ?? "")?.[1];
+  return address && unescapeUrl(address);
+}
+
+/** "Send mail" gives way to its address. A linked name stays, and its address goes in a new last column. */
+function showLinks(links: Link[], rows: Row[]): void {
+  const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  for (const [column, inColumn] of Map.groupBy(links, (link) => link.column)) {
+    const linked = new Set(inColumn.map(({ cells }) => cells));
+    const header = rows.slice(0, 30).flatMap(({ cells }) => (linked.has(cells) ? [] : (roleOfHeader(cells[column] ?? "") ?? [])));
+    const holdsNames = !header.includes("email") && header.some((role) => role.endsWith("name"));
+    for (const { cells, address } of inColumn) {
+      if (!holdsNames) cells[column] = address;
+      else if (!holdsEmail(cells)) cells[width] = address;
+    }
+  }
 }

@@ -16,7 +16,7 @@ describe("errors name their cause", () => {
   test.each([
     ["an empty list", " \n", "empty"],
     ["an unclosed quote", 'Name,Email\nBo,bo@example.org\n"Li,li@example.org\nAl,al@example.org', "Row 3"],
-    ["an old .xls", Buffer.from("d0cf11e0a1b11ae1", "hex"), "Save it as .xlsx"],
+    ["the first bytes of an .xls", Buffer.from("d0cf11e0a1b11ae1", "hex"), "Save it as .xlsx"],
     ["half a workbook", workbookOf({ A: THREE }).subarray(0, 200), "damaged"],
     ["a PDF", "%PDF-1.7", "PDF"],
     ["a file past the size limit", "x".repeat(3_000_000), "too large"],
@@ -30,7 +30,7 @@ describe("errors name their cause", () => {
       workbookOf({ A: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
       "too large",
     ],
-    ["a row past a sheet's end", workbookOf({ A: '<row r="9e9"></row>' }), "too large"],
+    ["a row past a sheet's end", workbookOf({ A: '<row r="9000000"><c r="A9000000"><v>1</v></c></row>' }), "too large"],
   ])("%s", async (_, input, words) => {
     const error = await errorOf(input);
     expect(error).toBeInstanceOf(ListError);

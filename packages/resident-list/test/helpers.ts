@@ -10,7 +10,7 @@ export const THREE = [
   ["Zoë Maréchal", "zoe+home@example.org", "1702"],
 ];
 
-export function read(input: Input, corrections?: ListCorrections): Promise<ReadList> {
+export async function read(input: Input, corrections?: ListCorrections): Promise<ReadList> {
   return readResidentList(Buffer.from(input), corrections);
 }
 

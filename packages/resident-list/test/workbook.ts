@@ -20,7 +20,8 @@ export function workbookOf(sheets: Record<string, WorkbookCell[][] | string>): U
   const entries = Object.entries(sheets);
   const relation = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
   const parts = {
-    "xl/workbook.xml": `<workbook xmlns:r="${relation}"><sheets>${entries
+    "[Content_Types].xml": `<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types"><Override PartName="/xl/styles.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.styles+xml"/></Types>`,
+    "xl/workbook.xml": `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relation}"><sheets>${entries
       .map(([name], index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="s${index}"/>`)
       .join("")}</sheets></workbook>`,
     "xl/_rels/workbook.xml.rels": `<Relationships>${entries

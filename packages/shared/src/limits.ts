@@ -49,9 +49,9 @@ export const sizes = {
   residentListLines: 100_000,
   residentListCell: 1000,
   residentListSeconds: 12,
+  residentListMemoryBytes: 250 * MEGABYTE,
   workbookUnpackedBytes: 16 * MEGABYTE,
   workbookParts: 500,
-  workbookCells: 3_000_000,
   inviteeName: 100,
   invitationNote: 200,
 

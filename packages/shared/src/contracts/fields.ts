@@ -1,14 +1,14 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { plainDigits } from "../rules/digits";
+import { canonicalEmail } from "../rules/email";
 import { ids } from "./ids";
 
 export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });
 
 export const emailAddress = z
   .string("Enter your e-mail address.")
-  .trim()
-  .toLowerCase()
+  .overwrite(canonicalEmail)
   .max(sizes.emailAddress, "That address is too long.")
   .regex(z.regexes.html5Email, { error: "Enter an address like name@example.org.", abort: true })
   .regex(/@.+\..{2,}$/, "Enter an address like name@example.org.");
