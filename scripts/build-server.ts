@@ -9,10 +9,9 @@ import manifest from "../package.json";
 const OUTPUT = "apps/api/dist";
 
 // The output is one flat folder, so `new URL("./NAME.worker.js", import.meta.url)` finds a worker from any chunk.
-const workers = [
-  "packages/*/src/*.worker.ts",
-  "apps/api/src/**/*.worker.ts",
-].flatMap((pattern) => [...new Bun.Glob(pattern).scanSync()]);
+const workers = ["packages/*/src/*.worker.ts", "apps/api/src/**/*.worker.ts"].flatMap((pattern) => [
+  ...new Bun.Glob(pattern).scanSync(),
+]);
 
 rmSync(OUTPUT, { recursive: true, force: true });
 await Bun.build({

@@ -36,6 +36,18 @@ describe("sign-in codes", () => {
     expect((await ok(verify(typed, await askForCode(typed)))).user.id).toBe(anna.id);
   });
 
+  test("every spelling of an address with other letters opens one account", async () => {
+    const stored = "sean.o'neil@xn--bjrk-6qa.example.org";
+    const accounts = new Set();
+    for (const email of [stored, "Sean.O’Neil@björk.example.org", `\u202a${stored}\u200b`]) {
+      await ok(anyone.post("/auth/request", { email }));
+      // The test's mail server turns Punycode back into letters.
+      const code = codeIn(await server.mailbox.next("sean.o'neil@björk.example.org"));
+      accounts.add((await ok(verify(email, code))).user.id);
+    }
+    expect(accounts.size).toBe(1);
+  });
+
   test("the first of three codes still works after 8 minutes, pasted with a space, and ends the others", async () => {
     const email = newEmail();
     const codes = [];

@@ -6,6 +6,7 @@ import {
   namesNumberAddition,
   namesPostalAddress,
   roleOfHeader,
+  saysOnlyName,
 } from "./header-words";
 import type { Layout } from "./layout";
 import { columnValues, filled, holdsEmail, share } from "./sheet";
@@ -20,7 +21,8 @@ const hasDigit = (value: string): boolean => /\d/.test(value);
 const emailShare = ({ values }: Column): number => share(values, (value) => value.includes("@"));
 const variety = ({ values }: Column): number => new Set(values).size;
 const isOneWord = ({ values }: Column): boolean => share(values, (value) => !value.includes(" ")) > 0.6;
-const countsRows = ({ values }: Column): boolean => values.every((value, index) => value === String(index + 1));
+const countsRows = ({ values }: Column): boolean =>
+  values.every((value, index) => value === String(index + 1));
 const holdsNames = ({ role }: Column): boolean => role?.endsWith("name") ?? false;
 
 /** Headers that we know decide first. What is still missing is then recognised by its contents. */
@@ -32,7 +34,10 @@ export function guessRoles({ header, body }: Layout, width: number, hidden?: Set
     const role = hidden?.has(index) ? "ignore" : roleOfHeader(text);
     return { index, header: text, values: columnValues(rows, index), role };
   });
-  findEmails(columns, rows.map(({ cells }) => cells));
+  findEmails(
+    columns,
+    rows.map(({ cells }) => cells),
+  );
   findNames(columns);
   findPlace(columns);
   return columns.map(({ role }) => role ?? "ignore");
@@ -57,13 +62,16 @@ function findEmails(columns: Column[], rows: string[][]): void {
   if (chosen.some(({ values }) => values.length > 0)) return ignore(likely.filter(({ role }) => !role));
 
   const count = (column: Column): number => emailShare(column) * column.values.length;
-  const candidates = likely.length > 0 ? likely : others.filter(({ role, values }) => !role && holdsEmail(values));
+  const candidates =
+    likely.length > 0 ? likely : others.filter(({ role, values }) => !role && holdsEmail(values));
   const [main, ...rest] = candidates.toSorted((a, b) => count(b) - count(a));
   if (!main) return;
   main.role = "email";
   for (const column of rest) {
     // Addresses that never share a row with the main column's were shifted by a stray separator.
-    const isSecond = rows.some((cells) => cells[main.index]?.includes("@") && cells[column.index]?.includes("@"));
+    const isSecond = rows.some(
+      (cells) => cells[main.index]?.includes("@") && cells[column.index]?.includes("@"),
+    );
     if (isSecond) column.role = isOrdinaryHeader(column.header) ? "email" : "ignore";
   }
 }
@@ -79,12 +87,15 @@ function findNames(columns: Column[]): void {
   if (named.length === 0) guessNames(columns);
 
   // Beside a first name, "Name" or "Nom" is the last name; beside a last name, "Nombre" is the first.
-  const missing = (["first_name", "last_name"] as const).filter((half) => !columns.some(({ role }) => role === half));
+  const missing = (["first_name", "last_name"] as const).filter(
+    (half) => !columns.some(({ role }) => role === half),
+  );
   const whole = columns.find(({ role }) => role === "name");
   if (whole && missing.length === 1) whole.role = missing[0];
 }
 
-function holdsNoNames({ values, role }: Column): boolean {
+function holdsNoNames({ header, values, role }: Column): boolean {
+  if (saysOnlyName(header)) return false;
   const written = values.filter((value) => /[\p{L}\p{N}]/u.test(value));
   return role !== "middle_name" && share(written, (value) => !/\p{L}/u.test(value) || isNoName(value)) > 0.6;
 }
@@ -128,7 +139,8 @@ function findPlace(columns: Column[]): void {
     numbers.find((column) => !countsRows(column) && (isNeeded || isPlace(column.index - 1)));
   if (number) number.role = "address";
   for (const column of columns) {
-    if (!column.role && isPlace(column.index - 1) && namesNumberAddition(column.header)) column.role = "address";
+    if (!column.role && isPlace(column.index - 1) && namesNumberAddition(column.header))
+      column.role = "address";
   }
 }
 

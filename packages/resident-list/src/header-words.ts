@@ -61,7 +61,9 @@ const POSTAL = words(String.raw`
 
 const NUMBER = "no nr nro num number nummer numero n";
 const isNumber = onlyWords(NUMBER);
-const ADDITION = words(String.raw`\S*toevoeging toev \S*zusatz addition suffix letter bokstav littera bogstav kirjain bis`);
+const ADDITION = words(
+  String.raw`\S*toevoeging toev \S*zusatz addition suffix letter bokstav littera bogstav kirjain bis`,
+);
 
 /** Tried in order: "E-mail address" is no street address, and "Street name" is no name. */
 const ROLE_WORDS: [ColumnRole, RegExp][] = [
@@ -112,6 +114,8 @@ const isOrdinary = onlyWords(String.raw`
 export function isOrdinaryHeader(header: string): boolean {
   return isOrdinary(header.replace(/\(.*\)/, ""));
 }
+
+export const saysOnlyName = onlyWords(NAME);
 
 /** "No.", which holds a house number beside a street, and otherwise counts the rows. */
 export function namesNumber(header: string): boolean {

@@ -23,9 +23,12 @@ const PART = anyOf(String.raw`
 const WHICH = anyOf(String.raw`
   \d+\S{0,3} [a-z]\d* [ivx]+ north south east west ground first second third fourth fifth top norra sodra ostra vastra`);
 /** "Block A", "2nd floor" or "Trappa 3 (12 flats)", but not "Anna Block". */
-const NAMES_A_PART = new RegExp(String.raw`^\W*(${PART}\W+${WHICH}(\W*$|\s*[-–:(,])|${WHICH}\W+${PART}\W*$)`);
+const NAMES_A_PART = new RegExp(
+  String.raw`^\W*(${PART}\W+${WHICH}(\W*$|\s*[-–:(,/]| \w{2,3} \d+$)|${WHICH}\W+${PART}\W*$)`,
+);
 
-const DATE = /\b\d{1,4}[./-]\d{1,2}[./-]\d{2,4}\b|(^|[^\d(])(\d{1,2}\S* \p{L}+\.?|\p{L}+\.? \d{1,2}\S*) (19|20)\d\d\b/u;
+const DATE =
+  /\b\d{1,4}[./-]\d{1,2}[./-]\d{2,4}\b|(^|[^\d(])(\d{1,2}\S* \p{L}+\.?|\p{L}+\.? \d{1,2}\S*) (19|20)\d\d\b/u;
 const STREET =
   /^\S+(gatan|vagen|veien|gade|katu|strasse|straat|laan)( \d.*)?$|(lane|road|street|close|avenue|way|weg) \d|^\d+\S* .*(lane|road|street|close|avenue|way)$/;
 
@@ -40,7 +43,8 @@ export function setAsideHeadings({ header, headings, body }: Layout, roles: Colu
   const lone = body.flatMap(({ cells }) => (filled(cells).length === 1 ? filled(cells) : []));
   // "Σκάλα Α" and "Σκάλα Β" are headings in any language.
   const series = Map.groupBy(lone, seriesOf);
-  const isInSeries = (text: string): boolean => seriesOf(text) !== "" && (series.get(seriesOf(text))?.length ?? 0) > 1;
+  const isInSeries = (text: string): boolean =>
+    seriesOf(text) !== "" && (series.get(seriesOf(text))?.length ?? 0) > 1;
 
   function isHeading({ cells }: Row): boolean {
     if (holdsEmail(cells)) return false;
@@ -54,9 +58,18 @@ export function setAsideHeadings({ header, headings, body }: Layout, roles: Colu
     if (rest.length === 1) return namesPart && role !== "address" && role !== "ignore";
     if (role === "ignore" && full.length > 0) return true;
     // A home with nobody named still gets its paper: "House 7" among "House 5" and "House 6".
-    if (role === "address" && placeColumns.length === 1 && placeStarts.has(firstWord(text)) && /\d/.test(text)) return false;
+    if (
+      role === "address" &&
+      placeColumns.length === 1 &&
+      placeStarts.has(firstWord(text)) &&
+      /\d/.test(text)
+    )
+      return false;
     if (namesPart || text.endsWith(":") || ABOUT_THE_LIST.test(plain)) return true;
-    if (role === "address") return /\p{L}/u.test(text) && (/\d/.test(text) ? DATE.test(text) : placesHaveDigits || placeTexts.has(text));
+    if (role === "address")
+      return (
+        /\p{L}/u.test(text) && (/\d/.test(text) ? DATE.test(text) : placesHaveDigits || placeTexts.has(text))
+      );
     return DATE.test(text) || STREET.test(searchKey(text)) || placeTexts.has(text) || isInSeries(text);
   }
 

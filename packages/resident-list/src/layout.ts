@@ -17,7 +17,8 @@ export function findLayout(rows: Row[]): Layout {
   rows.forEach((row, index) => {
     const [first = "", ...rest] = filled(row.cells);
     const standsAlone = rest.length === 0 && isWide;
-    const isTitle = headerIndex < 0 && layout.body.length === 0 && standsAlone && !LOOKS_LIKE_NAME.test(first);
+    const isTitle =
+      headerIndex < 0 && layout.body.length === 0 && standsAlone && !LOOKS_LIKE_NAME.test(first);
     const repeatsHeader = filled(row.cells).join() === headerText;
     const isHeading = index <= headerIndex || (!holdsEmail(row.cells) && (isTitle || repeatsHeader));
     (isHeading ? layout.headings : layout.body).push(row);
@@ -74,4 +75,3 @@ function headerScore(cells: string[], widest: number): number {
   const enough = hasNumbers ? Math.min(3, texts.length) : Math.min(2, texts.length / 2);
   return known >= enough ? known : 0;
 }
-

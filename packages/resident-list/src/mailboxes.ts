@@ -1,6 +1,6 @@
 import { emailAddress } from "@watch/shared/contracts/fields";
 import { sizes } from "@watch/shared/limits";
-import { namesSomeoneElse } from "./header-words";
+import { namesSomeoneElse, roleOfHeader } from "./header-words";
 import { onlyWords, plainWords } from "./words";
 
 /** `email` is null when `written` is not certainly one address that mail can be sent to. */
@@ -30,7 +30,10 @@ export function readMailboxes(cell: string, isNamed: boolean): Mailbox[] {
   for (const { 0: whole, 1: before = "", 2: address = "", index } of text.matchAll(/([^<>]*)<([^<>]*)>/g)) {
     // Bare addresses may come before the name: `a@example.org; Bo Ek <bo@example.org>`.
     const [, bare = "", name = ""] = /^([^"]*@[^;,"]*[;,])?[\s;,]*(.*)$/.exec(before) ?? [];
-    found.push(...readBare(bare, isNamed), mailbox(address.trim(), name.trim().replace(/^["'](.*)["']$/, "$1")));
+    found.push(
+      ...readBare(bare, isNamed),
+      mailbox(address.trim(), name.trim().replace(/^["'](.*)["']$/, "$1")),
+    );
     end = index + whole.length;
   }
   found.push(...readBare(text.slice(end), isNamed));
@@ -51,23 +54,31 @@ function readBare(text: string, isNamed: boolean): Mailbox[] {
     const trail = isLast ? after.replace(/^\s*\([^()]*\)/, "") : "";
     const isClear =
       isInnocentBefore(lead, address, isNamed) &&
-      !/^\P{L}*\p{Ll}/u.test(trail) &&
+      !/^\P{L}*(\p{Ll}|\p{L}{2,3}$|\p{L}+\.\p{L})/u.test(trail) &&
       !namesSomeoneElse(isNamed ? `${lead} ${note} ${trail}` : note);
     const name = [lead, note, trail].map(trimPunctuation).find((part) => !isConnector(part)) ?? "";
-    found.push(isClear ? mailbox(address, name) : doubtful(trimPunctuation(lead + address + (isLast ? after : ""))));
+    found.push(
+      isClear ? mailbox(address, name) : doubtful(trimPunctuation(lead + address + (isLast ? after : ""))),
+    );
   }
   return found;
 }
 
 /** In "anna,berg@example.org" and "Per Lind@example.org", the rest of the address may be a stranger's. */
 function isInnocentBefore(lead: string, address: string, isNamed: boolean): boolean {
-  if (!/[\p{L}\p{N}]/u.test(lead) || /[:(]\s*$/.test(lead)) return true;
+  if (!/[\p{L}\p{N}]/u.test(lead) || /:\s+$|\s\($/.test(lead)) return true;
+  if (lead.endsWith(":")) return roleOfHeader(lead) === "email";
   if (/^[\s,;]+\p{L}+\s+$/u.test(lead) && isConnector(lead)) return true;
   const name = trimPunctuation(lead);
   if (!/\s$/.test(lead) || /\p{Ll}[._]\p{L}|[._-]$|\d/u.test(name)) return false;
   const nameWords = plainWords(name).split(" ");
   const local = address.slice(0, address.indexOf("@"));
-  if (plainWords(local).split(" ").some((part) => nameWords.includes(part))) return true;
+  if (
+    plainWords(local)
+      .split(" ")
+      .some((part) => nameWords.includes(part))
+  )
+    return true;
   const isFullName = /^\p{Lu}.* \p{Lu}\S*$/u.test(name);
   const echoesName = nameWords.some((word) => word.length > 2 && local.toLowerCase().includes(word));
   return isFullName && (echoesName || (!isNamed && !/^\p{Lu}/u.test(local)));

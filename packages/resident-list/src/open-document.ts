@@ -12,7 +12,8 @@ export function hiddenInOpenDocument(content: Uint8Array | undefined): Hidden[] 
   const hiddenStyles = new Set<string | undefined>();
   let style: string | undefined;
   let next = { rows: 0, columns: 0 };
-  const tags = /<(style:style|style:table-properties|table:table|table:table-row|table:table-column)(?=[\s/>])([^<>]*)>/g;
+  const tags =
+    /<(style:style|style:table-properties|table:table|table:table-row|table:table-column)(?=[\s/>])([^<>]*)>/g;
   for (const [, tag, attributes = ""] of strFromU8(content ?? new Uint8Array()).matchAll(tags)) {
     const read = (name: string): string | undefined => attributes.split(`:${name}="`)[1]?.split('"')[0];
     if (tag === "style:style") style = read("name");

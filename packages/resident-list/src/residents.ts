@@ -47,7 +47,12 @@ export function readResidents(body: Row[], columns: Columns): Residents {
   for (const entry of withoutEmail) {
     const { resident, row } = entry;
     const repeatOf = resident.name || resident.address ? rowOfPerson.get(personKey(resident)) : undefined;
-    skipped.push({ ...resident, row, email: null, ...(repeatOf ? { reason: "repeat", repeatOf } : { reason: "no_email" }) });
+    skipped.push({
+      ...resident,
+      row,
+      email: null,
+      ...(repeatOf ? { reason: "repeat", repeatOf } : { reason: "no_email" }),
+    });
     if (!repeatOf) onPaper += 1;
     remember(entry);
   }
@@ -62,7 +67,8 @@ function readEntries(body: Row[], columns: Columns): Listed[] {
   for (const { number: row, cells, hidden } of body) {
     for (let start = 0; start < cells.length; start += width) {
       const part = cells.slice(start, start + width);
-      if (filled(part).length > 0) entries.push(...readRow(part, table).map((entry) => ({ ...entry, row, hidden })));
+      if (filled(part).length > 0)
+        entries.push(...readRow(part, table).map((entry) => ({ ...entry, row, hidden })));
     }
     if (entries.length > sizes.residentListRows + sizes.residentListPeople) throw tooManyPeople();
   }
@@ -77,7 +83,10 @@ function tableWidth({ header, roles }: Columns): number {
 }
 
 function isSamePerson({ resident }: Entry, { resident: first }: Entry): boolean {
-  if (resident.name) return nameKey(resident.name) === nameKey(first.name) || (!first.name && resident.address === first.address);
+  if (resident.name)
+    return (
+      nameKey(resident.name) === nameKey(first.name) || (!first.name && resident.address === first.address)
+    );
   return !resident.address || resident.address === first.address;
 }
 
@@ -87,7 +96,9 @@ function personKey({ name, address }: Entry["resident"]): string {
 
 /** The same for "Lind, Per" and "PER LIND". */
 function nameKey(name: string | null): string {
-  return filled((name ?? "").toLowerCase().split(/[\s,.]+/)).toSorted().join(" ");
+  return filled((name ?? "").toLowerCase().split(/[\s,.]+/))
+    .toSorted()
+    .join(" ");
 }
 
 function tooManyPeople(): ListError {

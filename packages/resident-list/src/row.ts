@@ -17,7 +17,9 @@ export function readRow(cells: string[], columns: Columns): Entry[] {
   const names = namesIn(cellsOf);
   const named = filled(names);
   const address = joinPlace(cellsOf("address"));
-  const section = tidyResident({ address: cells[sectionColumn ?? -1] }).address?.slice(0, sizes.sectionName).toWellFormed();
+  const section = tidyResident({ address: cells[sectionColumn ?? -1] })
+    .address?.slice(0, sizes.sectionName)
+    .toWellFormed();
   const entry = (name: string | undefined, mailbox?: Mailbox): Entry => ({
     resident: { ...tidyResident({ name, address }), ...(section ? { section } : {}) },
     mailbox,
@@ -31,7 +33,8 @@ export function readRow(cells: string[], columns: Columns): Entry[] {
     for (const mailbox of mailboxes) {
       // "Owner 1, E-mail 1, Owner 2, E-mail 2": each address goes with its own name.
       const paired = names.length === emailCells.length && mailboxes.length === 1 && names[index];
-      const name = paired || ownerOf(mailbox, named) || named.find((one) => !withMailbox.has(one)) || named[0];
+      const name =
+        paired || ownerOf(mailbox, named) || named.find((one) => !withMailbox.has(one)) || named[0];
       if (name) withMailbox.add(name);
       entries.push(entry(name ?? mailbox.name, mailbox));
     }
@@ -53,7 +56,9 @@ function namesIn(cellsOf: (role: ColumnRole) => string[]): string[] {
     // Two first names may share one last name.
     const family = index < last.length || !first[index] ? index : 0;
     const particles = count === 1 ? middle : [middle[family] ?? ""];
-    return [first[index] ?? "", ...particles, last[family] ?? ""].filter((part) => /\p{L}/u.test(part)).join(" ");
+    return [first[index] ?? "", ...particles, last[family] ?? ""]
+      .filter((part) => /\p{L}/u.test(part))
+      .join(" ");
   });
   // Beside split names, a whole name is either the same person again or a partner.
   const whole = cellsOf("name").filter((name) => !split.some((other) => isSameName(name, other)));
@@ -62,7 +67,9 @@ function namesIn(cellsOf: (role: ColumnRole) => string[]): string[] {
 }
 
 function isSameName(a: string, b: string): boolean {
-  const [short = [], long = []] = [a, b].map((name) => plainWords(name).split(" ")).toSorted((x, y) => x.length - y.length);
+  const [short = [], long = []] = [a, b]
+    .map((name) => plainWords(name).split(" "))
+    .toSorted((x, y) => x.length - y.length);
   return short.every((word) => long.includes(word));
 }
 
@@ -98,7 +105,9 @@ function strayAddress(cells: string[], { header, roles }: Columns): string | und
     if (roles[index] !== "ignore") return true;
     const title = header[index] ?? "";
     const isOthers = namesSomeoneElse(title) || roleOfHeader(title) === "email";
-    return !isOthers && /^\S+$/.test(cell) && index > emailColumn && (title === "" || cells[emailColumn] !== "");
+    return (
+      !isOthers && /^\S+$/.test(cell) && index > emailColumn && (title === "" || cells[emailColumn] !== "")
+    );
   });
   const before = cells[column - 1] ?? "";
   const isSplit = column === emailColumn + 1 && /^[a-z][a-z._-]*$/.test(before);

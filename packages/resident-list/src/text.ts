@@ -71,7 +71,9 @@ function splitRecipients(text: string): string[][] {
   return text.split("\n").flatMap((line) => {
     const entries: string[] = [];
     let pending = "";
-    for (const { 0: whole, 1: entry = "", 2: separator, index } of line.matchAll(/((?:"[^"]{0,200}"|<[^<>]{0,300}>|[^;,])+)([;,]?)/g)) {
+    for (const { 0: whole, 1: entry = "", 2: separator, index } of line.matchAll(
+      /((?:"[^"]{0,200}"|<[^<>]{0,300}>|[^;,])+)([;,]?)/g,
+    )) {
       const isGlued = /\S/.test(line[index + whole.length] ?? "");
       const continues = isGlued || (separator === "," && !/\.\p{L}{2}/u.test(entry));
       if (continues && !/[@<]/.test(entry) && entry.trim() !== "") {

@@ -22,7 +22,9 @@ function cellsOf(card: string): string[] {
   const [, flat, street] = partsOf(places.find(({ parameters }) => /home/i.test(parameters)) ?? places[0]);
   return [
     text("FN") || [first, middle, last].join(" ").trim() || text("ORG"),
-    all("EMAIL").map((email) => partsOf(email).join(";")).join("; "),
+    all("EMAIL")
+      .map((email) => partsOf(email).join(";"))
+      .join("; "),
     [street, flat].join(" "),
   ];
 }
@@ -42,7 +44,8 @@ function propertiesOf(card: string): Property[] {
     isSoftBreak = isEncoded && line.endsWith("=");
   }
   return lines.flatMap((line) => {
-    const [, name, parameters = "", value = ""] = /^(?:[\w-]+\.)?([\w-]+)(;(?:"[^"]*"|[^:"])*)?:(.*)$/.exec(line) ?? [];
+    const [, name, parameters = "", value = ""] =
+      /^(?:[\w-]+\.)?([\w-]+)(;(?:"[^"]*"|[^:"])*)?:(.*)$/.exec(line) ?? [];
     return name ? [{ name: name.toUpperCase(), parameters, value }] : [];
   });
 }
@@ -53,7 +56,10 @@ function partsOf(property: Property | undefined): string[] {
   const { parameters, value } = property;
   const charset = /charset=([\w-]+)/i.exec(parameters)?.[1] ?? "";
   const decode = (escapes: string): string =>
-    iconv.decode(Buffer.from(escapes.replaceAll("=", ""), "hex"), iconv.encodingExists(charset) ? charset : "utf-8");
+    iconv.decode(
+      Buffer.from(escapes.replaceAll("=", ""), "hex"),
+      iconv.encodingExists(charset) ? charset : "utf-8",
+    );
   return value.split(/(?<!\\);/).map((part) => {
     const text = part.replaceAll(/\\(.)/g, (_, letter: string) => (/n/i.test(letter) ? " " : letter));
     return /quoted-printable/i.test(parameters) ? text.replaceAll(/(=[\da-f]{2})+/gi, decode) : text;

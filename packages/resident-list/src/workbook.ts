@@ -119,7 +119,10 @@ function rowsOf(sheet: XLSX.WorkSheet, hidden: Hidden): Row[] {
 
 type Link = { cells: string[]; column: number; address: string };
 
-function linkedAddress({ l: link, f: formula = "" }: XLSX.CellObject, sheet: XLSX.WorkSheet): string | undefined {
+function linkedAddress(
+  { l: link, f: formula = "" }: XLSX.CellObject,
+  sheet: XLSX.WorkSheet,
+): string | undefined {
   const [, start, reference] = /^HYPERLINK\(\s*"([^"]*)"\s*(?:&\s*([$A-Z\d]+)\s*)?[,;)]/i.exec(formula) ?? [];
   const referenced = sheet[reference?.replaceAll("$", "") ?? ""] as XLSX.CellObject | undefined;
   const target = start === undefined ? link?.Target : start + String(referenced?.v ?? "");
@@ -132,7 +135,9 @@ function showLinks(links: Link[], rows: Row[]): void {
   const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
   for (const [column, inColumn] of Map.groupBy(links, (link) => link.column)) {
     const linked = new Set(inColumn.map(({ cells }) => cells));
-    const header = rows.slice(0, 30).flatMap(({ cells }) => (linked.has(cells) ? [] : (roleOfHeader(cells[column] ?? "") ?? [])));
+    const header = rows
+      .slice(0, 30)
+      .flatMap(({ cells }) => (linked.has(cells) ? [] : (roleOfHeader(cells[column] ?? "") ?? [])));
     const holdsNames = !header.includes("email") && header.some((role) => role.endsWith("name"));
     for (const { cells, address } of inColumn) {
       if (!holdsNames) cells[column] = address;

@@ -30,7 +30,11 @@ describe("errors name their cause", () => {
       workbookOf({ A: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
       "too large",
     ],
-    ["a row past a sheet's end", workbookOf({ A: '<row r="9000000"><c r="A9000000"><v>1</v></c></row>' }), "too large"],
+    [
+      "a row past a sheet's end",
+      workbookOf({ A: '<row r="9000000"><c r="A9000000"><v>1</v></c></row>' }),
+      "too large",
+    ],
   ])("%s", async (_, input, words) => {
     const error = await errorOf(input);
     expect(error).toBeInstanceOf(ListError);

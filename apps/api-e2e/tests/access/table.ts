@@ -122,6 +122,11 @@ export const accessTable = {
   "GET /groups/{id}/members": always(members, (s) => [`${s.inGroup}/members`]),
   "GET /neighbours": own("/neighbours"),
   "GET /groups/{id}/members.csv": always(coordinator, (s) => [`${s.inGroup}/members.csv`]),
+  "GET /groups/{id}/roster.csv": always(coordinator, (s) => [`${s.inGroup}/roster.csv`]),
+  "POST /groups/{id}/roster/changes": whileLive(coordinator, (s) => [
+    `${s.inGroup}/roster/changes`,
+    { movers: [{ userId: s.bystander.id, to: { addressLabel: "Mill Road 3" } }] },
+  ]),
   "GET /groups/{id}/summary": always(coordinator, (s) => [`${s.inGroup}/summary`]),
   "GET /groups/{id}/roster": always(coordinator, (s) => [`${s.inGroup}/roster`]),
   "GET /groups/{id}/log": always(coordinator, (s) => [`${s.inGroup}/log`]),

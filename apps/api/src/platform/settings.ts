@@ -1,5 +1,6 @@
 import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
+import { emailAddress } from "@watch/shared/contracts/fields";
 import { z } from "zod";
 import { OperatorError } from "./operator-error";
 import type { DatabaseLocation } from "./db/database";
@@ -63,7 +64,7 @@ const environment = z
       .regex(/^[^\r\n]+@[^\r\n]+$/, "must hold an e-mail address")
       .optional(),
     MAIL_PER_HOUR: positiveNumber.optional(),
-    OPERATOR_EMAIL: z.email("must be an e-mail address").optional(),
+    OPERATOR_EMAIL: emailAddress.optional(),
     SMS_URL: z
       .url({ protocol: /^https?$/, error: "must be an address that starts with http:// or https://" })
       .refine((url) => url.includes("{to}") && url.includes("{text}"), "must hold both {to} and {text}")

@@ -178,6 +178,14 @@ export const groupAdminApi = {
     download: "text/csv",
     errors: [403],
   }),
+  exportRoster: endpoint({
+    method: "GET",
+    path: "/groups/:id/roster.csv",
+    summary: "Export the members with their place, section and role",
+    query: z.object({ timeZone: timeZone.default("UTC") }),
+    download: "text/csv",
+    errors: [403],
+  }),
   changeMember: endpoint({
     method: "PATCH",
     path: "/groups/:id/members/:userId",

@@ -6,7 +6,7 @@ import { joinCode, joining } from "./groups";
 import { signedIn } from "./sessions";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
-import { columnRole, residentList } from "./resident-lists";
+import { columnRole, listChanges, residentList } from "./resident-lists";
 
 /**
  * `sent`: the mail server took it. `unsent`: there was none, or the group was archived. `paper`: no e-mail address.
@@ -165,7 +165,7 @@ export const invitationApi = {
   preview: endpoint({
     method: "POST",
     path: "/groups/:id/invites/preview",
-    summary: "Read a pasted list, a CSV file or an .xlsx file, without sending anything",
+    summary: "Read a pasted list, a spreadsheet or contacts, and compare it with the group. Nothing is sent",
     upload: { mediaType: "application/octet-stream", maxBytes: sizes.residentListBytes },
     query: z.object({
       columns: z
@@ -175,9 +175,23 @@ export const invitationApi = {
         .optional()
         .describe(`What each column holds, separated by commas: ${columnRole.options.join(", ")}.`),
       sheet: z.string().optional(),
+      sectionColumn: z.coerce
+        .number<number>()
+        .int()
+        .min(0)
+        .max(sizes.residentListColumns)
+        .optional()
+        .describe("The column, counted from 0, that names sections. It is remembered, as `columns` is."),
     }),
     response: residentList,
     errors: [403, 429],
+  }),
+  applyList: endpoint({
+    method: "POST",
+    path: "/groups/:id/roster/changes",
+    summary: "Move out or update the people whom a new list shows to have left or moved",
+    body: listChanges,
+    errors: [403, 409],
   }),
   create: endpoint({
     method: "POST",

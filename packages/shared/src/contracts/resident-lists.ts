@@ -4,7 +4,15 @@ import { line } from "./fields";
 import { ids } from "./ids";
 import { sectionName } from "./sections";
 
-export const columnRole = z.enum(["email", "name", "first_name", "middle_name", "last_name", "address", "ignore"]);
+export const columnRole = z.enum([
+  "email",
+  "name",
+  "first_name",
+  "middle_name",
+  "last_name",
+  "address",
+  "ignore",
+]);
 export type ColumnRole = z.output<typeof columnRole>;
 
 const resident = z.object({ name: z.string().nullable(), address: z.string().nullable() });
@@ -48,8 +56,12 @@ const invited = z.object({ invitationId: ids.invitation });
 
 const listComparison = z.object({
   recognised: z.number().describe("How many members and invited people are on this list."),
-  leavers: z.array(member.extend(known.shape)).describe("Members who are not on this list, going by name and place."),
-  movers: z.array(member.extend({ ...known.shape, to: newPlace })).describe("Members whom the list gives another place or section."),
+  leavers: z
+    .array(member.extend(known.shape))
+    .describe("Members who are not on this list, going by name and place."),
+  movers: z
+    .array(member.extend({ ...known.shape, to: newPlace }))
+    .describe("Members whom the list gives another place or section."),
   invitedLeavers: z.array(invited.extend(known.shape)),
   invitedMovers: z.array(invited.extend({ ...known.shape, to: newPlace })),
 });
@@ -61,9 +73,15 @@ export type ResidentList = z.output<typeof residentList>;
 /** The parts of a comparison that a coordinator has confirmed. */
 export const listChanges = z.object({
   leavers: z.array(member).max(sizes.membersPerGroup).default([]),
-  movers: z.array(member.extend({ to: newPlace })).max(sizes.membersPerGroup).default([]),
+  movers: z
+    .array(member.extend({ to: newPlace }))
+    .max(sizes.membersPerGroup)
+    .default([]),
   invitedLeavers: z.array(invited).max(sizes.membersPerGroup).default([]),
-  invitedMovers: z.array(invited.extend({ to: newPlace })).max(sizes.membersPerGroup).default([]),
+  invitedMovers: z
+    .array(invited.extend({ to: newPlace }))
+    .max(sizes.membersPerGroup)
+    .default([]),
 });
 export type ListChanges = z.output<typeof listChanges>;
 

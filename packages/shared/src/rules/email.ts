@@ -17,5 +17,8 @@ export function canonicalEmail(written: string): string {
     .toLowerCase()
     .normalize();
   if (text.length > sizes.emailAddress) return text;
-  return text.replace(/@([\p{L}\p{M}\d.。-]+)$/u, (_, domain: string) => `@${punycode.toASCII(domain.normalize("NFKC").toLowerCase())}`);
+  return text.replace(
+    /@([\p{L}\p{M}\d.。-]+)$/u,
+    (_, domain: string) => `@${punycode.toASCII(domain.normalize("NFKC").toLowerCase())}`,
+  );
 }

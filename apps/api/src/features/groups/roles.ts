@@ -3,6 +3,7 @@ import type { GroupRole } from "@watch/shared/contracts/groups";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
+import { canonicalEmail } from "@watch/shared/rules/email";
 import type { GroupAction } from "@watch/shared/rules/group-access";
 import { shownName } from "@watch/shared/rules/names";
 import { eq } from "drizzle-orm";
@@ -135,7 +136,7 @@ export function appointCoordinator(
     const [user] = await db
       .select()
       .from(users)
-      .where(eq(users.email, email.trim().toLowerCase()))
+      .where(eq(users.email, canonicalEmail(email)))
       .for("no key update");
     if (!user)
       throw new OperatorError("Nobody has signed in with that e-mail address. Ask them to sign in first.");

@@ -6,15 +6,11 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import Papa from "papaparse";
 import { z } from "zod";
 import type { Db } from "#platform/db/database";
 import { firstRows, mapPage, seqCursor, readCursor, toPage } from "#platform/db/paging";
 import { personBy } from "#features/accounts/person";
-import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
-import { inTransaction } from "#platform/transaction";
-import { logAdminAction } from "./admin-log";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
 import { containsWords, orderKeyCursor } from "./roster-keys";
@@ -109,37 +105,4 @@ export async function listRoster(
     containsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
   );
   return pageMembers(db, which, orders[query.order], query, lastReach);
-}
-
-export async function exportMembers(
-  runtime: Runtime,
-  userId: UserId,
-  groupId: GroupId,
-  timeZone: string,
-): Promise<Response> {
-  const everyone = await inTransaction(runtime, async (tx) => {
-    await viewGroup(tx.db, userId, groupId, "readAdmin");
-    await logAdminAction(tx, groupId, userId, "exported");
-    return tx.db
-      .select({ displayName: users.displayName, joinedAt })
-      .from(memberships)
-      .innerJoin(users, eq(users.id, memberId))
-      .where(eq(memberships.groupId, groupId))
-      .orderBy(...orders.name.columns);
-  });
-  // Swedish dates are year-month-day, which Excel reads in every language.
-  const day = new Intl.DateTimeFormat("sv-SE", { timeZone });
-  const data = everyone.map((member) => [shownName(member.displayName), day.format(member.joinedAt)]);
-  const csv = Papa.unparse(
-    { fields: ["Name", "Joined"], data },
-    // Where Excel splits on semicolons, what follows one in an unquoted name would be a cell of its own.
-    { escapeFormulae: true, quotes: (cell: string) => cell.includes(";") },
-  );
-  return new Response(`${Papa.BYTE_ORDER_MARK}${csv}`, {
-    headers: {
-      "content-type": "text/csv; charset=utf-8",
-      "content-disposition": 'attachment; filename="members.csv"',
-      "cache-control": "no-store",
-    },
-  });
 }

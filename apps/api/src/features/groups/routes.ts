@@ -3,6 +3,7 @@ import { groupApi } from "@watch/shared/contracts/groups";
 import { sectionApi } from "@watch/shared/contracts/sections";
 import { type Route, route } from "#platform/http/route";
 import { listAdminLog } from "./admin-log";
+import { exportMembers } from "./exports";
 import { changeGroup, createGroup, regenerateCode } from "./groups";
 import { joinGroup, previewGroup } from "./joining";
 import { deleteGroup, leaveGroup } from "./leaving";
@@ -11,7 +12,7 @@ import { markPinnedNoticeRead } from "./pinned-notice";
 import { allowBack, listRemoved, removeMember } from "./removals";
 import { decideRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
 import { changeMember, handOverGroup } from "./roles";
-import { exportMembers, listMembers, listRoster } from "./roster";
+import { listMembers, listRoster } from "./roster";
 import { assignSection, createSection, deleteSection, listSections, renameSection } from "./sections";
 import { summariseGroup } from "./summary";
 import { listGroups, readGroup } from "./views";
@@ -44,7 +45,10 @@ export const groupRoutes: Route[] = [
     listRoster(runtime, userId, params.id, query),
   ),
   route(groupAdminApi.exportMembers, ({ runtime, userId, params, query }) =>
-    exportMembers(runtime, userId, params.id, query.timeZone),
+    exportMembers(runtime, userId, params.id, query.timeZone, "members.csv"),
+  ),
+  route(groupAdminApi.exportRoster, ({ runtime, userId, params, query }) =>
+    exportMembers(runtime, userId, params.id, query.timeZone, "roster.csv"),
   ),
   route(groupAdminApi.changeMember, ({ runtime, userId, params, body }) =>
     changeMember(runtime, userId, params.id, params.userId, body),

@@ -18,5 +18,8 @@ export async function rememberChoices(db: Db, groupId: GroupId, latest: ColumnCh
     roles: Object.fromEntries(roles.slice(-3 * sizes.residentListColumns)),
     section: latest.section ?? (latest.roles[earlier?.section ?? ""] ? undefined : earlier?.section),
   };
-  await db.insert(listChoices).values({ groupId, choices }).onConflictDoUpdate({ target: listChoices.groupId, set: { choices } });
+  await db
+    .insert(listChoices)
+    .values({ groupId, choices })
+    .onConflictDoUpdate({ target: listChoices.groupId, set: { choices } });
 }

@@ -1,12 +1,18 @@
 import { findOnList } from "@watch/resident-list/compare";
 import type { GroupId, InvitationId, UserId } from "@watch/shared/contracts/ids";
-import type { ListComparison, ListedResident, NewPlace, Resident } from "@watch/shared/contracts/resident-lists";
+import type {
+  ListComparison,
+  ListedResident,
+  NewPlace,
+  Resident,
+} from "@watch/shared/contracts/resident-lists";
 import { shownName } from "@watch/shared/rules/names";
-import { and, eq, isNotNull, notInArray } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { users } from "#features/accounts/tables";
 import { sectionKey } from "#features/groups/sections";
 import { memberships, sections } from "#features/groups/tables";
+import { isResidentOnPaper } from "./status";
 import { invitations } from "./tables";
 
 // No e-mail address is read here: a match on one would tell the coordinator whose it is.
@@ -19,28 +25,46 @@ export type KnownResidents = {
 
 export async function knownResidents(db: Db, groupId: GroupId): Promise<KnownResidents> {
   const members = await db
-    .select({ userId: memberships.userId, name: users.displayName, address: memberships.addressLabel, section: sections.name })
+    .select({
+      userId: memberships.userId,
+      name: users.displayName,
+      address: memberships.addressLabel,
+      section: sections.name,
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(sections, eq(sections.id, memberships.sectionId))
     .where(eq(memberships.groupId, groupId))
     .orderBy(memberships.addressOrder, memberships.nameOrder);
   const invited = await db
-    .select({ invitationId: invitations.id, name: invitations.name, address: invitations.address, section: sections.name })
+    .select({
+      invitationId: invitations.id,
+      name: invitations.name,
+      address: invitations.address,
+      section: sections.name,
+    })
     .from(invitations)
     .leftJoin(sections, eq(sections.id, invitations.sectionId))
-    .where(and(eq(invitations.groupId, groupId), notInArray(invitations.state, ["accepted", "revoked"]), isNotNull(invitations.name)))
+    .where(and(eq(invitations.groupId, groupId), isResidentOnPaper, isNotNull(invitations.name)))
     .orderBy(invitations.position);
   return { members, invited };
 }
 
 type Shown<Known> = Known & { displayName: string; addressLabel: string | null };
-type Differences<Known> = { gone: Shown<Known>[]; moved: (Shown<Known> & { to: NewPlace })[]; ownRows: Set<ListedResident> };
+type Differences<Known> = {
+  gone: Shown<Known>[];
+  moved: (Shown<Known> & { to: NewPlace })[];
+  ownRows: Set<ListedResident>;
+};
 
 function differences<Known extends Placed>(known: Known[], rows: ListedResident[]): Differences<Known> {
   const matches = findOnList(known, rows);
   const found: Differences<Known> = { gone: [], moved: [], ownRows: new Set() };
-  const shown = (one: Known): Shown<Known> => ({ ...one, displayName: shownName(one.name), addressLabel: one.address });
+  const shown = (one: Known): Shown<Known> => ({
+    ...one,
+    displayName: shownName(one.name),
+    addressLabel: one.address,
+  });
   for (const one of known) {
     const match = matches.get(one);
     if (!match) found.gone.push(shown(one));

@@ -8,6 +8,7 @@ import {
   invitationStatus,
 } from "@watch/shared/contracts/invitations";
 import type { Page } from "@watch/shared/contracts/page";
+import { canonicalEmail } from "@watch/shared/rules/email";
 import { searchKey } from "@watch/shared/rules/search";
 import { and, count, eq, gt, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 import { mapPage, seqAfter, toPage } from "#platform/db/paging";
@@ -64,7 +65,10 @@ function hasStatus(filter: InvitationFilter, now: Date): SQL {
 function matches(search: string, viewerId: UserId): SQL | undefined {
   return or(
     sql`strpos(${invitations.searchText}, ${searchKey(search)}) > 0`,
-    and(eq(invitations.invitedBy, viewerId), sql`strpos(${invitations.email}, ${search.toLowerCase()}) > 0`),
+    and(
+      eq(invitations.invitedBy, viewerId),
+      sql`strpos(${invitations.email}, ${canonicalEmail(search)}) > 0`,
+    ),
   );
 }
 

@@ -8,9 +8,10 @@ import { inTransaction } from "#platform/transaction";
 import { fingerprintOf, invitedBefore } from "./inviting";
 import { createListReader } from "@watch/resident-list/read-in-background";
 import { ListError } from "@watch/resident-list/errors";
-import { bundledFiles } from "../../bundled-files";
+import { rememberChoices, rememberedChoices } from "./list-choices";
+import { compareWithList, knownResidents } from "./list-comparison";
 
-const readerOf = perRuntime(() => createListReader(bundledFiles.residentListWorker));
+const readerOf = perRuntime(() => createListReader());
 
 function throwAsHttpError(error: unknown): never {
   if (!(error instanceof ListError)) throw error;
@@ -19,7 +20,7 @@ function throwAsHttpError(error: unknown): never {
   throw new HttpError(422, { code, message, fields: { body: message } });
 }
 
-/** Says what inviting this list would do. Nothing of the list is stored. */
+/** Says what inviting this list would do, and how it differs from the group. Only the choice of columns is stored. */
 export async function previewList(
   runtime: Runtime,
   userId: UserId,
@@ -32,7 +33,16 @@ export async function previewList(
     await enterGroup(tx, userId, groupId, "administer");
     return invitedBefore(tx.db, groupId);
   });
-  const list = await readerOf(runtime)(bytes, corrections).catch(throwAsHttpError);
+  const remembered = await rememberedChoices(runtime.db, groupId);
+  const list = await readerOf(runtime)(bytes, { ...corrections, remembered }).catch(throwAsHttpError);
+  if (corrections.columns || corrections.sectionColumn !== undefined) {
+    await rememberChoices(runtime.db, groupId, list.choices);
+  }
+  const visibleRows = [...list.people, ...list.skipped.filter(({ reason }) => reason !== "hidden")];
+  const { comparison, memberRows, invitedRows } = compareWithList(
+    await knownResidents(runtime.db, groupId),
+    visibleRows,
+  );
 
   const people: ResidentList["people"] = [];
   const skipped: SkippedRow[] = [];
@@ -43,8 +53,12 @@ export async function previewList(
     else people.push(person);
   }
   for (const row of list.skipped) {
-    const hadPaper = row.reason !== "repeat" && isKnown({ ...row, email: null });
-    skipped.push(hadPaper ? { ...row, reason: "already_invited" } : row);
+    const needsPaper = row.reason === "no_email";
+    const hadPaper =
+      (needsPaper && invitedRows.has(row)) ||
+      (row.reason !== "repeat" && row.reason !== "hidden" && isKnown({ ...row, email: null }));
+    if (needsPaper && !hadPaper && memberRows.has(row)) skipped.push({ ...row, reason: "already_member" });
+    else skipped.push(hadPaper ? { ...row, reason: "already_invited" } : row);
   }
-  return { ...list, people, skipped: skipped.toSorted((a, b) => a.row - b.row) };
+  return { ...list, ...comparison, people, skipped: skipped.toSorted((a, b) => a.row - b.row) };
 }

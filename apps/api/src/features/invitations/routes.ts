@@ -7,6 +7,7 @@ import { makeNewSheet } from "./new-sheet";
 import { signInWithSheet } from "./paper-sign-in";
 import { welcomeFor } from "./welcome";
 import { invite } from "./inviting";
+import { applyListChanges } from "./list-changes";
 import { countInvitations, listInvitations } from "./listing";
 import { previewList } from "./preview";
 import { resendAllInvitations, resendInvitation, revokeInvitation } from "./renewing";
@@ -26,6 +27,9 @@ export const invitationRoutes: Route[] = [
   ),
   route(invitationApi.preview, async ({ runtime, userId, params, query, http }) =>
     previewList(runtime, userId, params.id, new Uint8Array(await http.req.arrayBuffer()), query),
+  ),
+  route(invitationApi.applyList, ({ runtime, userId, params, body }) =>
+    applyListChanges(runtime, userId, params.id, body),
   ),
   route(invitationApi.create, ({ runtime, userId, params, body }) =>
     invite(runtime, userId, params.id, body),

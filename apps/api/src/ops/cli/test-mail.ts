@@ -1,12 +1,12 @@
-import { z } from "zod";
+import { emailAddress } from "@watch/shared/contracts/fields";
 import type { Settings } from "#platform/settings";
 import { smtpMailer } from "#platform/mail/mailer";
 import { OperatorError } from "#platform/operator-error";
 
 export async function sendTestMail({ smtp }: Settings, address: string): Promise<void> {
   if (!smtp) throw new OperatorError("SMTP_URL is not set, so no mail can be sent.");
-  const to = address.trim();
-  if (!z.email().safeParse(to).success) throw new OperatorError(`${address} is not an e-mail address.`);
+  const to = emailAddress.safeParse(address).data;
+  if (!to) throw new OperatorError(`${address} is not an e-mail address.`);
 
   console.log(`Sending from ${smtp.from} through ${new URL(smtp.url).host}…`);
   const mailer = smtpMailer(smtp);

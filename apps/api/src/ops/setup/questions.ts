@@ -1,6 +1,7 @@
 import { statSync } from "node:fs";
 import { DEFAULT_RADIUS_KM, parseCentre, parseRadius } from "@watch/street-tiles/parse-cut";
 import { attempt } from "es-toolkit";
+import { emailAddress } from "@watch/shared/contracts/fields";
 import { z } from "zod";
 
 type AnswerName =
@@ -31,7 +32,7 @@ export interface Question {
 }
 
 const typed = z.string().trim();
-const address = typed.pipe(z.email("Give an e-mail address, like anna@example.org."));
+const address = typed.pipe(emailAddress);
 
 const HOST_NAME_ADVICE = "Give a host name alone, like watch.example.org.";
 const hostName = typed

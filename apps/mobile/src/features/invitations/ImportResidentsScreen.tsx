@@ -62,8 +62,8 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
       <Card>
         <Text variant="subheading">Use the list that you already have</Text>
         <Text tone="muted" variant="secondary">
-          An Excel (.xlsx) or CSV file with up to 2,000 people. There is no need to tidy it first, and nothing
-          is sent until you have checked it.
+          A spreadsheet (.xlsx, .xls, .ods or CSV) or contacts (.vcf), with up to 2,000 people. There is no
+          need to tidy it first, and nothing is sent until you have checked it.
         </Text>
         <Button
           busy={preview.isPending && !isReadingText}

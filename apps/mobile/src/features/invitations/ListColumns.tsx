@@ -16,6 +16,7 @@ const roleChoices = columnRole.options.map((value) => ({ value, label: roleLabel
 export function ListColumns({ list, onCorrect }: Props): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const [editedIndex, setEditedIndex] = useState<number>();
+  const [choosingSections, setChoosingSections] = useState(false);
   const columns = list.columns.map((column, index) => ({
     ...column,
     index,
@@ -24,6 +25,12 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
   const filled = columns.filter(({ samples }) => samples.length > 0);
   const shown = filled.filter(({ role }) => showsAll || role !== "ignore");
   const edited = columns.find(({ index }) => index === editedIndex);
+  const current = {
+    sheet: list.sheet ?? undefined,
+    columns: columns.map(({ role }) => role),
+    sectionColumn: list.sectionColumn,
+  };
+  const sectionTitle = columns[list.sectionColumn ?? -1]?.title;
 
   return (
     <>
@@ -56,8 +63,34 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
               tone="blue"
             />
           )}
+          <ListRow
+            chevron
+            onPress={() => setChoosingSections(true)}
+            subtitle={
+              sectionTitle
+                ? `From the column “${sectionTitle}”`
+                : "None. A large group can have stairwells or streets"
+            }
+            title="Sections"
+          />
         </RowCard>
       )}
+      <Sheet
+        actions={[
+          ...filled
+            .filter(({ role }) => role === "address" || role === "ignore")
+            .map(({ index, title, samples }) => ({
+              label: title,
+              hint: samples.join(" · "),
+              onPress: () => onCorrect({ ...current, sectionColumn: index }),
+            })),
+          { label: "No sections", onPress: () => onCorrect({ ...current, sectionColumn: undefined }) },
+        ]}
+        onClose={() => setChoosingSections(false)}
+        open={choosingSections}
+        subtitle="Which column has the stairwell or street?"
+        title="Sections"
+      />
       {edited && (
         <Sheet
           onClose={() => setEditedIndex(undefined)}
@@ -70,7 +103,7 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
             onChange={(chosen) => {
               setEditedIndex(undefined);
               onCorrect({
-                sheet: list.sheet ?? undefined,
+                ...current,
                 columns: columns.map(({ index, role }) => (index === edited.index ? chosen : role)),
               });
             }}

@@ -1,45 +1,22 @@
 import type { Resident, ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
 import { type ReactNode, useState } from "react";
 import { Chip } from "@/ui/Badge";
-import { RowCard } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { CheckRow } from "@/ui/ToggleRows";
 import { CorrectionSheet } from "./CorrectionSheet";
-import { type Choices, isAddressable, keyOf, skippedFor } from "./list-choices";
+import { type Choices, doubtfulPaper, isAddressable, keyOf, skippedFor } from "./list-choices";
+import { Outcome } from "./Outcome";
 import { personWords } from "./words";
 
-const ROWS_AT_FIRST = 3;
-const ROWS_AT_A_TIME = 100;
-
-type OutcomeProps<Item> = {
-  label: string;
-  items: Item[];
-  atFirst?: number;
-  children: (item: Item, index: number) => ReactNode;
+type Props = {
+  list: ResidentList;
+  choices: Choices;
+  onChange: (choices: Choices) => void;
+  children: ReactNode;
 };
 
-function Outcome<Item>({ label, items, atFirst = ROWS_AT_FIRST, children }: OutcomeProps<Item>): ReactNode {
-  const [limit, setLimit] = useState(atFirst);
-  const hidden = items.length - limit;
-  if (items.length === 0) return null;
-  return (
-    <RowCard label={`${label} (${items.length})`}>
-      {items.slice(0, limit).map(children)}
-      {hidden > 0 && (
-        <ListRow
-          onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
-          title={`Show ${Math.min(hidden, ROWS_AT_A_TIME)} more`}
-          tone="blue"
-        />
-      )}
-    </RowCard>
-  );
-}
-
-type Props = { list: ResidentList; choices: Choices; onChange: (choices: Choices) => void };
-
-/** Every row of the list, under what will happen to it. */
-export function ListOutcomes({ list, choices, onChange }: Props): ReactNode {
+/** Every row of the list, under what will happen to it. Doubtful rows come first, and then the children. */
+export function ListOutcomes({ list, choices, onChange, children }: Props): ReactNode {
   const [correcting, setCorrecting] = useState<SkippedRow>();
 
   function tickable(person: Resident & { email: string | null; row?: number }): ReactNode {
@@ -80,18 +57,36 @@ export function ListOutcomes({ list, choices, onChange }: Props): ReactNode {
   }
 
   const withoutEmail = skippedFor(list, "no_email");
+  const doubtful = doubtfulPaper(list);
   return (
     <>
-      <Outcome atFirst={10} items={skippedFor(list, "malformed_email")} label="E-mail addresses to correct">
+      <Outcome unfolded items={skippedFor(list, "malformed_email")} label="E-mail addresses to correct">
         {correctable}
       </Outcome>
+      <Outcome items={doubtful} label="On paper, but check: no name or no address" unfolded>
+        {tickable}
+      </Outcome>
+      <Outcome
+        items={withoutEmail.filter((row) => !isAddressable(row))}
+        label="Skipped: no name or address"
+        unfolded
+      >
+        {skipped}
+      </Outcome>
+      <Outcome items={skippedFor(list, "hidden")} label="Skipped: hidden in the spreadsheet">
+        {skipped}
+      </Outcome>
+      {children}
       <Outcome items={list.people} label="By e-mail">
         {tickable}
       </Outcome>
-      <Outcome items={withoutEmail.filter(isAddressable)} label="No e-mail, so on paper">
+      <Outcome
+        items={withoutEmail.filter((row) => isAddressable(row) && !doubtful.includes(row))}
+        label="No e-mail, so on paper"
+      >
         {tickable}
       </Outcome>
-      <Outcome items={withoutEmail.filter((row) => !isAddressable(row))} label="Skipped: no name or address">
+      <Outcome items={skippedFor(list, "already_member")} label="Skipped: already members">
         {skipped}
       </Outcome>
       <Outcome items={skippedFor(list, "already_invited")} label="Skipped: invited before">

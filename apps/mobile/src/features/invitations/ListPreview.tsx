@@ -1,6 +1,7 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useInvite } from "@watch/client-core/features/invitations/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { ids, type GroupId } from "@watch/shared/contracts/ids";
 import type { InvitationRound } from "@watch/shared/contracts/invitations";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
@@ -8,6 +9,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { randomId } from "@/device/random-id";
 import { Button, Link } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
+import { Card } from "@/ui/Card";
 import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -15,6 +17,8 @@ import { toast } from "@/ui/toast";
 import { countOf } from "@/widgets/groups/words";
 import { chosenInvitees, noChoices, skippedFor } from "./list-choices";
 import { ListColumns } from "./ListColumns";
+import { differencesIn } from "./list-differences";
+import { ListDifferences } from "./ListDifferences";
 import { ListOutcomes } from "./ListOutcomes";
 import { NoteField } from "./NoteField";
 import { LocalLinkWarning, NoMailWarning } from "./ServerWarnings";
@@ -35,6 +39,8 @@ function account(list: ResidentList): string {
     [skippedFor(list, "no_email").length, "without e-mail"],
     [skippedFor(list, "malformed_email").length, "to correct"],
     [skippedFor(list, "already_invited").length, "invited before"],
+    [skippedFor(list, "already_member").length, "already in the group"],
+    [skippedFor(list, "hidden").length, "hidden"],
     [skippedFor(list, "repeat").length, "repeated"],
     [list.headings.length, list.headings.length === 1 ? "heading" : "headings"],
   ];
@@ -61,10 +67,26 @@ export function ListPreview({
   const canMail = useServerFacts()?.mail !== "terminal";
   const total = body.people.length;
   const onPaper = body.people.filter(({ email }) => !email).length;
+  const [step, setStep] = useState<"preview" | "comparing" | "compared" | "invited">("preview");
+  const differences = differencesIn(list, useAccount().userId);
+  // A few addresses typed in say nothing about who has left.
+  const differs = list.recognised > 0 && Object.values(differences).some((some) => some.length > 0);
 
   function finish({ skipped }: InvitationRound): void {
     if (skipped > 0) toast(`${countOf(skipped, "person was", "people were")} skipped, as invited before.`);
-    onInvited();
+    const isWholeList = list.recognised > differences.gone.length;
+    if (differs && isWholeList && step === "preview") setStep("invited");
+    else onInvited();
+  }
+
+  function endComparing(changed: boolean): void {
+    if (step === "invited") return onInvited();
+    setStep("compared");
+    if (changed) onCorrect({ sheet: list.sheet ?? undefined });
+  }
+
+  if (step === "comparing" || step === "invited") {
+    return <ListDifferences differences={differences} groupId={groupId} list={list} onDone={endComparing} />;
   }
 
   return (
@@ -104,9 +126,28 @@ export function ListPreview({
       )}
       <NoMailWarning />
       <LocalLinkWarning />
+      <ListOutcomes choices={choices} list={list} onChange={setChoices}>
+        {differs && (
+          <Card>
+            <Text variant="subheading">This list differs from the roster</Text>
+            <Stack gap="none">
+              {differences.gone.length > 0 && <Text>{`Not on this list: ${differences.gone.length}`}</Text>}
+              {differences.moved.length > 0 && <Text>{`New address: ${differences.moved.length}`}</Text>}
+              {differences.filledIn.length > 0 && (
+                <Text>{`Address or section to fill in: ${differences.filledIn.length}`}</Text>
+              )}
+            </Stack>
+            <Button
+              busy={rereading}
+              kind="outline"
+              label="See who has left or moved"
+              onPress={() => setStep("comparing")}
+            />
+          </Card>
+        )}
+        <ListColumns list={list} onCorrect={onCorrect} />
+      </ListOutcomes>
       {total > 0 && <NoteField note={note} onChange={setNote} />}
-      <ListColumns list={list} onCorrect={onCorrect} />
-      <ListOutcomes choices={choices} list={list} onChange={setChoices} />
     </Screen>
   );
 }

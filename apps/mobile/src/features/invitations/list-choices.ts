@@ -9,9 +9,17 @@ export type Choices = {
 
 export const noChoices: Choices = { leftOut: {}, corrected: {} };
 
-/** It stays the same when the columns are read differently. */
-export function keyOf({ email, row }: { email: string | null; row?: number }): string {
-  return `${row ?? ""} ${email ?? ""}`;
+/** One row may hold two people. */
+export function keyOf({
+  email,
+  name,
+  row,
+}: {
+  email: string | null;
+  name: string | null;
+  row?: number;
+}): string {
+  return `${row ?? ""} ${email ?? name ?? ""}`;
 }
 
 export function skippedFor(list: ResidentList, reason: SkippedRow["reason"]): SkippedRow[] {
@@ -23,6 +31,14 @@ export function isAddressable({ name, address }: SkippedRow): boolean {
   return name !== null || address !== null;
 }
 
+/** Rows for paper that lack a name or a place where most rows have both. They may be notes and not people. */
+export function doubtfulPaper(list: ResidentList): SkippedRow[] {
+  const paper = skippedFor(list, "no_email").filter(isAddressable);
+  const everyone = [...list.people, ...paper];
+  const complete = everyone.filter(({ name, address }) => name && address);
+  return complete.length * 2 > everyone.length ? paper.filter(({ name, address }) => !name || !address) : [];
+}
+
 export function chosenInvitees(list: ResidentList, { leftOut, corrected }: Choices): Invitee[] {
   const paper = skippedFor(list, "no_email").filter(isAddressable);
   const mended = skippedFor(list, "malformed_email").flatMap((row) => {
@@ -30,6 +46,6 @@ export function chosenInvitees(list: ResidentList, { leftOut, corrected }: Choic
     return email === undefined ? [] : [{ ...row, email }];
   });
   return [...[...list.people, ...paper].filter((person) => !leftOut[keyOf(person)]), ...mended].map(
-    ({ email, name, address }) => ({ email, name, address }),
+    ({ email, name, address, section }) => ({ email, name, address, section }),
   );
 }

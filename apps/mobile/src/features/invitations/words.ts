@@ -45,6 +45,7 @@ export const roleLabels: Record<ColumnRole, string> = {
   email: "E-mail",
   name: "Name",
   first_name: "First name",
+  middle_name: "Middle name",
   last_name: "Last name",
   address: "Address or flat",
   ignore: "Not used",

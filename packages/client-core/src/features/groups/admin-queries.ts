@@ -1,6 +1,13 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
-import { groupAdminApi, type GroupSummary, type RosterQuery } from "@watch/shared/contracts/group-admin";
+import {
+  groupAdminApi,
+  type GroupSummary,
+  type RosterEntry,
+  type RosterQuery,
+} from "@watch/shared/contracts/group-admin";
 import type { GroupId } from "@watch/shared/contracts/ids";
+import { everyPage } from "#platform/http/every-page";
+import type { Account } from "#platform/session/account";
 import { useApiQuery } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { refetchGroup } from "./queries";
@@ -20,6 +27,14 @@ export function useRoster(
   query: Partial<RosterQuery>,
 ): UseInfiniteQueryResult<Pages<Api["roster"]>> {
   return usePages(groupAdminApi.roster, { params: { id }, query }, { ...unstored, keepsRows: true });
+}
+
+export function fetchRoster(
+  { api }: Account,
+  id: GroupId,
+  query: Partial<RosterQuery>,
+): Promise<RosterEntry[]> {
+  return everyPage((page) => api(groupAdminApi.roster, { params: { id }, query: { ...query, ...page } }));
 }
 
 export function useWaitingPeople(id: GroupId): UseInfiniteQueryResult<Pages<Api["requests"]>> {
@@ -55,6 +70,6 @@ export function useAllowBack(): ApiMutation<Api["allowBack"]> {
   return useApiMutation(groupAdminApi.allowBack, refetchGroup);
 }
 
-export function useExportMembers(): ApiMutation<Api["exportMembers"]> {
-  return useApiMutation(groupAdminApi.exportMembers, refetchGroup);
+export function useExportMembers(which: "exportMembers" | "exportRoster"): ApiMutation<Api[typeof which]> {
+  return useApiMutation(groupAdminApi[which], refetchGroup);
 }

@@ -74,10 +74,10 @@ export function useListPreview(id: GroupId): UseMutationResult<ResidentList, Err
   return useMutation(
     {
       gcTime: 0,
-      mutationFn: ({ content, columns, sheet }) =>
+      mutationFn: ({ content, columns, sheet, sectionColumn }) =>
         api(
           invitationApi.preview,
-          { params: { id }, query: { columns: columns?.join(), sheet }, body: content },
+          { params: { id }, query: { columns: columns?.join(), sheet, sectionColumn }, body: content },
           { timeoutMs: UPLOAD_TIMEOUT_MS },
         ),
     },
@@ -87,6 +87,10 @@ export function useListPreview(id: GroupId): UseMutationResult<ResidentList, Err
 
 export function useRegenerateCode(): ApiMutation<typeof groupApi.regenerateCode> {
   return useApiMutation(groupApi.regenerateCode, refetchGroup);
+}
+
+export function useApplyListChanges(): ApiMutation<typeof invitationApi.applyList> {
+  return useApiMutation(invitationApi.applyList, refetchGroup);
 }
 
 export function useInvite(): ApiMutation<typeof invitationApi.create> {

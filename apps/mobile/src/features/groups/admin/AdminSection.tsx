@@ -24,6 +24,7 @@ import { ExportRow } from "./ExportRow";
 import { FirstSteps } from "./FirstSteps";
 import { HeadCounts } from "./HeadCounts";
 import { ChatOpenRow, WaitingComplaints } from "./OrderRows";
+import { SectionsRow } from "./SectionSheets";
 
 export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
@@ -56,7 +57,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                   chevron
                   icon={FileSpreadsheet}
                   onPress={to("ImportResidents")}
-                  subtitle="Type addresses, or use your spreadsheet"
+                  subtitle="Your spreadsheet also shows who has left or moved"
                   title="Invite by e-mail or list"
                 />
               )}
@@ -67,7 +68,9 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                 subtitle={`Find people by ${groupTypeWords[group.type].place.toLowerCase()}, promote or remove`}
                 title="Roster"
               />
-              <ExportRow group={group} />
+              {isOpen && <SectionsRow groupId={group.id} />}
+              <ExportRow file="members" group={group} />
+              <ExportRow file="roster" group={group} />
             </RowCard>
             <RowCard label="Group">
               {isOpen && (

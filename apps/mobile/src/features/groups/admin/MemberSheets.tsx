@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useChangeMember } from "@watch/client-core/features/groups/admin-queries";
 import { useNewSheet } from "@watch/client-core/features/invitations/queries";
+import { useSections } from "@watch/client-core/features/groups/section-queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
@@ -8,6 +9,7 @@ import { mayDo } from "@watch/shared/rules/group-access";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
+import Layers from "lucide-react-native/icons/layers";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Printer from "lucide-react-native/icons/printer";
@@ -32,8 +34,12 @@ import { useServerNow } from "@/widgets/use-server-now";
 import { useBlockAction } from "@/widgets/blocks/use-block-action";
 import { reachLooks } from "./reach";
 import { RemovalSheet } from "./RemovalSheet";
+import { PutInSectionSheet } from "./SectionSheets";
 
-export type Chosen = { entry: RosterEntry; step: "menu" | "address" | "pause" | "movedOut" | "remove" };
+export type Chosen = {
+  entry: RosterEntry;
+  step: "menu" | "address" | "section" | "pause" | "movedOut" | "remove";
+};
 
 function roleQuestion(entry: RosterEntry, isMe: boolean): Question {
   const { displayName, role } = entry;
@@ -73,6 +79,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
   const navigation = useNavigation();
   const myId = useAccount().userId;
   const confirm = useConfirm();
+  const sections = useSections(group.id);
   const change = useChangeMember();
   const newSheet = useNewSheet();
   const { blockAction, blockSheet } = useBlockAction();
@@ -88,6 +95,16 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
 
   if (step === "pause")
     return <PauseSheet groupId={group.id} onClose={onClose} paused={Boolean(pausedUntil)} person={entry} />;
+  if (step === "section")
+    return (
+      <PutInSectionSheet
+        groupId={group.id}
+        onClose={onClose}
+        onDone={onClose}
+        subtitle={displayName}
+        userIds={[userId]}
+      />
+    );
   if (step === "address") return <AddressSheet group={group} member={entry} {...heading} />;
   if (step !== "menu")
     return <RemovalSheet entry={entry} group={group} movedOut={step === "movedOut"} onClose={onClose} />;
@@ -146,6 +163,13 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
       icon: MapPin,
       onPress: () => choose({ entry, step: "address" }),
     },
+    isOpen &&
+      sections.length > 0 && {
+        label: "Put in a section",
+        hint: sections.find(({ id }) => id === entry.sectionId)?.name,
+        icon: Layers,
+        onPress: () => choose({ entry, step: "section" }),
+      },
     (isOpen || promotes || isMe) && {
       label: question.confirmLabel,
       icon: promotes ? ShieldCheck : ShieldOff,

@@ -1,9 +1,12 @@
 import { useGroupSummary, useRoster } from "@watch/client-core/features/groups/admin-queries";
 import { useResidentsOnPaper } from "@watch/client-core/features/invitations/queries";
+import { useSections } from "@watch/client-core/features/groups/section-queries";
 import type { RosterEntry, RosterOrder } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
+import type { SectionId, UserId } from "@watch/shared/contracts/ids";
+import { mayDo } from "@watch/shared/rules/group-access";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { Button, Link } from "@/ui/Button";
 import { ChoiceChips } from "@/ui/ChoiceChips";
@@ -18,6 +21,7 @@ import { countOf, dotted, nobodyFound } from "@/widgets/groups/words";
 import { type Chosen, MemberSheets } from "./MemberSheets";
 import { PaperResidents } from "./PaperResidents";
 import { RosterRow, TableHead } from "./RosterRow";
+import { SelectionBar } from "./SelectionBar";
 
 const TABLE_FROM_WIDTH = 840;
 
@@ -37,23 +41,45 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const [arranging, setArranging] = useState(false);
   const [chosen, choose] = useState<Chosen | null>(null);
   const only = filter === "everyone" ? undefined : filter;
-  const roster = useRoster(group.id, { search: search.words, order, only });
+  const sections = useSections(group.id);
+  const [section, setSection] = useState<SectionId | "none" | "all">("all");
+  const sectionChoices = [
+    { value: "all", label: "All sections" },
+    ...sections.map(({ id, name }) => ({ value: id, label: name })),
+    { value: "none", label: "No section" },
+  ] as const;
+  const sectionId = section === "all" ? undefined : section;
+  const [selected, setSelected] = useState<UserId[] | null>(null);
+  const tick = useCallback(
+    (userId: UserId, checked: boolean) =>
+      setSelected((ids) => ids && (checked ? [...ids, userId] : ids.filter((id) => id !== userId))),
+    [],
+  );
+  const query = { search: search.words, order, only, sectionId };
+  const roster = useRoster(group.id, query);
   useFreshGroup(group.id);
-  const onPaper = useResidentsOnPaper(group.id, { search: search.words });
+  const onPaper = useResidentsOnPaper(group.id, { search: search.words, sectionId });
   const showsPaper =
-    only !== "coordinators" && !roster.hasNextPage && Boolean(onPaper.data?.pages[0]?.items.length);
+    !selected &&
+    only !== "coordinators" &&
+    !roster.hasNextPage &&
+    Boolean(onPaper.data?.pages[0]?.items.length);
   const counts = useGroupSummary(group.id).data;
   const orders = [
     { value: "name", label: "Name" },
     { value: "address", label: place },
     { value: "newest", label: "Newest" },
   ] as const;
-  const summary = only
-    ? `Showing: ${filters.find(({ value }) => value === only)?.label}`
-    : counts &&
-      dotted(
-        ...(["joined", "invited", "waiting"] as const).map((state) => countOf(counts[state], state, state)),
-      );
+  const narrowedTo = [...sectionChoices, ...filters].filter(
+    ({ value }) => value === only || value === sectionId,
+  );
+  const summary =
+    narrowedTo.length > 0
+      ? `Showing: ${dotted(...narrowedTo.map(({ label }) => label))}`
+      : counts &&
+        dotted(
+          ...(["joined", "invited", "waiting"] as const).map((state) => countOf(counts[state], state, state)),
+        );
 
   return (
     <>
@@ -63,7 +89,15 @@ export function RosterList({ group }: { group: Group }): ReactNode {
           <Text tone="muted" variant="secondary">
             {roster.isPlaceholderData ? "Searching…" : summary}
           </Text>
-          <Link label="Sort and filter" onPress={() => setArranging(true)} />
+          <Row gap="lg" wrap>
+            {mayDo(group, "administer") && (
+              <Link
+                label={selected ? "Cancel" : "Select"}
+                onPress={() => setSelected(selected ? null : [])}
+              />
+            )}
+            <Link label="Sort and filter" onPress={() => setArranging(true)} />
+          </Row>
         </Row>
       </Stack>
       {asTable && <TableHead place={place} />}
@@ -71,18 +105,33 @@ export function RosterList({ group }: { group: Group }): ReactNode {
         empty={
           showsPaper
             ? null
-            : only
-              ? { title: "Nobody found", hint: "To see the rest, choose Everyone under Sort and filter." }
+            : narrowedTo.length > 0
+              ? { title: "Nobody found", hint: "To see the rest, change the choices under Sort and filter." }
               : nobodyFound
         }
         footer={showsPaper ? <PaperResidents query={onPaper} /> : undefined}
         keyOf={({ userId }: RosterEntry) => userId}
         query={roster}
-        renderItem={(entry) => <RosterRow asTable={asTable} choose={choose} entry={entry} />}
+        renderItem={(entry) => (
+          <RosterRow
+            asTable={asTable}
+            choose={choose}
+            entry={entry}
+            sectionName={sections.find(({ id }) => id === entry.sectionId)?.name}
+            tick={tick}
+            ticked={selected?.includes(entry.userId)}
+          />
+        )}
       />
+      {selected && (
+        <SelectionBar groupId={group.id} onSelect={setSelected} query={query} selected={selected} />
+      )}
       <Sheet onClose={() => setArranging(false)} open={arranging} title="Sort and filter">
         <ChoiceChips choices={orders} label="Sort by" onChange={setOrder} value={order} />
         <ChoiceChips choices={filters} label="Show" onChange={setFilter} value={filter} />
+        {(sections.length > 0 || sectionId) && (
+          <ChoiceChips choices={sectionChoices} label="Section" onChange={setSection} value={section} />
+        )}
         <Button label="Done" onPress={() => setArranging(false)} />
       </Sheet>
       <MemberSheets choose={choose} chosen={chosen} group={group} />

@@ -1,23 +1,45 @@
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
+import type { UserId } from "@watch/shared/contracts/ids";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme/scales";
 import { Chip } from "@/ui/Badge";
 import { Divider, Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
+import { CheckRow } from "@/ui/ToggleRows";
 import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
-import { dateWords, memberDetails } from "@/widgets/groups/words";
+import { dateWords, dotted, memberDetails } from "@/widgets/groups/words";
 import type { Chosen } from "./MemberSheets";
 import { reachLooks } from "./reach";
 
-type RosterRowProps = { entry: RosterEntry; asTable: boolean; choose: (chosen: Chosen) => void };
+type RosterRowProps = {
+  entry: RosterEntry;
+  sectionName: string | undefined;
+  asTable: boolean;
+  choose: (chosen: Chosen) => void;
+  /** Undefined unless members are being selected. */
+  ticked: boolean | undefined;
+  tick: (userId: UserId, checked: boolean) => void;
+};
 
-export const RosterRow = memo(function RosterRow({ entry, asTable, choose }: RosterRowProps): ReactNode {
+export const RosterRow = memo(function RosterRow(props: RosterRowProps): ReactNode {
+  const { entry, sectionName, asTable, choose, ticked, tick } = props;
+  const section = sectionName && `Section: ${sectionName}`;
+  if (ticked !== undefined) {
+    return (
+      <CheckRow
+        checked={ticked}
+        onChange={(checked) => tick(entry.userId, checked)}
+        subtitle={dotted(entry.addressLabel, section)}
+        title={entry.displayName}
+      />
+    );
+  }
   const onPress = (): void => choose({ entry, step: "menu" });
   const reach = <Chip {...reachLooks[entry.lastReach].chip} />;
   if (!asTable) {
     return (
-      <MemberRow chevron member={entry} onPress={onPress} subtitle={memberDetails(entry)}>
+      <MemberRow chevron member={entry} onPress={onPress} subtitle={dotted(memberDetails(entry), section)}>
         <Row gap="xs" wrap>
           <RoleChip role={entry.role} />
           {entry.lastReach !== "untested" && reach}
@@ -27,7 +49,7 @@ export const RosterRow = memo(function RosterRow({ entry, asTable, choose }: Ros
   }
   const cells = [
     <Text key="address" variant="message">
-      {entry.addressLabel}
+      {dotted(entry.addressLabel, section)}
     </Text>,
     entry.role === "member" ? (
       <Text key="role" tone="muted" variant="secondary">
