@@ -24,7 +24,7 @@ type RosterRowProps = {
 
 export const RosterRow = memo(function RosterRow(props: RosterRowProps): ReactNode {
   const { entry, sectionName, asTable, choose, ticked, tick } = props;
-  const section = sectionName && `Section: ${sectionName}`;
+  const section = sectionName !== undefined && `Section: ${sectionName}`;
   if (ticked !== undefined) {
     return (
       <CheckRow
