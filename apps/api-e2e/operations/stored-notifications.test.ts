@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
+import { presentNotification } from "@watch/api/features/notifications/channels/in-app/list";
 import { notifications } from "@watch/api/features/notifications/tables";
 import { openDatabase } from "@watch/api/platform/db/database";
 import { dropEverything, migrateUpTo, withMigrationLock } from "@watch/api/platform/db/migrate";
@@ -178,9 +179,11 @@ test("stored notifications become data, and read as they did", async () => {
   const stored = [...notices.filter(({ recipient_ids }) => recipient_ids.includes(anna.id)), ...written].map(
     (row, index) => ({ ...row, mark: 5000 + index, created_at: new Date() }),
   );
-  await upgradeFrom({ notices: stored, notice_readers: [{ user_id: anna.id, read_mark: 5003 }] });
+  const readMark = stored.at(-3).mark;
+  await upgradeFrom({ notices: stored, notice_readers: [{ user_id: anna.id, read_mark: readMark }] });
 
-  expect((await listOf(anna)).toReversed()).toEqual(
+  const rows = await server.runtime.db.select().from(notifications).orderBy(notifications.seq);
+  expect(rows.map((row) => presentNotification(row))).toMatchObject(
     stored.map(({ id, topic, title, body, path, rings, ...row }) => ({
       id,
       topic,
@@ -191,12 +194,38 @@ test("stored notifications become data, and read as they did", async () => {
       subjectId: row.subject_id,
       authorId: row.author_id,
       createdAt: row.created_at.toISOString(),
-      read: row.mark < 5003,
     })),
   );
-  const rows = await server.runtime.db.select().from(notifications).orderBy(notifications.seq);
+  const listed = (await listOf(anna)).filter(({ line }) => line === null);
+  const wasRead = ({ id }) => stored.find((row) => row.id === id).mark < readMark;
+  expect(listed.map(({ read }) => read)).toEqual(listed.map(wasRead));
+  expect(listed.filter(({ read }) => !read)).toHaveLength(3);
   expect(rows.slice(-written.length).map(({ kind }) => kind)).toEqual(written.map(({ kind }) => kind));
   expect(rows.filter(({ kind }) => kind === "verbatim")).toHaveLength(1);
+});
+
+test("what was read in a feed and a chat stays read, and the rest unread", async () => {
+  const [reader, other] = neighbours;
+  await upgradeFrom({
+    memberships: memberships.map((row) => {
+      const mark = row.user_id === reader.id ? 6001 : row.joined_mark;
+      return { ...row, feed_read_mark: mark, chat_read_mark: mark };
+    }),
+    conversations: [{ id: groupId, group_id: groupId, last_mark: 6002 }],
+    chat_lines: [6001, 6002].map((mark) => ({
+      id: randomUUID(),
+      conversation_id: groupId,
+      mark,
+      author_id: sender.id,
+      text: "Hello",
+      deleted: false,
+      created_at: new Date(),
+    })),
+  });
+  const unreadOf = async ({ email }) =>
+    (await ok((await signUp(server, "Reader", email)).get(`/groups/${groupId}`))).unread;
+  expect(await unreadOf(reader)).toEqual({ feed: 0, chat: 1 });
+  expect(await unreadOf(other)).toEqual({ feed: 1, chat: 2 });
 });
 
 test("an alert and news that were still queued are delivered, once", async () => {

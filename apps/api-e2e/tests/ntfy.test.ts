@@ -125,7 +125,7 @@ test("a replay rechecks membership", async () => {
   await fire(anna, [group]);
   expect(await poll(topic)).toHaveLength(1);
   await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
-  expect(await poll(topic)).toEqual([]);
+  expect(await poll(topic)).toMatchObject([{ message: expect.stringContaining("has removed you") }]);
 });
 
 test("the topic of someone who may be hiding is silent", async () => {

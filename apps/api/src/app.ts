@@ -9,6 +9,7 @@ import { mountRoute } from "./platform/http/mount";
 import type { HttpEnv } from "./platform/http/route";
 import { mountWebApp } from "./platform/http/web-app";
 import { mountAlertLinks } from "./features/alerts/link-routes";
+import { mountUnsubscribe } from "./features/notifications/channels/news/unsubscribe-page";
 import { mountNtfy } from "./features/notifications/channels/ntfy/routes";
 import { inRequestLanguage } from "./platform/language";
 import type { Runtime } from "./platform/runtime";
@@ -29,6 +30,7 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
     mountRoute(app, runtime, authentication, route);
   }
   mountAlertLinks(app, runtime);
+  mountUnsubscribe(app, runtime);
   mountNtfy(app, runtime);
   mountApiDocs(app);
   mountWebApp(app);

@@ -36,6 +36,9 @@ test("a notification follows the group's toggles, opens its screen, and is liste
 
   await button(page, "Settings").tap();
   await button(page, "Notifications").tap();
+  await page.getByRole("radio", { name: "Daily" }).tap();
+  await expect.poll(() => ok(bo.get("/me/news-mail"))).toEqual({ frequency: "daily" });
+  await inspect(page, "news-by-mail");
   await page.getByRole("switch", { name: "Alarms" }).tap();
   await expect
     .poll(async () => (await ok(bo.get("/me/notifications"))).items)
@@ -65,13 +68,13 @@ test("a notification follows the group's toggles, opens its screen, and is liste
   await expect(words(page, "All clear: Anna Berg is safe")).toBeVisible();
 
   await page.goto("/app/");
-  await button(page, /^Notices.*2 unread/).tap();
+  await button(page, "Inbox, 1 unread").tap();
   await expect(button(page, /needs help/)).toHaveCount(0);
   await button(page, /^All clear: Anna Berg is safe/).tap();
   await expect(heading(page, "All clear: Anna Berg is safe")).toBeVisible();
   await button(page, "Back").tap();
   await button(page, "Back").tap();
-  await expect(button(page, "Notices")).toBeVisible();
+  await expect(button(page, "Inbox")).toBeVisible();
 });
 
 test("Will alerts reach me? sets up ntfy, sends a test by every way, and revokes the topic", async ({

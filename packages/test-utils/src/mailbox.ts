@@ -8,6 +8,8 @@ export interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
+  /** Unfolded, by their names in lower case. */
+  headers: Record<string, string>;
 }
 
 type Refusal = number | string | undefined;
@@ -53,8 +55,17 @@ export async function openMailbox(
       });
     },
     onData: (stream, { envelope }, done) => {
-      void simpleParser(stream, { skipTextToHtml: true }).then(({ subject = "", text = "" }) => {
-        for (const { address } of envelope.rcptTo) all.push({ to: address, subject, text });
+      void simpleParser(stream, { skipTextToHtml: true }).then(({ subject = "", text = "", headerLines }) => {
+        const headers = Object.fromEntries(
+          headerLines.map(({ key, line }) => [
+            key,
+            line
+              .slice(key.length + 1)
+              .replace(/\s+/g, " ")
+              .trim(),
+          ]),
+        );
+        for (const { address } of envelope.rcptTo) all.push({ to: address, subject, text, headers });
         done();
       }, done);
     },

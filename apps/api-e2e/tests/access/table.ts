@@ -91,6 +91,8 @@ export const accessTable = {
   "POST /me/test-alert": own("/me/test-alert"),
   "GET /notices": own("/notices"),
   "POST /notices/read": own("/notices/read"),
+  "GET /me/news-mail": own("/me/news-mail"),
+  "PUT /me/news-mail": always(signedIn, () => ["/me/news-mail", { frequency: "daily" }]),
   "GET /unread": own("/unread"),
   "POST /seen": always(signedIn, (s) => ["/seen", { marks: [{ subjectId: s.group.id }] }]),
 

@@ -51,6 +51,8 @@ export type TogglesOfGroup = z.output<typeof togglesOfGroup>;
 export const newsFrequency = z.enum(["soon", "daily", "never"]);
 export type NewsFrequency = z.output<typeof newsFrequency>;
 
+const newsMail = z.object({ frequency: newsFrequency });
+
 /** A secret: whoever has it can read this person's alerts. It ends with the session that made it. */
 export const ntfySubscription = z.object({
   topic: z.string(),
@@ -109,6 +111,19 @@ export const notificationApi = {
     body: groupToggles.partial(),
     response: togglesOfGroup,
     errors: [403],
+  }),
+  newsMail: endpoint({
+    method: "GET",
+    path: "/me/news-mail",
+    summary: "Read how often your unread news is mailed",
+    response: newsMail,
+  }),
+  chooseNewsMail: endpoint({
+    method: "PUT",
+    path: "/me/news-mail",
+    summary: "Choose how often your unread news is mailed",
+    body: newsMail,
+    response: newsMail,
   }),
   ntfy: endpoint({
     method: "GET",

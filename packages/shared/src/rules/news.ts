@@ -1,4 +1,5 @@
 import { type NotificationData, notificationFacts, type NotificationKind } from "./notification-kinds";
+import type { NewsFrequency } from "../contracts/notifications";
 
 // News is every notification that is not about an alert. A kind that is in none of these lists has a line of
 // its own in the inbox, goes quietly over ntfy, and is mailed if it stays unread.
@@ -23,3 +24,12 @@ export function inboxLineOf(data: NotificationData): string | null {
   if (topic === "alert" || topic === "alarm" || topic === "chat") return subjectId;
   return oneLineKinds.includes(data.kind) ? `${data.kind} ${subjectId}` : null;
 }
+
+export const frequencyWords: Record<NewsFrequency, string> = {
+  soon: "You get an e-mail about news that you have not read in 5 minutes, at most once an hour.",
+  daily: "You get one e-mail a day, if there is news that you have not read.",
+  never: "You get no news by e-mail.",
+};
+
+export const STILL_MAILED =
+  "Emergency alerts are not affected. You always get an e-mail when you are approved or removed, or a group is archived.";

@@ -11,9 +11,10 @@ import { queueNotification } from "#features/notifications/queue";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
-import { inTransaction, type Transaction } from "#platform/transaction";
+import { inTransaction, type Transaction, invalidate } from "#platform/transaction";
+import { unreadPaths } from "#features/seen/marks";
 import { logAdminAction } from "./admin-log";
-import { aboutGroup, invalidateForCoordinators, invalidateForMembers } from "./audience";
+import { aboutGroup, invalidateForCoordinators, invalidateForMembers, memberIdsOf } from "./audience";
 import { randomJoinCode } from "./codes";
 import { startsEstablished } from "./established";
 import { enterGroup } from "./gate";
@@ -94,6 +95,7 @@ export function changeGroup(
     if (isNewNotice) await setPinnedNotice(tx, changed, userId, pinnedNotice || null);
     if (change.archived) await endRequests(tx, changed, "join_closed");
     if (change.archived !== undefined) {
+      invalidate(tx, await memberIdsOf(tx.db, [groupId]), ...unreadPaths);
       await queueNotification(tx, {
         kind: change.archived ? "group_archived" : "group_unarchived",
         params: aboutGroup(changed),

@@ -6,7 +6,7 @@ import type { Job } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction } from "#platform/transaction";
 import { channels } from "./channels/channels";
-import { type Notification } from "./notification";
+import type { Notification } from "./notification";
 import { listRecipients, upToDate } from "./recipients";
 import { notifications } from "./tables";
 import { store } from "./store";

@@ -3,6 +3,8 @@ import { phoneApi } from "@watch/shared/contracts/phone";
 import { type Route, route } from "#platform/http/route";
 import { listNotifications, markNotificationsRead } from "./channels/in-app/list";
 import { localPushGateway } from "./channels/in-app/local-gateway";
+import { chooseFrequency } from "./channels/news/channel";
+import { readFrequency } from "./channels/news/subscription";
 import { enableTopic, readTopic, revokeTopic } from "./channels/ntfy/topics";
 import { readPhone, removePhone, setPhone, verifyPhone } from "./channels/sms/phone-numbers";
 import { sendTestAlert } from "./test-alert";
@@ -15,6 +17,12 @@ export const notificationRoutes: Route[] = [
   ),
   route(notificationApi.unregisterToken, ({ runtime, sessionId, query }) =>
     localPushGateway(runtime).unregister({ ...query, sessionId }),
+  ),
+  route(notificationApi.newsMail, async ({ runtime, userId }) => ({
+    frequency: await readFrequency(runtime.db, userId),
+  })),
+  route(notificationApi.chooseNewsMail, ({ runtime, userId, body }) =>
+    chooseFrequency(runtime, userId, body.frequency),
   ),
   route(notificationApi.ntfy, ({ runtime, userId }) => readTopic(runtime, userId)),
   route(notificationApi.enableNtfy, ({ runtime, userId, sessionId }) =>

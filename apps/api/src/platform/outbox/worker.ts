@@ -139,8 +139,8 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
 }
 
 export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
-  // `local` comes first for `drain`, since its jobs queue those of the other lanes.
-  const names = new Set(["local", ...jobs.map(({ lane }) => lane)]);
+  // These two come first for `drain`, since their jobs queue those of the other lanes.
+  const names = new Set(["local", "news", ...jobs.map(({ lane }) => lane)]);
   const lanes = new Map([...names].map((lane) => [lane, startLane(runtime, jobs, lane)]));
   return {
     wake: (lane) => lanes.get(lane)?.wake(),

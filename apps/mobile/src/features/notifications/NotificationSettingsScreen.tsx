@@ -12,6 +12,7 @@ import { toastError } from "@/ui/toast";
 import { SwitchRow } from "@/ui/ToggleRows";
 import { NotificationBanner } from "@/widgets/NotificationBanner";
 import type { ScreenProps } from "@/navigation/routes";
+import { NewsByMail } from "./NewsByMail";
 
 type ToggleProps = { toggles: TogglesOfGroup; name: keyof GroupToggles; title: string };
 
@@ -44,6 +45,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<"Notifica
           title="Emergency alerts are always on"
         />
       </RowCard>
+      <NewsByMail />
       <Loaded query={groups}>
         {({ items }) => {
           const open = items.filter(({ archived }) => !archived);

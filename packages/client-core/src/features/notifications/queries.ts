@@ -4,7 +4,7 @@ import { notificationApi } from "@watch/shared/contracts/notifications";
 import { pathOf } from "@watch/shared/contracts/paths";
 import { unreadApi } from "@watch/shared/contracts/unread";
 import { useAccount } from "#platform/session/hooks";
-import { apiQuery, invalidate, writeCached } from "#platform/query/queries";
+import { apiQuery, invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { type Pages, usePages } from "#platform/query/pages";
 import { allMyGroups } from "#features/groups/queries";
@@ -42,6 +42,16 @@ export function useSetToggles(): ApiMutation<typeof notificationApi.setToggles> 
       const others = page?.items.filter(({ groupId }) => groupId !== toggles.groupId) ?? [];
       return page && { ...page, items: [...others, toggles] };
     }),
+  );
+}
+
+export function useNewsMail(): UseQueryResult<ResponseOf<typeof notificationApi.newsMail>> {
+  return useApiQuery(notificationApi.newsMail, {});
+}
+
+export function useChooseNewsMail(): ApiMutation<typeof notificationApi.chooseNewsMail> {
+  return useApiMutation(notificationApi.chooseNewsMail, (account, response) =>
+    writeCached(account, notificationApi.newsMail, {}, () => response),
   );
 }
 

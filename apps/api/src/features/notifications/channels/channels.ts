@@ -2,6 +2,7 @@ import type { Runtime } from "#platform/runtime";
 import type { Channel } from "./channel";
 import { localPushGateway } from "./in-app/local-gateway";
 import { mailChannel } from "./mail";
+import { newsChannel } from "./news/channel";
 import { ntfyChannel } from "./ntfy/channel";
 import { pushChannel } from "./push-gateway";
 import { smsChannel } from "./sms/channel";
@@ -11,6 +12,7 @@ export const channels: Channel[] = [
   ntfyChannel,
   mailChannel,
   smsChannel,
+  newsChannel,
 ];
 
 export function failingChannels(runtime: Runtime): string[] {

@@ -1,4 +1,4 @@
-import { notificationFacts } from "@watch/shared/rules/notification-kinds";
+import { inboxOnlyKinds } from "@watch/shared/rules/news";
 import { millisecondsInHour } from "date-fns/constants";
 import { enqueue, type Job } from "#platform/outbox/jobs";
 import { type Channel, priorityOf } from "../channel";
@@ -17,7 +17,7 @@ export const ntfyChannel: Channel = {
   name: "ntfy",
   jobs: [wakeStreams],
   async queue(tx, notification) {
-    if (notificationFacts(notification).topic !== "alert") return;
+    if (inboxOnlyKinds.includes(notification.kind)) return;
     await enqueue(tx, wakeStreams, [{}], { priority: priorityOf(notification) });
   },
   announce: (runtime, notification, userIds) => ntfyStreamsOf(runtime).announce(notification, userIds),

@@ -1,8 +1,9 @@
 import { ids, type UserId } from "@watch/shared/contracts/ids";
+import { inboxOnlyKinds } from "@watch/shared/rules/news";
 import { type NotificationData, notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { getUnixTime, subHours } from "date-fns";
-import { and, eq, gt, gte, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, notInArray, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Runtime } from "#platform/runtime";
 import { linkFor } from "#features/notifications/alert-link";
@@ -11,6 +12,7 @@ import type { Notification } from "#features/notifications/notification";
 import { shouldBeTold, upToDate } from "#features/notifications/recipients";
 import { dataOf, isRecipient, notificationColumns } from "#features/notifications/stored";
 import { notifications, ntfyTopics } from "#features/notifications/tables";
+import { isUnread } from "#features/notifications/unread";
 
 /** One line of ntfy's JSON stream, without its topic. */
 export interface NtfyMessage {
@@ -55,7 +57,7 @@ function wordFor(
   readers: Reader[],
 ): Addressed[] {
   const { title, body } = notificationWords(notification);
-  const { rings } = notificationFacts(notification);
+  const { rings, topic } = notificationFacts(notification);
   return readers.map(({ fingerprint, userId, isHiding }) => ({
     fingerprint,
     message: {
@@ -64,7 +66,7 @@ function wordFor(
       event: "message",
       title,
       message: body,
-      priority: isHiding ? priorities.silent : priorities[rings ? "ringing" : "usual"],
+      priority: isHiding || topic !== "alert" ? priorities.silent : priorities[rings ? "ringing" : "usual"],
       click: linkFor(runtime, notification, userId),
     },
   }));
@@ -102,9 +104,10 @@ export async function messagesFor(
     .where(
       and(
         inArray(ntfyTopics.fingerprint, fingerprints),
-        eq(notifications.topic, "alert"),
+        notInArray(notifications.kind, inboxOnlyKinds),
         gt(notifications.createdAt, subHours(clock.now(), REPLAY_HOURS)),
-        shouldBeTold(runtime, ntfyTopics.userId, notifications),
+        sql`case ${notifications.topic} when 'alert' then ${shouldBeTold(runtime, ntfyTopics.userId, notifications)}
+          else ${isUnread(runtime, ntfyTopics.userId)} end`,
         only,
       ),
     )

@@ -1,7 +1,8 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import { sizes } from "@watch/shared/limits";
 import { subMinutes } from "date-fns";
-import { and, eq, gt } from "drizzle-orm";
+import { and, gt, inArray } from "drizzle-orm";
+import { type NotificationTopic, notificationTopic } from "@watch/shared/contracts/notifications";
 import { amongIds } from "#platform/db/columns";
 import { perRuntime, type Runtime } from "#platform/runtime";
 import type { Notification } from "#features/notifications/notification";
@@ -43,23 +44,42 @@ function deliver(streams: Set<NtfyStream>, messages: Addressed[]): void {
   }
 }
 
-/** Sends the recent alert notifications that are not among `sentIds`, and returns the ids of all recent ones. */
+/** Sends the recent notifications of these topics that are not among `sentIds`, and returns the ids of all recent ones. */
 async function sendNew(
   runtime: Runtime,
   streams: Set<NtfyStream>,
+  topics: NotificationTopic[],
   sentIds: Set<string>,
 ): Promise<Set<string>> {
-  const recent = await runtime.urgentDb
+  const db = topics.includes("alert") ? runtime.urgentDb : runtime.db;
+  const recent = await db
     .select({ id: notifications.id })
     .from(notifications)
     .where(
-      and(eq(notifications.topic, "alert"), gt(notifications.createdAt, subMinutes(runtime.clock.now(), 5))),
+      and(
+        inArray(notifications.topic, topics),
+        gt(notifications.createdAt, subMinutes(runtime.clock.now(), 5)),
+      ),
     );
   const newIds = recent.map(({ id }) => id).filter((id) => !sentIds.has(id));
   if (newIds.length > 0) {
     deliver(streams, await messagesFor(runtime, fingerprintsOf(streams), amongIds(notifications.id, newIds)));
   }
   return new Set(recent.map(({ id }) => id));
+}
+
+/** News is read apart, so that no alert waits for it. What a failed read misses goes with the next. */
+function newsSender(runtime: Runtime, streams: Set<NtfyStream>): () => void {
+  const topics = notificationTopic.exclude(["alert"]).options;
+  let sentIds = new Set<string>();
+  let reading = Promise.resolve();
+  return () => {
+    reading = reading
+      .then(async () => {
+        if (streams.size > 0) sentIds = await sendNew(runtime, streams, topics, sentIds);
+      })
+      .catch((error: unknown) => runtime.log.warn({ err: error }, "ntfy news failed"));
+  };
 }
 
 /** Also ends the streams whose topics have all been revoked. */
@@ -85,7 +105,7 @@ export const ntfyStreamsOf = perRuntime((runtime): NtfyStreams => {
   function catchUp(): void {
     reading = reading.then(async () => {
       try {
-        if (streams.size > 0) sentIds = await sendNew(runtime, streams, sentIds);
+        if (streams.size > 0) sentIds = await sendNew(runtime, streams, ["alert"], sentIds);
         behind = false;
       } catch (error) {
         behind = true;
@@ -102,6 +122,7 @@ export const ntfyStreamsOf = perRuntime((runtime): NtfyStreams => {
   }
 
   runtime.broadcaster.onWake(catchUp);
+  runtime.broadcaster.onWake(newsSender(runtime, streams));
   return {
     isBehind: () => behind && streams.size > 0,
     endAll: () => streams.forEach((stream) => stream.end()),
