@@ -59,7 +59,7 @@ test("mail that has not gone when the alert ends, or when its reader is removed,
   await ok(anna.post(`/alerts/${id}/resolve`));
   mailbox.gate = () => undefined;
   await server.skip(60_000);
-  expect([bo, cai].map(subjectsTo)).toEqual([[], []]);
+  expect([bo, cai].map(subjectsTo)).toEqual([[], [expect.stringContaining("has removed you")]]);
 });
 
 test("a mail that was on its way when the alert ended is still followed by the all-clear", async () => {

@@ -1,13 +1,14 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useMe } from "@watch/client-core/features/accounts/queries";
+import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { InboxBell } from "@/features/notifications/InboxBell";
 import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
 import { Touchable } from "@/ui/Touchable";
 import { DemoMark } from "@/widgets/DemoMark";
-import { AppHeader, EmergencyButton } from "./AppHeader";
+import { APP_NAME, AppHeader, EmergencyButton } from "./AppHeader";
 
 function Corner(): ReactNode {
   const navigation = useNavigation();
@@ -33,8 +34,14 @@ const corner = <Corner />;
 /** The Emergency button depends on no request. */
 export function TabsHeader({ title }: { title?: string }): ReactNode {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const nameFits = width / fontScale >= (useServerFacts()?.demo ? 450 : 380);
   return (
-    <AppHeader corner={corner} covered={!useIsFocused()} title={title}>
+    <AppHeader
+      corner={corner}
+      covered={!useIsFocused()}
+      title={title === APP_NAME && !nameFits ? "Home" : title}
+    >
       <EmergencyButton onPress={() => navigation.navigate("Emergency")} />
     </AppHeader>
   );

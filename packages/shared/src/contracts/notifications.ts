@@ -141,7 +141,7 @@ export const notificationApi = {
   testAlert: endpoint({
     method: "POST",
     path: "/me/test-alert",
-    summary: "Send yourself a test by notice, ntfy and e-mail",
+    summary: "Send yourself a test in the app, by ntfy and by e-mail",
     /** The delay gives time to lock the phone first. */
     body: z.object({ inSeconds: z.number().min(0).max(sizes.testAlertDelaySeconds).default(0) }),
     response: z.object({ mail: z.enum(["queued", "no_mail_server"]) }),
