@@ -33,7 +33,7 @@ async function askForSettings(
   });
   for (;;) {
     const text = withAnswers(present, answers, options.port);
-    const settings = settingsIn(folder, parseEnv(text) as NodeJS.Dict<string>);
+    const settings = settingsIn(folder, parseEnv(text));
     try {
       if (options.testMail) await sendTestMail(settings, answers.operatorEmail);
       return { text, settings };

@@ -16,7 +16,7 @@ function mailboxIn(smtpUrl: string = ""): Partial<Answers> {
 
 /** The answers that would give this `.env`. */
 export function answersIn(settingsText: string): Partial<Answers> {
-  const present = parseEnv(settingsText) as NodeJS.Dict<string>;
+  const present = parseEnv(settingsText);
   return {
     hostName: present.PUBLIC_URL?.replace(/^https?:\/\//, ""),
     operatorEmail: present.OPERATOR_EMAIL,
@@ -40,7 +40,7 @@ function smtpUrlFor({ mailServer, mailPort, mailUser, mailPassword }: Answers, p
 
 /** Changes only the lines whose values differ, so other settings and comments stay. */
 export function withAnswers(settingsText: string, answers: Answers, port: string | undefined): string {
-  const present = parseEnv(settingsText) as NodeJS.Dict<string>;
+  const present = parseEnv(settingsText);
   const isSameSender = answersIn(settingsText).mailAddress === answers.mailAddress;
   const wanted = {
     PUBLIC_URL: `https://${answers.hostName}`,
