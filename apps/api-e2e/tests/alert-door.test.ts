@@ -57,9 +57,15 @@ test("later fixes decide only when they are clear, and never against the sender'
 test("a corrected address reaches an active alert, and an ended one only if it is reopened", async () => {
   const { anna, bo, group } = await streetWithHome();
   const alert = await fire(anna, [group]);
+  await ok(bo.post(`/alerts/${alert.id}/responses`, { status: "coming" }));
   const phone = await listen(bo);
   await ok(anna.patch("/me", { home: { ...home, flat: "1402" } }));
-  expect((await phone.waitFor("alert:update")).homeAddress).toBe("Mill Road 4, flat 1402");
+  await phone.waitFor("alert:update", ({ homeAddress }) => homeAddress === "Mill Road 4, flat 1402");
+  await server.catchUp();
+  const { rows } = await server.runtime.db.execute(
+    "select params from notifications where kind = 'alert_changed'",
+  );
+  expect(rows).toMatchObject([{ params: { alertId: alert.id, what: "place" } }]);
 
   await ok(anna.post(`/alerts/${alert.id}/resolve`));
   await ok(anna.patch("/me", { home: { street: "New Street 1" } }));

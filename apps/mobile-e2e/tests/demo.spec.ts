@@ -1,4 +1,5 @@
 import { demo as sample } from "@watch/shared/rules/demo";
+import { ok } from "@watch/test-utils/http";
 import { groupOf } from "@watch/test-utils/people";
 import { reportBy } from "@watch/test-utils/reports";
 import { type Demo, spawnDemo } from "../support/demo";
@@ -79,4 +80,24 @@ test("the server's streets are drawn and kept, and a pin is placed on them with 
   await picker.getByRole("group").click({ position: { x: 20, y: 20 } });
   await expect(words(page, /The pin is at 59\.30[1-3]\d+, 17\.99[5-8]\d+/)).toBeVisible();
   await screenshot(page, "map-picking");
+});
+
+test("a home is marked with a pin, and an alert has a map only where there are streets", async ({
+  openApp,
+}) => {
+  const [anna, bo] = [await demo.signUp("Anna"), await demo.signUp("Bo")];
+  const groupIds = [(await groupOf([anna, bo])).id];
+  const page = await openApp(bo, { path: "/settings/home-address" });
+  await field(page, "Street address").fill("Birch Lane 4");
+  await button(page, "Put a pin on the map").click();
+  await expectStreets(mapOf(page, "Map for marking your home"));
+  await button(page, "Put the pin at the centre").click();
+  await expect(words(page, "Your home is marked")).toBeVisible();
+  await button(page, "Save").click();
+  await expect.poll(async () => (await ok(bo.get("/me"))).home?.lat ?? 0).toBeCloseTo(59.3);
+
+  const { id } = await ok(anna.post("/alerts", { kind: "fire", groupIds, lat: 59.3, lng: 18, accuracyM: 9 }));
+  await expectStreets(mapOf(page, "Map of where Anna's phone was"));
+  await ok(anna.patch(`/alerts/${id}`, { lat: 57.7, lng: 11.97, accuracyM: 9 }));
+  await expect(page.locator("iframe")).toHaveCount(0);
 });
