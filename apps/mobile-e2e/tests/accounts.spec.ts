@@ -106,7 +106,7 @@ test("the profile with its photo, the home address and theme are saved, and leav
 
   await button(page, /^Home address/).click();
   await field(page, "Street address").fill("Björkvägen 4");
-  await field(page, "Flat (optional)").fill("0701");
+  await field(page, "Flat").fill("0701");
   await button(page, "Save").click();
   await expect(button(page, /Björkvägen 4/)).toBeVisible();
   expect((await ok(anna.get("/me"))).home).toMatchObject({ street: "Björkvägen 4", flat: "0701" });

@@ -10,7 +10,7 @@ import {
   pressAtOnce,
 } from "../support/emergency";
 import { inspect } from "../support/inspect";
-import { button, checkbox, field, heading, signInByMail, words } from "../support/steps";
+import { button, checkbox, field, signInByMail, words } from "../support/steps";
 import { street } from "../support/street";
 import { expect, test } from "../support/test";
 

@@ -164,6 +164,8 @@ test("a community with approval", async ({ server, openApp }) => {
   await button(annas, /^1 waiting/).click();
   await expect(words(annas, "By the mill")).toBeVisible();
   await button(annas, "Approve Bo Ek").click();
+  await expect(field(bos, "Street address")).toHaveValue("By the mill");
+  await skipFirstSteps(bos);
   await button(bos, /^Mill Village/).click();
   await expect(tab(bos, "Members")).toBeVisible();
 
