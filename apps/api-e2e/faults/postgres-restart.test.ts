@@ -5,7 +5,7 @@ import { ok, visitor } from "@watch/test-utils/http";
 import { administer } from "@watch/test-utils/scratch";
 import { listen } from "@watch/test-utils/sockets";
 import { operatorsMachine } from "../operations/setting";
-import { street } from "../tests/alert-scene";
+import { linksTo, street } from "../tests/alert-scene";
 
 const { install, postgres } = await operatorsMachine();
 const watch = await install({ postgresUrl: postgres?.url });
