@@ -244,3 +244,12 @@ test.each([
   await phone.settle();
   expect(await alertsOf(bo)).toMatchObject([{ lat }]);
 });
+
+test("Try again after 5 minutes does not send the position from the first try", async () => {
+  const { phone, bo } = await pressedSend("requests lost", ({ sender }) => sender.locate(here));
+  await phone.wait(6 * minute);
+  phone.network = "up";
+  phone.sender.sendAgain();
+  await phone.settle();
+  expect(await alertsOf(bo)).toMatchObject([{ lat: null, lng: null }]);
+});
