@@ -10,7 +10,7 @@ import {
 } from "./header-words";
 import type { Layout } from "./layout";
 import { columnValues, filled, holdsEmail, share } from "./sheet";
-import { LOOKS_LIKE_NAME } from "./words";
+import { LOOKS_LIKE_NAME, plainWords } from "./words";
 
 /** `role` is undefined until something has decided it. */
 type Column = { index: number; header: string; values: string[]; role: ColumnRole | undefined };
@@ -55,7 +55,10 @@ function unclaimed(columns: Column[], test: (value: string) => boolean): Column[
 function findEmails(columns: Column[], rows: string[][]): void {
   const named = columns.filter(({ role }) => role === "email");
   const ordinary = named.filter(({ header }) => isOrdinaryHeader(header));
-  const chosen = ordinary.length > 0 ? ordinary : named.slice(0, 1);
+  const chosen =
+    ordinary.length > 0
+      ? ordinary
+      : named.filter(({ header }) => plainWords(header) === plainWords(named[0]?.header ?? ""));
   ignore(named.filter((column) => !chosen.includes(column)));
   const others = columns.filter((column) => !named.includes(column) && column.role !== "ignore");
   const likely = others.filter((column) => emailShare(column) >= (column.role ? 0.5 : 0.3));
@@ -120,11 +123,10 @@ function guessNames(columns: Column[]): void {
 
 function findPlace(columns: Column[]): void {
   const place = (): Column[] => columns.filter(({ role, values }) => role === "address" && values.length > 0);
-  const postal = place().filter(({ header }) => namesPostalAddress(header));
-  ignore(postal);
+  ignore(place().filter(({ header }) => namesPostalAddress(header)));
   if (place().length === 0) {
     const candidates = unclaimed(columns, (value) => hasDigit(value) && !NOT_A_PLACE.test(value));
-    const column = candidates.find((candidate) => !countsRows(candidate)) ?? postal[0] ?? candidates[0];
+    const column = candidates.find((candidate) => !countsRows(candidate)) ?? candidates[0];
     if (column) column.role = "address";
     return;
   }
@@ -139,7 +141,7 @@ function findPlace(columns: Column[]): void {
     numbers.find((column) => !countsRows(column) && (isNeeded || isPlace(column.index - 1)));
   if (number) number.role = "address";
   for (const column of columns) {
-    if (!column.role && isPlace(column.index - 1) && namesNumberAddition(column.header))
+    if (!column.role && namesNumberAddition(column.header, isPlace(column.index - 1)))
       column.role = "address";
   }
 }

@@ -61,6 +61,7 @@ const POSTAL = words(String.raw`
 
 const NUMBER = "no nr nro num number nummer numero n";
 const isNumber = onlyWords(NUMBER);
+const NUMBER_ADDITION = words(String.raw`\S*toevoeging toev littera husbogstav`);
 const ADDITION = words(
   String.raw`\S*toevoeging toev \S*zusatz addition suffix letter bokstav littera bogstav kirjain bis`,
 );
@@ -107,8 +108,8 @@ export function namesPostalAddress(header: string): boolean {
 const isOrdinary = onlyWords(String.raw`
   ${EMAIL} ${FIRST_NAME} ${LAST_NAME} ${MIDDLE_NAME} ${NAME} ${RESIDENT} ${NUMBER} add?ress?e?s? osoite electronico direccion
   full first last second third nd rd st primary secondary main alternative alternate additional other home personal private work
-  contact person value unit flat co joint s of the and or och eller und oder og en et y i de du des van
-  hem privat arbete andra prive zakelijk completo kontakt`);
+  value unit flat co joint s of the and or och eller und oder og en et y i de du des van
+  hem privat arbete andra prive zakelijk completo`);
 
 /** False for "Pet's name" or "Plumber's e-mail": a word in the header may make the column someone else's. */
 export function isOrdinaryHeader(header: string): boolean {
@@ -122,9 +123,9 @@ export function namesNumber(header: string): boolean {
   return /^(#|№|n[º°])$/i.test(header) || (/\p{L}/u.test(header) && isNumber(header));
 }
 
-/** The A of "12 A". */
-export function namesNumberAddition(header: string): boolean {
-  return ADDITION.test(plainWords(header));
+/** The A of "12 A". Elsewhere than after a place, "Suffix" may be a name's. */
+export function namesNumberAddition(header: string, followsPlace: boolean): boolean {
+  return (followsPlace ? ADDITION : NUMBER_ADDITION).test(plainWords(header));
 }
 
 /** True of what stands in a name's place without being one: "Tenant", "yes", "n/a", "-". */

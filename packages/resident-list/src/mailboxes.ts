@@ -71,6 +71,7 @@ function isInnocentBefore(lead: string, address: string, isNamed: boolean): bool
   if (/^[\s,;]+\p{L}+\s+$/u.test(lead) && isConnector(lead)) return true;
   const name = trimPunctuation(lead);
   if (!/\s$/.test(lead) || /\p{Ll}[._]\p{L}|[._-]$|\d/u.test(name)) return false;
+  if (isNamed && !/^\p{Lu}/u.test(name)) return false;
   const nameWords = plainWords(name).split(" ");
   const local = address.slice(0, address.indexOf("@"));
   if (

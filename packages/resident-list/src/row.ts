@@ -30,6 +30,11 @@ export function readRow(cells: string[], columns: Columns): Entry[] {
   const withMailbox = new Set<string>();
   emailCells.forEach((cell, index) => {
     const mailboxes = readMailboxes(splitAddress(cells, cell, columns) ?? cell, named.length > 0);
+    // Where the first owner's name is blank, their address is still not the second owner's.
+    if (index === 0 && names.length > 1 && names.length === emailCells.length && !names[0]) {
+      entries.push(...mailboxes.map((mailbox) => entry(mailbox.name, mailbox)));
+      return;
+    }
     for (const mailbox of mailboxes) {
       // "Owner 1, E-mail 1, Owner 2, E-mail 2": each address goes with its own name.
       const paired = names.length === emailCells.length && mailboxes.length === 1 && names[index];

@@ -14,6 +14,7 @@ test.each([
   "anna maria.berg@example.org",
   "Anna Maria Berg@example.org",
   "anna;berg@example.org",
+  "anna berg.anna@example.org",
   "anna/berg@example.org",
   "anna:berg@example.org",
   "anna. berg@example.org",
@@ -72,6 +73,7 @@ test("someone listed with and without an address gets one invitation", async () 
 test.each([
   "Emergency contact e-mail",
   "Landlord email",
+  "Contact person e-mail",
   "Next of kin email",
   "E-post anhörig",
   "Plumber's e-mail",
@@ -154,4 +156,15 @@ test.each([
   const list = await read(`Name,E-mail,Flat\n${heading}\n${TOR}\nAnna Block`);
   expect(list.headings.at(-1).text).toBe(heading);
   expect(skippedOf(list)).toEqual([["no_email", "Anna Block", null]]);
+});
+
+test("a second owner is not given the address of a first whose name is blank", async () => {
+  const list = await read("Flat,Owner 1,E-mail 1,Owner 2,E-mail 2\n0502,,eva@example.org,Nils Holm,");
+  expect(skippedOf(list)).toEqual([["no_email", "Nils Holm", "0502"]]);
+});
+
+test("a house number's letter is kept wherever its column stands", async () => {
+  expect(
+    await peopleIn("Straat;Huisnummer;Naam;E-mail;Toevoeging\nBerkenlaan;12;Bo Ek;a@example.org;A"),
+  ).toEqual([["Bo Ek", "a@example.org", "Berkenlaan 12 A"]]);
 });
