@@ -123,10 +123,11 @@ function guessNames(columns: Column[]): void {
 
 function findPlace(columns: Column[]): void {
   const place = (): Column[] => columns.filter(({ role, values }) => role === "address" && values.length > 0);
-  ignore(place().filter(({ header }) => namesPostalAddress(header)));
+  const postal = place().filter(({ header }) => namesPostalAddress(header));
+  ignore(postal);
   if (place().length === 0) {
     const candidates = unclaimed(columns, (value) => hasDigit(value) && !NOT_A_PLACE.test(value));
-    const column = candidates.find((candidate) => !countsRows(candidate)) ?? candidates[0];
+    const column = candidates.find((candidate) => !countsRows(candidate)) ?? postal[0] ?? candidates[0];
     if (column) column.role = "address";
     return;
   }

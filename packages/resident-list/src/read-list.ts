@@ -82,7 +82,7 @@ function filledRows(raw: Row[]): Row[] {
   const rows = raw.filter(({ cells }) => cells.some(saysSomething));
   if (rows.length > sizes.residentListRows) throw tooLarge();
   return rows.map((row) => {
-    const width = row.cells.findLastIndex((cell = "") => saysSomething(cell)) + 1;
+    const width = row.cells.findLastIndex((cell: string | undefined) => saysSomething(cell ?? "")) + 1;
     if (width > sizes.residentListColumns) throw tooLarge();
     return { ...row, cells: Array.from({ length: width }, (_, column) => tidyCell(row.cells[column] ?? "")) };
   });

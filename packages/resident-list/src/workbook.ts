@@ -75,7 +75,7 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
 
 function hiddenInExcel(workbook: XLSX.WorkBook, sheet: XLSX.WorkSheet, index: number): Hidden {
   const indexes = (lines: { hidden?: boolean }[] = []): Set<number> =>
-    new Set(lines.flatMap((line, at) => (line?.hidden ? [at] : [])));
+    new Set(lines.flatMap((line, at) => (line.hidden ? [at] : [])));
   return {
     sheet: Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden),
     rows: indexes(sheet["!rows"]),
@@ -108,8 +108,9 @@ function rowsOf(sheet: XLSX.WorkSheet, hidden: Hidden): Row[] {
   // A merged cell belongs to each row that it spans. Across columns it is still one value.
   for (const { s: start, e: end } of sheet["!merges"] ?? []) {
     const text = grid.get(start.r)?.[start.c];
+    if (!text) continue;
     const last = Math.min(end.r, start.r + sizes.residentListRows);
-    for (let row = start.r + 1; text && row <= last; row++) {
+    for (let row = start.r + 1; row <= last; row++) {
       const cells = grid.get(row);
       if (cells) cells[start.c] = text;
     }

@@ -31,7 +31,7 @@ test.each([
   "berg anna.berg@example.org,se",
   "lisa@example.org (daughter)",
 ])("%j is listed for correction", async (written) => {
-  const list = await read(`Name,E-mail,Flat\nAnna Berg,"${written}",1101\n${TOR}`);
+  const list = await read(`Name,E-mail,Flat\nAnna Berg,"${written}",1101\n${TOR.join()}`);
   expect(peopleOf(list)).toEqual([TOR]);
   expect(skippedOf(list)).toEqual([["malformed_email", "Anna Berg", "1101"]]);
 });
@@ -41,8 +41,8 @@ test.each([
   "anna.maria berg@example.org",
   "tor@example.org, anna,berg@example.org",
   "tor@example.org\nanna berg@example.org",
-  `Name,E-mail,Flat\nAnna Berg,anna,berg@example.org,1101\n${TOR}`,
-  `Anna Berg,anna,berg@example.org,1101\n${TOR}`,
+  `Name,E-mail,Flat\nAnna Berg,anna,berg@example.org,1101\n${TOR.join()}`,
+  `Anna Berg,anna,berg@example.org,1101\n${TOR.join()}`,
   "Name,E-mail\nAnna Berg,anna,berg@example.org",
   "Anna Berg <anna,berg@example.org>",
 ])("%j invites no stranger", async (text) => {
@@ -96,7 +96,7 @@ test.each([
   "Billing address",
   "Previous address",
 ])("the column %s is no part of the place", async (header) =>
-  expect(await peopleIn(`Name,E-mail,Flat,${header}\n${TOR},4711`)).toEqual([TOR]),
+  expect(await peopleIn(`Name,E-mail,Flat,${header}\n${TOR.join()},4711`)).toEqual([TOR]),
 );
 
 test.each([
@@ -153,7 +153,7 @@ test.each([
   "Stand: 03.03.2026",
   "Ground floor",
 ])("%s is a heading, and Anna Block a person", async (heading) => {
-  const list = await read(`Name,E-mail,Flat\n${heading}\n${TOR}\nAnna Block`);
+  const list = await read(`Name,E-mail,Flat\n${heading}\n${TOR.join()}\nAnna Block`);
   expect(list.headings.at(-1).text).toBe(heading);
   expect(skippedOf(list)).toEqual([["no_email", "Anna Block", null]]);
 });

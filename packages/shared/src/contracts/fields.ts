@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { plainDigits } from "../rules/digits";
-import { canonicalEmail } from "../rules/email";
+import { canonicalEmail } from "./email";
 import { ids } from "./ids";
 
 export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });

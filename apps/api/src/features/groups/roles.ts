@@ -3,7 +3,7 @@ import type { GroupRole } from "@watch/shared/contracts/groups";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
-import { canonicalEmail } from "@watch/shared/rules/email";
+import { canonicalEmail } from "@watch/shared/contracts/email";
 import type { GroupAction } from "@watch/shared/rules/group-access";
 import { shownName } from "@watch/shared/rules/names";
 import { eq } from "drizzle-orm";

@@ -8,7 +8,7 @@ import {
   invitationStatus,
 } from "@watch/shared/contracts/invitations";
 import type { Page } from "@watch/shared/contracts/page";
-import { canonicalEmail } from "@watch/shared/rules/email";
+import { canonicalEmail } from "@watch/shared/contracts/email";
 import { searchKey } from "@watch/shared/rules/search";
 import { and, count, eq, gt, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 import { mapPage, seqAfter, toPage } from "#platform/db/paging";

@@ -53,7 +53,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const tick = useCallback(
     (userId: UserId, checked: boolean) =>
       setSelected((ids) => ids && (checked ? [...ids, userId] : ids.filter((id) => id !== userId))),
-    [],
+    [setSelected],
   );
   const query = { search: search.words, order, only, sectionId };
   const roster = useRoster(group.id, query);

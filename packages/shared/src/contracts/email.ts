@@ -9,7 +9,7 @@ import { sizes } from "../limits";
  */
 export function canonicalEmail(written: string): string {
   const text = written
-    .replace(/[\u00ad\u034f\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f\ufeff]/g, "")
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
     .replace(/[‘’ʼ´]/g, "'")
     .replace(/[\u2010\u2011]/g, "-")
     .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize("NFKC"))

@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import { emailAddress } from "../contracts/fields";
+import { emailAddress } from "./fields";
 
 test.each([
   ["Ulla@BJÖRK.example.org", "ulla@xn--bjrk-6qa.example.org"],
