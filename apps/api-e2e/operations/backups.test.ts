@@ -50,7 +50,7 @@ function withManifest(changes) {
 function rowsIn(file) {
   const folder = join(unpacked(file), "tables");
   return readdirSync(folder)
-    .filter((name) => !/^(outbox|invitations)\./.test(name))
+    .filter((name) => !/^(outbox|alert_messages|invitations)\./.test(name))
     .flatMap((name) =>
       JSON.parse(gunzipSync(readFileSync(join(folder, name))).toString()).map(
         (row) => name + JSON.stringify(row),

@@ -2,6 +2,8 @@ import { afterAll, beforeEach, expect, test } from "bun:test";
 import { startMonitor } from "@watch/api/ops/monitor/monitor";
 import { mailOperator } from "@watch/api/platform/operator-mail";
 import { inTransaction } from "@watch/api/platform/transaction";
+import { eventually } from "@watch/test-utils/eventually";
+import { ok, visitor } from "@watch/test-utils/http";
 import { startTestServer } from "@watch/test-utils/in-process-server";
 import { hoursToMilliseconds } from "date-fns";
 
@@ -36,13 +38,14 @@ test("a backup that fails every hour is mailed about once a day", async () => {
 test("a mail server's failure is told once it is back", async () => {
   const monitor = monitorOf(runtime);
   mailbox.gate = () => 421;
-  await expect(runtime.mailer.send({ to: "bo@example.org", subject: "Hi", text: "Hi" })).rejects.toThrow(
-    "421",
-  );
+  await ok(visitor(server).post("/auth/request", { email: "bo@example.org" }));
+  await eventually(() => runtime.outbox.isFailing("mail"));
   for (let round = 0; round < 3; round++) await monitor.runRound();
   expect(subjects()).toEqual([]);
 
   mailbox.gate = () => undefined;
+  await server.skip(60_000);
+  await eventually(() => !runtime.outbox.isFailing("mail"));
   for (let round = 0; round < 3; round++) await monitor.runRound();
   expect(subjects()).toEqual([expect.stringContaining("the mail channel needs attention")]);
 });
