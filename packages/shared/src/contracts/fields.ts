@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { sizes } from "../limits";
-import { plainDigits } from "../rules/digits";
+import { plainDigits } from "./digits";
 import { canonicalEmail } from "./email";
 import { ids } from "./ids";
 
