@@ -11,6 +11,7 @@ import { refreshEndedAlerts } from "./features/alerts/notify";
 import { alertRoutes } from "./features/alerts/routes";
 import { loadAlarmNotices } from "./features/alarms/alarm-notices";
 import { alarmRoutes } from "./features/alarms/routes";
+import { purgeAccount } from "./features/accounts/erasure";
 import type { AccountHooks } from "./features/accounts/hooks";
 import { sessionRoutes } from "./features/accounts/session-routes";
 import { confirmSession, deleteExpiredSessions, identify, probe } from "./features/accounts/sessions";
@@ -27,10 +28,11 @@ import { calendarRoutes } from "./features/calendar/routes";
 import type { FeedHooks } from "./features/feed/hooks";
 import { feedRoutes } from "./features/feed/routes";
 import { isInTheirFeed, unreadFeedItems } from "./features/feed/unread";
-import { leaveEveryGroup } from "./features/groups/leaving";
+import { leaveEveryGroup, purgeGroup } from "./features/groups/leaving";
 import { renameMember } from "./features/groups/member-names";
 import { groupQueries } from "./features/groups/notification-queries";
 import { notificationToggleRoutes } from "./features/groups/notification-toggles";
+import { chargeStorage } from "./features/groups/storage-caps";
 import { groupRoutes } from "./features/groups/routes";
 import { findInvitationsFor, resolvePersonalCode } from "./features/invitations/accepting";
 import { eraseInvitationNotes, settleInvitationsOf } from "./features/invitations/departures";
@@ -68,14 +70,9 @@ export const authentication: Authentication = { identify, identifyByLink, confir
 
 export const hooks: Hooks = {
   health: { failingChannels },
+  storage: { charge: chargeStorage },
   accounts: {
-    erasers: [
-      invalidateForAcquaintances,
-      leaveEveryGroup,
-      eraseAlertsOf,
-      erasePersonalPhotos,
-      eraseInvitationNotes,
-    ],
+    erasers: [leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos, eraseInvitationNotes],
     replacePhoto: swapProfilePhoto,
     homeChanged: readdressAlerts,
     renamed: renameMember,
@@ -93,7 +90,7 @@ export const hooks: Hooks = {
   },
   groups: {
     afterCreate: createGroupChat,
-    beforeDelete: deleteReportsOnlyIn,
+    deleteSomePosts: deleteReportsOnlyIn,
     afterLeaving: dropLostResponses,
     afterRemoval: settleInvitationsOf,
     findInvitationsFor,
@@ -143,6 +140,8 @@ export const jobs: Job[] = [
   refreshEndedAlerts,
   textPhoneCode,
   passOnUnanswered,
+  purgeAccount,
+  purgeGroup,
   ...notificationJobs,
 ];
 

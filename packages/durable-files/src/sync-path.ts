@@ -1,4 +1,5 @@
 import { closeSync, fsyncSync, openSync, readdirSync, renameSync, statSync } from "node:fs";
+import { open } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
 /** Makes a file, or a folder's list of names, survive a power cut. */
@@ -12,6 +13,13 @@ export function syncPath(path: string): void {
   } finally {
     closeSync(descriptor);
   }
+}
+
+/** The same for a folder, without holding up a running server. */
+export async function syncFolder(path: string): Promise<void> {
+  if (process.platform === "win32") return;
+  await using folder = await open(path);
+  await folder.sync();
 }
 
 /** Gives a finished draft its real name, so that the name never stands for half a file. */

@@ -76,6 +76,9 @@ export const sizes = {
   photoLongEdge: 1600,
   photoBytes: 20 * MEGABYTE,
   photoPixels: 64_000_000,
+  photoDecodingBytes: 400 * MEGABYTE,
+  uploadsWaiting: 100,
+  diskKeptForAlertsBytes: 200 * MEGABYTE,
 } as const;
 
 export interface Rate {
@@ -124,6 +127,11 @@ export const rates = {
   commentsPerPerson: { most: 1000, perMs: millisecondsInDay },
   alarmNoticesPerPerson: { most: 300, perMs: millisecondsInDay },
   photosPerPerson: { most: 300, perMs: millisecondsInDay },
+  textBytesPerPerson: { most: 20 * MEGABYTE, perMs: millisecondsInDay },
+  fileBytesPerPerson: { most: 100 * MEGABYTE, perMs: millisecondsInDay },
+  // Shared by all who are in no established group.
+  textBytesOfStrangers: { most: 50 * MEGABYTE, perMs: millisecondsInDay },
+  fileBytesOfStrangers: { most: 150 * MEGABYTE, perMs: millisecondsInDay },
 } as const satisfies Record<string, Rate>;
 
 export const INVITATION_DAYS = 14;

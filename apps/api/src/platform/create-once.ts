@@ -6,6 +6,15 @@ import { tombstones } from "./db/tables";
 import { idTaken, missing } from "./errors";
 import type { Transaction } from "./transaction";
 
+export type Stored = "text" | "file";
+
+declare module "#platform/runtime" {
+  interface Hooks {
+    /** Throws if they may store no more today. */
+    storage: { charge(tx: Transaction, userId: UserId, what: Stored, bytes: number): Promise<void> };
+  }
+}
+
 export interface RepeatableCreate<Result> {
   id: string;
   userId: UserId;
@@ -15,6 +24,8 @@ export interface RepeatableCreate<Result> {
   idColumn: PgColumn;
   /** Whether a stored row with this id came from the same request, usually by comparing its creator. */
   isRepeat: SQL | undefined;
+  /** No cap on storage stops it. */
+  isForEmergency?: boolean;
   /** Runs the first time only. Permission checks, rate limits and notifications belong here. */
   create(): Promise<Result>;
   /** The response to a repeat. */
@@ -42,7 +53,12 @@ export async function createOnce<Result>(
   if (isRepeat === false) throw idTaken();
 
   const [tombstone] = await tx.db.select().from(tombstones).where(eq(tombstones.id, id));
-  if (!tombstone) return request.create();
+  if (!tombstone) {
+    const created = await request.create();
+    if (!request.isForEmergency)
+      await tx.runtime.hooks.storage.charge(tx, userId, "text", Buffer.byteLength(JSON.stringify([created])));
+    return created;
+  }
   if (tombstone.creatorId === userId && request.whenDeleted) return request.whenDeleted();
   throw (tombstone.creatorId ?? userId) === userId ? missing(request.thing) : idTaken();
 }

@@ -6,7 +6,7 @@ import type { Db } from "./db/database";
 import { missedDeadline } from "./db/deadlines";
 import type { Runtime } from "./runtime";
 
-type Effect = (runtime: Runtime) => void;
+export type Effect = (runtime: Runtime) => void;
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
 export interface Transaction {

@@ -1,18 +1,44 @@
 import type { UserId } from "@watch/shared/contracts/ids";
+import { addMinutes } from "date-fns";
+import { millisecondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { disownTombstones } from "#platform/create-once";
+import { purge } from "#platform/db/purge";
+import { enqueue, type Job } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
-import { inTransaction } from "#platform/transaction";
+import { type Effect, inTransaction } from "#platform/transaction";
 import { lockUser } from "./profile";
+import { sessions } from "./session-tables";
 import { users } from "./tables";
 
-/** After the features' erasers, each foreign key to `users` decides whether its rows are deleted or kept. */
-export function eraseAccount(runtime: Runtime, userId: UserId): Promise<void> {
-  return inTransaction(runtime, async (tx) => {
+/** Each foreign key to `users` decides whether its rows are deleted or kept. */
+export const purgeAccount: Job<{ userId: UserId }> = {
+  name: "account purge",
+  lane: "purge",
+  priority: "ordinary",
+  giveUpAfterMs: 365 * millisecondsInDay,
+  run: ({ db }, { userId }) => purge(db, users, eq(users.id, userId)),
+};
+
+export async function eraseAccount(runtime: Runtime, userId: UserId): Promise<void> {
+  const { erasers, appearanceChanged } = runtime.hooks.accounts;
+  const whenGone = await inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
-    for (const erase of runtime.hooks.accounts.erasers) await erase(tx, userId);
+    // Their neighbours are listed now, and told to fetch again once there is nothing of them left to fetch.
+    const effects: Effect[] = [];
+    await appearanceChanged({ ...tx, afterCommit: (effect) => effects.push(effect) }, userId);
+    for (const erase of erasers) await erase(tx, userId);
     await disownTombstones(tx, userId);
-    await tx.db.delete(users).where(eq(users.id, userId));
+    await tx.db.delete(sessions).where(eq(sessions.userId, userId));
+    await tx.db
+      .update(users)
+      .set({ email: null, displayName: "", areaLabel: null, photoUrl: null, home: null })
+      .where(eq(users.id, userId));
+    // In case the server stops halfway.
+    await enqueue(tx, purgeAccount, [{ userId }], { dueAt: addMinutes(tx.now, 1) });
     tx.afterCommit(() => runtime.broadcaster.disconnect(userId));
+    return effects;
   });
+  await purgeAccount.run(runtime, { userId });
+  for (const effect of whenGone) effect(runtime);
 }

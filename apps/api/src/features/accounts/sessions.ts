@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import type { SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { TokenPair } from "@watch/shared/contracts/sessions";
 import { addMinutes, addYears } from "date-fns";
-import { and, eq, gt, lte } from "drizzle-orm";
+import { eq, lte } from "drizzle-orm";
 import { jwtVerify, SignJWT } from "jose";
 import type { Caller } from "#platform/authentication";
 import { amongIds } from "#platform/db/columns";
@@ -59,12 +59,7 @@ export async function refreshSession(
     urgentDb
       .update(sessions)
       .set({ expiresAt: addYears(now, IDLE_SESSION_YEARS) })
-      .where(
-        and(
-          eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)),
-          gt(sessions.expiresAt, now),
-        ),
-      )
+      .where(eq(sessions.refreshTokenFingerprint, secrets.fingerprint(refreshToken)))
       .returning(callerColumns),
   );
   if (!caller) throw unauthorized();
@@ -130,6 +125,7 @@ export async function probe(runtime: Runtime): Promise<void> {
     });
 }
 
+/** Only this ends an idle session, since chores do not run on a clock that has jumped. */
 export async function deleteExpiredSessions({ db, clock }: Runtime): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }

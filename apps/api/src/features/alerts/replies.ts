@@ -85,6 +85,7 @@ export function replyToAlert(
       id,
       userId,
       thing: "reply",
+      isForEmergency: true,
       idColumn: alertReplies.id,
       isRepeat: eq(alertReplies.authorId, userId),
       read: () => tx.db.select().from(alertReplies).where(eq(alertReplies.id, id)).then(presentOnly),

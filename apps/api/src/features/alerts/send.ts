@@ -83,6 +83,7 @@ export function sendAlert(runtime: Runtime, userId: UserId, input: NewAlert): Pr
         id,
         userId,
         thing: "alert",
+        isForEmergency: true,
         idColumn: alerts.id,
         isRepeat: eq(alerts.senderId, userId),
         read: () => viewAlert(tx.db, userId, id),

@@ -33,6 +33,7 @@ export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): 
       id,
       userId,
       thing: "group",
+      isForEmergency: true,
       idColumn: groups.id,
       isRepeat: eq(groups.createdBy, userId),
       read,

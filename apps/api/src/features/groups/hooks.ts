@@ -32,7 +32,8 @@ export interface LastAlert {
 /** What groups need from the features that live in them. */
 export interface GroupHooks {
   afterCreate(tx: Transaction, groupId: GroupId): Promise<void>;
-  beforeDelete(tx: Transaction, groupId: GroupId): Promise<void>;
+  /** One short step towards deleting what foreign keys alone would leave. Called until it returns false. */
+  deleteSomePosts(tx: Transaction, groupId: GroupId): Promise<boolean>;
   /** A coordinator has removed this member, or marked them as moved out. */
   afterRemoval(tx: Transaction, groupId: GroupId, userId: UserId, how: { movedOut: boolean }): Promise<void>;
   /** The person has joined or left a group, in whatever way. */

@@ -1,10 +1,13 @@
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { millisecondsInDay } from "date-fns/constants";
 import { and, eq, ne } from "drizzle-orm";
 import { addTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
+import { purge } from "#platform/db/purge";
 import { conflict } from "#platform/errors";
+import { enqueue, type Job } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
@@ -29,11 +32,27 @@ export function leaveGroup(runtime: Runtime, userId: UserId, groupId: GroupId): 
   });
 }
 
+export const purgeGroup: Job<{ groupId: GroupId }> = {
+  name: "group purge",
+  lane: "purge",
+  priority: "ordinary",
+  giveUpAfterMs: 365 * millisecondsInDay,
+  async run(runtime, { groupId }) {
+    while (await inTransaction(runtime, (tx) => runtime.hooks.groups.deleteSomePosts(tx, groupId)));
+    await purge(runtime.db, groups, eq(groups.id, groupId));
+  },
+};
+
+/** Puts the group out of everyone's reach at once. Years of posts take longer to delete. */
 async function deleteWithLastMember(tx: Transaction, group: GroupRow, lastMemberId: UserId): Promise<void> {
   await endRequests(tx, group, "group_deleted");
-  await tx.runtime.hooks.groups.beforeDelete(tx, group.id);
   await addTombstone(tx, group.id, group.createdBy);
-  await tx.db.delete(groups).where(eq(groups.id, group.id));
+  await tx.db.delete(memberships).where(eq(memberships.groupId, group.id));
+  await tx.db
+    .update(groups)
+    .set({ archived: true, memberCount: 0, inviteCode: group.id })
+    .where(eq(groups.id, group.id));
+  await enqueue(tx, purgeGroup, [{ groupId: group.id }]);
   invalidate(tx, [lastMemberId], pathOf(groupApi.list));
 }
 

@@ -18,8 +18,10 @@ export async function deleteReports(tx: Transaction, ids: ReportId[]): Promise<v
   for (const { id, authorId } of deleted) await addTombstone(tx, id, authorId);
 }
 
-/** Call it before deleting a group. Afterwards nobody could see or delete a report that is in no other. */
-export async function deleteReportsOnlyIn(tx: Transaction, groupId: GroupId): Promise<void> {
+const REPORTS_PER_STEP = 10;
+
+/** For a deleted group, since nobody could see or delete a report that is in no other. Returns whether it found any. */
+export async function deleteReportsOnlyIn(tx: Transaction, groupId: GroupId): Promise<boolean> {
   const others = alias(feedEntries, "others");
   const elsewhere = tx.db
     .select({ groupId: others.groupId })
@@ -29,9 +31,11 @@ export async function deleteReportsOnlyIn(tx: Transaction, groupId: GroupId): Pr
     .select({ id: reports.id })
     .from(feedEntries)
     .innerJoin(reports, eq(reports.id, feedEntries.itemId))
-    .where(and(eq(feedEntries.groupId, groupId), eq(feedEntries.type, "report"), notExists(elsewhere)));
+    .where(and(eq(feedEntries.groupId, groupId), eq(feedEntries.type, "report"), notExists(elsewhere)))
+    .limit(REPORTS_PER_STEP);
   await deleteReports(
     tx,
     onlyHere.map(({ id }) => id),
   );
+  return onlyHere.length > 0;
 }

@@ -38,8 +38,8 @@ async function deletePhotos(tx: Transaction, which: SQL | undefined): Promise<vo
     .set({ reportId: null, expiresAt: new Date(0) })
     .where(which)
     .returning({ id: uploads.id });
-  // The rows stay until `clearUnusedPhotos`, which deletes the files too if the server stops before this runs.
-  tx.afterCommit(() => removePhotoFiles(tx.runtime.settings, deleted));
+  // The rows stay until `clearUnusedPhotos`, which deletes the files too if this fails.
+  tx.afterCommit(() => void removePhotoFiles(tx.runtime.settings, deleted).catch(() => {}));
 }
 
 export function deleteReportPhotos(tx: Transaction, reportIds: ReportId[]): Promise<void> {
@@ -68,6 +68,6 @@ export function clearUnusedPhotos(runtime: Runtime): Promise<void> {
       .delete(uploads)
       .where(or(lte(uploads.expiresAt, now), and(isNull(uploads.ownerId), isNull(uploads.reportId))))
       .returning({ id: uploads.id });
-    removePhotoFiles(runtime.settings, unused);
+    await removePhotoFiles(runtime.settings, unused);
   });
 }

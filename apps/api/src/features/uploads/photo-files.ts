@@ -1,9 +1,8 @@
-import { rmSync } from "node:fs";
-import { mkdir, open } from "node:fs/promises";
+import { mkdir, open, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Settings } from "#platform/settings";
 import { PHOTOS } from "#platform/files/data-folder";
-import { syncPath } from "@watch/durable-files/sync-path";
+import { syncFolder } from "@watch/durable-files/sync-path";
 
 function photoFolder({ dataDir }: Settings): string {
   return join(dataDir, PHOTOS);
@@ -15,17 +14,14 @@ export function photoPath(settings: Settings, id: string): string {
 
 /** Resolves once the photo would survive a power cut. */
 export async function writePhotoFile(settings: Settings, id: string, jpeg: Uint8Array): Promise<void> {
-  if (await mkdir(photoFolder(settings), { recursive: true, mode: 0o700 })) syncPath(settings.dataDir);
-  const file = await open(photoPath(settings, id), "wx", 0o600);
-  try {
-    await file.writeFile(jpeg);
-    await file.sync();
-  } finally {
-    await file.close();
-  }
-  syncPath(photoFolder(settings));
+  if (await mkdir(photoFolder(settings), { recursive: true, mode: 0o700 }))
+    await syncFolder(settings.dataDir);
+  await using file = await open(photoPath(settings, id), "wx", 0o600);
+  await file.writeFile(jpeg);
+  await file.sync();
+  await syncFolder(photoFolder(settings));
 }
 
-export function removePhotoFiles(settings: Settings, photos: { id: string }[]): void {
-  for (const { id } of photos) rmSync(photoPath(settings, id), { force: true });
+export async function removePhotoFiles(settings: Settings, photos: { id: string }[]): Promise<void> {
+  await Promise.all(photos.map(({ id }) => rm(photoPath(settings, id), { force: true })));
 }

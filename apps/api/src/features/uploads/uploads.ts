@@ -29,7 +29,9 @@ export async function storePhoto(runtime: Runtime, userId: UserId, file: Blob): 
     await consumeRateLimit(tx, "photosPerPerson", userId);
     await tx.db.insert(uploads).values({ id, ownerId: userId, expiresAt: addHours(tx.now, HOURS_TO_ATTACH) });
   });
-  await writePhotoFile(runtime.settings, id, await reEncode(new Uint8Array(await file.arrayBuffer())));
+  const jpeg = await reEncode(await file.bytes());
+  await inTransaction(runtime, (tx) => runtime.hooks.storage.charge(tx, userId, "file", jpeg.length));
+  await writePhotoFile(runtime.settings, id, jpeg);
   return { url: pathOf(uploadApi.read, { id }) };
 }
 

@@ -10,6 +10,7 @@ import type { Runtime } from "#platform/runtime";
 import { logUndeclaredErrors } from "./declared-errors";
 import { documentEndpoint } from "./openapi";
 import type { HttpEnv, Route } from "./route";
+import { inUploadQueue } from "./upload-queue";
 
 function limitBody(maxSize: number): MiddlewareHandler {
   return bodyLimit({
@@ -61,14 +62,16 @@ export function mountRoute(
     const caller = endpoint.open
       ? undefined
       : (linkHolder ?? (await authentication.identify(runtime, token, endpoint)));
-    const result = await route.handle({
-      ...caller,
-      runtime,
-      http,
-      params: readParams(http),
-      query: endpoint.query && validate(endpoint.query, http.req.query()),
-      body: endpoint.body && validate(endpoint.body, await readJson(http)),
-    });
+    const handle = async (): Promise<unknown> =>
+      route.handle({
+        ...caller,
+        runtime,
+        http,
+        params: readParams(http),
+        query: endpoint.query && validate(endpoint.query, http.req.query()),
+        body: endpoint.body && validate(endpoint.body, await readJson(http)),
+      });
+    const result = await (endpoint.upload ? inUploadQueue(http, handle) : handle());
     if (result instanceof Response) return result;
     if (!responseSchema) return http.body(null, 204);
     // Parsing drops whatever the contract does not name, so a stray column cannot leak.

@@ -36,3 +36,9 @@ export const laneSends = pgTable(
   },
   (table) => [index().on(table.lane, table.sentAt)],
 );
+
+/** One row: the time at which the chores last ran. */
+export const choreClock = pgTable("chore_clock", {
+  id: smallint().primaryKey(),
+  ranAt: timestampColumn().notNull(),
+});
