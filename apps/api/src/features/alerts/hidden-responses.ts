@@ -33,7 +33,7 @@ export async function loadHiddenResponses(
 export function withoutResponses(alert: Alert, responses: HiddenResponse[]): Alert {
   const hidden = responses.filter(({ alertId }) => alertId === alert.id);
   const count = (matches: (response: HiddenResponse) => boolean): number => hidden.filter(matches).length;
-  const { reach, helpers, called112Count, cannotHelpCount = 0 } = alert;
+  const { reach, helpers, called112Count, cannotHelpCount } = alert;
   return {
     ...alert,
     reach: {
