@@ -8,7 +8,6 @@ import { kindNames } from "@watch/shared/rules/alert-words";
 import { type ReactNode, useEffect } from "react";
 import { announce } from "@/device/accessibility/announce";
 import { Button } from "@/ui/Button";
-import { RowCard } from "@/ui/Card";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { timesOf } from "@/widgets/alerts/alert-times";
