@@ -4,9 +4,9 @@ import { ok } from "@watch/test-utils/http";
 import { signUp } from "@watch/test-utils/people";
 import { upload } from "@watch/test-utils/reports";
 import sharp from "sharp";
-import { installer } from "../operations/setting";
+import { operatorsMachine } from "../operations/setting";
 
-const install = installer();
+const { install } = await operatorsMachine({ withPostgres: false });
 
 test.skipIf(process.platform !== "linux")(
   "ten progressive 8000 × 8000 photos at once stay under 1 GB",

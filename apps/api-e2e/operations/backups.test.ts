@@ -112,6 +112,8 @@ test("a week of daily backups is kept, and one of them replaces a damaged databa
     "daily-2030-05-08.tar",
     "mine.tar",
   ]);
+  await keepDailyBackups({ dataDir }, new Date("2040-01-01T03:00Z"), createLog({ write: () => {} }));
+  expect(readdirSync(folder)).toContain("daily-2030-05-02.tar");
 
   await uploadedPhoto(anna);
   await original.stop();

@@ -6,7 +6,8 @@ import type { Db } from "./db/database";
 import { missedDeadline } from "./db/deadlines";
 import type { Runtime } from "./runtime";
 
-export type Effect = (runtime: Runtime) => void;
+/** Effects start in order, and `inTransaction` waits for them all. */
+export type Effect = (runtime: Runtime) => unknown;
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
 export interface Transaction {
@@ -43,7 +44,7 @@ export async function inTransaction<Result>(
           throw error;
         }
       });
-      for (const effect of effects) runEffect(runtime, effect);
+      await Promise.all(effects.map((effect) => runEffect(runtime, effect)));
       return result;
     } catch (thrown) {
       // On a lost connection, Drizzle throws the failure of its ROLLBACK in place of the cause.
@@ -57,9 +58,9 @@ export async function inTransaction<Result>(
 }
 
 /** The transaction has committed, so a failure here must not fail the request or stop the other effects. */
-function runEffect(runtime: Runtime, effect: Effect): void {
+async function runEffect(runtime: Runtime, effect: Effect): Promise<void> {
   try {
-    effect(runtime);
+    await effect(runtime);
   } catch (error) {
     runtime.log.error({ err: error }, "a step after a commit failed");
   }

@@ -1,10 +1,9 @@
 import type { UserId } from "@watch/shared/contracts/ids";
-import { addMinutes } from "date-fns";
 import { millisecondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { disownTombstones } from "#platform/create-once";
 import { purge } from "#platform/db/purge";
-import { enqueue, type Job } from "#platform/outbox/jobs";
+import { type Job, runAfterCommit } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
 import { type Effect, inTransaction } from "#platform/transaction";
 import { lockUser } from "./profile";
@@ -34,11 +33,9 @@ export async function eraseAccount(runtime: Runtime, userId: UserId): Promise<vo
       .update(users)
       .set({ email: null, displayName: "", areaLabel: null, photoUrl: null, home: null })
       .where(eq(users.id, userId));
-    // In case the server stops halfway.
-    await enqueue(tx, purgeAccount, [{ userId }], { dueAt: addMinutes(tx.now, 1) });
+    await runAfterCommit(tx, purgeAccount, { userId });
     tx.afterCommit(() => runtime.broadcaster.disconnect(userId));
     return effects;
   });
-  await purgeAccount.run(runtime, { userId });
   for (const effect of whenGone) effect(runtime);
 }

@@ -7,7 +7,7 @@ import { addTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import { purge } from "#platform/db/purge";
 import { conflict } from "#platform/errors";
-import { enqueue, type Job } from "#platform/outbox/jobs";
+import { type Job, runAfterCommit } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
@@ -52,7 +52,7 @@ async function deleteWithLastMember(tx: Transaction, group: GroupRow, lastMember
     .update(groups)
     .set({ archived: true, memberCount: 0, inviteCode: group.id })
     .where(eq(groups.id, group.id));
-  await enqueue(tx, purgeGroup, [{ groupId: group.id }]);
+  await runAfterCommit(tx, purgeGroup, { groupId: group.id });
   invalidate(tx, [lastMemberId], pathOf(groupApi.list));
 }
 

@@ -39,7 +39,7 @@ async function deletePhotos(tx: Transaction, which: SQL | undefined): Promise<vo
     .where(which)
     .returning({ id: uploads.id });
   // The rows stay until `clearUnusedPhotos`, which deletes the files too if this fails.
-  tx.afterCommit(() => void removePhotoFiles(tx.runtime.settings, deleted).catch(() => {}));
+  tx.afterCommit(() => removePhotoFiles(tx.runtime.settings, deleted));
 }
 
 export function deleteReportPhotos(tx: Transaction, reportIds: ReportId[]): Promise<void> {

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { mkdir, readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 import { addDays, addHours } from "date-fns";
-import { random } from "es-toolkit";
+import { random, range } from "es-toolkit";
 import type { Logger } from "pino";
 import type { Settings } from "#platform/settings";
 import { type BackupJob, createBackup, WORK_FOLDER_PREFIX } from "./create-backup";
@@ -40,16 +40,23 @@ async function hasExpired(folder: string, name: string, now: Date): Promise<bool
   return day !== undefined && addDays(new Date(day), DAYS_KEPT) <= now;
 }
 
+function dailyName(day: Date): string {
+  return `daily-${day.toISOString().slice(0, 10)}.tar`;
+}
+
 /** Makes today's backup unless it exists, and only then deletes those that are a week old. */
 export async function keepDailyBackups(source: Source, now: Date, log: Logger): Promise<void> {
   const folder = backupsFolder(source.dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const file = join(folder, `daily-${now.toISOString().slice(0, 10)}.tar`);
+  const file = join(folder, dailyName(now));
   if (!existsSync(file)) {
     await createBackup({ ...source, file, progress: () => {}, log }, "beside");
     log.info({ file }, "daily backup made");
   }
-  for (const name of await readdir(folder)) {
+  const names = await readdir(folder);
+  // With no other from this week, the clock may have jumped ahead, and would find every backup old.
+  if (!range(1, DAYS_KEPT + 1).some((days) => names.includes(dailyName(addDays(now, -days))))) return;
+  for (const name of names) {
     if (await hasExpired(folder, name, now)) await rm(join(folder, name), { recursive: true });
   }
 }

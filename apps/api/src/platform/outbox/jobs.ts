@@ -1,4 +1,4 @@
-import { addMilliseconds } from "date-fns";
+import { addMilliseconds, addMinutes } from "date-fns";
 import { sql } from "drizzle-orm";
 import type { Runtime } from "#platform/runtime";
 import type { Transaction } from "#platform/transaction";
@@ -72,4 +72,14 @@ export function enqueue<Payload>(
 ): Promise<void> {
   const entries = payloads.map((payload) => ({ payload, ...schedule }));
   return enqueueEach(tx, job, entries);
+}
+
+/** Runs the job straight after the commit, before the request is answered. The outbox repeats it, in case that is cut short. */
+export async function runAfterCommit<Payload>(
+  tx: Transaction,
+  job: Job<Payload>,
+  payload: Payload,
+): Promise<void> {
+  await enqueue(tx, job, [payload], { dueAt: addMinutes(tx.now, 1) });
+  tx.afterCommit((runtime) => job.run(runtime, payload));
 }
