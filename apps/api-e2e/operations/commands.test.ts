@@ -83,6 +83,15 @@ test("on the embedded database, a coordinator is appointed while the server runs
   await phone.waitFor("notice:new", ({ body }) => body.includes("now a coordinator"));
 });
 
+test("a new group is approved while the server runs, and its waiting invitations go out", async () => {
+  const eva = await signUp(watch, "Eva");
+  const { id } = await ok(eva.post("/groups", { name: "Elm Court", type: "watch" }));
+  const people = Array.from({ length: 21 }, (_, flat) => ({ email: `elm-${flat}@example.org` }));
+  expect((await ok(eva.post(`/groups/${id}/invites`, { people }))).held).toBe(1);
+  expect((await watch.run(["approve-group", "Elm Court"])).status).toBe(0);
+  expect((await watch.mailbox.next("elm-20@example.org")).subject).toContain("Elm Court");
+});
+
 test("on the embedded database, a coordinator is appointed with the server stopped", async () => {
   const dee = await signUp(watch, "Dee");
   await listen(anna);

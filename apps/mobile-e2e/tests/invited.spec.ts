@@ -26,6 +26,7 @@ test("someone with no e-mail joins from paper, signs in a second device, and get
     await phone.route("**/auth/invitation", (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await button(phone, "Join this group").click();
     await expect(button(phone, "Try again")).toBeVisible();
+    await phone.context().clearCookies();
     await phone.reload();
     await button(phone, "Finish joining").click();
     await expect(words(phone, "Where should help come?")).toBeVisible();
@@ -62,7 +63,9 @@ test("someone with no e-mail joins from paper, signs in a second device, and get
     await button(desk, /Elsa Berg.*On paper/).click();
     await inspect(desk, "new sheet");
     await button(desk, "Print").click();
-    await expect(desk.frameLocator("iframe").locator("section")).toContainText("You need no e-mail address");
+    await expect(desk.frameLocator("#printed-page").locator("section")).toContainText(
+      "You need no e-mail address",
+    );
   });
 });
 

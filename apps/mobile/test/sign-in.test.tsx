@@ -1,6 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
-import { newEmail, signUp } from "@watch/test-utils/people";
+import { ok } from "@watch/test-utils/http";
+import { groupOf, newEmail, signUp } from "@watch/test-utils/people";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { enter, launchApp, press, serverForThisFile, signInByMail } from "./app";
 import { openLink, phone } from "./phone";
@@ -27,6 +28,18 @@ test("a new resident signs in, is asked for position with the reason, and is sti
   launchApp();
 
   expect(await screen.findByRole("button", { name: "New report" })).toBeOnTheScreen();
+});
+
+test("the code on a paper invitation is all that has to be typed", async () => {
+  const greta = await signUp(server(), "Greta");
+  const invites = `/groups/${(await groupOf([greta])).id}/invites`;
+  await ok(greta.post(invites, { people: [{ name: "Elsa Berg" }] }));
+  launchApp();
+  await press("No e-mail? Use a code");
+  await enter("Your code", (await ok(greta.get(invites))).items[0].code);
+  await press("Continue");
+  await press("Join this group");
+  expect(await screen.findByText("Where should help come?")).toBeOnTheScreen();
 });
 
 test("when the dialler fails, 112 stays on the screen in digits", async () => {

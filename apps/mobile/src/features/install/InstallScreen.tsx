@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import MonitorDown from "lucide-react-native/icons/monitor-down";
@@ -59,6 +61,8 @@ function stepsAt(host: string): Record<DeviceKind["system"], Step[]> {
 
 export function InstallScreen(): ReactNode {
   const { installed, install } = useInstallation();
+  const navigation = useNavigation();
+  const hasNoEmail = useMe().data?.email === null;
   const [system, setSystem] = useState(deviceKind.system);
   const steps = stepsAt(new URL(useAccount().serverUrl).host)[system];
 
@@ -79,6 +83,15 @@ export function InstallScreen(): ReactNode {
           {picture}
         </Stack>
       ))}
+      {hasNoEmail && (
+        <Callout message="If the new icon asks you to sign in, come back here for a code.">
+          <Button
+            kind="outline"
+            label="Sign in on another device"
+            onPress={() => navigation.navigate("OtherDevice")}
+          />
+        </Callout>
+      )}
     </Screen>
   );
 }
