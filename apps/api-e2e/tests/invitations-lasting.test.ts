@@ -84,6 +84,18 @@ test("a failed invitation is corrected, and the next list is read with either ad
   expect((await visitor(server).post("/auth/invitation", { code: paper.code })).status).toBe(200);
 });
 
+test("a slip that was corrected in the preview is not asked about again", async () => {
+  const { secretary, path, preview } = await association(server);
+  const skipped = async () => (await ok(preview("Name,Email,Flat\nZoe Ek,zoe@example,0401"))).skipped;
+  expect(await skipped()).toMatchObject([{ reason: "malformed_email" }]);
+  await ok(
+    secretary.post(path, {
+      people: [{ name: "Zoe Ek", address: "0401", email: newEmail(), corrected: true }],
+    }),
+  );
+  expect(await skipped()).toMatchObject([{ reason: "already_invited" }]);
+});
+
 test("a removed member is not mailed a link, the coordinator is warned, and allowing back keeps the flat", async () => {
   const { secretary, group, path } = await association(server);
   const bo = await signUp(server, "Bo");

@@ -136,5 +136,5 @@ test("a browser gets its session cookie both ways", async () => {
     "/auth/device",
     (await ok(personFrom(first.body).post("/me/device-code"))).code,
   );
-  for (const { headers } of [first, second]) expect(String(headers["set-cookie"])).toContain("HttpOnly");
+  for (const { headers } of [first, second]) expect(headers["set-cookie"][0]).toContain("HttpOnly");
 });

@@ -118,7 +118,7 @@ test("an association goes from a 400-row spreadsheet to members, by mail and on 
   await test.step("next month the same list invites nobody twice", async () => {
     await page.goto(`/app/groups/${group.id}/invite`);
     await chooseRegister();
-    await expect(words(page, "398 invited before")).toBeVisible();
+    await expect(words(page, "399 invited before")).toBeVisible();
     await expect(button(page, "Nobody new to invite")).toBeDisabled();
     expect(server.mailbox.to("flat-102@example.org")).toHaveLength(1);
   });

@@ -51,6 +51,8 @@ export type Invitation = z.output<typeof invitation>;
 export const invitee = z
   .object({
     email: emailAddress.nullish(),
+    /** The list has a slip in this address, so the next import knows the person by name and place. */
+    corrected: z.boolean().optional(),
     name: line(0, sizes.inviteeName).nullish(),
     address: line(0, sizes.addressLabel).nullish(),
     section: line(0, sizes.sectionName)

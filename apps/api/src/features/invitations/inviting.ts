@@ -78,11 +78,15 @@ export function searchTextOf({ name, address }: Pick<Resident, "name" | "address
 async function insertAll(
   { db, now, runtime }: Transaction,
   round: { id: InvitationRoundId; groupId: GroupId; userId: UserId; note: string | null },
-  people: (Person & { sectionId?: SectionId })[],
+  people: (Person & { sectionId?: SectionId; corrected?: boolean })[],
 ): Promise<void> {
   const rows = people.map((person) => ({
     ...person,
     fingerprint: fingerprintOf(runtime.secrets, round.groupId, person),
+    listed:
+      person.corrected && (person.name ?? person.address)
+        ? fingerprintOf(runtime.secrets, round.groupId, { ...person, email: null })
+        : null,
     code: randomCode(person.email ? JOIN_CODE_LENGTH : PAPER_CODE_LENGTH),
     search: searchTextOf(person),
   }));
@@ -90,12 +94,13 @@ async function insertAll(
   const fresh = rows.filter(({ fingerprint }) => !known.has(fingerprint));
   await db.execute(sql`
     insert into ${invitations} (group_id, round_id, invited_by, sent_by, note, expires_at, state, mailings,
-      fingerprint, code, email, name, address, section_id, search_text)
+      fingerprint, listed_fingerprint, code, email, name, address, section_id, search_text)
     select ${round.groupId}, ${round.id}, ${round.userId}, ${round.userId}, ${round.note}, ${expiryFrom(now)},
       case when email is null then 'paper' else 'queued' end, (email is not null)::int,
-      fingerprint, code, email, name, address, "sectionId", search
+      fingerprint, listed, code, email, name, address, "sectionId", search
     from json_to_recordset(${JSON.stringify(fresh)})
-      as person(fingerprint text, code text, email text, name text, address text, "sectionId" uuid, search text)
+      as person(fingerprint text, listed text, code text, email text, name text, address text,
+        "sectionId" uuid, search text)
     on conflict (group_id, fingerprint) do nothing`);
 }
 
@@ -131,6 +136,7 @@ export function invite(
           ...tidyResident(person),
           sectionId: sections[index]?.id,
           email: person.email ?? null,
+          corrected: person.corrected,
         }));
         await insertAll(tx, { id, groupId, userId, note: note || null }, tidied);
         const made = await invitationsOfRound(tx.db, id);

@@ -39,13 +39,16 @@ export function doubtfulPaper(list: ResidentList): SkippedRow[] {
   return complete.length * 2 > everyone.length ? paper.filter(({ name, address }) => !name || !address) : [];
 }
 
+function asInvitee({ email, name, address, section }: Invitee): Invitee {
+  return { email, name, address, section };
+}
+
 export function chosenInvitees(list: ResidentList, { leftOut, corrected }: Choices): Invitee[] {
   const paper = skippedFor(list, "no_email").filter(isAddressable);
   const mended = skippedFor(list, "malformed_email").flatMap((row) => {
     const email = corrected[keyOf(row)];
     return email === undefined ? [] : [{ ...row, email }];
   });
-  return [...[...list.people, ...paper].filter((person) => !leftOut[keyOf(person)]), ...mended].map(
-    ({ email, name, address, section }) => ({ email, name, address, section }),
-  );
+  const ticked = [...list.people, ...paper].filter((person) => !leftOut[keyOf(person)]);
+  return [...ticked.map(asInvitee), ...mended.map((row) => ({ ...asInvitee(row), corrected: true }))];
 }
