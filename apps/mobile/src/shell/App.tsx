@@ -12,6 +12,7 @@ import { RootScreen } from "./RootScreen";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { SetUpProvider } from "./SetUpProvider";
 import { useRestoredSession } from "./use-restored-session";
+import { DoubleTapShield } from "@/ui/double-tap";
 
 export function App(): ReactNode {
   const session = useRestoredSession();
@@ -36,6 +37,7 @@ export function App(): ReactNode {
             )}
             <Cover appIsReady={session !== null} />
             <ToastHost />
+            <DoubleTapShield />
           </KeyboardRoot>
         </SafeAreaProvider>
       </CrampedProvider>

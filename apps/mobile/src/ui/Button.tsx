@@ -85,6 +85,7 @@ type IconButtonProps = {
   tone?: Tone;
   disabled?: boolean;
   large?: boolean;
+  repeatable?: boolean;
 };
 
 /** The label is spoken, not shown. */
@@ -95,6 +96,7 @@ export function IconButton({
   tone = "blue",
   disabled,
   large,
+  repeatable,
 }: IconButtonProps): ReactNode {
   return (
     <Touchable
@@ -102,6 +104,7 @@ export function IconButton({
       disabled={disabled}
       feedback="fill"
       onPress={onPress}
+      repeatable={repeatable}
       role="button"
       style={[styles.icon, large && styles.largeIcon]}
     >

@@ -1,5 +1,6 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { NavigationRouteContext } from "@react-navigation/native";
+import { type ReactNode, useContext } from "react";
 import { Animated, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardFrame } from "@/device/controls/keyboard";
@@ -12,6 +13,9 @@ import { Overlay } from "./Overlay";
 import { Divider, Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { useSlide } from "./use-slide";
+import { useConfirm } from "./confirm";
+import { oncePerTap } from "./double-tap";
+import { discardQuestion, useLeaveGuard } from "./Form";
 
 export type SheetAction = {
   label: string;
@@ -22,7 +26,7 @@ export type SheetAction = {
   destructive?: boolean;
 };
 
-type SheetProps = {
+export type SheetProps = {
   title: string;
   subtitle?: string;
   /** Leave it out to show the sheet for as long as it is mounted. */
@@ -31,26 +35,51 @@ type SheetProps = {
   /** Rows under the children. Choosing one closes the sheet. */
   actions?: SheetAction[];
   children?: ReactNode;
+  /** The sheet's main button. It stays in view while the rest scrolls. */
+  footer?: ReactNode;
+  /** Closing asks first. */
+  unsaved?: boolean;
   /** For the emergency flow. */
   large?: boolean;
 };
 
 export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
-  if (!open) return null;
+  return open && <OpenSheet {...sheet} />;
+}
+
+/** A browser's Back closes the screen under the sheet. */
+function ScreenGuard(): null {
+  useLeaveGuard(true);
+  return null;
+}
+
+function OpenSheet(sheet: SheetProps): ReactNode {
+  const confirm = useConfirm();
+  const isOnScreen = useContext(NavigationRouteContext) !== undefined;
+
+  function dismiss(): void {
+    if (sheet.unsaved) void confirm(discardQuestion).then((sure) => sure && sheet.onClose());
+    else sheet.onClose();
+  }
+
   return (
-    <Overlay label={sheet.title} animatesOut onDismiss={sheet.onClose}>
-      <SheetPanel {...sheet} />
-    </Overlay>
+    <>
+      {sheet.unsaved && isOnScreen && !sheet.large && <ScreenGuard />}
+      <Overlay label={sheet.title} animatesOut onDismiss={dismiss}>
+        <SheetPanel {...sheet} onDismiss={dismiss} />
+      </Overlay>
+    </>
   );
 }
 
-function SheetPanel({ title, subtitle, onClose, actions = [], children, large }: SheetProps): ReactNode {
+function SheetPanel(props: SheetProps & { onDismiss: () => void }): ReactNode {
+  const { title, subtitle, onClose, onDismiss, actions = [], children, footer, large } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   // In a wide window it is a centred dialog.
   const floats = width >= columnWidth.wide;
-  const { offset, dragHandlers } = useSlide(height, onClose);
+  const { offset, dragHandlers } = useSlide(height, onDismiss);
   const dimming = offset.interpolate({ inputRange: [0, height], outputRange: [1, 0] });
 
   const rowFor = ({ label, icon, hint, destructive, onPress }: SheetAction): ReactNode => (
@@ -71,7 +100,7 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
   const outside = (
     <Pressable
       aria-hidden
-      onPress={onClose}
+      onPress={oncePerTap(onDismiss)}
       style={[styles.outside, { minHeight: top + space.xxl }]}
       tabIndex={-1}
     />
@@ -102,15 +131,24 @@ function SheetPanel({ title, subtitle, onClose, actions = [], children, large }:
                   </Text>
                 ) : null}
               </Stack>
-              <IconButton icon={X} label="Close" large={large} onPress={onClose} tone="muted" />
+              <IconButton icon={X} label="Close" large={large} onPress={onDismiss} tone="muted" />
             </Row>
           </View>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={footer ? 0 : undefined}
+          >
             {children ? <Stack style={styles.children}>{children}</Stack> : null}
             {ordinary.map(rowFor)}
             {ordinary.length > 0 && destructive.length > 0 && <Divider />}
             {destructive.map(rowFor)}
           </ScrollView>
+          {footer ? (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          ) : null}
         </Animated.View>
         {floats && outside}
       </KeyboardFrame>
@@ -143,5 +181,11 @@ const useStyles = themedStyles((colours) => ({
   heading: { paddingLeft: space.lg, paddingRight: space.xs },
   titles: { paddingTop: space.sm, paddingBottom: space.xs },
   content: { paddingBottom: space.sm },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.line,
+  },
   children: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 }));

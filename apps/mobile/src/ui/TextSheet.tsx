@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { useConfirm } from "./confirm";
-import { discardQuestion, FormTextField, SubmitButton } from "./Form";
-import { Sheet } from "./Sheet";
+import { FormTextField } from "./Form";
+import { FormSheet } from "./FormSheet";
 import type { TextFieldProps } from "./TextField";
 import { useContractForm } from "./use-form";
 
@@ -22,7 +21,6 @@ type TextSheetProps = {
 /** Edits one text. It closes once that is saved, and asks before dropping what was typed. */
 export function TextSheet(props: TextSheetProps): ReactNode {
   const { field, schema, initial = "", submitLabel, onSave, onClose, ...sheet } = props;
-  const confirm = useConfirm();
   const form = useContractForm({
     schema: z.object({ text: schema }),
     defaults: { text: initial },
@@ -31,21 +29,15 @@ export function TextSheet(props: TextSheetProps): ReactNode {
       onClose();
     },
   });
-  const { isDirty } = form.formState;
-
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirm(discardQuestion))) onClose();
-  }
 
   return (
-    <Sheet onClose={() => void close()} {...sheet}>
+    <FormSheet form={form} onClose={onClose} submitLabel={submitLabel} {...sheet}>
       <FormTextField
         form={form}
         name="text"
         onSubmitEditing={field.multiline ? undefined : form.submit}
         {...field}
       />
-      <SubmitButton form={form} label={submitLabel} large={sheet.large} />
-    </Sheet>
+    </FormSheet>
   );
 }

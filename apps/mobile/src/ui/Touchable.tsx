@@ -9,17 +9,26 @@ import {
 } from "react-native";
 import { target } from "@/theme/scales";
 import { useColours } from "@/theme/theme";
+import { oncePerTap } from "./double-tap";
 
 type TouchableProps = Omit<PressableProps, "style" | "role" | "onPress"> & {
   role: "button" | "link" | "checkbox" | "radio" | "switch" | "tab";
   onPress: () => void;
   /** Press feedback: a background for rows, and dimming for controls that already have one. */
   feedback?: "fill" | "dim";
+  /** Each of several quick taps counts, as when leafing through months. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-/** The base of everything that can be tapped: it has a role, is big enough and shows the press. */
-export function Touchable({ feedback = "dim", style, onPress, ...rest }: TouchableProps): ReactNode {
+/** The base of everything that can be tapped: it has a role, is big enough, shows the press and acts once for a double tap. */
+export function Touchable({
+  feedback = "dim",
+  style,
+  onPress,
+  repeatable,
+  ...rest
+}: TouchableProps): ReactNode {
   const { tile } = useColours();
   const pressedStyle = feedback === "fill" ? { backgroundColor: tile } : { opacity: 0.75 };
 
@@ -36,7 +45,7 @@ export function Touchable({ feedback = "dim", style, onPress, ...rest }: Touchab
 
   return (
     <Pressable
-      onPress={() => onPress()}
+      onPress={repeatable ? () => onPress() : oncePerTap(onPress)}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
       {...spaceBar}
       {...rest}

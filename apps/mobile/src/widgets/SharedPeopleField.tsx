@@ -6,21 +6,29 @@ import { Field } from "@/ui/Field";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { PeoplePicker } from "./PeoplePicker";
+import { t } from "@watch/shared/i18n/translate";
 
 type Chosen = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };
 
 /** Nothing is shared until Done is pressed, so a stray tap tells nobody anything. */
 export function SharedPeopleSheet({ value, onChange, onClose }: Chosen & { onClose: () => void }): ReactNode {
   const [people, setPeople] = useState(value);
+  const isChanged =
+    people.length !== value.length ||
+    people.some(({ userId }) => !value.some((was) => was.userId === userId));
+
+  function save(): void {
+    onChange(people);
+    onClose();
+  }
+
   return (
-    <Sheet onClose={onClose} title="Share with">
-      <Button
-        label="Done"
-        onPress={() => {
-          onChange(people);
-          onClose();
-        }}
-      />
+    <Sheet
+      footer={<Button label={t("Done")} onPress={save} />}
+      onClose={onClose}
+      title={t("Share with")}
+      unsaved={isChanged}
+    >
       <PeoplePicker onChange={setPeople} value={people} />
     </Sheet>
   );

@@ -15,20 +15,23 @@ import { Avatar } from "@/ui/Avatar";
 import { Chip } from "@/ui/Badge";
 import { Button } from "@/ui/Button";
 import { ChoiceChips } from "@/ui/ChoiceChips";
-import { FormValue, SubmitButton } from "@/ui/Form";
+import { FormValue } from "@/ui/Form";
 import { ListRow } from "@/ui/ListRow";
 import { dayWords } from "@/ui/message-rules";
 import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
-import { Sheet } from "@/ui/Sheet";
+import { FormSheet } from "@/ui/FormSheet";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useContractForm } from "@/ui/use-form";
 import { kindChoices, kindIcons } from "@/widgets/alerts/kind-icons";
 import { reachWords } from "@/widgets/alerts/responder-words";
 import type { ScreenProps } from "@/navigation/routes";
+import { t } from "@watch/shared/i18n/translate";
 
-function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: AlertId) => void }): ReactNode {
+type NewDrillProps = { group: Group; onHeld: (alertId: AlertId) => void; onClose: () => void };
+
+function NewDrillSheet({ group, onHeld, onClose }: NewDrillProps): ReactNode {
   const hold = useHoldDrill();
   const account = useAccount();
   const [id] = useState(() => account.newId("alert"));
@@ -39,7 +42,7 @@ function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: Alert
   });
 
   return (
-    <>
+    <FormSheet form={form} onClose={onClose} submitLabel={t("Start the drill now")} title={t("Hold a drill")}>
       <Text>
         Everyone else in {group.name} gets it at once, with a sound, marked as a drill. Choose a time when
         people are awake. It ends by itself after an hour.
@@ -47,8 +50,7 @@ function NewDrillForm({ group, onHeld }: { group: Group; onHeld: (alertId: Alert
       <FormValue form={form} name="kind">
         {(bound) => <ChoiceChips {...bound} choices={kindChoices} label="The pretend emergency" />}
       </FormValue>
-      <SubmitButton form={form} label="Start the drill now" />
-    </>
+    </FormSheet>
   );
 }
 
@@ -100,11 +102,7 @@ export function DrillsScreen({ navigation, route }: ScreenProps<"Drills">): Reac
         query={useDrills(groupId)}
         renderItem={(drill) => <DrillRow listed={drill} onPress={() => open(drill.id)} />}
       />
-      {group && (
-        <Sheet onClose={() => setChoosing(false)} open={choosing} title="Hold a drill">
-          <NewDrillForm group={group} onHeld={open} />
-        </Sheet>
-      )}
+      {group && choosing && <NewDrillSheet group={group} onClose={() => setChoosing(false)} onHeld={open} />}
     </FixedScreen>
   );
 }

@@ -4,11 +4,12 @@ import Printer from "lucide-react-native/icons/printer";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { FormTextField, SubmitButton } from "@/ui/Form";
-import { Sheet } from "@/ui/Sheet";
+import { FormTextField } from "@/ui/Form";
+import { FormSheet } from "@/ui/FormSheet";
 import { useContractForm } from "@/ui/use-form";
 import { isAddressable } from "./list-choices";
 import { personWords } from "./words";
+import { t } from "@watch/shared/i18n/translate";
 
 type Props = {
   row: SkippedRow;
@@ -29,7 +30,9 @@ export function CorrectionSheet({ row, corrected, onChoose, onClose }: Props): R
   const onPaper = { label: "Invite on paper instead", icon: Printer, onPress: () => onChoose(null) };
   const leaveOut = { label: "Leave out", icon: UserMinus, onPress: () => onChoose(undefined) };
   return (
-    <Sheet
+    <FormSheet
+      form={form}
+      submitLabel={t("Use this address")}
       actions={isAddressable(row) ? [onPaper, leaveOut] : [leaveOut]}
       onClose={onClose}
       subtitle={`Row ${row.row}`}
@@ -44,7 +47,6 @@ export function CorrectionSheet({ row, corrected, onChoose, onClose }: Props): R
         name="email"
         onSubmitEditing={form.submit}
       />
-      <SubmitButton form={form} label="Use this address" />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,11 +4,12 @@ import type { Invitation } from "@watch/shared/contracts/invitations";
 import Printer from "lucide-react-native/icons/printer";
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { FormTextField, SubmitButton } from "@/ui/Form";
-import { Sheet } from "@/ui/Sheet";
+import { FormTextField } from "@/ui/Form";
+import { FormSheet } from "@/ui/FormSheet";
 import { toast, toastError } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
 import { invitationWords } from "./words";
+import { t } from "@watch/shared/i18n/translate";
 
 /** Corrects the e-mail address of an invitation that has been made. */
 export function EmailSheet({
@@ -43,7 +44,9 @@ export function EmailSheet({
     onPress: () => void correct(null).catch(toastError),
   };
   return (
-    <Sheet
+    <FormSheet
+      form={form}
+      submitLabel={t("Send to this address")}
       actions={byMail && (name ?? address) ? [onPaper] : []}
       onClose={onClose}
       title={invitationWords(invitation).title}
@@ -58,7 +61,6 @@ export function EmailSheet({
         name="email"
         onSubmitEditing={form.submit}
       />
-      <SubmitButton form={form} label="Send to this address" />
-    </Sheet>
+    </FormSheet>
   );
 }

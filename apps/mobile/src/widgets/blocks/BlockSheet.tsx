@@ -27,8 +27,38 @@ export function BlockSheet({ person, onClose }: { person: NamedPerson; onClose: 
     },
   });
 
+  const footer = (
+    <>
+      {error && <Callout kind="danger" message={errorMessage(error)} />}
+      {existing ? (
+        <Button
+          busy={unblock.isPending}
+          kind="outline"
+          label="Unblock"
+          onPress={() => unblock.mutate({ params }, closingWith(`${displayName} is no longer blocked`))}
+        />
+      ) : (
+        <Button
+          busy={block.isPending}
+          kind="danger"
+          label="Block"
+          onPress={() =>
+            block.mutate(
+              { params, body: { receiveAlerts: wantsAlerts } },
+              closingWith(`${displayName} is blocked`),
+            )
+          }
+        />
+      )}
+    </>
+  );
+
   return (
-    <Sheet onClose={onClose} title={existing ? `${displayName} is blocked` : `Block ${displayName}?`}>
+    <Sheet
+      footer={footer}
+      onClose={onClose}
+      title={existing ? `${displayName} is blocked` : `Block ${displayName}?`}
+    >
       <Text>
         They get none of your alerts, answers or posts, old or new. Their messages and posts do not reach you.
         They are not told.
@@ -51,27 +81,6 @@ export function BlockSheet({ person, onClose }: { person: NamedPerson; onClose: 
           title="Get their emergency alerts"
         />
       </RowCard>
-      {error && <Callout kind="danger" message={errorMessage(error)} />}
-      {existing ? (
-        <Button
-          busy={unblock.isPending}
-          kind="outline"
-          label="Unblock"
-          onPress={() => unblock.mutate({ params }, closingWith(`${displayName} is no longer blocked`))}
-        />
-      ) : (
-        <Button
-          busy={block.isPending}
-          kind="danger"
-          label="Block"
-          onPress={() =>
-            block.mutate(
-              { params, body: { receiveAlerts: wantsAlerts } },
-              closingWith(`${displayName} is blocked`),
-            )
-          }
-        />
-      )}
     </Sheet>
   );
 }

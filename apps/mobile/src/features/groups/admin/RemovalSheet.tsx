@@ -34,8 +34,21 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
     removal.mutate({ params: { id: group.id, userId }, query }, { onSuccess });
   }
 
+  const footer = (
+    <>
+      {removal.error && <Callout kind="danger" message={errorMessage(removal.error)} />}
+      <Button
+        busy={removal.isPending}
+        kind="danger"
+        label={movedOut ? "Mark as moved out" : `Remove ${displayName}`}
+        onPress={remove}
+      />
+    </>
+  );
+
   return (
     <Sheet
+      footer={footer}
       onClose={onClose}
       subtitle={memberDetails(entry)}
       title={movedOut ? `Has ${displayName} moved out?` : `Remove ${displayName}?`}
@@ -57,18 +70,11 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
           <CheckRow
             checked={deletePosts}
             onChange={setDeletePosts}
-            subtitle={`Their messages, comments and reports of the last ${RECENT_POST_DAYS} days, and their events.`}
+            subtitle={`Their messages, comments, reports and alarm notices of the last ${RECENT_POST_DAYS} days, and their events.`}
             title="Also delete their recent posts"
           />
         )}
       </RowCard>
-      {removal.error && <Callout kind="danger" message={errorMessage(removal.error)} />}
-      <Button
-        busy={removal.isPending}
-        kind="danger"
-        label={movedOut ? "Mark as moved out" : `Remove ${displayName}`}
-        onPress={remove}
-      />
       <Button kind="grey" label="Cancel" onPress={onClose} />
     </Sheet>
   );
