@@ -70,6 +70,7 @@ export const sizes = {
 
   reportDescriptionMin: 10,
   reportDescription: 2000,
+  reportPlace: 120,
   comment: 2000,
   alarmNote: 500,
   photosPerReport: 4,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
-import { instant, paragraph, targetGroupIds } from "./fields";
+import { changesSomething, instant, paragraph, targetGroupIds } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 
@@ -30,6 +30,13 @@ export const newAlarmNotice = z.object({
   note: paragraph(0, sizes.alarmNote).nullish(),
 });
 export type NewAlarmNotice = z.output<typeof newAlarmNotice>;
+
+export const alarmChange = newAlarmNotice
+  .pick({ groupIds: true, note: true })
+  .extend({ status: alarmStatus })
+  .partial()
+  .refine(...changesSomething("status"));
+export type AlarmChange = z.output<typeof alarmChange>;
 
 export const alarmApi = {
   list: endpoint({
@@ -64,9 +71,15 @@ export const alarmApi = {
   change: endpoint({
     method: "PATCH",
     path: "/alarm-notices/:id",
-    summary: "Say whether your alarm was false or real",
-    body: z.object({ status: alarmStatus }),
+    summary: "Say whether your alarm was false or real, or change its note or groups",
+    body: alarmChange,
     response: alarmNotice,
     errors: [403, 409, 429],
+  }),
+  delete: endpoint({
+    method: "DELETE",
+    path: "/alarm-notices/:id",
+    summary: "Delete your alarm notice, or take someone else's out of the groups that you coordinate",
+    errors: [403],
   }),
 };

@@ -51,9 +51,15 @@ export type NewChecklist = z.output<typeof newChecklist>;
 export const checklistChange = z.object({ title: checklistTitle, sharedUserIds: sharedWithIds }).partial();
 export type ChecklistChange = z.output<typeof checklistChange>;
 
-/** A position past the end means last. */
 export const itemChange = z
-  .object({ text: itemText, done: z.boolean(), position: z.int().nonnegative() })
+  .object({
+    text: itemText,
+    done: z.boolean(),
+    /** Moves it to just after this item, or with null to the top. */
+    afterId: ids.checklistItem.nullable(),
+    /** Used without `afterId`, or if that item is gone. Past the end means last. */
+    position: z.int().nonnegative(),
+  })
   .partial();
 export type ItemChange = z.output<typeof itemChange>;
 

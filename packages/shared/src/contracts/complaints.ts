@@ -6,8 +6,8 @@ import { pageOf, pageQuery } from "./page";
 
 /** What a member can complain about. */
 export const postType = z.enum(
-  ["message", "comment", "report", "event", "alert"],
-  "Choose message, comment, report, event or alert.",
+  ["message", "comment", "report", "alarm", "event", "alert"],
+  "Choose message, comment, report, alarm, event or alert.",
 );
 export type PostType = z.output<typeof postType>;
 

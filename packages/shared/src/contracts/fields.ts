@@ -3,6 +3,7 @@ import { sizes } from "../limits";
 import { plainDigits } from "./digits";
 import { canonicalEmail } from "./email";
 import { ids } from "./ids";
+import { t } from "../i18n/translate";
 
 export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });
 
@@ -64,3 +65,13 @@ export const sixDigits = z
   .max(sizes.token)
   .transform((code) => plainDigits(code).replace(/[\s\p{Cf}-]/gu, ""))
   .pipe(z.string().regex(/^\d{6}$/, "Enter the six digits."));
+
+/** The arguments of a `refine` that refuses an empty change, with the error at its main field. */
+export function changesSomething(
+  field: string,
+): [(change: object) => boolean, { path: string[]; error: () => string }] {
+  return [
+    (change) => Object.keys(change).length > 0,
+    { path: [field], error: () => t("Say what to change.") },
+  ];
+}

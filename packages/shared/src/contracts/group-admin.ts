@@ -122,6 +122,7 @@ export const adminAction = z.enum([
   "comment_deleted",
   "report_deleted",
   "event_deleted",
+  "alarm_deleted",
   "recent_posts_deleted",
   "posting_paused",
   "posting_resumed",

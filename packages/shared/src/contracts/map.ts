@@ -11,7 +11,13 @@ import { withFallback } from "./tolerance";
 const place = z.object({ lat: z.number(), lng: z.number(), createdAt: instant });
 
 export const mapItem = z.discriminatedUnion("type", [
-  place.extend({ id: ids.report, type: z.literal("report"), category: reportCategory, excerpt: z.string() }),
+  place.extend({
+    id: ids.report,
+    type: z.literal("report"),
+    category: reportCategory,
+    excerpt: z.string(),
+    occurredAt: instant,
+  }),
   place.extend({
     id: ids.alert,
     type: z.literal("alert"),

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
-import { instant, latitude, longitude, paragraph, targetGroupIds } from "./fields";
+import { changesSomething, instant, latitude, line, longitude, paragraph, targetGroupIds } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { photoUrl } from "./uploads";
@@ -26,12 +26,16 @@ export const report = z.object({
   occurredAt: instant,
   lat: z.number(),
   lng: z.number(),
+  /** The place in words. */
+  place: z.string().nullable(),
   photoUrls: z.array(z.string()),
   status: reportStatus,
   /** The comments that the caller may read. Only reads and lists have it. */
   commentCount: z.number().optional(),
   createdAt: instant,
   updatedAt: instant,
+  /** When its author last corrected its words. */
+  editedAt: instant.nullable(),
 });
 export type Report = z.output<typeof report>;
 
@@ -43,6 +47,7 @@ export const newReport = z.object({
   occurredAt: instant,
   lat: latitude,
   lng: longitude,
+  place: line(0, sizes.reportPlace).nullish(),
   photoUrls: z
     .array(photoUrl)
     .max(sizes.photosPerReport, `Add ${sizes.photosPerReport} photos at most.`)
@@ -50,6 +55,14 @@ export const newReport = z.object({
     .default([]),
 });
 export type NewReport = z.output<typeof newReport>;
+
+export const reportWords = newReport.pick({ description: true, place: true });
+
+export const reportChange = reportWords
+  .extend({ status: reportStatus })
+  .partial()
+  .refine(...changesSomething("status"));
+export type ReportChange = z.output<typeof reportChange>;
 
 export const reportListQuery = pageQuery.extend({
   status: reportStatus.optional(),
@@ -102,8 +115,8 @@ export const reportApi = {
   change: endpoint({
     method: "PATCH",
     path: "/reports/:id",
-    summary: "Resolve or reopen a report, as its author or a coordinator",
-    body: z.object({ status: reportStatus }),
+    summary: "Correct your report, or resolve or reopen one as its author or a coordinator",
+    body: reportChange,
     response: report,
     errors: [403],
   }),

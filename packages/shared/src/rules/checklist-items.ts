@@ -13,16 +13,28 @@ export function withoutItem(items: Item[], itemId: ChecklistItemId): Item[] {
   return items.filter(({ id }) => id !== itemId);
 }
 
+function newIndex(others: Item[], { afterId, position }: ItemChange): number | undefined {
+  if (afterId === undefined) return position;
+  if (afterId === null) return 0;
+  const after = others.findIndex(({ id }) => id === afterId);
+  // If that item is gone, this one takes its place.
+  return after === -1 ? position && position - 1 : after + 1;
+}
+
 export function withItemChanged(
   items: Item[],
   itemId: ChecklistItemId,
-  { text, done, position }: ItemChange,
+  { text, done, ...move }: ItemChange,
 ): Item[] {
   const from = items.findIndex(({ id }) => id === itemId);
   const item = items[from];
   if (!item) return items;
   const changed = withoutItem(items, itemId);
-  changed.splice(position ?? from, 0, { id: itemId, text: text ?? item.text, done: done ?? item.done });
+  changed.splice(newIndex(changed, move) ?? from, 0, {
+    id: itemId,
+    text: text ?? item.text,
+    done: done ?? item.done,
+  });
   return changed;
 }
 

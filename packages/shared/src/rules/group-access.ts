@@ -1,4 +1,5 @@
 import type { GroupRole } from "../contracts/groups";
+import type { UserId } from "../contracts/ids";
 
 /** Who may do what in a group, and whether it still works once the group is archived. */
 const policy = {
@@ -6,6 +7,7 @@ const policy = {
   post: { coordinatorsOnly: false, whileArchived: false },
   /** Posting new words, which a coordinator can pause. An alert is only a `post`, so no pause touches it. */
   publish: { coordinatorsOnly: false, whileArchived: false },
+  deleteOwnPost: { coordinatorsOnly: false, whileArchived: true },
   editOwnMembership: { coordinatorsOnly: false, whileArchived: false },
   leave: { coordinatorsOnly: false, whileArchived: true },
   readAdmin: { coordinatorsOnly: true, whileArchived: true },
@@ -37,6 +39,11 @@ export function groupDenial(
 
 export function mayDo(access: GroupAccess, action: GroupAction): boolean {
   return groupDenial(access, action) === null;
+}
+
+/** What someone must be allowed to do, in one of its groups, to delete a report or an alarm notice. */
+export function actionToDelete(authorId: UserId | null, userId: UserId): GroupAction {
+  return authorId === userId ? "deleteOwnPost" : "administer";
 }
 
 export function isPaused({ pausedUntil }: { pausedUntil: Date | string | null }, now: Date): boolean {

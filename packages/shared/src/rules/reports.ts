@@ -12,7 +12,7 @@ export const categoryWords: Record<ReportCategory, string> = {
   other: "Other",
 };
 
-/** What someone must be allowed to do, in one of a report's groups, to resolve or delete it or a comment on it. */
+/** What someone must be allowed to do, in one of a report's groups, to resolve it or delete a comment on it. */
 export function actionToManage({ authorId }: { authorId: UserId | null }, userId: UserId): GroupAction {
   return authorId === userId ? "post" : "administer";
 }

@@ -1,14 +1,14 @@
-import type { AlarmNotice, AlarmStatus, NewAlarmNotice } from "@watch/shared/contracts/alarms";
+import type { AlarmNotice, NewAlarmNotice } from "@watch/shared/contracts/alarms";
 import type { AlarmId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
-import { HOURS_UNTIL_UNCONFIRMED, nextAlarmStatuses, shownAlarmStatus } from "@watch/shared/rules/alarms";
+import { HOURS_UNTIL_UNCONFIRMED, shownAlarmStatus } from "@watch/shared/rules/alarms";
 import { shownName } from "@watch/shared/rules/names";
 import { subHours } from "date-fns";
 import { and, desc, eq, gt } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { conflict, missing, forbidden } from "#platform/errors";
+import { missing } from "#platform/errors";
 import { newId } from "#platform/ids";
 import { groupsAllowing, refuseIfBlocked } from "#features/feed/access";
 import { addToFeeds, fillPage, groupIdsOfItem, idsOfType, pageOfEntries } from "#features/feed/entries";
@@ -47,10 +47,22 @@ export async function loadAlarmNotices(db: Db, ids: AlarmId[], now: Date): Promi
   }));
 }
 
-async function findNotice(db: Db, id: AlarmId, now: Date): Promise<AlarmNotice> {
+export async function findNotice(db: Db, id: AlarmId, now: Date): Promise<AlarmNotice> {
   const [notice] = await loadAlarmNotices(db, [id], now);
   if (!notice) throw missing("alarm notice");
   return notice;
+}
+
+/** Locks its groups and those that it may gain, then the notice. */
+export async function lockNotice(
+  tx: Transaction,
+  id: AlarmId,
+  moreGroupIds: GroupId[] = [],
+): Promise<AlarmNotice> {
+  const { groupIds } = await findNotice(tx.db, id, tx.now);
+  await lockGroups(tx, [...groupIds, ...moreGroupIds], "post");
+  await tx.db.select({ id: alarmNotices.id }).from(alarmNotices).where(eq(alarmNotices.id, id)).for("update");
+  return findNotice(tx.db, id, tx.now);
 }
 
 export async function readAlarmNotice(
@@ -95,10 +107,15 @@ export async function findOngoingNotice({ db, clock }: Runtime, userId: UserId):
   return latest ? findNotice(db, latest.id, now) : null;
 }
 
-async function announce(tx: Transaction, notice: AlarmNotice, notifiedGroupIds: GroupId[]): Promise<void> {
+export async function announce(
+  tx: Transaction,
+  notice: AlarmNotice,
+  notifiedGroupIds: GroupId[],
+): Promise<void> {
   const { id, ownerId, ownerName, status } = notice;
   await consumeRateLimit(tx, "alarmNoticesPerPerson", ownerId);
   emit(tx, await readerIdsOf(tx.db, notice.groupIds, ownerId), "alarm:update", notice);
+  if (notifiedGroupIds.length === 0) return;
   await queueNotification(tx, {
     kind: "alarm_status",
     params: { alarmId: id, status, ownerName },
@@ -134,35 +151,5 @@ export function postAlarmNotice(
         return notice;
       },
     });
-  });
-}
-
-export function setAlarmStatus(
-  runtime: Runtime,
-  userId: UserId,
-  id: AlarmId,
-  status: AlarmStatus,
-): Promise<AlarmNotice> {
-  return inTransaction(runtime, async (tx) => {
-    const { db, now } = tx;
-    // Only its owner changes a notice, so locking them is enough.
-    await lockUser(tx, userId);
-    const before = await findNotice(db, id, now);
-    await refuseIfBlocked(db, before.ownerId, userId, "alarm notice");
-    if (before.ownerId !== userId)
-      throw forbidden("not_owner", "Only the alarm's owner can update this notice.");
-    await lockGroups(tx, before.groupIds, "post");
-    const openGroupIds = await groupsAllowing(tx, userId, before.groupIds, "post");
-    if (status === before.status) return before;
-    if (!nextAlarmStatuses(before.status).includes(status)) {
-      throw conflict(
-        "alarm_settled",
-        "A notice cannot go back to triggered. If the alarm goes off again, send a new one.",
-      );
-    }
-    await db.update(alarmNotices).set({ status, updatedAt: now }).where(eq(alarmNotices.id, id));
-    const notice = await findNotice(db, id, now);
-    await announce(tx, notice, openGroupIds);
-    return notice;
   });
 }

@@ -8,11 +8,13 @@ import type { Moderation, Post } from "#features/groups/moderation";
 import { commentModeration, reportModeration } from "#features/reports/moderation";
 import type { Transaction } from "#platform/transaction";
 import { viewAlert } from "#features/alerts/present";
+import { alarmModeration } from "#features/alarms/deletion";
 
 export const moderationOf: Record<DeletablePostType, Moderation> = {
   message: messageModeration,
   comment: commentModeration,
   report: reportModeration,
+  alarm: alarmModeration,
   event: eventModeration,
 };
 

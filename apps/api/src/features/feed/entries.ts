@@ -15,6 +15,8 @@ import { invalidate, type Transaction } from "#platform/transaction";
 import { unreadPaths } from "#features/seen/marks";
 import { feedEntries } from "./tables";
 import { entryReachesMember } from "./visibility";
+import { amongIds } from "#platform/db/columns";
+import { onlyRow } from "#platform/db/rows";
 
 /** The kind of id that each type of item has. */
 export interface FeedItemIds {
@@ -43,6 +45,31 @@ export async function addToFeeds(
   await refuseIdInFeeds(db, item.itemId);
   const seq = await takeSeq(db);
   await db.insert(feedEntries).values(groupIds.map((groupId) => ({ ...item, groupId, seq, createdAt: now })));
+}
+
+/** Adds an item to more groups' feeds, at the place that it has in the others. */
+export async function copyToFeeds(
+  { db }: Transaction,
+  itemId: FeedItemId,
+  groupIds: GroupId[],
+): Promise<void> {
+  const entry = await db
+    .select()
+    .from(feedEntries)
+    .where(eq(feedEntries.itemId, itemId))
+    .limit(1)
+    .then(onlyRow);
+  await db.insert(feedEntries).values(groupIds.map((groupId) => ({ ...entry, groupId })));
+}
+
+export async function removeFromFeeds(
+  { db }: Transaction,
+  itemId: FeedItemId,
+  groupIds: GroupId[],
+): Promise<void> {
+  await db
+    .delete(feedEntries)
+    .where(and(eq(feedEntries.itemId, itemId), amongIds(feedEntries.groupId, groupIds)));
 }
 
 export function groupIdsOfItem(type: FeedItemType, itemId: SQLWrapper): SQL<GroupId[]> {

@@ -38,6 +38,7 @@ const aboutPosts: AdminAction[] = [
   "comment_deleted",
   "report_deleted",
   "event_deleted",
+  "alarm_deleted",
   "recent_posts_deleted",
 ];
 

@@ -7,6 +7,7 @@ import { onlyRow } from "#platform/db/rows";
 import { missing, forbidden, type HttpError } from "#platform/errors";
 import type { Transaction } from "#platform/transaction";
 import { type GroupRow, groups, type MembershipRow, memberships } from "./tables";
+import { t } from "@watch/shared/i18n/translate";
 
 /** A group and the caller's membership of it. */
 export interface GroupAccess {
@@ -40,6 +41,12 @@ async function checkAccess(
   return rows.map(({ group, membership }) => {
     if (!membership) throw groupError("not_member");
     const denial = groupDenial({ role: membership.role, archived: group.archived }, action);
+    // A post may go to several groups, so the one at fault is named.
+    if (denial === "archived")
+      throw forbidden(
+        denial,
+        t("{name} is archived, so nothing can be added or changed.", { name: group.name }),
+      );
     if (denial) throw groupError(denial);
     return { group, membership };
   });

@@ -37,7 +37,7 @@ async function pageOfPinnedEntries(
     .from(recent)
     .where(
       sql`case ${recent.type}
-        when 'report' then (select status = 'open' from ${reports} where id = ${recent.id})
+        when 'report' then (select status = 'open' and occurred_at > ${since} from ${reports} where id = ${recent.id})
         when 'alert' then (select lat is not null and not drill from ${alerts} where id = ${recent.id}) end`,
     )
     .orderBy(desc(recent.seq))
@@ -46,13 +46,18 @@ async function pageOfPinnedEntries(
 }
 
 async function reportPins(db: Db, ids: ReportId[]): Promise<MapItem[]> {
-  const { id, lat, lng, category, createdAt, description } = reports;
+  const { id, lat, lng, category, createdAt, occurredAt, description } = reports;
   const excerpt = sql<string>`left(${description}, ${EXCERPT_LENGTH})`;
   const rows = await db
-    .select({ id, lat, lng, category, createdAt, excerpt })
+    .select({ id, lat, lng, category, createdAt, occurredAt, excerpt })
     .from(reports)
     .where(amongIds(id, ids));
-  return rows.map((row) => ({ ...row, type: "report", createdAt: row.createdAt.toISOString() }));
+  return rows.map((row) => ({
+    ...row,
+    type: "report",
+    createdAt: row.createdAt.toISOString(),
+    occurredAt: row.occurredAt.toISOString(),
+  }));
 }
 
 async function alertPins(db: Db, userId: UserId, ids: AlertId[]): Promise<MapItem[]> {

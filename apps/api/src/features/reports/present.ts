@@ -36,6 +36,7 @@ export async function loadReports(db: Db, ids: ReportId[], viewerId?: UserId): P
     occurredAt: report.occurredAt.toISOString(),
     createdAt: report.createdAt.toISOString(),
     updatedAt: report.updatedAt.toISOString(),
+    editedAt: report.editedAt?.toISOString() ?? null,
   }));
 }
 
@@ -52,10 +53,12 @@ export function presentDeletedReport(id: ReportId, author: UserRow, now: Date): 
     description: "",
     lat: 0,
     lng: 0,
+    place: null,
     photoUrls: [],
     status: "open",
     occurredAt: time,
     createdAt: time,
     updatedAt: time,
+    editedAt: null,
   };
 }

@@ -1,17 +1,23 @@
 import type { GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
-import type { NewReport, Report, ReportListQuery, ReportStatus } from "@watch/shared/contracts/reports";
+import type { NewReport, Report, ReportChange, ReportListQuery } from "@watch/shared/contracts/reports";
 import { reportApi } from "@watch/shared/contracts/reports";
 import { actionToManage, occurredAtFault } from "@watch/shared/rules/reports";
 import { and, eq, sql } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
-import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
-import { invalid, missing } from "#platform/errors";
+import { forbidden, invalid, missing } from "#platform/errors";
 import { newId } from "#platform/ids";
 import { groupsAllowing, refuseIfBlocked } from "#features/feed/access";
-import { addToFeeds, fillPage, idsOfType, invalidateFeeds, pageOfEntries } from "#features/feed/entries";
+import {
+  addToFeeds,
+  fillPage,
+  idsOfType,
+  invalidateFeeds,
+  pageOfEntries,
+  removeFromFeeds,
+} from "#features/feed/entries";
 import { feedEntries } from "#features/feed/tables";
 import { readerIdsOf } from "#features/groups/audience";
 import { enterGroups, lockGroups } from "#features/groups/gate";
@@ -25,6 +31,8 @@ import { logTakeDown } from "#features/groups/moderation";
 import { deleteReports } from "./deletion";
 import { loadReports, presentDeletedReport } from "./present";
 import { reports } from "./tables";
+import { t } from "@watch/shared/i18n/translate";
+import { actionToDelete } from "@watch/shared/rules/group-access";
 
 async function findReport(db: Db, id: ReportId, viewerId?: UserId): Promise<Report> {
   const [report] = await loadReports(db, [id], viewerId);
@@ -88,6 +96,7 @@ export function postReport(runtime: Runtime, userId: UserId, input: NewReport): 
           ...fields,
           id,
           authorId: userId,
+          place: fields.place || null,
           occurredAt,
           status: "open",
           createdAt: now,
@@ -119,19 +128,31 @@ async function invalidateReport(tx: Transaction, report: Report): Promise<void> 
   await invalidateFeeds(tx, report, pathOf(reportApi.list), pathOf(reportApi.read, { id: report.id }));
 }
 
-export function setReportStatus(
+export function changeReport(
   runtime: Runtime,
   userId: UserId,
   id: ReportId,
-  status: ReportStatus,
+  change: ReportChange,
 ): Promise<Report> {
   return inTransaction(runtime, async (tx) => {
     const report = await lockVisibleReport(tx, userId, id);
     await groupsAllowing(tx, userId, report.groupIds, actionToManage(report, userId));
-    if (report.status === status) return report;
-    await tx.db.update(reports).set({ status, updatedAt: tx.now }).where(eq(reports.id, id));
+    const { status = report.status, description = report.description } = change;
+    const place = change.place === undefined ? report.place : change.place || null;
+    const isEdited = description !== report.description || place !== report.place;
+    if (!isEdited && status === report.status) return report;
+    if (isEdited) {
+      if (report.authorId !== userId)
+        throw forbidden("not_author", t("Only its author can correct a report."));
+      await groupsAllowing(tx, userId, report.groupIds, "publish");
+      await consumeRateLimit(tx, "reportsPerPerson", userId);
+    }
+    await tx.db
+      .update(reports)
+      .set({ status, description, place, updatedAt: tx.now, ...(isEdited && { editedAt: tx.now }) })
+      .where(eq(reports.id, id));
     await invalidateReport(tx, report);
-    return { ...report, status, updatedAt: tx.now.toISOString() };
+    return findReport(tx.db, id);
   });
 }
 
@@ -139,7 +160,12 @@ export function setReportStatus(
 export function deleteReport(runtime: Runtime, userId: UserId, id: ReportId): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const report = await lockVisibleReport(tx, userId, id);
-    const allowed = await groupsAllowing(tx, userId, report.groupIds, actionToManage(report, userId));
+    const allowed = await groupsAllowing(
+      tx,
+      userId,
+      report.groupIds,
+      actionToDelete(report.authorId, userId),
+    );
     const groupIds = report.authorId === userId ? report.groupIds : allowed;
     await takeReportOut(tx, report, groupIds);
     if (report.authorId !== userId) await logTakeDown(tx, groupIds, userId, "report", report.authorId);
@@ -149,9 +175,7 @@ export function deleteReport(runtime: Runtime, userId: UserId, id: ReportId): Pr
 /** A report that is left in no group is deleted. */
 export async function takeReportOut(tx: Transaction, report: Report, groupIds: GroupId[]): Promise<void> {
   const { id } = report;
-  await tx.db
-    .delete(feedEntries)
-    .where(and(eq(feedEntries.itemId, id), amongIds(feedEntries.groupId, groupIds)));
+  await removeFromFeeds(tx, id, groupIds);
   await invalidateReport(tx, report);
   if (groupIds.length === report.groupIds.length) await deleteReports(tx, [id]);
 }

@@ -1,14 +1,14 @@
 import { reportApi } from "@watch/shared/contracts/reports";
 import { type Route, route } from "#platform/http/route";
 import { addComment, deleteComment, listComments } from "./comments";
-import { deleteReport, listReports, postReport, readReport, setReportStatus } from "./reports";
+import { changeReport, deleteReport, listReports, postReport, readReport } from "./reports";
 
 export const reportRoutes: Route[] = [
   route(reportApi.list, ({ runtime, userId, query }) => listReports(runtime, userId, query)),
   route(reportApi.create, ({ runtime, userId, body }) => postReport(runtime, userId, body)),
   route(reportApi.read, ({ runtime, userId, params }) => readReport(runtime, userId, params.id)),
   route(reportApi.change, ({ runtime, userId, params, body }) =>
-    setReportStatus(runtime, userId, params.id, body.status),
+    changeReport(runtime, userId, params.id, body),
   ),
   route(reportApi.delete, ({ runtime, userId, params }) => deleteReport(runtime, userId, params.id)),
   route(reportApi.comments, ({ runtime, userId, params, query }) =>

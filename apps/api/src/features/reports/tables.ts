@@ -17,10 +17,12 @@ export const reports = pgTable(
     occurredAt: timestampColumn().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
+    place: text(),
     photoUrls: text().array().notNull(),
     status: text().$type<ReportStatus>().notNull(),
     createdAt: timestampColumn().notNull(),
     updatedAt: timestampColumn().notNull(),
+    editedAt: timestampColumn(),
   },
   (table) => [index().on(table.authorId), index().on(table.createdAt)],
 );

@@ -17,6 +17,7 @@ import { CheckRow } from "@/ui/ToggleRows";
 import { useCramped } from "@/ui/use-cramped";
 import { DraggableRows } from "./DraggableRows";
 import { SwipeToDelete } from "./SwipeToDelete";
+import { withoutItem } from "@watch/shared/rules/checklist-items";
 
 type ItemsProps = { list: ShownChecklist; take: (step: ChecklistStep) => Promise<void> };
 
@@ -28,7 +29,9 @@ export function Items({ list, take }: ItemsProps): ReactNode {
   const act = (step: ChecklistStep): void => void take(step).catch(toastError);
 
   function move(item: ChecklistItem, position: number): void {
-    act({ action: "changeItem", item, change: { position } });
+    // Others may add or delete items before this arrives, so a number alone would not do.
+    const afterId = withoutItem(list.items, item.id)[position - 1]?.id ?? null;
+    act({ action: "changeItem", item, change: { afterId, position } });
     announce(`${item.text} is now number ${position + 1} of ${list.items.length}.`);
   }
 

@@ -16,12 +16,14 @@ import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { toast, toastError } from "@/ui/toast";
 import { PauseSheet } from "@/widgets/groups/PauseSheet";
+import { t } from "@watch/shared/i18n/translate";
 
 const titles: Record<PostType, (name: string) => string> = {
   message: (name) => `Message from ${name}`,
   comment: (name) => `Comment by ${name}`,
   report: (name) => `Report by ${name}`,
   alert: (name) => `Alert from ${name}`,
+  alarm: (name) => t("Alarm notice by {name}", { name }),
   event: (name) => `Event by ${name}`,
 };
 

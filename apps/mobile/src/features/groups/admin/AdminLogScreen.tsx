@@ -10,6 +10,7 @@ import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
 import { countOf } from "@/widgets/groups/words";
 import type { ScreenProps } from "@/navigation/routes";
+import { t } from "@watch/shared/i18n/translate";
 
 const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
   created: () => "created the group",
@@ -46,6 +47,7 @@ const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
   message_deleted: (subject) => `deleted a message by ${subject}`,
   comment_deleted: (subject) => `deleted a comment by ${subject}`,
   report_deleted: (subject) => `deleted a report by ${subject}`,
+  alarm_deleted: (subject) => t("deleted an alarm notice by {subject}", { subject }),
   event_deleted: (subject) => `deleted an event by ${subject}`,
   recent_posts_deleted: (subject) => `deleted the recent posts of ${subject}`,
   posting_paused: (subject) => `paused posting for ${subject}`,
