@@ -25,6 +25,7 @@ test("a notification follows the group's toggles, opens its screen, and is liste
   openApp,
 }) => {
   const { anna, bo, group, raise } = await street(server);
+  await ok(bo.patch("/me", { home: { street: "Birch Lane 6" }, homeConfirmed: true }));
   const page = await openApp(bo, { before: withTray("default") });
   await expect(button(page, "Find out")).toBeVisible();
   await button(page, "Find out").tap();
