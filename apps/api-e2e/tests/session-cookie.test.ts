@@ -7,7 +7,8 @@ import { serverForSuite } from "./suite";
 const server = await serverForSuite();
 const anyone = visitor(server);
 const webApp = { "session-cookie": "1" };
-const cookieIn = ({ headers }) => String(headers["set-cookie"]).split(";")[0];
+const setCookieIn = ({ headers }) => String(headers["set-cookie"]);
+const cookieIn = (reply) => setCookieIn(reply).split(";")[0];
 
 async function signIn(headers) {
   const email = newEmail();
@@ -23,9 +24,7 @@ async function browserSession() {
 
 test("the web app gets its refresh token only as a cookie, and other callers only in the body", async () => {
   const [browser, program] = await Promise.all([signIn(webApp), signIn({})]);
-  expect(String(browser.headers["set-cookie"])).toMatch(
-    /Max-Age=34560000; Path=\/auth; HttpOnly; SameSite=Strict/,
-  );
+  expect(setCookieIn(browser)).toMatch(/Max-Age=34560000; Path=\/auth; HttpOnly; SameSite=Strict/);
   expect(JSON.stringify(browser.body)).not.toContain(cookieIn(browser).split("=")[1]);
   expect(program.headers["set-cookie"]).toBeUndefined();
   expect((await anyone.post("/auth/refresh", program.body)).status).toBe(200);
@@ -57,7 +56,7 @@ test("a late sign-out ends its own session and leaves the next person's cookie",
   expect((await anyone.post("/auth/resume", {}, bo.headers)).status).toBe(200);
 
   const own = await anyone.post("/auth/sign-out", bo.handle, bo.headers);
-  expect(String(own.headers["set-cookie"])).toContain("=; Max-Age=0");
+  expect(setCookieIn(own)).toContain("=; Max-Age=0");
 });
 
 test("a token that a browser had stored moves into the cookie at its next refresh", async () => {

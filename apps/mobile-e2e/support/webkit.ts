@@ -53,7 +53,9 @@ export async function startWebKit(): Promise<WebKitPage> {
     // A process group of its own, so that the display and the bus end with it.
     detached: true,
   });
-  const stop = (): void => void (pid && process.kill(-pid));
+  function stop(): void {
+    if (pid) process.kill(-pid);
+  }
   const driver = `http://127.0.0.1:${port}`;
   const alwaysMatch = {
     pageLoadStrategy: "none",

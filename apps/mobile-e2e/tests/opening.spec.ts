@@ -4,8 +4,8 @@ import { alertsOf, chooseKind, pressAtOnce } from "../support/emergency";
 import { gatewayTo } from "../support/gateway";
 import { button, heading, screenshot, watchDialler, words } from "../support/steps";
 import { expect, test } from "../support/test";
+import { workersAreReady } from "../support/workers";
 
-const workerIsReady = "navigator.serviceWorker.ready.then(() => true)";
 const newerBuild = {
   "/app/": (text) => text.replace("<body>", '<body id="newer">'),
   "/app/offline.js": (text) => text.replace('"version":"', '"version":"newer'),
@@ -110,7 +110,7 @@ test("the web app opens again with no answer from the server, with what it had l
   const anna = await signUp(server, "Anna");
   await groupOf([anna], { name: "Birch Lane Watch" });
   const page = await openApp(asPerson(gateway, anna), { serviceWorkers: "allow" });
-  await page.evaluate(workerIsReady);
+  await workersAreReady(page);
   await expect.poll(() => page.evaluate("JSON.stringify(localStorage)")).toContain("Birch Lane Watch");
 
   gateway.stalled = true;
@@ -131,7 +131,7 @@ test("a new version is fetched behind the running app, and opens at the next sta
 }) => {
   using gateway = await gatewayTo(server);
   const page = await openApp(null, { baseURL: gateway.url, serviceWorkers: "allow" });
-  await page.evaluate(workerIsReady);
+  await workersAreReady(page);
 
   gateway.edits = newerBuild;
   await page.reload();
@@ -154,7 +154,7 @@ test("an open app finds a new build, and loads it at a change of tab, but not ov
   const [anna, bo] = await Promise.all([signUp(server, "Anna"), signUp(server, "Bo")]);
   const group = await groupOf([anna, bo]);
   const page = await openApp(asPerson(gateway, anna), { serviceWorkers: "allow" });
-  await page.evaluate(workerIsReady);
+  await workersAreReady(page);
   const openTab = (name) => page.getByRole("tab", { name }).click();
   async function expectSameBuildAfterOpening(name) {
     await openTab(name);

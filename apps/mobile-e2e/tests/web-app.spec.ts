@@ -5,6 +5,7 @@ import { inspect } from "../support/inspect";
 import { button, heading, signInByMail, words } from "../support/steps";
 import { street } from "../support/street";
 import { expect, test } from "../support/test";
+import { workersAreReady } from "../support/workers";
 
 const stored = (page) => page.evaluate("JSON.stringify(localStorage)");
 const android = { userAgent: "Mozilla/5.0 (Linux; Android 15)", serviceWorkers: "allow" };
@@ -91,9 +92,7 @@ test("on Android it can be installed, notifies from the background, and opens of
   for (const { src } of [...icons, ...shortcuts[0].icons])
     expect((await visitor(server).get(src)).headers["content-type"]).toBe("image/png");
 
-  const activeWorkers =
-    "navigator.serviceWorker.getRegistrations().then((all) => all.filter((one) => one.active).length)";
-  await expect.poll(() => page.evaluate(activeWorkers)).toBe(2);
+  await workersAreReady(page);
   const worker = page
     .context()
     .serviceWorkers()

@@ -16,6 +16,7 @@ import { type Glyph, Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
+import { useCramped } from "@/ui/use-cramped";
 import { headlineOf } from "@watch/shared/rules/alert-display";
 import { countOf } from "@/widgets/groups/words";
 
@@ -43,6 +44,7 @@ type TakeoverBarProps = { front: AlertView; behind: AlertView[]; ringing: boolea
 export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): ReactNode {
   const takeover = takeoverOf(useAccount());
   const { top, left, right } = useSafeAreaInsets();
+  const cramped = useCramped();
   const soundIsOff = useSoundArmed() === false;
   const { header } = useColours();
   // The last alert comes to the front, so repeated taps cycle through them all.
@@ -56,7 +58,7 @@ export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): React
         <Row gap="none" style={styles.line}>
           {ringing && soundIsOff ? (
             // Any tap arms the sound.
-            <BarButton icon={Volume2} label="Turn on sound" onPress={() => {}} />
+            <BarButton icon={Volume2} label={cramped ? "Unmute" : "Turn on sound"} onPress={() => {}} />
           ) : ringing ? (
             <BarButton icon={VolumeOff} label="Silence" onPress={() => takeover.touch(front.id)} />
           ) : (

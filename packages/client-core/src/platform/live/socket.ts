@@ -78,7 +78,9 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
           throw new NetworkError();
         });
     },
-    signal: (name, value) => void (socket.connected && socket.emit(name, value)),
+    signal: (name, value) => {
+      if (socket.connected) socket.emit(name, value);
+    },
     close: () => {
       closed = true;
       clearTimeout(retry);

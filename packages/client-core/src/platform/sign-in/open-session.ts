@@ -29,7 +29,6 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
   let current: Credentials | null = null;
   /** Outlasts `current`: deleting an account revokes its session before the app can sign out of it. */
   let latest: Credentials | null = null;
-
   /** True while the server has yet to say whether the browser's cookie holds a session. */
   let cookieUnchecked = false;
 
@@ -90,7 +89,6 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
 
   /** Safari clears a site's storage after a week without a visit, but keeps the server's cookie. */
   async function resumeFromCookie(): Promise<void> {
-    if (!cookieUnchecked) return;
     try {
       const resumed = await openApi(sessionApi.resume, {});
       if (cookieUnchecked) await begin(resumed);
@@ -166,7 +164,7 @@ export function openSession(device: Device, builtInServerUrl: string, accountPar
       await begin(await call(openApi));
     },
     wake() {
-      void resumeFromCookie();
+      if (cookieUnchecked) void resumeFromCookie();
       void finishSignOuts();
       state.getState().account?.wake();
     },
