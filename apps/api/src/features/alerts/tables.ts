@@ -97,6 +97,8 @@ export const alertResponses = pgTable(
     answer: text().$type<HelpAnswer>(),
     called112: boolean("called_112").notNull(),
     respondedAt: timestampColumn().notNull(),
+    /** Where their first response came from. Null if the app gave it only after a mail or a text had gone. */
+    channel: text().$type<"app" | "sms" | "ntfy" | "mail">().default("app"),
     /** The alert's revision at the latest change or ending that this helper must not miss. */
     newsRevision: integer(),
     newsSeen: boolean().notNull().default(false),

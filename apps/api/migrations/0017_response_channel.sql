@@ -1,0 +1,1 @@
+ALTER TABLE "alert_responses" ADD COLUMN "channel" text DEFAULT 'app';
