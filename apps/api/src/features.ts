@@ -12,6 +12,10 @@ import { alertRoutes } from "./features/alerts/routes";
 import { loadAlarmNotices } from "./features/alarms/alarm-notices";
 import { alarmRoutes } from "./features/alarms/routes";
 import { purgeAccount } from "./features/accounts/erasure";
+import { seesAnnouncement } from "./features/announcements/audience";
+import { pinnedNotice } from "./features/announcements/pinned";
+import { announcementRoutes } from "./features/announcements/routes";
+import { endAnnouncements } from "./features/announcements/writing";
 import type { AccountHooks } from "./features/accounts/hooks";
 import { sessionRoutes } from "./features/accounts/session-routes";
 import { confirmSession, deleteExpiredSessions, identify, probe } from "./features/accounts/sessions";
@@ -24,6 +28,8 @@ import { checklistRoutes } from "./features/checklists/routes";
 import { takeDownRecentPosts } from "./features/complaints/posts";
 import { complaintRoutes } from "./features/complaints/routes";
 import { countComplaints } from "./features/complaints/settling";
+import { deleteEventsLeftTo, eraseEventsOf, leaveEventsToGroups } from "./features/calendar/leaving";
+import { seesEvent } from "./features/calendar/reading";
 import { calendarRoutes } from "./features/calendar/routes";
 import type { FeedHooks } from "./features/feed/hooks";
 import { feedRoutes } from "./features/feed/routes";
@@ -72,7 +78,7 @@ export const hooks: Hooks = {
   health: { failingChannels },
   storage: { charge: chargeStorage },
   accounts: {
-    erasers: [leaveEveryGroup, eraseAlertsOf, erasePersonalPhotos, eraseInvitationNotes],
+    erasers: [leaveEveryGroup, eraseEventsOf, eraseAlertsOf, erasePersonalPhotos, eraseInvitationNotes],
     replacePhoto: swapProfilePhoto,
     homeChanged: readdressAlerts,
     renamed: renameMember,
@@ -86,12 +92,24 @@ export const hooks: Hooks = {
       report_commented: hasCommentAt,
       alarm_status: isInTheirFeed,
       chat_message: hasMessageAt,
+      announcement_posted: seesAnnouncement,
+      announcement_changed: seesAnnouncement,
+      announcement_reminder: seesAnnouncement,
+      event_added: seesEvent,
+      event_changed: seesEvent,
     },
   },
   groups: {
     afterCreate: createGroupChat,
-    deleteSomePosts: deleteReportsOnlyIn,
-    afterLeaving: dropLostResponses,
+    async deleteSomePosts(tx, groupId) {
+      await deleteEventsLeftTo(tx, groupId);
+      return deleteReportsOnlyIn(tx, groupId);
+    },
+    async afterLeaving(tx, userId, groupIds) {
+      await dropLostResponses(tx, userId, groupIds);
+      await leaveEventsToGroups(tx, userId, groupIds);
+    },
+    pinnedNotice,
     afterRemoval: settleInvitationsOf,
     findInvitationsFor,
     groupsChanged: invalidateDirectChats,
@@ -102,6 +120,7 @@ export const hooks: Hooks = {
     findLastAlert,
     unreadCounts: { feed: unreadFeedItems, chat: unreadGroupMessages },
   },
+  uploads: { seesAnnouncement },
   feed: {
     report: ({ db }, viewerId, ids) => loadReports(db, ids, viewerId),
     alert: ({ db }, viewerId, ids) => viewAlerts(db, viewerId, ids),
@@ -115,6 +134,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...blockRoutes,
   ...groupRoutes,
+  ...announcementRoutes,
   ...invitationRoutes,
   ...alertRoutes,
   ...notificationRoutes,
@@ -154,4 +174,5 @@ export const chores: Chore[] = [
   blurEndedAlerts,
   deleteOldNotifications,
   clearUnusedPhotos,
+  endAnnouncements,
 ];

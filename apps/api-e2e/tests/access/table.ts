@@ -160,6 +160,31 @@ export const accessTable = {
     spoils,
   ),
 
+  "GET /announcements": own("/announcements"),
+  "GET /groups/{id}/announcements": always(members, (s) => [`${s.inGroup}/announcements`]),
+  "POST /groups/{id}/announcements": whileLive(coordinator, (s) => [
+    `${s.inGroup}/announcements`,
+    { title: "Water", text: "Off on Friday" },
+  ]),
+  "GET /announcements/{id}": always(members, (s) => [`/announcements/${s.pin.id}`]),
+  "PATCH /announcements/{id}": whileLive(coordinator, (s) => [
+    `/announcements/${s.pin.id}`,
+    { title: "Gate" },
+  ]),
+  "DELETE /announcements/{id}": {
+    ...whileLive(coordinator, (s) => [`/announcements/${s.pin.id}`], spoils),
+    once: true,
+  },
+  "GET /announcements/{id}/readers": always(coordinator, (s) => [`/announcements/${s.pin.id}/readers`]),
+  "GET /announcements/{id}/readers/missing": always(coordinator, (s) => [
+    `/announcements/${s.pin.id}/readers/missing`,
+  ]),
+  "POST /announcements/{id}/remind": whileLive(
+    coordinator,
+    (s) => [`/announcements/${s.pin.id}/remind`],
+    spoils,
+  ),
+
   "GET /groups/{id}/sections": always(members, (s) => [`${s.inGroup}/sections`]),
   "POST /groups/{id}/sections": whileLive(coordinator, (s) => [`${s.inGroup}/sections`, { name: "B" }]),
   "POST /groups/{id}/sections/assign": whileLive(coordinator, (s) => [
@@ -242,6 +267,7 @@ export const accessTable = {
   "GET /groups/{id}/feed": always(members, (s) => [`${s.inGroup}/feed`]),
   "POST /groups/{id}/feed/read": always(members, (s) => [`${s.inGroup}/feed/read`]),
   "POST /uploads": always(signedIn, () => ["/uploads", photoForm()]),
+  "POST /uploads/documents": always(signedIn, () => ["/uploads/documents", new Blob(["%PDF-1.4"])]),
   "GET /uploads/{id}": always(members, (s) => [s.photo.url]),
   "GET /reports": own("/reports"),
   "POST /reports": whileLive(members, (s) => ["/reports", newReport([s.group.id])]),
@@ -299,7 +325,7 @@ export const accessTable = {
   "GET /events": own("/events"),
   "POST /events": whileLive(members, (s) => ["/events", newEvent([s.group.id])]),
   "GET /events/{id}": always(members, (s) => [`/events/${s.event.id}`]),
-  "PATCH /events/{id}": whileLive(author, (s) => [`/events/${s.event.id}`, { note: "Changed" }]),
+  "PATCH /events/{id}": whileLive(authorOrCoordinator, (s) => [`/events/${s.event.id}`, { note: "Changed" }]),
   // Nobody should have to leave an away event on show.
   "DELETE /events/{id}": {
     ...row(authorOrCoordinator, author, (s) => [`/events/${s.event.id}`], spoils),

@@ -4,7 +4,7 @@ import { endpoint } from "./endpoint";
 import { distinctIds, instant, line, paragraph } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
-import { namedPerson, sharedWithIds } from "./sharing";
+import { audienceSectionIds, namedPerson, sharedWithIds } from "./sharing";
 
 export const eventType = z.enum(
   ["away", "cleaning_day", "workers_visiting", "meeting", "board_meeting", "other"],
@@ -15,14 +15,20 @@ export type EventType = z.output<typeof eventType>;
 /** An event as one viewer sees it. Only its owner learns who else may see it. */
 export const calendarEvent = z.object({
   id: ids.event,
-  ownerId: ids.user,
+  /** Null once its maker has left it to the group. */
+  ownerId: ids.user.nullable(),
   ownerName: z.string(),
+  /** The coordinator who changed it last, unless its owner did. */
+  editorName: z.string().nullish(),
   title: z.string(),
   type: eventType,
   startsAt: instant,
   endsAt: instant,
+  /** It then runs from one midnight to another. */
+  allDay: z.boolean().optional(),
   note: z.string().nullable(),
   visibleGroupIds: z.array(ids.group),
+  sectionIds: z.array(ids.section).optional(),
   visibleUserIds: z.array(ids.user),
   visiblePeople: z.array(namedPerson),
 });
@@ -35,8 +41,10 @@ const eventFields = z.object({
   type: eventType,
   startsAt: eventTime,
   endsAt: eventTime,
+  allDay: z.boolean().optional(),
   note: paragraph(0, sizes.eventNote).nullable(),
   visibleGroupIds: distinctIds(ids.group, 0, sizes.groupsPerPerson, "Give a list of groups."),
+  sectionIds: audienceSectionIds.optional(),
   visibleUserIds: sharedWithIds,
 });
 
@@ -80,7 +88,7 @@ export const calendarApi = {
   change: endpoint({
     method: "PATCH",
     path: "/events/:id",
-    summary: "Change your event",
+    summary: "Change your event or, as a coordinator, your group's; only its owner chooses groups and people",
     body: eventChange,
     response: calendarEvent,
     errors: [403, 429],

@@ -36,9 +36,16 @@ export const group = groupOutline.extend({
   chatOpen: z.boolean(),
   /** The caller cannot post before this time, other than alerts. */
   pausedUntil: instant.nullable(),
+  /** The text of the pinned announcement. */
   pinnedNotice: z.string().nullable(),
   pin: z
-    .object({ id: ids.pinnedNotice, authorName: z.string(), pinnedAt: instant, read: z.boolean() })
+    .object({
+      id: ids.announcement,
+      title: z.string().optional(),
+      authorName: z.string(),
+      pinnedAt: instant,
+      read: z.boolean(),
+    })
     .nullable(),
   createdBy: ids.user.nullable(),
   createdAt: instant,

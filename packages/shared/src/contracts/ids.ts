@@ -11,7 +11,7 @@ export const ids = {
   section: anyId.brand<"section", "inout">(),
   invitation: anyId.brand<"invitation", "inout">(),
   invitationRound: anyId.brand<"invitationRound", "inout">(),
-  pinnedNotice: anyId.brand<"pinnedNotice", "inout">(),
+  announcement: anyId.brand<"announcement", "inout">(),
   alert: anyId.brand<"alert", "inout">(),
   reply: anyId.brand<"reply", "inout">(),
   report: anyId.brand<"report", "inout">(),
@@ -36,7 +36,7 @@ export type GroupId = Id<"group">;
 export type SectionId = Id<"section">;
 export type InvitationId = Id<"invitation">;
 export type InvitationRoundId = Id<"invitationRound">;
-export type PinnedNoticeId = Id<"pinnedNotice">;
+export type AnnouncementId = Id<"announcement">;
 export type AlertId = Id<"alert">;
 export type ReplyId = Id<"reply">;
 export type ReportId = Id<"report">;
@@ -62,6 +62,7 @@ export function groupChatId(groupId: GroupId): ConversationId {
 export interface IdAfterSegment {
   "alarm-notices": AlarmId;
   alerts: AlertId;
+  announcements: AnnouncementId;
   blocks: UserId;
   checklists: ChecklistId;
   comments: CommentId;
@@ -74,7 +75,7 @@ export interface IdAfterSegment {
   "join-requests": GroupId;
   members: UserId;
   messages: MessageId;
-  pins: PinnedNoticeId;
+  pins: AnnouncementId;
   removed: UserId;
   reports: ReportId;
   requests: UserId;

@@ -1,4 +1,13 @@
-import type { AlarmId, AlertId, ChecklistId, ConversationId, EventId, GroupId, ReportId } from "./ids";
+import type {
+  AlarmId,
+  AlertId,
+  AnnouncementId,
+  ChecklistId,
+  ConversationId,
+  EventId,
+  GroupId,
+  ReportId,
+} from "./ids";
 
 /** Where the web app is served. */
 export const WEB_APP_ROOT = "/app";
@@ -43,6 +52,10 @@ export const stackAddresses = {
   ImportResidents: "groups/:groupId/import",
   Invitations: "groups/:groupId/invitations",
 
+  Noticeboard: "noticeboard/:groupId?",
+  Announcement: "announcements/:announcementId",
+  AnnouncementForm: "groups/:groupId/announcement/:announcementId?",
+
   NewReport: "reports/new",
   Report: "reports/:reportId",
   MyAlarm: "alarm-notices/:noticeId?",
@@ -60,6 +73,7 @@ export type ScreenName = keyof typeof addresses;
 
 interface ParamTypes {
   alertId: AlertId;
+  announcementId: AnnouncementId;
   checklistId: ChecklistId;
   code: string;
   conversationId: ConversationId;

@@ -22,6 +22,7 @@ export const alwaysMailedKinds: NotificationKind[] = [
 export function inboxLineOf(data: NotificationData): string | null {
   const { topic, subjectId } = notificationFacts(data);
   if (topic === "alert" || topic === "alarm" || topic === "chat") return subjectId;
+  if ("announcementId" in data.params || "eventId" in data.params) return subjectId;
   return oneLineKinds.includes(data.kind) ? `${data.kind} ${subjectId}` : null;
 }
 

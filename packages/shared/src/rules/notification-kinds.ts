@@ -1,6 +1,15 @@
 import type { AlarmStatus } from "../contracts/alarms";
 import type { Alert, ChangedPart } from "../contracts/alerts";
-import type { AlarmId, AlertId, ConversationId, GroupId, ReportId, UserId } from "../contracts/ids";
+import type {
+  AlarmId,
+  AlertId,
+  AnnouncementId,
+  ConversationId,
+  EventId,
+  GroupId,
+  ReportId,
+  UserId,
+} from "../contracts/ids";
 import type { NotificationContent, NotificationTopic } from "../contracts/notifications";
 import type { ReportCategory } from "../contracts/reports";
 import { screenPath } from "../contracts/screens";
@@ -9,6 +18,9 @@ export interface AboutGroup {
   groupId: GroupId;
   groupName: string;
 }
+
+type AboutAnnouncement = { announcementId: AnnouncementId; groupName: string; title: string; text: string };
+type AboutEvent = { eventId: EventId; title: string };
 
 /**
  * Each kind of notification, with its params. Both are stored, so changing one takes a migration.
@@ -42,6 +54,12 @@ export interface NotificationParams {
   complaint_made: AboutGroup;
   member_alerts_held: AboutGroup;
   member_alerts_freed: AboutGroup;
+  announcement_posted: AboutAnnouncement;
+  announcement_changed: AboutAnnouncement;
+  announcement_reminder: AboutAnnouncement;
+  event_added: AboutEvent;
+  event_changed: AboutEvent;
+  /** Stored by format 1. */
   notice_pinned: AboutGroup & { text: string };
   group_archived: AboutGroup;
   group_unarchived: AboutGroup;
@@ -67,6 +85,10 @@ const opensAlert = ({ alertId }: { alertId: AlertId }): NotificationFacts =>
   quiet("alert", alertId, screenPath("Alert", { alertId }));
 const opensReport = ({ reportId }: { reportId: ReportId }): NotificationFacts =>
   quiet("report", reportId, screenPath("Report", { reportId }));
+const opensAnnouncement = ({ announcementId }: AboutAnnouncement): NotificationFacts =>
+  quiet("group", announcementId, screenPath("Announcement", { announcementId }));
+const opensEvent = ({ eventId }: AboutEvent): NotificationFacts =>
+  quiet("group", eventId, `${screenPath("Calendar")}?eventId=${eventId}`);
 const opensGroup = ({ groupId }: AboutGroup): NotificationFacts =>
   quiet("group", groupId, screenPath("Group", { groupId }));
 const opensRoster = ({ groupId }: AboutGroup): NotificationFacts =>
@@ -103,6 +125,11 @@ const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   complaint_made: ({ groupId }) => quiet("group", groupId, screenPath("Complaints", { groupId })),
   member_alerts_held: opensGroup,
   member_alerts_freed: opensGroup,
+  announcement_posted: opensAnnouncement,
+  announcement_changed: opensAnnouncement,
+  announcement_reminder: opensAnnouncement,
+  event_added: opensEvent,
+  event_changed: opensEvent,
   notice_pinned: opensGroup,
   group_archived: opensGroup,
   group_unarchived: opensGroup,

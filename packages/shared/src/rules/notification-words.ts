@@ -9,6 +9,7 @@ import type {
   NotificationParams,
 } from "./notification-kinds";
 import { categoryWords } from "./reports";
+import { t } from "../i18n/translate";
 
 export type NotificationWords = Pick<NotificationContent, "title" | "body">;
 
@@ -100,6 +101,27 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   ),
   posting_resumed: groupNews("You can post in this group again."),
   complaint_made: groupNews("A member has complained about a post."),
+  announcement_posted: ({ groupName, title, text }) =>
+    title
+      ? { title: `${groupName}: ${title}`, body: text }
+      : { title: groupName, body: t("Pinned notice: {text}", { text }) },
+  announcement_changed: ({ groupName, title, text }) => ({
+    title: t("Changed notice: {title}", { title: title || groupName }),
+    body: text,
+  }),
+  announcement_reminder: ({ groupName, title, text }) => ({
+    title: t("Reminder: {title}", { title: title || groupName }),
+    body: text,
+  }),
+  // Not the time, since the server does not know the reader's time zone.
+  event_added: ({ title }) => ({
+    title: t("New event: {title}", { title }),
+    body: t("Open it to see when it is."),
+  }),
+  event_changed: ({ title }) => ({
+    title: t("Changed event: {title}", { title }),
+    body: t("Open it to check the time and the details."),
+  }),
   notice_pinned: ({ groupName, text }) => ({ title: groupName, body: `Pinned notice: ${text}` }),
   group_archived: groupNews(
     "This group has been archived. It will carry no more alerts. In an emergency, call 112.",

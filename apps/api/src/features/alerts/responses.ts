@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
-import { alertApi, type AlertResponse, type ResponseStatus } from "@watch/shared/contracts/alerts";
+import { type AlertResponse, type ResponseStatus } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
-import { pathOf } from "@watch/shared/contracts/paths";
 import { type Answer, isAnswer, withoutAnswer, withStatus } from "@watch/shared/rules/alert-response";
 import { sizes } from "@watch/shared/limits";
 import { and, eq, sql } from "drizzle-orm";
@@ -12,13 +11,14 @@ import { feedEntries } from "#features/feed/tables";
 import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
 import { perRuntime, type Runtime } from "#platform/runtime";
-import { emit, invalidate, inTransaction, type Transaction } from "#platform/transaction";
+import { emit, inTransaction, type Transaction } from "#platform/transaction";
 import { markSeenByEach } from "#features/seen/marks";
 import { audienceOf, entriesOf, withSender } from "./audience";
 import { alertEnded, lockAlert, updateAlert } from "./update";
 import { loadAlert, notAlerted, presentResponse } from "./present";
 import { alertResponses, type AlertRow } from "./tables";
 import { emitAlert } from "./hidden-responses";
+import { refreshResults } from "./live-results";
 
 interface ResponseRequest {
   alertId: AlertId;
@@ -97,7 +97,7 @@ async function emitChanges(tx: Transaction, row: AlertRow, changes: ResponseChan
     "alert:update",
     alert,
   );
-  if (row.drill) invalidate(tx, withSender(row, []), pathOf(alertApi.responders, { id: row.id }));
+  await refreshResults(tx, alert);
   for (const { userId, after } of changes) {
     if (after.seen) emit(tx, [userId], "alert:responded", { id: row.id, myResponse: after });
   }

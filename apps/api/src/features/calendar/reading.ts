@@ -1,7 +1,7 @@
 import type { CalendarEvent, EventQuery } from "@watch/shared/contracts/calendar";
 import { instant } from "@watch/shared/contracts/fields";
 import { anyId } from "@watch/shared/contracts/ids";
-import type { EventId, GroupId, UserId } from "@watch/shared/contracts/ids";
+import type { EventId, GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import type { Page } from "@watch/shared/contracts/page";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { shownName } from "@watch/shared/rules/names";
@@ -10,6 +10,7 @@ import { z } from "zod";
 import type { Db } from "#platform/db/database";
 import { firstRows, mapPage, readCursor, toPage } from "#platform/db/paging";
 import { missing } from "#platform/errors";
+import { isCoordinator, isInSections } from "#features/groups/audience";
 import { haveGroupInCommon, toNamedPerson } from "#features/groups/sharing";
 import { memberships } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
@@ -19,18 +20,37 @@ import { eventGroups, eventPeople, events } from "./tables";
 
 const eventCursor = z.tuple([instant, anyId]);
 
-/** A group sees an event while its owner is a member, and a chosen person while they share a group. */
-function isVisibleTo(viewerId: UserId): SQL {
-  return sql`(${events.ownerId} = ${viewerId}
+/**
+ * A group sees an away event while its owner is a member, and a chosen person any event while they share a group.
+ * Coordinators see the events of every section, other than away events.
+ */
+function isVisibleTo(viewerId: UserId | SQLWrapper): SQL {
+  return sql`${notBlocked(events.ownerId, viewerId)} and (${events.ownerId} = ${viewerId} and not ${events.ownerLeft}
     or exists (
-      select from ${eventGroups} share
-        join ${memberships} viewer on viewer.group_id = share.group_id and viewer.user_id = ${viewerId}
-        join ${memberships} owner on owner.group_id = share.group_id and owner.user_id = ${events.ownerId}
-      where share.event_id = ${events.id} and (share.audience_seq is null or viewer.joined_seq < share.audience_seq))
+      select from ${eventGroups} share join ${memberships} using (group_id)
+      where share.event_id = ${events.id} and ${memberships.userId} = ${viewerId}
+        and (share.audience_seq is null or ${memberships.joinedSeq} < share.audience_seq)
+        and (${isInSections(sql`share.section_ids`)} or ${isCoordinator} and ${events.type} <> 'away')
+        and (${events.ownerLeft} or exists (
+          select from ${memberships} owner where owner.group_id = share.group_id and owner.user_id = ${events.ownerId})))
     or exists (
       select from ${eventPeople} share
       where share.event_id = ${events.id} and share.user_id = ${viewerId} and ${haveGroupInCommon(viewerId, events.ownerId)}))`;
 }
+
+export function seesEvent(userId: SQLWrapper, eventId: EventId | SQLWrapper): SQL {
+  return sql`exists (select from ${events} where ${events.id} = ${eventId} and ${isVisibleTo(userId)})`;
+}
+
+function sectionIdsShownTo(viewerId: UserId): SQL<SectionId[]> {
+  return sql`to_json(array(
+    select unnest(section_ids) from ${eventGroups} join ${memberships} using (group_id)
+    where event_id = ${events.id} and user_id = ${viewerId}))`;
+}
+
+const editorName = sql<
+  string | null
+>`(select display_name from ${users} editor where editor.id = ${events.editorId})`;
 
 function groupIdsShownTo(viewerId: UserId): SQL<GroupId[]> {
   return sql`to_json(array(
@@ -54,11 +74,13 @@ function selectEvent(db: Db, viewerId: UserId, eventId: EventId | SQLWrapper) {
       ...getTableColumns(events),
       ownerName: users.displayName,
       visibleGroupIds: groupIdsShownTo(viewerId).as("visible_group_ids"),
+      sectionIds: sectionIdsShownTo(viewerId).as("section_ids"),
+      editorName: editorName.as("editor_name"),
       people: peopleShownTo(viewerId).as("people"),
     })
     .from(events)
-    .innerJoin(users, eq(users.id, events.ownerId))
-    .where(and(eq(events.id, eventId), isVisibleTo(viewerId), notBlocked(events.ownerId, viewerId)))
+    .leftJoin(users, eq(users.id, events.ownerId))
+    .where(and(eq(events.id, eventId), isVisibleTo(viewerId)))
     .limit(1);
 }
 
@@ -86,7 +108,8 @@ function candidatesFor(viewerId: UserId, { from, to, cursor }: EventQuery): SQL 
 function presentEvent({ people, ...event }: Awaited<ReturnType<typeof selectEvent>>[number]): CalendarEvent {
   return {
     ...event,
-    ownerName: shownName(event.ownerName),
+    ownerId: event.ownerLeft ? null : event.ownerId,
+    ownerName: shownName(event.ownerLeft ? null : event.ownerName),
     startsAt: event.startsAt.toISOString(),
     endsAt: event.endsAt.toISOString(),
     visibleUserIds: people.map((person) => person.userId),

@@ -39,6 +39,7 @@ const aboutPosts: AdminAction[] = [
   "report_deleted",
   "event_deleted",
   "alarm_deleted",
+  "event_changed",
   "recent_posts_deleted",
 ];
 

@@ -1,8 +1,9 @@
+import { announcementApi } from "@watch/shared/contracts/announcements";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { AboutGroup } from "@watch/shared/rules/notification-kinds";
 import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
-import { and, not, type SQL, sql } from "drizzle-orm";
+import { and, not, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { amongIds, idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
@@ -27,6 +28,11 @@ export function readerIdsOf(db: Db, groupIds: GroupId[], authorId: UserId | null
 
 export const isCoordinator: SQL = sql`${memberships.role} = 'coordinator'`;
 
+/** An empty list means the whole group. A deleted section's id stays in a list, so that it never widens. */
+export function isInSections(sectionIds: SQLWrapper): SQL {
+  return sql`(cardinality(${sectionIds}) = 0 or (${memberships.sectionId} = any(${sectionIds})) is true)`;
+}
+
 /** For changes that only Admin shows. Members are left out, so that one join does not make 2,000 apps refetch. */
 export async function invalidateForCoordinators(tx: Transaction, groupId: GroupId): Promise<void> {
   invalidate(
@@ -34,6 +40,8 @@ export async function invalidateForCoordinators(tx: Transaction, groupId: GroupI
     await memberIdsOf(tx.db, [groupId], isCoordinator),
     pathOf(groupApi.list),
     pathsUnder(groupApi.read, { id: groupId }),
+    // Who has not read a notice follows the roster.
+    pathsUnder(announcementApi.mine),
   );
 }
 

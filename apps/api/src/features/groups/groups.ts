@@ -19,7 +19,6 @@ import { randomJoinCode } from "./codes";
 import { startsEstablished } from "./established";
 import { enterGroup } from "./gate";
 import { addMembership } from "./membership";
-import { setPinnedNotice } from "./pinned-notice";
 import { endRequests } from "./requests";
 import { groups } from "./tables";
 import { readGroupIn } from "./views";
@@ -89,11 +88,11 @@ export function changeGroup(
     const change: GroupChange = pickBy(wanted, (value, field) => value !== group[field]);
     const changed = { ...group, ...change };
     const actions = actionsIn(change);
-    const isNewNotice = pinnedNotice !== undefined && (pinnedNotice || null) !== group.pinnedNotice;
 
     if (Object.keys(change).length > 0) await tx.db.update(groups).set(change).where(eq(groups.id, groupId));
     for (const action of actions) await logAdminAction(tx, groupId, userId, action);
-    if (isNewNotice) await setPinnedNotice(tx, changed, userId, pinnedNotice || null);
+    if (pinnedNotice !== undefined)
+      await runtime.hooks.groups.pinnedNotice.set(tx, changed, userId, pinnedNotice || null);
     if (change.archived) await endRequests(tx, changed, "join_closed");
     if (change.archived !== undefined) {
       invalidate(tx, await memberIdsOf(tx.db, [groupId]), ...unreadPaths);
@@ -104,7 +103,7 @@ export function changeGroup(
         audience: { groupIds: [groupId] },
       });
     }
-    await (actions.length > 0 || isNewNotice ? invalidateForMembers : invalidateForCoordinators)(tx, groupId);
+    await (actions.length > 0 ? invalidateForMembers : invalidateForCoordinators)(tx, groupId);
     return readGroupIn(tx, userId, groupId);
   });
 }

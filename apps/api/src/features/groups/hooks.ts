@@ -29,6 +29,14 @@ export interface LastAlert {
   reach: SQL<LastReach>;
 }
 
+export interface PinnedNoticeHooks {
+  /** A column for a query over `memberships`. */
+  shown: SQL<(NonNullable<Group["pin"]> & { text: string }) | null>;
+  /** Call with the group locked for a change. Null takes the notice down. */
+  set(tx: Transaction, group: GroupRow, userId: UserId, text: string | null): Promise<void>;
+  countReaders(db: Db, groupId: GroupId): Promise<number>;
+}
+
 /** What groups need from the features that live in them. */
 export interface GroupHooks {
   afterCreate(tx: Transaction, groupId: GroupId): Promise<void>;
@@ -53,6 +61,7 @@ export interface GroupHooks {
   countComplaints(db: Db, coordinatorId: UserId, groupId: GroupId): Promise<number>;
   takeDownRecentPosts(tx: Transaction, groupId: GroupId, authorId: UserId): Promise<void>;
   findLastAlert(db: Db, viewerId: UserId, groupId: GroupId, only?: "drills"): Promise<LastAlert | undefined>;
+  pinnedNotice: PinnedNoticeHooks;
   /** Columns for a query over `memberships`. */
   unreadCounts: Record<keyof Group["unread"], SQL<number>>;
 }

@@ -8,7 +8,6 @@ import { changeGroup, createGroup, regenerateCode } from "./groups";
 import { joinGroup, previewGroup } from "./joining";
 import { deleteGroup, leaveGroup } from "./leaving";
 import { listNeighbours } from "./neighbours";
-import { markPinnedNoticeRead } from "./pinned-notice";
 import { allowBack, listRemoved, removeMember } from "./removals";
 import { decideRequest, listMyRequests, listRequests, withdrawRequest } from "./requests";
 import { changeMember, handOverGroup } from "./roles";
@@ -32,9 +31,6 @@ export const groupRoutes: Route[] = [
   ),
   route(groupApi.delete, ({ runtime, userId, params }) => deleteGroup(runtime, userId, params.id)),
   route(groupApi.regenerateCode, ({ runtime, userId, params }) => regenerateCode(runtime, userId, params.id)),
-  route(groupApi.readPinnedNotice, ({ runtime, userId, params }) =>
-    markPinnedNoticeRead(runtime, userId, params.id, params.pinId),
-  ),
   route(groupApi.members, ({ runtime, userId, params, query }) =>
     listMembers(runtime, userId, params.id, query),
   ),

@@ -1,6 +1,6 @@
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Runtime } from "#platform/runtime";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
@@ -20,8 +20,11 @@ export async function summariseGroup(
       db.$count(joinRequests, waitingFor(groupId)),
       db.$count(removals, eq(removals.groupId, groupId)),
       db.$count(memberships, and(inGroup, isCoordinator)),
-      db.$count(memberships, and(inGroup, sql`${memberships.readPinnedNoticeId} = ${group.pinnedNoticeId}`)),
-      db.$count(adminLog, and(eq(adminLog.groupId, groupId), eq(adminLog.action, "pinned"))),
+      hooks.groups.pinnedNotice.countReaders(db, groupId),
+      db.$count(
+        adminLog,
+        and(eq(adminLog.groupId, groupId), inArray(adminLog.action, ["pinned", "notice_posted"])),
+      ),
       hooks.groups.findLastAlert(db, userId, groupId),
       hooks.groups.findLastAlert(db, userId, groupId, "drills"),
     ]);

@@ -1,6 +1,6 @@
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { GroupRole, GroupType } from "@watch/shared/contracts/groups";
-import type { GroupId, PinnedNoticeId, SectionId, UserId } from "@watch/shared/contracts/ids";
+import type { GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { bytewiseText, seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
@@ -22,20 +22,13 @@ export const groups = pgTable(
     /** False lets only coordinators write in the chat. */
     chatOpen: boolean().notNull().default(true),
     firstStepsHidden: boolean().notNull().default(false),
-    pinnedNotice: text(),
-    /** New with each notice, so that having read one does not count for the next. */
-    pinnedNoticeId: uuid("pin_id").$type<PinnedNoticeId>(),
-    pinnedBy: uuid()
-      .$type<UserId>()
-      .references(() => users.id, { onDelete: "set null" }),
-    pinnedAt: timestampColumn(),
     memberCount: integer().notNull().default(0),
     createdBy: uuid()
       .$type<UserId>()
       .references(() => users.id, { onDelete: "set null" }),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.createdBy), index().on(table.pinnedBy)],
+  (table) => [index().on(table.createdBy)],
 );
 export type GroupRow = typeof groups.$inferSelect;
 
@@ -84,7 +77,6 @@ export const memberships = pgTable(
     nameSearch: text().notNull(),
     addressOrder: bytewiseText().notNull(),
     addressSearch: text().notNull(),
-    readPinnedNoticeId: uuid("read_pin_id").$type<PinnedNoticeId>(),
     /** Until then they cannot post in the group. Their alerts still go. */
     pausedUntil: timestampColumn(),
     joinedAt: timestampColumn().notNull(),

@@ -7,7 +7,6 @@ import type { Db } from "#platform/db/database";
 import { firstRows, mapPage, seqAfter, toPage } from "#platform/db/paging";
 import { missing } from "#platform/errors";
 import type { Transaction } from "#platform/transaction";
-import { personBy } from "#features/accounts/person";
 import type { Hooks, Runtime } from "#platform/runtime";
 import { isCoordinator } from "./audience";
 import { groupError } from "./gate";
@@ -19,26 +18,24 @@ const waitingCount = sql`(select count(*) from ${joinRequests}
 );
 
 function selectGroups(db: Db, hooks: Hooks, userId: UserId, which: SQL) {
-  const noticeAuthor = personBy(db, groups.pinnedBy);
   return db
     .select({
       group: groups,
       membership: memberships,
-      noticeAuthorName: noticeAuthor.displayName,
+      pin: hooks.groups.pinnedNotice.shown,
       unread: hooks.groups.unreadCounts,
       waitingCount,
     })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .leftJoinLateral(noticeAuthor, sql`true`)
     .where(and(eq(memberships.userId, userId), which));
 }
 
 type SelectedGroup = Awaited<ReturnType<typeof selectGroups>>[number];
 
-function presentGroup({ group, membership, noticeAuthorName, ...counts }: SelectedGroup): Group {
-  const { inviteCode, pinnedNoticeId, pinnedAt, ...shared } = group;
-  const { role, addressLabel, readPinnedNoticeId } = membership;
+function presentGroup({ group, membership, pin, ...counts }: SelectedGroup): Group {
+  const { inviteCode, ...shared } = group;
+  const { role, addressLabel } = membership;
   return {
     ...shared,
     role,
@@ -46,15 +43,12 @@ function presentGroup({ group, membership, noticeAuthorName, ...counts }: Select
     pausedUntil: membership.pausedUntil?.toISOString() ?? null,
     alertsToCoordinators: membership.alertsToCoordinators,
     unread: counts.unread,
-    pin:
-      pinnedNoticeId && pinnedAt
-        ? {
-            id: pinnedNoticeId,
-            authorName: shownName(noticeAuthorName),
-            pinnedAt: pinnedAt.toISOString(),
-            read: readPinnedNoticeId === pinnedNoticeId,
-          }
-        : null,
+    pinnedNotice: pin?.text ?? null,
+    pin: pin && {
+      ...pin,
+      authorName: shownName(pin.authorName),
+      pinnedAt: new Date(pin.pinnedAt).toISOString(),
+    },
     createdAt: group.createdAt.toISOString(),
     ...(role === "coordinator" && { inviteCode, waitingCount: counts.waitingCount }),
   };

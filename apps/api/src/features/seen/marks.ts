@@ -28,11 +28,13 @@ async function moveForward({ db }: Transaction, rows: SQL): Promise<boolean> {
   return Boolean(rowCount);
 }
 
-/** A mark never moves back, nor past the present. */
-export async function markSeen(tx: Transaction, userId: UserId, marks: SeenMark[]): Promise<void> {
+/** A mark never moves back, nor past the present. Returns whether any has moved. */
+export async function markSeen(tx: Transaction, userId: UserId, marks: SeenMark[]): Promise<boolean> {
   const rows = sql`select ${userId}::uuid, "subjectId", least(max(position), ${nextSeq})
     from json_to_recordset(${JSON.stringify(marks)}) as given("subjectId" uuid, position bigint) group by 2`;
-  if (marks.length > 0 && (await moveForward(tx, rows))) invalidate(tx, [userId], pathOf(unreadApi.read));
+  const moved = marks.length > 0 && (await moveForward(tx, rows));
+  if (moved) invalidate(tx, [userId], pathOf(unreadApi.read));
+  return moved;
 }
 
 /** Each has seen the subject as it is now. The caller tells their apps. */

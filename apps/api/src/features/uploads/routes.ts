@@ -3,6 +3,7 @@ import type { Context } from "hono";
 import { invalid } from "#platform/errors";
 import { type Route, route } from "#platform/http/route";
 import { readPhoto, storePhoto } from "./uploads";
+import { mediaTypes } from "./photo-files";
 
 async function sentFile(http: Context): Promise<Blob> {
   const form = await http.req.formData().catch(() => null);
@@ -15,11 +16,16 @@ export const uploadRoutes: Route[] = [
   route(uploadApi.send, async ({ runtime, userId, http }) =>
     storePhoto(runtime, userId, await sentFile(http)),
   ),
-  route(uploadApi.read, async ({ runtime, userId, params, http }) =>
-    http.body(await readPhoto(runtime, userId, params.id), 200, {
-      "content-type": uploadApi.read.download,
+  route(uploadApi.sendDocument, async ({ runtime, userId, http }) =>
+    storePhoto(runtime, userId, await http.req.blob(), "pdf"),
+  ),
+  route(uploadApi.read, async ({ runtime, userId, params, http }) => {
+    const { bytes, format } = await readPhoto(runtime, userId, params.id);
+    return http.body(bytes, 200, {
+      "content-type": mediaTypes[format],
+      ...(format === "pdf" && { "content-disposition": "attachment" }),
       // A browser's cache would outlast signing out, and being removed from the group.
       "cache-control": "no-store",
-    }),
-  ),
+    });
+  }),
 ];

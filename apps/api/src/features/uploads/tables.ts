@@ -1,8 +1,10 @@
-import type { ReportId, UploadId, UserId } from "@watch/shared/contracts/ids";
-import { index, pgTable, uuid } from "drizzle-orm/pg-core";
+import type { AnnouncementId, ReportId, UploadId, UserId } from "@watch/shared/contracts/ids";
+import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 import { reports } from "#features/reports/tables";
+import { announcements } from "#features/announcements/tables";
+import type { AttachedFile } from "@watch/shared/contracts/announcements";
 
 /** A row is made before its file and deleted after it, so no file is ever left without one. */
 export const uploads = pgTable(
@@ -15,12 +17,18 @@ export const uploads = pgTable(
     reportId: uuid()
       .$type<ReportId>()
       .references(() => reports.id),
-    /** Null while it is attached: to its report, or else to its owner's profile. */
+    /** An announcement's files are the group's, so they have no owner. */
+    announcementId: uuid()
+      .$type<AnnouncementId>()
+      .references(() => announcements.id, { onDelete: "set null" }),
+    format: text().$type<AttachedFile["format"]>().notNull().default("jpg"),
+    /** Null while it is attached: to its report or announcement, or else to its owner's profile. */
     expiresAt: timestampColumn(),
   },
   (table) => [
     index().on(table.ownerId, table.reportId),
     index().on(table.reportId),
+    index().on(table.announcementId),
     index().on(table.expiresAt),
   ],
 );

@@ -12,6 +12,7 @@ import { APPLICATION_NAME, openPostgresPools } from "#platform/db/pools";
 import { copyLiveFolder } from "@watch/durable-files/copy-live-folder";
 import { PHOTOS, SECRETS } from "#platform/files/data-folder";
 import { publishDraft, syncContents } from "@watch/durable-files/sync-path";
+import { mediaTypes } from "#features/uploads/photo-files";
 import { uploads } from "#features/uploads/tables";
 import { type BackupJob, inWorkFolder } from "./create-backup";
 import { backupsFolder } from "./daily-backups";
@@ -97,7 +98,7 @@ async function placePhotos(
 ): Promise<number> {
   await copyLiveFolder(from, folder);
   syncContents(folder);
-  const files = (await readdir(folder)).filter((file) => file.endsWith(".jpg"));
+  const files = (await readdir(folder)).filter((file) => parse(file).ext.slice(1) in mediaTypes);
   const strays = files.filter((file) => !wanted.has(parse(file).name));
   for (const file of strays) {
     await mkdir(join(aside, PHOTOS), { recursive: true });
