@@ -20,7 +20,9 @@ export async function busyAssociation(server: TestServer) {
   });
   const groupIds = [group.id];
   await ok(anna.delete(`/groups/${group.id}/members/${cleo.id}`));
-  await ok(anna.patch(`/groups/${group.id}`, { approvalRequired: true, pinnedNotice: "The water is off." }));
+  const { pin } = await ok(
+    anna.patch(`/groups/${group.id}`, { approvalRequired: true, pinnedNotice: "The water is off." }),
+  );
   await ok(bo.post("/groups/join", { code: group.inviteCode, addressLabel: "1709" }));
   await ok(anna.post(`/groups/${group.id}/invites`, { people: [{ name: "Sven Ek", address: "1204" }] }));
   const report = await reportBy(hubert, [group], { photoUrls: [await uploadedPhoto(hubert)] });
@@ -53,5 +55,5 @@ export async function busyAssociation(server: TestServer) {
   const drill = await ended(anna, `/groups/${group.id}/drills`, {});
   const mine = await ended(anna, "/alerts", { groupIds });
   const theirs = await ended(hubert, "/alerts", { groupIds });
-  return { anna, ids: { group, report, alarm, chat, list, drill, mine, theirs } };
+  return { anna, ids: { group, pin, report, alarm, chat, list, drill, mine, theirs } };
 }

@@ -36,7 +36,8 @@ test("8. an event that is visible to member C only is not in member D's calendar
   await field(page, "Title").fill("Away in Portugal, and the spare key is with Cleo");
   await page.getByRole("checkbox", { name: group.name }).click();
   await page.getByRole("radio", { name: "Away" }).click();
-  await expect(page.getByRole("checkbox", { name: group.name })).not.toBeChecked();
+  await expect(page.getByRole("checkbox", { name: group.name })).toBeChecked();
+  await page.getByRole("checkbox", { name: group.name }).click();
   await expect(words(page, /members at that moment/)).toBeVisible();
   await inspect(page, "event-form");
   await button(page, "Choose members").click();

@@ -6,6 +6,7 @@ import type { RouteParams } from "./routes";
 /** Turns the text of a link into route params. A malformed id throws. */
 const parse = {
   alertId: ids.alert.parse,
+  announcementId: ids.announcement.parse,
   checklistId: ids.checklist.parse,
   conversationId: ids.conversation.parse,
   eventId: ids.event.parse,

@@ -3,6 +3,7 @@ import type { NativeStackNavigationOptions, NativeStackScreenProps } from "@reac
 import type {
   AlarmId,
   AlertId,
+  AnnouncementId,
   ChecklistId,
   ConversationId,
   EventId,
@@ -18,7 +19,7 @@ export type TabParams = {
   Home: undefined;
   Groups: undefined;
   Map: undefined;
-  Calendar: undefined;
+  Calendar: { day?: string; eventId?: EventId } | undefined;
   Chats: undefined;
 };
 
@@ -55,6 +56,11 @@ export type RouteParams = {
   Roster: { groupId: GroupId; list?: "members" | "waiting" | "removed" };
   Complaints: { groupId: GroupId };
   AdminLog: { groupId: GroupId };
+
+  /** Without a group, it shows those of all groups. */
+  Noticeboard: { groupId?: GroupId } | undefined;
+  Announcement: { announcementId: AnnouncementId };
+  AnnouncementForm: { groupId: GroupId; announcementId?: AnnouncementId };
 
   Invite: { groupId: GroupId };
   ImportResidents: { groupId: GroupId };

@@ -1,6 +1,7 @@
 import { screens as accounts } from "@/features/accounts/screens";
 import { screens as alarms } from "@/features/alarms/screens";
 import { screens as alerts } from "@/features/alerts/screens";
+import { screens as announcements } from "@/features/announcements/screens";
 import { screens as blocks } from "@/features/blocks/screens";
 import { screens as calendar } from "@/features/calendar/screens";
 import { screens as chat } from "@/features/chat/screens";
@@ -25,6 +26,7 @@ export const features: FeatureScreens[] = [
   nightWatch,
   install,
   groups,
+  announcements,
   invitations,
   reports,
   alarms,

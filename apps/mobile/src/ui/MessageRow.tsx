@@ -9,6 +9,7 @@ import { continuesRun, dayWords, type MessageMeta, startsDay } from "./message-r
 import { Divider, Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { useCramped } from "./use-cramped";
+import { LinkedText } from "./LinkedText";
 
 const AVATAR = 36;
 
@@ -46,9 +47,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
               </Text>
             </Row>
           )}
-          <Text selectable variant="message">
-            {text}
-          </Text>
+          <LinkedText variant="message">{text}</LinkedText>
           {status}
         </View>
         {onOptions && (

@@ -1,6 +1,6 @@
 import { afterEach, expect, test } from "bun:test";
 import { format } from "date-fns/format";
-import { fallsOn, weeksOf } from "./calendar-days";
+import { fallsOn, inLocalDays, movedEnd, weeksOf } from "./calendar-days";
 
 const ownZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 afterEach(() => void (process.env.TZ = ownZone));
@@ -42,5 +42,30 @@ test.each(["Europe/Stockholm", "Atlantic/Azores", "America/Santiago"])(
         new Date(2027, month + 1, 0).getDate(),
       );
     }
+  },
+);
+
+test("in Stockholm, 20 to 23 March 2027 moved to start on the 27th still ends at midnight", () => {
+  process.env.TZ = "Europe/Stockholm";
+  const event = { startsAt: "2027-03-20T00:00:00+01:00", endsAt: "2027-03-23T00:00:00+01:00" };
+  expect(new Date(movedEnd(event, "2027-03-27T00:00:00+01:00"))).toEqual(
+    new Date("2027-03-30T00:00:00+02:00"),
+  );
+  const night = { startsAt: "2027-03-01T23:00:00+01:00", endsAt: "2027-03-02T00:30:00+01:00" };
+  expect(new Date(movedEnd(night, "2027-03-27T09:00:00+01:00"))).toEqual(
+    new Date("2027-03-27T10:30:00+01:00"),
+  );
+});
+
+test.each(["Europe/Helsinki", "America/New_York"])(
+  "an all-day event from Stockholm keeps its day in %s",
+  (zone) => {
+    process.env.TZ = zone;
+    const event = {
+      startsAt: "2027-03-28T00:00:00+01:00",
+      endsAt: "2027-03-29T00:00:00+02:00",
+      allDay: true,
+    };
+    expect(marked(inLocalDays(event), new Date(2027, 2))).toEqual(["28 Mar"]);
   },
 );

@@ -22,6 +22,7 @@ import { alarmTitle } from "@/widgets/feed/AlarmRow";
 import { useGroupNames } from "@/widgets/feed/use-group-names";
 import { useServerNow } from "@/widgets/use-server-now";
 import { usePostSeen } from "@/widgets/use-seen";
+import { LinkedText } from "@/ui/LinkedText";
 
 const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof Callout>, "kind" | "message">> = {
   triggered: { kind: "warning", message: "The alarm has gone off. It is not known yet whether it is real." },
@@ -58,7 +59,7 @@ export function AlarmNoticeView({ id, onStartNew }: { id: AlarmId; onStartNew: (
         </Text>
       </Stack>
       <Callout announced title={alarmWords[status]} {...standings[status]} />
-      {notice.note ? <Text selectable>{notice.note}</Text> : null}
+      {notice.note ? <LinkedText>{notice.note}</LinkedText> : null}
       {status === "real_incident" && <Call112 />}
       {notice.ownerId === userId && <OwnerActions notice={notice} onStartNew={onStartNew} />}
     </Screen>

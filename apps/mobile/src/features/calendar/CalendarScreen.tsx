@@ -1,13 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
+import { type NavigationProp, type RouteProp, useNavigation, useRoute } from "@react-navigation/native";
 import type { EventId } from "@watch/shared/contracts/ids";
 import { FlashList } from "@shopify/flash-list";
 import { useEvents } from "@watch/client-core/features/calendar/queries";
 import { fallsOn } from "@watch/shared/rules/calendar-days";
 import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/scales";
 import { Button } from "@/ui/Button";
@@ -18,6 +20,7 @@ import { EmptyState, PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { useCramped } from "@/ui/use-cramped";
 import { useServerNow } from "@/widgets/use-server-now";
+import type { RouteParams, TabParams } from "@/navigation/routes";
 import { EventRow } from "./EventRow";
 import { EventSheet } from "./EventSheet";
 import { MonthGrid } from "./MonthGrid";
@@ -28,14 +31,29 @@ const views = [
 ] as const;
 
 export function CalendarScreen(): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<RouteParams & TabParams, "Calendar">>();
+  const { params } = useRoute<RouteProp<TabParams, "Calendar">>();
   const today = startOfDay(useServerNow());
   // With very large text, the grid alone would fill the screen twice.
-  const [view, setView] = useState<"month" | "list">(useCramped() ? "list" : "month");
+  const usualView = useCramped() ? "list" : "month";
+  const [view, setView] = useState<"month" | "list">(usualView);
   const [chosenDay, setChosenDay] = useState<Date>();
   const [openId, setOpenId] = useState<EventId>();
   const day = view === "month" ? (chosenDay ?? today) : today;
   const { query, events } = useEvents(day);
+
+  // A saved event, a notification or Home says what to show, once.
+  const [followed, setFollowed] = useState<typeof params>();
+  if (params !== followed && (params?.day || (params?.eventId && !query.isFetching))) {
+    const asked = parseISO(params.day ?? events.find(({ id }) => id === params.eventId)?.startsAt ?? "");
+    setFollowed(params);
+    setChosenDay(isValid(asked) ? startOfDay(asked) : undefined);
+    setOpenId(params.eventId);
+    setView(usualView);
+  }
+  useEffect(() => {
+    if (followed) navigation.setParams({ day: undefined, eventId: undefined });
+  }, [navigation, followed]);
 
   // An event that failed to save needs attention, whichever day it is on.
   const rows = events.filter(

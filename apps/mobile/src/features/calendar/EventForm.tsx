@@ -1,27 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import { queueEventWrite, type ShownEvent } from "@watch/client-core/features/calendar/writes";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { knownSectionIds } from "@watch/client-core/features/groups/section-queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { newEvent } from "@watch/shared/contracts/calendar";
+import type { GroupId, SectionId } from "@watch/shared/contracts/ids";
 import { namedPerson } from "@watch/shared/contracts/sharing";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/limits";
 import { addHours } from "date-fns/addHours";
 import { isSameDay } from "date-fns/isSameDay";
+import { lightFormat } from "date-fns/lightFormat";
 import { setHours } from "date-fns/setHours";
 import { startOfHour } from "date-fns/startOfHour";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { ChoiceChips } from "@/ui/ChoiceChips";
-import { DateTimeField } from "@/ui/DateTimeField";
 import { FormScreen, FormTextField, FormValue } from "@/ui/Form";
 import { Callout } from "@/ui/Callout";
 import { Text } from "@/ui/Text";
 import { useContractForm } from "@/ui/use-form";
 import { GroupPicker } from "@/widgets/GroupPicker";
+import { SectionPicker } from "@/widgets/groups/SectionPicker";
+import type { ScreenProps } from "@/navigation/routes";
 import { SharedPeopleField } from "@/widgets/SharedPeopleField";
 import { eventTypeChoices } from "./event-types";
+import { PeriodFields, USUAL_START_HOUR } from "./PeriodFields";
+import { t } from "@watch/shared/i18n/translate";
 
 const schema = newEvent.safeExtend({
   visiblePeople: z
@@ -31,8 +37,6 @@ const schema = newEvent.safeExtend({
 
 type Typed = z.input<typeof schema>;
 
-const USUAL_START_HOUR = 10;
-
 function blankEvent(day: Date | undefined, now: Date): Partial<Typed> {
   const start = day && !isSameDay(day, now) ? setHours(day, USUAL_START_HOUR) : addHours(startOfHour(now), 1);
   return {
@@ -40,16 +44,19 @@ function blankEvent(day: Date | undefined, now: Date): Partial<Typed> {
     note: "",
     startsAt: start.toISOString(),
     endsAt: addHours(start, 1).toISOString(),
+    allDay: false,
     visibleGroupIds: [],
+    sectionIds: [],
     visiblePeople: [],
   };
 }
 
 export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<"EventForm">["navigation"]>();
   const account = useAccount();
   const groups = useMyGroups().data?.items;
   const [id] = useState(() => event?.id ?? account.newId("event"));
+  const isMine = !event || event.ownerId === account.userId;
 
   const form = useContractForm<Typed, z.output<typeof schema>>({
     schema,
@@ -58,30 +65,49 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
       await queueEventWrite(account, event ? "change" : "create", {
         ...values,
         id,
-        ownerId: account.userId,
-        ownerName: "",
+        ownerId: event ? event.ownerId : account.userId,
+        ownerName: event?.ownerName ?? "",
         // A group that has since been left or archived has no row in the form, so it is not shared with.
         visibleGroupIds: values.visibleGroupIds.filter(
           (groupId) => groups?.some((group) => group.id === groupId && mayDo(group, "post")) ?? true,
         ),
         visibleUserIds: values.visiblePeople.map(({ userId }) => userId),
       });
-      navigation.goBack();
+      navigation.popTo("Tabs", {
+        screen: "Calendar",
+        params: { day: lightFormat(values.startsAt, "yyyy-MM-dd") },
+      });
     },
   });
-  const isAway = useWatch({ control: form.control, name: "type" }) === "away";
+  const [type, startsAt, endsAt, allDay = false, groupIds = []] = useWatch({
+    control: form.control,
+    name: ["type", "startsAt", "endsAt", "allDay", "visibleGroupIds"],
+  });
+  const sectionsOutside = (chosen: GroupId[]): SectionId[] =>
+    groupIds.flatMap((groupId) => (chosen.includes(groupId) ? [] : knownSectionIds(account, groupId)));
 
-  /** An away event reveals an empty house, so it starts shared with nobody. */
-  function selectNobody(): void {
-    form.setValue("visibleGroupIds", []);
-    form.setValue("visiblePeople", []);
+  function dropSectionsOutside(chosen: GroupId[]): void {
+    const dropped = sectionsOutside(chosen);
+    form.setValue(
+      "sectionIds",
+      form.getValues("sectionIds")?.filter((sectionId) => !dropped.includes(sectionId)),
+    );
   }
 
-  function keepLength(newStart: string): void {
-    const { startsAt, endsAt } = form.getValues();
-    const lengthMs = Date.parse(endsAt) - Date.parse(startsAt);
-    if (lengthMs > 0) form.setValue("endsAt", new Date(Date.parse(newStart) + lengthMs).toISOString());
-  }
+  const sectionPickers = groups
+    ?.filter((group) => groupIds.includes(group.id))
+    .map((group) => (
+      <FormValue form={form} key={group.id} name="sectionIds">
+        {(bound) => (
+          <SectionPicker
+            {...bound}
+            groupId={group.id}
+            label={t("Who in {group}?", { group: group.name })}
+            others={sectionsOutside([group.id])}
+          />
+        )}
+      </FormValue>
+    ));
 
   return (
     <FormScreen form={form} submitLabel="Save event">
@@ -91,50 +117,64 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
         {(bound) => (
           <ChoiceChips
             {...bound}
-            choices={eventTypeChoices}
+            choices={eventTypeChoices.filter(({ value }) => isMine || value !== "away")}
             label="Type"
-            onChange={(type) => {
-              if (type === "away" && !isAway) selectNobody();
-              bound.onChange(type);
-            }}
           />
         )}
       </FormValue>
-      <FormValue form={form} name="startsAt">
-        {(bound) => (
-          <DateTimeField
-            {...bound}
-            label="Starts"
-            onChange={(start) => {
-              keepLength(start);
-              bound.onChange(start);
-            }}
-          />
-        )}
-      </FormValue>
-      <FormValue form={form} name="endsAt">
-        {(bound) => <DateTimeField {...bound} label="Ends" />}
-      </FormValue>
+      <PeriodFields
+        errors={form.formState.errors}
+        onChange={(period) => {
+          for (const name of ["allDay", "startsAt", "endsAt"] as const) {
+            form.setValue(name, period[name], {
+              shouldDirty: true,
+              shouldValidate: form.formState.isSubmitted,
+            });
+          }
+        }}
+        value={{ startsAt, endsAt, allDay }}
+      />
       <FormTextField form={form} label="Note (optional)" multiline name="note" />
 
-      <Text variant="subheading">Who can see it</Text>
-      {isAway ? (
-        <Callout
-          kind="warning"
-          message="It starts with nobody selected. Sharing with a group reaches those who are members at that moment, and nobody who joins later."
-          title="This tells people that your home is empty"
-        />
+      {isMine ? (
+        <>
+          <Text variant="subheading">{t("Who can see it")}</Text>
+          {type === "away" ? (
+            <Callout
+              kind="warning"
+              message={t(
+                "Check who is selected. Sharing with a group reaches those who are members at that moment, and nobody who joins later.",
+              )}
+              title={t("This tells people that your home is empty")}
+            />
+          ) : (
+            <Text tone="muted" variant="secondary">
+              {groupIds.length > 0
+                ? t("The group is told. Its coordinators can change the event, and it stays if you leave.")
+                : t("Only you, unless you choose groups or people.")}
+            </Text>
+          )}
+          <FormValue form={form} name="visibleGroupIds">
+            {({ value = [], onChange, error }) => (
+              <GroupPicker
+                error={error}
+                label={t("Whole groups")}
+                onChange={(chosen) => {
+                  dropSectionsOutside(chosen);
+                  onChange(chosen);
+                }}
+                value={value}
+              />
+            )}
+          </FormValue>
+          {sectionPickers}
+          <FormValue form={form} name="visiblePeople">
+            {(bound) => <SharedPeopleField {...bound} />}
+          </FormValue>
+        </>
       ) : (
-        <Text tone="muted" variant="secondary">
-          Only you, unless you choose groups or people.
-        </Text>
+        sectionPickers
       )}
-      <FormValue form={form} name="visibleGroupIds">
-        {({ value = [], ...bound }) => <GroupPicker {...bound} label="Whole groups" value={value} />}
-      </FormValue>
-      <FormValue form={form} name="visiblePeople">
-        {(bound) => <SharedPeopleField {...bound} />}
-      </FormValue>
     </FormScreen>
   );
 }

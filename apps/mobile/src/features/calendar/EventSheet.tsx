@@ -20,18 +20,29 @@ import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 import { useComplaintAction } from "@/widgets/complaints/use-complaint-action";
+import { AudienceName } from "@/widgets/groups/AudienceName";
+import { usePostSeen } from "@/widgets/use-seen";
 import { eventTypes } from "./event-types";
+import { LinkedText } from "@/ui/LinkedText";
+import { t } from "@watch/shared/i18n/translate";
 
 function Audience({ event }: { event: ShownEvent }): ReactNode {
-  const groups = useMyGroups().data?.items;
-  const names = [
-    ...event.visibleGroupIds.map((id) => groups?.find((group) => group.id === id)?.name ?? "a group"),
-    ...event.visiblePeople.map(({ displayName }) => displayName),
-  ];
+  const { visibleGroupIds, visiblePeople, sectionIds } = event;
+  const isShared = visibleGroupIds.length + visiblePeople.length > 0;
   return (
-    <Text tone="muted" variant="secondary">
-      {names.length > 0 ? `Shared with ${names.join(", ")}` : "Only you can see this event."}
-    </Text>
+    <Stack gap="none">
+      <Text tone="muted" variant="secondary">
+        {isShared ? t("Shared with") : t("Only you can see this event.")}
+      </Text>
+      {visibleGroupIds.map((groupId) => (
+        <Text key={groupId} variant="secondary">
+          <AudienceName groupId={groupId} sectionIds={sectionIds} />
+        </Text>
+      ))}
+      {visiblePeople.length > 0 && (
+        <Text variant="secondary">{visiblePeople.map(({ displayName }) => displayName).join(", ")}</Text>
+      )}
+    </Stack>
   );
 }
 
@@ -48,6 +59,7 @@ export function EventSheet({
   const confirm = useConfirm();
   const complaintAction = useComplaintAction();
   const groups = useMyGroups().data?.items ?? [];
+  usePostSeen("event", event?.id);
   if (!event) return null;
   const isMine = event.ownerId === account.userId;
 
@@ -71,6 +83,7 @@ export function EventSheet({
   const coordinates = groups.some(
     (group) => event.visibleGroupIds.includes(group.id) && mayDo(group, "administer"),
   );
+  const mayEdit = isMine || (coordinates && event.type !== "away");
   const othersAction = coordinates ? deletion : complaintAction({ postType: "event", postId: event.id });
   const actions: SheetAction[] = [
     {
@@ -91,7 +104,7 @@ export function EventSheet({
 
   return (
     <Sheet
-      actions={event.pending === "erase" ? [] : isMine ? actions : [othersAction]}
+      actions={event.pending === "erase" ? [] : mayEdit ? actions : [othersAction]}
       onClose={onClose}
       subtitle={`${eventTypes[event.type].label} · ${isMine ? "You" : event.ownerName}`}
       title={event.title}
@@ -102,12 +115,13 @@ export function EventSheet({
           <Callout message="Others will see this change once you are back online." title="Pending" />
         )}
         <Text weight="medium">{periodInWords(event)}</Text>
-        {event.note ? (
-          <Text selectable variant="message">
-            {event.note}
+        {event.note ? <LinkedText variant="message">{event.note}</LinkedText> : null}
+        {event.editorName ? (
+          <Text tone="muted" variant="secondary">
+            {t("Changed by {name}", { name: event.editorName })}
           </Text>
         ) : null}
-        {isMine && <Audience event={event} />}
+        {mayEdit && <Audience event={event} />}
       </Stack>
     </Sheet>
   );

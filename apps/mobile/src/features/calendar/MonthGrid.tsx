@@ -64,11 +64,11 @@ export function MonthGrid({ chosen, today, events, onChoose }: MonthGridProps): 
   return (
     <Stack gap="none" style={styles.month}>
       <Row>
-        <IconButton icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} />
+        <IconButton icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} repeatable />
         <Text aria-live="polite" centred style={styles.cell} variant="subheading">
           {format(chosen, "MMMM yyyy")}
         </Text>
-        <IconButton icon={ChevronRight} label="Next month" onPress={() => turn(1)} />
+        <IconButton icon={ChevronRight} label="Next month" onPress={() => turn(1)} repeatable />
       </Row>
       <Row aria-hidden gap="none">
         {weeks[0]?.map((day) => (

@@ -1,8 +1,10 @@
 import type { FeatureScreens } from "@/navigation/routes";
 import { CalendarScreen } from "./CalendarScreen";
 import { EventFormScreen } from "./EventFormScreen";
+import { NextEvent } from "./NextEvent";
 
 export const screens: FeatureScreens = {
+  homeTop: [NextEvent],
   tabs: { Calendar: { getComponent: () => CalendarScreen } },
   stack: { EventForm: { getComponent: () => EventFormScreen, options: { title: "Event" } } },
 };

@@ -1,47 +1,41 @@
-import { useGroupSummary } from "@watch/client-core/features/groups/admin-queries";
-import { useChangeGroup, useMarkPinnedNoticeRead } from "@watch/client-core/features/groups/queries";
-import { paragraph } from "@watch/shared/contracts/fields";
+import { useNavigation } from "@react-navigation/native";
+import { useAnnouncements } from "@watch/client-core/features/announcements/queries";
+import { useMarkPinnedNoticeRead } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { GroupId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
-import { sizes } from "@watch/shared/limits";
 import Check from "lucide-react-native/icons/check";
-import Pencil from "lucide-react-native/icons/pencil";
 import Pin from "lucide-react-native/icons/pin";
-import PinOff from "lucide-react-native/icons/pin-off";
+import StickyNote from "lucide-react-native/icons/sticky-note";
 import type { ReactNode } from "react";
 import { radius, space } from "@/theme/scales";
 import { themedStyles } from "@/theme/theme";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
-import { Sheet, type SheetAction } from "@/ui/Sheet";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { TextSheet } from "@/ui/TextSheet";
-import { toast, toastError } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { Touchable } from "@/ui/Touchable";
 import { dateWords, dotted } from "@/widgets/groups/words";
-import type { GroupPartProps, GroupSheetProps } from "./sheets";
+import { NewsLine } from "@/widgets/NewsLine";
+import { t } from "@watch/shared/i18n/translate";
 
 function byline({ authorName, pinnedAt }: NonNullable<Group["pin"]>): string {
   return dotted(authorName, dateWords(pinnedAt));
 }
 
-type PinnedBannerProps = { group: Group; brief: boolean; onOpen: () => void };
+type PinnedBannerProps = { group: Group; brief: boolean };
 
 /** A notice counts as read once it is opened or acknowledged, not when it is merely displayed. */
-export function PinnedBanner({ group, brief, onOpen }: PinnedBannerProps): ReactNode {
+export function PinnedBanner({ group, brief }: PinnedBannerProps): ReactNode {
+  const navigation = useNavigation();
   const styles = useStyles();
   const reading = useMarkPinnedNoticeRead();
   const { id, pin, pinnedNotice } = group;
   if (!pin) return null;
   const isNew = !pin.read && mayDo(group, "post");
   const params = { id, pinId: pin.id };
-
-  function open(): void {
-    if (isNew) reading.mutate({ params });
-    onOpen();
-  }
+  const open = (): void => navigation.navigate("Announcement", { announcementId: pin.id });
 
   return (
     <Stack gap="none" style={styles.banner}>
@@ -53,7 +47,7 @@ export function PinnedBanner({ group, brief, onOpen }: PinnedBannerProps): React
           </Text>
         </Row>
         <Text numberOfLines={brief ? 1 : isNew ? 4 : 2} tone="strong" variant="message">
-          {pinnedNotice}
+          {pin.title ? `${pin.title}\n${pinnedNotice}` : pinnedNotice}
         </Text>
       </Touchable>
       {isNew && !brief && (
@@ -72,62 +66,18 @@ export function PinnedBanner({ group, brief, onOpen }: PinnedBannerProps): React
   );
 }
 
-export function readersWords({ pinReaders, joined }: { pinReaders: number; joined: number }): string {
-  return `Read by ${pinReaders} of ${joined}`;
-}
-
-function Readers({ groupId }: { groupId: GroupId }): ReactNode {
-  const { data } = useGroupSummary(groupId);
+/** Shown once the group has more than its pinned notice. */
+export function NoticeboardLine({ groupId }: { groupId: GroupId }): ReactNode {
+  const navigation = useNavigation();
+  const others = useAnnouncements(groupId).data?.pages[0]?.items.filter(({ pinned }) => !pinned) ?? [];
+  if (others.length === 0) return null;
   return (
-    <Text tone="muted" variant="secondary">
-      {data && readersWords(data)}
-    </Text>
-  );
-}
-
-export function PinnedNoticeSheet({ group, openSheet }: GroupPartProps): ReactNode {
-  const change = useChangeGroup();
-  if (!group.pin) return null;
-
-  const unpin = (): void =>
-    void change
-      .mutateAsync({ params: { id: group.id }, body: { pinnedNotice: null } })
-      .then(() => toast("Notice taken down"), toastError);
-  const actions: SheetAction[] = [
-    { label: "Change the notice", icon: Pencil, onPress: () => openSheet("editPinnedNotice") },
-    { label: "Take it down", icon: PinOff, destructive: true, onPress: unpin },
-  ];
-
-  return (
-    <Sheet
-      actions={mayDo(group, "administer") ? actions : []}
-      onClose={() => openSheet(null)}
-      subtitle={byline(group.pin)}
-      title="Pinned notice"
-    >
-      <Text selectable tone="strong">
-        {group.pinnedNotice}
-      </Text>
-      {mayDo(group, "readAdmin") && <Readers groupId={group.id} />}
-    </Sheet>
-  );
-}
-
-export function PinnedNoticeEditor({ group, onClose }: GroupSheetProps): ReactNode {
-  const change = useChangeGroup();
-  return (
-    <TextSheet
-      field={{
-        label: "Notice",
-        hint: "It stays at the top of the group, and every member is notified.",
-        multiline: true,
-      }}
-      initial={group.pinnedNotice ?? ""}
-      onClose={onClose}
-      onSave={(pinnedNotice) => change.mutateAsync({ params: { id: group.id }, body: { pinnedNotice } })}
-      schema={paragraph(1, sizes.pinnedNotice)}
-      submitLabel="Pin and notify"
-      title={group.pin ? "Change the notice" : "Pin a notice"}
+    <NewsLine
+      detail={dotted(...others.slice(0, 3).map(({ title, text }) => title || text))}
+      icon={StickyNote}
+      isNew={others.some(({ read }) => !read)}
+      onPress={() => navigation.navigate("Noticeboard", { groupId })}
+      title={t("Noticeboard")}
     />
   );
 }

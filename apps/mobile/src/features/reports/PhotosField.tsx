@@ -9,7 +9,7 @@ import { Field } from "@/ui/Field";
 import { Row, Stack } from "@/ui/Stack";
 import { FillingImage } from "@/widgets/uploads/ServerPhoto";
 import { usePhotoPicking } from "@/widgets/uploads/use-photo-picking";
-import { usePhotoStyles } from "./photo-styles";
+import { usePhotoStyles } from "@/widgets/uploads/photo-styles";
 
 type PhotosFieldProps = {
   value: LocalPhoto[];

@@ -24,8 +24,9 @@ import { useGroupNames } from "@/widgets/feed/use-group-names";
 import { StreetMap } from "@/widgets/map/StreetMap";
 import { useServerNow } from "@/widgets/use-server-now";
 import { ComplaintLink } from "@/widgets/complaints/ComplaintLink";
-import { ReportPhotos } from "./ReportPhotos";
+import { PhotoGrid } from "@/widgets/uploads/PhotoGrid";
 import { useGroupsAllowing } from "./use-groups-allowing";
+import { LinkedText } from "@/ui/LinkedText";
 
 export function ReportDetails({ report }: { report: Report }): ReactNode {
   const { id, lat, lng, status, occurredAt, authorName } = report;
@@ -44,7 +45,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
           {dayWords(occurredAt, now)} at {format(occurredAt, "HH:mm")}
         </Text>
       </Stack>
-      <Text selectable>{report.description}</Text>
+      <LinkedText>{report.description}</LinkedText>
       <Row gap="md">
         {!useCramped() && <Avatar name={authorName} photoUrl={report.authorPhotoUrl} />}
         <Stack gap="none" grow>
@@ -57,7 +58,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
           </Text>
         </Stack>
       </Row>
-      <ReportPhotos urls={report.photoUrls} />
+      <PhotoGrid urls={report.photoUrls} />
       <StreetMap
         height={220}
         label="Map of where it happened"

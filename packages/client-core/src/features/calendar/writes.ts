@@ -1,6 +1,7 @@
 import { type CalendarEvent, calendarApi } from "@watch/shared/contracts/calendar";
 import type { EventId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { inLocalDays } from "@watch/shared/rules/calendar-days";
 import { withReplaced, writeToWholeLists } from "#platform/query/whole-lists";
 import type { Account } from "#platform/session/account";
 import { eraseOnce } from "#platform/write-queue/erase-once";
@@ -41,9 +42,9 @@ export function withEventWrites(events: CalendarEvent[], writes: QueuedWrite<Eve
       cause === null ? ({ pending: action === "erase" ? "erase" : "save" } as const) : { error: cause };
     shown = withReplaced(shown, event.id, { ...event, pending: undefined, error: undefined, ...state });
   }
-  return [...shown].sort(
-    (a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt) || a.id.localeCompare(b.id),
-  );
+  return shown
+    .map(inLocalDays)
+    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt) || a.id.localeCompare(b.id));
 }
 
 function refusedWrites(account: Account, eventId: EventId): QueuedWrite<EventWrite>[] {

@@ -1,7 +1,8 @@
-import type { GroupId } from "@watch/shared/contracts/ids";
+import type { GroupId, SectionId } from "@watch/shared/contracts/ids";
 import { type Section, sectionApi } from "@watch/shared/contracts/sections";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
-import { useApiQuery } from "#platform/query/queries";
+import { readCached, useApiQuery } from "#platform/query/queries";
+import type { Account } from "#platform/session/account";
 import { refetchGroup } from "./queries";
 
 const none: Section[] = [];
@@ -9,6 +10,10 @@ const none: Section[] = [];
 /** Empty until they are loaded, as for a group that has none. */
 export function useSections(id: GroupId): Section[] {
   return useApiQuery(sectionApi.list, { params: { id } }).data?.items ?? none;
+}
+
+export function knownSectionIds(account: Account, id: GroupId): SectionId[] {
+  return readCached(account, sectionApi.list, { params: { id } })?.items.map((section) => section.id) ?? [];
 }
 
 export function useCreateSection(): ApiMutation<typeof sectionApi.create> {

@@ -6,7 +6,7 @@ import type { Account } from "#platform/session/account";
 import { type LocalPhoto, photoName } from "#platform/session/photo-store";
 
 /** Time for a few hundred kilobytes on one bar of signal. */
-const UPLOAD_TIMEOUT_MS = 2 * millisecondsInMinute;
+export const UPLOAD_TIMEOUT_MS = 2 * millisecondsInMinute;
 
 export async function keepPhotos({ photos, userId }: Account, picked: LocalPhoto[]): Promise<void> {
   for (const { id, uri } of picked) await photos.keep(photoName(userId, id), uri);

@@ -17,7 +17,6 @@ import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { Loaded } from "@/ui/States";
 import { useFreshGroup } from "@/widgets/groups/use-fresh-group";
-import { readersWords } from "../PinnedNotice";
 import type { GroupPartProps } from "../sheets";
 import { ArchiveRow } from "./ArchiveRow";
 import { ExportRow } from "./ExportRow";
@@ -25,14 +24,17 @@ import { FirstSteps } from "./FirstSteps";
 import { HeadCounts } from "./HeadCounts";
 import { ChatOpenRow, WaitingComplaints } from "./OrderRows";
 import { SectionsRow } from "./SectionSheets";
+import { t } from "@watch/shared/i18n/translate";
 
 export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
   const summary = useGroupSummary(group.id);
   useFreshGroup(group.id);
   const isOpen = mayDo(group, "administer");
-  const to = (screen: "Invite" | "ImportResidents" | "Drills" | "EditGroup" | "AdminLog") => (): void =>
-    navigation.navigate(screen, { groupId: group.id });
+  const to =
+    (screen: "Invite" | "ImportResidents" | "Noticeboard" | "Drills" | "EditGroup" | "AdminLog") =>
+    (): void =>
+      navigation.navigate(screen, { groupId: group.id });
 
   return (
     <Screen>
@@ -77,9 +79,9 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
                 <ListRow
                   chevron
                   icon={Pin}
-                  onPress={() => openSheet(group.pin ? "pinnedNotice" : "editPinnedNotice")}
-                  subtitle={group.pin ? readersWords(counts) : "Shown at the top, and notified to members"}
-                  title={group.pin ? "Pinned notice" : "Pin a notice"}
+                  onPress={to("Noticeboard")}
+                  subtitle={t("Post notices, and see who has read them")}
+                  title={t("Noticeboard")}
                 />
               )}
               <ListRow

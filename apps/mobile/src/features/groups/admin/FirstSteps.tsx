@@ -38,7 +38,7 @@ export function FirstSteps({
       title: "Pin a welcome",
       why: "The first thing that a new member reads.",
       done: progress.welcome,
-      onPress: () => openSheet("editPinnedNotice"),
+      onPress: () => navigation.navigate("AnnouncementForm", { groupId }),
     },
     {
       title: "Hold a drill",

@@ -6,9 +6,9 @@ import LogOut from "lucide-react-native/icons/log-out";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
 import { Sheet, type SheetAction } from "@/ui/Sheet";
-import { Text } from "@/ui/Text";
 import { GroupText, typeAndSize } from "../GroupIdentity";
 import type { GroupPartProps } from "../sheets";
+import { LinkedText } from "@/ui/LinkedText";
 
 export function AboutSheet({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function AboutSheet({ group, openSheet }: GroupPartProps): ReactNode {
       subtitle={typeAndSize(group)}
       title={group.name}
     >
-      {group.description ? <Text selectable>{group.description}</Text> : null}
+      {group.description ? <LinkedText>{group.description}</LinkedText> : null}
       <GroupText heading="In an emergency" text={group.emergencyInstructions} />
       <GroupText heading="Rules" text={group.rules} />
     </Sheet>

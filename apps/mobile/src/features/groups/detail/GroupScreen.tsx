@@ -24,7 +24,7 @@ import { AdminSection } from "../admin/AdminSection";
 import type { GroupSheet } from "../sheets";
 import { GroupSheets } from "./GroupSheets";
 import { MembersSection } from "./MembersSection";
-import { PinnedBanner } from "../PinnedNotice";
+import { NoticeboardLine, PinnedBanner } from "../PinnedNotice";
 
 /** Below this, the pinned notice keeps to one line, and to the feed, since it does not scroll away. */
 const ROOMY_HEIGHT = 560;
@@ -101,12 +101,9 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
             <Callout icon={Archive} kind="warning" message="Archived: read-only, and it carries no alerts." />
           )}
           {(roomy || section === "feed") && (
-            <PinnedBanner
-              brief={!roomy || section !== "feed"}
-              group={group}
-              onOpen={() => openSheet("pinnedNotice")}
-            />
+            <PinnedBanner brief={!roomy || section !== "feed"} group={group} />
           )}
+          {roomy && section === "feed" && <NoticeboardLine groupId={group.id} />}
         </Stack>
       </Column>
       {section === "feed" && (

@@ -5,7 +5,6 @@ import { SuccessorSheet } from "../leaving/SuccessorSheet";
 import { LeaveSheet } from "../leaving/LeaveSheet";
 import type { GroupPartProps, GroupSheet } from "../sheets";
 import { AboutSheet } from "./AboutSheet";
-import { PinnedNoticeEditor, PinnedNoticeSheet } from "../PinnedNotice";
 
 export function GroupSheets({
   group,
@@ -23,8 +22,6 @@ export function GroupSheets({
         {...common}
       />
     ),
-    pinnedNotice: <PinnedNoticeSheet group={group} openSheet={openSheet} />,
-    editPinnedNotice: <PinnedNoticeEditor {...common} />,
     promote: <SuccessorSheet purpose="promote" {...common} />,
     handOver: <SuccessorSheet purpose="handOver" {...common} />,
     leave: <LeaveSheet {...common} />,

@@ -6,22 +6,22 @@ import { Icon } from "@/ui/Icon";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { FillingImage } from "@/widgets/uploads/ServerPhoto";
+import { FillingImage } from "./ServerPhoto";
 import { usePhotoStyles } from "./photo-styles";
 
-export function ReportPhotos({ urls }: { urls: string[] }): ReactNode {
+export function PhotoGrid({ urls }: { urls: string[] }): ReactNode {
   const styles = usePhotoStyles();
   if (urls.length === 0) return null;
   return (
     <View style={styles.grid}>
       {urls.map((url, index) => (
-        <ReportPhoto key={url} label={`Photo ${index + 1} of ${urls.length}`} url={url} />
+        <GridPhoto key={url} label={`Photo ${index + 1} of ${urls.length}`} url={url} />
       ))}
     </View>
   );
 }
 
-function ReportPhoto({ url, label }: { url: string; label: string }): ReactNode {
+function GridPhoto({ url, label }: { url: string; label: string }): ReactNode {
   const styles = usePhotoStyles();
   const { height } = useWindowDimensions();
   const { data: uri, isError, refetch } = usePhoto(url);
