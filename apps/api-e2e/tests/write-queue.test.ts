@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { NetworkError } from "@watch/client-core/platform/http/errors";
-import { queueReport, reportWrite } from "@watch/client-core/features/reports/writes";
+import { ApiError, NetworkError } from "@watch/client-core/platform/http/errors";
+import { discardReport, queueReport, reportWrite } from "@watch/client-core/features/reports/writes";
 import { startSession } from "@watch/client-core/start";
 import { discardWrite, queuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import { storedWrites } from "@watch/client-core/platform/write-queue/stored-writes";
@@ -14,6 +14,7 @@ import { codeIn } from "@watch/test-utils/mailbox";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { cameraPhoto, reportFields } from "@watch/test-utils/reports";
 import { serverForSuite } from "./suite";
+import { delayReasons } from "@watch/client-core/platform/write-queue/delays";
 
 const server = await serverForSuite({ durable: true });
 const sessions = [];
@@ -126,6 +127,26 @@ test("a write that keeps timing out gives way, and discarding it takes its photo
 
   await discardWrite(account, reportWrite, waiting(account)[0]);
   expect([waiting(account), await device.photos.names()]).toEqual([[], []]);
+});
+
+test("a report that is discarded on its way does not stay posted", async () => {
+  const { anna, group, account } = await scene();
+  interfere(account, async (path, _, send) => {
+    if (path === "/reports") await discardReport(account, waiting(account)[0]);
+    return send();
+  });
+  await write(account, group, "The regretted report");
+  await eventually(() => storedWrites(account).state.getState().length === 0);
+  expect(await posted(anna)).toEqual([]);
+});
+
+test("a write that the server puts off shows the server's reason", async () => {
+  const { group, account } = await scene();
+  const message = "Too many reports today.";
+  interfere(account, () => Promise.reject(new ApiError(429, { code: "rate_limited", message })));
+  await write(account, group, "One report too many");
+  const { id } = waiting(account)[0].payload;
+  expect(await eventually(() => delayReasons(account).getState()[id] ?? false)).toBe(message);
 });
 
 test("two tabs that share a storage lose neither's writes", async () => {

@@ -40,3 +40,29 @@ test("pins arrive live, keep names as text, obey the filter and open what they s
   await map.getByRole("button", { name: "Theft" }).press("Enter");
   await expect(page).toHaveURL(`/app/reports/${theft.id}`);
 });
+
+test("no report hides another or stays out of sight, and its author can correct one", async ({
+  server,
+  openApp,
+}) => {
+  const anna = await signUp(server, "Anna");
+  const group = await groupOf([anna]);
+  await reportBy(anna, [group], { category: "theft" });
+  await reportBy(anna, [group], { category: "vandalism" });
+  const page = await openApp(anna, { path: "/map" });
+  await mapOf(page)
+    .getByRole("button", { name: /Vandalism.*Theft/ })
+    .click();
+  await inspect(page, "map-one-spot");
+  await button(page, /^Theft/).click();
+  await button(page, "Edit").click();
+  await field(page, "The place in words (optional)").fill("Behind the shop");
+  await button(page, "Save").click();
+  await expect(words(page, /^(Edited|Where: Behind the shop)$/)).toHaveCount(2);
+  await inspect(page, "report-edited");
+
+  await button(page, "Back").click();
+  await reportBy(anna, [group], { lat: 60.17, lng: 24.94 });
+  await button(page, "Show 1 more outside this view").click();
+  await expect(mapOf(page).getByRole("button", { name: /^Burglary/ })).toBeInViewport();
+});

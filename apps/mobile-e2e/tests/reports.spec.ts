@@ -6,6 +6,7 @@ import sharp from "sharp";
 import { inspect } from "../support/inspect";
 import { button, field, words } from "../support/steps";
 import { expect, test } from "../support/test";
+import { mapOf } from "../support/map";
 
 const located = { geolocation: { latitude: 59.3293, longitude: 18.0686 }, permissions: ["geolocation"] };
 const description = "The shed behind number 12 was broken into, and two bicycles are gone.";
@@ -48,9 +49,38 @@ test("a report that is being written outlives the app, until it is discarded", a
   await expect(page.getByRole("radio", { name: "Burglary" })).toBeChecked();
 
   await button(page, "Back").click();
-  await button(page, /^Discard/).click();
   await button(page, "New report").click();
+  await button(page, "Start again").click();
+  await button(page, "Discard report").click();
   await expect(field(page, "What happened?")).toHaveValue("");
+});
+
+test("a draft keeps its groups and a transparent sketch, and its pin starts by the last report", async ({
+  server,
+  openApp,
+}) => {
+  const { anna, bo, group } = await neighbours(server);
+  const other = await groupOf([anna, bo], { name: "Elm Court" });
+  await reportBy(anna, [group], { category: "theft", lat: 60.17, lng: 24.94 });
+  const page = await openApp(bo, { path: "/reports/new" });
+  await describeBurglary(page);
+  await expect(mapOf(page, "Map for placing the pin").getByRole("status")).toContainText("60.1");
+  await button(page, "Put the pin at the centre").click();
+  const clear = { width: 40, height: 40, channels: 4, background: "#00000000" } as const;
+  await addPhotos(page, [await sharp({ create: clear }).png().toBuffer()]);
+  await page.getByRole("checkbox", { name: /Elm Court/ }).click();
+  await expect(button(page, "Remove photo 1")).toBeVisible();
+  await button(page, "Back").click();
+  await button(page, "New report").click();
+  await expect(button(page, "Remove photo 1")).toBeVisible();
+
+  await page.reload();
+  await button(page, "Post report").click();
+  await expect(button(page, /Burglary/)).toHaveText([/Elm Court.*1 photo/]);
+  const [report] = (await ok(anna.get("/reports"))).items;
+  expect(report).toMatchObject({ groupIds: [other.id], lat: expect.closeTo(60.17, 2) });
+  const { channels } = await sharp(await ok(anna.get(report.photoUrls[0]))).stats();
+  expect(channels[0].min).toBeGreaterThan(250);
 });
 
 test("3. a burglary report with two photos notifies the group and appears on the map", async ({
@@ -216,6 +246,12 @@ test("a refused report keeps its words, pin and photo, and can be sent to anothe
   await button(page, "Use my position").click();
   await expect(words(page, "put the pin on the map yourself")).toBeVisible();
   await button(page, "Put the pin at the centre").click();
+  await expect(words(page, "too far out for a pin").first()).toBeVisible();
+  await expect(words(page, "The pin is at")).toHaveCount(0);
+  await expect(async () => {
+    await page.getByTitle("Map for placing the pin").click();
+    await expect(words(page, "The pin is at")).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
   await addPhotos(page, [Buffer.from("Not a photo"), await cameraPhoto()]);
   await expect(words(page, "A photo could not be read")).toBeVisible();
 

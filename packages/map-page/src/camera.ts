@@ -4,6 +4,9 @@ import { CLOSEST_WORLD_ZOOM } from "./world";
 
 const HOUSE_NUMBER_ZOOM = 17;
 const AREA_ZOOM = 16;
+/** A phone then shows a few kilometres. From further out, a pin would be a guess. */
+export const PICKING_ZOOM = 13;
+const TOWN_ZOOM = 11;
 const ROOM_FOR_PINS = { paddingTopLeft: L.point(32, 56), paddingBottomRight: L.point(84, 32) };
 
 export function pointsOf({ picked, pins, accuracy }: MapScene): MapPoint[] {
@@ -11,11 +14,20 @@ export function pointsOf({ picked, pins, accuracy }: MapScene): MapPoint[] {
   return pins.length === 0 && accuracy ? [accuracy] : pins;
 }
 
+export function framePoints(map: L.Map, points: MapPoint[]): void {
+  map.fitBounds(L.latLngBounds(points), { ...ROOM_FOR_PINS, maxZoom: HOUSE_NUMBER_ZOOM, animate: false });
+}
+
+function fitInATown(map: L.Map, points: MapPoint[]): boolean {
+  return map.getBoundsZoom(L.latLngBounds(points)) >= TOWN_ZOOM;
+}
+
 /** Shows what the scene is about. One far-off pin must not shrink the neighbourhood to a dot. */
 export function frameScene(map: L.Map, scene: MapScene, streets: L.LatLngBounds | undefined): void {
   const points = pointsOf(scene);
   const onStreets = points.filter((point) => streets?.contains(point));
-  const shown = onStreets.length > 0 ? onStreets : points;
+  const shown = onStreets.length === 0 || fitInATown(map, points) ? points : onStreets;
+  const start = scene.around.find((point) => streets?.contains(point) ?? true);
 
   if (shown.length > 0) {
     const bounds = L.latLngBounds(shown);
@@ -27,6 +39,8 @@ export function frameScene(map: L.Map, scene: MapScene, streets: L.LatLngBounds 
       maxZoom: closeUp ? HOUSE_NUMBER_ZOOM : CLOSEST_WORLD_ZOOM - 3,
       animate: false,
     });
+  } else if (start) {
+    map.setView(start, AREA_ZOOM, { animate: false });
   } else if (streets) {
     map.setView(
       streets.getCenter(),

@@ -14,6 +14,7 @@ const view = new MapView(container);
 listenToApp((message) => {
   if (message.type === "scene") view.show(message.scene);
   else if (message.type === "bytes") receiveBytes(message.requestId, message.base64);
+  else if (message.type === "show-all") view.showAll();
   // oxlint-disable-next-line typescript/no-unnecessary-condition -- an extension may post messages too
   else if (message.type === "pick-centre") view.pickCentre();
 });

@@ -1,11 +1,12 @@
 import type { MapPoint, MapScene } from "@watch/shared/contracts/map-page";
 import * as L from "leaflet";
-import { frameScene, pointsOf } from "./camera";
+import { framePoints, frameScene, PICKING_ZOOM, pointsOf } from "./camera";
 import { applyColours } from "./colours";
-import { drawMarkers, tellPicked } from "./markers";
+import { drawMarkers, pickAt } from "./markers";
 import { addOverlays, type Overlays } from "./overlays";
 import { loadStreets, type Streets } from "./streets";
 import { addWorldOutline, CLOSEST_WORLD_ZOOM } from "./world";
+import { tellApp } from "./bridge";
 
 const WORLD_CREDIT = "Natural Earth";
 
@@ -40,7 +41,8 @@ export class MapView {
     for (const type of ["pointerdown", "wheel", "keydown", "click"]) {
       container.addEventListener(type, () => (this.movedByHand = true), { capture: true, passive: true });
     }
-    this.map.on("click", ({ latlng }) => this.scene?.picking && tellPicked(latlng));
+    this.map.on("click", ({ latlng }) => this.scene?.picking && pickAt(this.map, latlng));
+    this.map.on("zoomend", () => this.scene && drawMarkers(this.map, this.markers, this.scene));
     this.map.on("moveend", () => this.describeView());
     this.map.on("resize", () => this.frame(false));
   }
@@ -50,7 +52,7 @@ export class MapView {
     this.scene = scene;
     applyColours(scene.dark);
     document.body.classList.toggle("picking", scene.picking);
-    drawMarkers(this.markers, scene);
+    drawMarkers(this.map, this.markers, scene);
 
     const points = pointsOf(scene);
     const haveChanged = points.length > 0 && placesKey(points) !== placesKey(before);
@@ -60,8 +62,15 @@ export class MapView {
   }
 
   pickCentre(): void {
+    // Zooming in here would lead, press by press, to a centre that nobody chose.
+    if (this.map.getZoom() < PICKING_ZOOM) return tellApp({ type: "too-far-out" });
     this.movedByHand = true;
-    tellPicked(this.map.getCenter());
+    pickAt(this.map, this.map.getCenter());
+  }
+
+  showAll(): void {
+    this.movedByHand = true;
+    if (this.scene?.pins.length) framePoints(this.map, this.scene.pins);
   }
 
   private async updateStreets(scene: MapScene): Promise<void> {
@@ -95,6 +104,8 @@ export class MapView {
     const covered = this.streets?.bounds.contains(subject) ?? false;
     const worldShown = this.map.getZoom() <= CLOSEST_WORLD_ZOOM;
 
+    const view = this.map.getBounds();
+    tellApp({ type: "pins-outside", count: this.scene.pins.filter((pin) => !view.contains(pin)).length });
     document.body.classList.toggle("world", worldShown && this.streetsSettled);
     this.overlays.showNoStreetsAt(covered || !this.streetsSettled ? null : subject);
     this.overlays.credit(worldShown ? WORLD_CREDIT : (this.streets?.attribution ?? ""));

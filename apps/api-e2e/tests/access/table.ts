@@ -277,7 +277,7 @@ export const accessTable = {
     { status: "resolved" },
   ]),
   "DELETE /reports/{id}": {
-    ...whileLive(authorOrCoordinator, (s) => [`/reports/${s.report.id}`], spoils),
+    ...row(authorOrCoordinator, author, (s) => [`/reports/${s.report.id}`], spoils),
     once: true,
   },
   "GET /reports/{id}/comments": always(members, (s) => [`/reports/${s.report.id}/comments`]),
@@ -293,6 +293,10 @@ export const accessTable = {
   "GET /alarm-notices/ongoing": own("/alarm-notices/ongoing"),
   "POST /alarm-notices": whileLive(members, (s) => ["/alarm-notices", { groupIds: [s.group.id] }]),
   "GET /alarm-notices/{id}": always(members, (s) => [`/alarm-notices/${s.alarm.id}`]),
+  "DELETE /alarm-notices/{id}": {
+    ...row(authorOrCoordinator, author, (s) => [`/alarm-notices/${s.alarm.id}`], spoils),
+    once: true,
+  },
   "PATCH /alarm-notices/{id}": whileLive(author, (s) => [
     `/alarm-notices/${s.alarm.id}`,
     { status: "false_alarm" },

@@ -15,6 +15,13 @@ import { Text, type Tone } from "./Text";
 import { useCramped } from "./use-cramped";
 
 const looks = {
+  emergency: {
+    fill: "emergencyFill",
+    edge: "emergencyFill",
+    accent: "onFill",
+    words: "onFill",
+    glyph: TriangleAlert,
+  },
   danger: { fill: "dangerFill", edge: "dangerLine", accent: "danger", words: "danger", glyph: CircleAlert },
   warning: {
     fill: "warningFill",

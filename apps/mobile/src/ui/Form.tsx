@@ -83,14 +83,16 @@ export function SubmitButton<Input extends FieldValues, Output>({
 type FormScreenProps<Input extends FieldValues, Output> = ScreenLayoutProps & {
   form: ContractForm<Input, Output>;
   submitLabel: string;
+  /** What is entered is stored as a draft, so leaving asks nothing. */
+  isKept?: boolean;
 };
 
 /** A whole screen for one form: the button stays above the keyboard, and leaving with changes asks first. */
 export function FormScreen<Input extends FieldValues, Output>(
   props: FormScreenProps<Input, Output>,
 ): ReactNode {
-  const { form, submitLabel, footer, ...screen } = props;
-  useLeaveGuard(form.formState.isDirty, form.isSaving);
+  const { form, submitLabel, isKept, footer, ...screen } = props;
+  useLeaveGuard(form.formState.isDirty && !isKept, form.isSaving);
   return (
     <Screen
       footer={

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useId, useMemo, useRef, useState } from "react";
-import { View, type ViewProps } from "react-native";
-import { placeInList, restoreReadingOrder } from "@/device/accessibility/reading-order";
+import { restoreReadingOrder } from "@/device/accessibility/reading-order";
 import { EmptyState, type EmptyStateProps, LoadingState, PendingState, type QueryProgress } from "./States";
+import { ListCell } from "./ListCell";
 
 /** The part of react-query's infinite result that a list needs. */
 type PagedQuery = QueryProgress & {
@@ -36,6 +36,8 @@ type PagedListProps<Query extends PagedQuery, Shown> = Pick<
   footer?: ReactElement;
   /** For a chat: pages come newest first, the newest row is at the bottom, and older ones load at the top. */
   fromBottom?: boolean;
+  /** The key of a row to scroll to, once it is there: what the person has just written. */
+  reveal?: string;
   /** Given the rows in view whenever they, or this function, change. A list has it from the start or never. */
   onShown?: (rows: NoInfer<Shown>[]) => void;
 };
@@ -46,15 +48,12 @@ const DRAW_DISTANCE = 200;
 /** The whole row, or enough of a long one, for longer than it takes to scroll past. */
 const inView = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 250 };
 
-function Cell({ index, ...view }: ViewProps & { index: number }): ReactNode {
-  return <View {...view} {...placeInList(index)} />;
-}
-
 /** A paged list with loading, error and empty states and pull-to-refresh. Put it in a `FixedScreen`. */
 export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
   props: PagedListProps<Query, Shown>,
 ): ReactNode {
-  const { query, arrange, keyOf, renderItem, empty, header, footer, fromBottom, onShown, ...list } = props;
+  const { query, arrange, keyOf, renderItem, empty, header, footer, fromBottom, onShown, reveal, ...list } =
+    props;
   const [refreshing, setRefreshing] = useState(false);
   const id = useId();
   const flashList = useRef<FlashListRef<Shown>>(null);
@@ -78,6 +77,14 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
     return () => cancelAnimationFrame(frame);
   }, [rows, onShown]);
 
+  const revealed = useRef<string>(undefined);
+  const revealAt = reveal === undefined ? -1 : rows.findLastIndex((row) => keyOf(row) === reveal);
+  useEffect(() => {
+    if (revealAt === -1 || revealed.current === reveal) return;
+    revealed.current = reveal;
+    void flashList.current?.scrollToIndex({ index: revealAt });
+  }, [reveal, revealAt]);
+
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   }
@@ -96,7 +103,7 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
 
   return (
     <FlashList
-      CellRendererComponent={Cell}
+      CellRendererComponent={ListCell}
       data={rows}
       drawDistance={DRAW_DISTANCE}
       id={id}

@@ -22,6 +22,8 @@ export type ScreenLayoutProps = FrameProps & {
   margin?: keyof typeof margins;
   /** Centres short content from top to bottom. */
   centred?: boolean;
+  /** Counts what the person has added at the end of the page. Each one scrolls into view. */
+  additions?: number;
 };
 
 const margins = { none: 0, list: space.lg, settings: space.xl, form: space.xxl };
@@ -40,7 +42,7 @@ function useEdges(headerless = false): { sides: object; bottom: number } {
 
 /** A scrolling page whose children stand 16 apart, clear of the keyboard and the phone's edges. */
 export function Screen(props: ScreenLayoutProps): ReactNode {
-  const { children, footer, wide, headerless, margin = "list", centred } = props;
+  const { children, footer, wide, headerless, margin = "list", centred, additions } = props;
   const styles = useStyles();
   const { sides, bottom } = useEdges(headerless);
   const side = Math.min(margins[margin], useCramped() ? space.md : Infinity);
@@ -48,6 +50,7 @@ export function Screen(props: ScreenLayoutProps): ReactNode {
   return (
     <View style={[styles.page, sides]}>
       <KeyboardScroll
+        additions={additions}
         bottomInset={bottom}
         contentStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
         footer={

@@ -57,7 +57,7 @@ export const itemChange = z
     done: z.boolean(),
     /** Moves it to just after this item, or with null to the top. */
     afterId: ids.checklistItem.nullable(),
-    /** Used without `afterId`, or if that item is gone. Past the end means last. */
+    /** Where it should end up. `afterId` comes first, unless that item is gone. Past the end means last. */
     position: z.int().nonnegative(),
   })
   .partial();

@@ -21,17 +21,24 @@ export type MapScene = {
   accuracy: AccuracyCircle | null;
   picking: boolean;
   picked: MapPoint | null;
+  /** Where to open while there is nothing to show. */
+  around: MapPoint[];
 };
 
 export type MessageToMap =
   | { type: "scene"; scene: MapScene }
   | { type: "bytes"; requestId: number; base64: string | null }
-  | { type: "pick-centre" };
+  | { type: "pick-centre" }
+  | { type: "show-all" };
 
 export type MessageFromMap =
   | { type: "ready" }
   | { type: "read"; requestId: number; offset: number; length: number }
-  | { type: "pin-pressed"; id: string }
+  /** Several, if they lie at one spot. */
+  | { type: "pins-pressed"; ids: string[] }
+  | { type: "pins-outside"; count: number }
+  /** No pin was placed, since the view is too wide to show a place. */
+  | { type: "too-far-out" }
   | { type: "picked"; point: MapPoint };
 
 export const STREET_ZOOMS = { min: 10, max: 15 } as const;

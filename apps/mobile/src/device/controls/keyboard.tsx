@@ -3,9 +3,11 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardProvider,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
+import { useFollowEnd } from "./use-follow-end";
 
 export type KeyboardFrameProps = {
   children: ReactNode;
@@ -16,6 +18,8 @@ export type KeyboardFrameProps = {
 export type KeyboardScrollProps = KeyboardFrameProps & {
   contentStyle: StyleProp<ViewStyle>;
   footer: ReactNode;
+  /** Scrolls to the end each time that this grows. */
+  additions?: number;
 };
 
 const ROOM_UNDER_FIELD = 40;
@@ -45,11 +49,14 @@ export function KeyboardScroll({
   contentStyle,
   footer,
   bottomInset,
+  additions,
 }: KeyboardScrollProps): ReactNode {
+  const following = useFollowEnd<KeyboardAwareScrollViewRef>(additions);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        {...following}
         bottomOffset={footerHeight + ROOM_UNDER_FIELD}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"

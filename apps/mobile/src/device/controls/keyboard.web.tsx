@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import type { KeyboardFrameProps, KeyboardScrollProps } from "./keyboard";
+import { useFollowEnd } from "./use-follow-end";
 
 // A browser makes room for its keyboard by itself.
 
@@ -12,10 +13,16 @@ export function KeyboardFrame({ children }: KeyboardFrameProps): ReactNode {
   return children;
 }
 
-export function KeyboardScroll({ children, contentStyle, footer }: KeyboardScrollProps): ReactNode {
+export function KeyboardScroll({
+  children,
+  contentStyle,
+  footer,
+  additions,
+}: KeyboardScrollProps): ReactNode {
+  const following = useFollowEnd<ScrollView>(additions);
   return (
     <>
-      <ScrollView contentContainerStyle={contentStyle} tabIndex={0}>
+      <ScrollView contentContainerStyle={contentStyle} tabIndex={0} {...following}>
         {children}
       </ScrollView>
       {footer}

@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
   type ImagePickerAsset,
@@ -7,16 +7,17 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { discardCopy } from "../storage/picked-copies";
+import { savePhoto } from "./save-photo";
 
 export type PhotoOrigin = "library" | "camera";
 
-/** `uris` are JPEGs in the cache. `problem` tells the person about any that could not be added. */
+/** `uris` are files in the cache. `problem` tells the person about any that could not be added. */
 export type Picked = { uris: string[]; problem?: string };
 
 const JPEG_QUALITY = 0.7;
 const unreadable = "A photo could not be read, and was not added. Save it as a JPEG or PNG and try again.";
 
-async function shrink(uri: string, longEdge: number): Promise<string> {
+async function shrink({ uri, mimeType }: ImagePickerAsset, longEdge: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The size is read after the photo's rotation is applied. Resizing a small photo would enlarge it.
   let image = await context.renderAsync();
@@ -25,10 +26,10 @@ async function shrink(uri: string, longEdge: number): Promise<string> {
     image.release();
     image = await context.resize(size).renderAsync();
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const saved = await savePhoto(image, JPEG_QUALITY, mimeType ?? "");
   image.release();
   context.release();
-  return saved.uri;
+  return saved;
 }
 
 async function shrinkAll(assets: ImagePickerAsset[], most: number, longEdge: number): Promise<Picked> {
@@ -37,9 +38,9 @@ async function shrinkAll(assets: ImagePickerAsset[], most: number, longEdge: num
   if (assets.length > most)
     picked.problem = `There was room for only ${most} of the ${assets.length} photos that you chose.`;
   // One at a time, since each takes some 50 MB while it is open.
-  for (const { uri } of assets.slice(0, most)) {
+  for (const asset of assets.slice(0, most)) {
     try {
-      picked.uris.push(await shrink(uri, longEdge));
+      picked.uris.push(await shrink(asset, longEdge));
     } catch {
       picked.problem = unreadable;
     }

@@ -1,4 +1,8 @@
-import { useAlarmNotice, useSetAlarmStatus } from "@watch/client-core/features/alarms/queries";
+import {
+  useAlarmNotice,
+  useChangeAlarmNotice,
+  useDeleteAlarmNotice,
+} from "@watch/client-core/features/alarms/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlarmId } from "@watch/shared/contracts/ids";
 import type { AlarmNotice } from "@watch/shared/contracts/alarms";
@@ -13,7 +17,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { Button, Link } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
-import { Stack } from "@/ui/Stack";
+import { Row, Stack } from "@/ui/Stack";
 import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
@@ -23,12 +27,23 @@ import { useGroupNames } from "@/widgets/feed/use-group-names";
 import { useServerNow } from "@/widgets/use-server-now";
 import { usePostSeen } from "@/widgets/use-seen";
 import { LinkedText } from "@/ui/LinkedText";
+import { t } from "@watch/shared/i18n/translate";
+import { DeletePostButton } from "@/widgets/feed/DeletePostButton";
+import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
+import { ComplaintLink } from "@/widgets/complaints/ComplaintLink";
 
-const standings: Record<ShownAlarmStatus, Pick<ComponentProps<typeof Callout>, "kind" | "message">> = {
-  triggered: { kind: "warning", message: "The alarm has gone off. It is not known yet whether it is real." },
+const standings: Record<
+  ShownAlarmStatus,
+  Pick<ComponentProps<typeof Callout>, "kind" | "icon" | "message">
+> = {
+  triggered: {
+    kind: "pinned",
+    icon: AlarmSmoke,
+    message: "The alarm has gone off. It is not known yet whether it is real.",
+  },
   false_alarm: { kind: "success", message: "There is nothing that neighbours need to do." },
   real_incident: {
-    kind: "danger",
+    kind: "emergency",
     message: "This is real. Keep your distance, and call 112 if anyone is in danger.",
   },
   unconfirmed: {
@@ -62,12 +77,32 @@ export function AlarmNoticeView({ id, onStartNew }: { id: AlarmId; onStartNew: (
       {notice.note ? <LinkedText>{notice.note}</LinkedText> : null}
       {status === "real_incident" && <Call112 />}
       {notice.ownerId === userId && <OwnerActions notice={notice} onStartNew={onStartNew} />}
+      <Deletion notice={notice} />
+      {notice.ownerId !== userId && <ComplaintLink postId={notice.id} postType="alarm" />}
     </Screen>
   );
 }
 
+function Deletion({ notice }: { notice: AlarmNotice }): ReactNode {
+  const removal = useDeleteAlarmNotice(notice);
+  return (
+    <Row>
+      <DeletePostButton
+        busy={removal.isPending}
+        onDelete={() => removal.mutateAsync({ params: { id: notice.id } })}
+        post={{ authorId: notice.ownerId, groupIds: notice.groupIds }}
+        question={{
+          title: t("Delete this notice?"),
+          message: t("It is deleted for everyone. This does not tell them that it was a false alarm."),
+          confirmLabel: t("Delete notice"),
+        }}
+      />
+    </Row>
+  );
+}
+
 function OwnerActions({ notice, onStartNew }: { notice: AlarmNotice; onStartNew: () => void }): ReactNode {
-  const change = useSetAlarmStatus();
+  const change = useChangeAlarmNotice();
   return (
     <Stack>
       {nextAlarmStatuses(notice.status).map((status) => (

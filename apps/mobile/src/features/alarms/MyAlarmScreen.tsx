@@ -1,6 +1,10 @@
-import { useOngoingAlarm, usePostAlarmNotice } from "@watch/client-core/features/alarms/queries";
+import {
+  useChangeAlarmNotice,
+  useOngoingAlarm,
+  usePostAlarmNotice,
+} from "@watch/client-core/features/alarms/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import { alarmStatus, newAlarmNotice } from "@watch/shared/contracts/alarms";
+import { alarmStatus, type NewAlarmNotice, newAlarmNotice } from "@watch/shared/contracts/alarms";
 import type { GroupId, AlarmId } from "@watch/shared/contracts/ids";
 import { alarmWords } from "@watch/shared/rules/alarms";
 import { type ReactNode, useEffect, useState } from "react";
@@ -15,6 +19,7 @@ import { useStartingGroups } from "@/widgets/feed/use-starting-groups";
 import { GroupPicker } from "@/widgets/GroupPicker";
 import type { ScreenProps } from "@/navigation/routes";
 import { AlarmNoticeView } from "./AlarmNoticeView";
+import { useCreateOrCorrect } from "@/widgets/use-create-or-correct";
 
 const statuses = alarmStatus.options.map((value) => ({ value, label: alarmWords[value] }));
 
@@ -39,31 +44,45 @@ export function MyAlarmScreen({ route, navigation }: ScreenProps<"MyAlarm">): Re
   return (
     <Loaded query={startingGroups}>
       {(groupIds) => (
-        <AlarmForm groupIds={groupIds} onPosted={(id) => navigation.setParams({ noticeId: id })} />
+        <AlarmForm
+          groupIds={groupIds}
+          onBegun={setWantsNew}
+          onPosted={(id) => navigation.setParams({ noticeId: id })}
+        />
       )}
     </Loaded>
   );
 }
 
-function AlarmForm({
-  groupIds,
-  onPosted,
-}: {
+type AlarmFormProps = {
   groupIds: GroupId[];
+  /** From then on, news of a triggered notice must not replace the form. */
+  onBegun: (begun: true) => void;
   onPosted: (id: AlarmId) => void;
-}): ReactNode {
+};
+
+function AlarmForm({ groupIds, onBegun, onPosted }: AlarmFormProps): ReactNode {
   const account = useAccount();
   const post = usePostAlarmNotice();
   const [id] = useState(() => account.newId("alarm"));
+  const change = useChangeAlarmNotice();
+  const save = useCreateOrCorrect<NewAlarmNotice>(
+    (body) => post.mutateAsync({ body }),
+    (body) => change.mutateAsync({ params: { id }, body }),
+  );
   const form = useContractForm({
     schema: newAlarmNotice,
     defaults: { id, status: "triggered", note: "", groupIds },
     onSubmit: async (body) => {
-      await post.mutateAsync({ body });
+      await save(body);
       toast("Your notice is posted.");
       onPosted(id);
     },
   });
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    if (isDirty) onBegun(true);
+  }, [isDirty, onBegun]);
 
   return (
     <FormScreen form={form} submitLabel="Tell my groups">

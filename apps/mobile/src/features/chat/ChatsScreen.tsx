@@ -15,6 +15,10 @@ import { Avatar } from "@/ui/Avatar";
 import { ListRow } from "@/ui/ListRow";
 import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
+import { t } from "@watch/shared/i18n/translate";
+import { messageWrite, type OutgoingMessage } from "@watch/client-core/features/chat/writes";
+import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
+import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
 
 function latestFirst(chats: Conversation[]): Conversation[] {
   return [...chats].sort((a, b) => (b.lastLine?.position ?? 0) - (a.lastLine?.position ?? 0));
@@ -28,11 +32,19 @@ function preview({ kind, title, lastLine }: Conversation, userId: UserId): strin
   return kind === "direct" && authorName === title ? text : `${authorName}: ${text}`;
 }
 
+function unsentPreview(unsent: QueuedWrite<OutgoingMessage>[]): string | undefined {
+  const shown = unsent.find(({ error }) => error !== null) ?? unsent.at(-1);
+  if (!shown) return undefined;
+  const { text } = shown.payload;
+  return shown.error ? t("Not sent: {text}", { text }) : t("Pending: {text}", { text });
+}
+
 const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNode {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { id, kind, title, photoUrl, lastLine } = chat;
   const unreadCount = useUnreadIn(id).messages;
+  const unsent = useQueuedWrites(messageWrite).filter(({ payload }) => payload.conversationId === id);
   return (
     <ListRow
       detail={
@@ -42,7 +54,7 @@ const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNo
         <Avatar icon={kind === "group" ? Users : undefined} name={title} photoUrl={photoUrl} size={40} />
       }
       onPress={() => navigation.navigate("Conversation", { conversationId: id })}
-      subtitle={preview(chat, userId)}
+      subtitle={unsentPreview(unsent) ?? preview(chat, userId)}
       subtitleLines={1}
       title={title}
       unread={unreadCount}

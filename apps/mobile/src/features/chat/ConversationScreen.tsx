@@ -1,10 +1,11 @@
-import { useChat, useOpenDirectChat } from "@watch/client-core/features/chat/queries";
+import { useChat, useListedChat, useOpenDirectChat } from "@watch/client-core/features/chat/queries";
 import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
 import { type ReactNode, useEffect } from "react";
 import { FixedScreen } from "@/ui/Screen";
 import { ErrorState, LoadingState } from "@/ui/States";
 import { ConversationView } from "@/widgets/chat/ConversationView";
 import type { ScreenProps } from "@/navigation/routes";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
 
 type Navigation = ScreenProps<"Conversation">["navigation"];
 
@@ -15,7 +16,8 @@ function OpenChat({
   conversationId: ConversationId;
   navigation: Navigation;
 }): ReactNode {
-  const chat = useChat(conversationId).data;
+  const listed = useListedChat(({ id }) => id === conversationId);
+  const chat = useChat(conversationId).data ?? listed;
   const title = chat?.title;
   useEffect(() => {
     if (title) navigation.setOptions({ title });
@@ -26,10 +28,16 @@ function OpenChat({
 /** Finds or starts the chat with these people, then puts its id in the route. */
 function ChatWith({ userIds, navigation }: { userIds: UserId[]; navigation: Navigation }): ReactNode {
   const { mutate, data, error } = useOpenDirectChat();
-  useEffect(() => mutate({ body: { userIds } }), [mutate, userIds]);
+  const everyone = new Set([useAccount().userId, ...userIds]);
+  const listed = useListedChat(
+    ({ participantIds }) =>
+      participantIds.length === everyone.size && participantIds.every((id) => everyone.has(id)),
+  );
+  const conversationId = (listed ?? data)?.id;
   useEffect(() => {
-    if (data) navigation.replaceParams({ conversationId: data.id });
-  }, [navigation, data]);
+    if (conversationId) navigation.replaceParams({ conversationId });
+    else mutate({ body: { userIds } });
+  }, [navigation, conversationId, mutate, userIds]);
   return error ? (
     <ErrorState error={error} onRetry={() => mutate({ body: { userIds } })} />
   ) : (

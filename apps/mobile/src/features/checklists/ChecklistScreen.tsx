@@ -3,7 +3,7 @@ import { queueChecklistStep, useChecklists } from "@watch/client-core/features/c
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { sizes } from "@watch/shared/limits";
 import ListChecks from "lucide-react-native/icons/list-checks";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/scales";
 import { Chip } from "@/ui/Badge";
@@ -13,16 +13,20 @@ import { EmptyState, Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import type { ScreenProps } from "@/navigation/routes";
 import { AddItem } from "./AddItem";
-import { progressWords, sharingWords } from "./checklist-words";
+import { progressWords } from "./checklist-words";
 import { Items } from "./Items";
 import { OwnerMenu } from "./OwnerMenu";
 import { FailedChanges } from "./FailedChanges";
+import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
+import { SharedWith } from "./SharedWith";
 
 export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">): ReactNode {
   const { checklistId } = route.params;
   const account = useAccount();
   const { query, lists } = useChecklists();
   const list = lists.find(({ id, erasing }) => id === checklistId && !erasing);
+  const delay = useDelayReason(checklistId);
+  const [additions, setAdditions] = useState(0);
 
   if (!list) {
     return (
@@ -41,11 +45,14 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
   }
 
   const take = (step: ChecklistStep): Promise<void> => queueChecklistStep(account, list, step);
-  const add = (text: string): Promise<void> =>
-    take({ action: "addItem", item: { id: account.newId("checklistItem"), text, done: false } });
+  function add(text: string): Promise<void> {
+    setAdditions(additions + 1);
+    return take({ action: "addItem", item: { id: account.newId("checklistItem"), text, done: false } });
+  }
 
   return (
     <Screen
+      additions={additions}
       footer={<AddItem isFull={list.items.length >= sizes.itemsPerChecklist} onAdd={add} />}
       margin="none"
     >
@@ -58,15 +65,18 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
             <OwnerMenu list={list} onErased={navigation.goBack} take={take} />
           )}
         </Row>
-        <Text tone="muted" variant="secondary">
-          {sharingWords(list, account.userId)}
-        </Text>
+        <SharedWith list={list} />
         <Row>
           <Text tone="muted" variant="secondary">
             {progressWords(list)}
           </Text>
           {list.pending && <Chip kind="pinned" label="Pending" />}
         </Row>
+        {list.pending && delay && (
+          <Text tone="muted" variant="secondary">
+            {delay}
+          </Text>
+        )}
         <FailedChanges checklistId={checklistId} />
       </Stack>
       <Items list={list} take={take} />

@@ -31,6 +31,9 @@ import {
   timeOf,
   titleOf,
 } from "./map-items";
+import { t } from "@watch/shared/i18n/translate";
+import { RowCard } from "@/ui/Card";
+import { ListCell } from "@/ui/ListCell";
 
 const views = [
   { value: "map", label: "Map" },
@@ -66,7 +69,7 @@ function MapNote({ title, hint, action }: Partial<EmptyStateProps> & { title: st
   );
 }
 
-/** The list holds the same as the map, for a screen reader and for pins that lie on top of each other. */
+/** The list holds the same as the map, for a screen reader. */
 export function MapScreen(): ReactNode {
   const navigation = useNavigation();
   const openAlert = useOpenAlert();
@@ -74,11 +77,13 @@ export function MapScreen(): ReactNode {
   const [view, setView] = useState<"map" | "list">("map");
   const [filter, setFilter] = useState<Filter>("all");
   const [choosing, setChoosing] = useState(false);
+  const [pileIds, setPileIds] = useState<string[]>([]);
   const cramped = useCramped();
   const hasNoGroup = useMyGroups().data?.items.length === 0;
   const items = query.data?.filter((item) => matchesFilter(filter, item)) ?? [];
 
   function open(id: string): void {
+    setPileIds([]);
     const item = items.find((other) => other.id === id);
     if (item?.type === "alert") openAlert({ ...item, drill: false });
     else if (item) navigation.navigate("Report", { reportId: item.id });
@@ -116,7 +121,7 @@ export function MapScreen(): ReactNode {
           <StreetMap
             height="fill"
             label="Map of reports and alerts"
-            onPinPress={open}
+            onPinsPress={(ids) => (ids.length > 1 ? setPileIds(ids) : ids.forEach(open))}
             pins={items.map(pinOf)}
           />
           {query.data && items.length === 0 && <MapNote {...empty} />}
@@ -132,6 +137,7 @@ export function MapScreen(): ReactNode {
         <Loaded query={query}>
           {() => (
             <FlashList
+              CellRendererComponent={ListCell}
               data={items}
               keyExtractor={({ id }) => id}
               ListEmptyComponent={<EmptyState icon={MapPin} {...empty} />}
@@ -151,6 +157,15 @@ export function MapScreen(): ReactNode {
           }}
           value={filter}
         />
+      </Sheet>
+      <Sheet onClose={() => setPileIds([])} open={pileIds.length > 0} title={t("At this place")}>
+        <RowCard>
+          {items
+            .filter(({ id }) => pileIds.includes(id))
+            .map((item) => (
+              <ItemRow item={item} key={item.id} onPress={() => open(item.id)} />
+            ))}
+        </RowCard>
       </Sheet>
     </FixedScreen>
   );

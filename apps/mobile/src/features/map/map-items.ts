@@ -3,7 +3,7 @@ import type { MapPin } from "@watch/shared/contracts/map-page";
 import { reportCategory, type ReportCategory } from "@watch/shared/contracts/reports";
 import { alertHeadline, kindNames } from "@watch/shared/rules/alert-words";
 import { categoryWords } from "@watch/shared/rules/reports";
-import { format } from "date-fns/format";
+import { formatDate } from "@watch/shared/i18n/formats";
 
 export type Filter = "all" | "alerts" | ReportCategory;
 
@@ -20,8 +20,8 @@ export function titleOf(item: MapItem): string {
   return `${item.status === "closed" ? "Closed" : "Ended"} alert from ${item.senderName}: ${kindNames[item.kind]}`;
 }
 
-export function timeOf({ createdAt }: MapItem): string {
-  return format(createdAt, "d MMM, HH:mm");
+export function timeOf(item: MapItem): string {
+  return formatDate(item.type === "report" ? item.occurredAt : item.createdAt, "6 Jan, 14:30");
 }
 
 export function isMuted(item: MapItem): boolean {

@@ -1,6 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { openKeptPhotos } from "@watch/client-core/features/uploads/kept-photos";
+import {
+  type FilledIn,
+  forgetDraft,
+  openDraft,
+  openRefused,
+  saveDraft,
+} from "@watch/client-core/features/reports/draft";
 import type { LocalPhoto } from "@watch/client-core/platform/session/photo-store";
 import { queueReport, reportWrite, type UnsentReport } from "@watch/client-core/features/reports/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
@@ -9,13 +15,13 @@ import type { GroupId } from "@watch/shared/contracts/ids";
 import type { MapPoint } from "@watch/shared/contracts/map-page";
 import { newReport, reportCategory } from "@watch/shared/contracts/reports";
 import { categoryWords, occurredAtFault } from "@watch/shared/rules/reports";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { z } from "zod";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { FormScreen, FormTextField, FormValue } from "@/ui/Form";
 import { Callout } from "@/ui/Callout";
-import { Loaded, PendingState } from "@/ui/States";
+import { PendingState } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { useContractForm } from "@/ui/use-form";
 import { categoryIcons } from "@/widgets/feed/category-icons";
@@ -24,7 +30,8 @@ import { GroupPicker } from "@/widgets/GroupPicker";
 import type { ScreenProps } from "@/navigation/routes";
 import { PhotosField } from "./PhotosField";
 import { PlaceField } from "./PlaceField";
-import { useKeptDraft } from "./use-kept-draft";
+import { t } from "@watch/shared/i18n/translate";
+import { DraftCallout } from "./DraftCallout";
 
 const categories = reportCategory.options.map((value) => ({
   value,
@@ -34,6 +41,7 @@ const categories = reportCategory.options.map((value) => ({
 
 const fields = newReport.pick({ category: true, description: true, groupIds: true }).extend({
   place: z.custom<MapPoint>(Boolean, "Use your position, or put a pin on the map."),
+  placeWords: newReport.shape.place,
   photos: z.array(z.custom<LocalPhoto>()),
 });
 
@@ -42,6 +50,7 @@ const fieldNames = {
   description: "description",
   occurredAt: "time",
   place: "place",
+  placeWords: "place in words",
   groupIds: "groups",
 };
 
@@ -52,33 +61,44 @@ export function NewReportScreen({ route: { params } }: ScreenProps<"NewReport">)
   const [failed, setFailed] = useState(queued);
   if (queued && !failed) setFailed(queued);
 
-  const photoIds = failed?.payload.photoIds ?? [];
-  const keptPhotos = useQuery({
-    queryKey: ["kept photos", photoIds],
-    queryFn: () => openKeptPhotos(account, photoIds),
-    initialData: photoIds.length === 0 ? [] : undefined,
+  const stored = useQuery({
+    queryKey: ["report draft", failed?.id],
+    queryFn: () => (failed ? openRefused(account, failed) : openDraft(account)),
+    networkMode: "always",
+    staleTime: "static",
     gcTime: 0,
     meta: { stored: false },
   });
-  const wanted = failed?.payload.groupIds ?? (params?.groupId ? [params.groupId] : undefined);
-  const startingGroups = useStartingGroups(wanted);
-  const groupIds = startingGroups.data;
-  if (!groupIds) return <PendingState query={startingGroups} />;
+  const [discards, setDiscards] = useState(0);
+  const draft = discards > 0 ? null : stored.data;
+  const here = params?.groupId && [params.groupId];
+  const startingGroups = useStartingGroups(draft?.groupIds?.length ? draft.groupIds : here);
+  if (draft === undefined) return <PendingState query={stored} />;
+  if (!startingGroups.data) return <PendingState query={startingGroups} />;
 
   return (
-    <Loaded query={keptPhotos}>
-      {(photos) => <ReportForm groupIds={groupIds} key={failed?.id} photos={photos} failed={failed} />}
-    </Loaded>
+    <ReportForm
+      draft={draft}
+      failed={failed}
+      groupIds={startingGroups.data}
+      key={failed?.id ?? discards}
+      onDiscarded={() => setDiscards(discards + 1)}
+    />
   );
 }
 
-type ReportFormProps = { groupIds: GroupId[]; photos: LocalPhoto[]; failed: UnsentReport | undefined };
+type ReportFormProps = {
+  groupIds: GroupId[];
+  draft: FilledIn | null;
+  failed: UnsentReport | undefined;
+  onDiscarded: () => void;
+};
 
-function ReportForm({ groupIds, photos, failed }: ReportFormProps): ReactNode {
+function ReportForm({ groupIds, draft, failed, onDiscarded }: ReportFormProps): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
   const [addingPhotos, setAddingPhotos] = useState(false);
-  const draft = failed?.payload;
+  const [isKept, setIsKept] = useState(!failed);
   const form = useContractForm({
     schema: fields.extend({
       occurredAt: newReport.shape.occurredAt.superRefine((time, context) => {
@@ -90,19 +110,34 @@ function ReportForm({ groupIds, photos, failed }: ReportFormProps): ReactNode {
       category: draft?.category,
       description: draft?.description ?? "",
       occurredAt: draft?.occurredAt ?? account.serverNow().toISOString(),
-      place: draft && { lat: draft.lat, lng: draft.lng },
-      photos,
+      place: draft?.place,
+      placeWords: draft?.placeWords ?? "",
+      photos: draft?.photos ?? [],
       groupIds,
     },
-    onSubmit: async ({ place, photos: chosen, ...words }) => {
-      await queueReport(account, { ...words, ...place }, chosen, failed);
+    onSubmit: async ({ place, placeWords, photos, ...words }) => {
+      await queueReport(account, { ...words, ...place, place: placeWords }, photos, failed);
+      // The report is queued by now, so this must not show as a failure to post.
+      if (!failed) await forgetDraft(account).catch(() => {});
       navigation.goBack();
     },
   });
-  useKeptDraft(
-    form,
-    ({ category, description, occurredAt, place }) => ({ category, description, occurredAt, place }),
-    !failed,
+
+  // Each change is stored, since Android may end the app behind the camera.
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values, name }) {
+          if (failed || !name) return;
+          void saveDraft(account, { ...values }).then(
+            () => setIsKept(true),
+            () => setIsKept(false),
+          );
+        },
+      }),
+    [subscribe, account, failed],
   );
 
   // The form is long, and the field at fault may be out of sight.
@@ -115,7 +150,12 @@ function ReportForm({ groupIds, photos, failed }: ReportFormProps): ReactNode {
       : form.failure;
 
   return (
-    <FormScreen form={{ ...form, failure, busy: form.busy || addingPhotos }} submitLabel="Post report">
+    <FormScreen
+      form={{ ...form, failure, busy: form.busy || addingPhotos }}
+      isKept={isKept}
+      submitLabel="Post report"
+    >
+      {draft && !failed && <DraftCallout onDiscarded={onDiscarded} />}
       {failed?.error ? (
         <Callout kind="danger" message={failed.error} title="This report was not sent" />
       ) : null}
@@ -138,6 +178,12 @@ function ReportForm({ groupIds, photos, failed }: ReportFormProps): ReactNode {
       <FormValue form={form} name="place">
         {(bound) => <PlaceField {...bound} />}
       </FormValue>
+      <FormTextField
+        form={form}
+        hint={t("For example, the bicycle shed behind number 12.")}
+        label={t("The place in words (optional)")}
+        name="placeWords"
+      />
       <FormValue form={form} name="photos">
         {(bound) => <PhotosField onBusy={setAddingPhotos} {...bound} />}
       </FormValue>

@@ -6,6 +6,7 @@ import { Field } from "@/ui/Field";
 import { Callout } from "@/ui/Callout";
 import { StreetMap } from "@/widgets/map/StreetMap";
 import { usePositionSearch } from "@/widgets/map/use-position-search";
+import { useKnownPlaces } from "@/widgets/map/use-known-places";
 
 const setbacks = {
   denied: "Location is off for this app, so put the pin on the map yourself.",
@@ -15,13 +16,14 @@ const setbacks = {
 type PlaceFieldProps = { value: MapPoint | undefined; onChange: (place: MapPoint) => void; error?: string };
 
 export function PlaceField({ value, onChange, error }: PlaceFieldProps): ReactNode {
+  const around = useKnownPlaces();
   const { busy, setback, locate, choose } = usePositionSearch(onChange);
 
   return (
     <Field error={error} label="Where did it happen?">
       <Button busy={busy} icon={LocateFixed} kind="grey" label="Use my position" onPress={locate} />
       {setback && <Callout announced message={setbacks[setback]} />}
-      <StreetMap label="Map for placing the pin" onPick={choose} picked={value} />
+      <StreetMap around={around} label="Map for placing the pin" onPick={choose} picked={value} />
     </Field>
   );
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { useDeleteReport, useSetReportStatus } from "@watch/client-core/features/reports/queries";
+import { useChangeReport, useDeleteReport } from "@watch/client-core/features/reports/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Report } from "@watch/shared/contracts/reports";
 import { ageWords } from "@watch/shared/rules/age-words";
@@ -7,17 +6,16 @@ import { actionToManage, categoryWords } from "@watch/shared/rules/reports";
 import { format } from "date-fns/format";
 import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
+import Pencil from "lucide-react-native/icons/pencil";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
 import { Button } from "@/ui/Button";
-import { useConfirm } from "@/ui/confirm";
 import { dayWords } from "@/ui/message-rules";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { toast, toastError } from "@/ui/toast";
+import { toastError } from "@/ui/toast";
 import { useCramped } from "@/ui/use-cramped";
 import { ResolvedChip } from "@/widgets/feed/ReportRow";
 import { useGroupNames } from "@/widgets/feed/use-group-names";
@@ -25,8 +23,12 @@ import { StreetMap } from "@/widgets/map/StreetMap";
 import { useServerNow } from "@/widgets/use-server-now";
 import { ComplaintLink } from "@/widgets/complaints/ComplaintLink";
 import { PhotoGrid } from "@/widgets/uploads/PhotoGrid";
-import { useGroupsAllowing } from "./use-groups-allowing";
 import { LinkedText } from "@/ui/LinkedText";
+import { useGroupsAllowing } from "@/widgets/feed/use-groups-allowing";
+import { t } from "@watch/shared/i18n/translate";
+import { DeletePostButton } from "@/widgets/feed/DeletePostButton";
+import { Chip } from "@/ui/Badge";
+import { CorrectionSheet } from "./CorrectionSheet";
 
 export function ReportDetails({ report }: { report: Report }): ReactNode {
   const { id, lat, lng, status, occurredAt, authorName } = report;
@@ -40,6 +42,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
         <Row wrap>
           <Text variant="heading">{label}</Text>
           <ResolvedChip status={status} />
+          {report.editedAt && <Chip label={t("Edited")} />}
         </Row>
         <Text tone="muted" variant="message">
           {dayWords(occurredAt, now)} at {format(occurredAt, "HH:mm")}
@@ -59,6 +62,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
         </Stack>
       </Row>
       <PhotoGrid urls={report.photoUrls} />
+      {report.place ? <Text selectable>{t("Where: {place}", { place: report.place })}</Text> : null}
       <StreetMap
         height={220}
         label="Map of where it happened"
@@ -72,53 +76,44 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
 
 function ReportActions({ report }: { report: Report }): ReactNode {
   const { userId } = useAccount();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const change = useSetReportStatus();
+  const change = useChangeReport();
   const removal = useDeleteReport(report);
-  const groups = useGroupsAllowing(report)(actionToManage(report, userId));
-  if (groups.length === 0)
-    return report.authorId !== userId && <ComplaintLink postId={report.id} postType="report" />;
+  const [editing, setEditing] = useState(false);
+  const mayManage = useGroupsAllowing(report)(actionToManage(report, userId)).length > 0;
+  const isMine = report.authorId === userId;
+  if (!mayManage && !isMine) return <ComplaintLink postId={report.id} postType="report" />;
 
   const params = { id: report.id };
   const isOpen = report.status === "open";
-  const everywhere = report.authorId === userId || groups.length === report.groupIds.length;
-
-  async function remove(): Promise<void> {
-    const sure = await confirm({
-      title: "Delete this report?",
-      message: everywhere
-        ? "It is deleted for everyone, with its photos and comments. This cannot be undone."
-        : `It is taken out of ${groups.map(({ name }) => name).join(", ")}, and stays in the other groups that it was posted to.`,
-      confirmLabel: "Delete report",
-      destructive: true,
-    });
-    if (!sure) return;
-    await removal.mutateAsync({ params });
-    toast(everywhere ? "The report is deleted." : "The report is out of your groups.");
-    navigation.goBack();
-  }
 
   return (
     <Row wrap>
-      <Button
-        busy={change.isPending}
-        grow
-        icon={isOpen ? Check : RotateCcw}
-        kind="outline"
-        label={isOpen ? "Mark as resolved" : "Reopen"}
-        onPress={() =>
-          change.mutate({ params, body: { status: isOpen ? "resolved" : "open" } }, { onError: toastError })
-        }
-      />
-      <Button
+      {mayManage && (
+        <Button
+          busy={change.isPending}
+          grow
+          icon={isOpen ? Check : RotateCcw}
+          kind="outline"
+          label={isOpen ? "Mark as resolved" : "Reopen"}
+          onPress={() =>
+            change.mutate({ params, body: { status: isOpen ? "resolved" : "open" } }, { onError: toastError })
+          }
+        />
+      )}
+      {mayManage && isMine && (
+        <Button grow icon={Pencil} kind="outline" label={t("Edit")} onPress={() => setEditing(true)} />
+      )}
+      <DeletePostButton
         busy={removal.isPending}
-        grow
-        icon={Trash}
-        kind="danger"
-        label="Delete"
-        onPress={() => void remove().catch(toastError)}
+        onDelete={() => removal.mutateAsync({ params })}
+        post={report}
+        question={{
+          title: t("Delete this report?"),
+          message: t("It is deleted for everyone, with its photos and comments. This cannot be undone."),
+          confirmLabel: t("Delete report"),
+        }}
       />
+      {editing && <CorrectionSheet onClose={() => setEditing(false)} report={report} />}
     </Row>
   );
 }

@@ -26,7 +26,8 @@ import { space } from "@/theme/scales";
 import { pauseWords } from "@/widgets/groups/pause-words";
 import { useServerNow } from "@/widgets/use-server-now";
 import { ReportDetails } from "./ReportDetails";
-import { useGroupsAllowing } from "./use-groups-allowing";
+import { useGroupsAllowing } from "@/widgets/feed/use-groups-allowing";
+import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
 
 export function ReportScreen({ route }: ScreenProps<"Report">): ReactNode {
   return (
@@ -47,6 +48,8 @@ function ReportThread({ report }: { report: Report }): ReactNode {
   const removal = useDeleteComment();
   const groupsAllowing = useGroupsAllowing(report);
   const [chosen, setChosen] = useState<ReportComment>();
+  const draft = useDraft(report.id);
+  const [sentId, setSentId] = useState<string>();
   usePostSeen("report", report.id);
   const onShown = useRowsSeen(lastComment);
 
@@ -56,7 +59,8 @@ function ReportThread({ report }: { report: Report }): ReactNode {
 
   const comment = useSendOnce("comment", async (body) => {
     await addition.mutateAsync({ params: { id: report.id }, body });
-    // The end of the thread is usually below the edge of the screen.
+    setSentId(body.id);
+    // The end of a long thread may not be loaded yet.
     toast("Your comment is posted.");
   });
 
@@ -69,7 +73,13 @@ function ReportThread({ report }: { report: Report }): ReactNode {
     <FixedScreen
       footer={
         mayComment ? (
-          <Composer label="Comment" maxLength={sizes.comment} onSend={comment} sendLabel="Send comment" />
+          <Composer
+            kept={draft}
+            label="Comment"
+            maxLength={sizes.comment}
+            onSend={comment}
+            sendLabel="Send comment"
+          />
         ) : (
           pauses[0] && (
             <Stack padded style={{ paddingVertical: space.sm }}>
@@ -88,6 +98,7 @@ function ReportThread({ report }: { report: Report }): ReactNode {
         keyOf={({ id }: ReportComment) => id}
         onShown={onShown}
         query={comments}
+        reveal={sentId}
         renderItem={(item, previous) => (
           <MessageRow
             {...item}

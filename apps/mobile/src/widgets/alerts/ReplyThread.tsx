@@ -1,4 +1,4 @@
-import { useReplyDraft } from "@watch/client-core/features/alerts/reply-drafts";
+import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
 import { useAlertReplies, useReplyToAlert } from "@watch/client-core/features/alerts/queries";
 import type { Alert } from "@watch/shared/contracts/alerts";
 import { sizes } from "@watch/shared/limits";
@@ -18,7 +18,7 @@ import { useSendOnce } from "../use-send-once";
 export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
   const thread = useAlertReplies(alert.id);
   const reply = useReplyToAlert();
-  const draft = useReplyDraft(alert.id);
+  const draft = useDraft(alert.id);
   const send = useSendOnce("reply", (body) => reply.mutateAsync({ params: { id: alert.id }, body }));
   const active = alert.status === "active";
 
@@ -71,7 +71,7 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }):
 
 /** The reply that was being written when the alert ended. */
 export function UnsentReply({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
-  const [draft] = useReplyDraft(alert.id);
+  const [draft] = useDraft(alert.id);
   if (alert.status === "active" || draft.trim() === "") return null;
   return <Callout message={draft} title="The alert ended before you sent this reply" />;
 }

@@ -23,6 +23,7 @@ import { UnsentMessage } from "./UnsentMessage";
 import { useRowsSeen } from "../use-seen";
 import { MessageSheet } from "../complaints/MessageSheet";
 import { useChatLimits } from "./use-chat-limits";
+import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
 
 type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: UserId; createdAt: string });
 
@@ -56,6 +57,8 @@ export function ConversationView({ conversationId, chat }: ConversationViewProps
   const group = useMyGroups().data?.items.find(({ id }) => groupChatId(id) === conversationId);
   const removal = useDeleteMessage();
   const [chosen, setChosen] = useState<ChatMessage>();
+  const draft = useDraft(conversationId);
+  const [sentId, setSentId] = useState<string>();
   const onShown = useRowsSeen(lastFromOthers);
 
   const withUnsent = useCallback(
@@ -70,6 +73,12 @@ export function ConversationView({ conversationId, chat }: ConversationViewProps
     },
     [queued, conversationId, account.userId],
   );
+
+  function send(text: string): Promise<void> {
+    const id = account.newId("message");
+    setSentId(id);
+    return queueWrite(account, messageWrite, { id, conversationId, text });
+  }
 
   const mayPost = !group || mayDo(group, "post");
   const { mayWrite, reasons } = useChatLimits(group, chat);
@@ -94,6 +103,7 @@ export function ConversationView({ conversationId, chat }: ConversationViewProps
           keyOf={(row) => ("payload" in row ? row.payload.id : row.id)}
           onShown={onShown}
           query={messages}
+          reveal={sentId}
           renderItem={(row, previous) =>
             "payload" in row ? (
               <UnsentMessage previous={previous} write={row} />
@@ -113,13 +123,7 @@ export function ConversationView({ conversationId, chat }: ConversationViewProps
         </Stack>
       )}
       {mayPost && mayWrite && !isFinalError(messages.error) && (
-        <Composer
-          label="Message"
-          maxLength={sizes.chatMessage}
-          onSend={(text) =>
-            queueWrite(account, messageWrite, { id: account.newId("message"), conversationId, text })
-          }
-        />
+        <Composer kept={draft} label="Message" maxLength={sizes.chatMessage} onSend={send} />
       )}
       <MessageSheet
         mayDelete={mayRemove}

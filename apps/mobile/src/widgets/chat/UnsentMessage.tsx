@@ -10,12 +10,15 @@ import { MessageRow } from "@/ui/MessageRow";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
+import { t } from "@watch/shared/i18n/translate";
+import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
 
 type UnsentMessageProps = { write: QueuedWrite<OutgoingMessage>; previous: MessageMeta | undefined };
 
 export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNode {
   const account = useAccount();
   const me = useMe().data;
+  const reason = useDelayReason(write.payload.conversationId);
   const status = write.error ? (
     <Stack gap="none">
       <Text tone="danger" variant="secondary">
@@ -35,7 +38,7 @@ export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNod
     </Stack>
   ) : (
     <Text tone="muted" variant="caption">
-      Pending
+      {reason ? t("Pending. {reason}", { reason }) : t("Pending")}
     </Text>
   );
 

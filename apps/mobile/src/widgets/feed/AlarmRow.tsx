@@ -13,9 +13,9 @@ import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 
 const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
-  triggered: "warning",
+  triggered: "pinned",
   false_alarm: "green",
-  real_incident: "danger",
+  real_incident: "emergency",
   unconfirmed: "muted",
 };
 

@@ -12,6 +12,9 @@ import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { countOf } from "../groups/words";
 import { categoryIcons } from "./category-icons";
+import { t } from "@watch/shared/i18n/translate";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { differenceInHours } from "date-fns/differenceInHours";
 
 export function PhotoCountChip({ count }: { count: number }): ReactNode {
   return count > 0 && <Chip icon={Picture} label={countOf(count, "photo")} />;
@@ -41,12 +44,18 @@ export const ReportRow = memo(function ReportRow({
       <Text numberOfLines={2} variant="secondary">
         {report.description}
       </Text>
+      {differenceInHours(report.createdAt, report.occurredAt) >= 24 && (
+        <Text variant="caption">
+          {t("Happened on {day}", { day: formatDate(report.occurredAt, "6 Jan 2027") })}
+        </Text>
+      )}
       <Text numberOfLines={1} tone="muted" variant="caption">
-        {[report.authorName, groupNames].filter(Boolean).join(" · ")}
+        {[report.authorName, groupNames, report.place].filter(Boolean).join(" · ")}
       </Text>
       <Row wrap>
         {isNew && <NewChip />}
         <ResolvedChip status={report.status} />
+        {report.editedAt && <Chip label={t("Edited")} />}
         <PhotoCountChip count={report.photoUrls.length} />
         {report.commentCount ? (
           <Chip icon={MessageSquare} label={countOf(report.commentCount, "comment")} />

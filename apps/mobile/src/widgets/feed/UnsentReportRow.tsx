@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { reportWrite, type UnsentReport } from "@watch/client-core/features/reports/writes";
+import { discardReport, type UnsentReport } from "@watch/client-core/features/reports/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import { discardWrite } from "@watch/client-core/platform/write-queue/queue";
+import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
 import { categoryWords } from "@watch/shared/rules/reports";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
@@ -27,7 +27,8 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
   const [open, setOpen] = useState(false);
   const { payload, error } = unsent;
   const title = categoryWords[payload.category];
-  const standing = error ?? "It is saved here, and is sent when there is a connection.";
+  const delay = useDelayReason(payload.id);
+  const standing = error ?? delay ?? "It is saved here, and is sent when there is a connection.";
 
   async function discard(): Promise<void> {
     const sure = await confirm({
@@ -36,7 +37,7 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
       confirmLabel: "Discard report",
       destructive: true,
     });
-    if (sure) await discardWrite(account, reportWrite, unsent).catch(toastError);
+    if (sure) await discardReport(account, unsent).catch(toastError);
   }
 
   const correct = {

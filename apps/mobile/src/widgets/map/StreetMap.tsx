@@ -7,22 +7,27 @@ import { Platform, View } from "react-native";
 import { announce } from "@/device/accessibility/announce";
 import { MapFrame } from "@/device/controls/MapFrame";
 import { tileStorage } from "@/device/storage/tile-storage";
-import { radius } from "@/theme/scales";
+import { radius, space } from "@/theme/scales";
 import { themedStyles, useScheme } from "@/theme/theme";
 import { Button } from "@/ui/Button";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useMapPage } from "./use-map-page";
+import { t } from "@watch/shared/i18n/translate";
+import { Callout } from "@/ui/Callout";
 
 type StreetMapProps = {
   /** Spoken, not shown: "Map of where Anna is". */
   label?: string;
   /** The map frames them by itself, until someone moves it. */
   pins?: MapPin[];
-  onPinPress?: (id: string) => void;
+  /** Given several, if they lie at one spot. */
+  onPinsPress?: (ids: string[]) => void;
   accuracy?: AccuracyCircle | null;
   /** The pin that is being placed. */
   picked?: MapPoint | null;
+  /** Places to open on before there is a pin, the likeliest first. */
+  around?: MapPoint[];
   /** Turns on placement: by a tap, by dragging the pin, or with the button under the map. */
   onPick?: (point: MapPoint) => void;
   /** `fill` takes the room that is left, from edge to edge. */
@@ -33,7 +38,8 @@ export function StreetMap(props: StreetMapProps): ReactNode {
   const {
     label = "Map",
     pins = [],
-    onPinPress,
+    onPinsPress,
+    around = [],
     accuracy = null,
     picked = null,
     onPick,
@@ -49,12 +55,16 @@ export function StreetMap(props: StreetMapProps): ReactNode {
       ? { state: "ready", key: `${tiles.from} ${tiles.version}` }
       : { state: tiles === null ? "none" : "looking" },
     pins,
-    pinsPressable: onPinPress !== undefined,
+    pinsPressable: onPinsPress !== undefined,
     accuracy,
     picking: onPick !== undefined,
     picked,
+    around: around.map(({ lat, lng }) => ({ lat, lng })),
   };
-  const { frame, onMessage, pickCentre } = useMapPage(scene, tiles, { onPinPress, onPick });
+  const { frame, onMessage, pickCentre, showAll, pinsOutside, tooFarOut } = useMapPage(scene, tiles, {
+    onPinsPress,
+    onPick,
+  });
   const subject = picked ?? (pins.length === 1 ? pins[0] : undefined);
   const pinWords = onPick && picked && `The pin is at ${formatCoordinates(picked)}.`;
 
@@ -75,9 +85,22 @@ export function StreetMap(props: StreetMapProps): ReactNode {
         ) : (
           <MapFrame label={label} onFailure={() => setFailed(true)} onMessage={onMessage} ref={frame} />
         )}
+        {onPinsPress && pinsOutside > 0 && (
+          <View style={styles.showAll}>
+            <Button
+              kind="grey"
+              label={t("Show {count} more outside this view", { count: pinsOutside })}
+              onPress={showAll}
+              size="small"
+            />
+          </View>
+        )}
       </View>
       {onPick && !failed && (
         <>
+          {tooFarOut && (
+            <Callout announced message={t("The map is too far out for a pin. Tap the place to zoom in.")} />
+          )}
           <Button icon={Crosshair} kind="outline" label="Put the pin at the centre" onPress={pickCentre} />
           <Text aria-live="polite" tone="muted" variant="secondary">
             {pinWords
@@ -92,6 +115,7 @@ export function StreetMap(props: StreetMapProps): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1, backgroundColor: colours.tile },
+  showAll: { position: "absolute", bottom: 32, left: space.md, maxWidth: "90%" },
   framed: {
     overflow: "hidden",
     borderRadius: radius.card,

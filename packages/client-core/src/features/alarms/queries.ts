@@ -1,12 +1,13 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { alarmApi, type AlarmNotice } from "@watch/shared/contracts/alarms";
 import type { AlarmId } from "@watch/shared/contracts/ids";
-import { pathOf } from "@watch/shared/contracts/paths";
+import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import type { Account } from "#platform/session/account";
 import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 import { placeInFeeds } from "#features/feed/queries";
 import { type ItemQuery, useFeedItem } from "#features/feed/feed-item";
+import { feedPaths } from "@watch/shared/contracts/feed";
 
 export function showAlarmNotice(account: Account, notice: AlarmNotice): void {
   const isMine = notice.ownerId === account.userId;
@@ -33,6 +34,13 @@ export function usePostAlarmNotice(): ApiMutation<typeof alarmApi.create> {
   return useApiMutation(alarmApi.create, showAlarmNotice);
 }
 
-export function useSetAlarmStatus(): ApiMutation<typeof alarmApi.change> {
+export function useDeleteAlarmNotice({ groupIds }: AlarmNotice): ApiMutation<typeof alarmApi.delete> {
+  return useApiMutation(alarmApi.delete, (account) => {
+    writeCached(account, alarmApi.ongoing, {}, () => ({ notice: null }));
+    return invalidate(account, ...feedPaths(groupIds), pathsUnder(alarmApi.list));
+  });
+}
+
+export function useChangeAlarmNotice(): ApiMutation<typeof alarmApi.change> {
   return useApiMutation(alarmApi.change, showAlarmNotice);
 }

@@ -10,6 +10,13 @@ export function useChats(): UseInfiniteQueryResult<Pages<typeof chatApi.list>> {
   return usePages(chatApi.list, {});
 }
 
+/** The list's copy of a chat, which is there offline too. */
+export function useListedChat(isWanted: (chat: Conversation) => boolean): Conversation | undefined {
+  return useChats()
+    .data?.pages.flatMap(({ items }) => items)
+    .find(isWanted);
+}
+
 export function useChat(id: ConversationId): UseQueryResult<Conversation> {
   return useApiQuery(chatApi.read, { params: { id } });
 }

@@ -11,14 +11,15 @@ import { placeInFeeds } from "#features/feed/queries";
 import { type Pages, usePages } from "#platform/query/pages";
 
 export function showReport(account: Account, report: Report): void {
-  placeInFeeds(account, { ...report, type: "report" });
+  // The response to a repeated post of a deleted report is in no group.
+  if (report.groupIds.length > 0) placeInFeeds(account, { ...report, type: "report" });
 }
 
 export function useReport(id: ReportId): ItemQuery<Report> {
   return useFeedItem(reportApi.read, "report", id);
 }
 
-export function useSetReportStatus(): ApiMutation<typeof reportApi.change> {
+export function useChangeReport(): ApiMutation<typeof reportApi.change> {
   return useApiMutation(reportApi.change, (account, report, { params }) => {
     writeCached(account, reportApi.read, { params }, () => report);
     showReport(account, report);

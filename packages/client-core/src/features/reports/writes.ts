@@ -6,8 +6,14 @@ import { dropKeptPhotos, keepPhotos, uploadKeptPhoto } from "#features/uploads/k
 import type { LocalPhoto } from "#platform/session/photo-store";
 import { showReport } from "./queries";
 import { type Account, perAccount } from "#platform/session/account";
-import { queuedWrites, queueWrite, resendWrite } from "#platform/write-queue/queue";
+import { discardWrite, queuedWrites, queueWrite, resendWrite } from "#platform/write-queue/queue";
 import type { QueuedWrite, WriteKind } from "#platform/write-queue/write-kind";
+import { feedApi } from "@watch/shared/contracts/feed";
+import { groupApi } from "@watch/shared/contracts/groups";
+import { mapApi } from "@watch/shared/contracts/map";
+import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
+import { invalidate } from "#platform/query/queries";
+import { eraseOnce } from "#platform/write-queue/erase-once";
 
 export type ReportWords = Omit<NewReport, "id" | "photoUrls">;
 export type ReportDraft = ReportWords & { id: ReportId; photoIds: UploadId[] };
@@ -46,6 +52,21 @@ export const reportWrite: WriteKind<ReportDraft> = {
   release: (account, { photoIds }) => dropKeptPhotos(account, photoIds),
 };
 
+export const withdrawalWrite: WriteKind<{ id: ReportId }> = {
+  name: "withdraw a report",
+  subjectOf: ({ id }) => id,
+  async send(account, params) {
+    await eraseOnce(account.api(reportApi.delete, { params }));
+    void invalidate(account, pathOf(feedApi.home), pathsUnder(groupApi.list), pathOf(mapApi.pins));
+  },
+};
+
+/** It may be on its way, or have arrived with its response lost. So a deletion follows it. */
+export async function discardReport(account: Account, unsent: UnsentReport): Promise<void> {
+  if (unsent.error === null) await queueWrite(account, withdrawalWrite, { id: unsent.payload.id });
+  await discardWrite(account, reportWrite, unsent);
+}
+
 /** Resolves once the report and its photos are stored on the phone. Pass `refused` to correct that one. */
 export async function queueReport(
   account: Account,
@@ -55,10 +76,7 @@ export async function queueReport(
 ): Promise<void> {
   const keptIds = refused?.payload.photoIds ?? [];
   const photoIds = photos.map(({ id }) => id);
-  await keepPhotos(
-    account,
-    photos.filter(({ id }) => !keptIds.includes(id)),
-  );
+  await keepPhotos(account, photos);
   const draft = { ...words, id: refused?.payload.id ?? account.newId("report"), photoIds };
   await (refused ? resendWrite(account, refused, draft) : queueWrite(account, reportWrite, draft));
   // The report is stored by now. A photo that cannot be removed is erased on signing out.

@@ -8,8 +8,13 @@ import { type LocalPhoto, photoName } from "#platform/session/photo-store";
 /** Time for a few hundred kilobytes on one bar of signal. */
 export const UPLOAD_TIMEOUT_MS = 2 * millisecondsInMinute;
 
+/** Skips any that is kept already. */
 export async function keepPhotos({ photos, userId }: Account, picked: LocalPhoto[]): Promise<void> {
-  for (const { id, uri } of picked) await photos.keep(photoName(userId, id), uri);
+  const kept = picked.length > 0 ? await photos.names() : [];
+  for (const { id, uri } of picked) {
+    const name = photoName(userId, id);
+    if (!kept.includes(name)) await photos.keep(name, uri);
+  }
 }
 
 /** Leaves out any that is gone. */

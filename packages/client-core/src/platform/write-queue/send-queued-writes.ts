@@ -6,6 +6,7 @@ import { discardWrite } from "./queue";
 import { type PendingWrite, sendUntilConfirmed } from "./send-until-confirmed";
 import { storedWrites } from "./stored-writes";
 import type { QueuedWrite, WriteKind } from "./write-kind";
+import { delayReasons } from "./delays";
 
 const LONGEST_PAUSE_MS = 60_000;
 /** A write that fails this often while the server is within reach stops holding up the others. */
@@ -21,13 +22,16 @@ export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
   const failures = new Map<string, number>();
 
   function toPending(kind: WriteKind, { id, payload }: QueuedWrite): PendingWrite {
+    const subject = kind.subjectOf(payload);
+    const setDelayReason = (reason?: string): void => delayReasons(account).setState({ [subject]: reason });
     return {
-      subject: kind.subjectOf(payload),
+      subject,
       async send() {
         // Another browser tab may have sent or discarded it.
         const write = (await stored.read()).find((other) => other.id === id && other.error === null);
         if (!write) return;
         await kind.send(account, write.payload);
+        setDelayReason();
         await discardWrite(account, kind, write);
       },
       onRejected: (error) =>
@@ -35,6 +39,7 @@ export function sendQueuedWrites(account: Account, kinds: WriteKind[]): void {
           writes.map((other) => (other.id === id ? { ...other, error: reasonOf(error) } : other)),
         ),
       async onFailed(error) {
+        setDelayReason(isApiError(error) ? reasonOf(error) : undefined);
         // The health check separates a photo that is too slow for this signal from having no signal at all.
         const isOnline =
           !(error instanceof NetworkError) ||

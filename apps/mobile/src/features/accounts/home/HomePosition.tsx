@@ -9,6 +9,7 @@ import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { StreetMap } from "@/widgets/map/StreetMap";
 import { usePositionSearch } from "@/widgets/map/use-position-search";
+import { useKnownPlaces } from "@/widgets/map/use-known-places";
 
 /** With a rougher position, an alert from home could be marked as not at home. */
 const EXACT_WITHIN_M = 100;
@@ -21,6 +22,7 @@ const setbacks = {
 type HomePositionProps = { value: MapPoint | null; onChange: (point: MapPoint) => void };
 
 export function HomePosition({ value, onChange }: HomePositionProps): ReactNode {
+  const around = useKnownPlaces();
   const { busy, setback, locate, choose } = usePositionSearch(onChange, EXACT_WITHIN_M);
   const [pinning, setPinning] = useState(false);
   // Nobody can find their house on a map without streets.
@@ -42,7 +44,7 @@ export function HomePosition({ value, onChange }: HomePositionProps): ReactNode 
         </Text>
       )}
       {pinning ? (
-        <StreetMap label="Map for marking your home" onPick={choose} picked={value} />
+        <StreetMap around={around} label="Map for marking your home" onPick={choose} picked={value} />
       ) : (
         hasStreets && <Link label="Put a pin on the map" onPress={() => setPinning(true)} />
       )}

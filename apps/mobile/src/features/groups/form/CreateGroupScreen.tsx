@@ -1,4 +1,4 @@
-import { useCreateGroup } from "@watch/client-core/features/groups/queries";
+import { useChangeGroup, useCreateGroup } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type GroupDetails, groupDetails } from "@watch/shared/contracts/groups";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
@@ -7,12 +7,18 @@ import { FormScreen } from "@/ui/Form";
 import { useContractForm } from "@/ui/use-form";
 import type { ScreenProps } from "@/navigation/routes";
 import { GroupFields } from "./GroupFields";
+import { useCreateOrCorrect } from "@/widgets/use-create-or-correct";
 
 export function CreateGroupScreen({ navigation }: ScreenProps<"CreateGroup">): ReactNode {
   const account = useAccount();
   const create = useCreateGroup();
+  const change = useChangeGroup();
   // One id for every try, so that a lost response does not make a second group.
   const [id] = useState(() => account.newId("group"));
+  const save = useCreateOrCorrect<GroupDetails>(
+    (details) => create.mutateAsync({ body: { ...details, id } }),
+    (body) => change.mutateAsync({ params: { id }, body }),
+  );
   const form = useContractForm<GroupDetails, GroupDetails>({
     schema: groupDetails,
     defaults: {
@@ -24,7 +30,7 @@ export function CreateGroupScreen({ navigation }: ScreenProps<"CreateGroup">): R
       approvalRequired: false,
     },
     onSubmit: async (details) => {
-      await create.mutateAsync({ body: { ...details, id } });
+      await save(details);
       navigation.replace("Group", { groupId: id, section: "admin" });
     },
   });
