@@ -1,9 +1,9 @@
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { reportBy } from "@watch/test-utils/reports";
-import { expectAccessible } from "../support/inspect";
+import { expectAccessible, inspect } from "../support/inspect";
 import { mapOf } from "../support/map";
-import { button, words } from "../support/steps";
+import { button, field, words } from "../support/steps";
 import { expect, test } from "../support/test";
 
 test("pins arrive live, keep names as text, obey the filter and open what they stand for", async ({

@@ -10,7 +10,7 @@ import { isFinalError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
 
 /** Raise it when a response's shape changes. The cache is only a copy, so dropping it loses nothing. */
-const cacheFormat = "2";
+const cacheFormat = "3";
 const STORED_RESPONSES = 60;
 /** Android reads at most 2 MB from one key, and a character takes up to three bytes. */
 const STORED_CHARACTERS = 600_000;
