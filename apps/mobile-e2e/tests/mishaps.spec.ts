@@ -35,7 +35,7 @@ test("changes made after a lost response are saved, and a double tap does one th
 
   await page.goto("/app/alarm-notices");
   await loseNextResponse(page, "/alarm-notices");
-  await checkbox(page, /Birch Lane/).click();
+  await checkbox(page, /Birch Lane/).check();
   await button(page, "Tell my groups").click();
   await expect(words(page, "No connection to the server")).toBeVisible();
   await page.getByRole("radio", { name: "Real incident" }).click();

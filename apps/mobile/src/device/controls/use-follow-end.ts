@@ -1,10 +1,10 @@
 import { type RefObject, useRef } from "react";
 
-type Following<Scroller> = { ref: RefObject<Scroller | null>; onContentSizeChange?: () => void };
+type Following<Scroller> = { ref: RefObject<Scroller | null>; onContentSizeChange: () => void };
 
 /** Props for a scroll view, which goes to its end once an addition has been laid out. */
 export function useFollowEnd<Scroller extends { scrollToEnd(): void }>(
-  additions?: number,
+  additions: number = 0,
 ): Following<Scroller> {
   const ref = useRef<Scroller>(null);
   const followed = useRef(additions);
@@ -14,5 +14,5 @@ export function useFollowEnd<Scroller extends { scrollToEnd(): void }>(
     followed.current = additions;
   }
 
-  return { ref, onContentSizeChange: additions === undefined ? undefined : follow };
+  return { ref, onContentSizeChange: follow };
 }

@@ -54,6 +54,11 @@ describe("picking photos", () => {
     });
   });
 
+  test("leaves a PNG a PNG, so that the server can put it on white", async () => {
+    Object.assign(choose("800x600")[0], { mimeType: "image/png" });
+    expect(await pickPhotos("library", 4, 1600)).toEqual({ uris: ["800x600 png 0.7"] });
+  });
+
   test("keeps the others when one cannot be read, and says so", async () => {
     choose("damaged", "800x600");
     expect(await pickPhotos("library", 4, 1600)).toEqual({
