@@ -1,9 +1,10 @@
 // Builds the web app, unless the last build was made from the same sources.
 import { execSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join, relative, sep } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { catalogueVersions } from "@watch/shared/i18n/catalogues/languages";
 import { offlineExpo } from "./expo-settings";
 
 const OUTPUT = "apps/mobile/dist/web";
@@ -65,10 +66,16 @@ if (!isBuilt) {
   filesUnder(join(OUTPUT, "_expo/static/js/web"))
     .filter((file) => /index-\w+\.js$/.test(file))
     .forEach(markForCompiling);
+  for (const [language, version] of Object.entries(catalogueVersions)) {
+    cpSync(
+      `packages/shared/src/i18n/catalogues/${language}.json`,
+      join(OUTPUT, `languages/${language}-${version}.json`),
+    );
+  }
   const fingerprint = fingerprintSources();
   describeBuildToWorker(fingerprint);
   filesUnder(OUTPUT)
-    .filter((file) => /\.(js|css)$/.test(file))
+    .filter((file) => /\.(js|json|css)$/.test(file))
     .forEach(precompress);
   writeFileSync(STAMP, fingerprint);
 }

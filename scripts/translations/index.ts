@@ -72,6 +72,10 @@ async function update(filename: string, byKey: Map<string, Message[]>): Promise<
 function listLanguages(translated: string[]): void {
   const heading = "// Written by `npm run translations`.\n";
   const languages = ["en", ...translated];
+  const versions = translated.map((code) => [
+    code,
+    messageKey(readFileSync(`${COMPILED}/${code}.json`, "utf8")),
+  ]);
   const names = languages.map((code) => {
     const name = new Intl.DisplayNames(code, { type: "language" }).of(code) ?? code;
     return [code, name.charAt(0).toUpperCase() + name.slice(1)];
@@ -80,7 +84,8 @@ function listLanguages(translated: string[]): void {
     `${COMPILED}/languages.ts`,
     `${heading}export const languages = ${JSON.stringify(languages)} as const;
 export type Language = (typeof languages)[number];
-export const languageNames: Record<Language, string> = ${JSON.stringify(Object.fromEntries(names))};\n`,
+export const languageNames: Record<Language, string> = ${JSON.stringify(Object.fromEntries(names))};
+export const catalogueVersions = ${JSON.stringify(Object.fromEntries(versions))};\n`,
   );
   const imports = translated
     .map((code) => `import ${code} from "./${code}.json" with { type: "json" };\n`)

@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#111827" />
-    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="manifest" href="/app/manifest.webmanifest" crossorigin="use-credentials" />
     <link rel="apple-touch-icon" href="/app/icons/apple.png" />
     <title>%WEB_TITLE%</title>
     <style>
@@ -118,21 +118,8 @@
     </style>
   </head>
   <body>
-    <!-- On a bad signal this is all there is for a while. It needs no script; src/shell/Cover.web.tsx removes it. -->
-    <div id="cover">
-      <header>
-        <h1><img src="/app/favicon.ico" alt="" width="32" height="32" />Neighbourhood Watch</h1>
-        <a class="button" href="#emergency">Emergency</a>
-      </header>
-      <main>
-        <p id="emergency" tabindex="-1">Emergency opens in a moment. You can call 112 now.</p>
-        <p>Opening the app…</p>
-        <noscript><p>The app needs JavaScript, which is turned off in this browser.</p></noscript>
-        <a class="button" href="tel:112">Call 112</a>
-        <p>If no call starts, dial 112 on any phone.</p>
-        <a id="reload" href="">Load the app again</a>
-      </main>
-    </div>
+    <!-- The server fills this in, in the reader's language. src/shell/Cover.web.tsx removes it. -->
+    <div id="cover"></div>
     <div id="root"></div>
   </body>
 </html>

@@ -15,7 +15,8 @@ export function inLanguage<Result>(language: Language | null, task: () => Result
 }
 
 const detectLanguage = languageDetector({
-  order: ["header"],
+  // The web app keeps its choice in a cookie for /app only, since its page is asked for before any script runs.
+  order: ["cookie", "header"],
   supportedLanguages: [...languages],
   caches: false,
 });

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { clearAddressBar } from "@/device/sharing/links";
 import { AvatarPhotoContext } from "@/ui/Avatar";
 import { drawServerPhoto } from "@/widgets/uploads/ServerPhoto";
+import { AccountLanguage } from "./AccountLanguage";
 
 /** Remounts its children when the account changes, so that no screen outlives its account. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
@@ -15,6 +16,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <AccountContext key={account.userId} value={account}>
       <QueryClientProvider client={account.queryClient}>
+        <AccountLanguage />
         <AvatarPhotoContext value={drawServerPhoto}>{children}</AvatarPhotoContext>
       </QueryClientProvider>
     </AccountContext>

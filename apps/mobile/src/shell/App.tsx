@@ -1,7 +1,8 @@
 import { SessionContext } from "@watch/client-core/platform/session/hooks";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { KeyboardRoot } from "@/device/controls/keyboard";
+import { followLanguage, useShownLanguage } from "@/device/language/language";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 import { ToastHost } from "@/ui/toast";
 import { CrampedProvider } from "@/ui/use-cramped";
@@ -16,26 +17,28 @@ import { DoubleTapShield } from "@/ui/double-tap";
 
 export function App(): ReactNode {
   const session = useRestoredSession();
+  const language = useShownLanguage();
+  useEffect(() => followLanguage(), []);
 
   return (
     <ThemeProvider>
       <CrampedProvider>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardRoot>
-            {session && (
+            {session && language && (
               <SessionContext value={session}>
                 <OnlineProvider>
                   <SetUpProvider>
                     <AccountProvider>
                       <ScreenErrorBoundary>
-                        <RootScreen />
+                        <RootScreen key={language} />
                       </ScreenErrorBoundary>
                     </AccountProvider>
                   </SetUpProvider>
                 </OnlineProvider>
               </SessionContext>
             )}
-            <Cover appIsReady={session !== null} />
+            <Cover appIsReady={session !== null && language !== null} />
             <ToastHost />
             <DoubleTapShield />
           </KeyboardRoot>

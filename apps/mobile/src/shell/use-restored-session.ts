@@ -3,7 +3,6 @@ import { startSession } from "@watch/client-core/start";
 import { useEffect, useState } from "react";
 import { builtInServerUrl } from "@/device/built-in-server";
 import { deviceKind } from "@/device/device-kind";
-import { prepareOfflineStart } from "@/device/lifecycle/offline-start";
 import { randomId } from "@/device/random-id";
 import { photoStore } from "@/device/storage/photo-store";
 import { secureStorage } from "@/device/storage/secure-storage";
@@ -27,7 +26,6 @@ export function useRestoredSession(): Session | null {
     const session = startSession(device, builtInServerUrl());
     const stopFollowingLinks = followLinks();
     void session.restored.then(() => setRestored(session));
-    prepareOfflineStart();
     return () => {
       stopFollowingLinks();
       session.stop();

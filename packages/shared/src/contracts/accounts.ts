@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
-import { instant, latitude, line, longitude } from "./fields";
+import { instant, language, latitude, line, longitude } from "./fields";
 import { ids } from "./ids";
+import { withFallback } from "./tolerance";
 import { photoUrl } from "./uploads";
 
 export const homeAddress = z.object({
@@ -30,6 +31,8 @@ export const me = z.object({
   homeAsked: z.boolean().default(false),
   /** They have said where help should come, or chosen not to, knowing that texts and mail name it. */
   homeConfirmed: z.boolean().default(false),
+  /** Of all that is sent to them. Null, which counts as English, until their app or they choose one. */
+  language: withFallback(language, "en").nullable().default(null),
   createdAt: instant,
 });
 export type Me = z.output<typeof me>;
@@ -45,6 +48,7 @@ export const profileChange = z
         error: "Give both lat and lng, or neither.",
       })
       .nullable(),
+    language,
     homeAsked: z.literal(true),
     /** Lets texts and mail name the address. Another address that is saved without this is unconfirmed. */
     homeConfirmed: z.boolean(),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { languages } from "../i18n/catalogues/languages";
 import { sizes } from "../limits";
 import { plainDigits } from "./digits";
 import { canonicalEmail } from "./email";
@@ -75,3 +76,5 @@ export function changesSomething(
     { path: [field], error: () => t("Say what to change.") },
   ];
 }
+
+export const language = z.enum(languages);

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { readJoinCode } from "./join-code";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
-import { instant, line, paragraph } from "./fields";
+import { instant, language, line, paragraph } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { namedPerson } from "./sharing";
@@ -32,6 +32,8 @@ const groupOutline = z.object({
 /** A group as one of its members sees it. */
 export const group = groupOutline.extend({
   emergencyInstructions: z.string(),
+  /** Of its invitations and posters. */
+  language: withFallback(language, "en").default("en"),
   /** False lets only coordinators write in the chat. */
   chatOpen: z.boolean(),
   /** The caller cannot post before this time, other than alerts. */
@@ -52,9 +54,9 @@ export const group = groupOutline.extend({
   role: withFallback(groupRole, "member"),
   /** The caller's own. */
   addressLabel: z.string().nullable(),
-  /** Other people's items that the caller has not yet seen. Each count stops at 100. */
   /** The caller's alerts go to this group's coordinators first. */
   alertsToCoordinators: z.boolean().optional(),
+  /** Other people's items that the caller has not yet seen. Each count stops at 100. */
   unread: z.object({ feed: z.number(), chat: z.number() }),
   /** For coordinators only. */
   inviteCode: z.string().optional(),
@@ -86,6 +88,7 @@ export const groupDetails = z.object({
   rules: paragraph(0, sizes.groupRules),
   emergencyInstructions: paragraph(0, sizes.emergencyInstructions),
   approvalRequired: z.boolean(),
+  language: language.optional(),
 });
 export type GroupDetails = z.output<typeof groupDetails>;
 

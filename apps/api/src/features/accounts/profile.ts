@@ -31,13 +31,13 @@ const seenByOthers = ["displayName", "photoUrl", "areaLabel"] as const;
 export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileChange): Promise<Me> {
   return inTransaction(runtime, async (tx) => {
     const before = await lockUser(tx, userId);
-    const { displayName, areaLabel, photoUrl, home, homeAsked } = { ...before, ...change };
+    const { displayName, areaLabel, photoUrl, home, homeAsked, language } = { ...before, ...change };
     const isSameHome = isDeepStrictEqual(home, before.home);
     const homeConfirmed = change.homeConfirmed ?? (before.homeConfirmed && isSameHome);
     await runtime.hooks.accounts.replacePhoto(tx, before, photoUrl);
     const user = await tx.db
       .update(users)
-      .set({ displayName, areaLabel: areaLabel || null, photoUrl, home, homeAsked, homeConfirmed })
+      .set({ displayName, areaLabel: areaLabel || null, photoUrl, home, homeAsked, homeConfirmed, language })
       .where(eq(users.id, userId))
       .returning()
       .then(onlyRow);

@@ -1,5 +1,7 @@
 import { randomInt } from "node:crypto";
 import type { CodeEntry, SignedIn } from "@watch/shared/contracts/sessions";
+import type { Language } from "@watch/shared/i18n/catalogues/languages";
+import { currentLanguage } from "@watch/shared/i18n/translate";
 import { demo } from "@watch/shared/rules/demo";
 import { sizes } from "@watch/shared/limits";
 import { addMinutes, minutesToMilliseconds } from "date-fns";
@@ -22,11 +24,23 @@ function randomCode(): string {
   return code === demo.signInCode ? randomCode() : code;
 }
 
-export const mailSignInCode: Job<{ codeId: string; sealedEmail: string; sealedCode: string }> = {
+export const mailSignInCode: Job<{
+  codeId: string;
+  sealedEmail: string;
+  sealedCode: string;
+  language?: Language;
+}> = {
   name: "sign-in code",
   lane: "mail",
   priority: "signIn",
   giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
+  async language({ db, secrets }, { sealedEmail, language = "en" }) {
+    const [user] = await db
+      .select()
+      .from(users)
+      .where(eq(users.email, await secrets.unseal(sealedEmail)));
+    return user?.language ?? language;
+  },
   async run({ db, clock, mailer, secrets }, { codeId, sealedEmail, sealedCode }) {
     const stillGood = and(eq(signInCodes.id, codeId), gt(signInCodes.expiresAt, clock.now()));
     if ((await db.$count(signInCodes, stillGood)) === 0) return {};
@@ -62,7 +76,7 @@ export async function requestSignInCode(runtime: Runtime, email: string, network
       })
       .returning()
       .then(onlyRow);
-    await enqueue(tx, mailSignInCode, [{ codeId: id, ...sealed }]);
+    await enqueue(tx, mailSignInCode, [{ codeId: id, language: currentLanguage(), ...sealed }]);
   });
 }
 

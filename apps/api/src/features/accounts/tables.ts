@@ -1,5 +1,7 @@
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
 import type { UserId } from "@watch/shared/contracts/ids";
+import type { Language } from "@watch/shared/i18n/catalogues/languages";
+import { currentLanguage } from "@watch/shared/i18n/translate";
 import { boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 
@@ -18,6 +20,10 @@ export const users = pgTable("users", {
   homeAsked: boolean().notNull().default(false),
   /** Texts and mail may name the home. */
   homeConfirmed: boolean().notNull().default(false),
+  /** English is also what a request with no language gets, so it is not taken for a choice. */
+  language: text()
+    .$type<Language | null>()
+    .$defaultFn(() => (currentLanguage() === "en" ? null : currentLanguage())),
   createdAt: timestampColumn().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;

@@ -1,10 +1,13 @@
 import { responseStatus } from "@watch/shared/contracts/alerts";
 import { alertLinkPath } from "@watch/shared/contracts/screens";
+import { currentLanguage } from "@watch/shared/i18n/translate";
 import { isAnswer } from "@watch/shared/rules/alert-response";
 import type { Hono } from "hono";
 import { compress } from "hono/compress";
+import { languageOf } from "#features/accounts/language";
 import { HttpError } from "#platform/errors";
 import type { HttpEnv } from "#platform/http/route";
+import { inLanguage } from "#platform/language";
 import type { Runtime } from "#platform/runtime";
 import { readAlert } from "./lists";
 import { listReplies } from "./replies";
@@ -45,7 +48,8 @@ export function mountAlertLinks(app: Hono<HttpEnv>, runtime: Runtime): void {
       const { userId, alertId } = holder;
       const alert = await readAlert(runtime, userId, alertId);
       const { items: replies } = await listReplies(runtime, userId, alertId, { limit: REPLIES_SHOWN });
-      return await http.html(alertPage(alert, replies, runtime.clock.now()));
+      const language = (await languageOf(runtime, holder)) ?? currentLanguage();
+      return await http.html(inLanguage(language, () => alertPage(alert, replies, runtime.clock.now())));
     } catch (error) {
       runtime.log.error({ err: error }, "an alert's link failed");
       return http.html(unavailablePage(), 503);

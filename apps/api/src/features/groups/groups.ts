@@ -1,6 +1,7 @@
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { Group, GroupChange, NewGroup } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { currentLanguage } from "@watch/shared/i18n/translate";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { eq } from "drizzle-orm";
 import { omit, pickBy } from "es-toolkit";
@@ -45,6 +46,7 @@ export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): 
             id,
             description,
             rules,
+            language: input.language ?? currentLanguage(),
             inviteCode: randomJoinCode(),
             established: await startsEstablished(tx, userId),
             createdBy: userId,

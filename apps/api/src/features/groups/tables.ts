@@ -1,6 +1,7 @@
 import type { AdminAction } from "@watch/shared/contracts/group-admin";
 import type { GroupRole, GroupType } from "@watch/shared/contracts/groups";
 import type { GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
+import type { Language } from "@watch/shared/i18n/catalogues/languages";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { bytewiseText, seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
@@ -20,6 +21,7 @@ export const groups = pgTable(
     established: boolean().notNull().default(false),
     approvalRequired: boolean().notNull().default(false),
     /** False lets only coordinators write in the chat. */
+    language: text().$type<Language>().notNull().default("en"),
     chatOpen: boolean().notNull().default(true),
     firstStepsHidden: boolean().notNull().default(false),
     memberCount: integer().notNull().default(0),

@@ -4,6 +4,7 @@ import { isCoordinator } from "#features/groups/audience";
 import { groups, memberships } from "#features/groups/tables";
 import type { Job } from "#platform/outbox/jobs";
 import { users } from "#features/accounts/tables";
+import { inLanguage } from "#platform/language";
 import type { Runtime } from "#platform/runtime";
 import { invitationMail } from "./mail-text";
 import { isOpen } from "./status";
@@ -41,7 +42,10 @@ export const mailInvitation: Job<Mailing> = {
       .where(and(isWaiting(mailing), isOpen(runtime.clock.now())));
     if (!found?.row.email) return;
     if (found.group.archived) return setState(runtime, mailing, "unsent");
-    const outcome = await runtime.mailer.send({ to: found.row.email, ...invitationMail(runtime, found) });
+    const outcome = await runtime.mailer.send({
+      to: found.row.email,
+      ...inLanguage(found.group.language, () => invitationMail(runtime, found)),
+    });
     await setState(runtime, mailing, outcome.sent ? "sent" : "unsent");
     return outcome;
   },

@@ -1,4 +1,5 @@
 import { type Colours, palettes } from "@watch/shared/design/colours";
+import { currentLanguage } from "@watch/shared/i18n/translate";
 import { html, raw } from "hono/html";
 
 export type Html = ReturnType<typeof html>;
@@ -40,7 +41,7 @@ export interface LightPage {
 /** A page for a link in a mail or a text. It loads in one request, and needs neither the app nor a sign-in. */
 export function lightPage({ title, subtitle, tone = "plain", body, script }: LightPage): Html {
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${currentLanguage()}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -1,11 +1,12 @@
-import { join } from "node:path";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { screenPath, webLink } from "@watch/shared/contracts/screens";
 import type { Hono } from "hono";
+import { compress } from "hono/compress";
 import { bundledFiles } from "#platform/bundled-files";
+import { appPage, manifest } from "./app-page";
 import type { HttpEnv } from "./route";
 
-const hashedFile = /^\/app\/(_expo\/static|assets)\//;
+const hashedFile = /^\/app\/(_expo\/static|assets|languages)\//;
 
 /** Both reach outside their default scope, /app/. Home's address is /app. */
 const workerScopes: Record<string, string> = { "/app/offline.js": "/app", "/app/bare-address.js": "/" };
@@ -22,7 +23,9 @@ export function mountWebApp(app: Hono<HttpEnv>): void {
     http.redirect(webLink("", screenPath("Join", http.req.param())) + new URL(http.req.url).search),
   );
 
-  const appPage = serveStatic({ path: join(bundledFiles.webApp, "index.html") });
+  app.get("/app/manifest.webmanifest", (http) =>
+    http.json(manifest(), 200, { "content-type": "application/manifest+json" }),
+  );
   app.get(
     "/app/*",
     async (http, next) => {
@@ -35,7 +38,10 @@ export function mountWebApp(app: Hono<HttpEnv>): void {
       root: bundledFiles.webApp,
       rewriteRequestPath: (path) => path.slice("/app".length),
       precompressed: true,
+      // The built page is not served as it is.
+      index: "none",
     }),
-    (http, next) => (hashedFile.test(http.req.path) ? next() : appPage(http, next)),
+    compress(),
+    async (http, next) => (hashedFile.test(http.req.path) ? next() : http.html(await appPage())),
   );
 }

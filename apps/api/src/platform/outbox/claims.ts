@@ -2,6 +2,7 @@ import { addMilliseconds } from "date-fns";
 import { and, eq, inArray, isNotNull, isNull, lte, notInArray, or, type SQL, sql } from "drizzle-orm";
 import { inBatches } from "#platform/db/batches";
 import { GiveUp, LaneDown } from "#platform/job-errors";
+import { inLanguage } from "#platform/language";
 import { perRuntime, type Runtime } from "#platform/runtime";
 import type { Job, JobOutcome, Lane } from "./jobs";
 import { ranks } from "./priorities";
@@ -99,7 +100,8 @@ export async function runClaimed(
   const { db, clock, log } = runtime;
   let outcome: JobOutcome = {};
   try {
-    outcome = (await job.run(runtime, claim.payload)) ?? {};
+    const language = (await job.language?.(runtime, claim.payload)) ?? null;
+    outcome = (await inLanguage(language, () => job.run(runtime, claim.payload))) ?? {};
   } catch (error) {
     if (error instanceof LaneDown) await observe(error);
     const givingUp = error instanceof GiveUp || clock.now() >= claim.giveUpAt;

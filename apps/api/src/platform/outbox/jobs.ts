@@ -1,3 +1,4 @@
+import type { Language } from "@watch/shared/i18n/catalogues/languages";
 import { addMilliseconds, addMinutes } from "date-fns";
 import { sql } from "drizzle-orm";
 import type { Runtime } from "#platform/runtime";
@@ -25,6 +26,8 @@ export interface Job<Payload = unknown> {
   lane: Lane;
   priority: Priority;
   giveUpAfterMs: number;
+  /** The language in which it words its message. Without this, that is English. */
+  language?(runtime: Runtime, payload: Payload): Promise<Language | null>;
   run(runtime: Runtime, payload: Payload): Promise<JobOutcome | void>;
   onGiveUp?(runtime: Runtime, payload: Payload): Promise<void>;
 }

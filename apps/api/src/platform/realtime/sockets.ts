@@ -1,8 +1,10 @@
+import { language } from "@watch/shared/contracts/fields";
 import { type Acknowledgement, nightWatchEvent } from "@watch/shared/contracts/live-events";
 import { sizes } from "@watch/shared/limits";
 import { type DefaultEventsMap, Server } from "socket.io";
 import type { Authentication, Caller } from "#platform/authentication";
 import { HttpError, unavailable } from "#platform/errors";
+import { inLanguage } from "#platform/language";
 import type { Runtime } from "#platform/runtime";
 
 export type SocketServer = Server<
@@ -85,7 +87,10 @@ export function acceptSockets(
         // One at a time, so that messages keep their order and a socket uses at most one database connection.
         queue = queue.then(async () => {
           if (socket.disconnected && !(await isStillSignedIn(socket.data))) return;
-          const result = await runCommand(command, socket.data, input);
+          const result = await inLanguage(
+            language.safeParse(socket.handshake.auth.language).data ?? null,
+            () => runCommand(command, socket.data, input),
+          );
           if (typeof acknowledge === "function") acknowledge(result);
         });
       });

@@ -4,13 +4,15 @@ import { WEB_APP_ROOT } from "@watch/shared/contracts/screens";
 let workers: { registration: ServiceWorkerRegistration; running: ServiceWorker | null } | undefined;
 
 /** Browsers allow this over HTTPS and on localhost. Elsewhere the app needs a connection to open. */
-export function prepareOfflineStart(): void {
+export function prepareOfflineStart(language: string): void {
   if (__DEV__ || !("serviceWorker" in navigator)) return;
   const { serviceWorker } = navigator;
   const { controller } = serviceWorker;
-  serviceWorker.register(`${WEB_APP_ROOT}/offline.js`, { scope: WEB_APP_ROOT }).catch(() => {});
+  // Another address makes the worker store the page again, with its cover in that language.
+  const query = language === "en" ? "" : `?${language}`;
+  serviceWorker.register(`${WEB_APP_ROOT}/offline.js${query}`, { scope: WEB_APP_ROOT }).catch(() => {});
   void serviceWorker.ready.then((registration) => {
-    workers = { registration, running: controller ?? registration.active };
+    workers ??= { registration, running: controller ?? registration.active };
     serviceWorker.register(`${WEB_APP_ROOT}/bare-address.js`, { scope: "/" }).catch(() => {});
   });
 }

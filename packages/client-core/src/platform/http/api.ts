@@ -3,6 +3,7 @@ import { problem } from "@watch/shared/contracts/problem";
 import { serverTimeHeader } from "@watch/shared/contracts/server";
 import { sessionCookieHeader } from "@watch/shared/contracts/sessions";
 import { tolerant } from "@watch/shared/contracts/tolerance";
+import { currentLanguage } from "@watch/shared/i18n/translate";
 import axios, { type AxiosResponse } from "axios";
 import { ApiError, NetworkError } from "./errors";
 
@@ -84,6 +85,7 @@ export function createTransport(
           params: query,
           data: body,
           headers: {
+            "Accept-Language": currentLanguage(),
             ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
             ...(endpoint.upload && { "Content-Type": endpoint.upload.mediaType }),
           },

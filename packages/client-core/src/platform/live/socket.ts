@@ -1,5 +1,6 @@
 import { type Acknowledgement, type LiveEvents, liveEvents } from "@watch/shared/contracts/live-events";
 import { tolerant } from "@watch/shared/contracts/tolerance";
+import { currentLanguage } from "@watch/shared/i18n/translate";
 import { io } from "socket.io-client";
 import { createStore } from "zustand/vanilla";
 import type { Tokens } from "#platform/http/authorised-api";
@@ -25,7 +26,7 @@ export function openSocket(serverUrl: string, tokens: Tokens): Realtime {
     reconnectionDelayMax: LONGEST_BACKOFF_MS,
     auth: (offer) => {
       offeredToken = tokens.accessToken();
-      offer({ token: offeredToken });
+      offer({ token: offeredToken, language: currentLanguage() });
     },
   });
 

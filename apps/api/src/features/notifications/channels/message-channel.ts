@@ -5,6 +5,7 @@ import { addMilliseconds, subMinutes } from "date-fns";
 import { millisecondsInHour } from "date-fns/constants";
 import { and, eq, gt, lt, not, type SQL, sql } from "drizzle-orm";
 import { difference } from "es-toolkit";
+import { languageOf } from "#features/accounts/language";
 import { amongIds, uuidArray } from "#platform/db/columns";
 import { enqueue, enqueueEach, type Job } from "#platform/outbox/jobs";
 import { inTransaction, type Transaction } from "#platform/transaction";
@@ -93,6 +94,7 @@ export function messageChannel(medium: Medium): Channel {
     lane: medium.name,
     priority: "alert",
     giveUpAfterMs,
+    language: languageOf,
     run: (runtime, { userId }) => sendOwed(runtime, medium, userId),
   };
 
@@ -148,6 +150,7 @@ export function messageChannel(medium: Medium): Channel {
     lane: medium.name,
     priority: "ordinary",
     giveUpAfterMs: millisecondsInHour,
+    language: languageOf,
     async run(runtime, params) {
       const reader = sql`${params.userId}::uuid`;
       const { rows } = await runtime.db.execute<{ address: string | null; isHiding: boolean }>(

@@ -24,6 +24,7 @@ import { useCramped } from "@/ui/use-cramped";
 import { DeviceRows } from "@/widgets/DeviceRows";
 import { NotificationBanner } from "@/widgets/NotificationBanner";
 import type { ScreenProps } from "@/navigation/routes";
+import { LanguageChoice } from "../language/LanguageChoice";
 import { LocationRow } from "./LocationRow";
 import { ProfileHeader } from "./ProfileHeader";
 import { useAskToSignOut } from "./use-sign-out";
@@ -66,6 +67,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             onPress={() => navigation.navigate("BlockedPeople")}
             title="Blocked people"
           />
+          <LanguageChoice />
         </RowCard>
         <RowCard label="Alerts">
           <ListRow

@@ -27,6 +27,7 @@ import { Call112 } from "@/widgets/Call112";
 import { DemoMark } from "@/widgets/DemoMark";
 import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { OpenInApp } from "@/widgets/OpenInApp";
+import { LanguageChoice } from "../language/LanguageChoice";
 import { CodeStep } from "./CodeStep";
 import { ServerStep } from "./ServerStep";
 import { SheetStep } from "./SheetStep";
@@ -66,6 +67,7 @@ function Frame({ children }: { children: ReactNode }): ReactNode {
         <LabelledDivider label="In an emergency, no account is needed" />
         <Call112 />
       </Stack>
+      <LanguageChoice />
     </Screen>
   );
 }

@@ -1,13 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useChangeGroup, useGroup } from "@watch/client-core/features/groups/queries";
 import { type Group, groupDetails } from "@watch/shared/contracts/groups";
+import { languageNames, languages } from "@watch/shared/i18n/catalogues/languages";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
-import { FormScreen, FormTextField } from "@/ui/Form";
+import { ChoiceChips } from "@/ui/ChoiceChips";
+import { FormScreen, FormTextField, FormValue } from "@/ui/Form";
 import { Loaded } from "@/ui/States";
 import { toast } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
 import type { ScreenProps } from "@/navigation/routes";
 import { GroupFields } from "./GroupFields";
+
+const languageChoices = languages.map((value) => ({ value, label: languageNames[value] }));
 
 export function EditGroupScreen({ route }: ScreenProps<"EditGroup">): ReactNode {
   return <Loaded query={useGroup(route.params.groupId)}>{(group) => <EditForm group={group} />}</Loaded>;
@@ -41,6 +46,16 @@ function EditForm({ group }: { group: Group }): ReactNode {
           multiline
           name="emergencyInstructions"
         />
+        <FormValue form={form} name="language">
+          {({ value = group.language, onChange }) => (
+            <ChoiceChips
+              choices={languageChoices}
+              label={t("Language of invitations and posters")}
+              onChange={onChange}
+              value={value}
+            />
+          )}
+        </FormValue>
       </GroupFields>
     </FormScreen>
   );

@@ -1,4 +1,7 @@
+import { notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { and, eq } from "drizzle-orm";
+import { groupByLanguage } from "#features/accounts/language";
+import { inLanguage } from "#platform/language";
 import type { Runtime } from "#platform/runtime";
 import { notifications, pushedNotifications, pushTokens } from "#features/notifications/tables";
 import { notificationColumns } from "#features/notifications/stored";
@@ -31,10 +34,16 @@ export function localPushGateway({ db, log, broadcaster }: Runtime): PushGateway
       const [row] = await db.select(notificationColumns).from(notifications).where(isThisOne);
       if (first.length === 0 || !row) return;
 
-      const shown = presentNotification({ ...row, params: notification.params });
-      broadcaster.send(userIds, "notice:new", shown);
+      for (const { language, ids } of await groupByLanguage(db, userIds)) {
+        broadcaster.send(
+          ids,
+          "notice:new",
+          inLanguage(language, () => presentNotification({ ...row, params: notification.params })),
+        );
+      }
+      const { topic, path } = notificationFacts(notification);
       // Not the words: people write addresses in them.
-      log.info({ topic: shown.topic, path: shown.path, recipients: userIds.length }, "push");
+      log.info({ topic, path, recipients: userIds.length }, "push");
     },
   };
 }

@@ -10,6 +10,7 @@ import { truncate } from "es-toolkit/compat";
 import type { Mail } from "#platform/mail/mailer";
 import type { Job } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
+import { languageOf } from "#features/accounts/language";
 import { users } from "#features/accounts/tables";
 import { linkFor } from "#features/notifications/alert-link";
 import { dataOf, notificationColumns } from "#features/notifications/stored";
@@ -58,6 +59,7 @@ export const mailUnreadNews: Job<{ userId: UserId }> = {
   lane: "mail",
   priority: "news",
   giveUpAfterMs: STALE_AFTER_DAYS * millisecondsInDay,
+  language: languageOf,
   async run(runtime, { userId }) {
     const now = runtime.clock.now();
     const [person] = await runtime.db
@@ -88,6 +90,7 @@ export const mailAtOnce: Job<{ userId: UserId; notificationId: NotificationId }>
   lane: "mail",
   priority: "ordinary",
   giveUpAfterMs: STALE_AFTER_DAYS * millisecondsInDay,
+  language: languageOf,
   async run(runtime, { userId, notificationId }) {
     const [row] = await runtime.db
       .select({ ...notificationColumns, email: users.email })

@@ -1,10 +1,14 @@
 import { ids, type UserId } from "@watch/shared/contracts/ids";
+import type { Language } from "@watch/shared/i18n/catalogues/languages";
 import { inboxOnlyKinds } from "@watch/shared/rules/news";
 import { type NotificationData, notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { getUnixTime, subHours } from "date-fns";
 import { and, eq, gt, gte, inArray, notInArray, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import { memoize } from "es-toolkit";
+import { users } from "#features/accounts/tables";
+import { inLanguage } from "#platform/language";
 import type { Runtime } from "#platform/runtime";
 import { linkFor } from "#features/notifications/alert-link";
 import { amongIds } from "#platform/db/columns";
@@ -34,6 +38,7 @@ interface Reader {
   fingerprint: string;
   userId: UserId;
   isHiding: boolean;
+  language: Language | null;
 }
 
 // The ntfy app rings for 5, gives its usual sound for 3, and makes none for 2.
@@ -56,16 +61,18 @@ function wordFor(
   notification: NotificationData & { id: string; createdAt: Date },
   readers: Reader[],
 ): Addressed[] {
-  const { title, body } = notificationWords(notification);
+  const wordsIn = memoize((language: Language | null) =>
+    inLanguage(language, () => notificationWords(notification)),
+  );
   const { rings, topic } = notificationFacts(notification);
-  return readers.map(({ fingerprint, userId, isHiding }) => ({
+  return readers.map(({ fingerprint, userId, isHiding, language }) => ({
     fingerprint,
     message: {
       id: notification.id,
       time: getUnixTime(notification.createdAt),
       event: "message",
-      title,
-      message: body,
+      title: wordsIn(language).title,
+      message: wordsIn(language).body,
       priority: isHiding || topic !== "alert" ? priorities.silent : priorities[rings ? "ringing" : "usual"],
       click: linkFor(runtime, notification, userId),
     },
@@ -74,7 +81,12 @@ function wordFor(
 
 function readerColumns({ hooks }: Runtime) {
   const { fingerprint, userId } = ntfyTopics;
-  return { fingerprint, userId, isHiding: sql<boolean>`${hooks.notifications.alerts.mayBeHiding(userId)}` };
+  return {
+    fingerprint,
+    userId,
+    language: users.language,
+    isHiding: sql<boolean>`${hooks.notifications.alerts.mayBeHiding(userId)}`,
+  };
 }
 
 /** For a notification that is not stored yet, whose recipients were listed a moment ago. */
@@ -86,6 +98,7 @@ export async function messagesTo(
   const readers = await runtime.urgentDb
     .select(readerColumns(runtime))
     .from(ntfyTopics)
+    .innerJoin(users, eq(users.id, ntfyTopics.userId))
     .where(amongIds(ntfyTopics.userId, userIds));
   return wordFor(runtime, { ...notification, createdAt: new Date(notification.dueAt) }, readers);
 }
@@ -100,6 +113,7 @@ export async function messagesFor(
   const rows = await db
     .select({ stored: notificationColumns, ...readerColumns(runtime) })
     .from(ntfyTopics)
+    .innerJoin(users, eq(users.id, ntfyTopics.userId))
     .innerJoin(notifications, and(isRecipient(ntfyTopics.userId), gt(notifications.seq, ntfyTopics.sinceSeq)))
     .where(
       and(

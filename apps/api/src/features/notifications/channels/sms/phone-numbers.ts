@@ -5,6 +5,7 @@ import { sizes } from "@watch/shared/limits";
 import { addMinutes, minutesToMilliseconds } from "date-fns";
 import { and, eq, gt, lt, type SQL, sql } from "drizzle-orm";
 import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
+import { languageOf } from "#features/accounts/language";
 import { phoneNumbers } from "#features/notifications/tables";
 import { badRequest, conflict, forbidden, invalid } from "#platform/errors";
 import { enqueueEach, type Job } from "#platform/outbox/jobs";
@@ -68,6 +69,7 @@ export const textPhoneCode: Job<{ userId: UserId }> = {
   lane: "sms",
   priority: "newAddress",
   giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
+  language: languageOf,
   async run(runtime, { userId }) {
     const isHiding = runtime.hooks.notifications.alerts.mayBeHiding(phoneNumbers.userId);
     const [row] = await runtime.db

@@ -1,0 +1,35 @@
+import { WEB_APP_ROOT } from "@watch/shared/contracts/screens";
+import { catalogueVersions, type Language } from "@watch/shared/i18n/catalogues/languages";
+import { addCatalogue, type Catalogue } from "@watch/shared/i18n/translate";
+import axios from "axios";
+import { prepareOfflineStart } from "../lifecycle/offline-start";
+import { storage } from "../storage/storage";
+
+type Kept = { language: Language; version: string; catalogue: Catalogue };
+
+/** Only the chosen language is downloaded. It is kept, and serves until a newer version has arrived. */
+export async function loadCatalogue(language: Language): Promise<void> {
+  if (language === "en") return;
+  const version = catalogueVersions[language];
+  async function download(): Promise<void> {
+    const { data: catalogue } = await axios.get<Catalogue>(
+      `${WEB_APP_ROOT}/languages/${language}-${version}.json`,
+    );
+    addCatalogue(language, catalogue);
+    storage
+      .setItem("catalogue", JSON.stringify({ language, version, catalogue } satisfies Kept))
+      .catch(() => {});
+  }
+
+  const kept = JSON.parse((await storage.getItem("catalogue").catch(() => null)) ?? "null") as Kept | null;
+  if (kept?.language !== language) return download();
+  addCatalogue(language, kept.catalogue);
+  if (kept.version !== version) download().catch(() => {});
+}
+
+/** For screen readers, and for the cover and manifest that the server words. */
+export function declareLanguage(language: Language): void {
+  document.documentElement.lang = language;
+  document.cookie = `language=${language}; path=${WEB_APP_ROOT}; max-age=31536000; samesite=lax`;
+  prepareOfflineStart(language);
+}

@@ -1,0 +1,81 @@
+import { type Language, languages } from "@watch/shared/i18n/catalogues/languages";
+import { chooseLanguage } from "@watch/shared/i18n/translate";
+import { getCalendars, getLocales } from "expo-localization";
+import type { Day } from "date-fns";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { storage } from "../storage/storage";
+import { declareLanguage, loadCatalogue } from "./catalogues";
+
+/** On a bad signal the app opens in English, rather than keep an emergency waiting for its catalogue. */
+const LONGEST_WAIT_MS = 3000;
+
+/** The language on screen. Null until its catalogue is there. */
+export const useShownLanguage = create<Language | null>(() => null);
+
+/** `choice` is null while the app follows the phone. `unsaved`: it was made here, and the account has yet to hear. */
+export const useLanguageChoice = create(
+  persist<{ choice: Language | null; unsaved: boolean }>(() => ({ choice: null, unsaved: false }), {
+    name: "language",
+    storage: createJSONStorage(() => storage),
+    skipHydration: true,
+  }),
+);
+
+function languageIn(locale: string): Language | undefined {
+  return languages.find((language) => language === locale.split("-")[0]);
+}
+
+function phoneLocales(): string[] {
+  return getLocales().map(({ languageTag }) => languageTag);
+}
+
+export function wantedLanguage(): Language {
+  return useLanguageChoice.getState().choice ?? phoneLocales().map(languageIn).find(Boolean) ?? "en";
+}
+
+export function firstDayOfWeek(): Day {
+  // Expo counts from Sunday as 1. A browser may not say.
+  return ((getCalendars()[0].firstWeekday ?? 2) - 1) as Day;
+}
+
+function show(language: Language): void {
+  chooseLanguage(
+    language,
+    phoneLocales().find((locale) => locale.includes("-") && languageIn(locale) === language),
+  );
+  useShownLanguage.setState(language, true);
+}
+
+async function showWanted(): Promise<void> {
+  const language = wantedLanguage();
+  if (language === useShownLanguage.getState()) return;
+  await loadCatalogue(language);
+  if (language !== wantedLanguage()) return;
+  show(language);
+  declareLanguage(language);
+}
+
+function showAnything(): void {
+  if (!useShownLanguage.getState()) show("en");
+}
+
+/** Returns the function that stops it. */
+export function followLanguage(): () => void {
+  const follow = (): void => void showWanted().catch(showAnything);
+  const timer = setTimeout(showAnything, LONGEST_WAIT_MS);
+  const following = Promise.resolve(useLanguageChoice.persist.rehydrate()).then(() => {
+    follow();
+    return useLanguageChoice.subscribe(follow);
+  });
+  return () => {
+    clearTimeout(timer);
+    void following.then((stop) => stop());
+  };
+}
+
+/** Rejects, and changes nothing, if the language cannot be downloaded. */
+export async function changeLanguage(choice: Language): Promise<void> {
+  await loadCatalogue(choice);
+  useLanguageChoice.setState({ choice, unsaved: true });
+}
