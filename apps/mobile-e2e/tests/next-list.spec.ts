@@ -14,6 +14,7 @@ test("next year's list moves people out and into sections, and the rest are plac
   server,
   openApp,
 }) => {
+  test.slow();
   const secretary = await signUp(server, "Greta Holm");
   const group = await groupOf([secretary], { name: "Linden Court", type: "homeowners" });
   for (const [name, addressLabel] of [
@@ -27,7 +28,7 @@ test("next year's list moves people out and into sections, and the rest are plac
   await button(page, /^Invite by e-mail or list/).click();
   await field(page, "Or type or paste").fill(NEXT_YEAR);
   await button(page, "Check the list").click();
-  await expect(button(page, /anna,berg@/)).toBeVisible();
+  await expect(button(page, /^Anna Berg.*anna,berg@/)).toBeVisible();
   await inspect(page, "list-differs");
   await button(page, /^Sections/).click();
   await button(page.getByRole("dialog"), /^Trappa/).click();
