@@ -120,6 +120,7 @@ test("the roster says whom the last alert reached, and does not blame its sender
   await ok(dan.post("/groups/join", { code: group.inviteCode }));
   expect(new Set(Object.values(await reach()))).toEqual(new Set(["untested"]));
 
+  await listen(bo);
   server.mailbox.gate = (address) => (address === dan.email ? 550 : undefined);
   const { id } = await fire(anna, [group]);
   await ok(bo.post(`/alerts/${id}/responses`, { status: "delivered" }));

@@ -43,7 +43,12 @@ test.skipIf(!Bun.which("ntfy"))(
       await ok(anna.post(`/alerts/${id}/resolve`));
       await eventually(() => lines.length === 2);
       expect(lines).toMatchObject([
-        { topic, title: "Fire: Anna needs help", priority: 5, click: alertLink(server.runtime, id, bo.id) },
+        {
+          topic,
+          title: "Fire: Anna needs help",
+          priority: 5,
+          click: alertLink(server.runtime, id, bo.id, "ntfy"),
+        },
         { title: "All clear: Anna is safe", priority: 3 },
       ]);
       expect(JSON.stringify(lines)).not.toContain("59.31");

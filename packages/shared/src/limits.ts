@@ -125,6 +125,7 @@ export const rates = {
   alertChangesPerAlert: { most: 120, perMs: millisecondsInMinute },
   alertRepliesPerPerson: { most: 30, perMs: millisecondsInMinute },
   alertWithdrawalsPerPerson: { most: 100, perMs: millisecondsInDay },
+  reachRemindersPerGroup: { most: 1, perMs: millisecondsInDay },
   drillsPerGroup: { most: 5, perMs: millisecondsInDay },
   testAlertsPerPerson: { most: 10, perMs: millisecondsInHour },
   chatMessagesPerPerson: { most: 300, perMs: millisecondsInMinute },

@@ -85,6 +85,7 @@ export const accessTable = {
   "PUT /me/phone": answers(409, own("/me/phone", { number: "+46701740605" })),
   "POST /me/phone/verify": answers(400, own("/me/phone/verify", { code: "123456" })),
   "DELETE /me/phone": own("/me/phone"),
+  "GET /me/reach": own("/me/reach"),
   "GET /me/ntfy": own("/me/ntfy"),
   "PUT /me/ntfy": own("/me/ntfy"),
   "DELETE /me/ntfy": own("/me/ntfy"),
@@ -260,6 +261,7 @@ export const accessTable = {
     `/alerts/${s.alert.id}/pass-on`,
     { groupId: s.group.id },
   ]),
+  "POST /groups/{id}/reach-reminders": whileLive(coordinator, (s) => [`${s.inGroup}/reach-reminders`]),
   "GET /groups/{id}/drills": always(coordinator, (s) => [`${s.inGroup}/drills`]),
   "POST /groups/{id}/drills": whileLive(coordinator, (s) => [`${s.inGroup}/drills`, { kind: "fire" }]),
 

@@ -1,4 +1,5 @@
 import type { SessionId, UserId } from "@watch/shared/contracts/ids";
+import type { LinkChannel } from "@watch/shared/contracts/reach";
 import type { Runtime } from "./runtime";
 
 /** Who sent a request or opened a socket. */
@@ -16,9 +17,15 @@ export interface Authentication {
     runtime: Runtime,
     token: string | undefined,
     alertId: string | undefined,
-  ): Promise<Pick<Caller, "userId"> | undefined>;
+  ): Promise<LinkCaller | undefined>;
   /** Throws 401 if the session has ended since `identify`. */
   confirmSession(runtime: Runtime, caller: Caller): Promise<Caller>;
   /** For the health check: resolves if an urgent request could be authenticated now. */
   probe(runtime: Runtime): Promise<void>;
+}
+
+export interface LinkCaller {
+  userId: UserId;
+  /** What brought them the link. Missing for someone who is signed in. */
+  channel?: LinkChannel;
 }

@@ -5,6 +5,7 @@ import { distinctIds, instant, latitude, line, longitude, paragraph, targetGroup
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { withFallback } from "./tolerance";
+import { alertChannel } from "./reach";
 
 /** In the order in which they are offered. */
 export const alertKinds = ["crime", "scared", "injury", "fire"] as const;
@@ -44,7 +45,12 @@ export const alertResponse = z.object({
 });
 export type AlertResponse = z.output<typeof alertResponse>;
 
-const responder = alertResponse.omit({ news: true }).extend({ userId: ids.user, displayName: z.string() });
+const responder = alertResponse.omit({ news: true }).extend({
+  userId: ids.user,
+  displayName: z.string(),
+  /** Only in the results of a drill. */
+  reachedBy: withFallback(alertChannel, null).nullable().optional(),
+});
 export type Responder = z.output<typeof responder>;
 
 const changedPart = z.enum(["kind", "place"]);

@@ -4,9 +4,10 @@ import { instant } from "./fields";
 import { ids } from "./ids";
 import { addressLabel, groupRole, member, memberQuery } from "./groups";
 import { pageOf, pageQuery } from "./page";
+import { alertChannel, waysToWake } from "./reach";
 
 /** How the group's latest alert or drill reached a member. `untested`: there has been none, or it was not for them. */
-export const lastReach = z.enum(["app", "mail", "missed", "untested"]);
+export const lastReach = z.enum([...alertChannel.options, "missed", "untested"]);
 export type LastReach = z.output<typeof lastReach>;
 
 export const rosterEntry = member.extend({
@@ -17,6 +18,7 @@ export const rosterEntry = member.extend({
   /** They have no e-mail address, so a lost phone needs a new sheet. */
   withoutEmail: z.boolean().optional(),
   lastReach,
+  waysToWake,
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
 
@@ -26,8 +28,8 @@ export type RosterOrder = z.output<typeof rosterOrder>;
 export const rosterQuery = memberQuery.extend({
   order: rosterOrder.default("name"),
   sectionId: ids.section.or(z.literal("none")).optional(),
-  /** `missed`: the last alert did not reach their app. */
-  only: z.enum(["coordinators", "missed"]).optional(),
+  /** `missed`: the last alert reached them by mail at most. */
+  only: z.enum(["coordinators", "missed", "cannot_be_woken"]).optional(),
 });
 export type RosterQuery = z.output<typeof rosterQuery>;
 
@@ -71,6 +73,8 @@ export const groupSummary = z.object({
   waiting: z.number(),
   removed: z.number(),
   coordinators: z.number(),
+  /** Members for whom a text, ntfy or Night watch would ring now. */
+  canBeWoken: z.number(),
   /** Posts that members have complained about, and that wait for the caller. */
   complaints: z.number(),
   /** Present members who have said that they read the pinned notice. Its author counts. */
@@ -134,6 +138,7 @@ export const adminAction = z.enum([
   "chat_closed",
   "chat_opened",
   "drill_held",
+  "reach_reminded",
   "alert_closed",
   "alert_passed_on",
   "alerts_held",
@@ -197,7 +202,7 @@ export const groupAdminApi = {
     path: "/groups/:id/members/:userId",
     summary: "Change a member's role or address label",
     body: memberChange,
-    response: rosterEntry.omit({ lastReach: true }),
+    response: rosterEntry.omit({ lastReach: true, waysToWake: true }),
     errors: [403, 409],
   }),
   removeMember: endpoint({

@@ -61,6 +61,7 @@ export interface NotificationParams {
   event_changed: AboutEvent;
   /** Stored by format 1. */
   notice_pinned: AboutGroup & { text: string };
+  reach_reminder: AboutGroup;
   group_archived: AboutGroup;
   group_unarchived: AboutGroup;
   group_deleted: AboutGroup;
@@ -131,6 +132,7 @@ const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   event_added: opensEvent,
   event_changed: opensEvent,
   notice_pinned: opensGroup,
+  reach_reminder: ({ groupId }) => quiet("group", groupId, screenPath("AlertReach")),
   group_archived: opensGroup,
   group_unarchived: opensGroup,
   group_deleted: opensGroupList,

@@ -95,6 +95,13 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   ),
   member_alerts_held: groupNews(heldAlertsWarning),
   member_alerts_freed: groupNews("Your alerts go straight to everyone in this group again."),
+  reach_reminder: ({ groupName }) => ({
+    title: t("Would an alert wake you?"),
+    body: t(
+      "A coordinator of {groupName} asks you to check that your phone rings when a neighbour needs help at night.",
+      { groupName },
+    ),
+  }),
   member_allowed_back: groupNews("You may join again, with the group's code."),
   posting_paused: groupNews(
     "A coordinator has paused your posting in this group. You can still send an emergency alert.",

@@ -5,11 +5,11 @@ import type { Db } from "#platform/db/database";
 import { feedEntries } from "#features/feed/tables";
 import type { LastAlert } from "#features/groups/hooks";
 import { memberships } from "#features/groups/tables";
-import { alertMessages } from "#features/notifications/tables";
 import { hasBlocked } from "#features/blocks/conditions";
-import { alertResponses, alerts } from "./tables";
+import { reachedBy } from "./reached-by";
+import { alerts } from "./tables";
 
-/** For a group's roster and summary. Any response from a member means that their app got the alert. */
+/** For a group's roster and summary. */
 export async function findLastAlert(
   db: Db,
   viewerId: UserId,
@@ -36,8 +36,6 @@ export async function findLastAlert(
   const reach = sql<LastReach>`case
     when ${memberships.userId} = ${alert.senderId} or ${memberships.joinedSeq} >= ${alert.audienceSeq} then 'untested'
     when ${hasBlocked(alert.senderId, memberships.userId)} then 'untested'
-    when exists (select from ${alertResponses} where alert_id = ${alert.id} and user_id = ${memberships.userId}) then 'app'
-    when exists (select from ${alertMessages} where alert_id = ${alert.id} and user_id = ${memberships.userId} and sent) then 'mail'
-    else 'missed' end`;
+    else coalesce(${reachedBy(alert.id, memberships.userId)}, 'missed') end`;
   return { createdAt: alert.createdAt, drill: alert.drill, reach };
 }

@@ -2,10 +2,12 @@ import { timingSafeEqual } from "node:crypto";
 import type { AlertLinkAccess } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { type LinkChannel, linkChannel } from "@watch/shared/contracts/reach";
 import { subMilliseconds } from "date-fns";
 import { and, gt, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { users } from "#features/accounts/tables";
 import { alertKey, idPrefixesIn } from "#features/notifications/alert-link";
+import type { LinkCaller } from "#platform/authentication";
 import { forbidden, HttpError } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { isActive, reaches } from "./audience";
@@ -17,6 +19,7 @@ const TOKEN_PREFIX = "alert-link.";
 export interface LinkHolder {
   alertId: AlertId;
   userId: UserId;
+  channel: LinkChannel;
 }
 
 function startsWith(id: SQLWrapper, prefix: string): SQL {
@@ -36,9 +39,11 @@ export async function findLinkHolder(runtime: Runtime, key: string): Promise<Lin
     .where(
       and(startsWith(alerts.id, prefixes.alert), or(isActive, endedLately), reaches(db, users.id, alerts.id)),
     );
-  return candidates.find(({ alertId, userId }) =>
-    timingSafeEqual(Buffer.from(alertKey(runtime, alertId, userId)), Buffer.from(key)),
-  );
+  return candidates
+    .flatMap((ids) => linkChannel.options.map((channel) => ({ ...ids, channel })))
+    .find(({ alertId, userId, channel }) =>
+      timingSafeEqual(Buffer.from(alertKey(runtime, alertId, userId, channel)), Buffer.from(key)),
+    );
 }
 
 async function requireLinkHolder(runtime: Runtime, key: string): Promise<LinkHolder> {
@@ -55,9 +60,9 @@ export async function identifyByLink(
   runtime: Runtime,
   token: string | undefined,
   alertId: string | undefined,
-): Promise<{ userId: UserId } | undefined> {
+): Promise<LinkCaller | undefined> {
   if (!token?.startsWith(TOKEN_PREFIX)) return undefined;
   const holder = await requireLinkHolder(runtime, token.slice(TOKEN_PREFIX.length));
   if (holder.alertId !== alertId) throw forbidden("other_alert", "This link is for another alert.");
-  return { userId: holder.userId };
+  return { userId: holder.userId, channel: holder.channel };
 }

@@ -20,13 +20,13 @@ const REPLIES_SHOWN = 10;
 /** Each button states what it wants, so that sending it twice does no harm. */
 async function record(
   runtime: Runtime,
-  { alertId, userId }: LinkHolder,
+  { alertId, userId, channel }: LinkHolder,
   form: Record<string, string>,
 ): Promise<void> {
   const given = responseStatus.safeParse(form.give).data;
   const retracted = responseStatus.safeParse(form.retract).data;
   try {
-    if (given) await respond(runtime, userId, alertId, given);
+    if (given) await respond(runtime, userId, alertId, given, channel);
     else if (retracted && isAnswer(retracted)) await retractAnswer(runtime, userId, alertId, retracted);
   } catch (error) {
     // The alert has just ended, which the page goes on to show.

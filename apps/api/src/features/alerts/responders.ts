@@ -17,6 +17,7 @@ import { hasBlocked } from "#features/blocks/conditions";
 import { addresseesOf } from "./audience";
 import { presentResponse, viewAlert } from "./present";
 import { alertResponses } from "./tables";
+import { reachedBy } from "./reached-by";
 
 const nameCursor = z.tuple([line(0, sizes.displayName), anyId]);
 
@@ -41,6 +42,7 @@ export async function listResponders(
       userId: users.id,
       displayName: users.displayName,
       stored: alertResponses,
+      reachedBy: reachedBy(alertId, users.id),
       isHidden: sql<boolean>`${isHidden}`,
     })
     .from(users)
@@ -60,6 +62,7 @@ export async function listResponders(
     (row) => ({
       ...presentResponse(row.isHidden ? null : row.stored),
       delivered: row.stored !== null,
+      reachedBy: alert.drill ? row.reachedBy : undefined,
       userId: row.userId,
       displayName: shownName(row.displayName),
     }),

@@ -3,6 +3,7 @@ import { type AlertResponse, type ResponseStatus } from "@watch/shared/contracts
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { type Answer, isAnswer, withoutAnswer, withStatus } from "@watch/shared/rules/alert-response";
 import { sizes } from "@watch/shared/limits";
+import type { LinkChannel } from "@watch/shared/contracts/reach";
 import { and, eq, sql } from "drizzle-orm";
 import { inBatches } from "#platform/db/batches";
 import { amongIds } from "#platform/db/columns";
@@ -19,12 +20,15 @@ import { loadAlert, notAlerted, presentResponse } from "./present";
 import { alertResponses, type AlertRow } from "./tables";
 import { emitAlert } from "./hidden-responses";
 import { refreshResults } from "./live-results";
+import { sentBy } from "./reached-by";
 
 interface ResponseRequest {
   alertId: AlertId;
   userId: UserId;
   /** Once the alert has ended, an answer is an error, and "delivered" or "seen" is ignored. */
   isAnswer: boolean;
+  /** Given if it comes through a link. */
+  channel?: LinkChannel;
   apply(response: AlertResponse): AlertResponse;
 }
 
@@ -32,6 +36,7 @@ interface ResponseChange {
   userId: UserId;
   before: AlertResponse;
   after: AlertResponse;
+  channel?: LinkChannel;
 }
 
 /** Loads the stored response of each of these people. Leaves out those whom the alert does not reach. */
@@ -59,10 +64,11 @@ async function loadResponses(
 
 async function store(tx: Transaction, row: AlertRow, changes: ResponseChange[]): Promise<void> {
   await tx.db.execute(sql`
-    insert into ${alertResponses} (alert_id, user_id, seen, answer, called_112, responded_at)
-    select ${row.id}, "userId", seen, answer, "called112", ${tx.now}
-    from json_to_recordset(${JSON.stringify(changes.map(({ userId, after }) => ({ userId, ...after })))})
-      as step("userId" uuid, seen boolean, answer text, "called112" boolean)
+    insert into ${alertResponses} (alert_id, user_id, seen, answer, called_112, responded_at, channel)
+    select ${row.id}, "userId", seen, answer, "called112", ${tx.now},
+      coalesce(step.channel, case when ${sentBy(row.id, sql`"userId"`)} is null then 'app' end)
+    from json_to_recordset(${JSON.stringify(changes.map(({ userId, channel, after }) => ({ userId, channel, ...after })))})
+      as step("userId" uuid, seen boolean, answer text, "called112" boolean, channel text)
     on conflict (alert_id, user_id) do update set seen = excluded.seen, answer = excluded.answer,
       called_112 = excluded.called_112, responded_at = excluded.responded_at`);
   const viewerIds = changes.filter(({ after }) => after.seen).map(({ userId }) => userId);
@@ -118,6 +124,7 @@ async function recordBatch(
     const change = changes.get(request.userId);
     if (!change) return notAlerted();
     if (row.outcome) return request.isAnswer ? alertEnded() : change.before;
+    change.channel ??= request.channel;
     change.after = request.apply(change.after);
     return change.after;
   });
@@ -147,10 +154,12 @@ export function respond(
   userId: UserId,
   alertId: AlertId,
   status: ResponseStatus,
+  channel?: LinkChannel,
 ): Promise<AlertResponse> {
   return responseBatcherOf(runtime)({
     alertId,
     userId,
+    channel,
     isAnswer: isAnswer(status),
     apply: (before) => withStatus(before, status),
   });

@@ -27,8 +27,8 @@ export const alertRoutes: Route[] = [
   ),
   route(alertApi.reopen, ({ runtime, userId, params }) => reopenAlert(runtime, userId, params.id)),
   route(alertApi.withdraw, ({ runtime, userId, params }) => withdrawAlert(runtime, userId, params.id)),
-  route(alertApi.respond, ({ runtime, userId, params, body }) =>
-    respond(runtime, userId, params.id, body.status),
+  route(alertApi.respond, ({ runtime, userId, params, body, channel }) =>
+    respond(runtime, userId, params.id, body.status, channel),
   ),
   route(alertApi.takeBack, ({ runtime, userId, params, query }) =>
     retractAnswer(runtime, userId, params.id, query.status),

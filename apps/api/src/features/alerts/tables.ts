@@ -1,5 +1,6 @@
 import type { AlertKind, AlertOutcome, HelpAnswer, SenderCall } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId, ReplyId, UserId } from "@watch/shared/contracts/ids";
+import type { AlertChannel } from "@watch/shared/contracts/reach";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -98,7 +99,7 @@ export const alertResponses = pgTable(
     called112: boolean("called_112").notNull(),
     respondedAt: timestampColumn().notNull(),
     /** Where their first response came from. Null if the app gave it only after a mail or a text had gone. */
-    channel: text().$type<"app" | "sms" | "ntfy" | "mail">().default("app"),
+    channel: text().$type<AlertChannel>().default("app"),
     /** The alert's revision at the latest change or ending that this helper must not miss. */
     newsRevision: integer(),
     newsSeen: boolean().notNull().default(false),

@@ -66,7 +66,7 @@ export function changeMember(
   groupId: GroupId,
   userId: UserId,
   change: MemberChange,
-): Promise<Omit<RosterEntry, "lastReach">> {
+): Promise<Omit<RosterEntry, "lastReach" | "waysToWake">> {
   return inTransaction(runtime, async (tx) => {
     const isSelf = userId === actorId;
     const { group } = await enterGroup(tx, actorId, groupId, actionNeeded(change, isSelf));

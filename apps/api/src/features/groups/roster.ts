@@ -4,7 +4,8 @@ import type { Member, MemberQuery } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
+import type { WayToWake } from "@watch/shared/contracts/reach";
+import { and, desc, eq, isNull, not, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import type { Db } from "#platform/db/database";
@@ -15,6 +16,8 @@ import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
 import { containsWords, orderKeyCursor } from "./roster-keys";
 import { memberships } from "./tables";
+import { canBeWoken } from "#features/notifications/within-reach";
+import { waysToWakeMembers } from "./waking";
 
 /** The columns of one of the indexes of `memberships`, and a cursor that holds their values. */
 interface Order {
@@ -43,6 +46,7 @@ async function pageMembers(
   { columns, cursor, backwards }: Order,
   query: PageQuery,
   lastReach: SQL<LastReach> = untested,
+  waysToWake: SQL<WayToWake[]> = sql`array[]::text[]`,
 ): Promise<Page<RosterEntry>> {
   const after = readCursor(cursor, query.cursor);
   const person = personBy(db, memberId);
@@ -59,6 +63,7 @@ async function pageMembers(
       joinedAt,
       pausedUntil: memberships.pausedUntil,
       lastReach,
+      waysToWake,
       key: sql<unknown[]>`json_build_array${columns}`,
     })
     .from(memberships)
@@ -90,19 +95,25 @@ export async function listMembers(
 }
 
 export async function listRoster(
-  { db, hooks }: Runtime,
+  runtime: Runtime,
   userId: UserId,
   groupId: GroupId,
   query: RosterQuery,
 ): Promise<Page<RosterEntry>> {
+  const { db, hooks } = runtime;
   await viewGroup(db, userId, groupId, "readAdmin");
+  const ways = await waysToWakeMembers(runtime, userId);
   const lastReach = (await hooks.groups.findLastAlert(db, userId, groupId))?.reach ?? untested;
-  const filters = { coordinators: isCoordinator, missed: sql`${lastReach} in ('missed', 'mail')` };
+  const filters = {
+    coordinators: isCoordinator,
+    missed: sql`${lastReach} in ('missed', 'mail')`,
+    cannot_be_woken: not(canBeWoken(ways)),
+  };
   const which = and(
     eq(memberships.groupId, groupId),
     query.sectionId && (query.sectionId === "none" ? isNull(sectionId) : eq(sectionId, query.sectionId)),
     query.only && filters[query.only],
     containsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
   );
-  return pageMembers(db, which, orders[query.order], query, lastReach);
+  return pageMembers(db, which, orders[query.order], query, lastReach, ways);
 }

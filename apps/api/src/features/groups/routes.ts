@@ -1,6 +1,7 @@
 import { groupAdminApi } from "@watch/shared/contracts/group-admin";
 import { groupApi } from "@watch/shared/contracts/groups";
 import { sectionApi } from "@watch/shared/contracts/sections";
+import { reachApi } from "@watch/shared/contracts/reach";
 import { type Route, route } from "#platform/http/route";
 import { listAdminLog } from "./admin-log";
 import { exportMembers } from "./exports";
@@ -15,6 +16,7 @@ import { listMembers, listRoster } from "./roster";
 import { assignSection, createSection, deleteSection, listSections, renameSection } from "./sections";
 import { summariseGroup } from "./summary";
 import { listGroups, readGroup } from "./views";
+import { remindToSetUp } from "./waking";
 
 export const groupRoutes: Route[] = [
   route(groupApi.list, ({ runtime, userId, query }) => listGroups(runtime, userId, query)),
@@ -36,6 +38,7 @@ export const groupRoutes: Route[] = [
   ),
   route(groupApi.neighbours, ({ runtime, userId, query }) => listNeighbours(runtime, userId, query)),
 
+  route(reachApi.remind, ({ runtime, userId, params }) => remindToSetUp(runtime, userId, params.id)),
   route(groupAdminApi.summary, ({ runtime, userId, params }) => summariseGroup(runtime, userId, params.id)),
   route(groupAdminApi.roster, ({ runtime, userId, params, query }) =>
     listRoster(runtime, userId, params.id, query),

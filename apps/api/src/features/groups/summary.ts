@@ -6,12 +6,15 @@ import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
 import { waitingFor } from "./requests";
 import { adminLog, joinRequests, memberships, removals } from "./tables";
+import { canBeWoken } from "#features/notifications/within-reach";
+import { waysToWakeMembers } from "./waking";
 
 export async function summariseGroup(
-  { db, clock, hooks }: Runtime,
+  runtime: Runtime,
   userId: UserId,
   groupId: GroupId,
 ): Promise<GroupSummary> {
+  const { db, clock, hooks } = runtime;
   const { group } = await viewGroup(db, userId, groupId, "readAdmin");
   const inGroup = eq(memberships.groupId, groupId);
   const [invited, waiting, removed, coordinators, readers, timesPinned, lastAlert, lastDrill] =
@@ -28,12 +31,14 @@ export async function summariseGroup(
       hooks.groups.findLastAlert(db, userId, groupId),
       hooks.groups.findLastAlert(db, userId, groupId, "drills"),
     ]);
+  const ways = await waysToWakeMembers(runtime, userId);
   return {
     invited,
     joined: group.memberCount,
     waiting,
     removed,
     coordinators,
+    canBeWoken: await db.$count(memberships, and(inGroup, canBeWoken(ways))),
     complaints: await hooks.groups.countComplaints(db, userId, groupId),
     pinReaders: readers,
     lastAlert: lastAlert ? { sentAt: lastAlert.createdAt.toISOString(), drill: lastAlert.drill } : null,

@@ -1,16 +1,25 @@
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertLinkPath, webLink } from "@watch/shared/contracts/screens";
 import { type NotificationData, notificationFacts } from "@watch/shared/rules/notification-kinds";
+import type { LinkChannel } from "@watch/shared/contracts/reach";
 import type { Runtime } from "#platform/runtime";
 
 // A key must fit in a text, and making 2,000 must cost no write. So it holds the start of both ids, by which
-// they are looked up, and an 80-bit signature of the whole ids.
+// they are looked up, and an 80-bit signature of the whole ids and the channel that carried it.
 const PREFIX_DIGITS = 6;
 const SIGNATURE_DIGITS = 20;
 const KEY_LENGTH = 25;
 
-export function alertKey({ secrets }: Pick<Runtime, "secrets">, alertId: AlertId, userId: UserId): string {
-  const signature = Buffer.from(secrets.fingerprint(`alert link ${alertId} ${userId}`), "base64url");
+export function alertKey(
+  { secrets }: Pick<Runtime, "secrets">,
+  alertId: AlertId,
+  userId: UserId,
+  channel: LinkChannel = "mail",
+): string {
+  const signature = Buffer.from(
+    secrets.fingerprint(`alert link ${alertId} ${userId} ${channel}`),
+    "base64url",
+  );
   const hex =
     alertId.slice(0, PREFIX_DIGITS) +
     userId.slice(0, PREFIX_DIGITS) +
@@ -32,8 +41,9 @@ export function alertLink(
   runtime: Pick<Runtime, "secrets" | "publicUrl">,
   alertId: AlertId,
   userId: UserId,
+  channel?: LinkChannel,
 ): string {
-  return runtime.publicUrl + alertLinkPath(alertKey(runtime, alertId, userId));
+  return runtime.publicUrl + alertLinkPath(alertKey(runtime, alertId, userId, channel));
 }
 
 /** Where a mail, a text or ntfy sends its reader: their own link for an alert, and the app for anything else. */
@@ -41,8 +51,9 @@ export function linkFor(
   runtime: Pick<Runtime, "secrets" | "publicUrl">,
   notification: NotificationData,
   userId: UserId,
+  channel?: LinkChannel,
 ): string {
   return "alertId" in notification.params
-    ? alertLink(runtime, notification.params.alertId, userId)
+    ? alertLink(runtime, notification.params.alertId, userId, channel)
     : webLink(runtime.publicUrl, notificationFacts(notification).path);
 }

@@ -1,5 +1,6 @@
 import { notificationApi } from "@watch/shared/contracts/notifications";
 import { phoneApi } from "@watch/shared/contracts/phone";
+import { reachApi } from "@watch/shared/contracts/reach";
 import { type Route, route } from "#platform/http/route";
 import { listNotifications, markNotificationsRead } from "./channels/in-app/list";
 import { localPushGateway } from "./channels/in-app/local-gateway";
@@ -8,6 +9,7 @@ import { readFrequency } from "./channels/news/subscription";
 import { enableTopic, readTopic, revokeTopic } from "./channels/ntfy/topics";
 import { readPhone, removePhone, setPhone, verifyPhone } from "./channels/sms/phone-numbers";
 import { sendTestAlert } from "./test-alert";
+import { readMyReach } from "./within-reach";
 
 export const notificationRoutes: Route[] = [
   route(notificationApi.list, ({ runtime, userId, query }) => listNotifications(runtime, userId, query)),
@@ -29,6 +31,7 @@ export const notificationRoutes: Route[] = [
     enableTopic(runtime, { userId, sessionId }),
   ),
   route(notificationApi.revokeNtfy, ({ runtime, userId }) => revokeTopic(runtime, userId)),
+  route(reachApi.mine, ({ runtime, userId }) => readMyReach(runtime, userId)),
   route(phoneApi.read, ({ runtime, userId }) => readPhone(runtime, userId)),
   route(phoneApi.set, ({ runtime, userId, body }) => setPhone(runtime, userId, body.number)),
   route(phoneApi.verify, ({ runtime, userId, body }) => verifyPhone(runtime, userId, body.code)),

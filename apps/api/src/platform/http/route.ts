@@ -2,7 +2,7 @@ import type { HttpBindings } from "@hono/node-server";
 import type { ResponseOf, Endpoint, ParamsOf } from "@watch/shared/contracts/endpoint";
 import type { Context } from "hono";
 import type { z } from "zod";
-import type { Caller } from "#platform/authentication";
+import type { Caller, LinkCaller } from "#platform/authentication";
 import type { Runtime } from "#platform/runtime";
 
 export type HttpEnv = { Bindings: HttpBindings };
@@ -15,7 +15,7 @@ export type Call<E extends Endpoint> = {
   body: E extends { body: z.ZodType } ? z.output<E["body"]> : undefined;
   /** For uploads and downloads. */
   http: Context<HttpEnv>;
-} & (E extends { open: true } ? unknown : E extends { byLink: true } ? Pick<Caller, "userId"> : Caller);
+} & (E extends { open: true } ? unknown : E extends { byLink: true } ? LinkCaller : Caller);
 
 type Result<E extends Endpoint> = E extends { download: string } ? Response : ResponseOf<E>;
 

@@ -1,7 +1,7 @@
 import { useAlert, useEndDrill, useResponders } from "@watch/client-core/features/alerts/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import type { AlertView } from "@watch/shared/contracts/alerts";
+import type { AlertView, Responder } from "@watch/shared/contracts/alerts";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/scales";
@@ -19,9 +19,25 @@ import { toastError } from "@/ui/toast";
 import { timesOf } from "@/widgets/alerts/alert-times";
 import { reachWords } from "@/widgets/alerts/responder-words";
 import { responseWords } from "@watch/shared/rules/alert-answers";
+import type { AlertChannel } from "@watch/shared/contracts/reach";
+import { t } from "@watch/shared/i18n/translate";
 import { useInviteAction } from "@/widgets/groups/use-invite-action";
 import type { ScreenProps } from "@/navigation/routes";
 import { useServerNow } from "@/widgets/use-server-now";
+import { dotted } from "@/widgets/groups/words";
+
+const channelWords: Record<AlertChannel, () => string> = {
+  app: () => t("In the app"),
+  sms: () => t("Texted"),
+  ntfy: () => t("By ntfy"),
+  mail: () => t("E-mailed"),
+};
+
+function resultWords(responder: Responder): string {
+  const { reachedBy, delivered } = responder;
+  const response = responseWords(responder, true);
+  return reachedBy ? dotted(channelWords[reachedBy](), delivered ? response : t("No answer")) : response;
+}
 
 function DrillSummary({ drill }: { drill: AlertView }): ReactNode {
   const end = useEndDrill();
@@ -68,7 +84,7 @@ function DrillResults({ drill }: { drill: AlertView }): ReactNode {
         renderItem={(responder) => (
           <ListRow
             leading={<Avatar name={responder.displayName} />}
-            subtitle={responseWords(responder, true)}
+            subtitle={resultWords(responder)}
             title={responder.displayName}
             trailing={
               !responder.seen && drill.status === "resolved" && <Chip kind="warning" label="Missed" />

@@ -134,7 +134,7 @@ export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId)
   const worded = await Promise.all(owed.map(async (row) => ({ row, item: await whatToSay(runtime, row) })));
   await Promise.all(worded.filter(({ item }) => !item).map(({ row }) => settle(runtime)(row)));
   const items = worded.flatMap(({ row, item }) =>
-    item ? [{ ...item, row, link: alertLink(runtime, row.alertId, userId) }] : [],
+    item ? [{ ...item, row, link: alertLink(runtime, row.alertId, userId, medium.name) }] : [],
   );
   const [first, ...rest] = partition(items, ({ notification }) => callsForHelp(notification)).flat();
   if (!first?.row.address) return {};

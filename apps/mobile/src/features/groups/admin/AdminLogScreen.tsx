@@ -59,6 +59,7 @@ const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
   posting_resumed: (subject) => `let ${subject} post again`,
   chat_closed: () => "let only coordinators write in the chat",
   chat_opened: () => "let everyone write in the chat",
+  reach_reminded: () => "reminded members to set up their phones",
   drill_held: () => "held a drill",
   alert_closed: () => "closed an alert",
   alert_passed_on: () => "passed an alert on to everyone",

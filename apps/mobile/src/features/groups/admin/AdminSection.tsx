@@ -25,6 +25,7 @@ import { HeadCounts } from "./HeadCounts";
 import { ChatOpenRow, WaitingComplaints } from "./OrderRows";
 import { SectionsRow } from "./SectionSheets";
 import { t } from "@watch/shared/i18n/translate";
+import { WakeCount } from "./WakeCount";
 
 export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
@@ -44,6 +45,7 @@ export function AdminSection({ group, openSheet }: GroupPartProps): ReactNode {
             <WaitingComplaints count={counts.complaints} group={group} />
             {isOpen && <FirstSteps group={group} openSheet={openSheet} progress={counts.firstSteps} />}
             <HeadCounts counts={counts} groupId={group.id} />
+            {isOpen && counts.joined > 1 && <WakeCount counts={counts} groupId={group.id} />}
             <RowCard label="People">
               {isOpen && (
                 <ListRow

@@ -32,7 +32,7 @@ import { PauseSheet } from "@/widgets/groups/PauseSheet";
 import { pauseEnd } from "@/widgets/groups/pause-words";
 import { useServerNow } from "@/widgets/use-server-now";
 import { useBlockAction } from "@/widgets/blocks/use-block-action";
-import { reachLooks } from "./reach";
+import { reachLooks, wakeLook } from "./reach";
 import { RemovalSheet } from "./RemovalSheet";
 import { PutInSectionSheet } from "./SectionSheets";
 
@@ -219,10 +219,11 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
       <Row gap="xs" wrap>
         <RoleChip role={entry.role} />
         {isHeld && <Chip kind="warning" label="Alerts to coordinators" />}
-        <Chip {...reachLooks[entry.lastReach].chip} />
+        <Chip {...wakeLook(entry.waysToWake)} />
+        <Chip {...reachLooks[entry.lastReach]().chip} />
       </Row>
       <Text tone="muted" variant="secondary">
-        {reachLooks[entry.lastReach].meaning}
+        {reachLooks[entry.lastReach]().meaning}
       </Text>
     </Sheet>
   );

@@ -28,7 +28,8 @@ const TABLE_FROM_WIDTH = 840;
 const filters = [
   { value: "everyone", label: "Everyone" },
   { value: "coordinators", label: "Coordinators" },
-  { value: "missed", label: "App not reached" },
+  { value: "missed", label: "Missed the last alert" },
+  { value: "cannot_be_woken", label: "Cannot be woken" },
 ] as const;
 
 export function RosterList({ group }: { group: Group }): ReactNode {

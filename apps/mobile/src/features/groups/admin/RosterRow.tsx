@@ -1,5 +1,6 @@
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme/scales";
@@ -10,7 +11,7 @@ import { CheckRow } from "@/ui/ToggleRows";
 import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
 import { dateWords, dotted, memberDetails } from "@/widgets/groups/words";
 import type { Chosen } from "./MemberSheets";
-import { reachLooks } from "./reach";
+import { reachLooks, wakeLook } from "./reach";
 
 type RosterRowProps = {
   entry: RosterEntry;
@@ -36,12 +37,14 @@ export const RosterRow = memo(function RosterRow(props: RosterRowProps): ReactNo
     );
   }
   const onPress = (): void => choose({ entry, step: "menu" });
-  const reach = <Chip {...reachLooks[entry.lastReach].chip} />;
+  const reach = <Chip {...reachLooks[entry.lastReach]().chip} />;
+  const atNight = <Chip {...wakeLook(entry.waysToWake)} />;
   if (!asTable) {
     return (
       <MemberRow chevron member={entry} onPress={onPress} subtitle={dotted(memberDetails(entry), section)}>
         <Row gap="xs" wrap>
           <RoleChip role={entry.role} />
+          {atNight}
           {entry.lastReach !== "untested" && reach}
         </Row>
       </MemberRow>
@@ -61,12 +64,13 @@ export const RosterRow = memo(function RosterRow(props: RosterRowProps): ReactNo
     <Text key="joined" tone="muted" variant="secondary">
       {dateWords(entry.joinedAt)}
     </Text>,
+    atNight,
     reach,
   ];
   return <MemberRow member={entry} onPress={onPress} trailing={<Cells cells={cells} />} />;
 });
 
-const columnWidths = [180, 110, 110, 130];
+const columnWidths = [150, 100, 95, 140, 130];
 
 function Cells({ cells }: { cells: ReactNode[] }): ReactNode {
   return columnWidths.map((width, index) => (
@@ -89,7 +93,7 @@ export function TableHead({ place }: { place: string }): ReactNode {
     <>
       <Row gap="md" padded style={styles.head}>
         <Stack grow>{heading("Name")}</Stack>
-        <Cells cells={[place, "Role", "Joined", "Last alert"].map(heading)} />
+        <Cells cells={[place, "Role", "Joined", t("At night"), "Last alert"].map(heading)} />
       </Row>
       <Divider />
     </>

@@ -74,7 +74,7 @@ function wordFor(
       title: wordsIn(language).title,
       message: wordsIn(language).body,
       priority: isHiding || topic !== "alert" ? priorities.silent : priorities[rings ? "ringing" : "usual"],
-      click: linkFor(runtime, notification, userId),
+      click: linkFor(runtime, notification, userId, "ntfy"),
     },
   }));
 }
