@@ -5,6 +5,7 @@ import { radius } from "@/theme/scales";
 import { useColours } from "@/theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
+import { initials } from "@watch/shared/rules/characters";
 
 /** Renders a photo from its URL on the server. It is injected, since fetching needs a signed-in account. */
 export const AvatarPhotoContext = createContext<(url: string) => ReactNode>(() => null);
@@ -19,15 +20,11 @@ type AvatarProps = {
   blue?: boolean;
 };
 
-function initials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map(([first = ""]) => first.toUpperCase()).join("");
-}
-
 /** Decoration only: put the name beside it. */
 export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue }: AvatarProps): ReactNode {
   const colours = useColours();
   const drawPhoto = useContext(AvatarPhotoContext);
+  const letters = initials(name);
   const tone = blue ? "onFill" : "body";
   const box = {
     width: size,
@@ -38,7 +35,7 @@ export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue
 
   return (
     <View aria-hidden style={[styles.avatar, box, Boolean(photoUrl) && styles.clipped]}>
-      {icon || name.trim() === "" ? (
+      {icon || letters === "" ? (
         <Icon glyph={icon ?? User} size={Math.round(size * 0.55)} tone={tone} />
       ) : (
         <Text
@@ -47,7 +44,7 @@ export function Avatar({ name, photoUrl, icon, size = 36, shape = "square", blue
           tone={tone}
           variant="label"
         >
-          {initials(name)}
+          {letters}
         </Text>
       )}
       {photoUrl ? drawPhoto(photoUrl) : null}

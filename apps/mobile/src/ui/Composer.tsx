@@ -10,6 +10,8 @@ import { Callout } from "./Callout";
 import { ThemedInput } from "./TextField";
 import { Touchable } from "./Touchable";
 
+const IME_KEY_CODE = 229;
+
 type ComposerProps = {
   /** Shows as the placeholder: "Message", "Comment". */
   label: string;
@@ -58,8 +60,9 @@ export function Composer({
 
   /** Shift and Enter start a new line. */
   function sendOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
-    if (key !== "Enter" || shiftKey || isComposing) return;
+    const { key, keyCode, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+    // Safari ends a composition before the Enter that confirms it, which only its key code gives away.
+    if (key !== "Enter" || shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
     event.preventDefault();
     if (ready) void send();
   }

@@ -22,9 +22,14 @@ export const longitude = z.number().min(-180).max(180);
 // oxlint-disable-next-line no-control-regex
 const unprintable = /[\u0000-\u0008\u000b-\u001f\u007f\u202a-\u202e\ud800-\udfff]/gu;
 
+/** True for a text of only spaces and characters that draw nothing of their own. */
+export function looksEmpty(text: string): boolean {
+  return !/[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]/u.test(text);
+}
+
 function bounded(schema: z.ZodString, min: number, max: number): z.ZodString {
   return schema
-    .trim()
+    .overwrite((value) => (looksEmpty(value) ? "" : value.trim()))
     .min(min, min > 1 ? `Write at least ${min} characters.` : "Fill this in.")
     .max(max, `Keep it to ${max} characters or fewer.`);
 }

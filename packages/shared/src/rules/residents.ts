@@ -1,5 +1,6 @@
 import type { Resident } from "../contracts/resident-lists";
 import { sizes } from "../limits";
+import { cutTo } from "./characters";
 
 /** Other coordinators see the name and the roster shows the address, so neither may hold an e-mail address. */
 export function tidyResident({ name, address }: Partial<Resident>): Resident {
@@ -16,7 +17,7 @@ export function nameFromList(name: string | null): string {
 
 function tidy(text: string | null | undefined, length: number): string | null {
   const words = (text ?? "").split(/[\s\p{Cc}]+/u).filter((word) => word !== "" && !word.includes("@"));
-  return words.join(" ").slice(0, length).toWellFormed().trim() || null;
+  return cutTo(words.join(" "), length).toWellFormed().trim() || null;
 }
 
 /** What makes two rows the same person: the e-mail address or, without one, the name and the address. */

@@ -5,6 +5,7 @@ import type { Language } from "@watch/shared/i18n/catalogues/languages";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { bytewiseText, seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
+import { sql } from "drizzle-orm";
 
 export const groups = pgTable(
   "groups",
@@ -72,6 +73,8 @@ export const memberships = pgTable(
       .notNull()
       .references(() => users.id),
     role: text().$type<GroupRole>().notNull(),
+    /** Only a coordinator has one. */
+    title: text(),
     addressLabel: text(),
     sectionId: sectionId(),
     // From `roster-keys.ts`.
@@ -114,6 +117,29 @@ export const memberships = pgTable(
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;
+
+/** How the name of each member looks. A row outlasts the membership, as their posts do. */
+export const knownNames = pgTable(
+  "known_names",
+  {
+    groupId: groupId(),
+    userId: nonMemberId(),
+    /** From `lookOf`, which SQL cannot work out. A migration leaves it null, for a chore to fill in. */
+    look: bytewiseText(),
+    /** When they came by this name in the group. */
+    seq: seq().notNull(),
+    /** Someone else on the server has had such a name. Only these rows are searched for namesakes. */
+    common: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId] }),
+    index().on(table.userId),
+    index().on(table.look, table.common),
+    index("common_names")
+      .on(table.groupId)
+      .where(sql`${table.common}`),
+  ],
+);
 
 export const joinRequests = pgTable(
   "join_requests",

@@ -19,6 +19,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Row, Stack } from "@/ui/Stack";
 import { toastError } from "@/ui/toast";
 import { usePhotoPicking } from "@/widgets/uploads/use-photo-picking";
+import { cutTo } from "@watch/shared/rules/characters";
 
 /** The key of an upload that is under way, which the form must wait for. */
 export const uploading = { mutationKey: ["file for a notice"] };
@@ -52,7 +53,7 @@ export function FilesField({ value, onChange, error }: FilesFieldProps): ReactNo
       });
       throw new ApiError(413, { code: "too_large", message });
     }
-    return { name: name.slice(0, sizes.fileName), url: await uploadPdf(account, bytes) };
+    return { name: cutTo(name, sizes.fileName), url: await uploadPdf(account, bytes) };
   }
   const pickPdf = (): void =>
     void pickDocument().then((picked) => picked && upload.mutate(() => sendPdf(picked)), toastError);

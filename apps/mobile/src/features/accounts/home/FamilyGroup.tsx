@@ -8,6 +8,7 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
 import { toastError } from "@/ui/toast";
+import { cutTo } from "@watch/shared/rules/characters";
 
 /** Makes an ordinary group with one tap. */
 export function FamilyGroup({ me }: { me: Me }): ReactNode {
@@ -16,7 +17,7 @@ export function FamilyGroup({ me }: { me: Me }): ReactNode {
   const create = useCreateGroup();
   // One id for every try, so that a lost response does not make a second group.
   const [id] = useState(() => account.newId("group"));
-  const name = `Family of ${me.displayName}`.slice(0, sizes.groupName);
+  const name = cutTo(`Family of ${me.displayName}`, sizes.groupName);
   const earlier = useMyGroups().data?.items.find((group) => group.createdBy === me.id && group.name === name);
   const family = create.data ?? earlier;
 
