@@ -9,6 +9,9 @@ export const signInCodes = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     emailFingerprint: text().notNull(),
     codeFingerprint: text().notNull(),
+    sealedEmail: text(),
+    sealedCode: text(),
+    /** Too many end the digits, but never the link in the same mail. */
     wrongTries: integer().notNull().default(0),
     expiresAt: timestampColumn().notNull(),
   },
@@ -24,6 +27,9 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     refreshTokenFingerprint: text().notNull().unique(),
+    system: text(),
+    browser: text(),
+    createdAt: timestampColumn(),
     expiresAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],

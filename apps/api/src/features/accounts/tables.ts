@@ -2,7 +2,7 @@ import type { HomeAddress } from "@watch/shared/contracts/accounts";
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { Language } from "@watch/shared/i18n/catalogues/languages";
 import { currentLanguage } from "@watch/shared/i18n/translate";
-import { boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bigserial, boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestampColumn } from "#platform/db/columns";
 
 /**
@@ -27,3 +27,35 @@ export const users = pgTable("users", {
   createdAt: timestampColumn().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;
+
+/** The columns of an address or a number that waits to be confirmed by a code. */
+export function confirmationColumns() {
+  return {
+    userId: uuid()
+      .$type<UserId>()
+      .primaryKey()
+      .references(() => users.id, { onDelete: "cascade" }),
+    awaited: text(),
+    sealedCode: text(),
+    codeExpiresAt: timestampColumn(),
+    wrongTries: integer().notNull().default(0),
+  };
+}
+
+export const awaitedEmails = pgTable("awaited_emails", confirmationColumns());
+
+/** An address that an account has left, for as long as it can take the account back. */
+export const formerEmails = pgTable(
+  "former_emails",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    position: bigserial({ mode: "number" }).notNull(),
+    userId: uuid()
+      .$type<UserId>()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    email: text().notNull(),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -125,7 +125,7 @@ export const alertReplies = pgTable(
     text: text().notNull(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.alertId, table.seq), index().on(table.authorId)],
+  (table) => [index().on(table.alertId, table.seq), index().on(table.authorId, table.id)],
 );
 
 export const alertClosures = pgTable(

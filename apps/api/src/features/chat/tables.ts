@@ -51,5 +51,5 @@ export const chatMessages = pgTable(
     withheldFrom: uuid().array().$type<UserId[]>().notNull().default([]),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.conversationId, table.seq), index().on(table.authorId)],
+  (table) => [index().on(table.conversationId, table.seq), index().on(table.authorId, table.id)],
 );

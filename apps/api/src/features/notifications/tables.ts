@@ -1,11 +1,11 @@
 import type { AlertId, GroupId, NotificationId, SessionId, UserId } from "@watch/shared/contracts/ids";
 import type { NewsFrequency, NotificationTopic } from "@watch/shared/contracts/notifications";
 import type { NotificationKind } from "@watch/shared/rules/notification-kinds";
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { sessions } from "#features/accounts/session-tables";
 import { alerts } from "#features/alerts/tables";
 import { seq, timestampColumn } from "#platform/db/columns";
-import { users } from "#features/accounts/tables";
+import { confirmationColumns, users } from "#features/accounts/tables";
 
 /** A token names one installation of the app, and belongs to whoever signed in there last. */
 export const pushTokens = pgTable(
@@ -91,17 +91,7 @@ export const alertMessages = pgTable(
 export type AlertMessageRow = typeof alertMessages.$inferSelect;
 
 /** A confirmed number goes on getting texts until the next one is confirmed. */
-export const phoneNumbers = pgTable("phone_numbers", {
-  userId: uuid()
-    .$type<UserId>()
-    .primaryKey()
-    .references(() => users.id, { onDelete: "cascade" }),
-  confirmed: text(),
-  awaited: text(),
-  sealedCode: text(),
-  codeExpiresAt: timestampColumn(),
-  wrongTries: integer().notNull().default(0),
-});
+export const phoneNumbers = pgTable("phone_numbers", { ...confirmationColumns(), confirmed: text() });
 
 /** Who has had each notification in view in their inbox. */
 export const seenNotifications = pgTable(

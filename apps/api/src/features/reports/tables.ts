@@ -44,5 +44,5 @@ export const reportComments = pgTable(
     seq: seq().notNull(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.reportId, table.seq), index().on(table.authorId)],
+  (table) => [index().on(table.reportId, table.seq), index().on(table.authorId, table.id)],
 );
