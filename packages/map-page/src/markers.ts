@@ -41,7 +41,7 @@ type Pile = [top: MapPin, ...under: MapPin[]];
 
 function pilesOf(map: L.Map, pins: MapPin[]): Pile[] {
   const piles: { at: L.Point; pile: Pile }[] = [];
-  for (const pin of [...pins].sort((a, b) => rankOf(b) - rankOf(a))) {
+  for (const pin of [2, 1, 0].flatMap((rank) => pins.filter((other) => rankOf(other) === rank))) {
     const at = map.project(pin);
     const near = piles.find((other) => other.at.distanceTo(at) < OVERLAP_PX);
     if (near) near.pile.push(pin);
