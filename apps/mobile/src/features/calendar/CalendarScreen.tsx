@@ -24,6 +24,7 @@ import type { RouteParams, TabParams } from "@/navigation/routes";
 import { EventRow } from "./EventRow";
 import { EventSheet } from "./EventSheet";
 import { MonthGrid } from "./MonthGrid";
+import { ListCell } from "@/ui/ListCell";
 
 const views = [
   { value: "month", label: "Month" },
@@ -68,6 +69,7 @@ export function CalendarScreen(): ReactNode {
   return (
     <FixedScreen>
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={({ id }) => id}
         ListFooterComponent={
