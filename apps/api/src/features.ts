@@ -69,6 +69,7 @@ import { clearUnusedPhotos, erasePersonalPhotos, swapProfilePhoto } from "./feat
 import { uploadRoutes } from "./features/uploads/routes";
 import { hasCommentAt } from "./features/reports/comment-news";
 import { unreadRoutes } from "./features/unread/routes";
+import { fillInLooks } from "./features/groups/namesakes";
 
 // Everything that the features add to the server.
 
@@ -166,6 +167,7 @@ export const jobs: Job[] = [
 ];
 
 export const chores: Chore[] = [
+  fillInLooks,
   deleteExpiredCodes,
   deleteExpiredSessions,
   deleteEndedWindows,

@@ -31,6 +31,7 @@ export const sizes = {
   fileName: 255,
   documentBytes: 10 * MEGABYTE,
   addressLabel: 160,
+  coordinatorTitle: 30,
   sectionName: 60,
   sectionsPerGroup: 200,
   memberSearch: 100,
@@ -104,6 +105,7 @@ export const rates = {
   phoneCodesPerServer: { most: 500, perMs: millisecondsInDay },
 
   newGroupsPerPerson: { most: 50, perMs: millisecondsInDay },
+  nameChangesPerPerson: { most: 5, perMs: millisecondsInDay },
   joinsPerPerson: { most: 200, perMs: millisecondsInDay },
   blockChangesPerPerson: { most: 500, perMs: millisecondsInDay },
   complaintsPerPerson: { most: 30, perMs: millisecondsInDay },

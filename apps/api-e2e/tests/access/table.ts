@@ -123,6 +123,7 @@ export const accessTable = {
     { notifyChat: true },
   ]),
   "GET /groups/{id}/members": always(members, (s) => [`${s.inGroup}/members`]),
+  "GET /name-marks": own("/name-marks"),
   "GET /neighbours": own("/neighbours"),
   "GET /groups/{id}/members.csv": always(coordinator, (s) => [`${s.inGroup}/members.csv`]),
   "GET /groups/{id}/roster.csv": always(coordinator, (s) => [`${s.inGroup}/roster.csv`]),

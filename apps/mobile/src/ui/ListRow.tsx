@@ -10,6 +10,8 @@ import { useCramped } from "./use-cramped";
 
 export type RowContentProps = {
   title: string;
+  /** Beside the title: the marks of the person whom it names. */
+  marks?: ReactNode;
   subtitle?: string;
   /** Cuts the subtitle short, for a preview. */
   subtitleLines?: number;
@@ -26,12 +28,20 @@ export type RowContentProps = {
 };
 
 export function RowContent(props: RowContentProps): ReactNode {
-  const { title, subtitle, subtitleLines, icon, leading, detail, unread = 0, tone, children } = props;
+  const { title, marks, subtitle, subtitleLines, icon, leading, detail, unread = 0, tone, children } = props;
   const cramped = useCramped();
-  const titleText = (
+  const words = (
     <Text tone={tone ?? "strong"} weight={unread > 0 ? "bold" : leading ? "medium" : undefined}>
       {title}
     </Text>
+  );
+  const titleText = marks ? (
+    <View style={rowStyles.marked}>
+      {words}
+      {marks}
+    </View>
+  ) : (
+    words
   );
   return (
     <>
@@ -113,6 +123,14 @@ export const rowStyles = StyleSheet.create({
   large: { minHeight: target.emergency },
   besideTitle: { alignSelf: "flex-start", marginTop: 2 },
   words: { flex: 1, gap: 2 },
+  marked: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: 2,
+  },
   wrapping: { flexWrap: "wrap", rowGap: 0 },
   titleLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: space.sm },
   detail: { flexShrink: 0, maxWidth: "45%" },

@@ -15,6 +15,8 @@ const AVATAR = 36;
 
 type MessageRowProps = MessageMeta & {
   authorName: string;
+  /** Beside the name, to say who the author is. */
+  marks: ReactNode;
   photoUrl?: string | null;
   text: string;
   /** The message above, which decides whether this one starts a day or continues a run. */
@@ -27,7 +29,7 @@ type MessageRowProps = MessageMeta & {
 
 /** One message of a chat, a comment thread or an alert's replies. */
 export function MessageRow(props: MessageRowProps): ReactNode {
-  const { authorName, photoUrl, text, createdAt, previous, status, onOptions } = props;
+  const { authorName, marks, photoUrl, text, createdAt, previous, status, onOptions } = props;
   const continued = continuesRun(props, previous);
   const cramped = useCramped();
 
@@ -42,6 +44,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
               <Text tone="strong" variant="message" weight="bold">
                 {authorName}
               </Text>
+              {marks}
               <Text style={styles.time} tone="muted" variant="caption">
                 {format(createdAt, "HH:mm")}
               </Text>
@@ -87,7 +90,7 @@ const styles = StyleSheet.create({
   continued: { paddingVertical: 2 },
   indented: { paddingLeft: space.lg + AVATAR + 10 },
   words: { flex: 1, justifyContent: "center" },
-  byline: { alignItems: "baseline", rowGap: 0 },
+  byline: { rowGap: 2 },
   time: { flexShrink: 0 },
   options: { marginVertical: -6, marginRight: -space.md },
   divider: { marginVertical: space.md, marginHorizontal: space.lg },

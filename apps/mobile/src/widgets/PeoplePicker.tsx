@@ -14,6 +14,7 @@ import { useSearch } from "@/ui/use-search";
 import { NoGroupCallout } from "./groups/NoGroupCallout";
 import { useInviteAction } from "./groups/use-invite-action";
 import { namesOfGroups, nobodyFound } from "./groups/words";
+import { NameMarks } from "./groups/NameMarks";
 
 type PeoplePickerProps = { value: NamedPerson[]; onChange: (people: NamedPerson[]) => void };
 
@@ -40,6 +41,7 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
       <CheckRow
         checked={others.length < value.length}
         key={userId}
+        marks={<NameMarks userId={userId} />}
         onChange={(checked) => onChange(checked ? [...others, { userId, displayName }] : others)}
         subtitle={subtitle}
         subtitleLines={1}

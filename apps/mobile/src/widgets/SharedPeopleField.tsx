@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { Field } from "@/ui/Field";
 import { Sheet } from "@/ui/Sheet";
-import { Text } from "@/ui/Text";
+import { MarkedNames } from "./groups/NameMarks";
 import { PeoplePicker } from "./PeoplePicker";
 import { t } from "@watch/shared/i18n/translate";
 
@@ -39,7 +39,7 @@ export function SharedPeopleField({ value, onChange, error }: Chosen & { error?:
   const [choosing, setChoosing] = useState(false);
   return (
     <Field error={error} label="Selected members">
-      {value.length > 0 && <Text>{value.map(({ displayName }) => displayName).join(", ")}</Text>}
+      <MarkedNames people={value} />
       <Button icon={UserPlus} kind="outline" label="Choose members" onPress={() => setChoosing(true)} />
       {choosing && <SharedPeopleSheet onChange={onChange} onClose={() => setChoosing(false)} value={value} />}
     </Field>

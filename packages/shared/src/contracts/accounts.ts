@@ -64,6 +64,7 @@ export const accountApi = {
     summary: "Change your profile",
     body: profileChange,
     response: me,
+    errors: [429],
   }),
   erase: endpoint({ method: "DELETE", path: "/me", summary: "Delete your account", errors: [409] }),
 };

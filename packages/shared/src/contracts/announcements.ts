@@ -27,6 +27,7 @@ export const announcement = z.object({
   endsAt: instant.nullable(),
   /** Who last changed what it says. */
   authorName: z.string(),
+  authorId: ids.user.nullish(),
   createdAt: instant,
   editedAt: instant.nullable(),
   /** Seeing it up to this position reads it. It rises when what it says is changed. */

@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { endpoint } from "./endpoint";
-import { instant } from "./fields";
+import { instant, line } from "./fields";
 import { ids } from "./ids";
 import { addressLabel, groupRole, member, memberQuery } from "./groups";
 import { pageOf, pageQuery } from "./page";
 import { alertChannel, waysToWake } from "./reach";
+import { sizes } from "../limits";
 
 /** How the group's latest alert or drill reached a member. `untested`: there has been none, or it was not for them. */
 export const lastReach = z.enum([...alertChannel.options, "missed", "untested"]);
@@ -33,9 +34,13 @@ export const rosterQuery = memberQuery.extend({
 });
 export type RosterQuery = z.output<typeof rosterQuery>;
 
+export const coordinatorTitle = line(0, sizes.coordinatorTitle);
+
 export const memberChange = z
   .object({
     role: groupRole,
+    /** For a coordinator, and ends with that role. Null or empty takes it away. */
+    title: coordinatorTitle.nullable(),
     /** Pauses their posting until then. Null ends a pause. */
     pausedUntil: instant.nullable(),
     addressLabel: addressLabel.nullable(),
@@ -114,6 +119,7 @@ export const adminAction = z.enum([
   "coordinator_left",
   "appointed",
   "relabelled",
+  "title_changed",
   "sections_changed",
   "section_set",
   "list_applied",

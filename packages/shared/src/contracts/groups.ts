@@ -44,6 +44,7 @@ export const group = groupOutline.extend({
     .object({
       id: ids.announcement,
       title: z.string().optional(),
+      authorId: ids.user.nullish(),
       authorName: z.string(),
       pinnedAt: instant,
       read: z.boolean(),
@@ -139,6 +140,8 @@ export const member = z.object({
   displayName: z.string(),
   photoUrl: z.string().nullable(),
   role: withFallback(groupRole, "member"),
+  /** A coordinator's, such as "Secretary". */
+  title: z.string().nullish(),
   joinedAt: instant,
 });
 export type Member = z.output<typeof member>;

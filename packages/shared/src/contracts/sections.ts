@@ -3,7 +3,7 @@ import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { distinctIds, line } from "./fields";
 import { ids } from "./ids";
-import { pageOf } from "./page";
+import { pageOf, pageQuery } from "./page";
 
 /** A part of a group, such as a stairwell or a street. */
 export const section = z.object({ id: ids.section, name: z.string() });
@@ -22,7 +22,9 @@ export const sectionApi = {
   list: endpoint({
     method: "GET",
     path: "/groups/:id/sections",
-    summary: "List all of a group's sections, in natural order",
+    summary: "List a group's sections, in natural order",
+    // Unless fewer are asked for, one page holds them all.
+    query: pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().default(sizes.sectionsPerGroup) }),
     response: pageOf(section),
     errors: [403],
   }),

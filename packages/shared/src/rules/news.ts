@@ -8,7 +8,7 @@ import type { NewsFrequency } from "../contracts/notifications";
 const oneLineKinds: NotificationKind[] = ["member_joined", "join_requested", "report_commented"];
 
 /** Too slight to send to a closed phone. */
-export const inboxOnlyKinds: NotificationKind[] = ["member_joined"];
+export const inboxOnlyKinds: NotificationKind[] = ["member_joined", "member_renamed"];
 
 /** They change whom a person's alerts reach, so they are mailed at once, read or not, whatever was chosen. */
 export const alwaysMailedKinds: NotificationKind[] = [

@@ -40,6 +40,8 @@ export interface NotificationParams {
   chat_message: { conversationId: ConversationId; groupName: string | null; authorName: string };
   member_joined: AboutGroup & { memberName: string };
   join_requested: AboutGroup & { memberName: string };
+  member_renamed: AboutGroup & { memberName: string; oldName: string };
+  name_clash: AboutGroup & { memberName: string; withCoordinator: boolean };
   join_approved: AboutGroup;
   join_declined: AboutGroup;
   join_closed: AboutGroup;
@@ -112,6 +114,8 @@ const facts: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
     quiet("chat", conversationId, screenPath("Conversation", { conversationId })),
   member_joined: opensRoster,
   join_requested: opensRoster,
+  member_renamed: opensRoster,
+  name_clash: opensRoster,
   join_approved: opensGroup,
   join_declined: opensGroupList,
   join_closed: opensGroupList,

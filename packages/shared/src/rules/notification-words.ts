@@ -78,6 +78,20 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
       : { title: groupName, body: `New message from ${authorName}` },
   member_joined: ({ groupName, memberName }) => ({ title: groupName, body: `${memberName} has joined.` }),
   join_requested: ({ groupName, memberName }) => ({ title: groupName, body: `${memberName} asks to join.` }),
+  member_renamed: ({ groupName, memberName, oldName }) => ({
+    title: groupName,
+    body: t("{oldName} has changed their name to {memberName}.", { oldName, memberName }),
+  }),
+  name_clash: ({ groupName, memberName, withCoordinator }) => ({
+    title: groupName,
+    body: withCoordinator
+      ? t("Someone now has the same name as a coordinator: {memberName}. Check on the roster who it is.", {
+          memberName,
+        })
+      : t("More than one member is now called {memberName}. The app shows a number beside each.", {
+          memberName,
+        }),
+  }),
   join_approved: groupNews("Your request was approved. You are now a member."),
   join_declined: groupNews("Your request to join was declined."),
   join_closed: groupNews("The group that you asked to join has been archived. It takes no new members."),

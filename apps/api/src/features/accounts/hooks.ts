@@ -11,7 +11,7 @@ export interface AccountHooks {
   homeChanged(tx: Transaction, userId: UserId): Promise<void>;
   /** Their name, photo or area label, which other people see, has changed. */
   appearanceChanged(tx: Transaction, userId: UserId): Promise<void>;
-  renamed(tx: Transaction, userId: UserId, displayName: string): Promise<void>;
+  renamed(tx: Transaction, userId: UserId, displayName: string, oldName: string): Promise<void>;
 }
 
 declare module "#platform/runtime" {

@@ -8,6 +8,8 @@ import { unauthorized } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { type UserRow, users } from "./tables";
+import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { refuseReservedName } from "./look-alikes";
 
 export function presentMe(user: UserRow): Me {
   return { ...user, displayName: user.displayName || null, createdAt: user.createdAt.toISOString() };
@@ -42,7 +44,9 @@ export function changeProfile(runtime: Runtime, userId: UserId, change: ProfileC
       .returning()
       .then(onlyRow);
     if (user.displayName !== before.displayName) {
-      await runtime.hooks.accounts.renamed(tx, userId, user.displayName);
+      refuseReservedName("displayName", user.displayName);
+      if (before.displayName) await consumeRateLimit(tx, "nameChangesPerPerson", userId);
+      await runtime.hooks.accounts.renamed(tx, userId, user.displayName, before.displayName);
     }
     if (!isSameHome || homeConfirmed !== before.homeConfirmed)
       await runtime.hooks.accounts.homeChanged(tx, userId);

@@ -24,7 +24,7 @@ async function findPinned(db: Db, groupId: GroupId): Promise<AnnouncementRow | u
 export const pinnedNotice: PinnedNoticeHooks = {
   shown: sql`(
     select json_build_object('id', ${announcements.id}, 'title', ${announcements.title}, 'text', ${announcements.text},
-      'authorName', ${users.displayName}, 'read', ${memberHasRead},
+      'authorId', ${users.id}, 'authorName', ${users.displayName}, 'read', ${memberHasRead},
       'pinnedAt', coalesce(${announcements.editedAt}, ${announcements.createdAt}))
     from ${announcements} left join ${users} on ${users.id} = ${announcements.authorId}
     where ${announcements.pinned} and ${isShownToMember})`,

@@ -10,6 +10,7 @@ import { onlyRow } from "#platform/db/rows";
 import { invalidate, type Transaction } from "#platform/transaction";
 import { notBlocked } from "#features/blocks/conditions";
 import { type GroupRow, memberships } from "./tables";
+import { nameMarkApi } from "@watch/shared/contracts/name-marks";
 
 /** Everyone who is in any of these groups now, each once. */
 export async function memberIdsOf(db: Db, groupIds: GroupId[], only?: SQL): Promise<UserId[]> {
@@ -54,6 +55,16 @@ export async function invalidateForMembers(tx: Transaction, groupId: GroupId): P
     pathOf(groupApi.read, { id: groupId }),
   );
   await invalidateForCoordinators(tx, groupId);
+}
+
+/** For when someone becomes or stops being a coordinator, or their title changes. */
+export async function invalidateCoordinatorMarks(tx: Transaction, groupId: GroupId): Promise<void> {
+  invalidate(
+    tx,
+    await memberIdsOf(tx.db, [groupId]),
+    pathOf(nameMarkApi.read),
+    pathOf(groupApi.members, { id: groupId }),
+  );
 }
 
 /** The params of a notification about the group itself. */

@@ -23,10 +23,12 @@ import { addMembership } from "./membership";
 import { endRequests } from "./requests";
 import { groups } from "./tables";
 import { readGroupIn } from "./views";
+import { refuseReservedName } from "#features/accounts/look-alikes";
 
 export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): Promise<Group> {
   const { id = newId("group"), description = "", rules = groupTypeWords[input.type].starterRules } = input;
   return inTransaction(runtime, async (tx) => {
+    refuseReservedName("name", input.name);
     await lockUser(tx, userId);
     const read = (): Promise<Group> => readGroupIn(tx, userId, id);
     return createOnce(tx, {
@@ -81,6 +83,7 @@ export function changeGroup(
   { pinnedNotice, ...wanted }: GroupChange,
 ): Promise<Group> {
   return inTransaction(runtime, async (tx) => {
+    refuseReservedName("name", wanted.name);
     const { group } = await enterGroup(
       tx,
       userId,

@@ -18,6 +18,8 @@ import { membershipOf, rowFor } from "./membership";
 import { createJoinRequest } from "./requests";
 import { type GroupRow, groups, joinRequests, memberships, removals } from "./tables";
 import { readGroupIn } from "./views";
+import { refuseReservedName } from "#features/accounts/look-alikes";
+import { renameMember } from "./member-names";
 
 export function unknownCode(): HttpError {
   return notFound(
@@ -101,9 +103,11 @@ export async function announceJoiner(
   await invalidateForCoordinators(tx, group.id);
 }
 
-async function nameIfNameless({ db }: Transaction, user: UserRow, displayName?: string): Promise<UserRow> {
+async function nameIfNameless(tx: Transaction, user: UserRow, displayName?: string): Promise<UserRow> {
   if (user.displayName || !displayName) return user;
-  await db.update(users).set({ displayName }).where(eq(users.id, user.id));
+  refuseReservedName("displayName", displayName);
+  await tx.db.update(users).set({ displayName }).where(eq(users.id, user.id));
+  await renameMember(tx, user.id, displayName, user.displayName);
   return { ...user, displayName };
 }
 

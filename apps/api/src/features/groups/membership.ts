@@ -13,7 +13,7 @@ import { conflict, notFound, type HttpError } from "#platform/errors";
 import { users } from "#features/accounts/tables";
 import { invalidate, type Transaction } from "#platform/transaction";
 import { alertsWereHeld } from "./alerts-to-coordinators";
-import { isCoordinator, invalidateForCoordinators } from "./audience";
+import { isCoordinator, invalidateCoordinatorMarks, invalidateForCoordinators } from "./audience";
 import { labelWithKeys, nameKeys } from "./roster-keys";
 import {
   type GroupRow,
@@ -25,6 +25,8 @@ import {
   memberships,
   removals,
 } from "./tables";
+import { nameMarkApi } from "@watch/shared/contracts/name-marks";
+import { addKnownName, invalidateNamesakes } from "./namesakes";
 
 // The steps shared by every way of joining and leaving. Call them with the group locked for a change.
 
@@ -96,6 +98,7 @@ export async function addMembership(
     .update(groups)
     .set({ memberCount: sql`${groups.memberCount} + 1` })
     .where(eq(groups.id, group.id));
+  await addKnownName(tx, group, userId, displayName);
   invalidate(tx, [userId], everyPath);
   await tx.runtime.hooks.groups.groupsChanged(tx, userId);
 }
@@ -112,8 +115,17 @@ export async function deleteMemberships(tx: Transaction, groupIds: GroupId[], us
     .update(groups)
     .set({ memberCount: sql`${groups.memberCount} - 1` })
     .where(amongIds(groups.id, groupIds));
-  invalidate(tx, [userId], pathOf(groupApi.list), ...groupIds.map((id) => pathsUnder(groupApi.read, { id })));
+  invalidate(
+    tx,
+    [userId],
+    pathOf(groupApi.list),
+    pathOf(nameMarkApi.read),
+    ...groupIds.map((id) => pathsUnder(groupApi.read, { id })),
+  );
   for (const groupId of groupIds) await invalidateForCoordinators(tx, groupId);
+  for (const { groupId, role } of ended)
+    if (role === "coordinator") await invalidateCoordinatorMarks(tx, groupId);
+  await invalidateNamesakes(tx, groupIds, userId);
   await tx.runtime.hooks.groups.groupsChanged(tx, userId);
   await tx.runtime.hooks.groups.afterLeaving(tx, userId, groupIds);
 }

@@ -17,7 +17,7 @@ import { invalidate, inTransaction, type Transaction } from "#platform/transacti
 import { logAdminAction } from "./admin-log";
 import { setAlertsToCoordinators } from "./alerts-to-coordinators";
 import { admit } from "./admitting";
-import { aboutGroup, invalidateForCoordinators } from "./audience";
+import { aboutGroup, invalidateCoordinatorMarks, invalidateForCoordinators } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { leave } from "./leaving";
 import { findMember, requireOtherCoordinator, membershipOf, rowFor } from "./membership";
@@ -25,6 +25,7 @@ import { labelWithKeys } from "./roster-keys";
 import { putInSection } from "./sections";
 import { type GroupRow, groups, type MembershipRow, memberships, removals } from "./tables";
 import { setPause } from "./pauses";
+import { t } from "@watch/shared/i18n/translate";
 
 /** A null actor is the server's operator. */
 async function setRole(
@@ -37,7 +38,8 @@ async function setRole(
   if (subject.role === role) return;
   const { userId } = subject;
   await requireOtherCoordinator(tx.db, subject);
-  await tx.db.update(memberships).set({ role }).where(membershipOf(group.id, userId));
+  await tx.db.update(memberships).set({ role, title: null }).where(membershipOf(group.id, userId));
+  await invalidateCoordinatorMarks(tx, group.id);
   invalidate(tx, [userId], pathOf(groupApi.list), pathsUnder(groupApi.read, { id: group.id }));
   if (userId === actorId) return logAdminAction(tx, group.id, actorId, "stepped_down");
   const action = actorId === null ? "appointed" : role === "coordinator" ? "promoted" : "demoted";
@@ -49,11 +51,24 @@ async function setRole(
   });
 }
 
+async function setTitle(
+  tx: Transaction,
+  actorId: UserId,
+  { groupId, userId, role }: MembershipRow,
+  title: string | null,
+): Promise<void> {
+  if (role !== "coordinator") throw invalid({ title: t("Only a coordinator can have a title.") });
+  await tx.db.update(memberships).set({ title }).where(membershipOf(groupId, userId));
+  await invalidateCoordinatorMarks(tx, groupId);
+  await logAdminAction(tx, groupId, actorId, "title_changed", { subjectId: userId });
+}
+
 /** Promoting someone and stepping down count as handing over, so they work in an archived group. */
 function actionNeeded(
-  { role, pausedUntil, addressLabel, sectionId, alertsToCoordinators }: MemberChange,
+  { role, title, pausedUntil, addressLabel, sectionId, alertsToCoordinators }: MemberChange,
   isSelf: boolean,
 ): GroupAction {
+  if (title !== undefined) return "administer";
   if (pausedUntil !== undefined || sectionId !== undefined || alertsToCoordinators !== undefined)
     return "administer";
   if (role === undefined) return isSelf ? "editOwnMembership" : "administer";
@@ -79,6 +94,9 @@ export function changeMember(
     } = change;
     const addressLabel = typed || null;
     await setRole(tx, group, actorId, subject, role);
+    const keptTitle = role === subject.role ? subject.title : null;
+    const title = change.title === undefined ? keptTitle : change.title || null;
+    if (title !== keptTitle) await setTitle(tx, actorId, { ...subject, role }, title);
     const pausedUntil = await setPause(tx, group, actorId, { ...subject, role }, change.pausedUntil);
     if (sectionId !== subject.sectionId)
       await putInSection(tx, groupId, actorId, { sectionId, userIds: [userId] });
@@ -103,6 +121,7 @@ export function changeMember(
       pausedUntil,
       photoUrl,
       role,
+      title,
       addressLabel,
       sectionId,
       alertsToCoordinators,

@@ -57,6 +57,7 @@ async function pageMembers(
       photoUrl: person.photoUrl,
       withoutEmail: person.withoutEmail,
       role,
+      title: memberships.title,
       addressLabel,
       sectionId,
       alertsToCoordinators: memberships.alertsToCoordinators,

@@ -17,6 +17,8 @@ import { assignSection, createSection, deleteSection, listSections, renameSectio
 import { summariseGroup } from "./summary";
 import { listGroups, readGroup } from "./views";
 import { remindToSetUp } from "./waking";
+import { nameMarkApi } from "@watch/shared/contracts/name-marks";
+import { readNameMarks } from "./name-marks";
 
 export const groupRoutes: Route[] = [
   route(groupApi.list, ({ runtime, userId, query }) => listGroups(runtime, userId, query)),
@@ -39,6 +41,8 @@ export const groupRoutes: Route[] = [
   route(groupApi.neighbours, ({ runtime, userId, query }) => listNeighbours(runtime, userId, query)),
 
   route(reachApi.remind, ({ runtime, userId, params }) => remindToSetUp(runtime, userId, params.id)),
+  route(nameMarkApi.read, ({ runtime, userId }) => readNameMarks(runtime, userId)),
+
   route(groupAdminApi.summary, ({ runtime, userId, params }) => summariseGroup(runtime, userId, params.id)),
   route(groupAdminApi.roster, ({ runtime, userId, params, query }) =>
     listRoster(runtime, userId, params.id, query),
@@ -76,7 +80,9 @@ export const groupRoutes: Route[] = [
     listAdminLog(runtime, userId, params.id, query),
   ),
 
-  route(sectionApi.list, ({ runtime, userId, params }) => listSections(runtime, userId, params.id)),
+  route(sectionApi.list, ({ runtime, userId, params, query }) =>
+    listSections(runtime, userId, params.id, query),
+  ),
   route(sectionApi.create, ({ runtime, userId, params, body }) =>
     createSection(runtime, userId, params.id, body.name),
   ),

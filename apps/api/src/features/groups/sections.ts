@@ -1,5 +1,5 @@
-import type { GroupId, SectionId, UserId } from "@watch/shared/contracts/ids";
-import type { Page } from "@watch/shared/contracts/page";
+import { anyId, type GroupId, type SectionId, type UserId } from "@watch/shared/contracts/ids";
+import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { everyPath, pathOf } from "@watch/shared/contracts/paths";
 import { type Section, sectionApi, type SectionAssignment } from "@watch/shared/contracts/sections";
 import { sizes } from "@watch/shared/limits";
@@ -13,8 +13,10 @@ import { inTransaction, invalidate, type Transaction } from "#platform/transacti
 import { logAdminAction } from "./admin-log";
 import { memberIdsOf } from "./audience";
 import { enterGroup, viewGroup } from "./gate";
-import { orderKey } from "./roster-keys";
+import { orderKey, orderKeyCursor } from "./roster-keys";
 import { memberships, sections } from "./tables";
+import { z } from "zod";
+import { readCursor, toPage } from "#platform/db/paging";
 
 /** Case does not tell two sections apart, but accents do: Å and A may both be stairwells. */
 export function sectionKey(name: string): string {
@@ -107,9 +109,18 @@ export async function listSections(
   { db }: Runtime,
   userId: UserId,
   groupId: GroupId,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<Section>> {
   await viewGroup(db, userId, groupId, "read");
-  return { items: await sectionsOf(db, groupId), nextCursor: null };
+  const after = readCursor(z.tuple([orderKeyCursor, anyId]), cursor);
+  const order = [sections.nameOrder, sections.id];
+  const rows = await db
+    .select()
+    .from(sections)
+    .where(and(eq(sections.groupId, groupId), after && sql`${order} > ${after}`))
+    .orderBy(...order)
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ nameOrder, id }) => [nameOrder, id]);
 }
 
 export function createSection(

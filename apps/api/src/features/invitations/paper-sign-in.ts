@@ -17,6 +17,7 @@ import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { findByCode, type Found, personalInvitation, requireOpen } from "./accepting";
 import { type InvitationRow, invitations } from "./tables";
+import { refuseReservedName } from "#features/accounts/look-alikes";
 
 const RETRY_HOURS = 1;
 
@@ -43,6 +44,7 @@ async function findRepeat(
 }
 
 async function accountFor(tx: Transaction, { code, displayName, attempt }: PaperEntry): Promise<UserRow> {
+  refuseReservedName("displayName", displayName);
   await lockGroups(tx, [(await findSheet(tx, code)).group.id], "change");
   // It may have been used or revoked while this waited for the lock.
   const sheet = await findSheet(tx, code);

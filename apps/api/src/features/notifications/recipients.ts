@@ -15,6 +15,8 @@ type RuleInput = Record<"kind" | "authorId" | "subjectId" | "groupIds" | "audien
 const groupBusiness: NotificationKind[] = [
   "member_joined",
   "join_requested",
+  "member_renamed",
+  "name_clash",
   "notice_pinned",
   "group_archived",
   "group_unarchived",

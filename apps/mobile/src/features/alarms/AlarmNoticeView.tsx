@@ -31,6 +31,7 @@ import { t } from "@watch/shared/i18n/translate";
 import { DeletePostButton } from "@/widgets/feed/DeletePostButton";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import { ComplaintLink } from "@/widgets/complaints/ComplaintLink";
+import { NameMarks } from "@/widgets/groups/NameMarks";
 
 const standings: Record<
   ShownAlarmStatus,
@@ -65,7 +66,10 @@ export function AlarmNoticeView({ id, onStartNew }: { id: AlarmId; onStartNew: (
   return (
     <Screen margin="form">
       <Stack gap="xs">
-        <Text variant="heading">{alarmTitle(notice, userId)}</Text>
+        <Row wrap>
+          <Text variant="heading">{alarmTitle(notice, userId)}</Text>
+          <NameMarks userId={notice.ownerId} within={notice.groupIds} />
+        </Row>
         {notice.ownerAreaLabel ? <Text>{notice.ownerAreaLabel}</Text> : null}
         <Text tone="muted" variant="secondary">
           Posted {ageWords(notice.createdAt, now)}

@@ -25,6 +25,7 @@ import { useInviteAction } from "@/widgets/groups/use-invite-action";
 import type { ScreenProps } from "@/navigation/routes";
 import { useServerNow } from "@/widgets/use-server-now";
 import { dotted } from "@/widgets/groups/words";
+import { NamesakeMarkOf } from "@/widgets/groups/NameMarks";
 
 const channelWords: Record<AlertChannel, () => string> = {
   app: () => t("In the app"),
@@ -85,6 +86,7 @@ function DrillResults({ drill }: { drill: AlertView }): ReactNode {
           <ListRow
             leading={<Avatar name={responder.displayName} />}
             subtitle={resultWords(responder)}
+            marks={<NamesakeMarkOf userId={responder.userId} />}
             title={responder.displayName}
             trailing={
               !responder.seen && drill.status === "resolved" && <Chip kind="warning" label="Missed" />

@@ -22,6 +22,7 @@ import { AnnouncementActions } from "./AnnouncementActions";
 import { PdfRow } from "./PdfRow";
 import { byline } from "./printed-announcement";
 import { Readers } from "./Readers";
+import { NameMarks } from "@/widgets/groups/NameMarks";
 
 export function AnnouncementScreen({ route }: ScreenProps<"Announcement">): ReactNode {
   return (
@@ -54,6 +55,7 @@ function Details({ notice }: { notice: Announcement }): ReactNode {
           <Text tone="muted" variant="secondary">
             {byline(notice)}
           </Text>
+          <NameMarks userId={notice.authorId} within={[notice.groupId]} />
           {notice.editedAt !== null && <Chip kind="muted" label={t("Edited")} />}
           {notice.pinned && <Chip kind="pinned" label={t("Pinned")} />}
           {endsAt !== null && (

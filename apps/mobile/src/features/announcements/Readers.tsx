@@ -12,6 +12,7 @@ import { Stack } from "@/ui/Stack";
 import { Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { toast, toastError } from "@/ui/toast";
+import { NamesakeMarkOf } from "@/widgets/groups/NameMarks";
 
 export function Readers({
   noticeId,
@@ -66,6 +67,7 @@ export function Readers({
                   key={userId}
                   leading={<Avatar name={displayName} shape="round" />}
                   subtitle={addressLabel ?? undefined}
+                  marks={<NamesakeMarkOf userId={userId} />}
                   title={displayName}
                 />
               ))}

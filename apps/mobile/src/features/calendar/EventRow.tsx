@@ -7,6 +7,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { eventTypes } from "./event-types";
+import { NameMarks } from "@/widgets/groups/NameMarks";
 
 export function EventRow({ event, onPress }: { event: ShownEvent; onPress: () => void }): ReactNode {
   const { label, icon } = eventTypes[event.type];
@@ -17,6 +18,7 @@ export function EventRow({ event, onPress }: { event: ShownEvent; onPress: () =>
         <Text tone="muted" variant="secondary">
           {label} · {isMine ? "You" : event.ownerName}
         </Text>
+        <NameMarks userId={event.ownerId} within={event.visibleGroupIds} />
         {event.pending && (
           <Chip kind="pinned" label={event.pending === "erase" ? "Deletion pending" : "Pending"} />
         )}

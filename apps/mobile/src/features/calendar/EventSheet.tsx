@@ -16,7 +16,7 @@ import type { ReactNode } from "react";
 import { useConfirm } from "@/ui/confirm";
 import { Callout } from "@/ui/Callout";
 import { Sheet, type SheetAction } from "@/ui/Sheet";
-import { Stack } from "@/ui/Stack";
+import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 import { useComplaintAction } from "@/widgets/complaints/use-complaint-action";
@@ -25,6 +25,7 @@ import { usePostSeen } from "@/widgets/use-seen";
 import { eventTypes } from "./event-types";
 import { LinkedText } from "@/ui/LinkedText";
 import { t } from "@watch/shared/i18n/translate";
+import { MarkedNames, NameMarks } from "@/widgets/groups/NameMarks";
 
 function Audience({ event }: { event: ShownEvent }): ReactNode {
   const { visibleGroupIds, visiblePeople, sectionIds } = event;
@@ -39,9 +40,7 @@ function Audience({ event }: { event: ShownEvent }): ReactNode {
           <AudienceName groupId={groupId} sectionIds={sectionIds} />
         </Text>
       ))}
-      {visiblePeople.length > 0 && (
-        <Text variant="secondary">{visiblePeople.map(({ displayName }) => displayName).join(", ")}</Text>
-      )}
+      <MarkedNames people={visiblePeople} />
     </Stack>
   );
 }
@@ -110,6 +109,9 @@ export function EventSheet({
       title={event.title}
     >
       <Stack>
+        <Row wrap>
+          <NameMarks userId={event.ownerId} within={event.visibleGroupIds} />
+        </Row>
         {event.error !== undefined && <Callout kind="danger" message={event.error} title="Not saved" />}
         {event.pending && (
           <Callout message="Others will see this change once you are back online." title="Pending" />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useChats } from "@watch/client-core/features/chat/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import type { Conversation } from "@watch/shared/contracts/chat";
+import type { ChatMessage, Conversation } from "@watch/shared/contracts/chat";
 import type { UserId } from "@watch/shared/contracts/ids";
 import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
@@ -19,6 +19,11 @@ import { t } from "@watch/shared/i18n/translate";
 import { messageWrite, type OutgoingMessage } from "@watch/client-core/features/chat/writes";
 import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
+import { useMarksOf } from "@watch/client-core/features/groups/name-marks";
+import { Row } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+import { partnerOf } from "@/widgets/chat/PartnerMarks";
+import { NameMarks } from "@/widgets/groups/NameMarks";
 
 function latestFirst(chats: Conversation[]): Conversation[] {
   return [...chats].sort((a, b) => (b.lastLine?.position ?? 0) - (a.lastLine?.position ?? 0));
@@ -39,12 +44,33 @@ function unsentPreview(unsent: QueuedWrite<OutgoingMessage>[]): string | undefin
   return shown.error ? t("Not sent: {text}", { text }) : t("Pending: {text}", { text });
 }
 
+function MarkedPreview({ authorId, authorName, conversationId, text }: ChatMessage): ReactNode {
+  return (
+    <>
+      <Row gap="xs" wrap>
+        <Text tone="muted" variant="secondary">
+          {authorName}
+        </Text>
+        <NameMarks userId={authorId} within={[conversationId]} />
+      </Row>
+      <Text numberOfLines={1} tone="muted" variant="secondary">
+        {text}
+      </Text>
+    </>
+  );
+}
+
 const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNode {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { id, kind, title, photoUrl, lastLine } = chat;
   const unreadCount = useUnreadIn(id).messages;
   const unsent = useQueuedWrites(messageWrite).filter(({ payload }) => payload.conversationId === id);
+  const partnerId = partnerOf(chat, userId);
+  const { roles, namesake } = useMarksOf()(lastLine?.authorId);
+  const isMarked = namesake || roles.some(({ groupId }) => kind === "direct" || groupId === chat.groupId);
+  const markedLine =
+    isMarked && !partnerId && unsent.length === 0 && lastLine?.authorId !== userId && lastLine;
   return (
     <ListRow
       detail={
@@ -53,12 +79,15 @@ const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNo
       leading={
         <Avatar icon={kind === "group" ? Users : undefined} name={title} photoUrl={photoUrl} size={40} />
       }
+      marks={partnerId && <NameMarks userId={partnerId} />}
       onPress={() => navigation.navigate("Conversation", { conversationId: id })}
-      subtitle={unsentPreview(unsent) ?? preview(chat, userId)}
+      subtitle={markedLine ? undefined : (unsentPreview(unsent) ?? preview(chat, userId))}
       subtitleLines={1}
       title={title}
       unread={unreadCount}
-    />
+    >
+      {markedLine && <MarkedPreview {...markedLine} />}
+    </ListRow>
   );
 });
 

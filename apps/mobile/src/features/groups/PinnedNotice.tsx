@@ -19,6 +19,7 @@ import { Touchable } from "@/ui/Touchable";
 import { dateWords, dotted } from "@/widgets/groups/words";
 import { NewsLine } from "@/widgets/NewsLine";
 import { t } from "@watch/shared/i18n/translate";
+import { NameMarks } from "@/widgets/groups/NameMarks";
 
 function byline({ authorName, pinnedAt }: NonNullable<Group["pin"]>): string {
   return dotted(authorName, dateWords(pinnedAt));
@@ -46,6 +47,11 @@ export function PinnedBanner({ group, brief }: PinnedBannerProps): ReactNode {
             {dotted(isNew ? "New notice" : "Pinned", byline(pin))}
           </Text>
         </Row>
+        {!brief && (
+          <Row wrap>
+            <NameMarks userId={pin.authorId} within={[group.id]} />
+          </Row>
+        )}
         <Text numberOfLines={brief ? 1 : isNew ? 4 : 2} tone="strong" variant="message">
           {pin.title ? `${pin.title}\n${pinnedNotice}` : pinnedNotice}
         </Text>

@@ -29,6 +29,7 @@ import { t } from "@watch/shared/i18n/translate";
 import { DeletePostButton } from "@/widgets/feed/DeletePostButton";
 import { Chip } from "@/ui/Badge";
 import { CorrectionSheet } from "./CorrectionSheet";
+import { NameMarks } from "@/widgets/groups/NameMarks";
 
 export function ReportDetails({ report }: { report: Report }): ReactNode {
   const { id, lat, lng, status, occurredAt, authorName } = report;
@@ -52,9 +53,12 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
       <Row gap="md">
         {!useCramped() && <Avatar name={authorName} photoUrl={report.authorPhotoUrl} />}
         <Stack gap="none" grow>
-          <Text tone="strong" variant="message" weight="semibold">
-            {authorName}
-          </Text>
+          <Row wrap>
+            <Text tone="strong" variant="message" weight="semibold">
+              {authorName}
+            </Text>
+            <NameMarks userId={report.authorId} within={report.groupIds} />
+          </Row>
           <Text tone="muted" variant="caption">
             Posted {ageWords(report.createdAt, now)}
             {groupNames && ` to ${groupNames}`}

@@ -28,6 +28,7 @@ import { useServerNow } from "@/widgets/use-server-now";
 import { ReportDetails } from "./ReportDetails";
 import { useGroupsAllowing } from "@/widgets/feed/use-groups-allowing";
 import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
+import { NameMarks } from "@/widgets/groups/NameMarks";
 
 export function ReportScreen({ route }: ScreenProps<"Report">): ReactNode {
   return (
@@ -102,6 +103,7 @@ function ReportThread({ report }: { report: Report }): ReactNode {
         renderItem={(item, previous) => (
           <MessageRow
             {...item}
+            marks={<NameMarks userId={item.authorId} within={report.groupIds} />}
             onOptions={
               mayDelete(item) || item.authorId !== account.userId ? () => setChosen(item) : undefined
             }

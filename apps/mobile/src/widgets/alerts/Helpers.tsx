@@ -4,6 +4,7 @@ import { Avatar } from "@/ui/Avatar";
 import { RowCard } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { responseWords } from "@watch/shared/rules/alert-answers";
+import { NamesakeMarkOf } from "../groups/NameMarks";
 
 export function Helpers({ alert: { helpers, drill } }: { alert: Alert }): ReactNode {
   if (helpers.length === 0) return null;
@@ -13,6 +14,7 @@ export function Helpers({ alert: { helpers, drill } }: { alert: Alert }): ReactN
         <ListRow
           key={helper.userId}
           leading={<Avatar name={helper.displayName} />}
+          marks={<NamesakeMarkOf userId={helper.userId} />}
           subtitle={responseWords(helper, drill)}
           title={helper.displayName}
         />

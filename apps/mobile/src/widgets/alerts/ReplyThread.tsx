@@ -13,9 +13,10 @@ import { Stack } from "@/ui/Stack";
 import { Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
 import { useSendOnce } from "../use-send-once";
+import { NameMarks } from "../groups/NameMarks";
 
 /** An alert's replies, oldest first, and the field for another. It reaches the edges of a `Screen`. */
-export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
+export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status" | "groupIds"> }): ReactNode {
   const thread = useAlertReplies(alert.id);
   const reply = useReplyToAlert();
   const draft = useDraft(alert.id);
@@ -42,7 +43,12 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status"> }):
           ) : (
             <View aria-label="Replies" role="log">
               {replies.map((said, index) => (
-                <MessageRow key={said.id} {...said} previous={replies[index - 1]} />
+                <MessageRow
+                  key={said.id}
+                  {...said}
+                  marks={<NameMarks userId={said.authorId} within={alert.groupIds} />}
+                  previous={replies[index - 1]}
+                />
               ))}
             </View>
           );

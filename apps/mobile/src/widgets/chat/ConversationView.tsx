@@ -24,6 +24,8 @@ import { useRowsSeen } from "../use-seen";
 import { MessageSheet } from "../complaints/MessageSheet";
 import { useChatLimits } from "./use-chat-limits";
 import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
+import { NameMarks } from "../groups/NameMarks";
+import { PartnerMarks } from "./PartnerMarks";
 
 type Shown = ChatMessage | (QueuedWrite<OutgoingMessage> & { authorId: UserId; createdAt: string });
 
@@ -34,7 +36,14 @@ type SentMessageProps = {
 };
 
 const SentMessage = memo(function SentMessage({ message, previous, onChoose }: SentMessageProps): ReactNode {
-  return <MessageRow {...message} onOptions={onChoose && (() => onChoose(message))} previous={previous} />;
+  return (
+    <MessageRow
+      {...message}
+      marks={<NameMarks userId={message.authorId} within={[message.conversationId]} />}
+      onOptions={onChoose && (() => onChoose(message))}
+      previous={previous}
+    />
+  );
 });
 
 /** One's own message proves nothing: it may be shown before those that came while the phone was offline. */
@@ -87,6 +96,7 @@ export function ConversationView({ conversationId, chat }: ConversationViewProps
 
   return (
     <Stack gap="none" grow>
+      {chat && <PartnerMarks chat={chat} />}
       <Stack gap="none" grow>
         <PagedList
           arrange={withUnsent}

@@ -12,6 +12,7 @@ import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 import { t } from "@watch/shared/i18n/translate";
 import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
+import { NameMarks } from "../groups/NameMarks";
 
 type UnsentMessageProps = { write: QueuedWrite<OutgoingMessage>; previous: MessageMeta | undefined };
 
@@ -47,6 +48,7 @@ export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNod
       authorId={account.userId}
       authorName={me?.displayName ?? "You"}
       createdAt={write.queuedAt}
+      marks={<NameMarks userId={account.userId} within={[write.payload.conversationId]} />}
       photoUrl={me?.photoUrl}
       previous={previous}
       status={status}

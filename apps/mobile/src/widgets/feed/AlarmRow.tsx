@@ -11,6 +11,7 @@ import { Chip, type ChipKind, NewChip } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
+import { NameMarks } from "../groups/NameMarks";
 
 const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
   triggered: "pinned",
@@ -33,6 +34,7 @@ export function AlarmRow({ notice, now, groupNames, isNew }: AlarmRowProps): Rea
     <ListRow
       detail={ageWords(notice.createdAt, now)}
       leading={<Avatar icon={AlarmSmoke} name="Alarm" />}
+      marks={<NameMarks userId={notice.ownerId} within={notice.groupIds} />}
       onPress={() => navigation.navigate("MyAlarm", { noticeId: notice.id })}
       title={alarmTitle(notice, useAccount().userId)}
     >

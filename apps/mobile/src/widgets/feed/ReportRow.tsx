@@ -15,6 +15,7 @@ import { categoryIcons } from "./category-icons";
 import { t } from "@watch/shared/i18n/translate";
 import { formatDate } from "@watch/shared/i18n/formats";
 import { differenceInHours } from "date-fns/differenceInHours";
+import { NameMarks } from "../groups/NameMarks";
 
 export function PhotoCountChip({ count }: { count: number }): ReactNode {
   return count > 0 && <Chip icon={Picture} label={countOf(count, "photo")} />;
@@ -53,6 +54,7 @@ export const ReportRow = memo(function ReportRow({
         {[report.authorName, groupNames, report.place].filter(Boolean).join(" · ")}
       </Text>
       <Row wrap>
+        <NameMarks userId={report.authorId} within={report.groupIds} />
         {isNew && <NewChip />}
         <ResolvedChip status={report.status} />
         {report.editedAt && <Chip label={t("Edited")} />}

@@ -2,8 +2,8 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Member } from "@watch/shared/contracts/groups";
 import type { ComponentProps, ReactNode } from "react";
 import { Avatar } from "@/ui/Avatar";
-import { Chip } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
+import { CoordinatorChip, NamesakeMarkOf } from "./NameMarks";
 
 type MemberRowProps = Omit<ComponentProps<typeof ListRow>, "title" | "leading"> & {
   member: Pick<Member, "userId" | "displayName"> & Partial<Member>;
@@ -15,12 +15,13 @@ export function MemberRow({ member, ...row }: MemberRowProps): ReactNode {
   return (
     <ListRow
       leading={<Avatar blue name={displayName} photoUrl={photoUrl} shape="round" />}
+      marks={<NamesakeMarkOf userId={userId} />}
       title={isMe ? `${displayName} (you)` : displayName}
       {...row}
     />
   );
 }
 
-export function RoleChip({ role }: Pick<Member, "role">): ReactNode {
-  return role === "coordinator" && <Chip kind="blue" label="Coordinator" />;
+export function RoleChip({ role, title }: Pick<Member, "role" | "title">): ReactNode {
+  return role === "coordinator" && <CoordinatorChip title={title} />;
 }

@@ -17,6 +17,7 @@ const deeds: Record<AdminAction, (subject: string, count: number) => string> = {
   edited: () => "edited the group's details",
   approval_on: () => "turned approval of new members on",
   approval_off: () => "turned approval of new members off",
+  title_changed: (subject) => `changed the title of ${subject}`,
   code_regenerated: () => "made a new code",
   pinned: () => "pinned a notice",
   notice_posted: () => "posted a notice",

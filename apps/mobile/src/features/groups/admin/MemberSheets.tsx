@@ -35,10 +35,14 @@ import { useBlockAction } from "@/widgets/blocks/use-block-action";
 import { reachLooks, wakeLook } from "./reach";
 import { RemovalSheet } from "./RemovalSheet";
 import { PutInSectionSheet } from "./SectionSheets";
+import Tag from "lucide-react-native/icons/tag";
+import { t } from "@watch/shared/i18n/translate";
+import { NamesakeMarkOf } from "@/widgets/groups/NameMarks";
+import { TitleSheet } from "./TitleSheet";
 
 export type Chosen = {
   entry: RosterEntry;
-  step: "menu" | "address" | "section" | "pause" | "movedOut" | "remove";
+  step: "menu" | "title" | "address" | "section" | "pause" | "movedOut" | "remove";
 };
 
 function roleQuestion(entry: RosterEntry, isMe: boolean): Question {
@@ -105,6 +109,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
         userIds={[userId]}
       />
     );
+  if (step === "title") return <TitleSheet entry={entry} groupId={group.id} onClose={onClose} />;
   if (step === "address") return <AddressSheet group={group} member={entry} {...heading} />;
   if (step !== "menu")
     return <RemovalSheet entry={entry} group={group} movedOut={step === "movedOut"} onClose={onClose} />;
@@ -170,6 +175,13 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
         icon: Layers,
         onPress: () => choose({ entry, step: "section" }),
       },
+    isOpen &&
+      !promotes && {
+        label: entry.title ? t("Change title") : t("Add a title"),
+        hint: entry.title ?? t("Such as Chair or Secretary"),
+        icon: Tag,
+        onPress: () => choose({ entry, step: "title" }),
+      },
     (isOpen || promotes || isMe) && {
       label: question.confirmLabel,
       icon: promotes ? ShieldCheck : ShieldOff,
@@ -217,7 +229,8 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
   return (
     <Sheet actions={offers.filter((offer) => offer !== false)} {...heading}>
       <Row gap="xs" wrap>
-        <RoleChip role={entry.role} />
+        <RoleChip role={entry.role} title={entry.title} />
+        <NamesakeMarkOf userId={userId} />
         {isHeld && <Chip kind="warning" label="Alerts to coordinators" />}
         <Chip {...wakeLook(entry.waysToWake)} />
         <Chip {...reachLooks[entry.lastReach]().chip} />

@@ -12,6 +12,7 @@ import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
 import { dateWords, dotted, memberDetails } from "@/widgets/groups/words";
 import type { Chosen } from "./MemberSheets";
 import { reachLooks, wakeLook } from "./reach";
+import { NamesakeMarkOf } from "@/widgets/groups/NameMarks";
 
 type RosterRowProps = {
   entry: RosterEntry;
@@ -32,6 +33,7 @@ export const RosterRow = memo(function RosterRow(props: RosterRowProps): ReactNo
         checked={ticked}
         onChange={(checked) => tick(entry.userId, checked)}
         subtitle={dotted(entry.addressLabel, section)}
+        marks={<NamesakeMarkOf userId={entry.userId} />}
         title={entry.displayName}
       />
     );
@@ -43,7 +45,7 @@ export const RosterRow = memo(function RosterRow(props: RosterRowProps): ReactNo
     return (
       <MemberRow chevron member={entry} onPress={onPress} subtitle={dotted(memberDetails(entry), section)}>
         <Row gap="xs" wrap>
-          <RoleChip role={entry.role} />
+          <RoleChip role={entry.role} title={entry.title} />
           {atNight}
           {entry.lastReach !== "untested" && reach}
         </Row>

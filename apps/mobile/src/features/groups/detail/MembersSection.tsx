@@ -68,7 +68,7 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
           <Row gap="none">
             <Stack grow>
               <MemberRow member={member} onPress={member.userId === myId ? undefined : () => writeTo(member)}>
-                <RoleChip role={member.role} />
+                <RoleChip role={member.role} title={member.title} />
               </MemberRow>
             </Stack>
             {member.userId !== myId && (
