@@ -8,6 +8,7 @@ import { responseHeaders } from "./platform/http/headers";
 import { mountRoute } from "./platform/http/mount";
 import type { HttpEnv } from "./platform/http/route";
 import { mountWebApp } from "./platform/http/web-app";
+import { mountEmailUndo } from "./features/accounts/email-undo-page";
 import { mountAlertLinks } from "./features/alerts/link-routes";
 import { mountUnsubscribe } from "./features/notifications/channels/news/unsubscribe-page";
 import { mountNtfy } from "./features/notifications/channels/ntfy/routes";
@@ -31,6 +32,7 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
   }
   mountAlertLinks(app, runtime);
   mountUnsubscribe(app, runtime);
+  mountEmailUndo(app, runtime);
   mountNtfy(app, runtime);
   mountApiDocs(app);
   mountWebApp(app);

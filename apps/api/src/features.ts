@@ -19,7 +19,14 @@ import { endAnnouncements } from "./features/announcements/writing";
 import type { AccountHooks } from "./features/accounts/hooks";
 import { sessionRoutes } from "./features/accounts/session-routes";
 import { confirmSession, deleteExpiredSessions, identify, probe } from "./features/accounts/sessions";
-import { deleteExpiredCodes, mailSignInCode } from "./features/accounts/sign-in";
+import { deleteExpiredCodes } from "./features/accounts/sign-in";
+import { mailSignInCode } from "./features/accounts/sign-in-mail";
+import { deleteExpiredEmails, mailAddressCode } from "./features/accounts/email-change";
+import { mailUndoLink } from "./features/accounts/email-undo";
+import { alertReplies } from "./features/alerts/tables";
+import { chatMessages } from "./features/chat/tables";
+import { exportRoutes } from "./features/export/routes";
+import { reportComments } from "./features/reports/tables";
 import { blockRoutes } from "./features/blocks/routes";
 import { invalidateDirectChats, invalidateForAcquaintances } from "./features/chat/acquaintances";
 import { createGroupChat } from "./features/chat/conversations";
@@ -34,7 +41,7 @@ import { calendarRoutes } from "./features/calendar/routes";
 import type { FeedHooks } from "./features/feed/hooks";
 import { feedRoutes } from "./features/feed/routes";
 import { isInTheirFeed, unreadFeedItems } from "./features/feed/unread";
-import { leaveEveryGroup, purgeGroup } from "./features/groups/leaving";
+import { leaveEveryGroup, previewLeaving, purgeGroup } from "./features/groups/leaving";
 import { renameMember } from "./features/groups/member-names";
 import { groupQueries } from "./features/groups/notification-queries";
 import { notificationToggleRoutes } from "./features/groups/notification-toggles";
@@ -80,6 +87,8 @@ export const hooks: Hooks = {
   storage: { charge: chargeStorage },
   accounts: {
     erasers: [leaveEveryGroup, eraseEventsOf, eraseAlertsOf, erasePersonalPhotos, eraseInvitationNotes],
+    messageAuthors: [chatMessages.authorId, reportComments.authorId, alertReplies.authorId],
+    previewErasure: previewLeaving,
     replacePhoto: swapProfilePhoto,
     homeChanged: readdressAlerts,
     renamed: renameMember,
@@ -133,6 +142,7 @@ export const routes: Route[] = [
   ...healthRoutes(authentication),
   ...sessionRoutes,
   ...accountRoutes,
+  ...exportRoutes,
   ...blockRoutes,
   ...groupRoutes,
   ...announcementRoutes,
@@ -157,6 +167,8 @@ export const socketCommands: SocketCommand[] = [sendMessageCommand];
 export const jobs: Job[] = [
   operatorMail,
   mailSignInCode,
+  mailAddressCode,
+  mailUndoLink,
   mailInvitation,
   refreshEndedAlerts,
   textPhoneCode,
@@ -169,6 +181,7 @@ export const jobs: Job[] = [
 export const chores: Chore[] = [
   fillInLooks,
   deleteExpiredCodes,
+  deleteExpiredEmails,
   deleteExpiredSessions,
   deleteEndedWindows,
   deleteOldSends,

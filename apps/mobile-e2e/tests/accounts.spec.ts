@@ -120,6 +120,7 @@ test("the profile with its photo, the home address and theme are saved, and leav
 test("a last coordinator must hand over before deleting their account", async ({ openApp, server }) => {
   const [anna, bo] = [await signUp(server, "Anna"), await signUp(server, "Bo")];
   const group = await groupOf([anna, bo], { name: "Birch Lane" });
+  await groupOf([anna], { name: "Summer house" });
   const page = await openApp(anna, { path: "/settings/delete-account" });
   async function deleteAccount() {
     await button(page, "Delete my account").click();
@@ -130,10 +131,18 @@ test("a last coordinator must hand over before deleting their account", async ({
 
   await deleteAccount();
   await expect(button(page, /^Birch Lane/)).toBeVisible();
+  await expect(words(page, "The group Summer house is deleted too")).toBeVisible();
   await inspect(page, "delete-account");
 
+  await button(page, /^Birch Lane/).click();
+  await expect(page).toHaveURL(/roster/);
   await ok(anna.patch(`/groups/${group.id}/members/${bo.id}`, { role: "coordinator" }));
+  await page.goBack();
+  await page.getByRole("checkbox", { name: /Also erase/ }).click();
+  await expect(words(page, /Hand over first|coordinator/)).toBeHidden();
+  const erasing = page.waitForRequest(/eraseMessages=true/);
   await deleteAccount();
+  await erasing;
   await expect(field(page, "E-mail address")).toBeVisible();
   expect((await anna.get("/me")).status).toBe(401);
 });

@@ -103,6 +103,9 @@ const settingsAndAlerts = {
   NightWatch: [["/night-watch", "End Night watch"]],
   Install: [["/settings/install", "In Chrome or Edge"]],
   OtherDevice: [["/settings/other-device", "Get a code"]],
+  Devices: [["/settings/devices", "Sign out a device"]],
+  EmailAddress: [["/settings/email", "You sign in with"]],
+  YourData: [["/settings/your-data", "Who runs this server"]],
   DeleteAccount: [["/settings/delete-account", "What stays", ["Delete my account", "to confirm"]]],
   // The tests of an emergency inspect each of its other states.
   Alert: [["/alerts/:theirs", "Nobody replied"]],

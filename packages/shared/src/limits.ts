@@ -9,7 +9,7 @@ export const sizes = {
   pageItems: 200,
   emailAddress: 254,
   phoneNumber: 60,
-  wrongTriesPerPhoneCode: 5,
+  wrongTriesPerConfirmation: 5,
   token: 200,
   cursor: 1000,
   joinLink: 2000,
@@ -99,6 +99,11 @@ export const rates = {
   // A hall full of residents shares one network address.
   signInCodesPerNetwork: { most: 5000, perMs: millisecondsInHour },
   wrongSignInCodesPerAddress: { most: 50, perMs: millisecondsInDay },
+  // For one e-mail address.
+  wrongSignInCodesPerNetwork: { most: 25, perMs: millisecondsInDay },
+  emailCodesPerPerson: { most: 10, perMs: millisecondsInDay },
+  emailCodesPerAddress: { most: 10, perMs: millisecondsInDay },
+  exportsPerPerson: { most: 10, perMs: millisecondsInHour },
   // Each is a text that the operator pays for.
   phoneCodesPerPerson: { most: 5, perMs: millisecondsInDay },
   phoneCodesPerNumber: { most: 5, perMs: millisecondsInDay },
@@ -145,6 +150,7 @@ export const rates = {
 } as const satisfies Record<string, Rate>;
 
 export const INVITATION_DAYS = 14;
+export const EMAIL_UNDO_DAYS = 7;
 export const DEVICE_CODE_MINUTES = 15;
 
 /** A removal can take along what the person posted in this many days. */

@@ -24,7 +24,8 @@ export interface Settings {
   smtp: { url: string; from: string } | undefined;
   /** The mail provider's allowance, if it has one. */
   mailPerHour: number | undefined;
-  /** Who is mailed when the server needs attention. */
+  operatorName: string | undefined;
+  /** Who is mailed when the server needs attention. Anyone can read it, as who runs the server. */
   operatorEmail: string | undefined;
   sms: SmsSettings | undefined;
   trustProxy: boolean;
@@ -64,6 +65,7 @@ const environment = z
       .regex(/^[^\r\n]+@[^\r\n]+$/, "must hold an e-mail address")
       .optional(),
     MAIL_PER_HOUR: positiveNumber.optional(),
+    OPERATOR_NAME: z.string().optional(),
     OPERATOR_EMAIL: emailAddress.optional(),
     SMS_URL: z
       .url({ protocol: /^https?$/, error: "must be an address that starts with http:// or https://" })
@@ -108,6 +110,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
       ? { url: values.SMTP_URL, from: values.MAIL_FROM ?? `Neighbourhood Watch <watch@${ownHost}>` }
       : undefined,
     mailPerHour: values.MAIL_PER_HOUR,
+    operatorName: values.OPERATOR_NAME,
     operatorEmail: values.OPERATOR_EMAIL,
     sms: values.SMS_URL
       ? { url: values.SMS_URL, from: values.SMS_FROM, perMinute: values.SMS_PER_MINUTE }

@@ -1,9 +1,10 @@
-import { WEB_APP_ROOT } from "@watch/shared/contracts/screens";
+import { tokenInSignInLink, WEB_APP_ROOT } from "@watch/shared/contracts/screens";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { watchLinks } from "@/device/sharing/links";
+import { clearAddressBar, watchLinks } from "@/device/sharing/links";
 import { storage } from "@/device/storage/storage";
 import { stateFor } from "./paths";
+import { setPendingSignIn } from "./pending-sign-in";
 
 export type Link = {
   /** Starts with /app/. */
@@ -46,6 +47,11 @@ export function setPendingLink(link: Link | null): void {
 export function followLinks(): () => void {
   const watching = Promise.resolve(usePendingLink.persist.rehydrate()).then(() =>
     watchLinks((url) => {
+      const token = tokenInSignInLink(url);
+      if (token) {
+        setPendingSignIn(token);
+        clearAddressBar();
+      }
       const link = readLink(url);
       if (link) setPendingLink(link);
     }),

@@ -33,6 +33,9 @@ export type RouteParams = {
   /** `steps`: the names of the first steps that are left, joined by hyphens. */
   Welcome: { steps: string };
   OtherDevice: undefined;
+  Devices: undefined;
+  EmailAddress: undefined;
+  YourData: undefined;
   DeleteAccount: undefined;
 
   Emergency: { practice?: boolean } | undefined;

@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
-import { instant, language, latitude, line, longitude } from "./fields";
+import { emailAddress, instant, language, latitude, line, longitude, sixDigits } from "./fields";
 import { ids } from "./ids";
+import { mailFacts } from "./server";
 import { withFallback } from "./tolerance";
 import { photoUrl } from "./uploads";
 
@@ -56,6 +57,10 @@ export const profileChange = z
   .partial();
 export type ProfileChange = z.output<typeof profileChange>;
 
+const namedGroups = z.array(z.object({ id: ids.group, name: z.string() }));
+const erasurePreview = z.object({ groupsDeleted: namedGroups, groupsToHandOver: namedGroups });
+export type ErasurePreview = z.output<typeof erasurePreview>;
+
 export const accountApi = {
   read: endpoint({ method: "GET", path: "/me", summary: "Read your account", response: me }),
   change: endpoint({
@@ -66,5 +71,40 @@ export const accountApi = {
     response: me,
     errors: [429],
   }),
-  erase: endpoint({ method: "DELETE", path: "/me", summary: "Delete your account", errors: [409] }),
+  setEmail: endpoint({
+    method: "PUT",
+    path: "/me/email",
+    summary: "Mail six digits to a new address",
+    body: z.object({ email: emailAddress }),
+    response: mailFacts,
+    errors: [429],
+  }),
+  verifyEmail: endpoint({
+    method: "POST",
+    path: "/me/email/verify",
+    summary: "Move your account to that address, with the six digits",
+    body: z.object({ code: sixDigits }),
+    response: me,
+    errors: [409],
+  }),
+  export: endpoint({
+    method: "GET",
+    path: "/me/export",
+    summary: "Download what is stored about you",
+    download: "application/json",
+    errors: [429],
+  }),
+  previewErasure: endpoint({
+    method: "GET",
+    path: "/me/deletion",
+    summary: "What deleting your account would mean for your groups",
+    response: erasurePreview,
+  }),
+  erase: endpoint({
+    method: "DELETE",
+    path: "/me",
+    summary: "Delete your account, and with eraseMessages your messages, comments and replies",
+    query: z.object({ eraseMessages: z.stringbool().default(false) }),
+    errors: [409],
+  }),
 };

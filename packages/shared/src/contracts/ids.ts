@@ -80,5 +80,6 @@ export interface IdAfterSegment {
   reports: ReportId;
   requests: UserId;
   sections: SectionId;
+  sessions: SessionId;
   uploads: UploadId;
 }

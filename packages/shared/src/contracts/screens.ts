@@ -28,6 +28,9 @@ export const stackAddresses = {
   HomeAddress: "settings/home-address",
   BlockedPeople: "settings/blocked",
   OtherDevice: "settings/other-device",
+  Devices: "settings/devices",
+  EmailAddress: "settings/email",
+  YourData: "settings/your-data",
   DeleteAccount: "settings/delete-account",
   NotificationSettings: "settings/notifications",
   AlertReach: "settings/alert-reach",
@@ -114,6 +117,15 @@ export function webLink(publicUrl: string, path: string): string {
 /** Leaves out /app, because people type it from paper. The server redirects it. */
 export function joinLink(publicUrl: string, code: string): string {
   return `${publicUrl}${screenPath("Join", { code })}`;
+}
+
+/** A browser sends no fragment, so the token reaches no proxy's log. */
+export function signInLink(publicUrl: string, token: string): string {
+  return webLink(publicUrl, `/sign-in#token=${token}`);
+}
+
+export function tokenInSignInLink(link: string): string | undefined {
+  return /\/sign-in#token=([\w-]+)/.exec(link)?.[1];
 }
 
 /** The address that opens a `screenPath` in the iOS or Android app. */

@@ -11,8 +11,16 @@ export const serverFacts = z.object({
   mail: withFallback(z.enum(["smtp", "terminal"]), "smtp"),
   database: withFallback(z.enum(["memory", "embedded", "postgres"]), "postgres"),
   publicUrl: z.string(),
+  operatorName: z.string().optional(),
+  operatorEmail: z.string().optional(),
 });
 export type ServerFacts = z.output<typeof serverFacts>;
+
+/** What someone who waits for a code needs to know. It is the same for every address. */
+export const mailFacts = serverFacts
+  .pick({ demo: true, mail: true })
+  .extend({ mailDelayed: z.boolean().default(false) });
+export type MailFacts = z.output<typeof mailFacts>;
 
 /** A server that cannot store an alert responds with 503 instead. */
 export const health = z.object({

@@ -4,7 +4,10 @@ import { endpoint } from "./endpoint";
 import { emailAddress, instant } from "./fields";
 import { joinCode } from "./groups";
 import { me } from "./accounts";
-import { serverFacts } from "./server";
+import { plainDigits } from "./digits";
+import { ids } from "./ids";
+import { pageOf, pageQuery } from "./page";
+import { mailFacts } from "./server";
 
 export const codeRequest = z.object({ email: emailAddress });
 
@@ -12,9 +15,33 @@ export const codeEntry = codeRequest.extend({
   code: z
     .string("Enter the six digits from the e-mail.")
     .max(sizes.token)
-    .overwrite((typed) => typed.normalize("NFKC").replace(/\D/g, "")),
+    .overwrite((typed) => plainDigits(typed.normalize("NFKC")).replace(/\D/g, "")),
 });
 export type CodeEntry = z.output<typeof codeEntry>;
+
+/** Not a union, so that a fault is still reported at its own field. */
+const signInEntry = codeEntry
+  .extend({ token: z.string().min(1).max(sizes.token) })
+  .partial()
+  .transform(({ token, ...typed }, context): CodeEntry | { token: string } => {
+    if (token) return { token };
+    const { data, error } = codeEntry.safeParse(typed);
+    for (const { path, message } of error?.issues ?? []) context.addIssue({ code: "custom", path, message });
+    return data ?? z.NEVER;
+  });
+export type SignInEntry = z.output<typeof signInEntry>;
+
+export const signedInDevice = z.object({
+  id: ids.session,
+  current: z.boolean(),
+  /** Such as "Android" or "Windows". */
+  system: z.string().nullable(),
+  browser: z.string().nullable(),
+  createdAt: instant.nullable(),
+  /** When it last renewed its access token. */
+  lastUsedAt: instant,
+});
+export type SignedInDevice = z.output<typeof signedInDevice>;
 
 /** With this header, the refresh token is kept in an HttpOnly cookie, and `refreshToken` is only a handle that names it. */
 export const sessionCookieHeader = "session-cookie";
@@ -35,15 +62,15 @@ export const sessionApi = {
     summary: "Ask for a sign-in code by e-mail",
     open: true,
     body: codeRequest,
-    response: serverFacts.pick({ demo: true, mail: true }),
+    response: mailFacts,
     errors: [429],
   }),
   verify: endpoint({
     method: "POST",
     path: "/auth/verify",
-    summary: "Sign in with the code",
+    summary: "Sign in with the address and its code, or with the token of the mailed link alone",
     open: true,
-    body: codeEntry,
+    body: signInEntry,
     response: signedIn,
     errors: [429],
   }),
@@ -80,6 +107,14 @@ export const sessionApi = {
     response: signedIn,
     errors: [401],
   }),
+  list: endpoint({
+    method: "GET",
+    path: "/me/sessions",
+    summary: "List the devices where you are signed in",
+    query: pageQuery,
+    response: pageOf(signedInDevice),
+  }),
+  end: endpoint({ method: "DELETE", path: "/me/sessions/:id", summary: "Sign out one of your devices" }),
   signOut: endpoint({
     method: "POST",
     path: "/auth/sign-out",

@@ -13,6 +13,7 @@ import { presentMe } from "./profile";
 import { deviceCodes, sessions } from "./session-tables";
 import { openSession } from "./sessions";
 import { users } from "./tables";
+import type { DeviceKind } from "./user-agent";
 
 /** It replaces the code that this session showed before. */
 export async function makeDeviceCode(
@@ -31,7 +32,7 @@ export async function makeDeviceCode(
   return { code, expiresAt: stored.expiresAt.toISOString() };
 }
 
-export function signInWithDeviceCode(runtime: Runtime, code: string): Promise<SignedIn> {
+export function signInWithDeviceCode(runtime: Runtime, code: string, device: DeviceKind): Promise<SignedIn> {
   return inTransaction(runtime, async (tx) => {
     const [used] = await tx.db
       .delete(deviceCodes)
@@ -54,6 +55,6 @@ export function signInWithDeviceCode(runtime: Runtime, code: string): Promise<Si
       .innerJoin(users, eq(users.id, sessions.userId))
       .where(eq(sessions.id, used.sessionId))
       .then(onlyRow);
-    return { ...(await openSession(tx, user.id)), user: presentMe(user) };
+    return { ...(await openSession(tx, user.id, device)), user: presentMe(user) };
   });
 }

@@ -8,18 +8,23 @@ import type { Runtime } from "#platform/runtime";
 import { type Effect, inTransaction } from "#platform/transaction";
 import { lockUser } from "./profile";
 import { sessions } from "./session-tables";
-import { users } from "./tables";
+import { formerEmails, users } from "./tables";
 
 /** Each foreign key to `users` decides whether its rows are deleted or kept. */
-export const purgeAccount: Job<{ userId: UserId }> = {
+export const purgeAccount: Job<{ userId: UserId; eraseMessages: boolean }> = {
   name: "account purge",
   lane: "purge",
   priority: "ordinary",
   giveUpAfterMs: 365 * millisecondsInDay,
-  run: ({ db }, { userId }) => purge(db, users, eq(users.id, userId)),
+  async run({ db, hooks }, { userId, eraseMessages }) {
+    if (eraseMessages) {
+      for (const author of hooks.accounts.messageAuthors) await purge(db, author.table, eq(author, userId));
+    }
+    await purge(db, users, eq(users.id, userId));
+  },
 };
 
-export async function eraseAccount(runtime: Runtime, userId: UserId): Promise<void> {
+export async function eraseAccount(runtime: Runtime, userId: UserId, eraseMessages: boolean): Promise<void> {
   const { erasers, appearanceChanged } = runtime.hooks.accounts;
   const whenGone = await inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
@@ -28,12 +33,13 @@ export async function eraseAccount(runtime: Runtime, userId: UserId): Promise<vo
     await appearanceChanged({ ...tx, afterCommit: (effect) => effects.push(effect) }, userId);
     for (const erase of erasers) await erase(tx, userId);
     await disownTombstones(tx, userId);
+    await tx.db.delete(formerEmails).where(eq(formerEmails.userId, userId));
     await tx.db.delete(sessions).where(eq(sessions.userId, userId));
     await tx.db
       .update(users)
       .set({ email: null, displayName: "", areaLabel: null, photoUrl: null, home: null })
       .where(eq(users.id, userId));
-    await runAfterCommit(tx, purgeAccount, { userId });
+    await runAfterCommit(tx, purgeAccount, { userId, eraseMessages });
     tx.afterCommit(() => runtime.broadcaster.disconnect(userId));
     return effects;
   });

@@ -1,4 +1,7 @@
+import type { ErasurePreview } from "@watch/shared/contracts/accounts";
 import type { UserId } from "@watch/shared/contracts/ids";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import type { Db } from "#platform/db/database";
 import type { Transaction } from "#platform/transaction";
 import type { UserRow } from "./tables";
 
@@ -6,6 +9,9 @@ import type { UserRow } from "./tables";
 export interface AccountHooks {
   /** Run in order before the user's row is deleted, for what foreign keys alone do not erase. */
   erasers: ((tx: Transaction, userId: UserId) => Promise<void>)[];
+  /** The author columns of what someone may have erased along with their account. */
+  messageAuthors: PgColumn[];
+  previewErasure(db: Db, userId: UserId): Promise<ErasurePreview>;
   /** Keeps the new photo, if there is one, and deletes the old one. */
   replacePhoto(tx: Transaction, user: UserRow, photoUrl: string | null): Promise<void>;
   homeChanged(tx: Transaction, userId: UserId): Promise<void>;

@@ -1,8 +1,9 @@
 import { sessionApi } from "@watch/shared/contracts/sessions";
-import { describeServer } from "#platform/health/health";
+import { describeMail } from "#platform/health/health";
 import { clientAddress } from "#platform/http/client-address";
 import { type Route, route } from "#platform/http/route";
 import { makeDeviceCode, signInWithDeviceCode } from "./device-codes";
+import { listDevices, signOutDevice } from "./devices";
 import { readMe } from "./profile";
 import {
   clearCookieOf,
@@ -12,17 +13,27 @@ import {
   tokenInCookie,
 } from "./session-cookie";
 import { endSession, refreshSession } from "./sessions";
-import { requestSignInCode, signIn } from "./sign-in";
+import { signIn } from "./sign-in";
+import { requestSignInCode } from "./sign-in-mail";
+import { deviceOf } from "./user-agent";
 
 export const sessionRoutes: Route[] = [
   route(sessionApi.request, async ({ runtime, body, http }) => {
     await requestSignInCode(runtime, body.email, clientAddress(http, runtime.settings));
-    return describeServer(runtime);
+    return describeMail(runtime);
   }),
-  route(sessionApi.verify, async (call) => deliverTokens(call, await signIn(call.runtime, call.body))),
+  route(sessionApi.verify, async (call) => {
+    const { runtime, body, http } = call;
+    return deliverTokens(
+      call,
+      await signIn(runtime, body, clientAddress(http, runtime.settings), deviceOf(http)),
+    );
+  }),
+  route(sessionApi.list, (call) => listDevices(call.runtime, call, call.query)),
+  route(sessionApi.end, ({ runtime, userId, params }) => signOutDevice(runtime, userId, params.id)),
   route(sessionApi.makeDeviceCode, ({ runtime, sessionId }) => makeDeviceCode(runtime, sessionId)),
   route(sessionApi.device, async (call) =>
-    deliverTokens(call, await signInWithDeviceCode(call.runtime, call.body.code)),
+    deliverTokens(call, await signInWithDeviceCode(call.runtime, call.body.code, deviceOf(call.http))),
   ),
   route(sessionApi.refresh, async (call) =>
     deliverTokens(call, await refreshSession(call.runtime, refreshTokenFor(call, call.body.refreshToken))),

@@ -16,10 +16,11 @@ import { perRuntime, type Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
 import type { Transaction } from "#platform/transaction";
 import { sessions } from "./session-tables";
+import type { DeviceKind } from "./user-agent";
 
 const ACCESS_TOKEN_MINUTES = 15;
 // An emergency may be the first time in a long while that someone opens the app.
-const IDLE_SESSION_YEARS = 3;
+export const IDLE_SESSION_YEARS = 3;
 
 const callerColumns = { userId: sessions.userId, sessionId: sessions.id };
 
@@ -34,12 +35,15 @@ export function signAccessToken(secrets: Secrets, now: Date, { userId, sessionId
 export async function openSession(
   { db, now, runtime: { secrets } }: Transaction,
   userId: UserId,
+  device: DeviceKind,
 ): Promise<TokenPair> {
   const refreshToken = randomBytes(32).toString("base64url");
   const caller = await db
     .insert(sessions)
     .values({
+      ...device,
       userId,
+      createdAt: now,
       refreshTokenFingerprint: secrets.fingerprint(refreshToken),
       expiresAt: addYears(now, IDLE_SESSION_YEARS),
     })

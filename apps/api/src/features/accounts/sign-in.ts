@@ -1,126 +1,103 @@
-import { randomInt } from "node:crypto";
-import type { CodeEntry, SignedIn } from "@watch/shared/contracts/sessions";
-import type { Language } from "@watch/shared/i18n/catalogues/languages";
-import { currentLanguage } from "@watch/shared/i18n/translate";
+import type { CodeEntry, SignedIn, SignInEntry } from "@watch/shared/contracts/sessions";
+import { t } from "@watch/shared/i18n/translate";
 import { demo } from "@watch/shared/rules/demo";
-import { sizes } from "@watch/shared/limits";
-import { addMinutes, minutesToMilliseconds } from "date-fns";
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, lte, sql } from "drizzle-orm";
 import { onlyRow } from "#platform/db/rows";
 import { badRequest } from "#platform/errors";
-import { enqueue, type Job } from "#platform/outbox/jobs";
-import { presentMe } from "./profile";
-import { users } from "./tables";
+import { consumeRateLimit, refundRateLimit, refuseAs } from "#platform/rate-limit/rate-limit";
 import type { Runtime } from "#platform/runtime";
-import { refundRateLimit, consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction, type Transaction } from "#platform/transaction";
-import { openSession } from "./sessions";
+import { rowIdIn } from "./link-tokens";
+import { presentMe } from "./profile";
 import { signInCodes } from "./session-tables";
+import { openSession } from "./sessions";
+import { hasGoodDigits } from "./sign-in-mail";
+import { users } from "./tables";
+import type { DeviceKind } from "./user-agent";
 
-const CODE_MINUTES = 15;
-
-function randomCode(): string {
-  const code = String(randomInt(1_000_000)).padStart(6, "0");
-  return code === demo.signInCode ? randomCode() : code;
-}
-
-export const mailSignInCode: Job<{
-  codeId: string;
-  sealedEmail: string;
-  sealedCode: string;
-  language?: Language;
-}> = {
-  name: "sign-in code",
-  lane: "mail",
-  priority: "signIn",
-  giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
-  async language({ db, secrets }, { sealedEmail, language = "en" }) {
-    const [user] = await db
-      .select()
-      .from(users)
-      .where(eq(users.email, await secrets.unseal(sealedEmail)));
-    return user?.language ?? language;
-  },
-  async run({ db, clock, mailer, secrets }, { codeId, sealedEmail, sealedCode }) {
-    const stillGood = and(eq(signInCodes.id, codeId), gt(signInCodes.expiresAt, clock.now()));
-    if ((await db.$count(signInCodes, stillGood)) === 0) return {};
-    const code = await secrets.unseal(sealedCode);
-    return mailer.send({
-      to: await secrets.unseal(sealedEmail),
-      subject: `${code} is your Neighbourhood Watch code`,
-      text: [
-        `Your sign-in code is ${code}`,
-        `Type it into Neighbourhood Watch within ${CODE_MINUTES} minutes. Never give it to anyone else.`,
-        "If you did not ask for a code, you can ignore this e-mail.",
-      ].join("\n\n"),
-    });
-  },
-};
-
-/** It never looks for an account, so neither its response nor its timing shows whether there is one. */
-export async function requestSignInCode(runtime: Runtime, email: string, network: string): Promise<void> {
-  if (runtime.settings.demo) return;
-  const { secrets } = runtime;
-  const code = randomCode();
-  const emailFingerprint = secrets.fingerprint(email);
-  const sealed = { sealedEmail: await secrets.seal(email), sealedCode: await secrets.seal(code) };
-  await inTransaction(runtime, async (tx) => {
-    await consumeRateLimit(tx, "signInCodesPerAddress", emailFingerprint);
-    await consumeRateLimit(tx, "signInCodesPerNetwork", secrets.fingerprint(network));
-    const { id } = await tx.db
-      .insert(signInCodes)
-      .values({
-        emailFingerprint,
-        codeFingerprint: secrets.fingerprint(`${email} ${code}`),
-        expiresAt: addMinutes(tx.now, CODE_MINUTES),
-      })
-      .returning()
-      .then(onlyRow);
-    await enqueue(tx, mailSignInCode, [{ codeId: id, language: currentLanguage(), ...sealed }]);
-  });
-}
-
-/** A try counts against every live code of the address. A right code, or too many wrong ones, deletes them all. */
-async function redeemCode(tx: Transaction, { email, code }: CodeEntry): Promise<boolean> {
+/** Returns the address, if the code is right. That ends all of its codes and links. */
+async function redeemCode(
+  tx: Transaction,
+  { email, code }: CodeEntry,
+  network: string,
+): Promise<string | undefined> {
   const { secrets, settings } = tx.runtime;
-  if (settings.demo) return code === demo.signInCode;
+  if (settings.demo) return code === demo.signInCode ? email : undefined;
 
   const emailFingerprint = secrets.fingerprint(email);
-  const ofThisAddress = eq(signInCodes.emailFingerprint, emailFingerprint);
+  // One network gets only some of the address's guesses, so its owner can still type the code elsewhere.
+  const limits = [
+    ["wrongSignInCodesPerAddress", emailFingerprint],
+    ["wrongSignInCodesPerNetwork", secrets.fingerprint(`${email} from ${network}`)],
+  ] as const;
   // This also locks the address, so concurrent guesses are counted one by one.
-  await consumeRateLimit(tx, "wrongSignInCodesPerAddress", emailFingerprint);
+  for (const [rate, holder] of limits) {
+    await consumeRateLimit(tx, rate, holder).catch(
+      refuseAs(
+        "too_many",
+        t("Too many wrong codes have been tried. Open the link in the e-mail, or paste it here."),
+      ),
+    );
+  }
   const live = await tx.db
     .update(signInCodes)
     .set({ wrongTries: sql`${signInCodes.wrongTries} + 1` })
-    .where(and(ofThisAddress, gt(signInCodes.expiresAt, tx.now)))
+    .where(hasGoodDigits(emailFingerprint, tx.now))
     .returning();
 
   const isRight = live.some(
     ({ codeFingerprint }) => codeFingerprint === secrets.fingerprint(`${email} ${code}`),
   );
-  if (isRight || live.length === 0) await refundRateLimit(tx, "wrongSignInCodesPerAddress", emailFingerprint);
-  if (isRight || live.some(({ wrongTries }) => wrongTries >= sizes.wrongTriesPerSignIn)) {
-    await tx.db.delete(signInCodes).where(ofThisAddress);
-  }
-  return isRight;
+  if (isRight || live.length === 0)
+    for (const [rate, holder] of limits) await refundRateLimit(tx, rate, holder);
+  if (!isRight) return undefined;
+  await tx.db.delete(signInCodes).where(eq(signInCodes.emailFingerprint, emailFingerprint));
+  return email;
 }
 
-export async function signIn(runtime: Runtime, entry: CodeEntry): Promise<SignedIn> {
+/** A link is too long to guess, so no limit applies to it. */
+async function redeemLink(
+  { db, now, runtime: { secrets } }: Transaction,
+  token: string,
+): Promise<string | undefined> {
+  const id = rowIdIn(secrets, "sign-in", token);
+  if (!id) return undefined;
+  const { emailFingerprint, expiresAt } = signInCodes;
+  const itsAddress = db
+    .select({ emailFingerprint })
+    .from(signInCodes)
+    .where(and(eq(signInCodes.id, id), gt(expiresAt, now)));
+  const ended = await db.delete(signInCodes).where(inArray(emailFingerprint, itsAddress)).returning();
+  const sealedEmail = ended.find((row) => row.id === id)?.sealedEmail;
+  return sealedEmail ? secrets.unseal(sealedEmail) : undefined;
+}
+
+export async function signIn(
+  runtime: Runtime,
+  entry: SignInEntry,
+  network: string,
+  device: DeviceKind,
+): Promise<SignedIn> {
   const signedIn = await inTransaction(runtime, async (tx) => {
+    const email = await ("token" in entry ? redeemLink(tx, entry.token) : redeemCode(tx, entry, network));
     // Returning, not throwing, so that the wrong try is committed.
-    if (!(await redeemCode(tx, entry))) return undefined;
+    if (!email) return undefined;
     const user = await tx.db
       .insert(users)
-      .values({ email: entry.email, createdAt: tx.now })
-      .onConflictDoUpdate({ target: users.email, set: { email: entry.email } })
+      .values({ email, createdAt: tx.now })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning()
       .then(onlyRow);
-    return { ...(await openSession(tx, user.id)), user: presentMe(user) };
+    return { ...(await openSession(tx, user.id, device)), user: presentMe(user) };
   });
   if (signedIn) return signedIn;
   throw badRequest(
     "wrong_code",
-    "That code is wrong or has expired. Check the digits, or ask for a new code.",
+    "token" in entry
+      ? t("That link has been used or has expired. Ask for a new code.")
+      : t(
+          "That code is wrong or has expired. Check the digits, use the link in the e-mail, or ask for a new code.",
+        ),
   );
 }
 

@@ -1,3 +1,4 @@
+import type { ErasurePreview } from "@watch/shared/contracts/accounts";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
@@ -5,6 +6,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { and, eq, ne } from "drizzle-orm";
 import { addTombstone } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
+import type { Db } from "#platform/db/database";
 import { purge } from "#platform/db/purge";
 import { conflict } from "#platform/errors";
 import { type Job, runAfterCommit } from "#platform/outbox/jobs";
@@ -70,6 +72,39 @@ export function deleteGroup(runtime: Runtime, userId: UserId, groupId: GroupId):
   });
 }
 
+type GroupToLeave = { group: GroupRow; role: MembershipRow["role"]; hasOtherCoordinator: boolean };
+
+async function groupsToLeave(db: Db, userId: UserId): Promise<GroupToLeave[]> {
+  const accesses = await db
+    .select({ group: groups, role: memberships.role })
+    .from(memberships)
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .where(eq(memberships.userId, userId));
+  const groupIds = accesses.map(({ group }) => group.id);
+  const withOtherCoordinator = await db
+    .selectDistinct({ id: memberships.groupId })
+    .from(memberships)
+    .where(and(amongIds(memberships.groupId, groupIds), isCoordinator, ne(memberships.userId, userId)));
+  return accesses.map(({ group, role }) => ({
+    group,
+    role,
+    hasOtherCoordinator: withOtherCoordinator.some(({ id }) => id === group.id),
+  }));
+}
+
+function mustHandOver({ group, hasOtherCoordinator }: GroupToLeave): boolean {
+  return group.memberCount > 1 && !hasOtherCoordinator;
+}
+
+/** What `leaveEveryGroup` would do now. */
+export async function previewLeaving(db: Db, userId: UserId): Promise<ErasurePreview> {
+  const accesses = await groupsToLeave(db, userId);
+  return {
+    groupsDeleted: accesses.map(({ group }) => group).filter(({ memberCount }) => memberCount === 1),
+    groupsToHandOver: accesses.filter(mustHandOver).map(({ group }) => group),
+  };
+}
+
 /**
  * For deleting an account, with the user locked. A group in which they are alone is deleted. Throws
  * `last_coordinator`, naming every group that they must hand over first.
@@ -80,21 +115,11 @@ export async function leaveEveryGroup(tx: Transaction, userId: UserId): Promise<
   const before = await db.select({ id: memberships.groupId }).from(memberships).where(theirs);
   const groupIds = before.map(({ id }) => id);
   await lockGroups(tx, groupIds, "change");
-  const accesses = await db
-    .select({ group: groups, role: memberships.role })
-    .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(theirs);
-  const withOtherCoordinator = await db
-    .selectDistinct({ id: memberships.groupId })
-    .from(memberships)
-    .where(and(amongIds(memberships.groupId, groupIds), isCoordinator, ne(memberships.userId, userId)));
-
-  const shared = accesses.filter(({ group }) => group.memberCount > 1);
-  const sharedIds = shared.map(({ group }) => group.id);
-  const toHandOver = sharedIds.filter((groupId) => !withOtherCoordinator.some(({ id }) => id === groupId));
+  const accesses = await groupsToLeave(db, userId);
+  const toHandOver = accesses.filter(mustHandOver).map(({ group }) => group.id);
   if (toHandOver.length > 0) throw lastCoordinator(toHandOver);
 
+  const sharedIds = accesses.filter(({ group }) => group.memberCount > 1).map(({ group }) => group.id);
   await deleteMemberships(tx, sharedIds, userId);
   for (const { group, role } of accesses) {
     if (group.memberCount === 1) await deleteWithLastMember(tx, group, userId);

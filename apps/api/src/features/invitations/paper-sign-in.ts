@@ -7,6 +7,7 @@ import { and, eq, gt } from "drizzle-orm";
 import { presentMe } from "#features/accounts/profile";
 import { openSession } from "#features/accounts/sessions";
 import { type UserRow, users } from "#features/accounts/tables";
+import type { DeviceKind } from "#features/accounts/user-agent";
 import { admit } from "#features/groups/admitting";
 import { lockGroups } from "#features/groups/gate";
 import { announceJoiner, requireNotArchived } from "#features/groups/joining";
@@ -70,9 +71,9 @@ async function accountFor(tx: Transaction, { code, displayName, attempt }: Paper
 }
 
 /** Coordinators can read a sheet's code, so it only ever opens the account that it makes. */
-export function signInWithSheet(runtime: Runtime, entry: PaperEntry): Promise<SignedIn> {
+export function signInWithSheet(runtime: Runtime, entry: PaperEntry, device: DeviceKind): Promise<SignedIn> {
   return inTransaction(runtime, async (tx) => {
     const user = await accountFor(tx, entry);
-    return { ...(await openSession(tx, user.id)), user: presentMe(user) };
+    return { ...(await openSession(tx, user.id, device)), user: presentMe(user) };
   });
 }

@@ -2,6 +2,7 @@ import { invitationApi } from "@watch/shared/contracts/invitations";
 import { type Route, route } from "#platform/http/route";
 import { clientAddress } from "#platform/http/client-address";
 import { deliverTokens } from "#features/accounts/session-cookie";
+import { deviceOf } from "#features/accounts/user-agent";
 import { correctInvitation } from "./correcting";
 import { makeNewSheet } from "./new-sheet";
 import { signInWithSheet } from "./paper-sign-in";
@@ -17,7 +18,7 @@ export const invitationRoutes: Route[] = [
     welcomeFor(runtime, body, clientAddress(http, runtime.settings)),
   ),
   route(invitationApi.signIn, async (call) =>
-    deliverTokens(call, await signInWithSheet(call.runtime, call.body)),
+    deliverTokens(call, await signInWithSheet(call.runtime, call.body, deviceOf(call.http))),
   ),
   route(invitationApi.newSheet, ({ runtime, userId, params }) =>
     makeNewSheet(runtime, userId, params.id, params.userId),

@@ -57,7 +57,7 @@ export const serverQuestions: Question[] = [
   },
   {
     name: "operatorEmail",
-    message: "Your own e-mail address, for when the server needs attention",
+    message: "Your own e-mail address, for when the server needs attention (the app shows it to anyone)",
     rule: address,
   },
 ];

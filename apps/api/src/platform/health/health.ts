@@ -1,4 +1,4 @@
-import type { Health, ServerFacts } from "@watch/shared/contracts/server";
+import type { Health, MailFacts, ServerFacts } from "@watch/shared/contracts/server";
 import { sql } from "drizzle-orm";
 import { withTimeout } from "es-toolkit";
 import type { Authentication } from "#platform/authentication";
@@ -51,5 +51,12 @@ export function describeServer({ settings, publicUrl }: Runtime): ServerFacts {
     mail: settings.smtp ? "smtp" : "terminal",
     database: settings.database.kind,
     publicUrl,
+    operatorName: settings.operatorName,
+    operatorEmail: settings.operatorEmail,
   };
+}
+
+export function describeMail(runtime: Runtime): MailFacts {
+  const { demo, mail } = describeServer(runtime);
+  return { demo, mail, mailDelayed: runtime.outbox.isFailing("mail") };
 }

@@ -4,7 +4,7 @@ import { addMilliseconds, differenceInMilliseconds, formatDistanceStrict } from 
 import { and, eq, gt, lte, or, sql } from "drizzle-orm";
 import { clamp } from "es-toolkit";
 import { onlyRow } from "#platform/db/rows";
-import { tooManyRequests } from "#platform/errors";
+import { HttpError, tooManyRequests } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import type { Transaction } from "#platform/transaction";
 import { rateWindows } from "./tables";
@@ -64,6 +64,15 @@ export async function consumeRateLimit(
     `That is too many in a short time. Try again in ${wait}.`,
     differenceInMilliseconds(endsAt, now),
   );
+}
+
+/** Catches a limit's refusal and words it afresh, where there is something better to do than wait. */
+export function refuseAs(code: string, message: string): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof HttpError
+      ? new HttpError(error.status, { ...error.problem, code, message })
+      : error;
+  };
 }
 
 /** Gives back what `consumeRateLimit` took, for a guess that turned out right. */

@@ -1,7 +1,11 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { EditProfileScreen } from "./profile/EditProfileScreen";
 import { HomeAddressScreen } from "./home/HomeAddressScreen";
 import { DeleteAccountScreen } from "./settings/DeleteAccountScreen";
+import { DevicesScreen } from "./settings/DevicesScreen";
+import { EmailAddressScreen } from "./settings/EmailAddressScreen";
+import { YourDataScreen } from "./settings/YourDataScreen";
 import { OtherDeviceScreen } from "./settings/OtherDeviceScreen";
 import { SettingsScreen } from "./settings/SettingsScreen";
 
@@ -11,6 +15,9 @@ export const screens: FeatureScreens = {
     EditProfile: { getComponent: () => EditProfileScreen, options: { title: "Edit profile" } },
     HomeAddress: { getComponent: () => HomeAddressScreen, options: { title: "Home address" } },
     OtherDevice: { getComponent: () => OtherDeviceScreen, options: { title: "Another device" } },
+    Devices: { getComponent: () => DevicesScreen, options: () => ({ title: t("Your devices") }) },
+    EmailAddress: { getComponent: () => EmailAddressScreen, options: () => ({ title: t("E-mail address") }) },
+    YourData: { getComponent: () => YourDataScreen, options: () => ({ title: t("Your data") }) },
     DeleteAccount: { getComponent: () => DeleteAccountScreen, options: { title: "Delete account" } },
   },
 };

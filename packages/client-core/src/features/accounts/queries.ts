@@ -1,6 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type Me, accountApi } from "@watch/shared/contracts/accounts";
-import { useApiQuery, writeCached } from "#platform/query/queries";
+import { type ErasurePreview, type Me, accountApi } from "@watch/shared/contracts/accounts";
+import type { Page } from "@watch/shared/contracts/page";
+import { pathOf } from "@watch/shared/contracts/paths";
+import { sessionApi, type SignedInDevice } from "@watch/shared/contracts/sessions";
+import { sizes } from "@watch/shared/limits";
+import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
 
 export function useMe(): UseQueryResult<Me> {
@@ -11,4 +15,26 @@ export function useChangeProfile(): ApiMutation<typeof accountApi.change> {
   return useApiMutation(accountApi.change, (account, me) =>
     writeCached(account, accountApi.read, {}, () => me),
   );
+}
+
+export function useConfirmEmail(): ApiMutation<typeof accountApi.verifyEmail> {
+  return useApiMutation(accountApi.verifyEmail, (account, me) =>
+    writeCached(account, accountApi.read, {}, () => me),
+  );
+}
+
+export function useDevices(): UseQueryResult<Page<SignedInDevice>> {
+  return useApiQuery(sessionApi.list, { query: { limit: sizes.pageItems } }, { stored: false });
+}
+
+export function useSignOutDevice(): ApiMutation<typeof sessionApi.end> {
+  return useApiMutation(sessionApi.end, (account) => invalidate(account, pathOf(sessionApi.list)));
+}
+
+export function useExportAccount(): ApiMutation<typeof accountApi.export> {
+  return useApiMutation(accountApi.export, () => {});
+}
+
+export function useErasurePreview(): UseQueryResult<ErasurePreview> {
+  return useApiQuery(accountApi.previewErasure, {}, { stored: false });
 }

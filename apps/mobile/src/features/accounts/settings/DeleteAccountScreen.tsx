@@ -1,13 +1,13 @@
 import { useSession } from "@watch/client-core/platform/session/hooks";
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { errorMessage, isApiError } from "@watch/client-core/platform/http/errors";
 import { useApiMutation } from "@watch/client-core/platform/query/mutations";
-import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { useErasurePreview } from "@watch/client-core/features/accounts/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
-import { accountApi } from "@watch/shared/contracts/accounts";
-import type { GroupId } from "@watch/shared/contracts/ids";
+import { accountApi, type ErasurePreview } from "@watch/shared/contracts/accounts";
+import { t } from "@watch/shared/i18n/translate";
 import Users from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { Button } from "@/ui/Button";
 import { Card, RowCard } from "@/ui/Card";
 import { useConfirm } from "@/ui/confirm";
@@ -17,13 +17,7 @@ import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toast } from "@/ui/toast";
-
-const backupWords = {
-  embedded:
-    "This server keeps a week of daily backups, so your details are gone from those after seven days.",
-  postgres: "Whoever runs this server may keep backups. Ask them for how long.",
-  memory: "This server keeps no backups.",
-};
+import { CheckRow } from "@/ui/ToggleRows";
 
 export function DeleteAccountScreen(): ReactNode {
   const confirm = useConfirm();
@@ -33,7 +27,12 @@ export function DeleteAccountScreen(): ReactNode {
     toast("Your account is deleted.");
     return session.signOut();
   });
-  const toHandOver = isApiError(erase.error, 409) ? erase.error.problem.groupIds : undefined;
+  const [eraseMessages, setEraseMessages] = useState(false);
+  const { data: preview, refetch } = useErasurePreview();
+  const { groupsDeleted = [], groupsToHandOver = [] } = preview ?? {};
+  // Handing over happens on another screen.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  const isHandedOver = isApiError(erase.error, 409) && preview?.groupsToHandOver.length === 0;
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirm({
@@ -43,14 +42,15 @@ export function DeleteAccountScreen(): ReactNode {
       destructive: true,
       mustType: "delete",
     });
-    if (confirmed) erase.mutate({});
+    if (confirmed)
+      erase.mutate({ query: { eraseMessages: String(eraseMessages) } }, { onError: () => void refetch() });
   }
 
   return (
     <Screen
       footer={
         <>
-          {erase.error && <Callout kind="danger" message={errorMessage(erase.error)} />}
+          {erase.error && !isHandedOver && <Callout kind="danger" message={errorMessage(erase.error)} />}
           <Button
             busy={erase.isPending}
             kind="danger"
@@ -61,7 +61,7 @@ export function DeleteAccountScreen(): ReactNode {
       }
       margin="settings"
     >
-      {toHandOver && <GroupsToHandOver groupIds={toHandOver} />}
+      {groupsToHandOver.length > 0 && <GroupsToHandOver groups={groupsToHandOver} />}
       <Card kind="danger">
         <Text tone="danger" variant="subheading">
           What is erased
@@ -73,26 +73,48 @@ export function DeleteAccountScreen(): ReactNode {
         <Text variant="message">
           Alerts stop reaching you. An active alert of yours ends, with nobody confirming that you are safe.
         </Text>
+        {groupsDeleted.map(({ id, name }) => (
+          <Text key={id} variant="message" weight="semibold">
+            {t("The group {name} is deleted too, with all that is in it, since you are its only member.", {
+              name,
+            })}
+          </Text>
+        ))}
       </Card>
+      <RowCard>
+        <CheckRow
+          checked={eraseMessages}
+          onChange={setEraseMessages}
+          title={t("Also erase my messages, comments and replies")}
+        />
+      </RowCard>
       <Stack gap="sm">
         <Text variant="subheading">What stays</Text>
         <Text variant="message">
-          Your reports, comments and messages stay, with “Former member” in place of your name.
+          {eraseMessages
+            ? t("Your reports stay, with “Former member” in place of your name.")
+            : t(
+                "Your reports, messages, comments and replies stay, with “Former member” in place of your name.",
+              )}
         </Text>
-        <Text variant="message">{backupWords[database]}</Text>
+        <Text variant="message">{t("Notices and events that you made for a group stay with it.")}</Text>
+        <Text variant="message">
+          {database === "memory"
+            ? t("This server keeps no backups.")
+            : t(
+                "This server keeps a week of daily backups, so your details are gone from those after seven days.",
+              )}
+        </Text>
       </Stack>
     </Screen>
   );
 }
 
-function GroupsToHandOver({ groupIds }: { groupIds: GroupId[] }): ReactNode {
+function GroupsToHandOver({ groups }: { groups: ErasurePreview["groupsToHandOver"] }): ReactNode {
   const navigation = useNavigation();
-  const groups = useMyGroups().data?.items.filter(
-    ({ id, role }) => role === "coordinator" && groupIds.includes(id),
-  );
   return (
     <RowCard label="Hand over first">
-      {groups?.map(({ id, name }) => (
+      {groups.map(({ id, name }) => (
         <ListRow
           chevron
           icon={Users}

@@ -1,11 +1,15 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import House from "lucide-react-native/icons/house";
 import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import Shield from "lucide-react-native/icons/shield";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import User from "lucide-react-native/icons/user";
@@ -97,6 +101,25 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
         )}
         <ChoiceChips choices={themes} label="Theme" onChange={chooseTheme} value={theme} />
         <RowCard label="Account">
+          <ListRow
+            chevron
+            icon={Mail}
+            onPress={() => navigation.navigate("EmailAddress")}
+            title={me?.email === null ? t("Add an e-mail address") : t("Change e-mail address")}
+          />
+          <ListRow
+            chevron
+            icon={Shield}
+            onPress={() => navigation.navigate("YourData")}
+            subtitle={t("What is stored, and by whom")}
+            title={t("Your data")}
+          />
+          <ListRow
+            chevron
+            icon={MonitorSmartphone}
+            onPress={() => navigation.navigate("Devices")}
+            title={t("Your devices")}
+          />
           <ListRow
             chevron
             icon={Smartphone}

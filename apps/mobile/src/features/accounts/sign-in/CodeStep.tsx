@@ -1,47 +1,29 @@
 import { useSession } from "@watch/client-core/platform/session/hooks";
-import { codeEntry } from "@watch/shared/contracts/sessions";
-import { demo as sample } from "@watch/shared/rules/demo";
+import { tokenInSignInLink } from "@watch/shared/contracts/screens";
+import { codeEntry, sessionApi } from "@watch/shared/contracts/sessions";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useEffect, useState } from "react";
+import { z } from "zod";
 import { captureBackPress } from "@/device/lifecycle/back-press";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
-import { Callout } from "@/ui/Callout";
 import { Row, Stack } from "@/ui/Stack";
-import { Text } from "@/ui/Text";
 import { toast, toastError } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
+import { WhereTheCodeIs } from "../WhereTheCodeIs";
 import { awaitCode, type AwaitedCode } from "./awaited-code";
 
-// An incomplete code must not use up one of the address's attempts.
-const sixDigits = codeEntry.refine(({ code }) => code.length === 6, {
-  path: ["code"],
-  error: "The code has six digits.",
+// An incomplete code must not use up one of the address's attempts. The mail's link may be pasted
+// instead, since tapping it opens the browser and not an installed app.
+const schema = z.object({
+  code: z
+    .string()
+    .refine(
+      (typed) =>
+        tokenInSignInLink(typed) !== undefined || codeEntry.shape.code.safeParse(typed).data?.length === 6,
+      { error: () => t("The code has six digits.") },
+    ),
 });
-
-function WhereTheCodeIs({ email, demo, mail }: AwaitedCode): ReactNode {
-  if (demo)
-    return (
-      <Callout
-        announced
-        message={`This is a demo, so nothing was e-mailed. The code is ${sample.signInCode}.`}
-      />
-    );
-  if (mail === "terminal") {
-    return (
-      <Callout
-        announced
-        message={`This server has no e-mail set up. The code for ${email} is printed in the terminal where the server runs.`}
-        title="Nothing was e-mailed"
-      />
-    );
-  }
-  return (
-    <Text centred tone="muted">
-      A code is on its way to <Text weight="semibold">{email}</Text>. If it does not come, look in your junk
-      mail.
-    </Text>
-  );
-}
 
 export function CodeStep({
   awaited,
@@ -53,9 +35,14 @@ export function CodeStep({
   const session = useSession();
   const [resending, setResending] = useState(false);
   const form = useContractForm({
-    schema: sixDigits,
-    defaults: { email: awaited.email, code: "" },
-    onSubmit: ({ email, code }) => session.signIn(email, code).then(() => awaitCode(null)),
+    schema,
+    defaults: { code: "" },
+    async onSubmit({ code }) {
+      const token = tokenInSignInLink(code);
+      if (token) await session.signInWith((api) => api(sessionApi.verify, { body: { token } }));
+      else await session.signIn(awaited.email, code);
+      awaitCode(null);
+    },
   });
 
   useEffect(() => captureBackPress(() => awaitCode(null)), []);

@@ -6,12 +6,14 @@ import { useSession, useSessionState } from "@watch/client-core/platform/session
 import type { Welcome } from "@watch/shared/contracts/invitations";
 import { PAPER_CODE_LENGTH } from "@watch/shared/contracts/join-code";
 import { sessionApi, codeRequest } from "@watch/shared/contracts/sessions";
+import { t } from "@watch/shared/i18n/translate";
 import { demo } from "@watch/shared/rules/demo";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import { type ReactNode, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { serverCanChange } from "@/device/built-in-server";
 import { usePendingInvitation } from "@/navigation/pending-invitation";
+import { usePendingSignIn } from "@/navigation/pending-sign-in";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
 import { LabelledDivider } from "@/ui/MessageRow";
@@ -29,15 +31,17 @@ import { awaitCode, useAwaitedCode } from "./awaited-code";
 import { OpenInApp } from "@/widgets/OpenInApp";
 import { LanguageChoice } from "../language/LanguageChoice";
 import { CodeStep } from "./CodeStep";
+import { LinkStep } from "./LinkStep";
 import { ServerStep } from "./ServerStep";
 import { SheetStep } from "./SheetStep";
 import { TypedCodeStep } from "./TypedCodeStep";
+import { WhatIsStoredStep } from "./WhatIsStoredStep";
 import { useInterruptedAlert } from "./use-interrupted-alert";
 
 /** On a shorter screen the logo would push Call 112 out of view. */
 const MARK_FROM_HEIGHT = 700;
 
-function Frame({ children }: { children: ReactNode }): ReactNode {
+function Frame({ children, below }: { children: ReactNode; below?: ReactNode }): ReactNode {
   const cramped = useCramped();
   const { height, fontScale } = useWindowDimensions();
   if (useInterruptedAlert()) {
@@ -67,6 +71,7 @@ function Frame({ children }: { children: ReactNode }): ReactNode {
         <LabelledDivider label="In an emergency, no account is needed" />
         <Call112 />
       </Stack>
+      {below}
       <LanguageChoice />
     </Screen>
   );
@@ -108,10 +113,16 @@ export function SignInScreen(): ReactNode {
   const awaited = useAwaitedCode(serverUrl);
   const invitation = usePendingInvitation();
   const welcome = useWelcome(invitation?.link);
-  const [chosen, choose] = useState<"server" | "typedCode" | "email" | "entering">();
+  const { token } = usePendingSignIn();
+  const [chosen, choose] = useState<"server" | "typedCode" | "email" | "entering" | "stored">();
 
   async function requestCode(email: string): Promise<void> {
-    awaitCode({ email, serverUrl, ...(await openApi(sessionApi.request, { body: { email } })) });
+    const mailed = await openApi(sessionApi.request, { body: { email } }).catch((error: unknown) => {
+      if (!isApiError(error, 429) || error.problem.code !== "already_mailed") throw error;
+      // A stranger's requests must not keep the address's owner from the field for the code.
+      return { demo: false, mail: "smtp", mailDelayed: false, alreadyMailed: true } as const;
+    });
+    awaitCode({ email, serverUrl, ...mailed });
   }
 
   const form = useContractForm({
@@ -138,6 +149,13 @@ export function SignInScreen(): ReactNode {
         <ServerStep onDone={() => choose(undefined)} />
       </Frame>
     );
+  if (token)
+    return (
+      <Frame key="link">
+        <LinkStep token={token} />
+      </Frame>
+    );
+  if (chosen === "stored") return <WhatIsStoredStep onClose={() => choose(undefined)} />;
   if (awaited)
     return (
       <Frame key="code">
@@ -167,7 +185,17 @@ export function SignInScreen(): ReactNode {
     );
 
   return (
-    <Frame key="address">
+    <Frame
+      below={
+        <Link
+          centred
+          label={t("What is stored, and by whom")}
+          onPress={() => choose("stored")}
+          tone="muted"
+        />
+      }
+      key="address"
+    >
       <Greeting invitation={invitation && welcome} />
       <FormTextField
         autoCapitalize="none"

@@ -1,10 +1,10 @@
-import type { ServerFacts } from "@watch/shared/contracts/server";
 import { millisecondsInHour } from "date-fns/constants";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { storage } from "@/device/storage/storage";
+import type { CodeMail } from "../WhereTheCodeIs";
 
-export type AwaitedCode = Pick<ServerFacts, "demo" | "mail"> & { email: string; serverUrl: string };
+export type AwaitedCode = CodeMail & { serverUrl: string };
 
 type Stored = { awaited: AwaitedCode | null; askedAt: number };
 

@@ -1,21 +1,17 @@
-import { randomInt } from "node:crypto";
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { PhoneStatus } from "@watch/shared/contracts/phone";
-import { sizes } from "@watch/shared/limits";
-import { addMinutes, minutesToMilliseconds } from "date-fns";
-import { and, eq, gt, lt, type SQL, sql } from "drizzle-orm";
+import { minutesToMilliseconds } from "date-fns";
+import { and, eq, sql } from "drizzle-orm";
 import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
+import { awaitsCode, CONFIRMATION_MINUTES, startConfirmation, wrongCode } from "#features/accounts/codes";
 import { languageOf } from "#features/accounts/language";
 import { phoneNumbers } from "#features/notifications/tables";
-import { badRequest, conflict, forbidden, invalid } from "#platform/errors";
+import { conflict, forbidden, invalid } from "#platform/errors";
 import { enqueueEach, type Job } from "#platform/outbox/jobs";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction } from "#platform/transaction";
 import { sendText } from "./channel";
-
-// A hall full of residents waits in one modem's queue.
-const CODE_MINUTES = 30;
 
 /** A number of another country, or one that is not a mobile's, could cost the operator a great deal. */
 function readMobileNumber(typed: string, from: string | undefined): string {
@@ -35,15 +31,6 @@ function readMobileNumber(typed: string, from: string | undefined): string {
   return parsed.number;
 }
 
-function awaitsCode(userId: UserId, now: Date): SQL | undefined {
-  const { codeExpiresAt, wrongTries } = phoneNumbers;
-  return and(
-    eq(phoneNumbers.userId, userId),
-    gt(codeExpiresAt, now),
-    lt(wrongTries, sizes.wrongTriesPerPhoneCode),
-  );
-}
-
 export async function readPhone(
   { db, clock, settings, hooks }: Runtime,
   userId: UserId,
@@ -53,7 +40,7 @@ export async function readPhone(
       number: phoneNumbers.confirmed,
       awaitedNumber: sql<
         string | null
-      >`case when ${awaitsCode(userId, clock.now())} then ${phoneNumbers.awaited} end`,
+      >`case when ${awaitsCode(phoneNumbers, userId, clock.now())} then ${phoneNumbers.awaited} end`,
     })
     .from(phoneNumbers)
     .where(eq(phoneNumbers.userId, userId));
@@ -68,14 +55,14 @@ export const textPhoneCode: Job<{ userId: UserId }> = {
   name: "phone code",
   lane: "sms",
   priority: "newAddress",
-  giveUpAfterMs: minutesToMilliseconds(CODE_MINUTES),
+  giveUpAfterMs: minutesToMilliseconds(CONFIRMATION_MINUTES),
   language: languageOf,
   async run(runtime, { userId }) {
     const isHiding = runtime.hooks.notifications.alerts.mayBeHiding(phoneNumbers.userId);
     const [row] = await runtime.db
       .select()
       .from(phoneNumbers)
-      .where(and(awaitsCode(userId, runtime.clock.now()), sql`not ${isHiding}`));
+      .where(and(awaitsCode(phoneNumbers, userId, runtime.clock.now()), sql`not ${isHiding}`));
     if (!row?.awaited || !row.sealedCode) return {};
     const code = await runtime.secrets.unseal(row.sealedCode);
     return sendText(
@@ -93,22 +80,15 @@ export async function setPhone(runtime: Runtime, userId: UserId, typed: string):
   if (texts === "not_established")
     throw forbidden("not_established", "Texts are for members of a group that this server has approved.");
   const awaited = readMobileNumber(typed, settings.sms?.from);
-  const newCode = await secrets.seal(String(randomInt(1_000_000)).padStart(6, "0"));
   await inTransaction(runtime, async (tx) => {
     await consumeRateLimit(tx, "phoneCodesPerPerson", userId);
     await consumeRateLimit(tx, "phoneCodesPerNumber", secrets.fingerprint(awaited));
     await consumeRateLimit(tx, "phoneCodesPerServer", "all");
-    // Asking again sends the same code, so the text that was slow to come still works.
     const [earlier] = await tx.db
       .select()
       .from(phoneNumbers)
-      .where(and(awaitsCode(userId, tx.now), eq(phoneNumbers.awaited, awaited)));
-    const waiting = {
-      awaited,
-      sealedCode: earlier?.sealedCode ?? newCode,
-      wrongTries: 0,
-      codeExpiresAt: addMinutes(tx.now, CODE_MINUTES),
-    };
+      .where(awaitsCode(phoneNumbers, userId, tx.now));
+    const waiting = await startConfirmation(tx, awaited, earlier);
     await tx.db
       .insert(phoneNumbers)
       .values({ userId, ...waiting })
@@ -120,7 +100,11 @@ export async function setPhone(runtime: Runtime, userId: UserId, typed: string):
 
 export async function verifyPhone(runtime: Runtime, userId: UserId, code: string): Promise<PhoneStatus> {
   const isRight = await inTransaction(runtime, async ({ db, now }) => {
-    const [row] = await db.select().from(phoneNumbers).where(awaitsCode(userId, now)).for("update");
+    const [row] = await db
+      .select()
+      .from(phoneNumbers)
+      .where(awaitsCode(phoneNumbers, userId, now))
+      .for("update");
     if (!row?.sealedCode) return false;
     const matches = (await runtime.secrets.unseal(row.sealedCode)) === code;
     // The code stays, so that repeating a request whose response was lost succeeds.
@@ -131,11 +115,7 @@ export async function verifyPhone(runtime: Runtime, userId: UserId, code: string
       .where(eq(phoneNumbers.userId, userId));
     return matches;
   });
-  if (!isRight)
-    throw badRequest(
-      "wrong_code",
-      "That code is wrong or has expired. Check the digits, or ask for a new code.",
-    );
+  if (!isRight) throw wrongCode();
   return readPhone(runtime, userId);
 }
 

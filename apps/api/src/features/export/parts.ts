@@ -1,0 +1,129 @@
+import { getTableColumns, notLike, type SQL } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { omit, pick } from "es-toolkit";
+import { sessions } from "#features/accounts/session-tables";
+import { awaitedEmails, formerEmails, users } from "#features/accounts/tables";
+import { alarmNotices } from "#features/alarms/tables";
+import { alertClosures, alertReplies, alertResponses, alerts } from "#features/alerts/tables";
+import { announcements } from "#features/announcements/tables";
+import { blocks } from "#features/blocks/tables";
+import { eventPeople, events } from "#features/calendar/tables";
+import { chatMessages, chatParticipants } from "#features/chat/tables";
+import { checklistPeople, checklists } from "#features/checklists/tables";
+import { complaints } from "#features/complaints/tables";
+import { feedEntries } from "#features/feed/tables";
+import {
+  adminLog,
+  groups,
+  joinRequests,
+  keptPlaces,
+  leftPauses,
+  memberships,
+  removals,
+} from "#features/groups/tables";
+import { invitations } from "#features/invitations/tables";
+import {
+  alertMessages,
+  newsMailings,
+  notifications,
+  ntfyTopics,
+  phoneNumbers,
+  seenNotifications,
+} from "#features/notifications/tables";
+import { reportComments, reports } from "#features/reports/tables";
+import { seenMarks } from "#features/seen/tables";
+import { uploads } from "#features/uploads/tables";
+
+/** The rows whose `owner` column names the person. */
+export interface Part {
+  owner: PgColumn;
+  columns: Record<string, PgColumn>;
+  where?: SQL;
+}
+
+type ColumnName<Table extends PgTable> = keyof Table["_"]["columns"] & string;
+
+function whole(owner: PgColumn): Part {
+  return { owner, columns: getTableColumns(owner.table) };
+}
+
+function without<Table extends PgTable>(
+  table: Table,
+  owner: ColumnName<Table>,
+  ...hidden: ColumnName<Table>[]
+): Part {
+  const columns = getTableColumns(table);
+  return { owner: columns[owner] as PgColumn, columns: omit(columns, hidden) };
+}
+
+/** For a row that also holds a secret, or something of another person's. */
+function only<Table extends PgTable>(
+  table: Table,
+  owner: ColumnName<Table>,
+  ...shown: ColumnName<Table>[]
+): Part {
+  const columns = getTableColumns(table);
+  return { owner: columns[owner] as PgColumn, columns: pick(columns, shown) };
+}
+
+/** A test fails when a column that refers to `users` is missing here. */
+export const parts: Record<string, Part> = {
+  account: whole(users.id),
+  devices: without(sessions, "userId", "refreshTokenFingerprint"),
+  unconfirmedEmail: only(awaitedEmails, "userId", "awaited"),
+  formerEmails: only(formerEmails, "userId", "email", "expiresAt"),
+  mobileNumber: only(phoneNumbers, "userId", "confirmed", "awaited"),
+  ntfy: only(ntfyTopics, "userId", "sessionId", "heardAt"),
+  newsByEmail: whole(newsMailings.userId),
+  blocks: whole(blocks.blockerId),
+  complaints: only(complaints, "complainantId", "id", "groupId", "postType", "postId", "createdAt"),
+
+  memberships: without(memberships, "userId", "nameOrder", "nameSearch", "addressOrder", "addressSearch"),
+  groupsCreated: only(groups, "createdBy", "id", "name", "createdAt"),
+  joinRequests: whole(joinRequests.userId),
+  removals: whole(removals.userId),
+  keptPlaces: whole(keptPlaces.userId),
+  pausesInGroupsLeft: whole(leftPauses.userId),
+  adminActionsByYou: only(adminLog, "actorId", "groupId", "action", "count", "createdAt"),
+  adminActionsAboutYou: {
+    ...only(adminLog, "subjectId", "groupId", "action", "createdAt"),
+    where: notLike(adminLog.action, "complaint%"),
+  },
+  invitationsMade: only(invitations, "invitedBy", "id", "groupId"),
+  invitationsSent: only(invitations, "sentBy", "id", "groupId", "note"),
+  paperInvitations: only(invitations, "paperAccountId", "groupId", "name", "address", "state"),
+  announcements: only(announcements, "authorId", "id", "groupId", "title", "text", "files", "createdAt"),
+
+  alerts: without(
+    alerts,
+    "senderId",
+    "revision",
+    "memberCount",
+    "deliveredCount",
+    "seenCount",
+    "comingCount",
+    "cannotHelpCount",
+    "called112Count",
+  ),
+  alertResponses: whole(alertResponses.userId),
+  alertReplies: whole(alertReplies.authorId),
+  alertsClosed: whole(alertClosures.closedBy),
+  alertMailsAndTexts: whole(alertMessages.userId),
+
+  reports: whole(reports.authorId),
+  comments: whole(reportComments.authorId),
+  alarmNotices: whole(alarmNotices.ownerId),
+  postedInGroups: only(feedEntries, "authorId", "itemId", "type", "groupId", "createdAt"),
+  uploads: whole(uploads.ownerId),
+  chats: whole(chatParticipants.userId),
+  messages: without(chatMessages, "authorId", "withheldFrom"),
+  events: whole(events.ownerId),
+  eventsEdited: only(events, "editorId", "id"),
+  eventsSharedWithYou: whole(eventPeople.userId),
+  checklists: whole(checklists.ownerId),
+  checklistsSharedWithYou: whole(checklistPeople.userId),
+
+  notificationsCaused: only(notifications, "authorId", "kind", "createdAt"),
+  notificationsSeen: whole(seenNotifications.userId),
+  readMarks: whole(seenMarks.userId),
+};
