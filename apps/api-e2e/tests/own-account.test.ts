@@ -111,7 +111,7 @@ describe("the export", () => {
   test("holds each of one's own rows once, and no secret or address of another's", async () => {
     const { anna, bo, group } = await street(server);
     const invited = newEmail();
-    await ok(anna.post(`/groups/${group.id}/invites`, { emails: [invited] }));
+    await ok(anna.post(`/groups/${group.id}/invites`, { people: [{ email: invited }] }));
     const report = await reportBy(anna, [group]);
     await server.runtime.db.execute(sql`
       insert into chat_messages (id, conversation_id, seq, author_id, text, created_at)

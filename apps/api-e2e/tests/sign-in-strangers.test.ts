@@ -3,6 +3,7 @@ import { ok, visitor } from "@watch/test-utils/http";
 import { codeIn } from "@watch/test-utils/mailbox";
 import { newEmail, signUp } from "@watch/test-utils/people";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { chunk } from "es-toolkit";
 import { fire, street } from "./alert-scene";
 import { serverForSuite } from "./suite";
 
@@ -69,7 +70,7 @@ test("while mail is failing, a request says that it is delayed", async () => {
 test("1,000 codes for made-up addresses hold up neither an alert nor a member's code", async () => {
   const { anna, bo, group } = await street(server);
   const madeUp = new Set(Array.from({ length: 1000 }, () => newEmail()));
-  for (const email of madeUp) await ok(ask(email));
+  for (const some of chunk([...madeUp], 10)) await Promise.all(some.map((email) => ok(ask(email))));
   await fire(anna, [group]);
   expect((await server.mailbox.next(bo.email)).text).toContain("/a/");
   expect((await signUp(server, "Bo", bo.email)).id).toBe(bo.id);

@@ -4,7 +4,7 @@ import type { SignedInDevice } from "@watch/shared/contracts/sessions";
 import { subYears } from "date-fns";
 import { and, eq, gt } from "drizzle-orm";
 import type { Caller } from "#platform/authentication";
-import { mapPage, readCursor, toPage } from "#platform/db/paging";
+import { mapPage, nilId, readCursor, toPage } from "#platform/db/paging";
 import { missing } from "#platform/errors";
 import type { Runtime } from "#platform/runtime";
 import { sessions } from "./session-tables";
@@ -15,11 +15,11 @@ export async function listDevices(
   { userId, sessionId }: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SignedInDevice>> {
-  const after = readCursor(ids.session, cursor);
+  const after = readCursor(ids.session, cursor) ?? (nilId as SessionId);
   const rows = await db
     .select()
     .from(sessions)
-    .where(and(eq(sessions.userId, userId), after && gt(sessions.id, after)))
+    .where(and(eq(sessions.userId, userId), gt(sessions.id, after)))
     .orderBy(sessions.id)
     .limit(limit + 1);
   return mapPage(

@@ -1,4 +1,3 @@
-import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { EditProfileScreen } from "./profile/EditProfileScreen";
 import { HomeAddressScreen } from "./home/HomeAddressScreen";
@@ -15,9 +14,9 @@ export const screens: FeatureScreens = {
     EditProfile: { getComponent: () => EditProfileScreen, options: { title: "Edit profile" } },
     HomeAddress: { getComponent: () => HomeAddressScreen, options: { title: "Home address" } },
     OtherDevice: { getComponent: () => OtherDeviceScreen, options: { title: "Another device" } },
-    Devices: { getComponent: () => DevicesScreen, options: () => ({ title: t("Your devices") }) },
-    EmailAddress: { getComponent: () => EmailAddressScreen, options: () => ({ title: t("E-mail address") }) },
-    YourData: { getComponent: () => YourDataScreen, options: () => ({ title: t("Your data") }) },
+    Devices: { getComponent: () => DevicesScreen, options: { title: "Your devices" } },
+    EmailAddress: { getComponent: () => EmailAddressScreen, options: { title: "E-mail address" } },
+    YourData: { getComponent: () => YourDataScreen, options: { title: "Your data" } },
     DeleteAccount: { getComponent: () => DeleteAccountScreen, options: { title: "Delete account" } },
   },
 };

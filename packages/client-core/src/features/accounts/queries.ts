@@ -1,11 +1,12 @@
-import type { UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { type ErasurePreview, type Me, accountApi } from "@watch/shared/contracts/accounts";
 import type { Page } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
 import { sessionApi, type SignedInDevice } from "@watch/shared/contracts/sessions";
 import { sizes } from "@watch/shared/limits";
-import { invalidate, useApiQuery, writeCached } from "#platform/query/queries";
+import { apiQuery, invalidate, useApiQuery, writeCached } from "#platform/query/queries";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
+import { useAccount } from "#platform/session/hooks";
 
 export function useMe(): UseQueryResult<Me> {
   return useApiQuery(accountApi.read, {});
@@ -24,7 +25,9 @@ export function useConfirmEmail(): ApiMutation<typeof accountApi.verifyEmail> {
 }
 
 export function useDevices(): UseQueryResult<Page<SignedInDevice>> {
-  return useApiQuery(sessionApi.list, { query: { limit: sizes.pageItems } }, { stored: false });
+  const account = useAccount();
+  const query = apiQuery(account, sessionApi.list, { query: { limit: sizes.pageItems } });
+  return useQuery({ ...query, staleTime: 0, meta: { stored: false } }, account.queryClient);
 }
 
 export function useSignOutDevice(): ApiMutation<typeof sessionApi.end> {
