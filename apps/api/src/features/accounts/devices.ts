@@ -1,4 +1,4 @@
-import { ids, type SessionId, type UserId } from "@watch/shared/contracts/ids";
+import { anyId, type SessionId, type UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import type { SignedInDevice } from "@watch/shared/contracts/sessions";
 import { subYears } from "date-fns";
@@ -15,7 +15,7 @@ export async function listDevices(
   { userId, sessionId }: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SignedInDevice>> {
-  const after = readCursor(ids.session, cursor) ?? (nilId as SessionId);
+  const after = (readCursor(anyId, cursor) ?? nilId) as SessionId;
   const rows = await db
     .select()
     .from(sessions)

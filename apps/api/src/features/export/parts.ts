@@ -82,7 +82,7 @@ export const parts: Record<string, Part> = {
   memberships: without(memberships, "userId", "nameOrder", "nameSearch", "addressOrder", "addressSearch"),
   groupsCreated: only(groups, "createdBy", "id", "name", "createdAt"),
   joinRequests: whole(joinRequests.userId),
-  namesInGroups: whole(knownNames.userId),
+  namesInGroups: only(knownNames, "userId", "groupId", "look"),
   removals: whole(removals.userId),
   keptPlaces: whole(keptPlaces.userId),
   pausesInGroupsLeft: whole(leftPauses.userId),
