@@ -21,6 +21,10 @@ const report = await reportBy(anna, [group], {
   photoUrls: [photoUrl],
   description: 'Å "van" \\ \u2028 😀\nat night',
 });
+const pdf = await ok(anna.post("/uploads/documents", new Blob(["%PDF-1.4 minutes"])));
+await ok(
+  anna.post(`/groups/${group.id}/announcements`, { title: "Minutes", text: "From May", files: [pdf] }),
+);
 // Mail that is still waiting when the backup is made.
 original.mailbox.gate = () => 450;
 await ok(anna.post(`/groups/${group.id}/invites`, { people: [{ email: newEmail() }] }));
@@ -73,6 +77,7 @@ test("a restore brings back data, photos and sign-ins, and sends no old mail or 
   const boAgain = asPerson(copy, bo);
   expect(await ok(boAgain.get(`/reports/${report.id}`))).toEqual(await ok(bo.get(`/reports/${report.id}`)));
   expect(await ok(boAgain.get(photoUrl))).toEqual(photo);
+  expect(await ok(boAgain.get(pdf.url))).toEqual(await ok(bo.get(pdf.url)));
   expect(await ok(boAgain.get(`/alerts/${alert.id}`))).toMatchObject({ status: "resolved", lat: alert.lat });
   const { items } = await ok(asPerson(copy, anna).get(`/groups/${group.id}/invites`));
   expect(items).toMatchObject([{ status: "unsent" }]);

@@ -80,7 +80,7 @@ test("an event made offline is pending, keeps its content when refused, and can 
   await ok(anna.patch(`/groups/${group.id}`, { archived: true }));
   await page.context().setOffline(false);
   await button(page, /^Roofers.*Not saved/).click();
-  await expect(words(page.getByRole("dialog"), /This group is archived/)).toBeVisible();
+  await expect(words(page.getByRole("dialog"), `${group.name} is archived`)).toBeVisible();
   await inspect(page, "event-refused");
   await button(page, "Edit").click();
   await expect(words(page, /not in an active group/)).toBeVisible();

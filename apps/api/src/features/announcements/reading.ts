@@ -79,8 +79,9 @@ export async function readAnnouncement(
   id: AnnouncementId,
 ): Promise<Announcement> {
   const [found] = await findShown(db, userId, eq(announcements.id, id), 1);
-  if (!found) throw missing("notice");
-  return found;
+  if (found) return found;
+  await viewGroup(db, userId, (await findAnnouncement(db, id)).groupId, "read");
+  throw missing("notice");
 }
 
 export async function findAnnouncement(db: Db, id: AnnouncementId): Promise<AnnouncementRow> {

@@ -40,11 +40,13 @@ export function NoticeboardScreen({ navigation, route }: ScreenProps<"Noticeboar
     ) : undefined;
   const footer =
     group && mayDo(group, "administer") ? (
-      <Button
-        icon={Plus}
-        label={t("New notice")}
-        onPress={() => navigation.navigate("AnnouncementForm", { groupId: group.id })}
-      />
+      <Stack padded style={{ paddingVertical: space.md }}>
+        <Button
+          icon={Plus}
+          label={t("New notice")}
+          onPress={() => navigation.navigate("AnnouncementForm", { groupId: group.id })}
+        />
+      </Stack>
     ) : undefined;
 
   return (

@@ -6,6 +6,7 @@ import {
 } from "@watch/client-core/features/calendar/writes";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
 import { periodInWords } from "@watch/shared/rules/calendar-days";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { format } from "date-fns/format";
@@ -58,6 +59,7 @@ export function EventSheet({
   const confirm = useConfirm();
   const complaintAction = useComplaintAction();
   const groups = useMyGroups().data?.items ?? [];
+  const delayReason = useDelayReason(event?.id ?? "");
   usePostSeen("event", event?.id);
   if (!event) return null;
   const isMine = event.ownerId === account.userId;
@@ -114,7 +116,10 @@ export function EventSheet({
         </Row>
         {event.error !== undefined && <Callout kind="danger" message={event.error} title="Not saved" />}
         {event.pending && (
-          <Callout message="Others will see this change once you are back online." title="Pending" />
+          <Callout
+            message={delayReason ?? t("Others will see this change once you are back online.")}
+            title="Pending"
+          />
         )}
         <Text weight="medium">{periodInWords(event)}</Text>
         {event.note ? <LinkedText variant="message">{event.note}</LinkedText> : null}
