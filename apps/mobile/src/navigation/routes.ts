@@ -108,6 +108,8 @@ export type FeatureScreens = {
   appWide?: ComponentType[];
   /** Shown at the top of Home, with or without groups. */
   homeTop?: ComponentType[];
+  /** Shown on Home below the prompt. Keep it low, so that the feed stays in view. */
+  homeNews?: ComponentType[];
 };
 
 /** A question that follows a sign-in or the first group. `shell/first-steps.tsx` lists them. */

@@ -27,7 +27,11 @@ import { TabsHeader } from "./TabsHeader";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const homeCards = [...features.flatMap((feature) => feature.homeTop ?? []), Prompt];
+const homeCards = [
+  ...features.flatMap((feature) => feature.homeTop ?? []),
+  Prompt,
+  ...features.flatMap((feature) => feature.homeNews ?? []),
+];
 
 /** Rendered ahead of their first use, since each is a screenful of rows. */
 const PRELOADED_TABS = ["Groups", "Chats"] as const;

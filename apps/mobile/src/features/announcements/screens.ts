@@ -5,7 +5,7 @@ import { HomeAnnouncements } from "./HomeAnnouncements";
 import { NoticeboardScreen } from "./NoticeboardScreen";
 
 export const screens: FeatureScreens = {
-  homeTop: [HomeAnnouncements],
+  homeNews: [HomeAnnouncements],
   stack: {
     Noticeboard: { getComponent: () => NoticeboardScreen, options: { title: "Noticeboard" } },
     Announcement: { getComponent: () => AnnouncementScreen, options: { title: "Notice" } },

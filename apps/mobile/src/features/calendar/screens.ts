@@ -4,7 +4,7 @@ import { EventFormScreen } from "./EventFormScreen";
 import { NextEvent } from "./NextEvent";
 
 export const screens: FeatureScreens = {
-  homeTop: [NextEvent],
+  homeNews: [NextEvent],
   tabs: { Calendar: { getComponent: () => CalendarScreen } },
   stack: { EventForm: { getComponent: () => EventFormScreen, options: { title: "Event" } } },
 };
