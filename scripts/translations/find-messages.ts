@@ -73,7 +73,7 @@ export function findMessages(file: string, source: string): { messages: Message[
       types.isCallExpression(path.parent) &&
       types.isIdentifier(path.parent.callee) &&
       /^(t|formatDate)$/.test(path.parent.callee.name);
-    if (isArgument || path.key === "key") return;
+    if (isArgument || words.startsWith("Bearer ") || path.key === "key") return;
     if ((prose.test(words) || (/\p{L}{2}/u.test(words) && isShown(path))) && !isForProgrammers(path))
       fault(path, `bypasses t(): ${words.replace(/\s+/g, " ").slice(0, 70)}`);
   }

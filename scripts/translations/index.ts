@@ -10,11 +10,12 @@ import { placeholdersOf } from "./placeholders";
 
 const SOURCES = [
   "apps/{mobile,api}/src/**/*.{ts,tsx}",
-  "packages/{shared,client-core,resident-list}/src/**/*.ts",
+  "packages/{shared,client-core}/src/**/*.ts",
+  "packages/resident-list/src/errors.ts",
 ];
 /** The operator's commands and settings stay in English. */
 const ENGLISH =
-  /\.test\.|\/catalogues\/|^apps\/api\/src\/(index|ops\/|platform\/(db\/|realtime\/peers|settings|http\/(openapi|api-docs|declared)))/;
+  /\.test\.|\/catalogues\/|^apps\/api\/src\/(index|features\/map\/demo-|ops\/|platform\/(db\/|mail\/|realtime\/peers|settings|http\/(openapi|api-docs|declared)))/;
 const COMPILED = "packages/shared/src/i18n/catalogues";
 
 const po = formatter({ lineNumbers: false });

@@ -3,7 +3,7 @@ import { Worker } from "node:worker_threads";
 import type { ReadingOptions } from "./choices";
 import { sizes } from "@watch/shared/limits";
 import type { ReadList } from "./read-list";
-import { tooLarge, ListError } from "./errors";
+import { ListError } from "./errors";
 import type { ReadingOutcome, ReadingTask } from "./resident-list.worker";
 
 export type ListReader = (bytes: Uint8Array, options: ReadingOptions) => Promise<ReadList>;
@@ -37,7 +37,7 @@ export function createListReader(): ListReader {
     thread.unref();
     idle = setTimeout(endThread, IDLE_THREAD_MS).unref();
     if ("list" in outcome) return outcome.list;
-    throw new ListError(outcome.code, outcome.message);
+    throw new ListError(outcome.reason, outcome.row);
   }
 
   return (bytes, options) => {
@@ -60,7 +60,7 @@ async function ask(thread: Worker, task: ReadingTask): Promise<ReadingOutcome> {
   try {
     return (await once(thread, "message", { signal: overuse.signal }))[0];
   } catch (error) {
-    throw overuse.signal.aborted ? tooLarge() : error;
+    throw overuse.signal.aborted ? new ListError("tooLarge") : error;
   } finally {
     clearInterval(memoryCheck);
     clearTimeout(deadline);

@@ -2,7 +2,7 @@ import type { ColumnChoices, ListReading } from "@watch/shared/contracts/residen
 import { sizes } from "@watch/shared/limits";
 import { chooseColumns, type ReadingOptions } from "./choices";
 import { guessRoles } from "./columns";
-import { tooLarge, unreadable } from "./errors";
+import { ListError } from "./errors";
 import { setAsideHeadings } from "./headings";
 import { findLayout } from "./layout";
 import { readResidents, type Residents } from "./residents";
@@ -23,7 +23,7 @@ export function readResidentList(bytes: Uint8Array, options: ReadingOptions = {}
   const file = readFile(bytes);
   const sheets = file.sheets.filter(({ rows }) => rows.some(({ cells }) => cells.some(saysSomething)));
   const sheet = sheets.find(({ name }) => name === options.sheet) ?? likeliestSheet(sheets);
-  if (!sheet) throw unreadable("This list is empty. Paste some addresses, or choose another file.");
+  if (!sheet) throw new ListError("empty");
 
   const rows = filledRows(sheet.rows);
   const width = Math.max(...rows.map(({ cells }) => cells.length));
@@ -52,11 +52,9 @@ export function readResidentList(bytes: Uint8Array, options: ReadingOptions = {}
 }
 
 function readFile(bytes: Uint8Array): { sheets: Sheet[]; lettersGuessed: boolean } {
-  if (bytes.length > sizes.residentListBytes) throw tooLarge();
+  if (bytes.length > sizes.residentListBytes) throw new ListError("tooLarge");
   if (Buffer.from(bytes.subarray(0, 5)).toString() === "%PDF-") {
-    throw unreadable(
-      "A PDF cannot be read. Use the spreadsheet that it was made from, or paste the addresses.",
-    );
+    throw new ListError("pdf");
   }
   if (isWorkbook(bytes)) return { sheets: readWorkbook(bytes), lettersGuessed: false };
   const { text, lettersGuessed } = decodeText(bytes);
@@ -80,10 +78,10 @@ function saysSomething(cell: string): boolean {
 
 function filledRows(raw: Row[]): Row[] {
   const rows = raw.filter(({ cells }) => cells.some(saysSomething));
-  if (rows.length > sizes.residentListRows) throw tooLarge();
+  if (rows.length > sizes.residentListRows) throw new ListError("tooLarge");
   return rows.map((row) => {
     const width = row.cells.findLastIndex((cell: string | undefined) => saysSomething(cell ?? "")) + 1;
-    if (width > sizes.residentListColumns) throw tooLarge();
+    if (width > sizes.residentListColumns) throw new ListError("tooLarge");
     return { ...row, cells: Array.from({ length: width }, (_, column) => tidyCell(row.cells[column] ?? "")) };
   });
 }

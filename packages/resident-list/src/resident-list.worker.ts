@@ -4,13 +4,13 @@ import { readResidentList, type ReadList } from "./read-list";
 import { ListError } from "./errors";
 
 export type ReadingTask = { bytes: Uint8Array; options: ReadingOptions };
-export type ReadingOutcome = { list: ReadList } | Pick<ListError, "code" | "message">;
+export type ReadingOutcome = { list: ReadList } | Pick<ListError, "reason" | "row">;
 
 function read({ bytes, options }: ReadingTask): ReadingOutcome {
   try {
     return { list: readResidentList(bytes, options) };
   } catch (error) {
-    if (error instanceof ListError) return { code: error.code, message: error.message };
+    if (error instanceof ListError) return { reason: error.reason, row: error.row };
     throw error;
   }
 }

@@ -102,8 +102,5 @@ function nameKey(name: string | null): string {
 }
 
 function tooManyPeople(): ListError {
-  return new ListError(
-    "list_too_large",
-    "This list has more than 2,000 people. Split it, and bring in one part at a time.",
-  );
+  return new ListError("tooManyPeople");
 }

@@ -2,7 +2,7 @@ import { sizes } from "@watch/shared/limits";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";
-import { tooLarge, unreadable } from "./errors";
+import { ListError } from "./errors";
 
 const SEPARATORS = ["\t", ";", ",", "|"];
 const SAMPLE_LINES = 200;
@@ -44,11 +44,10 @@ export function decodeText(bytes: Uint8Array): { text: string; lettersGuessed: b
 /** The rows of a CSV file, of pasted cells, or of a list of recipients (one row for each). */
 export function readText(text: string): string[][] {
   if (text.includes("\0")) {
-    throw unreadable(
-      "This file is not a list that can be read. Save it as .xlsx or CSV, or paste its cells.",
-    );
+    throw new ListError("notAList");
   }
-  if (text.split("\n", sizes.residentListLines).length === sizes.residentListLines) throw tooLarge();
+  if (text.split("\n", sizes.residentListLines).length === sizes.residentListLines)
+    throw new ListError("tooLarge");
   const sample = text
     .trimStart()
     .split("\n", SAMPLE_LINES)
@@ -104,9 +103,7 @@ function splitCells(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: "\n" });
   const [error] = errors;
   if (error) {
-    throw unreadable(
-      `Row ${(error.row ?? 0) + 1} has a quotation mark (") out of place, so the rows after it cannot be told apart. Remove it and try again.`,
-    );
+    throw new ListError("strayQuote", (error.row ?? 0) + 1);
   }
   return data;
 }

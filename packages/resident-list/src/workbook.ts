@@ -3,7 +3,7 @@ import * as XLSX from "@e965/xlsx";
 import * as codePages from "@e965/xlsx/dist/cpexcel.full.mjs";
 import { sizes } from "@watch/shared/limits";
 import { unzipSync } from "fflate";
-import { ListError, tooLarge, unreadable } from "./errors";
+import { ListError } from "./errors";
 import { roleOfHeader } from "./header-words";
 import { isAttemptedAddress } from "./mailboxes";
 import { type Hidden, hiddenInOpenDocument } from "./open-document";
@@ -53,9 +53,7 @@ export function readWorkbook(file: Uint8Array | string): Sheet[] {
     });
   } catch (error) {
     if (error instanceof ListError) throw error;
-    throw unreadable(
-      "This spreadsheet cannot be read: it may be of another kind, damaged or locked with a password. Save it as .xlsx or CSV, or paste its cells.",
-    );
+    throw new ListError("damaged");
   }
 }
 
@@ -67,7 +65,8 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
     filter: ({ originalSize }) => {
       parts += 1;
       unpacked += originalSize;
-      if (parts > sizes.workbookParts || unpacked > sizes.workbookUnpackedBytes) throw tooLarge();
+      if (parts > sizes.workbookParts || unpacked > sizes.workbookUnpackedBytes)
+        throw new ListError("tooLarge");
       return true;
     },
   });
@@ -92,7 +91,7 @@ function rowsOf(sheet: XLSX.WorkSheet, hidden: Hidden): Row[] {
     const text = cell.t === "e" || cell.t === "z" ? "" : (cell.w ?? String(cell.v ?? ""));
     if (text === "") continue;
     const { r: row, c: column } = XLSX.utils.decode_cell(place);
-    if (row >= LAST_EXCEL_ROW) throw tooLarge();
+    if (row >= LAST_EXCEL_ROW) throw new ListError("tooLarge");
     const cells = grid.get(row) ?? [];
     grid.set(row, cells);
     cells[column] = text;

@@ -1,4 +1,5 @@
 import type { Problem } from "@watch/shared/contracts/problem";
+import { t } from "@watch/shared/i18n/translate";
 import type { z } from "zod";
 
 type Status = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 503;
@@ -18,7 +19,7 @@ export function badRequest(code: string, message: string): HttpError {
 }
 
 export function unauthorized(): HttpError {
-  return new HttpError(401, { code: "signed_out", message: "Please sign in again." });
+  return new HttpError(401, { code: "signed_out", message: t("Please sign in again.") });
 }
 
 export function forbidden(code: string, message: string): HttpError {
@@ -38,7 +39,7 @@ export function conflict(code: string, message: string, details?: Partial<Proble
 }
 
 export function idTaken(): HttpError {
-  return conflict("id_taken", "That id is already in use. Make a new one.");
+  return conflict("id_taken", t("That id is already in use. Make a new one."));
 }
 
 export function tooLarge(message: string): HttpError {
@@ -65,7 +66,7 @@ export function tooManyRequests(
 export function unavailable(): HttpError {
   return new HttpError(503, {
     code: "unavailable",
-    message: "The server could not do that just now. Try again in a moment. In an emergency, call 112.",
+    message: t("The server could not do that just now. Try again in a moment. In an emergency, call 112."),
   });
 }
 

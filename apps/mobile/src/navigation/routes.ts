@@ -94,7 +94,7 @@ export type FeatureScreens = {
     [Name in RouteName]?: {
       /** A function, so that the screen's code is not run until it is opened. */
       getComponent: () => ComponentType<ScreenProps<Name>>;
-      options: Omit<NativeStackNavigationOptions, "presentation"> & { title: string };
+      options: () => Omit<NativeStackNavigationOptions, "presentation"> & { title: string };
     };
   };
   tabs?: {

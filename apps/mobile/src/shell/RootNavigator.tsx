@@ -24,7 +24,10 @@ import { Tabs } from "./Tabs";
 
 const Root = createNativeStackNavigator<RouteParams>();
 
-type StackScreen = [RouteName, { getComponent: () => ComponentType; options: NativeStackNavigationOptions }];
+type StackScreen = [
+  RouteName,
+  { getComponent: () => ComponentType; options: () => NativeStackNavigationOptions },
+];
 
 // FeatureScreens has already matched each component to its route.
 const stackScreens = features.flatMap((feature) => Object.entries(feature.stack ?? {})) as StackScreen[];

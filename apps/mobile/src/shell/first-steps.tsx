@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, use, useCallback, useEffect, useState } from "react";
 import { homeStep } from "@/features/accounts/home/HomeStep";
 import { positionStep } from "@/features/accounts/profile/PositionStep";
@@ -73,6 +74,6 @@ function Opener({ onOpened }: { onOpened: () => void }): null {
 }
 
 export const screens: FeatureScreens = {
-  stack: { Welcome: { getComponent: () => WelcomeScreen, options: { title: "Welcome" } } },
+  stack: { Welcome: { getComponent: () => WelcomeScreen, options: () => ({ title: t("Welcome") }) } },
   appWide: [FirstSteps],
 };

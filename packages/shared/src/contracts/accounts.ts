@@ -6,6 +6,7 @@ import { ids } from "./ids";
 import { mailFacts } from "./server";
 import { withFallback } from "./tolerance";
 import { photoUrl } from "./uploads";
+import { t } from "../i18n/translate";
 
 export const homeAddress = z.object({
   street: line(1, sizes.street),
@@ -46,7 +47,7 @@ export const profileChange = z
     home: homeAddress
       .refine(({ lat, lng }) => (typeof lat === "number") === (typeof lng === "number"), {
         path: ["lng"],
-        error: "Give both lat and lng, or neither.",
+        error: () => t("Give both lat and lng, or neither."),
       })
       .nullable(),
     language,

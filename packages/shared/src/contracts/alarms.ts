@@ -4,8 +4,11 @@ import { endpoint } from "./endpoint";
 import { changesSomething, instant, paragraph, targetGroupIds } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
+import { t } from "../i18n/translate";
 
-export const alarmStatus = z.enum(["triggered", "false_alarm", "real_incident"], "Choose a status.");
+export const alarmStatus = z.enum(["triggered", "false_alarm", "real_incident"], {
+  error: () => t("Choose a status."),
+});
 export type AlarmStatus = z.output<typeof alarmStatus>;
 
 export const alarmNotice = z.object({

@@ -6,6 +6,7 @@ import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { withFallback } from "./tolerance";
 import { alertChannel } from "./reach";
+import { t } from "../i18n/translate";
 
 /** In the order in which they are offered. */
 export const alertKinds = ["crime", "scared", "injury", "fire"] as const;
@@ -148,13 +149,13 @@ const alertDetails = z
 function hasWholePosition({ lat, lng }: z.output<typeof alertDetails>): boolean {
   return typeof lat === typeof lng || (typeof lat !== "number" && typeof lng !== "number");
 }
-const halfPosition = { path: ["lng"], error: "Give both lat and lng, or neither." };
+const halfPosition = { path: ["lng"], error: () => t("Give both lat and lng, or neither.") };
 
 export const newAlert = alertDetails
   .extend({
     id: ids.alert.optional(),
     kind: alertKind,
-    groupIds: distinctIds(ids.group, 0, sizes.groupsPerPerson, "Choose at least one group."),
+    groupIds: distinctIds(ids.group, 0, sizes.groupsPerPerson, () => t("Choose at least one group.")),
     /** Alerts every group of the sender's, for a phone that could not load the list. */
     allGroups: z.boolean().optional(),
     raisedSecondsAgo: ageSeconds.optional(),
@@ -162,7 +163,7 @@ export const newAlert = alertDetails
   .refine(hasWholePosition, halfPosition)
   .refine(({ groupIds, allGroups }) => allGroups === true || groupIds.length > 0, {
     path: ["groupIds"],
-    error: "Choose at least one group.",
+    error: () => t("Choose at least one group."),
   });
 export type NewAlert = z.output<typeof newAlert>;
 

@@ -5,10 +5,11 @@ import { distinctIds, instant, line, paragraph } from "./fields";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { audienceSectionIds, namedPerson, sharedWithIds } from "./sharing";
+import { t } from "../i18n/translate";
 
 export const eventType = z.enum(
   ["away", "cleaning_day", "workers_visiting", "meeting", "board_meeting", "other"],
-  "Choose a type.",
+  { error: () => t("Choose a type.") },
 );
 export type EventType = z.output<typeof eventType>;
 
@@ -34,7 +35,9 @@ export const calendarEvent = z.object({
 });
 export type CalendarEvent = z.output<typeof calendarEvent>;
 
-const eventTime = instant.refine((time) => time >= "2000" && time < "2200", "Check the year.");
+const eventTime = instant.refine((time) => time >= "2000" && time < "2200", {
+  error: () => t("Check the year."),
+});
 
 const eventFields = z.object({
   title: line(1, sizes.eventTitle),
@@ -43,7 +46,7 @@ const eventFields = z.object({
   endsAt: eventTime,
   allDay: z.boolean().optional(),
   note: paragraph(0, sizes.eventNote).nullable(),
-  visibleGroupIds: distinctIds(ids.group, 0, sizes.groupsPerPerson, "Give a list of groups."),
+  visibleGroupIds: distinctIds(ids.group, 0, sizes.groupsPerPerson, () => t("Give a list of groups.")),
   sectionIds: audienceSectionIds.optional(),
   visibleUserIds: sharedWithIds,
 });
@@ -57,7 +60,7 @@ export const newEvent = eventFields
   })
   .refine(({ startsAt, endsAt }) => !(Date.parse(endsAt) <= Date.parse(startsAt)), {
     path: ["endsAt"],
-    error: "The end must be after the start.",
+    error: () => t("The end must be after the start."),
   });
 export type NewEvent = z.output<typeof newEvent>;
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n/translate";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { distinctIds, instant, paragraph } from "./fields";
@@ -38,7 +39,7 @@ export type Conversation = z.output<typeof conversation>;
 
 export const newConversation = z.object({
   id: ids.conversation.optional(),
-  userIds: distinctIds(ids.user, 1, sizes.peoplePerChat, "Choose at least one person."),
+  userIds: distinctIds(ids.user, 1, sizes.peoplePerChat, () => t("Choose at least one person.")),
 });
 export type NewConversation = z.output<typeof newConversation>;
 

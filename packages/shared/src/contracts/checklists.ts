@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n/translate";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { instant, line } from "./fields";
@@ -38,12 +39,14 @@ export const newItem = z.object({
 });
 export type NewItem = z.output<typeof newItem>;
 
-export const checklistIsFull = `A checklist holds ${sizes.itemsPerChecklist} items at most.`;
+export function checklistIsFull(): string {
+  return t("A checklist holds {max} items at most.", { max: sizes.itemsPerChecklist });
+}
 
 export const newChecklist = z.object({
   id: ids.checklist.optional(),
   title: checklistTitle,
-  items: z.array(newItem).max(sizes.itemsPerChecklist, checklistIsFull).default([]),
+  items: z.array(newItem).max(sizes.itemsPerChecklist, { error: checklistIsFull }).default([]),
   sharedUserIds: sharedWithIds.default([]),
 });
 export type NewChecklist = z.output<typeof newChecklist>;

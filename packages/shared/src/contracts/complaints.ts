@@ -3,12 +3,12 @@ import { endpoint } from "./endpoint";
 import { instant } from "./fields";
 import { anyId, ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
+import { t } from "../i18n/translate";
 
 /** What a member can complain about. */
-export const postType = z.enum(
-  ["message", "comment", "report", "alarm", "event", "alert"],
-  "Choose message, comment, report, alarm, event or alert.",
-);
+export const postType = z.enum(["message", "comment", "report", "alarm", "event", "alert"], {
+  error: () => t("Choose message, comment, report, alarm, event or alert."),
+});
 export type PostType = z.output<typeof postType>;
 
 /** A coordinator closes an alert, and never deletes one. */

@@ -26,6 +26,7 @@ export interface Endpoint {
   errors?: readonly ErrorStatus[];
 }
 
+// For /openapi.json, and not translated.
 export const errorMeanings = {
   400: "The request cannot be read, or the sign-in code is wrong",
   401: "The token is missing, expired or revoked",

@@ -4,16 +4,22 @@ import { sizes } from "../limits";
 import { plainDigits } from "./digits";
 import { canonicalEmail } from "./email";
 import { ids } from "./ids";
-import { t } from "../i18n/translate";
+import { currentLanguage, t } from "../i18n/translate";
 
-export const instant = z.iso.datetime({ offset: true, error: "Give a date and time with its offset." });
+// Zod's own messages are precise, but only in English.
+z.config({ customError: () => (currentLanguage() === "en" ? undefined : t("This is not valid.")) });
+
+export const instant = z.iso.datetime({
+  offset: true,
+  error: () => t("Give a date and time with its offset."),
+});
 
 export const emailAddress = z
-  .string("Enter your e-mail address.")
+  .string({ error: () => t("Enter your e-mail address.") })
   .overwrite(canonicalEmail)
-  .max(sizes.emailAddress, "That address is too long.")
-  .regex(z.regexes.html5Email, { error: "Enter an address like name@example.org.", abort: true })
-  .regex(/@.+\..{2,}$/, "Enter an address like name@example.org.");
+  .max(sizes.emailAddress, { error: () => t("That address is too long.") })
+  .regex(z.regexes.html5Email, { error: () => t("Enter an address like name@example.org."), abort: true })
+  .regex(/@.+\..{2,}$/, { error: () => t("Enter an address like name@example.org.") });
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
@@ -30,11 +36,15 @@ export function looksEmpty(text: string): boolean {
 function bounded(schema: z.ZodString, min: number, max: number): z.ZodString {
   return schema
     .overwrite((value) => (looksEmpty(value) ? "" : value.trim()))
-    .min(min, min > 1 ? `Write at least ${min} characters.` : "Fill this in.")
-    .max(max, `Keep it to ${max} characters or fewer.`);
+    .min(min, {
+      error: () => (min > 1 ? t("Write at least {min} characters.", { min }) : t("Fill this in.")),
+    })
+    .max(max, { error: () => t("Keep it to {max} characters or fewer.", { max }) });
 }
 
-const printable = z.string("Fill this in.").overwrite((value) => value.replace(unprintable, "").normalize());
+const printable = z
+  .string({ error: () => t("Fill this in.") })
+  .overwrite((value) => value.replace(unprintable, "").normalize());
 
 /** A person's text, which may have several lines. */
 export function paragraph(min: number, max: number): z.ZodString {
@@ -54,23 +64,25 @@ export function distinctIds<Kind extends z.ZodType>(
   id: Kind,
   min: number,
   max: number,
-  tooFew: string,
+  tooFew: () => string,
 ): z.ZodArray<Kind> {
   return z
-    .array(id, tooFew)
-    .min(min, tooFew)
-    .max(max, `Choose ${max} at most.`)
+    .array(id, { error: tooFew })
+    .min(min, { error: tooFew })
+    .max(max, { error: () => t("Choose {max} at most.", { max }) })
     .overwrite((list) => [...new Set(list)]);
 }
 
-export const targetGroupIds = distinctIds(ids.group, 1, sizes.groupsPerPerson, "Choose at least one group.");
+export const targetGroupIds = distinctIds(ids.group, 1, sizes.groupsPerPerson, () =>
+  t("Choose at least one group."),
+);
 
 /** A code from a mail or a text, as it is typed or pasted. */
 export const sixDigits = z
-  .string("Enter the six digits.")
+  .string({ error: () => t("Enter the six digits.") })
   .max(sizes.token)
   .transform((code) => plainDigits(code).replace(/[\s\p{Cf}-]/gu, ""))
-  .pipe(z.string().regex(/^\d{6}$/, "Enter the six digits."));
+  .pipe(z.string().regex(/^\d{6}$/, { error: () => t("Enter the six digits.") }));
 
 /** The arguments of a `refine` that refuses an empty change, with the error at its main field. */
 export function changesSomething(

@@ -6,6 +6,7 @@ import { addressLabel, groupRole, member, memberQuery } from "./groups";
 import { pageOf, pageQuery } from "./page";
 import { alertChannel, waysToWake } from "./reach";
 import { sizes } from "../limits";
+import { t } from "../i18n/translate";
 
 /** How the group's latest alert or drill reached a member. `untested`: there has been none, or it was not for them. */
 export const lastReach = z.enum([...alertChannel.options, "missed", "untested"]);
@@ -163,13 +164,16 @@ export const adminLogEntry = z.object({
 });
 export type AdminLogEntry = z.output<typeof adminLogEntry>;
 
-const timeZone = z.string().refine((name) => {
-  try {
-    return Boolean(new Intl.DateTimeFormat("en", { timeZone: name }));
-  } catch {
-    return false;
-  }
-}, "Give a time zone such as Europe/Stockholm.");
+const timeZone = z.string().refine(
+  (name) => {
+    try {
+      return Boolean(new Intl.DateTimeFormat("en", { timeZone: name }));
+    } catch {
+      return false;
+    }
+  },
+  { error: () => t("Give a time zone such as Europe/Stockholm.") },
+);
 
 export const groupAdminApi = {
   summary: endpoint({

@@ -7,11 +7,16 @@ import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { namedPerson } from "./sharing";
 import { withFallback } from "./tolerance";
+import { t } from "../i18n/translate";
 
-export const groupType = z.enum(["watch", "community", "homeowners", "renters", "other"], "Choose a type.");
+export const groupType = z.enum(["watch", "community", "homeowners", "renters", "other"], {
+  error: () => t("Choose a type."),
+});
 export type GroupType = z.output<typeof groupType>;
 
-export const groupRole = z.enum(["member", "coordinator"], "Choose member or coordinator.");
+export const groupRole = z.enum(["member", "coordinator"], {
+  error: () => t("Choose member or coordinator."),
+});
 export type GroupRole = z.output<typeof groupRole>;
 
 /** A member's house, area, flat or unit. Only they and the group's coordinators see it. */
@@ -111,10 +116,10 @@ export const groupChange = groupDetails
 export type GroupChange = z.output<typeof groupChange>;
 
 export const joinCode = z
-  .string("Enter the code.")
-  .max(sizes.joinLink, "That is too long to be a code or a link.")
+  .string({ error: () => t("Enter the code.") })
+  .max(sizes.joinLink, { error: () => t("That is too long to be a code or a link.") })
   .overwrite(readJoinCode)
-  .min(1, "Enter the code.");
+  .min(1, { error: () => t("Enter the code.") });
 
 export const joining = z.object({
   code: joinCode,

@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { t } from "../i18n/translate";
 
 /** An id of no particular kind. */
-export const anyId = z.guid("That is not a valid id.").toLowerCase();
+export const anyId = z.guid({ error: () => t("That is not a valid id.") }).toLowerCase();
 
 /** Each kind of id is a type of its own, so that a user's cannot be passed as a group's. */
 export const ids = {

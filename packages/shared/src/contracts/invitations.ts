@@ -7,6 +7,7 @@ import { signedIn } from "./sessions";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { columnRole, listChanges, residentList } from "./resident-lists";
+import { t } from "../i18n/translate";
 
 /**
  * `sent`: the mail server took it. `unsent`: there was none, or the group was archived. `paper`: no e-mail address.
@@ -60,7 +61,7 @@ export const invitee = z
       .describe("A section's name. A new one is added to the group."),
   })
   .refine(({ email, name, address }) => email || name || address, {
-    error: "Give an e-mail address, a name or an address.",
+    error: () => t("Give an e-mail address, a name or an address."),
     path: ["email"],
   });
 export type Invitee = z.output<typeof invitee>;
@@ -71,8 +72,8 @@ export const newInvitations = z.object({
   id: ids.invitationRound.optional(),
   people: z
     .array(invitee)
-    .min(1, "Add at least one person.")
-    .max(sizes.residentListPeople, "Invite at most 2,000 people at a time."),
+    .min(1, { error: () => t("Add at least one person.") })
+    .max(sizes.residentListPeople, { error: () => t("Invite at most 2,000 people at a time.") }),
 });
 export type NewInvitations = z.output<typeof newInvitations>;
 

@@ -4,6 +4,7 @@ export const JOIN_CODE_LENGTH = 8;
 // These two sign someone in, so they are too long to guess. A code's length tells which kind it is.
 export const DEVICE_CODE_LENGTH = 12;
 export const PAPER_CODE_LENGTH = 16;
+import { t } from "../i18n/translate";
 
 /** The code in what a person typed or pasted: any case, with spaces or dashes, or a whole link. */
 export function readJoinCode(typed: string): string {
@@ -24,9 +25,12 @@ export function joinCodeFault(
     Math.abs(length - code.length) < Math.abs(best - code.length) ? length : best,
   );
   if (code.length !== nearest) {
-    return `A code has ${nearest} letters and digits. You have entered ${code.length}.`;
+    return t("A code has {length} letters and digits. You have entered {count}.", {
+      length: nearest,
+      count: code.length,
+    });
   }
-  return stray && `A code never has “${stray}” in it. Look at that character again.`;
+  return stray && t("A code never has “{letter}” in it. Look at that character again.", { letter: stray });
 }
 
 /** In fours, as it is shown and printed. */

@@ -5,6 +5,7 @@ import { instant } from "./fields";
 import { anyId, ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { withFallback } from "./tolerance";
+import { t } from "../i18n/translate";
 
 /** `report`, `alarm` and `chat` follow each group's toggles. Nothing mutes `alert` or `group`. */
 export const notificationTopic = z.enum(["alert", "report", "alarm", "chat", "group"]);
@@ -69,7 +70,7 @@ const pushToken = z.object({
   token: z
     .string()
     .max(sizes.token)
-    .regex(/^[\w-]{16,}$/, "Use the app's installation id."),
+    .regex(/^[\w-]{16,}$/, { error: () => t("Use the app's installation id.") }),
 });
 
 export const notificationApi = {

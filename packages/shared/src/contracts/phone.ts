@@ -3,6 +3,7 @@ import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { sixDigits } from "./fields";
 import { withFallback } from "./tolerance";
+import { t } from "../i18n/translate";
 
 /** Only its owner ever reads this. Numbers are in E.164. */
 export const phoneStatus = z.object({
@@ -29,9 +30,9 @@ export const phoneApi = {
     summary: "Text six digits to a mobile number, to get alerts there",
     body: z.object({
       number: z
-        .string("Enter your mobile number.")
+        .string({ error: () => t("Enter your mobile number.") })
         .trim()
-        .min(1, "Enter your mobile number.")
+        .min(1, { error: () => t("Enter your mobile number.") })
         .max(sizes.phoneNumber),
     }),
     response: phoneStatus,

@@ -5,10 +5,11 @@ import { changesSomething, instant, latitude, line, longitude, paragraph, target
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { photoUrl } from "./uploads";
+import { t } from "../i18n/translate";
 
 export const reportCategory = z.enum(
   ["suspicious_activity", "theft", "burglary", "vandalism", "natural_disaster", "other"],
-  "Choose a category.",
+  { error: () => t("Choose a category.") },
 );
 export type ReportCategory = z.output<typeof reportCategory>;
 
@@ -50,7 +51,9 @@ export const newReport = z.object({
   place: line(0, sizes.reportPlace).nullish(),
   photoUrls: z
     .array(photoUrl)
-    .max(sizes.photosPerReport, `Add ${sizes.photosPerReport} photos at most.`)
+    .max(sizes.photosPerReport, {
+      error: () => t("Add {max} photos at most.", { max: sizes.photosPerReport }),
+    })
     .overwrite((urls) => [...new Set(urls)])
     .default([]),
 });

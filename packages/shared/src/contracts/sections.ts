@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n/translate";
 import { sizes } from "../limits";
 import { endpoint } from "./endpoint";
 import { distinctIds, line } from "./fields";
@@ -14,7 +15,7 @@ export const sectionNaming = z.object({ name: sectionName });
 
 export const sectionAssignment = z.object({
   sectionId: ids.section.nullable(),
-  userIds: distinctIds(ids.user, 1, sizes.membersPerGroup, "Choose at least one member."),
+  userIds: distinctIds(ids.user, 1, sizes.membersPerGroup, () => t("Choose at least one member.")),
 });
 export type SectionAssignment = z.output<typeof sectionAssignment>;
 

@@ -8,12 +8,13 @@ import { plainDigits } from "./digits";
 import { ids } from "./ids";
 import { pageOf, pageQuery } from "./page";
 import { mailFacts } from "./server";
+import { t } from "../i18n/translate";
 
 export const codeRequest = z.object({ email: emailAddress });
 
 export const codeEntry = codeRequest.extend({
   code: z
-    .string("Enter the six digits from the e-mail.")
+    .string({ error: () => t("Enter the six digits from the e-mail.") })
     .max(sizes.token)
     .overwrite((typed) => plainDigits(typed.normalize("NFKC")).replace(/\D/g, "")),
 });

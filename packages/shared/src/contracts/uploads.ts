@@ -30,7 +30,7 @@ export const uploadApi = {
   }),
 };
 
-const notAnUpload = "Use the url that uploading the photo gave.";
+const notAnUpload = /* For programmers, and not translated. */ "Use the url that uploading the photo gave.";
 
 export const photoUrl = z
   .string(notAnUpload)

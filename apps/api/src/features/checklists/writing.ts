@@ -142,7 +142,7 @@ function editItems(
   return inTransaction(runtime, async (tx) => {
     const list = await lockChecklist(tx, userId, checklistId);
     const items = edit(list.items).map(toItem);
-    if (items.length > sizes.itemsPerChecklist) throw invalid({ text: checklistIsFull });
+    if (items.length > sizes.itemsPerChecklist) throw invalid({ text: checklistIsFull() });
     return save(tx, list, { items });
   });
 }

@@ -1,4 +1,5 @@
 import type { Health, MailFacts, ServerFacts } from "@watch/shared/contracts/server";
+import { t } from "@watch/shared/i18n/translate";
 import { sql } from "drizzle-orm";
 import { withTimeout } from "es-toolkit";
 import type { Authentication } from "#platform/authentication";
@@ -35,10 +36,13 @@ function canStoreAlert(runtime: Runtime, authentication: Authentication): Promis
 /** A failing channel only degrades it: alerts still reach open apps, and the channel tries again. */
 export async function checkHealth(runtime: Runtime, authentication: Authentication): Promise<Health> {
   if ((await freeBytes(runtime.settings.dataDir)) < LEAST_FREE_BYTES || runtime.diskWasFull()) {
-    throw new HttpError(503, { code: "disk_full", message: "The server's disk is full." });
+    throw new HttpError(503, { code: "disk_full", message: t("The server's disk is full.") });
   }
   if (!(await canStoreAlert(runtime, authentication))) {
-    throw new HttpError(503, { code: "database_down", message: "The server cannot write to its database." });
+    throw new HttpError(503, {
+      code: "database_down",
+      message: t("The server cannot write to its database."),
+    });
   }
   const failing = runtime.hooks.health.failingChannels(runtime);
   if (failing.includes("mail")) return { status: "degraded", mail: "failing" };

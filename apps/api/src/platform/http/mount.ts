@@ -1,5 +1,6 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import { anyId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
@@ -16,7 +17,9 @@ function limitBody(maxSize: number): MiddlewareHandler {
   return bodyLimit({
     maxSize,
     onError: () => {
-      throw tooLarge(`That is too large to send. The limit is ${Math.round(maxSize / 1024 / 1024)} MB.`);
+      throw tooLarge(
+        t("That is too large to send. The limit is {size} MB.", { size: Math.round(maxSize / 1024 / 1024) }),
+      );
     },
   });
 }
@@ -35,7 +38,7 @@ async function readJson(http: Context): Promise<unknown> {
   try {
     return JSON.parse((await http.req.text()) || "{}");
   } catch {
-    throw badRequest("not_json", "The request's body is not valid JSON.");
+    throw badRequest("not_json", t("The request's body is not valid JSON."));
   }
 }
 

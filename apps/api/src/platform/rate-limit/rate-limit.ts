@@ -1,6 +1,7 @@
+import { t } from "@watch/shared/i18n/translate";
 import { rates } from "@watch/shared/limits";
 import { CLOCK_SLACK_MS } from "@watch/shared/rules/waiting";
-import { addMilliseconds, differenceInMilliseconds, formatDistanceStrict } from "date-fns";
+import { addMilliseconds, differenceInMilliseconds, differenceInMinutes } from "date-fns";
 import { and, eq, gt, lte, or, sql } from "drizzle-orm";
 import { clamp } from "es-toolkit";
 import { onlyRow } from "#platform/db/rows";
@@ -58,10 +59,17 @@ export async function consumeRateLimit(
   const { now } = tx;
   const { spent, endsAt } = await addToWindow(tx, rate, holder, cost);
   if (spent <= rates[rate].most) return;
-  const wait = formatDistanceStrict(endsAt, now, { roundingMethod: "ceil" });
+  const minutes = differenceInMinutes(endsAt, now, { roundingMethod: "ceil" });
   throw tooManyRequests(
     "too_many",
-    `That is too many in a short time. Try again in ${wait}.`,
+    minutes <= 60
+      ? t(
+          "That is too many in a short time. Try again in {minutes, plural, one {# minute} other {# minutes}}.",
+          { minutes },
+        )
+      : t("That is too many for one day. Try again in {hours, plural, one {# hour} other {# hours}}.", {
+          hours: Math.ceil(minutes / 60),
+        }),
     differenceInMilliseconds(endsAt, now),
   );
 }

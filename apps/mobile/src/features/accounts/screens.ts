@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { EditProfileScreen } from "./profile/EditProfileScreen";
 import { HomeAddressScreen } from "./home/HomeAddressScreen";
@@ -10,13 +11,16 @@ import { SettingsScreen } from "./settings/SettingsScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    Settings: { getComponent: () => SettingsScreen, options: { title: "Settings" } },
-    EditProfile: { getComponent: () => EditProfileScreen, options: { title: "Edit profile" } },
-    HomeAddress: { getComponent: () => HomeAddressScreen, options: { title: "Home address" } },
-    OtherDevice: { getComponent: () => OtherDeviceScreen, options: { title: "Another device" } },
-    Devices: { getComponent: () => DevicesScreen, options: { title: "Your devices" } },
-    EmailAddress: { getComponent: () => EmailAddressScreen, options: { title: "E-mail address" } },
-    YourData: { getComponent: () => YourDataScreen, options: { title: "Your data" } },
-    DeleteAccount: { getComponent: () => DeleteAccountScreen, options: { title: "Delete account" } },
+    Settings: { getComponent: () => SettingsScreen, options: () => ({ title: t("Settings") }) },
+    EditProfile: { getComponent: () => EditProfileScreen, options: () => ({ title: t("Edit profile") }) },
+    HomeAddress: { getComponent: () => HomeAddressScreen, options: () => ({ title: t("Home address") }) },
+    OtherDevice: { getComponent: () => OtherDeviceScreen, options: () => ({ title: t("Another device") }) },
+    Devices: { getComponent: () => DevicesScreen, options: () => ({ title: t("Your devices") }) },
+    EmailAddress: { getComponent: () => EmailAddressScreen, options: () => ({ title: t("E-mail address") }) },
+    YourData: { getComponent: () => YourDataScreen, options: () => ({ title: t("Your data") }) },
+    DeleteAccount: {
+      getComponent: () => DeleteAccountScreen,
+      options: () => ({ title: t("Delete account") }),
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { AlertScreen } from "./AlertScreen";
 import { AlertTakeover } from "./AlertTakeover";
@@ -7,9 +8,9 @@ import { NeighboursAlerts } from "./NeighboursAlerts";
 
 export const screens: FeatureScreens = {
   stack: {
-    Alert: { getComponent: () => AlertScreen, options: { title: "Alert" } },
-    Drills: { getComponent: () => DrillsScreen, options: { title: "Drills" } },
-    DrillResults: { getComponent: () => DrillResultsScreen, options: { title: "Drill" } },
+    Alert: { getComponent: () => AlertScreen, options: () => ({ title: t("Alert") }) },
+    Drills: { getComponent: () => DrillsScreen, options: () => ({ title: t("Drills") }) },
+    DrillResults: { getComponent: () => DrillResultsScreen, options: () => ({ title: t("Drill") }) },
   },
   appWide: [AlertTakeover],
   homeTop: [NeighboursAlerts],

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { useBadges } from "@watch/client-core/features/unread/queries";
 import type { FeatureScreens } from "@/navigation/routes";
 import { ChatsScreen } from "./ChatsScreen";
@@ -7,7 +8,7 @@ import { NewChatScreen } from "./NewChatScreen";
 export const screens: FeatureScreens = {
   tabs: { Chats: { getComponent: () => ChatsScreen, useBadge: () => useBadges().messages } },
   stack: {
-    NewChat: { getComponent: () => NewChatScreen, options: { title: "New chat" } },
-    Conversation: { getComponent: () => ConversationScreen, options: { title: "Chat" } },
+    NewChat: { getComponent: () => NewChatScreen, options: () => ({ title: t("New chat") }) },
+    Conversation: { getComponent: () => ConversationScreen, options: () => ({ title: t("Chat") }) },
   },
 };

@@ -15,7 +15,7 @@ export function AddItem({ isFull, onAdd }: AddItemProps): ReactNode {
 
   function add(): void {
     const parsed = itemText.safeParse(typed);
-    setError(isFull ? checklistIsFull : parsed.error?.issues[0]?.message);
+    setError(isFull ? checklistIsFull() : parsed.error?.issues[0]?.message);
     if (isFull || !parsed.success) return;
     setTyped("");
     onAdd(parsed.data).catch((failure: unknown) => {

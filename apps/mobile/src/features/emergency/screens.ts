@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { AwakeWhileSending } from "./AwakeWhileSending";
 import { EmergencyScreen } from "./flow/EmergencyScreen";
@@ -14,9 +15,9 @@ export const screens: FeatureScreens = {
   stack: {
     Emergency: {
       getComponent: () => EmergencyScreen,
-      options: { ...options, title: "Emergency", gestureEnabled: false },
+      options: () => ({ ...options, title: t("Emergency"), gestureEnabled: false }),
     },
-    MyAlert: { getComponent: () => MyAlertScreen, options: { ...options, title: "Your alert" } },
+    MyAlert: { getComponent: () => MyAlertScreen, options: () => ({ ...options, title: t("Your alert") }) },
   },
   appWide: [ResumeFlow, Locator, AwakeWhileSending],
   homeTop: [HomeCards, HeldAlertsWarning],

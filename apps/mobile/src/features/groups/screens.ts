@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { AdminLogScreen } from "./admin/AdminLogScreen";
 import { RosterScreen } from "./admin/RosterScreen";
@@ -11,12 +12,12 @@ import { MyRequests } from "./join/MyRequests";
 export const screens: FeatureScreens = {
   tabs: { Groups: { getComponent: () => GroupsTab, useBadge: useGroupsBadge } },
   stack: {
-    CreateGroup: { getComponent: () => CreateGroupScreen, options: { title: "Create a group" } },
-    Join: { getComponent: () => JoinScreen, options: { title: "Join a group" } },
-    Group: { getComponent: () => GroupScreen, options: { title: "Group" } },
-    EditGroup: { getComponent: () => EditGroupScreen, options: { title: "Edit group" } },
-    Roster: { getComponent: () => RosterScreen, options: { title: "Roster" } },
-    AdminLog: { getComponent: () => AdminLogScreen, options: { title: "Admin log" } },
+    CreateGroup: { getComponent: () => CreateGroupScreen, options: () => ({ title: t("Create a group") }) },
+    Join: { getComponent: () => JoinScreen, options: () => ({ title: t("Join a group") }) },
+    Group: { getComponent: () => GroupScreen, options: () => ({ title: t("Group") }) },
+    EditGroup: { getComponent: () => EditGroupScreen, options: () => ({ title: t("Edit group") }) },
+    Roster: { getComponent: () => RosterScreen, options: () => ({ title: t("Roster") }) },
+    AdminLog: { getComponent: () => AdminLogScreen, options: () => ({ title: t("Admin log") }) },
   },
   homeTop: [MyRequests],
 };

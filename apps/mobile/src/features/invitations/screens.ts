@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { ImportResidentsScreen } from "./ImportResidentsScreen";
 import { InvitationsScreen } from "./InvitationsScreen";
@@ -5,11 +6,11 @@ import { InviteScreen } from "./InviteScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    Invite: { getComponent: () => InviteScreen, options: { title: "Invite people" } },
+    Invite: { getComponent: () => InviteScreen, options: () => ({ title: t("Invite people") }) },
     ImportResidents: {
       getComponent: () => ImportResidentsScreen,
-      options: { title: "Invite by e-mail or list" },
+      options: () => ({ title: t("Invite by e-mail or list") }),
     },
-    Invitations: { getComponent: () => InvitationsScreen, options: { title: "Invitations" } },
+    Invitations: { getComponent: () => InvitationsScreen, options: () => ({ title: t("Invitations") }) },
   },
 };

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { NightWatchScreen } from "./NightWatchScreen";
 
@@ -5,7 +6,7 @@ export const screens: FeatureScreens = {
   stack: {
     NightWatch: {
       getComponent: () => NightWatchScreen,
-      options: { title: "Night watch", headerShown: false },
+      options: () => ({ title: t("Night watch"), headerShown: false }),
     },
   },
 };

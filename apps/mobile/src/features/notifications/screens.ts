@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { AlertReachScreen } from "./AlertReachScreen";
 import { LocalNotifications } from "./LocalNotifications";
@@ -6,12 +7,15 @@ import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
 
 export const screens: FeatureScreens = {
   stack: {
-    Notifications: { getComponent: () => NotificationsScreen, options: { title: "Inbox" } },
+    Notifications: { getComponent: () => NotificationsScreen, options: () => ({ title: t("Inbox") }) },
     NotificationSettings: {
       getComponent: () => NotificationSettingsScreen,
-      options: { title: "Notifications" },
+      options: () => ({ title: t("Notifications") }),
     },
-    AlertReach: { getComponent: () => AlertReachScreen, options: { title: "Will alerts reach me?" } },
+    AlertReach: {
+      getComponent: () => AlertReachScreen,
+      options: () => ({ title: t("Will alerts reach me?") }),
+    },
   },
   appWide: [LocalNotifications],
 };

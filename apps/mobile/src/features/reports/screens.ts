@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { NewReportScreen } from "./NewReportScreen";
 import { ReportScreen } from "./ReportScreen";
@@ -5,8 +6,8 @@ import { UnsentReports } from "./UnsentReports";
 
 export const screens: FeatureScreens = {
   stack: {
-    NewReport: { getComponent: () => NewReportScreen, options: { title: "New report" } },
-    Report: { getComponent: () => ReportScreen, options: { title: "Report" } },
+    NewReport: { getComponent: () => NewReportScreen, options: () => ({ title: t("New report") }) },
+    Report: { getComponent: () => ReportScreen, options: () => ({ title: t("Report") }) },
   },
   homeTop: [UnsentReports],
 };

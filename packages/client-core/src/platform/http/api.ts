@@ -3,7 +3,7 @@ import { problem } from "@watch/shared/contracts/problem";
 import { serverTimeHeader } from "@watch/shared/contracts/server";
 import { sessionCookieHeader } from "@watch/shared/contracts/sessions";
 import { tolerant } from "@watch/shared/contracts/tolerance";
-import { currentLanguage } from "@watch/shared/i18n/translate";
+import { currentLanguage, t } from "@watch/shared/i18n/translate";
 import axios, { type AxiosResponse } from "axios";
 import { ApiError, NetworkError } from "./errors";
 
@@ -54,7 +54,7 @@ function readResponse(
   if (!responseSchema) return download ? data : undefined;
   const parsed = tolerant(responseSchema).safeParse(data);
   if (!parsed.success)
-    throw new NetworkError("The app could not read the server's answer. Update or reload the app.");
+    throw new NetworkError(t("The app could not read the server's answer. Update or reload the app."));
   return parsed.data;
 }
 

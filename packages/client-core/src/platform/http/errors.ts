@@ -1,4 +1,5 @@
 import type { Problem } from "@watch/shared/contracts/problem";
+import { t } from "@watch/shared/i18n/translate";
 
 /** An error response from our server. */
 export class ApiError extends Error {
@@ -12,7 +13,7 @@ export class ApiError extends Error {
 
 /** No response came from our server: no signal, a timeout, a Wi-Fi login page. It may still have got the request. */
 export class NetworkError extends Error {
-  constructor(message: string = "No connection to the server. Check your signal and try again.") {
+  constructor(message: string = t("No connection to the server. Check your signal and try again.")) {
     super(message);
   }
 }
@@ -29,5 +30,5 @@ export function isFinalError(error: unknown): error is ApiError {
 export function errorMessage(error: unknown): string {
   return error instanceof ApiError || error instanceof NetworkError
     ? error.message
-    : "Something went wrong. Please try again.";
+    : t("Something went wrong. Please try again.");
 }
