@@ -41,7 +41,7 @@ test("with no mail server, the app says that mail is only printed, and calls no 
   const page = await openApp(anna, { path: "/settings" });
   await expect(words(page, "only printed in its terminal")).toBeVisible();
   await button(page, "Will alerts reach me?").click();
-  await expect(words(page, "gets nothing: not even e-mail")).toBeVisible();
+  await expect(words(page, "you get nothing, not even an e-mail").first()).toBeVisible();
 
   await page.goto(`/app/groups/${id}/import`);
   await expect(words(page, "This server cannot send e-mail")).toBeVisible();

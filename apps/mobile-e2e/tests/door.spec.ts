@@ -26,6 +26,8 @@ test("the first join asks once where help should come, and Home asks until it is
   await expect(field(page, "Street address")).toHaveValue("Birch Lane 9");
   await inspect(page, "door step");
   await button(page, "Not now").click();
+  await expect(words(page, "Will alerts reach me?")).toBeVisible();
+  await button(page, "Not now").click();
   await expect(button(page, "About this group")).toBeVisible();
   await inspect(page, "door group");
   await button(page, "Emergency").click();

@@ -28,7 +28,11 @@ test("a drill is marked, never dials, gives way to a real alert, and shows who a
   await checkbox(bos, "I would call 112").tap();
   expect(dialled).toEqual([]);
 
-  for (const result of ["Reached 1 of 2 members. Seen by 1.", "Would call 112", "Did not reach the phone"]) {
+  for (const result of [
+    "Reached 1 of 2 members. Seen by 1.",
+    /In the app.*Would call 112/,
+    /E-mailed.*No answer/,
+  ]) {
     await expect(words(cleos, result).last()).toBeVisible();
   }
   await inspect(cleos, "drill-results");

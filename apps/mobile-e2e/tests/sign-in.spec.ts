@@ -111,6 +111,8 @@ test("a newcomer joins from paper in a browser zoomed to 200%, where each step f
   await button(page, "Not now").click();
   await arriveAt("position", "Help neighbours find you");
   await button(page, "Not now").click();
+  await arriveAt("reach", "Start Night watch");
+  await button(page, "Not now").click();
   await expect(page).toHaveURL(new RegExp(`/groups/${group.id}`));
 });
 

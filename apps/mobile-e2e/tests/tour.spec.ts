@@ -98,7 +98,7 @@ const settingsAndAlerts = {
   Welcome: [["/welcome/home", "Street address"]],
   HomeAddress: [["/settings/home-address", "Street address"]],
   NotificationSettings: [["/settings/notifications", "Alarms"]],
-  AlertReach: [["/settings/alert-reach", "Set up ntfy"]],
+  AlertReach: [["/settings/alert-reach", "More choices"]],
   BlockedPeople: [["/settings/blocked", "Nobody is blocked", ["Block someone", longName]]],
   NightWatch: [["/night-watch", "End Night watch"]],
   Install: [["/settings/install", "In Chrome or Edge"]],

@@ -19,6 +19,8 @@ test("a join link opens the preview in the phone app, and Join opens the group",
   await press("Join this group");
   await press("Not now");
   await press("Allow location");
+  await screen.findByText("Will alerts reach me?");
+  await press("Not now");
   await screen.findByRole("tab", { name: "Members" });
   expect((await bo.get(`/groups/${id}`)).body.role).toBe("member");
 });

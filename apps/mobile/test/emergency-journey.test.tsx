@@ -22,6 +22,8 @@ test("a resident creates a group, is shown Call 112 first, alerts a neighbour, s
   await press("Create group");
   await press("Not now");
   await press("Allow location");
+  await screen.findByText("Will alerts reach me?");
+  await press("Not now");
   const group = await eventually(async () => (await ok(anna.get("/groups"))).items[0]);
   await ok(bo.post("/groups/join", { code: group.inviteCode }));
   screen.unmount();
@@ -71,6 +73,8 @@ test("an invitation survives the app being killed, and the new neighbour's phone
   await press("Join this group");
   await press("Not now");
   await screen.findByText("Help neighbours find you");
+  await press("Not now");
+  await screen.findByText("No, an alert would not wake you");
   await press("Not now");
   await screen.findByRole("tab", { name: "Members" });
 

@@ -20,6 +20,8 @@ test("a new resident signs in, is asked for position with the reason, and is sti
   await screen.findByText(/your position goes with it/);
   expect(phone.locationPermission).toBe("undetermined");
   await press("Allow location");
+  await screen.findByText("Will alerts reach me?");
+  await press("Not now");
   await screen.findByRole("tab", { name: "Members" });
   expect(phone.locationPermission).toBe("granted");
 

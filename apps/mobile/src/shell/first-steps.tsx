@@ -9,9 +9,10 @@ import type { FeatureScreens, FirstStep, ScreenProps } from "@/navigation/routes
 import { Stack } from "@/ui/Stack";
 import { TapGuard } from "@/ui/TapGuard";
 import { FinishSetUpContext } from "./SetUpProvider";
+import { reachStep } from "@/features/notifications/AlertReachScreen";
 
-/** In order. "I am at home now" settles the location permission, and the position step then skips itself. */
-const steps: Record<string, FirstStep> = { home: homeStep, position: positionStep };
+/** In order. Saving an address asks for the location permission, and the position step then skips itself. */
+const steps: Record<string, FirstStep> = { home: homeStep, position: positionStep, reach: reachStep };
 
 function WelcomeScreen({ route, navigation }: ScreenProps<"Welcome">): ReactNode {
   const [name = "", ...later] = route.params.steps.split("-");

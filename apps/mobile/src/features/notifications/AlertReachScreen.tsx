@@ -1,96 +1,114 @@
-import { useLiveStatus } from "@watch/client-core/platform/query/connection";
-import { useMe } from "@watch/client-core/features/accounts/queries";
-import { useNtfy } from "@watch/client-core/features/notifications/queries";
-import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import CircleX from "lucide-react-native/icons/circle-x";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactNode } from "react";
+import { t } from "@watch/shared/i18n/translate";
+import { type ReactNode, useState } from "react";
 import { deviceKind } from "@/device/device-kind";
-import { useSoundArmed } from "@/device/media/siren";
+import type { FirstStep } from "@/navigation/routes";
+import { Button, Link } from "@/ui/Button";
+import { Callout } from "@/ui/Callout";
 import { RowCard } from "@/ui/Card";
-import { type Glyph, Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
+import { Sheet } from "@/ui/Sheet";
 import { Stack } from "@/ui/Stack";
-import { Loaded } from "@/ui/States";
-import { Text, type Tone } from "@/ui/Text";
+import { LoadingState } from "@/ui/States";
+import { Text } from "@/ui/Text";
 import { DeviceRows } from "@/widgets/DeviceRows";
 import { NotificationBanner } from "@/widgets/NotificationBanner";
-import { useNotificationPermission } from "@/widgets/use-notification-permission";
-import { useServerNow } from "@/widgets/use-server-now";
-import { isListening, NtfySetUp } from "./NtfySetUp";
-import {
-  byMail,
-  type ReachFacts,
-  type ReachStatus,
-  whileClosed,
-  whileInBackground,
-  whileOpen,
-} from "./reach-status";
-import { TestAlert } from "./TestAlert";
+import { askForNotifications, useNotificationPermission } from "@/widgets/use-notification-permission";
+import { StepBody, stepTitles } from "./ReachSteps";
+import { type ReachCheck, useVerdict } from "./use-verdict";
+import type { Step } from "./verdict";
+import { verdictWords } from "./verdict-words";
 
-const marks: Record<ReachStatus["reaches"], { word: string; glyph: Glyph; tone: Tone }> = {
-  yes: { word: "Yes", glyph: CircleCheck, tone: "green" },
-  partly: { word: "Not always", glyph: TriangleAlert, tone: "pinned" },
-  no: { word: "No", glyph: CircleX, tone: "danger" },
-  unknown: { word: "Not known", glyph: CircleDashed, tone: "muted" },
-};
-
-function ReachRow({ when, reach }: { when: string; reach: ReachStatus }): ReactNode {
-  const { word, glyph, tone } = marks[reach.reaches];
+function OtherWays({ check }: { check: ReachCheck }): ReactNode {
+  const { phone, next } = check;
+  const [opened, open] = useState<Step>();
+  const offered: (Step | false)[] = [
+    (phone?.texts === "available" || Boolean(phone?.number)) && "number",
+    Boolean(phone?.number) && "contact",
+    deviceKind.system !== "ios" && "ntfy",
+    "test",
+  ];
+  const steps = offered.filter((step) => step !== false).filter((step) => step !== next);
   return (
-    <ListRow leading={<Icon glyph={glyph} size={24} tone={tone} />} title={when}>
-      <Text variant="message">
-        <Text tone={tone} variant="message" weight="bold">
-          {word}.
-        </Text>{" "}
-        {reach.words}
-      </Text>
-    </ListRow>
+    <>
+      {steps.length > 0 && (
+        <RowCard>
+          {steps.map((step) => (
+            <ListRow chevron key={step} onPress={() => open(step)} title={stepTitles[step]()} />
+          ))}
+        </RowCard>
+      )}
+      <DeviceRows />
+      <NotificationBanner />
+      {opened && (
+        <Sheet onClose={() => open(undefined)} title={stepTitles[opened]()}>
+          <StepBody check={check} onDone={() => open(undefined)} step={opened} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function VerdictAndStep({ check }: { check: ReachCheck }): ReactNode {
+  const { standing } = check;
+  const [showsAll, setShowsAll] = useState(false);
+  // Switching to Messages or to ntfy drops the connection, which must not take away a step that is half done.
+  const [next, setNext] = useState(check.next);
+  if (standing !== "offline" && next !== check.next) setNext(check.next);
+
+  if (!standing) return <LoadingState />;
+  return (
+    <Stack gap="xxl">
+      <Callout announced {...verdictWords[standing]()} />
+      {next && (
+        <Stack>
+          <Text variant="subheading">{stepTitles[next]()}</Text>
+          <StepBody check={check} step={next} />
+        </Stack>
+      )}
+      {showsAll ? (
+        <OtherWays check={check} />
+      ) : (
+        <Link centred label={t("More choices")} onPress={() => setShowsAll(true)} />
+      )}
+    </Stack>
   );
 }
 
 export function AlertReachScreen(): ReactNode {
-  const server = useServerFacts();
-  const ntfy = useNtfy();
-  const email = useMe().data?.email;
-  const facts: ReachFacts = {
-    ...deviceKind,
-    connected: useLiveStatus() === "connected",
-    soundArmed: useSoundArmed(),
-    permission: useNotificationPermission(),
-    hasMailServer: server ? server.mail === "smtp" : undefined,
-    ntfyListening: isListening(ntfy.data?.subscription, useServerNow()),
-  };
-
   return (
     <Screen margin="settings">
-      <Stack gap="xxl">
-        <RowCard label={facts.system === "computer" ? "On this computer" : "On this phone"}>
-          <ReachRow reach={whileOpen(facts)} when="While the app is on the screen" />
-          <ReachRow reach={whileInBackground(facts)} when="While you use another app" />
-          <ReachRow reach={whileClosed(facts)} when="While the app is closed or asleep" />
-          <ReachRow reach={byMail(facts, email)} when="By e-mail" />
-        </RowCard>
-        {facts.permission !== "unavailable" && <NotificationBanner />}
-        <DeviceRows />
-        {facts.system === "ios" && facts.hasMailServer && (
-          <Stack>
-            <Text variant="subheading">Make the e-mail ring</Text>
-            <Text>
-              Send yourself a test, then open it in Mail and add its sender as a VIP. Give VIP mail a loud
-              sound, and let it through your Sleep focus. Some mail accounts are checked only every 15
-              minutes.
-            </Text>
-          </Stack>
-        )}
-        {facts.system !== "ios" && (
-          <Loaded query={ntfy}>{({ subscription }) => <NtfySetUp subscription={subscription} />}</Loaded>
-        )}
-        <TestAlert />
-      </Stack>
+      <VerdictAndStep check={useVerdict()} />
     </Screen>
   );
 }
+
+function ReachStep({ onDone }: { onDone: () => void }): ReactNode {
+  const check = useVerdict();
+  const permission = useNotificationPermission();
+  const isYes = check.standing && verdictWords[check.standing]().kind === "success";
+
+  function finish(): void {
+    if (permission === "undecided") askForNotifications();
+    onDone();
+  }
+
+  return (
+    <Screen
+      footer={
+        isYes ? (
+          <Button kind="green" label={t("Done")} onPress={finish} />
+        ) : (
+          <Button kind="grey" label={t("Not now")} onPress={onDone} />
+        )
+      }
+      margin="form"
+    >
+      <Text variant="title">{t("Will alerts reach me?")}</Text>
+      <VerdictAndStep check={check} />
+    </Screen>
+  );
+}
+
+/** Always due, since each sign-in may be on another phone. */
+export const reachStep: FirstStep = { useIsDue: () => true, Screen: ReachStep };

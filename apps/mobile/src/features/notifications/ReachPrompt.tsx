@@ -1,50 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { useMyReach } from "@watch/client-core/features/notifications/reach-queries";
+import { t } from "@watch/shared/i18n/translate";
 import BellRing from "lucide-react-native/icons/bell-ring";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import type { PromptProps } from "@/navigation/routes";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
 import { Row } from "@/ui/Stack";
+import { useDeviceFlag } from "./use-device-flag";
 
-const dismissedKey = "reach-prompt-answered";
-
-/** Once they have neighbours, Home says once that alerts need setting up. The system's dialog comes only after that. */
+/** Stays on Home while nothing would wake them, until they hide it. */
 export function ReachPrompt({ otherwise }: PromptProps): ReactNode {
-  const { storage } = useAccount();
   const navigation = useNavigation();
-  const [dismissed, setDismissed] = useState(true);
+  const [isHidden, setHidden] = useDeviceFlag("reach-prompt-answered");
+  const reach = useMyReach({ watching: false }).data;
 
-  useEffect(() => {
-    storage.getItem(dismissedKey).then(
-      (stored) => setDismissed(stored !== null),
-      () => {},
-    );
-  }, [storage]);
-
-  function dismiss(): void {
-    setDismissed(true);
-    storage.setItem(dismissedKey, "yes").catch(() => {});
-  }
-
-  if (dismissed) return otherwise;
+  if (isHidden !== false || reach?.ways.length !== 0) return otherwise;
   return (
-    <Callout
-      icon={BellRing}
-      message="While this app is closed, an alert may not wake you."
-      title="Would you hear a neighbour's alert?"
-    >
+    <Callout icon={BellRing} title={t("An alert would not wake you")}>
       <Row wrap>
-        <Button
-          grow
-          label="Find out"
-          onPress={() => {
-            dismiss();
-            navigation.navigate("AlertReach");
-          }}
-          size="small"
-        />
-        <Button grow kind="outline" label="Hide this" onPress={dismiss} size="small" />
+        <Button grow label={t("Set it up")} onPress={() => navigation.navigate("AlertReach")} size="small" />
+        <Button grow kind="outline" label={t("Hide this")} onPress={() => setHidden(true)} size="small" />
       </Row>
     </Callout>
   );

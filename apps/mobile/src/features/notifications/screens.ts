@@ -4,6 +4,7 @@ import { AlertReachScreen } from "./AlertReachScreen";
 import { LocalNotifications } from "./LocalNotifications";
 import { NotificationsScreen } from "./NotificationsScreen";
 import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+import { TestRinger } from "./TestRinger";
 
 export const screens: FeatureScreens = {
   stack: {
@@ -17,5 +18,5 @@ export const screens: FeatureScreens = {
       options: () => ({ title: t("Will alerts reach me?") }),
     },
   },
-  appWide: [LocalNotifications],
+  appWide: [LocalNotifications, TestRinger],
 };

@@ -4,6 +4,7 @@ import { type HomeAddress, homeAddress, type Me } from "@watch/shared/contracts/
 import type { Group } from "@watch/shared/contracts/groups";
 import type { MapPoint } from "@watch/shared/contracts/map-page";
 import { homeFromLabel, homePosition } from "@watch/shared/rules/home";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -20,6 +21,7 @@ import { useContractForm } from "@/ui/use-form";
 import { Call112 } from "@/widgets/Call112";
 import { FamilyGroup } from "./FamilyGroup";
 import { HomePosition } from "./HomePosition";
+import { askForLocationEarly } from "../profile/PositionStep";
 
 const homeChange = z.object({ home: homeAddress });
 const details = [
@@ -70,6 +72,7 @@ function FilledForm({ me, initial, onDone, skippable }: HomeFormProps & { initia
   async function save(home: HomeAddress | null): Promise<void> {
     await change.mutateAsync({ body: { home, homeConfirmed: true } });
     toast(home ? "Your home address is saved." : "Your alerts will give no address.");
+    if (skippable) void askForLocationEarly();
     leave();
   }
 
@@ -123,6 +126,11 @@ function FilledForm({ me, initial, onDone, skippable }: HomeFormProps & { initia
         ))}
       </Row>
       <HomePosition onChange={setPicked} value={position} />
+      {skippable && (
+        <Text tone="muted" variant="secondary">
+          {t("If your phone asks for your location, allow it. Your alerts can then show where you are.")}
+        </Text>
+      )}
       <FamilyGroup me={me} />
       <Link
         centred

@@ -1,5 +1,7 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useEffect } from "react";
+import { create } from "zustand";
+import { locationPermission, requestLocationPermission } from "@/device/location/location";
 import type { FirstStep } from "@/navigation/routes";
 import { Avatar } from "@/ui/Avatar";
 import { Button } from "@/ui/Button";
@@ -8,6 +10,14 @@ import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { Call112 } from "@/widgets/Call112";
 import { useLocationPermission } from "@/widgets/use-location-permission";
+
+const useAlreadyAsked = create(() => false);
+
+/** For an earlier step that has said why. It need not wait for the answer, and this step is then left out. */
+export async function askForLocationEarly(): Promise<void> {
+  useAlreadyAsked.setState(true);
+  if ((await locationPermission()) === "undecided") await requestLocationPermission();
+}
 
 export const positionStep: FirstStep = {
   useIsDue() {
@@ -20,12 +30,13 @@ export const positionStep: FirstStep = {
 /** Asks for location permission during set-up, so that the system's dialog never stands in the way of an alert. */
 function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
   const [permission, ask] = useLocationPermission();
+  const alreadyAsked = useAlreadyAsked();
 
   useEffect(() => {
-    if (permission && permission !== "undecided") onDone();
-  }, [permission, onDone]);
+    if (alreadyAsked || (permission && permission !== "undecided")) onDone();
+  }, [alreadyAsked, permission, onDone]);
 
-  if (permission !== "undecided") return null;
+  if (alreadyAsked || permission !== "undecided") return null;
   return (
     <Screen
       centred

@@ -31,29 +31,37 @@ export function useProfileForm(me?: Me, onSaved?: () => void): ProfileForm {
   });
 }
 
-export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
+export function ProfileFields({
+  form,
+  asksArea = true,
+}: {
+  form: ProfileForm;
+  asksArea?: boolean;
+}): ReactNode {
   const name = useWatch({ control: form.control, name: "displayName" }) ?? "";
   return (
     <>
       <FormTextField
         autoCapitalize="words"
         autoComplete="name"
-        enterKeyHint="next"
+        enterKeyHint={asksArea ? "next" : "done"}
         form={form}
         hint="Use the name that your neighbours know you by."
         label="Your name"
         name="displayName"
-        onSubmitEditing={() => form.setFocus("areaLabel")}
+        onSubmitEditing={asksArea ? () => form.setFocus("areaLabel") : form.submit}
       />
-      <FormTextField
-        autoCapitalize="words"
-        enterKeyHint="done"
-        form={form}
-        hint="For example, Birch Lane. Leave out the house number."
-        label="Street or area (optional)"
-        name="areaLabel"
-        onSubmitEditing={form.submit}
-      />
+      {asksArea && (
+        <FormTextField
+          autoCapitalize="words"
+          enterKeyHint="done"
+          form={form}
+          hint="For example, Birch Lane. Leave out the house number."
+          label="Street or area (optional)"
+          name="areaLabel"
+          onSubmitEditing={form.submit}
+        />
+      )}
       <FormValue form={form} name="photo">
         {(bound) => <ProfilePhotoField name={name} {...bound} />}
       </FormValue>

@@ -70,7 +70,8 @@ export function ProfileSetupScreen(): ReactNode {
             : "The people in your groups see this."}
         </Text>
       </Stack>
-      <ProfileFields form={form} />
+      {/* Joining asks where they live. */}
+      <ProfileFields asksArea={!link} form={form} />
       <WaysOut />
     </Screen>
   );
