@@ -1,4 +1,5 @@
 import { t } from "@watch/shared/i18n/translate";
+import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { type ReactNode, useState } from "react";
 import { deviceKind } from "@/device/device-kind";
 import type { FirstStep } from "@/navigation/routes";
@@ -110,5 +111,5 @@ function ReachStep({ onDone }: { onDone: () => void }): ReactNode {
   );
 }
 
-/** Always due, since each sign-in may be on another phone. */
-export const reachStep: FirstStep = { useIsDue: () => true, Screen: ReachStep };
+/** Each sign-in may be on another phone. A demo wakes nobody. */
+export const reachStep: FirstStep = { useIsDue: () => !useServerFacts()?.demo, Screen: ReachStep };
