@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMe } from "@watch/client-core/features/accounts/queries";
 import { t } from "@watch/shared/i18n/translate";
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { type ReactNode, useState } from "react";
@@ -22,6 +24,8 @@ import { verdictWords } from "./verdict-words";
 
 function OtherWays({ check }: { check: ReachCheck }): ReactNode {
   const { phone, next } = check;
+  const navigation = useNavigation();
+  const hasNoEmail = useMe().data?.email === null;
   const [opened, open] = useState<Step>();
   const offered: (Step | false)[] = [
     (phone?.texts === "available" || Boolean(phone?.number)) && "number",
@@ -38,6 +42,13 @@ function OtherWays({ check }: { check: ReachCheck }): ReactNode {
             <ListRow chevron key={step} onPress={() => open(step)} title={stepTitles[step]()} />
           ))}
         </RowCard>
+      )}
+      {hasNoEmail && (
+        <Button
+          kind="outline"
+          label={t("Add an e-mail address")}
+          onPress={() => navigation.navigate("EmailAddress")}
+        />
       )}
       <DeviceRows />
       <NotificationBanner />
