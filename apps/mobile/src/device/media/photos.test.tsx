@@ -8,7 +8,7 @@ import { photoStore } from "../storage/photo-store";
 
 // A photo's name is its upright size, and a saved one's address tells what was done to it.
 jest.mock("expo-image-manipulator", () => ({
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
   ImageManipulator: {
     manipulate(uri) {
       let [width, height] = uri.split("/").at(-1).split("x").map(Number);
