@@ -140,7 +140,7 @@ test("a community with approval", async ({ server, openApp }) => {
   await expect(field(annas, "Rules")).toHaveValue(/Be kind/);
   await annas.getByRole("switch", { name: "Approve new members" }).click();
   await button(annas, "Save changes").click();
-  await expect(button(annas, "0 waiting")).toBeVisible();
+  await expect(button(annas, /^Roster.*0 waiting/)).toBeVisible();
 
   const bos = await openApp(bo, { path: "/join" });
   const ask = async () => {
@@ -153,17 +153,17 @@ test("a community with approval", async ({ server, openApp }) => {
     );
     await field(bos, "Your area").fill("By the mill");
     await button(bos, "Ask to join").click();
-    await expect(button(annas, /^1 waiting/)).toBeVisible();
+    await expect(button(annas, /^Requests to join.*1 waiting/)).toBeVisible();
   };
   await ask();
   await inspect(bos, "groups-waiting");
   await button(bos, "Withdraw request").click();
   await button(bos, "Withdraw").click();
-  await expect(button(annas, "0 waiting")).toBeVisible();
+  await expect(button(annas, /^Roster.*0 waiting/)).toBeVisible();
   await button(bos, "Join with code").click();
   await ask();
 
-  await button(annas, /^1 waiting/).click();
+  await button(annas, /^Requests to join.*1 waiting/).click();
   await expect(words(annas, "By the mill")).toBeVisible();
   await button(annas, "Approve Bo Ek").click();
   await expect(field(bos, "Street address")).toHaveValue("By the mill");
@@ -218,7 +218,7 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   await expect(button(page, /^Linden Court/)).toBeVisible();
   await button(page, /^Linden Court/).click();
   await tab(page, "Admin").click();
-  await expect(button(page, "5 joined")).toBeVisible();
+  await expect(button(page, /^Roster 5 joined/)).toBeVisible();
 
   const [download] = await Promise.all([
     page.waitForEvent("download"),
@@ -226,7 +226,7 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   ]);
   expect(await readFile(await download.path(), "utf8")).toMatch(/^\uFEFFName,Joined\r\nAnna,[^]*Åsa Öberg/);
 
-  await button(page, "5 joined").click();
+  await button(page, /^Roster 5 joined/).click();
   await expect(button(page, /^Anna/)).toHaveText([/A 2 /, /A 10 /]);
   await page.setViewportSize({ width: 1280, height: 800 });
   await expect(words(page, "Last alert")).toBeVisible();

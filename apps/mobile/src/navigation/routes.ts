@@ -110,6 +110,19 @@ export type FeatureScreens = {
   homeTop?: ComponentType[];
   /** Shown on Home below the prompt. Keep it low, so that the feed stays in view. */
   homeNews?: ComponentType[];
+  /** Shown beside the rail in a wide window. It renders nothing unless the place is its own, and holds no typed text. */
+  sidePane?: ComponentType<{ place: Place }>;
+};
+
+/** Where someone is in the app, as the rail and the side panes show it. */
+export type Place = {
+  inFront: RouteName;
+  /** The same, or the list from which it was opened. */
+  screen: RouteName;
+  tab?: keyof TabParams;
+  groupId?: GroupId;
+  section?: GroupSection;
+  conversationId?: ConversationId;
 };
 
 /** A question that follows a sign-in or the first group. `shell/first-steps.tsx` lists them. */

@@ -14,6 +14,7 @@ import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { SetUpProvider } from "./SetUpProvider";
 import { useRestoredSession } from "./use-restored-session";
 import { DoubleTapShield } from "@/ui/double-tap";
+import { WideProvider } from "@/ui/use-wide";
 
 export function App(): ReactNode {
   const session = useRestoredSession();
@@ -31,7 +32,9 @@ export function App(): ReactNode {
                   <SetUpProvider>
                     <AccountProvider>
                       <ScreenErrorBoundary>
-                        <RootScreen key={language} />
+                        <WideProvider>
+                          <RootScreen key={language} />
+                        </WideProvider>
                       </ScreenErrorBoundary>
                     </AccountProvider>
                   </SetUpProvider>

@@ -17,7 +17,9 @@ import { useNavigationTheme } from "@/navigation/use-navigation-theme";
 import { OverlayHost } from "@/ui/Overlay";
 import { Stack } from "@/ui/Stack";
 import { HeaderEmergency } from "@/widgets/HeaderEmergency";
+import { useWide } from "@/ui/use-wide";
 import { ConnectionStrip } from "./ConnectionStrip";
+import { Desk, type DeskProps } from "./Desk";
 import { features } from "./features";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { Tabs } from "./Tabs";
@@ -42,6 +44,12 @@ const screenOptions: NativeStackNavigationOptions = {
   ...stackOptions,
   headerRight: () => <HeaderEmergency />,
 };
+
+const besideRail: NativeStackNavigationOptions = { ...screenOptions, headerTitleAlign: "left" };
+
+function onDesk(props: DeskProps): ReactElement {
+  return <Desk {...props} />;
+}
 
 const documentTitle = {
   formatter: (options?: { title?: string }, route?: { name: string }): string =>
@@ -94,6 +102,7 @@ function AppWideParts(): ReactNode {
 
 export function RootNavigator(): ReactNode {
   const [ready, setReady] = useState(false);
+  const wide = useWide();
 
   return (
     <NavigationContainer<RouteParams>
@@ -103,7 +112,11 @@ export function RootNavigator(): ReactNode {
       theme={useNavigationTheme()}
     >
       <OverlayHost>
-        <Root.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
+        <Root.Navigator
+          layout={onDesk}
+          screenLayout={screenLayout}
+          screenOptions={wide ? besideRail : screenOptions}
+        >
           <Root.Screen component={Tabs} name="Tabs" options={{ headerShown: false }} />
           {stackScreens.map(([name, screen]) => (
             <Root.Screen key={name} name={name} {...screen} />

@@ -16,6 +16,7 @@ import { AboveTabBar } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { TabBar, TabButton } from "@/ui/TabBar";
 import type { FeatureScreens, TabParams } from "@/navigation/routes";
+import { useWide } from "@/ui/use-wide";
 import { APP_NAME } from "./AppHeader";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
@@ -61,7 +62,7 @@ const tabScreens: NonNullable<FeatureScreens["tabs"]> = Object.assign(
 
 const icons = { Home: House, Groups: Users, Map: MapIcon, Calendar: CalendarDays, Chats: MessageCircle };
 
-const tabs = (["Home", "Groups", "Map", "Calendar", "Chats"] as const).flatMap((name) => {
+export const tabs = (["Home", "Groups", "Map", "Calendar", "Chats"] as const).flatMap((name) => {
   const screen = tabScreens[name];
   return screen ? [{ name, icon: icons[name], useBadge: (): number => 0, ...screen }] : [];
 });
@@ -137,7 +138,7 @@ export function Tabs(): ReactNode {
       layout={underHeader}
       screenLayout={tabPage}
       screenOptions={{ headerShown: false }}
-      tabBar={tabBar}
+      tabBar={useWide() ? () => null : tabBar}
     >
       {tabs.map(({ name, getComponent }) => (
         <Tab.Screen getComponent={getComponent} key={name} name={name} />

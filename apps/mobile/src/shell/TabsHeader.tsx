@@ -8,6 +8,9 @@ import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
 import { Touchable } from "@/ui/Touchable";
 import { DemoMark } from "@/widgets/DemoMark";
+import { useWide } from "@/ui/use-wide";
+import { PaneTitle } from "@/ui/Pane";
+import { t } from "@watch/shared/i18n/translate";
 import { APP_NAME, AppHeader, EmergencyButton } from "./AppHeader";
 
 function Corner(): ReactNode {
@@ -32,16 +35,14 @@ function Corner(): ReactNode {
 const corner = <Corner />;
 
 /** The Emergency button depends on no request. */
-export function TabsHeader({ title }: { title?: string }): ReactNode {
+export function TabsHeader({ title = APP_NAME }: { title?: string }): ReactNode {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const nameFits = width / fontScale >= (useServerFacts()?.demo ? 450 : 380);
+  const covered = !useIsFocused();
+  if (useWide()) return <PaneTitle title={title === APP_NAME ? t("Home") : title} />;
   return (
-    <AppHeader
-      corner={corner}
-      covered={!useIsFocused()}
-      title={title === APP_NAME && !nameFits ? "Home" : title}
-    >
+    <AppHeader corner={corner} covered={covered} title={title === APP_NAME && !nameFits ? "Home" : title}>
       <EmergencyButton onPress={() => navigation.navigate("Emergency")} />
     </AppHeader>
   );

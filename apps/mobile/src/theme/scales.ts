@@ -7,7 +7,13 @@ export const radius = { field: 8, button: 10, card: 12, sheet: 16, capsule: 24, 
 /** The least height and width of anything that can be tapped. */
 export const target = { normal: 48, emergency: 64 } as const;
 
-/** In a wide window the app is a centred column. */
+/** The rail and the side panes of a wide window. */
+export const paneWidth = { rail: 208, menu: 232, list: 320 } as const;
+
+/** The title bar of each, level with the navigator's. */
+export const barHeight = 64;
+
+/** A screen keeps to a centred column, however much room it has. */
 export const columnWidth = { normal: 640, wide: 960 } as const;
 
 export const typeScale = {

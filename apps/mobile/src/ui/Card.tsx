@@ -26,7 +26,11 @@ export function Card({ children, kind = "plain", onPress }: CardProps): ReactNod
 }
 
 /** Rows in a card with lines between them, under an optional label in capitals. */
-export function RowCard({ label, children }: { label?: string; children: ReactNode }): ReactNode {
+export function RowCard({
+  label,
+  kind = "plain",
+  children,
+}: Omit<CardProps, "onPress"> & { label?: string }): ReactNode {
   const styles = useStyles();
   return (
     <Stack gap="sm">
@@ -35,7 +39,7 @@ export function RowCard({ label, children }: { label?: string; children: ReactNo
           {label}
         </Text>
       ) : null}
-      <View style={[styles.box, styles.plain]}>
+      <View style={[styles.box, styles[kind]]}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <Divider />}

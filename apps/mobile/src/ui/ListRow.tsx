@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, target } from "@/theme/scales";
+import { useColours } from "@/theme/theme";
 import { CountBadge } from "./Badge";
 import { type Glyph, Icon } from "./Icon";
 import { Text, type Tone } from "./Text";
@@ -76,6 +77,8 @@ export function RowContent(props: RowContentProps): ReactNode {
 type ListRowProps = RowContentProps & {
   onPress?: () => void;
   chevron?: boolean;
+  /** What it leads to is open beside the list. */
+  current?: boolean;
   /** For the emergency flow. */
   large?: boolean;
   /** At the right, inside the row's own target: a chip, say. */
@@ -84,8 +87,17 @@ type ListRowProps = RowContentProps & {
   action?: ReactNode;
 };
 
-export function ListRow({ onPress, chevron, large, trailing, action, ...content }: ListRowProps): ReactNode {
+export function ListRow({
+  onPress,
+  chevron,
+  current,
+  large,
+  trailing,
+  action,
+  ...content
+}: ListRowProps): ReactNode {
   const cramped = useCramped();
+  const { selected } = useColours();
   const inside = (
     <>
       <RowContent {...content} />
@@ -95,7 +107,13 @@ export function ListRow({ onPress, chevron, large, trailing, action, ...content 
   );
   const style = [rowStyles.row, large && rowStyles.large, Boolean(action) && rowStyles.beforeAction];
   const row = onPress ? (
-    <Touchable feedback="fill" onPress={onPress} role="button" style={style}>
+    <Touchable
+      aria-current={current ? "page" : undefined}
+      feedback="fill"
+      onPress={onPress}
+      role="button"
+      style={[style, current && { backgroundColor: selected }]}
+    >
       {inside}
     </Touchable>
   ) : (

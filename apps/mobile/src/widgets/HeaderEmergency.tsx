@@ -9,11 +9,14 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { useCramped } from "@/ui/use-cramped";
+import { useWide } from "@/ui/use-wide";
 
-/** The Emergency button, sized for the bar of a screen that covers the tabs. */
+/** The Emergency button, sized for the bar of a screen that covers the tabs. A wide window has it in the rail. */
 export function HeaderEmergency(): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
+  const cramped = useCramped();
+  if (useWide()) return null;
 
   function press(): void {
     hapticPulse();
@@ -23,7 +26,7 @@ export function HeaderEmergency(): ReactNode {
   return (
     <Touchable aria-label="Emergency" onPress={press} role="button" style={styles.button}>
       <Icon glyph={Siren} tone="onFill" />
-      {!useCramped() && (
+      {!cramped && (
         <Text maxFontSizeMultiplier={1.2} tone="onFill" variant="caption" weight="bold">
           Emergency
         </Text>

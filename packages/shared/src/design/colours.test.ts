@@ -25,7 +25,7 @@ const textOn: [ColourName, ColourName[]][] = [
   ["greenText", grounds],
   ["dangerText", [...grounds, ...tints]],
   ["pinnedText", ["page", "card", "pinnedFill"]],
-  ["headerText", ["header"]],
+  ["headerText", ["header", "headerSelected"]],
   ["onFill", ["blueFill", "greenFill", "emergencyFill"]],
   ["warningText", ["warningFill"]],
 ];

@@ -3,7 +3,7 @@ import { useChats } from "@watch/client-core/features/chat/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { ChatMessage, Conversation } from "@watch/shared/contracts/chat";
-import type { UserId } from "@watch/shared/contracts/ids";
+import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
 import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -60,7 +60,7 @@ function MarkedPreview({ authorId, authorName, conversationId, text }: ChatMessa
   );
 }
 
-const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNode {
+const ChatRow = memo(function ChatRow({ chat, isOpen }: { chat: Conversation; isOpen: boolean }): ReactNode {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { id, kind, title, photoUrl, lastLine } = chat;
@@ -73,6 +73,7 @@ const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNo
     isMarked && !partnerId && unsent.length === 0 && lastLine?.authorId !== userId && lastLine;
   return (
     <ListRow
+      current={isOpen}
       detail={
         lastLine ? format(lastLine.createdAt, isToday(lastLine.createdAt) ? "HH:mm" : "d MMM") : undefined
       }
@@ -91,7 +92,7 @@ const ChatRow = memo(function ChatRow({ chat }: { chat: Conversation }): ReactNo
   );
 });
 
-export function ChatsScreen(): ReactNode {
+export function ChatsScreen({ openId }: { openId?: ConversationId }): ReactNode {
   const navigation = useNavigation();
   const hasGroups = Boolean(useMyGroups().data?.items.length);
   return (
@@ -116,7 +117,7 @@ export function ChatsScreen(): ReactNode {
         }
         keyOf={({ id }) => id}
         query={useChats()}
-        renderItem={(chat) => <ChatRow chat={chat} />}
+        renderItem={(chat) => <ChatRow chat={chat} isOpen={chat.id === openId} />}
       />
     </FixedScreen>
   );

@@ -2,6 +2,7 @@ import { t } from "@watch/shared/i18n/translate";
 import type { FeatureScreens } from "@/navigation/routes";
 import { AdminLogScreen } from "./admin/AdminLogScreen";
 import { RosterScreen } from "./admin/RosterScreen";
+import { GroupPane } from "./detail/GroupPane";
 import { GroupScreen } from "./detail/GroupScreen";
 import { CreateGroupScreen } from "./form/CreateGroupScreen";
 import { EditGroupScreen } from "./form/EditGroupScreen";
@@ -19,5 +20,6 @@ export const screens: FeatureScreens = {
     Roster: { getComponent: () => RosterScreen, options: () => ({ title: t("Roster") }) },
     AdminLog: { getComponent: () => AdminLogScreen, options: () => ({ title: t("Admin log") }) },
   },
+  sidePane: GroupPane,
   homeTop: [MyRequests],
 };

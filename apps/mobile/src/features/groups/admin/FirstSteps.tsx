@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useChangeGroup } from "@watch/client-core/features/groups/queries";
 import type { GroupSummary } from "@watch/shared/contracts/group-admin";
 import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { Link } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
@@ -65,18 +64,18 @@ export function FirstSteps({
         <Link label="Hide" onPress={hide} tone="muted" />
       </Row>
       <RowCard>
-        {steps.map(({ title, why, done, onPress }) => (
-          <ListRow
-            chevron={!done}
-            detail={done ? "Done" : undefined}
-            key={title}
-            leading={<Icon glyph={done ? CircleCheck : Circle} size={22} tone={done ? "green" : "blue"} />}
-            onPress={done ? undefined : onPress}
-            subtitle={done ? undefined : why}
-            title={title}
-            tone={done ? "muted" : undefined}
-          />
-        ))}
+        {steps
+          .filter(({ done }) => !done)
+          .map(({ title, why, onPress }) => (
+            <ListRow
+              chevron
+              key={title}
+              leading={<Icon glyph={Circle} size={22} tone="blue" />}
+              onPress={onPress}
+              subtitle={why}
+              title={title}
+            />
+          ))}
       </RowCard>
     </Stack>
   );

@@ -6,9 +6,8 @@ import type { Group } from "@watch/shared/contracts/groups";
 import Archive from "lucide-react-native/icons/archive";
 import Info from "lucide-react-native/icons/info";
 import Users from "lucide-react-native/icons/users";
-import { Activity, type ReactNode, useLayoutEffect, useState } from "react";
+import { Activity, type ReactNode, useEffect, useLayoutEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
-import { useUnreadIn } from "@watch/client-core/features/unread/queries";
 import { space } from "@/theme/scales";
 import { IconButton } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -20,10 +19,12 @@ import { ConversationView } from "@/widgets/chat/ConversationView";
 import { GroupFeed } from "@/widgets/feed/GroupFeed";
 import { HeaderEmergency } from "@/widgets/HeaderEmergency";
 import type { GroupSection, ScreenProps } from "@/navigation/routes";
+import { useWide } from "@/ui/use-wide";
 import { AdminSection } from "../admin/AdminSection";
 import type { GroupSheet } from "../sheets";
 import { GroupSheets } from "./GroupSheets";
 import { MembersSection } from "./MembersSection";
+import { useGroupParts } from "./use-group-parts";
 import { NoticeboardLine, PinnedBanner } from "../PinnedNotice";
 
 /** Below this, the pinned notice keeps to one line, and to the feed, since it does not scroll away. */
@@ -34,9 +35,6 @@ const emergencyOnly = (): ReactNode => <HeaderEmergency />;
 export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactNode {
   const { groupId, section } = route.params;
   const query = useGroup(groupId);
-  const name = query.data?.name ?? "Group";
-
-  useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
 
   if (query.data) return <GroupDetail group={query.data} key={groupId} wanted={section} />;
   return (
@@ -65,16 +63,19 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
   const [sheet, openSheet] = useState<GroupSheet | null>(null);
   // Someone alone in a group has nothing to read yet, and people to invite.
   const [opening] = useState<GroupSection>(group.memberCount === 1 ? "admin" : "feed");
-  const unread = useUnreadIn(group.id);
-
-  const segments: { value: GroupSection; label: string; count?: number; noun?: string }[] = [
-    { value: "feed", label: "Feed", count: unread.posts },
-    { value: "chat", label: "Chat", count: unread.messages },
-    { value: "members", label: "Members" },
-  ];
-  if (group.role === "coordinator")
-    segments.push({ value: "admin", label: "Admin", count: group.waitingCount, noun: "waiting" });
-  const section = segments.find(({ value }) => value === (wanted ?? opening))?.value ?? "feed";
+  const wide = useWide();
+  const segments = useGroupParts(group);
+  const part = segments.find(({ value }) => value === (wanted ?? opening)) ?? segments[0]!;
+  const section = part.value;
+  // The pane beside it names the group, and marks the part that the route names.
+  const headerTitle = wide ? part.label : group.name;
+  useLayoutEffect(
+    () => navigation.setOptions({ title: group.name, headerTitle }),
+    [navigation, group.name, headerTitle],
+  );
+  useEffect(() => {
+    if (wide && wanted !== section) navigation.setParams({ section });
+  }, [navigation, wide, wanted, section]);
 
   useLayoutEffect(() => {
     const buttons = (
@@ -91,16 +92,18 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
     <Stack gap="none" grow>
       <Column>
         <Stack gap="sm" padded style={{ paddingTop: space.sm, paddingBottom: space.xs }}>
-          <SegmentedControl
-            label="Parts of the group"
-            onChange={(next) => navigation.setParams({ section: next })}
-            segments={segments}
-            value={section}
-          />
+          {!wide && (
+            <SegmentedControl
+              label="Parts of the group"
+              onChange={(next) => navigation.setParams({ section: next })}
+              segments={segments}
+              value={section}
+            />
+          )}
           {group.archived && (
             <Callout icon={Archive} kind="warning" message="Archived: read-only, and it carries no alerts." />
           )}
-          {(roomy || section === "feed") && (
+          {(section === "feed" || (roomy && section !== "admin")) && (
             <PinnedBanner brief={!roomy || section !== "feed"} group={group} />
           )}
           {roomy && section === "feed" && <NoticeboardLine groupId={group.id} />}
