@@ -10,7 +10,7 @@ import { button, checkbox, field, words } from "../apps/mobile-e2e/support/steps
 import config from "../apps/mobile-e2e/playwright.config";
 
 const phone = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5 };
-const laptop = { viewport: { width: 1100, height: 720 } };
+const laptop = { viewport: { width: 1280, height: 800 } };
 const residents = `Flat,Surname,First name,E-mail
 1001,Nordin,Pia,pia@example.org
 1002,Ek,Sven,
@@ -75,10 +75,10 @@ async function everyDay(anna: Page): Promise<void> {
 }
 
 async function atALaptop(anna: Page): Promise<void> {
-  await openAdmin(anna);
+  await button(anna.getByRole("navigation"), /^Birch Lane Watch/).click();
+  await button(anna, /^Admin(?! log)/).click();
   await button(anna, /^Roster/).click();
   await take(anna, "roster", "Samir Haddad");
-  await button(anna, "Back").click();
   await button(anna, /^Invite by e-mail or list/).click();
   await field(anna, "Or type or paste").fill(residents);
   await button(anna, "Check the list").click();

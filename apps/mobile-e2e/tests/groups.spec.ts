@@ -229,7 +229,7 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   await button(page, /^Roster 5 joined/).click();
   await expect(button(page, /^Anna/)).toHaveText([/A 2 /, /A 10 /]);
   await page.setViewportSize({ width: 1280, height: 800 });
-  await expect(words(page, "Last alert")).toBeVisible();
+  await expect(button(page, "Sorted by Name")).toBeVisible();
   await inspect(page, "roster-laptop");
   await page.setViewportSize({ width: 390, height: 844 });
   await field(page, "Search by name or unit").fill("asa");

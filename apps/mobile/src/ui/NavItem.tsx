@@ -35,7 +35,12 @@ export function NavItem({ label, icon, current, onPress, count = 0, noun, onRail
     >
       <Icon glyph={icon} size={20} tone={tone} />
       <Stack grow>
-        <Text numberOfLines={2} tone={tone} variant="message" weight={current ? "bold" : undefined}>
+        <Text
+          numberOfLines={onRail ? 1 : 2}
+          tone={tone}
+          variant="message"
+          weight={current ? "bold" : undefined}
+        >
           {label}
         </Text>
       </Stack>

@@ -32,6 +32,7 @@ import { PauseSheet } from "@/widgets/groups/PauseSheet";
 import { pauseEnd } from "@/widgets/groups/pause-words";
 import { useServerNow } from "@/widgets/use-server-now";
 import { useBlockAction } from "@/widgets/blocks/use-block-action";
+import { LastReachChip } from "./LastReachChip";
 import { reachLooks, wakeLook } from "./reach";
 import { RemovalSheet } from "./RemovalSheet";
 import { PutInSectionSheet } from "./SectionSheets";
@@ -233,7 +234,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
         <NamesakeMarkOf userId={userId} />
         {isHeld && <Chip kind="warning" label="Alerts to coordinators" />}
         <Chip {...wakeLook(entry.waysToWake)} />
-        <Chip {...reachLooks[entry.lastReach]().chip} />
+        <LastReachChip reach={entry.lastReach} />
       </Row>
       <Text tone="muted" variant="secondary">
         {reachLooks[entry.lastReach]().meaning}

@@ -1,4 +1,4 @@
-import { useGroupSummary, useRoster } from "@watch/client-core/features/groups/admin-queries";
+import { fetchRoster, useGroupSummary, useRoster } from "@watch/client-core/features/groups/admin-queries";
 import { useResidentsOnPaper } from "@watch/client-core/features/invitations/queries";
 import { useSections } from "@watch/client-core/features/groups/section-queries";
 import type { RosterEntry, RosterOrder } from "@watch/shared/contracts/group-admin";
@@ -7,7 +7,6 @@ import type { SectionId, UserId } from "@watch/shared/contracts/ids";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { type ReactNode, useCallback, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { Button, Link } from "@/ui/Button";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { PagedList } from "@/ui/PagedList";
@@ -17,13 +16,17 @@ import { Text } from "@/ui/Text";
 import { SearchField } from "@/ui/TextField";
 import { useSearch } from "@/ui/use-search";
 import { useFreshGroup } from "@/widgets/groups/use-fresh-group";
-import { countOf, dotted, nobodyFound } from "@/widgets/groups/words";
+import { dotted, nobodyFound } from "@/widgets/groups/words";
+import { TableHead } from "@/ui/Table";
+import { toastError } from "@/ui/toast";
+import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import { type Chosen, MemberSheets } from "./MemberSheets";
 import { PaperResidents } from "./PaperResidents";
-import { RosterRow, TableHead } from "./RosterRow";
+import { RosterRow } from "./RosterRow";
 import { SelectionBar } from "./SelectionBar";
-
-const TABLE_FROM_WIDTH = 840;
+import { headCount } from "./tools";
+import { useRosterColumns } from "./use-roster-columns";
 
 const filters = [
   { value: "everyone", label: "Everyone" },
@@ -34,8 +37,7 @@ const filters = [
 
 export function RosterList({ group }: { group: Group }): ReactNode {
   const { place } = groupTypeWords[group.type];
-  const { width, fontScale } = useWindowDimensions();
-  const asTable = width / fontScale >= TABLE_FROM_WIDTH;
+  const account = useAccount();
   const search = useSearch();
   const [order, setOrder] = useState<RosterOrder>("name");
   const [filter, setFilter] = useState<(typeof filters)[number]["value"]>("everyone");
@@ -53,19 +55,38 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const [selected, setSelected] = useState<UserId[] | null>(null);
   const tick = useCallback(
     (userId: UserId, checked: boolean) =>
-      setSelected((ids) => ids && (checked ? [...ids, userId] : ids.filter((id) => id !== userId))),
+      setSelected((ids) => (checked ? [...(ids ?? []), userId] : ids && ids.filter((id) => id !== userId))),
     [setSelected],
   );
   const query = { search: search.words, order, only, sectionId };
   const roster = useRoster(group.id, query);
   useFreshGroup(group.id);
   const onPaper = useResidentsOnPaper(group.id, { search: search.words, sectionId });
+  const counts = useGroupSummary(group.id).data;
+  const columns = useRosterColumns({ group, hadAlert: Boolean(counts?.lastAlert), order, setOrder });
+  const maySelect = mayDo(group, "administer");
+  const hasBoxes = maySelect && Boolean(columns ?? selected);
+  const ticked = new Set(selected);
+  const allTicked =
+    ticked.size > 0 &&
+    roster.data?.pages.every(({ items }) => items.every(({ userId }) => ticked.has(userId)));
+  // It takes the pages that are not loaded too.
+  const selectAll = (): void =>
+    void fetchRoster(account, group.id, query).then(
+      (all) => setSelected(all.map(({ userId }) => userId)),
+      toastError,
+    );
+  const selectNone = (): void => setSelected(null);
+  const everyone = {
+    label: t("Select everyone"),
+    checked: allTicked || (ticked.size > 0 && ("mixed" as const)),
+    onPress: allTicked ? selectNone : selectAll,
+  };
   const showsPaper =
-    !selected &&
+    (!selected || columns !== undefined) &&
     only !== "coordinators" &&
     !roster.hasNextPage &&
     Boolean(onPaper.data?.pages[0]?.items.length);
-  const counts = useGroupSummary(group.id).data;
   const orders = [
     { value: "name", label: "Name" },
     { value: "address", label: place },
@@ -77,10 +98,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const summary =
     narrowedTo.length > 0
       ? `Showing: ${dotted(...narrowedTo.map(({ label }) => label))}`
-      : counts &&
-        dotted(
-          ...(["joined", "invited", "waiting"] as const).map((state) => countOf(counts[state], state, state)),
-        );
+      : counts && headCount(counts);
 
   return (
     <>
@@ -91,7 +109,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
             {roster.isPlaceholderData ? "Searching…" : summary}
           </Text>
           <Row gap="lg" wrap>
-            {mayDo(group, "administer") && (
+            {maySelect && !columns && (
               <Link
                 label={selected ? "Cancel" : "Select"}
                 onPress={() => setSelected(selected ? null : [])}
@@ -101,7 +119,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
           </Row>
         </Row>
       </Stack>
-      {asTable && <TableHead place={place} />}
+      {columns && <TableHead columns={columns} tick={hasBoxes ? everyone : undefined} />}
       <PagedList
         empty={
           showsPaper
@@ -115,17 +133,22 @@ export function RosterList({ group }: { group: Group }): ReactNode {
         query={roster}
         renderItem={(entry) => (
           <RosterRow
-            asTable={asTable}
+            columns={columns}
             choose={choose}
             entry={entry}
             sectionName={sections.find(({ id }) => id === entry.sectionId)?.name}
             tick={tick}
-            ticked={selected?.includes(entry.userId)}
+            ticked={hasBoxes ? ticked.has(entry.userId) : undefined}
           />
         )}
       />
-      {selected && (
-        <SelectionBar groupId={group.id} onSelect={setSelected} query={query} selected={selected} />
+      {selected && (!columns || selected.length > 0) && (
+        <SelectionBar
+          groupId={group.id}
+          onDone={selectNone}
+          onSelectAll={columns ? undefined : selectAll}
+          selected={selected}
+        />
       )}
       <Sheet onClose={() => setArranging(false)} open={arranging} title="Sort and filter">
         <ChoiceChips choices={orders} label="Sort by" onChange={setOrder} value={order} />

@@ -1,35 +1,31 @@
-import { fetchRoster } from "@watch/client-core/features/groups/admin-queries";
-import { useAccount } from "@watch/client-core/platform/session/hooks";
-import type { RosterQuery } from "@watch/shared/contracts/group-admin";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { type ReactNode, useState } from "react";
 import { space } from "@/theme/scales";
 import { Button, Link } from "@/ui/Button";
 import { Divider, Row } from "@/ui/Stack";
-import { toastError } from "@/ui/toast";
+import { t } from "@watch/shared/i18n/translate";
 import { PutInSectionSheet } from "./SectionSheets";
 
 type Props = {
   groupId: GroupId;
-  /** What the roster is showing. Select all takes its pages that are not loaded too. */
-  query: Partial<RosterQuery>;
   selected: UserId[];
-  onSelect: (userIds: UserId[] | null) => void;
+  /** Left out under a table, whose heading has a box for that. */
+  onSelectAll?: () => void;
+  onDone: () => void;
 };
 
-export function SelectionBar({ groupId, query, selected, onSelect }: Props): ReactNode {
-  const account = useAccount();
+export function SelectionBar({ groupId, selected, onSelectAll, onDone }: Props): ReactNode {
   const [placing, setPlacing] = useState(false);
-
-  async function selectAll(): Promise<void> {
-    onSelect((await fetchRoster(account, groupId, query)).map(({ userId }) => userId));
-  }
 
   return (
     <>
       <Divider />
       <Row padded style={{ justifyContent: "space-between", paddingVertical: space.sm }} wrap>
-        <Link label="Select all" onPress={() => void selectAll().catch(toastError)} />
+        {onSelectAll ? (
+          <Link label={t("Select all")} onPress={onSelectAll} />
+        ) : (
+          <Link label={t("Clear the selection")} onPress={onDone} />
+        )}
         <Button
           disabled={selected.length === 0}
           label={`Put ${selected.length} in a section`}
@@ -41,7 +37,7 @@ export function SelectionBar({ groupId, query, selected, onSelect }: Props): Rea
         <PutInSectionSheet
           groupId={groupId}
           onClose={() => setPlacing(false)}
-          onDone={() => onSelect(null)}
+          onDone={onDone}
           subtitle={`${selected.length} selected`}
           userIds={selected}
         />

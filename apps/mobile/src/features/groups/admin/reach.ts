@@ -6,14 +6,13 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import Check from "lucide-react-native/icons/check";
 import Mail from "lucide-react-native/icons/mail";
 import MessageSquare from "lucide-react-native/icons/message-square";
-import Minus from "lucide-react-native/icons/minus";
 import Moon from "lucide-react-native/icons/moon";
 import type { ChipKind } from "@/ui/Badge";
 import type { Glyph } from "@/ui/Icon";
 
 type ChipLook = { label: string; kind: ChipKind; icon: Glyph };
 
-export const reachLooks: Record<LastReach, () => { chip: ChipLook; meaning: string }> = {
+export const reachLooks: Record<LastReach, () => { chip?: ChipLook; meaning: string }> = {
   app: () => ({
     chip: { label: t("Reached"), kind: "green", icon: Check },
     meaning: t("The last alert or drill reached their app."),
@@ -37,7 +36,6 @@ export const reachLooks: Record<LastReach, () => { chip: ChipLook; meaning: stri
     ),
   }),
   untested: () => ({
-    chip: { label: t("Not tested"), kind: "muted", icon: Minus },
     meaning: t("There is no alert or drill to go by. A drill shows whether alerts reach them."),
   }),
 };
