@@ -81,7 +81,16 @@ test("a group cannot take the id of a direct chat", async () => {
 
 test("every list pages one by one to its end, and refuses a malformed cursor or limit", async () => {
   const alert = (await ok(anna.get("/alerts"))).items[0];
-  const ids = { groups: group.id, conversations: group.id, reports: report.id, alerts: alert.id };
+  const notice = await ok(
+    anna.post(`/groups/${group.id}/announcements`, { title: "Water", text: "Off at nine" }),
+  );
+  const ids = {
+    announcements: notice.id,
+    groups: group.id,
+    conversations: group.id,
+    reports: report.id,
+    alerts: alert.id,
+  };
   const { paths } = await ok(anna.get("/openapi.json"));
   const lists = Object.keys(paths)
     .filter(
