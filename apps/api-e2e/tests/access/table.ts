@@ -77,7 +77,8 @@ export const accessTable = {
   "DELETE /me": { ...always(signedIn, () => ["/me"], spoils), statusFor: { coordinator: 409 } },
   "GET /me/deletion": own("/me/deletion"),
   "GET /me/export": own("/me/export"),
-  "PUT /me/email": always(signedIn, () => ["/me/email", { email: newEmail() }]),
+  // Their export repeats this address, and one at example.org would be taken for another person's.
+  "PUT /me/email": always(signedIn, () => ["/me/email", { email: `${randomUUID()}@example.net` }]),
   "POST /me/email/verify": answers(400, own("/me/email/verify", { code: "123456" })),
   "GET /me/sessions": own("/me/sessions"),
   "DELETE /me/sessions/{id}": answers(404, own(`/me/sessions/${randomUUID()}`)),

@@ -1,4 +1,4 @@
-import { getTableColumns, notLike, type SQL } from "drizzle-orm";
+import { getTableColumns, notLike, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { omit, pick } from "es-toolkit";
 import { sessions } from "#features/accounts/session-tables";
@@ -6,6 +6,7 @@ import { awaitedEmails, formerEmails, users } from "#features/accounts/tables";
 import { alarmNotices } from "#features/alarms/tables";
 import { alertClosures, alertReplies, alertResponses, alerts } from "#features/alerts/tables";
 import { announcements } from "#features/announcements/tables";
+import { notBlocked } from "#features/blocks/conditions";
 import { blocks } from "#features/blocks/tables";
 import { eventPeople, events } from "#features/calendar/tables";
 import { chatMessages, chatParticipants } from "#features/chat/tables";
@@ -67,7 +68,17 @@ function only<Table extends PgTable>(
   return { owner: columns[owner] as PgColumn, columns: pick(columns, shown) };
 }
 
-/** A test fails when a column that refers to `users` is missing here. */
+function sharedWith(person: PgColumn, itemId: PgColumn, items: typeof events | typeof checklists): Part {
+  return {
+    ...whole(person),
+    where: sql`exists (select from ${items} where ${items.id} = ${itemId} and ${notBlocked(items.ownerId, person)})`,
+  };
+}
+
+/**
+ * A test fails when a column that refers to `users` is missing here. The ids of other people's posts
+ * are left out, since one that can no longer be opened would give away a block.
+ */
 export const parts: Record<string, Part> = {
   account: whole(users.id),
   devices: without(sessions, "userId", "refreshTokenFingerprint"),
@@ -77,7 +88,7 @@ export const parts: Record<string, Part> = {
   ntfy: only(ntfyTopics, "userId", "sessionId", "heardAt"),
   newsByEmail: whole(newsMailings.userId),
   blocks: whole(blocks.blockerId),
-  complaints: only(complaints, "complainantId", "id", "groupId", "postType", "postId", "createdAt"),
+  complaints: only(complaints, "complainantId", "id", "groupId", "postType", "createdAt"),
 
   memberships: without(memberships, "userId", "nameOrder", "nameSearch", "addressOrder", "addressSearch"),
   groupsCreated: only(groups, "createdBy", "id", "name", "createdAt"),
@@ -107,25 +118,25 @@ export const parts: Record<string, Part> = {
     "cannotHelpCount",
     "called112Count",
   ),
-  alertResponses: whole(alertResponses.userId),
-  alertReplies: whole(alertReplies.authorId),
-  alertsClosed: whole(alertClosures.closedBy),
-  alertMailsAndTexts: whole(alertMessages.userId),
+  alertResponses: without(alertResponses, "userId", "alertId"),
+  alertReplies: without(alertReplies, "authorId", "alertId"),
+  alertsClosed: without(alertClosures, "closedBy", "alertId"),
+  alertMailsAndTexts: without(alertMessages, "userId", "alertId"),
 
   reports: whole(reports.authorId),
-  comments: whole(reportComments.authorId),
+  comments: without(reportComments, "authorId", "reportId"),
   alarmNotices: whole(alarmNotices.ownerId),
   postedInGroups: only(feedEntries, "authorId", "itemId", "type", "groupId", "createdAt"),
   uploads: whole(uploads.ownerId),
   chats: whole(chatParticipants.userId),
   messages: without(chatMessages, "authorId", "withheldFrom"),
   events: whole(events.ownerId),
-  eventsEdited: only(events, "editorId", "id"),
-  eventsSharedWithYou: whole(eventPeople.userId),
+  eventsEdited: only(events, "editorId", "type"),
+  eventsSharedWithYou: sharedWith(eventPeople.userId, eventPeople.eventId, events),
   checklists: whole(checklists.ownerId),
-  checklistsSharedWithYou: whole(checklistPeople.userId),
+  checklistsSharedWithYou: sharedWith(checklistPeople.userId, checklistPeople.checklistId, checklists),
 
   notificationsCaused: only(notifications, "authorId", "kind", "createdAt"),
   notificationsSeen: whole(seenNotifications.userId),
-  readMarks: whole(seenMarks.userId),
+  readMarks: without(seenMarks, "userId", "subjectId"),
 };
