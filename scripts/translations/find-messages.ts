@@ -19,16 +19,21 @@ const KEPT = /\bnot translated\b/i;
 const prose =
   /\p{Lu}\p{Ll}*[,:'’]?\p{Ll}* [\p{L}\d…]|\p{Ll}+ \p{Ll}+ \p{Ll}+|^\p{Lu}\p{Ll}+[.!?…]$|… \p{Ll}{2,}( |$|[.,])/u;
 
+/** A path prints as its code, which Babel's types leave out. */
+function codeOf(path: unknown): string {
+  return String(path);
+}
+
 function isForProgrammers(path: NodePath): boolean {
   return Boolean(
     path.find((outer) => {
       const { node } = outer;
       if (node.leadingComments?.some(({ value }) => KEPT.test(value))) return true;
       if (outer.isCallExpression() || outer.isNewExpression())
-        return englishCalls.test(String(outer.get("callee") as NodePath));
+        return englishCalls.test(codeOf(outer.get("callee")));
       if (types.isTaggedTemplateExpression(node)) return types.isIdentifier(node.tag, { name: "sql" });
       if (!types.isObjectProperty(node) || !types.isIdentifier(node.key)) return outer.isTSType();
-      const isJobName = node.key.name === "name" && /\blane:/.test(String(outer.parentPath));
+      const isJobName = node.key.name === "name" && /\blane:/.test(codeOf(outer.parentPath));
       return isJobName || englishProperties.has(node.key.name);
     }),
   );

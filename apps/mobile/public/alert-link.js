@@ -55,7 +55,7 @@ async function sync() {
     warn(unsent.length > 0 ? "unsent" : "stale");
   }
   isRunning = false;
-  timer = setTimeout(sync, REFRESH_MS);
+  timer = setTimeout(() => void sync(), REFRESH_MS);
 }
 
 addEventListener("submit", (event) => {
@@ -81,6 +81,6 @@ for (const name of ["pointerdown", "keydown", "wheel"]) {
   });
 }
 
-addEventListener("online", sync);
-document.addEventListener("visibilitychange", () => document.hidden || sync());
-timer = setTimeout(sync, REFRESH_MS);
+addEventListener("online", () => void sync());
+document.addEventListener("visibilitychange", () => document.hidden || void sync());
+timer = setTimeout(() => void sync(), REFRESH_MS);

@@ -85,6 +85,11 @@ jest.mock("expo-image-picker", () => ({
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
+jest.mock("expo-localization", () => ({
+  getLocales: () => mockPhone.locales.map((languageTag) => ({ languageTag })),
+  getCalendars: () => [{ firstWeekday: 2 }],
+}));
+
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual<object>("expo-haptics"),
   impactAsync: async () => void (mockPhone.hapticPulses += 1),

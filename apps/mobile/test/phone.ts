@@ -23,6 +23,8 @@ function newPhone() {
     locationAnswer: "granted" as "granted" | "denied",
     position: null as LocationObject | null,
     positionWatchers: new Set<(position: LocationObject) => void>(),
+    /** The languages in the phone's settings, the preferred one first. */
+    locales: ["en-GB"],
     hapticPulses: 0,
     /** The tags that keep the screen from locking. */
     awake: new Set<string>(),

@@ -16,7 +16,7 @@ export function AccountLanguage(): null {
       if (unsaved) useLanguageChoice.setState({ unsaved: false });
     } else if (stored && !unsaved) useLanguageChoice.setState({ choice: stored });
     else if (unsaved || wanted !== "en") changeProfile({ body: { language: wanted } });
-    // Each new reading of the account tries a failed save again.
+    // oxlint-disable-next-line react/exhaustive-effect-dependencies -- each new reading tries a failed save again
   }, [stored, dataUpdatedAt, choice, unsaved, changeProfile]);
   return null;
 }
