@@ -16,13 +16,23 @@ function leaseEnd({ clock }: Runtime): Date {
   return addMilliseconds(clock.now(), LEASE_MS);
 }
 
+function isDue(now: Date): SQL | undefined {
+  return and(lte(outbox.dueAt, now), or(isNull(outbox.leasedUntil), lte(outbox.leasedUntil, now)));
+}
+
+export async function lanesWithWork({ db, clock }: Runtime, lanes: Lane[]): Promise<Lane[]> {
+  const { rows } = await db.execute<{ name: Lane }>(sql`
+    select name from unnest(${sql.param(lanes)}::text[]) name
+    where exists (select from ${outbox} where ${outbox.lane} = name and ${isDue(clock.now())})`);
+  return rows.map(({ name }) => name);
+}
+
 export function claimDue(
   runtime: Runtime,
   lane: Lane,
   { most, amongRanks }: { most: number; amongRanks: number[] },
   runningIds: number[],
 ): Promise<Claim[]> {
-  const now = runtime.clock.now();
   const due = runtime.db
     .select({ id: outbox.id })
     .from(outbox)
@@ -30,8 +40,7 @@ export function claimDue(
       and(
         eq(outbox.lane, lane),
         inArray(outbox.rank, amongRanks),
-        lte(outbox.dueAt, now),
-        or(isNull(outbox.leasedUntil), lte(outbox.leasedUntil, now)),
+        isDue(runtime.clock.now()),
         notInArray(outbox.id, runningIds),
       ),
     )

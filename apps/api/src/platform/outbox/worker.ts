@@ -3,7 +3,7 @@ import { LaneDown } from "#platform/job-errors";
 import type { OutboxControl, Runtime } from "#platform/runtime";
 import { countSent, rulesOf } from "./allowances";
 import { createBackOff } from "./back-off";
-import { type Claim, claimDue, LEASE_MS, renewLeases, runClaimed } from "./claims";
+import { type Claim, claimDue, lanesWithWork, LEASE_MS, renewLeases, runClaimed } from "./claims";
 import type { Job, JobOutcome, Lane } from "./jobs";
 import { allRanks, isUrgent } from "./priorities";
 
@@ -112,7 +112,6 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
     return idle();
   }
 
-  const poll = setInterval(wake, POLL_MS);
   const heartbeat = setInterval(
     () => void renewLeases(runtime, [...running.keys()]).catch(report),
     LEASE_MS / 3,
@@ -131,7 +130,6 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
     },
     stop: async (graceMs) => {
       stopped = true;
-      clearInterval(poll);
       clearInterval(heartbeat);
       await Promise.race([idle(), sleep(graceMs, undefined, { ref: false })]);
     },
@@ -142,6 +140,17 @@ export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
   // These two come first for `drain`, since their jobs queue those of the other lanes.
   const names = new Set(["local", "news", ...jobs.map(({ lane }) => lane)]);
   const lanes = new Map([...names].map((lane) => [lane, startLane(runtime, jobs, lane)]));
+
+  /** One query for all lanes, so that an idle server does next to nothing. If it fails, each lane finds out why. */
+  async function poll(): Promise<void> {
+    const busy = await lanesWithWork(runtime, [...names]).catch(() => [...names]);
+    for (const [name, lane] of lanes) if (busy.includes(name) || lane.isFailing()) lane.wake();
+  }
+  let polling: Promise<void> | undefined;
+  const timer = setInterval(() => {
+    polling ??= poll().finally(() => (polling = undefined));
+  }, POLL_MS);
+
   return {
     wake: (lane) => lanes.get(lane)?.wake(),
     isFailing: (lane) => lanes.get(lane)?.isFailing() ?? false,
@@ -149,6 +158,7 @@ export function startOutbox(runtime: Runtime, jobs: Job[]): OutboxWorker {
       for (const lane of lanes.values()) await lane.drain();
     },
     stop: async (graceMs) => {
+      clearInterval(timer);
       await Promise.all([...lanes.values()].map((lane) => lane.stop(graceMs)));
     },
   };
