@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import { getRequestListener } from "@hono/node-server";
 import type { Logger } from "pino";
 import { createApp } from "./app";
-import { openDatabase } from "./platform/db/database";
+import { type Database, openDatabase } from "./platform/db/database";
 import type { Settings } from "./platform/settings";
 import { authentication, chores, hooks, jobs, socketCommands } from "./features";
 import { acceptNtfySockets } from "./features/notifications/channels/ntfy/web-socket";
@@ -32,6 +32,8 @@ export interface RunningServer {
 interface ServerParts {
   clock?: Clock;
   log?: Logger;
+  /** One that is open already, in place of the one that the settings name. */
+  database?: Database;
   /** Off for a command-line task, which leaves jobs and chores to the running server. */
   doesJobs?: boolean;
 }
@@ -44,10 +46,10 @@ function urlOf({ address, family, port }: AddressInfo): string {
 
 export async function startServer(
   settings: Settings,
-  { clock = { now: () => new Date() }, log = createLog(), doesJobs = true }: ServerParts = {},
+  { clock = { now: () => new Date() }, log = createLog(), doesJobs = true, ...parts }: ServerParts = {},
 ): Promise<RunningServer> {
   const secrets = await loadSecrets(settings.dataDir);
-  const database = await openDatabase(settings.database, log);
+  const database = parts.database ?? (await openDatabase(settings.database, log));
 
   const http = createServer();
   const io = createSocketServer();

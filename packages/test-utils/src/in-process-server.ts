@@ -3,9 +3,10 @@ import { UNDECLARED_STATUS } from "@watch/api/platform/http/declared-errors";
 import { readSettings } from "@watch/api/platform/settings";
 import { createLog } from "@watch/api/platform/log";
 import type { Runtime } from "@watch/api/platform/runtime";
-import { startServer } from "@watch/api/server";
+import { type RunningServer, startServer } from "@watch/api/server";
 import { placeEmptyDatabase } from "./empty-database";
 import { openMailbox } from "./mailbox";
+import { borrowDatabase } from "./memory-database";
 import { makeScratch } from "./scratch";
 import { groupApprovers, type TestServer, type TestServerOptions } from "./test-server";
 
@@ -48,7 +49,11 @@ export async function startTestServer({ durable, env }: InProcessOptions = {}): 
       },
     }),
   };
-  let running = await startServer(settings, parts);
+  async function start(port: number): Promise<RunningServer> {
+    const database = settings.database.kind === "memory" ? await borrowDatabase() : undefined;
+    return startServer({ ...settings, port }, { ...parts, database });
+  }
+  let running = await start(settings.port);
   const port = Number(new URL(running.url).port);
   groupApprovers.set(running.url, (groupId) => approveGroup(running.runtime, groupId));
 
@@ -67,7 +72,7 @@ export async function startTestServer({ durable, env }: InProcessOptions = {}): 
     restart: async (whileDown) => {
       await running.stop();
       await whileDown?.();
-      running = await startServer({ ...settings, port }, parts);
+      running = await start(port);
     },
     stop: async () => {
       groupApprovers.delete(running.url);
