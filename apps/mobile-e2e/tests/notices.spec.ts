@@ -39,7 +39,7 @@ test("a notification follows the group's toggles, opens its screen, and is liste
   await page.getByRole("radio", { name: "Daily" }).tap();
   await expect.poll(() => ok(bo.get("/me/news-mail"))).toEqual({ frequency: "daily" });
   await inspect(page, "news-by-mail");
-  await page.getByRole("switch", { name: "Alarms" }).tap();
+  await page.getByRole("switch", { name: "Burglar alarms" }).tap();
   await expect
     .poll(async () => (await ok(bo.get("/me/notifications"))).items)
     .toMatchObject([{ notifyAlarms: false, notifyReports: true }]);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@watch/shared/i18n/translate";
 import Moon from "lucide-react-native/icons/moon";
 import SquarePlus from "lucide-react-native/icons/square-plus";
 import type { ReactNode } from "react";
@@ -11,21 +12,21 @@ export function DeviceRows(): ReactNode {
   const navigation = useNavigation();
   const { installed } = useInstallation();
   return (
-    <RowCard label="This device">
+    <RowCard label={t("This device")}>
       <ListRow
         chevron
         icon={Moon}
         onPress={() => navigation.navigate("NightWatch")}
-        subtitle="A dim bedside screen that rings"
-        title="Night watch"
+        subtitle={t("A dim bedside screen that rings")}
+        title={t("Night watch")}
       />
       {!installed && (
         <ListRow
           chevron
           icon={SquarePlus}
           onPress={() => navigation.navigate("Install")}
-          subtitle="Put its icon on your home screen"
-          title="Install the app"
+          subtitle={t("Put its icon on your home screen")}
+          title={t("Install the app")}
         />
       )}
     </RowCard>

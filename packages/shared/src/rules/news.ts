@@ -1,5 +1,6 @@
 import { type NotificationData, notificationFacts, type NotificationKind } from "./notification-kinds";
 import type { NewsFrequency } from "../contracts/notifications";
+import { t } from "../i18n/translate";
 
 // News is every notification that is not about an alert. A kind that is in none of these lists has a line of
 // its own in the inbox, goes quietly over ntfy, and is mailed if it stays unread.
@@ -26,11 +27,14 @@ export function inboxLineOf(data: NotificationData): string | null {
   return oneLineKinds.includes(data.kind) ? `${data.kind} ${subjectId}` : null;
 }
 
-export const frequencyWords: Record<NewsFrequency, string> = {
-  soon: "You get an e-mail about news that you have not read in 5 minutes, at most once an hour.",
-  daily: "You get one e-mail a day, if there is news that you have not read.",
-  never: "You get no news by e-mail.",
+export const frequencyWords: Record<NewsFrequency, () => string> = {
+  soon: () => t("You get an e-mail about news that you have not read in 5 minutes, at most once an hour."),
+  daily: () => t("You get one e-mail a day, if there is news that you have not read."),
+  never: () => t("You get no news by e-mail."),
 };
 
-export const STILL_MAILED =
-  "Emergency alerts are not affected. You always get an e-mail when you are approved or removed, or a group is archived.";
+export function stillMailedWords(): string {
+  return t(
+    "Emergency alerts are not affected. You always get an e-mail when you are approved or removed, or a group is archived.",
+  );
+}

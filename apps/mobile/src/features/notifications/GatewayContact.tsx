@@ -9,8 +9,7 @@ import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 
-const NAME = "Neighbourhood Watch";
-
+// Brand names are not translated.
 const systems = [
   { value: "ios", label: "iPhone" },
   { value: "android", label: "Android" },
@@ -30,11 +29,12 @@ const steps = {
 };
 
 function saveCard(number: string): Promise<void> {
+  const name = t("Neighbourhood Watch");
   const lines = [
     "BEGIN:VCARD",
     "VERSION:3.0",
-    `N:;${NAME};;;`,
-    `FN:${NAME}`,
+    `N:;${name};;;`,
+    `FN:${name}`,
     `TEL;TYPE=CELL:${number}`,
     "END:VCARD",
     "",

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useNotifications } from "@watch/client-core/features/notifications/queries";
 import { useBadges } from "@watch/client-core/features/unread/queries";
+import { t } from "@watch/shared/i18n/translate";
 import Bell from "lucide-react-native/icons/bell";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -16,7 +17,9 @@ export function InboxBell(): ReactNode {
   useNotifications();
   return (
     <Touchable
-      aria-label={count > 0 ? `Inbox, ${count} unread` : "Inbox"}
+      aria-label={
+        count > 0 ? t("Inbox, {count, plural, one {# unread} other {# unread}}", { count }) : t("Inbox")
+      }
       onPress={() => navigation.navigate("Notifications")}
       role="button"
       style={styles.bell}

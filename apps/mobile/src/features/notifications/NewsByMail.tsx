@@ -1,6 +1,7 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useChooseNewsMail, useNewsMail } from "@watch/client-core/features/notifications/queries";
-import { frequencyWords, STILL_MAILED } from "@watch/shared/rules/news";
+import { t } from "@watch/shared/i18n/translate";
+import { frequencyWords, stillMailedWords } from "@watch/shared/rules/news";
 import type { ReactNode } from "react";
 import { space } from "@/theme/scales";
 import { RowCard } from "@/ui/Card";
@@ -11,9 +12,9 @@ import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 
 const choices = [
-  { frequency: "soon", label: "Soon" },
-  { frequency: "daily", label: "Daily" },
-  { frequency: "never", label: "Never" },
+  { frequency: "soon", label: () => t("Soon") },
+  { frequency: "daily", label: () => t("Daily") },
+  { frequency: "never", label: () => t("Never") },
 ] as const;
 
 export function NewsByMail(): ReactNode {
@@ -24,22 +25,22 @@ export function NewsByMail(): ReactNode {
   if (!chosen) return <PendingState query={query} />;
 
   return (
-    <RowCard label="News by e-mail">
+    <RowCard label={t("News by e-mail")}>
       <Stack gap="sm" style={{ padding: space.lg }}>
-        <Row aria-label="News by e-mail" role="radiogroup" wrap>
+        <Row aria-label={t("News by e-mail")} role="radiogroup" wrap>
           {choices.map(({ frequency, label }) => (
             <ChoiceChip
               key={frequency}
-              label={label}
+              label={label()}
               onPress={() => change.mutate({ body: { frequency } }, { onError: toastError })}
               role="radio"
               selected={frequency === chosen}
             />
           ))}
         </Row>
-        <Text variant="secondary">{frequencyWords[chosen]}</Text>
+        <Text variant="secondary">{frequencyWords[chosen]()}</Text>
         <Text tone="muted" variant="secondary">
-          {STILL_MAILED}
+          {stillMailedWords()}
         </Text>
       </Stack>
     </RowCard>

@@ -1,6 +1,7 @@
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useSetToggles, useToggles } from "@watch/client-core/features/notifications/queries";
 import type { GroupToggles, TogglesOfGroup } from "@watch/shared/contracts/notifications";
+import { t } from "@watch/shared/i18n/translate";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactNode } from "react";
@@ -41,8 +42,8 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<"Notifica
           chevron
           icon={BellRing}
           onPress={() => navigation.navigate("AlertReach")}
-          subtitle="Nothing on this page silences them. See how they reach you."
-          title="Emergency alerts are always on"
+          subtitle={t("Nothing on this page silences them. See how they reach you.")}
+          title={t("Emergency alerts are always on")}
         />
       </RowCard>
       <NewsByMail />
@@ -51,9 +52,13 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<"Notifica
           const open = items.filter(({ archived }) => !archived);
           return open.length === 0 ? (
             <EmptyState
-              action={{ label: "Join with code", icon: KeyRound, onPress: () => navigation.navigate("Join") }}
-              hint="Once you are in a group, you can choose here what it notifies you about."
-              title="No groups yet"
+              action={{
+                label: t("Join with code"),
+                icon: KeyRound,
+                onPress: () => navigation.navigate("Join"),
+              }}
+              hint={t("Once you are in a group, you can choose here what it notifies you about.")}
+              title={t("No groups yet")}
             />
           ) : (
             <Loaded query={allToggles}>
@@ -63,9 +68,9 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<"Notifica
                   return (
                     toggles && (
                       <RowCard key={id} label={name}>
-                        <Toggle name="notifyReports" title="Reports" toggles={toggles} />
-                        <Toggle name="notifyAlarms" title="Alarms" toggles={toggles} />
-                        <Toggle name="notifyChat" title="Chat" toggles={toggles} />
+                        <Toggle name="notifyReports" title={t("Reports")} toggles={toggles} />
+                        <Toggle name="notifyAlarms" title={t("Burglar alarms")} toggles={toggles} />
+                        <Toggle name="notifyChat" title={t("Chat")} toggles={toggles} />
                       </RowCard>
                     )
                   );

@@ -9,6 +9,7 @@ import { markSeen } from "@watch/client-core/features/unread/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { SeenMark } from "@watch/shared/contracts/unread";
 import type { NotificationTopic } from "@watch/shared/contracts/notifications";
+import { t } from "@watch/shared/i18n/translate";
 import { ageWords } from "@watch/shared/rules/age-words";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import Bell from "lucide-react-native/icons/bell";
@@ -58,8 +59,8 @@ function useNewIds(): string[] {
 function MarkAllRead(): ReactNode {
   const marking = useMarkNotificationsRead();
   const markAll = (): void =>
-    marking.mutate({}, { onSuccess: () => toast("All are marked as read."), onError: toastError });
-  return <ListRow icon={CheckCheck} onPress={markAll} title="Mark all as read" tone="blue" />;
+    marking.mutate({}, { onSuccess: () => toast(t("All are marked as read.")), onError: toastError });
+  return <ListRow icon={CheckCheck} onPress={markAll} title={t("Mark all as read")} tone="blue" />;
 }
 
 export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">): ReactNode {
@@ -76,10 +77,12 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
         arrange={latestNotifications}
         empty={{
           icon: Bell,
-          title: "Nothing here yet",
-          hint: "Alerts, reports, alarms and messages from your groups are listed here for 30 days.",
+          title: t("Nothing here yet"),
+          hint: t(
+            "Alerts, reports, burglar alarms and messages from your groups are listed here for 30 days.",
+          ),
           action: {
-            label: "Choose what you get",
+            label: t("Choose what you get"),
             icon: Settings,
             onPress: () => navigation.navigate("NotificationSettings"),
           },

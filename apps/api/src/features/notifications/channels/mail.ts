@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { sql } from "drizzle-orm";
 import { uniq } from "es-toolkit";
@@ -18,8 +19,9 @@ export const mailChannel: Channel = messageChannel({
   addressOf: (userId) => sql`(select email from ${users} where ${users.id} = ${userId})`,
   sendAlerts({ mailer }, to, items) {
     const titles = uniq(items.map(({ notification }) => notificationWords(notification).title));
-    const footer =
-      "Neighbourhood Watch does not contact the emergency services. The link is yours alone, so do not pass this e-mail on.";
+    const footer = t(
+      "Neighbourhood Watch does not contact the emergency services. The link is yours alone, so do not pass this e-mail on.",
+    );
     return mailer.send({
       to,
       subject: titles.slice(0, 2).join(" / ") + (titles.length > 2 ? ` (+${titles.length - 2})` : ""),

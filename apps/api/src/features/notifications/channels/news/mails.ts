@@ -1,5 +1,6 @@
 import type { NotificationId, UserId } from "@watch/shared/contracts/ids";
 import { screenPath, webLink } from "@watch/shared/contracts/screens";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { subMinutes } from "date-fns";
@@ -39,11 +40,11 @@ function composeNews(runtime: Runtime, userId: UserId, rows: StoredRow[]): Omit<
   const [first, second] = rows;
   const paragraphs = [
     ...rows.slice(0, ITEMS_PER_MAIL).map((row) => paragraphOf(runtime, row, userId)),
-    rows.length > ITEMS_PER_MAIL && `There is more in your inbox:\n${inbox}`,
-    `To get news less often, or not at all, open this link. Emergency alerts will still reach you.\n${unsubscribe}`,
+    rows.length > ITEMS_PER_MAIL && `${t("There is more in your inbox:")}\n${inbox}`,
+    `${t("To get news less often, or not at all, open this link. Emergency alerts will still reach you.")}\n${unsubscribe}`,
   ];
   return {
-    subject: first && !second ? subjectOf(first) : "News from your neighbours",
+    subject: first && !second ? subjectOf(first) : t("News from your neighbours"),
     text: paragraphs.filter(Boolean).join("\n\n"),
     // RFC 8058.
     headers: {

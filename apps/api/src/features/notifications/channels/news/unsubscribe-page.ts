@@ -1,5 +1,6 @@
 import { type NewsFrequency, newsFrequency } from "@watch/shared/contracts/notifications";
-import { frequencyWords, STILL_MAILED } from "@watch/shared/rules/news";
+import { t } from "@watch/shared/i18n/translate";
+import { frequencyWords, stillMailedWords } from "@watch/shared/rules/news";
 import type { Hono } from "hono";
 import { html } from "hono/html";
 import { type Html, lightPage } from "#platform/http/light-page";
@@ -8,10 +9,10 @@ import type { Runtime } from "#platform/runtime";
 import { chooseFrequency } from "./channel";
 import { findSubscriber, readFrequency, UNSUBSCRIBE_PATH } from "./subscription";
 
-const buttons: [NewsFrequency, string][] = [
-  ["never", "Unsubscribe from news"],
-  ["daily", "Send news once a day"],
-  ["soon", "Send news soon"],
+const buttons: [NewsFrequency, () => string][] = [
+  ["never", () => t("Unsubscribe from news")],
+  ["daily", () => t("Send news once a day")],
+  ["soon", () => t("Send news soon")],
 ];
 
 function choicePage(chosen: NewsFrequency): Html {
@@ -20,21 +21,21 @@ function choicePage(chosen: NewsFrequency): Html {
     .map(
       ([frequency, label]) =>
         html`<form method="post" action="?frequency=${frequency}" class="pairs">
-          <button>${label}</button>
+          <button>${label()}</button>
         </form>`,
     );
   return lightPage({
-    title: "News by e-mail",
-    body: html`<p role="status"><b>${frequencyWords[chosen]}</b></p>
-      <p>${STILL_MAILED}</p>
+    title: t("News by e-mail"),
+    body: html`<p role="status"><b>${frequencyWords[chosen]()}</b></p>
+      <p>${stillMailedWords()}</p>
       ${forms}`,
   });
 }
 
 function brokenLinkPage(): Html {
   return lightPage({
-    title: "This link does not work",
-    body: html`<p>To stop news by e-mail, open the app and choose Settings, then Notifications.</p>`,
+    title: t("This link does not work"),
+    body: html`<p>${t("To stop news by e-mail, open the app and choose Settings, then Notifications.")}</p>`,
   });
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { randomUUID } from "node:crypto";
 import { sizes } from "@watch/shared/limits";
 import { getUnixTime } from "date-fns";
@@ -21,7 +22,7 @@ export async function authoriseTopics(runtime: Runtime, commaSeparated: string):
     .from(ntfyTopics)
     .where(inArray(ntfyTopics.fingerprint, [...topics.keys()]));
   if (live.length === 0)
-    throw forbidden("unknown_topic", "This topic has been revoked. Set it up again in the app.");
+    throw forbidden("unknown_topic", t("This topic has been revoked. Set it up again in the app."));
   return new Map([...topics].filter(([key]) => live.some(({ fingerprint }) => fingerprint === key)));
 }
 

@@ -32,6 +32,7 @@ export function acceptNtfySockets(http: Server, runtime: Runtime): void {
     connection.on("error", () => connection.destroy());
     accept(request, connection, head).catch((error: unknown) => {
       const status = error instanceof HttpError ? error.status : 503;
+      // A status line is not translated.
       connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
     });
   });

@@ -1,5 +1,6 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { PhoneStatus } from "@watch/shared/contracts/phone";
+import { t } from "@watch/shared/i18n/translate";
 import { minutesToMilliseconds } from "date-fns";
 import { and, eq, sql } from "drizzle-orm";
 import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
@@ -20,13 +21,15 @@ function readMobileNumber(typed: string, from: string | undefined): string {
   if (!parsed?.isValid()) {
     throw invalid({
       number: home
-        ? "This is not a mobile number. Check the digits."
-        : "Enter a mobile number that starts with + and the country code.",
+        ? t("This is not a mobile number. Check the digits.")
+        : t("Enter a mobile number that starts with + and the country code."),
     });
   }
   if (home && parsed.country !== home.country)
     throw invalid({
-      number: `Texts go only to mobile numbers of this country (+${home.countryCallingCode}).`,
+      number: t("Texts go only to mobile numbers of this country (+{code}).", {
+        code: home.countryCallingCode,
+      }),
     });
   return parsed.number;
 }
@@ -68,7 +71,7 @@ export const textPhoneCode: Job<{ userId: UserId }> = {
     return sendText(
       runtime,
       row.awaited,
-      `${code} is your Neighbourhood Watch code. Alerts will come from this number.`,
+      t("{code} is your Neighbourhood Watch code. Alerts will come from this number.", { code }),
     );
   },
 };
@@ -76,9 +79,9 @@ export const textPhoneCode: Job<{ userId: UserId }> = {
 export async function setPhone(runtime: Runtime, userId: UserId, typed: string): Promise<PhoneStatus> {
   const { secrets, settings } = runtime;
   const { texts } = await readPhone(runtime, userId);
-  if (texts === "no_gateway") throw conflict("no_text_gateway", "This server does not send texts.");
+  if (texts === "no_gateway") throw conflict("no_text_gateway", t("This server does not send texts."));
   if (texts === "not_established")
-    throw forbidden("not_established", "Texts are for members of a group that this server has approved.");
+    throw forbidden("not_established", t("Texts are for members of a group that this server has approved."));
   const awaited = readMobileNumber(typed, settings.sms?.from);
   await inTransaction(runtime, async (tx) => {
     await consumeRateLimit(tx, "phoneCodesPerPerson", userId);

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { notificationWords } from "@watch/shared/rules/notification-words";
 import { compact, uniq } from "es-toolkit";
@@ -18,8 +19,8 @@ export function textAbout(items: AlertItem[]): string {
   const headline = ({ notification }: AlertItem): string => notificationWords(notification).title;
   const sentences = [
     ...calls.slice(0, MOST_CALLS_NAMED).flatMap((call) => [headline(call), call.place]),
-    more > 0 && `More alerts: ${more}`,
-    first && !isDrill && "Call 112",
+    more > 0 && t("More alerts: {more}", { more }),
+    first && !isDrill && t("Call 112"),
     ...uniq(items.filter((item) => !isCall(item)).map(headline)),
   ];
   return [...compact(sentences).map((sentence) => `${sentence}.`), ...(first ? [first.link] : [])].join(" ");
