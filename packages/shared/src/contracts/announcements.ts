@@ -98,6 +98,7 @@ export const announcementApi = {
     path: "/announcements/:id",
     summary: "Fetch an announcement; `POST /seen` with its position marks it as read",
     response: announcement,
+    errors: [403],
   }),
   change: endpoint({
     method: "PATCH",
