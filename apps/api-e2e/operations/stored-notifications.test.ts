@@ -187,8 +187,8 @@ test("stored notifications become data, and read as they did", async () => {
     stored.map(({ id, topic, title, body, path, rings, ...row }) => ({
       id,
       topic,
-      title,
-      body,
+      title: title.replace("’s alarm:", "’s burglar alarm:"),
+      body: body.replace("Their alarm", "Their burglar alarm"),
       path,
       rings,
       subjectId: row.subject_id,

@@ -106,7 +106,7 @@ test("only an alarm's latest status is new, and a late mark of the first does no
   const [triggered] = await inboxOf(bo, "alarm");
   await ok(anna.patch(`/alarm-notices/${id}`, { status: "false_alarm" }));
   const listed = await inboxOf(bo, "alarm");
-  expect(listed).toMatchObject([{ title: "Anna’s alarm: False alarm", read: false }, { read: true }]);
+  expect(listed).toMatchObject([{ title: "Anna’s burglar alarm: False alarm", read: false }, { read: true }]);
   await see(bo, id, triggered.position);
   expect(await badges(bo)).toEqual({ ...none, notifications: 1 });
   await see(bo, id, listed[0].position);

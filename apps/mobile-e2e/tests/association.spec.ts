@@ -110,9 +110,12 @@ test("an association goes from a 400-row spreadsheet to members, by mail and on 
   await test.step("an invitation is found and revoked", async () => {
     await field(page, "Search the invitations").fill("0250");
     await button(page, /flat-250@/).click();
-    await button(page, "Revoke").click();
-    await button(page.getByRole("dialog", { name: "Revoke this invitation?" }), "Revoke").click();
-    await expect(button(page, /flat-250@.*Revoked/)).toBeVisible();
+    await button(page, "Cancel the invitation").click();
+    await button(
+      page.getByRole("dialog", { name: "Cancel this invitation?" }),
+      "Cancel the invitation",
+    ).click();
+    await expect(button(page, /flat-250@.*Cancelled/)).toBeVisible();
   });
 
   await test.step("next month the same list invites nobody twice", async () => {

@@ -36,7 +36,7 @@ test("two people sign in by mail and share a group; one alerts it, sees the othe
   await button(annas, "Send").click();
 
   await expect(heading(bos, "Injury: Anna Berg needs help")).toBeVisible();
-  await expect(words(bos, "Position, within 12 m")).toBeVisible();
+  await expect(words(bos, "Location, within 12 m")).toBeVisible();
   await expect(words(annas, "1 member in all")).toBeVisible();
   await expect(words(annas, "1 phone has it")).toBeVisible();
   await expect(words(annas, "0 people have seen it")).toBeVisible();

@@ -49,7 +49,7 @@ test("the confirmation follows who has it, who has seen it and who is coming, an
   await field(page, "Note").fill("In the laundry room");
   await inspectStep(page, "note");
   await button(page, "Send note").click();
-  await button(page, /^Correct the kind/).click();
+  await button(page, /^Change what is wrong/).click();
   await inspectStep(page, "correct-kind");
   await button(page, "Fire").click();
   await button(page, /^Add a group/).click();

@@ -28,7 +28,7 @@ test("an alert takes over and rings, is seen only by a touch, and ends in an all
   for (const fact of [
     /Birch Lane 4.*1702/,
     "About 110 m from you",
-    "Position, within 12 m",
+    "Location, within 12 m",
     "Nobody has said that they called 112",
     "laundry room",
   ]) {
@@ -82,7 +82,7 @@ test("an answer shows as told only once it is, and can be taken back", async ({ 
     senderCall: "please_call",
   });
   for (const fact of [
-    "Approximate position, within 2 km",
+    "Approximate location, within 2 km",
     "Anna Berg can't talk",
     "asks you to call 112",
     "confront nobody",

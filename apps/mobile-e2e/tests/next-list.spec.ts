@@ -40,7 +40,7 @@ test("next year's list moves people out and into sections, and the rest are plac
   await page.getByRole("checkbox", { name: "A 1101 → B 1303" }).click();
   await inspect(page, "list-differences");
   await button(page, "Update (2)").click();
-  await button(page, "Update the roster").click();
+  await button(page, "Update the member list").click();
   await expect(words(page, "Not on this list: 1")).toBeVisible();
   await button(page, "Invite 1 person").click();
   await expect(page).toHaveURL(/invitations/);

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import Phone from "lucide-react-native/icons/phone";
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
@@ -31,18 +32,18 @@ export function Call112({ practice = false, onPress, brief, quiet }: Call112Prop
     const opened = await dial112();
     // A browser reports success even on a computer that cannot dial.
     if (!opened || Platform.OS === "web") setOutcome("unsure");
-    if (!opened) announce("If no call started, dial 1 1 2 on any phone.");
+    if (!opened) announce(t("If no call started, dial 1 1 2 on any phone."));
   }
 
   return (
     <Stack gap="sm">
       {quiet ? (
-        <Link centred label="Call 112" onPress={() => void call()} tone="danger" />
+        <Link centred label={t("Call 112")} onPress={() => void call()} tone="danger" />
       ) : (
         <Button
           icon={Phone}
           kind={practice ? "danger" : "emergency"}
-          label={practice ? "Call 112 (practice)" : "Call 112"}
+          label={practice ? t("Call 112 (practice)") : t("Call 112")}
           onPress={() => void call()}
           size="large"
         />
@@ -50,12 +51,14 @@ export function Call112({ practice = false, onPress, brief, quiet }: Call112Prop
       {outcome === "practised" && (
         <Callout
           announced
-          message="This is practice, so nothing was dialled. In a real emergency this opens your phone's dialler."
+          message={t(
+            "This is practice, so nothing was dialled. In a real emergency this opens your phone's dialler.",
+          )}
         />
       )}
       {outcome === "unsure" && brief && (
         <Text centred tone="danger" variant="action">
-          No call? Dial 112 on any phone.
+          {t("No call? Dial 112 on any phone.")}
         </Text>
       )}
       {outcome === "unsure" && !brief && (
@@ -65,7 +68,7 @@ export function Call112({ practice = false, onPress, brief, quiet }: Call112Prop
               112
             </Text>
             <Text style={styles.advice} tone="danger" variant="action">
-              If no call started, dial it on any phone.
+              {t("If no call started, dial it on any phone.")}
             </Text>
           </Row>
         </Card>

@@ -14,6 +14,7 @@ const dateStyles = {
   "January 2027": { month: "long", year: "numeric" },
   "Wed 6 Jan": { weekday: "short", day: "numeric", month: "short" },
   "Wed 6 Jan, 14:30": { weekday: "short", day: "numeric", month: "short", ...clock },
+  "Wed 6 Jan 2027": { weekday: "short", day: "numeric", month: "short", year: "numeric" },
   "Wed 6 Jan 2027, 14:30": { weekday: "short", day: "numeric", month: "short", year: "numeric", ...clock },
   "Wednesday 6 January": { weekday: "long", day: "numeric", month: "long" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -16,9 +16,24 @@ export function addCatalogue(language: Language, catalogue: Catalogue): void {
   catalogues[language] = catalogue;
 }
 
+export function hasCatalogue(language: Language): boolean {
+  return language in catalogues;
+}
+
 /** For the app, which has one reader. The locale adds their region's way with dates and numbers. */
 export function chooseLanguage(language: Language, locale: string = localeOf(language)): void {
   chosen = { language, locale };
+}
+
+/** For the app, when it words a text for other readers. `task` must not be asynchronous. */
+export function withLanguage<Result>(language: Language, task: () => Result): Result {
+  const before = chosen;
+  if (language !== before.language) chooseLanguage(language);
+  try {
+    return task();
+  } finally {
+    chosen = before;
+  }
 }
 
 /** For the server, where each request and each recipient has a language of its own. */

@@ -1,5 +1,6 @@
 import type { AlertView } from "../contracts/alerts";
 import { alertHeadline, endingHeadline, isAllClear } from "./alert-words";
+import { t } from "../i18n/translate";
 
 /** Only `clear` is good news. */
 export type DisplayState = "emergency" | "drill" | "closed" | "clear" | "unconfirmed" | "drillOver";
@@ -13,5 +14,7 @@ export function displayStateOf(alert: AlertView): DisplayState {
 
 export function headlineOf(alert: AlertView): string {
   if (alert.status === "resolved") return endingHeadline(alert);
-  return alert.closedForMe ? `Closed by a coordinator: ${alert.senderName}'s alert` : alertHeadline(alert);
+  return alert.closedForMe
+    ? t("Closed by a coordinator: {name}'s alert", { name: alert.senderName })
+    : alertHeadline(alert);
 }

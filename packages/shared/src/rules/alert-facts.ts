@@ -1,7 +1,8 @@
 import type { Alert, AlertView } from "../contracts/alerts";
+import { t } from "../i18n/translate";
 import { ageWords } from "./age-words";
 import { accuracyWords, isFindable, positionOf } from "./alert-position";
-import { kindNames } from "./alert-words";
+import { kindName } from "./alert-words";
 import { formatCoordinates } from "./coordinates";
 
 /** One thing that a neighbour is told about an alert, in the app and on the page behind its link. */
@@ -24,18 +25,31 @@ export interface AlertFact {
   strong?: boolean;
 }
 
+function callersWords(name: string | undefined, count: number): string {
+  if (!name)
+    return t(
+      "{count, plural, one {A neighbour says they have called 112} other {# neighbours say they have called 112}}",
+      { count },
+    );
+  if (count === 1) return t("{name} says they have called 112", { name });
+  return t(
+    "{count, plural, one {{name} and # more say they have called 112} other {{name} and # more say they have called 112}}",
+    { name, count: count - 1 },
+  );
+}
+
 /** The app never knows that 112 was called, so it reports only what people say. */
 function callFact({ senderName, senderCall, called112Count, helpers, myResponse }: AlertView): AlertFact {
   const others = called112Count - 1;
-  const caller = helpers.find(({ called112 }) => called112)?.displayName ?? "A neighbour";
-  if (senderCall === "called") return { topic: "called", words: `${senderName} says they have called 112` };
+  const caller = helpers.find(({ called112 }) => called112)?.displayName;
+  if (senderCall === "called")
+    return { topic: "called", words: t("{name} says they have called 112", { name: senderName }) };
   if (myResponse.called112 && others <= 0)
-    return { topic: "called", words: "You have said that you called 112" };
-  if (others > 0) return { topic: "called", words: `${caller} and ${others} more say they have called 112` };
-  if (others === 0) return { topic: "called", words: `${caller} says they have called 112` };
+    return { topic: "called", words: t("You have said that you called 112") };
+  if (others >= 0) return { topic: "called", words: callersWords(caller, called112Count) };
   return senderCall === "please_call"
-    ? { topic: "pleaseCall", words: `${senderName} asks you to call 112`, strong: true }
-    : { topic: "notCalled", words: "Nobody has said that they called 112" };
+    ? { topic: "pleaseCall", words: t("{name} asks you to call 112", { name: senderName }), strong: true }
+    : { topic: "notCalled", words: t("Nobody has said that they called 112") };
 }
 
 /** Where the sender's phone was, how exactly, and how long ago. */
@@ -44,7 +58,9 @@ export function positionFact(
   now: Date,
 ): AlertFact {
   const position = positionOf(alert);
-  const age = alert.locatedAt ? ` · measured ${ageWords(alert.locatedAt, now)}` : "";
+  const age = alert.locatedAt
+    ? ` · ${t("measured {timeAgo}", { timeAgo: ageWords(alert.locatedAt, now) })}`
+    : "";
   return {
     topic: "position",
     words: accuracyWords(position),
@@ -75,27 +91,47 @@ export function hasNoPlace(alert: AlertView): boolean {
 /** Where it is and what has been said: what a neighbour needs before deciding. */
 export function alertFacts(alert: AlertView, now: Date): AlertFact[] {
   const { senderName, homeAddress, awayFromHome, cannotTalk, note, drill, kind, status } = alert;
-  if (drill) return [{ topic: "kind", label: "The pretend emergency", words: kindNames[kind], strong: true }];
+  if (drill)
+    return [{ topic: "kind", label: t("The pretend emergency"), words: kindName(kind), strong: true }];
   const isActive = status === "active";
   const facts: AlertFact[] = [];
   const rosterPlace = rosterPlaceOf(alert);
   if (alert.place)
-    facts.push({ topic: "place", label: `Where ${senderName} is`, words: alert.place, strong: true });
+    facts.push({
+      topic: "place",
+      label: t("Where {name} is", { name: senderName }),
+      words: alert.place,
+      strong: true,
+    });
   if (rosterPlace) {
-    const more = "From your roster. Only coordinators see this.";
-    facts.push({ topic: "home", label: `${senderName}'s place`, words: rosterPlace, more, strong: true });
+    const more = t("From your member list. Only coordinators see this.");
+    facts.push({
+      topic: "home",
+      label: t("Where {name} lives", { name: senderName }),
+      words: rosterPlace,
+      more,
+      strong: true,
+    });
   }
   if (homeAddress)
-    facts.push({ topic: "home", label: `${senderName}'s home`, words: homeAddress, strong: true });
-  if (awayFromHome) facts.push({ topic: "away", words: "Not at home", strong: true });
+    facts.push({
+      topic: "home",
+      label: t("{name}'s home", { name: senderName }),
+      words: homeAddress,
+      strong: true,
+    });
+  if (awayFromHome) facts.push({ topic: "away", words: t("Not at home"), strong: true });
   facts.push(positionFact(alert, now));
   if (isActive && hasNoPlace(alert))
-    facts.push({ topic: "ask", words: `Ask ${senderName} where they are, with a reply in the app.` });
+    facts.push({
+      topic: "ask",
+      words: t("Ask {name} where they are, with a reply in the app.", { name: senderName }),
+    });
   if (cannotTalk && isActive) {
-    const more = "Don't phone them or call out.";
-    facts.push({ topic: "silence", words: `${senderName} can't talk`, more, strong: true });
+    const more = t("Don't phone them or call out.");
+    facts.push({ topic: "silence", words: t("{name} can't talk", { name: senderName }), more, strong: true });
   }
-  if (note) facts.push({ topic: "note", label: `${senderName} writes`, words: note });
+  if (note) facts.push({ topic: "note", label: t("{name} writes", { name: senderName }), words: note });
   if (isActive || alert.outcome === "unconfirmed") facts.push(callFact(alert));
   return facts;
 }

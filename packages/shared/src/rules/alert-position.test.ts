@@ -7,13 +7,13 @@ const wordsFor = (lat, lng, accuracyM) => accuracyWords(positionOf({ lat, lng, a
 test("no coordinates are an unknown location, and a latitude of zero is a position", () => {
   expect(wordsFor(null, null, null)).toBe("Location unknown");
   expect(wordsFor(0, 0, 8)).toBe("Location unknown");
-  expect(wordsFor(0, 18, 8)).toBe("Position, within 8 m");
+  expect(wordsFor(0, 18, 8)).toBe("Location, within 8 m");
 });
 
 test("a wide or unknown accuracy is approximate", () => {
-  expect(wordsFor(59, 18, 2000)).toBe("Approximate position, within 2 km");
-  expect(wordsFor(59, 18, 999)).toBe("Approximate position, within 1 km");
-  expect(wordsFor(59, 18, null)).toBe("Approximate position");
+  expect(wordsFor(59, 18, 2000)).toBe("Approximate location, within 2 km");
+  expect(wordsFor(59, 18, 999)).toBe("Approximate location, within 1 km");
+  expect(wordsFor(59, 18, null)).toBe("Approximate location");
 });
 
 test("distance is measured along the ground, also across the date line", () => {

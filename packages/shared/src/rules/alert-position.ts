@@ -1,5 +1,7 @@
 import type { Alert } from "../contracts/alerts";
 import type { MapPoint } from "../contracts/map-page";
+import { formatNumber } from "../i18n/formats";
+import { t } from "../i18n/translate";
 
 /** Beyond this a position cannot tell one house from the next few. */
 const APPROXIMATE_BEYOND_M = 100;
@@ -41,13 +43,17 @@ export function metresBetween(a: MapPoint, b: MapPoint): number {
 /** Rounded to two significant figures, since a phone's position is no more exact. */
 function lengthWords(metres: number): string {
   const rounded = Math.max(1, Math.round(Number(metres.toPrecision(2))));
-  return rounded < 1000 ? `${rounded} m` : `${rounded / 1000} km`;
+  // The symbols are not translated.
+  return rounded < 1000 ? `${formatNumber(rounded)} m` : `${formatNumber(rounded / 1000)} km`;
 }
 
 export function accuracyWords(position: AlertPosition | null): string {
-  if (!position) return "Location unknown";
-  if (position.accuracyM === null) return "Approximate position";
-  return `${position.approximate ? "Approximate position" : "Position"}, within ${lengthWords(position.accuracyM)}`;
+  if (!position) return t("Location unknown");
+  if (position.accuracyM === null) return t("Approximate location");
+  const distance = lengthWords(position.accuracyM);
+  return position.approximate
+    ? t("Approximate location, within {distance}", { distance })
+    : t("Location, within {distance}", { distance });
 }
 
 /** Gives only an upper bound when the distance is within the two phones' combined error. */
@@ -55,6 +61,6 @@ export function distanceWords(theirs: AlertPosition, mine: MapPoint & { accuracy
   const metres = metresBetween(theirs, mine);
   const errorM = (theirs.accuracyM ?? APPROXIMATE_BEYOND_M) + (mine.accuracyM ?? APPROXIMATE_BEYOND_M);
   return metres > errorM
-    ? `About ${lengthWords(metres)} from you`
-    : `Within ${lengthWords(metres + errorM)} of you`;
+    ? t("About {distance} from you", { distance: lengthWords(metres) })
+    : t("Within {distance} of you", { distance: lengthWords(metres + errorM) });
 }

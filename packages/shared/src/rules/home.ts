@@ -1,6 +1,7 @@
 import type { HomeAddress } from "../contracts/accounts";
 import type { Alert } from "../contracts/alerts";
 import type { MapPoint } from "../contracts/map-page";
+import { t } from "../i18n/translate";
 import { sizes } from "../limits";
 import { metresBetween, positionOf } from "./alert-position";
 
@@ -42,14 +43,17 @@ function isBare(detail: string): boolean {
 
 /** A home address as one would say it to 112. */
 export function spokenAddress({ street, stair, floor, flat }: HomeAddress): string {
-  return [
-    street,
-    stair && isBare(stair) ? `stair ${stair}` : stair,
-    floor && isBare(floor) ? `floor ${floor}` : floor,
-    flat && isBare(flat) ? `flat ${flat}` : flat,
-  ]
-    .filter(Boolean)
-    .join(", ");
+  const line = t(
+    "{street}, {stair}, {floor}, {flat}",
+    {
+      street,
+      stair: stair && isBare(stair) ? t("stair {stair}", { stair }, "stairwell, in an address") : stair,
+      floor: floor && isBare(floor) ? t("floor {floor}", { floor }, "in an address") : floor,
+      flat: flat && isBare(flat) ? t("flat {flat}", { flat }, "in an address") : flat,
+    },
+    "the order in which an address is said to 112; keep the commas",
+  );
+  return line.split(", ").filter(Boolean).join(", ");
 }
 
 const detailWords = [

@@ -1,5 +1,6 @@
 import type { AlarmStatus } from "../contracts/alarms";
 import type { NotificationContent } from "../contracts/notifications";
+import { t } from "../i18n/translate";
 import { alarmWords } from "./alarms";
 import { alertHeadline, changeHeadline, endingHeadline, heldAlertsWarning, isAllClear } from "./alert-words";
 import type {
@@ -9,75 +10,82 @@ import type {
   NotificationParams,
 } from "./notification-kinds";
 import { categoryWords } from "./reports";
-import { t } from "../i18n/translate";
 
 export type NotificationWords = Pick<NotificationContent, "title" | "body">;
 
-const alarmBodies: Record<AlarmStatus, string> = {
-  triggered: "Their alarm has gone off. It is not known yet whether it is real.",
-  false_alarm: "Their alarm went off, but it was a false alarm.",
-  real_incident: "Their alarm went off, and they say that it is a real incident.",
+const alarmBodies: Record<AlarmStatus, () => string> = {
+  triggered: () => t("Their burglar alarm has gone off. It is not known yet whether it is real."),
+  false_alarm: () => t("Their burglar alarm went off, but it was a false alarm."),
+  real_incident: () => t("Their burglar alarm went off, and they say that it is a real incident."),
 };
 
 function endingBody(ending: NotificationParams["alert_ended"]): string {
-  if (ending.drill) return "Thank you for taking part.";
+  if (ending.drill) return t("Thank you for taking part.");
   return isAllClear(ending)
-    ? "The alert has ended, and no more help is needed."
-    : "This is not an all-clear. If you are worried about them, call 112.";
+    ? t("The alert has ended, and no more help is needed.")
+    : t("This is not an all-clear. If you are worried about them, call 112.");
 }
 
-function groupNews(body: string): (params: AboutGroup) => NotificationWords {
-  return ({ groupName }) => ({ title: groupName, body });
+function groupNews(body: () => string): (params: AboutGroup) => NotificationWords {
+  return ({ groupName }) => ({ title: groupName, body: body() });
 }
 
 const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) => NotificationWords } = {
   alert_active: (alert) => ({
     title: alertHeadline(alert),
     body: alert.drill
-      ? "Nobody needs help. Do not call 112. Open it and answer, for practice."
-      : "Call 112 if anyone may be in danger. Open the alert to see where, and to answer.",
+      ? t("Nobody needs help. Do not call 112. Open it and answer, for practice.")
+      : t("Call 112 if anyone may be in danger. Open the alert to see where, and to answer."),
   }),
   alert_ended: (ending) => ({ title: endingHeadline(ending), body: endingBody(ending) }),
   alert_changed: (alert) => ({
     title: changeHeadline(alert.what, alert),
     body:
       alert.what === "kind"
-        ? "The danger has changed. Read the alert before you go closer. Call 112 if anyone may be in danger."
-        : "Open the alert to see where help is needed. Call 112 if anyone may be in danger.",
+        ? t(
+            "The danger has changed. Read the alert before you go closer. Call 112 if anyone may be in danger.",
+          )
+        : t("Open the alert to see where help is needed. Call 112 if anyone may be in danger."),
   }),
   // Not the reply itself, which may say where they are hiding.
   alert_reply: ({ senderName }) => ({
-    title: `${senderName} has written to those who are helping`,
-    body: "Open the alert and read it before you go closer.",
+    title: t("{name} has written to those who are helping", { name: senderName }),
+    body: t("Open the alert and read it before you go closer."),
   }),
   // It is erased with the sender's account only, so it does not name the coordinator.
   alert_closed: ({ senderName }) => ({
-    title: `A coordinator closed ${senderName}'s alert for your group`,
-    body: "This is not an all-clear. Open it to read why.",
+    title: t("A coordinator closed {name}'s alert for your group", { name: senderName }),
+    body: t("This is not an all-clear. Open it to read why."),
   }),
   test_alert: () => ({
-    title: "Test alert, not a real emergency",
-    body: "You asked for this test, and nobody else got it. A real alert can reach you the same way.",
+    title: t("Test alert, not a real emergency"),
+    body: t("You asked for this test, and nobody else got it. A real alert can reach you the same way."),
   }),
   // Not the description, in which people write addresses.
   report_posted: ({ category, authorName }) => ({
-    title: `New report: ${categoryWords[category]}`,
-    body: `${authorName} has posted a report. Open it to see what happened and where.`,
+    title: t("New report: {category}", { category: categoryWords[category] }),
+    body: t("{name} has posted a report. Open it to see what happened and where.", { name: authorName }),
   }),
   report_commented: ({ category, authorName }) => ({
-    title: `New comment: ${categoryWords[category]}`,
-    body: `${authorName} has commented on the report.`,
+    title: t("New comment: {category}", { category: categoryWords[category] }),
+    body: t("{name} has commented on the report.", { name: authorName }),
   }),
   alarm_status: ({ ownerName, status }) => ({
-    title: `${ownerName}’s alarm: ${alarmWords[status]}`,
-    body: alarmBodies[status],
+    title: t("{name}’s burglar alarm: {status}", { name: ownerName, status: alarmWords[status] }),
+    body: alarmBodies[status](),
   }),
   chat_message: ({ groupName, authorName }) =>
     groupName === null
-      ? { title: authorName, body: "New message" }
-      : { title: groupName, body: `New message from ${authorName}` },
-  member_joined: ({ groupName, memberName }) => ({ title: groupName, body: `${memberName} has joined.` }),
-  join_requested: ({ groupName, memberName }) => ({ title: groupName, body: `${memberName} asks to join.` }),
+      ? { title: authorName, body: t("New message") }
+      : { title: groupName, body: t("New message from {name}", { name: authorName }) },
+  member_joined: ({ groupName, memberName }) => ({
+    title: groupName,
+    body: t("{name} has joined.", { name: memberName }),
+  }),
+  join_requested: ({ groupName, memberName }) => ({
+    title: groupName,
+    body: t("{name} asks to join.", { name: memberName }),
+  }),
   member_renamed: ({ groupName, memberName, oldName }) => ({
     title: groupName,
     body: t("{oldName} has changed their name to {memberName}.", { oldName, memberName }),
@@ -85,30 +93,41 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   name_clash: ({ groupName, memberName, withCoordinator }) => ({
     title: groupName,
     body: withCoordinator
-      ? t("Someone now has the same name as a coordinator: {memberName}. Check on the roster who it is.", {
-          memberName,
-        })
+      ? t(
+          "Someone now has the same name as a coordinator: {memberName}. Check in the member list who it is.",
+          {
+            memberName,
+          },
+        )
       : t("More than one member is now called {memberName}. The app shows a number beside each.", {
           memberName,
         }),
   }),
-  join_approved: groupNews("Your request was approved. You are now a member."),
-  join_declined: groupNews("Your request to join was declined."),
-  join_closed: groupNews("The group that you asked to join has been archived. It takes no new members."),
-  member_replaced: groupNews(
-    "A new invitation sheet has moved your membership to another phone. Alerts from this one no longer reach the group.",
+  join_approved: groupNews(() => t("Your request was approved. You are now a member.")),
+  join_declined: groupNews(() => t("Your request to join was declined.")),
+  join_closed: groupNews(() =>
+    t("The group that you asked to join has been archived. It takes no new members."),
   ),
-  member_promoted: groupNews("You are now a coordinator of this group."),
-  member_demoted: groupNews("You are no longer a coordinator of this group. You are still a member."),
+  member_replaced: groupNews(() =>
+    t(
+      "A new invitation sheet has moved your membership to another phone. Alerts from this one no longer reach the group.",
+    ),
+  ),
+  member_promoted: groupNews(() => t("You are now a coordinator of this group.")),
+  member_demoted: groupNews(() =>
+    t("You are no longer a coordinator of this group. You are still a member."),
+  ),
   // They must know about the alerts, or they would count on neighbours who will not hear them.
-  member_removed: groupNews(
-    "A coordinator has removed you. Your alerts no longer reach this group, nor its alerts you.",
+  member_removed: groupNews(() =>
+    t("A coordinator has removed you. Your alerts no longer reach this group, nor its alerts you."),
   ),
-  member_moved_out: groupNews(
-    "A coordinator has marked you as moved out. Your alerts no longer reach this group, nor its alerts you.",
+  member_moved_out: groupNews(() =>
+    t(
+      "A coordinator has marked you as moved out. Your alerts no longer reach this group, nor its alerts you.",
+    ),
   ),
   member_alerts_held: groupNews(heldAlertsWarning),
-  member_alerts_freed: groupNews("Your alerts go straight to everyone in this group again."),
+  member_alerts_freed: groupNews(() => t("Your alerts go straight to everyone in this group again.")),
   reach_reminder: ({ groupName }) => ({
     title: t("Would an alert wake you?"),
     body: t(
@@ -116,12 +135,12 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
       { groupName },
     ),
   }),
-  member_allowed_back: groupNews("You may join again, with the group's code."),
-  posting_paused: groupNews(
-    "A coordinator has paused your posting in this group. You can still send an emergency alert.",
+  member_allowed_back: groupNews(() => t("You may join again, with the group's code.")),
+  posting_paused: groupNews(() =>
+    t("A coordinator has paused your posting in this group. You can still send an emergency alert."),
   ),
-  posting_resumed: groupNews("You can post in this group again."),
-  complaint_made: groupNews("A member has complained about a post."),
+  posting_resumed: groupNews(() => t("You can post in this group again.")),
+  complaint_made: groupNews(() => t("A member has complained about a post.")),
   announcement_posted: ({ groupName, title, text }) =>
     title
       ? { title: `${groupName}: ${title}`, body: text }
@@ -143,12 +162,12 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
     title: t("Changed event: {title}", { title }),
     body: t("Open it to check the time and the details."),
   }),
-  notice_pinned: ({ groupName, text }) => ({ title: groupName, body: `Pinned notice: ${text}` }),
-  group_archived: groupNews(
-    "This group has been archived. It will carry no more alerts. In an emergency, call 112.",
+  notice_pinned: ({ groupName, text }) => ({ title: groupName, body: t("Pinned notice: {text}", { text }) }),
+  group_archived: groupNews(() =>
+    t("This group has been archived. It will carry no more alerts. In an emergency, call 112."),
   ),
-  group_unarchived: groupNews("This group is open again, and carries alerts as before."),
-  group_deleted: groupNews("The group that you asked to join has been deleted."),
+  group_unarchived: groupNews(() => t("This group is open again, and carries alerts as before.")),
+  group_deleted: groupNews(() => t("The group that you asked to join has been deleted.")),
   verbatim: ({ title, body }) => ({ title, body }),
 };
 
@@ -162,8 +181,20 @@ export function notificationWords<Kind extends NotificationKind>(
 export function inboxWords(latest: NotificationData, people: number): NotificationWords {
   const { title, body } = notificationWords(latest);
   if (people > 1 && latest.kind === "member_joined")
-    return { title, body: `${people} people have joined. The latest is ${latest.params.memberName}.` };
+    return {
+      title,
+      body: t(
+        "{people, plural, one {# person has joined.} other {# people have joined.}} The latest is {name}.",
+        { people, name: latest.params.memberName },
+      ),
+    };
   if (people > 1 && latest.kind === "join_requested")
-    return { title, body: `${people} people have asked to join. The latest is ${latest.params.memberName}.` };
+    return {
+      title,
+      body: t(
+        "{people, plural, one {# person has asked to join.} other {# people have asked to join.}} The latest is {name}.",
+        { people, name: latest.params.memberName },
+      ),
+    };
   return { title, body };
 }

@@ -3,6 +3,7 @@ import { feedApi } from "@watch/shared/contracts/feed";
 import { mapApi } from "@watch/shared/contracts/map";
 import { pathOf } from "@watch/shared/contracts/paths";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { eq } from "drizzle-orm";
 import { invalid } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
@@ -30,7 +31,7 @@ export function closeAlertForGroup(
     await lockAlert(tx, alertId);
     const alert = await viewAlert(tx.db, userId, alertId);
     if (!alert.groupIds.includes(groupId))
-      throw invalid({ groupId: "This alert was not sent to that group." });
+      throw invalid({ groupId: t("This alert was not sent to that group.") });
     if (alert.closures.some((closure) => closure.groupId === groupId)) return alert;
     if (alert.outcome) throw alertEnded();
 

@@ -8,6 +8,7 @@ import { and, eq } from "drizzle-orm";
 import { users } from "#features/accounts/tables";
 import type { Whereabouts } from "#features/notifications/hooks";
 import type { Db } from "#platform/db/database";
+import { inLanguage } from "#platform/language";
 import type { AlertRow } from "./tables";
 
 type Position = Pick<AlertRow, "lat" | "lng" | "accuracyM" | "locatedAt">;
@@ -37,7 +38,8 @@ export function placeColumns(
     lng,
     accuracyM,
     locatedAt,
-    homeAddress: home && spokenAddress(home),
+    // In one language, or a sender who changes theirs would seem to have moved.
+    homeAddress: home && inLanguage("en", () => spokenAddress(home)),
     awayFromHome: stated ?? seemsAway(home, { lat, lng, accuracyM }, before?.awayFromHome),
     awayStated: stated !== undefined,
     place: change.place ?? before?.place ?? "",

@@ -1,5 +1,6 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { addMilliseconds } from "date-fns";
 import { and, eq, inArray, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
@@ -94,11 +95,11 @@ export function passAlertOn(
       const row = await lockAlert(tx, alertId);
       const alert = await viewAlert(tx.db, userId, alertId);
       if (!alert.groupIds.includes(groupId))
-        throw invalid({ groupId: "This alert was not sent to that group." });
+        throw invalid({ groupId: t("This alert was not sent to that group.") });
       if (!row || !alert.heldGroupIds?.includes(groupId)) return alert;
       if (row.outcome) throw alertEnded();
       if (alert.closures.some((closure) => closure.groupId === groupId))
-        throw conflict("alert_closed", "A coordinator has already closed this alert for the group.");
+        throw conflict("alert_closed", t("A coordinator has already closed this alert for the group."));
       await passOn(tx, row, groupId);
       await logAdminAction(tx, groupId, userId, "alert_passed_on", { subjectId: row.senderId });
       return viewAlert(tx.db, userId, alertId);

@@ -3,6 +3,7 @@ import type { AlertLinkAccess } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { type LinkChannel, linkChannel } from "@watch/shared/contracts/reach";
+import { t } from "@watch/shared/i18n/translate";
 import { subMilliseconds } from "date-fns";
 import { and, gt, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { users } from "#features/accounts/tables";
@@ -49,7 +50,7 @@ export async function findLinkHolder(runtime: Runtime, key: string): Promise<Lin
 async function requireLinkHolder(runtime: Runtime, key: string): Promise<LinkHolder> {
   const holder = await findLinkHolder(runtime, key);
   if (holder) return holder;
-  throw new HttpError(401, { code: "link_ended", message: "This link no longer works." });
+  throw new HttpError(401, { code: "link_ended", message: t("This link no longer works.") });
 }
 
 export async function openAlertLink(runtime: Runtime, key: string): Promise<AlertLinkAccess> {
@@ -63,6 +64,6 @@ export async function identifyByLink(
 ): Promise<LinkCaller | undefined> {
   if (!token?.startsWith(TOKEN_PREFIX)) return undefined;
   const holder = await requireLinkHolder(runtime, token.slice(TOKEN_PREFIX.length));
-  if (holder.alertId !== alertId) throw forbidden("other_alert", "This link is for another alert.");
+  if (holder.alertId !== alertId) throw forbidden("other_alert", t("This link is for another alert."));
   return { userId: holder.userId, channel: holder.channel };
 }

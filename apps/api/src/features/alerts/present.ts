@@ -1,5 +1,6 @@
 import type { Alert, AlertResponse, AlertView, Responder } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
@@ -199,7 +200,7 @@ export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): P
 }
 
 export function notAlerted(): HttpError {
-  return forbidden("not_alerted", "This alert was not sent to you, or you are no longer in its group.");
+  return forbidden("not_alerted", t("This alert was not sent to you, or you are no longer in its group."));
 }
 
 export async function viewAlert(db: Db, userId: UserId, alertId: AlertId): Promise<AlertView> {

@@ -1,5 +1,6 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { waitLeftMs } from "@watch/shared/rules/waiting";
@@ -73,7 +74,7 @@ export function reopenAlert(runtime: Runtime, userId: UserId, alertId: AlertId):
       ) {
         throw conflict(
           "cannot_reopen",
-          "This alert cannot be sent again. Send a new one, and call 112 if you need help now.",
+          t("This alert cannot be sent again. Send a new one, and call 112 if you need help now."),
         );
       }
       await openInGroups(tx, row, open);

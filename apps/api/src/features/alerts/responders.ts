@@ -3,6 +3,7 @@ import { line } from "@watch/shared/contracts/fields";
 import { anyId } from "@watch/shared/contracts/ids";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, not, sql } from "drizzle-orm";
@@ -32,7 +33,7 @@ export async function listResponders(
   if (alert.drill) {
     for (const groupId of alert.groupIds) await viewGroup(db, userId, groupId, "readAdmin");
   } else if (alert.senderId !== userId) {
-    throw forbidden("not_sender", "Only the person who sent this alert can see who has seen it.");
+    throw forbidden("not_sender", t("Only the person who sent this alert can see who has seen it."));
   }
 
   const after = readCursor(nameCursor, cursor);

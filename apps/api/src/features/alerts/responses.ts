@@ -4,6 +4,7 @@ import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { type Answer, isAnswer, withoutAnswer, withStatus } from "@watch/shared/rules/alert-response";
 import { sizes } from "@watch/shared/limits";
 import type { LinkChannel } from "@watch/shared/contracts/reach";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq, sql } from "drizzle-orm";
 import { inBatches } from "#platform/db/batches";
 import { amongIds } from "#platform/db/columns";
@@ -120,7 +121,8 @@ async function recordBatch(
   const changes = await loadResponses(tx, alertId, userIds);
 
   const results = batch.map((request) => {
-    if (request.userId === row.senderId) return forbidden("own_alert", "You cannot answer your own alert.");
+    if (request.userId === row.senderId)
+      return forbidden("own_alert", t("You cannot answer your own alert."));
     const change = changes.get(request.userId);
     if (!change) return notAlerted();
     if (row.outcome) return request.isAnswer ? alertEnded() : change.before;

@@ -1,5 +1,6 @@
 import type { AddressedAlert, AlertView, NewAlert } from "@watch/shared/contracts/alerts";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { waitLeftMs } from "@watch/shared/rules/waiting";
@@ -45,7 +46,9 @@ async function refuseTooSoon({ db, now }: Transaction, userId: UserId): Promise<
   if (waitMs <= 0) return;
   throw tooManyRequests(
     "alert_too_soon",
-    "You sent an alert less than 2 minutes ago. Update that one, or wait before sending another. Call 112 if you need help now.",
+    t(
+      "You sent an alert less than 2 minutes ago. Update that one, or wait before sending another. Call 112 if you need help now.",
+    ),
     waitMs,
     { alertId: latest.id },
   );
@@ -54,7 +57,7 @@ async function refuseTooSoon({ db, now }: Transaction, userId: UserId): Promise<
 function noGroupLeft(): HttpError {
   return forbidden(
     "no_group_left",
-    "Nobody was told: those groups are archived, or you are no longer in them. Call 112.",
+    t("Nobody was told: those groups are archived, or you are no longer in them. Call 112."),
   );
 }
 
@@ -88,7 +91,7 @@ export function sendAlert(runtime: Runtime, userId: UserId, input: NewAlert): Pr
         isRepeat: eq(alerts.senderId, userId),
         read: () => viewAlert(tx.db, userId, id),
         whenDeleted: () => {
-          throw conflict("alert_withdrawn", "You cancelled this alert, so it was not sent.");
+          throw conflict("alert_withdrawn", t("You cancelled this alert, so it was not sent."));
         },
         create: async () => {
           await refuseIdInFeeds(tx.db, id);

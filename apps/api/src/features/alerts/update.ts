@@ -1,4 +1,5 @@
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { onlyRow } from "#platform/db/rows";
@@ -17,7 +18,7 @@ export async function lockOwnAlert(tx: Transaction, userId: UserId, alertId: Ale
   const row = await lockAlert(tx, alertId);
   if (!row) throw missing("alert");
   if (row.senderId !== userId)
-    throw forbidden("not_sender", "Only the person who sent this alert can do that.");
+    throw forbidden("not_sender", t("Only the person who sent this alert can do that."));
   return row;
 }
 
@@ -26,7 +27,9 @@ export async function refuseCutOff({ db }: Transaction, alertId: AlertId): Promi
   if ((await db.$count(alerts, and(eq(alerts.id, alertId), isHeard))) > 0) return;
   throw forbidden(
     "cut_off",
-    "Nobody was told: a coordinator has closed this alert, and you are no longer in the group. Call 112 if you need help.",
+    t(
+      "Nobody was told: a coordinator has closed this alert, and you are no longer in the group. Call 112 if you need help.",
+    ),
   );
 }
 
@@ -47,5 +50,5 @@ export function updateAlert(
 }
 
 export function alertEnded(): HttpError {
-  return conflict("alert_ended", "This alert has ended.");
+  return conflict("alert_ended", t("This alert has ended."));
 }

@@ -1,5 +1,6 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { InvitationStatus } from "@watch/shared/contracts/invitations";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import { notFound } from "#platform/errors";
 import type { UserRow } from "#features/accounts/tables";
@@ -14,18 +15,22 @@ import { type InvitationRow, invitations } from "./tables";
 
 export type Found = { row: InvitationRow; status: InvitationStatus };
 
-const endedMessages: Partial<Record<InvitationStatus, string>> = {
-  accepted:
-    "This invitation has already been used. If that was you, sign in with the same e-mail address as then. Ask the group's coordinator if you need a new one.",
-  expired: "This invitation has expired. Ask the group's coordinator if you need a new one.",
-  revoked: "This invitation has been withdrawn. Ask the group's coordinator if you need a new one.",
+const endedMessages: Partial<Record<InvitationStatus, () => string>> = {
+  accepted: () =>
+    t(
+      "This invitation has already been used. If that was you, sign in with the same e-mail address as then. Ask the group's coordinator if you need a new one.",
+    ),
+  expired: () => t("This invitation has expired. Ask the group's coordinator if you need a new one."),
+  revoked: () => t("This invitation has been withdrawn. Ask the group's coordinator if you need a new one."),
 };
-const usedSheetMessage =
-  "This invitation has already been used, and works only once. Ask the group's coordinator if you need a new one.";
+const usedSheetMessage = (): string =>
+  t(
+    "This invitation has already been used, and works only once. Ask the group's coordinator if you need a new one.",
+  );
 
 export function requireOpen({ row, status }: Found): void {
   const message = status === "accepted" && row.paperAccountId ? usedSheetMessage : endedMessages[status];
-  if (message) throw notFound(`invitation_${status}`, message);
+  if (message) throw notFound(`invitation_${status}`, message());
 }
 
 export async function findByCode(

@@ -1,5 +1,6 @@
 import type { GroupId, InvitationId, UserId } from "@watch/shared/contracts/ids";
 import type { Invitation } from "@watch/shared/contracts/invitations";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq } from "drizzle-orm";
 import { lockUser } from "#features/accounts/profile";
 import { enterGroup } from "#features/groups/gate";
@@ -25,12 +26,12 @@ export function correctInvitation(
     const { row } = await findUnaccepted(tx, groupId, id);
     if (email === row.email) return readInvitation(tx, userId, id);
     if (!email && !row.name && !row.address) {
-      throw invalid({ email: "An invitation on paper needs a name or an address. Make a new one." });
+      throw invalid({ email: t("An invitation on paper needs a name or an address. Make a new one.") });
     }
     const fingerprint = fingerprintOf(runtime.secrets, groupId, { ...row, email });
     const isSamePerson = and(eq(invitations.groupId, groupId), eq(invitations.fingerprint, fingerprint));
     if ((await tx.db.$count(invitations, isSamePerson)) > 0) {
-      throw invalid({ email: "That person has been invited before." });
+      throw invalid({ email: t("That person has been invited before.") });
     }
     await tx.db
       .update(invitations)

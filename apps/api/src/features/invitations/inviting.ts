@@ -2,6 +2,7 @@ import type { GroupId, InvitationRoundId, SectionId, UserId } from "@watch/share
 import type { InvitationRound, NewInvitations } from "@watch/shared/contracts/invitations";
 import type { Resident } from "@watch/shared/contracts/resident-lists";
 import { JOIN_CODE_LENGTH, PAPER_CODE_LENGTH } from "@watch/shared/contracts/join-code";
+import { t } from "@watch/shared/i18n/translate";
 import { rates } from "@watch/shared/limits";
 import { searchKey } from "@watch/shared/rules/search";
 import { and, eq, isNull, or, sql } from "drizzle-orm";
@@ -46,8 +47,10 @@ export async function consumeInvitationLimit(tx: Transaction, userId: UserId, co
     await consumeRateLimit(tx, "invitationsPerPerson", userId, count);
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
-    const most = rates.invitationsPerPerson.most.toLocaleString("en-GB");
-    const message = `That would pass your limit of ${most} invitations a day, so none was made. Invite fewer people, ask another coordinator, or try again tomorrow.`;
+    const message = t(
+      "That would pass your limit of {most, plural, one {# invitation} other {# invitations}} a day, so none was made. Invite fewer people, ask another coordinator, or try again tomorrow.",
+      { most: rates.invitationsPerPerson.most },
+    );
     throw new HttpError(error.status, { ...error.problem, code: "daily_cap", message });
   }
 }
@@ -117,7 +120,7 @@ export function invite(
     return createOnce(tx, {
       id,
       userId,
-      thing: "round of invitations",
+      thing: "invitation",
       idColumn: invitations.roundId,
       // An accepted invitation no longer says who sent it.
       isRepeat: and(

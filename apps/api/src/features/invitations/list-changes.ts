@@ -1,6 +1,7 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { everyPath } from "@watch/shared/contracts/paths";
 import type { ListChanges } from "@watch/shared/contracts/resident-lists";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import { invalid } from "#platform/errors";
@@ -29,7 +30,7 @@ export async function applyListChanges(
   const leaving = await inTransaction(runtime, async (tx) => {
     await enterGroup(tx, actorId, groupId, "administer");
     const leaverIds = changes.leavers.map(({ userId }) => userId);
-    if (leaverIds.includes(actorId)) throw invalid({ leavers: "To move out yourself, leave the group." });
+    if (leaverIds.includes(actorId)) throw invalid({ leavers: t("To move out yourself, leave the group.") });
     const count =
       (await moveMembers(tx, actorId, groupId, changes)) +
       (await moveInvited(tx, actorId, groupId, changes)) +

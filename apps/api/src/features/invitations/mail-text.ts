@@ -1,6 +1,7 @@
 import { spacedJoinCode } from "@watch/shared/contracts/join-code";
 import { joinLink } from "@watch/shared/contracts/screens";
-import { format } from "date-fns";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
 import type { GroupRow } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
@@ -32,16 +33,28 @@ export function invitationMail(
   const groupName = theirs(group.name);
   const sender = senderName && theirs(senderName);
   return {
-    subject: sender ? `${sender} invites you to ${groupName}` : `You are invited to ${groupName}`,
+    subject: sender
+      ? t("{sender} invites you to {groupName}", { sender, groupName })
+      : t("You are invited to {groupName}", { groupName }),
     text: [
-      row.name ? `Hello ${theirs(row.name)},` : "Hello,",
+      row.name ? t("Hello {name},", { name: theirs(row.name) }) : t("Hello,"),
       sender
-        ? `${sender} invites you to join ${groupName} on Neighbourhood Watch, where neighbours warn and help one another. Other members will not see your e-mail address.`
-        : `You are invited to join ${groupName} on Neighbourhood Watch, where neighbours warn and help one another. Other members will not see your e-mail address.`,
-      ...(sender && row.note ? [`${sender} writes: ${theirs(row.note)}`] : []),
-      `To join, open this link. There is nothing to install.\n${joinLink(publicUrl, row.code)}?key=${linkKey(secrets, row)}`,
-      `If you already have the app, you can choose "Join with code" and type ${spacedJoinCode(row.code)}`,
-      `The invitation is for one person, and ends on ${format(row.expiresAt, "d MMMM yyyy")}. If you don't want to join, just ignore it.`,
+        ? t(
+            "{sender} invites you to join {groupName} on Neighbourhood Watch, where neighbours warn and help one another. Other members will not see your e-mail address.",
+            { sender, groupName },
+          )
+        : t(
+            "You are invited to join {groupName} on Neighbourhood Watch, where neighbours warn and help one another. Other members will not see your e-mail address.",
+            { groupName },
+          ),
+      ...(sender && row.note ? [t("{sender} writes: {note}", { sender, note: theirs(row.note) })] : []),
+      `${t("To join, open this link. There is nothing to install.")}\n${joinLink(publicUrl, row.code)}?key=${linkKey(secrets, row)}`,
+      t('If you already have the app, you can choose "Join with code" and type {code}', {
+        code: spacedJoinCode(row.code),
+      }),
+      t("The invitation is for one person, and ends on {date}. If you don't want to join, just ignore it.", {
+        date: formatDate(row.expiresAt, "6 January 2027"),
+      }),
     ].join("\n\n"),
   };
 }

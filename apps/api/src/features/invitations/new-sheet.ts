@@ -1,6 +1,7 @@
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Invitation } from "@watch/shared/contracts/invitations";
 import { PAPER_CODE_LENGTH } from "@watch/shared/contracts/join-code";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq } from "drizzle-orm";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
@@ -29,7 +30,7 @@ export async function sheetFor(
   const { addressLabel, sectionId } = await findMember(db, groupId, userId);
   const user = await db.select().from(users).where(eq(users.id, userId)).then(onlyRow);
   if (user.email)
-    throw conflict("has_email", "This member can sign in on a new phone with their e-mail address.");
+    throw conflict("has_email", t("This member can sign in on a new phone with their e-mail address."));
 
   const theirs = and(eq(invitations.groupId, groupId), eq(invitations.paperAccountId, userId));
   const [open] = await db

@@ -1,6 +1,7 @@
 import type { PaperEntry } from "@watch/shared/contracts/invitations";
 import { PAPER_CODE_LENGTH } from "@watch/shared/contracts/join-code";
 import type { SignedIn } from "@watch/shared/contracts/sessions";
+import { t } from "@watch/shared/i18n/translate";
 import { nameFromList } from "@watch/shared/rules/residents";
 import { subHours } from "date-fns";
 import { and, eq, gt } from "drizzle-orm";
@@ -26,7 +27,10 @@ const RETRY_HOURS = 1;
 async function findSheet(tx: Transaction, code: string): Promise<Found & { group: GroupRow }> {
   const found = code.length === PAPER_CODE_LENGTH && (await findByCode(tx, code));
   if (found) return found;
-  throw badRequest("wrong_code", "That is not the code of a paper invitation. Check it against your sheet.");
+  throw badRequest(
+    "wrong_code",
+    t("That is not the code of a paper invitation. Check it against your sheet."),
+  );
 }
 
 /** The account that this same phone has just made with the sheet, though it never got the response. */

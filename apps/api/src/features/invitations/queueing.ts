@@ -22,6 +22,7 @@ async function askOperator(tx: Transaction, { id, name }: GroupRow): Promise<voi
     and(eq(invitations.groupId, id), eq(invitations.state, "held")),
   );
   tx.afterCommit(() => tx.runtime.log.warn({ groupId: id, held }, "a group waits for approve-group"));
+  // For the operator, so not translated.
   await mailOperator(tx, {
     subject: "A group waits for your approval",
     text: [

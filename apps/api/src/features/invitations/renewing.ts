@@ -1,6 +1,7 @@
 import type { GroupId, InvitationId, UserId } from "@watch/shared/contracts/ids";
 import type { Invitation, StalledStatus } from "@watch/shared/contracts/invitations";
 import { JOIN_CODE_LENGTH, PAPER_CODE_LENGTH } from "@watch/shared/contracts/join-code";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { and, eq, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
@@ -32,7 +33,10 @@ export async function findUnaccepted(
     .where(and(eq(invitations.id, id), eq(invitations.groupId, groupId)));
   if (!found) throw missing("invitation");
   if (found.status === "accepted") {
-    throw conflict("already_accepted", "This invitation has been accepted. The member is now in the roster.");
+    throw conflict(
+      "already_accepted",
+      t("This invitation has been accepted. The member is now in the member list."),
+    );
   }
   return found;
 }

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import type { Scheme } from "@watch/shared/design/colours";
-import { format } from "date-fns/format";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Platform, Pressable, StyleSheet, Text, type TextStyle, View, type ViewStyle } from "react-native";
 
@@ -14,13 +15,11 @@ export type DateTimeInputProps = {
   textStyle: TextStyle;
 };
 
-const androidParts = {
-  date: [{ part: "date", pattern: "EEE d MMM yyyy" }],
-  datetime: [
-    { part: "date", pattern: "EEE d MMM yyyy" },
-    { part: "time", pattern: "HH:mm" },
-  ],
-} as const;
+const androidParts = { date: ["date"], datetime: ["date", "time"] } as const;
+
+function partWords(part: "date" | "time", value: Date): string {
+  return part === "date" ? formatDate(value, "Wed 6 Jan 2027") : formatDate(value, "14:30");
+}
 
 /** The system's own picker: inline on iOS, and one dialog each for the day and the time on Android. */
 export function DateTimeInput(props: DateTimeInputProps): ReactNode {
@@ -44,15 +43,19 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
 
   return (
     <View style={styles.parts}>
-      {androidParts[mode].map(({ part, pattern }) => (
+      {androidParts[mode].map((part) => (
         <Pressable
-          aria-label={`${label}, ${part}: ${format(value, pattern)}`}
+          aria-label={
+            part === "date"
+              ? t("{label}, date: {date}", { label, date: partWords(part, value) })
+              : t("{label}, time: {time}", { label, time: partWords(part, value) })
+          }
           key={part}
           onPress={() => DateTimePickerAndroid.open({ mode: part, value, is24Hour: true, onValueChange })}
           role="button"
           style={({ pressed }) => [boxStyle, styles.part, pressed && styles.pressed]}
         >
-          <Text style={textStyle}>{format(value, pattern)}</Text>
+          <Text style={textStyle}>{partWords(part, value)}</Text>
         </Pressable>
       ))}
     </View>

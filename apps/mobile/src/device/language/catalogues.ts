@@ -9,4 +9,6 @@ export function loadCatalogue(language: Language): Promise<void> {
   return Promise.resolve(addCatalogue(language, allCatalogues[language]));
 }
 
+export const borrowCatalogue = loadCatalogue;
+
 export function declareLanguage(_language: Language): void {}

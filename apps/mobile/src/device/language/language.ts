@@ -1,11 +1,11 @@
 import { type Language, languages } from "@watch/shared/i18n/catalogues/languages";
-import { chooseLanguage } from "@watch/shared/i18n/translate";
+import { chooseLanguage, withLanguage } from "@watch/shared/i18n/translate";
 import { getCalendars, getLocales } from "expo-localization";
 import type { Day } from "date-fns";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { storage } from "../storage/storage";
-import { declareLanguage, loadCatalogue } from "./catalogues";
+import { borrowCatalogue, declareLanguage, loadCatalogue } from "./catalogues";
 
 /** On a bad signal the app opens in English, rather than keep an emergency waiting for its catalogue. */
 const LONGEST_WAIT_MS = 3000;
@@ -72,6 +72,12 @@ export function followLanguage(): () => void {
     clearTimeout(timer);
     void following.then((stop) => stop());
   };
+}
+
+/** Words a text for others, such as a poster in its group's language. Rejects if that cannot be downloaded. */
+export async function wordedIn(language: Language, word: () => string): Promise<string> {
+  await borrowCatalogue(language);
+  return withLanguage(language, word);
 }
 
 /** Rejects, and changes nothing, if the language cannot be downloaded. */

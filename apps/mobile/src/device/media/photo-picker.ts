@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { ImageManipulator } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
@@ -15,7 +16,8 @@ export type PhotoOrigin = "library" | "camera";
 export type Picked = { uris: string[]; problem?: string };
 
 const JPEG_QUALITY = 0.7;
-const unreadable = "A photo could not be read, and was not added. Save it as a JPEG or PNG and try again.";
+const unreadable = (): string =>
+  t("A photo could not be read, and was not added. Save it as a JPEG or PNG and try again.");
 
 async function shrink({ uri, mimeType }: ImagePickerAsset, longEdge: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -36,13 +38,16 @@ async function shrinkAll(assets: ImagePickerAsset[], most: number, longEdge: num
   const picked: Picked = { uris: [] };
   // A browser ignores the selection limit.
   if (assets.length > most)
-    picked.problem = `There was room for only ${most} of the ${assets.length} photos that you chose.`;
+    picked.problem = t(
+      "There was room for only {most} of the {count, plural, one {# photo} other {# photos}} that you chose.",
+      { most, count: assets.length },
+    );
   // One at a time, since each takes some 50 MB while it is open.
   for (const asset of assets.slice(0, most)) {
     try {
       picked.uris.push(await shrink(asset, longEdge));
     } catch {
-      picked.problem = unreadable;
+      picked.problem = unreadable();
     }
   }
   for (const { uri } of assets) discardCopy(uri);
@@ -54,7 +59,7 @@ export async function pickPhotos(origin: PhotoOrigin, most: number, longEdge: nu
   if (origin === "camera" && !(await requestCameraPermissionsAsync()).granted) {
     return {
       uris: [],
-      problem: "The camera is off for this app. Allow it in the phone’s settings, or choose a photo.",
+      problem: t("The camera is off for this app. Allow it in the phone’s settings, or choose a photo."),
     };
   }
   const launch = origin === "camera" ? launchCameraAsync : launchImageLibraryAsync;
@@ -66,7 +71,8 @@ export async function pickPhotos(origin: PhotoOrigin, most: number, longEdge: nu
   if (!result)
     return {
       uris: [],
-      problem: origin === "camera" ? "The camera could not be opened. Choose a photo instead." : unreadable,
+      problem:
+        origin === "camera" ? t("The camera could not be opened. Choose a photo instead.") : unreadable(),
     };
 
   return shrinkAll(result.assets ?? [], most, longEdge);

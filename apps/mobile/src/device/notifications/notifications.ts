@@ -1,4 +1,5 @@
 import { ids } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import * as Notifications from "expo-notifications";
 import { sirenVibration } from "../media/siren-sounds";
 import type {
@@ -11,26 +12,28 @@ import type {
 const { AndroidAudioUsage, AndroidImportance } = Notifications;
 const emergencySound = "emergency.wav";
 
-const channels: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
-  emergency: {
-    name: "Emergency alerts",
-    importance: AndroidImportance.MAX,
-    sound: emergencySound,
-    // The alarm volume stays up when the ringer is turned down for the night.
-    audioAttributes: { usage: AndroidAudioUsage.ALARM },
-    bypassDnd: true,
-    enableVibrate: true,
-    vibrationPattern: sirenVibration,
-  },
-  news: { name: "Reports, alarms and group news", importance: AndroidImportance.DEFAULT },
-  chat: { name: "Chat", importance: AndroidImportance.DEFAULT },
-  silent: {
-    name: "While you may be hiding",
-    importance: AndroidImportance.LOW,
-    sound: null,
-    enableVibrate: false,
-  },
-};
+function channels(): Record<NotificationChannel, Notifications.NotificationChannelInput> {
+  return {
+    emergency: {
+      name: t("Emergency alerts"),
+      importance: AndroidImportance.MAX,
+      sound: emergencySound,
+      // The alarm volume stays up when the ringer is turned down for the night.
+      audioAttributes: { usage: AndroidAudioUsage.ALARM },
+      bypassDnd: true,
+      enableVibrate: true,
+      vibrationPattern: sirenVibration,
+    },
+    news: { name: t("Reports, burglar alarms and group news"), importance: AndroidImportance.DEFAULT },
+    chat: { name: t("Chat"), importance: AndroidImportance.DEFAULT },
+    silent: {
+      name: t("While you may be hiding"),
+      importance: AndroidImportance.LOW,
+      sound: null,
+      enableVibrate: false,
+    },
+  };
+}
 
 const sounds = { emergency: emergencySound, news: "default", chat: "default", silent: false } as const;
 
@@ -45,7 +48,7 @@ Notifications.setNotificationHandler({
 
 /** Android asks for permission only once a channel exists. iOS has none, and ignores this. */
 async function createChannels(): Promise<void> {
-  for (const [id, channel] of Object.entries(channels))
+  for (const [id, channel] of Object.entries(channels()))
     await Notifications.setNotificationChannelAsync(id, channel);
 }
 
@@ -81,7 +84,7 @@ export async function showNotification({
   channel,
   target,
 }: LocalNotification): Promise<void> {
-  await Notifications.setNotificationChannelAsync(channel, channels[channel]);
+  await Notifications.setNotificationChannelAsync(channel, channels()[channel]);
   await Notifications.scheduleNotificationAsync({
     identifier: key,
     content: {

@@ -1,3 +1,5 @@
+import { t } from "@watch/shared/i18n/translate";
+
 const frameId = "printed-page";
 
 /** In a browser expo-print prints the app itself, so the page goes into a frame out of sight. */
@@ -6,7 +8,7 @@ export function printPage(html: string): Promise<void> {
   document.getElementById(frameId)?.remove();
   const frame = Object.assign(document.createElement("iframe"), {
     id: frameId,
-    title: "Page to print",
+    title: t("Page to print"),
     ariaHidden: "true",
     tabIndex: -1,
     srcdoc: html,

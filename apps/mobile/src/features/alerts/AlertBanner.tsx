@@ -1,7 +1,8 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { ColourName } from "@watch/shared/design/colours";
+import { t } from "@watch/shared/i18n/translate";
 import { ageWords } from "@watch/shared/rules/age-words";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { kindName } from "@watch/shared/rules/alert-words";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -39,13 +40,22 @@ const sizes = {
 
 function wordsOf(alert: AlertView, now: Date): { big?: string; main: string; when: string } {
   const { kind, senderName, raisedAt, reopenedAt } = alert;
-  const raised = `Raised ${ageWords(raisedAt, now)}, at ${momentWords(raisedAt, now)}`;
-  const when = reopenedAt ? `Alerted again ${ageWords(reopenedAt, now)}. ${raised}` : raised;
+  const raised = t("Raised {timeAgo}, at {time}", {
+    timeAgo: ageWords(raisedAt, now),
+    time: momentWords(raisedAt, now),
+  });
+  const when = reopenedAt
+    ? `${t("Alerted again {timeAgo}.", { timeAgo: ageWords(reopenedAt, now) })} ${raised}`
+    : raised;
   switch (displayStateOf(alert)) {
     case "emergency":
-      return { big: kindNames[kind], main: `${senderName} needs help`, when };
+      return { big: kindName(kind), main: t("{name} needs help", { name: senderName }), when };
     case "drill":
-      return { big: "Drill", main: "Not a real emergency", when: `${senderName} is holding it. ${when}` };
+      return {
+        big: t("Drill"),
+        main: t("Not a real emergency"),
+        when: `${t("{name} is holding it.", { name: senderName }, "running a drill")} ${when}`,
+      };
     default:
       return { main: headlineOf(alert), when: timesOf(alert, now) };
   }

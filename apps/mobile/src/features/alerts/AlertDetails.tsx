@@ -4,6 +4,7 @@ import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { neighbourAdvice } from "@watch/shared/rules/alert-advice";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactNode } from "react";
@@ -36,11 +37,29 @@ function RealEmergency({ drillId }: { drillId: AlertId }): ReactNode {
   return (
     <Button
       kind="danger"
-      label="I have a real emergency"
+      label={t("I have a real emergency")}
       onPress={() => {
         takeover.close(drillId);
         navigation.navigate("Emergency");
       }}
+    />
+  );
+}
+
+type ClosureNoteProps = { alert: AlertView; closure: AlertView["closures"][number]; groupName?: string };
+
+function ClosureNote({ alert, closure, groupName }: ClosureNoteProps): ReactNode {
+  const { byName: name, reason, closedAt } = closure;
+  const time = momentWords(closedAt, useAccount().serverNow());
+  const warning = t("This is not an all-clear: {name} has not ended the alert.", { name: alert.senderName });
+  return (
+    <Callout
+      message={alert.status === "active" ? `“${reason}”\n${warning}` : `“${reason}”`}
+      title={
+        groupName
+          ? t("{name} closed it for {groupName} at {time}", { name, groupName, time })
+          : t("{name} closed it for your group at {time}", { name, time })
+      }
     />
   );
 }
@@ -69,14 +88,17 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
         <Stack gap="md" padded style={styles.body}>
           {displayState === "unconfirmed" && (
             <Text tone="strong">
-              This is not an all-clear. If you think that {alert.senderName} may still need help, call 112.
+              {t("This is not an all-clear. If you think that {name} may still need help, call 112.", {
+                name: alert.senderName,
+              })}
             </Text>
           )}
-          {alert.closures.map(({ groupId, byName, reason, closedAt }) => (
-            <Callout
-              key={groupId}
-              message={`“${reason}”${alert.status === "active" ? `\nThis is not an all-clear: ${alert.senderName} has not ended the alert.` : ""}`}
-              title={`${byName} closed it for ${groups.find(({ id }) => id === groupId)?.name ?? "your group"} at ${momentWords(closedAt, account.serverNow())}`}
+          {alert.closures.map((closure) => (
+            <ClosureNote
+              alert={alert}
+              closure={closure}
+              groupName={groups.find(({ id }) => id === closure.groupId)?.name}
+              key={closure.groupId}
             />
           ))}
           <UnsentReply alert={alert} />
@@ -91,10 +113,14 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
               {heldIn.map((group) => (
                 <HeldAlert alert={alert} group={group} key={group.id} />
               ))}
-              <Callout message={more} title="What to do" />
+              <Callout message={more} title={t("What to do")} />
               {groups.map(({ id, name, emergencyInstructions }) =>
                 emergencyInstructions ? (
-                  <Callout key={id} message={emergencyInstructions} title={`Instructions from ${name}`} />
+                  <Callout
+                    key={id}
+                    message={emergencyInstructions}
+                    title={t("Instructions from {name}", { name })}
+                  />
                 ) : null,
               )}
             </>
@@ -106,11 +132,12 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
             <CoordinatorClosing alert={alert} groups={groups.filter((group) => !heldIn.includes(group))} />
           )}
           <Text tone="muted" variant="secondary">
-            {groups.length > 0 && `Sent to ${groups.map(({ name }) => name).join(", ")}. `}
-            This app does not contact the emergency services.
+            {groups.length > 0 &&
+              `${t("Sent to {groupNames}.", { groupNames: groups.map(({ name }) => name).join(", ") })} `}
+            {t("This app does not contact the emergency services.")}
           </Text>
           {!alert.drill && groups.some(({ role }) => role === "member") && (
-            <ComplaintLink label="Complain about misuse" postId={alert.id} postType="alert" />
+            <ComplaintLink label={t("Complain about misuse")} postId={alert.id} postType="alert" />
           )}
         </Stack>
       </Screen>

@@ -1,5 +1,6 @@
 import { useHasStreetsAt, useStreetTiles } from "@watch/client-core/features/map/street-tiles";
 import type { Alert } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { type AlertPosition, isFindable, positionOf } from "@watch/shared/rules/alert-position";
 import type { ReactNode } from "react";
 import { tileStorage } from "@/device/storage/tile-storage";
@@ -26,7 +27,7 @@ function Streets({ alert, position }: { alert: Alert; position: AlertPosition })
     <StreetMap
       accuracy={accuracyM === null ? null : { lat, lng, radiusM: accuracyM }}
       height={220}
-      label={`Map of where ${alert.senderName}'s phone was`}
+      label={t("Map of where {name}'s phone was", { name: alert.senderName })}
       pins={[
         { id: alert.id, lat, lng, kind: "alert", label: alert.senderName, muted: alert.status !== "active" },
       ]}

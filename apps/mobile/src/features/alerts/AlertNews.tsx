@@ -1,5 +1,6 @@
 import { useAlertReplies } from "@watch/client-core/features/alerts/queries";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { ageWords } from "@watch/shared/rules/age-words";
 import { changeHeadline } from "@watch/shared/rules/alert-words";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -18,7 +19,7 @@ export function AlertNews({ alert }: { alert: AlertView }): ReactNode {
       {lastChange && (
         <Callout
           kind="warning"
-          message={`Changed ${ageWords(lastChange.at, now)}.`}
+          message={t("Changed {timeAgo}.", { timeAgo: ageWords(lastChange.at, now) })}
           title={changeHeadline(lastChange.what, alert)}
         />
       )}
@@ -28,7 +29,7 @@ export function AlertNews({ alert }: { alert: AlertView }): ReactNode {
           icon={MessageCircle}
           kind="pinned"
           message={latest.text}
-          title={`${senderName} writes`}
+          title={t("{name} writes", { name: senderName })}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { takeoverOf, useTakeover } from "@watch/client-core/features/alerts/take
 import { isFinalError } from "@watch/client-core/platform/http/errors";
 import { useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import { type ReactNode, useCallback, useLayoutEffect } from "react";
 import { IconButton } from "@/ui/Button";
@@ -16,7 +17,9 @@ import { usePostSeen } from "@/widgets/use-seen";
 import { AlertDetails } from "./AlertDetails";
 
 function silenceButton(onPress: () => void): () => ReactNode {
-  return () => <IconButton icon={VolumeOff} label="Silence" onPress={onPress} />;
+  return () => (
+    <IconButton icon={VolumeOff} label={t("Silence", {}, "button that stops the sound")} onPress={onPress} />
+  );
 }
 
 export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactNode {
@@ -38,7 +41,7 @@ export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactN
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: isDrill ? "Drill" : "Alert",
+      title: isDrill ? t("Drill") : t("Alert"),
       headerRight: rings ? silenceButton(() => takeover.touch(alertId)) : undefined,
     });
   }, [navigation, takeover, alertId, isDrill, rings]);
@@ -56,8 +59,8 @@ export function AlertScreen({ navigation, route }: ScreenProps<"Alert">): ReactN
     <Screen>
       {isFinalError(query.error) ? (
         <EmptyState
-          hint="An alert is shown only to those who were in the group when it was sent, and still are."
-          title="This alert is not available to you"
+          hint={t("An alert is shown only to those who were in the group when it was sent, and still are.")}
+          title={t("This alert is not available to you")}
         />
       ) : (
         <PendingState query={query} />

@@ -2,6 +2,7 @@ import { alertResponses, useLocalResponse } from "@watch/client-core/features/al
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import type { Answer } from "@watch/shared/rules/alert-response";
 import Ban from "lucide-react-native/icons/ban";
 import Check from "lucide-react-native/icons/check";
@@ -53,7 +54,7 @@ export function AnswerButtons({ alert, compact }: AnswerButtonsProps): ReactNode
   }
 
   return (
-    <Row aria-label="Your answer" gap={compact ? "xs" : "sm"} role="group" style={styles.grid} wrap>
+    <Row aria-label={t("Your answer")} gap={compact ? "xs" : "sm"} role="group" style={styles.grid} wrap>
       {answersTo(alert).map((answer) => {
         const isConfirmed = hasAnswer(alert.myResponse, answer);
         const changing = isConfirmed !== hasAnswer(intended, answer);
@@ -76,7 +77,7 @@ export function AnswerButtons({ alert, compact }: AnswerButtonsProps): ReactNode
           >
             {changing && struggling ? (
               <Text centred tone="danger" variant="label">
-                Not told yet
+                {t("Not told yet")}
               </Text>
             ) : (
               (!compact || changing || filled) && (

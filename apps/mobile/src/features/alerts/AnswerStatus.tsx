@@ -1,5 +1,6 @@
 import { useLocalResponse } from "@watch/client-core/features/alerts/responses";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
@@ -9,27 +10,33 @@ import { answersTo, hasAnswer, answerLabel } from "@watch/shared/rules/alert-ans
 export function AnswerStatus({ alert }: { alert: AlertView }): ReactNode {
   const { unconfirmed, struggling, error } = useLocalResponse(alert.id);
   const waiting = "answer" in unconfirmed || "called112" in unconfirmed;
-  const confirmed = answersTo(alert)
+  const [first, second] = answersTo(alert)
     .filter((answer) => hasAnswer(alert.myResponse, answer))
-    .map((answer) => `“${answerLabel(answer, alert)}”`);
+    .map((answer) => answerLabel(answer, alert));
 
   return (
     <>
-      {error ? <Callout kind="danger" message={error} title="Your answer was not sent" /> : null}
+      {error ? <Callout kind="danger" message={error} title={t("Your answer was not sent")} /> : null}
       {waiting && struggling && (
         <Callout
           announced
           kind="warning"
-          message={`${alert.senderName} may not have your latest answer. The app keeps trying while it is open.`}
-          title="No connection"
+          message={t("{name} may not have your latest answer. The app keeps trying while it is open.", {
+            name: alert.senderName,
+          })}
+          title={t("No connection")}
         />
       )}
-      {waiting && !struggling && <Callout icon={Clock} message="Sending your answer…" />}
-      {!waiting && confirmed.length > 0 && (
+      {waiting && !struggling && <Callout icon={Clock} message={t("Sending your answer…")} />}
+      {!waiting && first !== undefined && (
         <Callout
           announced
           kind="success"
-          message={`You answered ${confirmed.join(" and ")}. Tap again to take it back.`}
+          message={
+            second
+              ? t("You answered “{first}” and “{second}”. Tap again to take it back.", { first, second })
+              : t("You answered “{answer}”. Tap again to take it back.", { answer: first })
+          }
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useCloseAlert } from "@watch/client-core/features/alerts/queries";
 import { type AlertView, newClosure } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
@@ -21,18 +22,24 @@ function ClosingForm({ alert, group }: { alert: AlertView; group: Group }): Reac
 
   if (!open)
     return (
-      <Button kind="outline" label={`Close this alert for ${group.name}`} onPress={() => setOpen(true)} />
+      <Button
+        kind="outline"
+        label={t("Close this alert for {groupName}", { groupName: group.name })}
+        onPress={() => setOpen(true)}
+      />
     );
   return (
     <Card>
-      <Text variant="subheading">Close this alert for {group.name}</Text>
+      <Text variant="subheading">{t("Close this alert for {groupName}", { groupName: group.name })}</Text>
       <Text variant="message">
-        This is not an all-clear. The group and {alert.senderName} will see your name and your reason. The
-        alert stays active for {alert.senderName} and for other groups.
+        {t(
+          "This is not an all-clear. The group and {name} will see your name and your reason. The alert stays active for {name} and for other groups.",
+          { name: alert.senderName },
+        )}
       </Text>
-      <FormTextField autoFocus form={form} label="Reason" name="reason" />
-      <SubmitButton form={form} label="Close it for the group" />
-      <Button kind="grey" label="Leave it open" onPress={() => setOpen(false)} />
+      <FormTextField autoFocus form={form} label={t("Reason")} name="reason" />
+      <SubmitButton form={form} label={t("Close it for the group")} />
+      <Button kind="grey" label={t("Leave it open")} onPress={() => setOpen(false)} />
     </Card>
   );
 }

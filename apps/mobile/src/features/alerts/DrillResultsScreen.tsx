@@ -49,7 +49,7 @@ function DrillSummary({ drill }: { drill: AlertView }): ReactNode {
   return (
     <Stack padded style={styles.summary}>
       <Card kind="selected">
-        <Text variant="heading">{active ? "Drill in progress" : "The drill is over"}</Text>
+        <Text variant="heading">{active ? t("Drill in progress") : t("The drill is over")}</Text>
         <Text>{timesOf(drill, now)}</Text>
         <Text aria-live="polite" variant="action">
           {reachWords(drill.reach)}
@@ -58,13 +58,13 @@ function DrillSummary({ drill }: { drill: AlertView }): ReactNode {
       {mayEnd && (
         <Button
           busy={end.isPending}
-          label="End the drill"
+          label={t("End the drill")}
           onPress={() => end.mutate({ params: { id: drill.id }, body: {} }, { onError: toastError })}
         />
       )}
       {drill.reach.delivered < drill.reach.members && (
         <Text tone="muted" variant="secondary">
-          Ask those whom it did not reach to open “Will alerts reach me?” in Settings.
+          {t("Ask those whom it did not reach to open “Will alerts reach me?” in Settings.")}
         </Text>
       )}
     </Stack>
@@ -77,7 +77,11 @@ function DrillResults({ drill }: { drill: AlertView }): ReactNode {
   return (
     <FixedScreen wide>
       <PagedList
-        empty={{ title: "Nobody to reach", hint: "Invite your neighbours, then hold another drill.", action }}
+        empty={{
+          title: t("Nobody to reach"),
+          hint: t("Invite your neighbours, then hold another drill."),
+          action,
+        }}
         header={<DrillSummary drill={drill} />}
         extraData={drill.status}
         keyOf={({ userId }) => userId}
@@ -89,7 +93,7 @@ function DrillResults({ drill }: { drill: AlertView }): ReactNode {
             marks={<NamesakeMarkOf userId={responder.userId} />}
             title={responder.displayName}
             trailing={
-              !responder.seen && drill.status === "resolved" && <Chip kind="warning" label="Missed" />
+              !responder.seen && drill.status === "resolved" && <Chip kind="warning" label={t("Missed")} />
             }
           />
         )}

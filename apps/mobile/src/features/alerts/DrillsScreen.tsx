@@ -4,9 +4,10 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type AlertView, newDrill } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { AlertId } from "@watch/shared/contracts/ids";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
-import { format } from "date-fns/format";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -27,7 +28,6 @@ import { useContractForm } from "@/ui/use-form";
 import { kindChoices, kindIcons } from "@/widgets/alerts/kind-icons";
 import { reachWords } from "@/widgets/alerts/responder-words";
 import type { ScreenProps } from "@/navigation/routes";
-import { t } from "@watch/shared/i18n/translate";
 
 type NewDrillProps = { group: Group; onHeld: (alertId: AlertId) => void; onClose: () => void };
 
@@ -44,11 +44,13 @@ function NewDrillSheet({ group, onHeld, onClose }: NewDrillProps): ReactNode {
   return (
     <FormSheet form={form} onClose={onClose} submitLabel={t("Start the drill now")} title={t("Hold a drill")}>
       <Text>
-        Everyone else in {group.name} gets it at once, with a sound, marked as a drill. Choose a time when
-        people are awake. It ends by itself after an hour.
+        {t(
+          "Everyone else in {groupName} gets it at once, with a sound, marked as a drill. Choose a time when people are awake. It ends by itself after an hour.",
+          { groupName: group.name },
+        )}
       </Text>
       <FormValue form={form} name="kind">
-        {(bound) => <ChoiceChips {...bound} choices={kindChoices} label="The pretend emergency" />}
+        {(bound) => <ChoiceChips {...bound} choices={kindChoices()} label={t("The pretend emergency")} />}
       </FormValue>
     </FormSheet>
   );
@@ -59,12 +61,12 @@ function DrillRow({ listed, onPress }: { listed: AlertView; onPress: () => void 
   return (
     <ListRow
       chevron
-      leading={<Avatar icon={kindIcons[kind]} name={kindNames[kind]} />}
+      leading={<Avatar icon={kindIcons[kind]} name={kindName(kind)} />}
       onPress={onPress}
       subtitle={reachWords(reach)}
-      title={`${kindNames[kind]}: ${dayWords(createdAt)}, ${format(createdAt, "HH:mm")}`}
+      title={`${kindName(kind)}: ${dayWords(createdAt)}, ${formatDate(createdAt, "14:30")}`}
     >
-      {status === "active" && <Chip kind="blue" label="In progress" />}
+      {status === "active" && <Chip kind="blue" label={t("In progress")} />}
     </ListRow>
   );
 }
@@ -84,17 +86,18 @@ export function DrillsScreen({ navigation, route }: ScreenProps<"Drills">): Reac
       <PagedList
         empty={{
           icon: GraduationCap,
-          title: "No drills yet",
-          hint: "Hold one once your neighbours have joined.",
+          title: t("No drills yet"),
+          hint: t("Hold one once your neighbours have joined."),
         }}
         header={
           <Stack padded style={styles.header}>
             <Text>
-              A drill shows whose phones an alert really reaches, and who answers. It never calls 112, and a
-              real alert always comes first.
+              {t(
+                "A drill shows whose phones an alert really reaches, and who answers. It never calls 112, and a real alert always comes first.",
+              )}
             </Text>
             {group && mayDo(group, "administer") && (
-              <Button icon={GraduationCap} label="Hold a drill" onPress={() => setChoosing(true)} />
+              <Button icon={GraduationCap} label={t("Hold a drill")} onPress={() => setChoosing(true)} />
             )}
           </Stack>
         }

@@ -1,6 +1,7 @@
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { ageWords } from "@watch/shared/rules/age-words";
 import type { ReactNode } from "react";
 import { Text } from "@/ui/Text";
@@ -24,8 +25,8 @@ function NeighbourCard({ alert }: { alert: AlertView }): ReactNode {
         {headlineOf(alert)}
       </Text>
       <Text variant="message">
-        Raised {ageWords(raisedAt, useServerNow())}
-        {answered && `. You: ${responseWords(myResponse, drill)}`}
+        {t("Raised {timeAgo}", { timeAgo: ageWords(raisedAt, useServerNow()) })}
+        {answered && `. ${t("You: {answer}", { answer: responseWords(myResponse, drill) })}`}
       </Text>
     </AlertCard>
   );

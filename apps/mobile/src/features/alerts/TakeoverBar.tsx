@@ -1,6 +1,7 @@
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { StatusBar } from "expo-status-bar";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Volume2 from "lucide-react-native/icons/volume-2";
@@ -18,7 +19,6 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { useCramped } from "@/ui/use-cramped";
 import { headlineOf } from "@watch/shared/rules/alert-display";
-import { countOf } from "@/widgets/groups/words";
 
 /** The bar never scrolls, so it must leave room for the alert itself. */
 const BAR_SCALE = 1.3;
@@ -49,7 +49,7 @@ export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): React
   const { header } = useColours();
   // The last alert comes to the front, so repeated taps cycle through them all.
   const next = behind.filter(({ status, closedForMe }) => status === "active" && !closedForMe).at(-1);
-  const others = countOf(behind.length, "more alert");
+  const others = t("{count, plural, one {# more alert} other {# more alerts}}", { count: behind.length });
 
   return (
     <View style={{ backgroundColor: header, paddingTop: top, paddingLeft: left, paddingRight: right }}>
@@ -58,15 +58,19 @@ export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): React
         <Row gap="none" style={styles.line}>
           {ringing && soundIsOff ? (
             // Any tap arms the sound.
-            <BarButton icon={Volume2} label={cramped ? "Unmute" : "Turn on sound"} onPress={() => {}} />
+            <BarButton icon={Volume2} label={cramped ? t("Unmute") : t("Turn on sound")} onPress={() => {}} />
           ) : ringing ? (
-            <BarButton icon={VolumeOff} label="Silence" onPress={() => takeover.touch(front.id)} />
+            <BarButton
+              icon={VolumeOff}
+              label={t("Silence", {}, "button that stops the sound")}
+              onPress={() => takeover.touch(front.id)}
+            />
           ) : (
             <Text maxFontSizeMultiplier={BAR_SCALE} style={styles.title} tone="onHeader" variant="action">
-              {front.drill ? "Drill" : "Alert"}
+              {front.drill ? t("Drill") : t("Alert")}
             </Text>
           )}
-          <BarButton icon={X} label="Close" onPress={() => takeover.close(front.id)} />
+          <BarButton icon={X} label={t("Close")} onPress={() => takeover.close(front.id)} />
         </Row>
         {next && (
           <BarButton

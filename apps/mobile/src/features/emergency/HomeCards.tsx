@@ -9,7 +9,8 @@ import {
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Alert, AlertKind, ShownAlertKind } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { Text } from "@/ui/Text";
 import { AlertCard } from "@/widgets/alerts/AlertCard";
@@ -33,7 +34,7 @@ export function HomeCards(): ReactNode {
       {attempt && attempt.progress.phase !== "sent" && !active.some(({ id }) => id === attempt.id) && (
         <OwnAlertCard
           kind={attempt.kind}
-          label="Your alert"
+          label={t("Your alert")}
           onPress={() => openAttempt(attempt.kind)}
           status={attemptStatusMessage(attempt.progress)}
         />
@@ -50,7 +51,7 @@ function ActiveCard({ alert }: { alert: Alert }): ReactNode {
   return (
     <OwnAlertCard
       kind={alert.kind}
-      label="Your active alert"
+      label={t("Your active alert")}
       onPress={() => navigation.navigate("MyAlert", { alertId: alert.id })}
       status={alertStatusMessage(alert, useServerNow(1000))}
     />
@@ -63,7 +64,7 @@ function OwnAlertCard({ label, kind, status, onPress }: OwnAlertCardProps): Reac
   return (
     <AlertCard icon={kindIcons[kind]} onPress={onPress}>
       <Text tone="danger" variant="label">
-        {label}: {kindNames[kind]}
+        {label}: {kindName(kind)}
       </Text>
       <Text variant="large">{status.title}</Text>
       <Text variant="secondary">{status.message}</Text>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import MonitorDown from "lucide-react-native/icons/monitor-down";
 import Share from "lucide-react-native/icons/share";
@@ -17,11 +18,11 @@ import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { AddressBarPicture, HomeScreenPicture, MenuPicture } from "./pictures";
 
-const systems = [
-  { value: "ios", label: "iPhone" },
-  { value: "android", label: "Android" },
-  { value: "computer", label: "Computer" },
-] as const;
+const systems = (): { value: DeviceKind["system"]; label: string }[] => [
+  { value: "ios", label: t("iPhone") },
+  { value: "android", label: t("Android") },
+  { value: "computer", label: t("Computer") },
+];
 
 type Step = { words: string; picture: ReactNode };
 
@@ -29,32 +30,35 @@ function stepsAt(host: string): Record<DeviceKind["system"], Step[]> {
   return {
     ios: [
       {
-        words: "In Safari, tap Share. It may be behind the three dots.",
+        words: t("In Safari, tap Share. It may be behind the three dots."),
         picture: <AddressBarPicture button={Share} host={host} />,
       },
       {
-        words: "Scroll down and tap Add to Home Screen, then Add.",
-        picture: <MenuPicture icon={SquarePlus} label="Add to Home Screen" />,
+        words: t("Scroll down and tap Add to Home Screen, then Add."),
+        picture: <MenuPicture icon={SquarePlus} label={t("Add to Home Screen")} />,
       },
-      { words: "Open the new icon now, and sign in if it asks.", picture: <HomeScreenPicture /> },
+      { words: t("Open the new icon now, and sign in if it asks."), picture: <HomeScreenPicture /> },
     ],
     android: [
       {
-        words: "In Chrome, tap the three dots.",
+        words: t("In Chrome, tap the three dots."),
         picture: <AddressBarPicture button={EllipsisVertical} host={host} />,
       },
       {
-        words: "Tap Add to Home screen, then Install.",
-        picture: <MenuPicture icon={Smartphone} label="Add to Home screen" />,
+        words: t("Tap Add to Home screen, then Install."),
+        picture: <MenuPicture icon={Smartphone} label={t("Add to Home screen")} />,
       },
-      { words: "Press and hold the new icon for a shortcut to Emergency.", picture: <HomeScreenPicture /> },
+      {
+        words: t("Press and hold the new icon for a shortcut to Emergency."),
+        picture: <HomeScreenPicture />,
+      },
     ],
     computer: [
       {
-        words: "In Chrome or Edge, click the icon beside the address, then Install.",
+        words: t("In Chrome or Edge, click the icon beside the address, then Install."),
         picture: <AddressBarPicture button={MonitorDown} host={host} />,
       },
-      { words: "Open it like any other program.", picture: <HomeScreenPicture /> },
+      { words: t("Open it like any other program."), picture: <HomeScreenPicture /> },
     ],
   };
 }
@@ -69,12 +73,21 @@ export function InstallScreen(): ReactNode {
   return (
     <Screen margin="settings">
       {installed ? (
-        <Callout kind="success" message="Use these steps to help a neighbour." title="The app is installed" />
+        <Callout
+          kind="success"
+          message={t("Use these steps to help a neighbour.")}
+          title={t("The app is installed")}
+        />
       ) : (
-        <Text>With its own icon, the app is one tap away when you need help.</Text>
+        <Text>{t("With its own icon, the app is one tap away when you need help.")}</Text>
       )}
-      {install && <Button label="Install now" onPress={install} />}
-      <SegmentedControl label="Kind of device" onChange={setSystem} segments={systems} value={system} />
+      {install && <Button label={t("Install now")} onPress={install} />}
+      <SegmentedControl
+        label={t("Kind of device")}
+        onChange={setSystem}
+        segments={systems()}
+        value={system}
+      />
       {steps.map(({ words, picture }, index) => (
         <Stack gap="sm" key={words}>
           <Text tone="strong" weight="medium">
@@ -84,10 +97,10 @@ export function InstallScreen(): ReactNode {
         </Stack>
       ))}
       {hasNoEmail && (
-        <Callout message="If the new icon asks you to sign in, come back here for a code.">
+        <Callout message={t("If the new icon asks you to sign in, come back here for a code.")}>
           <Button
             kind="outline"
-            label="Sign in on another device"
+            label={t("Sign in on another device")}
             onPress={() => navigation.navigate("OtherDevice")}
           />
         </Callout>

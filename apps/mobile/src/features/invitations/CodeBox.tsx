@@ -1,8 +1,12 @@
+import type { Group } from "@watch/shared/contracts/groups";
 import { spacedJoinCode } from "@watch/shared/contracts/join-code";
 import { joinLink } from "@watch/shared/contracts/screens";
+import { t } from "@watch/shared/i18n/translate";
 import Share2 from "lucide-react-native/icons/share-2";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Platform } from "react-native";
+import { borrowCatalogue } from "@/device/language/catalogues";
+import { wordedIn } from "@/device/language/language";
 import { canShareText, shareText } from "@/device/sharing/share-text";
 import { radius, space } from "@/theme/scales";
 import { themedStyles } from "@/theme/theme";
@@ -10,14 +14,25 @@ import { Button } from "@/ui/Button";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { CopyButton } from "@/ui/CopyButton";
+import { toastError } from "@/ui/toast";
 
-type Props = { code: string; groupName: string; publicUrl: string };
+type Props = { code: string; group: Group; publicUrl: string };
 
 /** A code and its link, to copy or share. */
-export function CodeBox({ code, groupName, publicUrl }: Props): ReactNode {
+export function CodeBox({ code, group, publicUrl }: Props): ReactNode {
   const styles = useStyles();
   const link = joinLink(publicUrl, code);
-  const message = `Join ${groupName} on Neighbourhood Watch: ${link}\nIn the app, the code is ${spacedJoinCode(code)}`;
+  const message = (): string =>
+    t("Join {groupName} on Neighbourhood Watch: {link}\nIn the app, the code is {code}", {
+      groupName: group.name,
+      link,
+      code: spacedJoinCode(code),
+    });
+
+  // Fetched ahead, since a browser shares only straight after a tap.
+  useEffect(() => {
+    if (canShareText) borrowCatalogue(group.language).catch(() => {});
+  }, [group.language]);
   return (
     <Stack>
       <Stack gap="xs" style={styles.box}>
@@ -29,10 +44,16 @@ export function CodeBox({ code, groupName, publicUrl }: Props): ReactNode {
         </Text>
       </Stack>
       <Row wrap>
-        <CopyButton kind="blue" label="Copy link" text={link} />
-        <CopyButton kind="outline" label="Copy code" text={code} />
+        <CopyButton kind="blue" label={t("Copy link")} text={link} />
+        <CopyButton kind="outline" label={t("Copy code")} text={code} />
         {canShareText && (
-          <Button grow icon={Share2} kind="outline" label="Share" onPress={() => void shareText(message)} />
+          <Button
+            grow
+            icon={Share2}
+            kind="outline"
+            label={t("Share")}
+            onPress={() => void wordedIn(group.language, message).then(shareText, toastError)}
+          />
         )}
       </Row>
     </Stack>

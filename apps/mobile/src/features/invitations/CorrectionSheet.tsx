@@ -1,5 +1,6 @@
 import { emailAddress } from "@watch/shared/contracts/fields";
 import type { SkippedRow } from "@watch/shared/contracts/resident-lists";
+import { t } from "@watch/shared/i18n/translate";
 import Printer from "lucide-react-native/icons/printer";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactNode } from "react";
@@ -9,7 +10,6 @@ import { FormSheet } from "@/ui/FormSheet";
 import { useContractForm } from "@/ui/use-form";
 import { isAddressable } from "./list-choices";
 import { personWords } from "./words";
-import { t } from "@watch/shared/i18n/translate";
 
 type Props = {
   row: SkippedRow;
@@ -27,15 +27,15 @@ export function CorrectionSheet({ row, corrected, onChoose, onClose }: Props): R
     defaults: { email: corrected ?? row.email ?? "" },
     onSubmit: ({ email }) => onChoose(email),
   });
-  const onPaper = { label: "Invite on paper instead", icon: Printer, onPress: () => onChoose(null) };
-  const leaveOut = { label: "Leave out", icon: UserMinus, onPress: () => onChoose(undefined) };
+  const onPaper = { label: t("Invite on paper instead"), icon: Printer, onPress: () => onChoose(null) };
+  const leaveOut = { label: t("Leave out"), icon: UserMinus, onPress: () => onChoose(undefined) };
   return (
     <FormSheet
       form={form}
       submitLabel={t("Use this address")}
       actions={isAddressable(row) ? [onPaper, leaveOut] : [leaveOut]}
       onClose={onClose}
-      subtitle={`Row ${row.row}`}
+      subtitle={t("Row {row}", { row: row.row })}
       title={personWords(row).title}
     >
       <FormTextField
@@ -43,7 +43,7 @@ export function CorrectionSheet({ row, corrected, onChoose, onClose }: Props): R
         autoCorrect={false}
         form={form}
         inputMode="email"
-        label="E-mail address"
+        label={t("E-mail address")}
         name="email"
         onSubmitEditing={form.submit}
       />

@@ -24,7 +24,7 @@ export function EmailSheet({
 
   async function correct(email: string | null): Promise<void> {
     await correction.mutateAsync({ params: { id: groupId, inviteId: id }, body: { email } });
-    toast(email ? "The address is changed" : "The invitation is ready to print");
+    toast(email ? t("The address is changed") : t("The invitation is ready to print"));
     onClose();
   }
 
@@ -32,14 +32,14 @@ export function EmailSheet({
     schema: z.object({
       email: emailAddress.refine(
         (email) => email !== invitation.email,
-        "That is the same address as before.",
+        t("That is the same address as before."),
       ),
     }),
     defaults: { email: invitation.email ?? "" },
     onSubmit: ({ email }) => correct(email),
   });
   const onPaper = {
-    label: "Invite on paper instead",
+    label: t("Invite on paper instead"),
     icon: Printer,
     onPress: () => void correct(null).catch(toastError),
   };
@@ -55,9 +55,9 @@ export function EmailSheet({
         autoCapitalize="none"
         autoCorrect={false}
         form={form}
-        hint="The old link stops working. The change is remembered when you use your list again."
+        hint={t("The old link stops working. The change is remembered when you use your list again.")}
         inputMode="email"
-        label="E-mail address"
+        label={t("E-mail address")}
         name="email"
         onSubmitEditing={form.submit}
       />

@@ -1,6 +1,7 @@
 import { useGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { GroupId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { type GroupAction, groupDenial } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { Screen } from "@/ui/Screen";
@@ -17,12 +18,12 @@ export function ForCoordinator({ groupId, action, children }: Props): ReactNode 
     <Screen>
       {!denial && <PendingState query={query} />}
       {denial === "archived" && (
-        <EmptyState hint="Unarchive it to invite people." title="This group is archived" />
+        <EmptyState hint={t("Unarchive it to invite people.")} title={t("This group is archived")} />
       )}
       {denial === "not_coordinator" && (
         <EmptyState
-          hint="Ask one of them to invite your neighbour."
-          title="Only coordinators can invite people"
+          hint={t("Ask one of them to invite your neighbour.")}
+          title={t("Only coordinators can invite people")}
         />
       )}
     </Screen>

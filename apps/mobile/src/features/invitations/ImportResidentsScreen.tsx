@@ -1,6 +1,7 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { type ListPreviewInput, useListPreview } from "@watch/client-core/features/invitations/queries";
 import type { ResidentList } from "@watch/shared/contracts/resident-lists";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { type ReactNode, useRef, useState } from "react";
@@ -18,7 +19,7 @@ import { ForCoordinator } from "./ForCoordinator";
 import { ListPreview } from "./ListPreview";
 import { NoMailWarning } from "./ServerWarnings";
 
-type Read = { source: string; reading: ListPreviewInput; list: ResidentList };
+type Read = { source: string | null; reading: ListPreviewInput; list: ResidentList };
 type Fault = { of: "file" | "text"; message: string };
 
 export function ImportResidentsScreen({ route, navigation }: ScreenProps<"ImportResidents">): ReactNode {
@@ -30,7 +31,7 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
   const invited = useRef(false);
   useLeaveGuard(text !== "" || read !== undefined, () => invited.current);
 
-  async function check(source: string, reading: ListPreviewInput): Promise<void> {
+  async function check(source: string | null, reading: ListPreviewInput): Promise<void> {
     setFault(undefined);
     setRead({ source, reading, list: await preview.mutateAsync(reading) });
   }
@@ -39,7 +40,10 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
     const file = await pickDocument();
     if (!file) return;
     if (file.size <= sizes.residentListBytes) return check(file.name, { content: await file.read() });
-    setFault({ of: "file", message: "That file is over 2 MB. Copy its cells and paste them below instead." });
+    setFault({
+      of: "file",
+      message: t("That file is over 2 MB. Copy its cells and paste them below instead."),
+    });
   }
 
   function showFault(of: Fault["of"]): (error: unknown) => void {
@@ -53,22 +57,23 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
         <Button
           busy={preview.isPending && isReadingText}
           disabled={text.trim() === ""}
-          label="Check the list"
-          onPress={() => void check("your list", { content: text }).catch(showFault("text"))}
+          label={t("Check the list")}
+          onPress={() => void check(null, { content: text }).catch(showFault("text"))}
         />
       }
     >
       <NoMailWarning />
       <Card>
-        <Text variant="subheading">Use the list that you already have</Text>
+        <Text variant="subheading">{t("Use the list that you already have")}</Text>
         <Text tone="muted" variant="secondary">
-          A spreadsheet (.xlsx, .xls, .ods or CSV) or contacts (.vcf), with up to 2,000 people. There is no
-          need to tidy it first, and nothing is sent until you have checked it.
+          {t(
+            "A spreadsheet (.xlsx, .xls, .ods or CSV) or contacts (.vcf), with up to 2,000 people. There is no need to tidy it first, and nothing is sent until you have checked it.",
+          )}
         </Text>
         <Button
           busy={preview.isPending && !isReadingText}
           icon={FileSpreadsheet}
-          label="Choose a file"
+          label={t("Choose a file")}
           onPress={() => void chooseFile().catch(showFault("file"))}
         />
         {fault?.of === "file" && <Callout kind="danger" message={fault.message} />}
@@ -77,12 +82,12 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<"Import
         autoCapitalize="none"
         autoCorrect={false}
         error={fault?.of === "text" ? fault.message : undefined}
-        hint="E-mail addresses, the recipients of a mail, or cells copied from a spreadsheet."
-        label="Or type or paste"
+        hint={t("E-mail addresses, the recipients of a mail, or cells copied from a spreadsheet.")}
+        label={t("Or type or paste")}
         multiline
         numberOfLines={8}
         onChangeText={setText}
-        placeholder="anna@example.org, bo@example.org"
+        placeholder={t("anna@example.org, bo@example.org")}
         value={text}
       />
     </Screen>

@@ -7,6 +7,7 @@ import {
   type StalledStatus,
   stalledStatus,
 } from "@watch/shared/contracts/invitations";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Printer from "lucide-react-native/icons/printer";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
@@ -19,10 +20,9 @@ import { ProgressBar } from "@/ui/ProgressBar";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toast, toastError } from "@/ui/toast";
-import { countOf } from "@/widgets/groups/words";
 import { NoMailWarning } from "./ServerWarnings";
 import { usePrinting } from "./use-printing";
-import { invitedTotal, statusLooks } from "./words";
+import { invitedTotal } from "./words";
 
 type Props = { group: Group; counts: InvitationCounts };
 
@@ -32,14 +32,16 @@ export function InvitationProgress({ group, counts }: Props): ReactNode {
   const progress =
     queued > 0
       ? {
-          title: `Sending: ${countOf(queued, "e-mail")} to go`,
-          note: "You can close the app. Sending carries on by itself.",
+          title: t("{count, plural, one {Sending: # e-mail to go} other {Sending: # e-mails to go}}", {
+            count: queued,
+          }),
+          note: t("You can close the app. Sending carries on by itself."),
           done: sent + failed + unsent,
           total: sent + failed + unsent + queued,
         }
       : {
-          title: `${accepted} of ${invitedTotal(counts)} accepted`,
-          note: "Whoever accepts moves from this list to the roster.",
+          title: t("{accepted} of {total} accepted", { accepted, total: invitedTotal(counts) }),
+          note: t("Whoever accepts moves from this list to the member list."),
           done: accepted,
           total: invitedTotal(counts),
         };
@@ -49,22 +51,27 @@ export function InvitationProgress({ group, counts }: Props): ReactNode {
       {held > 0 && (
         <Callout
           kind="warning"
-          message="A new group can send only a few e-mails. Ask whoever runs this server to approve your group, and the rest go out. Codes and printed invitations work now."
-          title={`E-mails waiting for approval: ${held}`}
+          message={t(
+            "A new group can send only a few e-mails. Ask whoever runs this server to approve your group, and the rest go out. Codes and printed invitations work now.",
+          )}
+          title={t("E-mails waiting for approval: {count}", { count: held })}
         />
       )}
       {barred > 0 && (
         <Callout
           kind="warning"
-          message="They were not e-mailed, since they cannot join. Allow them back under Removed in the roster, then send the invitation again."
-          title={`Invited, but removed from this group: ${barred}`}
+          message={t(
+            "They were not e-mailed, since they cannot join. Allow them back under Removed in the member list, then send the invitation again.",
+          )}
+          title={t("Invited, but removed from this group: {count}", { count: barred })}
         />
       )}
       <Card>
         <Text variant="subheading">{progress.title}</Text>
         <ProgressBar done={progress.done} label={progress.title} total={progress.total} />
         <Text tone="muted" variant="secondary">
-          {sent > 0 && `${countOf(sent, "e-mail")} sent. `}
+          {sent > 0 &&
+            `${t("{count, plural, one {# e-mail sent.} other {# e-mails sent.}}", { count: sent })} `}
           {progress.note}
         </Text>
         {mayDo(group, "administer") && <NextSteps counts={counts} group={group} />}
@@ -72,6 +79,14 @@ export function InvitationProgress({ group, counts }: Props): ReactNode {
     </>
   );
 }
+
+const resendLabels: Record<StalledStatus, (count: number) => string> = {
+  failed: (count) => t("{count, plural, one {Resend the # failed} other {Resend the # failed}}", { count }),
+  unsent: (count) =>
+    t("{count, plural, one {Resend the # not sent} other {Resend the # not sent}}", { count }),
+  expired: (count) =>
+    t("{count, plural, one {Resend the # expired} other {Resend the # expired}}", { count }),
+};
 
 function NextSteps({ group, counts }: Props): ReactNode {
   const account = useAccount();
@@ -93,13 +108,18 @@ function NextSteps({ group, counts }: Props): ReactNode {
 
   async function resend(status: StalledStatus): Promise<void> {
     const agreed = await confirm({
-      title: `Send ${countOf(counts[status], "invitation")} again?`,
-      message: `Each gets another 14 days.${status === "expired" ? " They get new codes, so any on paper must be printed again." : ""}`,
-      confirmLabel: "Send again",
+      title: t("{count, plural, one {Send # invitation again?} other {Send # invitations again?}}", {
+        count: counts[status],
+      }),
+      message:
+        status === "expired"
+          ? t("Each gets another 14 days. They get new codes, so any on paper must be printed again.")
+          : t("Each gets another 14 days."),
+      confirmLabel: t("Send again"),
     });
     if (!agreed) return;
     const { renewed } = await resendAll.mutateAsync({ params: { id: group.id }, body: { status } });
-    toast(`${countOf(renewed, "invitation")} renewed`);
+    toast(t("{count, plural, one {# invitation renewed} other {# invitations renewed}}", { count: renewed }));
   }
 
   if (unreached.length + stalled.length === 0) return null;
@@ -110,7 +130,9 @@ function NextSteps({ group, counts }: Props): ReactNode {
           busy={printing.busy}
           grow
           icon={Printer}
-          label={`Print the ${toPrint} not mailed`}
+          label={t("{count, plural, one {Print the # not mailed} other {Print the # not mailed}}", {
+            count: toPrint,
+          })}
           onPress={print}
         />
       )}
@@ -120,7 +142,7 @@ function NextSteps({ group, counts }: Props): ReactNode {
           icon={RotateCw}
           key={status}
           kind="outline"
-          label={`Resend the ${counts[status]} ${statusLooks[status].label.toLowerCase()}`}
+          label={resendLabels[status](counts[status])}
           onPress={() => void resend(status).catch(toastError)}
         />
       ))}

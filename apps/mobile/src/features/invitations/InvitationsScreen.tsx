@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useInvitationCounts, useInvitations } from "@watch/client-core/features/invitations/queries";
 import type { Group } from "@watch/shared/contracts/groups";
 import { type InvitationFilter, invitationStatus } from "@watch/shared/contracts/invitations";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Mail from "lucide-react-native/icons/mail";
 import { type ReactNode, useEffect, useState } from "react";
@@ -52,16 +53,16 @@ function InvitationList({ group, wanted }: { group: Group; wanted?: string }): R
 
   const empty: EmptyStateProps = search.words
     ? {
-        title: "Nobody matches",
-        hint: "Try another spelling. Whoever has accepted is in the roster instead.",
+        title: t("Nobody matches"),
+        hint: t("Try another spelling. Whoever has accepted is in the member list instead."),
       }
     : {
         icon: Mail,
-        title: counts?.accepted ? "Everyone has accepted" : "Nobody has been invited yet",
-        hint: "Type a few e-mail addresses, or use your association’s spreadsheet.",
+        title: counts?.accepted ? t("Everyone has accepted") : t("Nobody has been invited yet"),
+        hint: t("Type a few e-mail addresses, or use your association’s spreadsheet."),
         action: mayInvite
           ? {
-              label: "Invite by e-mail or list",
+              label: t("Invite by e-mail or list"),
               onPress: () => navigation.navigate("ImportResidents", { groupId: group.id }),
             }
           : undefined,
@@ -70,13 +71,13 @@ function InvitationList({ group, wanted }: { group: Group; wanted?: string }): R
   const header = (
     <Stack padded style={styles.header}>
       {counts && invitedTotal(counts) > 0 && <InvitationProgress counts={counts} group={group} />}
-      {statuses.length > 0 && <SearchField label="Search the invitations" {...search.field} />}
+      {statuses.length > 0 && <SearchField label={t("Search the invitations")} {...search.field} />}
       {statuses.length > 1 && (
         <Row wrap>
           {statuses.map((status) => (
             <ChoiceChip
               key={status}
-              label={`${statusLooks[status].label} ${counts?.[status]}`}
+              label={`${statusLooks()[status].label} ${counts?.[status]}`}
               onPress={() => setFilter(status === filter ? "unaccepted" : status)}
               selected={status === filter}
             />
@@ -97,7 +98,10 @@ function InvitationList({ group, wanted }: { group: Group; wanted?: string }): R
           <ListRow
             onPress={mayInvite ? () => open(invitation) : undefined}
             trailing={
-              <Chip kind={statusLooks[invitation.status].kind} label={statusLooks[invitation.status].label} />
+              <Chip
+                kind={statusLooks()[invitation.status].kind}
+                label={statusLooks()[invitation.status].label}
+              />
             }
             {...invitationWords(invitation)}
           />

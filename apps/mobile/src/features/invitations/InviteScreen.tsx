@@ -4,6 +4,7 @@ import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { GroupId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import Printer from "lucide-react-native/icons/printer";
@@ -47,25 +48,27 @@ function GroupCode({ group, code }: { group: Group; code: string }): ReactNode {
   return (
     <>
       <Card>
-        <Text variant="subheading">The code for {group.name}</Text>
+        <Text variant="subheading">{t("The code for {groupName}", { groupName: group.name })}</Text>
         <Text tone="muted" variant="secondary">
-          {group.approvalRequired ? "Anyone who has it can ask to join." : "Anyone who has it can join."} Only
-          coordinators see it here.
+          {group.approvalRequired
+            ? t("Anyone who has it can ask to join.")
+            : t("Anyone who has it can join.")}{" "}
+          {t("Only coordinators see it here.")}
         </Text>
-        <CodeBox code={code} groupName={group.name} publicUrl={publicUrl} />
+        <CodeBox code={code} group={group} publicUrl={publicUrl} />
       </Card>
       <RowCard>
         <ListRow
           icon={QrCode}
           onPress={() => setShowsQr(true)}
-          subtitle="For a neighbour to scan from your screen"
-          title="Show the QR code"
+          subtitle={t("For a neighbour to scan from your screen")}
+          title={t("Show the QR code")}
         />
         <ListRow
           icon={Printer}
           onPress={() => print(() => Promise.resolve([{ code }]))}
-          subtitle="A4 in large type, for a noticeboard or letterboxes"
-          title="Print an invitation"
+          subtitle={t("A4 in large type, for a noticeboard or letterboxes")}
+          title={t("Print an invitation")}
         />
       </RowCard>
       {showsQr && (
@@ -79,13 +82,13 @@ function PersonalInvitations({ groupId }: { groupId: GroupId }): ReactNode {
   const navigation = useNavigation();
   const counts = useInvitationCounts(groupId).data;
   return (
-    <RowCard label="Personal invitations">
+    <RowCard label={t("Personal invitations")}>
       <ListRow
         chevron
         icon={FileSpreadsheet}
         onPress={() => navigation.navigate("ImportResidents", { groupId })}
-        subtitle="Type addresses, or use your spreadsheet"
-        title="Invite by e-mail or list"
+        subtitle={t("Type addresses, or use your spreadsheet")}
+        title={t("Invite by e-mail or list")}
       />
       <ListRow
         chevron
@@ -93,9 +96,11 @@ function PersonalInvitations({ groupId }: { groupId: GroupId }): ReactNode {
         onPress={() => navigation.navigate("Invitations", { groupId })}
         subtitle={
           counts &&
-          (invitedTotal(counts) > 0 ? `${counts.accepted} of ${invitedTotal(counts)} accepted` : "None yet")
+          (invitedTotal(counts) > 0
+            ? t("{accepted} of {total} accepted", { accepted: counts.accepted, total: invitedTotal(counts) })
+            : t("None yet"))
         }
-        title="Invitations"
+        title={t("Invitations")}
       />
     </RowCard>
   );
@@ -107,21 +112,22 @@ function NewCodeLink({ groupId }: { groupId: GroupId }): ReactNode {
 
   async function replace(): Promise<void> {
     const agreed = await confirm({
-      title: "Replace the group’s code?",
-      message:
+      title: t("Replace the group’s code?"),
+      message: t(
         "Posters, links and QR codes with the old code stop working at once. Members stay, and personal invitations still work.",
-      confirmLabel: "Replace the code",
+      ),
+      confirmLabel: t("Replace the code"),
       destructive: true,
     });
     if (!agreed) return;
     await regenerate.mutateAsync({ params: { id: groupId } });
-    toast("The group has a new code. Remember to replace your posters.");
+    toast(t("The group has a new code. Remember to replace your posters."));
   }
 
   return (
     <Link
       centred
-      label="Replace the group’s code"
+      label={t("Replace the group’s code")}
       onPress={() => void replace().catch(toastError)}
       tone="muted"
     />

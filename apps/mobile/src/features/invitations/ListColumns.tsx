@@ -1,16 +1,14 @@
 import { columnRole, type ListCorrections, type ResidentList } from "@watch/shared/contracts/resident-lists";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { Chip } from "@/ui/Badge";
 import { RowCard } from "@/ui/Card";
 import { ChoiceChips } from "@/ui/ChoiceChips";
 import { ListRow } from "@/ui/ListRow";
 import { Sheet } from "@/ui/Sheet";
-import { countOf } from "@/widgets/groups/words";
 import { roleLabels } from "./words";
 
 type Props = { list: ResidentList; onCorrect: (corrections: ListCorrections) => void };
-
-const roleChoices = columnRole.options.map((value) => ({ value, label: roleLabels[value] }));
 
 /** Which sheet and columns were read as what, with a way to say otherwise. */
 export function ListColumns({ list, onCorrect }: Props): ReactNode {
@@ -20,7 +18,7 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
   const columns = list.columns.map((column, index) => ({
     ...column,
     index,
-    title: column.header || `Column ${index + 1}`,
+    title: column.header || t("Column {number}", { number: index + 1 }),
   }));
   const filled = columns.filter(({ samples }) => samples.length > 0);
   const shown = filled.filter(({ role }) => showsAll || role !== "ignore");
@@ -37,14 +35,14 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
       {list.sheets.length > 1 && (
         <ChoiceChips
           choices={list.sheets.map((sheet) => ({ value: sheet, label: sheet }))}
-          hint="Only this sheet is read. Come back for the others."
-          label="Sheet"
+          hint={t("Only this sheet is read. Come back for the others.")}
+          label={t("Sheet", {}, "of a spreadsheet")}
           onChange={(sheet) => onCorrect({ sheet })}
           value={list.sheet}
         />
       )}
       {columns.length > 1 && (
-        <RowCard label="Columns: change any that is wrong">
+        <RowCard label={t("Columns: change any that is wrong")}>
           {shown.map(({ index, title, samples, role }) => (
             <ListRow
               chevron
@@ -53,13 +51,15 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
               subtitle={samples.join(" · ")}
               subtitleLines={1}
               title={title}
-              trailing={<Chip kind={role === "ignore" ? "muted" : "blue"} label={roleLabels[role]} />}
+              trailing={<Chip kind={role === "ignore" ? "muted" : "blue"} label={roleLabels[role]()} />}
             />
           ))}
           {shown.length < filled.length && (
             <ListRow
               onPress={() => setShowsAll(true)}
-              title={`Show ${countOf(filled.length - shown.length, "unused column")}`}
+              title={t("{count, plural, one {Show # unused column} other {Show # unused columns}}", {
+                count: filled.length - shown.length,
+              })}
               tone="blue"
             />
           )}
@@ -68,10 +68,10 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
             onPress={() => setChoosingSections(true)}
             subtitle={
               sectionTitle
-                ? `From the column “${sectionTitle}”`
-                : "None. A large group can have stairwells or streets"
+                ? t("From the column “{sectionTitle}”", { sectionTitle })
+                : t("None. A large group can have stairwells or streets")
             }
-            title="Sections"
+            title={t("Sections")}
           />
         </RowCard>
       )}
@@ -84,12 +84,12 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
               hint: samples.join(" · "),
               onPress: () => onCorrect({ ...current, sectionColumn: index }),
             })),
-          { label: "No sections", onPress: () => onCorrect({ ...current, sectionColumn: undefined }) },
+          { label: t("No sections"), onPress: () => onCorrect({ ...current, sectionColumn: undefined }) },
         ]}
         onClose={() => setChoosingSections(false)}
         open={choosingSections}
-        subtitle="Which column has the stairwell or street?"
-        title="Sections"
+        subtitle={t("Which column has the stairwell or street?")}
+        title={t("Sections")}
       />
       {edited && (
         <Sheet
@@ -98,8 +98,8 @@ export function ListColumns({ list, onCorrect }: Props): ReactNode {
           title={edited.title}
         >
           <ChoiceChips
-            choices={roleChoices}
-            label="This column holds"
+            choices={columnRole.options.map((value) => ({ value, label: roleLabels[value]() }))}
+            label={t("This column holds")}
             onChange={(chosen) => {
               setEditedIndex(undefined);
               onCorrect({

@@ -2,6 +2,7 @@ import { useApplyListChanges } from "@watch/client-core/features/invitations/que
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import type { GroupId } from "@watch/shared/contracts/ids";
 import { listChanges, type ListComparison } from "@watch/shared/contracts/resident-lists";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -24,7 +25,7 @@ type Props = {
 function placeWords(difference: Difference): string {
   const { addressLabel, section } = "to" in difference ? difference.to : {};
   const place = [difference.addressLabel, addressLabel].filter(Boolean).join(" → ");
-  return [place, section && `Section: ${section}`].filter(Boolean).join(" · ");
+  return [place, section && t("Section: {section}", { section })].filter(Boolean).join(" · ");
 }
 
 /** Who has left or moved, going by a new list. Nothing changes until it is ticked and confirmed. */
@@ -48,14 +49,18 @@ export function ListDifferences({ groupId, list, differences, onDone }: Props): 
     const updated = body.movers.length + body.invitedMovers.length;
     const consequences = [
       body.leavers.length > 0 &&
-        `Members to move out: ${body.leavers.length}. They are told, and get no more alerts from this group. They can join again with the code.`,
-      body.invitedLeavers.length > 0 && `Invitations to end: ${body.invitedLeavers.length}.`,
-      updated > 0 && `Addresses or sections to change: ${updated}.`,
+        t(
+          "Members to move out: {count}. They are told, and get no more alerts from this group. They can join again with the code.",
+          { count: body.leavers.length },
+        ),
+      body.invitedLeavers.length > 0 &&
+        t("Invitations to end: {count}.", { count: body.invitedLeavers.length }),
+      updated > 0 && t("Addresses or sections to change: {count}.", { count: updated }),
     ];
     const agreed = await confirm({
-      title: "Update the roster?",
+      title: t("Update the member list?"),
       message: consequences.filter(Boolean).join("\n\n"),
-      confirmLabel: "Update the roster",
+      confirmLabel: t("Update the member list"),
       destructive: body.leavers.length > 0,
     });
     if (!agreed) return;
@@ -63,7 +68,7 @@ export function ListDifferences({ groupId, list, differences, onDone }: Props): 
       { params: { id: groupId }, body },
       {
         onSuccess() {
-          toast("The roster is updated");
+          toast(t("The member list is updated"));
           onDone(true);
         },
       },
@@ -75,7 +80,7 @@ export function ListDifferences({ groupId, list, differences, onDone }: Props): 
       <CheckRow
         checked={items.every(isTicked)}
         onChange={(checked) => tick(items, checked)}
-        title={`Tick all ${items.length}`}
+        title={t("Tick all {count}", { count: items.length })}
         tone="blue"
       />
     );
@@ -89,7 +94,7 @@ export function ListDifferences({ groupId, list, differences, onDone }: Props): 
         {(one, index) => (
           <CheckRow
             checked={isTicked(one)}
-            detail={"invitationId" in one ? "Not joined" : undefined}
+            detail={"invitationId" in one ? t("Not joined") : undefined}
             key={index}
             onChange={(checked) => tick([one], checked)}
             subtitle={placeWords(one)}
@@ -110,14 +115,14 @@ export function ListDifferences({ groupId, list, differences, onDone }: Props): 
               disabled={apply.isPending}
               grow
               kind="grey"
-              label="Not now"
+              label={t("Not now")}
               onPress={() => onDone(false)}
             />
             <Button
               busy={apply.isPending}
               disabled={ticked.size === 0}
               grow
-              label={`Update (${ticked.size})`}
+              label={t("Update ({count})", { count: ticked.size })}
               onPress={() => void save()}
             />
           </Row>
@@ -126,15 +131,16 @@ export function ListDifferences({ groupId, list, differences, onDone }: Props): 
       wide
     >
       <Stack gap="xs">
-        <Text variant="heading">Who has left or moved?</Text>
+        <Text variant="heading">{t("Who has left or moved?")}</Text>
         <Text>
-          Tick only those you are sure of. Partners and lodgers are often on no list, and some people use
-          another name.
+          {t(
+            "Tick only those you are sure of. Partners and lodgers are often on no list, and some people use another name.",
+          )}
         </Text>
       </Stack>
-      {card("Not on this list: tick to move out", differences.gone)}
-      {card("New address: tick to update", differences.moved)}
-      {card("Address or section to fill in", differences.filledIn)}
+      {card(t("Not on this list: tick to move out"), differences.gone)}
+      {card(t("New address: tick to update"), differences.moved)}
+      {card(t("Address or section to fill in"), differences.filledIn)}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { Resident, ResidentList, SkippedRow } from "@watch/shared/contracts/resident-lists";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { Chip } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
@@ -33,7 +34,9 @@ export function ListOutcomes({ list, choices, onChange, children }: Props): Reac
 
   function skipped(row: SkippedRow, index: number): ReactNode {
     const detail =
-      row.repeatOf && row.repeatOf !== row.row ? `Row ${row.row} repeats ${row.repeatOf}` : `Row ${row.row}`;
+      row.repeatOf && row.repeatOf !== row.row
+        ? t("Row {row} repeats {earlierRow}", { row: row.row, earlierRow: row.repeatOf })
+        : t("Row {row}", { row: row.row });
     return <ListRow detail={detail} key={index} {...personWords(row)} />;
   }
 
@@ -42,15 +45,15 @@ export function ListOutcomes({ list, choices, onChange, children }: Props): Reac
     return (
       <ListRow
         chevron
-        detail={`Row ${row.row}`}
+        detail={t("Row {row}", { row: row.row })}
         key={index}
         onPress={() => setCorrecting(row)}
         {...personWords({ ...row, email: email ?? row.email })}
       >
         {email === undefined ? (
-          <Chip kind="danger" label="Left out until corrected" />
+          <Chip kind="danger" label={t("Left out until corrected")} />
         ) : (
-          <Chip kind="green" label={email ? "Corrected" : "On paper instead"} />
+          <Chip kind="green" label={email ? t("Corrected") : t("On paper instead")} />
         )}
       </ListRow>
     );
@@ -60,43 +63,43 @@ export function ListOutcomes({ list, choices, onChange, children }: Props): Reac
   const doubtful = doubtfulPaper(list);
   return (
     <>
-      <Outcome unfolded items={skippedFor(list, "malformed_email")} label="E-mail addresses to correct">
+      <Outcome unfolded items={skippedFor(list, "malformed_email")} label={t("E-mail addresses to correct")}>
         {correctable}
       </Outcome>
-      <Outcome items={doubtful} label="On paper, but check: no name or no address" unfolded>
+      <Outcome items={doubtful} label={t("On paper, but check: no name or no address")} unfolded>
         {tickable}
       </Outcome>
       <Outcome
         items={withoutEmail.filter((row) => !isAddressable(row))}
-        label="Skipped: no name or address"
+        label={t("Skipped: no name or address")}
         unfolded
       >
         {skipped}
       </Outcome>
-      <Outcome items={skippedFor(list, "hidden")} label="Skipped: hidden in the spreadsheet">
+      <Outcome items={skippedFor(list, "hidden")} label={t("Skipped: hidden in the spreadsheet")}>
         {skipped}
       </Outcome>
       {children}
-      <Outcome items={list.people} label="By e-mail">
+      <Outcome items={list.people} label={t("By e-mail")}>
         {tickable}
       </Outcome>
       <Outcome
         items={withoutEmail.filter((row) => isAddressable(row) && !doubtful.includes(row))}
-        label="No e-mail, so on paper"
+        label={t("No e-mail, so on paper")}
       >
         {tickable}
       </Outcome>
-      <Outcome items={skippedFor(list, "already_member")} label="Skipped: already members">
+      <Outcome items={skippedFor(list, "already_member")} label={t("Skipped: already members")}>
         {skipped}
       </Outcome>
-      <Outcome items={skippedFor(list, "already_invited")} label="Skipped: invited before">
+      <Outcome items={skippedFor(list, "already_invited")} label={t("Skipped: invited before")}>
         {skipped}
       </Outcome>
-      <Outcome items={skippedFor(list, "repeat")} label="Skipped: repeated">
+      <Outcome items={skippedFor(list, "repeat")} label={t("Skipped: repeated")}>
         {skipped}
       </Outcome>
-      <Outcome items={list.headings} label="Skipped: headings and totals">
-        {({ row, text }) => <ListRow detail={`Row ${row}`} key={row} title={text} />}
+      <Outcome items={list.headings} label={t("Skipped: headings and totals")}>
+        {({ row, text }) => <ListRow detail={t("Row {row}", { row })} key={row} title={text} />}
       </Outcome>
       {correcting && (
         <CorrectionSheet

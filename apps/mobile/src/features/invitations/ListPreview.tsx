@@ -5,6 +5,7 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { ids, type GroupId } from "@watch/shared/contracts/ids";
 import type { InvitationRound } from "@watch/shared/contracts/invitations";
 import type { ListCorrections, ResidentList } from "@watch/shared/contracts/resident-lists";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useMemo, useState } from "react";
 import { randomId } from "@/device/random-id";
 import { Button, Link } from "@/ui/Button";
@@ -14,7 +15,6 @@ import { Screen } from "@/ui/Screen";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toast } from "@/ui/toast";
-import { countOf } from "@/widgets/groups/words";
 import { chosenInvitees, noChoices, skippedFor } from "./list-choices";
 import { ListColumns } from "./ListColumns";
 import { differencesIn } from "./list-differences";
@@ -25,7 +25,8 @@ import { LocalLinkWarning, NoMailWarning } from "./ServerWarnings";
 
 type Props = {
   groupId: GroupId;
-  source: string;
+  /** The file's name, or null for a list that was typed or pasted. */
+  source: string | null;
   list: ResidentList;
   rereading: boolean;
   onCorrect: (corrections: ListCorrections) => void;
@@ -34,17 +35,38 @@ type Props = {
 };
 
 function account(list: ResidentList): string {
-  const parts: [number, string][] = [
-    [list.people.length, "to invite by e-mail"],
-    [skippedFor(list, "no_email").length, "without e-mail"],
-    [skippedFor(list, "malformed_email").length, "to correct"],
-    [skippedFor(list, "already_invited").length, "invited before"],
-    [skippedFor(list, "already_member").length, "already in the group"],
-    [skippedFor(list, "hidden").length, "hidden"],
-    [skippedFor(list, "repeat").length, "repeated"],
-    [list.headings.length, list.headings.length === 1 ? "heading" : "headings"],
+  const parts: [number, (count: number) => string][] = [
+    [
+      list.people.length,
+      (count) => t("{count, plural, one {# to invite by e-mail} other {# to invite by e-mail}}", { count }),
+    ],
+    [
+      skippedFor(list, "no_email").length,
+      (count) => t("{count, plural, one {# without e-mail} other {# without e-mail}}", { count }),
+    ],
+    [
+      skippedFor(list, "malformed_email").length,
+      (count) => t("{count, plural, one {# to correct} other {# to correct}}", { count }),
+    ],
+    [
+      skippedFor(list, "already_invited").length,
+      (count) => t("{count, plural, one {# invited before} other {# invited before}}", { count }),
+    ],
+    [
+      skippedFor(list, "already_member").length,
+      (count) => t("{count, plural, one {# already in the group} other {# already in the group}}", { count }),
+    ],
+    [
+      skippedFor(list, "hidden").length,
+      (count) => t("{count, plural, one {# hidden} other {# hidden}}", { count }),
+    ],
+    [
+      skippedFor(list, "repeat").length,
+      (count) => t("{count, plural, one {# repeated} other {# repeated}}", { count }),
+    ],
+    [list.headings.length, (count) => t("{count, plural, one {# heading} other {# headings}}", { count })],
   ];
-  return parts.flatMap(([count, words]) => (count > 0 ? countOf(count, words, words) : [])).join(", ");
+  return parts.flatMap(([count, words]) => (count > 0 ? words(count) : [])).join(", ");
 }
 
 export function ListPreview({
@@ -73,7 +95,13 @@ export function ListPreview({
   const differs = list.recognised > 0 && Object.values(differences).some((some) => some.length > 0);
 
   function finish({ skipped }: InvitationRound): void {
-    if (skipped > 0) toast(`${countOf(skipped, "person was", "people were")} skipped, as invited before.`);
+    if (skipped > 0)
+      toast(
+        t(
+          "{count, plural, one {# person was skipped, as invited before.} other {# people were skipped, as invited before.}}",
+          { count: skipped },
+        ),
+      );
     const isWholeList = list.recognised > differences.gone.length;
     if (differs && isWholeList && step === "preview") setStep("invited");
     else onInvited();
@@ -97,14 +125,21 @@ export function ListPreview({
           <Button
             busy={invite.isPending || rereading}
             disabled={total === 0}
-            label={total === 0 ? "Nobody new to invite" : `Invite ${countOf(total, "person", "people")}`}
+            label={
+              total === 0
+                ? t("Nobody new to invite")
+                : t("{count, plural, one {Invite # person} other {Invite # people}}", { count: total })
+            }
             onPress={() =>
               invite.mutate({ params: { id: groupId }, body: { ...body, note } }, { onSuccess: finish })
             }
           />
           {onPaper > 0 && canMail && (
             <Text centred tone="muted" variant="caption">
-              {total - onPaper} by e-mail now, and {onPaper} for you to print next
+              {t("{byMail} by e-mail now, and {onPaper} for you to print next", {
+                byMail: total - onPaper,
+                onPaper,
+              })}
             </Text>
           )}
         </>
@@ -113,15 +148,26 @@ export function ListPreview({
     >
       <Stack gap="xs">
         <Text variant="heading">
-          {countOf(list.rowCount, "row")} in {source}
+          {source === null
+            ? t("{count, plural, one {# row in your list} other {# rows in your list}}", {
+                count: list.rowCount,
+              })
+            : t("{count, plural, one {# row in {fileName}} other {# rows in {fileName}}}", {
+                count: list.rowCount,
+                fileName: source,
+              })}
         </Text>
-        <Text>{account(list)}. Nothing has been sent yet.</Text>
-        <Link label="Use another list" onPress={onStartAgain} />
+        <Text>
+          {account(list)}. {t("Nothing has been sent yet.")}
+        </Text>
+        <Link label={t("Use another list")} onPress={onStartAgain} />
       </Stack>
       {list.lettersGuessed && (
         <Callout
-          message="This file does not say how its letters are stored, so they were guessed. If a name looks wrong, save the list as .xlsx or “CSV UTF-8” and use that."
-          title="Check the letters, such as å and é"
+          message={t(
+            "This file does not say how its letters are stored, so they were guessed. If a name looks wrong, save the list as .xlsx or “CSV UTF-8” and use that.",
+          )}
+          title={t("Check the letters, such as å and é")}
         />
       )}
       <NoMailWarning />
@@ -129,18 +175,24 @@ export function ListPreview({
       <ListOutcomes choices={choices} list={list} onChange={setChoices}>
         {differs && (
           <Card>
-            <Text variant="subheading">This list differs from the roster</Text>
+            <Text variant="subheading">{t("This list differs from the member list")}</Text>
             <Stack gap="none">
-              {differences.gone.length > 0 && <Text>{`Not on this list: ${differences.gone.length}`}</Text>}
-              {differences.moved.length > 0 && <Text>{`New address: ${differences.moved.length}`}</Text>}
+              {differences.gone.length > 0 && (
+                <Text>{t("Not on this list: {count}", { count: differences.gone.length })}</Text>
+              )}
+              {differences.moved.length > 0 && (
+                <Text>{t("New address: {count}", { count: differences.moved.length })}</Text>
+              )}
               {differences.filledIn.length > 0 && (
-                <Text>{`Address or section to fill in: ${differences.filledIn.length}`}</Text>
+                <Text>
+                  {t("Address or section to fill in: {count}", { count: differences.filledIn.length })}
+                </Text>
               )}
             </Stack>
             <Button
               busy={rereading}
               kind="outline"
-              label="See who has left or moved"
+              label={t("See who has left or moved")}
               onPress={() => setStep("comparing")}
             />
           </Card>

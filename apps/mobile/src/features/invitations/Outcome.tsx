@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { RowCard } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
@@ -26,7 +27,7 @@ export function Outcome<Item>({ label, items, unfolded, head, children }: Props<
       {hidden > 0 && (
         <ListRow
           onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
-          title={`Show ${Math.min(hidden, ROWS_AT_A_TIME)} more`}
+          title={t("Show {count} more", { count: Math.min(hidden, ROWS_AT_A_TIME) })}
           tone="blue"
         />
       )}

@@ -1,4 +1,5 @@
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
@@ -7,7 +8,11 @@ export function LocalLinkWarning(): ReactNode {
   const publicUrl = useServerFacts()?.publicUrl ?? "";
   if (!/^https?:\/\/(localhost|127\.|0\.0\.0\.0|\[::1?\])/.test(publicUrl)) return null;
   return (
-    <Callout message="Links and QR codes work only on this computer until whoever runs the server sets its PUBLIC_URL." />
+    <Callout
+      message={t(
+        "Links and QR codes work only on this computer. Ask whoever runs the server to give it a public web address.",
+      )}
+    />
   );
 }
 
@@ -16,8 +21,10 @@ export function NoMailWarning(): ReactNode {
   return (
     <Callout
       kind="warning"
-      message="You can still print the invitations or copy their links. To mail them, whoever runs the server must set its SMTP_URL."
-      title="This server cannot send e-mail"
+      message={t(
+        "You can still print the invitations or copy their links. Ask whoever runs the server to set up e-mail.",
+      )}
+      title={t("This server cannot send e-mail")}
     />
   );
 }

@@ -1,7 +1,8 @@
 import type { Invitation } from "@watch/shared/contracts/invitations";
 import { PAPER_CODE_LENGTH, spacedJoinCode } from "@watch/shared/contracts/join-code";
 import { joinLink } from "@watch/shared/contracts/screens";
-import { format } from "date-fns/format";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { currentLocale, t } from "@watch/shared/i18n/translate";
 import escapeHtml from "escape-html";
 import { qrCodeSvg } from "./qr-code";
 
@@ -12,7 +13,7 @@ export type PrintedCode = { code: string } & Partial<
   Pick<Invitation, "name" | "address" | "expiresAt" | "note">
 >;
 
-// Nothing is under 15 points, and nothing depends on colour or on backgrounds being printed.
+// Nothing is under 15 points, and nothing depends on colour or on backgrounds being printed. CSS is not translated.
 const style = `
   @page { size: A4; margin: 0 }
   * { box-sizing: border-box; margin: 0 }
@@ -39,6 +40,10 @@ function step(number: number, title: string, body: string): string {
   return `<li><div class="number">${number}</div><div><h2>${title}</h2>${body}</div></li>`;
 }
 
+function bold(words: string): string {
+  return `<b>${words}</b>`;
+}
+
 function page(
   { groupName, inviter, publicUrl, approvalRequired }: Letterhead,
   { code, name, address, expiresAt, note }: PrintedCode,
@@ -49,56 +54,57 @@ function page(
   const linkToType = signsIn ? joinLink(publicUrl, spacedJoinCode(code).replaceAll(" ", "-")) : link;
   const typed = escapeHtml(linkToType.replace(/^https?:\/\//, "")).replace("/join/", "<wbr>/join/<wbr>");
   const validity = expiresAt
-    ? `This invitation is for one person. Use it before ${format(expiresAt, "d MMMM yyyy")}.<br>`
+    ? `${t("This invitation is for one person. Use it before {date}.", { date: formatDate(expiresAt, "6 January 2027") })}<br>`
     : "";
+  const button = bold(t("Join this group"));
   // A personal invitation needs no approval.
   const lastTap =
     approvalRequired && !expiresAt
-      ? "<b>Ask to join</b>. A coordinator then lets you in"
-      : "<b>Join this group</b>";
-  const laterSteps = signsIn
+      ? t("Follow the screens, and tap {button}. A coordinator then lets you in.", {
+          button: bold(t("Ask to join")),
+        })
+      : t("Follow the screens, and tap {button}.", { button });
+  const laterSteps: [string, string][] = signsIn
     ? [
-        step(2, "Check your name", "<p>Then tap <b>Join this group</b>. You need no e-mail address.</p>"),
-        step(
-          3,
-          "Keep using that phone",
-          "<p>This sheet works once, on one phone. Show it to nobody else.</p>",
-        ),
+        [t("Check your name"), t("Then tap {button}. You need no e-mail address.", { button })],
+        [t("Keep using that phone"), t("This sheet works once, on one phone. Show it to nobody else.")],
       ]
     : [
-        step(
-          2,
-          "Type your e-mail address",
-          "<p>Tap <b>Send me a code</b>. You get an e-mail with six digits. Go back to the page and type them in.</p>",
-        ),
-        step(3, "Type your name", `<p>Follow the screens, and tap ${lastTap}.</p>`),
+        [
+          t("Type your e-mail address"),
+          t("Tap {button}. You get an e-mail with six digits. Go back to the page and type them in.", {
+            button: bold(t("Send me a code")),
+          }),
+        ],
+        [t("Type your name"), lastTap],
       ];
   const help = signsIn
-    ? `Stuck, or lost your phone? Ask ${inviter}.`
-    : `No e-mail address, or stuck? Ask ${inviter}.`;
+    ? t("Stuck, or lost your phone? Ask {name}.", { name: inviter })
+    : t("No e-mail address, or stuck? Ask {name}.", { name: inviter });
+  const shownCode = `<span class="code">${escapeHtml(spacedJoinCode(code))}</span>`;
   return `<section class="${note || groupName.length > 30 || to.length > 38 ? "long" : ""}">
-    ${to && `<p class="to">For ${escapeHtml(to)}</p>`}
-    <h1>Join ${escapeHtml(groupName)}</h1>
-    <p>Hear from your neighbours, and alert them if you need help.${signsIn ? "" : " Other members never see your e-mail address."}</p>
+    ${to && `<p class="to">${escapeHtml(t("For {nameAndAddress}", { nameAndAddress: to }))}</p>`}
+    <h1>${escapeHtml(t("Join {groupName}", { groupName }))}</h1>
+    <p>${t("Hear from your neighbours, and alert them if you need help.")}${signsIn ? "" : ` ${t("Other members never see your e-mail address.")}`}</p>
     ${note ? `<p><i>“${escapeHtml(note)}”</i></p>` : ""}
     <ol>
       ${step(
         1,
-        "Open the invitation",
-        `<p>Point your phone’s camera at this square, and tap the link that appears.</p>
+        t("Open the invitation"),
+        `<p>${t("Point your phone’s camera at this square, and tap the link that appears.")}</p>
         <div class="ways">${qrCodeSvg(link)}<div>
-          <p>Or type this into the address bar of a web browser:</p><p class="typed">${typed}</p>
+          <p>${t("Or type this into the address bar of a web browser:")}</p><p class="typed">${typed}</p>
         </div></div>`,
       )}
-      ${laterSteps.join("")}
+      ${laterSteps.map(([title, words], index) => step(index + 2, title, `<p>${words}</p>`)).join("")}
     </ol>
-    <footer><p>Already use the app? Join with the code <span class="code">${escapeHtml(spacedJoinCode(code))}</span></p>${validity}${escapeHtml(help)}<br><b>In an emergency, always call 112 first.</b></footer>
+    <footer><p>${t("Already use the app? Join with the code {code}", { code: shownCode })}</p>${validity}${escapeHtml(help)}<br><b>${t("In an emergency, always call 112 first.")}</b></footer>
   </section>`;
 }
 
 /** One A4 page for each code, in large type. */
 export function printedInvitations(letterhead: Letterhead, codes: PrintedCode[]): string {
-  return `<!doctype html><html lang="en-GB"><meta charset="utf-8">
-    <title>Invitation to ${escapeHtml(letterhead.groupName)}</title><style>${style}</style>
+  return `<!doctype html><html lang="${currentLocale()}"><meta charset="utf-8">
+    <title>${escapeHtml(t("Invitation to {groupName}", { groupName: letterhead.groupName }))}</title><style>${style}</style>
     <body>${codes.map((code) => page(letterhead, code)).join("")}</body></html>`;
 }

@@ -2,7 +2,8 @@ import { useResendInvitation, useRevokeInvitation } from "@watch/client-core/fea
 import { useServerFacts } from "@watch/client-core/platform/query/server-facts";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { Invitation } from "@watch/shared/contracts/invitations";
-import { format } from "date-fns/format";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
 import Ban from "lucide-react-native/icons/ban";
 import Pencil from "lucide-react-native/icons/pencil";
 import Printer from "lucide-react-native/icons/printer";
@@ -45,42 +46,47 @@ export function useInvitationSheet(group: Group): {
     await resending.mutateAsync({ params });
     toast(
       byMail
-        ? "Queued to be sent again"
-        : `Renewed for 14 days${code ? "" : ". Print it again: its code is new."}`,
+        ? t("Queued to be sent again")
+        : code
+          ? t("Renewed for 14 days")
+          : t("Renewed for 14 days. Print it again: its code is new."),
     );
   }
 
   async function revoke(): Promise<void> {
     const agreed = await confirm({
-      title: "Revoke this invitation?",
-      message: `${title} can no longer join with it, and is skipped if you use the same list again.`,
-      confirmLabel: "Revoke",
+      title: t("Cancel this invitation?"),
+      message: t("{name} can no longer join with it, and is skipped if you use the same list again.", {
+        name: title,
+      }),
+      confirmLabel: t("Cancel the invitation"),
+      cancelLabel: t("Keep it"),
       destructive: true,
     });
     if (!agreed) return;
     await revoking.mutateAsync({ params });
-    toast("Invitation revoked");
+    toast(t("Invitation cancelled"));
   }
 
   const actions: SheetAction[] = [];
   if (code)
-    actions.push({ label: "Print", icon: Printer, onPress: () => print(() => Promise.resolve([shown])) });
+    actions.push({ label: t("Print"), icon: Printer, onPress: () => print(() => Promise.resolve([shown])) });
   if (status !== "queued") {
     actions.push({
-      label: byMail ? "Send again" : "Renew",
-      hint: "Good for another 14 days",
+      label: byMail ? t("Send again") : t("Renew"),
+      hint: t("Good for another 14 days"),
       icon: RotateCw,
       onPress: () => void resend().catch(toastError),
     });
   }
   if (status !== "revoked") {
     actions.push({
-      label: byMail ? "Correct the e-mail address" : "Send by e-mail instead",
+      label: byMail ? t("Correct the e-mail address") : t("Send by e-mail instead"),
       icon: Pencil,
       onPress: () => setCorrecting(shown),
     });
     actions.push({
-      label: "Revoke",
+      label: t("Cancel the invitation"),
       icon: Ban,
       destructive: true,
       onPress: () => void revoke().catch(toastError),
@@ -90,10 +96,11 @@ export function useInvitationSheet(group: Group): {
   const sheet = (
     <Sheet actions={actions} onClose={() => setShown(undefined)} subtitle={subtitle} title={title}>
       <Text variant="message">
-        {statusLooks[status].meaning}
-        {code && ` It works once, until ${format(expiresAt, "d MMMM 'at' HH:mm")}.`}
+        {statusLooks()[status].meaning}
+        {code &&
+          ` ${t("It works once, until {dateAndTime}.", { dateAndTime: formatDate(expiresAt, "6 Jan, 14:30") })}`}
       </Text>
-      {code && publicUrl ? <CodeBox code={code} groupName={group.name} publicUrl={publicUrl} /> : null}
+      {code && publicUrl ? <CodeBox code={code} group={group} publicUrl={publicUrl} /> : null}
     </Sheet>
   );
   return { sheet, open: setShown };

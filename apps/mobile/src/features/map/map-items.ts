@@ -1,9 +1,9 @@
 import type { MapItem } from "@watch/shared/contracts/map";
 import type { MapPin } from "@watch/shared/contracts/map-page";
 import { reportCategory, type ReportCategory } from "@watch/shared/contracts/reports";
-import { alertHeadline, kindNames } from "@watch/shared/rules/alert-words";
-import { categoryWords } from "@watch/shared/rules/reports";
 import { formatDate } from "@watch/shared/i18n/formats";
+import { alertHeadline, kindName } from "@watch/shared/rules/alert-words";
+import { categoryWords } from "@watch/shared/rules/reports";
 
 export type Filter = "all" | "alerts" | ReportCategory;
 
@@ -17,7 +17,7 @@ export function matchesFilter(filter: Filter, item: MapItem): boolean {
 export function titleOf(item: MapItem): string {
   if (item.type === "report") return categoryWords[item.category];
   if (item.status === "active") return alertHeadline({ ...item, drill: false });
-  return `${item.status === "closed" ? "Closed" : "Ended"} alert from ${item.senderName}: ${kindNames[item.kind]}`;
+  return `${item.status === "closed" ? "Closed" : "Ended"} alert from ${item.senderName}: ${kindName(item.kind)}`;
 }
 
 export function timeOf(item: MapItem): string {

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { palettes } from "@watch/shared/design/colours";
-import { format } from "date-fns/format";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
 import { StatusBar } from "expo-status-bar";
 import Moon from "lucide-react-native/icons/moon";
 import Siren from "lucide-react-native/icons/siren";
@@ -22,24 +23,24 @@ import { type NightWatchStatus, useNightWatch } from "./use-night-watch";
 
 const TEST_FOR_MS = 2500;
 
-const troubles: Record<
+const troubles = (): Record<
   Exclude<NightWatchStatus, "armed" | "starting">,
   { title: string; message: string }
-> = {
+> => ({
   disconnected: {
-    title: "No connection",
-    message: "Alerts cannot ring here now. Check the Wi-Fi. The app keeps trying.",
+    title: t("No connection"),
+    message: t("Alerts cannot ring here now. Check the Wi-Fi. The app keeps trying."),
   },
   hiding: {
-    title: "This phone stays silent",
-    message: "You have an alert of your own, and may be hiding.",
+    title: t("This phone stays silent"),
+    message: t("You have an alert of your own, and may be hiding."),
   },
-  muted: { title: "Sound is off", message: "Alerts cannot ring until you tap." },
+  muted: { title: t("Sound is off"), message: t("Alerts cannot ring until you tap.") },
   mayLock: {
-    title: "The screen may lock",
-    message: "A locked screen does not ring. Turn off battery saving, or set the screen to never lock.",
+    title: t("The screen may lock"),
+    message: t("A locked screen does not ring. Turn off battery saving, or set the screen to never lock."),
   },
-};
+});
 
 function Clock(): ReactNode {
   return (
@@ -51,7 +52,7 @@ function Clock(): ReactNode {
       variant={useCramped() ? "display" : "digits"}
       weight="regular"
     >
-      {format(useServerNow(1000), "HH:mm")}
+      {formatDate(useServerNow(1000), "14:30")}
     </Text>
   );
 }
@@ -60,7 +61,7 @@ function Clock(): ReactNode {
 function SoundTest(): ReactNode {
   const [tests, setTests] = useState(0);
   useSiren(tests > 0 ? String(tests) : undefined, "emergency", TEST_FOR_MS);
-  return <Link centred label="Test the sound" onPress={() => setTests(tests + 1)} tone="muted" />;
+  return <Link centred label={t("Test the sound")} onPress={() => setTests(tests + 1)} tone="muted" />;
 }
 
 /** A dim bedside screen. An alert covers it and rings, as on any other. */
@@ -79,39 +80,43 @@ export function NightWatchScreen({ navigation }: ScreenProps<"NightWatch">): Rea
               <Clock />
               {status === "starting" ? (
                 <Text centred tone="muted">
-                  Starting…
+                  {t("Starting…")}
                 </Text>
               ) : status === "armed" ? (
                 <Stack centred gap="sm">
                   <Row centred>
                     <Icon glyph={Moon} tone="muted" />
                     <Text tone="muted" variant="subheading">
-                      Night watch is on
+                      {t("Night watch is on")}
                     </Text>
                   </Row>
                   <Text centred tone="muted" variant="message">
-                    An alert rings here. Keep this screen open, the charger in and the volume up.
+                    {t("An alert rings here. Keep this screen open, the charger in and the volume up.")}
                   </Text>
                 </Stack>
               ) : (
-                <Callout announced kind="warning" {...troubles[status]} />
+                <Callout announced kind="warning" {...troubles()[status]} />
               )}
               {/* Any tap arms the sound. */}
-              {status === "muted" && <Button label="Turn on sound" onPress={() => {}} size="large" />}
+              {status === "muted" && <Button label={t("Turn on sound")} onPress={() => {}} size="large" />}
               {status === "mayLock" && (
-                <Button kind="outline" label="It is set to never lock" onPress={() => setNeverLocks(true)} />
+                <Button
+                  kind="outline"
+                  label={t("It is set to never lock")}
+                  onPress={() => setNeverLocks(true)}
+                />
               )}
             </Stack>
             <Button
               icon={Siren}
               kind="danger"
-              label="Emergency"
+              label={t("Emergency")}
               onPress={() => navigation.navigate("Emergency")}
               size="large"
             />
             <Row centred style={styles.dim} wrap>
               {focused && status !== "hiding" && <SoundTest />}
-              <Link centred label="End Night watch" onPress={navigation.goBack} tone="muted" />
+              <Link centred label={t("End Night watch")} onPress={navigation.goBack} tone="muted" />
             </Row>
           </Column>
         </ScrollView>

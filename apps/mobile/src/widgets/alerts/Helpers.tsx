@@ -1,4 +1,5 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Avatar } from "@/ui/Avatar";
 import { RowCard } from "@/ui/Card";
@@ -9,7 +10,7 @@ import { NamesakeMarkOf } from "../groups/NameMarks";
 export function Helpers({ alert: { helpers, drill } }: { alert: Alert }): ReactNode {
   if (helpers.length === 0) return null;
   return (
-    <RowCard label="Who has answered">
+    <RowCard label={t("Who has answered")}>
       {helpers.map((helper) => (
         <ListRow
           key={helper.userId}

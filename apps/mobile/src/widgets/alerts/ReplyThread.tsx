@@ -1,6 +1,7 @@
 import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
 import { useAlertReplies, useReplyToAlert } from "@watch/client-core/features/alerts/queries";
 import type { Alert } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -26,9 +27,9 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status" | "g
   return (
     <Stack gap="sm" style={styles.thread}>
       <Stack padded>
-        <Text variant="subheading">Replies</Text>
+        <Text variant="subheading">{t("Replies")}</Text>
         {thread.hasNextPage && (
-          <Link label="Show earlier replies" onPress={() => void thread.fetchNextPage()} />
+          <Link label={t("Show earlier replies")} onPress={() => void thread.fetchNextPage()} />
         )}
       </Stack>
       <Loaded query={thread}>
@@ -37,11 +38,13 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status" | "g
           return replies.length === 0 ? (
             <Stack padded>
               <Text tone="muted" variant="message">
-                {active ? "None yet. Everyone who was alerted can read what you write." : "Nobody replied."}
+                {active
+                  ? t("None yet. Everyone who was alerted can read what you write.")
+                  : t("Nobody replied.")}
               </Text>
             </Stack>
           ) : (
-            <View aria-label="Replies" role="log">
+            <View aria-label={t("Replies")} role="log">
               {replies.map((said, index) => (
                 <MessageRow
                   key={said.id}
@@ -57,7 +60,7 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status" | "g
       {reply.isPending && (
         <Stack padded>
           <Text tone="muted" variant="secondary">
-            Sending “{reply.variables.body.text}”…
+            {t("Sending “{text}”…", { text: reply.variables.body.text })}
           </Text>
         </Stack>
       )}
@@ -65,10 +68,10 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status" | "g
         <Composer
           kept={draft}
           large
-          label="Short reply"
+          label={t("Short reply")}
           maxLength={sizes.alertReply}
           onSend={send}
-          sendLabel="Send reply"
+          sendLabel={t("Send reply")}
         />
       )}
     </Stack>
@@ -79,7 +82,7 @@ export function ReplyThread({ alert }: { alert: Pick<Alert, "id" | "status" | "g
 export function UnsentReply({ alert }: { alert: Pick<Alert, "id" | "status"> }): ReactNode {
   const [draft] = useDraft(alert.id);
   if (alert.status === "active" || draft.trim() === "") return null;
-  return <Callout message={draft} title="The alert ended before you sent this reply" />;
+  return <Callout message={draft} title={t("The alert ended before you sent this reply")} />;
 }
 
 const styles = StyleSheet.create({ thread: { marginHorizontal: -space.lg } });

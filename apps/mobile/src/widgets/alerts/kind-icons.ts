@@ -1,5 +1,5 @@
-import { alertKinds, type ShownAlertKind } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { type AlertKind, alertKinds, type ShownAlertKind } from "@watch/shared/contracts/alerts";
+import { kindName } from "@watch/shared/rules/alert-words";
 import Flame from "lucide-react-native/icons/flame";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
@@ -14,8 +14,6 @@ export const kindIcons: Record<ShownAlertKind, Glyph> = {
   unknown: Siren,
 };
 
-export const kindChoices = alertKinds.map((value) => ({
-  value,
-  label: kindNames[value],
-  icon: kindIcons[value],
-}));
+export function kindChoices(): { value: AlertKind; label: string; icon: Glyph }[] {
+  return alertKinds.map((value) => ({ value, label: kindName(value), icon: kindIcons[value] }));
+}

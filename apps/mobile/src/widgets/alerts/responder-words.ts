@@ -1,6 +1,10 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
-import { countOf } from "../groups/words";
+import { t } from "@watch/shared/i18n/translate";
 
 export function reachWords({ members, delivered, seen }: Alert["reach"]): string {
-  return `Reached ${delivered} of ${countOf(members, "member")}. Seen by ${seen}.`;
+  return t("Reached {delivered} of {members, plural, one {# member} other {# members}}. Seen by {seen}.", {
+    delivered,
+    members,
+    seen,
+  });
 }

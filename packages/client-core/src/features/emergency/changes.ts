@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { alertApi } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { ApiError } from "#platform/http/errors";
 import { cacheAlert } from "#features/alerts/store";
 import { type ApiMutation, useApiMutation } from "#platform/query/mutations";
@@ -29,7 +30,7 @@ export function useAddGroup(): UseMutationResult<void, Error, Addition> {
     if (alert.skippedGroupIds.includes(groupId))
       throw new ApiError(403, {
         code: "group_skipped",
-        message: "It has been archived, or you are no longer a member.",
+        message: t("It has been archived, or you are no longer a member."),
       });
   }
   return useMutation({ mutationFn: add }, account.queryClient);

@@ -48,7 +48,7 @@ export const recoverInterruptedAlert: (account: Account) => Promise<void> = perA
 
   const [alert] = await Promise.all([read(storage, interruptedAlertKey), sender.restored, flow.restored]);
   if (!alert) return;
-  const progress = { phase: "refused", reason: "You had been signed out. You can send it now." } as const;
+  const progress = { phase: "refused", reason: null } as const;
   sender.restoreAttempt({ ...alert.attempt, raisedAt: sender.now(), progress }, alert.details);
   flow.store.setState(({ draft }) => ({
     draft: draft ?? { ...newDraft(alert.attempt.kind), step: "result" },

@@ -123,6 +123,7 @@ export function startSender({
         return write(() => api(alertApi.withdraw, { params }, followUpOptions), { type: "withdrawn", id });
       case "check":
         return {
+          // A key, not translated.
           subject: `check ${id}`,
           send: () => api(alertApi.read, { params }, followUpOptions).then(arrived),
           onRejected: () => dispatch({ type: "notFound", id }),

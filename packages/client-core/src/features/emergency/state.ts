@@ -37,7 +37,8 @@ const progress = z.discriminatedUnion("phase", [
   /** `checked`: the server has since said that it does not have the alert. */
   z.object({ phase: z.literal("gave_up"), checked: z.boolean() }),
   z.object({ phase: z.literal("too_soon"), firstAlertId: ids.alert, waitUntil: z.number() }),
-  z.object({ phase: z.literal("refused"), reason: z.string() }),
+  // The reason is in the server's words. It is null when the sender had been signed out.
+  z.object({ phase: z.literal("refused"), reason: z.string().nullable() }),
 ]);
 export type Progress = z.output<typeof progress>;
 

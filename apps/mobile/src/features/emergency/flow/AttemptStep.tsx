@@ -3,8 +3,9 @@ import { type Draft, draftOf } from "@watch/client-core/features/emergency/flow"
 import type { Attempt } from "@watch/client-core/features/emergency/state";
 import { attemptStatusMessage } from "@watch/client-core/features/emergency/status-messages";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { t } from "@watch/shared/i18n/translate";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { kindName } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Button } from "@/ui/Button";
@@ -34,22 +35,27 @@ export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): Re
 
   const footer =
     phase === "sending" ? (
-      <Button kind="outline" label="Cancel" onPress={() => onCancel(choices)} size="large" />
+      <Button kind="outline" label={t("Cancel")} onPress={() => onCancel(choices)} size="large" />
     ) : (
       (phase === "gave_up" || phase === "refused") && (
-        <Button label="Try again" onPress={sender.sendAgain} size="large" />
+        <Button label={t("Try again")} onPress={sender.sendAgain} size="large" />
       )
     );
 
   return (
-    <Frame arrangement={phase} footer={footer} onBack={onBack} title={kindNames[kind]}>
+    <Frame arrangement={phase} footer={footer} onBack={onBack} title={kindName(kind)}>
       {progress.phase === "too_soon" ? (
         <TooSoon kind={kind} progress={progress} />
       ) : (
         progress.phase !== "sent" && (
           <StatusCard status={attemptStatusMessage(progress)}>
             {progress.phase === "sending" && progress.struggling && (
-              <Countdown label="Trying for another" until={raisedAt + alertTiming.retryForMs} />
+              <Countdown
+                label={(timeLeft) =>
+                  t("Trying for another {timeLeft}", { timeLeft }, "a countdown, such as 4:30")
+                }
+                until={raisedAt + alertTiming.retryForMs}
+              />
             )}
           </StatusCard>
         )
@@ -61,7 +67,7 @@ export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): Re
           <StatementRows onChange={(change) => sender.update(id, change)} statements={statements} />
         </>
       )}
-      {phase === "gave_up" && <Button kind="outline" label="Dismiss" onPress={dismiss} size="large" />}
+      {phase === "gave_up" && <Button kind="outline" label={t("Dismiss")} onPress={dismiss} size="large" />}
     </Frame>
   );
 }
@@ -69,16 +75,22 @@ export function AttemptStep({ attempt, onBack, onCancel }: AttemptStepProps): Re
 export function CancelledStep({ draft, onDraft, onBack }: StepProps): ReactNode {
   const isWithdrawing = useStore(useSender().state, ({ toWithdraw }) => toWithdraw.length > 0);
   const message = isWithdrawing
-    ? "The app has stopped trying. If the alert did get through, your neighbours think that you need help until the app is open with a connection again."
-    : "The alert is not active. Anyone who got it is told that it was a mistake.";
+    ? t(
+        "The app has stopped trying. If the alert did get through, your neighbours think that you need help until the app is open with a connection again.",
+      )
+    : t("The alert is not active. Anyone who got it is told that it was a mistake.");
   return (
     <Frame
-      footer={<Button kind="outline" label="Done" onPress={onBack} size="large" />}
+      footer={<Button kind="outline" label={t("Done")} onPress={onBack} size="large" />}
       onBack={onBack}
-      title={kindNames[draft.kind]}
+      title={kindName(draft.kind)}
     >
-      <StatusCard status={{ mood: "over", title: "Cancelled", message }} />
-      <Button label="I still need help" onPress={() => onDraft({ ...draft, step: "groups" })} size="large" />
+      <StatusCard status={{ mood: "over", title: t("Cancelled"), message }} />
+      <Button
+        label={t("I still need help")}
+        onPress={() => onDraft({ ...draft, step: "groups" })}
+        size="large"
+      />
     </Frame>
   );
 }

@@ -1,6 +1,7 @@
 import type { Draft } from "@watch/client-core/features/emergency/flow";
 import type { Statements } from "@watch/client-core/features/emergency/state";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
@@ -32,13 +33,13 @@ export function CallStep({ draft, onDraft, ...frame }: StepProps): ReactNode {
       footer={
         <Button
           icon={Users}
-          label="Alert my groups"
+          label={t("Alert my groups")}
           onPress={() => onDraft({ ...draft, step: "groups" })}
           size="large"
         />
       }
       onCall={noteCall}
-      title={kindNames[kind]}
+      title={kindName(kind)}
     >
       {!dialled && <CallFirst />}
       <ReadAloud awayFromHome={statements.awayFromHome} />

@@ -2,7 +2,8 @@ import type { NamedGroup } from "@watch/client-core/features/emergency/state";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { GroupId } from "@watch/shared/contracts/ids";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import Send from "lucide-react-native/icons/send";
 import type { ReactNode } from "react";
@@ -21,8 +22,6 @@ import type { StepProps } from "./CallStep";
 
 type GroupsStepProps = StepProps & { onSend: (groups: NamedGroup[] | null) => void };
 
-const nobody = "Nobody else would be told";
-
 export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps): ReactNode {
   const { kind, statements, untickedGroupIds } = draft;
   const groups = useMyGroups().data?.items.filter((group) => mayDo(group, "post"));
@@ -37,9 +36,13 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
 
   if (groups?.length === 0) {
     return (
-      <Frame {...frame} arrangement="no groups" title={kindNames[kind]}>
+      <Frame {...frame} arrangement="no groups" title={kindName(kind)}>
         <StatusCard
-          status={{ mood: "bad", title: nobody, message: "You are not in any active group. Call 112." }}
+          status={{
+            mood: "bad",
+            title: t("Nobody else would be told"),
+            message: t("You are not in any active group. Call 112."),
+          }}
         />
         <ReadAloud awayFromHome={statements.awayFromHome} />
       </Frame>
@@ -53,21 +56,21 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
         <Button
           disabled={ticked?.length === 0}
           icon={Send}
-          label="Send"
+          label={t("Send")}
           onPress={() => onSend(ticked?.map(({ id, name }) => ({ id, name })) ?? null)}
           size="large"
         />
       }
-      title={kindNames[kind]}
+      title={kindName(kind)}
     >
       <Stack gap="xs">
-        <Text variant="heading">Who should be alerted?</Text>
-        <Text>Nobody is told until you press Send.</Text>
+        <Text variant="heading">{t("Who should be alerted?")}</Text>
+        <Text>{t("Nobody is told until you press Send.")}</Text>
         {(away || home) && (
           <Text tone="strong" weight="bold">
             {away
-              ? "Your alert will say that you are not at home."
-              : "Your alert will give your home address."}
+              ? t("Your alert will say that you are not at home.")
+              : t("Your alert will give your home address.")}
           </Text>
         )}
       </Stack>
@@ -79,28 +82,30 @@ export function GroupsStep({ draft, onDraft, onSend, ...frame }: GroupsStepProps
               key={group.id}
               large
               onChange={(checked) => tick(group.id, checked)}
-              subtitle={group.alertsToCoordinators ? "Goes to the coordinators first" : othersIn(group)}
+              subtitle={group.alertsToCoordinators ? t("Goes to the coordinators first") : othersIn(group)}
               title={group.name}
             />
           ))}
         </RowCard>
       ) : (
         <Callout
-          message="The list has not loaded, so Send alerts every group that you are in."
-          title="All your groups"
+          message={t("The list has not loaded, so Send alerts every group that you are in.")}
+          title={t("All your groups")}
         />
       )}
       {ticked?.every(({ memberCount }) => memberCount === 1) ? (
         <Callout
           kind="danger"
           message={
-            ticked.length === 0 ? "Tick at least one group." : "You are the only member so far. Call 112."
+            ticked.length === 0
+              ? t("Tick at least one group.")
+              : t("You are the only member so far. Call 112.")
           }
-          title={nobody}
+          title={t("Nobody else would be told")}
         />
       ) : (
         <Text tone="muted" variant="message">
-          They will see your name and, if it is known, your position.
+          {t("They will see your name and, if it is known, your location.")}
         </Text>
       )}
       <ReadAloud awayFromHome={statements.awayFromHome} />

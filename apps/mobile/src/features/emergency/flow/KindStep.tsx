@@ -1,6 +1,7 @@
 import type { AlertKind } from "@watch/shared/contracts/alerts";
 import { alertKinds } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { radius, space, target } from "@/theme/scales";
@@ -13,11 +14,11 @@ import { useCramped } from "@/ui/use-cramped";
 import { kindIcons } from "@/widgets/alerts/kind-icons";
 import { Frame, type FrameBasics } from "../parts/Frame";
 
-const hints: Record<AlertKind, string> = {
-  crime: "A break-in, an attack or a threat",
-  scared: "You feel followed or unsafe",
-  injury: "Also sudden illness",
-  fire: "Flames, smoke or gas",
+const hints: Record<AlertKind, () => string> = {
+  crime: () => t("A break-in, an attack or a threat"),
+  scared: () => t("You feel followed or unsafe"),
+  injury: () => t("Also sudden illness"),
+  fire: () => t("Flames, smoke or gas"),
 };
 
 export function KindStep({
@@ -28,7 +29,7 @@ export function KindStep({
   const cramped = useCramped();
 
   return (
-    <Frame {...frame} beforeCall title="What is wrong?">
+    <Frame {...frame} beforeCall title={t("What is wrong?")}>
       <Stack gap={cramped ? "sm" : "md"} style={styles.kinds}>
         {alertKinds.map((kind) => (
           <Touchable
@@ -42,11 +43,11 @@ export function KindStep({
             </View>
             <Stack gap="none" style={styles.words}>
               <Text role="none" variant={cramped ? "large" : "heading"}>
-                {kindNames[kind]}
+                {kindName(kind)}
               </Text>
               {/* On a cramped screen only the injury hint stays, since it says that illness counts too. */}
               {(!cramped || kind === "injury") && (
-                <Text variant={cramped ? "secondary" : "body"}>{hints[kind]}</Text>
+                <Text variant={cramped ? "secondary" : "body"}>{hints[kind]()}</Text>
               )}
             </Stack>
           </Touchable>

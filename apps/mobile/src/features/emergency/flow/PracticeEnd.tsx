@@ -1,5 +1,6 @@
 import type { AlertKind } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Eye from "lucide-react-native/icons/eye";
 import Phone from "lucide-react-native/icons/phone";
@@ -17,35 +18,39 @@ export function PracticeEnd({ kind, onAgain, ...frame }: PracticeEndProps): Reac
   return (
     <Frame
       {...frame}
-      footer={<Button label="Done" onPress={frame.onBack} size="large" />}
-      title={kindNames[kind]}
+      footer={<Button label={t("Done")} onPress={frame.onBack} size="large" />}
+      title={kindName(kind)}
     >
       <StatusCard
         status={{
           mood: "over",
-          title: "Practice finished",
-          message: "That is all there is to it. Nothing was sent, and nobody was told.",
+          title: t("Practice finished"),
+          message: t("That is all there is to it. Nothing was sent, and nobody was told."),
         }}
       />
-      <RowCard label="After a real alert">
+      <RowCard label={t("After a real alert")}>
         <ListRow
           icon={Eye}
-          subtitle="If nobody has within a minute, it says so."
-          title="This screen shows who has seen it"
+          subtitle={t("If nobody has within a minute, it says so.")}
+          title={t("This screen shows who has seen it")}
         />
-        <ListRow icon={Phone} subtitle="The app cannot do it for you." title="You still need to call 112" />
+        <ListRow
+          icon={Phone}
+          subtitle={t("The app cannot do it for you.")}
+          title={t("You still need to call 112")}
+        />
         <ListRow
           icon={WifiOff}
-          subtitle="Keep the app open meanwhile."
-          title="With no signal, it tries for 5 minutes"
+          subtitle={t("Keep the app open meanwhile.")}
+          title={t("With no signal, it tries for 5 minutes")}
         />
         <ListRow
           icon={CircleCheck}
-          subtitle="That gives everyone the all-clear."
-          title="When it is over, tap “I no longer need help”"
+          subtitle={t("That gives everyone the all-clear.")}
+          title={t("When it is over, tap “I no longer need help”")}
         />
       </RowCard>
-      <Button kind="outline" label="Practise again" onPress={onAgain} size="large" />
+      <Button kind="outline" label={t("Practise again")} onPress={onAgain} size="large" />
     </Frame>
   );
 }

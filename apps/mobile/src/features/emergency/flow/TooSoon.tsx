@@ -6,7 +6,8 @@ import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertKind } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -49,11 +50,11 @@ export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
         <StatusCard
           status={{
             mood: "bad",
-            title: "This alert has not been sent",
-            message: "The wait is over. You can send it now.",
+            title: t("This alert has not been sent"),
+            message: t("The wait is over. You can send it now."),
           }}
         />
-        <Button label="Send it now" onPress={sender.sendAgain} size="large" />
+        <Button label={t("Send it now")} onPress={sender.sendAgain} size="large" />
       </>
     );
   }
@@ -61,25 +62,28 @@ export function TooSoon({ kind, progress }: TooSoonProps): ReactNode {
   return (
     <>
       <StatusCard status={attemptStatusMessage(progress)}>
-        <Countdown label="You can send it in" until={progress.waitUntil} />
+        <Countdown
+          label={(timeLeft) => t("You can send it in {timeLeft}", { timeLeft }, "a countdown, such as 4:30")}
+          until={progress.waitUntil}
+        />
       </StatusCard>
       {update.error && (
-        <Callout kind="danger" message={errorMessage(update.error)} title="That did not get through" />
+        <Callout kind="danger" message={errorMessage(update.error)} title={t("That did not get through")} />
       )}
       {isActive &&
         offer(
-          "Update my first alert",
+          t("Update my first alert"),
           false,
           first.kind === kind
-            ? "It is still active."
-            : `It is still active, and will say “${kindNames[kind]}”.`,
+            ? t("It is still active.")
+            : t("It is still active, and will say “{whatIsWrong}”.", { whatIsWrong: kindName(kind) }),
         )}
       {first &&
         (isActive ? first.reopenedAt === null : !first.reopenedAfterEnd) &&
         offer(
-          isActive ? "Tell everyone again" : "Reopen my first alert",
+          isActive ? t("Tell everyone again") : t("Reopen my first alert"),
           true,
-          "Everyone is alerted afresh.",
+          t("Everyone is alerted again."),
         )}
     </>
   );

@@ -5,7 +5,8 @@ import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { type Alert, alertChange } from "@watch/shared/contracts/alerts";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { AlertId } from "@watch/shared/contracts/ids";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/limits";
 import House from "lucide-react-native/icons/house";
@@ -36,9 +37,9 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
 
   return (
     <>
-      <RowCard label="What your neighbours see">
+      <RowCard label={t("What your neighbours see")}>
         {alert.awayFromHome ? (
-          <ListRow icon={House} large subtitle="Your address is left out." title="Not at home" />
+          <ListRow icon={House} large subtitle={t("Your address is left out.")} title={t("Not at home")} />
         ) : (
           <ListRow
             chevron
@@ -46,7 +47,7 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
             large
             onPress={() => navigation.navigate("HomeAddress")}
             subtitle={alert.homeAddress ?? undefined}
-            title={alert.homeAddress ? "Correct the address" : "Add your home address"}
+            title={alert.homeAddress ? t("Correct the address") : t("Add your home address")}
           />
         )}
         <View style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
@@ -57,8 +58,8 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
           icon={PenLine}
           large
           onPress={() => setOpen("note")}
-          subtitle={note === alert.note ? note : `Not told yet. Still trying: ${note}`}
-          title={note ? "Change the note" : "Add a note"}
+          subtitle={note === alert.note ? note : t("Not told yet. Still trying: {change}", { change: note })}
+          title={note ? t("Change the note") : t("Add a note")}
         />
         <ListRow
           chevron
@@ -67,10 +68,10 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
           onPress={() => setOpen("kind")}
           subtitle={
             unconfirmed.kind && unconfirmed.kind !== alert.kind
-              ? `Not told yet. Still trying: ${kindNames[unconfirmed.kind]}`
-              : kindNames[alert.kind]
+              ? t("Not told yet. Still trying: {change}", { change: kindName(unconfirmed.kind) })
+              : kindName(alert.kind)
           }
-          title="Correct the kind"
+          title={t("Change what is wrong")}
         />
         {others.length > 0 && (
           <ListRow
@@ -79,35 +80,37 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
             large
             onPress={() => setOpen("group")}
             subtitle={
-              alerted.length > 0 ? `So far: ${alerted.map(({ name }) => name).join(", ")}` : undefined
+              alerted.length > 0
+                ? t("So far: {groupNames}", { groupNames: alerted.map(({ name }) => name).join(", ") })
+                : undefined
             }
-            title="Add a group"
+            title={t("Add a group")}
           />
         )}
       </RowCard>
       {open === "note" && (
         <TextSheet
-          field={{ label: "Note", autoFocus: true, multiline: true, maxLength: sizes.alertNote }}
+          field={{ label: t("Note"), autoFocus: true, multiline: true, maxLength: sizes.alertNote }}
           initial={note}
           large
           onClose={close}
           onSave={(text) => update(alert.id, { note: text })}
           schema={alertChange.shape.note.unwrap()}
-          submitLabel="Send note"
-          subtitle="Everyone who was alerted can read it."
-          title="Your note"
+          submitLabel={t("Send note")}
+          subtitle={t("Everyone who was alerted can read it.")}
+          title={t("Your note")}
         />
       )}
       {open === "kind" && (
         <ChoiceSheet
-          choices={kindChoices}
+          choices={kindChoices()}
           onChoose={(kind) => {
             update(alert.id, { kind });
             close();
           }}
           onClose={close}
-          subtitle="Your neighbours' advice changes with it."
-          title="What is wrong?"
+          subtitle={t("Your neighbours then get advice that fits.")}
+          title={t("What is wrong?")}
         />
       )}
       {open === "group" && <GroupSheet alertId={alert.id} groups={others} onClose={close} />}
@@ -126,18 +129,18 @@ function GroupSheet({
 }): ReactNode {
   const add = useAddGroup();
   function added(): void {
-    announce("That group has been alerted.");
+    announce(t("That group has been alerted."));
     onClose();
   }
   return (
     <ChoiceSheet
       busyWith={add.isPending ? add.variables.groupId : undefined}
       choices={groups.map(({ id, name }) => ({ value: id, label: name }))}
-      failure={{ title: "That group is not known to have been alerted", error: add.error }}
+      failure={{ title: t("That group is not known to have been alerted"), error: add.error }}
       onChoose={(groupId) => add.mutate({ alertId, groupId }, { onSuccess: added })}
       onClose={onClose}
-      subtitle="It is alerted at once."
-      title="Add a group"
+      subtitle={t("It is alerted at once.")}
+      title={t("Add a group")}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import type { Glyph } from "@/ui/Icon";
@@ -39,7 +40,7 @@ export function ChoiceSheet<Value extends string>(props: ChoiceSheetProps<Value>
             size="large"
           />
         ))}
-        <Button kind="outline" label="Not now" onPress={sheet.onClose} size="large" />
+        <Button kind="outline" label={t("Not now")} onPress={sheet.onClose} size="large" />
         <TapGuard />
       </Stack>
     </Sheet>

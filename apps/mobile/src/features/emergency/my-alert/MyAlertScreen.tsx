@@ -4,7 +4,8 @@ import { alertStatusMessage } from "@watch/client-core/features/emergency/status
 import { useAlert } from "@watch/client-core/features/alerts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
-import { kindNames } from "@watch/shared/rules/alert-words";
+import { t } from "@watch/shared/i18n/translate";
+import { kindName } from "@watch/shared/rules/alert-words";
 import { type ReactNode, useEffect } from "react";
 import { announce } from "@/device/accessibility/announce";
 import { Button } from "@/ui/Button";
@@ -57,12 +58,12 @@ export function MyAlertScreen({ route, navigation }: ScreenProps<"MyAlert">): Re
         alert?.status === "active" ? (
           <WhereHelpGoes alert={alert} />
         ) : (
-          alert && <Button label="Done" onPress={navigation.goBack} size="large" />
+          alert && <Button label={t("Done")} onPress={navigation.goBack} size="large" />
         )
       }
       onBack={navigation.goBack}
       onCall={() => store.setState({ dialledFromAlertId: alertId })}
-      title={alert ? kindNames[alert.kind] : "Your alert"}
+      title={alert ? kindName(alert.kind) : t("Your alert")}
     >
       {!alert || isOthers ? (
         <>
@@ -85,7 +86,7 @@ function AlertStatusCard({ alert }: { alert: AlertView }): ReactNode {
     <StatusCard status={alertStatusMessage(alert, now)}>
       <ReachCounts reach={alert.reach} />
       <Text tone="muted" variant="secondary">
-        {timesOf(alert, now)}. This app does not contact the emergency services.
+        {timesOf(alert, now)}. {t("This app does not contact the emergency services.")}
       </Text>
     </StatusCard>
   );
@@ -98,7 +99,7 @@ function ActiveAlert({ alert }: { alert: AlertView }): ReactNode {
     .flatMap(({ called112, displayName }) => (called112 ? displayName : []))
     .join(", ");
   useEffect(() => {
-    if (callers) announce(`Has called 112: ${callers}`);
+    if (callers) announce(t("Has called 112: {names}", { names: callers }));
   }, [callers]);
 
   return (

@@ -3,6 +3,7 @@ import { hasWaitedInVain } from "@watch/client-core/features/emergency/status-me
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import type { Alert } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
 import { mayDo } from "@watch/shared/rules/group-access";
@@ -35,18 +36,20 @@ export function NobodyComing({ alert }: { alert: Alert }): ReactNode {
   const error = repeat.error ?? add.error;
   return (
     <Stack gap="sm">
-      {error && <Callout kind="danger" message={errorMessage(error)} title="That did not get through" />}
+      {error && <Callout kind="danger" message={errorMessage(error)} title={t("That did not get through")} />}
       {mayRepeat && seconds === 0 && (
         <Button
           busy={repeat.isPending}
           icon={BellRing}
-          label="Tell everyone again"
+          label={t("Tell everyone again")}
           onPress={() => repeat.mutate({ params: { id } })}
           size="large"
         />
       )}
       {mayRepeat && seconds > 0 && (
-        <Text centred tone="muted">{`Your alert was sent again. You can repeat it in ${seconds} s.`}</Text>
+        <Text centred tone="muted">
+          {t("Your alert was sent again. You can repeat it in {seconds} s.", { seconds })}
+        </Text>
       )}
       {others.map((group) => (
         <Button
@@ -54,7 +57,7 @@ export function NobodyComing({ alert }: { alert: Alert }): ReactNode {
           icon={UserPlus}
           key={group.id}
           kind="outline"
-          label={`Also alert ${group.name}`}
+          label={t("Also alert {name}", { name: group.name })}
           onPress={() => add.mutate({ alertId: id, groupId: group.id })}
           size="large"
         />

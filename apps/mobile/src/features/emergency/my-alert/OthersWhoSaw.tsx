@@ -1,6 +1,7 @@
 import { useResponders } from "@watch/client-core/features/alerts/queries";
 import type { Responder } from "@watch/shared/contracts/alerts";
 import type { AlertId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import Ban from "lucide-react-native/icons/ban";
 import Eye from "lucide-react-native/icons/eye";
 import type { ReactNode } from "react";
@@ -20,19 +21,19 @@ export function OthersWhoSaw({ alertId }: { alertId: AlertId }): ReactNode {
   const silent = all.filter(({ answer, called112 }) => answer === null && !called112);
   if (cannot.length + silent.length === 0 && !query.hasNextPage) return null;
   return (
-    <RowCard label="Who else has seen it">
+    <RowCard label={t("Who else has seen it")}>
       {cannot.length > 0 && (
-        <ListRow icon={Ban} title="Cannot help">
+        <ListRow icon={Ban} title={t("Cannot help")}>
           <Names people={cannot} />
         </ListRow>
       )}
       {silent.length > 0 && (
-        <ListRow icon={Eye} title="No answer yet">
+        <ListRow icon={Eye} title={t("No answer yet")}>
           <Names people={silent} />
         </ListRow>
       )}
       {query.hasNextPage && (
-        <ListRow large onPress={() => void query.fetchNextPage()} title="Show more names" />
+        <ListRow large onPress={() => void query.fetchNextPage()} title={t("Show more names")} />
       )}
     </RowCard>
   );

@@ -1,4 +1,5 @@
 import type { Alert } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space } from "@/theme/scales";
@@ -11,9 +12,30 @@ const NARROWEST_COUNT = 76;
 export function ReachCounts({ reach: { members, delivered, seen } }: Pick<Alert, "reach">): ReactNode {
   const { fontScale } = useWindowDimensions();
   const counts = [
-    [seen, seen === 1 ? "person\nhas seen it" : "people\nhave seen it"],
-    [delivered, delivered === 1 ? "phone\nhas it" : "phones\nhave it"],
-    [members, members === 1 ? "member\nin all" : "members\nin all"],
+    [
+      seen,
+      t(
+        "{seen, plural, one {person\nhas seen it} other {people\nhave seen it}}",
+        { seen },
+        "two short lines under the number",
+      ),
+    ],
+    [
+      delivered,
+      t(
+        "{delivered, plural, one {phone\nhas it} other {phones\nhave it}}",
+        { delivered },
+        "two short lines under the number",
+      ),
+    ],
+    [
+      members,
+      t(
+        "{members, plural, one {member\nin all} other {members\nin all}}",
+        { members },
+        "two short lines under the number",
+      ),
+    ],
   ] as const;
 
   return (

@@ -3,6 +3,7 @@ import { useLiveStatus } from "@watch/client-core/platform/query/connection";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { AlertView } from "@watch/shared/contracts/alerts";
 import type { GroupId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
 
@@ -14,7 +15,7 @@ export function Warnings({ alert }: { alert: AlertView }): ReactNode {
   const skippedIds =
     attempt?.id === alert.id && attempt.progress.phase === "sent" ? attempt.progress.skippedGroupIds : [];
   const nameOf = (groupId: GroupId): string =>
-    [...myGroups, ...(attempt?.groups ?? [])].find(({ id }) => id === groupId)?.name ?? "One of your groups";
+    [...myGroups, ...(attempt?.groups ?? [])].find(({ id }) => id === groupId)?.name ?? t("Unknown group");
 
   return (
     <>
@@ -22,8 +23,8 @@ export function Warnings({ alert }: { alert: AlertView }): ReactNode {
         <Callout
           announced
           kind="warning"
-          message="Your alert is out, but new answers cannot reach you. This may be out of date."
-          title="Connection lost"
+          message={t("Your alert is out, but new answers cannot reach you. This may be out of date.")}
+          title={t("Connection lost")}
         />
       )}
       {skippedIds
@@ -32,8 +33,8 @@ export function Warnings({ alert }: { alert: AlertView }): ReactNode {
           <Callout
             key={id}
             kind="danger"
-            message="It has been archived, or you are no longer a member."
-            title={`${nameOf(id)} was not alerted`}
+            message={t("It has been archived, or you are no longer a member.")}
+            title={t("{groupName} was not alerted", { groupName: nameOf(id) })}
           />
         ))}
       {alert.heldGroupIds
@@ -42,8 +43,8 @@ export function Warnings({ alert }: { alert: AlertView }): ReactNode {
           <Callout
             key={id}
             kind="warning"
-            message="Everyone there gets it if no coordinator answers within a minute."
-            title={`In ${nameOf(id)}, it went to the coordinators only`}
+            message={t("Everyone there gets it if no coordinator answers within a minute.")}
+            title={t("In {groupName}, it went to the coordinators only", { groupName: nameOf(id) })}
           />
         ))}
       {alert.closures.map(({ groupId, byName, reason }) => (
@@ -51,8 +52,11 @@ export function Warnings({ alert }: { alert: AlertView }): ReactNode {
           announced
           key={groupId}
           kind="warning"
-          message={`Your alert is still active, but do not count on that group. The reason given: “${reason}”`}
-          title={`${byName} closed it for ${nameOf(groupId)}`}
+          message={t(
+            "Your alert is still active, but do not count on that group. The reason given: “{reason}”",
+            { reason },
+          )}
+          title={t("{name} closed it for {groupName}", { name: byName, groupName: nameOf(groupId) })}
         />
       ))}
     </>

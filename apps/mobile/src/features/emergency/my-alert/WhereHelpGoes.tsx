@@ -1,4 +1,5 @@
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
 import type { ReactNode } from "react";
 import { target } from "@/theme/scales";
@@ -11,10 +12,10 @@ export function WhereHelpGoes({ alert }: { alert: AlertView }): ReactNode {
   return (
     <Stack accessible gap="none" style={{ minHeight: target.emergency, justifyContent: "center" }}>
       <Text centred tone="muted" variant="secondary">
-        Your alert says
+        {t("Your alert says")}
       </Text>
       <Text centred numberOfLines={2} tone="strong" variant="action">
-        {awayFromHome ? "Not at home" : (homeAddress ?? (place || accuracyWords(positionOf(alert))))}
+        {awayFromHome ? t("Not at home") : (homeAddress ?? (place || accuracyWords(positionOf(alert))))}
       </Text>
     </Stack>
   );

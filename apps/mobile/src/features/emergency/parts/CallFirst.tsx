@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Text } from "@/ui/Text";
 
@@ -5,9 +6,9 @@ export function CallFirst(): ReactNode {
   return (
     <Text>
       <Text tone="strong" weight="bold">
-        Call first, if you can.
+        {t("Call first, if you can.")}
       </Text>{" "}
-      This app does not contact the emergency services.
+      {t("This app does not contact the emergency services.")}
     </Text>
   );
 }

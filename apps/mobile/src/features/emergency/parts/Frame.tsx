@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -59,7 +60,13 @@ export function Frame(props: FrameProps): ReactNode {
         {onLeavePractice && <PracticeMark onLeave={onLeavePractice} />}
         <Column>
           <Row gap="none" style={styles.bar}>
-            <Touchable aria-label="Back" feedback="fill" onPress={onBack} role="button" style={styles.back}>
+            <Touchable
+              aria-label={t("Back")}
+              feedback="fill"
+              onPress={onBack}
+              role="button"
+              style={styles.back}
+            >
               <Icon glyph={ChevronLeft} size={28} tone="blue" />
             </Touchable>
             <View accessible ref={heading} style={[styles.title, roomy && styles.balanced]} tabIndex={-1}>
@@ -89,7 +96,7 @@ function PracticeMark({ onLeave }: { onLeave: () => void }): ReactNode {
   return (
     <Touchable onPress={onLeave} role="button" style={styles.practice}>
       <Text centred maxFontSizeMultiplier={1.3} tone="onWarning" variant="action">
-        PRACTICE: nothing is sent
+        {t("PRACTICE: nothing is sent")}
       </Text>
       <Text
         centred
@@ -98,7 +105,7 @@ function PracticeMark({ onLeave }: { onLeave: () => void }): ReactNode {
         tone="onWarning"
         variant="secondary"
       >
-        Real emergency? Tap here
+        {t("Real emergency? Tap here")}
       </Text>
     </Touchable>
   );

@@ -1,4 +1,5 @@
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { t } from "@watch/shared/i18n/translate";
 import { heldAlertsWarning } from "@watch/shared/rules/alert-words";
 import type { ReactNode } from "react";
 import { Callout } from "@/ui/Callout";
@@ -7,5 +8,7 @@ import { Callout } from "@/ui/Callout";
 export function HeldAlertsWarning(): ReactNode {
   return useMyGroups()
     .data?.items.filter(({ alertsToCoordinators, archived }) => alertsToCoordinators && !archived)
-    .map(({ id, name }) => <Callout key={id} message={heldAlertsWarning} title={`Your alerts in ${name}`} />);
+    .map(({ id, name }) => (
+      <Callout key={id} message={heldAlertsWarning()} title={t("Your alerts in {name}", { name })} />
+    ));
 }

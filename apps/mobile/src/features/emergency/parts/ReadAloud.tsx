@@ -1,5 +1,6 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { HomeAddress } from "@watch/shared/contracts/accounts";
+import { t } from "@watch/shared/i18n/translate";
 import { accuracyWords, positionOf } from "@watch/shared/rules/alert-position";
 import { formatCoordinates } from "@watch/shared/rules/coordinates";
 import { spokenAddress } from "@watch/shared/rules/home";
@@ -26,8 +27,8 @@ export function ReadAloud({ awayFromHome }: { awayFromHome?: boolean }): ReactNo
   const home = useMe().data?.home;
   const away = useAway(awayFromHome);
   return (
-    <RowCard label="Read this out to 112">
-      {home && !away && <Fact caption="Your home address" icon={House} words={onTwoLines(home)} />}
+    <RowCard label={t("Read this out to 112")}>
+      {home && !away && <Fact caption={t("Your home address")} icon={House} words={onTwoLines(home)} />}
       <Coordinates />
     </RowCard>
   );
@@ -42,12 +43,12 @@ function Coordinates(): ReactNode {
   const looking = permission === undefined || (permission === "granted" && !failed);
   return (
     <Fact
-      caption="Tell them the street, or what you can see."
+      caption={t("Tell them the street, or what you can see.")}
       icon={MapPinOff}
-      words={looking ? "Finding your position…" : "Location unknown"}
+      words={looking ? t("Finding your location…") : t("Location unknown")}
     >
       {permission === "undecided" && (
-        <Button kind="outline" label="Use my position" onPress={askForPosition} size="large" />
+        <Button kind="outline" label={t("Use my location")} onPress={askForPosition} size="large" />
       )}
     </Fact>
   );

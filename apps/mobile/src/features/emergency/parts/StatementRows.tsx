@@ -1,4 +1,5 @@
 import type { Statements } from "@watch/client-core/features/emergency/state";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
 import { CheckRow } from "@/ui/ToggleRows";
@@ -19,23 +20,27 @@ type StatementRow = {
   set: (on: boolean) => Partial<Statements>;
 };
 
-const rows: StatementRow[] = [
-  { title: "Can't talk", isChecked: ({ cannotTalk }) => cannotTalk, set: (cannotTalk) => ({ cannotTalk }) },
+const rows = (): StatementRow[] => [
   {
-    title: "I have called 112",
+    title: t("Can't talk", {}, "said by the person in trouble: I can't talk"),
+    isChecked: ({ cannotTalk }) => cannotTalk,
+    set: (cannotTalk) => ({ cannotTalk }),
+  },
+  {
+    title: t("I have called 112"),
     isChecked: ({ senderCall }) => senderCall === "called",
     set: (on) => ({ senderCall: on ? "called" : null }),
   },
   {
-    title: "Please call 112 for me",
+    title: t("Please call 112 for me"),
     isChecked: ({ senderCall }) => senderCall === "please_call",
     set: (on) => ({ senderCall: on ? "please_call" : null }),
   },
 ];
 
 export function confirmationWords(wanted: boolean, confirmed: boolean): string | undefined {
-  if (wanted) return confirmed ? "Shown with your alert" : "Not told yet. Still trying.";
-  return confirmed ? "Not taken back yet. Still trying." : undefined;
+  if (wanted) return confirmed ? t("Shown with your alert") : t("Not told yet. Still trying.");
+  return confirmed ? t("Not taken back yet. Still trying.") : undefined;
 }
 
 /** What can be said in one tap. */
@@ -43,8 +48,8 @@ export function StatementRows({ statements, unconfirmed, live, onChange }: State
   const wanted = { ...statements, ...unconfirmed };
 
   return (
-    <RowCard label={live ? "Tell your neighbours" : "Add to your alert"}>
-      {rows.map(({ title, isChecked, set }) => (
+    <RowCard label={live ? t("Tell your neighbours") : t("Add to your alert")}>
+      {rows().map(({ title, isChecked, set }) => (
         <CheckRow
           checked={isChecked(wanted)}
           key={title}

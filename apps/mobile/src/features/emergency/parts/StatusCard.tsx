@@ -32,7 +32,7 @@ export function StatusCard({ status, children }: { status: StatusMessage; childr
         <Row gap="md">
           {!cramped && <Icon glyph={glyph} size={26} tone={tone} />}
           <Text tone={tone} variant="heading">
-            {title.replace("call 112", "call\u00A0112")}
+            {title.replace(" 112", "\u00A0112")}
           </Text>
         </Row>
         <Text>{message}</Text>

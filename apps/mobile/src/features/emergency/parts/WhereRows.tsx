@@ -1,6 +1,7 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { Statements } from "@watch/client-core/features/emergency/state";
 import { alertChange, type AlertView } from "@watch/shared/contracts/alerts";
+import { t } from "@watch/shared/i18n/translate";
 import { hasNoPlace } from "@watch/shared/rules/alert-facts";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useState } from "react";
@@ -39,8 +40,12 @@ export function WhereRows({ said, alert, fleeting, onChange }: WhereRowsProps): 
   return (
     <>
       {isLost && (
-        <Callout kind="danger" message="Your neighbours do not know where to come." title="Where are you?">
-          <Button label="Say where I am" onPress={() => setTyping(true)} size="large" />
+        <Callout
+          kind="danger"
+          message={t("Your neighbours do not know where to come.")}
+          title={t("Where are you?")}
+        >
+          <Button label={t("Say where I am")} onPress={() => setTyping(true)} size="large" />
         </Callout>
       )}
       {(mayHaveHome || asksPlace) && (
@@ -52,10 +57,10 @@ export function WhereRows({ said, alert, fleeting, onChange }: WhereRowsProps): 
               onChange={(awayFromHome) => onChange({ awayFromHome })}
               subtitle={
                 isGuess
-                  ? "Your phone is far from home. Tap if you are at home."
+                  ? t("Your phone is far from home. Tap if you are at home.")
                   : alert && confirmationWords(away, alert.awayFromHome)
               }
-              title="I am not at home"
+              title={t("I am not at home")}
             />
           )}
           {asksPlace && (
@@ -64,22 +69,26 @@ export function WhereRows({ said, alert, fleeting, onChange }: WhereRowsProps): 
               icon={MapPin}
               large
               onPress={() => setTyping(true)}
-              subtitle={alert && place !== alert.place ? `Not told yet. Still trying: ${place}` : place}
-              title="Where are you?"
+              subtitle={
+                alert && place !== alert.place
+                  ? t("Not told yet. Still trying: {change}", { change: place })
+                  : place
+              }
+              title={t("Where are you?")}
             />
           )}
         </RowCard>
       )}
       {typing && (
         <TextSheet
-          field={{ label: "The street, or what you can see", autoFocus: true }}
+          field={{ label: t("The street, or what you can see"), autoFocus: true }}
           initial={place}
           large
           onClose={() => setTyping(false)}
           onSave={(text) => onChange({ place: text })}
           schema={alertChange.shape.place.unwrap()}
-          submitLabel="Add to my alert"
-          title="Where are you?"
+          submitLabel={t("Add to my alert")}
+          title={t("Where are you?")}
         />
       )}
     </>

@@ -1,11 +1,10 @@
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 
 /** How many an alert to this group would reach. */
 export function othersIn({ memberCount }: Group): string {
   const others = memberCount - 1;
   return others === 0
-    ? "Nobody else has joined"
-    : others === 1
-      ? "1 other member"
-      : `${others} other members`;
+    ? t("Nobody else has joined")
+    : t("{others, plural, one {# other member} other {# other members}}", { others });
 }
