@@ -21,7 +21,7 @@ describe("creating", () => {
       role: "coordinator",
       archived: false,
       pinnedNotice: null,
-      rules: groupTypeWords.renters.starterRules,
+      rules: groupTypeWords("renters").starterRules,
     });
     expect(group.inviteCode).toMatch(/^[^01258BILOSUVZ]{8}$/);
     expect((await groupOf([anna], { rules: "" })).rules).toBe("");

@@ -232,11 +232,11 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   await expect(button(page, "Sorted by Name")).toBeVisible();
   await inspect(page, "roster-laptop");
   await page.setViewportSize({ width: 390, height: 844 });
-  await field(page, "Search by name or unit").fill("asa");
+  await field(page, "Search by name or flat").fill("asa");
   await expect(button(page, /^Anna/)).toHaveCount(0);
   await button(page, /^Åsa Öberg/).click();
-  await button(page, "Change unit").click();
-  await field(page, "Unit").fill("B 1201");
+  await button(page, "Change flat").click();
+  await field(page, "Flat").fill("B 1201");
   await button(page, "Close").click();
   await button(page, "Keep editing").click();
   await button(page, "Save").click();

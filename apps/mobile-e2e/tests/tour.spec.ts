@@ -58,7 +58,7 @@ const groups = {
       "/groups/:group?section=feed",
       "Triggered",
       ["About this group", "Leave group"],
-      ["About this group", /^Your unit/, "only coordinators"],
+      ["About this group", /^Your flat/, "only coordinators"],
       ["About this group", "Leave group", "Choose who takes over"],
     ],
     ["/groups/:group?section=chat", "Who has the ladder?"],

@@ -1,5 +1,6 @@
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { GroupId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
@@ -7,7 +8,6 @@ import { Field, type FieldWords } from "@/ui/Field";
 import { Loaded } from "@/ui/States";
 import { CheckRow } from "@/ui/ToggleRows";
 import { NoGroupCallout } from "./groups/NoGroupCallout";
-import { countOf } from "./groups/words";
 
 type GroupPickerProps = Partial<FieldWords> & {
   value: readonly GroupId[];
@@ -15,7 +15,7 @@ type GroupPickerProps = Partial<FieldWords> & {
 };
 
 /** Ticks one or more of the groups that the person can post to. */
-export function GroupPicker({ value, onChange, label = "Groups", ...words }: GroupPickerProps): ReactNode {
+export function GroupPicker({ value, onChange, label = t("Groups"), ...words }: GroupPickerProps): ReactNode {
   return (
     <Field label={label} {...words}>
       <Loaded query={useMyGroups()}>
@@ -34,7 +34,11 @@ export function GroupPicker({ value, onChange, label = "Groups", ...words }: Gro
                   onChange={(checked) =>
                     onChange(checked ? [...ticked, id] : ticked.filter((other) => other !== id))
                   }
-                  subtitle={memberCount === 1 ? "Only you" : countOf(memberCount, "member")}
+                  subtitle={
+                    memberCount === 1
+                      ? t("Only you")
+                      : t("{count, plural, one {# member} other {# members}}", { count: memberCount })
+                  }
                   title={name}
                 />
               ))}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@watch/shared/i18n/translate";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
@@ -24,11 +25,11 @@ export function HeaderEmergency(): ReactNode {
   }
 
   return (
-    <Touchable aria-label="Emergency" onPress={press} role="button" style={styles.button}>
+    <Touchable aria-label={t("Emergency")} onPress={press} role="button" style={styles.button}>
       <Icon glyph={Siren} tone="onFill" />
       {!cramped && (
         <Text maxFontSizeMultiplier={1.2} tone="onFill" variant="caption" weight="bold">
-          Emergency
+          {t("Emergency")}
         </Text>
       )}
     </Touchable>

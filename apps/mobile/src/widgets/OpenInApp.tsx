@@ -1,5 +1,6 @@
 import { useSessionState } from "@watch/client-core/platform/session/hooks";
 import { phoneAppLink } from "@watch/shared/contracts/screens";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { deviceKind } from "@/device/device-kind";
 import { openInOtherApp } from "@/device/sharing/other-apps";
@@ -16,7 +17,7 @@ export function OpenInApp({ path }: { path: string }): ReactNode {
     <>
       <Button
         kind="outline"
-        label="Open in the app"
+        label={t("Open in the app")}
         onPress={() => {
           setTried(true);
           void openInOtherApp(phoneAppLink(serverUrl, path));
@@ -24,8 +25,9 @@ export function OpenInApp({ path }: { path: string }): ReactNode {
       />
       {tried && (
         <Text centred tone="muted" variant="secondary">
-          If nothing opens, go on here. If the app is on your home screen, you can also open it there and
-          choose “Join with code”.
+          {t(
+            "If nothing opens, go on here. If the app is on your home screen, you can also open it there and choose “Join with code”.",
+          )}
         </Text>
       )}
     </>

@@ -2,6 +2,7 @@ import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useNeighbours } from "@watch/client-core/features/groups/neighbours";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
@@ -52,10 +53,10 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
 
   return (
     <Stack>
-      <SearchField label="Search by name" {...search.field} />
+      <SearchField label={t("Search by name")} {...search.field} />
       {query.data?.nextCursor && (
         <Text tone="muted" variant="secondary">
-          Not everyone is shown. Type a name to find the others.
+          {t("Not everyone is shown. Type a name to find the others.")}
         </Text>
       )}
       {chosenElsewhere.length + people.length > 0 && (
@@ -70,12 +71,12 @@ function Neighbours({ groups, value, onChange }: PeoplePickerProps & { groups: G
       {query.data &&
         people.length === 0 &&
         (search.words ? (
-          <EmptyState {...nobodyFound} />
+          <EmptyState {...nobodyFound()} />
         ) : (
           <EmptyState
             action={invite}
-            hint="Once your neighbours have joined, you can choose them here."
-            title="Nobody else is in your groups yet"
+            hint={t("Once your neighbours have joined, you can choose them here.")}
+            title={t("Nobody else is in your groups yet")}
           />
         ))}
     </Stack>

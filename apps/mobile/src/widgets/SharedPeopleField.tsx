@@ -38,9 +38,9 @@ export function SharedPeopleSheet({ value, onChange, onClose }: Chosen & { onClo
 export function SharedPeopleField({ value, onChange, error }: Chosen & { error?: string }): ReactNode {
   const [choosing, setChoosing] = useState(false);
   return (
-    <Field error={error} label="Selected members">
+    <Field error={error} label={t("Selected members")}>
       <MarkedNames people={value} />
-      <Button icon={UserPlus} kind="outline" label="Choose members" onPress={() => setChoosing(true)} />
+      <Button icon={UserPlus} kind="outline" label={t("Choose members")} onPress={() => setChoosing(true)} />
       {choosing && <SharedPeopleSheet onChange={onChange} onClose={() => setChoosing(false)} value={value} />}
     </Field>
   );

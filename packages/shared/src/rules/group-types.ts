@@ -1,75 +1,113 @@
 import type { GroupType } from "../contracts/groups";
+import { t } from "../i18n/translate";
 
-export interface GroupTypeWords {
+/** What a member's place is called, and each sentence that holds that word. */
+interface PlaceWords {
+  place: string;
+  yourPlace: string;
+  placeMissing: string;
+  listedBy: string;
+}
+
+export interface GroupTypeWords extends PlaceWords {
   name: string;
   /** Whom it suits. */
   suits: string;
-  /** What a member's place is called. */
-  place: string;
   placeExample: string;
   starterRules: string;
 }
 
 function rules(...own: string[]): string {
   return [
-    "In an emergency, call 112 first. Then alert the group.",
+    t("In an emergency, call 112 first. Then alert the group."),
     ...own,
-    "What is shared here stays in the group.",
+    t("What is shared here stays in the group."),
   ]
     .map((rule, index) => `${index + 1}. ${rule}`)
     .join("\n");
 }
 
-export const groupTypeWords: Record<GroupType, GroupTypeWords> = {
-  watch: {
-    name: "Neighbourhood watch",
-    suits: "A street or two that look out for each other",
-    place: "House",
-    placeExample: "Birch Lane 12",
-    starterRules: rules(
-      "Watch and report. Never confront or follow anyone.",
-      "Describe what a person did, not who you think they are.",
-      "Report crimes to the police as well.",
-    ),
-  },
-  community: {
-    name: "Community",
-    suits: "A village, a district or a local society",
-    place: "Area",
-    placeExample: "By the school",
-    starterRules: rules(
-      "Be kind. These are your neighbours.",
-      "Keep to local matters, with no advertising.",
-      "Do not name or picture anyone as a suspect.",
-    ),
-  },
-  homeowners: {
-    name: "Homeowners' association",
-    suits: "Owners who share a building or an estate",
-    place: "Unit",
-    placeExample: "B 1102",
-    starterRules: rules(
-      "Report damage in shared spaces as soon as you see it.",
-      "Take complaints about a neighbour to the board, not to the chat.",
-      "Never post door codes. Tell a coordinator when you move out.",
-    ),
-  },
-  renters: {
-    name: "Renters' association",
-    suits: "Tenants of one building or landlord",
-    place: "Flat",
-    placeExample: "Stair A, flat 1102",
-    starterRules: rules(
-      "Report faults to the landlord too. Posting here does not reach them.",
-      "Take complaints about a neighbour to a coordinator, not to the chat.",
-      "Never post door codes. Tell a coordinator when you move out.",
-    ),
-  },
-  other: {
-    name: "Other group",
-    suits: "Allotments, a marina, summer houses",
-    place: "Address",
-    placeExample: "Plot 14",
-    starterRules: rules("Be kind, and keep to what the group is for."),
-  },
+const places = {
+  house: (): PlaceWords => ({
+    place: t("House", {}, "where a member lives"),
+    yourPlace: t("Your house"),
+    placeMissing: t("Give your house, so that the coordinator knows who you are."),
+    listedBy: t("Members are listed by house."),
+  }),
+  area: (): PlaceWords => ({
+    place: t("Area", {}, "where a member lives"),
+    yourPlace: t("Your area"),
+    placeMissing: t("Give your area, so that the coordinator knows who you are."),
+    listedBy: t("Members are listed by area."),
+  }),
+  flat: (): PlaceWords => ({
+    place: t("Flat", {}, "where a member lives"),
+    yourPlace: t("Your flat"),
+    placeMissing: t("Give your flat, so that the coordinator knows who you are."),
+    listedBy: t("Members are listed by flat."),
+  }),
+  address: (): PlaceWords => ({
+    place: t("Address", {}, "where a member lives"),
+    yourPlace: t("Your address"),
+    placeMissing: t("Give your address, so that the coordinator knows who you are."),
+    listedBy: t("Members are listed by address."),
+  }),
 };
+
+const words: Record<GroupType, () => GroupTypeWords> = {
+  watch: () => ({
+    name: t("Neighbourhood watch"),
+    suits: t("A street or two that look out for each other"),
+    ...places.house(),
+    placeExample: t("Birch Lane 12"),
+    starterRules: rules(
+      t("Watch and report. Never confront or follow anyone."),
+      t("Describe what a person did, not who you think they are."),
+      t("Report crimes to the police as well."),
+    ),
+  }),
+  community: () => ({
+    name: t("Community"),
+    suits: t("A village, a district or a local society"),
+    ...places.area(),
+    placeExample: t("By the school"),
+    starterRules: rules(
+      t("Be kind. These are your neighbours."),
+      t("Keep to local matters, with no advertising."),
+      t("Do not name or picture anyone as a suspect."),
+    ),
+  }),
+  homeowners: () => ({
+    name: t("Homeowners' association"),
+    suits: t("Owners who share a building or an estate"),
+    ...places.flat(),
+    placeExample: t("B 1102"),
+    starterRules: rules(
+      t("Report damage in shared spaces as soon as you see it."),
+      t("Take complaints about a neighbour to the board, not to the chat."),
+      t("Never post door codes. Tell a coordinator when you move out."),
+    ),
+  }),
+  renters: () => ({
+    name: t("Renters' association"),
+    suits: t("Tenants of one building or landlord"),
+    ...places.flat(),
+    placeExample: t("Stair A, flat 1102"),
+    starterRules: rules(
+      t("Report faults to the landlord too. Posting here does not reach them."),
+      t("Take complaints about a neighbour to a coordinator, not to the chat."),
+      t("Never post door codes. Tell a coordinator when you move out."),
+    ),
+  }),
+  other: () => ({
+    name: t("Other group"),
+    suits: t("Allotments, a marina, summer houses"),
+    ...places.address(),
+    placeExample: t("Plot 14"),
+    starterRules: rules(t("Be kind, and keep to what the group is for.")),
+  }),
+};
+
+export function groupTypeWords(type: GroupType): GroupTypeWords {
+  return words[type]();
+}

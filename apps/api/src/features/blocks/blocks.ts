@@ -2,6 +2,7 @@ import type { BlockedPerson, BlockOptions } from "@watch/shared/contracts/blocks
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { everyPath } from "@watch/shared/contracts/paths";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, lt } from "drizzle-orm";
@@ -45,7 +46,7 @@ export function blockPerson(
   blockedId: UserId,
   { receiveAlerts }: BlockOptions,
 ): Promise<void> {
-  if (blockedId === blockerId) throw invalid({ userId: "Choose someone other than yourself." });
+  if (blockedId === blockerId) throw invalid({ userId: t("Choose someone other than yourself.") });
   return inTransaction(runtime, async (tx) => {
     const { db, now } = tx;
     await lockUser(tx, blockerId);
@@ -66,7 +67,7 @@ export function blockPerson(
     if ((await db.$count(blocks, eq(blocks.blockerId, blockerId))) > sizes.blocksPerPerson) {
       throw conflict(
         "too_many_blocks",
-        `You can block ${sizes.blocksPerPerson} people. Unblock someone first.`,
+        t("You can block {most, number} people. Unblock someone first.", { most: sizes.blocksPerPerson }),
       );
     }
     // The blocked person's open app drops what it has. Any neighbour's change of name sends the same event.

@@ -1,5 +1,6 @@
 import type { NewComplaint } from "@watch/shared/contracts/complaints";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { and, type SQL, sql } from "drizzle-orm";
 import { lockUser } from "#features/accounts/profile";
 import { logAdminAction } from "#features/groups/admin-log";
@@ -30,7 +31,7 @@ async function groupsToTell(tx: Transaction, userId: UserId, post: Post): Promis
     .from(groups)
     .where(and(hasMember(userId), concerned));
   if (shared.length === 0)
-    throw forbidden("no_shared_group", "You no longer share a group with the person who wrote this.");
+    throw forbidden("no_shared_group", t("You no longer share a group with the person who wrote this."));
   const live = shared.filter(({ archived }) => !archived);
   if (live.length === 0) throw groupError("archived");
   await lockGroups(
@@ -47,7 +48,7 @@ export function complain(runtime: Runtime, userId: UserId, about: NewComplaint):
     await lockUser(tx, userId);
     const post = await viewPost(tx, userId, about);
     const { authorId, text } = post;
-    if (authorId === userId) throw invalid({ postId: "You cannot complain about your own post." });
+    if (authorId === userId) throw invalid({ postId: t("You cannot complain about your own post.") });
     await consumeRateLimit(tx, "complaintsPerPerson", userId);
 
     const isImpartial = and(isCoordinator, sql`${memberships.userId} is distinct from ${authorId}`);
@@ -81,7 +82,7 @@ export function complain(runtime: Runtime, userId: UserId, about: NewComplaint):
     if (!isHeard) {
       throw conflict(
         "no_other_coordinator",
-        "The only coordinator wrote this, so there is nobody to tell. You can block them.",
+        t("The only coordinator wrote this, so there is nobody to tell. You can block them."),
       );
     }
   });

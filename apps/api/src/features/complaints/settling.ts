@@ -1,6 +1,7 @@
 import type { Complaint, Settlement } from "@watch/shared/contracts/complaints";
 import type { ComplaintId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
+import { t } from "@watch/shared/i18n/translate";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import { personBy } from "#features/accounts/person";
@@ -74,7 +75,7 @@ export function settleComplaint(
       .select()
       .from(complaints)
       .where(and(eq(complaints.id, id), waitsFor(userId, groupId)));
-    if (!complaint) throw notFound("not_found", "That complaint has already been closed.");
+    if (!complaint) throw notFound("not_found", t("That complaint has already been closed."));
     const { postType, postId, authorId, isPrivate } = complaint;
 
     await tx.db
@@ -88,7 +89,7 @@ export function settleComplaint(
       );
     if (deletePost) {
       if (isPrivate || postType === "alert")
-        throw invalid({ deletePost: "An alert or a private post cannot be deleted." });
+        throw invalid({ deletePost: t("An alert or a private post cannot be deleted.") });
       if ((await moderationOf[postType].takeDown(tx, groupId, { postId })) > 0) {
         await logTakeDown(tx, [groupId], userId, postType, authorId);
       }

@@ -15,15 +15,16 @@ export interface GroupAccess {
   membership: MembershipRow;
 }
 
-const errorMessages: Record<GroupDenial, string> = {
-  not_member: "You are not a member of this group.",
-  not_coordinator: "Only a coordinator of this group can do that.",
-  paused: "A coordinator has paused your posting in this group. You can still send an emergency alert.",
-  archived: "This group is archived, so nothing can be added or changed.",
+const errorMessages: Record<GroupDenial, () => string> = {
+  not_member: () => t("You are not a member of this group."),
+  not_coordinator: () => t("Only a coordinator of this group can do that."),
+  paused: () =>
+    t("A coordinator has paused your posting in this group. You can still send an emergency alert."),
+  archived: () => t("This group is archived, so nothing can be added or changed."),
 };
 
 export function groupError(denial: GroupDenial): HttpError {
-  return forbidden(denial, errorMessages[denial]);
+  return forbidden(denial, errorMessages[denial]());
 }
 
 async function checkAccess(

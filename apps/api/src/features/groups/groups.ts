@@ -26,7 +26,7 @@ import { readGroupIn } from "./views";
 import { refuseReservedName } from "#features/accounts/look-alikes";
 
 export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): Promise<Group> {
-  const { id = newId("group"), description = "", rules = groupTypeWords[input.type].starterRules } = input;
+  const { id = newId("group"), description = "", rules = groupTypeWords(input.type).starterRules } = input;
   return inTransaction(runtime, async (tx) => {
     refuseReservedName("name", input.name);
     await lockUser(tx, userId);

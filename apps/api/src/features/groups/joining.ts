@@ -1,5 +1,6 @@
 import type { GroupPreview, Joining, JoinOutcome } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, not } from "drizzle-orm";
 import { forbidden, notFound, type HttpError } from "#platform/errors";
@@ -24,12 +25,12 @@ import { renameMember } from "./member-names";
 export function unknownCode(): HttpError {
   return notFound(
     "unknown_code",
-    "No group has that code. Check it, or ask your coordinator for the current one.",
+    t("No group has that code. Check it, or ask your coordinator for the current one."),
   );
 }
 
 export function requireNotArchived(group: GroupRow): void {
-  if (group.archived) throw forbidden("archived", "This group is archived, so nobody can join it.");
+  if (group.archived) throw forbidden("archived", t("This group is archived, so nobody can join it."));
 }
 
 /** Runs the task for a good code. A wrong code throws only after the commit, so that it counts toward the rate limit. */
@@ -73,7 +74,7 @@ async function findStatusIn(
   if (found.isRemoved) {
     throw forbidden(
       "removed",
-      "You were removed from this group. A coordinator has to allow you back first.",
+      t("You were removed from this group. A coordinator has to allow you back first."),
     );
   }
   return { group: found.group, membership: found.isMember ? "active" : found.isWaiting ? "pending" : "none" };

@@ -2,6 +2,7 @@ import type { ErasurePreview } from "@watch/shared/contracts/accounts";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { t } from "@watch/shared/i18n/translate";
 import { millisecondsInDay } from "date-fns/constants";
 import { and, eq, ne } from "drizzle-orm";
 import { addTombstone } from "#platform/create-once";
@@ -65,7 +66,7 @@ export function deleteGroup(runtime: Runtime, userId: UserId, groupId: GroupId):
     if (group.memberCount > 1) {
       throw conflict(
         "has_members",
-        "A group with other members cannot be deleted. Archive it, or hand it over.",
+        t("A group with other members cannot be deleted. Archive it, or hand it over."),
       );
     }
     await deleteWithLastMember(tx, group, userId);

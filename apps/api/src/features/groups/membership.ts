@@ -26,6 +26,7 @@ import {
   removals,
 } from "./tables";
 import { nameMarkApi } from "@watch/shared/contracts/name-marks";
+import { t } from "@watch/shared/i18n/translate";
 import { addKnownName, invalidateNamesakes } from "./namesakes";
 
 // The steps shared by every way of joining and leaving. Call them with the group locked for a change.
@@ -47,7 +48,7 @@ export function membershipOf(groupId: GroupId, userId: UserId): SQL {
 
 export async function findMember(db: Db, groupId: GroupId, userId: UserId): Promise<MembershipRow> {
   const [membership] = await db.select().from(memberships).where(membershipOf(groupId, userId));
-  if (!membership) throw notFound("not_found", "That person is no longer in this group.");
+  if (!membership) throw notFound("not_found", t("That person is no longer in this group."));
   return membership;
 }
 
@@ -66,13 +67,15 @@ export async function addMembership(
   if (group.memberCount >= sizes.membersPerGroup) {
     throw conflict(
       "group_full",
-      `This group is full. It can have ${sizes.membersPerGroup.toLocaleString("en-GB")} members.`,
+      t("This group is full. It can have {most, number} members.", { most: sizes.membersPerGroup }),
     );
   }
   if ((await db.$count(memberships, eq(memberships.userId, userId))) >= sizes.groupsPerPerson) {
     throw conflict(
       "too_many_groups",
-      `One person can be in ${sizes.groupsPerPerson} groups. One has to be left first.`,
+      t("One person can be in {most, number} groups. One has to be left first.", {
+        most: sizes.groupsPerPerson,
+      }),
     );
   }
   const seq = await takeSeq(db);
@@ -131,7 +134,7 @@ export async function deleteMemberships(tx: Transaction, groupIds: GroupId[], us
 }
 
 export function lastCoordinator(groupIds: GroupId[]): HttpError {
-  return conflict("last_coordinator", "A group must have a coordinator. Promote another member first.", {
+  return conflict("last_coordinator", t("A group must have a coordinator. Promote another member first."), {
     groupIds,
   });
 }

@@ -1,6 +1,7 @@
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { UserId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { t } from "@watch/shared/i18n/translate";
 import { LONGEST_PAUSE_DAYS } from "@watch/shared/limits";
 import { addDays } from "date-fns";
 import { queueNotification } from "#features/notifications/queue";
@@ -23,10 +24,10 @@ export async function setPause(
   if (wanted === undefined || pausedUntil?.getTime() === before?.getTime())
     return before?.toISOString() ?? null;
   if (pausedUntil && role === "coordinator") {
-    throw invalid({ pausedUntil: "A coordinator cannot be paused. Make them an ordinary member first." });
+    throw invalid({ pausedUntil: t("A coordinator cannot be paused. Make them an ordinary member first.") });
   }
   if (pausedUntil && (pausedUntil <= tx.now || pausedUntil > addDays(tx.now, LONGEST_PAUSE_DAYS))) {
-    throw invalid({ pausedUntil: "Choose a time within the coming week." });
+    throw invalid({ pausedUntil: t("Choose a time within the coming week.") });
   }
   await tx.db.update(memberships).set({ pausedUntil }).where(membershipOf(group.id, userId));
   invalidate(tx, [userId], pathOf(groupApi.list), pathOf(groupApi.read, { id: group.id }));

@@ -4,6 +4,7 @@ import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { t } from "@watch/shared/i18n/translate";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, gt, not, type SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
@@ -125,7 +126,7 @@ export function decideRequest(
     const theirs = and(waitingFor(groupId), eq(joinRequests.userId, userId));
     const [request] = await tx.db.select().from(joinRequests).where(theirs);
     if (!user || !request) {
-      throw notFound("not_found", "That request has already been answered or withdrawn.");
+      throw notFound("not_found", t("That request has already been answered or withdrawn."));
     }
     if (approve) {
       await admit(tx, group, user, { addressLabel: request.addressLabel });

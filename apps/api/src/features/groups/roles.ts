@@ -138,7 +138,7 @@ export function handOverGroup(
 ): Promise<void> {
   return inTransaction(runtime, async (tx) => {
     const { group, membership } = await enterGroup(tx, actorId, groupId, "handOver");
-    if (to.userId === actorId) throw invalid({ userId: "Choose someone other than yourself." });
+    if (to.userId === actorId) throw invalid({ userId: t("Choose someone other than yourself.") });
     await setRole(tx, group, actorId, await findMember(tx.db, groupId, to.userId), "coordinator");
     await (to.leave ? leave(tx, membership) : setRole(tx, group, actorId, membership, "member"));
   });

@@ -3,6 +3,7 @@ import { searchKey } from "@watch/shared/rules/search";
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { z } from "zod";
 import type { MembershipRow } from "./tables";
+import { inLanguage } from "#platform/language";
 
 // Made here and stored, since in SQL the result would depend on each database's collation and extensions.
 // A change to these keys, or to `searchKey`, needs a migration of the stored ones.
@@ -16,7 +17,7 @@ export function orderKey(text: string): string {
 
 /** To be written to each of a person's memberships whenever their name is. */
 export function nameKeys(displayName: string): Pick<MembershipRow, "nameOrder" | "nameSearch"> {
-  const name = shownName(displayName);
+  const name = inLanguage("en", () => shownName(displayName));
   return { nameOrder: orderKey(name), nameSearch: searchKey(name) };
 }
 

@@ -2,6 +2,7 @@ import { anyId, type GroupId, type SectionId, type UserId } from "@watch/shared/
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { everyPath, pathOf } from "@watch/shared/contracts/paths";
 import { type Section, sectionApi, type SectionAssignment } from "@watch/shared/contracts/sections";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { and, eq, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
@@ -42,7 +43,7 @@ export async function requireSections(
     sections,
     and(eq(sections.groupId, groupId), amongIds(sections.id, sectionIds)),
   );
-  if (found < new Set(sectionIds).size) throw invalid({ [field]: "This group has no such section." });
+  if (found < new Set(sectionIds).size) throw invalid({ [field]: t("This group has no such section.") });
 }
 
 async function announceSections(tx: Transaction, groupId: GroupId, actorId: UserId): Promise<void> {
@@ -66,7 +67,10 @@ export async function sectionsNamed(
     added.push({ ...section, groupId, nameOrder: orderKey(name) });
   }
   if (known.size > sizes.sectionsPerGroup) {
-    throw conflict("too_many_sections", `A group can have ${sizes.sectionsPerGroup} sections.`);
+    throw conflict(
+      "too_many_sections",
+      t("A group can have {most, number} sections.", { most: sizes.sectionsPerGroup }),
+    );
   }
   if (added.length > 0) {
     await tx.db.insert(sections).values(added);
@@ -132,7 +136,7 @@ export function createSection(
   return inTransaction(runtime, async (tx) => {
     await enterGroup(tx, actorId, groupId, "administer");
     const [section] = await sectionsNamed(tx, groupId, actorId, [name]);
-    if (!section) throw invalid({ name: "Fill this in." });
+    if (!section) throw invalid({ name: t("Fill this in.") });
     return section;
   });
 }
@@ -160,7 +164,7 @@ export function renameSection(
     const all = await sectionsOf(tx.db, groupId);
     if (!all.some((one) => one.id === id)) throw missing("section");
     if (all.some((one) => one.id !== id && sectionKey(one.name) === sectionKey(name))) {
-      throw invalid({ name: "Another section has this name." });
+      throw invalid({ name: t("Another section has this name.") });
     }
     await tx.db
       .update(sections)

@@ -1,5 +1,6 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { t } from "@watch/shared/i18n/translate";
 import { shownName } from "@watch/shared/rules/names";
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
@@ -24,7 +25,7 @@ export async function requireNeighbours(db: Db, ownerId: UserId, userIds: UserId
     .where(and(amongIds(users.id, userIds), haveGroupInCommon(ownerId, users.id)))
     .for("key share");
   if (found.length < userIds.length) {
-    throw forbidden("no_shared_group", "You can only share with people who are in one of your groups.");
+    throw forbidden("no_shared_group", t("You can only share with people who are in one of your groups."));
   }
 }
 

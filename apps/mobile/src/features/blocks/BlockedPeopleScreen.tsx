@@ -1,5 +1,6 @@
 import { useBlockedPeople } from "@watch/client-core/features/blocks/queries";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { t } from "@watch/shared/i18n/translate";
 import Ban from "lucide-react-native/icons/ban";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
@@ -14,7 +15,7 @@ import { PeoplePicker } from "@/widgets/PeoplePicker";
 export function BlockedPeopleScreen(): ReactNode {
   const [sheet, setSheet] = useState<NamedPerson | "picker">();
   const close = (): void => setSheet(undefined);
-  const blockSomeone = { label: "Block someone", icon: Ban, onPress: () => setSheet("picker") };
+  const blockSomeone = { label: t("Block someone"), icon: Ban, onPress: () => setSheet("picker") };
 
   return (
     <Screen>
@@ -23,9 +24,9 @@ export function BlockedPeopleScreen(): ReactNode {
           items.length === 0 ? (
             <EmptyState
               action={blockSomeone}
-              hint="Someone you block gets none of your alerts or posts. They are not told."
+              hint={t("Someone you block gets none of your alerts or posts. They are not told.")}
               icon={Ban}
-              title="Nobody is blocked"
+              title={t("Nobody is blocked")}
             />
           ) : (
             <>
@@ -37,7 +38,9 @@ export function BlockedPeopleScreen(): ReactNode {
                     member={person}
                     onPress={() => setSheet(person)}
                     subtitle={
-                      person.receiveAlerts ? "You still get their alerts" : "You do not get their alerts"
+                      person.receiveAlerts
+                        ? t("You still get their alerts")
+                        : t("You do not get their alerts")
                     }
                   />
                 ))}
@@ -48,7 +51,7 @@ export function BlockedPeopleScreen(): ReactNode {
         }
       </Loaded>
       {sheet === "picker" ? (
-        <Sheet onClose={close} title="Who do you want to block?">
+        <Sheet onClose={close} title={t("Who do you want to block?")}>
           <PeoplePicker onChange={([person]) => setSheet(person)} value={[]} />
         </Sheet>
       ) : (

@@ -19,16 +19,17 @@ import { PauseSheet } from "@/widgets/groups/PauseSheet";
 import { t } from "@watch/shared/i18n/translate";
 
 const titles: Record<PostType, (name: string) => string> = {
-  message: (name) => `Message from ${name}`,
-  comment: (name) => `Comment by ${name}`,
-  report: (name) => `Report by ${name}`,
-  alert: (name) => `Alert from ${name}`,
+  message: (name) => t("Message from {name}", { name }),
+  comment: (name) => t("Comment by {name}", { name }),
+  report: (name) => t("Report by {name}", { name }),
+  alert: (name) => t("Alert from {name}", { name }),
   alarm: (name) => t("Alarm notice by {name}", { name }),
-  event: (name) => `Event by ${name}`,
+  event: (name) => t("Event by {name}", { name }),
 };
 
 const titleOf = ({ postType, authorName }: Complaint): string => titles[postType](authorName);
-const textOf = ({ text }: Complaint): string => text ?? "You cannot read this post, but you can act on it.";
+const textOf = ({ text }: Complaint): string =>
+  text ?? t("You cannot read this post, but you can act on it.");
 
 export function ComplaintsScreen({ navigation, route }: ScreenProps<"Complaints">): ReactNode {
   const { groupId } = route.params;
@@ -44,28 +45,28 @@ export function ComplaintsScreen({ navigation, route }: ScreenProps<"Complaints"
       );
     const offers: (SheetAction | false)[] = [
       authorId !== null && {
-        label: "Pause their posting",
+        label: t("Pause their posting"),
         icon: Pause,
         onPress: () => setToPause({ userId: authorId, displayName: authorName }),
       },
       {
-        label: "Close the complaint",
-        hint: "Nothing is deleted",
+        label: t("Close the complaint"),
+        hint: t("Nothing is deleted"),
         icon: Check,
-        onPress: settle(false, "The complaint is closed."),
+        onPress: settle(false, t("The complaint is closed.")),
       },
       {
-        label: "Open the roster",
-        hint: "To remove them from the group",
+        label: t("Open the member list"),
+        hint: t("To remove them from the group"),
         icon: Users,
         onPress: () => navigation.navigate("Roster", { groupId, list: "members" }),
       },
       !isPrivate &&
         postType !== "alert" && {
-          label: "Delete from the group",
+          label: t("Delete from the group"),
           icon: Trash,
           destructive: true,
-          onPress: settle(true, "The post is out of the group."),
+          onPress: settle(true, t("The post is out of the group.")),
         },
     ];
     return offers.filter((offer) => offer !== false);
@@ -76,8 +77,8 @@ export function ComplaintsScreen({ navigation, route }: ScreenProps<"Complaints"
       <PagedList
         empty={{
           icon: Flag,
-          title: "No complaints",
-          hint: "When a member reports a post to the coordinators, it shows here.",
+          title: t("No complaints"),
+          hint: t("When a member reports a post to the coordinators, it shows here."),
         }}
         keyOf={({ id }: Complaint) => id}
         query={useComplaints(groupId)}
@@ -97,9 +98,9 @@ export function ComplaintsScreen({ navigation, route }: ScreenProps<"Complaints"
         <Sheet
           actions={actionsFor(chosen)}
           onClose={() => setChosen(undefined)}
-          subtitle={
-            chosen.count === 1 ? "1 member has complained" : `${chosen.count} members have complained`
-          }
+          subtitle={t("{count, plural, one {# member has complained} other {# members have complained}}", {
+            count: chosen.count,
+          })}
           title={titleOf(chosen)}
         >
           <Text selectable variant="message">
@@ -107,7 +108,7 @@ export function ComplaintsScreen({ navigation, route }: ScreenProps<"Complaints"
           </Text>
           {chosen.isPrivate && (
             <Text tone="muted" variant="secondary">
-              It was sent privately, so you cannot delete it.
+              {t("It was sent privately, so you cannot delete it.")}
             </Text>
           )}
         </Sheet>

@@ -9,7 +9,8 @@ import type { ReactNode } from "react";
 import type { Glyph } from "@/ui/Icon";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { countOf, dotted } from "@/widgets/groups/words";
+import { dotted } from "@/widgets/groups/words";
+import { t } from "@watch/shared/i18n/translate";
 
 export const typeIcons: Record<GroupType, Glyph> = {
   watch: Eye,
@@ -20,7 +21,10 @@ export const typeIcons: Record<GroupType, Glyph> = {
 };
 
 export function typeAndSize({ type, memberCount }: Pick<Group, "type" | "memberCount">): string {
-  return dotted(groupTypeWords[type].name, countOf(memberCount, "member").replace(" ", "\u00a0"));
+  return dotted(
+    groupTypeWords(type).name,
+    t("{count, plural, one {# member} other {# members}}", { count: memberCount }).replace(" ", "\u00a0"),
+  );
 }
 
 /** A numbered paragraph gets a hanging indent. */

@@ -8,6 +8,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
 import { memo, type ReactNode } from "react";
 import { useBadges, useUnreadIn } from "@watch/client-core/features/unread/queries";
+import { t } from "@watch/shared/i18n/translate";
 import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
 import { Chip } from "@/ui/Badge";
@@ -44,8 +45,13 @@ const GroupRow = memo(function GroupRow({ group }: { group: Group }): ReactNode 
     >
       <Row gap="xs" wrap>
         <RoleChip role={role} />
-        {!archived && pin?.read === false && <Chip icon={Pin} kind="pinned" label="New notice" />}
-        {!archived && waitingCount ? <Chip kind="pinned" label={`${waitingCount} waiting`} /> : null}
+        {!archived && pin?.read === false && <Chip icon={Pin} kind="pinned" label={t("New notice")} />}
+        {!archived && waitingCount ? (
+          <Chip
+            kind="pinned"
+            label={t("{count, plural, one {# waiting} other {# waiting}}", { count: waitingCount })}
+          />
+        ) : null}
       </Row>
     </ListRow>
   );
@@ -68,9 +74,11 @@ export function GroupsTab(): ReactNode {
       {!groups.data && <PendingState query={groups} />}
       {groups.data && all.length === 0 && !hasRequests && (
         <EmptyState
-          hint="Your alerts reach only the people in your groups. Use the code from your invitation, or start a group yourself."
+          hint={t(
+            "Your alerts reach only the people in your groups. Use the code from your invitation, or start a group yourself.",
+          )}
           icon={Users}
-          title="You are not in a group yet"
+          title={t("You are not in a group yet")}
         />
       )}
       <Stack gap="none" style={{ paddingTop: space.sm }}>
@@ -81,18 +89,18 @@ export function GroupsTab(): ReactNode {
           grow
           icon={KeyRound}
           kind={all.length === 0 && !hasRequests ? "blue" : "outline"}
-          label="Join with code"
+          label={t("Join with code")}
           onPress={() => navigation.navigate("Join")}
         />
         <Button
           grow
           icon={Plus}
           kind="outline"
-          label="Create a group"
+          label={t("Create a group")}
           onPress={() => navigation.navigate("CreateGroup")}
         />
       </Row>
-      {archived.length > 0 && <SectionHeader count={archived.length} title="Archived" />}
+      {archived.length > 0 && <SectionHeader count={archived.length} title={t("Archived")} />}
       {archived.map((group) => (
         <GroupRow group={group} key={group.id} />
       ))}

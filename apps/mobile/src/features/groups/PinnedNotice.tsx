@@ -44,7 +44,7 @@ export function PinnedBanner({ group, brief }: PinnedBannerProps): ReactNode {
         <Row gap="xs">
           <Icon glyph={Pin} size={14} tone="pinned" />
           <Text numberOfLines={1} tone="pinned" variant="label">
-            {dotted(isNew ? "New notice" : "Pinned", byline(pin))}
+            {dotted(isNew ? t("New notice") : t("Pinned"), byline(pin))}
           </Text>
         </Row>
         {!brief && (
@@ -62,7 +62,7 @@ export function PinnedBanner({ group, brief }: PinnedBannerProps): ReactNode {
             busy={reading.isPending}
             icon={Check}
             kind="outline"
-            label="I have read it"
+            label={t("I have read it")}
             onPress={() => reading.mutate({ params }, { onError: toastError })}
             size="small"
           />

@@ -17,7 +17,7 @@ export const screens: FeatureScreens = {
     Join: { getComponent: () => JoinScreen, options: () => ({ title: t("Join a group") }) },
     Group: { getComponent: () => GroupScreen, options: () => ({ title: t("Group") }) },
     EditGroup: { getComponent: () => EditGroupScreen, options: () => ({ title: t("Edit group") }) },
-    Roster: { getComponent: () => RosterScreen, options: () => ({ title: t("Roster") }) },
+    Roster: { getComponent: () => RosterScreen, options: () => ({ title: t("Member list") }) },
     AdminLog: { getComponent: () => AdminLogScreen, options: () => ({ title: t("Admin log") }) },
   },
   sidePane: GroupPane,

@@ -1,6 +1,7 @@
 import { useBlock, useBlockedPeople, useUnblock } from "@watch/client-core/features/blocks/queries";
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -34,18 +35,20 @@ export function BlockSheet({ person, onClose }: { person: NamedPerson; onClose: 
         <Button
           busy={unblock.isPending}
           kind="outline"
-          label="Unblock"
-          onPress={() => unblock.mutate({ params }, closingWith(`${displayName} is no longer blocked`))}
+          label={t("Unblock")}
+          onPress={() =>
+            unblock.mutate({ params }, closingWith(t("{name} is no longer blocked", { name: displayName })))
+          }
         />
       ) : (
         <Button
           busy={block.isPending}
           kind="danger"
-          label="Block"
+          label={t("Block", {}, "verb")}
           onPress={() =>
             block.mutate(
               { params, body: { receiveAlerts: wantsAlerts } },
-              closingWith(`${displayName} is blocked`),
+              closingWith(t("{name} is blocked", { name: displayName })),
             )
           }
         />
@@ -57,19 +60,25 @@ export function BlockSheet({ person, onClose }: { person: NamedPerson; onClose: 
     <Sheet
       footer={footer}
       onClose={onClose}
-      title={existing ? `${displayName} is blocked` : `Block ${displayName}?`}
+      title={
+        existing ? t("{name} is blocked", { name: displayName }) : t("Block {name}?", { name: displayName })
+      }
     >
       <Text>
-        They get none of your alerts, answers or posts, old or new. Their messages and posts do not reach you.
-        They are not told.
+        {t(
+          "They get none of your alerts, answers or posts, old or new. Their messages and posts do not reach you. They are not told.",
+        )}
       </Text>
       <Text tone="muted" variant="secondary">
-        They still see your name and photo among the members. They may notice that your earlier posts are
-        gone.
+        {t(
+          "They still see your name and photo among the members. They may notice that your earlier posts are gone.",
+        )}
       </Text>
       <Callout
-        message="They still see your address on the roster, and can pause or remove you. If someone complains about your post, they learn that, but cannot read it. Their notices to the group still reach you."
-        title="If they are a coordinator"
+        message={t(
+          "They still see your address in the member list, and can pause or remove you. If someone complains about your post, they learn that, but cannot read it. Their notices to the group still reach you.",
+        )}
+        title={t("If they are a coordinator")}
       />
       <RowCard>
         <SwitchRow
@@ -77,8 +86,8 @@ export function BlockSheet({ person, onClose }: { person: NamedPerson; onClose: 
           onChange={
             existing ? (receiveAlerts) => block.mutate({ params, body: { receiveAlerts } }) : setWantsAlerts
           }
-          subtitle="They never see your answer."
-          title="Get their emergency alerts"
+          subtitle={t("They never see your answer.")}
+          title={t("Get their emergency alerts")}
         />
       </RowCard>
     </Sheet>

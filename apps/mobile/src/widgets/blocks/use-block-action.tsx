@@ -1,4 +1,5 @@
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { t } from "@watch/shared/i18n/translate";
 import Ban from "lucide-react-native/icons/ban";
 import { type ReactNode, useState } from "react";
 import type { SheetAction } from "@/ui/Sheet";
@@ -12,8 +13,8 @@ export function useBlockAction(): {
   const [chosen, setChosen] = useState<NamedPerson>();
   return {
     blockAction: (person) => ({
-      label: `Block ${person.displayName}`,
-      hint: "They are not told",
+      label: t("Block {name}", { name: person.displayName }),
+      hint: t("They are not told"),
       icon: Ban,
       onPress: () => setChosen(person),
     }),

@@ -1,5 +1,6 @@
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { Sheet, type SheetAction } from "@/ui/Sheet";
@@ -32,7 +33,7 @@ export function MessageSheet<Chosen extends Message>(props: MessageSheetProps<Ch
     actions.push(blockAction({ userId: authorId, displayName: authorName }));
   if (mayDelete(message)) {
     actions.push({
-      label: "Delete for everyone",
+      label: t("Delete for everyone"),
       icon: Trash,
       destructive: true,
       onPress: () => onDelete(message),
@@ -40,7 +41,7 @@ export function MessageSheet<Chosen extends Message>(props: MessageSheetProps<Ch
   }
 
   return (
-    <Sheet actions={actions} onClose={onClose} title={`Message from ${authorName}`}>
+    <Sheet actions={actions} onClose={onClose} title={t("Message from {name}", { name: authorName })}>
       <Text numberOfLines={4} variant="message">
         {text}
       </Text>

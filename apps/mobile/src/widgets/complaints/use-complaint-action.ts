@@ -1,5 +1,6 @@
 import { useComplain } from "@watch/client-core/features/complaints/queries";
 import type { NewComplaint } from "@watch/shared/contracts/complaints";
+import { t } from "@watch/shared/i18n/translate";
 import Flag from "lucide-react-native/icons/flag";
 import { useConfirm } from "@/ui/confirm";
 import type { SheetAction } from "@/ui/Sheet";
@@ -12,18 +13,19 @@ export function useComplaintAction(): (about: NewComplaint) => SheetAction {
 
   async function complain(body: NewComplaint): Promise<void> {
     const sure = await confirm({
-      title: "Complain to the coordinators?",
-      message:
+      title: t("Complain to the coordinators?"),
+      message: t(
         "They will see what was sent and by whom, but not your name. The person who sent it is not told.",
-      confirmLabel: "Send complaint",
+      ),
+      confirmLabel: t("Send complaint"),
     });
     if (!sure) return;
     await complaint.mutateAsync({ body });
-    toast("Your complaint is sent.");
+    toast(t("Your complaint is sent."));
   }
 
   return (about) => ({
-    label: "Report to the coordinators",
+    label: t("Report to the coordinators"),
     icon: Flag,
     onPress: () => void complain(about).catch(toastError),
   });

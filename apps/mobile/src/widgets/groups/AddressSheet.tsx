@@ -4,6 +4,7 @@ import type { UserId } from "@watch/shared/contracts/ids";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import type { ReactNode } from "react";
 import { TextSheet } from "@/ui/TextSheet";
+import { t } from "@watch/shared/i18n/translate";
 
 type AddressSheetProps = {
   group: Group;
@@ -15,19 +16,21 @@ type AddressSheetProps = {
 
 export function AddressSheet({ group, member, ...sheet }: AddressSheetProps): ReactNode {
   const change = useChangeMember();
-  const { place, placeExample } = groupTypeWords[group.type];
+  const { place, placeExample } = groupTypeWords(group.type);
   return (
     <TextSheet
       field={{
         label: place,
-        hint: `For example: ${placeExample}. Other members do not see it, only coordinators.`,
+        hint: t("For example: {example}. Other members do not see it, only coordinators.", {
+          example: placeExample,
+        }),
       }}
       initial={member.addressLabel ?? ""}
       onSave={(text) =>
         change.mutateAsync({ params: { id: group.id, userId: member.userId }, body: { addressLabel: text } })
       }
       schema={addressLabel}
-      submitLabel="Save"
+      submitLabel={t("Save")}
       {...sheet}
     />
   );

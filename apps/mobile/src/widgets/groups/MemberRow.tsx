@@ -1,5 +1,6 @@
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Member } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import type { ComponentProps, ReactNode } from "react";
 import { Avatar } from "@/ui/Avatar";
 import { ListRow } from "@/ui/ListRow";
@@ -16,7 +17,7 @@ export function MemberRow({ member, ...row }: MemberRowProps): ReactNode {
     <ListRow
       leading={<Avatar blue name={displayName} photoUrl={photoUrl} shape="round" />}
       marks={<NamesakeMarkOf userId={userId} />}
-      title={isMe ? `${displayName} (you)` : displayName}
+      title={isMe ? t("{name} (you)", { name: displayName }) : displayName}
       {...row}
     />
   );

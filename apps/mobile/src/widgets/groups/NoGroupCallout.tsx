@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -8,13 +9,13 @@ import { Row } from "@/ui/Stack";
 export function NoGroupCallout(): ReactNode {
   const navigation = useNavigation();
   return (
-    <Callout message="You are not in an active group. Join or create one first.">
+    <Callout message={t("You are not in an active group. Join or create one first.")}>
       <Row wrap>
-        <Button grow label="Join with code" onPress={() => navigation.navigate("Join")} size="small" />
+        <Button grow label={t("Join with code")} onPress={() => navigation.navigate("Join")} size="small" />
         <Button
           grow
           kind="outline"
-          label="Create a group"
+          label={t("Create a group")}
           onPress={() => navigation.navigate("CreateGroup")}
           size="small"
         />

@@ -2,6 +2,7 @@ import { useChangeMember } from "@watch/client-core/features/groups/admin-querie
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { GroupId } from "@watch/shared/contracts/ids";
 import type { NamedPerson } from "@watch/shared/contracts/sharing";
+import { t } from "@watch/shared/i18n/translate";
 import { addDays } from "date-fns/addDays";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
@@ -22,22 +23,28 @@ export function PauseSheet({ groupId, person, paused, onClose }: PauseSheetProps
     change
       .mutateAsync({ params: { id: groupId, userId }, body: { pausedUntil } })
       .then(
-        () => toast(pausedUntil ? `Posting is paused for ${displayName}` : `${displayName} can post again`),
+        () =>
+          toast(
+            pausedUntil
+              ? t("Posting is paused for {name}", { name: displayName })
+              : t("{name} can post again", { name: displayName }),
+          ),
         toastError,
       );
   }
 
   const actions: SheetAction[] = [
-    { label: "Pause for a day", icon: Pause, onPress: () => pauseFor(1) },
-    { label: "Pause for a week", icon: Pause, onPress: () => pauseFor(7) },
+    { label: t("Pause for a day"), icon: Pause, onPress: () => pauseFor(1) },
+    { label: t("Pause for a week"), icon: Pause, onPress: () => pauseFor(7) },
   ];
-  if (paused) actions.unshift({ label: "End the pause", icon: Play, onPress: () => pauseFor(0) });
+  if (paused) actions.unshift({ label: t("End the pause"), icon: Play, onPress: () => pauseFor(0) });
 
   return (
-    <Sheet actions={actions} onClose={onClose} subtitle={displayName} title="Pause posting">
+    <Sheet actions={actions} onClose={onClose} subtitle={displayName} title={t("Pause posting")}>
       <Text>
-        They can read this group, but not post in it. They can still send and answer emergency alerts. They
-        are told.
+        {t(
+          "They can read this group, but not post in it. They can still send and answer emergency alerts. They are told.",
+        )}
       </Text>
     </Sheet>
   );

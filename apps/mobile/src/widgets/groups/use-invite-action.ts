@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { EmptyStateProps } from "@/ui/States";
@@ -9,7 +10,7 @@ export function useInviteAction(group: Group | undefined): EmptyStateProps["acti
   const navigation = useNavigation();
   if (!group || !mayDo(group, "administer")) return undefined;
   return {
-    label: "Invite people",
+    label: t("Invite people"),
     icon: UserPlus,
     onPress: () => navigation.navigate("Invite", { groupId: group.id }),
   };

@@ -1,14 +1,15 @@
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { GroupId } from "@watch/shared/contracts/ids";
-import { format } from "date-fns/format";
+import { t } from "@watch/shared/i18n/translate";
+import { formatDate } from "@watch/shared/i18n/formats";
 
 export function countOf(count: number, noun: string, plural: string = `${noun}s`): string {
   return `${count.toLocaleString("en")} ${count === 1 ? noun : plural}`;
 }
 
 export function dateWords(instant: string): string {
-  return format(instant, "d MMM yyyy");
+  return formatDate(instant, "6 Jan 2027");
 }
 
 export function dotted(...parts: (string | null | false)[]): string {
@@ -17,14 +18,16 @@ export function dotted(...parts: (string | null | false)[]): string {
 
 /** Details that tell two members with the same name apart. */
 export function memberDetails({ addressLabel, joinedAt }: RosterEntry): string {
-  return dotted(addressLabel, `Joined ${dateWords(joinedAt)}`);
+  return dotted(addressLabel, t("Joined {date}", { date: dateWords(joinedAt) }));
 }
 
 export function promotionWarning(member: RosterEntry): string {
-  return `${memberDetails(member)}\n\nA coordinator sees members' addresses, and can invite, promote and remove people.`;
+  return `${memberDetails(member)}\n\n${t("A coordinator sees members' addresses, can invite and remove people, and can make others coordinators.")}`;
 }
 
-export const nobodyFound = { title: "Nobody found", hint: "Check the spelling, or try part of the name." };
+export function nobodyFound(): { title: string; hint: string } {
+  return { title: t("Nobody found"), hint: t("Check the spelling, or try part of the name.") };
+}
 
 export function namesOfGroups(groups: Pick<Group, "id" | "name">[], groupIds: GroupId[]): string {
   return groups

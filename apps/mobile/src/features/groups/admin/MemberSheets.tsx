@@ -165,7 +165,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
       onPress: () => navigation.navigate("Conversation", { userIds: [userId] }),
     },
     isOpen && {
-      label: `${entry.addressLabel ? "Change" : "Add"} ${groupTypeWords[group.type].place.toLowerCase()}`,
+      label: `${entry.addressLabel ? "Change" : "Add"} ${groupTypeWords(group.type).place.toLowerCase()}`,
       icon: MapPin,
       onPress: () => choose({ entry, step: "address" }),
     },

@@ -36,7 +36,7 @@ const filters = [
 ] as const;
 
 export function RosterList({ group }: { group: Group }): ReactNode {
-  const { place } = groupTypeWords[group.type];
+  const { place } = groupTypeWords(group.type);
   const account = useAccount();
   const search = useSearch();
   const [order, setOrder] = useState<RosterOrder>("name");
@@ -126,7 +126,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
             ? null
             : narrowedTo.length > 0
               ? { title: "Nobody found", hint: "To see the rest, change the choices under Sort and filter." }
-              : nobodyFound
+              : nobodyFound()
         }
         footer={showsPaper ? <PaperResidents query={onPaper} /> : undefined}
         keyOf={({ userId }: RosterEntry) => userId}

@@ -62,7 +62,7 @@ export function useRosterColumns({ group, hadAlert, order, setOrder }: Options):
   const columns: (RosterColumn | false)[] = [
     { heading: t("Name"), share: 20, cell: name, sort: by("name") },
     {
-      heading: groupTypeWords[group.type].place,
+      heading: groupTypeWords(group.type).place,
       share: 11,
       cell: ({ addressLabel }) => plain(addressLabel),
       sort: by("address"),

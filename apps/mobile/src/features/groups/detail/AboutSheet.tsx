@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import Bell from "lucide-react-native/icons/bell";
@@ -14,27 +15,27 @@ export function AboutSheet({ group, openSheet }: GroupPartProps): ReactNode {
   const navigation = useNavigation();
   const settings: SheetAction[] = [
     {
-      label: `Your ${groupTypeWords[group.type].place.toLowerCase()}`,
-      hint: group.addressLabel ?? "Not given. Only coordinators see it.",
+      label: groupTypeWords(group.type).yourPlace,
+      hint: group.addressLabel ?? t("Not given. Only coordinators see it."),
       icon: MapPin,
       onPress: () => openSheet("address"),
     },
-    { label: "Notifications", icon: Bell, onPress: () => navigation.navigate("NotificationSettings") },
+    { label: t("Notifications"), icon: Bell, onPress: () => navigation.navigate("NotificationSettings") },
   ];
 
   return (
     <Sheet
       actions={[
         ...(mayDo(group, "editOwnMembership") ? settings : []),
-        { label: "Leave group", icon: LogOut, destructive: true, onPress: () => openSheet("leave") },
+        { label: t("Leave group"), icon: LogOut, destructive: true, onPress: () => openSheet("leave") },
       ]}
       onClose={() => openSheet(null)}
       subtitle={typeAndSize(group)}
       title={group.name}
     >
       {group.description ? <LinkedText>{group.description}</LinkedText> : null}
-      <GroupText heading="In an emergency" text={group.emergencyInstructions} />
-      <GroupText heading="Rules" text={group.rules} />
+      <GroupText heading={t("In an emergency")} text={group.emergencyInstructions} />
+      <GroupText heading={t("Rules")} text={group.rules} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { isFinalError } from "@watch/client-core/platform/http/errors";
 import { useGroup } from "@watch/client-core/features/groups/queries";
 import { groupChatId } from "@watch/shared/contracts/ids";
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import Archive from "lucide-react-native/icons/archive";
 import Info from "lucide-react-native/icons/info";
 import Users from "lucide-react-native/icons/users";
@@ -42,12 +43,14 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactN
       {isFinalError(query.error) ? (
         <EmptyState
           action={{
-            label: "See your groups",
+            label: t("See your groups"),
             icon: Users,
             onPress: () => navigation.popTo("Tabs", { screen: "Groups" }),
           }}
-          hint="You may have left or been removed, or the group may have been deleted. Your alerts do not reach it."
-          title="You are not in this group"
+          hint={t(
+            "You may have left or been removed, or the group may have been deleted. Your alerts do not reach it.",
+          )}
+          title={t("You are not in this group")}
         />
       ) : (
         <PendingState query={query} />
@@ -80,7 +83,7 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
   useLayoutEffect(() => {
     const buttons = (
       <Row gap="none">
-        <IconButton icon={Info} label="About this group" onPress={() => openSheet("about")} />
+        <IconButton icon={Info} label={t("About this group")} onPress={() => openSheet("about")} />
         <HeaderEmergency />
       </Row>
     );
@@ -94,14 +97,18 @@ function GroupDetail({ group, wanted }: { group: Group; wanted: GroupSection | u
         <Stack gap="sm" padded style={{ paddingTop: space.sm, paddingBottom: space.xs }}>
           {!wide && (
             <SegmentedControl
-              label="Parts of the group"
+              label={t("Parts of the group")}
               onChange={(next) => navigation.setParams({ section: next })}
               segments={segments}
               value={section}
             />
           )}
           {group.archived && (
-            <Callout icon={Archive} kind="warning" message="Archived: read-only, and it carries no alerts." />
+            <Callout
+              icon={Archive}
+              kind="warning"
+              message={t("Archived: read-only, and it carries no alerts.")}
+            />
           )}
           {(section === "feed" || (roomy && section !== "admin")) && (
             <PinnedBanner brief={!roomy || section !== "feed"} group={group} />

@@ -1,4 +1,5 @@
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { AddressSheet } from "@/widgets/groups/AddressSheet";
 import { SuccessorSheet } from "../leaving/SuccessorSheet";
@@ -18,7 +19,7 @@ export function GroupSheets({
     address: (
       <AddressSheet
         member={{ userId, addressLabel: group.addressLabel }}
-        title="Where you live"
+        title={t("Where you live")}
         {...common}
       />
     ),

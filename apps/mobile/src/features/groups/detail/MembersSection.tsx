@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMembers } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Member } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -17,7 +18,7 @@ import { SearchField } from "@/ui/TextField";
 import { useSearch } from "@/ui/use-search";
 import { MemberRow, RoleChip } from "@/widgets/groups/MemberRow";
 import { useFreshGroup } from "@/widgets/groups/use-fresh-group";
-import { countOf, nobodyFound } from "@/widgets/groups/words";
+import { nobodyFound } from "@/widgets/groups/words";
 import { Sheet } from "@/ui/Sheet";
 import { useBlockAction } from "@/widgets/blocks/use-block-action";
 import type { GroupPartProps } from "../sheets";
@@ -35,10 +36,10 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
   return (
     <FixedScreen>
       <Stack padded style={{ paddingVertical: space.sm }}>
-        <SearchField label="Search members" {...search.field} />
+        <SearchField label={t("Search members")} {...search.field} />
       </Stack>
       <PagedList
-        empty={nobodyFound}
+        empty={nobodyFound()}
         footer={
           search.words === "" ? (
             <Stack gap="sm" style={{ padding: space.lg }}>
@@ -46,19 +47,19 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
                 <Button
                   icon={UserPlus}
                   kind="grey"
-                  label="Invite people"
+                  label={t("Invite people")}
                   onPress={() => navigation.navigate("Invite", { groupId: group.id })}
                 />
               )}
-              <Link centred label="Leave group" onPress={() => openSheet("leave")} tone="danger" />
+              <Link centred label={t("Leave group")} onPress={() => openSheet("leave")} tone="danger" />
             </Stack>
           ) : undefined
         }
         header={
           <Stack padded>
             <Text tone="muted" variant="secondary">
-              {countOf(group.memberCount, "member")}.{" "}
-              {group.memberCount > 1 && "Tap a name to write to them."}
+              {t("{count, plural, one {# member} other {# members}}", { count: group.memberCount })}.{" "}
+              {group.memberCount > 1 && t("Tap a name to write to them.")}
             </Text>
           </Stack>
         }
@@ -74,7 +75,7 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
             {member.userId !== myId && (
               <IconButton
                 icon={Ellipsis}
-                label={`Options for ${member.displayName}`}
+                label={t("Options for {name}", { name: member.displayName })}
                 onPress={() => setChosen(member)}
                 tone="muted"
               />
@@ -85,7 +86,7 @@ export function MembersSection({ group, openSheet }: GroupPartProps): ReactNode 
       {chosen && (
         <Sheet
           actions={[
-            { label: "Send a message", icon: MessageCircle, onPress: () => writeTo(chosen) },
+            { label: t("Send a message"), icon: MessageCircle, onPress: () => writeTo(chosen) },
             blockAction(chosen),
           ]}
           onClose={() => setChosen(undefined)}

@@ -1,6 +1,7 @@
 import { useChangeGroup, useCreateGroup } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type GroupDetails, groupDetails } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import { type ReactNode, useState } from "react";
 import { FormScreen } from "@/ui/Form";
@@ -25,7 +26,7 @@ export function CreateGroupScreen({ navigation }: ScreenProps<"CreateGroup">): R
       name: "",
       description: "",
       type: "watch",
-      rules: groupTypeWords.watch.starterRules,
+      rules: groupTypeWords("watch").starterRules,
       emergencyInstructions: "",
       approvalRequired: false,
     },
@@ -36,7 +37,7 @@ export function CreateGroupScreen({ navigation }: ScreenProps<"CreateGroup">): R
   });
 
   return (
-    <FormScreen form={form} submitLabel="Create group">
+    <FormScreen form={form} submitLabel={t("Create group")}>
       <GroupFields form={form} />
     </FormScreen>
   );

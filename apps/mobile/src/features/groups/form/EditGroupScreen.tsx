@@ -31,18 +31,20 @@ function EditForm({ group }: { group: Group }): ReactNode {
         Object.entries(details).filter(([name, value]) => value !== before[name]),
       );
       await change.mutateAsync({ params: { id: group.id }, body });
-      toast("Changes saved");
+      toast(t("Changes saved"));
       navigation.goBack();
     },
   });
 
   return (
-    <FormScreen form={form} submitLabel="Save changes">
+    <FormScreen form={form} submitLabel={t("Save changes")}>
       <GroupFields form={form}>
         <FormTextField
           form={form}
-          hint="Shown with every alert in this group: where the defibrillator is, where to gather in a fire."
-          label="Emergency instructions (optional)"
+          hint={t(
+            "Shown with every alert in this group: where the defibrillator is, where to gather in a fire.",
+          )}
+          label={t("Emergency instructions (optional)")}
           multiline
           name="emergencyInstructions"
         />

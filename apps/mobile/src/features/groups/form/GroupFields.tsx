@@ -1,4 +1,5 @@
 import { type GroupDetails, type GroupType, groupType } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -9,17 +10,17 @@ import { SwitchRow } from "@/ui/ToggleRows";
 import type { ContractForm } from "@/ui/use-form";
 import { typeIcons } from "../GroupIdentity";
 
-const typeLabels: Record<GroupType, string> = {
-  watch: "Watch",
-  community: "Community",
-  homeowners: "Homeowners",
-  renters: "Renters",
-  other: "Other",
-};
+const typeLabels = (): Record<GroupType, string> => ({
+  watch: t("Watch", {}, "type of group"),
+  community: t("Community", {}, "type of group"),
+  homeowners: t("Homeowners", {}, "type of group"),
+  renters: t("Renters", {}, "type of group"),
+  other: t("Other", {}, "type of group"),
+});
 
 const typeChoices = groupType.options.map((value) => ({
   value,
-  label: typeLabels[value],
+  label: typeLabels()[value],
   icon: typeIcons[value],
 }));
 
@@ -28,12 +29,12 @@ type GroupFieldsProps = { form: ContractForm<GroupDetails, GroupDetails>; childr
 /** The fields of both the create and the edit form. The children come after the rules. */
 export function GroupFields({ form, children }: GroupFieldsProps): ReactNode {
   const type = useWatch({ control: form.control, name: "type" });
-  const { suits, place, starterRules } = groupTypeWords[type];
+  const { suits, listedBy, starterRules } = groupTypeWords(type);
 
   function chooseType(next: GroupType): void {
     // Rules that someone has written are never replaced.
     if (form.getValues("rules") === starterRules) {
-      form.setValue("rules", groupTypeWords[next].starterRules, { shouldDirty: true });
+      form.setValue("rules", groupTypeWords(next).starterRules, { shouldDirty: true });
     }
     form.setValue("type", next, { shouldDirty: true });
   }
@@ -43,21 +44,21 @@ export function GroupFields({ form, children }: GroupFieldsProps): ReactNode {
       <FormTextField
         autoCapitalize="words"
         form={form}
-        hint="Your street, building or village."
-        label="Group name"
+        hint={t("Your street, building or village.")}
+        label={t("Group name")}
         name="name"
       />
       <ChoiceChips
         choices={typeChoices}
-        hint={`${suits}. Members are listed by ${place.toLowerCase()}.`}
-        label="Type"
+        hint={`${suits}. ${listedBy}`}
+        label={t("Type")}
         onChange={chooseType}
         value={type}
       />
       <FormTextField
         form={form}
-        hint="Who is it for? People read this before they join."
-        label="Description (optional)"
+        hint={t("Who is it for? People read this before they join.")}
+        label={t("Description (optional)")}
         multiline
         name="description"
       />
@@ -69,18 +70,18 @@ export function GroupFields({ form, children }: GroupFieldsProps): ReactNode {
               onChange={onChange}
               subtitle={
                 value
-                  ? "People with the code give their address and wait for a coordinator."
-                  : "Off: anyone with the code joins at once."
+                  ? t("People with the code give their address and wait for a coordinator.")
+                  : t("Off: anyone with the code joins at once.")
               }
-              title="Approve new members"
+              title={t("Approve new members")}
             />
           )}
         </FormValue>
       </RowCard>
       <FormTextField
         form={form}
-        hint="Shown before joining. Change them as you like."
-        label="Rules"
+        hint={t("Shown before joining. Change them as you like.")}
+        label={t("Rules")}
         multiline
         name="rules"
         tall

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useJoinGroup } from "@watch/client-core/features/groups/queries";
 import { addressLabel, type GroupPreview } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { groupTypeWords } from "@watch/shared/rules/group-types";
 import type { ReactNode } from "react";
 import { z } from "zod";
@@ -29,31 +30,29 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
   const mustAsk = preview.approvalRequired && !personal;
   const isWaiting = membership === "pending" && mustAsk;
   const mayJoin = membership !== "active" && !isWaiting && !archived;
-  const place = groupTypeWords[type].place.toLowerCase();
+  const { yourPlace, placeMissing, placeExample } = groupTypeWords(type);
   const open = (): void => navigation.replace("Group", { groupId: id });
 
   const form = useContractForm({
     schema: z.object({
-      addressLabel: mustAsk
-        ? addressLabel.min(1, `Give your ${place}, so that the coordinator knows who you are.`)
-        : addressLabel,
+      addressLabel: mustAsk ? addressLabel.min(1, placeMissing) : addressLabel,
     }),
     defaults: { addressLabel: preview.addressLabel ?? "" },
     onSubmit: async (fields) => {
       const outcome = await join.mutateAsync({ body: { code, ...fields } });
       if (outcome.membership === "pending") return navigation.popTo("Tabs", { screen: "Groups" });
-      toast(`You have joined ${name}`);
+      toast(t("You have joined {name}", { name }));
       open();
     },
   });
-  const anotherCode = <Link centred label="Use another code" onPress={onCancel} />;
+  const anotherCode = <Link centred label={t("Use another code")} onPress={onCancel} />;
 
   return (
     <Screen
       footer={
         <>
-          {mayJoin && <SubmitButton form={form} label={mustAsk ? "Ask to join" : "Join this group"} />}
-          {membership === "active" && <Button label="Open the group" onPress={open} />}
+          {mayJoin && <SubmitButton form={form} label={mustAsk ? t("Ask to join") : t("Join this group")} />}
+          {membership === "active" && <Button label={t("Open the group")} onPress={open} />}
           {!mayJoin && anotherCode}
         </>
       }
@@ -70,28 +69,32 @@ export function JoinPreview({ code, preview, onCancel }: JoinPreviewProps): Reac
         </Row>
         {description ? <Text>{description}</Text> : null}
       </Card>
-      {membership === "active" && <Callout kind="success" message="You are a member of this group." />}
+      {membership === "active" && <Callout kind="success" message={t("You are a member of this group.")} />}
       {archived && (
         <Callout
           kind="warning"
-          message="This group is archived. It takes no new members and carries no alerts."
+          message={t("This group is archived. It takes no new members and carries no alerts.")}
         />
       )}
       {isWaiting && <RequestBox declined={false} groupId={id} groupName={name} />}
       {mayJoin && (
         <FormTextField
           form={form}
-          hint={`${mustAsk ? "A coordinator approves each new member. " : ""}Only coordinators see this.`}
-          label={mustAsk ? `Your ${place}` : `Your ${place} (optional)`}
+          hint={
+            mustAsk
+              ? t("A coordinator approves each new member. Only coordinators see this.")
+              : t("Only coordinators see this.")
+          }
+          label={mustAsk ? yourPlace : t("{label} (optional)", { label: yourPlace })}
           name="addressLabel"
           onSubmitEditing={form.submit}
-          placeholder={`For example: ${groupTypeWords[type].placeExample}`}
+          placeholder={t("For example: {example}", { example: placeExample })}
         />
       )}
       <GroupText heading="Rules" text={rules} />
       {mayJoin && (
         <Text tone="muted" variant="secondary">
-          Members see your name and photo. Your e-mail address stays private.
+          {t("Members see your name and photo. Your e-mail address stays private.")}
         </Text>
       )}
       {mayJoin && anotherCode}

@@ -6,6 +6,7 @@ import {
   readJoinCode,
   spacedJoinCode,
 } from "@watch/shared/contracts/join-code";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { LabelledDivider } from "@/ui/MessageRow";
@@ -76,10 +77,10 @@ function CodeEntry({ code, failure, busy, onCode, onCreate }: CodeEntryProps): R
     <Screen margin="form">
       <Stack gap="sm">
         <Text centred variant="title">
-          Enter your code
+          {t("Enter your code")}
         </Text>
         <Text centred tone="muted">
-          It is on your invitation. You can also paste a link.
+          {t("It is on your invitation. You can also paste a link.")}
         </Text>
       </Stack>
       <TextField
@@ -90,14 +91,14 @@ function CodeEntry({ code, failure, busy, onCode, onCreate }: CodeEntryProps): R
         code={entered.length <= JOIN_CODE_LENGTH}
         enterKeyHint="go"
         error={fault ?? (entered === code ? failure : undefined)}
-        label="Code or link"
+        label={t("Code or link")}
         onChangeText={type}
         onSubmitEditing={submit}
         value={typed}
       />
-      <Button busy={busy} label="Find the group" onPress={submit} />
-      <LabelledDivider label="or" />
-      <Button kind="outline" label="Create a group" onPress={onCreate} />
+      <Button busy={busy} label={t("Find the group")} onPress={submit} />
+      <LabelledDivider label={t("or")} />
+      <Button kind="outline" label={t("Create a group")} onPress={onCreate} />
     </Screen>
   );
 }

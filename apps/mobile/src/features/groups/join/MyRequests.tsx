@@ -1,5 +1,6 @@
 import { useMyJoinRequests, useWithdrawRequest } from "@watch/client-core/features/groups/queries";
 import type { MyJoinRequest } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
@@ -22,10 +23,10 @@ export function RequestBox({
 
   async function withdraw(): Promise<void> {
     const sure = await confirm({
-      title: "Withdraw your request?",
-      message: `To ask ${groupName} again, you will need its code.`,
+      title: t("Withdraw your request?"),
+      message: t("To ask {groupName} again, you will need its code.", { groupName }),
       confirmLabel: "Withdraw",
-      cancelLabel: "Keep waiting",
+      cancelLabel: t("Keep waiting"),
       destructive: true,
     });
     if (sure) clear();
@@ -33,21 +34,27 @@ export function RequestBox({
 
   return declined ? (
     <Callout
-      message={`A coordinator of ${groupName} said no. If you think that is a mistake, speak to them and then ask again.`}
-      title="Your request was declined"
+      message={t(
+        "A coordinator of {groupName} said no. If you think that is a mistake, speak to them and then ask again.",
+        { groupName },
+      )}
+      title={t("Your request was declined")}
     >
-      <Button busy={withdrawal.isPending} kind="outline" label="Dismiss" onPress={clear} />
+      <Button busy={withdrawal.isPending} kind="outline" label={t("Dismiss")} onPress={clear} />
     </Callout>
   ) : (
     <Callout
       icon={Hourglass}
-      message={`You have asked to join ${groupName}. The answer will show here. Until then, your alerts do not reach this group.`}
-      title="Waiting for approval"
+      message={t(
+        "You have asked to join {groupName}. The answer will show here. Until then, your alerts do not reach this group.",
+        { groupName },
+      )}
+      title={t("Waiting for approval")}
     >
       <Button
         busy={withdrawal.isPending}
         kind="outline"
-        label="Withdraw request"
+        label={t("Withdraw request")}
         onPress={() => void withdraw()}
       />
     </Callout>

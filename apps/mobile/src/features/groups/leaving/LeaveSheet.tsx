@@ -3,6 +3,7 @@ import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useGroupSummary, useRemoveMember } from "@watch/client-core/features/groups/admin-queries";
 import { useDeleteGroup } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/confirm";
@@ -24,7 +25,7 @@ function CoordinatorLeave(props: GroupSheetProps): ReactNode {
   const summary = useGroupSummary(props.group.id);
   if (!summary.data) {
     return (
-      <Sheet onClose={props.onClose} title="Leave group">
+      <Sheet onClose={props.onClose} title={t("Leave group")}>
         <PendingState query={summary} />
       </Sheet>
     );
@@ -42,19 +43,20 @@ function PlainLeave({ group, onClose }: GroupSheetProps): ReactNode {
   const exit = useExit();
   const leave = (): void =>
     void leaving.mutateAsync({ params: { id: group.id, userId } }).then(
-      () => exit(`You have left ${group.name}`),
+      () => exit(t("You have left {name}", { name: group.name })),
       () => {},
     );
 
   return (
-    <Sheet onClose={onClose} title={`Leave ${group.name}?`}>
+    <Sheet onClose={onClose} title={t("Leave {name}?", { name: group.name })}>
       <Text>
-        Your alerts will no longer reach its members, and theirs will not reach you. To come back, you will
-        need the group's code.
+        {t(
+          "Your alerts will no longer reach its members, and theirs will not reach you. To come back, you will need the group's code.",
+        )}
       </Text>
       {leaving.error && <Callout kind="danger" message={errorMessage(leaving.error)} />}
-      <Button busy={leaving.isPending} kind="danger" label="Leave" onPress={leave} />
-      <Button kind="grey" label="Stay" onPress={onClose} />
+      <Button busy={leaving.isPending} kind="danger" label={t("Leave")} onPress={leave} />
+      <Button kind="grey" label={t("Stay")} onPress={onClose} />
     </Sheet>
   );
 }
@@ -72,30 +74,32 @@ function AloneLeave({ group, onClose }: GroupSheetProps): ReactNode {
 
   async function erase(): Promise<void> {
     const sure = await confirm({
-      title: `Delete ${group.name}?`,
-      message:
+      title: t("Delete {name}?", { name: group.name }),
+      message: t(
         "Its feed and chat go with it, and its code and invitations stop working. This cannot be undone.",
-      confirmLabel: "Delete for good",
+      ),
+      confirmLabel: t("Delete for good"),
       destructive: true,
-      mustType: "delete",
+      mustType: t("delete", {}, "typed to confirm"),
     });
     if (!sure) return;
     await deletion.mutateAsync({ params: { id: group.id } });
-    exit(`${group.name} has been deleted`);
+    exit(t("{name} has been deleted", { name: group.name }));
   }
 
   return (
-    <Sheet onClose={onClose} title="Promote another member first">
+    <Sheet onClose={onClose} title={t("Promote another member first")}>
       <Text>
-        A group must have a coordinator, and you are its only member.{" "}
-        {group.archived ? "Unarchive it, invite" : "Invite"} someone and promote them, or delete the group
-        instead.
+        {t("A group must have a coordinator, and you are its only member.")}{" "}
+        {group.archived
+          ? t("Open it again, invite someone and make them a coordinator. Or delete the group.")
+          : t("Invite someone and make them a coordinator. Or delete the group.")}
       </Text>
-      {!group.archived && <Button label="Invite people" onPress={invite} />}
+      {!group.archived && <Button label={t("Invite people")} onPress={invite} />}
       <Button
         busy={deletion.isPending}
         kind="danger"
-        label="Delete group"
+        label={t("Delete group")}
         onPress={() => void erase().catch(toastError)}
       />
     </Sheet>

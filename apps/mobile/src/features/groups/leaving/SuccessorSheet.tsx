@@ -2,6 +2,7 @@ import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { useChangeMember, useHandOver, useRoster } from "@watch/client-core/features/groups/admin-queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { RowCard } from "@/ui/Card";
 import { useConfirm } from "@/ui/confirm";
@@ -19,31 +20,36 @@ import type { GroupSheetProps } from "../sheets";
 import { useExit } from "./use-exit";
 
 const purposes = {
-  promote: {
-    title: "Name a second coordinator",
-    reason: "Then the group carries on when you are away.",
-    confirmLabel: "Make coordinator",
-  },
-  handOver: {
-    title: "Hand over the group",
-    reason: "Choose who takes over. You stay on as a member.",
-    confirmLabel: "Hand over",
-  },
-  leave: {
-    title: "Promote another member first",
-    reason: "You are the only coordinator, and a group must have one. Choose who takes over when you leave.",
-    confirmLabel: "Promote and leave",
-  },
+  promote: () => ({
+    title: t("Name a second coordinator"),
+    reason: t("Then the group carries on when you are away."),
+    confirmLabel: t("Make coordinator"),
+  }),
+  handOver: () => ({
+    title: t("Hand over the group"),
+    reason: t("Choose who takes over. You stay on as a member."),
+    confirmLabel: t("Hand over"),
+  }),
+  leave: () => ({
+    title: t("Promote another member first"),
+    reason: t(
+      "You are the only coordinator, and a group must have one. Choose who takes over when you leave.",
+    ),
+    confirmLabel: t("Promote and leave"),
+  }),
 };
 
-const nobodyElse = { title: "Nobody else has joined yet", hint: "Invite people first, then come back here." };
+const nobodyElse = (): { title: string; hint: string } => ({
+  title: t("Nobody else has joined yet"),
+  hint: t("Invite people first, then come back here."),
+});
 const SHOWN = 8;
 
 type SuccessorSheetProps = GroupSheetProps & { purpose: keyof typeof purposes };
 
 /** Picks the member who becomes a coordinator. */
 export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps): ReactNode {
-  const { title, reason, confirmLabel } = purposes[purpose];
+  const { title, reason, confirmLabel } = purposes[purpose]();
   const myId = useAccount().userId;
   const confirm = useConfirm();
   const exit = useExit();
@@ -58,7 +64,7 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
   async function choose(member: RosterEntry): Promise<void> {
     const { userId, displayName } = member;
     const question = {
-      title: `Make ${displayName} a coordinator?`,
+      title: t("Make {name} a coordinator?", { name: displayName }),
       message: promotionWarning(member),
       confirmLabel,
     };
@@ -67,17 +73,18 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
       ? promotion.mutateAsync({ params: { id: group.id, userId }, body: { role: "coordinator" } })
       : handOver.mutateAsync({ params: { id: group.id }, body: { userId, leave: purpose === "leave" } }));
     onClose();
-    if (purpose === "leave") exit(`You have left ${group.name}. ${displayName} is its coordinator.`);
-    else toast(`${displayName} is now a coordinator`);
+    if (purpose === "leave")
+      exit(t("You have left {name}. {displayName} is its coordinator.", { name: group.name, displayName }));
+    else toast(t("{name} is now a coordinator", { name: displayName }));
   }
 
   return (
     <Sheet onClose={onClose} title={title}>
       <Text>{reason}</Text>
       {failure ? <Callout kind="danger" message={failure} /> : null}
-      {group.memberCount > SHOWN && <SearchField label="Search by name or address" {...search.field} />}
+      {group.memberCount > SHOWN && <SearchField label={t("Search by name or address")} {...search.field} />}
       {promotion.isPending || handOver.isPending ? (
-        <LoadingState label="Saving" />
+        <LoadingState label={t("Saving")} />
       ) : candidates?.length ? (
         <RowCard>
           {candidates.map((member) => (
@@ -93,13 +100,13 @@ export function SuccessorSheet({ group, purpose, onClose }: SuccessorSheetProps)
           ))}
         </RowCard>
       ) : candidates ? (
-        <EmptyState {...(search.words ? nobodyFound : { ...nobodyElse, action: invite })} />
+        <EmptyState {...(search.words ? nobodyFound() : { ...nobodyElse(), action: invite })} />
       ) : (
         <PendingState query={roster} />
       )}
       {roster.hasNextPage && (
         <Text tone="muted" variant="secondary">
-          There are more. Search to find them.
+          {t("There are more. Search to find them.")}
         </Text>
       )}
     </Sheet>
