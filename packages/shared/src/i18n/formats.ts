@@ -16,6 +16,7 @@ const dateStyles = {
   "Wed 6 Jan, 14:30": { weekday: "short", day: "numeric", month: "short", ...clock },
   "Wed 6 Jan 2027": { weekday: "short", day: "numeric", month: "short", year: "numeric" },
   "Wed 6 Jan 2027, 14:30": { weekday: "short", day: "numeric", month: "short", year: "numeric", ...clock },
+  "Wed 6 January": { weekday: "short", day: "numeric", month: "long" },
   "Wednesday 6 January": { weekday: "long", day: "numeric", month: "long" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -8,7 +8,7 @@ afterEach(() => void (process.env.TZ = ownZone));
 const named = (days) => days.map((day) => format(day, "d MMM"));
 const marked = (event, month) =>
   named(
-    weeksOf(month)
+    weeksOf(month, 1)
       .flat()
       .filter((day) => fallsOn(event, day)),
   );
@@ -20,7 +20,12 @@ test("in Stockholm, 30 October to 1 November 2027 marks three days, and 31 Octob
 
   expect([october.getTimezoneOffset(), november.getTimezoneOffset()]).toEqual([-120, -60]);
   expect([...marked(event, october), ...marked(event, november)]).toEqual(["30 Oct", "31 Oct", "1 Nov"]);
-  expect(named(weeksOf(october).at(-1))).toEqual([25, 26, 27, 28, 29, 30, 31].map((day) => `${day} Oct`));
+  expect(named(weeksOf(october, 1).at(-1))).toEqual([25, 26, 27, 28, 29, 30, 31].map((day) => `${day} Oct`));
+});
+
+test("where weeks start on Sunday, 31 October 2027 begins the month's last row", () => {
+  const firstDays = weeksOf(new Date(2027, 9), 0).map(([day]) => day);
+  expect(named(firstDays)).toEqual(["26 Sep", "3 Oct", "10 Oct", "17 Oct", "24 Oct", "31 Oct"]);
 });
 
 test("an event that ends at midnight leaves the next day unmarked", () => {
@@ -34,7 +39,7 @@ test.each(["Europe/Stockholm", "Atlantic/Azores", "America/Santiago"])(
   (zone) => {
     process.env.TZ = zone;
     for (let month = 0; month < 24; month++) {
-      const weeks = weeksOf(new Date(2027, month));
+      const weeks = weeksOf(new Date(2027, month), 1);
       expect(weeks.map((week) => week.map((day) => day.getDay()))).toEqual(
         weeks.map(() => [1, 2, 3, 4, 5, 6, 0]),
       );

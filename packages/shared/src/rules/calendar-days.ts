@@ -1,10 +1,10 @@
+import type { Day } from "date-fns";
 import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { endOfWeek } from "date-fns/endOfWeek";
-import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { isThisYear } from "date-fns/isThisYear";
 import { startOfDay } from "date-fns/startOfDay";
@@ -17,13 +17,11 @@ import { t } from "../i18n/translate";
 
 type Period = { startsAt: string; endsAt: string; allDay?: boolean };
 
-const FROM_MONDAY = { weekStartsOn: 1 } as const;
-
 /** The whole weeks that a month touches. */
-export function weeksOf(month: Date): Date[][] {
+export function weeksOf(month: Date, weekStartsOn: Day): Date[][] {
   const days = eachDayOfInterval({
-    start: startOfWeek(startOfMonth(month), FROM_MONDAY),
-    end: endOfWeek(endOfMonth(month), FROM_MONDAY),
+    start: startOfWeek(startOfMonth(month), { weekStartsOn }),
+    end: endOfWeek(endOfMonth(month), { weekStartsOn }),
   });
   return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
 }
@@ -59,17 +57,24 @@ export function fallsOn({ startsAt, endsAt }: Period, day: Date): boolean {
 }
 
 function dayAndTime(time: string): string {
-  return format(time, isThisYear(time) ? "EEE d MMM, HH:mm" : "EEE d MMM yyyy, HH:mm");
+  return isThisYear(time) ? formatDate(time, "Wed 6 Jan, 14:30") : formatDate(time, "Wed 6 Jan 2027, 14:30");
 }
 
 export function periodInWords({ startsAt, endsAt, allDay }: Period): string {
   if (allDay) {
     const [first, last] = [startsAt, lastDayBefore(endsAt)].map((day) =>
-      formatDate(day, isThisYear(day) ? "Wed 6 Jan" : "6 Jan 2027"),
+      isThisYear(day) ? formatDate(day, "Wed 6 Jan") : formatDate(day, "6 Jan 2027"),
     ) as [string, string];
     return first === last
       ? t("{day}, all day", { day: first })
       : t("{first} to {last}, all day", { first, last });
   }
-  return `${dayAndTime(startsAt)} to ${isSameDay(startsAt, endsAt) ? format(endsAt, "HH:mm") : dayAndTime(endsAt)}`;
+  return t(
+    "{start} to {end}",
+    {
+      start: dayAndTime(startsAt),
+      end: isSameDay(startsAt, endsAt) ? formatDate(endsAt, "14:30") : dayAndTime(endsAt),
+    },
+    "two times",
+  );
 }

@@ -4,10 +4,12 @@ import { useDeleteAnnouncement } from "@watch/client-core/features/announcements
 import { downloadPhoto } from "@watch/client-core/features/uploads/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Announcement } from "@watch/shared/contracts/announcements";
+import type { Language } from "@watch/shared/i18n/catalogues/languages";
 import { t } from "@watch/shared/i18n/translate";
 import Pencil from "lucide-react-native/icons/pencil";
 import Printer from "lucide-react-native/icons/printer";
 import type { ReactNode } from "react";
+import { wordedIn } from "@/device/language/language";
 import { printPage } from "@/device/sharing/print";
 import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/confirm";
@@ -18,9 +20,12 @@ import { printedAnnouncement } from "./printed-announcement";
 
 export function AnnouncementActions({
   notice,
+  language,
   mayChange,
 }: {
   notice: Announcement;
+  /** The group's, for the printed page. */
+  language: Language;
   mayChange: boolean;
 }): ReactNode {
   const { id, groupId, files } = notice;
@@ -32,7 +37,8 @@ export function AnnouncementActions({
 
   async function print(): Promise<void> {
     const photos = files.filter(({ format }) => format === "jpg").map(({ url }) => downloadPhoto(api, url));
-    await printPage(printedAnnouncement(notice, audience, await Promise.all(photos)));
+    const downloaded = await Promise.all(photos);
+    await printPage(await wordedIn(language, () => printedAnnouncement(notice, audience, downloaded)));
   }
   const printing = useMutation({ mutationFn: print, onError: toastError }, queryClient);
 

@@ -66,8 +66,8 @@ function AnnouncementForm({ group, notice }: { group: Group; notice?: Announceme
 
   return (
     <FormScreen form={form} submitLabel={notice ? t("Save notice") : t("Post and notify")}>
-      <FormTextField form={form} label={t("Title")} name="title" />
-      <FormTextField form={form} label={t("Text")} multiline name="text" />
+      <FormTextField form={form} label={t("Title", {}, "heading")} name="title" />
+      <FormTextField form={form} label={t("Text", {}, "of a notice")} multiline name="text" />
       <FormValue form={form} name="files">
         {({ value = [], ...bound }) => (
           <FilesField {...bound} value={value.map(({ url, name = "" }) => ({ url, name }))} />

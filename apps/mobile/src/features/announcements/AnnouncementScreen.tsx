@@ -71,7 +71,11 @@ function Details({ notice }: { notice: Announcement }): ReactNode {
       <PhotoGrid urls={files.filter(({ format }) => format === "jpg").map(({ url }) => url)} />
       {group && mayDo(group, "readAdmin") && (
         <>
-          <AnnouncementActions mayChange={mayDo(group, "administer")} notice={notice} />
+          <AnnouncementActions
+            language={group.language}
+            mayChange={mayDo(group, "administer")}
+            notice={notice}
+          />
           <Readers mayRemind={mayDo(group, "administer")} noticeId={id} />
         </>
       )}

@@ -22,7 +22,7 @@ import { usePhotoPicking } from "@/widgets/uploads/use-photo-picking";
 import { cutTo } from "@watch/shared/rules/characters";
 
 /** The key of an upload that is under way, which the form must wait for. */
-export const uploading = { mutationKey: ["file for a notice"] };
+export const uploading = { mutationKey: ["announcementFile"] };
 
 type FilesFieldProps = {
   value: NamedUpload[];

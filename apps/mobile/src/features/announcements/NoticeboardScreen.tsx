@@ -31,8 +31,8 @@ export function NoticeboardScreen({ navigation, route }: ScreenProps<"Noticeboar
           label={t("Notices")}
           onChange={setList}
           segments={[
-            { value: "current", label: t("Current") },
-            { value: "ended", label: t("Ended") },
+            { value: "current", label: t("Current", {}, "notices") },
+            { value: "ended", label: t("Ended", {}, "notices") },
           ]}
           value={list}
         />

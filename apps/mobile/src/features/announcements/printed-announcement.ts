@@ -4,6 +4,7 @@ import { currentLocale, t } from "@watch/shared/i18n/translate";
 import escapeHtml from "escape-html";
 import { dotted } from "@/widgets/groups/words";
 
+// CSS, not translated.
 const style = `
   @page { size: A4; margin: 18mm }
   body { margin: 0; font: 18pt/1.35 system-ui, Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere }

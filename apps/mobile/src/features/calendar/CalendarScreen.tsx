@@ -2,8 +2,10 @@ import { type NavigationProp, type RouteProp, useNavigation, useRoute } from "@r
 import type { EventId } from "@watch/shared/contracts/ids";
 import { FlashList } from "@shopify/flash-list";
 import { useEvents } from "@watch/client-core/features/calendar/queries";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
 import { fallsOn } from "@watch/shared/rules/calendar-days";
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
@@ -26,10 +28,10 @@ import { EventSheet } from "./EventSheet";
 import { MonthGrid } from "./MonthGrid";
 import { ListCell } from "@/ui/ListCell";
 
-const views = [
-  { value: "month", label: "Month" },
-  { value: "list", label: "List" },
-] as const;
+const views = (): { value: "month" | "list"; label: string }[] => [
+  { value: "month", label: t("Month") },
+  { value: "list", label: t("List") },
+];
 
 export function CalendarScreen(): ReactNode {
   const navigation = useNavigation<NavigationProp<RouteParams & TabParams, "Calendar">>();
@@ -62,8 +64,8 @@ export function CalendarScreen(): ReactNode {
       event.error !== undefined || (view === "month" ? fallsOn(event, day) : new Date(event.endsAt) > today),
   );
   const newEvent = {
-    label: "New event",
-    onPress: () => navigation.navigate("EventForm", { day: format(day, "yyyy-MM-dd") }),
+    label: t("New event"),
+    onPress: () => navigation.navigate("EventForm", { day: lightFormat(day, "yyyy-MM-dd") }),
   };
 
   return (
@@ -77,20 +79,26 @@ export function CalendarScreen(): ReactNode {
             <PendingState query={query} />
           ) : rows.length === 0 ? (
             <EmptyState
-              hint="Add a meeting, a cleaning day or time away, and choose who can see it."
-              title={view === "month" ? "Nothing on this day" : "Nothing is coming up"}
+              hint={t("Add a meeting, a cleaning day or time away, and choose who can see it.")}
+              title={view === "month" ? t("Nothing on this day") : t("Nothing is coming up")}
             />
           ) : null
         }
         ListHeaderComponent={
           <>
             <Row padded style={styles.bar} wrap>
-              <SegmentedControl grow label="View" onChange={setView} segments={views} value={view} />
+              <SegmentedControl
+                grow
+                label={t("Calendar view")}
+                onChange={setView}
+                segments={views()}
+                value={view}
+              />
               <Button
                 grow
                 icon={ListChecks}
                 kind="outline"
-                label="Checklists"
+                label={t("Checklists")}
                 onPress={() => navigation.navigate("Checklists")}
                 size="small"
               />
@@ -100,7 +108,9 @@ export function CalendarScreen(): ReactNode {
             )}
             <Divider />
             <Row padded style={[styles.bar, styles.apart]} wrap>
-              <Text variant="subheading">{view === "month" ? format(day, "EEE d MMMM") : "Coming up"}</Text>
+              <Text variant="subheading">
+                {view === "month" ? formatDate(day, "Wed 6 January") : t("Coming up")}
+              </Text>
               <Button icon={Plus} size="small" {...newEvent} />
             </Row>
           </>

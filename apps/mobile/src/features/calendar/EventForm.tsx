@@ -30,9 +30,9 @@ import { PeriodFields, USUAL_START_HOUR } from "./PeriodFields";
 import { t } from "@watch/shared/i18n/translate";
 
 const schema = newEvent.safeExtend({
-  visiblePeople: z
-    .array(namedPerson)
-    .max(sizes.peopleSharedWith, `Choose ${sizes.peopleSharedWith} at most.`),
+  visiblePeople: z.array(namedPerson).max(sizes.peopleSharedWith, {
+    error: () => t("Choose {max} at most.", { max: sizes.peopleSharedWith }),
+  }),
 });
 
 type Typed = z.input<typeof schema>;
@@ -110,15 +110,15 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
     ));
 
   return (
-    <FormScreen form={form} submitLabel="Save event">
-      {event?.error !== undefined && <Callout kind="danger" message={event.error} title="Not saved" />}
-      <FormTextField form={form} label="Title" name="title" />
+    <FormScreen form={form} submitLabel={t("Save event")}>
+      {event?.error !== undefined && <Callout kind="danger" message={event.error} title={t("Not saved")} />}
+      <FormTextField form={form} label={t("Title", {}, "heading")} name="title" />
       <FormValue form={form} name="type">
         {(bound) => (
           <ChoiceChips
             {...bound}
-            choices={eventTypeChoices.filter(({ value }) => isMine || value !== "away")}
-            label="Type"
+            choices={eventTypeChoices().filter(({ value }) => isMine || value !== "away")}
+            label={t("Type")}
           />
         )}
       </FormValue>
@@ -134,7 +134,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
         }}
         value={{ startsAt, endsAt, allDay }}
       />
-      <FormTextField form={form} label="Note (optional)" multiline name="note" />
+      <FormTextField form={form} label={t("Note (optional)")} multiline name="note" />
 
       {isMine ? (
         <>
@@ -143,7 +143,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
             <Callout
               kind="warning"
               message={t(
-                "Check who is selected. Sharing with a group reaches those who are members at that moment, and nobody who joins later.",
+                "Check who is selected. If you choose a group, its members see it. People who join later do not.",
               )}
               title={t("This tells people that your home is empty")}
             />

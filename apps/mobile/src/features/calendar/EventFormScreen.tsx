@@ -1,5 +1,6 @@
 import { useEvents } from "@watch/client-core/features/calendar/queries";
 import type { EventId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useLayoutEffect, useState } from "react";
@@ -19,7 +20,9 @@ function ExistingEvent({ eventId, day }: { eventId: EventId; day: Date | undefin
   return (
     <Screen>
       <Loaded query={query}>
-        {() => <EmptyState hint="It may have been deleted." title="This event is not in your calendar" />}
+        {() => (
+          <EmptyState hint={t("It may have been deleted.")} title={t("This event is not in your calendar")} />
+        )}
       </Loaded>
     </Screen>
   );
@@ -29,7 +32,7 @@ export function EventFormScreen({ route, navigation }: ScreenProps<"EventForm">)
   const { eventId, day = "" } = route.params ?? {};
   const date = isValid(parseISO(day)) ? parseISO(day) : undefined;
   useLayoutEffect(
-    () => navigation.setOptions({ title: eventId ? "Edit event" : "New event" }),
+    () => navigation.setOptions({ title: eventId ? t("Edit event") : t("New event") }),
     [navigation, eventId],
   );
   return eventId ? <ExistingEvent day={date} eventId={eventId} /> : <EventForm day={date} />;

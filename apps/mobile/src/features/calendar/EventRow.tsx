@@ -1,5 +1,6 @@
 import type { ShownEvent } from "@watch/client-core/features/calendar/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import { periodInWords } from "@watch/shared/rules/calendar-days";
 import type { ReactNode } from "react";
 import { Chip } from "@/ui/Badge";
@@ -16,13 +17,13 @@ export function EventRow({ event, onPress }: { event: ShownEvent; onPress: () =>
     <ListRow chevron icon={icon} onPress={onPress} subtitle={periodInWords(event)} title={event.title}>
       <Row wrap>
         <Text tone="muted" variant="secondary">
-          {label} · {isMine ? "You" : event.ownerName}
+          {label()} · {isMine ? t("You") : event.ownerName}
         </Text>
         <NameMarks userId={event.ownerId} within={event.visibleGroupIds} />
         {event.pending && (
-          <Chip kind="pinned" label={event.pending === "erase" ? "Deletion pending" : "Pending"} />
+          <Chip kind="pinned" label={event.pending === "erase" ? t("Deletion pending") : t("Pending")} />
         )}
-        {event.error !== undefined && <Chip kind="danger" label="Not saved" />}
+        {event.error !== undefined && <Chip kind="danger" label={t("Not saved")} />}
       </Row>
     </ListRow>
   );

@@ -9,7 +9,7 @@ import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
 import { periodInWords } from "@watch/shared/rules/calendar-days";
 import { mayDo } from "@watch/shared/rules/group-access";
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
@@ -66,13 +66,13 @@ export function EventSheet({
 
   async function erase(target: ShownEvent): Promise<void> {
     const message = isMine
-      ? "It goes from your calendar, and from those of everyone who could see it."
-      : "It is taken out of the groups that you coordinate.";
+      ? t("It is deleted for you and for everyone who could see it.")
+      : t("It is taken out of the groups that you coordinate.");
     if (
       await confirm({
-        title: `Delete “${target.title}”?`,
+        title: t("Delete “{title}”?", { title: target.title }),
         message,
-        confirmLabel: "Delete event",
+        confirmLabel: t("Delete event"),
         destructive: true,
       })
     ) {
@@ -80,7 +80,7 @@ export function EventSheet({
     }
   }
 
-  const deletion = { label: "Delete", icon: Trash, destructive: true, onPress: () => void erase(event) };
+  const deletion = { label: t("Delete"), icon: Trash, destructive: true, onPress: () => void erase(event) };
   const coordinates = groups.some(
     (group) => event.visibleGroupIds.includes(group.id) && mayDo(group, "administer"),
   );
@@ -88,15 +88,18 @@ export function EventSheet({
   const othersAction = coordinates ? deletion : complaintAction({ postType: "event", postId: event.id });
   const actions: SheetAction[] = [
     {
-      label: "Edit",
+      label: t("Edit"),
       icon: Pencil,
       onPress: () =>
-        navigation.navigate("EventForm", { eventId: event.id, day: format(event.startsAt, "yyyy-MM-dd") }),
+        navigation.navigate("EventForm", {
+          eventId: event.id,
+          day: lightFormat(event.startsAt, "yyyy-MM-dd"),
+        }),
     },
     event.error === undefined
       ? deletion
       : {
-          label: "Discard what was not saved",
+          label: t("Discard what was not saved"),
           icon: Undo,
           destructive: true,
           onPress: () => void discardRefusedEvent(account, event.id).catch(toastError),
@@ -107,18 +110,18 @@ export function EventSheet({
     <Sheet
       actions={event.pending === "erase" ? [] : mayEdit ? actions : [othersAction]}
       onClose={onClose}
-      subtitle={`${eventTypes[event.type].label} · ${isMine ? "You" : event.ownerName}`}
+      subtitle={`${eventTypes[event.type].label()} · ${isMine ? t("You") : event.ownerName}`}
       title={event.title}
     >
       <Stack>
         <Row wrap>
           <NameMarks userId={event.ownerId} within={event.visibleGroupIds} />
         </Row>
-        {event.error !== undefined && <Callout kind="danger" message={event.error} title="Not saved" />}
+        {event.error !== undefined && <Callout kind="danger" message={event.error} title={t("Not saved")} />}
         {event.pending && (
           <Callout
             message={delayReason ?? t("Others will see this change once you are back online.")}
-            title="Pending"
+            title={t("Pending")}
           />
         )}
         <Text weight="medium">{periodInWords(event)}</Text>

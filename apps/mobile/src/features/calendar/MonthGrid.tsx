@@ -1,7 +1,8 @@
 import type { CalendarEvent } from "@watch/shared/contracts/calendar";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
 import { fallsOn, weeksOf } from "@watch/shared/rules/calendar-days";
 import { addMonths } from "date-fns/addMonths";
-import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { isSameMonth } from "date-fns/isSameMonth";
 import { startOfMonth } from "date-fns/startOfMonth";
@@ -9,13 +10,13 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import { firstDayOfWeek } from "@/device/language/language";
 import { radius, space } from "@/theme/scales";
 import { themedStyles } from "@/theme/theme";
 import { IconButton } from "@/ui/Button";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { countOf } from "@/widgets/groups/words";
 
 type MonthGridProps = { chosen: Date; today: Date; events: CalendarEvent[]; onChoose: (day: Date) => void };
 
@@ -29,7 +30,11 @@ type DayProps = Pick<MonthGridProps, "onChoose"> & {
 const Day = memo(function Day({ startsAt, count, isChosen, isToday, onChoose }: DayProps): ReactNode {
   const styles = useStyles();
   const day = new Date(startsAt);
-  const spoken = [format(day, "EEEE d MMMM"), isToday && "today", count > 0 && countOf(count, "event")];
+  const spoken = [
+    formatDate(day, "Wednesday 6 January"),
+    isToday && t("today"),
+    count > 0 && t("{count, plural, one {# event} other {# events}}", { count }),
+  ];
 
   return (
     <Touchable
@@ -54,7 +59,7 @@ const Day = memo(function Day({ startsAt, count, isChosen, isToday, onChoose }: 
 /** Shows the month of the chosen day. */
 export function MonthGrid({ chosen, today, events, onChoose }: MonthGridProps): ReactNode {
   const styles = useStyles();
-  const weeks = weeksOf(chosen);
+  const weeks = weeksOf(chosen, firstDayOfWeek());
 
   function turn(months: number): void {
     const first = startOfMonth(addMonths(chosen, months));
@@ -64,11 +69,11 @@ export function MonthGrid({ chosen, today, events, onChoose }: MonthGridProps): 
   return (
     <Stack gap="none" style={styles.month}>
       <Row>
-        <IconButton icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} repeatable />
+        <IconButton icon={ChevronLeft} label={t("Previous month")} onPress={() => turn(-1)} repeatable />
         <Text aria-live="polite" centred style={styles.cell} variant="subheading">
-          {format(chosen, "MMMM yyyy")}
+          {formatDate(chosen, "January 2027")}
         </Text>
-        <IconButton icon={ChevronRight} label="Next month" onPress={() => turn(1)} repeatable />
+        <IconButton icon={ChevronRight} label={t("Next month")} onPress={() => turn(1)} repeatable />
       </Row>
       <Row aria-hidden gap="none">
         {weeks[0]?.map((day) => (
@@ -80,11 +85,11 @@ export function MonthGrid({ chosen, today, events, onChoose }: MonthGridProps): 
             tone="muted"
             variant="caption"
           >
-            {format(day, "EEE")}
+            {formatDate(day, "Wed")}
           </Text>
         ))}
       </Row>
-      <View aria-label="Day" role="radiogroup">
+      <View aria-label={t("Day")} role="radiogroup">
         {weeks.map((week) => (
           <Row gap="none" key={String(week[0])}>
             {week.map((day) =>

@@ -18,7 +18,7 @@ export function useEvents(month?: Date): Events {
   const past = month && month < startOfMonth(serverNow()) ? startOfMonth(month) : undefined;
   const query = useWholeList(
     pathOf(calendarApi.list),
-    past?.toISOString() ?? "from this month",
+    past?.toISOString() ?? "current",
     (page, signal) => {
       const from = (past ?? startOfMonth(serverNow())).toISOString();
       return api(
