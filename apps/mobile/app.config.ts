@@ -1,7 +1,9 @@
 import type { ExpoConfig } from "expo/config";
 import { withEntitlementsPlist } from "expo/config-plugins";
+import nativeWords from "./assets/native-words.json";
 
 const applicationId = process.env.APP_ID ?? "org.neighbourhoodwatch.app";
+const prompts = nativeWords.en.ios;
 const night = "#111827";
 
 const config: ExpoConfig = {
@@ -31,12 +33,13 @@ const config: ExpoConfig = {
   },
   web: { output: "single", lang: "en-GB", favicon: "./assets/favicon.png" },
   experiments: { baseUrl: "/app" },
+  locales: nativeWords,
   plugins: [
+    ["expo-localization", { supportedLocales: Object.keys(nativeWords) }],
     [
       "expo-location",
       {
-        locationWhenInUsePermission:
-          "Your position goes with the alerts and reports that you send, so that neighbours can find the place.",
+        locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -45,8 +48,8 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: "Choose photos for a report or for your profile.",
-        cameraPermission: "Take photos for a report or for your profile.",
+        photosPermission: prompts.NSPhotoLibraryUsageDescription,
+        cameraPermission: prompts.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],

@@ -4,7 +4,10 @@ import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { basename } from "node:path";
 import { formatter } from "@lingui/format-po";
 import { generateMessageId } from "@lingui/message-utils/generateMessageId";
+import type { Language } from "@watch/shared/i18n/catalogues/languages";
 import { messageKey } from "@watch/shared/i18n/message-key";
+import { addCatalogue, withLanguage } from "@watch/shared/i18n/translate";
+import { nativeWords } from "../../apps/mobile/src/device/language/native-words";
 import { findMessages, type Message } from "./find-messages";
 import { placeholdersOf } from "./placeholders";
 
@@ -97,6 +100,14 @@ export const catalogueVersions = ${JSON.stringify(Object.fromEntries(versions))}
   );
 }
 
+/** Expo reads these while it makes the iOS and Android projects, where it cannot run `t`. */
+function listNativeWords(translated: Language[]): void {
+  for (const code of translated)
+    addCatalogue(code, JSON.parse(readFileSync(`${COMPILED}/${code}.json`, "utf8")));
+  const words = (["en", ...translated] as const).map((code) => [code, withLanguage(code, nativeWords)]);
+  keep("apps/mobile/assets/native-words.json", `${JSON.stringify(Object.fromEntries(words), null, 2)}\n`);
+}
+
 const found = SOURCES.flatMap(filesMatching)
   .filter((file) => !ENGLISH.test(file))
   .map((file) => findMessages(file, readFileSync(file, "utf8")));
@@ -113,7 +124,9 @@ for (const uses of byKey.values()) {
 
 const poFiles = filesMatching("packages/shared/locales/*.po");
 for (const file of poFiles) await update(file, byKey);
-listLanguages(poFiles.map((file) => basename(file, ".po")));
+const codes = poFiles.map((file) => basename(file, ".po") as Language);
+listLanguages(codes);
+listNativeWords(codes);
 
 for (const fault of faults) console.error(fault);
 process.exitCode = faults.length > 0 ? 1 : 0;

@@ -8,8 +8,12 @@ import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
 const home = { street: "Mill Road 4", flat: "1302", lat: 59.33, lng: 18.06 };
-const atHome = { awayFromHome: false, homeAddress: "Mill Road 4, flat 1302" };
-const away = { awayFromHome: true, homeAddress: null };
+const atHome = {
+  awayFromHome: false,
+  homeAddress: "Mill Road 4, flat 1302",
+  door: { street: "Mill Road 4", flat: "1302" },
+};
+const away = { awayFromHome: true, homeAddress: null, door: null };
 
 const north = (metres, accuracyM = 10) => ({ lat: home.lat + metres / 111_195, lng: home.lng, accuracyM });
 const read = (person, { id }) => ok(person.get(`/alerts/${id}`));
@@ -82,7 +86,7 @@ test("texts and mail get the door only when it is confirmed and she is there, an
   await ok(anna.patch("/me", { homeConfirmed: true }));
   const alert = await fire(anna, [group]);
   const told = async () => (await hooks.notifications.alerts.describe(db, alert.id)).whereabouts;
-  expect(await told()).toEqual({ door: atHome.homeAddress, awayFromHome: false });
+  expect(await told()).toMatchObject(atHome);
 
   await server.catchUp();
   const { rows } = await db.execute(
@@ -92,10 +96,10 @@ test("texts and mail get the door only when it is confirmed and she is there, an
   expect(JSON.stringify(rows)).not.toContain("Mill Road");
 
   await change(anna, alert, north(5000));
-  expect(await told()).toEqual({ door: null, awayFromHome: true });
+  expect(await told()).toEqual({ homeAddress: null, door: null, awayFromHome: true });
   await change(anna, alert, north(0));
   await ok(anna.patch("/me", { home: { street: "New Street 1" } }));
-  expect(await told()).toEqual({ door: null, awayFromHome: false });
+  expect(await told()).toEqual({ homeAddress: null, door: null, awayFromHome: false });
 });
 
 test("with no place, neighbours are told to ask, and only that group's coordinators get the roster's", async () => {

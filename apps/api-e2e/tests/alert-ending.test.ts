@@ -18,13 +18,19 @@ describe("the home address", () => {
     expect((await seenByBo()).homeAddress).toBe("Mill Road 4, stair B, floor 7, flat 1702");
 
     await ok(anna.patch(`/alerts/${id}`, { awayFromHome: true }));
-    expect(await seenByBo()).toMatchObject({ homeAddress: null, lat: 59.312345 });
+    expect(await seenByBo()).toMatchObject({ homeAddress: null, door: null, lat: 59.312345 });
     await ok(anna.patch(`/alerts/${id}`, { awayFromHome: false }));
     await ok(anna.post(`/alerts/${id}/resolve`));
     await server.skip(23 * millisecondsInHour);
     expect((await seenByBo()).homeAddress).toContain("Mill Road");
     await server.skip(millisecondsInHour);
-    expect(await seenByBo()).toMatchObject({ homeAddress: null, lat: 59.312, lng: 18.068, accuracyM: 100 });
+    expect(await seenByBo()).toMatchObject({
+      homeAddress: null,
+      door: null,
+      lat: 59.312,
+      lng: 18.068,
+      accuracyM: 100,
+    });
     // The time of a line may end in the same digits.
     expect(server.logLines.join()).not.toMatch(/(?<!:\d\d:)59\.31|Mill Road/);
   });
@@ -130,7 +136,7 @@ describe("drills", () => {
     await ok(anna.patch("/me", { home: { street: "Mill Road 4" } }));
     expect((await bo.post(`/groups/${group.id}/drills`, { kind: "fire" })).status).toBe(403);
     const drill = await ok(anna.post(`/groups/${group.id}/drills`, { kind: "fire" }));
-    expect(drill).toMatchObject({ drill: true, homeAddress: null });
+    expect(drill).toMatchObject({ drill: true, homeAddress: null, door: null });
     await ok(bo.post(`/alerts/${drill.id}/responses`, { status: "watching" }));
 
     expect((await ok(anna.get(`/alerts/${drill.id}/responses`))).items).toMatchObject([

@@ -97,6 +97,10 @@ function checkIos() {
   assert.match(info, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
   assert.match(read(scratch, "ios", project, "AppDelegate.swift"), /ExpoReactNativeFactoryProvider/);
   assert.doesNotMatch(info, /UIBackgroundModes/);
+  for (const [language, { ios }] of Object.entries(JSON.parse(read(app, "assets/native-words.json")))) {
+    const strings = read(scratch, "ios", project, "Supporting", `${language}.lproj/InfoPlist.strings`);
+    for (const name of iosPermissions) assert.ok(strings.includes(ios[`NS${name}UsageDescription`]));
+  }
   assert.doesNotMatch(read(scratch, "ios", project, `${project}.entitlements`), /aps-environment/);
 }
 

@@ -46,6 +46,9 @@ export const alertResponse = z.object({
 });
 export type AlertResponse = z.output<typeof alertResponse>;
 
+const door = z.object({ street: z.string(), stair: z.string(), floor: z.string(), flat: z.string() });
+export type Door = z.output<typeof door>;
+
 const responder = alertResponse.omit({ news: true }).extend({
   userId: ids.user,
   displayName: z.string(),
@@ -69,8 +72,10 @@ export const alert = z.object({
   lng: z.number().nullable(),
   accuracyM: z.number().nullable(),
   locatedAt: instant.nullable(),
-  /** The sender's saved home; null when they have none or are away from it. */
+  /** The sender's saved home, in English; null when they have none or are away from it. */
   homeAddress: z.string().nullable(),
+  /** The same address in parts, so that each reader gets it in their own language. Older alerts have none. */
+  door: door.nullable().default(null),
   awayFromHome: z.boolean(),
   /** The sender has said whether they are at home. Until then, their position decides. */
   awayStated: z.boolean().default(false),

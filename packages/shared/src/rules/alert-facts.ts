@@ -4,6 +4,7 @@ import { ageWords } from "./age-words";
 import { accuracyWords, isFindable, positionOf } from "./alert-position";
 import { kindName } from "./alert-words";
 import { formatCoordinates } from "./coordinates";
+import { doorWords } from "./home";
 
 /** One thing that a neighbour is told about an alert, in the app and on the page behind its link. */
 export interface AlertFact {
@@ -90,12 +91,13 @@ export function hasNoPlace(alert: AlertView): boolean {
 
 /** Where it is and what has been said: what a neighbour needs before deciding. */
 export function alertFacts(alert: AlertView, now: Date): AlertFact[] {
-  const { senderName, homeAddress, awayFromHome, cannotTalk, note, drill, kind, status } = alert;
+  const { senderName, awayFromHome, cannotTalk, note, drill, kind, status } = alert;
   if (drill)
     return [{ topic: "kind", label: t("The pretend emergency"), words: kindName(kind), strong: true }];
   const isActive = status === "active";
   const facts: AlertFact[] = [];
   const rosterPlace = rosterPlaceOf(alert);
+  const homeAddress = doorWords(alert);
   if (alert.place)
     facts.push({
       topic: "place",

@@ -1,5 +1,8 @@
 import { expect, test } from "bun:test";
-import { homeFromLabel, spokenAddress } from "./home";
+import { allCatalogues } from "../i18n/catalogues/all";
+import { messageKey } from "../i18n/message-key";
+import { addCatalogue, withLanguage } from "../i18n/translate";
+import { doorWords, homeFromLabel, spokenAddress } from "./home";
 
 test.each([
   ["B", "7", "1702", "stair B, floor 7, flat 1702"],
@@ -22,4 +25,24 @@ test.each([
   ],
 ])("the roster's %p fills the right fields", (label, fields) => {
   expect(homeFromLabel(label)).toEqual({ street: "", stair: "", floor: "", flat: "", ...fields });
+});
+
+test("a door has the words and the order of its reader's language", () => {
+  const order = messageKey(
+    "{street}, {stair}, {floor}, {flat}",
+    "the order in which an address is said to 112; keep the commas",
+  );
+  addCatalogue("fi", {
+    [order]: "{street}, {stair}, {flat}, {floor}",
+    [messageKey("floor {floor}", "in an address")]: "kerros {floor}",
+    [messageKey("flat {flat}", "in an address")]: "asunto {flat}",
+  });
+  const alert = {
+    homeAddress: "Mill Road 4, floor 3, flat 12",
+    door: { street: "Mill Road 4", stair: "", floor: "3", flat: "12" },
+  };
+  const inFinnish = withLanguage("fi", () => [doorWords(alert), doorWords({ ...alert, door: null })]);
+  addCatalogue("fi", allCatalogues.fi);
+  expect(inFinnish).toEqual(["Mill Road 4, asunto 12, kerros 3", alert.homeAddress]);
+  expect(doorWords(alert)).toBe(alert.homeAddress);
 });

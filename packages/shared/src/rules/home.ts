@@ -56,6 +56,11 @@ export function spokenAddress({ street, stair, floor, flat }: HomeAddress): stri
   return line.split(", ").filter(Boolean).join(", ");
 }
 
+/** An alert's home address, in the reader's language. */
+export function doorWords({ door, homeAddress }: Pick<Alert, "door" | "homeAddress">): string | null {
+  return door ? spokenAddress(door) : homeAddress;
+}
+
 const detailWords = [
   ["stair", /^(stair(s|case)?|entrance|trappa|uppgång|rappu|porras|portiek|aufgang|eingang)\s+\S{1,3}$/i],
   [

@@ -12,7 +12,8 @@ import { inLanguage } from "#platform/language";
 import type { AlertRow } from "./tables";
 
 type Position = Pick<AlertRow, "lat" | "lng" | "accuracyM" | "locatedAt">;
-type PlaceColumns = Position & Pick<AlertRow, "homeAddress" | "awayFromHome" | "awayStated" | "place">;
+type PlaceColumns = Position &
+  Pick<AlertRow, "homeAddress" | "door" | "awayFromHome" | "awayStated" | "place">;
 
 const noPosition: Position = { lat: null, lng: null, accuracyM: null, locatedAt: null };
 
@@ -40,6 +41,7 @@ export function placeColumns(
     locatedAt,
     // In one language, or a sender who changes theirs would seem to have moved.
     homeAddress: home && inLanguage("en", () => spokenAddress(home)),
+    door: home && { street: home.street, stair: home.stair, floor: home.floor, flat: home.flat },
     awayFromHome: stated ?? seemsAway(home, { lat, lng, accuracyM }, before?.awayFromHome),
     awayStated: stated !== undefined,
     place: change.place ?? before?.place ?? "",
@@ -53,11 +55,11 @@ export async function homeOf(db: Db, userId: UserId): Promise<HomeAddress | null
 }
 
 export async function whereaboutsOf(db: Db, alert: Alert): Promise<Whereabouts> {
-  const { senderId, status, homeAddress, awayFromHome } = alert;
+  const { senderId, status, homeAddress, door, awayFromHome } = alert;
   const mayTravel =
     status === "active" &&
     homeAddress !== null &&
     senderId !== null &&
     (await db.$count(users, and(eq(users.id, senderId), eq(users.homeConfirmed, true)))) > 0;
-  return { door: mayTravel ? homeAddress : null, awayFromHome };
+  return mayTravel ? { homeAddress, door, awayFromHome } : { homeAddress: null, door: null, awayFromHome };
 }

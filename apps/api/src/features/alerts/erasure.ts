@@ -14,6 +14,7 @@ export async function blurEndedAlerts({ db, clock }: Runtime): Promise<void> {
     .set({
       blurred: true,
       homeAddress: null,
+      door: null,
       place: "",
       // Three decimals of a degree are about 100 m.
       lat: sql`round(${alerts.lat}::numeric, 3)`,
@@ -36,6 +37,7 @@ export async function eraseAlertsOf(tx: Transaction, userId: UserId): Promise<vo
     .set({
       senderId: null,
       homeAddress: null,
+      door: null,
       lat: null,
       lng: null,
       accuracyM: null,

@@ -57,6 +57,7 @@ export function presentAlert({
     accuracyM: row.accuracyM,
     locatedAt: row.locatedAt?.toISOString() ?? null,
     homeAddress: row.awayFromHome ? null : row.homeAddress,
+    door: row.awayFromHome ? null : row.door,
     awayFromHome: row.awayFromHome,
     awayStated: row.awayStated,
     place: row.place,

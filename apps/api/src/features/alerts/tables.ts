@@ -1,4 +1,4 @@
-import type { AlertKind, AlertOutcome, HelpAnswer, SenderCall } from "@watch/shared/contracts/alerts";
+import type { AlertKind, AlertOutcome, Door, HelpAnswer, SenderCall } from "@watch/shared/contracts/alerts";
 import type { AlertId, GroupId, ReplyId, UserId } from "@watch/shared/contracts/ids";
 import type { AlertChannel } from "@watch/shared/contracts/reach";
 import { sql } from "drizzle-orm";
@@ -7,6 +7,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -32,6 +33,7 @@ export const alerts = pgTable(
     accuracyM: doublePrecision(),
     locatedAt: timestampColumn(),
     homeAddress: text(),
+    door: jsonb().$type<Door>(),
     awayFromHome: boolean().notNull(),
     /** The sender has said whether they are at home, so no position changes that. */
     awayStated: boolean().notNull().default(false),

@@ -1,3 +1,4 @@
+import type { Door } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import type { NotificationTopic } from "@watch/shared/contracts/notifications";
 import type { NotificationKind } from "@watch/shared/rules/notification-kinds";
@@ -18,7 +19,8 @@ export interface GroupQueries {
 /** All that a text or a mail may say about where the sender is. It is read at sending, and never stored. */
 export interface Whereabouts {
   /** The home address, if the alert is active and the sender has confirmed it and is not away from it. */
-  door: string | null;
+  homeAddress: string | null;
+  door: Door | null;
   awayFromHome: boolean;
 }
 

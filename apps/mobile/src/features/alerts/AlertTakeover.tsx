@@ -3,6 +3,7 @@ import { takeoverOf, useTakeover } from "@watch/client-core/features/alerts/take
 import { useMayBeHiding, useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
+import { doorWords } from "@watch/shared/rules/home";
 import { type ReactNode, useCallback, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
@@ -25,7 +26,7 @@ type CoverProps = { front: AlertView; stack: AlertView[]; ringing: boolean };
 
 function Cover({ front, stack, ringing }: CoverProps): ReactNode {
   const styles = useStyles();
-  const spoken = [headlineOf(front), front.status === "active" && front.homeAddress]
+  const spoken = [headlineOf(front), front.status === "active" && doorWords(front)]
     .filter(Boolean)
     .join(". ");
 

@@ -1,6 +1,7 @@
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { t } from "@watch/shared/i18n/translate";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
+import { doorWords } from "@watch/shared/rules/home";
 import { type NotificationData, notificationFacts } from "@watch/shared/rules/notification-kinds";
 import { addMilliseconds, max, subMilliseconds } from "date-fns";
 import { and, between, eq, getTableColumns, isNotNull, or, type SQL, sql } from "drizzle-orm";
@@ -97,7 +98,7 @@ async function whatToSay(runtime: Runtime, row: Row): Promise<Omit<AlertItem, "l
   if (!isActive || !row.mayBeCalled || (row.owed === "call" && row.hasSeen)) return undefined;
   return {
     notification: newsOf(row.owed, current),
-    place: whereabouts.awayFromHome ? t("Not at home") : (whereabouts.door ?? undefined),
+    place: whereabouts.awayFromHome ? t("Not at home") : (doorWords(whereabouts) ?? undefined),
   };
 }
 

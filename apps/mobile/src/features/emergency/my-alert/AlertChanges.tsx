@@ -9,6 +9,7 @@ import { t } from "@watch/shared/i18n/translate";
 import { kindName } from "@watch/shared/rules/alert-words";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { sizes } from "@watch/shared/limits";
+import { doorWords } from "@watch/shared/rules/home";
 import House from "lucide-react-native/icons/house";
 import PenLine from "lucide-react-native/icons/pen-line";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -46,7 +47,7 @@ export function AlertChanges({ alert }: { alert: Alert }): ReactNode {
             icon={House}
             large
             onPress={() => navigation.navigate("HomeAddress")}
-            subtitle={alert.homeAddress ?? undefined}
+            subtitle={doorWords(alert) ?? undefined}
             title={alert.homeAddress ? t("Correct the address") : t("Add your home address")}
           />
         )}
