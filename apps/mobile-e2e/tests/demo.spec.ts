@@ -39,7 +39,7 @@ test("with no mail server, the app says that mail is only printed, and calls no 
   const anna = await demo.signUp("Anna");
   const { id } = await groupOf([anna]);
   const page = await openApp(anna, { path: "/settings" });
-  await expect(words(page, "only printed in its terminal")).toBeVisible();
+  await expect(words(page, "alerts are not e-mailed")).toBeVisible();
   await button(page, "Will alerts reach me?").click();
   await expect(words(page, "you get nothing, not even an e-mail").first()).toBeVisible();
 

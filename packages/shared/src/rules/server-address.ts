@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n/translate";
 
 /** A server's address as a person types it or a link carries it, turned into its origin. */
 export function serverAddress({ allowHttp }: { allowHttp: boolean }): z.ZodType<string, string> {
@@ -8,9 +9,9 @@ export function serverAddress({ allowHttp }: { allowHttp: boolean }): z.ZodType<
     .transform((typed, { addIssue }) => {
       const url = parsed(typed.includes("://") ? typed : `https://${typed}`);
       if (url?.username !== "" || !/^[\w.:[\]-]+$/.test(url.host)) {
-        addIssue("Enter an address like watch.example.org.");
+        addIssue(t("Enter an address like watch.example.org."));
       } else if (url.protocol !== "https:" && !(allowHttp && url.protocol === "http:")) {
-        addIssue("The address must start with https://, so that nobody can read what you send.");
+        addIssue(t("The address must start with https://, so that nobody can read what you send."));
       }
       return url?.origin ?? "";
     });

@@ -1,6 +1,7 @@
 import type { SessionId } from "@watch/shared/contracts/ids";
 import { DEVICE_CODE_LENGTH } from "@watch/shared/contracts/join-code";
 import type { SignedIn } from "@watch/shared/contracts/sessions";
+import { t } from "@watch/shared/i18n/translate";
 import { DEVICE_CODE_MINUTES } from "@watch/shared/limits";
 import { addMinutes } from "date-fns";
 import { and, eq, gt } from "drizzle-orm";
@@ -46,7 +47,7 @@ export function signInWithDeviceCode(runtime: Runtime, code: string, device: Dev
     if (!used) {
       throw badRequest(
         "wrong_code",
-        "That code is wrong or has expired. Get a new one on your other device.",
+        t("That code is wrong or has expired. Get a new one on your other device."),
       );
     }
     const { user } = await tx.db

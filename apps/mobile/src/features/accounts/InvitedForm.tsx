@@ -1,5 +1,6 @@
 import { profileChange } from "@watch/shared/contracts/accounts";
 import type { Welcome } from "@watch/shared/contracts/invitations";
+import { t } from "@watch/shared/i18n/translate";
 import { nameFromList } from "@watch/shared/rules/residents";
 import { type ReactNode, useState } from "react";
 import { Link } from "@/ui/Button";
@@ -24,25 +25,29 @@ export function InvitedForm({ welcome: { groupName, personal }, onJoin }: Props)
   return (
     <>
       <Stack gap="xs">
-        <Text centred variant="heading">{`You are invited to ${groupName}`}</Text>
+        <Text centred variant="heading">
+          {t("You are invited to {groupName}", { groupName })}
+        </Text>
         {personal?.address ? (
-          <Text centred tone="muted">{`Your address on the invitation: ${personal.address}`}</Text>
+          <Text centred tone="muted">
+            {t("Your address on the invitation: {address}", { address: personal.address })}
+          </Text>
         ) : null}
       </Stack>
       <FormTextField
         autoCapitalize="words"
         autoComplete="name"
         form={form}
-        hint="Your neighbours see this name."
-        label="Your name"
+        hint={t("Your neighbours see this name.")}
+        label={t("Your name")}
         name="displayName"
         onSubmitEditing={form.submit}
       />
-      <SubmitButton form={form} label={form.noResponse ? "Try again" : "Join this group"} />
+      <SubmitButton form={form} label={form.noResponse ? t("Try again") : t("Join this group")} />
       {personal?.rules ? (
-        <Link centred label="Read the group’s rules" onPress={() => setShowsRules(true)} />
+        <Link centred label={t("Read the group’s rules")} onPress={() => setShowsRules(true)} />
       ) : null}
-      <Sheet onClose={() => setShowsRules(false)} open={showsRules} title="Rules">
+      <Sheet onClose={() => setShowsRules(false)} open={showsRules} title={t("Rules")}>
         <Text>{personal?.rules}</Text>
       </Sheet>
     </>

@@ -21,9 +21,9 @@ const topics = (): [title: string, text: string][] => [
     ),
   ],
   [
-    t("Home address and position"),
+    t("Home address and location"),
     t(
-      "Those whom you alert see where help should come. A day after the alert ends, its address is erased and its position is rounded to about 100 m. A report shows the place that you choose. You are never tracked.",
+      "Those whom you alert see where help should come. A day after the alert ends, its address is erased and its location is rounded to about 100 m. A report shows the place that you choose. You are never tracked.",
     ),
   ],
   [

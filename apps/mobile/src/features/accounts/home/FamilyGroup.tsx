@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCreateGroup, useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Me } from "@watch/shared/contracts/accounts";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import Heart from "lucide-react-native/icons/heart";
 import { type ReactNode, useState } from "react";
@@ -17,7 +18,7 @@ export function FamilyGroup({ me }: { me: Me }): ReactNode {
   const create = useCreateGroup();
   // One id for every try, so that a lost response does not make a second group.
   const [id] = useState(() => account.newId("group"));
-  const name = cutTo(`Family of ${me.displayName}`, sizes.groupName);
+  const name = cutTo(t("Family of {name}", { name: me.displayName ?? "" }), sizes.groupName);
   const earlier = useMyGroups().data?.items.find((group) => group.createdBy === me.id && group.name === name);
   const family = create.data ?? earlier;
 
@@ -25,25 +26,25 @@ export function FamilyGroup({ me }: { me: Me }): ReactNode {
     <Callout
       announced={create.isSuccess}
       icon={Heart}
-      message="Those who join it can get your alerts."
-      title="Your family group is ready"
+      message={t("Those who join it can get your alerts.")}
+      title={t("Your family group is ready")}
     >
       <Button
         kind="outline"
-        label="Invite my family"
+        label={t("Invite my family")}
         onPress={() => navigation.navigate("Invite", { groupId: family.id })}
       />
     </Callout>
   ) : (
     <Callout
       icon={Heart}
-      message="A daughter in another town can get your alerts too, and call 112 for you."
-      title="Should your family know?"
+      message={t("A daughter in another town can get your alerts too, and call 112 for you.")}
+      title={t("Should your family know?")}
     >
       <Button
         busy={create.isPending}
         kind="outline"
-        label="Make a family group"
+        label={t("Make a family group")}
         onPress={() =>
           create.mutate({ body: { id, name, type: "other", rules: "" } }, { onError: toastError })
         }

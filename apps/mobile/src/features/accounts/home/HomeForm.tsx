@@ -24,11 +24,12 @@ import { HomePosition } from "./HomePosition";
 import { askForLocationEarly } from "../profile/PositionStep";
 
 const homeChange = z.object({ home: homeAddress });
-const details = [
-  ["home.stair", "Stair"],
-  ["home.floor", "Floor"],
-  ["home.flat", "Flat"],
-] as const;
+const details = () =>
+  [
+    ["home.stair", t("Stair", {}, "stairwell, in an address")],
+    ["home.floor", t("Floor", {}, "in an address")],
+    ["home.flat", t("Flat")],
+  ] as const;
 
 /** From the fullest of their places on a roster, which is where an invitation's address goes too. */
 function suggestedHome({ areaLabel }: Me, groups: Group[]): HomeAddress {
@@ -71,7 +72,7 @@ function FilledForm({ me, initial, onDone, skippable }: HomeFormProps & { initia
 
   async function save(home: HomeAddress | null): Promise<void> {
     await change.mutateAsync({ body: { home, homeConfirmed: true } });
-    toast(home ? "Your home address is saved." : "Your alerts will give no address.");
+    toast(home ? t("Your home address is saved.") : t("Your alerts will give no address."));
     if (skippable) void askForLocationEarly();
     leave();
   }
@@ -82,9 +83,9 @@ function FilledForm({ me, initial, onDone, skippable }: HomeFormProps & { initia
 
   async function leaveOut(): Promise<void> {
     const confirmed = await confirm({
-      title: "Give no address?",
-      message: "Your alerts will then carry only your phone's position, which cannot point to a flat.",
-      confirmLabel: "Give no address",
+      title: t("Give no address?"),
+      message: t("Your alerts will then carry only your phone's location, which cannot point to a flat."),
+      confirmLabel: t("Give no address"),
       destructive: true,
     });
     if (confirmed) await save(null);
@@ -96,32 +97,33 @@ function FilledForm({ me, initial, onDone, skippable }: HomeFormProps & { initia
         <>
           {form.failure ? <Callout kind="danger" message={form.failure} /> : null}
           <Row>
-            {skippable && <Button grow kind="grey" label="Not now" onPress={() => void skip()} />}
-            <Button busy={form.busy} grow label="Save" onPress={form.submit} />
+            {skippable && <Button grow kind="grey" label={t("Not now")} onPress={() => void skip()} />}
+            <Button busy={form.busy} grow label={t("Save")} onPress={form.submit} />
           </Row>
         </>
       }
       margin="form"
     >
       <Stack gap="sm">
-        <Text variant="title">Where should help come?</Text>
+        <Text variant="title">{t("Where should help come?")}</Text>
         <Text>
-          Only the people whom you alert see this address: in the app, and in the texts and e-mails about your
-          alert.
+          {t(
+            "Only the people whom you alert see this address: in the app, and in the texts and e-mails about your alert.",
+          )}
         </Text>
       </Stack>
       <FormTextField
         autoCapitalize="words"
         autoComplete="street-address"
         form={form}
-        hint="With the house number. Never write a door code."
-        label="Street address"
+        hint={t("With the house number. Never write a door code.")}
+        label={t("Street address")}
         name="home.street"
       />
       <Row style={{ alignItems: "flex-start" }} wrap>
-        {details.map(([name, label]) => (
+        {details().map(([name, label]) => (
           <Stack key={name} style={{ flexGrow: 1, flexBasis: 100 }}>
-            <FormTextField form={form} label={label} name={name} placeholder="If any" />
+            <FormTextField form={form} label={label} name={name} placeholder={t("If any")} />
           </Stack>
         ))}
       </Row>
@@ -134,7 +136,7 @@ function FilledForm({ me, initial, onDone, skippable }: HomeFormProps & { initia
       <FamilyGroup me={me} />
       <Link
         centred
-        label={me.home ? "Remove my address" : "I do not want to give an address"}
+        label={me.home ? t("Remove my address") : t("I do not want to give an address")}
         onPress={() => void leaveOut().catch(toastError)}
         tone="muted"
       />

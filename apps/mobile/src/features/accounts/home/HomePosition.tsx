@@ -1,5 +1,6 @@
 import { useStreetTiles } from "@watch/client-core/features/map/street-tiles";
 import type { MapPoint } from "@watch/shared/contracts/map-page";
+import { t } from "@watch/shared/i18n/translate";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { type ReactNode, useState } from "react";
 import { tileStorage } from "@/device/storage/tile-storage";
@@ -15,8 +16,8 @@ import { useKnownPlaces } from "@/widgets/map/use-known-places";
 const EXACT_WITHIN_M = 100;
 
 const setbacks = {
-  denied: "Location is off for this app. You can save the address without it.",
-  failed: "No exact position was found. Try again by a window, or save the address without it.",
+  denied: () => t("Location is off for this app. You can save the address without it."),
+  failed: () => t("No exact location was found. Try again by a window, or save the address without it."),
 };
 
 type HomePositionProps = { value: MapPoint | null; onChange: (point: MapPoint) => void };
@@ -30,23 +31,23 @@ export function HomePosition({ value, onChange }: HomePositionProps): ReactNode 
 
   return (
     <Stack gap="sm">
-      <Button busy={busy} icon={LocateFixed} kind="outline" label="I am at home now" onPress={locate} />
-      {setback && <Callout announced message={setbacks[setback]} />}
+      <Button busy={busy} icon={LocateFixed} kind="outline" label={t("I am at home now")} onPress={locate} />
+      {setback && <Callout announced message={setbacks[setback]()} />}
       {value ? (
         <Callout
           announced
           kind="success"
-          message="Your home is marked. An alert from far away will leave the address out."
+          message={t("Your home is marked. An alert from far away will leave the address out.")}
         />
       ) : (
         <Text tone="muted" variant="secondary">
-          Mark your home, so that help is not sent there when you are far away.
+          {t("Mark your home, so that help is not sent there when you are far away.")}
         </Text>
       )}
       {pinning ? (
-        <StreetMap around={around} label="Map for marking your home" onPick={choose} picked={value} />
+        <StreetMap around={around} label={t("Map for marking your home")} onPick={choose} picked={value} />
       ) : (
-        hasStreets && <Link label="Put a pin on the map" onPress={() => setPinning(true)} />
+        hasStreets && <Link label={t("Put a pin on the map")} onPress={() => setPinning(true)} />
       )}
     </Stack>
   );

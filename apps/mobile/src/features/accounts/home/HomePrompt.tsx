@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMe } from "@watch/client-core/features/accounts/queries";
+import { t } from "@watch/shared/i18n/translate";
 import House from "lucide-react-native/icons/house";
 import type { ReactNode } from "react";
 import type { PromptProps } from "@/navigation/routes";
@@ -18,8 +19,8 @@ export function HomePrompt({ otherwise }: PromptProps): ReactNode {
         chevron
         icon={House}
         onPress={() => navigation.navigate("HomeAddress")}
-        subtitle={me.home ? "Check that your address is right" : "Your alerts give no address yet"}
-        title="Where should help come?"
+        subtitle={me.home ? t("Check that your address is right") : t("Your alerts give no address yet")}
+        title={t("Where should help come?")}
       />
     </RowCard>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMe } from "@watch/client-core/features/accounts/queries";
 import type { Me } from "@watch/shared/contracts/accounts";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { FormScreen } from "@/ui/Form";
 import { Loaded } from "@/ui/States";
@@ -14,12 +15,12 @@ export function EditProfileScreen(): ReactNode {
 function ProfileEditor({ me }: { me: Me }): ReactNode {
   const navigation = useNavigation();
   const form = useProfileForm(me, () => {
-    toast("Your profile is saved.");
+    toast(t("Your profile is saved."));
     navigation.goBack();
   });
 
   return (
-    <FormScreen form={form} submitLabel="Save">
+    <FormScreen form={form} submitLabel={t("Save")}>
       <ProfileFields form={form} />
     </FormScreen>
   );

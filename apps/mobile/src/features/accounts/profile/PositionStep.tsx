@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useEffect } from "react";
 import { create } from "zustand";
@@ -42,8 +43,8 @@ function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
       centred
       footer={
         <>
-          <Button label="Allow location" onPress={() => void ask()} />
-          <Button kind="grey" label="Not now" onPress={onDone} />
+          <Button label={t("Allow location")} onPress={() => void ask()} />
+          <Button kind="grey" label={t("Not now")} onPress={onDone} />
         </>
       }
       margin="form"
@@ -51,15 +52,17 @@ function PositionStep({ onDone }: { onDone: () => void }): ReactNode {
       <Stack centred gap="lg">
         <Avatar blue icon={MapPin} name="" shape="round" size={72} />
         <Text centred variant="title">
-          Help neighbours find you
+          {t("Help neighbours find you")}
         </Text>
         <Text centred>
-          When you send an emergency alert, your position goes with it. Without it, your alert says “location
-          unknown”.
+          {t(
+            "When you send an emergency alert, your location goes with it. Without it, your alert says “location unknown”.",
+          )}
         </Text>
         <Text centred tone="muted">
-          It is shared only with the alerts and reports that you send. The app never follows you in the
-          background.
+          {t(
+            "It is shared only with the alerts and reports that you send. The app never follows you in the background.",
+          )}
         </Text>
       </Stack>
       <Call112 quiet />

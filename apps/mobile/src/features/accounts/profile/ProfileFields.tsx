@@ -1,6 +1,7 @@
 import { useChangeProfile } from "@watch/client-core/features/accounts/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type Me, profileChange } from "@watch/shared/contracts/accounts";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -46,8 +47,8 @@ export function ProfileFields({
         autoComplete="name"
         enterKeyHint={asksArea ? "next" : "done"}
         form={form}
-        hint="Use the name that your neighbours know you by."
-        label="Your name"
+        hint={t("Use the name that your neighbours know you by.")}
+        label={t("Your name")}
         name="displayName"
         onSubmitEditing={asksArea ? () => form.setFocus("areaLabel") : form.submit}
       />
@@ -56,8 +57,8 @@ export function ProfileFields({
           autoCapitalize="words"
           enterKeyHint="done"
           form={form}
-          hint="For example, Birch Lane. Leave out the house number."
-          label="Street or area (optional)"
+          hint={t("For example, Birch Lane. Leave out the house number.")}
+          label={t("Street or area (optional)")}
           name="areaLabel"
           onSubmitEditing={form.submit}
         />

@@ -2,6 +2,7 @@ import { useMe } from "@watch/client-core/features/accounts/queries";
 import { showAsJoined, useWelcome } from "@watch/client-core/features/invitations/arriving";
 import { useAccount, useSession } from "@watch/client-core/platform/session/hooks";
 import { groupApi } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { finishInvitation, usePendingInvitation } from "@/navigation/pending-invitation";
 import { Link } from "@/ui/Button";
@@ -23,7 +24,7 @@ function WaysOut(): ReactNode {
     <>
       <Link
         centred
-        label="Use another account"
+        label={t("Use another account")}
         onPress={() => void (hasEmail ? session.signOut() : askToSignOut())}
         tone="muted"
       />
@@ -53,21 +54,21 @@ export function ProfileSetupScreen(): ReactNode {
         {welcome ? (
           <InvitedForm onJoin={(name) => join(link.code, name)} welcome={welcome} />
         ) : (
-          <LoadingState label="Loading" />
+          <LoadingState label={t("Loading")} />
         )}
-        {welcome && <Link centred label="Not now" onPress={() => setDeclined(true)} tone="muted" />}
+        {welcome && <Link centred label={t("Not now")} onPress={() => setDeclined(true)} tone="muted" />}
         <Call112 quiet />
       </Screen>
     );
   }
   return (
-    <Screen centred footer={<SubmitButton form={form} label="Continue" />} headerless margin="form">
+    <Screen centred footer={<SubmitButton form={form} label={t("Continue")} />} headerless margin="form">
       <Stack gap="sm">
-        <Text variant="title">Set up your profile</Text>
+        <Text variant="title">{t("Set up your profile")}</Text>
         <Text tone="muted">
           {email
-            ? `The people in your groups see this. They never see ${email}.`
-            : "The people in your groups see this."}
+            ? t("The people in your groups see this. They never see {email}.", { email })
+            : t("The people in your groups see this.")}
         </Text>
       </Stack>
       {/* Joining asks where they live. */}

@@ -24,7 +24,7 @@ export function DeleteAccountScreen(): ReactNode {
   const session = useSession();
   const database = useServerFacts()?.database ?? "embedded";
   const erase = useApiMutation(accountApi.erase, () => {
-    toast("Your account is deleted.");
+    toast(t("Your account is deleted."));
     return session.signOut();
   });
   const [eraseMessages, setEraseMessages] = useState(false);
@@ -36,11 +36,11 @@ export function DeleteAccountScreen(): ReactNode {
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirm({
-      title: "Delete your account?",
-      message: "This cannot be undone.",
-      confirmLabel: "Delete for good",
+      title: t("Delete your account?"),
+      message: t("This cannot be undone."),
+      confirmLabel: t("Delete for good"),
       destructive: true,
-      mustType: "delete",
+      mustType: t("delete", {}, "one word, typed to confirm"),
     });
     if (confirmed)
       erase.mutate({ query: { eraseMessages: String(eraseMessages) } }, { onError: () => void refetch() });
@@ -54,7 +54,7 @@ export function DeleteAccountScreen(): ReactNode {
           <Button
             busy={erase.isPending}
             kind="danger"
-            label="Delete my account"
+            label={t("Delete my account")}
             onPress={() => void askToDelete()}
           />
         </>
@@ -64,14 +64,17 @@ export function DeleteAccountScreen(): ReactNode {
       {groupsToHandOver.length > 0 && <GroupsToHandOver groups={groupsToHandOver} />}
       <Card kind="danger">
         <Text tone="danger" variant="subheading">
-          What is erased
+          {t("What is erased")}
         </Text>
         <Text variant="message">
-          Your profile, photo, e-mail and home addresses, memberships, events, checklists, alarm notices and
-          the positions in your alerts.
+          {t(
+            "Your profile, photo, e-mail and home addresses, memberships, events, checklists, alarm notices and the locations in your alerts.",
+          )}
         </Text>
         <Text variant="message">
-          Alerts stop reaching you. An active alert of yours ends, with nobody confirming that you are safe.
+          {t(
+            "Alerts stop reaching you. An active alert of yours ends, with nobody confirming that you are safe.",
+          )}
         </Text>
         {groupsDeleted.map(({ id, name }) => (
           <Text key={id} variant="message" weight="semibold">
@@ -89,7 +92,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
       </RowCard>
       <Stack gap="sm">
-        <Text variant="subheading">What stays</Text>
+        <Text variant="subheading">{t("What stays")}</Text>
         <Text variant="message">
           {eraseMessages
             ? t("Your reports stay, with “Former member” in place of your name.")
@@ -113,14 +116,14 @@ export function DeleteAccountScreen(): ReactNode {
 function GroupsToHandOver({ groups }: { groups: ErasurePreview["groupsToHandOver"] }): ReactNode {
   const navigation = useNavigation();
   return (
-    <RowCard label="Hand over first">
+    <RowCard label={t("Hand over first")}>
       {groups.map(({ id, name }) => (
         <ListRow
           chevron
           icon={Users}
           key={id}
           onPress={() => navigation.navigate("Roster", { groupId: id })}
-          subtitle="Make someone else a coordinator"
+          subtitle={t("Make someone else a coordinator")}
           title={name}
         />
       ))}

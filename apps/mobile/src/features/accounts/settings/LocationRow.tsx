@@ -1,15 +1,19 @@
+import { t } from "@watch/shared/i18n/translate";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
 import { openPhoneSettings } from "@/device/lifecycle/app-state";
 import { ListRow } from "@/ui/ListRow";
 import { useLocationPermission } from "@/widgets/use-location-permission";
 
-const withoutIt = "Your alerts will say “location unknown”.";
-
 const words = {
-  granted: "Allowed. Your position goes with your alerts.",
-  undecided: `Not allowed yet. ${withoutIt} Tap to allow it.`,
-  denied: `Denied. ${withoutIt} Allow it in your ${openPhoneSettings ? "phone's settings" : "browser's settings for this site"}.`,
+  granted: () => t("Allowed. Your location goes with your alerts."),
+  undecided: () => t("Not allowed yet. Your alerts will say “location unknown”. Tap to allow it."),
+  denied: () =>
+    openPhoneSettings
+      ? t("Denied. Your alerts will say “location unknown”. Allow it in your phone's settings.")
+      : t(
+          "Denied. Your alerts will say “location unknown”. Allow it in your browser's settings for this site.",
+        ),
 };
 
 export function LocationRow(): ReactNode {
@@ -20,8 +24,8 @@ export function LocationRow(): ReactNode {
       chevron={onPress !== undefined}
       icon={MapPin}
       onPress={onPress}
-      subtitle={permission && words[permission]}
-      title="Location"
+      subtitle={permission && words[permission]()}
+      title={t("Location")}
     />
   );
 }

@@ -2,7 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { spacedJoinCode } from "@watch/shared/contracts/join-code";
 import { sessionApi } from "@watch/shared/contracts/sessions";
-import { format } from "date-fns/format";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -21,11 +22,17 @@ export function OtherDeviceScreen(): ReactNode {
   );
   return (
     <Screen margin="settings">
-      <Text>Get a code to sign in on another phone or computer, or in the app on your home screen.</Text>
-      <Text>{`There, open the app or ${new URL(serverUrl).host}, and tap “No e-mail? Use a code”.`}</Text>
+      <Text>
+        {t("Get a code to sign in on another phone or computer, or in the app on your home screen.")}
+      </Text>
+      <Text>
+        {t("There, open the app or {host}, and tap “No e-mail? Use a code”.", {
+          host: new URL(serverUrl).host,
+        })}
+      </Text>
       <Callout
         kind="warning"
-        message="Whoever has the code can use your account. Never give it to someone who asks for it."
+        message={t("Whoever has the code can use your account. Never give it to someone who asks for it.")}
       />
       {data && (
         <Card>
@@ -33,17 +40,17 @@ export function OtherDeviceScreen(): ReactNode {
             {spacedJoinCode(data.code)}
           </Text>
           <Text centred tone="muted" variant="secondary">
-            {`It works once, until ${format(data.expiresAt, "HH:mm")}.`}
+            {t("It works once, until {time}.", { time: formatDate(data.expiresAt, "14:30") })}
           </Text>
           <Row>
-            <CopyButton kind="blue" label="Copy code" text={data.code} />
+            <CopyButton kind="blue" label={t("Copy code")} text={data.code} />
           </Row>
         </Card>
       )}
       <Button
         busy={isPending}
         kind={data ? "outline" : "blue"}
-        label={data ? "Get a new code" : "Get a code"}
+        label={data ? t("Get a new code") : t("Get a code")}
         onPress={() => mutate()}
       />
     </Screen>

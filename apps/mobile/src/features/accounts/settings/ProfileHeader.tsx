@@ -1,4 +1,5 @@
 import { useMe } from "@watch/client-core/features/accounts/queries";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { columnWidth, radius, space } from "@/theme/scales";
@@ -26,7 +27,7 @@ export function ProfileHeader(): ReactNode {
               {displayName}
             </Text>
             <Text centred style={styles.email} tone="muted" variant="secondary">
-              {email ?? "No e-mail address"}
+              {email ?? t("No e-mail address")}
             </Text>
           </Stack>
         </View>

@@ -33,11 +33,12 @@ import { LocationRow } from "./LocationRow";
 import { ProfileHeader } from "./ProfileHeader";
 import { useAskToSignOut } from "./use-sign-out";
 
-const themes = [
-  { value: "system", label: "Automatic" },
-  { value: "light", label: "Light" },
-  { value: "dark", label: "Dark" },
-] as const;
+const themes = () =>
+  [
+    { value: "system", label: t("Automatic") },
+    { value: "light", label: t("Light", {}, "theme") },
+    { value: "dark", label: t("Dark", {}, "theme") },
+  ] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
   const me = useMe().data;
@@ -51,56 +52,60 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       <ProfileHeader />
       <Stack gap="xxl" style={{ padding: useCramped() ? space.md : space.xl }}>
         <NotificationBanner />
-        <RowCard label="You">
+        <RowCard label={t("You")}>
           <ListRow
             chevron
             icon={User}
             onPress={() => navigation.navigate("EditProfile")}
-            title="Edit profile"
+            title={t("Edit profile")}
           />
           <ListRow
             chevron
             icon={House}
             onPress={() => navigation.navigate("HomeAddress")}
-            subtitle={me && (me.home?.street ?? "Add it, so that help finds your door")}
-            title="Home address"
+            subtitle={me && (me.home?.street ?? t("Add it, so that help finds your door"))}
+            title={t("Home address")}
           />
           <ListRow
             chevron
             icon={Ban}
             onPress={() => navigation.navigate("BlockedPeople")}
-            title="Blocked people"
+            title={t("Blocked people")}
           />
           <LanguageChoice />
         </RowCard>
-        <RowCard label="Alerts">
+        <RowCard label={t("Alerts")}>
           <ListRow
             chevron
             icon={BellRing}
             onPress={() => navigation.navigate("AlertReach")}
-            title="Will alerts reach me?"
+            title={t("Will alerts reach me?")}
           />
           <ListRow
             chevron
             icon={Bell}
             onPress={() => navigation.navigate("NotificationSettings")}
-            title="Notifications"
+            title={t("Notifications")}
           />
           <LocationRow />
           <ListRow
             chevron
             icon={GraduationCap}
             onPress={() => navigation.navigate("Emergency", { practice: true })}
-            subtitle="Nothing is sent and nobody is called"
-            title="Practise an alert"
+            subtitle={t("Nothing is sent and nobody is called")}
+            title={t("Practise an alert")}
           />
         </RowCard>
         <DeviceRows />
         {facts?.mail === "terminal" && (
-          <Callout message="This server has no e-mail set up. Sign-in codes, invitations and alert mail are only printed in its terminal." />
+          <Callout
+            message={t(
+              "This server has no e-mail set up. Codes, invitations and alerts are not e-mailed. Ask whoever runs the server.",
+            )}
+          />
         )}
-        <ChoiceChips choices={themes} label="Theme" onChange={chooseTheme} value={theme} />
-        <RowCard label="Account">
+        <ChoiceChips choices={themes()} label={t("Theme")} onChange={chooseTheme} value={theme} />
+        <RowCard label={t("Account")}>
           <ListRow
             chevron
             icon={Mail}
@@ -124,19 +129,19 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             chevron
             icon={Smartphone}
             onPress={() => navigation.navigate("OtherDevice")}
-            title="Sign in on another device"
+            title={t("Sign in on another device")}
           />
-          <ListRow icon={LogOut} onPress={() => void askToSignOut()} title="Sign out" tone="danger" />
+          <ListRow icon={LogOut} onPress={() => void askToSignOut()} title={t("Sign out")} tone="danger" />
           <ListRow
             chevron
             icon={Trash}
             onPress={() => navigation.navigate("DeleteAccount")}
-            title="Delete account"
+            title={t("Delete account")}
             tone="danger"
           />
         </RowCard>
         <Text centred tone="muted" variant="caption">
-          Signed in to {new URL(serverUrl).host}
+          {t("Signed in to {host}", { host: new URL(serverUrl).host })}
         </Text>
       </Stack>
     </Screen>

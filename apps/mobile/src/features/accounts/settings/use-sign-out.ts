@@ -2,36 +2,40 @@ import { useMe } from "@watch/client-core/features/accounts/queries";
 import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useAttempt } from "@watch/client-core/features/emergency/account-sender";
 import { useAccount, useSession } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import { useConfirm } from "@/ui/confirm";
 
-const questions = {
+const wordQuestions = () => ({
   active: {
-    title: "Your alert is still active",
-    message:
-      "Signing out does not end it. Your neighbours will still think that you need help, but you will not see their answers, and they will not get your new position.",
-    confirmLabel: "Sign out anyway",
-    cancelLabel: "Stay signed in",
+    title: t("Your alert is still active"),
+    message: t(
+      "Signing out does not end it. Your neighbours will still think that you need help, but you will not see their answers, and they will not get your new location.",
+    ),
+    confirmLabel: t("Sign out anyway"),
+    cancelLabel: t("Stay signed in"),
   },
   unsent: {
-    title: "Your alert may not have been sent",
-    message: "If you sign out, the app stops trying. Call 112 if you need help.",
-    confirmLabel: "Sign out anyway",
-    cancelLabel: "Stay signed in",
+    title: t("Your alert may not have been sent"),
+    message: t("If you sign out, the app stops trying. Call 112 if you need help."),
+    confirmLabel: t("Sign out anyway"),
+    cancelLabel: t("Stay signed in"),
   },
   noEmail: {
-    title: "You may not get back in",
-    message:
+    title: t("You may not get back in"),
+    message: t(
       "Your account has no e-mail address. Unless you are signed in on another device, signing out loses it for good, and alerts stop. You would need a new sheet from your coordinator.",
-    confirmLabel: "Sign out anyway",
-    cancelLabel: "Stay signed in",
+    ),
+    confirmLabel: t("Sign out anyway"),
+    cancelLabel: t("Stay signed in"),
   },
   calm: {
-    title: "Sign out?",
-    message:
+    title: t("Sign out?"),
+    message: t(
       "Alerts from your neighbours will stop on this device, and you cannot send one until you sign in again. Anything still pending will not be sent.",
-    confirmLabel: "Sign out",
+    ),
+    confirmLabel: t("Sign out"),
   },
-};
+});
 
 export function useAskToSignOut(): () => Promise<void> {
   const { userId } = useAccount();
@@ -41,6 +45,7 @@ export function useAskToSignOut(): () => Promise<void> {
   const phase = useAttempt()?.progress.phase;
   const isUnsent = phase === "sending" || phase === "gave_up";
   const hasNoEmail = useMe().data?.email === null;
+  const questions = wordQuestions();
   const warnings = [
     isActive ? questions.active : isUnsent && questions.unsent,
     hasNoEmail && questions.noEmail,

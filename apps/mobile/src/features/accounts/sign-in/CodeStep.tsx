@@ -50,7 +50,7 @@ export function CodeStep({
   async function resend(): Promise<void> {
     if (resending) return;
     setResending(true);
-    await onResend().then(() => toast("A new code has been requested."), toastError);
+    await onResend().then(() => toast(t("A new code has been requested.")), toastError);
     setResending(false);
   }
 
@@ -63,19 +63,19 @@ export function CodeStep({
         code
         form={form}
         inputMode="numeric"
-        label="Six-digit code"
+        label={t("Six-digit code")}
         name="code"
         onSubmitEditing={form.submit}
         textContentType="oneTimeCode"
       />
-      <SubmitButton form={form} label={form.noResponse ? "Try again" : "Sign in"} />
+      <SubmitButton form={form} label={form.noResponse ? t("Try again") : t("Sign in")} />
       <Row style={{ justifyContent: "space-around" }} wrap>
         <Link
           centred
-          label={resending ? "Asking for a new code…" : "Send a new code"}
+          label={resending ? t("Asking for a new code…") : t("Send a new code")}
           onPress={() => void resend()}
         />
-        <Link centred label="Back" onPress={() => awaitCode(null)} />
+        <Link centred label={t("Back")} onPress={() => awaitCode(null)} />
       </Row>
     </Stack>
   );

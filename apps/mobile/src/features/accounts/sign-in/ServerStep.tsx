@@ -1,6 +1,7 @@
 import { createTransport } from "@watch/client-core/platform/http/api";
 import { useSession, useSessionState } from "@watch/client-core/platform/session/hooks";
 import { serverApi } from "@watch/shared/contracts/server";
+import { t } from "@watch/shared/i18n/translate";
 import { serverAddress } from "@watch/shared/rules/server-address";
 import { type ReactNode, useEffect } from "react";
 import { z } from "zod";
@@ -34,15 +35,15 @@ export function ServerStep({ onDone }: { onDone: () => void }): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         form={form}
-        hint="Your coordinator knows it. Opening your invitation's link fills it in for you."
+        hint={t("Your coordinator knows it. Opening your invitation's link fills it in for you.")}
         inputMode="url"
-        label="Server address"
+        label={t("Server address")}
         name="server"
         onSubmitEditing={form.submit}
-        placeholder="watch.example.org"
+        placeholder={t("watch.example.org")}
       />
-      <SubmitButton form={form} label="Use this server" />
-      {canGoBack && <Link centred label="Back" onPress={onDone} />}
+      <SubmitButton form={form} label={t("Use this server")} />
+      {canGoBack && <Link centred label={t("Back")} onPress={onDone} />}
     </Stack>
   );
 }

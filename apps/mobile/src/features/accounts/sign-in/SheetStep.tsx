@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { errorMessage, isApiError } from "@watch/client-core/platform/http/errors";
 import { useSession } from "@watch/client-core/platform/session/hooks";
 import { invitationApi, type Welcome } from "@watch/shared/contracts/invitations";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
@@ -46,7 +47,7 @@ export function SheetStep({ code, welcome, onEntering }: Props): ReactNode {
   if (welcome.data) return <InvitedForm onJoin={join} welcome={welcome.data} />;
   if (!isApiError(welcome.error) || welcome.error.status !== 404) return <PendingState query={welcome} />;
   if (unanswered && welcome.error.problem.code === "invitation_accepted") {
-    return <Button label="Finish joining" onPress={() => void join().catch(toastError)} />;
+    return <Button label={t("Finish joining")} onPress={() => void join().catch(toastError)} />;
   }
   return <Callout announced kind="warning" message={errorMessage(welcome.error)} />;
 }

@@ -49,8 +49,8 @@ function Frame({ children, below }: { children: ReactNode; below?: ReactNode }):
       <Screen centred headerless margin="form">
         <Callout
           kind="danger"
-          message="You had been signed out. Sign in below, and you can send it again."
-          title="Your alert was not sent. Call 112"
+          message={t("You had been signed out. Sign in below, and you can send it again.")}
+          title={t("Your alert was not sent. Call 112")}
         />
         <Call112 />
         {children}
@@ -62,13 +62,13 @@ function Frame({ children, below }: { children: ReactNode; below?: ReactNode }):
       <Stack centred gap="sm">
         {height / fontScale >= MARK_FROM_HEIGHT && <AppMark size={64} />}
         <Text centred variant={cramped ? "subheading" : "display"}>
-          Neighbourhood Watch
+          {t("Neighbourhood Watch")}
         </Text>
         <DemoMark />
       </Stack>
       {children}
       <Stack gap="none">
-        <LabelledDivider label="In an emergency, no account is needed" />
+        <LabelledDivider label={t("In an emergency, no account is needed")} />
         <Call112 />
       </Stack>
       {below}
@@ -86,22 +86,25 @@ function Greeting({ invitation }: { invitation?: UseQueryResult<Welcome> }): Rea
     return (
       <Callout
         icon={MailOpen}
-        message="Sign in first. We e-mail you a code."
-        title={data ? `Join ${data.groupName}` : "Your invitation is waiting"}
+        message={t("Sign in first. We e-mail you a code.")}
+        title={data ? t("Join {groupName}", { groupName: data.groupName }) : t("Your invitation is waiting")}
       />
     );
   }
   if (isDemo) {
     return (
       <Callout
-        message={`Sign in as ${demo.coordinatorEmail} with the code ${demo.signInCode}, or use any other address and join her street with ${demo.joinCode}.`}
-        title="Try the sample neighbourhood"
+        message={t(
+          "Sign in as {email} with the code {code}, or use any other address and join her street with {joinCode}.",
+          { email: demo.coordinatorEmail, code: demo.signInCode, joinCode: demo.joinCode },
+        )}
+        title={t("Try the sample neighbourhood")}
       />
     );
   }
   return (
     <Text centred tone="muted">
-      Sign in or sign up with an e-mailed code.
+      {t("Sign in or sign up with an e-mailed code.")}
     </Text>
   );
 }
@@ -140,7 +143,7 @@ export function SignInScreen(): ReactNode {
   if (chosen === "entering")
     return (
       <Frame key="entering">
-        <LoadingState label="Signing in" />
+        <LoadingState label={t("Signing in")} />
       </Frame>
     );
   if (serverUrl === "" || chosen === "server")
@@ -169,7 +172,7 @@ export function SignInScreen(): ReactNode {
       </Frame>
     );
 
-  const typeCode = <Link centred label="No e-mail? Use a code" onPress={() => choose("typedCode")} />;
+  const typeCode = <Link centred label={t("No e-mail? Use a code")} onPress={() => choose("typedCode")} />;
   if (invitation?.link?.code.length === PAPER_CODE_LENGTH && chosen !== "email")
     return (
       <Frame key="sheet">
@@ -179,7 +182,7 @@ export function SignInScreen(): ReactNode {
           welcome={welcome}
         />
         {welcome.isError && typeCode}
-        <Link centred label="Sign in by e-mail instead" onPress={() => choose("email")} tone="muted" />
+        <Link centred label={t("Sign in by e-mail instead")} onPress={() => choose("email")} tone="muted" />
         <OpenInApp path={invitation.path} />
       </Frame>
     );
@@ -203,19 +206,19 @@ export function SignInScreen(): ReactNode {
         autoCorrect={false}
         enterKeyHint="send"
         form={form}
-        hint="Your neighbours never see it."
+        hint={t("Your neighbours never see it.")}
         inputMode="email"
-        label="E-mail address"
+        label={t("E-mail address")}
         name="email"
         onSubmitEditing={form.submit}
       />
-      <SubmitButton form={form} label={form.noResponse ? "Try again" : "Send me a code"} />
+      <SubmitButton form={form} label={form.noResponse ? t("Try again") : t("Send me a code")} />
       {typeCode}
       {invitation && <OpenInApp path={invitation.path} />}
       {serverCanChange && (
         <Link
           centred
-          label={`Change server (${new URL(serverUrl).host})`}
+          label={t("Change server ({host})", { host: new URL(serverUrl).host })}
           onPress={() => choose("server")}
           tone="muted"
         />

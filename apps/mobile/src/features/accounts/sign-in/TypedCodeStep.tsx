@@ -8,6 +8,7 @@ import {
   PAPER_CODE_LENGTH,
 } from "@watch/shared/contracts/join-code";
 import { sessionApi } from "@watch/shared/contracts/sessions";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useEffect } from "react";
 import { z } from "zod";
 import { captureBackPress } from "@/device/lifecycle/back-press";
@@ -50,13 +51,15 @@ export function TypedCodeStep({ onClose }: { onClose: () => void }): ReactNode {
         autoFocus
         enterKeyHint="go"
         form={form}
-        hint="It is on your paper invitation. If you are signed in somewhere else, get one there, in Settings."
-        label="Your code"
+        hint={t(
+          "It is on your paper invitation. If you are signed in somewhere else, get one there, in Settings.",
+        )}
+        label={t("Your code")}
         name="code"
         onSubmitEditing={form.submit}
       />
-      <SubmitButton form={form} label={form.noResponse ? "Try again" : "Continue"} />
-      <Link centred label="Back" onPress={onClose} />
+      <SubmitButton form={form} label={form.noResponse ? t("Try again") : t("Continue")} />
+      <Link centred label={t("Back")} onPress={onClose} />
     </>
   );
 }
