@@ -1,11 +1,10 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { dropEverything, migrateUpTo } from "@watch/api/platform/db/migrate";
 import { signUp } from "@watch/test-utils/people";
 import { textsOf } from "../tests/posting";
 import { serverForSuite } from "../tests/suite";
+import { upgradeFormat1 } from "./upgrading";
 
-const FORMAT_1 = 1799216000000;
 const server = await serverForSuite();
 
 test("format 1's comments stay with the report's author and their writers' groups", async () => {
@@ -14,12 +13,9 @@ test("format 1's comments stay with the report's author and their writers' group
   const report = (id) =>
     `('${id}', '${author}', 'theft', 'A bicycle', now(), 59, 18, '{}', 'open', now(), now())`;
   const entry = (id, group, seq) => `('${id}', '${group}', 'report', ${seq}, now(), '${author}')`;
-  const client = await server.runtime.db.$client.connect();
-  try {
-    await client.query("begin");
-    await dropEverything(client);
-    await migrateUpTo(client, FORMAT_1);
-    await client.query(`
+  await upgradeFormat1(
+    server.runtime,
+    `
       select setval('timeline', 10);
       insert into users (id, email, created_at) values ('${author}', 'author@example.org', now()),
         ('${nora}', 'nora@example.org', now()), ('${sam}', 'sam@example.org', now());
@@ -35,12 +31,8 @@ test("format 1's comments stay with the report's author and their writers' group
         (gen_random_uuid(), '${inBoth}', '${nora}', 'Away', 4, now()),
         (gen_random_uuid(), '${inBoth}', '${author}', 'Thanks', 5, now()),
         (gen_random_uuid(), '${inBoth}', null, 'Former', 6, now()),
-        (gen_random_uuid(), '${inSouth}', null, 'Former', 7, now())`);
-    await migrateUpTo(client, Infinity);
-    await client.query("commit");
-  } finally {
-    client.release(true);
-  }
+        (gen_random_uuid(), '${inSouth}', null, 'Former', 7, now())`,
+  );
 
   const readBy = async (name, id) =>
     textsOf(await signUp(server, name, `${name}@example.org`), `/reports/${id}/comments`);

@@ -294,6 +294,43 @@ test("an alert and news that were still queued are delivered, once", async () =>
   expect([first, second].map((user) => mailsTo(user, /^Test alert/).length)).toEqual([1, 1]);
 });
 
+test("a reopened alert's mail is sent, though the mail of its earlier ending was still queued", async () => {
+  const [first] = neighbours;
+  const counts = () => [/needs help/, /^All clear/].map((subject) => mailsTo(first, subject).length);
+  const [calls, endings] = counts();
+  const addressee = { alertId: alert.id, userId: first.id };
+  await upgradeFrom({
+    alerts: [{ ...alert, outcome: null, resolved_at: null, reopened_at: new Date(), expires_at: inHours(1) }],
+    alert_mails: [{ alert_id: alert.id, user_id: first.id, sent: false }],
+    outbox: queued([
+      ["alert ending mail", addressee],
+      ["alert mail", addressee],
+    ]),
+  });
+  expect(counts()).toEqual([calls + 1, endings]);
+});
+
+test("a request to join a group that was archived ends, and its maker is told", async () => {
+  const asker = { ...anna, id: randomUUID(), email: "asker@example.org" };
+  const [archived, open] = groups;
+  await upgradeFrom({
+    users: [...users, asker],
+    groups: groups.map((group) => ({ ...group, archived: group === archived })),
+    join_requests: [archived, open].map(({ id }, mark) => ({
+      group_id: id,
+      user_id: asker.id,
+      mark: mark + 1,
+      requested_at: new Date(),
+      declined: false,
+    })),
+  });
+  const person = await signUp(server, "Asker", asker.email);
+  expect((await ok(person.get("/join-requests"))).items).toMatchObject([{ groupId: open.id }]);
+  expect(await listOf(asker)).toMatchObject([
+    { title: archived.name, body: expect.stringContaining("archived") },
+  ]);
+});
+
 test.each([
   ["with its notification", [["alert ending", { alertId: alert.id, noticeId: randomUUID() }]]],
   ["alone", []],

@@ -1,24 +1,20 @@
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { dropEverything, migrateUpTo } from "@watch/api/platform/db/migrate";
 import { ok } from "@watch/test-utils/http";
 import { signUp } from "@watch/test-utils/people";
 import { itemsOf } from "../tests/posting";
 import { serverForSuite } from "../tests/suite";
+import { upgradeFormat1 } from "./upgrading";
 
-const FORMAT_1 = 1799216000000;
 const server = await serverForSuite();
 
 test("format 1's pinned notice tops the noticeboard, read by those who had read it", async () => {
   const [anna, bo, group, pin] = Array.from({ length: 4 }, () => randomUUID());
   const member = (user, read) =>
     `('${group}', '${user}', 'coordinator', '', '', '1', '', now(), 1, 1, 1, '${read}')`;
-  const client = await server.runtime.db.$client.connect();
-  try {
-    await client.query("begin");
-    await dropEverything(client);
-    await migrateUpTo(client, FORMAT_1);
-    await client.query(`
+  await upgradeFormat1(
+    server.runtime,
+    `
       insert into users (id, email, created_at)
         values ('${anna}', 'anna@example.org', now()), ('${bo}', 'bo@example.org', now());
       insert into groups (id, name, description, type, invite_code, member_count, created_at,
@@ -26,12 +22,8 @@ test("format 1's pinned notice tops the noticeboard, read by those who had read 
         values ('${group}', 'North', '', 'other', 'ACDE3467', 2, now(), 'Welcome', '${pin}', '${anna}', now());
       insert into memberships (group_id, user_id, role, name_order, name_search, address_order, address_search,
           joined_at, joined_mark, feed_read_mark, chat_read_mark, read_pin_id)
-        values ${member(anna, pin)}, ${member(bo, randomUUID())}`);
-    await migrateUpTo(client, Infinity);
-    await client.query("commit");
-  } finally {
-    client.release(true);
-  }
+        values ${member(anna, pin)}, ${member(bo, randomUUID())}`,
+  );
 
   const reader = await signUp(server, "Anna", "anna@example.org");
   expect(await ok(reader.get(`/groups/${group}`))).toMatchObject({

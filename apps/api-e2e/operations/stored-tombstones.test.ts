@@ -1,25 +1,21 @@
 // Format 1 marked deletions in four ways. Each must still stop a late repeat after the migration.
 import { expect, test } from "bun:test";
 import { randomUUID } from "node:crypto";
-import { dropEverything, migrateUpTo } from "@watch/api/platform/db/migrate";
 import { ok } from "@watch/test-utils/http";
 import { signUp } from "@watch/test-utils/people";
 import { reportFields } from "@watch/test-utils/reports";
 import { listen } from "@watch/test-utils/sockets";
 import { serverForSuite } from "../tests/suite";
+import { upgradeFormat1 } from "./upgrading";
 
-const FORMAT_1 = 1799216000000;
 const server = await serverForSuite();
 
 test("what format 1 had deleted or withdrawn stays so, and the rest stays whole", async () => {
   const [user, group, keptReport, deletedReport, deletedMessage, withdrawnAlert, deletedChecklist] =
     Array.from({ length: 7 }, () => randomUUID());
-  const client = await server.runtime.db.$client.connect();
-  try {
-    await client.query("begin");
-    await dropEverything(client);
-    await migrateUpTo(client, FORMAT_1);
-    await client.query(`
+  await upgradeFormat1(
+    server.runtime,
+    `
       select setval('timeline', 10);
       insert into users (id, email, created_at) values ('${user}', 'anna@example.org', now());
       insert into groups (id, name, description, type, invite_code, member_count, created_at)
@@ -38,12 +34,8 @@ test("what format 1 had deleted or withdrawn stays so, and the rest stays whole"
         values ('${keptReport}', '${group}', 'report', 4, now());
       insert into uploads values (gen_random_uuid(), '${user}', '${deletedReport}', 'epoch');
       insert into withdrawn_alerts values ('${user}', '${withdrawnAlert}');
-      insert into erased_ids values ('${deletedChecklist}')`);
-    await migrateUpTo(client, Infinity);
-    await client.query("commit");
-  } finally {
-    client.release(true);
-  }
+      insert into erased_ids values ('${deletedChecklist}')`,
+  );
 
   const anna = await signUp(server, "Anna", "anna@example.org");
   const { socket } = await listen(anna);

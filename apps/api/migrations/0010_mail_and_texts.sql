@@ -40,10 +40,11 @@ CREATE UNIQUE INDEX "outbox_job_key_index" ON "outbox" USING btree ("job","key")
 -- Queued jobs keep their order among the new ranks. Queued alert mails become one job for each person.
 UPDATE "outbox" SET rank = CASE rank WHEN 2 THEN 5 WHEN 3 THEN 7 ELSE rank END;--> statement-breakpoint
 INSERT INTO "alert_messages" (alert_id, user_id, channel, seq, sent, owed)
-SELECT alert_id, user_id, 'mail', 0, sent, queued.owed
-FROM "alert_mails" LEFT JOIN (
+SELECT alert_id, user_id, 'mail', 0, sent,
+  CASE WHEN has_call AND outcome IS NULL THEN 'call' WHEN has_ending THEN 'ending' END
+FROM "alert_mails" JOIN "alerts" ON "alerts".id = alert_id LEFT JOIN (
   SELECT (payload->>'alertId')::uuid AS alert_id, (payload->>'userId')::uuid AS user_id,
-    max(CASE job WHEN 'alert mail' THEN 'call' ELSE 'ending' END) AS owed
+    bool_or(job = 'alert mail') AS has_call, bool_or(job = 'alert ending mail') AS has_ending
   FROM "outbox" WHERE job IN ('alert mail', 'alert ending mail') GROUP BY 1, 2
 ) queued USING (alert_id, user_id);--> statement-breakpoint
 DROP TABLE "alert_mails";--> statement-breakpoint
