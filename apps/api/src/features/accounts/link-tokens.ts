@@ -5,7 +5,7 @@ type Purpose = "sign-in" | "undo e-mail change";
 
 /** Names a row, and proves that this server wrote the link. The row decides whether it still works. */
 export function linkToken(secrets: Secrets, purpose: Purpose, rowId: string): string {
-  return `${rowId}_${secrets.fingerprint(`${purpose} link ${rowId}`)}`;
+  return `${rowId}_${secrets.fingerprint(`${purpose}:${rowId}`)}`;
 }
 
 export function rowIdIn(secrets: Secrets, purpose: Purpose, token: string): string | undefined {

@@ -21,6 +21,7 @@ export function lookOf(name: string): string {
 }
 
 /** Whichever of these the app itself uses, a reader would believe them all. */
+// Compared in every language at once, so not translated.
 const formerMemberWords = [
   ["Tidigare medlem", "Före detta medlem", "F.d. medlem"],
   ["Ehemaliges Mitglied", "Früheres Mitglied"],

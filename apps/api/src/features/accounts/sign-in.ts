@@ -28,7 +28,7 @@ async function redeemCode(
   // One network gets only some of the address's guesses, so its owner can still type the code elsewhere.
   const limits = [
     ["wrongSignInCodesPerAddress", emailFingerprint],
-    ["wrongSignInCodesPerNetwork", secrets.fingerprint(`${email} from ${network}`)],
+    ["wrongSignInCodesPerNetwork", secrets.fingerprint(`${email}:${network}`)],
   ] as const;
   // This also locks the address, so concurrent guesses are counted one by one.
   for (const [rate, holder] of limits) {

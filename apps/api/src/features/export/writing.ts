@@ -7,7 +7,7 @@ import type { Runtime } from "#platform/runtime";
 import { type Part, parts } from "./parts";
 
 /** The embedded database has one connection, and an alert waits for the step under way. */
-const ROWS_PER_STEP = 200;
+const ROWS_PER_STEP = 100;
 
 function primaryKeyOf({ table }: PgColumn): SQL {
   const names = getTableConfig(table).primaryKeys.flatMap((key) => key.columns.map(({ name }) => name));
