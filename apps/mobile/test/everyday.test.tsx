@@ -51,7 +51,7 @@ test("the Map tab gives the WebView its pins, and opens the report whose pin is 
   pageSays({ type: "ready" });
   const pin = await eventually(() => phone.toWebView.map((text) => JSON.parse(text)).at(-1)?.scene.pins[0]);
   expect(pin).toMatchObject({ id, lat: 59.3, lng: 18, kind: "report" });
-  pageSays({ type: "pin-pressed", id });
+  pageSays({ type: "pins-pressed", ids: [id] });
   await screen.findByLabelText("Map of where it happened");
 });
 
