@@ -37,11 +37,11 @@ export function createApp(runtime: Runtime): OpenAPIHono<HttpEnv> {
   mountApiDocs(app);
   mountWebApp(app);
 
-  app.notFound(() => errorResponse(missing("page")));
+  app.notFound(() => errorResponse(missing()));
   app.onError((error, http) => {
     if (error instanceof HttpError) return errorResponse(error);
     // A row was deleted while this request was under way, such as the caller's own session.
-    if (refersToDeletedRow(error)) return errorResponse(missing("item"));
+    if (refersToDeletedRow(error)) return errorResponse(missing());
     // Logs the route's pattern, since the real path or query may hold a code.
     runtime.log.error({ err: error, method: http.req.method, route: routePath(http) }, "request failed");
     return errorResponse(unavailable());

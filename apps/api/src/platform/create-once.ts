@@ -18,8 +18,6 @@ declare module "#platform/runtime" {
 export interface RepeatableCreate<Result> {
   id: string;
   userId: UserId;
-  /** What is created, as the 404 names it. */
-  thing: string;
   /** The column that stores the id. */
   idColumn: PgColumn;
   /** Whether a stored row with this id came from the same request, usually by comparing its creator. */
@@ -60,7 +58,7 @@ export async function createOnce<Result>(
     return created;
   }
   if (tombstone.creatorId === userId && request.whenDeleted) return request.whenDeleted();
-  throw (tombstone.creatorId ?? userId) === userId ? missing(request.thing) : idTaken();
+  throw (tombstone.creatorId ?? userId) === userId ? missing() : idTaken();
 }
 
 /** Call it when deleting anything that `createOnce` made, so that a late repeat cannot bring it back. */

@@ -30,8 +30,8 @@ export function notFound(code: string, message: string): HttpError {
   return new HttpError(404, { code, message });
 }
 
-export function missing(thing: string): HttpError {
-  return notFound("not_found", `That ${thing} does not exist, or has been deleted.`);
+export function missing(): HttpError {
+  return notFound("not_found", t("This does not exist, or has been deleted."));
 }
 
 export function conflict(code: string, message: string, details?: Partial<Problem>): HttpError {

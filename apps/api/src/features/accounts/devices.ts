@@ -42,6 +42,6 @@ export async function signOutDevice(
   id: SessionId,
 ): Promise<void> {
   const { rowCount } = await db.delete(sessions).where(and(eq(sessions.id, id), eq(sessions.userId, userId)));
-  if (!rowCount) throw missing("item");
+  if (!rowCount) throw missing();
   broadcaster.disconnect(userId, id);
 }

@@ -49,7 +49,7 @@ export async function loadAlarmNotices(db: Db, ids: AlarmId[], now: Date): Promi
 
 export async function findNotice(db: Db, id: AlarmId, now: Date): Promise<AlarmNotice> {
   const [notice] = await loadAlarmNotices(db, [id], now);
-  if (!notice) throw missing("alarm notice");
+  if (!notice) throw missing();
   return notice;
 }
 
@@ -72,7 +72,7 @@ export async function readAlarmNotice(
 ): Promise<AlarmNotice> {
   const now = clock.now();
   const notice = await findNotice(db, id, now);
-  await refuseIfBlocked(db, notice.ownerId, userId, "alarm notice");
+  await refuseIfBlocked(db, notice.ownerId, userId);
   await groupsAllowing({ db, now }, userId, notice.groupIds, "read");
   return notice;
 }
@@ -136,7 +136,6 @@ export function postAlarmNotice(
     return createOnce(tx, {
       id,
       userId,
-      thing: "alarm notice",
       idColumn: alarmNotices.id,
       isRepeat: eq(alarmNotices.ownerId, userId),
       read: () => findNotice(db, id, now),

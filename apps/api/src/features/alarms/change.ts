@@ -24,7 +24,7 @@ export function changeAlarmNotice(
     const { db, now } = tx;
     await lockUser(tx, userId);
     const before = await lockNotice(tx, id, change.groupIds);
-    await refuseIfBlocked(db, before.ownerId, userId, "alarm notice");
+    await refuseIfBlocked(db, before.ownerId, userId);
     if (before.ownerId !== userId)
       throw forbidden("not_owner", t("Only the alarm’s owner can update this notice."));
     const openGroupIds = await groupsAllowing(tx, userId, before.groupIds, "post");

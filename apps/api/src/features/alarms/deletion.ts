@@ -32,7 +32,7 @@ export function deleteAlarmNotice(runtime: Runtime, userId: UserId, id: AlarmId)
   return inTransaction(runtime, async (tx) => {
     const notice = await lockNotice(tx, id);
     const { ownerId, groupIds } = notice;
-    await refuseIfBlocked(tx.db, ownerId, userId, "alarm notice");
+    await refuseIfBlocked(tx.db, ownerId, userId);
     const allowed = await groupsAllowing(tx, userId, groupIds, actionToDelete(ownerId, userId));
     await takeNoticeOut(tx, notice, ownerId === userId ? groupIds : allowed);
     if (ownerId !== userId) await logTakeDown(tx, allowed, userId, "alarm", ownerId);
@@ -42,7 +42,7 @@ export function deleteAlarmNotice(runtime: Runtime, userId: UserId, id: AlarmId)
 export const alarmModeration: Moderation = {
   async view(tx, viewerId, postId) {
     const { ownerId, groupIds, note } = await lockNotice(tx, ids.alarm.parse(postId));
-    await refuseIfBlocked(tx.db, ownerId, viewerId, "alarm notice");
+    await refuseIfBlocked(tx.db, ownerId, viewerId);
     await groupsAllowing(tx, viewerId, groupIds, "read");
     return { authorId: ownerId, groupIds, text: note ?? "" };
   },

@@ -32,7 +32,6 @@ export function holdDrill(
     return createOnce(tx, {
       id,
       userId,
-      thing: "drill",
       idColumn: alerts.id,
       isRepeat: eq(alerts.senderId, userId),
       read: () => viewAlert(tx.db, userId, id),

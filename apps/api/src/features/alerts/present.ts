@@ -207,5 +207,5 @@ export function notAlerted(): HttpError {
 export async function viewAlert(db: Db, userId: UserId, alertId: AlertId): Promise<AlertView> {
   const [view] = await viewAlerts(db, userId, [alertId]);
   if (view) return view;
-  throw (await db.$count(alerts, eq(alerts.id, alertId))) > 0 ? notAlerted() : missing("alert");
+  throw (await db.$count(alerts, eq(alerts.id, alertId))) > 0 ? notAlerted() : missing();
 }

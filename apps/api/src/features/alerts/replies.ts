@@ -84,7 +84,6 @@ export function replyToAlert(
     return createOnce(tx, {
       id,
       userId,
-      thing: "reply",
       isForEmergency: true,
       idColumn: alertReplies.id,
       isRepeat: eq(alertReplies.authorId, userId),

@@ -116,7 +116,7 @@ async function recordBatch(
   batch: ResponseRequest[],
 ): Promise<(AlertResponse | Error)[]> {
   const row = await lockAlert(tx, alertId);
-  if (!row) return batch.map(() => missing("alert"));
+  if (!row) return batch.map(() => missing());
   const userIds = batch.map(({ userId }) => userId);
   const changes = await loadResponses(tx, alertId, userIds);
 
@@ -147,7 +147,7 @@ const responseBatcherOf = perRuntime((runtime) =>
       const outcomes = await inTransaction(runtime, (tx) => recordBatch(tx, alertId, some));
       some.forEach((request, index) => results.set(request, outcomes[index]));
     }
-    return batch.map((request) => results.get(request) ?? missing("alert"));
+    return batch.map((request) => results.get(request) ?? missing());
   }),
 );
 

@@ -85,7 +85,6 @@ export function sendAlert(runtime: Runtime, userId: UserId, input: NewAlert): Pr
       const view = await createOnce(tx, {
         id,
         userId,
-        thing: "alert",
         isForEmergency: true,
         idColumn: alerts.id,
         isRepeat: eq(alerts.senderId, userId),

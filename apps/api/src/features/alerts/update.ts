@@ -16,7 +16,7 @@ export async function lockAlert({ db }: Transaction, alertId: AlertId): Promise<
 
 export async function lockOwnAlert(tx: Transaction, userId: UserId, alertId: AlertId): Promise<AlertRow> {
   const row = await lockAlert(tx, alertId);
-  if (!row) throw missing("alert");
+  if (!row) throw missing();
   if (row.senderId !== userId)
     throw forbidden("not_sender", t("Only the person who sent this alert can do that."));
   return row;

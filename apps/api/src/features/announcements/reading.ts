@@ -81,11 +81,11 @@ export async function readAnnouncement(
   const [found] = await findShown(db, userId, eq(announcements.id, id), 1);
   if (found) return found;
   await viewGroup(db, userId, (await findAnnouncement(db, id)).groupId, "read");
-  throw missing("notice");
+  throw missing();
 }
 
 export async function findAnnouncement(db: Db, id: AnnouncementId): Promise<AnnouncementRow> {
   const [row] = await db.select().from(announcements).where(eq(announcements.id, id));
-  if (!row) throw missing("notice");
+  if (!row) throw missing();
   return row;
 }

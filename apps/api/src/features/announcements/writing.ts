@@ -104,7 +104,6 @@ export function createAnnouncement(
     return createOnce(tx, {
       id,
       userId,
-      thing: "notice",
       idColumn: announcements.id,
       isRepeat: and(eq(announcements.authorId, userId), eq(announcements.groupId, groupId)),
       read,

@@ -56,7 +56,7 @@ export function blockPerson(
       .from(users)
       .where(eq(users.id, blockedId))
       .for("key share");
-    if (!person) throw missing("person");
+    if (!person) throw missing();
     await db
       .insert(blocks)
       .values({ blockerId, blockedId, receiveAlerts: receiveAlerts ?? true, seq: nextSeq, createdAt: now })

@@ -141,6 +141,6 @@ export async function readEvent(
   eventId: EventId,
 ): Promise<CalendarEvent> {
   const [event] = await selectEvent(db, userId, eventId);
-  if (!event) throw missing("event");
+  if (!event) throw missing();
   return presentEvent(event);
 }

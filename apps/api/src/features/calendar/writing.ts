@@ -115,7 +115,6 @@ export function createEvent(runtime: Runtime, userId: UserId, input: NewEvent): 
     return createOnce(tx, {
       id,
       userId,
-      thing: "event",
       idColumn: events.id,
       isRepeat: eq(events.ownerId, userId),
       read: () => readEvent(tx, userId, id),

@@ -23,7 +23,7 @@ export async function viewChat(db: Db, userId: UserId, id: ConversationId): Prom
     .select({ id: conversations.id, groupId: conversations.groupId })
     .from(conversations)
     .where(eq(conversations.id, id));
-  if (!chat) throw missing("chat");
+  if (!chat) throw missing();
   if (chat.groupId) await viewGroup(db, userId, chat.groupId, "read");
   else if ((await db.$count(chatParticipants, isParticipant(id, userId))) === 0) {
     throw forbidden("not_participant", "You are not in this chat.");

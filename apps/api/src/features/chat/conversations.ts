@@ -131,7 +131,7 @@ export async function readChat(
   await viewChat(db, userId, conversationId);
   const rows = await selectChats(db, userId, eq(conversations.id, conversationId));
   const [chat] = await presentChats(db, userId, rows);
-  if (!chat) throw missing("chat");
+  if (!chat) throw missing();
   return chat;
 }
 

@@ -98,7 +98,7 @@ export function deleteMessage(
       .from(chatMessages)
       .where(and(which, messageReaches(userId)));
     if (!message && (await hasTombstone(tx, messageId))) return;
-    if (!message) throw missing("message");
+    if (!message) throw missing();
     const isOwn = message.authorId === userId;
     if (chat.groupId) await enterGroup(tx, userId, chat.groupId, isOwn ? "post" : "administer");
     else if (!isOwn) throw forbidden("not_author", "You can only delete your own messages here.");

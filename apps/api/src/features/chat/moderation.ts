@@ -13,7 +13,7 @@ export const messageModeration: Moderation = {
       .select()
       .from(chatMessages)
       .where(and(isChosen({ postId }, chatMessages), messageReaches(viewerId)));
-    if (!message) throw missing("message");
+    if (!message) throw missing();
     const { groupId } = await viewChat(db, viewerId, message.conversationId);
     return { ...message, groupIds: groupId ? [groupId] : [] };
   },

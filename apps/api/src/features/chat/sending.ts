@@ -86,7 +86,6 @@ export function sendMessage(runtime: Runtime, userId: UserId, input: NewChatMess
     return createOnce(tx, {
       id,
       userId,
-      thing: "message",
       idColumn: chatMessages.id,
       isRepeat: eq(chatMessages.authorId, userId),
       create: () => storeMessage(tx, author, { id, conversationId, text }),

@@ -75,6 +75,6 @@ export async function readChecklist(
   checklistId: ChecklistId,
 ): Promise<Checklist> {
   const [list] = await findChecklists(db, userId, eq(checklists.id, checklistId), 1);
-  if (!list) throw missing("checklist");
+  if (!list) throw missing();
   return list;
 }

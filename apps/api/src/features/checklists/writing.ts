@@ -93,7 +93,6 @@ export function createChecklist(runtime: Runtime, userId: UserId, input: NewChec
     return createOnce(tx, {
       id,
       userId,
-      thing: "checklist",
       idColumn: checklists.id,
       isRepeat: eq(checklists.ownerId, userId),
       read: () => readChecklist(tx, userId, id),
@@ -164,7 +163,7 @@ export function changeItem(
   change: ItemChange,
 ): Promise<Checklist> {
   return editItems(runtime, userId, checklistId, (items) => {
-    if (!items.some(({ id }) => id === itemId)) throw missing("item");
+    if (!items.some(({ id }) => id === itemId)) throw missing();
     return withItemChanged(items, itemId, change);
   });
 }

@@ -36,11 +36,6 @@ export async function groupsAllowing(
 }
 
 /** Across a block, a thing looks just as if it had been deleted. */
-export async function refuseIfBlocked(
-  db: Db,
-  authorId: UserId | null,
-  readerId: UserId,
-  thing: string,
-): Promise<void> {
-  if ((await readersAmong(db, authorId, [readerId])).length === 0) throw missing(thing);
+export async function refuseIfBlocked(db: Db, authorId: UserId | null, readerId: UserId): Promise<void> {
+  if ((await readersAmong(db, authorId, [readerId])).length === 0) throw missing();
 }

@@ -38,7 +38,7 @@ async function checkAccess(
     .from(groups)
     .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, userId)))
     .where(amongIds(groups.id, groupIds));
-  if (rows.length < new Set(groupIds).size) throw missing("group");
+  if (rows.length < new Set(groupIds).size) throw missing();
   return rows.map(({ group, membership }) => {
     if (!membership) throw groupError("not_member");
     const denial = groupDenial({ role: membership.role, archived: group.archived }, action);

@@ -34,7 +34,6 @@ export function createGroup(runtime: Runtime, userId: UserId, input: NewGroup): 
     return createOnce(tx, {
       id,
       userId,
-      thing: "group",
       isForEmergency: true,
       idColumn: groups.id,
       isRepeat: eq(groups.createdBy, userId),

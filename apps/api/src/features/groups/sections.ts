@@ -162,7 +162,7 @@ export function renameSection(
   return inTransaction(runtime, async (tx) => {
     await enterGroup(tx, actorId, groupId, "administer");
     const all = await sectionsOf(tx.db, groupId);
-    if (!all.some((one) => one.id === id)) throw missing("section");
+    if (!all.some((one) => one.id === id)) throw missing();
     if (all.some((one) => one.id !== id && sectionKey(one.name) === sectionKey(name))) {
       throw invalid({ name: t("Another section has this name.") });
     }

@@ -75,7 +75,7 @@ export async function readGroup(
 ): Promise<Group> {
   const [row] = await selectGroups(db, hooks, userId, eq(memberships.groupId, groupId));
   if (row) return presentGroup(row);
-  throw (await db.$count(groups, eq(groups.id, groupId))) > 0 ? groupError("not_member") : missing("group");
+  throw (await db.$count(groups, eq(groups.id, groupId))) > 0 ? groupError("not_member") : missing();
 }
 
 /** The group as the transaction has left it. */

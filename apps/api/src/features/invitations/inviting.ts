@@ -120,7 +120,6 @@ export function invite(
     return createOnce(tx, {
       id,
       userId,
-      thing: "invitation",
       idColumn: invitations.roundId,
       // An accepted invitation no longer says who sent it.
       isRepeat: and(

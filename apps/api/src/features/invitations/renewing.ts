@@ -31,7 +31,7 @@ export async function findUnaccepted(
     .select({ row: invitations, status: statusAt(now) })
     .from(invitations)
     .where(and(eq(invitations.id, id), eq(invitations.groupId, groupId)));
-  if (!found) throw missing("invitation");
+  if (!found) throw missing();
   if (found.status === "accepted") {
     throw conflict(
       "already_accepted",

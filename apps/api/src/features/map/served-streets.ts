@@ -37,6 +37,6 @@ export async function readStreetRange(
   { version, offset, length }: StreetRange,
 ): Promise<Buffer<ArrayBuffer>> {
   const streets = await currentStreets(runtime);
-  if (streets?.version !== version) throw missing("street map");
+  if (streets?.version !== version) throw missing();
   return streets.bytes.subarray(offset, offset + length);
 }

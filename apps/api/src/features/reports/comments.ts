@@ -95,7 +95,6 @@ export function addComment(
     return createOnce(tx, {
       id,
       userId,
-      thing: "comment",
       idColumn: reportComments.id,
       isRepeat: and(eq(reportComments.authorId, userId), eq(reportComments.reportId, reportId)),
       read,
@@ -125,7 +124,7 @@ export function deleteComment(
     const which = and(eq(reportComments.id, id), eq(reportComments.reportId, reportId));
     await groupsAllowing(tx, userId, report.groupIds, "read");
     const [comment] = await loadComments(tx.db, and(which, commentReaches(userId)), 1);
-    if (!comment) throw missing("comment");
+    if (!comment) throw missing();
     const isOwn = comment.authorId === userId;
     const { groupIds } = isOwn ? report : comment;
     const allowed = await groupsAllowing(tx, userId, groupIds, actionToManage(comment, userId));

@@ -32,7 +32,7 @@ export const commentModeration: Moderation = {
       .select()
       .from(reportComments)
       .where(and(isChosen({ postId }, reportComments), commentReaches(viewerId)));
-    if (!comment) throw missing("comment");
+    if (!comment) throw missing();
     await reportModeration.view(tx, viewerId, comment.reportId);
     return comment;
   },

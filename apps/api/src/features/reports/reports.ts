@@ -36,7 +36,7 @@ import { actionToDelete } from "@watch/shared/rules/group-access";
 
 async function findReport(db: Db, id: ReportId, viewerId?: UserId): Promise<Report> {
   const [report] = await loadReports(db, [id], viewerId);
-  if (!report) throw missing("report");
+  if (!report) throw missing();
   return report;
 }
 
@@ -49,13 +49,13 @@ export async function lockReport(tx: Transaction, id: ReportId): Promise<Report>
 
 export async function lockVisibleReport(tx: Transaction, userId: UserId, id: ReportId): Promise<Report> {
   const report = await lockReport(tx, id);
-  await refuseIfBlocked(tx.db, report.authorId, userId, "report");
+  await refuseIfBlocked(tx.db, report.authorId, userId);
   return report;
 }
 
 export async function readReport({ db, clock }: Runtime, userId: UserId, id: ReportId): Promise<Report> {
   const report = await findReport(db, id, userId);
-  await refuseIfBlocked(db, report.authorId, userId, "report");
+  await refuseIfBlocked(db, report.authorId, userId);
   await groupsAllowing({ db, now: clock.now() }, userId, report.groupIds, "read");
   return report;
 }
@@ -84,7 +84,6 @@ export function postReport(runtime: Runtime, userId: UserId, input: NewReport): 
     return createOnce(tx, {
       id,
       userId,
-      thing: "report",
       idColumn: reports.id,
       isRepeat: eq(reports.authorId, userId),
       read: () => findReport(db, id),

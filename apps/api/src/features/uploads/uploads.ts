@@ -87,12 +87,12 @@ export async function readPhoto(
     .from(uploads)
     .where(and(isAvailable, isVisibleTo(db, hooks.uploads, userId)));
   if (!upload) {
-    if ((await db.$count(uploads, isAvailable)) === 0) throw missing("photo");
+    if ((await db.$count(uploads, isAvailable)) === 0) throw missing();
     throw forbidden("not_member", "This photo is in a group that you are not a member of.");
   }
   const bytes = await readFile(photoPath(settings, id, upload.format)).catch(
     (error: NodeJS.ErrnoException) => {
-      throw error.code === "ENOENT" ? missing("photo") : error;
+      throw error.code === "ENOENT" ? missing() : error;
     },
   );
   return { bytes, format: upload.format };

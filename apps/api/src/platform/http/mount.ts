@@ -28,7 +28,7 @@ function readParams(http: Context): Record<string, string> {
   return Object.fromEntries(
     Object.entries(http.req.param()).map(([name, value]) => {
       const parsed = anyId.safeParse(value);
-      if (!parsed.success) throw missing("item");
+      if (!parsed.success) throw missing();
       return [name, parsed.data];
     }),
   );

@@ -16,7 +16,7 @@ export function acceptNtfySockets(http: Server, runtime: Runtime): void {
   async function accept(request: IncomingMessage, connection: Duplex, head: Buffer): Promise<void> {
     const { pathname, searchParams } = new URL(request.url ?? "", runtime.publicUrl);
     const asked = path.exec(decodeURIComponent(pathname))?.[1];
-    if (!asked) throw missing("address");
+    if (!asked) throw missing();
     const topics = await authoriseTopics(runtime, asked);
     sockets.handleUpgrade(request, connection, head, (socket) => {
       const stop = subscribe(runtime, topics, searchParams.get("since") ?? undefined, {
