@@ -30,17 +30,33 @@ export function launchApp(person?: Person): void {
   render(<App />);
 }
 
+type View = typeof screen.root;
+
+function isIn(view: View | null, matches: (outer: View) => boolean): boolean {
+  return view !== null && (matches(view) || isIn(view.parent, matches));
+}
+
+/** A screen without the system's bar still renders that bar's buttons. The native side hides them. */
+function isHiddenBar({ type, props }: View): boolean {
+  return (type as string) === "RNSScreenStackHeaderConfig" && props.hidden === true;
+}
+
 /** Waits until a touch would get through, as it does not in the first moment of a takeover. */
 export async function press(name: string | RegExp, role = "button"): Promise<void> {
   const target = await waitFor(() => {
     if (screen.queryByTestId("cover")) throw new Error("The app is still opening.");
     // Not `getByRole`, which prints the whole tree each time that it finds nothing.
-    const found = screen.queryByRole(role, { name });
+    const [found, another] = screen.queryAllByRole(role, { name }).filter((view) => !isIn(view, isHiddenBar));
     if (!found) throw new Error(`There is no ${role} named ${String(name)}.`);
-    for (let view: typeof found | null = found; view; view = view.parent) {
-      if (view.props.pointerEvents === "none") throw new Error(`${String(name)} takes no touches.`);
-    }
+    if (another) throw new Error(`More than one ${role} is named ${String(name)}.`);
+    if (isIn(found, ({ props }) => props.pointerEvents === "none"))
+      throw new Error(`${String(name)} takes no touches.`);
     return found;
+  }).catch((error: Error) => {
+    const words = screen
+      .queryAllByText(/./)
+      .map(({ children }) => children.filter((child) => typeof child === "string").join(""));
+    throw new Error(`${error.message} The screen says: ${words.join(" | ")}`);
   });
   await userEvent.press(target);
 }

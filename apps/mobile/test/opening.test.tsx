@@ -1,5 +1,7 @@
 import { expect, jest, test } from "@jest/globals";
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { currentLocale, t } from "@watch/shared/i18n/translate";
+import { eventually } from "@watch/test-utils/eventually";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { Vibration } from "react-native";
@@ -72,4 +74,16 @@ test("a tap on the cover leads to 112 when nobody is signed in, and then to sign
   expect(phone.opened).toEqual(["tel:112"]);
   await press("Continue to the app");
   await screen.findByLabelText("E-mail address");
+});
+
+test("the app opens in the first of the phone's languages that it has, and tells the account", async () => {
+  const anna = await signUp(server(), "Anna");
+  phone.locales = ["ja-JP", "sv-FI", "en-GB"];
+  launchApp(anna);
+  await eventually(async () => (await ok(anna.get("/me"))).language === "sv");
+  expect(currentLocale()).toBe("sv-FI");
+  expect(await screen.findByRole("button", { name: t("Create a group") })).toBeOnTheScreen();
+  // Hermes has no plural rules of its own.
+  const neighbours = (count) => t("{count, plural, one {# granne} other {# grannar}}", { count });
+  expect([1, 2].map(neighbours)).toEqual(["1 granne", "2 grannar"]);
 });
