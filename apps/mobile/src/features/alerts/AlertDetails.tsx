@@ -83,7 +83,10 @@ export function AlertDetails({ alert }: { alert: AlertView }): ReactNode {
         <AlertFoot alert={alert} onCall={touch} withAnswers={needsAnswer && answersInFoot} />
       )}
       {/* The key scrolls the page back to the top when the alert ends, or changes under a helper. */}
-      <Screen key={`${displayState} ${alert.myResponse.news?.revision}`} margin="none">
+      <Screen
+        key={needsAnswer ? `${displayState} ${alert.myResponse.news?.revision}` : displayState}
+        margin="none"
+      >
         <AlertBanner alert={alert} />
         <Stack gap="md" padded style={styles.body}>
           {displayState === "unconfirmed" && (
