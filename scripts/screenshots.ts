@@ -77,7 +77,7 @@ async function everyDay(anna: Page): Promise<void> {
 async function atALaptop(anna: Page): Promise<void> {
   await button(anna.getByRole("navigation"), /^Birch Lane Watch/).click();
   await button(anna, /^Admin(?! log)/).click();
-  await button(anna, /^Roster/).click();
+  await button(anna, /^Member list/).click();
   await take(anna, "roster", "Samir Haddad");
   await button(anna, /^Invite by e-mail or list/).click();
   await field(anna, "Or type or paste").fill(residents);

@@ -140,7 +140,7 @@ test("a community with approval", async ({ server, openApp }) => {
   await expect(field(annas, "Rules")).toHaveValue(/Be kind/);
   await annas.getByRole("switch", { name: "Approve new members" }).click();
   await button(annas, "Save changes").click();
-  await expect(button(annas, /^Roster.*0 waiting/)).toBeVisible();
+  await expect(button(annas, /^Member list.*0 waiting/)).toBeVisible();
 
   const bos = await openApp(bo, { path: "/join" });
   const ask = async () => {
@@ -159,7 +159,7 @@ test("a community with approval", async ({ server, openApp }) => {
   await inspect(bos, "groups-waiting");
   await button(bos, "Withdraw request").click();
   await button(bos, "Withdraw").click();
-  await expect(button(annas, /^Roster.*0 waiting/)).toBeVisible();
+  await expect(button(annas, /^Member list.*0 waiting/)).toBeVisible();
   await button(bos, "Join with code").click();
   await ask();
 
@@ -218,7 +218,7 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   await expect(button(page, /^Linden Court/)).toBeVisible();
   await button(page, /^Linden Court/).click();
   await tab(page, "Admin").click();
-  await expect(button(page, /^Roster 5 joined/)).toBeVisible();
+  await expect(button(page, /^Member list 5 joined/)).toBeVisible();
 
   const [download] = await Promise.all([
     page.waitForEvent("download"),
@@ -226,7 +226,7 @@ test("a coordinator searches the roster, exports it, archives the group and in t
   ]);
   expect(await readFile(await download.path(), "utf8")).toMatch(/^\uFEFFName,Joined\r\nAnna,[^]*Åsa Öberg/);
 
-  await button(page, /^Roster 5 joined/).click();
+  await button(page, /^Member list 5 joined/).click();
   await expect(button(page, /^Anna/)).toHaveText([/A 2 /, /A 10 /]);
   await page.setViewportSize({ width: 1280, height: 800 });
   await expect(button(page, "Sorted by Name")).toBeVisible();

@@ -24,11 +24,11 @@ test("at a laptop, a coordinator moves between tools and chats without Back, and
   await expect(button(pane, /^Feed/)).toHaveAttribute("aria-current", "page");
   await button(pane, "Admin 1 waiting").click();
   await expect(button(page, /^Requests to join/)).toBeVisible();
-  await expect(button(page, /^Roster/)).toHaveCount(1);
+  await expect(button(page, /^Member list/)).toHaveCount(1);
   await inspect(page, "desk-admin");
 
   await button(pane, "Drills").click();
-  await button(pane, "Roster").click();
+  await button(pane, "Member list").click();
   await checkbox(page, longName).click();
   await expect(checkbox(page, "Select everyone")).toHaveAttribute("aria-checked", "mixed");
   await checkbox(page, "Select everyone").click();
@@ -72,7 +72,7 @@ test("typed text outlasts resizing, the rail, an alert that covers the window, a
     await expect(button(page, "Emergency")).toBeInViewport();
     await expect(rules).toHaveValue("Shut the gate.");
   }
-  for (const elsewhere of ["Map", "Roster"]) {
+  for (const elsewhere of ["Map", "Member list"]) {
     await button(page, elsewhere).click();
     await button(page, "Keep editing").click();
   }

@@ -69,7 +69,7 @@ test("six screens lead from a group's link to being woken by text, and the coord
     await button(desk, "Send the reminder").click();
     await expect(words(desk, "1 member will be reminded").first()).toBeVisible();
     await inspect(desk, "reach admin");
-    await button(desk, /^Roster/).click();
+    await button(desk, /^Member list/).click();
     await expect(button(desk, /Bo Ek/)).toContainText("Woken by text");
     await inspect(desk, "reach roster");
 

@@ -1,4 +1,5 @@
 import { useSession } from "@watch/client-core/platform/session/hooks";
+import { t } from "@watch/shared/i18n/translate";
 import { serverAddress } from "@watch/shared/rules/server-address";
 import { type ReactNode, useEffect } from "react";
 import { serverCanChange } from "@/device/built-in-server";
@@ -18,21 +19,25 @@ export function LinkServerCheck(): ReactNode {
       const { data: server } = serverAddress({ allowHttp: __DEV__ }).safeParse(named);
       if (!serverCanChange || server === serverUrl) return true;
       if (!server) {
-        toastError("This invitation does not name a secure server. Ask your coordinator for a new one.");
+        toastError(t("This invitation does not name a secure server. Ask your coordinator for a new one."));
         return false;
       }
       const { host } = new URL(server);
       if (account) {
         toastError(
-          `This invitation is for another server, ${host}. To use it, sign out in Settings and open it again.`,
+          t(
+            "This invitation is for another server, {host}. To use it, sign out in Settings and open it again.",
+            { host },
+          ),
         );
         return false;
       }
       const agreed = await confirm({
-        title: `Use the server ${host}?`,
-        message:
+        title: t("Use the server {host}?", { host }),
+        message: t(
           "The invitation is for a group on that server. Whoever runs it will get your e-mail address and your alerts, so go on only if you trust the person who invited you.",
-        confirmLabel: "Use this server",
+        ),
+        confirmLabel: t("Use this server"),
       });
       if (agreed) await session.chooseServer(server);
       return agreed;

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import { t } from "@watch/shared/i18n/translate";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
@@ -9,7 +10,7 @@ import { IconButton } from "@/ui/Button";
 const inBrowser = Platform.OS === "web";
 
 function BackButton(): ReactNode {
-  return <IconButton icon={ChevronLeft} label="Back" onPress={useNavigation().goBack} />;
+  return <IconButton icon={ChevronLeft} label={t("Back")} onPress={useNavigation().goBack} />;
 }
 
 /** In a browser a long title would otherwise run under the buttons. A phone's own bar shortens it. */

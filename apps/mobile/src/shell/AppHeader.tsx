@@ -11,8 +11,9 @@ import { Column, Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { useCramped } from "@/ui/use-cramped";
 import { AppMark } from "@/widgets/AppMark";
+import { t } from "@watch/shared/i18n/translate";
 
-export const APP_NAME = "Neighbourhood Watch";
+export const appName = (): string => t("Neighbourhood Watch");
 
 type AppHeaderProps = {
   title?: string;
@@ -60,7 +61,7 @@ export function EmergencyButton({ onPress }: { onPress: () => void }): ReactNode
     onPress();
   }
 
-  return <Button icon={Siren} kind="emergency" label="Emergency" onPress={press} size="large" />;
+  return <Button icon={Siren} kind="emergency" label={t("Emergency")} onPress={press} size="large" />;
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -6,11 +6,12 @@ import { announce } from "@/device/accessibility/announce";
 import { space } from "@/theme/scales";
 import { useColours } from "@/theme/theme";
 import { Text } from "@/ui/Text";
+import { t } from "@watch/shared/i18n/translate";
 import { useOnline } from "./OnlineProvider";
 
 const troubles = {
-  offline: { words: "Offline. You may miss alerts.", fill: "dangerFill", tone: "danger" },
-  reconnecting: { words: "Reconnecting…", fill: "warningFill", tone: "onWarning" },
+  offline: { wording: () => t("Offline. You may miss alerts."), fill: "dangerFill", tone: "danger" },
+  reconnecting: { wording: () => t("Reconnecting…"), fill: "warningFill", tone: "onWarning" },
 } as const;
 
 export function ConnectionStrip(): ReactNode {
@@ -21,7 +22,8 @@ export function ConnectionStrip(): ReactNode {
   return status === "reconnecting" ? <Strip {...troubles.reconnecting} /> : null;
 }
 
-function Strip({ words, fill, tone }: (typeof troubles)[keyof typeof troubles]): ReactNode {
+function Strip({ wording, fill, tone }: (typeof troubles)[keyof typeof troubles]): ReactNode {
+  const words = wording();
   const [slide] = useState(() => new Animated.Value(-space.xxl));
 
   useEffect(() => announce(words), [words]);

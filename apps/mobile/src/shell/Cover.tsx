@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { requestEmergency, usePendingEmergency } from "@/navigation/pending-emergency";
@@ -5,7 +6,7 @@ import { useColours } from "@/theme/theme";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { Call112 } from "@/widgets/Call112";
-import { APP_NAME, AppHeader, EmergencyButton } from "./AppHeader";
+import { appName, AppHeader, EmergencyButton } from "./AppHeader";
 
 /** The first frame on a phone. It needs no session, storage or network. */
 export function Cover({ appIsReady }: { appIsReady: boolean }): ReactNode {
@@ -23,12 +24,12 @@ export function Cover({ appIsReady }: { appIsReady: boolean }): ReactNode {
       style={[StyleSheet.absoluteFill, { backgroundColor: page, opacity: appIsReady ? 0 : 1 }]}
       testID="cover"
     >
-      <AppHeader title={APP_NAME}>
+      <AppHeader title={appName()}>
         <EmergencyButton onPress={requestEmergency} />
       </AppHeader>
       <Screen centred>
         <Text aria-live="polite" centred>
-          {emergencyPending ? "Emergency opens in a moment. You can call 112 now." : "Opening the app…"}
+          {emergencyPending ? t("Emergency opens in a moment. You can call 112 now.") : t("Opening the app…")}
         </Text>
         <Call112 />
       </Screen>

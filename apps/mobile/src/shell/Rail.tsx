@@ -19,7 +19,7 @@ import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { AppMark } from "@/widgets/AppMark";
 import { DemoMark } from "@/widgets/DemoMark";
-import { APP_NAME, EmergencyButton } from "./AppHeader";
+import { appName, EmergencyButton } from "./AppHeader";
 import { tabs } from "./Tabs";
 
 /** Takes the place of the header and the tab bar in a wide window. Emergency stays put while the rest scrolls. */
@@ -41,7 +41,7 @@ export function Rail({ place }: { place: Place }): ReactNode {
       <Row padded style={styles.name}>
         <AppMark size={32} />
         <Text numberOfLines={2} tone="onHeader" variant="message" weight="bold">
-          {APP_NAME}
+          {appName()}
         </Text>
       </Row>
       <Stack gap="sm" style={styles.emergency}>
@@ -87,7 +87,7 @@ function TabItem({ tab, place }: { tab: (typeof tabs)[number]; place: Place }): 
       count={unread}
       current={place.tab === name}
       icon={icon}
-      label={name}
+      label={tab.title()}
       onPress={() => navigation.navigate("Tabs", { screen: name }, { pop: true })}
       onRail
     />

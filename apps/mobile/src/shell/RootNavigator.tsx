@@ -18,6 +18,7 @@ import { OverlayHost } from "@/ui/Overlay";
 import { Stack } from "@/ui/Stack";
 import { HeaderEmergency } from "@/widgets/HeaderEmergency";
 import { useWide } from "@/ui/use-wide";
+import { t } from "@watch/shared/i18n/translate";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { Desk, type DeskProps } from "./Desk";
 import { features } from "./features";
@@ -53,7 +54,7 @@ function onDesk(props: DeskProps): ReactElement {
 
 const documentTitle = {
   formatter: (options?: { title?: string }, route?: { name: string }): string =>
-    `${options?.title ?? route?.name} – Neighbourhood Watch`,
+    `${options?.title ?? route?.name} – ${t("Neighbourhood Watch")}`,
 };
 
 function screenLayout({

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { Button } from "@/ui/Button";
@@ -8,10 +9,10 @@ import { Call112 } from "@/widgets/Call112";
 function Broken({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Screen centred margin="form">
-      <Text variant="title">This screen could not be shown</Text>
-      <Text>Try again, or close the app and open it again. In an emergency, call 112 now.</Text>
+      <Text variant="title">{t("This screen could not be shown")}</Text>
+      <Text>{t("Try again, or close the app and open it again. In an emergency, call 112 now.")}</Text>
       <Call112 />
-      <Button kind="outline" label="Try again" onPress={resetErrorBoundary} />
+      <Button kind="outline" label={t("Try again")} onPress={resetErrorBoundary} />
     </Screen>
   );
 }

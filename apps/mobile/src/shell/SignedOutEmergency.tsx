@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { clearPendingEmergency } from "@/navigation/pending-emergency";
 import { Button } from "@/ui/Button";
@@ -9,10 +10,10 @@ import { Call112 } from "@/widgets/Call112";
 export function SignedOutEmergency(): ReactNode {
   return (
     <Screen centred headerless margin="form">
-      <Text variant="title">In an emergency, call 112</Text>
+      <Text variant="title">{t("In an emergency, call 112")}</Text>
       <Call112 />
-      <Text>The app can alert your neighbours once you have signed in and joined a group.</Text>
-      <Button kind="outline" label="Continue to the app" onPress={clearPendingEmergency} />
+      <Text>{t("The app can alert your neighbours once you have signed in and joined a group.")}</Text>
+      <Button kind="outline" label={t("Continue to the app")} onPress={clearPendingEmergency} />
     </Screen>
   );
 }

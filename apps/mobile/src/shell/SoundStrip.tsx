@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import type { ReactNode } from "react";
 import { useSoundArmed } from "@/device/media/siren";
@@ -15,7 +16,7 @@ export function SoundStrip(): ReactNode {
     <Touchable onPress={() => {}} role="button" style={styles.strip}>
       <Icon glyph={VolumeOff} size={18} tone="onWarning" />
       <Text tone="onWarning" variant="label">
-        Sound is off. Tap to turn it on.
+        {t("Sound is off. Tap to turn it on.")}
       </Text>
     </Touchable>
   );

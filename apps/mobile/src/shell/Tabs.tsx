@@ -17,7 +17,7 @@ import { Stack } from "@/ui/Stack";
 import { TabBar, TabButton } from "@/ui/TabBar";
 import type { FeatureScreens, TabParams } from "@/navigation/routes";
 import { useWide } from "@/ui/use-wide";
-import { APP_NAME } from "./AppHeader";
+import { t } from "@watch/shared/i18n/translate";
 import { ConnectionStrip } from "./ConnectionStrip";
 import { features } from "./features";
 import { NewBuildLoader } from "./NewBuildLoader";
@@ -62,9 +62,19 @@ const tabScreens: NonNullable<FeatureScreens["tabs"]> = Object.assign(
 
 const icons = { Home: House, Groups: Users, Map: MapIcon, Calendar: CalendarDays, Chats: MessageCircle };
 
+const titles = {
+  Home: () => t("Home", {}, "tab"),
+  Groups: () => t("Groups"),
+  Map: () => t("Map"),
+  Calendar: () => t("Calendar"),
+  Chats: () => t("Chats"),
+};
+
 export const tabs = (["Home", "Groups", "Map", "Calendar", "Chats"] as const).flatMap((name) => {
   const screen = tabScreens[name];
-  return screen ? [{ name, icon: icons[name], useBadge: (): number => 0, ...screen }] : [];
+  return screen
+    ? [{ name, title: titles[name], icon: icons[name], useBadge: (): number => 0, ...screen }]
+    : [];
 });
 
 function BadgedTab({
@@ -79,7 +89,7 @@ function BadgedTab({
     <TabButton
       active={state.routes[state.index]?.name === name}
       icon={icon}
-      label={name}
+      label={tab.title()}
       onPress={() => navigation.navigate(name)}
       unread={unread}
     />
@@ -100,7 +110,7 @@ function tabBar(props: BottomTabBarProps): ReactNode {
 function underHeader({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
   return (
     <Stack gap="none" grow>
-      <TabsHeader title={state.index === 0 ? APP_NAME : state.routeNames[state.index]} />
+      <TabsHeader isHome={state.index === 0} title={tabs[state.index]!.title()} />
       <ConnectionStrip />
       <SoundStrip />
       <NewBuildLoader tabIndex={state.index} />
@@ -140,8 +150,8 @@ export function Tabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={useWide() ? () => null : tabBar}
     >
-      {tabs.map(({ name, getComponent }) => (
-        <Tab.Screen getComponent={getComponent} key={name} name={name} />
+      {tabs.map(({ name, title, getComponent }) => (
+        <Tab.Screen getComponent={getComponent} key={name} name={name} options={{ title: title() }} />
       ))}
     </Tab.Navigator>
   );

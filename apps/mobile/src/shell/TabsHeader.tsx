@@ -11,7 +11,7 @@ import { DemoMark } from "@/widgets/DemoMark";
 import { useWide } from "@/ui/use-wide";
 import { PaneTitle } from "@/ui/Pane";
 import { t } from "@watch/shared/i18n/translate";
-import { APP_NAME, AppHeader, EmergencyButton } from "./AppHeader";
+import { appName, AppHeader, EmergencyButton } from "./AppHeader";
 
 function Corner(): ReactNode {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ function Corner(): ReactNode {
       <DemoMark />
       <InboxBell />
       <Touchable
-        aria-label="Settings"
+        aria-label={t("Settings")}
         onPress={() => navigation.navigate("Settings")}
         role="button"
         style={styles.me}
@@ -35,14 +35,14 @@ function Corner(): ReactNode {
 const corner = <Corner />;
 
 /** The Emergency button depends on no request. */
-export function TabsHeader({ title = APP_NAME }: { title?: string }): ReactNode {
+export function TabsHeader({ title, isHome }: { title: string; isHome: boolean }): ReactNode {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const nameFits = width / fontScale >= (useServerFacts()?.demo ? 450 : 380);
   const covered = !useIsFocused();
-  if (useWide()) return <PaneTitle title={title === APP_NAME ? t("Home") : title} />;
+  if (useWide()) return <PaneTitle title={title} />;
   return (
-    <AppHeader corner={corner} covered={covered} title={title === APP_NAME && !nameFits ? "Home" : title}>
+    <AppHeader corner={corner} covered={covered} title={isHome && nameFits ? appName() : title}>
       <EmergencyButton onPress={() => navigation.navigate("Emergency")} />
     </AppHeader>
   );

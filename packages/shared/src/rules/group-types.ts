@@ -7,6 +7,9 @@ interface PlaceWords {
   yourPlace: string;
   placeMissing: string;
   listedBy: string;
+  searchByPlace: string;
+  addPlace: string;
+  changePlace: string;
 }
 
 export interface GroupTypeWords extends PlaceWords {
@@ -33,24 +36,36 @@ const places = {
     yourPlace: t("Your house"),
     placeMissing: t("Give your house, so that the coordinator knows who you are."),
     listedBy: t("Members are listed by house."),
+    searchByPlace: t("Search by name or house"),
+    addPlace: t("Add house"),
+    changePlace: t("Change house"),
   }),
   area: (): PlaceWords => ({
     place: t("Area", {}, "where a member lives"),
     yourPlace: t("Your area"),
     placeMissing: t("Give your area, so that the coordinator knows who you are."),
     listedBy: t("Members are listed by area."),
+    searchByPlace: t("Search by name or area"),
+    addPlace: t("Add area"),
+    changePlace: t("Change area"),
   }),
   flat: (): PlaceWords => ({
     place: t("Flat", {}, "where a member lives"),
     yourPlace: t("Your flat"),
     placeMissing: t("Give your flat, so that the coordinator knows who you are."),
     listedBy: t("Members are listed by flat."),
+    searchByPlace: t("Search by name or flat"),
+    addPlace: t("Add flat"),
+    changePlace: t("Change flat"),
   }),
   address: (): PlaceWords => ({
     place: t("Address", {}, "where a member lives"),
     yourPlace: t("Your address"),
     placeMissing: t("Give your address, so that the coordinator knows who you are."),
     listedBy: t("Members are listed by address."),
+    searchByPlace: t("Search by name or address"),
+    addPlace: t("Add address"),
+    changePlace: t("Change address"),
   }),
 };
 

@@ -1,5 +1,6 @@
 import { useChangeGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import type { ReactNode } from "react";
@@ -10,15 +11,16 @@ import { toast, toastError } from "@/ui/toast";
 function archiveQuestion({ name, archived }: Group): Question {
   return archived
     ? {
-        title: `Unarchive ${name}?`,
-        message: "It will carry alerts again, and its members will be told.",
-        confirmLabel: "Unarchive",
+        title: t("Unarchive {name}?", { name }),
+        message: t("It will carry alerts again, and its members will be told."),
+        confirmLabel: t("Unarchive"),
       }
     : {
-        title: `Archive ${name}?`,
-        message:
+        title: t("Archive {name}?", { name }),
+        message: t(
           "It will carry no more alerts: nobody can call for help through it. Its members will be told, and can still read it. You can unarchive it later.",
-        confirmLabel: "Archive",
+        ),
+        confirmLabel: t("Archive", {}, "verb"),
         destructive: true,
       };
 }
@@ -31,14 +33,14 @@ export function ArchiveRow({ group }: { group: Group }): ReactNode {
   async function toggle(): Promise<void> {
     if (!(await confirm(archiveQuestion(group)))) return;
     await change.mutateAsync({ params: { id }, body: { archived: !archived } });
-    toast(archived ? "The group is open again" : "The group is archived");
+    toast(archived ? t("The group is open again") : t("The group is archived"));
   }
 
   return (
     <ListRow
       icon={archived ? ArchiveRestore : Archive}
       onPress={() => void toggle().catch(toastError)}
-      title={archived ? "Unarchive group" : "Archive group"}
+      title={archived ? t("Unarchive group") : t("Archive group")}
       tone={archived ? "blue" : "danger"}
     />
   );

@@ -1,5 +1,6 @@
 import { useChangeGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { toastError } from "@/ui/toast";
@@ -14,8 +15,8 @@ export function ChatOpenRow({ group }: { group: Group }): ReactNode {
       onChange={(chatOpen) =>
         change.mutate({ params: { id: group.id }, body: { chatOpen } }, { onError: toastError })
       }
-      subtitle="When off, only coordinators can. Alerts still work."
-      title="Members can write in the chat"
+      subtitle={t("When off, only coordinators can. Alerts still work.")}
+      title={t("Members can write in the chat")}
     />
   );
 }

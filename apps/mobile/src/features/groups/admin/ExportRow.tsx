@@ -5,18 +5,23 @@ import type { ReactNode } from "react";
 import { shareFile } from "@/device/sharing/share-file";
 import { ListRow } from "@/ui/ListRow";
 import { toastError } from "@/ui/toast";
+import { t } from "@watch/shared/i18n/translate";
 
 const files = {
-  members: { call: "exportMembers", title: "Export members", holds: "Names and join dates, as a CSV file" },
-  roster: {
-    call: "exportRoster",
-    title: "Export with addresses",
-    holds: "Also address, section and role. Keep this file private",
-  },
-} as const;
+  members: () => ({
+    call: "exportMembers" as const,
+    title: t("Export members"),
+    holds: t("Names and join dates, as a CSV file"),
+  }),
+  roster: () => ({
+    call: "exportRoster" as const,
+    title: t("Export with addresses"),
+    holds: t("Also address, section and role. Keep this file private"),
+  }),
+};
 
 export function ExportRow({ group, file }: { group: Group; file: keyof typeof files }): ReactNode {
-  const { call, title, holds } = files[file];
+  const { call, title, holds } = files[file]();
   const download = useExportMembers(call);
 
   async function exportMembers(): Promise<void> {
@@ -34,7 +39,7 @@ export function ExportRow({ group, file }: { group: Group; file: keyof typeof fi
     <ListRow
       icon={Download}
       onPress={() => void exportMembers().catch(toastError)}
-      subtitle={download.isPending ? "Preparing the file…" : holds}
+      subtitle={download.isPending ? t("Preparing the file…") : holds}
       title={title}
     />
   );

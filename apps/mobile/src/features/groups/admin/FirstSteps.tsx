@@ -10,6 +10,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
+import { t } from "@watch/shared/i18n/translate";
 import type { GroupPartProps } from "../sheets";
 
 export function FirstSteps({
@@ -22,26 +23,26 @@ export function FirstSteps({
   const groupId = group.id;
   const steps = [
     {
-      title: "Invite your neighbours",
-      why: "With a poster, a link or your resident list.",
+      title: t("Invite your neighbours"),
+      why: t("With a poster, a link or your resident list."),
       done: progress.invite,
       onPress: () => navigation.navigate("Invite", { groupId }),
     },
     {
-      title: "Name a second coordinator",
-      why: "For when you are away.",
+      title: t("Name a second coordinator"),
+      why: t("For when you are away."),
       done: progress.secondCoordinator,
       onPress: () => openSheet("promote"),
     },
     {
-      title: "Pin a welcome",
-      why: "The first thing that a new member reads.",
+      title: t("Pin a welcome"),
+      why: t("The first thing that a new member reads."),
       done: progress.welcome,
       onPress: () => navigation.navigate("AnnouncementForm", { groupId }),
     },
     {
-      title: "Hold a drill",
-      why: "See whom an alert would reach.",
+      title: t("Hold a drill"),
+      why: t("See whom an alert would reach."),
       done: progress.drill,
       onPress: () => navigation.navigate("Drills", { groupId }),
     },
@@ -56,12 +57,12 @@ export function FirstSteps({
     <Stack gap="xs">
       <Row>
         <Stack gap="none" grow>
-          <Text variant="subheading">First steps</Text>
+          <Text variant="subheading">{t("First steps")}</Text>
           <Text tone="muted" variant="secondary">
-            {doneCount} of {steps.length} done
+            {t("{done} of {total} done", { done: doneCount, total: steps.length })}
           </Text>
         </Stack>
-        <Link label="Hide" onPress={hide} tone="muted" />
+        <Link label={t("Hide")} onPress={hide} tone="muted" />
       </Row>
       <RowCard>
         {steps

@@ -50,30 +50,31 @@ function roleQuestion(entry: RosterEntry, isMe: boolean): Question {
   const { displayName, role } = entry;
   if (role === "member") {
     return {
-      title: `Make ${displayName} a coordinator?`,
+      title: t("Make {name} a coordinator?", { name: displayName }),
       message: promotionWarning(entry),
-      confirmLabel: "Make coordinator",
+      confirmLabel: t("Make coordinator"),
     };
   }
   return isMe
     ? {
-        title: "Step down as coordinator?",
-        message: "You stay on as a member, and can no longer open Admin.",
-        confirmLabel: "Step down",
+        title: t("Step down as coordinator?"),
+        message: t("You stay on as a member, and can no longer open Admin."),
+        confirmLabel: t("Step down"),
       }
     : {
-        title: `Make ${displayName} an ordinary member?`,
-        message: `${memberDetails(entry)}\n\nThey stay in the group, and can no longer open Admin.`,
-        confirmLabel: "Make ordinary member",
+        title: t("Make {name} an ordinary member?", { name: displayName }),
+        message: `${memberDetails(entry)}\n\n${t("They stay in the group, and can no longer open Admin.")}`,
+        confirmLabel: t("Make an ordinary member"),
       };
 }
 
 function holdingQuestion({ displayName }: RosterEntry): Question {
   return {
-    title: `Send ${displayName}'s alerts to coordinators only?`,
-    message:
+    title: t("Send {name}'s alerts to coordinators only?", { name: displayName }),
+    message: t(
       "Any coordinator can pass an alert on or close it. It goes to everyone by itself if no coordinator's phone can be rung, or none answers within a minute. They are told about this now.",
-    confirmLabel: "Coordinators only",
+    ),
+    confirmLabel: t("Coordinators only"),
   };
 }
 
@@ -126,8 +127,10 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
     });
     toast(
       isMe
-        ? "You have stepped down"
-        : `${displayName} is now ${promotes ? "a coordinator" : "an ordinary member"}`,
+        ? t("You have stepped down")
+        : promotes
+          ? t("{displayName} is now a coordinator", { displayName })
+          : t("{displayName} is now an ordinary member", { displayName }),
     );
     if (isMe) navigation.goBack();
   }
@@ -139,39 +142,40 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
     await change.mutateAsync({ params: { id: group.id, userId }, body: { alertsToCoordinators: !isHeld } });
     toast(
       isHeld
-        ? `${displayName}'s alerts go to everyone again`
-        : `${displayName}'s alerts now go to coordinators only`,
+        ? t("{name}'s alerts go to everyone again", { name: displayName })
+        : t("{name}'s alerts now go to coordinators only", { name: displayName }),
     );
   }
 
   async function makeNewSheet(): Promise<void> {
     const agreed = await confirm({
-      title: `Make a new sheet for ${displayName}?`,
-      message:
+      title: t("Make a new sheet for {name}?", { name: displayName }),
+      message: t(
         "The sheet starts a new account on another phone. When it is used, the old phone is taken out of this group. Their own chats and home address do not come along.",
-      confirmLabel: "Make the sheet",
+      ),
+      confirmLabel: t("Make the sheet"),
     });
     if (!agreed) return;
     const { name } = await newSheet.mutateAsync({ params: { id: group.id, userId } });
-    toast("The sheet is ready. Tap it to print it.");
+    toast(t("The sheet is ready. Tap it to print it."));
     navigation.navigate("Invitations", { groupId: group.id, search: name ?? "" });
   }
 
   const isOpen = mayDo(group, "administer");
   const offers: (SheetAction | false)[] = [
     !isMe && {
-      label: "Send a message",
+      label: t("Send a message"),
       icon: MessageCircle,
       onPress: () => navigation.navigate("Conversation", { userIds: [userId] }),
     },
     isOpen && {
-      label: `${entry.addressLabel ? "Change" : "Add"} ${groupTypeWords(group.type).place.toLowerCase()}`,
+      label: groupTypeWords(group.type)[entry.addressLabel ? "changePlace" : "addPlace"],
       icon: MapPin,
       onPress: () => choose({ entry, step: "address" }),
     },
     isOpen &&
       sections.length > 0 && {
-        label: "Put in a section",
+        label: t("Put in a section"),
         hint: sections.find(({ id }) => id === entry.sectionId)?.name,
         icon: Layers,
         onPress: () => choose({ entry, step: "section" }),
@@ -190,37 +194,37 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
     },
     isOpen &&
       promotes && {
-        label: "Pause posting",
-        hint: pausedUntil ? `Paused until ${pausedUntil}` : "For a day or a week",
+        label: t("Pause posting"),
+        hint: pausedUntil ? t("Paused until {time}", { time: pausedUntil }) : t("For a day or a week"),
         icon: Pause,
         onPress: () => choose({ entry, step: "pause" }),
       },
     !isMe && blockAction(entry),
     isOpen &&
       (promotes || isHeld) && {
-        label: isHeld ? "Let alerts go to everyone again" : "Alerts go to coordinators only",
-        hint: isHeld ? undefined : "For someone who sends false alerts",
+        label: isHeld ? t("Let alerts go to everyone again") : t("Alerts go to coordinators only"),
+        hint: isHeld ? undefined : t("For someone who sends false alerts"),
         icon: isHeld ? BellRing : BellOff,
         onPress: () => void switchHolding().catch(toastError),
       },
     isOpen &&
       !isMe &&
       entry.withoutEmail === true && {
-        label: "New sheet for a lost phone",
+        label: t("New sheet for a lost phone"),
         icon: Printer,
         onPress: () => void makeNewSheet().catch(toastError),
       },
     isOpen &&
       !isMe && {
-        label: "Moved out",
-        hint: "They can join again with the code",
+        label: t("Moved out"),
+        hint: t("They can join again with the code"),
         icon: Truck,
         onPress: () => choose({ entry, step: "movedOut" }),
       },
     isOpen &&
       !isMe && {
-        label: "Remove from group",
-        hint: "They cannot come back until you allow it",
+        label: t("Remove from group"),
+        hint: t("They cannot come back until you allow it"),
         icon: UserX,
         destructive: true,
         onPress: () => choose({ entry, step: "remove" }),
@@ -232,7 +236,7 @@ export function MemberSheets({ group, chosen, choose }: MemberSheetsProps): Reac
       <Row gap="xs" wrap>
         <RoleChip role={entry.role} title={entry.title} />
         <NamesakeMarkOf userId={userId} />
-        {isHeld && <Chip kind="warning" label="Alerts to coordinators" />}
+        {isHeld && <Chip kind="warning" label={t("Alerts to coordinators")} />}
         <Chip {...wakeLook(entry.waysToWake)} />
         <LastReachChip reach={entry.lastReach} />
       </Row>

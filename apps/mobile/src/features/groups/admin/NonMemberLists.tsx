@@ -21,6 +21,7 @@ import { useCramped } from "@/ui/use-cramped";
 import { MemberRow } from "@/widgets/groups/MemberRow";
 import { useInviteAction } from "@/widgets/groups/use-invite-action";
 import { dateWords, dotted } from "@/widgets/groups/words";
+import { t } from "@watch/shared/i18n/translate";
 
 type PersonProps = { group: Group; person: NonMember };
 
@@ -48,11 +49,11 @@ function NonMemberRow({
 
 export function WaitingList({ group }: { group: Group }): ReactNode {
   const hint = group.approvalRequired
-    ? "When someone asks to join, you are notified and they show here."
-    : "People with the code join at once. To approve each one, turn that on under Edit group.";
+    ? t("When someone asks to join, you are notified and they show here.")
+    : t("People with the code join at once. To approve each one, turn that on under Edit group.");
   return (
     <PagedList
-      empty={{ icon: Hourglass, title: "Nobody is waiting", hint, action: useInviteAction(group) }}
+      empty={{ icon: Hourglass, title: t("Nobody is waiting"), hint, action: useInviteAction(group) }}
       keyOf={({ userId }: NonMember) => userId}
       query={useWaitingPeople(group.id)}
       renderItem={(person) => <Request group={group} key={person.userId} person={person} />}
@@ -64,37 +65,44 @@ function Request({ group, person }: PersonProps): ReactNode {
   const { userId, displayName, addressLabel, since } = person;
   const confirm = useConfirm();
   const decision = useAnswerRequest();
-  const particulars = dotted(addressLabel ?? "No address given", `Asked ${dateWords(since)}`);
+  const particulars = dotted(
+    addressLabel ?? t("No address given"),
+    t("Asked {date}", { date: dateWords(since) }),
+  );
   const sending = decision.isPending ? decision.variables.body.approve : undefined;
 
   async function decide(approve: boolean): Promise<void> {
     const question = {
-      title: `Decline ${displayName}?`,
-      message: `${particulars}\n\nThey will be told, and can ask again.`,
-      confirmLabel: "Decline",
+      title: t("Decline {name}?", { name: displayName }),
+      message: `${particulars}\n\n${t("They will be told, and can ask again.")}`,
+      confirmLabel: t("Decline"),
       destructive: true,
     };
     if (decision.isPending || !(approve || (await confirm(question)))) return;
     await decision.mutateAsync({ params: { id: group.id, userId }, body: { approve } });
-    toast(approve ? `${displayName} is now a member` : `${displayName} was declined`);
+    toast(
+      approve
+        ? t("{name} is now a member", { name: displayName })
+        : t("{name} was declined", { name: displayName }),
+    );
   }
 
   return (
     <NonMemberRow group={group} particulars={particulars} person={person}>
       <Button
         busy={sending === true}
-        label="Approve"
+        label={t("Approve")}
         onPress={() => void decide(true).catch(toastError)}
         size="small"
-        spokenLabel={`Approve ${displayName}`}
+        spokenLabel={t("Approve {name}", { name: displayName })}
       />
       <Button
         busy={sending === false}
         kind="outline"
-        label="Decline"
+        label={t("Decline")}
         onPress={() => void decide(false).catch(toastError)}
         size="small"
-        spokenLabel={`Decline ${displayName}`}
+        spokenLabel={t("Decline {name}", { name: displayName })}
       />
     </NonMemberRow>
   );
@@ -105,8 +113,8 @@ export function RemovedList({ group }: { group: Group }): ReactNode {
     <PagedList
       empty={{
         icon: UserX,
-        title: "Nobody is barred",
-        hint: "Someone you remove is listed here, and cannot join again until you allow it.",
+        title: t("Nobody is barred"),
+        hint: t("Someone you remove is listed here, and cannot join again until you allow it."),
       }}
       keyOf={({ userId }: NonMember) => userId}
       query={useRemovedPeople(group.id)}
@@ -119,17 +127,17 @@ function Removed({ group, person }: PersonProps): ReactNode {
   const { userId, displayName, addressLabel, since } = person;
   const confirm = useConfirm();
   const allowing = useAllowBack();
-  const particulars = dotted(addressLabel, `Removed ${dateWords(since)}`);
+  const particulars = dotted(addressLabel, t("Removed {date}", { date: dateWords(since) }));
 
   async function allow(): Promise<void> {
     const sure = await confirm({
-      title: `Allow ${displayName} back?`,
-      message: `${particulars}\n\nThey will be told that they may join again, with the group's code.`,
-      confirmLabel: "Allow back",
+      title: t("Allow {name} back?", { name: displayName }),
+      message: `${particulars}\n\n${t("They will be told that they may join again, with the group's code.")}`,
+      confirmLabel: t("Allow back"),
     });
     if (!sure) return;
     await allowing.mutateAsync({ params: { id: group.id, userId } });
-    toast(`${displayName} may join again`);
+    toast(t("{name} may join again", { name: displayName }));
   }
 
   return (
@@ -137,10 +145,10 @@ function Removed({ group, person }: PersonProps): ReactNode {
       <Button
         busy={allowing.isPending}
         kind="outline"
-        label="Allow back"
+        label={t("Allow back")}
         onPress={() => void allow().catch(toastError)}
         size="small"
-        spokenLabel={`Allow back ${displayName}`}
+        spokenLabel={t("Allow back {name}", { name: displayName })}
       />
     </NonMemberRow>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { useResidentsOnPaper } from "@watch/client-core/features/invitations/queries";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { space } from "@/theme/scales";
 import { Avatar } from "@/ui/Avatar";
@@ -16,9 +17,9 @@ export function PaperResidents({ query }: { query: ReturnType<typeof useResident
   return (
     <>
       <Stack gap="none" padded style={{ paddingTop: space.xl, paddingBottom: space.sm }}>
-        <Text variant="subheading">Not in the app</Text>
+        <Text variant="subheading">{t("Not in the app")}</Text>
         <Text tone="muted" variant="secondary">
-          They were invited and have not joined. Alerts do not reach them.
+          {t("They were invited and have not joined. Alerts do not reach them.")}
         </Text>
       </Stack>
       {residents.map(({ id, groupId, name, address }) => (
@@ -27,11 +28,13 @@ export function PaperResidents({ query }: { query: ReturnType<typeof useResident
           leading={<Avatar name={name ?? "?"} shape="round" />}
           onPress={() => navigation.navigate("Invitations", { groupId, search: name ?? address ?? "" })}
           subtitle={address ?? undefined}
-          title={name ?? "No name"}
-          trailing={<Chip kind="muted" label="On paper" />}
+          title={name ?? t("No name")}
+          trailing={<Chip kind="muted" label={t("On paper")} />}
         />
       ))}
-      {query.hasNextPage && <Link centred label="Show more" onPress={() => void query.fetchNextPage()} />}
+      {query.hasNextPage && (
+        <Link centred label={t("Show more")} onPress={() => void query.fetchNextPage()} />
+      )}
     </>
   );
 }

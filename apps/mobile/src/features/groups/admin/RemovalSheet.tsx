@@ -12,6 +12,7 @@ import { Text } from "@/ui/Text";
 import { toast } from "@/ui/toast";
 import { CheckRow } from "@/ui/ToggleRows";
 import { memberDetails } from "@/widgets/groups/words";
+import { t } from "@watch/shared/i18n/translate";
 
 type RemovalSheetProps = { group: Group; entry: RosterEntry; movedOut: boolean; onClose: () => void };
 
@@ -28,7 +29,11 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
       deletePosts: String(deletePosts),
     };
     const onSuccess = (): void => {
-      toast(`${displayName} is no longer in the group${regenerateCode ? ", and it has a new code" : ""}`);
+      toast(
+        regenerateCode
+          ? t("{displayName} is no longer in the group, and it has a new code", { displayName })
+          : t("{displayName} is no longer in the group", { displayName }),
+      );
       onClose();
     };
     removal.mutate({ params: { id: group.id, userId }, query }, { onSuccess });
@@ -40,7 +45,7 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
       <Button
         busy={removal.isPending}
         kind="danger"
-        label={movedOut ? "Mark as moved out" : `Remove ${displayName}`}
+        label={movedOut ? t("Mark as moved out") : t("Remove {name}", { name: displayName })}
         onPress={remove}
       />
     </>
@@ -51,31 +56,42 @@ export function RemovalSheet({ group, entry, movedOut, onClose }: RemovalSheetPr
       footer={footer}
       onClose={onClose}
       subtitle={memberDetails(entry)}
-      title={movedOut ? `Has ${displayName} moved out?` : `Remove ${displayName}?`}
+      title={
+        movedOut
+          ? t("Has {name} moved out?", { name: displayName })
+          : t("Remove {name}?", { name: displayName })
+      }
     >
       <Text>
-        They lose the group's alerts, feed, chat and events at once, and are told.{" "}
+        {t("They lose the group's alerts, feed, chat and events at once, and are told.")}{" "}
         {movedOut
-          ? "They can join again with the code."
-          : "No code lets their account back in until a coordinator allows it. Any invitations that they sent stop working."}
+          ? t("They can join again with the code.")
+          : t(
+              "No code lets their account back in until a coordinator allows it. Any invitations that they sent stop working.",
+            )}
       </Text>
       <RowCard>
         <CheckRow
           checked={regenerateCode}
           onChange={setRegenerateCode}
-          subtitle="Stops them using the old one from another account. Posters and shared links stop working too."
-          title="Also make a new code"
+          subtitle={t(
+            "Stops them using the old one from another account. Posters and shared links stop working too.",
+          )}
+          title={t("Also make a new code")}
         />
         {!movedOut && (
           <CheckRow
             checked={deletePosts}
             onChange={setDeletePosts}
-            subtitle={`Their messages, comments, reports and alarm notices of the last ${RECENT_POST_DAYS} days, and their events.`}
-            title="Also delete their recent posts"
+            subtitle={t(
+              "Their messages, comments, reports and burglar alarm notices of the last {days, plural, one {day} other {# days}}, and their events.",
+              { days: RECENT_POST_DAYS },
+            )}
+            title={t("Also delete their recent posts")}
           />
         )}
       </RowCard>
-      <Button kind="grey" label="Cancel" onPress={onClose} />
+      <Button kind="grey" label={t("Cancel")} onPress={onClose} />
     </Sheet>
   );
 }

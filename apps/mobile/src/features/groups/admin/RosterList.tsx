@@ -28,18 +28,17 @@ import { SelectionBar } from "./SelectionBar";
 import { headCount } from "./tools";
 import { useRosterColumns } from "./use-roster-columns";
 
-const filters = [
-  { value: "everyone", label: "Everyone" },
-  { value: "coordinators", label: "Coordinators" },
-  { value: "missed", label: "Missed the last alert" },
-  { value: "cannot_be_woken", label: "Cannot be woken" },
-] as const;
-
 export function RosterList({ group }: { group: Group }): ReactNode {
-  const { place } = groupTypeWords(group.type);
+  const { place, searchByPlace } = groupTypeWords(group.type);
   const account = useAccount();
   const search = useSearch();
   const [order, setOrder] = useState<RosterOrder>("name");
+  const filters = [
+    { value: "everyone", label: t("Everyone") },
+    { value: "coordinators", label: t("Coordinators") },
+    { value: "missed", label: t("Missed the last alert") },
+    { value: "cannot_be_woken", label: t("Cannot be woken") },
+  ] as const;
   const [filter, setFilter] = useState<(typeof filters)[number]["value"]>("everyone");
   const [arranging, setArranging] = useState(false);
   const [chosen, choose] = useState<Chosen | null>(null);
@@ -47,9 +46,9 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const sections = useSections(group.id);
   const [section, setSection] = useState<SectionId | "none" | "all">("all");
   const sectionChoices = [
-    { value: "all", label: "All sections" },
+    { value: "all", label: t("All sections") },
     ...sections.map(({ id, name }) => ({ value: id, label: name })),
-    { value: "none", label: "No section" },
+    { value: "none", label: t("No section") },
   ] as const;
   const sectionId = section === "all" ? undefined : section;
   const [selected, setSelected] = useState<UserId[] | null>(null);
@@ -88,34 +87,34 @@ export function RosterList({ group }: { group: Group }): ReactNode {
     !roster.hasNextPage &&
     Boolean(onPaper.data?.pages[0]?.items.length);
   const orders = [
-    { value: "name", label: "Name" },
+    { value: "name", label: t("Name") },
     { value: "address", label: place },
-    { value: "newest", label: "Newest" },
+    { value: "newest", label: t("Newest") },
   ] as const;
   const narrowedTo = [...sectionChoices, ...filters].filter(
     ({ value }) => value === only || value === sectionId,
   );
   const summary =
     narrowedTo.length > 0
-      ? `Showing: ${dotted(...narrowedTo.map(({ label }) => label))}`
+      ? t("Showing: {filters}", { filters: dotted(...narrowedTo.map(({ label }) => label)) })
       : counts && headCount(counts);
 
   return (
     <>
       <Stack gap="none" padded>
-        <SearchField label={`Search by name or ${place.toLowerCase()}`} {...search.field} />
+        <SearchField label={searchByPlace} {...search.field} />
         <Row style={{ justifyContent: "space-between", rowGap: 0 }} wrap>
           <Text tone="muted" variant="secondary">
-            {roster.isPlaceholderData ? "Searching…" : summary}
+            {roster.isPlaceholderData ? t("Searching…") : summary}
           </Text>
           <Row gap="lg" wrap>
             {maySelect && !columns && (
               <Link
-                label={selected ? "Cancel" : "Select"}
+                label={selected ? t("Cancel") : t("Select")}
                 onPress={() => setSelected(selected ? null : [])}
               />
             )}
-            <Link label="Sort and filter" onPress={() => setArranging(true)} />
+            <Link label={t("Sort and filter")} onPress={() => setArranging(true)} />
           </Row>
         </Row>
       </Stack>
@@ -125,7 +124,10 @@ export function RosterList({ group }: { group: Group }): ReactNode {
           showsPaper
             ? null
             : narrowedTo.length > 0
-              ? { title: "Nobody found", hint: "To see the rest, change the choices under Sort and filter." }
+              ? {
+                  title: t("Nobody found"),
+                  hint: t("To see the rest, change the choices under Sort and filter."),
+                }
               : nobodyFound()
         }
         footer={showsPaper ? <PaperResidents query={onPaper} /> : undefined}
@@ -150,13 +152,13 @@ export function RosterList({ group }: { group: Group }): ReactNode {
           selected={selected}
         />
       )}
-      <Sheet onClose={() => setArranging(false)} open={arranging} title="Sort and filter">
-        <ChoiceChips choices={orders} label="Sort by" onChange={setOrder} value={order} />
-        <ChoiceChips choices={filters} label="Show" onChange={setFilter} value={filter} />
+      <Sheet onClose={() => setArranging(false)} open={arranging} title={t("Sort and filter")}>
+        <ChoiceChips choices={orders} label={t("Sort by")} onChange={setOrder} value={order} />
+        <ChoiceChips choices={filters} label={t("Show")} onChange={setFilter} value={filter} />
         {(sections.length > 0 || sectionId) && (
-          <ChoiceChips choices={sectionChoices} label="Section" onChange={setSection} value={section} />
+          <ChoiceChips choices={sectionChoices} label={t("Section")} onChange={setSection} value={section} />
         )}
-        <Button label="Done" onPress={() => setArranging(false)} />
+        <Button label={t("Done")} onPress={() => setArranging(false)} />
       </Sheet>
       <MemberSheets choose={choose} chosen={chosen} group={group} />
     </>

@@ -1,5 +1,6 @@
 import type { RosterEntry } from "@watch/shared/contracts/group-admin";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { memo, type ReactNode } from "react";
 import { Chip } from "@/ui/Badge";
 import { Row } from "@/ui/Stack";
@@ -37,7 +38,7 @@ export const RosterRow = memo(function RosterRow(props: RosterRowProps): ReactNo
           };
     return <TableRow columns={columns} item={entry} onPress={onPress} tick={box} />;
   }
-  const section = sectionName !== undefined && `Section: ${sectionName}`;
+  const section = sectionName !== undefined && t("Section: {sectionName}", { sectionName });
   if (ticked !== undefined) {
     return (
       <CheckRow

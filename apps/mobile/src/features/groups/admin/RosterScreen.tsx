@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useGroup } from "@watch/client-core/features/groups/queries";
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import { type ReactNode, useState } from "react";
 import { space } from "@/theme/scales";
@@ -24,8 +25,8 @@ export function RosterScreen({ route }: ScreenProps<"Roster">): ReactNode {
             <Lists group={group} wanted={list} />
           ) : (
             <EmptyState
-              hint="Go back to the group, and open Members to see who is in it."
-              title="The roster is for coordinators"
+              hint={t("Go back to the group, and open Members to see who is in it.")}
+              title={t("The member list is for coordinators")}
             />
           )
         }
@@ -38,9 +39,9 @@ function Lists({ group, wanted }: { group: Group; wanted: List | undefined }): R
   const navigation = useNavigation<ScreenProps<"Roster">["navigation"]>();
   const [opening] = useState<List>(group.waitingCount ? "waiting" : "members");
   const segments = [
-    { value: "members", label: "Members" },
-    { value: "waiting", label: "Waiting", count: group.waitingCount, noun: "waiting" },
-    { value: "removed", label: "Removed" },
+    { value: "members", label: t("Members") },
+    { value: "waiting", label: t("Waiting"), count: group.waitingCount, noun: "waiting" },
+    { value: "removed", label: t("Removed") },
   ] as const;
   const list = segments.find(({ value }) => value === wanted)?.value ?? opening;
 
@@ -48,7 +49,7 @@ function Lists({ group, wanted }: { group: Group; wanted: List | undefined }): R
     <>
       <Stack padded style={{ paddingVertical: space.sm }}>
         <SegmentedControl
-          label="Lists of people"
+          label={t("Lists of people")}
           onChange={(next) => navigation.setParams({ list: next })}
           segments={segments}
           value={list}

@@ -21,6 +21,7 @@ import { Row, Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { TextSheet } from "@/ui/TextSheet";
 import { toast, toastError } from "@/ui/toast";
+import { t } from "@watch/shared/i18n/translate";
 
 type NameSheetProps = { section?: Section; onSave: (name: string) => unknown; onClose: () => void };
 
@@ -28,14 +29,14 @@ function NameSheet({ section, ...sheet }: NameSheetProps): ReactNode {
   return (
     <TextSheet
       field={{
-        label: "Name of the section",
-        hint: "For example: Stairwell A, or Mill Road.",
+        label: t("Name of the section"),
+        hint: t("For example: Stairwell A, or Mill Road."),
         autoFocus: true,
       }}
       initial={section?.name}
       schema={sectionName}
-      submitLabel="Save"
-      title={section ? "Rename section" : "New section"}
+      submitLabel={t("Save")}
+      title={section ? t("Rename section") : t("New section")}
       {...sheet}
     />
   );
@@ -64,7 +65,7 @@ export function PutInSectionSheet({
 
   async function putIn(section: Section | null): Promise<void> {
     await assign.mutateAsync({ params, body: { sectionId: section?.id ?? null, userIds } });
-    toast(section ? `Now in ${section.name}` : "Now in no section");
+    toast(section ? t("Now in {name}", { name: section.name }) : t("Now in no section"));
     onDone();
   }
 
@@ -77,7 +78,7 @@ export function PutInSectionSheet({
     );
   }
   return (
-    <Sheet onClose={onClose} subtitle={subtitle} title="Put in a section">
+    <Sheet onClose={onClose} subtitle={subtitle} title={t("Put in a section")}>
       <RowCard>
         {sections.map((section) => (
           <ListRow
@@ -87,9 +88,9 @@ export function PutInSectionSheet({
           />
         ))}
         {sections.length > 0 && (
-          <ListRow onPress={() => void putIn(null).catch(toastError)} title="No section" />
+          <ListRow onPress={() => void putIn(null).catch(toastError)} title={t("No section")} />
         )}
-        <ListRow icon={Plus} onPress={() => setAdding(true)} title="New section" tone="blue" />
+        <ListRow icon={Plus} onPress={() => setAdding(true)} title={t("New section")} tone="blue" />
       </RowCard>
     </Sheet>
   );
@@ -107,9 +108,9 @@ export function SectionsRow({ groupId }: { groupId: GroupId }): ReactNode {
 
   async function deleteSection({ id, name }: Section): Promise<void> {
     const agreed = await confirm({
-      title: `Delete ${name}?`,
-      message: "Its members stay in the group, in no section.",
-      confirmLabel: "Delete section",
+      title: t("Delete {name}?", { name }),
+      message: t("Its members stay in the group, in no section."),
+      confirmLabel: t("Delete section"),
       destructive: true,
     });
     if (agreed) await remove.mutateAsync({ params: { ...params, sectionId: id } });
@@ -121,14 +122,17 @@ export function SectionsRow({ groupId }: { groupId: GroupId }): ReactNode {
         chevron
         icon={Layers}
         onPress={() => setStep("list")}
-        subtitle={sections.map(({ name }) => name).join(", ") || "Stairwells or streets, for a large group"}
+        subtitle={
+          sections.map(({ name }) => name).join(", ") || t("Stairwells or streets, for a large group")
+        }
         subtitleLines={2}
-        title="Sections"
+        title={t("Sections")}
       />
-      <Sheet onClose={() => setStep("closed")} open={step === "list"} title="Sections">
+      <Sheet onClose={() => setStep("closed")} open={step === "list"} title={t("Sections")}>
         <Text tone="muted" variant="secondary">
-          To put people in a section, choose Select in the roster, or use a column of your resident list.
-          Emergency alerts always go to the whole group.
+          {t(
+            "To put people in a section, select them in the member list, or use a column of your resident list. Alerts always go to the whole group.",
+          )}
         </Text>
         <Stack gap="none">
           {sections.map((section) => (
@@ -136,16 +140,20 @@ export function SectionsRow({ groupId }: { groupId: GroupId }): ReactNode {
               <Stack grow>
                 <Text>{section.name}</Text>
               </Stack>
-              <IconButton icon={Pencil} label={`Rename ${section.name}`} onPress={() => setStep(section)} />
+              <IconButton
+                icon={Pencil}
+                label={t("Rename {name}", { name: section.name })}
+                onPress={() => setStep(section)}
+              />
               <IconButton
                 icon={Trash}
-                label={`Delete ${section.name}`}
+                label={t("Delete {name}", { name: section.name })}
                 onPress={() => void deleteSection(section).catch(toastError)}
               />
             </Row>
           ))}
         </Stack>
-        <Button icon={Plus} label="New section" onPress={() => setStep("add")} />
+        <Button icon={Plus} label={t("New section")} onPress={() => setStep("add")} />
       </Sheet>
       {step === "add" && (
         <NameSheet

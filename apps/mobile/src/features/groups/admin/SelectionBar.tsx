@@ -28,7 +28,7 @@ export function SelectionBar({ groupId, selected, onSelectAll, onDone }: Props):
         )}
         <Button
           disabled={selected.length === 0}
-          label={`Put ${selected.length} in a section`}
+          label={t("Put {count, number} in a section", { count: selected.length })}
           onPress={() => setPlacing(true)}
           size="small"
         />
@@ -38,7 +38,7 @@ export function SelectionBar({ groupId, selected, onSelectAll, onDone }: Props):
           groupId={groupId}
           onClose={() => setPlacing(false)}
           onDone={onDone}
-          subtitle={`${selected.length} selected`}
+          subtitle={t("{count, plural, one {# selected} other {# selected}}", { count: selected.length })}
           userIds={selected}
         />
       )}

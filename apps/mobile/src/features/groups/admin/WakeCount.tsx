@@ -38,7 +38,7 @@ export function WakeCount({ groupId, counts }: { groupId: GroupId; counts: Group
         {t("{canBeWoken} of {joined} can be woken at night", { canBeWoken, joined })}
       </Text>
       <Text tone="muted" variant="secondary">
-        {t("By text, ntfy or Night watch, as their phones are now. The roster shows who.")}
+        {t("By text, ntfy or Night watch, as their phones are now. The member list shows who.")}
       </Text>
       {canBeWoken < joined && (
         <Button

@@ -25,9 +25,9 @@ export type Tool = {
 
 export function headCount({ joined, invited, waiting }: GroupSummary): string {
   return dotted(
-    t("{joined, number} joined", { joined }),
-    t("{invited, number} invited", { invited }),
-    t("{waiting, number} waiting", { waiting }),
+    t("{joined, plural, one {# joined} other {# joined}}", { joined }),
+    t("{invited, plural, one {# invited} other {# invited}}", { invited }),
+    t("{waiting, plural, one {# waiting} other {# waiting}}", { waiting }),
   );
 }
 
@@ -43,7 +43,7 @@ export function toolsOf(group: Group, counts: GroupSummary | undefined): Tool[] 
       screen: "Roster",
       params: { ...params, list: "members" },
       icon: Table,
-      title: t("Roster"),
+      title: t("Member list"),
       hint: counts && headCount(counts),
     },
     isOpen && {
