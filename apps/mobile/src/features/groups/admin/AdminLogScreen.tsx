@@ -8,7 +8,6 @@ import { ListRow } from "@/ui/ListRow";
 import { dayWords } from "@/ui/message-rules";
 import { PagedList } from "@/ui/PagedList";
 import { FixedScreen } from "@/ui/Screen";
-import { countOf } from "@/widgets/groups/words";
 import type { ScreenProps } from "@/navigation/routes";
 import { t } from "@watch/shared/i18n/translate";
 

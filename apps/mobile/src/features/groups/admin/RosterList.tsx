@@ -54,7 +54,7 @@ export function RosterList({ group }: { group: Group }): ReactNode {
   const [selected, setSelected] = useState<UserId[] | null>(null);
   const tick = useCallback(
     (userId: UserId, checked: boolean) =>
-      setSelected((ids) => (checked ? [...(ids ?? []), userId] : ids && ids.filter((id) => id !== userId))),
+      setSelected((ids) => (checked ? [...(ids ?? []), userId] : (ids ?? []).filter((id) => id !== userId))),
     [setSelected],
   );
   const query = { search: search.words, order, only, sectionId };
