@@ -1,8 +1,11 @@
 import type { AlarmId, FeedItemId, GroupId, UserId } from "@watch/shared/contracts/ids";
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { ReportCategory, ReportStatus } from "@watch/shared/contracts/reports";
+import { sql } from "drizzle-orm";
+import { foreignKey, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { alarmNotices } from "#features/alarms/tables";
 import { seq, timestampColumn } from "#platform/db/columns";
 import { groups } from "#features/groups/tables";
+import { reports } from "#features/reports/tables";
 import { users } from "#features/accounts/tables";
 
 /** Which groups a report, an alert or an alarm notice is in. */
@@ -27,6 +30,9 @@ export const feedEntries = pgTable(
     authorId: uuid()
       .$type<UserId>()
       .references(() => users.id, { onDelete: "set null" }),
+    // For reports, so that a filter walks an index. The foreign key keeps both equal to the report's.
+    reportCategory: text().$type<ReportCategory>(),
+    reportStatus: text().$type<ReportStatus>(),
     /** Repeats `itemId` for an alarm notice, the one item whose row is deleted with its owner's account. */
     alarmNoticeId: uuid()
       .$type<AlarmId>()
@@ -39,5 +45,21 @@ export const feedEntries = pgTable(
     index().on(table.groupId, table.createdAt),
     index().on(table.authorId),
     index().on(table.alarmNoticeId),
+    foreignKey({
+      name: "entry_follows_report",
+      columns: [table.itemId, table.reportCategory, table.reportStatus],
+      foreignColumns: [reports.id, reports.category, reports.status],
+    })
+      .onUpdate("cascade")
+      .onDelete("cascade"),
+    index("reports_by_category")
+      .on(table.groupId, table.reportCategory, table.seq)
+      .where(sql`report_category is not null`),
+    index("reports_by_status")
+      .on(table.groupId, table.reportStatus, table.seq)
+      .where(sql`report_status is not null`),
+    index("reports_by_category_and_status")
+      .on(table.groupId, table.reportCategory, table.reportStatus, table.seq)
+      .where(sql`report_category is not null`),
   ],
 );

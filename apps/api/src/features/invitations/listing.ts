@@ -11,7 +11,7 @@ import type { Page } from "@watch/shared/contracts/page";
 import { canonicalEmail } from "@watch/shared/contracts/email";
 import { searchKey } from "@watch/shared/rules/search";
 import { and, count, eq, gt, isNull, ne, or, type SQL, sql } from "drizzle-orm";
-import { mapPage, seqAfter, toPage } from "#platform/db/paging";
+import { firstRows, mapPage, seqAfter, toPage } from "#platform/db/paging";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
 import { personBy } from "#features/accounts/person";
@@ -56,9 +56,11 @@ export async function readInvitation(
   );
 }
 
-function hasStatus(filter: InvitationFilter, now: Date): SQL {
+function hasStatus(filter: InvitationFilter, now: Date): SQL | undefined {
   if (filter === "residents") return isResidentOnPaper;
-  return filter === "unaccepted" ? ne(invitations.state, "accepted") : eq(statusAt(now), filter);
+  if (filter === "unaccepted") return ne(invitations.state, "accepted");
+  // The state is named too, because it is in an index.
+  return and(eq(statusAt(now), filter), filter === "expired" ? undefined : eq(invitations.state, filter));
 }
 
 /** A search must not find an e-mail address that the viewer may not see. */
@@ -92,7 +94,7 @@ export async function listInvitations(
       ),
     )
     .orderBy(invitations.position)
-    .limit(limit + 1);
+    .limit(firstRows(limit + 1));
   return mapPage(
     toPage(found, limit, ({ row }) => row.position),
     (item) => presentInvitation(item, userId),

@@ -60,6 +60,8 @@ export const invitations = pgTable(
   (table) => [
     unique().on(table.groupId, table.fingerprint),
     index().on(table.groupId, table.position),
+    index().on(table.groupId, table.state, table.position),
+    index().on(table.sectionId, table.position),
     index().on(table.roundId),
     index().on(table.invitedBy),
     index().on(table.sentBy),

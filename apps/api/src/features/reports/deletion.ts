@@ -8,7 +8,7 @@ import { deleteReportPhotos } from "#features/uploads/attachments";
 import type { Transaction } from "#platform/transaction";
 import { reports } from "./tables";
 
-/** Deletes the reports with their comments and photos. The caller deletes their feed entries. */
+/** Deletes the reports with their comments, photos and feed entries. */
 export async function deleteReports(tx: Transaction, ids: ReportId[]): Promise<void> {
   await deleteReportPhotos(tx, ids);
   const deleted = await tx.db

@@ -4,7 +4,7 @@ import { pathOf } from "@watch/shared/contracts/paths";
 import type { NewReport, Report, ReportChange, ReportListQuery } from "@watch/shared/contracts/reports";
 import { reportApi } from "@watch/shared/contracts/reports";
 import { actionToManage, occurredAtFault } from "@watch/shared/rules/reports";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import type { Db } from "#platform/db/database";
 import { forbidden, invalid, missing } from "#platform/errors";
@@ -65,11 +65,11 @@ export async function listReports(
   userId: UserId,
   { status, category, ...query }: ReportListQuery,
 ): Promise<Page<Report>> {
-  const filter = and(status && eq(reports.status, status), category && eq(reports.category, category));
-  // A subquery for each entry keeps the planner on the feed's index.
-  const matches =
-    filter && sql`(select ${filter} from ${reports} where ${reports.id} = ${feedEntries.itemId})`;
-  const page = await pageOfEntries(db, userId, query, and(eq(feedEntries.type, "report"), matches));
+  const filter = and(
+    status && eq(feedEntries.reportStatus, status),
+    category && eq(feedEntries.reportCategory, category),
+  );
+  const page = await pageOfEntries(db, userId, query, filter ?? eq(feedEntries.type, "report"));
   return fillPage(page, await loadReports(db, idsOfType(page, "report"), userId));
 }
 
@@ -102,7 +102,17 @@ export function postReport(runtime: Runtime, userId: UserId, input: NewReport): 
           updatedAt: now,
         });
         await attachPhotos(tx, userId, fields.photoUrls, id);
-        await addToFeeds(tx, { itemId: id, type: "report", authorId: userId }, groupIds);
+        await addToFeeds(
+          tx,
+          {
+            itemId: id,
+            type: "report",
+            authorId: userId,
+            reportCategory: fields.category,
+            reportStatus: "open",
+          },
+          groupIds,
+        );
         const report = await findReport(db, id);
         await announce(tx, report);
         return report;

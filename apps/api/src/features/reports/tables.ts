@@ -1,6 +1,6 @@
 import type { CommentId, GroupId, ReportId, UserId } from "@watch/shared/contracts/ids";
 import type { ReportCategory, ReportStatus } from "@watch/shared/contracts/reports";
-import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { doublePrecision, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { seq, timestampColumn } from "#platform/db/columns";
 import { users } from "#features/accounts/tables";
 
@@ -24,7 +24,11 @@ export const reports = pgTable(
     updatedAt: timestampColumn().notNull(),
     editedAt: timestampColumn(),
   },
-  (table) => [index().on(table.authorId), index().on(table.createdAt)],
+  (table) => [
+    index().on(table.authorId),
+    index().on(table.createdAt),
+    unique("report_as_filtered").on(table.id, table.category, table.status),
+  ],
 );
 
 export const reportComments = pgTable(
