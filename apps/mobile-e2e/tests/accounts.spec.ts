@@ -20,7 +20,7 @@ test("with tokens but no stored lists, Home waits for the groups and never claim
 
   await page.unrouteAll();
   await button(page, "Try again").click();
-  await expect(button(page, "My alarm")).toBeVisible();
+  await expect(button(page, "Burglar alarm")).toBeVisible();
 });
 
 test("tokens of a deleted account lead to a clean sign-in", async ({ openApp, server }) => {

@@ -58,9 +58,9 @@ test("an open app follows a neighbour's new name, and drops a deleted account's 
   const { anna, bo, group } = await street(server);
   await ok(bo.post("/alarm-notices", { groupIds: [group.id] }));
   const page = await openApp(anna);
-  await expect(words(page, "Bo Ek’s alarm").first()).toBeVisible();
+  await expect(words(page, "Bo Ek’s burglar alarm").first()).toBeVisible();
   await ok(bo.patch("/me", { displayName: "Bo Lund" }));
-  await expect(words(page, "Bo Lund’s alarm")).toBeVisible();
+  await expect(words(page, "Bo Lund’s burglar alarm")).toBeVisible();
   await ok(bo.delete("/me"));
   await expect(words(page, /Bo (Ek|Lund)/)).toHaveCount(0);
 });

@@ -53,7 +53,7 @@ test("changes made after a lost response are saved, and a double tap does one th
   await button(page, "Delete notice").click();
   await expect(words(page, "Nothing has been reported")).toBeVisible();
 
-  await button(page, "My alarm").click();
+  await button(page, "Burglar alarm").click();
   await checkbox(page, /Birch Lane/).click();
   await button(page, "Tell my groups").click();
   await button(page, "Mark as false alarm").dblclick({ delay: 80 });

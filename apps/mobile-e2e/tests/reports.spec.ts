@@ -25,7 +25,7 @@ async function describeBurglary(page) {
 }
 
 async function pinMyPosition(page) {
-  await button(page, "Use my position").click();
+  await button(page, "Use my location").click();
   await expect(words(page, /59\.32930, 18\.06860/)).toBeVisible();
 }
 
@@ -94,7 +94,7 @@ test("3. a burglary report with two photos notifies the group and appears on the
 
   await button(bos, "New report").click();
   await button(bos, "Post report").click();
-  await expect(words(bos, "Check the category, description and place.")).toBeVisible();
+  await expect(words(bos, "Check: Category, Description, Place")).toBeVisible();
   await inspect(bos, "new-report-errors");
   await describeBurglary(bos);
   await pinMyPosition(bos);
@@ -151,7 +151,7 @@ test("7. an alarm marked false is updated in every target group, and cannot go b
   await groupOf([cleo, bo], { name: "Elm Court Homeowners" });
   const [annas, cleos, bos] = await Promise.all([openApp(anna), openApp(cleo), openApp(bo)]);
 
-  await button(bos, "My alarm").click();
+  await button(bos, "Burglar alarm").click();
   await bos.getByRole("checkbox", { name: /Birch Lane/ }).click();
   await bos.getByRole("checkbox", { name: /Elm Court/ }).click();
   await field(bos, "Note (optional)").fill("Back door. I am twenty minutes away.");
@@ -159,7 +159,7 @@ test("7. an alarm marked false is updated in every target group, and cannot go b
   for (const page of [annas, cleos]) await expect(button(page, /Bo .*alarm.*Triggered/)).toBeVisible();
 
   await button(bos, "Back").click();
-  await button(bos, "My alarm").click();
+  await button(bos, "Burglar alarm").click();
   await inspect(bos, "alarm-notice");
   await button(bos, "Mark as false alarm").click();
   for (const page of [annas, cleos]) await expect(button(page, /Bo .*alarm/)).toHaveText([/False alarm/]);
@@ -243,7 +243,7 @@ test("a refused report keeps its words, pin and photo, and can be sent to anothe
   const other = await groupOf([anna, bo], { name: "Elm Court Homeowners" });
   const page = await openApp(bo, { path: `/reports/new?groupId=${group.id}` });
   await describeBurglary(page);
-  await button(page, "Use my position").click();
+  await button(page, "Use my location").click();
   await expect(words(page, "put the pin on the map yourself")).toBeVisible();
   await button(page, "Put the pin at the centre").click();
   await expect(words(page, "too far out for a pin").first()).toBeVisible();

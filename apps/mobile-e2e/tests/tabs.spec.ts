@@ -9,14 +9,14 @@ test("every tab has its own address and the Emergency button, and the tabs behin
   const anna = await signUp(server, "Anna");
   await groupOf([anna]);
   const page = await openApp(anna);
-  await expect(button(page, "My alarm")).toBeVisible();
+  await expect(button(page, "Burglar alarm")).toBeVisible();
 
   for (const name of ["Groups", "Map", "Calendar", "Chats"]) {
     await page.getByRole("tab", { name }).click();
     await expect(page).toHaveURL(`/app/${name.toLowerCase()}`);
     await expect(page).toHaveTitle(`${name} – Neighbourhood Watch`);
     await expect(button(page, "Emergency")).toBeInViewport();
-    await expect(page.getByText("My alarm")).toBeHidden();
+    await expect(page.getByText("Burglar alarm")).toBeHidden();
     await screenshot(page, `tab-${name}`);
   }
 

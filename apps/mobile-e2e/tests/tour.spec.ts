@@ -16,7 +16,7 @@ type Stops = Record<string, Stop[]>;
 
 const everyday = {
   Tabs: [
-    ["/", `${longName}’s alarm`],
+    ["/", `${longName}’s burglar alarm`],
     ["/groups", "1 waiting"],
     ["/map", "Everything", [/^Filter/, "Filter the map"]],
     ["/calendar", "Lift repairs", [/^Lift repairs/, "Shared with"]],

@@ -16,7 +16,7 @@ test("a report takes a fresh position and not a stale one, and shows in the feed
   await press("New report");
   await press("Theft", "radio");
   await enter("What happened?", "A bicycle is gone from the yard.");
-  await press("Use my position");
+  await press("Use my location");
   await eventually(() => phone.positionWatchers.size > 0);
   act(() => moveTo(57.7, 11.97, { ageMs: 3_600_000 }));
   act(() => moveTo(59.33, 18.07));

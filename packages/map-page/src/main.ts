@@ -8,7 +8,6 @@ import { receiveBytes } from "./tile-source";
 L.DomUtil.create("style", "", document.head).textContent = leafletStyles + pageStyles;
 const container = L.DomUtil.create("div", "map", document.body);
 container.setAttribute("role", "group");
-container.setAttribute("aria-label", "Map. Arrow keys move it.");
 const view = new MapView(container);
 
 listenToApp((message) => {

@@ -33,7 +33,6 @@ export class MapView {
       center: [0, 0],
       zoom: 1,
     });
-    L.control.zoom({ position: "topright" }).addTo(this.map);
     addWorldOutline(this.map);
     this.markers = L.layerGroup().addTo(this.map);
     this.overlays = addOverlays(this.map);
@@ -51,6 +50,7 @@ export class MapView {
     const before = this.scene ? pointsOf(this.scene) : [];
     this.scene = scene;
     applyColours(scene.dark);
+    this.overlays.label(scene.words);
     document.body.classList.toggle("picking", scene.picking);
     drawMarkers(this.map, this.markers, scene);
 

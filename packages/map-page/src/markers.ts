@@ -70,21 +70,27 @@ function addPile(map: L.Map, layer: L.LayerGroup, pile: Pile, pressable: boolean
   if (pile.length > 1) element?.style.setProperty("--sign", `"${pile.length}"`);
 }
 
-function addPicked(map: L.Map, layer: L.LayerGroup, point: MapPoint, draggable: boolean): void {
+function addPicked(
+  map: L.Map,
+  layer: L.LayerGroup,
+  point: MapPoint,
+  draggable: boolean,
+  label: string,
+): void {
   const marker = L.marker(point, { icon: icon("picked"), draggable, keyboard: false, zIndexOffset: 3000 });
   marker.on("dragend", () => pickAt(map, marker.getLatLng()) || marker.setLatLng(point)).addTo(layer);
   marker.getElement()?.setAttribute("role", "img");
-  marker.getElement()?.setAttribute("aria-label", "Your pin");
+  marker.getElement()?.setAttribute("aria-label", label);
 }
 
 export function drawMarkers(
   map: L.Map,
   layer: L.LayerGroup,
-  { pins, pinsPressable, accuracy, picked, picking }: MapScene,
+  { pins, pinsPressable, accuracy, picked, picking, words }: MapScene,
 ): void {
   layer.clearLayers();
   if (accuracy)
     L.circle(accuracy, { radius: accuracy.radiusM, className: "accuracy", interactive: false }).addTo(layer);
   for (const pile of pilesOf(map, pins)) addPile(map, layer, pile, pinsPressable);
-  if (picked) addPicked(map, layer, picked, picking);
+  if (picked) addPicked(map, layer, picked, picking, words.ownPin);
 }

@@ -1,8 +1,9 @@
-import type { MapPoint } from "@watch/shared/contracts/map-page";
+import type { MapPoint, MapScene } from "@watch/shared/contracts/map-page";
 import { formatCoordinates } from "@watch/shared/rules/coordinates";
 import * as L from "leaflet";
 
 export type Overlays = {
+  label(words: MapScene["words"]): void;
   /** Null hides the notice. */
   showNoStreetsAt(point: MapPoint | null): void;
   credit(attribution: string): void;
@@ -14,11 +15,19 @@ export function addOverlays(map: L.Map): Overlays {
   const credit = L.DomUtil.create("div", "credit", container);
   const notice = L.DomUtil.create("div", "notice", container);
   notice.setAttribute("role", "status");
-  L.DomUtil.create("strong", "", notice).textContent = "No street map here";
+  const heading = L.DomUtil.create("strong", "", notice);
   const coordinates = L.DomUtil.create("div", "", notice);
   notice.hidden = true;
+  const zoom = L.control.zoom({ position: "topright" });
 
   return {
+    label(words) {
+      if (heading.textContent === words.noStreets) return;
+      heading.textContent = words.noStreets;
+      container.setAttribute("aria-label", words.map);
+      L.setOptions(zoom, { zoomInTitle: words.zoomIn, zoomOutTitle: words.zoomOut });
+      zoom.addTo(map);
+    },
     showNoStreetsAt(point) {
       notice.hidden = point === null;
       coordinates.textContent = point && formatCoordinates(point);

@@ -1,4 +1,5 @@
 import type { ColourName } from "@watch/shared/design/colours";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, space } from "@/theme/scales";
@@ -7,11 +8,25 @@ import { type Glyph, Icon } from "./Icon";
 import { Text, type Tone } from "./Text";
 
 /** Hidden at zero. `noun` tells a screen reader what is counted. */
-export function CountBadge({ count, noun = "unread" }: { count: number; noun?: string }): ReactNode {
+export function CountBadge({
+  count,
+  noun = "unread",
+}: {
+  count: number;
+  noun?: "unread" | "waiting";
+}): ReactNode {
   const { blueFill } = useColours();
   if (count <= 0) return null;
   return (
-    <View aria-label={`${count} ${noun}`} role="img" style={[styles.count, { backgroundColor: blueFill }]}>
+    <View
+      aria-label={
+        noun === "waiting"
+          ? t("{count, plural, one {# waiting} other {# waiting}}", { count })
+          : t("{count, plural, one {# unread} other {# unread}}", { count })
+      }
+      role="img"
+      style={[styles.count, { backgroundColor: blueFill }]}
+    >
       <Text tone="onFill" variant="caption" weight="bold">
         {count > 99 ? "99+" : count}
       </Text>
@@ -55,7 +70,7 @@ export function Chip({
 }
 
 export function NewChip(): ReactNode {
-  return <Chip kind="blue" label="New" />;
+  return <Chip kind="blue" label={t("New")} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
+import { t } from "@watch/shared/i18n/translate";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { type Dispatch, type ReactNode, type SetStateAction, useState } from "react";
 import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
@@ -31,7 +32,7 @@ const growsOnWeb: object = Platform.OS === "web" ? { fieldSizing: "content" } : 
 /** The footer of a `FixedScreen` with messages in it. */
 export function Composer({
   label,
-  sendLabel = "Send",
+  sendLabel = t("Send"),
   maxLength,
   onSend,
   kept,
@@ -45,7 +46,12 @@ export function Composer({
   const excess = text.length - maxLength;
   const ready = text !== "" && excess <= 0;
   const problem =
-    excess > 0 ? `This is too long. Take out ${excess} characters, or send it in parts.` : failure;
+    excess > 0
+      ? t(
+          "This is too long. Take out {excess, plural, one {# character} other {# characters}}, or send it in parts.",
+          { excess },
+        )
+      : failure;
 
   async function send(): Promise<void> {
     setDraft("");

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import { type ReactNode, useEffect, useState } from "react";
@@ -21,18 +22,18 @@ export function CopyButton({
 
   useEffect(() => {
     if (!copied) return undefined;
-    announce("Copied");
+    announce(t("Copied"));
     const timer = setTimeout(() => setCopied(false), TICK_MS);
     return () => clearTimeout(timer);
   }, [copied]);
 
   async function copy(): Promise<void> {
     if (await copyText(text)) setCopied(true);
-    else toastError("That could not be copied. Select the text and copy it by hand.");
+    else toastError(t("That could not be copied. Select the text and copy it by hand."));
   }
 
   const look = copied
-    ? ({ label: "Copied", icon: Check, kind: "green" } as const)
+    ? ({ label: t("Copied"), icon: Check, kind: "green" } as const)
     : { label, icon: Copy, kind };
   return <Button grow onPress={() => void copy()} {...look} />;
 }

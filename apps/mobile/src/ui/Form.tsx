@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { type Control, type FieldValues, type Path, type PathValue, useController } from "react-hook-form";
 import { Button } from "./Button";
@@ -41,13 +42,15 @@ export function FormValue<Input extends FieldValues, Output, Name extends Path<I
   return props.children({ value: field.value, onChange: field.onChange, error: fieldState.error?.message });
 }
 
-export const discardQuestion: Question = {
-  title: "Leave without saving?",
-  message: "What you have entered here will be lost.",
-  confirmLabel: "Discard",
-  cancelLabel: "Keep editing",
-  destructive: true,
-};
+export function discardQuestion(): Question {
+  return {
+    title: t("Leave without saving?"),
+    message: t("What you have entered here will be lost."),
+    confirmLabel: t("Discard"),
+    cancelLabel: t("Keep editing"),
+    destructive: true,
+  };
+}
 
 /** Asks before the screen closes with unsaved work in it, unless `mayLeave` says that it is being saved. */
 export function useLeaveGuard(unsaved: boolean, mayLeave: () => boolean = () => false): void {
@@ -56,7 +59,7 @@ export function useLeaveGuard(unsaved: boolean, mayLeave: () => boolean = () => 
 
   usePreventRemove(unsaved, ({ data }) => {
     if (mayLeave()) return navigation.dispatch(data.action);
-    void confirm(discardQuestion).then((leave) => leave && navigation.dispatch(data.action));
+    void confirm(discardQuestion()).then((leave) => leave && navigation.dispatch(data.action));
   });
 }
 

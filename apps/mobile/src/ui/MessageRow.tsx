@@ -1,4 +1,5 @@
-import { format } from "date-fns/format";
+import { t } from "@watch/shared/i18n/translate";
+import { formatDate } from "@watch/shared/i18n/formats";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -46,7 +47,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
               </Text>
               {marks}
               <Text style={styles.time} tone="muted" variant="caption">
-                {format(createdAt, "HH:mm")}
+                {formatDate(createdAt, "14:30")}
               </Text>
             </Row>
           )}
@@ -57,7 +58,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
           <View style={styles.options}>
             <IconButton
               icon={Ellipsis}
-              label={`Options for the message from ${authorName}`}
+              label={t("Options for the message from {name}", { name: authorName })}
               onPress={onOptions}
               tone="muted"
             />

@@ -14,7 +14,7 @@ type NavItemProps = {
   onPress: () => void;
   count?: number;
   /** What is counted, for a screen reader. */
-  noun?: string;
+  noun?: "waiting";
   /** On the dark rail. */
   onRail?: boolean;
 };

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactElement, type ReactNode, useEffect, useId, useMemo, useRef, useState } from "react";
 import { restoreReadingOrder } from "@/device/accessibility/reading-order";
 import { EmptyState, type EmptyStateProps, LoadingState, PendingState, type QueryProgress } from "./States";
@@ -98,7 +99,7 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
   const more = query.isFetchNextPageError ? (
     <PendingState query={{ ...query, refetch: query.fetchNextPage }} />
   ) : (
-    query.isFetchingNextPage && <LoadingState label="Loading more" />
+    query.isFetchingNextPage && <LoadingState label={t("Loading more")} />
   );
 
   return (

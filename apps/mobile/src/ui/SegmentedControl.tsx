@@ -13,7 +13,7 @@ type SegmentedControlProps<Value extends string> = {
   /** Spoken, not shown. */
   label: string;
   /** `noun` tells a screen reader what is counted, if not what is unread. */
-  segments: readonly (Choice<Value> & { count?: number; noun?: string })[];
+  segments: readonly (Choice<Value> & { count?: number; noun?: "waiting" })[];
   value: Value;
   onChange: (value: Value) => void;
   /** Shares a `Row` with its neighbours. */

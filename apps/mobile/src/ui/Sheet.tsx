@@ -1,5 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { NavigationRouteContext } from "@react-navigation/native";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useContext } from "react";
 import { Animated, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -58,7 +59,7 @@ function OpenSheet(sheet: SheetProps): ReactNode {
   const isOnScreen = useContext(NavigationRouteContext) !== undefined;
 
   function dismiss(): void {
-    if (sheet.unsaved) void confirm(discardQuestion).then((sure) => sure && sheet.onClose());
+    if (sheet.unsaved) void confirm(discardQuestion()).then((sure) => sure && sheet.onClose());
     else sheet.onClose();
   }
 
@@ -131,7 +132,7 @@ function SheetPanel(props: SheetProps & { onDismiss: () => void }): ReactNode {
                   </Text>
                 ) : null}
               </Stack>
-              <IconButton icon={X} label="Close" large={large} onPress={onDismiss} tone="muted" />
+              <IconButton icon={X} label={t("Close")} large={large} onPress={onDismiss} tone="muted" />
             </Row>
           </View>
           <ScrollView

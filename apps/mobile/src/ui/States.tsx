@@ -1,4 +1,5 @@
 import { errorMessage, isFinalError } from "@watch/client-core/platform/http/errors";
+import { t } from "@watch/shared/i18n/translate";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Plus from "lucide-react-native/icons/plus";
@@ -36,7 +37,7 @@ export function EmptyState({ title, hint, icon, action }: EmptyStateProps): Reac
   );
 }
 
-export function LoadingState({ label = "Loading" }: { label?: string }): ReactNode {
+export function LoadingState({ label = t("Loading") }: { label?: string }): ReactNode {
   return (
     <Stack centred style={styles.state}>
       <ActivityIndicator aria-label={label} color={useColours().blueText} size="large" />
@@ -52,7 +53,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       <Text centred variant="message">
         {errorMessage(error)}
       </Text>
-      {!isFinal && <Button kind="outline" label="Try again" onPress={() => void onRetry()} />}
+      {!isFinal && <Button kind="outline" label={t("Try again")} onPress={() => void onRetry()} />}
     </Stack>
   );
 }
@@ -64,7 +65,11 @@ export function PendingState({ query }: { query: QueryProgress }): ReactNode {
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (query.isPaused) {
     return (
-      <EmptyState hint="This will load when you are back online." icon={CloudOff} title="Not loaded yet" />
+      <EmptyState
+        hint={t("This will load when you are back online.")}
+        icon={CloudOff}
+        title={t("Not loaded yet")}
+      />
     );
   }
   return <LoadingState />;

@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,7 +16,7 @@ export function TabBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
-      <Column aria-label="Main" role="tablist" style={styles.tabs}>
+      <Column aria-label={t("Main")} role="tablist" style={styles.tabs}>
         {children}
       </Column>
     </View>

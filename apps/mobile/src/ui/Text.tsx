@@ -11,6 +11,7 @@ import { themedStyles } from "@/theme/theme";
 
 export type TextVariant = keyof typeof typeScale;
 
+/** Names in the palette, not translated. */
 export const toneColours = {
   strong: "textStrong",
   body: "textBody",

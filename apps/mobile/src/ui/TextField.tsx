@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, type Ref, useId } from "react";
@@ -85,7 +86,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       </View>
       {value !== "" && (
         <View style={styles.clear}>
-          <IconButton icon={X} label="Clear the search" onPress={() => onChangeText("")} tone="muted" />
+          <IconButton icon={X} label={t("Clear the search")} onPress={() => onChangeText("")} tone="muted" />
         </View>
       )}
     </View>

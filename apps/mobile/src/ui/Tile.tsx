@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { formatNumber } from "@watch/shared/i18n/formats";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, space } from "@/theme/scales";
 import { useColours } from "@/theme/theme";
@@ -53,7 +54,7 @@ export function CountTile({ count, label, onPress, pressing }: CountTileProps): 
       style={[styles.tile, styles.count, { backgroundColor: pressing ? pinnedFill : tile }]}
     >
       <Text role="none" tone={pressing ? "pinned" : "strong"} variant="title">
-        {count.toLocaleString("en-GB")}
+        {formatNumber(count)}
       </Text>
       <Text variant="secondary">{label}</Text>
     </Touchable>

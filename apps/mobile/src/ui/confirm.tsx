@@ -1,4 +1,5 @@
 import { type ReactNode, useCallback, useContext, useEffect, useId, useState } from "react";
+import { t } from "@watch/shared/i18n/translate";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardFrame } from "@/device/controls/keyboard";
@@ -59,7 +60,7 @@ function QuestionPanel({
   question: Question;
   onDecide: (yes: boolean) => void;
 }): ReactNode {
-  const { title, message, confirmLabel, cancelLabel = "Cancel", destructive, mustType } = question;
+  const { title, message, confirmLabel, cancelLabel = t("Cancel"), destructive, mustType } = question;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const cramped = useCramped();
@@ -81,7 +82,7 @@ function QuestionPanel({
             {mustType !== undefined && (
               <TextField
                 autoCorrect={false}
-                label={`Type “${mustType}” to confirm`}
+                label={t("Type “{mustType}” to confirm", { mustType })}
                 onChangeText={setTyped}
                 value={typed}
               />

@@ -96,7 +96,7 @@ test("the back button answers a question with no, and leaves the sheet under it 
     ),
   });
   let answer;
-  act(() => void (answer = result.current(discardQuestion)));
+  act(() => void (answer = result.current(discardQuestion())));
   expect(button("Close")).toBeNull();
   act(() => void listen.mock.lastCall[1]());
   expect(await answer).toBe(false);

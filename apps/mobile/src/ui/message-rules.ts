@@ -1,5 +1,6 @@
 import type { UserId } from "@watch/shared/contracts/ids";
-import { format } from "date-fns/format";
+import { t } from "@watch/shared/i18n/translate";
+import { formatDate } from "@watch/shared/i18n/formats";
 import { isSameDay } from "date-fns/isSameDay";
 import { isSameYear } from "date-fns/isSameYear";
 import { subDays } from "date-fns/subDays";
@@ -21,7 +22,7 @@ export function continuesRun(message: MessageMeta, previous: MessageMeta | undef
 }
 
 export function dayWords(time: string | Date, now: Date = new Date()): string {
-  if (isSameDay(time, now)) return "Today";
-  if (isSameDay(time, subDays(now, 1))) return "Yesterday";
-  return format(time, isSameYear(time, now) ? "EEEE d MMMM" : "d MMMM yyyy");
+  if (isSameDay(time, now)) return t("Today");
+  if (isSameDay(time, subDays(now, 1))) return t("Yesterday");
+  return isSameYear(time, now) ? formatDate(time, "Wednesday 6 January") : formatDate(time, "6 January 2027");
 }

@@ -13,6 +13,8 @@ export type MapPin = MapPoint & {
 export type AccuracyCircle = MapPoint & { radiusM: number };
 
 export type MapScene = {
+  /** The page has no catalogue, so the app words these. */
+  words: Record<"map" | "ownPin" | "noStreets" | "zoomIn" | "zoomOut", string>;
   dark: boolean;
   /** The page reopens the tiles whenever `key` changes. */
   streets: { state: "ready"; key: string } | { state: "looking" | "none" };

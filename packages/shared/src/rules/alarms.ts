@@ -1,15 +1,16 @@
 import { differenceInHours } from "date-fns/differenceInHours";
+import { t } from "../i18n/translate";
 import type { AlarmStatus } from "../contracts/alarms";
 
 export const HOURS_UNTIL_UNCONFIRMED = 24;
 
 export type ShownAlarmStatus = AlarmStatus | "unconfirmed";
 
-export const alarmWords: Record<ShownAlarmStatus, string> = {
-  triggered: "Triggered",
-  false_alarm: "False alarm",
-  real_incident: "Real incident",
-  unconfirmed: "Unconfirmed",
+export const alarmWords: Record<ShownAlarmStatus, () => string> = {
+  triggered: () => t("Triggered"),
+  false_alarm: () => t("False alarm"),
+  real_incident: () => t("Real incident"),
+  unconfirmed: () => t("Unconfirmed"),
 };
 
 export function shownAlarmStatus(

@@ -63,15 +63,15 @@ const words: { [Kind in NotificationKind]: (params: NotificationParams[Kind]) =>
   }),
   // Not the description, in which people write addresses.
   report_posted: ({ category, authorName }) => ({
-    title: t("New report: {category}", { category: categoryWords[category] }),
+    title: t("New report: {category}", { category: categoryWords[category]() }),
     body: t("{name} has posted a report. Open it to see what happened and where.", { name: authorName }),
   }),
   report_commented: ({ category, authorName }) => ({
-    title: t("New comment: {category}", { category: categoryWords[category] }),
+    title: t("New comment: {category}", { category: categoryWords[category]() }),
     body: t("{name} has commented on the report.", { name: authorName }),
   }),
   alarm_status: ({ ownerName, status }) => ({
-    title: t("{name}’s burglar alarm: {status}", { name: ownerName, status: alarmWords[status] }),
+    title: t("{name}’s burglar alarm: {status}", { name: ownerName, status: alarmWords[status]() }),
     body: alarmBodies[status](),
   }),
   chat_message: ({ groupName, authorName }) =>

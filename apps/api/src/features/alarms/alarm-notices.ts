@@ -86,7 +86,7 @@ export async function listAlarmNotices(
   return fillPage(page, await loadAlarmNotices(db, idsOfType(page, "alarm"), clock.now()));
 }
 
-/** The notice that a second tap on "My alarm" should update, if its owner still can. */
+/** The notice that a second tap on "Burglar alarm" should update, if its owner still can. */
 export async function findOngoingNotice({ db, clock }: Runtime, userId: UserId): Promise<AlarmNotice | null> {
   const now = clock.now();
   const [latest] = await db

@@ -1,5 +1,6 @@
 import type { ConversationId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { ChatMessage } from "@watch/shared/contracts/chat";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { missing, forbidden } from "#platform/errors";
@@ -26,7 +27,7 @@ export async function viewChat(db: Db, userId: UserId, id: ConversationId): Prom
   if (!chat) throw missing();
   if (chat.groupId) await viewGroup(db, userId, chat.groupId, "read");
   else if ((await db.$count(chatParticipants, isParticipant(id, userId))) === 0) {
-    throw forbidden("not_participant", "You are not in this chat.");
+    throw forbidden("not_participant", t("You are not in this chat."));
   }
   return chat;
 }

@@ -4,6 +4,7 @@ import { anyId, groupChatId } from "@watch/shared/contracts/ids";
 import type { ConversationId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { t } from "@watch/shared/i18n/translate";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, gt, or, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
@@ -149,7 +150,7 @@ export function openDirectChat(
   input: NewConversation,
 ): Promise<Conversation> {
   const otherIds = input.userIds.filter((otherId) => otherId !== userId);
-  if (otherIds.length === 0) throw invalid({ userIds: "Choose someone other than yourself." });
+  if (otherIds.length === 0) throw invalid({ userIds: t("Choose someone other than yourself.") });
   const everyone = [userId, ...otherIds].toSorted();
   const participantKey = runtime.secrets.fingerprint(everyone.join());
 

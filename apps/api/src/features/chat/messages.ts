@@ -3,6 +3,7 @@ import { chatApi } from "@watch/shared/contracts/chat";
 import type { ConversationId, MessageId, UserId } from "@watch/shared/contracts/ids";
 import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { pathOf } from "@watch/shared/contracts/paths";
+import { t } from "@watch/shared/i18n/translate";
 import { shownName } from "@watch/shared/rules/names";
 import { and, desc, eq, getTableColumns, lt, type SQL, sql } from "drizzle-orm";
 import { addTombstone, hasTombstone } from "#platform/create-once";
@@ -101,7 +102,7 @@ export function deleteMessage(
     if (!message) throw missing();
     const isOwn = message.authorId === userId;
     if (chat.groupId) await enterGroup(tx, userId, chat.groupId, isOwn ? "post" : "administer");
-    else if (!isOwn) throw forbidden("not_author", "You can only delete your own messages here.");
+    else if (!isOwn) throw forbidden("not_author", t("You can only delete your own messages here."));
 
     await eraseMessages(tx, chat, [message]);
     if (chat.groupId && !isOwn) await logTakeDown(tx, [chat.groupId], userId, "message", message.authorId);

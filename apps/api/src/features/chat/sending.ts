@@ -1,5 +1,6 @@
 import type { ChatMessage, NewChatMessage } from "@watch/shared/contracts/chat";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { and, eq, ne, sql } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import { onlyRow } from "#platform/db/rows";
@@ -29,7 +30,7 @@ async function enterChat(tx: Transaction, userId: UserId, { id, groupId }: Chat)
     const { group, membership } = await enterGroup(tx, userId, groupId, "publish");
     if (group.chatOpen || membership.role === "coordinator")
       return { groupName: group.name, withheldFrom: [] };
-    throw forbidden("chat_closed", "Only coordinators can write in this chat.");
+    throw forbidden("chat_closed", t("Only coordinators can write in this chat."));
   }
   // A direct chat outlives a removal, but nothing new passes between people who share no group.
   const others = await tx.db
@@ -41,7 +42,7 @@ async function enterChat(tx: Transaction, userId: UserId, { id, groupId }: Chat)
     .where(and(eq(chatParticipants.conversationId, id), ne(chatParticipants.userId, userId)));
   const withheldFrom = others.filter(({ isNeighbour }) => !isNeighbour).map((other) => other.id);
   if (withheldFrom.length < others.length) return { groupName: null, withheldFrom };
-  throw forbidden("no_shared_group", "You no longer share a group with anyone in this chat.");
+  throw forbidden("no_shared_group", t("You no longer share a group with anyone in this chat."));
 }
 
 async function storeMessage(

@@ -9,6 +9,7 @@ import {
 } from "@watch/shared/contracts/checklists";
 import type { ChecklistId, ChecklistItemId, UserId } from "@watch/shared/contracts/ids";
 import { pathsUnder } from "@watch/shared/contracts/paths";
+import { t } from "@watch/shared/i18n/translate";
 import { type Item, withItem, withItemChanged, withoutItem } from "@watch/shared/rules/checklist-items";
 import { sizes } from "@watch/shared/limits";
 import { eq } from "drizzle-orm";
@@ -63,7 +64,7 @@ async function lockOwnChecklist(
 ): Promise<Checklist> {
   const list = await lockChecklist(tx, userId, checklistId);
   if (list.ownerId !== userId) {
-    throw forbidden("not_owner", "Only the person who made a checklist can rename, share or delete it.");
+    throw forbidden("not_owner", t("Only the person who made a checklist can rename, share or delete it."));
   }
   return list;
 }
@@ -86,7 +87,7 @@ export function createChecklist(runtime: Runtime, userId: UserId, input: NewChec
   const { id = newId("checklist"), title, sharedUserIds } = input;
   const items = input.items.map(toItem);
   if (new Set(items.map((item) => item.id)).size < items.length)
-    throw invalid({ items: "Give each item its own id." });
+    throw invalid({ items: t("Give each item its own id.") });
 
   return inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);

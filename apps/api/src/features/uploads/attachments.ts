@@ -37,7 +37,7 @@ export async function attachPhotos(
     )
     .returning({ id: uploads.id });
   if (attached.length < uploadIds.length) {
-    throw invalid({ [reportId ? "photoUrls" : "photoUrl"]: "That photo is not available. Add it again." });
+    throw invalid({ [reportId ? "photoUrls" : "photoUrl"]: t("That photo is not available. Add it again.") });
   }
 }
 

@@ -11,7 +11,7 @@ const QUALITY = 80;
 const oneAtATime = pLimit(1);
 
 function notAPhoto(): never {
-  throw invalid({ file: "That file is damaged, or is not a JPEG, PNG or WebP photo. Save it as a JPEG." });
+  throw invalid({ file: t("That file is damaged, or is not a JPEG, PNG or WebP photo. Save it as a JPEG.") });
 }
 
 /** An upright JPEG no larger than `sizes.photoLongEdge`. Only the pixels are kept: no position, camera or time. */
@@ -30,7 +30,9 @@ async function convert(bytes: Uint8Array): Promise<Buffer> {
   const { format, width, height, channels, isProgressive } = await image.metadata().catch(notAPhoto);
   if (!acceptedFormats.includes(format)) notAPhoto();
   if (width * height > sizes.photoPixels) {
-    throw tooLarge(`That photo is too large. The limit is ${sizes.photoPixels / 1e6} megapixels.`);
+    throw tooLarge(
+      t("That photo is too large. The limit is {limit} megapixels.", { limit: sizes.photoPixels / 1e6 }),
+    );
   }
   // A progressive file cannot be decoded a few rows at a time.
   if (isProgressive && width * height * channels * 2 > sizes.photoDecodingBytes)

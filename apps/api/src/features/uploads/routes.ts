@@ -8,6 +8,7 @@ import { mediaTypes } from "./photo-files";
 async function sentFile(http: Context): Promise<Blob> {
   const form = await http.req.formData().catch(() => null);
   const file = form?.get("file");
+  // Only a programmer meets this, so it is not translated.
   if (!(file instanceof Blob)) throw invalid({ file: "Send the photo as the multipart field named file." });
   return file;
 }

@@ -88,7 +88,7 @@ export async function readPhoto(
     .where(and(isAvailable, isVisibleTo(db, hooks.uploads, userId)));
   if (!upload) {
     if ((await db.$count(uploads, isAvailable)) === 0) throw missing();
-    throw forbidden("not_member", "This photo is in a group that you are not a member of.");
+    throw forbidden("not_member", t("This photo is in a group that you are not a member of."));
   }
   const bytes = await readFile(photoPath(settings, id, upload.format)).catch(
     (error: NodeJS.ErrnoException) => {

@@ -12,6 +12,7 @@ function colourVariables(colours: Colours): string {
     --advice:${colours.pinnedFill};--warning:${colours.warningFill}`;
 }
 
+// CSS, not translated.
 const styles = `
   :root{${colourVariables(palettes.light)}}
   @media(prefers-color-scheme:dark){:root{${colourVariables(palettes.dark)}}}

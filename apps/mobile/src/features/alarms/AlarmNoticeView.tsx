@@ -28,30 +28,33 @@ import { useServerNow } from "@/widgets/use-server-now";
 import { usePostSeen } from "@/widgets/use-seen";
 import { LinkedText } from "@/ui/LinkedText";
 import { t } from "@watch/shared/i18n/translate";
+import { postedWords } from "@/widgets/feed/posted-words";
 import { DeletePostButton } from "@/widgets/feed/DeletePostButton";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import { ComplaintLink } from "@/widgets/complaints/ComplaintLink";
 import { NameMarks } from "@/widgets/groups/NameMarks";
 
-const standings: Record<
-  ShownAlarmStatus,
-  Pick<ComponentProps<typeof Callout>, "kind" | "icon" | "message">
-> = {
-  triggered: {
-    kind: "pinned",
-    icon: AlarmSmoke,
-    message: "The alarm has gone off. It is not known yet whether it is real.",
-  },
-  false_alarm: { kind: "success", message: "There is nothing that neighbours need to do." },
-  real_incident: {
-    kind: "emergency",
-    message: "This is real. Keep your distance, and call 112 if anyone is in danger.",
-  },
-  unconfirmed: {
-    kind: "info",
-    message: "A day has passed with no word on whether the alarm was false or real.",
-  },
-};
+function standing(
+  status: ShownAlarmStatus,
+): Pick<ComponentProps<typeof Callout>, "kind" | "icon" | "message"> {
+  const standings = {
+    triggered: {
+      kind: "pinned",
+      icon: AlarmSmoke,
+      message: t("The burglar alarm has gone off. It is not known yet whether it is real."),
+    },
+    false_alarm: { kind: "success", message: t("There is nothing that neighbours need to do.") },
+    real_incident: {
+      kind: "emergency",
+      message: t("This is real. Keep your distance, and call 112 if anyone is in danger."),
+    },
+    unconfirmed: {
+      kind: "info",
+      message: t("A day has passed with no word on whether the alarm was false or real."),
+    },
+  } as const;
+  return standings[status];
+}
 
 export function AlarmNoticeView({ id, onStartNew }: { id: AlarmId; onStartNew: () => void }): ReactNode {
   const { userId } = useAccount();
@@ -72,12 +75,12 @@ export function AlarmNoticeView({ id, onStartNew }: { id: AlarmId; onStartNew: (
         </Row>
         {notice.ownerAreaLabel ? <Text>{notice.ownerAreaLabel}</Text> : null}
         <Text tone="muted" variant="secondary">
-          Posted {ageWords(notice.createdAt, now)}
-          {groupNames && ` to ${groupNames}`}
-          {notice.updatedAt !== notice.createdAt && `. Updated ${ageWords(notice.updatedAt, now)}`}
+          {postedWords(notice.createdAt, now, groupNames)}
+          {notice.updatedAt !== notice.createdAt &&
+            ` · ${t("Updated {age}", { age: ageWords(notice.updatedAt, now) })}`}
         </Text>
       </Stack>
-      <Callout announced title={alarmWords[status]} {...standings[status]} />
+      <Callout announced title={alarmWords[status]()} {...standing(status)} />
       {notice.note ? <LinkedText>{notice.note}</LinkedText> : null}
       {status === "real_incident" && <Call112 />}
       {notice.ownerId === userId && <OwnerActions notice={notice} onStartNew={onStartNew} />}
@@ -114,13 +117,13 @@ function OwnerActions({ notice, onStartNew }: { notice: AlarmNotice; onStartNew:
           busy={change.isPending && change.variables.body.status === status}
           key={status}
           kind="outline"
-          label={`Mark as ${alarmWords[status].toLowerCase()}`}
+          label={status === "false_alarm" ? t("Mark as false alarm") : t("Mark as real incident")}
           onPress={() =>
             change.mutate({ params: { id: notice.id }, body: { status } }, { onError: toastError })
           }
         />
       ))}
-      <Link centred label="Send a new notice" onPress={onStartNew} />
+      <Link centred label={t("Send a new notice")} onPress={onStartNew} />
     </Stack>
   );
 }

@@ -6,6 +6,7 @@ import {
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { alarmStatus, type NewAlarmNotice, newAlarmNotice } from "@watch/shared/contracts/alarms";
 import type { GroupId, AlarmId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { alarmWords } from "@watch/shared/rules/alarms";
 import { type ReactNode, useEffect, useState } from "react";
 import { ChoiceChips } from "@/ui/ChoiceChips";
@@ -20,8 +21,6 @@ import { GroupPicker } from "@/widgets/GroupPicker";
 import type { ScreenProps } from "@/navigation/routes";
 import { AlarmNoticeView } from "./AlarmNoticeView";
 import { useCreateOrCorrect } from "@/widgets/use-create-or-correct";
-
-const statuses = alarmStatus.options.map((value) => ({ value, label: alarmWords[value] }));
 
 /** Without a notice it is the form, unless the person's alarm is still triggered: a later tap updates that notice. */
 export function MyAlarmScreen({ route, navigation }: ScreenProps<"MyAlarm">): ReactNode {
@@ -75,7 +74,7 @@ function AlarmForm({ groupIds, onBegun, onPosted }: AlarmFormProps): ReactNode {
     defaults: { id, status: "triggered", note: "", groupIds },
     onSubmit: async (body) => {
       await save(body);
-      toast("Your notice is posted.");
+      toast(t("Your notice is posted."));
       onPosted(id);
     },
   });
@@ -85,30 +84,30 @@ function AlarmForm({ groupIds, onBegun, onPosted }: AlarmFormProps): ReactNode {
   }, [isDirty, onBegun]);
 
   return (
-    <FormScreen form={form} submitLabel="Tell my groups">
+    <FormScreen form={form} submitLabel={t("Tell my groups")}>
       <Stack gap="xs">
-        <Text variant="heading">My alarm has triggered</Text>
+        <Text variant="heading">{t("My alarm has triggered")}</Text>
         <Text tone="muted" variant="message">
-          A notice wakes nobody. If there is a fire or a break-in, call 112 first.
+          {t("A notice wakes nobody. If there is a fire or a break-in, call 112 first.")}
         </Text>
       </Stack>
       <FormValue form={form} name="status">
         {(bound) => (
           <ChoiceChips
-            choices={statuses}
-            hint="If you do not know yet, leave it at Triggered and update it later."
-            label="Status"
+            choices={alarmStatus.options.map((value) => ({ value, label: alarmWords[value]() }))}
+            hint={t("If you do not know yet, leave it at Triggered and update it later.")}
+            label={t("Status")}
             {...bound}
           />
         )}
       </FormValue>
       <FormValue form={form} name="groupIds">
-        {(bound) => <GroupPicker label="Tell" {...bound} />}
+        {(bound) => <GroupPicker label={t("Tell", {}, "above a list of groups to tell")} {...bound} />}
       </FormValue>
       <FormTextField
         form={form}
-        hint="For example, which door, or what neighbours can do."
-        label="Note (optional)"
+        hint={t("For example, which door, or what neighbours can do.")}
+        label={t("Note (optional)")}
         multiline
         name="note"
       />

@@ -4,7 +4,6 @@ import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { ChatMessage, Conversation } from "@watch/shared/contracts/chat";
 import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
-import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Plus from "lucide-react-native/icons/plus";
@@ -20,6 +19,7 @@ import { messageWrite, type OutgoingMessage } from "@watch/client-core/features/
 import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { QueuedWrite } from "@watch/client-core/platform/write-queue/write-kind";
 import { useMarksOf } from "@watch/client-core/features/groups/name-marks";
+import { formatDate } from "@watch/shared/i18n/formats";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { partnerOf } from "@/widgets/chat/PartnerMarks";
@@ -31,9 +31,9 @@ function latestFirst(chats: Conversation[]): Conversation[] {
 
 /** Names the author, unless the row's title already does. */
 function preview({ kind, title, lastLine }: Conversation, userId: UserId): string {
-  if (!lastLine) return "No messages yet";
+  if (!lastLine) return t("No messages yet");
   const { authorId, authorName, text } = lastLine;
-  if (authorId === userId) return `You: ${text}`;
+  if (authorId === userId) return t("You: {text}", { text });
   return kind === "direct" && authorName === title ? text : `${authorName}: ${text}`;
 }
 
@@ -75,7 +75,7 @@ const ChatRow = memo(function ChatRow({ chat, isOpen }: { chat: Conversation; is
     <ListRow
       current={isOpen}
       detail={
-        lastLine ? format(lastLine.createdAt, isToday(lastLine.createdAt) ? "HH:mm" : "d MMM") : undefined
+        lastLine ? formatDate(lastLine.createdAt, isToday(lastLine.createdAt) ? "14:30" : "6 Jan") : undefined
       }
       leading={
         <Avatar icon={kind === "group" ? Users : undefined} name={title} photoUrl={photoUrl} size={40} />
@@ -101,16 +101,18 @@ export function ChatsScreen({ openId }: { openId?: ConversationId }): ReactNode 
         arrange={latestFirst}
         empty={{
           icon: MessageCircle,
-          title: "No chats yet",
-          hint: "Every group has a chat, and you can write to anyone in your groups without their contact details.",
-          action: { label: "Create a group", onPress: () => navigation.navigate("CreateGroup") },
+          title: t("No chats yet"),
+          hint: t(
+            "Every group has a chat, and you can write to anyone in your groups without their contact details.",
+          ),
+          action: { label: t("Create a group"), onPress: () => navigation.navigate("CreateGroup") },
         }}
         header={
           hasGroups ? (
             <ListRow
               icon={Plus}
               onPress={() => navigation.navigate("NewChat")}
-              title="New chat"
+              title={t("New chat")}
               tone="blue"
             />
           ) : undefined

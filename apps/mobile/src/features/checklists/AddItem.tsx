@@ -1,5 +1,6 @@
 import { errorMessage } from "@watch/client-core/platform/http/errors";
 import { checklistIsFull, itemText } from "@watch/shared/contracts/checklists";
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
 import { useLeaveGuard } from "@/ui/Form";
@@ -26,10 +27,10 @@ export function AddItem({ isFull, onAdd }: AddItemProps): ReactNode {
 
   return (
     <TextField
-      action={<Button label="Add" onPress={add} />}
+      action={<Button label={t("Add")} onPress={add} />}
       blurOnSubmit={false}
       error={error}
-      label="New item"
+      label={t("New item")}
       onChangeText={setTyped}
       onSubmitEditing={add}
       value={typed}

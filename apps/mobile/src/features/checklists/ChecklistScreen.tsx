@@ -18,6 +18,7 @@ import { Items } from "./Items";
 import { OwnerMenu } from "./OwnerMenu";
 import { FailedChanges } from "./FailedChanges";
 import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
+import { t } from "@watch/shared/i18n/translate";
 import { SharedWith } from "./SharedWith";
 
 export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">): ReactNode {
@@ -35,8 +36,8 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
         <Loaded query={query}>
           {() => (
             <EmptyState
-              hint="It has been deleted, or is no longer shared with you."
-              title="This checklist is gone"
+              hint={t("It has been deleted, or is no longer shared with you.")}
+              title={t("This checklist is gone")}
             />
           )}
         </Loaded>
@@ -70,7 +71,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
           <Text tone="muted" variant="secondary">
             {progressWords(list)}
           </Text>
-          {list.pending && <Chip kind="pinned" label="Pending" />}
+          {list.pending && <Chip kind="pinned" label={t("Pending")} />}
         </Row>
         {list.pending && delay && (
           <Text tone="muted" variant="secondary">
@@ -81,7 +82,11 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
       </Stack>
       <Items list={list} take={take} />
       {list.items.length === 0 && (
-        <EmptyState hint="Type the first one below, and press Add." icon={ListChecks} title="No items yet" />
+        <EmptyState
+          hint={t("Type the first one below, and press Add.")}
+          icon={ListChecks}
+          title={t("No items yet")}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { queueChecklistStep, useChecklists } from "@watch/client-core/features/checklists/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { type Checklist, checklistTitle } from "@watch/shared/contracts/checklists";
+import { t } from "@watch/shared/i18n/translate";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
@@ -36,7 +37,7 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): Rea
   }
 
   return (
-    <Screen footer={<Button icon={Plus} label="New checklist" onPress={() => setNaming(true)} />}>
+    <Screen footer={<Button icon={Plus} label={t("New checklist")} onPress={() => setNaming(true)} />}>
       <FailedChanges />
       {lists.length > 0 && (
         <RowCard>
@@ -52,7 +53,9 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): Rea
               subtitleLines={2}
               title={list.title}
             >
-              {list.pending && <Chip kind="pinned" label={list.erasing ? "Deletion pending" : "Pending"} />}
+              {list.pending && (
+                <Chip kind="pinned" label={list.erasing ? t("Deletion pending") : t("Pending")} />
+              )}
             </ListRow>
           ))}
         </RowCard>
@@ -61,22 +64,22 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">): Rea
         {() =>
           lists.length === 0 && (
             <EmptyState
-              hint="Make one for locking up before a trip, or share one for cleaning day."
+              hint={t("Make one for locking up before a trip, or share one for cleaning day.")}
               icon={ListChecks}
-              title="No checklists yet"
+              title={t("No checklists yet")}
             />
           )
         }
       </Loaded>
       {naming && (
         <TextSheet
-          field={{ label: "Title", autoFocus: true }}
+          field={{ label: t("Title"), autoFocus: true }}
 
           onClose={() => setNaming(false)}
           onSave={create}
           schema={checklistTitle}
-          submitLabel="Create"
-          title="New checklist"
+          submitLabel={t("Create")}
+          title={t("New checklist")}
         />
       )}
     </Screen>

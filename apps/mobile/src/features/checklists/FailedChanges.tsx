@@ -2,6 +2,7 @@ import { checklistWrite } from "@watch/client-core/features/checklists/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { discardWrite, resendWrite, useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
 import type { ChecklistId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
@@ -22,7 +23,7 @@ export function FailedChanges({ checklistId }: { checklistId?: ChecklistId }): R
         key={write.id}
         kind="danger"
         message={write.error ?? ""}
-        title={`Not saved in “${write.payload.title}”`}
+        title={t("Not saved in “{title}”", { title: write.payload.title })}
       >
         <Text selectable variant="message">
           {stepWords(write.payload.step)}
@@ -30,13 +31,13 @@ export function FailedChanges({ checklistId }: { checklistId?: ChecklistId }): R
         <Row wrap>
           <Button
             kind="outline"
-            label="Try again"
+            label={t("Try again")}
             onPress={() => void resendWrite(account, write, write.payload).catch(toastError)}
             size="small"
           />
           <Button
             kind="danger"
-            label="Discard"
+            label={t("Discard")}
             onPress={() => void discardWrite(account, checklistWrite, write).catch(toastError)}
             size="small"
           />

@@ -1,6 +1,7 @@
 import type { ChecklistStep, ShownChecklist } from "@watch/client-core/features/checklists/writes";
 import type { ChecklistItemId } from "@watch/shared/contracts/ids";
 import { type ChecklistItem, itemText } from "@watch/shared/contracts/checklists";
+import { t } from "@watch/shared/i18n/translate";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -32,13 +33,19 @@ export function Items({ list, take }: ItemsProps): ReactNode {
     // Others may add or delete items before this arrives, so a number alone would not do.
     const afterId = withoutItem(list.items, item.id)[position - 1]?.id ?? null;
     act({ action: "changeItem", item, change: { afterId, position } });
-    announce(`${item.text} is now number ${position + 1} of ${list.items.length}.`);
+    announce(
+      t("{text} is now number {number} of {total}.", {
+        text: item.text,
+        number: position + 1,
+        total: list.items.length,
+      }),
+    );
   }
 
   function moves(item: ChecklistItem): SheetAction[] {
     return [
-      { label: "Move up", icon: ArrowUp, position: item.position - 1 },
-      { label: "Move down", icon: ArrowDown, position: item.position + 1 },
+      { label: t("Move up"), icon: ArrowUp, position: item.position - 1 },
+      { label: t("Move down"), icon: ArrowDown, position: item.position + 1 },
     ]
       .filter(({ position }) => position in list.items)
       .map(({ position, ...action }) => ({ ...action, onPress: () => move(item, position) }));
@@ -50,7 +57,7 @@ export function Items({ list, take }: ItemsProps): ReactNode {
         <Stack grow>
           <CheckRow
             checked={item.done}
-            detail={list.pendingItemIds?.includes(item.id) ? "Pending" : undefined}
+            detail={list.pendingItemIds?.includes(item.id) ? t("Pending") : undefined}
             onChange={(done) => act({ action: "changeItem", item, change: { done } })}
             title={item.text}
             tone={item.done ? "muted" : undefined}
@@ -58,7 +65,7 @@ export function Items({ list, take }: ItemsProps): ReactNode {
         </Stack>
         <IconButton
           icon={Ellipsis}
-          label={`Move, edit or delete ${item.text}`}
+          label={t("Move, edit or delete {text}", { text: item.text })}
           onPress={() => setMenuId(item.id)}
           tone="muted"
         />
@@ -90,9 +97,9 @@ export function Items({ list, take }: ItemsProps): ReactNode {
         <Sheet
           actions={[
             ...moves(chosen),
-            { label: "Edit", icon: Pencil, onPress: () => setRewording(chosen) },
+            { label: t("Edit"), icon: Pencil, onPress: () => setRewording(chosen) },
             {
-              label: "Delete",
+              label: t("Delete"),
               icon: Trash,
               destructive: true,
               onPress: () => act({ action: "eraseItem", item: chosen }),
@@ -104,14 +111,14 @@ export function Items({ list, take }: ItemsProps): ReactNode {
       )}
       {rewording && (
         <TextSheet
-          field={{ label: "Item", autoFocus: true }}
+          field={{ label: t("Item"), autoFocus: true }}
           initial={rewording.text}
 
           onClose={() => setRewording(undefined)}
           onSave={(text) => take({ action: "changeItem", item: rewording, change: { text } })}
           schema={itemText}
-          submitLabel="Save"
-          title="Edit item"
+          submitLabel={t("Save")}
+          title={t("Edit item")}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { ChecklistStep } from "@watch/client-core/features/checklists/writes";
 import { type Checklist, checklistTitle } from "@watch/shared/contracts/checklists";
+import { t } from "@watch/shared/i18n/translate";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -21,12 +22,12 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
   const [editing, setEditing] = useState<"title" | "people">();
 
   async function erase(): Promise<void> {
-    const message = "Its items go too, also for anyone it is shared with.";
+    const message = t("Its items go too, also for anyone it is shared with.");
     if (
       await confirm({
-        title: `Delete “${list.title}”?`,
+        title: t("Delete “{title}”?", { title: list.title }),
         message,
-        confirmLabel: "Delete checklist",
+        confirmLabel: t("Delete checklist"),
         destructive: true,
       })
     ) {
@@ -36,12 +37,16 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
 
   return (
     <Row gap="none">
-      <IconButton icon={UserPlus} label="Share this checklist" onPress={() => setEditing("people")} />
-      <IconButton icon={Ellipsis} label="Rename or delete this checklist" onPress={() => setMenuOpen(true)} />
+      <IconButton icon={UserPlus} label={t("Share this checklist")} onPress={() => setEditing("people")} />
+      <IconButton
+        icon={Ellipsis}
+        label={t("Rename or delete this checklist")}
+        onPress={() => setMenuOpen(true)}
+      />
       <Sheet
         actions={[
-          { label: "Rename", icon: Pencil, onPress: () => setEditing("title") },
-          { label: "Delete", icon: Trash, destructive: true, onPress: () => void erase() },
+          { label: t("Rename"), icon: Pencil, onPress: () => setEditing("title") },
+          { label: t("Delete"), icon: Trash, destructive: true, onPress: () => void erase() },
         ]}
         onClose={() => setMenuOpen(false)}
         open={menuOpen}
@@ -49,14 +54,14 @@ export function OwnerMenu({ list, take, onErased }: OwnerMenuProps): ReactNode {
       />
       {editing === "title" && (
         <TextSheet
-          field={{ label: "Title", autoFocus: true }}
+          field={{ label: t("Title"), autoFocus: true }}
           initial={list.title}
 
           onClose={() => setEditing(undefined)}
           onSave={(title) => take({ action: "rename", title })}
           schema={checklistTitle}
-          submitLabel="Save"
-          title="Rename checklist"
+          submitLabel={t("Save")}
+          title={t("Rename checklist")}
         />
       )}
       {editing === "people" && (

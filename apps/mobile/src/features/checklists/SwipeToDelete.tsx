@@ -1,3 +1,4 @@
+import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture, PointerType } from "react-native-gesture-handler";
@@ -46,9 +47,14 @@ export function SwipeToDelete({ name, onDelete, children }: SwipeToDeleteProps):
         </Row>
         {uncovered > 0 && (
           <View style={[styles.drawer, { width: uncovered }]}>
-            <Touchable aria-label={`Delete ${name}`} onPress={onDelete} role="button" style={styles.action}>
+            <Touchable
+              aria-label={t("Delete {name}", { name })}
+              onPress={onDelete}
+              role="button"
+              style={styles.action}
+            >
               <Text maxFontSizeMultiplier={1.5} tone="danger" variant="action">
-                Delete
+                {t("Delete")}
               </Text>
             </Touchable>
           </View>

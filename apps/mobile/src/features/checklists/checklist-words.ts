@@ -5,8 +5,8 @@ import { t } from "@watch/shared/i18n/translate";
 
 export function progressWords({ items }: Checklist): string {
   return items.length === 0
-    ? "No items"
-    : `${items.filter(({ done }) => done).length} of ${items.length} done`;
+    ? t("No items")
+    : t("{done} of {total} done", { done: items.filter(({ done }) => done).length, total: items.length });
 }
 
 /** A longer list of names folds up. */
@@ -25,9 +25,12 @@ export function sharingWords(
   const names = others.slice(0, most).join(", ");
   const more = Math.max(0, others.length - most);
   return ownerId === userId
-    ? t("{more, plural, =0 {Shared with {names}} other {Shared with {names} and # more}}", { names, more })
+    ? t(
+        "{more, plural, =0 {Shared with {names}} one {Shared with {names} and # more} other {Shared with {names} and # more}}",
+        { names, more },
+      )
     : t(
-        "{more, plural, =0 {Shared by {ownerName} with you, {names}} other {Shared by {ownerName} with you, {names} and # more}}",
+        "{more, plural, =0 {Shared by {ownerName} with you, {names}} one {Shared by {ownerName} with you, {names} and # more} other {Shared by {ownerName} with you, {names} and # more}}",
         { ownerName, names, more },
       );
 }
@@ -36,21 +39,26 @@ export function sharingWords(
 export function stepWords(step: ChecklistStep): string {
   switch (step.action) {
     case "create":
-      return ["Create the checklist", ...step.list.items.map(({ text }) => text)].join("\n");
+      return [t("Create the checklist"), ...step.list.items.map(({ text }) => text)].join("\n");
     case "rename":
-      return `Rename it to “${step.title}”`;
+      return t("Rename it to “{title}”", { title: step.title });
     case "share":
-      return `Share it with ${step.people.map(({ displayName }) => displayName).join(", ") || "nobody"}`;
+      return step.people.length === 0
+        ? t("Share it with nobody")
+        : t("Share it with {names}", { names: step.people.map(({ displayName }) => displayName).join(", ") });
     case "erase":
-      return "Delete the checklist";
+      return t("Delete the checklist");
     case "addItem":
-      return `Add “${step.item.text}”`;
+      return t("Add “{text}”", { text: step.item.text });
     case "eraseItem":
-      return `Delete “${step.item.text}”`;
+      return t("Delete “{text}”", { text: step.item.text });
     case "changeItem": {
       const { text, done } = step.change;
-      if (text !== undefined) return `Change “${step.item.text}” to “${text}”`;
-      return `${done === undefined ? "Move" : done ? "Tick" : "Untick"} “${step.item.text}”`;
+      if (text !== undefined) return t("Change “{before}” to “{text}”", { before: step.item.text, text });
+      if (done === undefined) return t("Move “{text}”", { text: step.item.text });
+      return done
+        ? t("Tick “{text}”", { text: step.item.text })
+        : t("Untick “{text}”", { text: step.item.text });
     }
   }
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useHomeFeed } from "@watch/client-core/features/feed/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import { t } from "@watch/shared/i18n/translate";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import KeyRound from "lucide-react-native/icons/key-round";
@@ -53,19 +54,20 @@ function NoGroups(): ReactNode {
     <Stack gap="xxl" style={{ flexGrow: 1, justifyContent: "center", padding: space.sm }}>
       <Stack gap="sm">
         <Text centred variant="title">
-          Find your neighbours
+          {t("Find your neighbours")}
         </Text>
         <Text centred tone="muted" variant="message">
-          An alert reaches only the people in your groups. Use the code from your invitation, or start a group
-          for your street or building.
+          {t(
+            "An alert reaches only the people in your groups. Use the code from your invitation, or start a group for your street or building.",
+          )}
         </Text>
       </Stack>
       <Stack>
-        <Button icon={KeyRound} label="Join with code" onPress={() => navigation.navigate("Join")} />
+        <Button icon={KeyRound} label={t("Join with code")} onPress={() => navigation.navigate("Join")} />
         <Button
           icon={Plus}
           kind="outline"
-          label="Create a group"
+          label={t("Create a group")}
           onPress={() => navigation.navigate("CreateGroup")}
         />
       </Stack>
@@ -77,9 +79,9 @@ function Shortcuts(): ReactNode {
   const navigation = useNavigation();
   return (
     <Tiles>
-      <Tile icon={FilePenLine} label="New report" onPress={() => navigation.navigate("NewReport")} />
-      <Tile icon={AlarmSmoke} label="My alarm" onPress={() => navigation.navigate("MyAlarm")} />
-      <Tile icon={ListChecks} label="Checklists" onPress={() => navigation.navigate("Checklists")} />
+      <Tile icon={FilePenLine} label={t("New report")} onPress={() => navigation.navigate("NewReport")} />
+      <Tile icon={AlarmSmoke} label={t("Burglar alarm")} onPress={() => navigation.navigate("MyAlarm")} />
+      <Tile icon={ListChecks} label={t("Checklists")} onPress={() => navigation.navigate("Checklists")} />
     </Tiles>
   );
 }

@@ -35,11 +35,6 @@ import { t } from "@watch/shared/i18n/translate";
 import { RowCard } from "@/ui/Card";
 import { ListCell } from "@/ui/ListCell";
 
-const views = [
-  { value: "map", label: "Map" },
-  { value: "list", label: "List" },
-] as const;
-
 function ItemRow({ item, onPress }: { item: MapItem; onPress: () => void }): ReactNode {
   const isReport = item.type === "report";
   return (
@@ -90,19 +85,29 @@ export function MapScreen(): ReactNode {
   }
 
   const empty = {
-    title: filter === "all" ? "Nothing on the map" : "Nothing of this kind",
-    hint: "Open reports and alerts from the last 30 days show here.",
+    title: filter === "all" ? t("Nothing on the map") : t("Nothing of this kind"),
+    hint: t("Open reports and alerts from the last 30 days show here."),
     action: hasNoGroup
-      ? { label: "Join a group", onPress: () => navigation.navigate("Join") }
-      : { label: "New report", onPress: () => navigation.navigate("NewReport") },
+      ? { label: t("Join a group"), onPress: () => navigation.navigate("Join") }
+      : { label: t("New report"), onPress: () => navigation.navigate("NewReport") },
   } satisfies EmptyStateProps;
   const filterButton = { icon: ListFilter, onPress: () => setChoosing(true) };
-  const spokenFilter = `Filter: ${filterWords[filter]}`;
+  const spokenFilter = t("Filter: {choice}", { choice: filterWords[filter]() });
+  const views = [
+    { value: "map", label: t("Map") },
+    { value: "list", label: t("List") },
+  ] as const;
 
   return (
     <FixedScreen wide>
       <Row padded style={styles.bar}>
-        <SegmentedControl grow label="View" onChange={setView} segments={views} value={view} />
+        <SegmentedControl
+          grow
+          label={t("View", {}, "map or list")}
+          onChange={setView}
+          segments={views}
+          value={view}
+        />
         {cramped ? (
           <IconButton {...filterButton} label={spokenFilter} />
         ) : (
@@ -110,7 +115,7 @@ export function MapScreen(): ReactNode {
             {...filterButton}
             grow
             kind="outline"
-            label={filterWords[filter]}
+            label={filterWords[filter]()}
             size="small"
             spokenLabel={spokenFilter}
           />
@@ -120,16 +125,18 @@ export function MapScreen(): ReactNode {
         <>
           <StreetMap
             height="fill"
-            label="Map of reports and alerts"
+            label={t("Map of reports and alerts")}
             onPinsPress={(ids) => (ids.length > 1 ? setPileIds(ids) : ids.forEach(open))}
             pins={items.map(pinOf)}
           />
           {query.data && items.length === 0 && <MapNote {...empty} />}
-          {query.isPaused && !query.data && <MapNote title="The pins will load when you are back online." />}
+          {query.isPaused && !query.data && (
+            <MapNote title={t("The pins will load when you are back online.")} />
+          )}
           {query.isError && (
             <MapNote
-              action={{ label: "Try again", onPress: () => void query.refetch() }}
-              title={query.data ? "The pins may be out of date." : "The pins could not be loaded."}
+              action={{ label: t("Try again"), onPress: () => void query.refetch() }}
+              title={query.data ? t("The pins may be out of date.") : t("The pins could not be loaded.")}
             />
           )}
         </>
@@ -147,10 +154,10 @@ export function MapScreen(): ReactNode {
           )}
         </Loaded>
       )}
-      <Sheet onClose={() => setChoosing(false)} open={choosing} title="Filter the map">
+      <Sheet onClose={() => setChoosing(false)} open={choosing} title={t("Filter the map")}>
         <ChoiceChips
-          choices={filters.map((value) => ({ value, label: filterWords[value] }))}
-          label="Show"
+          choices={filters.map((value) => ({ value, label: filterWords[value]() }))}
+          label={t("Show")}
           onChange={(chosen) => {
             setFilter(chosen);
             setChoosing(false);

@@ -4,20 +4,28 @@ import { reportCategory, type ReportCategory } from "@watch/shared/contracts/rep
 import { formatDate } from "@watch/shared/i18n/formats";
 import { alertHeadline, kindName } from "@watch/shared/rules/alert-words";
 import { categoryWords } from "@watch/shared/rules/reports";
+import { t } from "@watch/shared/i18n/translate";
 
 export type Filter = "all" | "alerts" | ReportCategory;
 
 export const filters: Filter[] = ["all", "alerts", ...reportCategory.options];
-export const filterWords: Record<Filter, string> = { all: "Everything", alerts: "Alerts", ...categoryWords };
+export const filterWords: Record<Filter, () => string> = {
+  all: () => t("Everything"),
+  alerts: () => t("Alerts"),
+  ...categoryWords,
+};
 
 export function matchesFilter(filter: Filter, item: MapItem): boolean {
   return filter === "all" || filter === (item.type === "alert" ? "alerts" : item.category);
 }
 
 export function titleOf(item: MapItem): string {
-  if (item.type === "report") return categoryWords[item.category];
+  if (item.type === "report") return categoryWords[item.category]();
   if (item.status === "active") return alertHeadline({ ...item, drill: false });
-  return `${item.status === "closed" ? "Closed" : "Ended"} alert from ${item.senderName}: ${kindName(item.kind)}`;
+  const values = { name: item.senderName, kind: kindName(item.kind) };
+  return item.status === "closed"
+    ? t("Closed alert from {name}: {kind}", values)
+    : t("Ended alert from {name}: {kind}", values);
 }
 
 export function timeOf(item: MapItem): string {

@@ -33,26 +33,11 @@ import { PlaceField } from "./PlaceField";
 import { t } from "@watch/shared/i18n/translate";
 import { DraftCallout } from "./DraftCallout";
 
-const categories = reportCategory.options.map((value) => ({
-  value,
-  label: categoryWords[value],
-  icon: categoryIcons[value],
-}));
-
 const fields = newReport.pick({ category: true, description: true, groupIds: true }).extend({
-  place: z.custom<MapPoint>(Boolean, "Use your position, or put a pin on the map."),
+  place: z.custom<MapPoint>(Boolean, { error: () => t("Use your location, or put a pin on the map.") }),
   placeWords: newReport.shape.place,
   photos: z.array(z.custom<LocalPhoto>()),
 });
-
-const fieldNames = {
-  category: "category",
-  description: "description",
-  occurredAt: "time",
-  place: "place",
-  placeWords: "place in words",
-  groupIds: "groups",
-};
 
 export function NewReportScreen({ route: { params } }: ScreenProps<"NewReport">): ReactNode {
   const account = useAccount();
@@ -140,40 +125,53 @@ function ReportForm({ groupIds, draft, failed, onDiscarded }: ReportFormProps): 
     [subscribe, account, failed],
   );
 
+  const categories = reportCategory.options.map((value) => ({
+    value,
+    label: categoryWords[value](),
+    icon: categoryIcons[value],
+  }));
+  const fieldNames = {
+    category: t("Category"),
+    description: t("Description"),
+    occurredAt: t("Time"),
+    place: t("Place"),
+    placeWords: t("The place in words"),
+    groupIds: t("Groups"),
+  };
   // The form is long, and the field at fault may be out of sight.
   const faulty = Object.entries(fieldNames).flatMap(([name, words]) =>
     name in form.formState.errors ? words : [],
   );
   const failure =
-    faulty.length > 0
-      ? `Not posted yet. Check the ${faulty.join(", ").replace(/, (?=\w+$)/, " and ")}.`
-      : form.failure;
+    faulty.length > 0 ? t("Not posted yet. Check: {fields}", { fields: faulty.join(", ") }) : form.failure;
 
   return (
     <FormScreen
       form={{ ...form, failure, busy: form.busy || addingPhotos }}
       isKept={isKept}
-      submitLabel="Post report"
+      submitLabel={t("Post report")}
     >
       {draft && !failed && <DraftCallout onDiscarded={onDiscarded} />}
       {failed?.error ? (
-        <Callout kind="danger" message={failed.error} title="This report was not sent" />
+        <Callout kind="danger" message={failed.error} title={t("This report was not sent")} />
       ) : null}
       <Text tone="muted" variant="secondary">
-        A report wakes nobody. If someone is in danger or a crime is going on, call 112.
+        {t("A report wakes nobody. If someone is in danger or a crime is going on, call 112.")}
       </Text>
       <FormValue form={form} name="category">
-        {(bound) => <ChoiceChips choices={categories} label="Category" {...bound} />}
+        {(bound) => <ChoiceChips choices={categories} label={t("Category")} {...bound} />}
       </FormValue>
       <FormTextField
         form={form}
-        hint="Say what you saw or heard. Describe what people did, and leave out guesses about who they are."
-        label="What happened?"
+        hint={t(
+          "Say what you saw or heard. Describe what people did, and leave out guesses about who they are.",
+        )}
+        label={t("What happened?")}
         multiline
         name="description"
       />
       <FormValue form={form} name="occurredAt">
-        {(bound) => <DateTimeField label="When did it happen?" {...bound} />}
+        {(bound) => <DateTimeField label={t("When did it happen?")} {...bound} />}
       </FormValue>
       <FormValue form={form} name="place">
         {(bound) => <PlaceField {...bound} />}
@@ -188,7 +186,7 @@ function ReportForm({ groupIds, draft, failed, onDiscarded }: ReportFormProps): 
         {(bound) => <PhotosField onBusy={setAddingPhotos} {...bound} />}
       </FormValue>
       <FormValue form={form} name="groupIds">
-        {(bound) => <GroupPicker label="Post to" {...bound} />}
+        {(bound) => <GroupPicker label={t("Post to")} {...bound} />}
       </FormValue>
     </FormScreen>
   );

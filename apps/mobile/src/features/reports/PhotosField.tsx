@@ -1,4 +1,5 @@
 import type { LocalPhoto } from "@watch/client-core/platform/session/photo-store";
+import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import Camera from "lucide-react-native/icons/camera";
 import ImagePlus from "lucide-react-native/icons/image-plus";
@@ -29,19 +30,21 @@ export function PhotosField({ value, onChange, onBusy }: PhotosFieldProps): Reac
   return (
     <Field
       error={problem}
-      hint={`Up to ${sizes.photosPerReport}. The position that a camera saves in a photo is removed.`}
-      label="Photos (optional)"
+      hint={t("Up to {limit}. The location that a camera saves in a photo is removed.", {
+        limit: sizes.photosPerReport,
+      })}
+      label={t("Photos (optional)")}
     >
       <View style={styles.grid}>
         {value.map(({ id, uri }, index) => (
           <Stack gap="none" key={id} style={styles.cell}>
             <View style={styles.frame}>
-              <FillingImage label={`Photo ${index + 1}`} uri={uri} />
+              <FillingImage label={t("Photo {number}", { number: index + 1 })} uri={uri} />
             </View>
             {!busyWith && (
               <Link
                 centred
-                label={`Remove photo ${index + 1}`}
+                label={t("Remove photo {number}", { number: index + 1 })}
                 onPress={() => onChange(value.filter((other) => other.id !== id))}
                 tone="danger"
               />
@@ -56,7 +59,7 @@ export function PhotosField({ value, onChange, onBusy }: PhotosFieldProps): Reac
             grow
             icon={ImagePlus}
             kind="grey"
-            label="Add photos"
+            label={t("Add photos")}
             onPress={() => pick("library")}
           />
           <Button
@@ -64,7 +67,7 @@ export function PhotosField({ value, onChange, onBusy }: PhotosFieldProps): Reac
             grow
             icon={Camera}
             kind="grey"
-            label="Camera"
+            label={t("Camera")}
             onPress={() => pick("camera")}
           />
         </Row>

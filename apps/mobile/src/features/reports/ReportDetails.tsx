@@ -1,9 +1,7 @@
 import { useChangeReport, useDeleteReport } from "@watch/client-core/features/reports/queries";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Report } from "@watch/shared/contracts/reports";
-import { ageWords } from "@watch/shared/rules/age-words";
 import { actionToManage, categoryWords } from "@watch/shared/rules/reports";
-import { format } from "date-fns/format";
 import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -26,6 +24,8 @@ import { PhotoGrid } from "@/widgets/uploads/PhotoGrid";
 import { LinkedText } from "@/ui/LinkedText";
 import { useGroupsAllowing } from "@/widgets/feed/use-groups-allowing";
 import { t } from "@watch/shared/i18n/translate";
+import { formatDate } from "@watch/shared/i18n/formats";
+import { postedWords } from "@/widgets/feed/posted-words";
 import { DeletePostButton } from "@/widgets/feed/DeletePostButton";
 import { Chip } from "@/ui/Badge";
 import { CorrectionSheet } from "./CorrectionSheet";
@@ -35,7 +35,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
   const { id, lat, lng, status, occurredAt, authorName } = report;
   const now = useServerNow();
   const groupNames = useGroupNames(report.groupIds);
-  const label = categoryWords[report.category];
+  const label = categoryWords[report.category]();
 
   return (
     <Stack gap="lg" style={styles.details}>
@@ -46,7 +46,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
           {report.editedAt && <Chip label={t("Edited")} />}
         </Row>
         <Text tone="muted" variant="message">
-          {dayWords(occurredAt, now)} at {format(occurredAt, "HH:mm")}
+          {t("{day} at {time}", { day: dayWords(occurredAt, now), time: formatDate(occurredAt, "14:30") })}
         </Text>
       </Stack>
       <LinkedText>{report.description}</LinkedText>
@@ -60,8 +60,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
             <NameMarks userId={report.authorId} within={report.groupIds} />
           </Row>
           <Text tone="muted" variant="caption">
-            Posted {ageWords(report.createdAt, now)}
-            {groupNames && ` to ${groupNames}`}
+            {postedWords(report.createdAt, now, groupNames)}
           </Text>
         </Stack>
       </Row>
@@ -69,11 +68,11 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
       {report.place ? <Text selectable>{t("Where: {place}", { place: report.place })}</Text> : null}
       <StreetMap
         height={220}
-        label="Map of where it happened"
+        label={t("Map of where it happened")}
         pins={[{ id, lat, lng, label, kind: "report", muted: status === "resolved" }]}
       />
       <ReportActions report={report} />
-      <Text variant="subheading">Comments</Text>
+      <Text variant="subheading">{t("Comments")}</Text>
     </Stack>
   );
 }
@@ -98,7 +97,7 @@ function ReportActions({ report }: { report: Report }): ReactNode {
           grow
           icon={isOpen ? Check : RotateCcw}
           kind="outline"
-          label={isOpen ? "Mark as resolved" : "Reopen"}
+          label={isOpen ? t("Mark as resolved") : t("Reopen")}
           onPress={() =>
             change.mutate({ params, body: { status: isOpen ? "resolved" : "open" } }, { onError: toastError })
           }

@@ -28,6 +28,7 @@ import { useServerNow } from "@/widgets/use-server-now";
 import { ReportDetails } from "./ReportDetails";
 import { useGroupsAllowing } from "@/widgets/feed/use-groups-allowing";
 import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
+import { t } from "@watch/shared/i18n/translate";
 import { NameMarks } from "@/widgets/groups/NameMarks";
 
 export function ReportScreen({ route }: ScreenProps<"Report">): ReactNode {
@@ -62,7 +63,7 @@ function ReportThread({ report }: { report: Report }): ReactNode {
     await addition.mutateAsync({ params: { id: report.id }, body });
     setSentId(body.id);
     // The end of a long thread may not be loaded yet.
-    toast("Your comment is posted.");
+    toast(t("Your comment is posted."));
   });
 
   const mayDelete = (item: ReportComment): boolean =>
@@ -76,10 +77,10 @@ function ReportThread({ report }: { report: Report }): ReactNode {
         mayComment ? (
           <Composer
             kept={draft}
-            label="Comment"
+            label={t("Comment", {}, "noun")}
             maxLength={sizes.comment}
             onSend={comment}
-            sendLabel="Send comment"
+            sendLabel={t("Send comment")}
           />
         ) : (
           pauses[0] && (
@@ -92,8 +93,10 @@ function ReportThread({ report }: { report: Report }): ReactNode {
     >
       <PagedList
         empty={{
-          title: "No comments",
-          hint: mayComment ? "Did you see or hear anything? Write it below." : "You cannot add one now.",
+          title: t("No comments"),
+          hint: mayComment
+            ? t("Did you see or hear anything? Write it below.")
+            : t("You cannot add one now."),
         }}
         header={<ReportDetails report={report} />}
         keyOf={({ id }: ReportComment) => id}

@@ -1,6 +1,7 @@
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { reportWrite } from "@watch/client-core/features/reports/writes";
 import { useQueuedWrites } from "@watch/client-core/platform/write-queue/queue";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { RowCard } from "@/ui/Card";
 import { UnsentReportRow } from "@/widgets/feed/UnsentReportRow";
@@ -11,7 +12,7 @@ export function UnsentReports(): ReactNode {
   const hasFeed = Boolean(useMyGroups().data?.items.length);
   if (hasFeed || unsentReports.length === 0) return null;
   return (
-    <RowCard label="Unsent reports">
+    <RowCard label={t("Unsent reports")}>
       {unsentReports.map((unsent) => (
         <UnsentReportRow key={unsent.id} unsent={unsent} />
       ))}

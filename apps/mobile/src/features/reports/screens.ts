@@ -7,7 +7,7 @@ import { UnsentReports } from "./UnsentReports";
 export const screens: FeatureScreens = {
   stack: {
     NewReport: { getComponent: () => NewReportScreen, options: () => ({ title: t("New report") }) },
-    Report: { getComponent: () => ReportScreen, options: () => ({ title: t("Report") }) },
+    Report: { getComponent: () => ReportScreen, options: () => ({ title: t("Report", {}, "noun") }) },
   },
   homeTop: [UnsentReports],
 };

@@ -24,6 +24,7 @@ import { useRowsSeen } from "../use-seen";
 import { MessageSheet } from "../complaints/MessageSheet";
 import { useChatLimits } from "./use-chat-limits";
 import { useDraft } from "@watch/client-core/platform/write-queue/drafts";
+import { t } from "@watch/shared/i18n/translate";
 import { NameMarks } from "../groups/NameMarks";
 import { PartnerMarks } from "./PartnerMarks";
 
@@ -102,11 +103,11 @@ export function ConversationView({ conversationId, chat }: ConversationViewProps
           arrange={withUnsent}
           empty={{
             icon: MessageCircle,
-            title: "No messages yet",
+            title: t("No messages yet"),
             hint:
               mayPost && mayWrite
-                ? "Write the first one below. Chat is not for emergencies: it may not be read in time."
-                : "Nothing has been written here.",
+                ? t("Write the first one below. Chat is not for emergencies: it may not be read in time.")
+                : t("Nothing has been written here."),
           }}
           extraData={group}
           fromBottom
@@ -133,7 +134,7 @@ export function ConversationView({ conversationId, chat }: ConversationViewProps
         </Stack>
       )}
       {mayPost && mayWrite && !isFinalError(messages.error) && (
-        <Composer kept={draft} label="Message" maxLength={sizes.chatMessage} onSend={send} />
+        <Composer kept={draft} label={t("Message")} maxLength={sizes.chatMessage} onSend={send} />
       )}
       <MessageSheet
         mayDelete={mayRemove}

@@ -23,15 +23,15 @@ export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNod
   const status = write.error ? (
     <Stack gap="none">
       <Text tone="danger" variant="secondary">
-        Not sent. {write.error}
+        {t("Not sent. {reason}", { reason: write.error })}
       </Text>
       <Row gap="lg">
         <Link
-          label="Try again"
+          label={t("Try again")}
           onPress={() => void resendWrite(account, write, write.payload).catch(toastError)}
         />
         <Link
-          label="Discard"
+          label={t("Discard")}
           onPress={() => void discardWrite(account, messageWrite, write).catch(toastError)}
           tone="danger"
         />
@@ -46,7 +46,7 @@ export function UnsentMessage({ write, previous }: UnsentMessageProps): ReactNod
   return (
     <MessageRow
       authorId={account.userId}
-      authorName={me?.displayName ?? "You"}
+      authorName={me?.displayName ?? t("You")}
       createdAt={write.queuedAt}
       marks={<NameMarks userId={account.userId} within={[write.payload.conversationId]} />}
       photoUrl={me?.photoUrl}

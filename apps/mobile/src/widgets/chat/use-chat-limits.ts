@@ -1,6 +1,7 @@
 import { useBlockedPeople } from "@watch/client-core/features/blocks/queries";
 import type { Conversation } from "@watch/shared/contracts/chat";
 import type { Group } from "@watch/shared/contracts/groups";
+import { t } from "@watch/shared/i18n/translate";
 import { pauseWords } from "../groups/pause-words";
 import { useServerNow } from "../use-server-now";
 
@@ -15,7 +16,7 @@ export function useChatLimits(group: Group | undefined, chat: Conversation | und
   const everyoneBlocked = useBlockedPeople().data?.items ?? [];
   if (group) {
     const isClosed = !group.chatOpen && group.role !== "coordinator";
-    const reason = isClosed ? "Only coordinators can write in this chat." : pauseWords(group, now);
+    const reason = isClosed ? t("Only coordinators can write in this chat.") : pauseWords(group, now);
     return { mayWrite: !reason, reasons: reason ? [reason] : [] };
   }
   if (chat?.kind !== "direct") return { mayWrite: true, reasons: [] };
@@ -24,9 +25,11 @@ export function useChatLimits(group: Group | undefined, chat: Conversation | und
   const stayingIds = participantIds.filter((id) => !peopleWhoLeft.some(({ userId }) => userId === id));
   const blocked = everyoneBlocked.filter(({ userId }) => stayingIds.includes(userId));
   const reasons = [
-    ...peopleWhoLeft.map(({ displayName }) => `${displayName} has left. You no longer share a group.`),
-    ...blocked.map(({ displayName }) => `You have blocked ${displayName}.`),
+    ...peopleWhoLeft.map(({ displayName }) =>
+      t("{name} has left. You no longer share a group.", { name: displayName }),
+    ),
+    ...blocked.map(({ displayName }) => t("You have blocked {name}.", { name: displayName })),
   ];
-  if (participantIds.length === 1) reasons.push("Nobody else is left in this chat.");
+  if (participantIds.length === 1) reasons.push(t("Nobody else is left in this chat."));
   return { mayWrite: stayingIds.length - blocked.length > 1, reasons };
 }

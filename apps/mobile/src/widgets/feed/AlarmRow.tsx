@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlarmNotice } from "@watch/shared/contracts/alarms";
 import type { UserId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { ageWords } from "@watch/shared/rules/age-words";
 import { alarmWords, type ShownAlarmStatus, shownAlarmStatus } from "@watch/shared/rules/alarms";
 import AlarmSmoke from "lucide-react-native/icons/alarm-smoke";
@@ -21,7 +22,7 @@ const chipKinds: Record<ShownAlarmStatus, ChipKind> = {
 };
 
 export function alarmTitle({ ownerId, ownerName }: AlarmNotice, userId: UserId): string {
-  return ownerId === userId ? "Your alarm" : `${ownerName}’s alarm`;
+  return ownerId === userId ? t("Your burglar alarm") : t("{name}’s burglar alarm", { name: ownerName });
 }
 
 type AlarmRowProps = { notice: AlarmNotice; now: Date; groupNames: string; isNew: boolean };
@@ -50,7 +51,7 @@ export function AlarmRow({ notice, now, groupNames, isNew }: AlarmRowProps): Rea
       ) : null}
       <Row wrap>
         {isNew && <NewChip />}
-        <Chip kind={chipKinds[status]} label={alarmWords[status]} />
+        <Chip kind={chipKinds[status]} label={alarmWords[status]()} />
       </Row>
     </ListRow>
   );

@@ -9,6 +9,7 @@ import { ageWords } from "@watch/shared/rules/age-words";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { type ReactElement, type ReactNode, useCallback } from "react";
 import { useUnread } from "@watch/client-core/features/unread/queries";
+import { t } from "@watch/shared/i18n/translate";
 import { isNew } from "@watch/shared/rules/unread";
 import { PagedList } from "@/ui/PagedList";
 import { AlertRow } from "../alerts/AlertRow";
@@ -72,10 +73,10 @@ export function FeedList({ query, groupId, mayPost, header }: FeedListProps): Re
       arrange={arrange}
       empty={{
         icon: Newspaper,
-        title: "Nothing has been reported",
-        hint: "Reports, alerts and alarm notices from your neighbours appear here.",
+        title: t("Nothing has been reported"),
+        hint: t("Reports, alerts and alarm notices from your neighbours appear here."),
         action: mayPost
-          ? { label: "Write a report", onPress: () => navigation.navigate("NewReport", { groupId }) }
+          ? { label: t("Write a report"), onPress: () => navigation.navigate("NewReport", { groupId }) }
           : undefined,
       }}
       getItemType={({ type }) => type}

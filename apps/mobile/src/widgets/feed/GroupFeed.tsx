@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useGroupFeed } from "@watch/client-core/features/feed/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import type { GroupId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import { type ReactNode } from "react";
@@ -26,7 +27,7 @@ export function GroupFeed({ groupId }: { groupId: GroupId }): ReactNode {
         <Button
           icon={FilePenLine}
           kind="grey"
-          label="New report"
+          label={t("New report")}
           onPress={() => navigation.navigate("NewReport", { groupId })}
         />
       </Stack>

@@ -10,7 +10,6 @@ import { Chip, NewChip } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { countOf } from "../groups/words";
 import { categoryIcons } from "./category-icons";
 import { t } from "@watch/shared/i18n/translate";
 import { formatDate } from "@watch/shared/i18n/formats";
@@ -18,11 +17,15 @@ import { differenceInHours } from "date-fns/differenceInHours";
 import { NameMarks } from "../groups/NameMarks";
 
 export function PhotoCountChip({ count }: { count: number }): ReactNode {
-  return count > 0 && <Chip icon={Picture} label={countOf(count, "photo")} />;
+  return (
+    count > 0 && (
+      <Chip icon={Picture} label={t("{count, plural, one {# photo} other {# photos}}", { count })} />
+    )
+  );
 }
 
 export function ResolvedChip({ status }: Pick<Report, "status">): ReactNode {
-  return status === "resolved" && <Chip icon={Check} kind="green" label="Resolved" />;
+  return status === "resolved" && <Chip icon={Check} kind="green" label={t("Resolved")} />;
 }
 
 type ReportRowProps = { report: Report; age: string; groupNames: string; isNew: boolean };
@@ -34,7 +37,7 @@ export const ReportRow = memo(function ReportRow({
   isNew,
 }: ReportRowProps): ReactNode {
   const navigation = useNavigation();
-  const title = categoryWords[report.category];
+  const title = categoryWords[report.category]();
   return (
     <ListRow
       detail={age}
@@ -60,7 +63,10 @@ export const ReportRow = memo(function ReportRow({
         {report.editedAt && <Chip label={t("Edited")} />}
         <PhotoCountChip count={report.photoUrls.length} />
         {report.commentCount ? (
-          <Chip icon={MessageSquare} label={countOf(report.commentCount, "comment")} />
+          <Chip
+            icon={MessageSquare}
+            label={t("{count, plural, one {# comment} other {# comments}}", { count: report.commentCount })}
+          />
         ) : null}
       </Row>
     </ListRow>

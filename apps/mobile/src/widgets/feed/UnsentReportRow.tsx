@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { discardReport, type UnsentReport } from "@watch/client-core/features/reports/writes";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useDelayReason } from "@watch/client-core/platform/write-queue/delays";
+import { t } from "@watch/shared/i18n/translate";
 import { categoryWords } from "@watch/shared/rules/reports";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
@@ -26,22 +27,22 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
   const confirm = useConfirm();
   const [open, setOpen] = useState(false);
   const { payload, error } = unsent;
-  const title = categoryWords[payload.category];
+  const title = categoryWords[payload.category]();
   const delay = useDelayReason(payload.id);
-  const standing = error ?? delay ?? "It is saved here, and is sent when there is a connection.";
+  const standing = error ?? delay ?? t("It is saved here, and is sent when there is a connection.");
 
   async function discard(): Promise<void> {
     const sure = await confirm({
-      title: "Discard this report?",
-      message: "Its text and photos are deleted from this device.",
-      confirmLabel: "Discard report",
+      title: t("Discard this report?"),
+      message: t("Its text and photos are deleted from this device."),
+      confirmLabel: t("Discard report"),
       destructive: true,
     });
     if (sure) await discardReport(account, unsent).catch(toastError);
   }
 
   const correct = {
-    label: "Edit and send again",
+    label: t("Edit and send again"),
     icon: Pencil,
     onPress: () => navigation.navigate("NewReport", { failedWriteId: unsent.id }),
   };
@@ -61,9 +62,9 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
         </Text>
         <Row wrap>
           {error ? (
-            <Chip icon={CircleAlert} kind="danger" label="Not sent" />
+            <Chip icon={CircleAlert} kind="danger" label={t("Not sent")} />
           ) : (
-            <Chip icon={Clock} kind="pinned" label="Pending" />
+            <Chip icon={Clock} kind="pinned" label={t("Pending")} />
           )}
           <PhotoCountChip count={payload.photoIds.length} />
         </Row>
@@ -71,7 +72,7 @@ export function UnsentReportRow({ unsent }: { unsent: UnsentReport }): ReactNode
       <Sheet
         actions={[
           ...(error ? [correct] : []),
-          { label: "Discard", icon: Trash, destructive: true, onPress: () => void discard() },
+          { label: t("Discard"), icon: Trash, destructive: true, onPress: () => void discard() },
         ]}
         onClose={() => setOpen(false)}
         open={open}

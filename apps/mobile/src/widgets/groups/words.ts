@@ -4,10 +4,6 @@ import type { GroupId } from "@watch/shared/contracts/ids";
 import { t } from "@watch/shared/i18n/translate";
 import { formatDate } from "@watch/shared/i18n/formats";
 
-export function countOf(count: number, noun: string, plural: string = `${noun}s`): string {
-  return `${count.toLocaleString("en")} ${count === 1 ? noun : plural}`;
-}
-
 export function dateWords(instant: string): string {
   return formatDate(instant, "6 Jan 2027");
 }

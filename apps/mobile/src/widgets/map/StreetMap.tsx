@@ -36,7 +36,7 @@ type StreetMapProps = {
 
 export function StreetMap(props: StreetMapProps): ReactNode {
   const {
-    label = "Map",
+    label = t("Map"),
     pins = [],
     onPinsPress,
     around = [],
@@ -55,6 +55,13 @@ export function StreetMap(props: StreetMapProps): ReactNode {
       ? { state: "ready", key: `${tiles.from} ${tiles.version}` }
       : { state: tiles === null ? "none" : "looking" },
     pins,
+    words: {
+      map: t("Map. Arrow keys move it."),
+      ownPin: t("Your pin"),
+      noStreets: t("No street map here"),
+      zoomIn: t("Zoom in"),
+      zoomOut: t("Zoom out"),
+    },
     pinsPressable: onPinsPress !== undefined,
     accuracy,
     picking: onPick !== undefined,
@@ -66,7 +73,8 @@ export function StreetMap(props: StreetMapProps): ReactNode {
     onPick,
   });
   const subject = picked ?? (pins.length === 1 ? pins[0] : undefined);
-  const pinWords = onPick && picked && `The pin is at ${formatCoordinates(picked)}.`;
+  const pinWords =
+    onPick && picked && t("The pin is at {coordinates}.", { coordinates: formatCoordinates(picked) });
 
   useEffect(() => {
     // iOS has no live regions.
@@ -78,9 +86,9 @@ export function StreetMap(props: StreetMapProps): ReactNode {
       <View style={height === "fill" ? styles.fill : [styles.framed, { minHeight: height }]}>
         {failed ? (
           <Stack centred padded style={styles.fill}>
-            <Text centred>The map could not be opened.</Text>
+            <Text centred>{t("The map could not be opened.")}</Text>
             {subject && <Text selectable>{formatCoordinates(subject)}</Text>}
-            <Button kind="outline" label="Open the map again" onPress={() => setFailed(false)} />
+            <Button kind="outline" label={t("Open the map again")} onPress={() => setFailed(false)} />
           </Stack>
         ) : (
           <MapFrame label={label} onFailure={() => setFailed(true)} onMessage={onMessage} ref={frame} />
@@ -101,11 +109,16 @@ export function StreetMap(props: StreetMapProps): ReactNode {
           {tooFarOut && (
             <Callout announced message={t("The map is too far out for a pin. Tap the place to zoom in.")} />
           )}
-          <Button icon={Crosshair} kind="outline" label="Put the pin at the centre" onPress={pickCentre} />
+          <Button
+            icon={Crosshair}
+            kind="outline"
+            label={t("Put the pin at the centre")}
+            onPress={pickCentre}
+          />
           <Text aria-live="polite" tone="muted" variant="secondary">
             {pinWords
-              ? `${pinWords} Tap the map to move it.`
-              : "Tap the place, or move the map until the cross is on it."}
+              ? `${pinWords} ${t("Tap the map to move it.")}`
+              : t("Tap the place, or move the map until the cross is on it.")}
           </Text>
         </>
       )}

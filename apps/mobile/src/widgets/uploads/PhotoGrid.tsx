@@ -1,4 +1,5 @@
 import { usePhoto } from "@watch/client-core/features/uploads/queries";
+import { t } from "@watch/shared/i18n/translate";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -15,7 +16,11 @@ export function PhotoGrid({ urls }: { urls: string[] }): ReactNode {
   return (
     <View style={styles.grid}>
       {urls.map((url, index) => (
-        <GridPhoto key={url} label={`Photo ${index + 1} of ${urls.length}`} url={url} />
+        <GridPhoto
+          key={url}
+          label={t("Photo {number} of {total}", { number: index + 1, total: urls.length })}
+          url={url}
+        />
       ))}
     </View>
   );
@@ -39,7 +44,7 @@ function GridPhoto({ url, label }: { url: string; label: string }): ReactNode {
           <FillingImage label={label} uri={uri} />
         ) : (
           <Text centred tone="muted" variant="caption">
-            {isError ? "Photo not loaded. Try again" : "Loading the photo…"}
+            {isError ? t("Photo not loaded. Try again") : t("Loading the photo…")}
           </Text>
         )}
       </Touchable>

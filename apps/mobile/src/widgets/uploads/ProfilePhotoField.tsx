@@ -1,6 +1,7 @@
 import { uploadPhoto } from "@watch/client-core/features/uploads/kept-photos";
 import type { LocalPhoto } from "@watch/client-core/platform/session/photo-store";
 import type { Account } from "@watch/client-core/platform/session/account";
+import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius } from "@/theme/scales";
@@ -37,22 +38,22 @@ export function ProfilePhotoField({ name, value, onChange, error }: ProfilePhoto
   return (
     <Field
       error={problem ?? error}
-      hint="Only the people in your groups can see it."
-      label="Photo (optional)"
+      hint={t("Only the people in your groups can see it.")}
+      label={t("Photo (optional)")}
     >
       <Row gap="lg" wrap>
         <View style={styles.round}>
           <Avatar name={name} photoUrl={savedUrl} shape="round" size={SHOWN_SIZE} />
-          <FillingImage label="Your new photo" uri={picked?.uri} />
+          <FillingImage label={t("Your new photo")} uri={picked?.uri} />
         </View>
         <Button
           busy={busyWith !== undefined}
           kind="outline"
-          label={value ? "Change photo" : "Add a photo"}
+          label={value ? t("Change photo") : t("Add a photo")}
           onPress={() => pick("library")}
           size="small"
         />
-        {value !== null && <Link label="Remove photo" onPress={() => onChange(null)} tone="danger" />}
+        {value !== null && <Link label={t("Remove photo")} onPress={() => onChange(null)} tone="danger" />}
       </Row>
     </Field>
   );

@@ -35,6 +35,7 @@ async function uploadOnce(account: Account, photoId: UploadId): Promise<string> 
 }
 
 export const reportWrite: WriteKind<ReportDraft> = {
+  // A key in the stored queue, not translated.
   name: "post a report",
   subjectOf: ({ id }) => id,
   async send(account, { photoIds, ...fields }) {
@@ -53,6 +54,7 @@ export const reportWrite: WriteKind<ReportDraft> = {
 };
 
 export const withdrawalWrite: WriteKind<{ id: ReportId }> = {
+  // A key in the stored queue, not translated.
   name: "withdraw a report",
   subjectOf: ({ id }) => id,
   async send(account, params) {

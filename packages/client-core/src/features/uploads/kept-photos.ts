@@ -1,5 +1,6 @@
 import { uploadApi } from "@watch/shared/contracts/uploads";
 import type { UploadId } from "@watch/shared/contracts/ids";
+import { t } from "@watch/shared/i18n/translate";
 import { millisecondsInMinute } from "date-fns/constants";
 import { ApiError } from "#platform/http/errors";
 import type { Account } from "#platform/session/account";
@@ -30,7 +31,7 @@ export async function dropKeptPhotos({ photos, userId }: Account, ids: UploadId[
 export async function uploadKeptPhoto({ api, photos, userId }: Account, id: UploadId): Promise<string> {
   const file = await photos.formPart(photoName(userId, id));
   if (!file) {
-    const message = "A photo is no longer on this device. Add it again, or send the report without it.";
+    const message = t("A photo is no longer on this device. Add it again, or send the report without it.");
     throw new ApiError(422, { code: "photo_gone", message });
   }
   const body = new FormData();

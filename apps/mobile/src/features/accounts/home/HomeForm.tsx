@@ -78,7 +78,7 @@ function FilledForm({ me, initial, onDone, skippable }: HomeFormProps & { initia
   }
 
   async function skip(): Promise<void> {
-    if (!form.formState.isDirty || (await confirm(discardQuestion))) leave();
+    if (!form.formState.isDirty || (await confirm(discardQuestion()))) leave();
   }
 
   async function leaveOut(): Promise<void> {

@@ -3,7 +3,7 @@ import type { Group } from "@watch/shared/contracts/groups";
 import { t } from "@watch/shared/i18n/translate";
 import type { GroupSection } from "@/navigation/routes";
 
-type GroupPart = { value: GroupSection; label: string; count?: number; noun?: string };
+type GroupPart = { value: GroupSection; label: string; count?: number; noun?: "waiting" };
 
 export function useGroupParts(group: Group): GroupPart[] {
   const unread = useUnreadIn(group.id);
