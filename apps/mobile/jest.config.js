@@ -9,7 +9,12 @@ function project(platform) {
     roots: ["<rootDir>/src", "<rootDir>/test"],
     testEnvironment: "<rootDir>/test/environment.js",
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/like-hermes.ts", "<rootDir>/test/fake-device.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/like-hermes.ts",
+      "<rootDir>/test/fake-device.ts",
+      // The app loads this before any screen. It brings the plural rules.
+      "<rootDir>/src/device/language/catalogues.ts",
+    ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       "^@/(.*)$": "<rootDir>/src/$1",

@@ -46,9 +46,10 @@ export async function press(name: string | RegExp, role = "button"): Promise<voi
   const target = await waitFor(() => {
     if (screen.queryByTestId("cover")) throw new Error("The app is still opening.");
     // Not `getByRole`, which prints the whole tree each time that it finds nothing.
-    const [found, another] = screen.queryAllByRole(role, { name }).filter((view) => !isIn(view, isHiddenBar));
+    const all = screen.queryAllByRole(role, { name }).filter((view) => !isIn(view, isHiddenBar));
+    const found = all.at(0);
     if (!found) throw new Error(`There is no ${role} named ${String(name)}.`);
-    if (another) throw new Error(`More than one ${role} is named ${String(name)}.`);
+    if (all.length > 1) throw new Error(`More than one ${role} is named ${String(name)}.`);
     if (isIn(found, ({ props }) => props.pointerEvents === "none"))
       throw new Error(`${String(name)} takes no touches.`);
     return found;

@@ -25,11 +25,11 @@ async function street() {
   return { anna, bo, groupIds, raise };
 }
 
-/** Opens the app as far as the page that says it is connected. */
+/** Opens the app as far as the verdict on reach, which it gives only with a connection. */
 async function launchConnected(person) {
   phone.launchLink = "neighbourhoodwatch://settings/alert-reach";
   launchApp(person);
-  await screen.findByText(/An alert fills the screen and rings/);
+  await screen.findByText("No, an alert would not wake you");
 }
 
 const inTray = ({ id }) => eventually(() => phone.tray.get(id));
@@ -54,6 +54,7 @@ test("in the background an alert takes the emergency channel, and its all-clear 
   const { anna, bo, raise } = await street();
   await launchConnected(bo);
   expect(phone.notificationPermission).toBe("undetermined");
+  await press("More choices");
   await press("Allow notifications");
   await eventually(() => phone.notificationPermission === "granted");
   expect(phone.channels.get("emergency").importance).toBe(AndroidImportance.MAX);
@@ -123,15 +124,13 @@ test("a tap on an alert's notification counts as seeing it, unless it was for an
 test("the page on reach says what a closed phone of this kind gets, and Settings warns of a denial", async () => {
   phone.notificationPermission = "denied";
   await launchConnected(await signUp(server(), "Bo"));
-  await screen.findByText(
-    Platform.OS === "ios"
-      ? /A closed iPhone gets only e-mail/
-      : /Without the ntfy app, a closed phone gets only e-mail/,
-  );
+  await screen.findByText("While the app is closed, you get only an e-mail.");
   if (Platform.OS === "android") {
     await press("Set up ntfy");
     await press("Subscribe in ntfy");
     expect(phone.opened).toEqual([expect.stringMatching(/^ntfy:\/\/127\.0\.0\.1:\d+\/[\w-]+/)]);
+  } else {
+    expect(await screen.findByRole("button", { name: "Start Night watch" })).toBeOnTheScreen();
   }
   act(() => openLink("neighbourhoodwatch://settings"));
   await screen.findByText("Practise an alert");
