@@ -17,7 +17,7 @@ test("a new resident signs in, is asked for position with the reason, and is sti
   await enter("Group name", "Birch Lane");
   await press("Create group");
   await press("Not now");
-  await screen.findByText(/your position goes with it/);
+  await screen.findByText(/your location goes with it/);
   expect(phone.locationPermission).toBe("undetermined");
   await press("Allow location");
   await screen.findByText("Will alerts reach me?");
