@@ -90,7 +90,15 @@ export const parts: Record<string, Part> = {
   blocks: whole(blocks.blockerId),
   complaints: only(complaints, "complainantId", "id", "groupId", "postType", "createdAt"),
 
-  memberships: without(memberships, "userId", "nameOrder", "nameSearch", "addressOrder", "addressSearch"),
+  memberships: without(
+    memberships,
+    "userId",
+    "nameOrder",
+    "nordicOrder",
+    "nameSearch",
+    "addressOrder",
+    "addressSearch",
+  ),
   groupsCreated: only(groups, "createdBy", "id", "name", "createdAt"),
   joinRequests: whole(joinRequests.userId),
   namesInGroups: only(knownNames, "userId", "groupId", "look"),

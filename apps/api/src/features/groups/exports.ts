@@ -8,6 +8,7 @@ import { inTransaction } from "#platform/transaction";
 import { users } from "#features/accounts/tables";
 import { logAdminAction } from "./admin-log";
 import { viewGroup } from "./gate";
+import { readersOrder } from "./roster-keys";
 import { memberships, sections } from "./tables";
 
 const columnsOf = {
@@ -33,7 +34,7 @@ export async function exportMembers(
       .innerJoin(users, eq(users.id, memberships.userId))
       .leftJoin(sections, eq(sections.id, memberships.sectionId))
       .where(eq(memberships.groupId, groupId))
-      .orderBy(memberships.nameOrder, memberships.addressOrder, memberships.userId);
+      .orderBy(memberships[readersOrder()], memberships.addressOrder, memberships.userId);
   });
   // Swedish dates are year-month-day, which Excel reads in every language.
   const day = new Intl.DateTimeFormat("sv-SE", { timeZone });

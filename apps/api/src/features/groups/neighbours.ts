@@ -9,7 +9,7 @@ import { idList } from "#platform/db/columns";
 import { firstRows, mapPage, readCursor, toPage } from "#platform/db/paging";
 import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
-import { containsWords, orderKeyCursor } from "./roster-keys";
+import { containsWords, orderKeyCursor, readersOrder } from "./roster-keys";
 import { toNamedPerson } from "./sharing";
 import { memberships } from "./tables";
 
@@ -26,9 +26,10 @@ export async function listNeighbours(
   { search, cursor, limit }: MemberQuery,
 ): Promise<Page<Neighbour>> {
   const after = readCursor(nameThenId, cursor);
-  const order = [theirs.nameOrder, theirs.userId];
+  const nameOrder = theirs[readersOrder()];
+  const order = [nameOrder, theirs.userId];
   const first = db
-    .select({ userId: theirs.userId, nameOrder: theirs.nameOrder })
+    .select({ userId: theirs.userId, nameOrder })
     .from(theirs)
     .where(
       and(

@@ -1,3 +1,4 @@
+import { compareWords } from "@watch/shared/i18n/formats";
 import { shownName } from "@watch/shared/rules/names";
 import { searchKey } from "@watch/shared/rules/search";
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
@@ -15,10 +16,29 @@ export function orderKey(text: string): string {
     .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, "0") + digits);
 }
 
+/** In Swedish and Finnish, Å, Ä and Ö come after Z, as these signs do. */
+const nordicLetters: Record<string, string> = { å: "{", ä: "|", æ: "|", ö: "}", ø: "}", ü: "y" };
+
+function nordicKey(name: string): string {
+  return orderKey(
+    name
+      .toLowerCase()
+      .normalize()
+      .replace(/./g, (letter) => nordicLetters[letter] ?? letter),
+  );
+}
+
+/** The column that holds names in the order of the reader's alphabet. */
+export function readersOrder(): "nameOrder" | "nordicOrder" {
+  return compareWords("å", "z") > 0 ? "nordicOrder" : "nameOrder";
+}
+
 /** To be written to each of a person's memberships whenever their name is. */
-export function nameKeys(displayName: string): Pick<MembershipRow, "nameOrder" | "nameSearch"> {
+export function nameKeys(
+  displayName: string,
+): Pick<MembershipRow, "nameOrder" | "nordicOrder" | "nameSearch"> {
   const name = inLanguage("en", () => shownName(displayName));
-  return { nameOrder: orderKey(name), nameSearch: searchKey(name) };
+  return { nameOrder: orderKey(name), nordicOrder: nordicKey(name), nameSearch: searchKey(name) };
 }
 
 /** A label with its keys. Members without one sort last. */

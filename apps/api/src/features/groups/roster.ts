@@ -14,7 +14,7 @@ import { personBy } from "#features/accounts/person";
 import type { Runtime } from "#platform/runtime";
 import { isCoordinator } from "./audience";
 import { viewGroup } from "./gate";
-import { containsWords, orderKeyCursor } from "./roster-keys";
+import { containsWords, orderKeyCursor, readersOrder } from "./roster-keys";
 import { memberships } from "./tables";
 import { canBeWoken } from "#features/notifications/within-reach";
 import { waysToWakeMembers } from "./waking";
@@ -31,12 +31,15 @@ const { nameOrder, nameSearch, addressOrder, addressSearch } = memberships;
 
 const textsThenId = z.tuple([orderKeyCursor, orderKeyCursor, anyId]);
 
-const coordinatorsFirst: Order = { columns: [role, nameOrder, memberId], cursor: textsThenId };
-const orders: Record<RosterOrder, Order> = {
-  name: { columns: [nameOrder, addressOrder, memberId], cursor: textsThenId },
-  address: { columns: [addressOrder, nameOrder, memberId], cursor: textsThenId },
-  newest: { columns: [joinedSeq, memberId], cursor: z.tuple([seqCursor, anyId]), backwards: true },
-};
+function orders(): Record<RosterOrder | "coordinatorsFirst", Order> {
+  const name = memberships[readersOrder()];
+  return {
+    coordinatorsFirst: { columns: [role, name, memberId], cursor: textsThenId },
+    name: { columns: [name, addressOrder, memberId], cursor: textsThenId },
+    address: { columns: [addressOrder, nameOrder, memberId], cursor: textsThenId },
+    newest: { columns: [joinedSeq, memberId], cursor: z.tuple([seqCursor, anyId]), backwards: true },
+  };
+}
 
 const untested = sql<LastReach>`'untested'`;
 
@@ -92,7 +95,7 @@ export async function listMembers(
 ): Promise<Page<Member>> {
   await viewGroup(db, userId, groupId, "read");
   const which = and(eq(memberships.groupId, groupId), containsWords(nameSearch, query.search));
-  return pageMembers(db, which, coordinatorsFirst, query);
+  return pageMembers(db, which, orders().coordinatorsFirst, query);
 }
 
 export async function listRoster(
@@ -116,5 +119,5 @@ export async function listRoster(
     query.only && filters[query.only],
     containsWords(sql`${nameSearch} || ' ' || ${addressSearch}`, query.search),
   );
-  return pageMembers(db, which, orders[query.order], query, lastReach, ways);
+  return pageMembers(db, which, orders()[query.order], query, lastReach, ways);
 }

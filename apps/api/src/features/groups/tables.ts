@@ -79,6 +79,7 @@ export const memberships = pgTable(
     sectionId: sectionId(),
     // From `roster-keys.ts`.
     nameOrder: bytewiseText().notNull(),
+    nordicOrder: bytewiseText().notNull(),
     nameSearch: text().notNull(),
     addressOrder: bytewiseText().notNull(),
     addressSearch: text().notNull(),
@@ -111,6 +112,15 @@ export const memberships = pgTable(
       table.groupId,
       table.addressOrder,
       table.nameOrder,
+      table.userId,
+    ),
+    index("members_by_role_nordic").on(table.groupId, table.role, table.nordicOrder, table.userId),
+    index("members_by_name_nordic").on(table.groupId, table.nordicOrder, table.addressOrder, table.userId),
+    index("section_by_name_nordic").on(
+      table.sectionId,
+      table.groupId,
+      table.nordicOrder,
+      table.addressOrder,
       table.userId,
     ),
     index("section_by_joining").on(table.sectionId, table.groupId, table.joinedSeq, table.userId),
