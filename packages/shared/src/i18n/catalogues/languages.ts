@@ -2,4 +2,4 @@
 export const languages = ["en","de","fi","nl","sv"] as const;
 export type Language = (typeof languages)[number];
 export const languageNames: Record<Language, string> = {"en":"English","de":"Deutsch","fi":"Suomi","nl":"Nederlands","sv":"Svenska"};
-export const catalogueVersions = {"de":"335t6l","fi":"335t6l","nl":"335t6l","sv":"335t6l"};
+export const catalogueVersions = {"de":"1taa9ul","fi":"1o2f2zw","nl":"335t6l","sv":"159tx59"};
