@@ -9,7 +9,7 @@ import { notifications } from "@watch/api/features/notifications/tables";
 import { openDatabase } from "@watch/api/platform/db/database";
 import { dropEverything, migrateUpTo, withMigrationLock } from "@watch/api/platform/db/migrate";
 import { outbox } from "@watch/api/platform/outbox/tables";
-import { ok } from "@watch/test-utils/http";
+import { ok, visitor } from "@watch/test-utils/http";
 import { signUp } from "@watch/test-utils/people";
 import { extract } from "tar";
 import { serverForSuite } from "../tests/suite";
@@ -77,7 +77,7 @@ function queued(jobs, now = Date.now()) {
     id,
     job,
     payload,
-    lane: job.endsWith("mail") ? "mail" : "local",
+    lane: /(mail|code)$/.test(job) ? "mail" : "local",
     rank: 2,
     attempts: 0,
     due_at: new Date(now),
@@ -308,6 +308,26 @@ test("a reopened alert's mail is sent, though the mail of its earlier ending was
     ]),
   });
   expect(counts()).toEqual([calls + 1, endings]);
+});
+
+test("the link works in a sign-in mail that was still queued", async () => {
+  const { secrets } = server.runtime;
+  const [codeId, email] = [randomUUID(), "newcomer@example.org"];
+  const sealed = { sealedEmail: await secrets.seal(email), sealedCode: await secrets.seal("123456") };
+  await upgradeFrom({
+    sign_in_codes: [
+      {
+        id: codeId,
+        email_fingerprint: secrets.fingerprint(email),
+        code_fingerprint: secrets.fingerprint(`${email} 123456`),
+        wrong_tries: 0,
+        expires_at: inHours(0.25),
+      },
+    ],
+    outbox: queued([["sign-in code", { codeId, ...sealed }]]),
+  });
+  const [, token] = /#token=(\S+)/.exec((await server.mailbox.next(email)).text);
+  expect(await ok(visitor(server).post("/auth/verify", { token }))).toMatchObject({ user: { email } });
 });
 
 test("a request to join a group that was archived ends, and its maker is told", async () => {

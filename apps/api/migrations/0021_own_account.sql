@@ -27,4 +27,7 @@ ALTER TABLE "former_emails" ADD CONSTRAINT "former_emails_user_id_users_id_fk" F
 CREATE INDEX "former_emails_user_id_index" ON "former_emails" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_replies_author_id_id_index" ON "alert_replies" USING btree ("author_id","id");--> statement-breakpoint
 CREATE INDEX "chat_messages_author_id_id_index" ON "chat_messages" USING btree ("author_id","id");--> statement-breakpoint
-CREATE INDEX "report_comments_author_id_id_index" ON "report_comments" USING btree ("author_id","id");
+CREATE INDEX "report_comments_author_id_id_index" ON "report_comments" USING btree ("author_id","id");--> statement-breakpoint
+-- A sign-in mail that is still queued will hold a link, which needs the address.
+UPDATE "sign_in_codes" SET sealed_email = payload->>'sealedEmail', sealed_code = payload->>'sealedCode'
+FROM "outbox" WHERE job = 'sign-in code' AND payload->>'codeId' = "sign_in_codes".id::text;
