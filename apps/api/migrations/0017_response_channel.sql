@@ -1,1 +1,0 @@
-ALTER TABLE "alert_responses" ADD COLUMN "channel" text DEFAULT 'app';
