@@ -4,7 +4,7 @@ import { and, eq, gt, lt, lte, sum } from "drizzle-orm";
 import { MAIL_CONNECTIONS } from "#platform/mail/mailer";
 import type { Runtime } from "#platform/runtime";
 import type { Lane } from "./jobs";
-import { isUrgent, ranks } from "./priorities";
+import { isRationed, isUrgent, ranks } from "./priorities";
 import { laneSends } from "./tables";
 
 /** How much a lane may do at once, and in an hour or a minute. */
@@ -37,8 +37,7 @@ async function mailRanks(runtime: Runtime, wanted: number[], running: number[]):
 
   return wanted.filter((rank) => {
     if (!allowance) return rank !== ranks.news || used((each) => each === ranks.news) < NEWS_MAILS_PER_HOUR;
-    // Only the mail server itself may hold back a member's code, or an established group's alert.
-    if (rank <= ranks.nextAlert) return true;
+    if (!isRationed(rank)) return true;
     return (
       used(() => true) < allowance && (isUrgent(rank) || used((each) => !isUrgent(each)) + 1 <= allowance / 2)
     );

@@ -93,7 +93,7 @@ async function finish(runtime: Runtime, claim: Claim, { again }: JobOutcome): Pr
   if (again)
     await db
       .update(outbox)
-      .set({ dueAt: again.dueAt, rank: ranks[again.priority] })
+      .set({ dueAt: again.dueAt, rank: Math.max(claim.rank, ranks[again.priority]) })
       .where(isUnchanged(claim));
   else if (await deleteFinished(runtime)(claim)) return;
   await db.update(outbox).set({ leasedUntil: null, attempts: 0 }).where(eq(outbox.id, claim.id));

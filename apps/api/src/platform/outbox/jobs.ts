@@ -15,7 +15,7 @@ export type Lane = string;
 export interface JobOutcome {
   /** How many messages the mail server or gateway took. They count against the lane's allowance. */
   sent?: number;
-  /** The job is not finished, and runs again then. */
+  /** The job is not finished, and runs again then. Its priority can fall, but never rise. */
   again?: { dueAt: Date; priority: Priority };
 }
 

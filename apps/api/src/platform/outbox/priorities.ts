@@ -6,7 +6,7 @@ export const ranks = {
   nextAlert: 2,
   /** From a group that is not established. */
   newGroupAlert: 3,
-  /** A code for an address with no account. Anyone can ask for these by the thousand. */
+  /** A code for an address that no established group knows. Anyone can ask for these by the thousand. */
   newAddress: 4,
   ordinary: 5,
   news: 6,
@@ -18,4 +18,9 @@ export const allRanks: number[] = Object.values(ranks);
 
 export function isUrgent(rank: number): boolean {
   return rank <= ranks.newGroupAlert;
+}
+
+/** Only the mail server itself may hold back a member's code, or an established group's alert. */
+export function isRationed(rank: number): boolean {
+  return rank > ranks.nextAlert;
 }

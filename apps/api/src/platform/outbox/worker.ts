@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { partition } from "es-toolkit";
 import { LaneDown } from "#platform/job-errors";
 import type { OutboxControl, Runtime } from "#platform/runtime";
 import { countSent, rulesOf } from "./allowances";
 import { createBackOff } from "./back-off";
 import { type Claim, claimDue, lanesWithWork, LEASE_MS, renewLeases, runClaimed } from "./claims";
 import type { Job, JobOutcome, Lane } from "./jobs";
-import { allRanks, isUrgent } from "./priorities";
+import { allRanks, isRationed, isUrgent, ranks } from "./priorities";
 
 export interface OutboxWorker extends OutboxControl {
   /** Resolves once nothing is running and nothing may start. */
@@ -23,8 +24,7 @@ const POLL_MS = 500;
 /** Longer than any time-out that a job meets. */
 const STUCK_AFTER_MS = 90_000;
 
-const urgentRanks = allRanks.filter(isUrgent);
-const otherRanks = allRanks.filter((rank) => !isUrgent(rank));
+const [rationedRanks, freeRanks] = partition(allRanks, isRationed);
 
 function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
   const rules = rulesOf(lane);
@@ -72,16 +72,24 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
     return claims.length > 0;
   }
 
+  function hasRoomFor(rank: number): boolean {
+    if (isUrgent(rank)) return running.size < rules.width;
+    // Someone is waiting for a code, so it has one worker that invitations cannot take.
+    const width = rules.ordinaryWidth + (rank === ranks.newAddress ? 1 : 0);
+    return running.size < width && !runningRanks().some(isUrgent);
+  }
+
   async function fill(): Promise<void> {
     if (backOff.isPaused()) return;
     if (rules.width === 1 || backOff.isCautious()) {
       if (running.size === 0 && !(await start(allRanks, 1))) backOff.emptied();
       return;
     }
-    await start(urgentRanks, rules.width - running.size);
-    if (runningRanks().some(isUrgent) || backOff.isCautious()) return;
+    await start(freeRanks, rules.width - running.size);
+    const wanted = rationedRanks.filter(hasRoomFor);
+    if (wanted.length === 0 || backOff.isCautious()) return;
     // One at a time, so that the allowance is asked for each.
-    if (running.size < rules.ordinaryWidth && (await start(otherRanks, 1))) woken = true;
+    if (await start(wanted, 1)) woken = true;
   }
 
   function wake(): void {
