@@ -164,3 +164,21 @@ test("blocking the only coordinator is no shield for false alerts", async () => 
   expect(complaints).toMatchObject([{ postType: "alert", authorId: bo.id, text: null }]);
   await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
 });
+
+test("an event that a coordinator moves is listed on its new day only", async () => {
+  const { anna, bo, cai, group } = await street(server);
+  const { id } = await ok(bo.post("/events", eventFields([group])));
+  await ok(anna.patch(`/events/${id}`, { startsAt: "2040-03-01T10:00:00Z", endsAt: "2040-03-01T11:00:00Z" }));
+  for (const person of [bo, cai]) {
+    expect(await itemsOf(person, "/events?to=2040-02-01T00:00:00Z")).toEqual([]);
+    expect(await itemsOf(person, "/events?from=2040-02-01T00:00:00Z")).toMatchObject([{ id }]);
+  }
+});
+
+test("a pause ends when its member is made a coordinator", async () => {
+  const { anna, bo, group } = await street(server);
+  const member = `/groups/${group.id}/members/${bo.id}`;
+  await ok(anna.patch(member, { pausedUntil: new Date(server.runtime.clock.now().getTime() + 3_600_000) }));
+  expect((await ok(anna.patch(member, { role: "coordinator" }))).pausedUntil).toBeNull();
+  expect((await say(bo, group, "Hello")).ok).toBe(true);
+});

@@ -9,7 +9,7 @@ import type { EventId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { pathsUnder } from "@watch/shared/contracts/paths";
 import { t } from "@watch/shared/i18n/translate";
 import { and, eq, isNull, not } from "drizzle-orm";
-import { compact, union } from "es-toolkit";
+import { compact, pick, union } from "es-toolkit";
 import { addTombstone, createOnce } from "#platform/create-once";
 import { amongIds } from "#platform/db/columns";
 import { takeSeq } from "#platform/db/sequence";
@@ -59,7 +59,7 @@ async function share(tx: Transaction, ownerId: UserId, eventId: EventId, event: 
   await db
     .insert(eventGroups)
     .values(visibleGroupIds.map((groupId) => ({ eventId, groupId, startsAt, endsAt })))
-    .onConflictDoUpdate({ target: [eventGroups.eventId, eventGroups.groupId], set: { startsAt, endsAt } });
+    .onConflictDoNothing();
   // An away event reveals an empty house, so those who join later never see it, even after an edit.
   const isAway = event.type === "away";
   await db
@@ -150,6 +150,10 @@ export function changeEvent(
       .update(events)
       .set({ ...columnsOf(wanted), editorId: coordinated && userId })
       .where(eq(events.id, eventId));
+    await tx.db
+      .update(eventGroups)
+      .set(pick(columnsOf(wanted), ["startsAt", "endsAt"]))
+      .where(eq(eventGroups.eventId, eventId));
     if (!coordinated) await share(tx, userId, eventId, wanted);
     await narrowToSections(
       tx.db,

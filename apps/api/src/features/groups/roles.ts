@@ -38,7 +38,10 @@ async function setRole(
   if (subject.role === role) return;
   const { userId } = subject;
   await requireOtherCoordinator(tx.db, subject);
-  await tx.db.update(memberships).set({ role, title: null }).where(membershipOf(group.id, userId));
+  await tx.db
+    .update(memberships)
+    .set({ role, title: null, pausedUntil: null })
+    .where(membershipOf(group.id, userId));
   await invalidateCoordinatorMarks(tx, group.id);
   invalidate(tx, [userId], pathOf(groupApi.list), pathsUnder(groupApi.read, { id: group.id }));
   if (userId === actorId) return logAdminAction(tx, group.id, actorId, "stepped_down");
@@ -97,7 +100,14 @@ export function changeMember(
     const keptTitle = role === subject.role ? subject.title : null;
     const title = change.title === undefined ? keptTitle : change.title || null;
     if (title !== keptTitle) await setTitle(tx, actorId, { ...subject, role }, title);
-    const pausedUntil = await setPause(tx, group, actorId, { ...subject, role }, change.pausedUntil);
+    const keptPause = role === subject.role ? subject.pausedUntil : null;
+    const pausedUntil = await setPause(
+      tx,
+      group,
+      actorId,
+      { ...subject, role, pausedUntil: keptPause },
+      change.pausedUntil,
+    );
     if (sectionId !== subject.sectionId)
       await putInSection(tx, groupId, actorId, { sectionId, userIds: [userId] });
     if (alertsToCoordinators !== subject.alertsToCoordinators)
