@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { ok } from "@watch/test-utils/http";
 import { groupOf, signUp } from "@watch/test-utils/people";
 import { listen } from "@watch/test-utils/sockets";
-import { answer, fire, noticeTitles, street } from "./alert-scene";
+import { answer, fire, linksTo, noticeTitles, street } from "./alert-scene";
 import { serverForSuite } from "./suite";
 
 const server = await serverForSuite();
@@ -104,4 +104,15 @@ test("it goes to everyone at once if no coordinator can be rung", async () => {
   const phone = await listen(cai);
   await fire(bo, [group]);
   expect(await phone.waitFor("alert:new")).toMatchObject({ heldGroupIds: [], reach: { members: 2 } });
+});
+
+test("someone to whom it is passed on is mailed once", async () => {
+  const { anna, bo, cai, group } = await heldStreet();
+  await listen(cai);
+  const alert = await fire(bo, [group]);
+  await server.skip(10_000);
+  await ok(anna.post(`/alerts/${alert.id}/pass-on`, { groupId: group.id }));
+  await answer(cai, alert, "delivered");
+  for (const wait of [20_000, 10_000, 30_000]) await server.skip(wait);
+  expect(server.mailbox.to(cai.email).filter(linksTo(alert))).toHaveLength(1);
 });

@@ -164,3 +164,15 @@ test("a clock that is set back an hour lengthens no wait", async () => {
   const third = await anna.post("/alerts", { kind: "fire", groupIds: [group.id] });
   expect(third.body.retryAfter).toBeLessThanOrEqual(120);
 });
+
+test("a group that has cut the sender off does not read where they are now", async () => {
+  const { anna, bo, cai, group } = await street(server);
+  const { id } = await fire(bo, [group, await groupOf([bo, cai])]);
+  await ok(anna.post(`/alerts/${id}/closures`, { groupId: group.id, reason: "No fire" }));
+  await ok(anna.delete(`/groups/${group.id}/members/${bo.id}`));
+  const change = { note: "At my sister's", place: "Mill Road 9", lat: 55.6, lng: 13 };
+  await ok(bo.patch(`/alerts/${id}`, change));
+  for (const person of [bo, cai]) expect(await ok(person.get(`/alerts/${id}`))).toMatchObject(change);
+  expect(await ok(anna.get(`/alerts/${id}`))).toMatchObject({ note: "", place: "", lat: null });
+  expect((await ok(anna.get("/map/pins"))).items).toEqual([]);
+});

@@ -178,6 +178,32 @@ test("a mail names the door only once it is confirmed, and while the sender is a
   expect(mailbox.to(bo.email).at(-1).text).not.toContain("Mill Road");
 });
 
+test("a closure in one group takes nothing from someone for whom another is open", async () => {
+  const { anna, bo, cai, group } = await street(server);
+  const family = await groupOf([bo, cai]);
+  mailbox.gate = (address) => (address === cai.email ? "450 4.2.0 Greylisted" : undefined);
+  const alert = await fire(bo, [group, family]);
+  await server.catchUp();
+  await ok(anna.post(`/alerts/${alert.id}/closures`, { groupId: group.id, reason: "No fire" }));
+  await server.catchUp();
+  mailbox.gate = () => undefined;
+  await server.skip(30_000);
+  expect(subjectsTo(cai)).toEqual(["Fire: Bo needs help"]);
+});
+
+test("open drill results are refreshed when a mail leaves", async () => {
+  const { anna, bo, cai, group } = await street(server);
+  const [phone] = await Promise.all([anna, bo, cai].map(listen));
+  const { id } = await ok(anna.post(`/groups/${group.id}/drills`, { kind: "fire" }));
+  const isRefreshed = () => JSON.stringify(phone.received("stale")).includes(id);
+  await server.catchUp();
+  expect(isRefreshed()).toBe(false);
+  await server.skip(5000);
+  await eventually(isRefreshed);
+  const { items } = await ok(anna.get(`/alerts/${id}/responses`));
+  expect(items.map(({ reachedBy }) => reachedBy)).toEqual(["mail", "mail"]);
+});
+
 test("one recipient's retry holds up nobody", async () => {
   const { anna, bo, cai, group } = await street(server);
   mailbox.gate = (address) => (address === bo.email ? "450 4.2.0 Greylisted" : undefined);

@@ -158,3 +158,42 @@ test.each(["anna", "cai"])(
     expect(JSON.stringify(cais.events)).not.toContain(bo.id);
   },
 );
+
+test("an earlier alert of the blocker's looks as if it did not exist", async () => {
+  const { bo, cai, group } = await street(server);
+  const { id } = await fire(bo, [group]);
+  await block(bo, cai);
+  const { body } = await cai.get(`/alerts/${crypto.randomUUID()}`);
+  expect((await cai.get(`/alerts/${id}`)).body).toEqual(body);
+  expect((await cai.post(`/alerts/${id}/responses`, { status: "seen" })).body).toEqual(body);
+});
+
+test.each(["blocker", "blocked"])("deleting the %s account uncovers nothing", async (who) => {
+  const { anna, bo, cai, group } = await street(server);
+  await (who === "blocker" ? block(bo, cai) : block(cai, bo, { receiveAlerts: false }));
+  const comments = `/reports/${(await ok(anna.post("/reports", reportFields([group])))).id}/comments`;
+  const replies = `/alerts/${(await fire(anna, [group])).id}/replies`;
+  const messages = `/conversations/${group.id}/messages`;
+  const everything = async () => {
+    await server.catchUp();
+    const paths = ["/feed", "/alerts", "/events", "/notices", "/conversations", comments, replies, messages];
+    return Promise.all(paths.map((path) => itemsOf(cai, path)));
+  };
+  const before = await everything();
+  const phone = await listen(cai);
+
+  await fire(bo, [group]);
+  const report = await ok(bo.post("/reports", reportFields([group])));
+  await ok(bo.post("/events", eventFields([group])));
+  for (const path of [comments, replies]) await ok(bo.post(path, { text: "I am moving to Lund" }));
+  await say(bo, group, "I am moving to Lund");
+  await say(bo, await ok(bo.post("/conversations", { userIds: [cai.id] })), "Hello");
+  await ok(bo.delete("/me"));
+
+  expect(await everything()).toEqual(before);
+  expect(phone.events.filter(({ name }) => name !== "stale")).toEqual([]);
+  expect((await cai.get(`/reports/${report.id}`)).status).toBe(404);
+  expect(await itemsOf(cai, "/me/blocks")).toEqual([]);
+  for (const path of [comments, replies, messages])
+    expect(await itemsOf(anna, path)).toMatchObject([{ authorName: "Former member" }]);
+});

@@ -6,6 +6,7 @@ import { asPerson, groupOf, signUp } from "@watch/test-utils/people";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { association } from "./invitation-scene";
 import { serverForSuite } from "./suite";
+import { fire } from "./alert-scene";
 
 const server = await serverForSuite();
 const useSheet = (code, more = {}) => visitor(server).post("/auth/invitation", { code, ...more });
@@ -85,6 +86,19 @@ describe("a new sheet for a lost phone", () => {
     ]);
     expect((await lost.get(`/groups/${group.id}`)).status).toBe(403);
     expect((await ok(secretary.get(`/groups/${group.id}`))).memberCount).toBe(2);
+  });
+
+  test("keeps the blocks by and against her", async () => {
+    const { secretary, group, signIn } = await sheetForElsa();
+    const lost = await signIn();
+    const [bo, cai] = [await signUp(server, "Bo"), await signUp(server, "Cai")];
+    for (const person of [bo, cai]) await ok(person.post("/groups/join", { code: group.inviteCode }));
+    await ok(lost.put(`/me/blocks/${bo.id}`));
+    await ok(cai.put(`/me/blocks/${lost.id}`));
+    const { code } = await ok(secretary.post(`/groups/${group.id}/members/${lost.id}/sheet`));
+    const elsa = personFrom(await ok(useSheet(code)));
+    expect((await bo.get(`/alerts/${(await fire(elsa, [group])).id}`)).status).toBe(404);
+    expect((await elsa.get(`/alerts/${(await fire(cai, [group])).id}`)).status).toBe(404);
   });
 
   test("is not used up by a namesake with the group's code, and ends if she is removed", async () => {

@@ -83,6 +83,9 @@ describe("changing the e-mail address", () => {
     const thiefsLink = await move(thief, second, newEmail());
     expect((await signUp(server, "Anna", anna.email)).id).not.toBe(anna.id);
 
+    await server.runtime.db.execute(
+      sql`insert into phone_numbers (user_id, confirmed) values (${anna.id}, '+46701740611')`,
+    );
     expect((await fetch(ownersLink)).status).toBe(200);
     const { socket } = await listen(thief);
     expect(await undo(ownersLink.slice(0, -1))).toBe(404);
@@ -90,7 +93,8 @@ describe("changing the e-mail address", () => {
     await eventually(() => socket.disconnected);
     expect((await thief.get("/me")).status).toBe(401);
     expect([await undo(thiefsLink), await undo(ownersLink)]).toEqual([404, 404]);
-    expect((await signUp(server, "Anna", anna.email)).id).toBe(anna.id);
+    const owner = await signUp(server, "Anna", anna.email);
+    expect([owner.id, (await ok(owner.get("/me/phone"))).number]).toEqual([anna.id, null]);
   });
 });
 
@@ -103,7 +107,7 @@ describe("the export", () => {
       Object.values(parts).map(({ owner }) => `${getTableName(owner.table)}.${toSnakeCase(owner.name)}`),
     );
     const left = rows.map(({ name }) => String(name)).filter((name) => !exported.has(name));
-    expect(left.toSorted()).toEqual(["blocks.blocked_id", "complaints.author_id"]);
+    expect(left.toSorted()).toEqual(["blocks.blocked_id", "complaints.author_id", "notifications.author_id"]);
     const fields = Object.values(parts).flatMap(({ columns }) => Object.keys(columns));
     expect(fields.filter((name) => /code|sealed|fingerprint|token|withheld/i.test(name))).toEqual([]);
   });

@@ -12,7 +12,7 @@ export interface Clock {
 
 /**
  * What a feature needs from the features that import it. It adds its part to this interface in its
- * `hooks.ts`, and `features.ts` supplies the functions.
+ * `hooks.ts`, and `feature-hooks.ts` supplies the functions.
  */
 export interface Hooks {}
 

@@ -9,10 +9,10 @@ import { enqueueEach, type Job } from "#platform/outbox/jobs";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, invalidate } from "#platform/transaction";
-import { awaitsCode, CONFIRMATION_MINUTES, startConfirmation, wrongCode } from "./codes";
+import { CONFIRMATION_MINUTES, findConfirmation, finishConfirmation, startConfirmation } from "./codes";
 import { offerUndo } from "./email-undo";
 import { languageOf } from "./language";
-import { lockUser, presentMe } from "./profile";
+import { lockUser, readMe } from "./profile";
 import { awaitedEmails, formerEmails, users } from "./tables";
 
 export const mailAddressCode: Job<{ userId: UserId }> = {
@@ -21,15 +21,12 @@ export const mailAddressCode: Job<{ userId: UserId }> = {
   priority: "newAddress",
   giveUpAfterMs: minutesToMilliseconds(CONFIRMATION_MINUTES),
   language: languageOf,
-  async run({ db, clock, mailer, secrets }, { userId }) {
-    const [row] = await db
-      .select()
-      .from(awaitedEmails)
-      .where(awaitsCode(awaitedEmails, userId, clock.now()));
-    if (!row?.awaited || !row.sealedCode) return {};
-    const code = await secrets.unseal(row.sealedCode);
-    return mailer.send({
-      to: row.awaited,
+  async run(runtime, { userId }) {
+    const found = await findConfirmation(runtime, awaitedEmails, userId, runtime.clock.now());
+    if (!found?.awaited) return {};
+    const { awaited, code } = found;
+    return runtime.mailer.send({
+      to: awaited,
       subject: t("{code} is your Neighbourhood Watch code", { code }),
       text: [
         t("To use this address for your account, type the code {code}", { code }),
@@ -47,50 +44,25 @@ export function requestEmailChange(runtime: Runtime, userId: UserId, email: stri
     if (user.email === email) throw invalid({ email: t("This is your address already.") });
     await consumeRateLimit(tx, "emailCodesPerPerson", userId);
     await consumeRateLimit(tx, "emailCodesPerAddress", runtime.secrets.fingerprint(email));
-    const [earlier] = await tx.db
-      .select()
-      .from(awaitedEmails)
-      .where(awaitsCode(awaitedEmails, userId, tx.now));
-    const waiting = await startConfirmation(tx, email, earlier);
-    await tx.db
-      .insert(awaitedEmails)
-      .values({ userId, ...waiting })
-      .onConflictDoUpdate({ target: awaitedEmails.userId, set: waiting });
+    await startConfirmation(tx, awaitedEmails, userId, email);
     await enqueueEach(tx, mailAddressCode, [{ key: userId, payload: { userId } }]);
   });
 }
 
 export async function confirmEmailChange(runtime: Runtime, userId: UserId, code: string): Promise<Me> {
-  const changed = await inTransaction(runtime, async (tx) => {
-    const { db, now } = tx;
-    const user = await lockUser(tx, userId);
-    const theirs = awaitsCode(awaitedEmails, userId, now);
-    const [row] = await db.select().from(awaitedEmails).where(theirs);
-    if (!row?.sealedCode) return undefined;
-    if ((await runtime.secrets.unseal(row.sealedCode)) !== code) {
-      await db
-        .update(awaitedEmails)
-        .set({ wrongTries: row.wrongTries + 1 })
-        .where(theirs);
-      return undefined;
-    }
-    // The code stays, so that repeating a request whose response was lost succeeds.
-    const email = row.awaited;
-    if (!email) return user;
+  await finishConfirmation(runtime, awaitedEmails, { userId, code }, async (tx, email, user) => {
+    const { db } = tx;
     if ((await db.$count(users, eq(users.email, email))) > 0) {
       throw conflict(
         "email_taken",
         t("That address belongs to another account. Use a different address, or delete that account first."),
       );
     }
-    await db.update(awaitedEmails).set({ awaited: null }).where(theirs);
     await db.update(users).set({ email }).where(eq(users.id, userId));
     if (user.email) await offerUndo(tx, userId, user.email);
     invalidate(tx, [userId], pathOf(accountApi.read));
-    return { ...user, email };
   });
-  if (!changed) throw wrongCode();
-  return presentMe(changed);
+  return readMe(runtime, userId);
 }
 
 export async function deleteExpiredEmails({ db, clock }: Runtime): Promise<void> {

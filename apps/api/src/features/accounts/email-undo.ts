@@ -89,6 +89,7 @@ export function undoEmailChange(
     );
     await db.update(users).set({ email }).where(eq(users.id, userId));
     await db.delete(sessions).where(eq(sessions.userId, userId));
+    await runtime.hooks.accounts.takenBack(tx, userId);
     tx.afterCommit(() => runtime.broadcaster.disconnect(userId));
     return true;
   });

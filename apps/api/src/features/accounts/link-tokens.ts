@@ -1,7 +1,7 @@
 import { anyId } from "@watch/shared/contracts/ids";
 import type { Secrets } from "#platform/secrets";
 
-type Purpose = "sign-in" | "undo e-mail change";
+type Purpose = "sign-in" | "undo e-mail change" | "unsubscribe";
 
 /** Names a row, and proves that this server wrote the link. The row decides whether it still works. */
 export function linkToken(secrets: Secrets, purpose: Purpose, rowId: string): string {

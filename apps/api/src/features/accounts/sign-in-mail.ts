@@ -89,7 +89,7 @@ export async function requestSignInCode(runtime: Runtime, email: string, network
       })
       .returning()
       .then(onlyRow);
-    const priority = (await tx.db.$count(users, eq(users.email, email))) > 0 ? "signIn" : "newAddress";
+    const priority = (await runtime.hooks.accounts.isResidentsAddress(tx, email)) ? "signIn" : "newAddress";
     await enqueue(tx, mailSignInCode, [{ codeId: id, language: currentLanguage(), ...sealed }], { priority });
   });
 }

@@ -48,5 +48,6 @@ export async function eraseAlertsOf(tx: Transaction, userId: UserId): Promise<vo
     })
     .where(eq(alerts.senderId, userId))
     .returning();
-  for (const row of theirs) await endAlert(tx, row, "unconfirmed");
+  // With its sender, so that the ending reaches nobody whom they have blocked.
+  for (const row of theirs) await endAlert(tx, { ...row, senderId: userId }, "unconfirmed");
 }

@@ -8,6 +8,7 @@ import { priorityOf, sortByNeed } from "./message-order";
 import { notificationAbout } from "./notify";
 import { loadAlert, loadAlertRow } from "./present";
 import { alertResponses, alerts } from "./tables";
+import { showSent } from "./live-results";
 
 const silentKinds = alertKind.options.filter(needsSilence);
 
@@ -25,6 +26,7 @@ export const alertQueries: AlertQueries = {
   },
   sortByNeed,
   priorityOf,
+  showSent,
   reaches: (db, userId, alertId) => reaches(db, userId, alertId),
   isOpenFor: (db, userId, alertId) => reaches(db, userId, alertId, stillOpen(db)),
   // Any response at all confirms delivery.

@@ -3,7 +3,7 @@ import type { AlertId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, exists, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, exists, not, or, type SQL, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
@@ -11,7 +11,8 @@ import { missing, forbidden, type HttpError } from "#platform/errors";
 import { feedEntries } from "#features/feed/tables";
 import { memberships } from "#features/groups/tables";
 import { users } from "#features/accounts/tables";
-import { entriesOf, reaches, stillOpen, visibleTo } from "./audience";
+import { hasBlocked } from "#features/blocks/conditions";
+import { entriesOf, hearsSender, reaches, stillOpen, visibleTo } from "./audience";
 import { alertClosures, alertResponses, type AlertRow, alerts } from "./tables";
 import { loadHiddenResponses, withoutResponses } from "./hidden-responses";
 
@@ -152,6 +153,7 @@ function alertsSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
       ...detailColumns,
       response: alertResponses,
       rosterPlace: rosterPlaceFor(viewerId),
+      hearsSender: sql<boolean>`${reaches(db, viewerId, alerts.id, hearsSender())}`,
       isOpenForThem: sql<boolean>`${reaches(db, viewerId, alerts.id, stillOpen(db))}`,
     })
     .from(alerts)
@@ -176,6 +178,20 @@ function closuresSeenBy(db: Db, viewerId: UserId, alertIds: AlertId[]) {
     .where(and(amongIds(alertClosures.alertId, alertIds), or(eq(alerts.senderId, viewerId), isTheirGroup)));
 }
 
+/** The sender may go on changing these for another group, so one that is cut off no longer reads them. */
+const hiddenWhenCutOff = {
+  lat: null,
+  lng: null,
+  accuracyM: null,
+  locatedAt: null,
+  homeAddress: null,
+  door: null,
+  awayFromHome: false,
+  place: "",
+  note: "",
+  lastChange: null,
+} satisfies Partial<Alert>;
+
 /** Those of the alerts that this person may see, newest first. */
 export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): Promise<AlertView[]> {
   if (alertIds.length === 0) return [];
@@ -186,6 +202,7 @@ export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): P
 
   return found.map((details) => ({
     ...withoutResponses(presentAlert(details), hidden),
+    ...(details.row.senderId !== userId && !details.hearsSender && hiddenWhenCutOff),
     myResponse: presentResponse(details.response),
     closedForMe: details.row.senderId !== userId && !details.isOpenForThem,
     rosterPlace: details.rosterPlace ?? undefined,
@@ -200,12 +217,15 @@ export async function viewAlerts(db: Db, userId: UserId, alertIds: AlertId[]): P
   }));
 }
 
-export function notAlerted(): HttpError {
+/** The error for someone who may not see the alert. Across a block, it looks as if it had been deleted. */
+export async function notAlerted(db: Db, userId: UserId, alertId: AlertId): Promise<HttpError> {
+  const isThere = and(eq(alerts.id, alertId), not(hasBlocked(alerts.senderId, userId)));
+  if ((await db.$count(alerts, isThere)) === 0) return missing();
   return forbidden("not_alerted", t("This alert was not sent to you, or you are no longer in its group."));
 }
 
 export async function viewAlert(db: Db, userId: UserId, alertId: AlertId): Promise<AlertView> {
   const [view] = await viewAlerts(db, userId, [alertId]);
   if (view) return view;
-  throw (await db.$count(alerts, eq(alerts.id, alertId))) > 0 ? notAlerted() : missing();
+  throw await notAlerted(db, userId, alertId);
 }

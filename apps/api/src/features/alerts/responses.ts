@@ -120,11 +120,15 @@ async function recordBatch(
   const userIds = batch.map(({ userId }) => userId);
   const changes = await loadResponses(tx, alertId, userIds);
 
+  const refusals = new Map<UserId, Error>();
+  for (const userId of userIds) {
+    if (!changes.has(userId)) refusals.set(userId, await notAlerted(tx.db, userId, alertId));
+  }
   const results = batch.map((request) => {
     if (request.userId === row.senderId)
       return forbidden("own_alert", t("You cannot answer your own alert."));
     const change = changes.get(request.userId);
-    if (!change) return notAlerted();
+    if (!change) return refusals.get(request.userId) ?? missing();
     if (row.outcome) return request.isAnswer ? alertEnded() : change.before;
     change.channel ??= request.channel;
     change.after = request.apply(change.after);

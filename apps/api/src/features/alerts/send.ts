@@ -14,6 +14,7 @@ import { lockUser } from "#features/accounts/profile";
 import { newId } from "#platform/ids";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
+import { groupIdsOfMember } from "#features/groups/audience";
 import { viewAlert } from "./present";
 import { createAlert } from "./create";
 import { alerts } from "./tables";
@@ -65,21 +66,13 @@ export function withSkippedGroups(view: AlertView, askedFor: GroupId[]): Address
   return { ...view, skippedGroupIds: askedFor.filter((groupId) => !view.groupIds.includes(groupId)) };
 }
 
-async function everyGroupOf({ db }: Transaction, userId: UserId): Promise<GroupId[]> {
-  const rows = await db
-    .select({ id: memberships.groupId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
-  return rows.map(({ id }) => id);
-}
-
 export function sendAlert(runtime: Runtime, userId: UserId, input: NewAlert): Promise<AddressedAlert> {
   const { id = newId("alert") } = input;
   return inTransaction(
     runtime,
     async (tx) => {
       const sender = await lockUser(tx, userId);
-      const askedFor = input.allGroups ? await everyGroupOf(tx, userId) : input.groupIds;
+      const askedFor = input.allGroups ? await groupIdsOfMember(tx.db, userId) : input.groupIds;
       const groupIds = await lockPostableGroups(tx, userId, askedFor);
 
       const view = await createOnce(tx, {

@@ -19,13 +19,13 @@ import { conflict } from "#platform/errors";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, invalidate, type Transaction } from "#platform/transaction";
+import { orderKeyCursor } from "#features/groups/roster-keys";
 import { boardPaths, hasNotRead, isInAudience, tellAudience } from "./audience";
 import { findAnnouncement } from "./reading";
 import { type AnnouncementRow, announcements } from "./tables";
 import { enterAnnouncement } from "./writing";
 
-const orderKey = z.string().refine((key) => !key.includes("\0"));
-const placeCursor = z.tuple([orderKey, orderKey, anyId]);
+const placeCursor = z.tuple([orderKeyCursor, orderKeyCursor, anyId]);
 
 async function viewAsCoordinator(db: Db, userId: UserId, id: AnnouncementId): Promise<AnnouncementRow> {
   const row = await findAnnouncement(db, id);

@@ -4,8 +4,8 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { everyPath } from "@watch/shared/contracts/paths";
 import { t } from "@watch/shared/i18n/translate";
 import { sizes } from "@watch/shared/limits";
-import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, lt } from "drizzle-orm";
+import { ERASED_NAME, shownName } from "@watch/shared/rules/names";
+import { and, desc, eq, lt, ne } from "drizzle-orm";
 import { lockUser } from "#features/accounts/profile";
 import { users } from "#features/accounts/tables";
 import { mapPage, seqBefore, toPage } from "#platform/db/paging";
@@ -25,7 +25,13 @@ export async function listBlocks(
     .select({ block: blocks, name: users.displayName })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, userId), lt(blocks.seq, seqBefore(cursor))))
+    .where(
+      and(
+        eq(blocks.blockerId, userId),
+        ne(users.displayName, ERASED_NAME),
+        lt(blocks.seq, seqBefore(cursor)),
+      ),
+    )
     .orderBy(desc(blocks.seq))
     .limit(limit + 1);
   return mapPage(

@@ -27,7 +27,6 @@ import { invitations } from "#features/invitations/tables";
 import {
   alertMessages,
   newsMailings,
-  notifications,
   ntfyTopics,
   phoneNumbers,
   seenNotifications,
@@ -77,7 +76,8 @@ function sharedWith(person: PgColumn, itemId: PgColumn, items: typeof events | t
 
 /**
  * A test fails when a column that refers to `users` is missing here. The ids of other people's posts
- * are left out, since one that can no longer be opened would give away a block.
+ * are left out, since one that can no longer be opened would give away a block. So are the notifications
+ * that they caused, since none is stored for a message that a block has stopped.
  */
 export const parts: Record<string, Part> = {
   account: whole(users.id),
@@ -144,7 +144,6 @@ export const parts: Record<string, Part> = {
   checklists: whole(checklists.ownerId),
   checklistsSharedWithYou: sharedWith(checklistPeople.userId, checklistPeople.checklistId, checklists),
 
-  notificationsCaused: only(notifications, "authorId", "kind", "createdAt"),
   notificationsSeen: whole(seenNotifications.userId),
   readMarks: without(seenMarks, "userId", "subjectId"),
 };

@@ -3,7 +3,7 @@ import { groupApi } from "@watch/shared/contracts/groups";
 import type { GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { AboutGroup } from "@watch/shared/rules/notification-kinds";
 import { pathOf, pathsUnder } from "@watch/shared/contracts/paths";
-import { and, not, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, not, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { amongIds, idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
@@ -20,6 +20,14 @@ export async function memberIdsOf(db: Db, groupIds: GroupId[], only?: SQL): Prom
     .where(and(amongIds(memberships.groupId, groupIds), only))
     .then(onlyRow);
   return ids;
+}
+
+export async function groupIdsOfMember(db: Db, userId: UserId): Promise<GroupId[]> {
+  const rows = await db
+    .select({ id: memberships.groupId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  return rows.map(({ id }) => id);
 }
 
 /** Those members who get what this person writes, the writer included. */

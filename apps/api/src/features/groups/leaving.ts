@@ -14,7 +14,7 @@ import { type Job, runAfterCommit } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction, type Transaction } from "#platform/transaction";
 import { logAdminAction } from "./admin-log";
-import { isCoordinator, invalidateForCoordinators } from "./audience";
+import { groupIdsOfMember, invalidateForCoordinators, isCoordinator } from "./audience";
 import { enterGroup, lockGroups } from "./gate";
 import { requireOtherCoordinator, lastCoordinator, deleteMemberships } from "./membership";
 import { endRequests } from "./requests";
@@ -112,9 +112,7 @@ export async function previewLeaving(db: Db, userId: UserId): Promise<ErasurePre
  */
 export async function leaveEveryGroup(tx: Transaction, userId: UserId): Promise<void> {
   const { db } = tx;
-  const theirs = eq(memberships.userId, userId);
-  const before = await db.select({ id: memberships.groupId }).from(memberships).where(theirs);
-  const groupIds = before.map(({ id }) => id);
+  const groupIds = await groupIdsOfMember(db, userId);
   await lockGroups(tx, groupIds, "change");
   const accesses = await groupsToLeave(db, userId);
   const toHandOver = accesses.filter(mustHandOver).map(({ group }) => group.id);

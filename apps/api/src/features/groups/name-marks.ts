@@ -3,7 +3,7 @@ import type { NameMarks, NamesakeMark } from "@watch/shared/contracts/name-marks
 import { and, eq, sql } from "drizzle-orm";
 import { amongIds } from "#platform/db/columns";
 import type { Runtime } from "#platform/runtime";
-import { isCoordinator } from "./audience";
+import { groupIdsOfMember, isCoordinator } from "./audience";
 import { knownNames, memberships } from "./tables";
 
 /** Those who have left keep their numbers, so that nobody inherits one. A sole present bearer needs none. */
@@ -19,11 +19,7 @@ function markNamesakes(bearers: { userId: UserId; isPresent: boolean }[]): Names
 
 /** It reads only the coordinators and the common names, however large the groups are. */
 export async function readNameMarks({ db }: Runtime, userId: UserId): Promise<NameMarks> {
-  const mine = await db
-    .select({ id: memberships.groupId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
-  const groupIds = mine.map(({ id }) => id);
+  const groupIds = await groupIdsOfMember(db, userId);
   const coordinators = await db
     .select({ userId: memberships.userId, groupId: memberships.groupId, title: memberships.title })
     .from(memberships)

@@ -9,6 +9,7 @@ import { queueNotification } from "#features/notifications/queue";
 import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
+import { copyBlocks } from "#features/blocks/copying";
 import { logAdminAction } from "./admin-log";
 import { aboutGroup } from "./audience";
 import { enterGroup, viewGroup } from "./gate";
@@ -59,6 +60,7 @@ export async function replaceMember(
   if (!membership) return;
   await requireOtherCoordinator(tx.db, membership);
   await deleteMemberships(tx, [group.id], oldId);
+  await copyBlocks(tx, oldId, () => newId);
   await logAdminAction(tx, group.id, newId, "account_replaced", { subjectId: oldId });
   await queueNotification(tx, {
     kind: "member_replaced",

@@ -8,7 +8,6 @@ import { searchKey } from "@watch/shared/rules/search";
 import { and, eq, isNull, or, sql } from "drizzle-orm";
 import { createOnce } from "#platform/create-once";
 import type { Db } from "#platform/db/database";
-import { HttpError } from "#platform/errors";
 import { newId } from "#platform/ids";
 import { logAdminAction } from "#features/groups/admin-log";
 import { randomCode } from "#platform/random-code";
@@ -17,7 +16,7 @@ import { sectionsNamed } from "#features/groups/sections";
 import { lockUser } from "#features/accounts/profile";
 import type { Runtime } from "#platform/runtime";
 import type { Secrets } from "#platform/secrets";
-import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
+import { consumeRateLimit, refuseAs } from "#platform/rate-limit/rate-limit";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { queueMail } from "./queueing";
 import { residentKey, tidyResident } from "@watch/shared/rules/residents";
@@ -43,16 +42,12 @@ export async function invitedBefore(db: Db, groupId: GroupId): Promise<Set<strin
 /** The cap that keeps the server from being a spam relay. Either all of them fit, or none is made. */
 export async function consumeInvitationLimit(tx: Transaction, userId: UserId, count: number): Promise<void> {
   if (count === 0) return;
-  try {
-    await consumeRateLimit(tx, "invitationsPerPerson", userId, count);
-  } catch (error) {
-    if (!(error instanceof HttpError)) throw error;
-    const message = t(
-      "That would pass your limit of {most, plural, one {# invitation} other {# invitations}} a day, so none was made. Invite fewer people, ask another coordinator, or try again tomorrow.",
-      { most: rates.invitationsPerPerson.most },
-    );
-    throw new HttpError(error.status, { ...error.problem, code: "daily_cap", message });
-  }
+
+  const message = t(
+    "That would pass your limit of {most, plural, one {# invitation} other {# invitations}} a day, so none was made. Invite fewer people, ask another coordinator, or try again tomorrow.",
+    { most: rates.invitationsPerPerson.most },
+  );
+  await consumeRateLimit(tx, "invitationsPerPerson", userId, count).catch(refuseAs("daily_cap", message));
 }
 
 type Made = Pick<InvitationRow, "id" | "mailings" | "state">;

@@ -5,6 +5,7 @@ import type { NotificationKind } from "@watch/shared/rules/notification-kinds";
 import type { SQL, SQLWrapper } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import type { Priority } from "#platform/outbox/priorities";
+import type { Runtime } from "#platform/runtime";
 import type { AlertAudience, AuthoredData, GroupAudience } from "./notification";
 
 /** What notifications need to know about groups. Each `SQL` is a condition. */
@@ -33,6 +34,8 @@ export interface AlertQueries {
   sortByNeed(db: Db, alertId: AlertId, userIds: UserId[]): Promise<UserId[]>;
   /** Lower for a drill, and for an alert that is in no established group. */
   priorityOf(db: Db, alertId: AlertId): Promise<Priority>;
+  /** Someone has been mailed or texted, which coordinators may be watching for. */
+  showSent(runtime: Runtime, alertId: AlertId): Promise<void>;
   /** They may see the alert. */
   reaches(db: Db, userId: SQLWrapper, alertId: SQLWrapper): SQL;
   /** They may see it through a group whose coordinator has not closed it. */

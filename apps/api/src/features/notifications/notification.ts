@@ -40,3 +40,7 @@ export type Notification = AuthoredData & {
 export function groupIdsOf(audience: Audience): GroupId[] {
   return ("groupIds" in audience && audience.groupIds) || [];
 }
+
+export function isDrill({ params }: NotificationData): boolean {
+  return "drill" in params && params.drill;
+}

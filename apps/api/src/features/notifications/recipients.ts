@@ -48,12 +48,8 @@ async function listAudience({ db, hooks }: Source, notification: Notification): 
   return memberIds.filter((userId) => userId !== authorId);
 }
 
-/** Those of its audience, or of `candidateIds`, who should be told now. */
-export async function listRecipients(
-  source: Source,
-  notification: Notification,
-  candidateIds?: UserId[],
-): Promise<UserId[]> {
+/** Those of its audience who should be told now. */
+export async function listRecipients(source: Source, notification: Notification): Promise<UserId[]> {
   const rule = shouldBeTold(source, sql`candidate.id`, {
     kind: sql`${notification.kind}::text`,
     authorId: sql`${notification.authorId}::uuid`,
@@ -61,7 +57,7 @@ export async function listRecipients(
     groupIds: uuidArray(groupIdsOf(notification.audience)),
     audienceSeq: sql`${notification.audienceSeq}::bigint`,
   });
-  const candidates = uuidArray(candidateIds ?? (await listAudience(source, notification)));
+  const candidates = uuidArray(await listAudience(source, notification));
   const { rows } = await source.db.execute<{ id: UserId }>(
     sql`select candidate.id from unnest(${candidates}) candidate(id) where ${rule}`,
   );

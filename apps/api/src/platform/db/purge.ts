@@ -1,5 +1,6 @@
-import { getTableName, type SQL, sql } from "drizzle-orm";
-import type { PgTable } from "drizzle-orm/pg-core";
+import { eq, getTableName, type SQL, sql } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { toSnakeCase } from "drizzle-orm/casing";
 import { amongIds } from "./columns";
 import type { Db } from "./database";
 
@@ -20,6 +21,17 @@ async function readReferences(db: Db): Promise<Reference[]> {
   return rows;
 }
 
+async function inSteps(db: Db, action: SQL, name: string, where: SQL): Promise<void> {
+  const some = sql`select ctid from ${sql.identifier(name)} where ${where} limit ${ROWS_PER_STEP}`;
+  while ((await db.execute(sql`${action} where ctid = any(array(${some}))`)).rowCount === ROWS_PER_STEP);
+}
+
+/** Replaces one id with another throughout a column, in short statements. */
+export function reassign(db: Db, column: PgColumn, from: string, to: string): Promise<void> {
+  const action = sql`update ${column.table} set ${sql.identifier(toSnakeCase(column.name))} = ${to}`;
+  return inSteps(db, action, getTableName(column.table), eq(column, from));
+}
+
 /**
  * Deletes rows, and does what their foreign keys say, in many short statements in place of one long one.
  * It is not atomic, so first put the rows out of everyone's reach.
@@ -27,15 +39,10 @@ async function readReferences(db: Db): Promise<Reference[]> {
 export async function purge(db: Db, table: PgTable, which: SQL): Promise<void> {
   const references = await readReferences(db);
 
-  async function inSteps(action: SQL, name: string, where: SQL): Promise<void> {
-    const some = sql`select ctid from ${sql.identifier(name)} where ${where} limit ${ROWS_PER_STEP}`;
-    while ((await db.execute(sql`${action} where ctid = any(array(${some}))`)).rowCount === ROWS_PER_STEP);
-  }
-
   async function remove(name: string, where: SQL): Promise<void> {
     const from = sql`from ${sql.identifier(name)}`;
     const children = references.filter(({ parent }) => parent === name);
-    if (children.length === 0) return inSteps(sql`delete ${from}`, name, where);
+    if (children.length === 0) return inSteps(db, sql`delete ${from}`, name, where);
     for (;;) {
       const { rows } = await db.execute<{ id: string }>(
         sql`select id ${from} where ${where} limit ${ROWS_PER_STEP}`,
@@ -50,6 +57,7 @@ export async function purge(db: Db, table: PgTable, which: SQL): Promise<void> {
         if (cascades) await remove(child, isAmongThem(key));
         else
           await inSteps(
+            db,
             sql`update ${sql.identifier(child)} set ${sql.identifier(key)} = null`,
             child,
             isAmongThem(key),

@@ -4,7 +4,7 @@ import type { Job } from "#platform/outbox/jobs";
 import type { Priority } from "#platform/outbox/priorities";
 import type { Runtime } from "#platform/runtime";
 import type { Transaction } from "#platform/transaction";
-import type { Notification } from "../notification";
+import { isDrill, type Notification } from "../notification";
 
 /** A way to reach people. It delivers from an outbox lane of its own, so a slow one holds up no other. */
 export interface Channel {
@@ -23,6 +23,5 @@ export interface Channel {
 }
 
 export function priorityOf(notification: Notification): Priority {
-  const isDrill = "drill" in notification.params && notification.params.drill;
-  return notificationFacts(notification).topic === "alert" && !isDrill ? "alert" : "ordinary";
+  return notificationFacts(notification).topic === "alert" && !isDrill(notification) ? "alert" : "ordinary";
 }

@@ -1,25 +1,17 @@
-import type { ChangedPart } from "@watch/shared/contracts/alerts";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
-import { addMilliseconds, subMinutes } from "date-fns";
+import { addMilliseconds } from "date-fns";
 import { millisecondsInHour } from "date-fns/constants";
-import { and, eq, gt, lt, not, type SQL, sql } from "drizzle-orm";
+import { not, sql } from "drizzle-orm";
 import { difference } from "es-toolkit";
 import { languageOf } from "#features/accounts/language";
-import { amongIds, uuidArray } from "#platform/db/columns";
 import { enqueue, enqueueEach, type Job } from "#platform/outbox/jobs";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import type { AlertAudience, PeopleAudience } from "../notification";
-import { alertMessages } from "../tables";
 import { type Channel, priorityOf } from "./channel";
 import type { Medium } from "./medium";
 import { sendOwed } from "./send-owed";
-
-/** One notification about an alert. */
-interface Occasion {
-  alertId: AlertId;
-  seq: number;
-}
+import { listAwake, type Occasion, owe, oweEnding, recipient } from "./owed";
 
 /** A message goes after this long to whoever is not connected, has not confirmed, or has not seen it. */
 const waitsMs = {
@@ -27,65 +19,11 @@ const waitsMs = {
   delivered: alertTiming.mailUndeliveredAfterMs,
   seen: alertTiming.mailUnseenAfterMs,
 };
+
+/** Only a job that format 1 stored has an `AlertAudience`. */
 type FollowUp = Occasion & { audience: AlertAudience | PeopleAudience; unless: keyof typeof waitsMs };
 
-/** For this long after a call for help, a person's next message counts as their second. */
-const AWAKE_MINUTES = 15;
 const giveUpAfterMs = alertTiming.endsByItselfAfterMs;
-const recipient = sql`recipient.id`;
-
-/** Returns those who were not owed it for this occasion already. A change that is still owed outranks lesser news. */
-async function owe(
-  { db }: Transaction,
-  medium: Medium,
-  { alertId, seq, owed }: Occasion & { owed: "call" | "reply" | ChangedPart },
-  userIds: UserId[],
-  only: SQL = sql`true`,
-): Promise<UserId[]> {
-  const { rows } = await db.execute<{ id: UserId }>(sql`
-    insert into ${alertMessages} (alert_id, user_id, channel, owed, seq)
-    select ${alertId}, recipient.id, ${medium.name}, ${owed}, ${seq} from unnest(${uuidArray(userIds)}) recipient(id)
-    where ${medium.addressOf(recipient)} is not null and ${only}
-    on conflict (alert_id, user_id, channel) do update set seq = excluded.seq,
-      owed = case when alert_messages.owed in ('kind', 'place') and excluded.owed in ('place', 'reply')
-        then alert_messages.owed else excluded.owed end
-      where alert_messages.seq < excluded.seq
-    returning user_id as id`);
-  return rows.map(({ id }) => id);
-}
-
-/** Also to those who have been sent nothing yet, since their message may be on its way. */
-async function oweEnding(
-  { db }: Transaction,
-  medium: Medium,
-  { alertId, seq }: Occasion,
-  userIds: UserId[],
-): Promise<UserId[]> {
-  const rows = await db
-    .update(alertMessages)
-    .set({ owed: "ending", seq })
-    .where(
-      and(
-        eq(alertMessages.alertId, alertId),
-        eq(alertMessages.channel, medium.name),
-        amongIds(alertMessages.userId, userIds),
-        lt(alertMessages.seq, seq),
-      ),
-    )
-    .returning({ id: alertMessages.userId });
-  return rows.map(({ id }) => id);
-}
-
-async function listAwake({ db, now }: Transaction, medium: Medium, userIds: UserId[]): Promise<Set<UserId>> {
-  const { userId, channel, calledAt } = alertMessages;
-  const rows = await db
-    .selectDistinct({ userId })
-    .from(alertMessages)
-    .where(
-      and(amongIds(userId, userIds), eq(channel, medium.name), gt(calledAt, subMinutes(now, AWAKE_MINUTES))),
-    );
-  return new Set(rows.map((row) => row.userId));
-}
 
 /** Alerts, their changes and endings, drills and tests, by mail or by text. Its jobs hold only ids. */
 export function messageChannel(medium: Medium): Channel {
@@ -165,15 +103,12 @@ export function messageChannel(medium: Medium): Channel {
     name: medium.name,
     jobs: [followUp, message, test],
     async queue(tx, notification, recipientIds) {
-      const { kind, params, audience, audienceSeq: seq } = notification;
+      const { kind, params, audienceSeq: seq } = notification;
       if (!medium.isSetUp(tx.runtime)) return;
       if (kind === "test_alert") await enqueue(tx, test, [params]);
       if (kind === "alert_active") {
-        const about = {
-          alertId: params.alertId,
-          seq,
-          audience: "alertId" in audience ? audience : { userIds: recipientIds },
-        };
+        // Its own recipients, since the alert's audience changes when it is passed on or closed.
+        const about = { alertId: params.alertId, seq, audience: { userIds: recipientIds } };
         const entries = (["connected", "delivered", "seen"] as const).map((unless) => ({
           payload: { ...about, unless },
           dueAt: addMilliseconds(notification.dueAt, waitsMs[unless]),
@@ -188,7 +123,7 @@ export function messageChannel(medium: Medium): Channel {
         await queueMessages(tx, params.alertId, userIds);
       }
       if (kind === "alert_ended" || kind === "alert_closed") {
-        const userIds = await oweEnding(tx, medium, { alertId: params.alertId, seq }, recipientIds);
+        const userIds = await oweEnding(tx, medium, { alertId: params.alertId, seq, kind }, recipientIds);
         await queueMessages(tx, params.alertId, userIds, new Set(userIds));
       }
     },

@@ -14,6 +14,8 @@ import { alertLink } from "../alert-link";
 import { shouldBeTold } from "../recipients";
 import { type AlertMessageRow, alertMessages } from "../tables";
 import type { AlertItem, Medium } from "./medium";
+import { settle } from "./owed";
+import { isDrill } from "../notification";
 
 interface Row extends AlertMessageRow {
   address: string | null;
@@ -76,6 +78,14 @@ const describeAlert = perRuntime(({ db, hooks }) =>
   }),
 );
 
+const showSent = perRuntime((runtime) =>
+  inBatches(async (alertIds: readonly AlertId[]) => {
+    for (const alertId of new Set(alertIds))
+      await runtime.hooks.notifications.alerts.showSent(runtime, alertId);
+    return alertIds.map(() => undefined);
+  }),
+);
+
 function newsOf(owed: Row["owed"], call: NotificationData<"alert_active">): NotificationData {
   if (owed === "kind" || owed === "place")
     return { kind: "alert_changed", params: { ...call.params, what: owed } };
@@ -102,23 +112,8 @@ async function whatToSay(runtime: Runtime, row: Row): Promise<Omit<AlertItem, "l
   };
 }
 
-/** Stores what was sent. A later notification may have made something else owed in the meantime. */
-const settle = perRuntime(({ db }) =>
-  inBatches(async (rows: readonly AlertMessageRow[]) => {
-    await db.execute(sql`
-      update ${alertMessages} stored
-      set sent = settled.sent, called_at = "calledAt", owed = case when stored.seq > settled.seq then owed end
-      from json_to_recordset(${JSON.stringify(rows)})
-        as settled("alertId" uuid, "userId" uuid, channel text, seq bigint, sent boolean, "calledAt" timestamptz)
-      where alert_id = "alertId" and user_id = "userId" and stored.channel = settled.channel`);
-    return rows.map(() => undefined);
-  }),
-);
-
 function callsForHelp(notification: NotificationData): boolean {
-  return (
-    notificationFacts(notification).rings && !("drill" in notification.params && notification.params.drill)
-  );
+  return notificationFacts(notification).rings && !isDrill(notification);
 }
 
 /** Sends one person all that they are owed about alerts, in one message. */
@@ -148,5 +143,7 @@ export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId)
       : row,
   );
   await Promise.all(settled.map((row) => settle(runtime)(row)));
+  const firstSent = items.filter(({ row }) => outcome.sent && !row.sent);
+  await Promise.allSettled(firstSent.map(({ row }) => showSent(runtime)(row.alertId)));
   return outcome;
 }

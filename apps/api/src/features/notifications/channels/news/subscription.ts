@@ -5,6 +5,7 @@ import type { Db } from "#platform/db/database";
 import type { Runtime } from "#platform/runtime";
 import { users } from "#features/accounts/tables";
 import { newsMailings } from "#features/notifications/tables";
+import { linkToken, rowIdIn } from "#features/accounts/link-tokens";
 
 export const UNSUBSCRIBE_PATH = "/unsubscribe";
 
@@ -24,19 +25,14 @@ export async function saveMailing(
     .onConflictDoUpdate({ target: newsMailings.userId, set: change });
 }
 
-function keyOf({ secrets }: Runtime, userId: UserId): string {
-  return `${userId}.${secrets.fingerprint(`unsubscribe ${userId}`)}`;
-}
-
 /** A secret: it changes how often this person is mailed news, with no sign-in. It does nothing else. */
 export function unsubscribeLink(runtime: Runtime, userId: UserId): string {
-  return `${runtime.publicUrl}${UNSUBSCRIBE_PATH}/${keyOf(runtime, userId)}`;
+  return `${runtime.publicUrl}${UNSUBSCRIBE_PATH}/${linkToken(runtime.secrets, "unsubscribe", userId)}`;
 }
 
 export async function findSubscriber(runtime: Runtime, key: string): Promise<UserId | undefined> {
   const { db, secrets } = runtime;
-  const userId = ids.user.safeParse(key.split(".")[0]).data;
-  // Hashes are compared, so that the time that it takes says nothing about the right key.
-  if (!userId || secrets.fingerprint(key) !== secrets.fingerprint(keyOf(runtime, userId))) return undefined;
+  const userId = ids.user.safeParse(rowIdIn(secrets, "unsubscribe", key)).data;
+  if (!userId) return undefined;
   return (await db.$count(users, eq(users.id, userId))) > 0 ? userId : undefined;
 }

@@ -4,7 +4,13 @@ import { t } from "@watch/shared/i18n/translate";
 import { minutesToMilliseconds } from "date-fns";
 import { and, eq, sql } from "drizzle-orm";
 import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
-import { awaitsCode, CONFIRMATION_MINUTES, startConfirmation, wrongCode } from "#features/accounts/codes";
+import {
+  awaitsCode,
+  CONFIRMATION_MINUTES,
+  findConfirmation,
+  finishConfirmation,
+  startConfirmation,
+} from "#features/accounts/codes";
 import { languageOf } from "#features/accounts/language";
 import { phoneNumbers } from "#features/notifications/tables";
 import { conflict, forbidden, invalid } from "#platform/errors";
@@ -12,6 +18,7 @@ import { enqueueEach, type Job } from "#platform/outbox/jobs";
 import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction } from "#platform/transaction";
+import { lockUser } from "#features/accounts/profile";
 import { sendText } from "./channel";
 
 /** A number of another country, or one that is not a mobile's, could cost the operator a great deal. */
@@ -62,15 +69,14 @@ export const textPhoneCode: Job<{ userId: UserId }> = {
   language: languageOf,
   async run(runtime, { userId }) {
     const isHiding = runtime.hooks.notifications.alerts.mayBeHiding(phoneNumbers.userId);
-    const [row] = await runtime.db
-      .select()
-      .from(phoneNumbers)
-      .where(and(awaitsCode(phoneNumbers, userId, runtime.clock.now()), sql`not ${isHiding}`));
-    if (!row?.awaited || !row.sealedCode) return {};
-    const code = await runtime.secrets.unseal(row.sealedCode);
+    const found = await findConfirmation(runtime, phoneNumbers, userId, runtime.clock.now());
+    if (!found?.awaited) return {};
+    if ((await runtime.db.$count(phoneNumbers, and(eq(phoneNumbers.userId, userId), isHiding))) > 0)
+      return {};
+    const { awaited, code } = found;
     return sendText(
       runtime,
-      row.awaited,
+      awaited,
       t("{code} is your Neighbourhood Watch code. Alerts will come from this number.", { code }),
     );
   },
@@ -84,44 +90,23 @@ export async function setPhone(runtime: Runtime, userId: UserId, typed: string):
     throw forbidden("not_established", t("Texts are for members of a group that this server has approved."));
   const awaited = readMobileNumber(typed, settings.sms?.from);
   await inTransaction(runtime, async (tx) => {
+    await lockUser(tx, userId);
     await consumeRateLimit(tx, "phoneCodesPerPerson", userId);
     await consumeRateLimit(tx, "phoneCodesPerNumber", secrets.fingerprint(awaited));
     await consumeRateLimit(tx, "phoneCodesPerServer", "all");
-    const [earlier] = await tx.db
-      .select()
-      .from(phoneNumbers)
-      .where(awaitsCode(phoneNumbers, userId, tx.now));
-    const waiting = await startConfirmation(tx, awaited, earlier);
-    await tx.db
-      .insert(phoneNumbers)
-      .values({ userId, ...waiting })
-      .onConflictDoUpdate({ target: phoneNumbers.userId, set: waiting });
+    await startConfirmation(tx, phoneNumbers, userId, awaited);
     await enqueueEach(tx, textPhoneCode, [{ key: userId, payload: { userId } }]);
   });
   return readPhone(runtime, userId);
 }
 
 export async function verifyPhone(runtime: Runtime, userId: UserId, code: string): Promise<PhoneStatus> {
-  const isRight = await inTransaction(runtime, async ({ db, now }) => {
-    const [row] = await db
-      .select()
-      .from(phoneNumbers)
-      .where(awaitsCode(phoneNumbers, userId, now))
-      .for("update");
-    if (!row?.sealedCode) return false;
-    const matches = (await runtime.secrets.unseal(row.sealedCode)) === code;
-    // The code stays, so that repeating a request whose response was lost succeeds.
-    const confirmed = { confirmed: row.awaited ?? row.confirmed, awaited: null };
-    await db
-      .update(phoneNumbers)
-      .set(matches ? confirmed : { wrongTries: row.wrongTries + 1 })
-      .where(eq(phoneNumbers.userId, userId));
-    return matches;
-  });
-  if (!isRight) throw wrongCode();
+  await finishConfirmation(runtime, phoneNumbers, { userId, code }, ({ db }, confirmed) =>
+    db.update(phoneNumbers).set({ confirmed }).where(eq(phoneNumbers.userId, userId)),
+  );
   return readPhone(runtime, userId);
 }
 
-export async function removePhone({ db }: Runtime, userId: UserId): Promise<void> {
+export async function removePhone({ db }: Pick<Runtime, "db">, userId: UserId): Promise<void> {
   await db.delete(phoneNumbers).where(eq(phoneNumbers.userId, userId));
 }
