@@ -408,6 +408,8 @@ WHERE job = 'alert follow-up';--> statement-breakpoint
 -- == Home is asked once ==
 
 ALTER TABLE "users" ADD COLUMN "home_asked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+-- == Requests to archived groups ==
+
 -- Nobody can answer a request to join an archived group, so those end, and their makers are told.
 WITH ended AS (
 	DELETE FROM "join_requests" USING "groups" WHERE id = group_id AND archived AND NOT declined
