@@ -14,12 +14,18 @@ import type { Identity } from "./people";
 
 const ROWS_PER_INSERT = 1000;
 
+interface Details {
+  user?: Partial<typeof users.$inferInsert>;
+  membership?: Partial<typeof memberships.$inferInsert>;
+}
+
 /** Writes signed-in members straight into the database, for tests and benchmarks that need thousands. */
 export async function seedMembers(
   runtime: Pick<Runtime, "db" | "secrets" | "clock">,
   groupId: GroupId,
   count: number,
   nameOf: (index: number) => string = (index) => `Resident ${index + 1}`,
+  detailsOf: (index: number) => Details = () => ({}),
 ): Promise<Identity[]> {
   const { db, secrets } = runtime;
   const now = runtime.clock.now();
@@ -39,7 +45,15 @@ export async function seedMembers(
     const some = crowd.slice(start, start + ROWS_PER_INSERT);
     await db
       .insert(users)
-      .values(some.map(({ id, email, name }) => ({ id, email, displayName: name, createdAt: now })));
+      .values(
+        some.map(({ id, email, name }, index) => ({
+          id,
+          email,
+          displayName: name,
+          createdAt: now,
+          ...detailsOf(start + index).user,
+        })),
+      );
     await db.insert(sessions).values(
       some.map(({ id, sessionId, refreshToken }) => ({
         id: sessionId,
@@ -49,7 +63,7 @@ export async function seedMembers(
       })),
     );
     await db.insert(memberships).values(
-      some.map(({ id, name }) => ({
+      some.map(({ id, name }, index) => ({
         groupId,
         userId: id,
         role: "member" as const,
@@ -57,6 +71,7 @@ export async function seedMembers(
         joinedSeq: seq,
         ...nameKeys(name),
         ...labelWithKeys(null),
+        ...detailsOf(start + index).membership,
       })),
     );
   }
