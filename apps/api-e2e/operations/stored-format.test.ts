@@ -40,7 +40,7 @@ async function sendQueuedWrites(person, storage) {
 }
 
 test.each(databases)("a backup and a phone's queue of format 1 open whole on %s", async (_name, options) => {
-  const { server, anna } = await restore("format-1", options);
+  const { anna } = await restore("format-1", options);
   const list = async (path) => (await ok(anna.get(path))).items;
   const each = async (path, field) => (await list(path)).map((item) => item[field]);
 
