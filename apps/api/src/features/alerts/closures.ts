@@ -15,7 +15,7 @@ import type { Runtime } from "#platform/runtime";
 import { invalidate, inTransaction } from "#platform/transaction";
 import { audienceOf, withSender } from "./audience";
 import { alertEnded, lockAlert, updateAlert } from "./update";
-import { viewAlert } from "./present";
+import { viewAlert } from "./views";
 import { alertClosures } from "./tables";
 
 /** Takes an alert off one group's screens. It stays active for its sender and for other groups. */

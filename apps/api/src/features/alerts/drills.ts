@@ -14,7 +14,7 @@ import { consumeRateLimit } from "#platform/rate-limit/rate-limit";
 import { inTransaction } from "#platform/transaction";
 import { visibleTo } from "./audience";
 import { pageOfAlerts } from "./lists";
-import { viewAlert } from "./present";
+import { viewAlert } from "./views";
 import { createAlert } from "./create";
 import { alerts } from "./tables";
 

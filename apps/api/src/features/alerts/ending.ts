@@ -10,7 +10,8 @@ import { markEnding } from "./helpers";
 import { notifyNeighbours } from "./notify";
 import { audienceOf, isActive, withSender } from "./audience";
 import { lockAlert, lockOwnAlert, updateAlert } from "./update";
-import { loadAlert, viewAlert } from "./present";
+import { loadAlert } from "./present";
+import { viewAlert } from "./views";
 import { type AlertRow, alerts } from "./tables";
 import { emitAlert } from "./hidden-responses";
 

@@ -11,7 +11,7 @@ import { entryReachesMember } from "#features/feed/visibility";
 import { memberships } from "#features/groups/tables";
 import type { Runtime } from "#platform/runtime";
 import { isActive, visibleTo } from "./audience";
-import { viewAlert, viewAlerts } from "./present";
+import { viewAlert, viewAlerts } from "./views";
 import { alertResponses, alerts } from "./tables";
 
 export async function pageOfAlerts(

@@ -18,7 +18,7 @@ import { readersAmong } from "#features/blocks/readers";
 import { audienceOf, hearsSender, reaches, withSender } from "./audience";
 import { notifyOfSendersReply } from "./helpers";
 import { alertEnded, lockAlert, refuseCutOff } from "./update";
-import { viewAlert } from "./present";
+import { viewAlert } from "./views";
 import { alertReplies } from "./tables";
 
 type ReplyRow = typeof alertReplies.$inferSelect;

@@ -16,7 +16,8 @@ import { users } from "#features/accounts/tables";
 import type { Runtime } from "#platform/runtime";
 import { hasBlocked } from "#features/blocks/conditions";
 import { addresseesOf } from "./audience";
-import { presentResponse, viewAlert } from "./present";
+import { presentResponse } from "./present";
+import { viewAlert } from "./views";
 import { alertResponses } from "./tables";
 import { reachedBy } from "./reached-by";
 

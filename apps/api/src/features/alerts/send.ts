@@ -15,7 +15,7 @@ import { newId } from "#platform/ids";
 import type { Runtime } from "#platform/runtime";
 import { inTransaction, type Transaction } from "#platform/transaction";
 import { groupIdsOfMember } from "#features/groups/audience";
-import { viewAlert } from "./present";
+import { viewAlert } from "./views";
 import { createAlert } from "./create";
 import { alerts } from "./tables";
 

@@ -7,7 +7,7 @@ import { messageModeration } from "#features/chat/moderation";
 import type { Moderation, Post } from "#features/groups/moderation";
 import { commentModeration, reportModeration } from "#features/reports/moderation";
 import type { Transaction } from "#platform/transaction";
-import { viewAlert } from "#features/alerts/present";
+import { viewAlert } from "#features/alerts/views";
 import { alarmModeration } from "#features/alarms/deletion";
 
 export const moderationOf: Record<DeletablePostType, Moderation> = {

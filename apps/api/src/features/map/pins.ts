@@ -4,7 +4,7 @@ import type { Page, PageQuery } from "@watch/shared/contracts/page";
 import { positionOf } from "@watch/shared/rules/alert-position";
 import { millisecondsInDay } from "date-fns/constants";
 import { and, desc, eq, gt, sql } from "drizzle-orm";
-import { viewAlerts } from "#features/alerts/present";
+import { viewAlerts } from "#features/alerts/views";
 import { alerts } from "#features/alerts/tables";
 import { amongIds } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
