@@ -162,3 +162,12 @@ test.each([
     expect((await join(open.code)).status).toBe(200);
   },
 );
+
+test("a member with an open invitation's name and place is not also shown as on paper", async () => {
+  const { group, list, inviteOne } = await association(server);
+  const member = await signUp(server, "Åsa Öberg");
+  await ok(member.post("/groups/join", { code: group.inviteCode, addressLabel: "0101" }));
+  await inviteOne();
+  await inviteOne({ address: "0202" });
+  expect(await list("status=residents")).toMatchObject([{ address: "0202" }]);
+});

@@ -18,6 +18,7 @@ import { personBy } from "#features/accounts/person";
 import { viewGroup } from "#features/groups/gate";
 import type { Runtime } from "#platform/runtime";
 import type { Transaction } from "#platform/transaction";
+import { memberships } from "#features/groups/tables";
 import { isResidentOnPaper, statusAt } from "./status";
 import { type InvitationRow, invitations } from "./tables";
 
@@ -56,8 +57,14 @@ export async function readInvitation(
   );
 }
 
-function hasStatus(filter: InvitationFilter, now: Date): SQL | undefined {
-  if (filter === "residents") return isResidentOnPaper;
+/** An invitation stays open for someone who joined before it, or under another e-mail address. */
+function namesNoMemberOf(groupId: GroupId): SQL {
+  return sql`coalesce(${invitations.searchText}, '') not in (
+    select name_search || ' ' || address_search from ${memberships} where group_id = ${groupId})`;
+}
+
+function hasStatus(filter: InvitationFilter, groupId: GroupId, now: Date): SQL | undefined {
+  if (filter === "residents") return and(isResidentOnPaper, namesNoMemberOf(groupId));
   if (filter === "unaccepted") return ne(invitations.state, "accepted");
   // The state is named too, because it is in an index.
   return and(eq(statusAt(now), filter), filter === "expired" ? undefined : eq(invitations.state, filter));
@@ -87,7 +94,7 @@ export async function listInvitations(
       and(
         eq(invitations.groupId, groupId),
         gt(invitations.position, seqAfter(cursor)),
-        status && hasStatus(status, now),
+        status && hasStatus(status, groupId, now),
         sectionId &&
           (sectionId === "none" ? isNull(invitations.sectionId) : eq(invitations.sectionId, sectionId)),
         search ? matches(search, userId) : undefined,
