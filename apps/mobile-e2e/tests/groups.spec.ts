@@ -158,7 +158,7 @@ test("a community with approval", async ({ server, openApp }) => {
   await ask();
   await inspect(bos, "groups-waiting");
   await button(bos, "Withdraw request").click();
-  await button(bos, "Withdraw").click();
+  await button(bos.getByRole("dialog"), "Withdraw request").click();
   await expect(button(annas, /^Member list.*0 waiting/)).toBeVisible();
   await button(bos, "Join with code").click();
   await ask();

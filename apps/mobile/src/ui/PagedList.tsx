@@ -48,6 +48,8 @@ const DRAW_DISTANCE = 200;
 
 /** The whole row, or enough of a long one, for longer than it takes to scroll past. */
 const inView = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 250 };
+/** A chat opens at its newest message, so a glance has seen it. */
+const inViewAtOnce = { ...inView, minimumViewTime: 0 };
 
 /** A paged list with loading, error and empty states and pull-to-refresh. Put it in a `FixedScreen`. */
 export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
@@ -130,7 +132,7 @@ export function PagedList<Query extends PagedQuery, Shown = ItemOf<Query>>(
       ref={flashList}
       renderItem={({ item, index }) => renderItem(item, rows[index - 1])}
       tabIndex={0}
-      viewabilityConfig={inView}
+      viewabilityConfig={fromBottom ? inViewAtOnce : inView}
       {...(fromBottom
         ? {
             maintainVisibleContentPosition: {

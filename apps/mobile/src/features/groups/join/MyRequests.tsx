@@ -25,7 +25,7 @@ export function RequestBox({
     const sure = await confirm({
       title: t("Withdraw your request?"),
       message: t("To ask {groupName} again, you will need its code.", { groupName }),
-      confirmLabel: "Withdraw",
+      confirmLabel: t("Withdraw request"),
       cancelLabel: t("Keep waiting"),
       destructive: true,
     });
