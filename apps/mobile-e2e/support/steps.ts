@@ -23,6 +23,11 @@ export function words(within: Page | Locator, text: string | RegExp): Locator {
   return within.getByText(text).filter({ visible: true });
 }
 
+/** After a load, Home asks for nothing but the tap or key that lets the browser play sound. */
+export function turnSoundOn(page: Page): Promise<void> {
+  return page.keyboard.press("a");
+}
+
 /** Answers "Not now" to the questions that follow a sign-in or the first group, whenever they come. */
 export async function skipFirstSteps(page: Page): Promise<void> {
   const welcome = heading(page, "Welcome");

@@ -12,12 +12,13 @@ const lastNames = ["Öberg", "Lind", "Maréchal", "Mäkelä", "Haddad"];
 /** 400 flats as a secretary keeps them: 12 without e-mail, one slip and one owner of two flats. */
 function residentRegister(): Buffer {
   const flats = Array.from({ length: 400 }, (_, index) => {
-    const email = { 7: "zoe@example", 9: "flat-101@example.org" }[index] ?? `flat-${101 + index}@example.org`;
-    const lastName = index === 388 ? "<b>Ek</b>" : lastNames[index % 5]!;
+    const owner = index === 9 ? 0 : index;
+    const email = index === 7 ? "zoe@example" : `flat-${101 + owner}@example.org`;
+    const lastName = index === 388 ? "<b>Ek</b>" : lastNames[owner % 5]!;
     return [
       { padded: 101 + index },
       lastName,
-      firstNames[index % 7]!,
+      firstNames[owner % 7]!,
       "070 123 45 67",
       index < 388 ? email : "",
       `P${index}`,

@@ -38,7 +38,7 @@ test("8. an event that is visible to member C only is not in member D's calendar
   await page.getByRole("radio", { name: "Away" }).click();
   await expect(page.getByRole("checkbox", { name: group.name })).toBeChecked();
   await page.getByRole("checkbox", { name: group.name }).click();
-  await expect(words(page, /members at that moment/)).toBeVisible();
+  await expect(words(page, "People who join later do not.")).toBeVisible();
   await inspect(page, "event-form");
   await button(page, "Choose members").click();
   await page.getByRole("checkbox", { name: "Cleo" }).click();

@@ -10,7 +10,7 @@ import {
   pressAtOnce,
 } from "../support/emergency";
 import { inspect } from "../support/inspect";
-import { button, checkbox, field, signInByMail, words } from "../support/steps";
+import { button, checkbox, field, signInByMail, turnSoundOn, words } from "../support/steps";
 import { street } from "../support/street";
 import { expect, test } from "../support/test";
 
@@ -36,6 +36,7 @@ test("the first join asks once where help should come, and Home asks until it is
 
   await page.goto("/app/");
   await atHome(page);
+  await turnSoundOn(page);
   await inspect(page, "door prompt");
   await button(page, /^Where should help come/).click();
   await button(page, "I am at home now").click();

@@ -3,7 +3,7 @@ import { ok, visitor } from "@watch/test-utils/http";
 import { reportBy } from "@watch/test-utils/reports";
 import { expectSounding, listenForSounds } from "../support/alarm";
 import { inspect } from "../support/inspect";
-import { button, heading, words } from "../support/steps";
+import { button, heading, turnSoundOn, words } from "../support/steps";
 import { street } from "../support/street";
 import { expect, test } from "../support/test";
 
@@ -27,6 +27,7 @@ test("a notification follows the group's toggles, opens its screen, and is liste
   const { anna, bo, group, raise } = await street(server);
   await ok(bo.patch("/me", { home: { street: "Birch Lane 6" }, homeConfirmed: true }));
   const page = await openApp(bo, { before: withTray("default") });
+  await turnSoundOn(page);
   await button(page, "Set it up").tap();
   await button(page, "More choices").tap();
   await button(page, "Allow notifications").tap();

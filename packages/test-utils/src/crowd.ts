@@ -43,17 +43,15 @@ export async function seedMembers(
 
   for (let start = 0; start < count; start += ROWS_PER_INSERT) {
     const some = crowd.slice(start, start + ROWS_PER_INSERT);
-    await db
-      .insert(users)
-      .values(
-        some.map(({ id, email, name }, index) => ({
-          id,
-          email,
-          displayName: name,
-          createdAt: now,
-          ...detailsOf(start + index).user,
-        })),
-      );
+    await db.insert(users).values(
+      some.map(({ id, email, name }, index) => ({
+        id,
+        email,
+        displayName: name,
+        createdAt: now,
+        ...detailsOf(start + index).user,
+      })),
+    );
     await db.insert(sessions).values(
       some.map(({ id, sessionId, refreshToken }) => ({
         id: sessionId,

@@ -52,7 +52,8 @@ export function CalendarScreen(): ReactNode {
     setFollowed(params);
     setChosenDay(isValid(asked) ? startOfDay(asked) : undefined);
     setOpenId(params.eventId);
-    setView(usualView);
+    // The list holds only what is coming up.
+    if (asked < today) setView(usualView);
   }
   useEffect(() => {
     if (followed) navigation.setParams({ day: undefined, eventId: undefined });

@@ -36,7 +36,13 @@ export function CodeBox({ code, group, publicUrl }: Props): ReactNode {
   return (
     <Stack>
       <Stack gap="xs" style={styles.box}>
-        <Text centred role="none" selectable style={styles.code} variant="display">
+        <Text
+          centred
+          role="none"
+          selectable
+          style={styles.code}
+          variant={code.length > 8 ? "heading" : "display"}
+        >
           {spacedJoinCode(code)}
         </Text>
         <Text centred selectable tone="muted" variant="secondary">
