@@ -2,7 +2,7 @@ import type { Alert, AlertResponse, Responder } from "@watch/shared/contracts/al
 import type { AlertId, GroupId } from "@watch/shared/contracts/ids";
 import { sizes } from "@watch/shared/limits";
 import { shownName } from "@watch/shared/rules/names";
-import { and, desc, eq, exists, not, or, type SQL, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
 import { feedEntries } from "#features/feed/tables";
