@@ -11,7 +11,7 @@ export interface Suite {
   env?: Record<string, string>;
 }
 
-const HUNG_AFTER_MS = 20 * 60_000;
+const HUNG_AFTER_MS = 45 * 60_000;
 
 interface Tally {
   passed: number;

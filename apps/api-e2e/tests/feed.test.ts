@@ -82,7 +82,7 @@ test("lists that have shown a report show each change to it at the next request"
   expect(await lists()).toEqual([[], [], []]);
 });
 
-test("an archived group's feed can be read, and nothing in it can be changed", async () => {
+test("an archived group's feed can be read, and nothing in it changed, though an author may delete", async () => {
   const [anna] = await people("Anna");
   const group = await groupOf([anna]);
   const [report, alarm] = [await reportBy(anna, [group]), await alarmBy(anna, [group])];
@@ -93,12 +93,12 @@ test("an archived group's feed can be read, and nothing in it can be changed", a
   const writes = await Promise.all([
     anna.post("/reports", reportFields([group])),
     anna.patch(`/reports/${report.id}`, { status: "resolved" }),
-    anna.delete(`/reports/${report.id}`),
     anna.post(`/reports/${report.id}/comments`, { text: "Hello" }),
     anna.post("/alarm-notices", { groupIds: [group.id] }),
     anna.patch(`/alarm-notices/${alarm.id}`, { status: "false_alarm" }),
   ]);
   for (const reply of writes) expect(reply).toMatchObject({ status: 403, body: { code: "archived" } });
+  await ok(anna.delete(`/reports/${report.id}`));
 });
 
 test("unread counts leave out one's own posts, and reading never moves back", async () => {
