@@ -212,6 +212,7 @@ test("a removed member loses the alert, on screen and in storage", async () => {
   const { app, bo, cleo, group, raise, device } = await street();
   const alert = await raise();
   await eventually(() => app.ringing());
+  await eventually(() => [...device.storage.entries.values()].join().includes(`${alert.id}/replies`));
   await ok(cleo.delete(`/groups/${group.id}/members/${bo.id}`));
   await eventually(() => app.copyOf(alert) === undefined);
   expect([app.stack(), app.ringing()]).toEqual([[], undefined]);

@@ -1,5 +1,6 @@
 import { alertApi, type AlertResponse, type AlertView } from "@watch/shared/contracts/alerts";
 import type { AlertId } from "@watch/shared/contracts/ids";
+import { pathOf } from "@watch/shared/contracts/paths";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { isFinalError } from "#platform/http/errors";
 import { type Account, perAccount } from "#platform/session/account";
@@ -48,7 +49,11 @@ export async function refreshAlert(account: Account, id: AlertId): Promise<void>
   try {
     storeFetchedAlert(account, await account.api(alertApi.read, { params: { id } }), fetchedSeq);
   } catch (error) {
-    if (isFinalError(error)) known.setState(({ [id]: _lost, ...others }) => others, true);
+    if (isFinalError(error)) {
+      known.setState(({ [id]: _lost, ...others }) => others, true);
+      for (const list of [alertApi.replies, alertApi.responders])
+        account.queryClient.removeQueries({ queryKey: [pathOf(list, { id })] });
+    }
     throw error;
   }
 }
