@@ -24,7 +24,7 @@ test("invitations take half of the hour's allowance, and leave the rest for aler
   expect(count("invites you")).toBe(20);
 });
 
-test("a new group's further alerts stay within the allowance", async () => {
+test("a new group's further alerts leave a quarter of the allowance", async () => {
   await server.skip(7_200_000);
   await server.skip(3_600_000);
   const people = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map((n) => signUp(server, `Stranger ${n}`)));
@@ -35,7 +35,7 @@ test("a new group's further alerts stay within the allowance", async () => {
     await server.catchUp();
   }
   await server.skip(30_000);
-  expect(people.length + count("Stranger")).toBeLessThanOrEqual(20);
+  expect(people.length + count("Stranger")).toBeLessThanOrEqual(15);
 });
 
 test("once strangers have had their half, codes go only to members and invited residents", async () => {

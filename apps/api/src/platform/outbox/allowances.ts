@@ -38,8 +38,10 @@ async function mailRanks(runtime: Runtime, wanted: number[], running: number[]):
   return wanted.filter((rank) => {
     if (!allowance) return rank !== ranks.news || used((each) => each === ranks.news) < NEWS_MAILS_PER_HOUR;
     if (!isRationed(rank)) return true;
+    // Anyone can make a group, so the last quarter is kept from new groups' alerts too.
     return (
-      used(() => true) < allowance && (isUrgent(rank) || used((each) => !isUrgent(each)) + 1 <= allowance / 2)
+      used(() => true) < allowance * 0.75 &&
+      (isUrgent(rank) || used((each) => !isUrgent(each)) + 1 <= allowance / 2)
     );
   });
 }
