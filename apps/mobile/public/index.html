@@ -24,6 +24,14 @@
       #root {
         display: flex;
       }
+      /* With large text, one German or Finnish word can be wider than the screen. */
+      @media (max-width: 300px) {
+        html:not(:lang(en)) {
+          -webkit-hyphens: auto;
+          hyphens: auto;
+          hyphenate-limit-chars: 10 4 4;
+        }
+      }
       /* A covered screen keeps its size. Its list would otherwise measure every row as empty, and draw them all. */
       #root [aria-hidden="true"][style*="display: none"] {
         display: flex !important;

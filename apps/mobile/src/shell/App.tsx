@@ -33,7 +33,7 @@ export function App(): ReactNode {
                     <AccountProvider>
                       <ScreenErrorBoundary>
                         <WideProvider>
-                          <RootScreen key={language} />
+                          <RootScreen />
                         </WideProvider>
                       </ScreenErrorBoundary>
                     </AccountProvider>

@@ -24,6 +24,7 @@ import { Desk, type DeskProps } from "./Desk";
 import { features } from "./features";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { Tabs } from "./Tabs";
+import type { KeptPlace } from "./use-redrawing";
 
 const Root = createNativeStackNavigator<RouteParams>();
 
@@ -101,15 +102,17 @@ function AppWideParts(): ReactNode {
   return mounted && appWideParts.map((Part, index) => <Part key={index} />);
 }
 
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ navigation, place }: KeptPlace): ReactNode {
   const [ready, setReady] = useState(false);
   const wide = useWide();
 
   return (
     <NavigationContainer<RouteParams>
       documentTitle={documentTitle}
+      initialState={place}
       linking={addressBar}
       onReady={() => setReady(true)}
+      ref={navigation}
       theme={useNavigationTheme()}
     >
       <OverlayHost>

@@ -27,6 +27,7 @@ export async function appPage(): Promise<string> {
   const built = await readFile(join(bundledFiles.webApp, "index.html"), "utf8");
   return built
     .replace(/<html lang="[^"]*"/, `<html lang="${currentLocale()}"`)
+    .replace(/(?<=<title>)[^<]*/, t("Neighbourhood Watch"))
     .replace('<div id="cover"></div>', await cover());
 }
 

@@ -11,4 +11,6 @@ export function loadCatalogue(language: Language): Promise<void> {
 
 export const borrowCatalogue = loadCatalogue;
 
+export function markPageLanguage(_language: Language): void {}
+
 export function declareLanguage(_language: Language): void {}

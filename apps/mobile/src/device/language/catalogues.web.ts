@@ -36,9 +36,13 @@ export async function borrowCatalogue(language: Language): Promise<void> {
     await fetchCatalogue(language, catalogueVersions[language]);
 }
 
-/** For screen readers, and for the cover and manifest that the server words. */
-export function declareLanguage(language: Language): void {
+/** For screen readers and hyphenation. */
+export function markPageLanguage(language: Language): void {
   document.documentElement.lang = language;
+}
+
+/** For the cover and manifest that the server words. */
+export function declareLanguage(language: Language): void {
   document.cookie = `language=${language}; path=${WEB_APP_ROOT}; max-age=31536000; samesite=lax`;
   prepareOfflineStart(language);
 }

@@ -5,10 +5,11 @@ import type { Day } from "date-fns";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { storage } from "../storage/storage";
-import { borrowCatalogue, declareLanguage, loadCatalogue } from "./catalogues";
+import { borrowCatalogue, declareLanguage, loadCatalogue, markPageLanguage } from "./catalogues";
 
 /** On a bad signal the app opens in English, rather than keep an emergency waiting for its catalogue. */
 const LONGEST_WAIT_MS = 3000;
+const RETRY_MS = 5000;
 
 /** The language on screen. Null until its catalogue is there. */
 export const useShownLanguage = create<Language | null>(() => null);
@@ -44,6 +45,7 @@ function show(language: Language): void {
     language,
     phoneLocales().find((locale) => locale.includes("-") && languageIn(locale) === language),
   );
+  markPageLanguage(language);
   useShownLanguage.setState(language, true);
 }
 
@@ -62,7 +64,14 @@ function showAnything(): void {
 
 /** Returns the function that stops it. */
 export function followLanguage(): () => void {
-  const follow = (): void => void showWanted().catch(showAnything);
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  function follow(): void {
+    clearTimeout(retry);
+    showWanted().catch(() => {
+      showAnything();
+      retry = setTimeout(follow, RETRY_MS);
+    });
+  }
   const timer = setTimeout(showAnything, LONGEST_WAIT_MS);
   const following = Promise.resolve(useLanguageChoice.persist.rehydrate()).then(() => {
     follow();
@@ -70,6 +79,7 @@ export function followLanguage(): () => void {
   });
   return () => {
     clearTimeout(timer);
+    clearTimeout(retry);
     void following.then((stop) => stop());
   };
 }
