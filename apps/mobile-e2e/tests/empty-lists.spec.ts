@@ -6,9 +6,10 @@ import { expect, test } from "../support/test";
 test("an empty list gives a hint and a button that fills it", async ({ server, openApp }) => {
   test.slow();
   const anna = await signUp(server, "Anna Berg");
-  const page = await openApp(anna, { viewport: { width: 320, height: 640 } });
 
   async function expectWayOut(lists: Record<string, [hint: string, button: string]>) {
+    // A phone that has seen her without a group would welcome her to her first.
+    const page = await openApp(anna, { viewport: { width: 320, height: 640 } });
     for (const [path, [hint, name]] of Object.entries(lists)) {
       await page.goto(`/app${path}`);
       await expect(words(page, hint)).toBeVisible();

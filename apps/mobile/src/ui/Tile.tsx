@@ -3,18 +3,17 @@ import { formatNumber } from "@watch/shared/i18n/formats";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, space } from "@/theme/scales";
 import { useColours } from "@/theme/theme";
-import { CountBadge } from "./Badge";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const FOUR_ACROSS_WIDTH = 375;
+const THREE_ACROSS_WIDTH = 320;
 
-type TileProps = { label: string; icon: Glyph; onPress: () => void; unread?: number };
+type TileProps = { label: string; icon: Glyph; onPress: () => void };
 
-export function Tile({ label, icon, onPress, unread = 0 }: TileProps): ReactNode {
+export function Tile({ label, icon, onPress }: TileProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const cramped = width / fontScale < FOUR_ACROSS_WIDTH;
+  const cramped = width / fontScale < THREE_ACROSS_WIDTH;
   return (
     <Touchable
       onPress={onPress}
@@ -29,10 +28,6 @@ export function Tile({ label, icon, onPress, unread = 0 }: TileProps): ReactNode
       <Text tone="strong" variant="label">
         {label}
       </Text>
-
-      <View style={!cramped && styles.badge}>
-        <CountBadge count={unread} />
-      </View>
     </Touchable>
   );
 }
@@ -68,8 +63,14 @@ export function Tiles({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  tile: { flexGrow: 1, gap: 6, paddingVertical: space.md, paddingHorizontal: 10, borderRadius: radius.card },
-  twoAcross: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  count: { minWidth: "30%", gap: 0, alignItems: "center" },
-  badge: { position: "absolute", top: space.sm, right: space.sm },
+  tile: {
+    flexGrow: 1,
+    gap: 6,
+    paddingVertical: space.md,
+    paddingHorizontal: space.sm,
+    alignItems: "center",
+    borderRadius: radius.card,
+  },
+  twoAcross: { flexDirection: "row", gap: space.sm },
+  count: { minWidth: "30%", gap: 0 },
 });
