@@ -241,6 +241,26 @@ test("an answer given with no signal survives the app being killed, and the aler
   expect([...restarted.rang]).toEqual([]);
 });
 
+test("two tabs keep each other's unsent answers, and none stays stored once it is sent", async () => {
+  const { app, device, raise, reach } = await street();
+  const tabs = [app, await openApp(device)];
+  const alert = await raise();
+  for (const [index, change] of [{ answer: "coming" }, { called112: true }].entries()) {
+    const tab = tabs[index];
+    await eventually(() => tab.copyOf(alert)?.myResponse.delivered);
+    tab.wrapCalls(() => Promise.reject(new NetworkError()));
+    alertResponses(tab.account).respond(alert.id, change);
+    await eventually(() => alertResponses(tab.account).localResponse(alert.id).struggling);
+  }
+  for (const tab of tabs) tab.session.stop();
+
+  const restarted = await openApp(device);
+  await eventually(() => restarted.copyOf(alert)?.myResponse.called112);
+  expect((await reach(alert)).coming).toBe(1);
+  const stored = async () => JSON.parse(await restarted.account.storage.getItem("alert-responses")).state;
+  await eventually(async () => (await stored()).length === 0);
+});
+
 test("an answer that was still unsent does not count for an alert that has been reopened since", async () => {
   const { alert, anna, device, reach } = await answeredAndKilled();
   await ok(anna.post(`/alerts/${alert.id}/reopen`));

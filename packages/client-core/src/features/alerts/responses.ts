@@ -7,6 +7,7 @@ import { phoneClock } from "#platform/clock";
 import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { keepStored } from "#platform/write-queue/keep-stored";
+import { mergeEntries } from "#platform/write-queue/merge-entries";
 import { type PendingWrite, sendUntilConfirmed } from "#platform/write-queue/send-until-confirmed";
 import { hasUnseenNews, occurrenceOf } from "./merge";
 import { activeAlerts, alertStore, knownAlert, refreshAlert, storeAlertResponse } from "./store";
@@ -85,6 +86,21 @@ function nextField({ unconfirmed }: LocalResponse): Field | undefined {
   return mostUrgentFirst.find((field) => field in unconfirmed);
 }
 
+/** One entry for each field, so that one tab's "seen" does not replace another's answer. */
+function toStored({
+  alertId,
+  reopenedAt,
+  touched,
+  unconfirmed,
+}: LocalResponse): z.output<typeof storedResponse>[] {
+  return Object.entries(unconfirmed).map(([field, value]) => ({
+    alertId,
+    reopenedAt,
+    touched,
+    unconfirmed: { [field]: value },
+  }));
+}
+
 /** A neighbour's responses to alerts. They have a lane of their own, so no photo upload holds them up. */
 export const alertResponses: (account: Account) => AlertResponses = perAccount((account) => {
   const store = createStore<Record<AlertId, LocalResponse>>(() => ({}));
@@ -156,7 +172,9 @@ export const alertResponses: (account: Account) => AlertResponses = perAccount((
     clock: phoneClock,
     key: "alert-responses",
     schema: z.array(storedResponse),
-    toStored: (all) => Object.values(all).filter(nextField),
+    toStored: (all) => Object.values(all).flatMap(toStored),
+    merge: (stored, before = [], after) =>
+      mergeEntries(stored, before, after, ({ alertId, unconfirmed }) => [alertId, Object.keys(unconfirmed)]),
     restore(stored) {
       for (const earlier of stored) {
         const present = store.getState()[earlier.alertId];

@@ -6,6 +6,7 @@ import { phoneClock } from "#platform/clock";
 import { perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { keepStored } from "./keep-stored";
+import { mergeEntries } from "./merge-entries";
 
 const draftsOf = perAccount(({ storage }) => {
   const drafts = createStore<Record<string, string>>(() => ({}));
@@ -16,6 +17,10 @@ const draftsOf = perAccount(({ storage }) => {
     schema: z.record(z.string(), z.string()),
     toStored: (all) => Object.fromEntries(Object.entries(all).filter(([, text]) => text !== "")),
     restore: (stored) => drafts.setState((typedSince) => ({ ...stored, ...typedSince })),
+    merge: (stored, before = {}, after) =>
+      Object.fromEntries(
+        mergeEntries(Object.entries(stored), Object.entries(before), Object.entries(after), ([id]) => [id]),
+      ),
   });
   return drafts;
 });

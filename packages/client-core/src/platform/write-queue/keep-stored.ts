@@ -14,6 +14,8 @@ interface StorageOptions<State, Stored> {
    * `awayMs` is the time since it was stored, by the date. It is negative if the clock has been set back.
    */
   restore: (stored: Stored, awayMs: number) => void;
+  /** Applies this tab's change to what is stored, which another tab of the browser may have added to. */
+  merge?: (stored: Stored, before: Stored | undefined, after: Stored) => Stored;
 }
 
 /**
@@ -22,22 +24,34 @@ interface StorageOptions<State, Stored> {
  */
 export async function keepStored<State, Stored>(
   store: StoreApi<State>,
-  { storage, clock, key, schema, toStored, restore }: StorageOptions<State, Stored>,
+  { storage, clock, key, schema, toStored, restore, merge }: StorageOptions<State, Stored>,
 ): Promise<void> {
-  try {
-    const text = await storage.getItem(key).catch(() => storage.getItem(key));
-    const { savedAt, state } = JSON.parse(text ?? "") as { savedAt: number; state: unknown };
-    restore(schema.parse(state), clock.wallMs() - savedAt);
-  } catch {
-    // Nothing usable is stored, so the store starts empty.
+  async function read(): Promise<{ savedAt: number; state: Stored } | undefined> {
+    try {
+      const text = await storage.getItem(key).catch(() => storage.getItem(key));
+      const { savedAt, state } = JSON.parse(text ?? "") as { savedAt: number; state: unknown };
+      return { savedAt, state: schema.parse(state) };
+    } catch {
+      // Nothing usable is stored.
+      return undefined;
+    }
   }
 
+  const earlier = await read();
+  if (earlier) restore(earlier.state, clock.wallMs() - earlier.savedAt);
+
   let writes = Promise.resolve();
-  let latest = "";
+  let saved = earlier?.state;
+  let saves = 0;
   function save(): void {
-    const text = JSON.stringify({ savedAt: clock.wallMs(), state: toStored(store.getState()) });
-    const write = (): Promise<void> | undefined => (text === latest ? storage.setItem(key, text) : undefined);
-    latest = text;
+    const [turn, savedAt, own] = [++saves, clock.wallMs(), toStored(store.getState())];
+    async function write(): Promise<void> {
+      if (turn !== saves) return;
+      const stored = merge && (await read());
+      const state = stored ? merge(stored.state, saved, own) : own;
+      await storage.setItem(key, JSON.stringify({ savedAt, state }));
+      saved = own;
+    }
     // A failed write is repeated once. After that, the next change saves everything again.
     writes = writes
       .then(write)
