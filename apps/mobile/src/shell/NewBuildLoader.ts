@@ -1,10 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
-import { useAttempt } from "@watch/client-core/features/emergency/account-sender";
 import { useLiveStatus } from "@watch/client-core/platform/query/connection";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { checkForNewBuild, reloadIfNewBuild } from "@/device/lifecycle/offline-start";
+import { useCalm } from "./use-calm";
 
 /** The navigator changes the browser's address shortly after the tab, and a reload opens that address. */
 const ADDRESS_SETTLED_MS = 300;
@@ -17,20 +16,21 @@ export function NewBuildLoader({ tabIndex }: { tabIndex: number }): null {
   const account = useAccount();
   const onTabs = useIsFocused();
   const connected = useLiveStatus() === "connected";
-  const sending = useAttempt()?.progress.phase === "sending";
-  const alertIsActive = useActiveAlerts().length > 0;
+  const isCalm = useCalm();
+  const lastTabIndex = useRef(tabIndex);
 
   // The account wakes on each reconnection, and when the app comes to the front.
   useEffect(() => account.onWake(checkForNewBuild), [account]);
 
   const reloadIfSafe = useEffectEvent(() => {
     const saving = account.queryClient.isMutating() > 0;
-    if (onTabs && connected && !sending && !alertIsActive && !saving) reloadIfNewBuild();
+    if (onTabs && connected && isCalm && !saving) reloadIfNewBuild();
   });
   useEffect(() => {
+    if (tabIndex === lastTabIndex.current) return undefined;
+    lastTabIndex.current = tabIndex;
     const timer = setTimeout(reloadIfSafe, ADDRESS_SETTLED_MS);
     return () => clearTimeout(timer);
-    // oxlint-disable-next-line react/exhaustive-effect-dependencies -- the change of tab is the trigger
   }, [tabIndex]);
 
   return null;

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useActiveAlerts } from "@watch/client-core/features/alerts/queries";
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
 import { t } from "@watch/shared/i18n/translate";
 import { type ReactNode, use, useCallback, useEffect, useState } from "react";
@@ -10,6 +9,7 @@ import { Stack } from "@/ui/Stack";
 import { TapGuard } from "@/ui/TapGuard";
 import { FinishSetUpContext } from "./SetUpProvider";
 import { reachStep } from "@/features/notifications/AlertReachScreen";
+import { useCalm } from "./use-calm";
 
 /** In order. Saving an address asks for the location permission, and the position step then skips itself. */
 const steps: Record<string, FirstStep> = { home: homeStep, position: positionStep, reach: reachStep };
@@ -53,7 +53,7 @@ function FirstSteps(): ReactNode {
 /** Waits until no alert is active and a tab or a group is in front, so that it covers no alert, link or form. */
 function Opener({ onOpened }: { onOpened: () => void }): null {
   const navigation = useNavigation();
-  const isCalm = useActiveAlerts().length === 0;
+  const isCalm = useCalm();
   // oxlint-disable-next-line react/hooks -- the list of steps never changes
   const answers = Object.entries(steps).map(([name, step]) => ({ name, isDue: step.useIsDue() }));
   const isKnown = answers.every(({ isDue }) => isDue !== undefined);
