@@ -23,7 +23,7 @@ test("a new resident signs in, is asked for position with the reason, and is sti
   await screen.findByText("Will alerts reach me?");
   await press("Not now");
   await screen.findByRole("tab", { name: "Members" });
-  expect(phone.locationPermission).toBe("granted");
+  expect([phone.locationPermission, phone.notificationPermission]).toEqual(["granted", "granted"]);
 
   screen.unmount();
   phone.keychainFailures = 1;

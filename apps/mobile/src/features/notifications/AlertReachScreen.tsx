@@ -101,7 +101,8 @@ function ReachStep({ onDone }: { onDone: () => void }): ReactNode {
   const isYes = check.standing && verdictWords[check.standing]().kind === "success";
 
   function finish(): void {
-    if (permission === "undecided") askForNotifications();
+    // The phone app cannot ring from the background without it, so it asks after "Not now" too.
+    if (permission === "undecided" && (isYes || !deviceKind.inBrowser)) askForNotifications();
     onDone();
   }
 
@@ -111,7 +112,7 @@ function ReachStep({ onDone }: { onDone: () => void }): ReactNode {
         isYes ? (
           <Button kind="green" label={t("Done")} onPress={finish} />
         ) : (
-          <Button kind="grey" label={t("Not now")} onPress={onDone} />
+          <Button kind="grey" label={t("Not now")} onPress={finish} />
         )
       }
       margin="form"
