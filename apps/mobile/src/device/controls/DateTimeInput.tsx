@@ -21,6 +21,11 @@ function partWords(part: "date" | "time", value: Date): string {
   return part === "date" ? formatDate(value, "Wed 6 Jan 2027") : formatDate(value, "14:30");
 }
 
+/** The dialog counts the hours as its field shows them. */
+function has24HourClock(): boolean {
+  return partWords("time", new Date(2027, 0, 6, 14, 30)).includes("14");
+}
+
 /** The system's own picker: inline on iOS, and one dialog each for the day and the time on Android. */
 export function DateTimeInput(props: DateTimeInputProps): ReactNode {
   const { label, value, onChange, mode, scheme, boxStyle, textStyle } = props;
@@ -51,7 +56,9 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
               : t("{label}, time: {time}", { label, time: partWords(part, value) })
           }
           key={part}
-          onPress={() => DateTimePickerAndroid.open({ mode: part, value, is24Hour: true, onValueChange })}
+          onPress={() =>
+            DateTimePickerAndroid.open({ mode: part, value, is24Hour: has24HourClock(), onValueChange })
+          }
           role="button"
           style={({ pressed }) => [boxStyle, styles.part, pressed && styles.pressed]}
         >
