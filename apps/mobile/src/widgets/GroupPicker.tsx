@@ -1,4 +1,5 @@
 import { useMyGroups } from "@watch/client-core/features/groups/queries";
+import type { Group } from "@watch/shared/contracts/groups";
 import type { GroupId } from "@watch/shared/contracts/ids";
 import { t } from "@watch/shared/i18n/translate";
 import { mayDo } from "@watch/shared/rules/group-access";
@@ -8,11 +9,33 @@ import { Field, type FieldWords } from "@/ui/Field";
 import { Loaded } from "@/ui/States";
 import { CheckRow } from "@/ui/ToggleRows";
 import { NoGroupCallout } from "./groups/NoGroupCallout";
+import { pauseEnd } from "./groups/pause-words";
+import { useServerNow } from "./use-server-now";
 
 type GroupPickerProps = Partial<FieldWords> & {
   value: readonly GroupId[];
   onChange: (groupIds: GroupId[]) => void;
 };
+
+type GroupRowProps = { group: Group; checked: boolean; onChange: (checked: boolean) => void };
+
+function GroupRow({ group, checked, onChange }: GroupRowProps): ReactNode {
+  const { name, memberCount } = group;
+  const pausedUntil = pauseEnd(group, useServerNow());
+  const members =
+    memberCount === 1
+      ? t("Only you")
+      : t("{count, plural, one {# member} other {# members}}", { count: memberCount });
+  return (
+    <CheckRow
+      checked={checked}
+      disabled={pausedUntil !== undefined && !checked}
+      onChange={onChange}
+      subtitle={pausedUntil ? t("Paused until {time}", { time: pausedUntil }) : members}
+      title={name}
+    />
+  );
+}
 
 /** Ticks one or more of the groups that the person can post to. */
 export function GroupPicker({ value, onChange, label = t("Groups"), ...words }: GroupPickerProps): ReactNode {
@@ -26,20 +49,14 @@ export function GroupPicker({ value, onChange, label = t("Groups"), ...words }: 
           const ticked = value.filter((id) => groups.some((group) => group.id === id));
           return (
             <RowCard>
-              {groups.map(({ id, name, memberCount }) => (
-                <CheckRow
-                  checked={ticked.includes(id)}
-                  key={id}
-
+              {groups.map((group) => (
+                <GroupRow
+                  checked={ticked.includes(group.id)}
+                  group={group}
+                  key={group.id}
                   onChange={(checked) =>
-                    onChange(checked ? [...ticked, id] : ticked.filter((other) => other !== id))
+                    onChange(checked ? [...ticked, group.id] : ticked.filter((id) => id !== group.id))
                   }
-                  subtitle={
-                    memberCount === 1
-                      ? t("Only you")
-                      : t("{count, plural, one {# member} other {# members}}", { count: memberCount })
-                  }
-                  title={name}
                 />
               ))}
             </RowCard>

@@ -21,6 +21,7 @@ import { GroupPicker } from "@/widgets/GroupPicker";
 import type { ScreenProps } from "@/navigation/routes";
 import { AlarmNoticeView } from "./AlarmNoticeView";
 import { useCreateOrCorrect } from "@/widgets/use-create-or-correct";
+import { PauseCallouts } from "@/widgets/groups/PauseCallouts";
 
 /** Without a notice it is the form, unless the person's alarm is still triggered: a later tap updates that notice. */
 export function MyAlarmScreen({ route, navigation }: ScreenProps<"MyAlarm">): ReactNode {
@@ -91,6 +92,7 @@ function AlarmForm({ groupIds, onBegun, onPosted }: AlarmFormProps): ReactNode {
           {t("A notice wakes nobody. If there is a fire or a break-in, call 112 first.")}
         </Text>
       </Stack>
+      <PauseCallouts />
       <FormValue form={form} name="status">
         {(bound) => (
           <ChoiceChips

@@ -28,6 +28,7 @@ import { SharedPeopleField } from "@/widgets/SharedPeopleField";
 import { eventTypeChoices } from "./event-types";
 import { PeriodFields, USUAL_START_HOUR } from "./PeriodFields";
 import { t } from "@watch/shared/i18n/translate";
+import { PauseCallouts } from "@/widgets/groups/PauseCallouts";
 
 const schema = newEvent.safeExtend({
   visiblePeople: z.array(namedPerson).max(sizes.peopleSharedWith, {
@@ -111,6 +112,7 @@ export function EventForm({ event, day }: { event?: ShownEvent; day?: Date }): R
 
   return (
     <FormScreen form={form} submitLabel={t("Save event")}>
+      <PauseCallouts />
       {event?.error !== undefined && <Callout kind="danger" message={event.error} title={t("Not saved")} />}
       <FormTextField form={form} label={t("Title", {}, "heading")} name="title" />
       <FormValue form={form} name="type">

@@ -32,6 +32,7 @@ import { PhotosField } from "./PhotosField";
 import { PlaceField } from "./PlaceField";
 import { t } from "@watch/shared/i18n/translate";
 import { DraftCallout } from "./DraftCallout";
+import { PauseCallouts } from "@/widgets/groups/PauseCallouts";
 
 const fields = newReport.pick({ category: true, description: true, groupIds: true }).extend({
   place: z.custom<MapPoint>(Boolean, { error: () => t("Use your location, or put a pin on the map.") }),
@@ -151,6 +152,7 @@ function ReportForm({ groupIds, draft, failed, onDiscarded }: ReportFormProps): 
       isKept={isKept}
       submitLabel={t("Post report")}
     >
+      <PauseCallouts />
       {draft && !failed && <DraftCallout onDiscarded={onDiscarded} />}
       {failed?.error ? (
         <Callout kind="danger" message={failed.error} title={t("This report was not sent")} />
