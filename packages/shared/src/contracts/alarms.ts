@@ -34,7 +34,7 @@ export const newAlarmNotice = z.object({
 });
 export type NewAlarmNotice = z.output<typeof newAlarmNotice>;
 
-export const alarmChange = newAlarmNotice
+const alarmChange = newAlarmNotice
   .pick({ groupIds: true, note: true })
   .extend({ status: alarmStatus })
   .partial()

@@ -18,11 +18,11 @@ export type AlertKind = z.output<typeof alertKind>;
 export const shownAlertKind = withFallback(alertKind, "unknown");
 export type ShownAlertKind = z.output<typeof shownAlertKind>;
 
-export const alertStatus = z.enum(["active", "resolved"]);
+const alertStatus = z.enum(["active", "resolved"]);
 
-export const chosenOutcome = z.enum(["safe", "help_arrived", "mistake"]);
+const chosenOutcome = z.enum(["safe", "help_arrived", "mistake"]);
 /** `unconfirmed`: it ended by itself, and nobody said that the sender is safe. */
-export const alertOutcome = z.enum([...chosenOutcome.options, "unconfirmed"]);
+const alertOutcome = z.enum([...chosenOutcome.options, "unconfirmed"]);
 export type AlertOutcome = z.output<typeof alertOutcome>;
 
 /** What the sender has said about 112. The app never knows by itself. */
@@ -156,7 +156,7 @@ function hasWholePosition({ lat, lng }: z.output<typeof alertDetails>): boolean 
 }
 const halfPosition = { path: ["lng"], error: () => t("Give both lat and lng, or neither.") };
 
-export const newAlert = alertDetails
+const newAlert = alertDetails
   .extend({
     id: ids.alert.optional(),
     kind: alertKind,
@@ -187,7 +187,7 @@ export const alertReply = z.object({
 });
 export type AlertReply = z.output<typeof alertReply>;
 
-export const newAlertReply = z.object({ id: ids.reply.optional(), text: paragraph(1, sizes.alertReply) });
+const newAlertReply = z.object({ id: ids.reply.optional(), text: paragraph(1, sizes.alertReply) });
 export type NewAlertReply = z.output<typeof newAlertReply>;
 
 export const newClosure = z.object({ groupId: ids.group, reason: line(1, sizes.alertNote) });
@@ -196,7 +196,7 @@ export type NewClosure = z.output<typeof newClosure>;
 export const newDrill = z.object({ id: ids.alert.optional(), kind: alertKind });
 export type NewDrill = z.output<typeof newDrill>;
 
-export const alertListQuery = pageQuery.extend({
+const alertListQuery = pageQuery.extend({
   status: alertStatus.optional(),
   /** With `active`: also those that ended in the last day, if the caller was helping and has not seen how. */
   unseenEndings: z.stringbool().optional(),

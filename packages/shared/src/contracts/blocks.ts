@@ -4,7 +4,7 @@ import { instant } from "./fields";
 import { pageOf, pageQuery } from "./page";
 import { namedPerson } from "./sharing";
 
-export const blockedPerson = namedPerson.extend({
+const blockedPerson = namedPerson.extend({
   /** The caller still gets this person's emergency alerts. */
   receiveAlerts: z.boolean(),
   createdAt: instant,
@@ -12,7 +12,7 @@ export const blockedPerson = namedPerson.extend({
 export type BlockedPerson = z.output<typeof blockedPerson>;
 
 /** Without `receiveAlerts`, a new block lets their alerts through, and an existing one keeps its choice. */
-export const blockOptions = z.object({ receiveAlerts: z.boolean().optional() });
+const blockOptions = z.object({ receiveAlerts: z.boolean().optional() });
 export type BlockOptions = z.output<typeof blockOptions>;
 
 export const blockApi = {

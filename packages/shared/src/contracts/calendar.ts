@@ -14,7 +14,7 @@ export const eventType = z.enum(
 export type EventType = z.output<typeof eventType>;
 
 /** An event as one viewer sees it. Only its owner learns who else may see it. */
-export const calendarEvent = z.object({
+const calendarEvent = z.object({
   id: ids.event,
   /** Null once its maker has left it to the group. */
   ownerId: ids.user.nullable(),
@@ -64,10 +64,10 @@ export const newEvent = eventFields
   });
 export type NewEvent = z.output<typeof newEvent>;
 
-export const eventChange = eventFields.partial();
+const eventChange = eventFields.partial();
 export type EventChange = z.output<typeof eventChange>;
 
-export const eventQuery = pageQuery.extend({ from: eventTime.optional(), to: eventTime.optional() });
+const eventQuery = pageQuery.extend({ from: eventTime.optional(), to: eventTime.optional() });
 export type EventQuery = z.output<typeof eventQuery>;
 
 export const calendarApi = {

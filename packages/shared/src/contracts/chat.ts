@@ -37,7 +37,7 @@ export const conversation = z.object({
 });
 export type Conversation = z.output<typeof conversation>;
 
-export const newConversation = z.object({
+const newConversation = z.object({
   id: ids.conversation.optional(),
   userIds: distinctIds(ids.user, 1, sizes.peoplePerChat, () => t("Choose at least one person.")),
 });

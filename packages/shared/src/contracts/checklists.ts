@@ -32,7 +32,7 @@ export type Checklist = z.output<typeof checklist>;
 export const checklistTitle = line(1, sizes.checklistTitle);
 export const itemText = line(1, sizes.checklistItemText);
 
-export const newItem = z.object({
+const newItem = z.object({
   id: ids.checklistItem.optional(),
   text: itemText,
   done: z.boolean().default(false),
@@ -43,7 +43,7 @@ export function checklistIsFull(): string {
   return t("A checklist holds {max} items at most.", { max: sizes.itemsPerChecklist });
 }
 
-export const newChecklist = z.object({
+const newChecklist = z.object({
   id: ids.checklist.optional(),
   title: checklistTitle,
   items: z.array(newItem).max(sizes.itemsPerChecklist, { error: checklistIsFull }).default([]),
@@ -51,10 +51,10 @@ export const newChecklist = z.object({
 });
 export type NewChecklist = z.output<typeof newChecklist>;
 
-export const checklistChange = z.object({ title: checklistTitle, sharedUserIds: sharedWithIds }).partial();
+const checklistChange = z.object({ title: checklistTitle, sharedUserIds: sharedWithIds }).partial();
 export type ChecklistChange = z.output<typeof checklistChange>;
 
-export const itemChange = z
+const itemChange = z
   .object({
     text: itemText,
     done: z.boolean(),

@@ -14,7 +14,7 @@ export type PostType = z.output<typeof postType>;
 /** A coordinator closes an alert, and never deletes one. */
 export type DeletablePostType = Exclude<PostType, "alert">;
 
-export const newComplaint = z.object({ postType, postId: anyId });
+const newComplaint = z.object({ postType, postId: anyId });
 export type NewComplaint = z.output<typeof newComplaint>;
 
 /** All complaints about one post. It never says who made them. */

@@ -7,7 +7,7 @@ import { pageOf, pageQuery } from "./page";
 import { type ApiPath, pathOf } from "./paths";
 import { report } from "./reports";
 
-export const feedItem = z.discriminatedUnion("type", [
+const feedItem = z.discriminatedUnion("type", [
   report.extend({ type: z.literal("report") }),
   alertView.extend({ type: z.literal("alert") }),
   alarmNotice.extend({ type: z.literal("alarm") }),

@@ -12,7 +12,7 @@ import { t } from "../i18n/translate";
 export const lastReach = z.enum([...alertChannel.options, "missed", "untested"]);
 export type LastReach = z.output<typeof lastReach>;
 
-export const rosterEntry = member.extend({
+const rosterEntry = member.extend({
   addressLabel: z.string().nullable(),
   sectionId: ids.section.nullable(),
   pausedUntil: instant.nullable(),
@@ -24,10 +24,10 @@ export const rosterEntry = member.extend({
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
 
-export const rosterOrder = z.enum(["name", "address", "newest"]);
+const rosterOrder = z.enum(["name", "address", "newest"]);
 export type RosterOrder = z.output<typeof rosterOrder>;
 
-export const rosterQuery = memberQuery.extend({
+const rosterQuery = memberQuery.extend({
   order: rosterOrder.default("name"),
   sectionId: ids.section.or(z.literal("none")).optional(),
   /** `missed`: the last alert reached them by mail at most. */
@@ -37,7 +37,7 @@ export type RosterQuery = z.output<typeof rosterQuery>;
 
 export const coordinatorTitle = line(0, sizes.coordinatorTitle);
 
-export const memberChange = z
+const memberChange = z
   .object({
     role: groupRole,
     /** For a coordinator, and ends with that role. Null or empty takes it away. */
@@ -51,7 +51,7 @@ export const memberChange = z
   .partial();
 export type MemberChange = z.output<typeof memberChange>;
 
-export const removalOptions = z.object({
+const removalOptions = z.object({
   /** They may come back with the code. */
   movedOut: z.stringbool().default(false),
   regenerateCode: z.stringbool().default(false),
@@ -64,7 +64,7 @@ export const handOver = z.object({ userId: ids.user, leave: z.boolean().default(
 export type HandOver = z.output<typeof handOver>;
 
 /** Someone who has asked to join, or has been removed, and since when. */
-export const nonMember = z.object({
+const nonMember = z.object({
   userId: ids.user,
   displayName: z.string(),
   addressLabel: z.string().nullable(),
@@ -72,7 +72,7 @@ export const nonMember = z.object({
 });
 export type NonMember = z.output<typeof nonMember>;
 
-export const groupSummary = z.object({
+const groupSummary = z.object({
   /** Personal invitations that can still be used. */
   invited: z.number(),
   joined: z.number(),
@@ -96,7 +96,7 @@ export const groupSummary = z.object({
 });
 export type GroupSummary = z.output<typeof groupSummary>;
 
-export const adminAction = z.enum([
+const adminAction = z.enum([
   "created",
   "edited",
   "approval_on",
@@ -153,7 +153,7 @@ export const adminAction = z.enum([
 ]);
 export type AdminAction = z.output<typeof adminAction>;
 
-export const adminLogEntry = z.object({
+const adminLogEntry = z.object({
   id: z.string(),
   action: adminAction,
   actorName: z.string(),

@@ -72,7 +72,7 @@ export const group = groupOutline.extend({
 export type Group = z.output<typeof group>;
 
 /** What the holder of a code sees before they are in. It names no member. */
-export const groupPreview = groupOutline.extend({
+const groupPreview = groupOutline.extend({
   membership: z.enum(["none", "pending", "active"]),
   /** The caller has a personal invitation, which needs no approval. */
   personal: z.boolean(),
@@ -81,7 +81,7 @@ export const groupPreview = groupOutline.extend({
 });
 export type GroupPreview = z.output<typeof groupPreview>;
 
-export const joinOutcome = z.discriminatedUnion("membership", [
+const joinOutcome = z.discriminatedUnion("membership", [
   group.extend({ membership: z.literal("active") }),
   groupOutline.extend({ membership: z.literal("pending") }),
 ]);
@@ -104,7 +104,7 @@ export const newGroup = groupDetails
   .extend({ id: ids.group.optional() });
 export type NewGroup = z.output<typeof newGroup>;
 
-export const groupChange = groupDetails
+const groupChange = groupDetails
   .extend({
     /** Null or empty takes the notice down. */
     pinnedNotice: paragraph(0, sizes.pinnedNotice).nullable(),
@@ -130,7 +130,7 @@ export const joining = z.object({
 export type Joining = z.output<typeof joining>;
 
 /** A request to join, as the person who made it sees it. */
-export const myJoinRequest = z.object({
+const myJoinRequest = z.object({
   groupId: ids.group,
   groupName: z.string(),
   groupType,

@@ -66,7 +66,7 @@ export const invitee = z
   });
 export type Invitee = z.output<typeof invitee>;
 
-export const newInvitations = z.object({
+const newInvitations = z.object({
   /** A sentence of the coordinator's own. */
   note: line(0, sizes.invitationNote).optional(),
   id: ids.invitationRound.optional(),
@@ -88,14 +88,14 @@ export const invitationRound = z.object({
 });
 export type InvitationRound = z.output<typeof invitationRound>;
 
-export const invitationCounts = z.record(invitationStatus, z.number());
+const invitationCounts = z.record(invitationStatus, z.number());
 export type InvitationCounts = z.output<typeof invitationCounts>;
 
 /** `residents`: people with a name or a place who have not joined, whom the roster shows as on paper. */
-export const invitationFilter = z.enum([...invitationStatus.options, "unaccepted", "residents"]);
+const invitationFilter = z.enum([...invitationStatus.options, "unaccepted", "residents"]);
 export type InvitationFilter = z.output<typeof invitationFilter>;
 
-export const invitationQuery = pageQuery.extend({
+const invitationQuery = pageQuery.extend({
   status: invitationFilter.optional(),
   sectionId: ids.section.or(z.literal("none")).optional(),
   search: line(0, sizes.emailAddress).optional(),
@@ -105,7 +105,7 @@ export type InvitationQuery = z.output<typeof invitationQuery>;
 export const stalledStatus = invitationStatus.extract(["failed", "unsent", "expired"]);
 export type StalledStatus = z.output<typeof stalledStatus>;
 
-export const invitationLink = z.object({ code: joinCode, key: z.string().max(sizes.token).optional() });
+const invitationLink = z.object({ code: joinCode, key: z.string().max(sizes.token).optional() });
 export type InvitationLink = z.output<typeof invitationLink>;
 
 /** What the holder of a code sees before they sign in. */
@@ -125,7 +125,7 @@ export const welcome = z.object({
 });
 export type Welcome = z.output<typeof welcome>;
 
-export const paperEntry = joining.pick({ code: true, displayName: true }).extend({
+const paperEntry = joining.pick({ code: true, displayName: true }).extend({
   /** A random secret. With the same one, the call can be repeated for a while after a lost response. */
   attempt: z.string().min(20).max(sizes.token).optional(),
 });

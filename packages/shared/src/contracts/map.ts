@@ -10,7 +10,7 @@ import { withFallback } from "./tolerance";
 
 const place = z.object({ lat: z.number(), lng: z.number(), createdAt: instant });
 
-export const mapItem = z.discriminatedUnion("type", [
+const mapItem = z.discriminatedUnion("type", [
   place.extend({
     id: ids.report,
     type: z.literal("report"),
@@ -30,7 +30,7 @@ export const mapItem = z.discriminatedUnion("type", [
 ]);
 export type MapItem = z.output<typeof mapItem>;
 
-export const streetMapInfo = z.object({
+const streetMapInfo = z.object({
   /** Null until the operator has imported a street map. */
   tiles: z.object({ version: z.string(), bytes: z.int() }).nullable(),
 });

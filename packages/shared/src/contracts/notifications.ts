@@ -12,7 +12,7 @@ export const notificationTopic = z.enum(["alert", "report", "alarm", "chat", "gr
 export type NotificationTopic = z.output<typeof notificationTopic>;
 
 /** What a notification says. It leaves our app, so it never holds a position or an address. */
-export const notificationContent = z.object({
+const notificationContent = z.object({
   // An older app still shows the words of a topic that it does not know.
   topic: withFallback(notificationTopic, "group"),
   title: z.string(),
@@ -38,7 +38,7 @@ export const notification = notificationContent.extend({
 });
 export type AppNotification = z.output<typeof notification>;
 
-export const groupToggles = z.object({
+const groupToggles = z.object({
   notifyReports: z.boolean(),
   notifyAlarms: z.boolean(),
   notifyChat: z.boolean(),
@@ -55,7 +55,7 @@ export type NewsFrequency = z.output<typeof newsFrequency>;
 const newsMail = z.object({ frequency: newsFrequency });
 
 /** A secret: whoever has it can read this person's alerts. It ends with the session that made it. */
-export const ntfySubscription = z.object({
+const ntfySubscription = z.object({
   topic: z.string(),
   /** The topic's address on our server. */
   url: z.string(),

@@ -6,7 +6,7 @@ import { withFallback } from "./tolerance";
 import { t } from "../i18n/translate";
 
 /** Only its owner ever reads this. Numbers are in E.164. */
-export const phoneStatus = z.object({
+const phoneStatus = z.object({
   /** `not_established`: texts cost the operator money, so they are for members of an established group. */
   texts: withFallback(z.enum(["available", "no_gateway", "not_established"]), "no_gateway"),
   number: z.string().nullable(),

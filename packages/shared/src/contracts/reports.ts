@@ -61,19 +61,19 @@ export type NewReport = z.output<typeof newReport>;
 
 export const reportWords = newReport.pick({ description: true, place: true });
 
-export const reportChange = reportWords
+const reportChange = reportWords
   .extend({ status: reportStatus })
   .partial()
   .refine(...changesSomething("status"));
 export type ReportChange = z.output<typeof reportChange>;
 
-export const reportListQuery = pageQuery.extend({
+const reportListQuery = pageQuery.extend({
   status: reportStatus.optional(),
   category: reportCategory.optional(),
 });
 export type ReportListQuery = z.output<typeof reportListQuery>;
 
-export const reportComment = z.object({
+const reportComment = z.object({
   id: ids.comment,
   reportId: ids.report,
   /** A later comment on the same report has a higher position. */
@@ -88,7 +88,7 @@ export const reportComment = z.object({
 });
 export type ReportComment = z.output<typeof reportComment>;
 
-export const newComment = z.object({ id: ids.comment.optional(), text: paragraph(1, sizes.comment) });
+const newComment = z.object({ id: ids.comment.optional(), text: paragraph(1, sizes.comment) });
 export type NewComment = z.output<typeof newComment>;
 
 export const reportApi = {

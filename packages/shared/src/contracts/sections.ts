@@ -11,9 +11,9 @@ export const section = z.object({ id: ids.section, name: z.string() });
 export type Section = z.output<typeof section>;
 
 export const sectionName = line(1, sizes.sectionName);
-export const sectionNaming = z.object({ name: sectionName });
+const sectionNaming = z.object({ name: sectionName });
 
-export const sectionAssignment = z.object({
+const sectionAssignment = z.object({
   sectionId: ids.section.nullable(),
   userIds: distinctIds(ids.user, 1, sizes.membersPerGroup, () => t("Choose at least one member.")),
 });

@@ -32,7 +32,7 @@ const signInEntry = codeEntry
   });
 export type SignInEntry = z.output<typeof signInEntry>;
 
-export const signedInDevice = z.object({
+const signedInDevice = z.object({
   id: ids.session,
   current: z.boolean(),
   /** Such as "Android" or "Windows". */

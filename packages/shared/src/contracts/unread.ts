@@ -4,7 +4,7 @@ import { endpoint } from "./endpoint";
 import { anyId, ids } from "./ids";
 import { notification } from "./notifications";
 
-export const seenMark = z.object({
+const seenMark = z.object({
   /** A report, alarm notice, alert, chat or notification. */
   subjectId: anyId,
   /** Of the last message, comment or change that was seen in it. */

@@ -1,3 +1,4 @@
+import { isOpen } from "@watch/client-core/features/alerts/merge";
 import { takeoverOf } from "@watch/client-core/features/alerts/takeover";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { AlertView } from "@watch/shared/contracts/alerts";
@@ -48,7 +49,7 @@ export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): React
   const soundIsOff = useSoundArmed() === false;
   const { header } = useColours();
   // The last alert comes to the front, so repeated taps cycle through them all.
-  const next = behind.filter(({ status, closedForMe }) => status === "active" && !closedForMe).at(-1);
+  const next = behind.findLast(isOpen);
   const others = t("{count, plural, one {# more alert} other {# more alerts}}", { count: behind.length });
 
   return (

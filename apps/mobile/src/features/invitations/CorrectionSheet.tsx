@@ -6,6 +6,7 @@ import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { FormTextField } from "@/ui/Form";
+import { emailField } from "@/ui/field-kinds";
 import { FormSheet } from "@/ui/FormSheet";
 import { useContractForm } from "@/ui/use-form";
 import { isAddressable } from "./list-choices";
@@ -39,10 +40,8 @@ export function CorrectionSheet({ row, corrected, onChoose, onClose }: Props): R
       title={personWords(row).title}
     >
       <FormTextField
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...emailField}
         form={form}
-        inputMode="email"
         label={t("E-mail address")}
         name="email"
         onSubmitEditing={form.submit}

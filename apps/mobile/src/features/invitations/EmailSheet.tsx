@@ -5,6 +5,7 @@ import Printer from "lucide-react-native/icons/printer";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { FormTextField } from "@/ui/Form";
+import { emailField } from "@/ui/field-kinds";
 import { FormSheet } from "@/ui/FormSheet";
 import { toast, toastError } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
@@ -52,11 +53,9 @@ export function EmailSheet({
       title={invitationWords(invitation).title}
     >
       <FormTextField
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...emailField}
         form={form}
         hint={t("The old link stops working. The change is remembered when you use your list again.")}
-        inputMode="email"
         label={t("E-mail address")}
         name="email"
         onSubmitEditing={form.submit}

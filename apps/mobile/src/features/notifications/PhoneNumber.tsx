@@ -10,6 +10,7 @@ import { Button } from "@/ui/Button";
 import { Callout } from "@/ui/Callout";
 import { useConfirm } from "@/ui/confirm";
 import { FormTextField, SubmitButton } from "@/ui/Form";
+import { codeField } from "@/ui/field-kinds";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
@@ -25,16 +26,12 @@ function CodeForm({ number }: { number: string }): ReactNode {
   return (
     <>
       <FormTextField
-        autoComplete="one-time-code"
-        autoFocus
-        code
+        {...codeField}
         form={form}
         hint={t("A text is on its way to {number}. It can take a few minutes.", { number })}
-        inputMode="numeric"
         label={t("Six-digit code")}
         name="code"
         onSubmitEditing={form.submit}
-        textContentType="oneTimeCode"
       />
       <SubmitButton form={form} label={t("Confirm my number")} />
     </>

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from "react";
 import type { ScreenProps } from "@/navigation/routes";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
+import { codeField, emailField } from "@/ui/field-kinds";
 import { Screen } from "@/ui/Screen";
 import { Loaded } from "@/ui/States";
 import { Text } from "@/ui/Text";
@@ -28,11 +29,8 @@ function CodeForm({ onDone }: { onDone: () => void }): ReactNode {
   return (
     <>
       <FormTextField
-        autoComplete="one-time-code"
-        autoFocus
-        code
+        {...codeField}
         form={form}
-        inputMode="numeric"
         label={t("Six-digit code")}
         name="code"
         onSubmitEditing={form.submit}
@@ -78,13 +76,11 @@ export function EmailAddressScreen({ navigation }: ScreenProps<"EmailAddress">):
         )}
       </Loaded>
       <FormTextField
-        autoCapitalize="none"
+        {...emailField}
         autoComplete="email"
-        autoCorrect={false}
         enterKeyHint="send"
         form={form}
         hint={t("Your neighbours never see it.")}
-        inputMode="email"
         label={t("New e-mail address")}
         name="email"
         onSubmitEditing={form.submit}

@@ -7,6 +7,7 @@ import { z } from "zod";
 import { captureBackPress } from "@/device/lifecycle/back-press";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
+import { codeField } from "@/ui/field-kinds";
 import { Row, Stack } from "@/ui/Stack";
 import { toast, toastError } from "@/ui/toast";
 import { useContractForm } from "@/ui/use-form";
@@ -58,15 +59,11 @@ export function CodeStep({
     <Stack gap="lg">
       <WhereTheCodeIs {...awaited} />
       <FormTextField
-        autoComplete="one-time-code"
-        autoFocus
-        code
+        {...codeField}
         form={form}
-        inputMode="numeric"
         label={t("Six-digit code")}
         name="code"
         onSubmitEditing={form.submit}
-        textContentType="oneTimeCode"
       />
       <SubmitButton form={form} label={form.noResponse ? t("Try again") : t("Sign in")} />
       <Row style={{ justifyContent: "space-around" }} wrap>

@@ -16,6 +16,7 @@ import { usePendingInvitation } from "@/navigation/pending-invitation";
 import { usePendingSignIn } from "@/navigation/pending-sign-in";
 import { Link } from "@/ui/Button";
 import { FormTextField, SubmitButton } from "@/ui/Form";
+import { emailField } from "@/ui/field-kinds";
 import { LabelledDivider } from "@/ui/MessageRow";
 import { Callout } from "@/ui/Callout";
 import { Screen } from "@/ui/Screen";
@@ -201,13 +202,11 @@ export function SignInScreen(): ReactNode {
     >
       <Greeting invitation={invitation && welcome} />
       <FormTextField
-        autoCapitalize="none"
+        {...emailField}
         autoComplete="email"
-        autoCorrect={false}
         enterKeyHint="send"
         form={form}
         hint={t("Your neighbours never see it.")}
-        inputMode="email"
         label={t("E-mail address")}
         name="email"
         onSubmitEditing={form.submit}
