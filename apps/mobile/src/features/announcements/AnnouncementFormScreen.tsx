@@ -1,9 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { saveAnnouncement, useAnnouncement } from "@watch/client-core/features/announcements/queries";
+import {
+  useAnnouncement,
+  useChangeAnnouncement,
+  useCreateAnnouncement,
+} from "@watch/client-core/features/announcements/queries";
 import { useGroup } from "@watch/client-core/features/groups/queries";
 import { ApiError } from "@watch/client-core/platform/http/errors";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
-import { type Announcement, newAnnouncement } from "@watch/shared/contracts/announcements";
+import {
+  type Announcement,
+  type NewAnnouncement,
+  newAnnouncement,
+} from "@watch/shared/contracts/announcements";
 import type { Group } from "@watch/shared/contracts/groups";
 import type { AnnouncementId } from "@watch/shared/contracts/ids";
 import { t } from "@watch/shared/i18n/translate";
@@ -20,6 +28,7 @@ import { SwitchRow } from "@/ui/ToggleRows";
 import { useContractForm } from "@/ui/use-form";
 import { SectionPicker } from "@/widgets/groups/SectionPicker";
 import { FilesField, uploading } from "./FilesField";
+import { useCreateOrCorrect } from "@/widgets/use-create-or-correct";
 
 export function AnnouncementFormScreen({ route }: ScreenProps<"AnnouncementForm">): ReactNode {
   const { groupId, announcementId } = route.params;
@@ -44,7 +53,14 @@ function AnnouncementForm({ group, notice }: { group: Group; notice?: Announceme
   const navigation = useNavigation<ScreenProps<"AnnouncementForm">["navigation"]>();
   const account = useAccount();
   const [id] = useState(() => notice?.id ?? account.newId("announcement"));
-  const [mayExist, setMayExist] = useState(notice !== undefined);
+  const create = useCreateAnnouncement();
+  const change = useChangeAnnouncement();
+  const correct = (body: NewAnnouncement): Promise<Announcement> =>
+    change.mutateAsync({ params: { id }, body });
+  const post = useCreateOrCorrect<NewAnnouncement>(
+    (values) => create.mutateAsync({ params: { id: group.id }, body: { ...values, id } }),
+    correct,
+  );
 
   const form = useContractForm({
     schema: newAnnouncement,
@@ -56,8 +72,7 @@ function AnnouncementForm({ group, notice }: { group: Group; notice?: Announceme
           message: t("A file is still being added. Wait for it, then try again."),
         });
       }
-      setMayExist(true);
-      await saveAnnouncement(account, group.id, { ...values, id }, { isNew: !notice, mayExist });
+      await (notice ? correct(values) : post(values));
       if (notice) navigation.goBack();
       else navigation.replace("Announcement", { announcementId: id });
     },

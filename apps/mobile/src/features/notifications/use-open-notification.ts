@@ -1,6 +1,6 @@
 import { useLinkTo, useNavigation } from "@react-navigation/native";
 import { refreshAlert } from "@watch/client-core/features/alerts/store";
-import { markSeen } from "@watch/client-core/features/alerts/responses";
+import { markAlertSeen } from "@watch/client-core/features/alerts/responses";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { WEB_APP_ROOT } from "@watch/shared/contracts/screens";
 import { useCallback } from "react";
@@ -22,10 +22,10 @@ export function useOpenNotification(): (path: string) => void {
 
       const alertId = route.name === "Alert" && (route.params as RouteParams["Alert"]).alertId;
       if (alertId) {
-        markSeen(account, alertId);
+        markAlertSeen(account, alertId);
         // After a cold start the alert is not here yet, and it may have ended or been reopened since.
         refreshAlert(account, alertId).then(
-          () => markSeen(account, alertId),
+          () => markAlertSeen(account, alertId),
           () => {},
         );
       }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { markSeen } from "@watch/client-core/features/alerts/responses";
+import { markAlertSeen } from "@watch/client-core/features/alerts/responses";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import type { Alert } from "@watch/shared/contracts/alerts";
 
@@ -8,7 +8,7 @@ export function useOpenAlert(): (alert: Pick<Alert, "id" | "senderId" | "drill">
   const navigation = useNavigation();
   const account = useAccount();
   return ({ id, senderId, drill }) => {
-    markSeen(account, id);
+    markAlertSeen(account, id);
     const mine = drill ? "DrillResults" : "MyAlert";
     navigation.navigate(senderId === account.userId ? mine : "Alert", { alertId: id });
   };

@@ -1,4 +1,3 @@
-import { alertApi, type AlertResponse, helpAnswer } from "@watch/shared/contracts/alerts";
 import { type AlertId, ids } from "@watch/shared/contracts/ids";
 import { z } from "zod";
 import { useStore } from "zustand";
@@ -10,26 +9,12 @@ import { keepStored } from "#platform/write-queue/keep-stored";
 import { mergeEntries } from "#platform/write-queue/merge-entries";
 import { type PendingWrite, sendUntilConfirmed } from "#platform/write-queue/send-until-confirmed";
 import { hasUnseenNews, occurrenceOf } from "./merge";
+import { type Field, responseChange, type ResponseChange, sendField } from "./response-requests";
 import { activeAlerts, alertStore, knownAlert, refreshAlert, storeAlertResponse } from "./store";
 
 const LONGEST_PAUSE_MS = 10_000;
-const options = { timeoutMs: 5000 };
-
-/** Null and false take an answer back. */
-const responseChange = z
-  .object({
-    answer: helpAnswer.nullable(),
-    called112: z.boolean(),
-    seen: z.literal(true),
-    delivered: z.literal(true),
-    /** For a helper: the revision at which they saw a change or the ending. */
-    seenRevision: z.number(),
-  })
-  .partial();
-export type ResponseChange = z.output<typeof responseChange>;
 
 const mostUrgentFirst = ["answer", "called112", "seen", "seenRevision", "delivered"] as const;
-type Field = (typeof mostUrgentFirst)[number];
 
 const storedResponse = z.object({
   alertId: ids.alert,
@@ -54,32 +39,6 @@ export interface AlertResponses {
   localResponse(alertId: AlertId): LocalResponse;
   /** The change is kept, across restarts, until the server has it or the alert ends. */
   respond(alertId: AlertId, change: ResponseChange): void;
-}
-
-async function sendField(
-  { api }: Account,
-  id: AlertId,
-  field: Field,
-  change: ResponseChange,
-): Promise<AlertResponse> {
-  const params = { id };
-  if (field === "seenRevision")
-    return api(alertApi.seeNews, { params, body: { revision: change.seenRevision ?? 1 } }, options);
-  if (field === "answer" && !change.answer) {
-    // The server may hold an answer whose confirmation was lost, so ask it which one there is to take back.
-    const held = await api(alertApi.respond, { params, body: { status: "seen" } }, options);
-    return held.answer ? api(alertApi.takeBack, { params, query: { status: held.answer } }, options) : held;
-  }
-  if (field === "called112" && !change.called112) {
-    return api(alertApi.takeBack, { params, query: { status: "called_112" } }, options);
-  }
-  const status = {
-    answer: change.answer ?? "seen",
-    called112: "called_112",
-    seen: "seen",
-    delivered: "delivered",
-  } as const;
-  return api(alertApi.respond, { params, body: { status: status[field] } }, options);
 }
 
 function nextField({ unconfirmed }: LocalResponse): Field | undefined {
@@ -225,7 +184,7 @@ export function useLocalResponse(alertId: AlertId): LocalResponse {
 }
 
 /** Call it for a person's touch, and never because a screen is showing. */
-export function markSeen(account: Account, alertId: AlertId): void {
+export function markAlertSeen(account: Account, alertId: AlertId): void {
   const alert = knownAlert(account, alertId)?.view;
   if (!alert || alert.senderId === account.userId) return;
   const responses = alertResponses(account);

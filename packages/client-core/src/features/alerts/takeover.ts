@@ -6,7 +6,7 @@ import { type Account, perAccount } from "#platform/session/account";
 import { useAccount } from "#platform/session/hooks";
 import { activeAlerts, alertStore, type KnownAlerts } from "./store";
 import { hasUnseenNews, isOpen, occurrenceOf } from "./merge";
-import { alertResponses, markSeen } from "./responses";
+import { alertResponses, markAlertSeen } from "./responses";
 
 export interface TakeoverState {
   /** The alerts that cover the app, the front one first. */
@@ -102,7 +102,7 @@ export const takeoverOf: (account: Account) => Takeover = perAccount((account) =
   function touch(id: AlertId): void {
     for (const occurrence of unseenOccurrences) silenced.add(occurrence);
     if (id !== onOwnScreen) keptOnScreen.add(id);
-    markSeen(account, id);
+    markAlertSeen(account, id);
     update();
   }
 
@@ -130,7 +130,7 @@ export const takeoverOf: (account: Account) => Takeover = perAccount((account) =
       keptOnScreen.delete(id);
       update();
       return () => {
-        if (known.getState()[id]?.view.status === "resolved") markSeen(account, id);
+        if (known.getState()[id]?.view.status === "resolved") markAlertSeen(account, id);
         if (onOwnScreen === id) onOwnScreen = undefined;
         update();
       };

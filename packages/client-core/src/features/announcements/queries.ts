@@ -1,10 +1,5 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
-import {
-  type Announcement,
-  announcementApi,
-  type NewAnnouncement,
-  type Readership,
-} from "@watch/shared/contracts/announcements";
+import { type Announcement, announcementApi, type Readership } from "@watch/shared/contracts/announcements";
 import { groupApi } from "@watch/shared/contracts/groups";
 import type { AnnouncementId, GroupId } from "@watch/shared/contracts/ids";
 import { pathsUnder } from "@watch/shared/contracts/paths";
@@ -47,19 +42,17 @@ function refetchBoards(account: Account): Promise<void> {
   return invalidate(account, pathsUnder(announcementApi.mine), pathsUnder(groupApi.list));
 }
 
-/** `mayExist`: it is being edited, or an earlier try may have arrived, which a repeated create would leave as it was. */
-export async function saveAnnouncement(
-  account: Account,
-  groupId: GroupId,
-  body: NewAnnouncement & { id: AnnouncementId },
-  { isNew, mayExist }: { isNew: boolean; mayExist: boolean },
-): Promise<void> {
-  const params = { id: body.id };
-  const show = (saved: Announcement): void =>
-    writeCached(account, announcementApi.read, { params }, () => saved);
-  if (isNew) show(await account.api(announcementApi.create, { params: { id: groupId }, body }));
-  if (mayExist) show(await account.api(announcementApi.change, { params, body }));
+function cacheAnnouncement(account: Account, saved: Announcement): void {
+  writeCached(account, announcementApi.read, { params: { id: saved.id } }, () => saved);
   void refetchBoards(account);
+}
+
+export function useCreateAnnouncement(): ApiMutation<Api["create"]> {
+  return useApiMutation(announcementApi.create, cacheAnnouncement);
+}
+
+export function useChangeAnnouncement(): ApiMutation<Api["change"]> {
+  return useApiMutation(announcementApi.change, cacheAnnouncement);
 }
 
 export function useDeleteAnnouncement(): ApiMutation<Api["delete"]> {
