@@ -3,9 +3,9 @@ import {
   type NavigationContainerRefWithCurrent,
   useNavigationContainerRef,
 } from "@react-navigation/native";
-import { useOwnFlowOpen } from "@watch/client-core/features/emergency/presence";
 import { useAccount } from "@watch/client-core/platform/session/hooks";
 import { useEffect, useState } from "react";
+import { useRedrawHolds } from "@/device/language/hold";
 import { useShownLanguage } from "@/device/language/language";
 import type { RouteParams } from "@/navigation/routes";
 
@@ -14,14 +14,14 @@ export type KeptPlace = {
   place: InitialState | undefined;
 };
 
-/** A key that draws every screen again in a new language, at the same place. It waits for an emergency to end. */
+/** A key that draws every screen again in a new language, at the same place. `useHoldRedraw` makes it wait. */
 export function useRedrawing(): KeptPlace & { key: string | null } {
   const { queryClient } = useAccount();
   const navigation = useNavigationContainerRef<RouteParams>();
   const language = useShownLanguage();
-  const ownFlowOpen = useOwnFlowOpen();
+  const isHeld = useRedrawHolds((count) => count > 0);
   const [drawn, setDrawn] = useState<{ language: typeof language; place?: InitialState }>({ language });
-  if (language !== drawn.language && !ownFlowOpen)
+  if (language !== drawn.language && !isHeld)
     setDrawn({ language, place: navigation.isReady() ? navigation.getRootState() : undefined });
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { t } from "@watch/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { type Control, type FieldValues, type Path, type PathValue, useController } from "react-hook-form";
+import { useHoldRedraw } from "@/device/language/hold";
 import { Button } from "./Button";
 import { type Question, useConfirm } from "./confirm";
 import { Callout } from "./Callout";
@@ -57,6 +58,7 @@ export function useLeaveGuard(unsaved: boolean, mayLeave: () => boolean = () => 
   const navigation = useNavigation();
   const confirm = useConfirm();
 
+  useHoldRedraw(unsaved);
   usePreventRemove(unsaved, ({ data }) => {
     if (mayLeave()) return navigation.dispatch(data.action);
     void confirm(discardQuestion()).then((leave) => leave && navigation.dispatch(data.action));

@@ -3,6 +3,7 @@ import { useMayBeHiding } from "@watch/client-core/features/emergency/presence";
 import { useReportNightWatch } from "@watch/client-core/features/night-watch/live";
 import { useLiveStatus } from "@watch/client-core/platform/query/connection";
 import { useEffect, useState, useSyncExternalStore } from "react";
+import { useHoldRedraw } from "@/device/language/hold";
 import { isInFront, watchAppState } from "@/device/lifecycle/app-state";
 import { keepAwake } from "@/device/lifecycle/awake";
 import { watchConnectivity } from "@/device/lifecycle/connectivity";
@@ -20,6 +21,7 @@ export function useNightWatch(neverLocks: boolean): NightWatchStatus {
   const [online, setOnline] = useState(true);
   const [awake, setAwake] = useState<boolean>();
 
+  useHoldRedraw(true);
   useEffect(() => watchConnectivity(setOnline), []);
   useEffect(() => (focused ? keepAwake(setAwake) : undefined), [focused]);
 
