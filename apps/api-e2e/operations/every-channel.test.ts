@@ -1,8 +1,13 @@
 import { afterAll, describe, expect, test } from "bun:test";
+import { partsOf } from "@watch/api/platform/sms/length";
+import { languages } from "@watch/shared/i18n/catalogues/languages";
 import { eventually } from "@watch/test-utils/eventually";
-import { ok } from "@watch/test-utils/http";
+import { ok, request } from "@watch/test-utils/http";
 import { hasKannel, startKannel } from "@watch/test-utils/kannel";
 import { codeIn } from "@watch/test-utils/mailbox";
+import { groupOf, signUp } from "@watch/test-utils/people";
+import { listen } from "@watch/test-utils/sockets";
+import { wording } from "@watch/test-utils/wording";
 import { answer, fire, street } from "../tests/alert-scene";
 import { serverForSuite } from "../tests/suite";
 
@@ -63,6 +68,52 @@ describe.skipIf(!hasKannel)("with no app open", () => {
     expect(JSON.stringify([mails(), ntfy()])).not.toContain("laundry");
     await ok(anna.post(`/alerts/${alert.id}/resolve`));
     expect(await eventually(() => texts()[4])).toStartWith("All clear: Anna is safe");
+  });
+
+  test("one alert reaches each neighbour in their own language, in one SMS", async () => {
+    const anna = await signUp(server, "Anna Lindström");
+    const readers = [];
+    for (const language of languages)
+      readers.push({ language, person: await signUp(server, `Reader ${language}`) });
+    const group = await groupOf([anna, ...readers.map(({ person }) => person)]);
+    await ok(
+      anna.patch("/me", {
+        language: "de",
+        homeConfirmed: true,
+        home: { street: "Björkvägen 14", stair: "B", floor: "7", flat: "1702" },
+      }),
+    );
+    for (const [index, reader] of readers.entries()) {
+      const { person, language } = reader;
+      await ok(person.patch("/me", { language }));
+      Object.assign(reader, {
+        texts: await textsOf(person, `+467017406${20 + index}`),
+        ntfy: await ntfyOf(person),
+        app: await listen(person),
+      });
+    }
+
+    await ok(anna.post("/alerts", { kind: "crime", groupIds: [group.id] }, { "accept-language": "de" }));
+    await server.skip(60_000);
+    const titles = new Set();
+    for (const { language, person, texts, ntfy, app } of readers) {
+      const say = wording(language);
+      const title = `${say("Crime in progress")}: ${say("{name} needs help", { name: anna.name })}`;
+      titles.add(title);
+      expect((await app.waitFor("notice:new")).title).toBe(title);
+      const inbox = await ok(person.get("/notices", undefined, { "accept-language": language }));
+      expect(inbox.items[0].title).toBe(title);
+      expect((await eventually(() => ntfy()[0])).title).toBe(title);
+      const mail = await eventually(() =>
+        server.mailbox.to(person.email).find(({ subject }) => subject === title),
+      );
+      const text = await eventually(() => texts()[0]);
+      expect(text).toStartWith(title);
+      expect(partsOf(text)).toBe(1);
+      const page = String(await ok(request(text.match(/http\S+$/)[0], "GET")));
+      for (const words of [`lang="${language}"`, title, say("Call 112")]) expect(page).toContain(words);
+    }
+    expect(titles.size).toBe(languages.length);
   });
 
   test.each([
