@@ -42,15 +42,18 @@ export async function createOnce<Result>(
   request: RepeatableCreate<Result>,
 ): Promise<Result> {
   const { id, userId, idColumn } = request;
-  const { isRepeat } = await tx.db
-    .select({ isRepeat: sql<boolean | null>`bool_and((${request.isRepeat}) is true)` })
+  const { isRepeat, tombstone } = await tx.db
+    .select({
+      isRepeat: sql<boolean | null>`bool_and((${request.isRepeat}) is true)`,
+      tombstone: sql<{ creatorId: UserId | null } | null>`(
+        select json_build_object('creatorId', gone.creator_id) from ${tombstones} gone where gone.id = ${id})`,
+    })
     .from(idColumn.table)
     .where(eq(idColumn, id))
     .then(onlyRow);
   if (isRepeat) return request.read();
   if (isRepeat === false) throw idTaken();
 
-  const [tombstone] = await tx.db.select().from(tombstones).where(eq(tombstones.id, id));
   if (!tombstone) {
     const created = await request.create();
     if (!request.isForEmergency)

@@ -12,6 +12,7 @@ import {
   sql,
   type SQLWrapper,
 } from "drizzle-orm";
+import { difference } from "es-toolkit";
 import { idList } from "#platform/db/columns";
 import type { Db } from "#platform/db/database";
 import { onlyRow } from "#platform/db/rows";
@@ -90,9 +91,9 @@ export async function addresseesOf(
   { through, firstReachedAt }: AudienceFilter = {},
 ): Promise<Addressees> {
   const { userId: memberId } = memberships;
-  const reachedId = sql<UserId>`case when ${alertNotBlocked(senderId, memberId)} then ${memberId} end`;
+  const declinerId = sql<UserId>`case when not ${alertNotBlocked(senderId, memberId)} then ${memberId} end`;
   const everyone = db
-    .select({ userId: memberId, reachedId: reachedId.as("reached_id") })
+    .select({ userId: memberId, declinerId: declinerId.as("decliner_id") })
     .from(feedEntries)
     .innerJoin(memberships, entryIsAddressedToMember)
     .where(
@@ -110,10 +111,11 @@ export async function addresseesOf(
       ? everyone
       : everyone.groupBy(memberships.userId).having(eq(min(feedEntries.audienceSeq), firstReachedAt))
   ).as("addressed");
-  return db
-    .select({ reached: idList(addressed.reachedId), counted: idList(addressed.userId) })
+  const { counted, declining } = await db
+    .select({ declining: idList(addressed.declinerId), counted: idList(addressed.userId) })
     .from(addressed)
     .then(onlyRow);
+  return { counted, reached: difference(counted, declining) };
 }
 
 /** The neighbours whom an alert reaches now. */

@@ -4,6 +4,7 @@ import type { UserId } from "@watch/shared/contracts/ids";
 import { type ApiPath, pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { truncate } from "es-toolkit/compat";
+import { findsAny } from "#platform/db/lookup";
 import { isCoordinator, isInSections, memberIdsOf } from "#features/groups/audience";
 import { type GroupRow, memberships } from "#features/groups/tables";
 import { queueNotification } from "#features/notifications/queue";
@@ -22,8 +23,8 @@ export const isShownToMember: SQL = sql`(${announcements.groupId} = ${membership
 export const memberHasRead: SQL<boolean> = sql`${seenUpTo(memberships.userId, announcements.id)} >= ${announcements.seq}`;
 
 export function seesAnnouncement(userId: UserId | SQLWrapper, id: SQLWrapper): SQL {
-  return sql`exists (select from ${announcements} join ${memberships} on ${isShownToMember}
-    where ${announcements.id} = ${id} and ${memberships.userId} = ${userId})`;
+  return findsAny(sql`${announcements} join ${memberships} on ${isShownToMember}
+    where ${announcements.id} = ${id} and ${memberships.userId} = ${userId}`);
 }
 
 /** A condition on `memberships`. */

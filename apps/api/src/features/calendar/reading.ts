@@ -7,6 +7,7 @@ import type { NamedPerson } from "@watch/shared/contracts/sharing";
 import { shownName } from "@watch/shared/rules/names";
 import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { z } from "zod";
+import { findsAny } from "#platform/db/lookup";
 import type { Db } from "#platform/db/database";
 import { firstRows, mapPage, readCursor, toPage } from "#platform/db/paging";
 import { missing } from "#platform/errors";
@@ -39,7 +40,7 @@ function isVisibleTo(viewerId: UserId | SQLWrapper): SQL {
 }
 
 export function seesEvent(userId: SQLWrapper, eventId: EventId | SQLWrapper): SQL {
-  return sql`exists (select from ${events} where ${events.id} = ${eventId} and ${isVisibleTo(userId)})`;
+  return findsAny(sql`${events} where ${events.id} = ${eventId} and ${isVisibleTo(userId)}`);
 }
 
 function sectionIdsShownTo(viewerId: UserId): SQL<SectionId[]> {

@@ -2,6 +2,7 @@ import type { ConversationId, UserId } from "@watch/shared/contracts/ids";
 import type { Unread } from "@watch/shared/contracts/unread";
 import { sizes } from "@watch/shared/limits";
 import { and, desc, eq, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { findsAny } from "#platform/db/lookup";
 import type { Db } from "#platform/db/database";
 import { firstRows } from "#platform/db/paging";
 import { type Transaction } from "#platform/transaction";
@@ -48,8 +49,8 @@ export async function listUnreadChats(db: Db, userId: UserId): Promise<Unread["c
 }
 
 export function hasMessageAt(reader: SQLWrapper, conversationId: SQLWrapper, position: SQLWrapper): SQL {
-  return sql`exists (select from ${chatMessages} where ${chatMessages.conversationId} = ${conversationId}
-    and ${chatMessages.seq} = ${position} and ${messageReaches(reader)})`;
+  return findsAny(sql`${chatMessages} where ${chatMessages.conversationId} = ${conversationId}
+    and ${chatMessages.seq} = ${position} and ${messageReaches(reader)}`);
 }
 
 /** Call it after deleting a message. If the one before is by the same author, it takes over the notification. */

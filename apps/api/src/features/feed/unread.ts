@@ -2,6 +2,7 @@ import type { FeedItemId, GroupId, UserId } from "@watch/shared/contracts/ids";
 import type { UnreadPost } from "@watch/shared/contracts/unread";
 import { sizes } from "@watch/shared/limits";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { findsAny } from "#platform/db/lookup";
 import type { Db } from "#platform/db/database";
 import { firstRows } from "#platform/db/paging";
 import type { Runtime } from "#platform/runtime";
@@ -34,8 +35,8 @@ export async function listUnreadPosts(db: Db, userId: UserId): Promise<UnreadPos
 
 /** The item has not been deleted, or taken out of their groups. */
 export function isInTheirFeed(userId: SQLWrapper, itemId: SQLWrapper): SQL {
-  return sql`exists (select from ${feedEntries} join ${memberships} on ${entryReachesMember}
-    where ${feedEntries.itemId} = ${itemId} and ${memberships.userId} = ${userId})`;
+  return findsAny(sql`${feedEntries} join ${memberships} on ${entryReachesMember}
+    where ${feedEntries.itemId} = ${itemId} and ${memberships.userId} = ${userId}`);
 }
 
 /** Works in an archived group too. */

@@ -9,7 +9,9 @@ import { type AuthoredData, groupIdsOf, type Notification } from "./notification
 type Source = Pick<Runtime, "db" | "hooks">;
 
 /** The columns of a stored notification, or the same values of a queued one. */
-type RuleInput = Record<"kind" | "authorId" | "subjectId" | "groupIds" | "audienceSeq", SQLWrapper>;
+type RuleInput = Record<"kind" | "subjectId" | "groupIds" | "audienceSeq", SQLWrapper> & {
+  authorId: UserId | SQLWrapper | null;
+};
 
 /** The group's own business, which no block stops: its absence would give the block away. */
 const groupBusiness: NotificationKind[] = [
@@ -52,7 +54,7 @@ async function listAudience({ db, hooks }: Source, notification: Notification): 
 export async function listRecipients(source: Source, notification: Notification): Promise<UserId[]> {
   const rule = shouldBeTold(source, sql`candidate.id`, {
     kind: sql`${notification.kind}::text`,
-    authorId: sql`${notification.authorId}::uuid`,
+    authorId: notification.authorId,
     subjectId: sql`${notificationFacts(notification).subjectId}::uuid`,
     groupIds: uuidArray(groupIdsOf(notification.audience)),
     audienceSeq: sql`${notification.audienceSeq}::bigint`,

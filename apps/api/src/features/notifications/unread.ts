@@ -1,8 +1,9 @@
 import type { UserId } from "@watch/shared/contracts/ids";
 import { pathOf } from "@watch/shared/contracts/paths";
 import { unreadApi } from "@watch/shared/contracts/unread";
-import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, desc, not, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import { findsAny } from "#platform/db/lookup";
 import type { Runtime } from "#platform/runtime";
 import { invalidate, type Transaction } from "#platform/transaction";
 import { seenUpTo } from "#features/seen/marks";
@@ -18,36 +19,37 @@ export type StoredRow = Omit<typeof notifications.$inferSelect, "recipientIds">;
 
 /** They should still be told, and what it tells of has not been deleted. */
 function stands(source: Source, userId: SQLWrapper, stored: Stored): SQL {
-  const cases = Object.entries(source.hooks.notifications.stillThere).map(
-    ([kind, exists]) => sql`when ${kind} then ${exists(userId, stored.subjectId, stored.position)}`,
+  const checks = Map.groupBy(Object.entries(source.hooks.notifications.stillThere), ([, exists]) => exists);
+  const cases = [...checks].map(
+    ([exists, entries]) => sql`when ${stored.kind} in ${entries.map(([kind]) => kind)}
+      then ${exists(userId, stored.subjectId, stored.position)}`,
   );
   return sql`(${shouldBeTold(source, userId, stored)})
-    and case ${stored.kind} ${sql.join(cases, sql` `)} else true end`;
+    and case ${sql.join(cases, sql` `)} else true end`;
 }
 
 const later = alias(notifications, "later");
 
 /** A later notification of theirs has taken its line. */
-export function isReplaced(source: Source, userId: SQLWrapper, { line, seq }: Stored): SQL {
-  // The offset keeps it a lookup for each row, which stops at the first that it finds.
-  return sql`exists (select from ${notifications} ${later} where ${later.line} = ${line} and ${later.seq} > ${seq}
-    and ${userId} = any(${later.recipientIds}) and ${stands(source, userId, later)} offset 0)`;
+function isReplaced(source: Source, userId: SQLWrapper, { line, seq }: Stored): SQL {
+  return findsAny(sql`${notifications} ${later} where ${later.line} = ${line} and ${later.seq} > ${seq}
+    and ${userId} = any(${later.recipientIds}) and ${stands(source, userId, later)}`);
 }
 
-/** They have seen it in the inbox or seen what it tells of, or it has been replaced. */
-function isRead(source: Source, userId: SQLWrapper, stored: Stored): SQL<boolean> {
+/** They have seen it in the inbox, or seen what it tells of. */
+function isSeen(userId: SQLWrapper, stored: Stored): SQL {
   return sql`(coalesce(${stored.position} <= ${seenUpTo(userId, stored.subjectId)}, false)
     or exists (select from ${seenNotifications} seen
-      where seen.notification_id = ${stored.id} and seen.user_id = ${userId})
-    or ${isReplaced(source, userId, stored)})`;
+      where seen.notification_id = ${stored.id} and seen.user_id = ${userId}))`;
 }
 
 /** A condition on `notifications`, for one of its recipients. */
 export function isUnread(source: Source, userId: SQLWrapper): SQL {
-  return sql`not ${isRead(source, userId, notifications)} and ${stands(source, userId, notifications)}`;
+  return sql`not ${isSeen(userId, notifications)} and not ${isReplaced(source, userId, notifications)}
+    and ${stands(source, userId, notifications)}`;
 }
 
-type Filter = (stored: Stored, reader: SQL) => SQL | undefined;
+type Filter = (stored: Stored, facts: { read: SQL; replaced: SQL }) => SQL | undefined;
 
 /** A person's notifications that still stand, newest first. */
 export async function listReceived(
@@ -66,10 +68,15 @@ export async function listReceived(
     .where(isRecipient(reader))
     .orderBy(desc(notifications.seq))
     .as("received");
+  const replaced = sql`inbox_line.replaced`;
+  const read = sql<boolean>`(${replaced} or ${isSeen(reader, received)})`;
+  // Planning the rules takes longer than running them. The offset stops the planner from copying this one to each use.
+  const line = sql`(select ${isReplaced(source, reader, received)} as replaced offset 0) inbox_line`;
   return source.db
-    .select({ ...columnsOf(received), read: isRead(source, reader, received) })
+    .select({ ...columnsOf(received), read })
     .from(received)
-    .where(and(only(received, reader), stands(source, reader, received)))
+    .crossJoinLateral(line)
+    .where(and(only(received, { read, replaced }), stands(source, reader, received)))
     .orderBy(desc(received.seq))
     .limit(limit);
 }
@@ -85,9 +92,7 @@ export function listUnreadNotifications(
   limit: number,
   only?: Filter,
 ): Promise<StoredRow[]> {
-  return listReceived(source, userId, limit, (stored, reader) =>
-    and(only?.(stored, reader), sql`not ${isRead(source, reader, stored)}`),
-  );
+  return listReceived(source, userId, limit, (stored, facts) => and(only?.(stored, facts), not(facts.read)));
 }
 
 /** Records that they have seen those of their notifications that match, and the earlier ones in the same lines. */

@@ -1,5 +1,6 @@
 import type { Report, ReportComment } from "@watch/shared/contracts/reports";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { findsAny } from "#platform/db/lookup";
 import type { Transaction } from "#platform/transaction";
 import { isInTheirFeed } from "#features/feed/unread";
 import { memberIdsOf } from "#features/groups/audience";
@@ -9,9 +10,10 @@ import { commentReaches } from "./comment-visibility";
 import { reportComments } from "./tables";
 
 export function hasCommentAt(reader: SQLWrapper, reportId: SQLWrapper, position: SQLWrapper): SQL {
-  return sql`${isInTheirFeed(reader, reportId)} and exists (select from ${reportComments}
+  const isThere = findsAny(sql`${reportComments}
     where ${reportComments.reportId} = ${reportId} and ${reportComments.seq} = ${position}
-      and ${commentReaches(reader)})`;
+      and ${commentReaches(reader)}`);
+  return sql`${isInTheirFeed(reader, reportId)} and ${isThere}`;
 }
 
 /** Tells the report's author, and those earlier commenters who may read it and have not muted reports. */

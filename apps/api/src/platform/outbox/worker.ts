@@ -94,7 +94,8 @@ function startLane(runtime: Runtime, jobs: Job[], lane: Lane): LaneWorker {
 
   function wake(): void {
     woken = true;
-    if (stopped || claiming || running.size >= rules.width) return;
+    // Only once half the workers are free: jobs that start together share their queries.
+    if (stopped || claiming || running.size > rules.width / 2) return;
     woken = false;
     claiming = fill()
       .then(

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { AlertId, UserId } from "@watch/shared/contracts/ids";
 import { t } from "@watch/shared/i18n/translate";
 import { alertTiming } from "@watch/shared/rules/alert-timing";
@@ -78,10 +79,14 @@ const describeAlert = perRuntime(({ db, hooks }) =>
   }),
 );
 
+/** Each time, every open roster is fetched again. */
+const BETWEEN_SHOWINGS_MS = 500;
+
 const showSent = perRuntime((runtime) =>
   inBatches(async (alertIds: readonly AlertId[]) => {
     for (const alertId of new Set(alertIds))
       await runtime.hooks.notifications.alerts.showSent(runtime, alertId);
+    await sleep(BETWEEN_SHOWINGS_MS, undefined, { ref: false });
     return alertIds.map(() => undefined);
   }),
 );
@@ -144,6 +149,6 @@ export async function sendOwed(runtime: Runtime, medium: Medium, userId: UserId)
   );
   await Promise.all(settled.map((row) => settle(runtime)(row)));
   const firstSent = items.filter(({ row }) => outcome.sent && !row.sent);
-  await Promise.allSettled(firstSent.map(({ row }) => showSent(runtime)(row.alertId)));
+  void Promise.allSettled(firstSent.map(({ row }) => showSent(runtime)(row.alertId)));
   return outcome;
 }

@@ -9,12 +9,7 @@ import type { Runtime } from "#platform/runtime";
 import { inTransaction } from "#platform/transaction";
 import { dataOf, isRecipient } from "#features/notifications/stored";
 import { notifications } from "#features/notifications/tables";
-import {
-  isReplaced,
-  listReceived,
-  markNotificationsSeen,
-  type StoredRow,
-} from "#features/notifications/unread";
+import { listReceived, markNotificationsSeen, type StoredRow } from "#features/notifications/unread";
 
 /** `people` is how many its line is about. */
 export function presentNotification(row: StoredRow, people: number = 1): AppNotification {
@@ -55,8 +50,8 @@ export async function listNotifications(
     runtime,
     userId,
     limit + 1,
-    (stored, reader) => sql`${stored.seq} < ${seqBefore(cursor)}
-      and (${stored.topic} in ('alert', 'alarm') or not ${isReplaced(runtime, reader, stored)})`,
+    (stored, { replaced }) => sql`${stored.seq} < ${seqBefore(cursor)}
+      and (${stored.topic} in ('alert', 'alarm') or not ${replaced})`,
   );
   const people = await countPeople(runtime, userId, rows);
   return mapPage(
