@@ -34,7 +34,7 @@ export function WhereRows({ said, alert, fleeting, onChange }: WhereRowsProps): 
   const away = useAway(said.awayFromHome ?? alert?.awayFromHome);
   const isGuess = away && said.awayFromHome === undefined && !alert?.awayStated;
   const place = said.place ?? alert?.place ?? "";
-  const isLost = alert !== undefined && hasNoPlace({ ...alert, place });
+  const isLost = alert !== undefined && alert.reach.members > 0 && hasNoPlace({ ...alert, place });
   const asksPlace = !fleeting && !isLost && (away || !mayHaveHome || place !== "");
 
   return (
