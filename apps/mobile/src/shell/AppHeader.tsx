@@ -34,7 +34,7 @@ export function AppHeader({ title, covered, corner, children }: AppHeaderProps):
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {!covered && <StatusBar style="light" />}
       <Column style={styles.content}>
-        <Row style={styles.titleRow}>
+        <Row gap={cramped ? "none" : "sm"} style={styles.titleRow}>
           {!cramped && <AppMark size={32} />}
           <Row grow>
             <Text
@@ -42,7 +42,7 @@ export function AppHeader({ title, covered, corner, children }: AppHeaderProps):
               numberOfLines={1}
               role="heading"
               tone="onHeader"
-              variant="large"
+              variant={cramped ? "action" : "large"}
             >
               {title}
             </Text>

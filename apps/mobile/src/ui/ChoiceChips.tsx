@@ -81,7 +81,7 @@ export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>
 const useStyles = themedStyles((colours) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   half: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
-  equal: { flexBasis: "45%" },
+  equal: { flexBasis: "45%", minWidth: "auto" },
   third: { flexGrow: 1, minWidth: "30%", maxWidth: "100%" },
   chip: {
     flexGrow: 1,

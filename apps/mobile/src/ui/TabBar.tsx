@@ -41,6 +41,7 @@ export function TabButton({ label, icon, active, unread, onPress }: TabButtonPro
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
         numberOfLines={1}
+        style={cramped && styles.small}
         tone={tone}
         variant="caption"
         weight={active ? "bold" : "medium"}
@@ -67,7 +68,8 @@ const useStyles = themedStyles((colours) => ({
     paddingTop: space.sm,
     paddingBottom: 6,
   },
-  equal: { flexBasis: 0 },
+  equal: { flexBasis: 0, minWidth: "auto" },
+  small: { fontSize: 11 },
   badge: { position: "absolute", top: 2 },
   besideIcon: { left: "55%" },
   atEdge: { right: 0 },

@@ -91,7 +91,7 @@ export function TakeoverBar({ front, behind, ringing }: TakeoverBarProps): React
 
 const styles = StyleSheet.create({
   line: { justifyContent: "space-between" },
-  title: { paddingHorizontal: space.lg },
+  title: { paddingLeft: space.lg },
   button: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
   wide: { flexDirection: "row-reverse", justifyContent: "space-between", paddingBottom: space.xs },
 });

@@ -42,7 +42,7 @@ export function KindStep({
               <Icon glyph={kindIcons[kind]} size={cramped ? 24 : 34} tone="danger" />
             </View>
             <Stack gap="none" style={styles.words}>
-              <Text role="none" variant={cramped ? "large" : "heading"}>
+              <Text role="none" variant={cramped ? "action" : "heading"}>
                 {kindName(kind)}
               </Text>
               {/* On a cramped screen only the injury hint stays, since it says that illness counts too. */}

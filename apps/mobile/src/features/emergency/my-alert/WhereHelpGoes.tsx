@@ -15,7 +15,7 @@ export function WhereHelpGoes({ alert }: { alert: AlertView }): ReactNode {
       <Text centred tone="muted" variant="secondary">
         {t("Your alert says")}
       </Text>
-      <Text centred numberOfLines={2} tone="strong" variant="action">
+      <Text centred numberOfLines={4} tone="strong" variant="action">
         {awayFromHome ? t("Not at home") : (doorWords(alert) ?? (place || accuracyWords(positionOf(alert))))}
       </Text>
     </Stack>
