@@ -1,7 +1,6 @@
 import { type Language, languages } from "@watch/shared/i18n/catalogues/languages";
 import { chooseLanguage, withLanguage } from "@watch/shared/i18n/translate";
-import { getCalendars, getLocales } from "expo-localization";
-import type { Day } from "date-fns";
+import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { storage } from "../storage/storage";
@@ -33,11 +32,6 @@ function phoneLocales(): string[] {
 
 export function wantedLanguage(): Language {
   return useLanguageChoice.getState().choice ?? phoneLocales().map(languageIn).find(Boolean) ?? "en";
-}
-
-export function firstDayOfWeek(): Day {
-  // Expo counts from Sunday as 1. A browser may not say.
-  return ((getCalendars()[0].firstWeekday ?? 2) - 1) as Day;
 }
 
 function show(language: Language): void {

@@ -10,7 +10,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { firstDayOfWeek } from "@/device/language/language";
+import { firstDayOfWeek } from "@/device/language/week";
 import { radius, space } from "@/theme/scales";
 import { themedStyles } from "@/theme/theme";
 import { IconButton } from "@/ui/Button";
