@@ -30,6 +30,44 @@ function textPastTheEdge(page: Page): Promise<(string | null)[]> {
   );
 }
 
+/** Text that ends in an ellipsis, or that spills out of a box around it. What scrolls is not cut. */
+function textCutShort(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll("div[dir=auto], [role=heading][dir=auto]")]
+      .filter((text) => {
+        if (!text.checkVisibility({ visibilityProperty: true })) return false;
+        if (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4) return true;
+        const own = text.getBoundingClientRect();
+        const letters = new Range();
+        letters.selectNodeContents(text);
+        if (
+          getComputedStyle(text).whiteSpace === "nowrap" &&
+          letters.getBoundingClientRect().width > own.width + 0.1
+        )
+          return true;
+        for (let box = text.parentElement; box; box = box.parentElement) {
+          const { overflow } = getComputedStyle(box);
+          if (/auto|scroll/.test(overflow)) break;
+          if (overflow === "visible" && !box.role) continue;
+          const { left, right, top, bottom } = box.getBoundingClientRect();
+          if (Math.max(left - own.left, own.right - right, top - own.top, own.bottom - bottom) > 2)
+            return true;
+        }
+        return false;
+      })
+      .map((text) => text.textContent ?? ""),
+  );
+}
+
+/** No text is past the window's edge, and none that matches `whole` is cut short. */
+export async function expectToFit(page: Page, whole: RegExp = /./): Promise<void> {
+  const misfits = async () => [
+    ...(await textPastTheEdge(page)),
+    ...(await textCutShort(page)).filter((text) => whole.test(text)),
+  ];
+  await expect.poll(misfits).toEqual([]);
+}
+
 async function switchTo(page: Page, colorScheme: "light" | "dark"): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await expect(page.locator("#root > div").first()).toHaveCSS("background-color", pageColours[colorScheme]);
