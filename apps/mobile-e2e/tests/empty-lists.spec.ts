@@ -16,6 +16,7 @@ test("an empty list gives a hint and a button that fills it", async ({ server, o
       await expect(button(page, name)).toBeVisible();
       await screenshot(page, `empty ${path.replace(/[\da-f-]{36}/, "")} ${name}`);
     }
+    await inspect(page, "empty");
   }
 
   await expectWayOut({
@@ -37,5 +38,4 @@ test("an empty list gives a hint and a button that fills it", async ({ server, o
     [`/groups/${id}/invitations`]: ["Type a few e-mail addresses", "Invite by e-mail or list"],
     [`/groups/${id}/drills`]: ["Hold one once", "Hold a drill"],
   });
-  await inspect(page, "empty");
 });

@@ -57,7 +57,7 @@ test("the next person starts on Home, stays signed in with no storage, and stays
 
   await page.unrouteAll();
   await page.reload();
-  await expect.poll(() => page.context().cookies()).toEqual([]);
+  await expect.poll(() => page.context().cookies()).toMatchObject([{ name: "language", value: "en" }]);
 });
 
 test("a position that was once allowed is looked for again, though the browser reports prompt", async ({

@@ -39,7 +39,11 @@ test("in WebKit, someone stays signed in with no storage, is woken long after th
   await page.goto(`${server.url}/about`);
   await page.run("localStorage.clear()");
   await page.goto(server.url);
+  await page.waitForText("Sound is off");
+  await page.waitForText("Nothing has been reported");
+  expect(await page.run("return document.body.innerText")).not.toContain("Where should help come?");
   await page.press("Sound is off");
+  await page.waitForText("Where should help come?");
   await page.run(listenForSiren);
   await sleep(TAP_FORGOTTEN_MS);
 
