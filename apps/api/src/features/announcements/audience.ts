@@ -3,7 +3,7 @@ import { groupApi } from "@watch/shared/contracts/groups";
 import type { UserId } from "@watch/shared/contracts/ids";
 import { type ApiPath, pathOf, pathsUnder } from "@watch/shared/contracts/paths";
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { truncate } from "es-toolkit/compat";
+import truncate from "es-toolkit/compat/truncate";
 import { findsAny } from "#platform/db/lookup";
 import { isCoordinator, isInSections, memberIdsOf } from "#features/groups/audience";
 import { type GroupRow, memberships } from "#features/groups/tables";

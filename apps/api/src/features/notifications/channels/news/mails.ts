@@ -7,7 +7,7 @@ import { subMinutes } from "date-fns";
 import { millisecondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { partition } from "es-toolkit";
-import { truncate } from "es-toolkit/compat";
+import truncate from "es-toolkit/compat/truncate";
 import type { Mail } from "#platform/mail/mailer";
 import type { Job } from "#platform/outbox/jobs";
 import type { Runtime } from "#platform/runtime";

@@ -3,7 +3,6 @@ import type { PhoneStatus } from "@watch/shared/contracts/phone";
 import { t } from "@watch/shared/i18n/translate";
 import { minutesToMilliseconds } from "date-fns";
 import { and, eq, sql } from "drizzle-orm";
-import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 import {
   awaitsCode,
   CONFIRMATION_MINUTES,
@@ -22,7 +21,9 @@ import { lockUser } from "#features/accounts/profile";
 import { sendText } from "./channel";
 
 /** A number of another country, or one that is not a mobile's, could cost the operator a great deal. */
-function readMobileNumber(typed: string, from: string | undefined): string {
+async function readMobileNumber(typed: string, from: string | undefined): Promise<string> {
+  // It takes several megabytes, and many servers send no texts.
+  const { parsePhoneNumberFromString } = await import("libphonenumber-js/mobile");
   const home = parsePhoneNumberFromString(from ?? "");
   const parsed = parsePhoneNumberFromString(typed.replace(/\p{Cf}/gu, ""), home?.country);
   if (!parsed?.isValid()) {
@@ -88,7 +89,7 @@ export async function setPhone(runtime: Runtime, userId: UserId, typed: string):
   if (texts === "no_gateway") throw conflict("no_text_gateway", t("This server does not send texts."));
   if (texts === "not_established")
     throw forbidden("not_established", t("Texts are for members of a group that this server has approved."));
-  const awaited = readMobileNumber(typed, settings.sms?.from);
+  const awaited = await readMobileNumber(typed, settings.sms?.from);
   await inTransaction(runtime, async (tx) => {
     await lockUser(tx, userId);
     await consumeRateLimit(tx, "phoneCodesPerPerson", userId);
