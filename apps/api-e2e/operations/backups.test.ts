@@ -128,7 +128,7 @@ test("a week of daily backups is kept, and one of them replaces a damaged databa
   expect(await original.run(["restore", daily, "--replace"])).toEqual(succeeded("Restored"));
   await original.start();
   expect(await ok(bo.get(photoUrl))).toEqual(photo);
-  expect(readdirSync(join(dataDir, "photos"))).toHaveLength(1);
+  expect(readdirSync(join(dataDir, "photos"))).toHaveLength([photoUrl, pdf].length);
 });
 
 test.skipIf(!postgres)(

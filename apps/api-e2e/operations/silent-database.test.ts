@@ -11,7 +11,7 @@ import { asPerson } from "@watch/test-utils/people";
 import { makeScratch } from "@watch/test-utils/scratch";
 import { openSilentProxy } from "@watch/test-utils/silent-proxy";
 import { listen } from "@watch/test-utils/sockets";
-import { fire, street } from "../tests/alert-scene";
+import { fire, linksTo, street } from "../tests/alert-scene";
 import { operatorsMachine } from "./setting";
 
 const PROMISED_MS = 15_000;
@@ -61,7 +61,7 @@ describe.skipIf(!postgres).concurrent("when every connection to PostgreSQL goes 
       await eventually(() => knows(id));
     });
     expect(proxy.isWaiting()).toBe(false);
-    await eventually(() => server.mailbox.to(cai.email).some(({ text }) => text.includes(id)), 60_000);
+    await eventually(() => server.mailbox.to(cai.email).some(linksTo({ id })), 60_000);
     expect((await ok(bo.get("/alerts?status=active"))).items).toMatchObject([{ id }]);
   });
 
