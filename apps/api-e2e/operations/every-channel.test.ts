@@ -104,9 +104,7 @@ describe.skipIf(!hasKannel)("with no app open", () => {
       const inbox = await ok(person.get("/notices", undefined, { "accept-language": language }));
       expect(inbox.items[0].title).toBe(title);
       expect((await eventually(() => ntfy()[0])).title).toBe(title);
-      const mail = await eventually(() =>
-        server.mailbox.to(person.email).find(({ subject }) => subject === title),
-      );
+      await eventually(() => server.mailbox.to(person.email).find(({ subject }) => subject === title));
       const text = await eventually(() => texts()[0]);
       expect(text).toStartWith(title);
       expect(partsOf(text)).toBe(1);

@@ -104,6 +104,7 @@ describe.skipIf(!postgres)("two servers on one PostgreSQL", () => {
 
   test("each mail goes once", async () => {
     const { anna, group } = await street(east);
+    await sql("update groups set established = true");
     const people = Array.from({ length: 60 }, () => ({ email: newEmail() }));
     await ok(anna.post(`/groups/${group.id}/invites`, { people }));
     await eventually(
