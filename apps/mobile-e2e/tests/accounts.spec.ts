@@ -139,7 +139,7 @@ test("a last coordinator must hand over before deleting their account", async ({
   await ok(anna.patch(`/groups/${group.id}/members/${bo.id}`, { role: "coordinator" }));
   await page.goBack();
   await page.getByRole("checkbox", { name: /Also erase/ }).click();
-  await expect(words(page, /Hand over first|coordinator/)).toBeHidden();
+  await expect(words(page, /Hand over first|coordinator/)).toHaveCount(0);
   const erasing = page.waitForRequest(/eraseMessages=true/);
   await deleteAccount();
   await erasing;

@@ -70,6 +70,6 @@ test("someone whose alerts go to coordinators is told so, sees a neighbour's ale
   expect(await alertsOf(anna)).toHaveLength(1);
   await inspect(cleos, "held-alert");
   await button(cleos, "Pass it on to everyone").click();
-  await expect(words(bos, "it went to the coordinators only")).toBeHidden();
+  await expect(words(bos, "it went to the coordinators only")).toHaveCount(0);
   expect(await alertsOf(anna)).toHaveLength(2);
 });

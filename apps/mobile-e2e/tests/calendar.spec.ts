@@ -51,7 +51,7 @@ test("8. an event that is visible to member C only is not in member D's calendar
   const dags = await openApp(dag, { path: "/calendar" });
   await dags.getByRole("tab", { name: "List" }).click();
   await expect(words(dags, "Spring meeting")).toBeVisible();
-  await expect(words(dags, "Away in Portugal")).toBeHidden();
+  await expect(words(dags, "Away in Portugal")).toHaveCount(0);
 
   await ok(anna.delete(`/groups/${group.id}/members/${dag.id}`));
   await expect(words(dags, "Nothing is coming up")).toBeVisible();

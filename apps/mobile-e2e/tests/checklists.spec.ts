@@ -90,7 +90,7 @@ test("changes made offline join a neighbour's, and one that is refused is explai
   await expect(words(bos, "Tick “Bin bags”")).toBeVisible();
   await inspect(bos, "checklist-refused");
   await button(bos, "Discard").click();
-  await expect(words(bos, "Tick “Bin bags”")).toBeHidden();
+  await expect(words(bos, "Tick “Bin bags”")).toHaveCount(0);
 
   await annas.goto("/app/checklists");
   await button(annas, /^Cleaning day/).click();

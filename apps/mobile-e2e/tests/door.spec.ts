@@ -80,7 +80,7 @@ test("far from home, the address is neither read out nor sent, until one tap say
   const page = await atHome(await openApp(anna, inStockholm));
   await chooseKind(page, "Injury");
   await expect(checkbox(page, "I am not at home")).toBeChecked();
-  await expect(words(page, "Birch Lane 4")).toBeHidden();
+  await expect(words(page, "Birch Lane 4")).toHaveCount(0);
   await inspectStep(page, "door call away");
   await button(page, "Where are you?").click();
   await field(page, "The street, or what you can see").fill("By the fountain");
@@ -122,7 +122,7 @@ test("with no place at all, the sender is asked, and a coordinator sees the rost
   await field(page, "The street, or what you can see").fill("In the cellar");
   await button(page, "Add to my alert").click();
   await expect(words(annas, "In the cellar")).toBeVisible();
-  await expect(words(annas, "Birch Lane 7")).toBeHidden();
+  await expect(words(annas, "Birch Lane 7")).toHaveCount(0);
 });
 
 test("an alert's link opens the alert after a fresh sign-in, before any question", async ({

@@ -29,7 +29,7 @@ test("sign in by link, sign out a lost phone, download the data, change the addr
   await inspect(page, "devices");
   await button(page, "Sign out").click();
   await button(page.getByRole("dialog"), "Sign out").click();
-  await expect(words(page, "Last used")).toBeHidden();
+  await expect(words(page, "Last used")).toHaveCount(0);
   expect((await anna.get("/me")).status).toBe(401);
 
   await page.goBack();
