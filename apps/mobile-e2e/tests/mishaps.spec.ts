@@ -36,6 +36,8 @@ test("changes made after a lost response are saved, and a double tap does one th
   await page.goto("/app/alarm-notices");
   await loseNextResponse(page, "/alarm-notices");
   await checkbox(page, /Birch Lane/).check();
+  // An untouched form would give way to the notice, once the socket tells of it.
+  await field(page, "Note (optional)").fill("Front door");
   await button(page, "Tell my groups").click();
   await expect(words(page, "No connection to the server")).toBeVisible();
   await page.getByRole("radio", { name: "Real incident" }).click();
