@@ -68,8 +68,9 @@ test("a draft keeps its groups and a transparent sketch, and its pin starts by t
   await button(page, "Put the pin at the centre").click();
   const clear = { width: 40, height: 40, channels: 4, background: "#00000000" } as const;
   await addPhotos(page, [await sharp({ create: clear }).png().toBuffer()]);
-  await page.getByRole("checkbox", { name: /Elm Court/ }).click();
+  // The photo moves the groups down as it appears.
   await expect(button(page, "Remove photo 1")).toBeVisible();
+  await page.getByRole("checkbox", { name: /Elm Court/ }).check();
   await button(page, "Back").click();
   await button(page, "New report").click();
   await expect(button(page, "Remove photo 1")).toBeVisible();
