@@ -9,7 +9,7 @@ const night = "#111827";
 const config: ExpoConfig = {
   name: "Neighbourhood Watch",
   slug: "neighbourhood-watch",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: "neighbourhoodwatch",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",

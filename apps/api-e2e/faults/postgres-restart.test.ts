@@ -19,7 +19,7 @@ describe.skipIf(!postgres)("PostgreSQL", () => {
   test.each(["orderly", "crash"])("stops under load (%s), and the server recovers by itself", async (how) => {
     const { anna, bo, group } = await street(watch);
     const phone = await listen(bo);
-    const load = Array.from({ length: 200 }, (_, index) => bo.patch("/me", { displayName: `Bo ${index}` }));
+    const load = Array.from({ length: 200 }, (_, index) => bo.patch("/me", { areaLabel: `Area ${index}` }));
     await load[10];
     await postgres.stop(how);
     const statuses = (await Promise.all(load)).map(({ status }) => status);
@@ -44,14 +44,14 @@ describe.skipIf(!postgres)("PostgreSQL", () => {
   test("drops every connection again and again, and the server's pools do not run dry", async () => {
     const { anna } = await street(watch);
     for (let round = 0; round < 20; round++) {
-      const load = Array.from({ length: 30 }, () => anna.patch("/me", { displayName: "Anna" }));
+      const load = Array.from({ length: 30 }, () => anna.patch("/me", { areaLabel: "Anna" }));
       await sql(
         "select pg_terminate_backend(pid) from pg_stat_activity where application_name ^@ 'neighbourhood'",
       );
       await Promise.all(load);
     }
     await recovered();
-    await eventually(async () => (await anna.patch("/me", { displayName: "Anna" })).status === 200);
+    await eventually(async () => (await anna.patch("/me", { areaLabel: "Anna" })).status === 200);
   });
 
   test("reports a full disk, and /health says so until writes work again", async () => {
@@ -59,7 +59,7 @@ describe.skipIf(!postgres)("PostgreSQL", () => {
     await sql(`
       create function no_space() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
       create trigger no_space before update on users execute function no_space()`);
-    expect((await anna.patch("/me", { displayName: "Anna B" })).status).toBe(503);
+    expect((await anna.patch("/me", { areaLabel: "Anna B" })).status).toBe(503);
     expect(await health()).toMatchObject({ status: 503, body: { code: "disk_full" } });
     await sql("drop function no_space cascade");
     await recovered();
