@@ -104,8 +104,11 @@ describe.skipIf(!postgres).concurrent("when every connection to PostgreSQL goes 
     const alert = { id: randomUUID(), kind: "fire", groupIds: [group.id] };
     proxy.silenceNew(true);
     proxy.silenceOpen();
+    // The alert comes while another request is already stuck.
+    const stuck = health();
+    await sleep(200);
     await withinPromise(async () => {
-      expect(await Promise.all([anna.post("/alerts", alert), health()])).toMatchObject([
+      expect(await Promise.all([anna.post("/alerts", alert), stuck])).toMatchObject([
         { status: 503, body: { message: expect.stringContaining("call 112") } },
         { status: 503, body: { code: "database_down" } },
       ]);

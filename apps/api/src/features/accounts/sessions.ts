@@ -78,6 +78,9 @@ export async function endSession({ db, broadcaster }: Runtime, tokenFingerprint:
   if (ended) broadcaster.disconnect(ended.userId, ended.sessionId);
 }
 
+/** An alert must not wait out the deadlines of a look-up before its own. */
+const LONGEST_WAIT_FOR_BATCH_MS = 1000;
+
 /** Batched, because 2,000 phones reconnect in the same second. */
 function sessionFinder(db: Db): (sessionId: SessionId) => Promise<Caller> {
   return inBatches<SessionId, Caller>(async (ids) => {
@@ -86,7 +89,7 @@ function sessionFinder(db: Db): (sessionId: SessionId) => Promise<Caller> {
     );
     const found = new Map(callers.map((caller) => [caller.sessionId, caller]));
     return ids.map((id) => found.get(id) ?? unauthorized());
-  });
+  }, LONGEST_WAIT_FOR_BATCH_MS);
 }
 
 const findersOf = perRuntime(({ db, urgentDb }) => ({
