@@ -57,7 +57,9 @@ export async function startServer(
   let peers: Peers | undefined;
   try {
     if (settings.database.kind === "postgres")
-      peers = await joinPeers(io, settings.database.url, secrets, log);
+      peers = await joinPeers(io, settings.database.url, secrets, log, () =>
+        database.dropIdleConnections?.(),
+      );
     await once(http.listen(settings.port, settings.host), "listening");
   } catch (error) {
     await io.sockets.adapter.close();

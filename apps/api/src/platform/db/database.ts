@@ -22,6 +22,7 @@ export interface Database {
   pool: pg.Pool;
   /** Whether a write has just failed for lack of space. */
   diskWasFull(): boolean;
+  dropIdleConnections?: () => void;
   close(): Promise<void>;
 }
 
@@ -34,7 +35,7 @@ export function queriesOn(connections: pg.Pool | pg.PoolClient): Db {
 
 /** Opens the database and brings it to the current format. */
 export async function openDatabase(location: DatabaseLocation, log: Logger): Promise<Database> {
-  const { pool, urgentPool, close } =
+  const { pool, urgentPool, dropIdleConnections, close } =
     location.kind === "postgres"
       ? openPostgresPools(location.url, log)
       : await openEmbeddedPools(location.kind === "embedded" ? location.dataDir : null, log);
@@ -55,6 +56,7 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
     urgentDb: queriesOn(urgentPool),
     pool,
     diskWasFull: () => performance.now() - fullAt < DISK_FULL_MEMORY_MS,
+    dropIdleConnections,
     close,
   };
 }

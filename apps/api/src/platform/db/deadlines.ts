@@ -71,9 +71,9 @@ export class DeadlineClient extends pg.Client {
 
 /**
  * What silenced one connection, such as a proxy that stopped forwarding, has usually silenced them all.
- * Dropping the idle ones too lets the next try start on a new connection.
+ * Dropping the idle ones too lets the next try start on a new connection. Returns the function that does so.
  */
-export function dropIdleConnectionsAfterMiss(pools: pg.Pool[]): void {
+export function dropIdleConnectionsAfterMiss(pools: pg.Pool[]): () => void {
   const idle = new Set<pg.ClientBase>();
   const dropIdle = (): void => {
     for (const client of idle) if (client instanceof DeadlineClient) client.abort();
@@ -83,10 +83,15 @@ export function dropIdleConnectionsAfterMiss(pools: pg.Pool[]): void {
     pool.on("release", (_error, client) => idle.add(client));
     pool.on("acquire", (client) => idle.delete(client));
     pool.on("remove", (client) => idle.delete(client));
-    pool.on("connect", (client) => {
-      client.prependListener("error", (error) => missedDeadline(error) && dropIdle());
-    });
+    onMissedDeadline(pool, dropIdle);
   }
+  return dropIdle;
+}
+
+export function onMissedDeadline(pool: pg.Pool, listener: () => void): void {
+  pool.on("connect", (client) => {
+    client.prependListener("error", (error) => missedDeadline(error) && listener());
+  });
 }
 
 /** For a query outside a transaction that is safe to run twice. */

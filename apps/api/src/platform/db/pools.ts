@@ -5,6 +5,8 @@ import { DeadlineClient, deadlines, dropIdleConnectionsAfterMiss } from "./deadl
 export interface Pools {
   pool: pg.Pool;
   urgentPool: pg.Pool;
+  /** For when a connection outside these pools has gone silent. */
+  dropIdleConnections?: () => void;
   close: () => Promise<void>;
 }
 
@@ -94,10 +96,10 @@ export function createPostgresPool(
 export function openPostgresPools(url: string, log: Logger): Pools {
   const pool = createPostgresPool(url, { max: SHARED_CONNECTIONS }, deadlines.ordinaryMs, log);
   const urgentPool = createPostgresPool(url, { max: URGENT_CONNECTIONS }, deadlines.urgentMs, log);
-  dropIdleConnectionsAfterMiss([pool, urgentPool]);
   return {
     pool,
     urgentPool,
+    dropIdleConnections: dropIdleConnectionsAfterMiss([pool, urgentPool]),
     close: async () => {
       await Promise.all([pool.end(), urgentPool.end()]);
     },

@@ -5,7 +5,7 @@ import type pg from "pg";
 import type { Logger } from "pino";
 import type { Broadcaster, Presence } from "#platform/broadcaster";
 import { OperatorError } from "#platform/operator-error";
-import { deadlines } from "#platform/db/deadlines";
+import { deadlines, onMissedDeadline } from "#platform/db/deadlines";
 import { APPLICATION_NAME, createPostgresPool, onWireMessage } from "#platform/db/pools";
 import type { Secrets } from "#platform/secrets";
 import { socketBroadcaster } from "./broadcaster";
@@ -51,11 +51,14 @@ export async function joinPeers(
   url: string,
   secrets: Secrets,
   log: Logger,
+  onSilence: () => void,
 ): Promise<Peers> {
   const local = socketBroadcaster(io);
   const signature = `${APPLICATION_NAME} ${secrets.fingerprint("peer").slice(0, 12)}`;
   // One connection listens and one publishes, so no event waits behind a request.
   const pool = createPostgresPool(url, { max: 2, application_name: signature }, deadlines.urgentMs, log);
+  // The listener is the first to notice, and the apps that then catch up need connections that work.
+  onMissedDeadline(pool, onSilence);
   // As JSON text, because the adapter's packing of large events turns `undefined` into null.
   const relay = (message: Relayed): boolean => io.serverSideEmit(RELAY_EVENT, JSON.stringify(message));
 
